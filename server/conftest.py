@@ -1,0 +1,39 @@
+from threading import Thread
+
+import pytest
+
+from denlight.packs.models import Role
+from tests.factories import MemberFactory, PackFactory
+from tests.identity_provider import CLIENT_ID, IdentityProvider, generate_apple_client_key
+
+
+@pytest.fixture
+def pack(db):
+    return PackFactory()
+
+
+@pytest.fixture
+def leader(pack):
+    return MemberFactory(pack=pack, role=Role.LEADER)
+
+
+@pytest.fixture
+def coleader(pack):
+    return MemberFactory(pack=pack, role=Role.COLEADER)
+
+
+@pytest.fixture
+def parent(pack):
+    return MemberFactory(pack=pack, role=Role.PARENT)
+
+
+@pytest.fixture
+def identity_provider(db, settings):
+    with IdentityProvider() as provider:
+        Thread(target=provider.serve_forever, kwargs={"poll_interval": 0.01}).start()
+        settings.GOOGLE_CLIENT_IDS = settings.APPLE_CLIENT_IDS = [CLIENT_ID]
+        settings.GOOGLE_CERTS_URL = f"{provider.url}/certs"
+        settings.APPLE_AUTH_URL = provider.url
+        settings.APPLE_PRIVATE_KEY = generate_apple_client_key()
+        yield provider
+        provider.shutdown()

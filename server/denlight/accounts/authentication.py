@@ -1,0 +1,47 @@
+from typing import Any, cast
+
+from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
+from rest_framework.exceptions import AuthenticationFailed
+from rest_framework.request import Request
+from rest_framework_simplejwt.authentication import JWTAuthentication
+from rest_framework_simplejwt.tokens import AccessToken
+
+from denlight.accounts.models import Session, User
+
+SESSION_ID_CLAIM = "sid"
+
+
+def issue_token(session: Session) -> str:
+    token = AccessToken.for_user(session.user)
+    token[SESSION_ID_CLAIM] = str(session.id)
+    return str(token)
+
+
+class BearerAuthentication(JWTAuthentication):
+    """Accepts a token while its Session row exists, and sets request.auth to that row."""
+
+    def authenticate(self, request: Request) -> Any:
+        session = self.load_session(self.get_header(request) or b"")
+        return (session.user, session) if session else None
+
+    def load_session(self, authorization_header: bytes) -> Session | None:
+        raw_token = self.get_raw_token(authorization_header)
+        if raw_token is None:
+            return None
+        session_id = self.get_validated_token(raw_token).get(SESSION_ID_CLAIM)
+        try:
+            return Session.objects.select_related("user").get(id=session_id, user__is_active=True)
+        except Session.DoesNotExist as error:
+            raise AuthenticationFailed from error
+
+
+class BearerScheme(SimpleJWTScheme):
+    target_class = "denlight.accounts.authentication.BearerAuthentication"
+
+
+def get_request_user(request: Request) -> User:
+    return cast(User, request.user)
+
+
+def get_request_session(request: Request) -> Session:
+    return cast(Session, request.auth)

@@ -1,0 +1,34 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from denlight.accounts.models import Provider, User
+from denlight.common.limits import MAX_NAME_LENGTH
+from denlight.common.serializers import CamelCaseModelSerializer
+
+
+class UserSerializer(CamelCaseModelSerializer[User]):
+    class Meta:
+        model = User
+        fields = ["id", "displayName", "adultConfirmedAt"]
+
+
+class UserInputSerializer(serializers.Serializer[Any]):
+    displayName = serializers.CharField(source="display_name", max_length=MAX_NAME_LENGTH)
+
+
+class SessionInputSerializer(serializers.Serializer[Any]):
+    provider = serializers.ChoiceField(Provider.choices)
+    identityToken = serializers.CharField(source="identity_token", max_length=8000)
+    nonce = serializers.CharField(required=False, max_length=200)
+    authorizationCode = serializers.CharField(
+        source="authorization_code", required=False, max_length=1000
+    )
+    displayName = serializers.CharField(
+        source="display_name", required=False, allow_blank=True, max_length=500
+    )
+
+
+class SessionSerializer(serializers.Serializer[Any]):
+    token = serializers.CharField()
+    user = UserSerializer()

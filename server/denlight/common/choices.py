@@ -1,0 +1,11 @@
+from django.db import models
+
+
+class BlockType(models.TextChoices):
+    GATHERING = "gathering"
+    OPENING = "opening"
+    CEREMONY = "ceremony"
+    ACTIVITY = "activity"
+    ANNOUNCEMENTS = "announcements"
+    CLOSING = "closing"
+    OTHER = "other"

@@ -1,0 +1,20 @@
+from rest_framework.test import APIClient
+
+
+def post_body(body):
+    return APIClient().post("/auth/session", body, content_type="application/json")
+
+
+def test_unknown_path_answers_json():
+    assert APIClient().get("/unknown").json()["code"] == "not_found"
+
+
+def test_oversized_body_names_the_limit():
+    response = post_body(" " * (2 * 1024 * 1024 + 1))
+
+    assert response.status_code == 413
+    assert "2 MB" in response.json()["message"]
+
+
+def test_deeply_nested_body_answers_400():
+    assert post_body("[" * 100_000).status_code == 400

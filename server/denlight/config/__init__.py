@@ -1,0 +1,3 @@
+from denlight.config.celery import app as celery_app
+
+__all__ = ["celery_app"]

@@ -1,0 +1,170 @@
+"""Settings read from the environment. Every default is safe for production."""
+
+from datetime import timedelta
+from pathlib import Path
+from urllib.parse import urlsplit
+
+import environ
+
+env = environ.Env()
+BASE_DIR = Path(__file__).resolve().parents[2]
+
+SECRET_KEY: str = env.str("SECRET_KEY")
+DEBUG = False
+PUBLIC_ORIGIN: str = env.str("PUBLIC_ORIGIN").rstrip("/")
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=[urlsplit(PUBLIC_ORIGIN).hostname])
+CSRF_TRUSTED_ORIGINS = [PUBLIC_ORIGIN]
+
+IS_HTTPS = PUBLIC_ORIGIN.startswith("https://")
+SECURE_SSL_REDIRECT = SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = IS_HTTPS
+SECURE_HSTS_INCLUDE_SUBDOMAINS = SECURE_HSTS_PRELOAD = IS_HTTPS
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
+
+INSTALLED_APPS = [
+    "django.contrib.admin",
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.messages",
+    "django.contrib.postgres",
+    "django.contrib.sessions",
+    "django.contrib.staticfiles",
+    "rest_framework",
+    "drf_spectacular",
+    "denlight.common",
+    "denlight.accounts",
+    "denlight.packs",
+    "denlight.events",
+    "denlight.meetings",
+    "denlight.feed",
+    "denlight.sync",
+]
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
+    "django.contrib.sessions.middleware.SessionMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django.contrib.messages.middleware.MessageMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+TEMPLATES = [
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "APP_DIRS": True,
+        "OPTIONS": {
+            "context_processors": [
+                "django.template.context_processors.request",
+                "django.contrib.auth.context_processors.auth",
+                "django.contrib.messages.context_processors.messages",
+            ]
+        },
+    }
+]
+ROOT_URLCONF = "denlight.config.urls"
+APPEND_SLASH = False
+AUTH_USER_MODEL = "accounts.User"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+TIME_ZONE = "UTC"
+USE_I18N = False
+DATA_UPLOAD_MAX_MEMORY_SIZE = 2 * 1024 * 1024
+STATIC_URL = "static/"
+WHITENOISE_USE_FINDERS = True
+
+DATABASES = {"default": env.db("DATABASE_URL")}
+DATABASES["default"].setdefault("OPTIONS", {}).update(
+    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10)},
+    options="-c lock_timeout=10s",
+)
+
+REDIS_URL: str = env.str("REDIS_URL")
+REDIS_KEY_PREFIX: str = env.str("REDIS_KEY_PREFIX", default="denlight")
+CACHES = {
+    "default": {
+        "BACKEND": "django.core.cache.backends.redis.RedisCache",
+        "LOCATION": REDIS_URL,
+        "KEY_PREFIX": REDIS_KEY_PREFIX,
+        "OPTIONS": {"socket_connect_timeout": 1, "socket_timeout": 1},
+    }
+}
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "CONFIG": {
+            # socket_timeout must exceed the layer's 5 s blocking read, or idle sockets close.
+            "hosts": [
+                {
+                    "address": REDIS_URL,
+                    "socket_connect_timeout": 1,
+                    "socket_timeout": 15,
+                    "max_connections": 5000,
+                }
+            ],
+            # capacity bounds one queue that all sockets of a process share.
+            "capacity": 10_000,
+            "prefix": f"{REDIS_KEY_PREFIX}:socket",
+        },
+    }
+}
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:"}
+CELERY_TASK_IGNORE_RESULT = True
+
+GOOGLE_CLIENT_IDS: list[str] = env.list("GOOGLE_CLIENT_IDS", default=[])
+GOOGLE_CERTS_URL: str = env.str(
+    "GOOGLE_CERTS_URL", default="https://www.googleapis.com/oauth2/v1/certs"
+)
+APPLE_CLIENT_IDS: list[str] = env.list("APPLE_CLIENT_IDS", default=[])
+APPLE_AUTH_URL: str = env.str("APPLE_AUTH_URL", default="https://appleid.apple.com/auth")
+APPLE_TEAM_ID: str = env.str("APPLE_TEAM_ID", default="")
+APPLE_KEY_ID: str = env.str("APPLE_KEY_ID", default="")
+APPLE_PRIVATE_KEY: str = env.str("APPLE_PRIVATE_KEY", default="", multiline=True)
+
+# A token is valid only while its Session row exists, so the lifetime can span a program year.
+SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(days=400)}
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["denlight.accounts.authentication.BearerAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": [
+        "rest_framework.permissions.IsAuthenticated",
+        "denlight.accounts.permissions.IsConfirmedAdult",
+    ],
+    "DEFAULT_PARSER_CLASSES": ["denlight.common.parsers.BoundedJsonParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_SCHEMA_CLASS": "denlight.common.schema.ApiSchema",
+    "DEFAULT_THROTTLE_CLASSES": ["denlight.common.throttling.ViewRateThrottle"],
+    "EXCEPTION_HANDLER": "denlight.common.error_responses.handle_api_exception",
+    # uvicorn resolves the client address from the headers of trusted proxies.
+    "NUM_PROXIES": 0,
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    "URL_FORMAT_OVERRIDE": None,
+}
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Denlight API",
+    "VERSION": "1.0.0",
+    "CAMELIZE_NAMES": True,
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_NAME_OVERRIDES": {
+        "BlockType": "denlight.common.choices.BlockType",
+        "EventType": "denlight.events.models.EventType",
+        "Provider": "denlight.accounts.models.Provider",
+        "RecordType": "denlight.sync.record_types.RECORD_TYPE_NAMES",
+        "RejectionReason": "denlight.sync.errors.RejectionReason",
+        "Role": "denlight.packs.models.Role",
+    },
+    "DEFAULT_GENERATOR_CLASS": "denlight.config.schema.ApiSchemaGenerator",
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.hooks.postprocess_schema_enums",
+        "denlight.common.schema.require_response_fields",
+    ],
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"django.request": {"level": "ERROR"}},
+}

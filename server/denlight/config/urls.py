@@ -1,0 +1,16 @@
+from django.contrib import admin
+from django.urls import include, path
+
+from denlight.common.views import HealthView
+
+urlpatterns = [
+    path("admin/", admin.site.urls),
+    path("health", HealthView.as_view()),
+    path("", include("denlight.accounts.urls")),
+    path("", include("denlight.packs.urls")),
+    path("", include("denlight.feed.urls")),
+    path("", include("denlight.sync.urls")),
+]
+
+handler404 = "denlight.common.error_responses.handle_not_found"
+handler500 = "denlight.common.error_responses.handle_server_error"

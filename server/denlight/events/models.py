@@ -1,0 +1,102 @@
+from django.contrib.postgres.fields import ArrayField
+from django.core.validators import MaxValueValidator, MinValueValidator
+from django.db import models
+
+from denlight.common.limits import (
+    MAX_DEN_LENGTH,
+    MAX_LOCATION_LENGTH,
+    MAX_NAME_LENGTH,
+    MAX_NOTES_LENGTH,
+    MAX_TITLE_LENGTH,
+)
+from denlight.packs.models import PlanningRecord
+
+MAX_SHEET_CAP = 99
+
+
+class EventType(models.TextChoices):
+    DEN_MEETING = "den_meeting"
+    PACK_NIGHT = "pack_night"
+    CAMPOUT = "campout"
+    DERBY = "derby"
+    OTHER = "other"
+
+
+class CalendarSource(PlanningRecord):
+    name = models.CharField(max_length=MAX_TITLE_LENGTH)
+    # Empty for a source imported from a file.
+    url = models.CharField(max_length=2000, blank=True)
+    dens = ArrayField(models.CharField(max_length=MAX_DEN_LENGTH), default=list, blank=True)
+    excluded_event_ids = ArrayField(models.UUIDField(), default=list, blank=True)
+    last_imported_at = models.DateTimeField()
+
+
+class Event(PlanningRecord):
+    type = models.CharField(max_length=20, choices=EventType.choices)
+    title = models.CharField(max_length=MAX_TITLE_LENGTH)
+    # An all-day event stores UTC midnights with an exclusive end, so no time zone shifts it.
+    start = models.DateTimeField()
+    end = models.DateTimeField()
+    is_all_day = models.BooleanField(default=False)
+    location = models.CharField(max_length=MAX_LOCATION_LENGTH, blank=True)
+    dens = ArrayField(models.CharField(max_length=MAX_DEN_LENGTH), default=list, blank=True)
+    family_details = models.TextField(max_length=MAX_NOTES_LENGTH, blank=True)
+    notes = models.TextField(max_length=MAX_NOTES_LENGTH, blank=True)
+    series_id = models.UUIDField(null=True, blank=True)
+    canceled_at = models.DateTimeField(null=True, blank=True)
+    cancel_reason = models.CharField(max_length=500, blank=True)
+    source = models.ForeignKey(
+        CalendarSource, models.RESTRICT, null=True, blank=True, related_name="events"
+    )
+    source_uid = models.CharField(max_length=1000, blank=True)
+    recurrence_id = models.CharField(max_length=40, blank=True)
+    last_imported_values = models.JSONField(null=True, blank=True)
+
+    class Meta(PlanningRecord.Meta):
+        constraints = [
+            models.CheckConstraint(
+                condition=models.Q(end__gte=models.F("start")), name="event_end_not_before_start"
+            )
+        ]
+
+
+class SignupSheet(PlanningRecord):
+    event = models.ForeignKey(Event, models.RESTRICT, related_name="sheets")
+    item = models.CharField(max_length=MAX_TITLE_LENGTH)
+    cap = models.PositiveSmallIntegerField(
+        validators=[MinValueValidator(1), MaxValueValidator(MAX_SHEET_CAP)]
+    )
+
+    class Meta(PlanningRecord.Meta):
+        constraints = [
+            models.CheckConstraint(
+                condition=models.Q(cap__range=(1, MAX_SHEET_CAP)), name="sheet_cap_in_range"
+            )
+        ]
+
+
+class Campout(PlanningRecord):
+    """Has its event's id, so two leaders who start one campout offline create one row."""
+
+    event = models.OneToOneField(Event, models.RESTRICT, related_name="campout")
+    destination = models.CharField(max_length=MAX_LOCATION_LENGTH, blank=True)
+    departs_at = models.DateTimeField()
+    returns_at = models.DateTimeField()
+    drivers = ArrayField(models.CharField(max_length=MAX_NAME_LENGTH), default=list, blank=True)
+    emergency_contact_role = models.CharField(max_length=MAX_TITLE_LENGTH, blank=True)
+    readiness_checks = ArrayField(models.CharField(max_length=40), default=list, blank=True)
+
+    class Meta(PlanningRecord.Meta):
+        constraints = [
+            models.CheckConstraint(
+                condition=models.Q(id=models.F("event")), name="campout_has_event_id"
+            )
+        ]
+
+
+class GearItem(PlanningRecord):
+    campout = models.ForeignKey(Campout, models.RESTRICT, related_name="gear_items")
+    order = models.IntegerField(default=0)
+    name = models.CharField(max_length=MAX_TITLE_LENGTH)
+    assignee = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
+    packed = models.BooleanField(default=False)

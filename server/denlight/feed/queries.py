@@ -1,0 +1,25 @@
+from datetime import timedelta
+from typing import Any
+
+from django.db.models import OuterRef, Subquery
+from django.utils import timezone
+
+from denlight.events.models import Event
+from denlight.meetings.models import Meeting
+from denlight.packs.models import Member
+
+FEED_HISTORY = timedelta(days=366)
+
+
+def load_feed(*, member: Member) -> dict[str, Any]:
+    history_start = timezone.now() - FEED_HISTORY
+    meetings = Meeting.objects.filter(
+        pack_id=member.pack_id, published_at__isnull=False, date__gte=history_start.date()
+    ).order_by("date", "start_time", "id")
+    events = Event.objects.filter(pack_id=member.pack_id, end__gte=history_start).annotate(
+        published_meeting_id=Subquery(meetings.filter(event=OuterRef("id")).values("id")[:1])
+    )
+    return {
+        "events": events.order_by("start", "id"),
+        "meetings": meetings.prefetch_related("blocks"),
+    }

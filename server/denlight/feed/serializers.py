@@ -1,0 +1,49 @@
+"""What families receive. Every field is listed explicitly; no leader serializer is reused."""
+
+from typing import Any
+
+from rest_framework import serializers
+
+from denlight.common.serializers import CamelCaseModelSerializer
+from denlight.events.models import Event
+from denlight.meetings.models import Block, Meeting
+
+
+class PublishedBlockSerializer(CamelCaseModelSerializer[Block]):
+    class Meta:
+        model = Block
+        fields = ["type", "title", "minutes"]
+
+
+class PublishedMeetingSerializer(CamelCaseModelSerializer[Meeting]):
+    blocks = PublishedBlockSerializer(many=True)
+
+    class Meta:
+        model = Meeting
+        fields = ["id", "title", "date", "startTime", "blocks"]
+
+
+class FamilyEventSerializer(CamelCaseModelSerializer[Event]):
+    publishedMeetingId = serializers.UUIDField(source="published_meeting_id", allow_null=True)
+
+    class Meta:
+        model = Event
+        fields = [
+            "id",
+            "type",
+            "title",
+            "start",
+            "end",
+            "isAllDay",
+            "location",
+            "dens",
+            "familyDetails",
+            "canceledAt",
+            "cancelReason",
+            "publishedMeetingId",
+        ]
+
+
+class FeedSerializer(serializers.Serializer[Any]):
+    events = FamilyEventSerializer(many=True)
+    meetings = PublishedMeetingSerializer(many=True)

@@ -1,0 +1,35 @@
+from django.utils import timezone
+
+from tests.clients import create_client
+from tests.factories import BlockFactory, EventFactory, MeetingFactory
+
+
+def get_feed(member, **kwargs):
+    return create_client(member.user).get(f"/packs/{member.pack_id}/feed", **kwargs)
+
+
+def test_published_meeting_has_exactly_the_published_fields(parent, pack):
+    meeting = MeetingFactory(pack=pack, notes="Private", published_at=timezone.now())
+    BlockFactory(meeting=meeting, notes="Private", presenter="Dana")
+
+    assert get_feed(parent).json()["meetings"] == [
+        {
+            "id": str(meeting.id),
+            "title": "Pack night",
+            "date": meeting.date.isoformat(),
+            "startTime": "18:30",
+            "blocks": [{"type": "activity", "title": "Relay", "minutes": 10}],
+        }
+    ]
+
+
+def test_event_does_not_reveal_its_draft_meeting(parent, pack):
+    meeting = MeetingFactory(pack=pack, event=EventFactory(pack=pack))
+
+    assert str(meeting.id) not in get_feed(parent).text
+
+
+def test_unchanged_feed_answers_304(parent):
+    etag = get_feed(parent)["ETag"]
+
+    assert get_feed(parent, headers={"If-None-Match": etag}).status_code == 304

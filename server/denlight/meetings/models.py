@@ -1,0 +1,70 @@
+from django.core.serializers.json import DjangoJSONEncoder
+from django.core.validators import MaxValueValidator, MinValueValidator
+from django.db import models
+
+from denlight.common.choices import BlockType
+from denlight.common.limits import (
+    MAX_BLOCK_MINUTES,
+    MAX_DEN_LENGTH,
+    MAX_NAME_LENGTH,
+    MAX_NOTES_LENGTH,
+    MAX_TITLE_LENGTH,
+    MIN_BLOCK_MINUTES,
+)
+from denlight.events.models import Event
+from denlight.packs.models import PlanningRecord
+
+
+class Scout(PlanningRecord):
+    first_name = models.CharField(max_length=30)
+    last_initial = models.CharField(max_length=1, blank=True)
+    den = models.CharField(max_length=MAX_DEN_LENGTH, blank=True)
+
+
+class Meeting(PlanningRecord):
+    event = models.ForeignKey(
+        Event, models.RESTRICT, null=True, blank=True, related_name="meetings"
+    )
+    title = models.CharField(max_length=MAX_TITLE_LENGTH)
+    date = models.DateField()
+    start_time = models.TimeField()
+    notes = models.TextField(max_length=MAX_NOTES_LENGTH, blank=True)
+    published_at = models.DateTimeField(null=True, blank=True)
+    completed_at = models.DateTimeField(null=True, blank=True)
+
+
+class Block(PlanningRecord):
+    meeting = models.ForeignKey(Meeting, models.RESTRICT, related_name="blocks")
+    order = models.IntegerField()
+    type = models.CharField(max_length=20, choices=BlockType.choices)
+    title = models.CharField(max_length=MAX_TITLE_LENGTH)
+    minutes = models.PositiveSmallIntegerField(
+        validators=[MinValueValidator(MIN_BLOCK_MINUTES), MaxValueValidator(MAX_BLOCK_MINUTES)]
+    )
+    presenter = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
+    notes = models.TextField(max_length=MAX_NOTES_LENGTH, blank=True)
+    actual_seconds = models.PositiveIntegerField(null=True, blank=True)
+    library_item_id = models.UUIDField(null=True, blank=True)
+
+    class Meta(PlanningRecord.Meta):
+        ordering = ["order", "id"]
+        constraints = [
+            models.CheckConstraint(
+                condition=models.Q(minutes__range=(MIN_BLOCK_MINUTES, MAX_BLOCK_MINUTES)),
+                name="block_minutes_in_range",
+            )
+        ]
+
+
+class AwardItem(PlanningRecord):
+    meeting = models.ForeignKey(Meeting, models.RESTRICT, related_name="award_items")
+    scout = models.ForeignKey(Scout, models.RESTRICT, related_name="award_items")
+    award = models.CharField(max_length=MAX_TITLE_LENGTH)
+    given = models.BooleanField(default=False)
+    # The date of the meeting that first listed the award, once it has been carried over.
+    carried_from_date = models.DateField(null=True, blank=True)
+
+
+class Template(PlanningRecord):
+    title = models.CharField(max_length=MAX_TITLE_LENGTH)
+    blocks = models.JSONField(encoder=DjangoJSONEncoder)

@@ -1,0 +1,14 @@
+import re
+
+from django.utils.crypto import get_random_string
+
+CODE_ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789"
+CODE_LENGTH = 8
+
+
+def generate_code() -> str:
+    return get_random_string(CODE_LENGTH, CODE_ALPHABET)
+
+
+def normalize_code(code: str) -> str:
+    return re.sub(r"[\s-]", "", code).upper()

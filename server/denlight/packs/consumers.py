@@ -1,0 +1,70 @@
+import asyncio
+from typing import Any
+
+from channels.db import database_sync_to_async
+from channels.generic.websocket import AsyncWebsocketConsumer
+from rest_framework.exceptions import AuthenticationFailed
+
+from denlight.accounts.authentication import BearerAuthentication
+from denlight.accounts.models import Session
+from denlight.common.realtime import get_pack_group, get_user_group
+from denlight.packs.models import Member
+
+SESSION_EXPIRED_CLOSE_CODE = 4401
+# The channel layer silently drops a group membership after 24 hours.
+MAX_CONNECTION_SECONDS = 12 * 60 * 60
+
+
+class DeviceConsumer(AsyncWebsocketConsumer):
+    """The socket of one signed-in device, subscribed to its user's and its packs' groups."""
+
+    session: Session
+    groups: list[str]
+    expiry_task: asyncio.Task[None] | None = None
+
+    async def connect(self) -> None:
+        session = await database_sync_to_async(self._authenticate_handshake)()
+        if session is None:
+            # A close code reaches the client only after the handshake is accepted.
+            await self.accept()
+            await self.close(SESSION_EXPIRED_CLOSE_CODE)
+            return
+        self.session = session
+        await self.update_groups()
+        await self.accept()
+        self.expiry_task = asyncio.create_task(self._close_after_timeout())
+
+    async def disconnect(self, code: int) -> None:
+        if self.expiry_task:
+            self.expiry_task.cancel()
+
+    async def send_frame(self, message: dict[str, Any]) -> None:
+        await self.send(text_data=message["frame"])
+
+    async def close_session(self, message: dict[str, Any]) -> None:
+        if message["session_id"] == str(self.session.id):
+            await self.close(SESSION_EXPIRED_CLOSE_CODE)
+
+    async def update_groups(self, message: dict[str, Any] | None = None) -> None:
+        expected_groups = await database_sync_to_async(self._load_groups)()
+        for group in expected_groups - set(self.groups):
+            await self.channel_layer.group_add(group, self.channel_name)
+        for group in set(self.groups) - expected_groups:
+            await self.channel_layer.group_discard(group, self.channel_name)
+        self.groups = list(expected_groups)
+
+    async def _close_after_timeout(self) -> None:
+        await asyncio.sleep(MAX_CONNECTION_SECONDS)
+        await self.close()
+
+    def _authenticate_handshake(self) -> Session | None:
+        header = dict(self.scope["headers"]).get(b"authorization", b"")
+        try:
+            return BearerAuthentication().load_session(header)
+        except AuthenticationFailed:
+            return None
+
+    def _load_groups(self) -> set[str]:
+        user_id = self.session.user_id
+        pack_ids = Member.active.filter(user_id=user_id).values_list("pack_id", flat=True)
+        return {get_user_group(user_id), *map(get_pack_group, pack_ids)}

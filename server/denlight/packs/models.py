@@ -1,0 +1,86 @@
+import uuid
+from typing import ClassVar
+
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+
+from denlight.accounts.models import User
+from denlight.common.limits import MAX_DEN_LENGTH, MAX_NAME_LENGTH
+from denlight.common.models import UuidModel
+from denlight.packs.codes import CODE_LENGTH, generate_code
+
+
+class Role(models.TextChoices):
+    LEADER = "leader"
+    COLEADER = "coleader"
+    PARENT = "parent"
+
+
+LEADING_ROLES = (Role.LEADER, Role.COLEADER)
+
+
+class Pack(UuidModel):
+    name = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
+    number = models.CharField(max_length=10)
+    time_zone = models.CharField(max_length=64)
+    invite_code = models.CharField(max_length=CODE_LENGTH, unique=True)
+    code_version = models.PositiveIntegerField(default=1)
+    owner = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
+    revision = models.PositiveBigIntegerField(default=0)
+    sync_epoch = models.UUIDField(default=uuid.uuid4)
+    created_at = models.DateTimeField(auto_now_add=True)
+
+    def __str__(self) -> str:
+        return f"Pack {self.number}"
+
+
+class ReplacedInviteCode(UuidModel):
+    pack = models.ForeignKey(Pack, models.CASCADE, related_name="+")
+    code = models.CharField(max_length=CODE_LENGTH, unique=True)
+
+
+class Household(UuidModel):
+    pack = models.ForeignKey(Pack, models.CASCADE, related_name="households")
+    join_code = models.CharField(max_length=CODE_LENGTH, default=generate_code)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["pack", "join_code"], name="unique_household_code")
+        ]
+
+
+class ActiveMemberManager(models.Manager["Member"]):
+    def get_queryset(self) -> models.QuerySet["Member"]:
+        return super().get_queryset().filter(removed_at=None)
+
+
+class Member(UuidModel):
+    pack = models.ForeignKey(Pack, models.CASCADE, related_name="members")
+    user = models.ForeignKey(User, models.CASCADE, related_name="memberships")
+    household = models.ForeignKey(Household, models.RESTRICT, related_name="members")
+    role = models.CharField(max_length=10, choices=Role.choices, default=Role.PARENT)
+    dens = ArrayField(models.CharField(max_length=MAX_DEN_LENGTH), default=list, blank=True)
+    joined_at = models.DateTimeField(auto_now_add=True)
+    muted_at = models.DateTimeField(null=True, blank=True)
+    removed_at = models.DateTimeField(null=True, blank=True)
+
+    objects: ClassVar[models.Manager["Member"]] = models.Manager()
+    active: ClassVar[ActiveMemberManager] = ActiveMemberManager()
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["pack", "user"], name="one_membership")]
+
+    @property
+    def is_leading(self) -> bool:
+        return self.role in LEADING_ROLES
+
+
+class PlanningRecord(UuidModel):
+    """A row that leaders' phones sync. Only the sync app writes it, assigning `revision`."""
+
+    pack = models.ForeignKey(Pack, models.CASCADE, related_name="+", db_index=False)
+    revision = models.PositiveBigIntegerField()
+
+    class Meta:
+        abstract = True
+        indexes = [models.Index(fields=["pack", "revision"], name="%(class)s_revision")]

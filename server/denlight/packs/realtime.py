@@ -1,0 +1,35 @@
+from uuid import UUID
+
+from django.db import models
+
+from denlight.common.realtime import (
+    get_pack_group,
+    get_user_group,
+    publish_event,
+    publish_on_commit,
+)
+from denlight.packs.models import Member
+
+
+class PackTopic(models.TextChoices):
+    """What a client fetches again after `pack:changed`."""
+
+    RECORDS = "records"
+    FEED = "feed"
+    MEMBERS = "members"
+
+
+def publish_pack_change(pack_id: UUID, *topics: PackTopic) -> None:
+    _publish_topics(get_pack_group(pack_id), pack_id, topics)
+
+
+def publish_membership_change(member: Member) -> None:
+    """Announces a join, role change or removal, and updates that user's socket groups."""
+    user_group = get_user_group(member.user_id)
+    publish_on_commit(user_group, {"type": "update.groups"})
+    _publish_topics(user_group, member.pack_id, (PackTopic.MEMBERS,))
+    publish_pack_change(member.pack_id, PackTopic.MEMBERS)
+
+
+def _publish_topics(group: str, pack_id: UUID, topics: tuple[PackTopic, ...]) -> None:
+    publish_event(group, "pack:changed", {"packId": str(pack_id), "topics": topics})

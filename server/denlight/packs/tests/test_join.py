@@ -1,0 +1,30 @@
+from django.utils import timezone
+
+from denlight.packs.models import Member
+from tests.clients import create_client
+from tests.factories import MemberFactory, UserFactory
+
+
+def post_join(user, code):
+    return create_client(user).post("/join", {"code": code})
+
+
+def test_joining_again_keeps_the_role(leader):
+    response = post_join(leader.user, leader.pack.invite_code)
+
+    assert response.json()["role"] == "leader"
+    assert Member.objects.count() == 1
+
+
+def test_removed_member_cannot_rejoin(pack):
+    member = MemberFactory(pack=pack, removed_at=timezone.now())
+
+    assert post_join(member.user, pack.invite_code).json()["code"] == "member_removed"
+
+
+def test_repeated_attempts_are_rate_limited(pack):
+    user = UserFactory()
+
+    statuses = [post_join(user, "AAAAAAAA").status_code for _ in range(31)]
+
+    assert statuses == [404] * 30 + [429]

@@ -1,0 +1,48 @@
+import pytest
+from channels.db import database_sync_to_async
+
+from denlight.accounts.models import Session
+from denlight.accounts.services import revoke_session
+from denlight.packs.invites import rotate_invite_code
+from tests.clients import open_socket, open_user_socket
+from tests.factories import PackFactory
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+
+async def test_invalid_token_closes_with_4401():
+    socket = await open_socket("invalid")
+
+    assert (await socket.receive_output(5))["code"] == 4401
+    await socket.disconnect()
+
+
+async def test_member_receives_pack_changes(parent):
+    socket = await open_user_socket(parent.user)
+
+    await database_sync_to_async(rotate_invite_code)(pack_id=parent.pack_id)
+
+    assert await socket.receive_json_from(5) == {
+        "event": "pack:changed",
+        "payload": {"packId": str(parent.pack_id), "topics": ["members"]},
+    }
+    await socket.disconnect()
+
+
+async def test_member_receives_no_changes_of_other_packs(parent):
+    other_pack = await database_sync_to_async(PackFactory)()
+    socket = await open_user_socket(parent.user)
+
+    await database_sync_to_async(rotate_invite_code)(pack_id=other_pack.id)
+
+    assert await socket.receive_nothing(0.3)
+    await socket.disconnect()
+
+
+async def test_sign_out_closes_the_socket(parent):
+    socket = await open_user_socket(parent.user)
+
+    await database_sync_to_async(revoke_session)(session=await Session.objects.aget())
+
+    assert (await socket.receive_output(5))["code"] == 4401
+    await socket.disconnect()

@@ -1,0 +1,33 @@
+from django.db import models
+
+from denlight.common.models import UuidModel
+from denlight.packs.models import Pack
+
+
+class Tombstone(UuidModel):
+    """Tells other phones that a planning record was deleted."""
+
+    pack = models.ForeignKey(Pack, models.CASCADE, related_name="+", db_index=False)
+    record_type = models.CharField(max_length=20)
+    record_id = models.UUIDField()
+    revision = models.PositiveBigIntegerField()
+
+    class Meta:
+        indexes = [models.Index(fields=["pack", "revision"], name="tombstone_revision")]
+        constraints = [
+            models.UniqueConstraint(
+                fields=["pack", "record_type", "record_id"], name="one_tombstone_per_record"
+            )
+        ]
+
+
+class AppliedBatch(UuidModel):
+    """The stored answer to a push, returned again when the phone resends the batch."""
+
+    pack = models.ForeignKey(Pack, models.CASCADE, related_name="+", db_index=False)
+    batch_id = models.UUIDField()
+    rejections = models.JSONField()
+    created_at = models.DateTimeField(auto_now_add=True)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["pack", "batch_id"], name="unique_batch")]

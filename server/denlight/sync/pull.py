@@ -1,0 +1,44 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from denlight.packs.models import Pack, PlanningRecord
+from denlight.sync.models import Tombstone
+from denlight.sync.record_types import RECORD_TYPES
+
+PAGE_SIZE = 1000
+
+
+@dataclass(frozen=True)
+class ChangePage:
+    sync_epoch: UUID
+    revision: int
+    has_more: bool
+    records: dict[str, list[PlanningRecord]]
+    tombstones: list[Tombstone]
+
+
+def load_change_page(*, pack: Pack, since: int) -> ChangePage:
+    last_revision = _find_last_revision(pack, since)
+    page_filter = {"pack": pack, "revision__gt": since, "revision__lte": last_revision}
+    records = {
+        name: list(record_type.objects.filter(**page_filter))
+        for name, record_type in RECORD_TYPES.items()
+    }
+    tombstones = list(Tombstone.objects.filter(**page_filter))
+    # Read last: a push that committed during the reads above then forces another page,
+    # so the pages of one pull always add up to a consistent snapshot.
+    has_more = Pack.objects.filter(id=pack.id, revision__gt=last_revision).exists()
+    return ChangePage(pack.sync_epoch, last_revision, has_more, records, tombstones)
+
+
+def _find_last_revision(pack: Pack, since: int) -> int:
+    """Returns the revision that ends a page of at most PAGE_SIZE rows after `since`."""
+    if pack.revision - since <= PAGE_SIZE:
+        return pack.revision
+    managers = [Tombstone.objects, *(record_type.objects for record_type in RECORD_TYPES.values())]
+    first_query, *other_queries = (
+        manager.filter(pack=pack, revision__gt=since).order_by().values_list("revision", flat=True)
+        for manager in managers
+    )
+    revisions = first_query.union(*other_queries, all=True).order_by("revision")
+    return next(iter(revisions[PAGE_SIZE - 1 : PAGE_SIZE]), pack.revision)

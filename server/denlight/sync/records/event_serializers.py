@@ -1,0 +1,76 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from denlight.common import limits
+from denlight.common.serializers import DenListField
+from denlight.events.models import CalendarSource, Event, SignupSheet
+from denlight.sync.records.base_serializers import RecordReferenceField, RecordSerializer
+
+
+class CalendarSourceSerializer(RecordSerializer):
+    dens = DenListField(required=False)
+
+    class Meta:
+        model = CalendarSource
+        fields = ["id", "name", "url", "dens", "excludedEventIds", "lastImportedAt"]
+
+
+class ImportedValuesSerializer(serializers.Serializer[Any]):
+    """What the source said at the last import. The app compares it with the next import."""
+
+    title = serializers.CharField(max_length=limits.MAX_TITLE_LENGTH, trim_whitespace=False)
+    start = serializers.CharField(max_length=40)
+    end = serializers.CharField(max_length=40)
+    isAllDay = serializers.BooleanField()
+    location = serializers.CharField(
+        max_length=limits.MAX_LOCATION_LENGTH, allow_blank=True, trim_whitespace=False
+    )
+    notes = serializers.CharField(
+        max_length=limits.MAX_NOTES_LENGTH, allow_blank=True, trim_whitespace=False
+    )
+
+
+class EventSerializer(RecordSerializer):
+    dens = DenListField(required=False)
+    sourceId = RecordReferenceField(
+        source="source", queryset=CalendarSource.objects, allow_null=True, required=False
+    )
+    lastImportedValues = ImportedValuesSerializer(
+        source="last_imported_values", allow_null=True, required=False
+    )
+
+    class Meta:
+        model = Event
+        fields = [
+            "id",
+            "type",
+            "title",
+            "start",
+            "end",
+            "isAllDay",
+            "location",
+            "dens",
+            "familyDetails",
+            "notes",
+            "seriesId",
+            "canceledAt",
+            "cancelReason",
+            "sourceId",
+            "sourceUid",
+            "recurrenceId",
+            "lastImportedValues",
+        ]
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs["end"] < attrs["start"]:
+            raise serializers.ValidationError({"end": "end precedes start."})
+        return attrs
+
+
+class SignupSheetSerializer(RecordSerializer):
+    eventId = RecordReferenceField(source="event", queryset=Event.objects)
+
+    class Meta:
+        model = SignupSheet
+        fields = ["id", "eventId", "item", "cap"]

@@ -1,0 +1,98 @@
+from collections.abc import Iterator
+from typing import Any
+
+from denlight.packs.models import Pack, PlanningRecord
+from denlight.sync.changes import Change, Operation, get_record_text
+from denlight.sync.errors import ChangeRejectedError, RejectionReason
+from denlight.sync.models import Tombstone
+from denlight.sync.record_types import RECORD_TYPES
+
+
+class RecordWriter:
+    """Applies changes to one pack. The caller holds the pack's lock and saves pack.revision."""
+
+    def __init__(self, pack: Pack) -> None:
+        self.pack = pack
+
+    def apply_change(self, change: Change) -> None:
+        record = RECORD_TYPES[change.record_type].objects.filter(id=change.record_id).first()
+        if record and record.pack_id != self.pack.id:
+            raise ChangeRejectedError(RejectionReason.INVALID, "recordId is unavailable.")
+        if change.operation == Operation.CREATE:
+            if record is None:
+                self._create_record(change)
+        elif change.operation == Operation.UPDATE:
+            if record is None:
+                raise ChangeRejectedError(RejectionReason.RECORD_DELETED, "recordId has no row.")
+            self._update_record(record, change)
+        elif record:
+            self._delete_record(record, change)
+
+    def _create_record(self, change: Change) -> None:
+        tombstones = Tombstone.objects.filter(
+            pack=self.pack, record_type=change.record_type, record_id=change.record_id
+        )
+        if change.restores_deleted:
+            tombstones.delete()
+        elif tombstones.exists():
+            raise ChangeRejectedError(RejectionReason.RECORD_DELETED, "recordId was deleted.")
+        self._save_values(change, None, change.values)
+
+    def _update_record(self, record: PlanningRecord, change: Change) -> None:
+        for name, stored_text in get_record_text(record).items():
+            accepted_texts = (change.base_text.get(name), change.values.get(name))
+            if name in change.values and stored_text not in accepted_texts:
+                message = f"Stored {name} differs from baseText."
+                raise ChangeRejectedError(RejectionReason.TEXT_CONFLICT, message)
+        # The whole row is validated, because partial validation skips required nested fields.
+        stored_values = RECORD_TYPES[change.record_type].serializer_class(record).data
+        self._save_values(change, record, {**stored_values, **change.values})
+
+    def _save_values(
+        self, change: Change, record: PlanningRecord | None, values: dict[str, Any]
+    ) -> None:
+        serializer_class = RECORD_TYPES[change.record_type].serializer_class
+        serializer = serializer_class(record, data=values, context={"pack": self.pack})
+        if not serializer.is_valid():
+            message = f"Invalid values: {', '.join(serializer.errors)}."
+            raise ChangeRejectedError(RejectionReason.INVALID, message)
+        serializer.save(id=change.record_id, pack=self.pack, revision=self._allocate_revision())
+
+    def _delete_record(self, record: PlanningRecord, change: Change) -> None:
+        expected_texts = {
+            (child["record_type"], child["record_id"]): child["base_text"]
+            for child in change.children
+        }
+        expected_texts[change.record_type, change.record_id] = change.base_text
+        for type_name, row in _walk_children_first(change.record_type, record):
+            if expected_texts.get((type_name, row.id)) != get_record_text(row):
+                message = f"{type_name} {row.id} is unlisted or differs from baseText."
+                raise ChangeRejectedError(RejectionReason.DELETE_CONFLICT, message)
+            self._clear_references(type_name, row)
+            Tombstone.objects.create(
+                pack=self.pack,
+                record_type=type_name,
+                record_id=row.id,
+                revision=self._allocate_revision(),
+            )
+            row.delete()
+
+    def _clear_references(self, type_name: str, record: PlanningRecord) -> None:
+        for referrer_type, foreign_key in RECORD_TYPES[type_name].referrers.items():
+            for referrer in RECORD_TYPES[referrer_type].objects.filter(**{foreign_key: record}):
+                setattr(referrer, foreign_key, None)
+                referrer.revision = self._allocate_revision()
+                referrer.save(update_fields=[foreign_key, "revision"])
+
+    def _allocate_revision(self) -> int:
+        self.pack.revision += 1
+        return self.pack.revision
+
+
+def _walk_children_first(
+    type_name: str, record: PlanningRecord
+) -> Iterator[tuple[str, PlanningRecord]]:
+    for child_type, foreign_key in RECORD_TYPES[type_name].children.items():
+        for child in RECORD_TYPES[child_type].objects.filter(**{foreign_key: record}):
+            yield from _walk_children_first(child_type, child)
+    yield type_name, record

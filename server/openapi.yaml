@@ -1,0 +1,1290 @@
+openapi: 3.0.3
+info:
+  title: Denlight API
+  version: 1.0.0
+paths:
+  /auth/session:
+    post:
+      operationId: createSession
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionInputRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteSession
+      tags:
+      - auth
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: checkHealth
+      tags:
+      - health
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /join:
+    post:
+      operationId: joinPack
+      tags:
+      - join
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JoinInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: getProfile
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: updateProfile
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UserInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/adult-confirmation:
+    post:
+      operationId: confirmAdult
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs:
+    get:
+      operationId: listMemberships
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createPack
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PackRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/changes:
+    get:
+      operationId: pullChanges
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: integer
+          maximum: 9007199254740992
+          minimum: 0
+          format: int64
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangePage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: pushChanges
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BatchRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BatchResult'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/code:
+    post:
+      operationId: rotateInviteCode
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/feed:
+    get:
+      operationId: getFeed
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feed'
+          description: ''
+        '304':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    AwardItem:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        meetingId:
+          type: string
+          format: uuid
+        scoutId:
+          type: string
+          format: uuid
+        award:
+          type: string
+          maxLength: 120
+        given:
+          type: boolean
+        carriedFromDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - award
+      - carriedFromDate
+      - given
+      - id
+      - meetingId
+      - scoutId
+    BaseTextRequest:
+      type: object
+      description: The text that the phone showed before the change.
+      properties:
+        notes:
+          type: string
+        familyDetails:
+          type: string
+    BatchRequest:
+      type: object
+      properties:
+        batchId:
+          type: string
+          format: uuid
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChangeRequest'
+          maxItems: 500
+      required:
+      - batchId
+      - changes
+    BatchResult:
+      type: object
+      properties:
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rejection'
+      required:
+      - rejections
+    Block:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        meetingId:
+          type: string
+          format: uuid
+        order:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+        type:
+          $ref: '#/components/schemas/BlockType'
+        title:
+          type: string
+          maxLength: 120
+        minutes:
+          type: integer
+          maximum: 180
+          minimum: 1
+        presenter:
+          type: string
+          maxLength: 60
+        notes:
+          type: string
+          maxLength: 10000
+        actualSeconds:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        libraryItemId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - actualSeconds
+      - id
+      - libraryItemId
+      - meetingId
+      - minutes
+      - notes
+      - order
+      - presenter
+      - title
+      - type
+    BlockType:
+      enum:
+      - gathering
+      - opening
+      - ceremony
+      - activity
+      - announcements
+      - closing
+      - other
+      type: string
+    CalendarSource:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        url:
+          type: string
+          maxLength: 2000
+        dens:
+          type: array
+          items:
+            type: string
+            maxLength: 40
+          maxItems: 50
+        excludedEventIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Excluded event ids
+        lastImportedAt:
+          type: string
+          format: date-time
+      required:
+      - dens
+      - excludedEventIds
+      - id
+      - lastImportedAt
+      - name
+      - url
+    Campout:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        eventId:
+          type: string
+          format: uuid
+        destination:
+          type: string
+          maxLength: 500
+        depart:
+          type: string
+          format: date-time
+        return:
+          type: string
+          format: date-time
+        drivers:
+          type: array
+          items:
+            type: string
+            maxLength: 60
+        emergencyContactRole:
+          type: string
+          maxLength: 120
+        readinessChecks:
+          type: array
+          items:
+            type: string
+            title: Readiness checks
+            maxLength: 40
+      required:
+      - depart
+      - destination
+      - drivers
+      - emergencyContactRole
+      - eventId
+      - id
+      - readinessChecks
+      - return
+    ChangePage:
+      type: object
+      properties:
+        syncEpoch:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        hasMore:
+          type: boolean
+        records:
+          $ref: '#/components/schemas/RecordLists'
+        tombstones:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecordKey'
+      required:
+      - hasMore
+      - records
+      - revision
+      - syncEpoch
+      - tombstones
+    ChangeRequest:
+      type: object
+      properties:
+        recordType:
+          $ref: '#/components/schemas/RecordType'
+        recordId:
+          type: string
+          format: uuid
+        operation:
+          $ref: '#/components/schemas/OperationEnum'
+        values:
+          type: object
+          additionalProperties: {}
+        baseText:
+          $ref: '#/components/schemas/BaseTextRequest'
+        children:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletedChildRequest'
+        restoresDeleted:
+          type: boolean
+      required:
+      - operation
+      - recordId
+      - recordType
+    DeletedChildRequest:
+      type: object
+      properties:
+        recordType:
+          $ref: '#/components/schemas/RecordType'
+        recordId:
+          type: string
+          format: uuid
+        baseText:
+          $ref: '#/components/schemas/BaseTextRequest'
+      required:
+      - baseText
+      - recordId
+      - recordType
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties: {}
+      required:
+      - code
+      - message
+    Event:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          $ref: '#/components/schemas/EventType'
+        title:
+          type: string
+          maxLength: 120
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        isAllDay:
+          type: boolean
+        location:
+          type: string
+          maxLength: 500
+        dens:
+          type: array
+          items:
+            type: string
+            maxLength: 40
+          maxItems: 50
+        familyDetails:
+          type: string
+          maxLength: 10000
+        notes:
+          type: string
+          maxLength: 10000
+        seriesId:
+          type: string
+          format: uuid
+          nullable: true
+        canceledAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancelReason:
+          type: string
+          maxLength: 500
+        sourceId:
+          type: string
+          format: uuid
+          nullable: true
+        sourceUid:
+          type: string
+          maxLength: 1000
+        recurrenceId:
+          type: string
+          maxLength: 40
+        lastImportedValues:
+          allOf:
+          - $ref: '#/components/schemas/ImportedValues'
+          nullable: true
+      required:
+      - cancelReason
+      - canceledAt
+      - dens
+      - end
+      - familyDetails
+      - id
+      - isAllDay
+      - lastImportedValues
+      - location
+      - notes
+      - recurrenceId
+      - seriesId
+      - sourceId
+      - sourceUid
+      - start
+      - title
+      - type
+    EventType:
+      enum:
+      - den_meeting
+      - pack_night
+      - campout
+      - derby
+      - other
+      type: string
+    FamilyEvent:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          $ref: '#/components/schemas/EventType'
+        title:
+          type: string
+          maxLength: 120
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        isAllDay:
+          type: boolean
+        location:
+          type: string
+          maxLength: 500
+        dens:
+          type: array
+          items:
+            type: string
+            maxLength: 40
+        familyDetails:
+          type: string
+          maxLength: 10000
+        canceledAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancelReason:
+          type: string
+          maxLength: 500
+        publishedMeetingId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - cancelReason
+      - canceledAt
+      - dens
+      - end
+      - familyDetails
+      - id
+      - isAllDay
+      - location
+      - publishedMeetingId
+      - start
+      - title
+      - type
+    Feed:
+      type: object
+      properties:
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/FamilyEvent'
+        meetings:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublishedMeeting'
+      required:
+      - events
+      - meetings
+    GearItem:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        campoutEventId:
+          type: string
+          format: uuid
+        order:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+        name:
+          type: string
+          maxLength: 120
+        assignee:
+          type: string
+          maxLength: 60
+        packed:
+          type: boolean
+      required:
+      - assignee
+      - campoutEventId
+      - id
+      - name
+      - order
+      - packed
+    ImportedValues:
+      type: object
+      description: What the source said at the last import. The app compares it with
+        the next import.
+      properties:
+        title:
+          type: string
+          maxLength: 120
+        start:
+          type: string
+          maxLength: 40
+        end:
+          type: string
+          maxLength: 40
+        isAllDay:
+          type: boolean
+        location:
+          type: string
+          maxLength: 500
+        notes:
+          type: string
+          maxLength: 10000
+      required:
+      - end
+      - isAllDay
+      - location
+      - notes
+      - start
+      - title
+    Invite:
+      type: object
+      properties:
+        code:
+          type: string
+        codeVersion:
+          type: integer
+      required:
+      - code
+      - codeVersion
+    JoinInputRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - code
+    Meeting:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+          maxLength: 120
+        date:
+          type: string
+          format: date
+        startTime:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        notes:
+          type: string
+          maxLength: 10000
+        publishedAt:
+          type: string
+          format: date-time
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - completedAt
+      - date
+      - eventId
+      - id
+      - notes
+      - publishedAt
+      - startTime
+      - title
+    Membership:
+      type: object
+      description: The caller's own membership. `invite` is null for parents.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        pack:
+          $ref: '#/components/schemas/Pack'
+        role:
+          $ref: '#/components/schemas/Role'
+        dens:
+          type: array
+          items:
+            type: string
+            maxLength: 40
+        invite:
+          allOf:
+          - $ref: '#/components/schemas/Invite'
+          nullable: true
+          readOnly: true
+      required:
+      - dens
+      - id
+      - invite
+      - pack
+      - role
+    OperationEnum:
+      enum:
+      - create
+      - update
+      - delete
+      type: string
+    Pack:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 60
+        number:
+          type: string
+          maxLength: 10
+        timeZone:
+          type: string
+          maxLength: 64
+      required:
+      - id
+      - name
+      - number
+      - timeZone
+    PackChanged:
+      type: object
+      properties:
+        packId:
+          type: string
+          format: uuid
+        topics:
+          type: array
+          items:
+            $ref: '#/components/schemas/TopicsEnum'
+      required:
+      - packId
+      - topics
+    PackRequest:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        number:
+          type: string
+          minLength: 1
+          maxLength: 10
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - number
+      - timeZone
+    Provider:
+      enum:
+      - google
+      - apple
+      type: string
+    PublishedBlock:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        type:
+          $ref: '#/components/schemas/BlockType'
+        title:
+          type: string
+          maxLength: 120
+        minutes:
+          type: integer
+          maximum: 180
+          minimum: 1
+      required:
+      - minutes
+      - title
+      - type
+    PublishedMeeting:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 120
+        date:
+          type: string
+          format: date
+        startTime:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublishedBlock'
+      required:
+      - blocks
+      - date
+      - id
+      - startTime
+      - title
+    RecordKey:
+      type: object
+      properties:
+        recordType:
+          $ref: '#/components/schemas/RecordType'
+        recordId:
+          type: string
+          format: uuid
+      required:
+      - recordId
+      - recordType
+    RecordLists:
+      type: object
+      properties:
+        calendarSource:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarSource'
+        event:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+        signupSheet:
+          type: array
+          items:
+            $ref: '#/components/schemas/SignupSheet'
+        campout:
+          type: array
+          items:
+            $ref: '#/components/schemas/Campout'
+        gearItem:
+          type: array
+          items:
+            $ref: '#/components/schemas/GearItem'
+        scout:
+          type: array
+          items:
+            $ref: '#/components/schemas/Scout'
+        meeting:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meeting'
+        block:
+          type: array
+          items:
+            $ref: '#/components/schemas/Block'
+        awardItem:
+          type: array
+          items:
+            $ref: '#/components/schemas/AwardItem'
+        template:
+          type: array
+          items:
+            $ref: '#/components/schemas/Template'
+      required:
+      - awardItem
+      - block
+      - calendarSource
+      - campout
+      - event
+      - gearItem
+      - meeting
+      - scout
+      - signupSheet
+      - template
+    RecordType:
+      enum:
+      - calendarSource
+      - event
+      - signupSheet
+      - campout
+      - gearItem
+      - scout
+      - meeting
+      - block
+      - awardItem
+      - template
+      type: string
+    Rejection:
+      type: object
+      properties:
+        index:
+          type: integer
+        reason:
+          $ref: '#/components/schemas/RejectionReason'
+        message:
+          type: string
+      required:
+      - index
+      - message
+      - reason
+    RejectionReason:
+      enum:
+      - text_conflict
+      - delete_conflict
+      - record_deleted
+      - limit_exceeded
+      - invalid
+      type: string
+    Role:
+      enum:
+      - leader
+      - coleader
+      - parent
+      type: string
+    Scout:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        firstName:
+          type: string
+          maxLength: 30
+        lastInitial:
+          type: string
+          maxLength: 1
+        den:
+          type: string
+          maxLength: 40
+      required:
+      - den
+      - firstName
+      - id
+      - lastInitial
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
+    SessionInputRequest:
+      type: object
+      properties:
+        provider:
+          $ref: '#/components/schemas/Provider'
+        identityToken:
+          type: string
+          minLength: 1
+          maxLength: 8000
+        nonce:
+          type: string
+          minLength: 1
+          maxLength: 200
+        authorizationCode:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        displayName:
+          type: string
+          maxLength: 500
+      required:
+      - identityToken
+      - provider
+    SignupSheet:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        eventId:
+          type: string
+          format: uuid
+        item:
+          type: string
+          maxLength: 120
+        cap:
+          type: integer
+          maximum: 99
+          minimum: 1
+      required:
+      - cap
+      - eventId
+      - id
+      - item
+    Template:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 120
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplateBlock'
+          maxItems: 100
+      required:
+      - blocks
+      - id
+      - title
+    TemplateBlock:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/BlockType'
+        title:
+          type: string
+          maxLength: 120
+        minutes:
+          type: integer
+          maximum: 180
+          minimum: 1
+        notes:
+          type: string
+          maxLength: 10000
+        libraryItemId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - libraryItemId
+      - minutes
+      - notes
+      - title
+      - type
+    TopicsEnum:
+      enum:
+      - records
+      - feed
+      - members
+      type: string
+    User:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        displayName:
+          type: string
+          maxLength: 60
+        adultConfirmedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - adultConfirmedAt
+      - displayName
+      - id
+    UserInputRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - displayName
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

@@ -1,0 +1,46 @@
+from uuid import uuid4
+
+from channels.db import database_sync_to_async
+from channels.testing import WebsocketCommunicator
+from rest_framework.test import APIClient
+
+from denlight.accounts.authentication import issue_token
+from denlight.accounts.models import Session
+from denlight.config.asgi import application
+
+
+def create_token(user):
+    return issue_token(Session.objects.create(user=user))
+
+
+def create_client(user):
+    return APIClient(headers={"Authorization": f"Bearer {create_token(user)}"})
+
+
+async def open_socket(token):
+    headers = [(b"authorization", f"Bearer {token}".encode())]
+    socket = WebsocketCommunicator(application, "/socket", headers)
+    await socket.connect(timeout=10)
+    return socket
+
+
+async def open_user_socket(user):
+    return await open_socket(await database_sync_to_async(create_token)(user))
+
+
+def build_change(operation, record_type, record_id=None, **fields):
+    record_id = str(record_id or uuid4())
+    return {"operation": operation, "recordType": record_type, "recordId": record_id, **fields}
+
+
+def push_changes(member, *changes, batch_id=None):
+    """Pushes one batch and returns its rejection reasons by change index."""
+    response = create_client(member.user).post(
+        f"/packs/{member.pack_id}/changes", {"batchId": batch_id or uuid4(), "changes": changes}
+    )
+    assert response.status_code == 200, response.json()
+    return {rejection["index"]: rejection["reason"] for rejection in response.json()["rejections"]}
+
+
+def pull_changes(member, since=0):
+    return create_client(member.user).get(f"/packs/{member.pack_id}/changes?since={since}").json()

@@ -1,0 +1,88 @@
+from datetime import time, timedelta
+
+import factory
+from django.utils import timezone
+from factory.django import DjangoModelFactory
+
+from denlight.accounts.models import User
+from denlight.events.models import Event
+from denlight.meetings.models import Block, Meeting
+from denlight.packs.codes import generate_code
+from denlight.packs.models import Household, Member, Pack
+
+
+class UserFactory(DjangoModelFactory):
+    class Meta:
+        model = User
+
+    username = factory.Sequence(lambda index: f"google:{index}")
+    display_name = factory.Sequence(lambda index: f"Adult {index}")
+    adult_confirmed_at = factory.LazyFunction(timezone.now)
+
+
+class PackFactory(DjangoModelFactory):
+    class Meta:
+        model = Pack
+
+    name = "Maple Grove"
+    number = "214"
+    time_zone = "America/Chicago"
+    invite_code = factory.LazyFunction(generate_code)
+
+
+class HouseholdFactory(DjangoModelFactory):
+    class Meta:
+        model = Household
+
+    pack = factory.SubFactory(PackFactory)
+
+
+class MemberFactory(DjangoModelFactory):
+    class Meta:
+        model = Member
+
+    pack = factory.SubFactory(PackFactory)
+    user = factory.SubFactory(UserFactory)
+    household = factory.SubFactory(HouseholdFactory, pack=factory.SelfAttribute("..pack"))
+
+
+class RecordFactory(DjangoModelFactory):
+    pack = factory.SubFactory(PackFactory)
+
+    @factory.lazy_attribute
+    def revision(self):
+        self.pack.refresh_from_db(fields=["revision"])
+        self.pack.revision += 1
+        self.pack.save(update_fields=["revision"])
+        return self.pack.revision
+
+
+class EventFactory(RecordFactory):
+    class Meta:
+        model = Event
+
+    type = "pack_night"
+    title = "Pack night"
+    start = factory.LazyFunction(lambda: timezone.now().replace(microsecond=0) + timedelta(days=7))
+    end = factory.LazyAttribute(lambda event: event.start + timedelta(hours=1))
+
+
+class MeetingFactory(RecordFactory):
+    class Meta:
+        model = Meeting
+
+    title = "Pack night"
+    date = factory.LazyFunction(timezone.localdate)
+    start_time = time(18, 30)
+
+
+class BlockFactory(RecordFactory):
+    class Meta:
+        model = Block
+
+    meeting = factory.SubFactory(MeetingFactory)
+    pack = factory.SelfAttribute("meeting.pack")
+    order = factory.Sequence(int)
+    type = "activity"
+    title = "Relay"
+    minutes = 10

@@ -1,0 +1,74 @@
+"""A loopback HTTP server with Google's and Apple's key and token endpoints."""
+
+import hashlib
+import json
+import time
+from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
+from urllib.parse import parse_qsl
+
+import jwt
+from cryptography.hazmat.primitives import serialization
+from cryptography.hazmat.primitives.asymmetric import ec, rsa
+
+CLIENT_ID = "com.denlight.app"
+KEY_ID = "test-key"
+NONCE = "test-nonce"
+ISSUERS = {"google": "https://accounts.google.com", "apple": "https://appleid.apple.com"}
+
+
+def generate_signing_key():
+    return rsa.generate_private_key(public_exponent=65537, key_size=2048)
+
+
+def generate_apple_client_key():
+    key = ec.generate_private_key(ec.SECP256R1())
+    return key.private_bytes(
+        serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
+    ).decode()
+
+
+class IdentityProvider(ThreadingHTTPServer):
+    def __init__(self):
+        super().__init__(("127.0.0.1", 0), RequestHandler)
+        self.signing_key = generate_signing_key()
+        self.url = f"http://127.0.0.1:{self.server_port}"
+        self.posted_forms = []
+
+    def sign_token(self, provider, signing_key=None, **overrides):
+        now = int(time.time())
+        claims = {
+            "iss": ISSUERS[provider],
+            "aud": CLIENT_ID,
+            "sub": "subject-1",
+            "iat": now,
+            "exp": now + 600,
+            "nonce": hashlib.sha256(NONCE.encode()).hexdigest(),
+            **overrides,
+        }
+        key = jwt.Key.load(signing_key or self.signing_key, "RS256")
+        return jwt.encode(claims, key, "RS256", {"kid": KEY_ID})
+
+
+class RequestHandler(BaseHTTPRequestHandler):
+    def do_GET(self):
+        public_key = self.server.signing_key.public_key()
+        if self.path == "/certs":
+            pem = public_key.public_bytes(
+                serialization.Encoding.PEM, serialization.PublicFormat.SubjectPublicKeyInfo
+            )
+            self.send_json({KEY_ID: pem.decode()})
+        elif self.path == "/keys":
+            jwk = jwt.algorithms.RSAAlgorithm.to_jwk(public_key, as_dict=True)
+            self.send_json({"keys": [{**jwk, "kid": KEY_ID, "use": "sig"}]})
+        else:
+            self.send_error(503)
+
+    def do_POST(self):
+        body = self.rfile.read(int(self.headers["Content-Length"])).decode()
+        self.server.posted_forms.append((self.path, dict(parse_qsl(body))))
+        self.send_json({"refresh_token": "apple-refresh-token"})
+
+    def send_json(self, body):
+        self.send_response(200)
+        self.end_headers()
+        self.wfile.write(json.dumps(body).encode())

@@ -1,0 +1,15 @@
+"""The production settings, pointed at the local PostgreSQL and Redis."""
+
+import os
+
+os.environ.setdefault("DATABASE_URL", "postgres://localhost/denlight_dev")
+os.environ.setdefault("REDIS_URL", "redis://localhost:6379")
+os.environ["SECRET_KEY"] = "a-secret-key-that-only-the-test-suite-uses-0123456789"
+os.environ["PUBLIC_ORIGIN"] = "http://testserver"
+# The process id isolates simultaneous test runs.
+os.environ["REDIS_KEY_PREFIX"] = f"denlight-test-{os.getpid()}"
+
+from denlight.config.settings import *  # noqa: F403
+from denlight.config.settings import DATABASES
+
+DATABASES["default"]["TEST"] = {"NAME": f"denlight_test_{os.getpid()}"}
