@@ -1,0 +1,7 @@
+module.exports = {
+  bracketSameLine: true,
+  printWidth: 100,
+  semi: false,
+  singleQuote: true,
+  trailingComma: 'all',
+}

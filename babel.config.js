@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: ['react-native-worklets/plugin'],
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+}

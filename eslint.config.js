@@ -1,0 +1,57 @@
+const reactNativeConfig = require('@react-native/eslint-config/flat')
+const importPlugin = require('eslint-plugin-import')
+const importSortPlugin = require('eslint-plugin-simple-import-sort')
+
+// Each layer imports only from the layers after it.
+const LAYERS = ['navigation', 'screens', 'components', 'redux', 'api', 'global', 'domain']
+
+const layerZones = LAYERS.map((layer, index) => ({
+  target: `src/${layer}`,
+  from: [...LAYERS.slice(0, index), 'native', 'App.tsx'].map((name) => `src/${name}`),
+}))
+
+module.exports = [
+  { ignores: ['android/', 'ios/', 'out/', 'server/', 'src/generated/'] },
+  ...reactNativeConfig,
+  {
+    files: ['**/*.{js,ts,tsx}'],
+    plugins: { import: importPlugin, 'simple-import-sort': importSortPlugin },
+    settings: { 'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } } },
+    rules: {
+      'import/no-duplicates': 'error',
+      'prefer-const': 'error',
+      'react/jsx-sort-props': 'error',
+      'simple-import-sort/imports': 'error',
+    },
+  },
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['index.js', 'src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, { target: '.', from: ['benchmarks', 'dev', 'test'] }] },
+      ],
+      'no-console': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'Import lucide-react-native/icons/<name>; the barrel adds 1.6 MB.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/domain/**/*.ts'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-*', '@reduxjs/*', 'axios', 'i18next'] },
+      ],
+    },
+  },
+]
