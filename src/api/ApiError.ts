@@ -1,0 +1,26 @@
+import { i18n } from '../global/translations/i18n'
+
+/** A failed request. `code` is the server's error code, or 'network' or 'timeout'. */
+export class ApiError extends Error {
+  readonly code: string
+  /** Undefined when no response arrived. */
+  readonly status: number | undefined
+
+  constructor(code: string, message: string, status?: number) {
+    super(message)
+    this.name = 'ApiError'
+    this.code = code
+    this.status = status
+  }
+}
+
+export function hasStatus(error: unknown, ...statuses: number[]): error is ApiError {
+  return error instanceof ApiError && statuses.some((status) => status === error.status)
+}
+
+/** Returns the user's wording for an error, from the `errors` translations. */
+export function getErrorMessage(error: unknown): string {
+  const messages: Record<string, string> = i18n.t('errors', { returnObjects: true })
+  const message = error instanceof ApiError ? messages[error.code] : undefined
+  return message ?? i18n.t('errors.unknown')
+}

@@ -1,0 +1,60 @@
+import axios, { AxiosError, type AxiosInstance } from 'axios'
+
+import type { Error as ErrorBody } from '../generated/api'
+import type { Services } from '../global/services/Services'
+import { ApiError } from './ApiError'
+
+export type HttpClient = AxiosInstance
+
+type Options = {
+  adapter: Services['httpAdapter']
+  baseUrl: string
+  getToken: () => Promise<string | null>
+  /** Called after each request, with its error or with null on success. */
+  onSettled?: (error: ApiError | null) => void
+}
+
+export const REQUEST_TIMEOUT_MS = 15_000
+
+/** Creates the API's axios instance, which sends the bearer token and rejects with ApiError. */
+export function createHttpClient({ adapter, baseUrl, getToken, onSettled }: Options): HttpClient {
+  const client = axios.create({
+    adapter,
+    // The bearer token must never reach another host.
+    allowAbsoluteUrls: false,
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  })
+  client.interceptors.request.use(async (config) => {
+    const token = await getToken()
+    if (token) {
+      // axios leaves a header that a request set to false unset.
+      config.headers.set('Authorization', `Bearer ${token}`)
+    }
+    return config
+  })
+  client.interceptors.response.use(
+    (response) => {
+      onSettled?.(null)
+      return response
+    },
+    (error: unknown) => {
+      if (!axios.isAxiosError<ErrorBody>(error) || error.code === AxiosError.ERR_CANCELED) {
+        throw error
+      }
+      const apiError = convertToApiError(error)
+      onSettled?.(apiError)
+      throw apiError
+    },
+  )
+  return client
+}
+
+function convertToApiError({ code, message, response }: AxiosError<ErrorBody | null>): ApiError {
+  if (!response) {
+    return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network', message)
+  }
+  const { data, status } = response
+  return new ApiError(data?.code ?? 'server_error', data?.message ?? message, status)
+}

@@ -1,0 +1,26 @@
+import type { Meeting } from '../../generated/api'
+import { sortBy } from '../collections'
+import type { LocalDate } from '../time/localTime'
+
+export type MeetingStatus = 'done' | 'draft' | 'published'
+export type MeetingDetails = Pick<Meeting, 'date' | 'eventId' | 'startTime' | 'title'>
+
+export function getMeetingStatus(meeting: Meeting): MeetingStatus {
+  if (meeting.completedAt) {
+    return 'done'
+  }
+  return meeting.publishedAt ? 'published' : 'draft'
+}
+
+export function isUpcomingMeeting(meeting: Meeting, today: LocalDate): boolean {
+  return meeting.date >= today && !meeting.completedAt
+}
+
+export function sortMeetings(meetings: readonly Meeting[]): Meeting[] {
+  return sortBy(
+    meetings,
+    (meeting) => meeting.date,
+    (meeting) => meeting.startTime,
+    (meeting) => meeting.id,
+  )
+}

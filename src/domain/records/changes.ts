@@ -1,0 +1,74 @@
+import isEqual from 'fast-deep-equal'
+
+import type { BaseTextRequest, ChangeRequest, RecordType } from '../../generated/api'
+import { REFERENCES } from './references'
+import { findRecords, type Tables } from './tables'
+import type { AnyRecord, RecordOf, TypedRecord } from './types'
+
+export type Change = ChangeRequest
+
+/** The fields whose concurrent edits the server rejects instead of overwriting. */
+export const TEXT_FIELDS = ['notes', 'familyDetails'] as const
+export type TextField = (typeof TEXT_FIELDS)[number]
+
+/** `restoresDeleted` is for ids derived from content, which recur after a delete. */
+export function buildCreate<Type extends RecordType>(
+  recordType: Type,
+  record: RecordOf<Type>,
+  options: { restoresDeleted?: boolean } = {},
+): Change {
+  const { id, ...values } = record as AnyRecord
+  return { operation: 'create', recordType, recordId: id, values, ...options }
+}
+
+/** `shownRecord` is the record as the user saw it before the edit. Equal values are omitted. */
+export function buildUpdate<Type extends RecordType>(
+  recordType: Type,
+  shownRecord: RecordOf<Type>,
+  newValues: Partial<RecordOf<Type>>,
+): Change {
+  const record: AnyRecord = shownRecord
+  const values = Object.fromEntries(
+    Object.entries(newValues).filter(([field, value]) => !isEqual(value, record[field])),
+  )
+  const baseText = pickText(record, (field) => field in values)
+  return { operation: 'update', recordType, recordId: record.id, values, baseText }
+}
+
+/** Lists the record's descendants too, so the server can refuse to delete unseen work. */
+export function buildDelete(tables: Tables, recordType: RecordType, record: AnyRecord): Change {
+  const children = listDescendants(tables, { recordType, record }).map((child) => ({
+    recordType: child.recordType,
+    recordId: child.record.id,
+    baseText: pickText(child.record),
+  }))
+  const baseText = pickText(record)
+  return { operation: 'delete', recordType, recordId: record.id, baseText, children }
+}
+
+export function isEmptyUpdate(change: Change): boolean {
+  return change.operation === 'update' && Object.keys(change.values ?? {}).length === 0
+}
+
+export function isSameRecord(left: Change, right: Change): boolean {
+  return left.recordType === right.recordType && left.recordId === right.recordId
+}
+
+export function pickText(
+  values: Record<string, unknown>,
+  includesField: (field: TextField) => boolean = () => true,
+): BaseTextRequest {
+  const fields = TEXT_FIELDS.filter((field) => field in values && includesField(field))
+  return Object.fromEntries(fields.map((field) => [field, values[field]]))
+}
+
+function listDescendants(tables: Tables, parent: TypedRecord): TypedRecord[] {
+  return REFERENCES.filter(({ to, onDelete }) => to === parent.recordType && onDelete === 'cascade')
+    .flatMap(({ from, field }) =>
+      findRecords(tables, from, field, parent.record.id).map((record) => ({
+        recordType: from,
+        record,
+      })),
+    )
+    .flatMap((child) => [child, ...listDescendants(tables, child)])
+}

@@ -1,0 +1,44 @@
+import { buildMeeting } from '../../../test/support/records'
+import { buildCreate, buildUpdate } from '../records/changes'
+import { calculateBatchSize, enqueueChanges } from './outbox'
+import { EMPTY_REPLICA } from './replica'
+
+const meeting = buildMeeting({ notes: 'A' })
+const firstEdit = buildUpdate('meeting', meeting, { notes: 'AB' })
+const secondEdit = buildUpdate('meeting', { ...meeting, notes: 'AB' }, { notes: 'ABC' })
+
+test('merged updates keep the earliest base text', () => {
+  const { outbox } = enqueueChanges(EMPTY_REPLICA, [firstEdit, secondEdit])
+
+  expect(outbox).toMatchObject([{ values: { notes: 'ABC' }, baseText: { notes: 'A' } }])
+})
+
+test('an update does not merge into a batch', () => {
+  const replica = { ...EMPTY_REPLICA, outbox: [firstEdit], batch: { id: 'batch', size: 1 } }
+
+  expect(enqueueChanges(replica, [secondEdit]).outbox).toEqual([firstEdit, secondEdit])
+})
+
+test('unpublishing cancels an unsent publish', () => {
+  const publishedAt = '2027-01-08T12:00:00.000Z'
+
+  const { outbox } = enqueueChanges(EMPTY_REPLICA, [
+    buildUpdate('meeting', meeting, { publishedAt }),
+    buildCreate('meeting', buildMeeting()),
+    buildUpdate('meeting', { ...meeting, publishedAt }, { publishedAt: null }),
+  ])
+
+  expect(JSON.stringify(outbox)).not.toContain(publishedAt)
+})
+
+test('a batch holds at most 500 changes', () => {
+  expect(calculateBatchSize(Array(501).fill(firstEdit))).toBe(500)
+})
+
+test('a batch holds at most 1 MB', () => {
+  const outbox = Array(500).fill(buildUpdate('meeting', meeting, { notes: '語'.repeat(10_000) }))
+
+  const batch = outbox.slice(0, calculateBatchSize(outbox))
+
+  expect(new TextEncoder().encode(JSON.stringify(batch)).length).toBeLessThan(1_000_000)
+})

@@ -1,0 +1,100 @@
+import type { CreateAxiosDefaults } from 'axios'
+import type { ComponentType } from 'react'
+
+import type { CueKind } from '../../domain/live/liveRun'
+import type { Provider, SessionInputRequest } from '../../generated/api'
+
+export type Unsubscribe = () => void
+
+export type KeyValueStorage = {
+  getAllKeys: () => Promise<string[]>
+  getMany: (keys: string[]) => Promise<Record<string, string | null>>
+  /** Writes all entries in one transaction. */
+  setMany: (entries: Record<string, string>) => Promise<void>
+  removeMany: (keys: string[]) => Promise<void>
+}
+
+export type TokenStorage = {
+  readToken: () => Promise<string | null>
+  writeToken: (token: string) => Promise<void>
+  deleteToken: () => Promise<void>
+}
+
+export type SocketHandlers = {
+  onOpen: () => void
+  onMessage: (frame: string) => void
+  onClose: (code: number | undefined) => void
+}
+export type SocketConnection = { send: (frame: string) => void; close: () => void }
+export type SocketFactory = (
+  url: string,
+  token: string,
+  handlers: SocketHandlers,
+) => SocketConnection
+
+export type IdentityService = {
+  /** Resolves to null if the user cancels. */
+  requestCredential: (provider: Provider) => Promise<SessionInputRequest | null>
+}
+
+export type NetworkService = {
+  /** Calls `listener` with the current status, and again on each change. */
+  watchConnection: (listener: (isConnected: boolean) => void) => Unsubscribe
+}
+
+export type CueNotification = { kind: CueKind; title: string; body: string; dueAt: number }
+
+export type CueService = {
+  playSound: (kind: CueKind) => void
+  playVibration: (kind: CueKind) => void
+  /** Replaces the cues that are scheduled as local notifications. */
+  scheduleNotifications: (cues: CueNotification[], options: { hasSound: boolean }) => Promise<void>
+}
+
+export type NotificationPermission = 'denied' | 'granted' | 'undetermined'
+
+export type NotificationPermissionService = {
+  getPermission: () => Promise<NotificationPermission>
+  requestPermission: () => Promise<NotificationPermission>
+}
+
+export type ShareService = {
+  shareText: (text: string) => Promise<void>
+  shareFile: (file: { name: string; mimeType: string; text: string }) => Promise<void>
+}
+
+export type FilePickResult =
+  | { status: 'picked'; name: string; bytes: Uint8Array }
+  | { status: 'canceled' }
+  | { status: 'tooLarge' }
+
+export type DateTimePickerProps = {
+  mode: 'date' | 'time'
+  label: string
+  /** A LocalDate or a ClockTime, according to `mode`. */
+  value: string
+  onChange: (value: string) => void
+  /** Called when a picker that is a dialog closes. An inline picker stays until unmounted. */
+  onClose: () => void
+}
+
+/** Everything that differs between a phone, the browser preview and a test. */
+export type Services = {
+  apiBaseUrl: string
+  appLinkOrigin: string
+  clipboard: { copyText: (text: string) => void }
+  cues: CueService
+  DateTimePicker: ComponentType<DateTimePickerProps>
+  /** Leaves no copy of the picked file on the device. */
+  filePicker: { pickFile: (options: { maxBytes: number }) => Promise<FilePickResult> }
+  httpAdapter: CreateAxiosDefaults['adapter']
+  identity: IdentityService
+  keepAwake: { setKeepAwake: (isActive: boolean) => void }
+  locale: { getTimeZone: () => string; uses24HourClock: () => boolean }
+  network: NetworkService
+  notificationPermission: NotificationPermissionService
+  openSocket: SocketFactory
+  share: ShareService
+  storage: KeyValueStorage
+  tokenStorage: TokenStorage
+}

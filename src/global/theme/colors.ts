@@ -1,0 +1,88 @@
+export const LIGHT_COLORS = {
+  header: '#14294B',
+  onHeader: '#FFFFFF',
+  onHeaderMuted: '#B9C7E0',
+  headerControl: '#3D5A88',
+  background: '#F5F4F0',
+  surface: '#FFFFFF',
+  surfaceMuted: '#ECEBE6',
+  divider: '#E4E2DB',
+  outline: '#838B99',
+  scrim: 'rgba(10, 16, 29, 0.6)',
+  text: '#16202E',
+  textMuted: '#566173',
+  primary: '#1D4A9C',
+  onPrimary: '#FFFFFF',
+  primaryTint: '#E5ECF9',
+  accent: '#F8BE36',
+  onAccent: '#14294B',
+  neutral: '#566173',
+  neutralTint: '#ECEBE6',
+  success: '#226E36',
+  successTint: '#E2F2E5',
+  warning: '#8A5200',
+  warningTint: '#FDF0D2',
+  danger: '#B42323',
+  dangerTint: '#FBE6E4',
+  teal: '#0B6E72',
+  tealTint: '#DDF1F0',
+  purple: '#6639B0',
+  purpleTint: '#EEE7FA',
+  orange: '#A8440A',
+  orangeTint: '#FCE9DA',
+  pink: '#A62F5C',
+  pinkTint: '#FAE4EC',
+}
+
+export type Colors = typeof LIGHT_COLORS
+export type ColorName = keyof Colors
+
+export const DARK_COLORS: Colors = {
+  header: '#0F1B33',
+  onHeader: '#FFFFFF',
+  onHeaderMuted: '#B9C7E0',
+  headerControl: '#3D5A88',
+  background: '#0A101D',
+  surface: '#1B263D',
+  surfaceMuted: '#28354F',
+  divider: '#2C3955',
+  outline: '#72809B',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  text: '#F1F4F9',
+  textMuted: '#A3AFC4',
+  primary: '#92B6FF',
+  onPrimary: '#0B1220',
+  primaryTint: '#243A66',
+  accent: '#F8BE36',
+  onAccent: '#14294B',
+  neutral: '#A3AFC4',
+  neutralTint: '#28354F',
+  success: '#7FD696',
+  successTint: '#173627',
+  warning: '#F6C863',
+  warningTint: '#3B3016',
+  danger: '#FF9A90',
+  dangerTint: '#45201F',
+  teal: '#6FD6D3',
+  tealTint: '#12373E',
+  purple: '#C3A6FF',
+  purpleTint: '#2F2755',
+  orange: '#FFAE78',
+  orangeTint: '#42291C',
+  pink: '#FF9DBF',
+  pinkTint: '#432137',
+}
+
+/** A color that has a matching `<tone>Tint` background. */
+export type Tone =
+  'danger' | 'neutral' | 'orange' | 'pink' | 'primary' | 'purple' | 'success' | 'teal' | 'warning'
+
+/** Colors of the logo and the campsite, the same in both schemes. */
+export const ILLUSTRATION_COLORS = {
+  star: '#FFFFFF',
+  mountain: '#1B3561',
+  ground: '#234377',
+  tentFront: '#EEF2FA',
+  tentSide: '#9FB2D4',
+  light: '#F8BE36',
+}

@@ -1,0 +1,30 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper'
+
+import type { AppTheme } from './theme'
+import { FONTS } from './typography'
+
+export function createPaperTheme({ colors, isDark }: AppTheme): MD3Theme {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme
+  return {
+    ...baseTheme,
+    colors: {
+      ...baseTheme.colors,
+      background: colors.background,
+      error: colors.danger,
+      inverseOnSurface: colors.onHeader,
+      inversePrimary: colors.accent,
+      inverseSurface: isDark ? colors.surfaceMuted : colors.header,
+      onPrimary: colors.onPrimary,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.textMuted,
+      outline: colors.outline,
+      outlineVariant: colors.divider,
+      primary: colors.primary,
+      surface: colors.surface,
+      surfaceVariant: colors.surfaceMuted,
+    },
+    fonts: configureFonts({
+      config: { fontFamily: FONTS.medium, fontWeight: 'normal', letterSpacing: 0 },
+    }),
+  }
+}

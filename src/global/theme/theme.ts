@@ -1,0 +1,19 @@
+import { createContext, useContext, useMemo } from 'react'
+
+import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors'
+
+export type AppTheme = { colors: Colors; isDark: boolean }
+
+export const LIGHT_THEME: AppTheme = { colors: LIGHT_COLORS, isDark: false }
+export const DARK_THEME: AppTheme = { colors: DARK_COLORS, isDark: true }
+
+export const AppThemeContext = createContext(LIGHT_THEME)
+
+export function useAppTheme(): AppTheme {
+  return useContext(AppThemeContext)
+}
+
+export function useThemedStyles<Styles>(createStyles: (theme: AppTheme) => Styles): Styles {
+  const theme = useAppTheme()
+  return useMemo(() => createStyles(theme), [createStyles, theme])
+}

@@ -1,0 +1,37 @@
+import type { TextStyle } from 'react-native'
+
+export const FONTS = {
+  heading: 'Montserrat-Bold',
+  subheading: 'Montserrat-SemiBold',
+  body: 'Roboto-Regular',
+  italic: 'Roboto-Italic',
+  medium: 'Roboto-Medium',
+}
+
+export const TYPOGRAPHY = {
+  countdown: {
+    fontFamily: FONTS.heading,
+    fontSize: 72,
+    lineHeight: 80,
+    fontVariant: ['tabular-nums'],
+  },
+  brand: { fontFamily: FONTS.heading, fontSize: 36, lineHeight: 44 },
+  display: { fontFamily: FONTS.heading, fontSize: 26, lineHeight: 32 },
+  headline: { fontFamily: FONTS.heading, fontSize: 22, lineHeight: 28 },
+  title: { fontFamily: FONTS.heading, fontSize: 18, lineHeight: 24 },
+  itemTitle: { fontFamily: FONTS.subheading, fontSize: 15, lineHeight: 20 },
+  script: { fontFamily: FONTS.body, fontSize: 18, lineHeight: 27 },
+  body: { fontFamily: FONTS.body, fontSize: 16, lineHeight: 23 },
+  detail: { fontFamily: FONTS.body, fontSize: 14, lineHeight: 19 },
+  control: { fontFamily: FONTS.medium, fontSize: 14, lineHeight: 19 },
+  label: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
+  overline: {
+    fontFamily: FONTS.medium,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
+} satisfies Record<string, TextStyle>
+
+export type TextVariant = keyof typeof TYPOGRAPHY

@@ -1,0 +1,31 @@
+import { createInstance } from 'i18next'
+import { initReactI18next } from 'react-i18next'
+
+import account from './en/account.json'
+import common from './en/common.json'
+import errors from './en/errors.json'
+import family from './en/family.json'
+import home from './en/home.json'
+import live from './en/live.json'
+import meetings from './en/meetings.json'
+import packs from './en/packs.json'
+import settings from './en/settings.json'
+import sync from './en/sync.json'
+
+const en = { account, common, errors, family, home, live, meetings, packs, settings, sync }
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en }
+  }
+}
+
+export const i18n = createInstance()
+
+i18n.use(initReactI18next).init({
+  initAsync: false,
+  // React Native renders text verbatim. Code that builds HTML escapes its own values.
+  interpolation: { escapeValue: false },
+  lng: 'en',
+  resources: { en: { translation: en } },
+})

@@ -1,0 +1,69 @@
+import { ApiError } from '../api/ApiError'
+import { calculateBackoffMs } from '../api/backoff'
+
+type Task = () => Promise<void>
+
+type TaskQueue = {
+  lastRun: Promise<void>
+  hasWaitingRun: boolean
+  failureCount: number
+  retryTimer?: ReturnType<typeof setTimeout>
+}
+
+/**
+ * Runs background requests. Tasks with one key never overlap, calls made during a run collapse into
+ * one more run, and a task that fails for a temporary reason is retried with backoff.
+ */
+export class TaskRunner {
+  private readonly queues = new Map<string, TaskQueue>()
+  private isStopped = false
+
+  /** Resolves after a run that began after this call. An ApiError does not reject it. */
+  runTask(key: string, task: Task): Promise<void> {
+    const queue = this.queues.get(key) ?? {
+      lastRun: Promise.resolve(),
+      hasWaitingRun: false,
+      failureCount: 0,
+    }
+    this.queues.set(key, queue)
+    if (!queue.hasWaitingRun) {
+      queue.hasWaitingRun = true
+      queue.lastRun = Promise.allSettled([queue.lastRun]).then(() =>
+        this.executeTask(key, task, queue),
+      )
+    }
+    return queue.lastRun
+  }
+
+  stopTasks(): void {
+    this.isStopped = true
+    this.queues.forEach(({ retryTimer }) => clearTimeout(retryTimer))
+  }
+
+  private async executeTask(key: string, task: Task, queue: TaskQueue): Promise<void> {
+    queue.hasWaitingRun = false
+    clearTimeout(queue.retryTimer)
+    if (this.isStopped) {
+      return
+    }
+    try {
+      await task()
+      queue.failureCount = 0
+    } catch (error) {
+      if (!(error instanceof ApiError)) {
+        throw error
+      }
+      if (isTemporary(error) && !this.isStopped) {
+        queue.retryTimer = setTimeout(
+          () => this.runTask(key, task),
+          calculateBackoffMs(queue.failureCount),
+        )
+        queue.failureCount += 1
+      }
+    }
+  }
+}
+
+function isTemporary({ status }: ApiError): boolean {
+  return status === undefined || status === 429 || status >= 500
+}

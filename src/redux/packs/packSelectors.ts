@@ -1,0 +1,33 @@
+import type { Membership } from '../../generated/api'
+import type { PackProfile } from '../settings/settingsSlice'
+import type { RootState } from '../types'
+
+export function selectMemberships(state: RootState): Membership[] {
+  return state.packs.memberships
+}
+
+export function selectActivePackId(state: RootState): string | null {
+  return state.packs.activePackId
+}
+
+export function selectMembership(state: RootState, packId: string | null): Membership | undefined {
+  return selectMemberships(state).find(({ pack }) => pack.id === packId)
+}
+
+export function selectActiveMembership(state: RootState): Membership | undefined {
+  return selectMembership(state, selectActivePackId(state))
+}
+
+/** False for leaders, co-leaders, and anyone working with this phone's own records. */
+export function selectIsParent(state: RootState): boolean {
+  return selectActiveMembership(state)?.role === 'parent'
+}
+
+/** The active pack, or the local profile when there is none. */
+export function selectPackProfile(state: RootState): PackProfile {
+  return selectActiveMembership(state)?.pack ?? state.settings.localProfile
+}
+
+export function selectTimeZone(state: RootState): string {
+  return selectPackProfile(state).timeZone
+}

@@ -1,0 +1,100 @@
+import { createMemoryStorage } from '../../../dev/standIns/memoryStorage'
+import { buildMeeting } from '../../../test/support/records'
+import { createTestServices } from '../../../test/support/testServices'
+import { flushStore, openTestStore } from '../../../test/support/testStore'
+import { buildCreate, buildUpdate } from '../../domain/records/changes'
+import { selectRecords } from '../planning/planningSelectors'
+import { saveChanges } from '../planning/planningThunks'
+
+const meeting = buildMeeting()
+
+async function storeMeetings(meetings = [meeting]) {
+  const storage = createMemoryStorage()
+  const services = createTestServices({ storage })
+  const store = await openTestStore(services)
+  store.dispatch(saveChanges(meetings.map((record) => buildCreate('meeting', record))))
+  await flushStore(store)
+  return { services, storage, store }
+}
+
+async function expectFailedOpenToWriteNothing(services) {
+  const valuesBefore = new Map(services.storage.values)
+
+  await expect(openTestStore(services)).rejects.toThrow('could not be read')
+  await jest.advanceTimersByTimeAsync(60_000)
+
+  expect(services.storage.values).toEqual(valuesBefore)
+}
+
+beforeEach(() => jest.useFakeTimers())
+
+test('records survive a restart', async () => {
+  const { services } = await storeMeetings()
+
+  expect(selectRecords((await openTestStore(services)).getState(), 'meeting')).toEqual([meeting])
+})
+
+test('a failed read leaves the stored data intact', async () => {
+  const { services, storage } = await storeMeetings()
+  jest.spyOn(storage, 'getMany').mockRejectedValueOnce(new Error('I/O error'))
+
+  await expectFailedOpenToWriteNothing(services)
+})
+
+test('a corrupt value leaves the stored data intact', async () => {
+  const { services, storage } = await storeMeetings()
+  storage.values.set('state/settings', '{"appearance":')
+
+  await expectFailedOpenToWriteNothing(services)
+})
+
+test('state from a newer version is left intact', async () => {
+  const { services, storage } = await storeMeetings()
+  storage.values.set('state/_persist', '{"version":999,"rehydrated":true}')
+  // redux-persist logs a rejected migration outside production.
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {})
+
+  await expectFailedOpenToWriteNothing(services)
+})
+
+test('a slow read is awaited instead of being treated as empty', async () => {
+  const { services, storage } = await storeMeetings()
+  const keys = await storage.getAllKeys()
+  jest
+    .spyOn(storage, 'getAllKeys')
+    .mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 60_000, keys)))
+
+  const opening = openTestStore(services)
+  await jest.advanceTimersByTimeAsync(60_000)
+
+  expect(selectRecords((await opening).getState(), 'meeting')).toEqual([meeting])
+})
+
+test('a failed write is reported, then retried', async () => {
+  const { services, storage, store } = await storeMeetings()
+  jest.spyOn(storage, 'setMany').mockRejectedValueOnce(new Error('Disk full'))
+
+  store.dispatch(saveChanges([buildUpdate('meeting', meeting, { title: 'Derby' })]))
+  await flushStore(store)
+  expect(store.getState().status.hasStorageWriteFailed).toBe(true)
+  await jest.advanceTimersByTimeAsync(5000)
+
+  expect(selectRecords((await openTestStore(services)).getState(), 'meeting')[0].title).toBe(
+    'Derby',
+  )
+})
+
+test('an edit rewrites one bucket', async () => {
+  const { storage, store } = await storeMeetings([
+    meeting,
+    ...Array.from({ length: 200 }, () => buildMeeting()),
+  ])
+  const setMany = jest.spyOn(storage, 'setMany')
+
+  store.dispatch(saveChanges([buildUpdate('meeting', meeting, { title: 'Derby' })]))
+  await flushStore(store)
+
+  expect(setMany.mock.calls.flatMap(([entries]) => Object.keys(entries))).toEqual([
+    expect.stringMatching(/meeting\/\d+$/),
+  ])
+})

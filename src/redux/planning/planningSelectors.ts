@@ -1,0 +1,85 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit'
+
+import { sumBy } from '../../domain/collections'
+import { RANK_DENS, sortDens } from '../../domain/dens'
+import { applyChanges } from '../../domain/records/applyChanges'
+import { findRecords, getRecord, listRecords, type Tables } from '../../domain/records/tables'
+import { RECORD_TYPES, type RecordOf } from '../../domain/records/types'
+import { EMPTY_REPLICA, getVisibleTables, type Replica } from '../../domain/sync/replica'
+import type { RecordType } from '../../generated/api'
+import { selectActivePackId } from '../packs/packSelectors'
+import type { RootState } from '../types'
+
+/** The active pack's records, or this phone's own, with every unsent edit applied. */
+export const selectTables = createSelector(
+  [(state: RootState) => state.planning, selectActivePackId],
+  ({ localTables, replicas, undoableEdit }, packId): Tables => {
+    const tables =
+      packId === null ? localTables : getVisibleTables(replicas[packId] ?? EMPTY_REPLICA)
+    return undoableEdit?.packId === packId ? applyChanges(tables, undoableEdit.changes) : tables
+  },
+  { memoize: lruMemoize },
+)
+
+export function selectRecord<Type extends RecordType>(
+  state: RootState,
+  recordType: Type,
+  id: string | null | undefined,
+): RecordOf<Type> | undefined {
+  return id ? getRecord(selectTables(state), recordType, id) : undefined
+}
+
+/** Returns the same array until a record of this type changes. */
+export function selectRecords<Type extends RecordType>(
+  state: RootState,
+  recordType: Type,
+): readonly RecordOf<Type>[] {
+  return listRecords(selectTables(state), recordType)
+}
+
+/** An indexed lookup. It returns a new array on each call, so use it with useShallowSelector. */
+export function selectRecordsBy<Type extends RecordType>(
+  state: RootState,
+  recordType: Type,
+  field: keyof RecordOf<Type> & string,
+  value: string,
+): RecordOf<Type>[] {
+  return findRecords(selectTables(state), recordType, field, value)
+}
+
+/** The six ranks, then every other den name in use. */
+export const selectDenChoices = createSelector(
+  [
+    (state: RootState) => selectRecords(state, 'scout'),
+    (state: RootState) => selectRecords(state, 'event'),
+  ],
+  (scouts, events) => {
+    const usedDens = [...scouts.map(({ den }) => den), ...events.flatMap(({ dens }) => dens)]
+    return sortDens([...RANK_DENS, ...usedDens.filter(Boolean)])
+  },
+)
+
+export function selectLocalRecordCount(state: RootState): number {
+  return sumBy(RECORD_TYPES, (type) => listRecords(state.planning.localTables, type).length)
+}
+
+/** Counts the unsent changes of all packs. */
+export function selectUnsentCount(state: RootState): number {
+  return sumBy(Object.values(state.planning.replicas), ({ outbox }) => outbox.length)
+}
+
+export function selectHasUnsentChanges(state: RootState, recordIds: readonly string[]): boolean {
+  return (
+    selectActiveReplica(state)?.outbox.some(({ recordId }) => recordIds.includes(recordId)) ?? false
+  )
+}
+
+/** True until a led pack's records have been downloaded for the first time. */
+export function selectIsFirstPullPending(state: RootState): boolean {
+  return selectActiveReplica(state)?.syncEpoch === null
+}
+
+function selectActiveReplica(state: RootState): Replica | undefined {
+  const packId = selectActivePackId(state)
+  return packId === null ? undefined : state.planning.replicas[packId]
+}

@@ -1,0 +1,54 @@
+import { isAnyOf } from '@reduxjs/toolkit'
+
+import { getProfile } from '../../api/accounts'
+import { appStarted, refreshRequested } from '../appActions'
+import { fetchMemberships } from '../packs/packThunks'
+import { socketConnectionChanged } from '../status/statusSlice'
+import type { AppThunk, RootState, StartListening } from '../types'
+import { profileReceived, selectHasSession, signedIn } from './sessionSlice'
+
+/** Fetches the profile and memberships, then has every feature refresh. Retries on failure. */
+export function refreshAccount(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { http, tasks }) =>
+    tasks.runTask('account', async () => {
+      if (selectHasSession(getState())) {
+        dispatch(profileReceived(await getProfile(http)))
+        await dispatch(fetchMemberships())
+        dispatch(refreshRequested())
+      }
+    })
+}
+
+export function addSessionListeners(startListening: StartListening): void {
+  startListening({
+    predicate: (action, state, previousState) =>
+      isAnyOf(appStarted, signedIn)(action) ||
+      shouldConnect(state) !== shouldConnect(previousState),
+    effect: async (_action, { dispatch, extra, getState }) => {
+      const token = await extra.services.tokenStorage.readToken()
+      if (!shouldConnect(getState())) {
+        extra.socket.disconnect()
+        return
+      }
+      if (token) {
+        extra.socket.connect(token)
+      }
+      // This refresh serves networks that block WebSockets, and reports a missing token.
+      dispatch(refreshAccount())
+    },
+  })
+
+  startListening({
+    actionCreator: socketConnectionChanged,
+    effect: ({ payload: isConnected }, { dispatch }) => {
+      // Events published before the socket subscribed were not delivered.
+      if (isConnected) {
+        dispatch(refreshAccount())
+      }
+    },
+  })
+}
+
+function shouldConnect(state: RootState): boolean {
+  return selectHasSession(state) && state.status.hasNetwork && state.status.isForeground
+}

@@ -1,0 +1,51 @@
+import * as accountsApi from '../../api/accounts'
+import type { Provider } from '../../generated/api'
+import { signedOut } from '../appActions'
+import { fetchMemberships } from '../packs/packThunks'
+import type { AppThunk } from '../types'
+import { profileReceived, selectUser, signedIn } from './sessionSlice'
+
+/** Resolves to false if the user cancels the provider's dialog. */
+export function signIn(provider: Provider): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { flushState, http, services }) => {
+    const credential = await services.identity.requestCredential(provider)
+    if (!credential) {
+      return false
+    }
+    const { token, user } = await accountsApi.createSession(http, credential)
+    const previousUser = selectUser(getState())
+    if (previousUser && previousUser.id !== user.id) {
+      dispatch(signedOut())
+      // A restart must never find one user's data beside another user's token.
+      await flushState()
+    }
+    await services.tokenStorage.writeToken(token)
+    dispatch(signedIn(user))
+    // The sign-in stands if this fails; the next refresh fetches the memberships again.
+    await Promise.allSettled([dispatch(fetchMemberships())])
+    return true
+  }
+}
+
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http, services }) => {
+    // Signing out works offline too: the only copy of the token is deleted either way.
+    await Promise.allSettled([accountsApi.deleteSession(http)])
+    await services.tokenStorage.deleteToken()
+    dispatch(signedOut())
+  }
+}
+
+export function confirmAdult(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http }) => {
+    dispatch(profileReceived(await accountsApi.confirmAdult(http)))
+  }
+}
+
+export function saveDisplayName(displayName: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { http }) => {
+    if (displayName !== selectUser(getState())?.displayName) {
+      dispatch(profileReceived(await accountsApi.updateProfile(http, { displayName })))
+    }
+  }
+}

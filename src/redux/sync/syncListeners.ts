@@ -1,0 +1,49 @@
+import { isAnyOf } from '@reduxjs/toolkit'
+
+import { refreshRequested } from '../appActions'
+import { listenToPackTopic } from '../packs/packListeners'
+import { membershipsReceived } from '../packs/packsSlice'
+import {
+  editMade,
+  failureResolved,
+  localRecordsUploaded,
+  undoableEditMade,
+  undoExpired,
+} from '../planning/planningSlice'
+import type { StartListening } from '../types'
+import { syncPack } from './syncPack'
+
+const EDIT_DEBOUNCE_MS = 400
+
+export function addSyncListeners(startListening: StartListening): void {
+  listenToPackTopic(startListening, 'records', syncPack)
+
+  startListening({
+    matcher: isAnyOf(refreshRequested, membershipsReceived),
+    effect: (_action, { dispatch, getState }) => {
+      Object.keys(getState().planning.replicas).forEach((packId) => dispatch(syncPack(packId)))
+    },
+  })
+
+  startListening({
+    matcher: isAnyOf(
+      editMade,
+      failureResolved,
+      localRecordsUploaded,
+      undoableEditMade,
+      undoExpired,
+    ),
+    effect: async (_action, { cancelActiveListeners, delay, dispatch, getState }) => {
+      cancelActiveListeners()
+      // Timers do not run in the background.
+      if (getState().status.isForeground) {
+        await delay(EDIT_DEBOUNCE_MS)
+      }
+      for (const [packId, { outbox }] of Object.entries(getState().planning.replicas)) {
+        if (outbox.length > 0) {
+          dispatch(syncPack(packId))
+        }
+      }
+    },
+  })
+}
