@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import { calculateEndTime } from '../../domain/meetings/schedule'
+import { joinDetails } from '../../domain/text'
+import type { PublishedMeeting } from '../../generated/api'
+import { useClockFormat } from '../hooks/useClockFormat'
+import { useFormatDay } from '../hooks/useFormatDay'
+import AppText from '../kit/AppText'
+import Card from '../kit/Card'
+import Row from '../kit/Row'
+import TextPair from '../kit/TextPair'
+import TileDate from '../kit/TileDate'
+import BarTimeline from '../meetings/BarTimeline'
+
+type Props = { meeting: PublishedMeeting }
+
+export default function CardPublishedMeeting(props: Props): React.ReactElement {
+  const { blocks, date, id, startTime, title } = props.meeting
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { formatTimeRange } = useClockFormat()
+  const formatDay = useFormatDay()
+  const timeRange = formatTimeRange(startTime, calculateEndTime(startTime, blocks))
+  return (
+    <Card onPress={() => navigation.navigate('PublishedPlan', { meetingId: id })}>
+      <Row gap={12}>
+        <TileDate date={date} />
+        <TextPair detail={joinDetails(formatDay(date, startTime), timeRange)} title={title} />
+      </Row>
+      <BarTimeline blocks={blocks} />
+      <AppText align="right" color="primary" variant="control">
+        {t('family.seePlan')}
+      </AppText>
+    </Card>
+  )
+}

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { ILLUSTRATION_COLORS } from '../../global/theme/colors'
+import { useAppTheme } from '../../global/theme/theme'
+import { useAppSelector } from '../../redux/hooks'
+import { selectPackProfile } from '../../redux/packs/packSelectors'
+import { selectUser } from '../../redux/session/sessionSlice'
+import ImageCampsite, { CAMPSITE_ASPECT_RATIO } from '../brand/ImageCampsite'
+import AppText from '../kit/AppText'
+import Column from '../kit/Column'
+import { layoutStyles } from '../kit/layoutStyles'
+import Row from '../kit/Row'
+import ScreenHero from '../layout/ScreenHero'
+import ScreenScroll from '../layout/ScreenScroll'
+import { formatPackName } from '../packs/formatPackName'
+
+type Props = {
+  /** ButtonIcons beside the greeting. */
+  actions?: React.ReactNode
+  /** Straddles the illustration's lower edge. */
+  card?: React.ReactNode
+  children: React.ReactNode
+}
+
+/** The illustrated header and scrolling content of both Home screens. */
+export default function HomeLayout(props: Props): React.ReactElement {
+  const { actions, card, children } = props
+  const { t } = useTranslation()
+  const { colors } = useAppTheme()
+  const insets = useSafeAreaInsets()
+  const profile = useAppSelector(selectPackProfile)
+  const firstName = useAppSelector((state) => selectUser(state)?.displayName.split(' ')[0])
+  const illustration = (
+    <View style={styles.illustration}>
+      <ImageCampsite />
+    </View>
+  )
+  return (
+    <View style={layoutStyles.grow}>
+      <View style={{ backgroundColor: colors.header, height: insets.top }} />
+      <ScreenScroll contentContainerStyle={styles.content}>
+        <ScreenHero backdrop={illustration} card={card} edgeColor={ILLUSTRATION_COLORS.ground}>
+          <Row gap={0} style={styles.greeting}>
+            <Column gap={0} grows>
+              <AppText color="onHeaderMuted" numberOfLines={1} variant="detail">
+                {formatPackName(profile) || t('common.appName')}
+              </AppText>
+              <AppText color="onHeader" numberOfLines={1} role="heading" variant="display">
+                {firstName ? t('home.greeting', { name: firstName }) : t('home.anonymousGreeting')}
+              </AppText>
+            </Column>
+            {actions}
+          </Row>
+        </ScreenHero>
+        {children}
+      </ScreenScroll>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 8 },
+  greeting: { marginRight: -10, paddingBottom: 62, paddingTop: 18 },
+  illustration: {
+    aspectRatio: CAMPSITE_ASPECT_RATIO,
+    bottom: 0,
+    position: 'absolute',
+    width: '100%',
+  },
+})

@@ -1,0 +1,37 @@
+import { useRef, useState } from 'react'
+
+import { getErrorMessage } from '../../api/ApiError'
+
+type Request = {
+  errorMessage: string | undefined
+  isPending: boolean
+  clearError: () => void
+  /** Runs `task` unless one is running. A failure becomes `errorMessage`. */
+  runRequest: (task: () => Promise<unknown>) => Promise<void>
+}
+
+/** Tracks a request that the user started, for a spinner and an error message. */
+export function useRequest(): Request {
+  const [errorMessage, setErrorMessage] = useState<string>()
+  const [isPending, setIsPending] = useState(false)
+  const isRunningRef = useRef(false)
+
+  async function runRequest(task: () => Promise<unknown>): Promise<void> {
+    if (isRunningRef.current) {
+      return
+    }
+    isRunningRef.current = true
+    setErrorMessage(undefined)
+    setIsPending(true)
+    try {
+      await task()
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error))
+    } finally {
+      isRunningRef.current = false
+      setIsPending(false)
+    }
+  }
+
+  return { errorMessage, isPending, clearError: () => setErrorMessage(undefined), runRequest }
+}

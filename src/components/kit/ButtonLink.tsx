@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native'
+import { StyleSheet } from 'react-native'
+
+import type { ColorName } from '../../global/theme/colors'
+import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
+import { useAppTheme } from '../../global/theme/theme'
+import AppText from './AppText'
+import TouchArea from './TouchArea'
+
+type Props = {
+  accessibilityLabel?: string
+  color?: ColorName
+  icon?: LucideIcon
+  isDisabled?: boolean
+  label: string
+  onPress: () => void
+}
+
+export default function ButtonLink(props: Props): React.ReactElement {
+  const { accessibilityLabel, color = 'primary', icon: Glyph, isDisabled, label, onPress } = props
+  const { colors } = useAppTheme()
+  const textColor = isDisabled ? 'textMuted' : color
+  return (
+    <TouchArea
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.link}>
+      {Glyph && <Glyph color={colors[textColor]} size={18} />}
+      <AppText color={textColor} variant="control">
+        {label}
+      </AppText>
+    </TouchArea>
+  )
+}
+
+const styles = StyleSheet.create({
+  link: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 5,
+    minHeight: MIN_TOUCH_TARGET,
+    minWidth: MIN_TOUCH_TARGET,
+  },
+})

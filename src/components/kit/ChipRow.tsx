@@ -1,0 +1,29 @@
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { SCREEN_GUTTER } from '../../global/theme/metrics'
+
+type Props = { children: React.ReactNode; wraps?: boolean }
+
+/** Scrolls its chips from edge to edge of the screen, or wraps them onto more lines. */
+export default function ChipRow(props: Props): React.ReactElement {
+  const { children, wraps } = props
+  if (wraps) {
+    return <View style={styles.wrapped}>{children}</View>
+  }
+  return (
+    <ScrollView
+      contentContainerStyle={styles.content}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroll}>
+      {children}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', flexGrow: 1, gap: 8, paddingHorizontal: SCREEN_GUTTER },
+  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_GUTTER },
+  wrapped: { columnGap: 8, flexDirection: 'row', flexWrap: 'wrap' },
+})

@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native'
+
+import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
+import AppText from './AppText'
+import { layoutStyles } from './layoutStyles'
+import Row from './Row'
+
+type Props = {
+  /** Usually a ButtonLink. */
+  action?: React.ReactNode
+  title: string
+  /** `overline` is the small uppercase heading of a list group. */
+  variant?: 'overline' | 'title'
+}
+
+/** A heading that carries its own spacing: put its content directly below, with no gap. */
+export default function SectionTitle(props: Props): React.ReactElement {
+  const { action, title, variant = 'title' } = props
+  return (
+    <Row spreads style={styles.row}>
+      <AppText
+        color={variant === 'title' ? 'text' : 'textMuted'}
+        role="heading"
+        style={layoutStyles.shrink}
+        variant={variant}>
+        {title}
+      </AppText>
+      {action}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({ row: { minHeight: MIN_TOUCH_TARGET } })

@@ -1,0 +1,41 @@
+import { View } from 'react-native'
+
+import { sumBy } from '../../domain/collections'
+import type { Tone } from '../../global/theme/colors'
+import { useAppTheme } from '../../global/theme/theme'
+import AppText from './AppText'
+import { layoutStyles } from './layoutStyles'
+
+const NAME_TONES: Tone[] = ['primary', 'success', 'teal', 'pink', 'purple', 'orange']
+
+type Props = { name: string; size?: number; tone?: Tone }
+
+export default function TileInitials(props: Props): React.ReactElement {
+  const { name, size = 40, tone = getNameTone(name) } = props
+  const { colors } = useAppTheme()
+  const initials = name
+    .trim()
+    .split(/\s+/)
+    .slice(0, 2)
+    .map(([firstCharacter]) => firstCharacter)
+    .join('')
+  const circleStyle = {
+    backgroundColor: colors[`${tone}Tint`],
+    borderRadius: size,
+    minHeight: size,
+    minWidth: size,
+  }
+  return (
+    <View aria-hidden style={[layoutStyles.center, circleStyle]}>
+      <AppText color={tone} variant="itemTitle">
+        {initials.toUpperCase()}
+      </AppText>
+    </View>
+  )
+}
+
+/** Gives a name the same tone everywhere. */
+export function getNameTone(name: string): Tone {
+  const characterSum = sumBy([...name], (character) => character.charCodeAt(0))
+  return NAME_TONES[characterSum % NAME_TONES.length] ?? 'primary'
+}

@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native'
+
+import { useAppTheme } from '../../global/theme/theme'
+import AppText from '../kit/AppText'
+import { layoutStyles } from '../kit/layoutStyles'
+import Row from '../kit/Row'
+
+type Props = { icon: LucideIcon; text: string; trailingIcon?: LucideIcon }
+
+/** A line of detail under the title of a ScreenHero. */
+export default function HeroDetail(props: Props): React.ReactElement {
+  const { icon: LeadingIcon, text, trailingIcon: TrailingIcon } = props
+  const { colors } = useAppTheme()
+  return (
+    <Row gap={6}>
+      <LeadingIcon color={colors.onHeaderMuted} size={15} />
+      <AppText color="onHeaderMuted" style={layoutStyles.shrink} variant="detail">
+        {text}
+      </AppText>
+      {TrailingIcon && <TrailingIcon color={colors.onHeaderMuted} size={15} />}
+    </Row>
+  )
+}

@@ -1,0 +1,63 @@
+import Scissors from 'lucide-react-native/icons/scissors'
+import { useTranslation } from 'react-i18next'
+
+import { sumBy } from '../../domain/collections'
+import { applyCuts, proposeCuts } from '../../domain/live/catchUp'
+import type { LiveRun } from '../../domain/live/liveRun'
+import { addMinutes } from '../../domain/time/localTime'
+import type { Block } from '../../generated/api'
+import { useAppDispatch } from '../../redux/hooks'
+import { updateRun } from '../../redux/live/liveThunks'
+import { useClockFormat } from '../hooks/useClockFormat'
+import BannerNotice from '../kit/BannerNotice'
+import { useConfirm } from '../sheets/useConfirm'
+import { useProjection } from './useProjection'
+
+type Props = { blocks: readonly Block[]; run: LiveRun }
+
+export default function BannerCatchUp(props: Props): React.ReactElement | null {
+  const { blocks, run } = props
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const confirm = useConfirm()
+  const { formatShortTime } = useClockFormat()
+  const { endTime } = useProjection(run, blocks)
+  const cuts = proposeCuts(run, blocks, Date.now())
+  const [firstCut] = cuts
+  if (!firstCut) {
+    return null
+  }
+  const minutes = sumBy(cuts, (cut) => cut.minutes)
+  const time = formatShortTime(addMinutes(endTime, -minutes))
+
+  function confirmCuts(): Promise<boolean | undefined> {
+    const lines = cuts.map((cut) =>
+      t('live.catchUp.cut', { minutes: cut.minutes, title: cut.block.title }),
+    )
+    return confirm({
+      confirmLabel: t('live.catchUp.confirm'),
+      icon: Scissors,
+      message: [...lines, '', t('live.catchUp.scope')].join('\n'),
+      title: t('live.catchUp.title', { time }),
+    })
+  }
+
+  async function applyProposal(): Promise<void> {
+    // The banner already names a single cut.
+    if (cuts.length === 1 || (await confirmCuts())) {
+      dispatch(updateRun((currentRun) => applyCuts(currentRun, cuts)))
+    }
+  }
+
+  return (
+    <BannerNotice
+      action={{ label: t('live.catchUp.action'), onPress: applyProposal }}
+      message={t('live.catchUp.proposal', {
+        count: cuts.length,
+        minutes,
+        time,
+        title: firstCut.block.title,
+      })}
+    />
+  )
+}

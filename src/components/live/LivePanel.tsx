@@ -1,0 +1,47 @@
+import X from 'lucide-react-native/icons/x'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import type { LiveRun } from '../../domain/live/liveRun'
+import type { Block } from '../../generated/api'
+import { SCREEN_GUTTER } from '../../global/theme/metrics'
+import { useBackPress } from '../hooks/useBackPress'
+import AppText from '../kit/AppText'
+import ButtonIcon from '../kit/ButtonIcon'
+import { layoutStyles } from '../kit/layoutStyles'
+import Row from '../kit/Row'
+import ScreenScroll from '../layout/ScreenScroll'
+import TimerCompact from './TimerCompact'
+
+export type LivePanelName = 'script'
+
+type Props = { block: Block; onClose: () => void; panel: LivePanelName; run: LiveRun }
+
+/** Takes the ring's space, under a compact timer, so that the time and next block stay visible. */
+export default function LivePanel(props: Props): React.ReactElement {
+  const { block, onClose, panel, run } = props
+  const { t } = useTranslation()
+  useBackPress(onClose)
+  return (
+    <View style={layoutStyles.grow}>
+      <Row gap={12} style={styles.header}>
+        <TimerCompact block={block} run={run} />
+        <AppText numberOfLines={2} style={layoutStyles.grow} variant="itemTitle">
+          {block.title}
+        </AppText>
+        <ButtonIcon icon={X} label={t('live.backToTimer')} onPress={onClose} />
+      </Row>
+      {panel === 'script' && (
+        <ScreenScroll key={block.id}>
+          <AppText color={block.notes ? 'text' : 'textMuted'} variant="script">
+            {block.notes || t('live.noScript')}
+          </AppText>
+        </ScreenScroll>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: SCREEN_GUTTER, paddingRight: 10, paddingTop: 12 },
+})

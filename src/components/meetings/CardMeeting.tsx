@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native'
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { calculateTotalMinutes } from '../../domain/meetings/schedule'
+import { joinDetails } from '../../domain/text'
+import type { Meeting } from '../../generated/api'
+import { useClockFormat } from '../hooks/useClockFormat'
+import Card from '../kit/Card'
+import MeetingOverview from './MeetingOverview'
+import { useMeetingBlocks } from './useMeetingBlocks'
+
+type Props = { meeting: Meeting }
+
+export default memo(function CardMeeting(props: Props): React.ReactElement {
+  const { meeting } = props
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { formatTime } = useClockFormat()
+  const blocks = useMeetingBlocks(meeting.id)
+  const detail = joinDetails(
+    formatTime(meeting.startTime),
+    t('common.minutes', { count: calculateTotalMinutes(blocks) }),
+  )
+  return (
+    <Card onPress={() => navigation.navigate('MeetingEditor', { meetingId: meeting.id })}>
+      <MeetingOverview detail={detail} meeting={meeting} />
+    </Card>
+  )
+})

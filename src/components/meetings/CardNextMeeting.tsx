@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native'
+
+import { calculateEndTime } from '../../domain/meetings/schedule'
+import { joinDetails } from '../../domain/text'
+import type { Meeting } from '../../generated/api'
+import { useClockFormat } from '../hooks/useClockFormat'
+import { useFormatDay } from '../hooks/useFormatDay'
+import Card from '../kit/Card'
+import Row from '../kit/Row'
+import TouchArea from '../kit/TouchArea'
+import ButtonStartLive from '../live/ButtonStartLive'
+import MeetingOverview from './MeetingOverview'
+import { useMeetingBlocks } from './useMeetingBlocks'
+
+type Props = { meeting: Meeting }
+
+export default function CardNextMeeting(props: Props): React.ReactElement {
+  const { meeting } = props
+  const navigation = useNavigation()
+  const { formatTimeRange } = useClockFormat()
+  const formatDay = useFormatDay()
+  const blocks = useMeetingBlocks(meeting.id)
+  const { date, startTime } = meeting
+  const detail = joinDetails(
+    formatDay(date, startTime),
+    formatTimeRange(startTime, calculateEndTime(startTime, blocks)),
+  )
+  return (
+    <Card>
+      <TouchArea onPress={() => navigation.navigate('MeetingEditor', { meetingId: meeting.id })}>
+        <MeetingOverview detail={detail} meeting={meeting} />
+      </TouchArea>
+      <Row wraps>
+        <ButtonStartLive isCompact meeting={meeting} />
+      </Row>
+    </Card>
+  )
+}

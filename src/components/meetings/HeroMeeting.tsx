@@ -1,0 +1,80 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar'
+import Pencil from 'lucide-react-native/icons/pencil'
+import { useTranslation } from 'react-i18next'
+
+import type { MeetingDetails } from '../../domain/meetings/meeting'
+import { calculateEndTime, calculateTotalMinutes } from '../../domain/meetings/schedule'
+import { buildUpdate } from '../../domain/records/changes'
+import { joinDetails } from '../../domain/text'
+import { formatDate } from '../../domain/time/formatting'
+import type { Meeting } from '../../generated/api'
+import { useAppDispatch } from '../../redux/hooks'
+import { saveChanges } from '../../redux/planning/planningThunks'
+import { useClockFormat } from '../hooks/useClockFormat'
+import AppText from '../kit/AppText'
+import Card from '../kit/Card'
+import { layoutStyles } from '../kit/layoutStyles'
+import Row from '../kit/Row'
+import TouchArea from '../kit/TouchArea'
+import HeroDetail from '../layout/HeroDetail'
+import ScreenHero from '../layout/ScreenHero'
+import { useShowSheet } from '../sheets/useShowSheet'
+import TagUnsent from '../sync/TagUnsent'
+import BarTimeline from './BarTimeline'
+import ModalMeetingDetails from './ModalMeetingDetails'
+import TagMeetingStatus from './TagMeetingStatus'
+import { useMeetingBlocks } from './useMeetingBlocks'
+
+type Props = { meeting: Meeting }
+
+export default function HeroMeeting(props: Props): React.ReactElement {
+  const { meeting } = props
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const showSheet = useShowSheet()
+  const { formatTime } = useClockFormat()
+  const blocks = useMeetingBlocks(meeting.id)
+
+  async function editDetails(): Promise<void> {
+    const details = await showSheet<MeetingDetails>((close) => (
+      <ModalMeetingDetails details={meeting} isNew={false} onClose={close} />
+    ))
+    if (details) {
+      dispatch(saveChanges([buildUpdate('meeting', meeting, details)]))
+    }
+  }
+
+  const totalsCard = (
+    <Card isRaised>
+      <Row>
+        <Row style={layoutStyles.grow} wraps>
+          <AppText variant="title">
+            {t('common.minutes', { count: calculateTotalMinutes(blocks) })}
+          </AppText>
+          <AppText color="textMuted" variant="detail">
+            {t('meetings.editor.ends', {
+              time: formatTime(calculateEndTime(meeting.startTime, blocks)),
+            })}
+          </AppText>
+        </Row>
+        <TagMeetingStatus meeting={meeting} />
+      </Row>
+      <BarTimeline blocks={blocks} />
+      <TagUnsent recordIds={[meeting, ...blocks].map(({ id }) => id)} />
+    </Card>
+  )
+  return (
+    <ScreenHero card={totalsCard}>
+      <TouchArea accessibilityHint={t('meetings.details.edit')} onPress={editDetails}>
+        <AppText color="onHeader" variant="display">
+          {meeting.title}
+        </AppText>
+        <HeroDetail
+          icon={CalendarIcon}
+          text={joinDetails(formatDate(meeting.date), formatTime(meeting.startTime))}
+          trailingIcon={Pencil}
+        />
+      </TouchArea>
+    </ScreenHero>
+  )
+}

@@ -1,0 +1,39 @@
+import { SectionList, StyleSheet } from 'react-native'
+
+import { groupBy } from '../../domain/collections'
+import { formatMonth } from '../../domain/time/formatting'
+import type { Meeting } from '../../generated/api'
+import { useToday } from '../hooks/useToday'
+import { layoutStyles } from '../kit/layoutStyles'
+import ListGap from '../kit/ListGap'
+import SectionTitle from '../kit/SectionTitle'
+import CardMeeting from './CardMeeting'
+
+type Props = { emptyState: React.ReactElement; header: React.ReactElement; meetings: Meeting[] }
+
+export default function ListMeetings(props: Props): React.ReactElement {
+  const { emptyState, header, meetings } = props
+  const today = useToday()
+  const months = groupBy(meetings, ({ date }) => `${date.slice(0, 7)}-01`)
+  return (
+    <SectionList
+      ItemSeparatorComponent={ListGap}
+      ListEmptyComponent={emptyState}
+      ListHeaderComponent={header}
+      contentContainerStyle={[
+        layoutStyles.screenContent,
+        layoutStyles.floatingButtonClearance,
+        styles.content,
+      ]}
+      keyboardShouldPersistTaps="handled"
+      renderItem={({ item }) => <CardMeeting meeting={item} />}
+      renderSectionHeader={({ section }) => (
+        <SectionTitle title={formatMonth(section.key, today)} variant="overline" />
+      )}
+      sections={[...months].map(([key, data]) => ({ key, data }))}
+      stickySectionHeadersEnabled={false}
+    />
+  )
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: 12 } })

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next'
+import { SectionList } from 'react-native'
+
+import { BUILT_IN_TEMPLATES } from '../../domain/meetings/builtInTemplates'
+import { matchesQuery } from '../../domain/text'
+import type { Template } from '../../generated/api'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { selectTemplates } from '../../redux/meetings/meetingSelectors'
+import { deleteWithUndo } from '../../redux/planning/planningThunks'
+import { layoutStyles } from '../kit/layoutStyles'
+import ListGap from '../kit/ListGap'
+import SectionTitle from '../kit/SectionTitle'
+import StateNoResults from '../kit/StateNoResults'
+import CardTemplate from './CardTemplate'
+
+type Props = { header?: React.ReactElement; query?: string }
+
+export default function ListTemplates(props: Props): React.ReactElement {
+  const { header, query = '' } = props
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const savedTemplates = useAppSelector(selectTemplates)
+  const isMatch = (template: Template): boolean => matchesQuery(template.title, query)
+  const sections = [
+    { key: 'saved' as const, data: savedTemplates.filter(isMatch) },
+    { key: 'builtIn' as const, data: BUILT_IN_TEMPLATES.filter(isMatch) },
+  ]
+
+  function deleteTemplate(template: Template): void {
+    dispatch(deleteWithUndo('template', [template], t('meetings.templates.deleted')))
+  }
+
+  return (
+    <SectionList
+      ItemSeparatorComponent={ListGap}
+      ListEmptyComponent={<StateNoResults query={query} />}
+      ListHeaderComponent={header}
+      contentContainerStyle={layoutStyles.screenContent}
+      keyboardShouldPersistTaps="handled"
+      renderItem={({ item, section }) => (
+        <CardTemplate
+          onDelete={section.key === 'saved' ? () => deleteTemplate(item) : undefined}
+          template={item}
+        />
+      )}
+      renderSectionHeader={({ section }) => (
+        <SectionTitle title={t(`meetings.templates.${section.key}`)} variant="overline" />
+      )}
+      sections={sections.filter(({ data }) => data.length > 0)}
+      stickySectionHeadersEnabled={false}
+    />
+  )
+}

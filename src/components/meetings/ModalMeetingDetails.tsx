@@ -1,0 +1,53 @@
+import { useController, useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { MAX_TITLE_LENGTH } from '../../domain/limits'
+import type { MeetingDetails } from '../../domain/meetings/meeting'
+import FieldText from '../forms/FieldText'
+import InputDateTime from '../forms/InputDateTime'
+import ButtonAction from '../kit/ButtonAction'
+import ModalForm from '../sheets/ModalForm'
+import type { CloseSheet } from '../sheets/useShowSheet'
+
+type Props = { details: MeetingDetails; isNew: boolean; onClose: CloseSheet<MeetingDetails> }
+
+export default function ModalMeetingDetails(props: Props): React.ReactElement {
+  const { details, isNew, onClose } = props
+  const { t } = useTranslation()
+  const { control, formState, handleSubmit } = useForm({ defaultValues: details })
+  const date = useController({ control, name: 'date' }).field
+  const startTime = useController({ control, name: 'startTime' }).field
+  const submitForm = handleSubmit((values) => onClose({ ...values, title: values.title.trim() }))
+  return (
+    <ModalForm
+      footer={
+        <ButtonAction
+          label={t(isNew ? 'meetings.details.create' : 'common.save')}
+          onPress={submitForm}
+        />
+      }
+      isDirty={formState.isDirty}
+      onDismiss={onClose}
+      title={t(isNew ? 'meetings.newMeeting' : 'meetings.details.edit')}>
+      <FieldText
+        autoCapitalize="words"
+        autoFocus={details.title === ''}
+        control={control}
+        label={t('common.title')}
+        maxLength={MAX_TITLE_LENGTH}
+        name="title"
+        placeholder={t('meetings.details.titlePlaceholder')}
+        requiredMessage={t('meetings.details.titleRequired')}
+        returnKeyType="done"
+      />
+      <InputDateTime
+        date={{ label: t('common.date'), onChange: date.onChange, value: date.value }}
+        time={{
+          label: t('meetings.details.startTime'),
+          onChange: startTime.onChange,
+          value: startTime.value,
+        }}
+      />
+    </ModalForm>
+  )
+}

@@ -1,0 +1,41 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import { useTranslation } from 'react-i18next'
+
+import { useAppSelector } from '../../redux/hooks'
+import { selectActivePackId } from '../../redux/packs/packSelectors'
+import { selectIsFirstPullPending, selectRecords } from '../../redux/planning/planningSelectors'
+import { selectIsOffline } from '../../redux/status/statusSlice'
+import ButtonAction from '../kit/ButtonAction'
+import StateLoading from '../kit/StateLoading'
+import StateMessage from '../kit/StateMessage'
+import { useNewMeetingActions } from './useNewMeetingActions'
+
+const BUTTON_VARIANTS = ['primary', 'tonal', 'plain'] as const
+
+export default function StateNoMeetings(): React.ReactElement {
+  const { t } = useTranslation()
+  const actions = useNewMeetingActions()
+  const hasPack = useAppSelector((state) => selectActivePackId(state) !== null)
+  const hasMeetings = useAppSelector((state) => selectRecords(state, 'meeting').length > 0)
+  const isLoading = useAppSelector(
+    (state) => selectIsFirstPullPending(state) && !selectIsOffline(state),
+  )
+  if (isLoading) {
+    return <StateLoading />
+  }
+  return (
+    <StateMessage
+      icon={ClipboardList}
+      message={t(hasPack ? 'meetings.empty.packMessage' : 'meetings.empty.localMessage')}
+      title={t(hasMeetings ? 'meetings.empty.nextTitle' : 'meetings.empty.firstTitle')}>
+      {actions.map(({ label, onPress }, index) => (
+        <ButtonAction
+          key={label}
+          label={label}
+          onPress={onPress}
+          variant={BUTTON_VARIANTS[index]}
+        />
+      ))}
+    </StateMessage>
+  )
+}

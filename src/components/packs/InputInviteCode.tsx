@@ -1,0 +1,66 @@
+import { useState } from 'react'
+import { StyleSheet, TextInput, View } from 'react-native'
+
+import { INVITE_CODE_LENGTH, normalizeInviteCode } from '../../domain/packs/inviteCode'
+import { useThemedStyles } from '../../global/theme/theme'
+import { createInputStyles } from '../forms/FormField'
+import AppText from '../kit/AppText'
+import { layoutStyles } from '../kit/layoutStyles'
+import Row from '../kit/Row'
+
+type Props = {
+  isInvalid: boolean
+  label: string
+  onChange: (code: string) => void
+  onSubmit: () => void
+  value: string
+}
+
+/** Draws one cell per character, under a transparent input that also accepts a pasted link. */
+export default function InputInviteCode(props: Props): React.ReactElement {
+  const { isInvalid, label, onChange, onSubmit, value } = props
+  const inputStyles = useThemedStyles(createInputStyles)
+  const [isFocused, setIsFocused] = useState(false)
+  return (
+    <View>
+      <Row aria-hidden gap={5}>
+        {Array.from({ length: INVITE_CODE_LENGTH }, (_value, index) => (
+          <View
+            key={index}
+            style={[
+              inputStyles.box,
+              layoutStyles.center,
+              styles.cell,
+              index === INVITE_CODE_LENGTH / 2 && styles.groupStart,
+              isFocused && index === value.length && inputStyles.focused,
+              isInvalid && inputStyles.invalid,
+            ]}>
+            <AppText variant="title">{value[index]}</AppText>
+          </View>
+        ))}
+      </Row>
+      <TextInput
+        aria-label={label}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        caretHidden
+        onBlur={() => setIsFocused(false)}
+        onChangeText={(text) => onChange(normalizeInviteCode(text))}
+        onFocus={() => setIsFocused(true)}
+        onSubmitEditing={onSubmit}
+        returnKeyType="go"
+        spellCheck={false}
+        style={[StyleSheet.absoluteFill, styles.input]}
+        value={value}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, minHeight: 54, paddingHorizontal: 0 },
+  groupStart: { marginLeft: 8 },
+  // iOS delivers no touches to a view whose opacity is below 0.01.
+  input: { color: 'transparent', opacity: 0.02 },
+})

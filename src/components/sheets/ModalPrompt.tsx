@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native'
+import { View } from 'react-native'
+
+import type { Tone } from '../../global/theme/colors'
+import AppText from '../kit/AppText'
+import { layoutStyles } from '../kit/layoutStyles'
+import TileIcon from '../kit/TileIcon'
+import ModalSheet from './ModalSheet'
+
+type Props = {
+  children?: React.ReactNode
+  footer: React.ReactNode
+  icon: LucideIcon
+  message: string
+  onDismiss: () => void
+  title: string
+  tone?: Tone
+}
+
+/** A sheet that asks one question: an icon, a centered title and message, then its buttons. */
+export default function ModalPrompt(props: Props): React.ReactElement {
+  const { children, footer, icon, message, onDismiss, title, tone } = props
+  return (
+    <ModalSheet footer={footer} isTitleHidden onDismiss={onDismiss} title={title}>
+      <View style={layoutStyles.center}>
+        <TileIcon icon={icon} size={56} tone={tone} />
+      </View>
+      <AppText align="center" role="heading" variant="title">
+        {title}
+      </AppText>
+      <AppText align="center" color="textMuted">
+        {message}
+      </AppText>
+      {children}
+    </ModalSheet>
+  )
+}

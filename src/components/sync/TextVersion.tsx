@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import type { Tone } from '../../global/theme/colors'
+import { RADIUS } from '../../global/theme/metrics'
+import { useAppTheme } from '../../global/theme/theme'
+import AppText from '../kit/AppText'
+import Column from '../kit/Column'
+
+type Props = { label: string; text: string; tone: Tone }
+
+export default function TextVersion(props: Props): React.ReactElement {
+  const { label, text, tone } = props
+  const { t } = useTranslation()
+  const { colors } = useAppTheme()
+  return (
+    <Column gap={4} grows style={[styles.box, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <AppText color={tone} variant="overline">
+        {label}
+      </AppText>
+      <AppText selectable variant="detail">
+        {text || t('sync.emptyText')}
+      </AppText>
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({
+  box: { alignSelf: 'stretch', borderRadius: RADIUS.control, padding: 12 },
+})

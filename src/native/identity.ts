@@ -1,0 +1,90 @@
+import { appleAuth, appleAuthAndroid } from '@invertase/react-native-apple-authentication'
+import { GoogleSignin } from '@react-native-google-signin/google-signin'
+import { Platform } from 'react-native'
+import { v4 as createUuid } from 'uuid'
+
+import appConfig from '../../app.json'
+import type { SessionInputRequest } from '../generated/api'
+import type { IdentityService } from '../global/services/Services'
+
+type AppleResponse = {
+  identityToken?: string | null
+  authorizationCode?: string | null
+  nameParts: (string | null | undefined)[]
+}
+
+// Apple sends the name only on the first authorization, so it is kept for a retried sign-in.
+let appleDisplayName = ''
+
+export const identity: IdentityService = {
+  requestCredential: (provider) =>
+    provider === 'google' ? requestGoogleCredential() : requestAppleCredential(),
+}
+
+async function requestGoogleCredential(): Promise<SessionInputRequest | null> {
+  GoogleSignin.configure({
+    iosClientId: appConfig.googleIosClientId,
+    webClientId: appConfig.googleWebClientId,
+  })
+  await GoogleSignin.hasPlayServices()
+  // Without this, Google reuses the last account instead of offering a choice.
+  await GoogleSignin.signOut()
+  const { data } = await GoogleSignin.signIn()
+  return data?.idToken ? { provider: 'google', identityToken: data.idToken } : null
+}
+
+async function requestAppleCredential(): Promise<SessionInputRequest | null> {
+  // The library sends Apple the SHA-256 of this value, which the server checks.
+  const nonce = createUuid()
+  const authorizeUser = Platform.OS === 'ios' ? authorizeOnIos : authorizeOnAndroid
+  const response = await authorizeUser(nonce).catch(ignoreAppleCancellation)
+  if (!response?.identityToken) {
+    return null
+  }
+  appleDisplayName = response.nameParts.filter(Boolean).join(' ') || appleDisplayName
+  return {
+    provider: 'apple',
+    identityToken: response.identityToken,
+    authorizationCode: response.authorizationCode ?? undefined,
+    displayName: appleDisplayName,
+    nonce,
+  }
+}
+
+async function authorizeOnIos(nonce: string): Promise<AppleResponse> {
+  const response = await appleAuth.performRequest({
+    nonce,
+    requestedOperation: appleAuth.Operation.LOGIN,
+    requestedScopes: [appleAuth.Scope.FULL_NAME],
+  })
+  return { ...response, nameParts: [response.fullName?.givenName, response.fullName?.familyName] }
+}
+
+async function authorizeOnAndroid(nonce: string): Promise<AppleResponse> {
+  appleAuthAndroid.configure({
+    clientId: appConfig.appleServicesId,
+    nonce,
+    // The library intercepts this redirect, so the server never receives it.
+    redirectUri: `${appConfig.serverOrigin}/auth/apple`,
+    responseType: appleAuthAndroid.ResponseType.ALL,
+    scope: appleAuthAndroid.Scope.NAME,
+    state: createUuid(),
+  })
+  const { code, id_token: identityToken, user } = await appleAuthAndroid.signIn()
+  return {
+    identityToken,
+    authorizationCode: code,
+    nameParts: [user?.name?.firstName, user?.name?.lastName],
+  }
+}
+
+function ignoreAppleCancellation(error: Error & { code?: string }): null {
+  const isCanceled =
+    Platform.OS === 'ios'
+      ? error.code === appleAuth.Error.CANCELED
+      : error.message === appleAuthAndroid.Error.SIGNIN_CANCELLED
+  if (!isCanceled) {
+    throw error
+  }
+  return null
+}

@@ -1,0 +1,18 @@
+import type { SocketFactory } from '../global/services/Services'
+
+// React Native's WebSocket takes handshake headers, which the standard constructor lacks.
+const WebSocketWithHeaders: new (
+  url: string,
+  protocols: undefined,
+  options: { headers: Record<string, string> },
+) => WebSocket = WebSocket
+
+export const openSocket: SocketFactory = (url, token, { onClose, onMessage, onOpen }) => {
+  const socket = new WebSocketWithHeaders(url, undefined, {
+    headers: { Authorization: `Bearer ${token}` },
+  })
+  socket.onopen = onOpen
+  socket.onmessage = (event) => onMessage(event.data)
+  socket.onclose = (event) => onClose(event.code)
+  return socket
+}

@@ -1,0 +1,15 @@
+import { Dirs, FileSystem } from 'react-native-file-access'
+import Share from 'react-native-share'
+
+import type { ShareService } from '../global/services/Services'
+
+export const share: ShareService = {
+  async shareText(text) {
+    await Share.open({ failOnCancel: false, message: text })
+  },
+  async shareFile({ mimeType, name, text }) {
+    const path = `${Dirs.CacheDir}/${name}`
+    await FileSystem.writeFile(path, text)
+    await Share.open({ failOnCancel: false, type: mimeType, url: `file://${encodeURI(path)}` })
+  },
+}

@@ -1,0 +1,48 @@
+import { createStaticNavigation, DefaultTheme } from '@react-navigation/native'
+import { useEffect, useMemo, useState } from 'react'
+import { AppState, useColorScheme } from 'react-native'
+
+import ThemeScope from '../components/kit/ThemeScope'
+import { DARK_THEME, LIGHT_THEME } from '../global/theme/theme'
+import { useAppDispatch, useAppSelector, useAppStore } from '../redux/hooks'
+import { setForeground } from '../redux/store'
+import { RootStack } from './RootStack'
+
+const Navigation = createStaticNavigation(RootStack)
+
+export default function AppNavigation(): React.ReactElement {
+  const dispatch = useAppDispatch()
+  const store = useAppStore()
+  const systemScheme = useColorScheme()
+  const appearance = useAppSelector((state) => state.settings.appearance)
+  const scheme = appearance === 'system' ? systemScheme : appearance
+  const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: theme.isDark,
+      colors: { ...DefaultTheme.colors, background: theme.colors.background },
+    }),
+    [theme],
+  )
+  const [initialState] = useState(() => ({
+    routes: [{ name: store.getState().settings.hasCompletedWelcome ? 'Tabs' : 'Welcome' }],
+  }))
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      dispatch(setForeground(appState !== 'background'))
+    })
+    return () => subscription.remove()
+  }, [dispatch])
+
+  return (
+    <ThemeScope theme={theme}>
+      <Navigation
+        documentTitle={{ enabled: false }}
+        initialState={initialState}
+        theme={navigationTheme}
+      />
+    </ThemeScope>
+  )
+}

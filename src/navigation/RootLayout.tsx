@@ -1,0 +1,21 @@
+import { KeyboardAvoidingView, View } from 'react-native'
+
+import { layoutStyles } from '../components/kit/layoutStyles'
+import ToastHost from '../components/layout/ToastHost'
+import SheetHost from '../components/sheets/SheetHost'
+import { useInviteLinks } from './useInviteLinks'
+
+type Props = { children: React.ReactNode }
+
+/** Wraps all screens. The keyboard shortens it, which keeps every footer and sheet visible. */
+export default function RootLayout(props: Props): React.ReactElement {
+  useInviteLinks()
+  return (
+    <KeyboardAvoidingView behavior="padding" style={layoutStyles.grow}>
+      <View style={layoutStyles.grow}>
+        <SheetHost>{props.children}</SheetHost>
+        <ToastHost />
+      </View>
+    </KeyboardAvoidingView>
+  )
+}

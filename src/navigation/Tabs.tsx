@@ -1,0 +1,60 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs'
+import type { LucideIcon } from 'lucide-react-native'
+import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import House from 'lucide-react-native/icons/house'
+import Users from 'lucide-react-native/icons/users'
+
+import { i18n } from '../global/translations/i18n'
+import { useAppSelector } from '../redux/hooks'
+import { selectIsParent } from '../redux/packs/packSelectors'
+import ParentHome from '../screens/family/ParentHome'
+import LeaderHome from '../screens/home/LeaderHome'
+import Meetings from '../screens/meetings/Meetings'
+import Pack from '../screens/packs/Pack'
+import More from '../screens/settings/More'
+import BarTabs from './BarTabs'
+
+/** The tabs follow the member's role, so a role change takes effect at once. */
+export const Tabs = createBottomTabNavigator({
+  screenOptions: { freezeOnBlur: true, headerShown: false },
+  tabBar: (props) => <BarTabs {...props} />,
+  screens: {
+    LeaderHome: {
+      if: useIsLeader,
+      screen: LeaderHome,
+      options: createTabOptions(i18n.t('common.tabs.home'), House),
+    },
+    ParentHome: {
+      if: useIsParent,
+      screen: ParentHome,
+      options: createTabOptions(i18n.t('common.tabs.home'), House),
+    },
+    Meetings: {
+      if: useIsLeader,
+      screen: Meetings,
+      options: createTabOptions(i18n.t('common.tabs.meetings'), ClipboardList),
+    },
+    Pack: {
+      if: useIsLeader,
+      screen: Pack,
+      options: createTabOptions(i18n.t('common.tabs.pack'), Users),
+    },
+    More: { screen: More, options: createTabOptions(i18n.t('common.tabs.more'), Ellipsis) },
+  },
+})
+
+function createTabOptions(title: string, Glyph: LucideIcon): BottomTabNavigationOptions {
+  return { title, tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} /> }
+}
+
+function useIsParent(): boolean {
+  return useAppSelector(selectIsParent)
+}
+
+export function useIsLeader(): boolean {
+  return !useIsParent()
+}

@@ -1,0 +1,72 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import { useClockFormat } from '../../components/hooks/useClockFormat'
+import AppText from '../../components/kit/AppText'
+import ButtonAction from '../../components/kit/ButtonAction'
+import CardStats from '../../components/kit/CardStats'
+import ScreenHero from '../../components/layout/ScreenHero'
+import ScreenLayout from '../../components/layout/ScreenLayout'
+import ScreenMissing from '../../components/layout/ScreenMissing'
+import ScreenScroll from '../../components/layout/ScreenScroll'
+import CardActualTimes from '../../components/live/CardActualTimes'
+import { useMeetingBlocks } from '../../components/meetings/useMeetingBlocks'
+import { summarizeMeeting } from '../../domain/live/summary'
+import { getPace } from '../../domain/live/timing'
+import { joinDetails } from '../../domain/text'
+import { useAppSelector } from '../../redux/hooks'
+import { selectTimeZone } from '../../redux/packs/packSelectors'
+import { selectRecord } from '../../redux/planning/planningSelectors'
+
+type Props = StaticScreenProps<{ meetingId: string }>
+
+export default function MeetingSummary(props: Props): React.ReactElement {
+  const { meetingId } = props.route.params
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { formatTimeRange } = useClockFormat()
+  const meeting = useAppSelector((state) => selectRecord(state, 'meeting', meetingId))
+  const lastRun = useAppSelector((state) => state.live.run)
+  const timeZone = useAppSelector(selectTimeZone)
+  const blocks = useMeetingBlocks(meetingId)
+  if (!meeting) {
+    return (
+      <ScreenMissing message={t('meetings.missing.message')} title={t('meetings.missing.title')} />
+    )
+  }
+  const summary = summarizeMeeting({ blocks, lastRun, meeting, timeZone })
+  const headline = summary.isTimed
+    ? t(`live.summary.pace.${getPace(summary.minutesLate)}`, {
+        count: Math.abs(summary.minutesLate),
+      })
+    : t('live.summary.untimed')
+  const stats = [
+    {
+      label: t('live.summary.planned', { count: summary.plannedMinutes }),
+      value: t('common.minutes', { count: summary.actualMinutes }),
+    },
+    {
+      label: t('live.summary.blocksRun'),
+      value: t('common.countOf', { value: summary.runBlocks.length, total: blocks.length }),
+    },
+  ]
+  return (
+    <ScreenLayout
+      footer={<ButtonAction grows label={t('common.done')} onPress={navigation.goBack} />}
+      hasHero
+      leading="close"
+      title={t('live.summary.title')}>
+      <ScreenScroll>
+        <ScreenHero card={<CardStats stats={stats} />}>
+          <AppText align="center" color="onHeader" role="heading" variant="display">
+            {headline}
+          </AppText>
+          <AppText align="center" color="onHeaderMuted" variant="detail">
+            {joinDetails(meeting.title, formatTimeRange(summary.startTime, summary.endTime))}
+          </AppText>
+        </ScreenHero>
+        {summary.isTimed && <CardActualTimes blocks={summary.blocks} />}
+      </ScreenScroll>
+    </ScreenLayout>
+  )
+}

@@ -1,0 +1,94 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import ButtonAction from '../../components/kit/ButtonAction'
+import ButtonIcon from '../../components/kit/ButtonIcon'
+import Chip from '../../components/kit/Chip'
+import ChipRow from '../../components/kit/ChipRow'
+import Column from '../../components/kit/Column'
+import { layoutStyles } from '../../components/kit/layoutStyles'
+import ScreenLayout from '../../components/layout/ScreenLayout'
+import ScreenMissing from '../../components/layout/ScreenMissing'
+import ButtonStartLive from '../../components/live/ButtonStartLive'
+import ButtonPublish from '../../components/meetings/ButtonPublish'
+import HeroMeeting from '../../components/meetings/HeroMeeting'
+import ListBlocks from '../../components/meetings/ListBlocks'
+import MeetingNotes from '../../components/meetings/MeetingNotes'
+import { useMeetingMenu } from '../../components/meetings/useMeetingMenu'
+import { useAppSelector } from '../../redux/hooks'
+import { selectRecord } from '../../redux/planning/planningSelectors'
+
+const TAB_CONTENT = { blocks: ListBlocks, notes: MeetingNotes }
+type Tab = keyof typeof TAB_CONTENT
+
+type Props = StaticScreenProps<{ meetingId: string; initialTab?: Tab }>
+
+export default function MeetingEditor(props: Props): React.ReactElement {
+  const { initialTab = 'blocks', meetingId } = props.route.params
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const showMenu = useMeetingMenu()
+  const meeting = useAppSelector((state) => selectRecord(state, 'meeting', meetingId))
+  const [tab, setTab] = useState(initialTab)
+  if (!meeting) {
+    return (
+      <ScreenMissing message={t('meetings.missing.message')} title={t('meetings.missing.title')} />
+    )
+  }
+  const TabContent = TAB_CONTENT[tab]
+
+  const renderHeader = (action: React.ReactNode): React.ReactElement => (
+    <Column gap={8} style={styles.header}>
+      <HeroMeeting meeting={meeting} />
+      <ChipRow>
+        <Chip
+          isSelected={tab === 'blocks'}
+          label={t('meetings.editor.blocks')}
+          onPress={() => setTab('blocks')}
+        />
+        <Chip
+          isSelected={tab === 'notes'}
+          label={t('common.notes')}
+          onPress={() => setTab('notes')}
+        />
+        <View style={layoutStyles.grow} />
+        {action}
+      </ChipRow>
+    </Column>
+  )
+
+  return (
+    <ScreenLayout
+      actions={
+        <ButtonIcon
+          icon={Ellipsis}
+          label={t('common.moreActions')}
+          onPress={() => showMenu(meeting)}
+        />
+      }
+      footer={
+        <>
+          <ButtonPublish meeting={meeting} />
+          {meeting.completedAt ? (
+            <ButtonAction
+              grows
+              icon={ChartNoAxesGantt}
+              label={t('live.summary.title')}
+              onPress={() => navigation.navigate('MeetingSummary', { meetingId })}
+            />
+          ) : (
+            <ButtonStartLive meeting={meeting} />
+          )}
+        </>
+      }
+      hasHero>
+      <TabContent meeting={meeting} renderHeader={renderHeader} />
+    </ScreenLayout>
+  )
+}
+
+const styles = StyleSheet.create({ header: { marginBottom: 4 } })
