@@ -1,0 +1,71 @@
+import { ApiError } from '../../src/api/ApiError'
+import type { ServerEvent } from '../../src/api/socketEvents'
+import type { Tables } from '../../src/domain/records/tables'
+import type { Invite, Pack, PackChanged, Role, User } from '../../src/generated/api'
+import type { SocketHandlers } from '../../src/global/services/Services'
+
+export type FakePack = {
+  profile: Pack
+  invite: Invite
+  replacedCodes: string[]
+  /** The planning records at each revision; the last entry is current. */
+  history: Tables[]
+}
+export type FakeMember = { id: string; pack: FakePack; user: User; role: Role; dens: string[] }
+export type FakeSocket = { token: string; user: User; handlers: SocketHandlers }
+
+/** The state and access rules that the fake's route modules share. */
+export class FakeBackend {
+  readonly usersByLogin = new Map<string, User>()
+  readonly usersByToken = new Map<string, User>()
+  readonly packs = new Set<FakePack>()
+  readonly members = new Set<FakeMember>()
+  readonly sockets = new Set<FakeSocket>()
+
+  getUser(token: string): User {
+    return this.usersByToken.get(token) ?? refuseRequest(401, 'session_expired')
+  }
+
+  getAdult(token: string): User {
+    const user = this.getUser(token)
+    return user.adultConfirmedAt ? user : refuseRequest(403, 'adult_confirmation_required')
+  }
+
+  getMember(token: string, packId: string): FakeMember {
+    const user = this.getAdult(token)
+    return (
+      this.listMembers(packId).find((member) => member.user === user) ??
+      refuseRequest(404, 'not_found')
+    )
+  }
+
+  getLeadingMember(token: string, packId: string): FakeMember {
+    const member = this.getMember(token, packId)
+    return member.role === 'parent' ? refuseRequest(403, 'leader_required') : member
+  }
+
+  listMembers(packId: string): FakeMember[] {
+    return [...this.members].filter(({ pack }) => pack.profile.id === packId)
+  }
+
+  publishEvent(recipients: readonly User[], event: ServerEvent): void {
+    for (const { handlers, user } of this.sockets) {
+      if (recipients.includes(user)) {
+        queueMicrotask(() => handlers.onMessage(JSON.stringify(event)))
+      }
+    }
+  }
+
+  publishPackChange(packId: string, ...topics: PackChanged['topics']): void {
+    const recipients = this.listMembers(packId).map(({ user }) => user)
+    this.publishEvent(recipients, { event: 'pack:changed', payload: { packId, topics } })
+  }
+}
+
+export function getCurrentTables(pack: FakePack): Tables {
+  return pack.history.at(-1) ?? {}
+}
+
+export function refuseRequest(status: number, code: string): never {
+  throw new ApiError(code, `The fake API refused the request with code ${code}.`, status)
+}

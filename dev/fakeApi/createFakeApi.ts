@@ -1,0 +1,33 @@
+import type { Provider, SessionInputRequest } from '../../src/generated/api'
+import type { Services } from '../../src/global/services/Services'
+import { getLoginName, type Login } from '../logins/testAccounts'
+import { createFakeAdapter } from './createFakeAdapter'
+import { createFakeSocketFactory } from './createFakeSocketFactory'
+import { FakeBackend } from './FakeBackend'
+import { createAccountRoutes } from './routes/accountRoutes'
+import { createFeedRoutes } from './routes/feedRoutes'
+import { createPackRoutes } from './routes/packRoutes'
+import { createSyncRoutes } from './routes/syncRoutes'
+
+export type ApiConnection = Pick<Services, 'apiBaseUrl' | 'httpAdapter' | 'openSocket'>
+
+const ROUTE_FACTORIES = [createAccountRoutes, createFeedRoutes, createPackRoutes, createSyncRoutes]
+
+/** An in-memory API with the server's response shapes and status codes, and no sync conflicts. */
+export function createFakeApi(): ApiConnection {
+  const backend = new FakeBackend()
+  return {
+    apiBaseUrl: 'https://fake.invalid',
+    httpAdapter: createFakeAdapter(
+      ROUTE_FACTORIES.flatMap((createRoutes) => createRoutes(backend)),
+    ),
+    openSocket: createFakeSocketFactory(backend),
+  }
+}
+
+export async function createFakeCredential(
+  provider: Provider,
+  login: Login,
+): Promise<SessionInputRequest> {
+  return { provider, identityToken: login, displayName: getLoginName(login) }
+}

@@ -1,0 +1,44 @@
+import { type ChildProcess, spawn, type SpawnOptions } from 'node:child_process'
+import { once } from 'node:events'
+
+const KILL_TIMEOUT_MS = 5000
+
+/** Long-running child processes that stop together. */
+export class ProcessGroup {
+  private readonly children = new Set<ChildProcess>()
+  private readonly exit = Promise.withResolvers<string>()
+
+  /** Resolves to the name of the first process that exits. */
+  readonly firstExit = this.exit.promise
+
+  startProcess(name: string, command: string, args: string[], options: SpawnOptions = {}): void {
+    // A detached child leads its own process group, so one signal also reaches its descendants.
+    const child = spawn(command, args, {
+      detached: true,
+      stdio: ['ignore', 'inherit', 'inherit'],
+      ...options,
+    })
+    this.children.add(child)
+    child.on('exit', () => {
+      this.children.delete(child)
+      this.exit.resolve(name)
+    })
+    process.on('exit', () => this.signalChild(child, 'SIGKILL'))
+  }
+
+  async stopProcesses(): Promise<void> {
+    const exits = [...this.children].map(async (child) => {
+      const killTimer = setTimeout(() => this.signalChild(child, 'SIGKILL'), KILL_TIMEOUT_MS)
+      this.signalChild(child, 'SIGTERM')
+      await once(child, 'exit')
+      clearTimeout(killTimer)
+    })
+    await Promise.all(exits)
+  }
+
+  private signalChild(child: ChildProcess, signal: NodeJS.Signals): void {
+    if (this.children.has(child) && child.pid) {
+      process.kill(-child.pid, signal)
+    }
+  }
+}

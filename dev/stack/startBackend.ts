@@ -1,0 +1,87 @@
+import { execFileSync, spawnSync } from 'node:child_process'
+import { once } from 'node:events'
+import path from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
+
+import { createIssuer, createIssuerEnvironment } from '../logins/issuer'
+import { checkRedis, createDatabaseIfMissing, getDatabaseUrl, REDIS_URL } from './databases'
+import { isListening, LOOPBACK_HOST } from './network'
+import { ProcessGroup } from './ProcessGroup'
+
+export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..')
+export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server')
+
+type Options = { databaseName: string; ports: { api: number; issuer: number } }
+
+export type Backend = {
+  apiUrl: string
+  issuerUrl: string
+  /** The server's settings, for running more server commands against the same data. */
+  environment: NodeJS.ProcessEnv
+  processes: ProcessGroup
+  stopBackend: () => Promise<void>
+}
+
+/** Creates and migrates the database, then runs the API, the worker and the test-login issuer. */
+export async function startBackend({ databaseName, ports }: Options): Promise<Backend> {
+  const python = findServerPython()
+  await checkPortsAreFree([ports.api, ports.issuer])
+  await checkRedis()
+  await createDatabaseIfMissing(databaseName)
+  const apiUrl = `http://${LOOPBACK_HOST}:${ports.api}`
+  const issuerUrl = `http://${LOOPBACK_HOST}:${ports.issuer}`
+  const environment = {
+    ...process.env,
+    ...createIssuerEnvironment(issuerUrl),
+    ALLOWED_HOSTS: `${LOOPBACK_HOST},localhost`,
+    DATABASE_URL: getDatabaseUrl(databaseName),
+    PUBLIC_ORIGIN: apiUrl,
+    REDIS_KEY_PREFIX: databaseName,
+    REDIS_URL,
+    SECRET_KEY: 'a-secret-key-that-only-local-development-uses-0123456789',
+  }
+  const options = { cwd: SERVER_DIRECTORY, env: environment }
+  execFileSync(python, ['manage.py', 'migrate'], options)
+
+  const issuer = createIssuer().listen(ports.issuer, LOOPBACK_HOST)
+  await once(issuer, 'listening')
+  const processes = new ProcessGroup()
+  const apiCommand = `-m uvicorn denlight.config.asgi:application --host ${LOOPBACK_HOST} --port ${ports.api} --lifespan off --ws-max-size 16384 --log-level warning`
+  const workerCommand = '-m celery --app denlight.config --quiet worker --pool solo'
+  processes.startProcess('API', python, apiCommand.split(' '), options)
+  processes.startProcess('Celery worker', python, workerCommand.split(' '), options)
+
+  async function stopBackend(): Promise<void> {
+    issuer.close()
+    await processes.stopProcesses()
+  }
+
+  while (!(await isListening(ports.api))) {
+    const exitedName = await Promise.race([processes.firstExit, sleep(100)])
+    if (exitedName) {
+      await stopBackend()
+      throw new Error(`${exitedName} exited during start-up.`)
+    }
+  }
+  return { apiUrl, issuerUrl, environment, processes, stopBackend }
+}
+
+export function findServerPython(): string {
+  const script = 'import django, sys; print(sys.executable)'
+  const { status, stdout } = spawnSync('poetry', ['run', 'python', '-c', script], {
+    cwd: SERVER_DIRECTORY,
+    encoding: 'utf8',
+  })
+  if (status !== 0) {
+    throw new Error('The server packages are missing. Run "poetry -C server install".')
+  }
+  return stdout.trim()
+}
+
+async function checkPortsAreFree(ports: number[]): Promise<void> {
+  for (const port of ports) {
+    if (await isListening(port)) {
+      throw new Error(`Port ${port} is in use. Stop the process that listens on it.`)
+    }
+  }
+}

@@ -1,0 +1,23 @@
+import type { KeyValueStorage, TokenStorage } from '../../src/global/services/Services'
+
+export function createMemoryStorage(
+  values = new Map<string, string>(),
+): KeyValueStorage & { values: Map<string, string> } {
+  return {
+    values,
+    getAllKeys: async () => [...values.keys()],
+    getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null])),
+    setMany: async (entries) =>
+      Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
+    removeMany: async (keys) => keys.forEach((key) => values.delete(key)),
+  }
+}
+
+/** Keeps the session token in ordinary storage, where there is no keychain. */
+export function createTokenStorage(storage: KeyValueStorage): TokenStorage {
+  return {
+    readToken: async () => (await storage.getMany(['token'])).token ?? null,
+    writeToken: (token) => storage.setMany({ token }),
+    deleteToken: () => storage.removeMany(['token']),
+  }
+}

@@ -1,0 +1,39 @@
+import type { Services } from '../../src/global/services/Services'
+import BrowserDateTimePicker from './BrowserDateTimePicker'
+import { cues } from './cues'
+import { filePicker } from './filePicker'
+import { keepAwake } from './keepAwake'
+import { share } from './share'
+
+/** The stand-ins that do not depend on which API the preview uses. */
+export const browserServices = {
+  appLinkOrigin: window.location.origin,
+  clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
+  cues,
+  DateTimePicker: BrowserDateTimePicker,
+  filePicker,
+  keepAwake,
+  locale: {
+    getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    uses24HourClock: () => !hour12,
+  },
+  network: {
+    watchConnection(listener) {
+      const controller = new AbortController()
+      for (const type of ['online', 'offline']) {
+        window.addEventListener(type, () => listener(navigator.onLine), {
+          signal: controller.signal,
+        })
+      }
+      listener(navigator.onLine)
+      return () => controller.abort()
+    },
+  },
+  notificationPermission: {
+    getPermission: async () => 'granted',
+    requestPermission: async () => 'granted',
+  },
+  share,
+} satisfies Partial<Services>
+
+const { hour12 } = Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions()

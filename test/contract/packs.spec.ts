@@ -1,0 +1,59 @@
+import { createPack, joinPack, listMemberships, rotateInviteCode } from '../../src/api/packs'
+import { PACK_INPUT } from '../support/TestApi'
+import { expect, test } from './fixtures'
+
+test('an invite code has 8 unambiguous characters', async ({ api }) => {
+  expect((await api.createLeader()).inviteCode).toMatch(/^[A-HJ-NP-Z2-9]{8}$/)
+})
+
+test('a joiner is a parent and does not receive the invite', async ({ api }) => {
+  const parent = await api.createParent(await api.createLeader())
+
+  expect(await listMemberships(parent.http)).toMatchObject([
+    { role: 'parent', invite: null, pack: PACK_INPUT },
+  ])
+})
+
+test('a code ignores case, spaces and hyphens', async ({ api }) => {
+  const { inviteCode, packId } = await api.createLeader()
+  const code = ` ${inviteCode.slice(0, 4)} - ${inviteCode.slice(4)}`.toLowerCase()
+
+  const membership = await joinPack((await api.createAdult()).http, { code })
+
+  expect(membership.pack.id).toBe(packId)
+})
+
+test('an unknown code answers 404', async ({ api }) => {
+  const { http } = await api.createAdult()
+
+  await expect(joinPack(http, { code: 'AAAAAAAA' })).rejects.toMatchObject({
+    status: 404,
+    code: 'invite_unknown',
+  })
+})
+
+test('a replaced code answers 410', async ({ api }) => {
+  const leader = await api.createLeader()
+
+  expect(await rotateInviteCode(leader.http, leader.packId)).toMatchObject({ codeVersion: 2 })
+
+  await expect(api.createParent(leader)).rejects.toMatchObject({
+    status: 410,
+    code: 'invite_replaced',
+  })
+})
+
+test('joining and creating a pack require the adult confirmation', async ({ api }) => {
+  const { inviteCode } = await api.createLeader()
+  const { http } = await api.createAccount()
+  const refusal = { status: 403, code: 'adult_confirmation_required' }
+
+  await expect(joinPack(http, { code: inviteCode })).rejects.toMatchObject(refusal)
+  await expect(createPack(http, PACK_INPUT)).rejects.toMatchObject(refusal)
+})
+
+test('a parent cannot replace the code', async ({ api }) => {
+  const { http, packId } = await api.createParent(await api.createLeader())
+
+  await expect(rotateInviteCode(http, packId)).rejects.toMatchObject({ status: 403 })
+})

@@ -1,0 +1,71 @@
+import { runQuery } from '../../dev/stack/databases'
+import { listMemberships } from '../../src/api/packs'
+import {
+  completeAgeGate,
+  completeSignIn,
+  getButton,
+  getText,
+  tapButton,
+  tapTab,
+} from './support/actions'
+import { expect, test } from './support/fixtures'
+import { submitInviteCode } from './support/joinActions'
+
+const PACK_NAME = 'Pack 214 · Maple Grove'
+
+test.beforeEach(({ page }) => page.goto('/'))
+
+test('a replaced code is refused', { tag: '@acceptance-6' }, async ({ api, openPhone, page }) => {
+  const leader = await api.createLeader()
+  const leaderPage = await openPhone(leader)
+  await tapTab(leaderPage, 'Pack')
+  await tapButton(leaderPage, 'New code')
+  await tapButton(leaderPage, 'Replace code')
+  await expect(leaderPage.getByRole('dialog')).toBeHidden()
+
+  await submitInviteCode(page, leader.inviteCode, (await api.createAdult()).login)
+
+  await expect(page.getByRole('alert')).toHaveText(
+    'This invite was replaced. Ask your leader for the current link.',
+  )
+})
+
+test('a 60-day-old code joins as a parent', { tag: '@acceptance-7' }, async ({ api, page }) => {
+  const { inviteCode, packId } = await api.createLeader()
+  const sql = "UPDATE packs_pack SET created_at = now() - interval '60 days' WHERE id = $1"
+  await runQuery(sql, [packId], process.env.TEST_DATABASE_NAME)
+  const account = await api.createAdult()
+
+  await submitInviteCode(page, inviteCode, account.login)
+
+  await expect(getText(page, PACK_NAME)).toBeVisible()
+  expect(await listMemberships(account.http)).toMatchObject([{ role: 'parent' }])
+})
+
+test(
+  'the age gate blocks joining until confirmed',
+  { tag: '@acceptance-11' },
+  async ({ api, page }) => {
+    const { inviteCode } = await api.createLeader()
+    await submitInviteCode(page, inviteCode, (await api.createAccount()).login)
+
+    await expect(getButton(page, 'Continue')).toBeDisabled()
+    await tapButton(page, 'Cancel')
+    await expect(getText(page, 'Enter your code')).toBeVisible()
+
+    await tapButton(page, 'Join')
+    await completeAgeGate(page)
+    await expect(getText(page, PACK_NAME)).toBeVisible()
+  },
+)
+
+test('an invite link carries its code through sign-in and the age gate', async ({ api, page }) => {
+  const { inviteCode } = await api.createLeader()
+
+  await page.goto(`/join/${inviteCode}`)
+  await tapButton(page, 'Join')
+  await completeSignIn(page, `Dana Wu#${inviteCode}`, 'Apple')
+  await completeAgeGate(page)
+
+  await expect(getText(page, PACK_NAME)).toBeVisible()
+})

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test'
+
+import { findChromium } from '../support/findChromium'
+
+export default defineConfig({
+  expect: { timeout: 15_000 },
+  fullyParallel: true,
+  globalSetup: ['../support/setUpBackend.ts', '../support/setUpPreview.ts'],
+  outputDir: '../../out/e2e',
+  reporter: 'list',
+  timeout: 120_000,
+  use: {
+    actionTimeout: 20_000,
+    baseURL: process.env.PREVIEW_URL,
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { args: ['--font-render-hinting=none'], executablePath: findChromium() },
+    locale: 'en-US',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+    timezoneId: 'America/Chicago',
+    viewport: { width: 390, height: 844 },
+  },
+  workers: 2,
+})

@@ -1,0 +1,61 @@
+import { getField, startWithoutAccount, tapButton, tapChip, tapTab } from '../e2e/support/actions'
+import { test } from '../e2e/support/fixtures'
+import { createBlankMeeting, createMeetingFromTemplate } from '../e2e/support/meetingActions'
+import { captureScreen } from './captureScreen'
+
+test('first use', async ({ page }) => {
+  await page.goto('/')
+  await captureScreen(page, 'welcome')
+  await tapButton(page, 'Use without account')
+  await captureScreen(page, 'home-first-use')
+  await tapTab(page, 'Meetings')
+  await captureScreen(page, 'meetings-empty')
+  await createBlankMeeting(page)
+  await captureScreen(page, 'editor-empty')
+})
+
+test('planning', async ({ page }) => {
+  await startWithoutAccount(page)
+  await tapButton(page, 'Plan a meeting')
+  await captureScreen(page, 'templates')
+  await tapButton(page, /^Pack Night/)
+  await captureScreen(page, 'meeting-details')
+  await tapButton(page, 'Create meeting')
+  await captureScreen(page, 'editor')
+  await tapButton(page, /^Paper Plane Runway/)
+  await captureScreen(page, 'block-sheet')
+  await tapButton(page, 'Delete')
+  await tapChip(page, 'Notes')
+  await captureScreen(page, 'editor-notes-undo')
+  await tapButton(page, 'Back')
+  await tapTab(page, 'Meetings')
+  await captureScreen(page, 'meetings')
+  await tapButton(page, 'Search meetings')
+  await getField(page, 'Search').fill('regatta')
+  await captureScreen(page, 'meetings-no-results')
+})
+
+test('live', async ({ page }) => {
+  const setTime = (time: string) => page.clock.setFixedTime(new Date(`2027-01-19T${time}-06:00`))
+  await setTime('18:30')
+  await startWithoutAccount(page)
+  await createMeetingFromTemplate(page)
+  await tapButton(page, 'Start live')
+  for (const time of ['18:40', '18:45']) {
+    await setTime(time)
+    await tapButton(page, 'Next')
+  }
+  await setTime('18:51:43')
+  await captureScreen(page, 'live')
+  await tapButton(page, 'Script')
+  await captureScreen(page, 'live-script')
+  await tapButton(page, 'Show the timer')
+  await setTime('19:04:05')
+  await captureScreen(page, 'live-overrun')
+  await tapButton(page, 'Next')
+  await tapButton(page, 'All blocks')
+  await captureScreen(page, 'live-blocks')
+  await setTime('19:30')
+  await tapButton(page, 'Finish meeting')
+  await captureScreen(page, 'summary')
+})

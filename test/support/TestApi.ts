@@ -1,0 +1,93 @@
+import { v4 as createUuid } from 'uuid'
+
+import {
+  type ApiConnection,
+  createFakeApi,
+  createFakeCredential,
+} from '../../dev/fakeApi/createFakeApi'
+import { confirmAdult, createSession } from '../../src/api/accounts'
+import { createHttpClient, type HttpClient } from '../../src/api/httpClient'
+import { createPack, joinPack } from '../../src/api/packs'
+import { pushChanges } from '../../src/api/sync'
+import type { Change } from '../../src/domain/records/changes'
+import type { Membership, User } from '../../src/generated/api'
+
+export const PACK_INPUT = { name: 'Maple Grove', number: '214', timeZone: 'America/Chicago' }
+
+export type TestAccount = { http: HttpClient; login: string; token: string; user: User }
+export type TestMember = TestAccount & { membership: Membership; packId: string }
+export type TestLeader = TestMember & { inviteCode: string }
+
+/** Sets up accounts and packs through the public API, fake or real. Every account is new. */
+export class TestApi {
+  readonly connection: ApiConnection
+  private readonly createCredential: typeof createFakeCredential
+
+  constructor(connection = createFakeApi(), createCredential = createFakeCredential) {
+    this.connection = connection
+    this.createCredential = createCredential
+  }
+
+  createClient(token: string | null = null) {
+    const { apiBaseUrl, httpAdapter } = this.connection
+    return createHttpClient({
+      adapter: httpAdapter,
+      baseUrl: apiBaseUrl,
+      getToken: async () => token,
+    })
+  }
+
+  async createAccount(name = 'Sam Rivera'): Promise<TestAccount> {
+    const login = `${name}#${createUuid()}`
+    const session = await createSession(
+      this.createClient(),
+      await this.createCredential('google', login),
+    )
+    return { ...session, http: this.createClient(session.token), login }
+  }
+
+  async createAdult(name?: string): Promise<TestAccount> {
+    const account = await this.createAccount(name)
+    return { ...account, user: await confirmAdult(account.http) }
+  }
+
+  async createLeader(name = 'Maria Lopez'): Promise<TestLeader> {
+    const account = await this.createAdult(name)
+    const membership = await createPack(account.http, PACK_INPUT)
+    return {
+      ...account,
+      membership,
+      packId: membership.pack.id,
+      inviteCode: membership.invite!.code,
+    }
+  }
+
+  async createParent(leader: TestLeader, name = 'Jordan Tate'): Promise<TestMember> {
+    const account = await this.createAdult(name)
+    const membership = await joinPack(account.http, { code: leader.inviteCode })
+    return { ...account, membership, packId: leader.packId }
+  }
+
+  /** Resolves once the socket is open. `events` grows as frames arrive. */
+  async openSocket({ token }: TestAccount) {
+    const { apiBaseUrl, openSocket } = this.connection
+    const events: { event: string; payload: unknown }[] = []
+    const opened = Promise.withResolvers<void>()
+    const closed = Promise.withResolvers<number | undefined>()
+    const connection = openSocket(`${apiBaseUrl.replace('http', 'ws')}/socket`, token, {
+      onOpen: () => opened.resolve(),
+      onMessage: (frame) => events.push(JSON.parse(frame)),
+      onClose: closed.resolve,
+    })
+    await opened.promise
+    return { closeCode: closed.promise, connection, events }
+  }
+}
+
+/** Pushes planning changes as `member`, and throws if the API rejects one. */
+export async function pushRecords({ http, packId }: TestMember, changes: Change[]) {
+  const { rejections } = await pushChanges(http, packId, { batchId: createUuid(), changes })
+  if (rejections.length > 0) {
+    throw new Error(`The API rejected changes: ${JSON.stringify(rejections)}`)
+  }
+}

@@ -1,0 +1,27 @@
+import { createFakeApi, createFakeCredential } from '../../dev/fakeApi/createFakeApi'
+import { createMemoryStorage, createTokenStorage } from '../../dev/standIns/memoryStorage'
+import type { Services } from '../../src/global/services/Services'
+
+/** Inert stand-ins over the fake API. A test overrides those that it observes. */
+export function createTestServices(overrides: Partial<Services> = {}): Services {
+  return {
+    ...createFakeApi(),
+    appLinkOrigin: 'https://denlight.example',
+    clipboard: { copyText() {} },
+    cues: { playSound() {}, playVibration() {}, async scheduleNotifications() {} },
+    DateTimePicker: () => null,
+    filePicker: { pickFile: async () => ({ status: 'canceled' }) },
+    identity: { requestCredential: (provider) => createFakeCredential(provider, 'Maria Lopez') },
+    keepAwake: { setKeepAwake() {} },
+    locale: { getTimeZone: () => 'America/Chicago', uses24HourClock: () => false },
+    network: { watchConnection: () => () => {} },
+    notificationPermission: {
+      getPermission: async () => 'granted',
+      requestPermission: async () => 'granted',
+    },
+    share: { async shareText() {}, async shareFile() {} },
+    storage: createMemoryStorage(),
+    tokenStorage: createTokenStorage(createMemoryStorage()),
+    ...overrides,
+  }
+}

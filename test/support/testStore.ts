@@ -1,0 +1,29 @@
+import { createPack } from '../../src/redux/packs/packThunks'
+import { confirmAdult, signIn } from '../../src/redux/session/sessionThunks'
+import { type AppStore, openStore } from '../../src/redux/store'
+import { PACK_INPUT } from './TestApi'
+import { createTestServices } from './testServices'
+
+const closeFunctions: (() => void)[] = []
+
+afterEach(() => closeFunctions.splice(0).forEach((closeStore) => closeStore()))
+
+/** Opens a store that is closed after the Jest test. Reusing `services` simulates a restart. */
+export async function openTestStore(services = createTestServices()) {
+  const { closeStore, store } = await openStore(services)
+  closeFunctions.push(closeStore)
+  return store
+}
+
+/** Opens a store whose user leads a new pack on the fake API. */
+export async function openLeaderStore(services = createTestServices()) {
+  const store = await openTestStore(services)
+  await store.dispatch(signIn('google'))
+  await store.dispatch(confirmAdult())
+  const { pack } = await store.dispatch(createPack(PACK_INPUT))
+  return { store, packId: pack.id }
+}
+
+export function flushStore(store: AppStore) {
+  return store.dispatch((_dispatch, _getState, { flushState }) => flushState())
+}
