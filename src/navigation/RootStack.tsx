@@ -2,31 +2,30 @@ import { createStackNavigator } from '@react-navigation/stack'
 
 import { layoutStyles } from '../components/kit/layoutStyles'
 import PublishedPlan from '../screens/family/PublishedPlan'
-import LiveMeeting from '../screens/live/LiveMeeting'
-import MeetingSummary from '../screens/live/MeetingSummary'
-import MeetingEditor from '../screens/meetings/MeetingEditor'
-import TemplatePicker from '../screens/meetings/TemplatePicker'
 import PackCreate from '../screens/packs/PackCreate'
 import PackJoin from '../screens/packs/PackJoin'
 import SyncFailures from '../screens/sync/SyncFailures'
 import Welcome from '../screens/welcome/Welcome'
+import { calendarGroup } from './groups/calendarGroup'
+import { calendarImportGroup } from './groups/calendarImportGroup'
+import { libraryGroup } from './groups/libraryGroup'
+import { meetingGroup } from './groups/meetingGroup'
+import { safetyGroup } from './groups/safetyGroup'
+import { scoutGroup } from './groups/scoutGroup'
 import RootLayout from './RootLayout'
-import { Tabs, useIsLeader } from './Tabs'
+import { Tabs } from './Tabs'
 
 export const RootStack = createStackNavigator({
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
   screenOptions: { cardStyle: layoutStyles.grow, headerShown: false },
   screens: { Tabs, Welcome, PackCreate, PackJoin, PublishedPlan, SyncFailures },
   groups: {
-    meetings: {
-      if: useIsLeader,
-      screens: {
-        LiveMeeting: { screen: LiveMeeting, options: { animation: 'fade', gestureEnabled: false } },
-        MeetingEditor,
-        MeetingSummary,
-        TemplatePicker,
-      },
-    },
+    calendarGroup,
+    calendarImportGroup,
+    libraryGroup,
+    meetingGroup,
+    safetyGroup,
+    scoutGroup,
   },
 })
 

@@ -3,20 +3,23 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs'
 import type { LucideIcon } from 'lucide-react-native'
+import BookOpen from 'lucide-react-native/icons/book-open'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import House from 'lucide-react-native/icons/house'
 import Users from 'lucide-react-native/icons/users'
 
 import { i18n } from '../global/translations/i18n'
-import { useAppSelector } from '../redux/hooks'
-import { selectIsParent } from '../redux/packs/packSelectors'
+import Calendar from '../screens/calendar/Calendar'
 import ParentHome from '../screens/family/ParentHome'
 import LeaderHome from '../screens/home/LeaderHome'
+import Library from '../screens/library/Library'
 import Meetings from '../screens/meetings/Meetings'
 import Pack from '../screens/packs/Pack'
 import More from '../screens/settings/More'
 import BarTabs from './BarTabs'
+import { useIsLeader, useIsParent } from './roleConditions'
 
 /** The tabs follow the member's role, so a role change takes effect at once. */
 export const Tabs = createBottomTabNavigator({
@@ -38,6 +41,15 @@ export const Tabs = createBottomTabNavigator({
       screen: Meetings,
       options: createTabOptions(i18n.t('common.tabs.meetings'), ClipboardList),
     },
+    Calendar: {
+      screen: Calendar,
+      options: createTabOptions(i18n.t('common.tabs.calendar'), CalendarDays),
+    },
+    Library: {
+      if: useIsLeader,
+      screen: Library,
+      options: createTabOptions(i18n.t('common.tabs.library'), BookOpen),
+    },
     Pack: {
       if: useIsLeader,
       screen: Pack,
@@ -49,12 +61,4 @@ export const Tabs = createBottomTabNavigator({
 
 function createTabOptions(title: string, Glyph: LucideIcon): BottomTabNavigationOptions {
   return { title, tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} /> }
-}
-
-function useIsParent(): boolean {
-  return useAppSelector(selectIsParent)
-}
-
-export function useIsLeader(): boolean {
-  return !useIsParent()
 }

@@ -1,6 +1,8 @@
 import { combineSlices } from '@reduxjs/toolkit'
 
+import { calendarImportSlice } from './calendarImport/calendarImportSlice'
 import { feedsSlice } from './feeds/feedsSlice'
+import { librarySlice } from './library/librarySlice'
 import { liveSlice } from './live/liveSlice'
 import { packsSlice } from './packs/packsSlice'
 import { planningSlice } from './planning/planningSlice'
@@ -10,6 +12,8 @@ import { statusSlice } from './status/statusSlice'
 import { toastSlice } from './toast/toastSlice'
 
 export const rootReducer = combineSlices(
+  librarySlice,
+  calendarImportSlice,
   feedsSlice,
   liveSlice,
   packsSlice,

@@ -1,3 +1,5 @@
+import SectionNextEvent from '../../components/calendar/SectionNextEvent'
+import BannerImportReview from '../../components/calendarImport/BannerImportReview'
 import HomeLayout from '../../components/home/HomeLayout'
 import SectionNextMeeting from '../../components/home/SectionNextMeeting'
 
@@ -5,6 +7,8 @@ export default function LeaderHome(): React.ReactElement {
   return (
     <HomeLayout>
       <SectionNextMeeting />
+      <SectionNextEvent />
+      <BannerImportReview />
     </HomeLayout>
   )
 }

@@ -9,6 +9,7 @@ import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import ScreenScroll from '../../components/layout/ScreenScroll'
+import CardRateItems from '../../components/library/CardRateItems'
 import CardActualTimes from '../../components/live/CardActualTimes'
 import { useMeetingBlocks } from '../../components/meetings/useMeetingBlocks'
 import { summarizeMeeting } from '../../domain/live/summary'
@@ -66,6 +67,7 @@ export default function MeetingSummary(props: Props): React.ReactElement {
           </AppText>
         </ScreenHero>
         {summary.isTimed && <CardActualTimes blocks={summary.blocks} />}
+        <CardRateItems meetingId={meetingId} />
       </ScreenScroll>
     </ScreenLayout>
   )

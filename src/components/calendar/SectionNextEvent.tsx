@@ -1,0 +1,3 @@
+export default function SectionNextEvent(): React.ReactElement | null {
+  return null
+}

@@ -1,0 +1,3 @@
+export default function BannerImportReview(): React.ReactElement | null {
+  return null
+}

@@ -1,0 +1,3 @@
+export default function CardRateItems(_props: { meetingId: string }): React.ReactElement | null {
+  return null
+}

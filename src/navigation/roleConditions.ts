@@ -1,0 +1,10 @@
+import { useAppSelector } from '../redux/hooks'
+import { selectIsParent } from '../redux/packs/packSelectors'
+
+export function useIsParent(): boolean {
+  return useAppSelector(selectIsParent)
+}
+
+export function useIsLeader(): boolean {
+  return !useIsParent()
+}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const calendarImportSlice = createSlice({
+  name: 'calendarImport',
+  initialState: {},
+  reducers: {},
+})

@@ -1,0 +1,3 @@
+export default function Calendar(): React.ReactElement | null {
+  return null
+}

@@ -1,0 +1,3 @@
+export default function CalendarImport(): React.ReactElement | null {
+  return null
+}

@@ -1,0 +1,3 @@
+export default function Library(): React.ReactElement | null {
+  return null
+}
