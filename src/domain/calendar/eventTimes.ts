@@ -5,6 +5,8 @@ import {
   convertToLocal,
   convertToTimestamp,
   type LocalDate,
+  type LocalDateTime,
+  shiftLocalDateTime,
 } from '../time/localTime'
 
 /** An all-day event stores UTC midnights with an exclusive end, so no time zone shifts its dates. */
@@ -41,9 +43,36 @@ export function convertToEventTimes(times: LocalEventTimes, timeZone: string): E
       end: convertToTimestamp(addDays(endDate, 1), '00:00', 'UTC'),
     }
   }
+  const start = convertToTimestamp(startDate, startTime, timeZone)
+  const end = convertToTimestamp(endDate, endTime, timeZone)
+  // A start in the hour that daylight saving skips resolves to an hour later, which can pass `end`.
+  return { isAllDay, start, end: end < start ? start : end }
+}
+
+export function getLocalStart(times: LocalEventTimes): LocalDateTime {
+  return { date: times.startDate, time: times.startTime }
+}
+
+export function getLocalEnd(times: LocalEventTimes): LocalDateTime {
+  return { date: times.endDate, time: times.endTime }
+}
+
+/** Returns the last day that the event occupies. An end at midnight belongs to the day before. */
+export function getLastDate(times: LocalEventTimes): LocalDate {
+  const { endDate, endTime, isAllDay, startDate } = times
+  const lastDate = !isAllDay && endTime === '00:00' ? addDays(endDate, -1) : endDate
+  return lastDate < startDate ? startDate : lastDate
+}
+
+/** Moves the start and the end by the same number of wall-clock minutes. */
+export function shiftLocalTimes(times: LocalEventTimes, minutes: number): LocalEventTimes {
+  const start = shiftLocalDateTime(getLocalStart(times), minutes)
+  const end = shiftLocalDateTime(getLocalEnd(times), minutes)
   return {
-    isAllDay,
-    start: convertToTimestamp(startDate, startTime, timeZone),
-    end: convertToTimestamp(endDate, endTime, timeZone),
+    isAllDay: times.isAllDay,
+    startDate: start.date,
+    startTime: start.time,
+    endDate: end.date,
+    endTime: end.time,
   }
 }

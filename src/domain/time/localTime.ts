@@ -6,6 +6,7 @@ export type LocalDate = string
 export type ClockTime = string
 /** An instant in the format of Date.toISOString, so timestamps compare as strings. */
 export type Timestamp = string
+export type LocalDateTime = { date: LocalDate; time: ClockTime }
 
 export const DATE_FORMAT = 'YYYY-MM-DD'
 export const TIME_FORMAT = 'HH:mm'
@@ -13,25 +14,38 @@ export const SECOND_MS = 1000
 export const MINUTE_MS = 60 * SECOND_MS
 export const HOUR_MS = 60 * MINUTE_MS
 export const DAY_MS = 24 * HOUR_MS
+export const DAY_MINUTES = DAY_MS / MINUTE_MS
 
 export function addMinutes(time: ClockTime, minutes: number): ClockTime {
   return parseClockTime(time).add(minutes, 'minutes').format(TIME_FORMAT)
 }
 
 export function addDays(date: LocalDate, days: number): LocalDate {
-  return parseLocalDate(date).add(days, 'days').format(DATE_FORMAT)
+  return splitWallClockMs(Date.parse(date) + days * DAY_MS).date
+}
+
+export function countDaysBetween(from: LocalDate, to: LocalDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS
+}
+
+/** Counts wall-clock minutes, so a day has 24 hours even across a daylight saving change. */
+export function countMinutesBetween(from: LocalDateTime, to: LocalDateTime): number {
+  return (getWallClockMs(to) - getWallClockMs(from)) / MINUTE_MS
+}
+
+export function shiftLocalDateTime(dateTime: LocalDateTime, minutes: number): LocalDateTime {
+  return splitWallClockMs(getWallClockMs(dateTime) + minutes * MINUTE_MS)
 }
 
 export function convertToTimestamp(date: LocalDate, time: ClockTime, timeZone: string): Timestamp {
   return moment.tz(`${date}T${time}`, timeZone).toISOString()
 }
 
-export function convertToLocal(
-  instant: Timestamp | number,
-  timeZone: string,
-): { date: LocalDate; time: ClockTime } {
-  const zoned = moment.tz(new Date(instant), timeZone)
-  return { date: zoned.format(DATE_FORMAT), time: zoned.format(TIME_FORMAT) }
+export function convertToLocal(instant: Timestamp | number, timeZone: string): LocalDateTime {
+  const instantMs = new Date(instant).getTime()
+  // A zone's utcOffset is in minutes west of UTC.
+  const offsetMinutes = moment.tz.zone(timeZone)?.utcOffset(instantMs) ?? 0
+  return splitWallClockMs(instantMs - offsetMinutes * MINUTE_MS)
 }
 
 export function parseLocalDate(date: LocalDate): moment.Moment {
@@ -40,4 +54,13 @@ export function parseLocalDate(date: LocalDate): moment.Moment {
 
 export function parseClockTime(time: ClockTime): moment.Moment {
   return moment.utc(Date.parse(`1970-01-01T${time}Z`))
+}
+
+function getWallClockMs({ date, time }: LocalDateTime): number {
+  return Date.parse(`${date}T${time}Z`)
+}
+
+function splitWallClockMs(wallClockMs: number): LocalDateTime {
+  const isoText = new Date(wallClockMs).toISOString()
+  return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) }
 }

@@ -1,0 +1,76 @@
+import type { Event, Meeting } from '../../generated/api'
+import { buildUpdate, type Change } from '../records/changes'
+import { findRecords, getRecord, type Tables } from '../records/tables'
+import {
+  countDaysBetween,
+  countMinutesBetween,
+  DAY_MINUTES,
+  shiftLocalDateTime,
+} from '../time/localTime'
+import {
+  convertToEventTimes,
+  convertToLocalTimes,
+  type EventTimes,
+  getLocalStart,
+  shiftLocalTimes,
+} from './eventTimes'
+
+type MeetingStart = Pick<Meeting, 'date' | 'startTime'>
+
+/**
+ * Moves the meetings linked to `event` by the wall-clock amount that `newTimes` moves its start.
+ * An all-day event has no start time, so it moves them by whole days.
+ */
+export function buildLinkedMeetingMoves(
+  tables: Tables,
+  event: Event,
+  newTimes: EventTimes,
+  timeZone: string,
+): Change[] {
+  const meetings = findRecords(tables, 'meeting', 'eventId', event.id)
+  const minutes = meetings.length > 0 ? measureMove(event, newTimes, timeZone) : 0
+  if (minutes === 0) {
+    return []
+  }
+  return meetings.map((meeting) => {
+    const { date, time } = shiftLocalDateTime(
+      { date: meeting.date, time: meeting.startTime },
+      minutes,
+    )
+    return buildUpdate('meeting', meeting, { date, startTime: time })
+  })
+}
+
+/** Moves the event of `meeting`, and that event's other meetings, as far as `newStart` moves it. */
+export function buildLinkedEventMoves(
+  tables: Tables,
+  meeting: Meeting,
+  newStart: MeetingStart,
+  timeZone: string,
+): Change[] {
+  const event = meeting.eventId ? getRecord(tables, 'event', meeting.eventId) : undefined
+  if (!event) {
+    return []
+  }
+  const minutes = countMinutesBetween(
+    { date: meeting.date, time: meeting.startTime },
+    { date: newStart.date, time: event.isAllDay ? meeting.startTime : newStart.startTime },
+  )
+  if (minutes === 0) {
+    return []
+  }
+  const localTimes = shiftLocalTimes(convertToLocalTimes(event, timeZone), minutes)
+  const newTimes = convertToEventTimes(localTimes, timeZone)
+  const otherMeetingMoves = buildLinkedMeetingMoves(tables, event, newTimes, timeZone).filter(
+    ({ recordId }) => recordId !== meeting.id,
+  )
+  return [buildUpdate('event', event, newTimes), ...otherMeetingMoves]
+}
+
+function measureMove(oldTimes: EventTimes, newTimes: EventTimes, timeZone: string): number {
+  const oldStart = getLocalStart(convertToLocalTimes(oldTimes, timeZone))
+  const newStart = getLocalStart(convertToLocalTimes(newTimes, timeZone))
+  return oldTimes.isAllDay || newTimes.isAllDay
+    ? countDaysBetween(oldStart.date, newStart.date) * DAY_MINUTES
+    : countMinutesBetween(oldStart, newStart)
+}
