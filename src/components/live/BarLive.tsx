@@ -15,6 +15,7 @@ import ButtonIcon from '../kit/ButtonIcon'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import BarTimeline from '../meetings/BarTimeline'
+import ButtonSafety from '../safety/ButtonSafety'
 
 type Props = { blocks: readonly Block[]; currentIndex: number; onShowBlocks: () => void }
 
@@ -29,6 +30,7 @@ export default function BarLive(props: Props): React.ReactElement {
       <Row gap={0} style={styles.bar}>
         <Row gap={0} style={styles.leading}>
           <ButtonIcon icon={ChevronDown} label={t('live.minimize')} onPress={navigation.goBack} />
+          <ButtonSafety />
         </Row>
         <AppText align="center" color="textMuted" style={layoutStyles.grow} variant="detail">
           {t('live.position', { position: currentIndex + 1, total: blocks.length })}

@@ -1,1 +1,4 @@
-export const safetyGroup = { screens: {} }
+import Safety from '../../screens/safety/Safety'
+import SafetyDetail from '../../screens/safety/SafetyDetail'
+
+export const safetyGroup = { screens: { Safety, SafetyDetail } }

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native'
 import LogIn from 'lucide-react-native/icons/log-in'
 import LogOut from 'lucide-react-native/icons/log-out'
+import ShieldPlus from 'lucide-react-native/icons/shield-plus'
 import { useTranslation } from 'react-i18next'
 
 import { useAccountGate } from '../../components/account/useAccountGate'
@@ -15,12 +17,21 @@ import { selectUser } from '../../redux/session/sessionSlice'
 
 export default function More(): React.ReactElement {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const user = useAppSelector(selectUser)
   const { requireSignIn } = useAccountGate()
   const signOut = useSignOut()
   return (
     <ScreenLayout title={t('common.tabs.more')}>
       <ScreenScroll>
+        <CardRows>
+          <RowItem
+            detail={t('safety.menuDetail')}
+            leading={<TileIcon icon={ShieldPlus} tone="danger" />}
+            onPress={() => navigation.navigate('Safety')}
+            title={t('safety.title')}
+          />
+        </CardRows>
         <Section title={t('settings.account')} variant="overline">
           <CardRows>
             {user ? (

@@ -1,0 +1,77 @@
+import { sortBy } from '../collections'
+import { normalizeText } from '../text'
+import type { SafetySection } from './safetyReference'
+
+const STOP_WORDS = new Set(
+  `a an and are at by can child cub do for got has he her his how i if in is it kid my of on or our
+  scout she someone the their they to was we what with`.split(/\s+/),
+)
+
+type IndexEntry = {
+  section: SafetySection
+  /** The stems of the title and of each keyword. */
+  phrases: string[][]
+  phraseWords: string[]
+  bodyWords: string[]
+}
+
+export function buildSearchIndex(sections: readonly SafetySection[]): IndexEntry[] {
+  return sections.map((section) => {
+    const phrases = [section.title, ...section.keywords].map(splitWords)
+    const itemTexts = section.lists.flatMap(({ items }) =>
+      items.flatMap(({ detail = '', text }) => [text, detail]),
+    )
+    return {
+      section,
+      phrases: phrases.map((words) => words.map(getStem)),
+      phraseWords: phrases.flat(),
+      bodyWords: splitWords([section.summary, ...itemTexts].join(' ')),
+    }
+  })
+}
+
+/**
+ * Ranks by the number of query terms in complete phrases, then in partial phrases, then in the
+ * body. Ties keep the index order, which puts emergencies first. A query with no terms matches all.
+ */
+export function searchSections(index: readonly IndexEntry[], query: string): SafetySection[] {
+  const terms = splitWords(query).map(getStem)
+  const matches = index
+    .map(({ bodyWords, phrases, phraseWords, section }) => ({
+      section,
+      phraseCount: countPhraseMatches(terms, phrases),
+      prefixCount: countPrefixMatches(terms, phraseWords),
+      bodyCount: countPrefixMatches(terms, bodyWords),
+    }))
+    .filter(({ bodyCount, prefixCount }) => prefixCount > 0 || bodyCount === terms.length)
+  return sortBy(
+    matches,
+    ({ phraseCount }) => -phraseCount,
+    ({ prefixCount }) => -prefixCount,
+    // Body text does not break a tie between complete phrases: urgency does.
+    ({ bodyCount, phraseCount }) => (phraseCount > 0 ? 0 : -bodyCount),
+  ).map(({ section }) => section)
+}
+
+function countPhraseMatches(terms: string[], phrases: string[][]): number {
+  return new Set(phrases.filter((stems) => stems.every((stem) => terms.includes(stem))).flat()).size
+}
+
+function countPrefixMatches(terms: string[], words: string[]): number {
+  return terms.filter((term) => words.some((word) => word.startsWith(term))).length
+}
+
+/** Keeps "cant" distinct from "not": "can't breathe" and "not breathing" need different steps. */
+function splitWords(text: string): string[] {
+  return normalizeText(text)
+    .replace(/['’]s\b|['’]/g, '')
+    .replace(/\bcan ?not\b/g, 'cant')
+    .replace(/\b(isnt|wont|doesnt)\b/g, 'not')
+    .split(/[^a-z0-9]+/)
+    .filter((word) => word !== '' && !STOP_WORDS.has(word))
+}
+
+/** Removes one inflectional suffix, leaving at least three characters. */
+function getStem(word: string): string {
+  return word.replace(/^(.{3,}?)(ing|ed|es|e|s)$/, '$1')
+}
