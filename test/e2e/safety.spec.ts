@@ -11,7 +11,9 @@ test('search finds the lightning steps offline', async ({ context, page }) => {
   await getField(page, 'Search').fill('thunder')
   await tapButton(page, /^Lightning/)
 
-  await expect(getText(page, 'Stay inside until 30 minutes after the last thunder.')).toBeVisible()
+  await expect(
+    getText(page, 'Wait 30 minutes after the last thunder before you go out.'),
+  ).toBeVisible()
 })
 
 test('a section is two taps from the live view', async ({ page }) => {

@@ -20,6 +20,8 @@ test.each([
   ['lost on a hike', 'missing-child'],
   ["he isn't breathing", 'cpr'],
   ["won't wake up", 'cpr'],
+  ['lost consciousness', 'cpr'],
+  ['fell in the water', 'cpr'],
   ['drowned in the lake', 'cpr'],
   ['choked on a hot dog', 'choking'],
   ['cut with a knife', 'bleeding'],
@@ -31,6 +33,9 @@ test.each([
   ['dehydrated', 'heat-exhaustion'],
   ['shivering', 'hypothermia'],
   ['snake bite', 'other-emergency'],
+  ['hit by a car', 'other-emergency'],
+  ['tent on fire', 'other-emergency'],
+  ['low blood sugar', 'other-emergency'],
   ['broken arm', 'other-emergency'],
   ['ticks', 'ticks'],
   ['only one leader came', 'two-deep-leadership'],
@@ -58,6 +63,10 @@ test('an ambiguous symptom lists each possible cause', () => {
 
 test('a query of stop words matches every section', () => {
   expect(searchIds('my child is')).toHaveLength(SAFETY_REFERENCE.sections.length)
+})
+
+test('one word of a longer phrase does not match', () => {
+  expect(searchIds('raccoon bite')).toEqual([])
 })
 
 test('an unknown word matches nothing', () => {

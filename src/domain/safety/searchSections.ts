@@ -3,7 +3,7 @@ import { normalizeText } from '../text'
 import type { SafetySection } from './safetyReference'
 
 const STOP_WORDS = new Set(
-  `a an and are at by can child cub do for got has he her his how i if in is it kid my of on or our
+  `a an and are at by can child cub do for got has he help her his how i if in is it kid my of on or our
   scout she someone the their they to was we what with`.split(/\s+/),
 )
 
@@ -31,26 +31,31 @@ export function buildSearchIndex(sections: readonly SafetySection[]): IndexEntry
 }
 
 /**
- * Ranks by the number of query terms in complete phrases, then in partial phrases, then in the
- * body. Ties keep the index order, which puts emergencies first. A query with no terms matches all.
+ * Ranks by the number of query terms in complete phrases, then in partial phrases. Ties keep the
+ * index order, which puts emergencies first. A query with no terms matches all.
  */
 export function searchSections(index: readonly IndexEntry[], query: string): SafetySection[] {
   const terms = splitWords(query).map(getStem)
   const matches = index
-    .map(({ bodyWords, phrases, phraseWords, section }) => ({
+    .filter((entry) => isMatch(entry, terms))
+    .map(({ phrases, phraseWords, section }) => ({
       section,
       phraseCount: countPhraseMatches(terms, phrases),
       prefixCount: countPrefixMatches(terms, phraseWords),
-      bodyCount: countPrefixMatches(terms, bodyWords),
     }))
-    .filter(({ bodyCount, prefixCount }) => prefixCount > 0 || bodyCount === terms.length)
   return sortBy(
     matches,
     ({ phraseCount }) => -phraseCount,
     ({ prefixCount }) => -prefixCount,
-    // Body text does not break a tie between complete phrases: urgency does.
-    ({ bodyCount, phraseCount }) => (phraseCount > 0 ? 0 : -bodyCount),
   ).map(({ section }) => section)
+}
+
+function isMatch(entry: IndexEntry, terms: string[]): boolean {
+  const { bodyWords, phrases, phraseWords } = entry
+  return (
+    countPhraseMatches(terms, phrases) > 0 ||
+    countPrefixMatches(terms, [...phraseWords, ...bodyWords]) === terms.length
+  )
 }
 
 function countPhraseMatches(terms: string[], phrases: string[][]): number {

@@ -1,9 +1,10 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import InputSearch from '../../components/forms/InputSearch'
 import AppText from '../../components/kit/AppText'
-import StateNoResults from '../../components/kit/StateNoResults'
+import Card from '../../components/kit/Card'
 import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
@@ -11,6 +12,7 @@ import ButtonCall from '../../components/safety/ButtonCall'
 import CardSafetySections from '../../components/safety/CardSafetySections'
 import ListSafetyCategories from '../../components/safety/ListSafetyCategories'
 import SectionHelplines from '../../components/safety/SectionHelplines'
+import StateNoSections from '../../components/safety/StateNoSections'
 import TextDisclaimer from '../../components/safety/TextDisclaimer'
 import { SAFETY_REFERENCE } from '../../domain/safety/safetyReference'
 import { buildSearchIndex, searchSections } from '../../domain/safety/searchSections'
@@ -25,9 +27,13 @@ export default function Safety(): React.ReactElement {
     <ScreenLayout footer={<ButtonCall phoneId="emergency" />} hasHero title={t('safety.title')}>
       <ScreenScroll>
         <ScreenHero
-          card={<InputSearch onChange={setQuery} value={query} />}
+          card={
+            <Card isRaised style={styles.searchCard}>
+              <InputSearch onChange={setQuery} value={query} />
+            </Card>
+          }
           offlineMessage={t('safety.offline')}>
-          <AppText align="center" color="onHeaderMuted" variant="detail">
+          <AppText align="center" color="onHeaderMuted" style={styles.subtitle} variant="detail">
             {t('safety.priority')}
           </AppText>
         </ScreenHero>
@@ -39,8 +45,13 @@ export default function Safety(): React.ReactElement {
           </>
         )}
         {hasQuery && results.length > 0 && <CardSafetySections sections={results} />}
-        {results.length === 0 && <StateNoResults query={query} />}
+        {results.length === 0 && <StateNoSections />}
       </ScreenScroll>
     </ScreenLayout>
   )
 }
+
+const styles = StyleSheet.create({
+  searchCard: { padding: 4 },
+  subtitle: { alignSelf: 'center', maxWidth: 280 },
+})

@@ -21,7 +21,7 @@ export default function SafetyDetail(props: Props): React.ReactElement {
     props.route.params.sectionId,
   )
   return (
-    <ScreenLayout footer={<ButtonCall phoneId="emergency" />} hasHero title={t('safety.title')}>
+    <ScreenLayout footer={<ButtonCall phoneId="emergency" />} hasHero>
       <ScreenScroll>
         <ScreenHero offlineMessage={t('safety.offline')}>
           <AppText color="onHeader" role="heading" variant="headline">
