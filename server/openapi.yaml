@@ -194,6 +194,60 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /packs/{packId}/calendar-link:
+    put:
+      operationId: ensureCalendarLink
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarLink'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/calendar-link/replace:
+    post:
+      operationId: replaceCalendarLink
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarLink'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /packs/{packId}/changes:
     get:
       operationId: pullChanges
@@ -442,6 +496,18 @@ components:
       - closing
       - other
       type: string
+    CalendarLink:
+      type: object
+      properties:
+        packUrl:
+          type: string
+          readOnly: true
+        densUrl:
+          type: string
+          readOnly: true
+      required:
+      - densUrl
+      - packUrl
     CalendarSource:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model

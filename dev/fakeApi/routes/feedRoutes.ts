@@ -1,12 +1,29 @@
+import { v4 as createUuid } from 'uuid'
+
 import { sortBy } from '../../../src/domain/collections'
 import { sortBlocks } from '../../../src/domain/meetings/blocks'
 import { sortMeetings } from '../../../src/domain/meetings/meeting'
 import { findRecords, listRecords, type Tables } from '../../../src/domain/records/tables'
-import type { Event, FamilyEvent, Meeting, PublishedMeeting } from '../../../src/generated/api'
+import type {
+  CalendarLink,
+  Event,
+  FamilyEvent,
+  Meeting,
+  PublishedMeeting,
+} from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
-import { type FakeBackend, getCurrentTables } from '../FakeBackend'
+import { type FakeBackend, type FakeMember, getCurrentTables } from '../FakeBackend'
 
 export function createFeedRoutes(backend: FakeBackend): Route[] {
+  const calendarLinks = new Map<FakeMember, CalendarLink>()
+
+  function createCalendarLink(member: FakeMember): CalendarLink {
+    const baseUrl = `https://denlight.invalid/calendars/${createUuid()}`
+    const link = { packUrl: `${baseUrl}/pack.ics`, densUrl: `${baseUrl}/dens.ics` }
+    calendarLinks.set(member, link)
+    return link
+  }
+
   return [
     defineRoute('get', '/packs/{packId}/feed', ({ path, token }) => {
       const tables = getCurrentTables(backend.getMember(token, path.packId).pack)
@@ -19,6 +36,13 @@ export function createFeedRoutes(backend: FakeBackend): Route[] {
         meetings: meetings.map((meeting) => serializeMeeting(meeting, tables)),
       }
     }),
+    defineRoute('put', '/packs/{packId}/calendar-link', ({ path, token }) => {
+      const member = backend.getMember(token, path.packId)
+      return calendarLinks.get(member) ?? createCalendarLink(member)
+    }),
+    defineRoute('post', '/packs/{packId}/calendar-link/replace', ({ path, token }) =>
+      createCalendarLink(backend.getMember(token, path.packId)),
+    ),
   ]
 }
 

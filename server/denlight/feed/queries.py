@@ -1,12 +1,13 @@
 from datetime import timedelta
 from typing import Any
 
-from django.db.models import OuterRef, Subquery
+from django.db.models import OuterRef, Q, QuerySet, Subquery
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from denlight.events.models import Event
 from denlight.meetings.models import Meeting
-from denlight.packs.models import Member
+from denlight.packs.models import Member, Pack
 
 FEED_HISTORY = timedelta(days=366)
 
@@ -23,3 +24,15 @@ def load_feed(*, member: Member) -> dict[str, Any]:
         "events": events.order_by("start", "id"),
         "meetings": meetings.prefetch_related("blocks"),
     }
+
+
+def get_subscriber(*, token: str) -> Member:
+    return get_object_or_404(Member.active.select_related("pack"), calendar_link__token=token)
+
+
+def list_subscribed_events(*, pack: Pack, dens: list[str]) -> QuerySet[Event]:
+    """Returns whole-pack events and those of `dens`, or every event if `dens` is empty."""
+    events = Event.objects.filter(pack=pack, end__gte=timezone.now() - FEED_HISTORY)
+    if dens:
+        events = events.filter(Q(dens=[]) | Q(dens__overlap=dens))
+    return events.order_by("start", "id")

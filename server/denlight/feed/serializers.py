@@ -2,10 +2,13 @@
 
 from typing import Any
 
+from django.conf import settings
+from django.urls import reverse
 from rest_framework import serializers
 
 from denlight.common.serializers import CamelCaseModelSerializer
 from denlight.events.models import Event
+from denlight.feed.models import CalendarLink
 from denlight.meetings.models import Block, Meeting
 
 
@@ -47,3 +50,14 @@ class FamilyEventSerializer(CamelCaseModelSerializer[Event]):
 class FeedSerializer(serializers.Serializer[Any]):
     events = FamilyEventSerializer(many=True)
     meetings = PublishedMeetingSerializer(many=True)
+
+
+class CalendarLinkSerializer(serializers.Serializer[CalendarLink]):
+    packUrl = serializers.SerializerMethodField("get_pack_url")
+    densUrl = serializers.SerializerMethodField("get_dens_url")
+
+    def get_pack_url(self, link: CalendarLink) -> str:
+        return settings.PUBLIC_ORIGIN + reverse("pack-calendar", args=[link.token])
+
+    def get_dens_url(self, link: CalendarLink) -> str:
+        return settings.PUBLIC_ORIGIN + reverse("den-calendar", args=[link.token])

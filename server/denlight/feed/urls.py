@@ -1,7 +1,23 @@
 from django.urls import path
 from django.views.decorators.http import conditional_page
 
-from denlight.feed.views import FeedView
+from denlight.feed.views import (
+    CalendarLinkReplacementView,
+    CalendarLinkView,
+    FeedView,
+    download_calendar,
+)
 
-# conditional_page sets an ETag that hashes the body, and answers a matching request with 304.
-urlpatterns = [path("packs/<uuid:pack_id>/feed", conditional_page(FeedView.as_view()))]
+urlpatterns = [
+    # conditional_page sets an ETag that hashes the body, and answers a matching request with 304.
+    path("packs/<uuid:pack_id>/feed", conditional_page(FeedView.as_view())),
+    path("packs/<uuid:pack_id>/calendar-link", CalendarLinkView.as_view()),
+    path("packs/<uuid:pack_id>/calendar-link/replace", CalendarLinkReplacementView.as_view()),
+    path("calendars/<slug:token>/pack.ics", download_calendar, name="pack-calendar"),
+    path(
+        "calendars/<slug:token>/dens.ics",
+        download_calendar,
+        {"is_filtered_by_den": True},
+        name="den-calendar",
+    ),
+]

@@ -1,13 +1,17 @@
 from uuid import UUID
 
+from django.http import HttpRequest, HttpResponse
+from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_user
-from denlight.feed.queries import load_feed
-from denlight.feed.serializers import FeedSerializer
+from denlight.feed.calendar_file import build_calendar_file
+from denlight.feed.queries import get_subscriber, list_subscribed_events, load_feed
+from denlight.feed.serializers import CalendarLinkSerializer, FeedSerializer
+from denlight.feed.services import ensure_calendar_link, replace_calendar_link
 from denlight.packs.access import get_member
 
 
@@ -17,3 +21,37 @@ class FeedView(APIView):
         member = get_member(user=get_request_user(request), pack_id=pack_id)
         body = FeedSerializer(load_feed(member=member)).data
         return Response(body, headers={"Cache-Control": "private, no-cache"})
+
+
+class CalendarLinkView(APIView):
+    @extend_schema(
+        operation_id="ensureCalendarLink", request=None, responses=CalendarLinkSerializer
+    )
+    def put(self, request: Request, pack_id: UUID) -> Response:
+        member = get_member(user=get_request_user(request), pack_id=pack_id)
+        return Response(CalendarLinkSerializer(ensure_calendar_link(member=member)).data)
+
+
+class CalendarLinkReplacementView(APIView):
+    @extend_schema(
+        operation_id="replaceCalendarLink", request=None, responses=CalendarLinkSerializer
+    )
+    def post(self, request: Request, pack_id: UUID) -> Response:
+        member = get_member(user=get_request_user(request), pack_id=pack_id)
+        return Response(CalendarLinkSerializer(replace_calendar_link(member=member)).data)
+
+
+@require_safe
+def download_calendar(
+    request: HttpRequest, token: str, *, is_filtered_by_den: bool = False
+) -> HttpResponse:
+    """A plain Django view, because calendar apps send no bearer token and do not accept JSON."""
+    member = get_subscriber(token=token)
+    events = list_subscribed_events(
+        pack=member.pack, dens=member.dens if is_filtered_by_den else []
+    )
+    return HttpResponse(
+        build_calendar_file(pack=member.pack, events=events),
+        content_type="text/calendar; charset=utf-8",
+        headers={"Cache-Control": "private, no-cache", "X-Robots-Tag": "noindex"},
+    )

@@ -7,6 +7,7 @@ import { selectDenChoices } from '../../redux/planning/planningSelectors'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 import FormField from './FormField'
+import { toggleSelection } from './toggleSelection'
 
 type Props = {
   /** The label of the chip for an empty `value`. Defaults to "Whole pack". */
@@ -27,10 +28,6 @@ export default function InputDens(props: Props): React.ReactElement {
   const knownDens = useAppSelector(selectDenChoices)
   const [initialDens] = useState(value)
 
-  function toggleDen(den: string): void {
-    onChange(value.includes(den) ? value.filter((name) => name !== den) : sortDens([...value, den]))
-  }
-
   return (
     <FormField hint={hint} label={label}>
       <ChipRow wraps>
@@ -45,7 +42,7 @@ export default function InputDens(props: Props): React.ReactElement {
             isSelected={value.includes(den)}
             key={den}
             label={den}
-            onPress={() => toggleDen(den)}
+            onPress={() => onChange(sortDens(toggleSelection(value, den)))}
             role="checkbox"
           />
         ))}

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { calculateTotalMinutes } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
 import type { Meeting } from '../../generated/api'
+import { useAppSelector } from '../../redux/hooks'
+import { selectRecordsBy } from '../../redux/planning/planningSelectors'
 import { useClockFormat } from '../hooks/useClockFormat'
 import Card from '../kit/Card'
 import MeetingOverview from './MeetingOverview'
@@ -18,9 +20,13 @@ export default memo(function CardMeeting(props: Props): React.ReactElement {
   const navigation = useNavigation()
   const { formatTime } = useClockFormat()
   const blocks = useMeetingBlocks(meeting.id)
+  const awardCount = useAppSelector(
+    (state) => selectRecordsBy(state, 'awardItem', 'meetingId', meeting.id).length,
+  )
   const detail = joinDetails(
     formatTime(meeting.startTime),
     t('common.minutes', { count: calculateTotalMinutes(blocks) }),
+    awardCount > 0 && t('meetings.awardCount', { count: awardCount }),
   )
   return (
     <Card onPress={() => navigation.navigate('MeetingEditor', { meetingId: meeting.id })}>

@@ -14,10 +14,10 @@ import TouchArea from '../kit/TouchArea'
 import BarTimeline from './BarTimeline'
 import { useCreateMeeting } from './useCreateMeeting'
 
-type Props = { onDelete?: () => void; template: Template }
+type Props = { eventId?: string; onDelete?: () => void; template: Template }
 
 export default function CardTemplate(props: Props): React.ReactElement {
-  const { onDelete, template } = props
+  const { eventId, onDelete, template } = props
   const { blocks, title } = template
   const { t } = useTranslation()
   const createMeeting = useCreateMeeting()
@@ -28,7 +28,9 @@ export default function CardTemplate(props: Props): React.ReactElement {
   return (
     <Card>
       <Row>
-        <TouchArea onPress={() => createMeeting({ title, blocks })} style={layoutStyles.grow}>
+        <TouchArea
+          onPress={() => createMeeting({ title, blocks, eventId })}
+          style={layoutStyles.grow}>
           <Column>
             <Row>
               <TextPair detail={detail} title={title} />

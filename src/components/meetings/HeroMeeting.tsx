@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next'
 
 import type { MeetingDetails } from '../../domain/meetings/meeting'
 import { calculateEndTime, calculateTotalMinutes } from '../../domain/meetings/schedule'
-import { buildUpdate } from '../../domain/records/changes'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
 import type { Meeting } from '../../generated/api'
-import { useAppDispatch } from '../../redux/hooks'
-import { saveChanges } from '../../redux/planning/planningThunks'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { updateMeetingDetails } from '../../redux/meetings/meetingThunks'
+import { selectRecord } from '../../redux/planning/planningSelectors'
+import { formatDens } from '../calendar/formatDens'
 import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
+import Tag from '../kit/Tag'
 import TouchArea from '../kit/TouchArea'
 import HeroDetail from '../layout/HeroDetail'
 import ScreenHero from '../layout/ScreenHero'
@@ -34,13 +36,14 @@ export default function HeroMeeting(props: Props): React.ReactElement {
   const showSheet = useShowSheet()
   const { formatTime } = useClockFormat()
   const blocks = useMeetingBlocks(meeting.id)
+  const event = useAppSelector((state) => selectRecord(state, 'event', meeting.eventId))
 
   async function editDetails(): Promise<void> {
     const details = await showSheet<MeetingDetails>((close) => (
       <ModalMeetingDetails details={meeting} isNew={false} onClose={close} />
     ))
     if (details) {
-      dispatch(saveChanges([buildUpdate('meeting', meeting, details)]))
+      dispatch(updateMeetingDetails(meeting, details))
     }
   }
 
@@ -57,7 +60,11 @@ export default function HeroMeeting(props: Props): React.ReactElement {
             })}
           </AppText>
         </Row>
-        <TagMeetingStatus meeting={meeting} />
+        {event?.canceledAt ? (
+          <Tag label={t('calendar.canceled')} tone="danger" />
+        ) : (
+          <TagMeetingStatus meeting={meeting} />
+        )}
       </Row>
       <BarTimeline blocks={blocks} />
       <TagUnsent recordIds={[meeting, ...blocks].map(({ id }) => id)} />
@@ -71,7 +78,11 @@ export default function HeroMeeting(props: Props): React.ReactElement {
         </AppText>
         <HeroDetail
           icon={CalendarIcon}
-          text={joinDetails(formatDate(meeting.date), formatTime(meeting.startTime))}
+          text={joinDetails(
+            formatDate(meeting.date),
+            formatTime(meeting.startTime),
+            event && formatDens(event.dens),
+          )}
           trailingIcon={Pencil}
         />
       </TouchArea>

@@ -2,6 +2,7 @@ import { SectionList, StyleSheet } from 'react-native'
 
 import { groupBy } from '../../domain/collections'
 import { formatMonth } from '../../domain/time/formatting'
+import { getMonthStart } from '../../domain/time/localTime'
 import type { Meeting } from '../../generated/api'
 import { useToday } from '../hooks/useToday'
 import { layoutStyles } from '../kit/layoutStyles'
@@ -14,7 +15,7 @@ type Props = { emptyState: React.ReactElement; header: React.ReactElement; meeti
 export default function ListMeetings(props: Props): React.ReactElement {
   const { emptyState, header, meetings } = props
   const today = useToday()
-  const months = groupBy(meetings, ({ date }) => `${date.slice(0, 7)}-01`)
+  const months = groupBy(meetings, ({ date }) => getMonthStart(date))
   return (
     <SectionList
       ItemSeparatorComponent={ListGap}

@@ -13,10 +13,15 @@ import SectionTitle from '../kit/SectionTitle'
 import StateNoResults from '../kit/StateNoResults'
 import CardTemplate from './CardTemplate'
 
-type Props = { header?: React.ReactElement; query?: string }
+type Props = {
+  /** The event that the new meeting is for. */
+  eventId?: string
+  header?: React.ReactElement
+  query?: string
+}
 
 export default function ListTemplates(props: Props): React.ReactElement {
-  const { header, query = '' } = props
+  const { eventId, header, query = '' } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const savedTemplates = useAppSelector(selectTemplates)
@@ -39,6 +44,7 @@ export default function ListTemplates(props: Props): React.ReactElement {
       keyboardShouldPersistTaps="handled"
       renderItem={({ item, section }) => (
         <CardTemplate
+          eventId={eventId}
           onDelete={section.key === 'saved' ? () => deleteTemplate(item) : undefined}
           template={item}
         />

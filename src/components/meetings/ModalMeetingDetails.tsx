@@ -1,8 +1,12 @@
 import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { MAX_TITLE_LENGTH } from '../../domain/limits'
 import type { MeetingDetails } from '../../domain/meetings/meeting'
+import { selectLinkableEvents } from '../../redux/calendar/calendarSelectors'
+import { useShallowSelector } from '../../redux/hooks'
+import InputEventLink from '../calendar/InputEventLink'
 import FieldText from '../forms/FieldText'
 import InputDateTime from '../forms/InputDateTime'
 import ButtonAction from '../kit/ButtonAction'
@@ -14,10 +18,29 @@ type Props = { details: MeetingDetails; isNew: boolean; onClose: CloseSheet<Meet
 export default function ModalMeetingDetails(props: Props): React.ReactElement {
   const { details, isNew, onClose } = props
   const { t } = useTranslation()
-  const { control, formState, handleSubmit } = useForm({ defaultValues: details })
+  const { control, formState, getValues, handleSubmit, setValue } = useForm({
+    defaultValues: details,
+  })
   const date = useController({ control, name: 'date' }).field
   const startTime = useController({ control, name: 'startTime' }).field
-  const submitForm = handleSubmit((values) => onClose({ ...values, title: values.title.trim() }))
+  const eventId = useController({ control, name: 'eventId' }).field
+  const events = useShallowSelector((state) =>
+    selectLinkableEvents(state, date.value, isNew ? null : details.eventId),
+  )
+  // Changing the date can remove the checked event from the choices.
+  const linkedEventId = events.find(({ id }) => id === eventId.value)?.id ?? null
+  const submitForm = handleSubmit((values) =>
+    onClose({ ...values, eventId: linkedEventId, title: values.title.trim() }),
+  )
+
+  function changeEvent(event: CalendarEntry | null): void {
+    eventId.onChange(event?.id ?? null)
+    if (event && isNew) {
+      setValue('title', getValues('title') || event.title, { shouldValidate: true })
+      startTime.onChange(event.isAllDay ? startTime.value : event.startTime)
+    }
+  }
+
   return (
     <ModalForm
       footer={
@@ -48,6 +71,7 @@ export default function ModalMeetingDetails(props: Props): React.ReactElement {
           value: startTime.value,
         }}
       />
+      <InputEventLink eventId={linkedEventId} events={events} onChange={changeEvent} />
     </ModalForm>
   )
 }

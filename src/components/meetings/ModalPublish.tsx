@@ -1,12 +1,22 @@
 import Lock from 'lucide-react-native/icons/lock'
 import Send from 'lucide-react-native/icons/send'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Meeting } from '../../generated/api'
-import { useAppDispatch } from '../../redux/hooks'
-import { setMeetingPublished } from '../../redux/meetings/meetingThunks'
+import { selectLinkableEvents } from '../../redux/calendar/calendarSelectors'
+import { useAppDispatch, useShallowSelector } from '../../redux/hooks'
+import {
+  addMeetingToCalendar,
+  setMeetingPublished,
+  updateMeetingDetails,
+} from '../../redux/meetings/meetingThunks'
+import { formatDens } from '../calendar/formatDens'
+import InputEventLink from '../calendar/InputEventLink'
+import InputDens from '../forms/InputDens'
 import BannerNotice from '../kit/BannerNotice'
 import ButtonAction from '../kit/ButtonAction'
+import RowCheckbox from '../kit/RowCheckbox'
 import ModalSheet from '../sheets/ModalSheet'
 import PlanTimeline from './PlanTimeline'
 import { useMeetingBlocks } from './useMeetingBlocks'
@@ -18,8 +28,19 @@ export default function ModalPublish(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const blocks = useMeetingBlocks(meeting.id)
+  const events = useShallowSelector((state) =>
+    meeting.eventId ? [] : selectLinkableEvents(state, meeting.date, null),
+  )
+  const [eventId, setEventId] = useState(meeting.eventId)
+  // An event on the same day may be this meeting, so a second one is not added by default.
+  const [isNewEventChecked, setIsNewEventChecked] = useState(events.length === 0)
+  const [dens, setDens] = useState<string[]>([])
+  const addsEvent = eventId === null && isNewEventChecked
 
   function publishMeeting(): void {
+    dispatch(
+      addsEvent ? addMeetingToCalendar(meeting, dens) : updateMeetingDetails(meeting, { eventId }),
+    )
     dispatch(setMeetingPublished(meeting, true))
     onClose()
   }
@@ -27,12 +48,33 @@ export default function ModalPublish(props: Props): React.ReactElement {
   return (
     <ModalSheet
       footer={
-        <ButtonAction icon={Send} label={t('meetings.publish.confirm')} onPress={publishMeeting} />
+        <>
+          {eventId === null && (
+            <RowCheckbox
+              detail={addsEvent ? formatDens(dens) : undefined}
+              isChecked={isNewEventChecked}
+              isOutlined
+              onChange={setIsNewEventChecked}
+              title={t('meetings.publish.addToCalendar')}
+            />
+          )}
+          <ButtonAction
+            icon={Send}
+            label={t('meetings.publish.confirm')}
+            onPress={publishMeeting}
+          />
+        </>
       }
       onDismiss={onClose}
       title={t('meetings.publish.previewTitle')}>
       <BannerNotice icon={Lock} message={t('meetings.publish.privacy')} tone="primary" />
       <PlanTimeline blocks={blocks} startTime={meeting.startTime} />
+      <InputEventLink
+        eventId={eventId}
+        events={events}
+        onChange={(event) => setEventId(event?.id ?? null)}
+      />
+      {addsEvent && <InputDens onChange={setDens} value={dens} />}
     </ModalSheet>
   )
 }

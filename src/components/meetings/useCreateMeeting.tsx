@@ -1,5 +1,6 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native'
 
+import { getMeetingDefaults } from '../../domain/calendar/meetingLink'
 import type { BlockDraft } from '../../domain/meetings/blocks'
 import type { MeetingDetails } from '../../domain/meetings/meeting'
 import { convertToLocal } from '../../domain/time/localTime'
@@ -7,6 +8,7 @@ import { useAppDispatch, useAppStore } from '../../redux/hooks'
 import { selectMeetings } from '../../redux/meetings/meetingSelectors'
 import { createMeeting } from '../../redux/meetings/meetingThunks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
+import { selectRecord } from '../../redux/planning/planningSelectors'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalMeetingDetails from './ModalMeetingDetails'
 
@@ -22,14 +24,17 @@ export function useCreateMeeting(): (seed?: MeetingSeed) => Promise<void> {
   const route = useRoute()
   const showSheet = useShowSheet()
 
-  return async ({ blocks = [], notes, ...seedDetails } = {}) => {
+  return async ({ blocks = [], eventId, notes, ...seedDetails } = {}) => {
     const state = store.getState()
+    const timeZone = selectTimeZone(state)
+    const event = selectRecord(state, 'event', eventId)
     const initialDetails: MeetingDetails = {
       title: '',
-      date: convertToLocal(Date.now(), selectTimeZone(state)).date,
+      date: convertToLocal(Date.now(), timeZone).date,
       startTime: selectMeetings(state).at(-1)?.startTime ?? DEFAULT_START_TIME,
       eventId: null,
       ...seedDetails,
+      ...(event && getMeetingDefaults(event, timeZone)),
     }
     const details = await showSheet<MeetingDetails>((close) => (
       <ModalMeetingDetails details={initialDetails} isNew onClose={close} />

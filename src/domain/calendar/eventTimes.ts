@@ -4,6 +4,9 @@ import {
   type ClockTime,
   convertToLocal,
   convertToTimestamp,
+  countDaysBetween,
+  countMinutesBetween,
+  DAY_MINUTES,
   type LocalDate,
   type LocalDateTime,
   shiftLocalDateTime,
@@ -75,4 +78,15 @@ export function shiftLocalTimes(times: LocalEventTimes, minutes: number): LocalE
     endDate: end.date,
     endTime: end.time,
   }
+}
+
+/** Keeps the clock times and the number of days. */
+export function moveToDate(times: LocalEventTimes, startDate: LocalDate): LocalEventTimes {
+  return shiftLocalTimes(times, countDaysBetween(times.startDate, startDate) * DAY_MINUTES)
+}
+
+export function isEndBeforeStart(times: LocalEventTimes): boolean {
+  return times.isAllDay
+    ? times.endDate < times.startDate
+    : countMinutesBetween(getLocalStart(times), getLocalEnd(times)) < 0
 }

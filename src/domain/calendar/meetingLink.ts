@@ -1,4 +1,5 @@
 import type { Event, Meeting } from '../../generated/api'
+import type { MeetingDetails } from '../meetings/meeting'
 import { buildUpdate, type Change } from '../records/changes'
 import { findRecords, getRecord, type Tables } from '../records/tables'
 import {
@@ -7,6 +8,7 @@ import {
   DAY_MINUTES,
   shiftLocalDateTime,
 } from '../time/localTime'
+import { convertToDraft } from './eventDraft'
 import {
   convertToEventTimes,
   convertToLocalTimes,
@@ -16,6 +18,12 @@ import {
 } from './eventTimes'
 
 type MeetingStart = Pick<Meeting, 'date' | 'startTime'>
+
+/** The details of a new meeting that is planned for `event`. */
+export function getMeetingDefaults(event: Event, timeZone: string): MeetingDetails {
+  const { startDate, startTime } = convertToDraft(event, timeZone).times
+  return { eventId: event.id, title: event.title, date: startDate, startTime }
+}
 
 /**
  * Moves the meetings linked to `event` by the wall-clock amount that `newTimes` moves its start.

@@ -1,9 +1,12 @@
+import moment from 'moment-timezone'
+
 import { type ClockTime, type LocalDate, parseClockTime, parseLocalDate } from './localTime'
 
 const DATE_PATTERNS = {
   day: 'D',
   full: 'ddd, MMM D, YYYY',
   long: 'dddd, MMMM D',
+  longWeekday: 'dddd',
   month: 'MMMM',
   monthDay: 'MMM D',
   monthYear: 'MMMM YYYY',
@@ -19,6 +22,11 @@ export function formatDate(date: LocalDate, style: keyof typeof DATE_PATTERNS = 
 /** "March", with the year added when it is not the year of `today`. */
 export function formatMonth(date: LocalDate, today: LocalDate): string {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'month' : 'monthYear')
+}
+
+/** Starts with Sunday. */
+export function listWeekdayInitials(): string[] {
+  return moment.weekdays().map((weekday) => weekday.charAt(0))
 }
 
 export type ClockFormat = {

@@ -24,6 +24,14 @@ export function addDays(date: LocalDate, days: number): LocalDate {
   return splitWallClockMs(Date.parse(date) + days * DAY_MS).date
 }
 
+export function addMonths(date: LocalDate, months: number): LocalDate {
+  return parseLocalDate(date).add(months, 'months').format(DATE_FORMAT)
+}
+
+export function getMonthStart(date: LocalDate): LocalDate {
+  return `${date.slice(0, 7)}-01`
+}
+
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS
 }

@@ -5,7 +5,7 @@ import { listPresenters, sortBlocks } from '../../domain/meetings/blocks'
 import { isUpcomingMeeting, sortMeetings } from '../../domain/meetings/meeting'
 import type { LocalDate } from '../../domain/time/localTime'
 import type { Block, Meeting } from '../../generated/api'
-import { selectRecords, selectRecordsBy } from '../planning/planningSelectors'
+import { selectRecord, selectRecords, selectRecordsBy } from '../planning/planningSelectors'
 import type { RootState } from '../types'
 
 export const selectMeetings = createSelector(
@@ -13,10 +13,22 @@ export const selectMeetings = createSelector(
   sortMeetings,
 )
 
-export const selectNextMeeting = createSelector(
+const selectUpcomingMeetings = createSelector(
   [(state: RootState) => selectRecords(state, 'meeting'), (_state, today: LocalDate) => today],
-  (meetings, today): Meeting | undefined =>
-    sortMeetings(meetings.filter((meeting) => isUpcomingMeeting(meeting, today)))[0],
+  (meetings, today) =>
+    sortMeetings(meetings.filter((meeting) => isUpcomingMeeting(meeting, today))),
+)
+
+/** Skips meetings whose event is canceled. */
+export function selectNextMeeting(state: RootState, today: LocalDate): Meeting | undefined {
+  return selectUpcomingMeetings(state, today).find(
+    ({ eventId }) => !selectRecord(state, 'event', eventId)?.canceledAt,
+  )
+}
+
+export const selectDensByEventId = createSelector(
+  [(state: RootState) => selectRecords(state, 'event')],
+  (events) => new Map<Meeting['eventId'], string[]>(events.map(({ dens, id }) => [id, dens])),
 )
 
 export const selectTemplates = createSelector(

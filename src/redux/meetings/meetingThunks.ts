@@ -1,11 +1,17 @@
 import { v4 as createUuid } from 'uuid'
 
+import { createMeetingEventDraft } from '../../domain/calendar/eventDraft'
+import { buildLinkedEventMoves } from '../../domain/calendar/meetingLink'
 import { MAX_BLOCKS_PER_MEETING } from '../../domain/limits'
 import { type BlockDraft, convertToTemplateBlock } from '../../domain/meetings/blocks'
 import type { MeetingDetails } from '../../domain/meetings/meeting'
+import { calculateTotalMinutes } from '../../domain/meetings/schedule'
 import { buildCreate, buildUpdate, type Change } from '../../domain/records/changes'
 import type { Meeting } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
+import { createEvent } from '../calendar/calendarThunks'
+import { selectTimeZone } from '../packs/packSelectors'
+import { selectRecord, selectTables } from '../planning/planningSelectors'
 import { saveChanges } from '../planning/planningThunks'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
@@ -28,6 +34,33 @@ export function createMeeting(
       saveChanges([buildCreate('meeting', meeting), ...buildBlockCreates(meeting.id, blocks, 0)]),
     )
     return meeting.id
+  }
+}
+
+/** Also moves the meeting's event, unless the edit changes which event it is linked to. */
+export function updateMeetingDetails(
+  shownMeeting: Meeting,
+  details: Partial<MeetingDetails>,
+): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState()
+    const update = buildUpdate('meeting', shownMeeting, details)
+    const meeting = selectRecord(state, 'meeting', shownMeeting.id) ?? shownMeeting
+    const updatedMeeting = { ...meeting, ...update.values }
+    const eventMoves =
+      updatedMeeting.eventId === meeting.eventId
+        ? buildLinkedEventMoves(selectTables(state), meeting, updatedMeeting, selectTimeZone(state))
+        : []
+    dispatch(saveChanges([update, ...eventMoves]))
+  }
+}
+
+/** Creates an event for `dens` with the meeting's title and times, and links the two. */
+export function addMeetingToCalendar(meeting: Meeting, dens: string[]): AppThunk {
+  return (dispatch, getState) => {
+    const minutes = calculateTotalMinutes(selectMeetingBlocks(getState(), meeting.id))
+    const eventId = dispatch(createEvent(createMeetingEventDraft(meeting, minutes, dens), []))
+    dispatch(updateMeetingDetails(meeting, { eventId }))
   }
 }
 

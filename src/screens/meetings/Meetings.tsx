@@ -17,6 +17,7 @@ import ScreenLayout from '../../components/layout/ScreenLayout'
 import ListMeetings from '../../components/meetings/ListMeetings'
 import ListTemplates from '../../components/meetings/ListTemplates'
 import StateNoMeetings from '../../components/meetings/StateNoMeetings'
+import { useMeetingDenFilter } from '../../components/meetings/useMeetingDenFilter'
 import { useNewMeetingActions } from '../../components/meetings/useNewMeetingActions'
 import { useShowActions } from '../../components/sheets/useShowActions'
 import { isUpcomingMeeting } from '../../domain/meetings/meeting'
@@ -36,12 +37,16 @@ export default function Meetings(): React.ReactElement {
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null)
 
-  const meetings = allMeetings
-    .filter((meeting) => isUpcomingMeeting(meeting, today) === (tab === 'upcoming'))
-    .filter((meeting) => !query || matchesQuery(meeting.title, query))
+  const { chipRow, filteredMeetings } = useMeetingDenFilter(
+    allMeetings.filter((meeting) => isUpcomingMeeting(meeting, today) === (tab === 'upcoming')),
+  )
+  const meetings = filteredMeetings.filter(
+    (meeting) => !query || matchesQuery(meeting.title, query),
+  )
   const header = (
     <Column gap={8}>
       {query !== null && <InputSearch autoFocus onChange={setQuery} value={query} />}
+      {tab !== 'templates' && chipRow}
     </Column>
   )
 

@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import ButtonAction from '../../components/kit/ButtonAction'
@@ -5,7 +6,10 @@ import ScreenLayout from '../../components/layout/ScreenLayout'
 import ListTemplates from '../../components/meetings/ListTemplates'
 import { useCreateMeeting } from '../../components/meetings/useCreateMeeting'
 
-export default function TemplatePicker(): React.ReactElement {
+type Props = StaticScreenProps<{ eventId: string } | undefined>
+
+export default function TemplatePicker(props: Props): React.ReactElement {
+  const eventId = props.route.params?.eventId
   const { t } = useTranslation()
   const createMeeting = useCreateMeeting()
   return (
@@ -14,12 +18,12 @@ export default function TemplatePicker(): React.ReactElement {
         <ButtonAction
           grows
           label={t('meetings.templates.startBlank')}
-          onPress={createMeeting}
+          onPress={() => createMeeting({ eventId })}
           variant="tonal"
         />
       }
       title={t('meetings.tabs.templates')}>
-      <ListTemplates />
+      <ListTemplates eventId={eventId} />
     </ScreenLayout>
   )
 }

@@ -1,0 +1,40 @@
+"""Writes a subscription's iCalendar file. It reads only the fields of FamilyEventSerializer."""
+
+from collections.abc import Iterable
+from datetime import timedelta
+
+import icalendar
+from django.utils import timezone
+
+from denlight.events.models import Event
+from denlight.packs.models import Pack
+
+REFRESH_INTERVAL = timedelta(hours=1)
+
+
+def build_calendar_file(*, pack: Pack, events: Iterable[Event]) -> bytes:
+    calendar = icalendar.Calendar()
+    calendar.add("prodid", "-//Denlight//Pack calendar//EN")
+    calendar.add("version", "2.0")
+    calendar.add("x-wr-calname", icalendar.vText(f"Pack {pack.number}"))
+    calendar.add("refresh-interval", REFRESH_INTERVAL, parameters={"VALUE": "DURATION"})
+    for event in events:
+        calendar.add_component(build_event_component(event))
+    return bytes(calendar.to_ical())
+
+
+def build_event_component(event: Event) -> icalendar.Event:
+    component = icalendar.Event()
+    component.add("uid", str(event.id))
+    component.add("dtstamp", timezone.now())
+    component.add("sequence", event.revision)
+    component.add("summary", f"Canceled: {event.title}" if event.canceled_at else event.title)
+    component.add("status", "CANCELLED" if event.canceled_at else "CONFIRMED")
+    component.add("dtstart", event.start.date() if event.is_all_day else event.start)
+    # RFC 5545 requires DTEND to be later than DTSTART.
+    if event.end > event.start:
+        component.add("dtend", event.end.date() if event.is_all_day else event.end)
+    component.add("location", event.location)
+    paragraphs = [event.cancel_reason, event.family_details]
+    component.add("description", "\n\n".join(filter(None, paragraphs)))
+    return component

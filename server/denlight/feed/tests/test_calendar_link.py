@@ -1,0 +1,113 @@
+from datetime import UTC, datetime, time, timedelta
+
+import icalendar
+from django.test import Client
+from django.utils import timezone
+
+from tests.clients import create_client
+from tests.factories import EventFactory, UserFactory
+
+
+def ensure_link(member):
+    return create_client(member.user).put(f"/packs/{member.pack_id}/calendar-link").json()
+
+
+def replace_link(member):
+    return create_client(member.user).post(f"/packs/{member.pack_id}/calendar-link/replace").json()
+
+
+def download_calendar(url):
+    return Client().get(url, headers={"Accept": "text/calendar"})
+
+
+def download_events(member, url_field="packUrl"):
+    response = download_calendar(ensure_link(member)[url_field])
+    return icalendar.Calendar.from_ical(response.content).events
+
+
+def test_link_serves_the_packs_events_without_a_session(parent, pack):
+    event = EventFactory(pack=pack)
+    EventFactory(title="Event of another pack")
+
+    [component] = download_events(parent)
+
+    assert (component.uid, component.start, component.end) == (
+        str(event.id),
+        event.start,
+        event.end,
+    )
+
+
+def test_leader_link_omits_leader_fields(leader, pack):
+    EventFactory(pack=pack, family_details="Bring a mug", notes="Private", source_uid="Private")
+
+    text = download_calendar(ensure_link(leader)["packUrl"]).text
+
+    assert "Bring a mug" in text
+    assert "Private" not in text
+
+
+def test_all_day_event_has_dates(parent, pack):
+    start = datetime.combine(timezone.now().date(), time(), UTC)
+    end = start + timedelta(days=2)
+    EventFactory(pack=pack, is_all_day=True, start=start, end=end)
+
+    [component] = download_events(parent)
+
+    assert (component.start, component.end) == (start.date(), end.date())
+
+
+def test_canceled_event_states_its_reason(parent, pack):
+    EventFactory(pack=pack, canceled_at=timezone.now(), cancel_reason="Snow")
+
+    [component] = download_events(parent)
+
+    assert (component["status"], component["description"]) == ("CANCELLED", "Snow")
+
+
+def test_calendar_syntax_in_a_field_stays_text(parent, pack):
+    location = "Gym; door 2, left\nEND:VEVENT\nBEGIN:VEVENT"
+    EventFactory(pack=pack, location=location)
+
+    assert [component["location"] for component in download_events(parent)] == [location]
+
+
+def test_den_link_serves_the_members_dens_and_whole_pack_events(parent, pack):
+    parent.dens = ["Wolf"]
+    parent.save()
+    EventFactory(pack=pack, title="Pack")
+    EventFactory(pack=pack, title="Wolf", dens=["Tiger", "Wolf"])
+    EventFactory(pack=pack, title="Bear", dens=["Bear"])
+
+    titles = {str(component["summary"]) for component in download_events(parent, "densUrl")}
+
+    assert titles == {"Pack", "Wolf"}
+
+
+def test_replacing_disables_the_previous_link(parent):
+    previous_url = ensure_link(parent)["packUrl"]
+
+    new_url = replace_link(parent)["packUrl"]
+
+    assert download_calendar(previous_url).status_code == 404
+    assert download_calendar(new_url).status_code == 200
+
+
+def test_link_of_a_removed_member_answers_404(parent):
+    url = ensure_link(parent)["packUrl"]
+    parent.removed_at = timezone.now()
+    parent.save()
+
+    assert download_calendar(url).status_code == 404
+
+
+def test_non_member_gets_no_link(pack):
+    assert create_client(UserFactory()).put(f"/packs/{pack.id}/calendar-link").status_code == 404
+
+
+def test_query_count_is_independent_of_the_event_count(parent, pack, django_assert_num_queries):
+    EventFactory.create_batch(5, pack=pack)
+    url = ensure_link(parent)["packUrl"]
+
+    with django_assert_num_queries(2):
+        download_calendar(url)

@@ -1,0 +1,26 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x'
+import { useTranslation } from 'react-i18next'
+
+import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
+import BannerNotice from '../kit/BannerNotice'
+import { useShareEvent } from './useShareEvent'
+
+type Props = { event: CalendarEvent }
+
+export default function BannerCanceled(props: Props): React.ReactElement | null {
+  const { event } = props
+  const { t } = useTranslation()
+  const { shareCancellation } = useShareEvent()
+  if (!event.canceledAt) {
+    return null
+  }
+  return (
+    <BannerNotice
+      action={{ label: t('calendar.cancel.share'), onPress: () => shareCancellation(event) }}
+      icon={CalendarX}
+      message={event.cancelReason}
+      title={t('calendar.canceled')}
+      tone="danger"
+    />
+  )
+}

@@ -1,0 +1,86 @@
+import { createContext, useContext } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import type { DateData } from 'react-native-calendars'
+
+import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
+import { formatDate } from '../../domain/time/formatting'
+import type { LocalDate } from '../../domain/time/localTime'
+import { MIN_TOUCH_TARGET, RADIUS } from '../../global/theme/metrics'
+import { useAppTheme } from '../../global/theme/theme'
+import AppText from '../kit/AppText'
+import { layoutStyles } from '../kit/layoutStyles'
+import Row from '../kit/Row'
+import TouchArea from '../kit/TouchArea'
+import { getEntryTone } from './eventTypeStyles'
+
+const MAX_DOT_COUNT = 4
+
+type MonthState = {
+  entriesByDate: ReadonlyMap<LocalDate, CalendarEntry[]>
+  onSelectDate: (date: LocalDate) => void
+  selectedDate: LocalDate
+  /** In the pack's zone. The library's own "today" follows the device's. */
+  today: LocalDate
+}
+
+export const MonthContext = createContext<MonthState | null>(null)
+
+type Props = { date?: DateData }
+
+/** One day of the month grid, with a dot for each entry. A canceled event's dot is an outline. */
+export default function ButtonDay(props: Props): React.ReactElement | null {
+  const { t } = useTranslation()
+  const { colors } = useAppTheme()
+  const month = useContext(MonthContext)
+  if (!month || !props.date) {
+    return null
+  }
+  const { dateString: date, day } = props.date
+  const entries = month.entriesByDate.get(date) ?? []
+  const isSelected = date === month.selectedDate
+  const labelParts = [
+    formatDate(date, 'long'),
+    entries.length > 0 && t('calendar.eventCount', { count: entries.length }),
+    date === month.today && t('common.today'),
+    isSelected && t('calendar.month.selected'),
+  ]
+  return (
+    <TouchArea
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => month.onSelectDate(date)}
+      style={styles.day}>
+      <View
+        collapsable={false}
+        style={[
+          layoutStyles.center,
+          styles.circle,
+          date === month.today && { backgroundColor: colors.primaryTint },
+          isSelected && { backgroundColor: colors.primary },
+        ]}>
+        <AppText color={isSelected ? 'onPrimary' : 'text'} variant="control">
+          {day}
+        </AppText>
+      </View>
+      <Row gap={2}>
+        {entries.slice(0, MAX_DOT_COUNT).map((entry) => {
+          const color = colors[getEntryTone(entry)]
+          const fillStyle = !entry.isCanceled && { backgroundColor: color }
+          return <View key={entry.id} style={[styles.dot, { borderColor: color }, fillStyle]} />
+        })}
+      </Row>
+    </TouchArea>
+  )
+}
+
+const styles = StyleSheet.create({
+  circle: { borderRadius: RADIUS.pill, minHeight: 32, minWidth: 32 },
+  day: {
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: 2,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingTop: 3,
+  },
+  dot: { borderRadius: 3, borderWidth: 1, height: 6, width: 6 },
+})

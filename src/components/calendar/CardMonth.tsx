@@ -1,0 +1,94 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Calendar } from 'react-native-calendars'
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
+
+import { type CalendarEntry, groupEntriesByDate } from '../../domain/calendar/calendarEntries'
+import { formatDate } from '../../domain/time/formatting'
+import { addMonths, getMonthStart, type LocalDate } from '../../domain/time/localTime'
+import { useToday } from '../hooks/useToday'
+import AppText from '../kit/AppText'
+import ButtonIcon from '../kit/ButtonIcon'
+import Card from '../kit/Card'
+import { layoutStyles } from '../kit/layoutStyles'
+import Row from '../kit/Row'
+import ButtonDay, { MonthContext } from './ButtonDay'
+import RowWeekdays from './RowWeekdays'
+
+const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 }
+const SWIPE_DISTANCE = 24
+
+type Props = {
+  entries: readonly CalendarEntry[]
+  onSelectDate: (date: LocalDate) => void
+  selectedDate: LocalDate
+}
+
+/** The grid of the month that contains `selectedDate`. */
+export default function CardMonth(props: Props): React.ReactElement {
+  const { entries, onSelectDate, selectedDate } = props
+  const { t } = useTranslation()
+  const today = useToday()
+  const monthStart = getMonthStart(selectedDate)
+  const entriesByDate = groupEntriesByDate(entries, monthStart)
+
+  function changeMonth(monthOffset: number): void {
+    const newMonthStart = addMonths(monthStart, monthOffset)
+    onSelectDate(newMonthStart === getMonthStart(today) ? today : newMonthStart)
+  }
+
+  // The library's enableSwipeMonths has no effect with a customHeader.
+  const swipeGesture = usePanGesture({
+    activeOffsetX: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
+    failOffsetY: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
+    runOnJS: true,
+    onDeactivate: ({ translationX }) => {
+      if (Math.abs(translationX) > SWIPE_DISTANCE) {
+        changeMonth(-Math.sign(translationX))
+      }
+    },
+  })
+
+  return (
+    <Card style={styles.card}>
+      <Row gap={0} style={styles.header}>
+        <AppText aria-live="polite" role="heading" style={layoutStyles.grow} variant="title">
+          {formatDate(monthStart, 'monthYear')}
+        </AppText>
+        <ButtonIcon
+          color="primary"
+          icon={ChevronLeft}
+          label={t('calendar.month.previous')}
+          onPress={() => changeMonth(-1)}
+        />
+        <ButtonIcon
+          color="primary"
+          icon={ChevronRight}
+          label={t('calendar.month.next')}
+          onPress={() => changeMonth(1)}
+        />
+      </Row>
+      <GestureDetector gesture={swipeGesture}>
+        <View collapsable={false}>
+          <MonthContext value={{ entriesByDate, onSelectDate, selectedDate, today }}>
+            <Calendar
+              customHeader={RowWeekdays}
+              dayComponent={ButtonDay}
+              hideExtraDays
+              initialDate={monthStart}
+              key={monthStart}
+              theme={GRID_THEME}
+            />
+          </MonthContext>
+        </View>
+      </GestureDetector>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, marginTop: 4, paddingHorizontal: 0, paddingVertical: 4 },
+  header: { paddingLeft: 18, paddingRight: 6 },
+})

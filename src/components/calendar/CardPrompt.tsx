@@ -1,0 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native'
+
+import Card from '../kit/Card'
+import Row from '../kit/Row'
+import TextPair from '../kit/TextPair'
+import TileIcon from '../kit/TileIcon'
+
+type Props = { children?: React.ReactNode; icon: LucideIcon; message: string; title: string }
+
+/** The card-sized form of StateMessage. Its children are the buttons that lead on. */
+export default function CardPrompt(props: Props): React.ReactElement {
+  const { children, icon, message, title } = props
+  return (
+    <Card>
+      <Row gap={12}>
+        <TileIcon icon={icon} size={46} />
+        <TextPair detail={message} title={title} />
+      </Row>
+      {children ? <Row wraps>{children}</Row> : null}
+    </Card>
+  )
+}

@@ -1,0 +1,109 @@
+import { type Control, useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import type { EventDraft } from '../../domain/calendar/eventDraft'
+import { isEndBeforeStart } from '../../domain/calendar/eventTimes'
+import {
+  findRepeatError,
+  MAX_REPEAT_MONTHS,
+  type RepeatRule,
+} from '../../domain/calendar/repeatRule'
+import { MAX_LOCATION_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits'
+import FieldText from '../forms/FieldText'
+import FormField from '../forms/FormField'
+import InputDens from '../forms/InputDens'
+import Chip from '../kit/Chip'
+import ChipRow from '../kit/ChipRow'
+import { EVENT_TYPE_STYLES, EVENT_TYPES } from './eventTypeStyles'
+import InputEventTimes from './InputEventTimes'
+import InputRepeat from './InputRepeat'
+
+export type EventFormValues = EventDraft & { repeat: RepeatRule }
+
+type Props = { canRepeat: boolean; control: Control<EventFormValues> }
+
+export default function FormEvent(props: Props): React.ReactElement {
+  const { canRepeat, control } = props
+  const { t } = useTranslation()
+  const type = useController({ control, name: 'type' }).field
+  const dens = useController({ control, name: 'dens' }).field
+  const times = useController({
+    control,
+    name: 'times',
+    rules: {
+      deps: 'repeat',
+      validate: (value) => !isEndBeforeStart(value) || t('calendar.editor.endBeforeStart'),
+    },
+  })
+  const repeat = useController({ control, name: 'repeat', rules: { validate: validateRepeat } })
+
+  function validateRepeat(rule: RepeatRule, values: EventFormValues): string | undefined {
+    const error = findRepeatError(values.times.startDate, rule)
+    return error && t(`calendar.repeat.errors.${error}`, { limit: MAX_REPEAT_MONTHS })
+  }
+
+  return (
+    <>
+      <FormField label={t('calendar.editor.type')}>
+        <ChipRow wraps>
+          {EVENT_TYPES.map((eventType) => (
+            <Chip
+              key={eventType}
+              {...EVENT_TYPE_STYLES[eventType]}
+              isSelected={eventType === type.value}
+              label={t(`calendar.eventTypes.${eventType}`)}
+              onPress={() => type.onChange(eventType)}
+            />
+          ))}
+        </ChipRow>
+      </FormField>
+      <FieldText
+        autoCapitalize="words"
+        control={control}
+        label={t('common.title')}
+        maxLength={MAX_TITLE_LENGTH}
+        name="title"
+        requiredMessage={t('calendar.editor.titleRequired')}
+        returnKeyType="done"
+      />
+      <InputEventTimes
+        error={times.fieldState.error?.message}
+        onChange={times.field.onChange}
+        value={times.field.value}
+      />
+      {canRepeat && (
+        <InputRepeat
+          error={repeat.fieldState.error?.message}
+          onChange={repeat.field.onChange}
+          startDate={times.field.value.startDate}
+          value={repeat.field.value}
+        />
+      )}
+      <FieldText
+        autoCapitalize="words"
+        control={control}
+        label={t('calendar.editor.location')}
+        maxLength={MAX_LOCATION_LENGTH}
+        name="location"
+        returnKeyType="done"
+      />
+      <InputDens onChange={dens.onChange} value={dens.value} />
+      <FieldText
+        control={control}
+        label={t('calendar.familyDetails')}
+        maxLength={MAX_NOTES_LENGTH}
+        multiline
+        name="familyDetails"
+        placeholder={t('calendar.editor.detailsPlaceholder')}
+      />
+      <FieldText
+        control={control}
+        isLeadersOnly
+        label={t('common.notes')}
+        maxLength={MAX_NOTES_LENGTH}
+        multiline
+        name="notes"
+      />
+    </>
+  )
+}

@@ -1,0 +1,46 @@
+import Clock from 'lucide-react-native/icons/clock'
+import MapPin from 'lucide-react-native/icons/map-pin'
+import Users from 'lucide-react-native/icons/users'
+import { useTranslation } from 'react-i18next'
+
+import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
+import AppText from '../kit/AppText'
+import { layoutStyles } from '../kit/layoutStyles'
+import Row from '../kit/Row'
+import Tag from '../kit/Tag'
+import HeroDetail from '../layout/HeroDetail'
+import ScreenHero from '../layout/ScreenHero'
+import TagUnsent from '../sync/TagUnsent'
+import { EVENT_TYPE_STYLES } from './eventTypeStyles'
+import { formatDens } from './formatDens'
+import { entryStyles } from './RowEntry'
+import { useFormatEventTimes } from './useFormatEventTimes'
+
+type Props = { event: CalendarEvent }
+
+export default function HeroEvent(props: Props): React.ReactElement {
+  const { event } = props
+  const { t } = useTranslation()
+  const formatEventTimes = useFormatEventTimes()
+  return (
+    <ScreenHero>
+      <Row wraps>
+        <AppText
+          color="onHeader"
+          role="heading"
+          style={[layoutStyles.shrink, event.canceledAt !== null && entryStyles.canceledTitle]}
+          variant="display">
+          {event.title}
+        </AppText>
+        <Tag
+          label={t(`calendar.eventTypes.${event.type}`)}
+          tone={EVENT_TYPE_STYLES[event.type].tone}
+        />
+      </Row>
+      <HeroDetail icon={Clock} text={formatEventTimes(event)} />
+      {event.location !== '' && <HeroDetail icon={MapPin} text={event.location} />}
+      <HeroDetail icon={Users} text={formatDens(event.dens)} />
+      <TagUnsent recordIds={[event.id]} />
+    </ScreenHero>
+  )
+}

@@ -1,0 +1,61 @@
+import { useScrollToTop } from '@react-navigation/native'
+import { useRef } from 'react'
+import { SectionList, StyleSheet } from 'react-native'
+
+import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
+import AppText from '../kit/AppText'
+import Card from '../kit/Card'
+import CardSegment from '../kit/CardSegment'
+import { layoutStyles } from '../kit/layoutStyles'
+import SectionTitle from '../kit/SectionTitle'
+import CardSubscription from './CardSubscription'
+import RowEntry from './RowEntry'
+
+export type EntrySection = {
+  action?: React.ReactNode
+  data: readonly CalendarEntry[]
+  /** Shown instead of the rows if `data` is empty. */
+  emptyText?: string
+  key: string
+  title: string
+}
+
+type Props = {
+  emptyState: React.ReactElement
+  header: React.ReactElement
+  sections: EntrySection[]
+}
+
+export default function ListEntries(props: Props): React.ReactElement {
+  const { emptyState, header, sections } = props
+  const listRef = useRef<SectionList<CalendarEntry, EntrySection>>(null)
+  useScrollToTop(listRef)
+  return (
+    <SectionList
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={CardSubscription}
+      ListHeaderComponent={header}
+      contentContainerStyle={[layoutStyles.screenContent, styles.content]}
+      ref={listRef}
+      renderItem={({ index, item, section }) => (
+        <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
+          <RowEntry entry={item} />
+        </CardSegment>
+      )}
+      renderSectionFooter={({ section }) =>
+        section.data.length > 0 ? null : (
+          <Card>
+            <AppText color="textMuted">{section.emptyText}</AppText>
+          </Card>
+        )
+      }
+      renderSectionHeader={({ section }) => (
+        <SectionTitle action={section.action} title={section.title} variant="overline" />
+      )}
+      sections={sections}
+      stickySectionHeadersEnabled={false}
+    />
+  )
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: 8 } })

@@ -1,0 +1,56 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { listRepeatDates, type RepeatRule } from '../../domain/calendar/repeatRule'
+import { formatDate } from '../../domain/time/formatting'
+import type { LocalDate } from '../../domain/time/localTime'
+import { toggleSelection } from '../forms/toggleSelection'
+import AppText from '../kit/AppText'
+import ButtonAction from '../kit/ButtonAction'
+import RowCheckbox from '../kit/RowCheckbox'
+import RowItem from '../kit/RowItem'
+import Tag from '../kit/Tag'
+import TileIcon from '../kit/TileIcon'
+import { sheetStyles } from '../sheets/ModalActions'
+import ModalSheet from '../sheets/ModalSheet'
+import type { CloseSheet } from '../sheets/useShowSheet'
+
+type Props = { onClose: CloseSheet<LocalDate[]>; rule: RepeatRule; startDate: LocalDate }
+
+/** Previews a series. Its result is the checked dates after `startDate`. */
+export default function ModalRepeatDates(props: Props): React.ReactElement {
+  const { onClose, rule, startDate } = props
+  const { t } = useTranslation()
+  const dates = listRepeatDates(startDate, rule)
+  const [checkedDates, setCheckedDates] = useState(dates)
+  return (
+    <ModalSheet
+      footer={
+        <ButtonAction
+          label={t('calendar.repeat.save', { count: checkedDates.length + 1 })}
+          onPress={() => onClose(checkedDates)}
+        />
+      }
+      onDismiss={onClose}
+      title={t('calendar.repeat.review')}>
+      <AppText color="textMuted">{t('calendar.repeat.reviewHint')}</AppText>
+      <View style={sheetStyles.rows}>
+        <RowItem
+          leading={<TileIcon icon={CalendarIcon} size={24} />}
+          title={formatDate(startDate, 'full')}
+          trailing={<Tag label={t('calendar.repeat.firstEvent')} />}
+        />
+        {dates.map((date) => (
+          <RowCheckbox
+            isChecked={checkedDates.includes(date)}
+            key={date}
+            onChange={() => setCheckedDates(toggleSelection(checkedDates, date))}
+            title={formatDate(date, 'full')}
+          />
+        ))}
+      </View>
+    </ModalSheet>
+  )
+}

@@ -1,0 +1,84 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import { useEffect, useEffectEvent, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { CalendarLink, Membership } from '../../generated/api'
+import { loadSubscriptionLink, replaceSubscriptionLink } from '../../redux/calendar/calendarThunks'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { selectIsOffline } from '../../redux/status/statusSlice'
+import { useRequest } from '../hooks/useRequest'
+import AppText from '../kit/AppText'
+import BannerNotice from '../kit/BannerNotice'
+import ButtonLink from '../kit/ButtonLink'
+import RowCheckbox from '../kit/RowCheckbox'
+import StateLoading from '../kit/StateLoading'
+import ModalSheet from '../sheets/ModalSheet'
+import { useConfirm } from '../sheets/useConfirm'
+import { formatDens } from './formatDens'
+import SectionSubscriptionUrl from './SectionSubscriptionUrl'
+
+type Props = { membership: Membership; onClose: () => void }
+
+export default function ModalSubscription(props: Props): React.ReactElement {
+  const { dens, pack, role } = props.membership
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const confirm = useConfirm()
+  const isOffline = useAppSelector(selectIsOffline)
+  const { errorMessage, runRequest } = useRequest()
+  const [link, setLink] = useState<CalendarLink>()
+  const [isFilteredByDen, setIsFilteredByDen] = useState(role === 'parent' && dens.length > 0)
+
+  function loadLink(): void {
+    runRequest(async () => setLink(await dispatch(loadSubscriptionLink(pack.id))))
+  }
+
+  function requestReplacement(): void {
+    confirm({
+      confirmLabel: t('calendar.subscription.replace'),
+      icon: RefreshCw,
+      isDestructive: true,
+      message: t('calendar.subscription.replaceMessage'),
+      onConfirm: async () => setLink(await dispatch(replaceSubscriptionLink(pack.id))),
+      title: t('calendar.subscription.replaceTitle'),
+    })
+  }
+
+  const loadLinkOnMount = useEffectEvent(loadLink)
+  useEffect(() => loadLinkOnMount(), [])
+
+  return (
+    <ModalSheet onDismiss={props.onClose} title={t('calendar.subscription.title')}>
+      <AppText color="textMuted">{t('calendar.subscription.message')}</AppText>
+      {errorMessage !== undefined && (
+        <BannerNotice
+          action={{ label: t('common.tryAgain'), onPress: loadLink }}
+          message={errorMessage}
+          tone="danger"
+        />
+      )}
+      {!link && errorMessage === undefined && <StateLoading rowCount={2} />}
+      {link && (
+        <>
+          {dens.length > 0 && (
+            <RowCheckbox
+              detail={t('calendar.subscription.ownDensDetail', { dens: formatDens(dens) })}
+              isChecked={isFilteredByDen}
+              isOutlined
+              onChange={setIsFilteredByDen}
+              title={t('calendar.subscription.ownDens')}
+            />
+          )}
+          <SectionSubscriptionUrl url={isFilteredByDen ? link.densUrl : link.packUrl} />
+          <ButtonLink
+            color="danger"
+            icon={RefreshCw}
+            isDisabled={isOffline}
+            label={t('calendar.subscription.replace')}
+            onPress={requestReplacement}
+          />
+        </>
+      )}
+    </ModalSheet>
+  )
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native'
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions } from 'react-native'
+
+import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
+import { joinDetails } from '../../domain/text'
+import { formatDate } from '../../domain/time/formatting'
+import { useAppSelector } from '../../redux/hooks'
+import { selectIsParent } from '../../redux/packs/packSelectors'
+import { useClockFormat } from '../hooks/useClockFormat'
+import AppText from '../kit/AppText'
+import Column from '../kit/Column'
+import Row from '../kit/Row'
+import { rowStyles } from '../kit/RowItem'
+import Tag from '../kit/Tag'
+import TileDate from '../kit/TileDate'
+import TouchArea from '../kit/TouchArea'
+import TagUnsent from '../sync/TagUnsent'
+import { getEntryTone } from './eventTypeStyles'
+
+// Below this window width, at 100% text size, the tag moves under the text.
+const MIN_WIDTH_FOR_TRAILING_TAG = 360
+
+type Props = { dateCaption?: 'shortMonth' | 'weekday'; entry: CalendarEntry }
+
+export default memo(function RowEntry(props: Props): React.ReactElement {
+  const { dateCaption, entry } = props
+  const { dens, id, isAllDay, isCanceled, lastDate, location, startDate, startTime, type } = entry
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { formatTime } = useClockFormat()
+  const { fontScale, width } = useWindowDimensions()
+  const isParent = useAppSelector(selectIsParent)
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_TAG
+  const tone = getEntryTone(entry)
+  const tag = (
+    <Tag
+      label={t(isCanceled ? 'calendar.canceled' : `calendar.eventTypes.${type}`)}
+      tone={isCanceled ? 'danger' : tone}
+    />
+  )
+  const detail = joinDetails(
+    isAllDay ? t('calendar.allDay') : formatTime(startTime),
+    lastDate !== startDate && t('calendar.until', { date: formatDate(lastDate, 'monthDay') }),
+    dens.join(', '),
+    location,
+  )
+
+  function openEntry(): void {
+    if (type === 'meeting') {
+      navigation.navigate(isParent ? 'PublishedPlan' : 'MeetingEditor', { meetingId: id })
+    } else {
+      navigation.navigate('EventDetail', { eventId: id })
+    }
+  }
+
+  return (
+    <TouchArea onPress={openEntry} style={rowStyles.row}>
+      <TileDate caption={dateCaption} date={startDate} tone={tone} />
+      <Column gap={2} grows>
+        <AppText
+          numberOfLines={2}
+          style={isCanceled && entryStyles.canceledTitle}
+          variant="itemTitle">
+          {entry.title}
+        </AppText>
+        <AppText color="textMuted" numberOfLines={2} variant="detail">
+          {detail}
+        </AppText>
+        {isNarrow && <Row>{tag}</Row>}
+        <TagUnsent recordIds={[id]} />
+      </Column>
+      {!isNarrow && tag}
+    </TouchArea>
+  )
+})
+
+export const entryStyles = StyleSheet.create({
+  canceledTitle: { textDecorationLine: 'line-through' },
+})

@@ -1,0 +1,118 @@
+import type { EventType, FamilyEvent, Meeting } from '../../generated/api'
+import { sortBy } from '../collections'
+import { addDays, addMonths, type LocalDate, type LocalDateTime } from '../time/localTime'
+import { convertToLocalTimes, getLastDate, type LocalEventTimes } from './eventTimes'
+
+/** The fields that a leader's event record and a parent's feed event have in common. */
+export type CalendarEvent = Omit<FamilyEvent, 'publishedMeetingId'>
+export type CalendarMeeting = Pick<Meeting, 'date' | 'id' | 'startTime' | 'title'>
+export type EntryType = EventType | 'meeting'
+
+/** An event, or a meeting without an event, with its times in the pack's zone. */
+export type CalendarEntry = LocalEventTimes &
+  Pick<CalendarEvent, 'dens' | 'id' | 'location' | 'title'> & {
+    isCanceled: boolean
+    lastDate: LocalDate
+    type: EntryType
+  }
+
+/** An empty list does not filter. */
+export type CalendarFilter = { dens: readonly string[]; types: readonly EntryType[] }
+
+// Records are immutable, so after an edit only the edited event is converted again.
+const entryCache = new WeakMap<CalendarEvent, { entry: CalendarEntry; timeZone: string }>()
+
+/** Returns the entries in order of their start. */
+export function buildEntries(
+  events: readonly CalendarEvent[],
+  unlinkedMeetings: readonly CalendarMeeting[],
+  timeZone: string,
+): CalendarEntry[] {
+  const entries = [
+    ...events.map((event) => getEventEntry(event, timeZone)),
+    ...unlinkedMeetings.map(buildMeetingEntry),
+  ]
+  return sortBy(
+    entries,
+    ({ startDate }) => startDate,
+    ({ startTime }) => startTime,
+    ({ title }) => title,
+  )
+}
+
+/** A whole-pack entry passes every den filter. */
+export function filterEntries(
+  entries: readonly CalendarEntry[],
+  { dens, types }: CalendarFilter,
+): CalendarEntry[] {
+  return entries
+    .filter((entry) => types.length === 0 || types.includes(entry.type))
+    .filter(
+      (entry) =>
+        dens.length === 0 ||
+        entry.dens.length === 0 ||
+        dens.some((den) => entry.dens.includes(den)),
+    )
+}
+
+export function isOnDate(entry: CalendarEntry, date: LocalDate): boolean {
+  return entry.startDate <= date && date <= entry.lastDate
+}
+
+/** Maps each date of the month that begins on `monthStart` to the entries that occupy it. */
+export function groupEntriesByDate(
+  entries: readonly CalendarEntry[],
+  monthStart: LocalDate,
+): Map<LocalDate, CalendarEntry[]> {
+  const nextMonthStart = addMonths(monthStart, 1)
+  const monthEntries = entries.filter(
+    ({ lastDate, startDate }) => startDate < nextMonthStart && lastDate >= monthStart,
+  )
+  const entriesByDate = new Map<LocalDate, CalendarEntry[]>()
+  for (let date = monthStart; date < nextMonthStart; date = addDays(date, 1)) {
+    entriesByDate.set(
+      date,
+      monthEntries.filter((entry) => isOnDate(entry, date)),
+    )
+  }
+  return entriesByDate
+}
+
+/** True for an event that is neither canceled nor over. */
+export function isUpcomingEvent(entry: CalendarEntry, now: LocalDateTime): boolean {
+  const hasEndedToday = !entry.isAllDay && entry.endDate === now.date && entry.endTime < now.time
+  return (
+    entry.lastDate >= now.date && !hasEndedToday && !entry.isCanceled && entry.type !== 'meeting'
+  )
+}
+
+function getEventEntry(event: CalendarEvent, timeZone: string): CalendarEntry {
+  const cached = entryCache.get(event)
+  if (cached?.timeZone === timeZone) {
+    return cached.entry
+  }
+  const { canceledAt, dens, id, location, title, type } = event
+  const times = convertToLocalTimes(event, timeZone)
+  const isCanceled = canceledAt !== null
+  const lastDate = getLastDate(times)
+  const entry = { ...times, dens, id, isCanceled, lastDate, location, title, type }
+  entryCache.set(event, { entry, timeZone })
+  return entry
+}
+
+function buildMeetingEntry({ date, id, startTime, title }: CalendarMeeting): CalendarEntry {
+  return {
+    id,
+    type: 'meeting',
+    title,
+    dens: [],
+    location: '',
+    isAllDay: false,
+    isCanceled: false,
+    startDate: date,
+    startTime,
+    endDate: date,
+    endTime: startTime,
+    lastDate: date,
+  }
+}

@@ -1,0 +1,102 @@
+import isEqual from 'fast-deep-equal'
+import { v4 as createUuid } from 'uuid'
+
+import type { Event } from '../../generated/api'
+import { buildCreate, buildUpdate, type Change } from '../records/changes'
+import { findRecords, getRecord, type Tables } from '../records/tables'
+import { addDays, countDaysBetween, type LocalDate } from '../time/localTime'
+import { convertToDraft, type EventDraft } from './eventDraft'
+import {
+  convertToEventTimes,
+  convertToLocalTimes,
+  type LocalEventTimes,
+  moveToDate,
+} from './eventTimes'
+import { buildLinkedMeetingMoves } from './meetingLink'
+
+export type EventEdit = {
+  draft: EventDraft
+  /** The later events of the series that also receive the changed fields. */
+  followingEvents: readonly Event[]
+  /** The event as it was when its editor opened. */
+  shownEvent: Event
+}
+
+export function createEventRecord({ times, ...details }: EventDraft, timeZone: string): Event {
+  return {
+    ...details,
+    ...convertToEventTimes(times, timeZone),
+    id: createUuid(),
+    seriesId: null,
+    canceledAt: null,
+    cancelReason: '',
+    sourceId: null,
+    sourceUid: '',
+    recurrenceId: '',
+    lastImportedValues: null,
+  }
+}
+
+/** Starts a series with `firstEvent`, and creates a copy of `draft` on each of `dates`. */
+export function buildSeries(
+  firstEvent: Event,
+  draft: EventDraft,
+  dates: readonly LocalDate[],
+  timeZone: string,
+): Change[] {
+  if (dates.length === 0) {
+    return []
+  }
+  const seriesId = createUuid()
+  const copies = dates.map((date) =>
+    createEventRecord({ ...draft, times: moveToDate(draft.times, date) }, timeZone),
+  )
+  return [
+    buildUpdate('event', firstEvent, { seriesId }),
+    ...copies.map((copy) => buildCreate('event', { ...copy, seriesId })),
+  ]
+}
+
+export function listFollowingEvents(tables: Tables, event: Event): Event[] {
+  const series = event.seriesId ? findRecords(tables, 'event', 'seriesId', event.seriesId) : []
+  return series.filter(({ id, start }) => id !== event.id && start >= event.start)
+}
+
+/** Writes only what the edit changed, so each following event keeps its own other values. */
+export function buildEventUpdates(tables: Tables, edit: EventEdit, timeZone: string): Change[] {
+  const { draft, followingEvents, shownEvent } = edit
+  const { times, ...details } = draft
+  const update = buildUpdate('event', shownEvent, details)
+  const isMoved = !isEqual(times, convertToDraft(shownEvent, timeZone).times)
+  return [
+    update,
+    ...followingEvents.map((event) => buildUpdate('event', event, { ...update.values })),
+    ...(isMoved ? buildEventMoves(tables, edit, timeZone) : []),
+  ]
+}
+
+/** Following events shift by the same number of days, and take the clock times if those changed. */
+function buildEventMoves(tables: Tables, edit: EventEdit, timeZone: string): Change[] {
+  const { draft, followingEvents, shownEvent } = edit
+  const shownTimes = convertToDraft(shownEvent, timeZone).times
+  const dayOffset = countDaysBetween(shownTimes.startDate, draft.times.startDate)
+  const isDateOnlyEdit = isEqual(moveToDate(shownTimes, draft.times.startDate), draft.times)
+
+  function buildMove(event: Event, localTimes: LocalEventTimes): Change[] {
+    const times = convertToEventTimes(localTimes, timeZone)
+    return [
+      buildUpdate('event', event, times),
+      ...buildLinkedMeetingMoves(tables, event, times, timeZone),
+    ]
+  }
+
+  function buildFollowingMove(event: Event): Change[] {
+    const ownTimes = convertToLocalTimes(event, timeZone)
+    const startDate = addDays(ownTimes.startDate, dayOffset)
+    return buildMove(event, moveToDate(isDateOnlyEdit ? ownTimes : draft.times, startDate))
+  }
+
+  // Another leader may have moved the event and its meeting while the editor was open.
+  const currentEvent = getRecord(tables, 'event', shownEvent.id) ?? shownEvent
+  return [...buildMove(currentEvent, draft.times), ...followingEvents.flatMap(buildFollowingMove)]
+}

@@ -1,0 +1,48 @@
+import ICAL from 'ical.js'
+
+import { normalizeText } from '../text'
+import type { Timestamp } from '../time/localTime'
+import type { CalendarEvent } from './calendarEntries'
+
+type EventFile = { mimeType: string; name: string; text: string }
+
+/** Writes the family fields of one event as an iCalendar file. */
+export function buildEventFile(event: CalendarEvent, createdAt: Timestamp): EventFile {
+  const calendar = new ICAL.Component('vcalendar')
+  calendar.addPropertyWithValue('prodid', '-//Denlight//Pack calendar//EN')
+  calendar.addPropertyWithValue('version', '2.0')
+  calendar.addSubcomponent(buildEventComponent(event, createdAt))
+  const words = normalizeText(event.title).match(/[a-z0-9]+/g) ?? ['event']
+  return { mimeType: 'text/calendar', name: `${words.join('-')}.ics`, text: `${calendar}\r\n` }
+}
+
+function buildEventComponent(event: CalendarEvent, createdAt: Timestamp): ICAL.Component {
+  const convertTime = event.isAllDay ? convertToDate : convertToDateTime
+  const description = [event.cancelReason, event.familyDetails].filter(Boolean).join('\n\n')
+  const component = new ICAL.Component('vevent')
+  component.addPropertyWithValue('uid', event.id)
+  component.addPropertyWithValue('dtstamp', convertToDateTime(createdAt))
+  component.addPropertyWithValue('summary', normalizeLineBreaks(event.title))
+  component.addPropertyWithValue('status', event.canceledAt ? 'CANCELLED' : 'CONFIRMED')
+  component.addPropertyWithValue('dtstart', convertTime(event.start))
+  // RFC 5545 requires DTEND to be later than DTSTART.
+  if (event.end > event.start) {
+    component.addPropertyWithValue('dtend', convertTime(event.end))
+  }
+  component.addPropertyWithValue('location', normalizeLineBreaks(event.location))
+  component.addPropertyWithValue('description', normalizeLineBreaks(description))
+  return component
+}
+
+function convertToDate(timestamp: Timestamp): ICAL.Time {
+  return ICAL.Time.fromDateString(timestamp.slice(0, 10))
+}
+
+function convertToDateTime(timestamp: Timestamp): ICAL.Time {
+  return ICAL.Time.fromJSDate(new Date(timestamp), true)
+}
+
+/** ical.js escapes line feeds, but writes carriage returns unescaped. */
+function normalizeLineBreaks(text: string): string {
+  return text.replace(/\r\n?/g, '\n')
+}

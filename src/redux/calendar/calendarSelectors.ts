@@ -1,0 +1,94 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit'
+import { shallowEqual } from 'react-redux'
+
+import {
+  buildEntries,
+  type CalendarEntry,
+  type CalendarEvent,
+  type CalendarFilter,
+  isOnDate,
+} from '../../domain/calendar/calendarEntries'
+import type { LocalDate } from '../../domain/time/localTime'
+import type { PublishedMeeting } from '../../generated/api'
+import { selectFeed } from '../feeds/feedSelectors'
+import { selectActiveMembership, selectIsParent, selectTimeZone } from '../packs/packSelectors'
+import {
+  selectIsFirstPullPending,
+  selectRecord,
+  selectRecords,
+  selectRecordsBy,
+} from '../planning/planningSelectors'
+import type { RootState } from '../types'
+
+// Keeps its result when a linked meeting is edited, so that the entries are not rebuilt.
+const selectUnlinkedMeetings = createSelector(
+  [(state: RootState) => selectRecords(state, 'meeting')],
+  (meetings) => meetings.filter(({ eventId }) => eventId === null),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+)
+
+const selectLeaderEntries = createSelector(
+  [(state: RootState) => selectRecords(state, 'event'), selectUnlinkedMeetings, selectTimeZone],
+  buildEntries,
+)
+
+const selectFeedEntries = createSelector([selectFeed, selectTimeZone], (feed, timeZone) => {
+  const { events = [], meetings = [] } = feed ?? {}
+  const linkedMeetingIds = new Set(events.map((event) => event.publishedMeetingId))
+  const unlinkedMeetings = meetings.filter(({ id }) => !linkedMeetingIds.has(id))
+  return buildEntries(events, unlinkedMeetings, timeZone)
+})
+
+/** Reads the feed for a parent, and the planning records for anyone else. */
+export function selectCalendarEntries(state: RootState): CalendarEntry[] {
+  return selectIsParent(state) ? selectFeedEntries(state) : selectLeaderEntries(state)
+}
+
+/** Reads the feed for a parent, and the planning records for anyone else. */
+export function selectCalendarEvent(state: RootState, eventId: string): CalendarEvent | undefined {
+  return selectIsParent(state)
+    ? selectFeed(state)?.events.find(({ id }) => id === eventId)
+    : selectRecord(state, 'event', eventId)
+}
+
+/** A parent's filter starts with their own dens. */
+export const selectDefaultCalendarFilter = createSelector(
+  [selectActiveMembership],
+  (membership): CalendarFilter => ({
+    dens: membership?.role === 'parent' ? membership.dens : [],
+    types: [],
+  }),
+)
+
+/** True until the active pack's events have been downloaded for the first time. */
+export function selectIsCalendarPending(state: RootState): boolean {
+  return selectIsParent(state) ? !selectFeed(state) : selectIsFirstPullPending(state)
+}
+
+export function selectPublishedEventMeeting(
+  state: RootState,
+  eventId: string,
+): PublishedMeeting | undefined {
+  const feed = selectFeed(state)
+  const meetingId = feed?.events.find(({ id }) => id === eventId)?.publishedMeetingId
+  return feed?.meetings.find(({ id }) => id === meetingId)
+}
+
+/**
+ * The events that a meeting on `date` may link to: its own, and that day's events that have no
+ * meeting. It returns a new array on each call, so use it with useShallowSelector.
+ */
+export function selectLinkableEvents(
+  state: RootState,
+  date: LocalDate,
+  linkedEventId: string | null,
+): CalendarEntry[] {
+  const isAvailable = (entry: CalendarEntry): boolean =>
+    isOnDate(entry, date) &&
+    entry.type !== 'meeting' &&
+    !entry.isCanceled &&
+    selectRecordsBy(state, 'meeting', 'eventId', entry.id).length === 0
+  return selectLeaderEntries(state).filter(
+    (entry) => entry.id === linkedEventId || isAvailable(entry),
+  )
+}

@@ -1,0 +1,181 @@
+import { openTestStore } from '../../../test/support/testStore'
+import { convertToDraft, createEventDraft, type EventDraft } from '../../domain/calendar/eventDraft'
+import { listFollowingEvents } from '../../domain/calendar/eventEdits'
+import type { LocalEventTimes } from '../../domain/calendar/eventTimes'
+import { sortBy } from '../../domain/collections'
+import type { Event } from '../../generated/api'
+import { selectMeetings, selectNextMeeting } from '../meetings/meetingSelectors'
+import {
+  addMeetingToCalendar,
+  createMeeting,
+  updateMeetingDetails,
+} from '../meetings/meetingThunks'
+import { selectRecords, selectTables } from '../planning/planningSelectors'
+import { localProfileChanged } from '../settings/settingsSlice'
+import type { AppStore } from '../store'
+import { selectCalendarEntries } from './calendarSelectors'
+import { cancelEvent, createEvent, updateEvent } from './calendarThunks'
+
+// Daylight saving starts there on 2027-03-14.
+const TIME_ZONE = 'America/Chicago'
+const DRAFT = { ...createEventDraft('2027-03-09'), title: 'Wolf Den' }
+const REPEAT_DATES = ['2027-03-16', '2027-03-23']
+
+type DraftValues = Partial<Omit<EventDraft, 'times'>> & { times?: Partial<LocalEventTimes> }
+
+let store: AppStore
+
+beforeEach(async () => {
+  store = await openTestStore()
+  store.dispatch(localProfileChanged({ timeZone: TIME_ZONE }))
+})
+
+function listEvents() {
+  return sortBy(selectRecords(store.getState(), 'event'), ({ start }) => start)
+}
+
+function getEvent(index = 0) {
+  return listEvents()[index]!
+}
+
+function getMeeting() {
+  return selectMeetings(store.getState())[0]!
+}
+
+function listLocalTimes() {
+  return selectCalendarEntries(store.getState()).map(
+    ({ endTime, startDate, startTime }) => `${startDate} ${startTime}-${endTime}`,
+  )
+}
+
+function editEvent(shownEvent: Event, values: DraftValues, followingEvents: Event[] = []) {
+  const shownDraft = convertToDraft(shownEvent, TIME_ZONE)
+  const draft = { ...shownDraft, ...values, times: { ...shownDraft.times, ...values.times } }
+  store.dispatch(updateEvent({ draft, followingEvents, shownEvent }, []))
+}
+
+function editWithFollowing(event: Event, values: DraftValues) {
+  editEvent(event, values, listFollowingEvents(selectTables(store.getState()), event))
+}
+
+function planMeeting(eventId: string | null, date = '2027-03-09') {
+  const details = { date, eventId, notes: 'Private', startTime: '18:45', title: 'Knots' }
+  store.dispatch(createMeeting(details, []))
+}
+
+describe('a series', () => {
+  beforeEach(() => {
+    store.dispatch(createEvent(DRAFT, REPEAT_DATES))
+  })
+
+  test('keeps its local time across daylight saving', () => {
+    expect(listEvents().map(({ start }) => start)).toEqual([
+      '2027-03-10T00:30:00.000Z',
+      '2027-03-16T23:30:00.000Z',
+      '2027-03-23T23:30:00.000Z',
+    ])
+  })
+
+  test('applies a new time to this and following events only', () => {
+    editWithFollowing(getEvent(1), { times: { startTime: '18:00' } })
+
+    expect(listLocalTimes()).toEqual([
+      '2027-03-09 18:30-19:30',
+      '2027-03-16 18:00-19:30',
+      '2027-03-23 18:00-19:30',
+    ])
+  })
+
+  test("keeps a following event's own values in unchanged fields", () => {
+    editEvent(getEvent(2), { title: 'Fire Station Visit' })
+
+    editWithFollowing(getEvent(0), { location: 'Room 4' })
+
+    expect(getEvent(2)).toMatchObject({ location: 'Room 4', title: 'Fire Station Visit' })
+  })
+
+  test("keeps a following event's own clock times when only the date changes", () => {
+    editEvent(getEvent(2), { times: { startTime: '17:00' } })
+
+    editWithFollowing(getEvent(1), { times: { startDate: '2027-03-18', endDate: '2027-03-18' } })
+
+    expect(listLocalTimes().slice(1)).toEqual(['2027-03-18 18:30-19:30', '2027-03-25 17:00-19:30'])
+  })
+
+  test('moves the meeting of a following event', () => {
+    planMeeting(getEvent(2).id, '2027-03-23')
+
+    editWithFollowing(getEvent(0), { times: { startTime: '18:00' } })
+
+    expect(getMeeting()).toMatchObject({ date: '2027-03-23', startTime: '18:15' })
+  })
+})
+
+describe('a linked meeting', () => {
+  beforeEach(() => planMeeting(store.dispatch(createEvent(DRAFT, []))))
+
+  test('keeps its offset when its event moves across daylight saving', () => {
+    editEvent(getEvent(), {
+      times: { startDate: '2027-03-16', startTime: '19:00', endDate: '2027-03-16' },
+    })
+
+    expect(getMeeting()).toMatchObject({ date: '2027-03-16', startTime: '19:15' })
+  })
+
+  test('keeps its time when its event becomes all-day', () => {
+    editEvent(getEvent(), { times: { isAllDay: true } })
+
+    expect(getMeeting()).toMatchObject({ date: '2027-03-09', startTime: '18:45' })
+  })
+
+  test('moves its event by the same amount', () => {
+    store.dispatch(updateMeetingDetails(getMeeting(), { date: '2027-03-16', startTime: '19:00' }))
+
+    expect(listLocalTimes()).toEqual(['2027-03-16 18:45-19:45'])
+  })
+
+  test('moves an all-day event by whole days', () => {
+    editEvent(getEvent(), { times: { isAllDay: true } })
+
+    store.dispatch(updateMeetingDetails(getMeeting(), { date: '2027-03-10', startTime: '09:00' }))
+
+    expect(getEvent()).toMatchObject({
+      start: '2027-03-10T00:00:00.000Z',
+      end: '2027-03-11T00:00:00.000Z',
+    })
+  })
+
+  test('does not move the event that it is unlinked from', () => {
+    const { start } = getEvent()
+
+    store.dispatch(updateMeetingDetails(getMeeting(), { date: '2027-03-16', eventId: null }))
+
+    expect(getEvent().start).toBe(start)
+  })
+
+  test('is not the next meeting while its event is canceled', () => {
+    store.dispatch(cancelEvent(getEvent(), 'Snow'))
+
+    expect(selectNextMeeting(store.getState(), '2027-03-01')).toBeUndefined()
+  })
+})
+
+test('an edit keeps a move that arrived while the editor was open', () => {
+  store.dispatch(createEvent(DRAFT, []))
+  const shownEvent = getEvent()
+  editEvent(shownEvent, { times: { startTime: '17:00' } })
+
+  editEvent(shownEvent, { title: 'Bear Den' })
+
+  expect(listLocalTimes()).toEqual(['2027-03-09 17:00-19:30'])
+})
+
+test('a meeting added to the calendar appears once, as its event', () => {
+  planMeeting(null)
+
+  store.dispatch(addMeetingToCalendar(getMeeting(), ['Wolf']))
+
+  expect(selectCalendarEntries(store.getState())).toMatchObject([
+    { dens: ['Wolf'], startTime: '18:45', title: 'Knots', type: 'den_meeting' },
+  ])
+})

@@ -1,0 +1,55 @@
+import { ensureCalendarLink, replaceCalendarLink } from '../../api/calendarLink'
+import type { EventDraft } from '../../domain/calendar/eventDraft'
+import {
+  buildEventUpdates,
+  buildSeries,
+  createEventRecord,
+  type EventEdit,
+} from '../../domain/calendar/eventEdits'
+import { buildCreate, buildUpdate } from '../../domain/records/changes'
+import type { LocalDate } from '../../domain/time/localTime'
+import type { CalendarLink, Event } from '../../generated/api'
+import { selectTimeZone } from '../packs/packSelectors'
+import { selectTables } from '../planning/planningSelectors'
+import { saveChanges } from '../planning/planningThunks'
+import type { AppThunk } from '../types'
+
+/** Creates an event, and a copy on each of `repeatDates`. Returns the first event's id. */
+export function createEvent(
+  draft: EventDraft,
+  repeatDates: readonly LocalDate[],
+): AppThunk<string> {
+  return (dispatch, getState) => {
+    const timeZone = selectTimeZone(getState())
+    const event = createEventRecord(draft, timeZone)
+    const seriesChanges = buildSeries(event, draft, repeatDates, timeZone)
+    dispatch(saveChanges([buildCreate('event', event), ...seriesChanges]))
+    return event.id
+  }
+}
+
+export function updateEvent(edit: EventEdit, repeatDates: readonly LocalDate[]): AppThunk {
+  return (dispatch, getState) => {
+    const timeZone = selectTimeZone(getState())
+    const updates = buildEventUpdates(selectTables(getState()), edit, timeZone)
+    const seriesChanges = buildSeries(edit.shownEvent, edit.draft, repeatDates, timeZone)
+    dispatch(saveChanges([...updates, ...seriesChanges]))
+  }
+}
+
+export function cancelEvent(event: Event, cancelReason: string): AppThunk {
+  const canceledAt = new Date().toISOString()
+  return saveChanges([buildUpdate('event', event, { canceledAt, cancelReason })])
+}
+
+export function restoreEvent(event: Event): AppThunk {
+  return saveChanges([buildUpdate('event', event, { canceledAt: null, cancelReason: '' })])
+}
+
+export function loadSubscriptionLink(packId: string): AppThunk<Promise<CalendarLink>> {
+  return (_dispatch, _getState, { http }) => ensureCalendarLink(http, packId)
+}
+
+export function replaceSubscriptionLink(packId: string): AppThunk<Promise<CalendarLink>> {
+  return (_dispatch, _getState, { http }) => replaceCalendarLink(http, packId)
+}

@@ -1,0 +1,95 @@
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import FormEvent, { type EventFormValues } from '../../components/calendar/FormEvent'
+import ModalRepeatDates from '../../components/calendar/ModalRepeatDates'
+import { useChooseSeriesScope } from '../../components/calendar/useChooseSeriesScope'
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
+import { useToday } from '../../components/hooks/useToday'
+import BannerError from '../../components/kit/BannerError'
+import ButtonAction from '../../components/kit/ButtonAction'
+import Column from '../../components/kit/Column'
+import ScreenLayout from '../../components/layout/ScreenLayout'
+import ScreenScroll from '../../components/layout/ScreenScroll'
+import { useShowSheet } from '../../components/sheets/useShowSheet'
+import { convertToDraft, createEventDraft, type EventDraft } from '../../domain/calendar/eventDraft'
+import { createRepeatRule } from '../../domain/calendar/repeatRule'
+import type { LocalDate } from '../../domain/time/localTime'
+import { createEvent, updateEvent } from '../../redux/calendar/calendarThunks'
+import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
+import { selectTimeZone } from '../../redux/packs/packSelectors'
+import { selectRecord } from '../../redux/planning/planningSelectors'
+
+/** Edits `eventId`, or a copy of it if `isCopy`. Without `eventId`, adds an event on `date`. */
+type Props = StaticScreenProps<{ date?: LocalDate; eventId?: string; isCopy?: boolean }>
+
+export default function EventEditor(props: Props): React.ReactElement {
+  const today = useToday()
+  const { date = today, eventId, isCopy } = props.route.params
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const store = useAppStore()
+  const navigation = useNavigation()
+  const showSheet = useShowSheet()
+  const chooseSeriesScope = useChooseSeriesScope()
+  const timeZone = useAppSelector(selectTimeZone)
+  // A snapshot, so that saving writes only the fields that this leader changed.
+  const [sourceEvent] = useState(() => selectRecord(store.getState(), 'event', eventId))
+  const shownEvent = isCopy ? undefined : sourceEvent
+  const initialDraft = sourceEvent ? convertToDraft(sourceEvent, timeZone) : createEventDraft(date)
+  const { control, formState, handleSubmit } = useForm<EventFormValues>({
+    defaultValues: { ...initialDraft, repeat: createRepeatRule(initialDraft.times.startDate) },
+    mode: 'onChange',
+  })
+  const isRepeating = useWatch({ control, name: 'repeat' }).frequency !== 'never'
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty)
+  const hasErrors = formState.isSubmitted && Object.keys(formState.errors).length > 0
+
+  function saveEvent(draft: EventDraft, repeatDates: LocalDate[]): void {
+    if (shownEvent) {
+      chooseSeriesScope(shownEvent, t('calendar.series.editTitle'), (followingEvents) => {
+        dispatch(updateEvent({ draft, followingEvents, shownEvent }, repeatDates))
+        disableDiscardGuard()
+        navigation.goBack()
+      })
+    } else {
+      const createdEventId = dispatch(createEvent(draft, repeatDates))
+      disableDiscardGuard()
+      navigation.dispatch(StackActions.replace('EventDetail', { eventId: createdEventId }))
+    }
+  }
+
+  const submitForm = handleSubmit(async ({ repeat, ...values }) => {
+    const draft = { ...values, location: values.location.trim(), title: values.title.trim() }
+    const repeatDates = isRepeating
+      ? await showSheet<LocalDate[]>((close) => (
+          <ModalRepeatDates onClose={close} rule={repeat} startDate={draft.times.startDate} />
+        ))
+      : []
+    // The screen loses focus on saving, so a second tap during the transition saves nothing.
+    if (repeatDates && navigation.isFocused()) {
+      saveEvent(draft, repeatDates)
+    }
+  })
+
+  return (
+    <ScreenLayout
+      footer={
+        <Column gap={8} grows>
+          {hasErrors && <BannerError message={t('calendar.editor.hasErrors')} />}
+          <ButtonAction
+            label={t(isRepeating ? 'calendar.repeat.review' : 'common.save')}
+            onPress={submitForm}
+          />
+        </Column>
+      }
+      leading="close"
+      title={t(shownEvent ? 'calendar.editor.editTitle' : 'calendar.editor.newTitle')}>
+      <ScreenScroll>
+        <FormEvent canRepeat={!shownEvent?.seriesId} control={control} />
+      </ScreenScroll>
+    </ScreenLayout>
+  )
+}

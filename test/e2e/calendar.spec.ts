@@ -1,0 +1,200 @@
+import { readFile } from 'node:fs/promises'
+
+import { buildCreate } from '../../src/domain/records/changes'
+import { formatDate } from '../../src/domain/time/formatting'
+import { buildEvent, buildMeeting, getDateFromToday } from '../support/records'
+import { pushRecords } from '../support/TestApi'
+import {
+  getButton,
+  getField,
+  getText,
+  pickDateTime,
+  readShareSheet,
+  signInFromWelcome,
+  startWithoutAccount,
+  tapButton,
+  tapChip,
+  tapTab,
+} from './support/actions'
+import { startNewEvent, toggleCheckbox } from './support/calendarActions'
+import { expect, test } from './support/fixtures'
+
+const EVENT_DATE = getDateFromToday(7)
+
+test.describe('without an account', () => {
+  test.beforeEach(async ({ page }) => {
+    await startWithoutAccount(page)
+    await startNewEvent(page, 'Knot Night', EVENT_DATE)
+  })
+
+  test('an end before the start gets a message', async ({ page }) => {
+    await pickDateTime(page, 'End time', '17:00')
+    await tapButton(page, 'Save')
+
+    await expect(getText(page, "The event can't end before it starts.")).toBeVisible()
+  })
+
+  test('closing the editor asks before discarding typed text', async ({ page }) => {
+    await tapButton(page, 'Close')
+    await tapButton(page, 'Keep editing')
+
+    await expect(getField(page, 'Title')).toHaveValue('Knot Night')
+  })
+
+  test('a series is previewed, then edited and deleted from one event onward', async ({ page }) => {
+    const rows = getButton(page, /Knot Night/)
+
+    await test.step('an unchecked date is not created', async () => {
+      await tapChip(page, 'Weekly')
+      await pickDateTime(page, 'Repeat until', getDateFromToday(28))
+      await tapButton(page, 'Review dates')
+      await toggleCheckbox(page, formatDate(getDateFromToday(14), 'full'))
+      await tapButton(page, 'Save 3 events')
+      await tapButton(page, 'Back')
+      await expect(rows).toHaveCount(3)
+    })
+
+    await test.step('an edit reaches the following events', async () => {
+      await rows.nth(1).click()
+      await tapButton(page, 'Edit event')
+      await pickDateTime(page, 'Start time', '19:00')
+      await tapButton(page, 'Save')
+      await tapButton(page, /^This and following/)
+      await tapButton(page, 'Back')
+      await expect(rows).toHaveText([/6:30 PM/, /7:00 PM/, /7:00 PM/])
+    })
+
+    await test.step('a delete reaches the following events, and can be undone', async () => {
+      await rows.nth(1).click()
+      await tapButton(page, 'Delete event')
+      await tapButton(page, /^This and following/)
+      await expect(rows).toHaveCount(1)
+      await tapButton(page, 'Undo')
+      await expect(rows).toHaveCount(3)
+    })
+  })
+
+  test('a duplicate is a second event', async ({ page }) => {
+    await tapButton(page, 'Save')
+    await tapButton(page, 'Duplicate')
+    await tapButton(page, 'Save')
+    await tapButton(page, 'Back')
+    await tapButton(page, 'Back')
+
+    await expect(getButton(page, /Knot Night/)).toHaveCount(2)
+  })
+
+  test('moving a planned meeting moves its event', async ({ page }) => {
+    await tapButton(page, 'Save')
+    await tapButton(page, 'Plan this meeting')
+    await tapButton(page, /^Pack Night/)
+    await tapButton(page, 'Create meeting')
+
+    await tapButton(page, /^Knot Night.*Whole pack/)
+    await pickDateTime(page, 'Start time', '19:15')
+    await tapButton(page, 'Save')
+    await tapButton(page, 'Back')
+
+    await expect(getText(page, /7:15–8:15 PM$/)).toBeVisible()
+  })
+
+  test("a meeting created on an event's date can be linked to it", async ({ page }) => {
+    await toggleCheckbox(page, 'Wolf')
+    await tapButton(page, 'Save')
+    await tapButton(page, 'Back')
+
+    await tapTab(page, 'Meetings')
+    await tapButton(page, 'Blank')
+    await pickDateTime(page, 'Date', EVENT_DATE)
+    await toggleCheckbox(page, /^Knot Night/)
+    await tapButton(page, 'Create meeting')
+
+    await expect(getButton(page, /^Knot Night.*6:30 PM · Wolf/)).toBeVisible()
+  })
+
+  test('an event is shared as a calendar file', async ({ page }) => {
+    await tapButton(page, 'Save')
+    await tapButton(page, 'Share this event')
+    const downloadPromise = page.waitForEvent('download')
+    await tapButton(page, 'Share calendar file')
+
+    const download = await downloadPromise
+    expect(await readFile(await download.path(), 'utf8')).toContain('SUMMARY:Knot Night')
+  })
+})
+
+test('a parent filters the calendar by den', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  await pushRecords(leader, [
+    buildCreate('event', buildEvent({ dens: ['Wolf'], title: 'Wolf Hike' })),
+    buildCreate('event', buildEvent({ dens: ['Bear'], title: 'Bear Hike' })),
+  ])
+  await signInFromWelcome(page, await api.createParent(leader))
+  await tapTab(page, 'Calendar')
+  await expect(getButton(page, /Hike/)).toHaveCount(2)
+
+  await tapButton(page, 'Filter by den, All dens')
+  await toggleCheckbox(page, 'Wolf')
+  await tapButton(page, 'Done')
+
+  await expect(getButton(page, /Hike/)).toHaveText([/Wolf Hike/])
+})
+
+test('a cancellation reaches the share sheet and a parent, until it is undone', async ({
+  api,
+  openPhone,
+  page,
+}) => {
+  const leader = await api.createLeader()
+  await pushRecords(leader, [buildCreate('event', buildEvent())])
+  await signInFromWelcome(page, await api.createParent(leader))
+  await tapTab(page, 'Calendar')
+  await tapButton(page, /Pinewood Derby/)
+  const leaderPage = await openPhone(leader)
+  await tapButton(leaderPage, /Pinewood Derby/)
+
+  await tapButton(leaderPage, 'Cancel event')
+  await getField(leaderPage, 'Reason for families').fill('The gym flooded.')
+  await tapButton(leaderPage, 'Cancel event')
+  await tapButton(leaderPage, 'Share message')
+
+  expect(await readShareSheet(leaderPage)).toMatch(
+    /^Canceled: Pinewood Derby\n.+\nThe gym flooded\.$/,
+  )
+  await expect(page.getByRole('alert')).toContainText('The gym flooded.')
+  await tapButton(leaderPage, 'Undo cancellation')
+  await expect(page.getByRole('alert')).toBeHidden()
+})
+
+test("publishing adds a meeting to a parent's subscription", async ({ api, openPhone, page }) => {
+  const leader = await api.createLeader()
+  await pushRecords(leader, [buildCreate('meeting', buildMeeting())])
+  const leaderPage = await openPhone(leader)
+  await tapButton(leaderPage, /January Pack Night/)
+  await tapButton(leaderPage, 'Publish')
+  await tapButton(leaderPage, 'Publish to families')
+
+  await signInFromWelcome(page, await api.createParent(leader))
+  await tapTab(page, 'Calendar')
+  await expect(getButton(page, /January Pack Night/)).toBeVisible()
+  await tapButton(page, 'Add to my calendar')
+
+  const response = await page.request.get(await getText(page, /pack\.ics$/).innerText())
+  expect(await response.text()).toContain('SUMMARY:January Pack Night')
+})
+
+test("the Meetings list filters by the event's den", async ({ api, page }) => {
+  const leader = await api.createLeader()
+  const event = buildEvent({ dens: ['Wolf'] })
+  await pushRecords(leader, [
+    buildCreate('event', event),
+    buildCreate('meeting', buildMeeting({ eventId: event.id, title: 'Wolf Night' })),
+    buildCreate('meeting', buildMeeting()),
+  ])
+  await signInFromWelcome(page, leader)
+  await tapTab(page, 'Meetings')
+
+  await tapChip(page, 'Wolf')
+
+  await expect(getButton(page, /Night/)).toHaveText([/Wolf Night/])
+})
