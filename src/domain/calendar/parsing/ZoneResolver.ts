@@ -1,0 +1,87 @@
+import moment from 'moment-timezone'
+import { WINDOWS_TO_IANA_MAP } from 'windows-iana'
+
+import { MINUTE_MS } from '../../time/localTime'
+import { createFixedZone, parseOffsetMs, type Zone } from './dateValues'
+import { createDefinedZone } from './definedZone'
+import { readText } from './properties'
+import type { Component } from './readComponents'
+import type { StepBudget } from './StepBudget'
+
+/** Resolves the TZIDs of one file. Two files can define the same name differently. */
+export class ZoneResolver {
+  /** The zone of times without a TZID: X-WR-TIMEZONE, otherwise the pack's zone. */
+  readonly floatingZone: Zone
+  /** The zone in which the producer probably wrote the calendar. */
+  readonly producerZone: Zone
+  readonly packZone: Zone
+  private readonly definitions: Map<string, Component>
+  private readonly cache = new Map<string, Zone | undefined>()
+  private readonly budget: StepBudget
+
+  constructor(calendar: Component, timeZone: string, budget: StepBudget) {
+    const packZone = findIanaZone(timeZone)
+    if (!packZone) {
+      throw new RangeError(`timeZone is not an IANA zone: ${timeZone}`)
+    }
+    this.budget = budget
+    this.definitions = new Map(
+      calendar.children
+        .filter(({ name }) => name === 'VTIMEZONE')
+        .map((definition) => [readText(definition, 'TZID').toLowerCase(), definition]),
+    )
+    const declaredZone = this.findZone(readText(calendar, 'X-WR-TIMEZONE'))
+    const [firstDefinedId = ''] = this.definitions.keys()
+    this.packZone = packZone
+    this.floatingZone = declaredZone ?? packZone
+    this.producerZone = declaredZone ?? this.findZone(firstDefinedId) ?? packZone
+  }
+
+  findZone(tzid: string): Zone | undefined {
+    if (!this.cache.has(tzid)) {
+      this.cache.set(tzid, this.resolveZone(tzid.trim().toLowerCase()))
+    }
+    return this.cache.get(tzid)
+  }
+
+  private resolveZone(name: string): Zone | undefined {
+    const definition = this.definitions.get(name)
+    return (
+      findIanaZone(name) ??
+      (definition && createDefinedZone(definition, this.budget)) ??
+      findWindowsZone(name) ??
+      findZoneByLocation(name) ??
+      findZoneByOffset(name)
+    )
+  }
+}
+
+function findIanaZone(name: string | undefined): Zone | undefined {
+  // moment-timezone looks names up in a plain object, where "constructor" also exists.
+  const zone = name && !(name in Object.prototype) ? moment.tz.zone(name) : null
+  return zone ? { getOffsetMs: (instantMs) => -zone.utcOffset(instantMs) * MINUTE_MS } : undefined
+}
+
+function findWindowsZone(name: string): Zone | undefined {
+  const entry = WINDOWS_TO_IANA_MAP.find(
+    ({ territory, windowsName }) => territory === '001' && windowsName.toLowerCase() === name,
+  )
+  return findIanaZone(entry?.iana[0])
+}
+
+/** Reads "(UTC-05:00) Eastern Time (US & Canada)" and "/mozilla.org/1/America/New_York". */
+function findZoneByLocation(name: string): Zone | undefined {
+  const ianaNames = name
+    .split(/[,/()]/, 12)
+    .map((part) => part.replace(/ (standard |daylight )?time\b.*/, '').trim())
+    .filter(Boolean)
+    .map((location) => `/${location.replaceAll(' ', '_')}`)
+    .flatMap((suffix) => moment.tz.names().filter((iana) => iana.toLowerCase().endsWith(suffix)))
+  // The signs of Etc/GMT+5 and its like are inverted.
+  return findIanaZone(ianaNames.filter((ianaName) => !ianaName.startsWith('Etc/GMT')).at(-1))
+}
+
+function findZoneByOffset(name: string): Zone | undefined {
+  const offsetMs = parseOffsetMs(name.replace(/^\(?(utc|gmt) ?/, ''))
+  return offsetMs === undefined ? undefined : createFixedZone(offsetMs)
+}

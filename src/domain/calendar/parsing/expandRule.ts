@@ -1,0 +1,128 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time/localTime'
+import { getDayStart, type LocalMs } from './dateValues'
+import { includesPosition, matchesDay, type RecurrenceRule, WEEK_MS } from './recurrenceRule'
+import type { StepBudget } from './StepBudget'
+
+/** Both bounds are inclusive. */
+export type LocalRange = { fromMs: LocalMs; toMs: LocalMs }
+
+/** Numbers the consecutive periods (years, months, weeks and so on) of a frequency. */
+type PeriodScale = { getIndex: (localMs: LocalMs) => number; getStart: (index: number) => LocalMs }
+
+const FIXED_PERIOD_MS: Record<string, number> = {
+  SECONDLY: SECOND_MS,
+  MINUTELY: MINUTE_MS,
+  HOURLY: HOUR_MS,
+  DAILY: DAY_MS,
+  WEEKLY: WEEK_MS,
+}
+const TIME_PARTS = [
+  { name: 'BYHOUR', unitMs: HOUR_MS, unitCount: 24 },
+  { name: 'BYMINUTE', unitMs: MINUTE_MS, unitCount: 60 },
+  { name: 'BYSECOND', unitMs: SECOND_MS, unitCount: 60 },
+] as const
+const EPOCH_YEAR = 1970
+const EPOCH_WEEKDAY = 4
+
+/**
+ * Returns the wall-clock starts in `range`. `startMs` (DTSTART) is always the first occurrence.
+ * ICAL.RecurIterator is not used: it cannot skip ahead, and never returns if no date matches.
+ */
+export function expandRule(
+  rule: RecurrenceRule,
+  startMs: LocalMs,
+  range: LocalRange,
+  budget: StepBudget,
+): LocalMs[] {
+  const { count, interval } = rule
+  const scale = createPeriodScale(rule)
+  const lastIndex = scale.getIndex(range.toMs)
+  let index = scale.getIndex(startMs)
+  if (count === Infinity && startMs < range.fromMs) {
+    index += Math.ceil((scale.getIndex(range.fromMs) - index) / interval) * interval
+  }
+
+  budget.startRule()
+  const starts = [startMs]
+  for (; index <= lastIndex && starts.length < count; index += interval) {
+    const period = { fromMs: scale.getStart(index), toMs: scale.getStart(index + 1) - 1 }
+    for (const candidateMs of listCandidates(rule, startMs, period, budget)) {
+      if (candidateMs > startMs && starts.length < count) {
+        starts.push(candidateMs)
+      }
+    }
+  }
+  return starts.filter((localMs) => localMs >= range.fromMs && localMs <= range.toMs)
+}
+
+function createPeriodScale({ frequency, weekStart }: RecurrenceRule): PeriodScale {
+  const periodMs = FIXED_PERIOD_MS[frequency]
+  if (periodMs) {
+    const originMs = (weekStart - EPOCH_WEEKDAY) * DAY_MS
+    return {
+      getIndex: (localMs) => Math.floor((localMs - originMs) / periodMs),
+      getStart: (index) => originMs + index * periodMs,
+    }
+  }
+  const monthCount = frequency === 'YEARLY' ? 12 : 1
+  return {
+    getIndex: (localMs) => Math.floor(getMonthIndex(new Date(localMs)) / monthCount),
+    getStart: (index) => Date.UTC(EPOCH_YEAR, index * monthCount),
+  }
+}
+
+function getMonthIndex(date: Date): number {
+  return (date.getUTCFullYear() - EPOCH_YEAR) * 12 + date.getUTCMonth()
+}
+
+function listCandidates(
+  rule: RecurrenceRule,
+  startMs: LocalMs,
+  period: LocalRange,
+  budget: StepBudget,
+): LocalMs[] {
+  const days = listDays(rule, period, budget)
+  const times = listTimesOfDay(rule, startMs, period)
+  budget.consumeSteps(TIME_PARTS.length + Math.max(days.length, 1) * times.length)
+  const candidates = addOffsets(days, times)
+  const positions = rule.parts.BYSETPOS
+  return positions
+    ? candidates.filter((_candidate, index) =>
+        includesPosition(positions, { fromStart: index + 1, fromEnd: index - candidates.length }),
+      )
+    : candidates
+}
+
+function listDays(rule: RecurrenceRule, period: LocalRange, budget: StepBudget): LocalMs[] {
+  const months = rule.parts.BYMONTH
+  const days: LocalMs[] = []
+  let dayMs = getDayStart(period.fromMs)
+  while (dayMs <= period.toMs) {
+    budget.consumeSteps(1)
+    if (matchesDay(rule, dayMs)) {
+      days.push(dayMs)
+    }
+    const skipsMonth = months && !months.includes(new Date(dayMs).getUTCMonth() + 1)
+    dayMs = skipsMonth ? Date.UTC(EPOCH_YEAR, getMonthIndex(new Date(dayMs)) + 1) : dayMs + DAY_MS
+  }
+  return days
+}
+
+/** A time part expands a period that is longer than its unit, and filters any other period. */
+function listTimesOfDay(rule: RecurrenceRule, startMs: LocalMs, period: LocalRange): number[] {
+  let times = [0]
+  for (const { name, unitCount, unitMs } of TIME_PARTS) {
+    const expands = period.toMs - period.fromMs > unitMs
+    const referenceMs = expands ? startMs : period.fromMs
+    const referenceValue = Math.floor((referenceMs - getDayStart(referenceMs)) / unitMs) % unitCount
+    const offsets = (rule.parts[name] ?? [referenceValue])
+      .filter((value) => expands || value === referenceValue)
+      .map((value) => value * unitMs)
+    times = addOffsets(times, offsets)
+  }
+  return times.sort((left, right) => left - right)
+}
+
+function addOffsets(bases: readonly number[], offsets: readonly number[]): number[] {
+  return bases.flatMap((base) => offsets.map((offset) => base + offset))
+}

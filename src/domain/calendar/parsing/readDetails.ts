@@ -1,0 +1,51 @@
+import { decode as decodeEntities } from 'html-entities'
+
+import { readText } from './properties'
+import type { Component } from './readComponents'
+import type { ParsedEvent } from './types'
+
+export type EventDetails = Pick<ParsedEvent, 'isPrivate' | 'location' | 'notes' | 'title'>
+
+const LOCATION_PLACEHOLDER_PATTERN = /^location was not specified\.?$/i
+// Plain text also has angle brackets, as in <https://example.org> and <a@example.org>.
+const HTML_PATTERN = /<\/[a-z][a-z\d]*>|<(br|hr|img|p)(\s[^<>]*)?\/?>/i
+const HIDDEN_ELEMENT_PATTERN = /<(head|script|style)\b.*?(<\/\1>|$)|<!--.*?(-->|$)/gis
+const LINK_PATTERN = /<a\s[^<>]*?href=["']([^"'<>]+)["'][^<>]*>(.{0,500}?)<\/a>/gis
+const LINE_BREAK_PATTERN = /<(br|hr|ol|ul)(\s[^<>]*)?\/?>|<\/(div|h\d|li|p|tr)>/gi
+const LIST_ITEM_PATTERN = /<li(\s[^<>]*)?>/gi
+const TAG_PATTERN = /<[!/]?[a-z][a-z\d-]*(:[a-z]+)?(\s[^<>]*)?\/?>/gi
+// Bounds the conversion of a description that is far longer than the notes that are kept.
+const MAX_DESCRIPTION_LENGTH = 100_000
+
+export function readDetails(component: Component): EventDetails {
+  const location = joinLines(readText(component, 'LOCATION'), ', ')
+  const description = readText(component, 'DESCRIPTION').slice(0, MAX_DESCRIPTION_LENGTH)
+  const notes = HTML_PATTERN.test(description) ? removeMarkup(description) : description
+  return {
+    title: readText(component, 'SUMMARY'),
+    location: LOCATION_PLACEHOLDER_PATTERN.test(location) ? '' : location,
+    notes: decodeEntities(notes, { scope: 'strict' }).replaceAll('\u00a0', ' ').trim(),
+    isPrivate: /^(PRIVATE|CONFIDENTIAL)$/i.test(readText(component, 'CLASS')),
+  }
+}
+
+function joinLines(text: string, separator: string): string {
+  return text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .join(separator)
+}
+
+function removeMarkup(html: string): string {
+  return html
+    .replace(HIDDEN_ELEMENT_PATTERN, '')
+    .replace(LINK_PATTERN, (_link, url: string, label: string) =>
+      /https?:|@/.test(label) ? label : `${label} (${url})`,
+    )
+    .replace(LINE_BREAK_PATTERN, '\n')
+    .replace(LIST_ITEM_PATTERN, '• ')
+    .replace(/<\/t[dh]>/gi, ' ')
+    .replace(TAG_PATTERN, '')
+    .replace(/\n{3,}/g, '\n\n')
+}
