@@ -1,0 +1,78 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import Lock from 'lucide-react-native/icons/lock'
+import Square from 'lucide-react-native/icons/square'
+import SquareCheck from 'lucide-react-native/icons/square-check'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import type { IncomingEvent } from '../../domain/calendarImport/types'
+import { joinDetails } from '../../domain/text'
+import type { EventType } from '../../generated/api'
+import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
+import { useAppTheme } from '../../global/theme/theme'
+import { EVENT_TYPE_STYLES, EVENT_TYPES } from '../calendar/eventTypeStyles'
+import { useFormatEventTimes } from '../calendar/useFormatEventTimes'
+import Row from '../kit/Row'
+import { rowStyles } from '../kit/RowItem'
+import Tag from '../kit/Tag'
+import TextPair from '../kit/TextPair'
+import TouchArea from '../kit/TouchArea'
+import { useShowActions } from '../sheets/useShowActions'
+import TileEventStart from './TileEventStart'
+
+type Props = {
+  event: IncomingEvent
+  isChecked: boolean
+  onChangeType: (type: EventType) => void
+  onCheck: (isChecked: boolean) => void
+  type: EventType
+}
+
+export default function RowAddedEvent(props: Props): React.ReactElement {
+  const { event, isChecked, onChangeType, onCheck, type } = props
+  const { title } = event
+  const { t } = useTranslation()
+  const { colors } = useAppTheme()
+  const formatEventTimes = useFormatEventTimes()
+  const showActions = useShowActions()
+  const typeLabel = t(`calendar.eventTypes.${type}`)
+
+  function showTypes(): void {
+    showActions(
+      t('calendarImport.review.chooseType'),
+      EVENT_TYPES.map((choice) => ({
+        ...EVENT_TYPE_STYLES[choice],
+        label: t(`calendar.eventTypes.${choice}`),
+        onPress: () => onChangeType(choice),
+      })),
+    )
+  }
+
+  return (
+    <>
+      <TouchArea aria-checked={isChecked} onPress={() => onCheck(!isChecked)} role="checkbox" style={[rowStyles.row, styles.summary]}>
+        <TileEventStart times={event} type={type} />
+        <TextPair detail={joinDetails(formatEventTimes(event), event.location)} title={title} />
+        {isChecked ? (
+          <SquareCheck color={colors.surface} fill={colors.success} size={34} />
+        ) : (
+          <Square color={colors.outline} size={30} strokeWidth={1.6} style={styles.emptyBox} />
+        )}
+      </TouchArea>
+      <Row gap={8} style={styles.tags} wraps>
+        <TouchArea aria-label={t('calendarImport.review.changeType', { title, type: typeLabel })} onPress={showTypes} style={styles.typeButton}>
+          <Tag {...EVENT_TYPE_STYLES[type]} label={typeLabel} />
+          <ChevronDown color={colors.textMuted} size={16} />
+        </TouchArea>
+        {event.isPrivate && <Tag icon={Lock} label={t('calendarImport.review.private')} />}
+      </Row>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  emptyBox: { margin: 2 },
+  summary: { paddingBottom: 0 },
+  tags: { paddingLeft: 70, paddingRight: 8 },
+  typeButton: { alignItems: 'center', flexDirection: 'row', gap: 2, minHeight: MIN_TOUCH_TARGET },
+})

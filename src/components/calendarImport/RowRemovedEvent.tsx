@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next'
+
+import { joinDetails } from '../../domain/text'
+import type { Event } from '../../generated/api'
+import { selectEventIdsWithResponses } from '../../redux/calendarImport/calendarImportSelectors'
+import { useAppSelector } from '../../redux/hooks'
+import { selectRecord, selectRecordsBy } from '../../redux/planning/planningSelectors'
+import { useFormatEventTimes } from '../calendar/useFormatEventTimes'
+import RowCheckbox from '../kit/RowCheckbox'
+import RowItem from '../kit/RowItem'
+import TileEventStart from './TileEventStart'
+
+type Props = { event: Event; isChecked: boolean; onCheck: (isChecked: boolean) => void }
+
+export default function RowRemovedEvent(props: Props): React.ReactElement {
+  const { event, isChecked, onCheck } = props
+  const { t } = useTranslation()
+  const formatEventTimes = useFormatEventTimes()
+  const hasResponses = useAppSelector((state) => selectEventIdsWithResponses(state).has(event.id))
+  const hasCampout = useAppSelector((state) => Boolean(selectRecord(state, 'campout', event.id)))
+  const sheetCount = useAppSelector((state) => selectRecordsBy(state, 'signupSheet', 'eventId', event.id).length)
+  return (
+    <>
+      <RowItem
+        detail={joinDetails(
+          formatEventTimes(event),
+          sheetCount > 0 && t('calendarImport.review.sheets', { count: sheetCount }),
+          hasCampout && t('calendarImport.review.campout'),
+        )}
+        leading={<TileEventStart times={event} type={event.type} />}
+        title={event.title}
+      />
+      <RowCheckbox
+        detail={hasResponses ? t('calendarImport.review.cancelDetail') : undefined}
+        isChecked={isChecked}
+        onChange={onCheck}
+        title={t(hasResponses ? 'calendarImport.review.cancel' : 'calendarImport.review.remove')}
+      />
+    </>
+  )
+}

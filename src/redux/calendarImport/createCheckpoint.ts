@@ -1,0 +1,17 @@
+import type { Checkpoint } from '../../domain/calendar/parsing/types'
+
+const TIME_SLICE_MS = 40
+
+/** Returns a checkpoint that lets the UI run after each time slice, and throws once aborted. */
+export function createCheckpoint(signal?: AbortSignal): Checkpoint {
+  let sliceStartMs = Date.now()
+  return async () => {
+    if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
+      await new Promise<void>((resolve) => setTimeout(resolve, 0))
+      sliceStartMs = Date.now()
+    }
+    if (signal?.aborted) {
+      throw new Error('The import was canceled.')
+    }
+  }
+}
