@@ -1,4 +1,5 @@
 import type { Services } from '../../src/global/services/Services'
+import { calendarDownload } from '../../src/native/calendarDownload'
 import BrowserDateTimePicker from './BrowserDateTimePicker'
 import { cues } from './cues'
 import { filePicker } from './filePicker'
@@ -8,6 +9,7 @@ import { share } from './share'
 /** The stand-ins that do not depend on which API the preview uses. */
 export const browserServices = {
   appLinkOrigin: window.location.origin,
+  calendarDownload,
   clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
   cues,
   DateTimePicker: BrowserDateTimePicker,

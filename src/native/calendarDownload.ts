@@ -5,7 +5,7 @@ import type { CalendarDownloadService } from '../global/services/Services'
 // Separate from the API's client, so a calendar's host receives no session token and no cookies.
 const client = axios.create({
   adapter: 'xhr',
-  headers: { Accept: 'text/calendar, */*' },
+  headers: { Accept: 'text/calendar, */*', 'Cache-Control': 'no-cache' },
   responseType: 'arraybuffer',
   validateStatus: null,
   withCredentials: false,
@@ -14,7 +14,8 @@ const client = axios.create({
 export const calendarDownload: CalendarDownloadService = {
   async downloadCalendar(url, { onProgress, signal }) {
     const { data, status } = await client.get<ArrayBuffer | null>(url, {
-      onDownloadProgress: ({ loaded, total }) => onProgress({ loadedBytes: loaded, totalBytes: total }),
+      onDownloadProgress: ({ loaded, total }) =>
+        onProgress({ loadedBytes: loaded, totalBytes: total }),
       signal,
     })
     return { status, bytes: data ? new Uint8Array(data) : new Uint8Array() }

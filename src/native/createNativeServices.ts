@@ -3,6 +3,7 @@ import Clipboard from '@react-native-clipboard/clipboard'
 import { getTimeZone, uses24HourClock } from 'react-native-localize'
 
 import type { Services } from '../global/services/Services'
+import { calendarDownload } from './calendarDownload'
 import { cues } from './cues'
 import { filePicker } from './filePicker'
 import { identity } from './identity'
@@ -19,6 +20,7 @@ export function createNativeServices(
 ): Services {
   return {
     ...origins,
+    calendarDownload,
     clipboard: { copyText: (text) => Clipboard.setString(text) },
     cues,
     DateTimePicker: NativeDateTimePicker,

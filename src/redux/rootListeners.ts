@@ -1,3 +1,4 @@
+import { addCalendarImportListeners } from './calendarImport/calendarImportListeners'
 import { addFeedListeners } from './feeds/feedListeners'
 import { addCueListeners } from './live/cueListeners'
 import { addPackListeners } from './packs/packListeners'
@@ -8,6 +9,7 @@ import { addToastListeners } from './toast/toastListeners'
 import type { StartListening } from './types'
 
 export function addRootListeners(startListening: StartListening): void {
+  addCalendarImportListeners(startListening)
   addCueListeners(startListening)
   addFeedListeners(startListening)
   addPackListeners(startListening)

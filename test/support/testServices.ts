@@ -7,6 +7,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
   return {
     ...createFakeApi(),
     appLinkOrigin: 'https://denlight.example',
+    calendarDownload: { downloadCalendar: async () => ({ status: 404, bytes: new Uint8Array() }) },
     clipboard: { copyText() {} },
     cues: { playSound() {}, playVibration() {}, async scheduleNotifications() {} },
     DateTimePicker: () => null,

@@ -3,7 +3,10 @@ import CalendarSync from 'lucide-react-native/icons/calendar-sync'
 import { useTranslation } from 'react-i18next'
 
 import { sumBy } from '../../domain/collections'
-import { selectPendingChangeCount, selectSourcesToReview } from '../../redux/calendarImport/calendarImportSelectors'
+import {
+  selectPendingChangeCount,
+  selectSourcesToReview,
+} from '../../redux/calendarImport/calendarImportSelectors'
 import { useAppSelector, useShallowSelector } from '../../redux/hooks'
 import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
@@ -13,7 +16,9 @@ export default function BannerImportReview(): React.ReactElement | null {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const sources = useShallowSelector(selectSourcesToReview)
-  const changeCount = useAppSelector((state) => sumBy(sources, (source) => selectPendingChangeCount(state, source)))
+  const changeCount = useAppSelector((state) =>
+    sumBy(sources, (source) => selectPendingChangeCount(state, source)),
+  )
   if (changeCount === 0) {
     return null
   }

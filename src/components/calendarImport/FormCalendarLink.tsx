@@ -48,8 +48,18 @@ export default function FormCalendarLink(props: Props): React.ReactElement {
           returnKeyType="go"
           value={text}
         />
-        <ButtonAction icon={LinkIcon} isDisabled={!hasNetwork} label={t('calendarImport.add.submit')} onPress={submitLink} />
-        <ButtonAction icon={FileUp} label={t('calendarImport.chooseFile')} onPress={onPickFile} variant="tonal" />
+        <ButtonAction
+          icon={LinkIcon}
+          isDisabled={!hasNetwork}
+          label={t('calendarImport.add.submit')}
+          onPress={submitLink}
+        />
+        <ButtonAction
+          icon={FileUp}
+          label={t('calendarImport.chooseFile')}
+          onPress={onPickFile}
+          variant="tonal"
+        />
       </Column>
     </Section>
   )

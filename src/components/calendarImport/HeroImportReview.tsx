@@ -2,6 +2,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
 
+import { truncateText } from '../../domain/calendarImport/comparableEvents'
+import { MAX_NAME_LENGTH } from '../../domain/limits'
 import { groupBy } from '../../domain/collections'
 import { joinDetails } from '../../domain/text'
 import type { ImportPreview } from '../../redux/calendarImport/calendarImportThunks'
@@ -16,7 +18,11 @@ import ScreenHero from '../layout/ScreenHero'
 
 type Props = { dens: string[]; onChangeDens: (dens: string[]) => void; preview: ImportPreview }
 
-const STAT_COLORS = [['added', 'success'], ['changed', 'warning'], ['removed', 'danger']] as const
+const STAT_COLORS = [
+  ['added', 'success'],
+  ['changed', 'warning'],
+  ['removed', 'danger'],
+] as const
 
 export default function HeroImportReview(props: Props): React.ReactElement {
   const { dens, onChangeDens, preview } = props
@@ -31,9 +37,14 @@ export default function HeroImportReview(props: Props): React.ReactElement {
   }))
   return (
     <Column gap={12}>
-      <ScreenHero card={<CardStats stats={stats} />} offlineMessage={isInPack ? t('calendarImport.review.offline') : undefined}>
+      <ScreenHero
+        card={<CardStats stats={stats} />}
+        offlineMessage={isInPack ? t('calendarImport.review.offline') : undefined}>
         <AppText align="center" color="onHeaderMuted" variant="detail">
-          {joinDetails(plan.source.name, unchangedCount > 0 && t('calendarImport.review.unchanged', { count: unchangedCount }))}
+          {joinDetails(
+            plan.source.name,
+            unchangedCount > 0 && t('calendarImport.review.unchanged', { count: unchangedCount }),
+          )}
         </AppText>
       </ScreenHero>
       {[...groupBy(calendar.warnings, ({ kind }) => kind)].map(([kind, warnings]) => (
@@ -42,12 +53,18 @@ export default function HeroImportReview(props: Props): React.ReactElement {
           key={kind}
           message={t(`calendarImport.warnings.${kind}`, {
             count: warnings.length,
-            subject: truncateText(warnings[0]?.subject ?? '', MAX_NAME_LENGTH) || t('calendarImport.defaultTitle'),
+            subject:
+              truncateText(warnings[0]?.subject ?? '', MAX_NAME_LENGTH) ||
+              t('calendarImport.defaultTitle'),
           })}
         />
       ))}
       {isInPack && plan.added.length + plan.excluded.length + plan.changed.length > 0 && (
-        <BannerNotice icon={Users} message={t('calendarImport.review.familyNotice')} tone="primary" />
+        <BannerNotice
+          icon={Users}
+          message={t('calendarImport.review.familyNotice')}
+          tone="primary"
+        />
       )}
       {plan.isNewSource && calendar.events.length > 0 && (
         <InputDens label={t('calendarImport.review.dens')} onChange={onChangeDens} value={dens} />

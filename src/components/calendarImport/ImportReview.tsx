@@ -42,7 +42,11 @@ export default function ImportReview(props: Props): React.ReactElement {
           <ButtonAction
             isDisabled={!canApply}
             isLoading={isPending}
-            label={changeCount > 0 ? t('calendarImport.review.apply', { count: changeCount }) : t('common.done')}
+            label={
+              changeCount > 0
+                ? t('calendarImport.review.apply', { count: changeCount })
+                : t('common.done')
+            }
             onPress={() => runRequest(applyChoices)}
           />
         </Column>

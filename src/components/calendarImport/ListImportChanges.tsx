@@ -17,7 +17,11 @@ import RowAddedEvent from './RowAddedEvent'
 import RowChangedEvent from './RowChangedEvent'
 import RowRemovedEvent from './RowRemovedEvent'
 
-type Props = { choices: ImportChoices; onChange: (choices: ImportChoices) => void; preview: ImportPreview }
+type Props = {
+  choices: ImportChoices
+  onChange: (choices: ImportChoices) => void
+  preview: ImportPreview
+}
 
 type Item = Addition | Event | Update
 type ChangeSection = { key: (typeof SECTION_KEYS)[number]; data: readonly Item[] }
@@ -42,11 +46,19 @@ export default function ListImportChanges(props: Props): React.ReactElement {
     const areAllChecked = ids.every((id) => checkedIds.has(id))
     const action = key !== 'changed' && ids.length > 1 && (
       <ButtonLink
-        label={t(areAllChecked ? 'calendarImport.review.uncheckAll' : 'calendarImport.review.checkAll')}
+        label={t(
+          areAllChecked ? 'calendarImport.review.uncheckAll' : 'calendarImport.review.checkAll',
+        )}
         onPress={() => setChecked(ids, !areAllChecked)}
       />
     )
-    return <SectionTitle action={action} title={t(`calendarImport.review.sections.${key}`)} variant="overline" />
+    return (
+      <SectionTitle
+        action={action}
+        title={t(`calendarImport.review.sections.${key}`)}
+        variant="overline"
+      />
+    )
   }
 
   function renderRow(item: Item): React.ReactElement {
@@ -61,7 +73,12 @@ export default function ListImportChanges(props: Props): React.ReactElement {
       <RowAddedEvent
         {...checkProps}
         event={item.incoming}
-        onChangeType={(type) => onChange({ ...choices, typesByTitle: new Map(typesByTitle).set(item.incoming.title, type) })}
+        onChangeType={(type) =>
+          onChange({
+            ...choices,
+            typesByTitle: new Map(typesByTitle).set(item.incoming.title, type),
+          })
+        }
         type={getChosenType(item, choices)}
       />
     ) : (
@@ -79,7 +96,11 @@ export default function ListImportChanges(props: Props): React.ReactElement {
         />
       }
       ListHeaderComponent={
-        <HeroImportReview dens={choices.dens} onChangeDens={(dens) => onChange({ ...choices, dens })} preview={preview} />
+        <HeroImportReview
+          dens={choices.dens}
+          onChangeDens={(dens) => onChange({ ...choices, dens })}
+          preview={preview}
+        />
       }
       contentContainerStyle={layoutStyles.screenContent}
       keyExtractor={getItemId}

@@ -50,7 +50,11 @@ export default function RowAddedEvent(props: Props): React.ReactElement {
 
   return (
     <>
-      <TouchArea aria-checked={isChecked} onPress={() => onCheck(!isChecked)} role="checkbox" style={[rowStyles.row, styles.summary]}>
+      <TouchArea
+        aria-checked={isChecked}
+        onPress={() => onCheck(!isChecked)}
+        role="checkbox"
+        style={[rowStyles.row, styles.summary]}>
         <TileEventStart times={event} type={type} />
         <TextPair detail={joinDetails(formatEventTimes(event), event.location)} title={title} />
         {isChecked ? (
@@ -60,7 +64,10 @@ export default function RowAddedEvent(props: Props): React.ReactElement {
         )}
       </TouchArea>
       <Row gap={8} style={styles.tags} wraps>
-        <TouchArea aria-label={t('calendarImport.review.changeType', { title, type: typeLabel })} onPress={showTypes} style={styles.typeButton}>
+        <TouchArea
+          aria-label={t('calendarImport.review.changeType', { title, type: typeLabel })}
+          onPress={showTypes}
+          style={styles.typeButton}>
           <Tag {...EVENT_TYPE_STYLES[type]} label={typeLabel} />
           <ChevronDown color={colors.textMuted} size={16} />
         </TouchArea>

@@ -26,16 +26,26 @@ export default function RowChangedEvent(props: Props): React.ReactElement {
     <View accessible style={[rowStyles.row, styles.row]}>
       <TileEventStart times={updatedEvent} type={event.type} />
       <Column gap={4} grows>
-        <AppText numberOfLines={3} variant="itemTitle">{updatedEvent.title}</AppText>
+        <AppText numberOfLines={3} variant="itemTitle">
+          {updatedEvent.title}
+        </AppText>
         {changedFields.map((field) => {
           const oldText = formatField(event, field)
           const newText = formatField(updatedEvent, field) || t('calendarImport.review.emptyValue')
           return (
             <View key={field}>
               {oldText !== '' && (
-                <AppText color="textMuted" numberOfLines={2} style={styles.oldValue} variant="detail">{oldText}</AppText>
+                <AppText
+                  color="textMuted"
+                  numberOfLines={2}
+                  style={styles.oldValue}
+                  variant="detail">
+                  {oldText}
+                </AppText>
               )}
-              <AppText numberOfLines={4} variant="control">{t(`calendarImport.review.newValues.${field}`, { value: newText })}</AppText>
+              <AppText numberOfLines={4} variant="control">
+                {t(`calendarImport.review.newValues.${field}`, { value: newText })}
+              </AppText>
             </View>
           )
         })}

@@ -18,7 +18,9 @@ export default function RowRemovedEvent(props: Props): React.ReactElement {
   const formatEventTimes = useFormatEventTimes()
   const hasResponses = useAppSelector((state) => selectEventIdsWithResponses(state).has(event.id))
   const hasCampout = useAppSelector((state) => Boolean(selectRecord(state, 'campout', event.id)))
-  const sheetCount = useAppSelector((state) => selectRecordsBy(state, 'signupSheet', 'eventId', event.id).length)
+  const sheetCount = useAppSelector(
+    (state) => selectRecordsBy(state, 'signupSheet', 'eventId', event.id).length,
+  )
   return (
     <>
       <RowItem

@@ -37,7 +37,10 @@ export default function RowSavedSource(props: Props): React.ReactElement {
         detail: t('calendarImport.sources.forgetDetail'),
         icon: Unlink,
         label: t('calendarImport.sources.forget'),
-        onPress: () => dispatch(deleteWithUndo('calendarSource', [source], t('calendarImport.sources.forgotten'))),
+        onPress: () =>
+          dispatch(
+            deleteWithUndo('calendarSource', [source], t('calendarImport.sources.forgotten')),
+          ),
         tone: 'danger',
       },
     ])
@@ -46,7 +49,9 @@ export default function RowSavedSource(props: Props): React.ReactElement {
   return (
     <Row style={[rowStyles.row, styles.row]}>
       <Column gap={1} grows>
-        <AppText numberOfLines={2} variant="itemTitle">{name}</AppText>
+        <AppText numberOfLines={2} variant="itemTitle">
+          {name}
+        </AppText>
         <AppText color="textMuted" numberOfLines={2} variant="detail">
           {joinDetails(url ? getUrlHost(url) : t('calendarImport.sources.file'), dens.join(', '))}
         </AppText>
@@ -54,11 +59,23 @@ export default function RowSavedSource(props: Props): React.ReactElement {
           {t('calendarImport.sources.imported', { date: formatDate(importDate, 'full') })}
         </AppText>
         {changeCount > 0 && (
-          <AppText color="warning" variant="control">{t('calendarImport.pending', { count: changeCount })}</AppText>
+          <AppText color="warning" variant="control">
+            {t('calendarImport.pending', { count: changeCount })}
+          </AppText>
         )}
       </Column>
-      <ButtonIcon color="primary" icon={RefreshCw} label={t('calendarImport.sources.refresh', { name })} onPress={onRefresh} />
-      <ButtonIcon color="textMuted" icon={Ellipsis} label={t('calendarImport.sources.menu', { name })} onPress={showMenu} />
+      <ButtonIcon
+        color="primary"
+        icon={RefreshCw}
+        label={t('calendarImport.sources.refresh', { name })}
+        onPress={onRefresh}
+      />
+      <ButtonIcon
+        color="textMuted"
+        icon={Ellipsis}
+        label={t('calendarImport.sources.menu', { name })}
+        onPress={showMenu}
+      />
     </Row>
   )
 }

@@ -30,7 +30,11 @@ export default function SectionImportHelp(): React.ReactElement {
     <Section title={t('calendarImport.help.title')}>
       <CardRows>
         {PRODUCERS.map((producer) => (
-          <RowItem key={producer} onPress={() => showHelp(producer)} title={t(`calendarImport.help.${producer}.name`)} />
+          <RowItem
+            key={producer}
+            onPress={() => showHelp(producer)}
+            title={t(`calendarImport.help.${producer}.name`)}
+          />
         ))}
       </CardRows>
     </Section>

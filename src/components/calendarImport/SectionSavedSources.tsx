@@ -20,7 +20,11 @@ export default function SectionSavedSources(props: Props): React.ReactElement | 
     <Section title={t('calendarImport.sources.title')}>
       <CardRows>
         {sortBy(sources, ({ name }) => name.toLowerCase()).map((source) => (
-          <RowSavedSource key={source.id} onRefresh={source.url ? () => onLoadLink(source.url) : onPickFile} source={source} />
+          <RowSavedSource
+            key={source.id}
+            onRefresh={source.url ? () => onLoadLink(source.url) : onPickFile}
+            source={source}
+          />
         ))}
       </CardRows>
     </Section>

@@ -14,7 +14,13 @@ type Props = {
   url: string | undefined
 }
 
-const TEMPORARY_REASONS: CalendarErrorReason[] = ['empty', 'hostError', 'network', 'timeout', 'truncated']
+const TEMPORARY_REASONS: CalendarErrorReason[] = [
+  'empty',
+  'hostError',
+  'network',
+  'timeout',
+  'truncated',
+]
 
 export default function StateImportFailed(props: Props): React.ReactElement {
   const { onEditLink, onLoadLink, onPickFile, reason, url } = props
@@ -31,7 +37,9 @@ export default function StateImportFailed(props: Props): React.ReactElement {
   if (url && TEMPORARY_REASONS.includes(reason)) {
     actions.unshift({ label: t('common.tryAgain'), onPress: () => onLoadLink(url) })
   }
-  const cause = t(`calendarImport.failure.reasons.${reason === 'webPage' && !url ? 'webPageFile' : reason}`)
+  const cause = t(
+    `calendarImport.failure.reasons.${reason === 'webPage' && !url ? 'webPageFile' : reason}`,
+  )
   return (
     <StateMessage
       icon={CalendarX}

@@ -9,5 +9,7 @@ type Props = { times: EventTimes; type: EventType }
 
 export default function TileEventStart(props: Props): React.ReactElement {
   const { startDate } = convertToLocalTimes(props.times, useAppSelector(selectTimeZone))
-  return <TileDate caption="shortMonth" date={startDate} tone={EVENT_TYPE_STYLES[props.type].tone} />
+  return (
+    <TileDate caption="shortMonth" date={startDate} tone={EVENT_TYPE_STYLES[props.type].tone} />
+  )
 }

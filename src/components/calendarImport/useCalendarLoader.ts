@@ -1,10 +1,17 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
 
-import { CalendarError, type CalendarErrorReason } from '../../domain/calendar/parsing/CalendarError'
+import {
+  CalendarError,
+  type CalendarErrorReason,
+} from '../../domain/calendar/parsing/CalendarError'
 import { MAX_IMPORT_BYTES } from '../../domain/limits'
 import type { DownloadProgress } from '../../global/services/Services'
 import { useServices } from '../../global/services/ServicesContext'
-import { type CalendarInput, type ImportPreview, previewImport } from '../../redux/calendarImport/calendarImportThunks'
+import {
+  type CalendarInput,
+  type ImportPreview,
+  previewImport,
+} from '../../redux/calendarImport/calendarImportThunks'
 import { useAppDispatch } from '../../redux/hooks'
 
 type LoadState =

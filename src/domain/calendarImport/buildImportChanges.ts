@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal'
+
 import type { Event, EventType } from '../../generated/api'
 import { buildLinkedMeetingMoves } from '../calendar/meetingLink'
 import { sortDens } from '../dens'
@@ -25,14 +27,21 @@ export function getChosenType(addition: Addition, { typesByTitle }: ImportChoice
   return typesByTitle.get(addition.incoming.title) ?? addition.guessedType
 }
 
-export function buildImportChanges(tables: Tables, plan: ImportPlan, choices: ImportChoices, options: ApplyOptions): Change[] {
+export function buildImportChanges(
+  tables: Tables,
+  plan: ImportPlan,
+  choices: ImportChoices,
+  options: ApplyOptions,
+): Change[] {
   const { checkedIds } = choices
   return [
     buildSourceChange(tables, plan, choices, options.now),
     ...[...plan.added, ...plan.excluded]
       .filter(({ id }) => checkedIds.has(id))
       .map((addition) => buildAddition(addition, plan.source.id, choices)),
-    ...[...plan.changed, ...plan.unchanged].map((update) => buildEventUpdate(update, plan, choices)),
+    ...[...plan.changed, ...plan.unchanged].map((update) =>
+      buildEventUpdate(tables, update, plan, choices),
+    ),
     ...plan.changed.flatMap(({ event, values }) =>
       buildLinkedMeetingMoves(tables, event, { ...event, ...values }, options.timeZone),
     ),
@@ -42,7 +51,12 @@ export function buildImportChanges(tables: Tables, plan: ImportPlan, choices: Im
   ]
 }
 
-function buildSourceChange(tables: Tables, plan: ImportPlan, choices: ImportChoices, now: Timestamp): Change {
+function buildSourceChange(
+  tables: Tables,
+  plan: ImportPlan,
+  choices: ImportChoices,
+  now: Timestamp,
+): Change {
   const source = {
     ...plan.source,
     dens: choices.dens,
@@ -59,8 +73,12 @@ function buildSourceChange(tables: Tables, plan: ImportPlan, choices: ImportChoi
 function listExcludedIds(plan: ImportPlan, { checkedIds }: ImportChoices): string[] {
   const removals = plan.removed.map(({ id }) => ({ id, exclusionIds: [id] }))
   const proposals = [...plan.added, ...plan.excluded, ...removals]
-  const acceptedIds = new Set(proposals.flatMap(({ exclusionIds, id }) => (checkedIds.has(id) ? exclusionIds : [])))
-  const declinedIds = proposals.flatMap(({ exclusionIds, id }) => (checkedIds.has(id) ? [] : exclusionIds))
+  const acceptedIds = new Set(
+    proposals.flatMap(({ exclusionIds, id }) => (checkedIds.has(id) ? exclusionIds : [])),
+  )
+  const declinedIds = proposals.flatMap(({ exclusionIds, id }) =>
+    checkedIds.has(id) ? [] : exclusionIds,
+  )
   const retainedIds = plan.source.excludedEventIds.filter((id) => !acceptedIds.has(id))
   return [...new Set([...retainedIds, ...declinedIds])]
 }
@@ -85,9 +103,16 @@ function buildAddition(addition: Addition, sourceId: string, choices: ImportChoi
   return buildCreate('event', event, { restoresDeleted: true })
 }
 
-/** An event that a new source also carries becomes an event of both sources' dens. */
-function buildEventUpdate({ event, values }: Update, plan: ImportPlan, choices: ImportChoices): Change {
-  const dens = plan.isNewSource && event.sourceId ? mergeDens(event.dens, choices.dens) : event.dens
+/** An event that a new source also carries gains its dens, unless a leader chose the event's. */
+function buildEventUpdate(
+  tables: Tables,
+  { event, values }: Update,
+  plan: ImportPlan,
+  choices: ImportChoices,
+): Change {
+  const owner = event.sourceId ? getRecord(tables, 'calendarSource', event.sourceId) : undefined
+  const gainsDens = plan.isNewSource && isEqual(event.dens, owner?.dens)
+  const dens = gainsDens ? mergeDens(event.dens, choices.dens) : event.dens
   return buildUpdate('event', event, { ...values, dens })
 }
 

@@ -1,5 +1,6 @@
 const MAX_URL_LENGTH = 2000
-const URL_PATTERN = /^(?:(https?|webcals?):\/\/)?([\w-]+(?:\.[\w-]+)+|localhost)((?::\d+)?(?:[/?#].*)?)$/i
+const URL_PATTERN =
+  /^(?:(https?|webcals?):\/\/)?([\w-]+(?:\.[\w-]+)+|localhost)((?::\d+)?(?:[/?#].*)?)$/i
 
 /** Returns the address to request for a pasted link, or undefined if `text` is not a link. */
 export function normalizeCalendarUrl(text: string): string | undefined {

@@ -7,7 +7,10 @@ import type { IncomingEvent, StoredEvent } from './types'
 
 const MAX_UID_LENGTH = 1000
 
-export function convertParsedEvents(events: readonly ParsedEvent[], defaultTitle: string): IncomingEvent[] {
+export function convertParsedEvents(
+  events: readonly ParsedEvent[],
+  defaultTitle: string,
+): IncomingEvent[] {
   return markUniqueUids(
     events.map((event) => ({
       ...event,
@@ -29,10 +32,17 @@ export function convertStoredEvents(events: readonly Event[]): StoredEvent[] {
     recurrenceId: event.recurrenceId,
     event,
   }))
-  return sortBy(storedEvents, ({ start }) => start, ({ title }) => title, ({ end }) => end)
+  return sortBy(
+    storedEvents,
+    ({ start }) => start,
+    ({ title }) => title,
+    ({ end }) => end,
+  )
 }
 
-export function markUniqueUids<Item extends ComparableEvent>(events: readonly Item[]): (Item & { hasUniqueUid: boolean })[] {
+export function markUniqueUids<Item extends ComparableEvent>(
+  events: readonly Item[],
+): (Item & { hasUniqueUid: boolean })[] {
   const groups = groupBy(events, formatIdentity)
   return events.map((event) => ({
     ...event,

@@ -33,10 +33,14 @@ export function findSource(
 }
 
 /** Unrelated calendars can have equal UIDs, such as row numbers, so a UID alone does not count. */
-function countSharedEvents(storedEvents: readonly StoredEvent[], incomingEvents: readonly IncomingEvent[]): number {
+function countSharedEvents(
+  storedEvents: readonly StoredEvent[],
+  incomingEvents: readonly IncomingEvent[],
+): number {
   const { changed, unchanged } = diffCalendar(storedEvents, incomingEvents)
   const similarPairs = changed.filter(
-    ({ incoming, previous }) => previous.title === incoming.title || previous.start === incoming.start,
+    ({ incoming, previous }) =>
+      previous.title === incoming.title || previous.start === incoming.start,
   )
   return unchanged.length + similarPairs.length
 }

@@ -1,12 +1,28 @@
 import type { CalendarSource, Event, ImportedValues } from '../../generated/api'
-import { diffCalendar, type EventPair, listChangedFields, matchEvents, type MatchKey } from '../calendar/diffCalendar'
+import {
+  diffCalendar,
+  type EventPair,
+  listChangedFields,
+  matchEvents,
+  type MatchKey,
+} from '../calendar/diffCalendar'
 import type { EventTimes } from '../calendar/eventTimes'
 import type { Checkpoint } from '../calendar/parsing/types'
 import { sortBy } from '../collections'
 import { MAX_TITLE_LENGTH } from '../limits'
 import { getRecord, listRecords, type Tables } from '../records/tables'
-import { convertToLocal, convertToTimestamp, type LocalDate, type Timestamp } from '../time/localTime'
-import { convertParsedEvents, convertStoredEvents, pickImportedValues, truncateText } from './comparableEvents'
+import {
+  convertToLocal,
+  convertToTimestamp,
+  type LocalDate,
+  type Timestamp,
+} from '../time/localTime'
+import {
+  convertParsedEvents,
+  convertStoredEvents,
+  pickImportedValues,
+  truncateText,
+} from './comparableEvents'
 import { findSource } from './findSource'
 import { guessEventType } from './guessEventType'
 import { ImportIdAllocator, listExclusionIds } from './importIds'
@@ -30,7 +46,11 @@ const CROSS_SOURCE_KEYS: MatchKey[] = [
 const MIN_GLOBAL_UID_LENGTH = 16
 
 /** Compares a calendar with the stored events. It changes nothing. */
-export async function planImport(tables: Tables, calendar: LoadedCalendar, options: PlanOptions): Promise<ImportPlan> {
+export async function planImport(
+  tables: Tables,
+  calendar: LoadedCalendar,
+  options: PlanOptions,
+): Promise<ImportPlan> {
   const { defaultTitle, now, onCheckpoint, scopeId } = options
   const incomingEvents = convertParsedEvents(calendar.events, defaultTitle)
   await onCheckpoint?.()
@@ -45,7 +65,13 @@ export async function planImport(tables: Tables, calendar: LoadedCalendar, optio
   const savedSource = findSource(sources, origin, storedEvents, incomingEvents)
   const source: CalendarSource = savedSource
     ? { ...savedSource, url: savedSource.url || origin.url }
-    : { ...origin, id: ids.allocateSourceId(origin), dens: [], excludedEventIds: [], lastImportedAt: now }
+    : {
+        ...origin,
+        id: ids.allocateSourceId(origin),
+        dens: [],
+        excludedEventIds: [],
+        lastImportedAt: now,
+      }
   await onCheckpoint?.()
 
   const { added, pairs, removed } = matchStoredEvents(source, storedEvents, incomingEvents)
@@ -101,7 +127,10 @@ function matchStoredEvents(
   const byUid = matchEvents(
     byContent.removed.filter(({ uid }) => uid.length >= MIN_GLOBAL_UID_LENGTH),
     byContent.added,
-    [['uid', 'recurrenceId', 'start'], ['uid', 'recurrenceId', 'title']],
+    [
+      ['uid', 'recurrenceId', 'start'],
+      ['uid', 'recurrenceId', 'title'],
+    ],
   )
   return {
     pairs: [...own.changed, ...own.unchanged, ...byContent.pairs, ...byUid.pairs],
@@ -110,7 +139,11 @@ function matchStoredEvents(
   }
 }
 
-function planUpdate(tables: Tables, source: CalendarSource, pair: EventPair<StoredEvent, IncomingEvent>): Update {
+function planUpdate(
+  tables: Tables,
+  source: CalendarSource,
+  pair: EventPair<StoredEvent, IncomingEvent>,
+): Update {
   const { incoming } = pair
   const { event } = pair.previous
   const owner = event.sourceId ? getRecord(tables, 'calendarSource', event.sourceId) : undefined
@@ -129,7 +162,10 @@ function planUpdate(tables: Tables, source: CalendarSource, pair: EventPair<Stor
 }
 
 /** Returns only what the source changed, so a leader's correction of another field survives. */
-function pickChangedValues(previous: ImportedValues, incoming: ImportedValues): Partial<ImportedValues> {
+function pickChangedValues(
+  previous: ImportedValues,
+  incoming: ImportedValues,
+): Partial<ImportedValues> {
   const fields = listChangedFields(previous, incoming).flatMap<keyof ImportedValues>((field) =>
     field === 'time' ? ['start', 'end', 'isAllDay'] : [field],
   )
@@ -137,7 +173,11 @@ function pickChangedValues(previous: ImportedValues, incoming: ImportedValues): 
 }
 
 /** An event that is past, unreadable or outside the window is absent without having been removed. */
-function listRemovableEvents(missingEvents: StoredEvent[], calendar: LoadedCalendar, now: Timestamp): Event[] {
+function listRemovableEvents(
+  missingEvents: StoredEvent[],
+  calendar: LoadedCalendar,
+  now: Timestamp,
+): Event[] {
   const { timeZone, windowEnd, windowStart } = calendar.window
   const startsBeforeWindow = createStartsBefore(windowStart, timeZone)
   const startsBeforeWindowEnd = createStartsBefore(windowEnd, timeZone)

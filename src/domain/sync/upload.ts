@@ -5,7 +5,7 @@ import { applyChanges } from '../records/applyChanges'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/changes'
 import { findRecords, getRecord, listRecords, putRecord, type Tables } from '../records/tables'
 import { REFERENCES } from '../records/references'
-import { RECORD_TYPES, type TypedRecord } from '../records/types'
+import { RECORD_TYPES, type RecordOf, type TypedRecord } from '../records/types'
 
 type Upload = {
   /** The creates that move this phone's records into the pack, referenced records first. */
@@ -14,8 +14,14 @@ type Upload = {
   remainingTables: Tables
 }
 
-export function buildUpload(localTables: Tables, packId: string, withheldEventIds: ReadonlySet<string>): Upload {
-  const withheldEvents = listRecords(localTables, 'event').filter(({ id }) => withheldEventIds.has(id))
+export function buildUpload(
+  localTables: Tables,
+  packId: string,
+  withheldEventIds: ReadonlySet<string>,
+): Upload {
+  const withheldEvents = listRecords(localTables, 'event').filter(({ id }) =>
+    withheldEventIds.has(id),
+  )
   const newIds = deriveImportIds(localTables, packId)
   const uploadedTables = applyChanges(localTables, [
     ...buildExclusionUpdates(localTables, withheldEventIds, newIds),
@@ -28,7 +34,11 @@ export function buildUpload(localTables: Tables, packId: string, withheldEventId
     changes: listAllRecords(uploadedTables).map((record) => buildUploadCreate(record, newIds)),
     remainingTables: remainingRecords.reduce<Tables>(
       (tables, { record, recordType }) =>
-        putRecord(tables, recordType, recordType === 'event' ? { ...record, sourceId: null } : record),
+        putRecord(
+          tables,
+          recordType,
+          recordType === 'event' ? { ...record, sourceId: null } : record,
+        ),
       {},
     ),
   }
@@ -58,20 +68,31 @@ function isImported({ lastImportedValues }: Event): boolean {
 }
 
 /** Keeps withheld events unchecked when their source is imported again in the pack. */
-function buildExclusionUpdates(tables: Tables, withheldEventIds: ReadonlySet<string>, newIds: Map<string, string>): Change[] {
+function buildExclusionUpdates(
+  tables: Tables,
+  withheldEventIds: ReadonlySet<string>,
+  newIds: Map<string, string>,
+): Change[] {
   return listRecords(tables, 'calendarSource').map((source) => {
     const events = convertStoredEvents(findRecords(tables, 'event', 'sourceId', source.id))
     const withheldIds = markUniqueUids(events)
       .filter(({ event }) => withheldEventIds.has(event.id))
       .flatMap(listExclusionIds)
     const earlierIds = source.excludedEventIds.map((id) => newIds.get(id) ?? id)
-    return buildUpdate('calendarSource', source, { excludedEventIds: [...earlierIds, ...withheldIds] })
+    return buildUpdate('calendarSource', source, {
+      excludedEventIds: [...earlierIds, ...withheldIds],
+    })
   })
 }
 
 /** A campout has its event's id, so `newIds` also covers campouts and references to them. */
-function buildUploadCreate({ record, recordType }: TypedRecord, newIds: Map<string, string>): Change {
-  const referenceFields = REFERENCES.filter(({ from }) => from === recordType).map(({ field }) => field)
+function buildUploadCreate(
+  { record, recordType }: TypedRecord,
+  newIds: Map<string, string>,
+): Change {
+  const referenceFields = REFERENCES.filter(({ from }) => from === recordType).map(
+    ({ field }) => field,
+  )
   const uploadedRecord = { ...record }
   for (const field of ['id', ...referenceFields]) {
     uploadedRecord[field] = newIds.get(String(record[field])) ?? record[field]

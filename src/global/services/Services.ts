@@ -68,6 +68,20 @@ export type FilePickResult =
   | { status: 'canceled' }
   | { status: 'tooLarge' }
 
+export type DownloadProgress = { loadedBytes: number; totalBytes: number | undefined }
+export type DownloadOptions = {
+  onProgress: (progress: DownloadProgress) => void
+  signal: AbortSignal
+}
+
+export type CalendarDownloadService = {
+  /** Sends no session token and no cookies. Rejects on a network failure or when aborted. */
+  downloadCalendar: (
+    url: string,
+    options: DownloadOptions,
+  ) => Promise<{ status: number; bytes: Uint8Array }>
+}
+
 export type DateTimePickerProps = {
   mode: 'date' | 'time'
   label: string
@@ -82,6 +96,7 @@ export type DateTimePickerProps = {
 export type Services = {
   apiBaseUrl: string
   appLinkOrigin: string
+  calendarDownload: CalendarDownloadService
   clipboard: { copyText: (text: string) => void }
   cues: CueService
   DateTimePicker: ComponentType<DateTimePickerProps>

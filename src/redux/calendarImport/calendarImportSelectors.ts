@@ -13,12 +13,17 @@ export function selectPendingChangeCount(state: RootState, source: CalendarSourc
 }
 
 export function selectSourcesToReview(state: RootState): CalendarSource[] {
-  return selectRecords(state, 'calendarSource').filter((source) => selectPendingChangeCount(state, source) > 0)
+  return selectRecords(state, 'calendarSource').filter(
+    (source) => selectPendingChangeCount(state, source) > 0,
+  )
 }
 
 /** An import into a pack must start from the pack's current events. */
 export function selectCanApplyImport(state: RootState): boolean {
-  return selectActivePackId(state) === null || !(selectIsOffline(state) || selectIsFirstPullPending(state))
+  return (
+    selectActivePackId(state) === null ||
+    !(selectIsOffline(state) || selectIsFirstPullPending(state))
+  )
 }
 
 /** The events that an import cancels instead of deleting. The state holds no RSVPs or claims. */

@@ -26,7 +26,10 @@ export const calendarImportSlice = createSlice({
   extraReducers: (builder) => {
     builder.addCase(signedOut, (state) => retainPacks(state, []))
     builder.addCase(membershipsReceived, (state, { payload: memberships }) =>
-      retainPacks(state, memberships.filter(({ role }) => role !== 'parent').map(({ pack }) => pack.id)),
+      retainPacks(
+        state,
+        memberships.filter(({ role }) => role !== 'parent').map(({ pack }) => pack.id),
+      ),
     )
   },
 })

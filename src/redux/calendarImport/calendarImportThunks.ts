@@ -25,7 +25,10 @@ export type ImportPreview = {
 }
 
 /** Reads a link or a file and compares it with the stored events. Rejects with CalendarError. */
-export function previewImport(input: CalendarInput, options: Partial<DownloadOptions> = {}): AppThunk<Promise<ImportPreview>> {
+export function previewImport(
+  input: CalendarInput,
+  options: Partial<DownloadOptions> = {},
+): AppThunk<Promise<ImportPreview>> {
   return async (_dispatch, getState, { services }) => {
     const { bytes, name, url } =
       'url' in input
@@ -38,13 +41,19 @@ export function previewImport(input: CalendarInput, options: Partial<DownloadOpt
     // Loaded on first use, to keep ical.js out of the app's start-up.
     const { readCalendar } = await import('../../domain/calendar/parseCalendar')
     const window = getImportWindow(Date.now(), selectTimeZone(getState()))
-    const parsed = await readCalendar(bytes, { ...window, onCheckpoint: createCheckpoint(options.signal) })
+    const parsed = await readCalendar(bytes, {
+      ...window,
+      onCheckpoint: createCheckpoint(options.signal),
+    })
     const calendarName = parsed.name || name || i18n.t('calendarImport.defaultName')
     return buildPreview(getState(), { ...parsed, name: calendarName, url, window }, options.signal)
   }
 }
 
-export function applyImport(shownPreview: ImportPreview, choices: ImportChoices): AppThunk<Promise<void>> {
+export function applyImport(
+  shownPreview: ImportPreview,
+  choices: ImportChoices,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     let preview = shownPreview
     // Another leader's edits or import may have arrived since the preview was made.
@@ -64,7 +73,11 @@ export function applyImport(shownPreview: ImportPreview, choices: ImportChoices)
   }
 }
 
-async function buildPreview(state: RootState, calendar: LoadedCalendar, signal?: AbortSignal): Promise<ImportPreview> {
+async function buildPreview(
+  state: RootState,
+  calendar: LoadedCalendar,
+  signal?: AbortSignal,
+): Promise<ImportPreview> {
   const scopeId = selectPackProfile(state).id
   const tables = selectTables(state)
   const plan = await planImport(tables, calendar, {

@@ -22,7 +22,9 @@ export default function CalendarImport({ route }: Props): React.ReactElement {
   const { loadCalendar, pickFile, resetLoader, state } = useCalendarLoader()
   // Held here, so that the typed link outlasts a canceled or failed download.
   const [linkText, setLinkText] = useState('')
-  const initialUrl = useAppSelector((rootState) => selectRecord(rootState, 'calendarSource', route.params?.sourceId)?.url)
+  const initialUrl = useAppSelector(
+    (rootState) => selectRecord(rootState, 'calendarSource', route.params?.sourceId)?.url,
+  )
 
   useEffect(() => {
     if (initialUrl) {
@@ -38,18 +40,34 @@ export default function CalendarImport({ route }: Props): React.ReactElement {
     return <ImportReview preview={state.preview} />
   }
   return (
-    <ScreenLayout leading="close" offlineMessage={t('calendarImport.offline')} title={t('calendarImport.title')}>
+    <ScreenLayout
+      leading="close"
+      offlineMessage={t('calendarImport.offline')}
+      title={t('calendarImport.title')}>
       <ScreenScroll key={state.status}>
         {state.status === 'idle' && (
           <>
             <SectionSavedSources onLoadLink={loadLink} onPickFile={pickFile} />
-            <FormCalendarLink onChangeText={setLinkText} onLoadLink={loadLink} onPickFile={pickFile} text={linkText} />
+            <FormCalendarLink
+              onChangeText={setLinkText}
+              onLoadLink={loadLink}
+              onPickFile={pickFile}
+              text={linkText}
+            />
             <SectionImportHelp />
           </>
         )}
-        {state.status === 'loading' && <StateImportProgress onCancel={resetLoader} progress={state.progress} />}
+        {state.status === 'loading' && (
+          <StateImportProgress onCancel={resetLoader} progress={state.progress} />
+        )}
         {state.status === 'failed' && (
-          <StateImportFailed onEditLink={resetLoader} onLoadLink={loadLink} onPickFile={pickFile} reason={state.reason} url={state.url} />
+          <StateImportFailed
+            onEditLink={resetLoader}
+            onLoadLink={loadLink}
+            onPickFile={pickFile}
+            reason={state.reason}
+            url={state.url}
+          />
         )}
       </ScreenScroll>
     </ScreenLayout>

@@ -112,7 +112,7 @@ function listDurationsByStart(
 ): Map<LocalMs, Period['duration']> {
   const { addedPeriods, duration, rules, start } = master
   const ruleStarts = rules.flatMap((rule) => {
-    const toMs = Math.min(context.range.toMs, getUntilMs(rule, master, context))
+    const toMs = Math.min(context.range.toMs, getUntilMs(rule, start))
     return expandRule(rule, start.localMs, { ...context.range, toMs }, context.budget)
   })
   const starts = rules.length > 0 ? ruleStarts : [start.localMs]
@@ -124,15 +124,14 @@ function listDurationsByStart(
   return durations
 }
 
-function getUntilMs(
-  { until }: RecurrenceRule,
-  master: Schedule,
-  context: ExpansionContext,
-): LocalMs {
+/** If UNTIL or DTSTART is a date, the series includes the day that UNTIL is written with. */
+function getUntilMs({ until }: RecurrenceRule, start: DateValue): LocalMs {
   if (!until) {
     return Infinity
   }
-  return until.isDate ? until.localMs + DAY_MS - 1 : convertToSeriesTime(until, master, context)
+  return until.isDate || start.isDate
+    ? getDayStart(until.localMs) + DAY_MS - 1
+    : convertToZone(until, start.zone)
 }
 
 /** A date matches every start on that day, and a time matches one start. */
@@ -151,7 +150,7 @@ function createDateMatcher(
   return (localMs) => times.has(localMs) || days.has(getDayStart(localMs))
 }
 
-/** Converts an EXDATE, RDATE, RECURRENCE-ID or UNTIL to the wall-clock time of the series. */
+/** Converts an EXDATE, RDATE or RECURRENCE-ID to the wall-clock time of the series. */
 function convertToSeriesTime(
   value: DateValue,
   master: Schedule,
@@ -160,12 +159,8 @@ function convertToSeriesTime(
   if (!master.start.isDate) {
     return convertToZone(value, master.start.zone)
   }
-  // Outlook and Google write the day boundaries of an all-day series as instants in UTC.
+  // Some producers write a day of an all-day series as the UTC instant of its local midnight.
   const producerMs = convertToZone(value, context.producerZone)
-  const usesProducerZone = isDayBoundary(producerMs) && !isDayBoundary(value.localMs)
-  return getDayStart(usesProducerZone ? producerMs : value.localMs)
-}
-
-function isDayBoundary(localMs: LocalMs): boolean {
-  return localMs % DAY_MS === 0 || (localMs + SECOND_MS) % DAY_MS === 0
+  const isLocalMidnight = producerMs % DAY_MS === 0
+  return getDayStart(isLocalMidnight ? producerMs : value.localMs)
 }

@@ -1,0 +1,60 @@
+import { importEvents, listEvents, planTestImport } from '../../../test/support/calendarImports'
+import { formatEvent } from '../../../test/support/calendars'
+import { buildEvent, buildMeeting } from '../../../test/support/records'
+import { applyChanges } from '../records/applyChanges'
+import { listRecords, putRecord } from '../records/tables'
+import { buildUpload } from './upload'
+
+const CAMPOUT = formatEvent('UID:a', 'SUMMARY:Campout', 'DTSTART:20270410')
+
+async function buildLocalCampout() {
+  let tables = await importEvents({}, [CAMPOUT], { scopeId: 'local' })
+  const eventId = listEvents(tables)[0].id
+  tables = putRecord(tables, 'campout', { id: eventId, eventId })
+  tables = putRecord(tables, 'gearItem', { id: '01', campoutEventId: eventId })
+  tables = putRecord(tables, 'meeting', buildMeeting({ eventId }))
+  return { eventId, tables }
+}
+
+function uploadTables(tables, withheldIds: string[] = []) {
+  const { changes, remainingTables } = buildUpload(tables, 'pack', new Set(withheldIds))
+  return { packTables: applyChanges({}, changes), remainingTables }
+}
+
+test('an imported event gets the ids that an import into the pack derives', async () => {
+  const { packTables } = uploadTables((await buildLocalCampout()).tables)
+
+  expect(listEvents(packTables)).toEqual(listEvents(await importEvents({}, [CAMPOUT])))
+})
+
+test('references follow the new id of an imported event', async () => {
+  const { packTables } = uploadTables((await buildLocalCampout()).tables)
+  const eventId = listEvents(packTables)[0].id
+
+  expect(listRecords(packTables, 'campout')).toEqual([{ id: eventId, eventId }])
+  expect(listRecords(packTables, 'gearItem')).toMatchObject([{ campoutEventId: eventId }])
+  expect(listRecords(packTables, 'meeting')).toMatchObject([{ eventId }])
+})
+
+test('an event that a leader typed keeps its id', () => {
+  const event = buildEvent()
+
+  expect(listEvents(uploadTables(putRecord({}, 'event', event)).packTables)).toEqual([event])
+})
+
+test('a withheld event stays on the phone with its descendants', async () => {
+  const { eventId, tables } = await buildLocalCampout()
+
+  const { packTables, remainingTables } = uploadTables(tables, [eventId])
+
+  expect(Object.keys(packTables)).toEqual(['calendarSource', 'meeting'])
+  expect(Object.keys(remainingTables)).toEqual(['event', 'campout', 'gearItem'])
+})
+
+test('a withheld event stays unchecked on a re-import into the pack', async () => {
+  const { eventId, tables } = await buildLocalCampout()
+
+  const plan = await planTestImport(uploadTables(tables, [eventId]).packTables, [CAMPOUT])
+
+  expect(plan).toMatchObject({ added: [], excluded: [{ incoming: { title: 'Campout' } }] })
+})

@@ -1,0 +1,158 @@
+import type { Page } from '@playwright/test'
+
+import { pullChanges } from '../../src/api/sync'
+import { sortBy } from '../../src/domain/collections'
+import { convertToTimestamp, HOUR_MS } from '../../src/domain/time/localTime'
+import { getDateFromToday } from '../support/records'
+import { PACK_INPUT, type TestLeader } from '../support/TestApi'
+import {
+  getButton,
+  getField,
+  getText,
+  restartApp,
+  signInFromWelcome,
+  startWithoutAccount,
+  tapButton,
+} from './support/actions'
+import { expect, test } from './support/fixtures'
+import {
+  chooseCalendarFile,
+  formatPackCalendar,
+  formatUpcomingEvent,
+  openImport,
+  serveFeed,
+  submitFeedLink,
+} from './support/importActions'
+
+const HIKE = formatUpcomingEvent('Hike', 20, '1300')
+const CALENDAR = formatPackCalendar(formatUpcomingEvent('Derby', 10, '1000'), HIKE)
+const EDITED_CALENDAR = formatPackCalendar(formatUpcomingEvent('Derby', 10, '0900'), HIKE)
+
+async function getServerEvents({ http, packId }: TestLeader) {
+  return sortBy((await pullChanges(http, packId, 0)).records.event, ({ title }) => title)
+}
+
+async function previewFile(page: Page, text: string) {
+  await openImport(page)
+  await chooseCalendarFile(page, text)
+}
+
+async function previewLink(page: Page, body: string | undefined) {
+  const requestHeaders = await serveFeed(page, body)
+  await openImport(page)
+  await submitFeedLink(page)
+  return requestHeaders
+}
+
+test('a re-import changes one event in place', { tag: '@acceptance-9' }, async ({ api, page }) => {
+  const leader = await api.createLeader()
+  await signInFromWelcome(page, leader)
+  await previewFile(page, CALENDAR)
+  await tapButton(page, 'Apply 2 changes')
+  await expect.poll(() => getServerEvents(leader)).toHaveLength(2)
+  const [derby, hike] = await getServerEvents(leader)
+
+  await previewFile(page, EDITED_CALENDAR)
+  await expect(getText(page, '0New1Changed0Removed')).toBeVisible()
+  await tapButton(page, 'Apply 1 change')
+
+  const start = convertToTimestamp(getDateFromToday(10), '09:00', PACK_INPUT.timeZone)
+  await expect.poll(() => getServerEvents(leader)).toMatchObject([{ id: derby.id, start }, hike])
+  await previewFile(page, EDITED_CALENDAR)
+  await expect(getText(page, "You're up to date")).toBeVisible()
+})
+
+test('two leaders importing one feed make no duplicates', async ({ api, openPhone, page }) => {
+  const leader = await api.createLeader()
+  await signInFromWelcome(page, leader)
+  const phones = [page, await openPhone(leader)]
+  await Promise.all(phones.map((phone) => previewLink(phone, CALENDAR)))
+
+  await Promise.all(
+    phones.map(async (phone) => {
+      const push = phone.waitForResponse((response) => response.url().endsWith('/changes'))
+      await tapButton(phone, 'Apply 2 changes')
+      expect((await (await push).json()).rejections).toEqual([])
+    }),
+  )
+
+  expect(await getServerEvents(leader)).toHaveLength(2)
+})
+
+test("the preview's choices reach the pack", async ({ api, page }) => {
+  const leader = await api.createLeader()
+  await signInFromWelcome(page, leader)
+  await previewFile(page, CALENDAR)
+
+  await page.getByRole('checkbox', { name: 'Wolf' }).click()
+  await page.getByRole('checkbox', { name: /Derby/ }).click()
+  await tapButton(page, 'Type of Hike: Other')
+  await tapButton(page, 'Den meeting')
+  await tapButton(page, 'Apply 1 change')
+
+  await expect
+    .poll(() => getServerEvents(leader))
+    .toMatchObject([{ title: 'Hike', type: 'den_meeting', dens: ['Wolf'] }])
+})
+
+test("a calendar's host receives no token or cookie", async ({ api, page }) => {
+  await page
+    .context()
+    .addCookies([{ name: 'session', value: '1', sameSite: 'None', url: 'https://pack.example' }])
+  await signInFromWelcome(page, await api.createLeader())
+
+  const requestHeaders = await previewLink(page, CALENDAR)
+
+  await expect(getButton(page, 'Apply 2 changes')).toBeVisible()
+  expect(requestHeaders[0]).not.toHaveProperty('authorization')
+  expect(requestHeaders[0]).not.toHaveProperty('cookie')
+})
+
+test('an import cannot be applied to a pack offline', async ({ api, page }) => {
+  await signInFromWelcome(page, await api.createLeader())
+  await previewFile(page, CALENDAR)
+  await expect(getButton(page, 'Apply 2 changes')).toBeEnabled()
+
+  await page.context().setOffline(true)
+
+  await expect(getButton(page, 'Apply 2 changes')).toBeDisabled()
+})
+
+test('a sign-in page is refused with its cause', async ({ page }) => {
+  await startWithoutAccount(page)
+
+  await previewLink(page, '<html><body>Sign in</body></html>')
+
+  await expect(getText(page, "Couldn't read this calendar.")).toBeVisible()
+  await expect(getText(page, /That link opens a web page/)).toBeVisible()
+})
+
+test('canceling a download keeps the typed link', async ({ page }) => {
+  await startWithoutAccount(page)
+  await previewLink(page, undefined)
+
+  await tapButton(page, 'Cancel')
+
+  await expect(getField(page, 'Subscription link')).toHaveValue(/^webcal:/)
+})
+
+test('a link is checked once a day, and its changes wait for review', async ({ page }) => {
+  await startWithoutAccount(page)
+  await previewLink(page, CALENDAR)
+  await tapButton(page, 'Apply 2 changes')
+  const requestHeaders = await serveFeed(page, EDITED_CALENDAR)
+
+  await restartApp(page)
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
+  await page.clock.setSystemTime(Date.now() + 25 * HOUR_MS)
+  await restartApp(page)
+  await expect(getButton(page, /1 change to review/)).toBeVisible()
+  await restartApp(page)
+  await expect(getButton(page, /1 change to review/)).toBeVisible()
+  expect(requestHeaders).toHaveLength(1)
+
+  await tapButton(page, /1 change to review/)
+  await tapButton(page, 'Apply 1 change')
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
+  await expect(getButton(page, /to review/)).toBeHidden()
+})
