@@ -82,6 +82,284 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /library:
+    get:
+      operationId: getLibraryOverview
+      description: Reads need no account. Writes keep the default permissions.
+      tags:
+      - library
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LibraryOverview'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /library/hidden-authors/{authorId}:
+    put:
+      operationId: hideAuthor
+      parameters:
+      - in: path
+        name: authorId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - library
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: unhideAuthor
+      parameters:
+      - in: path
+        name: authorId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - library
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /library/items:
+    get:
+      operationId: searchLibrary
+      description: Reads need no account. Writes keep the default permissions.
+      parameters:
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - ceremony
+          - activity
+          - runbook
+          - plan
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: noSupplies
+        schema:
+          type: boolean
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+      - in: query
+        name: query
+        schema:
+          type: string
+          maxLength: 120
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - rating
+          - newest
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: tag
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 40
+      tags:
+      - library
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LibraryPage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /library/items/{itemId}:
+    get:
+      operationId: getLibraryItem
+      description: Reads need no account. Writes keep the default permissions.
+      parameters:
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - library
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SharedItem'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: shareLibraryItem
+      description: Reads need no account. Writes keep the default permissions.
+      parameters:
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - library
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LibraryContentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SharedItem'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: withdrawLibraryItem
+      description: Reads need no account. Writes keep the default permissions.
+      parameters:
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - library
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /library/items/{itemId}/rating:
+    put:
+      operationId: rateLibraryItem
+      parameters:
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - library
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RatingInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ItemRating'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /library/items/{itemId}/report:
+    put:
+      operationId: reportLibraryItem
+      parameters:
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - library
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ItemReportInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: getProfile
@@ -892,6 +1170,46 @@ components:
       required:
       - code
       - codeVersion
+    ItemKind:
+      enum:
+      - ceremony
+      - activity
+      - runbook
+      - plan
+      type: string
+    ItemRating:
+      type: object
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        sum:
+          type: integer
+        count:
+          type: integer
+        ownStars:
+          type: integer
+          nullable: true
+      required:
+      - count
+      - itemId
+      - ownStars
+      - sum
+    ItemReportInputRequest:
+      type: object
+      properties:
+        reason:
+          $ref: '#/components/schemas/ItemReportReason'
+      required:
+      - reason
+    ItemReportReason:
+      enum:
+      - unsafe
+      - personal_information
+      - offensive
+      - copied
+      - spam
+      type: string
     JoinInputRequest:
       type: object
       properties:
@@ -901,6 +1219,110 @@ components:
           maxLength: 40
       required:
       - code
+    LibraryAuthor:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        displayName:
+          type: string
+          maxLength: 60
+      required:
+      - displayName
+      - id
+    LibraryContentRequest:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        kind:
+          $ref: '#/components/schemas/ItemKind'
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        summary:
+          type: string
+          maxLength: 300
+        minutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        blockType:
+          $ref: '#/components/schemas/BlockType'
+        tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 30
+        supplies:
+          type: array
+          items:
+            type: string
+            minLength: 1
+        prepMinutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        body:
+          type: string
+          maxLength: 20000
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanBlockRequest'
+          maxItems: 100
+      required:
+      - blockType
+      - blocks
+      - body
+      - kind
+      - minutes
+      - prepMinutes
+      - summary
+      - supplies
+      - tags
+      - title
+    LibraryOverview:
+      type: object
+      properties:
+        builtInRatings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ItemRating'
+        ownItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/SharedListing'
+        hiddenAuthors:
+          type: array
+          items:
+            $ref: '#/components/schemas/LibraryAuthor'
+      required:
+      - builtInRatings
+      - hiddenAuthors
+      - ownItems
+    LibraryPage:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/SharedListing'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - items
+      - nextOffset
     Meeting:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model
@@ -1032,6 +1454,59 @@ components:
       required:
       - number
       - timeZone
+    PlanBlock:
+      type: object
+      description: The fields of a block that are independent of a particular meeting.
+      properties:
+        type:
+          $ref: '#/components/schemas/BlockType'
+        title:
+          type: string
+          maxLength: 120
+        minutes:
+          type: integer
+          maximum: 180
+          minimum: 1
+        notes:
+          type: string
+          maxLength: 10000
+        libraryItemId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - libraryItemId
+      - minutes
+      - notes
+      - title
+      - type
+    PlanBlockRequest:
+      type: object
+      description: The fields of a block that are independent of a particular meeting.
+      properties:
+        type:
+          $ref: '#/components/schemas/BlockType'
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        minutes:
+          type: integer
+          maximum: 180
+          minimum: 1
+        notes:
+          type: string
+          maxLength: 10000
+        libraryItemId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - libraryItemId
+      - minutes
+      - notes
+      - title
+      - type
     Provider:
       enum:
       - google
@@ -1083,6 +1558,15 @@ components:
       - id
       - startTime
       - title
+    RatingInputRequest:
+      type: object
+      properties:
+        stars:
+          type: integer
+          maximum: 5
+          minimum: 1
+      required:
+      - stars
     RecordKey:
       type: object
       properties:
@@ -1244,6 +1728,127 @@ components:
       required:
       - identityToken
       - provider
+    SharedItem:
+      type: object
+      description: '`author` is null for a built-in item.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        author:
+          allOf:
+          - $ref: '#/components/schemas/LibraryAuthor'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        rating:
+          $ref: '#/components/schemas/ItemRating'
+        kind:
+          $ref: '#/components/schemas/ItemKind'
+        title:
+          type: string
+          maxLength: 120
+        summary:
+          type: string
+          maxLength: 300
+        minutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        blockType:
+          $ref: '#/components/schemas/BlockType'
+        tags:
+          type: array
+          items:
+            type: string
+        supplies:
+          type: array
+          items:
+            type: string
+        prepMinutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        body:
+          type: string
+          maxLength: 20000
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanBlock'
+      required:
+      - author
+      - blockType
+      - blocks
+      - body
+      - createdAt
+      - id
+      - kind
+      - minutes
+      - prepMinutes
+      - rating
+      - summary
+      - supplies
+      - tags
+      - title
+    SharedListing:
+      type: object
+      description: '`author` is null for a built-in item.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        author:
+          allOf:
+          - $ref: '#/components/schemas/LibraryAuthor'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        rating:
+          $ref: '#/components/schemas/ItemRating'
+        kind:
+          $ref: '#/components/schemas/ItemKind'
+        title:
+          type: string
+          maxLength: 120
+        summary:
+          type: string
+          maxLength: 300
+        minutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        blockType:
+          $ref: '#/components/schemas/BlockType'
+        tags:
+          type: array
+          items:
+            type: string
+        supplies:
+          type: array
+          items:
+            type: string
+      required:
+      - author
+      - blockType
+      - createdAt
+      - id
+      - kind
+      - minutes
+      - rating
+      - summary
+      - supplies
+      - tags
+      - title
     SignupSheet:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model

@@ -6,12 +6,13 @@ import { createFakeSocketFactory } from './createFakeSocketFactory'
 import { FakeBackend } from './FakeBackend'
 import { createAccountRoutes } from './routes/accountRoutes'
 import { createFeedRoutes } from './routes/feedRoutes'
+import { createLibraryRoutes } from './routes/libraryRoutes'
 import { createPackRoutes } from './routes/packRoutes'
 import { createSyncRoutes } from './routes/syncRoutes'
 
 export type ApiConnection = Pick<Services, 'apiBaseUrl' | 'httpAdapter' | 'openSocket'>
 
-const ROUTE_FACTORIES = [createAccountRoutes, createFeedRoutes, createPackRoutes, createSyncRoutes]
+const ROUTE_FACTORIES = [createAccountRoutes, createFeedRoutes, createLibraryRoutes, createPackRoutes, createSyncRoutes]
 
 /** An in-memory API with the server's response shapes and status codes, and no sync conflicts. */
 export function createFakeApi(): ApiConnection {

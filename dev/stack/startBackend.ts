@@ -22,7 +22,7 @@ export type Backend = {
   stopBackend: () => Promise<void>
 }
 
-/** Creates and migrates the database, then runs the API, the worker and the test-login issuer. */
+/** Prepares the database, then runs the API, the worker and the test-login issuer. */
 export async function startBackend({ databaseName, ports }: Options): Promise<Backend> {
   const python = findServerPython()
   await checkPortsAreFree([ports.api, ports.issuer])
@@ -42,6 +42,7 @@ export async function startBackend({ databaseName, ports }: Options): Promise<Ba
   }
   const options = { cwd: SERVER_DIRECTORY, env: environment }
   execFileSync(python, ['manage.py', 'migrate'], options)
+  execFileSync(python, ['manage.py', 'load_library'], options)
 
   const issuer = createIssuer().listen(ports.issuer, LOOPBACK_HOST)
   await once(issuer, 'listening')

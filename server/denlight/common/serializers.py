@@ -6,7 +6,15 @@ from django.db import models
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from denlight.common.limits import MAX_DEN_COUNT, MAX_DEN_LENGTH
+from denlight.common.choices import BlockType
+from denlight.common.limits import (
+    MAX_BLOCK_MINUTES,
+    MAX_DEN_COUNT,
+    MAX_DEN_LENGTH,
+    MAX_NOTES_LENGTH,
+    MAX_TITLE_LENGTH,
+    MIN_BLOCK_MINUTES,
+)
 
 ModelT = TypeVar("ModelT", bound=models.Model)
 
@@ -52,6 +60,18 @@ class CamelCaseModelSerializer(serializers.ModelSerializer[ModelT]):
             if source != name:
                 extra_kwargs.setdefault(name, {}).setdefault("source", source)
         return extra_kwargs
+
+
+class PlanBlockSerializer(serializers.Serializer[Any]):
+    """The fields of a block that are independent of a particular meeting."""
+
+    type = serializers.ChoiceField(BlockType.choices)
+    title = serializers.CharField(max_length=MAX_TITLE_LENGTH)
+    minutes = serializers.IntegerField(min_value=MIN_BLOCK_MINUTES, max_value=MAX_BLOCK_MINUTES)
+    notes = serializers.CharField(
+        max_length=MAX_NOTES_LENGTH, allow_blank=True, trim_whitespace=False
+    )
+    libraryItemId = serializers.UUIDField(allow_null=True)
 
 
 class ErrorSerializer(serializers.Serializer[Any]):

@@ -36,6 +36,7 @@ INSTALLED_APPS = [
     "denlight.packs",
     "denlight.events",
     "denlight.meetings",
+    "denlight.library",
     "denlight.feed",
     "denlight.sync",
 ]
@@ -149,6 +150,8 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "BlockType": "denlight.common.choices.BlockType",
         "EventType": "denlight.events.models.EventType",
+        "ItemKind": "denlight.library.models.ItemKind",
+        "ItemReportReason": "denlight.library.models.ReportReason",
         "Provider": "denlight.accounts.models.Provider",
         "RecordType": "denlight.sync.record_types.RECORD_TYPE_NAMES",
         "RejectionReason": "denlight.sync.errors.RejectionReason",

@@ -8,6 +8,7 @@ urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("denlight.accounts.urls")),
     path("", include("denlight.packs.urls")),
+    path("", include("denlight.library.urls")),
     path("", include("denlight.feed.urls")),
     path("", include("denlight.sync.urls")),
 ]

@@ -1,3 +1,4 @@
+import BookOpen from 'lucide-react-native/icons/book-open'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -18,6 +19,7 @@ import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
+import { usePickLibraryBlock } from '../library/usePickLibraryBlock'
 import ModalForm from '../sheets/ModalForm'
 import { BLOCK_TYPE_STYLES } from './blockTypeStyles'
 import InputMinutes from './InputMinutes'
@@ -41,9 +43,10 @@ export default function ModalBlock(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const { formatTime } = useClockFormat()
+  const pickLibraryBlock = usePickLibraryBlock()
   const presenters = useAppSelector(selectKnownPresenters)
   const otherBlocks = useMeetingBlocks(meeting.id).filter(({ id }) => id !== block?.id)
-  const { control, formState, handleSubmit } = useForm<Required<BlockDraft>>({
+  const { control, formState, getValues, handleSubmit, reset } = useForm<Required<BlockDraft>>({
     defaultValues: block ?? NEW_BLOCK,
   })
   const type = useController({ control, name: 'type' }).field
@@ -73,6 +76,13 @@ export default function ModalBlock(props: Props): React.ReactElement {
     }
   })
 
+  async function fillFromLibrary(): Promise<void> {
+    const libraryBlock = await pickLibraryBlock(getValues())
+    if (libraryBlock) {
+      reset({ ...getValues(), ...libraryBlock }, { keepDefaultValues: true })
+    }
+  }
+
   function deleteBlock(deletedBlock: Block): void {
     dispatch(deleteWithUndo('block', [deletedBlock], t('meetings.block.deleted')))
     onClose()
@@ -81,13 +91,15 @@ export default function ModalBlock(props: Props): React.ReactElement {
   return (
     <ModalForm
       action={
-        block && (
+        block ? (
           <ButtonLink
             color="danger"
             icon={Trash2}
             label={t('common.delete')}
             onPress={() => deleteBlock(block)}
           />
+        ) : (
+          <ButtonLink icon={BookOpen} label={t('library.fromLibrary')} onPress={fillFromLibrary} />
         )
       }
       footer={

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Copy from 'lucide-react-native/icons/copy'
+import Globe from 'lucide-react-native/icons/globe'
 import LayoutTemplate from 'lucide-react-native/icons/layout-template'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import Trash2 from 'lucide-react-native/icons/trash-2'
@@ -13,6 +14,7 @@ import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
 import { saveAsTemplate } from '../../redux/meetings/meetingThunks'
 import { deleteWithUndo, saveChanges } from '../../redux/planning/planningThunks'
 import { toastShown } from '../../redux/toast/toastSlice'
+import { useItemAuthoring } from '../library/useItemAuthoring'
 import { useShowActions } from '../sheets/useShowActions'
 import { useCreateMeeting } from './useCreateMeeting'
 
@@ -24,6 +26,7 @@ export function useMeetingMenu(): (meeting: Meeting) => void {
   const navigation = useNavigation()
   const showActions = useShowActions()
   const createMeeting = useCreateMeeting()
+  const { shareMeeting } = useItemAuthoring()
 
   function saveTemplate({ id, title }: Meeting): void {
     dispatch(saveAsTemplate(id, title))
@@ -50,6 +53,12 @@ export function useMeetingMenu(): (meeting: Meeting) => void {
         icon: LayoutTemplate,
         label: t('meetings.menu.saveTemplate'),
         onPress: () => saveTemplate(meeting),
+      },
+      {
+        detail: t('library.share.meetingDetail'),
+        icon: Globe,
+        label: t('library.share.meetingAction'),
+        onPress: () => shareMeeting(meeting),
       },
       { icon: Copy, label: t('common.duplicate'), onPress: () => duplicateMeeting(meeting) },
       {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import BookOpen from 'lucide-react-native/icons/book-open'
 import FilePlus from 'lucide-react-native/icons/file-plus'
 import LayoutTemplate from 'lucide-react-native/icons/layout-template'
 import { useTranslation } from 'react-i18next'
@@ -17,6 +18,13 @@ export function useNewMeetingActions(): SheetAction[] {
       icon: LayoutTemplate,
       label: t('meetings.new.template'),
       onPress: () => navigation.navigate('TemplatePicker'),
+    },
+    {
+      detail: t('library.fromPlanDetail'),
+      icon: BookOpen,
+      label: t('library.fromPlan'),
+      onPress: () => navigation.navigate('PlanPicker'),
+      tone: 'purple',
     },
     {
       detail: t('meetings.new.blankDetail'),

@@ -1,7 +1,9 @@
-import templates from '../../../content/templates.json'
+import templates from '../../../content/library/templates.json'
 import type { Template } from '../../generated/api'
+import { type BlockEntry, resolveBlock } from '../library/builtInItems'
 
-export const BUILT_IN_TEMPLATES = templates.map((template) => ({
-  ...template,
-  blocks: template.blocks.map((block) => ({ ...block, libraryItemId: null })),
-})) as Template[]
+export const BUILT_IN_TEMPLATES: Template[] = templates.map(({ blocks, id, title }) => ({
+  id,
+  title,
+  blocks: (blocks as BlockEntry[]).map(resolveBlock),
+}))

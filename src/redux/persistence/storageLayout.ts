@@ -5,6 +5,9 @@
 const SPLIT_PATHS = [
   'state',
   'state/feeds',
+  'state/library',
+  'state/library/cachedItems',
+  'state/library/ownItems',
   'state/planning',
   'state/planning/localTables',
   'state/planning/localTables/*',

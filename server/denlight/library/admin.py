@@ -1,0 +1,65 @@
+from typing import TYPE_CHECKING, Any
+
+from django.contrib import admin
+from django.db.models import QuerySet
+from django.http import HttpRequest
+
+from denlight.library import services
+from denlight.library.models import ItemReport, LibraryItem
+
+# ModelAdmin is generic only in its type stubs.
+if TYPE_CHECKING:
+    ModelAdmin = admin.ModelAdmin[Any]
+else:
+    ModelAdmin = admin.ModelAdmin
+
+
+class ModerationAdmin(ModelAdmin):
+    def has_add_permission(self, request: HttpRequest) -> bool:
+        return False
+
+
+@admin.register(ItemReport)
+class ItemReportAdmin(ModerationAdmin):
+    """The queue of unresolved reports, oldest first."""
+
+    actions = ["remove_items", "dismiss_reports"]
+    fields = readonly_fields = ("item", "reason", "reporter", "created_at", "format_item_text")
+    list_display = ["item", "reason", "item__author", "reporter", "created_at"]
+    list_filter = ["reason"]
+    list_select_related = ["item__author", "reporter"]
+    ordering = ["created_at"]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[ItemReport]:
+        return super().get_queryset(request).filter(resolved_at__isnull=True)
+
+    @admin.display(description="Item text")
+    def format_item_text(self, report: ItemReport) -> str:
+        item = report.item
+        block_texts = [f"{block['title']}\n{block['notes']}" for block in item.blocks]
+        return "\n\n".join([item.summary, *item.tags, *item.supplies, item.body, *block_texts])
+
+    @admin.action(description="Remove the reported items", permissions=["change"])
+    def remove_items(self, request: HttpRequest, reports: QuerySet[ItemReport]) -> None:
+        services.remove_items(item_ids=[report.item_id for report in reports])
+
+    @admin.action(description="Dismiss the reports and keep the items", permissions=["change"])
+    def dismiss_reports(self, request: HttpRequest, reports: QuerySet[ItemReport]) -> None:
+        services.resolve_reports(reports=reports)
+
+
+@admin.register(LibraryItem)
+class LibraryItemAdmin(ModerationAdmin):
+    """Setting `removed_at` removes an item, and clearing it restores the item."""
+
+    readonly_fields = ["title", "kind", "author", "summary", "supplies", "body", "blocks"]
+    fields = [*readonly_fields, "removed_at"]
+    list_display = ["title", "kind", "author", "rating_count", "created_at", "removed_at"]
+    list_filter = ["kind", ("removed_at", admin.EmptyFieldListFilter)]
+    list_select_related = ["author"]
+    ordering = ["-created_at"]
+    search_fields = ["title", "author__display_name"]
+
+    def save_model(self, request: HttpRequest, obj: LibraryItem, form: Any, change: bool) -> None:
+        # A full save would overwrite rating totals that changed during the request.
+        obj.save(update_fields=["removed_at"])

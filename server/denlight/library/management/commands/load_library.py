@@ -1,0 +1,59 @@
+import json
+from pathlib import Path
+from typing import Any
+
+from django.conf import settings
+from django.core.management import BaseCommand, CommandError, CommandParser
+from django.db import transaction
+
+from denlight.common.choices import BlockType
+from denlight.library.serializers import LibraryContentSerializer
+from denlight.library.services import save_item
+
+FILE_NAMES = ["ceremonies.json", "activities.json", "runbooks.json", "plans.json"]
+
+Entry = dict[str, Any]
+
+
+class Command(BaseCommand):
+    help = "Creates or updates the built-in library items. Their ratings are kept."
+
+    def add_arguments(self, parser: CommandParser) -> None:
+        default_directory = settings.BASE_DIR.parent / "content" / "library"
+        parser.add_argument("directory", nargs="?", type=Path, default=default_directory)
+
+    @transaction.atomic
+    def handle(self, *args: Any, **options: Any) -> None:
+        entries_by_slug = {
+            entry["slug"]: entry
+            for file_name in FILE_NAMES
+            for entry in json.loads((options["directory"] / file_name).read_bytes())
+        }
+        for slug, entry in entries_by_slug.items():
+            serializer = LibraryContentSerializer(data=build_content(entry, entries_by_slug))
+            if not serializer.is_valid():
+                raise CommandError(f"Item {slug} is invalid: {serializer.errors}")
+            save_item(item_id=entry["id"], author=None, content=serializer.validated_data)
+        self.stdout.write(f"Loaded {len(entries_by_slug)} built-in items.")
+
+
+def build_content(entry: Entry, entries_by_slug: dict[str, Entry]) -> Entry:
+    return {
+        **entry,
+        "blockType": entry["blockType"] or BlockType.OTHER,
+        "body": "\n".join(entry["body"]),
+        "blocks": [resolve_block(block, entries_by_slug) for block in entry.get("blocks", [])],
+    }
+
+
+def resolve_block(block: Entry, entries_by_slug: dict[str, Entry]) -> Entry:
+    if "itemSlug" not in block:
+        return {**block, "libraryItemId": None}
+    entry = entries_by_slug[block["itemSlug"]]
+    return {
+        "type": entry["blockType"],
+        "title": entry["title"],
+        "minutes": block.get("minutes", entry["minutes"]),
+        "notes": "\n".join(entry["body"]),
+        "libraryItemId": entry["id"],
+    }

@@ -1,0 +1,57 @@
+import pytest
+
+from denlight.library.services import remove_items
+from denlight.library.tests.support import create_item, put_item, search_titles
+from tests.clients import create_client
+from tests.factories import UserFactory
+
+QUEUE_URL = "/admin/library/itemreport/"
+
+
+@pytest.fixture
+def moderator_client(client, db):
+    client.force_login(UserFactory(is_staff=True, is_superuser=True))
+    return client
+
+
+@pytest.fixture
+def report(db):
+    item = create_item(body="<b>Buy now</b>")
+    create_client(UserFactory()).put(f"/library/items/{item.id}/report", {"reason": "spam"})
+    return item.reports.get()
+
+
+def test_report_enters_the_queue(moderator_client, report):
+    assert report.item.title in moderator_client.get(QUEUE_URL).text
+
+
+def test_report_page_shows_markup_as_text(moderator_client, report):
+    response = moderator_client.get(f"{QUEUE_URL}{report.id}/change/")
+
+    assert "&lt;b&gt;Buy now&lt;/b&gt;" in response.text
+
+
+@pytest.mark.parametrize(
+    ("action", "expected_titles"), [("remove_items", []), ("dismiss_reports", ["Sock Toss"])]
+)
+def test_action_resolves_the_report(moderator_client, report, action, expected_titles):
+    moderator_client.post(QUEUE_URL, {"action": action, "_selected_action": report.id})
+
+    assert search_titles() == expected_titles
+    assert report.item.title not in moderator_client.get(QUEUE_URL).text
+
+
+def test_removed_item_cannot_be_shared_again(db):
+    item = create_item()
+    remove_items(item_ids=[item.id])
+
+    assert put_item(item.author, item.id).json()["code"] == "item_removed"
+
+
+def test_clearing_removed_at_restores_an_item(moderator_client):
+    item = create_item()
+    remove_items(item_ids=[item.id])
+
+    moderator_client.post(f"/admin/library/libraryitem/{item.id}/change/", {"removed_at_0": ""})
+
+    assert search_titles() == [item.title]

@@ -1,0 +1,64 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { TAGS_BY_KIND } from '../../domain/library/items'
+import type { ItemFilter } from '../../domain/library/search'
+import InputSearch from '../forms/InputSearch'
+import ButtonLink from '../kit/ButtonLink'
+import Chip from '../kit/Chip'
+import ChipRow from '../kit/ChipRow'
+import Column from '../kit/Column'
+import Row from '../kit/Row'
+
+type Props = { filter: ItemFilter; onChange: (filter: ItemFilter) => void }
+
+export default function BarItemFilters(props: Props): React.ReactElement {
+  const { filter, onChange } = props
+  const { kind, noSupplies = false, query = '', sort } = filter
+  const { t } = useTranslation()
+  const updateFilter = (values: Partial<ItemFilter>): void => onChange({ ...filter, ...values })
+  return (
+    <Column gap={8} style={styles.bar}>
+      <Row gap={12} wraps>
+        <View style={styles.search}>
+          <InputSearch onChange={(text) => updateFilter({ query: text })} value={query} />
+        </View>
+        <ButtonLink
+          accessibilityLabel={t(`library.sortLabels.${sort}`)}
+          icon={ArrowDownUp}
+          label={t(`library.sorts.${sort}`)}
+          onPress={() => updateFilter({ sort: sort === 'rating' ? 'newest' : 'rating' })}
+        />
+      </Row>
+      <ChipRow key={kind}>
+        <Chip
+          isSelected={!filter.tag && !noSupplies}
+          label={t('library.list.all')}
+          onPress={() => updateFilter({ noSupplies: false, tag: undefined })}
+        />
+        {kind === 'activity' && (
+          <Chip
+            isSelected={noSupplies}
+            label={t('library.noSupplies')}
+            onPress={() => updateFilter({ noSupplies: !noSupplies })}
+            role="checkbox"
+          />
+        )}
+        {TAGS_BY_KIND[kind].map((tag) => (
+          <Chip
+            isSelected={tag === filter.tag}
+            key={tag}
+            label={tag}
+            onPress={() => updateFilter({ tag })}
+          />
+        ))}
+      </ChipRow>
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { marginBottom: 8 },
+  search: { flexBasis: 160, flexGrow: 1 },
+})

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { formatAverageRating, type Listing } from '../../domain/library/items'
+import { useAppSelector } from '../../redux/hooks'
+import { selectIsOwnItem } from '../../redux/library/librarySelectors'
+import AppText from '../kit/AppText'
+import Card from '../kit/Card'
+import Column from '../kit/Column'
+import Row from '../kit/Row'
+import Tag from '../kit/Tag'
+import TextPair from '../kit/TextPair'
+import TileIcon from '../kit/TileIcon'
+import IconStar from './IconStar'
+import { formatAuthorName, getItemStyle } from './itemDisplay'
+
+type Props = { listing: Listing; onPress: () => void }
+
+export default function CardListing(props: Props): React.ReactElement {
+  const { listing, onPress } = props
+  const { author, id, minutes, rating, summary, tags, title } = listing
+  const { t } = useTranslation()
+  const isOwn = useAppSelector((state) => selectIsOwnItem(state, id))
+  const average = formatAverageRating(rating)
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <TileIcon {...getItemStyle(listing)} />
+      <Column gap={8} grows>
+        <Row>
+          <TextPair detail={summary} title={title} />
+        </Row>
+        <Row gap={6} wraps>
+          {minutes !== null && <Tag label={t('common.minutes', { count: minutes })} />}
+          {isOwn && <Tag label={t('library.list.mine')} tone="primary" />}
+          {!isOwn && author && <Tag label={formatAuthorName(author)} tone="teal" />}
+          {author === null && tags[0] !== undefined && <Tag label={tags[0]} />}
+          {rating && average ? (
+            <Row
+              aria-label={t('library.rating.summary', { average, count: rating.count })}
+              gap={4}
+              role="img"
+              style={styles.rating}>
+              <IconStar size={15} />
+              <AppText variant="control">{average}</AppText>
+              <AppText color="textMuted" variant="detail">{`(${rating.count})`}</AppText>
+            </Row>
+          ) : (
+            <AppText color="textMuted" style={styles.rating} variant="label">
+              {t(isOwn && !rating ? 'library.list.notShared' : 'library.rating.none')}
+            </AppText>
+          )}
+        </Row>
+      </Column>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row' },
+  rating: { marginLeft: 'auto' },
+})

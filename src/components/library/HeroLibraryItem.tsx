@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next'
+
+import { formatAverageRating, type LibraryItem } from '../../domain/library/items'
+import { joinDetails } from '../../domain/text'
+import { useAppSelector } from '../../redux/hooks'
+import { selectIsSharedByUser } from '../../redux/library/librarySelectors'
+import AppText from '../kit/AppText'
+import CardStats, { type Stat } from '../kit/CardStats'
+import ScreenHero from '../layout/ScreenHero'
+import IconStar from './IconStar'
+import { formatAuthorName } from './itemDisplay'
+
+type Props = { item: LibraryItem }
+
+export default function HeroLibraryItem(props: Props): React.ReactElement {
+  const { author, id, kind, minutes, prepMinutes, supplies, tags, title } = props.item
+  const { t } = useTranslation()
+  const rating = useAppSelector((state) => state.library.ratings[id])
+  const isSharedByUser = useAppSelector((state) => selectIsSharedByUser(state, id))
+  const average = formatAverageRating(rating)
+  const stats: (Stat | false)[] = [
+    minutes !== null && {
+      label: t('library.item.length'),
+      value: t('common.minutes', { count: minutes }),
+    },
+    prepMinutes
+      ? { label: t('library.item.prep'), value: t('common.minutes', { count: prepMinutes }) }
+      : {
+          label: t('library.item.supplyCount'),
+          value: String(supplies.length || t('library.item.none')),
+        },
+    {
+      label: rating?.count
+        ? t('library.rating.count', { count: rating.count })
+        : t('library.rating.none'),
+      leading: <IconStar isFilled={average !== undefined} size={18} />,
+      value: average ?? '–',
+    },
+  ]
+
+  function formatSource(): string {
+    if (isSharedByUser) {
+      return t('library.item.sharedByYou')
+    }
+    return author === undefined
+      ? t('library.item.onThisPhone')
+      : t('library.item.byAuthor', { name: formatAuthorName(author) })
+  }
+
+  return (
+    <ScreenHero card={<CardStats stats={stats.filter((stat) => stat !== false)} />}>
+      <AppText color="onHeader" role="heading" variant="headline">
+        {title}
+      </AppText>
+      <AppText color="onHeaderMuted" numberOfLines={3} variant="detail">
+        {joinDetails(t(`library.kinds.${kind}`), ...tags, formatSource())}
+      </AppText>
+    </ScreenHero>
+  )
+}

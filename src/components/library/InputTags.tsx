@@ -1,0 +1,37 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { TAGS_BY_KIND } from '../../domain/library/items'
+import type { ItemKind } from '../../generated/api'
+import FormField from '../forms/FormField'
+import Chip from '../kit/Chip'
+import ChipRow from '../kit/ChipRow'
+
+type Props = { kind: ItemKind; onChange: (tags: string[]) => void; value: string[] }
+
+export default function InputTags(props: Props): React.ReactElement {
+  const { kind, onChange, value } = props
+  const { t } = useTranslation()
+  // A copied item may have tags beyond those of its kind.
+  const [choices] = useState([...new Set([...TAGS_BY_KIND[kind], ...value])])
+
+  function toggleTag(tag: string): void {
+    onChange(value.includes(tag) ? value.filter((entry) => entry !== tag) : [...value, tag])
+  }
+
+  return (
+    <FormField label={t('library.form.tags')}>
+      <ChipRow wraps>
+        {choices.map((tag) => (
+          <Chip
+            isSelected={value.includes(tag)}
+            key={tag}
+            label={tag}
+            onPress={() => toggleTag(tag)}
+            role="checkbox"
+          />
+        ))}
+      </ChipRow>
+    </FormField>
+  )
+}

@@ -1,0 +1,86 @@
+import ListFilter from 'lucide-react-native/icons/list-filter'
+import { useEffect, useMemo, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList } from 'react-native'
+
+import { type Listing, TAGS_BY_KIND } from '../../domain/library/items'
+import type { ItemFilter } from '../../domain/library/search'
+import type { ItemKind } from '../../generated/api'
+import { useAppDispatch } from '../../redux/hooks'
+import { refreshLibraryOverview } from '../../redux/library/libraryThunks'
+import { useRequest } from '../hooks/useRequest'
+import ButtonAction from '../kit/ButtonAction'
+import { layoutStyles } from '../kit/layoutStyles'
+import ListGap from '../kit/ListGap'
+import StateMessage from '../kit/StateMessage'
+import StateNoResults from '../kit/StateNoResults'
+import BarItemFilters from './BarItemFilters'
+import CardListing from './CardListing'
+import FooterListings from './FooterListings'
+import { useListings } from './useListings'
+
+type Props = { kind: ItemKind; onSelect: (itemId: string) => void }
+
+export default function ListLibraryItems(props: Props): React.ReactElement {
+  const { kind, onSelect } = props
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const listRef = useRef<FlatList<Listing>>(null)
+  const [chosenFilter, setChosenFilter] = useState<ItemFilter>({ kind, sort: 'rating' })
+  const filter = useMemo(() => applyKind(chosenFilter, kind), [chosenFilter, kind])
+  const { listings, pages } = useListings(filter)
+  const { isPending: isRefreshing, runRequest } = useRequest()
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ animated: false, offset: 0 })
+  }, [kind])
+
+  function refreshList(): Promise<void> {
+    pages.reloadPages()
+    return dispatch(refreshLibraryOverview())
+  }
+
+  const emptyState =
+    filter.tag || filter.noSupplies ? (
+      <StateMessage
+        icon={ListFilter}
+        message={t('library.list.filteredMessage')}
+        title={t('common.noResults.title')}>
+        <ButtonAction
+          label={t('library.list.clearFilter')}
+          onPress={() => setChosenFilter({ ...filter, noSupplies: false, tag: undefined })}
+          variant="tonal"
+        />
+      </StateMessage>
+    ) : (
+      <StateNoResults query={filter.query ?? ''} />
+    )
+
+  return (
+    <FlatList
+      ItemSeparatorComponent={ListGap}
+      ListEmptyComponent={pages.isLoading ? null : emptyState}
+      ListFooterComponent={<FooterListings pages={pages} />}
+      ListHeaderComponent={<BarItemFilters filter={filter} onChange={setChosenFilter} />}
+      contentContainerStyle={layoutStyles.screenContent}
+      data={listings}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onEndReached={pages.errorMessage ? undefined : pages.loadNextPage}
+      onRefresh={() => runRequest(refreshList)}
+      ref={listRef}
+      refreshing={isRefreshing}
+      renderItem={({ item }) => <CardListing listing={item} onPress={() => onSelect(item.id)} />}
+    />
+  )
+}
+
+/** Keeps the search and the sort across tabs, and the filters that the new tab also offers. */
+function applyKind(filter: ItemFilter, kind: ItemKind): ItemFilter {
+  return {
+    ...filter,
+    kind,
+    noSupplies: filter.noSupplies && kind === 'activity',
+    tag: TAGS_BY_KIND[kind].find((tag) => tag === filter.tag),
+  }
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next'
+import { FlatList, StyleSheet } from 'react-native'
+
+import { joinDetails } from '../../domain/text'
+import type { Meeting } from '../../generated/api'
+import { useClockFormat } from '../hooks/useClockFormat'
+import { useFormatDay } from '../hooks/useFormatDay'
+import ButtonAction from '../kit/ButtonAction'
+import RowItem from '../kit/RowItem'
+import TileDate from '../kit/TileDate'
+import ModalSheet from '../sheets/ModalSheet'
+import type { CloseSheet } from '../sheets/useShowSheet'
+
+type Props = {
+  meetings: readonly Meeting[]
+  onClose: CloseSheet<Meeting>
+  /** Adds a "New meeting" button, which closes the sheet without a result. */
+  onCreate?: () => void
+  title: string
+}
+
+export default function ModalMeetingPicker(props: Props): React.ReactElement {
+  const { meetings, onClose, onCreate, title } = props
+  const { t } = useTranslation()
+  const { formatTime } = useClockFormat()
+  const formatDay = useFormatDay()
+  return (
+    <ModalSheet
+      footer={
+        onCreate && (
+          <ButtonAction
+            label={t('meetings.newMeeting')}
+            onPress={() => {
+              onClose()
+              onCreate()
+            }}
+            variant="tonal"
+          />
+        )
+      }
+      hasOwnScroll
+      onDismiss={onClose}
+      title={title}>
+      <FlatList
+        contentContainerStyle={styles.list}
+        data={meetings}
+        renderItem={({ item: meeting }) => (
+          <RowItem
+            detail={joinDetails(formatDay(meeting.date), formatTime(meeting.startTime))}
+            leading={<TileDate date={meeting.date} />}
+            onPress={() => onClose(meeting)}
+            title={meeting.title}
+          />
+        )}
+      />
+    </ModalSheet>
+  )
+}
+
+const styles = StyleSheet.create({ list: { paddingHorizontal: 6 } })

@@ -1,0 +1,67 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { v4 as createUuid } from 'uuid'
+
+import { type ItemContent, type LibraryItem, pickContent } from '../../domain/library/items'
+import { buildPlanContent } from '../../domain/library/sharing'
+import type { Meeting } from '../../generated/api'
+import { useAppDispatch, useAppStore } from '../../redux/hooks'
+import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
+import { toastShown } from '../../redux/toast/toastSlice'
+import { useAccountGate } from '../account/useAccountGate'
+import { useShowSheet } from '../sheets/useShowSheet'
+import ModalItemForm from './ModalItemForm'
+import ModalItemPreview from './ModalItemPreview'
+
+type ItemAuthoring = {
+  /** Opens the form on a new item with `content`, then the saved item's page. */
+  createItem: (content: ItemContent, submitLabel?: string) => Promise<LibraryItem | undefined>
+  /** Opens the form, and resolves to true if the item was saved. */
+  editItem: (item: LibraryItem, submitLabel?: string) => Promise<boolean | undefined>
+  /** Opens the age gate, then the preview that shares the item. */
+  previewSharing: (item: LibraryItem) => Promise<void>
+  shareMeeting: (meeting: Meeting) => Promise<void>
+}
+
+export function useItemAuthoring(): ItemAuthoring {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const store = useAppStore()
+  const navigation = useNavigation()
+  const showSheet = useShowSheet()
+  const { requireAdult } = useAccountGate()
+
+  function editItem(item: LibraryItem, submitLabel?: string): Promise<boolean | undefined> {
+    return showSheet<boolean>((close) => (
+      <ModalItemForm item={item} onClose={close} submitLabel={submitLabel} />
+    ))
+  }
+
+  async function createItem(content: ItemContent, submitLabel?: string): Promise<LibraryItem | undefined> {
+    const item = { ...pickContent(content), id: createUuid(), createdAt: new Date().toISOString() }
+    if (await editItem(item, submitLabel)) {
+      navigation.dispatch(StackActions.push('LibraryItemDetail', { itemId: item.id }))
+    }
+    return store.getState().library.ownItems[item.id]
+  }
+
+  async function previewSharing(item: LibraryItem): Promise<void> {
+    if (await requireAdult()) {
+      await showSheet((close) => <ModalItemPreview initialItem={item} onClose={close} />)
+    }
+  }
+
+  async function shareMeeting(meeting: Meeting): Promise<void> {
+    const blocks = selectMeetingBlocks(store.getState(), meeting.id)
+    if (blocks.length === 0) {
+      dispatch(toastShown(t('library.share.needsBlocks')))
+      return
+    }
+    const plan = await createItem(buildPlanContent(meeting, blocks), t('library.share.preview'))
+    if (plan) {
+      await previewSharing(plan)
+    }
+  }
+
+  return { createItem, editItem, previewSharing, shareMeeting }
+}

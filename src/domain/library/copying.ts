@@ -1,0 +1,54 @@
+import type { PlanBlock } from '../../generated/api'
+import { MAX_NOTES_LENGTH, MIN_BLOCK_MINUTES } from '../limits'
+import { isBlockKind, type ItemContent, type LibraryItem } from './items'
+
+/** Returns the item's text, then its supplies, in the script format of the content files. */
+export function formatItemNotes({ body, supplies }: ItemContent): string {
+  return joinParagraphs(body, supplies.length > 0 ? `Supplies:\n${formatBulletList(supplies)}` : '')
+}
+
+export function formatBulletList(lines: readonly string[]): string {
+  return lines.map((line) => `• ${line}`).join('\n')
+}
+
+export function joinParagraphs(...paragraphs: string[]): string {
+  return paragraphs.filter(Boolean).join('\n\n')
+}
+
+/** Cuts `notes` to their length limit, without splitting a surrogate pair. */
+export function truncateNotes(notes: string): string {
+  return notes.slice(0, MAX_NOTES_LENGTH).replace(/[\ud800-\udbff]$/, '')
+}
+
+export function convertToBlock(item: LibraryItem): PlanBlock {
+  return {
+    type: item.blockType,
+    title: item.title,
+    minutes: item.minutes ?? MIN_BLOCK_MINUTES,
+    notes: truncateNotes(formatItemNotes(item)),
+    libraryItemId: item.id,
+  }
+}
+
+type MeetingCopy = {
+  blocks: PlanBlock[]
+  notes: string
+  /** True if a notes limit cut off the end of the item's text. */
+  isTruncated: boolean
+}
+
+/** Returns the blocks that `item` adds to a meeting, and the meeting's notes afterwards. */
+export function buildMeetingCopy(item: LibraryItem, meetingNotes = ''): MeetingCopy {
+  const itemNotes = formatItemNotes(item)
+  if (isBlockKind(item.kind)) {
+    const isTruncated = itemNotes.length > MAX_NOTES_LENGTH
+    return { blocks: [convertToBlock(item)], notes: meetingNotes, isTruncated }
+  }
+  // A block without an item of its own refers to the plan, so that the summary asks to rate it.
+  const blocks = item.blocks.map((block) => ({
+    ...block,
+    libraryItemId: block.libraryItemId ?? item.id,
+  }))
+  const notes = joinParagraphs(meetingNotes, itemNotes)
+  return { blocks, notes: truncateNotes(notes), isTruncated: notes.length > MAX_NOTES_LENGTH }
+}

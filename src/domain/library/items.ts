@@ -1,0 +1,79 @@
+import type {
+  BlockType,
+  ItemKind,
+  ItemRating,
+  LibraryAuthor,
+  LibraryContentRequest,
+} from '../../generated/api'
+import { RANK_DENS } from '../dens'
+
+export const MAX_BODY_LENGTH = 20_000
+export const MAX_SUMMARY_LENGTH = 300
+export const MAX_SUPPLIES_LENGTH = 4000
+
+export type ItemContent = LibraryContentRequest
+
+/** `author` is null for a built-in item, and absent for one that was written on this phone. */
+export type LibraryItem = ItemContent & {
+  id: string
+  author?: LibraryAuthor | null
+  createdAt: string
+  rating?: ItemRating
+}
+
+/** The part of an item that a list shows. */
+export type Listing = Omit<LibraryItem, 'blocks' | 'body' | 'prepMinutes'>
+
+export const ITEM_KINDS: readonly ItemKind[] = ['ceremony', 'activity', 'runbook', 'plan']
+
+export const TAGS_BY_KIND: Record<ItemKind, readonly string[]> = {
+  ceremony: ['Opening', 'Closing', 'Flag', 'Rank', 'Awards', 'Crossover', 'Welcome', 'Thanks'],
+  activity: ['Gathering', 'Game', 'Craft', 'Skill', 'Outdoor', 'Indoor'],
+  runbook: ['Indoor', 'Outdoor'],
+  plan: ['Pack night', 'Den meeting', ...RANK_DENS],
+}
+
+const BLOCK_TYPES_BY_TAG = new Map<string, BlockType>([
+  ['Gathering', 'gathering'],
+  ['Opening', 'opening'],
+  ['Closing', 'closing'],
+])
+
+/** Returns true for the kinds that become one block of a meeting. */
+export function isBlockKind(kind: ItemKind): kind is 'activity' | 'ceremony' {
+  return kind === 'ceremony' || kind === 'activity'
+}
+
+export function inferBlockType(kind: ItemKind, tags: readonly string[]): BlockType {
+  if (!isBlockKind(kind)) {
+    return 'other'
+  }
+  return tags.map((tag) => BLOCK_TYPES_BY_TAG.get(tag)).find(Boolean) ?? kind
+}
+
+export function buildEmptyContent(kind: ItemKind): ItemContent {
+  return {
+    kind,
+    title: '',
+    summary: '',
+    minutes: isBlockKind(kind) ? 10 : null,
+    prepMinutes: null,
+    blockType: inferBlockType(kind, []),
+    tags: [],
+    supplies: [],
+    body: '',
+    blocks: [],
+  }
+}
+
+/** Keeps exactly the fields that sharing sends. */
+export function pickContent(item: ItemContent): ItemContent {
+  const { blocks, blockType, body, kind, minutes, prepMinutes, summary, supplies, tags, title } =
+    item
+  return { blocks, blockType, body, kind, minutes, prepMinutes, summary, supplies, tags, title }
+}
+
+/** Returns the average to one decimal place, or undefined without a rating. */
+export function formatAverageRating(rating: ItemRating | undefined): string | undefined {
+  return rating?.count ? (rating.sum / rating.count).toFixed(1) : undefined
+}

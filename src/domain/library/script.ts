@@ -1,0 +1,37 @@
+export type ScriptLine = {
+  type: 'direction' | 'heading' | 'listItem' | 'paragraph' | 'speech'
+  /** The speaker of a speech, or the number or bullet of a list item. */
+  label: string
+  text: string
+}
+
+/** Each pattern captures a label and a text. The first match wins. */
+const LINE_PATTERNS: [ScriptLine['type'], RegExp][] = [
+  ['listItem', /^(\d{1,3}[.)]|[•*-])\s+(.+)$/],
+  ['direction', /^()\((.+)\)$/],
+  ['speech', /^([A-Z][A-Z\d '’&,-]{1,39}):\s+(.+)$/],
+  ['heading', /^()(.{1,60}):$/],
+]
+
+/** Classifies each non-blank line of plain text. It interprets no markup. */
+export function parseScript(script: string): ScriptLine[] {
+  return splitLines(script).map(parseLine)
+}
+
+/** Returns the trimmed lines that are not blank. */
+export function splitLines(text: string): string[] {
+  return text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean)
+}
+
+function parseLine(line: string): ScriptLine {
+  for (const [type, pattern] of LINE_PATTERNS) {
+    const [, label = '', text] = pattern.exec(line) ?? []
+    if (text) {
+      return { type, label, text }
+    }
+  }
+  return { type: 'paragraph', label: '', text: line }
+}
