@@ -12,7 +12,13 @@ import { createSyncRoutes } from './routes/syncRoutes'
 
 export type ApiConnection = Pick<Services, 'apiBaseUrl' | 'httpAdapter' | 'openSocket'>
 
-const ROUTE_FACTORIES = [createAccountRoutes, createFeedRoutes, createLibraryRoutes, createPackRoutes, createSyncRoutes]
+const ROUTE_FACTORIES = [
+  createAccountRoutes,
+  createFeedRoutes,
+  createLibraryRoutes,
+  createPackRoutes,
+  createSyncRoutes,
+]
 
 /** An in-memory API with the server's response shapes and status codes, and no sync conflicts. */
 export function createFakeApi(): ApiConnection {

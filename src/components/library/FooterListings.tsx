@@ -18,6 +18,11 @@ export default function FooterListings(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const showSheet = useShowSheet()
   const hiddenCount = useAppSelector((state) => state.library.hiddenAuthors.length)
+
+  function showHiddenAuthors(): void {
+    showSheet((close) => <ModalHiddenAuthors onClose={close} onUnhide={reloadPages} />)
+  }
+
   return (
     <Column style={styles.footer}>
       {isLoading && <StateLoading rowCount={3} />}
@@ -33,9 +38,7 @@ export default function FooterListings(props: Props): React.ReactElement {
       {hiddenCount > 0 && (
         <ButtonAction
           label={t('library.hide.count', { count: hiddenCount })}
-          onPress={() =>
-            showSheet((close) => <ModalHiddenAuthors onClose={close} onUnhide={reloadPages} />)
-          }
+          onPress={showHiddenAuthors}
           variant="plain"
         />
       )}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { listSupplies } from '../../domain/library/builtInItems'
 import { formatAverageRating, type LibraryItem } from '../../domain/library/items'
 import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
@@ -13,7 +14,7 @@ import { formatAuthorName } from './itemDisplay'
 type Props = { item: LibraryItem }
 
 export default function HeroLibraryItem(props: Props): React.ReactElement {
-  const { author, id, kind, minutes, prepMinutes, supplies, tags, title } = props.item
+  const { author, id, kind, minutes, prepMinutes, tags, title } = props.item
   const { t } = useTranslation()
   const rating = useAppSelector((state) => state.library.ratings[id])
   const isSharedByUser = useAppSelector((state) => selectIsSharedByUser(state, id))
@@ -27,7 +28,7 @@ export default function HeroLibraryItem(props: Props): React.ReactElement {
       ? { label: t('library.item.prep'), value: t('common.minutes', { count: prepMinutes }) }
       : {
           label: t('library.item.supplyCount'),
-          value: String(supplies.length || t('library.item.none')),
+          value: String(listSupplies(props.item).length || t('library.item.none')),
         },
     {
       label: rating?.count

@@ -59,7 +59,7 @@ export default function ListLibraryItems(props: Props): React.ReactElement {
   return (
     <FlatList
       ItemSeparatorComponent={ListGap}
-      ListEmptyComponent={pages.isLoading ? null : emptyState}
+      ListEmptyComponent={pages.isLoading || pages.errorMessage ? undefined : emptyState}
       ListFooterComponent={<FooterListings pages={pages} />}
       ListHeaderComponent={<BarItemFilters filter={filter} onChange={setChosenFilter} />}
       contentContainerStyle={layoutStyles.screenContent}

@@ -82,7 +82,9 @@ export default function ModalItemForm(props: Props): React.ReactElement {
         returnKeyType="done"
       />
       <InputTags kind={kind} onChange={tags.onChange} value={tags.value} />
-      {isBlockKind(kind) && <InputMinutes onChange={minutes.onChange} value={minutes.value ?? NaN} />}
+      {isBlockKind(kind) && (
+        <InputMinutes onChange={minutes.onChange} value={minutes.value ?? NaN} />
+      )}
       <FieldText
         control={control}
         hint={t(kind === 'ceremony' ? 'library.form.scriptHint' : 'library.form.stepsHint')}

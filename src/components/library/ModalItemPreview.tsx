@@ -53,6 +53,10 @@ export default function ModalItemPreview(props: Props): React.ReactElement {
     setConfirmedNames(isConfirmed ? [...otherNames, name] : otherNames)
   }
 
+  function editItem(): void {
+    showSheet<boolean>((close) => <ModalItemForm item={item} onClose={close} />)
+  }
+
   async function submitItem(): Promise<void> {
     await dispatch(shareItem(item))
     dispatch(toastShown(t('library.share.done')))
@@ -66,7 +70,7 @@ export default function ModalItemPreview(props: Props): React.ReactElement {
           icon={Pencil}
           isDisabled={isPending}
           label={t('library.menu.edit')}
-          onPress={() => showSheet<boolean>((close) => <ModalItemForm item={item} onClose={close} />)}
+          onPress={editItem}
         />
       }
       footer={

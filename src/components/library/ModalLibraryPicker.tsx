@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import { isBlockKind, ITEM_KINDS, type LibraryItem } from '../../domain/library/items'
 import type { ItemKind } from '../../generated/api'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
+import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
 import { selectLibraryItem } from '../../redux/library/librarySelectors'
 import { fetchItem } from '../../redux/library/libraryThunks'
@@ -14,7 +15,6 @@ import Column from '../kit/Column'
 import Segments from '../kit/Segments'
 import ModalSheet from '../sheets/ModalSheet'
 import type { CloseSheet } from '../sheets/useShowSheet'
-import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
 import ListLibraryItems from './ListLibraryItems'
 
 type Props = { initialKind: ItemKind; onClose: CloseSheet<LibraryItem> }

@@ -13,7 +13,13 @@ import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 import ModalSheet from '../sheets/ModalSheet'
 
-const REASONS: ItemReportReason[] = ['unsafe', 'personal_information', 'offensive', 'copied', 'spam']
+const REASONS: ItemReportReason[] = [
+  'unsafe',
+  'personal_information',
+  'offensive',
+  'copied',
+  'spam',
+]
 
 type Props = { itemId: string; onClose: () => void }
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { listSupplies } from '../../domain/library/builtInItems'
 import { formatBulletList } from '../../domain/library/copying'
 import type { ItemContent } from '../../domain/library/items'
 import { parseScript } from '../../domain/library/script'
@@ -15,7 +16,8 @@ type Props = { content: ItemContent; startsExpanded?: boolean }
 /** Everything that an item says. The item page and the sharing preview both show it. */
 export default function SectionItemContent(props: Props): React.ReactElement {
   const { content, startsExpanded = false } = props
-  const { blocks, body, kind, summary, supplies } = content
+  const { blocks, body, kind, summary } = content
+  const supplies = listSupplies(content)
   const { t } = useTranslation()
   const hasOwnHeading = parseScript(body)[0]?.type === 'heading'
   return (

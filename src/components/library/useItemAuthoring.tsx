@@ -37,7 +37,10 @@ export function useItemAuthoring(): ItemAuthoring {
     ))
   }
 
-  async function createItem(content: ItemContent, submitLabel?: string): Promise<LibraryItem | undefined> {
+  async function createItem(
+    content: ItemContent,
+    submitLabel?: string,
+  ): Promise<LibraryItem | undefined> {
     const item = { ...pickContent(content), id: createUuid(), createdAt: new Date().toISOString() }
     if (await editItem(item, submitLabel)) {
       navigation.dispatch(StackActions.push('LibraryItemDetail', { itemId: item.id }))

@@ -62,7 +62,12 @@ export function useItemMenu(item: LibraryItem): () => void {
   }
 
   const removalAction: SheetAction = isShared
-    ? { icon: Undo2, isDisabled: isOffline, label: t('library.withdraw.action'), onPress: confirmWithdrawal }
+    ? {
+        icon: Undo2,
+        isDisabled: isOffline,
+        label: t('library.withdraw.action'),
+        onPress: confirmWithdrawal,
+      }
     : { icon: Trash2, label: t('common.delete'), onPress: confirmDeletion }
   const ownActions: SheetAction[] = [
     { icon: Pencil, label: t('library.menu.edit'), onPress: editOwnItem },

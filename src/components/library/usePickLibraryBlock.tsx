@@ -22,7 +22,11 @@ export function usePickLibraryBlock(): (draft: PlanBlock) => Promise<PlanBlock |
   const confirmTruncation = useConfirmTruncation()
 
   /** Leaves out the unedited text of an earlier pick, which the new pick replaces. */
-  function getTypedText({ libraryItemId, notes, title }: PlanBlock): Pick<PlanBlock, 'notes' | 'title'> {
+  function getTypedText({
+    libraryItemId,
+    notes,
+    title,
+  }: PlanBlock): Pick<PlanBlock, 'notes' | 'title'> {
     const earlierItem = libraryItemId && selectLibraryItem(store.getState(), libraryItemId)
     const earlierBlock = earlierItem ? convertToBlock(earlierItem) : undefined
     return {

@@ -9,7 +9,7 @@ import runbooks from '../../../content/library/runbooks.json'
 import type { BlockType, PlanBlock } from '../../generated/api'
 import { calculateTotalMinutes } from '../meetings/schedule'
 import { convertToBlock } from './copying'
-import type { LibraryItem } from './items'
+import type { ItemContent, LibraryItem } from './items'
 
 /** A block as the content files write it: a reference to an item, or its own text. */
 export type BlockEntry = { itemSlug: string; minutes?: number } | Omit<PlanBlock, 'libraryItemId'>
@@ -27,6 +27,14 @@ export const BUILT_IN_ITEMS: readonly LibraryItem[] = ENTRIES.map(convertToItem)
 
 export function findBuiltInItem(id: string | null): LibraryItem | undefined {
   return BUILT_IN_ITEMS.find((item) => item.id === id)
+}
+
+/** Returns the item's own supplies, then those of the built-in items that its blocks came from. */
+export function listSupplies({ blocks, supplies }: ItemContent): string[] {
+  const blockSupplies = blocks.flatMap(
+    ({ libraryItemId }) => findBuiltInItem(libraryItemId)?.supplies ?? [],
+  )
+  return [...new Set([...supplies, ...blockSupplies])]
 }
 
 export function resolveBlock(block: BlockEntry): PlanBlock {

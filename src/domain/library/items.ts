@@ -26,11 +26,23 @@ export type Listing = Omit<LibraryItem, 'blocks' | 'body' | 'prepMinutes'>
 
 export const ITEM_KINDS: readonly ItemKind[] = ['ceremony', 'activity', 'runbook', 'plan']
 
+const MEETING_TAGS = ['Pack night', 'Den meeting']
+
 export const TAGS_BY_KIND: Record<ItemKind, readonly string[]> = {
-  ceremony: ['Opening', 'Closing', 'Flag', 'Rank', 'Awards', 'Crossover', 'Welcome', 'Thanks'],
-  activity: ['Gathering', 'Game', 'Craft', 'Skill', 'Outdoor', 'Indoor'],
+  ceremony: [
+    'Opening',
+    'Closing',
+    'Flag',
+    'Rank',
+    'Awards',
+    'Crossover',
+    'Welcome',
+    'Thanks',
+    ...MEETING_TAGS,
+  ],
+  activity: ['Gathering', 'Game', 'Craft', 'Skill', 'Outdoor', 'Indoor', ...MEETING_TAGS],
   runbook: ['Indoor', 'Outdoor'],
-  plan: ['Pack night', 'Den meeting', ...RANK_DENS],
+  plan: [...MEETING_TAGS, ...RANK_DENS],
 }
 
 const BLOCK_TYPES_BY_TAG = new Map<string, BlockType>([

@@ -79,7 +79,14 @@ function getSearchText(item: SearchableItem): string {
   let searchText = searchTextByItem.get(item)
   if (searchText === undefined) {
     const { blocks = [], body = '', summary, supplies, tags, title } = item
-    const texts = [title, summary, body, ...tags, ...supplies, ...blocks.map((block) => block.title)]
+    const texts = [
+      title,
+      summary,
+      body,
+      ...tags,
+      ...supplies,
+      ...blocks.map((block) => block.title),
+    ]
     searchText = ` ${splitWords(texts.join(' ')).join(' ')}`
     searchTextByItem.set(item, searchText)
   }

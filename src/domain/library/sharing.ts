@@ -10,7 +10,12 @@ type NameMatch = { name: string; line: string }
 
 /** Keeps a meeting's title and its blocks' types, titles and minutes, and nothing else of it. */
 export function buildPlanContent(meeting: Meeting, blocks: readonly Block[]): ItemContent {
-  return { ...buildEmptyContent('plan'), title: meeting.title, minutes: calculateTotalMinutes(blocks), blocks: blocks.map(buildPlanBlock) }
+  return {
+    ...buildEmptyContent('plan'),
+    title: meeting.title,
+    minutes: calculateTotalMinutes(blocks),
+    blocks: blocks.map(buildPlanBlock),
+  }
 }
 
 /** Returns each scout's first name that occurs as a whole word, with the first line that has it. */

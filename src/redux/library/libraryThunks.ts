@@ -4,12 +4,7 @@ import { buildMeetingCopy } from '../../domain/library/copying'
 import { type LibraryItem, pickContent } from '../../domain/library/items'
 import type { ItemFilter } from '../../domain/library/search'
 import { buildUpdate } from '../../domain/records/changes'
-import type {
-  ItemReportReason,
-  LibraryAuthor,
-  LibraryPage,
-  SharedItem,
-} from '../../generated/api'
+import type { ItemReportReason, LibraryAuthor, LibraryPage, SharedItem } from '../../generated/api'
 import { appendBlocks } from '../meetings/meetingThunks'
 import { selectRecord } from '../planning/planningSelectors'
 import { saveChanges } from '../planning/planningThunks'

@@ -1,0 +1,255 @@
+import { getLibraryItem } from '../../src/api/library'
+import { buildCreate } from '../../src/domain/records/changes'
+import { createUniqueTitle, shareTestItem } from '../support/libraryItems'
+import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../support/records'
+import { pushRecords } from '../support/TestApi'
+import {
+  completeAgeGate,
+  completeSignIn,
+  getButton,
+  getField,
+  getText,
+  restartApp,
+  signInFromWelcome,
+  startWithoutAccount,
+  tapButton,
+  tapChip,
+  tapTab,
+} from './support/actions'
+import { expect, test } from './support/fixtures'
+import {
+  getListing,
+  openLibraryItem,
+  searchLibraryTab,
+  writeCeremony,
+} from './support/libraryActions'
+import { createBlankMeeting, createMeetingFromTemplate } from './support/meetingActions'
+
+const PRIVATE_MARKER = 'Zzprivate'
+
+test(
+  'another pack finds, rates and copies a shared plan, which has nothing private',
+  { tag: '@shared-plan' },
+  async ({ api, openPhone, page }) => {
+    const author = await api.createLeader()
+    const meeting = buildMeeting({
+      title: createUniqueTitle('Rocket Night'),
+      notes: PRIVATE_MARKER,
+    })
+    const scout = buildScout({ firstName: PRIVATE_MARKER })
+    const blocks = buildBlocks(meeting, [
+      { title: `Flags with ${PRIVATE_MARKER}`, notes: PRIVATE_MARKER },
+      { title: 'Launch', presenter: PRIVATE_MARKER },
+    ])
+    await pushRecords(author, [
+      buildCreate('meeting', meeting),
+      buildCreate('scout', scout),
+      buildCreate('awardItem', buildAwardItem({ meetingId: meeting.id, scoutId: scout.id })),
+      ...blocks.map((block) => buildCreate('block', block)),
+    ])
+
+    await test.step('a roster name blocks sharing until it is edited out', async () => {
+      await signInFromWelcome(page, author)
+      await tapButton(page, /Rocket Night/)
+      await tapButton(page, 'More actions')
+      await tapButton(page, /^Share as a plan/)
+      await getField(page, 'Instructions for block 2').fill('Count down from ten.')
+      await tapButton(page, 'Preview')
+      await expect(getButton(page, 'Share to the library')).toBeDisabled()
+      await tapButton(page, 'Edit')
+      await getField(page, /^Block 1/).fill('Flags')
+      await tapButton(page, 'Save')
+    })
+
+    await test.step('the request has no presenter, note, scout, award or date', async () => {
+      const request = page.waitForRequest((entry) => entry.method() === 'PUT')
+      await tapButton(page, 'Share to the library')
+      const privatePattern = new RegExp(`${PRIVATE_MARKER}|${meeting.date}|Paws on the Path`)
+      expect((await request).postData()).not.toMatch(privatePattern)
+      await expect(getText(page, /Shared by you/)).toBeVisible()
+    })
+
+    const readerPage = await openPhone(await api.createLeader('Chris Okafor'))
+    await test.step('the other leader finds and rates it', async () => {
+      await openLibraryItem(readerPage, 'Meeting plans', meeting.title)
+      await tapChip(readerPage, '4 stars')
+      await expect(getText(readerPage, /^(4\.0|1 rating)$/)).toHaveText(['4.0', '1 rating'])
+    })
+
+    await test.step('the copy has the blocks and their instructions', async () => {
+      await tapButton(readerPage, 'Copy to my meeting')
+      await tapButton(readerPage, 'Create meeting')
+      await expect(getButton(readerPage, /^(Flags|Launch)/)).toContainText(['Flags', 'Launch'])
+      await tapButton(readerPage, /^Launch/)
+      await expect(getField(readerPage, 'Notes')).toHaveValue('Count down from ten.')
+      expect(await readerPage.content()).not.toContain(PRIVATE_MARKER)
+    })
+  },
+)
+
+test(
+  'a fresh install with no network adds a ceremony to a meeting and looks up lightning',
+  { tag: '@offline-library' },
+  async ({ context, page }) => {
+    await page.goto('/')
+    await context.setOffline(true)
+    await tapButton(page, 'Use without account')
+    await createBlankMeeting(page)
+    await tapButton(page, 'Back')
+
+    await openLibraryItem(page, 'Ceremonies', 'Color Guard Opening')
+    await tapButton(page, 'Copy to my meeting')
+    await tapButton(page, /Pack Night/)
+    await tapButton(page, 'Back')
+    await tapTab(page, 'Meetings')
+    await tapButton(page, /Pack Night/)
+    await tapButton(page, /^Color Guard Opening/)
+    await expect(getField(page, 'Notes')).toHaveValue(/CALLER: Color guard, halt/)
+    await tapButton(page, 'Save')
+    await tapButton(page, 'Back')
+
+    await tapTab(page, 'Home')
+    await tapButton(page, 'Safety')
+    await getField(page, 'Search').fill('lightning')
+    await tapButton(page, /^Lightning/)
+    await expect(getText(page, /30 minutes after the last thunder/)).toBeVisible()
+  },
+)
+
+test('markup in a shared item shows as text', async ({ api, page }) => {
+  const body = '<b>Bold</b> &amp; **stars** {{name}}'
+  const { title } = await shareTestItem(await api.createAdult(), { body })
+  await startWithoutAccount(page)
+
+  await openLibraryItem(page, 'Activities', title)
+
+  await expect(getText(page, body)).toBeVisible()
+})
+
+test('an opened item is listed and readable offline', async ({ api, context, page }) => {
+  const { body, title } = await shareTestItem(await api.createAdult())
+  await startWithoutAccount(page)
+  await openLibraryItem(page, 'Activities', title)
+  await expect(getText(page, body)).toBeVisible()
+  await restartApp(page)
+  await context.setOffline(true)
+
+  await openLibraryItem(page, 'Activities', title)
+
+  await expect(getText(page, body)).toBeVisible()
+})
+
+test('scrolling loads the next page', async ({ api, page }) => {
+  const author = await api.createAdult()
+  const title = createUniqueTitle()
+  await shareTestItem(author, { title: `${title} oldest` })
+  await Promise.all(Array.from({ length: 20 }, () => shareTestItem(author, { title })))
+  await startWithoutAccount(page)
+  await searchLibraryTab(page, 'Activities', title)
+
+  await expect(async () => {
+    await getListing(page, title).last().scrollIntoViewIfNeeded()
+    expect(await getListing(page, `${title} oldest`).count()).toBe(1)
+  }).toPass()
+})
+
+test('"From library" fills the block sheet and keeps typed notes', async ({ page }) => {
+  await startWithoutAccount(page)
+  await createBlankMeeting(page)
+  await tapButton(page, 'Add a block')
+  await getField(page, 'Notes').fill('Use the hallway.')
+
+  await tapButton(page, 'From library')
+  await getField(page, 'Search').fill('paper plane')
+  await getListing(page, 'Paper Plane Runway').click()
+
+  await expect(getField(page, 'Title')).toHaveValue('Paper Plane Runway')
+  await expect(getField(page, 'Notes')).toHaveValue(/^Use the hallway\.\n\nTape a runway/)
+})
+
+test('"From shared plan" starts a meeting with the plan\'s blocks', async ({ page }) => {
+  await startWithoutAccount(page)
+  await tapTab(page, 'Meetings')
+  await tapButton(page, 'From shared plan')
+  await getListing(page, 'September: Room for Everyone').click()
+
+  await tapButton(page, 'Use this plan')
+  await tapButton(page, 'Create meeting')
+
+  await expect(getButton(page, 'Start live')).toBeVisible()
+  await expect(getButton(page, /^Autograph Hunt/)).toBeVisible()
+})
+
+test('the summary takes a rating after sign-in and the age gate', async ({ api, page }) => {
+  await startWithoutAccount(page)
+  await createMeetingFromTemplate(page)
+  await tapButton(page, 'More actions')
+  await tapButton(page, 'Mark as done')
+  await tapButton(page, 'Summary')
+  const stars = page.getByRole('radiogroup', { name: 'Snowball Relay' }).getByRole('radio')
+
+  await stars.last().click()
+  await completeSignIn(page, (await api.createAccount()).login)
+  await completeAgeGate(page)
+
+  await expect(stars.last()).toBeChecked()
+})
+
+test('a roster name can be confirmed as not a scout', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  await pushRecords(leader, [buildCreate('scout', buildScout({ firstName: 'Will' }))])
+  await signInFromWelcome(page, leader)
+  await writeCeremony(page, createUniqueTitle(), 'ALL: We will do our best.')
+  await tapButton(page, 'Share my item')
+
+  await page.getByRole('checkbox', { name: '“Will” here is not a scout' }).click()
+  await tapButton(page, 'Share to the library')
+
+  await expect(getText(page, /Shared by you/)).toBeVisible()
+})
+
+test('an author edits an item that was shared from another phone', async ({ api, page }) => {
+  const author = await api.createLeader()
+  const { id, title } = await shareTestItem(author)
+  await signInFromWelcome(page, author)
+  await openLibraryItem(page, 'Activities', title)
+
+  await tapButton(page, 'More actions')
+  await tapButton(page, 'Edit')
+  await getField(page, 'How to run it').fill('Use two buckets.')
+  await tapButton(page, 'Save')
+  await tapButton(page, 'Share to the library')
+
+  await expect
+    .poll(() => getLibraryItem(author.http, id))
+    .toMatchObject({ body: 'Use two buckets.' })
+})
+
+test('a withdrawn item stays on the phone', async ({ api, page }) => {
+  const author = await api.createLeader()
+  const { id, title } = await shareTestItem(author, { kind: 'runbook' })
+  await signInFromWelcome(page, author)
+  await openLibraryItem(page, 'Runbooks', title)
+
+  await tapButton(page, 'More actions')
+  await tapButton(page, 'Withdraw from the library')
+  await tapButton(page, 'Withdraw')
+
+  await expect(getText(page, 'Runbook · On this phone')).toBeVisible()
+  await expect(getLibraryItem(author.http, id)).rejects.toMatchObject({ status: 404 })
+})
+
+test("a hidden author's items leave the list until shown again", async ({ api, page }) => {
+  const { title } = await shareTestItem(await api.createAdult())
+  await signInFromWelcome(page, await api.createLeader())
+  await openLibraryItem(page, 'Activities', title)
+
+  await tapButton(page, 'More actions')
+  await tapButton(page, 'Hide this author')
+  await tapButton(page, 'Hide author')
+  await expect(getText(page, 'No results')).toBeVisible()
+
+  await tapButton(page, '1 hidden author')
+  await tapButton(page, /^Show again/)
+  await expect(getListing(page, title)).toBeVisible()
+})
