@@ -11,10 +11,15 @@ import ChipRow from '../kit/ChipRow'
 import Column from '../kit/Column'
 import Row from '../kit/Row'
 
-type Props = { filter: ItemFilter; onChange: (filter: ItemFilter) => void }
+type Props = {
+  /** Shown after the last chip. */
+  action: React.ReactNode
+  filter: ItemFilter
+  onChange: (filter: ItemFilter) => void
+}
 
 export default function BarItemFilters(props: Props): React.ReactElement {
-  const { filter, onChange } = props
+  const { action, filter, onChange } = props
   const { kind, noSupplies = false, query = '', sort } = filter
   const { t } = useTranslation()
   const updateFilter = (values: Partial<ItemFilter>): void => onChange({ ...filter, ...values })
@@ -53,6 +58,7 @@ export default function BarItemFilters(props: Props): React.ReactElement {
             onPress={() => updateFilter({ tag })}
           />
         ))}
+        {action}
       </ChipRow>
     </Column>
   )

@@ -15,6 +15,7 @@ import ListGap from '../kit/ListGap'
 import StateMessage from '../kit/StateMessage'
 import StateNoResults from '../kit/StateNoResults'
 import BarItemFilters from './BarItemFilters'
+import ButtonHiddenAuthors from './ButtonHiddenAuthors'
 import CardListing from './CardListing'
 import FooterListings from './FooterListings'
 import { useListings } from './useListings'
@@ -61,7 +62,13 @@ export default function ListLibraryItems(props: Props): React.ReactElement {
       ItemSeparatorComponent={ListGap}
       ListEmptyComponent={pages.isLoading || pages.errorMessage ? undefined : emptyState}
       ListFooterComponent={<FooterListings pages={pages} />}
-      ListHeaderComponent={<BarItemFilters filter={filter} onChange={setChosenFilter} />}
+      ListHeaderComponent={
+        <BarItemFilters
+          action={<ButtonHiddenAuthors onUnhide={pages.reloadPages} />}
+          filter={filter}
+          onChange={setChosenFilter}
+        />
+      }
       contentContainerStyle={layoutStyles.screenContent}
       data={listings}
       keyboardDismissMode="on-drag"

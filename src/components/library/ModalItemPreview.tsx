@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal'
 import Pencil from 'lucide-react-native/icons/pencil'
 import ShieldAlert from 'lucide-react-native/icons/shield-alert'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
@@ -6,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import type { LibraryItem } from '../../domain/library/items'
-import { findRosterNames } from '../../domain/library/sharing'
+import { findRosterNames, type NameMatch } from '../../domain/library/sharing'
 import { joinDetails } from '../../domain/text'
 import { RADIUS } from '../../global/theme/metrics'
 import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
@@ -45,12 +46,16 @@ export default function ModalItemPreview(props: Props): React.ReactElement {
   const isOffline = useAppSelector(selectIsOffline)
   const scouts = useShallowSelector(selectAllScouts)
   const matches = useMemo(() => findRosterNames(item, scouts), [item, scouts])
-  const [confirmedNames, setConfirmedNames] = useState<string[]>([])
+  const [confirmedMatches, setConfirmedMatches] = useState<NameMatch[]>([])
   const byline = t('library.item.byAuthor', { name: formatAuthorName(user) })
 
-  function setConfirmed(name: string, isConfirmed: boolean): void {
-    const otherNames = confirmedNames.filter((entry) => entry !== name)
-    setConfirmedNames(isConfirmed ? [...otherNames, name] : otherNames)
+  function isConfirmed(match: NameMatch): boolean {
+    return confirmedMatches.some((entry) => isEqual(entry, match))
+  }
+
+  function setConfirmed(match: NameMatch, isChecked: boolean): void {
+    const otherMatches = confirmedMatches.filter((entry) => !isEqual(entry, match))
+    setConfirmedMatches(isChecked ? [...otherMatches, match] : otherMatches)
   }
 
   function editItem(): void {
@@ -78,7 +83,7 @@ export default function ModalItemPreview(props: Props): React.ReactElement {
           <BannerError message={errorMessage} />
           {isOffline && <BannerNotice icon={WifiOff} message={t('library.share.offline')} />}
           <ButtonAction
-            isDisabled={isOffline || matches.some(({ name }) => !confirmedNames.includes(name))}
+            isDisabled={isOffline || !matches.every(isConfirmed)}
             isLoading={isPending}
             label={t('library.share.confirm')}
             onPress={() => runRequest(submitItem)}
@@ -96,14 +101,14 @@ export default function ModalItemPreview(props: Props): React.ReactElement {
           message={t('library.share.rosterNames', { count: matches.length })}
         />
       )}
-      {matches.map(({ line, name }) => (
+      {matches.map((match, index) => (
         <RowCheckbox
-          detail={line}
-          isChecked={confirmedNames.includes(name)}
+          detail={match.sentence}
+          isChecked={isConfirmed(match)}
           isOutlined
-          key={name}
-          onChange={(isChecked) => setConfirmed(name, isChecked)}
-          title={t('library.share.notAScout', { name })}
+          key={index}
+          onChange={(isChecked) => setConfirmed(match, isChecked)}
+          title={t('library.share.notAScout', { name: match.name })}
         />
       ))}
       <Column style={styles.preview}>

@@ -40,25 +40,23 @@ export default function RowRating(props: Props): React.ReactElement {
   }
 
   return (
-    <Column gap={4} style={styles.container}>
-      <Row gap={0} spreads wraps>
-        <AppText numberOfLines={2} style={layoutStyles.shrink} variant="itemTitle">
-          {title}
-        </AppText>
-        <Row aria-label={title} gap={0} role="radiogroup" style={styles.stars}>
-          {STAR_VALUES.map((stars) => (
-            <TouchArea
-              aria-checked={stars === savedStars}
-              aria-label={t('library.rating.stars', { count: stars })}
-              disabled={isOffline || isPending}
-              key={stars}
-              onPress={() => runRequest(() => submitRating(stars))}
-              role="radio"
-              style={[layoutStyles.center, styles.star, (isOffline || isPending) && styles.dimmed]}>
-              <IconStar isFilled={stars <= shownStars} size={26} />
-            </TouchArea>
-          ))}
-        </Row>
+    <Column gap={2} style={styles.container}>
+      <AppText numberOfLines={2} variant="itemTitle">
+        {title}
+      </AppText>
+      <Row aria-label={title} gap={0} role="radiogroup" style={styles.stars}>
+        {STAR_VALUES.map((stars) => (
+          <TouchArea
+            aria-checked={stars === savedStars}
+            aria-label={t('library.rating.stars', { count: stars })}
+            disabled={isOffline || isPending}
+            key={stars}
+            onPress={() => runRequest(() => submitRating(stars))}
+            role="radio"
+            style={[layoutStyles.center, styles.star, (isOffline || isPending) && styles.dimmed]}>
+            <IconStar isFilled={stars <= shownStars} size={26} />
+          </TouchArea>
+        ))}
       </Row>
       {isOffline && (
         <AppText color="textMuted" variant="detail">
@@ -71,7 +69,7 @@ export default function RowRating(props: Props): React.ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: 14, paddingVertical: 10 },
+  container: { paddingBottom: 8, paddingHorizontal: 14, paddingTop: 14 },
   dimmed: { opacity: 0.5 },
   star: { height: MIN_TOUCH_TARGET, width: MIN_TOUCH_TARGET },
   stars: { marginHorizontal: -8 },

@@ -25,8 +25,13 @@ const INITIAL_STATE: PageState = { listings: [], nextOffset: 0, isLoading: true 
 export function useSharedPages(filter: ItemFilter, isEnabled: boolean): SharedPages {
   const dispatch = useAppDispatch()
   const userId = useAppSelector((state) => selectUser(state)?.id)
+  const hasNetwork = useAppSelector((state) => state.status.hasNetwork)
   const [reloadCount, setReloadCount] = useState(0)
-  const search = useMemo(() => ({ filter, reloadCount, userId }), [filter, reloadCount, userId])
+  // Loaded pages belong to one identity of `search`, so a change of any member discards them.
+  const search = useMemo(
+    () => ({ filter, hasNetwork, reloadCount, userId }),
+    [filter, hasNetwork, reloadCount, userId],
+  )
   const [result, setResult] = useState({ search, state: INITIAL_STATE })
   const state = result.search === search ? result.state : INITIAL_STATE
 
@@ -60,6 +65,7 @@ export function useSharedPages(filter: ItemFilter, isEnabled: boolean): SharedPa
 
   return {
     ...state,
+    errorMessage: isEnabled ? state.errorMessage : undefined,
     isLoading: isEnabled && state.isLoading,
     loadNextPage,
     reloadPages: () => setReloadCount((count) => count + 1),

@@ -89,10 +89,16 @@ describe('sharing', () => {
     ['Ava', 'Use Ava’s rope.'],
     ['Ava', 'Well done, Ava🎉'],
     ['Mary Kate', 'Then mary-kate leads.'],
-  ])('finds %s in "%s"', (name, line) => {
-    const item = buildLibraryItem({ body: `Line up.\n${line}` })
+  ])('finds %s in "%s"', (name, sentence) => {
+    const item = buildLibraryItem({ body: `Line up. ${sentence}` })
 
-    expect(findRosterNames(item, [buildScout({ firstName: name })])).toEqual([{ name, line }])
+    expect(findRosterNames(item, [buildScout({ firstName: name })])).toEqual([{ name, sentence }])
+  })
+
+  test('finds each sentence that has a name', () => {
+    const item = buildLibraryItem({ body: 'We will stand. Will holds the flag.' })
+
+    expect(findRosterNames(item, [buildScout({ firstName: 'Will' })])).toHaveLength(2)
   })
 
   test('ignores a name inside another word', () => {

@@ -6,7 +6,7 @@ import { buildEmptyContent, type ItemContent } from './items'
 import { splitLines } from './script'
 import { splitWords } from './search'
 
-type NameMatch = { name: string; line: string }
+export type NameMatch = { name: string; sentence: string }
 
 /** Keeps a meeting's title and its blocks' types, titles and minutes, and nothing else of it. */
 export function buildPlanContent(meeting: Meeting, blocks: readonly Block[]): ItemContent {
@@ -18,16 +18,17 @@ export function buildPlanContent(meeting: Meeting, blocks: readonly Block[]): It
   }
 }
 
-/** Returns each scout's first name that occurs as a whole word, with the first line that has it. */
+/** Returns one match for each distinct sentence that has a scout's first name as a whole word. */
 export function findRosterNames(content: ItemContent, scouts: readonly Scout[]): NameMatch[] {
   const { blocks, body, summary, supplies, title } = content
   const texts = [title, summary, ...supplies, body, ...blocks.flatMap(listAuthoredTexts)]
-  const lines = texts.flatMap(splitLines).map((line) => ({ line, words: padWords(line) }))
-  const names = new Set(scouts.map(({ firstName }) => firstName))
-  return [...names].flatMap((name) => {
-    const nameWords = padWords(name)
-    const match = lines.find(({ words }) => words.includes(nameWords))
-    return match ? [{ name, line: match.line }] : []
+  const names = [...new Set(scouts.map(({ firstName }) => firstName))]
+  const patterns = names.map((name) => ({ name, nameWords: padWords(name) }))
+  return [...new Set(texts.flatMap(splitSentences))].flatMap((sentence) => {
+    const words = padWords(sentence)
+    return patterns
+      .filter(({ nameWords }) => words.includes(nameWords))
+      .map(({ name }) => ({ name, sentence }))
   })
 }
 
@@ -44,6 +45,11 @@ function listAuthoredTexts({ libraryItemId, notes, title }: PlanBlock): string[]
 function getBuiltInNotes(itemId: string | null): string {
   const item = findBuiltInItem(itemId)
   return item && item.kind !== 'plan' ? convertToBlock(item).notes : ''
+}
+
+/** Requires two letters before the period, so that initials such as "J. T." stay together. */
+function splitSentences(text: string): string[] {
+  return splitLines(text.replace(/([a-z]{2}[.!?]) /g, '$1\n'))
 }
 
 function padWords(text: string): string {
