@@ -5,8 +5,8 @@ import { CalendarError, PropertyError } from './parsing/CalendarError'
 import { decodeLines } from './parsing/decodeLines'
 import { EventCollector } from './parsing/EventCollector'
 import { expandSeries } from './parsing/expandSeries'
-import { readText } from './parsing/properties'
-import { type Component, readComponents } from './parsing/readComponents'
+import { type Component, readText } from './parsing/properties'
+import { readComponents } from './parsing/readComponents'
 import { isCanceled, readSchedule, type Schedule } from './parsing/readSchedule'
 import { StepBudget } from './parsing/StepBudget'
 import type {
@@ -40,7 +40,7 @@ export async function readCalendar(
   if (bytes.length > MAX_IMPORT_BYTES) {
     throw new CalendarError('tooLarge')
   }
-  const calendar = await readComponents(await decodeLines(bytes, onCheckpoint), onCheckpoint)
+  const calendar = await readComponents(decodeLines(bytes), onCheckpoint)
   const budget = new StepBudget()
   const zones = new ZoneResolver(calendar, timeZone, budget)
   const { schedules, warnings } = await readSchedules(calendar, zones, onCheckpoint)

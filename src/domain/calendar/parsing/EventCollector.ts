@@ -1,18 +1,14 @@
 import { DAY_MS } from '../../time/localTime'
 import { CalendarError } from './CalendarError'
-import {
-  convertToInstantMs,
-  formatInstant,
-  formatLocalDate,
-  getInstantMs,
-  type Zone,
-} from './dateValues'
+import { convertToInstantMs, getDayStart, getInstantMs, type Zone } from './dateValues'
 import type { Occurrence } from './expandSeries'
 import { type EventDetails, readDetails } from './readDetails'
 import type { Period, Schedule } from './readSchedule'
+import { TimeFormatter } from './TimeFormatter'
 import type { CalendarWarning, ImportWindow, ParsedEvent } from './types'
 
 const MAX_OCCURRENCE_COUNT = 10_000
+const MAX_END_MS = Date.UTC(9999, 0)
 const REPLACEMENT_CHARACTER = '\ufffd'
 
 /** Converts the occurrences that start in the window to events, and drops exact repeats. */
@@ -20,6 +16,7 @@ export class EventCollector {
   readonly warnings: CalendarWarning[] = []
   private readonly eventsByKey = new Map<string, ParsedEvent>()
   private readonly detailsCache = new Map<Schedule, EventDetails>()
+  private readonly formatter = new TimeFormatter()
   private readonly dateWindow: { startMs: number; endMs: number }
   private readonly instantWindow: { startMs: number; endMs: number }
 
@@ -41,10 +38,12 @@ export class EventCollector {
     const { originalMs, schedule } = occurrence
     const { uid } = schedule
     const { isPrivate, location, notes, title } = this.getDetails(schedule)
-    const recurrenceId = originalMs === undefined ? '' : formatLocalDate(originalMs)
-    const formatTime = isAllDay ? formatLocalDate : formatInstant
-    const start = formatTime(startMs)
-    const end = formatTime(calculateEndMs(occurrence, startMs))
+    const { formatter } = this
+    const endMs = Math.min(calculateEndMs(occurrence, startMs), MAX_END_MS)
+    const start = isAllDay ? formatter.formatDate(startMs) : formatter.formatInstant(startMs)
+    const end = isAllDay ? formatter.formatDate(endMs) : formatter.formatInstant(endMs)
+    const recurrenceId =
+      originalMs === undefined ? '' : formatter.formatDate(getDayStart(originalMs))
     const event = { uid, recurrenceId, title, start, end, isAllDay, location, notes, isPrivate }
     // Without a UID, only the remaining fields tell two simultaneous events apart.
     const identity = uid ? `${uid}\0${recurrenceId}` : `${location}\0${notes}`

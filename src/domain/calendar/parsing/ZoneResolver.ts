@@ -4,8 +4,7 @@ import { WINDOWS_TO_IANA_MAP } from 'windows-iana'
 import { MINUTE_MS } from '../../time/localTime'
 import { createFixedZone, parseOffsetMs, type Zone } from './dateValues'
 import { createDefinedZone } from './definedZone'
-import { readText } from './properties'
-import type { Component } from './readComponents'
+import { type Component, readText } from './properties'
 import type { StepBudget } from './StepBudget'
 
 /** Resolves the TZIDs of one file. Two files can define the same name differently. */
@@ -38,7 +37,7 @@ export class ZoneResolver {
   }
 
   findZone(tzid: string): Zone | undefined {
-    if (!this.cache.has(tzid)) {
+    if (tzid !== '' && !this.cache.has(tzid)) {
       this.cache.set(tzid, this.resolveZone(tzid.trim().toLowerCase()))
     }
     return this.cache.get(tzid)
@@ -59,7 +58,24 @@ export class ZoneResolver {
 function findIanaZone(name: string | undefined): Zone | undefined {
   // moment-timezone looks names up in a plain object, where "constructor" also exists.
   const zone = name && !(name in Object.prototype) ? moment.tz.zone(name) : null
-  return zone ? { getOffsetMs: (instantMs) => -zone.utcOffset(instantMs) * MINUTE_MS } : undefined
+  return zone ? createIanaZone(zone) : undefined
+}
+
+/** Consecutive lookups are close in time, so each search starts from the previous result. */
+function createIanaZone({ offsets, untils }: moment.MomentZone): Zone {
+  const offsetsMs = offsets.map((minutesWest) => -minutesWest * MINUTE_MS)
+  let index = 0
+  return {
+    getOffsetMs(instantMs) {
+      while (instantMs >= untils[index]!) {
+        index += 1
+      }
+      while (index > 0 && instantMs < untils[index - 1]!) {
+        index -= 1
+      }
+      return offsetsMs[index]!
+    },
+  }
 }
 
 function findWindowsZone(name: string): Zone | undefined {

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/localTime'
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time/localTime'
 import { PropertyError } from './CalendarError'
 
 /** Wall-clock time, as the epoch milliseconds that it would be in UTC. */
@@ -11,8 +11,10 @@ export type DateValue = { localMs: LocalMs; isDate: boolean; zone: Zone }
 
 export const UTC_ZONE = createFixedZone(0)
 
+// Groups: year, month, day, hour, minute, second, UTC offset.
 const DATE_VALUE_PATTERN =
-  /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d):?(\d\d):?(\d\d)?(?:\.\d+)?|T)?(Z+|[+-]\d\d:?\d\d)?$/i
+  /^(\d{4})-?(0[1-9]|1[0-2])-?(\d\d)(?:[T ]([01]\d|2[0-4]):?([0-5]\d):?(\d\d)?(?:\.\d+)?|T)?(Z+|[+-]\d\d:?\d\d)?$/i
+const MIN_DAYS_PER_MONTH = 28
 
 export function createFixedZone(offsetMs: number): Zone {
   return { getOffsetMs: () => offsetMs }
@@ -20,18 +22,18 @@ export function createFixedZone(offsetMs: number): Zone {
 
 /** `zone` applies to a time that has no UTC designator or offset. */
 export function parseDateValue(text: string, zone: Zone): DateValue {
-  const [, year, month, day, hour, minute = '00', second = '00', offset] =
-    DATE_VALUE_PATTERN.exec(text.trim()) ?? []
-  const dateMs = Date.parse(`${year}-${month}-${day}`)
-  const timeMs = Date.parse(`1970-01-01T${hour ?? '00'}:${minute}:${second}Z`)
-  if (new Date(dateMs).getUTCDate() !== Number(day) || Number.isNaN(timeMs)) {
+  const match = DATE_VALUE_PATTERN.exec(text.trim())
+  const day = Number(match?.[3])
+  const dateMs = match ? Date.UTC(Number(match[1]), Number(match[2]) - 1, day) : NaN
+  if (!match || day === 0 || (day > MIN_DAYS_PER_MONTH && new Date(dateMs).getUTCDate() !== day)) {
     throw new PropertyError(`Invalid date: ${text}`)
   }
-  if (hour === undefined) {
+  if (match[4] === undefined) {
     return { localMs: dateMs, isDate: true, zone: UTC_ZONE }
   }
-  const valueZone = offset ? createFixedZone(parseOffsetMs(offset) ?? 0) : zone
-  return { localMs: dateMs + timeMs, isDate: false, zone: valueZone }
+  const seconds = Number(match[4]) * 3600 + Number(match[5]) * 60 + Number(match[6] ?? 0)
+  const valueZone = match[7] ? createFixedZone(parseOffsetMs(match[7]) ?? 0) : zone
+  return { localMs: dateMs + seconds * SECOND_MS, isDate: false, zone: valueZone }
 }
 
 /** Reads a leading UTC offset such as -0500, +05:30 or -5. */
@@ -65,12 +67,4 @@ export function convertToZone(value: DateValue, zone: Zone): LocalMs {
 
 export function getDayStart(localMs: LocalMs): LocalMs {
   return Math.floor(localMs / DAY_MS) * DAY_MS
-}
-
-export function formatLocalDate(localMs: LocalMs): string {
-  return new Date(localMs).toISOString().slice(0, 10)
-}
-
-export function formatInstant(instantMs: number): string {
-  return `${new Date(instantMs).toISOString().slice(0, 19)}Z`
 }

@@ -1,5 +1,3 @@
-import type { Checkpoint } from './types'
-
 // Hermes provides TextDecoder, but React Native's type declarations omit it.
 declare const TextDecoder: new () => { decode: (bytes: Uint8Array) => string }
 
@@ -7,30 +5,38 @@ const TAB = 0x09
 const LINE_FEED = 0x0a
 const CARRIAGE_RETURN = 0x0d
 const SPACE = 0x20
-const CHUNK_SIZE = 65_536
 
-/** Returns the content lines. It unfolds before decoding, since a fold can split a character. */
-export async function decodeLines(bytes: Uint8Array, onCheckpoint?: Checkpoint): Promise<string[]> {
-  const unfolded = new Uint8Array(bytes.length)
+/** Returns the unfolded content lines, for any mix of CRLF, LF and CR. */
+export function decodeLines(bytes: Uint8Array): string[] {
+  let text = new TextDecoder()
+    .decode(unfoldBytes(bytes))
+    .replaceAll('\r\n', '\n')
+    .replaceAll('\r', '\n')
+  while (text.includes('\n\n')) {
+    text = text.replaceAll('\n\n', '\n')
+  }
+  // The folds that remain followed a lone CR.
+  return text.replaceAll('\n ', '').replaceAll('\n\t', '').split('\n')
+}
+
+/** Removes the folds that follow an LF. It precedes decoding, since a fold can split a character. */
+function unfoldBytes(bytes: Uint8Array): Uint8Array {
+  const unfolded = new Uint8Array(bytes)
   let length = 0
-  let followsLineBreak = false
-  for (let chunkStart = 0; chunkStart < bytes.length; chunkStart += CHUNK_SIZE) {
-    const chunkEnd = Math.min(chunkStart + CHUNK_SIZE, bytes.length)
-    for (let index = chunkStart; index < chunkEnd; index += 1) {
-      const byte = bytes[index]!
-      if (byte === LINE_FEED || byte === CARRIAGE_RETURN) {
-        followsLineBreak = true
-      } else if (!followsLineBreak) {
-        unfolded[length++] = byte
-      } else {
-        followsLineBreak = false
-        if (byte !== SPACE && byte !== TAB) {
-          unfolded[length++] = LINE_FEED
-          unfolded[length++] = byte
-        }
+  let segmentStart = 0
+  for (
+    let index = bytes.indexOf(LINE_FEED);
+    index >= 0;
+    index = bytes.indexOf(LINE_FEED, index + 1)
+  ) {
+    if (bytes[index + 1] === SPACE || bytes[index + 1] === TAB) {
+      unfolded.copyWithin(length, segmentStart, index)
+      length += index - segmentStart
+      segmentStart = index + 2
+      while (unfolded[length - 1] === CARRIAGE_RETURN || unfolded[length - 1] === LINE_FEED) {
+        length -= 1
       }
     }
-    await onCheckpoint?.()
   }
-  return new TextDecoder().decode(unfolded.subarray(0, length)).split('\n')
+  return unfolded.copyWithin(length, segmentStart).subarray(0, length + bytes.length - segmentStart)
 }

@@ -11,8 +11,7 @@ import {
   type Zone,
 } from './dateValues'
 import { expandRule } from './expandRule'
-import { readProperties, readText } from './properties'
-import type { Component } from './readComponents'
+import { type Component, readList, readText } from './properties'
 import { readRules, type RecurrenceRule } from './recurrenceRule'
 import type { StepBudget } from './StepBudget'
 
@@ -65,10 +64,8 @@ function readObservance(component: Component): Observance {
   }
   const zone = createFixedZone(parseOffsetMs(readText(component, 'TZOFFSETFROM')) ?? offsetMs)
   const start = parseDateValue(readText(component, 'DTSTART'), zone)
-  const dates = readProperties(component, 'RDATE').flatMap(({ values }) =>
-    values.map((text) => parseDateValue(text, zone)),
-  )
-  return { start, dates, rules: readRules(component, 'RRULE', start), offsetMs }
+  const dates = readList(component, 'RDATE').map(({ value }) => parseDateValue(value, zone))
+  return { start, dates, rules: readRules(component, start), offsetMs }
 }
 
 /** Returns the transitions that can apply in `year`, latest first. */

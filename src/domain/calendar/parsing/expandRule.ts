@@ -44,9 +44,18 @@ export function expandRule(
 
   budget.startRule()
   const starts = [startMs]
+  const weekdayGaps = listWeekdayGaps(rule)
+  let times: number[] | undefined
   for (; index <= lastIndex && starts.length < count; index += interval) {
     const period = { fromMs: scale.getStart(index), toMs: scale.getStart(index + 1) - 1 }
-    for (const candidateMs of listCandidates(rule, startMs, period, budget)) {
+    // Only periods shorter than a day differ in their times.
+    if (!times || period.toMs + 1 - period.fromMs < DAY_MS) {
+      times = listTimesOfDay(rule, startMs, period)
+      budget.consumeSteps(TIME_PARTS.length + times.length)
+    }
+    const days = listDays(rule, period, weekdayGaps, budget)
+    budget.consumeSteps(1 + days.length * times.length)
+    for (const candidateMs of selectPositions(addOffsets(days, times), rule.parts.BYSETPOS)) {
       if (candidateMs > startMs && starts.length < count) {
         starts.push(candidateMs)
       }
@@ -75,17 +84,7 @@ function getMonthIndex(date: Date): number {
   return (date.getUTCFullYear() - EPOCH_YEAR) * 12 + date.getUTCMonth()
 }
 
-function listCandidates(
-  rule: RecurrenceRule,
-  startMs: LocalMs,
-  period: LocalRange,
-  budget: StepBudget,
-): LocalMs[] {
-  const days = listDays(rule, period, budget)
-  const times = listTimesOfDay(rule, startMs, period)
-  budget.consumeSteps(TIME_PARTS.length + Math.max(days.length, 1) * times.length)
-  const candidates = addOffsets(days, times)
-  const positions = rule.parts.BYSETPOS
+function selectPositions(candidates: LocalMs[], positions: number[] | undefined): LocalMs[] {
   return positions
     ? candidates.filter((_candidate, index) =>
         includesPosition(positions, { fromStart: index + 1, fromEnd: index - candidates.length }),
@@ -93,17 +92,32 @@ function listCandidates(
     : candidates
 }
 
-function listDays(rule: RecurrenceRule, period: LocalRange, budget: StepBudget): LocalMs[] {
+/** Returns, for each weekday, the number of days until the next weekday that BYDAY allows. */
+function listWeekdayGaps({ weekdays }: RecurrenceRule): number[] {
+  return [0, 1, 2, 3, 4, 5, 6].map((current) =>
+    weekdays ? Math.min(...weekdays.map(({ weekday }) => (weekday - current + 7) % 7 || 7)) : 1,
+  )
+}
+
+function listDays(
+  rule: RecurrenceRule,
+  period: LocalRange,
+  weekdayGaps: number[],
+  budget: StepBudget,
+): LocalMs[] {
   const months = rule.parts.BYMONTH
   const days: LocalMs[] = []
   let dayMs = getDayStart(period.fromMs)
   while (dayMs <= period.toMs) {
     budget.consumeSteps(1)
-    if (matchesDay(rule, dayMs)) {
+    const date = new Date(dayMs)
+    if (matchesDay(rule, date)) {
       days.push(dayMs)
     }
-    const skipsMonth = months && !months.includes(new Date(dayMs).getUTCMonth() + 1)
-    dayMs = skipsMonth ? Date.UTC(EPOCH_YEAR, getMonthIndex(new Date(dayMs)) + 1) : dayMs + DAY_MS
+    dayMs =
+      months && !months.includes(date.getUTCMonth() + 1)
+        ? Date.UTC(EPOCH_YEAR, getMonthIndex(date) + 1)
+        : dayMs + weekdayGaps[date.getUTCDay()]! * DAY_MS
   }
   return days
 }
@@ -124,5 +138,7 @@ function listTimesOfDay(rule: RecurrenceRule, startMs: LocalMs, period: LocalRan
 }
 
 function addOffsets(bases: readonly number[], offsets: readonly number[]): number[] {
-  return bases.flatMap((base) => offsets.map((offset) => base + offset))
+  const sums: number[] = []
+  bases.forEach((base) => offsets.forEach((offset) => sums.push(base + offset)))
+  return sums
 }

@@ -22,6 +22,10 @@ type Override = Schedule & { originalStart: DateValue }
 
 /** Returns the occurrences of the VEVENTs that share one UID. Some may lie outside the range. */
 export function expandSeries(schedules: Schedule[], context: ExpansionContext): Occurrence[] {
+  const first = schedules[0]!
+  if (schedules.length === 1 && !first.originalStart) {
+    return isCanceled(first.component) ? [] : expandMaster(first, [], context)
+  }
   const revisions = sortBy(schedules, ({ sequence }) => sequence)
   const masters = revisions.filter((schedule) => !isOverride(schedule))
   const activeMasters = masters.filter(({ component }) => !isCanceled(component))

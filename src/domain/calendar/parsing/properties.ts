@@ -1,33 +1,53 @@
 import ICAL from 'ical.js'
 
 import { PropertyError } from './CalendarError'
-import type { Component } from './readComponents'
 
-export type Property = { parameters: { range?: string; tzid?: string }; values: string[] }
+/** Every other property is discarded unparsed, so a fault in it is harmless. */
+export const PROPERTY_NAMES = [
+  'CLASS',
+  'DESCRIPTION',
+  'DTEND',
+  'DTSTART',
+  'DURATION',
+  'EXDATE',
+  'LOCATION',
+  'NAME',
+  'RDATE',
+  'RECURRENCE-ID',
+  'RRULE',
+  'SEQUENCE',
+  'STATUS',
+  'SUMMARY',
+  'TZID',
+  'TZOFFSETFROM',
+  'TZOFFSETTO',
+  'UID',
+  'X-WR-CALNAME',
+  'X-WR-TIMEZONE',
+] as const
 
-// Only text is decoded. Other values stay raw, because producers declare their types wrongly.
-const DESIGN_SET = {
-  ...ICAL.design.icalendar,
-  property: {
-    ...ICAL.design.icalendar.property,
-    name: { defaultType: 'text' },
-    'x-wr-calname': { defaultType: 'text' },
-  },
-  value: { text: ICAL.design.icalendar.value.text },
+export type PropertyName = (typeof PROPERTY_NAMES)[number]
+
+/** `value` stays raw, because producers often declare its type wrongly. */
+export type Property = { parameters: { range?: string; tzid?: string }; value: string }
+
+export type Component = {
+  name: string
+  properties: Partial<Record<PropertyName, Property[]>>
+  children: Component[]
 }
 
-// Matches an unquoted TZID that contains a colon, such as (UTC-05:00) Eastern Time.
-const UNQUOTED_TZID_PATTERN = /^([^:]*;TZID=)([^";:]*[+-]\d\d?:\d\d[^";:]*)(?=[;:])/
-
-/** Returns each property called `name` that has a value. */
-export function readProperties(component: Component, name: string): Property[] {
-  const lines = component.lines.get(name)
-  return lines ? lines.map(parseProperty).filter(({ values }) => values.length > 0) : []
-}
+const unescapeText: (value: string) => string = ICAL.design.icalendar.value.text.fromICAL
 
 /** Returns the first value of the property `name`, or an empty string. */
-export function readText(component: Component, name: string): string {
-  return readProperties(component, name)[0]?.values[0]?.trim() ?? ''
+export function readText(component: Component, name: PropertyName): string {
+  const property = component.properties[name]?.[0]
+  return property ? unescapeText(property.value).trim() : ''
+}
+
+/** Returns one property for each value in the comma-separated lists called `name`. */
+export function readList(component: Component, name: PropertyName): Property[] {
+  return component.properties[name]?.flatMap(splitProperty) ?? []
 }
 
 /** Calls an ical.js value parser, and reports its failure as a PropertyError. */
@@ -39,19 +59,6 @@ export function parseValue<Value>(text: string, parseText: (text: string) => Val
   }
 }
 
-function parseProperty(line: string): Property {
-  try {
-    return parseLine(line.replace(UNQUOTED_TZID_PATTERN, '$1"$2"'))
-  } catch {
-    // The parameters are malformed. Only TZID affects the meaning of the value.
-    const name = line.split(/[;:]/, 1)[0]
-    const tzid = /;TZID="?([^";:]+)/i.exec(line)?.[1]
-    const value = /:(.*)/.exec(line)?.[1] ?? ''
-    return { parameters: { tzid }, values: parseLine(`${name}:${value}`).values }
-  }
-}
-
-function parseLine(line: string): Property {
-  const jcalProperty = ICAL.parse.property(line, DESIGN_SET)
-  return { parameters: jcalProperty[1], values: jcalProperty.slice(3).filter(Boolean) }
+function splitProperty({ parameters, value }: Property): Property[] {
+  return value.split(',').flatMap((item) => (item ? [{ parameters, value: item }] : []))
 }

@@ -1,12 +1,9 @@
 import { CalendarError, type CalendarErrorReason } from './CalendarError'
+import { type Header, parseHeader } from './parseHeader'
+import type { Component, Property } from './properties'
 import type { Checkpoint } from './types'
 
-/** Lines stay unparsed until they are read, so a fault in an unused property is harmless. */
-export type Component = { name: string; lines: Map<string, string[]>; children: Component[] }
-
-const BOUNDARY_PATTERN = /^(BEGIN|END): ?(V[A-Z]+|STANDARD|DAYLIGHT|PARTICIPANT|X-[\w-]+)$/i
-// Names are case-insensitive, but "Location: the gym" and "https://…" are stray lines of prose.
-const PROPERTY_NAME_PATTERN = /^(?:[A-Z][A-Z\d_-]*(?=[;:])|[A-Za-z][\w-]*(?=[;:][^ /]))/
+const COMPONENT_NAME_PATTERN = /^(V[A-Z]+|STANDARD|DAYLIGHT|PARTICIPANT|X-[\w-]+)$/
 const TOP_LEVEL_NAMES = ['VEVENT', 'VTIMEZONE', 'VTODO', 'VJOURNAL']
 const LINES_PER_CHECKPOINT = 2000
 
@@ -33,32 +30,44 @@ class ComponentBuilder {
   readonly root = createComponent('VCALENDAR')
   stack: Component[] = []
   hasCalendar = false
-  private lastPropertyName = ''
+  private readonly headerCache = new Map<string, Header>()
+  /** The DESCRIPTION on the previous line, which a stray line continues. */
+  private openDescription: Property | undefined
 
   addLine(line: string): void {
-    const boundary = BOUNDARY_PATTERN.exec(line)
-    if (!boundary) {
-      this.addProperty(line)
-    } else if (boundary[1]!.toUpperCase() === 'BEGIN') {
-      this.openComponent(boundary[2]!.toUpperCase())
-    } else {
-      this.closeComponent(boundary[2]!.toUpperCase())
+    const header =
+      this.headerCache.get(line.slice(0, line.indexOf(':') + 1)) ?? this.readHeader(line)
+    // Names are case-insensitive, but "Location: the gym" and "https://…" are prose.
+    if (!header || (!header.isUpperCase && ' /'.includes(line.charAt(header.length + 1)))) {
+      if (this.openDescription) {
+        this.openDescription.value += `\n${line}`
+      }
+      return
+    }
+    const { length, name, parameters } = header
+    const property = { parameters, value: line.slice(length + 1) }
+    this.openDescription = name === 'DESCRIPTION' ? property : undefined
+    if (name === 'BEGIN') {
+      this.openComponent(property.value.trim().toUpperCase())
+    } else if (name === 'END') {
+      this.closeComponent(property.value.trim().toUpperCase())
+    } else if (name && this.stack.length > 0 && (property.value || this.openDescription)) {
+      const { properties } = this.stack[this.stack.length - 1]!
+      const earlierProperties = properties[name]
+      if (earlierProperties) {
+        earlierProperties.push(property)
+      } else {
+        properties[name] = [property]
+      }
     }
   }
 
-  private addProperty(line: string): void {
-    const lines = this.stack.at(-1)?.lines
-    const name = PROPERTY_NAME_PATTERN.exec(line)?.[0].toUpperCase()
-    if (name) {
-      const namedLines = lines?.get(name) ?? []
-      namedLines.push(line)
-      lines?.set(name, namedLines)
-      this.lastPropertyName = name
-    } else if (this.lastPropertyName === 'DESCRIPTION') {
-      // The producer left a line break unescaped.
-      const descriptions = lines?.get('DESCRIPTION')
-      descriptions?.push(`${descriptions.pop()}\\n${line}`)
+  private readHeader(line: string): Header | undefined {
+    const header = parseHeader(line)
+    if (header) {
+      this.headerCache.set(line.slice(0, header.length + 1), header)
     }
+    return header
   }
 
   private openComponent(name: string): void {
@@ -72,7 +81,7 @@ class ComponentBuilder {
       this.stack.splice(1)
     }
     const parent = this.stack.at(-1)
-    if (parent) {
+    if (parent && COMPONENT_NAME_PATTERN.test(name)) {
       const component = createComponent(name)
       parent.children.push(component)
       this.stack.push(component)
@@ -89,7 +98,7 @@ class ComponentBuilder {
 }
 
 function createComponent(name: string): Component {
-  return { name, lines: new Map(), children: [] }
+  return { name, properties: {}, children: [] }
 }
 
 function classifyContent(text: string): CalendarErrorReason {

@@ -1,7 +1,6 @@
 import { decode as decodeEntities } from 'html-entities'
 
-import { readText } from './properties'
-import type { Component } from './readComponents'
+import { type Component, readText } from './properties'
 import type { ParsedEvent } from './types'
 
 export type EventDetails = Pick<ParsedEvent, 'isPrivate' | 'location' | 'notes' | 'title'>
@@ -20,21 +19,31 @@ const MAX_DESCRIPTION_LENGTH = 100_000
 export function readDetails(component: Component): EventDetails {
   const location = joinLines(readText(component, 'LOCATION'), ', ')
   const description = readText(component, 'DESCRIPTION').slice(0, MAX_DESCRIPTION_LENGTH)
-  const notes = HTML_PATTERN.test(description) ? removeMarkup(description) : description
   return {
     title: readText(component, 'SUMMARY'),
     location: LOCATION_PLACEHOLDER_PATTERN.test(location) ? '' : location,
-    notes: decodeEntities(notes, { scope: 'strict' }).replaceAll('\u00a0', ' ').trim(),
+    notes:
+      description.includes('<') || description.includes('&')
+        ? convertHtml(description)
+        : description,
     isPrivate: /^(PRIVATE|CONFIDENTIAL)$/i.test(readText(component, 'CLASS')),
   }
 }
 
 function joinLines(text: string, separator: string): string {
+  if (!text.includes('\n')) {
+    return text
+  }
   return text
     .split('\n')
     .map((line) => line.trim())
     .filter(Boolean)
     .join(separator)
+}
+
+function convertHtml(description: string): string {
+  const text = HTML_PATTERN.test(description) ? removeMarkup(description) : description
+  return decodeEntities(text, { scope: 'strict' }).replaceAll('\u00a0', ' ').trim()
 }
 
 function removeMarkup(html: string): string {

@@ -9,8 +9,7 @@ import {
   parseDateValue,
   type Zone,
 } from './dateValues'
-import { parseValue, type Property, readProperties, readText } from './properties'
-import type { Component } from './readComponents'
+import { type Component, parseValue, type Property, readList, readText } from './properties'
 import { readRules, type RecurrenceRule } from './recurrenceRule'
 import type { ZoneResolver } from './ZoneResolver'
 
@@ -35,40 +34,31 @@ export type Schedule = Period & {
 const MAX_DURATION_MS = 100 * 366 * DAY_MS
 
 export function readSchedule(component: Component, zones: ZoneResolver): Schedule {
-  function getZone({ parameters: { tzid } }: Property, defaultZone: Zone): Zone {
-    return (tzid && zones.findZone(tzid)) || defaultZone
-  }
-  function parseDates(property: Property | undefined, defaultZone: Zone): DateValue[] {
-    return (
-      property?.values.map((text) => parseDateValue(text, getZone(property, defaultZone))) ?? []
-    )
-  }
-
-  const [recurrenceId] = readProperties(component, 'RECURRENCE-ID')
-  const startProperty = readProperties(component, 'DTSTART')[0] ?? recurrenceId
-  const [start] = parseDates(startProperty, zones.floatingZone)
-  if (!start) {
+  const { properties } = component
+  const recurrenceId = properties['RECURRENCE-ID']?.[0]
+  const startProperty = properties.DTSTART?.[0] ?? recurrenceId
+  if (!startProperty) {
     throw new PropertyError('VEVENT without DTSTART.')
   }
-  const [end] = parseDates(readProperties(component, 'DTEND')[0], start.zone)
-  const duration = end
-    ? measureDuration(start, end)
+  const start = parseDate(startProperty, zones, zones.floatingZone)
+  const duration = properties.DTEND?.[0]
+    ? measureDuration(start, parseDate(properties.DTEND[0], zones, start.zone))
     : parseDuration(readText(component, 'DURATION'))
-  const tzid = start.isDate ? undefined : startProperty?.parameters.tzid
+  const tzid = start.isDate ? undefined : startProperty.parameters.tzid
   return {
     component,
     uid: readText(component, 'UID'),
     sequence: Number(readText(component, 'SEQUENCE')) || 0,
     start,
     duration,
-    rules: readRules(component, 'RRULE', start),
-    addedPeriods: readProperties(component, 'RDATE').flatMap((property) =>
-      property.values.map((text) => parsePeriod(text, getZone(property, start.zone), duration)),
+    rules: readRules(component, start),
+    addedPeriods: readList(component, 'RDATE').map((property) =>
+      parsePeriod(property.value, getZone(property, zones, start.zone), duration),
     ),
-    excludedDates: readProperties(component, 'EXDATE').flatMap((property) =>
-      parseDates(property, start.zone),
+    excludedDates: readList(component, 'EXDATE').map((property) =>
+      parseDate(property, zones, start.zone),
     ),
-    originalStart: parseDates(recurrenceId, start.zone)[0],
+    originalStart: recurrenceId && parseDate(recurrenceId, zones, start.zone),
     overridesFuture: recurrenceId?.parameters.range?.toUpperCase() === 'THISANDFUTURE',
     unknownZoneId: tzid && !zones.findZone(tzid) ? tzid : undefined,
   }
@@ -76,6 +66,14 @@ export function readSchedule(component: Component, zones: ZoneResolver): Schedul
 
 export function isCanceled(component: Component): boolean {
   return /^CANCELL?ED$/i.test(readText(component, 'STATUS'))
+}
+
+function getZone({ parameters }: Property, zones: ZoneResolver, defaultZone: Zone): Zone {
+  return zones.findZone(parameters.tzid ?? '') ?? defaultZone
+}
+
+function parseDate(property: Property, zones: ZoneResolver, defaultZone: Zone): DateValue {
+  return parseDateValue(property.value, getZone(property, zones, defaultZone))
 }
 
 function measureDuration(start: DateValue, end: DateValue): Duration {

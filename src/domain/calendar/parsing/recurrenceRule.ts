@@ -2,9 +2,8 @@ import ICAL from 'ical.js'
 
 import { DAY_MS } from '../../time/localTime'
 import { PropertyError } from './CalendarError'
-import { type DateValue, type LocalMs, parseDateValue } from './dateValues'
-import { parseValue, readProperties } from './properties'
-import type { Component } from './readComponents'
+import { type DateValue, parseDateValue } from './dateValues'
+import { type Component, parseValue } from './properties'
 
 /** Weekdays are numbered from 0 for Sunday. */
 export type RecurrenceRule = {
@@ -23,14 +22,13 @@ const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA']
 const UNTIL_PATTERN = /UNTIL=([^;]+)/i
 const EMPTY_PART_PATTERN = /\b[A-Z]+=(;|$)/g
 
-export function readRules(component: Component, name: string, start: DateValue): RecurrenceRule[] {
-  return readProperties(component, name).map(({ values }) => parseRule(values.join(), start))
+export function readRules(component: Component, start: DateValue): RecurrenceRule[] {
+  return component.properties.RRULE?.map(({ value }) => parseRule(value, start)) ?? []
 }
 
-/** Tests the day that begins at `dayMs` against every BYxxx part that selects days. */
-export function matchesDay(rule: RecurrenceRule, dayMs: LocalMs): boolean {
+/** Tests the day that begins at `date` against every BYxxx part that selects days. */
+export function matchesDay(rule: RecurrenceRule, date: Date): boolean {
   const { BYMONTH, BYMONTHDAY, BYWEEKNO, BYYEARDAY } = rule.parts
-  const date = new Date(dayMs)
   return (
     matchesWeekday(rule, date) &&
     (!BYMONTH || BYMONTH.includes(date.getUTCMonth() + 1)) &&
