@@ -1,6 +1,6 @@
 import type { Services } from '../../src/global/services/Services'
-import { calendarDownload } from '../../src/native/calendarDownload'
 import BrowserDateTimePicker from './BrowserDateTimePicker'
+import { calendarDownload } from './calendarDownload'
 import { cues } from './cues'
 import { filePicker } from './filePicker'
 import { keepAwake } from './keepAwake'

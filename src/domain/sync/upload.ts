@@ -3,8 +3,8 @@ import { convertStoredEvents, markUniqueUids } from '../calendarImport/comparabl
 import { ImportIdAllocator, listExclusionIds } from '../calendarImport/importIds'
 import { applyChanges } from '../records/applyChanges'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/changes'
-import { findRecords, getRecord, listRecords, putRecord, type Tables } from '../records/tables'
 import { REFERENCES } from '../records/references'
+import { findRecords, getRecord, listRecords, putRecord, type Tables } from '../records/tables'
 import { RECORD_TYPES, type RecordOf, type TypedRecord } from '../records/types'
 
 type Upload = {

@@ -7,6 +7,9 @@ import { createDefinedZone } from './definedZone'
 import { type Component, readText } from './properties'
 import type { StepBudget } from './StepBudget'
 
+// A lookup can scan every zone name, so a file with thousands of distinct TZIDs is refused.
+const STEPS_PER_ZONE_LOOKUP = 1000
+
 /** Resolves the TZIDs of one file. Two files can define the same name differently. */
 export class ZoneResolver {
   /** The zone of times without a TZID: X-WR-TIMEZONE, otherwise the pack's zone. */
@@ -44,6 +47,8 @@ export class ZoneResolver {
   }
 
   private resolveZone(name: string): Zone | undefined {
+    this.budget.startRule()
+    this.budget.consumeSteps(STEPS_PER_ZONE_LOOKUP)
     const definition = this.definitions.get(name)
     return (
       findIanaZone(name) ??

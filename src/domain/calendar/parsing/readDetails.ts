@@ -5,7 +5,7 @@ import type { ParsedEvent } from './types'
 
 export type EventDetails = Pick<ParsedEvent, 'isPrivate' | 'location' | 'notes' | 'title'>
 
-const LOCATION_PLACEHOLDER_PATTERN = /^location was not specified\.?$/i
+const LOCATION_PLACEHOLDER_PATTERN = /^location\swas\snot\sspecified\.?$/i
 // Plain text also has angle brackets, as in <https://example.org> and <a@example.org>.
 const HTML_PATTERN = /<\/[a-z][a-z\d]*>|<(br|hr|img|p)(\s[^<>]*)?\/?>/i
 const HIDDEN_ELEMENT_PATTERN = /<(head|script|style)\b.*?(<\/\1>|$)|<!--.*?(-->|$)/gis
