@@ -1,5 +1,5 @@
 import { sortBy } from '../../collections'
-import { DAY_MS, SECOND_MS } from '../../time/localTime'
+import { DAY_MS } from '../../time/localTime'
 import {
   convertToZone,
   type DateValue,
