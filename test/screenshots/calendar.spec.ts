@@ -11,7 +11,7 @@ import {
   tapChip,
   tapTab,
 } from '../e2e/support/actions'
-import { startNewEvent } from '../e2e/support/calendarActions'
+import { startNewEvent, toggleCheckbox } from '../e2e/support/calendarActions'
 import { test } from '../e2e/support/fixtures'
 import { buildBlocks, buildEvent, buildMeeting, getDateFromToday } from '../support/records'
 import { PACK_INPUT, pushRecords, type TestApi } from '../support/TestApi'
@@ -154,4 +154,20 @@ test('editor', async ({ page }) => {
   await pickDateTime(page, 'End time', '19:30')
   await tapButton(page, 'Review dates')
   await captureScreen(page, 'event-repeat-preview')
+  await tapButton(page, /^Save \d events$/)
+  await tapButton(page, 'Delete event')
+  await captureScreen(page, 'event-series-scope')
+})
+
+test('filtered and offline', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  await pushRecords(leader, [buildCreate('event', buildEvent({ dens: ['Bear'] }))])
+  await signInFromWelcome(page, await api.createParent(leader))
+  await tapTab(page, 'Calendar')
+  await tapTab(page, 'List')
+  await tapButton(page, /^Filter by den/)
+  await toggleCheckbox(page, 'Wolf')
+  await tapButton(page, 'Done')
+  await page.context().setOffline(true)
+  await captureScreen(page, 'calendar-filtered-offline')
 })

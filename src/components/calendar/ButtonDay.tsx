@@ -74,13 +74,13 @@ export default function ButtonDay(props: Props): React.ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  circle: { borderRadius: RADIUS.pill, minHeight: 32, minWidth: 32 },
+  circle: { borderRadius: RADIUS.pill, minHeight: 28, minWidth: 28 },
   day: {
     alignItems: 'center',
     alignSelf: 'stretch',
-    gap: 2,
+    gap: 1,
     minHeight: MIN_TOUCH_TARGET,
-    paddingTop: 3,
+    paddingTop: 6,
   },
   dot: { borderRadius: 3, borderWidth: 1, height: 6, width: 6 },
 })

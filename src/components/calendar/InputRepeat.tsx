@@ -29,7 +29,7 @@ export default function InputRepeat(props: Props): React.ReactElement {
   return (
     <>
       <FormField label={t('calendar.repeat.label')}>
-        <ChipRow wraps>
+        <ChipRow>
           {REPEAT_FREQUENCIES.map((frequency) => (
             <Chip
               isSelected={frequency === rule.frequency}
@@ -45,7 +45,7 @@ export default function InputRepeat(props: Props): React.ReactElement {
           label={t('calendar.repeat.ordinalsLabel', {
             weekday: formatDate(startDate, 'longWeekday'),
           })}>
-          <ChipRow wraps>
+          <ChipRow>
             {WEEK_ORDINALS.map((ordinal) => (
               <Chip
                 isSelected={rule.ordinals.includes(ordinal)}

@@ -2,14 +2,12 @@ import { useTranslation } from 'react-i18next'
 
 import { type CalendarEntry, isOnDate } from '../../domain/calendar/calendarEntries'
 import { formatDate } from '../../domain/time/formatting'
-import { getMonthStart, type LocalDate } from '../../domain/time/localTime'
+import { addMonths, getMonthStart, type LocalDate } from '../../domain/time/localTime'
 import { useToday } from '../hooks/useToday'
 import ButtonLink from '../kit/ButtonLink'
 import { buildMonthSections } from './buildMonthSections'
 import CardMonth from './CardMonth'
 import ListEntries, { type EntrySection } from './ListEntries'
-
-const MAX_LATER_ENTRIES = 8
 
 type Props = {
   emptyState: React.ReactElement
@@ -19,18 +17,17 @@ type Props = {
   selectedDate: LocalDate
 }
 
-/** The month view: the grid, the selected day's entries, and the next few after it. */
+/** The month view: the grid, the month from the selected day on, and the next month with entries. */
 export default function ListMonthAgenda(props: Props): React.ReactElement {
   const { emptyState, entries, header, onSelectDate, selectedDate } = props
   const { t } = useTranslation()
   const today = useToday()
+  const nextMonthStart = addMonths(getMonthStart(selectedDate), 1)
   const dayEntries = entries.filter((entry) => isOnDate(entry, selectedDate))
-  const laterEntries = entries
-    .filter(({ startDate }) => startDate > selectedDate)
-    .slice(0, MAX_LATER_ENTRIES)
-  const sameMonthEntries = laterEntries.filter(
-    ({ startDate }) => getMonthStart(startDate) === getMonthStart(selectedDate),
+  const sameMonthEntries = entries.filter(
+    ({ startDate }) => startDate > selectedDate && startDate < nextMonthStart,
   )
+  const laterMonthEntries = entries.filter(({ startDate }) => startDate >= nextMonthStart)
 
   const todaySections: EntrySection[] = [
     {
@@ -55,7 +52,7 @@ export default function ListMonthAgenda(props: Props): React.ReactElement {
   ]
   const sections = [
     ...(selectedDate === today ? todaySections : otherDaySections),
-    ...buildMonthSections(laterEntries.slice(sameMonthEntries.length), today),
+    ...buildMonthSections(laterMonthEntries, today).slice(0, 1),
   ]
 
   return (

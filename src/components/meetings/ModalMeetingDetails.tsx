@@ -37,7 +37,9 @@ export default function ModalMeetingDetails(props: Props): React.ReactElement {
     eventId.onChange(event?.id ?? null)
     if (event && isNew) {
       setValue('title', getValues('title') || event.title, { shouldValidate: true })
-      startTime.onChange(event.isAllDay ? startTime.value : event.startTime)
+      if (!event.isAllDay && event.startDate === date.value) {
+        startTime.onChange(event.startTime)
+      }
     }
   }
 

@@ -3,6 +3,7 @@ import { type LocalDate, shiftLocalDateTime } from '../time/localTime'
 import { convertToLocalTimes, type LocalEventTimes } from './eventTimes'
 
 const DEFAULT_CLOCK_TIMES = { startTime: '18:30', endTime: '19:30' }
+const DEFAULT_DURATION_MINUTES = 60
 
 /** The fields of an event that its editor changes. */
 export type EventDraft = Pick<
@@ -37,7 +38,7 @@ export function createMeetingEventDraft(
   dens: string[],
 ): EventDraft {
   const { date, startTime, title } = meeting
-  const end = shiftLocalDateTime({ date, time: startTime }, minutes)
+  const end = shiftLocalDateTime({ date, time: startTime }, minutes || DEFAULT_DURATION_MINUTES)
   return {
     ...createEventDraft(date),
     type: dens.length > 0 ? 'den_meeting' : 'pack_night',

@@ -45,7 +45,8 @@ export default function EventEditor(props: Props): React.ReactElement {
   })
   const isRepeating = useWatch({ control, name: 'repeat' }).frequency !== 'never'
   const disableDiscardGuard = useDiscardGuard(formState.isDirty)
-  const hasErrors = formState.isSubmitted && Object.keys(formState.errors).length > 0
+  // The footer repeats it, because its field may be scrolled out of view.
+  const [firstError] = Object.values(formState.errors)
 
   function saveEvent(draft: EventDraft, repeatDates: LocalDate[]): void {
     if (shownEvent) {
@@ -78,7 +79,7 @@ export default function EventEditor(props: Props): React.ReactElement {
     <ScreenLayout
       footer={
         <Column gap={8} grows>
-          {hasErrors && <BannerError message={t('calendar.editor.hasErrors')} />}
+          {formState.isSubmitted && <BannerError message={firstError?.message} />}
           <ButtonAction
             label={t(isRepeating ? 'calendar.repeat.review' : 'common.save')}
             onPress={submitForm}
