@@ -6,9 +6,12 @@ import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useTranslation } from 'react-i18next'
 
 import type { Event } from '../../generated/api'
-import { cancelEvent, restoreEvent } from '../../redux/calendar/calendarThunks'
+import {
+  cancelEvent,
+  deleteEventsWithUndo,
+  restoreEvent,
+} from '../../redux/calendar/calendarThunks'
 import { useAppDispatch } from '../../redux/hooks'
-import { deleteWithUndo } from '../../redux/planning/planningThunks'
 import { toastShown } from '../../redux/toast/toastSlice'
 import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
@@ -44,9 +47,8 @@ export default function SectionEventActions(props: Props): React.ReactElement {
   }
 
   function deleteEvents(followingEvents: Event[]): void {
-    const events = [event, ...followingEvents]
     navigation.goBack()
-    dispatch(deleteWithUndo('event', events, t('calendar.deleted', { count: events.length })))
+    dispatch(deleteEventsWithUndo([event, ...followingEvents]))
   }
 
   return (

@@ -2,8 +2,8 @@ import isEqual from 'fast-deep-equal'
 import { v4 as createUuid } from 'uuid'
 
 import type { Event } from '../../generated/api'
-import { buildCreate, buildUpdate, type Change } from '../records/changes'
-import { findRecords, getRecord, type Tables } from '../records/tables'
+import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/changes'
+import { findRecords, getRecord, listRecords, type Tables } from '../records/tables'
 import { addDays, countDaysBetween, type LocalDate } from '../time/localTime'
 import { convertToDraft, type EventDraft } from './eventDraft'
 import {
@@ -73,6 +73,16 @@ export function buildEventUpdates(tables: Tables, edit: EventEdit, timeZone: str
     ...followingEvents.map((event) => buildUpdate('event', event, { ...update.values })),
     ...(isMoved ? buildEventMoves(tables, edit, timeZone) : []),
   ]
+}
+
+/** Also excludes imported events from their source, so that the next import leaves them out. */
+export function buildEventDeletes(tables: Tables, events: readonly Event[]): Change[] {
+  const exclusions = listRecords(tables, 'calendarSource').flatMap((source) => {
+    const eventIds = events.filter(({ sourceId }) => sourceId === source.id).map(({ id }) => id)
+    const excludedEventIds = [...source.excludedEventIds, ...eventIds]
+    return eventIds.length > 0 ? [buildUpdate('calendarSource', source, { excludedEventIds })] : []
+  })
+  return [...events.map((event) => buildDelete(tables, 'event', event)), ...exclusions]
 }
 
 /** Following events shift by the same number of days, and take the clock times if those changed. */

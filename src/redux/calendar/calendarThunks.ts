@@ -1,6 +1,7 @@
 import { ensureCalendarLink, replaceCalendarLink } from '../../api/calendarLink'
 import type { EventDraft } from '../../domain/calendar/eventDraft'
 import {
+  buildEventDeletes,
   buildEventUpdates,
   buildSeries,
   createEventRecord,
@@ -9,8 +10,10 @@ import {
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import type { LocalDate } from '../../domain/time/localTime'
 import type { CalendarLink, Event } from '../../generated/api'
-import { selectTimeZone } from '../packs/packSelectors'
+import { i18n } from '../../global/translations/i18n'
+import { selectActivePackId, selectTimeZone } from '../packs/packSelectors'
 import { selectTables } from '../planning/planningSelectors'
+import { undoableEditMade } from '../planning/planningSlice'
 import { saveChanges } from '../planning/planningThunks'
 import type { AppThunk } from '../types'
 
@@ -34,6 +37,14 @@ export function updateEvent(edit: EventEdit, repeatDates: readonly LocalDate[]):
     const updates = buildEventUpdates(selectTables(getState()), edit, timeZone)
     const seriesChanges = buildSeries(edit.shownEvent, edit.draft, repeatDates, timeZone)
     dispatch(saveChanges([...updates, ...seriesChanges]))
+  }
+}
+
+export function deleteEventsWithUndo(events: readonly Event[]): AppThunk {
+  return (dispatch, getState) => {
+    const changes = buildEventDeletes(selectTables(getState()), events)
+    const message = i18n.t('calendar.deleted', { count: events.length })
+    dispatch(undoableEditMade({ packId: selectActivePackId(getState()), changes, message }))
   }
 }
 
