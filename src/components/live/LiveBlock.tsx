@@ -12,7 +12,8 @@ import { useAppDispatch } from '../../redux/hooks'
 import { updateRun } from '../../redux/live/liveThunks'
 import { useIsShortScreen } from '../hooks/useIsShortScreen'
 import AppText from '../kit/AppText'
-import ButtonAction from '../kit/ButtonAction'
+import ButtonLiveAwards from './ButtonLiveAwards'
+import ButtonLiveControl from './ButtonLiveControl'
 import ButtonLink from '../kit/ButtonLink'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
@@ -64,23 +65,18 @@ export default function LiveBlock(props: Props): React.ReactElement {
       <TimerRing block={block} run={run} />
       <TagProjection blocks={blocks} run={run} />
       <Row wraps>
-        <ButtonAction
-          grows
+        <ButtonLiveControl
           icon={isPaused ? Play : Pause}
-          isCompact
           label={t(isPaused ? 'live.resume' : 'live.pause')}
           onPress={togglePause}
-          variant="tonal"
         />
-        <ButtonAction
+        <ButtonLiveControl
           accessibilityLabel={t('live.addMinuteLabel')}
-          grows
           icon={Plus}
-          isCompact
           label={t('common.minutes', { count: 1 })}
           onPress={() => dispatch(updateRun((current, now) => extendBlock(current, block, now)))}
-          variant="tonal"
         />
+<ButtonLiveAwards meetingId={run.meetingId} onPress={() => onOpenPanel('awards')} />
       </Row>
       <BannerCatchUp blocks={blocks} run={run} />
       {block.notes !== '' && (

@@ -1,3 +1,4 @@
+import ListAwards from '../awards/ListAwards'
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -13,7 +14,7 @@ import Row from '../kit/Row'
 import ScreenScroll from '../layout/ScreenScroll'
 import TimerCompact from './TimerCompact'
 
-export type LivePanelName = 'script'
+export type LivePanelName = 'awards' | 'script'
 
 type Props = { block: Block; onClose: () => void; panel: LivePanelName; run: LiveRun }
 
@@ -31,6 +32,9 @@ export default function LivePanel(props: Props): React.ReactElement {
         </AppText>
         <ButtonIcon icon={X} label={t('live.backToTimer')} onPress={onClose} />
       </Row>
+      {panel === 'awards' && (
+        <ListAwards emptyState={<AppText color="textMuted">{t('awards.empty.title')}</AppText>} meetingId={run.meetingId} />
+      )}
       {panel === 'script' && (
         <ScreenScroll key={block.id}>
           <AppText color={block.notes ? 'text' : 'textMuted'} variant="script">

@@ -1,3 +1,7 @@
+import Share from 'lucide-react-native/icons/share'
+import { useTranslation } from 'react-i18next'
+import ButtonAction from '../kit/ButtonAction'
+import { useShareMeeting } from '../sharing/useShareMeeting'
 import { useNavigation } from '@react-navigation/native'
 
 import { calculateEndTime } from '../../domain/meetings/schedule'
@@ -16,9 +20,11 @@ type Props = { meeting: Meeting }
 
 export default function CardNextMeeting(props: Props): React.ReactElement {
   const { meeting } = props
+  const { t } = useTranslation()
   const navigation = useNavigation()
   const { formatTimeRange } = useClockFormat()
   const formatDay = useFormatDay()
+  const { previewAgenda } = useShareMeeting()
   const blocks = useMeetingBlocks(meeting.id)
   const { date, startTime } = meeting
   const detail = joinDetails(
@@ -32,6 +38,7 @@ export default function CardNextMeeting(props: Props): React.ReactElement {
       </TouchArea>
       <Row wraps>
         <ButtonStartLive isCompact meeting={meeting} />
+<ButtonAction grows icon={Share} isCompact label={t('sharing.agenda.title')} onPress={() => previewAgenda(meeting)} variant="tonal" />
       </Row>
     </Card>
   )

@@ -1,3 +1,8 @@
+import Share from 'lucide-react-native/icons/share'
+import CardCarryOver from '../../components/awards/CardCarryOver'
+import { useAwardProgress } from '../../components/awards/useAwardProgress'
+import { useShareMeeting } from '../../components/sharing/useShareMeeting'
+import { formatPace } from '../../components/sharing/summaryText'
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
@@ -13,7 +18,6 @@ import CardRateItems from '../../components/library/CardRateItems'
 import CardActualTimes from '../../components/live/CardActualTimes'
 import { useMeetingBlocks } from '../../components/meetings/useMeetingBlocks'
 import { summarizeMeeting } from '../../domain/live/summary'
-import { getPace } from '../../domain/live/timing'
 import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
@@ -30,6 +34,8 @@ export default function MeetingSummary(props: Props): React.ReactElement {
   const lastRun = useAppSelector((state) => state.live.run)
   const timeZone = useAppSelector(selectTimeZone)
   const blocks = useMeetingBlocks(meetingId)
+  const { givenCount, totalCount } = useAwardProgress(meetingId)
+  const { previewSummary } = useShareMeeting()
   if (!meeting) {
     return (
       <ScreenMissing message={t('meetings.missing.message')} title={t('meetings.missing.title')} />
@@ -37,9 +43,7 @@ export default function MeetingSummary(props: Props): React.ReactElement {
   }
   const summary = summarizeMeeting({ blocks, lastRun, meeting, timeZone })
   const headline = summary.isTimed
-    ? t(`live.summary.pace.${getPace(summary.minutesLate)}`, {
-        count: Math.abs(summary.minutesLate),
-      })
+    ? formatPace(summary)
     : t('live.summary.untimed')
   const stats = [
     {
@@ -51,9 +55,15 @@ export default function MeetingSummary(props: Props): React.ReactElement {
       value: t('common.countOf', { value: summary.runBlocks.length, total: blocks.length }),
     },
   ]
+  if (totalCount > 0) {
+    stats.push({
+      label: t('live.summary.awardsGiven'),
+      value: t('common.countOf', { value: givenCount, total: totalCount }),
+    })
+  }
   return (
     <ScreenLayout
-      footer={<ButtonAction grows label={t('common.done')} onPress={navigation.goBack} />}
+      footer={<><ButtonAction grows icon={Share} label={t('sharing.summary.title')} onPress={() => previewSummary(meeting)} variant="tonal" /><ButtonAction grows label={t('common.done')} onPress={navigation.goBack} /></>}
       hasHero
       leading="close"
       title={t('live.summary.title')}>
@@ -67,6 +77,7 @@ export default function MeetingSummary(props: Props): React.ReactElement {
           </AppText>
         </ScreenHero>
         {summary.isTimed && <CardActualTimes blocks={summary.blocks} />}
+        <CardCarryOver meeting={meeting} />
         <CardRateItems meetingId={meetingId} />
       </ScreenScroll>
     </ScreenLayout>

@@ -1,3 +1,10 @@
+import Share from 'lucide-react-native/icons/share'
+import MeetingAwards from '../../components/awards/MeetingAwards'
+import { useShareMeeting } from '../../components/sharing/useShareMeeting'
+import { joinDetails } from '../../domain/text'
+import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
+import Row from '../../components/kit/Row'
+import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
@@ -10,7 +17,6 @@ import ButtonIcon from '../../components/kit/ButtonIcon'
 import Chip from '../../components/kit/Chip'
 import ChipRow from '../../components/kit/ChipRow'
 import Column from '../../components/kit/Column'
-import { layoutStyles } from '../../components/kit/layoutStyles'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import ButtonStartLive from '../../components/live/ButtonStartLive'
@@ -22,7 +28,7 @@ import { useMeetingMenu } from '../../components/meetings/useMeetingMenu'
 import { useAppSelector } from '../../redux/hooks'
 import { selectRecord } from '../../redux/planning/planningSelectors'
 
-const TAB_CONTENT = { blocks: ListBlocks, notes: MeetingNotes }
+const TAB_CONTENT = { awards: MeetingAwards, blocks: ListBlocks, notes: MeetingNotes }
 type Tab = keyof typeof TAB_CONTENT
 
 type Props = StaticScreenProps<{ meetingId: string; initialTab?: Tab }>
@@ -32,7 +38,9 @@ export default function MeetingEditor(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const showMenu = useMeetingMenu()
+  const { showShareMenu } = useShareMeeting()
   const meeting = useAppSelector((state) => selectRecord(state, 'meeting', meetingId))
+  const awardCount = useAppSelector((state) => selectMeetingAwards(state, meetingId).length)
   const [tab, setTab] = useState(initialTab)
   if (!meeting) {
     return (
@@ -44,31 +52,34 @@ export default function MeetingEditor(props: Props): React.ReactElement {
   const renderHeader = (action: React.ReactNode): React.ReactElement => (
     <Column gap={8} style={styles.header}>
       <HeroMeeting meeting={meeting} />
-      <ChipRow>
+<Row gap={0}><View style={styles.tabs}><ChipRow>
         <Chip
           isSelected={tab === 'blocks'}
           label={t('meetings.editor.blocks')}
           onPress={() => setTab('blocks')}
         />
         <Chip
+          isSelected={tab === 'awards'}
+          label={joinDetails(t('awards.title'), awardCount > 0 && String(awardCount))}
+          onPress={() => setTab('awards')}
+        />
+        <Chip
           isSelected={tab === 'notes'}
           label={t('common.notes')}
           onPress={() => setTab('notes')}
         />
-        <View style={layoutStyles.grow} />
-        {action}
-      </ChipRow>
+</ChipRow></View>{action}</Row>
     </Column>
   )
 
   return (
     <ScreenLayout
       actions={
+<><ButtonIcon icon={Share} label={t('sharing.share')} onPress={() => showShareMenu(meeting)} />
         <ButtonIcon
           icon={Ellipsis}
           label={t('common.moreActions')}
-          onPress={() => showMenu(meeting)}
-        />
+          onPress={() => showMenu(meeting)} /></>
       }
       footer={
         <>
@@ -91,4 +102,7 @@ export default function MeetingEditor(props: Props): React.ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ header: { marginBottom: 4 } })
+const styles = StyleSheet.create({
+ header: { marginBottom: 4 },
+ // Offsets ChipRow's negative margin, so that the chips scroll beside the action.
+ tabs: { flex: 1, marginRight: SCREEN_GUTTER + 4 } })

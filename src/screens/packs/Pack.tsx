@@ -1,3 +1,5 @@
+import CardRows from '../../components/kit/CardRows'
+import RowRoster from '../../components/scouts/RowRoster'
 import { useNavigation } from '@react-navigation/native'
 import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
@@ -21,6 +23,7 @@ export default function Pack(): React.ReactElement {
     return (
       <ScreenLayout title={t('common.tabs.pack')}>
         <ScreenScroll>
+<CardRows><RowRoster /></CardRows>
           <StateMessage
             icon={Users}
             message={t('packs.empty.message')}
@@ -48,6 +51,7 @@ export default function Pack(): React.ReactElement {
             {pack.name}
           </AppText>
         </ScreenHero>
+<CardRows><RowRoster /></CardRows>
       </ScreenScroll>
     </ScreenLayout>
   )

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import type { Recipient } from '../../domain/awards/matchRecipients'
+import type { AwardRow } from '../../domain/awards/parseAwardCsv'
+import { type ImportedAward, listNewRecipients } from '../../domain/awards/planAwardImport'
+import type { Meeting } from '../../generated/api'
+import { importAwards } from '../../redux/awards/awardThunks'
+import { useAppDispatch } from '../../redux/hooks'
+import ButtonAction from '../kit/ButtonAction'
+import ScreenLayout from '../layout/ScreenLayout'
+import ListGrouped from '../scouts/ListGrouped'
+import HeroAwardImport from './HeroAwardImport'
+import RowImportedAward from './RowImportedAward'
+import RowRecipient from './RowRecipient'
+import { useAwardImport } from './useAwardImport'
+import { useChooseScout } from './useChooseScout'
+
+const GROUP_KEYS = ['ambiguous', 'otherMeeting', 'new', 'thisMeeting'] as const
+
+type Props = { incompleteRowNumbers: number[]; meeting: Meeting; rows: AwardRow[] }
+
+export default function AwardImportReview(props: Props): React.ReactElement {
+  const { incompleteRowNumbers, meeting, rows } = props
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const navigation = useNavigation()
+  const preview = useAwardImport(meeting, rows)
+  const chooseScout = useChooseScout(preview.ambiguousRecipients, preview.setMatch)
+  const unmatchedRecipients = preview.ambiguousRecipients.filter(({ match }) => !match)
+  const [nextUnmatched] = unmatchedRecipients
+  const checkedAwards = preview.awards.filter(preview.isChecked)
+  const duplicates = preview.awards.filter(({ existingMeetingId }) => existingMeetingId)
+  const itemsByGroup = {
+    ambiguous: preview.ambiguousRecipients,
+    new: preview.awards.filter(({ existingMeetingId }) => !existingMeetingId),
+    otherMeeting: duplicates.filter(({ existingMeetingId }) => existingMeetingId !== meeting.id),
+    thisMeeting: duplicates.filter(({ existingMeetingId }) => existingMeetingId === meeting.id),
+  }
+
+  function applyImport(): void {
+    // The screen loses focus on the first press, so a double tap imports once.
+    if (!navigation.isFocused()) {
+      return
+    }
+    if (checkedAwards.length === 0 || dispatch(importAwards(meeting.id, checkedAwards))) {
+      navigation.goBack()
+    }
+  }
+
+  function renderRow(item: ImportedAward | Recipient): React.ReactElement {
+    return 'candidates' in item ? (
+      <RowRecipient onPress={() => chooseScout(item)} recipient={item} />
+    ) : (
+      <RowImportedAward
+        isChecked={preview.isChecked(item)}
+        item={item}
+        meetingId={meeting.id}
+        onChange={(isChecked) => preview.setChecked(item, isChecked)}
+      />
+    )
+  }
+
+  return (
+    <ScreenLayout
+      footer={
+        nextUnmatched ? (
+          <ButtonAction
+            grows
+            label={t('awards.import.match', { count: unmatchedRecipients.length })}
+            onPress={() => chooseScout(nextUnmatched)}
+          />
+        ) : (
+          <ButtonAction
+            grows
+            label={t('awards.import.apply', { count: checkedAwards.length })}
+            onPress={applyImport}
+          />
+        )
+      }
+      hasHero
+      leading="close"
+      title={t('scouts.import.review')}>
+      <ListGrouped<ImportedAward | Recipient>
+        ListHeaderComponent={
+          <HeroAwardImport
+            awardCount={checkedAwards.length}
+            duplicateCount={duplicates.length}
+            incompleteRowNumbers={incompleteRowNumbers}
+            meetingTitle={meeting.title}
+            newScoutCount={listNewRecipients(checkedAwards).length}
+          />
+        }
+        groups={GROUP_KEYS.map((key) => ({
+          data: itemsByGroup[key],
+          key,
+          title: t(`awards.import.groups.${key}`),
+        }))}
+        renderRow={renderRow}
+      />
+    </ScreenLayout>
+  )
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native'
+import Award from 'lucide-react-native/icons/award'
+import FileUp from 'lucide-react-native/icons/file-up'
+import Plus from 'lucide-react-native/icons/plus'
+import { useCallback } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { parseAwardCsv } from '../../domain/awards/parseAwardCsv'
+import type { AwardItem } from '../../generated/api'
+import { usePickCsv } from '../csv/usePickCsv'
+import ButtonAction from '../kit/ButtonAction'
+import ButtonLink from '../kit/ButtonLink'
+import StateMessage from '../kit/StateMessage'
+import type { MeetingTabProps } from '../meetings/ListBlocks'
+import { useShowActions } from '../sheets/useShowActions'
+import { useShowSheet } from '../sheets/useShowSheet'
+import ListAwards from './ListAwards'
+import ModalAward from './ModalAward'
+
+/** The Awards tab of the meeting editor. */
+export default function MeetingAwards(props: MeetingTabProps): React.ReactElement {
+  const { meeting, renderHeader } = props
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const showActions = useShowActions()
+  const showSheet = useShowSheet()
+  const pickCsv = usePickCsv()
+  const editAward = useCallback(
+    (item: AwardItem) => showSheet((close) => <ModalAward item={item} onClose={close} />),
+    [showSheet],
+  )
+
+  async function importFile(): Promise<void> {
+    const file = await pickCsv((text) => {
+      const incompleteRowNumbers: number[] = []
+      const rows = parseAwardCsv(text, (rowNumber) => incompleteRowNumbers.push(rowNumber))
+      return { incompleteRowNumbers, rows }
+    })
+    if (file) {
+      navigation.navigate('AwardImport', { ...file, meetingId: meeting.id })
+    }
+  }
+
+  const importAction = { icon: FileUp, label: t('awards.import.action'), onPress: importFile }
+  const addAction = {
+    icon: Plus,
+    label: t('awards.add.title'),
+    onPress: () => navigation.navigate('AwardCreate', { meetingId: meeting.id }),
+  }
+
+  function showAddMenu(): void {
+    showActions(t('awards.addAwards'), [
+      { ...addAction, detail: t('awards.add.detail') },
+      { ...importAction, detail: t('awards.import.detail') },
+    ])
+  }
+
+  return (
+    <ListAwards
+      emptyState={
+        <StateMessage
+          icon={Award}
+          message={t('awards.empty.message')}
+          title={t('awards.empty.title')}
+          tone="purple">
+          <ButtonAction {...importAction} />
+          <ButtonAction {...addAction} variant="tonal" />
+        </StateMessage>
+      }
+      header={renderHeader(
+        <ButtonLink
+          accessibilityLabel={t('awards.addAwards')}
+          icon={Plus}
+          label={t('common.add')}
+          onPress={showAddMenu}
+        />,
+      )}
+      meetingId={meeting.id}
+      onEdit={editAward}
+    />
+  )
+}

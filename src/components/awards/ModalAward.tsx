@@ -1,0 +1,47 @@
+import Trash2 from 'lucide-react-native/icons/trash-2'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { buildUpdate } from '../../domain/records/changes'
+import { formatScoutName } from '../../domain/scouts/names'
+import type { AwardItem } from '../../generated/api'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { selectRecord } from '../../redux/planning/planningSelectors'
+import { deleteWithUndo, saveChanges } from '../../redux/planning/planningThunks'
+import ButtonAction from '../kit/ButtonAction'
+import ButtonLink from '../kit/ButtonLink'
+import ModalForm from '../sheets/ModalForm'
+import FieldAward from './FieldAward'
+
+type Props = { item: AwardItem; onClose: () => void }
+
+export default function ModalAward(props: Props): React.ReactElement {
+  const { item, onClose } = props
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const scout = useAppSelector((state) => selectRecord(state, 'scout', item.scoutId))
+  const { control, formState, handleSubmit } = useForm({ defaultValues: { award: item.award } })
+
+  const submitForm = handleSubmit(({ award }) => {
+    dispatch(saveChanges([buildUpdate('awardItem', item, { award: award.trim() })]))
+    onClose()
+  })
+
+  function deleteAward(): void {
+    dispatch(deleteWithUndo('awardItem', [item], t('awards.deleted')))
+    onClose()
+  }
+
+  return (
+    <ModalForm
+      action={
+        <ButtonLink color="danger" icon={Trash2} label={t('common.delete')} onPress={deleteAward} />
+      }
+      footer={<ButtonAction label={t('common.save')} onPress={submitForm} />}
+      isDirty={formState.isDirty}
+      onDismiss={onClose}
+      title={scout ? formatScoutName(scout) : t('awards.field.label')}>
+      <FieldAward control={control} dens={scout ? [scout.den] : []} />
+    </ModalForm>
+  )
+}

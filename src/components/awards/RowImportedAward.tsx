@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next'
+
+import type { ImportedAward } from '../../domain/awards/planAwardImport'
+import { formatScoutName } from '../../domain/scouts/names'
+import { joinDetails } from '../../domain/text'
+import { useAppSelector } from '../../redux/hooks'
+import { selectRecord } from '../../redux/planning/planningSelectors'
+import RowCheckbox from '../kit/RowCheckbox'
+import RowItem from '../kit/RowItem'
+import Tag from '../kit/Tag'
+
+type Props = {
+  isChecked: boolean
+  item: ImportedAward
+  meetingId: string
+  onChange: (isChecked: boolean) => void
+}
+
+export default function RowImportedAward(props: Props): React.ReactElement {
+  const { isChecked, item, meetingId, onChange } = props
+  const { draft, match } = item.recipient
+  const { t } = useTranslation()
+  const existingMeeting = useAppSelector((state) =>
+    selectRecord(state, 'meeting', item.existingMeetingId),
+  )
+  const scout = typeof match === 'object' ? match : draft
+  const title = joinDetails(formatScoutName(scout), scout.den)
+  if (item.existingMeetingId === meetingId) {
+    return <RowItem detail={item.award} title={title} titleColor="textMuted" />
+  }
+  return (
+    <RowCheckbox
+      detail={joinDetails(item.award, existingMeeting?.title)}
+      isChecked={isChecked}
+      onChange={onChange}
+      title={title}
+      trailing={match === 'new' && <Tag label={t('scouts.import.decisions.add')} tone="primary" />}
+    />
+  )
+}

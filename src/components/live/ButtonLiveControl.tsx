@@ -1,0 +1,42 @@
+import type { LucideIcon } from 'lucide-react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
+
+import { MIN_TOUCH_TARGET, RADIUS } from '../../global/theme/metrics'
+import { useAppTheme } from '../../global/theme/theme'
+import AppText from '../kit/AppText'
+import { layoutStyles } from '../kit/layoutStyles'
+import TouchArea from '../kit/TouchArea'
+
+const MIN_WIDE_SCREEN_WIDTH = 360
+
+type Props = { accessibilityLabel?: string; icon: LucideIcon; label: string; onPress: () => void }
+
+/** A tonal button that is narrow enough for three to share a row on a 320-point screen. */
+export default function ButtonLiveControl(props: Props): React.ReactElement {
+  const { accessibilityLabel, icon: Glyph, label, onPress } = props
+  const { colors } = useAppTheme()
+  const isNarrowScreen = useWindowDimensions().width < MIN_WIDE_SCREEN_WIDTH
+  return (
+    <TouchArea
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={[layoutStyles.center, styles.button, { backgroundColor: colors.primaryTint }]}>
+      <Glyph color={colors.primary} size={isNarrowScreen ? 16 : 20} />
+      <AppText color="primary" variant={isNarrowScreen ? 'control' : 'itemTitle'}>
+        {label}
+      </AppText>
+    </TouchArea>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    borderRadius: RADIUS.control,
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: 5,
+    minHeight: MIN_TOUCH_TARGET,
+    minWidth: 76,
+    paddingHorizontal: 4,
+  },
+})

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next'
+
+import type { Scout } from '../../generated/api'
+import { useAppDispatch } from '../../redux/hooks'
+import { updateScouts } from '../../redux/scouts/scoutThunks'
+import { toastShown } from '../../redux/toast/toastSlice'
+import ButtonAction from '../kit/ButtonAction'
+import { useShowSheet } from '../sheets/useShowSheet'
+import ModalMoveScouts from './ModalMoveScouts'
+import { useDeleteScouts } from './useDeleteScouts'
+
+type Props = { onComplete: () => void; scouts: readonly Scout[] }
+
+/** The footer buttons that act on the selected scouts. */
+export default function BarScoutActions(props: Props): React.ReactElement {
+  const { onComplete, scouts } = props
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const showSheet = useShowSheet()
+  const deleteScouts = useDeleteScouts()
+
+  async function moveSelection(): Promise<void> {
+    const den = await showSheet<string>((close) => (
+      <ModalMoveScouts onClose={close} scoutCount={scouts.length} />
+    ))
+    if (den) {
+      dispatch(updateScouts(scouts.map((scout) => ({ scout, values: { den } }))))
+      dispatch(toastShown(t('scouts.move.moved', { count: scouts.length, den })))
+      onComplete()
+    }
+  }
+
+  async function deleteSelection(): Promise<void> {
+    if (await deleteScouts(scouts)) {
+      onComplete()
+    }
+  }
+
+  return (
+    <>
+      <ButtonAction
+        isDisabled={scouts.length === 0}
+        label={t('common.delete')}
+        onPress={deleteSelection}
+        variant="neutral"
+      />
+      <ButtonAction
+        grows
+        isDisabled={scouts.length === 0}
+        label={t('scouts.move.title')}
+        onPress={moveSelection}
+      />
+    </>
+  )
+}

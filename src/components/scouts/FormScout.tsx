@@ -1,0 +1,78 @@
+import { useController, type UseFormReturn } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { getInitial, MAX_FIRST_NAME_LENGTH } from '../../domain/scouts/names'
+import type { ScoutDraft } from '../../domain/scouts/roster'
+import { TYPOGRAPHY } from '../../global/theme/typography'
+import FieldText from '../forms/FieldText'
+import InputText from '../forms/InputText'
+import { layoutStyles } from '../kit/layoutStyles'
+import Row from '../kit/Row'
+import InputDen from './InputDen'
+
+const LABEL_GAP = 4
+
+type Props = {
+  /** Shown at the end of the row of name fields. */
+  button?: React.ReactElement
+  form: UseFormReturn<ScoutDraft>
+  onSubmit: () => void
+}
+
+/** The return key moves from the first name to the initial, then submits with the keyboard open. */
+export default function FormScout(props: Props): React.ReactElement {
+  const { button, form, onSubmit } = props
+  const { control, setFocus } = form
+  const { t } = useTranslation()
+  const { fontScale } = useWindowDimensions()
+  const den = useController({ control, name: 'den' }).field
+  const initial = useController({
+    control,
+    name: 'lastInitial',
+    rules: { validate: (text) => getInitial(text) !== '' || t('scouts.form.initialRequired') },
+  })
+  const labelHeight = TYPOGRAPHY.label.lineHeight * fontScale + LABEL_GAP
+  return (
+    <>
+      <Row style={styles.nameRow}>
+        <View style={layoutStyles.grow}>
+          <FieldText
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+            control={control}
+            label={t('scouts.form.firstName')}
+            maxLength={MAX_FIRST_NAME_LENGTH}
+            name="firstName"
+            onSubmitEditing={() => setFocus('lastInitial')}
+            requiredMessage={t('scouts.form.firstNameRequired')}
+            returnKeyType="next"
+            submitBehavior="submit"
+          />
+        </View>
+        <View style={styles.initial}>
+          {/* No maxLength: input methods compose one letter from several keystrokes. */}
+          <InputText
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            error={initial.fieldState.error?.message}
+            label={t('scouts.form.initial')}
+            onChangeText={initial.field.onChange}
+            onSubmitEditing={() => onSubmit()}
+            ref={initial.field.ref}
+            returnKeyType="done"
+            selectTextOnFocus
+            submitBehavior="submit"
+            value={initial.field.value}
+          />
+        </View>
+        {button && <View style={{ marginTop: labelHeight }}>{button}</View>}
+      </Row>
+      <InputDen onChange={den.onChange} value={den.value} />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ initial: { width: 64 }, nameRow: { alignItems: 'flex-start' } })

@@ -1,0 +1,37 @@
+import { SectionList, type SectionListProps } from 'react-native'
+
+import CardSegment from '../kit/CardSegment'
+import { layoutStyles } from '../kit/layoutStyles'
+import SectionTitle from '../kit/SectionTitle'
+
+type GroupHeading = { action?: React.ReactNode; key: string; title: string }
+export type ListGroup<Item> = GroupHeading & { data: readonly Item[] }
+
+type Props<Item> = Pick<
+  SectionListProps<Item, GroupHeading>,
+  'keyExtractor' | 'ListEmptyComponent' | 'ListHeaderComponent'
+> & { groups: ListGroup<Item>[]; renderRow: (item: Item) => React.ReactElement }
+
+/** A virtualized list with a heading and a card for each group that has rows. */
+export default function ListGrouped<Item>(props: Props<Item>): React.ReactElement {
+  const { groups, renderRow, ...listProps } = props
+  return (
+    <SectionList<Item, GroupHeading>
+      {...listProps}
+      contentContainerStyle={layoutStyles.screenContent}
+      initialNumToRender={16}
+      keyboardShouldPersistTaps="handled"
+      renderItem={({ index, item, section }) => (
+        <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
+          {renderRow(item)}
+        </CardSegment>
+      )}
+      renderSectionHeader={({ section }) => (
+        <SectionTitle action={section.action} title={section.title} variant="overline" />
+      )}
+      sections={groups.filter(({ data }) => data.length > 0)}
+      stickySectionHeadersEnabled={false}
+      windowSize={7}
+    />
+  )
+}

@@ -1,0 +1,69 @@
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { formatScoutName } from '../../domain/scouts/names'
+import { type DenGroup, groupScoutsByDen } from '../../domain/scouts/roster'
+import { joinDetails } from '../../domain/text'
+import type { Scout } from '../../generated/api'
+import ButtonLink from '../kit/ButtonLink'
+import RowCheckbox from '../kit/RowCheckbox'
+import { formatDen } from './formatDen'
+import ListGrouped from './ListGrouped'
+import RowScout from './RowScout'
+import type { ScoutSelection } from './useScoutSelection'
+
+type Props = {
+  emptyState: React.ReactElement
+  header?: React.ReactElement
+  /** Adds a Select link to each den while there is no `selection`. */
+  onStartSelection?: () => void
+  scouts: readonly Scout[]
+  /** Turns the rows into checkboxes. Without it, a row opens its scout for editing. */
+  selection?: ScoutSelection
+}
+
+export default function ListScouts(props: Props): React.ReactElement {
+  const { emptyState, header, onStartSelection, scouts, selection } = props
+  const { t } = useTranslation()
+  const denGroups = useMemo(() => groupScoutsByDen(scouts), [scouts])
+
+  function renderDenAction(group: DenGroup): React.ReactNode {
+    if (!selection) {
+      return onStartSelection && <ButtonLink label={t('scouts.select')} onPress={onStartSelection} />
+    }
+    const isDenSelected = group.scouts.every(({ id }) => selection.selectedIds.has(id))
+    const label = t(isDenSelected ? 'common.clear' : 'scouts.selectAll')
+    return (
+      <ButtonLink
+        accessibilityLabel={`${label}, ${formatDen(group.den)}`}
+        label={label}
+        onPress={() => selection.setSelected(group.scouts, !isDenSelected)}
+      />
+    )
+  }
+
+  return (
+    <ListGrouped
+      ListEmptyComponent={emptyState}
+      ListHeaderComponent={header}
+      groups={denGroups.map((group) => ({
+        action: renderDenAction(group),
+        data: group.scouts,
+        key: `den ${group.den}`,
+        title: joinDetails(formatDen(group.den), String(group.scouts.length)),
+      }))}
+      keyExtractor={({ id }) => id}
+      renderRow={(scout) =>
+        selection ? (
+          <RowCheckbox
+            isChecked={selection.selectedIds.has(scout.id)}
+            onChange={(isChecked) => selection.setSelected([scout], isChecked)}
+            title={formatScoutName(scout)}
+          />
+        ) : (
+          <RowScout scout={scout} />
+        )
+      }
+    />
+  )
+}

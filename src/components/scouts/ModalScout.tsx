@@ -1,0 +1,47 @@
+import Trash2 from 'lucide-react-native/icons/trash-2'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import type { ScoutDraft } from '../../domain/scouts/roster'
+import type { Scout } from '../../generated/api'
+import { useAppDispatch } from '../../redux/hooks'
+import { updateScouts } from '../../redux/scouts/scoutThunks'
+import ButtonAction from '../kit/ButtonAction'
+import ButtonLink from '../kit/ButtonLink'
+import ModalForm from '../sheets/ModalForm'
+import FormScout from './FormScout'
+import { useDeleteScouts } from './useDeleteScouts'
+
+type Props = { onClose: () => void; scout: Scout }
+
+export default function ModalScout(props: Props): React.ReactElement {
+  const { onClose, scout } = props
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const deleteScouts = useDeleteScouts()
+  const form = useForm<ScoutDraft>({ defaultValues: scout })
+
+  const submitForm = form.handleSubmit((values) => {
+    dispatch(updateScouts([{ scout, values }]))
+    onClose()
+  })
+
+  async function deleteScout(): Promise<void> {
+    if (await deleteScouts([scout])) {
+      onClose()
+    }
+  }
+
+  return (
+    <ModalForm
+      action={
+        <ButtonLink color="danger" icon={Trash2} label={t('common.delete')} onPress={deleteScout} />
+      }
+      footer={<ButtonAction label={t('common.save')} onPress={submitForm} />}
+      isDirty={form.formState.isDirty}
+      onDismiss={onClose}
+      title={t('scouts.edit')}>
+      <FormScout form={form} onSubmit={submitForm} />
+    </ModalForm>
+  )
+}

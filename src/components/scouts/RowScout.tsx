@@ -1,0 +1,34 @@
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { formatScoutName } from '../../domain/scouts/names'
+import type { Scout } from '../../generated/api'
+import { useAppSelector } from '../../redux/hooks'
+import { selectHasUnsentChanges } from '../../redux/planning/planningSelectors'
+import { selectIsOffline } from '../../redux/status/statusSlice'
+import RowItem from '../kit/RowItem'
+import TileInitials, { getNameTone } from '../kit/TileInitials'
+import { useShowSheet } from '../sheets/useShowSheet'
+import ModalScout from './ModalScout'
+
+type Props = { scout: Scout }
+
+export default memo(function RowScout(props: Props): React.ReactElement {
+  const { scout } = props
+  const { t } = useTranslation()
+  const showSheet = useShowSheet()
+  const isUnsent = useAppSelector(
+    (state) => selectIsOffline(state) && selectHasUnsentChanges(state, [scout.id]),
+  )
+  const [firstWord] = scout.firstName.split(' ')
+  return (
+    <RowItem
+      detail={isUnsent ? t('sync.unsent') : undefined}
+      leading={
+        <TileInitials name={`${firstWord} ${scout.lastInitial}`} tone={getNameTone(scout.den)} />
+      }
+      onPress={() => showSheet((close) => <ModalScout onClose={close} scout={scout} />)}
+      title={formatScoutName(scout)}
+    />
+  )
+})

@@ -1,0 +1,63 @@
+import { getPresenterKey } from '../../domain/meetings/blocks'
+import { scheduleBlocks } from '../../domain/meetings/schedule'
+import { joinDetails } from '../../domain/text'
+import { addMinutes } from '../../domain/time/localTime'
+import { i18n } from '../../global/translations/i18n'
+import {
+  type FamilySource,
+  formatAwards,
+  formatHeading,
+  formatMeetingNotes,
+  joinLines,
+  joinParagraphs,
+  type LeaderSource,
+} from './messageParts'
+
+export function formatFamilyAgenda(source: FamilySource): string {
+  const { blocks, clock, meeting } = source
+  const lines = scheduleBlocks(meeting.startTime, blocks).map(
+    ({ startTime, title }) => `${clock.formatShortTime(startTime)} ${title}`,
+  )
+  return joinParagraphs(formatHeading(source), joinLines(...lines))
+}
+
+export function formatLeaderAgenda(source: LeaderSource): string {
+  const { awards, blocks, clock, meeting, scouts } = source
+  const paragraphs = scheduleBlocks(meeting.startTime, blocks).map((block) =>
+    joinLines(
+      joinDetails(
+        `${clock.formatShortTime(block.startTime)} ${block.title}`,
+        i18n.t('common.minutes', { count: block.minutes }),
+        block.presenter.trim(),
+      ),
+      block.notes.trim(),
+    ),
+  )
+  return joinParagraphs(
+    formatHeading(source),
+    ...paragraphs,
+    formatAwards(i18n.t('sharing.text.awards', { total: awards.length }), awards, scouts),
+    formatMeetingNotes(meeting),
+  )
+}
+
+/** Lists only the blocks of `presenter`, with their times and notes. */
+export function formatPresenterSheet(source: LeaderSource, presenter: string): string {
+  const { blocks, clock, meeting } = source
+  const paragraphs = scheduleBlocks(meeting.startTime, blocks)
+    .filter((block) => getPresenterKey(block.presenter) === getPresenterKey(presenter))
+    .map(({ minutes, notes, startTime, title }) =>
+      joinLines(
+        joinDetails(
+          `${clock.formatTimeRange(startTime, addMinutes(startTime, minutes))} ${title}`,
+          i18n.t('common.minutes', { count: minutes }),
+        ),
+        notes.trim(),
+      ),
+    )
+  return joinParagraphs(
+    formatHeading(source),
+    i18n.t('sharing.text.presenterIntro', { count: paragraphs.length, presenter }),
+    ...paragraphs,
+  )
+}

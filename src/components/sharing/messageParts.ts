@@ -1,0 +1,59 @@
+import { groupAwards } from '../../domain/awards/awardList'
+import { calculateEndTime } from '../../domain/meetings/schedule'
+import { formatScoutName } from '../../domain/scouts/names'
+import { joinDetails } from '../../domain/text'
+import { type ClockFormat, formatDate } from '../../domain/time/formatting'
+import type { AwardItem, Block, Meeting, Scout } from '../../generated/api'
+import { i18n } from '../../global/translations/i18n'
+import { formatDen } from '../scouts/formatDen'
+
+/** The published fields. A families version takes this type, so it cannot read any other field. */
+export type FamilySource = {
+  blocks: readonly Pick<Block, 'minutes' | 'title'>[]
+  clock: ClockFormat
+  meeting: Pick<Meeting, 'date' | 'startTime' | 'title'>
+}
+
+export type LeaderSource = {
+  awards: readonly AwardItem[]
+  blocks: Block[]
+  clock: ClockFormat
+  meeting: Meeting
+  scouts: readonly Scout[]
+}
+
+export function joinLines(...lines: (string | false)[]): string {
+  return lines.filter(Boolean).join('\n')
+}
+
+export function joinParagraphs(...paragraphs: (string | false)[]): string {
+  return paragraphs.filter(Boolean).join('\n\n')
+}
+
+/** The title, then the date and the planned times. */
+export function formatHeading({ blocks, clock, meeting }: FamilySource): string {
+  const { date, startTime, title } = meeting
+  const times = clock.formatTimeRange(startTime, calculateEndTime(startTime, blocks))
+  return joinLines(title, joinDetails(formatDate(date, 'long'), times))
+}
+
+/** Returns '' if the meeting has no notes. */
+export function formatMeetingNotes({ notes }: Meeting): string {
+  return notes.trim() && joinLines(i18n.t('sharing.text.notes'), notes.trim())
+}
+
+/** One line per scout under `heading`. Returns '' if `awards` is empty. */
+export function formatAwards(
+  heading: string,
+  awards: readonly AwardItem[],
+  scouts: readonly Scout[],
+): string {
+  const lines = groupAwards(awards, scouts).flatMap(({ den, recipients }) =>
+    recipients.map((recipient) => {
+      // Semicolons, because some adventure names contain commas.
+      const awardNames = recipient.awards.map(({ award }) => award).join('; ')
+      return `• ${formatScoutName(recipient.scout)} (${formatDen(den)}): ${awardNames}`
+    }),
+  )
+  return lines.length > 0 ? joinLines(heading, ...lines) : ''
+}

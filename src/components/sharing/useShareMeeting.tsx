@@ -1,0 +1,105 @@
+import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt'
+import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import Mic from 'lucide-react-native/icons/mic'
+import { useTranslation } from 'react-i18next'
+
+import { summarizeMeeting } from '../../domain/live/summary'
+import { listPresenters } from '../../domain/meetings/blocks'
+import type { Meeting } from '../../generated/api'
+import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
+import { useAppStore } from '../../redux/hooks'
+import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
+import { selectTimeZone } from '../../redux/packs/packSelectors'
+import { selectScouts } from '../../redux/scouts/scoutSelectors'
+import { useClockFormat } from '../hooks/useClockFormat'
+import { useShowActions } from '../sheets/useShowActions'
+import { useShowSheet } from '../sheets/useShowSheet'
+import { formatFamilyAgenda, formatLeaderAgenda, formatPresenterSheet } from './agendaText'
+import type { LeaderSource } from './messageParts'
+import ModalSharePreview, { type ShareVersion } from './ModalSharePreview'
+import { formatFamilySummary, formatLeaderSummary } from './summaryText'
+
+type MeetingSharing = Record<
+  'previewAgenda' | 'previewSummary' | 'showShareMenu',
+  (meeting: Meeting) => void
+>
+
+export function useShareMeeting(): MeetingSharing {
+  const { t } = useTranslation()
+  const store = useAppStore()
+  const clock = useClockFormat()
+  const showActions = useShowActions()
+  const showSheet = useShowSheet()
+
+  function readSource(meeting: Meeting): LeaderSource {
+    const state = store.getState()
+    const awards = selectMeetingAwards(state, meeting.id)
+    const blocks = selectMeetingBlocks(state, meeting.id)
+    return { awards, blocks, clock, meeting, scouts: selectScouts(state) }
+  }
+
+  function createVersion(audience: 'families' | 'leaders', text: string): ShareVersion {
+    const description = t(`sharing.${audience}.description`)
+    return { description, label: t(`sharing.${audience}.label`), text }
+  }
+
+  function showPreview(title: string, versions: ShareVersion[]): void {
+    showSheet((close) => <ModalSharePreview onClose={close} title={title} versions={versions} />)
+  }
+
+  function previewAgenda(meeting: Meeting): void {
+    const source = readSource(meeting)
+    showPreview(t('sharing.agenda.title'), [
+      createVersion('families', formatFamilyAgenda(source)),
+      createVersion('leaders', formatLeaderAgenda(source)),
+    ])
+  }
+
+  function previewSummary(meeting: Meeting): void {
+    const source = readSource(meeting)
+    const state = store.getState()
+    const timeZone = selectTimeZone(state)
+    const summary = summarizeMeeting({ ...source, lastRun: state.live.run, timeZone })
+    showPreview(t('sharing.summary.title'), [
+      createVersion('families', formatFamilySummary({ ...source, blocks: summary.runBlocks })),
+      createVersion('leaders', formatLeaderSummary(source, summary)),
+    ])
+  }
+
+  function previewPresenterSheets(meeting: Meeting): void {
+    const source = readSource(meeting)
+    const versions = listPresenters(source.blocks).map((presenter) => ({
+      description: t('sharing.presenter.description'),
+      label: presenter,
+      text: formatPresenterSheet(source, presenter),
+    }))
+    showPreview(t('sharing.presenter.title'), versions)
+  }
+
+  function showShareMenu(meeting: Meeting): void {
+    const hasPresenters = listPresenters(readSource(meeting).blocks).length > 0
+    showActions(t('sharing.share'), [
+      {
+        detail: t('sharing.agenda.detail'),
+        icon: ClipboardList,
+        label: t('sharing.agenda.title'),
+        onPress: () => previewAgenda(meeting),
+      },
+      {
+        detail: t(hasPresenters ? 'sharing.presenter.detail' : 'sharing.presenter.none'),
+        icon: Mic,
+        isDisabled: !hasPresenters,
+        label: t('sharing.presenter.title'),
+        onPress: () => previewPresenterSheets(meeting),
+      },
+      {
+        detail: t('sharing.summary.detail'),
+        icon: ChartNoAxesGantt,
+        label: t('sharing.summary.title'),
+        onPress: () => previewSummary(meeting),
+      },
+    ])
+  }
+
+  return { previewAgenda, previewSummary, showShareMenu }
+}

@@ -1,0 +1,44 @@
+import catalog from '../../../content/awards.json'
+import { RANK_DENS } from '../dens'
+import { findRank } from '../scouts/denNames'
+import { collapseWhitespace } from '../scouts/names'
+import { matchesQuery, normalizeText } from '../text'
+
+const AWARDS_BY_RANK: Record<string, string[]> = catalog.byRank
+const TYPE_SUFFIX = /( (adventure|badge|belt|emblem|loop|pin|rank))+$/
+
+let catalogNamesByKey: Map<string, string> | undefined
+
+/** Returns the catalog's spelling, such as "Bobcat" for "Bobcat (Wolf) Adventure", or else `name`. */
+export function normalizeAwardName(name: string): string {
+  catalogNamesByKey ??= new Map(
+    listCatalogNames(RANK_DENS).map((entry) => [getCatalogKey(entry), entry]),
+  )
+  const text = collapseWhitespace(name)
+  return catalogNamesByKey.get(getCatalogKey(text)) ?? text
+}
+
+/** Returns the key under which two awards of one scout are duplicates. */
+export function getAwardKey({ award, scoutId }: { award: string; scoutId: string }): string {
+  return `${scoutId} ${normalizeText(normalizeAwardName(award))}`
+}
+
+/** Returns the catalog names for the ranks of `dens`, or for all ranks if they name none. */
+export function suggestAwards(dens: readonly string[], query: string): string[] {
+  const ranks = dens.flatMap((den) => findRank(den) ?? [])
+  return listCatalogNames(ranks.length > 0 ? ranks : RANK_DENS).filter((name) =>
+    matchesQuery(name, query.replaceAll('’', "'")),
+  )
+}
+
+function listCatalogNames(ranks: readonly string[]): string[] {
+  return [...new Set([...ranks.flatMap((rank) => AWARDS_BY_RANK[rank] ?? []), ...catalog.anyRank])]
+}
+
+function getCatalogKey(name: string): string {
+  return name
+    .toLowerCase()
+    .replace(/ ?\(([^()]*)\)/, (parenthetical, text) => (findRank(text) ? '' : parenthetical))
+    .replace(TYPE_SUFFIX, '')
+    .replace(/['’]s\b|[\s!,'’-]/g, '')
+}

@@ -1,0 +1,69 @@
+import { createScoutDraft } from '../csv/createScoutDraft'
+import { checkCellLength, CsvError } from '../csv/CsvError'
+import { readScoutName } from '../csv/readScoutName'
+import { readScoutTable, type TableRow } from '../csv/readScoutTable'
+import { MAX_AWARDS_PER_MEETING, MAX_TITLE_LENGTH } from '../limits'
+import { findRank } from '../scouts/denNames'
+import { type FullName, isInitial } from '../scouts/names'
+import type { ScoutDraft } from '../scouts/roster'
+import { normalizeText } from '../text'
+
+const TRUE_VALUE = /^(1|true|x|y|yes)$/i
+
+export type AwardRow = ScoutDraft & {
+  award: string
+  /** Equal for the rows of one scout. It separates two "Liam T" without keeping a last name. */
+  recipientIndex: number
+}
+
+/**
+ * Returns the awards to give in file order, with dens and awards as the file spells them.
+ * `onIncompleteRow` is called for each row that lacks a name or an award. Throws CsvError.
+ */
+export function parseAwardCsv(
+  text: string,
+  onIncompleteRow?: (rowNumber: number) => void,
+): AwardRow[] {
+  const { columns, rows } = readScoutTable(text)
+  if (!('award' in columns)) {
+    throw new CsvError('noAwardColumn')
+  }
+  const recipientIndexes = new Map<string, number>()
+  const awardRows: AwardRow[] = []
+  for (const row of 'advancementType' in columns ? rows.filter(isPendingAdvancement) : rows) {
+    const name = readScoutName(row)
+    const award = checkCellLength(row.getCell('award'), MAX_TITLE_LENGTH, row.rowNumber)
+    if (name.firstName === '' || award === '') {
+      onIncompleteRow?.(row.rowNumber)
+      continue
+    }
+    if (awardRows.length === MAX_AWARDS_PER_MEETING) {
+      throw new CsvError('tooManyAwards', { limit: MAX_AWARDS_PER_MEETING })
+    }
+    const recipientKey = getRecipientKey(row, name)
+    const recipientIndex = recipientIndexes.get(recipientKey) ?? recipientIndexes.size
+    recipientIndexes.set(recipientKey, recipientIndex)
+    const draft = createScoutDraft(name, row.getCell('den'), row.rowNumber)
+    awardRows.push({ ...draft, award, recipientIndex })
+  }
+  if (awardRows.length === 0) {
+    throw new CsvError('noAwards')
+  }
+  return awardRows
+}
+
+/** An advancement export is a full history, with single requirements and awards already given. */
+function isPendingAdvancement(row: TableRow): boolean {
+  return (
+    !/requirement/i.test(row.getCell('advancementType')) &&
+    TRUE_VALUE.test(row.getCell('approved')) &&
+    !TRUE_VALUE.test(row.getCell('awarded'))
+  )
+}
+
+/** Without a full last name, only the den distinguishes two scouts with the same first name. */
+function getRecipientKey(row: TableRow, { firstName, lastName }: FullName): string {
+  const den = lastName === '' || isInitial(lastName) ? row.getCell('den') : ''
+  const parts = [row.getCell('memberId'), firstName, lastName.replace('.', ''), findRank(den) ?? den]
+  return normalizeText(parts.join('|'))
+}

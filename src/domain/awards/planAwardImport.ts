@@ -1,0 +1,44 @@
+import type { AwardItem } from '../../generated/api'
+import { groupBy, sortBy } from '../collections'
+import { getAwardKey } from './awardNames'
+import type { Recipient } from './matchRecipients'
+
+export type ImportedAward = {
+  award: string
+  /** The meeting that already lists this award for this scout. */
+  existingMeetingId: string | undefined
+  key: string
+  recipient: Recipient
+}
+
+/**
+ * Lists each award of the matched `recipients` once, in file order. Where several meetings already
+ * list an award, `existingMeetingId` prefers `meetingId`.
+ */
+export function planAwardImport(
+  recipients: readonly Recipient[],
+  existingAwards: readonly AwardItem[],
+  meetingId: string,
+): ImportedAward[] {
+  const existingByKey = groupBy(existingAwards, getAwardKey)
+  const importedByKey = new Map<string, ImportedAward>()
+  for (const recipient of sortBy(recipients, ({ index }) => index)) {
+    const { awards, index, match } = recipient
+    if (match === undefined || match === 'omitted') {
+      continue
+    }
+    for (const award of awards) {
+      const key = getAwardKey({ award, scoutId: match === 'new' ? `new-${index}` : match.id })
+      const meetingIds = existingByKey.get(key)?.map((existing) => existing.meetingId) ?? []
+      const existingMeetingId = meetingIds.includes(meetingId) ? meetingId : meetingIds[0]
+      importedByKey.set(key, { award, existingMeetingId, key, recipient })
+    }
+  }
+  return [...importedByKey.values()]
+}
+
+/** Returns the distinct recipients of `awards` that need a new roster entry. */
+export function listNewRecipients(awards: readonly ImportedAward[]): Recipient[] {
+  const recipients = new Set(awards.map(({ recipient }) => recipient))
+  return [...recipients].filter(({ match }) => match === 'new')
+}

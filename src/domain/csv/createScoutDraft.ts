@@ -1,0 +1,13 @@
+import { MAX_DEN_LENGTH } from '../limits'
+import { type FullName, getInitial, MAX_FIRST_NAME_LENGTH } from '../scouts/names'
+import type { ScoutDraft } from '../scouts/roster'
+import { checkCellLength } from './CsvError'
+
+/** Reduces an imported name to what the roster may store. */
+export function createScoutDraft(name: FullName, den: string, rowNumber: number): ScoutDraft {
+  return {
+    firstName: checkCellLength(name.firstName, MAX_FIRST_NAME_LENGTH, rowNumber),
+    lastInitial: getInitial(name.lastName),
+    den: checkCellLength(den, MAX_DEN_LENGTH, rowNumber),
+  }
+}

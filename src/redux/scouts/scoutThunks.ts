@@ -1,0 +1,48 @@
+import { v4 as createUuid } from 'uuid'
+
+import { MAX_SCOUTS_PER_PACK } from '../../domain/limits'
+import { buildCreate, buildUpdate } from '../../domain/records/changes'
+import { normalizeScout, type ScoutDraft } from '../../domain/scouts/roster'
+import type { Scout } from '../../generated/api'
+import { i18n } from '../../global/translations/i18n'
+import { selectDenChoices } from '../planning/planningSelectors'
+import { saveChanges } from '../planning/planningThunks'
+import { toastShown } from '../toast/toastSlice'
+import type { AppThunk } from '../types'
+import { selectScouts } from './scoutSelectors'
+
+export type ScoutUpdate = { scout: Scout; values: Partial<ScoutDraft> }
+
+/** Returns false, and tells the user, if `addedCount` more scouts would exceed the limit. */
+export function checkScoutLimit(addedCount: number): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const total = selectScouts(getState()).length + addedCount
+    if (total > MAX_SCOUTS_PER_PACK) {
+      dispatch(toastShown(i18n.t('scouts.limit', { limit: MAX_SCOUTS_PER_PACK, total })))
+    }
+    return total <= MAX_SCOUTS_PER_PACK
+  }
+}
+
+/** Returns false, and adds nobody, if the roster would exceed its limit. */
+export function addScouts(drafts: readonly ScoutDraft[]): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    if (!dispatch(checkScoutLimit(drafts.length))) {
+      return false
+    }
+    const dens = selectDenChoices(getState())
+    const scouts = drafts.map((draft) => ({ ...normalizeScout(draft, dens), id: createUuid() }))
+    dispatch(saveChanges(scouts.map((scout) => buildCreate('scout', scout))))
+    return true
+  }
+}
+
+export function updateScouts(updates: readonly ScoutUpdate[]): AppThunk {
+  return (dispatch, getState) => {
+    const dens = selectDenChoices(getState())
+    const changes = updates.map(({ scout, values }) =>
+      buildUpdate('scout', scout, normalizeScout({ ...scout, ...values }, dens)),
+    )
+    dispatch(saveChanges(changes))
+  }
+}

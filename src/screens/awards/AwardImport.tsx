@@ -1,0 +1,25 @@
+import type { StaticScreenProps } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import AwardImportReview from '../../components/awards/AwardImportReview'
+import ScreenMissing from '../../components/layout/ScreenMissing'
+import type { AwardRow } from '../../domain/awards/parseAwardCsv'
+import { useAppSelector } from '../../redux/hooks'
+import { selectRecord } from '../../redux/planning/planningSelectors'
+
+type Props = StaticScreenProps<{
+  incompleteRowNumbers: number[]
+  meetingId: string
+  rows: AwardRow[]
+}>
+
+export default function AwardImport(props: Props): React.ReactElement {
+  const { meetingId, ...file } = props.route.params
+  const { t } = useTranslation()
+  const meeting = useAppSelector((state) => selectRecord(state, 'meeting', meetingId))
+  return meeting ? (
+    <AwardImportReview {...file} meeting={meeting} />
+  ) : (
+    <ScreenMissing message={t('meetings.missing.message')} title={t('meetings.missing.title')} />
+  )
+}

@@ -1,0 +1,111 @@
+import FileUp from 'lucide-react-native/icons/file-up'
+import PawPrint from 'lucide-react-native/icons/paw-print'
+import Search from 'lucide-react-native/icons/search'
+import X from 'lucide-react-native/icons/x'
+import { useMemo, useState } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import InputSearch from '../../components/forms/InputSearch'
+import ButtonAction from '../../components/kit/ButtonAction'
+import ButtonIcon from '../../components/kit/ButtonIcon'
+import StateLoading from '../../components/kit/StateLoading'
+import StateMessage from '../../components/kit/StateMessage'
+import StateNoResults from '../../components/kit/StateNoResults'
+import ScreenLayout from '../../components/layout/ScreenLayout'
+import ScreenScroll from '../../components/layout/ScreenScroll'
+import BarScoutActions from '../../components/scouts/BarScoutActions'
+import CardAddScout from '../../components/scouts/CardAddScout'
+import ListScouts from '../../components/scouts/ListScouts'
+import { useImportRoster } from '../../components/scouts/useImportRoster'
+import { useRosterExitPrompt } from '../../components/scouts/useRosterExitPrompt'
+import { useScoutSelection } from '../../components/scouts/useScoutSelection'
+import { type ScoutDraft, searchScouts } from '../../domain/scouts/roster'
+import { useAppSelector } from '../../redux/hooks'
+import { selectIsFirstPullPending } from '../../redux/planning/planningSelectors'
+import { selectScouts } from '../../redux/scouts/scoutSelectors'
+
+export default function Scouts(): React.ReactElement {
+  const { t } = useTranslation()
+  const scouts = useAppSelector(selectScouts)
+  const isLoading = useAppSelector(selectIsFirstPullPending)
+  const form = useForm<ScoutDraft>({ defaultValues: { firstName: '', lastInitial: '', den: '' } })
+  const selection = useScoutSelection()
+  const [isSelecting, setIsSelecting] = useState(false)
+  // Null while the search field is closed.
+  const [query, setQuery] = useState<string | null>(null)
+  const [addedCount, setAddedCount] = useState(0)
+  const importRoster = useImportRoster(countAdditions)
+  const visibleScouts = useMemo(() => (query ? searchScouts(scouts, query) : scouts), [query, scouts])
+  useRosterExitPrompt(addedCount, Boolean(form.formState.dirtyFields.firstName))
+
+  function countAdditions(count: number): void {
+    setAddedCount((previousCount) => previousCount + count)
+  }
+
+  function endSelection(): void {
+    selection.setSelected(scouts, false)
+    setIsSelecting(false)
+  }
+
+  function renderActions(): React.ReactElement {
+    if (isSelecting) {
+      return <ButtonIcon icon={X} label={t('scouts.endSelection')} onPress={endSelection} />
+    }
+    if (query !== null) {
+      return <ButtonIcon icon={X} label={t('common.closeSearch')} onPress={() => setQuery(null)} />
+    }
+    return (
+      <>
+        {scouts.length > 0 && (
+          <ButtonIcon icon={Search} label={t('scouts.search')} onPress={() => setQuery('')} />
+        )}
+        <ButtonIcon icon={FileUp} label={t('scouts.import.title')} onPress={importRoster} />
+      </>
+    )
+  }
+
+  function renderListHeader(): React.ReactElement | undefined {
+    if (query !== null) {
+      return <InputSearch autoFocus onChange={setQuery} value={query} />
+    }
+    return isSelecting ? undefined : <CardAddScout form={form} onAdded={() => countAdditions(1)} />
+  }
+
+  if (isLoading && scouts.length === 0) {
+    return (
+      <ScreenLayout title={t('scouts.title')}>
+        <ScreenScroll>
+          <StateLoading />
+        </ScreenScroll>
+      </ScreenLayout>
+    )
+  }
+  const selectedScouts = scouts.filter(({ id }) => selection.selectedIds.has(id))
+  const emptyState = query ? (
+    <StateNoResults query={query} />
+  ) : (
+    <StateMessage icon={PawPrint} message={t('scouts.empty.message')} title={t('scouts.empty.title')}>
+      <ButtonAction
+        icon={FileUp}
+        label={t('scouts.empty.import')}
+        onPress={importRoster}
+        variant="tonal"
+      />
+    </StateMessage>
+  )
+  return (
+    <ScreenLayout
+      actions={renderActions()}
+      footer={isSelecting && <BarScoutActions onComplete={endSelection} scouts={selectedScouts} />}
+      title={isSelecting ? t('scouts.selected', { total: selectedScouts.length }) : t('scouts.title')}>
+      <ListScouts
+        emptyState={emptyState}
+        header={renderListHeader()}
+        onStartSelection={() => setIsSelecting(true)}
+        scouts={visibleScouts}
+        selection={isSelecting ? selection : undefined}
+      />
+    </ScreenLayout>
+  )
+}
