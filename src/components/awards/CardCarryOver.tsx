@@ -13,12 +13,12 @@ import { carryOverAwards } from '../../redux/awards/awardThunks'
 import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectScouts } from '../../redux/scouts/scoutSelectors'
 import { useToday } from '../hooks/useToday'
+import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
 import Card from '../kit/Card'
 import Row from '../kit/Row'
 import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
-import AppText from '../kit/AppText'
 import { useShowActions } from '../sheets/useShowActions'
 
 type Props = { meeting: Meeting }

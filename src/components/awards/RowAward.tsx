@@ -37,7 +37,9 @@ export default memo(function RowAward(props: Props): React.ReactElement | null {
           isChecked={item.given}
           onChange={(given) => dispatch(setAwardsGiven([awardId], given))}
           title={name}
-          trailing={month ? <Tag label={t('awards.carriedFrom', { month })} tone="warning" /> : null}
+          trailing={
+            month ? <Tag label={t('awards.carriedFrom', { month })} tone="warning" /> : null
+          }
         />
       </View>
       {onEdit && (

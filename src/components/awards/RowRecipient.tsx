@@ -21,7 +21,10 @@ export default function RowRecipient(props: Props): React.ReactElement {
       onPress={props.onPress}
       title={joinDetails(formatScoutName(draft), draft.den)}
       trailing={
-        <Tag label={t(`scouts.import.decisions.${decision}`)} tone={match ? 'primary' : 'warning'} />
+        <Tag
+          label={t(`scouts.import.decisions.${decision}`)}
+          tone={match ? 'primary' : 'warning'}
+        />
       }
     />
   )

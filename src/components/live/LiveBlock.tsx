@@ -12,8 +12,6 @@ import { useAppDispatch } from '../../redux/hooks'
 import { updateRun } from '../../redux/live/liveThunks'
 import { useIsShortScreen } from '../hooks/useIsShortScreen'
 import AppText from '../kit/AppText'
-import ButtonLiveAwards from './ButtonLiveAwards'
-import ButtonLiveControl from './ButtonLiveControl'
 import ButtonLink from '../kit/ButtonLink'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
@@ -21,6 +19,8 @@ import Row from '../kit/Row'
 import ScreenScroll from '../layout/ScreenScroll'
 import { BLOCK_TYPE_STYLES } from '../meetings/blockTypeStyles'
 import BannerCatchUp from './BannerCatchUp'
+import ButtonLiveAwards from './ButtonLiveAwards'
+import ButtonLiveControl from './ButtonLiveControl'
 import type { LivePanelName } from './LivePanel'
 import TagProjection from './TagProjection'
 import TimerRing from './TimerRing'
@@ -76,7 +76,7 @@ export default function LiveBlock(props: Props): React.ReactElement {
           label={t('common.minutes', { count: 1 })}
           onPress={() => dispatch(updateRun((current, now) => extendBlock(current, block, now)))}
         />
-<ButtonLiveAwards meetingId={run.meetingId} onPress={() => onOpenPanel('awards')} />
+        <ButtonLiveAwards meetingId={run.meetingId} onPress={() => onOpenPanel('awards')} />
       </Row>
       <BannerCatchUp blocks={blocks} run={run} />
       {block.notes !== '' && (

@@ -1,4 +1,3 @@
-import ListAwards from '../awards/ListAwards'
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import type { LiveRun } from '../../domain/live/liveRun'
 import type { Block } from '../../generated/api'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
+import ListAwards from '../awards/ListAwards'
 import { useBackPress } from '../hooks/useBackPress'
 import AppText from '../kit/AppText'
 import ButtonIcon from '../kit/ButtonIcon'
@@ -33,7 +33,10 @@ export default function LivePanel(props: Props): React.ReactElement {
         <ButtonIcon icon={X} label={t('live.backToTimer')} onPress={onClose} />
       </Row>
       {panel === 'awards' && (
-        <ListAwards emptyState={<AppText color="textMuted">{t('awards.empty.title')}</AppText>} meetingId={run.meetingId} />
+        <ListAwards
+          emptyState={<AppText color="textMuted">{t('awards.empty.title')}</AppText>}
+          meetingId={run.meetingId}
+        />
       )}
       {panel === 'script' && (
         <ScreenScroll key={block.id}>

@@ -1,18 +1,18 @@
+import { useNavigation } from '@react-navigation/native'
 import Share from 'lucide-react-native/icons/share'
 import { useTranslation } from 'react-i18next'
-import ButtonAction from '../kit/ButtonAction'
-import { useShareMeeting } from '../sharing/useShareMeeting'
-import { useNavigation } from '@react-navigation/native'
 
 import { calculateEndTime } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
 import type { Meeting } from '../../generated/api'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useFormatDay } from '../hooks/useFormatDay'
+import ButtonAction from '../kit/ButtonAction'
 import Card from '../kit/Card'
 import Row from '../kit/Row'
 import TouchArea from '../kit/TouchArea'
 import ButtonStartLive from '../live/ButtonStartLive'
+import { useShareMeeting } from '../sharing/useShareMeeting'
 import MeetingOverview from './MeetingOverview'
 import { useMeetingBlocks } from './useMeetingBlocks'
 
@@ -38,7 +38,14 @@ export default function CardNextMeeting(props: Props): React.ReactElement {
       </TouchArea>
       <Row wraps>
         <ButtonStartLive isCompact meeting={meeting} />
-<ButtonAction grows icon={Share} isCompact label={t('sharing.agenda.title')} onPress={() => previewAgenda(meeting)} variant="tonal" />
+        <ButtonAction
+          grows
+          icon={Share}
+          isCompact
+          label={t('sharing.agenda.title')}
+          onPress={() => previewAgenda(meeting)}
+          variant="tonal"
+        />
       </Row>
     </Card>
   )

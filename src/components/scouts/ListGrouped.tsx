@@ -4,11 +4,15 @@ import CardSegment from '../kit/CardSegment'
 import { layoutStyles } from '../kit/layoutStyles'
 import SectionTitle from '../kit/SectionTitle'
 
-type GroupHeading = { action?: React.ReactNode; key: string; title: string }
-export type ListGroup<Item> = GroupHeading & { data: readonly Item[] }
+type ListGroup<Item> = {
+  action?: React.ReactNode
+  data: readonly Item[]
+  key: string
+  title: string
+}
 
 type Props<Item> = Pick<
-  SectionListProps<Item, GroupHeading>,
+  SectionListProps<Item, ListGroup<Item>>,
   'keyExtractor' | 'ListEmptyComponent' | 'ListHeaderComponent'
 > & { groups: ListGroup<Item>[]; renderRow: (item: Item) => React.ReactElement }
 
@@ -16,7 +20,7 @@ type Props<Item> = Pick<
 export default function ListGrouped<Item>(props: Props<Item>): React.ReactElement {
   const { groups, renderRow, ...listProps } = props
   return (
-    <SectionList<Item, GroupHeading>
+    <SectionList<Item, ListGroup<Item>>
       {...listProps}
       contentContainerStyle={layoutStyles.screenContent}
       initialNumToRender={16}

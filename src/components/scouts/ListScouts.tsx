@@ -29,7 +29,9 @@ export default function ListScouts(props: Props): React.ReactElement {
 
   function renderDenAction(group: DenGroup): React.ReactNode {
     if (!selection) {
-      return onStartSelection && <ButtonLink label={t('scouts.select')} onPress={onStartSelection} />
+      return (
+        onStartSelection && <ButtonLink label={t('scouts.select')} onPress={onStartSelection} />
+      )
     }
     const isDenSelected = group.scouts.every(({ id }) => selection.selectedIds.has(id))
     const label = t(isDenSelected ? 'common.clear' : 'scouts.selectAll')

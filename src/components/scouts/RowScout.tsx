@@ -21,13 +21,18 @@ export default memo(function RowScout(props: Props): React.ReactElement {
     (state) => selectIsOffline(state) && selectHasUnsentChanges(state, [scout.id]),
   )
   const [firstWord] = scout.firstName.split(' ')
+
+  function editScout(): void {
+    showSheet((close) => <ModalScout onClose={close} scout={scout} />)
+  }
+
   return (
     <RowItem
-      detail={isUnsent ? t('sync.unsent') : undefined}
+      detail={isUnsent ? t('sync.notSentYet') : undefined}
       leading={
         <TileInitials name={`${firstWord} ${scout.lastInitial}`} tone={getNameTone(scout.den)} />
       }
-      onPress={() => showSheet((close) => <ModalScout onClose={close} scout={scout} />)}
+      onPress={editScout}
       title={formatScoutName(scout)}
     />
   )

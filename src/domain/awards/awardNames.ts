@@ -37,8 +37,10 @@ function listCatalogNames(ranks: readonly string[]): string[] {
 
 function getCatalogKey(name: string): string {
   return name
+    .normalize('NFKC')
     .toLowerCase()
+    .replace(/\.$/, '')
     .replace(/ ?\(([^()]*)\)/, (parenthetical, text) => (findRank(text) ? '' : parenthetical))
     .replace(TYPE_SUFFIX, '')
-    .replace(/['’]s\b|[\s!,'’-]/g, '')
+    .replace(/['’]s\b|[\s!,'’–-]/g, '')
 }

@@ -44,7 +44,10 @@ function listRecipients(rows: readonly AwardRow[], scouts: readonly Scout[]): Re
       draft,
       index,
     }
-    recipients.set(index, { ...recipient, awards: [...recipient.awards, normalizeAwardName(award)] })
+    recipients.set(index, {
+      ...recipient,
+      awards: [...recipient.awards, normalizeAwardName(award)],
+    })
   }
   return [...recipients.values()]
 }

@@ -64,6 +64,11 @@ function isPendingAdvancement(row: TableRow): boolean {
 /** Without a full last name, only the den distinguishes two scouts with the same first name. */
 function getRecipientKey(row: TableRow, { firstName, lastName }: FullName): string {
   const den = lastName === '' || isInitial(lastName) ? row.getCell('den') : ''
-  const parts = [row.getCell('memberId'), firstName, lastName.replace('.', ''), findRank(den) ?? den]
+  const parts = [
+    row.getCell('memberId'),
+    firstName,
+    lastName.replace('.', ''),
+    findRank(den) ?? den,
+  ]
   return normalizeText(parts.join('|'))
 }

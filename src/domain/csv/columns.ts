@@ -6,7 +6,7 @@ const HEADER_KEYS = {
   awarded: ['awarded'],
   den: ['den', 'dentype', 'denname', 'patrol', 'patrolname'],
   firstName: ['scoutfirstname', 'firstname', 'first', 'givenname'],
-  fullName: ['scoutname', 'scout', 'scouts', 'cubscout', 'name', 'names', 'fullname'],
+  fullName: ['scoutname', 'scoutsname', 'scout', 'scouts', 'cubscout', 'name', 'names', 'fullname'],
   lastName: ['scoutlastname', 'lastname', 'last', 'surname', 'lastinitial', 'initial'],
   memberId: ['bsamemberid', 'memberid'],
   memberType: ['membertype', 'role', 'type'],

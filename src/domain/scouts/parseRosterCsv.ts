@@ -28,5 +28,7 @@ export function checkScoutCount(drafts: ScoutDraft[]): ScoutDraft[] {
 
 function isAdult(row: TableRow): boolean {
   const position = row.getCell('position')
-  return position ? !/^youth/i.test(position) : /adult|leader|parent/i.test(row.getCell('memberType'))
+  return position
+    ? !/^youth/i.test(position)
+    : /adult|leader|parent/i.test(row.getCell('memberType'))
 }

@@ -1,11 +1,9 @@
-import Share from 'lucide-react-native/icons/share'
-import CardCarryOver from '../../components/awards/CardCarryOver'
-import { useAwardProgress } from '../../components/awards/useAwardProgress'
-import { useShareMeeting } from '../../components/sharing/useShareMeeting'
-import { formatPace } from '../../components/sharing/summaryText'
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import Share from 'lucide-react-native/icons/share'
 import { useTranslation } from 'react-i18next'
 
+import CardCarryOver from '../../components/awards/CardCarryOver'
+import { useAwardProgress } from '../../components/awards/useAwardProgress'
 import { useClockFormat } from '../../components/hooks/useClockFormat'
 import AppText from '../../components/kit/AppText'
 import ButtonAction from '../../components/kit/ButtonAction'
@@ -17,6 +15,8 @@ import ScreenScroll from '../../components/layout/ScreenScroll'
 import CardRateItems from '../../components/library/CardRateItems'
 import CardActualTimes from '../../components/live/CardActualTimes'
 import { useMeetingBlocks } from '../../components/meetings/useMeetingBlocks'
+import { formatPace } from '../../components/sharing/summaryText'
+import { useShareMeeting } from '../../components/sharing/useShareMeeting'
 import { summarizeMeeting } from '../../domain/live/summary'
 import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
@@ -42,9 +42,7 @@ export default function MeetingSummary(props: Props): React.ReactElement {
     )
   }
   const summary = summarizeMeeting({ blocks, lastRun, meeting, timeZone })
-  const headline = summary.isTimed
-    ? formatPace(summary)
-    : t('live.summary.untimed')
+  const headline = summary.isTimed ? formatPace(summary) : t('live.summary.untimed')
   const stats = [
     {
       label: t('live.summary.planned', { count: summary.plannedMinutes }),
@@ -63,7 +61,18 @@ export default function MeetingSummary(props: Props): React.ReactElement {
   }
   return (
     <ScreenLayout
-      footer={<><ButtonAction grows icon={Share} label={t('sharing.summary.title')} onPress={() => previewSummary(meeting)} variant="tonal" /><ButtonAction grows label={t('common.done')} onPress={navigation.goBack} /></>}
+      footer={
+        <>
+          <ButtonAction
+            grows
+            icon={Share}
+            label={t('sharing.summary.title')}
+            onPress={() => previewSummary(meeting)}
+            variant="tonal"
+          />
+          <ButtonAction grows label={t('common.done')} onPress={navigation.goBack} />
+        </>
+      }
       hasHero
       leading="close"
       title={t('live.summary.title')}>

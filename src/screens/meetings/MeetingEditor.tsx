@@ -1,22 +1,18 @@
-import Share from 'lucide-react-native/icons/share'
-import MeetingAwards from '../../components/awards/MeetingAwards'
-import { useShareMeeting } from '../../components/sharing/useShareMeeting'
-import { joinDetails } from '../../domain/text'
-import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
-import Row from '../../components/kit/Row'
-import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import Share from 'lucide-react-native/icons/share'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import MeetingAwards from '../../components/awards/MeetingAwards'
 import ButtonAction from '../../components/kit/ButtonAction'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import Chip from '../../components/kit/Chip'
 import ChipRow from '../../components/kit/ChipRow'
 import Column from '../../components/kit/Column'
+import Row from '../../components/kit/Row'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import ButtonStartLive from '../../components/live/ButtonStartLive'
@@ -25,6 +21,10 @@ import HeroMeeting from '../../components/meetings/HeroMeeting'
 import ListBlocks from '../../components/meetings/ListBlocks'
 import MeetingNotes from '../../components/meetings/MeetingNotes'
 import { useMeetingMenu } from '../../components/meetings/useMeetingMenu'
+import { useShareMeeting } from '../../components/sharing/useShareMeeting'
+import { joinDetails } from '../../domain/text'
+import { SCREEN_GUTTER } from '../../global/theme/metrics'
+import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectRecord } from '../../redux/planning/planningSelectors'
 
@@ -52,34 +52,46 @@ export default function MeetingEditor(props: Props): React.ReactElement {
   const renderHeader = (action: React.ReactNode): React.ReactElement => (
     <Column gap={8} style={styles.header}>
       <HeroMeeting meeting={meeting} />
-<Row gap={0}><View style={styles.tabs}><ChipRow>
-        <Chip
-          isSelected={tab === 'blocks'}
-          label={t('meetings.editor.blocks')}
-          onPress={() => setTab('blocks')}
-        />
-        <Chip
-          isSelected={tab === 'awards'}
-          label={joinDetails(t('awards.title'), awardCount > 0 && String(awardCount))}
-          onPress={() => setTab('awards')}
-        />
-        <Chip
-          isSelected={tab === 'notes'}
-          label={t('common.notes')}
-          onPress={() => setTab('notes')}
-        />
-</ChipRow></View>{action}</Row>
+      <Row gap={0}>
+        <View style={styles.tabs}>
+          <ChipRow>
+            <Chip
+              isSelected={tab === 'blocks'}
+              label={t('meetings.editor.blocks')}
+              onPress={() => setTab('blocks')}
+            />
+            <Chip
+              isSelected={tab === 'awards'}
+              label={joinDetails(t('awards.title'), awardCount > 0 && String(awardCount))}
+              onPress={() => setTab('awards')}
+            />
+            <Chip
+              isSelected={tab === 'notes'}
+              label={t('common.notes')}
+              onPress={() => setTab('notes')}
+            />
+          </ChipRow>
+        </View>
+        {action}
+      </Row>
     </Column>
   )
 
   return (
     <ScreenLayout
       actions={
-<><ButtonIcon icon={Share} label={t('sharing.share')} onPress={() => showShareMenu(meeting)} />
-        <ButtonIcon
-          icon={Ellipsis}
-          label={t('common.moreActions')}
-          onPress={() => showMenu(meeting)} /></>
+        <>
+          <ButtonIcon
+            icon={Share}
+            label={t('sharing.share')}
+            onPress={() => showShareMenu(meeting)}
+          />
+          <ButtonIcon
+            icon={Ellipsis}
+            label={t('common.moreActions')}
+            onPress={() => showMenu(meeting)}
+          />
+        </>
       }
       footer={
         <>
@@ -103,6 +115,7 @@ export default function MeetingEditor(props: Props): React.ReactElement {
 }
 
 const styles = StyleSheet.create({
- header: { marginBottom: 4 },
- // Offsets ChipRow's negative margin, so that the chips scroll beside the action.
- tabs: { flex: 1, marginRight: SCREEN_GUTTER + 4 } })
+  header: { marginBottom: 4 },
+  // Offsets ChipRow's negative margin, so that the chips scroll beside the action.
+  tabs: { flex: 1, marginRight: SCREEN_GUTTER + 4 },
+})

@@ -1,17 +1,17 @@
-import CardRows from '../../components/kit/CardRows'
-import RowRoster from '../../components/scouts/RowRoster'
 import { useNavigation } from '@react-navigation/native'
 import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
 
 import AppText from '../../components/kit/AppText'
 import ButtonAction from '../../components/kit/ButtonAction'
+import CardRows from '../../components/kit/CardRows'
 import StateMessage from '../../components/kit/StateMessage'
 import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import CardInvite from '../../components/packs/CardInvite'
 import { formatPackNumber } from '../../components/packs/formatPackName'
+import RowRoster from '../../components/scouts/RowRoster'
 import { useAppSelector } from '../../redux/hooks'
 import { selectActiveMembership } from '../../redux/packs/packSelectors'
 
@@ -23,7 +23,9 @@ export default function Pack(): React.ReactElement {
     return (
       <ScreenLayout title={t('common.tabs.pack')}>
         <ScreenScroll>
-<CardRows><RowRoster /></CardRows>
+          <CardRows>
+            <RowRoster />
+          </CardRows>
           <StateMessage
             icon={Users}
             message={t('packs.empty.message')}
@@ -51,7 +53,9 @@ export default function Pack(): React.ReactElement {
             {pack.name}
           </AppText>
         </ScreenHero>
-<CardRows><RowRoster /></CardRows>
+        <CardRows>
+          <RowRoster />
+        </CardRows>
       </ScreenScroll>
     </ScreenLayout>
   )

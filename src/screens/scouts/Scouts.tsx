@@ -36,7 +36,10 @@ export default function Scouts(): React.ReactElement {
   const [query, setQuery] = useState<string | null>(null)
   const [addedCount, setAddedCount] = useState(0)
   const importRoster = useImportRoster(countAdditions)
-  const visibleScouts = useMemo(() => (query ? searchScouts(scouts, query) : scouts), [query, scouts])
+  const visibleScouts = useMemo(
+    () => (query ? searchScouts(scouts, query) : scouts),
+    [query, scouts],
+  )
   useRosterExitPrompt(addedCount, Boolean(form.formState.dirtyFields.firstName))
 
   function countAdditions(count: number): void {
@@ -85,7 +88,10 @@ export default function Scouts(): React.ReactElement {
   const emptyState = query ? (
     <StateNoResults query={query} />
   ) : (
-    <StateMessage icon={PawPrint} message={t('scouts.empty.message')} title={t('scouts.empty.title')}>
+    <StateMessage
+      icon={PawPrint}
+      message={t('scouts.empty.message')}
+      title={t('scouts.empty.title')}>
       <ButtonAction
         icon={FileUp}
         label={t('scouts.empty.import')}
@@ -98,7 +104,9 @@ export default function Scouts(): React.ReactElement {
     <ScreenLayout
       actions={renderActions()}
       footer={isSelecting && <BarScoutActions onComplete={endSelection} scouts={selectedScouts} />}
-      title={isSelecting ? t('scouts.selected', { total: selectedScouts.length }) : t('scouts.title')}>
+      title={
+        isSelecting ? t('scouts.selected', { total: selectedScouts.length }) : t('scouts.title')
+      }>
       <ListScouts
         emptyState={emptyState}
         header={renderListHeader()}

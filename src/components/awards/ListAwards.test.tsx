@@ -1,0 +1,31 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { buildAwardItem, buildMeeting, buildScout } from '../../../test/support/records'
+import { renderWithProviders } from '../../../test/support/renderWithProviders'
+import { openTestStore } from '../../../test/support/testStore'
+import { buildCreate } from '../../domain/records/changes'
+import { saveChanges } from '../../redux/planning/planningThunks'
+import ListAwards from './ListAwards'
+
+/** TouchArea creates a style array on each render, so a new array identifies a rendered row. */
+function listRowStyles() {
+  return screen.getAllByRole('checkbox').map((row) => row.props.style)
+}
+
+test('checking one of 500 awards renders one row', async () => {
+  jest.useFakeTimers()
+  const store = await openTestStore()
+  const meetingId = buildMeeting().id
+  const scout = buildScout()
+  const awardCreates = Array.from({ length: 500 }, () =>
+    buildCreate('awardItem', buildAwardItem({ meetingId, scoutId: scout.id })),
+  )
+  store.dispatch(saveChanges([buildCreate('scout', scout), ...awardCreates]))
+  await renderWithProviders(<ListAwards emptyState={<></>} meetingId={meetingId} />, store)
+  const stylesBefore = listRowStyles()
+
+  await fireEvent.press(screen.getAllByRole('checkbox')[3])
+
+  expect(screen.getByText('1 of 500 given')).toBeOnTheScreen()
+  expect(listRowStyles().filter((style) => !stylesBefore.includes(style))).toHaveLength(1)
+})
