@@ -9,6 +9,7 @@ import {
 } from '../e2e/support/actions'
 import {
   createRoster,
+  openRoster,
   pickCsv,
   previewAwardImport,
   previewPastedRoster,
@@ -46,7 +47,7 @@ test('roster', async ({ page }) => {
   await captureScreen(page, 'roster')
   await previewPastedRoster(page, 'Ava R, Bear\nBen K, Wolf\nZoë D, Lion\nTheo M')
   await captureScreen(page, 'roster-preview')
-  await dismissSheet(page)
+  await tapButton(page, 'Add 2 scouts')
   await tapButton(page, 'Ava R.')
   await getField(page, 'Initial').fill('')
   await tapButton(page, 'Save')
@@ -87,6 +88,10 @@ test('adding awards', async ({ page }) => {
   await tapButton(page, /^Mark as done/)
   await tapButton(page, 'Summary')
   await captureScreen(page, 'summary-no-next-meeting')
+  await tapButton(page, 'Done')
+  await tapButton(page, 'Back')
+  await openRoster(page)
+  await captureScreen(page, 'roster-long-text')
 })
 
 test('award night', async ({ api, page }) => {

@@ -80,7 +80,7 @@ export default function AwardImportReview(props: Props): React.ReactElement {
       }
       hasHero
       leading="close"
-      title={t('scouts.import.review')}>
+      title={t('awards.import.title')}>
       <ListGrouped<ImportedAward | Recipient>
         ListHeaderComponent={
           <HeroAwardImport

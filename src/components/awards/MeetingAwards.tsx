@@ -9,8 +9,8 @@ import { parseAwardCsv } from '../../domain/awards/parseAwardCsv'
 import type { AwardItem } from '../../generated/api'
 import { usePickCsv } from '../csv/usePickCsv'
 import ButtonAction from '../kit/ButtonAction'
-import ButtonLink from '../kit/ButtonLink'
 import StateMessage from '../kit/StateMessage'
+import ButtonAddRow from '../meetings/ButtonAddRow'
 import type { MeetingTabProps } from '../meetings/ListBlocks'
 import { useShowActions } from '../sheets/useShowActions'
 import { useShowSheet } from '../sheets/useShowSheet'
@@ -68,12 +68,7 @@ export default function MeetingAwards(props: MeetingTabProps): React.ReactElemen
         </StateMessage>
       }
       header={renderHeader(
-        <ButtonLink
-          accessibilityLabel={t('awards.addAwards')}
-          icon={Plus}
-          label={t('common.add')}
-          onPress={showAddMenu}
-        />,
+        <ButtonAddRow accessibilityLabel={t('awards.addAwards')} onPress={showAddMenu} />,
       )}
       meetingId={meeting.id}
       onEdit={editAward}

@@ -1,13 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { MIN_TOUCH_TARGET, RADIUS } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
 import TouchArea from '../kit/TouchArea'
-
-const MIN_WIDE_SCREEN_WIDTH = 360
 
 type Props = { accessibilityLabel?: string; icon: LucideIcon; label: string; onPress: () => void }
 
@@ -15,7 +14,7 @@ type Props = { accessibilityLabel?: string; icon: LucideIcon; label: string; onP
 export default function ButtonLiveControl(props: Props): React.ReactElement {
   const { accessibilityLabel, icon: Glyph, label, onPress } = props
   const { colors } = useAppTheme()
-  const isNarrowScreen = useWindowDimensions().width < MIN_WIDE_SCREEN_WIDTH
+  const isNarrowScreen = useIsNarrowScreen()
   return (
     <TouchArea
       aria-label={accessibilityLabel}

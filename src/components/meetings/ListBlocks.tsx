@@ -9,10 +9,10 @@ import type { Block, Meeting } from '../../generated/api'
 import { useAppDispatch } from '../../redux/hooks'
 import { moveBlock } from '../../redux/meetings/meetingThunks'
 import ButtonAction from '../kit/ButtonAction'
-import ButtonLink from '../kit/ButtonLink'
 import { layoutStyles } from '../kit/layoutStyles'
 import StateMessage from '../kit/StateMessage'
 import { useShowSheet } from '../sheets/useShowSheet'
+import ButtonAddRow from './ButtonAddRow'
 import ModalBlock from './ModalBlock'
 import RowBlock from './RowBlock'
 import { useMeetingBlocks } from './useMeetingBlocks'
@@ -49,12 +49,7 @@ export default function ListBlocks(props: MeetingTabProps): React.ReactElement {
         </StateMessage>
       }
       ListHeaderComponent={renderHeader(
-        <ButtonLink
-          accessibilityLabel={t('meetings.block.addTitle')}
-          icon={Plus}
-          label={t('common.add')}
-          onPress={openBlockSheet}
-        />,
+        <ButtonAddRow accessibilityLabel={t('meetings.block.addTitle')} onPress={openBlockSheet} />,
       )}
       contentContainerStyle={layoutStyles.screenContent}
       data={blocks}

@@ -4,20 +4,22 @@ import type { Scout } from '../../generated/api'
 import { useAppDispatch } from '../../redux/hooks'
 import { updateScouts } from '../../redux/scouts/scoutThunks'
 import { toastShown } from '../../redux/toast/toastSlice'
+import { useBackPress } from '../hooks/useBackPress'
 import ButtonAction from '../kit/ButtonAction'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalMoveScouts from './ModalMoveScouts'
 import { useDeleteScouts } from './useDeleteScouts'
 
-type Props = { onComplete: () => void; scouts: readonly Scout[] }
+type Props = { onClose: () => void; scouts: readonly Scout[] }
 
 /** The footer buttons that act on the selected scouts. */
 export default function BarScoutActions(props: Props): React.ReactElement {
-  const { onComplete, scouts } = props
+  const { onClose, scouts } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const showSheet = useShowSheet()
   const deleteScouts = useDeleteScouts()
+  useBackPress(onClose)
 
   async function moveSelection(): Promise<void> {
     const den = await showSheet<string>((close) => (
@@ -26,13 +28,13 @@ export default function BarScoutActions(props: Props): React.ReactElement {
     if (den) {
       dispatch(updateScouts(scouts.map((scout) => ({ scout, values: { den } }))))
       dispatch(toastShown(t('scouts.move.moved', { count: scouts.length, den })))
-      onComplete()
+      onClose()
     }
   }
 
   async function deleteSelection(): Promise<void> {
     if (await deleteScouts(scouts)) {
-      onComplete()
+      onClose()
     }
   }
 

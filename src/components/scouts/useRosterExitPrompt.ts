@@ -2,8 +2,9 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import Link from 'lucide-react-native/icons/link'
 import { useTranslation } from 'react-i18next'
 
-import { useAppSelector } from '../../redux/hooks'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectActiveMembership } from '../../redux/packs/packSelectors'
+import { toastDismissed } from '../../redux/toast/toastSlice'
 import { useShareInvite } from '../packs/useShareInvite'
 import { useConfirm } from '../sheets/useConfirm'
 import { useConfirmDiscard } from '../sheets/useConfirmDiscard'
@@ -14,6 +15,7 @@ import { useConfirmDiscard } from '../sheets/useConfirmDiscard'
  */
 export function useRosterExitPrompt(addedCount: number, hasUnsavedName: boolean): void {
   const { t } = useTranslation()
+  const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const confirm = useConfirm()
   const confirmDiscard = useConfirmDiscard()
@@ -41,6 +43,8 @@ export function useRosterExitPrompt(addedCount: number, hasUnsavedName: boolean)
   }
 
   usePreventRemove(addedCount > 0 || hasUnsavedName, async ({ data }) => {
+    // The toast for the last added scout would cover the prompt's button.
+    dispatch(toastDismissed())
     if (hasUnsavedName && !(await confirmDiscard())) {
       return
     }

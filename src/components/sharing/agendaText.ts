@@ -48,10 +48,7 @@ export function formatPresenterSheet(source: LeaderSource, presenter: string): s
     .filter((block) => getPresenterKey(block.presenter) === getPresenterKey(presenter))
     .map(({ minutes, notes, startTime, title }) =>
       joinLines(
-        joinDetails(
-          `${clock.formatTimeRange(startTime, addMinutes(startTime, minutes))} ${title}`,
-          i18n.t('common.minutes', { count: minutes }),
-        ),
+        `${clock.formatTimeRange(startTime, addMinutes(startTime, minutes))} ${title}`,
         notes.trim(),
       ),
     )

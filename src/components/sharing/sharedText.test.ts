@@ -64,8 +64,8 @@ Tuesday, January 19 · 6:30–7:00 PM
 
 Dave, here are your 2 parts:
 
-6:30–6:35 PM Flags · 5 min
+6:30–6:35 PM Flags
 Dim the lights
 
-6:55–7:00 PM Closing · 5 min`)
+6:55–7:00 PM Closing`)
 })

@@ -45,6 +45,15 @@ test('reports the numbers of incomplete rows', () => {
   expect(onIncompleteRow.mock.calls).toEqual([[4], [5]])
 })
 
+test.each([
+  ['one scout when the den is typed once', 'Liam T.,,Footsteps', [0, 0]],
+  ['two scouts when the dens differ', 'Liam T,Bear,Footsteps', [0, 1]],
+])('rows with the same name and initial are %s', (_description, line, expected) => {
+  const rows = parseAwardCsv(`Name,Den,Award\nLiam T,Wolf,Bobcat\n${line}`)
+
+  expect(rows.map(({ recipientIndex }) => recipientIndex)).toEqual(expected)
+})
+
 test('rejects a file without an award column', () => {
   expect(() => parseAwardCsv('Name,Den\nLiam T,Wolf')).toThrow('code noAwardColumn')
 })

@@ -3,7 +3,7 @@ import { checkCellLength, CsvError } from '../csv/CsvError'
 import { readScoutName } from '../csv/readScoutName'
 import { readScoutTable, type TableRow } from '../csv/readScoutTable'
 import { MAX_AWARDS_PER_MEETING, MAX_TITLE_LENGTH } from '../limits'
-import { findRank } from '../scouts/denNames'
+import { areDensCompatible } from '../scouts/denNames'
 import { type FullName, isInitial } from '../scouts/names'
 import type { ScoutDraft } from '../scouts/roster'
 import { normalizeText } from '../text'
@@ -15,6 +15,9 @@ export type AwardRow = ScoutDraft & {
   /** Equal for the rows of one scout. It separates two "Liam T" without keeping a last name. */
   recipientIndex: number
 }
+
+/** What distinguishes the scouts of one file. `nameKey` holds a last name, so it is not returned. */
+type Identity = { den: string; nameKey: string }
 
 /**
  * Returns the awards to give in file order, with dens and awards as the file spells them.
@@ -28,7 +31,7 @@ export function parseAwardCsv(
   if (!('award' in columns)) {
     throw new CsvError('noAwardColumn')
   }
-  const recipientIndexes = new Map<string, number>()
+  const identities: Identity[] = []
   const awardRows: AwardRow[] = []
   for (const row of 'advancementType' in columns ? rows.filter(isPendingAdvancement) : rows) {
     const name = readScoutName(row)
@@ -40,9 +43,7 @@ export function parseAwardCsv(
     if (awardRows.length === MAX_AWARDS_PER_MEETING) {
       throw new CsvError('tooManyAwards', { limit: MAX_AWARDS_PER_MEETING })
     }
-    const recipientKey = getRecipientKey(row, name)
-    const recipientIndex = recipientIndexes.get(recipientKey) ?? recipientIndexes.size
-    recipientIndexes.set(recipientKey, recipientIndex)
+    const recipientIndex = findOrAddIdentity(identities, readIdentity(row, name))
     const draft = createScoutDraft(name, row.getCell('den'), row.rowNumber)
     awardRows.push({ ...draft, award, recipientIndex })
   }
@@ -62,13 +63,18 @@ function isPendingAdvancement(row: TableRow): boolean {
 }
 
 /** Without a full last name, only the den distinguishes two scouts with the same first name. */
-function getRecipientKey(row: TableRow, { firstName, lastName }: FullName): string {
-  const den = lastName === '' || isInitial(lastName) ? row.getCell('den') : ''
-  const parts = [
-    row.getCell('memberId'),
-    firstName,
-    lastName.replace('.', ''),
-    findRank(den) ?? den,
-  ]
-  return normalizeText(parts.join('|'))
+function readIdentity(row: TableRow, { firstName, lastName }: FullName): Identity {
+  const nameParts = [row.getCell('memberId'), firstName, lastName.replace('.', '')]
+  return {
+    den: lastName === '' || isInitial(lastName) ? normalizeText(row.getCell('den')) : '',
+    nameKey: normalizeText(nameParts.join('|')),
+  }
+}
+
+/** Returns the index of `identity` in `identities`, after appending it if it is new. */
+function findOrAddIdentity(identities: Identity[], identity: Identity): number {
+  const index = identities.findIndex(
+    ({ den, nameKey }) => nameKey === identity.nameKey && areDensCompatible(den, identity.den),
+  )
+  return index === -1 ? identities.push(identity) - 1 : index
 }

@@ -1,15 +1,7 @@
-import { CsvError } from './CsvError'
-
 // Hermes provides TextDecoder, which React Native's type declarations omit.
-declare const TextDecoder: new (
-  encoding: string,
-  options: { fatal: boolean },
-) => { decode: (bytes: Uint8Array) => string }
+declare const TextDecoder: new () => { decode: (bytes: Uint8Array) => string }
 
+/** Decodes UTF-8. Invalid bytes become U+FFFD, which readScoutTable rejects. */
 export function decodeCsv(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes)
-  } catch {
-    throw new CsvError('encoding')
-  }
+  return new TextDecoder().decode(bytes)
 }

@@ -11,7 +11,10 @@ const RANK_PATTERNS = Object.entries({
 
 /** Returns the rank that `den` names, such as "Wolf" for "wolves" and for "Wolf Den 3". */
 export function findRank(den: string): string | undefined {
-  const key = den.normalize('NFKC').toLowerCase().replace(/\bden\b|[\d\s#().:–-]/g, '')
+  const key = den
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\bden\b|[\d\s#().:–-]/g, '')
   return RANK_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0]
 }
 

@@ -32,9 +32,12 @@ test('orders dens by rank, with the empty den last', () => {
   expect(groupScoutsByDen(scouts).map(({ den }) => den)).toEqual(['Lion', 'Bear', 'Dragons', ''])
 })
 
-test.each(['wolves', 'Wolves.', 'Ｗｏｌｆ', 'Wolf Den 3', ''])('matches an existing Wolf to the den "%s"', (den) => {
-  expect(listStatuses([{ ...AVA, den }], [buildScout(AVA)])).toEqual(['existing'])
-})
+test.each(['wolves', 'Wolves.', 'Ｗｏｌｆ', 'Wolf Den 3', ''])(
+  'matches an existing Wolf to the den "%s"',
+  (den) => {
+    expect(listStatuses([{ ...AVA, den }], [buildScout(AVA)])).toEqual(['existing'])
+  },
+)
 
 test('a second scout with the same name and initial is new', () => {
   expect(listStatuses([AVA, AVA], [buildScout(AVA)])).toEqual(['existing', 'new'])

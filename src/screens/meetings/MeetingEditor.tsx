@@ -117,5 +117,5 @@ export default function MeetingEditor(props: Props): React.ReactElement {
 const styles = StyleSheet.create({
   header: { marginBottom: 4 },
   // Offsets ChipRow's negative margin, so that the chips scroll beside the action.
-  tabs: { flex: 1, marginRight: SCREEN_GUTTER + 4 },
+  tabs: { flex: 1, marginRight: SCREEN_GUTTER },
 })

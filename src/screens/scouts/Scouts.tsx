@@ -103,7 +103,7 @@ export default function Scouts(): React.ReactElement {
   return (
     <ScreenLayout
       actions={renderActions()}
-      footer={isSelecting && <BarScoutActions onComplete={endSelection} scouts={selectedScouts} />}
+      footer={isSelecting && <BarScoutActions onClose={endSelection} scouts={selectedScouts} />}
       title={
         isSelecting ? t('scouts.selected', { total: selectedScouts.length }) : t('scouts.title')
       }>
