@@ -2,6 +2,8 @@ import isEqual from 'fast-deep-equal'
 import { v4 as createUuid } from 'uuid'
 
 import type { Event } from '../../generated/api'
+import { convertStoredEvents } from '../calendarImport/comparableEvents'
+import { listExclusionIds } from '../calendarImport/importIds'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/changes'
 import { findRecords, getRecord, listRecords, type Tables } from '../records/tables'
 import { addDays, countDaysBetween, type LocalDate } from '../time/localTime'
@@ -78,9 +80,15 @@ export function buildEventUpdates(tables: Tables, edit: EventEdit, timeZone: str
 /** Also excludes imported events from their source, so that the next import leaves them out. */
 export function buildEventDeletes(tables: Tables, events: readonly Event[]): Change[] {
   const exclusions = listRecords(tables, 'calendarSource').flatMap((source) => {
-    const eventIds = events.filter(({ sourceId }) => sourceId === source.id).map(({ id }) => id)
-    const excludedEventIds = [...source.excludedEventIds, ...eventIds]
-    return eventIds.length > 0 ? [buildUpdate('calendarSource', source, { excludedEventIds })] : []
+    const sourceEvents = events.filter(({ sourceId }) => sourceId === source.id)
+    // A stored event does not record whether its UID was unique, so only its content identifies it.
+    const exclusionIds = convertStoredEvents(sourceEvents).flatMap((event) =>
+      listExclusionIds({ ...event, hasUniqueUid: false }),
+    )
+    const excludedEventIds = [...source.excludedEventIds, ...exclusionIds]
+    return exclusionIds.length > 0
+      ? [buildUpdate('calendarSource', source, { excludedEventIds })]
+      : []
   })
   return [...events.map((event) => buildDelete(tables, 'event', event)), ...exclusions]
 }

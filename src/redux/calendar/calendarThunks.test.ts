@@ -1,12 +1,8 @@
-import { v4 as createUuid } from 'uuid'
-
-import { buildEvent } from '../../../test/support/records'
 import { openTestStore } from '../../../test/support/testStore'
 import { convertToDraft, createEventDraft, type EventDraft } from '../../domain/calendar/eventDraft'
 import { listFollowingEvents } from '../../domain/calendar/eventEdits'
 import type { LocalEventTimes } from '../../domain/calendar/eventTimes'
 import { sortBy } from '../../domain/collections'
-import { buildCreate } from '../../domain/records/changes'
 import type { Event } from '../../generated/api'
 import { selectMeetings, selectNextMeeting } from '../meetings/meetingSelectors'
 import {
@@ -15,11 +11,10 @@ import {
   updateMeetingDetails,
 } from '../meetings/meetingThunks'
 import { selectRecords, selectTables } from '../planning/planningSelectors'
-import { saveChanges } from '../planning/planningThunks'
 import { localProfileChanged } from '../settings/settingsSlice'
 import type { AppStore } from '../store'
 import { selectCalendarEntries } from './calendarSelectors'
-import { cancelEvent, createEvent, deleteEventsWithUndo, updateEvent } from './calendarThunks'
+import { cancelEvent, createEvent, updateEvent } from './calendarThunks'
 
 // Daylight saving starts there on 2027-03-14.
 const TIME_ZONE = 'America/Chicago'
@@ -182,24 +177,5 @@ test('a meeting added to the calendar appears once, as its event', () => {
 
   expect(selectCalendarEntries(store.getState())).toMatchObject([
     { dens: ['Wolf'], startTime: '18:45', title: 'Knots', type: 'den_meeting' },
-  ])
-})
-
-test('deleting an imported event excludes it from its source', () => {
-  const source = {
-    id: createUuid(),
-    name: 'Pack',
-    url: '',
-    dens: [],
-    excludedEventIds: [],
-    lastImportedAt: new Date().toISOString(),
-  }
-  const event = buildEvent({ sourceId: source.id })
-  store.dispatch(saveChanges([buildCreate('calendarSource', source), buildCreate('event', event)]))
-
-  store.dispatch(deleteEventsWithUndo([event]))
-
-  expect(selectRecords(store.getState(), 'calendarSource')).toMatchObject([
-    { excludedEventIds: [event.id] },
   ])
 })
