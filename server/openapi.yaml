@@ -1896,6 +1896,7 @@ components:
       - title
     TemplateBlock:
       type: object
+      description: A block of a template.
       properties:
         type:
           $ref: '#/components/schemas/BlockType'

@@ -56,3 +56,8 @@ dialog pre {
     sans-serif;
   padding: 12px;
 }
+
+/* As in React Native, where nothing shrinks by default. */
+svg {
+  flex-shrink: 0;
+}

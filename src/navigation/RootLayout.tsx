@@ -1,7 +1,6 @@
-import { KeyboardAvoidingView, View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native'
 
 import { layoutStyles } from '../components/kit/layoutStyles'
-import ToastHost from '../components/layout/ToastHost'
 import SheetHost from '../components/sheets/SheetHost'
 import { useInviteLinks } from './useInviteLinks'
 
@@ -12,10 +11,7 @@ export default function RootLayout(props: Props): React.ReactElement {
   useInviteLinks()
   return (
     <KeyboardAvoidingView behavior="padding" style={layoutStyles.grow}>
-      <View style={layoutStyles.grow}>
-        <SheetHost>{props.children}</SheetHost>
-        <ToastHost />
-      </View>
+      <SheetHost>{props.children}</SheetHost>
     </KeyboardAvoidingView>
   )
 }

@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { RADIUS } from '../../global/theme/metrics'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { editUndone } from '../../redux/planning/planningSlice'
 import { toastDismissed } from '../../redux/toast/toastSlice'
 
+type Props = { isAboveSheet: boolean }
+
 /** The app's one toast. redux/toast/toastListeners.ts times it. */
-export default function ToastHost(): React.ReactElement | null {
+export default function ToastHost(props: Props): React.ReactElement | null {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const insets = useSafeAreaInsets()
   const toastMessage = useAppSelector((state) => state.toast)
   const undoMessage = useAppSelector((state) => state.planning.undoableEdit?.message)
   const message = toastMessage ?? undoMessage
@@ -25,7 +29,10 @@ export default function ToastHost(): React.ReactElement | null {
       onDismiss={() => dispatch(toastDismissed())}
       style={styles.toast}
       visible
-      wrapperStyle={[styles.wrapper, toastMessage !== null && styles.passive]}>
+      wrapperStyle={[
+        props.isAboveSheet ? [styles.top, { top: insets.top }] : styles.bottom,
+        toastMessage !== null && styles.passive,
+      ]}>
       {message}
     </Snackbar>
   )
@@ -35,5 +42,6 @@ const styles = StyleSheet.create({
   passive: { pointerEvents: 'none' },
   toast: { borderRadius: RADIUS.control, marginHorizontal: 12 },
   // Clears the tab bar and a screen's footer.
-  wrapper: { bottom: 72 },
+  bottom: { bottom: 72 },
+  top: { bottom: 'auto' },
 })

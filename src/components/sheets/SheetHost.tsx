@@ -5,13 +5,14 @@ import { Keyboard, StyleSheet, View } from 'react-native'
 import { useAppTheme } from '../../global/theme/theme'
 import { layoutStyles } from '../kit/layoutStyles'
 import ThemeScope from '../kit/ThemeScope'
+import ToastHost from '../layout/ToastHost'
 import { type OpenSheet, SheetContext } from './useShowSheet'
 
 type Props = { children: React.ReactNode }
 
 /**
- * Draws the open sheets above the app. They are plain views, not native modals, because iOS cannot
- * present a share sheet or a second modal while one is being dismissed.
+ * Draws the open sheets and the toast above the app. Sheets are plain views, not native modals,
+ * because iOS cannot present a share sheet or a second modal while one is being dismissed.
  */
 export default function SheetHost(props: Props): React.ReactElement {
   const appTheme = useAppTheme()
@@ -48,6 +49,7 @@ export default function SheetHost(props: Props): React.ReactElement {
             {element}
           </View>
         ))}
+        <ToastHost isAboveSheet={sheets.length > 0} />
       </View>
     </SheetContext>
   )

@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from denlight.common import limits
-from denlight.common.choices import BlockType
+from denlight.common.serializers import PlanBlockSerializer
 from denlight.events.models import Event
 from denlight.meetings.models import AwardItem, Block, Meeting, Scout, Template
 from denlight.sync.records.base_serializers import RecordReferenceField, RecordSerializer
@@ -77,16 +77,8 @@ class AwardItemSerializer(RecordSerializer):
         return attrs
 
 
-class TemplateBlockSerializer(serializers.Serializer[Any]):
-    type = serializers.ChoiceField(BlockType.choices)
-    title = serializers.CharField(max_length=limits.MAX_TITLE_LENGTH)
-    minutes = serializers.IntegerField(
-        min_value=limits.MIN_BLOCK_MINUTES, max_value=limits.MAX_BLOCK_MINUTES
-    )
-    notes = serializers.CharField(
-        max_length=limits.MAX_NOTES_LENGTH, allow_blank=True, trim_whitespace=False
-    )
-    libraryItemId = serializers.UUIDField(allow_null=True)
+class TemplateBlockSerializer(PlanBlockSerializer):
+    """A block of a template."""
 
 
 class TemplateSerializer(RecordSerializer):
