@@ -17,7 +17,7 @@ type Props = {
 /** An optional name, chosen from chips or typed. Pressing the selected chip clears it. */
 export default function InputSuggested(props: Props): React.ReactElement {
   const { label, maxLength, onChange, otherLabel, suggestions, value } = props
-  const [choices] = useState(() => [...new Set([value, ...suggestions])].filter(Boolean))
+  const [choices] = useState(() => [...new Set([...suggestions, value])].filter(Boolean))
   const [isTyping, setIsTyping] = useState(false)
 
   function startTyping(): void {

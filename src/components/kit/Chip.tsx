@@ -58,6 +58,6 @@ function createStyles({ colors }: AppTheme) {
       minHeight: 36,
       paddingHorizontal: 13,
     },
-    target: { maxWidth: 280, minWidth: MIN_TOUCH_TARGET, paddingVertical: 4 },
+    target: { maxWidth: 250, minWidth: MIN_TOUCH_TARGET, paddingVertical: 4 },
   })
 }

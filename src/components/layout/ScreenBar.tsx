@@ -23,7 +23,7 @@ export default function ScreenBar(props: Props): React.ReactElement {
   return (
     <View style={{ backgroundColor: colors.header, paddingTop: insets.top }}>
       <Row gap={0} style={styles.bar}>
-        <Row style={styles.side}>
+        <Row style={[styles.side, styles.leading]}>
           {leading !== 'none' && (
             <ButtonIcon
               icon={leading === 'back' ? ChevronLeft : X}
@@ -53,6 +53,8 @@ export default function ScreenBar(props: Props): React.ReactElement {
 const styles = StyleSheet.create({
   actions: { justifyContent: 'flex-end' },
   bar: { minHeight: 56, paddingHorizontal: 10 },
+  // Equal sides center the title. A long title takes the leading side's spare width first.
+  leading: { flexShrink: 100, minWidth: MIN_TOUCH_TARGET },
   side: { flexBasis: 2 * MIN_TOUCH_TARGET, flexGrow: 1 },
   title: { fontSize: 17 },
 })

@@ -12,6 +12,7 @@ import ButtonIcon from '../kit/ButtonIcon'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import ScreenScroll from '../layout/ScreenScroll'
+import TextScript from '../library/TextScript'
 import TimerCompact from './TimerCompact'
 
 export type LivePanelName = 'awards' | 'script'
@@ -40,9 +41,11 @@ export default function LivePanel(props: Props): React.ReactElement {
       )}
       {panel === 'script' && (
         <ScreenScroll key={block.id}>
-          <AppText color={block.notes ? 'text' : 'textMuted'} variant="script">
-            {block.notes || t('live.noScript')}
-          </AppText>
+          {block.notes ? (
+            <TextScript text={block.notes} variant="script" />
+          ) : (
+            <AppText color="textMuted">{t('live.noScript')}</AppText>
+          )}
         </ScreenScroll>
       )}
     </View>

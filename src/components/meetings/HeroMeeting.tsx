@@ -7,9 +7,9 @@ import { calculateEndTime, calculateTotalMinutes } from '../../domain/meetings/s
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
 import type { Meeting } from '../../generated/api'
-import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { updateMeetingDetails } from '../../redux/meetings/meetingThunks'
-import { selectRecord } from '../../redux/planning/planningSelectors'
+import { selectRecord, selectRecordsBy } from '../../redux/planning/planningSelectors'
 import { formatDens } from '../calendar/formatDens'
 import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
@@ -36,6 +36,9 @@ export default function HeroMeeting(props: Props): React.ReactElement {
   const showSheet = useShowSheet()
   const { formatTime } = useClockFormat()
   const blocks = useMeetingBlocks(meeting.id)
+  const awardIds = useShallowSelector((state) =>
+    selectRecordsBy(state, 'awardItem', 'meetingId', meeting.id).map(({ id }) => id),
+  )
   const event = useAppSelector((state) => selectRecord(state, 'event', meeting.eventId))
 
   async function editDetails(): Promise<void> {
@@ -67,7 +70,7 @@ export default function HeroMeeting(props: Props): React.ReactElement {
         )}
       </Row>
       <BarTimeline blocks={blocks} />
-      <TagUnsent recordIds={[meeting, ...blocks].map(({ id }) => id)} />
+      <TagUnsent recordIds={[meeting.id, ...blocks.map(({ id }) => id), ...awardIds]} />
     </Card>
   )
   return (
