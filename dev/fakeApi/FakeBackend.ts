@@ -11,7 +11,14 @@ export type FakePack = {
   /** The planning records at each revision; the last entry is current. */
   history: Tables[]
 }
-export type FakeMember = { id: string; pack: FakePack; user: User; role: Role; dens: string[] }
+export type FakeMember = {
+  id: string
+  pack: FakePack
+  user: User
+  householdId: string
+  role: Role
+  dens: string[]
+}
 export type FakeSocket = { token: string; user: User; handlers: SocketHandlers }
 
 /** The state and access rules that the fake's route modules share. */

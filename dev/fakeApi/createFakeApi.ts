@@ -5,18 +5,26 @@ import { createFakeAdapter } from './createFakeAdapter'
 import { createFakeSocketFactory } from './createFakeSocketFactory'
 import { FakeBackend } from './FakeBackend'
 import { createAccountRoutes } from './routes/accountRoutes'
+import { createChatRoutes } from './routes/chatRoutes'
 import { createFeedRoutes } from './routes/feedRoutes'
 import { createLibraryRoutes } from './routes/libraryRoutes'
+import { createMemberRoutes } from './routes/memberRoutes'
+import { createNotificationRoutes } from './routes/notificationRoutes'
 import { createPackRoutes } from './routes/packRoutes'
+import { createResponseRoutes } from './routes/responseRoutes'
 import { createSyncRoutes } from './routes/syncRoutes'
 
 export type ApiConnection = Pick<Services, 'apiBaseUrl' | 'httpAdapter' | 'openSocket'>
 
 const ROUTE_FACTORIES = [
   createAccountRoutes,
+  createChatRoutes,
   createFeedRoutes,
   createLibraryRoutes,
+  createMemberRoutes,
+  createNotificationRoutes,
   createPackRoutes,
+  createResponseRoutes,
   createSyncRoutes,
 ]
 

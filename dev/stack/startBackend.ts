@@ -35,6 +35,7 @@ export async function startBackend({ databaseName, ports }: Options): Promise<Ba
     ...createIssuerEnvironment(issuerUrl),
     ALLOWED_HOSTS: `${LOOPBACK_HOST},localhost`,
     DATABASE_URL: getDatabaseUrl(databaseName),
+    OPERATOR_EMAIL: 'support@denlight.example',
     PUBLIC_ORIGIN: apiUrl,
     REDIS_KEY_PREFIX: databaseName,
     REDIS_URL,

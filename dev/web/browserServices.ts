@@ -3,7 +3,11 @@ import BrowserDateTimePicker from './BrowserDateTimePicker'
 import { calendarDownload } from './calendarDownload'
 import { cues } from './cues'
 import { filePicker } from './filePicker'
+import { imagePicker } from './imagePicker'
 import { keepAwake } from './keepAwake'
+import { localNotifications } from './localNotifications'
+import { printer } from './printer'
+import { pushGateway } from './pushGateway'
 import { share } from './share'
 
 /** The stand-ins that do not depend on which API the preview uses. */
@@ -14,11 +18,13 @@ export const browserServices = {
   cues,
   DateTimePicker: BrowserDateTimePicker,
   filePicker,
+  imagePicker,
   keepAwake,
   locale: {
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     uses24HourClock: () => !hour12,
   },
+  localNotifications,
   network: {
     watchConnection(listener) {
       const controller = new AbortController()
@@ -35,6 +41,8 @@ export const browserServices = {
     getPermission: async () => 'granted',
     requestPermission: async () => 'granted',
   },
+  printer,
+  pushGateway,
   share,
 } satisfies Partial<Services>
 

@@ -6,6 +6,7 @@ os.environ.setdefault("DATABASE_URL", "postgres://localhost/denlight_dev")
 os.environ.setdefault("REDIS_URL", "redis://localhost:6379")
 os.environ["SECRET_KEY"] = "a-secret-key-that-only-the-test-suite-uses-0123456789"
 os.environ["PUBLIC_ORIGIN"] = "http://testserver"
+os.environ["OPERATOR_EMAIL"] = "support@denlight.example"
 # The process id isolates simultaneous test runs.
 os.environ["REDIS_KEY_PREFIX"] = f"denlight-test-{os.getpid()}"
 

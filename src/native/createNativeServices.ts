@@ -7,11 +7,15 @@ import { calendarDownload } from './calendarDownload'
 import { cues } from './cues'
 import { filePicker } from './filePicker'
 import { identity } from './identity'
+import { imagePicker } from './imagePicker'
 import { keepAwake } from './keepAwake'
+import { localNotifications } from './localNotifications'
 import NativeDateTimePicker from './NativeDateTimePicker'
 import { network } from './network'
 import { notificationPermission } from './notificationPermission'
 import { openSocket } from './openSocket'
+import { printer } from './printer'
+import { pushGateway } from './pushGateway'
 import { share } from './share'
 import { tokenStorage } from './tokenStorage'
 
@@ -27,11 +31,15 @@ export function createNativeServices(
     filePicker,
     httpAdapter: 'xhr',
     identity,
+    imagePicker,
     keepAwake,
     locale: { getTimeZone, uses24HourClock },
+    localNotifications,
     network,
     notificationPermission,
     openSocket,
+    printer,
+    pushGateway,
     share,
     storage: createAsyncStorage('denlight'),
     tokenStorage,

@@ -1,31 +1,40 @@
 import { createStackNavigator } from '@react-navigation/stack'
 
 import { layoutStyles } from '../components/kit/layoutStyles'
-import PublishedPlan from '../screens/family/PublishedPlan'
-import PackCreate from '../screens/packs/PackCreate'
-import PackJoin from '../screens/packs/PackJoin'
 import SyncFailures from '../screens/sync/SyncFailures'
 import Welcome from '../screens/welcome/Welcome'
 import { calendarGroup } from './groups/calendarGroup'
 import { calendarImportGroup } from './groups/calendarImportGroup'
+import { campoutGroup } from './groups/campoutGroup'
+import { chatGroup } from './groups/chatGroup'
+import { familyGroup } from './groups/familyGroup'
 import { libraryGroup } from './groups/libraryGroup'
 import { meetingGroup } from './groups/meetingGroup'
+import { notificationGroup } from './groups/notificationGroup'
+import { packGroup } from './groups/packGroup'
 import { safetyGroup } from './groups/safetyGroup'
 import { scoutGroup } from './groups/scoutGroup'
+import { settingsGroup } from './groups/settingsGroup'
 import RootLayout from './RootLayout'
 import { Tabs } from './Tabs'
 
 export const RootStack = createStackNavigator({
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
   screenOptions: { cardStyle: layoutStyles.grow, headerShown: false },
-  screens: { Tabs, Welcome, PackCreate, PackJoin, PublishedPlan, SyncFailures },
+  screens: { Tabs, Welcome, SyncFailures },
   groups: {
     calendarGroup,
     calendarImportGroup,
+    campoutGroup,
+    chatGroup,
+    familyGroup,
     libraryGroup,
     meetingGroup,
+    notificationGroup,
+    packGroup,
     safetyGroup,
     scoutGroup,
+    settingsGroup,
   },
 })
 

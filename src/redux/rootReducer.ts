@@ -1,23 +1,29 @@
 import { combineSlices } from '@reduxjs/toolkit'
 
 import { calendarImportSlice } from './calendarImport/calendarImportSlice'
+import { chatSlice } from './chat/chatSlice'
 import { feedsSlice } from './feeds/feedsSlice'
 import { librarySlice } from './library/librarySlice'
 import { liveSlice } from './live/liveSlice'
+import { notificationsSlice } from './notifications/notificationsSlice'
 import { packsSlice } from './packs/packsSlice'
 import { planningSlice } from './planning/planningSlice'
+import { responsesSlice } from './responses/responsesSlice'
 import { sessionSlice } from './session/sessionSlice'
 import { settingsSlice } from './settings/settingsSlice'
 import { statusSlice } from './status/statusSlice'
 import { toastSlice } from './toast/toastSlice'
 
 export const rootReducer = combineSlices(
-  librarySlice,
   calendarImportSlice,
+  chatSlice,
   feedsSlice,
+  librarySlice,
   liveSlice,
+  notificationsSlice,
   packsSlice,
   planningSlice,
+  responsesSlice,
   sessionSlice,
   settingsSlice,
   statusSlice,

@@ -1,6 +1,10 @@
 import { createFakeApi, createFakeCredential } from '../../dev/fakeApi/createFakeApi'
 import { createMemoryStorage, createTokenStorage } from '../../dev/standIns/memoryStorage'
 import type { Services } from '../../src/global/services/Services'
+import { createTestImagePicker } from './services/imagePicker'
+import { createTestLocalNotifications } from './services/localNotifications'
+import { createTestPrinter } from './services/printer'
+import { createTestPushGateway } from './services/pushGateway'
 
 /** Inert stand-ins over the fake API. A test overrides those that it observes. */
 export function createTestServices(overrides: Partial<Services> = {}): Services {
@@ -13,13 +17,17 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     DateTimePicker: () => null,
     filePicker: { pickFile: async () => ({ status: 'canceled' }) },
     identity: { requestCredential: (provider) => createFakeCredential(provider, 'Maria Lopez') },
+    imagePicker: createTestImagePicker(),
     keepAwake: { setKeepAwake() {} },
     locale: { getTimeZone: () => 'America/Chicago', uses24HourClock: () => false },
+    localNotifications: createTestLocalNotifications(),
     network: { watchConnection: () => () => {} },
     notificationPermission: {
       getPermission: async () => 'granted',
       requestPermission: async () => 'granted',
     },
+    printer: createTestPrinter(),
+    pushGateway: createTestPushGateway(),
     share: { async shareText() {}, async shareFile() {} },
     storage: createMemoryStorage(),
     tokenStorage: createTokenStorage(createMemoryStorage()),

@@ -9,7 +9,7 @@ const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789'
 
 export function createPackRoutes(backend: FakeBackend): Route[] {
   function addMember(pack: FakePack, user: User, role: Role): FakeMember {
-    const member = { id: createUuid(), pack, user, role, dens: [] }
+    const member = { id: createUuid(), pack, user, householdId: createUuid(), role, dens: [] }
     backend.members.add(member)
     backend.publishPackChange(pack.profile.id, 'members')
     return member

@@ -39,6 +39,9 @@ INSTALLED_APPS = [
     "denlight.library",
     "denlight.feed",
     "denlight.sync",
+    "denlight.deletion",
+    "denlight.notifications",
+    "denlight.chat",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
@@ -72,6 +75,25 @@ USE_I18N = False
 DATA_UPLOAD_MAX_MEMORY_SIZE = 2 * 1024 * 1024
 STATIC_URL = "static/"
 WHITENOISE_USE_FINDERS = True
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+STORAGES = {
+    # Pack logos go to the server's disk, unless a django-storages backend is named.
+    "default": {
+        "BACKEND": env.str(
+            "STORAGE_BACKEND", default="django.core.files.storage.FileSystemStorage"
+        ),
+        "OPTIONS": env.json("STORAGE_OPTIONS", default={}),
+    },
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+
+OPERATOR_NAME: str = env.str("OPERATOR_NAME", default="Denlight")
+OPERATOR_EMAIL: str = env.str("OPERATOR_EMAIL")
+APP_STORE_URL: str = env.str("APP_STORE_URL", default="")
+PLAY_STORE_URL: str = env.str("PLAY_STORE_URL", default="")
+ANDROID_CERTIFICATE_FINGERPRINTS: list[str] = env.list(
+    "ANDROID_CERTIFICATE_FINGERPRINTS", default=[]
+)
 
 DATABASES = {"default": env.db("DATABASE_URL")}
 DATABASES["default"].setdefault("OPTIONS", {}).update(
@@ -149,13 +171,16 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         "BlockType": "denlight.common.choices.BlockType",
+        "ChannelKind": "denlight.chat.models.ChannelKind",
         "EventType": "denlight.events.models.EventType",
         "ItemKind": "denlight.library.models.ItemKind",
         "ItemReportReason": "denlight.library.models.ReportReason",
+        "NotificationKind": "denlight.notifications.models.NotificationKind",
         "Provider": "denlight.accounts.models.Provider",
         "RecordType": "denlight.sync.record_types.RECORD_TYPE_NAMES",
         "RejectionReason": "denlight.sync.errors.RejectionReason",
         "Role": "denlight.packs.models.Role",
+        "RsvpAnswer": "denlight.events.models.RsvpAnswer",
     },
     "DEFAULT_GENERATOR_CLASS": "denlight.config.schema.ApiSchemaGenerator",
     "POSTPROCESSING_HOOKS": [

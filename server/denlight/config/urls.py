@@ -9,6 +9,10 @@ urlpatterns = [
     path("", include("denlight.accounts.urls")),
     path("", include("denlight.packs.urls")),
     path("", include("denlight.library.urls")),
+    path("", include("denlight.events.urls")),
+    path("", include("denlight.chat.urls")),
+    path("", include("denlight.notifications.urls")),
+    path("", include("denlight.deletion.urls")),
     path("", include("denlight.feed.urls")),
     path("", include("denlight.sync.urls")),
 ]

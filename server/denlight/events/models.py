@@ -2,6 +2,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 
+from denlight.accounts.models import User
 from denlight.common.limits import (
     MAX_DEN_LENGTH,
     MAX_LOCATION_LENGTH,
@@ -9,7 +10,8 @@ from denlight.common.limits import (
     MAX_NOTES_LENGTH,
     MAX_TITLE_LENGTH,
 )
-from denlight.packs.models import PlanningRecord
+from denlight.common.models import UuidModel
+from denlight.packs.models import Household, PlanningRecord
 
 MAX_SHEET_CAP = 99
 
@@ -100,3 +102,36 @@ class GearItem(PlanningRecord):
     name = models.CharField(max_length=MAX_TITLE_LENGTH)
     assignee = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
     packed = models.BooleanField(default=False)
+
+
+class RsvpAnswer(models.TextChoices):
+    YES = "yes"
+    NO = "no"
+    MAYBE = "maybe"
+
+
+class Rsvp(UuidModel):
+    """A household's answer to an event. `user` is whoever answered last."""
+
+    event = models.ForeignKey(Event, models.CASCADE, related_name="rsvps")
+    household = models.ForeignKey(Household, models.CASCADE, related_name="rsvps")
+    user = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
+    answer = models.CharField(max_length=5, choices=RsvpAnswer.choices)
+    adults = models.PositiveSmallIntegerField()
+    scouts = models.PositiveSmallIntegerField()
+    sibling_count = models.PositiveSmallIntegerField()
+    answered_at = models.DateTimeField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["event", "household"], name="one_rsvp_per_household")
+        ]
+
+
+class SignupClaim(UuidModel):
+    sheet = models.ForeignKey(SignupSheet, models.CASCADE, related_name="claims")
+    user = models.ForeignKey(User, models.CASCADE, related_name="claims")
+    claimed_at = models.DateTimeField(auto_now_add=True)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["sheet", "user"], name="one_claim_per_user")]

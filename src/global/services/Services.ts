@@ -3,6 +3,10 @@ import type { ComponentType } from 'react'
 
 import type { CueKind } from '../../domain/live/liveRun'
 import type { Provider, SessionInputRequest } from '../../generated/api'
+import type { ImagePicker } from './ImagePicker'
+import type { LocalNotifications } from './LocalNotifications'
+import type { Printer } from './Printer'
+import type { PushGateway } from './PushGateway'
 
 export type Unsubscribe = () => void
 
@@ -104,11 +108,15 @@ export type Services = {
   filePicker: { pickFile: (options: { maxBytes: number }) => Promise<FilePickResult> }
   httpAdapter: CreateAxiosDefaults['adapter']
   identity: IdentityService
+  imagePicker: ImagePicker
   keepAwake: { setKeepAwake: (isActive: boolean) => void }
   locale: { getTimeZone: () => string; uses24HourClock: () => boolean }
+  localNotifications: LocalNotifications
   network: NetworkService
   notificationPermission: NotificationPermissionService
   openSocket: SocketFactory
+  printer: Printer
+  pushGateway: PushGateway
   share: ShareService
   storage: KeyValueStorage
   tokenStorage: TokenStorage

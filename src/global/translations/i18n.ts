@@ -3,16 +3,24 @@ import { initReactI18next } from 'react-i18next'
 
 import account from './en/account.json'
 import awards from './en/awards.json'
+import backup from './en/backup.json'
 import calendar from './en/calendar.json'
 import calendarImport from './en/calendarImport.json'
+import campouts from './en/campouts.json'
+import chat from './en/chat.json'
 import common from './en/common.json'
+import drafts from './en/drafts.json'
 import errors from './en/errors.json'
 import family from './en/family.json'
 import home from './en/home.json'
 import library from './en/library.json'
 import live from './en/live.json'
 import meetings from './en/meetings.json'
+import members from './en/members.json'
+import notifications from './en/notifications.json'
 import packs from './en/packs.json'
+import printing from './en/printing.json'
+import responses from './en/responses.json'
 import safety from './en/safety.json'
 import scouts from './en/scouts.json'
 import settings from './en/settings.json'
@@ -20,22 +28,37 @@ import sharing from './en/sharing.json'
 import sync from './en/sync.json'
 
 const en = {
-  safety,
-  library,
-  calendarImport,
-  calendar,
-  sharing,
-  scouts,
-  awards,
   account,
+  awards,
+  backup,
+  calendar,
+  calendarImport,
+  campouts,
+  chat,
   common,
-  errors,
+  drafts,
+  // The wording of each API error code.
+  errors: {
+    ...errors,
+    ...chat.apiErrors,
+    ...members.apiErrors,
+    ...notifications.apiErrors,
+    ...responses.apiErrors,
+  },
   family,
   home,
+  library,
   live,
   meetings,
+  members,
+  notifications,
   packs,
+  printing,
+  responses,
+  safety,
+  scouts,
   settings,
+  sharing,
   sync,
 }
 

@@ -1,0 +1,3 @@
+import type { ImagePicker } from '../../src/global/services/ImagePicker'
+
+export const imagePicker: ImagePicker = {}

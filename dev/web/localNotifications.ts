@@ -1,0 +1,3 @@
+import type { LocalNotifications } from '../../src/global/services/LocalNotifications'
+
+export const localNotifications: LocalNotifications = {}

@@ -1,0 +1,3 @@
+import type { Printer } from '../../src/global/services/Printer'
+
+export const printer: Printer = {}

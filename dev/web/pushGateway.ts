@@ -1,0 +1,3 @@
+import type { PushGateway } from '../../src/global/services/PushGateway'
+
+export const pushGateway: PushGateway = {}

@@ -1,0 +1,7 @@
+from django.db import models
+
+
+class ChannelKind(models.TextChoices):
+    ANNOUNCEMENTS = "announcements"
+    GROUP = "group"
+    DIRECT = "direct"

@@ -1,0 +1,3 @@
+export default function RowCampouts(): React.ReactElement | null {
+  return null
+}

@@ -1,0 +1,5 @@
+export default function SectionEventCampout(_props: {
+  eventId: string
+}): React.ReactElement | null {
+  return null
+}

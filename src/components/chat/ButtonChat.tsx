@@ -1,0 +1,3 @@
+export default function ButtonChat(): React.ReactElement | null {
+  return null
+}

@@ -1,0 +1,3 @@
+export default function ButtonMessageLeader(): React.ReactElement | null {
+  return null
+}

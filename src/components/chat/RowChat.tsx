@@ -1,0 +1,3 @@
+export default function RowChat(): React.ReactElement | null {
+  return null
+}

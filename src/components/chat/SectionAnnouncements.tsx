@@ -1,0 +1,3 @@
+export default function SectionAnnouncements(): React.ReactElement | null {
+  return null
+}

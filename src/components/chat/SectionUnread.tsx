@@ -1,0 +1,3 @@
+export default function SectionUnread(): React.ReactElement | null {
+  return null
+}

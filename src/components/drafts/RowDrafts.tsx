@@ -1,0 +1,3 @@
+export default function RowDrafts(): React.ReactElement | null {
+  return null
+}

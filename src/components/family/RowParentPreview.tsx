@@ -1,0 +1,3 @@
+export default function RowParentPreview(): React.ReactElement | null {
+  return null
+}

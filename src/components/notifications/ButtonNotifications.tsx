@@ -1,0 +1,3 @@
+export default function ButtonNotifications(): React.ReactElement | null {
+  return null
+}

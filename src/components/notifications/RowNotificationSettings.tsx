@@ -1,0 +1,3 @@
+export default function RowNotificationSettings(): React.ReactElement | null {
+  return null
+}

@@ -1,0 +1,3 @@
+export default function SectionMyPack(): React.ReactElement | null {
+  return null
+}

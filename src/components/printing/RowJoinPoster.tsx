@@ -1,0 +1,3 @@
+export default function RowJoinPoster(): React.ReactElement | null {
+  return null
+}

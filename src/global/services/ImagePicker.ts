@@ -1,0 +1,1 @@
+export type ImagePicker = Record<string, never>

@@ -1,0 +1,1 @@
+export type LocalNotifications = Record<string, never>

@@ -1,0 +1,1 @@
+export type Printer = Record<string, never>

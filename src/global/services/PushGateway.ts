@@ -1,0 +1,1 @@
+export type PushGateway = Record<string, never>

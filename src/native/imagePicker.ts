@@ -1,0 +1,3 @@
+import type { ImagePicker } from '../global/services/ImagePicker'
+
+export const imagePicker: ImagePicker = {}

@@ -1,0 +1,3 @@
+import type { LocalNotifications } from '../global/services/LocalNotifications'
+
+export const localNotifications: LocalNotifications = {}

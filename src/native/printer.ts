@@ -1,0 +1,3 @@
+import type { Printer } from '../global/services/Printer'
+
+export const printer: Printer = {}

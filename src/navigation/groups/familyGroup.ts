@@ -1,0 +1,3 @@
+import PublishedPlan from '../../screens/family/PublishedPlan'
+
+export const familyGroup = { screens: { PublishedPlan } }

@@ -1,0 +1,3 @@
+import type { StartListening } from '../types'
+
+export function addChatListeners(_startListening: StartListening): void {}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const chatSlice = createSlice({ name: 'chat', initialState: {}, reducers: {} })

@@ -1,0 +1,3 @@
+import type { StartListening } from '../types'
+
+export function addNotificationListeners(_startListening: StartListening): void {}

@@ -1,0 +1,3 @@
+import type { StartListening } from '../types'
+
+export function addResponseListeners(_startListening: StartListening): void {}

@@ -1,0 +1,5 @@
+import type { Printer } from '../../../src/global/services/Printer'
+
+export function createTestPrinter(): Printer {
+  return {}
+}
