@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import type { Page } from '@playwright/test'
 
 import { pullChanges } from '../../src/api/sync'
@@ -6,6 +8,8 @@ import { convertToTimestamp, HOUR_MS } from '../../src/domain/time/localTime'
 import { getDateFromToday } from '../support/records'
 import { PACK_INPUT, type TestLeader } from '../support/TestApi'
 import {
+  completeAgeGate,
+  completeSignIn,
   getButton,
   getField,
   getText,
@@ -13,6 +17,7 @@ import {
   signInFromWelcome,
   startWithoutAccount,
   tapButton,
+  tapTab,
 } from './support/actions'
 import { expect, test } from './support/fixtures'
 import {
@@ -155,4 +160,24 @@ test('a link is checked once a day, and its changes wait for review', async ({ p
   await tapButton(page, 'Apply 1 change')
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
   await expect(getButton(page, /to review/)).toBeHidden()
+})
+
+test('an event withheld from a new pack stays unchecked on re-import', async ({ page }) => {
+  await startWithoutAccount(page)
+  await previewFile(page, CALENDAR)
+  await tapButton(page, 'Apply 2 changes')
+  await tapTab(page, 'Pack')
+  await tapButton(page, 'Create a pack')
+  await getField(page, 'Pack number').fill('214')
+  await tapButton(page, /Families will see 2 events/)
+  await page.getByRole('checkbox', { name: /Derby/ }).click()
+  await tapButton(page, 'Done')
+  await tapButton(page, 'Create pack')
+  await completeSignIn(page, randomUUID())
+  await completeAgeGate(page)
+
+  await previewFile(page, CALENDAR)
+
+  await expect(getText(page, /1 event unchanged/)).toBeVisible()
+  await expect(page.getByRole('checkbox', { name: /Derby/ })).not.toBeChecked()
 })

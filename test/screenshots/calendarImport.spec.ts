@@ -6,6 +6,7 @@ import {
   signInFromWelcome,
   startWithoutAccount,
   tapButton,
+  tapTab,
 } from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
 import {
@@ -72,6 +73,11 @@ test('refreshing a link', async ({ page }) => {
   await tapButton(page, 'Refresh Pack 214 calendar')
   await getButton(page, 'Apply 3 changes').waitFor()
   await captureScreen(page, 'import-review')
+  await tapButton(page, 'Apply 3 changes')
+  await tapTab(page, 'Pack')
+  await tapButton(page, 'Create a pack')
+  await tapButton(page, /Families will see/)
+  await captureScreen(page, 'upload-events')
 })
 
 test('a first import into a pack', async ({ api, page }) => {

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { useAccountGate } from '../../components/account/useAccountGate'
+import RowUploadEvents from '../../components/calendarImport/RowUploadEvents'
 import FieldText from '../../components/forms/FieldText'
 import { useRequest } from '../../components/hooks/useRequest'
 import AppText from '../../components/kit/AppText'
@@ -30,6 +31,7 @@ export default function PackCreate(): React.ReactElement {
   const hasLocalRecords = useAppSelector((state) => selectLocalRecordCount(state) > 0)
   const { name, number, timeZone } = useAppSelector((state) => state.settings.localProfile)
   const [uploadsLocalRecords, setUploadsLocalRecords] = useState(true)
+  const [withheldEventIds, setWithheldEventIds] = useState<ReadonlySet<string>>(new Set())
   const { control, handleSubmit } = useForm({ defaultValues: { name, number, timeZone } })
 
   const submitForm = handleSubmit(async (values) => {
@@ -39,7 +41,7 @@ export default function PackCreate(): React.ReactElement {
     await runRequest(async () => {
       const { pack } = await dispatch(createPack(values))
       if (uploadsLocalRecords) {
-        dispatch(uploadLocalRecords(pack.id))
+        dispatch(uploadLocalRecords(pack.id, withheldEventIds))
       }
       dispatch(toastShown(t('packs.create.created', { number: pack.number })))
       navigation.goBack()
@@ -86,6 +88,9 @@ export default function PackCreate(): React.ReactElement {
             onChange={setUploadsLocalRecords}
             title={t('packs.create.upload')}
           />
+        )}
+        {uploadsLocalRecords && (
+          <RowUploadEvents onChange={setWithheldEventIds} withheldIds={withheldEventIds} />
         )}
         <BannerError message={errorMessage} />
       </ScreenScroll>
