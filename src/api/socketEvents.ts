@@ -1,3 +1,10 @@
 import type { PackChanged } from '../generated/api'
 
-export type ServerEvent = { event: 'pack:changed'; payload: PackChanged }
+/** Maps each event name to its payload. A feature's API module adds its events by augmentation. */
+export interface ServerEventPayloads {
+  'pack:changed': PackChanged
+}
+
+export type ServerEvent = {
+  [Name in keyof ServerEventPayloads]: { event: Name; payload: ServerEventPayloads[Name] }
+}[keyof ServerEventPayloads]
