@@ -425,6 +425,50 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: listNotifications
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Notification'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationIdsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /packs:
     get:
       operationId: listMemberships
@@ -1393,6 +1437,61 @@ components:
       - invite
       - pack
       - role
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        packId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/NotificationKind'
+        title:
+          type: string
+        body:
+          type: string
+        targetId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The meeting, channel or event to open. Null if several events
+            changed.
+        createdAt:
+          type: string
+          format: date-time
+        isRead:
+          type: boolean
+      required:
+      - body
+      - createdAt
+      - id
+      - isRead
+      - kind
+      - packId
+      - targetId
+      - title
+    NotificationIdsRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - ids
+    NotificationKind:
+      enum:
+      - meeting_published
+      - announcement
+      - direct_message
+      - event_canceled
+      - event_changed
+      - rsvp_request
+      type: string
     OperationEnum:
       enum:
       - create

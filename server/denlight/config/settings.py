@@ -131,8 +131,28 @@ CHANNEL_LAYERS = {
     }
 }
 CELERY_BROKER_URL = REDIS_URL
-CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:"}
+# A request never retries an enqueue: the periodic tasks find the work in PostgreSQL.
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:",
+    "max_retries": 0,
+    "socket_connect_timeout": 1,
+    "socket_timeout": 2,
+}
+CELERY_TASK_PUBLISH_RETRY = False
+# The worker reconnects for as long as an outage lasts.
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = {
+    "deliver-broadcasts": {
+        "task": "denlight.notifications.tasks.deliver_broadcasts",
+        "schedule": timedelta(seconds=10),
+        "options": {"expires": 10},
+    },
+    "delete-expired-broadcasts": {
+        "task": "denlight.notifications.tasks.delete_expired_broadcasts",
+        "schedule": timedelta(hours=1),
+    },
+}
 
 GOOGLE_CLIENT_IDS: list[str] = env.list("GOOGLE_CLIENT_IDS", default=[])
 GOOGLE_CERTS_URL: str = env.str(

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from denlight.notifications.views import NotificationsView, ReadNotificationsView
+
+urlpatterns = [
+    path("notifications", NotificationsView.as_view()),
+    path("notifications/read", ReadNotificationsView.as_view()),
+]

@@ -1,0 +1,26 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from denlight.common.serializers import TimestampField
+from denlight.notifications.models import NotificationKind
+from denlight.notifications.queries import MAX_LISTED_NOTIFICATIONS
+
+
+class NotificationSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    packId = serializers.UUIDField(source="member.pack_id")
+    kind = serializers.ChoiceField(NotificationKind.choices, source="broadcast.kind")
+    title = serializers.CharField(source="broadcast.title")
+    body = serializers.CharField(source="broadcast.body")
+    targetId = serializers.UUIDField(
+        source="broadcast.target_id",
+        allow_null=True,
+        help_text="The meeting, channel or event to open. Null if several events changed.",
+    )
+    createdAt = TimestampField(source="broadcast.created_at")
+    isRead = serializers.BooleanField(source="is_read")
+
+
+class NotificationIdsSerializer(serializers.Serializer[Any]):
+    ids = serializers.ListField(child=serializers.UUIDField(), max_length=MAX_LISTED_NOTIFICATIONS)

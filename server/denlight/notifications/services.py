@@ -1,0 +1,80 @@
+import logging
+from collections.abc import Iterable
+from uuid import UUID
+
+from django.db import transaction
+from django.utils.text import Truncator
+from kombu.exceptions import OperationalError
+
+from denlight.accounts.models import User
+from denlight.common.realtime import get_pack_group, get_user_group, publish_event
+from denlight.notifications.models import (
+    MAX_NOTIFICATION_BODY_LENGTH,
+    MAX_NOTIFICATION_TITLE_LENGTH,
+    Broadcast,
+    Notification,
+    NotificationKind,
+)
+from denlight.notifications.tasks import deliver_broadcasts
+from denlight.packs.models import Member
+
+logger = logging.getLogger(__name__)
+
+
+def create_notifications(
+    *,
+    sender: Member,
+    recipient_ids: Iterable[UUID],
+    kind: NotificationKind,
+    title: str,
+    body: str,
+    subject_id: UUID | None,
+    target_id: UUID | None,
+) -> None:
+    """Queues a notification for each Member id in `recipient_ids`, except for `sender`.
+
+    Call it in the transaction of the write. `title` and `body` are shown as given, truncated.
+    `subject_id` is the message, meeting or event that `withdraw_notifications` matches.
+    `target_id` is the channel, meeting or event that a tap opens.
+    """
+    member_ids = list(set(recipient_ids) - {sender.id})
+    if not member_ids:
+        return
+    Broadcast.objects.create(
+        sender=sender,
+        recipient_ids=member_ids,
+        kind=kind,
+        title=_truncate_text(title, MAX_NOTIFICATION_TITLE_LENGTH),
+        body=_truncate_text(body, MAX_NOTIFICATION_BODY_LENGTH),
+        subject_id=subject_id,
+        target_id=target_id,
+    )
+    transaction.on_commit(_enqueue_delivery)
+
+
+@transaction.atomic
+def withdraw_notifications(*, pack_id: UUID, subject_id: UUID) -> None:
+    """Deletes the queued and delivered notifications of `subject_id`, also from devices."""
+    broadcasts = Broadcast.objects.filter(sender__pack_id=pack_id, subject_id=subject_id)
+    # The lock waits for a running fan-out, so that the delete includes its rows.
+    if list(broadcasts.select_for_update(of=["self"]).only("id")):
+        broadcasts.delete()
+        publish_event(get_pack_group(pack_id), "notification:update", {})
+
+
+def mark_notifications_read(*, user: User, ids: list[UUID]) -> None:
+    unread_notifications = Notification.objects.filter(member__user=user, id__in=ids, is_read=False)
+    if unread_notifications.update(is_read=True):
+        publish_event(get_user_group(user.id), "notification:update", {})
+
+
+def _truncate_text(text: str, max_length: int) -> str:
+    # Truncator does not count combining characters, and PostgreSQL does.
+    return Truncator(text).chars(max_length)[:max_length]
+
+
+def _enqueue_delivery() -> None:
+    try:
+        deliver_broadcasts.delay()
+    except OperationalError:
+        logger.warning("Delivery deferred to the periodic task: Redis is unreachable.")
