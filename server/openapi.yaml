@@ -42,6 +42,101 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /claims/{claimId}:
+    delete:
+      operationId: releaseClaim
+      parameters:
+      - in: path
+        name: claimId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - claims
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/rsvp:
+    put:
+      operationId: saveOwnRsvp
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RsvpInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HouseholdRsvp'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/rsvps/{householdId}:
+    put:
+      operationId: saveHouseholdRsvp
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: householdId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RsvpInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HouseholdRsvp'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: checkHealth
@@ -693,6 +788,88 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /packs/{packId}/responses:
+    get:
+      operationId: getPackResponses
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PackResponses'
+          description: ''
+        '304':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sheets/{sheetId}/claim:
+    post:
+      operationId: claimSpot
+      parameters:
+      - in: path
+        name: sheetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sheets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FamilySheet'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: releaseOwnClaim
+      parameters:
+      - in: path
+        name: sheetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sheets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FamilySheet'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AwardItem:
@@ -1130,6 +1307,57 @@ components:
       - start
       - title
       - type
+    FamilyRsvp:
+      type: object
+      properties:
+        answer:
+          $ref: '#/components/schemas/RsvpAnswer'
+        adults:
+          type: integer
+          maximum: 20
+          minimum: 0
+        scouts:
+          type: integer
+          maximum: 20
+          minimum: 0
+        siblingCount:
+          type: integer
+          maximum: 20
+          minimum: 0
+        eventId:
+          type: string
+          format: uuid
+      required:
+      - adults
+      - answer
+      - eventId
+      - scouts
+      - siblingCount
+    FamilySheet:
+      type: object
+      description: 'What any member receives about a sheet: counts, and no names.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        item:
+          type: string
+        cap:
+          type: integer
+        claimCount:
+          type: integer
+        hasOwnClaim:
+          type: boolean
+      required:
+      - cap
+      - claimCount
+      - eventId
+      - hasOwnClaim
+      - id
+      - item
     Feed:
       type: object
       properties:
@@ -1141,9 +1369,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PublishedMeeting'
+        sheets:
+          type: array
+          items:
+            $ref: '#/components/schemas/FamilySheet'
+        rsvps:
+          type: array
+          items:
+            $ref: '#/components/schemas/FamilyRsvp'
+          description: The answers of the caller's household, oldest first.
       required:
       - events
       - meetings
+      - rsvps
+      - sheets
     GearItem:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model
@@ -1175,6 +1414,36 @@ components:
       - name
       - order
       - packed
+    HouseholdRsvp:
+      type: object
+      properties:
+        answer:
+          $ref: '#/components/schemas/RsvpAnswer'
+        adults:
+          type: integer
+          maximum: 20
+          minimum: 0
+        scouts:
+          type: integer
+          maximum: 20
+          minimum: 0
+        siblingCount:
+          type: integer
+          maximum: 20
+          minimum: 0
+        eventId:
+          type: string
+          format: uuid
+        householdId:
+          type: string
+          format: uuid
+      required:
+      - adults
+      - answer
+      - eventId
+      - householdId
+      - scouts
+      - siblingCount
     ImportedValues:
       type: object
       description: What the source said at the last import. The app compares it with
@@ -1437,6 +1706,21 @@ components:
       - invite
       - pack
       - role
+    NamedClaim:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sheetId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+      required:
+      - displayName
+      - id
+      - sheetId
     Notification:
       type: object
       properties:
@@ -1553,6 +1837,36 @@ components:
       required:
       - number
       - timeZone
+    PackResponses:
+      type: object
+      description: For leaders only, because it names who answered and who signed
+        up.
+      properties:
+        historyStart:
+          type: string
+          format: date-time
+          description: Events that ended earlier are not covered.
+        ownHouseholdId:
+          type: string
+          format: uuid
+        households:
+          type: array
+          items:
+            $ref: '#/components/schemas/RespondingHousehold'
+        rsvps:
+          type: array
+          items:
+            $ref: '#/components/schemas/HouseholdRsvp'
+        claims:
+          type: array
+          items:
+            $ref: '#/components/schemas/NamedClaim'
+      required:
+      - claims
+      - historyStart
+      - households
+      - ownHouseholdId
+      - rsvps
     PlanBlock:
       type: object
       description: The fields of a block that are independent of a particular meeting.
@@ -1763,14 +2077,69 @@ components:
       - delete_conflict
       - record_deleted
       - limit_exceeded
+      - cap_below_claims
       - invalid
       type: string
+    RespondingHousehold:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        memberNames:
+          type: array
+          items:
+            type: string
+        dens:
+          type: array
+          items:
+            type: string
+            maxLength: 40
+          maxItems: 50
+      required:
+      - dens
+      - id
+      - memberNames
     Role:
       enum:
       - leader
       - coleader
       - parent
       type: string
+    RsvpAnswer:
+      enum:
+      - 'yes'
+      - 'no'
+      - maybe
+      type: string
+    RsvpInputRequest:
+      type: object
+      properties:
+        answer:
+          $ref: '#/components/schemas/RsvpAnswer'
+        adults:
+          type: integer
+          maximum: 20
+          minimum: 0
+        scouts:
+          type: integer
+          maximum: 20
+          minimum: 0
+        siblingCount:
+          type: integer
+          maximum: 20
+          minimum: 0
+        ageMs:
+          type: integer
+          maximum: 31622400000
+          minimum: 0
+          format: int64
+          description: How long the answer was queued on the phone.
+      required:
+      - adults
+      - answer
+      - scouts
+      - siblingCount
     Scout:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model

@@ -5,7 +5,7 @@ from django.utils import timezone
 from factory.django import DjangoModelFactory
 
 from denlight.accounts.models import User
-from denlight.events.models import Event
+from denlight.events.models import Event, Rsvp, SignupClaim, SignupSheet
 from denlight.meetings.models import Block, Meeting
 from denlight.packs.codes import generate_code
 from denlight.packs.models import Household, Member, Pack
@@ -65,6 +65,36 @@ class EventFactory(RecordFactory):
     title = "Pack night"
     start = factory.LazyFunction(lambda: timezone.now().replace(microsecond=0) + timedelta(days=7))
     end = factory.LazyAttribute(lambda event: event.start + timedelta(hours=1))
+
+
+class SignupSheetFactory(RecordFactory):
+    class Meta:
+        model = SignupSheet
+
+    event = factory.SubFactory(EventFactory, pack=factory.SelfAttribute("..pack"))
+    item = "Snacks"
+    cap = 2
+
+
+class SignupClaimFactory(DjangoModelFactory):
+    class Meta:
+        model = SignupClaim
+
+    sheet = factory.SubFactory(SignupSheetFactory)
+    user = factory.LazyAttribute(lambda claim: MemberFactory(pack=claim.sheet.pack).user)
+
+
+class RsvpFactory(DjangoModelFactory):
+    class Meta:
+        model = Rsvp
+
+    event = factory.SubFactory(EventFactory)
+    household = factory.LazyAttribute(lambda rsvp: MemberFactory(pack=rsvp.event.pack).household)
+    answer = "yes"
+    adults = 1
+    scouts = 1
+    sibling_count = 0
+    answered_at = factory.LazyFunction(timezone.now)
 
 
 class MeetingFactory(RecordFactory):

@@ -1,7 +1,9 @@
 import type { Feed } from '../generated/api'
+import { getIfModified } from './getIfModified'
 import type { HttpClient } from './httpClient'
 
-export type CachedFeed = { etag: string; feed: Feed }
+/** `etag` is absent once the phone has changed its copy. */
+export type CachedFeed = { etag?: string; feed: Feed }
 
 /** Resolves to null if the feed still matches `etag`. */
 export async function getFeed(
@@ -9,11 +11,6 @@ export async function getFeed(
   packId: string,
   etag?: string,
 ): Promise<CachedFeed | null> {
-  const response = await http.get<Feed>(`/packs/${packId}/feed`, {
-    headers: { 'If-None-Match': etag },
-    validateStatus: (status) => status === 200 || status === 304,
-  })
-  return response.status === 304
-    ? null
-    : { etag: String(response.headers.etag), feed: response.data }
+  const result = await getIfModified<Feed>(http, `/packs/${packId}/feed`, etag)
+  return result && { etag: result.etag, feed: result.body }
 }

@@ -4,6 +4,7 @@ import { sortBy } from '../../../src/domain/collections'
 import { sortBlocks } from '../../../src/domain/meetings/blocks'
 import { sortMeetings } from '../../../src/domain/meetings/meeting'
 import { findRecords, listRecords, type Tables } from '../../../src/domain/records/tables'
+import { pickRsvpValues } from '../../../src/domain/responses/rsvp'
 import type {
   CalendarLink,
   Event,
@@ -13,6 +14,7 @@ import type {
 } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, type FakeMember, getCurrentTables } from '../FakeBackend'
+import { getFakeResponses, serializeSheet } from '../fakeResponses'
 
 export function createFeedRoutes(backend: FakeBackend): Route[] {
   const calendarLinks = new Map<FakeMember, CalendarLink>()
@@ -26,7 +28,8 @@ export function createFeedRoutes(backend: FakeBackend): Route[] {
 
   return [
     defineRoute('get', '/packs/{packId}/feed', ({ path, token }) => {
-      const tables = getCurrentTables(backend.getMember(token, path.packId).pack)
+      const member = backend.getMember(token, path.packId)
+      const tables = getCurrentTables(member.pack)
       const meetings = sortMeetings(listRecords(tables, 'meeting')).filter(
         ({ publishedAt }) => publishedAt,
       )
@@ -34,6 +37,10 @@ export function createFeedRoutes(backend: FakeBackend): Route[] {
       return {
         events: events.map((event) => serializeEvent(event, meetings)),
         meetings: meetings.map((meeting) => serializeMeeting(meeting, tables)),
+        sheets: listRecords(tables, 'signupSheet').map((sheet) => serializeSheet(sheet, member)),
+        rsvps: getFakeResponses(member.pack)
+          .rsvps.filter(({ householdId }) => householdId === member.householdId)
+          .map((rsvp) => ({ ...pickRsvpValues(rsvp), eventId: rsvp.eventId })),
       }
     }),
     defineRoute('put', '/packs/{packId}/calendar-link', ({ path, token }) => {

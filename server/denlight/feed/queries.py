@@ -5,7 +5,8 @@ from django.db.models import OuterRef, Q, QuerySet, Subquery
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from denlight.events.models import Event
+from denlight.events.models import Event, Rsvp
+from denlight.events.queries import list_counted_sheets
 from denlight.meetings.models import Meeting
 from denlight.packs.models import Member, Pack
 
@@ -20,9 +21,15 @@ def load_feed(*, member: Member) -> dict[str, Any]:
     events = Event.objects.filter(pack_id=member.pack_id, end__gte=history_start).annotate(
         published_meeting_id=Subquery(meetings.filter(event=OuterRef("id")).values("id")[:1])
     )
+    sheets = list_counted_sheets(user_id=member.user_id).filter(
+        pack_id=member.pack_id, event__end__gte=history_start
+    )
+    rsvps = Rsvp.objects.filter(household_id=member.household_id, event__end__gte=history_start)
     return {
         "events": events.order_by("start", "id"),
         "meetings": meetings.prefetch_related("blocks"),
+        "sheets": sheets.order_by("id"),
+        "rsvps": rsvps.order_by("answered_at", "id"),
     }
 
 

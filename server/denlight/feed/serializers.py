@@ -8,6 +8,7 @@ from rest_framework import serializers
 
 from denlight.common.serializers import CamelCaseModelSerializer
 from denlight.events.models import Event
+from denlight.events.serializers import FamilySheetSerializer, RsvpValuesSerializer
 from denlight.feed.models import CalendarLink
 from denlight.meetings.models import Block, Meeting
 
@@ -47,9 +48,17 @@ class FamilyEventSerializer(CamelCaseModelSerializer[Event]):
         ]
 
 
+class FamilyRsvpSerializer(RsvpValuesSerializer):
+    eventId = serializers.UUIDField(source="event_id")
+
+
 class FeedSerializer(serializers.Serializer[Any]):
     events = FamilyEventSerializer(many=True)
     meetings = PublishedMeetingSerializer(many=True)
+    sheets = FamilySheetSerializer(many=True)
+    rsvps = FamilyRsvpSerializer(
+        many=True, help_text="The answers of the caller's household, oldest first."
+    )
 
 
 class CalendarLinkSerializer(serializers.Serializer[CalendarLink]):

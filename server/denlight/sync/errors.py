@@ -6,6 +6,7 @@ class RejectionReason(models.TextChoices):
     DELETE_CONFLICT = "delete_conflict"
     RECORD_DELETED = "record_deleted"
     LIMIT_EXCEEDED = "limit_exceeded"
+    CAP_BELOW_CLAIMS = "cap_below_claims"
     INVALID = "invalid"
 
 

@@ -2,9 +2,12 @@ import { useTranslation } from 'react-i18next'
 
 import { joinDetails } from '../../domain/text'
 import type { Event } from '../../generated/api'
-import { selectEventIdsWithResponses } from '../../redux/calendarImport/calendarImportSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectRecord, selectRecordsBy } from '../../redux/planning/planningSelectors'
+import {
+  selectEventIdsWithResponses,
+  selectResponseCounts,
+} from '../../redux/responses/responseSelectors'
 import { useFormatEventTimes } from '../calendar/useFormatEventTimes'
 import RowCheckbox from '../kit/RowCheckbox'
 import RowItem from '../kit/RowItem'
@@ -17,6 +20,7 @@ export default function RowRemovedEvent(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const formatEventTimes = useFormatEventTimes()
   const hasResponses = useAppSelector((state) => selectEventIdsWithResponses(state).has(event.id))
+  const rsvpCount = useAppSelector((state) => selectResponseCounts(state, [event.id]).rsvpCount)
   const hasCampout = useAppSelector((state) => Boolean(selectRecord(state, 'campout', event.id)))
   const sheetCount = useAppSelector(
     (state) => selectRecordsBy(state, 'signupSheet', 'eventId', event.id).length,
@@ -26,6 +30,7 @@ export default function RowRemovedEvent(props: Props): React.ReactElement {
       <RowItem
         detail={joinDetails(
           formatEventTimes(event),
+          rsvpCount > 0 && t('responses.rsvpCount', { count: rsvpCount }),
           sheetCount > 0 && t('calendarImport.review.sheets', { count: sheetCount }),
           hasCampout && t('calendarImport.review.campout'),
         )}

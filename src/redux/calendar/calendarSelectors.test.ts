@@ -35,7 +35,7 @@ test("a parent's calendar lists a published meeting only if it has no event", ()
   const event = { ...buildEvent(), publishedMeetingId: linkedMeeting.id }
   const cachedFeed = {
     etag: '',
-    feed: { events: [event], meetings: [linkedMeeting, unlinkedMeeting] },
+    feed: { events: [event], meetings: [linkedMeeting, unlinkedMeeting], rsvps: [], sheets: [] },
   }
 
   const state = rootReducer(

@@ -1,10 +1,9 @@
 import type { CalendarSource } from '../../generated/api'
 import { selectActivePackId } from '../packs/packSelectors'
 import { selectIsFirstPullPending, selectRecords } from '../planning/planningSelectors'
+import { selectPackResponses } from '../responses/responseSelectors'
 import { selectIsOffline } from '../status/statusSlice'
 import type { RootState } from '../types'
-
-const NO_EVENT_IDS: ReadonlySet<string> = new Set()
 
 /** Counts the changes that a check has found since the source was last imported. */
 export function selectPendingChangeCount(state: RootState, source: CalendarSource): number {
@@ -18,15 +17,10 @@ export function selectSourcesToReview(state: RootState): CalendarSource[] {
   )
 }
 
-/** An import into a pack must start from the pack's current events. */
+/** An import into a pack must start from the pack's current events, RSVPs and claims. */
 export function selectCanApplyImport(state: RootState): boolean {
   return (
     selectActivePackId(state) === null ||
-    !(selectIsOffline(state) || selectIsFirstPullPending(state))
+    !(selectIsOffline(state) || selectIsFirstPullPending(state) || !selectPackResponses(state))
   )
-}
-
-/** The events that an import cancels instead of deleting. The state holds no RSVPs or claims. */
-export function selectEventIdsWithResponses(_state: RootState): ReadonlySet<string> {
-  return NO_EVENT_IDS
 }

@@ -10,8 +10,9 @@ import { i18n } from '../../global/translations/i18n'
 import { selectPackProfile, selectTimeZone } from '../packs/packSelectors'
 import { selectTables } from '../planning/planningSelectors'
 import { saveChanges } from '../planning/planningThunks'
+import { refreshResponses } from '../responses/refreshResponses'
+import { selectEventIdsWithResponses } from '../responses/responseSelectors'
 import type { AppThunk, RootState } from '../types'
-import { selectEventIdsWithResponses } from './calendarImportSelectors'
 import { createCheckpoint } from './createCheckpoint'
 
 export type CalendarInput = { url: string } | { name: string; bytes: Uint8Array }
@@ -55,6 +56,8 @@ export function applyImport(
   choices: ImportChoices,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
+    // A stale copy of the RSVPs would have an answered event deleted instead of canceled.
+    await dispatch(refreshResponses(shownPreview.scopeId))
     let preview = shownPreview
     // Another leader's edits or import may have arrived since the preview was made.
     while (preview.tables !== selectTables(getState())) {

@@ -15,8 +15,11 @@ export function refreshFeed(packId: string): AppThunk<Promise<void>> {
       if (!memberId) {
         return
       }
-      const cachedFeed = await getFeed(http, packId, getState().feeds[packId]?.etag)
-      if (cachedFeed && selectMembership(getState(), packId)?.id === memberId) {
+      const previous = getState().feeds[packId]
+      const cachedFeed = await getFeed(http, packId, previous?.etag)
+      // A write that was acknowledged during the request may be newer, and refreshes again itself.
+      const isStale = getState().feeds[packId] !== previous
+      if (cachedFeed && !isStale && selectMembership(getState(), packId)?.id === memberId) {
         dispatch(feedReceived({ packId, cachedFeed }))
       }
     })
@@ -24,6 +27,8 @@ export function refreshFeed(packId: string): AppThunk<Promise<void>> {
 
 export function addFeedListeners(startListening: StartListening): void {
   listenToPackTopic(startListening, 'feed', refreshFeed)
+  // Linking or unlinking households changes whose RSVPs the feed holds.
+  listenToPackTopic(startListening, 'members', refreshFeed)
 
   startListening({
     matcher: isAnyOf(refreshRequested, membershipsReceived),

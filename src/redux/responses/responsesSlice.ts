@@ -1,3 +1,72 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
-export const responsesSlice = createSlice({ name: 'responses', initialState: {}, reducers: {} })
+import type { CachedResponses } from '../../api/responses'
+import { type RsvpValues, upsertRsvp } from '../../domain/responses/rsvp'
+import type { HouseholdRsvp } from '../../generated/api'
+import { signedOut } from '../appActions'
+import { membershipsReceived } from '../packs/packsSlice'
+
+export type QueuedRsvp = {
+  id: string
+  packId: string
+  eventId: string
+  /** Absent for the user's own household, whose id changes when two households are linked. */
+  householdId?: string
+  values: RsvpValues
+  answeredAtMs: number
+}
+
+type ResponsesState = {
+  /** Everyone's RSVPs and claims, for each pack that the user leads. */
+  cachedByPackId: Record<string, CachedResponses>
+  /** Answers that the server has not acknowledged, oldest first. */
+  queuedRsvps: QueuedRsvp[]
+}
+
+const initialState: ResponsesState = { cachedByPackId: {}, queuedRsvps: [] }
+
+export const responsesSlice = createSlice({
+  name: 'responses',
+  initialState,
+  reducers: {
+    responsesReceived(
+      state,
+      { payload }: PayloadAction<{ packId: string; cached: CachedResponses }>,
+    ) {
+      state.cachedByPackId[payload.packId] = payload.cached
+    },
+    rsvpQueued(state, action: PayloadAction<QueuedRsvp>) {
+      state.queuedRsvps = upsertRsvp(state.queuedRsvps, action.payload)
+    },
+    /** `rsvp` is the server's row, which differs from `queued` if a later answer stands. */
+    rsvpAcknowledged(
+      state,
+      { payload: { queued, rsvp } }: PayloadAction<{ queued: QueuedRsvp; rsvp: HouseholdRsvp }>,
+    ) {
+      state.queuedRsvps = state.queuedRsvps.filter(({ id }) => id !== queued.id)
+      const cached = state.cachedByPackId[queued.packId]
+      if (cached) {
+        cached.responses.rsvps = upsertRsvp(cached.responses.rsvps, rsvp)
+        delete cached.etag
+      }
+    },
+    rsvpRejected(state, { payload: queued }: PayloadAction<QueuedRsvp>) {
+      state.queuedRsvps = state.queuedRsvps.filter(({ id }) => id !== queued.id)
+    },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(signedOut, () => initialState)
+    builder.addCase(membershipsReceived, (state, { payload: memberships }) => {
+      const rolesByPackId = new Map(memberships.map(({ pack, role }) => [pack.id, role]))
+      state.queuedRsvps = state.queuedRsvps.filter(({ packId }) => rolesByPackId.has(packId))
+      for (const packId of Object.keys(state.cachedByPackId)) {
+        if (!rolesByPackId.has(packId) || rolesByPackId.get(packId) === 'parent') {
+          delete state.cachedByPackId[packId]
+        }
+      }
+    })
+  },
+})
+
+export const { responsesReceived, rsvpAcknowledged, rsvpQueued, rsvpRejected } =
+  responsesSlice.actions

@@ -4,7 +4,9 @@ from rest_framework import serializers
 
 from denlight.common import limits
 from denlight.common.serializers import DenListField
+from denlight.events.claims import lock_sheet
 from denlight.events.models import CalendarSource, Event, SignupSheet
+from denlight.sync.errors import ChangeRejectedError, RejectionReason
 from denlight.sync.records.base_serializers import RecordReferenceField, RecordSerializer
 
 
@@ -74,3 +76,10 @@ class SignupSheetSerializer(RecordSerializer):
     class Meta:
         model = SignupSheet
         fields = ["id", "eventId", "item", "cap"]
+
+    def update(self, instance: SignupSheet, validated_data: dict[str, Any]) -> Any:
+        claim_count = lock_sheet(instance.id).claims.count()
+        if validated_data["cap"] < claim_count:
+            message = f"cap is below the claim count of {claim_count}."
+            raise ChangeRejectedError(RejectionReason.CAP_BELOW_CLAIMS, message)
+        return super().update(instance, validated_data)

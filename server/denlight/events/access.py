@@ -1,0 +1,36 @@
+"""Fetches and authorizes in one call. A non-member gets 404 for a pack's events and sheets."""
+
+from uuid import UUID
+
+from django.shortcuts import get_object_or_404
+
+from denlight.accounts.models import User
+from denlight.events.models import Event, SignupClaim
+from denlight.events.queries import CountedSheet, list_counted_sheets
+from denlight.packs.access import get_leading_member
+from denlight.packs.models import Household, Member
+
+
+def get_event(*, user: User, event_id: UUID) -> Event:
+    pack_ids = Member.active.filter(user=user).values("pack_id")
+    return get_object_or_404(Event, id=event_id, pack_id__in=pack_ids)
+
+
+def get_sheet(*, user: User, sheet_id: UUID) -> CountedSheet:
+    pack_ids = Member.active.filter(user=user).values("pack_id")
+    sheets = list_counted_sheets(user_id=user.id)
+    return get_object_or_404(sheets, id=sheet_id, pack_id__in=pack_ids)
+
+
+def get_managed_household(*, user: User, pack_id: UUID, household_id: UUID) -> Household:
+    """Only leaders and co-leaders answer for another household, which needs an active member."""
+    get_leading_member(user=user, pack_id=pack_id)
+    household_ids = Member.active.filter(pack_id=pack_id).values("household_id")
+    return get_object_or_404(Household, id=household_id, id__in=household_ids)
+
+
+def get_managed_claim(*, user: User, claim_id: UUID) -> SignupClaim:
+    """Only leaders and co-leaders release a claim by its id."""
+    claim = get_object_or_404(SignupClaim.objects.select_related("sheet"), id=claim_id)
+    get_leading_member(user=user, pack_id=claim.sheet.pack_id)
+    return claim

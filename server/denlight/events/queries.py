@@ -1,0 +1,65 @@
+from datetime import timedelta
+from typing import Any, TypedDict
+from uuid import UUID
+
+from django.db.models import Count, Q, QuerySet
+from django.utils import timezone
+
+from denlight.events.models import Rsvp, SignupClaim, SignupSheet
+from denlight.packs.models import Member
+
+RESPONSE_HISTORY = timedelta(days=366)
+
+
+class CountedSheet(TypedDict):
+    id: UUID
+    pack_id: UUID
+    event_id: UUID
+    item: str
+    cap: int
+    claim_count: int
+    own_claim_count: int
+
+
+def list_counted_sheets(*, user_id: UUID) -> QuerySet[Any, CountedSheet]:
+    return SignupSheet.objects.values("id", "pack_id", "event_id", "item", "cap").annotate(
+        claim_count=Count("claims"),
+        own_claim_count=Count("claims", filter=Q(claims__user_id=user_id)),
+    )
+
+
+def load_responses(*, member: Member) -> dict[str, Any]:
+    """Returns the pack's RSVPs and claims. A household without an active member is left out."""
+    # Truncating to the day keeps the body, and so its ETag, stable between requests.
+    today = timezone.now().replace(hour=0, minute=0, second=0, microsecond=0)
+    history_start = today - RESPONSE_HISTORY
+    households = _list_households(member.pack_id)
+    rsvps = Rsvp.objects.filter(
+        household_id__in=[household["id"] for household in households],
+        event__end__gte=history_start,
+    ).values("event_id", "household_id", "answer", "adults", "scouts", "sibling_count")
+    claims = SignupClaim.objects.filter(
+        sheet__pack_id=member.pack_id, sheet__event__end__gte=history_start
+    ).select_related("user")
+    return {
+        "history_start": history_start,
+        "own_household_id": member.household_id,
+        "households": households,
+        "rsvps": rsvps.order_by("event_id", "household_id"),
+        "claims": claims.order_by("claimed_at", "id"),
+    }
+
+
+def _list_households(pack_id: UUID) -> list[dict[str, Any]]:
+    members = Member.active.filter(pack_id=pack_id).select_related("user")
+    members_by_household: dict[UUID, list[Member]] = {}
+    for member in members.order_by("joined_at", "id"):
+        members_by_household.setdefault(member.household_id, []).append(member)
+    return [
+        {
+            "id": household_id,
+            "member_names": [member.user.display_name for member in household_members],
+            "dens": sorted({den for member in household_members for den in member.dens}),
+        }
+        for household_id, household_members in members_by_household.items()
+    ]

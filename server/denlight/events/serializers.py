@@ -1,0 +1,74 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from denlight.common.serializers import DenListField, TimestampField
+from denlight.events.models import RsvpAnswer
+
+MAX_PARTY_COUNT = 20
+MAX_ANSWER_AGE_MS = 366 * 24 * 60 * 60 * 1000
+
+
+class RsvpValuesSerializer(serializers.Serializer[Any]):
+    answer = serializers.ChoiceField(RsvpAnswer.choices)
+    adults = serializers.IntegerField(min_value=0, max_value=MAX_PARTY_COUNT)
+    scouts = serializers.IntegerField(min_value=0, max_value=MAX_PARTY_COUNT)
+    siblingCount = serializers.IntegerField(
+        source="sibling_count", min_value=0, max_value=MAX_PARTY_COUNT
+    )
+
+
+class RsvpInputSerializer(RsvpValuesSerializer):
+    ageMs = serializers.IntegerField(
+        source="age_ms",
+        min_value=0,
+        max_value=MAX_ANSWER_AGE_MS,
+        required=False,
+        help_text="How long the answer was queued on the phone.",
+    )
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        person_count = attrs["adults"] + attrs["scouts"] + attrs["sibling_count"]
+        if attrs["answer"] != RsvpAnswer.NO and person_count == 0:
+            raise serializers.ValidationError("adults, scouts and siblingCount are all 0.")
+        return attrs
+
+
+class HouseholdRsvpSerializer(RsvpValuesSerializer):
+    eventId = serializers.UUIDField(source="event_id")
+    householdId = serializers.UUIDField(source="household_id")
+
+
+class FamilySheetSerializer(serializers.Serializer[Any]):
+    """What any member receives about a sheet: counts, and no names."""
+
+    id = serializers.UUIDField()
+    eventId = serializers.UUIDField(source="event_id")
+    item = serializers.CharField()
+    cap = serializers.IntegerField()
+    claimCount = serializers.IntegerField(source="claim_count")
+    hasOwnClaim = serializers.BooleanField(source="own_claim_count")
+
+
+class RespondingHouseholdSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    memberNames = serializers.ListField(source="member_names", child=serializers.CharField())
+    dens = DenListField()
+
+
+class NamedClaimSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    sheetId = serializers.UUIDField(source="sheet_id")
+    displayName = serializers.CharField(source="user.display_name")
+
+
+class PackResponsesSerializer(serializers.Serializer[Any]):
+    """For leaders only, because it names who answered and who signed up."""
+
+    historyStart = TimestampField(
+        source="history_start", help_text="Events that ended earlier are not covered."
+    )
+    ownHouseholdId = serializers.UUIDField(source="own_household_id")
+    households = RespondingHouseholdSerializer(many=True)
+    rsvps = HouseholdRsvpSerializer(many=True)
+    claims = NamedClaimSerializer(many=True)

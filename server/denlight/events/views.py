@@ -1,0 +1,80 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from denlight.accounts.authentication import get_request_user
+from denlight.common.serializers import validate_input
+from denlight.events.access import get_event, get_managed_claim, get_managed_household, get_sheet
+from denlight.events.claims import claim_spot, release_spot
+from denlight.events.queries import load_responses
+from denlight.events.rsvps import save_rsvp
+from denlight.events.serializers import (
+    FamilySheetSerializer,
+    HouseholdRsvpSerializer,
+    PackResponsesSerializer,
+    RsvpInputSerializer,
+)
+from denlight.packs.access import get_leading_member, get_member
+
+
+class OwnRsvpView(APIView):
+    @extend_schema(
+        operation_id="saveOwnRsvp", request=RsvpInputSerializer, responses=HouseholdRsvpSerializer
+    )
+    def put(self, request: Request, event_id: UUID) -> Response:
+        user = get_request_user(request)
+        member = get_member(user=user, pack_id=get_event(user=user, event_id=event_id).pack_id)
+        fields = validate_input(RsvpInputSerializer, request.data)
+        rsvp = save_rsvp(user=user, event_id=event_id, household_id=member.household_id, **fields)
+        return Response(HouseholdRsvpSerializer(rsvp).data)
+
+
+class HouseholdRsvpView(APIView):
+    @extend_schema(
+        operation_id="saveHouseholdRsvp",
+        request=RsvpInputSerializer,
+        responses=HouseholdRsvpSerializer,
+    )
+    def put(self, request: Request, event_id: UUID, household_id: UUID) -> Response:
+        user = get_request_user(request)
+        pack_id = get_event(user=user, event_id=event_id).pack_id
+        household = get_managed_household(user=user, pack_id=pack_id, household_id=household_id)
+        fields = validate_input(RsvpInputSerializer, request.data)
+        rsvp = save_rsvp(user=user, event_id=event_id, household_id=household.id, **fields)
+        return Response(HouseholdRsvpSerializer(rsvp).data)
+
+
+class OwnClaimView(APIView):
+    @extend_schema(operation_id="claimSpot", request=None, responses=FamilySheetSerializer)
+    def post(self, request: Request, sheet_id: UUID) -> Response:
+        user = get_request_user(request)
+        claim_spot(sheet=get_sheet(user=user, sheet_id=sheet_id), user_id=user.id)
+        return Response(FamilySheetSerializer(get_sheet(user=user, sheet_id=sheet_id)).data)
+
+    @extend_schema(operation_id="releaseOwnClaim", responses={200: FamilySheetSerializer})
+    def delete(self, request: Request, sheet_id: UUID) -> Response:
+        user = get_request_user(request)
+        pack_id = get_sheet(user=user, sheet_id=sheet_id)["pack_id"]
+        release_spot(pack_id=pack_id, sheet_id=sheet_id, user_id=user.id)
+        return Response(FamilySheetSerializer(get_sheet(user=user, sheet_id=sheet_id)).data)
+
+
+class ClaimView(APIView):
+    @extend_schema(operation_id="releaseClaim", responses={204: None})
+    def delete(self, request: Request, claim_id: UUID) -> Response:
+        claim = get_managed_claim(user=get_request_user(request), claim_id=claim_id)
+        release_spot(pack_id=claim.sheet.pack_id, sheet_id=claim.sheet_id, user_id=claim.user_id)
+        return Response(status=204)
+
+
+class PackResponsesView(APIView):
+    @extend_schema(
+        operation_id="getPackResponses", responses={200: PackResponsesSerializer, 304: None}
+    )
+    def get(self, request: Request, pack_id: UUID) -> Response:
+        member = get_leading_member(user=get_request_user(request), pack_id=pack_id)
+        body = PackResponsesSerializer(load_responses(member=member)).data
+        return Response(body, headers={"Cache-Control": "private, no-cache"})

@@ -1,0 +1,48 @@
+import type { HouseholdRsvp, RsvpAnswer } from '../../generated/api'
+import { DAY_MS } from '../time/localTime'
+
+/** How many people of a household an RSVP covers. */
+export type Party = Pick<HouseholdRsvp, 'adults' | 'scouts' | 'siblingCount'>
+export type RsvpValues = Party & { answer: RsvpAnswer }
+
+export const RSVP_ANSWERS = ['yes', 'maybe', 'no'] as const
+export const PARTY_FIELDS = ['adults', 'scouts', 'siblingCount'] as const
+export const MAX_PARTY_COUNT = 20
+const MAX_ANSWER_AGE_MS = 366 * DAY_MS
+
+export function countPeople({ adults, scouts, siblingCount }: Party): number {
+  return adults + scouts + siblingCount
+}
+
+/** The counts of a household that has never answered: one adult, and a scout for each den. */
+export function estimateParty(dens: readonly string[]): Party {
+  const scouts = Math.min(Math.max(dens.length, 1), MAX_PARTY_COUNT)
+  return { adults: 1, scouts, siblingCount: 0 }
+}
+
+export function pickRsvpValues({ adults, answer, scouts, siblingCount }: RsvpValues): RsvpValues {
+  return { answer, adults, scouts, siblingCount }
+}
+
+export function findRsvpError(values: RsvpValues): 'emptyParty' | 'outOfRange' | undefined {
+  if (!PARTY_FIELDS.every((field) => values[field] >= 0 && values[field] <= MAX_PARTY_COUNT)) {
+    return 'outOfRange'
+  }
+  return values.answer !== 'no' && countPeople(values) === 0 ? 'emptyParty' : undefined
+}
+
+/** Clamps to the API's range, because the phone's clock can change while an answer is queued. */
+export function calculateAnswerAgeMs(answeredAtMs: number, nowMs: number): number {
+  return Math.min(Math.max(nowMs - answeredAtMs, 0), MAX_ANSWER_AGE_MS)
+}
+
+/** Replaces the RSVP of the same event and household, if any, and puts `rsvp` last. */
+export function upsertRsvp<Rsvp extends { eventId: string; householdId?: string }>(
+  rsvps: readonly Rsvp[],
+  rsvp: Rsvp,
+): Rsvp[] {
+  const otherRsvps = rsvps.filter(
+    ({ eventId, householdId }) => eventId !== rsvp.eventId || householdId !== rsvp.householdId,
+  )
+  return [...otherRsvps, rsvp]
+}

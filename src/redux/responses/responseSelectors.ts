@@ -1,0 +1,104 @@
+import { createSelector } from '@reduxjs/toolkit'
+
+import { groupBy, sumBy } from '../../domain/collections'
+import {
+  calculateHeadcount,
+  type Headcount,
+  type HouseholdReply,
+  listReplies,
+} from '../../domain/responses/headcount'
+import { upsertRsvp } from '../../domain/responses/rsvp'
+import { sortSheets } from '../../domain/responses/sheets'
+import type { NamedClaim, PackResponses, SignupSheet } from '../../generated/api'
+import { selectActivePackId } from '../packs/packSelectors'
+import { selectRecord, selectRecords } from '../planning/planningSelectors'
+import type { RootState } from '../types'
+
+// These selectors read what only leaders receive. A member's own answers are in feedSelectors.ts.
+
+export type SheetWithClaims = SignupSheet & { claims: NamedClaim[] }
+export type ResponseCounts = { claimCount: number; rsvpCount: number }
+
+const NO_SHEETS: SheetWithClaims[] = []
+
+/** Undefined for a parent, without a pack, and before the first response. */
+export function selectPackResponses(state: RootState): PackResponses | undefined {
+  const packId = selectActivePackId(state)
+  return packId === null ? undefined : state.responses.cachedByPackId[packId]?.responses
+}
+
+export const selectQueuedRsvps = createSelector(
+  [(state: RootState) => state.responses.queuedRsvps, selectActivePackId],
+  (queuedRsvps, activePackId) => queuedRsvps.filter(({ packId }) => packId === activePackId),
+)
+
+const selectRsvpsByEventId = createSelector(
+  [selectPackResponses, selectQueuedRsvps],
+  (responses, queuedRsvps) => {
+    const { ownHouseholdId = '', rsvps = [] } = responses ?? {}
+    const unsentRsvps = queuedRsvps.map(({ eventId, householdId = ownHouseholdId, values }) => ({
+      ...values,
+      eventId,
+      householdId,
+    }))
+    return groupBy(unsentRsvps.reduce(upsertRsvp, rsvps), ({ eventId }) => eventId)
+  },
+)
+
+/** Undefined if the event's RSVPs are not on this phone. Queued answers are included. */
+export const selectEventReplies = createSelector(
+  [
+    selectPackResponses,
+    selectRsvpsByEventId,
+    (state: RootState, eventId: string) => selectRecord(state, 'event', eventId),
+  ],
+  (responses, rsvpsByEventId, event): HouseholdReply[] | undefined =>
+    responses && event && event.end >= responses.historyStart
+      ? listReplies(responses.households, rsvpsByEventId.get(event.id) ?? [], event.dens)
+      : undefined,
+)
+
+/** Takes `(state, eventId)`. Undefined if the event's RSVPs are not on this phone. */
+export const selectEventHeadcount = createSelector(
+  [selectEventReplies],
+  (replies): Headcount | undefined => replies && calculateHeadcount(replies),
+)
+
+export const selectSheetsByEventId = createSelector(
+  [(state: RootState) => selectRecords(state, 'signupSheet'), selectPackResponses],
+  (sheets, responses) => {
+    const claimsBySheetId = groupBy(responses?.claims ?? [], ({ sheetId }) => sheetId)
+    const sheetsWithClaims = sortSheets(sheets).map((sheet): SheetWithClaims => ({
+      ...sheet,
+      claims: claimsBySheetId.get(sheet.id) ?? [],
+    }))
+    return groupBy(sheetsWithClaims, ({ eventId }) => eventId)
+  },
+)
+
+/** The event's sheets, each with who signed up. */
+export function selectEventSheets(state: RootState, eventId: string): SheetWithClaims[] {
+  return selectSheetsByEventId(state).get(eventId) ?? NO_SHEETS
+}
+
+/** Returns a new object on each call, so use it with useShallowSelector. */
+export function selectResponseCounts(
+  state: RootState,
+  eventIds: readonly string[],
+): ResponseCounts {
+  const sheets = eventIds.flatMap((eventId) => selectEventSheets(state, eventId))
+  return {
+    claimCount: sumBy(sheets, ({ claims }) => claims.length),
+    rsvpCount: sumBy(eventIds, (eventId) => selectRsvpsByEventId(state).get(eventId)?.length ?? 0),
+  }
+}
+
+/** The events with an RSVP or a claim, which an import cancels instead of deleting. */
+export const selectEventIdsWithResponses = createSelector(
+  [selectRsvpsByEventId, selectSheetsByEventId],
+  (rsvpsByEventId, sheetsByEventId): ReadonlySet<string> => {
+    const sheets = [...sheetsByEventId.values()].flat()
+    const claimedSheets = sheets.filter(({ claims }) => claims.length > 0)
+    return new Set([...rsvpsByEventId.keys(), ...claimedSheets.map(({ eventId }) => eventId)])
+  },
+)
