@@ -16,8 +16,11 @@ export type FakeMember = {
   pack: FakePack
   user: User
   householdId: string
+  familyCode: string
   role: Role
   dens: string[]
+  mutedAt: string | null
+  removedAt: string | null
 }
 export type FakeSocket = { token: string; user: User; handlers: SocketHandlers }
 
@@ -27,6 +30,7 @@ export class FakeBackend {
   readonly usersByToken = new Map<string, User>()
   readonly packs = new Set<FakePack>()
   readonly members = new Set<FakeMember>()
+  readonly removedMembers = new Set<FakeMember>()
   readonly sockets = new Set<FakeSocket>()
 
   getUser(token: string): User {

@@ -7,10 +7,11 @@ import {
 } from '../../dev/fakeApi/createFakeApi'
 import { confirmAdult, createSession } from '../../src/api/accounts'
 import { createHttpClient, type HttpClient } from '../../src/api/httpClient'
+import { changeMemberRole, type MemberKey } from '../../src/api/members'
 import { createPack, joinPack } from '../../src/api/packs'
 import { pushChanges } from '../../src/api/sync'
 import type { Change } from '../../src/domain/records/changes'
-import type { Membership, User } from '../../src/generated/api'
+import type { JoinInputRequest, Membership, User } from '../../src/generated/api'
 
 export const PACK_INPUT = { name: 'Maple Grove', number: '214', timeZone: 'America/Chicago' }
 
@@ -62,10 +63,21 @@ export class TestApi {
     }
   }
 
-  async createParent(leader: TestLeader, name = 'Jordan Tate'): Promise<TestMember> {
+  async createParent(
+    leader: TestLeader,
+    name = 'Jordan Tate',
+    details: Omit<JoinInputRequest, 'code'> = {},
+  ): Promise<TestMember> {
     const account = await this.createAdult(name)
-    const membership = await joinPack(account.http, { code: leader.inviteCode })
+    const membership = await joinPack(account.http, { ...details, code: leader.inviteCode })
     return { ...account, membership, packId: leader.packId }
+  }
+
+  async createColeader(leader: TestLeader, name = 'Dan Kim'): Promise<TestLeader> {
+    const parent = await this.createParent(leader, name)
+    const { role } = await changeMemberRole(leader.http, getMemberKey(parent), 'coleader')
+    const membership = { ...parent.membership, role, invite: leader.membership.invite }
+    return { ...parent, membership, inviteCode: leader.inviteCode }
   }
 
   /** Resolves once the socket is open. `events` grows as frames arrive. */
@@ -82,6 +94,10 @@ export class TestApi {
     await opened.promise
     return { closeCode: closed.promise, connection, events }
   }
+}
+
+export function getMemberKey({ membership, packId }: TestMember): MemberKey {
+  return { packId, memberId: membership.id }
 }
 
 /** Pushes planning changes as `member`, and throws if the API rejects one. */

@@ -1,6 +1,133 @@
-import type { Route } from '../defineRoute'
-import type { FakeBackend } from '../FakeBackend'
+import type { MemberKey } from '../../../src/api/members'
+import type { Member } from '../../../src/generated/api'
+import { defineRoute, type Route } from '../defineRoute'
+import { type FakeBackend, type FakeMember, refuseRequest } from '../FakeBackend'
+import {
+  createHousehold,
+  type FakeHousehold,
+  getHouseholdByCode,
+  listRelatives,
+  serializeMembership,
+} from '../fakeMemberships'
 
-export function createMemberRoutes(_backend: FakeBackend): Route[] {
-  return []
+/** Household changes move members only. The server also merges their RSVPs. */
+export function createMemberRoutes(backend: FakeBackend): Route[] {
+  function listAllMembers(token: string, packId: string): FakeMember[] {
+    const { pack } = backend.getLeadingMember(token, packId)
+    return [...backend.members, ...backend.removedMembers].filter((member) => member.pack === pack)
+  }
+
+  function getTarget(token: string, { memberId, packId }: MemberKey): FakeMember {
+    const member = listAllMembers(token, packId).find(({ id }) => id === memberId)
+    return member ?? refuseRequest(404, 'not_found')
+  }
+
+  function getManagedMember(token: string, key: MemberKey): FakeMember {
+    const member = getTarget(token, key)
+    if (member.role === 'leader') {
+      requireLeaderRole(token, key.packId)
+    }
+    return member
+  }
+
+  function requireLeaderRole(token: string, packId: string): void {
+    if (backend.getMember(token, packId).role !== 'leader') {
+      refuseRequest(403, 'leader_role_required')
+    }
+  }
+
+  function requireOtherLeader(member: FakeMember): void {
+    const members = backend.listMembers(member.pack.profile.id)
+    if (!members.some((other) => other !== member && other.role === 'leader')) {
+      refuseRequest(409, 'last_leader')
+    }
+  }
+
+  function updateMember(member: FakeMember, fields: Partial<FakeMember>): FakeMember {
+    backend.publishPackChange(member.pack.profile.id, 'members', 'feed')
+    return Object.assign(member, fields)
+  }
+
+  function endMembership(member: FakeMember): void {
+    requireOtherLeader(member)
+    const removedAt = new Date().toISOString()
+    updateMember(member, { ...createHousehold(), role: 'parent', removedAt })
+    backend.members.delete(member)
+  }
+
+  function mergeHousehold(member: FakeMember, { familyCode, householdId }: FakeHousehold): void {
+    for (const adult of [member, ...listRelatives(backend, member)]) {
+      updateMember(adult, { familyCode, householdId })
+    }
+  }
+
+  return [
+    defineRoute('get', '/packs/{packId}/members', ({ path, token }) =>
+      listAllMembers(token, path.packId).map(serializeMember),
+    ),
+
+    defineRoute('put', '/packs/{packId}/members/{memberId}/role', ({ body, path, token }) => {
+      const member = getManagedMember(token, path)
+      if (body.role !== 'parent') {
+        requireLeaderRole(token, path.packId)
+      }
+      if (body.role !== 'leader') {
+        requireOtherLeader(member)
+      }
+      return serializeMember(updateMember(member, body))
+    }),
+
+    defineRoute('put', '/packs/{packId}/members/{memberId}/mute', ({ body, path, token }) => {
+      const mutedAt = body.isMuted ? new Date().toISOString() : null
+      return serializeMember(updateMember(getManagedMember(token, path), { mutedAt }))
+    }),
+
+    defineRoute('delete', '/packs/{packId}/members/{memberId}', ({ path, token }) => {
+      const member = getManagedMember(token, path)
+      endMembership(member)
+      backend.removedMembers.add(member)
+    }),
+
+    defineRoute('post', '/packs/{packId}/members/{memberId}/readmission', ({ path, token }) => {
+      const member = getTarget(token, path)
+      backend.removedMembers.delete(member)
+      backend.members.add(member)
+      return serializeMember(updateMember(member, { removedAt: null }))
+    }),
+
+    defineRoute('put', '/packs/{packId}/members/{memberId}/household', ({ body, path, token }) => {
+      const member = getTarget(token, path)
+      mergeHousehold(member, getTarget(token, { ...path, memberId: body.relativeId }))
+      return serializeMember(member)
+    }),
+
+    defineRoute('delete', '/packs/{packId}/members/{memberId}/household', ({ path, token }) =>
+      serializeMember(updateMember(getTarget(token, path), createHousehold())),
+    ),
+
+    defineRoute('delete', '/packs/{packId}/membership', ({ path, token }) =>
+      endMembership(backend.getMember(token, path.packId)),
+    ),
+
+    defineRoute('put', '/packs/{packId}/membership/dens', ({ body, path, token }) =>
+      serializeMembership(backend, updateMember(backend.getMember(token, path.packId), body)),
+    ),
+
+    defineRoute('put', '/packs/{packId}/membership/household', ({ body, path, token }) => {
+      const member = backend.getMember(token, path.packId)
+      mergeHousehold(member, getHouseholdByCode(backend, path.packId, body.familyCode))
+      return serializeMembership(backend, member)
+    }),
+
+    defineRoute('delete', '/packs/{packId}/membership/household', ({ path, token }) => {
+      const member = backend.getMember(token, path.packId)
+      return serializeMembership(backend, updateMember(member, createHousehold()))
+    }),
+  ]
+}
+
+function serializeMember(member: FakeMember): Member {
+  const { dens, householdId, id, mutedAt, removedAt, role, user } = member
+  const { displayName, id: userId } = user
+  return { id, userId, displayName, householdId, role, dens, mutedAt, removedAt }
 }

@@ -1,32 +1,59 @@
 import { v4 as createUuid } from 'uuid'
 
-import { INVITE_CODE_LENGTH, normalizeInviteCode } from '../../../src/domain/packs/inviteCode'
-import type { Membership, Role, User } from '../../../src/generated/api'
+import { normalizeInviteCode } from '../../../src/domain/packs/inviteCode'
+import { listRecords } from '../../../src/domain/records/tables'
+import type { Pack, User } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
-import { type FakeBackend, type FakeMember, type FakePack, refuseRequest } from '../FakeBackend'
-
-const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789'
+import {
+  type FakeBackend,
+  type FakeMember,
+  type FakePack,
+  getCurrentTables,
+  refuseRequest,
+} from '../FakeBackend'
+import {
+  createHousehold,
+  generateCode,
+  getHouseholdByCode,
+  serializeMembership,
+} from '../fakeMemberships'
 
 export function createPackRoutes(backend: FakeBackend): Route[] {
-  function addMember(pack: FakePack, user: User, role: Role): FakeMember {
-    const member = { id: createUuid(), pack, user, householdId: createUuid(), role, dens: [] }
+  function addMember(fields: Omit<FakeMember, 'id' | 'mutedAt' | 'removedAt'>): FakeMember {
+    const member = { ...fields, id: createUuid(), mutedAt: null, removedAt: null }
     backend.members.add(member)
-    backend.publishPackChange(pack.profile.id, 'members')
+    backend.publishPackChange(member.pack.profile.id, 'members')
     return member
   }
 
-  function getInvitedPack(code: string): FakePack {
+  function resolveInvite(user: User, typedCode: string): { pack: FakePack; member?: FakeMember } {
+    const code = normalizeInviteCode(typedCode)
     const packs = [...backend.packs]
     if (packs.some(({ replacedCodes }) => replacedCodes.includes(code))) {
       refuseRequest(410, 'invite_replaced')
     }
-    return packs.find(({ invite }) => invite.code === code) ?? refuseRequest(404, 'invite_unknown')
+    const pack =
+      packs.find(({ invite }) => invite.code === code) ?? refuseRequest(404, 'invite_unknown')
+    const isCaller = (member: FakeMember): boolean => member.pack === pack && member.user === user
+    if ([...backend.removedMembers].some(isCaller)) {
+      refuseRequest(403, 'member_removed')
+    }
+    return { pack, member: [...backend.members].find(isCaller) }
+  }
+
+  function updateProfile(token: string, packId: string, fields: Partial<Pack>): Pack {
+    const { pack } = backend.getLeadingMember(token, packId)
+    pack.profile = { ...pack.profile, ...fields }
+    backend.publishPackChange(packId, 'members')
+    return pack.profile
   }
 
   return [
     defineRoute('get', '/packs', ({ token }) => {
       const user = backend.getAdult(token)
-      return [...backend.members].filter((member) => member.user === user).map(serializeMembership)
+      return [...backend.members]
+        .filter((member) => member.user === user)
+        .map((member) => serializeMembership(backend, member))
     }),
 
     defineRoute(
@@ -35,22 +62,57 @@ export function createPackRoutes(backend: FakeBackend): Route[] {
       ({ body, token }) => {
         const user = backend.getAdult(token)
         const pack = {
-          profile: { id: createUuid(), name: '', ...body },
+          profile: { id: createUuid(), name: '', logoPath: null, ...body },
           invite: { code: generateCode(), codeVersion: 1 },
           replacedCodes: [],
           history: [{}],
         }
         backend.packs.add(pack)
-        return serializeMembership(addMember(pack, user, 'leader'))
+        const leader = addMember({ ...createHousehold(), pack, user, role: 'leader', dens: [] })
+        return serializeMembership(backend, leader)
       },
       201,
     ),
 
-    defineRoute('post', '/join', ({ body, token }) => {
+    defineRoute('put', '/packs/{packId}/profile', ({ body, path, token }) =>
+      updateProfile(token, path.packId, body),
+    ),
+
+    // The fake stores no image, so the path resolves to nothing.
+    defineRoute('put', '/packs/{packId}/logo', ({ path, token }) =>
+      updateProfile(token, path.packId, { logoPath: `/logos/${createUuid()}.png` }),
+    ),
+
+    defineRoute('delete', '/packs/{packId}/logo', ({ path, token }) =>
+      updateProfile(token, path.packId, { logoPath: null }),
+    ),
+
+    defineRoute('delete', '/packs/{packId}', ({ path, token }) => {
+      const { pack, role } = backend.getMember(token, path.packId)
+      if (role !== 'leader') {
+        refuseRequest(403, 'leader_role_required')
+      }
+      backend.publishPackChange(path.packId, 'members')
+      backend.listMembers(path.packId).forEach((member) => backend.members.delete(member))
+      backend.packs.delete(pack)
+    }),
+
+    defineRoute('post', '/invite-preview', ({ body, token }) => {
+      const { member, pack } = resolveInvite(backend.getAdult(token), body.code)
+      const dens = listRecords(getCurrentTables(pack), 'event').flatMap((event) => event.dens)
+      return { pack: pack.profile, dens: [...new Set(dens)].sort(), isMember: member !== undefined }
+    }),
+
+    defineRoute('post', '/join', ({ body: { code, dens = [], familyCode }, token }) => {
       const user = backend.getAdult(token)
-      const pack = getInvitedPack(normalizeInviteCode(body.code))
-      const member = backend.listMembers(pack.profile.id).find((entry) => entry.user === user)
-      return serializeMembership(member ?? addMember(pack, user, 'parent'))
+      const { member, pack } = resolveInvite(user, code)
+      const household = familyCode
+        ? getHouseholdByCode(backend, pack.profile.id, familyCode)
+        : createHousehold()
+      return serializeMembership(
+        backend,
+        member ?? addMember({ ...household, pack, user, role: 'parent', dens }),
+      )
     }),
 
     defineRoute('post', '/packs/{packId}/code', ({ path, token }) => {
@@ -61,13 +123,4 @@ export function createPackRoutes(backend: FakeBackend): Route[] {
       return pack.invite
     }),
   ]
-}
-
-function serializeMembership({ dens, id, pack, role }: FakeMember): Membership {
-  return { id, pack: pack.profile, role, dens, invite: role === 'parent' ? null : pack.invite }
-}
-
-function generateCode(): string {
-  const pickCharacter = (): string => CODE_ALPHABET.charAt(Math.random() * CODE_ALPHABET.length)
-  return Array.from({ length: INVITE_CODE_LENGTH }, pickCharacter).join('')
 }

@@ -6,7 +6,7 @@ from django.shortcuts import get_object_or_404
 
 from denlight.accounts.models import User
 from denlight.common.errors import ApiError
-from denlight.packs.models import Member, Pack
+from denlight.packs.models import Member, Pack, Role
 
 
 def get_member(*, user: User, pack_id: UUID) -> Member:
@@ -15,11 +15,40 @@ def get_member(*, user: User, pack_id: UUID) -> Member:
 
 def get_leading_member(*, user: User, pack_id: UUID) -> Member:
     member = get_member(user=user, pack_id=pack_id)
+    require_leading_role(member)
+    return member
+
+
+def require_leading_role(member: Member) -> None:
     if not member.is_leading:
         raise ApiError(403, "leader_required", "The role must be leader or coleader.")
-    return member
+
+
+def require_leader_role(member: Member) -> None:
+    if member.role != Role.LEADER:
+        raise ApiError(403, "leader_role_required", "The role must be leader.")
 
 
 def lock_pack(pack_id: UUID) -> Pack:
     """Serializes a pack's writers. no_key lets other transactions insert referencing rows."""
     return get_object_or_404(Pack.objects.select_for_update(no_key=True), id=pack_id)
+
+
+def lock_membership(member: Member) -> Member:
+    """Locks the pack and reloads `member`, whose role a concurrent request may have changed."""
+    lock_pack(member.pack_id)
+    return get_active_member(pack_id=member.pack_id, member_id=member.id)
+
+
+def get_active_member(*, pack_id: UUID, member_id: UUID) -> Member:
+    members = Member.active.select_related("household", "pack", "user")
+    return get_object_or_404(members, pack_id=pack_id, id=member_id)
+
+
+def get_managed_member(*, actor: Member, member_id: UUID) -> Member:
+    """Returns a member whom `actor` may mute, demote or remove. Only a leader manages a leader."""
+    require_leading_role(actor)
+    member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
+    if member.role == Role.LEADER:
+        require_leader_role(actor)
+    return member

@@ -23,6 +23,7 @@ class Pack(UuidModel):
     name = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
     number = models.CharField(max_length=10)
     time_zone = models.CharField(max_length=64)
+    logo = models.FileField(upload_to="logos", blank=True)
     invite_code = models.CharField(max_length=CODE_LENGTH, unique=True)
     code_version = models.PositiveIntegerField(default=1)
     owner = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
@@ -63,6 +64,8 @@ class Member(UuidModel):
     joined_at = models.DateTimeField(auto_now_add=True)
     muted_at = models.DateTimeField(null=True, blank=True)
     removed_at = models.DateTimeField(null=True, blank=True)
+    # True if the member ended the membership and may rejoin. The row stays so that a mute persists.
+    has_left = models.BooleanField(default=False)
 
     objects: ClassVar[models.Manager["Member"]] = models.Manager()
     active: ClassVar[ActiveMemberManager] = ActiveMemberManager()

@@ -6,17 +6,24 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from denlight.common.schema import register_socket_payload
-from denlight.common.serializers import CamelCaseModelSerializer
-from denlight.packs.models import Member, Pack
+from denlight.common.serializers import CamelCaseModelSerializer, DenListField
+from denlight.packs.models import Member, Pack, Role
 from denlight.packs.realtime import PackTopic
+
+MAX_CODE_INPUT_LENGTH = 40
 
 get_time_zone_names = cache(available_timezones)
 
 
 class PackSerializer(CamelCaseModelSerializer[Pack]):
+    logoPath = serializers.SerializerMethodField("get_logo_path")
+
     class Meta:
         model = Pack
-        fields = ["id", "name", "number", "timeZone"]
+        fields = ["id", "name", "number", "timeZone", "logoPath"]
+
+    def get_logo_path(self, pack: Pack) -> str | None:
+        return f"/{pack.logo.name}" if pack.logo else None
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs["time_zone"] not in get_time_zone_names():
@@ -34,18 +41,73 @@ class MembershipSerializer(CamelCaseModelSerializer[Member]):
 
     pack = PackSerializer()
     invite = serializers.SerializerMethodField()
+    familyCode = serializers.CharField(source="household.join_code")
+    relativeNames = serializers.SerializerMethodField("get_relative_names")
 
     class Meta:
         model = Member
-        fields = ["id", "pack", "role", "dens", "invite"]
+        fields = ["id", "pack", "role", "dens", "invite", "familyCode", "relativeNames"]
 
     @extend_schema_field(InviteSerializer(allow_null=True))
     def get_invite(self, member: Member) -> dict[str, Any] | None:
         return InviteSerializer(member.pack).data if member.is_leading else None
 
+    def get_relative_names(self, member: Member) -> list[str]:
+        """The display names of the household's other adults."""
+        adults = member.household.members.all()
+        return sorted(adult.user.display_name for adult in adults if adult.id != member.id)
 
-class JoinInputSerializer(serializers.Serializer[Any]):
-    code = serializers.CharField(max_length=40)
+
+class MemberSerializer(CamelCaseModelSerializer[Member]):
+    """An entry of the member list, which only leaders and coleaders receive."""
+
+    userId = serializers.UUIDField(source="user_id")
+    displayName = serializers.CharField(source="user.display_name")
+    householdId = serializers.UUIDField(source="household_id")
+
+    class Meta:
+        model = Member
+        fields = [
+            "id",
+            "userId",
+            "displayName",
+            "householdId",
+            "role",
+            "dens",
+            "mutedAt",
+            "removedAt",
+        ]
+
+
+class InviteCodeInputSerializer(serializers.Serializer[Any]):
+    code = serializers.CharField(max_length=MAX_CODE_INPUT_LENGTH)
+
+
+class JoinInputSerializer(InviteCodeInputSerializer):
+    dens = DenListField(required=False)
+    familyCode = serializers.CharField(
+        source="family_code", required=False, allow_blank=True, max_length=MAX_CODE_INPUT_LENGTH
+    )
+
+
+class DensInputSerializer(serializers.Serializer[Any]):
+    dens = DenListField()
+
+
+class RoleInputSerializer(serializers.Serializer[Any]):
+    role = serializers.ChoiceField(Role.choices)
+
+
+class MemberMuteInputSerializer(serializers.Serializer[Any]):
+    isMuted = serializers.BooleanField(source="is_muted")
+
+
+class FamilyCodeInputSerializer(serializers.Serializer[Any]):
+    familyCode = serializers.CharField(source="family_code", max_length=MAX_CODE_INPUT_LENGTH)
+
+
+class RelativeInputSerializer(serializers.Serializer[Any]):
+    relativeId = serializers.UUIDField(source="relative_id")
 
 
 @register_socket_payload

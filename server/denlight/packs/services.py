@@ -1,12 +1,16 @@
+from collections.abc import Sequence
+from uuid import UUID
+
 from django.db import transaction
 
 from denlight.accounts.models import User
 from denlight.common.errors import ApiError
-from denlight.common.limits import MAX_MEMBERS_PER_PACK
 from denlight.packs.access import lock_pack
 from denlight.packs.invites import generate_invite_code, get_invited_pack
+from denlight.packs.members import require_member_capacity
 from denlight.packs.models import Household, Member, Pack, Role
-from denlight.packs.realtime import publish_membership_change
+from denlight.packs.queries import get_household_by_code
+from denlight.packs.realtime import PackTopic, publish_membership_change, publish_pack_change
 
 
 @transaction.atomic
@@ -18,25 +22,48 @@ def create_pack(*, user: User, number: str, time_zone: str, name: str = "") -> M
         invite_code=generate_invite_code(),
         owner=user,
     )
-    return _add_member(pack, user, Role.LEADER)
+    household = Household.objects.create(pack=pack)
+    member = Member.objects.create(pack=pack, user=user, household=household, role=Role.LEADER)
+    publish_membership_change(member)
+    return member
 
 
 @transaction.atomic
-def join_pack(*, user: User, code: str) -> Member:
+def update_pack(*, pack_id: UUID, number: str, time_zone: str, name: str = "") -> Pack:
+    pack = lock_pack(pack_id)
+    pack.name = name
+    pack.number = number
+    pack.time_zone = time_zone
+    pack.save(update_fields=["name", "number", "time_zone"])
+    publish_pack_change(pack.id, PackTopic.MEMBERS)
+    return pack
+
+
+@transaction.atomic
+def join_pack(*, user: User, code: str, dens: Sequence[str] = (), family_code: str = "") -> Member:
     """Adds `user` as a parent. Repeating the call returns the existing membership."""
     pack = lock_pack(get_invited_pack(code).id)
-    member = Member.objects.filter(pack=pack, user=user).first()
-    if member and member.removed_at:
-        raise ApiError(403, "member_removed", "The account was removed from this pack.")
-    if member:
+    member = find_joining_member(user=user, pack=pack)
+    if member and member.removed_at is None:
         return member
-    if Member.active.filter(pack=pack).count() >= MAX_MEMBERS_PER_PACK:
-        raise ApiError(409, "member_limit", f"A pack has at most {MAX_MEMBERS_PER_PACK} members.")
-    return _add_member(pack, user, Role.PARENT)
-
-
-def _add_member(pack: Pack, user: User, role: Role) -> Member:
-    household = Household.objects.create(pack=pack)
-    member = Member.objects.create(pack=pack, user=user, household=household, role=role)
+    require_member_capacity(pack.id)
+    member = member or Member(pack=pack, user=user)
+    member.household = (
+        get_household_by_code(pack_id=pack.id, family_code=family_code)
+        if family_code
+        else Household.objects.create(pack=pack)
+    )
+    member.dens = list(dens)
+    member.removed_at = None
+    member.has_left = False
+    member.save()
     publish_membership_change(member)
+    return member
+
+
+def find_joining_member(*, user: User, pack: Pack) -> Member | None:
+    """Returns the current or former membership of `user`. Refuses one that a leader removed."""
+    member = Member.objects.filter(pack=pack, user=user).first()
+    if member and member.removed_at and not member.has_left:
+        raise ApiError(403, "member_removed", "The account was removed from this pack.")
     return member

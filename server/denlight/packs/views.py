@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -10,7 +11,8 @@ from denlight.common.serializers import validate_input
 from denlight.packs import services
 from denlight.packs.access import get_leading_member
 from denlight.packs.invites import rotate_invite_code
-from denlight.packs.models import Member
+from denlight.packs.logos import LogoParser, remove_logo, replace_logo
+from denlight.packs.queries import list_memberships
 from denlight.packs.serializers import (
     InviteSerializer,
     JoinInputSerializer,
@@ -22,8 +24,8 @@ from denlight.packs.serializers import (
 class PackListView(APIView):
     @extend_schema(operation_id="listMemberships", responses=MembershipSerializer(many=True))
     def get(self, request: Request) -> Response:
-        members = Member.active.filter(user=get_request_user(request)).select_related("pack")
-        return Response(MembershipSerializer(members.order_by("joined_at"), many=True).data)
+        memberships = list_memberships(user=get_request_user(request))
+        return Response(MembershipSerializer(memberships, many=True).data)
 
     @extend_schema(
         operation_id="createPack", request=PackSerializer, responses={201: MembershipSerializer}
@@ -32,6 +34,34 @@ class PackListView(APIView):
         fields = validate_input(PackSerializer, request.data)
         member = services.create_pack(user=get_request_user(request), **fields)
         return Response(MembershipSerializer(member).data, status=201)
+
+
+class PackProfileView(APIView):
+    @extend_schema(operation_id="updatePack", request=PackSerializer, responses=PackSerializer)
+    def put(self, request: Request, pack_id: UUID) -> Response:
+        member = get_leading_member(user=get_request_user(request), pack_id=pack_id)
+        fields = validate_input(PackSerializer, request.data)
+        return Response(PackSerializer(services.update_pack(pack_id=member.pack_id, **fields)).data)
+
+
+class PackLogoView(APIView):
+    parser_classes = [LogoParser]
+    throttle_rate = "30/hour"
+
+    @extend_schema(
+        operation_id="replacePackLogo",
+        request={LogoParser.media_type: OpenApiTypes.BINARY},
+        responses=PackSerializer,
+    )
+    def put(self, request: Request, pack_id: UUID) -> Response:
+        member = get_leading_member(user=get_request_user(request), pack_id=pack_id)
+        pack = replace_logo(pack_id=member.pack_id, content=request.data.get("content", b""))
+        return Response(PackSerializer(pack).data)
+
+    @extend_schema(operation_id="removePackLogo", responses={200: PackSerializer})
+    def delete(self, request: Request, pack_id: UUID) -> Response:
+        member = get_leading_member(user=get_request_user(request), pack_id=pack_id)
+        return Response(PackSerializer(remove_logo(pack_id=member.pack_id)).data)
 
 
 class JoinView(APIView):

@@ -1,0 +1,19 @@
+{% load static %}<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>{% block title %}{% endblock %} · Denlight</title>
+    <link rel="icon" href="{% static 'common/logo.svg' %}" />
+    <link rel="stylesheet" href="{% static 'common/page.css' %}" />
+    {% block head %}{% endblock %}
+  </head>
+  <body>
+    <header>
+      <img alt="" height="40" src="{% static 'common/logo.svg' %}" width="40" />
+      Denlight
+    </header>
+    <main>{% block content %}{% endblock %}</main>
+    <footer>Denlight is not affiliated with Scouting America.</footer>
+  </body>
+</html>

@@ -1,0 +1,79 @@
+"""Moves members between households. A household is deleted with its last member."""
+
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Exists, OuterRef
+
+from denlight.common.errors import ApiError
+from denlight.events.models import Rsvp
+from denlight.packs.access import get_active_member, lock_membership, require_leading_role
+from denlight.packs.codes import generate_code
+from denlight.packs.models import Household, Member
+from denlight.packs.queries import get_household_by_code
+from denlight.packs.realtime import PackTopic, publish_pack_change
+
+
+@transaction.atomic
+def link_by_family_code(*, member: Member, family_code: str) -> Member:
+    member = lock_membership(member)
+    target = get_household_by_code(pack_id=member.pack_id, family_code=family_code)
+    if target.id == member.household_id:
+        raise ApiError(409, "own_family_code", "familyCode belongs to the caller's household.")
+    _merge_household(member, target)
+    return member
+
+
+@transaction.atomic
+def link_households(*, actor: Member, member_id: UUID, relative_id: UUID) -> Member:
+    """A coleader may link any two members, including leaders: a household grants no role."""
+    require_leading_role(lock_membership(actor))
+    member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
+    relative = get_active_member(pack_id=actor.pack_id, member_id=relative_id)
+    if relative.household_id != member.household_id:
+        _merge_household(member, relative.household)
+    return member
+
+
+@transaction.atomic
+def unlink_household(*, actor: Member, member_id: UUID) -> Member:
+    """Any member may unlink itself. The RSVPs stay with the remaining adults."""
+    actor = lock_membership(actor)
+    if member_id != actor.id:
+        require_leading_role(actor)
+    member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
+    if member.household.members.count() > 1:
+        detach_from_household(member)
+    return member
+
+
+def detach_from_household(member: Member) -> None:
+    """Moves `member` to a new household. The caller holds the pack lock."""
+    previous_household = member.household
+    member.household = Household.objects.create(pack_id=member.pack_id)
+    member.save(update_fields=["household"])
+    if previous_household.members.exists():
+        # The detached member knows the previous code and could use it to link again.
+        previous_household.join_code = generate_code()
+        previous_household.save(update_fields=["join_code"])
+    else:
+        previous_household.delete()
+    publish_pack_change(member.pack_id, PackTopic.MEMBERS, PackTopic.FEED)
+
+
+def _merge_household(member: Member, target: Household) -> None:
+    source = member.household
+    _merge_rsvps(source, target)
+    source.members.update(household=target)
+    source.delete()
+    member.household = target
+    publish_pack_change(member.pack_id, PackTopic.MEMBERS, PackTopic.FEED)
+
+
+def _merge_rsvps(source: Household, target: Household) -> None:
+    """Moves the RSVPs of `source` to `target`. Where both answered, the later answer is kept."""
+    later_source_rsvps = Rsvp.objects.filter(
+        household=source, event=OuterRef("event"), answered_at__gt=OuterRef("answered_at")
+    )
+    target.rsvps.filter(Exists(later_source_rsvps)).delete()
+    source.rsvps.exclude(event__in=target.rsvps.values("event")).update(household=target)

@@ -1,0 +1,16 @@
+from django.db import transaction
+
+from denlight.packs.access import lock_membership, require_leader_role
+from denlight.packs.logos import delete_logo_on_commit
+from denlight.packs.models import Member
+from denlight.packs.realtime import PackTopic, publish_pack_change
+
+
+@transaction.atomic
+def delete_pack(*, actor: Member) -> None:
+    """Deletes the pack of `actor`, who must be a leader, with every row that belongs to it."""
+    actor = lock_membership(actor)
+    require_leader_role(actor)
+    delete_logo_on_commit(actor.pack)
+    publish_pack_change(actor.pack_id, PackTopic.MEMBERS)
+    actor.pack.delete()

@@ -1,0 +1,51 @@
+"""What an adult who holds a valid invite code reads before joining."""
+
+from itertools import chain
+from typing import Any
+
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from denlight.accounts.authentication import get_request_user
+from denlight.accounts.models import User
+from denlight.common.serializers import validate_input
+from denlight.events.models import Event
+from denlight.packs.invites import get_invited_pack
+from denlight.packs.serializers import InviteCodeInputSerializer, PackSerializer
+from denlight.packs.services import find_joining_member
+
+
+class InvitePreviewSerializer(serializers.Serializer[Any]):
+    """`dens` holds the den names that the pack's events use."""
+
+    pack = PackSerializer()
+    dens = serializers.ListField(child=serializers.CharField())
+    isMember = serializers.BooleanField(source="is_member")
+
+
+class InvitePreviewView(APIView):
+    throttle_rate = "30/hour"
+
+    @extend_schema(
+        operation_id="previewInvite",
+        request=InviteCodeInputSerializer,
+        responses=InvitePreviewSerializer,
+    )
+    def post(self, request: Request) -> Response:
+        fields = validate_input(InviteCodeInputSerializer, request.data)
+        preview = load_invite_preview(user=get_request_user(request), **fields)
+        return Response(InvitePreviewSerializer(preview).data)
+
+
+def load_invite_preview(*, user: User, code: str) -> dict[str, Any]:
+    pack = get_invited_pack(code)
+    member = find_joining_member(user=user, pack=pack)
+    den_lists = Event.objects.filter(pack=pack).values_list("dens", flat=True).distinct()
+    return {
+        "pack": pack,
+        "dens": sorted(set(chain.from_iterable(den_lists))),
+        "is_member": member is not None and member.removed_at is None,
+    }

@@ -1,0 +1,77 @@
+"""What browsers and operating systems request without a session."""
+
+from uuid import UUID
+
+from django.conf import settings
+from django.core.files.storage import default_storage
+from django.http import FileResponse, Http404, HttpRequest, JsonResponse
+from django.views.decorators.cache import cache_control
+from django.views.decorators.http import require_safe
+from drf_spectacular.utils import extend_schema
+from rest_framework.renderers import TemplateHTMLRenderer
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from denlight.common.errors import ApiError
+from denlight.packs.invites import get_invited_pack
+
+APPLICATION_ID = "com.denlight.app"
+LOGO_MAX_AGE_SECONDS = 365 * 24 * 60 * 60
+
+
+@extend_schema(exclude=True)
+class InvitePageView(APIView):
+    """The page that an invite link opens when the app is not installed."""
+
+    authentication_classes = []
+    permission_classes = []
+    renderer_classes = [TemplateHTMLRenderer]
+    # Counted per IP address, which all families at one meeting can share.
+    throttle_rate = "1000/hour"
+
+    def get(self, request: Request, code: str) -> Response:
+        try:
+            pack = get_invited_pack(code)
+        except ApiError as error:
+            return Response(
+                {"error": error}, error.status_code, template_name="packs/invalid_invite.html"
+            )
+        context = {
+            "pack": pack,
+            "app_store_url": settings.APP_STORE_URL,
+            "play_store_url": settings.PLAY_STORE_URL,
+        }
+        return Response(context, template_name="packs/invite.html")
+
+
+@require_safe
+@cache_control(immutable=True, max_age=LOGO_MAX_AGE_SECONDS)
+def download_logo(request: HttpRequest, logo_id: UUID) -> FileResponse:
+    """The invite page shows the logo to non-members, so the random `logo_id` authorizes."""
+    try:
+        return FileResponse(default_storage.open(f"logos/{logo_id}.png"))
+    except FileNotFoundError as error:
+        raise Http404 from error
+
+
+@require_safe
+def get_apple_app_site_association(request: HttpRequest) -> JsonResponse:
+    app = {
+        "appIDs": [f"{settings.APPLE_TEAM_ID}.{APPLICATION_ID}"],
+        "components": [{"/": "/join/*"}],
+    }
+    return JsonResponse({"applinks": {"details": [app]}})
+
+
+@require_safe
+def get_android_asset_links(request: HttpRequest) -> JsonResponse:
+    statement = {
+        "relation": ["delegate_permission/common.handle_all_urls"],
+        "target": {
+            "namespace": "android_app",
+            "package_name": APPLICATION_ID,
+            "sha256_cert_fingerprints": settings.ANDROID_CERTIFICATE_FINGERPRINTS,
+        },
+    }
+    return JsonResponse([statement], safe=False)
