@@ -151,6 +151,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /invite-preview:
+    post:
+      operationId: previewInvite
+      tags:
+      - invite-preview
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteCodeInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitePreview'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /join:
     post:
       operationId: joinPack
@@ -611,6 +637,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /packs/{packId}:
+    delete:
+      operationId: deletePack
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /packs/{packId}/calendar-link:
     put:
       operationId: ensureCalendarLink
@@ -782,6 +831,453 @@ paths:
           description: ''
         '304':
           description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/logo:
+    put:
+      operationId: replacePackLogo
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pack'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: removePackLogo
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pack'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/members:
+    get:
+      operationId: listMembers
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/members/{memberId}:
+    delete:
+      operationId: removeMember
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/members/{memberId}/household:
+    put:
+      operationId: linkHouseholds
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RelativeInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: unlinkHousehold
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/members/{memberId}/mute:
+    put:
+      operationId: setMemberMuted
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberMuteInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/members/{memberId}/readmission:
+    post:
+      operationId: readmitMember
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/members/{memberId}/role:
+    put:
+      operationId: changeMemberRole
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RoleInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/membership:
+    delete:
+      operationId: leavePack
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/membership/dens:
+    put:
+      operationId: updateOwnDens
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DensInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/membership/household:
+    put:
+      operationId: linkOwnHousehold
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FamilyCodeInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: unlinkOwnHousehold
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/profile:
+    put:
+      operationId: updatePack
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PackRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pack'
+          description: ''
         4XX:
           description: Refused
           content:
@@ -1149,6 +1645,18 @@ components:
       - baseText
       - recordId
       - recordType
+    DensInputRequest:
+      type: object
+      properties:
+        dens:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 50
+      required:
+      - dens
     Error:
       type: object
       properties:
@@ -1250,6 +1758,15 @@ components:
       - derby
       - other
       type: string
+    FamilyCodeInputRequest:
+      type: object
+      properties:
+        familyCode:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - familyCode
     FamilyEvent:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model
@@ -1483,6 +2000,31 @@ components:
       required:
       - code
       - codeVersion
+    InviteCodeInputRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - code
+    InvitePreview:
+      type: object
+      description: '`dens` holds the den names that the pack''s events use.'
+      properties:
+        pack:
+          $ref: '#/components/schemas/Pack'
+        dens:
+          type: array
+          items:
+            type: string
+        isMember:
+          type: boolean
+      required:
+      - dens
+      - isMember
+      - pack
     ItemKind:
       enum:
       - ceremony
@@ -1529,6 +2071,16 @@ components:
         code:
           type: string
           minLength: 1
+          maxLength: 40
+        dens:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 50
+        familyCode:
+          type: string
           maxLength: 40
       required:
       - code
@@ -1678,6 +2230,53 @@ components:
       - publishedAt
       - startTime
       - title
+    Member:
+      type: object
+      description: An entry of the member list, which only leaders and coleaders receive.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        householdId:
+          type: string
+          format: uuid
+        role:
+          $ref: '#/components/schemas/Role'
+        dens:
+          type: array
+          items:
+            type: string
+            maxLength: 40
+        mutedAt:
+          type: string
+          format: date-time
+          nullable: true
+        removedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - dens
+      - displayName
+      - householdId
+      - id
+      - mutedAt
+      - removedAt
+      - role
+      - userId
+    MemberMuteInputRequest:
+      type: object
+      properties:
+        isMuted:
+          type: boolean
+      required:
+      - isMuted
     Membership:
       type: object
       description: The caller's own membership. `invite` is null for parents.
@@ -1700,11 +2299,21 @@ components:
           - $ref: '#/components/schemas/Invite'
           nullable: true
           readOnly: true
+        familyCode:
+          type: string
+        relativeNames:
+          type: array
+          items:
+            type: string
+          description: The display names of the household's other adults.
+          readOnly: true
       required:
       - dens
+      - familyCode
       - id
       - invite
       - pack
+      - relativeNames
       - role
     NamedClaim:
       type: object
@@ -1800,8 +2409,13 @@ components:
         timeZone:
           type: string
           maxLength: 64
+        logoPath:
+          type: string
+          nullable: true
+          readOnly: true
       required:
       - id
+      - logoPath
       - name
       - number
       - timeZone
@@ -2080,6 +2694,14 @@ components:
       - cap_below_claims
       - invalid
       type: string
+    RelativeInputRequest:
+      type: object
+      properties:
+        relativeId:
+          type: string
+          format: uuid
+      required:
+      - relativeId
     RespondingHousehold:
       type: object
       properties:
@@ -2106,6 +2728,13 @@ components:
       - coleader
       - parent
       type: string
+    RoleInputRequest:
+      type: object
+      properties:
+        role:
+          $ref: '#/components/schemas/Role'
+      required:
+      - role
     RsvpAnswer:
       enum:
       - 'yes'
