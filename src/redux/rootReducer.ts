@@ -5,6 +5,7 @@ import { chatSlice } from './chat/chatSlice'
 import { feedsSlice } from './feeds/feedsSlice'
 import { librarySlice } from './library/librarySlice'
 import { liveSlice } from './live/liveSlice'
+import { membersSlice } from './members/membersSlice'
 import { notificationsSlice } from './notifications/notificationsSlice'
 import { packsSlice } from './packs/packsSlice'
 import { planningSlice } from './planning/planningSlice'
@@ -20,6 +21,7 @@ export const rootReducer = combineSlices(
   feedsSlice,
   librarySlice,
   liveSlice,
+  membersSlice,
   notificationsSlice,
   packsSlice,
   planningSlice,

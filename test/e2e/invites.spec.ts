@@ -4,12 +4,13 @@ import {
   completeAgeGate,
   completeSignIn,
   getButton,
+  getField,
   getText,
   tapButton,
   tapTab,
 } from './support/actions'
 import { expect, test } from './support/fixtures'
-import { submitInviteCode } from './support/joinActions'
+import { enterInviteCode, submitInviteCode, submitJoinDetails } from './support/joinActions'
 
 const PACK_NAME = 'Pack 214 · Maple Grove'
 
@@ -23,7 +24,7 @@ test('a replaced code is refused', { tag: '@acceptance-6' }, async ({ api, openP
   await tapButton(leaderPage, 'Replace code')
   await expect(leaderPage.getByRole('dialog')).toBeHidden()
 
-  await submitInviteCode(page, leader.inviteCode, (await api.createAdult()).login)
+  await enterInviteCode(page, leader.inviteCode, (await api.createAdult()).login)
 
   await expect(page.getByRole('alert')).toHaveText(
     'This invite was replaced. Ask your leader for the current link.',
@@ -47,7 +48,7 @@ test(
   { tag: '@acceptance-11' },
   async ({ api, page }) => {
     const { inviteCode } = await api.createLeader()
-    await submitInviteCode(page, inviteCode, (await api.createAccount()).login)
+    await enterInviteCode(page, inviteCode, (await api.createAccount()).login)
 
     await expect(getButton(page, 'Continue')).toBeDisabled()
     await tapButton(page, 'Cancel')
@@ -55,6 +56,7 @@ test(
 
     await tapButton(page, 'Join')
     await completeAgeGate(page)
+  await submitJoinDetails(page)
     await expect(getText(page, PACK_NAME)).toBeVisible()
   },
 )
@@ -66,6 +68,44 @@ test('an invite link carries its code through sign-in and the age gate', async (
   await tapButton(page, 'Join')
   await completeSignIn(page, `Dana Wu#${inviteCode}`, 'Apple')
   await completeAgeGate(page)
+  await submitJoinDetails(page)
+
+  await expect(getText(page, PACK_NAME)).toBeVisible()
+})
+
+test('joining saves the name, dens and family', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  const relative = await api.createParent(leader, 'Jordan Tate')
+  const account = await api.createAdult()
+  await enterInviteCode(page, leader.inviteCode, account.login)
+
+  await getField(page, 'Your name').fill('Casey Tate')
+  await page.getByRole('checkbox', { name: 'Wolf' }).click()
+  await page.getByRole('checkbox', { name: /Another adult/ }).click()
+  await getField(page, 'Family code').fill(relative.membership.familyCode)
+  await submitJoinDetails(page)
+
+  await expect(getText(page, PACK_NAME)).toBeVisible()
+  expect(await listMemberships(account.http)).toMatchObject([{ dens: ['Wolf'] }])
+  expect(await listMemberships(relative.http)).toMatchObject([{ relativeNames: ['Casey Tate'] }])
+})
+
+test('an adult without the family code can uncheck the box and join', async ({ api, page }) => {
+  await enterInviteCode(page, (await api.createLeader()).inviteCode, (await api.createAdult()).login)
+  await page.getByRole('checkbox', { name: /Another adult/ }).click()
+  await submitJoinDetails(page)
+  await expect(page.getByRole('alert')).toContainText('Enter all 8 characters')
+
+  await page.getByRole('checkbox', { name: /Another adult/ }).click()
+  await submitJoinDetails(page)
+
+  await expect(getText(page, PACK_NAME)).toBeVisible()
+})
+
+test('a member who enters the code again is not asked for details', async ({ api, page }) => {
+  const leader = await api.createLeader()
+
+  await enterInviteCode(page, leader.inviteCode, (await api.createParent(leader)).login)
 
   await expect(getText(page, PACK_NAME)).toBeVisible()
 })

@@ -8,7 +8,7 @@ import { buildInviteLink, formatInviteCode } from '../../domain/packs/inviteCode
 import type { Invite, Pack } from '../../generated/api'
 import { useServices } from '../../global/services/ServicesContext'
 import { useAppTheme } from '../../global/theme/theme'
-import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { useAppSelector } from '../../redux/hooks'
 import { rotateInviteCode } from '../../redux/packs/packThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import AppText from '../kit/AppText'
@@ -16,7 +16,7 @@ import ButtonAction from '../kit/ButtonAction'
 import Card from '../kit/Card'
 import Column from '../kit/Column'
 import Row from '../kit/Row'
-import { useConfirm } from '../sheets/useConfirm'
+import { useConfirmRequest } from './useConfirmRequest'
 import { useShareInvite } from './useShareInvite'
 
 type Props = { invite: Invite; pack: Pack }
@@ -24,19 +24,17 @@ type Props = { invite: Invite; pack: Pack }
 export default function CardInvite(props: Props): React.ReactElement {
   const { invite, pack } = props
   const { t } = useTranslation()
-  const dispatch = useAppDispatch()
   const { colors } = useAppTheme()
   const { appLinkOrigin } = useServices()
-  const confirm = useConfirm()
+  const confirmRequest = useConfirmRequest()
   const shareInvite = useShareInvite()
   const isOffline = useAppSelector(selectIsOffline)
 
   function confirmNewCode(): void {
-    confirm({
+    confirmRequest(rotateInviteCode(pack.id), {
       confirmLabel: t('packs.invite.replace'),
       icon: RefreshCw,
       message: t('packs.invite.replaceMessage'),
-      onConfirm: () => dispatch(rotateInviteCode(pack.id)),
       title: t('packs.invite.replaceTitle'),
     })
   }

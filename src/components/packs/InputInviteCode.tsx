@@ -9,16 +9,17 @@ import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 
 type Props = {
+  autoFocus?: boolean
   isInvalid: boolean
   label: string
   onChange: (code: string) => void
-  onSubmit: () => void
+  onSubmit?: () => void
   value: string
 }
 
 /** Draws one cell per character, under a transparent input that also accepts a pasted link. */
 export default function InputInviteCode(props: Props): React.ReactElement {
-  const { isInvalid, label, onChange, onSubmit, value } = props
+  const { autoFocus, isInvalid, label, onChange, onSubmit, value } = props
   const inputStyles = useThemedStyles(createInputStyles)
   const [isFocused, setIsFocused] = useState(false)
   return (
@@ -44,12 +45,13 @@ export default function InputInviteCode(props: Props): React.ReactElement {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        autoFocus={autoFocus}
         caretHidden
         onBlur={() => setIsFocused(false)}
         onChangeText={(text) => onChange(normalizeInviteCode(text))}
         onFocus={() => setIsFocused(true)}
         onSubmitEditing={onSubmit}
-        returnKeyType="go"
+        returnKeyType={onSubmit ? 'go' : 'done'}
         spellCheck={false}
         style={[StyleSheet.absoluteFill, styles.input]}
         value={value}

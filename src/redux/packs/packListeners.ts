@@ -1,7 +1,14 @@
+import { isAnyOf } from '@reduxjs/toolkit'
+
 import type { PackChanged } from '../../generated/api'
-import { socketEventReceived } from '../appActions'
+import { refreshRequested, socketEventReceived } from '../appActions'
 import type { AppThunk, StartListening } from '../types'
-import { fetchMemberships } from './packThunks'
+import { i18n } from '../../global/translations/i18n'
+import { refreshMembers } from '../members/memberThunks'
+import { toastShown } from '../toast/toastSlice'
+import { selectMembership, selectMemberships } from './packSelectors'
+import { membershipsReceived } from './packsSlice'
+import { refreshMemberships } from './packThunks'
 
 /** Dispatches `createThunk(packId)` on each `pack:changed` event that lists `topic`. */
 export function listenToPackTopic(
@@ -21,9 +28,25 @@ export function listenToPackTopic(
 
 export function addPackListeners(startListening: StartListening): void {
   listenToPackTopic(startListening, 'members', refreshMemberships)
-}
+  listenToPackTopic(startListening, 'members', refreshMembers)
 
-function refreshMemberships(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { tasks }) =>
-    tasks.runTask('memberships', () => dispatch(fetchMemberships()))
+  startListening({
+    matcher: isAnyOf(refreshRequested, membershipsReceived),
+    effect: (_action, { dispatch, getState }) => {
+      selectMemberships(getState()).forEach(({ pack }) => dispatch(refreshMembers(pack.id)))
+    },
+  })
+
+  startListening({
+    actionCreator: membershipsReceived,
+    effect: ({ payload: memberships }, { dispatch, getOriginalState }) => {
+      const previousState = getOriginalState()
+      for (const { pack, role } of memberships) {
+        const previousRole = selectMembership(previousState, pack.id)?.role
+        if (previousRole !== undefined && previousRole !== role) {
+          dispatch(toastShown(i18n.t(`members.roleChanged.${role}`, { number: pack.number })))
+        }
+      }
+    },
+  })
 }

@@ -14,6 +14,11 @@ export function selectMembership(state: RootState, packId: string | null): Membe
   return selectMemberships(state).find(({ pack }) => pack.id === packId)
 }
 
+export function selectLeadsPack(state: RootState, packId: string): boolean {
+  const role = selectMembership(state, packId)?.role
+  return role === 'leader' || role === 'coleader'
+}
+
 export function selectActiveMembership(state: RootState): Membership | undefined {
   return selectMembership(state, selectActivePackId(state))
 }

@@ -1,16 +1,23 @@
 import isEqual from 'fast-deep-equal'
 
+import { ApiError } from '../../api/ApiError'
+import type { HttpClient } from '../../api/httpClient'
 import * as packsApi from '../../api/packs'
-import type { JoinInputRequest, Membership, PackRequest } from '../../generated/api'
+import type { InvitePreview, JoinInputRequest, Membership, PackRequest } from '../../generated/api'
+import { i18n } from '../../global/translations/i18n'
+import { toastShown } from '../toast/toastSlice'
 import { selectIsConfirmedAdult, selectUser } from '../session/sessionSlice'
 import type { AppThunk } from '../types'
 import { selectMemberships } from './packSelectors'
 import {
-  inviteReplaced,
+  exitingPackChanged,
   membershipsReceived,
+  membershipUpdated,
   packActivated,
   pendingInviteCodeChanged,
 } from './packsSlice'
+
+export const MAX_LOGO_BYTES = 5 * 1024 * 1024
 
 export function fetchMemberships(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { http }) => {
@@ -31,12 +38,21 @@ export function fetchMemberships(): AppThunk<Promise<void>> {
   }
 }
 
+export function refreshMemberships(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { tasks }) =>
+    tasks.runTask('memberships', () => dispatch(fetchMemberships()))
+}
+
 export function createPack(input: PackRequest): AppThunk<Promise<Membership>> {
   return async (dispatch, _getState, { http }) => {
     const membership = await packsApi.createPack(http, input)
     dispatch(activateMembership(membership))
     return membership
   }
+}
+
+export function previewInvite(code: string): AppThunk<Promise<InvitePreview>> {
+  return (_dispatch, _getState, { http }) => packsApi.previewInvite(http, code)
 }
 
 export function joinPack(input: JoinInputRequest): AppThunk<Promise<void>> {
@@ -48,7 +64,84 @@ export function joinPack(input: JoinInputRequest): AppThunk<Promise<void>> {
 
 export function rotateInviteCode(packId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { http }) => {
-    dispatch(inviteReplaced({ packId, invite: await packsApi.rotateInviteCode(http, packId) }))
+    dispatch(membershipUpdated({ packId, invite: await packsApi.rotateInviteCode(http, packId) }))
+  }
+}
+
+export function updatePack(packId: string, input: PackRequest): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http }) => {
+    dispatch(membershipUpdated({ packId, pack: await packsApi.updatePack(http, packId, input) }))
+  }
+}
+
+/** Opens the photo library and uploads the chosen image, if any. */
+export function pickPackLogo(packId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http, services }) => {
+    const bytes = await services.imagePicker.pickImage()
+    if (!bytes) {
+      return
+    }
+    if (bytes.length > MAX_LOGO_BYTES) {
+      throw new ApiError('logo_too_large', `The image exceeds ${MAX_LOGO_BYTES} bytes.`)
+    }
+    const pack = await packsApi.replacePackLogo(http, packId, bytes)
+    dispatch(membershipUpdated({ packId, pack }))
+  }
+}
+
+export function removePackLogo(packId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http }) => {
+    dispatch(membershipUpdated({ packId, pack: await packsApi.removePackLogo(http, packId) }))
+  }
+}
+
+export function updateOwnDens(packId: string, dens: string[]): AppThunk<Promise<void>> {
+  return changeMembership((http) => packsApi.updateOwnDens(http, packId, dens))
+}
+
+export function linkOwnHousehold(packId: string, familyCode: string): AppThunk<Promise<void>> {
+  return changeMembership((http) => packsApi.linkOwnHousehold(http, packId, familyCode))
+}
+
+export function unlinkOwnHousehold(packId: string): AppThunk<Promise<void>> {
+  return changeMembership((http) => packsApi.unlinkOwnHousehold(http, packId))
+}
+
+export function leavePack(packId: string): AppThunk<Promise<void>> {
+  return exitPack(packId, packsApi.leavePack, i18n.t('packs.left'))
+}
+
+export function deletePack(packId: string): AppThunk<Promise<void>> {
+  return exitPack(packId, packsApi.deletePack, i18n.t('packs.delete.deleted'))
+}
+
+function exitPack(
+  packId: string,
+  sendRequest: (http: HttpClient, packId: string) => Promise<void>,
+  successMessage: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { http }) => {
+    dispatch(exitingPackChanged(packId))
+    try {
+      await sendRequest(http, packId)
+      const others = selectMemberships(getState()).filter(({ pack }) => pack.id !== packId)
+      dispatch(membershipsReceived(others))
+      dispatch(toastShown(successMessage))
+    } finally {
+      dispatch(exitingPackChanged(null))
+    }
+  }
+}
+
+function changeMembership(
+  sendRequest: (http: HttpClient) => Promise<Membership>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { http }) => {
+    const changed = await sendRequest(http)
+    const memberships = selectMemberships(getState()).map((membership) =>
+      membership.id === changed.id ? changed : membership,
+    )
+    dispatch(membershipsReceived(memberships))
   }
 }
 

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
-import type { Invite, Membership } from '../../generated/api'
+import type { Membership, Pack } from '../../generated/api'
 import { signedOut } from '../appActions'
 
 type PacksState = {
@@ -9,33 +9,55 @@ type PacksState = {
   activePackId: string | null
   /** The code being joined with, kept through sign-in, the age gate and a restart. */
   pendingInviteCode: string
+  /** Packs whose membership ended elsewhere, until the user has been told. */
+  endedPacks: Pack[]
+  /** The pack that this phone is leaving or deleting, which is never added to `endedPacks`. */
+  exitingPackId: string | null
 }
 
-const initialState: PacksState = { memberships: [], activePackId: null, pendingInviteCode: '' }
+type MembershipUpdate = { packId: string } & Partial<Pick<Membership, 'invite' | 'pack'>>
+
+const initialState: PacksState = {
+  memberships: [],
+  activePackId: null,
+  pendingInviteCode: '',
+  endedPacks: [],
+  exitingPackId: null,
+}
 
 export const packsSlice = createSlice({
   name: 'packs',
   initialState,
   reducers: {
     membershipsReceived(state, { payload: memberships }: PayloadAction<Membership[]>) {
+      const packIds = new Set<string | null>(memberships.map(({ pack }) => pack.id))
       const hasChosenPhone = state.activePackId === null && state.memberships.length > 0
-      const isStillMember = memberships.some(({ pack }) => pack.id === state.activePackId)
-      if (!hasChosenPhone && !isStillMember) {
+      if (!hasChosenPhone && !packIds.has(state.activePackId)) {
         state.activePackId = memberships[0]?.pack.id ?? null
       }
+      const knownPacks = [...state.endedPacks, ...state.memberships.map(({ pack }) => pack)]
+      state.endedPacks = knownPacks.filter(
+        ({ id }) => !packIds.has(id) && id !== state.exitingPackId,
+      )
       state.memberships = memberships
+    },
+    membershipUpdated(state, { payload: { packId, ...fields } }: PayloadAction<MembershipUpdate>) {
+      const membership = state.memberships.find(({ pack }) => pack.id === packId)
+      if (membership) {
+        Object.assign(membership, fields)
+      }
     },
     packActivated(state, action: PayloadAction<string | null>) {
       state.activePackId = action.payload
     },
-    inviteReplaced(state, { payload }: PayloadAction<{ packId: string; invite: Invite }>) {
-      const membership = state.memberships.find(({ pack }) => pack.id === payload.packId)
-      if (membership) {
-        membership.invite = payload.invite
-      }
-    },
     pendingInviteCodeChanged(state, action: PayloadAction<string>) {
       state.pendingInviteCode = action.payload
+    },
+    exitingPackChanged(state, action: PayloadAction<string | null>) {
+      state.exitingPackId = action.payload
+    },
+    endedPackAnnounced(state, { payload: packId }: PayloadAction<string>) {
+      state.endedPacks = state.endedPacks.filter(({ id }) => id !== packId)
     },
   },
   extraReducers: (builder) => {
@@ -43,5 +65,11 @@ export const packsSlice = createSlice({
   },
 })
 
-export const { inviteReplaced, membershipsReceived, packActivated, pendingInviteCodeChanged } =
-  packsSlice.actions
+export const {
+  endedPackAnnounced,
+  exitingPackChanged,
+  membershipsReceived,
+  membershipUpdated,
+  packActivated,
+  pendingInviteCodeChanged,
+} = packsSlice.actions

@@ -1,62 +1,48 @@
 import { useNavigation } from '@react-navigation/native'
-import Users from 'lucide-react-native/icons/users'
+import Pencil from 'lucide-react-native/icons/pencil'
 import { useTranslation } from 'react-i18next'
 
-import AppText from '../../components/kit/AppText'
-import ButtonAction from '../../components/kit/ButtonAction'
+import ButtonIcon from '../../components/kit/ButtonIcon'
 import CardRows from '../../components/kit/CardRows'
-import StateMessage from '../../components/kit/StateMessage'
-import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
-import CardInvite from '../../components/packs/CardInvite'
 import { formatPackNumber } from '../../components/packs/formatPackName'
+import PackOverview from '../../components/packs/PackOverview'
+import RowSwitchPack from '../../components/packs/RowSwitchPack'
+import StateNoPack from '../../components/packs/StateNoPack'
 import RowRoster from '../../components/scouts/RowRoster'
 import { useAppSelector } from '../../redux/hooks'
-import { selectActiveMembership } from '../../redux/packs/packSelectors'
+import { selectActiveMembership, selectPackProfile } from '../../redux/packs/packSelectors'
+import { selectCanSwitchPack } from '../../redux/packs/switcherSelectors'
 
 export default function Pack(): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const membership = useAppSelector(selectActiveMembership)
-  if (!membership?.invite) {
-    return (
-      <ScreenLayout title={t('common.tabs.pack')}>
+  const profile = useAppSelector(selectPackProfile)
+  const canSwitchPack = useAppSelector(selectCanSwitchPack)
+  return (
+    <ScreenLayout
+      actions={
+        <ButtonIcon
+          icon={Pencil}
+          label={t('packs.editor.open')}
+          onPress={() => navigation.navigate('PackEditor', { packId: membership?.pack.id ?? null })}
+        />
+      }
+      hasHero={membership !== undefined}
+      title={formatPackNumber(profile) || t('common.tabs.pack')}>
+      {membership ? (
+        <PackOverview key={membership.id} membership={membership} />
+      ) : (
         <ScreenScroll>
           <CardRows>
+            {canSwitchPack && <RowSwitchPack />}
             <RowRoster />
           </CardRows>
-          <StateMessage
-            icon={Users}
-            message={t('packs.empty.message')}
-            title={t('packs.empty.title')}>
-            <ButtonAction
-              label={t('packs.create.title')}
-              onPress={() => navigation.navigate('PackCreate')}
-            />
-            <ButtonAction
-              label={t('packs.join.title')}
-              onPress={() => navigation.navigate('PackJoin')}
-              variant="tonal"
-            />
-          </StateMessage>
+          <StateNoPack />
         </ScreenScroll>
-      </ScreenLayout>
-    )
-  }
-  const { invite, pack } = membership
-  return (
-    <ScreenLayout hasHero title={formatPackNumber(pack)}>
-      <ScreenScroll>
-        <ScreenHero card={<CardInvite invite={invite} pack={pack} />}>
-          <AppText align="center" color="onHeaderMuted" variant="detail">
-            {pack.name}
-          </AppText>
-        </ScreenHero>
-        <CardRows>
-          <RowRoster />
-        </CardRows>
-      </ScreenScroll>
+      )}
     </ScreenLayout>
   )
 }

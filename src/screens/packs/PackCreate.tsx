@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
-import { useForm } from 'react-hook-form'
+import { FormProvider, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { useAccountGate } from '../../components/account/useAccountGate'
 import RowUploadEvents from '../../components/calendarImport/RowUploadEvents'
-import FieldText from '../../components/forms/FieldText'
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
 import { useRequest } from '../../components/hooks/useRequest'
 import AppText from '../../components/kit/AppText'
 import BannerError from '../../components/kit/BannerError'
@@ -13,7 +13,10 @@ import ButtonAction from '../../components/kit/ButtonAction'
 import RowCheckbox from '../../components/kit/RowCheckbox'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
-import { MAX_NAME_LENGTH, MAX_PACK_NUMBER_LENGTH } from '../../domain/limits'
+import FieldDisplayName from '../../components/members/FieldDisplayName'
+import FieldsPackProfile from '../../components/packs/FieldsPackProfile'
+import { selectUser } from '../../redux/session/sessionSlice'
+import { saveDisplayName } from '../../redux/session/sessionThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { createPack } from '../../redux/packs/packThunks'
 import { selectLocalRecordCount } from '../../redux/planning/planningSelectors'
@@ -32,20 +35,28 @@ export default function PackCreate(): React.ReactElement {
   const { name, number, timeZone } = useAppSelector((state) => state.settings.localProfile)
   const [uploadsLocalRecords, setUploadsLocalRecords] = useState(true)
   const [withheldEventIds, setWithheldEventIds] = useState<ReadonlySet<string>>(new Set())
-  const { control, handleSubmit } = useForm({ defaultValues: { name, number, timeZone } })
+  const needsDisplayName = useAppSelector((state) => selectUser(state)?.displayName === '')
+  const form = useForm({ defaultValues: { displayName: '', name, number, timeZone } })
+  const disableGuard = useDiscardGuard(form.formState.isDirty)
 
-  const submitForm = handleSubmit(async (values) => {
-    if (!(await requireAdult())) {
-      return
+  const submitPack = form.handleSubmit(async ({ displayName, ...profile }) => {
+    if (displayName !== '') {
+      await dispatch(saveDisplayName(displayName.trim()))
     }
-    await runRequest(async () => {
-      const { pack } = await dispatch(createPack(values))
-      if (uploadsLocalRecords) {
-        dispatch(uploadLocalRecords(pack.id, withheldEventIds))
-      }
-      dispatch(toastShown(t('packs.create.created', { number: pack.number })))
-      navigation.goBack()
-    })
+    const { pack } = await dispatch(createPack(profile))
+    if (uploadsLocalRecords) {
+      dispatch(uploadLocalRecords(pack.id, withheldEventIds))
+    }
+    dispatch(toastShown(t('packs.create.created', { number: pack.number })))
+    disableGuard()
+    navigation.goBack()
+  })
+
+  // The form is validated before and after the gate, because signing in can add `displayName`.
+  const submitForm = form.handleSubmit(async () => {
+    if (await requireAdult()) {
+      await runRequest(submitPack)
+    }
   })
 
   return (
@@ -63,23 +74,10 @@ export default function PackCreate(): React.ReactElement {
       title={t('packs.create.title')}>
       <ScreenScroll>
         <AppText color="textMuted">{t('packs.create.intro')}</AppText>
-        <FieldText
-          control={control}
-          inputMode="numeric"
-          label={t('packs.number')}
-          maxLength={MAX_PACK_NUMBER_LENGTH}
-          name="number"
-          requiredMessage={t('packs.numberRequired')}
-        />
-        <FieldText
-          autoCapitalize="words"
-          control={control}
-          hint={t('packs.nameHint')}
-          label={t('packs.name')}
-          maxLength={MAX_NAME_LENGTH}
-          name="name"
-          returnKeyType="done"
-        />
+        <FormProvider {...form}>
+          {needsDisplayName && <FieldDisplayName />}
+          <FieldsPackProfile />
+        </FormProvider>
         {hasLocalRecords && (
           <RowCheckbox
             detail={t('packs.create.uploadDetail')}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
@@ -14,12 +15,13 @@ import InputInviteCode from '../../components/packs/InputInviteCode'
 import { INVITE_CODE_LENGTH } from '../../domain/packs/inviteCode'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { pendingInviteCodeChanged } from '../../redux/packs/packsSlice'
-import { joinPack } from '../../redux/packs/packThunks'
+import { joinPack, previewInvite } from '../../redux/packs/packThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 
 export default function PackJoin(): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const navigation = useNavigation()
   const openHome = useOpenHome()
   const { requireAdult } = useAccountGate()
   const { clearError, errorMessage, isPending, runRequest } = useRequest()
@@ -32,12 +34,19 @@ export default function PackJoin(): React.ReactElement {
     dispatch(pendingInviteCodeChanged(newCode))
   }
 
+  async function openInvite(): Promise<void> {
+    const preview = await dispatch(previewInvite(code))
+    if (preview.isMember) {
+      await dispatch(joinPack({ code }))
+      openHome()
+    } else {
+      navigation.navigate('PackJoinDetails', { code, preview })
+    }
+  }
+
   async function submitCode(): Promise<void> {
     if (canJoin && (await requireAdult())) {
-      await runRequest(async () => {
-        await dispatch(joinPack({ code }))
-        openHome()
-      })
+      await runRequest(openInvite)
     }
   }
 

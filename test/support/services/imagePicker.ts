@@ -1,5 +1,5 @@
 import type { ImagePicker } from '../../../src/global/services/ImagePicker'
 
 export function createTestImagePicker(): ImagePicker {
-  return {}
+  return { pickImage: async () => null }
 }

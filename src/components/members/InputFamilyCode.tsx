@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next'
+
+import FormField from '../forms/FormField'
+import InputInviteCode from '../packs/InputInviteCode'
+
+type Props = { error?: string; onChange: (code: string) => void; value: string }
+
+export default function InputFamilyCode(props: Props): React.ReactElement {
+  const { error, onChange, value } = props
+  const { t } = useTranslation()
+  const label = t('members.familyCode.label')
+  return (
+    <FormField error={error} hint={t('members.familyCode.hint')} label={label}>
+      <InputInviteCode
+        autoFocus
+        isInvalid={error !== undefined}
+        label={label}
+        onChange={onChange}
+        value={value}
+      />
+    </FormField>
+  )
+}

@@ -1,0 +1,57 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList } from 'react-native'
+
+import { searchMembers } from '../../domain/members/memberList'
+import type { Membership } from '../../generated/api'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { selectMembers } from '../../redux/members/memberSelectors'
+import { refreshMembers } from '../../redux/members/memberThunks'
+import CardSegment from '../kit/CardSegment'
+import { layoutStyles } from '../kit/layoutStyles'
+import StateNoResults from '../kit/StateNoResults'
+import RowMember from './RowMember'
+import StateMembersPending from './StateMembersPending'
+import { useShowMemberActions } from './useShowMemberActions'
+
+type Props = { header: React.ReactElement; membership: Membership; query?: string }
+
+export default function ListMembers(props: Props): React.ReactElement {
+  const { header, membership, query = '' } = props
+  const packId = membership.pack.id
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const showMemberActions = useShowMemberActions(membership)
+  const members = useAppSelector((state) => selectMembers(state, packId))
+  const matches = searchMembers(members, query, t('members.roles', { returnObjects: true }))
+
+  // No socket event announces a changed display name.
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(refreshMembers(packId))
+    }, [dispatch, packId]),
+  )
+
+  return (
+    <FlatList
+      contentContainerStyle={layoutStyles.screenContent}
+      data={matches}
+      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={
+        members.length === 0 ? (
+          <StateMembersPending packId={packId} />
+        ) : (
+          <StateNoResults query={query} />
+        )
+      }
+      ListHeaderComponent={header}
+      renderItem={({ index, item }) => (
+        <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
+          <RowMember member={item} onPress={showMemberActions} packId={packId} />
+        </CardSegment>
+      )}
+      windowSize={7}
+    />
+  )
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { INVITE_CODE_LENGTH } from '../../domain/packs/inviteCode'
+import { linkOwnHousehold } from '../../redux/packs/packThunks'
+import AppText from '../kit/AppText'
+import ModalRequestForm from '../packs/ModalRequestForm'
+import type { CloseSheet } from '../sheets/useShowSheet'
+import InputFamilyCode from './InputFamilyCode'
+
+type Props = { onClose: CloseSheet<boolean>; packId: string }
+
+export default function ModalFamilyCode(props: Props): React.ReactElement {
+  const { onClose, packId } = props
+  const { t } = useTranslation()
+  const [code, setCode] = useState('')
+  return (
+    <ModalRequestForm
+      canSubmit={code.length === INVITE_CODE_LENGTH}
+      isDirty={code !== ''}
+      onClose={onClose}
+      request={linkOwnHousehold(packId, code)}
+      submitLabel={t('members.questions.link.confirmLabel')}
+      title={t('members.familyCode.enter')}>
+      <AppText color="textMuted">{t('members.questions.link.message')}</AppText>
+      <InputFamilyCode onChange={setCode} value={code} />
+    </ModalRequestForm>
+  )
+}

@@ -1,0 +1,70 @@
+import Link from 'lucide-react-native/icons/link'
+import Unlink from 'lucide-react-native/icons/unlink'
+import { useTranslation } from 'react-i18next'
+
+import type { Membership } from '../../generated/api'
+import { useAppSelector } from '../../redux/hooks'
+import { unlinkOwnHousehold } from '../../redux/packs/packThunks'
+import { selectIsOffline } from '../../redux/status/statusSlice'
+import CardRows from '../kit/CardRows'
+import RowItem from '../kit/RowItem'
+import Section from '../kit/Section'
+import TileIcon from '../kit/TileIcon'
+import TileInitials from '../kit/TileInitials'
+import { useConfirmRequest } from '../packs/useConfirmRequest'
+import { useShowSheet } from '../sheets/useShowSheet'
+import CardFamilyCode from './CardFamilyCode'
+import ModalFamilyCode from './ModalFamilyCode'
+
+type Props = { membership: Membership }
+
+export default function SectionHousehold(props: Props): React.ReactElement {
+  const { membership } = props
+  const { pack, relativeNames } = membership
+  const { t } = useTranslation()
+  const confirmRequest = useConfirmRequest()
+  const showSheet = useShowSheet()
+  const isOffline = useAppSelector(selectIsOffline)
+
+  function askFamilyCode(): void {
+    showSheet<boolean>((close) => <ModalFamilyCode onClose={close} packId={pack.id} />)
+  }
+
+  function confirmUnlink(): void {
+    confirmRequest(unlinkOwnHousehold(pack.id), {
+      ...t('members.questions.unlinkSelf', { returnObjects: true }),
+      icon: Unlink,
+    })
+  }
+
+  return (
+    <Section title={t('members.myFamily.household')}>
+      <CardFamilyCode membership={membership} />
+      <CardRows>
+        {relativeNames.map((name, index) => (
+          <RowItem
+            detail={t('members.myFamily.relativeDetail')}
+            key={index}
+            leading={<TileInitials name={name} />}
+            title={name}
+          />
+        ))}
+        <RowItem
+          detail={t('members.familyCode.enterDetail')}
+          isDisabled={isOffline}
+          leading={<TileIcon icon={Link} tone="teal" />}
+          onPress={askFamilyCode}
+          title={t('members.familyCode.enter')}
+        />
+        {relativeNames.length > 0 && (
+          <RowItem
+            isDisabled={isOffline}
+            leading={<TileIcon icon={Unlink} tone="neutral" />}
+            onPress={confirmUnlink}
+            title={t('members.actions.unlink')}
+          />
+        )}
+      </CardRows>
+    </Section>
+  )
+}

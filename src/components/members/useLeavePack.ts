@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next'
+
+import type { Pack } from '../../generated/api'
+import { useAppStore } from '../../redux/hooks'
+import { selectMembership } from '../../redux/packs/packSelectors'
+import { leavePack } from '../../redux/packs/packThunks'
+import { useOpenHome } from '../home/useOpenHome'
+import { useConfirmRequest } from '../packs/useConfirmRequest'
+import { MEMBER_ACTION_ICONS } from './memberActionIcons'
+import { useLastLeaderGate } from './useLastLeaderGate'
+
+/** Returns a function that applies the last-leader rule, asks, leaves the pack and opens Home. */
+export function useLeavePack(): (pack: Pack) => Promise<void> {
+  const { t } = useTranslation()
+  const store = useAppStore()
+  const openHome = useOpenHome()
+  const confirmRequest = useConfirmRequest()
+  const requireOtherLeader = useLastLeaderGate()
+
+  function confirmLeaving({ id, number }: Pack): Promise<boolean | undefined> {
+    return confirmRequest(leavePack(id), {
+      ...t('members.questions.leave', { number, returnObjects: true }),
+      icon: MEMBER_ACTION_ICONS.leave,
+      isDestructive: true,
+    })
+  }
+
+  return async (pack) => {
+    if (!(await requireOtherLeader(pack.id))) {
+      return
+    }
+    const isPackDeleted = !selectMembership(store.getState(), pack.id)
+    if (isPackDeleted || (await confirmLeaving(pack))) {
+      openHome()
+    }
+  }
+}

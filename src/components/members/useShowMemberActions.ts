@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next'
+
+import { listRelatives } from '../../domain/members/households'
+import { isActiveMember } from '../../domain/members/memberList'
+import { canModerateMember, listAssignableRoles } from '../../domain/members/permissions'
+import type { Member, Membership, Role } from '../../generated/api'
+import { useAppSelector, useAppStore } from '../../redux/hooks'
+import { selectActiveMembers } from '../../redux/members/memberSelectors'
+import { selectMembership } from '../../redux/packs/packSelectors'
+import { selectIsOffline } from '../../redux/status/statusSlice'
+import type { SheetAction } from '../sheets/ModalActions'
+import { useShowActions } from '../sheets/useShowActions'
+import { MEMBER_ACTION_ICONS, type MemberAction } from './memberActionIcons'
+import { useChooseMember } from './useChooseMember'
+import { useLastLeaderGate } from './useLastLeaderGate'
+import { useLeavePack } from './useLeavePack'
+import { useMemberRequests } from './useMemberRequests'
+
+type MenuEntry = SheetAction | false
+
+/** Returns a function that opens the menu of what `actor` may do with a member. */
+export function useShowMemberActions(actor: Membership): (member: Member) => void {
+  const { pack } = actor
+  const { t } = useTranslation()
+  const store = useAppStore()
+  const showActions = useShowActions()
+  const chooseMember = useChooseMember(pack.id)
+  const requests = useMemberRequests(pack.id)
+  const requireOtherLeader = useLastLeaderGate()
+  const confirmLeaving = useLeavePack()
+  const members = useAppSelector((state) => selectActiveMembers(state, pack.id))
+  const isOffline = useAppSelector(selectIsOffline)
+
+  function buildEntry(action: Exclude<MemberAction, 'newCode'>, onPress: () => void): SheetAction {
+    return {
+      icon: MEMBER_ACTION_ICONS[action],
+      isDisabled: isOffline,
+      label: t(`members.actions.${action}`),
+      onPress,
+      tone: action === 'leave' || action === 'remove' ? 'danger' : 'primary',
+    }
+  }
+
+  function buildRoleEntry(member: Member, role: Role): SheetAction {
+    if (member.id !== actor.id) {
+      return buildEntry(role, () => requests.confirmRole(member, role))
+    }
+    const action = role === 'parent' ? 'stepDownToParent' : 'stepDownToColeader'
+    return buildEntry(action, async () => {
+      if ((await requireOtherLeader(pack.id)) && selectMembership(store.getState(), pack.id)) {
+        await requests.confirmRole(member, role, action)
+      }
+    })
+  }
+
+  function buildHouseholdEntries(member: Member): MenuEntry[] {
+    const candidates = members.filter(({ householdId }) => householdId !== member.householdId)
+    async function chooseRelative(): Promise<void> {
+      const relative = await chooseMember(t('members.actions.link'), candidates)
+      if (relative) {
+        await requests.confirmLink(member, relative)
+      }
+    }
+    return [
+      candidates.length > 0 && buildEntry('link', chooseRelative),
+      listRelatives(members, member).length > 0 &&
+        buildEntry('unlink', () => requests.confirmUnlink(member)),
+    ]
+  }
+
+  function buildModerationEntries(member: Member): MenuEntry[] {
+    const isMuted = member.mutedAt !== null
+    return [
+      buildEntry(isMuted ? 'unmute' : 'mute', () => requests.confirmMuted(member, !isMuted)),
+      buildEntry('remove', async () => {
+        if (await requests.confirmRemoval(member)) {
+          await requests.confirmNewCode(member)
+        }
+      }),
+    ]
+  }
+
+  function buildEntries(member: Member): MenuEntry[] {
+    if (!isActiveMember(member)) {
+      return [buildEntry('readmit', () => requests.confirmReadmission(member))]
+    }
+    return [
+      ...listAssignableRoles(actor, member).map((role) => buildRoleEntry(member, role)),
+      ...buildHouseholdEntries(member),
+      ...(canModerateMember(actor, member) ? buildModerationEntries(member) : []),
+      member.id === actor.id && buildEntry('leave', () => confirmLeaving(pack)),
+    ]
+  }
+
+  return (member) => showActions(member.displayName, buildEntries(member))
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { Pack } from '../../generated/api'
+import { deletePack } from '../../redux/packs/packThunks'
+import InputText from '../forms/InputText'
+import AppText from '../kit/AppText'
+import type { CloseSheet } from '../sheets/useShowSheet'
+import ModalRequestForm from './ModalRequestForm'
+
+type Props = { onClose: CloseSheet<boolean>; pack: Pack }
+
+export default function ModalDeletePack(props: Props): React.ReactElement {
+  const { onClose, pack } = props
+  const { t } = useTranslation()
+  const [typedNumber, setTypedNumber] = useState('')
+  return (
+    <ModalRequestForm
+      canSubmit={typedNumber.trim() === pack.number}
+      isDestructive
+      isDirty={false}
+      onClose={onClose}
+      request={deletePack(pack.id)}
+      submitLabel={t('packs.delete.submit')}
+      title={t('packs.delete.title', { number: pack.number })}>
+      <AppText color="textMuted">{t('packs.delete.message')}</AppText>
+      <InputText
+        autoCapitalize="none"
+        autoCorrect={false}
+        keyboardType="numbers-and-punctuation"
+        label={t('packs.delete.confirmation', { number: pack.number })}
+        onChangeText={setTypedNumber}
+        returnKeyType="done"
+        value={typedNumber}
+      />
+    </ModalRequestForm>
+  )
+}

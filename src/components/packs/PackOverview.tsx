@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import type { Membership } from '../../generated/api'
+import { useAppSelector } from '../../redux/hooks'
+import { selectLocalRecordCount } from '../../redux/planning/planningSelectors'
+import RowChat from '../chat/RowChat'
+import RowParentPreview from '../family/RowParentPreview'
+import ButtonLink from '../kit/ButtonLink'
+import CardRows from '../kit/CardRows'
+import Column from '../kit/Column'
+import SectionTitle from '../kit/SectionTitle'
+import CardLinkSuggestion from '../members/CardLinkSuggestion'
+import ListMembers from '../members/ListMembers'
+import RowJoinPoster from '../printing/RowJoinPoster'
+import RowRoster from '../scouts/RowRoster'
+import HeroPack from './HeroPack'
+import RowMoveRecords from './RowMoveRecords'
+
+type Props = { membership: Membership }
+
+/** The Pack tab of a leader or co-leader: the invite, the pack's tools and its members. */
+export default function PackOverview(props: Props): React.ReactElement {
+  const { membership } = props
+  const { pack } = membership
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const hasLocalRecords = useAppSelector((state) => selectLocalRecordCount(state) > 0)
+  const searchLink = (
+    <ButtonLink
+      accessibilityLabel={t('members.search')}
+      label={t('common.search')}
+      onPress={() => navigation.navigate('MemberSearch', { packId: pack.id })}
+    />
+  )
+  const header = (
+    <Column>
+      <HeroPack membership={membership} />
+      <CardRows>
+        {hasLocalRecords && <RowMoveRecords pack={pack} />}
+        <RowRoster />
+        <RowChat />
+        <RowParentPreview />
+        <RowJoinPoster />
+      </CardRows>
+      <CardLinkSuggestion packId={pack.id} />
+      <SectionTitle action={searchLink} title={t('members.title')} />
+    </Column>
+  )
+  return <ListMembers header={header} membership={membership} />
+}

@@ -1,0 +1,23 @@
+import FolderUp from 'lucide-react-native/icons/folder-up'
+import { useTranslation } from 'react-i18next'
+
+import type { Pack } from '../../generated/api'
+import RowItem from '../kit/RowItem'
+import TileIcon from '../kit/TileIcon'
+import { useShowSheet } from '../sheets/useShowSheet'
+import ModalMoveRecords from './ModalMoveRecords'
+
+type Props = { pack: Pack }
+
+export default function RowMoveRecords(props: Props): React.ReactElement {
+  const { t } = useTranslation()
+  const showSheet = useShowSheet()
+  return (
+    <RowItem
+      detail={t('packs.move.detail')}
+      leading={<TileIcon icon={FolderUp} tone="teal" />}
+      onPress={() => showSheet((close) => <ModalMoveRecords onClose={close} pack={props.pack} />)}
+      title={t('packs.create.upload')}
+    />
+  )
+}

@@ -1,0 +1,39 @@
+import Tent from 'lucide-react-native/icons/tent'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Image } from 'react-native'
+
+import { useServices } from '../../global/services/ServicesContext'
+import { useAppTheme } from '../../global/theme/theme'
+import TileIcon from '../kit/TileIcon'
+
+type Props = { logoPath: string | null; size?: number }
+
+/** The pack's logo, or an icon if it has none or the image fails to load. */
+export default function TilePack(props: Props): React.ReactElement {
+  const { logoPath, size = 40 } = props
+  const { t } = useTranslation()
+  const { apiBaseUrl } = useServices()
+  const { colors } = useAppTheme()
+  const [failedPath, setFailedPath] = useState<string>()
+  if (logoPath === null || logoPath === failedPath) {
+    return <TileIcon icon={Tent} size={size} />
+  }
+  const imageStyle = {
+    backgroundColor: colors.onHeader,
+    borderRadius: size * 0.2,
+    height: size,
+    width: size,
+  }
+  return (
+    <Image
+      accessibilityIgnoresInvertColors
+      aria-label={t('packs.logo.label')}
+      onError={() => setFailedPath(logoPath)}
+      resizeMode="contain"
+      role="img"
+      source={{ uri: `${apiBaseUrl}${logoPath}` }}
+      style={imageStyle}
+    />
+  )
+}

@@ -1,0 +1,45 @@
+import type { Member, Role } from '../../generated/api'
+import { sortBy } from '../collections'
+import { matchesQuery, normalizeText } from '../text'
+
+export type ListedRole = Role | 'removed'
+
+/** From the most rights to the fewest. */
+export const ROLES: readonly Role[] = ['leader', 'coleader', 'parent']
+
+export function isActiveMember({ removedAt }: Member): boolean {
+  return removedAt === null
+}
+
+export function getListedRole(member: Member): ListedRole {
+  return isActiveMember(member) ? member.role : 'removed'
+}
+
+/** Matches `query` against each member's name, dens and role label. */
+export function searchMembers(
+  members: readonly Member[],
+  query: string,
+  roleLabels: Record<ListedRole, string>,
+): readonly Member[] {
+  if (query === '') {
+    return members
+  }
+  return members.filter((member) => {
+    const terms = [member.displayName, ...member.dens, roleLabels[getListedRole(member)]]
+    return matchesQuery(terms.join(' '), query)
+  })
+}
+
+/** Sorts by role and then by name, with removed members last. */
+export function sortMembers(members: readonly Member[]): Member[] {
+  const entries = members.map((member) => ({
+    member,
+    name: normalizeText(member.displayName),
+    roleIndex: isActiveMember(member) ? ROLES.indexOf(member.role) : ROLES.length,
+  }))
+  return sortBy(
+    entries,
+    ({ roleIndex }) => roleIndex,
+    ({ name }) => name,
+  ).map(({ member }) => member)
+}

@@ -1,0 +1,26 @@
+import type { Member, Role } from '../../generated/api'
+import { ROLES } from './memberList'
+
+type RoleHolder = Pick<Member, 'id' | 'role'>
+
+/** True if `actor` may mute or remove `member`. Only a leader manages a leader. */
+export function canModerateMember(actor: RoleHolder, member: RoleHolder): boolean {
+  const hasSufficientRole =
+    actor.role === 'leader' || (actor.role === 'coleader' && member.role !== 'leader')
+  return hasSufficientRole && actor.id !== member.id
+}
+
+/** The roles that `actor` may give `member`. A co-leader may only demote a co-leader. */
+export function listAssignableRoles(actor: RoleHolder, member: RoleHolder): Role[] {
+  if (actor.role === 'leader') {
+    return ROLES.filter((role) => role !== member.role)
+  }
+  return actor.role === 'coleader' && member.role === 'coleader' ? ['parent'] : []
+}
+
+export function isLastLeader(member: RoleHolder, members: readonly RoleHolder[]): boolean {
+  return (
+    member.role === 'leader' &&
+    !members.some(({ id, role }) => role === 'leader' && id !== member.id)
+  )
+}

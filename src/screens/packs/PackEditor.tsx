@@ -1,0 +1,102 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import Trash2 from 'lucide-react-native/icons/trash-2'
+import { FormProvider, useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { useAccountGate } from '../../components/account/useAccountGate'
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
+import { useOpenHome } from '../../components/home/useOpenHome'
+import { useRequest } from '../../components/hooks/useRequest'
+import AppText from '../../components/kit/AppText'
+import BannerError from '../../components/kit/BannerError'
+import ButtonAction from '../../components/kit/ButtonAction'
+import Column from '../../components/kit/Column'
+import ScreenLayout from '../../components/layout/ScreenLayout'
+import ScreenScroll from '../../components/layout/ScreenScroll'
+import CardExitAction from '../../components/packs/CardExitAction'
+import CardPackLogo from '../../components/packs/CardPackLogo'
+import FieldsPackProfile from '../../components/packs/FieldsPackProfile'
+import ModalDeletePack from '../../components/packs/ModalDeletePack'
+import ScreenPackMissing from '../../components/packs/ScreenPackMissing'
+import { useShowSheet } from '../../components/sheets/useShowSheet'
+import type { Pack, PackRequest } from '../../generated/api'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { selectMembership } from '../../redux/packs/packSelectors'
+import { updatePack } from '../../redux/packs/packThunks'
+import { localProfileChanged } from '../../redux/settings/settingsSlice'
+import { selectIsOffline } from '../../redux/status/statusSlice'
+
+/** A null `packId` edits this phone's local profile. */
+type Props = StaticScreenProps<{ packId: string | null }>
+
+export default function PackEditor(props: Props): React.ReactElement {
+  const { packId } = props.route.params
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const navigation = useNavigation()
+  const openHome = useOpenHome()
+  const showSheet = useShowSheet()
+  const { requireAdult } = useAccountGate()
+  const { errorMessage, isPending, runRequest } = useRequest()
+  const isOffline = useAppSelector(selectIsOffline)
+  const membership = useAppSelector((state) => selectMembership(state, packId))
+  const localProfile = useAppSelector((state) => state.settings.localProfile)
+  const { name, number, timeZone } = membership?.pack ?? localProfile
+  const form = useForm({ defaultValues: { name, number, timeZone } })
+  const disableGuard = useDiscardGuard(form.formState.isDirty)
+
+  async function saveProfile(values: Required<PackRequest>): Promise<void> {
+    const profile = { ...values, name: values.name.trim(), number: values.number.trim() }
+    if (packId === null) {
+      dispatch(localProfileChanged(profile))
+    } else if (await requireAdult()) {
+      await dispatch(updatePack(packId, profile))
+    } else {
+      return
+    }
+    disableGuard()
+    navigation.goBack()
+  }
+
+  async function confirmDeletion(pack: Pack): Promise<void> {
+    if (await showSheet<boolean>((close) => <ModalDeletePack onClose={close} pack={pack} />)) {
+      disableGuard()
+      openHome()
+    }
+  }
+
+  if (packId !== null && !membership) {
+    return <ScreenPackMissing />
+  }
+  return (
+    <ScreenLayout
+      footer={
+        <Column gap={8} grows>
+          <BannerError message={errorMessage} />
+          <ButtonAction
+            isDisabled={isOffline && packId !== null}
+            isLoading={isPending}
+            label={t('common.save')}
+            onPress={() => runRequest(form.handleSubmit(saveProfile))}
+          />
+        </Column>
+      }
+      offlineMessage={membership && t('members.offline')}
+      title={t('packs.editor.title')}>
+      <ScreenScroll>
+        {!membership && <AppText color="textMuted">{t('packs.editor.localIntro')}</AppText>}
+        <FormProvider {...form}>
+          <FieldsPackProfile isNumberOptional={packId === null} />
+        </FormProvider>
+        {membership && <CardPackLogo pack={membership.pack} />}
+        {membership?.role === 'leader' && (
+          <CardExitAction
+            icon={Trash2}
+            onPress={() => confirmDeletion(membership.pack)}
+            title={t('packs.delete.open')}
+          />
+        )}
+      </ScreenScroll>
+    </ScreenLayout>
+  )
+}

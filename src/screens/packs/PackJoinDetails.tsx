@@ -1,0 +1,91 @@
+import type { StaticScreenProps } from '@react-navigation/native'
+import { FormProvider, useController, useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { useAccountGate } from '../../components/account/useAccountGate'
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
+import { useOpenHome } from '../../components/home/useOpenHome'
+import { useRequest } from '../../components/hooks/useRequest'
+import BannerError from '../../components/kit/BannerError'
+import ButtonAction from '../../components/kit/ButtonAction'
+import CardRows from '../../components/kit/CardRows'
+import Column from '../../components/kit/Column'
+import RowItem from '../../components/kit/RowItem'
+import ScreenLayout from '../../components/layout/ScreenLayout'
+import ScreenScroll from '../../components/layout/ScreenScroll'
+import FieldDisplayName from '../../components/members/FieldDisplayName'
+import FieldFamilyCode from '../../components/members/FieldFamilyCode'
+import InputOwnDens from '../../components/members/InputOwnDens'
+import { formatPackNumber } from '../../components/packs/formatPackName'
+import TilePack from '../../components/packs/TilePack'
+import type { InvitePreview } from '../../generated/api'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { joinPack } from '../../redux/packs/packThunks'
+import { selectUser } from '../../redux/session/sessionSlice'
+import { saveDisplayName } from '../../redux/session/sessionThunks'
+import { selectIsOffline } from '../../redux/status/statusSlice'
+
+type Props = StaticScreenProps<{ code: string; preview: InvitePreview }>
+type Values = { dens: string[]; displayName: string; familyCode: string }
+
+/** The second step of joining, reached only with a valid invite code. */
+export default function PackJoinDetails(props: Props): React.ReactElement {
+  const { code, preview } = props.route.params
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const openHome = useOpenHome()
+  const { requireAdult } = useAccountGate()
+  const { errorMessage, isPending, runRequest } = useRequest()
+  const isOffline = useAppSelector(selectIsOffline)
+  const savedName = useAppSelector((state) => selectUser(state)?.displayName ?? '')
+  const form = useForm<Values>({
+    defaultValues: { dens: [], displayName: savedName, familyCode: '' },
+  })
+  const { field: densField } = useController({ control: form.control, name: 'dens' })
+  const disableGuard = useDiscardGuard(form.formState.isDirty)
+
+  async function submitDetails({ dens, displayName, familyCode }: Values): Promise<void> {
+    if (await requireAdult()) {
+      await dispatch(saveDisplayName(displayName.trim()))
+      await dispatch(joinPack({ code, dens, familyCode }))
+      disableGuard()
+      openHome()
+    }
+  }
+
+  return (
+    <ScreenLayout
+      footer={
+        <Column gap={8} grows>
+          <BannerError message={errorMessage} />
+          <ButtonAction
+            isDisabled={isOffline}
+            isLoading={isPending}
+            label={t('packs.join.confirm', { number: preview.pack.number })}
+            onPress={() => runRequest(form.handleSubmit(submitDetails))}
+          />
+        </Column>
+      }
+      offlineMessage={t('packs.join.offline')}
+      title={t('packs.join.detailsTitle')}>
+      <ScreenScroll>
+        <CardRows>
+          <RowItem
+            detail={preview.pack.name}
+            leading={<TilePack logoPath={preview.pack.logoPath} size={48} />}
+            title={formatPackNumber(preview.pack)}
+          />
+        </CardRows>
+        <FormProvider {...form}>
+          <FieldDisplayName />
+          <InputOwnDens
+            extraChoices={preview.dens}
+            onChange={densField.onChange}
+            value={densField.value}
+          />
+          <FieldFamilyCode />
+        </FormProvider>
+      </ScreenScroll>
+    </ScreenLayout>
+  )
+}
