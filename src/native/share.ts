@@ -10,6 +10,11 @@ export const share: ShareService = {
   async shareFile({ mimeType, name, text }) {
     const path = `${Dirs.CacheDir}/${name}`
     await FileSystem.writeFile(path, text)
-    await Share.open({ failOnCancel: false, type: mimeType, url: `file://${encodeURI(path)}` })
+    await shareStoredFile(path, mimeType)
   },
+}
+
+/** On Android, `path` must be in the cache directory, which the library's FileProvider exposes. */
+export async function shareStoredFile(path: string, mimeType: string): Promise<void> {
+  await Share.open({ failOnCancel: false, type: mimeType, url: `file://${encodeURI(path)}` })
 }

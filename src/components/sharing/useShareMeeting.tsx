@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native'
 import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import Mic from 'lucide-react-native/icons/mic'
+import Printer from 'lucide-react-native/icons/printer'
 import { useTranslation } from 'react-i18next'
 
 import { summarizeMeeting } from '../../domain/live/summary'
@@ -27,6 +29,7 @@ type MeetingSharing = Record<
 export function useShareMeeting(): MeetingSharing {
   const { t } = useTranslation()
   const store = useAppStore()
+  const navigation = useNavigation()
   const clock = useClockFormat()
   const showActions = useShowActions()
   const showSheet = useShowSheet()
@@ -97,6 +100,12 @@ export function useShareMeeting(): MeetingSharing {
         icon: ChartNoAxesGantt,
         label: t('sharing.summary.title'),
         onPress: () => previewSummary(meeting),
+      },
+      {
+        detail: t('printing.agenda.detail'),
+        icon: Printer,
+        label: t('printing.agenda.action'),
+        onPress: () => navigation.navigate('AgendaPreview', { meetingId: meeting.id }),
       },
     ])
   }

@@ -1,5 +1,5 @@
 import type { Printer } from '../../../src/global/services/Printer'
 
 export function createTestPrinter(): Printer {
-  return {}
+  return { Preview: () => null, async printDocument() {} }
 }

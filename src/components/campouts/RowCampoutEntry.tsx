@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next'
+
+import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
+import { joinDetails } from '../../domain/text'
+import { getEntryTone } from '../calendar/eventTypeStyles'
+import { useToday } from '../hooks/useToday'
+import AppText from '../kit/AppText'
+import Column from '../kit/Column'
+import Row from '../kit/Row'
+import { rowStyles } from '../kit/RowItem'
+import Tag from '../kit/Tag'
+import TileDate from '../kit/TileDate'
+import TouchArea from '../kit/TouchArea'
+import { formatDateRange } from './formatDateRange'
+import { useCampoutStatus } from './useCampoutStatus'
+import { useOpenCampout } from './useOpenCampout'
+
+type Props = { entry: CalendarEntry }
+
+export default function RowCampoutEntry(props: Props): React.ReactElement {
+  const { id, isCanceled, lastDate, location, startDate, title } = props.entry
+  const { t } = useTranslation()
+  const openCampout = useOpenCampout()
+  const status = useCampoutStatus(id)
+  const year = startDate.slice(0, 4)
+  const isCurrentYear = useToday().startsWith(year)
+  return (
+    <TouchArea onPress={() => openCampout(id)} style={rowStyles.row}>
+      <TileDate caption="shortMonth" date={startDate} tone={getEntryTone(props.entry)} />
+      <Column gap={2} grows>
+        <AppText numberOfLines={2} variant="itemTitle">
+          {title}
+        </AppText>
+        <AppText color="textMuted" numberOfLines={1} variant="detail">
+          {joinDetails(formatDateRange(startDate, lastDate), !isCurrentYear && year, location)}
+        </AppText>
+        {isCanceled ? (
+          <Row>
+            <Tag label={t('calendar.canceled')} tone="danger" />
+          </Row>
+        ) : (
+          <AppText color={status ? 'textMuted' : 'primary'} variant="label">
+            {status ?? t('campouts.create.submit')}
+          </AppText>
+        )}
+      </Column>
+    </TouchArea>
+  )
+}

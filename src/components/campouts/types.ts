@@ -1,0 +1,4 @@
+import type { Campout } from '../../generated/api'
+
+/** A tab of the planner owns the scroll view, and shows `header` at its top. */
+export type CampoutTabProps = { campout: Campout; header: React.ReactElement }

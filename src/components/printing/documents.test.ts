@@ -1,0 +1,87 @@
+import { buildTrip } from '../../../test/support/campouts'
+import {
+  buildAwardItem,
+  buildBlocks,
+  buildMeeting,
+  buildScout,
+} from '../../../test/support/records'
+import { createClockFormat } from '../../domain/time/formatting'
+import { createFamilyAgendaDocument, createLeaderAgendaDocument } from './agendaDocument'
+import { createPacketDocument, type PacketSource } from './packetDocument'
+import { createPosterDocument } from './posterDocument'
+
+const MARKUP = '<marquee>'
+const ESCAPED_MARKUP = '&lt;marquee&gt;'
+const clock = createClockFormat(false)
+
+function renderPacket(values: Partial<PacketSource>) {
+  return createPacketDocument({
+    ...buildTrip(0),
+    clock,
+    eventTimesText: '',
+    headcount: undefined,
+    packName: '',
+    sheets: [],
+    timeZone: 'America/Chicago',
+    ...values,
+  }).markup
+}
+
+/** Puts `leaderText` in every field that only leaders may see. */
+function buildAgendaSource(title: string, leaderText: string) {
+  const meeting = buildMeeting({ notes: leaderText, title })
+  const scout = buildScout({ den: leaderText, firstName: leaderText })
+  const blocks = buildBlocks(meeting, [{ notes: leaderText, presenter: leaderText, title }])
+  const awards = [buildAwardItem({ award: leaderText, scoutId: scout.id })]
+  return { awards, blocks, clock, meeting, scouts: [scout] }
+}
+
+test('the packet escapes markup in every field', () => {
+  const { campout, gear } = buildTrip(1)
+
+  const markup = renderPacket({
+    campout: { ...campout, destination: MARKUP, drivers: [MARKUP], emergencyContactRole: MARKUP },
+    event: { canceledAt: campout.depart, cancelReason: MARKUP, title: MARKUP },
+    gear: [{ ...gear[0], assignee: MARKUP, name: MARKUP }],
+    packName: MARKUP,
+    sheets: [{ cap: 2, claims: [{ displayName: MARKUP }], item: MARKUP }],
+  })
+
+  expect(markup).toContain(ESCAPED_MARKUP)
+  expect(markup).not.toContain(MARKUP)
+})
+
+test('the agenda escapes markup in every field', () => {
+  const { markup } = createLeaderAgendaDocument(buildAgendaSource(MARKUP, MARKUP), MARKUP)
+
+  expect(markup).toContain(ESCAPED_MARKUP)
+  expect(markup).not.toContain(MARKUP)
+})
+
+test('the poster escapes markup in every field', () => {
+  const { markup } = createPosterDocument({
+    appLinkOrigin: 'https://denlight.example',
+    inviteCode: 'K7MX4QPA',
+    pack: { name: MARKUP, number: MARKUP },
+  })
+
+  expect(markup).toContain(ESCAPED_MARKUP)
+  expect(markup).not.toContain(MARKUP)
+})
+
+test('the families agenda has no notes, presenters or awards', () => {
+  const { markup } = createFamilyAgendaDocument(buildAgendaSource('Relay', 'Private'), '')
+
+  expect(markup).toContain('Relay')
+  expect(markup).not.toContain('Private')
+})
+
+test('the packet shows the departure in the time zone of the pack', () => {
+  const campout = { ...buildTrip(0).campout, depart: '2027-01-23T01:30:00.000Z' }
+
+  expect(renderPacket({ campout })).toContain('Fri, Jan 22, 2027 · 7:30 PM')
+})
+
+test('the packet omits the heading of an empty section', () => {
+  expect(renderPacket({ sheets: [] })).not.toContain('Sign-ups')
+})

@@ -1,0 +1,53 @@
+import Plus from 'lucide-react-native/icons/plus'
+import Tent from 'lucide-react-native/icons/tent'
+import { useTranslation } from 'react-i18next'
+
+import RowCampoutEntry from '../../components/campouts/RowCampoutEntry'
+import { useNewCampout } from '../../components/campouts/useNewCampout'
+import { useToday } from '../../components/hooks/useToday'
+import ButtonAction from '../../components/kit/ButtonAction'
+import ButtonIcon from '../../components/kit/ButtonIcon'
+import StateLoading from '../../components/kit/StateLoading'
+import StateMessage from '../../components/kit/StateMessage'
+import ScreenLayout from '../../components/layout/ScreenLayout'
+import ListGrouped from '../../components/scouts/ListGrouped'
+import { selectCampoutEntries, selectUnplannedEntries } from '../../redux/campouts/campoutSelectors'
+import { useAppSelector } from '../../redux/hooks'
+import { selectIsFirstPullPending } from '../../redux/planning/planningSelectors'
+
+export default function Campouts(): React.ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  const plannedEntries = useAppSelector(selectCampoutEntries)
+  const unplannedEntries = useAppSelector((state) => selectUnplannedEntries(state, today))
+  const isLoading = useAppSelector(selectIsFirstPullPending)
+  const newAction = {
+    icon: Plus,
+    label: t('campouts.create.title'),
+    onPress: useNewCampout(unplannedEntries),
+  }
+  const groups = [
+    { key: 'upcoming', data: plannedEntries.filter(({ lastDate }) => lastDate >= today) },
+    { key: 'unplanned', data: unplannedEntries.filter(({ type }) => type === 'campout') },
+    { key: 'past', data: plannedEntries.filter(({ lastDate }) => lastDate < today).reverse() },
+  ] as const
+  const emptyState = (
+    <StateMessage
+      icon={Tent}
+      message={t('campouts.empty.message')}
+      title={t('campouts.empty.title')}
+      tone="success">
+      <ButtonAction label={t('campouts.empty.action')} onPress={newAction.onPress} />
+    </StateMessage>
+  )
+  return (
+    <ScreenLayout actions={<ButtonIcon {...newAction} />} title={t('campouts.title')}>
+      <ListGrouped
+        ListEmptyComponent={isLoading ? <StateLoading /> : emptyState}
+        groups={groups.map((group) => ({ ...group, title: t(`campouts.groups.${group.key}`) }))}
+        keyExtractor={({ id }) => id}
+        renderRow={(entry) => <RowCampoutEntry entry={entry} />}
+      />
+    </ScreenLayout>
+  )
+}

@@ -1,0 +1,56 @@
+import type { StaticScreenProps } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useClockFormat } from '../../components/hooks/useClockFormat'
+import AppText from '../../components/kit/AppText'
+import Segments from '../../components/kit/Segments'
+import ScreenMissing from '../../components/layout/ScreenMissing'
+import { useMeetingBlocks } from '../../components/meetings/useMeetingBlocks'
+import { formatPackName } from '../../components/packs/formatPackName'
+import {
+  createFamilyAgendaDocument,
+  createLeaderAgendaDocument,
+} from '../../components/printing/agendaDocument'
+import ScreenPrintPreview from '../../components/printing/ScreenPrintPreview'
+import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
+import { useAppSelector, useShallowSelector } from '../../redux/hooks'
+import { selectPackProfile } from '../../redux/packs/packSelectors'
+import { selectRecord } from '../../redux/planning/planningSelectors'
+import { selectScouts } from '../../redux/scouts/scoutSelectors'
+
+const AUDIENCES = ['families', 'leaders'] as const
+
+type Props = StaticScreenProps<{ meetingId: string }>
+
+export default function AgendaPreview(props: Props): React.ReactElement {
+  const { meetingId } = props.route.params
+  const { t } = useTranslation()
+  const clock = useClockFormat()
+  const meeting = useAppSelector((state) => selectRecord(state, 'meeting', meetingId))
+  const blocks = useMeetingBlocks(meetingId)
+  const awards = useShallowSelector((state) => selectMeetingAwards(state, meetingId))
+  const scouts = useAppSelector(selectScouts)
+  const packName = formatPackName(useAppSelector(selectPackProfile))
+  const [audience, setAudience] = useState<(typeof AUDIENCES)[number]>('families')
+  if (!meeting) {
+    return (
+      <ScreenMissing message={t('meetings.missing.message')} title={t('meetings.missing.title')} />
+    )
+  }
+  const createAgenda =
+    audience === 'leaders' ? createLeaderAgendaDocument : createFamilyAgendaDocument
+  const options = AUDIENCES.map((value) => ({ label: t(`sharing.${value}.label`), value }))
+  return (
+    <ScreenPrintPreview
+      document={createAgenda({ awards, blocks, clock, meeting, scouts }, packName)}
+      notice={
+        <AppText align="center" color="textMuted" variant="detail">
+          {t(`sharing.${audience}.description`)}
+        </AppText>
+      }
+      segments={<Segments onChange={setAudience} options={options} value={audience} />}
+      title={t('printing.agenda.action')}
+    />
+  )
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next'
+
+import AppText from '../../components/kit/AppText'
+import ScreenMissing from '../../components/layout/ScreenMissing'
+import { createPosterDocument } from '../../components/printing/posterDocument'
+import ScreenPrintPreview from '../../components/printing/ScreenPrintPreview'
+import { useServices } from '../../global/services/ServicesContext'
+import { useAppSelector } from '../../redux/hooks'
+import { selectActiveMembership } from '../../redux/packs/packSelectors'
+
+export default function PosterPreview(): React.ReactElement {
+  const { t } = useTranslation()
+  const { appLinkOrigin } = useServices()
+  const membership = useAppSelector(selectActiveMembership)
+  if (!membership?.invite) {
+    return (
+      <ScreenMissing
+        message={t('printing.poster.missingMessage')}
+        title={t('printing.poster.missingTitle')}
+      />
+    )
+  }
+  const { invite, pack } = membership
+  return (
+    <ScreenPrintPreview
+      document={createPosterDocument({ appLinkOrigin, inviteCode: invite.code, pack })}
+      notice={
+        <AppText align="center" color="textMuted" variant="detail">
+          {t('printing.poster.notice')}
+        </AppText>
+      }
+      title={t('printing.poster.action')}
+    />
+  )
+}

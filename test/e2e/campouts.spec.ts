@@ -1,0 +1,190 @@
+import type { Page } from '@playwright/test'
+
+import { pullChanges } from '../../src/api/sync'
+import { buildUpdate } from '../../src/domain/records/changes'
+import { buildTrip } from '../support/campouts'
+import { getDateFromToday } from '../support/records'
+import { pushRecords, type TestLeader } from '../support/TestApi'
+import {
+  getField,
+  getText,
+  pickDateTime,
+  restartApp,
+  startWithoutAccount,
+  tapButton,
+  tapChip,
+  tapTab,
+} from './support/actions'
+import { toggleCheckbox } from './support/calendarActions'
+import {
+  getPreviewFrame,
+  openCampouts,
+  openPackTrip,
+  renderPreviewPdf,
+} from './support/campoutActions'
+import { expect, test } from './support/fixtures'
+
+const MARKUP = '<img src="/pixel.png"><script>document.body.remove()</script>'
+
+async function createLocalCampout(page: Page) {
+  await startWithoutAccount(page)
+  await openCampouts(page)
+  await tapButton(page, 'Plan a campout')
+  await getField(page, 'Title').fill('Spring Campout')
+  await getField(page, 'Destination').fill('Camp Alder')
+  await tapButton(page, 'Start planning')
+}
+
+async function addGearItem(page: Page, name: string, assignee: string) {
+  await tapButton(page, 'Add gear')
+  await getField(page, 'Item').fill(name)
+  await getField(page, 'Who brings it').fill(assignee)
+  await tapButton(page, 'Done')
+}
+
+async function openPacket(page: Page) {
+  await tapButton(page, 'Print packet')
+  return getPreviewFrame(page).contentFrame().locator('body')
+}
+
+async function getServerRecords({ http, packId }: TestLeader) {
+  return (await pullChanges(http, packId, 0)).records
+}
+
+test('a campout planned without an account prints on US Letter @campout-packet', async ({
+  page,
+}) => {
+  await createLocalCampout(page)
+  await addGearItem(page, 'Camp stove', 'Chris')
+  await tapTab(page, 'Tour plan')
+  await tapButton(page, /^Drivers/)
+  await getField(page, 'Drivers').fill('Maria\nDana')
+  await getField(page, 'Emergency contact role').fill('Treasurer')
+  await tapButton(page, 'Save')
+  await restartApp(page)
+  await openCampouts(page)
+  await tapButton(page, /Spring Campout/)
+
+  const packet = await openPacket(page)
+
+  for (const text of [
+    'Camp Alder',
+    'Maria; Dana',
+    'Treasurer',
+    'Chris · 1 item',
+    'Camp stove',
+    'BALOO',
+    'Missing child',
+    'Nearest hospital',
+  ]) {
+    await expect(packet).toContainText(text)
+  }
+  expect((await renderPreviewPdf(page)).includes('/MediaBox [0 0 612 792]')).toBe(true)
+})
+
+test('the packet lists the headcount and sign-ups @campout-packet', async ({ api, page }) => {
+  await openPackTrip(api, page, buildTrip(5))
+  await expect(getText(page, /Camp Alder · 4 coming/)).toBeVisible()
+
+  const packet = await openPacket(page)
+
+  await expect(packet).toContainText('Pack 214 · Maple Grove')
+  await expect(packet).toContainText(/Coming\s*4\s*Scouts\s*1\s*Adults\s*2/)
+  await expect(packet).toContainText('Jordan Tate · 2 spots open')
+})
+
+test('typed markup is previewed as text @campout-packet', async ({ page }) => {
+  await createLocalCampout(page)
+  await addGearItem(page, MARKUP, 'Chris')
+
+  const packet = await openPacket(page)
+
+  await expect(packet).toContainText(MARKUP)
+  await expect(packet.locator('img, script')).toHaveCount(0)
+})
+
+test('the document itself blocks scripts and requests @campout-packet', async ({ page }) => {
+  await createLocalCampout(page)
+  await openPacket(page)
+  const markup = await getPreviewFrame(page).getAttribute('srcdoc')
+  const failedRequest = page.waitForEvent('requestfailed', (request) =>
+    request.url().endsWith('/pixel.png'),
+  )
+
+  await page.setContent(markup + MARKUP)
+
+  await expect(page.getByRole('heading', { name: 'Spring Campout' })).toBeVisible()
+  expect((await failedRequest).failure()?.errorText).toBe('csp')
+})
+
+test('the print button hands over the previewed document', async ({ page }) => {
+  await createLocalCampout(page)
+  await openPacket(page)
+  const markup = await getPreviewFrame(page).getAttribute('srcdoc')
+
+  await tapButton(page, 'Print or share PDF')
+
+  await expect(page.locator('#print-frame')).toHaveAttribute('srcdoc', markup!)
+})
+
+test('packing an item removes it from "Not packed"', async ({ page }) => {
+  await createLocalCampout(page)
+  await tapButton(page, 'Use a starter list')
+  await tapButton(page, /^Day trip/)
+  await tapChip(page, 'Not packed')
+
+  await toggleCheckbox(page, 'First aid kit')
+
+  await expect(getText(page, '1 of 13 packed')).toBeVisible()
+  await expect(getText(page, 'First aid kit')).toBeHidden()
+})
+
+test('Undo restores a deleted gear item', async ({ page }) => {
+  await createLocalCampout(page)
+  await addGearItem(page, 'Camp stove', 'Chris')
+  await tapButton(page, /^Chris brings Camp stove/)
+  await tapButton(page, 'Delete')
+  await expect(getText(page, 'No gear yet')).toBeVisible()
+
+  await tapButton(page, 'Undo')
+
+  await expect(getText(page, 'Camp stove')).toBeVisible()
+})
+
+test('a deleted campout can be started again', async ({ api, page }) => {
+  const leader = await openPackTrip(api, page, buildTrip(5))
+  await tapButton(page, 'More actions')
+  await tapButton(page, /^Delete campout plan/)
+
+  await tapButton(page, /Start planning/)
+  await tapTab(page, 'Readiness')
+  await toggleCheckbox(page, /^BALOO/)
+
+  await expect
+    .poll(() => getServerRecords(leader))
+    .toMatchObject({ campout: [{ drivers: [], readinessChecks: ['baloo'] }], gearItem: [] })
+})
+
+test('the tour plan can follow a rescheduled event', async ({ api, page }) => {
+  const trip = buildTrip(0)
+  const leader = await openPackTrip(api, page, trip)
+  const [start, end] = [14, 15].map((days) => `${getDateFromToday(days)}T16:00:00.000Z`)
+  await pushRecords(leader, [buildUpdate('event', trip.event, { end, start })])
+
+  await tapButton(page, 'Match event')
+
+  await expect
+    .poll(() => getServerRecords(leader))
+    .toMatchObject({ campout: [{ depart: start, return: end }] })
+})
+
+test('a return before the departure is refused', async ({ page }) => {
+  await createLocalCampout(page)
+  await tapTab(page, 'Tour plan')
+  await tapButton(page, /^Return/)
+
+  await pickDateTime(page, 'Return date', getDateFromToday(-3))
+  await tapButton(page, 'Save')
+
+  await expect(getText(page, "You can't return before you leave.")).toBeVisible()
+})
