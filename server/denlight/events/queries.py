@@ -45,7 +45,7 @@ def load_responses(*, member: Member) -> dict[str, Any]:
         "history_start": history_start,
         "own_household_id": member.household_id,
         "households": households,
-        "rsvps": rsvps.order_by("event_id", "household_id"),
+        "rsvps": rsvps.order_by("answered_at", "id"),
         "claims": claims.order_by("claimed_at", "id"),
     }
 

@@ -70,5 +70,5 @@ class PackResponsesSerializer(serializers.Serializer[Any]):
     )
     ownHouseholdId = serializers.UUIDField(source="own_household_id")
     households = RespondingHouseholdSerializer(many=True)
-    rsvps = HouseholdRsvpSerializer(many=True)
+    rsvps = HouseholdRsvpSerializer(many=True, help_text="Oldest answer first.")
     claims = NamedClaimSerializer(many=True)

@@ -16,14 +16,14 @@ import { formatDens } from './formatDens'
 import { entryStyles } from './RowEntry'
 import { useFormatEventTimes } from './useFormatEventTimes'
 
-type Props = { event: CalendarEvent }
+type Props = { card?: React.ReactNode; event: CalendarEvent }
 
 export default function HeroEvent(props: Props): React.ReactElement {
-  const { event } = props
+  const { card, event } = props
   const { t } = useTranslation()
   const formatEventTimes = useFormatEventTimes()
   return (
-    <ScreenHero>
+    <ScreenHero card={card}>
       <Row wraps>
         <AppText
           color="onHeader"

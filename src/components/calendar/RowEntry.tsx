@@ -5,10 +5,8 @@ import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { joinDetails } from '../../domain/text'
-import { formatDate } from '../../domain/time/formatting'
 import { useAppSelector } from '../../redux/hooks'
 import { selectIsParent } from '../../redux/packs/packSelectors'
-import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import Row from '../kit/Row'
@@ -18,18 +16,24 @@ import TileDate from '../kit/TileDate'
 import TouchArea from '../kit/TouchArea'
 import TagUnsent from '../sync/TagUnsent'
 import { getEntryTone } from './eventTypeStyles'
+import { useFormatEntryDetail } from './useFormatEntryDetail'
 
 // Below this window width, at 100% text size, the tag moves under the text.
 const MIN_WIDTH_FOR_TRAILING_TAG = 360
 
-type Props = { dateCaption?: 'shortMonth' | 'weekday'; entry: CalendarEntry }
+type Props = {
+  dateCaption?: 'shortMonth' | 'weekday'
+  entry: CalendarEntry
+  /** Ends the detail line. Defaults to the location. */
+  summary?: string
+}
 
 export default memo(function RowEntry(props: Props): React.ReactElement {
-  const { dateCaption, entry } = props
-  const { dens, id, isAllDay, isCanceled, lastDate, location, startDate, startTime, type } = entry
+  const { dateCaption, entry, summary = entry.location } = props
+  const { id, isCanceled, startDate, type } = entry
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { formatTime } = useClockFormat()
+  const formatEntryDetail = useFormatEntryDetail()
   const { fontScale, width } = useWindowDimensions()
   const isParent = useAppSelector(selectIsParent)
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_TAG
@@ -40,12 +44,7 @@ export default memo(function RowEntry(props: Props): React.ReactElement {
       tone={isCanceled ? 'danger' : tone}
     />
   )
-  const detail = joinDetails(
-    isAllDay ? t('calendar.allDay') : formatTime(startTime),
-    lastDate !== startDate && t('calendar.until', { date: formatDate(lastDate, 'monthDay') }),
-    dens.join(', '),
-    location,
-  )
+  const detail = joinDetails(formatEntryDetail(entry), summary)
 
   function openEntry(): void {
     if (type === 'meeting') {

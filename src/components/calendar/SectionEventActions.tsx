@@ -17,6 +17,7 @@ import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
 import TileIcon from '../kit/TileIcon'
+import { useConfirmEventDeletion } from '../responses/useConfirmEventDeletion'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalCancelEvent from './ModalCancelEvent'
 import { useChooseSeriesScope } from './useChooseSeriesScope'
@@ -31,6 +32,7 @@ export default function SectionEventActions(props: Props): React.ReactElement {
   const navigation = useNavigation()
   const showSheet = useShowSheet()
   const chooseSeriesScope = useChooseSeriesScope()
+  const confirmDeletion = useConfirmEventDeletion()
   const { shareCancellation } = useShareEvent()
 
   async function requestCancellation(): Promise<void> {
@@ -46,9 +48,12 @@ export default function SectionEventActions(props: Props): React.ReactElement {
     dispatch(toastShown(t('calendar.cancel.restored')))
   }
 
-  function deleteEvents(followingEvents: Event[]): void {
-    navigation.goBack()
-    dispatch(deleteEventsWithUndo([event, ...followingEvents]))
+  async function deleteEvents(followingEvents: Event[]): Promise<void> {
+    const events = [event, ...followingEvents]
+    if (await confirmDeletion(events.map(({ id }) => id))) {
+      navigation.goBack()
+      dispatch(deleteEventsWithUndo(events))
+    }
   }
 
   return (

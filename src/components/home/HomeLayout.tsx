@@ -22,11 +22,13 @@ type Props = {
   /** Straddles the illustration's lower edge. */
   card?: React.ReactNode
   children: React.ReactNode
+  /** Set it inside a ScreenLayout, whose bar already covers the status bar. */
+  isBelowScreenBar?: boolean
 }
 
 /** The illustrated header and scrolling content of both Home screens. */
 export default function HomeLayout(props: Props): React.ReactElement {
-  const { actions, card, children } = props
+  const { actions, card, children, isBelowScreenBar } = props
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const insets = useSafeAreaInsets()
@@ -39,7 +41,7 @@ export default function HomeLayout(props: Props): React.ReactElement {
   )
   return (
     <View style={layoutStyles.grow}>
-      <View style={{ backgroundColor: colors.header, height: insets.top }} />
+      {!isBelowScreenBar && <View style={{ backgroundColor: colors.header, height: insets.top }} />}
       <ScreenScroll contentContainerStyle={styles.content}>
         <ScreenHero backdrop={illustration} card={card} edgeColor={ILLUSTRATION_COLORS.ground}>
           <Row gap={0} style={styles.greeting}>

@@ -2,11 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import { useTranslation } from 'react-i18next'
 
-import { useAppSelector } from '../../redux/hooks'
-import { selectActiveRun } from '../../redux/live/liveSelectors'
-import { selectNextMeeting } from '../../redux/meetings/meetingSelectors'
-import { selectRecord } from '../../redux/planning/planningSelectors'
-import { useToday } from '../hooks/useToday'
+import type { Meeting } from '../../generated/api'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import Card from '../kit/Card'
@@ -16,15 +12,12 @@ import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
 import CardNextMeeting from '../meetings/CardNextMeeting'
 
-export default function SectionNextMeeting(): React.ReactElement {
+type Props = { isRunning: boolean; meeting: Meeting | undefined }
+
+export default function SectionNextMeeting(props: Props): React.ReactElement {
+  const { isRunning, meeting } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const today = useToday()
-  const runningMeeting = useAppSelector((state) =>
-    selectRecord(state, 'meeting', selectActiveRun(state)?.meetingId),
-  )
-  const nextMeeting = useAppSelector((state) => selectNextMeeting(state, today))
-  const meeting = runningMeeting ?? nextMeeting
   return (
     <Section
       action={
@@ -33,7 +26,7 @@ export default function SectionNextMeeting(): React.ReactElement {
           onPress={() => navigation.navigate('Tabs', { screen: 'Meetings' })}
         />
       }
-      title={t(runningMeeting ? 'home.liveNow' : 'home.nextMeeting')}>
+      title={t(isRunning ? 'home.liveNow' : 'home.nextMeeting')}>
       {meeting ? (
         <CardNextMeeting meeting={meeting} />
       ) : (

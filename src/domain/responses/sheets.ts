@@ -15,3 +15,18 @@ export function sortSheets<Sheet extends SignupSheet>(sheets: readonly Sheet[]):
     ({ id }) => id,
   )
 }
+
+/** True if the user can take a spot, or holds one to release. */
+export function canToggleClaim(sheet: FamilySheet): boolean {
+  return sheet.hasOwnClaim || countOpenSpots(sheet) > 0
+}
+
+export function findCapError(
+  cap: number,
+  claimCount: number,
+): 'belowClaims' | 'outOfRange' | undefined {
+  if (!(cap >= MIN_SHEET_CAP && cap <= MAX_SHEET_CAP)) {
+    return 'outOfRange'
+  }
+  return cap < claimCount ? 'belowClaims' : undefined
+}

@@ -9,8 +9,7 @@ import {
   isOnDate,
 } from '../../domain/calendar/calendarEntries'
 import type { LocalDate } from '../../domain/time/localTime'
-import type { PublishedMeeting } from '../../generated/api'
-import { selectFeed } from '../feeds/feedSelectors'
+import { selectFeed, selectFeedEvent } from '../feeds/feedSelectors'
 import { selectActiveMembership, selectIsParent, selectTimeZone } from '../packs/packSelectors'
 import {
   selectIsFirstPullPending,
@@ -32,7 +31,7 @@ const selectLeaderEntries = createSelector(
   buildEntries,
 )
 
-const selectFeedEntries = createSelector([selectFeed, selectTimeZone], (feed, timeZone) => {
+export const selectFeedEntries = createSelector([selectFeed, selectTimeZone], (feed, timeZone) => {
   const { events = [], meetings = [] } = feed ?? {}
   const linkedMeetingIds = new Set(events.map((event) => event.publishedMeetingId))
   const unlinkedMeetings = meetings.filter(({ id }) => !linkedMeetingIds.has(id))
@@ -47,7 +46,7 @@ export function selectCalendarEntries(state: RootState): CalendarEntry[] {
 /** Reads the feed for a parent, and the planning records for anyone else. */
 export function selectCalendarEvent(state: RootState, eventId: string): CalendarEvent | undefined {
   return selectIsParent(state)
-    ? selectFeed(state)?.events.find(({ id }) => id === eventId)
+    ? selectFeedEvent(state, eventId)
     : selectRecord(state, 'event', eventId)
 }
 
@@ -63,15 +62,6 @@ export const selectDefaultCalendarFilter = createSelector(
 /** True until the active pack's events have been downloaded for the first time. */
 export function selectIsCalendarPending(state: RootState): boolean {
   return selectIsParent(state) ? !selectFeed(state) : selectIsFirstPullPending(state)
-}
-
-export function selectPublishedEventMeeting(
-  state: RootState,
-  eventId: string,
-): PublishedMeeting | undefined {
-  const feed = selectFeed(state)
-  const meetingId = feed?.events.find(({ id }) => id === eventId)?.publishedMeetingId
-  return feed?.meetings.find(({ id }) => id === meetingId)
 }
 
 /**

@@ -1,9 +1,51 @@
-import type { Feed } from '../../generated/api'
-import { selectActivePackId } from '../packs/packSelectors'
+import { createSelector } from '@reduxjs/toolkit'
+
+import { groupBy } from '../../domain/collections'
+import { getDefaultParty, type Party, upsertRsvp } from '../../domain/responses/rsvp'
+import { sortSheets } from '../../domain/responses/sheets'
+import type { FamilyEvent, FamilyRsvp, Feed } from '../../generated/api'
+import { selectActiveMembership, selectActivePackId } from '../packs/packSelectors'
+import { selectQueuedRsvps } from '../responses/responseSelectors'
 import type { RootState } from '../types'
 
 /** The active pack's feed, or undefined without a pack or before the first response. */
 export function selectFeed(state: RootState): Feed | undefined {
   const packId = selectActivePackId(state)
   return packId === null ? undefined : state.feeds[packId]?.feed
+}
+
+export function selectFeedEvent(state: RootState, eventId: string): FamilyEvent | undefined {
+  return selectFeed(state)?.events.find(({ id }) => id === eventId)
+}
+
+/** Maps the id of a calendar entry, which is an event's or else the meeting's own, to its plan. */
+export const selectPlansByEntryId = createSelector([selectFeed], (feed) => {
+  const { events = [], meetings = [] } = feed ?? {}
+  const eventIdsByMeetingId = new Map(events.map((event) => [event.publishedMeetingId, event.id]))
+  return new Map(meetings.map((plan) => [eventIdsByMeetingId.get(plan.id) ?? plan.id, plan]))
+})
+
+export const selectFeedSheetsByEventId = createSelector([selectFeed], (feed) =>
+  groupBy(sortSheets(feed?.sheets ?? []), ({ eventId }) => eventId),
+)
+
+/** The answers of the user's household, oldest first, with its queued answers applied. */
+const selectOwnRsvps = createSelector([selectFeed, selectQueuedRsvps], (feed, queuedRsvps) =>
+  queuedRsvps
+    .filter(({ householdId }) => householdId === undefined)
+    .map(({ eventId, values }): FamilyRsvp => ({ ...values, eventId }))
+    .reduce(upsertRsvp, feed?.rsvps ?? []),
+)
+
+export function selectOwnRsvp(state: RootState, eventId: string): FamilyRsvp | undefined {
+  return selectOwnRsvps(state).find((rsvp) => rsvp.eventId === eventId)
+}
+
+/** False until the household has answered "yes" or "maybe", so its counts are still an estimate. */
+export function selectHasKnownParty(state: RootState): boolean {
+  return selectOwnRsvps(state).some(({ answer }) => answer !== 'no')
+}
+
+export function selectOwnParty(state: RootState, eventId: string): Party {
+  return getDefaultParty(selectOwnRsvps(state), eventId, selectActiveMembership(state)?.dens ?? [])
 }

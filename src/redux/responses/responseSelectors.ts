@@ -7,12 +7,18 @@ import {
   type HouseholdReply,
   listReplies,
 } from '../../domain/responses/headcount'
-import { upsertRsvp } from '../../domain/responses/rsvp'
+import { getDefaultParty, type Party, upsertRsvp } from '../../domain/responses/rsvp'
 import { sortSheets } from '../../domain/responses/sheets'
-import type { NamedClaim, PackResponses, SignupSheet } from '../../generated/api'
+import type {
+  NamedClaim,
+  PackResponses,
+  RespondingHousehold,
+  SignupSheet,
+} from '../../generated/api'
 import { selectActivePackId } from '../packs/packSelectors'
 import { selectRecord, selectRecords } from '../planning/planningSelectors'
 import type { RootState } from '../types'
+import type { QueuedRsvp } from './responsesSlice'
 
 // These selectors read what only leaders receive. A member's own answers are in feedSelectors.ts.
 
@@ -31,6 +37,32 @@ export const selectQueuedRsvps = createSelector(
   [(state: RootState) => state.responses.queuedRsvps, selectActivePackId],
   (queuedRsvps, activePackId) => queuedRsvps.filter(({ packId }) => packId === activePackId),
 )
+
+/** `householdId` defaults to the user's own household. */
+export function selectQueuedRsvp(
+  state: RootState,
+  eventId: string,
+  householdId?: string,
+): QueuedRsvp | undefined {
+  const queuedHouseholdId = selectOtherHouseholdId(state, householdId)
+  return selectQueuedRsvps(state).find(
+    (queued) => queued.eventId === eventId && queued.householdId === queuedHouseholdId,
+  )
+}
+
+/** Returns `householdId`, or undefined if it is the user's own, as QueuedRsvp expects. */
+export function selectOtherHouseholdId(state: RootState, householdId?: string): string | undefined {
+  return householdId === selectPackResponses(state)?.ownHouseholdId ? undefined : householdId
+}
+
+export function selectHouseholdParty(
+  state: RootState,
+  eventId: string,
+  { dens, id }: RespondingHousehold,
+): Party {
+  const rsvps = selectPackResponses(state)?.rsvps.filter(({ householdId }) => householdId === id)
+  return getDefaultParty(rsvps ?? [], eventId, dens)
+}
 
 const selectRsvpsByEventId = createSelector(
   [selectPackResponses, selectQueuedRsvps],

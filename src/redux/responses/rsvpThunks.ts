@@ -13,7 +13,7 @@ import { selectHasSession } from '../session/sessionSlice'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk, RootState } from '../types'
 import { refreshResponses } from './refreshResponses'
-import { selectPackResponses } from './responseSelectors'
+import { selectOtherHouseholdId } from './responseSelectors'
 import { type QueuedRsvp, rsvpAcknowledged, rsvpQueued, rsvpRejected } from './responsesSlice'
 
 /** Queues an answer for `householdId`, by default the user's own household. */
@@ -23,13 +23,12 @@ export function saveRsvp(eventId: string, values: RsvpValues, householdId?: stri
     if (packId === null) {
       return
     }
-    const isOwnHousehold = householdId === selectPackResponses(getState())?.ownHouseholdId
     dispatch(
       rsvpQueued({
         id: nanoid(),
         packId,
         eventId,
-        householdId: isOwnHousehold ? undefined : householdId,
+        householdId: selectOtherHouseholdId(getState(), householdId),
         values: pickRsvpValues(values),
         answeredAtMs: Date.now(),
       }),

@@ -10,24 +10,39 @@ import SectionEventMeeting from '../../components/calendar/SectionEventMeeting'
 import SectionEventText from '../../components/calendar/SectionEventText'
 import SectionPublishedPlan from '../../components/calendar/SectionPublishedPlan'
 import { useShareEvent } from '../../components/calendar/useShareEvent'
+import SectionEventCampout from '../../components/campouts/SectionEventCampout'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import ScreenScroll from '../../components/layout/ScreenScroll'
+import CardHeadcount from '../../components/responses/CardHeadcount'
+import FooterRsvp from '../../components/responses/FooterRsvp'
+import SectionFamilySheets from '../../components/responses/SectionFamilySheets'
+import SectionLeaderSheets from '../../components/responses/SectionLeaderSheets'
+import { useIsEventOpen } from '../../components/responses/useIsEventOpen'
 import { selectCalendarEvent } from '../../redux/calendar/calendarSelectors'
+import { selectFeedEvent } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectRecord } from '../../redux/planning/planningSelectors'
+import { selectEventHeadcount } from '../../redux/responses/responseSelectors'
 
-type Props = StaticScreenProps<{ eventId: string }>
+/** With `isFamilyView`, a leader sees the event as the feed gives it to parents. */
+type Props = StaticScreenProps<{ eventId: string; isFamilyView?: boolean }>
 
 export default function EventDetail(props: Props): React.ReactElement {
-  const { eventId } = props.route.params
+  const { eventId, isFamilyView } = props.route.params
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { shareEventFile } = useShareEvent()
-  const event = useAppSelector((state) => selectCalendarEvent(state, eventId))
+  const event = useAppSelector((state) =>
+    isFamilyView ? selectFeedEvent(state, eventId) : selectCalendarEvent(state, eventId),
+  )
   // A parent's phone has no planning records.
-  const leaderRecord = useAppSelector((state) => selectRecord(state, 'event', eventId))
+  const leaderRecord = useAppSelector((state) =>
+    isFamilyView ? undefined : selectRecord(state, 'event', eventId),
+  )
+  const headcount = useAppSelector((state) => leaderRecord && selectEventHeadcount(state, eventId))
+  const isOpen = useIsEventOpen(eventId)
   if (!event) {
     return (
       <ScreenMissing message={t('calendar.missing.message')} title={t('calendar.missing.title')} />
@@ -50,10 +65,16 @@ export default function EventDetail(props: Props): React.ReactElement {
     </>
   )
   return (
-    <ScreenLayout actions={actions} hasHero>
+    <ScreenLayout actions={actions} footer={isOpen && <FooterRsvp eventId={eventId} />} hasHero>
       <ScreenScroll>
-        <HeroEvent event={event} />
+        <HeroEvent
+          card={
+            headcount && <CardHeadcount eventId={eventId} headcount={headcount} isOpen={isOpen} />
+          }
+          event={event}
+        />
         <BannerCanceled event={event} />
+        {leaderRecord && <SectionLeaderSheets eventId={eventId} isOpen={isOpen} />}
         <SectionEventText
           emptyText={t('calendar.detail.noDetails')}
           text={event.familyDetails}
@@ -61,12 +82,16 @@ export default function EventDetail(props: Props): React.ReactElement {
         />
         {leaderRecord ? (
           <>
+            <SectionEventCampout eventId={eventId} />
             <SectionEventMeeting event={leaderRecord} />
             <SectionEventText text={leaderRecord.notes} title={t('calendar.detail.leaderNotes')} />
             <SectionEventActions event={leaderRecord} />
           </>
         ) : (
-          <SectionPublishedPlan eventId={eventId} />
+          <>
+            <SectionFamilySheets eventId={eventId} isOpen={isOpen} />
+            <SectionPublishedPlan eventId={eventId} />
+          </>
         )}
       </ScreenScroll>
     </ScreenLayout>

@@ -1,7 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native'
 import Clock from 'lucide-react-native/icons/clock'
+import MapPin from 'lucide-react-native/icons/map-pin'
 import { useTranslation } from 'react-i18next'
 
+import BannerCanceled from '../../components/calendar/BannerCanceled'
+import ButtonMessageLeader from '../../components/chat/ButtonMessageLeader'
 import { useClockFormat } from '../../components/hooks/useClockFormat'
 import AppText from '../../components/kit/AppText'
 import Card from '../../components/kit/Card'
@@ -12,6 +15,8 @@ import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import PlanTimeline from '../../components/meetings/PlanTimeline'
+import FooterRsvp from '../../components/responses/FooterRsvp'
+import { useIsEventOpen } from '../../components/responses/useIsEventOpen'
 import { calculateEndTime } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
@@ -27,6 +32,10 @@ export default function PublishedPlan(props: Props): React.ReactElement {
   const meeting = useAppSelector((state) =>
     selectFeed(state)?.meetings.find(({ id }) => id === meetingId),
   )
+  const event = useAppSelector((state) =>
+    selectFeed(state)?.events.find(({ publishedMeetingId }) => publishedMeetingId === meetingId),
+  )
+  const isOpen = useIsEventOpen(event?.id)
   if (!meeting) {
     return (
       <ScreenMissing
@@ -38,19 +47,22 @@ export default function PublishedPlan(props: Props): React.ReactElement {
   const { blocks, date, startTime, title } = meeting
   const timeRange = formatTimeRange(startTime, calculateEndTime(startTime, blocks))
   return (
-    <ScreenLayout hasHero>
+    <ScreenLayout footer={event && isOpen && <FooterRsvp eventId={event.id} />} hasHero>
       <ScreenScroll>
         <ScreenHero>
           <AppText color="onHeader" role="heading" variant="display">
             {title}
           </AppText>
           <HeroDetail icon={Clock} text={joinDetails(formatDate(date), timeRange)} />
+          {event?.location ? <HeroDetail icon={MapPin} text={event.location} /> : null}
         </ScreenHero>
+        {event && <BannerCanceled event={event} />}
         <Section title={t('family.thePlan')}>
           <Card>
             <PlanTimeline blocks={blocks} startTime={startTime} />
           </Card>
         </Section>
+        <ButtonMessageLeader />
       </ScreenScroll>
     </ScreenLayout>
   )

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
+import { takesRsvp } from '../../domain/family/familyAgenda'
+import type { PublishedMeeting } from '../../generated/api'
+import ButtonLink from '../kit/ButtonLink'
+import Card from '../kit/Card'
+import Row from '../kit/Row'
+import BarTimeline from '../meetings/BarTimeline'
+import ButtonRsvpSummary from '../responses/ButtonRsvpSummary'
+import InputAnswer from '../responses/InputAnswer'
+import { useOwnRsvp } from '../responses/useOwnRsvp'
+import RowAgendaEntry from './RowAgendaEntry'
+
+type Props = { entry: CalendarEntry; isRaised?: boolean; plan: PublishedMeeting | undefined }
+
+/** An event on Parent home, with its RSVP buttons until the household has answered. */
+export default function CardAgendaEntry(props: Props): React.ReactElement {
+  const { entry, isRaised, plan } = props
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { editRsvp, rsvp, saveAnswer } = useOwnRsvp(entry.id)
+  const summary = takesRsvp(entry) && rsvp && <ButtonRsvpSummary onPress={editRsvp} rsvp={rsvp} />
+  const planLink = plan && (
+    <ButtonLink
+      label={t('family.seePlan')}
+      onPress={() => navigation.navigate('PublishedPlan', { meetingId: plan.id })}
+    />
+  )
+  return (
+    <Card isRaised={isRaised}>
+      <RowAgendaEntry entry={entry} />
+      {plan && <BarTimeline blocks={plan.blocks} />}
+      {takesRsvp(entry) && !rsvp && <InputAnswer onChange={saveAnswer} value={undefined} />}
+      {(summary || planLink) && (
+        <Row gap={0} spreads style={styles.links} wraps>
+          {summary}
+          {planLink}
+        </Row>
+      )}
+    </Card>
+  )
+}
+
+// The links' touch targets overlap the card's gap and padding.
+const styles = StyleSheet.create({ links: { marginBottom: -8, marginTop: -10 } })

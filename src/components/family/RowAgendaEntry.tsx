@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { useTranslation } from 'react-i18next'
+
+import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
+import { joinDetails } from '../../domain/text'
+import { addDays } from '../../domain/time/localTime'
+import { useAppTheme } from '../../global/theme/theme'
+import { getEntryTone } from '../calendar/eventTypeStyles'
+import { getDateCaption } from '../calendar/getDateCaption'
+import { entryStyles } from '../calendar/RowEntry'
+import { useFormatEntryDetail } from '../calendar/useFormatEntryDetail'
+import { useFormatDay } from '../hooks/useFormatDay'
+import { useToday } from '../hooks/useToday'
+import AppText from '../kit/AppText'
+import Column from '../kit/Column'
+import Row from '../kit/Row'
+import TileDate from '../kit/TileDate'
+import TouchArea from '../kit/TouchArea'
+
+type Props = { entry: CalendarEntry }
+
+/** The heading of a CardAgendaEntry. It opens the event or plan as families see it. */
+export default function RowAgendaEntry(props: Props): React.ReactElement {
+  const { entry } = props
+  const { id, isCanceled, startDate, startTime, title, type } = entry
+  const { t } = useTranslation()
+  const { colors } = useAppTheme()
+  const navigation = useNavigation()
+  const today = useToday()
+  const formatDay = useFormatDay()
+  const formatEntryDetail = useFormatEntryDetail()
+  const isImminent = startDate <= addDays(today, 1)
+  const detail = joinDetails(
+    isImminent && formatDay(startDate, startTime),
+    formatEntryDetail(entry),
+    entry.location,
+  )
+
+  function openEntry(): void {
+    if (type === 'meeting') {
+      navigation.navigate('PublishedPlan', { meetingId: id })
+    } else {
+      navigation.navigate('EventDetail', { eventId: id, isFamilyView: true })
+    }
+  }
+
+  return (
+    <TouchArea onPress={openEntry}>
+      <Row gap={12}>
+        <TileDate
+          caption={getDateCaption(startDate, today)}
+          date={startDate}
+          tone={getEntryTone(entry)}
+        />
+        <Column gap={1} grows>
+          <AppText
+            numberOfLines={3}
+            style={isCanceled && entryStyles.canceledTitle}
+            variant="itemTitle">
+            {title}
+          </AppText>
+          <AppText color={isCanceled ? 'danger' : 'textMuted'} numberOfLines={2} variant="detail">
+            {isCanceled ? t('calendar.canceled') : detail}
+          </AppText>
+        </Column>
+        <ChevronRight color={colors.textMuted} size={20} />
+      </Row>
+    </TouchArea>
+  )
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next'
+
+import { takesRsvp } from '../../domain/family/familyAgenda'
+import { selectOwnRsvp } from '../../redux/feeds/feedSelectors'
+import { useAppSelector } from '../../redux/hooks'
+import Section from '../kit/Section'
+import CardAgendaEntry from './CardAgendaEntry'
+import type { AgendaItem } from './useFamilyAgenda'
+
+type Props = { items: readonly AgendaItem[] }
+
+export default function SectionAgenda(props: Props): React.ReactElement | null {
+  const { items } = props
+  const { t } = useTranslation()
+  const hasUnansweredEvent = useAppSelector((state) =>
+    items.some(({ entry }) => takesRsvp(entry) && !selectOwnRsvp(state, entry.id)),
+  )
+  return items.length > 0 ? (
+    <Section title={t(hasUnansweredEvent ? 'responses.rsvp.question' : 'family.comingUp')}>
+      {items.map((item) => (
+        <CardAgendaEntry key={item.entry.id} {...item} />
+      ))}
+    </Section>
+  ) : null
+}

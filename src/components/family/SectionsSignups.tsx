@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
+import { countOpenSpots } from '../../domain/responses/sheets'
+import { formatDate } from '../../domain/time/formatting'
+import type { FamilySheet } from '../../generated/api'
+import { selectFeedEntries } from '../../redux/calendar/calendarSelectors'
+import { selectFeedSheetsByEventId } from '../../redux/feeds/feedSelectors'
+import { useAppSelector } from '../../redux/hooks'
+import ButtonLink from '../kit/ButtonLink'
+import CardRows from '../kit/CardRows'
+import Section from '../kit/Section'
+import RowFamilySheet from '../responses/RowFamilySheet'
+import { useUpcomingEvents } from '../responses/useUpcomingEvents'
+import type { AgendaItem } from './useFamilyAgenda'
+
+const MAX_OPEN_SHEET_COUNT = 3
+
+type Props = { agenda: readonly AgendaItem[] }
+
+/** The open sheets of the family's own events, then the user's claims on any event. */
+export default function SectionsSignups(props: Props): React.ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const events = useUpcomingEvents(selectFeedEntries)
+  const sheetsByEventId = useAppSelector(selectFeedSheetsByEventId)
+  const agendaEntryIds = new Set(props.agenda.map(({ entry }) => entry.id))
+  const signups = events.flatMap((event) =>
+    (sheetsByEventId.get(event.id) ?? []).map((sheet) => ({ event, sheet })),
+  )
+  const ownSignups = signups.filter(({ sheet }) => sheet.hasOwnClaim)
+  const openSignups = signups
+    .filter(({ sheet }) => !sheet.hasOwnClaim && countOpenSpots(sheet) > 0)
+    .filter(({ event }) => agendaEntryIds.has(event.id))
+  const allSignupsLink = (
+    <ButtonLink label={t('family.seeAll')} onPress={() => navigation.navigate('FamilySignups')} />
+  )
+
+  return (
+    <>
+      {openSignups.length > 0 && (
+        <Section action={allSignupsLink} title={t('family.helpNeeded')}>
+          <CardRows>{openSignups.slice(0, MAX_OPEN_SHEET_COUNT).map(renderSignup)}</CardRows>
+        </Section>
+      )}
+      {ownSignups.length > 0 && (
+        <Section title={t('family.ownSignups')}>
+          <CardRows>{ownSignups.map(renderSignup)}</CardRows>
+        </Section>
+      )}
+    </>
+  )
+}
+
+function renderSignup(signup: { event: CalendarEntry; sheet: FamilySheet }): React.ReactElement {
+  const { event, sheet } = signup
+  const eventLabel = `${formatDate(event.startDate, 'monthDay')}, ${event.title}`
+  return <RowFamilySheet eventLabel={eventLabel} key={sheet.id} sheet={sheet} />
+}

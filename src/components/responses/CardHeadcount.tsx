@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { type Headcount, REPLY_STATUSES } from '../../domain/responses/headcount'
+import { useAppTheme } from '../../global/theme/theme'
+import AppText from '../kit/AppText'
+import Card from '../kit/Card'
+import Column from '../kit/Column'
+import Row from '../kit/Row'
+import TouchArea from '../kit/TouchArea'
+import ButtonRemindFamilies from '../notifications/ButtonRemindFamilies'
+import BarReplies from './BarReplies'
+import { formatParty } from './rsvpDisplay'
+
+type Props = { eventId: string; headcount: Headcount; isOpen: boolean }
+
+export default function CardHeadcount(props: Props): React.ReactElement {
+  const { eventId, headcount, isOpen } = props
+  const { householdCounts, total } = headcount
+  const { t } = useTranslation()
+  const { colors } = useAppTheme()
+  const navigation = useNavigation()
+  return (
+    <Card isRaised>
+      <TouchArea
+        accessibilityHint={t('responses.headcount.hint')}
+        onPress={() => navigation.navigate('EventReplies', { eventId })}
+        style={styles.summary}>
+        <Row gap={2}>
+          <Row gap={0} spreads style={styles.totals} wraps>
+            <AppText variant="itemTitle">
+              <AppText variant="display">{`${total} `}</AppText>
+              {t(isOpen ? 'responses.headcount.coming' : 'responses.headcount.saidYes')}
+            </AppText>
+            <AppText color="textMuted" variant="detail">
+              {formatParty(headcount)}
+            </AppText>
+          </Row>
+          <ChevronRight color={colors.textMuted} size={20} />
+        </Row>
+        <BarReplies householdCounts={householdCounts} />
+        <Row gap={0} style={styles.statuses}>
+          {REPLY_STATUSES.map((status) => (
+            <Column gap={0} grows key={status}>
+              <AppText align="center" variant="title">
+                {householdCounts[status]}
+              </AppText>
+              <AppText align="center" color="textMuted" variant="label">
+                {t(`responses.statuses.${status}`)}
+              </AppText>
+            </Column>
+          ))}
+        </Row>
+      </TouchArea>
+      {isOpen && householdCounts.noReply > 0 && (
+        <ButtonRemindFamilies eventId={eventId} householdCount={householdCounts.noReply} />
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  statuses: { alignItems: 'flex-start' },
+  summary: { gap: 10 },
+  totals: { alignItems: 'baseline', columnGap: 8, flex: 1 },
+})

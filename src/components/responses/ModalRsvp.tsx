@@ -1,0 +1,81 @@
+import { Controller, useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import {
+  findRsvpError,
+  MAX_PARTY_COUNT,
+  PARTY_FIELDS,
+  pickRsvpValues,
+  type RsvpValues,
+} from '../../domain/responses/rsvp'
+import InputStepper from '../forms/InputStepper'
+import AppText from '../kit/AppText'
+import BannerError from '../kit/BannerError'
+import ButtonAction from '../kit/ButtonAction'
+import Row from '../kit/Row'
+import TextPair from '../kit/TextPair'
+import ModalForm from '../sheets/ModalForm'
+import type { CloseSheet } from '../sheets/useShowSheet'
+import InputAnswer from './InputAnswer'
+
+type Props = {
+  initialValues: RsvpValues
+  message: string
+  onClose: CloseSheet<RsvpValues>
+  title: string
+}
+
+export default function ModalRsvp(props: Props): React.ReactElement {
+  const { initialValues, message, onClose, title } = props
+  const { t } = useTranslation()
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: pickRsvpValues(initialValues),
+  })
+
+  function validateValues(_answer: string, values: RsvpValues): string | undefined {
+    const error = findRsvpError(values)
+    return error && t(`responses.party.errors.${error}`, { limit: MAX_PARTY_COUNT })
+  }
+
+  return (
+    <ModalForm
+      footer={
+        <>
+          <BannerError message={formState.errors.answer?.message} />
+          <ButtonAction label={t('common.save')} onPress={handleSubmit(onClose)} />
+        </>
+      }
+      isDirty={formState.isDirty}
+      onDismiss={onClose}
+      title={title}>
+      <AppText color="textMuted" variant="detail">
+        {message}
+      </AppText>
+      <Controller
+        control={control}
+        name="answer"
+        render={({ field }) => <InputAnswer onChange={field.onChange} value={field.value} />}
+        rules={{ validate: validateValues }}
+      />
+      {PARTY_FIELDS.map((name) => (
+        <Row key={name}>
+          <TextPair title={t(`responses.party.labels.${name}`)} />
+          <Controller
+            control={control}
+            name={name}
+            render={({ field }) => (
+              <InputStepper
+                label={t(`responses.party.labels.${name}`)}
+                max={MAX_PARTY_COUNT}
+                min={0}
+                onChange={field.onChange}
+                value={field.value}
+              />
+            )}
+            rules={{ deps: 'answer' }}
+          />
+        </Row>
+      ))}
+    </ModalForm>
+  )
+}

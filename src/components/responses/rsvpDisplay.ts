@@ -1,0 +1,26 @@
+import type { LucideIcon } from 'lucide-react-native'
+import Check from 'lucide-react-native/icons/check'
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
+import X from 'lucide-react-native/icons/x'
+
+import { type Party, PARTY_FIELDS } from '../../domain/responses/rsvp'
+import type { RespondingHousehold, RsvpAnswer } from '../../generated/api'
+import type { Tone } from '../../global/theme/colors'
+import { i18n } from '../../global/translations/i18n'
+
+export const ANSWER_STYLES: Record<RsvpAnswer, { icon: LucideIcon; tone: Tone }> = {
+  yes: { icon: Check, tone: 'success' },
+  maybe: { icon: CircleQuestionMark, tone: 'warning' },
+  no: { icon: X, tone: 'danger' },
+}
+
+/** "1 adult, 2 scouts". Counts of zero are left out. */
+export function formatParty(party: Party): string {
+  return PARTY_FIELDS.filter((field) => party[field] > 0)
+    .map((field) => i18n.t(`responses.party.counts.${field}`, { count: party[field] }))
+    .join(', ')
+}
+
+export function formatHousehold({ memberNames }: RespondingHousehold): string {
+  return memberNames.join(' & ')
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next'
+
+import type { RsvpValues } from '../../domain/responses/rsvp'
+import type { FamilyRsvp, RsvpAnswer } from '../../generated/api'
+import { selectOwnParty, selectHasKnownParty, selectOwnRsvp } from '../../redux/feeds/feedSelectors'
+import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
+import { saveRsvp } from '../../redux/responses/rsvpThunks'
+import { useShowSheet } from '../sheets/useShowSheet'
+import ModalRsvp from './ModalRsvp'
+
+type OwnRsvp = {
+  rsvp: FamilyRsvp | undefined
+  editRsvp: (initialValues: RsvpValues) => void
+  /** Saves at once. A household's first "yes" or "maybe" then offers to correct the counts. */
+  saveAnswer: (answer: RsvpAnswer) => void
+}
+
+export function useOwnRsvp(eventId: string): OwnRsvp {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const store = useAppStore()
+  const showSheet = useShowSheet()
+  const rsvp = useAppSelector((state) => selectOwnRsvp(state, eventId))
+
+  async function editRsvp(initialValues: RsvpValues): Promise<void> {
+    const values = await showSheet<RsvpValues>((close) => (
+      <ModalRsvp
+        initialValues={initialValues}
+        message={t('responses.rsvp.hint')}
+        onClose={close}
+        title={t('responses.rsvp.title')}
+      />
+    ))
+    if (values) {
+      dispatch(saveRsvp(eventId, values))
+    }
+  }
+
+  function saveAnswer(answer: RsvpAnswer): void {
+    const previousState = store.getState()
+    const values = { ...selectOwnParty(previousState, eventId), answer }
+    dispatch(saveRsvp(eventId, values))
+    if (answer !== 'no' && !selectHasKnownParty(previousState)) {
+      editRsvp(values)
+    }
+  }
+
+  return { rsvp, editRsvp, saveAnswer }
+}
