@@ -2471,6 +2471,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/HouseholdRsvp'
+          description: Oldest answer first.
         claims:
           type: array
           items:
