@@ -1,3 +1,20 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from denlight.chat import views
+
+GROUP_PATH = "packs/<uuid:pack_id>/groups/<uuid:channel_id>"
+
+urlpatterns = [
+    path("packs/<uuid:pack_id>/chat", views.ChatOverviewView.as_view()),
+    path("packs/<uuid:pack_id>/contacts", views.ContactListView.as_view()),
+    path("packs/<uuid:pack_id>/direct-channels", views.DirectChannelView.as_view()),
+    path(GROUP_PATH, views.GroupView.as_view()),
+    path(f"{GROUP_PATH}/members", views.GroupMemberListView.as_view()),
+    path(f"{GROUP_PATH}/leave", views.GroupLeaveView.as_view()),
+    path("channels/<uuid:channel_id>/messages", views.MessageListView.as_view()),
+    path("channels/<uuid:channel_id>/read", views.ChannelReadView.as_view()),
+    path("channels/<uuid:channel_id>/mute", views.ChannelMuteView.as_view()),
+    path("messages/<uuid:message_id>", views.MessageView.as_view()),
+    path("messages/<uuid:message_id>/report", views.MessageReportView.as_view()),
+    path("blocked-users/<uuid:user_id>", views.BlockedUserView.as_view()),
+]

@@ -4,6 +4,6 @@ from django.core.asgi import get_asgi_application
 http_application = get_asgi_application()
 
 # The consumer imports models, which requires the app registry that the call above loads.
-from denlight.packs.consumers import DeviceConsumer  # noqa: E402
+from denlight.chat.consumers import ChatConsumer  # noqa: E402
 
-application = ProtocolTypeRouter({"http": http_application, "websocket": DeviceConsumer.as_asgi()})
+application = ProtocolTypeRouter({"http": http_application, "websocket": ChatConsumer.as_asgi()})

@@ -1,37 +1,20 @@
-from typing import TYPE_CHECKING, Any
+from typing import Any
 
 from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
+from denlight.common.admin import ModerationAdmin, ReportQueueAdmin
 from denlight.library import services
 from denlight.library.models import ItemReport, LibraryItem
 
-# ModelAdmin is generic only in its type stubs.
-if TYPE_CHECKING:
-    ModelAdmin = admin.ModelAdmin[Any]
-else:
-    ModelAdmin = admin.ModelAdmin
-
-
-class ModerationAdmin(ModelAdmin):
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
 
 @admin.register(ItemReport)
-class ItemReportAdmin(ModerationAdmin):
-    """The queue of unresolved reports, oldest first."""
-
+class ItemReportAdmin(ReportQueueAdmin):
     actions = ["remove_items", "dismiss_reports"]
     fields = readonly_fields = ("item", "reason", "reporter", "created_at", "format_item_text")
     list_display = ["item", "reason", "item__author", "reporter", "created_at"]
-    list_filter = ["reason"]
     list_select_related = ["item__author", "reporter"]
-    ordering = ["created_at"]
-
-    def get_queryset(self, request: HttpRequest) -> QuerySet[ItemReport]:
-        return super().get_queryset(request).filter(resolved_at__isnull=True)
 
     @admin.display(description="Item text")
     def format_item_text(self, report: ItemReport) -> str:
@@ -42,10 +25,6 @@ class ItemReportAdmin(ModerationAdmin):
     @admin.action(description="Remove the reported items", permissions=["change"])
     def remove_items(self, request: HttpRequest, reports: QuerySet[ItemReport]) -> None:
         services.remove_items(item_ids=[report.item_id for report in reports])
-
-    @admin.action(description="Dismiss the reports and keep the items", permissions=["change"])
-    def dismiss_reports(self, request: HttpRequest, reports: QuerySet[ItemReport]) -> None:
-        services.resolve_reports(reports=reports)
 
 
 @admin.register(LibraryItem)

@@ -9,7 +9,7 @@ from django.db.models.functions import Cast
 from denlight.accounts.models import User
 from denlight.common import limits
 from denlight.common.choices import BlockType
-from denlight.common.models import UuidModel
+from denlight.common.models import Report, UuidModel
 
 MIN_STARS = 1
 MAX_STARS = 5
@@ -97,12 +97,9 @@ class Rating(UuidModel):
         ]
 
 
-class ItemReport(UuidModel):
+class ItemReport(Report):
     item = models.ForeignKey(LibraryItem, models.CASCADE, related_name="reports")
-    reporter = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     reason = models.CharField(max_length=30, choices=ReportReason.choices)
-    created_at = models.DateTimeField(auto_now_add=True)
-    resolved_at = models.DateTimeField(null=True, blank=True)
 
     class Meta:
         constraints = [

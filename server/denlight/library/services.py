@@ -63,14 +63,11 @@ def report_item(*, user: User, item_id: UUID, reason: str) -> None:
     )
 
 
-def resolve_reports(*, reports: QuerySet[ItemReport]) -> None:
-    reports.filter(resolved_at__isnull=True).update(resolved_at=timezone.now())
-
-
 @transaction.atomic
 def remove_items(*, item_ids: Sequence[UUID]) -> None:
     LibraryItem.objects.filter(id__in=item_ids).update(removed_at=timezone.now())
-    resolve_reports(reports=ItemReport.objects.filter(item_id__in=item_ids))
+    open_reports = ItemReport.objects.filter(item_id__in=item_ids, resolved_at=None)
+    open_reports.update(resolved_at=timezone.now())
 
 
 def hide_author(*, user: User, author_id: UUID) -> None:

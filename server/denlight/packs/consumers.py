@@ -1,8 +1,12 @@
 import asyncio
-from typing import Any
+from collections.abc import Callable
+from contextlib import closing
+from typing import Any, TypeVar
 
-from channels.db import database_sync_to_async
+from asgiref.sync import sync_to_async
+from channels.consumer import get_handler_name
 from channels.generic.websocket import AsyncWebsocketConsumer
+from django.db import connection
 from rest_framework.exceptions import AuthenticationFailed
 
 from denlight.accounts.authentication import BearerAuthentication
@@ -14,6 +18,18 @@ SESSION_EXPIRED_CLOSE_CODE = 4401
 # The channel layer silently drops a group membership after 24 hours.
 MAX_CONNECTION_SECONDS = 12 * 60 * 60
 
+ResultT = TypeVar("ResultT")
+
+
+async def run_in_thread(function: Callable[..., ResultT], *args: Any) -> ResultT:
+    """Runs database code in the thread pool. By default all sockets would share one thread."""
+
+    def call_function() -> ResultT:
+        with closing(connection):
+            return function(*args)
+
+    return await sync_to_async(call_function, thread_sensitive=False)()
+
 
 class DeviceConsumer(AsyncWebsocketConsumer):
     """The socket of one signed-in device, subscribed to its user's and its packs' groups."""
@@ -22,8 +38,13 @@ class DeviceConsumer(AsyncWebsocketConsumer):
     groups: list[str]
     expiry_task: asyncio.Task[None] | None = None
 
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # The base class first awaits connection cleanup on the shared thread, for every delivery.
+        # run_in_thread returns each connection to the pool itself.
+        await getattr(self, get_handler_name(message))(message)
+
     async def connect(self) -> None:
-        session = await database_sync_to_async(self._authenticate_handshake)()
+        session = await run_in_thread(self.load_session)
         if session is None:
             # A close code reaches the client only after the handshake is accepted.
             await self.accept()
@@ -46,7 +67,7 @@ class DeviceConsumer(AsyncWebsocketConsumer):
             await self.close(SESSION_EXPIRED_CLOSE_CODE)
 
     async def update_groups(self, message: dict[str, Any] | None = None) -> None:
-        expected_groups = await database_sync_to_async(self._load_groups)()
+        expected_groups = await run_in_thread(self._load_groups)
         for group in expected_groups - set(self.groups):
             await self.channel_layer.group_add(group, self.channel_name)
         for group in set(self.groups) - expected_groups:
@@ -57,7 +78,8 @@ class DeviceConsumer(AsyncWebsocketConsumer):
         await asyncio.sleep(MAX_CONNECTION_SECONDS)
         await self.close()
 
-    def _authenticate_handshake(self) -> Session | None:
+    def load_session(self) -> Session | None:
+        """Returns the session of the handshake's token, or None if it is invalid or revoked."""
         header = dict(self.scope["headers"]).get(b"authorization", b"")
         try:
             return BearerAuthentication().load_session(header)

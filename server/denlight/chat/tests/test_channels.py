@@ -1,0 +1,113 @@
+import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+from django.utils import timezone
+
+from denlight.chat.services import block_user, mark_channel_read, remove_member_from_chat
+from denlight.chat.tests.support import (
+    create_direct_channel,
+    create_group,
+    get_group_url,
+    get_messages,
+    get_overview,
+    post_message,
+    update_member,
+)
+from denlight.common.errors import ApiError
+from tests.clients import create_client
+from tests.factories import MemberFactory
+
+
+def get_rejection_code(member, channel):
+    with pytest.raises(ApiError) as error_info:
+        post_message(member, channel)
+    return error_info.value.code
+
+
+def test_coleader_cannot_read_the_direct_channel_of_others(coleader, direct_channel):
+    assert get_messages(coleader, direct_channel).status_code == 404
+
+
+def test_member_of_another_pack_cannot_read_announcements(announcements):
+    assert get_messages(MemberFactory(), announcements).status_code == 404
+
+
+def test_removed_member_cannot_read_a_direct_channel(parent, direct_channel):
+    update_member(parent, removed_at=timezone.now())
+
+    assert get_messages(parent, direct_channel).status_code == 404
+
+
+def test_announcements_do_not_list_the_members(parent, announcements):
+    response = create_client(parent.user).get(f"{get_group_url(announcements)}/members")
+
+    assert response.status_code == 404
+
+
+def test_coleader_cannot_enter_a_group_by_saving_it(coleader, group):
+    body = {"name": "Mine", "userIds": []}
+
+    assert create_client(coleader.user).put(get_group_url(group), body).status_code == 404
+
+
+def test_direct_channel_is_read_only_once_neither_member_leads(coleader, parent):
+    channel = create_direct_channel(parent, coleader)
+
+    update_member(coleader, role="parent")
+
+    assert get_rejection_code(parent, channel) == "channel_read_only"
+
+
+def test_direct_channel_is_read_only_after_the_peer_is_removed(leader, parent, direct_channel):
+    update_member(parent, removed_at=timezone.now())
+
+    assert get_rejection_code(leader, direct_channel) == "recipient_left"
+
+
+def test_blocker_cannot_message_the_blocked_user(leader, parent, direct_channel):
+    block_user(user=parent.user, blocked_user_id=leader.user_id)
+
+    assert get_rejection_code(parent, direct_channel) == "recipient_blocked"
+
+
+def test_remove_member_from_chat_ends_group_access(parent, group):
+    remove_member_from_chat(member=parent)
+
+    assert get_messages(parent, group).status_code == 404
+
+
+def test_two_adults_of_a_household_count_as_one_family(leader, parent, other_parent, announcements):
+    MemberFactory(pack=parent.pack, household=parent.household)
+    message = post_message(leader, announcements)
+
+    mark_channel_read(user=parent.user, channel_id=announcements.id, sequence=message.sequence)
+
+    assert get_overview(leader)["familyReadSequences"] == [0, 1]
+
+
+def test_parent_receives_no_read_positions_of_others(leader, parent):
+    assert get_overview(parent)["familyReadSequences"] == []
+
+
+@pytest.mark.parametrize("sequences", [[1, 0], [99]])
+def test_read_position_is_monotonic_and_bounded(leader, parent, announcements, sequences):
+    post_message(leader, announcements)
+
+    for sequence in sequences:
+        mark_channel_read(user=parent.user, channel_id=announcements.id, sequence=sequence)
+
+    assert get_overview(parent)["channels"][0]["readSequence"] == 1
+
+
+def test_overview_query_count_is_constant(
+    leader, announcements, direct_channel, django_assert_num_queries
+):
+    with CaptureQueriesContext(connection) as queries:
+        get_overview(leader)
+    expected_count = len(queries)
+    for member in MemberFactory.create_batch(5, pack=leader.pack):
+        create_direct_channel(leader, member)
+        create_group(leader, member)
+
+    with django_assert_num_queries(expected_count):
+        get_overview(leader)
