@@ -42,6 +42,146 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /blocked-users/{userId}:
+    put:
+      operationId: blockUser
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocked-users
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: unblockUser
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocked-users
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /channels/{channelId}/messages:
+    get:
+      operationId: listMessages
+      parameters:
+      - in: query
+        name: before
+        schema:
+          type: integer
+          minimum: 0
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: integer
+          minimum: 0
+      tags:
+      - channels
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /channels/{channelId}/mute:
+    put:
+      operationId: setChannelMuted
+      parameters:
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - channels
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChannelMuteInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /channels/{channelId}/read:
+    put:
+      operationId: markChannelRead
+      parameters:
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - channels
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChannelReadInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /claims/{claimId}:
     delete:
       operationId: releaseClaim
@@ -546,6 +686,58 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /messages/{messageId}:
+    delete:
+      operationId: deleteMessage
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages/{messageId}/report:
+    put:
+      operationId: reportMessage
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageReportInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /notifications:
     get:
       operationId: listNotifications
@@ -781,6 +973,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /packs/{packId}/chat:
+    get:
+      operationId: getChatOverview
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatOverview'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /packs/{packId}/code:
     post:
       operationId: rotateInviteCode
@@ -801,6 +1020,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Invite'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/contacts:
+    get:
+      operationId: listContacts
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Contact'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/direct-channels:
+    post:
+      operationId: openDirectChannel
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DirectChannelInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChannelReference'
           description: ''
         4XX:
           description: Refused
@@ -831,6 +1112,137 @@ paths:
           description: ''
         '304':
           description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/groups/{channelId}:
+    put:
+      operationId: saveGroup
+      parameters:
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GroupInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChannelReference'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteGroup
+      parameters:
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/groups/{channelId}/leave:
+    post:
+      operationId: leaveGroup
+      parameters:
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/groups/{channelId}/members:
+    get:
+      operationId: listGroupMembers
+      parameters:
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Contact'
+          description: ''
         4XX:
           description: Refused
           content:
@@ -1631,6 +2043,131 @@ components:
       - operation
       - recordId
       - recordType
+    Channel:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        packId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ChannelKind'
+        name:
+          type: string
+        revision:
+          type: integer
+        readSequence:
+          type: integer
+        isMuted:
+          type: boolean
+        peer:
+          allOf:
+          - $ref: '#/components/schemas/ChatUser'
+          nullable: true
+        postingRestriction:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/PostingRestrictionEnum'
+          - $ref: '#/components/schemas/NullEnum'
+      required:
+      - id
+      - isMuted
+      - kind
+      - name
+      - packId
+      - peer
+      - postingRestriction
+      - readSequence
+      - revision
+    ChannelKind:
+      enum:
+      - announcements
+      - group
+      - direct
+      type: string
+    ChannelMuteInputRequest:
+      type: object
+      properties:
+        isMuted:
+          type: boolean
+      required:
+      - isMuted
+    ChannelReadInputRequest:
+      type: object
+      properties:
+        sequence:
+          type: integer
+          minimum: 0
+      required:
+      - sequence
+    ChannelReference:
+      type: object
+      properties:
+        channelId:
+          type: string
+          format: uuid
+        packId:
+          type: string
+          format: uuid
+      required:
+      - channelId
+      - packId
+    ChatOverview:
+      type: object
+      description: '`familyReadSequences` has one entry per other household, and is
+        empty for parents.'
+      properties:
+        channels:
+          type: array
+          items:
+            $ref: '#/components/schemas/Channel'
+        blockedUsers:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatUser'
+        familyReadSequences:
+          type: array
+          items:
+            type: integer
+      required:
+      - blockedUsers
+      - channels
+      - familyReadSequences
+    ChatUser:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+      required:
+      - displayName
+      - id
+    Contact:
+      type: object
+      description: A member of the pack. `id` is the user id.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        dens:
+          type: array
+          items:
+            type: string
+            maxLength: 40
+          maxItems: 50
+      required:
+      - dens
+      - displayName
+      - id
+      - role
     DeletedChildRequest:
       type: object
       properties:
@@ -1657,6 +2194,14 @@ components:
           maxItems: 50
       required:
       - dens
+    DirectChannelInputRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
     Error:
       type: object
       properties:
@@ -1931,6 +2476,22 @@ components:
       - name
       - order
       - packed
+    GroupInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        userIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+      required:
+      - name
+      - userIds
     HouseholdRsvp:
       type: object
       properties:
@@ -2315,6 +2876,95 @@ components:
       - pack
       - relativeNames
       - role
+    Message:
+      type: object
+      description: A deleted message has a null `sender` and an empty `body`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        channelId:
+          type: string
+          format: uuid
+        sender:
+          allOf:
+          - $ref: '#/components/schemas/ChatUser'
+          nullable: true
+        senderRole:
+          $ref: '#/components/schemas/Role'
+        body:
+          type: string
+          maxLength: 2000
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        sentAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - channelId
+      - id
+      - revision
+      - sender
+      - senderRole
+      - sentAt
+      - sequence
+    MessageInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        channelId:
+          type: string
+          format: uuid
+        body:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - body
+      - channelId
+      - id
+    MessagePage:
+      type: object
+      description: With `isDelta`, `messages` holds every change after the requested
+        revision.
+      properties:
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        revision:
+          type: integer
+        isDelta:
+          type: boolean
+      required:
+      - isDelta
+      - messages
+      - revision
+    MessageReportInputReasonEnum:
+      enum:
+      - child_safety
+      - harassment
+      - offensive
+      - spam
+      type: string
+    MessageReportInputRequest:
+      type: object
+      properties:
+        reason:
+          $ref: '#/components/schemas/MessageReportInputReasonEnum'
+      required:
+      - reason
     NamedClaim:
       type: object
       properties:
@@ -2385,6 +3035,9 @@ components:
       - event_changed
       - rsvp_request
       type: string
+    NullEnum:
+      enum:
+      - null
     OperationEnum:
       enum:
       - create
@@ -2535,6 +3188,14 @@ components:
       - notes
       - title
       - type
+    PostingRestrictionEnum:
+      enum:
+      - member_muted
+      - leader_required
+      - recipient_left
+      - recipient_blocked
+      - channel_read_only
+      type: string
     Provider:
       enum:
       - google
@@ -2971,6 +3632,21 @@ components:
       - eventId
       - id
       - item
+    SocketError:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        messageId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - code
+      - message
+      - messageId
     Template:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model
