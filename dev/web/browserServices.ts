@@ -6,8 +6,8 @@ import { filePicker } from './filePicker'
 import { imagePicker } from './imagePicker'
 import { keepAwake } from './keepAwake'
 import { localNotifications } from './localNotifications'
+import { notificationPermission } from './notificationPermission'
 import { printer } from './printer'
-import { pushGateway } from './pushGateway'
 import { share } from './share'
 
 /** The stand-ins that do not depend on which API the preview uses. */
@@ -37,12 +37,8 @@ export const browserServices = {
       return () => controller.abort()
     },
   },
-  notificationPermission: {
-    getPermission: async () => 'granted',
-    requestPermission: async () => 'granted',
-  },
+  notificationPermission,
   printer,
-  pushGateway,
   share,
 } satisfies Partial<Services>
 

@@ -7,17 +7,19 @@ import { fetchTestCredential } from '../logins/fetchTestCredential'
 import { createMemoryStorage, createTokenStorage } from '../standIns/memoryStorage'
 import { browserServices } from './browserServices'
 import { openBrowserSocket } from './openBrowserSocket'
+import { createBrowserPushGateway } from './pushGateway'
 
 type AppProps = React.ComponentProps<typeof AppWithTestLogins>
 
 function createServerProps(): AppProps {
+  const connection = { apiBaseUrl: `${window.location.origin}/api`, httpAdapter: 'xhr' }
   return {
     createCredential: fetchTestCredential.bind(null, '/issuer'),
     services: {
       ...browserServices,
-      apiBaseUrl: `${window.location.origin}/api`,
-      httpAdapter: 'xhr',
+      ...connection,
       openSocket: openBrowserSocket,
+      pushGateway: createBrowserPushGateway(connection, createAsyncStorage('denlight-notifications')),
       storage: createAsyncStorage('denlight'),
       tokenStorage: createTokenStorage(createAsyncStorage('denlight-token')),
     },
@@ -26,11 +28,13 @@ function createServerProps(): AppProps {
 
 /** The fake API forgets everything on reload, so the app's storage is in memory too. */
 function createFakeProps(): AppProps {
+  const connection = createFakeApi()
   return {
     createCredential: createFakeCredential,
     services: {
       ...browserServices,
-      ...createFakeApi(),
+      ...connection,
+      pushGateway: createBrowserPushGateway(connection, createMemoryStorage()),
       storage: createMemoryStorage(),
       tokenStorage: createTokenStorage(createMemoryStorage()),
     },

@@ -61,3 +61,67 @@ dialog pre {
 svg {
   flex-shrink: 0;
 }
+
+.notification-tray {
+  font:
+    14px/20px Roboto-Regular,
+    sans-serif;
+  inset: 0 0 auto;
+  pointer-events: none;
+  position: fixed;
+}
+
+.notification-tray a {
+  background: #2b2d33;
+  color: #fff;
+  display: block;
+  overflow: hidden;
+  pointer-events: auto;
+  text-decoration: none;
+  text-overflow: ellipsis;
+}
+
+.notification-tray a::before {
+  content: attr(data-title);
+  font-family: Roboto-Medium, sans-serif;
+}
+
+/* In a phone-sized window, the newest title takes the status bar's position. */
+@media (width < 1000px) {
+  .notification-tray a {
+    border-radius: 0 0 12px 12px;
+    margin: 0 auto;
+    max-width: 40%;
+    padding: 2px 12px;
+    white-space: nowrap;
+  }
+
+  .notification-tray a + a,
+  .test-notification {
+    display: none;
+  }
+}
+
+@media (width >= 1000px) {
+  .notification-tray {
+    inset: 12px 12px auto auto;
+    width: 260px;
+  }
+
+  .notification-tray a {
+    border-radius: 14px;
+    margin-bottom: 8px;
+    padding: 10px 14px;
+  }
+
+  .notification-tray a::after {
+    content: attr(data-body);
+    display: block;
+  }
+
+  .test-notification {
+    inset: auto 12px 12px auto;
+    padding: 10px 14px;
+    position: fixed;
+  }
+}

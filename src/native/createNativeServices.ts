@@ -9,19 +9,20 @@ import { filePicker } from './filePicker'
 import { identity } from './identity'
 import { imagePicker } from './imagePicker'
 import { keepAwake } from './keepAwake'
-import { localNotifications } from './localNotifications'
+import { createLocalNotifications } from './localNotifications'
 import NativeDateTimePicker from './NativeDateTimePicker'
 import { network } from './network'
 import { notificationPermission } from './notificationPermission'
 import { openSocket } from './openSocket'
 import { printer } from './printer'
-import { pushGateway } from './pushGateway'
+import { createNativePushGateway } from './pushGateway'
 import { share } from './share'
 import { tokenStorage } from './tokenStorage'
 
 export function createNativeServices(
   origins: Pick<Services, 'apiBaseUrl' | 'appLinkOrigin'>,
 ): Services {
+  const httpAdapter = 'xhr'
   return {
     ...origins,
     calendarDownload,
@@ -29,17 +30,17 @@ export function createNativeServices(
     cues,
     DateTimePicker: NativeDateTimePicker,
     filePicker,
-    httpAdapter: 'xhr',
+    httpAdapter,
     identity,
     imagePicker,
     keepAwake,
     locale: { getTimeZone, uses24HourClock },
-    localNotifications,
+    localNotifications: createLocalNotifications(),
     network,
     notificationPermission,
     openSocket,
     printer,
-    pushGateway,
+    pushGateway: createNativePushGateway({ apiBaseUrl: origins.apiBaseUrl, httpAdapter }),
     share,
     storage: createAsyncStorage('denlight'),
     tokenStorage,

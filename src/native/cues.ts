@@ -1,10 +1,13 @@
 import { Platform, Vibration } from 'react-native'
-import notifee, { AndroidImportance, TriggerType } from 'react-native-notify-kit'
+import notifee from 'react-native-notify-kit'
 import Sound from 'react-native-sound'
 
 import { CUE_KINDS } from '../domain/live/cues'
 import type { CueKind } from '../domain/live/liveRun'
+import { serializeCalls } from '../domain/notifications/serializeCalls'
 import type { CueService } from '../global/services/Services'
+import { i18n } from '../global/translations/i18n'
+import { postNotification } from './postNotification'
 
 const SOUND_FILES: Record<CueKind, string> = {
   oneMinute: 'cue_one_minute.wav',
@@ -28,28 +31,14 @@ export const cues: CueService = {
   playVibration(kind) {
     Vibration.vibrate(VIBRATION_PATTERNS[kind])
   },
-  async scheduleNotifications(notifications, { hasSound }) {
+  // Overlapping calls could schedule a cue after the later call has canceled all cues.
+  scheduleNotifications: serializeCalls(async (notifications, { hasSound }) => {
+    const variant = hasSound ? 'audible' : 'silent'
+    const name = i18n.t(`notifications.cueChannels.${variant}`)
+    const channel = { id: `${variant}_cues`, name, hasSound }
     await notifee.cancelTriggerNotifications([...CUE_KINDS])
-    for (const { body, dueAt, kind, title } of notifications.filter(
-      (cue) => cue.dueAt > Date.now(),
-    )) {
-      const sound = hasSound ? { sound: 'default' } : {}
-      const channelId = await notifee.createChannel({
-        id: hasSound ? 'cues' : 'silent-cues',
-        name: 'Meeting timer',
-        importance: AndroidImportance.HIGH,
-        ...sound,
-      })
-      await notifee.createTriggerNotification(
-        {
-          id: kind,
-          title,
-          body,
-          android: { channelId, pressAction: { id: 'default' } },
-          ios: sound,
-        },
-        { type: TriggerType.TIMESTAMP, timestamp: dueAt },
-      )
+    for (const { body, dueAt, kind, title } of notifications) {
+      await postNotification({ id: kind, title, body, channel, dueAt })
     }
-  },
+  }),
 }

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView } from 'react-native'
 
 import { layoutStyles } from '../components/kit/layoutStyles'
+import { useNotificationRouting } from '../components/notifications/useNotificationRouting'
 import SheetHost from '../components/sheets/SheetHost'
 import { useInviteLinks } from './useInviteLinks'
 
@@ -9,6 +10,7 @@ type Props = { children: React.ReactNode }
 /** Wraps all screens. The keyboard shortens it, which keeps every footer and sheet visible. */
 export default function RootLayout(props: Props): React.ReactElement {
   useInviteLinks()
+  useNotificationRouting()
   return (
     <KeyboardAvoidingView behavior="padding" style={layoutStyles.grow}>
       <SheetHost>{props.children}</SheetHost>

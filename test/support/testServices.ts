@@ -8,8 +8,9 @@ import { createTestPushGateway } from './services/pushGateway'
 
 /** Inert stand-ins over the fake API. A test overrides those that it observes. */
 export function createTestServices(overrides: Partial<Services> = {}): Services {
+  const connection = { ...createFakeApi(), ...overrides }
   return {
-    ...createFakeApi(),
+    ...connection,
     appLinkOrigin: 'https://denlight.example',
     calendarDownload: { downloadCalendar: async () => ({ status: 404, bytes: new Uint8Array() }) },
     clipboard: { copyText() {} },
@@ -25,9 +26,10 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     notificationPermission: {
       getPermission: async () => 'granted',
       requestPermission: async () => 'granted',
+      async openSettings() {},
     },
     printer: createTestPrinter(),
-    pushGateway: createTestPushGateway(),
+    pushGateway: createTestPushGateway(connection),
     share: { async shareText() {}, async shareFile() {} },
     storage: createMemoryStorage(),
     tokenStorage: createTokenStorage(createMemoryStorage()),

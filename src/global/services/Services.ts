@@ -60,6 +60,8 @@ export type NotificationPermission = 'denied' | 'granted' | 'undetermined'
 export type NotificationPermissionService = {
   getPermission: () => Promise<NotificationPermission>
   requestPermission: () => Promise<NotificationPermission>
+  /** Opens the system settings, where a denied permission can be granted. */
+  openSettings: () => Promise<void>
 }
 
 export type ShareService = {

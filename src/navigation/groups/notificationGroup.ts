@@ -1,1 +1,4 @@
-export const notificationGroup = { screens: {} }
+import Notifications from '../../screens/notifications/Notifications'
+import NotificationSettings from '../../screens/notifications/NotificationSettings'
+
+export const notificationGroup = { screens: { Notifications, NotificationSettings } }

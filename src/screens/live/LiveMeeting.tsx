@@ -8,6 +8,7 @@ import { useServices } from '../../global/services/ServicesContext'
 import { DARK_THEME } from '../../global/theme/theme'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { replaceDeletedBlock } from '../../redux/live/liveThunks'
+import { requestNotificationPermission } from '../../redux/notifications/notificationThunks'
 import { selectRecord } from '../../redux/planning/planningSelectors'
 
 export default function LiveMeeting(): React.ReactElement {
@@ -22,6 +23,11 @@ export default function LiveMeeting(): React.ReactElement {
     keepAwake.setKeepAwake(true)
     return () => keepAwake.setKeepAwake(false)
   }, [keepAwake])
+
+  useEffect(() => {
+    // Background cues are notifications. The timer is already running behind the prompt.
+    dispatch(requestNotificationPermission())
+  }, [dispatch])
 
   useEffect(() => {
     if (!block) {

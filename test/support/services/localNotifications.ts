@@ -1,5 +1,27 @@
-import type { LocalNotifications } from '../../../src/global/services/LocalNotifications'
+import type {
+  LocalNotification,
+  LocalNotifications,
+  ScheduledNotification,
+} from '../../../src/global/services/LocalNotifications'
 
-export function createTestLocalNotifications(): LocalNotifications {
-  return {}
+type Tray = { shown: LocalNotification[]; reminders: ScheduledNotification[]; badgeCount: number }
+
+export function createTestLocalNotifications(): LocalNotifications & { tray: Tray } {
+  const tray: Tray = { shown: [], reminders: [], badgeCount: 0 }
+  return {
+    tray,
+    async showNotification(notification) {
+      tray.shown.push(notification)
+    },
+    async scheduleReminders(reminders) {
+      tray.reminders = reminders
+    },
+    async dismissNotifications(predicate) {
+      tray.shown = tray.shown.filter((notification) => !predicate(notification))
+    },
+    async setBadgeCount(count) {
+      tray.badgeCount = count
+    },
+    onPress: () => () => {},
+  }
 }

@@ -1,5 +1,20 @@
-import type { PushGateway } from '../../../src/global/services/PushGateway'
+import { createMemoryStorage } from '../../../dev/standIns/memoryStorage'
+import { createPushGateway, type GatewayConnection } from '../../../src/api/createPushGateway'
 
-export function createTestPushGateway(): PushGateway {
-  return {}
+/** The phone's gateway, with a background fetch that the test triggers. */
+export function createTestPushGateway(connection: GatewayConnection) {
+  let backgroundTask: (() => Promise<void>) | undefined
+  const gateway = createPushGateway({
+    connection,
+    scheduler: {
+      async startTask(task) {
+        backgroundTask = task
+      },
+      async stopTask() {
+        backgroundTask = undefined
+      },
+    },
+    storage: createMemoryStorage(),
+  })
+  return { ...gateway, runBackgroundFetch: async () => backgroundTask?.() }
 }

@@ -1,0 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native'
+import AlarmClock from 'lucide-react-native/icons/alarm-clock'
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import CalendarClock from 'lucide-react-native/icons/calendar-clock'
+import CalendarX from 'lucide-react-native/icons/calendar-x'
+import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import Megaphone from 'lucide-react-native/icons/megaphone'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
+
+import type { LocalNotificationKind } from '../../domain/notifications/notificationKinds'
+import type { Tone } from '../../global/theme/colors'
+
+export const NOTIFICATION_STYLES: Record<LocalNotificationKind, { icon: LucideIcon; tone: Tone }> = {
+  announcement: { icon: Megaphone, tone: 'orange' },
+  direct_message: { icon: MessageCircle, tone: 'primary' },
+  event_canceled: { icon: CalendarX, tone: 'danger' },
+  event_changed: { icon: CalendarClock, tone: 'warning' },
+  event_reminder: { icon: AlarmClock, tone: 'teal' },
+  meeting_published: { icon: ClipboardList, tone: 'purple' },
+  rsvp_request: { icon: CalendarCheck, tone: 'success' },
+}

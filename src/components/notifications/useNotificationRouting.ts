@@ -1,0 +1,23 @@
+import { useNavigationState } from '@react-navigation/native'
+import { useEffect } from 'react'
+
+import { useServices } from '../../global/services/ServicesContext'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { visibleTargetChanged } from '../../redux/notifications/notificationsSlice'
+import { getFocusedTargetId } from './targetRoutes'
+import { useOpenNotification } from './useOpenNotification'
+
+/** Opens pressed system notifications, and tells the store which target is on screen. */
+export function useNotificationRouting(): void {
+  const dispatch = useAppDispatch()
+  const { localNotifications } = useServices()
+  const openNotification = useOpenNotification()
+  const focusedTargetId = useNavigationState(getFocusedTargetId)
+  const isForeground = useAppSelector((state) => state.status.isForeground)
+
+  useEffect(() => localNotifications.onPress(openNotification), [localNotifications, openNotification])
+
+  useEffect(() => {
+    dispatch(visibleTargetChanged(isForeground ? focusedTargetId : null))
+  }, [dispatch, focusedTargetId, isForeground])
+}

@@ -1,0 +1,46 @@
+import { listReminders, type Reminder } from '../../domain/notifications/reminders'
+import { joinDetails } from '../../domain/text'
+import { type ClockFormat, createClockFormat } from '../../domain/time/formatting'
+import { convertToLocal } from '../../domain/time/localTime'
+import type { ScheduledNotification } from '../../global/services/LocalNotifications'
+import type { Services } from '../../global/services/Services'
+import { i18n } from '../../global/translations/i18n'
+import type { RootState } from '../types'
+
+export type ReminderState = Pick<RootState, 'feeds' | 'notifications' | 'packs'>
+
+export function buildReminderNotifications(
+  { feeds, notifications, packs }: ReminderState,
+  locale: Services['locale'],
+): ScheduledNotification[] {
+  if (notifications.disabledKinds.includes('event_reminder')) {
+    return []
+  }
+  const packFeeds = packs.memberships.flatMap((membership) => {
+    const feed = feeds[membership.pack.id]?.feed
+    return feed ? [{ feed, membership }] : []
+  })
+  const clockFormat = createClockFormat(locale.uses24HourClock())
+  return listReminders(packFeeds, Date.now()).map((reminder) =>
+    formatReminder(reminder, clockFormat),
+  )
+}
+
+function formatReminder(
+  { dueAt, event, pack, timing }: Reminder,
+  { formatTime }: ClockFormat,
+): ScheduledNotification {
+  const time = formatTime(convertToLocal(event.start, pack.timeZone).time)
+  const startText = event.isAllDay
+    ? i18n.t(`notifications.reminders.allDay.${timing}`)
+    : i18n.t(`notifications.reminders.timed.${timing}`, { time })
+  return {
+    id: `${event.id}/${dueAt}`,
+    kind: 'event_reminder',
+    packId: pack.id,
+    targetId: event.id,
+    title: event.title,
+    body: joinDetails(startText, event.location),
+    dueAt,
+  }
+}

@@ -1,0 +1,109 @@
+import * as notificationsApi from '../../api/notifications'
+import { isChatKind, type NotificationLink } from '../../domain/notifications/notificationKinds'
+import type { Notification } from '../../generated/api'
+import { i18n } from '../../global/translations/i18n'
+import { refreshFeed } from '../feeds/feedListeners'
+import { selectMembership } from '../packs/packSelectors'
+import { selectHasSession, selectIsConfirmedAdult, selectUser } from '../session/sessionSlice'
+import { selectIsOffline } from '../status/statusSlice'
+import { toastShown } from '../toast/toastSlice'
+import type { AppThunk } from '../types'
+import { buildReminderNotifications } from './buildReminderNotifications'
+import {
+  notificationReceived,
+  notificationsFetched,
+  permissionChanged,
+  readsAcknowledged,
+} from './notificationsSlice'
+
+/** Sends the reads that the server lacks, then replaces the list. */
+export function syncNotifications(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { tasks }) =>
+    tasks.runTask('notifications', async () => {
+      if (selectHasSession(getState()) && selectIsConfirmedAdult(getState())) {
+        await dispatch(sendReads())
+        await dispatch(fetchNotifications())
+      }
+    })
+}
+
+function sendReads(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { http }) => {
+    const { unsentReadIds } = getState().notifications
+    const ids = unsentReadIds.slice(0, notificationsApi.MAX_LISTED_NOTIFICATIONS)
+    if (ids.length > 0) {
+      await notificationsApi.markNotificationsRead(http, ids)
+      dispatch(readsAcknowledged(ids))
+    }
+  }
+}
+
+function fetchNotifications(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { http }) => {
+    const stateBefore = getState()
+    const notifications = await notificationsApi.listNotifications(http)
+    // A response that predates a socket event would drop that event's notification.
+    const isStale =
+      getState().notifications.items !== stateBefore.notifications.items ||
+      selectUser(getState())?.id !== selectUser(stateBefore)?.id
+    if (isStale) {
+      dispatch(syncNotifications())
+    } else {
+      dispatch(notificationsFetched(notifications))
+    }
+  }
+}
+
+/** Handles a message of the PushGateway. */
+export function showNotification(notification: Notification): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    const { kind, packId } = notification
+    if (!selectMembership(getState(), packId)) {
+      return
+    }
+    dispatch(notificationReceived(notification))
+    if (!getState().notifications.disabledKinds.includes(kind)) {
+      await services.localNotifications.showNotification(notification)
+    }
+    if (!isChatKind(kind) && !getState().status.isForeground) {
+      // No socket refreshes the feed in the background, and a canceled event must not remind.
+      await dispatch(refreshFeed(packId))
+      await dispatch(scheduleReminders())
+    }
+  }
+}
+
+export function scheduleReminders(): AppThunk<Promise<void>> {
+  return (_dispatch, getState, { services: { locale, localNotifications }, tasks }) =>
+    tasks.runTask('reminders', () =>
+      localNotifications.scheduleReminders(buildReminderNotifications(getState(), locale)),
+    )
+}
+
+/** Fetches the feed if it lacks the meeting or event of `link`, as after a cold start. */
+export function loadLinkTarget({ kind, packId, targetId }: NotificationLink): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { events = [], meetings = [] } = getState().feeds[packId]?.feed ?? {}
+    const isCached = [...events, ...meetings].some(({ id }) => id === targetId)
+    if (targetId && !isChatKind(kind) && !isCached && !selectIsOffline(getState())) {
+      await dispatch(refreshFeed(packId))
+    }
+  }
+}
+
+/** Shows the system's prompt, unless the user has answered it before. */
+export function requestNotificationPermission(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { services: { notificationPermission }, tasks }) =>
+    tasks.runTask('notificationPermission', async () => {
+      if ((await notificationPermission.getPermission()) === 'undetermined') {
+        dispatch(permissionChanged(await notificationPermission.requestPermission()))
+      }
+    })
+}
+
+export function remindHouseholds(packId: string, eventId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http }) => {
+    const { householdCount } = await notificationsApi.remindHouseholds(http, packId, eventId)
+    dispatch(toastShown(i18n.t('notifications.remind.sent', { count: householdCount })))
+  }
+}

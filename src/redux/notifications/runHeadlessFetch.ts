@@ -1,0 +1,60 @@
+import { createSessionClient } from '../../api/createPushGateway'
+import { getFeed } from '../../api/feed'
+import type { HttpClient } from '../../api/httpClient'
+import { listNotifications } from '../../api/notifications'
+import { listMemberships } from '../../api/packs'
+import type { Services } from '../../global/services/Services'
+import { createStorageEngine } from '../persistence/createStorageEngine'
+import { migrateState, STATE_FORMAT_VERSION } from '../persistence/migrations'
+import { buildReminderNotifications, type ReminderState } from './buildReminderNotifications'
+
+/**
+ * Shows new notifications and updates the reminders while the app is not mounted. It only reads
+ * the stored state, because the user may open the app, and with it the store, at any moment.
+ */
+export async function runHeadlessFetch(services: Services): Promise<void> {
+  const token = await services.tokenStorage.readToken()
+  const state = token ? await readStoredState(services) : undefined
+  if (token && state) {
+    const http = createSessionClient(services, token)
+    await showNewNotifications(services, http, state)
+    await updateReminders(services, http, state)
+  }
+}
+
+async function readStoredState({ storage }: Services): Promise<ReminderState | undefined> {
+  const engine = createStorageEngine(storage, { canWrite: () => false, onWriteSettled() {} })
+  const state = await migrateState(await engine.getItem('state'), STATE_FORMAT_VERSION)
+  return state as ReminderState | undefined
+}
+
+async function showNewNotifications(
+  { localNotifications, pushGateway }: Services,
+  http: HttpClient,
+  state: ReminderState,
+): Promise<void> {
+  const notifications = await listNotifications(http)
+  const unsubscribe = pushGateway.onMessage(async (notification) => {
+    if (!state.notifications.disabledKinds.includes(notification.kind)) {
+      await localNotifications.showNotification(notification)
+    }
+  })
+  await pushGateway.receiveNotifications(notifications).finally(unsubscribe)
+}
+
+async function updateReminders(
+  { locale, localNotifications }: Services,
+  http: HttpClient,
+  state: ReminderState,
+): Promise<void> {
+  const memberships = await listMemberships(http)
+  const feeds = { ...state.feeds }
+  for (const { pack } of memberships) {
+    const changedFeed = await getFeed(http, pack.id, feeds[pack.id]?.etag)
+    if (changedFeed) {
+      feeds[pack.id] = changedFeed
+    }
+  }
+  const currentState = { ...state, feeds, packs: { ...state.packs, memberships } }
+  await localNotifications.scheduleReminders(buildReminderNotifications(currentState, locale))
+}
