@@ -5,7 +5,7 @@ const KILL_TIMEOUT_MS = 5000
 
 /** Long-running child processes that stop together. */
 export class ProcessGroup {
-  private readonly children = new Set<ChildProcess>()
+  private readonly children = new Map<ChildProcess, string>()
   private readonly exit = Promise.withResolvers<string>()
 
   /** Resolves to the name of the first process that exits. */
@@ -18,7 +18,7 @@ export class ProcessGroup {
       stdio: ['ignore', 'inherit', 'inherit'],
       ...options,
     })
-    this.children.add(child)
+    this.children.set(child, name)
     child.on('exit', () => {
       this.children.delete(child)
       this.exit.resolve(name)
@@ -26,14 +26,23 @@ export class ProcessGroup {
     process.on('exit', () => this.signalChild(child, 'SIGKILL'))
   }
 
+  async stopProcess(name: string): Promise<void> {
+    for (const [child, childName] of this.children) {
+      if (childName === name) {
+        await this.stopChild(child)
+      }
+    }
+  }
+
   async stopProcesses(): Promise<void> {
-    const exits = [...this.children].map(async (child) => {
-      const killTimer = setTimeout(() => this.signalChild(child, 'SIGKILL'), KILL_TIMEOUT_MS)
-      this.signalChild(child, 'SIGTERM')
-      await once(child, 'exit')
-      clearTimeout(killTimer)
-    })
-    await Promise.all(exits)
+    await Promise.all([...this.children.keys()].map((child) => this.stopChild(child)))
+  }
+
+  private async stopChild(child: ChildProcess): Promise<void> {
+    const killTimer = setTimeout(() => this.signalChild(child, 'SIGKILL'), KILL_TIMEOUT_MS)
+    this.signalChild(child, 'SIGTERM')
+    await once(child, 'exit')
+    clearTimeout(killTimer)
   }
 
   private signalChild(child: ChildProcess, signal: NodeJS.Signals): void {

@@ -46,8 +46,8 @@ export async function runQuery(
   }
 }
 
-export async function checkRedis(): Promise<void> {
-  const { hostname, port } = new URL(REDIS_URL)
+export async function checkRedis(redisUrl: string): Promise<void> {
+  const { hostname, port } = new URL(redisUrl)
   if (!(await isListening(Number(port || 6379), hostname))) {
     throw new Error('Redis is unreachable. Start it, or set REDIS_URL to redis://HOST:PORT.')
   }

@@ -10,8 +10,9 @@ import { ProcessGroup } from './ProcessGroup'
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..')
 export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server')
+const WORKER_NAME = 'Celery worker'
 
-type Options = { databaseName: string; ports: { api: number; issuer: number } }
+type Options = { databaseName: string; ports: { api: number; issuer: number }; redisUrl?: string }
 
 export type Backend = {
   apiUrl: string
@@ -20,13 +21,19 @@ export type Backend = {
   environment: NodeJS.ProcessEnv
   processes: ProcessGroup
   stopBackend: () => Promise<void>
+  startWorker: () => void
+  stopWorker: () => Promise<void>
 }
 
-/** Prepares the database, then runs the API, the worker and the test-login issuer. */
-export async function startBackend({ databaseName, ports }: Options): Promise<Backend> {
+/** Prepares the database, then runs the API, the worker, its scheduler and the test-login issuer. */
+export async function startBackend({
+  databaseName,
+  ports,
+  redisUrl = REDIS_URL,
+}: Options): Promise<Backend> {
   const python = findServerPython()
   await checkPortsAreFree([ports.api, ports.issuer])
-  await checkRedis()
+  await checkRedis(redisUrl)
   await createDatabaseIfMissing(databaseName)
   const apiUrl = `http://${LOOPBACK_HOST}:${ports.api}`
   const issuerUrl = `http://${LOOPBACK_HOST}:${ports.issuer}`
@@ -38,7 +45,7 @@ export async function startBackend({ databaseName, ports }: Options): Promise<Ba
     OPERATOR_EMAIL: 'support@denlight.example',
     PUBLIC_ORIGIN: apiUrl,
     REDIS_KEY_PREFIX: databaseName,
-    REDIS_URL,
+    REDIS_URL: redisUrl,
     SECRET_KEY: 'a-secret-key-that-only-local-development-uses-0123456789',
   }
   const options = { cwd: SERVER_DIRECTORY, env: environment }
@@ -50,8 +57,18 @@ export async function startBackend({ databaseName, ports }: Options): Promise<Ba
   const processes = new ProcessGroup()
   const apiCommand = `-m uvicorn denlight.config.asgi:application --host ${LOOPBACK_HOST} --port ${ports.api} --lifespan off --ws-max-size 16384 --log-level warning`
   const workerCommand = '-m celery --app denlight.config --quiet worker --pool solo'
+  const schedulerCommand = '-m celery --app denlight.config --quiet beat'
   processes.startProcess('API', python, apiCommand.split(' '), options)
-  processes.startProcess('Celery worker', python, workerCommand.split(' '), options)
+  processes.startProcess('Celery beat', python, schedulerCommand.split(' '), options)
+  startWorker()
+
+  function startWorker(): void {
+    processes.startProcess(WORKER_NAME, python, workerCommand.split(' '), options)
+  }
+
+  function stopWorker(): Promise<void> {
+    return processes.stopProcess(WORKER_NAME)
+  }
 
   async function stopBackend(): Promise<void> {
     issuer.close()
@@ -65,7 +82,7 @@ export async function startBackend({ databaseName, ports }: Options): Promise<Ba
       throw new Error(`${exitedName} exited during start-up.`)
     }
   }
-  return { apiUrl, issuerUrl, environment, processes, stopBackend }
+  return { apiUrl, issuerUrl, environment, processes, startWorker, stopBackend, stopWorker }
 }
 
 export function findServerPython(): string {

@@ -19,7 +19,10 @@ function createServerProps(): AppProps {
       ...browserServices,
       ...connection,
       openSocket: openBrowserSocket,
-      pushGateway: createBrowserPushGateway(connection, createAsyncStorage('denlight-notifications')),
+      pushGateway: createBrowserPushGateway(
+        connection,
+        createAsyncStorage('denlight-notifications'),
+      ),
       storage: createAsyncStorage('denlight'),
       tokenStorage: createTokenStorage(createAsyncStorage('denlight-token')),
     },

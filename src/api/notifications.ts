@@ -23,8 +23,7 @@ export async function markNotificationsRead(http: HttpClient, ids: string[]): Pr
 
 export async function remindHouseholds(
   http: HttpClient,
-  packId: string,
   eventId: string,
 ): Promise<RsvpReminderResult> {
-  return (await http.post(`/packs/${packId}/events/${eventId}/rsvp-reminders`)).data
+  return (await http.post(`/events/${eventId}/rsvp-reminders`)).data
 }

@@ -3,6 +3,7 @@ import notifee, { type Event, EventType, type Notification } from 'react-native-
 import type { NotificationLink } from '../domain/notifications/notificationKinds'
 import type { LocalNotification, LocalNotifications } from '../global/services/LocalNotifications'
 import { i18n } from '../global/translations/i18n'
+import { notificationPermission } from './notificationPermission'
 import { postNotification } from './postNotification'
 
 /** Call it as the bundle loads, because a press can arrive before the app is mounted. */
@@ -20,7 +21,11 @@ export function createLocalNotifications(): LocalNotifications {
       const shownLinks = listLinks(await notifee.getDisplayedNotifications())
       await notifee.cancelDisplayedNotifications(shownLinks.filter(predicate).map(({ id }) => id))
     },
-    setBadgeCount: (count) => notifee.setBadgeCount(count),
+    async setBadgeCount(count) {
+      if ((await notificationPermission.getPermission()) === 'granted') {
+        await notifee.setBadgeCount(count)
+      }
+    },
     onPress: watchPresses(),
   }
 }

@@ -4,16 +4,19 @@ import { RECORD_TYPES } from '../../../src/domain/records/types'
 import type { RecordKey, RecordLists } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, getCurrentTables } from '../FakeBackend'
+import { notifyRecordChanges } from '../fakeNotifications'
 
 export function createSyncRoutes(backend: FakeBackend): Route[] {
   const appliedBatchIds = new Set<string>()
   return [
     defineRoute('post', '/packs/{packId}/changes', ({ body, path, token }) => {
-      const { pack } = backend.getLeadingMember(token, path.packId)
+      const sender = backend.getLeadingMember(token, path.packId)
+      const { pack } = sender
       if (!appliedBatchIds.has(body.batchId)) {
         appliedBatchIds.add(body.batchId)
         pack.history.push(applyChanges(getCurrentTables(pack), body.changes))
         backend.publishPackChange(path.packId, 'records', 'feed')
+        notifyRecordChanges(backend, sender)
       }
       return { rejections: [] }
     }),

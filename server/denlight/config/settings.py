@@ -142,9 +142,16 @@ CELERY_TASK_PUBLISH_RETRY = False
 # The worker reconnects for as long as an outage lasts.
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
+# This scheduler keeps its state in memory, so it writes no file.
+CELERY_BEAT_SCHEDULER = "celery.beat:Scheduler"
 CELERY_BEAT_SCHEDULE = {
     "deliver-broadcasts": {
         "task": "denlight.notifications.tasks.deliver_broadcasts",
+        "schedule": timedelta(seconds=10),
+        "options": {"expires": 10},
+    },
+    "notify-event-edits": {
+        "task": "denlight.sync.tasks.notify_event_edits",
         "schedule": timedelta(seconds=10),
         "options": {"expires": 10},
     },

@@ -26,9 +26,9 @@ def deliver_next_broadcast() -> bool:
     )
     if broadcast is None:
         return False
-    members = Member.active.filter(id__in=broadcast.recipient_ids).only("pack", "user")
+    members = Member.active.filter(id__in=broadcast.recipient_ids).order_by("joined_at")
     notifications = Notification.objects.bulk_create(
-        Notification(broadcast=broadcast, member=member) for member in members
+        Notification(broadcast=broadcast, member=member) for member in members.only("pack", "user")
     )
     broadcast.delivered_at = timezone.now()
     broadcast.save(update_fields=["delivered_at"])

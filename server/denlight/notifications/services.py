@@ -2,6 +2,7 @@ import logging
 from collections.abc import Iterable
 from uuid import UUID
 
+from celery import Task
 from django.db import transaction
 from django.utils.text import Truncator
 from kombu.exceptions import OperationalError
@@ -49,7 +50,7 @@ def create_notifications(
         subject_id=subject_id,
         target_id=target_id,
     )
-    transaction.on_commit(_enqueue_delivery)
+    enqueue_on_commit(deliver_broadcasts)
 
 
 @transaction.atomic
@@ -68,13 +69,18 @@ def mark_notifications_read(*, user: User, ids: list[UUID]) -> None:
         publish_event(get_user_group(user.id), "notification:update", {})
 
 
+def enqueue_on_commit(task: "Task[[], None]") -> None:
+    """`task` must also be in CELERY_BEAT_SCHEDULE, which runs it after a Redis outage."""
+
+    def enqueue_task() -> None:
+        try:
+            task.delay()
+        except OperationalError:
+            logger.warning("Task %s not enqueued: Redis is unreachable.", task.name)
+
+    transaction.on_commit(enqueue_task)
+
+
 def _truncate_text(text: str, max_length: int) -> str:
     # Truncator does not count combining characters, and PostgreSQL does.
     return Truncator(text).chars(max_length)[:max_length]
-
-
-def _enqueue_delivery() -> None:
-    try:
-        deliver_broadcasts.delay()
-    except OperationalError:
-        logger.warning("Delivery deferred to the periodic task: Redis is unreachable.")

@@ -3,27 +3,41 @@ from uuid import UUID
 
 from django.db import IntegrityError, transaction
 
+from denlight.notifications.services import enqueue_on_commit
 from denlight.packs.access import lock_pack
+from denlight.packs.models import Member
 from denlight.packs.realtime import PackTopic, publish_pack_change
 from denlight.sync.changes import Change
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
+from denlight.sync.event_edits import load_events, record_event_edit
+from denlight.sync.meeting_notifications import load_published_meetings, notify_publication_changes
 from denlight.sync.models import AppliedBatch
 from denlight.sync.record_types import RECORD_TYPES
+from denlight.sync.tasks import notify_event_edits
 from denlight.sync.writer import RecordWriter
 
 
 @transaction.atomic
-def apply_batch(*, pack_id: UUID, batch_id: UUID, changes: list[Change]) -> AppliedBatch:
-    """Applies `changes` in order, once per `batch_id`."""
-    pack = lock_pack(pack_id)
+def apply_batch(
+    *, sender: Member, batch_id: UUID, changes: list[Change], is_full_batch: bool
+) -> AppliedBatch:
+    """Applies `changes` in order and queues their notifications, once per `batch_id`."""
+    pack = lock_pack(sender.pack_id)
     if applied_batch := AppliedBatch.objects.filter(pack=pack, batch_id=batch_id).first():
         return applied_batch
+    previous_meetings = load_published_meetings(pack_id=pack.id, changes=changes)
+    previous_events = load_events(pack_id=pack.id, changes=changes)
     rejections = _apply_changes(RecordWriter(pack), changes)
     pack.save(update_fields=["revision"])
     topics = [PackTopic.RECORDS]
     if any(RECORD_TYPES[change.record_type].affects_feed for change in changes):
         topics.append(PackTopic.FEED)
     publish_pack_change(pack.id, *topics)
+    notify_publication_changes(sender=sender, changes=changes, previous_meetings=previous_meetings)
+    if record_event_edit(
+        sender=sender, previous_events=previous_events, is_full_batch=is_full_batch
+    ):
+        enqueue_on_commit(notify_event_edits)
     return AppliedBatch.objects.create(pack=pack, batch_id=batch_id, rejections=rejections)
 
 

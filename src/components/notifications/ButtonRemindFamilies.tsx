@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { remindHouseholds } from '../../redux/notifications/notificationThunks'
-import { selectActivePackId } from '../../redux/packs/packSelectors'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { useAccountGate } from '../account/useAccountGate'
 import ButtonAction from '../kit/ButtonAction'
@@ -21,22 +20,21 @@ export default function ButtonRemindFamilies(props: Props): React.ReactElement |
   const dispatch = useAppDispatch()
   const confirm = useConfirm()
   const { requireAdult } = useAccountGate()
-  const activePackId = useAppSelector(selectActivePackId)
   const isOffline = useAppSelector(selectIsOffline)
 
-  async function confirmReminder(packId: string): Promise<void> {
+  async function confirmReminder(): Promise<void> {
     if (await requireAdult()) {
       await confirm({
         confirmLabel: t('notifications.remind.confirm'),
         icon: Bell,
         message: t('notifications.remind.message'),
-        onConfirm: () => dispatch(remindHouseholds(packId, eventId)),
+        onConfirm: () => dispatch(remindHouseholds(eventId)),
         title: t('notifications.remind.title'),
       })
     }
   }
 
-  if (activePackId === null || count === 0) {
+  if (count === 0) {
     return null
   }
   return (
@@ -45,7 +43,7 @@ export default function ButtonRemindFamilies(props: Props): React.ReactElement |
       isCompact
       isDisabled={isOffline}
       label={t('notifications.remind.button', { count })}
-      onPress={() => confirmReminder(activePackId)}
+      onPress={confirmReminder}
       variant="tonal"
     />
   )

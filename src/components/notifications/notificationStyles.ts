@@ -10,12 +10,13 @@ import MessageCircle from 'lucide-react-native/icons/message-circle'
 import type { LocalNotificationKind } from '../../domain/notifications/notificationKinds'
 import type { Tone } from '../../global/theme/colors'
 
-export const NOTIFICATION_STYLES: Record<LocalNotificationKind, { icon: LucideIcon; tone: Tone }> = {
-  announcement: { icon: Megaphone, tone: 'orange' },
-  direct_message: { icon: MessageCircle, tone: 'primary' },
-  event_canceled: { icon: CalendarX, tone: 'danger' },
-  event_changed: { icon: CalendarClock, tone: 'warning' },
-  event_reminder: { icon: AlarmClock, tone: 'teal' },
-  meeting_published: { icon: ClipboardList, tone: 'purple' },
-  rsvp_request: { icon: CalendarCheck, tone: 'success' },
-}
+export const NOTIFICATION_STYLES: Record<LocalNotificationKind, { icon: LucideIcon; tone: Tone }> =
+  {
+    announcement: { icon: Megaphone, tone: 'orange' },
+    direct_message: { icon: MessageCircle, tone: 'primary' },
+    event_canceled: { icon: CalendarX, tone: 'danger' },
+    event_changed: { icon: CalendarClock, tone: 'warning' },
+    event_reminder: { icon: AlarmClock, tone: 'teal' },
+    meeting_published: { icon: ClipboardList, tone: 'purple' },
+    rsvp_request: { icon: CalendarCheck, tone: 'success' },
+  }

@@ -15,7 +15,10 @@ export function useNotificationRouting(): void {
   const focusedTargetId = useNavigationState(getFocusedTargetId)
   const isForeground = useAppSelector((state) => state.status.isForeground)
 
-  useEffect(() => localNotifications.onPress(openNotification), [localNotifications, openNotification])
+  useEffect(
+    () => localNotifications.onPress(openNotification),
+    [localNotifications, openNotification],
+  )
 
   useEffect(() => {
     dispatch(visibleTargetChanged(isForeground ? focusedTargetId : null))

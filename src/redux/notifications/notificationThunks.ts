@@ -81,7 +81,11 @@ export function scheduleReminders(): AppThunk<Promise<void>> {
 }
 
 /** Fetches the feed if it lacks the meeting or event of `link`, as after a cold start. */
-export function loadLinkTarget({ kind, packId, targetId }: NotificationLink): AppThunk<Promise<void>> {
+export function loadLinkTarget({
+  kind,
+  packId,
+  targetId,
+}: NotificationLink): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { events = [], meetings = [] } = getState().feeds[packId]?.feed ?? {}
     const isCached = [...events, ...meetings].some(({ id }) => id === targetId)
@@ -101,9 +105,9 @@ export function requestNotificationPermission(): AppThunk<Promise<void>> {
     })
 }
 
-export function remindHouseholds(packId: string, eventId: string): AppThunk<Promise<void>> {
+export function remindHouseholds(eventId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { http }) => {
-    const { householdCount } = await notificationsApi.remindHouseholds(http, packId, eventId)
+    const { householdCount } = await notificationsApi.remindHouseholds(http, eventId)
     dispatch(toastShown(i18n.t('notifications.remind.sent', { count: householdCount })))
   }
 }

@@ -79,7 +79,8 @@ export const notificationsSlice = createSlice({
     })
   },
   selectors: {
-    selectUnreadNotificationCount: ({ items }) => items?.filter(({ isRead }) => !isRead).length ?? 0,
+    selectUnreadNotificationCount: ({ items }) =>
+      items?.filter(({ isRead }) => !isRead).length ?? 0,
   },
 })
 

@@ -15,7 +15,13 @@ import { notificationKindToggled } from '../../redux/notifications/notifications
 const SECTIONS = [
   {
     name: 'calendar',
-    kinds: ['event_reminder', 'event_canceled', 'event_changed', 'rsvp_request', 'meeting_published'],
+    kinds: [
+      'event_reminder',
+      'event_canceled',
+      'event_changed',
+      'rsvp_request',
+      'meeting_published',
+    ],
   },
   { name: 'chat', kinds: ['announcement', 'direct_message'] },
 ] as const

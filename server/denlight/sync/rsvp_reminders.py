@@ -1,0 +1,53 @@
+from datetime import timedelta
+
+from django.db import transaction
+from django.utils import timezone
+
+from denlight.common.errors import ApiError
+from denlight.events.audience import filter_members_by_dens
+from denlight.events.models import Event
+from denlight.events.schedule import format_event_summary, has_ended
+from denlight.notifications.models import Broadcast, NotificationKind
+from denlight.notifications.services import create_notifications
+from denlight.packs.access import lock_pack
+from denlight.packs.models import Member, Pack
+
+MIN_REMINDER_INTERVAL = timedelta(hours=1)
+
+
+@transaction.atomic
+def remind_households(*, sender: Member, event: Event) -> int:
+    """Notifies the households without an RSVP that `event` concerns, and returns their count."""
+    pack = lock_pack(event.pack_id)
+    _check_reminder_is_allowed(event, pack)
+    members = Member.active.filter(pack=pack).exclude(household__rsvps__event=event)
+    recipients = [
+        member
+        for member in filter_members_by_dens(members=list(members), dens=event.dens)
+        if member != sender
+    ]
+    create_notifications(
+        sender=sender,
+        recipient_ids=[member.id for member in recipients],
+        kind=NotificationKind.RSVP_REQUEST,
+        title=f"Are you coming? {event.title}",
+        body=format_event_summary(event, pack),
+        subject_id=event.id,
+        target_id=event.id,
+    )
+    return len({member.household_id for member in recipients})
+
+
+def _check_reminder_is_allowed(event: Event, pack: Pack) -> None:
+    if event.canceled_at:
+        raise ApiError(409, "event_canceled", "The event has canceledAt set.")
+    if has_ended(event, pack):
+        raise ApiError(409, "event_ended", "The event's end is in the past.")
+    recent_reminders = Broadcast.objects.filter(
+        subject_id=event.id,
+        kind=NotificationKind.RSVP_REQUEST,
+        created_at__gt=timezone.now() - MIN_REMINDER_INTERVAL,
+    )
+    if recent_reminders.exists():
+        message = f"The event's last reminder is newer than {MIN_REMINDER_INTERVAL}."
+        raise ApiError(409, "recently_reminded", message)

@@ -1,0 +1,213 @@
+from datetime import UTC, datetime, timedelta
+from uuid import uuid4
+
+import pytest
+from django.utils import timezone
+
+from denlight.notifications.tests.support import fetch_notifications
+from denlight.sync.models import EventEdit
+from denlight.sync.serializers import MAX_BATCH_SIZE
+from denlight.sync.tasks import notify_event_edits
+from tests.clients import build_change, create_client, push_changes
+from tests.factories import EventFactory, MeetingFactory, MemberFactory
+
+START = datetime(2100, 1, 30, 15, tzinfo=UTC)
+TIMESTAMP = "2027-01-01T00:00:00Z"
+
+
+@pytest.fixture
+def event(pack):
+    return EventFactory(pack=pack, title="Derby", start=START, location="Gym", notes="Private")
+
+
+@pytest.fixture
+def meeting(pack):
+    return MeetingFactory(pack=pack, date=START.date(), notes="Private")
+
+
+def build_update(record, **values):
+    return build_change("update", record._meta.model_name, record.id, values=values)
+
+
+def build_full_batch(change):
+    return [change, *(build_change("delete", "scout") for _ in range(MAX_BATCH_SIZE - 1))]
+
+
+def fetch_texts(member):
+    notify_event_edits()
+    return [(item["title"], item["body"]) for item in fetch_notifications(member)]
+
+
+def fetch_titles(member):
+    return [title for title, _ in fetch_texts(member)]
+
+
+def answer_event(member, event):
+    values = {"answer": "yes", "adults": 1, "scouts": 1, "siblingCount": 0}
+    assert create_client(member.user).put(f"/events/{event.id}/rsvp", values).status_code == 200
+
+
+def request_reminder(member, event):
+    return create_client(member.user).post(f"/events/{event.id}/rsvp-reminders")
+
+
+def test_publishing_notifies_families(leader, parent, meeting):
+    push_changes(leader, build_update(meeting, publishedAt=TIMESTAMP))
+
+    assert fetch_texts(parent) == [("New plan: Pack night", "Sat, Jan 30 at 6:30 PM")]
+
+
+def test_editing_a_published_meeting_does_not_notify_again(leader, parent, meeting):
+    push_changes(leader, build_update(meeting, publishedAt=TIMESTAMP))
+
+    push_changes(leader, build_update(meeting, title="Blue and Gold"))
+
+    assert fetch_titles(parent) == ["New plan: Pack night"]
+
+
+def test_unpublishing_withdraws_the_notification(leader, parent, meeting):
+    push_changes(leader, build_update(meeting, publishedAt=TIMESTAMP))
+
+    push_changes(leader, build_update(meeting, publishedAt=None))
+
+    assert fetch_titles(parent) == []
+
+
+def test_meeting_of_a_den_event_skips_other_dens(leader, pack):
+    bear_parent = MemberFactory(pack=pack, dens=["Bear"])
+    event = EventFactory(pack=pack, dens=["Wolf"])
+    meeting = MeetingFactory(pack=pack, event=event, date=START.date())
+
+    push_changes(leader, build_update(meeting, publishedAt=TIMESTAMP))
+
+    assert fetch_titles(bear_parent) == []
+
+
+@pytest.mark.parametrize(
+    ("values", "expected_text"),
+    [
+        (
+            {"canceledAt": TIMESTAMP, "cancelReason": "Snow"},
+            ("Canceled: Derby", "Sat, Jan 30 at 9:00 AM · Snow"),
+        ),
+        ({"start": "2100-01-30T14:30:00Z"}, ("New time: Derby", "Sat, Jan 30 at 8:30 AM · Gym")),
+        ({"location": "Park"}, ("New location: Derby", "Sat, Jan 30 at 9:00 AM · Park")),
+        (
+            {"isAllDay": True, "start": "2100-01-31T00:00:00Z", "end": "2100-02-01T00:00:00Z"},
+            ("New time: Derby", "Sun, Jan 31 · Gym"),
+        ),
+    ],
+)
+def test_event_change_is_described_in_the_pack_zone(leader, parent, event, values, expected_text):
+    push_changes(leader, build_update(event, **values))
+
+    assert fetch_texts(parent) == [expected_text]
+
+
+def test_restoring_a_canceled_event_notifies(leader, parent, event):
+    push_changes(leader, build_update(event, canceledAt=TIMESTAMP))
+
+    push_changes(leader, build_update(event, canceledAt=None))
+
+    assert fetch_titles(parent) == ["Back on: Derby", "Canceled: Derby"]
+
+
+def test_cancellation_is_delivered_after_the_event_is_deleted(leader, parent, event):
+    push_changes(leader, build_update(event, canceledAt=TIMESTAMP))
+    base_text = {"notes": "Private", "familyDetails": ""}
+
+    assert push_changes(leader, build_change("delete", "event", event.id, baseText=base_text)) == {}
+    assert fetch_titles(parent) == ["Canceled: Derby"]
+
+
+def test_renaming_an_event_does_not_notify(leader, parent, event):
+    push_changes(leader, build_update(event, title="Pinewood Derby"))
+
+    assert fetch_titles(parent) == []
+
+
+def test_past_event_does_not_notify(leader, parent, pack):
+    event = EventFactory(pack=pack, start=timezone.now() - timedelta(days=1))
+
+    push_changes(leader, build_update(event, canceledAt=TIMESTAMP))
+
+    assert fetch_titles(parent) == []
+
+
+def test_resent_batch_notifies_once(leader, parent, event):
+    batch_id = uuid4()
+
+    push_changes(leader, build_update(event, location="Park"), batch_id=batch_id)
+    push_changes(leader, build_update(event, location="Park"), batch_id=batch_id)
+
+    assert fetch_titles(parent) == ["New location: Derby"]
+
+
+def test_each_member_gets_one_notification_for_the_events_of_their_dens(leader, pack):
+    members = [MemberFactory(pack=pack, dens=dens) for dens in (["Wolf"], ["Lion"], [])]
+    events = [EventFactory(pack=pack, title=den, dens=[den]) for den in ("Wolf", "Bear")]
+
+    push_changes(leader, *(build_update(event, location="Park") for event in events))
+
+    assert list(map(fetch_titles, members)) == [["New location: Wolf"], [], ["2 events changed"]]
+
+
+def test_household_that_answered_is_notified_outside_its_dens(leader, pack):
+    bear_parent = MemberFactory(pack=pack, dens=["Bear"])
+    event = EventFactory(pack=pack, title="Hike", dens=["Wolf"])
+    answer_event(bear_parent, event)
+
+    push_changes(leader, build_update(event, canceledAt=TIMESTAMP))
+
+    assert fetch_titles(bear_parent) == ["Canceled: Hike"]
+
+
+def test_edit_that_spans_batches_notifies_once(leader, parent, pack, event):
+    push_changes(leader, *build_full_batch(build_update(event, location="Park")))
+    notify_event_edits()
+
+    push_changes(leader, build_update(EventFactory(pack=pack), location="Park"))
+
+    assert fetch_titles(parent) == ["2 events changed"]
+
+
+def test_full_batch_notifies_after_the_timeout(leader, parent, event):
+    push_changes(leader, *build_full_batch(build_update(event, location="Park")))
+    assert fetch_titles(parent) == []
+
+    EventEdit.objects.update(due_at=timezone.now())
+
+    assert fetch_titles(parent) == ["New location: Derby"]
+
+
+def test_reminder_reaches_every_adult_of_a_household_without_an_answer(leader, parent, event):
+    partner = MemberFactory(pack=parent.pack, household=parent.household)
+
+    assert request_reminder(leader, event).json() == {"householdCount": 1}
+    assert fetch_titles(parent) == fetch_titles(partner) == ["Are you coming? Derby"]
+
+
+def test_reminder_skips_a_household_that_answered(leader, parent, event):
+    answer_event(MemberFactory(pack=parent.pack, household=parent.household), event)
+
+    assert request_reminder(leader, event).json() == {"householdCount": 0}
+
+
+def test_reminder_skips_other_dens(leader, pack):
+    MemberFactory(pack=pack, dens=["Bear"])
+    event = EventFactory(pack=pack, dens=["Wolf"])
+
+    assert request_reminder(leader, event).json() == {"householdCount": 0}
+
+
+@pytest.mark.parametrize(
+    ("values", "expected_code"),
+    [
+        ({"canceled_at": START}, "event_canceled"),
+        ({"start": datetime(2020, 1, 1, tzinfo=UTC)}, "event_ended"),
+    ],
+)
+def test_reminder_is_refused_for_a_closed_event(leader, pack, values, expected_code):
+    response = request_reminder(leader, EventFactory(pack=pack, **values))
+
+    assert (response.status_code, response.json()["code"]) == (409, expected_code)

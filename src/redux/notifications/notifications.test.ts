@@ -1,0 +1,203 @@
+import { waitFor } from '@testing-library/react-native'
+
+import { createFakeCredential } from '../../../dev/fakeApi/createFakeApi'
+import { cancelEvent, publishMeeting, pushEvent } from '../../../test/support/notifications'
+import { createTestLocalNotifications } from '../../../test/support/services/localNotifications'
+import { createTestPushGateway } from '../../../test/support/services/pushGateway'
+import { TestApi } from '../../../test/support/TestApi'
+import { createTestServices } from '../../../test/support/testServices'
+import { openLeaderStore, openTestStore } from '../../../test/support/testStore'
+import { MAX_BURST_SIZE } from '../../api/createPushGateway'
+import { listNotifications } from '../../api/notifications'
+import type { Notification } from '../../generated/api'
+import type { NotificationPermission } from '../../global/services/Services'
+import { socketEventReceived } from '../appActions'
+import { signIn, signOut } from '../session/sessionThunks'
+import { setForeground } from '../store'
+import {
+  allNotificationsRead,
+  notificationKindToggled,
+  selectUnreadNotificationCount,
+  visibleTargetChanged,
+} from './notificationsSlice'
+import { syncNotifications } from './notificationThunks'
+import { runHeadlessFetch } from './runHeadlessFetch'
+
+async function openParentPhone() {
+  const api = new TestApi()
+  const leader = await api.createLeader()
+  const parent = await api.createParent(leader)
+  const event = await pushEvent(leader, { location: 'Gym' })
+  const localNotifications = createTestLocalNotifications()
+  const pushGateway = createTestPushGateway(api.connection)
+  const services = createTestServices({
+    ...api.connection,
+    identity: { requestCredential: (provider) => createFakeCredential(provider, parent.login) },
+    localNotifications,
+    pushGateway,
+  })
+  const store = await openTestStore(services)
+  await store.dispatch(signIn('google'))
+  const { tray } = localNotifications
+  await waitFor(() => expect(tray.reminders).toHaveLength(2))
+  return { event, leader, parent, pushGateway, services, store, tray }
+}
+
+function buildMessageAction(packId: string, channelId: string) {
+  const payload: Notification = {
+    id: `message-in-${channelId}`,
+    packId,
+    kind: 'direct_message',
+    title: 'Maria Lopez',
+    body: 'See you there',
+    targetId: channelId,
+    createdAt: new Date().toISOString(),
+    isRead: false,
+  }
+  return socketEventReceived({ event: 'notification:new', payload })
+}
+
+function createPermissionService(permission: NotificationPermission) {
+  return {
+    getPermission: async () => permission,
+    openSettings: jest.fn(),
+    requestPermission: jest.fn().mockResolvedValue('granted'),
+  }
+}
+
+test('a notification that arrives by socket and by background fetch is shown once', async () => {
+  const { leader, pushGateway, tray } = await openParentPhone()
+  await publishMeeting(leader)
+  await waitFor(() => expect(tray.shown).toHaveLength(1))
+
+  await pushGateway.runBackgroundFetch()
+
+  expect(tray.shown).toMatchObject([{ title: 'New plan: January Pack Night' }])
+})
+
+test('a background fetch shows a cancellation and removes its reminders', async () => {
+  const { event, leader, pushGateway, store, tray } = await openParentPhone()
+  await store.dispatch(setForeground(false))
+  await cancelEvent(leader, event)
+
+  await pushGateway.runBackgroundFetch()
+
+  expect(tray).toMatchObject({ shown: [{ kind: 'event_canceled' }], reminders: [], badgeCount: 1 })
+})
+
+test('a headless fetch shows a cancellation and removes its reminders', async () => {
+  const { event, leader, services, store, tray } = await openParentPhone()
+  await store.dispatch(setForeground(false))
+  const pushGateway = createTestPushGateway(services)
+  await pushGateway.receiveNotifications([])
+  await cancelEvent(leader, event)
+
+  await runHeadlessFetch({ ...services, pushGateway })
+
+  expect(tray).toMatchObject({ shown: [{ kind: 'event_canceled' }], reminders: [] })
+})
+
+test('a backlog shows only its newest notifications', async () => {
+  const { leader, pushGateway, store, tray } = await openParentPhone()
+  await store.dispatch(setForeground(false))
+  for (let index = 0; index <= MAX_BURST_SIZE; index += 1) {
+    await publishMeeting(leader, `Meeting ${index}`)
+  }
+
+  await pushGateway.runBackgroundFetch()
+
+  expect(tray.shown.map(({ title }) => title.at(-1))).toEqual(['1', '2', '3', '4', '5'])
+})
+
+test('notifications from before the sign-in are listed but not shown', async () => {
+  const { leader, pushGateway, store, tray } = await openParentPhone()
+  await store.dispatch(signOut())
+  await publishMeeting(leader)
+
+  await store.dispatch(signIn('google'))
+  await waitFor(() => expect(selectUnreadNotificationCount(store.getState())).toBe(1))
+  await pushGateway.runBackgroundFetch()
+
+  expect(tray.shown).toEqual([])
+})
+
+test('a disabled kind is listed but not shown', async () => {
+  const { leader, pushGateway, store, tray } = await openParentPhone()
+  store.dispatch(notificationKindToggled('meeting_published'))
+
+  await publishMeeting(leader)
+  await pushGateway.runBackgroundFetch()
+
+  expect(selectUnreadNotificationCount(store.getState())).toBe(1)
+  expect(tray.shown).toEqual([])
+})
+
+test('a message is emitted unless its channel is on screen', async () => {
+  const { leader, pushGateway, store } = await openParentPhone()
+  const listener = jest.fn()
+  pushGateway.onMessage(listener)
+  store.dispatch(visibleTargetChanged('open-channel'))
+
+  store.dispatch(buildMessageAction(leader.packId, 'open-channel'))
+  store.dispatch(buildMessageAction(leader.packId, 'other-channel'))
+
+  await waitFor(() => expect(listener.mock.calls).toMatchObject([[{ targetId: 'other-channel' }]]))
+})
+
+test('a notification that the server no longer lists is dismissed', async () => {
+  const { leader, store, tray } = await openParentPhone()
+  store.dispatch(buildMessageAction(leader.packId, 'channel'))
+  await waitFor(() => expect(tray.shown).toHaveLength(1))
+
+  store.dispatch(socketEventReceived({ event: 'notification:update', payload: {} }))
+
+  await waitFor(() => expect(tray.shown).toEqual([]))
+})
+
+test('reads reach the server', async () => {
+  const { leader, parent, store } = await openParentPhone()
+  await publishMeeting(leader)
+  await store.dispatch(syncNotifications())
+
+  store.dispatch(allNotificationsRead())
+
+  await waitFor(() => expect(store.getState().notifications.unsentReadIds).toEqual([]))
+  expect(await listNotifications(parent.http)).toMatchObject([{ isRead: true }])
+})
+
+test('signing out clears the tray, the reminders and the badge', async () => {
+  const { leader, pushGateway, store, tray } = await openParentPhone()
+  await publishMeeting(leader)
+  await waitFor(() => expect(tray.shown).toHaveLength(1))
+
+  await store.dispatch(signOut())
+  await publishMeeting(leader)
+  await pushGateway.runBackgroundFetch()
+
+  await waitFor(() => expect(tray).toEqual({ shown: [], reminders: [], badgeCount: 0 }))
+})
+
+test('turning event reminders off removes the scheduled ones', async () => {
+  const { store, tray } = await openParentPhone()
+
+  store.dispatch(notificationKindToggled('event_reminder'))
+
+  await waitFor(() => expect(tray.reminders).toEqual([]))
+})
+
+test('permission is not requested without a pack', async () => {
+  const notificationPermission = createPermissionService('undetermined')
+  const store = await openTestStore(createTestServices({ notificationPermission }))
+
+  await store.dispatch(signIn('google'))
+
+  expect(notificationPermission.requestPermission).not.toHaveBeenCalled()
+})
+
+test('permission is requested after creating a pack', async () => {
+  const notificationPermission = createPermissionService('undetermined')
+
+  await openLeaderStore(createTestServices({ notificationPermission }))
+
+  await waitFor(() => expect(notificationPermission.requestPermission).toHaveBeenCalledTimes(1))
+})

@@ -1,0 +1,21 @@
+import { buildCreate, buildUpdate } from '../../src/domain/records/changes'
+import type { Event } from '../../src/generated/api'
+import { buildEvent, buildMeeting } from './records'
+import { pushRecords, type TestMember } from './TestApi'
+
+export async function publishMeeting(leader: TestMember, title = 'January Pack Night') {
+  const meeting = buildMeeting({ title, publishedAt: new Date().toISOString() })
+  await pushRecords(leader, [buildCreate('meeting', meeting)])
+  return meeting
+}
+
+export async function pushEvent(leader: TestMember, values: Partial<Event> = {}) {
+  const event = buildEvent(values)
+  await pushRecords(leader, [buildCreate('event', event)])
+  return event
+}
+
+export function cancelEvent(leader: TestMember, event: Event, cancelReason = 'Snow') {
+  const values = { canceledAt: new Date().toISOString(), cancelReason }
+  return pushRecords(leader, [buildUpdate('event', event, values)])
+}
