@@ -49,7 +49,7 @@ export default function Notifications(): React.ReactElement {
       title={t('notifications.title')}>
       <FlatList
         ListEmptyComponent={StateNoNotifications}
-        ListHeaderComponent={isGranted ? null : CardNotificationPermission}
+        ListHeaderComponent={isGranted ? undefined : CardNotificationPermission}
         ListHeaderComponentStyle={styles.header}
         contentContainerStyle={layoutStyles.screenContent}
         data={notifications}
