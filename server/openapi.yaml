@@ -238,6 +238,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events/{eventId}/rsvp-reminders:
+    post:
+      operationId: remindHouseholds
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RsvpReminderResult'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events/{eventId}/rsvps/{householdId}:
     put:
       operationId: saveHouseholdRsvp
@@ -3431,6 +3458,13 @@ components:
       - answer
       - scouts
       - siblingCount
+    RsvpReminderResult:
+      type: object
+      properties:
+        householdCount:
+          type: integer
+      required:
+      - householdCount
     Scout:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model

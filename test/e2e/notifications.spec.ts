@@ -33,7 +33,10 @@ test('a notification opens its screen from a cold start', async ({ api, page }) 
   await expect(getText(page, 'Bring a car.')).toBeVisible()
 })
 
-test('without permission, a notification appears only as a badge and in the list', async ({ api, page }) => {
+test('without permission, a notification appears only as a badge and in the list', async ({
+  api,
+  page,
+}) => {
   const leader = await api.createLeader()
   await denyNotificationPermission(page)
   await openEmptyNotificationList(page, await api.createParent(leader))

@@ -2,7 +2,10 @@ import { remindHouseholds } from '../../src/api/notifications'
 import { buildUpdate } from '../../src/domain/records/changes'
 import { getButton, signInFromWelcome, tapButton, tapTab } from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
-import { denyNotificationPermission, openEmptyNotificationList } from '../e2e/support/notificationActions'
+import {
+  denyNotificationPermission,
+  openEmptyNotificationList,
+} from '../e2e/support/notificationActions'
 import { cancelEvent, publishMeeting, pushEvent } from '../support/notifications'
 import { pushRecords } from '../support/TestApi'
 import { captureScreen } from './captureScreen'
@@ -20,7 +23,9 @@ test('list and settings', async ({ api, page }) => {
   await publishMeeting(leader)
   await tapButton(page, 'Mark all as read')
   await remindHouseholds(leader.http, event.id)
-  const longReason = 'The county has closed the road to camp until the plows get through. '.repeat(6)
+  const longReason = 'The county has closed the road to camp until the plows get through. '.repeat(
+    6,
+  )
   await cancelEvent(leader, await pushEvent(leader, { title: LONG_TITLE }), longReason)
   await pushRecords(leader, [buildUpdate('event', event, { location: 'Fire Station 2' })])
   await getButton(page, /New location/).waitFor()
