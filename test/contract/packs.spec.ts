@@ -1,5 +1,7 @@
-import { createPack, joinPack, listMemberships, rotateInviteCode } from '../../src/api/packs'
-import { PACK_INPUT } from '../support/TestApi'
+import { createPack, deletePack, joinPack, listMemberships, previewInvite, rotateInviteCode, updatePack } from '../../src/api/packs'
+import { buildCreate } from '../../src/domain/records/changes'
+import { buildEvent } from '../support/records'
+import { PACK_INPUT, pushRecords } from '../support/TestApi'
 import { expect, test } from './fixtures'
 
 test('an invite code has 8 unambiguous characters', async ({ api }) => {
@@ -56,4 +58,34 @@ test('a parent cannot replace the code', async ({ api }) => {
   const { http, packId } = await api.createParent(await api.createLeader())
 
   await expect(rotateInviteCode(http, packId)).rejects.toMatchObject({ status: 403 })
+})
+
+test('a preview lists the dens in use and does not join', async ({ api }) => {
+  const leader = await api.createLeader()
+  await pushRecords(leader, [buildCreate('event', buildEvent({ dens: ['Den 4'] }))])
+  const { http } = await api.createAdult()
+
+  const preview = await previewInvite(http, leader.inviteCode)
+
+  expect(preview).toMatchObject({ pack: PACK_INPUT, dens: ['Den 4'], isMember: false })
+  expect(await listMemberships(http)).toEqual([])
+})
+
+test('a co-leader edits the pack', async ({ api }) => {
+  const { http, packId } = await api.createColeader(await api.createLeader())
+  const profile = { name: '', number: '7', timeZone: 'America/Denver' }
+
+  await updatePack(http, packId, profile)
+
+  expect(await listMemberships(http)).toMatchObject([{ pack: profile }])
+})
+
+test('only a leader deletes the pack', async ({ api }) => {
+  const leader = await api.createLeader()
+  const { http, packId } = await api.createColeader(leader)
+
+  await expect(deletePack(http, packId)).rejects.toMatchObject({ status: 403 })
+  await deletePack(leader.http, packId)
+
+  expect(await listMemberships(http)).toEqual([])
 })

@@ -17,7 +17,7 @@ import {
   pendingInviteCodeChanged,
 } from './packsSlice'
 
-export const MAX_LOGO_BYTES = 5 * 1024 * 1024
+const MAX_LOGO_BYTES = 5 * 1024 * 1024
 
 export function fetchMemberships(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { http }) => {

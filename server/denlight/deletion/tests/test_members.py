@@ -1,0 +1,64 @@
+import pytest
+from channels.db import database_sync_to_async
+
+from denlight.deletion.members import leave_pack, remove_member
+from denlight.events.models import SignupClaim, SignupSheet
+from denlight.feed.services import ensure_calendar_link
+from denlight.packs.members import readmit_member, set_muted
+from denlight.packs.realtime import PackTopic, publish_pack_change
+from denlight.packs.services import join_pack
+from tests.clients import create_client, open_user_socket
+from tests.factories import EventFactory, MemberFactory
+
+
+def create_claim(member):
+    event = EventFactory(pack=member.pack)
+    sheet = SignupSheet.objects.create(pack=member.pack, revision=1, event=event, item="Ice", cap=1)
+    return SignupClaim.objects.create(sheet=sheet, user=member.user)
+
+
+def test_removal_releases_the_claims_of_that_pack_only(leader, parent):
+    create_claim(parent)
+    other_claim = create_claim(MemberFactory(user=parent.user))
+
+    remove_member(actor=leader, member_id=parent.id)
+
+    assert SignupClaim.objects.get() == other_claim
+
+
+def test_calendar_link_stays_revoked_after_readmission(client, leader, parent):
+    link = ensure_calendar_link(member=parent)
+
+    remove_member(actor=leader, member_id=parent.id)
+    readmit_member(actor=leader, member_id=parent.id)
+
+    assert client.get(f"/calendars/{link.token}/pack.ics").status_code == 404
+
+
+def test_leaving_and_rejoining_keeps_a_mute(leader, parent):
+    set_muted(actor=leader, member_id=parent.id, is_muted=True)
+
+    leave_pack(member=parent)
+
+    assert join_pack(user=parent.user, code=parent.pack.invite_code).muted_at is not None
+
+
+def test_member_who_left_cannot_be_readmitted(leader, parent):
+    leave_pack(member=parent)
+
+    path = f"/packs/{leader.pack_id}/members/{parent.id}/readmission"
+    assert create_client(leader.user).post(path).status_code == 404
+
+
+@pytest.mark.django_db(transaction=True)
+async def test_removal_unsubscribes_the_socket(leader, parent):
+    socket = await open_user_socket(parent.user)
+    await database_sync_to_async(remove_member)(actor=leader, member_id=parent.id)
+    await socket.receive_from(5)
+    while not await socket.receive_nothing(0.5):
+        await socket.receive_from()
+
+    await database_sync_to_async(publish_pack_change)(parent.pack_id, PackTopic.FEED)
+
+    assert await socket.receive_nothing(0.3)
+    await socket.disconnect()

@@ -1,0 +1,16 @@
+from denlight.deletion.packs import delete_pack
+from denlight.events.models import Event
+from denlight.packs.models import Member, Pack
+from tests.factories import BlockFactory, EventFactory, MeetingFactory, MemberFactory
+
+
+def test_deletion_removes_the_rows_of_that_pack_only(leader, parent, pack):
+    BlockFactory(meeting=MeetingFactory(pack=pack, event=EventFactory(pack=pack)))
+    other_member = MemberFactory(user=parent.user)
+    other_event = EventFactory(pack=other_member.pack)
+
+    delete_pack(actor=leader)
+
+    assert Pack.objects.get() == other_member.pack
+    assert Member.objects.get() == other_member
+    assert Event.objects.get() == other_event

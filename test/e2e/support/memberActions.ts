@@ -1,0 +1,31 @@
+import { expect, type Page } from '@playwright/test'
+
+import { tapButton, tapTab } from './actions'
+
+export const LOGO_PATH = 'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png'
+
+/** Taps a button of the top sheet, and waits until that sheet has closed. */
+export async function submitSheet(page: Page, name: RegExp | string) {
+  const title = await page.getByRole('dialog').getAttribute('aria-label')
+  const sheet = page.getByRole('dialog', { name: title!, exact: true })
+  await tapButton(sheet, name)
+  await expect(sheet).toBeHidden()
+}
+
+/** From a member list. */
+export async function chooseMemberAction(page: Page, name: string, action: string) {
+  await tapButton(page, new RegExp(`^${name}`))
+  await submitSheet(page, action)
+}
+
+export async function openMyFamily(page: Page) {
+  await tapTab(page, 'More')
+  await tapButton(page, /^My dens and family/)
+}
+
+/** From the pack editor. */
+export async function uploadLogo(page: Page, path: string) {
+  const chooser = page.waitForEvent('filechooser')
+  await tapButton(page, 'Add a logo')
+  await (await chooser).setFiles(path)
+}

@@ -1,0 +1,111 @@
+import { removeMember, setMemberMuted } from '../../src/api/members'
+import { rotateInviteCode, updatePack } from '../../src/api/packs'
+import {
+  getButton,
+  getField,
+  getText,
+  signInFromWelcome,
+  tapButton,
+  tapTab,
+} from '../e2e/support/actions'
+import { test } from '../e2e/support/fixtures'
+import { enterInviteCode, submitJoinDetails } from '../e2e/support/joinActions'
+import {
+  chooseMemberAction,
+  LOGO_PATH,
+  openMyFamily,
+  submitSheet,
+  uploadLogo,
+} from '../e2e/support/memberActions'
+import { getMemberKey, PACK_INPUT, type TestApi } from '../support/TestApi'
+import { captureScreen } from './captureScreen'
+
+const LONG_NAME = 'Alexandria Montgomery-Featherstonehaugh de la Cruz Villareal'
+const LONG_PACK_NAME = 'Saint Bartholomew the Apostle Elementary School of Lakeville'
+
+async function createPopulatedPack(api: TestApi) {
+  const leader = await api.createLeader()
+  await api.createColeader(leader, 'Chris Okafor')
+  const { membership } = await api.createParent(leader, 'Jordan Tate', { dens: ['Wolf', 'Bear'] })
+  await api.createParent(leader, LONG_NAME, { familyCode: membership.familyCode })
+  await api.createParent(leader, 'Priya Nair', { dens: ['Tiger'] })
+  await setMemberMuted(leader.http, getMemberKey(await api.createParent(leader, 'Dev Nair')), true)
+  await removeMember(leader.http, getMemberKey(await api.createParent(leader, 'Robin Hale')))
+  return leader
+}
+
+test('member list', async ({ api, page }) => {
+  await signInFromWelcome(page, await createPopulatedPack(api))
+  await tapTab(page, 'Pack')
+  await captureScreen(page, 'pack-overview')
+  await getButton(page, /^Jordan Tate/).evaluate((row) => row.scrollIntoView({ block: 'end' }))
+  await captureScreen(page, 'pack-members')
+  await tapButton(page, 'Search members')
+  await captureScreen(page, 'member-search')
+  await tapButton(page, /^Alexandria/)
+  await captureScreen(page, 'member-actions')
+  await submitSheet(page, 'Same family as…')
+  await captureScreen(page, 'member-picker')
+})
+
+test('last leader', async ({ api, page }) => {
+  await signInFromWelcome(page, await createPopulatedPack(api))
+  await tapTab(page, 'Pack')
+  await chooseMemberAction(page, 'Maria Lopez', 'Step down to parent')
+  await captureScreen(page, 'last-leader')
+  await tapButton(page, 'Delete the pack')
+  await captureScreen(page, 'pack-delete')
+})
+
+test('pack editor and invite page', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  await signInFromWelcome(page, leader)
+  await tapTab(page, 'Pack')
+  await tapButton(page, 'Edit pack details')
+  await uploadLogo(page, LOGO_PATH)
+  await getButton(page, 'Change logo').waitFor()
+  await captureScreen(page, 'pack-editor')
+  await tapButton(page, /^Central Time/)
+  await captureScreen(page, 'pack-time-zone')
+  await page.goto(`${api.connection.apiBaseUrl}/join/${leader.inviteCode}`)
+  await captureScreen(page, 'invite-page')
+  await rotateInviteCode(leader.http, leader.packId)
+  await page.reload()
+  await captureScreen(page, 'invite-page-replaced')
+})
+
+test('join details', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  await updatePack(leader.http, leader.packId, { ...PACK_INPUT, name: LONG_PACK_NAME })
+  await page.goto('/')
+  await enterInviteCode(page, leader.inviteCode, (await api.createAdult()).login)
+  await page.getByRole('checkbox', { name: 'Wolf' }).click()
+  await captureScreen(page, 'join-details')
+  await page.getByRole('checkbox', { name: /Another adult/ }).click()
+  await getField(page, 'Family code').fill('K7MX4QPA')
+  await submitJoinDetails(page)
+  await page.getByRole('alert').waitFor()
+  await captureScreen(page, 'join-details-error')
+})
+
+test('own membership', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  const { familyCode } = leader.membership
+  const parent = await api.createParent(leader, 'Luis Lopez', { dens: ['Wolf'], familyCode })
+  await signInFromWelcome(page, parent)
+  await tapTab(page, 'More')
+  await tapButton(page, /^Switch pack/)
+  await captureScreen(page, 'pack-switcher')
+  await submitSheet(page, /^Pack 214/)
+  await openMyFamily(page)
+  await captureScreen(page, 'my-family')
+  await tapButton(page, /^Enter a family code/)
+  await captureScreen(page, 'family-code')
+  await submitSheet(page, 'Close')
+  await tapButton(page, /^My dens/)
+  await captureScreen(page, 'my-dens')
+  await submitSheet(page, 'Close')
+  await removeMember(leader.http, getMemberKey(parent))
+  await getText(page, "You're no longer in Pack 214").waitFor()
+  await captureScreen(page, 'membership-ended')
+})
