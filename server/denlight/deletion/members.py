@@ -3,6 +3,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from denlight.chat.services import remove_member_from_chat
 from denlight.deletion.households import detach_from_household
 from denlight.events.models import SignupClaim
 from denlight.feed.models import CalendarLink
@@ -34,4 +35,6 @@ def _end_membership(member: Member, *, has_left: bool) -> None:
     publish_membership_change(member)
     SignupClaim.objects.filter(user_id=member.user_id, sheet__pack_id=member.pack_id).delete()
     CalendarLink.objects.filter(member=member).delete()
+    member.notifications.all().delete()
+    remove_member_from_chat(member=member)
     detach_from_household(member)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from django.conf import settings
 from django.core.files.storage import default_storage
-from django.http import FileResponse, Http404, HttpRequest, JsonResponse
+from django.http import Http404, HttpRequest, HttpResponse, JsonResponse
 from django.views.decorators.cache import cache_control
 from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
@@ -47,10 +47,11 @@ class InvitePageView(APIView):
 
 @require_safe
 @cache_control(immutable=True, max_age=LOGO_MAX_AGE_SECONDS)
-def download_logo(request: HttpRequest, logo_id: UUID) -> FileResponse:
+def download_logo(request: HttpRequest, logo_id: UUID) -> HttpResponse:
     """The invite page shows the logo to non-members, so the random `logo_id` authorizes."""
     try:
-        return FileResponse(default_storage.open(f"logos/{logo_id}.png"))
+        with default_storage.open(f"logos/{logo_id}.png") as logo_file:
+            return HttpResponse(logo_file.read(), content_type="image/png")
     except FileNotFoundError as error:
         raise Http404 from error
 

@@ -47,6 +47,7 @@ def join_pack(*, user: User, code: str, dens: Sequence[str] = (), family_code: s
     if member and member.removed_at is None:
         return member
     require_member_capacity(pack.id)
+    previous_household = member.household if member else None
     member = member or Member(pack=pack, user=user)
     member.household = (
         get_household_by_code(pack_id=pack.id, family_code=family_code)
@@ -57,6 +58,8 @@ def join_pack(*, user: User, code: str, dens: Sequence[str] = (), family_code: s
     member.removed_at = None
     member.has_left = False
     member.save()
+    if previous_household:
+        previous_household.delete()
     publish_membership_change(member)
     return member
 

@@ -1,6 +1,9 @@
+from uuid import uuid4
+
 import pytest
 from channels.db import database_sync_to_async
 
+from denlight.chat.services import save_group
 from denlight.deletion.members import leave_pack, remove_member
 from denlight.events.models import SignupClaim, SignupSheet
 from denlight.feed.services import ensure_calendar_link
@@ -24,6 +27,16 @@ def test_removal_releases_the_claims_of_that_pack_only(leader, parent):
     remove_member(actor=leader, member_id=parent.id)
 
     assert SignupClaim.objects.get() == other_claim
+
+
+def test_removal_takes_the_member_out_of_groups(leader, parent, pack):
+    group = save_group(
+        user=leader.user, pack_id=pack.id, channel_id=uuid4(), name="Den", user_ids=[parent.user_id]
+    )
+
+    remove_member(actor=leader, member_id=parent.id)
+
+    assert group.users.get() == leader.user
 
 
 def test_calendar_link_stays_revoked_after_readmission(client, leader, parent):
