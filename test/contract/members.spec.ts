@@ -54,7 +54,9 @@ test('the last leader can neither step down nor leave', async ({ leader }) => {
   const { http, packId } = leader
   const refusal = { status: 409, code: 'last_leader' }
 
-  await expect(changeMemberRole(http, getMemberKey(leader), 'parent')).rejects.toMatchObject(refusal)
+  await expect(changeMemberRole(http, getMemberKey(leader), 'parent')).rejects.toMatchObject(
+    refusal,
+  )
   await expect(leavePack(http, packId)).rejects.toMatchObject(refusal)
 })
 

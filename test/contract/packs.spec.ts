@@ -1,4 +1,12 @@
-import { createPack, deletePack, joinPack, listMemberships, previewInvite, rotateInviteCode, updatePack } from '../../src/api/packs'
+import {
+  createPack,
+  deletePack,
+  joinPack,
+  listMemberships,
+  previewInvite,
+  rotateInviteCode,
+  updatePack,
+} from '../../src/api/packs'
 import { buildCreate } from '../../src/domain/records/changes'
 import { buildEvent } from '../support/records'
 import { PACK_INPUT, pushRecords } from '../support/TestApi'

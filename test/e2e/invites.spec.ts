@@ -56,7 +56,7 @@ test(
 
     await tapButton(page, 'Join')
     await completeAgeGate(page)
-  await submitJoinDetails(page)
+    await submitJoinDetails(page)
     await expect(getText(page, PACK_NAME)).toBeVisible()
   },
 )
@@ -91,7 +91,11 @@ test('joining saves the name, dens and family', async ({ api, page }) => {
 })
 
 test('an adult without the family code can uncheck the box and join', async ({ api, page }) => {
-  await enterInviteCode(page, (await api.createLeader()).inviteCode, (await api.createAdult()).login)
+  await enterInviteCode(
+    page,
+    (await api.createLeader()).inviteCode,
+    (await api.createAdult()).login,
+  )
   await page.getByRole('checkbox', { name: /Another adult/ }).click()
   await submitJoinDetails(page)
   await expect(page.getByRole('alert')).toContainText('Enter all 8 characters')

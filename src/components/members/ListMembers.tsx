@@ -35,9 +35,6 @@ export default function ListMembers(props: Props): React.ReactElement {
 
   return (
     <FlatList
-      contentContainerStyle={layoutStyles.screenContent}
-      data={matches}
-      keyboardShouldPersistTaps="handled"
       ListEmptyComponent={
         members.length === 0 ? (
           <StateMembersPending packId={packId} />
@@ -46,6 +43,9 @@ export default function ListMembers(props: Props): React.ReactElement {
         )
       }
       ListHeaderComponent={header}
+      contentContainerStyle={layoutStyles.screenContent}
+      data={matches}
+      keyboardShouldPersistTaps="handled"
       renderItem={({ index, item }) => (
         <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
           <RowMember member={item} onPress={showMemberActions} packId={packId} />

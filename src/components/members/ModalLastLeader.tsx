@@ -44,7 +44,11 @@ export default function ModalLastLeader(props: Props): React.ReactElement {
           {hasCandidates && (
             <ButtonAction label={t('members.lastLeader.choose')} onPress={chooseSuccessor} />
           )}
-          <ButtonAction label={t('packs.delete.open')} onPress={confirmDeletion} variant="neutral" />
+          <ButtonAction
+            label={t('packs.delete.open')}
+            onPress={confirmDeletion}
+            variant="neutral"
+          />
           <ButtonAction label={t('common.cancel')} onPress={onClose} variant="plain" />
         </>
       }

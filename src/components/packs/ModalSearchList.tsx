@@ -26,10 +26,10 @@ export default function ModalSearchList<Item>(props: Props<Item>): React.ReactEl
         <InputSearch onChange={setQuery} value={query} />
       </View>
       <FlatList
+        ListEmptyComponent={<StateNoResults query={query} />}
         contentContainerStyle={styles.rows}
         data={items.filter((item) => matchesQuery(getSearchText(item), query))}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={<StateNoResults query={query} />}
         renderItem={({ item }) => renderRow(item)}
         style={styles.list}
       />

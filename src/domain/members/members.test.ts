@@ -3,7 +3,12 @@ import { findLinkSuggestion } from './households'
 import { searchMembers, sortMembers } from './memberList'
 import { listAssignableRoles } from './permissions'
 
-const ROLE_LABELS = { coleader: 'Co-leader', leader: 'Leader', parent: 'Parent', removed: 'Removed' }
+const ROLE_LABELS = {
+  coleader: 'Co-leader',
+  leader: 'Leader',
+  parent: 'Parent',
+  removed: 'Removed',
+}
 
 function buildMember(displayName: string, fields: Partial<Member> = {}): Member {
   return {

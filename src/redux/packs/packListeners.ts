@@ -1,11 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit'
 
 import type { PackChanged } from '../../generated/api'
-import { refreshRequested, socketEventReceived } from '../appActions'
-import type { AppThunk, StartListening } from '../types'
 import { i18n } from '../../global/translations/i18n'
+import { refreshRequested, socketEventReceived } from '../appActions'
 import { refreshMembers } from '../members/memberThunks'
 import { toastShown } from '../toast/toastSlice'
+import type { AppThunk, StartListening } from '../types'
 import { selectMembership, selectMemberships } from './packSelectors'
 import { membershipsReceived } from './packsSlice'
 import { refreshMemberships } from './packThunks'
