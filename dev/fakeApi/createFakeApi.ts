@@ -5,7 +5,9 @@ import { createFakeAdapter } from './createFakeAdapter'
 import { createFakeSocketFactory } from './createFakeSocketFactory'
 import { FakeBackend } from './FakeBackend'
 import { createAccountRoutes } from './routes/accountRoutes'
-import { createChatRoutes } from './routes/chatRoutes'
+import { createChannelRoutes } from './chat/channelRoutes'
+import { FakeChat } from './chat/FakeChat'
+import { createMessageRoutes } from './chat/messageRoutes'
 import { createFeedRoutes } from './routes/feedRoutes'
 import { createLibraryRoutes } from './routes/libraryRoutes'
 import { createMemberRoutes } from './routes/memberRoutes'
@@ -18,10 +20,11 @@ export type ApiConnection = Pick<Services, 'apiBaseUrl' | 'httpAdapter' | 'openS
 
 const ROUTE_FACTORIES = [
   createAccountRoutes,
-  createChatRoutes,
+  createChannelRoutes,
   createFeedRoutes,
   createLibraryRoutes,
   createMemberRoutes,
+  createMessageRoutes,
   createNotificationRoutes,
   createPackRoutes,
   createResponseRoutes,
@@ -31,12 +34,13 @@ const ROUTE_FACTORIES = [
 /** An in-memory API with the server's response shapes and status codes, and no sync conflicts. */
 export function createFakeApi(): ApiConnection {
   const backend = new FakeBackend()
+  const chat = new FakeChat(backend)
   return {
     apiBaseUrl: 'https://fake.invalid',
     httpAdapter: createFakeAdapter(
-      ROUTE_FACTORIES.flatMap((createRoutes) => createRoutes(backend)),
+      ROUTE_FACTORIES.flatMap((createRoutes) => createRoutes(backend, chat)),
     ),
-    openSocket: createFakeSocketFactory(backend),
+    openSocket: createFakeSocketFactory(backend, chat),
   }
 }
 

@@ -1,8 +1,9 @@
 import { SESSION_EXPIRED_CLOSE_CODE } from '../../src/api/SocketClient'
 import type { SocketFactory } from '../../src/global/services/Services'
+import type { FakeChat } from './chat/FakeChat'
 import type { FakeBackend } from './FakeBackend'
 
-export function createFakeSocketFactory(backend: FakeBackend): SocketFactory {
+export function createFakeSocketFactory(backend: FakeBackend, chat: FakeChat): SocketFactory {
   return (_url, token, handlers) => {
     const user = backend.usersByToken.get(token)
     const socket = user && { token, user, handlers }
@@ -13,8 +14,7 @@ export function createFakeSocketFactory(backend: FakeBackend): SocketFactory {
       socket ? handlers.onOpen() : handlers.onClose(SESSION_EXPIRED_CLOSE_CODE),
     )
     return {
-      // The server ignores frames from clients too.
-      send: () => undefined,
+      send: (frame) => socket && chat.receiveFrame(socket, frame),
       close: () => socket && backend.sockets.delete(socket),
     }
   }

@@ -1,6 +1,6 @@
 import type { SocketConnection, SocketFactory } from '../global/services/Services'
 import { calculateBackoffMs } from './backoff'
-import type { ServerEvent } from './socketEvents'
+import type { ClientEvent, ServerEvent } from './socketEvents'
 
 type Options = {
   apiBaseUrl: string
@@ -18,6 +18,8 @@ export class SocketClient {
   private connection: SocketConnection | null = null
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined
   private failureCount = 0
+  private isOpen = false
+  private token = ''
 
   constructor(options: Options) {
     this.options = options
@@ -25,12 +27,14 @@ export class SocketClient {
 
   connect(token: string): void {
     this.disconnect()
+    this.token = token
     const { apiBaseUrl, onConnectionChange, onEvent, openSocket } = this.options
     // Each handler ignores the late events of a connection that has been replaced.
     const connection = openSocket(`${apiBaseUrl.replace(/^http/, 'ws')}/socket`, token, {
       onOpen: () => {
         if (this.connection === connection) {
           this.failureCount = 0
+          this.isOpen = true
           onConnectionChange(true)
         }
       },
@@ -41,7 +45,7 @@ export class SocketClient {
       },
       onClose: (code) => {
         if (this.connection === connection) {
-          this.handleClose(code, token)
+          this.handleClose(code)
         }
       },
     })
@@ -53,19 +57,34 @@ export class SocketClient {
     const { connection } = this
     if (connection) {
       this.connection = null
+      this.isOpen = false
       connection.close()
       this.options.onConnectionChange(false)
     }
   }
 
-  private handleClose(code: number | undefined, token: string): void {
+  /** Drops `event` unless the socket is open. The caller times out if no answer arrives. */
+  sendEvent(event: ClientEvent): void {
+    if (this.isOpen) {
+      this.connection?.send(JSON.stringify(event))
+    }
+  }
+
+  /** Replaces an open connection that has stopped answering. */
+  reconnect(): void {
+    if (this.isOpen) {
+      this.connect(this.token)
+    }
+  }
+
+  private handleClose(code: number | undefined): void {
     this.disconnect()
     if (code === SESSION_EXPIRED_CLOSE_CODE) {
       this.options.onSessionExpired()
       return
     }
     this.reconnectTimer = setTimeout(
-      () => this.connect(token),
+      () => this.connect(this.token),
       calculateBackoffMs(this.failureCount),
     )
     this.failureCount += 1

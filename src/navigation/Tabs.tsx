@@ -8,10 +8,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import House from 'lucide-react-native/icons/house'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Users from 'lucide-react-native/icons/users'
 
 import { i18n } from '../global/translations/i18n'
 import Calendar from '../screens/calendar/Calendar'
+import Chat from '../screens/chat/Chat'
 import ParentHome from '../screens/family/ParentHome'
 import LeaderHome from '../screens/home/LeaderHome'
 import Library from '../screens/library/Library'
@@ -44,6 +46,11 @@ export const Tabs = createBottomTabNavigator({
     Calendar: {
       screen: Calendar,
       options: createTabOptions(i18n.t('common.tabs.calendar'), CalendarDays),
+    },
+    Chat: {
+      if: useIsParent,
+      screen: Chat,
+      options: createTabOptions(i18n.t('common.tabs.chat'), MessageCircle),
     },
     Library: {
       if: useIsLeader,

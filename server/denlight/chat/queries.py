@@ -57,7 +57,7 @@ def load_messages(
     Otherwise returns the newest page, below sequence `before` if that is given.
     """
     messages = channel.messages.select_related("sender")
-    if since is not None and since <= channel.revision:
+    if since is not None and 0 <= channel.revision - since <= MESSAGE_PAGE_SIZE:
         changes = messages.filter(revision__gt=since).order_by("revision")[: MESSAGE_PAGE_SIZE + 1]
         if len(changes) <= MESSAGE_PAGE_SIZE:
             return MessagePage(changes, channel.revision, is_delta=True)

@@ -4,16 +4,24 @@ import Flag from 'lucide-react-native/icons/flag'
 import { useTranslation } from 'react-i18next'
 
 import type { LibraryItem } from '../../domain/library/items'
-import type { LibraryAuthor } from '../../generated/api'
+import type { ItemReportReason, LibraryAuthor } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
-import { hideAuthor } from '../../redux/library/libraryThunks'
+import { hideAuthor, reportItem } from '../../redux/library/libraryThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { useAccountGate } from '../account/useAccountGate'
 import type { SheetAction } from '../sheets/ModalActions'
 import { useConfirm } from '../sheets/useConfirm'
 import { useShowSheet } from '../sheets/useShowSheet'
 import { formatAuthorName } from './itemDisplay'
-import ModalReportItem from './ModalReportItem'
+import ModalReport from '../sheets/ModalReport'
+
+const REPORT_REASONS: ItemReportReason[] = [
+  'unsafe',
+  'personal_information',
+  'offensive',
+  'copied',
+  'spam',
+]
 
 /** The Report and Hide actions of another leader's item. A built-in item has none. */
 export function useModerationActions({ author, id }: LibraryItem): SheetAction[] {
@@ -27,7 +35,16 @@ export function useModerationActions({ author, id }: LibraryItem): SheetAction[]
 
   async function openReport(): Promise<void> {
     if (await requireAdult()) {
-      await showSheet((close) => <ModalReportItem itemId={id} onClose={close} />)
+      await showSheet((close) => (
+        <ModalReport
+          getReasonLabel={(reason) => t(`library.report.reasons.${reason}`)}
+          message={t('library.report.message')}
+          onClose={close}
+          onSubmit={(reason) => dispatch(reportItem(id, reason))}
+          reasons={REPORT_REASONS}
+          title={t('library.report.action')}
+        />
+      ))
     }
   }
 

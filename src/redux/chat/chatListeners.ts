@@ -1,3 +1,59 @@
-import type { StartListening } from '../types'
+import { isAnyOf } from '@reduxjs/toolkit'
 
-export function addChatListeners(_startListening: StartListening): void {}
+import { REQUEST_TIMEOUT_MS } from '../../api/httpClient'
+import { refreshRequested, socketEventReceived } from '../appActions'
+import { listenToPackTopic } from '../packs/packListeners'
+import { membershipsReceived } from '../packs/packsSlice'
+import type { RootState, StartListening } from '../types'
+import { channelRead, messageFailed, messageSubmitted } from './chatSlice'
+import { receiveMessage, refreshAllChats, refreshChat, syncReadSequence } from './chatSync'
+
+export function addChatListeners(startListening: StartListening): void {
+  // A role change, mute or removal changes who may post.
+  listenToPackTopic(startListening, 'members', refreshChat)
+
+  startListening({
+    matcher: isAnyOf(refreshRequested, membershipsReceived),
+    effect: (_action, { dispatch }) => {
+      dispatch(refreshAllChats())
+    },
+  })
+
+  startListening({
+    actionCreator: socketEventReceived,
+    effect: ({ payload: { event, payload } }, { dispatch }) => {
+      if (event === 'message:new') {
+        dispatch(receiveMessage(payload))
+      } else if (event === 'channel:update') {
+        dispatch(refreshChat(payload.packId))
+      } else if (event === 'error') {
+        dispatch(messageFailed(payload))
+      }
+    },
+  })
+
+  startListening({
+    actionCreator: channelRead,
+    effect: ({ payload }, { dispatch }) => dispatch(syncReadSequence(payload.channelId)),
+  })
+
+  startListening({
+    actionCreator: messageSubmitted,
+    effect: async ({ payload }, { condition, dispatch, extra: { socket } }) => {
+      socket.sendEvent({ event: 'message:send', payload })
+      const isSettled = await condition(
+        (_action, state) => !isSending(state, payload.id),
+        REQUEST_TIMEOUT_MS,
+      )
+      if (!isSettled) {
+        dispatch(messageFailed({ code: 'timeout', messageId: payload.id }))
+        // A connection that drops frames without closing would time out every retry too.
+        socket.reconnect()
+      }
+    },
+  })
+}
+
+function isSending(state: RootState, messageId: string): boolean {
+  return state.chat.outgoingMessages.some(({ errorCode, id }) => id === messageId && !errorCode)
+}

@@ -4,6 +4,8 @@
  */
 const SPLIT_PATHS = [
   'state',
+  'state/chat',
+  'state/chat/histories',
   'state/feeds',
   'state/library',
   'state/library/cachedItems',

@@ -1,9 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { ItemReportReason } from '../../generated/api'
 import { useAppDispatch } from '../../redux/hooks'
-import { reportItem } from '../../redux/library/libraryThunks'
 import { toastShown } from '../../redux/toast/toastSlice'
 import { useRequest } from '../hooks/useRequest'
 import AppText from '../kit/AppText'
@@ -11,27 +9,29 @@ import BannerError from '../kit/BannerError'
 import ButtonAction from '../kit/ButtonAction'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
-import ModalSheet from '../sheets/ModalSheet'
+import ModalSheet from './ModalSheet'
 
-const REASONS: ItemReportReason[] = [
-  'unsafe',
-  'personal_information',
-  'offensive',
-  'copied',
-  'spam',
-]
+type Props<Reason> = {
+  getReasonLabel: (reason: Reason) => string
+  message: string
+  onClose: () => void
+  onSubmit: (reason: Reason) => Promise<void>
+  reasons: Reason[]
+  title: string
+}
 
-type Props = { itemId: string; onClose: () => void }
-
-export default function ModalReportItem(props: Props): React.ReactElement {
-  const { itemId, onClose } = props
+/** Asks for a reason, and sends a report to the moderators. */
+export default function ModalReport<Reason extends string>(
+  props: Props<Reason>,
+): React.ReactElement {
+  const { getReasonLabel, message, onClose, onSubmit, reasons, title } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const { errorMessage, isPending, runRequest } = useRequest()
-  const [selectedReason, setSelectedReason] = useState<ItemReportReason>()
+  const [selectedReason, setSelectedReason] = useState<Reason>()
 
-  async function submitReport(reason: ItemReportReason): Promise<void> {
-    await dispatch(reportItem(itemId, reason))
+  async function submitReport(reason: Reason): Promise<void> {
+    await onSubmit(reason)
     dispatch(toastShown(t('library.report.done')))
     onClose()
   }
@@ -47,14 +47,14 @@ export default function ModalReportItem(props: Props): React.ReactElement {
         />
       }
       onDismiss={onClose}
-      title={t('library.report.action')}>
-      <AppText color="textMuted">{t('library.report.message')}</AppText>
+      title={title}>
+      <AppText color="textMuted">{message}</AppText>
       <ChipRow wraps>
-        {REASONS.map((reason) => (
+        {reasons.map((reason) => (
           <Chip
             isSelected={reason === selectedReason}
             key={reason}
-            label={t(`library.report.reasons.${reason}`)}
+            label={getReasonLabel(reason)}
             onPress={() => setSelectedReason(reason)}
           />
         ))}

@@ -1,0 +1,49 @@
+import type { Message } from '../../../src/generated/api'
+import { defineRoute, type Route } from '../defineRoute'
+import { type FakeBackend, refuseRequest } from '../FakeBackend'
+import type { FakeChat } from './FakeChat'
+
+const PAGE_SIZE = 100
+
+export function createMessageRoutes(backend: FakeBackend, chat: FakeChat): Route[] {
+  function getMessage(token: string, messageId: string): Message {
+    const messages = chat.listChannels(token).flatMap((channel) => channel.messages)
+    return messages.find(({ id }) => id === messageId) ?? refuseRequest(404, 'not_found')
+  }
+
+  return [
+    defineRoute('get', '/channels/{channelId}/messages', ({ path, query, token }) => {
+      const { before = Infinity, since = Infinity } = query
+      const { messages, revision } = chat.getChannel(token, path.channelId)
+      const changes = messages.filter((message) => message.revision > since)
+      const isDelta = since <= revision && changes.length <= PAGE_SIZE
+      const page = messages.filter(({ sequence }) => sequence < before).slice(-PAGE_SIZE)
+      return { messages: isDelta ? changes : page, revision, isDelta }
+    }),
+
+    defineRoute('put', '/channels/{channelId}/read', ({ body, path, token }) => {
+      const user = backend.getUser(token)
+      const { readSequences } = chat.getChannel(token, path.channelId)
+      readSequences.set(user, Math.max(body.sequence, readSequences.get(user) ?? 0))
+    }),
+
+    defineRoute('delete', '/messages/{messageId}', ({ path, token }) => {
+      const message = getMessage(token, path.messageId)
+      const channel = chat.getChannel(token, message.channelId)
+      if (message.sender && message.sender.id !== backend.getUser(token).id) {
+        if (channel.kind === 'direct') {
+          refuseRequest(403, 'sender_required')
+        }
+        backend.getLeadingMember(token, channel.packId)
+      }
+      channel.revision += 1
+      Object.assign(message, { sender: null, body: '', revision: channel.revision })
+      chat.publishUpdate(channel)
+    }),
+
+    // The fake has no moderators, so it only checks access.
+    defineRoute('put', '/messages/{messageId}/report', ({ path, token }) => {
+      getMessage(token, path.messageId)
+    }),
+  ]
+}

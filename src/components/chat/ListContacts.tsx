@@ -1,0 +1,83 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Users from 'lucide-react-native/icons/users'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { matchesQuery } from '../../domain/text'
+import type { Contact } from '../../generated/api'
+import InputSearch from '../forms/InputSearch'
+import ButtonAction from '../kit/ButtonAction'
+import Column from '../kit/Column'
+import StateLoading from '../kit/StateLoading'
+import StateMessage from '../kit/StateMessage'
+import StateNoResults from '../kit/StateNoResults'
+import ListGrouped from '../scouts/ListGrouped'
+import type { ContactsRequest } from './useContacts'
+
+const MIN_SEARCHABLE_COUNT = 8
+
+type Props = {
+  header: React.ReactNode
+  renderRow: (contact: Contact) => React.ReactElement
+  request: ContactsRequest
+}
+
+export default function ListContacts(props: Props): React.ReactElement {
+  const { header, renderRow, request } = props
+  const { contacts = [], errorMessage, loadContacts } = request
+  const { t } = useTranslation()
+  const [query, setQuery] = useState('')
+  const matches = contacts.filter(({ dens, displayName }) =>
+    matchesQuery([displayName, ...dens].join(' '), query),
+  )
+
+  function renderEmptyState(): React.ReactElement {
+    if (contacts.length > 0) {
+      return <StateNoResults query={query} />
+    }
+    if (errorMessage) {
+      return (
+        <StateMessage
+          icon={CircleAlert}
+          message={errorMessage}
+          title={t('chat.contacts.failed')}
+          tone="danger">
+          <ButtonAction label={t('common.tryAgain')} onPress={loadContacts} variant="tonal" />
+        </StateMessage>
+      )
+    }
+    return request.contacts ? (
+      <StateMessage {...t('chat.contacts.empty', { returnObjects: true })} icon={Users} />
+    ) : (
+      <StateLoading />
+    )
+  }
+
+  return (
+    <ListGrouped
+      groups={[
+        {
+          data: matches.filter(({ role }) => role !== 'parent'),
+          key: 'leaders',
+          title: t('chat.contacts.leaders'),
+        },
+        {
+          data: matches.filter(({ role }) => role === 'parent'),
+          key: 'parents',
+          title: t('chat.contacts.parents'),
+        },
+      ]}
+      keyExtractor={({ id }) => id}
+      ListHeaderComponent={
+        <Column>
+          {header}
+          {contacts.length >= MIN_SEARCHABLE_COUNT && (
+            <InputSearch label={t('chat.contacts.search')} onChange={setQuery} value={query} />
+          )}
+          {matches.length === 0 && renderEmptyState()}
+        </Column>
+      }
+      renderRow={renderRow}
+    />
+  )
+}

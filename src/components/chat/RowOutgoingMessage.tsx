@@ -1,0 +1,69 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
+import Trash from 'lucide-react-native/icons/trash'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { ApiError, getErrorMessage } from '../../api/ApiError'
+import type { OutgoingMessage } from '../../domain/chat/conversation'
+import { selectCanSend } from '../../redux/chat/chatSelectors'
+import { messageDiscarded, messageSubmitted } from '../../redux/chat/chatSlice'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import AppText from '../kit/AppText'
+import ButtonLink from '../kit/ButtonLink'
+import Column from '../kit/Column'
+import { useShowActions } from '../sheets/useShowActions'
+import TextMessageBody from './TextMessageBody'
+import { useCopyAction } from './useCopyAction'
+
+type Props = { message: OutgoingMessage }
+
+export default function RowOutgoingMessage(props: Props): React.ReactElement {
+  const { errorCode, ...input } = props.message
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const showActions = useShowActions()
+  const copyAction = useCopyAction(input.body)
+  const canSend = useAppSelector(selectCanSend)
+  const hasFailed = errorCode !== undefined
+
+  function openMenu(): void {
+    showActions(t('chat.message.menu'), [
+      copyAction,
+      hasFailed && {
+        icon: Trash,
+        label: t('chat.message.discard'),
+        onPress: () => dispatch(messageDiscarded(input.id)),
+        tone: 'danger',
+      },
+    ])
+  }
+
+  return (
+    <Column gap={3} style={styles.row}>
+      <TextMessageBody body={input.body} isOwn onOpenMenu={openMenu} />
+      <AppText
+        align="right"
+        aria-live="polite"
+        color={hasFailed ? 'danger' : 'textMuted'}
+        variant="label">
+        {hasFailed
+          ? t('chat.message.failed', {
+              reason: getErrorMessage(new ApiError(errorCode, 'Message was not confirmed.')),
+            })
+          : t('chat.message.sending')}
+      </AppText>
+      {hasFailed && (
+        <ButtonLink
+          icon={RotateCw}
+          isDisabled={!canSend}
+          label={t('common.tryAgain')}
+          onPress={() => dispatch(messageSubmitted(input))}
+        />
+      )}
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end', paddingLeft: 44, paddingTop: 12 },
+})

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native'
+import Info from 'lucide-react-native/icons/info'
+import Megaphone from 'lucide-react-native/icons/megaphone'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { Conversation } from '../../domain/chat/conversation'
+import { selectHistory } from '../../redux/chat/chatSelectors'
+import { channelClosed } from '../../redux/chat/chatSlice'
+import { syncHistory } from '../../redux/chat/chatSync'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import AppText from '../kit/AppText'
+import ButtonIcon from '../kit/ButtonIcon'
+import Column from '../kit/Column'
+import StateLoading from '../kit/StateLoading'
+import StateMessage from '../kit/StateMessage'
+import ScreenLayout from '../layout/ScreenLayout'
+import ScreenScroll from '../layout/ScreenScroll'
+import ButtonMessageLeader from './ButtonMessageLeader'
+import { formatChannelName } from './chatDisplay'
+import FormMessage from './FormMessage'
+import ListMessages from './ListMessages'
+
+type Props = { conversation: Conversation }
+
+export default function ScreenConversation(props: Props): React.ReactElement {
+  const { conversation } = props
+  const { channel } = conversation
+  const { id: channelId, kind, postingRestriction } = channel
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const navigation = useNavigation()
+  const hasHistory = useAppSelector((state) => selectHistory(state, channelId).revision > 0)
+
+  useEffect(() => {
+    dispatch(syncHistory(channelId))
+    return () => {
+      dispatch(channelClosed(channelId))
+    }
+  }, [channelId, dispatch])
+
+  const footer = postingRestriction ? (
+    <Column gap={10} grows>
+      <AppText align="center" color="textMuted" variant="detail">
+        {postingRestriction === 'leader_required'
+          ? t('chat.channel.leadersOnly')
+          : t(`errors.${postingRestriction}`)}
+      </AppText>
+      {postingRestriction === 'leader_required' && <ButtonMessageLeader />}
+    </Column>
+  ) : (
+    <FormMessage channel={channel} />
+  )
+
+  return (
+    <ScreenLayout
+      actions={
+        <ButtonIcon
+          icon={Info}
+          label={t('chat.details.title')}
+          onPress={() => navigation.navigate('ChannelDetail', { channelId })}
+        />
+      }
+      footer={footer}
+      offlineMessage={t('chat.offline')}
+      title={formatChannelName(channel)}>
+      {hasHistory ? (
+        <ListMessages conversation={conversation} />
+      ) : (
+        <ScreenScroll>
+          {channel.revision > 0 ? (
+            <StateLoading />
+          ) : (
+            <StateMessage
+              icon={kind === 'announcements' ? Megaphone : MessageCircle}
+              message={t(`chat.audience.${kind}`)}
+              title={t('chat.list.noMessages')}
+            />
+          )}
+        </ScreenScroll>
+      )}
+    </ScreenLayout>
+  )
+}

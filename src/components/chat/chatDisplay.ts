@@ -1,0 +1,22 @@
+import type { Channel, ChatUser, Contact, Role } from '../../generated/api'
+import { joinDetails } from '../../domain/text'
+import { i18n } from '../../global/translations/i18n'
+
+export function formatUserName(user: ChatUser | null): string {
+  return user?.displayName || i18n.t('chat.unnamedMember')
+}
+
+export function formatRole(role: Role): string {
+  return i18n.t(`members.roles.${role}`)
+}
+
+export function formatContactDetail({ dens, role }: Contact): string {
+  return joinDetails(formatRole(role), dens.join(', '))
+}
+
+export function formatChannelName({ kind, name, peer }: Channel): string {
+  if (kind === 'announcements') {
+    return i18n.t('chat.announcements')
+  }
+  return kind === 'direct' ? formatUserName(peer) : name
+}

@@ -1,0 +1,151 @@
+import { waitFor } from '@testing-library/react-native'
+
+import { createFakeCredential } from '../../../dev/fakeApi/createFakeApi'
+import {
+  buildBodies,
+  createPackWithGroup,
+  getAnnouncementsId,
+  postMessages,
+} from '../../../test/support/chat'
+import { TestApi } from '../../../test/support/TestApi'
+import { createTestServices } from '../../../test/support/testServices'
+import { openTestStore } from '../../../test/support/testStore'
+import { deleteMessage } from '../../api/chat'
+import { REQUEST_TIMEOUT_MS } from '../../api/httpClient'
+import { removeMember } from '../../api/members'
+import { CACHED_MESSAGE_COUNT } from '../../domain/chat/history'
+import { signIn } from '../session/sessionThunks'
+import { selectConversation, selectUnreadMessageCount } from './chatSelectors'
+import { channelClosed, channelRead, draftChanged, messageSubmitted } from './chatSlice'
+import { loadOlderMessages, refreshChat } from './chatSync'
+import { sendDraft, setChannelMuted, setUserBlocked } from './chatThunks'
+
+/** Opens the store of a parent in a group. `network.dropsFrames` discards incoming frames. */
+async function openParentStore(...bodies: string[]) {
+  const api = new TestApi()
+  const pack = await createPackWithGroup(api)
+  const lastMessageId = await postMessages(api, pack.leader, pack.channelId, ...bodies)
+  const network = { dropsFrames: false }
+  const store = await openTestStore(
+    createTestServices({
+      ...api.connection,
+      identity: { requestCredential: () => createFakeCredential('google', pack.parent.login) },
+      openSocket: (url, token, handlers) =>
+        api.connection.openSocket(url, token, {
+          ...handlers,
+          onMessage: (frame) => network.dropsFrames || handlers.onMessage(frame),
+        }),
+    }),
+  )
+  const listBodies = (channelId = pack.channelId) =>
+    selectConversation(store.getState(), channelId)?.messages.map(({ body }) => body)
+  await store.dispatch(signIn('google'))
+  await waitFor(() => expect(listBodies()).toContain(bodies.at(-1)))
+  return { ...pack, api, lastMessageId, listBodies, network, store }
+}
+
+afterEach(() => jest.useRealTimers())
+
+test('a sequence gap fetches the missed message', async () => {
+  const { api, channelId, leader, listBodies, network } = await openParentStore('First')
+  network.dropsFrames = true
+  await postMessages(api, leader, channelId, 'Second')
+  network.dropsFrames = false
+
+  await postMessages(api, leader, channelId, 'Third')
+
+  await waitFor(() => expect(listBodies()).toEqual(['First', 'Second', 'Third']))
+})
+
+test('a retry after a lost confirmation does not duplicate the message', async () => {
+  const { channelId, listBodies, network, store } = await openParentStore('First')
+  const input = { id: 'reply', channelId, body: 'Reply' }
+  network.dropsFrames = true
+  await store.dispatch(messageSubmitted(input))
+  network.dropsFrames = false
+
+  store.dispatch(messageSubmitted(input))
+
+  await waitFor(() => expect(store.getState().chat.outgoingMessages).toEqual([]))
+  expect(listBodies()).toEqual(['First', 'Reply'])
+})
+
+test('a timeout reconnects, and the catch-up confirms the message', async () => {
+  const { channelId, listBodies, network, store } = await openParentStore('First')
+  network.dropsFrames = true
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask'] })
+  store.dispatch(draftChanged({ channelId, text: 'Reply' }))
+  store.dispatch(sendDraft(channelId))
+
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS)
+
+  await waitFor(() => expect(listBodies()).toEqual(['First', 'Reply']))
+})
+
+test('a rejected message keeps its text and the error code', async () => {
+  const { parent, store } = await openParentStore('First')
+  const input = { id: 'reply', channelId: await getAnnouncementsId(parent), body: 'Reply' }
+
+  store.dispatch(messageSubmitted(input))
+
+  await waitFor(() =>
+    expect(store.getState().chat.outgoingMessages).toEqual([
+      { ...input, errorCode: 'leader_required' },
+    ]),
+  )
+})
+
+test('a deleted message leaves the cache', async () => {
+  const { lastMessageId, leader, listBodies } = await openParentStore('First', 'Mistake')
+
+  await deleteMessage(leader.http, lastMessageId)
+
+  await waitFor(() => expect(listBodies()).toEqual(['First', '']))
+})
+
+test('removal from the pack clears its messages', async () => {
+  const { leader, packId, parent, store } = await openParentStore('First')
+
+  await removeMember(leader.http, { packId, memberId: parent.membership.id })
+
+  await waitFor(() => expect(store.getState().chat.histories).toEqual({}))
+})
+
+test('a block hides group messages but not announcements', async () => {
+  const { api, leader, listBodies, store } = await openParentStore('First')
+  const announcementsId = await getAnnouncementsId(leader)
+
+  await store.dispatch(setUserBlocked(leader.user.id, true))
+  await postMessages(api, leader, announcementsId, 'Use door 4.')
+
+  expect(listBodies()).toEqual([])
+  expect(listBodies(announcementsId)).toEqual(['Use door 4.'])
+})
+
+test('a muted channel does not count toward the badge', async () => {
+  const { channelId, store } = await openParentStore('First')
+
+  await store.dispatch(setChannelMuted(channelId, true))
+
+  expect(selectUnreadMessageCount(store.getState())).toBe(0)
+})
+
+test('the read position survives a refresh', async () => {
+  const { channelId, packId, store } = await openParentStore('First', 'Second', 'Third')
+
+  store.dispatch(channelRead({ channelId, sequence: 1 }))
+  await store.dispatch(refreshChat(packId))
+
+  expect(selectUnreadMessageCount(store.getState())).toBe(2)
+})
+
+test('older messages stay cached until the channel closes', async () => {
+  const bodies = buildBodies(CACHED_MESSAGE_COUNT + 20)
+  const { channelId, listBodies, store } = await openParentStore(...bodies)
+
+  await store.dispatch(loadOlderMessages(channelId))
+  expect(listBodies()).toEqual(bodies)
+
+  store.dispatch(channelClosed(channelId))
+  expect(listBodies()).toEqual(bodies.slice(20))
+})

@@ -1,0 +1,88 @@
+import { v4 as createUuid } from 'uuid'
+
+import * as chatApi from '../../api/chat'
+import type { HttpClient } from '../../api/httpClient'
+import type {
+  Channel,
+  ChannelReference,
+  Contact,
+  GroupInputRequest,
+  Message,
+  MessageReportInputRequest,
+} from '../../generated/api'
+import type { AppThunk } from '../types'
+import { draftChanged, messageSubmitted } from './chatSlice'
+import { refreshAllChats, syncHistory } from './chatSync'
+
+export function sendDraft(channelId: string): AppThunk {
+  return (dispatch, getState) => {
+    const body = getState().chat.drafts[channelId]?.trim()
+    if (body) {
+      dispatch(messageSubmitted({ id: createUuid(), channelId, body }))
+      dispatch(draftChanged({ channelId, text: '' }))
+    }
+  }
+}
+
+export function deleteMessage({ channelId, id }: Message): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http }) => {
+    await chatApi.deleteMessage(http, id)
+    await dispatch(syncHistory(channelId))
+  }
+}
+
+export function reportMessage(
+  messageId: string,
+  input: MessageReportInputRequest,
+): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { http }) => chatApi.reportMessage(http, messageId, input)
+}
+
+/** Fetches the members of group `channelId`, or without it, everyone that the user may message. */
+export function fetchContacts(packId: string, channelId?: string): AppThunk<Promise<Contact[]>> {
+  return (_dispatch, _getState, { http }) =>
+    channelId
+      ? chatApi.listGroupMembers(http, { channelId, packId })
+      : chatApi.listContacts(http, packId)
+}
+
+export function openDirectChannel(
+  packId: string,
+  userId: string,
+): AppThunk<Promise<ChannelReference>> {
+  return changeChannels((http) => chatApi.openDirectChannel(http, packId, userId))
+}
+
+export function saveGroup(
+  group: ChannelReference,
+  input: GroupInputRequest,
+): AppThunk<Promise<ChannelReference>> {
+  return changeChannels((http) => chatApi.saveGroup(http, group, input))
+}
+
+export function deleteGroup({ id, packId }: Channel): AppThunk<Promise<void>> {
+  return changeChannels((http) => chatApi.deleteGroup(http, { channelId: id, packId }))
+}
+
+export function leaveGroup({ id, packId }: Channel): AppThunk<Promise<void>> {
+  return changeChannels((http) => chatApi.leaveGroup(http, { channelId: id, packId }))
+}
+
+export function setChannelMuted(channelId: string, isMuted: boolean): AppThunk<Promise<void>> {
+  return changeChannels((http) => chatApi.setChannelMuted(http, channelId, isMuted))
+}
+
+export function setUserBlocked(userId: string, isBlocked: boolean): AppThunk<Promise<void>> {
+  return changeChannels((http) => chatApi.setUserBlocked(http, userId, isBlocked))
+}
+
+/** Resolves to the result of `sendRequest`, after the channels have been fetched again. */
+function changeChannels<Result>(
+  sendRequest: (http: HttpClient) => Promise<Result>,
+): AppThunk<Promise<Result>> {
+  return async (dispatch, _getState, { http }) => {
+    const result = await sendRequest(http)
+    await dispatch(refreshAllChats())
+    return result
+  }
+}

@@ -1,0 +1,31 @@
+import type { StaticScreenProps } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import ListGroupDetails from '../../components/chat/ListGroupDetails'
+import SectionChannelSettings from '../../components/chat/SectionChannelSettings'
+import ScreenLayout from '../../components/layout/ScreenLayout'
+import ScreenMissing from '../../components/layout/ScreenMissing'
+import ScreenScroll from '../../components/layout/ScreenScroll'
+import { useAppSelector } from '../../redux/hooks'
+
+type Props = StaticScreenProps<{ channelId: string }>
+
+export default function ChannelDetail(props: Props): React.ReactElement {
+  const { channelId } = props.route.params
+  const { t } = useTranslation()
+  const channel = useAppSelector((state) => state.chat.channels[channelId])
+  if (!channel) {
+    return <ScreenMissing {...t('chat.missing', { returnObjects: true })} />
+  }
+  return (
+    <ScreenLayout title={t('chat.details.title')}>
+      {channel.kind === 'group' ? (
+        <ListGroupDetails channel={channel} />
+      ) : (
+        <ScreenScroll>
+          <SectionChannelSettings channel={channel} />
+        </ScreenScroll>
+      )}
+    </ScreenLayout>
+  )
+}
