@@ -10,6 +10,14 @@ export async function deleteSession(http: HttpClient): Promise<void> {
   await http.delete('/auth/session')
 }
 
+export async function deleteOtherSessions(http: HttpClient): Promise<void> {
+  await http.delete('/auth/other-sessions')
+}
+
+export async function deleteAccount(http: HttpClient): Promise<void> {
+  await http.delete('/me/account')
+}
+
 export async function getProfile(http: HttpClient): Promise<User> {
   return (await http.get('/me')).data
 }

@@ -51,6 +51,10 @@ def exchange_authorization_code(*, client_id: str, authorization_code: str) -> s
         return None
 
 
+def revoke_refresh_token(*, client_id: str, refresh_token: str) -> None:
+    _post_form("revoke", client_id, {"token": refresh_token, "token_type_hint": "refresh_token"})
+
+
 def _post_form(endpoint: str, client_id: str, fields: dict[str, str]) -> requests.Response:
     response = requests.post(
         f"{settings.APPLE_AUTH_URL}/{endpoint}",

@@ -1,9 +1,11 @@
 from django.contrib.auth.hashers import make_password
+from django.db import transaction
 from django.utils import timezone
 
 from denlight.accounts.apple import exchange_authorization_code, verify_apple_token
 from denlight.accounts.google import verify_google_token
 from denlight.accounts.models import AppleGrant, Provider, Session, User
+from denlight.accounts.tasks import revoke_apple_grant
 from denlight.common.errors import ApiError
 from denlight.common.limits import MAX_NAME_LENGTH
 from denlight.common.realtime import get_user_group, publish_on_commit
@@ -36,9 +38,23 @@ def create_session(
 
 
 def revoke_session(*, session: Session) -> None:
-    message = {"type": "close.session", "session_id": str(session.id)}
-    session.delete()
-    publish_on_commit(get_user_group(session.user_id), message)
+    _revoke_sessions([session])
+
+
+def revoke_other_sessions(*, session: Session) -> None:
+    _revoke_sessions(list(session.user.sessions.exclude(id=session.id)))
+
+
+def revoke_credentials(*, user: User) -> None:
+    """Revokes every session and Apple grant. An Apple or broker outage does not fail the call."""
+    _revoke_sessions(list(user.sessions.all()))
+    grants = list(user.apple_grants.all())
+
+    def enqueue_revocations() -> None:
+        for grant in grants:
+            revoke_apple_grant.delay(client_id=grant.client_id, refresh_token=grant.refresh_token)
+
+    transaction.on_commit(enqueue_revocations, robust=True)
 
 
 def confirm_adult(*, user: User) -> None:
@@ -50,6 +66,13 @@ def confirm_adult(*, user: User) -> None:
 def rename_user(*, user: User, display_name: str) -> None:
     user.display_name = display_name
     user.save(update_fields=["display_name"])
+
+
+def _revoke_sessions(sessions: list[Session]) -> None:
+    Session.objects.filter(id__in=[session.id for session in sessions]).delete()
+    for session in sessions:
+        message = {"type": "close.session", "session_id": str(session.id)}
+        publish_on_commit(get_user_group(session.user_id), message)
 
 
 def _store_apple_grant(user: User, client_id: str, authorization_code: str) -> None:

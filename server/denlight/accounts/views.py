@@ -40,6 +40,15 @@ class SessionView(APIView):
         return Response(status=204)
 
 
+class OtherSessionsView(APIView):
+    permission_classes = [IsAuthenticated]
+
+    @extend_schema(operation_id="deleteOtherSessions", responses={204: None})
+    def delete(self, request: Request) -> Response:
+        services.revoke_other_sessions(session=get_request_session(request))
+        return Response(status=204)
+
+
 class ProfileView(APIView):
     permission_classes = [IsAuthenticated]
 

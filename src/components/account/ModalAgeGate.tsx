@@ -8,6 +8,7 @@ import { useRequest } from '../hooks/useRequest'
 import BannerError from '../kit/BannerError'
 import ButtonAction from '../kit/ButtonAction'
 import RowCheckbox from '../kit/RowCheckbox'
+import TextTermsNotice from '../legal/TextTermsNotice'
 import ModalPrompt from '../sheets/ModalPrompt'
 import type { CloseSheet } from '../sheets/useShowSheet'
 
@@ -50,6 +51,7 @@ export default function ModalAgeGate(props: Props): React.ReactElement {
         title={t('account.ageGate.checkbox')}
       />
       <BannerError message={errorMessage} />
+      <TextTermsNotice />
     </ModalPrompt>
   )
 }

@@ -10,6 +10,7 @@ import type {
   SharedListing,
 } from '../../generated/api'
 import { signedOut } from '../appActions'
+import { backupRestored } from '../backup/backupActions'
 
 export const MAX_CACHED_ITEMS = 100
 
@@ -80,6 +81,13 @@ export const librarySlice = createSlice({
     },
   },
   extraReducers: (builder) => {
+    builder.addCase(backupRestored, (state, { payload: entries }) => {
+      for (const { kind, value } of entries) {
+        if (kind === 'libraryItem') {
+          state.ownItems[value.id] = value
+        }
+      }
+    })
     builder.addCase(signedOut, ({ ownItems }) => ({ ...initialState, ownItems }))
   },
 })

@@ -1,5 +1,6 @@
 import { createSlice, current, type Draft, isDraft, type PayloadAction } from '@reduxjs/toolkit'
 
+import { restoreRecords } from '../../domain/backup/planRestore'
 import { applyChanges } from '../../domain/records/applyChanges'
 import type { Change } from '../../domain/records/changes'
 import { getRecordLabel, listTypedText } from '../../domain/records/labels'
@@ -9,6 +10,7 @@ import { enqueueChanges } from '../../domain/sync/outbox'
 import { EMPTY_REPLICA, type FailedChange, type Replica } from '../../domain/sync/replica'
 import { continuesEdit } from '../../domain/sync/resolution'
 import { signedOut } from '../appActions'
+import { backupRestored } from '../backup/backupActions'
 import { membershipsReceived } from '../packs/packsSlice'
 
 export type Failure = FailedChange & { id: number; packId: string }
@@ -81,6 +83,10 @@ export const planningSlice = createSlice({
       for (const packId of ledPackIds) {
         state.replicas[packId] ??= EMPTY_REPLICA
       }
+    })
+    builder.addCase(backupRestored, (state, { payload: entries }) => {
+      commitUndoableEdit(state)
+      state.localTables = restoreRecords(getSnapshot(state.localTables), entries)
     })
     builder.addCase(signedOut, (state) => {
       commitUndoableEdit(state)

@@ -28,11 +28,21 @@ export function signIn(provider: Provider): AppThunk<Promise<boolean>> {
 }
 
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { http, services }) => {
+  return async (dispatch, _getState, { http }) => {
     // Signing out works offline too: the only copy of the token is deleted either way.
     await Promise.allSettled([accountsApi.deleteSession(http)])
-    await services.tokenStorage.deleteToken()
-    dispatch(signedOut())
+    await dispatch(clearSession())
+  }
+}
+
+export function signOutOtherDevices(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { http }) => accountsApi.deleteOtherSessions(http)
+}
+
+export function deleteAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http }) => {
+    await accountsApi.deleteAccount(http)
+    await dispatch(clearSession())
   }
 }
 
@@ -47,5 +57,12 @@ export function saveDisplayName(displayName: string): AppThunk<Promise<void>> {
     if (displayName !== selectUser(getState())?.displayName) {
       dispatch(profileReceived(await accountsApi.updateProfile(http, { displayName })))
     }
+  }
+}
+
+function clearSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    await services.tokenStorage.deleteToken()
+    dispatch(signedOut())
   }
 }

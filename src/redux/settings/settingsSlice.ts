@@ -1,25 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
+import { DEFAULT_PREFERENCES, type Preferences } from '../../domain/settings/preferences'
 import type { Pack } from '../../generated/api'
+import { backupRestored } from '../backup/backupActions'
 
-export type Appearance = 'dark' | 'light' | 'system'
 export type PackProfile = Pick<Pack, 'id' | 'name' | 'number' | 'timeZone'>
 
 /** What belongs to this phone, and so survives a sign-out. */
-type SettingsState = {
-  appearance: Appearance
+type SettingsState = Preferences & {
   hasCompletedWelcome: boolean
-  isCueSoundEnabled: boolean
-  isCueVibrationEnabled: boolean
   /** Stands in for the pack while there is none. Its id and zone are set on first launch. */
   localProfile: PackProfile
 }
 
 const initialState: SettingsState = {
-  appearance: 'system',
+  ...DEFAULT_PREFERENCES,
   hasCompletedWelcome: false,
-  isCueSoundEnabled: true,
-  isCueVibrationEnabled: true,
   localProfile: { id: '', name: '', number: '', timeZone: 'UTC' },
 }
 
@@ -27,8 +23,14 @@ export const settingsSlice = createSlice({
   name: 'settings',
   initialState,
   reducers: {
+    appearanceChanged(state, action: PayloadAction<Preferences['appearance']>) {
+      state.appearance = action.payload
+    },
     cueSoundToggled(state) {
       state.isCueSoundEnabled = !state.isCueSoundEnabled
+    },
+    cueVibrationToggled(state) {
+      state.isCueVibrationEnabled = !state.isCueVibrationEnabled
     },
     localProfileChanged(state, action: PayloadAction<Partial<PackProfile>>) {
       Object.assign(state.localProfile, action.payload)
@@ -37,6 +39,17 @@ export const settingsSlice = createSlice({
       state.hasCompletedWelcome = true
     },
   },
+  extraReducers: (builder) => {
+    builder.addCase(backupRestored, (state, { payload: entries }) => {
+      for (const { kind, value } of entries) {
+        if (kind === 'preferences') {
+          Object.assign(state, value)
+        } else if (kind === 'profile') {
+          Object.assign(state.localProfile, value)
+        }
+      }
+    })
+  },
 })
 
-export const { cueSoundToggled, localProfileChanged, welcomeCompleted } = settingsSlice.actions
+export const { appearanceChanged, cueSoundToggled, cueVibrationToggled, localProfileChanged, welcomeCompleted } = settingsSlice.actions

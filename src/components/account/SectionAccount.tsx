@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native'
+import LogOut from 'lucide-react-native/icons/log-out'
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone'
+import UserRound from 'lucide-react-native/icons/user-round'
+import UserRoundX from 'lucide-react-native/icons/user-round-x'
+import { useTranslation } from 'react-i18next'
+
+import type { User } from '../../generated/api'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { signOutOtherDevices } from '../../redux/session/sessionThunks'
+import { selectIsOffline } from '../../redux/status/statusSlice'
+import { toastShown } from '../../redux/toast/toastSlice'
+import CardRows from '../kit/CardRows'
+import RowItem from '../kit/RowItem'
+import Section from '../kit/Section'
+import TileIcon from '../kit/TileIcon'
+import { useConfirm } from '../sheets/useConfirm'
+import { useShowSheet } from '../sheets/useShowSheet'
+import ModalDisplayName from './ModalDisplayName'
+import { useAccountGate } from './useAccountGate'
+import { useSignOut } from './useSignOut'
+
+type Props = { user: User }
+
+export default function SectionAccount(props: Props): React.ReactElement {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const navigation = useNavigation()
+  const confirm = useConfirm()
+  const showSheet = useShowSheet()
+  const signOut = useSignOut()
+  const { requireSignIn } = useAccountGate()
+  const isOffline = useAppSelector(selectIsOffline)
+
+  async function editDisplayName(): Promise<void> {
+    if (await requireSignIn()) {
+      showSheet((close) => <ModalDisplayName onClose={close} />)
+    }
+  }
+
+  async function confirmSignOutOthers(): Promise<void> {
+    if (!(await requireSignIn())) {
+      return
+    }
+    const isConfirmed = await confirm({
+      confirmLabel: t('account.otherDevices.confirm'),
+      icon: TabletSmartphone,
+      message: t('account.otherDevices.message'),
+      onConfirm: () => dispatch(signOutOtherDevices()),
+      title: t('account.otherDevices.question'),
+    })
+    if (isConfirmed) {
+      dispatch(toastShown(t('account.otherDevices.done')))
+    }
+  }
+
+  return (
+    <Section title={t('account.title')} variant="overline">
+      <CardRows>
+        <RowItem
+          detail={props.user.displayName || t('account.displayName.missing')}
+          isDisabled={isOffline}
+          leading={<TileIcon icon={UserRound} />}
+          onPress={editDisplayName}
+          title={t('account.displayName.title')}
+        />
+        <RowItem
+          leading={<TileIcon icon={LogOut} tone="neutral" />}
+          onPress={signOut}
+          title={t('account.signOut')}
+          trailing={null}
+        />
+        <RowItem
+          isDisabled={isOffline}
+          leading={<TileIcon icon={TabletSmartphone} tone="neutral" />}
+          onPress={confirmSignOutOthers}
+          title={t('account.otherDevices.title')}
+          trailing={null}
+        />
+        <RowItem
+          leading={<TileIcon icon={UserRoundX} tone="danger" />}
+          onPress={() => navigation.navigate('AccountDelete')}
+          title={t('account.delete.title')}
+          titleColor="danger"
+        />
+      </CardRows>
+    </Section>
+  )
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next'
+import { FlatList, StyleSheet } from 'react-native'
+
+import type { Conflict } from '../../domain/backup/planRestore'
+import { toggleSelection } from '../forms/toggleSelection'
+import AppText from '../kit/AppText'
+import ButtonLink from '../kit/ButtonLink'
+import CardSegment from '../kit/CardSegment'
+import Column from '../kit/Column'
+import { layoutStyles } from '../kit/layoutStyles'
+import Section from '../kit/Section'
+import RowConflict from './RowConflict'
+
+type Props = {
+  /** Scrolls above the conflicts. */
+  children: React.ReactNode
+  conflicts: Conflict[]
+  onChange: (replacedKeys: ReadonlySet<string>) => void
+  /** The keys of the conflicts that take the file's version. */
+  replacedKeys: ReadonlySet<string>
+}
+
+export default function ListConflicts(props: Props): React.ReactElement {
+  const { children, conflicts, onChange, replacedKeys } = props
+  const { t } = useTranslation()
+  const replacesAll = conflicts.every(({ key }) => replacedKeys.has(key))
+  return (
+    <FlatList
+      contentContainerStyle={layoutStyles.screenContent}
+      data={conflicts}
+      ListHeaderComponent={
+        <Column style={styles.header}>
+          {children}
+          {conflicts.length > 0 && (
+            <Section
+              action={
+                <ButtonLink
+                  label={t(replacesAll ? 'backup.conflicts.checkNone' : 'backup.conflicts.checkAll')}
+                  onPress={() => onChange(new Set(replacesAll ? [] : conflicts.map(({ key }) => key)))}
+                />
+              }
+              title={t('backup.conflicts.title', { count: conflicts.length })}
+              variant="overline">
+              <AppText color="textMuted" variant="detail">
+                {t('backup.conflicts.hint')}
+              </AppText>
+            </Section>
+          )}
+        </Column>
+      }
+      renderItem={({ index, item: conflict }) => (
+        <CardSegment isFirst={index === 0} isLast={index === conflicts.length - 1}>
+          <RowConflict
+            conflict={conflict}
+            isReplaced={replacedKeys.has(conflict.key)}
+            onToggle={() => onChange(toggleSelection(replacedKeys, conflict.key))}
+          />
+        </CardSegment>
+      )}
+    />
+  )
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: 12 } })

@@ -1,0 +1,23 @@
+import Mail from 'lucide-react-native/icons/mail'
+import { useTranslation } from 'react-i18next'
+
+import { useServices } from '../../global/services/ServicesContext'
+import RowItem from '../kit/RowItem'
+import TileIcon from '../kit/TileIcon'
+import { useOpenUrl } from '../safety/useOpenUrl'
+
+/** The operator's name and address are server settings, so they are read from the server's page. */
+export default function RowContact(): React.ReactElement {
+  const { t } = useTranslation()
+  const { apiBaseUrl } = useServices()
+  const openUrl = useOpenUrl()
+  const url = `${apiBaseUrl}/privacy#contact`
+  return (
+    <RowItem
+      detail={t('settings.about.contactDetail')}
+      leading={<TileIcon icon={Mail} tone="teal" />}
+      onPress={() => openUrl(url, t('settings.about.contactFailed', { url }))}
+      title={t('settings.about.contact')}
+    />
+  )
+}

@@ -1,0 +1,78 @@
+import isEqual from 'fast-deep-equal'
+
+import type { AnyRecord } from '../records/types'
+import { APPEARANCES, type Preferences } from '../settings/preferences'
+import {
+  type Backup,
+  BACKUP_FORMAT,
+  BACKUP_FORMAT_VERSION,
+  type BackupRecords,
+  mapRecordTypes,
+  type RecordSet,
+  removeDanglingReferences,
+} from './backup'
+import { BackupError } from './BackupError'
+import { parseLibraryItem, RECORD_PARSERS } from './recordParsers'
+import {
+  createArrayParser,
+  createEnumParser,
+  createIntegerParser,
+  createObjectParser,
+  isObject,
+  parseBoolean,
+  parseText,
+  parseTimestamp,
+  parseTimeZone,
+} from './valueParsers'
+
+// Hermes provides TextDecoder, which React Native's type declarations omit.
+declare const TextDecoder: new () => { decode: (bytes: Uint8Array) => string }
+
+const parseVersion = createIntegerParser(1, Infinity)
+
+const parseRecordSet = createObjectParser<RecordSet>({
+  profile: createObjectParser({ name: parseText, number: parseText, timeZone: parseTimeZone }),
+  records: createObjectParser<BackupRecords>(
+    mapRecordTypes((recordType) => createArrayParser<AnyRecord>(RECORD_PARSERS[recordType])),
+    (records) =>
+      Object.values(records).every(hasUniqueIds) &&
+      isEqual(removeDanglingReferences(records), records),
+  ),
+})
+
+const parseContent = createObjectParser<Backup>(
+  {
+    exportedAt: parseTimestamp,
+    preferences: createObjectParser<Preferences>({
+      appearance: createEnumParser(APPEARANCES),
+      isCueSoundEnabled: parseBoolean,
+      isCueVibrationEnabled: parseBoolean,
+    }),
+    libraryItems: createArrayParser(parseLibraryItem),
+    phone: parseRecordSet,
+    packs: createArrayParser(parseRecordSet),
+  },
+  ({ libraryItems }) => hasUniqueIds(libraryItems),
+)
+
+/** Validates every field and reference of an export file. Throws a BackupError otherwise. */
+export function parseBackup(bytes: Uint8Array): Backup {
+  const content = parseJson(new TextDecoder().decode(bytes))
+  if (!isObject(content) || content.format !== BACKUP_FORMAT) {
+    throw new BackupError('notBackup', `Field format is not ${BACKUP_FORMAT}.`)
+  }
+  const version = parseVersion(content.version, 'version')
+  if (version > BACKUP_FORMAT_VERSION) {
+    throw new BackupError('newerVersion', `Version ${version} exceeds ${BACKUP_FORMAT_VERSION}.`)
+  }
+  return parseContent(content, 'backup')
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text)
+  } catch {
+    const code = text.includes(BACKUP_FORMAT) ? 'damaged' : 'notBackup'
+    throw new BackupError(code, 'The file is not valid JSON.')
+  }
+}

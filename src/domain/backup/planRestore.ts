@@ -1,0 +1,91 @@
+import isEqual from 'fast-deep-equal'
+
+import type { RecordType } from '../../generated/api'
+import { getRecord, listRecords, putRecord, type Tables } from '../records/tables'
+import { type AnyRecord, RECORD_TYPES } from '../records/types'
+import { DEFAULT_PREFERENCES, type Preferences } from '../settings/preferences'
+import type { Backup, BackupLibraryItem, BackupProfile, RecordSet } from './backup'
+
+type RecordEntry = { kind: RecordType; value: AnyRecord }
+
+/** One value of a file that a restore can write. */
+export type RestoreEntry =
+  | RecordEntry
+  | { kind: 'libraryItem'; value: BackupLibraryItem }
+  | { kind: 'preferences'; value: Preferences }
+  | { kind: 'profile'; value: BackupProfile }
+
+export type Conflict = { key: string; entry: RestoreEntry; phoneValue: Record<string, unknown> }
+
+export type RestorePlan = {
+  /** Entries that the phone lacks. */
+  additions: RestoreEntry[]
+  /** Records have no timestamps, so only the user can tell which version is newer. */
+  conflicts: Conflict[]
+}
+
+export type PhoneData = {
+  libraryItems: Record<string, BackupLibraryItem>
+  preferences: Preferences
+  profile: BackupProfile
+  tables: Tables
+}
+
+/** Compares one of a file's record sets, and the rest of the file, with this phone's own data. */
+export function planRestore(backup: Backup, recordSet: RecordSet, phone: PhoneData): RestorePlan {
+  const plan: RestorePlan = { additions: [], conflicts: [] }
+  for (const entry of listEntries(backup, recordSet)) {
+    const phoneValue = getPhoneValue(entry, phone)
+    if (isEqual(phoneValue, entry.value)) {
+      continue
+    }
+    if (!phoneValue || replacesOnlyDefaults(entry, phone)) {
+      plan.additions.push(entry)
+    } else {
+      plan.conflicts.push({ key: `${entry.kind}:${phoneValue.id ?? ''}`, entry, phoneValue })
+    }
+  }
+  return plan
+}
+
+/** Returns `tables` with the planning records among `entries` added or replaced. */
+export function restoreRecords(tables: Tables, entries: readonly RestoreEntry[]): Tables {
+  return entries
+    .filter(isRecordEntry)
+    .reduce((result, { kind, value }) => putRecord(result, kind, value), tables)
+}
+
+function isRecordEntry(entry: RestoreEntry): entry is RecordEntry {
+  return RECORD_TYPES.includes(entry.kind as RecordType)
+}
+
+function listEntries(backup: Backup, { profile, records }: RecordSet): RestoreEntry[] {
+  return [
+    ...RECORD_TYPES.flatMap((kind) => records[kind].map((value) => ({ kind, value }))),
+    ...backup.libraryItems.map((value) => ({ kind: 'libraryItem' as const, value })),
+    { kind: 'profile', value: profile },
+    { kind: 'preferences', value: backup.preferences },
+  ]
+}
+
+function getPhoneValue(entry: RestoreEntry, phone: PhoneData): Record<string, unknown> | undefined {
+  switch (entry.kind) {
+    case 'preferences':
+    case 'profile':
+      return phone[entry.kind]
+    case 'libraryItem':
+      return phone.libraryItems[entry.value.id]
+    default:
+      return getRecord(phone.tables, entry.kind, entry.value.id)
+  }
+}
+
+function replacesOnlyDefaults(entry: RestoreEntry, phone: PhoneData): boolean {
+  if (entry.kind === 'profile') {
+    const { name, number, timeZone } = phone.profile
+    const shiftsEventTimes =
+      timeZone !== entry.value.timeZone && listRecords(phone.tables, 'event').length > 0
+    return name === '' && number === '' && !shiftsEventTimes
+  }
+  return entry.kind === 'preferences' && isEqual(phone.preferences, DEFAULT_PREFERENCES)
+}

@@ -1,0 +1,63 @@
+import {
+  type Backup,
+  type BackupProfile,
+  mapRecordTypes,
+  MAX_BACKUP_MEGABYTES,
+  type RecordSet,
+  removeDanglingReferences,
+  serializeBackup,
+} from '../../domain/backup/backup'
+import { BackupError } from '../../domain/backup/BackupError'
+import { parseBackup } from '../../domain/backup/parseBackup'
+import { listRecords, type Tables } from '../../domain/records/tables'
+import { EMPTY_REPLICA, getVisibleTables } from '../../domain/sync/replica'
+import { convertToLocal } from '../../domain/time/localTime'
+import { undoExpired } from '../planning/planningSlice'
+import type { AppThunk, RootState } from '../types'
+import { selectExportablePacks, selectPhoneData } from './backupSelectors'
+
+/** Hands the share sheet one file with this phone's own data and the records of `packIds`. */
+export function exportBackup(packIds: readonly string[]): AppThunk<Promise<void>> {
+  return (dispatch, getState, { services }) => {
+    dispatch(undoExpired())
+    const backup = buildBackup(getState(), packIds)
+    const { date } = convertToLocal(backup.exportedAt, services.locale.getTimeZone())
+    return services.share.shareFile({
+      mimeType: 'application/json',
+      name: `denlight-${date}.json`,
+      text: serializeBackup(backup),
+    })
+  }
+}
+
+/** Resolves to undefined if the user cancels the file picker. */
+export function pickBackup(): AppThunk<Promise<Backup | undefined>> {
+  return async (_dispatch, _getState, { services }) => {
+    const maxBytes = MAX_BACKUP_MEGABYTES * 1024 * 1024
+    const file = await services.filePicker.pickFile({ maxBytes })
+    if (file.status === 'tooLarge') {
+      throw new BackupError('tooLarge', `The file exceeds ${maxBytes} bytes.`)
+    }
+    return file.status === 'picked' ? parseBackup(file.bytes) : undefined
+  }
+}
+
+function buildBackup(state: RootState, packIds: readonly string[]): Backup {
+  const { libraryItems, preferences, profile, tables } = selectPhoneData(state)
+  const { replicas } = state.planning
+  return {
+    exportedAt: new Date().toISOString(),
+    preferences,
+    libraryItems: Object.values(libraryItems),
+    phone: buildRecordSet(profile, tables),
+    packs: selectExportablePacks(state)
+      .filter(({ id }) => packIds.includes(id))
+      .map((pack) => buildRecordSet(pack, getVisibleTables(replicas[pack.id] ?? EMPTY_REPLICA))),
+  }
+}
+
+function buildRecordSet({ name, number, timeZone }: BackupProfile, tables: Tables): RecordSet {
+  const records = mapRecordTypes((recordType) => listRecords(tables, recordType))
+  // An unsent record can reference one that another leader has since deleted.
+  return { profile: { name, number, timeZone }, records: removeDanglingReferences(records) }
+}

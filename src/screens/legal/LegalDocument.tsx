@@ -1,0 +1,40 @@
+import type { StaticScreenProps } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import AppText from '../../components/kit/AppText'
+import Card from '../../components/kit/Card'
+import CardRows from '../../components/kit/CardRows'
+import ScreenHero from '../../components/layout/ScreenHero'
+import ScreenLayout from '../../components/layout/ScreenLayout'
+import ScreenScroll from '../../components/layout/ScreenScroll'
+import RowContact from '../../components/legal/RowContact'
+import TextLegalSection from '../../components/legal/TextLegalSection'
+import { getLegalDocument, type LegalDocumentId } from '../../domain/legal/legalDocuments'
+import { formatDate } from '../../domain/time/formatting'
+
+type Props = StaticScreenProps<{ documentId: LegalDocumentId }>
+
+export default function LegalDocument(props: Props): React.ReactElement {
+  const { t } = useTranslation()
+  const { sections, summary, title, updatedOn } = getLegalDocument(props.route.params.documentId)
+  return (
+    <ScreenLayout hasHero title={title}>
+      <ScreenScroll>
+        <ScreenHero>
+          <AppText color="onHeader">{summary}</AppText>
+          <AppText color="onHeaderMuted" variant="detail">
+            {t('settings.about.updatedOn', { date: formatDate(updatedOn, 'full') })}
+          </AppText>
+        </ScreenHero>
+        {sections.map((section) => (
+          <Card key={section.title}>
+            <TextLegalSection section={section} />
+          </Card>
+        ))}
+        <CardRows>
+          <RowContact />
+        </CardRows>
+      </ScreenScroll>
+    </ScreenLayout>
+  )
+}
