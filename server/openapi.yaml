@@ -3,6 +3,22 @@ info:
   title: Denlight API
   version: 1.0.0
 paths:
+  /auth/other-sessions:
+    delete:
+      operationId: deleteOtherSessions
+      tags:
+      - auth
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/session:
     post:
       operationId: createSession
