@@ -1,4 +1,5 @@
-import { deleteSession, getProfile, updateProfile } from '../../src/api/accounts'
+import { deleteAccount, deleteOtherSessions, deleteSession, getProfile, updateProfile } from '../../src/api/accounts'
+import { SESSION_EXPIRED_CLOSE_CODE } from '../../src/api/SocketClient'
 import { expect, test } from './fixtures'
 
 test('a new account has its name and no adult confirmation', async ({ api }) => {
@@ -24,4 +25,35 @@ test('signing out revokes the token', async ({ api }) => {
   await deleteSession(http)
 
   await expect(getProfile(http)).rejects.toMatchObject({ status: 401, code: 'session_expired' })
+})
+
+test('signing out other devices keeps the calling session', async ({ api }) => {
+  const { http, user } = await api.createAccount()
+
+  await deleteOtherSessions(http)
+
+  expect(await getProfile(http)).toEqual(user)
+})
+
+test('an account without an adult confirmation can be deleted', async ({ api }) => {
+  const { http } = await api.createAccount()
+
+  await deleteAccount(http)
+
+  await expect(getProfile(http)).rejects.toMatchObject({ status: 401, code: 'session_expired' })
+})
+
+test('deleting an account closes its socket', async ({ api }) => {
+  const parent = await api.createParent(await api.createLeader())
+  const { closeCode } = await api.openSocket(parent)
+
+  await deleteAccount(parent.http)
+
+  expect(await closeCode).toBe(SESSION_EXPIRED_CLOSE_CODE)
+})
+
+test('the last leader cannot delete the account', async ({ api }) => {
+  const { http } = await api.createLeader()
+
+  await expect(deleteAccount(http)).rejects.toMatchObject({ status: 409, code: 'last_leader' })
 })

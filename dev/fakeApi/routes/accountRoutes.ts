@@ -1,9 +1,30 @@
 import { v4 as createUuid } from 'uuid'
 
+import { SESSION_EXPIRED_CLOSE_CODE } from '../../../src/api/SocketClient'
+import type { User } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
-import type { FakeBackend } from '../FakeBackend'
+import { type FakeBackend, type FakeMember, refuseRequest } from '../FakeBackend'
 
 export function createAccountRoutes(backend: FakeBackend): Route[] {
+  function revokeSessions(user: User, keptToken?: string): void {
+    for (const [token, tokenUser] of backend.usersByToken) {
+      if (tokenUser === user && token !== keptToken) {
+        backend.usersByToken.delete(token)
+      }
+    }
+    for (const socket of backend.sockets) {
+      if (!backend.usersByToken.has(socket.token)) {
+        backend.sockets.delete(socket)
+        queueMicrotask(() => socket.handlers.onClose(SESSION_EXPIRED_CLOSE_CODE))
+      }
+    }
+  }
+
+  function isLastLeader({ pack, role }: FakeMember): boolean {
+    const members = backend.listMembers(pack.profile.id)
+    return role === 'leader' && members.filter((member) => member.role === 'leader').length === 1
+  }
+
   return [
     defineRoute('get', '/health', () => undefined),
 
@@ -23,6 +44,25 @@ export function createAccountRoutes(backend: FakeBackend): Route[] {
     defineRoute('delete', '/auth/session', ({ token }) => {
       backend.getUser(token)
       backend.usersByToken.delete(token)
+    }),
+
+    defineRoute('delete', '/auth/other-sessions', ({ token }) =>
+      revokeSessions(backend.getUser(token), token),
+    ),
+
+    defineRoute('delete', '/me/account', ({ token }) => {
+      const user = backend.getUser(token)
+      const memberships = [...backend.members].filter((member) => member.user === user)
+      if (memberships.some(isLastLeader)) {
+        refuseRequest(409, 'last_leader')
+      }
+      memberships.forEach((member) => backend.members.delete(member))
+      revokeSessions(user)
+      for (const [login, loginUser] of backend.usersByLogin) {
+        if (loginUser === user) {
+          backend.usersByLogin.delete(login)
+        }
+      }
     }),
 
     defineRoute('get', '/me', ({ token }) => backend.getUser(token)),

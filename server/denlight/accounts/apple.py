@@ -51,8 +51,15 @@ def exchange_authorization_code(*, client_id: str, authorization_code: str) -> s
         return None
 
 
-def revoke_refresh_token(*, client_id: str, refresh_token: str) -> None:
-    _post_form("revoke", client_id, {"token": refresh_token, "token_type_hint": "refresh_token"})
+def revoke_refresh_token(*, client_id: str, refresh_token: str) -> bool:
+    """Returns whether Apple confirmed the revocation."""
+    fields = {"token": refresh_token, "token_type_hint": "refresh_token"}
+    try:
+        _post_form("revoke", client_id, fields)
+    except requests.RequestException:
+        logger.exception("Apple token revocation failed for client_id=%s.", client_id)
+        return False
+    return True
 
 
 def _post_form(endpoint: str, client_id: str, fields: dict[str, str]) -> requests.Response:

@@ -48,7 +48,8 @@ class Session(UuidModel):
 class AppleGrant(UuidModel):
     """The refresh token that account deletion revokes at Apple."""
 
-    user = models.ForeignKey(User, models.CASCADE, related_name="apple_grants")
+    # Null from the deletion of the account until Apple confirms the revocation.
+    user = models.ForeignKey(User, models.SET_NULL, null=True, related_name="apple_grants")
     client_id = models.CharField(max_length=200)
     refresh_token = models.TextField()
 

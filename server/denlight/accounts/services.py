@@ -5,7 +5,7 @@ from django.utils import timezone
 from denlight.accounts.apple import exchange_authorization_code, verify_apple_token
 from denlight.accounts.google import verify_google_token
 from denlight.accounts.models import AppleGrant, Provider, Session, User
-from denlight.accounts.tasks import revoke_apple_grant
+from denlight.accounts.tasks import revoke_apple_grants
 from denlight.common.errors import ApiError
 from denlight.common.limits import MAX_NAME_LENGTH
 from denlight.common.realtime import get_user_group, publish_on_commit
@@ -46,15 +46,10 @@ def revoke_other_sessions(*, session: Session) -> None:
 
 
 def revoke_credentials(*, user: User) -> None:
-    """Revokes every session and Apple grant. An Apple or broker outage does not fail the call."""
+    """Call it in the transaction that deletes `user`. An Apple or Redis outage does not fail it."""
     _revoke_sessions(list(user.sessions.all()))
-    grants = list(user.apple_grants.all())
-
-    def enqueue_revocations() -> None:
-        for grant in grants:
-            revoke_apple_grant.delay(client_id=grant.client_id, refresh_token=grant.refresh_token)
-
-    transaction.on_commit(enqueue_revocations, robust=True)
+    if user.apple_grants.exists():
+        transaction.on_commit(revoke_apple_grants.delay, robust=True)
 
 
 def confirm_adult(*, user: User) -> None:

@@ -5,7 +5,7 @@ import { Platform } from 'react-native'
 
 import type { Provider } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
-import { selectUnsentCount } from '../../redux/planning/planningSelectors'
+import { selectUnsavedCount } from '../../redux/session/sessionSelectors'
 import { signIn } from '../../redux/session/sessionThunks'
 import { useRequest } from '../hooks/useRequest'
 import BannerError from '../kit/BannerError'
@@ -23,7 +23,7 @@ export default function ModalSignIn(props: Props): React.ReactElement {
   const { onClose } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const hasUnsentChanges = useAppSelector((state) => selectUnsentCount(state) > 0)
+  const hasUnsentChanges = useAppSelector((state) => selectUnsavedCount(state) > 0)
   const { errorMessage, isPending, runRequest } = useRequest()
   const [chosenProvider, setChosenProvider] = useState<Provider>()
 

@@ -2,7 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import { useTranslation } from 'react-i18next'
 
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
-import { selectUnsentCount } from '../../redux/planning/planningSelectors'
+import { selectUnsavedCount } from '../../redux/session/sessionSelectors'
 import { signOut } from '../../redux/session/sessionThunks'
 import { useConfirm } from '../sheets/useConfirm'
 
@@ -13,8 +13,7 @@ export function useSignOut(): () => void {
   const store = useAppStore()
   const confirm = useConfirm()
   return () => {
-    const state = store.getState()
-    const count = selectUnsentCount(state) + state.planning.failures.length
+    const count = selectUnsavedCount(store.getState())
     confirm({
       confirmLabel: t('account.signOut'),
       icon: LogOut,

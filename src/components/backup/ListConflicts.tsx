@@ -53,7 +53,7 @@ export default function ListConflicts(props: Props): React.ReactElement {
           <RowConflict
             conflict={conflict}
             isReplaced={replacedKeys.has(conflict.key)}
-            onToggle={() => onChange(toggleSelection(replacedKeys, conflict.key))}
+            onToggle={() => onChange(new Set(toggleSelection([...replacedKeys], conflict.key)))}
           />
         </CardSegment>
       )}

@@ -23,10 +23,10 @@ export default function ModalExport(props: Props): React.ReactElement {
   const dispatch = useAppDispatch()
   const packs = useShallowSelector(selectExportablePacks)
   const { errorMessage, isPending, runRequest } = useRequest()
-  const [excludedPackIds, setExcludedPackIds] = useState<ReadonlySet<string>>(new Set())
+  const [excludedPackIds, setExcludedPackIds] = useState<string[]>([])
 
   async function exportAndClose(): Promise<void> {
-    const packIds = packs.map(({ id }) => id).filter((id) => !excludedPackIds.has(id))
+    const packIds = packs.map(({ id }) => id).filter((id) => !excludedPackIds.includes(id))
     await dispatch(exportBackup(packIds))
     onClose()
   }
@@ -52,7 +52,7 @@ export default function ModalExport(props: Props): React.ReactElement {
       {packs.map((pack) => (
         <RowCheckbox
           detail={t('backup.export.packDetail')}
-          isChecked={!excludedPackIds.has(pack.id)}
+          isChecked={!excludedPackIds.includes(pack.id)}
           isOutlined
           key={pack.id}
           onChange={() => setExcludedPackIds(toggleSelection(excludedPackIds, pack.id))}

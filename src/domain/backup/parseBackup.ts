@@ -76,3 +76,7 @@ function parseJson(text: string): unknown {
     throw new BackupError(code, 'The file is not valid JSON.')
   }
 }
+
+function hasUniqueIds(records: readonly { id: string }[]): boolean {
+  return new Set(records.map(({ id }) => id)).size === records.length
+}

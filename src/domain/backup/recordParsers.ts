@@ -3,6 +3,7 @@ import { ITEM_KINDS } from '../library/items'
 import { MAX_BLOCK_MINUTES, MIN_BLOCK_MINUTES } from '../limits'
 import { BLOCK_TYPES } from '../meetings/blocks'
 import type { RecordOf } from '../records/types'
+import { MAX_SHEET_CAP } from '../responses/sheets'
 import type { BackupLibraryItem } from './backup'
 import {
   allowNull,
@@ -20,7 +21,6 @@ import {
 } from './valueParsers'
 
 const MAX_INTEGER = 2 ** 31 - 1
-const MAX_SHEET_CAP = 99
 
 const parseOrder = createIntegerParser(-MAX_INTEGER, MAX_INTEGER)
 const parseDuration = createIntegerParser(0, MAX_INTEGER)
