@@ -1,6 +1,6 @@
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native'
 import { useEffect, useMemo, useState } from 'react'
-import { AppState, useColorScheme } from 'react-native'
+import { Appearance, AppState, useColorScheme } from 'react-native'
 
 import ThemeScope from '../components/kit/ThemeScope'
 import { DARK_THEME, LIGHT_THEME } from '../global/theme/theme'
@@ -28,6 +28,11 @@ export default function AppNavigation(): React.ReactElement {
   const [initialState] = useState(() => ({
     routes: [{ name: store.getState().settings.hasCompletedWelcome ? 'Tabs' : 'Welcome' }],
   }))
+
+  // The keyboard, dialogs and share sheet are drawn by the system and follow this override.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance)
+  }, [appearance])
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {

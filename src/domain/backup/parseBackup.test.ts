@@ -79,6 +79,8 @@ test('rejects duplicate ids', () => {
   expectRejection(replaceRecords('scout', [...records.scout, ...records.scout]), 'damaged')
 })
 
-test('rejects an unknown time zone', () => {
-  expectRejection(EXPORT_TEXT.replace('America/Chicago', 'America/Nowhere'), 'damaged')
+test('reads an unknown time zone as UTC', () => {
+  const backup = parseBackup(Buffer.from(EXPORT_TEXT.replace('America/Chicago', 'GMT+03:00')))
+
+  expect(backup.phone.profile.timeZone).toBe('UTC')
 })

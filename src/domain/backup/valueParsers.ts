@@ -16,7 +16,12 @@ export const parseId = createTextParser((text) => UUID_PATTERN.test(text))
 export const parseTime = createTextParser((text) => CLOCK_TIME_PATTERN.test(text))
 export const parseDate = createTextParser((text) => isTimestamp(`${text}T00:00:00.000Z`))
 export const parseTimestamp = createTextParser(isTimestamp)
-export const parseTimeZone = createTextParser((text) => moment.tz.names().includes(text))
+
+/** A phone can report a zone that the bundled data lacks. The app shows such a zone as UTC. */
+export function parseTimeZone(value: unknown, field: string): string {
+  const timeZone = parseText(value, field)
+  return moment.tz.names().includes(timeZone) ? timeZone : 'UTC'
+}
 
 export function createIntegerParser(min: number, max: number): Parser<number> {
   return createParser(

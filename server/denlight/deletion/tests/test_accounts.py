@@ -1,0 +1,168 @@
+import socket
+
+import pytest
+from django.core.management import CommandError, call_command
+from django.utils import timezone
+
+from denlight.accounts.models import AppleGrant, User
+from denlight.accounts.tasks import RevocationPendingError, revoke_apple_grants
+from denlight.chat.models import Message
+from denlight.chat.tests.support import create_direct_channel, create_group, post_message
+from denlight.events.models import Rsvp, SignupClaim, SignupSheet
+from denlight.library.models import LibraryItem
+from denlight.library.tests.support import create_item
+from denlight.meetings.models import Meeting
+from denlight.notifications.models import Broadcast
+from denlight.packs.models import Household, Role
+from tests.clients import create_client
+from tests.factories import EventFactory, MeetingFactory, MemberFactory, UserFactory
+from tests.identity_provider import CLIENT_ID
+
+
+def request_deletion(user):
+    return create_client(user).delete("/me/account")
+
+
+def create_rsvp(member):
+    return Rsvp.objects.create(
+        event=EventFactory(pack=member.pack),
+        household=member.household,
+        user=member.user,
+        answer="yes",
+        adults=1,
+        scouts=1,
+        sibling_count=0,
+        answered_at=timezone.now(),
+    )
+
+
+@pytest.fixture
+def apple_user(identity_provider, settings, transactional_db):
+    settings.CELERY_TASK_ALWAYS_EAGER = True
+    user = UserFactory()
+    AppleGrant.objects.create(user=user, client_id=CLIENT_ID, refresh_token="refresh-1")
+    return user
+
+
+@pytest.fixture
+def apple_outage(identity_provider, settings):
+    # A bound socket that never listens refuses every connection.
+    with socket.socket() as refusing_socket:
+        refusing_socket.bind(("127.0.0.1", 0))
+        settings.APPLE_AUTH_URL = f"http://127.0.0.1:{refusing_socket.getsockname()[1]}"
+        yield
+
+
+def test_deletes_an_account_without_adult_confirmation(db):
+    response = request_deletion(UserFactory(adult_confirmed_at=None))
+
+    assert response.status_code == 204
+    assert not User.objects.exists()
+
+
+def test_deletes_the_users_claims(parent):
+    event = EventFactory(pack=parent.pack)
+    sheet = SignupSheet.objects.create(pack=parent.pack, event=event, item="Ice", cap=1, revision=1)
+    SignupClaim.objects.create(sheet=sheet, user=parent.user)
+
+    request_deletion(parent.user)
+
+    assert not sheet.claims.exists()
+
+
+def test_deletes_only_the_rsvps_that_the_user_gave(parent):
+    create_rsvp(parent)
+    relative_rsvp = create_rsvp(MemberFactory(pack=parent.pack, household=parent.household))
+
+    request_deletion(parent.user)
+
+    assert list(Rsvp.objects.all()) == [relative_rsvp]
+
+
+def test_leaves_no_empty_household(parent):
+    request_deletion(parent.user)
+
+    assert not Household.objects.exists()
+
+
+def test_deletes_message_text_from_chat_and_notifications(leader, parent):
+    post_message(parent, create_group(leader, parent), "Call me")
+    post_message(parent, create_direct_channel(parent, leader), "Call me")
+
+    request_deletion(parent.user)
+
+    assert not Message.objects.filter(body="Call me").exists()
+    assert not Broadcast.objects.exists()
+
+
+def test_deletes_the_users_shared_items(db):
+    request_deletion(create_item().author)
+
+    assert not LibraryItem.objects.exists()
+
+
+def test_subtracts_the_users_ratings(parent):
+    item = create_item()
+    for user, stars in [(parent.user, 5), (UserFactory(), 3)]:
+        create_client(user).put(f"/library/items/{item.id}/rating", {"stars": stars})
+
+    request_deletion(parent.user)
+
+    item.refresh_from_db()
+    assert (item.rating_sum, item.rating_count) == (3, 1)
+
+
+def test_keeps_the_packs_planning_records(leader):
+    MemberFactory(pack=leader.pack, role=Role.LEADER)
+    meeting = MeetingFactory(pack=leader.pack)
+
+    assert request_deletion(leader.user).status_code == 204
+    assert Meeting.objects.get() == meeting
+
+
+def test_last_leader_is_refused_and_keeps_every_membership(leader):
+    MemberFactory.create_batch(3, user=leader.user)
+
+    response = request_deletion(leader.user)
+
+    assert (response.status_code, response.json()["code"]) == (409, "last_leader")
+    assert leader.user.memberships.filter(removed_at=None).count() == 4
+
+
+def test_revokes_the_apple_token(apple_user, identity_provider):
+    request_deletion(apple_user)
+
+    [(path, form)] = identity_provider.posted_forms
+    assert (path, form["token"]) == ("/revoke", "refresh-1")
+    assert not AppleGrant.objects.exists()
+
+
+def test_completes_during_an_apple_outage(apple_user, apple_outage):
+    assert request_deletion(apple_user).status_code == 204
+    assert not User.objects.exists()
+
+
+def test_apple_outage_keeps_the_token_for_a_retry(apple_user, apple_outage):
+    apple_user.delete()
+
+    with pytest.raises(RevocationPendingError):
+        revoke_apple_grants()
+
+    assert AppleGrant.objects.get().user is None
+
+
+def test_revocation_skips_existing_accounts(apple_user, identity_provider):
+    revoke_apple_grants()
+
+    assert identity_provider.posted_forms == []
+
+
+def test_command_deletes_the_account(parent):
+    call_command("delete_account", parent.user_id)
+
+    assert not User.objects.exists()
+
+
+def test_command_refuses_the_last_leader(leader):
+    with pytest.raises(CommandError, match="leader"):
+        call_command("delete_account", leader.user_id)
