@@ -1,0 +1,69 @@
+import UserRoundX from 'lucide-react-native/icons/user-round-x'
+import { useTranslation } from 'react-i18next'
+
+import { useAccountGate } from '../../components/account/useAccountGate'
+import { useOpenHome } from '../../components/home/useOpenHome'
+import AppText from '../../components/kit/AppText'
+import ButtonAction from '../../components/kit/ButtonAction'
+import Card from '../../components/kit/Card'
+import ScreenLayout from '../../components/layout/ScreenLayout'
+import ScreenScroll from '../../components/layout/ScreenScroll'
+import TextLegalSection from '../../components/legal/TextLegalSection'
+import { useConfirm } from '../../components/sheets/useConfirm'
+import { getLegalDocument } from '../../domain/legal/legalDocuments'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { deleteAccount } from '../../redux/session/sessionThunks'
+import { selectIsOffline } from '../../redux/status/statusSlice'
+import { toastShown } from '../../redux/toast/toastSlice'
+
+export default function AccountDelete(): React.ReactElement {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const confirm = useConfirm()
+  const openHome = useOpenHome()
+  const { requireSignIn } = useAccountGate()
+  const isOffline = useAppSelector(selectIsOffline)
+  const { sections, summary } = getLegalDocument('delete-account')
+
+  async function confirmDeletion(): Promise<void> {
+    if (!(await requireSignIn())) {
+      return
+    }
+    const isDeleted = await confirm({
+      confirmLabel: t('account.delete.confirm'),
+      icon: UserRoundX,
+      isDestructive: true,
+      message: t('account.delete.message'),
+      onConfirm: () => dispatch(deleteAccount()),
+      title: t('account.delete.question'),
+    })
+    if (isDeleted) {
+      dispatch(toastShown(t('account.delete.done')))
+      openHome()
+    }
+  }
+
+  return (
+    <ScreenLayout
+      footer={
+        <ButtonAction
+          grows
+          isDisabled={isOffline}
+          label={t('account.delete.submit')}
+          onPress={confirmDeletion}
+          variant="danger"
+        />
+      }
+      offlineMessage={t('account.delete.offline')}
+      title={t('account.delete.title')}>
+      <ScreenScroll>
+        <AppText color="textMuted">{summary}</AppText>
+        {sections.map((section) => (
+          <Card key={section.title}>
+            <TextLegalSection section={section} />
+          </Card>
+        ))}
+      </ScreenScroll>
+    </ScreenLayout>
+  )
+}
