@@ -1,4 +1,10 @@
-import { deleteAccount, deleteOtherSessions, deleteSession, getProfile, updateProfile } from '../../src/api/accounts'
+import {
+  deleteAccount,
+  deleteOtherSessions,
+  deleteSession,
+  getProfile,
+  updateProfile,
+} from '../../src/api/accounts'
 import { SESSION_EXPIRED_CLOSE_CODE } from '../../src/api/SocketClient'
 import { expect, test } from './fixtures'
 

@@ -12,7 +12,6 @@ import {
   chooseExportFile,
   EXPORT_V1_TEXT,
   openRestore,
-  openSettings,
   restoreFile,
 } from '../e2e/support/settingsActions'
 import { captureScreen } from './captureScreen'

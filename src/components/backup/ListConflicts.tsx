@@ -26,8 +26,6 @@ export default function ListConflicts(props: Props): React.ReactElement {
   const replacesAll = conflicts.every(({ key }) => replacedKeys.has(key))
   return (
     <FlatList
-      contentContainerStyle={layoutStyles.screenContent}
-      data={conflicts}
       ListHeaderComponent={
         <Column style={styles.header}>
           {children}
@@ -35,8 +33,12 @@ export default function ListConflicts(props: Props): React.ReactElement {
             <Section
               action={
                 <ButtonLink
-                  label={t(replacesAll ? 'backup.conflicts.checkNone' : 'backup.conflicts.checkAll')}
-                  onPress={() => onChange(new Set(replacesAll ? [] : conflicts.map(({ key }) => key)))}
+                  label={t(
+                    replacesAll ? 'backup.conflicts.checkNone' : 'backup.conflicts.checkAll',
+                  )}
+                  onPress={() =>
+                    onChange(new Set(replacesAll ? [] : conflicts.map(({ key }) => key)))
+                  }
                 />
               }
               title={t('backup.conflicts.title', { count: conflicts.length })}
@@ -48,6 +50,8 @@ export default function ListConflicts(props: Props): React.ReactElement {
           )}
         </Column>
       }
+      contentContainerStyle={layoutStyles.screenContent}
+      data={conflicts}
       renderItem={({ index, item: conflict }) => (
         <CardSegment isFirst={index === 0} isLast={index === conflicts.length - 1}>
           <RowConflict

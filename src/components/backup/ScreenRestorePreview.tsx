@@ -29,7 +29,9 @@ export default function ScreenRestorePreview(props: Props): React.ReactElement {
     () => planRestore(backup, recordSet, phoneData),
     [backup, phoneData, recordSet],
   )
-  const replacements = conflicts.filter(({ key }) => replacedKeys.has(key)).map(({ entry }) => entry)
+  const replacements = conflicts
+    .filter(({ key }) => replacedKeys.has(key))
+    .map(({ entry }) => entry)
   const entries = [...additions, ...replacements]
   const isUpToDate = additions.length === 0 && conflicts.length === 0
 

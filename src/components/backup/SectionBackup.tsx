@@ -14,13 +14,18 @@ export default function SectionBackup(): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const showSheet = useShowSheet()
+
+  function showExport(): void {
+    showSheet((close) => <ModalExport onClose={close} />)
+  }
+
   return (
     <Section title={t('backup.title')} variant="overline">
       <CardRows>
         <RowItem
           detail={t('backup.export.menuDetail')}
           leading={<TileIcon icon={FileDown} tone="success" />}
-          onPress={() => showSheet((close) => <ModalExport onClose={close} />)}
+          onPress={showExport}
           title={t('backup.export.title')}
         />
         <RowItem

@@ -1,6 +1,6 @@
-import type { LegalSection } from '../../domain/legal/legalDocuments'
 import { StyleSheet } from 'react-native'
 
+import type { LegalSection } from '../../domain/legal/legalDocuments'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'

@@ -14,15 +14,8 @@ export default function TextTermsNotice(): React.ReactElement {
   const { t } = useTranslation()
   const showSheet = useShowSheet()
 
-  function renderLink(documentId: LegalDocumentId): React.ReactElement {
-    return (
-      <ButtonLink
-        label={getLegalDocument(documentId).title}
-        onPress={() =>
-          showSheet((close) => <ModalLegalDocument documentId={documentId} onClose={close} />)
-        }
-      />
-    )
+  function showDocument(documentId: LegalDocumentId): void {
+    showSheet((close) => <ModalLegalDocument documentId={documentId} onClose={close} />)
   }
 
   return (
@@ -31,8 +24,8 @@ export default function TextTermsNotice(): React.ReactElement {
         {t('account.ageGate.terms')}
       </AppText>
       <Row gap={20} style={layoutStyles.center} wraps>
-        {renderLink('terms')}
-        {renderLink('privacy')}
+        <ButtonLink label={getLegalDocument('terms').title} onPress={() => showDocument('terms')} />
+        <ButtonLink label={getLegalDocument('privacy').title} onPress={() => showDocument('privacy')} />
       </Row>
     </View>
   )

@@ -70,7 +70,10 @@ describe('restore', () => {
     restoreAdditions(store)
 
     const { library, settings } = store.getState()
-    expect(settings).toMatchObject({ ...exportV1.preferences, localProfile: exportV1.phone.profile })
+    expect(settings).toMatchObject({
+      ...exportV1.preferences,
+      localProfile: exportV1.phone.profile,
+    })
     expect(Object.values(library.ownItems)).toEqual(exportV1.libraryItems)
   })
 

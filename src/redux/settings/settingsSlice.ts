@@ -52,4 +52,10 @@ export const settingsSlice = createSlice({
   },
 })
 
-export const { appearanceChanged, cueSoundToggled, cueVibrationToggled, localProfileChanged, welcomeCompleted } = settingsSlice.actions
+export const {
+  appearanceChanged,
+  cueSoundToggled,
+  cueVibrationToggled,
+  localProfileChanged,
+  welcomeCompleted,
+} = settingsSlice.actions
