@@ -709,6 +709,24 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/account:
+    delete:
+      operationId: deleteAccount
+      description: 'Needs no adult confirmation: a user who declines the age gate
+        can still be deleted.'
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/adult-confirmation:
     post:
       operationId: confirmAdult

@@ -27,9 +27,9 @@ test(
   { tag: '@export-restore' },
   async ({ openPhone, page }) => {
     await startWithoutAccount(page)
-    await restoreFile(page, EXPORT_V1_TEXT)
     await createMeetingFromTemplate(page)
     await restartApp(page)
+    await restoreFile(page, EXPORT_V1_TEXT)
     const exportedText = await exportFile(page)
     const newPhone = await openPhone()
     await tapButton(newPhone, 'Use without account')
