@@ -12,7 +12,7 @@ import BannerError from '../kit/BannerError'
 import BannerNotice from '../kit/BannerNotice'
 import ButtonAction from '../kit/ButtonAction'
 import RowCheckbox from '../kit/RowCheckbox'
-import { formatPackName } from '../packs/formatPackName'
+import { formatPackNumber } from '../packs/formatPackName'
 import ModalPrompt from '../sheets/ModalPrompt'
 
 type Props = { onClose: () => void }
@@ -56,7 +56,7 @@ export default function ModalExport(props: Props): React.ReactElement {
           isOutlined
           key={pack.id}
           onChange={() => setExcludedPackIds(toggleSelection(excludedPackIds, pack.id))}
-          title={t('backup.export.includePack', { pack: formatPackName(pack) })}
+          title={t('backup.export.includePack', { pack: formatPackNumber(pack) })}
         />
       ))}
       <BannerNotice icon={Lock} message={t('backup.export.privacy')} tone="neutral" />

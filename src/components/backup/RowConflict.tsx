@@ -24,6 +24,8 @@ export default function RowConflict(props: Props): React.ReactElement {
   const differingFields = Object.entries(t('backup.fields', { returnObjects: true })).filter(
     ([field]) => !isEqual(phoneValue[field], fileValue[field]),
   )
+  // Text that is about to be replaced is shown in full.
+  const lineLimit = isReplaced ? undefined : 3
   return (
     <>
       <RowCheckbox
@@ -40,10 +42,10 @@ export default function RowConflict(props: Props): React.ReactElement {
           <AppText color="primary" variant="label">
             {fieldLabel}
           </AppText>
-          <AppText color={isReplaced ? 'textMuted' : 'text'} numberOfLines={4} variant="detail">
+          <AppText color={isReplaced ? 'textMuted' : 'text'} numberOfLines={lineLimit} variant="detail">
             {t('backup.conflicts.phoneValue', { value: formatField(field, phoneValue) })}
           </AppText>
-          <AppText color={isReplaced ? 'text' : 'textMuted'} numberOfLines={4} variant="detail">
+          <AppText color={isReplaced ? 'text' : 'textMuted'} numberOfLines={lineLimit} variant="detail">
             {t('backup.conflicts.fileValue', { value: formatField(field, fileValue) })}
           </AppText>
         </Column>

@@ -59,7 +59,7 @@ export default function ScreenRestorePreview(props: Props): React.ReactElement {
           />
         )
       }
-      title={t('backup.preview.title')}>
+      title={t('backup.restore.title')}>
       <ListConflicts conflicts={conflicts} onChange={setReplacedKeys} replacedKeys={replacedKeys}>
         <CardBackupSource backup={backup} onChange={changeRecordSet} recordSet={recordSet} />
         {additions.length > 0 && <SectionAdditions additions={additions} />}

@@ -32,7 +32,7 @@ export default function SectionBackup(): React.ReactElement {
           detail={t('backup.restore.menuDetail')}
           leading={<TileIcon icon={ArchiveRestore} tone="teal" />}
           onPress={() => navigation.navigate('BackupRestore')}
-          title={t('backup.restore.title')}
+          title={t('backup.restore.menuTitle')}
         />
       </CardRows>
     </Section>

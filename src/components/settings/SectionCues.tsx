@@ -8,6 +8,8 @@ import type { CueKind } from '../../domain/live/liveRun'
 import { useServices } from '../../global/services/ServicesContext'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { cueSoundToggled, cueVibrationToggled } from '../../redux/settings/settingsSlice'
+import { StyleSheet } from 'react-native'
+import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
 import CardRows from '../kit/CardRows'
 import Row from '../kit/Row'
@@ -47,6 +49,7 @@ export default function SectionCues(): React.ReactElement {
           title={t('settings.cues.vibration')}
         />
         <Row style={rowStyles.row} wraps>
+          <AppText color="textMuted" style={styles.hint} variant="detail">{t('settings.cues.tryHint')}</AppText>
           {CUE_KINDS.map((kind) => (
             <ButtonAction
               accessibilityLabel={t('settings.cues.try', { cue: t(`settings.cues.${kind}`) })}
@@ -65,3 +68,5 @@ export default function SectionCues(): React.ReactElement {
     </Section>
   )
 }
+
+const styles = StyleSheet.create({ hint: { width: '100%' } })

@@ -9,9 +9,12 @@ import Card from '../../components/kit/Card'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import TextLegalSection from '../../components/legal/TextLegalSection'
+import { useLastLeaderGate } from '../../components/members/useLastLeaderGate'
+import ScreenHero from '../../components/layout/ScreenHero'
+import { selectMemberships } from '../../redux/packs/packSelectors'
 import { useConfirm } from '../../components/sheets/useConfirm'
 import { getLegalDocument } from '../../domain/legal/legalDocuments'
-import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
 import { deleteAccount } from '../../redux/session/sessionThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { toastShown } from '../../redux/toast/toastSlice'
@@ -19,14 +22,25 @@ import { toastShown } from '../../redux/toast/toastSlice'
 export default function AccountDelete(): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const store = useAppStore()
   const confirm = useConfirm()
   const openHome = useOpenHome()
   const { requireSignIn } = useAccountGate()
+  const requireOtherLeader = useLastLeaderGate()
   const isOffline = useAppSelector(selectIsOffline)
-  const { sections, summary } = getLegalDocument('delete-account')
+  const { sections, summary, title } = getLegalDocument('delete-account')
+
+  async function requireOtherLeaders(): Promise<boolean> {
+    for (const { pack, role } of selectMemberships(store.getState())) {
+      if (role === 'leader' && !(await requireOtherLeader(pack.id))) {
+        return false
+      }
+    }
+    return true
+  }
 
   async function confirmDeletion(): Promise<void> {
-    if (!(await requireSignIn())) {
+    if (!(await requireSignIn()) || !(await requireOtherLeaders())) {
       return
     }
     const isDeleted = await confirm({
@@ -54,10 +68,12 @@ export default function AccountDelete(): React.ReactElement {
           variant="danger"
         />
       }
-      offlineMessage={t('account.delete.offline')}
-      title={t('account.delete.title')}>
+      hasHero>
       <ScreenScroll>
-        <AppText color="textMuted">{summary}</AppText>
+        <ScreenHero offlineMessage={t('account.delete.offline')}>
+          <AppText color="onHeader" role="heading" variant="headline">{title}</AppText>
+          <AppText color="onHeaderMuted">{summary}</AppText>
+        </ScreenHero>
         {sections.map((section) => (
           <Card key={section.title}>
             <TextLegalSection section={section} />
