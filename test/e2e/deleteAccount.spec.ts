@@ -37,7 +37,12 @@ test.describe('deleting an account', { tag: '@delete-account' }, () => {
     const parent = await api.createParent(leader)
     const event = buildEvent()
     await pushRecords(leader, [buildCreate('event', event)])
-    await saveOwnRsvp(parent.http, event.id, { answer: 'yes', adults: 1, scouts: 1, siblingCount: 0 })
+    await saveOwnRsvp(parent.http, event.id, {
+      answer: 'yes',
+      adults: 1,
+      scouts: 1,
+      siblingCount: 0,
+    })
     await signInFromWelcome(page, parent)
 
     await startDeletion(page)

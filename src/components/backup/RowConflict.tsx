@@ -42,10 +42,16 @@ export default function RowConflict(props: Props): React.ReactElement {
           <AppText color="primary" variant="label">
             {fieldLabel}
           </AppText>
-          <AppText color={isReplaced ? 'textMuted' : 'text'} numberOfLines={lineLimit} variant="detail">
+          <AppText
+            color={isReplaced ? 'textMuted' : 'text'}
+            numberOfLines={lineLimit}
+            variant="detail">
             {t('backup.conflicts.phoneValue', { value: formatField(field, phoneValue) })}
           </AppText>
-          <AppText color={isReplaced ? 'text' : 'textMuted'} numberOfLines={lineLimit} variant="detail">
+          <AppText
+            color={isReplaced ? 'text' : 'textMuted'}
+            numberOfLines={lineLimit}
+            variant="detail">
             {t('backup.conflicts.fileValue', { value: formatField(field, fileValue) })}
           </AppText>
         </Column>

@@ -25,7 +25,10 @@ export default function TextTermsNotice(): React.ReactElement {
       </AppText>
       <Row gap={20} style={layoutStyles.center} wraps>
         <ButtonLink label={getLegalDocument('terms').title} onPress={() => showDocument('terms')} />
-        <ButtonLink label={getLegalDocument('privacy').title} onPress={() => showDocument('privacy')} />
+        <ButtonLink
+          label={getLegalDocument('privacy').title}
+          onPress={() => showDocument('privacy')}
+        />
       </Row>
     </View>
   )

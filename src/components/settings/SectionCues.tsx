@@ -2,13 +2,13 @@ import Play from 'lucide-react-native/icons/play'
 import Vibrate from 'lucide-react-native/icons/vibrate'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import { CUE_KINDS } from '../../domain/live/cues'
 import type { CueKind } from '../../domain/live/liveRun'
 import { useServices } from '../../global/services/ServicesContext'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { cueSoundToggled, cueVibrationToggled } from '../../redux/settings/settingsSlice'
-import { StyleSheet } from 'react-native'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
 import CardRows from '../kit/CardRows'
@@ -49,7 +49,9 @@ export default function SectionCues(): React.ReactElement {
           title={t('settings.cues.vibration')}
         />
         <Row style={rowStyles.row} wraps>
-          <AppText color="textMuted" style={styles.hint} variant="detail">{t('settings.cues.tryHint')}</AppText>
+          <AppText color="textMuted" style={styles.hint} variant="detail">
+            {t('settings.cues.tryHint')}
+          </AppText>
           {CUE_KINDS.map((kind) => (
             <ButtonAction
               accessibilityLabel={t('settings.cues.try', { cue: t(`settings.cues.${kind}`) })}

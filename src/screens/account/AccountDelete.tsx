@@ -6,15 +6,15 @@ import { useOpenHome } from '../../components/home/useOpenHome'
 import AppText from '../../components/kit/AppText'
 import ButtonAction from '../../components/kit/ButtonAction'
 import Card from '../../components/kit/Card'
+import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import TextLegalSection from '../../components/legal/TextLegalSection'
 import { useLastLeaderGate } from '../../components/members/useLastLeaderGate'
-import ScreenHero from '../../components/layout/ScreenHero'
-import { selectMemberships } from '../../redux/packs/packSelectors'
 import { useConfirm } from '../../components/sheets/useConfirm'
 import { getLegalDocument } from '../../domain/legal/legalDocuments'
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
+import { selectMemberships } from '../../redux/packs/packSelectors'
 import { deleteAccount } from '../../redux/session/sessionThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { toastShown } from '../../redux/toast/toastSlice'
@@ -71,7 +71,9 @@ export default function AccountDelete(): React.ReactElement {
       hasHero>
       <ScreenScroll>
         <ScreenHero offlineMessage={t('account.delete.offline')}>
-          <AppText color="onHeader" role="heading" variant="headline">{title}</AppText>
+          <AppText color="onHeader" role="heading" variant="headline">
+            {title}
+          </AppText>
           <AppText color="onHeaderMuted">{summary}</AppText>
         </ScreenHero>
         {sections.map((section) => (
