@@ -2,6 +2,7 @@ from django.db import transaction
 
 from denlight.accounts.models import User
 from denlight.accounts.services import revoke_credentials
+from denlight.chat.services import delete_chat_data
 from denlight.deletion.members import leave_pack
 from denlight.events.models import Rsvp
 from denlight.library.services import delete_library_data
@@ -18,6 +19,7 @@ def delete_account(*, user: User) -> None:
     for member in Member.active.filter(user=user).order_by("pack_id"):
         leave_pack(member=member)
     Rsvp.objects.filter(user=user).delete()
+    delete_chat_data(user=user)
     delete_library_data(user=user)
     revoke_credentials(user=user)
     household_ids = list(user.memberships.values_list("household_id", flat=True))

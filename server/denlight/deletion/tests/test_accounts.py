@@ -6,10 +6,13 @@ from django.utils import timezone
 
 from denlight.accounts.models import AppleGrant, User
 from denlight.accounts.tasks import RevocationPendingError, revoke_apple_grants
+from denlight.chat.models import Message
+from denlight.chat.tests.support import create_direct_channel, create_group, post_message
 from denlight.events.models import Rsvp, SignupClaim, SignupSheet
 from denlight.library.models import LibraryItem
 from denlight.library.tests.support import create_item
 from denlight.meetings.models import Meeting
+from denlight.notifications.models import Broadcast
 from denlight.packs.models import Household, Role
 from tests.clients import create_client
 from tests.factories import EventFactory, MeetingFactory, MemberFactory, UserFactory
@@ -80,6 +83,16 @@ def test_leaves_no_empty_household(parent):
     request_deletion(parent.user)
 
     assert not Household.objects.exists()
+
+
+def test_deletes_message_text_from_chat_and_notifications(leader, parent):
+    post_message(parent, create_group(leader, parent), "Call me")
+    post_message(parent, create_direct_channel(parent, leader), "Call me")
+
+    request_deletion(parent.user)
+
+    assert not Message.objects.filter(body="Call me").exists()
+    assert not Broadcast.objects.exists()
 
 
 def test_deletes_the_users_shared_items(db):
