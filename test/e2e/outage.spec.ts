@@ -48,8 +48,7 @@ const test = baseTest.extend<object, { stack: Stack }>({
   ],
 })
 
-test.describe.configure({ mode: 'default', timeout: 120_000 })
-test.skip(() => test.info().project.name === 'fake', 'The fake API has no Redis and no worker.')
+test.describe.configure({ mode: 'default' })
 
 test('an idle socket stays open', async ({ stack: { api } }) => {
   const leader = await api.createLeader()
