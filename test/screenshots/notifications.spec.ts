@@ -31,7 +31,7 @@ test('list and settings', async ({ api, page }) => {
   await getButton(page, /New location/).waitFor()
   await tapButton(page, 'Open phone settings')
   await captureScreen(page, 'notifications-list')
-  await tapButton(page, 'Notification settings')
+  await tapButton(page, 'Alert settings')
   await captureScreen(page, 'notifications-settings')
 })
 
