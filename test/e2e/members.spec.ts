@@ -20,6 +20,7 @@ import {
   LOGO_PATH,
   openMyFamily,
   submitSheet,
+  switchPack,
   uploadLogo,
 } from './support/memberActions'
 
@@ -134,9 +135,7 @@ test('the switcher opens a second pack with its own role', async ({ api, page })
   await joinPack(account.http, { code: (await api.createLeader()).inviteCode })
   await signInFromWelcome(page, account)
 
-  await tapTab(page, 'More')
-  await tapButton(page, /^Switch pack/)
-  await submitSheet(page, /^Pack 214/)
+  await switchPack(page, /^Pack 214/)
 
   await expect(getText(page, 'Pack 214 · Maple Grove')).toBeVisible()
   await expect(page.getByRole('tab', { name: 'Meetings' })).toBeHidden()
@@ -146,15 +145,11 @@ test('a promoted parent moves local plans into the pack', async ({ api, page }) 
   const leader = await api.createLeader()
   const parent = await api.createParent(leader)
   await signInFromWelcome(page, parent)
-  await tapTab(page, 'More')
-  await tapButton(page, /^Switch pack/)
-  await submitSheet(page, /^This phone/)
+  await switchPack(page, /^This phone/)
   await createBlankMeeting(page)
   await tapButton(page, 'Back')
   await changeMemberRole(leader.http, getMemberKey(parent), 'coleader')
-  await tapTab(page, 'Pack')
-  await tapButton(page, /^Switch pack/)
-  await submitSheet(page, /^Pack 214/)
+  await switchPack(page, /^Pack 214/)
 
   await tapTab(page, 'Pack')
   await tapButton(page, /^Move my plans into the pack/)

@@ -1,4 +1,4 @@
-import { removeMember, setMemberMuted } from '../../src/api/members'
+import { changeMemberRole, removeMember, setMemberMuted } from '../../src/api/members'
 import { rotateInviteCode, updatePack } from '../../src/api/packs'
 import {
   getButton,
@@ -10,11 +10,13 @@ import {
 } from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
 import { enterInviteCode, submitJoinDetails } from '../e2e/support/joinActions'
+import { createBlankMeeting } from '../e2e/support/meetingActions'
 import {
   chooseMemberAction,
   LOGO_PATH,
   openMyFamily,
   submitSheet,
+  switchPack,
   uploadLogo,
 } from '../e2e/support/memberActions'
 import { getMemberKey, PACK_INPUT, type TestApi } from '../support/TestApi'
@@ -108,4 +110,21 @@ test('own membership', async ({ api, page }) => {
   await removeMember(leader.http, getMemberKey(parent))
   await getText(page, "You're no longer in Pack 214").waitFor()
   await captureScreen(page, 'membership-ended')
+})
+
+test('promotion with local plans', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  const parent = await api.createParent(leader)
+  await page.route('**/members', (route) => route.fulfill({ status: 500 }))
+  await signInFromWelcome(page, parent)
+  await switchPack(page, /^This phone/)
+  await createBlankMeeting(page)
+  await tapButton(page, 'Back')
+  await switchPack(page, /^Pack 214/)
+  await changeMemberRole(leader.http, getMemberKey(parent), 'coleader')
+  await tapTab(page, 'Pack')
+  await getButton(page, 'Try again').scrollIntoViewIfNeeded()
+  await captureScreen(page, 'pack-members-error')
+  await tapButton(page, /^Move my plans into the pack/)
+  await captureScreen(page, 'pack-move-records')
 })

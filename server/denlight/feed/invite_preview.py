@@ -4,7 +4,6 @@ from itertools import chain
 from typing import Any
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -14,16 +13,8 @@ from denlight.accounts.models import User
 from denlight.common.serializers import validate_input
 from denlight.events.models import Event
 from denlight.packs.invites import get_invited_pack
-from denlight.packs.serializers import InviteCodeInputSerializer, PackSerializer
+from denlight.packs.serializers import InviteCodeInputSerializer, InvitePreviewSerializer
 from denlight.packs.services import find_joining_member
-
-
-class InvitePreviewSerializer(serializers.Serializer[Any]):
-    """`dens` holds the den names that the pack's events use."""
-
-    pack = PackSerializer()
-    dens = serializers.ListField(child=serializers.CharField())
-    isMember = serializers.BooleanField(source="is_member")
 
 
 class InvitePreviewView(APIView):

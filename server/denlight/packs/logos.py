@@ -34,7 +34,7 @@ class LogoParser(BaseParser):
         content = stream.read(MAX_LOGO_BYTES + 1)
         if len(content) > MAX_LOGO_BYTES:
             raise ApiError(413, "logo_too_large", f"The logo exceeds {MAX_LOGO_BYTES} bytes.")
-        return {"content": content}
+        return content
 
 
 def replace_logo(*, pack_id: UUID, content: bytes) -> Pack:

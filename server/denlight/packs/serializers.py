@@ -79,6 +79,14 @@ class MemberSerializer(CamelCaseModelSerializer[Member]):
         ]
 
 
+class InvitePreviewSerializer(serializers.Serializer[Any]):
+    """`dens` holds the den names that the pack's events use."""
+
+    pack = PackSerializer()
+    dens = serializers.ListField(child=serializers.CharField())
+    isMember = serializers.BooleanField(source="is_member")
+
+
 class InviteCodeInputSerializer(serializers.Serializer[Any]):
     code = serializers.CharField(max_length=MAX_CODE_INPUT_LENGTH)
 

@@ -1,3 +1,4 @@
+from typing import cast
 from uuid import UUID
 
 from drf_spectacular.types import OpenApiTypes
@@ -55,7 +56,8 @@ class PackLogoView(APIView):
     )
     def put(self, request: Request, pack_id: UUID) -> Response:
         member = get_leading_member(user=get_request_user(request), pack_id=pack_id)
-        pack = replace_logo(pack_id=member.pack_id, content=request.data.get("content", b""))
+        # DRF skips the parser for an empty body, and request.data is then an empty dict.
+        pack = replace_logo(pack_id=member.pack_id, content=cast(bytes, request.data or b""))
         return Response(PackSerializer(pack).data)
 
     @extend_schema(operation_id="removePackLogo", responses={200: PackSerializer})

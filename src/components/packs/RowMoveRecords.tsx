@@ -12,11 +12,16 @@ type Props = { pack: Pack }
 export default function RowMoveRecords(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const showSheet = useShowSheet()
+
+  function showPreview(): void {
+    showSheet((close) => <ModalMoveRecords onClose={close} pack={props.pack} />)
+  }
+
   return (
     <RowItem
       detail={t('packs.move.detail')}
       leading={<TileIcon icon={FolderUp} tone="teal" />}
-      onPress={() => showSheet((close) => <ModalMoveRecords onClose={close} pack={props.pack} />)}
+      onPress={showPreview}
       title={t('packs.create.upload')}
     />
   )

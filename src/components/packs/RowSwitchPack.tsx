@@ -16,6 +16,11 @@ export default function RowSwitchPack(): React.ReactElement {
   const showSheet = useShowSheet()
   const memberships = useAppSelector(selectMemberships)
   const offersLocalRecords = useAppSelector(selectOffersLocalRecords)
+
+  function showSwitcher(): void {
+    showSheet((close) => <ModalPackSwitcher onClose={close} />)
+  }
+
   return (
     <RowItem
       detail={joinDetails(
@@ -23,7 +28,7 @@ export default function RowSwitchPack(): React.ReactElement {
         offersLocalRecords && t('packs.switcher.phone'),
       )}
       leading={<TileIcon icon={ArrowLeftRight} tone="purple" />}
-      onPress={() => showSheet((close) => <ModalPackSwitcher onClose={close} />)}
+      onPress={showSwitcher}
       title={t('packs.switcher.title')}
     />
   )

@@ -1,14 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native'
 import LogOut from 'lucide-react-native/icons/log-out'
-import PawPrint from 'lucide-react-native/icons/paw-print'
 import { useTranslation } from 'react-i18next'
 
 import CardRows from '../../components/kit/CardRows'
 import RowItem from '../../components/kit/RowItem'
-import TileIcon from '../../components/kit/TileIcon'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
-import ModalOwnDens from '../../components/members/ModalOwnDens'
+import RowOwnDens from '../../components/members/RowOwnDens'
 import SectionHousehold from '../../components/members/SectionHousehold'
 import TagMemberRole from '../../components/members/TagMemberRole'
 import { useLeavePack } from '../../components/members/useLeavePack'
@@ -16,7 +14,6 @@ import CardExitAction from '../../components/packs/CardExitAction'
 import { formatPackNumber } from '../../components/packs/formatPackName'
 import ScreenPackMissing from '../../components/packs/ScreenPackMissing'
 import TilePack from '../../components/packs/TilePack'
-import { useShowSheet } from '../../components/sheets/useShowSheet'
 import { useAppSelector } from '../../redux/hooks'
 import { selectMembership } from '../../redux/packs/packSelectors'
 
@@ -25,13 +22,12 @@ type Props = StaticScreenProps<{ packId: string }>
 /** The user's own membership: dens, household and leaving. */
 export default function MyFamily(props: Props): React.ReactElement {
   const { t } = useTranslation()
-  const showSheet = useShowSheet()
   const confirmLeaving = useLeavePack()
   const membership = useAppSelector((state) => selectMembership(state, props.route.params.packId))
   if (!membership) {
     return <ScreenPackMissing />
   }
-  const { dens, pack, role } = membership
+  const { pack, role } = membership
   return (
     <ScreenLayout offlineMessage={t('members.offline')} title={t('members.myFamily.title')}>
       <ScreenScroll>
@@ -42,16 +38,7 @@ export default function MyFamily(props: Props): React.ReactElement {
             title={formatPackNumber(pack)}
             trailing={<TagMemberRole role={role} />}
           />
-          <RowItem
-            detail={dens.join(', ') || t('members.dens.all')}
-            leading={<TileIcon icon={PawPrint} tone="orange" />}
-            onPress={() =>
-              showSheet<boolean>((close) => (
-                <ModalOwnDens membership={membership} onClose={close} />
-              ))
-            }
-            title={t('members.dens.title')}
-          />
+          <RowOwnDens membership={membership} />
         </CardRows>
         <SectionHousehold membership={membership} />
         <CardExitAction

@@ -23,6 +23,12 @@ export async function openMyFamily(page: Page) {
   await tapButton(page, /^My dens and family/)
 }
 
+export async function switchPack(page: Page, name: RegExp) {
+  await tapTab(page, 'More')
+  await tapButton(page, /^Switch pack/)
+  await submitSheet(page, name)
+}
+
 /** From the pack editor. */
 export async function uploadLogo(page: Page, path: string) {
   const chooser = page.waitForEvent('filechooser')
