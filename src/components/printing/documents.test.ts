@@ -85,3 +85,9 @@ test('the packet shows the departure in the time zone of the pack', () => {
 test('the packet omits the heading of an empty section', () => {
   expect(renderPacket({ sheets: [] })).not.toContain('Sign-ups')
 })
+
+test('a long gear list repeats its assignee', () => {
+  const gear = buildTrip(40).gear.map((item) => ({ ...item, assignee: 'Maria' }))
+
+  expect(renderPacket({ gear })).toContain('Maria · 40 items (continued)')
+})

@@ -41,7 +41,7 @@ small { color: #333; font-size: 9pt }
 .notice { border: 2pt solid; font-weight: bold; margin-top: 8pt; padding: 6pt 8pt }
 .paragraph { padding-top: 6pt }
 .multiline { white-space: pre-wrap }
-.row { border-bottom: 0.5pt solid #999; display: flex; gap: 7pt; padding: 3.5pt 0 }
+.row { border-bottom: 0.5pt solid #999; display: flex; gap: 7pt; padding: 2.5pt 0 }
 .label { flex: none; font-weight: bold; width: 30% }
 .value { flex: 1 }
 .figure { font-size: 17pt; font-weight: bold; min-height: 22pt }
@@ -53,10 +53,21 @@ small { color: #333; font-size: 9pt }
 .columns > * { width: 48% }
 .checkbox { fill: none; flex: none; height: 13pt; stroke: black; width: 13pt }
 .steps { font-size: 9.5pt }
-.poster { border: 3pt solid; border-radius: 18pt; font-size: 15pt; padding: 24pt; text-align: center }
+.poster {
+  align-items: center;
+  border: 3pt solid;
+  border-radius: 18pt;
+  display: flex;
+  flex-direction: column;
+  font-size: 15pt;
+  justify-content: center;
+  min-height: 650pt;
+  padding: 16pt;
+  text-align: center;
+}
 .poster h1 { font-size: 40pt; margin: 6pt 0 }
-.poster svg { display: block; height: 255pt; margin: 0 auto; width: 255pt }
-.poster ol { display: inline-block; line-height: 1.6; margin: 14pt 0; padding-left: 22pt; text-align: left }
+.poster svg { height: 270pt; width: 270pt }
+.poster ol { line-height: 1.6; margin: 14pt 0; padding-left: 22pt; text-align: left }
 .poster small { font-size: 11pt }
 .code { font: bold 38pt/1.2 Menlo, monospace; letter-spacing: 0.08em }
 </style>`,
