@@ -1,4 +1,5 @@
 import exportV1 from '../../../test/fixtures/export-v1.json'
+import { buildTestChanges, planTestImport } from '../../../test/support/calendarImports'
 import { buildLibraryItem } from '../../../test/support/libraryItems'
 import { buildBlock, buildEvent, buildMeeting } from '../../../test/support/records'
 import { createTestServices } from '../../../test/support/testServices'
@@ -171,6 +172,19 @@ describe('export', () => {
 
     expect(getExportedText()).not.toContain(await services.tokenStorage.readToken())
     expect(getExportedText()).not.toContain(store.getState().packs.memberships[0]!.invite!.code)
+  })
+
+  test('writes the records of a calendar import in a form that restores', async () => {
+    const { getExportedBackup, services } = createExportServices()
+    const store = await openTestStore(services)
+    const plan = await planTestImport({}, [
+      'BEGIN:VEVENT\r\nUID:derby\r\nSUMMARY:Derby\r\nDTSTART;VALUE=DATE:20270306\r\nEND:VEVENT',
+    ])
+    store.dispatch(saveChanges(buildTestChanges({}, plan)))
+
+    await store.dispatch(exportBackup([]))
+
+    expect(getExportedBackup().phone.records.event).toMatchObject([{ sourceUid: 'derby' }])
   })
 
   test('omits a record whose parent was deleted', async () => {
