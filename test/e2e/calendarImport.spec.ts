@@ -2,11 +2,14 @@ import { randomUUID } from 'node:crypto'
 
 import type { Page } from '@playwright/test'
 
+import { claimSpot, saveOwnRsvp } from '../../src/api/responses'
 import { pullChanges } from '../../src/api/sync'
 import { sortBy } from '../../src/domain/collections'
+import { buildCreate } from '../../src/domain/records/changes'
 import { convertToTimestamp, HOUR_MS } from '../../src/domain/time/localTime'
 import { getDateFromToday } from '../support/records'
-import { PACK_INPUT, type TestLeader } from '../support/TestApi'
+import { buildRsvpValues, buildSheet } from '../support/responses'
+import { PACK_INPUT, pushRecords, type TestLeader } from '../support/TestApi'
 import {
   completeAgeGate,
   completeSignIn,
@@ -42,6 +45,19 @@ async function previewFile(page: Page, text: string) {
   await chooseCalendarFile(page, text)
 }
 
+/** Imports CALENDAR, and gives its Derby an RSVP for five and a sheet with one claim. */
+async function importAnsweredDerby(page: Page, leader: TestLeader) {
+  await signInFromWelcome(page, leader)
+  await previewFile(page, CALENDAR)
+  await tapButton(page, 'Apply 2 changes')
+  await expect.poll(() => getServerEvents(leader)).toHaveLength(2)
+  const [derby] = await getServerEvents(leader)
+  const sheet = buildSheet({ eventId: derby.id })
+  await pushRecords(leader, [buildCreate('signupSheet', sheet)])
+  await claimSpot(leader.http, sheet.id)
+  await saveOwnRsvp(leader.http, derby.id, buildRsvpValues())
+}
+
 async function previewLink(page: Page, body: string | undefined) {
   const requestHeaders = await serveFeed(page, body)
   await openImport(page)
@@ -65,6 +81,36 @@ test('a re-import changes one event in place', { tag: '@acceptance-9' }, async (
   await expect.poll(() => getServerEvents(leader)).toMatchObject([{ id: derby.id, start }, hike])
   await previewFile(page, EDITED_CALENDAR)
   await expect(getText(page, "You're up to date")).toBeVisible()
+})
+
+test('RSVPs and claims survive a re-import that moves their event', async ({
+  api,
+  openPhone,
+  page,
+}) => {
+  const leader = await api.createLeader()
+  await importAnsweredDerby(page, leader)
+
+  await previewFile(page, EDITED_CALENDAR)
+  await tapButton(page, 'Apply 1 change')
+
+  const otherPhone = await openPhone(leader)
+  await tapButton(otherPhone, /Derby 9:00 AM · 5 people coming/)
+  await expect(getText(otherPhone, '1 of 2 · Maria')).toBeVisible()
+})
+
+test('a re-import cancels a removed event that has RSVPs', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  await importAnsweredDerby(page, leader)
+
+  await previewFile(page, formatPackCalendar(HIKE))
+  await expect(getText(page, /1 RSVP · 1 sign-up sheet$/)).toBeVisible()
+  await page.getByRole('checkbox', { name: /^Cancel it on our calendar too/ }).click()
+  await tapButton(page, 'Apply 1 change')
+
+  await expect
+    .poll(() => getServerEvents(leader))
+    .toMatchObject([{ canceledAt: expect.any(String) }, { canceledAt: null }])
 })
 
 test('two leaders importing one feed make no duplicates', async ({ api, openPhone, page }) => {

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { countOpenSpots } from '../../domain/responses/sheets'
-import { formatDate } from '../../domain/time/formatting'
 import type { FamilySheet } from '../../generated/api'
 import { selectFeedEntries } from '../../redux/calendar/calendarSelectors'
 import { selectFeedSheetsByEventId } from '../../redux/feeds/feedSelectors'
@@ -54,7 +53,5 @@ export default function SectionsSignups(props: Props): React.ReactElement {
 }
 
 function renderSignup(signup: { event: CalendarEntry; sheet: FamilySheet }): React.ReactElement {
-  const { event, sheet } = signup
-  const eventLabel = `${formatDate(event.startDate, 'monthDay')}, ${event.title}`
-  return <RowFamilySheet eventLabel={eventLabel} key={sheet.id} sheet={sheet} />
+  return <RowFamilySheet key={signup.sheet.id} {...signup} />
 }

@@ -43,8 +43,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     flexShrink: 1,
-    gap: 8,
+    gap: 5,
     minHeight: MIN_TOUCH_TARGET,
-    paddingRight: 8,
+    paddingRight: 5,
   },
 })

@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native'
 
 import { type Headcount, REPLY_STATUSES } from '../../domain/responses/headcount'
 import { useAppTheme } from '../../global/theme/theme'
+import { useAppSelector } from '../../redux/hooks'
+import { selectRemindableCount } from '../../redux/responses/responseSelectors'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import Column from '../kit/Column'
@@ -22,6 +24,7 @@ export default function CardHeadcount(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const navigation = useNavigation()
+  const remindableCount = useAppSelector((state) => selectRemindableCount(state, eventId))
   return (
     <Card isRaised>
       <TouchArea
@@ -54,8 +57,8 @@ export default function CardHeadcount(props: Props): React.ReactElement {
           ))}
         </Row>
       </TouchArea>
-      {isOpen && householdCounts.noReply > 0 && (
-        <ButtonRemindFamilies eventId={eventId} householdCount={householdCounts.noReply} />
+      {isOpen && remindableCount > 0 && (
+        <ButtonRemindFamilies eventId={eventId} householdCount={remindableCount} />
       )}
     </Card>
   )

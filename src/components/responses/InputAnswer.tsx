@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import { RSVP_ANSWERS } from '../../domain/responses/rsvp'
 import type { RsvpAnswer } from '../../generated/api'
@@ -11,12 +11,16 @@ import Row from '../kit/Row'
 import TouchArea from '../kit/TouchArea'
 import { ANSWER_STYLES } from './rsvpDisplay'
 
+// At 100% text size. With larger text, the options wrap instead of clipping.
+const MIN_OPTION_WIDTH = 76
+
 type Props = { onChange: (answer: RsvpAnswer) => void; value: RsvpAnswer | undefined }
 
 export default function InputAnswer(props: Props): React.ReactElement {
   const { onChange, value } = props
   const { t } = useTranslation()
   const { colors } = useAppTheme()
+  const flexBasis = MIN_OPTION_WIDTH * useWindowDimensions().fontScale
   return (
     <Row aria-label={t('responses.rsvp.question')} role="radiogroup" wraps>
       {RSVP_ANSWERS.map((answer) => {
@@ -29,7 +33,7 @@ export default function InputAnswer(props: Props): React.ReactElement {
             key={answer}
             onPress={() => onChange(answer)}
             role="radio"
-            style={[layoutStyles.center, styles.option, { backgroundColor }]}>
+            style={[layoutStyles.center, styles.option, { backgroundColor, flexBasis }]}>
             {isSelected && <Glyph color={colors.onPrimary} size={18} />}
             <AppText color={isSelected ? 'onPrimary' : 'primary'} variant="itemTitle">
               {t(`responses.statuses.${answer}`)}
@@ -46,9 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     flexDirection: 'row',
     flexGrow: 1,
-    gap: 6,
+    gap: 5,
     minHeight: MIN_TOUCH_TARGET,
-    minWidth: 72,
-    paddingHorizontal: 8,
   },
 })

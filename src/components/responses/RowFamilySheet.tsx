@@ -1,8 +1,10 @@
 import HandHelping from 'lucide-react-native/icons/hand-helping'
 import { useTranslation } from 'react-i18next'
 
+import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { canToggleClaim, countOpenSpots } from '../../domain/responses/sheets'
 import { joinDetails } from '../../domain/text'
+import { formatDate } from '../../domain/time/formatting'
 import type { FamilySheet } from '../../generated/api'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import RowItem from '../kit/RowItem'
@@ -11,24 +13,25 @@ import TileIcon from '../kit/TileIcon'
 import ButtonClaim from './ButtonClaim'
 
 type Props = {
-  /** Names the event, where the row is shown apart from it. */
-  eventLabel?: string
+  /** Set it where the row is shown apart from its event. */
+  event?: CalendarEntry
   isClosed?: boolean
   sheet: FamilySheet
 }
 
 export default function RowFamilySheet(props: Props): React.ReactElement {
-  const { eventLabel, isClosed, sheet } = props
+  const { event, isClosed, sheet } = props
   const { t } = useTranslation()
   const isNarrowScreen = useIsNarrowScreen()
   const openSpotCount = isClosed ? 0 : countOpenSpots(sheet)
+  const availability = joinDetails(
+    event && formatDate(event.startDate, 'monthDay'),
+    openSpotCount > 0 && t('responses.sheet.spotsLeft', { count: openSpotCount }),
+  )
   const tile = <TileIcon icon={HandHelping} tone={sheet.hasOwnClaim ? 'success' : 'orange'} />
   return (
     <RowItem
-      detail={joinDetails(
-        eventLabel,
-        openSpotCount > 0 && t('responses.sheet.spotsLeft', { count: openSpotCount }),
-      )}
+      detail={event ? `${availability}\n${event.title}` : availability}
       leading={!isNarrowScreen && tile}
       title={sheet.item}
       trailing={

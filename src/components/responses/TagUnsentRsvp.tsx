@@ -1,5 +1,6 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { SECOND_MS } from '../../domain/time/localTime'
 import { useAppSelector } from '../../redux/hooks'
@@ -24,6 +25,10 @@ export default function TagUnsentRsvp(props: Props): React.ReactElement | null {
     ONLINE_DELAY_MS,
   )
   return queued && (isOffline || isOverdue) ? (
-    <Tag icon={CloudUpload} label={t('sync.notSentYet')} />
+    <View style={styles.container}>
+      <Tag icon={CloudUpload} label={t('sync.notSentYet')} />
+    </View>
   ) : null
 }
+
+const styles = StyleSheet.create({ container: { paddingVertical: 6 } })

@@ -21,6 +21,7 @@ export function useConfirmEventDeletion(): (eventIds: string[]) => Promise<boole
     ]
     const responses = countTexts.filter(Boolean).join(t('responses.deleteEvent.separator'))
     return confirm({
+      cancelLabel: t('calendar.cancel.keep'),
       confirmLabel: t('common.delete'),
       icon: Trash2,
       isDestructive: true,

@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { groupBy, sumBy } from '../../domain/collections'
 import {
   calculateHeadcount,
+  filterReplies,
   type Headcount,
   type HouseholdReply,
   listReplies,
@@ -64,16 +65,21 @@ export function selectHouseholdParty(
   return getDefaultParty(rsvps ?? [], eventId, dens)
 }
 
+const selectStoredRsvpsByEventId = createSelector([selectPackResponses], (responses) =>
+  groupBy(responses?.rsvps ?? [], ({ eventId }) => eventId),
+)
+
 const selectRsvpsByEventId = createSelector(
-  [selectPackResponses, selectQueuedRsvps],
-  (responses, queuedRsvps) => {
-    const { ownHouseholdId = '', rsvps = [] } = responses ?? {}
-    const unsentRsvps = queuedRsvps.map(({ eventId, householdId = ownHouseholdId, values }) => ({
-      ...values,
-      eventId,
-      householdId,
-    }))
-    return groupBy(unsentRsvps.reduce(upsertRsvp, rsvps), ({ eventId }) => eventId)
+  [selectPackResponses, selectStoredRsvpsByEventId, selectQueuedRsvps],
+  (responses, storedRsvpsByEventId, queuedRsvps) => {
+    const rsvpsByEventId = new Map(storedRsvpsByEventId)
+    if (responses) {
+      for (const { eventId, householdId = responses.ownHouseholdId, values } of queuedRsvps) {
+        const rsvp = { ...values, eventId, householdId }
+        rsvpsByEventId.set(eventId, upsertRsvp(rsvpsByEventId.get(eventId) ?? [], rsvp))
+      }
+    }
+    return rsvpsByEventId
   },
 )
 
@@ -95,6 +101,14 @@ export const selectEventHeadcount = createSelector(
   [selectEventReplies],
   (replies): Headcount | undefined => replies && calculateHeadcount(replies),
 )
+
+/** Counts the households without an answer that have an adult other than the user. */
+export function selectRemindableCount(state: RootState, eventId: string): number {
+  const ownHouseholdId = selectPackResponses(state)?.ownHouseholdId
+  return filterReplies(selectEventReplies(state, eventId) ?? [], 'noReply').filter(
+    ({ household }) => household.id !== ownHouseholdId || household.memberNames.length > 1,
+  ).length
+}
 
 export const selectSheetsByEventId = createSelector(
   [(state: RootState) => selectRecords(state, 'signupSheet'), selectPackResponses],

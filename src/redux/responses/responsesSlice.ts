@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit'
 
 import type { CachedResponses } from '../../api/responses'
 import { type RsvpValues, upsertRsvp } from '../../domain/responses/rsvp'
@@ -46,7 +46,8 @@ export const responsesSlice = createSlice({
       state.queuedRsvps = state.queuedRsvps.filter(({ id }) => id !== queued.id)
       const cached = state.cachedByPackId[queued.packId]
       if (cached) {
-        cached.responses.rsvps = upsertRsvp(cached.responses.rsvps, rsvp)
+        // Filtering the draft itself would create a proxy for every row.
+        cached.responses.rsvps = upsertRsvp(current(cached.responses.rsvps), rsvp)
         delete cached.etag
       }
     },

@@ -6,7 +6,7 @@ import ScreenLayout from '../../components/layout/ScreenLayout'
 export default function ParentPreview(): React.ReactElement {
   const { t } = useTranslation()
   return (
-    <ScreenLayout hasHero leading="close" title={t('family.preview.title')}>
+    <ScreenLayout hasHero leading="close" title={t('family.preview.screenTitle')}>
       <FamilyHome isBelowScreenBar />
     </ScreenLayout>
   )

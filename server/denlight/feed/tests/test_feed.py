@@ -1,7 +1,14 @@
+import pytest
 from django.utils import timezone
 
 from tests.clients import create_client
-from tests.factories import BlockFactory, EventFactory, MeetingFactory
+from tests.factories import (
+    BlockFactory,
+    EventFactory,
+    MeetingFactory,
+    RsvpFactory,
+    SignupClaimFactory,
+)
 
 
 def get_feed(member, **kwargs):
@@ -33,3 +40,15 @@ def test_unchanged_feed_answers_304(parent):
     etag = get_feed(parent)["ETag"]
 
     assert get_feed(parent, headers={"If-None-Match": etag}).status_code == 304
+
+
+@pytest.mark.parametrize("event_count", [1, 10])
+def test_query_count_is_constant(django_assert_num_queries, event_count, pack, parent):
+    for event in EventFactory.create_batch(event_count, pack=pack):
+        BlockFactory(meeting=MeetingFactory(pack=pack, event=event, published_at=timezone.now()))
+        RsvpFactory(event=event, household=parent.household)
+        SignupClaimFactory(sheet__pack=pack, sheet__event=event)
+    client = create_client(parent.user)
+
+    with django_assert_num_queries(7):
+        client.get(f"/packs/{pack.id}/feed")

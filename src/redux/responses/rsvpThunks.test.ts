@@ -1,0 +1,67 @@
+import { buildEvent } from '../../../test/support/records'
+import { buildRsvpValues } from '../../../test/support/responses'
+import { openLeaderStore } from '../../../test/support/testStore'
+import { buildCreate } from '../../domain/records/changes'
+import type { Event } from '../../generated/api'
+import { selectOwnRsvp } from '../feeds/feedSelectors'
+import { selectActiveMembership } from '../packs/packSelectors'
+import { membershipsReceived } from '../packs/packsSlice'
+import { saveChanges } from '../planning/planningThunks'
+import { sessionExpired } from '../session/sessionSlice'
+import { syncPack } from '../sync/syncPack'
+import { refreshResponses } from './refreshResponses'
+import { selectEventHeadcount, selectPackResponses, selectQueuedRsvps } from './responseSelectors'
+import { saveRsvp, sendQueuedRsvps } from './rsvpThunks'
+
+/** The event is still in the outbox. */
+async function openStoreWithEvent(values: Partial<Event> = {}) {
+  const { packId, store } = await openLeaderStore()
+  await store.dispatch(refreshResponses(packId))
+  const event = buildEvent(values)
+  store.dispatch(saveChanges([buildCreate('event', event)]))
+  return { eventId: event.id, packId, store }
+}
+
+test('an answer to an unsent event is sent after the event', async () => {
+  const { eventId, packId, store } = await openStoreWithEvent()
+
+  store.dispatch(saveRsvp(eventId, buildRsvpValues()))
+  await store.dispatch(sendQueuedRsvps())
+  await store.dispatch(syncPack(packId))
+  await store.dispatch(sendQueuedRsvps())
+
+  expect(selectPackResponses(store.getState())?.rsvps).toMatchObject([{ eventId, answer: 'yes' }])
+})
+
+test('an answer stays queued and counted while the session is expired', async () => {
+  const { eventId, packId, store } = await openStoreWithEvent()
+  await store.dispatch(syncPack(packId))
+  store.dispatch(sessionExpired())
+
+  store.dispatch(saveRsvp(eventId, buildRsvpValues()))
+  await store.dispatch(sendQueuedRsvps())
+
+  expect(selectQueuedRsvps(store.getState())).toHaveLength(1)
+  expect(selectEventHeadcount(store.getState(), eventId)?.total).toBe(5)
+})
+
+test('a refused answer is withdrawn, and the reason is shown', async () => {
+  const canceledAt = new Date().toISOString()
+  const { eventId, packId, store } = await openStoreWithEvent({ canceledAt })
+  await store.dispatch(syncPack(packId))
+
+  store.dispatch(saveRsvp(eventId, buildRsvpValues()))
+  await store.dispatch(sendQueuedRsvps())
+
+  expect(selectOwnRsvp(store.getState(), eventId)).toBeUndefined()
+  expect(store.getState().toast).toBe("Your answer wasn't saved. This event was canceled.")
+})
+
+test("demotion clears other families' answers from the phone", async () => {
+  const { store } = await openStoreWithEvent()
+  const membership = selectActiveMembership(store.getState())!
+
+  store.dispatch(membershipsReceived([{ ...membership, role: 'parent' }]))
+
+  expect(selectPackResponses(store.getState())).toBeUndefined()
+})
