@@ -1,9 +1,9 @@
 import { v4 as createUuid } from 'uuid'
 
+import { groupBy } from '../../../src/domain/collections'
 import { getRecord } from '../../../src/domain/records/tables'
 import type { RecordOf } from '../../../src/domain/records/types'
 import { findRsvpError, pickRsvpValues, upsertRsvp } from '../../../src/domain/responses/rsvp'
-import { groupBy } from '../../../src/domain/collections'
 import type {
   HouseholdRsvp,
   PackResponses,

@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
+from django.http import Http404
 from django.shortcuts import get_object_or_404
 
 from denlight.accounts.models import User
-from denlight.events.models import Event, SignupClaim
+from denlight.events.models import Event, SignupClaim, SignupSheet
 from denlight.events.queries import CountedSheet, list_counted_sheets
 from denlight.packs.access import get_leading_member
 from denlight.packs.models import Household, Member
@@ -18,8 +19,10 @@ def get_event(*, user: User, event_id: UUID) -> Event:
 
 def get_sheet(*, user: User, sheet_id: UUID) -> CountedSheet:
     pack_ids = Member.active.filter(user=user).values("pack_id")
-    sheets = list_counted_sheets(user_id=user.id)
-    return get_object_or_404(sheets, id=sheet_id, pack_id__in=pack_ids)
+    try:
+        return list_counted_sheets(user_id=user.id).get(id=sheet_id, pack_id__in=pack_ids)
+    except SignupSheet.DoesNotExist as error:
+        raise Http404 from error
 
 
 def get_managed_household(*, user: User, pack_id: UUID, household_id: UUID) -> Household:

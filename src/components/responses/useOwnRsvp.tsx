@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { RsvpValues } from '../../domain/responses/rsvp'
 import type { FamilyRsvp, RsvpAnswer } from '../../generated/api'
-import { selectOwnParty, selectHasKnownParty, selectOwnRsvp } from '../../redux/feeds/feedSelectors'
+import { selectHasKnownParty, selectOwnParty, selectOwnRsvp } from '../../redux/feeds/feedSelectors'
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
 import { saveRsvp } from '../../redux/responses/rsvpThunks'
 import { useShowSheet } from '../sheets/useShowSheet'
