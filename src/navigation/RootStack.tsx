@@ -7,6 +7,7 @@ import { calendarGroup } from './groups/calendarGroup'
 import { calendarImportGroup } from './groups/calendarImportGroup'
 import { campoutGroup } from './groups/campoutGroup'
 import { chatGroup } from './groups/chatGroup'
+import { draftGroup } from './groups/draftGroup'
 import { familyGroup } from './groups/familyGroup'
 import { libraryGroup } from './groups/libraryGroup'
 import { meetingGroup } from './groups/meetingGroup'
@@ -27,6 +28,7 @@ export const RootStack = createStackNavigator({
     calendarImportGroup,
     campoutGroup,
     chatGroup,
+    draftGroup,
     familyGroup,
     libraryGroup,
     meetingGroup,

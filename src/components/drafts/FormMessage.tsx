@@ -1,0 +1,35 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import InputText from '../forms/InputText'
+import ButtonLink from '../kit/ButtonLink'
+import Row from '../kit/Row'
+import ScreenScroll from '../layout/ScreenScroll'
+import type { EditableMessage } from './useEditableMessage'
+
+type Props = { message: EditableMessage }
+
+export default function FormMessage(props: Props): React.ReactElement {
+  const { confirmReset, isEdited, setText, text } = props.message
+  const { t } = useTranslation()
+  return (
+    <ScreenScroll>
+      <InputText
+        label={t('drafts.messageLabel')}
+        multiline
+        onChangeText={setText}
+        scrollEnabled={false}
+        style={styles.input}
+        value={text}
+      />
+      {isEdited && (
+        <Row>
+          <ButtonLink icon={RotateCcw} label={t('drafts.reset')} onPress={confirmReset} />
+        </Row>
+      )}
+    </ScreenScroll>
+  )
+}
+
+const styles = StyleSheet.create({ input: { minHeight: 510 } })

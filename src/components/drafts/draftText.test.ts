@@ -1,0 +1,105 @@
+import { buildEvent } from '../../../test/support/records'
+import { buildEntries } from '../../domain/calendar/calendarEntries'
+import {
+  DRAFT_KINDS,
+  DRAFT_TEMPLATES,
+  type DraftValues,
+  isFieldRequired,
+} from '../../domain/drafts/draftTemplates'
+import { createClockFormat } from '../../domain/time/formatting'
+import { formatDraft } from './draftText'
+import { buildEventValues } from './eventValues'
+
+const VALUES: DraftValues = {
+  date: 'Saturday, January 23',
+  details: 'Bring your car.',
+  eventName: 'Pinewood Derby',
+  highlight: 'We raced 40 cars.',
+  inviteLink: 'https://denlight.example/join/K7MX4QPA',
+  location: 'School gym',
+  packingList: 'Flashlight',
+  packNumber: '214',
+  reason: 'Snow',
+  senderName: 'Maria',
+  tasks: 'Track setup',
+}
+const BLANK_OPTIONAL_VALUES = {
+  details: ' ',
+  highlight: ' ',
+  inviteLink: ' ',
+  packingList: '\n',
+  reason: ' ',
+  senderName: ' ',
+}
+const BLANK_EVENT = { date: '', eventName: '', location: '' }
+
+function buildValues(eventFields: Parameters<typeof buildEvent>[0]) {
+  const event = buildEvent(eventFields)
+  const [entry] = buildEntries([event], [], 'America/Chicago')
+  return buildEventValues({ entry, event, tasks: [] }, createClockFormat(false))
+}
+
+describe.each(DRAFT_KINDS)('the %s draft', (kind) => {
+  test.each(DRAFT_TEMPLATES[kind].eventFields)('includes the value of %s', (field) => {
+    expect(formatDraft(kind, VALUES)).toContain(VALUES[field])
+  })
+
+  test('includes the invite link exactly if its form shows it', () => {
+    expect(formatDraft(kind, VALUES).includes(VALUES.inviteLink)).toBe(
+      DRAFT_TEMPLATES[kind].hasInviteLink,
+    )
+  })
+
+  test('omits the paragraphs of blank optional values', () => {
+    expect(formatDraft(kind, { ...VALUES, ...BLANK_OPTIONAL_VALUES })).not.toMatch(
+      /Denlight|\{\{|:\s*\n\n|\n\s*\n\s*\n|\s$/,
+    )
+  })
+})
+
+test('a welcome without an event has no date or location line', () => {
+  expect(formatDraft('welcome', { ...VALUES, ...BLANK_EVENT })).not.toMatch(/When:|Where:/)
+})
+
+test.each([
+  ['', false],
+  ['Pack Night', true],
+])('a welcome with the event name "%s" requires a date: %s', (eventName, expected) => {
+  expect(isFieldRequired('welcome', 'date', { ...VALUES, ...BLANK_EVENT, eventName })).toBe(
+    expected,
+  )
+})
+
+test('gives each line of a list one bullet', () => {
+  expect(formatDraft('volunteers', { ...VALUES, tasks: '- Snacks\n\nCleanup' })).toContain(
+    ':\n• Snacks\n• Cleanup\n\n',
+  )
+})
+
+test('keeps template syntax in a value as text', () => {
+  const eventName = 'Blue & Gold $& {{location}} $t(common.add)'
+
+  expect(formatDraft('reminder', { ...VALUES, eventName })).toContain(eventName)
+})
+
+test.each([
+  ['23T15', '23T18', false, 'Saturday, January 23, 9:00 AM–12:00 PM'],
+  ['23T00', '24T00', true, 'Saturday, January 23'],
+  ['23T00', '25T00', true, 'Saturday, January 23 to Sunday, January 24'],
+  ['23T00', '24T17', false, 'Friday, January 22 at 6:00 PM to Sunday, January 24 at 11:00 AM'],
+])('formats the date of an event from %s to %s UTC', (start, end, isAllDay, expected) => {
+  const times = { start: `2027-01-${start}:00:00.000Z`, end: `2027-01-${end}:00:00.000Z`, isAllDay }
+
+  expect(buildValues(times).date).toBe(expected)
+})
+
+test.each([
+  ['Den Meeting', 'Den Meeting (Wolf)'],
+  ['Wolf Den Meeting', 'Wolf Den Meeting'],
+])("names a den's event titled %s as %s", (title, expected) => {
+  expect(buildValues({ dens: ['Wolf'], title }).eventName).toBe(expected)
+})
+
+test("reads no value from the leaders' notes", () => {
+  expect(JSON.stringify(buildValues({ notes: 'Door code 4411' }))).not.toContain('4411')
+})

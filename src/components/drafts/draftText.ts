@@ -1,0 +1,76 @@
+import type { DraftKind, DraftValues } from '../../domain/drafts/draftTemplates'
+import { i18n } from '../../global/translations/i18n'
+import { joinLines, joinParagraphs } from '../sharing/messageParts'
+
+const PARAGRAPH_BUILDERS: Record<DraftKind, (values: DraftValues) => string[]> = {
+  reminder: (values) => [
+    i18n.t('drafts.text.greeting', values),
+    i18n.t('drafts.text.reminder.opening', values),
+    formatDateAndLocation(values),
+    values.details,
+    i18n.t('drafts.text.reminder.request'),
+    values.inviteLink && i18n.t('drafts.text.rsvpInvite', values),
+  ],
+  welcome: (values) => [
+    i18n.t('drafts.text.welcome.greeting', values),
+    i18n.t('drafts.text.welcome.opening'),
+    values.eventName &&
+      joinLines(i18n.t('drafts.text.welcome.event', values), formatDateAndLocation(values)),
+    values.inviteLink && i18n.t('drafts.text.welcome.invite', values),
+    i18n.t('drafts.text.welcome.request'),
+  ],
+  campout: (values) => [
+    i18n.t('drafts.text.greeting', values),
+    i18n.t('drafts.text.campout.opening', values),
+    formatDateAndLocation(values),
+    values.details,
+    formatList(i18n.t('drafts.text.campout.packingList'), values.packingList),
+    i18n.t('drafts.text.campout.request'),
+    values.inviteLink && i18n.t('drafts.text.rsvpInvite', values),
+  ],
+  volunteers: (values) => [
+    i18n.t('drafts.text.greeting', values),
+    i18n.t('drafts.text.volunteers.opening', values),
+    formatDateAndLocation(values),
+    formatList(i18n.t('drafts.text.volunteers.tasks'), values.tasks),
+    values.inviteLink
+      ? i18n.t('drafts.text.volunteers.invite', values)
+      : i18n.t('drafts.text.volunteers.request'),
+  ],
+  cancellation: (values) => [
+    i18n.t('drafts.text.greeting', values),
+    i18n.t('drafts.text.cancellation.opening', values),
+    values.reason && i18n.t('drafts.text.cancellation.reason', values),
+    i18n.t('drafts.text.cancellation.request'),
+  ],
+  thanks: (values) => [
+    i18n.t('drafts.text.greeting', values),
+    i18n.t('drafts.text.thanks.opening', values),
+    values.highlight,
+    i18n.t('drafts.text.thanks.volunteers'),
+  ],
+}
+
+/** Builds the message. A blank optional value omits its paragraph. */
+export function formatDraft(kind: DraftKind, values: DraftValues): string {
+  const trimmedValues = trimValues(values)
+  return joinParagraphs(
+    ...PARAGRAPH_BUILDERS[kind](trimmedValues),
+    joinLines(i18n.t(`drafts.text.${kind}.closing`), trimmedValues.senderName),
+  )
+}
+
+function trimValues(values: DraftValues): DraftValues {
+  const entries = Object.entries(values).map(([field, value]) => [field, value.trim()])
+  return Object.fromEntries(entries)
+}
+
+function formatDateAndLocation(values: DraftValues): string {
+  return joinLines(i18n.t('drafts.text.date', values), i18n.t('drafts.text.location', values))
+}
+
+/** Gives each line of `text` one bullet. Returns '' if `text` is empty. */
+function formatList(heading: string, text: string): string {
+  const items = text.split('\n').map((line) => line.trim().replace(/^[-*•]\s+/, ''))
+  return text && joinLines(heading, ...items.map((item) => item && `• ${item}`))
+}

@@ -1,0 +1,19 @@
+import type { CalendarEntry, CalendarEvent } from '../../domain/calendar/calendarEntries'
+import { selectCalendarEvent } from '../calendar/calendarSelectors'
+import { selectRecordsBy } from '../planning/planningSelectors'
+import type { RootState } from '../types'
+
+/** What a draft may read about an entry. The type omits the notes, which are for leaders. */
+export type DraftSource = { entry?: CalendarEntry; event?: CalendarEvent; tasks: string[] }
+
+export function selectDraftSource(state: RootState, entry: CalendarEntry | undefined): DraftSource {
+  if (!entry) {
+    return { tasks: [] }
+  }
+  const sheets = selectRecordsBy(state, 'signupSheet', 'eventId', entry.id)
+  return {
+    entry,
+    event: selectCalendarEvent(state, entry.id),
+    tasks: sheets.map(({ item }) => item).sort(),
+  }
+}

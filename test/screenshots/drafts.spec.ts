@@ -1,0 +1,48 @@
+import { getField, startWithoutAccount, tapButton } from '../e2e/support/actions'
+import {
+  buildEventInDays,
+  getMessageField,
+  openDrafts,
+  openPackDrafts,
+} from '../e2e/support/draftActions'
+import { test } from '../e2e/support/fixtures'
+import { captureScreen } from './captureScreen'
+
+test('drafts in a pack', async ({ api, page }) => {
+  const denMeetings = [15, 22, 29, 36, 43].map((dayCount) =>
+    buildEventInDays(dayCount, { dens: ['Wolf'], title: 'Den Meeting', type: 'den_meeting' }),
+  )
+  const banquet = buildEventInDays(10, {
+    title:
+      'Blue and Gold Banquet, Arrow of Light Crossover and Family Cake Auction with Troop 1214',
+    type: 'other',
+  })
+  await openPackDrafts(api, page, [banquet, ...denMeetings])
+  await captureScreen(page, 'drafts')
+  await tapButton(page, /^Campout notice/)
+  await captureScreen(page, 'draft-details')
+  await tapButton(page, 'Preview message')
+  await captureScreen(page, 'draft-message')
+  await tapButton(page, 'Back')
+  await tapButton(page, /^Cancellation/)
+  await tapButton(page, /Choose a different event/)
+  await captureScreen(page, 'draft-event-picker')
+  await tapButton(page, /Blue and Gold/)
+  await captureScreen(page, 'draft-long-title')
+})
+
+test('drafts without an account', async ({ page }) => {
+  await startWithoutAccount(page)
+  await openDrafts(page)
+  await tapButton(page, /^Thank-you/)
+  await tapButton(page, 'Preview message')
+  await captureScreen(page, 'draft-missing-values')
+  await getField(page, 'Event').fill('the food drive')
+  await getField(page, 'Pack number').fill('77')
+  await tapButton(page, 'Preview message')
+  await getMessageField(page).fill(`${await getMessageField(page).inputValue()}\nDana`)
+  await tapButton(page, 'Copy')
+  await captureScreen(page, 'draft-edited')
+  await tapButton(page, 'Undo my edits')
+  await captureScreen(page, 'draft-rewrite')
+})
