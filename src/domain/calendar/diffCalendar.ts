@@ -61,11 +61,13 @@ export function matchEvents<Previous extends ComparableEvent, Incoming extends C
   const pairs: EventPair<Previous, Incoming>[] = []
   const removed = new Set(previousEvents)
   const added = new Set(incomingEvents)
+  const incomingUids = new Set(incomingEvents.map(({ uid }) => uid).filter(Boolean))
   for (const matchKey of matchKeys) {
-    if (added.size === 0 || removed.size === 0) {
-      break
+    const requiresUid = matchKey.includes('uid')
+    const candidates = [...removed].filter(({ uid }) => !requiresUid || incomingUids.has(uid))
+    if (candidates.length === 0 || added.size === 0) {
+      continue
     }
-    const candidates = [...removed].filter(({ uid }) => uid || !matchKey.includes('uid'))
     // Reversed, so that pop() returns the candidates of a key in their original order.
     const candidatesByKey = groupBy(candidates.reverse(), (event) => formatKey(event, matchKey))
     for (const incoming of added) {

@@ -84,6 +84,15 @@ describe('text', () => {
     expect((await parseEvent(START, `DESCRIPTION:${description}`)).notes).toBe(expected)
   })
 
+  test.each([
+    ['SUMMARY', 'title'],
+    ['LOCATION', 'location'],
+  ])('decodes HTML entities in %s', async (name, field) => {
+    const event = await parseEvent(START, `${name}:Ben &amp\\; Jo&#8217\\;s B&B`)
+
+    expect(event[field]).toBe('Ben & Jo’s B&B')
+  })
+
   test("clears Scoutbook's placeholder location", async () => {
     expect((await parseEvent(START, 'LOCATION:location was not specified')).location).toBe('')
   })
@@ -98,6 +107,7 @@ describe('time zones', () => {
     ['America/New_York', '16:00'],
     ['Pacific Standard Time', '19:00'],
     ['"(UTC-05:00) Eastern Time (US & Canada)"', '16:00'],
+    ['"(UTC-05:00) Indiana (East)"', '16:00'],
     ['(UTC-07:00) Arizona', '19:00'],
     ['/mozilla.org/20050126_1/America/Denver', '18:00'],
     ['GMT-0300', '15:00'],
@@ -115,11 +125,14 @@ describe('time zones', () => {
     ])
   })
 
-  test('follows the daylight saving of a custom VTIMEZONE', async () => {
-    const series = formatEvent(...WEEKLY_SERIES).replace('America/Chicago', 'Customized')
+  test.each(['Customized', 'EST'])(
+    'follows the daylight saving of a VTIMEZONE named %s',
+    async (tzid) => {
+      const series = formatEvent(...WEEKLY_SERIES).replace('America/Chicago', tzid)
 
-    expect(await listStarts(series, formatCentralZone('Customized', 1601))).toEqual(WEEKLY_STARTS)
-  })
+      expect(await listStarts(series, formatCentralZone(tzid, 1601))).toEqual(WEEKLY_STARTS)
+    },
+  )
 
   test.each([
     ['X-WR-TIMEZONE', 'X-WR-TIMEZONE:America/Denver', '2027-07-10T18:00:00Z'],
@@ -134,6 +147,16 @@ describe('time zones', () => {
   ])('gives a %s time the offset before the transition', async (_name, value, expected) => {
     expect((await parseEvent(`DTSTART:${value}`)).start).toBe(expected)
   })
+})
+
+test("reads Outlook's flagged midnights as an all-day event", async () => {
+  const event = await parseEvent(
+    'DTSTART;TZID=Eastern Standard Time:20271106T000000',
+    'DTEND;TZID=Eastern Standard Time:20271108T000000',
+    'X-MICROSOFT-CDO-ALLDAYEVENT:TRUE',
+  )
+
+  expect(event).toMatchObject({ isAllDay: true, start: '2027-11-06', end: '2027-11-08' })
 })
 
 describe('ends', () => {
@@ -180,6 +203,21 @@ describe('series', () => {
     expect(await listStarts(formatEvent(START, 'RRULE:FREQ=WEEKLY;UNTIL=20270316'))).toEqual(
       WEEKLY_STARTS,
     )
+  })
+
+  test('ends an all-day series on the local day whose last second UNTIL gives in UTC', async () => {
+    const series = formatEvent('DTSTART:20270302', 'RRULE:FREQ=WEEKLY;UNTIL=20270309T055959Z')
+
+    expect(await listStarts(series)).toEqual(['2027-03-02'])
+  })
+
+  test('reaches a checkpoint after each rule', async () => {
+    const onCheckpoint = jest.fn(async () => {})
+    const bytes = encodeCalendar(...Array(10).fill(formatEvent(START, 'RRULE:FREQ=WEEKLY')))
+
+    await parseCalendar(bytes, { ...TEST_WINDOW, onCheckpoint })
+
+    expect(onCheckpoint.mock.calls.length).toBeGreaterThanOrEqual(10)
   })
 
   test.each(['20270309', '20270309T183000', '20270310T003000Z'])(

@@ -5,6 +5,7 @@ import { CalendarError, PropertyError } from './parsing/CalendarError'
 import { decodeLines } from './parsing/decodeLines'
 import { EventCollector } from './parsing/EventCollector'
 import { expandSeries } from './parsing/expandSeries'
+import { forEachInBatches } from './parsing/forEachInBatches'
 import { type Component, readText } from './parsing/properties'
 import { readComponents } from './parsing/readComponents'
 import { isCanceled, readSchedule, type Schedule } from './parsing/readSchedule'
@@ -22,6 +23,7 @@ type ParseOptions = ImportWindow & { onCheckpoint?: Checkpoint }
 
 // Exceeds the largest difference between two zones' wall clocks.
 const ZONE_MARGIN_MS = 2 * DAY_MS
+const EVENTS_PER_CHECKPOINT = 20
 
 /** Returns the occurrences that start in the window. Rejects with CalendarError if unreadable. */
 export async function parseCalendar(
@@ -51,9 +53,14 @@ export async function readCalendar(
   }
   const context = { budget, producerZone: zones.producerZone, range }
   const collector = new EventCollector(options, zones.packZone)
-  for (const series of groupBy(schedules, (schedule) => schedule.uid || schedule).values()) {
-    expandSeries(series, context).forEach((occurrence) => collector.addOccurrence(occurrence))
-    await onCheckpoint?.()
+  const seriesList = [...groupBy(schedules, (schedule) => schedule.uid || schedule).values()]
+  for (let index = 0; index < seriesList.length; index += 1) {
+    const stepCount = budget.totalStepCount
+    collector.addOccurrences(expandSeries(seriesList[index]!, context))
+    // One rule can cost as much as thousands of single events.
+    if (budget.totalStepCount > stepCount || index % EVENTS_PER_CHECKPOINT === 0) {
+      await onCheckpoint?.()
+    }
   }
   return {
     name: readText(calendar, 'X-WR-CALNAME') || readText(calendar, 'NAME'),
@@ -69,19 +76,23 @@ async function readSchedules(
 ): Promise<{ schedules: Schedule[]; warnings: CalendarWarning[] }> {
   const schedules: Schedule[] = []
   const warnings: CalendarWarning[] = []
-  for (const component of calendar.children.filter(({ name }) => name === 'VEVENT')) {
-    try {
-      schedules.push(readSchedule(component, zones))
-    } catch (error) {
-      if (!(error instanceof PropertyError)) {
-        throw error
+  const components = calendar.children.filter(({ name }) => name === 'VEVENT')
+  await forEachInBatches(
+    components,
+    { batchSize: EVENTS_PER_CHECKPOINT, onCheckpoint },
+    (component) => {
+      try {
+        schedules.push(readSchedule(component, zones))
+      } catch (error) {
+        if (!(error instanceof PropertyError)) {
+          throw error
+        }
+        if (!isCanceled(component)) {
+          const subject = readText(component, 'SUMMARY')
+          warnings.push({ kind: 'skippedEvent', subject, uid: readText(component, 'UID') })
+        }
       }
-      if (!isCanceled(component)) {
-        const subject = readText(component, 'SUMMARY')
-        warnings.push({ kind: 'skippedEvent', subject, uid: readText(component, 'UID') })
-      }
-    }
-    await onCheckpoint?.()
-  }
+    },
+  )
   return { schedules, warnings }
 }

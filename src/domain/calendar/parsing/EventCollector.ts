@@ -1,6 +1,7 @@
+import { groupBy } from '../../collections'
 import { DAY_MS } from '../../time/localTime'
 import { CalendarError } from './CalendarError'
-import { convertToInstantMs, getDayStart, getInstantMs, type Zone } from './dateValues'
+import { convertToInstantMs, type Zone } from './dateValues'
 import type { Occurrence } from './expandSeries'
 import { type EventDetails, readDetails } from './readDetails'
 import type { Period, Schedule } from './readSchedule'
@@ -14,7 +15,7 @@ const REPLACEMENT_CHARACTER = '\ufffd'
 /** Converts the occurrences that start in the window to events, and drops exact repeats. */
 export class EventCollector {
   readonly warnings: CalendarWarning[] = []
-  private readonly eventsByKey = new Map<string, ParsedEvent>()
+  private readonly events: ParsedEvent[] = []
   private readonly detailsCache = new Map<Schedule, EventDetails>()
   private readonly formatter = new TimeFormatter()
   private readonly dateWindow: { startMs: number; endMs: number }
@@ -28,34 +29,39 @@ export class EventCollector {
     }
   }
 
-  addOccurrence(occurrence: Occurrence): void {
-    const isAllDay = occurrence.start.isDate
-    const startMs = getInstantMs(occurrence.start)
-    const window = isAllDay ? this.dateWindow : this.instantWindow
-    if (startMs < window.startMs || startMs >= window.endMs) {
-      return
-    }
-    const { originalMs, schedule } = occurrence
-    const { uid } = schedule
-    const { isPrivate, location, notes, title } = this.getDetails(schedule)
-    const { formatter } = this
-    const endMs = Math.min(calculateEndMs(occurrence, startMs), MAX_END_MS)
-    const start = isAllDay ? formatter.formatDate(startMs) : formatter.formatInstant(startMs)
-    const end = isAllDay ? formatter.formatDate(endMs) : formatter.formatInstant(endMs)
-    const recurrenceId =
-      originalMs === undefined ? '' : formatter.formatDate(getDayStart(originalMs))
-    const event = { uid, recurrenceId, title, start, end, isAllDay, location, notes, isPrivate }
-    // Without a UID, only the remaining fields tell two simultaneous events apart.
-    const identity = uid ? `${uid}\0${recurrenceId}` : `${location}\0${notes}`
-    this.eventsByKey.set(`${start}\0${title}\0${end}\0${identity}`, event)
-    if (this.eventsByKey.size > MAX_OCCURRENCE_COUNT) {
-      throw new CalendarError('tooManyEvents')
+  addOccurrences(occurrences: readonly Occurrence[]): void {
+    for (const occurrence of occurrences) {
+      const { isDate, localMs, zone } = occurrence.start
+      const startMs = convertToInstantMs(localMs, zone)
+      const window = isDate ? this.dateWindow : this.instantWindow
+      if (startMs >= window.startMs && startMs < window.endMs) {
+        this.addEvent(occurrence, startMs)
+      }
     }
   }
 
   /** Returns the events in order of start, title and end. */
   listEvents(): ParsedEvent[] {
-    return [...this.eventsByKey.keys()].sort().map((key) => this.eventsByKey.get(key)!)
+    // Sorting strings needs no comparator, which an interpreter is slow to call.
+    const eventsByStart = groupBy(this.events, ({ start }) => start)
+    const starts = [...eventsByStart.keys()].sort()
+    return starts.flatMap((start) => listDistinctEvents(eventsByStart.get(start)!))
+  }
+
+  private addEvent(occurrence: Occurrence, startMs: number): void {
+    const { events, formatter } = this
+    if (events.length === MAX_OCCURRENCE_COUNT) {
+      throw new CalendarError('tooManyEvents')
+    }
+    const { originalMs, schedule } = occurrence
+    const { uid } = schedule
+    const { isPrivate, location, notes, title } = this.getDetails(schedule)
+    const isAllDay = occurrence.start.isDate
+    const endMs = Math.min(calculateEndMs(occurrence, startMs), MAX_END_MS)
+    const start = isAllDay ? formatter.formatDate(startMs) : formatter.formatInstant(startMs)
+    const end = isAllDay ? formatter.formatDate(endMs) : formatter.formatInstant(endMs)
+    const recurrenceId = originalMs === undefined ? '' : formatter.formatDate(originalMs)
+    events.push({ uid, recurrenceId, title, start, end, isAllDay, location, notes, isPrivate })
   }
 
   private getDetails(schedule: Schedule): EventDetails {
@@ -73,6 +79,28 @@ export class EventCollector {
     }
     return details
   }
+}
+
+/** Sorts events that have one start, and keeps the last revision of each repeated event. */
+function listDistinctEvents(events: ParsedEvent[]): ParsedEvent[] {
+  return events.sort(compareEvents).filter((event, index) => {
+    const nextEvent = events[index + 1]
+    return !nextEvent || compareEvents(event, nextEvent) !== 0
+  })
+}
+
+function compareEvents(left: ParsedEvent, right: ParsedEvent): number {
+  if (left.title !== right.title) {
+    return left.title < right.title ? -1 : 1
+  }
+  const leftKey = formatTieBreakKey(left)
+  const rightKey = formatTieBreakKey(right)
+  return leftKey < rightKey ? -1 : Number(leftKey > rightKey)
+}
+
+/** Without a UID, only the remaining fields tell two simultaneous events apart. */
+function formatTieBreakKey({ end, location, notes, recurrenceId, uid }: ParsedEvent): string {
+  return uid ? `${end}\0${uid}\0${recurrenceId}` : `${end}\0${location}\0${notes}`
 }
 
 /** An all-day event lasts at least one day, and no event ends before it starts. */

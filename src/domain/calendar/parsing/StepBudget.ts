@@ -5,8 +5,8 @@ const MAX_STEPS_PER_CALENDAR = 1_000_000
 
 /** Bounds the work of expanding one calendar's rules. A step examines one day or one time. */
 export class StepBudget {
+  totalStepCount = 0
   private ruleStepCount = 0
-  private totalStepCount = 0
 
   startRule(): void {
     this.ruleStepCount = 0

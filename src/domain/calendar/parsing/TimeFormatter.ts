@@ -1,26 +1,20 @@
-import { getDayStart } from './dateValues'
+import { DAY_MS } from '../../time/localTime'
 
 /** Formats times for ParsedEvent. A calendar has few distinct days and times of day. */
 export class TimeFormatter {
-  private readonly dates = new Map<number, string>()
-  private readonly timesOfDay = new Map<number, string>()
+  private readonly dates: Record<number, string> = {}
+  private readonly timesOfDay: Record<number, string> = {}
 
-  formatDate(dayMs: number): string {
-    let text = this.dates.get(dayMs)
-    if (text === undefined) {
-      text = new Date(dayMs).toISOString().slice(0, 10)
-      this.dates.set(dayMs, text)
-    }
-    return text
+  formatDate(timeMs: number): string {
+    return (this.dates[Math.floor(timeMs / DAY_MS)] ??= formatIso(timeMs).slice(0, 10))
   }
 
-  formatInstant(instantMs: number): string {
-    const dayMs = getDayStart(instantMs)
-    let timeText = this.timesOfDay.get(instantMs - dayMs)
-    if (timeText === undefined) {
-      timeText = `${new Date(instantMs - dayMs).toISOString().slice(10, 19)}Z`
-      this.timesOfDay.set(instantMs - dayMs, timeText)
-    }
-    return this.formatDate(dayMs) + timeText
+  formatInstant(timeMs: number): string {
+    const timeText = (this.timesOfDay[timeMs % DAY_MS] ??= `${formatIso(timeMs).slice(10, 19)}Z`)
+    return this.formatDate(timeMs) + timeText
   }
+}
+
+function formatIso(timeMs: number): string {
+  return new Date(timeMs).toISOString()
 }

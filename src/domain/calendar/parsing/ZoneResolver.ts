@@ -9,6 +9,8 @@ import type { StepBudget } from './StepBudget'
 
 // A lookup can scan every zone name, so a file with thousands of distinct TZIDs is refused.
 const STEPS_PER_ZONE_LOOKUP = 1000
+// IANA zones without daylight saving, which producers also use as names for zones with it.
+const AMBIGUOUS_ZONE_NAMES = ['est', 'mst']
 
 /** Resolves the TZIDs of one file. Two files can define the same name differently. */
 export class ZoneResolver {
@@ -50,9 +52,13 @@ export class ZoneResolver {
     this.budget.startRule()
     this.budget.consumeSteps(STEPS_PER_ZONE_LOOKUP)
     const definition = this.definitions.get(name)
+    const definedZone = definition && createDefinedZone(definition, this.budget)
+    if (definedZone && AMBIGUOUS_ZONE_NAMES.includes(name)) {
+      return definedZone
+    }
     return (
       findIanaZone(name) ??
-      (definition && createDefinedZone(definition, this.budget)) ??
+      definedZone ??
       findWindowsZone(name) ??
       findZoneByLocation(name) ??
       findZoneByOffset(name)
@@ -93,6 +99,8 @@ function findWindowsZone(name: string): Zone | undefined {
 /** Reads "(UTC-05:00) Eastern Time (US & Canada)" and "/mozilla.org/1/America/New_York". */
 function findZoneByLocation(name: string): Zone | undefined {
   const ianaNames = name
+    // "(East)" alone would match Brazil/East.
+    .replace('indiana (east)', 'indianapolis')
     .split(/[,/()]/, 12)
     .map((part) => part.replace(/ (standard |daylight )?time\b.*/, '').trim())
     .filter(Boolean)

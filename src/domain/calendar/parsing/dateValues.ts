@@ -11,9 +11,9 @@ export type DateValue = { localMs: LocalMs; isDate: boolean; zone: Zone }
 
 export const UTC_ZONE = createFixedZone(0)
 
-// Groups: year, month, day, hour, minute, second, UTC offset.
+// Groups: year, month, day, hour, minute, second, UTC designator, UTC offset.
 const DATE_VALUE_PATTERN =
-  /^(\d{4})-?(0[1-9]|1[0-2])-?(\d\d)(?:[T ]([01]\d|2[0-4]):?([0-5]\d):?(\d\d)?(?:\.\d+)?|T)?(Z+|[+-]\d\d:?\d\d)?$/i
+  /^(\d{4})-?(0[1-9]|1[0-2])-?(\d\d)(?:[T ]([01]\d|2[0-4]):?([0-5]\d):?(\d\d)?(?:\.\d+)?|T)?(?:(Z+)|([+-]\d\d:?\d\d))?$/i
 const MIN_DAYS_PER_MONTH = 28
 
 export function createFixedZone(offsetMs: number): Zone {
@@ -32,8 +32,12 @@ export function parseDateValue(text: string, zone: Zone): DateValue {
     return { localMs: dateMs, isDate: true, zone: UTC_ZONE }
   }
   const seconds = Number(match[4]) * 3600 + Number(match[5]) * 60 + Number(match[6] ?? 0)
-  const valueZone = match[7] ? createFixedZone(parseOffsetMs(match[7]) ?? 0) : zone
-  return { localMs: dateMs + seconds * SECOND_MS, isDate: false, zone: valueZone }
+  const localZone = match[8] ? createFixedZone(parseOffsetMs(match[8])!) : zone
+  return {
+    localMs: dateMs + seconds * SECOND_MS,
+    isDate: false,
+    zone: match[7] ? UTC_ZONE : localZone,
+  }
 }
 
 /** Reads a leading UTC offset such as -0500, +05:30 or -5. */

@@ -1,6 +1,3 @@
-// Hermes provides TextDecoder, but React Native's type declarations omit it.
-declare const TextDecoder: new () => { decode: (bytes: Uint8Array) => string }
-
 const TAB = 0x09
 const LINE_FEED = 0x0a
 const CARRIAGE_RETURN = 0x0d

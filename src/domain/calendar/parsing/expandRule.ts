@@ -44,24 +44,51 @@ export function expandRule(
 
   budget.startRule()
   const starts = [startMs]
+  const listOffsets = createOffsetLister(rule, startMs, budget)
+  const isUniform = hasUniformWeeks(rule)
+  let offsets: number[] | undefined
+  for (; index <= lastIndex && starts.length < count; index += interval) {
+    const fromMs = scale.getStart(index)
+    if (!offsets || !isUniform) {
+      offsets = listOffsets({ fromMs, toMs: scale.getStart(index + 1) - 1 })
+    } else {
+      budget.consumeSteps(1 + offsets.length)
+    }
+    for (const offsetMs of offsets) {
+      if (fromMs + offsetMs > startMs && starts.length < count) {
+        starts.push(fromMs + offsetMs)
+      }
+    }
+  }
+  return starts.filter((localMs) => localMs >= range.fromMs && localMs <= range.toMs)
+}
+
+/** True for a weekly rule that names only plain weekdays, so that every week has equal offsets. */
+function hasUniformWeeks({ frequency, parts, weekdays }: RecurrenceRule): boolean {
+  const hasPlainWeekdays = weekdays?.every(({ ordinal }) => ordinal === 0) ?? false
+  return frequency === 'WEEKLY' && hasPlainWeekdays && Object.keys(parts).length === 1
+}
+
+/** Returns a function that lists a period's candidates, as offsets from the period's start. */
+function createOffsetLister(
+  rule: RecurrenceRule,
+  startMs: LocalMs,
+  budget: StepBudget,
+): (period: LocalRange) => number[] {
   const weekdayGaps = listWeekdayGaps(rule)
   let times: number[] | undefined
-  for (; index <= lastIndex && starts.length < count; index += interval) {
-    const period = { fromMs: scale.getStart(index), toMs: scale.getStart(index + 1) - 1 }
+  return (period) => {
     // Only periods shorter than a day differ in their times.
     if (!times || period.toMs + 1 - period.fromMs < DAY_MS) {
       times = listTimesOfDay(rule, startMs, period)
       budget.consumeSteps(TIME_PARTS.length + times.length)
     }
-    const days = listDays(rule, period, weekdayGaps, budget)
-    budget.consumeSteps(1 + days.length * times.length)
-    for (const candidateMs of selectPositions(addOffsets(days, times), rule.parts.BYSETPOS)) {
-      if (candidateMs > startMs && starts.length < count) {
-        starts.push(candidateMs)
-      }
-    }
+    const dayOffsets = listDays(rule, period, weekdayGaps, budget).map(
+      (dayMs) => dayMs - period.fromMs,
+    )
+    budget.consumeSteps(1 + dayOffsets.length * times.length)
+    return selectPositions(addOffsets(dayOffsets, times), rule.parts.BYSETPOS)
   }
-  return starts.filter((localMs) => localMs >= range.fromMs && localMs <= range.toMs)
 }
 
 function createPeriodScale({ frequency, weekStart }: RecurrenceRule): PeriodScale {

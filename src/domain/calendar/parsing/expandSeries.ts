@@ -1,5 +1,5 @@
 import { sortBy } from '../../collections'
-import { DAY_MS } from '../../time/localTime'
+import { DAY_MS, SECOND_MS } from '../../time/localTime'
 import {
   convertToZone,
   type DateValue,
@@ -9,6 +9,7 @@ import {
   type Zone,
 } from './dateValues'
 import { expandRule, type LocalRange } from './expandRule'
+import { readText } from './properties'
 import { isCanceled, type Period, type Schedule } from './readSchedule'
 import type { RecurrenceRule } from './recurrenceRule'
 import type { StepBudget } from './StepBudget'
@@ -20,13 +21,19 @@ export type ExpansionContext = { budget: StepBudget; producerZone: Zone; range: 
 
 type Override = Schedule & { originalStart: DateValue }
 
+/** How a RANGE=THISANDFUTURE override moves the occurrences that start at `fromMs` or later. */
+type FutureShift = { override: Override; fromMs: LocalMs; shiftMs: number }
+
 /** Returns the occurrences of the VEVENTs that share one UID. Some may lie outside the range. */
 export function expandSeries(schedules: Schedule[], context: ExpansionContext): Occurrence[] {
   const first = schedules[0]!
   if (schedules.length === 1 && !first.originalStart) {
     return isCanceled(first.component) ? [] : expandMaster(first, [], context)
   }
-  const revisions = sortBy(schedules, ({ sequence }) => sequence)
+  const revisions = sortBy(
+    schedules,
+    ({ component }) => Number(readText(component, 'SEQUENCE')) || 0,
+  )
   const masters = revisions.filter((schedule) => !isOverride(schedule))
   const activeMasters = masters.filter(({ component }) => !isCanceled(component))
   const [firstMaster] = activeMasters
@@ -67,39 +74,42 @@ function expandMaster(
   overrides: Override[],
   context: ExpansionContext,
 ): Occurrence[] {
-  const { addedPeriods, duration, excludedDates, rules, start } = master
-  const isSeries = rules.length > 0 || addedPeriods.length > 0
-  if (!isSeries && excludedDates.length === 0 && overrides.length === 0) {
-    return [{ schedule: master, start, duration, originalMs: undefined }]
+  if (master.excludedDates.length === 0 && overrides.length === 0) {
+    return listOccurrences(master, context)
   }
-  const omittedDates = [...excludedDates, ...overrides.map(({ originalStart }) => originalStart)]
-  const isOmitted = createDateMatcher(omittedDates, master, context)
   const shifts = listFutureShifts(master, overrides, context)
   const marginMs = Math.max(0, ...shifts.map(({ shiftMs }) => Math.abs(shiftMs)))
   const range = { fromMs: context.range.fromMs - marginMs, toMs: context.range.toMs + marginMs }
-
-  const occurrences: Occurrence[] = []
-  listDurationsByStart(master, { ...context, range }).forEach((ownDuration, originalMs) => {
-    const shift = shifts.find(({ fromMs }) => fromMs <= originalMs)
-    if (!isOmitted(originalMs) && !(shift && isCanceled(shift.override.component))) {
-      const schedule = shift?.override ?? master
-      occurrences.push({
-        schedule,
-        start: { ...schedule.start, localMs: originalMs + (shift?.shiftMs ?? 0) },
-        duration: shift ? schedule.duration : ownDuration,
-        originalMs: isSeries ? originalMs : undefined,
-      })
-    }
-  })
-  return occurrences
+  const omittedDates = [
+    ...master.excludedDates,
+    ...overrides.map(({ originalStart }) => originalStart),
+  ]
+  const isOmitted = createDateMatcher(omittedDates, master, context)
+  return listOccurrences(master, { ...context, range })
+    .filter((occurrence) => !isOmitted(occurrence.start.localMs))
+    .flatMap((occurrence) => applyFutureShifts(occurrence, shifts) ?? [])
 }
 
-/** Returns how each RANGE=THISANDFUTURE override moves the later occurrences, latest first. */
+/** Returns undefined if the shift that applies to `occurrence` cancels it. */
+function applyFutureShifts(occurrence: Occurrence, shifts: FutureShift[]): Occurrence | undefined {
+  const { localMs } = occurrence.start
+  const shift = shifts.find(({ fromMs }) => fromMs <= localMs)
+  if (!shift) {
+    return occurrence
+  }
+  const { override, shiftMs } = shift
+  const start = { ...override.start, localMs: localMs + shiftMs }
+  return isCanceled(override.component)
+    ? undefined
+    : { ...occurrence, schedule: override, start, duration: override.duration }
+}
+
+/** Returns the latest shift first. */
 function listFutureShifts(
   master: Schedule,
   overrides: Override[],
   context: ExpansionContext,
-): { override: Override; fromMs: LocalMs; shiftMs: number }[] {
+): FutureShift[] {
   return overrides
     .filter(({ overridesFuture }) => overridesFuture)
     .map((override) => {
@@ -110,32 +120,45 @@ function listFutureShifts(
 }
 
 /** Returns the union of DTSTART, each RRULE and each RDATE. */
-function listDurationsByStart(
-  master: Schedule,
-  context: ExpansionContext,
-): Map<LocalMs, Period['duration']> {
+function listOccurrences(master: Schedule, context: ExpansionContext): Occurrence[] {
   const { addedPeriods, duration, rules, start } = master
+  if (rules.length === 0 && addedPeriods.length === 0) {
+    return [{ schedule: master, start, duration, originalMs: undefined }]
+  }
   const ruleStarts = rules.flatMap((rule) => {
-    const toMs = Math.min(context.range.toMs, getUntilMs(rule, start))
+    const toMs = Math.min(context.range.toMs, getUntilMs(rule, start, context.producerZone))
     return expandRule(rule, start.localMs, { ...context.range, toMs }, context.budget)
   })
-  const starts = rules.length > 0 ? ruleStarts : [start.localMs]
-  const durations = new Map(starts.map((localMs) => [localMs, duration]))
+  const addedDurations = new Map<LocalMs, Period['duration']>()
   for (const period of addedPeriods) {
     const timeOfDayMs = period.start.isDate ? start.localMs - getDayStart(start.localMs) : 0
-    durations.set(convertToSeriesTime(period.start, master, context) + timeOfDayMs, period.duration)
+    addedDurations.set(
+      convertToSeriesTime(period.start, master, context) + timeOfDayMs,
+      period.duration,
+    )
   }
-  return durations
+  const starts = [...(rules.length > 0 ? ruleStarts : [start.localMs]), ...addedDurations.keys()]
+  const { isDate, zone } = start
+  return [...new Set(starts)].map((localMs) => ({
+    schedule: master,
+    start: { localMs, isDate, zone },
+    duration: addedDurations.get(localMs) ?? duration,
+    originalMs: localMs,
+  }))
 }
 
 /** If UNTIL or DTSTART is a date, the series includes the day that UNTIL is written with. */
-function getUntilMs({ until }: RecurrenceRule, start: DateValue): LocalMs {
+function getUntilMs({ until }: RecurrenceRule, start: DateValue, producerZone: Zone): LocalMs {
   if (!until) {
     return Infinity
   }
-  return until.isDate || start.isDate
-    ? getDayStart(until.localMs) + DAY_MS - 1
-    : convertToZone(until, start.zone)
+  if (!until.isDate && !start.isDate) {
+    return convertToZone(until, start.zone)
+  }
+  // The last second of a local day, written in UTC, can have the date of the next day.
+  const producerMs = convertToZone(until, producerZone)
+  const isEndOfLocalDay = (producerMs + SECOND_MS) % DAY_MS === 0
+  return isEndOfLocalDay ? producerMs : getDayStart(until.localMs) + DAY_MS - 1
 }
 
 /** A date matches every start on that day, and a time matches one start. */

@@ -22,6 +22,7 @@ export const PROPERTY_NAMES = [
   'TZOFFSETFROM',
   'TZOFFSETTO',
   'UID',
+  'X-MICROSOFT-CDO-ALLDAYEVENT',
   'X-WR-CALNAME',
   'X-WR-TIMEZONE',
 ] as const

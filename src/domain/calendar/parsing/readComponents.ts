@@ -1,6 +1,7 @@
 import { CalendarError, type CalendarErrorReason } from './CalendarError'
+import { forEachInBatches } from './forEachInBatches'
 import { type Header, parseHeader } from './parseHeader'
-import type { Component, Property } from './properties'
+import type { Component, Property, PropertyName } from './properties'
 import type { Checkpoint } from './types'
 
 const COMPONENT_NAME_PATTERN = /^(V[A-Z]+|STANDARD|DAYLIGHT|PARTICIPANT|X-[\w-]+)$/
@@ -13,10 +14,9 @@ export async function readComponents(
   onCheckpoint?: Checkpoint,
 ): Promise<Component> {
   const builder = new ComponentBuilder()
-  for (let index = 0; index < lines.length; index += LINES_PER_CHECKPOINT) {
-    lines.slice(index, index + LINES_PER_CHECKPOINT).forEach((line) => builder.addLine(line.trim()))
-    await onCheckpoint?.()
-  }
+  await forEachInBatches(lines, { batchSize: LINES_PER_CHECKPOINT, onCheckpoint }, (line) =>
+    builder.addLine(line.trim()),
+  )
   if (!builder.hasCalendar) {
     throw new CalendarError(classifyContent(lines.slice(0, 20).join('').trim()))
   }
@@ -45,20 +45,39 @@ class ComponentBuilder {
       return
     }
     const { length, name, parameters } = header
-    const property = { parameters, value: line.slice(length + 1) }
-    this.openDescription = name === 'DESCRIPTION' ? property : undefined
+    this.openDescription = undefined
     if (name === 'BEGIN') {
-      this.openComponent(property.value.trim().toUpperCase())
+      this.openComponent(
+        line
+          .slice(length + 1)
+          .trim()
+          .toUpperCase(),
+      )
     } else if (name === 'END') {
-      this.closeComponent(property.value.trim().toUpperCase())
-    } else if (name && this.stack.length > 0 && (property.value || this.openDescription)) {
-      const { properties } = this.stack[this.stack.length - 1]!
-      const earlierProperties = properties[name]
-      if (earlierProperties) {
-        earlierProperties.push(property)
-      } else {
-        properties[name] = [property]
-      }
+      this.closeComponent(
+        line
+          .slice(length + 1)
+          .trim()
+          .toUpperCase(),
+      )
+    } else if (name) {
+      this.addProperty(name, { parameters, value: line.slice(length + 1) })
+    }
+  }
+
+  private addProperty(name: PropertyName, property: Property): void {
+    const component = this.stack[this.stack.length - 1]
+    if (name === 'DESCRIPTION') {
+      this.openDescription = property
+    }
+    if (!component || !(property.value || this.openDescription)) {
+      return
+    }
+    const earlierProperties = component.properties[name]
+    if (earlierProperties) {
+      earlierProperties.push(property)
+    } else {
+      component.properties[name] = [property]
     }
   }
 
@@ -76,12 +95,13 @@ class ComponentBuilder {
       this.stack = [this.root]
       return
     }
-    if (TOP_LEVEL_NAMES.includes(name)) {
+    const isTopLevel = TOP_LEVEL_NAMES.includes(name)
+    if (isTopLevel) {
       // Closes a previous component that lacks its END line.
       this.stack.splice(1)
     }
     const parent = this.stack.at(-1)
-    if (parent && COMPONENT_NAME_PATTERN.test(name)) {
+    if (parent && (isTopLevel || COMPONENT_NAME_PATTERN.test(name))) {
       const component = createComponent(name)
       parent.children.push(component)
       this.stack.push(component)

@@ -19,13 +19,11 @@ const MAX_DESCRIPTION_LENGTH = 100_000
 export function readDetails(component: Component): EventDetails {
   const location = joinLines(readText(component, 'LOCATION'), ', ')
   const description = readText(component, 'DESCRIPTION').slice(0, MAX_DESCRIPTION_LENGTH)
+  const isHtml = description.includes('<') && HTML_PATTERN.test(description)
   return {
-    title: readText(component, 'SUMMARY'),
-    location: LOCATION_PLACEHOLDER_PATTERN.test(location) ? '' : location,
-    notes:
-      description.includes('<') || description.includes('&')
-        ? convertHtml(description)
-        : description,
+    title: decodeText(readText(component, 'SUMMARY')),
+    location: LOCATION_PLACEHOLDER_PATTERN.test(location) ? '' : decodeText(location),
+    notes: decodeText(isHtml ? removeMarkup(description) : description),
     isPrivate: /^(PRIVATE|CONFIDENTIAL)$/i.test(readText(component, 'CLASS')),
   }
 }
@@ -41,9 +39,11 @@ function joinLines(text: string, separator: string): string {
     .join(separator)
 }
 
-function convertHtml(description: string): string {
-  const text = HTML_PATTERN.test(description) ? removeMarkup(description) : description
-  return decodeEntities(text, { scope: 'strict' }).replaceAll('\u00a0', ' ').trim()
+/** WordPress leaves HTML entities in titles and locations as well as in descriptions. */
+function decodeText(text: string): string {
+  return text.includes('&')
+    ? decodeEntities(text, { scope: 'strict' }).replaceAll('\u00a0', ' ').trim()
+    : text
 }
 
 function removeMarkup(html: string): string {
@@ -57,4 +57,5 @@ function removeMarkup(html: string): string {
     .replace(/<\/t[dh]>/gi, ' ')
     .replace(TAG_PATTERN, '')
     .replace(/\n{3,}/g, '\n\n')
+    .trim()
 }

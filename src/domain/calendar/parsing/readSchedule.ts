@@ -7,6 +7,7 @@ import {
   type DateValue,
   getInstantMs,
   parseDateValue,
+  UTC_ZONE,
   type Zone,
 } from './dateValues'
 import { type Component, parseValue, type Property, readList, readText } from './properties'
@@ -21,7 +22,6 @@ export type Period = { start: DateValue; duration: Duration }
 export type Schedule = Period & {
   component: Component
   uid: string
-  sequence: number
   rules: RecurrenceRule[]
   addedPeriods: Period[]
   excludedDates: DateValue[]
@@ -40,15 +40,18 @@ export function readSchedule(component: Component, zones: ZoneResolver): Schedul
   if (!startProperty) {
     throw new PropertyError('VEVENT without DTSTART.')
   }
-  const start = parseDate(startProperty, zones, zones.floatingZone)
-  const duration = properties.DTEND?.[0]
-    ? measureDuration(start, parseDate(properties.DTEND[0], zones, start.zone))
+  const writtenStart = parseDate(startProperty, zones, zones.floatingZone)
+  const start = isOutlookAllDay(component, writtenStart)
+    ? { ...writtenStart, isDate: true, zone: UTC_ZONE }
+    : writtenStart
+  const endProperty = properties.DTEND?.[0]
+  const duration = endProperty
+    ? measureDuration(start, parseDate(endProperty, zones, start.zone))
     : parseDuration(readText(component, 'DURATION'))
   const tzid = start.isDate ? undefined : startProperty.parameters.tzid
   return {
     component,
     uid: readText(component, 'UID'),
-    sequence: Number(readText(component, 'SEQUENCE')) || 0,
     start,
     duration,
     rules: readRules(component, start),
@@ -68,8 +71,14 @@ export function isCanceled(component: Component): boolean {
   return /^CANCELL?ED$/i.test(readText(component, 'STATUS'))
 }
 
+/** Outlook can write an all-day event as a flag and two local midnights. */
+function isOutlookAllDay({ properties }: Component, start: DateValue): boolean {
+  const flag = properties['X-MICROSOFT-CDO-ALLDAYEVENT']?.[0]?.value
+  return flag === 'TRUE' && start.localMs % DAY_MS === 0
+}
+
 function getZone({ parameters }: Property, zones: ZoneResolver, defaultZone: Zone): Zone {
-  return zones.findZone(parameters.tzid ?? '') ?? defaultZone
+  return (parameters.tzid && zones.findZone(parameters.tzid)) || defaultZone
 }
 
 function parseDate(property: Property, zones: ZoneResolver, defaultZone: Zone): DateValue {
