@@ -53,14 +53,14 @@ export default function ModalEntryPicker(props: Props): React.ReactElement {
         </View>
       )}
       <FlatList
-        contentContainerStyle={styles.list}
-        data={query ? entries.filter(({ title }) => matchesQuery(title, query)) : entries}
-        keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <AppText align="center" color="textMuted" style={styles.emptyText}>
             {t('common.noResults.message', { query: query.trim() })}
           </AppText>
         }
+        contentContainerStyle={styles.list}
+        data={query ? entries.filter(({ title }) => matchesQuery(title, query)) : entries}
+        keyboardShouldPersistTaps="handled"
         renderItem={({ item: entry }) => (
           <RowItem
             detail={joinDetails(
