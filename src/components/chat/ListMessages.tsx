@@ -114,6 +114,7 @@ export default function ListMessages(props: Props): React.ReactElement {
         ListFooterComponent={hasOlder ? olderPageControl : undefined}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onEndReached={hasOlder && !errorMessage ? loadOlderPage : undefined}
+        onEndReachedThreshold={1}
         onScroll={({ nativeEvent }) =>
           setIsScrolledBack(nativeEvent.contentOffset.y > AUTOSCROLL_OFFSET)
         }
