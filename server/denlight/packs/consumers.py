@@ -55,9 +55,11 @@ class DeviceConsumer(AsyncWebsocketConsumer):
         await self.accept()
         self.expiry_task = asyncio.create_task(self._close_after_timeout())
 
-    async def disconnect(self, code: int) -> None:
+    async def websocket_disconnect(self, message: Any) -> None:
+        # The base class skips disconnect() if Redis fails while it discards the groups.
         if self.expiry_task:
             self.expiry_task.cancel()
+        await super().websocket_disconnect(message)
 
     async def send_frame(self, message: dict[str, Any]) -> None:
         await self.send(text_data=message["frame"])
