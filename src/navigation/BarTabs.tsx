@@ -37,9 +37,6 @@ export default function BarTabs(props: BottomTabBarProps): React.ReactElement {
             style={styles.tab}>
             <View style={[layoutStyles.center, styles.pill, isSelected && styles.selectedPill]}>
               {tabBarIcon?.({ color: colors[color], focused: isSelected, size: 22 })}
-              <View style={styles.badge}>
-                <BadgeCount count={count} />
-              </View>
             </View>
             <AppText
               adjustsFontSizeToFit
@@ -49,6 +46,9 @@ export default function BarTabs(props: BottomTabBarProps): React.ReactElement {
               variant="label">
               {title}
             </AppText>
+            <View style={styles.badge}>
+              <BadgeCount count={count} />
+            </View>
           </TouchArea>
         )
       })}
@@ -58,7 +58,7 @@ export default function BarTabs(props: BottomTabBarProps): React.ReactElement {
 
 function createStyles({ colors }: AppTheme) {
   return StyleSheet.create({
-    badge: { position: 'absolute', right: -4, top: -4 },
+    badge: { left: '50%', marginLeft: 6, position: 'absolute', top: 2 },
     bar: {
       backgroundColor: colors.surface,
       borderTopColor: colors.divider,

@@ -55,6 +55,15 @@ export default function ListContacts(props: Props): React.ReactElement {
 
   return (
     <ListGrouped
+      ListHeaderComponent={
+        <Column>
+          {header}
+          {contacts.length >= MIN_SEARCHABLE_COUNT && (
+            <InputSearch label={t('chat.contacts.search')} onChange={setQuery} value={query} />
+          )}
+          {matches.length === 0 && renderEmptyState()}
+        </Column>
+      }
       groups={[
         {
           data: matches.filter(({ role }) => role !== 'parent'),
@@ -68,15 +77,6 @@ export default function ListContacts(props: Props): React.ReactElement {
         },
       ]}
       keyExtractor={({ id }) => id}
-      ListHeaderComponent={
-        <Column>
-          {header}
-          {contacts.length >= MIN_SEARCHABLE_COUNT && (
-            <InputSearch label={t('chat.contacts.search')} onChange={setQuery} value={query} />
-          )}
-          {matches.length === 0 && renderEmptyState()}
-        </Column>
-      }
       renderRow={renderRow}
     />
   )

@@ -1,5 +1,5 @@
-import { FlatList } from 'react-native'
 import { useTranslation } from 'react-i18next'
+import { FlatList } from 'react-native'
 
 import type { Conversation } from '../../domain/chat/conversation'
 import CardSegment from '../kit/CardSegment'
@@ -21,10 +21,10 @@ export default function ListConversations(props: Props): React.ReactElement {
   )
   return (
     <FlatList
+      ListHeaderComponent={header}
       contentContainerStyle={[layoutStyles.screenContent, layoutStyles.floatingButtonClearance]}
       data={rows}
       keyExtractor={({ conversation }) => conversation.channel.id}
-      ListHeaderComponent={header}
       renderItem={({ index, item: { conversation, kind } }) => {
         const isFirst = rows[index - 1]?.kind !== kind
         return (

@@ -106,12 +106,12 @@ export default function ListMessages(props: Props): React.ReactElement {
   return (
     <>
       <FlatList
+        ListFooterComponent={hasOlder ? olderPageControl : undefined}
         contentContainerStyle={layoutStyles.screenContent}
         data={entries}
         initialNumToRender={initialRowCount}
         inverted
         keyExtractor={({ key }) => key}
-        ListFooterComponent={hasOlder ? olderPageControl : undefined}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onEndReached={hasOlder && !errorMessage ? loadOlderPage : undefined}
         onEndReachedThreshold={1}

@@ -31,7 +31,11 @@ export default function ScreenConversation(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
-  const hasHistory = useAppSelector((state) => selectHistory(state, channelId).revision > 0)
+  const hasMessages = useAppSelector(
+    (state) =>
+      selectHistory(state, channelId).revision > 0 ||
+      state.chat.outgoingMessages.some((message) => message.channelId === channelId),
+  )
 
   useEffect(() => {
     dispatch(syncHistory(channelId))
@@ -65,7 +69,7 @@ export default function ScreenConversation(props: Props): React.ReactElement {
       footer={footer}
       offlineMessage={t('chat.offline')}
       title={formatChannelName(channel)}>
-      {hasHistory ? (
+      {hasMessages ? (
         <ListMessages conversation={conversation} />
       ) : (
         <ScreenScroll>

@@ -1,5 +1,5 @@
-import type { Channel, ChatUser, Contact, Role } from '../../generated/api'
 import { joinDetails } from '../../domain/text'
+import type { Channel, ChatUser, Contact, Role } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 
 export function formatUserName(user: ChatUser | null): string {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useCallback, useEffect, useState } from 'react'
 
 import { getErrorMessage } from '../../api/ApiError'
@@ -5,7 +6,6 @@ import type { Contact } from '../../generated/api'
 import { fetchContacts } from '../../redux/chat/chatThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
-import { useIsFocused } from '@react-navigation/native'
 
 export type ContactsRequest = {
   contacts: Contact[] | undefined

@@ -10,10 +10,10 @@ import { hideAuthor, reportItem } from '../../redux/library/libraryThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { useAccountGate } from '../account/useAccountGate'
 import type { SheetAction } from '../sheets/ModalActions'
+import ModalReport from '../sheets/ModalReport'
 import { useConfirm } from '../sheets/useConfirm'
 import { useShowSheet } from '../sheets/useShowSheet'
 import { formatAuthorName } from './itemDisplay'
-import ModalReport from '../sheets/ModalReport'
 
 const REPORT_REASONS: ItemReportReason[] = [
   'unsafe',

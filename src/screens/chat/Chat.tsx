@@ -4,8 +4,8 @@ import SquarePen from 'lucide-react-native/icons/square-pen'
 import { useTranslation } from 'react-i18next'
 
 import CardAnnouncements from '../../components/chat/CardAnnouncements'
+import ListConversations from '../../components/chat/ListConversations'
 import ModalBlockedUsers from '../../components/chat/ModalBlockedUsers'
-import RowConversation from '../../components/chat/RowConversation'
 import AppText from '../../components/kit/AppText'
 import ButtonFloating from '../../components/kit/ButtonFloating'
 import ButtonIcon from '../../components/kit/ButtonIcon'
@@ -13,7 +13,6 @@ import Column from '../../components/kit/Column'
 import StateLoading from '../../components/kit/StateLoading'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
-import ListConversations from '../../components/chat/ListConversations'
 import { useShowSheet } from '../../components/sheets/useShowSheet'
 import { selectBlockedUsers, selectListedConversations } from '../../redux/chat/chatSelectors'
 import { useAppSelector, useShallowSelector } from '../../redux/hooks'
@@ -29,6 +28,11 @@ export default function Chat(): React.ReactElement {
   const isOffline = useAppSelector(selectIsOffline)
   const hasBlockedUsers = useAppSelector(selectBlockedUsers).length > 0
   const conversations = useShallowSelector(selectListedConversations)
+
+  function openBlockedUsers(): void {
+    showSheet((close) => <ModalBlockedUsers onClose={close} />)
+  }
+
   if (packId === null) {
     return <ScreenMissing {...t('chat.noPack', { returnObjects: true })} />
   }
@@ -49,11 +53,7 @@ export default function Chat(): React.ReactElement {
     <ScreenLayout
       actions={
         hasBlockedUsers && (
-          <ButtonIcon
-            icon={Ban}
-            label={t('chat.block.listTitle')}
-            onPress={() => showSheet((close) => <ModalBlockedUsers onClose={close} />)}
-          />
+          <ButtonIcon icon={Ban} label={t('chat.block.listTitle')} onPress={openBlockedUsers} />
         )
       }
       offlineMessage={t('chat.offline')}
