@@ -29,7 +29,7 @@ export default function MyFamily(props: Props): React.ReactElement {
   }
   const { pack, role } = membership
   return (
-    <ScreenLayout offlineMessage={t('members.offline')} title={t('members.myFamily.title')}>
+    <ScreenLayout offlineMessage={t('members.offline')} title={t('packs.myPack')}>
       <ScreenScroll>
         <CardRows>
           <RowItem
