@@ -2,7 +2,13 @@ import Svg, { Circle, Ellipse, Path } from 'react-native-svg'
 
 import { ILLUSTRATION_COLORS } from '../../global/theme/colors'
 
-const STARS = [
+// Each star is [x, y, radius].
+const HORIZON_STARS = [
+  [22, 110, 1],
+  [100, 108, 1.3],
+  [226, 102, 1],
+]
+const UPPER_STARS = [
   [28, 22, 1],
   [84, 44, 1.2],
   [142, 14, 1],
@@ -24,9 +30,15 @@ const TREES = [
 /** The illustration's width divided by its height. */
 export const CAMPSITE_ASPECT_RATIO = 390 / 166
 
+type Props = {
+  /** Adds stars to the upper half. Leave it unset where text is drawn over the sky. */
+  hasUpperStars?: boolean
+}
+
 /** Fills its parent from the bottom right. Its lower edge has the `ground` color. */
-export default function ImageCampsite(): React.ReactElement {
+export default function ImageCampsite(props: Props): React.ReactElement {
   const { ground, light, mountain, star, tentFront, tentSide } = ILLUSTRATION_COLORS
+  const stars = props.hasUpperStars ? [...HORIZON_STARS, ...UPPER_STARS] : HORIZON_STARS
   return (
     <Svg
       aria-hidden
@@ -34,7 +46,7 @@ export default function ImageCampsite(): React.ReactElement {
       preserveAspectRatio="xMaxYMax slice"
       viewBox="0 0 390 166"
       width="100%">
-      {STARS.map(([x, y, radius]) => (
+      {stars.map(([x, y, radius]) => (
         <Circle cx={x} cy={y} fill={star} key={x} opacity={0.5} r={radius} />
       ))}
       <Path d="M0 138 58 108l44 20 70-38 62 36 62-46 94 54v66H0Z" fill={mountain} />

@@ -1,5 +1,7 @@
+import { StyleSheet } from 'react-native'
 import { Switch } from 'react-native-paper'
 
+import { useAppTheme } from '../../global/theme/theme'
 import RowItem from './RowItem'
 
 type Props = {
@@ -14,12 +16,23 @@ type Props = {
 export default function RowSwitch(props: Props): React.ReactElement {
   const { isOn, onChange, ...rowProps } = props
   const { isDisabled, title } = rowProps
+  const { colors } = useAppTheme()
   return (
     <RowItem
       {...rowProps}
       trailing={
-        <Switch aria-label={title} disabled={isDisabled} onValueChange={onChange} value={isOn} />
+        <Switch
+          aria-label={title}
+          disabled={isDisabled}
+          onValueChange={onChange}
+          style={isDisabled && styles.disabled}
+          thumbColor={isOn ? colors.primary : colors.onHeader}
+          trackColor={{ false: colors.outline, true: colors.switchTrack }}
+          value={isOn}
+        />
       }
     />
   )
 }
+
+const styles = StyleSheet.create({ disabled: { opacity: 0.5 } })

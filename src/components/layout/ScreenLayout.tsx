@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
 import { layoutStyles } from '../kit/layoutStyles'
-import Row from '../kit/Row'
 import BannerStatus from './BannerStatus'
 import HeaderEdge from './HeaderEdge'
 import ScreenBar from './ScreenBar'
+import ScreenFooter from './ScreenFooter'
 
 type Props = {
   /** Up to two ButtonIcons. */
@@ -41,7 +41,9 @@ export default function ScreenLayout(props: Props): React.ReactElement {
       {!hasHero && <BannerStatus isFullWidth={!segments} offlineMessage={offlineMessage} />}
       <View style={layoutStyles.grow}>{children}</View>
       {footer ? (
-        <Row style={[styles.footer, { paddingBottom: Math.max(bottomInset, 12) }]}>{footer}</Row>
+        <ScreenFooter style={[styles.footer, { paddingBottom: Math.max(bottomInset, 12) }]}>
+          {footer}
+        </ScreenFooter>
       ) : null}
     </View>
   )
@@ -50,10 +52,11 @@ export default function ScreenLayout(props: Props): React.ReactElement {
 function createStyles({ colors }: AppTheme) {
   return StyleSheet.create({
     footer: {
-      alignItems: 'stretch',
       backgroundColor: colors.surface,
       borderTopColor: colors.divider,
       borderTopWidth: 1,
+      flexDirection: 'row',
+      gap: 8,
       paddingHorizontal: SCREEN_GUTTER,
       paddingTop: 12,
     },

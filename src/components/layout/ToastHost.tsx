@@ -8,10 +8,13 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { editUndone } from '../../redux/planning/planningSlice'
 import { toastDismissed } from '../../redux/toast/toastSlice'
 
-type Props = { isAboveSheet: boolean }
+const TAB_BAR_CLEARANCE = 64
+
+type Props = { footerOffset: number | undefined; isAboveSheet: boolean }
 
 /** The app's one toast. redux/toast/toastListeners.ts times it. */
 export default function ToastHost(props: Props): React.ReactElement | null {
+  const { footerOffset, isAboveSheet } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const insets = useSafeAreaInsets()
@@ -22,6 +25,8 @@ export default function ToastHost(props: Props): React.ReactElement | null {
     return null
   }
   const undoAction = { label: t('common.undo'), onPress: () => dispatch(editUndone()) }
+  // Snackbar adds the bottom inset itself.
+  const bottom = footerOffset === undefined ? TAB_BAR_CLEARANCE : footerOffset - insets.bottom
   return (
     <Snackbar
       action={toastMessage === null ? undoAction : undefined}
@@ -30,7 +35,7 @@ export default function ToastHost(props: Props): React.ReactElement | null {
       style={styles.toast}
       visible
       wrapperStyle={[
-        props.isAboveSheet ? [styles.top, { top: insets.top }] : styles.bottom,
+        isAboveSheet ? [styles.top, { top: insets.top }] : { bottom },
         toastMessage !== null && styles.passive,
       ]}>
       {message}
@@ -41,7 +46,5 @@ export default function ToastHost(props: Props): React.ReactElement | null {
 const styles = StyleSheet.create({
   passive: { pointerEvents: 'none' },
   toast: { borderRadius: RADIUS.control, marginHorizontal: 12 },
-  // Clears the tab bar and a screen's footer.
-  bottom: { bottom: 72 },
   top: { bottom: 'auto' },
 })

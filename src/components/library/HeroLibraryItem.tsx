@@ -7,6 +7,7 @@ import { useAppSelector } from '../../redux/hooks'
 import { selectIsSharedByUser } from '../../redux/library/librarySelectors'
 import AppText from '../kit/AppText'
 import CardStats, { type Stat } from '../kit/CardStats'
+import HeroTitle from '../layout/HeroTitle'
 import ScreenHero from '../layout/ScreenHero'
 import IconStar from './IconStar'
 import { formatAuthorName } from './itemDisplay'
@@ -50,9 +51,7 @@ export default function HeroLibraryItem(props: Props): React.ReactElement {
 
   return (
     <ScreenHero card={<CardStats stats={stats.filter((stat) => stat !== false)} />}>
-      <AppText color="onHeader" role="heading" variant="headline">
-        {title}
-      </AppText>
+      <HeroTitle title={title} />
       <AppText color="onHeaderMuted" numberOfLines={3} variant="detail">
         {joinDetails(t(`library.kinds.${kind}`), ...tags, formatSource())}
       </AppText>

@@ -14,8 +14,8 @@ import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
 import { useAppDispatch } from '../../redux/hooks'
 import { updateRun } from '../../redux/live/liveThunks'
 import ButtonAction from '../kit/ButtonAction'
-import Column from '../kit/Column'
 import Row from '../kit/Row'
+import ScreenFooter from '../layout/ScreenFooter'
 import { useMeetingBlocks } from '../meetings/useMeetingBlocks'
 import { useShowSheet } from '../sheets/useShowSheet'
 import BarLive from './BarLive'
@@ -69,7 +69,7 @@ export default function LiveRunView(props: Props): React.ReactElement {
       ) : (
         <LiveBlock block={block} blocks={blocks} onOpenPanel={setPanel} run={run} />
       )}
-      <Column style={styles.footer}>
+      <ScreenFooter style={styles.footer}>
         <CardUpNext block={nextBlock} run={run} />
         <Row style={styles.buttons}>
           <ButtonAction
@@ -97,7 +97,7 @@ export default function LiveRunView(props: Props): React.ReactElement {
             />
           )}
         </Row>
-      </Column>
+      </ScreenFooter>
     </View>
   )
 }
@@ -105,7 +105,7 @@ export default function LiveRunView(props: Props): React.ReactElement {
 function createStyles({ colors }: AppTheme) {
   return StyleSheet.create({
     buttons: { alignItems: 'stretch', minHeight: 60 },
-    footer: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 8 },
+    footer: { gap: 12, paddingHorizontal: SCREEN_GUTTER, paddingTop: 8 },
     screen: { backgroundColor: colors.background, flex: 1 },
   })
 }

@@ -19,6 +19,7 @@ import Row from '../kit/Row'
 import Tag from '../kit/Tag'
 import TouchArea from '../kit/TouchArea'
 import HeroDetail from '../layout/HeroDetail'
+import HeroTitle from '../layout/HeroTitle'
 import ScreenHero from '../layout/ScreenHero'
 import { useShowSheet } from '../sheets/useShowSheet'
 import TagUnsent from '../sync/TagUnsent'
@@ -76,9 +77,7 @@ export default function HeroMeeting(props: Props): React.ReactElement {
   return (
     <ScreenHero card={totalsCard}>
       <TouchArea accessibilityHint={t('meetings.details.edit')} onPress={editDetails}>
-        <AppText color="onHeader" variant="display">
-          {meeting.title}
-        </AppText>
+        <HeroTitle title={meeting.title} />
         <HeroDetail
           icon={CalendarIcon}
           text={joinDetails(

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native'
 import { useAppTheme } from '../../global/theme/theme'
 import { layoutStyles } from '../kit/layoutStyles'
 import ThemeScope from '../kit/ThemeScope'
+import { FooterOffsetContext } from '../layout/ScreenFooter'
 import ToastHost from '../layout/ToastHost'
 import { type OpenSheet, SheetContext } from './useShowSheet'
 
@@ -17,6 +18,7 @@ type Props = { children: React.ReactNode }
 export default function SheetHost(props: Props): React.ReactElement {
   const appTheme = useAppTheme()
   const [sheets, setSheets] = useState<{ id: string; element: React.ReactElement }[]>([])
+  const [footerOffset, setFooterOffset] = useState<number>()
 
   const openSheet = useCallback<OpenSheet>(
     (render, theme) =>
@@ -38,7 +40,7 @@ export default function SheetHost(props: Props): React.ReactElement {
     <SheetContext value={openSheet}>
       <View style={layoutStyles.grow}>
         <View aria-hidden={sheets.length > 0} collapsable={false} style={layoutStyles.grow}>
-          {props.children}
+          <FooterOffsetContext value={setFooterOffset}>{props.children}</FooterOffsetContext>
         </View>
         {sheets.map(({ element, id }, index) => (
           <View
@@ -49,7 +51,7 @@ export default function SheetHost(props: Props): React.ReactElement {
             {element}
           </View>
         ))}
-        <ToastHost isAboveSheet={sheets.length > 0} />
+        <ToastHost footerOffset={footerOffset} isAboveSheet={sheets.length > 0} />
       </View>
     </SheetContext>
   )

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import AppText from '../../components/kit/AppText'
 import CardRows from '../../components/kit/CardRows'
 import Section from '../../components/kit/Section'
+import HeroTitle from '../../components/layout/HeroTitle'
 import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
@@ -24,9 +25,7 @@ export default function SafetyDetail(props: Props): React.ReactElement {
     <ScreenLayout footer={<ButtonCall phoneId="emergency" />} hasHero>
       <ScreenScroll>
         <ScreenHero offlineMessage={t('safety.offline')}>
-          <AppText color="onHeader" role="heading" variant="headline">
-            {title}
-          </AppText>
+          <HeroTitle title={title} />
           <AppText color="onHeader">{summary}</AppText>
         </ScreenHero>
         {lists.map((list) => (

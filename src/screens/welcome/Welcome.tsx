@@ -8,6 +8,7 @@ import { useAccountGate } from '../../components/account/useAccountGate'
 import ImageCampsite, { CAMPSITE_ASPECT_RATIO } from '../../components/brand/ImageCampsite'
 import ImageLogo from '../../components/brand/ImageLogo'
 import { useOpenHome } from '../../components/home/useOpenHome'
+import { useIsShortScreen } from '../../components/hooks/useIsShortScreen'
 import AppText from '../../components/kit/AppText'
 import ButtonAction from '../../components/kit/ButtonAction'
 import Column from '../../components/kit/Column'
@@ -23,6 +24,7 @@ export default function Welcome(): React.ReactElement {
   const insets = useSafeAreaInsets()
   const { requireSignIn } = useAccountGate()
   const openHome = useOpenHome()
+  const isShortScreen = useIsShortScreen()
 
   async function signInAndOpenHome(): Promise<void> {
     if (await requireSignIn()) {
@@ -44,7 +46,7 @@ export default function Welcome(): React.ReactElement {
         </AppText>
       </Column>
       <View style={styles.illustration}>
-        <ImageCampsite />
+        <ImageCampsite hasUpperStars={!isShortScreen} />
       </View>
       <Column style={[styles.actions, { paddingBottom: insets.bottom + 16 }]}>
         <ButtonAction
