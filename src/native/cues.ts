@@ -22,8 +22,7 @@ const VIBRATION_PATTERNS: Record<CueKind, number[]> =
 
 export const cues: CueService = {
   playSound(kind) {
-    // The Playback category is audible with the ring switch off. `true` keeps other audio playing.
-    Sound.setCategory('Playback', true)
+    // AppDelegate.swift sets the audio category on iOS. Android uses the media volume.
     const sound: Sound = new Sound(SOUND_FILES[kind], Sound.MAIN_BUNDLE, () =>
       sound.play(() => sound.release()),
     )

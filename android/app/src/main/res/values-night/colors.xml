@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#92B6FF</color>
+</resources>
