@@ -13,7 +13,9 @@ const client = axios.create({
 
 export const calendarDownload: CalendarDownloadService = {
   async downloadCalendar(url, { onProgress, signal }) {
-    const { data, status } = await client.get<ArrayBuffer | null>(url, {
+    // Release builds block cleartext traffic, so an http: link can only work over HTTPS.
+    const httpsUrl = url.replace(/^http:/, 'https:')
+    const { data, status } = await client.get<ArrayBuffer | null>(httpsUrl, {
       onDownloadProgress: ({ loaded, total }) =>
         onProgress({ loadedBytes: loaded, totalBytes: total }),
       signal,

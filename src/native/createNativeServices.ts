@@ -5,12 +5,15 @@ import { getTimeZone, uses24HourClock } from 'react-native-localize'
 import type { Services } from '../global/services/Services'
 import { calendarDownload } from './calendarDownload'
 import { cues } from './cues'
+import { exactAlarms } from './exactAlarms'
 import { filePicker } from './filePicker'
 import { identity } from './identity'
 import { imagePicker } from './imagePicker'
 import { keepAwake } from './keepAwake'
 import { createLocalNotifications } from './localNotifications'
-import NativeDateTimePicker from './NativeDateTimePicker'
+import AndroidDateTimePicker from './AndroidDateTimePicker'
+import IosDateTimePicker from './IosDateTimePicker'
+import { Platform } from 'react-native'
 import { network } from './network'
 import { notificationPermission } from './notificationPermission'
 import { openSocket } from './openSocket'
@@ -28,7 +31,8 @@ export function createNativeServices(
     calendarDownload,
     clipboard: { copyText: (text) => Clipboard.setString(text) },
     cues,
-    DateTimePicker: NativeDateTimePicker,
+    DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+    exactAlarms: Platform.OS === 'android' ? exactAlarms : undefined,
     filePicker,
     httpAdapter,
     identity,

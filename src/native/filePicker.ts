@@ -1,5 +1,6 @@
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker'
 import { toByteArray } from 'base64-js'
+import { Platform } from 'react-native'
 import { FileSystem } from 'react-native-file-access'
 
 import type { FilePickResult, Services } from '../global/services/Services'
@@ -8,9 +9,11 @@ export const filePicker: Services['filePicker'] = {
   async pickFile({ maxBytes }) {
     try {
       const [{ name, size, uri }] = await pick({ mode: 'import' })
-      return (size ?? 0) > maxBytes
-        ? { status: 'tooLarge' }
-        : await readPickedFile(uri, name ?? '', maxBytes)
+      // iOS has already copied the file, and readPickedFile moves and then deletes that copy.
+      if (Platform.OS === 'android' && (size ?? 0) > maxBytes) {
+        return { status: 'tooLarge' }
+      }
+      return await readPickedFile(uri, name ?? '', maxBytes)
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
         return { status: 'canceled' }

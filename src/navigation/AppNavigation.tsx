@@ -35,6 +35,10 @@ export default function AppNavigation(): React.ReactElement {
   }, [appearance])
 
   useEffect(() => {
+    // iOS also mounts the app for a background fetch.
+    if (AppState.currentState === 'background') {
+      dispatch(setForeground(false))
+    }
     const subscription = AppState.addEventListener('change', (appState) => {
       dispatch(setForeground(appState !== 'background'))
     })

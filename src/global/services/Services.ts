@@ -64,6 +64,11 @@ export type NotificationPermissionService = {
   openSettings: () => Promise<void>
 }
 
+export type ExactAlarmService = {
+  /** If the permission is denied and was never requested, opens its settings after confirmation. */
+  requestPermission: (confirmRationale: () => Promise<boolean | undefined>) => Promise<void>
+}
+
 export type ShareService = {
   shareText: (text: string) => Promise<void>
   shareFile: (file: { name: string; mimeType: string; text: string }) => Promise<void>
@@ -106,6 +111,8 @@ export type Services = {
   clipboard: { copyText: (text: string) => void }
   cues: CueService
   DateTimePicker: ComponentType<DateTimePickerProps>
+  /** Only on Android, which denies exact alarms by default from version 14. */
+  exactAlarms?: ExactAlarmService
   /** Leaves no copy of the picked file on the device. */
   filePicker: { pickFile: (options: { maxBytes: number }) => Promise<FilePickResult> }
   httpAdapter: CreateAxiosDefaults['adapter']
