@@ -11,13 +11,25 @@ const ESM_PACKAGES = [
   'uuid',
 ]
 
+/** `platform` sets Platform.OS and selects the .ios and .android files. */
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    preset: '@react-native/jest-preset',
+    resolver: 'react-native-reanimated/jest/resolver',
+    roots: ['src', 'test'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/jestSetup.js'],
+    testMatch,
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+  }
+}
+
 module.exports = {
-  preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
-  roots: ['src', 'test'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/jestSetup.js'],
-  testMatch: ['**/*.test.ts?(x)'],
-  testTimeout: 60_000,
-  transform: { '\\.mjs$': 'babel-jest' },
-  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+  projects: [
+    createProject('ios', ['**/*.test.ts?(x)']),
+    createProject('android', ['**/test/screens/*.test.ts?(x)']),
+  ],
+  testTimeout: 120_000,
 }

@@ -7,12 +7,14 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider as StoreProvider } from 'react-redux'
 
 import ThemeScope from './components/kit/ThemeScope'
+import ErrorBoundary from './components/recovery/ErrorBoundary'
 import type { Services } from './global/services/Services'
 import { ServicesContext } from './global/services/ServicesContext'
 import { LIGHT_COLORS } from './global/theme/colors'
 import { DARK_THEME } from './global/theme/theme'
 import AppNavigation from './navigation/AppNavigation'
 import { type AppStore, openStore } from './redux/store'
+import AppFailure from './screens/recovery/AppFailure'
 import StartupFailure from './screens/welcome/StartupFailure'
 
 type Props = { services: Services }
@@ -43,7 +45,9 @@ export default function App(props: Props): React.ReactElement {
           <StatusBar barStyle="light-content" />
           {store && (
             <StoreProvider store={store}>
-              <AppNavigation />
+              <ErrorBoundary fallback={AppFailure}>
+                <AppNavigation />
+              </ErrorBoundary>
             </StoreProvider>
           )}
           {failedAttemptIndex === attemptIndex && (

@@ -6,12 +6,16 @@ const OUTPUT_DIRECTORY = 'out/bundles'
 const MAX_BYTECODE_BYTES = 7_500_000
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`
 
+function buildBundle(entryPath: string, platform: string, bundlePath: string): void {
+  const command = `bundle --dev false --minify false --entry-file ${entryPath} --platform ${platform} --bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map`
+  execFileSync('react-native', command.split(' '))
+}
+
 /** Builds one platform's release bytecode, and checks its size and that it holds no dev code. */
 function buildReleaseBundle(platform: string): void {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`
   const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`
-  const bundleCommand = `bundle --dev false --minify false --entry-file index.js --platform ${platform} --bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map`
-  execFileSync('react-native', bundleCommand.split(' '))
+  buildBundle('index.js', platform, bundlePath)
   execFileSync(HERMESC_PATH, [
     '-w',
     '-O',
@@ -35,3 +39,4 @@ function buildReleaseBundle(platform: string): void {
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true })
 buildReleaseBundle('android')
 buildReleaseBundle('ios')
+buildBundle('dev/phone/index.tsx', 'android', `${OUTPUT_DIRECTORY}/dev-entry.js`)

@@ -3,17 +3,23 @@ import { KeyboardAvoidingView } from 'react-native'
 import { layoutStyles } from '../components/kit/layoutStyles'
 import { useNotificationRouting } from '../components/notifications/useNotificationRouting'
 import SheetHost from '../components/sheets/SheetHost'
+import PromptExactAlarms from './PromptExactAlarms'
 import { useInviteLinks } from './useInviteLinks'
+import { useMembershipEndedNotice } from './useMembershipEndedNotice'
 
 type Props = { children: React.ReactNode }
 
 /** Wraps all screens. The keyboard shortens it, which keeps every footer and sheet visible. */
 export default function RootLayout(props: Props): React.ReactElement {
   useInviteLinks()
+  useMembershipEndedNotice()
   useNotificationRouting()
   return (
     <KeyboardAvoidingView behavior="padding" style={layoutStyles.grow}>
-      <SheetHost>{props.children}</SheetHost>
+      <SheetHost>
+        {props.children}
+        <PromptExactAlarms />
+      </SheetHost>
     </KeyboardAvoidingView>
   )
 }

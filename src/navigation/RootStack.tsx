@@ -16,11 +16,13 @@ import { packGroup } from './groups/packGroup'
 import { safetyGroup } from './groups/safetyGroup'
 import { scoutGroup } from './groups/scoutGroup'
 import { settingsGroup } from './groups/settingsGroup'
+import { renderScreenBoundary } from './renderScreenBoundary'
 import RootLayout from './RootLayout'
 import { Tabs } from './Tabs'
 
 export const RootStack = createStackNavigator({
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
+  screenLayout: renderScreenBoundary,
   screenOptions: { cardStyle: layoutStyles.grow, headerShown: false },
   screens: { Tabs, Welcome, SyncFailures },
   groups: {

@@ -21,10 +21,12 @@ import Meetings from '../screens/meetings/Meetings'
 import Pack from '../screens/packs/Pack'
 import More from '../screens/settings/More'
 import BarTabs from './BarTabs'
+import { renderScreenBoundary } from './renderScreenBoundary'
 import { useIsLeader, useIsParent } from './roleConditions'
 
 /** The tabs follow the member's role, so a role change takes effect at once. */
 export const Tabs = createBottomTabNavigator({
+  screenLayout: renderScreenBoundary,
   screenOptions: { freezeOnBlur: true, headerShown: false },
   tabBar: (props) => <BarTabs {...props} />,
   screens: {

@@ -5,13 +5,11 @@ import { Linking } from 'react-native'
 import { parseInviteLink } from '../domain/packs/inviteCode'
 import { useAppDispatch } from '../redux/hooks'
 import { pendingInviteCodeChanged } from '../redux/packs/packsSlice'
-import { useMembershipEndedNotice } from './useMembershipEndedNotice'
 
 /** Opens Join with the code filled in, when an invite link starts or reaches the app. */
 export function useInviteLinks(): void {
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
-  useMembershipEndedNotice()
 
   useEffect(() => {
     function openLink(url: string | null | undefined): void {

@@ -26,6 +26,7 @@ import scouts from './en/scouts.json'
 import settings from './en/settings.json'
 import sharing from './en/sharing.json'
 import sync from './en/sync.json'
+import system from './en/system.json'
 
 const en = {
   account,
@@ -60,6 +61,7 @@ const en = {
   settings,
   sharing,
   sync,
+  system,
 }
 
 declare module 'i18next' {

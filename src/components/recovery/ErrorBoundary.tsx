@@ -1,0 +1,24 @@
+import { Component } from 'react'
+
+export type FallbackProps = { onRetry: () => void }
+
+type Props = { children: React.ReactNode; fallback: React.ComponentType<FallbackProps> }
+type State = { hasError: boolean }
+
+/** Replaces its children with `fallback` after a render error. Its ancestors stay mounted. */
+export default class ErrorBoundary extends Component<Props, State> {
+  state: State = { hasError: false }
+
+  static getDerivedStateFromError(): State {
+    return { hasError: true }
+  }
+
+  render(): React.ReactNode {
+    const { children, fallback: Fallback } = this.props
+    return this.state.hasError ? (
+      <Fallback onRetry={() => this.setState({ hasError: false })} />
+    ) : (
+      children
+    )
+  }
+}

@@ -1,0 +1,54 @@
+import { createFakeCredential } from '../../dev/fakeApi/createFakeApi'
+import { previewInvite } from '../../src/api/packs'
+import { claimSpot, saveOwnRsvp } from '../../src/api/responses'
+import { buildCreate } from '../../src/domain/records/changes'
+import type { Services } from '../../src/global/services/Services'
+import { signIn } from '../../src/redux/session/sessionThunks'
+import { buildTrip, buildTripChanges } from '../support/campouts'
+import { createPackWithGroup, postMessages } from '../support/chat'
+import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../support/records'
+import { buildRsvpValues, createEventWithSheet } from '../support/responses'
+import { pushRecords, TestApi } from '../support/TestApi'
+import { createTestServices } from '../support/testServices'
+import { openTestStore } from '../support/testStore'
+
+export type PackFixture = Awaited<ReturnType<typeof createPackFixture>>
+export type Role = 'leader' | 'parent'
+
+/** Creates a pack on the fake API, with data for every screen. */
+export async function createPackFixture() {
+  const api = new TestApi()
+  const { channelId, leader, packId, parent } = await createPackWithGroup(api)
+  const { event, sheet } = await createEventWithSheet(leader)
+  const meeting = buildMeeting({ publishedAt: new Date().toISOString() })
+  const blocks = buildBlocks(meeting, [{ title: 'Flag Ceremony' }, { title: 'Knot Relay' }])
+  const scout = buildScout()
+  const trip = buildTrip(3)
+  await pushRecords(leader, [
+    buildCreate('meeting', meeting),
+    ...blocks.map((block) => buildCreate('block', block)),
+    buildCreate('scout', scout),
+    buildCreate('awardItem', buildAwardItem({ meetingId: meeting.id, scoutId: scout.id })),
+    ...buildTripChanges(trip),
+  ])
+  await saveOwnRsvp(parent.http, event.id, buildRsvpValues())
+  await claimSpot(parent.http, sheet.id)
+  await postMessages(api, leader, channelId, 'Bring a flashlight')
+  const invitePreview = await previewInvite((await api.createAdult()).http, leader.inviteCode)
+  return { api, channelId, event, invitePreview, leader, meeting, packId, parent, trip }
+}
+
+/** Opens a store that is signed in as the pack's `role` and has synced. Requires fake timers. */
+export async function openMemberStore(
+  pack: PackFixture,
+  role: Role,
+  overrides?: Partial<Services>,
+) {
+  const identity = { requestCredential: () => createFakeCredential('google', pack[role].login) }
+  const store = await openTestStore(
+    createTestServices({ ...pack.api.connection, identity, ...overrides }),
+  )
+  await store.dispatch(signIn('google'))
+  await jest.advanceTimersByTimeAsync(1000)
+  return store
+}

@@ -1,0 +1,107 @@
+import { BUILT_IN_ITEMS } from '../../src/domain/library/builtInItems'
+import { startMeeting } from '../../src/redux/live/liveThunks'
+import type { AppStore } from '../../src/redux/store'
+import type { PackFixture, Role } from './createPackFixture'
+
+export type ScreenCase = {
+  expectedText: RegExp
+  getParams?: (pack: PackFixture) => object
+  prepareStore?: (store: AppStore, pack: PackFixture) => void
+  /** Defaults to 'leader'. */
+  role?: Role
+}
+
+const AWARD_ROW = {
+  award: 'Bobcat',
+  den: 'Bear',
+  firstName: 'Liam',
+  lastInitial: 'T',
+  recipientIndex: 0,
+}
+
+const getCampoutParams = ({ trip }: PackFixture) => ({ eventId: trip.event.id })
+const getChannelParams = ({ channelId }: PackFixture) => ({ channelId })
+const getEventParams = ({ event }: PackFixture) => ({ eventId: event.id })
+const getMeetingParams = ({ meeting }: PackFixture) => ({ meetingId: meeting.id })
+const getPackParams = ({ packId }: PackFixture) => ({ packId })
+
+export const TAB_CASES: Record<string, ScreenCase> = {
+  Calendar: { expectedText: /Month/ },
+  Chat: { expectedText: /Wolf den/, role: 'parent' },
+  LeaderHome: { expectedText: /January Pack Night/ },
+  Library: { expectedText: /Ceremonies/ },
+  Meetings: { expectedText: /January Pack Night/ },
+  More: { expectedText: /Settings/ },
+  Pack: { expectedText: /Jordan Tate/ },
+  ParentHome: { expectedText: /Pinewood Derby/, role: 'parent' },
+}
+
+export const STACK_CASES: Record<string, ScreenCase> = {
+  About: { expectedText: /Credits/ },
+  AccountDelete: { expectedText: /What is deleted/ },
+  AgendaPreview: { expectedText: /Print agenda/, getParams: getMeetingParams },
+  AwardCreate: { expectedText: /Ava R/, getParams: getMeetingParams },
+  AwardImport: {
+    expectedText: /Liam T/,
+    getParams: (pack) => ({
+      ...getMeetingParams(pack),
+      incompleteRowNumbers: [],
+      rows: [AWARD_ROW],
+    }),
+  },
+  BackupRestore: { expectedText: /Bring your plans back/ },
+  CalendarImport: { expectedText: /Import calendar/ },
+  CampoutPlanner: { expectedText: /Winter Cabin Trip/, getParams: getCampoutParams },
+  Campouts: { expectedText: /Winter Cabin Trip/ },
+  Channel: { expectedText: /Bring a flashlight/, getParams: getChannelParams },
+  ChannelDetail: { expectedText: /Jordan Tate/, getParams: getChannelParams },
+  Chat: { expectedText: /Wolf den/ },
+  ContactPicker: { expectedText: /Jordan Tate/, getParams: getPackParams },
+  DraftEditor: { expectedText: /reminder/i, getParams: () => ({ kind: 'reminder' }) },
+  Drafts: { expectedText: /Drafts/ },
+  EventDetail: { expectedText: /Pinewood Derby/, getParams: getEventParams },
+  EventEditor: { expectedText: /Edit event/, getParams: getEventParams },
+  EventReplies: { expectedText: /Jordan Tate/, getParams: getEventParams },
+  FamilySignups: { expectedText: /Snacks/, role: 'parent' },
+  GroupEditor: { expectedText: /Jordan Tate/, getParams: getPackParams },
+  LeaderSignups: { expectedText: /Snacks/ },
+  LegalDocument: { expectedText: /Privacy policy/, getParams: () => ({ documentId: 'privacy' }) },
+  LibraryItemDetail: {
+    expectedText: /Color Guard Opening/,
+    getParams: () => ({ itemId: BUILT_IN_ITEMS[0]!.id }),
+  },
+  LiveMeeting: {
+    expectedText: /Knot Relay/,
+    prepareStore: (store, { meeting }) => store.dispatch(startMeeting(meeting)),
+  },
+  MeetingEditor: { expectedText: /Knot Relay/, getParams: getMeetingParams },
+  MeetingSummary: { expectedText: /Paws on the Path/, getParams: getMeetingParams },
+  MemberSearch: { expectedText: /Jordan Tate/, getParams: getPackParams },
+  MembershipEnded: {
+    expectedText: /no longer in Pack 214/,
+    getParams: ({ parent }) => ({ pack: parent.membership.pack }),
+  },
+  MyFamily: { expectedText: /Leave the pack/, getParams: getPackParams, role: 'parent' },
+  Notifications: { expectedText: /January Pack Night/, role: 'parent' },
+  NotificationSettings: { expectedText: /Announcements/ },
+  PackCreate: { expectedText: /Create a pack/ },
+  PackEditor: { expectedText: /Delete the pack/, getParams: getPackParams },
+  PacketPreview: { expectedText: /Print packet/, getParams: getCampoutParams },
+  PackJoin: { expectedText: /Join a pack/ },
+  PackJoinDetails: {
+    expectedText: /214/,
+    getParams: ({ invitePreview, leader }) => ({ code: leader.inviteCode, preview: invitePreview }),
+  },
+  ParentPreview: { expectedText: /Pinewood Derby/ },
+  PlanPicker: { expectedText: /Meeting plans/ },
+  PosterPreview: { expectedText: /Print poster/ },
+  PublishedPlan: { expectedText: /Knot Relay/, getParams: getMeetingParams, role: 'parent' },
+  Safety: { expectedText: /Choking/ },
+  SafetyDetail: { expectedText: /Choking/, getParams: () => ({ sectionId: 'choking' }) },
+  Scouts: { expectedText: /Ava R/ },
+  Settings: { expectedText: /Maria Lopez/ },
+  SyncFailures: { expectedText: /All sorted/ },
+  Tabs: { expectedText: /January Pack Night/ },
+  TemplatePicker: { expectedText: /Pack Night/ },
+  Welcome: { expectedText: /Join a pack/ },
+}
