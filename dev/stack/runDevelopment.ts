@@ -1,3 +1,5 @@
+import { createServerApi } from '../../test/support/createServerApi'
+import { ensureDemoPack } from '../demo/ensureDemoPack'
 import { DEV_PORTS } from '../ports'
 import { DATABASE_URL } from './databases'
 import { startBackend } from './startBackend'
@@ -13,6 +15,15 @@ async function runDevelopment(): Promise<void> {
     databaseName,
     ports: DEV_PORTS,
   })
+  const { invite } = await ensureDemoPack(createServerApi(apiUrl, issuerUrl)).catch(
+    async (error: Error) => {
+      await stopBackend()
+      throw new Error(`Creating the demo pack failed: ${error.message}`)
+    },
+  )
+  if (invite) {
+    console.log(`Demo pack invite code: ${invite.code}`)
+  }
   processes.startProcess('Metro', 'npm', ['start', '--silent', '--', '--no-interactive'])
   processes.startProcess(
     'Browser preview',

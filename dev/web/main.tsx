@@ -1,6 +1,8 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
 import { createRoot } from 'react-dom/client'
 
+import { TestApi } from '../../test/support/TestApi'
+import { ensureDemoPack } from '../demo/ensureDemoPack'
 import { createFakeApi, createFakeCredential } from '../fakeApi/createFakeApi'
 import AppWithTestLogins from '../logins/AppWithTestLogins'
 import { fetchTestCredential } from '../logins/fetchTestCredential'
@@ -30,8 +32,9 @@ function createServerProps(): AppProps {
 }
 
 /** The fake API forgets everything on reload, so the app's storage is in memory too. */
-function createFakeProps(): AppProps {
+async function createFakeProps(): Promise<AppProps> {
   const connection = createFakeApi()
+  await ensureDemoPack(new TestApi(connection))
   return {
     createCredential: createFakeCredential,
     services: {
@@ -44,5 +47,5 @@ function createFakeProps(): AppProps {
   }
 }
 
-const appProps = import.meta.env.MODE === 'fake' ? createFakeProps() : createServerProps()
+const appProps = import.meta.env.MODE === 'fake' ? await createFakeProps() : createServerProps()
 createRoot(document.getElementById('root')!).render(<AppWithTestLogins {...appProps} />)

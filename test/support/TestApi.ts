@@ -19,7 +19,7 @@ export type TestAccount = { http: HttpClient; login: string; token: string; user
 export type TestMember = TestAccount & { membership: Membership; packId: string }
 export type TestLeader = TestMember & { inviteCode: string }
 
-/** Sets up accounts and packs through the public API, fake or real. Every account is new. */
+/** Sets up accounts and packs through the public API, fake or real. */
 export class TestApi {
   readonly connection: ApiConnection
   private readonly createCredential: typeof createFakeCredential
@@ -38,13 +38,17 @@ export class TestApi {
     })
   }
 
-  async createAccount(name = 'Sam Rivera'): Promise<TestAccount> {
-    const login = `${name}#${createUuid()}`
+  /** Signs in to the Google account of `login`, which the API creates on first use. */
+  async signIn(login: string): Promise<TestAccount> {
     const session = await createSession(
       this.createClient(),
       await this.createCredential('google', login),
     )
     return { ...session, http: this.createClient(session.token), login }
+  }
+
+  createAccount(name = 'Sam Rivera'): Promise<TestAccount> {
+    return this.signIn(`${name}#${createUuid()}`)
   }
 
   async createAdult(name?: string): Promise<TestAccount> {

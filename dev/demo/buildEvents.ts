@@ -1,0 +1,101 @@
+import { convertToEventTimes } from '../../src/domain/calendar/eventTimes'
+import { formatDate } from '../../src/domain/time/formatting'
+import {
+  addDays,
+  addMonths,
+  type ClockTime,
+  convertToLocal,
+  HOUR_MS,
+  type LocalDate,
+  parseLocalDate,
+  shiftLocalDateTime,
+} from '../../src/domain/time/localTime'
+import type { Event } from '../../src/generated/api'
+import { buildEvent } from '../../test/support/records'
+
+const SATURDAY = 6
+const GYM = 'School gym'
+const HALL = 'Community hall'
+
+const EVENT_VALUES = {
+  lastPackNight: { type: 'pack_night', location: GYM },
+  lastDenMeeting: { type: 'den_meeting', title: 'Wolves: Mapmakers', dens: ['Wolf'], location: HALL },
+  packNight: {
+    type: 'pack_night',
+    location: GYM,
+    familyDetails: 'Wear your uniform. Brothers and sisters are welcome.',
+    notes: 'The custodian unlocks door 4 at 6:00.',
+  },
+  derby: {
+    type: 'derby',
+    title: 'Pinewood Derby',
+    location: GYM,
+    familyDetails: 'Weigh-in closes at 9:30. Cars may weigh up to 5 ounces. Pizza at noon.',
+    notes: 'Order the pizza by Thursday. The track is in the storage shed.',
+  },
+  wolfMeeting: { type: 'den_meeting', title: 'Wolves: Bridge Builders', dens: ['Wolf'], location: HALL },
+  bearMeeting: { type: 'den_meeting', title: 'Bears: Knots Night', dens: ['Bear'], location: HALL },
+  hike: { type: 'other', title: 'Ridge Trail Hike', dens: ['Webelos'], location: 'North trailhead' },
+  campout: {
+    type: 'campout',
+    title: 'Cabin Weekend',
+    location: 'Camp Alder',
+    familyDetails: 'Bring a sleeping bag, a flashlight and a water bottle. Meals are provided.',
+  },
+  banquet: { type: 'pack_night', title: 'Blue and Gold', location: HALL },
+  foodDrive: { type: 'other', title: 'Food Drive', location: 'Maple Grove Pantry' },
+} satisfies Record<string, Partial<Event>>
+
+export type EventName = keyof typeof EVENT_VALUES
+export type DemoEvents = Record<EventName, Event>
+
+type Schedule = { date: LocalDate; time: ClockTime; hours: number }
+
+/** Returns today, or tomorrow from 18:00 on, so that the pack night has not started yet. */
+export function getPackNightDate(timeZone: string): LocalDate {
+  return convertToLocal(Date.now() + 6 * HOUR_MS, timeZone).date
+}
+
+export function buildEvents(timeZone: string): DemoEvents {
+  const date = getPackNightDate(timeZone)
+  const lastMonthDate = addMonths(date, -1)
+  const derbyDate = addDays(date, SATURDAY - parseLocalDate(date).day() + 7)
+
+  function scheduleEvent(name: EventName, schedule: Schedule, values?: Partial<Event>): Event {
+    const end = shiftLocalDateTime(schedule, schedule.hours * 60)
+    const localTimes = {
+      isAllDay: false,
+      startDate: schedule.date,
+      startTime: schedule.time,
+      endDate: end.date,
+      endTime: end.time,
+    }
+    const times = convertToEventTimes(localTimes, timeZone)
+    return buildEvent({ ...EVENT_VALUES[name], ...times, ...values })
+  }
+
+  function schedulePackNight(name: EventName, nightDate: LocalDate): Event {
+    const title = `${formatDate(nightDate, 'month')} Pack Night`
+    return scheduleEvent(name, { date: nightDate, time: '18:30', hours: 1 }, { title })
+  }
+
+  function offsetFromDerby(days: number, time: ClockTime, hours: number): Schedule {
+    return { date: addDays(derbyDate, days), time, hours }
+  }
+
+  return {
+    lastPackNight: schedulePackNight('lastPackNight', lastMonthDate),
+    lastDenMeeting: scheduleEvent('lastDenMeeting', offsetFromDerby(-16, '18:00', 1)),
+    packNight: schedulePackNight('packNight', date),
+    derby: scheduleEvent('derby', offsetFromDerby(0, '09:00', 3)),
+    bearMeeting: scheduleEvent('bearMeeting', offsetFromDerby(3, '18:00', 1)),
+    wolfMeeting: scheduleEvent('wolfMeeting', offsetFromDerby(5, '18:00', 1)),
+    hike: scheduleEvent('hike', offsetFromDerby(8, '13:00', 3), {
+      canceledAt: new Date().toISOString(),
+      cancelReason: 'The trail is closed for repairs.',
+    }),
+    campout: scheduleEvent('campout', offsetFromDerby(14, '10:00', 25)),
+    banquet: scheduleEvent('banquet', offsetFromDerby(28, '17:00', 2)),
+    foodDrive: scheduleEvent('foodDrive', offsetFromDerby(42, '09:00', 3)),
+  }
+}

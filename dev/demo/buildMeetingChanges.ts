@@ -1,0 +1,154 @@
+import { suggestAwards } from '../../src/domain/awards/awardNames'
+import { resolveBlock } from '../../src/domain/library/builtInItems'
+import { buildCreate, type Change } from '../../src/domain/records/changes'
+import { convertToLocal } from '../../src/domain/time/localTime'
+import type { AwardItem, Block, Event, Meeting, Scout } from '../../src/generated/api'
+import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../../test/support/records'
+import type { DemoEvents, EventName } from './buildEvents'
+import { HOUSEHOLDS } from './households'
+
+type Agenda = {
+  eventName: EventName
+  isPublished: boolean
+  /** One block per entry. The keys are slugs of built-in library items. */
+  presentersBySlug: Record<string, string>
+  /** The first `scoutCount` scouts receive the award at `catalogIndex` for their rank. */
+  awards?: { catalogIndex: number; scoutCount: number }
+  notes?: string
+}
+
+const AGENDAS: readonly Agenda[] = [
+  {
+    eventName: 'lastPackNight',
+    isPublished: true,
+    presentersBySlug: {
+      'autograph-hunt': 'Dana',
+      'roll-call-roar': 'Maria',
+      'marble-pipeline': 'Chris',
+      'living-machine': 'Omar',
+      'bobcat-trailhead': 'Maria',
+      'retiring-the-colors': 'Webelos den',
+    },
+    awards: { catalogIndex: 0, scoutCount: 20 },
+  },
+  {
+    eventName: 'lastDenMeeting',
+    isPublished: false,
+    presentersBySlug: {
+      'three-changes': 'Jordan',
+      'den-flag-opening': 'Chris',
+      'map-this-room': 'Chris',
+      'secret-leader': 'Priya',
+      'living-circle-closing': 'Chris',
+    },
+  },
+  {
+    eventName: 'packNight',
+    isPublished: true,
+    presentersBySlug: {
+      'paper-plane-runway': 'Dana',
+      'color-guard-opening': 'Wolf den',
+      'show-us-awards': 'Maria',
+      'snowball-relay': 'Chris',
+      'stand-if-you-helped': 'Maria',
+      'living-circle-closing': 'Bear den',
+    },
+    awards: { catalogIndex: 1, scoutCount: 14 },
+    notes: 'The awards are in the blue bin. Hand out the last derby kits at the door.',
+  },
+  {
+    eventName: 'bearMeeting',
+    isPublished: false,
+    presentersBySlug: {
+      'cup-towers': 'Nora',
+      'den-flag-opening': 'Omar',
+      'square-knot-rescue': 'Omar',
+      'foil-cargo-boats': 'Marcus',
+      'other-end-of-the-pencil': 'Omar',
+    },
+  },
+  {
+    eventName: 'wolfMeeting',
+    isPublished: true,
+    presentersBySlug: {
+      'guessing-table': 'Jordan',
+      'den-flag-opening': 'Chris',
+      'one-sheet-bridge': 'Chris',
+      'owl-and-mice': 'Priya',
+      'living-circle-closing': 'Chris',
+    },
+  },
+  {
+    eventName: 'banquet',
+    isPublished: false,
+    presentersBySlug: {
+      'guessing-table': 'Dana',
+      'twelve-lights-opening': 'Webelos den',
+      'arrow-of-light-looking-back': 'Maria',
+      'living-machine': 'Chris',
+      'crossover-plank-by-plank': 'Maria',
+      'retiring-the-colors': 'Tiger den',
+    },
+  },
+]
+
+/** Returns the changes that create the roster and the meetings, with their blocks and awards. */
+export function buildMeetingChanges(events: DemoEvents, timeZone: string): Change[] {
+  const scouts = buildScouts()
+  const meetingChanges = AGENDAS.flatMap((agenda) => {
+    const meeting = buildLinkedMeeting(agenda, events[agenda.eventName], timeZone)
+    return [
+      buildCreate('meeting', meeting),
+      ...buildAgendaBlocks(agenda, meeting).map((block) => buildCreate('block', block)),
+      ...buildAwards(agenda, meeting, scouts).map((award) => buildCreate('awardItem', award)),
+    ]
+  })
+  return [...scouts.map((scout) => buildCreate('scout', scout)), ...meetingChanges]
+}
+
+function buildScouts(): Scout[] {
+  return HOUSEHOLDS.flatMap(({ adult, densByScout }) => {
+    const lastInitial = adult.charAt(adult.indexOf(' ') + 1)
+    return Object.entries(densByScout).map(([firstName, den]) =>
+      buildScout({ den, firstName, lastInitial }),
+    )
+  })
+}
+
+function buildLinkedMeeting(agenda: Agenda, event: Event, timeZone: string): Meeting {
+  const now = new Date().toISOString()
+  const { date, time } = convertToLocal(event.start, timeZone)
+  return buildMeeting({
+    eventId: event.id,
+    title: event.title,
+    date,
+    startTime: time,
+    notes: agenda.notes ?? '',
+    publishedAt: agenda.isPublished ? now : null,
+    completedAt: event.end < now ? event.end : null,
+  })
+}
+
+function buildAgendaBlocks({ presentersBySlug }: Agenda, meeting: Meeting): Block[] {
+  const blockValues = Object.entries(presentersBySlug).map(([itemSlug, presenter], index) => {
+    const block = resolveBlock({ itemSlug })
+    const overrunMinutes = (index % 3) - 1
+    const actualSeconds = meeting.completedAt ? (block.minutes + overrunMinutes) * 60 : null
+    return { ...block, actualSeconds, presenter }
+  })
+  return buildBlocks(meeting, blockValues)
+}
+
+function buildAwards({ awards }: Agenda, meeting: Meeting, scouts: Scout[]): AwardItem[] {
+  if (!awards) {
+    return []
+  }
+  return scouts.slice(0, awards.scoutCount).map((scout) =>
+    buildAwardItem({
+      meetingId: meeting.id,
+      scoutId: scout.id,
+      award: suggestAwards([scout.den], '')[awards.catalogIndex],
+      given: meeting.completedAt !== null,
+    }),
+  )
+}

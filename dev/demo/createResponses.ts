@@ -1,0 +1,62 @@
+import { claimSpot, saveOwnRsvp } from '../../src/api/responses'
+import { buildCreate } from '../../src/domain/records/changes'
+import type { Event, RsvpAnswer } from '../../src/generated/api'
+import { buildSheet } from '../../test/support/responses'
+import { pushRecords } from '../../test/support/TestApi'
+import type { Login } from '../logins/testAccounts'
+import type { DemoEvents, EventName } from './buildEvents'
+import type { DemoPack } from './DemoPack'
+import {
+  CHRIS,
+  DANA,
+  filterHouseholds,
+  JORDAN,
+  listAdults,
+  MARIA,
+  OMAR,
+  PRIYA,
+} from './households'
+
+/** Households answer in this repeating order. `null` is no reply. */
+const ANSWER_CYCLE: readonly (RsvpAnswer | null)[] = ['yes', 'yes', 'yes', 'yes', 'yes', 'yes', 'maybe', 'yes', null, 'yes', 'no']
+
+const SHEETS: readonly { eventName: EventName; item: string; cap: number; claimants: Login[] }[] = [
+  { eventName: 'derby', item: 'Track setup', cap: 4, claimants: [CHRIS, PRIYA] },
+  { eventName: 'derby', item: 'Check-in table', cap: 2, claimants: [DANA, JORDAN] },
+  { eventName: 'derby', item: 'Snacks', cap: 3, claimants: [OMAR] },
+  { eventName: 'campout', item: 'Breakfast crew', cap: 3, claimants: [DANA, OMAR] },
+]
+
+/** Each parent login keeps an unanswered event, so that Parent home shows the RSVP buttons. */
+export async function createResponses(pack: DemoPack, events: DemoEvents): Promise<void> {
+  await createRsvps(pack, events.packNight, [])
+  await createRsvps(pack, events.derby, [JORDAN])
+  await createRsvps(pack, events.wolfMeeting, [PRIYA])
+  await createRsvps(pack, events.campout, [JORDAN, PRIYA])
+  await createSheets(pack, events)
+}
+
+async function createRsvps(pack: DemoPack, event: Event, excludedLogins: Login[]): Promise<void> {
+  const requests = filterHouseholds(event.dens).map(async (household, index) => {
+    const answer = ANSWER_CYCLE[index % ANSWER_CYCLE.length]
+    if (answer && !excludedLogins.includes(household.adult)) {
+      await saveOwnRsvp(pack.getMember(household.adult).http, event.id, {
+        answer,
+        adults: listAdults(household).length,
+        scouts: event.dens.length > 0 ? 1 : Object.keys(household.densByScout).length,
+        siblingCount: index % 4 === 3 ? 1 : 0,
+      })
+    }
+  })
+  await Promise.all(requests)
+}
+
+async function createSheets({ getMember }: DemoPack, events: DemoEvents): Promise<void> {
+  for (const { cap, claimants, eventName, item } of SHEETS) {
+    const sheet = buildSheet({ cap, eventId: events[eventName].id, item })
+    await pushRecords(getMember(MARIA), [buildCreate('signupSheet', sheet)])
+    for (const login of claimants) {
+      await claimSpot(getMember(login).http, sheet.id)
+    }
+  }
+}

@@ -1,0 +1,43 @@
+import { getFeed } from '../../src/api/feed'
+import { listMemberships } from '../../src/api/packs'
+import { TestApi } from '../../test/support/TestApi'
+import { TEST_ACCOUNTS } from '../logins/testAccounts'
+import { ensureDemoPack } from './ensureDemoPack'
+
+const api = new TestApi()
+
+beforeAll(() => ensureDemoPack(api))
+
+test.each([
+  ['leader', ['leader']],
+  ['coleader', ['coleader']],
+  ['parent', ['parent']],
+  ['secondParent', ['parent']],
+  ['newcomer', []],
+] as const)('the %s login has the roles %j', async (accountName, expectedRoles) => {
+  const { http } = await api.signIn(TEST_ACCOUNTS[accountName].login)
+
+  const memberships = await listMemberships(http)
+
+  expect(memberships.map(({ role }) => role)).toEqual(expectedRoles)
+})
+
+test('a second call creates no second pack', async () => {
+  const { http } = await api.signIn(TEST_ACCOUNTS.leader.login)
+
+  await ensureDemoPack(api)
+
+  expect(await listMemberships(http)).toHaveLength(1)
+})
+
+test('a parent has an upcoming event of every type', async () => {
+  const { pack } = await ensureDemoPack(api)
+  const { http } = await api.signIn(TEST_ACCOUNTS.parent.login)
+
+  const { feed } = (await getFeed(http, pack.id))!
+
+  const upcomingEvents = feed.events.filter(({ start }) => Date.parse(start) > Date.now())
+  expect(new Set(upcomingEvents.map(({ type }) => type))).toEqual(
+    new Set(['campout', 'den_meeting', 'derby', 'other', 'pack_night']),
+  )
+})

@@ -1,0 +1,44 @@
+import { confirmAdult } from '../../src/api/accounts'
+import { createPack, listMemberships } from '../../src/api/packs'
+import { buildCreate } from '../../src/domain/records/changes'
+import type { Membership } from '../../src/generated/api'
+import { PACK_INPUT, pushRecords, type TestAccount, type TestApi } from '../../test/support/TestApi'
+import { buildCampoutChanges } from './buildCampoutChanges'
+import { buildEvents } from './buildEvents'
+import { buildMeetingChanges } from './buildMeetingChanges'
+import { createConversations } from './createConversations'
+import { createLibraryActivity } from './createLibraryActivity'
+import { createMembers } from './createMembers'
+import { createResponses } from './createResponses'
+import { MARIA } from './households'
+
+/** Resolves to the leader login's membership, after creating the demo pack if there is none. */
+export async function ensureDemoPack(
+  api: TestApi,
+  timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone,
+): Promise<Membership> {
+  const account = await api.signIn(MARIA)
+  await confirmAdult(account.http)
+  const [membership] = await listMemberships(account.http)
+  return membership ?? createDemoPack(api, account, timeZone)
+}
+
+async function createDemoPack(
+  api: TestApi,
+  account: TestAccount,
+  timeZone: string,
+): Promise<Membership> {
+  const membership = await createPack(account.http, { ...PACK_INPUT, timeZone })
+  const leader = { ...account, membership, packId: membership.pack.id }
+  const pack = await createMembers(api, leader)
+  const events = buildEvents(timeZone)
+  await pushRecords(leader, [
+    ...Object.values(events).map((event) => buildCreate('event', event)),
+    ...buildMeetingChanges(events, timeZone),
+    ...buildCampoutChanges(events.campout, timeZone),
+  ])
+  await createResponses(pack, events)
+  await createConversations(pack)
+  await createLibraryActivity(pack)
+  return membership
+}
