@@ -1,3 +1,6 @@
+import { getAnnouncementsId, postMessages } from '../support/chat'
+import { getMessages } from './support/chatActions'
+import { openDirectChannel } from '../../src/api/chat'
 import { joinPack } from '../../src/api/packs'
 import { cancelEvent, publishMeeting, pushEvent } from '../support/notifications'
 import { getButton, getText, tapButton, tapTab } from './support/actions'
@@ -31,6 +34,28 @@ test('a notification opens its screen from a cold start', async ({ api, page }) 
   await page.goto((await getSystemNotification(page, /Canceled/).getAttribute('href'))!)
 
   await expect(getText(page, 'Bring a car.')).toBeVisible()
+})
+
+test("an announcement's notification opens the announcement", async ({ api, page }) => {
+  const leader = await api.createLeader()
+  await openEmptyNotificationList(page, await api.createParent(leader))
+  await postMessages(api, leader, await getAnnouncementsId(leader), 'Use door 4.')
+
+  await getSystemNotification(page, /Use door 4/).click()
+
+  await expect(getMessages(page)).toHaveText(['Use door 4.'])
+})
+
+test("a first direct message's notification opens the conversation", async ({ api, page }) => {
+  const leader = await api.createLeader()
+  const parent = await api.createParent(leader)
+  await openEmptyNotificationList(page, leader)
+  const { channelId } = await openDirectChannel(parent.http, parent.packId, leader.user.id)
+  await postMessages(api, parent, channelId, 'We are running late.')
+
+  await getSystemNotification(page, /Jordan Tate/).click()
+
+  await expect(getMessages(page)).toHaveText(['We are running late.'])
 })
 
 test('without permission, a notification appears only as a badge and in the list', async ({

@@ -251,7 +251,7 @@ test('deleting an event confirms with its RSVP and claim counts', async ({ api, 
 
 test("the parent preview shows neither drafts nor leaders' notes", async ({ api, page }) => {
   const leader = await api.createLeader()
-  await createEventWithSheet(leader, 2, { notes: 'Private notes' })
+  await createEventWithSheet(leader, 2, { familyDetails: 'Bring a car.', notes: 'Private notes' })
   await pushRecords(leader, [buildCreate('meeting', buildMeeting({ title: 'Private draft' }))])
   await signInFromWelcome(page, leader)
   await tapTab(page, 'Pack')
@@ -261,6 +261,6 @@ test("the parent preview shows neither drafts nor leaders' notes", async ({ api,
   await expect(getText(page, /Private/)).toBeHidden()
   await tapButton(page, /Pinewood Derby/)
 
-  await expect(getText(page, 'Details')).toBeVisible()
+  await expect(getText(page, 'Bring a car.')).toBeVisible()
   await expect(getText(page, /Private/)).toBeHidden()
 })

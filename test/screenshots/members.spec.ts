@@ -4,6 +4,7 @@ import {
   getButton,
   getField,
   getText,
+  restartApp,
   signInFromWelcome,
   tapButton,
   tapTab,
@@ -69,6 +70,9 @@ test('pack editor and invite page', async ({ api, page }) => {
   await captureScreen(page, 'pack-editor')
   await tapButton(page, /^Central Time/)
   await captureScreen(page, 'pack-time-zone')
+  await restartApp(page)
+  await page.getByRole('img', { name: 'Pack logo' }).first().waitFor()
+  await captureScreen(page, 'home-logo')
   await page.goto(`${api.connection.apiBaseUrl}/join/${leader.inviteCode}`)
   await captureScreen(page, 'invite-page')
   await rotateInviteCode(leader.http, leader.packId)

@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import AppText from '../kit/AppText'
 import ButtonIcon from '../kit/ButtonIcon'
 import Column from '../kit/Column'
-import StateLoading from '../kit/StateLoading'
+import StateNotDownloaded from '../home/StateNotDownloaded'
 import StateMessage from '../kit/StateMessage'
 import ScreenLayout from '../layout/ScreenLayout'
 import ScreenScroll from '../layout/ScreenScroll'
@@ -74,7 +74,7 @@ export default function ScreenConversation(props: Props): React.ReactElement {
       ) : (
         <ScreenScroll>
           {channel.revision > 0 ? (
-            <StateLoading />
+            <StateNotDownloaded />
           ) : (
             <StateMessage
               icon={kind === 'announcements' ? Megaphone : MessageCircle}

@@ -1,14 +1,12 @@
+import StateNotDownloaded from '../home/StateNotDownloaded'
 import Tent from 'lucide-react-native/icons/tent'
-import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
 
 import { selectFeed } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
-import { selectIsOffline } from '../../redux/status/statusSlice'
 import SectionAnnouncements from '../chat/SectionAnnouncements'
 import HomeLayout from '../home/HomeLayout'
 import Section from '../kit/Section'
-import StateLoading from '../kit/StateLoading'
 import StateMessage from '../kit/StateMessage'
 import CardAgendaEntry from './CardAgendaEntry'
 import CardPublishedMeeting from './CardPublishedMeeting'
@@ -16,7 +14,9 @@ import SectionAgenda from './SectionAgenda'
 import SectionsSignups from './SectionsSignups'
 import { useFamilyAgenda } from './useFamilyAgenda'
 
-const EVENT_CARD_COUNT = 4
+// Only two events precede the sign-ups and announcements, so that those start on the first screen.
+const LEADING_EVENT_COUNT = 2
+const EVENT_CARD_COUNT = 5
 const MAX_LATER_PLAN_COUNT = 3
 
 type Props = Pick<React.ComponentProps<typeof HomeLayout>, 'actions' | 'isBelowScreenBar'>
@@ -25,21 +25,13 @@ type Props = Pick<React.ComponentProps<typeof HomeLayout>, 'actions' | 'isBelowS
 export default function FamilyHome(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const hasFeed = useAppSelector((state) => selectFeed(state) !== undefined)
-  const isOffline = useAppSelector(selectIsOffline)
   const agenda = useFamilyAgenda()
   const [nextItem] = agenda
   const laterPlans = agenda.slice(EVENT_CARD_COUNT).flatMap(({ plan }) => plan ?? [])
 
   return (
     <HomeLayout {...props} card={nextItem && <CardAgendaEntry {...nextItem} isRaised />}>
-      {!hasFeed && !isOffline && <StateLoading />}
-      {!hasFeed && isOffline && (
-        <StateMessage
-          icon={WifiOff}
-          message={t('calendar.empty.offlineMessage')}
-          title={t('calendar.empty.offlineTitle')}
-        />
-      )}
+      {!hasFeed && <StateNotDownloaded />}
       {hasFeed && !nextItem && (
         <StateMessage
           icon={Tent}
@@ -47,9 +39,10 @@ export default function FamilyHome(props: Props): React.ReactElement {
           title={t('family.empty.title')}
         />
       )}
-      <SectionAgenda items={agenda.slice(1, EVENT_CARD_COUNT)} />
+      <SectionAgenda items={agenda.slice(1, LEADING_EVENT_COUNT)} />
       <SectionsSignups agenda={agenda} />
       <SectionAnnouncements />
+      <SectionAgenda items={agenda.slice(LEADING_EVENT_COUNT, EVENT_CARD_COUNT)} title={t('family.furtherAhead')} />
       {laterPlans.length > 0 && (
         <Section title={t('family.plans')}>
           {laterPlans.slice(0, MAX_LATER_PLAN_COUNT).map((plan) => (

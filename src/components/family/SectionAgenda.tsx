@@ -7,16 +7,20 @@ import Section from '../kit/Section'
 import CardAgendaEntry from './CardAgendaEntry'
 import type { AgendaItem } from './useFamilyAgenda'
 
-type Props = { items: readonly AgendaItem[] }
+type Props = {
+  items: readonly AgendaItem[]
+  /** Defaults to the RSVP question while one of `items` is unanswered. */
+  title?: string
+}
 
 export default function SectionAgenda(props: Props): React.ReactElement | null {
-  const { items } = props
+  const { items, title } = props
   const { t } = useTranslation()
   const hasUnansweredEvent = useAppSelector((state) =>
     items.some(({ entry }) => takesRsvp(entry) && !selectOwnRsvp(state, entry.id)),
   )
   return items.length > 0 ? (
-    <Section title={t(hasUnansweredEvent ? 'responses.rsvp.question' : 'family.comingUp')}>
+    <Section title={title ?? t(hasUnansweredEvent ? 'responses.rsvp.question' : 'family.comingUp')}>
       {items.map((item) => (
         <CardAgendaEntry key={item.entry.id} {...item} />
       ))}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import type { Tone } from '../../global/theme/colors'
 import AppText from '../kit/AppText'
@@ -7,12 +7,16 @@ import Card from '../kit/Card'
 import Column from '../kit/Column'
 import TileIcon from '../kit/TileIcon'
 
-type Props = { count: number; icon: LucideIcon; label: string; onPress: () => void; tone: Tone }
+// At 100% text size. With larger text, the cards stack instead of breaking words.
+const MIN_CARD_WIDTH = 130
 
-export default function CardCount(props: Props): React.ReactElement {
+export type HomeCount = { count: number; icon: LucideIcon; label: string; onPress: () => void; tone: Tone }
+
+export default function CardCount(props: HomeCount): React.ReactElement {
   const { count, icon, label, onPress, tone } = props
+  const flexBasis = MIN_CARD_WIDTH * useWindowDimensions().fontScale
   return (
-    <Card isRaised onPress={onPress} style={styles.card}>
+    <Card isRaised onPress={onPress} style={[styles.card, { flexBasis }]}>
       <TileIcon icon={icon} tone={tone} />
       <Column gap={0} grows>
         <AppText variant="title">{count}</AppText>
@@ -28,8 +32,8 @@ const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
     alignSelf: 'stretch',
-    flex: 1,
     flexDirection: 'row',
+    flexGrow: 1,
     gap: 10,
     padding: 12,
   },

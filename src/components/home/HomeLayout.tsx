@@ -1,3 +1,5 @@
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
+import TilePack from '../packs/TilePack'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -5,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ILLUSTRATION_COLORS } from '../../global/theme/colors'
 import { useAppTheme } from '../../global/theme/theme'
 import { useAppSelector } from '../../redux/hooks'
-import { selectPackProfile } from '../../redux/packs/packSelectors'
+import { selectActiveMembership, selectPackProfile } from '../../redux/packs/packSelectors'
 import { selectUser } from '../../redux/session/sessionSlice'
 import ImageCampsite, { CAMPSITE_ASPECT_RATIO } from '../brand/ImageCampsite'
 import AppText from '../kit/AppText'
@@ -32,7 +34,9 @@ export default function HomeLayout(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const insets = useSafeAreaInsets()
+  const isNarrowScreen = useIsNarrowScreen()
   const profile = useAppSelector(selectPackProfile)
+  const logoPath = useAppSelector((state) => selectActiveMembership(state)?.pack.logoPath)
   const firstName = useAppSelector((state) => selectUser(state)?.displayName.split(' ')[0])
   const illustration = (
     <View style={styles.illustration}>
@@ -45,11 +49,12 @@ export default function HomeLayout(props: Props): React.ReactElement {
       <ScreenScroll contentContainerStyle={styles.content}>
         <ScreenHero backdrop={illustration} card={card} edgeColor={ILLUSTRATION_COLORS.ground}>
           <Row gap={0} style={styles.greeting}>
+{logoPath && !isNarrowScreen ? <View style={styles.logo}><TilePack logoPath={logoPath} size={44} /></View> : null}
             <Column gap={0} grows>
               <AppText color="onHeaderMuted" numberOfLines={1} variant="detail">
                 {formatPackName(profile) || t('common.appName')}
               </AppText>
-              <AppText color="onHeader" numberOfLines={1} role="heading" variant="display">
+              <AppText adjustsFontSizeToFit color="onHeader" numberOfLines={1} role="heading" variant="display">
                 {firstName ? t('home.greeting', { name: firstName }) : t('home.anonymousGreeting')}
               </AppText>
             </Column>
@@ -71,4 +76,5 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: '100%',
   },
+  logo: { marginRight: 10 },
 })

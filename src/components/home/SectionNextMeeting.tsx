@@ -1,3 +1,4 @@
+import CardPrompt from '../calendar/CardPrompt'
 import { useNavigation } from '@react-navigation/native'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import { useTranslation } from 'react-i18next'
@@ -5,11 +6,7 @@ import { useTranslation } from 'react-i18next'
 import type { Meeting } from '../../generated/api'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
-import Card from '../kit/Card'
-import Row from '../kit/Row'
 import Section from '../kit/Section'
-import TextPair from '../kit/TextPair'
-import TileIcon from '../kit/TileIcon'
 import CardNextMeeting from '../meetings/CardNextMeeting'
 
 type Props = { isRunning: boolean; meeting: Meeting | undefined }
@@ -30,18 +27,15 @@ export default function SectionNextMeeting(props: Props): React.ReactElement {
       {meeting ? (
         <CardNextMeeting meeting={meeting} />
       ) : (
-        <Card>
-          <Row gap={12}>
-            <TileIcon icon={ClipboardList} size={46} />
-            <TextPair detail={t('home.noMeeting.detail')} title={t('home.noMeeting.title')} />
-          </Row>
+        <CardPrompt icon={ClipboardList} message={t('home.noMeeting.detail')} title={t('home.noMeeting.title')}>
           <ButtonAction
+            grows
             isCompact
             label={t('home.noMeeting.action')}
             onPress={() => navigation.navigate('TemplatePicker')}
             variant="accent"
           />
-        </Card>
+        </CardPrompt>
       )}
     </Section>
   )

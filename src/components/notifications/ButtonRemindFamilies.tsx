@@ -14,7 +14,7 @@ type Props = {
   householdCount: number
 }
 
-export default function ButtonRemindFamilies(props: Props): React.ReactElement | null {
+export default function ButtonRemindFamilies(props: Props): React.ReactElement {
   const { eventId, householdCount: count } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
@@ -34,9 +34,6 @@ export default function ButtonRemindFamilies(props: Props): React.ReactElement |
     }
   }
 
-  if (count === 0) {
-    return null
-  }
   return (
     <ButtonAction
       icon={Bell}

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { StyleSheet, TextInput, View } from 'react-native'
+import { Platform, StyleSheet, TextInput, View } from 'react-native'
 
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from '../../domain/packs/inviteCode'
 import { useThemedStyles } from '../../global/theme/theme'
@@ -7,6 +7,11 @@ import { createInputStyles } from '../forms/FormField'
 import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
+
+// Android's predictive keyboards repeat text that onChangeText rewrites. This type turns them off.
+const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable'
+// Eight cells share the screen's width, so larger characters would be clipped.
+const MAX_FONT_SCALE = 1.4
 
 type Props = {
   autoFocus?: boolean
@@ -36,7 +41,7 @@ export default function InputInviteCode(props: Props): React.ReactElement {
               isFocused && index === value.length && inputStyles.focused,
               isInvalid && inputStyles.invalid,
             ]}>
-            <AppText variant="title">{value[index]}</AppText>
+            <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="title">{value[index]}</AppText>
           </View>
         ))}
       </Row>
@@ -47,6 +52,7 @@ export default function InputInviteCode(props: Props): React.ReactElement {
         autoCorrect={false}
         autoFocus={autoFocus}
         caretHidden
+        keyboardType={KEYBOARD_TYPE}
         onBlur={() => setIsFocused(false)}
         onChangeText={(text) => onChange(normalizeInviteCode(text))}
         onFocus={() => setIsFocused(true)}

@@ -1,3 +1,4 @@
+import RowSignups from '../responses/RowSignups'
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
@@ -40,6 +41,7 @@ export default function PackOverview(props: Props): React.ReactElement {
         {hasLocalRecords && <RowMoveRecords pack={pack} />}
         <RowRoster />
         <RowChat />
+<RowSignups />
         <RowParentPreview />
         <RowJoinPoster />
       </CardRows>

@@ -1,3 +1,4 @@
+import ButtonMessageLeader from '../../components/chat/ButtonMessageLeader'
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Share from 'lucide-react-native/icons/share'
@@ -76,7 +77,6 @@ export default function EventDetail(props: Props): React.ReactElement {
         <BannerCanceled event={event} />
         {leaderRecord && <SectionLeaderSheets eventId={eventId} isOpen={isOpen} />}
         <SectionEventText
-          emptyText={t('calendar.detail.noDetails')}
           text={event.familyDetails}
           title={t(leaderRecord ? 'calendar.familyDetails' : 'calendar.detail.details')}
         />
@@ -91,6 +91,7 @@ export default function EventDetail(props: Props): React.ReactElement {
           <>
             <SectionFamilySheets eventId={eventId} isOpen={isOpen} />
             <SectionPublishedPlan eventId={eventId} />
+<ButtonMessageLeader />
           </>
         )}
       </ScreenScroll>

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import ScreenConversation from '../../components/chat/ScreenConversation'
-import StateLoading from '../../components/kit/StateLoading'
+import StateNotDownloaded from '../../components/home/StateNotDownloaded'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import ScreenScroll from '../../components/layout/ScreenScroll'
@@ -39,7 +39,7 @@ export default function Channel(props: Props): React.ReactElement {
   return (
     <ScreenLayout offlineMessage={t('chat.channel.notSaved')}>
       <ScreenScroll>
-        <StateLoading />
+        <StateNotDownloaded />
       </ScreenScroll>
     </ScreenLayout>
   )

@@ -10,7 +10,7 @@ import AppText from '../../components/kit/AppText'
 import ButtonFloating from '../../components/kit/ButtonFloating'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import Column from '../../components/kit/Column'
-import StateLoading from '../../components/kit/StateLoading'
+import StateNotDownloaded from '../../components/home/StateNotDownloaded'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import { useShowSheet } from '../../components/sheets/useShowSheet'
@@ -47,7 +47,7 @@ export default function Chat(): React.ReactElement {
       )}
     </Column>
   ) : (
-    <StateLoading />
+    <StateNotDownloaded />
   )
   return (
     <ScreenLayout

@@ -1,3 +1,4 @@
+import SectionEventText from '../../components/calendar/SectionEventText'
 import type { StaticScreenProps } from '@react-navigation/native'
 import Clock from 'lucide-react-native/icons/clock'
 import MapPin from 'lucide-react-native/icons/map-pin'
@@ -62,6 +63,7 @@ export default function PublishedPlan(props: Props): React.ReactElement {
             <PlanTimeline blocks={blocks} startTime={startTime} />
           </Card>
         </Section>
+{event && <SectionEventText text={event.familyDetails} title={t('calendar.detail.details')} />}
         <ButtonMessageLeader />
       </ScreenScroll>
     </ScreenLayout>

@@ -1,3 +1,5 @@
+import { useHomeCounts } from '../../components/home/useHomeCounts'
+import StateNotDownloaded from '../../components/home/StateNotDownloaded'
 import SectionNextEvent from '../../components/calendar/SectionNextEvent'
 import BannerImportReview from '../../components/calendarImport/BannerImportReview'
 import ButtonChat from '../../components/chat/ButtonChat'
@@ -10,12 +12,12 @@ import { useHomeMeeting } from '../../components/home/useHomeMeeting'
 import ButtonNotifications from '../../components/notifications/ButtonNotifications'
 import ButtonSafety from '../../components/safety/ButtonSafety'
 import { useAppSelector } from '../../redux/hooks'
-import { selectActivePackId } from '../../redux/packs/packSelectors'
-import { selectRecords } from '../../redux/planning/planningSelectors'
+import { selectIsFirstPullPending, selectRecords } from '../../redux/planning/planningSelectors'
 
 export default function LeaderHome(): React.ReactElement {
   const { isRunning, meeting } = useHomeMeeting()
-  const hasPack = useAppSelector((state) => selectActivePackId(state) !== null)
+  const counts = useHomeCounts(meeting?.id)
+  const isFirstPullPending = useAppSelector(selectIsFirstPullPending)
   const hasEvents = useAppSelector((state) => selectRecords(state, 'event').length > 0)
   const actions = (
     <>
@@ -27,8 +29,8 @@ export default function LeaderHome(): React.ReactElement {
   return (
     <HomeLayout
       actions={actions}
-      card={(hasPack || meeting) && <RowHomeCounts hasPack={hasPack} meetingId={meeting?.id} />}>
-      <SectionNextMeeting isRunning={isRunning} meeting={meeting} />
+      card={counts.length > 0 && <RowHomeCounts counts={counts} />}>
+      {isFirstPullPending && !meeting ? <StateNotDownloaded /> : <SectionNextMeeting isRunning={isRunning} meeting={meeting} />}
       {hasEvents && <SectionNextEvent />}
       <BannerImportReview />
       <SectionUnread />

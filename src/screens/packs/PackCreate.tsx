@@ -1,3 +1,4 @@
+import Column from '../../components/kit/Column'
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
@@ -62,13 +63,13 @@ export default function PackCreate(): React.ReactElement {
   return (
     <ScreenLayout
       footer={
+<Column gap={8} grows><BannerError message={errorMessage} />
         <ButtonAction
-          grows
           isDisabled={isOffline}
           isLoading={isPending}
           label={t('packs.create.submit')}
           onPress={submitForm}
-        />
+        /></Column>
       }
       offlineMessage={t('packs.create.offline')}
       title={t('packs.create.title')}>
@@ -90,7 +91,6 @@ export default function PackCreate(): React.ReactElement {
         {uploadsLocalRecords && (
           <RowUploadEvents onChange={setWithheldEventIds} withheldIds={withheldEventIds} />
         )}
-        <BannerError message={errorMessage} />
       </ScreenScroll>
     </ScreenLayout>
   )

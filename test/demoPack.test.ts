@@ -1,8 +1,8 @@
-import { getFeed } from '../../src/api/feed'
-import { listMemberships } from '../../src/api/packs'
-import { TestApi } from '../../test/support/TestApi'
-import { TEST_ACCOUNTS } from '../logins/testAccounts'
-import { ensureDemoPack } from './ensureDemoPack'
+import { getFeed } from '../src/api/feed'
+import { listMemberships } from '../src/api/packs'
+import { TestApi } from './support/TestApi'
+import { TEST_ACCOUNTS } from '../dev/logins/testAccounts'
+import { ensureDemoPack } from '../dev/demo/ensureDemoPack'
 
 const api = new TestApi()
 
