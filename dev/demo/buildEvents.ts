@@ -19,7 +19,12 @@ const HALL = 'Community hall'
 
 const EVENT_VALUES = {
   lastPackNight: { type: 'pack_night', location: GYM },
-  lastDenMeeting: { type: 'den_meeting', title: 'Wolves: Mapmakers', dens: ['Wolf'], location: HALL },
+  lastDenMeeting: {
+    type: 'den_meeting',
+    title: 'Wolves: Mapmakers',
+    dens: ['Wolf'],
+    location: HALL,
+  },
   packNight: {
     type: 'pack_night',
     location: GYM,
@@ -33,9 +38,19 @@ const EVENT_VALUES = {
     familyDetails: 'Weigh-in closes at 9:30. Cars may weigh up to 5 ounces. Pizza at noon.',
     notes: 'Order the pizza by Thursday. The track is in the storage shed.',
   },
-  wolfMeeting: { type: 'den_meeting', title: 'Wolves: Bridge Builders', dens: ['Wolf'], location: HALL },
+  wolfMeeting: {
+    type: 'den_meeting',
+    title: 'Wolves: Bridge Builders',
+    dens: ['Wolf'],
+    location: HALL,
+  },
   bearMeeting: { type: 'den_meeting', title: 'Bears: Knots Night', dens: ['Bear'], location: HALL },
-  hike: { type: 'other', title: 'Ridge Trail Hike', dens: ['Webelos'], location: 'North trailhead' },
+  hike: {
+    type: 'other',
+    title: 'Ridge Trail Hike',
+    dens: ['Webelos'],
+    location: 'North trailhead',
+  },
   campout: {
     type: 'campout',
     title: 'Cabin Weekend',

@@ -2,16 +2,7 @@ import { markChannelRead, openDirectChannel } from '../../src/api/chat'
 import { createGroup, getAnnouncementsId, postMessages } from '../../test/support/chat'
 import type { Login } from '../logins/testAccounts'
 import type { DemoPack } from './DemoPack'
-import {
-  CHRIS,
-  DANA,
-  filterHouseholds,
-  JORDAN,
-  listAdults,
-  MARIA,
-  OMAR,
-  PRIYA,
-} from './households'
+import { CHRIS, DANA, filterHouseholds, JORDAN, listAdults, MARIA, OMAR, PRIYA } from './households'
 
 type Transcript = readonly [sender: Login, body: string][]
 

@@ -7,7 +7,13 @@ import { CHRIS, DANA, MARIA, OMAR } from './households'
 
 /** Shared items outlive a pack. With a fixed id, a second demo pack replaces the plan. */
 const SHARED_PLAN_ID = '5d0c7a52-3f0e-4b8e-9c41-7e2a6b1d9f30'
-const SHARED_PLAN_SLUGS = ['cup-towers', 'den-flag-opening', 'puff-cars', 'indoor-rainstorm', 'living-circle-closing']
+const SHARED_PLAN_SLUGS = [
+  'cup-towers',
+  'den-flag-opening',
+  'puff-cars',
+  'indoor-rainstorm',
+  'living-circle-closing',
+]
 
 /** Each list of stars is in the order of RATERS. */
 const RATERS = [MARIA, DANA, OMAR]

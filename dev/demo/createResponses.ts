@@ -6,19 +6,22 @@ import { pushRecords } from '../../test/support/TestApi'
 import type { Login } from '../logins/testAccounts'
 import type { DemoEvents, EventName } from './buildEvents'
 import type { DemoPack } from './DemoPack'
-import {
-  CHRIS,
-  DANA,
-  filterHouseholds,
-  JORDAN,
-  listAdults,
-  MARIA,
-  OMAR,
-  PRIYA,
-} from './households'
+import { CHRIS, DANA, filterHouseholds, JORDAN, listAdults, MARIA, OMAR, PRIYA } from './households'
 
 /** Households answer in this repeating order. `null` is no reply. */
-const ANSWER_CYCLE: readonly (RsvpAnswer | null)[] = ['yes', 'yes', 'yes', 'yes', 'yes', 'yes', 'maybe', 'yes', null, 'yes', 'no']
+const ANSWER_CYCLE: readonly (RsvpAnswer | null)[] = [
+  'yes',
+  'yes',
+  'yes',
+  'yes',
+  'yes',
+  'yes',
+  'maybe',
+  'yes',
+  null,
+  'yes',
+  'no',
+]
 
 const SHEETS: readonly { eventName: EventName; item: string; cap: number; claimants: Login[] }[] = [
   { eventName: 'derby', item: 'Track setup', cap: 4, claimants: [CHRIS, PRIYA] },

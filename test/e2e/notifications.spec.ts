@@ -1,9 +1,9 @@
-import { getAnnouncementsId, postMessages } from '../support/chat'
-import { getMessages } from './support/chatActions'
 import { openDirectChannel } from '../../src/api/chat'
 import { joinPack } from '../../src/api/packs'
+import { getAnnouncementsId, postMessages } from '../support/chat'
 import { cancelEvent, publishMeeting, pushEvent } from '../support/notifications'
 import { getButton, getText, tapButton, tapTab } from './support/actions'
+import { getMessages } from './support/chatActions'
 import { expect, test } from './support/fixtures'
 import {
   denyNotificationPermission,

@@ -38,7 +38,12 @@ test('a failed subscription link and a deleted event', async ({ api, page }) => 
   await tapButton(page, /Pinewood Derby/)
   await captureScreen(page, 'event-parent-no-details')
   await pushRecords(leader, [
-    { operation: 'delete', recordType: 'event', recordId: event.id, baseText: { familyDetails: '', notes: '' } },
+    {
+      operation: 'delete',
+      recordType: 'event',
+      recordId: event.id,
+      baseText: { familyDetails: '', notes: '' },
+    },
   ])
   await getButton(page, 'Go back').waitFor()
   await captureScreen(page, 'event-missing')

@@ -4,11 +4,11 @@ import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
 
 import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
-import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import Tag from '../kit/Tag'
 import HeroDetail from '../layout/HeroDetail'
+import HeroTitle from '../layout/HeroTitle'
 import ScreenHero from '../layout/ScreenHero'
 import TagUnsent from '../sync/TagUnsent'
 import { EVENT_TYPE_STYLES } from './eventTypeStyles'
@@ -25,13 +25,10 @@ export default function HeroEvent(props: Props): React.ReactElement {
   return (
     <ScreenHero card={card}>
       <Row wraps>
-        <AppText
-          color="onHeader"
-          role="heading"
+        <HeroTitle
           style={[layoutStyles.shrink, event.canceledAt !== null && entryStyles.canceledTitle]}
-          variant="display">
-          {event.title}
-        </AppText>
+          title={event.title}
+        />
         <Tag
           label={t(`calendar.eventTypes.${event.type}`)}
           tone={EVENT_TYPE_STYLES[event.type].tone}

@@ -1,4 +1,3 @@
-import StateNotDownloaded from '../home/StateNotDownloaded'
 import Tent from 'lucide-react-native/icons/tent'
 import { useTranslation } from 'react-i18next'
 
@@ -6,6 +5,7 @@ import { selectFeed } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import SectionAnnouncements from '../chat/SectionAnnouncements'
 import HomeLayout from '../home/HomeLayout'
+import StateNotDownloaded from '../home/StateNotDownloaded'
 import Section from '../kit/Section'
 import StateMessage from '../kit/StateMessage'
 import CardAgendaEntry from './CardAgendaEntry'
@@ -42,7 +42,10 @@ export default function FamilyHome(props: Props): React.ReactElement {
       <SectionAgenda items={agenda.slice(1, LEADING_EVENT_COUNT)} />
       <SectionsSignups agenda={agenda} />
       <SectionAnnouncements />
-      <SectionAgenda items={agenda.slice(LEADING_EVENT_COUNT, EVENT_CARD_COUNT)} title={t('family.furtherAhead')} />
+      <SectionAgenda
+        items={agenda.slice(LEADING_EVENT_COUNT, EVENT_CARD_COUNT)}
+        title={t('family.furtherAhead')}
+      />
       {laterPlans.length > 0 && (
         <Section title={t('family.plans')}>
           {laterPlans.slice(0, MAX_LATER_PLAN_COUNT).map((plan) => (

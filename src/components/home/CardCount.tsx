@@ -10,7 +10,13 @@ import TileIcon from '../kit/TileIcon'
 // At 100% text size. With larger text, the cards stack instead of breaking words.
 const MIN_CARD_WIDTH = 130
 
-export type HomeCount = { count: number; icon: LucideIcon; label: string; onPress: () => void; tone: Tone }
+export type HomeCount = {
+  count: number
+  icon: LucideIcon
+  label: string
+  onPress: () => void
+  tone: Tone
+}
 
 export default function CardCount(props: HomeCount): React.ReactElement {
   const { count, icon, label, onPress, tone } = props

@@ -1,5 +1,3 @@
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
-import TilePack from '../packs/TilePack'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -10,6 +8,7 @@ import { useAppSelector } from '../../redux/hooks'
 import { selectActiveMembership, selectPackProfile } from '../../redux/packs/packSelectors'
 import { selectUser } from '../../redux/session/sessionSlice'
 import ImageCampsite, { CAMPSITE_ASPECT_RATIO } from '../brand/ImageCampsite'
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
@@ -17,6 +16,7 @@ import Row from '../kit/Row'
 import ScreenHero from '../layout/ScreenHero'
 import ScreenScroll from '../layout/ScreenScroll'
 import { formatPackName } from '../packs/formatPackName'
+import TilePack from '../packs/TilePack'
 
 type Props = {
   /** ButtonIcons beside the greeting. */
@@ -49,12 +49,21 @@ export default function HomeLayout(props: Props): React.ReactElement {
       <ScreenScroll contentContainerStyle={styles.content}>
         <ScreenHero backdrop={illustration} card={card} edgeColor={ILLUSTRATION_COLORS.ground}>
           <Row gap={0} style={styles.greeting}>
-{logoPath && !isNarrowScreen ? <View style={styles.logo}><TilePack logoPath={logoPath} size={44} /></View> : null}
+            {logoPath && !isNarrowScreen ? (
+              <View style={styles.logo}>
+                <TilePack logoPath={logoPath} size={44} />
+              </View>
+            ) : null}
             <Column gap={0} grows>
               <AppText color="onHeaderMuted" numberOfLines={1} variant="detail">
                 {formatPackName(profile) || t('common.appName')}
               </AppText>
-              <AppText adjustsFontSizeToFit color="onHeader" numberOfLines={1} role="heading" variant="display">
+              <AppText
+                adjustsFontSizeToFit
+                color="onHeader"
+                numberOfLines={1}
+                role="heading"
+                variant="display">
                 {firstName ? t('home.greeting', { name: firstName }) : t('home.anonymousGreeting')}
               </AppText>
             </Column>

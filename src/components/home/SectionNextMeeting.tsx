@@ -1,9 +1,9 @@
-import CardPrompt from '../calendar/CardPrompt'
 import { useNavigation } from '@react-navigation/native'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import { useTranslation } from 'react-i18next'
 
 import type { Meeting } from '../../generated/api'
+import CardPrompt from '../calendar/CardPrompt'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import Section from '../kit/Section'
@@ -27,7 +27,10 @@ export default function SectionNextMeeting(props: Props): React.ReactElement {
       {meeting ? (
         <CardNextMeeting meeting={meeting} />
       ) : (
-        <CardPrompt icon={ClipboardList} message={t('home.noMeeting.detail')} title={t('home.noMeeting.title')}>
+        <CardPrompt
+          icon={ClipboardList}
+          message={t('home.noMeeting.detail')}
+          title={t('home.noMeeting.title')}>
           <ButtonAction
             grows
             isCompact

@@ -41,7 +41,9 @@ export default function InputInviteCode(props: Props): React.ReactElement {
               isFocused && index === value.length && inputStyles.focused,
               isInvalid && inputStyles.invalid,
             ]}>
-            <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="title">{value[index]}</AppText>
+            <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="title">
+              {value[index]}
+            </AppText>
           </View>
         ))}
       </Row>

@@ -1,4 +1,3 @@
-import RowSignups from '../responses/RowSignups'
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
@@ -14,6 +13,7 @@ import SectionTitle from '../kit/SectionTitle'
 import CardLinkSuggestion from '../members/CardLinkSuggestion'
 import ListMembers from '../members/ListMembers'
 import RowJoinPoster from '../printing/RowJoinPoster'
+import RowSignups from '../responses/RowSignups'
 import RowRoster from '../scouts/RowRoster'
 import HeroPack from './HeroPack'
 import RowMoveRecords from './RowMoveRecords'
@@ -41,7 +41,7 @@ export default function PackOverview(props: Props): React.ReactElement {
         {hasLocalRecords && <RowMoveRecords pack={pack} />}
         <RowRoster />
         <RowChat />
-<RowSignups />
+        <RowSignups />
         <RowParentPreview />
         <RowJoinPoster />
       </CardRows>

@@ -1,16 +1,16 @@
-import SectionEventText from '../../components/calendar/SectionEventText'
 import type { StaticScreenProps } from '@react-navigation/native'
 import Clock from 'lucide-react-native/icons/clock'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import { useTranslation } from 'react-i18next'
 
 import BannerCanceled from '../../components/calendar/BannerCanceled'
+import SectionEventText from '../../components/calendar/SectionEventText'
 import ButtonMessageLeader from '../../components/chat/ButtonMessageLeader'
 import { useClockFormat } from '../../components/hooks/useClockFormat'
-import AppText from '../../components/kit/AppText'
 import Card from '../../components/kit/Card'
 import Section from '../../components/kit/Section'
 import HeroDetail from '../../components/layout/HeroDetail'
+import HeroTitle from '../../components/layout/HeroTitle'
 import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
@@ -51,9 +51,7 @@ export default function PublishedPlan(props: Props): React.ReactElement {
     <ScreenLayout footer={event && isOpen && <FooterRsvp eventId={event.id} />} hasHero>
       <ScreenScroll>
         <ScreenHero>
-          <AppText color="onHeader" role="heading" variant="display">
-            {title}
-          </AppText>
+          <HeroTitle title={title} />
           <HeroDetail icon={Clock} text={joinDetails(formatDate(date), timeRange)} />
           {event?.location ? <HeroDetail icon={MapPin} text={event.location} /> : null}
         </ScreenHero>
@@ -63,7 +61,9 @@ export default function PublishedPlan(props: Props): React.ReactElement {
             <PlanTimeline blocks={blocks} startTime={startTime} />
           </Card>
         </Section>
-{event && <SectionEventText text={event.familyDetails} title={t('calendar.detail.details')} />}
+        {event && (
+          <SectionEventText text={event.familyDetails} title={t('calendar.detail.details')} />
+        )}
         <ButtonMessageLeader />
       </ScreenScroll>
     </ScreenLayout>

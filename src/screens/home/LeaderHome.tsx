@@ -1,5 +1,3 @@
-import { useHomeCounts } from '../../components/home/useHomeCounts'
-import StateNotDownloaded from '../../components/home/StateNotDownloaded'
 import SectionNextEvent from '../../components/calendar/SectionNextEvent'
 import BannerImportReview from '../../components/calendarImport/BannerImportReview'
 import ButtonChat from '../../components/chat/ButtonChat'
@@ -8,6 +6,8 @@ import HomeLayout from '../../components/home/HomeLayout'
 import RowHomeCounts from '../../components/home/RowHomeCounts'
 import SectionNextMeeting from '../../components/home/SectionNextMeeting'
 import SectionSetup from '../../components/home/SectionSetup'
+import StateNotDownloaded from '../../components/home/StateNotDownloaded'
+import { useHomeCounts } from '../../components/home/useHomeCounts'
 import { useHomeMeeting } from '../../components/home/useHomeMeeting'
 import ButtonNotifications from '../../components/notifications/ButtonNotifications'
 import ButtonSafety from '../../components/safety/ButtonSafety'
@@ -27,10 +27,12 @@ export default function LeaderHome(): React.ReactElement {
     </>
   )
   return (
-    <HomeLayout
-      actions={actions}
-      card={counts.length > 0 && <RowHomeCounts counts={counts} />}>
-      {isFirstPullPending && !meeting ? <StateNotDownloaded /> : <SectionNextMeeting isRunning={isRunning} meeting={meeting} />}
+    <HomeLayout actions={actions} card={counts.length > 0 && <RowHomeCounts counts={counts} />}>
+      {isFirstPullPending && !meeting ? (
+        <StateNotDownloaded />
+      ) : (
+        <SectionNextMeeting isRunning={isRunning} meeting={meeting} />
+      )}
       {hasEvents && <SectionNextEvent />}
       <BannerImportReview />
       <SectionUnread />

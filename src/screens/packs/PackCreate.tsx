@@ -1,4 +1,3 @@
-import Column from '../../components/kit/Column'
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
@@ -11,6 +10,7 @@ import { useRequest } from '../../components/hooks/useRequest'
 import AppText from '../../components/kit/AppText'
 import BannerError from '../../components/kit/BannerError'
 import ButtonAction from '../../components/kit/ButtonAction'
+import Column from '../../components/kit/Column'
 import RowCheckbox from '../../components/kit/RowCheckbox'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
@@ -63,13 +63,15 @@ export default function PackCreate(): React.ReactElement {
   return (
     <ScreenLayout
       footer={
-<Column gap={8} grows><BannerError message={errorMessage} />
-        <ButtonAction
-          isDisabled={isOffline}
-          isLoading={isPending}
-          label={t('packs.create.submit')}
-          onPress={submitForm}
-        /></Column>
+        <Column gap={8} grows>
+          <BannerError message={errorMessage} />
+          <ButtonAction
+            isDisabled={isOffline}
+            isLoading={isPending}
+            label={t('packs.create.submit')}
+            onPress={submitForm}
+          />
+        </Column>
       }
       offlineMessage={t('packs.create.offline')}
       title={t('packs.create.title')}>
