@@ -11,6 +11,8 @@ import { ProcessGroup } from './ProcessGroup'
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..')
 export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server')
 const WORKER_NAME = 'Celery worker'
+// Longer than the 5 s of Node's HTTP agent, which otherwise reuses a socket as the API closes it.
+const KEEP_ALIVE_TIMEOUT_SECONDS = 30
 
 type Options = { databaseName: string; ports: { api: number; issuer: number }; redisUrl?: string }
 
@@ -55,7 +57,7 @@ export async function startBackend({
   const issuer = createIssuer().listen(ports.issuer, LOOPBACK_HOST)
   await once(issuer, 'listening')
   const processes = new ProcessGroup()
-  const apiCommand = `-m uvicorn denlight.config.asgi:application --host ${LOOPBACK_HOST} --port ${ports.api} --lifespan off --ws-max-size 16384 --log-level warning`
+  const apiCommand = `-m uvicorn denlight.config.asgi:application --host ${LOOPBACK_HOST} --port ${ports.api} --lifespan off --timeout-keep-alive ${KEEP_ALIVE_TIMEOUT_SECONDS} --ws-max-size 16384 --log-level warning`
   const workerCommand = '-m celery --app denlight.config --quiet worker --pool solo'
   const schedulerCommand = '-m celery --app denlight.config --quiet beat'
   processes.startProcess('API', python, apiCommand.split(' '), options)
