@@ -125,3 +125,8 @@ svg {
     position: fixed;
   }
 }
+
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}

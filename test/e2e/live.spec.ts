@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 
-import { getText, restartApp, startWithoutAccount, tapButton } from './support/actions'
+import { getButton, getText, restartApp, startWithoutAccount, tapButton } from './support/actions'
 import { expect, test } from './support/fixtures'
 import { createBlankMeeting } from './support/meetingActions'
 
@@ -87,4 +87,13 @@ test('a practice run leaves the meeting a draft', async ({ page }) => {
   await tapButton(page, 'Done')
 
   await expect(getText(page, 'Draft')).toBeVisible()
+})
+
+test('a double tap on the last Next does not finish the meeting', async ({ page }) => {
+  await startLiveAt(page, '18:30')
+  await tapButton(page, 'Next')
+
+  await getButton(page, 'Next').dblclick()
+
+  await expect(getButton(page, 'Finish')).toBeEnabled()
 })

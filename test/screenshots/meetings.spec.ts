@@ -1,6 +1,10 @@
 import { getField, startWithoutAccount, tapButton, tapChip, tapTab } from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
-import { createBlankMeeting, createMeetingFromTemplate } from '../e2e/support/meetingActions'
+import {
+  addBlock,
+  createBlankMeeting,
+  createMeetingFromTemplate,
+} from '../e2e/support/meetingActions'
 import { captureScreen } from './captureScreen'
 
 test('first use', async ({ page }) => {
@@ -22,6 +26,12 @@ test('planning', async ({ page }) => {
   await captureScreen(page, 'meeting-details')
   await tapButton(page, 'Create meeting')
   await captureScreen(page, 'editor')
+  await tapButton(page, 'More actions')
+  await captureScreen(page, 'editor-menu')
+  await tapButton(page, 'Close')
+  await tapButton(page, 'Publish')
+  await captureScreen(page, 'publish-needs-pack')
+  await tapButton(page, 'Not now')
   await tapButton(page, /^Paper Plane Runway/)
   await captureScreen(page, 'block-sheet')
   await tapButton(page, 'Delete')
@@ -50,6 +60,11 @@ test('live', async ({ page }) => {
   await tapButton(page, 'Script')
   await captureScreen(page, 'live-script')
   await tapButton(page, 'Show the timer')
+  await setTime('18:59:18')
+  await captureScreen(page, 'live-last-minute')
+  await tapButton(page, 'Pause')
+  await captureScreen(page, 'live-paused')
+  await tapButton(page, 'Resume')
   await setTime('19:04:05')
   await captureScreen(page, 'live-overrun')
   await tapButton(page, 'Next')
@@ -58,4 +73,22 @@ test('live', async ({ page }) => {
   await setTime('19:30')
   await tapButton(page, 'Finish meeting')
   await captureScreen(page, 'summary')
+})
+
+test('very long text', async ({ page }) => {
+  const title =
+    'Blue and Gold Banquet with the Arrow of Light Crossover Ceremony and the Annual Family Cake Decorating Contest'
+  await startWithoutAccount(page)
+  await tapTab(page, 'Meetings')
+  await tapButton(page, 'Blank')
+  await getField(page, 'Title').fill(title)
+  await tapButton(page, 'Create meeting')
+  await addBlock(page, title, 180)
+  await addBlock(page, title, 181)
+  await captureScreen(page, 'block-sheet-error')
+  await tapChip(page, '30')
+  await tapButton(page, 'Add block')
+  await captureScreen(page, 'editor-long-text')
+  await tapButton(page, 'Start live')
+  await captureScreen(page, 'live-long-text')
 })

@@ -60,6 +60,7 @@ export default function MeetingAwards(props: MeetingTabProps): React.ReactElemen
       emptyState={
         <StateMessage
           icon={Award}
+          isCompact
           message={t('awards.empty.message')}
           title={t('awards.empty.title')}
           tone="purple">

@@ -3,8 +3,7 @@ import Share from 'lucide-react-native/icons/share'
 import { useTranslation } from 'react-i18next'
 
 import { useServices } from '../../global/services/ServicesContext'
-import { useAppDispatch } from '../../redux/hooks'
-import { toastShown } from '../../redux/toast/toastSlice'
+import { useCopyText } from '../hooks/useCopyText'
 import { useRequest } from '../hooks/useRequest'
 import BannerError from '../kit/BannerError'
 import ButtonAction from '../kit/ButtonAction'
@@ -17,14 +16,13 @@ type Props = { onExport: () => void; text: string }
 export default function BarMessageActions(props: Props): React.ReactElement {
   const { onExport, text } = props
   const { t } = useTranslation()
-  const dispatch = useAppDispatch()
-  const { clipboard, share } = useServices()
+  const copyText = useCopyText()
+  const { share } = useServices()
   const { errorMessage, runRequest } = useRequest()
   const isBlank = text.trim() === ''
 
-  function copyText(): void {
-    clipboard.copyText(text)
-    dispatch(toastShown(t('common.copied')))
+  function copyMessage(): void {
+    copyText(text)
     onExport()
   }
 
@@ -37,7 +35,7 @@ export default function BarMessageActions(props: Props): React.ReactElement {
           icon={Copy}
           isDisabled={isBlank}
           label={t('sharing.copy')}
-          onPress={copyText}
+          onPress={copyMessage}
           variant="tonal"
         />
         <ButtonAction

@@ -19,7 +19,6 @@ export default function FormMessage(props: Props): React.ReactElement {
         label={t('drafts.messageLabel')}
         multiline
         onChangeText={setText}
-        scrollEnabled={false}
         style={styles.input}
         value={text}
       />

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useAppTheme, useThemedStyles } from '../../global/theme/theme'
 import AppText from '../kit/AppText'
@@ -13,16 +13,19 @@ type Props = {
   isInvalid?: boolean
   label: string
   onPress: () => void
+  /** The flex basis at the default text size. It aligns the fields of consecutive rows. */
+  preferredWidth?: number
   text: string
 }
 
 /** A field that shows a chosen value and opens a picker. */
 export default function InputChoice(props: Props): React.ReactElement {
-  const { icon: Glyph, isExpanded, isInvalid, label, onPress, text } = props
+  const { icon: Glyph, isExpanded, isInvalid, label, onPress, preferredWidth, text } = props
   const { colors } = useAppTheme()
+  const { fontScale } = useWindowDimensions()
   const inputStyles = useThemedStyles(createInputStyles)
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { flexBasis: preferredWidth && preferredWidth * fontScale }]}>
       <FormField label={label}>
         <TouchArea
           aria-expanded={isExpanded}
@@ -44,5 +47,5 @@ export default function InputChoice(props: Props): React.ReactElement {
 
 const styles = StyleSheet.create({
   box: { alignItems: 'center', flexDirection: 'row', gap: 8, paddingVertical: 8 },
-  container: { flexGrow: 1 },
+  container: { flexGrow: 1, flexShrink: 1 },
 })

@@ -11,6 +11,9 @@ import Column from '../kit/Column'
 import Row from '../kit/Row'
 import InputChoice from './InputChoice'
 
+const DATE_FIELD_WIDTH = 194
+const TIME_FIELD_WIDTH = 128
+
 type Part = { label: string; onChange: (value: string) => void; value: string }
 
 type Props = { date: Part; error?: string; time?: Part }
@@ -37,6 +40,7 @@ export default function InputDateTime(props: Props): React.ReactElement {
           isInvalid={error !== undefined}
           label={date.label}
           onPress={() => togglePicker('date')}
+          preferredWidth={DATE_FIELD_WIDTH}
           text={formatDate(date.value, 'full')}
         />
         {time && (
@@ -46,6 +50,7 @@ export default function InputDateTime(props: Props): React.ReactElement {
             isInvalid={error !== undefined}
             label={time.label}
             onPress={() => togglePicker('time')}
+            preferredWidth={TIME_FIELD_WIDTH}
             text={formatTime(time.value)}
           />
         )}

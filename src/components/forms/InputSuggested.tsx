@@ -10,13 +10,14 @@ type Props = {
   maxLength: number
   onChange: (text: string) => void
   otherLabel: string
+  placeholder?: string
   suggestions: readonly string[]
   value: string
 }
 
 /** An optional name, chosen from chips or typed. Pressing the selected chip clears it. */
 export default function InputSuggested(props: Props): React.ReactElement {
-  const { label, maxLength, onChange, otherLabel, suggestions, value } = props
+  const { label, maxLength, onChange, otherLabel, placeholder, suggestions, value } = props
   const [choices] = useState(() => [...new Set([...suggestions, value])].filter(Boolean))
   const [isTyping, setIsTyping] = useState(false)
 
@@ -33,6 +34,7 @@ export default function InputSuggested(props: Props): React.ReactElement {
         label={label}
         maxLength={maxLength}
         onChangeText={onChange}
+        placeholder={placeholder}
         returnKeyType="done"
         value={value}
       />

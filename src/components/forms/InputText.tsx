@@ -36,6 +36,8 @@ export default function InputText(props: InputTextProps): React.ReactElement {
         aria-label={label}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.textMuted}
+        // A multiline field grows with its text, so iOS scrolls the screen to keep the caret visible.
+        scrollEnabled={!inputProps.multiline}
         {...inputProps}
         onBlur={(event) => {
           setIsFocused(false)

@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent } from 'react'
 import { BackHandler, Platform } from 'react-native'
 
-/** Takes over Android's back button while mounted. The component mounted last receives it. */
-export function useBackPress(onPress: () => void): void {
+/** Takes over Android's back button while `isEnabled`. The handler enabled last receives it. */
+export function useBackPress(onPress: () => void, isEnabled = true): void {
   const handlePress = useEffectEvent(() => {
     onPress()
     return true
   })
   useEffect(() => {
-    if (Platform.OS === 'android') {
+    if (isEnabled && Platform.OS === 'android') {
       const subscription = BackHandler.addEventListener('hardwareBackPress', handlePress)
       return () => subscription.remove()
     }
-  }, [])
+  }, [isEnabled])
 }

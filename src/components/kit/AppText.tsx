@@ -2,7 +2,7 @@ import { Text, type TextProps } from 'react-native'
 
 import type { ColorName } from '../../global/theme/colors'
 import { useAppTheme } from '../../global/theme/theme'
-import { type TextVariant, TYPOGRAPHY } from '../../global/theme/typography'
+import { MAX_FONT_SCALES, type TextVariant, TYPOGRAPHY } from '../../global/theme/typography'
 
 type Props = TextProps & { align?: 'center' | 'right'; color?: ColorName; variant?: TextVariant }
 
@@ -11,6 +11,7 @@ export default function AppText(props: Props): React.ReactElement {
   const { colors } = useAppTheme()
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native'
 
 import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import AppText from './AppText'
-import { layoutStyles } from './layoutStyles'
 import Row from './Row'
 
 type Props = {
@@ -21,7 +20,7 @@ export default function SectionTitle(props: Props): React.ReactElement {
       <AppText
         color={variant === 'title' ? 'text' : 'textMuted'}
         role="heading"
-        style={layoutStyles.shrink}
+        style={styles.title}
         variant={variant}>
         {title}
       </AppText>
@@ -30,4 +29,7 @@ export default function SectionTitle(props: Props): React.ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ row: { minHeight: MIN_TOUCH_TARGET } })
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_TARGET },
+  title: { flexShrink: 1, paddingVertical: 8 },
+})

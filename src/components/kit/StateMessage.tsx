@@ -14,6 +14,8 @@ type Props = {
   /** The buttons that lead on. */
   children?: React.ReactNode
   icon: LucideIcon
+  /** Omits the icon on a short screen, for a message that shares the screen with other content. */
+  isCompact?: boolean
   message: string
   title: string
   tone?: Tone
@@ -21,16 +23,17 @@ type Props = {
 
 /** An empty, error, offline or signed-out state. It centers itself in a screen's scroll view. */
 export default function StateMessage(props: Props): React.ReactElement {
-  const { children, icon: Glyph, message, title, tone = 'primary' } = props
+  const { children, icon: Glyph, isCompact, message, title, tone = 'primary' } = props
   const { colors } = useAppTheme()
   const isShortScreen = useIsShortScreen()
   return (
     <Column style={styles.container}>
-      {isShortScreen ? (
+      {isShortScreen && !isCompact && (
         <View style={layoutStyles.center}>
           <TileIcon icon={Glyph} size={56} tone={tone} />
         </View>
-      ) : (
+      )}
+      {!isShortScreen && (
         <View
           aria-hidden
           style={[layoutStyles.center, styles.circle, { backgroundColor: colors[`${tone}Tint`] }]}>

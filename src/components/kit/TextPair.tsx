@@ -1,20 +1,26 @@
+import { PixelRatio } from 'react-native'
+
 import type { ColorName } from '../../global/theme/colors'
 import AppText from './AppText'
 import Column from './Column'
+import { preventTimeBreaks } from './preventTimeBreaks'
+
+const MAX_LINE_COUNT = 3
 
 type Props = { detail?: string; title: string; titleColor?: ColorName }
 
 /** The title and detail line of a row or card. */
 export default function TextPair(props: Props): React.ReactElement {
-  const { detail, title, titleColor } = props
+  const { detail = '', title, titleColor } = props
+  const lineCount = Math.ceil(MAX_LINE_COUNT * PixelRatio.getFontScale())
   return (
     <Column gap={1} grows>
-      <AppText color={titleColor} numberOfLines={3} variant="itemTitle">
+      <AppText color={titleColor} numberOfLines={lineCount} variant="itemTitle">
         {title}
       </AppText>
-      {Boolean(detail) && (
-        <AppText color="textMuted" numberOfLines={3} variant="detail">
-          {detail}
+      {detail !== '' && (
+        <AppText color="textMuted" numberOfLines={lineCount} variant="detail">
+          {preventTimeBreaks(detail)}
         </AppText>
       )}
     </Column>

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import { useAppTheme } from '../../global/theme/theme'
 import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
+import { preventTimeBreaks } from '../kit/preventTimeBreaks'
 import Row from '../kit/Row'
 
 type Props = { icon: LucideIcon; text: string; trailingIcon?: LucideIcon }
@@ -15,7 +16,7 @@ export default function HeroDetail(props: Props): React.ReactElement {
     <Row gap={6}>
       <LeadingIcon color={colors.onHeaderMuted} size={15} />
       <AppText color="onHeaderMuted" style={layoutStyles.shrink} variant="detail">
-        {text}
+        {preventTimeBreaks(text)}
       </AppText>
       {TrailingIcon && <TrailingIcon color={colors.onHeaderMuted} size={15} />}
     </Row>

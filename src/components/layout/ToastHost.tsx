@@ -4,6 +4,7 @@ import { Snackbar } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { RADIUS } from '../../global/theme/metrics'
+import { useAppTheme } from '../../global/theme/theme'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { editUndone } from '../../redux/planning/planningSlice'
 import { toastDismissed } from '../../redux/toast/toastSlice'
@@ -16,6 +17,7 @@ type Props = { footerOffset: number | undefined; isAboveSheet: boolean }
 export default function ToastHost(props: Props): React.ReactElement | null {
   const { footerOffset, isAboveSheet } = props
   const { t } = useTranslation()
+  const { colors } = useAppTheme()
   const dispatch = useAppDispatch()
   const insets = useSafeAreaInsets()
   const toastMessage = useAppSelector((state) => state.toast)
@@ -32,7 +34,7 @@ export default function ToastHost(props: Props): React.ReactElement | null {
       action={toastMessage === null ? undoAction : undefined}
       duration={Infinity}
       onDismiss={() => dispatch(toastDismissed())}
-      style={styles.toast}
+      style={[styles.toast, { borderColor: colors.headerControl }]}
       visible
       wrapperStyle={[
         isAboveSheet ? [styles.top, { top: insets.top }] : { bottom },
@@ -45,6 +47,6 @@ export default function ToastHost(props: Props): React.ReactElement | null {
 
 const styles = StyleSheet.create({
   passive: { pointerEvents: 'none' },
-  toast: { borderRadius: RADIUS.control, marginHorizontal: 12 },
+  toast: { borderRadius: RADIUS.control, borderWidth: 1, marginHorizontal: 12 },
   top: { bottom: 'auto' },
 })

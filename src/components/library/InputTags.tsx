@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { TAGS_BY_KIND } from '../../domain/library/items'
 import type { ItemKind } from '../../generated/api'
 import FormField from '../forms/FormField'
+import { toggleSelection } from '../forms/toggleSelection'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 
@@ -15,10 +16,6 @@ export default function InputTags(props: Props): React.ReactElement {
   // A copied item may have tags beyond those of its kind.
   const [choices] = useState([...new Set([...TAGS_BY_KIND[kind], ...value])])
 
-  function toggleTag(tag: string): void {
-    onChange(value.includes(tag) ? value.filter((entry) => entry !== tag) : [...value, tag])
-  }
-
   return (
     <FormField label={t('library.form.tags')}>
       <ChipRow wraps>
@@ -27,7 +24,7 @@ export default function InputTags(props: Props): React.ReactElement {
             isSelected={value.includes(tag)}
             key={tag}
             label={tag}
-            onPress={() => toggleTag(tag)}
+            onPress={() => onChange(toggleSelection(value, tag))}
             role="checkbox"
           />
         ))}

@@ -118,6 +118,7 @@ export default function ModalItemForm(props: Props): React.ReactElement {
             maxLength={MAX_NOTES_LENGTH}
             multiline
             name={`blocks.${index}.notes`}
+            scrollEnabled
             style={styles.instructions}
           />
         </Column>

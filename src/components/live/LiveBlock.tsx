@@ -11,6 +11,7 @@ import type { Block } from '../../generated/api'
 import { useAppDispatch } from '../../redux/hooks'
 import { updateRun } from '../../redux/live/liveThunks'
 import { useIsShortScreen } from '../hooks/useIsShortScreen'
+import { useTitleVariant } from '../hooks/useTitleVariant'
 import AppText from '../kit/AppText'
 import ButtonLink from '../kit/ButtonLink'
 import Column from '../kit/Column'
@@ -21,6 +22,7 @@ import { BLOCK_TYPE_STYLES } from '../meetings/blockTypeStyles'
 import BannerCatchUp from './BannerCatchUp'
 import ButtonLiveAwards from './ButtonLiveAwards'
 import ButtonLiveControl from './ButtonLiveControl'
+import { formatScriptPreview } from './formatScriptPreview'
 import type { LivePanelName } from './LivePanel'
 import TagProjection from './TagProjection'
 import TimerRing from './TimerRing'
@@ -38,6 +40,7 @@ export default function LiveBlock(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const isShortScreen = useIsShortScreen()
+  const titleVariant = useTitleVariant(block.title, 1)
   const isPaused = run.resumedAt === null
 
   function togglePause(): void {
@@ -54,11 +57,7 @@ export default function LiveBlock(props: Props): React.ReactElement {
           variant="overline">
           {joinDetails(t(`meetings.blockTypes.${block.type}`), block.presenter)}
         </AppText>
-        <AppText
-          align="center"
-          numberOfLines={2}
-          role="heading"
-          variant={isShortScreen ? 'headline' : 'display'}>
+        <AppText align="center" numberOfLines={2} role="heading" variant={titleVariant}>
           {block.title}
         </AppText>
       </Column>
@@ -81,8 +80,12 @@ export default function LiveBlock(props: Props): React.ReactElement {
       <BannerCatchUp blocks={blocks} run={run} />
       {block.notes !== '' && (
         <Row gap={16}>
-          <AppText color="textMuted" numberOfLines={2} style={layoutStyles.grow}>
-            {block.notes}
+          <AppText
+            color="textMuted"
+            numberOfLines={2}
+            style={layoutStyles.grow}
+            variant={isShortScreen ? 'detail' : 'body'}>
+            {formatScriptPreview(block.notes)}
           </AppText>
           <ButtonLink label={t('live.script')} onPress={() => onOpenPanel('script')} />
         </Row>

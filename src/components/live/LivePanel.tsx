@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -23,7 +24,8 @@ type Props = { block: Block; onClose: () => void; panel: LivePanelName; run: Liv
 export default function LivePanel(props: Props): React.ReactElement {
   const { block, onClose, panel, run } = props
   const { t } = useTranslation()
-  useBackPress(onClose)
+  // The safety reference can open above this screen, and then needs the back button.
+  useBackPress(onClose, useIsFocused())
   return (
     <View style={layoutStyles.grow}>
       <Row gap={12} style={styles.header}>

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useState } from 'react'
@@ -19,6 +18,7 @@ import ScreenFooter from '../layout/ScreenFooter'
 import { useMeetingBlocks } from '../meetings/useMeetingBlocks'
 import { useShowSheet } from '../sheets/useShowSheet'
 import BarLive from './BarLive'
+import ButtonFinish from './ButtonFinish'
 import CardUpNext from './CardUpNext'
 import LiveBlock from './LiveBlock'
 import LivePanel, { type LivePanelName } from './LivePanel'
@@ -88,13 +88,7 @@ export default function LiveRunView(props: Props): React.ReactElement {
               variant="accent"
             />
           ) : (
-            <ButtonAction
-              grows
-              icon={Check}
-              label={t('live.finish')}
-              onPress={finishRun}
-              variant="accent"
-            />
+            <ButtonFinish onPress={finishRun} />
           )}
         </Row>
       </ScreenFooter>

@@ -8,9 +8,9 @@ import { useCountdown } from './useCountdown'
 type Props = { block: Block; run: LiveRun }
 
 export default function TimerCompact(props: Props): React.ReactElement {
-  const { cueTone, text } = useCountdown(props.run, props.block)
+  const { text, tone } = useCountdown(props.run, props.block)
   return (
-    <AppText color={cueTone ?? 'accent'} role="timer" style={styles.digits} variant="display">
+    <AppText color={tone ?? 'accent'} role="timer" style={styles.digits} variant="display">
       {text}
     </AppText>
   )

@@ -13,10 +13,10 @@ const CUE_TONES: Record<CueKind, Tone> = { oneMinute: 'orange', overrun: 'danger
 
 type Countdown = {
   caption: string
-  /** The tone of the last cue reached, if any. */
-  cueTone: Tone | undefined
   remainingFraction: number
   text: string
+  /** Neutral while paused, otherwise the tone of the last cue reached, if any. */
+  tone: Tone | undefined
 }
 
 /** Renders its component once a second, so only the timer itself should call it. */
@@ -29,13 +29,14 @@ export function useCountdown(run: LiveRun, block: Block): Countdown {
   const now = Date.now()
   const allottedMs = getAllottedMs(run, block)
   const cue = findReachedCue(run, block, now)
+  const isPaused = run.resumedAt === null
   const runningCaption = cue
     ? t(`live.captions.${cue}`)
     : t('live.captions.remaining', { count: allottedMs / MINUTE_MS })
   return {
-    caption: run.resumedAt === null ? t('live.captions.paused') : runningCaption,
-    cueTone: cue && CUE_TONES[cue],
+    caption: isPaused ? t('live.captions.paused') : runningCaption,
     remainingFraction: getRemainingMs(run, block, now) / allottedMs,
     text,
+    tone: isPaused ? 'neutral' : cue && CUE_TONES[cue],
   }
 }

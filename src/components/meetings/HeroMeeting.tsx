@@ -16,7 +16,6 @@ import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
-import Tag from '../kit/Tag'
 import TouchArea from '../kit/TouchArea'
 import HeroDetail from '../layout/HeroDetail'
 import HeroTitle from '../layout/HeroTitle'
@@ -64,11 +63,7 @@ export default function HeroMeeting(props: Props): React.ReactElement {
             })}
           </AppText>
         </Row>
-        {event?.canceledAt ? (
-          <Tag label={t('calendar.canceled')} tone="danger" />
-        ) : (
-          <TagMeetingStatus meeting={meeting} />
-        )}
+        <TagMeetingStatus meeting={meeting} />
       </Row>
       <BarTimeline blocks={blocks} />
       <TagUnsent recordIds={[meeting.id, ...blocks.map(({ id }) => id), ...awardIds]} />

@@ -4,6 +4,7 @@ import { MAX_BLOCK_MINUTES, MIN_BLOCK_MINUTES } from '../../domain/limits'
 import { isValidBlockMinutes } from '../../domain/meetings/blocks'
 import FormField from '../forms/FormField'
 import InputStepper from '../forms/InputStepper'
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 import Row from '../kit/Row'
@@ -17,6 +18,7 @@ export default function InputMinutes(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const label = t('meetings.block.minutes')
   const range = { min: MIN_BLOCK_MINUTES, max: MAX_BLOCK_MINUTES }
+  const presets = useIsNarrowScreen() ? PRESET_MINUTES.slice(0, -1) : PRESET_MINUTES
   const isInvalid = !isValidBlockMinutes(value)
   return (
     <FormField
@@ -32,7 +34,7 @@ export default function InputMinutes(props: Props): React.ReactElement {
           value={value}
         />
         <ChipRow wraps>
-          {PRESET_MINUTES.map((minutes) => (
+          {presets.map((minutes) => (
             <Chip
               isSelected={minutes === value}
               key={minutes}

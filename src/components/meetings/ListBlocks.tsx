@@ -39,6 +39,7 @@ export default function ListBlocks(props: MeetingTabProps): React.ReactElement {
       ListEmptyComponent={
         <StateMessage
           icon={Blocks}
+          isCompact
           message={t('meetings.editor.noBlocksMessage')}
           title={t('meetings.editor.noBlocksTitle')}>
           <ButtonAction

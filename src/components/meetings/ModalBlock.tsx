@@ -141,6 +141,7 @@ export default function ModalBlock(props: Props): React.ReactElement {
         maxLength={MAX_NAME_LENGTH}
         onChange={presenter.onChange}
         otherLabel={t('common.someoneElse')}
+        placeholder={t('meetings.block.presenterPlaceholder')}
         suggestions={presenters.slice(0, MAX_SUGGESTED_PRESENTERS)}
         value={presenter.value}
       />

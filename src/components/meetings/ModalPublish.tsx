@@ -3,6 +3,7 @@ import Send from 'lucide-react-native/icons/send'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { formatDate } from '../../domain/time/formatting'
 import type { Meeting } from '../../generated/api'
 import { selectLinkableEvents } from '../../redux/calendar/calendarSelectors'
 import { useAppDispatch, useShallowSelector } from '../../redux/hooks'
@@ -16,7 +17,10 @@ import InputEventLink from '../calendar/InputEventLink'
 import InputDens from '../forms/InputDens'
 import BannerNotice from '../kit/BannerNotice'
 import ButtonAction from '../kit/ButtonAction'
+import Row from '../kit/Row'
 import RowCheckbox from '../kit/RowCheckbox'
+import TextPair from '../kit/TextPair'
+import TileDate from '../kit/TileDate'
 import ModalSheet from '../sheets/ModalSheet'
 import PlanTimeline from './PlanTimeline'
 import { useMeetingBlocks } from './useMeetingBlocks'
@@ -68,6 +72,10 @@ export default function ModalPublish(props: Props): React.ReactElement {
       onDismiss={onClose}
       title={t('meetings.publish.previewTitle')}>
       <BannerNotice icon={Lock} message={t('meetings.publish.privacy')} tone="primary" />
+      <Row gap={12}>
+        <TileDate date={meeting.date} />
+        <TextPair detail={formatDate(meeting.date, 'long')} title={meeting.title} />
+      </Row>
       <PlanTimeline blocks={blocks} startTime={meeting.startTime} />
       <InputEventLink
         eventId={eventId}

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next'
 
 import { useAppSelector } from '../../redux/hooks'
 import { selectActivePackId } from '../../redux/packs/packSelectors'
-import { selectIsFirstPullPending, selectRecords } from '../../redux/planning/planningSelectors'
-import { selectIsOffline } from '../../redux/status/statusSlice'
+import { selectRecords } from '../../redux/planning/planningSelectors'
 import ButtonAction from '../kit/ButtonAction'
 import StateLoading from '../kit/StateLoading'
 import StateMessage from '../kit/StateMessage'
+import { useIsDownloadingPack } from '../sync/useIsDownloadingPack'
 import { useNewMeetingActions } from './useNewMeetingActions'
 
 const BUTTON_VARIANTS = ['primary', 'tonal', 'plain'] as const
@@ -17,9 +17,7 @@ export default function StateNoMeetings(): React.ReactElement {
   const actions = useNewMeetingActions()
   const hasPack = useAppSelector((state) => selectActivePackId(state) !== null)
   const hasMeetings = useAppSelector((state) => selectRecords(state, 'meeting').length > 0)
-  const isLoading = useAppSelector(
-    (state) => selectIsFirstPullPending(state) && !selectIsOffline(state),
-  )
+  const isLoading = useIsDownloadingPack()
   if (isLoading) {
     return <StateLoading />
   }

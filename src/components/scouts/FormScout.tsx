@@ -7,10 +7,11 @@ import type { ScoutDraft } from '../../domain/scouts/roster'
 import { TYPOGRAPHY } from '../../global/theme/typography'
 import FieldText from '../forms/FieldText'
 import InputText from '../forms/InputText'
-import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import InputDen from './InputDen'
 
+const INITIAL_WIDTH = 64
+const MIN_NAME_WIDTH = 96
 const LABEL_GAP = 4
 
 type Props = {
@@ -35,8 +36,8 @@ export default function FormScout(props: Props): React.ReactElement {
   const labelHeight = TYPOGRAPHY.label.lineHeight * fontScale + LABEL_GAP
   return (
     <>
-      <Row style={styles.nameRow}>
-        <View style={layoutStyles.grow}>
+      <Row style={styles.nameRow} wraps>
+        <View style={[styles.firstName, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           <FieldText
             autoCapitalize="words"
             autoComplete="off"
@@ -51,7 +52,7 @@ export default function FormScout(props: Props): React.ReactElement {
             submitBehavior="submit"
           />
         </View>
-        <View style={styles.initial}>
+        <View style={{ width: INITIAL_WIDTH * fontScale }}>
           {/* No maxLength: input methods compose one letter from several keystrokes. */}
           <InputText
             autoCapitalize="characters"
@@ -75,4 +76,7 @@ export default function FormScout(props: Props): React.ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ initial: { width: 64 }, nameRow: { alignItems: 'flex-start' } })
+const styles = StyleSheet.create({
+  firstName: { flexGrow: 1, flexShrink: 1 },
+  nameRow: { alignItems: 'flex-start' },
+})

@@ -50,6 +50,7 @@ export default function ModalPasteRoster(props: Props): React.ReactElement {
         name="text"
         placeholder={t('scouts.paste.placeholder')}
         requiredMessage={t('scouts.paste.required')}
+        scrollEnabled
         style={styles.input}
       />
     </ModalForm>

@@ -5,11 +5,10 @@ import { listTypedText } from '../../domain/records/labels'
 import { EMPTY_REPLICA, getVisibleTables } from '../../domain/sync/replica'
 import { canRetryChange, listTextConflicts, type Resolution } from '../../domain/sync/resolution'
 import { joinDetails } from '../../domain/text'
-import { useServices } from '../../global/services/ServicesContext'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import type { Failure } from '../../redux/planning/planningSlice'
 import { resolveFailure } from '../../redux/planning/planningThunks'
-import { toastShown } from '../../redux/toast/toastSlice'
+import { useCopyText } from '../hooks/useCopyText'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
 import Card from '../kit/Card'
@@ -24,7 +23,7 @@ export default function CardFailure(props: Props): React.ReactElement {
   const { change, label, packId, reason } = failure
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const { clipboard } = useServices()
+  const copyText = useCopyText()
   const replica = useAppSelector((state) => state.planning.replicas[packId])
   const tables = getVisibleTables(replica ?? EMPTY_REPLICA)
   const conflicts = listTextConflicts(tables, change)
@@ -35,11 +34,6 @@ export default function CardFailure(props: Props): React.ReactElement {
 
   function chooseResolution(resolution: Resolution): void {
     dispatch(resolveFailure(failure, resolution))
-  }
-
-  function copyTypedText(): void {
-    clipboard.copyText(typedText)
-    dispatch(toastShown(t('common.copied')))
   }
 
   return (
@@ -86,7 +80,7 @@ export default function CardFailure(props: Props): React.ReactElement {
             icon={Copy}
             isCompact
             label={t('sync.copyText')}
-            onPress={copyTypedText}
+            onPress={() => copyText(typedText)}
             variant="tonal"
           />
         )}

@@ -35,3 +35,11 @@ export const TYPOGRAPHY = {
 } satisfies Record<string, TextStyle>
 
 export type TextVariant = keyof typeof TYPOGRAPHY
+
+/** Headings start large, so they follow the system's text size less than body text does. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  brand: 1.3,
+  display: 1.5,
+  headline: 1.7,
+  title: 2,
+}

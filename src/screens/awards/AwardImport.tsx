@@ -1,8 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native'
-import { useTranslation } from 'react-i18next'
 
 import AwardImportReview from '../../components/awards/AwardImportReview'
-import ScreenMissing from '../../components/layout/ScreenMissing'
+import ScreenMeetingMissing from '../../components/meetings/ScreenMeetingMissing'
 import type { AwardRow } from '../../domain/awards/parseAwardCsv'
 import { useAppSelector } from '../../redux/hooks'
 import { selectRecord } from '../../redux/planning/planningSelectors'
@@ -15,11 +14,6 @@ type Props = StaticScreenProps<{
 
 export default function AwardImport(props: Props): React.ReactElement {
   const { meetingId, ...file } = props.route.params
-  const { t } = useTranslation()
   const meeting = useAppSelector((state) => selectRecord(state, 'meeting', meetingId))
-  return meeting ? (
-    <AwardImportReview {...file} meeting={meeting} />
-  ) : (
-    <ScreenMissing message={t('meetings.missing.message')} title={t('meetings.missing.title')} />
-  )
+  return meeting ? <AwardImportReview {...file} meeting={meeting} /> : <ScreenMeetingMissing />
 }

@@ -11,16 +11,16 @@ import StateLoading from '../../components/kit/StateLoading'
 import StateMessage from '../../components/kit/StateMessage'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ListGrouped from '../../components/scouts/ListGrouped'
+import { useIsDownloadingPack } from '../../components/sync/useIsDownloadingPack'
 import { selectCampoutEntries, selectUnplannedEntries } from '../../redux/campouts/campoutSelectors'
 import { useAppSelector } from '../../redux/hooks'
-import { selectIsFirstPullPending } from '../../redux/planning/planningSelectors'
 
 export default function Campouts(): React.ReactElement {
   const { t } = useTranslation()
   const today = useToday()
   const plannedEntries = useAppSelector(selectCampoutEntries)
   const unplannedEntries = useAppSelector((state) => selectUnplannedEntries(state, today))
-  const isLoading = useAppSelector(selectIsFirstPullPending)
+  const isLoading = useIsDownloadingPack()
   const newAction = {
     icon: Plus,
     label: t('campouts.create.title'),

@@ -74,7 +74,7 @@ export default function DraftEditor(props: Props): React.ReactElement {
           value={step}
         />
       }
-      title={t(`drafts.kinds.${kind}.shortTitle`)}>
+      title={t(`drafts.kinds.${kind}.title`)}>
       {step === 'details' ? (
         <FormDraft draft={draft} kind={kind} values={values} />
       ) : (

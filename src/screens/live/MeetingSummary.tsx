@@ -10,10 +10,10 @@ import ButtonAction from '../../components/kit/ButtonAction'
 import CardStats from '../../components/kit/CardStats'
 import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
-import ScreenMissing from '../../components/layout/ScreenMissing'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import CardRateItems from '../../components/library/CardRateItems'
 import CardActualTimes from '../../components/live/CardActualTimes'
+import ScreenMeetingMissing from '../../components/meetings/ScreenMeetingMissing'
 import { useMeetingBlocks } from '../../components/meetings/useMeetingBlocks'
 import { formatPace } from '../../components/sharing/summaryText'
 import { useShareMeeting } from '../../components/sharing/useShareMeeting'
@@ -37,9 +37,7 @@ export default function MeetingSummary(props: Props): React.ReactElement {
   const { givenCount, totalCount } = useAwardProgress(meetingId)
   const { previewSummary } = useShareMeeting()
   if (!meeting) {
-    return (
-      <ScreenMissing message={t('meetings.missing.message')} title={t('meetings.missing.title')} />
-    )
+    return <ScreenMeetingMissing />
   }
   const summary = summarizeMeeting({ blocks, lastRun, meeting, timeZone })
   const headline = summary.isTimed ? formatPace(summary) : t('live.summary.untimed')

@@ -14,12 +14,12 @@ import ChipRow from '../../components/kit/ChipRow'
 import Column from '../../components/kit/Column'
 import Row from '../../components/kit/Row'
 import ScreenLayout from '../../components/layout/ScreenLayout'
-import ScreenMissing from '../../components/layout/ScreenMissing'
 import ButtonStartLive from '../../components/live/ButtonStartLive'
 import ButtonPublish from '../../components/meetings/ButtonPublish'
 import HeroMeeting from '../../components/meetings/HeroMeeting'
 import ListBlocks from '../../components/meetings/ListBlocks'
 import MeetingNotes from '../../components/meetings/MeetingNotes'
+import ScreenMeetingMissing from '../../components/meetings/ScreenMeetingMissing'
 import { useMeetingMenu } from '../../components/meetings/useMeetingMenu'
 import { useShareMeeting } from '../../components/sharing/useShareMeeting'
 import { joinDetails } from '../../domain/text'
@@ -43,9 +43,7 @@ export default function MeetingEditor(props: Props): React.ReactElement {
   const awardCount = useAppSelector((state) => selectMeetingAwards(state, meetingId).length)
   const [tab, setTab] = useState(initialTab)
   if (!meeting) {
-    return (
-      <ScreenMissing message={t('meetings.missing.message')} title={t('meetings.missing.title')} />
-    )
+    return <ScreenMeetingMissing />
   }
   const TabContent = TAB_CONTENT[tab]
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useClockFormat } from '../../components/hooks/useClockFormat'
 import AppText from '../../components/kit/AppText'
 import Segments from '../../components/kit/Segments'
-import ScreenMissing from '../../components/layout/ScreenMissing'
+import ScreenMeetingMissing from '../../components/meetings/ScreenMeetingMissing'
 import { useMeetingBlocks } from '../../components/meetings/useMeetingBlocks'
 import { formatPackName } from '../../components/packs/formatPackName'
 import {
@@ -34,9 +34,7 @@ export default function AgendaPreview(props: Props): React.ReactElement {
   const packName = formatPackName(useAppSelector(selectPackProfile))
   const [audience, setAudience] = useState<(typeof AUDIENCES)[number]>('families')
   if (!meeting) {
-    return (
-      <ScreenMissing message={t('meetings.missing.message')} title={t('meetings.missing.title')} />
-    )
+    return <ScreenMeetingMissing />
   }
   const createAgenda =
     audience === 'leaders' ? createLeaderAgendaDocument : createFamilyAgendaDocument

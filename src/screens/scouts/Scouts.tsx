@@ -20,15 +20,15 @@ import ListScouts from '../../components/scouts/ListScouts'
 import { useImportRoster } from '../../components/scouts/useImportRoster'
 import { useRosterExitPrompt } from '../../components/scouts/useRosterExitPrompt'
 import { useScoutSelection } from '../../components/scouts/useScoutSelection'
+import { useIsDownloadingPack } from '../../components/sync/useIsDownloadingPack'
 import { type ScoutDraft, searchScouts } from '../../domain/scouts/roster'
 import { useAppSelector } from '../../redux/hooks'
-import { selectIsFirstPullPending } from '../../redux/planning/planningSelectors'
 import { selectScouts } from '../../redux/scouts/scoutSelectors'
 
 export default function Scouts(): React.ReactElement {
   const { t } = useTranslation()
   const scouts = useAppSelector(selectScouts)
-  const isLoading = useAppSelector(selectIsFirstPullPending)
+  const isLoading = useIsDownloadingPack()
   const form = useForm<ScoutDraft>({ defaultValues: { firstName: '', lastInitial: '', den: '' } })
   const selection = useScoutSelection()
   const [isSelecting, setIsSelecting] = useState(false)
@@ -90,6 +90,7 @@ export default function Scouts(): React.ReactElement {
   ) : (
     <StateMessage
       icon={PawPrint}
+      isCompact
       message={t('scouts.empty.message')}
       title={t('scouts.empty.title')}>
       <ButtonAction
