@@ -19,12 +19,22 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
   return items.reduce((sum, item) => sum + getValue(item), 0)
 }
 
-/** Returns a copy in ascending order of the keys. Strings compare by code unit, not by locale. */
-export function sortBy<Item>(
-  items: readonly Item[],
-  ...keyGetters: ((item: Item) => number | string)[]
-): Item[] {
-  return [...items].sort((left, right) => {
+/** Like `lists.flat()`, but copies each list as a block instead of item by item. */
+export function concatenateLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
+  return ([] as Item[]).concat(...lists)
+}
+
+export type Comparator<Item> = (left: Item, right: Item) => number
+type KeyGetter<Item> = (item: Item) => number | string
+
+/** Returns a copy in ascending order of the keys. */
+export function sortBy<Item>(items: readonly Item[], ...keyGetters: KeyGetter<Item>[]): Item[] {
+  return [...items].sort(createComparator(...keyGetters))
+}
+
+/** Orders by each key in turn, ascending. Strings compare by code unit, not by locale. */
+export function createComparator<Item>(...keyGetters: KeyGetter<Item>[]): Comparator<Item> {
+  return (left, right) => {
     for (const getKey of keyGetters) {
       const leftKey = getKey(left)
       const rightKey = getKey(right)
@@ -33,5 +43,23 @@ export function sortBy<Item>(
       }
     }
     return 0
-  })
+  }
+}
+
+/** A binary search for the first index at which `isBefore` is false, or else the length. */
+export function findLowerBound<Item>(
+  sortedItems: readonly Item[],
+  isBefore: (item: Item) => boolean,
+): number {
+  let low = 0
+  let high = sortedItems.length
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2)
+    if (isBefore(sortedItems[middle] as Item)) {
+      low = middle + 1
+    } else {
+      high = middle
+    }
+  }
+  return low
 }

@@ -10,3 +10,8 @@ export function sortDens(dens: readonly string[]): string[] {
     (den) => den.toLowerCase(),
   )
 }
+
+/** An empty list stands for every den. */
+export function hasDenOverlap(left: readonly string[], right: readonly string[]): boolean {
+  return left.length === 0 || right.length === 0 || left.some((den) => right.includes(den))
+}

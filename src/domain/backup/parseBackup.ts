@@ -25,9 +25,6 @@ import {
   parseTimeZone,
 } from './valueParsers'
 
-// Hermes provides TextDecoder, which React Native's type declarations omit.
-declare const TextDecoder: new () => { decode: (bytes: Uint8Array) => string }
-
 const parseVersion = createIntegerParser(1, Infinity)
 
 const parseRecordSet = createObjectParser<RecordSet>({

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal'
 
 import type { RecordType } from '../../generated/api'
-import { getRecord, listRecords, putRecord, type Tables } from '../records/tables'
+import { getRecord, listRecords, type Tables, updateTables } from '../records/tables'
 import { type AnyRecord, RECORD_TYPES } from '../records/types'
 import { DEFAULT_PREFERENCES, type Preferences } from '../settings/preferences'
 import type { Backup, BackupLibraryItem, BackupProfile, RecordSet } from './backup'
@@ -50,9 +50,9 @@ export function planRestore(backup: Backup, recordSet: RecordSet, phone: PhoneDa
 
 /** Returns `tables` with the planning records among `entries` added or replaced. */
 export function restoreRecords(tables: Tables, entries: readonly RestoreEntry[]): Tables {
-  return entries
-    .filter(isRecordEntry)
-    .reduce((result, { kind, value }) => putRecord(result, kind, value), tables)
+  return updateTables(tables, (writer) =>
+    entries.filter(isRecordEntry).forEach(({ kind, value }) => writer.putRecord(kind, value)),
+  )
 }
 
 function isRecordEntry(entry: RestoreEntry): entry is RecordEntry {

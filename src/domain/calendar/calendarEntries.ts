@@ -1,5 +1,6 @@
 import type { EventType, FamilyEvent, Meeting } from '../../generated/api'
-import { sortBy } from '../collections'
+import { createComparator } from '../collections'
+import { hasDenOverlap } from '../dens'
 import { addDays, addMonths, type LocalDate, type LocalDateTime } from '../time/localTime'
 import { convertToLocalTimes, getLastDate, type LocalEventTimes } from './eventTimes'
 
@@ -19,6 +20,13 @@ export type CalendarEntry = LocalEventTimes &
 /** An empty list does not filter. */
 export type CalendarFilter = { dens: readonly string[]; types: readonly EntryType[] }
 
+export const compareEntries = createComparator<CalendarEntry>(
+  ({ startDate }) => startDate,
+  ({ startTime }) => startTime,
+  ({ title }) => title,
+  ({ id }) => id,
+)
+
 // Records are immutable, so after an edit only the edited event is converted again.
 const entryCache = new WeakMap<CalendarEvent, { entry: CalendarEntry; timeZone: string }>()
 
@@ -32,12 +40,7 @@ export function buildEntries(
     ...events.map((event) => getEventEntry(event, timeZone)),
     ...unlinkedMeetings.map(buildMeetingEntry),
   ]
-  return sortBy(
-    entries,
-    ({ startDate }) => startDate,
-    ({ startTime }) => startTime,
-    ({ title }) => title,
-  )
+  return entries.sort(compareEntries)
 }
 
 /** A whole-pack entry passes every den filter. */
@@ -47,12 +50,7 @@ export function filterEntries(
 ): CalendarEntry[] {
   return entries
     .filter((entry) => types.length === 0 || types.includes(entry.type))
-    .filter(
-      (entry) =>
-        dens.length === 0 ||
-        entry.dens.length === 0 ||
-        dens.some((den) => entry.dens.includes(den)),
-    )
+    .filter((entry) => hasDenOverlap(dens, entry.dens))
 }
 
 export function isOnDate(entry: CalendarEntry, date: LocalDate): boolean {

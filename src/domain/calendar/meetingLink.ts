@@ -1,7 +1,7 @@
 import type { Event, Meeting } from '../../generated/api'
 import type { MeetingDetails } from '../meetings/meeting'
 import { buildUpdate, type Change } from '../records/changes'
-import { findRecords, getRecord, type Tables } from '../records/tables'
+import { findRecords, getRecord, listRecords, type Tables } from '../records/tables'
 import {
   countDaysBetween,
   countMinutesBetween,
@@ -37,15 +37,22 @@ export function buildLinkedMeetingMoves(
 ): Change[] {
   const meetings = findRecords(tables, 'meeting', 'eventId', event.id)
   const minutes = meetings.length > 0 ? measureMove(event, newTimes, timeZone) : 0
-  if (minutes === 0) {
-    return []
-  }
-  return meetings.map((meeting) => {
-    const { date, time } = shiftLocalDateTime(
-      { date: meeting.date, time: meeting.startTime },
-      minutes,
-    )
-    return buildUpdate('meeting', meeting, { date, startTime: time })
+  return buildMeetingMoves(meetings, minutes)
+}
+
+/**
+ * An event is an instant and a meeting is a wall-clock time, so a new time zone changes the shown
+ * time of events only. This moves each linked meeting by the same amount.
+ */
+export function buildTimeZoneMoves(tables: Tables, oldZone: string, newZone: string): Change[] {
+  return listRecords(tables, 'meeting').flatMap((meeting) => {
+    const event = meeting.eventId ? getRecord(tables, 'event', meeting.eventId) : undefined
+    if (!event) {
+      return []
+    }
+    const oldStart = getLocalStart(convertToLocalTimes(event, oldZone))
+    const newStart = getLocalStart(convertToLocalTimes(event, newZone))
+    return buildMeetingMoves([meeting], countMinutesBetween(oldStart, newStart))
   })
 }
 
@@ -73,6 +80,19 @@ export function buildLinkedEventMoves(
     ({ recordId }) => recordId !== meeting.id,
   )
   return [buildUpdate('event', event, newTimes), ...otherMeetingMoves]
+}
+
+function buildMeetingMoves(meetings: readonly Meeting[], minutes: number): Change[] {
+  if (minutes === 0) {
+    return []
+  }
+  return meetings.map((meeting) => {
+    const { date, time } = shiftLocalDateTime(
+      { date: meeting.date, time: meeting.startTime },
+      minutes,
+    )
+    return buildUpdate('meeting', meeting, { date, startTime: time })
+  })
 }
 
 function measureMove(oldTimes: EventTimes, newTimes: EventTimes, timeZone: string): number {

@@ -1,5 +1,5 @@
 import type { Meeting } from '../../generated/api'
-import { sortBy } from '../collections'
+import { createComparator } from '../collections'
 import type { LocalDate } from '../time/localTime'
 
 export type MeetingStatus = 'done' | 'draft' | 'published'
@@ -16,11 +16,12 @@ export function isUpcomingMeeting(meeting: Meeting, today: LocalDate): boolean {
   return meeting.date >= today && !meeting.completedAt
 }
 
+export const compareMeetings = createComparator<Meeting>(
+  (meeting) => meeting.date,
+  (meeting) => meeting.startTime,
+  (meeting) => meeting.id,
+)
+
 export function sortMeetings(meetings: readonly Meeting[]): Meeting[] {
-  return sortBy(
-    meetings,
-    (meeting) => meeting.date,
-    (meeting) => meeting.startTime,
-    (meeting) => meeting.id,
-  )
+  return [...meetings].sort(compareMeetings)
 }

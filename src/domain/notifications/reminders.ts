@@ -1,6 +1,7 @@
 import type { FamilyEvent, Feed, Membership } from '../../generated/api'
 import { convertToLocalTimes } from '../calendar/eventTimes'
 import { sortBy } from '../collections'
+import { hasDenOverlap } from '../dens'
 import { addDays, convertToTimestamp, HOUR_MS } from '../time/localTime'
 
 // iOS keeps 64 scheduled notifications, which the live view's cues also use.
@@ -37,16 +38,8 @@ function listEligibleEvents({ feed, membership }: PackFeed, nowMs: number): Fami
   return feed.events
     .filter(({ canceledAt, end }) => !canceledAt && Date.parse(end) > nowMs)
     .filter(({ dens, id }) =>
-      answers.has(id) ? answers.get(id) !== 'no' : matchesDens(dens, membership.dens),
+      answers.has(id) ? answers.get(id) !== 'no' : hasDenOverlap(dens, membership.dens),
     )
-}
-
-function matchesDens(eventDens: readonly string[], memberDens: readonly string[]): boolean {
-  return (
-    eventDens.length === 0 ||
-    memberDens.length === 0 ||
-    eventDens.some((den) => memberDens.includes(den))
-  )
 }
 
 function buildReminders(event: FamilyEvent, pack: Reminder['pack']): Reminder[] {

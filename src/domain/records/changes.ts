@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal'
 
 import type { BaseTextRequest, ChangeRequest, RecordType } from '../../generated/api'
 import { REFERENCES } from './references'
-import { findRecords, type Tables } from './tables'
+import { findRecords, getRecord, type Tables } from './tables'
 import type { AnyRecord, RecordOf, TypedRecord } from './types'
 
 export type Change = ChangeRequest
@@ -48,6 +48,22 @@ export function buildDelete(tables: Tables, recordType: RecordType, record: AnyR
 
 export function isEmptyUpdate(change: Change): boolean {
   return change.operation === 'update' && Object.keys(change.values ?? {}).length === 0
+}
+
+/** An update is orphaned if its record is neither in `tables` nor created by `changes`. */
+export function partitionChanges(
+  tables: Tables,
+  changes: readonly Change[],
+): { applicableChanges: Change[]; orphanedUpdates: Change[] } {
+  const createdIds = new Set(
+    changes.filter(({ operation }) => operation === 'create').map(({ recordId }) => recordId),
+  )
+  const isOrphaned = ({ operation, recordId, recordType }: Change): boolean =>
+    operation === 'update' && !createdIds.has(recordId) && !getRecord(tables, recordType, recordId)
+  return {
+    applicableChanges: changes.filter((change) => !isOrphaned(change)),
+    orphanedUpdates: changes.filter(isOrphaned),
+  }
 }
 
 export function isSameRecord(left: Change, right: Change): boolean {

@@ -1,5 +1,5 @@
 import type { RecordType } from '../../generated/api'
-import { groupBy } from '../collections'
+import { concatenateLists, groupBy } from '../collections'
 import type { AnyRecord, RecordOf } from './types'
 
 /**
@@ -14,6 +14,7 @@ type Bucket = Record<string, AnyRecord>
 const BUCKET_COUNT = 64
 
 const bucketIndexCache = new WeakMap<Bucket, Record<string, Map<unknown, AnyRecord[]>>>()
+const bucketListCache = new WeakMap<Bucket, AnyRecord[]>()
 const recordListCache = new WeakMap<Table, AnyRecord[]>()
 const EMPTY_TABLE: Table = {}
 
@@ -31,8 +32,28 @@ export function listRecords<Type extends RecordType>(
   recordType: Type,
 ): readonly RecordOf<Type>[] {
   const table = tables[recordType] ?? EMPTY_TABLE
-  const records = recordListCache.get(table) ?? Object.values(table).flatMap(Object.values)
+  const records =
+    recordListCache.get(table) ?? concatenateLists(Object.values(table).map(listBucket))
   recordListCache.set(table, records)
+  return records as RecordOf<Type>[]
+}
+
+/** Returns the records of `tables` that `otherTables` lacks or holds in another version. */
+export function listDifferingRecords<Type extends RecordType>(
+  tables: Tables,
+  otherTables: Tables,
+  recordType: Type,
+): RecordOf<Type>[] {
+  const table = tables[recordType] ?? EMPTY_TABLE
+  const otherTable = otherTables[recordType] ?? EMPTY_TABLE
+  if (table === otherTable) {
+    return []
+  }
+  const records = Object.entries(table)
+    .filter(([key, bucket]) => bucket !== otherTable[key])
+    .flatMap(([key, bucket]) =>
+      listBucket(bucket).filter((record) => record !== otherTable[key]?.[record.id]),
+    )
   return records as RecordOf<Type>[]
 }
 
@@ -48,22 +69,61 @@ export function findRecords<Type extends RecordType>(
   return records as RecordOf<Type>[]
 }
 
-export function putRecord(tables: Tables, recordType: RecordType, record: AnyRecord): Tables {
-  const key = getBucketKey(record.id)
-  const bucket = { ...tables[recordType]?.[key], [record.id]: record }
-  return { ...tables, [recordType]: { ...tables[recordType], [key]: bucket } }
+/** Returns `tables` with the writes of `writeRecords`. Each touched bucket is copied once. */
+export function updateTables(tables: Tables, writeRecords: (writer: TableWriter) => void): Tables {
+  const writer = new TableWriter(tables)
+  writeRecords(writer)
+  return writer.tables
 }
 
-export function removeRecord(tables: Tables, recordType: RecordType, id: string): Tables {
-  const key = getBucketKey(id)
-  const { [id]: removedRecord, ...bucket } = tables[recordType]?.[key] ?? {}
-  return removedRecord
-    ? { ...tables, [recordType]: { ...tables[recordType], [key]: bucket } }
-    : tables
+export class TableWriter {
+  /** The result so far, for getRecord and findRecords. Later writes may mutate it. */
+  tables: Tables
+  private readonly copies = new Set<object>()
+
+  constructor(tables: Tables) {
+    this.tables = tables
+  }
+
+  putRecord(recordType: RecordType, record: AnyRecord): void {
+    this.getWritableBucket(recordType, record.id)[record.id] = record
+  }
+
+  removeRecord(recordType: RecordType, id: string): void {
+    if (getRecord(this.tables, recordType, id)) {
+      delete this.getWritableBucket(recordType, id)[id]
+    }
+  }
+
+  private getWritableBucket(recordType: RecordType, id: string): Bucket {
+    const key = getBucketKey(id)
+    const table = this.copyOnce(this.tables[recordType] ?? EMPTY_TABLE)
+    const bucket = this.copyOnce(table[key] ?? {})
+    table[key] = bucket
+    this.tables = this.copyOnce(this.tables)
+    this.tables[recordType] = table
+    bucketIndexCache.delete(bucket)
+    return bucket
+  }
+
+  private copyOnce<Value extends object>(value: Value): Value {
+    if (this.copies.has(value)) {
+      return value
+    }
+    const copy = { ...value }
+    this.copies.add(copy)
+    return copy
+  }
 }
 
 function getBucketKey(id: string): number {
   return parseInt(id.slice(0, 2), 16) % BUCKET_COUNT
+}
+
+function listBucket(bucket: Bucket): AnyRecord[] {
+  const records = bucketListCache.get(bucket) ?? Object.values(bucket)
+  bucketListCache.set(bucket, records)
+  return records
 }
 
 function getBucketIndex(bucket: Bucket, field: string): Map<unknown, AnyRecord[]> {

@@ -1,5 +1,6 @@
 import type { HouseholdRsvp, RespondingHousehold, RsvpAnswer } from '../../generated/api'
 import { sumBy } from '../collections'
+import { hasDenOverlap } from '../dens'
 import { countPeople, type Party, RSVP_ANSWERS } from './rsvp'
 
 export type ReplyStatus = RsvpAnswer | 'noReply'
@@ -46,9 +47,4 @@ export function sumParties(replies: readonly HouseholdReply[]): Party {
     scouts: sumBy(replies, ({ rsvp }) => rsvp?.scouts ?? 0),
     siblingCount: sumBy(replies, ({ rsvp }) => rsvp?.siblingCount ?? 0),
   }
-}
-
-/** An empty list stands for every den. */
-function hasDenOverlap(left: readonly string[], right: readonly string[]): boolean {
-  return left.length === 0 || right.length === 0 || left.some((den) => right.includes(den))
 }

@@ -1,8 +1,15 @@
 import isEqual from 'fast-deep-equal'
 
 import type { ChangePage, Rejection } from '../../generated/api'
+import { applyChanges } from '../records/applyChanges'
 import { buildCreate, buildUpdate, isEmptyUpdate, pickText } from '../records/changes'
-import { getRecord, listRecords, putRecord, removeRecord, type Tables } from '../records/tables'
+import {
+  getRecord,
+  listRecords,
+  type Tables,
+  type TableWriter,
+  updateTables,
+} from '../records/tables'
 import { RECORD_TYPES } from '../records/types'
 import { buildFailedChange, type FailedChange, getVisibleTables, type Replica } from './replica'
 
@@ -20,40 +27,46 @@ export function commitPull(
   const { revision, syncEpoch } = pages.at(-1) ?? replica
   const isRestored = replica.syncEpoch !== null && replica.syncEpoch !== syncEpoch
   const visibleTables = getVisibleTables(replica)
-  const tables = pages.reduce(
-    (result, page) => applyPage(result, page, visibleTables),
-    isRestored ? {} : replica.tables,
+  const tables = updateTables(isRestored ? {} : replica.tables, (writer) =>
+    pages.forEach((page) => writePage(writer, page, visibleTables)),
   )
+  const lostChanges = isRestored ? listRestoreLosses(replica, rejections, tables) : []
   const rejectedChanges = rejections.flatMap(({ index, reason }) => {
     const change = replica.outbox[index]
     return change ? [buildFailedChange(replica, change, reason)] : []
   })
-  const outbox = replica.outbox.slice(replica.batch?.size ?? 0)
+  const outbox = replica.batch ? replica.outbox.slice(replica.batch.size) : replica.outbox
   return {
     replica: { tables, outbox, batch: null, revision, syncEpoch },
-    failedChanges: [...(isRestored ? listRestoreLosses(replica, tables) : []), ...rejectedChanges],
+    failedChanges: [...lostChanges, ...rejectedChanges],
   }
 }
 
-function applyPage(tables: Tables, page: ChangePage, visibleTables: Tables): Tables {
-  let result = tables
+function writePage(writer: TableWriter, page: ChangePage, visibleTables: Tables): void {
   for (const { recordType, recordId } of page.tombstones) {
-    result = removeRecord(result, recordType, recordId)
+    writer.removeRecord(recordType, recordId)
   }
   for (const recordType of RECORD_TYPES) {
     for (const record of page.records[recordType]) {
       // Reusing an equal record spares its row a render when the phone's own edit comes back.
       const visible = getRecord(visibleTables, recordType, record.id)
-      result = putRecord(result, recordType, visible && isEqual(visible, record) ? visible : record)
+      writer.putRecord(recordType, visible && isEqual(visible, record) ? visible : record)
     }
   }
-  return result
 }
 
-/** Lists the records and text that the phone holds and a restored database lacks. */
-function listRestoreLosses(replica: Replica, restoredTables: Tables): FailedChange[] {
+/** Lists the records and text that the server had accepted and its restored database lacks. */
+function listRestoreLosses(
+  replica: Replica,
+  rejections: readonly Rejection[],
+  restoredTables: Tables,
+): FailedChange[] {
+  const acceptedChanges = replica.outbox
+    .slice(0, replica.batch?.size ?? 0)
+    .filter((_change, index) => !rejections.some((rejection) => rejection.index === index))
+  const acceptedTables = applyChanges(replica.tables, acceptedChanges)
   return RECORD_TYPES.flatMap((recordType) =>
-    listRecords(replica.tables, recordType).map((record) => {
+    listRecords(acceptedTables, recordType).map((record) => {
       const restoredRecord = getRecord(restoredTables, recordType, record.id)
       return restoredRecord
         ? buildUpdate(recordType, restoredRecord, pickText(record))

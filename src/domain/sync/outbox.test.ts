@@ -1,7 +1,7 @@
 import { buildMeeting } from '../../../test/support/records'
 import { buildCreate, buildUpdate } from '../records/changes'
-import { calculateBatchSize, enqueueChanges } from './outbox'
-import { EMPTY_REPLICA } from './replica'
+import { calculateBatchSize } from './outbox'
+import { EMPTY_REPLICA, enqueueChanges } from './replica'
 
 const meeting = buildMeeting({ notes: 'A' })
 const firstEdit = buildUpdate('meeting', meeting, { notes: 'AB' })

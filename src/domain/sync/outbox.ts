@@ -1,13 +1,16 @@
 import { type Change, isSameRecord } from '../records/changes'
-import type { Replica } from './replica'
 
 const MAX_BATCH_SIZE = 500
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, which keeps a batch under 1 MB.
 const MAX_BATCH_LENGTH = 330_000
 
-export function enqueueChanges(replica: Replica, changes: readonly Change[]): Replica {
-  const batchSize = replica.batch?.size ?? 0
-  let unbatched = replica.outbox.slice(batchSize)
+/** Returns `outbox` with `changes` appended or merged. Its first `batchSize` changes stay as is. */
+export function appendChanges(
+  outbox: readonly Change[],
+  changes: readonly Change[],
+  batchSize: number,
+): Change[] {
+  let unbatched = outbox.slice(batchSize)
   for (const change of changes) {
     if (isUnpublish(change)) {
       unbatched = unbatched.map((queued) => cancelPublish(queued, change))
@@ -23,7 +26,7 @@ export function enqueueChanges(replica: Replica, changes: readonly Change[]): Re
       unbatched.push(change)
     }
   }
-  return { ...replica, outbox: [...replica.outbox.slice(0, batchSize), ...unbatched] }
+  return outbox.slice(0, batchSize).concat(unbatched)
 }
 
 /** Returns how many leading changes fit in one push. A single change always fits. */

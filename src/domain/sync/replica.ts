@@ -3,6 +3,7 @@ import { applyChanges } from '../records/applyChanges'
 import type { Change } from '../records/changes'
 import { getRecordLabel } from '../records/labels'
 import { getRecord, type Tables } from '../records/tables'
+import { appendChanges } from './outbox'
 
 /** One pack's planning data on this phone. */
 export type Replica = {
@@ -30,8 +31,25 @@ export const EMPTY_REPLICA: Replica = {
   syncEpoch: null,
 }
 
-export function getVisibleTables(replica: Replica): Tables {
-  return applyChanges(replica.tables, replica.outbox)
+const replayCache = new WeakMap<Replica['outbox'], { tables: Tables; visibleTables: Tables }>()
+
+/** Returns the server's rows with the outbox applied. */
+export function getVisibleTables({ outbox, tables }: Replica): Tables {
+  const cached = replayCache.get(outbox)
+  if (cached?.tables === tables) {
+    return cached.visibleTables
+  }
+  const visibleTables = applyChanges(tables, outbox)
+  replayCache.set(outbox, { tables, visibleTables })
+  return visibleTables
+}
+
+export function enqueueChanges(replica: Replica, changes: readonly Change[]): Replica {
+  const outbox = appendChanges(replica.outbox, changes, replica.batch?.size ?? 0)
+  // Caching the result here spares an edit the replay of the whole outbox.
+  const visibleTables = applyChanges(getVisibleTables(replica), changes)
+  replayCache.set(outbox, { tables: replica.tables, visibleTables })
+  return { ...replica, outbox }
 }
 
 export function buildFailedChange(

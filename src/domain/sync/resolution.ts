@@ -59,15 +59,21 @@ export function buildResolution(
     : [{ ...change, values, restoresDeleted: true }]
 }
 
-/** Returns true if `later` continues the typing of `earlier`, and so contains its text. */
+/** Returns the length of the longest text that the resolution 'both' would save. */
+export function measureJoinedText(tables: Tables, change: Change): number {
+  const texts = listTextConflicts(tables, change).map((conflict) => resolveText(conflict, 'both'))
+  return Math.max(0, ...texts.map(({ length }) => length))
+}
+
+/** Returns true if `later` updates the same record, and replaces only text that it started from. */
 export function continuesEdit(earlier: Change, later: Change): boolean {
-  const editedFields = TEXT_FIELDS.filter((field) => later.baseText?.[field] !== undefined)
   return (
     earlier.operation !== 'delete' &&
     later.operation === 'update' &&
     isSameRecord(earlier, later) &&
-    editedFields.length > 0 &&
-    editedFields.every((field) => later.baseText?.[field] === earlier.values?.[field])
+    TEXT_FIELDS.filter(
+      (field) => earlier.values?.[field] !== undefined && later.values?.[field] !== undefined,
+    ).every((field) => later.baseText?.[field] === earlier.values?.[field])
   )
 }
 

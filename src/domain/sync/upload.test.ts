@@ -2,7 +2,8 @@ import { importEvents, listEvents, planTestImport } from '../../../test/support/
 import { formatEvent } from '../../../test/support/calendars'
 import { buildEvent, buildMeeting } from '../../../test/support/records'
 import { applyChanges } from '../records/applyChanges'
-import { listRecords, putRecord } from '../records/tables'
+import { buildCreate } from '../records/changes'
+import { listRecords } from '../records/tables'
 import { buildUpload } from './upload'
 
 const CAMPOUT = formatEvent('UID:a', 'SUMMARY:Campout', 'DTSTART:20270410')
@@ -10,9 +11,11 @@ const CAMPOUT = formatEvent('UID:a', 'SUMMARY:Campout', 'DTSTART:20270410')
 async function buildLocalCampout() {
   let tables = await importEvents({}, [CAMPOUT], { scopeId: 'local' })
   const eventId = listEvents(tables)[0].id
-  tables = putRecord(tables, 'campout', { id: eventId, eventId })
-  tables = putRecord(tables, 'gearItem', { id: '01', campoutEventId: eventId })
-  tables = putRecord(tables, 'meeting', buildMeeting({ eventId }))
+  tables = applyChanges(tables, [
+    buildCreate('campout', { id: eventId, eventId }),
+    buildCreate('gearItem', { id: '01', campoutEventId: eventId }),
+    buildCreate('meeting', buildMeeting({ eventId })),
+  ])
   return { eventId, tables }
 }
 
@@ -38,8 +41,9 @@ test('references follow the new id of an imported event', async () => {
 
 test('an event that a leader typed keeps its id', () => {
   const event = buildEvent()
+  const tables = applyChanges({}, [buildCreate('event', event)])
 
-  expect(listEvents(uploadTables(putRecord({}, 'event', event)).packTables)).toEqual([event])
+  expect(listEvents(uploadTables(tables).packTables)).toEqual([event])
 })
 
 test('a withheld event stays on the phone with its descendants', async () => {

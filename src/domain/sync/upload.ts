@@ -4,7 +4,7 @@ import { ImportIdAllocator, listExclusionIds } from '../calendarImport/importIds
 import { applyChanges } from '../records/applyChanges'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/changes'
 import { REFERENCES } from '../records/references'
-import { findRecords, getRecord, listRecords, putRecord, type Tables } from '../records/tables'
+import { findRecords, getRecord, listRecords, type Tables, updateTables } from '../records/tables'
 import { RECORD_TYPES, type RecordOf, type TypedRecord } from '../records/types'
 
 type Upload = {
@@ -32,15 +32,14 @@ export function buildUpload(
   )
   return {
     changes: listAllRecords(uploadedTables).map((record) => buildUploadCreate(record, newIds)),
-    remainingTables: remainingRecords.reduce<Tables>(
-      (tables, { record, recordType }) =>
-        putRecord(
-          tables,
+    remainingTables: updateTables({}, (writer) => {
+      for (const { record, recordType } of remainingRecords) {
+        writer.putRecord(
           recordType,
           recordType === 'event' ? { ...record, sourceId: null } : record,
-        ),
-      {},
-    ),
+        )
+      }
+    }),
   }
 }
 

@@ -1,35 +1,36 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
-import { shallowEqual } from 'react-redux'
 
 import {
   buildEntries,
   type CalendarEntry,
   type CalendarEvent,
   type CalendarFilter,
+  compareEntries,
   isOnDate,
 } from '../../domain/calendar/calendarEntries'
+import { createSortedView } from '../../domain/records/createSortedView'
 import type { LocalDate } from '../../domain/time/localTime'
 import { selectFeed, selectFeedEvent } from '../feeds/feedSelectors'
 import { selectActiveMembership, selectIsParent, selectTimeZone } from '../packs/packSelectors'
 import {
   selectIsFirstPullPending,
   selectRecord,
-  selectRecords,
   selectRecordsBy,
+  selectTables,
 } from '../planning/planningSelectors'
 import type { RootState } from '../types'
 
-// Keeps its result when a linked meeting is edited, so that the entries are not rebuilt.
-const selectUnlinkedMeetings = createSelector(
-  [(state: RootState) => selectRecords(state, 'meeting')],
-  (meetings) => meetings.filter(({ eventId }) => eventId === null),
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+const getEntryView = lruMemoize((timeZone: string) =>
+  createSortedView((readRecords) => {
+    const unlinkedMeetings = readRecords('meeting').filter(({ eventId }) => eventId === null)
+    return buildEntries(readRecords('event'), unlinkedMeetings, timeZone)
+  }, compareEntries),
 )
 
-const selectLeaderEntries = createSelector(
-  [(state: RootState) => selectRecords(state, 'event'), selectUnlinkedMeetings, selectTimeZone],
-  buildEntries,
-)
+function selectLeaderEntries(state: RootState): CalendarEntry[] {
+  const listEntries = getEntryView(selectTimeZone(state))
+  return listEntries(selectTables(state))
+}
 
 export const selectFeedEntries = createSelector([selectFeed, selectTimeZone], (feed, timeZone) => {
   const { events = [], meetings = [] } = feed ?? {}

@@ -1,29 +1,39 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import { sortBy } from '../../domain/collections'
+import { findLowerBound, sortBy } from '../../domain/collections'
 import { listPresenters, sortBlocks } from '../../domain/meetings/blocks'
-import { isUpcomingMeeting, sortMeetings } from '../../domain/meetings/meeting'
+import { compareMeetings, isUpcomingMeeting } from '../../domain/meetings/meeting'
+import { createSortedView } from '../../domain/records/createSortedView'
 import type { LocalDate } from '../../domain/time/localTime'
 import type { Block, Meeting } from '../../generated/api'
-import { selectRecord, selectRecords, selectRecordsBy } from '../planning/planningSelectors'
+import {
+  selectRecord,
+  selectRecords,
+  selectRecordsBy,
+  selectTables,
+} from '../planning/planningSelectors'
 import type { RootState } from '../types'
 
-export const selectMeetings = createSelector(
-  [(state: RootState) => selectRecords(state, 'meeting')],
-  sortMeetings,
+const listSortedMeetings = createSortedView(
+  (readRecords) => readRecords('meeting'),
+  compareMeetings,
 )
 
-const selectUpcomingMeetings = createSelector(
-  [(state: RootState) => selectRecords(state, 'meeting'), (_state, today: LocalDate) => today],
-  (meetings, today) =>
-    sortMeetings(meetings.filter((meeting) => isUpcomingMeeting(meeting, today))),
-)
+/** Returns the meetings in order of their start, as the same array until one changes. */
+export function selectMeetings(state: RootState): Meeting[] {
+  return listSortedMeetings(selectTables(state))
+}
 
 /** Skips meetings whose event is canceled. */
 export function selectNextMeeting(state: RootState, today: LocalDate): Meeting | undefined {
-  return selectUpcomingMeetings(state, today).find(
-    ({ eventId }) => !selectRecord(state, 'event', eventId)?.canceledAt,
-  )
+  const meetings = selectMeetings(state)
+  return meetings
+    .slice(findLowerBound(meetings, ({ date }) => date < today))
+    .find(
+      (meeting) =>
+        isUpcomingMeeting(meeting, today) &&
+        !selectRecord(state, 'event', meeting.eventId)?.canceledAt,
+    )
 }
 
 export const selectDensByEventId = createSelector(

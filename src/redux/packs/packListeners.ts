@@ -4,6 +4,8 @@ import type { PackChanged } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { refreshRequested, socketEventReceived } from '../appActions'
 import { refreshMembers } from '../members/memberThunks'
+import { realignMeetings } from '../planning/realignMeetings'
+import { localProfileChanged } from '../settings/settingsSlice'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk, StartListening } from '../types'
 import { selectMembership, selectMemberships } from './packSelectors'
@@ -34,6 +36,14 @@ export function addPackListeners(startListening: StartListening): void {
     matcher: isAnyOf(refreshRequested, membershipsReceived),
     effect: (_action, { dispatch, getState }) => {
       selectMemberships(getState()).forEach(({ pack }) => dispatch(refreshMembers(pack.id)))
+    },
+  })
+
+  startListening({
+    actionCreator: localProfileChanged,
+    effect: ({ payload }, { dispatch, getOriginalState }) => {
+      const oldZone = getOriginalState().settings.localProfile.timeZone
+      dispatch(realignMeetings(null, oldZone, payload.timeZone ?? oldZone))
     },
   })
 

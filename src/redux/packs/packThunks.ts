@@ -5,10 +5,11 @@ import type { HttpClient } from '../../api/httpClient'
 import * as packsApi from '../../api/packs'
 import type { InvitePreview, JoinInputRequest, Membership, PackRequest } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
+import { realignMeetings } from '../planning/realignMeetings'
 import { selectIsConfirmedAdult, selectUser } from '../session/sessionSlice'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
-import { selectMemberships } from './packSelectors'
+import { selectMembership, selectMemberships } from './packSelectors'
 import {
   exitingPackChanged,
   membershipsReceived,
@@ -69,8 +70,11 @@ export function rotateInviteCode(packId: string): AppThunk<Promise<void>> {
 }
 
 export function updatePack(packId: string, input: PackRequest): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { http }) => {
-    dispatch(membershipUpdated({ packId, pack: await packsApi.updatePack(http, packId, input) }))
+  return async (dispatch, getState, { http }) => {
+    const oldZone = selectMembership(getState(), packId)?.pack.timeZone
+    const pack = await packsApi.updatePack(http, packId, input)
+    dispatch(membershipUpdated({ packId, pack }))
+    dispatch(realignMeetings(packId, oldZone ?? pack.timeZone, pack.timeZone))
   }
 }
 

@@ -17,22 +17,30 @@ const SPLIT_PATHS = [
   'state/planning/replicas/*',
   'state/planning/replicas/*/tables',
   'state/planning/replicas/*/tables/*',
+  'state/responses',
+  'state/responses/cachedByPackId',
 ]
+
+/** An outbox is stored in pages, so that queuing a change rewrites only the last page. */
+const PAGED_PATH_PATTERN = /^state\/planning\/replicas\/[^/]+\/outbox$/
+const PAGE_SIZE = 50
+const PAGE_KEY_LENGTH = 6
 
 const SPLIT_PATH_PATTERN = new RegExp(`^(${SPLIT_PATHS.join('|').replaceAll('*', '[^/]+')})$`)
 
 const ROOT_PATH = 'state'
 
 type StateNode = Record<string, unknown>
+type StorageEntry = [path: string, json: string | null]
 
 /** Returns the JSON to store at each path that differs, with null for a removed path. */
-export function diffState(
-  previous: unknown,
-  next: unknown,
-  path = ROOT_PATH,
-): [string, string | null][] {
+export function diffState(previous: unknown, next: unknown, path = ROOT_PATH): StorageEntry[] {
   if (previous === next) {
     return []
+  }
+  if (PAGED_PATH_PATTERN.test(path)) {
+    const entries = diffPages((previous ?? []) as unknown[], (next ?? []) as unknown[], path)
+    return previous && next ? entries : [[path, next ? '[]' : null], ...entries]
   }
   if (!SPLIT_PATH_PATTERN.test(path)) {
     return [[path, next === undefined ? null : JSON.stringify(next)]]
@@ -58,8 +66,30 @@ export function assembleState(jsonByPath: ReadonlyMap<string, string>): StateNod
       if (!parent) {
         throw new Error(`Stored path ${path} has no parent entry.`)
       }
-      parent[path.slice(separatorIndex + 1)] = node
+      if (Array.isArray(parent)) {
+        parent.push(...node)
+      } else {
+        parent[path.slice(separatorIndex + 1)] = node
+      }
     }
   }
+  // Immer skips frozen objects. Otherwise the first action would visit and freeze every record.
+  nodes.forEach(Object.freeze)
   return nodes.get(ROOT_PATH)
+}
+
+function diffPages(previous: unknown[], next: unknown[], path: string): StorageEntry[] {
+  let equalCount = 0
+  while (equalCount < next.length && previous[equalCount] === next[equalCount]) {
+    equalCount += 1
+  }
+  const pageCount = Math.ceil(Math.max(previous.length, next.length) / PAGE_SIZE)
+  const entries: StorageEntry[] = []
+  for (let index = Math.floor(equalCount / PAGE_SIZE); index < pageCount; index += 1) {
+    const page = next.slice(index * PAGE_SIZE, (index + 1) * PAGE_SIZE)
+    // The padding makes the keys sort in page order.
+    const key = String(index).padStart(PAGE_KEY_LENGTH, '0')
+    entries.push([`${path}/${key}`, page.length > 0 ? JSON.stringify(page) : null])
+  }
+  return entries
 }

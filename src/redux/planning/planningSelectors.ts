@@ -10,14 +10,22 @@ import type { RecordType } from '../../generated/api'
 import { selectActivePackId } from '../packs/packSelectors'
 import type { RootState } from '../types'
 
+/** A pack's records with its outbox applied, or this phone's own when `packId` is null. */
+export function selectPackTables({ planning }: RootState, packId: string | null): Tables {
+  return packId === null
+    ? planning.localTables
+    : getVisibleTables(planning.replicas[packId] ?? EMPTY_REPLICA)
+}
+
 /** The active pack's records, or this phone's own, with every unsent edit applied. */
 export const selectTables = createSelector(
-  [(state: RootState) => state.planning, selectActivePackId],
-  ({ localTables, replicas, undoableEdit }, packId): Tables => {
-    const tables =
-      packId === null ? localTables : getVisibleTables(replicas[packId] ?? EMPTY_REPLICA)
-    return undoableEdit?.packId === packId ? applyChanges(tables, undoableEdit.changes) : tables
-  },
+  [
+    (state: RootState) => selectPackTables(state, selectActivePackId(state)),
+    (state: RootState) => state.planning.undoableEdit,
+    selectActivePackId,
+  ],
+  (tables, undoableEdit, packId): Tables =>
+    applyChanges(tables, undoableEdit?.packId === packId ? undoableEdit.changes : []),
   { memoize: lruMemoize },
 )
 
@@ -68,9 +76,14 @@ export function selectUnsentCount(state: RootState): number {
   return sumBy(Object.values(state.planning.replicas), ({ outbox }) => outbox.length)
 }
 
+/** Compares the records with the server's rows, so the cost does not grow with the outbox. */
 export function selectHasUnsentChanges(state: RootState, recordIds: readonly string[]): boolean {
-  return (
-    selectActiveReplica(state)?.outbox.some(({ recordId }) => recordIds.includes(recordId)) ?? false
+  const replica = selectActiveReplica(state) ?? EMPTY_REPLICA
+  const visibleTables = getVisibleTables(replica)
+  return RECORD_TYPES.filter((type) => visibleTables[type] !== replica.tables[type]).some((type) =>
+    recordIds.some(
+      (id) => getRecord(visibleTables, type, id) !== getRecord(replica.tables, type, id),
+    ),
   )
 }
 

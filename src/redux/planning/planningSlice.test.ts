@@ -1,15 +1,16 @@
 import { createFakeCredential } from '../../../dev/fakeApi/createFakeApi'
+import { buildChangePage } from '../../../test/support/changePages'
 import { buildMeeting } from '../../../test/support/records'
 import { createTestServices } from '../../../test/support/testServices'
-import { flushStore, openLeaderStore } from '../../../test/support/testStore'
+import { flushStore, openLeaderStore, openTestStore } from '../../../test/support/testStore'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import { selectActiveMembership } from '../packs/packSelectors'
 import { membershipsReceived } from '../packs/packsSlice'
 import { signIn, signOut } from '../session/sessionThunks'
 import { syncPack } from '../sync/syncPack'
-import { selectRecords, selectUnsentCount } from './planningSelectors'
-import { editMade } from './planningSlice'
-import { deleteWithUndo, saveChanges } from './planningThunks'
+import { selectHasUnsentChanges, selectRecords, selectUnsentCount } from './planningSelectors'
+import { batchStarted, editMade, pullCompleted } from './planningSlice'
+import { deleteWithUndo, resolveFailure, saveChanges } from './planningThunks'
 
 const meeting = buildMeeting({ notes: 'Synced note' })
 
@@ -23,6 +24,11 @@ async function openStoreWithSyncedMeeting() {
     return [...services.storage.values.values()].join()
   }
   return { packId, readStoredText, services, store }
+}
+
+function demoteUser(store) {
+  const membership = selectActiveMembership(store.getState())
+  store.dispatch(membershipsReceived([{ ...membership, role: 'parent' }]))
 }
 
 test('a delete is hidden but not queued while it can be undone', async () => {
@@ -58,9 +64,7 @@ test('a demotion clears leader data except unsent text', async () => {
   const { readStoredText, store } = await openStoreWithSyncedMeeting()
   store.dispatch(saveChanges([buildUpdate('meeting', meeting, { notes: 'Unsent note' })]))
 
-  store.dispatch(
-    membershipsReceived([{ ...selectActiveMembership(store.getState()), role: 'parent' }]),
-  )
+  demoteUser(store)
 
   expect(await readStoredText()).not.toContain('Synced note')
   expect(await readStoredText()).toContain('Unsent note')
@@ -78,4 +82,105 @@ test('edits made with an expired session are sent after signing in again', async
 
   expect(selectUnsentCount(store.getState())).toBe(0)
   expect(selectRecords(store.getState(), 'meeting')).toMatchObject([{ title: 'Derby' }])
+})
+
+test('text for a record that was deleted under its form is kept as a failure', async () => {
+  const store = await openTestStore()
+
+  store.dispatch(saveChanges([buildUpdate('meeting', meeting, { notes: 'Bring rope' })]))
+
+  expect(store.getState().planning.failures).toMatchObject([
+    { change: { values: { notes: 'Bring rope' } }, reason: 'record_deleted' },
+  ])
+})
+
+test('only an edited record has unsent changes', async () => {
+  const { store } = await openStoreWithSyncedMeeting()
+  const newMeeting = buildMeeting()
+
+  store.dispatch(saveChanges([buildCreate('meeting', newMeeting)]))
+
+  expect(selectHasUnsentChanges(store.getState(), [newMeeting.id])).toBe(true)
+  expect(selectHasUnsentChanges(store.getState(), [meeting.id])).toBe(false)
+})
+
+test('a demotion clears the rows that a restore listed as failures', async () => {
+  const { packId, readStoredText, store } = await openStoreWithSyncedMeeting()
+  const pages = [buildChangePage({}, 'restored')]
+  store.dispatch(pullCompleted({ packId, pages, rejections: [] }))
+  expect(await readStoredText()).toContain('Synced note')
+
+  demoteUser(store)
+
+  expect(await readStoredText()).not.toContain('Synced note')
+})
+
+describe('with full storage', () => {
+  async function editWithFullStorage() {
+    const opened = await openStoreWithSyncedMeeting()
+    const { packId, services, store } = opened
+    const setMany = jest.spyOn(services.storage, 'setMany').mockRejectedValue(new Error('Full'))
+    store.dispatch(saveChanges([buildUpdate('meeting', meeting, { title: 'Derby' })]))
+    await store.dispatch(syncPack(packId))
+    return { ...opened, freeStorage: () => setMany.mockRestore() }
+  }
+
+  beforeEach(() => jest.useFakeTimers({ advanceTimers: true }))
+  afterEach(() => jest.useRealTimers())
+
+  test('a batch is not pushed', async () => {
+    const { store } = await editWithFullStorage()
+
+    expect(selectUnsentCount(store.getState())).toBe(1)
+  })
+
+  test('the batch is pushed once a write succeeds', async () => {
+    const { freeStorage, store } = await editWithFullStorage()
+    await jest.advanceTimersByTimeAsync(1000)
+
+    freeStorage()
+    await jest.advanceTimersByTimeAsync(6000)
+
+    expect(selectUnsentCount(store.getState())).toBe(0)
+  })
+
+  test("another user's token is not stored", async () => {
+    const { services, store } = await editWithFullStorage()
+    const token = await services.tokenStorage.readToken()
+    services.identity.requestCredential = (provider) => createFakeCredential(provider, 'Sam Rivera')
+
+    await expect(store.dispatch(signIn('google'))).rejects.toThrow('storage write failed')
+
+    expect(await services.tokenStorage.readToken()).toBe(token)
+  })
+})
+
+describe('keeping both texts', () => {
+  /** The fake API rejects nothing, so the server's answer is dispatched directly. */
+  async function openStoreWithConflict(notes: string) {
+    const { packId, store } = await openStoreWithSyncedMeeting()
+    store.dispatch(saveChanges([buildUpdate('meeting', meeting, { notes })]))
+    store.dispatch(batchStarted({ packId, batch: { id: 'batch', size: 1 } }))
+    const rejections = [{ index: 0, reason: 'text_conflict', message: '' }]
+    store.dispatch(pullCompleted({ packId, pages: [], rejections }))
+    return { failure: store.getState().planning.failures[0], store }
+  }
+
+  test('twice joins them once', async () => {
+    const { failure, store } = await openStoreWithConflict('Bring rope')
+
+    store.dispatch(resolveFailure(failure, 'both'))
+    store.dispatch(resolveFailure(failure, 'both'))
+
+    expect(selectRecords(store.getState(), 'meeting')[0].notes).toBe('Synced note\n\nBring rope')
+  })
+
+  test('past the limit names the limit and keeps the failure', async () => {
+    const { failure, store } = await openStoreWithConflict('x'.repeat(9990))
+
+    store.dispatch(resolveFailure(failure, 'both'))
+
+    expect(store.getState().toast).toContain('10,000')
+    expect(store.getState().planning.failures).toEqual([failure])
+  })
 })

@@ -3,17 +3,15 @@ import { createSlice, current, type Draft, isDraft, type PayloadAction } from '@
 import { restoreRecords } from '../../domain/backup/planRestore'
 import { applyChanges } from '../../domain/records/applyChanges'
 import type { Change } from '../../domain/records/changes'
-import { getRecordLabel, listTypedText } from '../../domain/records/labels'
 import type { Tables } from '../../domain/records/tables'
 import { commitPull, type PullResult } from '../../domain/sync/commitPull'
-import { enqueueChanges } from '../../domain/sync/outbox'
-import { EMPTY_REPLICA, type FailedChange, type Replica } from '../../domain/sync/replica'
-import { continuesEdit } from '../../domain/sync/resolution'
+import { appendFailures, type Failure, retainTypedText } from '../../domain/sync/failures'
+import { EMPTY_REPLICA, enqueueChanges, type Replica } from '../../domain/sync/replica'
 import { signedOut } from '../appActions'
 import { backupRestored } from '../backup/backupActions'
 import { membershipsReceived } from '../packs/packsSlice'
 
-export type Failure = FailedChange & { id: number; packId: string }
+export type { Failure }
 
 /** Changes to one pack, or to this phone's own records when `packId` is null. */
 type Edit = { packId: string | null; changes: Change[] }
@@ -64,8 +62,13 @@ export const planningSlice = createSlice({
       if (previousReplica) {
         const { failedChanges, replica } = commitPull(getSnapshot(previousReplica), payload)
         state.replicas[payload.packId] = replica
-        failedChanges.forEach((failedChange) => addFailure(state, payload.packId, failedChange))
+        state.failures = appendFailures(getSnapshot(state.failures), payload.packId, failedChanges)
       }
+    },
+    /** For this phone's own records, `packId` is the local profile's id. */
+    missingRecordsEdited(state, { payload }: PayloadAction<Edit & { packId: string }>) {
+      const failedChanges = retainTypedText(payload.changes, 'record_deleted')
+      state.failures = appendFailures(getSnapshot(state.failures), payload.packId, failedChanges)
     },
     failureResolved(state, { payload }: PayloadAction<Edit & { failureId: number }>) {
       state.failures = state.failures.filter(({ id }) => id !== payload.failureId)
@@ -102,6 +105,7 @@ export const {
   editUndone,
   failureResolved,
   localRecordsUploaded,
+  missingRecordsEdited,
   pullCompleted,
   undoableEditMade,
   undoExpired,
@@ -114,7 +118,8 @@ function commitEdit(state: PlanningState, { changes, packId }: Edit): void {
   }
   const replica = state.replicas[packId]
   if (replica) {
-    state.replicas[packId] = enqueueChanges(getSnapshot(replica), changes)
+    // Immer skips a frozen object, where it would otherwise visit every queued change.
+    state.replicas[packId] = Object.freeze(enqueueChanges(getSnapshot(replica), changes))
   } else {
     keepTypedText(state, packId, changes)
   }
@@ -127,39 +132,24 @@ function commitUndoableEdit(state: PlanningState): void {
   }
 }
 
-function addFailure(state: PlanningState, packId: string, failedChange: FailedChange): void {
-  const earlier = state.failures.find(({ change }) => continuesEdit(change, failedChange.change))
-  if (earlier) {
-    const values = { ...earlier.change.values, ...failedChange.change.values }
-    earlier.change = { ...earlier.change, values }
-  } else {
-    state.failures.push({ ...failedChange, id: (state.failures.at(-1)?.id ?? 0) + 1, packId })
-  }
-}
-
 /** Clears a pack's leader data after a demotion or removal, except this user's unsent text. */
 function removeReplica(state: PlanningState, packId: string): void {
   const { failures, replicas } = getSnapshot(state)
-  const failedChanges = failures
-    .filter((failure) => failure.packId === packId)
+  // The failures of a restore are copies of the pack's rows, whoever wrote them.
+  const ownChanges = failures
+    .filter((failure) => failure.packId === packId && failure.reason !== 'server_restored')
     .map(({ change }) => change)
-  state.failures = state.failures.filter((failure) => failure.packId !== packId)
+  state.failures = failures.filter((failure) => failure.packId !== packId)
   delete state.replicas[packId]
-  keepTypedText(state, packId, [...failedChanges, ...(replicas[packId]?.outbox ?? [])])
+  keepTypedText(state, packId, [...ownChanges, ...(replicas[packId]?.outbox ?? [])])
   if (state.undoableEdit?.packId === packId) {
     state.undoableEdit = null
   }
 }
 
 function keepTypedText(state: PlanningState, packId: string, changes: Change[]): void {
-  // baseText is left out because it holds other leaders' text.
-  for (const { operation, recordId, recordType, values } of changes) {
-    if (listTypedText(values).length > 0) {
-      const change = { operation, recordId, recordType, values }
-      const label = getRecordLabel(recordType, values)
-      addFailure(state, packId, { change, label, reason: 'access_lost' })
-    }
-  }
+  const failedChanges = retainTypedText(changes, 'access_lost')
+  state.failures = appendFailures(getSnapshot(state.failures), packId, failedChanges)
 }
 
 /** The domain functions cache by object identity, so they take plain objects, not Immer drafts. */

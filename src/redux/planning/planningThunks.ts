@@ -1,19 +1,44 @@
-import { buildDelete, type Change, isEmptyUpdate } from '../../domain/records/changes'
+import { MAX_NOTES_LENGTH } from '../../domain/limits'
+import {
+  buildDelete,
+  type Change,
+  isEmptyUpdate,
+  partitionChanges,
+} from '../../domain/records/changes'
 import type { RecordOf } from '../../domain/records/types'
-import { EMPTY_REPLICA, getVisibleTables } from '../../domain/sync/replica'
-import { buildResolution, type Resolution } from '../../domain/sync/resolution'
+import { buildResolution, measureJoinedText, type Resolution } from '../../domain/sync/resolution'
 import type { RecordType } from '../../generated/api'
-import { selectActivePackId } from '../packs/packSelectors'
+import { i18n } from '../../global/translations/i18n'
+import { selectActivePackId, selectPackProfile } from '../packs/packSelectors'
+import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
-import { selectTables } from './planningSelectors'
-import { editMade, type Failure, failureResolved, undoableEditMade } from './planningSlice'
+import { selectPackTables, selectTables } from './planningSelectors'
+import {
+  editMade,
+  type Failure,
+  failureResolved,
+  missingRecordsEdited,
+  undoableEditMade,
+} from './planningSlice'
 
-/** Saves changes to the active pack or to this phone, in one storage transaction. */
+/**
+ * Saves changes to the active pack or to this phone, in one storage transaction. Text for a record
+ * that was deleted while its form was open moves to the failures.
+ */
 export function saveChanges(allChanges: readonly Change[]): AppThunk {
   return (dispatch, getState) => {
-    const changes = allChanges.filter((change) => !isEmptyUpdate(change))
-    if (changes.length > 0) {
-      dispatch(editMade({ packId: selectActivePackId(getState()), changes }))
+    const state = getState()
+    const { applicableChanges, orphanedUpdates } = partitionChanges(
+      selectTables(state),
+      allChanges.filter((change) => !isEmptyUpdate(change)),
+    )
+    if (applicableChanges.length > 0) {
+      dispatch(editMade({ packId: selectActivePackId(state), changes: applicableChanges }))
+    }
+    if (orphanedUpdates.length > 0) {
+      dispatch(
+        missingRecordsEdited({ packId: selectPackProfile(state).id, changes: orphanedUpdates }),
+      )
     }
   }
 }
@@ -35,7 +60,16 @@ export function deleteWithUndo<Type extends RecordType>(
 export function resolveFailure(failure: Failure, resolution: Resolution): AppThunk {
   return (dispatch, getState) => {
     const { id, packId } = failure
-    const tables = getVisibleTables(getState().planning.replicas[packId] ?? EMPTY_REPLICA)
+    // A second tap can arrive before the card unmounts.
+    if (!getState().planning.failures.includes(failure)) {
+      return
+    }
+    const tables = selectPackTables(getState(), packId)
+    const length = measureJoinedText(tables, failure.change)
+    if (resolution === 'both' && length > MAX_NOTES_LENGTH) {
+      dispatch(toastShown(i18n.t('chat.form.tooLong', { length, limit: MAX_NOTES_LENGTH })))
+      return
+    }
     const changes = buildResolution(tables, failure, resolution).filter(
       (change) => !isEmptyUpdate(change),
     )

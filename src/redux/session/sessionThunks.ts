@@ -16,8 +16,11 @@ export function signIn(provider: Provider): AppThunk<Promise<boolean>> {
     const previousUser = selectUser(getState())
     if (previousUser && previousUser.id !== user.id) {
       dispatch(signedOut())
-      // A restart must never find one user's data beside another user's token.
-      await flushState()
+    }
+    // A restart must never find one user's data beside another user's token.
+    await flushState()
+    if (previousUser?.id !== user.id && getState().status.hasStorageWriteFailed) {
+      throw new Error("A storage write failed, so another user's data may still be stored.")
     }
     await services.tokenStorage.writeToken(token)
     dispatch(signedIn(user))

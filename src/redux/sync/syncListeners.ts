@@ -19,7 +19,9 @@ export function addSyncListeners(startListening: StartListening): void {
   listenToPackTopic(startListening, 'records', syncPack)
 
   startListening({
-    matcher: isAnyOf(refreshRequested, membershipsReceived),
+    predicate: (action, { status }, { status: previousStatus }) =>
+      isAnyOf(refreshRequested, membershipsReceived)(action) ||
+      (previousStatus.hasStorageWriteFailed && !status.hasStorageWriteFailed),
     effect: (_action, { dispatch, getState }) => {
       Object.keys(getState().planning.replicas).forEach((packId) => dispatch(syncPack(packId)))
     },

@@ -20,7 +20,10 @@ export function syncPack(packId: string): AppThunk<Promise<void>> {
       }
       try {
         do {
-          await dispatch(startBatch(packId))
+          dispatch(startBatch(packId))
+          if (await dispatch(isBatchUnstored(packId))) {
+            return
+          }
           await dispatch(exchangeChanges(packId))
         } while (getState().planning.replicas[packId]?.outbox.length)
       } catch (error) {
@@ -32,15 +35,24 @@ export function syncPack(packId: string): AppThunk<Promise<void>> {
     })
 }
 
-function startBatch(packId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { flushState }) => {
+function startBatch(packId: string): AppThunk {
+  return (dispatch, getState) => {
     const replica = getState().planning.replicas[packId]
     if (replica && !replica.batch && replica.outbox.length > 0) {
       const batch = { id: createUuid(), size: calculateBatchSize(replica.outbox) }
       dispatch(batchStarted({ packId, batch }))
-      // After a restart, the server recognizes the resent batch only by this stored id.
-      await flushState()
     }
+  }
+}
+
+/** After a restart, a batch whose id was not stored would be sent, and applied, a second time. */
+function isBatchUnstored(packId: string): AppThunk<Promise<boolean>> {
+  return async (_dispatch, getState, { flushState }) => {
+    if (!getState().planning.replicas[packId]?.batch) {
+      return false
+    }
+    await flushState()
+    return getState().status.hasStorageWriteFailed
   }
 }
 

@@ -1,0 +1,30 @@
+import { buildMeeting } from '../../../test/support/records'
+import { buildUpdate } from '../records/changes'
+import { appendFailures, retainTypedText } from './failures'
+
+const meeting = buildMeeting()
+
+function buildNotesEdit(shownNotes: string, notes: string) {
+  return buildUpdate('meeting', { ...meeting, notes: shownNotes }, { notes })
+}
+
+function listFailedNotes(changes) {
+  const failedChanges = changes.map((change) => ({ change, label: '', reason: 'text_conflict' }))
+  return appendFailures([], 'pack', failedChanges).map(({ change }) => change.values.notes)
+}
+
+test('continued typing makes one failure', () => {
+  expect(listFailedNotes([buildNotesEdit('', 'A'), buildNotesEdit('A', 'AB')])).toEqual(['AB'])
+})
+
+test('an edit that started from other text makes a second failure', () => {
+  expect(listFailedNotes([buildNotesEdit('', 'A'), buildNotesEdit('X', 'XY')])).toEqual(['A', 'XY'])
+})
+
+test('retained text holds only the last version of continued typing', () => {
+  const changes = [buildNotesEdit('', 'A'), buildNotesEdit('A', 'AB')]
+
+  expect(retainTypedText(changes, 'access_lost')).toMatchObject([
+    { change: { values: { notes: 'AB' } } },
+  ])
+})

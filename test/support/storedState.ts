@@ -1,0 +1,17 @@
+import { createMemoryStorage } from '../../dev/standIns/memoryStorage'
+import storedStateV1 from '../fixtures/stored-state-v1.json'
+import { createTestServices } from './testServices'
+
+/** Two minutes into the fixture's live run. */
+export const STORED_STATE_TIME = new Date('2027-01-20T00:32:00.000Z')
+
+/** Services over the storage of format version 1, with a server that never answers. */
+export function createStoredStateServices() {
+  const entries = Object.entries(storedStateV1).map(
+    ([key, value]) => [key, JSON.stringify(value)] as const,
+  )
+  return createTestServices({
+    httpAdapter: () => new Promise(() => {}),
+    storage: createMemoryStorage(new Map(entries)),
+  })
+}
