@@ -1,0 +1,51 @@
+import { NavigationContainer } from '@react-navigation/native'
+import { createStackNavigator } from '@react-navigation/stack'
+import { act, screen } from '@testing-library/react-native'
+
+import LeaderHome from '../../src/screens/home/LeaderHome'
+import LiveMeeting from '../../src/screens/live/LiveMeeting'
+import { renderWithProviders } from '../support/renderWithProviders'
+import { createStoredStateServices, STORED_STATE_TIME } from '../support/storedState'
+import { openTestStore } from '../support/testStore'
+
+const Stack = createStackNavigator()
+
+async function renderStoredScreen(Screen) {
+  jest.useFakeTimers({ now: STORED_STATE_TIME })
+  const store = await openTestStore(createStoredStateServices())
+  await renderWithProviders(
+    <NavigationContainer>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen component={Screen} name="Screen" />
+      </Stack.Navigator>
+    </NavigationContainer>,
+    store,
+  )
+}
+
+function listElements(root) {
+  return root.queryAll(() => true, { includeSelf: true })
+}
+
+test('Home renders from storage while no request has been answered', async () => {
+  await renderStoredScreen(LeaderHome)
+
+  expect(screen.getByText('January Pack Night')).toBeOnTheScreen()
+  expect(screen.getByText(/5 people coming/)).toBeOnTheScreen()
+})
+
+test('a live tick renders only the timer', async () => {
+  await renderStoredScreen(LiveMeeting)
+  await act(() => jest.advanceTimersByTimeAsync(1000))
+  // React gives an element a new props object each time that it renders.
+  const propsBefore = new Set(listElements(screen.root).map(({ props }) => props))
+
+  await act(() => jest.advanceTimersByTimeAsync(1000))
+
+  const timer = screen.getByRole('timer')
+  const timerElements = listElements(timer)
+  const renderedElements = listElements(screen.root).filter(({ props }) => !propsBefore.has(props))
+  expect(timer).toHaveTextContent(/2:58/)
+  expect(renderedElements.includes(timer)).toBe(true)
+  expect(renderedElements.filter((element) => !timerElements.includes(element)).length).toBe(0)
+})
