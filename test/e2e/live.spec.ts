@@ -97,3 +97,13 @@ test('a double tap on the last Next does not finish the meeting', async ({ page 
 
   await expect(getButton(page, 'Finish')).toBeEnabled()
 })
+
+test('a running timer stays reachable after its meeting is marked done', async ({ page }) => {
+  await startLive(page, BLOCKS)
+  await tapButton(page, 'Leave the live view')
+
+  await tapButton(page, 'More actions')
+  await tapButton(page, 'Mark as done')
+
+  await expect(getButton(page, 'Back to live')).toBeVisible()
+})

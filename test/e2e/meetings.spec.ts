@@ -85,3 +85,13 @@ test('a saved template starts a meeting after a restart', async ({ page }) => {
 
   await expect(getBlockRows(page)).toContainText(['Gather', 'Flags', 'Relay'])
 })
+
+test('Duplicate proposes the following week', async ({ page }) => {
+  await page.clock.setFixedTime(new Date('2027-01-19T12:00-06:00'))
+  await createBlankMeeting(page)
+
+  await tapButton(page, 'More actions')
+  await tapButton(page, 'Duplicate')
+
+  await expect(getText(page, 'Tue, Jan 26, 2027')).toBeVisible()
+})

@@ -23,7 +23,7 @@ import { useClockFormat } from '../hooks/useClockFormat'
 import { useConfirm } from '../sheets/useConfirm'
 import { useShowSheet } from '../sheets/useShowSheet'
 import { buildEventValues } from './eventValues'
-import ModalEntryPicker, { type EntrySelection } from './ModalEntryPicker'
+import ModalDraftEventPicker, { type EntrySelection } from './ModalDraftEventPicker'
 
 export type DraftForm = {
   chooseEntry: () => Promise<void>
@@ -73,7 +73,7 @@ export function useDraftForm(kind: DraftKind): DraftForm {
 
   async function chooseEntry(): Promise<void> {
     const selection = await showSheet<EntrySelection>((close) => (
-      <ModalEntryPicker entries={candidates} onClose={close} selectedId={entryId} />
+      <ModalDraftEventPicker entries={candidates} onClose={close} selectedId={entryId} />
     ))
     if (selection && (await confirmReplacement())) {
       const values = readEventValues(selection.entry)

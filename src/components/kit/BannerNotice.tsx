@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import type { Tone } from '../../global/theme/colors'
 import { RADIUS, SCREEN_GUTTER } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from './AppText'
 import ButtonLink from './ButtonLink'
 import Row from './Row'
@@ -21,6 +22,7 @@ type Props = {
 export default function BannerNotice(props: Props): React.ReactElement {
   const { action, icon: Glyph, isFullWidth, message, title, tone = 'warning' } = props
   const { colors } = useAppTheme()
+  const hasLargeText = useHasLargeText()
   return (
     <Row
       aria-live="polite"
@@ -28,9 +30,10 @@ export default function BannerNotice(props: Props): React.ReactElement {
       style={[
         isFullWidth ? styles.fullWidth : styles.inset,
         { backgroundColor: colors[`${tone}Tint`] },
-      ]}>
+      ]}
+      wraps={hasLargeText}>
       {Glyph && <Glyph color={colors[tone]} size={18} />}
-      <AppText color={tone} style={styles.text} variant="detail">
+      <AppText color={tone} style={[styles.text, hasLargeText && styles.wideText]} variant="detail">
         {title !== undefined && <AppText color={tone} variant="control">{`${title}  `}</AppText>}
         {message}
       </AppText>
@@ -42,5 +45,7 @@ export default function BannerNotice(props: Props): React.ReactElement {
 const styles = StyleSheet.create({
   fullWidth: { paddingHorizontal: SCREEN_GUTTER },
   inset: { borderRadius: RADIUS.control, paddingHorizontal: 14 },
-  text: { flex: 1, paddingVertical: 10 },
+  text: { flexBasis: 0, flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
+  // Moves the action to its own line.
+  wideText: { flexBasis: '80%' },
 })

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { StyleSheet, View } from 'react-native'
+import { PixelRatio, StyleSheet, View } from 'react-native'
 
 import type { Tone } from '../../global/theme/colors'
 import { MIN_TOUCH_TARGET, RADIUS } from '../../global/theme/metrics'
@@ -7,6 +7,8 @@ import { type AppTheme, useAppTheme, useThemedStyles } from '../../global/theme/
 import AppText from './AppText'
 import { layoutStyles } from './layoutStyles'
 import TouchArea from './TouchArea'
+
+const MAX_WIDTH = 250
 
 type Props = {
   icon?: LucideIcon
@@ -33,7 +35,7 @@ export default function Chip(props: Props): React.ReactElement {
       aria-checked={isSelected}
       onPress={() => onPress()}
       role={role}
-      style={styles.target}>
+      style={[styles.target, { maxWidth: MAX_WIDTH * PixelRatio.getFontScale() }]}>
       <View style={[styles.chip, isSelected && selectedStyle]}>
         {Glyph && <Glyph color={colors[tone ?? textColor]} size={16} />}
         <AppText color={textColor} numberOfLines={1} style={layoutStyles.shrink} variant="control">
@@ -57,7 +59,8 @@ function createStyles({ colors }: AppTheme) {
       justifyContent: 'center',
       minHeight: 36,
       paddingHorizontal: 13,
+      paddingVertical: 4,
     },
-    target: { maxWidth: 250, minWidth: MIN_TOUCH_TARGET, paddingVertical: 4 },
+    target: { flexShrink: 1, minWidth: MIN_TOUCH_TARGET, paddingVertical: 4 },
   })
 }

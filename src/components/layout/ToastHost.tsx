@@ -1,5 +1,6 @@
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -23,6 +24,14 @@ export default function ToastHost(props: Props): React.ReactElement | null {
   const toastMessage = useAppSelector((state) => state.toast)
   const undoMessage = useAppSelector((state) => state.planning.undoableEdit?.message)
   const message = toastMessage ?? undoMessage
+
+  useEffect(() => {
+    // Snackbar's live region works only on Android.
+    if (message !== undefined && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message)
+    }
+  }, [message])
+
   if (message === undefined) {
     return null
   }

@@ -6,6 +6,7 @@ import { getAllottedMs } from '../../domain/live/timing'
 import { joinDetails } from '../../domain/text'
 import { MINUTE_MS } from '../../domain/time/localTime'
 import type { Block } from '../../generated/api'
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import Column from '../kit/Column'
@@ -13,11 +14,16 @@ import Row from '../kit/Row'
 import TileIcon from '../kit/TileIcon'
 import { BLOCK_TYPE_STYLES } from '../meetings/blockTypeStyles'
 
+// The card is pinned, so larger text would take the timer's space.
+const MAX_FONT_SCALE = 1.4
+
 type Props = { block: Block | undefined; run: LiveRun }
 
 export default function CardUpNext(props: Props): React.ReactElement {
   const { block, run } = props
   const { t } = useTranslation()
+  const isNarrowScreen = useIsNarrowScreen()
+  const duration = block && t('common.minutes', { count: getAllottedMs(run, block) / MINUTE_MS })
   return (
     <Card>
       <Row accessible gap={12}>
@@ -27,16 +33,20 @@ export default function CardUpNext(props: Props): React.ReactElement {
           <TileIcon icon={PartyPopper} tone="warning" />
         )}
         <Column gap={0} grows>
-          <AppText color="textMuted" numberOfLines={1} variant="overline">
-            {joinDetails(t('live.upNext'), block?.presenter)}
+          <AppText
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            numberOfLines={1}
+            variant="overline">
+            {joinDetails(t('live.upNext'), isNarrowScreen && duration, block?.presenter)}
           </AppText>
-          <AppText numberOfLines={2} variant="title">
+          <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={2} variant="title">
             {block?.title ?? t('live.endOfMeeting')}
           </AppText>
         </Column>
-        {block && (
+        {block && !isNarrowScreen && (
           <AppText color="textMuted" variant="detail">
-            {t('common.minutes', { count: getAllottedMs(run, block) / MINUTE_MS })}
+            {duration}
           </AppText>
         )}
       </Row>

@@ -8,12 +8,14 @@ import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useTranslation } from 'react-i18next'
 
 import { buildUpdate } from '../../domain/records/changes'
+import { addDays } from '../../domain/time/localTime'
 import type { Meeting } from '../../generated/api'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
 import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
 import { saveAsTemplate } from '../../redux/meetings/meetingThunks'
 import { deleteWithUndo, saveChanges } from '../../redux/planning/planningThunks'
 import { toastShown } from '../../redux/toast/toastSlice'
+import { useToday } from '../hooks/useToday'
 import { useItemAuthoring } from '../library/useItemAuthoring'
 import { useShowActions } from '../sheets/useShowActions'
 import { useCreateMeeting } from './useCreateMeeting'
@@ -25,6 +27,7 @@ export function useMeetingMenu(): (meeting: Meeting) => void {
   const store = useAppStore()
   const navigation = useNavigation()
   const showActions = useShowActions()
+  const today = useToday()
   const createMeeting = useCreateMeeting()
   const { shareMeeting } = useItemAuthoring()
 
@@ -33,8 +36,11 @@ export function useMeetingMenu(): (meeting: Meeting) => void {
     dispatch(toastShown(t('meetings.templates.savedToast')))
   }
 
-  function duplicateMeeting({ id, notes, startTime, title }: Meeting): void {
-    createMeeting({ blocks: selectMeetingBlocks(store.getState(), id), notes, startTime, title })
+  /** Proposes the same day of the following week, or today if that day has passed. */
+  function duplicateMeeting({ date, id, notes, startTime, title }: Meeting): void {
+    const blocks = selectMeetingBlocks(store.getState(), id)
+    const nextDate = addDays(date, 7)
+    createMeeting({ blocks, date: nextDate < today ? today : nextDate, notes, startTime, title })
   }
 
   function toggleCompletion(meeting: Meeting): void {

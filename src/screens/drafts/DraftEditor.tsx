@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import BarMessageActions from '../../components/drafts/BarMessageActions'
 import { formatDraft } from '../../components/drafts/draftText'
 import FormDraft from '../../components/drafts/FormDraft'
-import FormMessage from '../../components/drafts/FormMessage'
+import FormDraftMessage from '../../components/drafts/FormDraftMessage'
 import { useDraftForm } from '../../components/drafts/useDraftForm'
 import { useEditableMessage } from '../../components/drafts/useEditableMessage'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
@@ -78,7 +78,7 @@ export default function DraftEditor(props: Props): React.ReactElement {
       {step === 'details' ? (
         <FormDraft draft={draft} kind={kind} values={values} />
       ) : (
-        <FormMessage message={message} />
+        <FormDraftMessage message={message} />
       )}
     </ScreenLayout>
   )

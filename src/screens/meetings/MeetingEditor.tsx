@@ -26,6 +26,7 @@ import { joinDetails } from '../../domain/text'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
 import { useAppSelector } from '../../redux/hooks'
+import { selectActiveRun } from '../../redux/live/liveSelectors'
 import { selectRecord } from '../../redux/planning/planningSelectors'
 
 const TAB_CONTENT = { awards: MeetingAwards, blocks: ListBlocks, notes: MeetingNotes }
@@ -41,6 +42,8 @@ export default function MeetingEditor(props: Props): React.ReactElement {
   const { showShareMenu } = useShareMeeting()
   const meeting = useAppSelector((state) => selectRecord(state, 'meeting', meetingId))
   const awardCount = useAppSelector((state) => selectMeetingAwards(state, meetingId).length)
+  // Another leader can mark the meeting done while this phone's timer is running.
+  const isRunning = useAppSelector((state) => selectActiveRun(state)?.meetingId === meetingId)
   const [tab, setTab] = useState(initialTab)
   if (!meeting) {
     return <ScreenMeetingMissing />
@@ -94,7 +97,7 @@ export default function MeetingEditor(props: Props): React.ReactElement {
       footer={
         <>
           <ButtonPublish meeting={meeting} />
-          {meeting.completedAt ? (
+          {meeting.completedAt && !isRunning ? (
             <ButtonAction
               grows
               icon={ChartNoAxesGantt}

@@ -9,11 +9,11 @@ import { useTranslation } from 'react-i18next'
 import InputSearch from '../../components/forms/InputSearch'
 import ButtonAction from '../../components/kit/ButtonAction'
 import ButtonIcon from '../../components/kit/ButtonIcon'
+import ListGap from '../../components/kit/ListGap'
 import StateLoading from '../../components/kit/StateLoading'
 import StateMessage from '../../components/kit/StateMessage'
 import StateNoResults from '../../components/kit/StateNoResults'
 import ScreenLayout from '../../components/layout/ScreenLayout'
-import ScreenScroll from '../../components/layout/ScreenScroll'
 import BarScoutActions from '../../components/scouts/BarScoutActions'
 import CardAddScout from '../../components/scouts/CardAddScout'
 import ListScouts from '../../components/scouts/ListScouts'
@@ -75,15 +75,6 @@ export default function Scouts(): React.ReactElement {
     return isSelecting ? undefined : <CardAddScout form={form} onAdded={() => countAdditions(1)} />
   }
 
-  if (isLoading && scouts.length === 0) {
-    return (
-      <ScreenLayout title={t('scouts.title')}>
-        <ScreenScroll>
-          <StateLoading />
-        </ScreenScroll>
-      </ScreenLayout>
-    )
-  }
   const selectedScouts = scouts.filter(({ id }) => selection.selectedIds.has(id))
   const emptyState = query ? (
     <StateNoResults query={query} />
@@ -109,7 +100,16 @@ export default function Scouts(): React.ReactElement {
         isSelecting ? t('scouts.selected', { total: selectedScouts.length }) : t('scouts.title')
       }>
       <ListScouts
-        emptyState={emptyState}
+        emptyState={
+          isLoading ? (
+            <>
+              <ListGap />
+              <StateLoading />
+            </>
+          ) : (
+            emptyState
+          )
+        }
         header={renderListHeader()}
         onStartSelection={() => setIsSelecting(true)}
         scouts={visibleScouts}

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
 
+import ButtonAction from '../../components/kit/ButtonAction'
 import { layoutStyles } from '../../components/kit/layoutStyles'
 import ListGap from '../../components/kit/ListGap'
 import StateMessage from '../../components/kit/StateMessage'
@@ -11,6 +13,7 @@ import { useAppSelector } from '../../redux/hooks'
 
 export default function SyncFailures(): React.ReactElement {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const failures = useAppSelector((state) => state.planning.failures)
   return (
     <ScreenLayout title={t('sync.failuresTitle')}>
@@ -21,8 +24,9 @@ export default function SyncFailures(): React.ReactElement {
             icon={CircleCheck}
             message={t('sync.resolved.message')}
             title={t('sync.resolved.title')}
-            tone="success"
-          />
+            tone="success">
+            <ButtonAction label={t('common.done')} onPress={navigation.goBack} variant="tonal" />
+          </StateMessage>
         }
         contentContainerStyle={layoutStyles.screenContent}
         data={failures}

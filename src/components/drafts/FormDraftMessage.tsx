@@ -10,7 +10,7 @@ import type { EditableMessage } from './useEditableMessage'
 
 type Props = { message: EditableMessage }
 
-export default function FormMessage(props: Props): React.ReactElement {
+export default function FormDraftMessage(props: Props): React.ReactElement {
   const { confirmReset, isEdited, setText, text } = props.message
   const { t } = useTranslation()
   return (

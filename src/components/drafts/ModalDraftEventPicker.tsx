@@ -29,7 +29,7 @@ type Props = {
   selectedId: string | undefined
 }
 
-export default function ModalEntryPicker(props: Props): React.ReactElement {
+export default function ModalDraftEventPicker(props: Props): React.ReactElement {
   const { entries, onClose, selectedId } = props
   const { t } = useTranslation()
   const { colors } = useAppTheme()
