@@ -1,19 +1,36 @@
 from datetime import timedelta
 from typing import Any
 
+from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import OuterRef, Q, QuerySet, Subquery
+from django.db.models.functions import JSONObject
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from denlight.events.models import Event, Rsvp
 from denlight.events.queries import list_counted_sheets
-from denlight.meetings.models import Meeting
+from denlight.meetings.models import Block, Meeting
 from denlight.packs.models import Member, Pack
 
 FEED_HISTORY = timedelta(days=366)
+FAMILY_EVENT_FIELDS = [
+    "id",
+    "type",
+    "title",
+    "start",
+    "end",
+    "is_all_day",
+    "location",
+    "dens",
+    "family_details",
+    "canceled_at",
+    "cancel_reason",
+    "published_meeting_id",
+]
 
 
 def load_feed(*, member: Member) -> dict[str, Any]:
+    """Loads dictionaries, which cost less than model instances and hold no private field."""
     history_start = timezone.now() - FEED_HISTORY
     meetings = Meeting.objects.filter(
         pack_id=member.pack_id, published_at__isnull=False, date__gte=history_start.date()
@@ -21,15 +38,24 @@ def load_feed(*, member: Member) -> dict[str, Any]:
     events = Event.objects.filter(pack_id=member.pack_id, end__gte=history_start).annotate(
         published_meeting_id=Subquery(meetings.filter(event=OuterRef("id")).values("id")[:1])
     )
+    blocks = (
+        Block.objects.filter(meeting=OuterRef("id"))
+        .order_by("order", "id")
+        .values(json=JSONObject(type="type", title="title", minutes="minutes"))
+    )
     sheets = list_counted_sheets(user_id=member.user_id).filter(
         pack_id=member.pack_id, event__end__gte=history_start
     )
     rsvps = Rsvp.objects.filter(household_id=member.household_id, event__end__gte=history_start)
     return {
-        "events": events.order_by("start", "id"),
-        "meetings": meetings.prefetch_related("blocks"),
+        "events": events.order_by("start", "id").values(*FAMILY_EVENT_FIELDS),
+        "meetings": meetings.values(
+            "id", "title", "date", "start_time", published_blocks=ArraySubquery(blocks)
+        ),
         "sheets": sheets.order_by("id"),
-        "rsvps": rsvps.order_by("answered_at", "id"),
+        "rsvps": rsvps.order_by("answered_at", "id").values(
+            "event_id", "answer", "adults", "scouts", "sibling_count"
+        ),
     }
 
 

@@ -20,7 +20,7 @@ class PublishedBlockSerializer(CamelCaseModelSerializer[Block]):
 
 
 class PublishedMeetingSerializer(CamelCaseModelSerializer[Meeting]):
-    blocks = PublishedBlockSerializer(many=True)
+    blocks = PublishedBlockSerializer(source="published_blocks", many=True)
 
     class Meta:
         model = Meeting
