@@ -33,11 +33,14 @@ def build_change(operation, record_type, record_id=None, **fields):
     return {"operation": operation, "recordType": record_type, "recordId": record_id, **fields}
 
 
+def post_batch(member, changes, batch_id=None):
+    batch = {"batchId": batch_id or uuid4(), "changes": changes}
+    return create_client(member.user).post(f"/packs/{member.pack_id}/changes", batch)
+
+
 def push_changes(member, *changes, batch_id=None):
     """Pushes one batch and returns its rejection reasons by change index."""
-    response = create_client(member.user).post(
-        f"/packs/{member.pack_id}/changes", {"batchId": batch_id or uuid4(), "changes": changes}
-    )
+    response = post_batch(member, changes, batch_id)
     assert response.status_code == 200, response.json()
     return {rejection["index"]: rejection["reason"] for rejection in response.json()["rejections"]}
 

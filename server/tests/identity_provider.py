@@ -28,9 +28,10 @@ def generate_apple_client_key():
 
 
 class IdentityProvider(ThreadingHTTPServer):
+    signing_key = generate_signing_key()
+
     def __init__(self):
         super().__init__(("127.0.0.1", 0), RequestHandler)
-        self.signing_key = generate_signing_key()
         self.url = f"http://127.0.0.1:{self.server_port}"
         self.posted_forms = []
 

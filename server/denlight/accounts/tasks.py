@@ -1,19 +1,19 @@
 from celery import shared_task
+from django.utils import timezone
+from rest_framework_simplejwt.tokens import AccessToken
 
 from denlight.accounts.apple import revoke_refresh_token
-from denlight.accounts.models import AppleGrant
+from denlight.accounts.models import AppleGrant, Session
 
 
-class RevocationPendingError(Exception):
-    pass
-
-
-@shared_task(autoretry_for=(RevocationPendingError,), default_retry_delay=30 * 60, max_retries=48)
+@shared_task
 def revoke_apple_grants() -> None:
-    """Revokes the grants of all deleted accounts, including any that an earlier run left."""
-    pending_grants = AppleGrant.objects.filter(user=None)
-    for grant in pending_grants.all():
+    """Runs after an account is deleted, and periodically until Apple confirms each revocation."""
+    for grant in AppleGrant.objects.filter(user=None):
         if revoke_refresh_token(client_id=grant.client_id, refresh_token=grant.refresh_token):
             grant.delete()
-    if pending_grants.exists():
-        raise RevocationPendingError("Apple did not confirm every revocation.")
+
+
+@shared_task
+def delete_expired_sessions() -> None:
+    Session.objects.filter(created_at__lt=timezone.now() - AccessToken.lifetime).delete()

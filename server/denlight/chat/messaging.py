@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import F, OuterRef, QuerySet, Subquery
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -18,7 +18,7 @@ from denlight.chat.access import (
 from denlight.chat.limits import MAX_MESSAGES_PER_MINUTE
 from denlight.chat.models import Channel, ChannelKind, Message, MessageReport, UserBlock
 from denlight.chat.notifications import notify_recipients
-from denlight.chat.realtime import list_recipient_ids, publish_channel_update, publish_message
+from denlight.chat.realtime import list_recipient_ids, publish_channel_updates, publish_message
 from denlight.common.errors import ApiError
 from denlight.notifications.services import withdraw_notifications
 from denlight.packs.access import get_leading_member
@@ -68,10 +68,13 @@ def erase_messages(*, messages: QuerySet[Message]) -> None:
     """Replaces `messages` with tombstones at a new revision, which phones fetch like any change."""
     channels = Channel.objects.filter(id__in=messages.values("channel_id"))
     # Locking in id order keeps two simultaneous calls from deadlocking.
-    for channel in channels.order_by("id").select_for_update(no_key=True):
-        revision = _increment_revision(channel)
-        messages.filter(channel=channel).update(sender=None, body="", revision=revision)
-        publish_channel_update(channel, list_recipient_ids(channel))
+    locked_channels = list(channels.order_by("id").select_for_update(no_key=True))
+    Channel.objects.filter(id__in=[channel.id for channel in locked_channels]).update(
+        revision=F("revision") + 1, updated_at=timezone.now()
+    )
+    revision = Subquery(Channel.objects.filter(id=OuterRef("channel_id")).values("revision"))
+    messages.filter(channel__in=locked_channels).update(sender=None, body="", revision=revision)
+    publish_channel_updates(locked_channels)
 
 
 def report_message(*, user: User, message_id: UUID, reason: str) -> None:

@@ -3,7 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from denlight.chat.access import select_channel_members
-from denlight.chat.models import Channel, Message
+from denlight.chat.models import Channel, ChannelKind, Message
 from denlight.chat.serializers import ChannelReferenceSerializer, MessageSerializer
 from denlight.common.realtime import (
     encode_frame,
@@ -12,6 +12,7 @@ from denlight.common.realtime import (
     publish_event,
     publish_on_commit,
 )
+from denlight.packs.models import Member
 
 # Above this recipient count, one send to the pack's group is faster than one send per user.
 MAX_USER_GROUP_SENDS = 10
@@ -27,6 +28,19 @@ def publish_message(message: Message, user_ids: Collection[UUID]) -> None:
 
 def publish_channel_update(channel: Channel, user_ids: Collection[UUID]) -> None:
     _publish_to_users(channel, user_ids, "channel:update", ChannelReferenceSerializer(channel).data)
+
+
+def publish_channel_updates(channels: Collection[Channel]) -> None:
+    """Publishes to the members of each channel, in two queries for any channel count."""
+    members = Member.active.filter(pack_id__in={channel.pack_id for channel in channels})
+    memberships = list(members.values_list("pack_id", "user_id"))
+    channel_users = Channel.users.through.objects.filter(channel__in=channels)
+    links = set(channel_users.values_list("channel_id", "user_id"))
+    for channel in channels:
+        user_ids = [user_id for pack_id, user_id in memberships if pack_id == channel.pack_id]
+        if channel.kind != ChannelKind.ANNOUNCEMENTS:
+            user_ids = [user_id for user_id in user_ids if (channel.id, user_id) in links]
+        publish_channel_update(channel, user_ids)
 
 
 def _publish_to_users(

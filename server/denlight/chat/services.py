@@ -12,7 +12,11 @@ from denlight.chat.messaging import erase_messages
 from denlight.chat.models import Channel, ChannelKind, Message, UserBlock
 from denlight.chat.notifications import mark_channel_notifications_read
 from denlight.chat.queries import select_contacts
-from denlight.chat.realtime import list_recipient_ids, publish_channel_update
+from denlight.chat.realtime import (
+    list_recipient_ids,
+    publish_channel_update,
+    publish_channel_updates,
+)
 from denlight.common.errors import ApiError
 from denlight.packs.access import get_leading_member, get_member
 from denlight.packs.models import LEADING_ROLES, Member
@@ -25,7 +29,7 @@ def open_direct_channel(*, user: User, pack_id: UUID, peer_id: UUID) -> Channel:
     peer = select_contacts(member=member).filter(user_id=peer_id).first()
     if peer is None:
         # The same answer for a parent and a non-member, so it reveals nobody's membership.
-        raise ApiError(403, "recipient_not_allowed", f"User {peer_id} is not among the contacts.")
+        raise ApiError(403, "recipient_not_allowed", "userId is not among the contacts.")
     user_ids = sorted([user.id, peer_id])
     channel, _ = Channel.objects.get_or_create(
         pack_id=pack_id, kind=ChannelKind.DIRECT, direct_key=":".join(map(str, user_ids))
@@ -57,7 +61,7 @@ def save_group(
 @transaction.atomic
 def delete_group(*, user: User, pack_id: UUID, channel_id: UUID) -> None:
     get_leading_member(user=user, pack_id=pack_id)
-    _delete_channel(_lock_group(user, pack_id, channel_id))
+    _delete_channels([_lock_group(user, pack_id, channel_id)])
 
 
 @transaction.atomic
@@ -66,7 +70,7 @@ def leave_group(*, user: User, pack_id: UUID, channel_id: UUID) -> None:
     channel = _lock_group(user, pack_id, channel_id)
     if _list_leader_ids(channel) == [user.id]:
         raise ApiError(409, "last_group_leader", "The group has no other leader or coleader.")
-    _remove_from_group(channel, user)
+    _remove_from_groups([channel], user)
 
 
 def mark_channel_read(*, user: User, channel_id: UUID, sequence: int) -> None:
@@ -98,8 +102,8 @@ def unblock_user(*, user: User, blocked_user_id: UUID) -> None:
 @transaction.atomic
 def remove_member_from_chat(*, member: Member) -> None:
     """Removes `member` from the pack's groups. Their messages and direct channels remain."""
-    for channel in member.user.channels.filter(pack_id=member.pack_id, kind=ChannelKind.GROUP):
-        _remove_from_group(channel, member.user)
+    groups = member.user.channels.filter(pack_id=member.pack_id, kind=ChannelKind.GROUP)
+    _remove_from_groups(list(groups), member.user)
 
 
 @transaction.atomic
@@ -109,8 +113,7 @@ def delete_chat_data(*, user: User) -> None:
     The notifications of those messages are deleted with the user's memberships.
     """
     erase_messages(messages=Message.objects.filter(sender=user))
-    for channel in user.channels.filter(kind=ChannelKind.DIRECT):
-        _delete_channel(channel)
+    _delete_channels(list(user.channels.filter(kind=ChannelKind.DIRECT)))
 
 
 def _lock_group(user: User, pack_id: UUID, channel_id: UUID) -> Channel:
@@ -123,11 +126,12 @@ def _list_leader_ids(channel: Channel) -> list[UUID]:
     return list(leaders.values_list("user_id", flat=True))
 
 
-def _remove_from_group(channel: Channel, user: User) -> None:
-    publish_channel_update(channel, [user.id])
-    channel.users.remove(user)
+def _remove_from_groups(groups: list[Channel], user: User) -> None:
+    for group in groups:
+        publish_channel_update(group, [user.id])
+    user.channels.remove(*groups)
 
 
-def _delete_channel(channel: Channel) -> None:
-    publish_channel_update(channel, list_recipient_ids(channel))
-    channel.delete()
+def _delete_channels(channels: list[Channel]) -> None:
+    publish_channel_updates(channels)
+    Channel.objects.filter(id__in=[channel.id for channel in channels]).delete()

@@ -159,6 +159,18 @@ CELERY_BEAT_SCHEDULE = {
         "task": "denlight.notifications.tasks.delete_expired_broadcasts",
         "schedule": timedelta(hours=1),
     },
+    "delete-expired-sessions": {
+        "task": "denlight.accounts.tasks.delete_expired_sessions",
+        "schedule": timedelta(hours=1),
+    },
+    "delete-superseded-batches": {
+        "task": "denlight.sync.tasks.delete_superseded_batches",
+        "schedule": timedelta(hours=6),
+    },
+    "revoke-apple-grants": {
+        "task": "denlight.accounts.tasks.revoke_apple_grants",
+        "schedule": timedelta(minutes=30),
+    },
 }
 
 GOOGLE_CLIENT_IDS: list[str] = env.list("GOOGLE_CLIENT_IDS", default=[])
@@ -188,6 +200,8 @@ REST_FRAMEWORK = {
     # uvicorn resolves the client address from the headers of trusted proxies.
     "NUM_PROXIES": 0,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    # A validation error can quote a lone surrogate, which UTF-8 cannot encode.
+    "UNICODE_JSON": False,
     "URL_FORMAT_OVERRIDE": None,
 }
 SPECTACULAR_SETTINGS = {

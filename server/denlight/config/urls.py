@@ -2,12 +2,10 @@ from django.contrib import admin
 from django.urls import include, path
 
 from denlight.common.views import HealthView
-from denlight.deletion.account_views import AccountView
 
 urlpatterns = [
     path("admin/", admin.site.urls),
     path("health", HealthView.as_view()),
-    path("me/account", AccountView.as_view()),
     path("", include("denlight.accounts.urls")),
     path("", include("denlight.packs.urls")),
     path("", include("denlight.library.urls")),

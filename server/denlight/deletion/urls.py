@@ -1,11 +1,11 @@
 from django.urls import path
 
 from denlight.deletion import views
-from denlight.feed.invite_preview import InvitePreviewView
+from denlight.deletion.account_views import AccountView
 from denlight.packs.urls import MEMBER_PATH
 
 urlpatterns = [
-    path("invite-preview", InvitePreviewView.as_view()),
+    path("me/account", AccountView.as_view()),
     path("packs/<uuid:pack_id>", views.PackView.as_view()),
     path("packs/<uuid:pack_id>/membership", views.MembershipView.as_view()),
     path("packs/<uuid:pack_id>/membership/household", views.MembershipHouseholdView.as_view()),

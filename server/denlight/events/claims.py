@@ -6,6 +6,7 @@ from django.shortcuts import get_object_or_404
 from denlight.common.errors import ApiError
 from denlight.events.models import SignupClaim, SignupSheet
 from denlight.events.queries import CountedSheet
+from denlight.packs.models import Member
 from denlight.packs.realtime import PackTopic, publish_pack_change
 
 
@@ -15,7 +16,7 @@ def claim_spot(*, sheet: CountedSheet, user_id: UUID) -> None:
         return
     # Requests for a sheet that is already full are refused without waiting for its lock.
     _check_capacity(sheet["claim_count"], sheet["cap"])
-    _insert_claim(sheet["id"], user_id)
+    _insert_claim(sheet["pack_id"], sheet["id"], user_id)
 
 
 def release_spot(*, pack_id: UUID, sheet_id: UUID, user_id: UUID) -> None:
@@ -34,7 +35,10 @@ def lock_sheet(sheet_id: UUID) -> SignupSheet:
 
 
 @transaction.atomic
-def _insert_claim(sheet_id: UUID, user_id: UUID) -> None:
+def _insert_claim(pack_id: UUID, sheet_id: UUID, user_id: UUID) -> None:
+    # A removal updates this row before it deletes the member's claims, so no claim outlives it.
+    members = Member.active.select_for_update(no_key=True)
+    get_object_or_404(members, pack_id=pack_id, user_id=user_id)
     sheet = lock_sheet(sheet_id)
     claimant_ids = list(sheet.claims.values_list("user_id", flat=True))
     if user_id in claimant_ids:

@@ -1,6 +1,7 @@
 from django.urls import path
 from django.views.decorators.http import conditional_page
 
+from denlight.feed.invite_preview import InvitePreviewView
 from denlight.feed.views import (
     CalendarLinkReplacementView,
     CalendarLinkView,
@@ -9,6 +10,7 @@ from denlight.feed.views import (
 )
 
 urlpatterns = [
+    path("invite-preview", InvitePreviewView.as_view()),
     # conditional_page sets an ETag that hashes the body, and answers a matching request with 304.
     path("packs/<uuid:pack_id>/feed", conditional_page(FeedView.as_view())),
     path("packs/<uuid:pack_id>/calendar-link", CalendarLinkView.as_view()),

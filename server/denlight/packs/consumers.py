@@ -17,8 +17,12 @@ from denlight.packs.models import Member
 SESSION_EXPIRED_CLOSE_CODE = 4401
 # The channel layer silently drops a group membership after 24 hours.
 MAX_CONNECTION_SECONDS = 12 * 60 * 60
+MAX_CONCURRENT_DISCONNECTS = 4
 
 ResultT = TypeVar("ResultT")
+
+# Each simultaneous group_discard opens a Redis connection, and thousands of connects time out.
+disconnect_semaphore = asyncio.Semaphore(MAX_CONCURRENT_DISCONNECTS)
 
 
 async def run_in_thread(function: Callable[..., ResultT], *args: Any) -> ResultT:
@@ -59,7 +63,8 @@ class DeviceConsumer(AsyncWebsocketConsumer):
         # The base class skips disconnect() if Redis fails while it discards the groups.
         if self.expiry_task:
             self.expiry_task.cancel()
-        await super().websocket_disconnect(message)
+        async with disconnect_semaphore:
+            await super().websocket_disconnect(message)
 
     async def send_frame(self, message: dict[str, Any]) -> None:
         await self.send(text_data=message["frame"])

@@ -26,6 +26,8 @@ class AppliedBatch(UuidModel):
 
     pack = models.ForeignKey(Pack, models.CASCADE, related_name="+", db_index=False)
     batch_id = models.UUIDField()
+    # Not a foreign key: a phone can resend the batch after its session has ended.
+    session_id = models.UUIDField()
     rejections = models.JSONField()
     created_at = models.DateTimeField(auto_now_add=True)
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from django.db import IntegrityError, transaction
 
 from denlight.notifications.services import enqueue_on_commit
-from denlight.packs.access import lock_pack
+from denlight.packs.access import lock_membership, require_leading_role
 from denlight.packs.models import Member
 from denlight.packs.realtime import PackTopic, publish_pack_change
 from denlight.sync.changes import Change
@@ -19,15 +19,17 @@ from denlight.sync.writer import RecordWriter
 
 @transaction.atomic
 def apply_batch(
-    *, sender: Member, batch_id: UUID, changes: list[Change], is_full_batch: bool
+    *, sender: Member, session_id: UUID, batch_id: UUID, changes: list[Change], is_full_batch: bool
 ) -> AppliedBatch:
     """Applies `changes` in order and queues their notifications, once per `batch_id`."""
-    pack = lock_pack(sender.pack_id)
+    sender = lock_membership(sender)
+    require_leading_role(sender)
+    pack = sender.pack
     if applied_batch := AppliedBatch.objects.filter(pack=pack, batch_id=batch_id).first():
         return applied_batch
     previous_meetings = load_published_meetings(pack_id=pack.id, changes=changes)
     previous_events = load_events(pack_id=pack.id, changes=changes)
-    rejections = _apply_changes(RecordWriter(pack), changes)
+    rejections = _apply_changes(RecordWriter(pack, changes), changes)
     pack.save(update_fields=["revision"])
     topics = [PackTopic.RECORDS]
     if any(RECORD_TYPES[change.record_type].affects_feed for change in changes):
@@ -38,7 +40,9 @@ def apply_batch(
         sender=sender, previous_events=previous_events, is_full_batch=is_full_batch
     ):
         enqueue_on_commit(notify_event_edits)
-    return AppliedBatch.objects.create(pack=pack, batch_id=batch_id, rejections=rejections)
+    return AppliedBatch.objects.create(
+        pack=pack, batch_id=batch_id, session_id=session_id, rejections=rejections
+    )
 
 
 def _apply_changes(writer: RecordWriter, changes: list[Change]) -> list[dict[str, Any]]:

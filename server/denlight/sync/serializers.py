@@ -9,11 +9,19 @@ from denlight.sync.record_types import RECORD_TYPE_NAMES, RECORD_TYPES
 MAX_BATCH_SIZE = 500
 
 
+class ComparedTextField(serializers.CharField):
+    """Accepts characters that cannot be stored, so that they do not fail the whole batch."""
+
+    def __init__(self) -> None:
+        super().__init__(required=False, allow_blank=True, trim_whitespace=False)
+        self.validators = []
+
+
 class BaseTextSerializer(serializers.Serializer[Any]):
     """The text that the phone showed before the change."""
 
-    notes = serializers.CharField(required=False, allow_blank=True, trim_whitespace=False)
-    familyDetails = serializers.CharField(required=False, allow_blank=True, trim_whitespace=False)
+    notes = ComparedTextField()
+    familyDetails = ComparedTextField()
 
 
 class RecordKeySerializer(serializers.Serializer[Any]):

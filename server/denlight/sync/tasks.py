@@ -1,6 +1,14 @@
+from datetime import timedelta
+
 from celery import shared_task
+from django.db.models import Exists, OuterRef
+from django.utils import timezone
 
 from denlight.sync.event_notifications import notify_next_event_edit
+from denlight.sync.models import AppliedBatch
+
+# A phone restored from its own backup can resend a batch that it had already superseded.
+BATCH_RETENTION_PERIOD = timedelta(days=400)
 
 
 @shared_task
@@ -8,3 +16,16 @@ def notify_event_edits() -> None:
     """Runs after a push, and periodically for edits that timed out or met a Redis outage."""
     while notify_next_event_edit():
         pass
+
+
+@shared_task
+def delete_superseded_batches() -> None:
+    """Keeps each session's last batch at any age, because its answer may have been lost."""
+    later_batches = AppliedBatch.objects.filter(
+        pack=OuterRef("pack"),
+        session_id=OuterRef("session_id"),
+        created_at__gt=OuterRef("created_at"),
+    )
+    AppliedBatch.objects.filter(
+        Exists(later_batches), created_at__lt=timezone.now() - BATCH_RETENTION_PERIOD
+    ).delete()

@@ -5,7 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from denlight.accounts.authentication import get_request_user
+from denlight.accounts.authentication import get_request_session, get_request_user
 from denlight.common.serializers import validate_input
 from denlight.events.access import get_event
 from denlight.packs.access import get_leading_member
@@ -42,7 +42,12 @@ class ChangesView(APIView):
         batch = validate_input(BatchSerializer, request.data)
         body_bytes = int(request.headers.get("Content-Length") or 0)
         is_full_batch = len(batch["changes"]) == MAX_BATCH_SIZE or body_bytes >= FULL_BATCH_BYTES
-        applied_batch = apply_batch(sender=member, is_full_batch=is_full_batch, **batch)
+        applied_batch = apply_batch(
+            sender=member,
+            session_id=get_request_session(request).id,
+            is_full_batch=is_full_batch,
+            **batch,
+        )
         return Response(BatchResultSerializer(applied_batch).data)
 
 

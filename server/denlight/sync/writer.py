@@ -1,5 +1,9 @@
+import json
 from collections.abc import Iterator
 from typing import Any
+from uuid import UUID
+
+from rest_framework.exceptions import ValidationError
 
 from denlight.packs.models import Pack, PlanningRecord
 from denlight.sync.changes import Change, Operation, get_record_text
@@ -11,10 +15,22 @@ from denlight.sync.record_types import RECORD_TYPES
 class RecordWriter:
     """Applies changes to one pack. The caller holds the pack's lock and saves pack.revision."""
 
-    def __init__(self, pack: Pack) -> None:
+    def __init__(self, pack: Pack, changes: list[Change]) -> None:
         self.pack = pack
+        self.unused_ids = _find_unused_ids(pack, changes)
+        self.reference_cache: dict[tuple[str, str], PlanningRecord] = {}
+        context = {"pack": pack, "reference_cache": self.reference_cache}
+        # Building a serializer's fields costs more than validating a record, so each is reused.
+        self.serializers = {
+            name: record_type.serializer_class(context=context)
+            for name, record_type in RECORD_TYPES.items()
+        }
 
     def apply_change(self, change: Change) -> None:
+        if change.operation == Operation.CREATE and change.record_id in self.unused_ids:
+            self._save_values(change, None, change.values)
+            self.unused_ids.remove(change.record_id)
+            return
         record = RECORD_TYPES[change.record_type].objects.filter(id=change.record_id).first()
         if record and record.pack_id != self.pack.id:
             raise ChangeRejectedError(RejectionReason.INVALID, "recordId is unavailable.")
@@ -45,20 +61,27 @@ class RecordWriter:
                 message = f"Stored {name} differs from baseText."
                 raise ChangeRejectedError(RejectionReason.TEXT_CONFLICT, message)
         # The whole row is validated, because partial validation skips required nested fields.
-        stored_values = RECORD_TYPES[change.record_type].serializer_class(record).data
+        stored_values = self.serializers[change.record_type].to_representation(record)
         self._save_values(change, record, {**stored_values, **change.values})
 
     def _save_values(
         self, change: Change, record: PlanningRecord | None, values: dict[str, Any]
     ) -> None:
-        serializer_class = RECORD_TYPES[change.record_type].serializer_class
-        serializer = serializer_class(record, data=values, context={"pack": self.pack})
-        if not serializer.is_valid():
-            message = f"Invalid values: {', '.join(serializer.errors)}."
-            raise ChangeRejectedError(RejectionReason.INVALID, message)
-        serializer.save(id=change.record_id, pack=self.pack, revision=self._allocate_revision())
+        serializer = self.serializers[change.record_type]
+        serializer.instance = record
+        try:
+            attributes = serializer.run_validation(values)
+        except ValidationError as error:
+            message = f"Invalid values: {json.dumps(error.detail)}"
+            raise ChangeRejectedError(RejectionReason.INVALID, message) from error
+        attributes["revision"] = self._allocate_revision()
+        if record:
+            serializer.update(record, attributes)
+        else:
+            serializer.create({**attributes, "id": change.record_id, "pack": self.pack})
 
     def _delete_record(self, record: PlanningRecord, change: Change) -> None:
+        self.reference_cache.clear()
         expected_texts = {
             (child["record_type"], child["record_id"]): child["base_text"]
             for child in change.children
@@ -87,6 +110,19 @@ class RecordWriter:
     def _allocate_revision(self) -> int:
         self.pack.revision += 1
         return self.pack.revision
+
+
+def _find_unused_ids(pack: Pack, changes: list[Change]) -> set[UUID]:
+    """Returns the ids of the creates that have neither a row nor a tombstone."""
+    creates = [change for change in changes if change.operation == Operation.CREATE]
+    ids = {change.record_id for change in creates}
+    for type_name in {change.record_type for change in creates}:
+        records = RECORD_TYPES[type_name].objects.filter(id__in=ids)
+        tombstones = Tombstone.objects.filter(pack=pack, record_type=type_name, record_id__in=ids)
+        ids = ids.difference(
+            records.values_list("id", flat=True), tombstones.values_list("record_id", flat=True)
+        )
+    return ids
 
 
 def _walk_children_first(

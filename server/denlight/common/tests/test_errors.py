@@ -18,3 +18,7 @@ def test_oversized_body_names_the_limit():
 
 def test_deeply_nested_body_answers_400():
     assert post_body("[" * 100_000).status_code == 400
+
+
+def test_error_that_quotes_a_lone_surrogate_answers_400():
+    assert post_body(r'{"provider": "\ud83d"}').status_code == 400

@@ -5,7 +5,7 @@ from django.core.management import CommandError, call_command
 from django.utils import timezone
 
 from denlight.accounts.models import AppleGrant, User
-from denlight.accounts.tasks import RevocationPendingError, revoke_apple_grants
+from denlight.accounts.tasks import revoke_apple_grants
 from denlight.chat.models import Message
 from denlight.chat.tests.support import create_direct_channel, create_group, post_message
 from denlight.events.models import Rsvp, SignupClaim, SignupSheet
@@ -145,8 +145,7 @@ def test_completes_during_an_apple_outage(apple_user, apple_outage):
 def test_apple_outage_keeps_the_token_for_a_retry(apple_user, apple_outage):
     apple_user.delete()
 
-    with pytest.raises(RevocationPendingError):
-        revoke_apple_grants()
+    revoke_apple_grants()
 
     assert AppleGrant.objects.get().user is None
 

@@ -1,9 +1,7 @@
-from concurrent.futures import ThreadPoolExecutor, wait
-
 import pytest
-from django.db import connection, transaction
 
 from tests.clients import build_change, create_client, push_changes
+from tests.concurrency import run_interleaved
 from tests.factories import MemberFactory, SignupClaimFactory
 
 
@@ -17,36 +15,15 @@ def post_claim(member, sheet):
     return create_client(member.user).post(f"/sheets/{sheet.id}/claim").status_code
 
 
+def delete_member(leader, member):
+    path = f"/packs/{member.pack_id}/members/{member.id}"
+    return create_client(leader.user).delete(path).status_code
+
+
 def push_cap(member, sheet, cap):
     return push_changes(
         member, build_change("update", "signupSheet", sheet.id, values={"cap": cap})
     )
-
-
-def is_blocking_another_connection():
-    with connection.cursor() as cursor:
-        cursor.execute(
-            "SELECT 1 FROM pg_locks"
-            " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-        )
-        return cursor.fetchone() is not None
-
-
-def run_interleaved(first_request, second_request):
-    """Leaves `first_request` uncommitted until `second_request` waits for a lock or finishes."""
-
-    def run_second_request():
-        try:
-            return second_request()
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor() as executor, transaction.atomic():
-        first_result = first_request()
-        second_future = executor.submit(run_second_request)
-        while not (second_future.done() or is_blocking_another_connection()):
-            wait([second_future], timeout=0.01)
-    return first_result, second_future.result()
 
 
 @pytest.mark.django_db(transaction=True)
@@ -80,3 +57,19 @@ def test_claim_respects_a_simultaneously_lowered_cap(leader, parent, sheet):
     results = run_interleaved(lambda: push_cap(leader, sheet, 1), lambda: post_claim(parent, sheet))
 
     assert results == ({}, 409)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_claim_during_a_removal_is_refused(leader, parent, sheet):
+    statuses = run_interleaved(
+        lambda: delete_member(leader, parent), lambda: post_claim(parent, sheet)
+    )
+
+    assert statuses == (204, 404)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_removal_releases_a_simultaneous_claim(leader, parent, sheet):
+    run_interleaved(lambda: post_claim(parent, sheet), lambda: delete_member(leader, parent))
+
+    assert not parent.user.claims.exists()

@@ -5,18 +5,13 @@ from PIL import ExifTags, Image
 
 from denlight.packs.logos import MAX_LOGO_BYTES
 from tests.clients import create_client
+from tests.images import encode_image
 
 
 @pytest.fixture(autouse=True)
 def media_directory(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path
     return tmp_path
-
-
-def encode_image(size=(40, 20), image_format="PNG", mode="RGB", **options):
-    output = BytesIO()
-    Image.new(mode, size).save(output, image_format, **options)
-    return output.getvalue()
 
 
 def put_logo(member, content):
@@ -55,6 +50,10 @@ def test_exif_orientation_is_applied(client, leader):
     response = put_logo(leader, encode_image((40, 20), "JPEG", exif=exif))
 
     assert Image.open(BytesIO(download_logo(client, response))).size == (20, 40)
+
+
+def test_logo_at_the_pixel_limit_is_accepted(leader):
+    assert put_logo(leader, encode_image((5000, 5000), mode="1")).status_code == 200
 
 
 def test_logo_at_the_byte_limit_is_accepted(leader):

@@ -16,6 +16,13 @@ class RecordReferenceField(serializers.PrimaryKeyRelatedField[Any]):
     def get_queryset(self) -> QuerySet[Any]:
         return cast(QuerySet[Any], super().get_queryset()).filter(pack=self.context["pack"])
 
+    def to_internal_value(self, data: Any) -> Any:
+        reference_cache = self.context["reference_cache"]
+        key = (self.source, str(data))
+        if key not in reference_cache:
+            reference_cache[key] = super().to_internal_value(data)
+        return reference_cache[key]
+
 
 class RecordSerializer(CamelCaseModelSerializer[Any]):
     def get_fields(self) -> dict[str, Any]:

@@ -193,6 +193,18 @@ def test_reminder_skips_a_household_that_answered(leader, parent, event):
     assert request_reminder(leader, event).json() == {"householdCount": 0}
 
 
+@pytest.mark.parametrize(("partner_dens", "expected_count"), [(["Wolf"], 1), ([], 0)])
+def test_reminder_matches_the_combined_dens_of_a_household(
+    leader, pack, partner_dens, expected_count
+):
+    bear_parent = MemberFactory(pack=pack, dens=["Bear"])
+    partner = MemberFactory(pack=pack, household=bear_parent.household, dens=partner_dens)
+
+    request_reminder(leader, EventFactory(pack=pack, dens=["Wolf"]))
+
+    assert len(fetch_titles(bear_parent)) == len(fetch_titles(partner)) == expected_count
+
+
 def test_reminder_skips_other_dens(leader, pack):
     MemberFactory(pack=pack, dens=["Bear"])
     event = EventFactory(pack=pack, dens=["Wolf"])

@@ -3,7 +3,9 @@ from uuid import uuid4
 import pytest
 
 from denlight.meetings.models import Block, Meeting
-from tests.clients import build_change, pull_changes, push_changes
+from denlight.packs.members import change_role
+from tests.clients import build_change, post_batch, pull_changes, push_changes
+from tests.concurrency import run_interleaved
 from tests.factories import BlockFactory, EventFactory, MeetingFactory
 
 MEETING_VALUES = {"title": "Pack night", "date": "2027-01-19", "startTime": "18:30"}
@@ -72,6 +74,19 @@ def test_invalid_change_is_rejected_alone(leader, meeting):
     assert Block.objects.count() == 2
 
 
+def test_unstorable_base_text_is_rejected_alone(leader, meeting):
+    changes = [build_meeting_update(meeting, "a\0", notes="a"), build_block_create(meeting.id)]
+
+    assert push_changes(leader, *changes) == {0: "text_conflict"}
+
+
+def test_timestamp_that_overflows_in_the_pack_zone_is_rejected(leader, pack):
+    values = {"start": "0001-01-01T00:00:00Z"}
+    change = build_change("update", "event", EventFactory(pack=pack).id, values=values)
+
+    assert push_changes(leader, change) == {0: "invalid"}
+
+
 def test_create_of_an_existing_id_changes_nothing(leader, meeting):
     change = build_change("create", "meeting", meeting.id, values={**MEETING_VALUES, "title": "X"})
 
@@ -94,6 +109,23 @@ def test_delete_leaves_tombstones_for_the_record_and_its_children(leader, meetin
 
     deleted_ids = {tombstone["recordId"] for tombstone in pull_changes(leader)["tombstones"]}
     assert deleted_ids == {str(meeting.id), str(block.id)}
+
+
+def test_record_deleted_earlier_in_the_batch_cannot_be_referenced(leader, meeting):
+    block = BlockFactory(meeting=meeting)
+    changes = [
+        build_change("update", "block", block.id, values={"minutes": 5}),
+        build_meeting_delete(meeting, [block]),
+        build_block_create(meeting.id),
+    ]
+
+    assert push_changes(leader, *changes) == {2: "invalid"}
+
+
+def test_create_repeated_in_one_batch_is_applied_once(leader, meeting):
+    change = build_block_create(meeting.id)
+
+    assert push_changes(leader, change, change) == {}
 
 
 def test_delete_with_an_unlisted_child_is_rejected_whole(leader, meeting):
@@ -127,3 +159,13 @@ def test_deleting_an_event_gives_its_meeting_a_new_revision(leader, pack):
     push_changes(leader, build_change("delete", "event", event.id, baseText=base_text))
 
     assert pull_changes(leader, meeting.revision)["records"]["meeting"][0]["eventId"] is None
+
+
+@pytest.mark.django_db(transaction=True)
+def test_push_during_a_demotion_is_refused(leader, coleader, meeting):
+    _, response = run_interleaved(
+        lambda: change_role(actor=leader, member_id=coleader.id, role="parent"),
+        lambda: post_batch(coleader, [build_meeting_update(meeting, title="Derby")]),
+    )
+
+    assert response.status_code == 403

@@ -1,0 +1,11 @@
+import pytest
+
+from tests.scenario import create_scenario
+
+
+@pytest.fixture
+def scenario(identity_provider, settings, tmp_path):
+    # Schemathesis names its in-process host localhost.
+    settings.ALLOWED_HOSTS = [*settings.ALLOWED_HOSTS, "localhost"]
+    settings.MEDIA_ROOT = tmp_path
+    return create_scenario(identity_provider.sign_token("google"))

@@ -1,0 +1,141 @@
+"""A pack with every kind of caller and every kind of row, for tests that span all operations."""
+
+from dataclasses import dataclass
+from uuid import uuid4
+
+from django.utils import timezone
+
+from denlight.accounts.models import User
+from denlight.chat.models import Channel, Message
+from denlight.chat.services import block_user
+from denlight.chat.tests.support import (
+    create_announcements,
+    create_direct_channel,
+    create_group,
+    post_message,
+)
+from denlight.events.models import CalendarSource, Campout, Event, GearItem, SignupClaim
+from denlight.library.models import LibraryItem
+from denlight.library.services import hide_author, rate_item
+from denlight.library.tests.support import create_item
+from denlight.meetings.models import AwardItem, Scout, Template
+from denlight.notifications.tasks import deliver_broadcasts
+from denlight.packs.models import Member, Pack, Role
+from denlight.sync.models import Tombstone
+from tests.factories import (
+    BlockFactory,
+    EventFactory,
+    MeetingFactory,
+    MemberFactory,
+    PackFactory,
+    RsvpFactory,
+    SignupClaimFactory,
+    SignupSheetFactory,
+)
+
+
+@dataclass
+class Scenario:
+    pack: Pack
+    leader: Member
+    parent: Member
+    # Shares no household and no channel with `parent`.
+    other_parent: Member
+    users_by_caller: dict[str, User | None]
+    event: Event
+    claim: SignupClaim
+    announcements: Channel
+    group_message: Message
+    library_item: LibraryItem
+    identity_token: str
+
+
+def create_scenario(identity_token):
+    pack = PackFactory()
+    leader = MemberFactory(pack=pack, role=Role.LEADER)
+    coleader = MemberFactory(pack=pack, role=Role.COLEADER)
+    parent, other_parent = MemberFactory.create_batch(2, pack=pack)
+    # Both have the highest role and are in the group, so only the tested condition refuses them.
+    unconfirmed = MemberFactory(pack=pack, role=Role.LEADER, user__adult_confirmed_at=None)
+    removed = MemberFactory(pack=pack, role=Role.LEADER, removed_at=timezone.now())
+    other_pack_leader, _ = MemberFactory.create_batch(2, pack=PackFactory(), role=Role.LEADER)
+    group = create_group(leader, coleader, parent, unconfirmed)
+    group.users.add(removed.user)
+    claim = SignupClaimFactory(sheet__pack=pack, user=other_parent.user)
+    scenario = Scenario(
+        pack=pack,
+        leader=leader,
+        parent=parent,
+        other_parent=other_parent,
+        users_by_caller={
+            "anonymous": None,
+            "unconfirmed": unconfirmed.user,
+            "other_pack_leader": other_pack_leader.user,
+            "removed": removed.user,
+            "parent": parent.user,
+            "coleader": coleader.user,
+            "leader": leader.user,
+        },
+        event=claim.sheet.event,
+        claim=claim,
+        announcements=create_announcements(pack),
+        group_message=post_message(leader, group),
+        library_item=create_item(),
+        identity_token=identity_token,
+    )
+    add_rows(scenario)
+    return scenario
+
+
+def add_rows(scenario):
+    """Adds at least one row to each list that an operation reads."""
+    member = MemberFactory(pack=scenario.pack)
+    event = _add_planning_records(scenario.pack)
+    sheet = SignupSheetFactory(pack=scenario.pack, event=event, cap=4)
+    for respondent in (member, scenario.leader, scenario.parent, scenario.other_parent):
+        RsvpFactory(event=event, household=respondent.household, user=respondent.user)
+        SignupClaimFactory(sheet=sheet, user=respondent.user)
+    _add_chat_rows(scenario, member)
+    _add_library_rows(scenario.leader.user)
+
+
+def _add_planning_records(pack):
+    now = timezone.now()
+    fields = {"pack": pack, "revision": pack.revision}
+    source = CalendarSource.objects.create(name="Wolf den", last_imported_at=now, **fields)
+    event = EventFactory(pack=pack, source=source)
+    campout = Campout.objects.create(
+        id=event.id, event=event, departs_at=now, returns_at=now, **fields
+    )
+    GearItem.objects.create(campout=campout, name="Lantern", **fields)
+    scout = Scout.objects.create(first_name="Ava", **fields)
+    for published_at in (None, now):
+        meeting = MeetingFactory(
+            pack=pack, event=event, date=event.start.date(), published_at=published_at
+        )
+        BlockFactory(meeting=meeting)
+        AwardItem.objects.create(meeting=meeting, scout=scout, award="Bobcat", **fields)
+    Template.objects.create(title="Den night", blocks=[], **fields)
+    Tombstone.objects.create(record_type="scout", record_id=uuid4(), **fields)
+    return event
+
+
+def _add_chat_rows(scenario, member):
+    leader = scenario.leader
+    coleader = MemberFactory(pack=scenario.pack, role=Role.COLEADER)
+    group = scenario.group_message.channel
+    group.users.add(member.user)
+    post_message(member, group)
+    post_message(coleader, scenario.announcements)
+    post_message(scenario.parent, create_direct_channel(scenario.parent, coleader))
+    post_message(leader, create_group(leader, scenario.parent))
+    post_message(leader, create_group(leader, scenario.other_parent))
+    post_message(leader, create_direct_channel(leader, member))
+    block_user(user=leader.user, blocked_user_id=member.user_id)
+    deliver_broadcasts()
+
+
+def _add_library_rows(user):
+    create_item(user)
+    rate_item(user=user, item_id=create_item().id, stars=4)
+    hide_author(user=user, author_id=create_item().author_id)
