@@ -8,6 +8,7 @@ import { type FakeBackend, type FakeMember, getCurrentTables } from './FakeBacke
 type Content = Pick<Notification, 'body' | 'kind' | 'targetId' | 'title'>
 
 const notificationsByMember = new WeakMap<FakeMember, Notification[]>()
+const subjectIds = new WeakMap<Notification, string | null>()
 
 /** Returns the member's notifications, newest first. */
 export function getFakeNotifications(member: FakeMember): Notification[] {
@@ -18,6 +19,7 @@ export function createFakeNotifications(
   backend: FakeBackend,
   recipients: readonly FakeMember[],
   content: Content,
+  subjectId = content.targetId,
 ): void {
   for (const member of recipients) {
     const payload = {
@@ -27,8 +29,23 @@ export function createFakeNotifications(
       createdAt: new Date().toISOString(),
       isRead: false,
     }
+    subjectIds.set(payload, subjectId)
     notificationsByMember.set(member, [payload, ...getFakeNotifications(member)])
     backend.publishEvent([member.user], { event: 'notification:new', payload })
+  }
+}
+
+export function withdrawFakeNotifications(
+  backend: FakeBackend,
+  packId: string,
+  subjectId: string,
+): void {
+  for (const member of backend.listMembers(packId)) {
+    const remaining = getFakeNotifications(member).filter(
+      (entry) => subjectIds.get(entry) !== subjectId,
+    )
+    notificationsByMember.set(member, remaining)
+    backend.publishEvent([member.user], { event: 'notification:update', payload: {} })
   }
 }
 

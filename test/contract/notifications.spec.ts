@@ -1,15 +1,25 @@
+import { deleteMessage, markChannelRead, openDirectChannel } from '../../src/api/chat'
 import {
   listNotifications,
   markNotificationsRead,
   remindHouseholds,
 } from '../../src/api/notifications'
+import { getAnnouncementsId, postMessages } from '../support/chat'
 import { cancelEvent, publishMeeting, pushEvent } from '../support/notifications'
-import type { TestAccount } from '../support/TestApi'
+import type { TestAccount, TestApi } from '../support/TestApi'
 import { expect, test } from './fixtures'
 
 async function waitForNotification({ http }: TestAccount) {
   await expect.poll(() => listNotifications(http), { timeout: 20_000 }).toHaveLength(1)
   return (await listNotifications(http))[0]!
+}
+
+async function deliverAnnouncement(api: TestApi) {
+  const leader = await api.createLeader()
+  const parent = await api.createParent(leader)
+  const channelId = await getAnnouncementsId(leader)
+  const messageId = await postMessages(api, leader, channelId, 'Use door 4.')
+  return { channelId, leader, messageId, notification: await waitForNotification(parent), parent }
 }
 
 test('a published meeting is listed and sent on the socket', async ({ api }) => {
@@ -63,4 +73,44 @@ test('a parent cannot send a reminder', async ({ api }) => {
   const { id } = await pushEvent(leader)
 
   await expect(remindHouseholds(parent.http, id)).rejects.toMatchObject({ status: 403 })
+})
+
+test('an announcement notifies a parent', async ({ api }) => {
+  const { channelId, notification } = await deliverAnnouncement(api)
+
+  expect(notification).toMatchObject({
+    kind: 'announcement',
+    title: 'Announcement from Maria Lopez',
+    body: 'Use door 4.',
+    targetId: channelId,
+  })
+})
+
+test('a direct message notifies its recipient', async ({ api }) => {
+  const leader = await api.createLeader()
+  const parent = await api.createParent(leader)
+  const { channelId } = await openDirectChannel(leader.http, leader.packId, parent.user.id)
+
+  await postMessages(api, leader, channelId, 'Can you drive?')
+
+  expect(await waitForNotification(parent)).toMatchObject({
+    kind: 'direct_message',
+    title: 'Maria Lopez',
+  })
+})
+
+test('reading a channel marks its notifications read', async ({ api }) => {
+  const { channelId, parent } = await deliverAnnouncement(api)
+
+  await markChannelRead(parent.http, channelId, 1)
+
+  expect(await listNotifications(parent.http)).toMatchObject([{ isRead: true }])
+})
+
+test('deleting a message withdraws its notification', async ({ api }) => {
+  const { leader, messageId, parent } = await deliverAnnouncement(api)
+
+  await deleteMessage(leader.http, messageId)
+
+  expect(await listNotifications(parent.http)).toEqual([])
 })

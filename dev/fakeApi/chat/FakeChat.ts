@@ -8,6 +8,7 @@ import type {
   User,
 } from '../../../src/generated/api'
 import { type FakeBackend, type FakeMember, type FakeSocket, refuseRequest } from '../FakeBackend'
+import { createFakeNotifications } from '../fakeNotifications'
 
 type ChannelFields = Pick<Channel, 'id' | 'kind' | 'packId'> & { userIds: string[] }
 
@@ -118,6 +119,23 @@ export class FakeChat {
     }
     channel.messages.push(payload)
     this.backend.publishEvent(this.listUsers(channel), { event: 'message:new', payload })
+    if (channel.kind !== 'group') {
+      this.notifyRecipients(channel, member.user, payload)
+    }
+  }
+
+  private notifyRecipients(channel: FakeChannel, sender: User, message: Message): void {
+    const isDirect = channel.kind === 'direct'
+    const recipients = this.listMembers(channel)
+      .filter(({ user }) => user !== sender && !channel.muteSettings.get(user))
+      .filter(({ user }) => !isDirect || !this.blocks.has(`${user.id}/${sender.id}`))
+    const content = {
+      kind: isDirect ? 'direct_message' : 'announcement',
+      title: isDirect ? sender.displayName : `Announcement from ${sender.displayName}`,
+      body: message.body,
+      targetId: channel.id,
+    } as const
+    createFakeNotifications(this.backend, recipients, content, message.id)
   }
 
   private listUsers(channel: FakeChannel): User[] {

@@ -1,6 +1,7 @@
 import type { Message } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, refuseRequest } from '../FakeBackend'
+import { getFakeNotifications, withdrawFakeNotifications } from '../fakeNotifications'
 import type { FakeChat } from './FakeChat'
 
 const PAGE_SIZE = 100
@@ -23,8 +24,14 @@ export function createMessageRoutes(backend: FakeBackend, chat: FakeChat): Route
 
     defineRoute('put', '/channels/{channelId}/read', ({ body, path, token }) => {
       const user = backend.getUser(token)
-      const { readSequences } = chat.getChannel(token, path.channelId)
+      const { packId, readSequences } = chat.getChannel(token, path.channelId)
       readSequences.set(user, Math.max(body.sequence, readSequences.get(user) ?? 0))
+      for (const notification of getFakeNotifications(backend.getMember(token, packId))) {
+        if (notification.targetId === path.channelId && !notification.isRead) {
+          notification.isRead = true
+          backend.publishEvent([user], { event: 'notification:update', payload: {} })
+        }
+      }
     }),
 
     defineRoute('delete', '/messages/{messageId}', ({ path, token }) => {
@@ -39,6 +46,7 @@ export function createMessageRoutes(backend: FakeBackend, chat: FakeChat): Route
       channel.revision += 1
       Object.assign(message, { sender: null, body: '', revision: channel.revision })
       chat.publishUpdate(channel)
+      withdrawFakeNotifications(backend, channel.packId, message.id)
     }),
 
     // The fake has no moderators, so it only checks access.
