@@ -154,8 +154,10 @@ def build_case(scenario, operation_id):
 
 
 def send_case(case, user):
-    """Calls the application in process."""
-    headers = {"Authorization": f"Bearer {create_token(user)}"} if user else {}
+    """Calls the application in process, through a transport that does not decompress."""
+    headers = {"Accept-Encoding": "identity"}
+    if user:
+        headers["Authorization"] = f"Bearer {create_token(user)}"
     # These receivers would close the connection that holds the test's transaction.
     for signal in (request_started, request_finished):
         signal.disconnect(close_old_connections)
