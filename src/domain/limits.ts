@@ -7,6 +7,7 @@ export const MAX_PACK_NUMBER_LENGTH = 10
 export const MAX_BLOCKS_PER_MEETING = 100
 export const MAX_AWARDS_PER_MEETING = 500
 export const MAX_SCOUTS_PER_PACK = 500
+export const MAX_GEAR_PER_CAMPOUT = 500
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024
 export const MIN_BLOCK_MINUTES = 1
 export const MAX_BLOCK_MINUTES = 180

@@ -5,8 +5,6 @@ import type { GearItem } from '../../generated/api'
 import { groupBy, sortBy } from '../collections'
 import { normalizeText } from '../text'
 
-export const MAX_GEAR_PER_CAMPOUT = 500
-
 export type GearDraft = Pick<GearItem, 'assignee' | 'name'>
 export type GearProgress = { packedCount: number; totalCount: number; unassignedCount: number }
 export type StarterListId = keyof typeof starterLists

@@ -10,8 +10,8 @@ import {
 import { BackupError } from '../../domain/backup/BackupError'
 import { parseBackup } from '../../domain/backup/parseBackup'
 import { listRecords, type Tables } from '../../domain/records/tables'
-import { EMPTY_REPLICA, getVisibleTables } from '../../domain/sync/replica'
 import { convertToLocal } from '../../domain/time/localTime'
+import { selectPackTables } from '../planning/planningSelectors'
 import { undoExpired } from '../planning/planningSlice'
 import type { AppThunk, RootState } from '../types'
 import { selectExportablePacks, selectPhoneData } from './backupSelectors'
@@ -44,7 +44,6 @@ export function pickBackup(): AppThunk<Promise<Backup | undefined>> {
 
 function buildBackup(state: RootState, packIds: readonly string[]): Backup {
   const { libraryItems, preferences, profile, tables } = selectPhoneData(state)
-  const { replicas } = state.planning
   return {
     exportedAt: new Date().toISOString(),
     preferences,
@@ -52,7 +51,7 @@ function buildBackup(state: RootState, packIds: readonly string[]): Backup {
     phone: buildRecordSet(profile, tables),
     packs: selectExportablePacks(state)
       .filter(({ id }) => packIds.includes(id))
-      .map((pack) => buildRecordSet(pack, getVisibleTables(replicas[pack.id] ?? EMPTY_REPLICA))),
+      .map((pack) => buildRecordSet(pack, selectPackTables(state, pack.id))),
   }
 }
 

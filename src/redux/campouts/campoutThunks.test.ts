@@ -1,6 +1,7 @@
 import { buildTrip, buildTripChanges } from '../../../test/support/campouts'
 import { openTestStore } from '../../../test/support/testStore'
-import { MAX_GEAR_PER_CAMPOUT, sortGear } from '../../domain/campouts/gear'
+import { sortGear } from '../../domain/campouts/gear'
+import { MAX_GEAR_PER_CAMPOUT } from '../../domain/limits'
 import { saveChanges } from '../planning/planningThunks'
 import type { AppStore } from '../store'
 import { selectGear } from './campoutSelectors'

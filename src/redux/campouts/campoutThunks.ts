@@ -5,9 +5,9 @@ import {
   createGearRecords,
   excludeListedGear,
   type GearDraft,
-  MAX_GEAR_PER_CAMPOUT,
   sortGear,
 } from '../../domain/campouts/gear'
+import { MAX_GEAR_PER_CAMPOUT } from '../../domain/limits'
 import { buildCreate } from '../../domain/records/changes'
 import { i18n } from '../../global/translations/i18n'
 import { selectTimeZone } from '../packs/packSelectors'

@@ -4,10 +4,12 @@ import { buildConversation, type Conversation } from '../../domain/chat/conversa
 import { EMPTY_HISTORY, type History } from '../../domain/chat/history'
 import { sortBy, sumBy } from '../../domain/collections'
 import type { ChatUser, Message } from '../../generated/api'
-import { selectActivePackId, selectMembership } from '../packs/packSelectors'
+import { selectActivePackId, selectLeadsPack } from '../packs/packSelectors'
 import { selectUser } from '../session/sessionSlice'
 import { selectIsOffline } from '../status/statusSlice'
 import type { RootState } from '../types'
+
+export { selectLeadsPack }
 
 const getConversation = weakMapMemoize(buildConversation)
 
@@ -61,11 +63,6 @@ export function selectUnreadMessageCount(state: RootState): number {
 
 export function selectCanSend(state: RootState): boolean {
   return state.status.isSocketConnected && !selectIsOffline(state)
-}
-
-export function selectLeadsPack(state: RootState, packId: string): boolean {
-  const role = selectMembership(state, packId)?.role
-  return role === 'leader' || role === 'coleader'
 }
 
 /** Leaves out direct channels in which nothing has been written. */

@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import { findLowerBound, sortBy } from '../../domain/collections'
+import { createComparator, findLowerBound, sortBy } from '../../domain/collections'
 import { listPresenters, sortBlocks } from '../../domain/meetings/blocks'
 import { compareMeetings, isUpcomingMeeting } from '../../domain/meetings/meeting'
 import { createSortedView } from '../../domain/records/createSortedView'
 import type { LocalDate } from '../../domain/time/localTime'
-import type { Block, Meeting } from '../../generated/api'
+import type { Block, Event, Meeting } from '../../generated/api'
 import {
   selectRecord,
   selectRecords,
@@ -36,8 +36,14 @@ export function selectNextMeeting(state: RootState, today: LocalDate): Meeting |
     )
 }
 
+const listEventDens = createSortedView<Pick<Event, 'dens' | 'id'>>(
+  (readRecords) => readRecords('event').map(({ dens, id }) => ({ dens, id })),
+  createComparator(({ id }) => id),
+)
+
+/** Returns the same map until an event is added or deleted, or its dens change. */
 export const selectDensByEventId = createSelector(
-  [(state: RootState) => selectRecords(state, 'event')],
+  [(state: RootState) => listEventDens(selectTables(state))],
   (events) => new Map<Meeting['eventId'], string[]>(events.map(({ dens, id }) => [id, dens])),
 )
 

@@ -1,6 +1,6 @@
 import { getPackResponses } from '../../api/responses'
-import { selectMembership } from '../packs/packSelectors'
-import type { AppThunk, RootState } from '../types'
+import { selectLeadsPack } from '../packs/packSelectors'
+import type { AppThunk } from '../types'
 import { responsesReceived } from './responsesSlice'
 
 /** Fetches everyone's RSVPs and claims, if the user leads the pack. */
@@ -18,9 +18,4 @@ export function refreshResponses(packId: string): AppThunk<Promise<void>> {
         dispatch(responsesReceived({ packId, cached }))
       }
     })
-}
-
-function selectLeadsPack(state: RootState, packId: string): boolean {
-  const membership = selectMembership(state, packId)
-  return membership !== undefined && membership.role !== 'parent'
 }
