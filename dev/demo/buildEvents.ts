@@ -40,7 +40,7 @@ const EVENT_VALUES = {
   },
   wolfMeeting: {
     type: 'den_meeting',
-    title: 'Wolves: Bridge Builders',
+    title: 'Wolves: Bridges',
     dens: ['Wolf'],
     location: HALL,
   },

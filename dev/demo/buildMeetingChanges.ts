@@ -12,6 +12,7 @@ type Agenda = {
   isPublished: boolean
   /** One block per entry. The keys are slugs of built-in library items. */
   presentersBySlug: Record<string, string>
+  editsBySlug?: Record<string, Partial<Block>>
   /** The first `scoutCount` scouts receive the award at `catalogIndex` for their rank. */
   awards?: { catalogIndex: number; scoutCount: number }
   notes?: string
@@ -53,6 +54,8 @@ const AGENDAS: readonly Agenda[] = [
       'stand-if-you-helped': 'Maria',
       'living-circle-closing': 'Bear den',
     },
+    editsBySlug: {
+'show-us-awards': { title: 'Adventure Awards' }, 'stand-if-you-helped': { minutes: 5 }, 'living-circle-closing': { minutes: 5 } },
     awards: { catalogIndex: 1, scoutCount: 14 },
     notes: 'The awards are in the blue bin. Hand out the last derby kits at the door.',
   },
@@ -77,6 +80,7 @@ const AGENDAS: readonly Agenda[] = [
       'owl-and-mice': 'Priya',
       'living-circle-closing': 'Chris',
     },
+    editsBySlug: { 'one-sheet-bridge': { minutes: 30 }, 'owl-and-mice': { minutes: 14 } },
   },
   {
     eventName: 'banquet',
@@ -129,9 +133,9 @@ function buildLinkedMeeting(agenda: Agenda, event: Event, timeZone: string): Mee
   })
 }
 
-function buildAgendaBlocks({ presentersBySlug }: Agenda, meeting: Meeting): Block[] {
+function buildAgendaBlocks({ editsBySlug, presentersBySlug }: Agenda, meeting: Meeting): Block[] {
   const blockValues = Object.entries(presentersBySlug).map(([itemSlug, presenter], index) => {
-    const block = resolveBlock({ itemSlug })
+    const block = { ...resolveBlock({ itemSlug }), ...editsBySlug?.[itemSlug] }
     const overrunMinutes = (index % 3) - 1
     const actualSeconds = meeting.completedAt ? (block.minutes + overrunMinutes) * 60 : null
     return { ...block, actualSeconds, presenter }

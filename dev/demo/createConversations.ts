@@ -57,12 +57,15 @@ async function createDirectChannel(pack: DemoPack, login: Login, peer: Login): P
   return (await openDirectChannel(http, packId, pack.getMember(peer).user.id)).channelId
 }
 
+/** Posts to an empty channel. Each sender has read it up to their own message. */
 async function postTranscript(
   { api, getMember }: DemoPack,
   channelId: string,
   transcript: Transcript,
 ): Promise<void> {
-  for (const [sender, body] of transcript) {
-    await postMessages(api, getMember(sender), channelId, body)
+  for (const [index, [login, body]] of transcript.entries()) {
+    const sender = getMember(login)
+    await postMessages(api, sender, channelId, body)
+    await markChannelRead(sender.http, channelId, index + 1)
   }
 }

@@ -28,6 +28,7 @@ test.describe('at double resolution', () => {
     await page.clock.setFixedTime(getPackNightInstant('18:30'))
     await signInFromWelcome(page, TEST_ACCOUNTS.leader)
     await getButton(page, /people coming/).waitFor()
+    await getButton(page, /I have spare axles/).waitFor()
     await captureScreen(page, 'tour-leader-home')
     await tapButton(page, /Pinewood Derby/)
     await captureScreen(page, 'tour-headcount')
@@ -43,7 +44,7 @@ test.describe('at double resolution', () => {
     await captureScreen(page, 'tour-live')
 
     const parentPage = await openPhone(TEST_ACCOUNTS.parent)
-    await getText(parentPage, 'Help needed').waitFor()
+    await getText(parentPage, 'From your leaders').waitFor()
     await captureScreen(parentPage, 'tour-parent-home')
 
     await saveScreenStrip(page, [
@@ -58,7 +59,7 @@ test.describe('at double resolution', () => {
 
 test("a leader's tabs", async ({ page }) => {
   await signInFromWelcome(page, TEST_ACCOUNTS.leader)
-  for (const tab of ['Meetings', 'Calendar', 'Library', 'Pack', 'More']) {
+  for (const tab of ['Meetings', 'Calendar', 'Library', 'More', 'Pack']) {
     await tapTab(page, tab)
     await captureScreen(page, `tour-leader-${tab.toLowerCase()}`)
   }
@@ -68,7 +69,8 @@ test("a leader's tabs", async ({ page }) => {
 
 test("a parent's tabs", async ({ page }) => {
   await signInFromWelcome(page, TEST_ACCOUNTS.parent)
-  await getText(page, 'My sign-ups').scrollIntoViewIfNeeded()
+  await getText(page, 'From your leaders').waitFor()
+  await getText(page, 'My sign-ups').evaluate((heading) => heading.scrollIntoView())
   await captureScreen(page, 'tour-parent-signups')
   for (const tab of ['Calendar', 'More', 'Chat']) {
     await tapTab(page, tab)

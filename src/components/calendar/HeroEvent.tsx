@@ -36,7 +36,7 @@ export default function HeroEvent(props: Props): React.ReactElement {
       </Row>
       <HeroDetail icon={Clock} text={formatEventTimes(event)} />
       {event.location !== '' && <HeroDetail icon={MapPin} text={event.location} />}
-      <HeroDetail icon={Users} text={formatDens(event.dens)} />
+      {event.dens.length > 0 && <HeroDetail icon={Users} text={formatDens(event.dens)} />}
       <TagUnsent recordIds={[event.id]} />
     </ScreenHero>
   )

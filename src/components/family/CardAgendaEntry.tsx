@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { takesRsvp } from '../../domain/family/familyAgenda'
@@ -35,14 +35,17 @@ export default function CardAgendaEntry(props: Props): React.ReactElement {
       {plan && <BarTimeline blocks={plan.blocks} />}
       {takesRsvp(entry) && !rsvp && <InputAnswer onChange={saveAnswer} value={undefined} />}
       {(summary || planLink) && (
-        <Row gap={0} spreads style={styles.links} wraps>
+        <Row gap={0} style={styles.links} wraps>
           {summary}
-          {planLink}
+          <View style={styles.planLink}>{planLink}</View>
         </Row>
       )}
     </Card>
   )
 }
 
-// The links' touch targets overlap the card's gap and padding.
-const styles = StyleSheet.create({ links: { marginBottom: -8, marginTop: -10 } })
+const styles = StyleSheet.create({
+  // The links' touch targets overlap the card's gap and padding.
+  links: { marginBottom: -8, marginTop: -10 },
+  planLink: { marginLeft: 'auto' },
+})

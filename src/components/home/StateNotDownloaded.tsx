@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
 
@@ -17,6 +18,8 @@ export default function StateNotDownloaded(): React.ReactElement {
       title={t('home.notDownloaded.title')}
     />
   ) : (
-    <StateLoading />
+    <View style={styles.skeleton}><StateLoading /></View>
   )
 }
+
+const styles = StyleSheet.create({ skeleton: { paddingTop: 8 } })

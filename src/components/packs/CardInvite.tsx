@@ -1,3 +1,4 @@
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import Share from 'lucide-react-native/icons/share'
 import { useTranslation } from 'react-i18next'
@@ -28,6 +29,7 @@ export default function CardInvite(props: Props): React.ReactElement {
   const { appLinkOrigin } = useServices()
   const confirmRequest = useConfirmRequest()
   const shareInvite = useShareInvite()
+  const isNarrowScreen = useIsNarrowScreen()
   const isOffline = useAppSelector(selectIsOffline)
 
   function confirmNewCode(): void {
@@ -47,7 +49,7 @@ export default function CardInvite(props: Props): React.ReactElement {
             backgroundColor={colors.onHeader}
             color={colors.header}
             quietZone={8}
-            size={104}
+            size={isNarrowScreen ? 92 : 104}
             value={buildInviteLink(appLinkOrigin, invite.code)}
           />
         </View>
@@ -55,7 +57,7 @@ export default function CardInvite(props: Props): React.ReactElement {
           <AppText color="textMuted" variant="overline">
             {t('packs.invite.code')}
           </AppText>
-          <AppText selectable testID="invite-code" variant="headline">
+          <AppText selectable testID="invite-code" variant={isNarrowScreen ? 'title' : 'headline'}>
             {formatInviteCode(invite.code)}
           </AppText>
           <AppText color="textMuted" variant="detail">

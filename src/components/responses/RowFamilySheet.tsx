@@ -1,3 +1,4 @@
+import TileDate from '../kit/TileDate'
 import HandHelping from 'lucide-react-native/icons/hand-helping'
 import { useTranslation } from 'react-i18next'
 
@@ -24,14 +25,17 @@ export default function RowFamilySheet(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const isNarrowScreen = useIsNarrowScreen()
   const openSpotCount = isClosed ? 0 : countOpenSpots(sheet)
-  const availability = joinDetails(
-    event && formatDate(event.startDate, 'monthDay'),
-    openSpotCount > 0 && t('responses.sheet.spotsLeft', { count: openSpotCount }),
-  )
-  const tile = <TileIcon icon={HandHelping} tone={sheet.hasOwnClaim ? 'success' : 'orange'} />
+  const spotsText =
+    openSpotCount > 0 &&
+    !sheet.hasOwnClaim &&
+    t(event ? 'responses.sheet.spotsLeftShort' : 'responses.sheet.spotsLeft', { count: openSpotCount })
+  // A narrow screen has no room for the tile, so the date moves into the text.
+  const dateText = event && isNarrowScreen && formatDate(event.startDate, 'monthDay')
+  const tone = sheet.hasOwnClaim ? 'success' : 'orange'
+  const tile = event ? <TileDate caption="shortMonth" date={event.startDate} tone={tone} /> : <TileIcon icon={HandHelping} tone={tone} />
   return (
     <RowItem
-      detail={event ? `${availability}\n${event.title}` : availability}
+      detail={joinDetails(spotsText, event?.title, dateText)}
       leading={!isNarrowScreen && tile}
       title={sheet.item}
       trailing={

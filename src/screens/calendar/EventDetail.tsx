@@ -11,7 +11,7 @@ import SectionEventText from '../../components/calendar/SectionEventText'
 import SectionPublishedPlan from '../../components/calendar/SectionPublishedPlan'
 import { useShareEvent } from '../../components/calendar/useShareEvent'
 import SectionEventCampout from '../../components/campouts/SectionEventCampout'
-import ButtonMessageLeader from '../../components/chat/ButtonMessageLeader'
+import SectionEventQuestions from '../../components/calendar/SectionEventQuestions'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
@@ -91,7 +91,7 @@ export default function EventDetail(props: Props): React.ReactElement {
           <>
             <SectionFamilySheets eventId={eventId} isOpen={isOpen} />
             <SectionPublishedPlan eventId={eventId} />
-            <ButtonMessageLeader />
+            <SectionEventQuestions />
           </>
         )}
       </ScreenScroll>
