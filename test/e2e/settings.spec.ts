@@ -10,7 +10,7 @@ import {
   tapTab,
 } from './support/actions'
 import { expect, test } from './support/fixtures'
-import { submitInviteCode } from './support/joinActions'
+import { enterInviteCode } from './support/joinActions'
 import { openSettings } from './support/settingsActions'
 
 test('the appearance survives a restart', async ({ page }) => {
@@ -72,7 +72,7 @@ test('the privacy policy opens offline', async ({ context, page }) => {
 test('the age gate links to the terms', async ({ api, page }) => {
   const leader = await api.createLeader()
   await page.goto('/')
-  await submitInviteCode(page, leader.inviteCode, (await api.createAccount()).login)
+  await enterInviteCode(page, leader.inviteCode, (await api.createAccount()).login)
 
   await tapButton(page, 'Terms of use')
 

@@ -7,7 +7,7 @@ import {
   tapTab,
 } from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
-import { submitInviteCode } from '../e2e/support/joinActions'
+import { enterInviteCode } from '../e2e/support/joinActions'
 import {
   chooseExportFile,
   EXPORT_V1_TEXT,
@@ -97,7 +97,7 @@ test('restore over existing records', async ({ page }) => {
 test('terms at the age gate', async ({ api, page }) => {
   const leader = await api.createLeader()
   await page.goto('/')
-  await submitInviteCode(page, leader.inviteCode, (await api.createAccount()).login)
+  await enterInviteCode(page, leader.inviteCode, (await api.createAccount()).login)
   await getButton(page, 'Terms of use').waitFor()
   await captureScreen(page, 'age-gate-terms-notice')
   await tapButton(page, 'Terms of use')

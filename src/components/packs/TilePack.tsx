@@ -21,7 +21,9 @@ export default function TilePack(props: Props): React.ReactElement {
   }
   const imageStyle = {
     backgroundColor: colors.onHeader,
+    borderColor: colors.onHeader,
     borderRadius: size * 0.2,
+    borderWidth: 2,
     height: size,
     width: size,
   }
