@@ -55,7 +55,10 @@ const AGENDAS: readonly Agenda[] = [
       'living-circle-closing': 'Bear den',
     },
     editsBySlug: {
-'show-us-awards': { title: 'Adventure Awards' }, 'stand-if-you-helped': { minutes: 5 }, 'living-circle-closing': { minutes: 5 } },
+      'show-us-awards': { title: 'Adventure Awards' },
+      'stand-if-you-helped': { minutes: 5 },
+      'living-circle-closing': { minutes: 5 },
+    },
     awards: { catalogIndex: 1, scoutCount: 14 },
     notes: 'The awards are in the blue bin. Hand out the last derby kits at the door.',
   },

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
@@ -18,7 +18,9 @@ export default function StateNotDownloaded(): React.ReactElement {
       title={t('home.notDownloaded.title')}
     />
   ) : (
-    <View style={styles.skeleton}><StateLoading /></View>
+    <View style={styles.skeleton}>
+      <StateLoading />
+    </View>
   )
 }
 

@@ -1,4 +1,3 @@
-import TileDate from '../kit/TileDate'
 import HandHelping from 'lucide-react-native/icons/hand-helping'
 import { useTranslation } from 'react-i18next'
 
@@ -10,6 +9,7 @@ import type { FamilySheet } from '../../generated/api'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import RowItem from '../kit/RowItem'
 import Tag from '../kit/Tag'
+import TileDate from '../kit/TileDate'
 import TileIcon from '../kit/TileIcon'
 import ButtonClaim from './ButtonClaim'
 
@@ -28,11 +28,17 @@ export default function RowFamilySheet(props: Props): React.ReactElement {
   const spotsText =
     openSpotCount > 0 &&
     !sheet.hasOwnClaim &&
-    t(event ? 'responses.sheet.spotsLeftShort' : 'responses.sheet.spotsLeft', { count: openSpotCount })
+    t(event ? 'responses.sheet.spotsLeftShort' : 'responses.sheet.spotsLeft', {
+      count: openSpotCount,
+    })
   // A narrow screen has no room for the tile, so the date moves into the text.
   const dateText = event && isNarrowScreen && formatDate(event.startDate, 'monthDay')
   const tone = sheet.hasOwnClaim ? 'success' : 'orange'
-  const tile = event ? <TileDate caption="shortMonth" date={event.startDate} tone={tone} /> : <TileIcon icon={HandHelping} tone={tone} />
+  const tile = event ? (
+    <TileDate caption="shortMonth" date={event.startDate} tone={tone} />
+  ) : (
+    <TileIcon icon={HandHelping} tone={tone} />
+  )
   return (
     <RowItem
       detail={joinDetails(spotsText, event?.title, dateText)}
