@@ -25,7 +25,7 @@ export default function InputMinutes(props: Props): React.ReactElement {
       error={isInvalid ? t('meetings.block.minutesRange', range) : undefined}
       hint={hint}
       label={label}>
-      <Row spreads wraps>
+      <Row gap={0} spreads wraps>
         <InputStepper
           {...range}
           isInvalid={isInvalid}

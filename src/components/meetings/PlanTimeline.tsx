@@ -33,7 +33,9 @@ export default function PlanTimeline(props: Props): React.ReactElement {
             <TileIcon {...BLOCK_TYPE_STYLES[block.type]} />
             {index < blocks.length - 1 && <View style={styles.connector} />}
           </View>
-          <TextPair detail={t('common.minutes', { count: block.minutes })} title={block.title} />
+          <View style={[styles.text, index < blocks.length - 1 && styles.spacedText]}>
+            <TextPair detail={t('common.minutes', { count: block.minutes })} title={block.title} />
+          </View>
         </View>
       ))}
     </View>
@@ -51,6 +53,8 @@ function createStyles({ colors }: AppTheme) {
       width: 2,
     },
     row: { flexDirection: 'row', gap: 12 },
+    spacedText: { paddingBottom: 12 },
+    text: { flex: 1, flexDirection: 'row' },
     time: { minWidth: 42, paddingTop: 10 },
   })
 }
