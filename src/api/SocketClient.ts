@@ -11,6 +11,8 @@ type Options = {
 }
 
 export const SESSION_EXPIRED_CLOSE_CODE = 4401
+// A connection that closes sooner counts as a failure, so the backoff keeps growing.
+const MIN_STABLE_DURATION_MS = 10_000
 
 /** Keeps the device's one socket open between connect() and disconnect(). */
 export class SocketClient {
@@ -19,6 +21,7 @@ export class SocketClient {
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined
   private failureCount = 0
   private isOpen = false
+  private openedAtMs = 0
   private token = ''
 
   constructor(options: Options) {
@@ -33,7 +36,7 @@ export class SocketClient {
     const connection = openSocket(`${apiBaseUrl.replace(/^http/, 'ws')}/socket`, token, {
       onOpen: () => {
         if (this.connection === connection) {
-          this.failureCount = 0
+          this.openedAtMs = Date.now()
           this.isOpen = true
           onConnectionChange(true)
         }
@@ -78,6 +81,9 @@ export class SocketClient {
   }
 
   private handleClose(code: number | undefined): void {
+    if (this.isOpen && Date.now() - this.openedAtMs >= MIN_STABLE_DURATION_MS) {
+      this.failureCount = 0
+    }
     this.disconnect()
     if (code === SESSION_EXPIRED_CLOSE_CODE) {
       this.options.onSessionExpired()

@@ -39,16 +39,23 @@ export function createHttpClient({ adapter, baseUrl, getToken, onSettled }: Opti
       onSettled?.(null)
       return response
     },
-    (error: unknown) => {
+    async (error: unknown) => {
       if (!axios.isAxiosError<ErrorBody>(error) || error.code === AxiosError.ERR_CANCELED) {
         throw error
       }
       const apiError = convertToApiError(error)
-      onSettled?.(apiError)
+      // A late 401 for a replaced token says nothing about the current session.
+      if (apiError.status !== 401 || wasSentWith(error, await getToken())) {
+        onSettled?.(apiError)
+      }
       throw apiError
     },
   )
   return client
+}
+
+function wasSentWith({ config }: AxiosError, token: string | null): boolean {
+  return config?.headers.get('Authorization') === (token ? `Bearer ${token}` : undefined)
 }
 
 function convertToApiError({ code, message, response }: AxiosError<ErrorBody | null>): ApiError {
