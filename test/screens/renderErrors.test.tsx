@@ -3,9 +3,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import App from '../../src/App'
 import { buildCreate } from '../../src/domain/records/changes'
 import { saveChanges } from '../../src/redux/planning/planningThunks'
+import { flushStore } from '../support/flushStore'
 import { buildMeeting } from '../support/records'
 import { createTestServices } from '../support/testServices'
-import { flushStore, openTestStore } from '../support/testStore'
+import { openTestStore } from '../support/testStore'
 import { renderRoutes } from './renderRoutes'
 
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] })

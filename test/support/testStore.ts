@@ -1,6 +1,6 @@
 import { createPack } from '../../src/redux/packs/packThunks'
 import { confirmAdult, signIn } from '../../src/redux/session/sessionThunks'
-import { type AppStore, openStore } from '../../src/redux/store'
+import { openStore } from '../../src/redux/store'
 import { PACK_INPUT } from './TestApi'
 import { createTestServices } from './testServices'
 
@@ -22,8 +22,4 @@ export async function openLeaderStore(services = createTestServices()) {
   await store.dispatch(confirmAdult())
   const { pack } = await store.dispatch(createPack(PACK_INPUT))
   return { store, packId: pack.id }
-}
-
-export function flushStore(store: AppStore) {
-  return store.dispatch((_dispatch, _getState, { flushState }) => flushState())
 }

@@ -50,19 +50,33 @@ export function isEmptyUpdate(change: Change): boolean {
   return change.operation === 'update' && Object.keys(change.values ?? {}).length === 0
 }
 
-/** An update is orphaned if its record is neither in `tables` nor created by `changes`. */
+/**
+ * A change is orphaned if the record that it updates, or the parent of the record that it creates,
+ * is neither in `tables` nor created by `changes`.
+ */
 export function partitionChanges(
   tables: Tables,
   changes: readonly Change[],
-): { applicableChanges: Change[]; orphanedUpdates: Change[] } {
+): { applicableChanges: Change[]; orphanedChanges: Change[] } {
   const createdIds = new Set(
     changes.filter(({ operation }) => operation === 'create').map(({ recordId }) => recordId),
   )
-  const isOrphaned = ({ operation, recordId, recordType }: Change): boolean =>
-    operation === 'update' && !createdIds.has(recordId) && !getRecord(tables, recordType, recordId)
+  const isMissing = (recordType: RecordType, id: string): boolean =>
+    !createdIds.has(id) && !getRecord(tables, recordType, id)
+
+  function isOrphaned({ operation, recordId, recordType, values }: Change): boolean {
+    if (operation === 'create') {
+      return REFERENCES.some(
+        ({ field, from, onDelete, to }) =>
+          from === recordType && onDelete === 'cascade' && isMissing(to, String(values?.[field])),
+      )
+    }
+    return operation === 'update' && isMissing(recordType, recordId)
+  }
+
   return {
     applicableChanges: changes.filter((change) => !isOrphaned(change)),
-    orphanedUpdates: changes.filter(isOrphaned),
+    orphanedChanges: changes.filter(isOrphaned),
   }
 }
 

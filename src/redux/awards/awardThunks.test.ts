@@ -1,4 +1,5 @@
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage'
+import { flushStore } from '../../../test/support/flushStore'
 import { buildPurchaseOrder, LAST_NAMES } from '../../../test/support/purchaseOrder'
 import {
   buildEvent,
@@ -7,7 +8,7 @@ import {
   getDateFromToday,
 } from '../../../test/support/records'
 import { createTestServices } from '../../../test/support/testServices'
-import { flushStore, openTestStore } from '../../../test/support/testStore'
+import { openTestStore } from '../../../test/support/testStore'
 import { matchRecipients } from '../../domain/awards/matchRecipients'
 import { parseAwardCsv } from '../../domain/awards/parseAwardCsv'
 import { planAwardImport } from '../../domain/awards/planAwardImport'

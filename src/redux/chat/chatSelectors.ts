@@ -9,8 +9,6 @@ import { selectUser } from '../session/sessionSlice'
 import { selectIsOffline } from '../status/statusSlice'
 import type { RootState } from '../types'
 
-export { selectLeadsPack }
-
 const getConversation = weakMapMemoize(buildConversation)
 
 export function selectUserId(state: RootState): string | undefined {

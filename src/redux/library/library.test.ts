@@ -1,6 +1,7 @@
+import { flushStore } from '../../../test/support/flushStore'
 import { buildLibraryItem, buildRating } from '../../../test/support/libraryItems'
 import { createTestServices } from '../../../test/support/testServices'
-import { flushStore, openLeaderStore, openTestStore } from '../../../test/support/testStore'
+import { openLeaderStore, openTestStore } from '../../../test/support/testStore'
 import { signedOut } from '../appActions'
 import { selectHasUnsharedEdits, selectLibraryItem } from './librarySelectors'
 import { MAX_CACHED_ITEMS, sharedItemReceived } from './librarySlice'

@@ -1,6 +1,7 @@
 import exportV1 from '../../../test/fixtures/export-v1.json'
+import { flushStore } from '../../../test/support/flushStore'
 import { createStoredStateServices, STORED_STATE_TIME } from '../../../test/support/storedState'
-import { flushStore, openTestStore } from '../../../test/support/testStore'
+import { openTestStore } from '../../../test/support/testStore'
 import { sortBy } from '../../domain/collections'
 import { getRemainingMs } from '../../domain/live/timing'
 import { buildUpdate } from '../../domain/records/changes'

@@ -1,8 +1,9 @@
 import { createFakeCredential } from '../../../dev/fakeApi/createFakeApi'
 import { buildChangePage } from '../../../test/support/changePages'
-import { buildMeeting } from '../../../test/support/records'
+import { flushStore } from '../../../test/support/flushStore'
+import { buildBlock, buildMeeting } from '../../../test/support/records'
 import { createTestServices } from '../../../test/support/testServices'
-import { flushStore, openLeaderStore, openTestStore } from '../../../test/support/testStore'
+import { openLeaderStore, openTestStore } from '../../../test/support/testStore'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import { selectActiveMembership } from '../packs/packSelectors'
 import { membershipsReceived } from '../packs/packsSlice'
@@ -92,6 +93,15 @@ test('text for a record that was deleted under its form is kept as a failure', a
   expect(store.getState().planning.failures).toMatchObject([
     { change: { values: { notes: 'Bring rope' } }, reason: 'record_deleted' },
   ])
+})
+
+test('a new block of a deleted meeting is kept as a failure, not stored', async () => {
+  const store = await openTestStore()
+
+  store.dispatch(saveChanges([buildCreate('block', buildBlock({ title: 'Knot Relay' }))]))
+
+  expect(selectRecords(store.getState(), 'block')).toEqual([])
+  expect(store.getState().planning.failures).toMatchObject([{ label: 'Knot Relay' }])
 })
 
 test('only an edited record has unsent changes', async () => {

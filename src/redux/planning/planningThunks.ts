@@ -28,16 +28,16 @@ import {
 export function saveChanges(allChanges: readonly Change[]): AppThunk {
   return (dispatch, getState) => {
     const state = getState()
-    const { applicableChanges, orphanedUpdates } = partitionChanges(
+    const { applicableChanges, orphanedChanges } = partitionChanges(
       selectTables(state),
       allChanges.filter((change) => !isEmptyUpdate(change)),
     )
     if (applicableChanges.length > 0) {
       dispatch(editMade({ packId: selectActivePackId(state), changes: applicableChanges }))
     }
-    if (orphanedUpdates.length > 0) {
+    if (orphanedChanges.length > 0) {
       dispatch(
-        missingRecordsEdited({ packId: selectPackProfile(state).id, changes: orphanedUpdates }),
+        missingRecordsEdited({ packId: selectPackProfile(state).id, changes: orphanedChanges }),
       )
     }
   }
@@ -67,7 +67,7 @@ export function resolveFailure(failure: Failure, resolution: Resolution): AppThu
     const tables = selectPackTables(getState(), packId)
     const length = measureJoinedText(tables, failure.change)
     if (resolution === 'both' && length > MAX_NOTES_LENGTH) {
-      dispatch(toastShown(i18n.t('chat.form.tooLong', { length, limit: MAX_NOTES_LENGTH })))
+      dispatch(toastShown(i18n.t('sync.tooLongToKeepBoth', { limit: MAX_NOTES_LENGTH })))
       return
     }
     const changes = buildResolution(tables, failure, resolution).filter(

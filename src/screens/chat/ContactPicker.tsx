@@ -12,9 +12,9 @@ import CardRows from '../../components/kit/CardRows'
 import RowItem from '../../components/kit/RowItem'
 import TileIcon from '../../components/kit/TileIcon'
 import ScreenLayout from '../../components/layout/ScreenLayout'
-import { selectLeadsPack } from '../../redux/chat/chatSelectors'
 import { openDirectChannel } from '../../redux/chat/chatThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { selectLeadsPack } from '../../redux/packs/packSelectors'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 
 type Props = StaticScreenProps<{ packId: string }>
