@@ -14,11 +14,11 @@ import {
   tapTab,
 } from './support/actions'
 import { expect, test } from './support/fixtures'
-import { createBlankMeeting } from './support/meetingActions'
 import {
   chooseMemberAction,
   LOGO_PATH,
   openMyFamily,
+  signInAsParentWithLocalMeeting,
   submitSheet,
   switchPack,
   uploadLogo,
@@ -141,15 +141,19 @@ test('the switcher opens a second pack with its own role', async ({ api, page })
   await expect(page.getByRole('tab', { name: 'Meetings' })).toBeHidden()
 })
 
+test("the switcher opens a parent's own plans", async ({ api, page }) => {
+  await signInAsParentWithLocalMeeting(page, await api.createParent(await api.createLeader()))
+
+  await switchPack(page, /^This phone/)
+
+  await expect(getText(page, 'Pack Night')).toBeVisible()
+})
+
 test('a promoted parent moves local plans into the pack', async ({ api, page }) => {
   const leader = await api.createLeader()
   const parent = await api.createParent(leader)
-  await signInFromWelcome(page, parent)
-  await switchPack(page, /^This phone/)
-  await createBlankMeeting(page)
-  await tapButton(page, 'Back')
+  await signInAsParentWithLocalMeeting(page, parent)
   await changeMemberRole(leader.http, getMemberKey(parent), 'coleader')
-  await switchPack(page, /^Pack 214/)
 
   await tapTab(page, 'Pack')
   await tapButton(page, /^Move my plans into the pack/)

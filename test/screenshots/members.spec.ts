@@ -11,13 +11,12 @@ import {
 } from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
 import { enterInviteCode, submitJoinDetails } from '../e2e/support/joinActions'
-import { createBlankMeeting } from '../e2e/support/meetingActions'
 import {
   chooseMemberAction,
   LOGO_PATH,
   openMyFamily,
+  signInAsParentWithLocalMeeting,
   submitSheet,
-  switchPack,
   uploadLogo,
 } from '../e2e/support/memberActions'
 import { getMemberKey, PACK_INPUT, type TestApi } from '../support/TestApi'
@@ -98,8 +97,7 @@ test('own membership', async ({ api, page }) => {
   const leader = await api.createLeader()
   const { familyCode } = leader.membership
   const parent = await api.createParent(leader, 'Luis Lopez', { dens: ['Wolf'], familyCode })
-  await signInFromWelcome(page, parent)
-  await tapTab(page, 'More')
+  await signInAsParentWithLocalMeeting(page, parent)
   await tapButton(page, /^Switch pack/)
   await captureScreen(page, 'pack-switcher')
   await submitSheet(page, /^Pack 214/)
@@ -120,11 +118,7 @@ test('promotion with local plans', async ({ api, page }) => {
   const leader = await api.createLeader()
   const parent = await api.createParent(leader)
   await page.route('**/members', (route) => route.fulfill({ status: 500 }))
-  await signInFromWelcome(page, parent)
-  await switchPack(page, /^This phone/)
-  await createBlankMeeting(page)
-  await tapButton(page, 'Back')
-  await switchPack(page, /^Pack 214/)
+  await signInAsParentWithLocalMeeting(page, parent)
   await changeMemberRole(leader.http, getMemberKey(parent), 'coleader')
   await tapTab(page, 'Pack')
   await getButton(page, 'Try again').scrollIntoViewIfNeeded()

@@ -1,12 +1,10 @@
 import { selectLocalRecordCount } from '../planning/planningSelectors'
 import type { RootState } from '../types'
-import { selectActivePackId, selectIsParent, selectMemberships } from './packSelectors'
+import { selectActivePackId, selectMemberships } from './packSelectors'
 
-/** A parent has planning tools only outside the pack, so the switcher offers them even if empty. */
+/** Records that were never moved into a pack must stay reachable. */
 export function selectOffersLocalRecords(state: RootState): boolean {
-  return (
-    selectActivePackId(state) === null || selectIsParent(state) || selectLocalRecordCount(state) > 0
-  )
+  return selectActivePackId(state) === null || selectLocalRecordCount(state) > 0
 }
 
 export function selectCanSwitchPack(state: RootState): boolean {

@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test'
 
-import { tapButton, tapTab } from './actions'
+import type { TestAccount } from '../../support/TestApi'
+import { completeSignIn, startWithoutAccount, tapButton, tapTab } from './actions'
+import { createBlankMeeting } from './meetingActions'
 
 export const LOGO_PATH = 'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png'
 
@@ -21,6 +23,16 @@ export async function chooseMemberAction(page: Page, name: string, action: strin
 export async function openMyFamily(page: Page) {
   await tapTab(page, 'More')
   await tapButton(page, /^My dens and family/)
+}
+
+export async function signInAsParentWithLocalMeeting(page: Page, parent: TestAccount) {
+  await startWithoutAccount(page)
+  await createBlankMeeting(page)
+  await tapButton(page, 'Back')
+  await tapTab(page, 'More')
+  await tapButton(page, /^Sign in/)
+  await completeSignIn(page, parent.login)
+  await expect(page.getByRole('tab', { name: 'Chat' })).toBeVisible()
 }
 
 export async function switchPack(page: Page, name: RegExp) {
