@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack'
+import { useReducedMotion } from 'react-native-reanimated'
 
 import { layoutStyles } from '../components/kit/layoutStyles'
 import SyncFailures from '../screens/sync/SyncFailures'
@@ -40,6 +41,9 @@ export const RootStack = createStackNavigator({
     scoutGroup,
     settingsGroup,
   },
+}).with(function RootNavigator({ Navigator }): React.ReactElement {
+  const isMotionReduced = useReducedMotion()
+  return <Navigator screenOptions={isMotionReduced ? { animation: 'none' } : {}} />
 })
 
 type RootStackType = typeof RootStack
