@@ -31,5 +31,6 @@ module.exports = {
     createProject('ios', ['**/*.test.ts?(x)']),
     createProject('android', ['**/test/screens/*.test.ts?(x)']),
   ],
-  testTimeout: 120_000,
+  // With an empty cache, a suite's first render waits for Babel to compile React Native.
+  testTimeout: 300_000,
 }

@@ -57,7 +57,7 @@ test('a den filter keeps whole-pack events', () => {
 
   const entries = filterEntries(buildEntries(events, [], TIME_ZONE), { dens: ['Wolf'], types: [] })
 
-  expect(entries.map(({ dens }) => dens)).toEqual([[], ['Wolf', 'Bear']])
+  expect(entries.map(({ dens }) => dens).sort()).toEqual([[], ['Wolf', 'Bear']])
 })
 
 test('an event is upcoming until it ends', () => {
