@@ -7,9 +7,9 @@ import type { Event } from '../../generated/api'
 import { useShallowSelector } from '../../redux/hooks'
 import { selectRecordsBy } from '../../redux/planning/planningSelectors'
 import ButtonAction from '../kit/ButtonAction'
+import CardPrompt from '../kit/CardPrompt'
 import Section from '../kit/Section'
 import CardMeeting from '../meetings/CardMeeting'
-import CardPrompt from './CardPrompt'
 
 type Props = { event: Event }
 

@@ -10,9 +10,9 @@ import { useAppSelector } from '../../redux/hooks'
 import { selectIsParent } from '../../redux/packs/packSelectors'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import ButtonAction from '../kit/ButtonAction'
+import CardPrompt from '../kit/CardPrompt'
 import StateLoading from '../kit/StateLoading'
 import StateMessage from '../kit/StateMessage'
-import CardPrompt from './CardPrompt'
 
 type Props = {
   /** Draws a card, which fits below the month grid. */

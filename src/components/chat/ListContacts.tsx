@@ -8,10 +8,10 @@ import type { Contact } from '../../generated/api'
 import InputSearch from '../forms/InputSearch'
 import ButtonAction from '../kit/ButtonAction'
 import Column from '../kit/Column'
+import ListGrouped from '../kit/ListGrouped'
 import StateLoading from '../kit/StateLoading'
 import StateMessage from '../kit/StateMessage'
 import StateNoResults from '../kit/StateNoResults'
-import ListGrouped from '../scouts/ListGrouped'
 import type { ContactsRequest } from './useContacts'
 
 const MIN_SEARCHABLE_COUNT = 8

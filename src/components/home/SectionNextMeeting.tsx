@@ -3,9 +3,9 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import { useTranslation } from 'react-i18next'
 
 import type { Meeting } from '../../generated/api'
-import CardPrompt from '../calendar/CardPrompt'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
+import CardPrompt from '../kit/CardPrompt'
 import Section from '../kit/Section'
 import CardNextMeeting from '../meetings/CardNextMeeting'
 

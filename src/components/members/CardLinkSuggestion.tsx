@@ -5,8 +5,8 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectLinkSuggestion } from '../../redux/members/memberSelectors'
 import { linkSuggestionDismissed } from '../../redux/members/membersSlice'
 import { selectIsOffline } from '../../redux/status/statusSlice'
-import CardPrompt from '../calendar/CardPrompt'
 import ButtonAction from '../kit/ButtonAction'
+import CardPrompt from '../kit/CardPrompt'
 import { useMemberRequests } from './useMemberRequests'
 
 type Props = { packId: string }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 
 import { useAppDispatch } from '../../redux/hooks'
 import { fetchMembers } from '../../redux/members/memberThunks'
-import CardPrompt from '../calendar/CardPrompt'
 import { useRequest } from '../hooks/useRequest'
 import ButtonAction from '../kit/ButtonAction'
+import CardPrompt from '../kit/CardPrompt'
 import StateLoading from '../kit/StateLoading'
 
 type Props = { packId: string }

@@ -1,5 +1,5 @@
 import type { Member } from '../../generated/api'
-import ModalSearchList from '../packs/ModalSearchList'
+import ModalSearchList from '../sheets/ModalSearchList'
 import { useShowSheet } from '../sheets/useShowSheet'
 import RowMember from './RowMember'
 

@@ -5,7 +5,7 @@ import { useAppStore } from '../../redux/hooks'
 import { selectMembership } from '../../redux/packs/packSelectors'
 import { leavePack } from '../../redux/packs/packThunks'
 import { useOpenHome } from '../home/useOpenHome'
-import { useConfirmRequest } from '../packs/useConfirmRequest'
+import { useConfirmRequest } from '../sheets/useConfirmRequest'
 import { MEMBER_ACTION_ICONS } from './memberActionIcons'
 import { useLastLeaderGate } from './useLastLeaderGate'
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { useServices } from '../../global/services/ServicesContext'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { requestNotificationPermission } from '../../redux/notifications/notificationThunks'
-import CardPrompt from '../calendar/CardPrompt'
 import ButtonAction from '../kit/ButtonAction'
+import CardPrompt from '../kit/CardPrompt'
 
 /** Offers to turn system notifications on. It renders nothing once they are allowed. */
 export default function CardNotificationPermission(): React.ReactElement | null {

@@ -17,7 +17,7 @@ import ButtonAction from '../kit/ButtonAction'
 import Card from '../kit/Card'
 import Column from '../kit/Column'
 import Row from '../kit/Row'
-import { useConfirmRequest } from './useConfirmRequest'
+import { useConfirmRequest } from '../sheets/useConfirmRequest'
 import { useShareInvite } from './useShareInvite'
 
 type Props = { invite: Invite; pack: Pack }

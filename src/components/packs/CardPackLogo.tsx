@@ -12,8 +12,8 @@ import ButtonAction from '../kit/ButtonAction'
 import Card from '../kit/Card'
 import Row from '../kit/Row'
 import TextPair from '../kit/TextPair'
+import { useConfirmRequest } from '../sheets/useConfirmRequest'
 import TilePack from './TilePack'
-import { useConfirmRequest } from './useConfirmRequest'
 
 type Props = { pack: Pack }
 

@@ -6,8 +6,8 @@ import { useThemedStyles } from '../../global/theme/theme'
 import FormField, { createInputStyles } from '../forms/FormField'
 import RowItem from '../kit/RowItem'
 import Tag from '../kit/Tag'
+import ModalSearchList from '../sheets/ModalSearchList'
 import { useShowSheet } from '../sheets/useShowSheet'
-import ModalSearchList from './ModalSearchList'
 
 type Props = { onChange: (timeZone: string) => void; value: string }
 

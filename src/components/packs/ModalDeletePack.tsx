@@ -5,8 +5,8 @@ import type { Pack } from '../../generated/api'
 import { deletePack } from '../../redux/packs/packThunks'
 import InputText from '../forms/InputText'
 import AppText from '../kit/AppText'
+import ModalRequestForm from '../sheets/ModalRequestForm'
 import type { CloseSheet } from '../sheets/useShowSheet'
-import ModalRequestForm from './ModalRequestForm'
 
 type Props = { onClose: CloseSheet<boolean>; pack: Pack }
 

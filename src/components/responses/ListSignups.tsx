@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
+import ListGrouped from '../kit/ListGrouped'
 import StateMessage from '../kit/StateMessage'
-import ListGrouped from '../scouts/ListGrouped'
 
 type Props<Sheet> = {
   emptyAction?: React.ReactNode

@@ -10,9 +10,9 @@ import { addScouts, updateScouts } from '../../redux/scouts/scoutThunks'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
+import ListGrouped from '../kit/ListGrouped'
 import ModalSheet from '../sheets/ModalSheet'
 import type { CloseSheet } from '../sheets/useShowSheet'
-import ListGrouped from './ListGrouped'
 import RowRosterMatch, { type RosterDecision } from './RowRosterMatch'
 
 const STATUSES = ['otherDen', 'new', 'existing'] as const

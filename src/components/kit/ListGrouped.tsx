@@ -1,8 +1,8 @@
 import { SectionList, type SectionListProps } from 'react-native'
 
-import CardSegment from '../kit/CardSegment'
-import { layoutStyles } from '../kit/layoutStyles'
-import SectionTitle from '../kit/SectionTitle'
+import CardSegment from './CardSegment'
+import { layoutStyles } from './layoutStyles'
+import SectionTitle from './SectionTitle'
 
 type ListGroup<Item> = {
   action?: React.ReactNode

@@ -6,7 +6,7 @@ import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import InputSearch from '../forms/InputSearch'
 import { rowStyles } from '../kit/RowItem'
 import StateNoResults from '../kit/StateNoResults'
-import ModalSheet from '../sheets/ModalSheet'
+import ModalSheet from './ModalSheet'
 
 type Props<Item> = {
   getSearchText: (item: Item) => string

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native'
 
-import Card from '../kit/Card'
-import Row from '../kit/Row'
-import TextPair from '../kit/TextPair'
-import TileIcon from '../kit/TileIcon'
+import Card from './Card'
+import Row from './Row'
+import TextPair from './TextPair'
+import TileIcon from './TileIcon'
 
 type Props = { children?: React.ReactNode; icon: LucideIcon; message: string; title: string }
 

@@ -5,8 +5,8 @@ import { useAccountGate } from '../account/useAccountGate'
 import { useRequest } from '../hooks/useRequest'
 import BannerError from '../kit/BannerError'
 import ButtonAction from '../kit/ButtonAction'
-import ModalForm from '../sheets/ModalForm'
-import type { CloseSheet } from '../sheets/useShowSheet'
+import ModalForm from './ModalForm'
+import type { CloseSheet } from './useShowSheet'
 
 type Props = {
   canSubmit: boolean
