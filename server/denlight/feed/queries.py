@@ -1,8 +1,10 @@
-from datetime import timedelta
+from collections.abc import Mapping
+from datetime import date, timedelta
 from typing import Any
+from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, Q, QuerySet, Subquery
+from django.db.models import OuterRef, Q, QuerySet
 from django.db.models.functions import JSONObject
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
@@ -25,33 +27,26 @@ FAMILY_EVENT_FIELDS = [
     "family_details",
     "canceled_at",
     "cancel_reason",
-    "published_meeting_id",
 ]
 
 
 def load_feed(*, member: Member) -> dict[str, Any]:
     """Loads dictionaries, which cost less than model instances and hold no private field."""
     history_start = timezone.now() - FEED_HISTORY
-    meetings = Meeting.objects.filter(
-        pack_id=member.pack_id, published_at__isnull=False, date__gte=history_start.date()
-    ).order_by("date", "start_time", "id")
-    events = Event.objects.filter(pack_id=member.pack_id, end__gte=history_start).annotate(
-        published_meeting_id=Subquery(meetings.filter(event=OuterRef("id")).values("id")[:1])
-    )
-    blocks = (
-        Block.objects.filter(meeting=OuterRef("id"))
-        .order_by("order", "id")
-        .values(json=JSONObject(type="type", title="title", minutes="minutes"))
-    )
+    meetings = _load_published_meetings(member.pack_id, history_start.date())
+    # Reversed, so that an event with several published meetings gets the earliest.
+    meeting_ids = {meeting["event_id"]: meeting["id"] for meeting in reversed(meetings)}
+    events = Event.objects.filter(pack_id=member.pack_id, end__gte=history_start)
     sheets = list_counted_sheets(user_id=member.user_id).filter(
         pack_id=member.pack_id, event__end__gte=history_start
     )
     rsvps = Rsvp.objects.filter(household_id=member.household_id, event__end__gte=history_start)
     return {
-        "events": events.order_by("start", "id").values(*FAMILY_EVENT_FIELDS),
-        "meetings": meetings.values(
-            "id", "title", "date", "start_time", published_blocks=ArraySubquery(blocks)
-        ),
+        "events": [
+            {**event, "published_meeting_id": meeting_ids.get(event["id"])}
+            for event in events.order_by("start", "id").values(*FAMILY_EVENT_FIELDS)
+        ],
+        "meetings": meetings,
         "sheets": sheets.order_by("id"),
         "rsvps": rsvps.order_by("answered_at", "id").values(
             "event_id", "answer", "adults", "scouts", "sibling_count"
@@ -69,3 +64,18 @@ def list_subscribed_events(*, pack: Pack, dens: list[str]) -> QuerySet[Event]:
     if dens:
         events = events.filter(Q(dens=[]) | Q(dens__overlap=dens))
     return events.order_by("start", "id")
+
+
+def _load_published_meetings(pack_id: UUID, first_date: date) -> list[Mapping[str, Any]]:
+    blocks = (
+        Block.objects.filter(meeting=OuterRef("id"))
+        .order_by("order", "id")
+        .values(json=JSONObject(type="type", title="title", minutes="minutes"))
+    )
+    return list(
+        Meeting.objects.filter(pack_id=pack_id, published_at__isnull=False, date__gte=first_date)
+        .order_by("date", "start_time", "id")
+        .values(
+            "id", "event_id", "title", "date", "start_time", published_blocks=ArraySubquery(blocks)
+        )
+    )

@@ -14,12 +14,15 @@ from denlight.feed.serializers import CalendarLinkSerializer, FeedSerializer
 from denlight.feed.services import ensure_calendar_link, replace_calendar_link
 from denlight.packs.access import get_member
 
+# Building the nested fields costs a tenth of a request, and to_representation keeps no state.
+FEED_SERIALIZER = FeedSerializer()
+
 
 class FeedView(APIView):
     @extend_schema(operation_id="getFeed", responses={200: FeedSerializer, 304: None})
     def get(self, request: Request, pack_id: UUID) -> Response:
         member = get_member(user=get_request_user(request), pack_id=pack_id)
-        body = FeedSerializer(load_feed(member=member)).data
+        body = FEED_SERIALIZER.to_representation(load_feed(member=member))
         return Response(body, headers={"Cache-Control": "private, no-cache"})
 
 
