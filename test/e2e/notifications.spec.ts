@@ -92,7 +92,11 @@ test('the preview emits a test notification', async ({ api, page }) => {
   await page.setViewportSize({ width: 1200, height: 800 })
   await openEmptyNotificationList(page, await api.createLeader())
 
-  await tapButton(page, 'Emit test notification')
-
-  await expect(getSystemNotification(page, /Test notification/)).toBeVisible()
+  // The server does not list a test notification, so a fetch that follows sign-in withdraws it.
+  await expect(async () => {
+    await tapButton(page, 'Emit test notification')
+    await expect(getSystemNotification(page, /Test notification/).first()).toBeVisible({
+      timeout: 3000,
+    })
+  }).toPass()
 })

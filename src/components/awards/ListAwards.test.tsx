@@ -15,12 +15,15 @@ function listRowStyles() {
 test('checking one of 500 awards renders one row', async () => {
   jest.useFakeTimers()
   const store = await openTestStore()
-  const meetingId = buildMeeting().id
+  const meeting = buildMeeting()
+  const meetingId = meeting.id
   const scout = buildScout()
   const awardCreates = Array.from({ length: 500 }, () =>
     buildCreate('awardItem', buildAwardItem({ meetingId, scoutId: scout.id })),
   )
-  store.dispatch(saveChanges([buildCreate('scout', scout), ...awardCreates]))
+  store.dispatch(
+    saveChanges([buildCreate('meeting', meeting), buildCreate('scout', scout), ...awardCreates]),
+  )
   await renderWithProviders(<ListAwards emptyState={<></>} meetingId={meetingId} />, store)
   const stylesBefore = listRowStyles()
 
