@@ -3,7 +3,7 @@ import { expect, test } from '../e2e/support/fixtures'
 import { publishMeeting } from '../support/notifications'
 import { captureScreen } from './captureScreen'
 
-test('a screen that fails to render', async ({ api, page }) => {
+test('a screen that fails to render', async ({ api, page, pageErrors }) => {
   const leader = await api.createLeader()
   const parent = await api.createParent(leader)
   await publishMeeting(leader)
@@ -19,4 +19,7 @@ test('a screen that fails to render', async ({ api, page }) => {
 
   await expect(getText(page, "Couldn't show this screen")).toBeVisible()
   await captureScreen(page, 'render-failure')
+
+  // React logs the error that the boundary caught.
+  expect(pageErrors.splice(0)).toHaveLength(1)
 })
