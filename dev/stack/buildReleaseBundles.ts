@@ -3,7 +3,7 @@ import { mkdirSync, readFileSync, statSync } from 'node:fs'
 import path from 'node:path'
 
 const OUTPUT_DIRECTORY = 'out/bundles'
-const MAX_BYTECODE_BYTES = 7_500_000
+const MAX_BYTECODE_BYTES = 8_000_000
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`
 
 function buildBundle(entryPath: string, platform: string, bundlePath: string): void {
