@@ -1,8 +1,8 @@
 import { ensureDemoPack } from '../dev/demo/ensureDemoPack'
 import { TEST_ACCOUNTS } from '../dev/logins/testAccounts'
+import { TestApi } from '../dev/seeding/TestApi'
 import { getFeed } from '../src/api/feed'
 import { listMemberships } from '../src/api/packs'
-import { TestApi } from './support/TestApi'
 
 const api = new TestApi()
 

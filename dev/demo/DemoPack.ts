@@ -1,5 +1,5 @@
-import type { TestApi, TestMember } from '../../test/support/TestApi'
 import type { Login } from '../logins/testAccounts'
+import type { TestApi, TestMember } from '../seeding/TestApi'
 
 /** The demo pack after its members have joined. */
 export type DemoPack = { api: TestApi; getMember: (login: Login) => TestMember }

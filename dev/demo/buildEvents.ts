@@ -11,7 +11,7 @@ import {
   shiftLocalDateTime,
 } from '../../src/domain/time/localTime'
 import type { Event } from '../../src/generated/api'
-import { buildEvent } from '../../test/support/records'
+import { buildEvent } from '../seeding/records'
 
 const SATURDAY = 6
 const GYM = 'School gym'

@@ -3,7 +3,7 @@ import { resolveBlock } from '../../src/domain/library/builtInItems'
 import { buildCreate, type Change } from '../../src/domain/records/changes'
 import { convertToLocal } from '../../src/domain/time/localTime'
 import type { AwardItem, Block, Event, Meeting, Scout } from '../../src/generated/api'
-import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../../test/support/records'
+import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../seeding/records'
 import type { DemoEvents, EventName } from './buildEvents'
 import { HOUSEHOLDS } from './households'
 

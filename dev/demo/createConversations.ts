@@ -1,6 +1,6 @@
 import { markChannelRead, openDirectChannel } from '../../src/api/chat'
-import { createGroup, getAnnouncementsId, postMessages } from '../../test/support/chat'
 import type { Login } from '../logins/testAccounts'
+import { createGroup, getAnnouncementsId, postMessages } from '../seeding/chat'
 import type { DemoPack } from './DemoPack'
 import { CHRIS, DANA, filterHouseholds, JORDAN, listAdults, MARIA, OMAR, PRIYA } from './households'
 

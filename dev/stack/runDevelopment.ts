@@ -1,6 +1,6 @@
-import { createServerApi } from '../../test/support/createServerApi'
 import { ensureDemoPack } from '../demo/ensureDemoPack'
 import { DEV_PORTS } from '../ports'
+import { createServerApi } from '../seeding/createServerApi'
 import { DATABASE_URL } from './databases'
 import { startBackend } from './startBackend'
 

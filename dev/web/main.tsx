@@ -1,11 +1,11 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
 import { createRoot } from 'react-dom/client'
 
-import { TestApi } from '../../test/support/TestApi'
 import { ensureDemoPack } from '../demo/ensureDemoPack'
 import { createFakeApi, createFakeCredential } from '../fakeApi/createFakeApi'
 import AppWithTestLogins from '../logins/AppWithTestLogins'
 import { fetchTestCredential } from '../logins/fetchTestCredential'
+import { TestApi } from '../seeding/TestApi'
 import { createMemoryStorage, createTokenStorage } from '../standIns/memoryStorage'
 import { browserServices } from './browserServices'
 import { openBrowserSocket } from './openBrowserSocket'

@@ -22,7 +22,7 @@ import Pack from '../screens/packs/Pack'
 import More from '../screens/settings/More'
 import BarTabs from './BarTabs'
 import { renderScreenBoundary } from './renderScreenBoundary'
-import { useIsLeader, useIsParent } from './roleConditions'
+import { useCanPlan, useIsParent } from './roleConditions'
 
 /** The tabs follow the member's role, so a role change takes effect at once. */
 export const Tabs = createBottomTabNavigator({
@@ -31,7 +31,7 @@ export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <BarTabs {...props} />,
   screens: {
     LeaderHome: {
-      if: useIsLeader,
+      if: useCanPlan,
       screen: LeaderHome,
       options: createTabOptions(i18n.t('common.tabs.home'), House),
     },
@@ -41,7 +41,7 @@ export const Tabs = createBottomTabNavigator({
       options: createTabOptions(i18n.t('common.tabs.home'), House),
     },
     Meetings: {
-      if: useIsLeader,
+      if: useCanPlan,
       screen: Meetings,
       options: createTabOptions(i18n.t('common.tabs.meetings'), ClipboardList),
     },
@@ -55,12 +55,12 @@ export const Tabs = createBottomTabNavigator({
       options: createTabOptions(i18n.t('common.tabs.chat'), MessageCircle),
     },
     Library: {
-      if: useIsLeader,
+      if: useCanPlan,
       screen: Library,
       options: createTabOptions(i18n.t('common.tabs.library'), BookOpen),
     },
     Pack: {
-      if: useIsLeader,
+      if: useCanPlan,
       screen: Pack,
       options: createTabOptions(i18n.t('common.tabs.pack'), Users),
     },

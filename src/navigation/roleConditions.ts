@@ -5,6 +5,6 @@ export function useIsParent(): boolean {
   return useAppSelector(selectIsParent)
 }
 
-export function useIsLeader(): boolean {
+export function useCanPlan(): boolean {
   return !useIsParent()
 }

@@ -1,14 +1,14 @@
 import { v4 as createUuid } from 'uuid'
 
-import * as chatApi from '../../src/api/chat'
-import { setMemberMuted } from '../../src/api/members'
 import {
   createGroup,
   createPackWithGroup,
   getAnnouncementsId,
   postMessages,
   sendFrame,
-} from '../support/chat'
+} from '../../dev/seeding/chat'
+import * as chatApi from '../../src/api/chat'
+import { setMemberMuted } from '../../src/api/members'
 import { expect, test } from './fixtures'
 
 test('a parent is offered only leaders as contacts', async ({ api }) => {

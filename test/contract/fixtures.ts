@@ -1,7 +1,7 @@
 import { test as baseTest } from '@playwright/test'
 
-import { createServerApi } from '../support/createServerApi'
-import { TestApi } from '../support/TestApi'
+import { createServerApi } from '../../dev/seeding/createServerApi'
+import { TestApi } from '../../dev/seeding/TestApi'
 
 export { expect } from '@playwright/test'
 

@@ -1,3 +1,4 @@
+import { getMemberKey, type TestLeader, type TestMember } from '../../dev/seeding/TestApi'
 import {
   changeMemberRole,
   linkHouseholds,
@@ -15,7 +16,6 @@ import {
   unlinkOwnHousehold,
   updateOwnDens,
 } from '../../src/api/packs'
-import { getMemberKey, type TestLeader, type TestMember } from '../support/TestApi'
 import { expect, test as baseTest } from './fixtures'
 
 const test = baseTest.extend<{ leader: TestLeader; parent: TestMember }>({

@@ -1,12 +1,12 @@
+import { getAnnouncementsId, postMessages } from '../../dev/seeding/chat'
+import type { TestAccount, TestApi } from '../../dev/seeding/TestApi'
 import { deleteMessage, markChannelRead, openDirectChannel } from '../../src/api/chat'
 import {
   listNotifications,
   markNotificationsRead,
   remindHouseholds,
 } from '../../src/api/notifications'
-import { getAnnouncementsId, postMessages } from '../support/chat'
 import { cancelEvent, publishMeeting, pushEvent } from '../support/notifications'
-import type { TestAccount, TestApi } from '../support/TestApi'
 import { expect, test } from './fixtures'
 
 async function waitForNotification({ http }: TestAccount) {

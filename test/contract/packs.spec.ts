@@ -1,3 +1,5 @@
+import { buildEvent } from '../../dev/seeding/records'
+import { PACK_INPUT, pushRecords } from '../../dev/seeding/TestApi'
 import {
   createPack,
   deletePack,
@@ -8,8 +10,6 @@ import {
   updatePack,
 } from '../../src/api/packs'
 import { buildCreate } from '../../src/domain/records/changes'
-import { buildEvent } from '../support/records'
-import { PACK_INPUT, pushRecords } from '../support/TestApi'
 import { expect, test } from './fixtures'
 
 test('an invite code has 8 unambiguous characters', async ({ api }) => {

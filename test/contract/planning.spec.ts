@@ -1,8 +1,8 @@
+import { buildBlock, buildEvent, buildMeeting } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { getFeed } from '../../src/api/feed'
 import { pullChanges } from '../../src/api/sync'
 import { buildCreate, buildDelete } from '../../src/domain/records/changes'
-import { buildBlock, buildEvent, buildMeeting } from '../support/records'
-import { pushRecords } from '../support/TestApi'
 import { expect, test } from './fixtures'
 
 test('a pull returns the pushed records unchanged', async ({ api }) => {

@@ -1,3 +1,5 @@
+import { buildRsvpValues, createEventWithSheet } from '../../dev/seeding/responses'
+import type { TestApi, TestMember } from '../../dev/seeding/TestApi'
 import { getFeed } from '../../src/api/feed'
 import {
   claimSpot,
@@ -7,8 +9,6 @@ import {
   saveHouseholdRsvp,
   saveOwnRsvp,
 } from '../../src/api/responses'
-import { buildRsvpValues, createEventWithSheet } from '../support/responses'
-import type { TestApi, TestMember } from '../support/TestApi'
 import { expect, test } from './fixtures'
 
 const RSVP_VALUES = buildRsvpValues()

@@ -1,8 +1,8 @@
+import { buildBlock, buildMeeting, getDateFromToday } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { pullChanges } from '../../src/api/sync'
 import { buildCreate } from '../../src/domain/records/changes'
 import { buildPurchaseOrder } from '../support/purchaseOrder'
-import { buildBlock, buildMeeting, getDateFromToday } from '../support/records'
-import { pushRecords } from '../support/TestApi'
 import {
   getText,
   readShareSheet,

@@ -1,8 +1,8 @@
+import { buildMeeting } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { buildCreate } from '../../src/domain/records/changes'
 import { RECORD_TYPES } from '../../src/domain/records/types'
 import exportV1 from '../fixtures/export-v1.json'
-import { buildMeeting } from '../support/records'
-import { pushRecords } from '../support/TestApi'
 import {
   getButton,
   getText,

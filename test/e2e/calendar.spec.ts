@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises'
 
+import { buildEvent, buildMeeting, getDateFromToday } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { buildCreate } from '../../src/domain/records/changes'
 import { formatDate } from '../../src/domain/time/formatting'
-import { buildEvent, buildMeeting, getDateFromToday } from '../support/records'
-import { pushRecords } from '../support/TestApi'
 import {
   getButton,
   getField,

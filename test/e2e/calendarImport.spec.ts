@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto'
 
 import type { Page } from '@playwright/test'
 
+import { getDateFromToday } from '../../dev/seeding/records'
+import { buildRsvpValues, buildSheet } from '../../dev/seeding/responses'
+import { PACK_INPUT, pushRecords, type TestLeader } from '../../dev/seeding/TestApi'
 import { claimSpot, saveOwnRsvp } from '../../src/api/responses'
 import { pullChanges } from '../../src/api/sync'
 import { sortBy } from '../../src/domain/collections'
 import { buildCreate } from '../../src/domain/records/changes'
 import { convertToTimestamp, HOUR_MS } from '../../src/domain/time/localTime'
-import { getDateFromToday } from '../support/records'
-import { buildRsvpValues, buildSheet } from '../support/responses'
-import { PACK_INPUT, pushRecords, type TestLeader } from '../support/TestApi'
 import {
   completeAgeGate,
   completeSignIn,

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test'
 
+import { getDateFromToday } from '../../dev/seeding/records'
+import { pushRecords, type TestLeader } from '../../dev/seeding/TestApi'
 import { pullChanges } from '../../src/api/sync'
 import { buildUpdate } from '../../src/domain/records/changes'
 import { buildTrip } from '../support/campouts'
-import { getDateFromToday } from '../support/records'
-import { pushRecords, type TestLeader } from '../support/TestApi'
 import {
   getField,
   getText,

@@ -1,6 +1,11 @@
+import {
+  buildBodies,
+  createPackWithGroup,
+  getAnnouncementsId,
+  postMessages,
+} from '../../dev/seeding/chat'
 import { deleteMessage, openDirectChannel } from '../../src/api/chat'
 import { removeMember, setMemberMuted } from '../../src/api/members'
-import { buildBodies, createPackWithGroup, getAnnouncementsId, postMessages } from '../support/chat'
 import {
   getButton,
   getField,

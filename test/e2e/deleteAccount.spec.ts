@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test'
 
+import { buildEvent, buildMeeting } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { getProfile } from '../../src/api/accounts'
 import { getPackResponses, saveOwnRsvp } from '../../src/api/responses'
 import { buildCreate } from '../../src/domain/records/changes'
-import { buildEvent, buildMeeting } from '../support/records'
-import { pushRecords } from '../support/TestApi'
 import {
   completeSignIn,
   getButton,

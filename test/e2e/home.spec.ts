@@ -1,6 +1,6 @@
+import { buildEvent, buildMeeting, buildScout } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { buildCreate } from '../../src/domain/records/changes'
-import { buildEvent, buildMeeting, buildScout } from '../support/records'
-import { pushRecords } from '../support/TestApi'
 import { getButton, getText, signInFromWelcome, tapButton, tapTab } from './support/actions'
 import { expect, test } from './support/fixtures'
 

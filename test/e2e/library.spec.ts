@@ -1,8 +1,8 @@
+import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { getLibraryItem } from '../../src/api/library'
 import { buildCreate } from '../../src/domain/records/changes'
 import { createUniqueTitle, shareTestItem } from '../support/libraryItems'
-import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../support/records'
-import { pushRecords } from '../support/TestApi'
 import {
   completeAgeGate,
   completeSignIn,

@@ -1,7 +1,7 @@
+import { getMemberKey, PACK_INPUT } from '../../dev/seeding/TestApi'
 import { changeMemberRole, listMembers, removeMember } from '../../src/api/members'
 import { createPack, joinPack, listMemberships } from '../../src/api/packs'
 import { pullChanges } from '../../src/api/sync'
-import { getMemberKey, PACK_INPUT } from '../support/TestApi'
 import {
   completeSignIn,
   getButton,

@@ -1,6 +1,6 @@
+import { getAnnouncementsId, postMessages } from '../../dev/seeding/chat'
 import { openDirectChannel } from '../../src/api/chat'
 import { joinPack } from '../../src/api/packs'
-import { getAnnouncementsId, postMessages } from '../support/chat'
 import { cancelEvent, publishMeeting, pushEvent } from '../support/notifications'
 import { getButton, getText, tapButton, tapTab } from './support/actions'
 import { getMessages } from './support/chatActions'

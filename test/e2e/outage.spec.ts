@@ -2,13 +2,13 @@ import { setTimeout as sleep } from 'node:timers/promises'
 
 import { expect, test as baseTest } from '@playwright/test'
 
+import { createServerApi } from '../../dev/seeding/createServerApi'
+import type { TestApi } from '../../dev/seeding/TestApi'
 import { findFreePort, isListening, LOOPBACK_HOST } from '../../dev/stack/network'
 import { ProcessGroup } from '../../dev/stack/ProcessGroup'
 import { startTemporaryBackend } from '../../dev/stack/startTemporaryBackend'
 import { listNotifications } from '../../src/api/notifications'
-import { createServerApi } from '../support/createServerApi'
 import { cancelEvent, publishMeeting, pushEvent } from '../support/notifications'
-import type { TestApi } from '../support/TestApi'
 
 type Service = { startService: () => unknown; stopService: () => Promise<void> }
 type Stack = { api: TestApi; redis: Service; worker: Service }

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test'
 
+import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { buildCreate } from '../../src/domain/records/changes'
-import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../support/records'
-import { pushRecords } from '../support/TestApi'
 import {
   completeAgeGate,
   completeSignIn,

@@ -1,5 +1,8 @@
 import type { Page, Route } from '@playwright/test'
 
+import { buildEvent, buildMeeting } from '../../dev/seeding/records'
+import { buildRsvpValues, createEventWithSheet } from '../../dev/seeding/responses'
+import { pushRecords, type TestLeader } from '../../dev/seeding/TestApi'
 import {
   claimSpot,
   getPackResponses,
@@ -8,9 +11,6 @@ import {
 } from '../../src/api/responses'
 import { buildCreate, buildUpdate } from '../../src/domain/records/changes'
 import { MINUTE_MS } from '../../src/domain/time/localTime'
-import { buildEvent, buildMeeting } from '../support/records'
-import { buildRsvpValues, createEventWithSheet } from '../support/responses'
-import { pushRecords, type TestLeader } from '../support/TestApi'
 import {
   getButton,
   getField,

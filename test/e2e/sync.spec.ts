@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test'
 
+import { buildAwardItem, buildBlock, buildMeeting, buildScout } from '../../dev/seeding/records'
+import { pushRecords, type TestApi, type TestLeader } from '../../dev/seeding/TestApi'
 import { pullChanges } from '../../src/api/sync'
 import { buildCreate, buildUpdate } from '../../src/domain/records/changes'
-import { buildAwardItem, buildBlock, buildMeeting, buildScout } from '../support/records'
-import { pushRecords, type TestApi, type TestLeader } from '../support/TestApi'
 import {
   getField,
   getText,

@@ -1,10 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 
+import { buildMeeting } from '../../dev/seeding/records'
 import App from '../../src/App'
 import { buildCreate } from '../../src/domain/records/changes'
 import { saveChanges } from '../../src/redux/planning/planningThunks'
 import { flushStore } from '../support/flushStore'
-import { buildMeeting } from '../support/records'
 import { createTestServices } from '../support/testServices'
 import { openTestStore } from '../support/testStore'
 import { renderRoutes } from './renderRoutes'

@@ -1,3 +1,5 @@
+import { buildBlocks, buildMeeting, getDateFromToday } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { buildCreate } from '../../src/domain/records/changes'
 import {
   getField,
@@ -17,8 +19,6 @@ import {
 import { test } from '../e2e/support/fixtures'
 import { createMeetingFromTemplate } from '../e2e/support/meetingActions'
 import { buildPurchaseOrder } from '../support/purchaseOrder'
-import { buildBlocks, buildMeeting, getDateFromToday } from '../support/records'
-import { pushRecords } from '../support/TestApi'
 import { captureScreen } from './captureScreen'
 
 const ROSTER = 'Wolf\nAva R\nBen K\nMateo S\nBear\nIsla M\nNoah P'

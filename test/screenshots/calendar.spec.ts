@@ -1,3 +1,5 @@
+import { buildBlocks, buildEvent, buildMeeting, getDateFromToday } from '../../dev/seeding/records'
+import { PACK_INPUT, pushRecords, type TestApi } from '../../dev/seeding/TestApi'
 import { buildCreate } from '../../src/domain/records/changes'
 import { convertToTimestamp } from '../../src/domain/time/localTime'
 import type { Event } from '../../src/generated/api'
@@ -13,8 +15,6 @@ import {
 } from '../e2e/support/actions'
 import { startNewEvent, toggleCheckbox } from '../e2e/support/calendarActions'
 import { test } from '../e2e/support/fixtures'
-import { buildBlocks, buildEvent, buildMeeting, getDateFromToday } from '../support/records'
-import { PACK_INPUT, pushRecords, type TestApi } from '../support/TestApi'
 import { captureScreen } from './captureScreen'
 
 const LONG_TEXT =

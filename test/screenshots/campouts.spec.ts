@@ -3,6 +3,8 @@ import path from 'node:path'
 
 import type { Page } from '@playwright/test'
 
+import { getDateFromToday } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { PROJECT_DIRECTORY } from '../../dev/stack/startBackend'
 import { buildCreate } from '../../src/domain/records/changes'
 import {
@@ -19,8 +21,6 @@ import { test } from '../e2e/support/fixtures'
 import { createMeetingFromTemplate } from '../e2e/support/meetingActions'
 import { buildTrip, buildTripChanges } from '../support/campouts'
 import { buildPurchaseOrder } from '../support/purchaseOrder'
-import { getDateFromToday } from '../support/records'
-import { pushRecords } from '../support/TestApi'
 import { captureScreen } from './captureScreen'
 
 const PDF_DIRECTORY = path.join(PROJECT_DIRECTORY, 'out/documents')

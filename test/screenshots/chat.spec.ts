@@ -1,3 +1,10 @@
+import {
+  createGroup,
+  createPackWithGroup,
+  getAnnouncementsId,
+  postMessages,
+} from '../../dev/seeding/chat'
+import type { TestApi } from '../../dev/seeding/TestApi'
 import { deleteMessage, markChannelRead, openDirectChannel } from '../../src/api/chat'
 import { changeMemberRole } from '../../src/api/members'
 import { joinPack } from '../../src/api/packs'
@@ -11,8 +18,6 @@ import {
 } from '../e2e/support/actions'
 import { getMessages, openGroupAsParent, submitMessage } from '../e2e/support/chatActions'
 import { test } from '../e2e/support/fixtures'
-import { createGroup, createPackWithGroup, getAnnouncementsId, postMessages } from '../support/chat'
-import type { TestApi } from '../support/TestApi'
 import { captureScreen } from './captureScreen'
 
 const LONG_NAME = 'Alexandria Montgomery-Featherstonehaugh de la Cruz'

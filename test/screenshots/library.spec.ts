@@ -1,3 +1,5 @@
+import { buildScout } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { rateLibraryItem, withdrawLibraryItem } from '../../src/api/library'
 import { BUILT_IN_ITEMS } from '../../src/domain/library/builtInItems'
 import { buildCreate } from '../../src/domain/records/changes'
@@ -18,8 +20,6 @@ import {
 } from '../e2e/support/libraryActions'
 import { createMeetingFromTemplate } from '../e2e/support/meetingActions'
 import { shareTestItem } from '../support/libraryItems'
-import { buildScout } from '../support/records'
-import { pushRecords } from '../support/TestApi'
 import { captureScreen } from './captureScreen'
 
 const LONG_TEXT = 'The Very Long Annual Cardboard Castle Siege and Marshmallow Catapult Tournament '

@@ -1,3 +1,4 @@
+import { getMemberKey, PACK_INPUT, type TestApi } from '../../dev/seeding/TestApi'
 import { changeMemberRole, removeMember, setMemberMuted } from '../../src/api/members'
 import { rotateInviteCode, updatePack } from '../../src/api/packs'
 import {
@@ -19,7 +20,6 @@ import {
   submitSheet,
   uploadLogo,
 } from '../e2e/support/memberActions'
-import { getMemberKey, PACK_INPUT, type TestApi } from '../support/TestApi'
 import { captureScreen } from './captureScreen'
 
 const LONG_NAME = 'Alexandria Montgomery-Featherstonehaugh de la Cruz Villareal'

@@ -1,3 +1,4 @@
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { remindHouseholds } from '../../src/api/notifications'
 import { buildUpdate } from '../../src/domain/records/changes'
 import { getButton, signInFromWelcome, tapButton, tapTab } from '../e2e/support/actions'
@@ -7,7 +8,6 @@ import {
   openEmptyNotificationList,
 } from '../e2e/support/notificationActions'
 import { cancelEvent, publishMeeting, pushEvent } from '../support/notifications'
-import { pushRecords } from '../support/TestApi'
 import { captureScreen } from './captureScreen'
 
 const LONG_TITLE =

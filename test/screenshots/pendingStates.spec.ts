@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test'
 
+import { buildEvent } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { buildCreate } from '../../src/domain/records/changes'
 import { getButton, getText, signInFromWelcome, tapButton, tapTab } from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
-import { buildEvent } from '../support/records'
-import { pushRecords } from '../support/TestApi'
 import { captureScreen } from './captureScreen'
 
 /** Leaves the requests for a pack's records, feed and chat without a response. */

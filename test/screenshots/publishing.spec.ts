@@ -1,3 +1,5 @@
+import { buildBlocks, buildMeeting } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { buildCreate, buildUpdate } from '../../src/domain/records/changes'
 import {
   completeAgeGate,
@@ -10,8 +12,6 @@ import {
   tapTab,
 } from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
-import { buildBlocks, buildMeeting } from '../support/records'
-import { pushRecords } from '../support/TestApi'
 import { captureScreen } from './captureScreen'
 
 test('joining', async ({ api, page }) => {

@@ -1,3 +1,13 @@
+import {
+  buildAwardItem,
+  buildBlocks,
+  buildEvent,
+  buildMeeting,
+  buildScout,
+  getDateFromToday,
+} from '../../dev/seeding/records'
+import { buildRsvpValues, buildSheet } from '../../dev/seeding/responses'
+import { PACK_INPUT, pushRecords, type TestApi, type TestLeader } from '../../dev/seeding/TestApi'
 import { claimSpot, saveOwnRsvp } from '../../src/api/responses'
 import { buildCreate } from '../../src/domain/records/changes'
 import { convertToTimestamp } from '../../src/domain/time/localTime'
@@ -12,16 +22,6 @@ import {
   tapTab,
 } from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
-import {
-  buildAwardItem,
-  buildBlocks,
-  buildEvent,
-  buildMeeting,
-  buildScout,
-  getDateFromToday,
-} from '../support/records'
-import { buildRsvpValues, buildSheet } from '../support/responses'
-import { PACK_INPUT, pushRecords, type TestApi, type TestLeader } from '../support/TestApi'
 import { captureScreen } from './captureScreen'
 
 const LONG_TEXT =

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test'
 
+import { buildMeeting } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { buildCreate, buildDelete } from '../../src/domain/records/changes'
 import {
   getField,
@@ -12,8 +14,6 @@ import {
 } from '../e2e/support/actions'
 import { expect, test } from '../e2e/support/fixtures'
 import { createMeetingFromTemplate } from '../e2e/support/meetingActions'
-import { buildMeeting } from '../support/records'
-import { pushRecords } from '../support/TestApi'
 import { captureScreen } from './captureScreen'
 
 const CHANGES_URL = '**/changes*'

@@ -1,10 +1,10 @@
 import { getPackNightDate } from '../../dev/demo/buildEvents'
 import { ensureDemoPack } from '../../dev/demo/ensureDemoPack'
 import { TEST_ACCOUNTS } from '../../dev/logins/testAccounts'
+import { createServerApi } from '../../dev/seeding/createServerApi'
 import { convertToTimestamp } from '../../src/domain/time/localTime'
 import { getButton, getText, signInFromWelcome, tapButton, tapTab } from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
-import { createServerApi } from '../support/createServerApi'
 import { captureScreen } from './captureScreen'
 import { saveScreenStrip } from './saveScreenStrip'
 

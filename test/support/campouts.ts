@@ -1,8 +1,8 @@
+import { buildEvent, getDateFromToday } from '../../dev/seeding/records'
 import { createCampoutRecord } from '../../src/domain/campouts/campout'
 import { createGearRecords, listStarterGear } from '../../src/domain/campouts/gear'
 import { buildCreate } from '../../src/domain/records/changes'
 import type { Event } from '../../src/generated/api'
-import { buildEvent, getDateFromToday } from './records'
 
 const ASSIGNEES = ['Maria', '', 'Chris', 'Dana', 'Maria', 'Priya', 'Jordan']
 

@@ -1,9 +1,9 @@
 import { v4 as createUuid } from 'uuid'
 
+import type { TestAccount } from '../../dev/seeding/TestApi'
 import { shareLibraryItem } from '../../src/api/library'
 import { buildEmptyContent, type LibraryItem, pickContent } from '../../src/domain/library/items'
 import type { ItemRating } from '../../src/generated/api'
-import type { TestAccount } from './TestApi'
 
 export function buildLibraryItem(values: Partial<LibraryItem> = {}): LibraryItem {
   return {

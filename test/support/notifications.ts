@@ -1,7 +1,7 @@
+import { buildEvent, buildMeeting } from '../../dev/seeding/records'
+import { pushRecords, type TestMember } from '../../dev/seeding/TestApi'
 import { buildCreate, buildUpdate } from '../../src/domain/records/changes'
 import type { Event } from '../../src/generated/api'
-import { buildEvent, buildMeeting } from './records'
-import { pushRecords, type TestMember } from './TestApi'
 
 export async function publishMeeting(leader: TestMember, title = 'January Pack Night') {
   const meeting = buildMeeting({ title, publishedAt: new Date().toISOString() })

@@ -1,7 +1,7 @@
+import { PACK_INPUT } from '../../dev/seeding/TestApi'
 import { createPack } from '../../src/redux/packs/packThunks'
 import { confirmAdult, signIn } from '../../src/redux/session/sessionThunks'
 import { openStore } from '../../src/redux/store'
-import { PACK_INPUT } from './TestApi'
 import { createTestServices } from './testServices'
 
 const closeFunctions: (() => void)[] = []

@@ -66,13 +66,13 @@ export default function AwardImportReview(props: Props): React.ReactElement {
       footer={
         nextUnmatched ? (
           <ButtonAction
-            grows
+            flexGrow
             label={t('awards.import.match', { count: unmatchedRecipients.length })}
             onPress={() => chooseScout(nextUnmatched)}
           />
         ) : (
           <ButtonAction
-            grows
+            flexGrow
             label={t('awards.import.apply', { count: checkedAwards.length })}
             onPress={applyImport}
           />

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import { buildAwardItem, buildMeeting, buildScout } from '../../../test/support/records'
+import { buildAwardItem, buildMeeting, buildScout } from '../../../dev/seeding/records'
 import { renderWithProviders } from '../../../test/support/renderWithProviders'
 import { openTestStore } from '../../../test/support/testStore'
 import { buildCreate } from '../../domain/records/changes'

@@ -42,7 +42,7 @@ export default function CardBackupSource(props: Props): React.ReactElement {
       </Row>
       {recordSets.length > 1 && (
         <FormField label={t('backup.preview.chooseSet')}>
-          <ChipRow wraps>
+          <ChipRow flexWrap>
             {recordSets.map((recordSet, index) => (
               <Chip
                 isSelected={recordSet === selectedSet}

@@ -49,10 +49,10 @@ export default function ScreenRestorePreview(props: Props): React.ReactElement {
     <ScreenLayout
       footer={
         isUpToDate ? (
-          <ButtonAction grows label={t('common.done')} onPress={navigation.goBack} />
+          <ButtonAction flexGrow label={t('common.done')} onPress={navigation.goBack} />
         ) : (
           <ButtonAction
-            grows
+            flexGrow
             isDisabled={entries.length === 0}
             label={t('backup.preview.submit', { count: entries.length })}
             onPress={restoreEntries}

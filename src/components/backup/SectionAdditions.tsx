@@ -39,7 +39,7 @@ export default function SectionAdditions(props: Props): React.ReactElement {
     <Section title={t('backup.preview.additions')} variant="overline">
       <Card>
         {rows.map(({ count, kind }) => (
-          <Row accessible key={kind} spreads>
+          <Row accessible justifyContent="space-between" key={kind}>
             <AppText style={layoutStyles.shrink}>{t(`backup.kinds.${kind}`, { count })}</AppText>
             <AppText color="success" variant="itemTitle">
               {t('backup.preview.addedCount', { count })}

@@ -45,7 +45,7 @@ export default function FormEvent(props: Props): React.ReactElement {
   return (
     <>
       <FormField label={t('calendar.editor.type')}>
-        <ChipRow wraps>
+        <ChipRow flexWrap>
           {EVENT_TYPES.map((eventType) => (
             <Chip
               key={eventType}

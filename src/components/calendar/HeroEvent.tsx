@@ -24,7 +24,7 @@ export default function HeroEvent(props: Props): React.ReactElement {
   const formatEventTimes = useFormatEventTimes()
   return (
     <ScreenHero card={card}>
-      <Row wraps>
+      <Row flexWrap>
         <HeroTitle
           style={[layoutStyles.shrink, event.canceledAt !== null && entryStyles.canceledTitle]}
           title={event.title}

@@ -29,7 +29,7 @@ export default function InputRepeat(props: Props): React.ReactElement {
   return (
     <>
       <FormField label={t('calendar.repeat.label')}>
-        <ChipRow wraps>
+        <ChipRow flexWrap>
           {REPEAT_FREQUENCIES.map((frequency) => (
             <Chip
               isSelected={frequency === rule.frequency}

@@ -57,7 +57,7 @@ export default memo(function RowEntry(props: Props): React.ReactElement {
   return (
     <TouchArea onPress={openEntry} style={rowStyles.row}>
       <TileDate caption={dateCaption} date={startDate} tone={tone} />
-      <Column gap={2} grows>
+      <Column flexGrow gap={2}>
         <AppText
           numberOfLines={2}
           style={isCanceled && entryStyles.canceledTitle}

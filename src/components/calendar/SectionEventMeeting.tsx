@@ -34,7 +34,7 @@ export default function SectionEventMeeting(props: Props): React.ReactElement | 
           message={t('calendar.plan.emptyMessage')}
           title={t('calendar.plan.emptyTitle')}>
           <ButtonAction
-            grows
+            flexGrow
             isCompact
             label={t('calendar.plan.create')}
             onPress={() => navigation.navigate('TemplatePicker', { eventId })}

@@ -41,16 +41,16 @@ export default function SectionSubscriptionUrl(props: Props): React.ReactElement
           {url}
         </AppText>
       </View>
-      <Row wraps>
+      <Row flexWrap>
         <ButtonAction
-          grows
+          flexGrow
           icon={CalendarPlus}
           isCompact
           label={t('calendar.subscription.subscribe')}
           onPress={openCalendarApp}
         />
         <ButtonAction
-          grows
+          flexGrow
           icon={Copy}
           isCompact
           label={t('calendar.subscription.copy')}

@@ -39,7 +39,7 @@ export default function StateNoEvents(props: Props): React.ReactElement {
           message={t('calendar.empty.filteredMessage')}
           title={t('calendar.empty.filteredTitle')}>
           <ButtonAction
-            grows
+            flexGrow
             label={t('calendar.filter.clear')}
             onPress={onClearFilter}
             variant="tonal"
@@ -73,12 +73,12 @@ export default function StateNoEvents(props: Props): React.ReactElement {
         message={t('calendar.empty.leaderMessage')}
         title={t('calendar.empty.title')}>
         <ButtonAction
-          grows
+          flexGrow
           label={t('calendar.empty.add')}
           onPress={() => navigation.navigate('EventEditor', {})}
         />
         <ButtonAction
-          grows
+          flexGrow
           label={t('calendar.empty.import')}
           onPress={() => navigation.navigate('CalendarImport')}
           variant="tonal"

@@ -37,7 +37,7 @@ export default function ImportReview(props: Props): React.ReactElement {
   return (
     <ScreenLayout
       footer={
-        <Column grows>
+        <Column flexGrow>
           <BannerError message={errorMessage} />
           <ButtonAction
             isDisabled={!canApply}

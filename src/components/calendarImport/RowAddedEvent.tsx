@@ -58,7 +58,7 @@ export default function RowAddedEvent(props: Props): React.ReactElement {
         <TextPair detail={joinDetails(formatEventTimes(event), event.location)} title={title} />
         <IconCheckbox isChecked={isChecked} />
       </TouchArea>
-      <Row gap={8} style={styles.tags} wraps>
+      <Row flexWrap gap={8} style={styles.tags}>
         <TouchArea
           aria-label={t('calendarImport.review.changeType', { title, type: typeLabel })}
           onPress={showTypes}

@@ -25,7 +25,7 @@ export default function RowChangedEvent(props: Props): React.ReactElement {
   return (
     <View accessible style={[rowStyles.row, styles.row]}>
       <TileEventStart times={updatedEvent} type={event.type} />
-      <Column gap={4} grows>
+      <Column flexGrow gap={4}>
         <AppText numberOfLines={3} variant="itemTitle">
           {updatedEvent.title}
         </AppText>

@@ -48,7 +48,7 @@ export default function RowSavedSource(props: Props): React.ReactElement {
 
   return (
     <Row style={[rowStyles.row, styles.row]}>
-      <Column gap={1} grows>
+      <Column flexGrow gap={1}>
         <AppText numberOfLines={2} variant="itemTitle">
           {name}
         </AppText>

@@ -15,7 +15,7 @@ export default function CardChecklistProgress(props: Props): React.ReactElement 
   const { fraction, recordIds, tag, title } = props
   return (
     <Card>
-      <Row spreads wraps>
+      <Row flexWrap justifyContent="space-between">
         <AppText aria-live="polite" variant="title">
           {title}
         </AppText>

@@ -41,14 +41,14 @@ export default function ModalGearCreate(props: Props): React.ReactElement {
   return (
     <ModalForm
       footer={
-        <Row wraps>
+        <Row flexWrap>
           <ButtonAction
-            grows
+            flexGrow
             label={t('campouts.gear.addAnother')}
             onPress={saveAndContinue}
             variant="tonal"
           />
-          <ButtonAction grows label={t('common.done')} onPress={saveAndClose} />
+          <ButtonAction flexGrow label={t('common.done')} onPress={saveAndClose} />
         </Row>
       }
       isDirty={hasName}

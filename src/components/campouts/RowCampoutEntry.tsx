@@ -27,7 +27,7 @@ export default function RowCampoutEntry(props: Props): React.ReactElement {
   return (
     <TouchArea onPress={() => openCampout(id)} style={rowStyles.row}>
       <TileDate caption="shortMonth" date={startDate} tone={getEntryTone(props.entry)} />
-      <Column gap={2} grows>
+      <Column flexGrow gap={2}>
         <AppText numberOfLines={2} variant="itemTitle">
           {title}
         </AppText>

@@ -36,7 +36,7 @@ export default function FormMessage(props: Props): React.ReactElement {
   const isDisabled = !canSend || length === 0 || isTooLong
   const prompt = t(kind === 'announcements' ? 'chat.form.announce' : 'chat.form.label')
   return (
-    <Column gap={6} grows>
+    <Column flexGrow gap={6}>
       {length >= MIN_COUNTED_LENGTH && (
         <AppText aria-live="polite" color={isTooLong ? 'danger' : 'textMuted'} variant="label">
           {t(isTooLong ? 'chat.form.tooLong' : 'common.characterCount', {

@@ -41,7 +41,7 @@ export default function RowConversation(props: Props): React.ReactElement {
     <TouchArea onPress={() => navigation.navigate('Channel', { channelId: channel.id })}>
       <View style={rowStyles.row}>
         <TileChannel channel={channel} />
-        <Column gap={1} grows>
+        <Column flexGrow gap={1}>
           <AppText numberOfLines={1} variant="itemTitle">
             {formatChannelName(channel)}
           </AppText>

@@ -53,7 +53,7 @@ function RowMessage(props: Props): React.ReactElement {
         <View style={styles.avatar}>
           {hasHeader && !isOwn && <TileInitials name={name} size={AVATAR_SIZE} />}
         </View>
-        <Column grows>
+        <Column flexGrow>
           <TextMessageBody body={body} isOwn={isOwn} onOpenMenu={openMenu} />
         </Column>
       </Row>

@@ -45,7 +45,7 @@ export default function ScreenConversation(props: Props): React.ReactElement {
   }, [channelId, dispatch])
 
   const footer = postingRestriction ? (
-    <Column gap={10} grows>
+    <Column flexGrow gap={10}>
       <AppText align="center" color="textMuted" variant="detail">
         {postingRestriction === 'leader_required'
           ? t('chat.channel.leadersOnly')

@@ -27,11 +27,11 @@ export default function BarMessageActions(props: Props): React.ReactElement {
   }
 
   return (
-    <Column gap={8} grows>
+    <Column flexGrow gap={8}>
       <BannerError message={errorMessage} />
       <Row>
         <ButtonAction
-          grows
+          flexGrow
           icon={Copy}
           isDisabled={isBlank}
           label={t('sharing.copy')}
@@ -39,7 +39,7 @@ export default function BarMessageActions(props: Props): React.ReactElement {
           variant="tonal"
         />
         <ButtonAction
-          grows
+          flexGrow
           icon={Share}
           isDisabled={isBlank}
           label={t('sharing.share')}

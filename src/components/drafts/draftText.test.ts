@@ -1,4 +1,4 @@
-import { buildEvent } from '../../../test/support/records'
+import { buildEvent } from '../../../dev/seeding/records'
 import { buildEntries } from '../../domain/calendar/calendarEntries'
 import {
   DRAFT_KINDS,

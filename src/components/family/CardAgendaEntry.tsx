@@ -35,7 +35,7 @@ export default function CardAgendaEntry(props: Props): React.ReactElement {
       {plan && <BarTimeline blocks={plan.blocks} />}
       {takesRsvp(entry) && !rsvp && <InputAnswer onChange={saveAnswer} value={undefined} />}
       {(summary || planLink) && (
-        <Row gap={0} style={styles.links} wraps>
+        <Row flexWrap gap={0} style={styles.links}>
           {summary}
           <View style={styles.planLink}>{planLink}</View>
         </Row>

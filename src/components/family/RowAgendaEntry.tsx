@@ -53,7 +53,7 @@ export default function RowAgendaEntry(props: Props): React.ReactElement {
           date={startDate}
           tone={getEntryTone(entry)}
         />
-        <Column gap={1} grows>
+        <Column flexGrow gap={1}>
           <AppText
             numberOfLines={3}
             style={isCanceled && entryStyles.canceledTitle}

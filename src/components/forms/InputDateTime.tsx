@@ -33,7 +33,7 @@ export default function InputDateTime(props: Props): React.ReactElement {
 
   return (
     <Column gap={6}>
-      <Row gap={12} wraps>
+      <Row flexWrap gap={12}>
         <InputChoice
           icon={CalendarIcon}
           isExpanded={openMode === 'date'}

@@ -30,7 +30,7 @@ export default function InputDens(props: Props): React.ReactElement {
 
   return (
     <FormField hint={hint} label={label}>
-      <ChipRow wraps>
+      <ChipRow flexWrap>
         <Chip
           isSelected={value.length === 0}
           label={emptyLabel}

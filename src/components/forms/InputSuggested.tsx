@@ -42,7 +42,7 @@ export default function InputSuggested(props: Props): React.ReactElement {
   }
   return (
     <FormField label={label}>
-      <ChipRow wraps>
+      <ChipRow flexWrap>
         {choices.map((choice) => (
           <Chip
             isSelected={choice === value}

@@ -24,7 +24,7 @@ export default function CardCount(props: HomeCount): React.ReactElement {
   return (
     <Card isRaised onPress={onPress} style={[styles.card, { flexBasis }]}>
       <TileIcon icon={icon} tone={tone} />
-      <Column gap={0} grows>
+      <Column flexGrow gap={0}>
         <AppText variant="title">{count}</AppText>
         <AppText color="textMuted" variant="label">
           {label}

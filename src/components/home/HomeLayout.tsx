@@ -54,7 +54,7 @@ export default function HomeLayout(props: Props): React.ReactElement {
                 <TilePack logoPath={logoPath} size={44} />
               </View>
             ) : null}
-            <Column gap={0} grows>
+            <Column flexGrow gap={0}>
               <AppText color="onHeaderMuted" numberOfLines={1} variant="detail">
                 {formatPackName(profile) || t('common.appName')}
               </AppText>

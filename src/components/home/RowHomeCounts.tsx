@@ -5,7 +5,7 @@ type Props = { counts: readonly HomeCount[] }
 
 export default function RowHomeCounts(props: Props): React.ReactElement {
   return (
-    <Row gap={12} wraps>
+    <Row flexWrap gap={12}>
       {props.counts.map((homeCount) => (
         <CardCount key={homeCount.tone} {...homeCount} />
       ))}

@@ -32,7 +32,7 @@ export default function SectionNextMeeting(props: Props): React.ReactElement {
           message={t('home.noMeeting.detail')}
           title={t('home.noMeeting.title')}>
           <ButtonAction
-            grows
+            flexGrow
             isCompact
             label={t('home.noMeeting.action')}
             onPress={() => navigation.navigate('TemplatePicker')}

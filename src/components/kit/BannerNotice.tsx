@@ -26,12 +26,12 @@ export default function BannerNotice(props: Props): React.ReactElement {
   return (
     <Row
       aria-live="polite"
+      flexWrap={hasLargeText}
       role={tone === 'danger' ? 'alert' : undefined}
       style={[
         isFullWidth ? styles.fullWidth : styles.inset,
         { backgroundColor: colors[`${tone}Tint`] },
-      ]}
-      wraps={hasLargeText}>
+      ]}>
       {Glyph && <Glyph color={colors[tone]} size={18} />}
       <AppText color={tone} style={[styles.text, hasLargeText && styles.wideText]} variant="detail">
         {title !== undefined && <AppText color={tone} variant="control">{`${title}  `}</AppText>}

@@ -26,7 +26,7 @@ const VARIANTS: Record<Variant, { background?: ColorName; foreground: ColorName 
 type Props = {
   accessibilityLabel?: string
   /** Shares a row's spare width with its siblings. */
-  grows?: boolean
+  flexGrow?: boolean
   icon?: LucideIcon
   isCompact?: boolean
   isDisabled?: boolean
@@ -39,7 +39,7 @@ type Props = {
 }
 
 export default function ButtonAction(props: Props): React.ReactElement {
-  const { accessibilityLabel, grows, isCompact, isDisabled, isLoading, label, onPress } = props
+  const { accessibilityLabel, flexGrow, isCompact, isDisabled, isLoading, label, onPress } = props
   const { icon: LeadingIcon, trailingIcon: TrailingIcon, variant = 'primary' } = props
   const { colors } = useAppTheme()
   const { background, foreground } = VARIANTS[variant]
@@ -54,7 +54,7 @@ export default function ButtonAction(props: Props): React.ReactElement {
       style={[
         styles.button,
         isCompact && styles.compact,
-        grows && styles.grow,
+        flexGrow && styles.grow,
         { backgroundColor },
       ]}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[textColor]} />}

@@ -16,7 +16,7 @@ export default function CardPrompt(props: Props): React.ReactElement {
         <TileIcon icon={icon} size={46} />
         <TextPair detail={message} title={title} />
       </Row>
-      {children ? <Row wraps>{children}</Row> : null}
+      {children ? <Row flexWrap>{children}</Row> : null}
     </Card>
   )
 }

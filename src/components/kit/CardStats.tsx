@@ -21,7 +21,7 @@ export default function CardStats(props: Props): React.ReactElement {
           accessible
           key={label}
           style={isStacked ? styles.stackedStat : [styles.stat, index > 0 && styles.divided]}>
-          <Row gap={4} style={styles.value} wraps>
+          <Row flexWrap gap={4} style={styles.value}>
             {leading}
             <AppText align="center" color={color} variant="title">
               {value}

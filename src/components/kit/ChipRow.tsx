@@ -2,12 +2,12 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 
-type Props = { children: React.ReactNode; wraps?: boolean }
+type Props = { children: React.ReactNode; flexWrap?: boolean }
 
 /** Scrolls its chips from edge to edge of the screen, or wraps them onto more lines. */
 export default function ChipRow(props: Props): React.ReactElement {
-  const { children, wraps } = props
-  if (wraps) {
+  const { children, flexWrap } = props
+  if (flexWrap) {
     return <View style={styles.wrapped}>{children}</View>
   }
   return (

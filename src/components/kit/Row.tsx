@@ -1,19 +1,18 @@
-import { StyleSheet, View, type ViewProps } from 'react-native'
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native'
 
-type Props = ViewProps & { gap?: number; spreads?: boolean; wraps?: boolean }
+type Props = ViewProps & Pick<ViewStyle, 'justifyContent'> & { flexWrap?: boolean; gap?: number }
 
 export default function Row(props: Props): React.ReactElement {
-  const { gap = 8, spreads = false, style, wraps = false, ...viewProps } = props
+  const { flexWrap = false, gap = 8, justifyContent, style, ...viewProps } = props
   return (
     <View
       {...viewProps}
-      style={[styles.row, { gap }, spreads && styles.spread, wraps && styles.wrap, style]}
+      style={[styles.row, { gap, justifyContent }, flexWrap && styles.wrap, style]}
     />
   )
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row' },
-  spread: { justifyContent: 'space-between' },
   wrap: { flexWrap: 'wrap' },
 })

@@ -16,7 +16,7 @@ type Props = {
 export default function SectionTitle(props: Props): React.ReactElement {
   const { action, title, variant = 'title' } = props
   return (
-    <Row spreads style={styles.row}>
+    <Row justifyContent="space-between" style={styles.row}>
       <AppText
         color={variant === 'title' ? 'text' : 'textMuted'}
         role="heading"

@@ -19,7 +19,7 @@ export default function StateLoading(props: Props): React.ReactElement {
       {Array.from({ length: rowCount }, (_value, index) => (
         <Card key={index} style={styles.card}>
           <View style={styles.tile} />
-          <Column gap={8} grows>
+          <Column flexGrow gap={8}>
             {LINE_WIDTHS.map((width) => (
               <View key={width} style={[styles.line, { width }]} />
             ))}

@@ -14,7 +14,7 @@ export default function TextPair(props: Props): React.ReactElement {
   const { detail = '', title, titleColor } = props
   const lineCount = Math.ceil(MAX_LINE_COUNT * PixelRatio.getFontScale())
   return (
-    <Column gap={1} grows>
+    <Column flexGrow gap={1}>
       <AppText color={titleColor} numberOfLines={lineCount} variant="itemTitle">
         {title}
       </AppText>

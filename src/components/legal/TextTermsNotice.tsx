@@ -23,7 +23,7 @@ export default function TextTermsNotice(): React.ReactElement {
       <AppText align="center" color="textMuted" variant="detail">
         {t('account.ageGate.terms')}
       </AppText>
-      <Row gap={20} style={layoutStyles.center} wraps>
+      <Row flexWrap gap={20} style={layoutStyles.center}>
         <ButtonLink label={getLegalDocument('terms').title} onPress={() => showDocument('terms')} />
         <ButtonLink
           label={getLegalDocument('privacy').title}

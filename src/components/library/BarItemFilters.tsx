@@ -25,7 +25,7 @@ export default function BarItemFilters(props: Props): React.ReactElement {
   const updateFilter = (values: Partial<ItemFilter>): void => onChange({ ...filter, ...values })
   return (
     <Column gap={8} style={styles.bar}>
-      <Row gap={12} wraps>
+      <Row flexWrap gap={12}>
         <View style={styles.search}>
           <InputSearch onChange={(text) => updateFilter({ query: text })} value={query} />
         </View>

@@ -25,11 +25,11 @@ export default function CardListing(props: Props): React.ReactElement {
   return (
     <Card onPress={onPress} style={styles.card}>
       <TileIcon {...getItemStyle(listing)} />
-      <Column gap={8} grows>
+      <Column flexGrow gap={8}>
         <Row>
           <TextPair detail={summary} title={title} />
         </Row>
-        <Row gap={6} wraps>
+        <Row flexWrap gap={6}>
           {minutes !== null && <Tag label={t('common.minutes', { count: minutes })} />}
           {isOwn && <Tag label={t('library.list.mine')} tone="primary" />}
           {!isOwn && author && <Tag label={formatAuthorName(author)} tone="teal" />}

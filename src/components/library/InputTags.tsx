@@ -18,7 +18,7 @@ export default function InputTags(props: Props): React.ReactElement {
 
   return (
     <FormField label={t('library.form.tags')}>
-      <ChipRow wraps>
+      <ChipRow flexWrap>
         {choices.map((tag) => (
           <Chip
             isSelected={value.includes(tag)}

@@ -66,7 +66,7 @@ export default function ScreenLibraryItem(props: Props): React.ReactElement {
       }
       footer={
         <ButtonAction
-          grows
+          flexGrow
           icon={CopyPlus}
           label={t(startsMeeting ? 'library.copy.usePlan' : 'library.copy.action')}
           onPress={startsMeeting ? copyToNewMeeting : copyToChosenMeeting}

@@ -20,7 +20,7 @@ export default function ButtonFinish(props: Props): React.ReactElement {
 
   return (
     <ButtonAction
-      grows
+      flexGrow
       icon={Check}
       isDisabled={!isEnabled}
       label={t('live.finish')}

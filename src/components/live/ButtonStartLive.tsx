@@ -43,7 +43,7 @@ export default function ButtonStartLive(props: Props): React.ReactElement {
 
   return (
     <ButtonAction
-      grows
+      flexGrow
       icon={Play}
       isCompact={isCompact}
       isDisabled={blocks.length === 0}

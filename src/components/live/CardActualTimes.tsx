@@ -22,7 +22,7 @@ export default function CardActualTimes(props: Props): React.ReactElement {
     1.1 * Math.max(...blocks.flatMap((block) => [block.minutes, getActualMinutes(block)]))
   return (
     <Card>
-      <Row spreads wraps>
+      <Row flexWrap justifyContent="space-between">
         <AppText role="heading" variant="itemTitle">
           {t('live.summary.plannedAndActual')}
         </AppText>

@@ -32,7 +32,7 @@ export default function CardUpNext(props: Props): React.ReactElement {
         ) : (
           <TileIcon icon={PartyPopper} tone="warning" />
         )}
-        <Column gap={0} grows>
+        <Column flexGrow gap={0}>
           <AppText
             color="textMuted"
             maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -63,7 +63,7 @@ export default function LiveBlock(props: Props): React.ReactElement {
       </Column>
       <TimerRing block={block} run={run} />
       <TagProjection blocks={blocks} run={run} />
-      <Row wraps>
+      <Row flexWrap>
         <ButtonLiveControl
           icon={isPaused ? Play : Pause}
           label={t(isPaused ? 'live.resume' : 'live.pause')}

@@ -81,7 +81,7 @@ export default function LiveRunView(props: Props): React.ReactElement {
           />
           {nextBlock ? (
             <ButtonAction
-              grows
+              flexGrow
               label={t('common.next')}
               onPress={() => moveToBlock(nextBlock)}
               trailingIcon={ChevronRight}

@@ -45,15 +45,15 @@ export default function ModalRunOrder(props: Props): React.ReactElement {
   return (
     <ModalSheet
       footer={
-        <Row wraps>
+        <Row flexWrap>
           <ButtonAction
-            grows
+            flexGrow
             label={t('live.discard.action')}
             onPress={() => onClose('discard')}
             variant="neutral"
           />
           <ButtonAction
-            grows
+            flexGrow
             label={t('live.finishNow')}
             onPress={() => onClose('finish')}
             variant="tonal"

@@ -49,7 +49,7 @@ export default function ButtonPublish(props: Props): React.ReactElement {
 
   return meeting.publishedAt ? (
     <ButtonAction
-      grows
+      flexGrow
       icon={EyeOff}
       isCompact
       label={t('meetings.publish.unpublish')}
@@ -58,7 +58,7 @@ export default function ButtonPublish(props: Props): React.ReactElement {
     />
   ) : (
     <ButtonAction
-      grows
+      flexGrow
       icon={Send}
       isCompact
       label={t('meetings.publish.publish')}

@@ -36,10 +36,10 @@ export default function CardNextMeeting(props: Props): React.ReactElement {
       <TouchArea onPress={() => navigation.navigate('MeetingEditor', { meetingId: meeting.id })}>
         <MeetingOverview detail={detail} meeting={meeting} />
       </TouchArea>
-      <Row wraps>
+      <Row flexWrap>
         <ButtonStartLive isCompact meeting={meeting} />
         <ButtonAction
-          grows
+          flexGrow
           icon={Share}
           isCompact
           label={t('sharing.agenda.title')}

@@ -53,7 +53,7 @@ export default function HeroMeeting(props: Props): React.ReactElement {
   const totalsCard = (
     <Card isRaised>
       <Row>
-        <Row style={layoutStyles.grow} wraps>
+        <Row flexWrap style={layoutStyles.grow}>
           <AppText variant="title">
             {t('common.minutes', { count: calculateTotalMinutes(blocks) })}
           </AppText>

@@ -25,7 +25,7 @@ export default function InputMinutes(props: Props): React.ReactElement {
       error={isInvalid ? t('meetings.block.minutesRange', range) : undefined}
       hint={hint}
       label={label}>
-      <Row gap={0} spreads wraps>
+      <Row flexWrap gap={0} justifyContent="space-between">
         <InputStepper
           {...range}
           isInvalid={isInvalid}
@@ -33,7 +33,7 @@ export default function InputMinutes(props: Props): React.ReactElement {
           onChange={onChange}
           value={value}
         />
-        <ChipRow wraps>
+        <ChipRow flexWrap>
           {presets.map((minutes) => (
             <Chip
               isSelected={minutes === value}

@@ -28,7 +28,7 @@ export default function MeetingOverview(props: Props): React.ReactElement {
         {!isNarrowScreen && <TagMeetingStatus meeting={meeting} />}
       </Row>
       <Row gap={12}>
-        <Column grows>
+        <Column flexGrow>
           <BarTimeline blocks={blocks} />
         </Column>
         {isNarrowScreen && <TagMeetingStatus meeting={meeting} />}

@@ -111,7 +111,7 @@ export default function ModalBlock(props: Props): React.ReactElement {
       isDirty={formState.isDirty}
       onDismiss={onClose}
       title={t(block ? 'meetings.block.editTitle' : 'meetings.block.addTitle')}>
-      <ChipRow wraps>
+      <ChipRow flexWrap>
         {BLOCK_TYPES.map((blockType) => (
           <Chip
             key={blockType}

@@ -32,7 +32,7 @@ export default function CardLinkSuggestion(props: Props): React.ReactElement | n
       })}
       title={t('members.suggestion.title')}>
       <ButtonAction
-        grows
+        flexGrow
         isCompact
         isDisabled={isOffline}
         label={t('members.suggestion.accept')}
@@ -40,7 +40,7 @@ export default function CardLinkSuggestion(props: Props): React.ReactElement | n
         variant="tonal"
       />
       <ButtonAction
-        grows
+        flexGrow
         isCompact
         label={t('members.suggestion.dismiss')}
         onPress={() => dispatch(linkSuggestionDismissed(key))}

@@ -30,7 +30,7 @@ export default function StateMembersPending(props: Props): React.ReactElement {
   return (
     <CardPrompt icon={CloudOff} message={errorMessage} title={t('members.loadFailed')}>
       <ButtonAction
-        grows
+        flexGrow
         isCompact
         label={t('common.tryAgain')}
         onPress={loadMembers}

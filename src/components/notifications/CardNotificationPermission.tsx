@@ -22,7 +22,7 @@ export default function CardNotificationPermission(): React.ReactElement | null 
       message={t('notifications.permission.message')}
       title={t('notifications.permission.title')}>
       <ButtonAction
-        grows
+        flexGrow
         isCompact
         label={t(`notifications.permission.actions.${permission}`)}
         onPress={

@@ -33,14 +33,14 @@ export default function RowNotification(props: Props): React.ReactElement {
   return (
     <TouchArea onPress={props.onPress} style={[rowStyles.row, styles.row]}>
       <TileIcon {...NOTIFICATION_STYLES[kind]} />
-      <Column gap={2} grows>
+      <Column flexGrow gap={2}>
         <AppText numberOfLines={3} variant="itemTitle">
           {title}
         </AppText>
         <AppText color={isRead ? 'textMuted' : 'text'} numberOfLines={3} variant="detail">
           {body}
         </AppText>
-        <Row spreads style={styles.footer}>
+        <Row justifyContent="space-between" style={styles.footer}>
           <AppText color="textMuted" style={layoutStyles.shrink} variant="label">
             {joinDetails(`${formatDay(date)}, ${formatTime(time)}`, packLabel)}
           </AppText>

@@ -43,7 +43,7 @@ export default function CardInvite(props: Props): React.ReactElement {
 
   return (
     <Card isRaised>
-      <Row gap={12} wraps>
+      <Row flexWrap gap={12}>
         <View accessible aria-label={t('packs.invite.qrCode')} role="img" style={styles.qrCode}>
           <QRCode
             backgroundColor={colors.onHeader}
@@ -65,16 +65,16 @@ export default function CardInvite(props: Props): React.ReactElement {
           </AppText>
         </Column>
       </Row>
-      <Row wraps>
+      <Row flexWrap>
         <ButtonAction
-          grows
+          flexGrow
           icon={Share}
           isCompact
           label={t('packs.invite.shareLink')}
           onPress={() => shareInvite(pack, invite)}
         />
         <ButtonAction
-          grows
+          flexGrow
           icon={RefreshCw}
           isCompact
           isDisabled={isOffline}

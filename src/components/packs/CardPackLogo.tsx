@@ -47,9 +47,9 @@ export default function CardPackLogo(props: Props): React.ReactElement {
         <TextPair detail={t('packs.logo.hint')} title={t('packs.logo.label')} />
       </Row>
       <BannerError message={errorMessage} />
-      <Row wraps>
+      <Row flexWrap>
         <ButtonAction
-          grows
+          flexGrow
           isCompact
           isDisabled={isOffline}
           isLoading={isPending}
@@ -59,7 +59,7 @@ export default function CardPackLogo(props: Props): React.ReactElement {
         />
         {logoPath !== null && (
           <ButtonAction
-            grows
+            flexGrow
             isCompact
             isDisabled={isOffline || isPending}
             label={t('packs.logo.remove')}

@@ -25,7 +25,7 @@ export default function ScreenPrintPreview(props: Props): React.ReactElement {
   return (
     <ScreenLayout
       footer={
-        <Column gap={8} grows>
+        <Column flexGrow gap={8}>
           {notice}
           <BannerError message={errorMessage && t('printing.failed')} />
           <ButtonAction

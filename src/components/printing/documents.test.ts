@@ -1,10 +1,5 @@
+import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../../../dev/seeding/records'
 import { buildTrip } from '../../../test/support/campouts'
-import {
-  buildAwardItem,
-  buildBlocks,
-  buildMeeting,
-  buildScout,
-} from '../../../test/support/records'
 import { createClockFormat } from '../../domain/time/formatting'
 import { createFamilyAgendaDocument, createLeaderAgendaDocument } from './agendaDocument'
 import { createPacketDocument, type PacketSource } from './packetDocument'

@@ -25,7 +25,7 @@ export default function ButtonRsvpSummary(props: Props): React.ReactElement {
     rsvp.answer !== 'no' && formatParty(rsvp),
   )
   return (
-    <Row gap={0} style={layoutStyles.shrink} wraps>
+    <Row flexWrap gap={0} style={layoutStyles.shrink}>
       <TouchArea
         aria-label={t('responses.rsvp.changeLabel', { summary })}
         onPress={() => onPress(rsvp)}

@@ -32,7 +32,7 @@ export default function CardHeadcount(props: Props): React.ReactElement {
         onPress={() => navigation.navigate('EventReplies', { eventId })}
         style={styles.summary}>
         <Row gap={2}>
-          <Row gap={0} spreads style={styles.totals} wraps>
+          <Row flexWrap gap={0} justifyContent="space-between" style={styles.totals}>
             <AppText variant="itemTitle">
               <AppText variant="display">{`${total} `}</AppText>
               {t(isOpen ? 'responses.headcount.coming' : 'responses.headcount.saidYes')}
@@ -46,7 +46,7 @@ export default function CardHeadcount(props: Props): React.ReactElement {
         <BarReplies householdCounts={householdCounts} />
         <Row gap={0} style={styles.statuses}>
           {REPLY_STATUSES.map((status) => (
-            <Column gap={0} grows key={status}>
+            <Column flexGrow gap={0} key={status}>
               <AppText align="center" variant="title">
                 {householdCounts[status]}
               </AppText>

@@ -16,7 +16,7 @@ export default function FooterRsvp(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const { editRsvp, rsvp, saveAnswer } = useOwnRsvp(props.eventId)
   return (
-    <Column gap={0} grows>
+    <Column flexGrow gap={0}>
       <Row style={styles.caption}>
         {rsvp ? (
           <ButtonRsvpSummary onPress={editRsvp} rsvp={rsvp} />

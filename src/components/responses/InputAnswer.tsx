@@ -22,7 +22,7 @@ export default function InputAnswer(props: Props): React.ReactElement {
   const { colors } = useAppTheme()
   const flexBasis = MIN_OPTION_WIDTH * useWindowDimensions().fontScale
   return (
-    <Row aria-label={t('responses.rsvp.question')} role="radiogroup" wraps>
+    <Row aria-label={t('responses.rsvp.question')} flexWrap role="radiogroup">
       {RSVP_ANSWERS.map((answer) => {
         const { icon: Glyph, tone } = ANSWER_STYLES[answer]
         const isSelected = answer === value

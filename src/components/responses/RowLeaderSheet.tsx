@@ -40,7 +40,7 @@ export default function RowLeaderSheet(props: Props): React.ReactElement {
 
   return (
     <TouchArea onPress={showClaims} style={rowStyles.row}>
-      <Column gap={6} grows>
+      <Column flexGrow gap={6}>
         <Row>
           <TextPair detail={detail} title={item} />
           {isClosed ? <Tag label={t('responses.sheet.closed')} /> : spotsTag}

@@ -14,7 +14,7 @@ export default function ButtonCall(props: Props): React.ReactElement {
   const number = SAFETY_REFERENCE.phoneNumbers[phoneId]
   return (
     <ButtonAction
-      grows
+      flexGrow
       icon={Phone}
       label={t('safety.call', { number })}
       onPress={() => callNumber(number)}

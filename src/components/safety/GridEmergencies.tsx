@@ -16,7 +16,7 @@ export default function GridEmergencies(props: Props): React.ReactElement {
   const openSection = useOpenSection()
   const { fontScale } = useWindowDimensions()
   return (
-    <Row style={styles.grid} wraps>
+    <Row flexWrap style={styles.grid}>
       {props.sections.map((section) => (
         <Card
           key={section.id}

@@ -26,7 +26,7 @@ export default function RowSafetyItem(props: Props): React.ReactElement {
             </AppText>
           </View>
         )}
-        <Column gap={2} grows>
+        <Column flexGrow gap={2}>
           <AppText style={styles.text} variant="script">
             {item.text}
           </AppText>

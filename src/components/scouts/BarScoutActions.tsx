@@ -47,7 +47,7 @@ export default function BarScoutActions(props: Props): React.ReactElement {
         variant="neutral"
       />
       <ButtonAction
-        grows
+        flexGrow
         isDisabled={scouts.length === 0}
         label={t('scouts.move.title')}
         onPress={moveSelection}

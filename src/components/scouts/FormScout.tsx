@@ -36,7 +36,7 @@ export default function FormScout(props: Props): React.ReactElement {
   const labelHeight = TYPOGRAPHY.label.lineHeight * fontScale + LABEL_GAP
   return (
     <>
-      <Row style={styles.nameRow} wraps>
+      <Row flexWrap style={styles.nameRow}>
         <View style={[styles.firstName, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           <FieldText
             autoCapitalize="words"

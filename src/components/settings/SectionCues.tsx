@@ -48,14 +48,14 @@ export default function SectionCues(): React.ReactElement {
           onChange={() => dispatch(cueVibrationToggled())}
           title={t('settings.cues.vibration')}
         />
-        <Row style={rowStyles.row} wraps>
+        <Row flexWrap style={rowStyles.row}>
           <AppText color="textMuted" style={styles.hint} variant="detail">
             {t('settings.cues.tryHint')}
           </AppText>
           {CUE_KINDS.map((kind) => (
             <ButtonAction
               accessibilityLabel={t('settings.cues.try', { cue: t(`settings.cues.${kind}`) })}
-              grows
+              flexGrow
               icon={Play}
               isCompact
               isDisabled={!isCueSoundEnabled && !isCueVibrationEnabled}

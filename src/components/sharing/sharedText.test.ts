@@ -1,9 +1,4 @@
-import {
-  buildAwardItem,
-  buildBlocks,
-  buildMeeting,
-  buildScout,
-} from '../../../test/support/records'
+import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../../../dev/seeding/records'
 import { summarizeMeeting } from '../../domain/live/summary'
 import { createClockFormat } from '../../domain/time/formatting'
 import { formatFamilyAgenda, formatLeaderAgenda, formatPresenterSheet } from './agendaText'

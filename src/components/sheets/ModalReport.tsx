@@ -49,7 +49,7 @@ export default function ModalReport<Reason extends string>(
       onDismiss={onClose}
       title={title}>
       <AppText color="textMuted">{message}</AppText>
-      <ChipRow wraps>
+      <ChipRow flexWrap>
         {reasons.map((reason) => (
           <Chip
             isSelected={reason === selectedReason}

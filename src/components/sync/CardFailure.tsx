@@ -64,10 +64,10 @@ export default function CardFailure(props: Props): React.ReactElement {
           onPress={() => chooseResolution('both')}
         />
       )}
-      <Row wraps>
+      <Row flexWrap>
         {canRetry && (
           <ButtonAction
-            grows
+            flexGrow
             isCompact
             label={t(`sync.choices.${choiceKey}.typed`)}
             onPress={() => chooseResolution('typed')}
@@ -76,7 +76,7 @@ export default function CardFailure(props: Props): React.ReactElement {
         )}
         {!canRetry && typedText !== '' && (
           <ButtonAction
-            grows
+            flexGrow
             icon={Copy}
             isCompact
             label={t('sync.copyText')}
@@ -85,7 +85,7 @@ export default function CardFailure(props: Props): React.ReactElement {
           />
         )}
         <ButtonAction
-          grows
+          flexGrow
           isCompact
           label={t(`sync.choices.${choiceKey}.current`)}
           onPress={() => chooseResolution('current')}

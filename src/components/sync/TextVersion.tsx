@@ -14,7 +14,7 @@ export default function TextVersion(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   return (
-    <Column gap={4} grows style={[styles.box, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <Column flexGrow gap={4} style={[styles.box, { backgroundColor: colors[`${tone}Tint`] }]}>
       <AppText color={tone} variant="overline">
         {label}
       </AppText>

@@ -1,4 +1,4 @@
-import { buildScout } from '../../../test/support/records'
+import { buildScout } from '../../../dev/seeding/records'
 import { normalizeAwardName, suggestAwards } from './awardNames'
 import { matchRecipients } from './matchRecipients'
 import { parseAwardCsv } from './parseAwardCsv'

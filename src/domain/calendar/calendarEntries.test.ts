@@ -1,4 +1,4 @@
-import { buildEvent, buildMeeting } from '../../../test/support/records'
+import { buildEvent, buildMeeting } from '../../../dev/seeding/records'
 import type { Event } from '../../generated/api'
 import { buildEntries, filterEntries, groupEntriesByDate, isUpcomingEvent } from './calendarEntries'
 

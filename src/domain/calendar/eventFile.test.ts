@@ -1,6 +1,6 @@
 import ICAL from 'ical.js'
 
-import { buildEvent } from '../../../test/support/records'
+import { buildEvent } from '../../../dev/seeding/records'
 import type { Event } from '../../generated/api'
 import { buildEventFile } from './eventFile'
 

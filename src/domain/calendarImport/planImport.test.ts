@@ -1,3 +1,4 @@
+import { buildMeeting } from '../../../dev/seeding/records'
 import {
   buildTestChanges,
   IMPORT_TIME,
@@ -6,7 +7,6 @@ import {
   planTestImport,
 } from '../../../test/support/calendarImports'
 import { formatEvent } from '../../../test/support/calendars'
-import { buildMeeting } from '../../../test/support/records'
 import { applyChanges } from '../records/applyChanges'
 import { buildCreate, buildDelete, buildUpdate } from '../records/changes'
 import { countUnreviewedChanges } from './planImport'

@@ -1,4 +1,4 @@
-import { buildEvent } from '../../../test/support/records'
+import { buildEvent } from '../../../dev/seeding/records'
 import {
   coversEventDates,
   createCampoutEventDraft,

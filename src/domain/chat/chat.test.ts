@@ -1,4 +1,4 @@
-import { buildMessage } from '../../../test/support/chat'
+import { buildMessage } from '../../../dev/seeding/chat'
 import type { Message } from '../../generated/api'
 import { applyPage, CACHED_MESSAGE_COUNT } from './history'
 import { splitLinks } from './links'

@@ -1,4 +1,4 @@
-import { buildEvent } from '../../../test/support/records'
+import { buildEvent } from '../../../dev/seeding/records'
 import { buildEntries } from '../calendar/calendarEntries'
 import { findDefaultEntry, listDraftEntries } from './draftEntries'
 

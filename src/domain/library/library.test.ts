@@ -1,5 +1,5 @@
+import { buildBlock, buildMeeting, buildScout } from '../../../dev/seeding/records'
 import { buildLibraryItem, buildRating } from '../../../test/support/libraryItems'
-import { buildBlock, buildMeeting, buildScout } from '../../../test/support/records'
 import { MAX_NOTES_LENGTH } from '../limits'
 import { BUILT_IN_ITEMS } from './builtInItems'
 import { buildMeetingCopy, convertToBlock } from './copying'

@@ -1,4 +1,4 @@
-import { buildBlocks, buildMeeting } from '../../../test/support/records'
+import { buildBlocks, buildMeeting } from '../../../dev/seeding/records'
 import { MINUTE_MS } from '../time/localTime'
 import { applyCuts, proposeCuts } from './catchUp'
 import { extendBlock, listPendingCues, markCuesFired } from './cues'

@@ -1,4 +1,4 @@
-import { buildEvent } from '../../../test/support/records'
+import { buildEvent } from '../../../dev/seeding/records'
 import type { Event, RsvpAnswer } from '../../generated/api'
 import { DAY_MS } from '../time/localTime'
 import { listReminders, MAX_REMINDER_COUNT, type PackFeed } from './reminders'

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check'
 
-import { buildBlock, buildMeeting } from '../../../test/support/records'
+import { buildBlock, buildMeeting } from '../../../dev/seeding/records'
 import { compareMeetings, sortMeetings } from '../meetings/meeting'
 import { applyChanges } from './applyChanges'
 import { buildCreate, buildDelete, buildUpdate } from './changes'

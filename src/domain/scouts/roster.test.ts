@@ -1,4 +1,4 @@
-import { buildScout } from '../../../test/support/records'
+import { buildScout } from '../../../dev/seeding/records'
 import { matchRoster } from './matchRoster'
 import { getInitial } from './names'
 import { groupScoutsByDen, normalizeScout } from './roster'

@@ -1,5 +1,5 @@
+import { buildMeeting } from '../../../dev/seeding/records'
 import { buildChangePage } from '../../../test/support/changePages'
-import { buildMeeting } from '../../../test/support/records'
 import { applyChanges } from '../records/applyChanges'
 import { buildCreate, buildUpdate } from '../records/changes'
 import { listRecords } from '../records/tables'

@@ -1,4 +1,4 @@
-import { buildMeeting } from '../../../test/support/records'
+import { buildMeeting } from '../../../dev/seeding/records'
 import { buildUpdate } from '../records/changes'
 import { appendFailures, retainTypedText } from './failures'
 

@@ -1,4 +1,4 @@
-import { buildMeeting } from '../../../test/support/records'
+import { buildMeeting } from '../../../dev/seeding/records'
 import { buildCreate, buildUpdate } from '../records/changes'
 import { calculateBatchSize } from './outbox'
 import { EMPTY_REPLICA, enqueueChanges } from './replica'

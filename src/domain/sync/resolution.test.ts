@@ -1,4 +1,4 @@
-import { buildBlock, buildEvent, buildMeeting } from '../../../test/support/records'
+import { buildBlock, buildEvent, buildMeeting } from '../../../dev/seeding/records'
 import { applyChanges } from '../records/applyChanges'
 import { buildCreate, buildDelete, buildUpdate } from '../records/changes'
 import { buildResolution, canRetryChange } from './resolution'

@@ -1,6 +1,6 @@
+import { buildEvent, buildMeeting } from '../../../dev/seeding/records'
 import { importEvents, listEvents, planTestImport } from '../../../test/support/calendarImports'
 import { formatEvent } from '../../../test/support/calendars'
-import { buildEvent, buildMeeting } from '../../../test/support/records'
 import { applyChanges } from '../records/applyChanges'
 import { buildCreate } from '../records/changes'
 import { listRecords } from '../records/tables'

@@ -1,7 +1,7 @@
 import EventDetail from '../../screens/calendar/EventDetail'
 import EventEditor from '../../screens/calendar/EventEditor'
-import { useIsLeader } from '../roleConditions'
+import { useCanPlan } from '../roleConditions'
 
 export const calendarGroup = {
-  screens: { EventDetail, EventEditor: { if: useIsLeader, screen: EventEditor } },
+  screens: { EventDetail, EventEditor: { if: useCanPlan, screen: EventEditor } },
 }

@@ -1,4 +1,4 @@
 import CalendarImport from '../../screens/calendarImport/CalendarImport'
-import { useIsLeader } from '../roleConditions'
+import { useCanPlan } from '../roleConditions'
 
-export const calendarImportGroup = { if: useIsLeader, screens: { CalendarImport } }
+export const calendarImportGroup = { if: useCanPlan, screens: { CalendarImport } }

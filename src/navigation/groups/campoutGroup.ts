@@ -3,9 +3,9 @@ import Campouts from '../../screens/campouts/Campouts'
 import AgendaPreview from '../../screens/printing/AgendaPreview'
 import PacketPreview from '../../screens/printing/PacketPreview'
 import PosterPreview from '../../screens/printing/PosterPreview'
-import { useIsLeader } from '../roleConditions'
+import { useCanPlan } from '../roleConditions'
 
 export const campoutGroup = {
-  if: useIsLeader,
+  if: useCanPlan,
   screens: { AgendaPreview, CampoutPlanner, Campouts, PacketPreview, PosterPreview },
 }

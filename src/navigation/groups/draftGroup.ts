@@ -1,5 +1,5 @@
 import DraftEditor from '../../screens/drafts/DraftEditor'
 import Drafts from '../../screens/drafts/Drafts'
-import { useIsLeader } from '../roleConditions'
+import { useCanPlan } from '../roleConditions'
 
-export const draftGroup = { if: useIsLeader, screens: { DraftEditor, Drafts } }
+export const draftGroup = { if: useCanPlan, screens: { DraftEditor, Drafts } }

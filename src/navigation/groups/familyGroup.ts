@@ -3,14 +3,14 @@ import ParentPreview from '../../screens/family/ParentPreview'
 import PublishedPlan from '../../screens/family/PublishedPlan'
 import EventReplies from '../../screens/responses/EventReplies'
 import LeaderSignups from '../../screens/responses/LeaderSignups'
-import { useIsLeader } from '../roleConditions'
+import { useCanPlan } from '../roleConditions'
 
 export const familyGroup = {
   screens: {
-    EventReplies: { if: useIsLeader, screen: EventReplies },
+    EventReplies: { if: useCanPlan, screen: EventReplies },
     FamilySignups,
-    LeaderSignups: { if: useIsLeader, screen: LeaderSignups },
-    ParentPreview: { if: useIsLeader, screen: ParentPreview },
+    LeaderSignups: { if: useCanPlan, screen: LeaderSignups },
+    ParentPreview: { if: useCanPlan, screen: ParentPreview },
     PublishedPlan,
   },
 }

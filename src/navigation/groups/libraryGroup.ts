@@ -1,5 +1,5 @@
 import LibraryItemDetail from '../../screens/library/LibraryItemDetail'
 import PlanPicker from '../../screens/library/PlanPicker'
-import { useIsLeader } from '../roleConditions'
+import { useCanPlan } from '../roleConditions'
 
-export const libraryGroup = { if: useIsLeader, screens: { LibraryItemDetail, PlanPicker } }
+export const libraryGroup = { if: useCanPlan, screens: { LibraryItemDetail, PlanPicker } }

@@ -2,10 +2,10 @@ import LiveMeeting from '../../screens/live/LiveMeeting'
 import MeetingSummary from '../../screens/live/MeetingSummary'
 import MeetingEditor from '../../screens/meetings/MeetingEditor'
 import TemplatePicker from '../../screens/meetings/TemplatePicker'
-import { useIsLeader } from '../roleConditions'
+import { useCanPlan } from '../roleConditions'
 
 export const meetingGroup = {
-  if: useIsLeader,
+  if: useCanPlan,
   screens: {
     LiveMeeting: {
       screen: LiveMeeting,

@@ -5,15 +5,15 @@ import PackCreate from '../../screens/packs/PackCreate'
 import PackEditor from '../../screens/packs/PackEditor'
 import PackJoin from '../../screens/packs/PackJoin'
 import PackJoinDetails from '../../screens/packs/PackJoinDetails'
-import { useIsLeader } from '../roleConditions'
+import { useCanPlan } from '../roleConditions'
 
 export const packGroup = {
   screens: {
-    MemberSearch: { if: useIsLeader, screen: MemberSearch },
+    MemberSearch: { if: useCanPlan, screen: MemberSearch },
     MembershipEnded,
     MyFamily,
     PackCreate,
-    PackEditor: { if: useIsLeader, screen: PackEditor },
+    PackEditor: { if: useCanPlan, screen: PackEditor },
     PackJoin,
     PackJoinDetails,
   },

@@ -1,6 +1,6 @@
 import AwardCreate from '../../screens/awards/AwardCreate'
 import AwardImport from '../../screens/awards/AwardImport'
 import Scouts from '../../screens/scouts/Scouts'
-import { useIsLeader } from '../roleConditions'
+import { useCanPlan } from '../roleConditions'
 
-export const scoutGroup = { if: useIsLeader, screens: { AwardCreate, AwardImport, Scouts } }
+export const scoutGroup = { if: useCanPlan, screens: { AwardCreate, AwardImport, Scouts } }

@@ -1,12 +1,12 @@
-import { createMemoryStorage } from '../../../dev/standIns/memoryStorage'
-import { flushStore } from '../../../test/support/flushStore'
-import { buildPurchaseOrder, LAST_NAMES } from '../../../test/support/purchaseOrder'
 import {
   buildEvent,
   buildMeeting,
   buildScout,
   getDateFromToday,
-} from '../../../test/support/records'
+} from '../../../dev/seeding/records'
+import { createMemoryStorage } from '../../../dev/standIns/memoryStorage'
+import { flushStore } from '../../../test/support/flushStore'
+import { buildPurchaseOrder, LAST_NAMES } from '../../../test/support/purchaseOrder'
 import { createTestServices } from '../../../test/support/testServices'
 import { openTestStore } from '../../../test/support/testStore'
 import { matchRecipients } from '../../domain/awards/matchRecipients'

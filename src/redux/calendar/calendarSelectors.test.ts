@@ -1,5 +1,5 @@
-import { buildEvent, buildMeeting, getDateFromToday } from '../../../test/support/records'
-import { PACK_INPUT } from '../../../test/support/TestApi'
+import { buildEvent, buildMeeting, getDateFromToday } from '../../../dev/seeding/records'
+import { PACK_INPUT } from '../../../dev/seeding/TestApi'
 import { buildCreate } from '../../domain/records/changes'
 import type { Role } from '../../generated/api'
 import { feedReceived } from '../feeds/feedsSlice'

@@ -6,8 +6,8 @@ import {
   createPackWithGroup,
   getAnnouncementsId,
   postMessages,
-} from '../../../test/support/chat'
-import { TestApi } from '../../../test/support/TestApi'
+} from '../../../dev/seeding/chat'
+import { TestApi } from '../../../dev/seeding/TestApi'
 import { createTestServices } from '../../../test/support/testServices'
 import { openTestStore } from '../../../test/support/testStore'
 import { deleteMessage } from '../../api/chat'

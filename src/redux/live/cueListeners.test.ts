@@ -1,4 +1,4 @@
-import { buildBlock, buildMeeting } from '../../../test/support/records'
+import { buildBlock, buildMeeting } from '../../../dev/seeding/records'
 import { createTestServices } from '../../../test/support/testServices'
 import { openTestStore } from '../../../test/support/testStore'
 import { buildCreate } from '../../domain/records/changes'

@@ -1,10 +1,10 @@
 import { waitFor } from '@testing-library/react-native'
 
 import { createFakeCredential } from '../../../dev/fakeApi/createFakeApi'
+import { TestApi } from '../../../dev/seeding/TestApi'
 import { cancelEvent, publishMeeting, pushEvent } from '../../../test/support/notifications'
 import { createTestLocalNotifications } from '../../../test/support/services/localNotifications'
 import { createTestPushGateway } from '../../../test/support/services/pushGateway'
-import { TestApi } from '../../../test/support/TestApi'
 import { createTestServices } from '../../../test/support/testServices'
 import { openLeaderStore, openTestStore } from '../../../test/support/testStore'
 import { MAX_BURST_SIZE } from '../../api/createPushGateway'

@@ -1,6 +1,6 @@
+import { buildMeeting } from '../../../dev/seeding/records'
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage'
 import { flushStore } from '../../../test/support/flushStore'
-import { buildMeeting } from '../../../test/support/records'
 import { createTestServices } from '../../../test/support/testServices'
 import { openTestStore } from '../../../test/support/testStore'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'

@@ -1,7 +1,7 @@
 import { createFakeCredential } from '../../../dev/fakeApi/createFakeApi'
+import { buildBlock, buildMeeting } from '../../../dev/seeding/records'
 import { buildChangePage } from '../../../test/support/changePages'
 import { flushStore } from '../../../test/support/flushStore'
-import { buildBlock, buildMeeting } from '../../../test/support/records'
 import { createTestServices } from '../../../test/support/testServices'
 import { openLeaderStore, openTestStore } from '../../../test/support/testStore'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'

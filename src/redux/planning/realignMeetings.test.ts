@@ -1,5 +1,5 @@
-import { buildEvent, buildMeeting } from '../../../test/support/records'
-import { PACK_INPUT } from '../../../test/support/TestApi'
+import { buildEvent, buildMeeting } from '../../../dev/seeding/records'
+import { PACK_INPUT } from '../../../dev/seeding/TestApi'
 import { openLeaderStore, openTestStore } from '../../../test/support/testStore'
 import { buildCreate } from '../../domain/records/changes'
 import { updatePack } from '../packs/packThunks'

@@ -1,5 +1,5 @@
-import { buildEvent } from '../../../test/support/records'
-import { buildRsvpValues } from '../../../test/support/responses'
+import { buildEvent } from '../../../dev/seeding/records'
+import { buildRsvpValues } from '../../../dev/seeding/responses'
 import { openLeaderStore } from '../../../test/support/testStore'
 import { buildCreate } from '../../domain/records/changes'
 import type { Event } from '../../generated/api'

@@ -61,7 +61,7 @@ export default function AccountDelete(): React.ReactElement {
     <ScreenLayout
       footer={
         <ButtonAction
-          grows
+          flexGrow
           isDisabled={isOffline}
           label={t('account.delete.submit')}
           onPress={confirmDeletion}

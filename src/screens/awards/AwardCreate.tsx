@@ -63,7 +63,7 @@ export default function AwardCreate(props: Props): React.ReactElement {
       footer={
         hasScouts && (
           <ButtonAction
-            grows
+            flexGrow
             isDisabled={selectedScouts.length === 0}
             label={t('awards.add.submit', { count: selectedScouts.length })}
             onPress={submitForm}

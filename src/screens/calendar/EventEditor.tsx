@@ -78,7 +78,7 @@ export default function EventEditor(props: Props): React.ReactElement {
   return (
     <ScreenLayout
       footer={
-        <Column gap={8} grows>
+        <Column flexGrow gap={8}>
           {formState.isSubmitted && <BannerError message={firstError?.message} />}
           <ButtonAction
             label={t(isRepeating ? 'calendar.repeat.review' : 'common.save')}

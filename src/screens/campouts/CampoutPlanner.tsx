@@ -54,7 +54,7 @@ export default function CampoutPlanner(props: Props): React.ReactElement {
       }
       footer={
         <ButtonAction
-          grows
+          flexGrow
           icon={Printer}
           label={t('printing.packet.action')}
           onPress={() => navigation.navigate('PacketPreview', { eventId })}

@@ -78,7 +78,7 @@ export default function GroupEditor(props: Props): React.ReactElement {
     </>
   )
   const footer = (
-    <Column gap={8} grows>
+    <Column flexGrow gap={8}>
       <BannerError message={errorMessage} />
       <AppText align="center" color="textMuted" variant="detail">
         {t('chat.group.selectedCount', { count: selection.value.length })}

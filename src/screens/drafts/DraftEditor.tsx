@@ -62,7 +62,7 @@ export default function DraftEditor(props: Props): React.ReactElement {
       }
       footer={
         step === 'details' ? (
-          <ButtonAction grows label={t('drafts.preview')} onPress={showMessage} />
+          <ButtonAction flexGrow label={t('drafts.preview')} onPress={showMessage} />
         ) : (
           <BarMessageActions onExport={() => setExportedText(message.text)} text={message.text} />
         )

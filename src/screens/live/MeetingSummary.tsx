@@ -62,13 +62,13 @@ export default function MeetingSummary(props: Props): React.ReactElement {
       footer={
         <>
           <ButtonAction
-            grows
+            flexGrow
             icon={Share}
             label={t('sharing.summary.title')}
             onPress={() => previewSummary(meeting)}
             variant="tonal"
           />
-          <ButtonAction grows label={t('common.done')} onPress={navigation.goBack} />
+          <ButtonAction flexGrow label={t('common.done')} onPress={navigation.goBack} />
         </>
       }
       hasHero

@@ -99,7 +99,7 @@ export default function MeetingEditor(props: Props): React.ReactElement {
           <ButtonPublish meeting={meeting} />
           {meeting.completedAt && !isRunning ? (
             <ButtonAction
-              grows
+              flexGrow
               icon={ChartNoAxesGantt}
               label={t('live.summary.title')}
               onPress={() => navigation.navigate('MeetingSummary', { meetingId })}

@@ -16,7 +16,7 @@ export default function TemplatePicker(props: Props): React.ReactElement {
     <ScreenLayout
       footer={
         <ButtonAction
-          grows
+          flexGrow
           label={t('meetings.templates.startBlank')}
           onPress={() => createMeeting({ eventId })}
           variant="tonal"

@@ -63,7 +63,7 @@ export default function PackCreate(): React.ReactElement {
   return (
     <ScreenLayout
       footer={
-        <Column gap={8} grows>
+        <Column flexGrow gap={8}>
           <BannerError message={errorMessage} />
           <ButtonAction
             isDisabled={isOffline}

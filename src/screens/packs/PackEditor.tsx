@@ -71,7 +71,7 @@ export default function PackEditor(props: Props): React.ReactElement {
   return (
     <ScreenLayout
       footer={
-        <Column gap={8} grows>
+        <Column flexGrow gap={8}>
           <BannerError message={errorMessage} />
           <ButtonAction
             isDisabled={isOffline && packId !== null}

@@ -56,7 +56,7 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
   return (
     <ScreenLayout
       footer={
-        <Column gap={8} grows>
+        <Column flexGrow gap={8}>
           <BannerError message={errorMessage} />
           <ButtonAction
             isDisabled={isOffline}

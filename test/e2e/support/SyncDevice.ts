@@ -1,12 +1,12 @@
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios'
 
+import type { TestMember } from '../../../dev/seeding/TestApi'
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage'
 import { membershipsReceived } from '../../../src/redux/packs/packsSlice'
 import { signedIn } from '../../../src/redux/session/sessionSlice'
 import { type OpenStore, openStore } from '../../../src/redux/store'
 import { syncPack } from '../../../src/redux/sync/syncPack'
 import { flushStore } from '../../support/flushStore'
-import type { TestMember } from '../../support/TestApi'
 import { createTestServices } from '../../support/testServices'
 
 export const FAULTS = ['none', 'lostRequest', 'lostResponse', 'lostPull'] as const

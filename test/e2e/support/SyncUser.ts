@@ -1,3 +1,4 @@
+import { buildBlock, buildMeeting } from '../../../dev/seeding/records'
 import { sortBy } from '../../../src/domain/collections'
 import { buildCreate, buildUpdate, type Change } from '../../../src/domain/records/changes'
 import {
@@ -12,7 +13,6 @@ import {
   resolveFailure,
   saveChanges,
 } from '../../../src/redux/planning/planningThunks'
-import { buildBlock, buildMeeting } from '../../support/records'
 import type { SyncDevice } from './SyncDevice'
 
 export const EDITED_TYPES = ['meeting', 'block', 'event'] as const

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test'
 
-import type { TestAccount } from '../../support/TestApi'
+import type { TestAccount } from '../../../dev/seeding/TestApi'
 
 type Name = RegExp | string
 

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test'
 import { v4 as createUuid } from 'uuid'
 
+import { pushRecords, type TestApi } from '../../../dev/seeding/TestApi'
 import { claimSpot, saveOwnRsvp } from '../../../src/api/responses'
 import { buildCreate } from '../../../src/domain/records/changes'
 import { type buildTrip, buildTripChanges } from '../../support/campouts'
-import { pushRecords, type TestApi } from '../../support/TestApi'
 import { signInFromWelcome, tapButton, tapTab } from './actions'
 
 export async function openCampouts(page: Page) {

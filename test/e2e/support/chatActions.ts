@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 
-import type { TestMember } from '../../support/TestApi'
+import type { TestMember } from '../../../dev/seeding/TestApi'
 import { getField, signInFromWelcome, tapButton, tapTab } from './actions'
 
 export async function openGroupAsParent(page: Page, parent: TestMember) {

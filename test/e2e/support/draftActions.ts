@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test'
 import { v4 as createUuid } from 'uuid'
 
+import { buildEvent, getDateFromToday } from '../../../dev/seeding/records'
+import { pushRecords, type TestApi } from '../../../dev/seeding/TestApi'
 import { buildCreate } from '../../../src/domain/records/changes'
 import type { Event } from '../../../src/generated/api'
-import { buildEvent, getDateFromToday } from '../../support/records'
-import { pushRecords, type TestApi } from '../../support/TestApi'
 import { getField, signInFromWelcome, tapButton, tapTab } from './actions'
 
 export function getMessageField(page: Page) {

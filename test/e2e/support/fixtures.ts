@@ -6,8 +6,8 @@ import {
   test as baseTest,
 } from '@playwright/test'
 
-import { createServerApi } from '../../support/createServerApi'
-import type { TestAccount, TestApi } from '../../support/TestApi'
+import { createServerApi } from '../../../dev/seeding/createServerApi'
+import type { TestAccount, TestApi } from '../../../dev/seeding/TestApi'
 import { signInFromWelcome } from './actions'
 
 export { expect }

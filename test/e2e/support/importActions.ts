@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 
+import { getDateFromToday } from '../../../dev/seeding/records'
 import { formatCalendar, formatEvent } from '../../support/calendars'
-import { getDateFromToday } from '../../support/records'
 import { getField, tapButton, tapTab } from './actions'
 
 const FEED_URL = 'https://pack.example/feed'

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test'
 
-import type { TestAccount } from '../../support/TestApi'
+import type { TestAccount } from '../../../dev/seeding/TestApi'
 import { completeSignIn, startWithoutAccount, tapButton, tapTab } from './actions'
 import { createBlankMeeting } from './meetingActions'
 

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test'
 
-import type { TestAccount } from '../../support/TestApi'
+import type { TestAccount } from '../../../dev/seeding/TestApi'
 import { getText, signInFromWelcome, tapButton } from './actions'
 
 /** Matches a notification in the system tray's stand-in. */

@@ -1,5 +1,5 @@
-import { fetchTestCredential } from '../../dev/logins/fetchTestCredential'
-import { openNodeSocket } from '../../dev/standIns/openNodeSocket'
+import { fetchTestCredential } from '../logins/fetchTestCredential'
+import { openNodeSocket } from '../standIns/openNodeSocket'
 import { TestApi } from './TestApi'
 
 /** Connects to a running backend, by default the one that setUpBackend started. */

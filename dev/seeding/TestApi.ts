@@ -1,10 +1,5 @@
 import { v4 as createUuid } from 'uuid'
 
-import {
-  type ApiConnection,
-  createFakeApi,
-  createFakeCredential,
-} from '../../dev/fakeApi/createFakeApi'
 import { confirmAdult, createSession } from '../../src/api/accounts'
 import { createHttpClient, type HttpClient } from '../../src/api/httpClient'
 import { changeMemberRole, type MemberKey } from '../../src/api/members'
@@ -12,6 +7,7 @@ import { createPack, joinPack } from '../../src/api/packs'
 import { pushChanges } from '../../src/api/sync'
 import type { Change } from '../../src/domain/records/changes'
 import type { JoinInputRequest, Membership, User } from '../../src/generated/api'
+import { type ApiConnection, createFakeApi, createFakeCredential } from '../fakeApi/createFakeApi'
 
 export const PACK_INPUT = { name: 'Maple Grove', number: '214', timeZone: 'America/Chicago' }
 
