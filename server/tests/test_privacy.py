@@ -11,6 +11,7 @@ from django.utils import timezone
 from denlight.accounts.models import User
 from denlight.chat.models import Message
 from denlight.chat.tests.support import create_direct_channel, post_message
+from denlight.event_notifications.tasks import notify_event_edits
 from denlight.events.models import Event
 from denlight.meetings.models import Block, Meeting, Template
 from denlight.notifications.models import NotificationKind
@@ -18,7 +19,6 @@ from denlight.notifications.tasks import deliver_broadcasts
 from denlight.notifications.tests.support import fetch_notifications
 from denlight.packs.models import Household, Pack
 from denlight.sync.record_types import RECORD_TYPES
-from denlight.sync.tasks import notify_event_edits
 from tests.clients import build_change, create_client, open_user_socket, pull_changes, push_changes
 from tests.factories import BlockFactory, MeetingFactory
 from tests.operations import OPERATIONS, build_case, call_operation, send_case

@@ -39,8 +39,10 @@ INSTALLED_APPS = [
     "denlight.library",
     "denlight.feed",
     "denlight.sync",
+    "denlight.households",
     "denlight.deletion",
     "denlight.notifications",
+    "denlight.event_notifications",
     "denlight.chat",
 ]
 MIDDLEWARE = [
@@ -151,7 +153,7 @@ CELERY_BEAT_SCHEDULE = {
         "options": {"expires": 10},
     },
     "notify-event-edits": {
-        "task": "denlight.sync.tasks.notify_event_edits",
+        "task": "denlight.event_notifications.tasks.notify_event_edits",
         "schedule": timedelta(seconds=10),
         "options": {"expires": 10},
     },

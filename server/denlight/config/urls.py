@@ -12,6 +12,8 @@ urlpatterns = [
     path("", include("denlight.events.urls")),
     path("", include("denlight.chat.urls")),
     path("", include("denlight.notifications.urls")),
+    path("", include("denlight.event_notifications.urls")),
+    path("", include("denlight.households.urls")),
     path("", include("denlight.deletion.urls")),
     path("", include("denlight.feed.urls")),
     path("", include("denlight.sync.urls")),

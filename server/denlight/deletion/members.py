@@ -4,9 +4,9 @@ from django.db import transaction
 from django.utils import timezone
 
 from denlight.chat.services import remove_member_from_chat
-from denlight.deletion.households import detach_from_household
 from denlight.events.models import SignupClaim
 from denlight.feed.models import CalendarLink
+from denlight.households.services import detach_from_household
 from denlight.packs.access import get_managed_member, lock_membership
 from denlight.packs.members import release_leadership
 from denlight.packs.models import Member, Role

@@ -8,7 +8,5 @@ urlpatterns = [
     path("me/account", AccountView.as_view()),
     path("packs/<uuid:pack_id>", views.PackView.as_view()),
     path("packs/<uuid:pack_id>/membership", views.MembershipView.as_view()),
-    path("packs/<uuid:pack_id>/membership/household", views.MembershipHouseholdView.as_view()),
     path(MEMBER_PATH, views.MemberView.as_view()),
-    path(f"{MEMBER_PATH}/household", views.MemberHouseholdView.as_view()),
 ]

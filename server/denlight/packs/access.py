@@ -15,11 +15,11 @@ def get_member(*, user: User, pack_id: UUID) -> Member:
 
 def get_leading_member(*, user: User, pack_id: UUID) -> Member:
     member = get_member(user=user, pack_id=pack_id)
-    require_leading_role(member)
+    require_leader_or_coleader(member)
     return member
 
 
-def require_leading_role(member: Member) -> None:
+def require_leader_or_coleader(member: Member) -> None:
     if not member.is_leading:
         raise ApiError(403, "leader_required", "The role must be leader or coleader.")
 
@@ -47,7 +47,7 @@ def get_active_member(*, pack_id: UUID, member_id: UUID) -> Member:
 
 def get_managed_member(*, actor: Member, member_id: UUID) -> Member:
     """Returns a member whom `actor` may mute, demote or remove. Only a leader manages a leader."""
-    require_leading_role(actor)
+    require_leader_or_coleader(actor)
     member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
     if member.role == Role.LEADER:
         require_leader_role(actor)

@@ -11,8 +11,8 @@ from denlight.common.limits import MAX_MEMBERS_PER_PACK
 from denlight.packs.access import (
     get_managed_member,
     lock_membership,
+    require_leader_or_coleader,
     require_leader_role,
-    require_leading_role,
 )
 from denlight.packs.models import Member, Pack, Role
 from denlight.packs.queries import list_members
@@ -49,7 +49,7 @@ def set_muted(*, actor: Member, member_id: UUID, is_muted: bool) -> Member:
 @transaction.atomic
 def readmit_member(*, actor: Member, member_id: UUID) -> Member:
     """Restores a removed member as a parent. A member who left must rejoin with the code."""
-    require_leading_role(lock_membership(actor))
+    require_leader_or_coleader(lock_membership(actor))
     member = get_object_or_404(list_members(pack_id=actor.pack_id), id=member_id)
     if member.removed_at:
         require_member_capacity(member.pack_id)

@@ -1,7 +1,7 @@
 from django.db import models
 
 from denlight.common.models import UuidModel
-from denlight.packs.models import Member, Pack
+from denlight.packs.models import Pack
 
 
 class Tombstone(UuidModel):
@@ -33,11 +33,3 @@ class AppliedBatch(UuidModel):
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["pack", "batch_id"], name="unique_batch")]
-
-
-class EventEdit(UuidModel):
-    """The event changes of one edit or import, kept until the worker has notified families."""
-
-    sender = models.ForeignKey(Member, models.CASCADE, related_name="+")
-    changes = models.JSONField()
-    due_at = models.DateTimeField()

@@ -3,17 +3,20 @@ from uuid import UUID
 
 from django.db import IntegrityError, transaction
 
+from denlight.event_notifications.edits import load_events, record_event_edit
+from denlight.event_notifications.publications import (
+    load_published_meetings,
+    notify_publication_changes,
+)
+from denlight.event_notifications.tasks import notify_event_edits
 from denlight.notifications.services import enqueue_on_commit
-from denlight.packs.access import lock_membership, require_leading_role
+from denlight.packs.access import lock_membership, require_leader_or_coleader
 from denlight.packs.models import Member
 from denlight.packs.realtime import PackTopic, publish_pack_change
 from denlight.sync.changes import Change
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
-from denlight.sync.event_edits import load_events, record_event_edit
-from denlight.sync.meeting_notifications import load_published_meetings, notify_publication_changes
 from denlight.sync.models import AppliedBatch
 from denlight.sync.record_types import RECORD_TYPES
-from denlight.sync.tasks import notify_event_edits
 from denlight.sync.writer import RecordWriter
 
 
@@ -23,19 +26,20 @@ def apply_batch(
 ) -> AppliedBatch:
     """Applies `changes` in order and queues their notifications, once per `batch_id`."""
     sender = lock_membership(sender)
-    require_leading_role(sender)
+    require_leader_or_coleader(sender)
     pack = sender.pack
     if applied_batch := AppliedBatch.objects.filter(pack=pack, batch_id=batch_id).first():
         return applied_batch
-    previous_meetings = load_published_meetings(pack_id=pack.id, changes=changes)
-    previous_events = load_events(pack_id=pack.id, changes=changes)
+    meeting_ids = _list_record_ids(changes, "meeting")
+    previous_meetings = load_published_meetings(pack_id=pack.id, ids=meeting_ids)
+    previous_events = load_events(pack_id=pack.id, ids=_list_record_ids(changes, "event"))
     rejections = _apply_changes(RecordWriter(pack, changes), changes)
     pack.save(update_fields=["revision"])
     topics = [PackTopic.RECORDS]
     if any(RECORD_TYPES[change.record_type].affects_feed for change in changes):
         topics.append(PackTopic.FEED)
     publish_pack_change(pack.id, *topics)
-    notify_publication_changes(sender=sender, changes=changes, previous_meetings=previous_meetings)
+    notify_publication_changes(sender=sender, ids=meeting_ids, previous_meetings=previous_meetings)
     if record_event_edit(
         sender=sender, previous_events=previous_events, is_full_batch=is_full_batch
     ):
@@ -43,6 +47,10 @@ def apply_batch(
     return AppliedBatch.objects.create(
         pack=pack, batch_id=batch_id, session_id=session_id, rejections=rejections
     )
+
+
+def _list_record_ids(changes: list[Change], record_type: str) -> list[UUID]:
+    return [change.record_id for change in changes if change.record_type == record_type]
 
 
 def _apply_changes(writer: RecordWriter, changes: list[Change]) -> list[dict[str, Any]]:

@@ -77,7 +77,3 @@ class ChangePageSerializer(serializers.Serializer[Any]):
     hasMore = serializers.BooleanField(source="has_more")
     records = RecordListsSerializer()
     tombstones = RecordKeySerializer(many=True)
-
-
-class RsvpReminderResultSerializer(serializers.Serializer[Any]):
-    householdCount = serializers.IntegerField(source="household_count")

@@ -4,18 +4,10 @@ from celery import shared_task
 from django.db.models import Exists, OuterRef
 from django.utils import timezone
 
-from denlight.sync.event_notifications import notify_next_event_edit
 from denlight.sync.models import AppliedBatch
 
 # A phone restored from its own backup can resend a batch that it had already superseded.
 BATCH_RETENTION_PERIOD = timedelta(days=400)
-
-
-@shared_task
-def notify_event_edits() -> None:
-    """Runs after a push, and periodically for edits that timed out or met a Redis outage."""
-    while notify_next_event_edit():
-        pass
 
 
 @shared_task

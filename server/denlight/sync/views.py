@@ -7,18 +7,15 @@ from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_session, get_request_user
 from denlight.common.serializers import validate_input
-from denlight.events.access import get_event
 from denlight.packs.access import get_leading_member
 from denlight.sync.pull import load_change_page
 from denlight.sync.push import apply_batch
-from denlight.sync.rsvp_reminders import remind_households
 from denlight.sync.serializers import (
     MAX_BATCH_SIZE,
     BatchResultSerializer,
     BatchSerializer,
     ChangePageSerializer,
     PullQuerySerializer,
-    RsvpReminderResultSerializer,
 )
 
 # The app ends a batch before the change that would take it past 330,000 characters.
@@ -49,15 +46,3 @@ class ChangesView(APIView):
             **batch,
         )
         return Response(BatchResultSerializer(applied_batch).data)
-
-
-class RsvpRemindersView(APIView):
-    @extend_schema(
-        operation_id="remindHouseholds", request=None, responses=RsvpReminderResultSerializer
-    )
-    def post(self, request: Request, event_id: UUID) -> Response:
-        user = get_request_user(request)
-        event = get_event(user=user, event_id=event_id)
-        sender = get_leading_member(user=user, pack_id=event.pack_id)
-        household_count = remind_households(sender=sender, event=event)
-        return Response(RsvpReminderResultSerializer({"household_count": household_count}).data)

@@ -5,13 +5,20 @@ from channels.db import database_sync_to_async
 
 from denlight.chat.services import save_group
 from denlight.deletion.members import leave_pack, remove_member
-from denlight.events.models import SignupClaim, SignupSheet
+from denlight.events.models import Rsvp, SignupClaim, SignupSheet
 from denlight.feed.services import ensure_calendar_link
 from denlight.packs.members import readmit_member, set_muted
 from denlight.packs.realtime import PackTopic, publish_pack_change
 from denlight.packs.services import join_pack
 from tests.clients import create_client, open_user_socket
 from tests.factories import EventFactory, MemberFactory
+
+
+def create_rsvp(member):
+    event = EventFactory(pack=member.pack)
+    values = {"answer": "yes", "adults": 1, "scouts": 1, "siblingCount": 0}
+    create_client(member.user).put(f"/events/{event.id}/rsvp", values)
+    return Rsvp.objects.get(event=event)
 
 
 def create_claim(member):
@@ -75,3 +82,20 @@ async def test_removal_unsubscribes_the_socket(leader, parent):
 
     assert await socket.receive_nothing(0.3)
     await socket.disconnect()
+
+
+def test_rsvps_remain_while_the_household_has_a_member(parent):
+    relative = MemberFactory(pack=parent.pack, household=parent.household)
+    rsvp = create_rsvp(parent)
+
+    leave_pack(member=parent)
+
+    assert relative.household.rsvps.get() == rsvp
+
+
+def test_rsvps_are_deleted_when_the_last_member_leaves(parent):
+    create_rsvp(parent)
+
+    leave_pack(member=parent)
+
+    assert not Rsvp.objects.exists()

@@ -6,11 +6,10 @@ from uuid import UUID
 
 from django.utils import timezone
 
+from denlight.event_notifications.models import EventEdit
 from denlight.events.models import Event
 from denlight.events.schedule import format_event_summary, has_ended
 from denlight.packs.models import Member
-from denlight.sync.changes import Change
-from denlight.sync.models import EventEdit
 
 NEXT_BATCH_TIMEOUT = timedelta(minutes=1)
 
@@ -26,8 +25,7 @@ class EventChange(TypedDict):
     is_canceled: bool
 
 
-def load_events(*, pack_id: UUID, changes: list[Change]) -> dict[UUID, Event]:
-    ids = [change.record_id for change in changes if change.record_type == "event"]
+def load_events(*, pack_id: UUID, ids: list[UUID]) -> dict[UUID, Event]:
     return Event.objects.filter(pack_id=pack_id).in_bulk(ids)
 
 

@@ -7,7 +7,7 @@ from django.db.models import Exists, OuterRef
 
 from denlight.common.errors import ApiError
 from denlight.events.models import Rsvp
-from denlight.packs.access import get_active_member, lock_membership, require_leading_role
+from denlight.packs.access import get_active_member, lock_membership, require_leader_or_coleader
 from denlight.packs.codes import generate_code
 from denlight.packs.models import Household, Member
 from denlight.packs.queries import get_household_by_code
@@ -27,7 +27,7 @@ def link_by_family_code(*, member: Member, family_code: str) -> Member:
 @transaction.atomic
 def link_households(*, actor: Member, member_id: UUID, relative_id: UUID) -> Member:
     """A coleader may link any two members, including leaders: a household grants no role."""
-    require_leading_role(lock_membership(actor))
+    require_leader_or_coleader(lock_membership(actor))
     member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
     relative = get_active_member(pack_id=actor.pack_id, member_id=relative_id)
     if relative.household_id != member.household_id:
@@ -40,7 +40,7 @@ def unlink_household(*, actor: Member, member_id: UUID) -> Member:
     """Any member may unlink itself. The RSVPs stay with the remaining adults."""
     actor = lock_membership(actor)
     if member_id != actor.id:
-        require_leading_role(actor)
+        require_leader_or_coleader(actor)
     member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
     if member.household.members.count() > 1:
         detach_from_household(member)

@@ -6,20 +6,18 @@ from denlight.meetings.models import Meeting
 from denlight.notifications.models import NotificationKind
 from denlight.notifications.services import create_notifications, withdraw_notifications
 from denlight.packs.models import Member
-from denlight.sync.changes import Change
 
 
-def load_published_meetings(*, pack_id: UUID, changes: list[Change]) -> dict[UUID, Meeting]:
-    ids = [change.record_id for change in changes if change.record_type == "meeting"]
+def load_published_meetings(*, pack_id: UUID, ids: list[UUID]) -> dict[UUID, Meeting]:
     meetings = Meeting.objects.filter(pack_id=pack_id, published_at__isnull=False)
     return meetings.select_related("event").in_bulk(ids)
 
 
 def notify_publication_changes(
-    *, sender: Member, changes: list[Change], previous_meetings: dict[UUID, Meeting]
+    *, sender: Member, ids: list[UUID], previous_meetings: dict[UUID, Meeting]
 ) -> None:
     """Announces newly published meetings, and withdraws unpublished or deleted ones."""
-    meetings = load_published_meetings(pack_id=sender.pack_id, changes=changes)
+    meetings = load_published_meetings(pack_id=sender.pack_id, ids=ids)
     for meeting_id in previous_meetings.keys() - meetings.keys():
         withdraw_notifications(pack_id=sender.pack_id, subject_id=meeting_id)
     for meeting in meetings.values():

@@ -6,13 +6,13 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from denlight.event_notifications.edits import EventChange
+from denlight.event_notifications.models import EventEdit
 from denlight.events.audience import filter_members_by_dens
 from denlight.events.models import Rsvp
 from denlight.notifications.models import NotificationKind
 from denlight.notifications.services import create_notifications
 from denlight.packs.models import Member
-from denlight.sync.event_edits import EventChange
-from denlight.sync.models import EventEdit
 
 
 @transaction.atomic

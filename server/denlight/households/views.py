@@ -1,0 +1,53 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from denlight.accounts.authentication import get_request_user
+from denlight.common.serializers import validate_input
+from denlight.households.services import link_by_family_code, link_households, unlink_household
+from denlight.packs.access import get_leading_member, get_member
+from denlight.packs.serializers import (
+    FamilyCodeInputSerializer,
+    MemberSerializer,
+    MembershipSerializer,
+    RelativeInputSerializer,
+)
+
+
+class MemberHouseholdView(APIView):
+    @extend_schema(
+        operation_id="linkHouseholds", request=RelativeInputSerializer, responses=MemberSerializer
+    )
+    def put(self, request: Request, pack_id: UUID, member_id: UUID) -> Response:
+        actor = get_leading_member(user=get_request_user(request), pack_id=pack_id)
+        fields = validate_input(RelativeInputSerializer, request.data)
+        member = link_households(actor=actor, member_id=member_id, **fields)
+        return Response(MemberSerializer(member).data)
+
+    @extend_schema(operation_id="unlinkHousehold", responses={200: MemberSerializer})
+    def delete(self, request: Request, pack_id: UUID, member_id: UUID) -> Response:
+        actor = get_leading_member(user=get_request_user(request), pack_id=pack_id)
+        return Response(MemberSerializer(unlink_household(actor=actor, member_id=member_id)).data)
+
+
+class MembershipHouseholdView(APIView):
+    throttle_rate = "30/hour"
+
+    @extend_schema(
+        operation_id="linkOwnHousehold",
+        request=FamilyCodeInputSerializer,
+        responses=MembershipSerializer,
+    )
+    def put(self, request: Request, pack_id: UUID) -> Response:
+        member = get_member(user=get_request_user(request), pack_id=pack_id)
+        fields = validate_input(FamilyCodeInputSerializer, request.data)
+        return Response(MembershipSerializer(link_by_family_code(member=member, **fields)).data)
+
+    @extend_schema(operation_id="unlinkOwnHousehold", responses={200: MembershipSerializer})
+    def delete(self, request: Request, pack_id: UUID) -> Response:
+        actor = get_member(user=get_request_user(request), pack_id=pack_id)
+        member = unlink_household(actor=actor, member_id=actor.id)
+        return Response(MembershipSerializer(member).data)
