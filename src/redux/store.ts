@@ -5,6 +5,7 @@ import {
   type Store,
 } from '@reduxjs/toolkit'
 import { type PersistConfig, persistReducer, persistStore } from 'redux-persist'
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2'
 import { v4 as createUuid } from 'uuid'
 
 import type { Services } from '../global/services/Services'
@@ -41,6 +42,8 @@ export async function openStore(services: Services): Promise<OpenStore> {
     key: 'state',
     migrate: migrateState,
     serialize: false,
+    // A field that the stored slice lacks gets its initial value.
+    stateReconciler: autoMergeLevel2,
     storage: createStorageEngine(services.storage, {
       canWrite: () => store.getState().status.storageRead === 'succeeded',
       onWriteSettled: (result) => store.dispatch(storageWriteSettled(result)),

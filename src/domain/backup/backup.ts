@@ -5,7 +5,7 @@ import { type AnyRecord, RECORD_TYPES } from '../records/types'
 import type { Preferences } from '../settings/preferences'
 
 export const BACKUP_FORMAT = 'denlight-export'
-export const BACKUP_FORMAT_VERSION = 1
+export const BACKUP_FORMAT_VERSION = 2
 export const MAX_BACKUP_MEGABYTES = 50
 
 export type BackupProfile = Pick<Pack, 'name' | 'number' | 'timeZone'>

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal'
 
+import { migrateExport } from '../migrations/migrateExport'
 import type { AnyRecord } from '../records/types'
 import { APPEARANCES, type Preferences } from '../settings/preferences'
 import {
@@ -53,7 +54,7 @@ const parseContent = createObjectParser<Backup>(
 )
 
 /** Validates every field and reference of an export file. Throws a BackupError otherwise. */
-export function parseBackup(bytes: Uint8Array): Backup {
+export function parseBackup(bytes: Uint8Array, profileId: string): Backup {
   const content = parseJson(new TextDecoder().decode(bytes))
   if (!isObject(content) || content.format !== BACKUP_FORMAT) {
     throw new BackupError('notBackup', `Field format is not ${BACKUP_FORMAT}.`)
@@ -62,7 +63,7 @@ export function parseBackup(bytes: Uint8Array): Backup {
   if (version > BACKUP_FORMAT_VERSION) {
     throw new BackupError('newerVersion', `Version ${version} exceeds ${BACKUP_FORMAT_VERSION}.`)
   }
-  return parseContent(content, 'backup')
+  return parseContent(version === 1 ? migrateExport(content, profileId) : content, 'backup')
 }
 
 function parseJson(text: string): unknown {

@@ -3,6 +3,7 @@ import exportV1 from '../../../test/fixtures/export-v1.json'
 import { buildTestChanges, planTestImport } from '../../../test/support/calendarImports'
 import { flushStore } from '../../../test/support/flushStore'
 import { buildLibraryItem } from '../../../test/support/libraryItems'
+import { PROFILE_ID } from '../../../test/support/migrations'
 import { createTestServices } from '../../../test/support/testServices'
 import { openLeaderStore, openTestStore } from '../../../test/support/testStore'
 import { parseBackup } from '../../domain/backup/parseBackup'
@@ -19,7 +20,7 @@ import { backupRestored } from './backupActions'
 import { selectPhoneData } from './backupSelectors'
 import { exportBackup, pickBackup } from './backupThunks'
 
-const BACKUP_V1 = parseBackup(Buffer.from(JSON.stringify(exportV1)))
+const BACKUP_V1 = parseBackup(Buffer.from(JSON.stringify(exportV1)), PROFILE_ID)
 
 function previewRestore(store: AppStore, backup = BACKUP_V1) {
   return planRestore(backup, backup.phone, selectPhoneData(store.getState()))
@@ -40,7 +41,7 @@ function createExportServices() {
   return {
     services: { ...services, share: { ...services.share, shareFile } },
     getExportedText,
-    getExportedBackup: () => parseBackup(Buffer.from(getExportedText())),
+    getExportedBackup: () => parseBackup(Buffer.from(getExportedText()), PROFILE_ID),
   }
 }
 

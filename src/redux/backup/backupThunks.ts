@@ -32,13 +32,14 @@ export function exportBackup(packIds: readonly string[]): AppThunk<Promise<void>
 
 /** Resolves to undefined if the user cancels the file picker. */
 export function pickBackup(): AppThunk<Promise<Backup | undefined>> {
-  return async (_dispatch, _getState, { services }) => {
+  return async (_dispatch, getState, { services }) => {
     const maxBytes = MAX_BACKUP_MEGABYTES * 1024 * 1024
     const file = await services.filePicker.pickFile({ maxBytes })
     if (file.status === 'tooLarge') {
       throw new BackupError('tooLarge', `The file exceeds ${maxBytes} bytes.`)
     }
-    return file.status === 'picked' ? parseBackup(file.bytes) : undefined
+    const profileId = getState().settings.localProfile.id
+    return file.status === 'picked' ? parseBackup(file.bytes, profileId) : undefined
   }
 }
 

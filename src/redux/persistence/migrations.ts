@@ -1,16 +1,19 @@
-import { createMigrate, type MigrationManifest, type PersistedState } from 'redux-persist'
+import type { PersistedState } from 'redux-persist'
 
-export const STATE_FORMAT_VERSION = 1
+import { migrateStoredState } from '../../domain/migrations/migrateStoredState'
+import type { StoredState } from '../../domain/migrations/StoredState'
 
-/** Maps each format version to the function that upgrades the previous version's state. */
-const MIGRATIONS: MigrationManifest = {}
+export const STATE_FORMAT_VERSION = 2
 
 export async function migrateState(
   state: PersistedState,
   version: number,
 ): Promise<PersistedState> {
-  if (state && state._persist.version > version) {
+  if (!state || state._persist.version === version) {
+    return state
+  }
+  if (state._persist.version > version) {
     throw new Error(`Stored format version ${state._persist.version} is newer than ${version}.`)
   }
-  return createMigrate(MIGRATIONS)(state, version)
+  return migrateStoredState(state as unknown as StoredState, Date.now()) as PersistedState
 }

@@ -1,0 +1,63 @@
+import {
+  createArrayParser,
+  createObjectParser,
+  isObject,
+  parseId,
+  parseTimestamp,
+  parseTimeZone,
+} from '../backup/valueParsers'
+import { type AnyRecord, RECORD_TYPES } from '../records/types'
+import { convertToLocal } from '../time/localTime'
+import { migrateSet } from './migrateSet'
+import { type MigrationSet, NO_UNSENT_CHANGES, type Values } from './MigrationSet'
+
+const VERSION_1_RECORD_TYPES = [
+  'awardItem',
+  'block',
+  'calendarSource',
+  'campout',
+  'event',
+  'gearItem',
+  'meeting',
+  'scout',
+  'signupSheet',
+  'template',
+]
+
+const parseRecords = createArrayParser((value): AnyRecord => {
+  const values = isObject(value) ? value : {}
+  return { ...values, id: parseId(values.id, 'id') }
+})
+
+const parseRecordLists = createObjectParser<MigrationSet['records']>(
+  Object.fromEntries(VERSION_1_RECORD_TYPES.map((recordType) => [recordType, parseRecords])),
+)
+
+/**
+ * Converts the content of a version 1 file, which the caller then validates as version 2. Its sets
+ * have no ids, so derived ids start from `ownerId`, the profile that they are restored into.
+ */
+export function migrateExport(content: Values, ownerId: string): Values {
+  const exportedAt = parseTimestamp(content.exportedAt, 'exportedAt')
+
+  function migrateExportedSet(value: unknown): Values {
+    const { profile, records } = isObject(value) ? value : ({} as Values)
+    const timeZone = parseTimeZone(isObject(profile) && profile.timeZone, 'timeZone')
+    const set = migrateSet({
+      ...NO_UNSENT_CHANGES,
+      ownerId,
+      isReplica: false,
+      timeZone,
+      referenceDate: convertToLocal(exportedAt, timeZone).date,
+      records: parseRecordLists(records, 'records'),
+    })
+    const lists = RECORD_TYPES.map((recordType) => [recordType, set.records[recordType] ?? []])
+    return { profile, records: Object.fromEntries(lists) }
+  }
+
+  return {
+    ...content,
+    phone: migrateExportedSet(content.phone),
+    packs: createArrayParser(migrateExportedSet)(content.packs, 'packs'),
+  }
+}

@@ -1,0 +1,67 @@
+import { sortBy } from '../collections'
+import { listRecords, type Tables, updateTables } from '../records/tables'
+import { RECORD_TYPES } from '../records/types'
+import { convertToLocal } from '../time/localTime'
+import { migrateSet } from './migrateSet'
+import type { MigrationSet, Values } from './MigrationSet'
+import type { StoredState } from './StoredState'
+
+/** Returns the `planning` slice of version 2. */
+export function migratePlanning(state: StoredState, nowMs: number): Values {
+  const { failures, replicas, undoableEdit } = state.planning
+  const profileId = state.settings.localProfile.id
+  // A pack that the user no longer leads has failures and no replica.
+  const packIds = new Set([...Object.keys(replicas), ...failures.map(({ packId }) => packId)])
+  packIds.delete(profileId)
+  const localSet = migrateSet(readSet(state, null, nowMs))
+  const sets = [localSet, ...[...packIds].map((id) => migrateSet(readSet(state, id, nowMs)))]
+  const newReplicas = sets
+    .filter(({ isReplica }) => isReplica)
+    .map((set) => [
+      set.ownerId,
+      { ...replicas[set.ownerId], outbox: set.outbox, tables: buildTables(set) },
+    ])
+  return {
+    localTables: buildTables(localSet),
+    replicas: Object.fromEntries(newReplicas),
+    undoableEdit: undoableEdit && {
+      ...undoableEdit,
+      changes: sets.flatMap((set) => set.undoableChanges),
+    },
+    failures: sortBy(
+      sets.flatMap((set) => set.failures),
+      ({ id }) => id,
+    ),
+  }
+}
+
+/** A null `packId` reads the phone's own records. */
+function readSet(state: StoredState, packId: string | null, nowMs: number): MigrationSet {
+  const { failures, localTables, replicas, undoableEdit } = state.planning
+  const { localProfile } = state.settings
+  const ownerId = packId ?? localProfile.id
+  const replica = replicas[ownerId]
+  const tables = packId === null ? localTables : (replica?.tables ?? {})
+  const membership = state.packs.memberships.find(({ pack }) => pack.id === packId)
+  const { timeZone } = membership?.pack ?? localProfile
+  return {
+    ownerId,
+    isReplica: replica !== undefined,
+    timeZone,
+    referenceDate: convertToLocal(nowMs, timeZone).date,
+    records: Object.fromEntries(RECORD_TYPES.map((type) => [type, [...listRecords(tables, type)]])),
+    prerequisiteChanges: [],
+    outbox: replica?.outbox ?? [],
+    batch: replica?.batch ?? null,
+    undoableChanges: undoableEdit?.packId === packId ? undoableEdit.changes : [],
+    failures: failures.filter((failure) => failure.packId === ownerId),
+  }
+}
+
+function buildTables({ records }: MigrationSet): Tables {
+  return updateTables({}, (writer) => {
+    for (const recordType of RECORD_TYPES) {
+      records[recordType]?.forEach((record) => writer.putRecord(recordType, record))
+    }
+  })
+}
