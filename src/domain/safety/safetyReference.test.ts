@@ -10,6 +10,7 @@ test('section ids are unique', () => {
 test('categories are in display order, emergencies first', () => {
   expect([...new Set(sections.map(({ category }) => category))]).toEqual([
     'emergency',
+    'firstAid',
     'safeguarding',
     'camping',
     'weather',

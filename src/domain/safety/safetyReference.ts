@@ -3,6 +3,7 @@ import content from '../../../content/safety.json'
 export type SafetyCategory =
   | 'camping'
   | 'emergency'
+  | 'firstAid'
   | 'incidents'
   | 'knives'
   | 'safeguarding'

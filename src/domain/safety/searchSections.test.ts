@@ -8,8 +8,40 @@ function searchIds(query: string) {
 }
 
 test.each([
-  ['bee sting', 'anaphylaxis'],
-  ['stung by a wasp', 'anaphylaxis'],
+  ['bee sting', 'stings'],
+  ['stung by a wasp', 'stings'],
+  ['stung by a bee and her lips are swollen', 'anaphylaxis'],
+  ['bee sting trouble breathing', 'anaphylaxis'],
+  ['allergic to bees and got stung', 'anaphylaxis'],
+  ['mosquito bites', 'stings'],
+  ['nosebleed', 'nosebleed'],
+  ["his nose won't stop bleeding", 'nosebleed'],
+  ['bloody nose', 'nosebleed'],
+  ['sunburn', 'sunburn'],
+  ['sunburned shoulders', 'sunburn'],
+  ['splinter', 'splinter'],
+  ['splinter in her finger', 'splinter'],
+  ['poison ivy', 'poison-ivy'],
+  ['he touched poison oak', 'poison-ivy'],
+  ['itchy rash after the hike', 'poison-ivy'],
+  ['blister on his heel', 'blister'],
+  ['fish hook in finger', 'fishhook'],
+  ['sand in her eye', 'eye-injury'],
+  ['poked in the eye with a stick', 'eye-injury'],
+  ['knocked out a tooth', 'tooth'],
+  ['twisted her ankle', 'sprain-or-fracture'],
+  ['fell and hurt his wrist', 'sprain-or-fracture'],
+  ['having a seizure', 'seizure'],
+  ['she fainted', 'fainting'],
+  ['throwing up', 'vomiting-or-fever'],
+  ['hit his head and is throwing up', 'head-injury'],
+  ['fever at camp', 'vomiting-or-fever'],
+  ['bitten by a dog', 'animal-bite'],
+  ['raccoon bite', 'animal-bite'],
+  ['spider bite', 'spider-bite'],
+  ['rattlesnake', 'snakebite'],
+  ['tick on his head', 'ticks'],
+  ['ate berries and is vomiting', 'poisoning'],
   ['she ate peanuts', 'anaphylaxis'],
   ['EpiPen', 'anaphylaxis'],
   ['thunder', 'lightning'],
@@ -32,11 +64,11 @@ test.each([
   ['too hot', 'heat-stroke'],
   ['dehydrated', 'heat-exhaustion'],
   ['shivering', 'hypothermia'],
-  ['snake bite', 'other-emergency'],
+  ['snake bite', 'snakebite'],
   ['hit by a car', 'other-emergency'],
   ['tent on fire', 'other-emergency'],
-  ['low blood sugar', 'other-emergency'],
-  ['broken arm', 'other-emergency'],
+  ['low blood sugar', 'low-blood-sugar'],
+  ['broken arm', 'sprain-or-fracture'],
   ['ticks', 'ticks'],
   ['only one leader came', 'two-deep-leadership'],
   ['abuse', 'report-abuse'],
@@ -66,7 +98,7 @@ test('a query of stop words matches every section', () => {
 })
 
 test('one word of a longer phrase does not match', () => {
-  expect(searchIds('raccoon bite')).toEqual([])
+  expect(searchIds('pinewood bite')).toEqual([])
 })
 
 test('an unknown word matches nothing', () => {
