@@ -1,8 +1,7 @@
 import { transformAsync } from '@babel/core'
 import { type Plugin, transformWithOxc } from 'vite'
 
-const PACKAGES_WITH_JSX =
-  /node_modules\/react-native-(calendars|qrcode-svg|reanimated|swipe-gestures)\//
+const PACKAGES_WITH_JSX = /node_modules\/react-native-(qrcode-svg|reanimated)\//
 const PACKAGES_WITH_WORKLETS =
   /node_modules\/react-native-(gesture-handler|reanimated|reorderable-list|worklets)\//
 

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated'
 import { layoutStyles } from '../components/kit/layoutStyles'
 import SyncFailures from '../screens/sync/SyncFailures'
 import Welcome from '../screens/welcome/Welcome'
+import { deferScreen } from './deferScreen'
 import { calendarGroup } from './groups/calendarGroup'
 import { calendarImportGroup } from './groups/calendarImportGroup'
 import { campoutGroup } from './groups/campoutGroup'
@@ -25,7 +26,11 @@ export const RootStack = createStackNavigator({
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
   screenLayout: renderScreenBoundary,
   screenOptions: { cardStyle: layoutStyles.grow, headerShown: false },
-  screens: { Tabs, Welcome, SyncFailures },
+  screens: {
+    Tabs,
+    Welcome: deferScreen(() => Welcome),
+    SyncFailures: deferScreen(() => SyncFailures),
+  },
   groups: {
     calendarGroup,
     calendarImportGroup,

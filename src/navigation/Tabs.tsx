@@ -21,6 +21,7 @@ import Meetings from '../screens/meetings/Meetings'
 import Pack from '../screens/packs/Pack'
 import More from '../screens/settings/More'
 import BarTabs from './BarTabs'
+import { deferScreen } from './deferScreen'
 import { renderScreenBoundary } from './renderScreenBoundary'
 import { useCanPlan, useIsParent } from './roleConditions'
 
@@ -30,41 +31,36 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: { freezeOnBlur: true, headerShown: false },
   tabBar: (props) => <BarTabs {...props} />,
   screens: {
-    LeaderHome: {
+    LeaderHome: deferScreen(() => LeaderHome, {
       if: useCanPlan,
-      screen: LeaderHome,
       options: createTabOptions(i18n.t('common.tabs.home'), House),
-    },
-    ParentHome: {
+    }),
+    ParentHome: deferScreen(() => ParentHome, {
       if: useIsParent,
-      screen: ParentHome,
       options: createTabOptions(i18n.t('common.tabs.home'), House),
-    },
-    Meetings: {
+    }),
+    Meetings: deferScreen(() => Meetings, {
       if: useCanPlan,
-      screen: Meetings,
       options: createTabOptions(i18n.t('common.tabs.meetings'), ClipboardList),
-    },
-    Calendar: {
-      screen: Calendar,
+    }),
+    Calendar: deferScreen(() => Calendar, {
       options: createTabOptions(i18n.t('common.tabs.calendar'), CalendarDays),
-    },
-    Chat: {
+    }),
+    Chat: deferScreen(() => Chat, {
       if: useIsParent,
-      screen: Chat,
       options: createTabOptions(i18n.t('common.tabs.chat'), MessageCircle),
-    },
-    Library: {
+    }),
+    Library: deferScreen(() => Library, {
       if: useCanPlan,
-      screen: Library,
       options: createTabOptions(i18n.t('common.tabs.library'), BookOpen),
-    },
-    Pack: {
+    }),
+    Pack: deferScreen(() => Pack, {
       if: useCanPlan,
-      screen: Pack,
       options: createTabOptions(i18n.t('common.tabs.pack'), Users),
-    },
-    More: { screen: More, options: createTabOptions(i18n.t('common.tabs.more'), Ellipsis) },
+    }),
+    More: deferScreen(() => More, {
+      options: createTabOptions(i18n.t('common.tabs.more'), Ellipsis),
+    }),
   },
 })
 

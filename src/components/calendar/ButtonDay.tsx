@@ -1,7 +1,5 @@
-import { createContext, useContext } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import type { DateData } from 'react-native-calendars'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { formatDate } from '../../domain/time/formatting'
@@ -16,50 +14,40 @@ import { getEntryTone } from './eventTypeStyles'
 
 const MAX_DOT_COUNT = 4
 
-type MonthState = {
-  entriesByDate: ReadonlyMap<LocalDate, CalendarEntry[]>
-  onSelectDate: (date: LocalDate) => void
-  selectedDate: LocalDate
-  /** In the pack's zone. The library's own "today" follows the device's. */
-  today: LocalDate
+type Props = {
+  date: LocalDate
+  entries: readonly CalendarEntry[]
+  isSelected: boolean
+  isToday: boolean
+  onPress: () => void
 }
 
-export const MonthContext = createContext<MonthState | null>(null)
-
-type Props = { date?: DateData }
-
 /** One day of the month grid, with a dot for each entry. A canceled event's dot is an outline. */
-export default function ButtonDay(props: Props): React.ReactElement | null {
+export default function ButtonDay(props: Props): React.ReactElement {
+  const { date, entries, isSelected, isToday, onPress } = props
   const { t } = useTranslation()
   const { colors } = useAppTheme()
-  const month = useContext(MonthContext)
-  if (!month || !props.date) {
-    return null
-  }
-  const { dateString: date, day } = props.date
-  const entries = month.entriesByDate.get(date) ?? []
-  const isSelected = date === month.selectedDate
   const labelParts = [
     formatDate(date, 'long'),
     entries.length > 0 && t('calendar.eventCount', { count: entries.length }),
-    date === month.today && t('common.today'),
+    isToday && t('common.today'),
     isSelected && t('calendar.month.selected'),
   ]
   return (
     <TouchArea
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => month.onSelectDate(date)}
+      onPress={onPress}
       style={styles.day}>
       <View
         collapsable={false}
         style={[
           layoutStyles.center,
           styles.circle,
-          date === month.today && { backgroundColor: colors.primaryTint },
+          isToday && { backgroundColor: colors.primaryTint },
           isSelected && { backgroundColor: colors.primary },
         ]}>
         <AppText color={isSelected ? 'onPrimary' : 'text'} variant="control">
-          {day}
+          {formatDate(date, 'day')}
         </AppText>
       </View>
       <Row gap={2}>
@@ -78,6 +66,7 @@ const styles = StyleSheet.create({
   day: {
     alignItems: 'center',
     alignSelf: 'stretch',
+    flex: 1,
     gap: 1,
     minHeight: MIN_TOUCH_TARGET,
     paddingTop: 6,

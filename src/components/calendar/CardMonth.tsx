@@ -2,22 +2,25 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Calendar } from 'react-native-calendars'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 
 import { type CalendarEntry, groupEntriesByDate } from '../../domain/calendar/calendarEntries'
 import { formatDate } from '../../domain/time/formatting'
-import { addMonths, getMonthStart, type LocalDate } from '../../domain/time/localTime'
+import {
+  addMonths,
+  getMonthStart,
+  listMonthWeeks,
+  type LocalDate,
+} from '../../domain/time/localTime'
 import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
 import ButtonIcon from '../kit/ButtonIcon'
 import Card from '../kit/Card'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
-import ButtonDay, { MonthContext } from './ButtonDay'
+import ButtonDay from './ButtonDay'
 import RowWeekdays from './RowWeekdays'
 
-const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 }
 const SWIPE_DISTANCE = 24
 
 type Props = {
@@ -39,7 +42,21 @@ export default function CardMonth(props: Props): React.ReactElement {
     onSelectDate(newMonthStart === getMonthStart(today) ? today : newMonthStart)
   }
 
-  // The library's enableSwipeMonths has no effect with a customHeader.
+  function renderDay(date: LocalDate): React.ReactElement {
+    return getMonthStart(date) === monthStart ? (
+      <ButtonDay
+        date={date}
+        entries={entriesByDate.get(date) ?? []}
+        isSelected={date === selectedDate}
+        isToday={date === today}
+        key={date}
+        onPress={() => onSelectDate(date)}
+      />
+    ) : (
+      <View key={date} style={layoutStyles.grow} />
+    )
+  }
+
   const swipeGesture = usePanGesture({
     activeOffsetX: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
     failOffsetY: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
@@ -71,17 +88,13 @@ export default function CardMonth(props: Props): React.ReactElement {
         />
       </Row>
       <GestureDetector gesture={swipeGesture}>
-        <View collapsable={false}>
-          <MonthContext value={{ entriesByDate, onSelectDate, selectedDate, today }}>
-            <Calendar
-              customHeader={RowWeekdays}
-              dayComponent={ButtonDay}
-              hideExtraDays
-              initialDate={monthStart}
-              key={monthStart}
-              theme={GRID_THEME}
-            />
-          </MonthContext>
+        <View collapsable={false} style={styles.grid}>
+          <RowWeekdays />
+          {listMonthWeeks(monthStart).map((week, weekIndex) => (
+            <Row gap={0} key={weekIndex}>
+              {week.map(renderDay)}
+            </Row>
+          ))}
         </View>
       </GestureDetector>
     </Card>
@@ -90,5 +103,6 @@ export default function CardMonth(props: Props): React.ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 0, marginTop: 4, paddingHorizontal: 0, paddingVertical: 4 },
+  grid: { paddingHorizontal: 5 },
   header: { paddingLeft: 18, paddingRight: 6 },
 })

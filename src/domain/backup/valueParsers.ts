@@ -1,5 +1,4 @@
-import moment from 'moment-timezone'
-
+import { moment } from '../time/moment'
 import { BackupError } from './BackupError'
 
 /** Returns `value` as a `Value`, or throws a BackupError that names `field`. */

@@ -1,4 +1,4 @@
-import moment from 'moment-timezone'
+import { moment } from '../time/moment'
 
 /** Returns `preferredZones`, then the other zones of every country in alphabetical order. */
 export function listTimeZones(preferredZones: readonly string[]): string[] {

@@ -1,6 +1,5 @@
-import moment from 'moment-timezone'
-
 import { type ClockTime, type LocalDate, parseClockTime, parseLocalDate } from './localTime'
+import { moment } from './moment'
 
 const DATE_PATTERNS = {
   day: 'D',

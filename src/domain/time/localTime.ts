@@ -1,4 +1,4 @@
-import moment from 'moment-timezone'
+import { moment } from './moment'
 
 /** A calendar date without a zone, as YYYY-MM-DD. */
 export type LocalDate = string
@@ -30,6 +30,15 @@ export function addMonths(date: LocalDate, months: number): LocalDate {
 
 export function getMonthStart(date: LocalDate): LocalDate {
   return `${date.slice(0, 7)}-01`
+}
+
+/** The weeks, from Sunday to Saturday, that contain a day of the month. */
+export function listMonthWeeks(monthStart: LocalDate): LocalDate[][] {
+  const firstSunday = addDays(monthStart, -parseLocalDate(monthStart).day())
+  const weekCount = Math.ceil(countDaysBetween(firstSunday, addMonths(monthStart, 1)) / 7)
+  return Array.from({ length: weekCount }, (_week, weekIndex) =>
+    Array.from({ length: 7 }, (_day, dayIndex) => addDays(firstSunday, weekIndex * 7 + dayIndex)),
+  )
 }
 
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {

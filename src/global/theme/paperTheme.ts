@@ -1,14 +1,15 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper'
+// Paper's Babel plugin cannot resolve MD3LightTheme or MD3DarkTheme, and then bundles all of Paper.
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper'
 
 import type { AppTheme } from './theme'
 import { FONTS } from './typography'
 
 export function createPaperTheme({ colors, isDark }: AppTheme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       background: colors.background,
       error: colors.danger,
       inverseOnSurface: colors.onHeader,

@@ -3,14 +3,15 @@ import ParentPreview from '../../screens/family/ParentPreview'
 import PublishedPlan from '../../screens/family/PublishedPlan'
 import EventReplies from '../../screens/responses/EventReplies'
 import LeaderSignups from '../../screens/responses/LeaderSignups'
+import { deferScreen } from '../deferScreen'
 import { useCanPlan } from '../roleConditions'
 
 export const familyGroup = {
   screens: {
-    EventReplies: { if: useCanPlan, screen: EventReplies },
-    FamilySignups,
-    LeaderSignups: { if: useCanPlan, screen: LeaderSignups },
-    ParentPreview: { if: useCanPlan, screen: ParentPreview },
-    PublishedPlan,
+    EventReplies: deferScreen(() => EventReplies, { if: useCanPlan }),
+    FamilySignups: deferScreen(() => FamilySignups),
+    LeaderSignups: deferScreen(() => LeaderSignups, { if: useCanPlan }),
+    ParentPreview: deferScreen(() => ParentPreview, { if: useCanPlan }),
+    PublishedPlan: deferScreen(() => PublishedPlan),
   },
 }

@@ -5,16 +5,17 @@ import PackCreate from '../../screens/packs/PackCreate'
 import PackEditor from '../../screens/packs/PackEditor'
 import PackJoin from '../../screens/packs/PackJoin'
 import PackJoinDetails from '../../screens/packs/PackJoinDetails'
+import { deferScreen } from '../deferScreen'
 import { useCanPlan } from '../roleConditions'
 
 export const packGroup = {
   screens: {
-    MemberSearch: { if: useCanPlan, screen: MemberSearch },
-    MembershipEnded,
-    MyFamily,
-    PackCreate,
-    PackEditor: { if: useCanPlan, screen: PackEditor },
-    PackJoin,
-    PackJoinDetails,
+    MemberSearch: deferScreen(() => MemberSearch, { if: useCanPlan }),
+    MembershipEnded: deferScreen(() => MembershipEnded),
+    MyFamily: deferScreen(() => MyFamily),
+    PackCreate: deferScreen(() => PackCreate),
+    PackEditor: deferScreen(() => PackEditor, { if: useCanPlan }),
+    PackJoin: deferScreen(() => PackJoin),
+    PackJoinDetails: deferScreen(() => PackJoinDetails),
   },
 }

@@ -1,4 +1,7 @@
 import Safety from '../../screens/safety/Safety'
 import SafetyDetail from '../../screens/safety/SafetyDetail'
+import { deferScreen } from '../deferScreen'
 
-export const safetyGroup = { screens: { Safety, SafetyDetail } }
+export const safetyGroup = {
+  screens: { Safety: deferScreen(() => Safety), SafetyDetail: deferScreen(() => SafetyDetail) },
+}

@@ -1,6 +1,14 @@
 import AwardCreate from '../../screens/awards/AwardCreate'
 import AwardImport from '../../screens/awards/AwardImport'
 import Scouts from '../../screens/scouts/Scouts'
+import { deferScreen } from '../deferScreen'
 import { useCanPlan } from '../roleConditions'
 
-export const scoutGroup = { if: useCanPlan, screens: { AwardCreate, AwardImport, Scouts } }
+export const scoutGroup = {
+  if: useCanPlan,
+  screens: {
+    AwardCreate: deferScreen(() => AwardCreate),
+    AwardImport: deferScreen(() => AwardImport),
+    Scouts: deferScreen(() => Scouts),
+  },
+}

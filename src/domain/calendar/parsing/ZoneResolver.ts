@@ -1,7 +1,6 @@
-import moment from 'moment-timezone'
-import { WINDOWS_TO_IANA_MAP } from 'windows-iana'
-
+import windowsZones from '../../../generated/windowsZones.json'
 import { MINUTE_MS } from '../../time/localTime'
+import { moment } from '../../time/moment'
 import { createFixedZone, parseOffsetMs, type Zone } from './dateValues'
 import { createDefinedZone } from './definedZone'
 import { type Component, readText } from './properties'
@@ -90,10 +89,8 @@ function createIanaZone({ offsets, untils }: moment.MomentZone): Zone {
 }
 
 function findWindowsZone(name: string): Zone | undefined {
-  const entry = WINDOWS_TO_IANA_MAP.find(
-    ({ territory, windowsName }) => territory === '001' && windowsName.toLowerCase() === name,
-  )
-  return findIanaZone(entry?.iana[0])
+  const entry = windowsZones.find(({ windowsName }) => windowsName.toLowerCase() === name)
+  return findIanaZone(entry?.ianaName)
 }
 
 /** Reads "(UTC-05:00) Eastern Time (US & Canada)" and "/mozilla.org/1/America/New_York". */

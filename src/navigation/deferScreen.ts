@@ -1,0 +1,15 @@
+/**
+ * Registers a screen whose module is evaluated when it is first shown. React Navigation reads a
+ * `screen` getter only then, and babel.config.js makes each import from screens/ lazy.
+ */
+export function deferScreen<Screen, const Config extends object = {}>(
+  getScreen: () => Screen,
+  config = {} as Config,
+): Config & { readonly screen: Screen } {
+  return {
+    ...config,
+    get screen() {
+      return getScreen()
+    },
+  }
+}
