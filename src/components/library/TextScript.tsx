@@ -1,11 +1,13 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { findDiagram } from '../../domain/library/diagrams'
 import { parseScript, type ScriptLine } from '../../domain/library/script'
 import { FONTS } from '../../global/theme/typography'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
+import ImageDiagram from './ImageDiagram'
 
 type Variant = 'body' | 'script'
 
@@ -15,7 +17,7 @@ type Props = {
   variant?: Variant
 }
 
-/** Lays out plain text for reading aloud: headings, speakers, stage directions and steps. */
+/** Lays out plain text for reading aloud: headings, speakers, directions, steps and diagrams. */
 export default memo(function TextScript(props: Props): React.ReactElement {
   const { text, variant = 'body' } = props
   return (
@@ -31,6 +33,14 @@ export default memo(function TextScript(props: Props): React.ReactElement {
 
 function renderLine({ label, text, type }: ScriptLine, variant: Variant): React.ReactElement {
   switch (type) {
+    case 'diagram': {
+      const diagram = findDiagram(text)
+      return diagram ? (
+        <ImageDiagram diagram={diagram} />
+      ) : (
+        <AppText variant={variant}>{`${label} ${text}`}</AppText>
+      )
+    }
     case 'heading':
       return (
         <AppText role="heading" variant={variant === 'script' ? 'title' : 'itemTitle'}>

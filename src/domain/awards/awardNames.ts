@@ -1,10 +1,12 @@
 import catalog from '../../../content/awards.json'
+import { listAdventures } from '../adventures/adventures'
 import { RANK_DENS } from '../dens'
 import { findRank } from '../scouts/denNames'
 import { collapseWhitespace } from '../scouts/names'
 import { matchesQuery, normalizeText } from '../text'
 
-const AWARDS_BY_RANK: Record<string, string[]> = catalog.byRank
+const RANGE_ELECTIVES_BY_RANK: Record<string, string[]> = catalog.rangeElectivesByRank
+const BADGE_BY_RANK: Record<string, string> = catalog.badgeByRank
 const TYPE_SUFFIX = /( (adventure|badge|belt|emblem|loop|pin|rank))+$/
 
 let catalogNamesByKey: Map<string, string> | undefined
@@ -32,7 +34,12 @@ export function suggestAwards(dens: readonly string[], query: string): string[] 
 }
 
 function listCatalogNames(ranks: readonly string[]): string[] {
-  return [...new Set([...ranks.flatMap((rank) => AWARDS_BY_RANK[rank] ?? []), ...catalog.anyRank])]
+  const rankAwardNames = ranks.flatMap((rank) =>
+    listAdventures(rank)
+      .map(({ name }) => name)
+      .concat(RANGE_ELECTIVES_BY_RANK[rank] ?? [], BADGE_BY_RANK[rank] ?? []),
+  )
+  return [...new Set([...rankAwardNames, ...catalog.recognitions])]
 }
 
 function getCatalogKey(name: string): string {

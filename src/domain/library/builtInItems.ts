@@ -3,6 +3,7 @@
  * read. Read them only inside functions, so that start-up does not load the library.
  */
 import activities from '../../../content/library/activities.json'
+import campfire from '../../../content/library/campfire.json'
 import ceremonies from '../../../content/library/ceremonies.json'
 import plans from '../../../content/library/plans.json'
 import runbooks from '../../../content/library/runbooks.json'
@@ -21,7 +22,7 @@ type ItemEntry = Omit<LibraryItem, 'blocks' | 'blockType' | 'body' | 'createdAt'
   blocks?: BlockEntry[]
 }
 
-const ENTRIES = [...ceremonies, ...activities, ...runbooks, ...plans] as ItemEntry[]
+const ENTRIES = [...ceremonies, ...activities, ...campfire, ...runbooks, ...plans] as ItemEntry[]
 
 export const BUILT_IN_ITEMS: readonly LibraryItem[] = ENTRIES.map(convertToItem)
 

@@ -1,5 +1,5 @@
 export type ScriptLine = {
-  type: 'direction' | 'heading' | 'listItem' | 'paragraph' | 'speech'
+  type: 'diagram' | 'direction' | 'heading' | 'listItem' | 'paragraph' | 'speech'
   /** The speaker of a speech, or the number or bullet of a list item. */
   label: string
   text: string
@@ -7,13 +7,14 @@ export type ScriptLine = {
 
 /** Each pattern captures a label and a text. The first match wins. */
 const LINE_PATTERNS: [ScriptLine['type'], RegExp][] = [
+  ['diagram', /^(Diagram:) (.+)$/],
   ['listItem', /^(\d{1,3}[.)]|[•*-])\s+(.+)$/],
   ['direction', /^()\((.+)\)$/],
   ['speech', /^([A-Z][A-Z\d '’&,-]{1,39}):\s+(.+)$/],
   ['heading', /^()(.{1,60}):$/],
 ]
 
-/** Classifies each non-blank line of plain text. It interprets no markup. */
+/** Classifies each non-blank line of plain text. It interprets no inline markup. */
 export function parseScript(script: string): ScriptLine[] {
   return splitLines(script).map(parseLine)
 }

@@ -10,7 +10,7 @@ from denlight.common.choices import BlockType
 from denlight.library.serializers import LibraryContentSerializer
 from denlight.library.services import save_item
 
-FILE_NAMES = ["ceremonies.json", "activities.json", "runbooks.json", "plans.json"]
+FILE_NAMES = ["ceremonies.json", "activities.json", "campfire.json", "runbooks.json", "plans.json"]
 
 Entry = dict[str, Any]
 

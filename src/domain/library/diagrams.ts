@@ -1,0 +1,30 @@
+import content from '../../../content/diagrams.json'
+
+/** The width of every diagram's coordinate system. */
+export const DIAGRAM_WIDTH = 300
+
+export type DiagramColor = 'blue' | 'gold' | 'gray' | 'paper' | 'red'
+
+export type Rope = {
+  color: DiagramColor
+  width: number
+  /** SVG path data of the rope's center line. */
+  path: string
+  /** SVG path data of the segments that lie on top at a crossing. */
+  overpasses: string
+}
+
+export type Diagram = {
+  /** A script shows the diagram at the line "Diagram: NAME". */
+  name: string
+  /** The text alternative for screen readers. */
+  description: string
+  height: number
+  shapes: { path: string; fill?: DiagramColor; isFold?: boolean }[]
+  ropes: Rope[]
+  labels: { x: number; y: number; text: string; anchor?: 'end' | 'start' }[]
+}
+
+export function findDiagram(name: string): Diagram | undefined {
+  return (content as Diagram[]).find((diagram) => diagram.name === name)
+}
