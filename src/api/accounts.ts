@@ -1,31 +1,32 @@
 import type { Session, SessionInputRequest, User, UserInputRequest } from '../generated/api'
 import type { HttpClient } from './httpClient'
+import { sendRequest } from './sendRequest'
 
-export async function createSession(http: HttpClient, body: SessionInputRequest): Promise<Session> {
-  // An expired bearer token would make the server refuse the new sign-in.
-  return (await http.post('/auth/session', body, { headers: { Authorization: false } })).data
+export function createSession(http: HttpClient, body: SessionInputRequest): Promise<Session> {
+  // An expired bearer token would make the server reject the new sign-in.
+  return sendRequest(http, 'post', '/auth/session', { body, headers: { Authorization: false } })
 }
 
-export async function deleteSession(http: HttpClient): Promise<void> {
-  await http.delete('/auth/session')
+export function deleteSession(http: HttpClient): Promise<void> {
+  return sendRequest(http, 'delete', '/auth/session', {})
 }
 
-export async function deleteOtherSessions(http: HttpClient): Promise<void> {
-  await http.delete('/auth/other-sessions')
+export function deleteOtherSessions(http: HttpClient): Promise<void> {
+  return sendRequest(http, 'delete', '/auth/other-sessions', {})
 }
 
-export async function deleteAccount(http: HttpClient): Promise<void> {
-  await http.delete('/me/account')
+export function deleteAccount(http: HttpClient): Promise<void> {
+  return sendRequest(http, 'delete', '/me/account', {})
 }
 
-export async function getProfile(http: HttpClient): Promise<User> {
-  return (await http.get('/me')).data
+export function getProfile(http: HttpClient): Promise<User> {
+  return sendRequest(http, 'get', '/me', {})
 }
 
-export async function updateProfile(http: HttpClient, body: UserInputRequest): Promise<User> {
-  return (await http.put('/me', body)).data
+export function updateProfile(http: HttpClient, body: UserInputRequest): Promise<User> {
+  return sendRequest(http, 'put', '/me', { body })
 }
 
-export async function confirmAdult(http: HttpClient): Promise<User> {
-  return (await http.post('/me/adult-confirmation')).data
+export function confirmAdult(http: HttpClient): Promise<User> {
+  return sendRequest(http, 'post', '/me/adult-confirmation', {})
 }

@@ -1,11 +1,12 @@
 import type { CalendarLink } from '../generated/api'
 import type { HttpClient } from './httpClient'
+import { sendRequest } from './sendRequest'
 
 /** Resolves to the member's subscription link, which the first call creates. */
-export async function ensureCalendarLink(http: HttpClient, packId: string): Promise<CalendarLink> {
-  return (await http.put(`/packs/${packId}/calendar-link`)).data
+export function ensureCalendarLink(http: HttpClient, packId: string): Promise<CalendarLink> {
+  return sendRequest(http, 'put', '/packs/{packId}/calendar-link', { path: { packId } })
 }
 
-export async function replaceCalendarLink(http: HttpClient, packId: string): Promise<CalendarLink> {
-  return (await http.post(`/packs/${packId}/calendar-link/replace`)).data
+export function replaceCalendarLink(http: HttpClient, packId: string): Promise<CalendarLink> {
+  return sendRequest(http, 'post', '/packs/{packId}/calendar-link/replace', { path: { packId } })
 }

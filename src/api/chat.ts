@@ -8,90 +8,95 @@ import type {
   operations,
 } from '../generated/api'
 import type { HttpClient } from './httpClient'
+import { sendRequest } from './sendRequest'
 
-export async function getChatOverview(http: HttpClient, packId: string): Promise<ChatOverview> {
-  return (await http.get(`/packs/${packId}/chat`)).data
+export function getChatOverview(http: HttpClient, packId: string): Promise<ChatOverview> {
+  return sendRequest(http, 'get', '/packs/{packId}/chat', { path: { packId } })
 }
 
-export async function listContacts(http: HttpClient, packId: string): Promise<Contact[]> {
-  return (await http.get(`/packs/${packId}/contacts`)).data
+export function listContacts(http: HttpClient, packId: string): Promise<Contact[]> {
+  return sendRequest(http, 'get', '/packs/{packId}/contacts', { path: { packId } })
 }
 
-export async function openDirectChannel(
+export function openDirectChannel(
   http: HttpClient,
   packId: string,
   userId: string,
 ): Promise<ChannelReference> {
-  return (await http.post(`/packs/${packId}/direct-channels`, { userId })).data
+  return sendRequest(http, 'post', '/packs/{packId}/direct-channels', {
+    path: { packId },
+    body: { userId },
+  })
 }
 
-export async function saveGroup(
+export function saveGroup(
   http: HttpClient,
   group: ChannelReference,
   body: GroupInputRequest,
 ): Promise<ChannelReference> {
-  return (await http.put(getGroupPath(group), body)).data
+  return sendRequest(http, 'put', '/packs/{packId}/groups/{channelId}', { path: group, body })
 }
 
-export async function deleteGroup(http: HttpClient, group: ChannelReference): Promise<void> {
-  await http.delete(getGroupPath(group))
+export function deleteGroup(http: HttpClient, group: ChannelReference): Promise<void> {
+  return sendRequest(http, 'delete', '/packs/{packId}/groups/{channelId}', { path: group })
 }
 
-export async function leaveGroup(http: HttpClient, group: ChannelReference): Promise<void> {
-  await http.post(`${getGroupPath(group)}/leave`)
+export function leaveGroup(http: HttpClient, group: ChannelReference): Promise<void> {
+  return sendRequest(http, 'post', '/packs/{packId}/groups/{channelId}/leave', { path: group })
 }
 
-export async function listGroupMembers(
-  http: HttpClient,
-  group: ChannelReference,
-): Promise<Contact[]> {
-  return (await http.get(`${getGroupPath(group)}/members`)).data
+export function listGroupMembers(http: HttpClient, group: ChannelReference): Promise<Contact[]> {
+  return sendRequest(http, 'get', '/packs/{packId}/groups/{channelId}/members', { path: group })
 }
 
-export async function listMessages(
+export function listMessages(
   http: HttpClient,
   channelId: string,
-  params?: operations['listMessages']['parameters']['query'],
+  query?: operations['listMessages']['parameters']['query'],
 ): Promise<MessagePage> {
-  return (await http.get(`/channels/${channelId}/messages`, { params })).data
+  return sendRequest(http, 'get', '/channels/{channelId}/messages', { path: { channelId }, query })
 }
 
-export async function markChannelRead(
+export function markChannelRead(
   http: HttpClient,
   channelId: string,
   sequence: number,
 ): Promise<void> {
-  await http.put(`/channels/${channelId}/read`, { sequence })
+  return sendRequest(http, 'put', '/channels/{channelId}/read', {
+    path: { channelId },
+    body: { sequence },
+  })
 }
 
-export async function setChannelMuted(
+export function setChannelMuted(
   http: HttpClient,
   channelId: string,
   isMuted: boolean,
 ): Promise<void> {
-  await http.put(`/channels/${channelId}/mute`, { isMuted })
+  return sendRequest(http, 'put', '/channels/{channelId}/mute', {
+    path: { channelId },
+    body: { isMuted },
+  })
 }
 
-export async function deleteMessage(http: HttpClient, messageId: string): Promise<void> {
-  await http.delete(`/messages/${messageId}`)
+export function deleteMessage(http: HttpClient, messageId: string): Promise<void> {
+  return sendRequest(http, 'delete', '/messages/{messageId}', { path: { messageId } })
 }
 
-export async function reportMessage(
+export function reportMessage(
   http: HttpClient,
   messageId: string,
   body: MessageReportInputRequest,
 ): Promise<void> {
-  await http.put(`/messages/${messageId}/report`, body)
+  return sendRequest(http, 'put', '/messages/{messageId}/report', { path: { messageId }, body })
 }
 
-export async function setUserBlocked(
+export function setUserBlocked(
   http: HttpClient,
   userId: string,
   isBlocked: boolean,
 ): Promise<void> {
-  await http.request({ method: isBlocked ? 'put' : 'delete', url: `/blocked-users/${userId}` })
-}
-
-function getGroupPath({ channelId, packId }: ChannelReference): string {
-  return `/packs/${packId}/groups/${channelId}`
+  return sendRequest(http, isBlocked ? 'put' : 'delete', '/blocked-users/{userId}', {
+    path: { userId },
+  })
 }

@@ -1,6 +1,6 @@
 import type { Feed } from '../generated/api'
-import { getIfModified } from './getIfModified'
 import type { HttpClient } from './httpClient'
+import { getIfModified } from './sendRequest'
 
 /** `etag` is absent once the phone has changed its copy. */
 export type CachedFeed = { etag?: string; feed: Feed }
@@ -11,6 +11,6 @@ export async function getFeed(
   packId: string,
   etag?: string,
 ): Promise<CachedFeed | null> {
-  const result = await getIfModified<Feed>(http, `/packs/${packId}/feed`, etag)
+  const result = await getIfModified(http, '/packs/{packId}/feed', { path: { packId } }, etag)
   return result && { etag: result.etag, feed: result.body }
 }

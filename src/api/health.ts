@@ -1,5 +1,6 @@
 import type { HttpClient } from './httpClient'
+import { sendRequest } from './sendRequest'
 
-export async function checkHealth(http: HttpClient): Promise<void> {
-  await http.get('/health')
+export function checkHealth(http: HttpClient): Promise<void> {
+  return sendRequest(http, 'get', '/health', {})
 }

@@ -8,54 +8,61 @@ import type {
   SharedItem,
 } from '../generated/api'
 import type { HttpClient } from './httpClient'
+import { sendRequest } from './sendRequest'
 
-export async function getLibraryOverview(http: HttpClient): Promise<LibraryOverview> {
-  return (await http.get('/library')).data
+export function getLibraryOverview(http: HttpClient): Promise<LibraryOverview> {
+  return sendRequest(http, 'get', '/library', {})
 }
 
-export async function searchLibrary(
+export function searchLibrary(
   http: HttpClient,
-  params: operations['searchLibrary']['parameters']['query'],
+  query: operations['searchLibrary']['parameters']['query'],
 ): Promise<LibraryPage> {
-  return (await http.get('/library/items', { params })).data
+  return sendRequest(http, 'get', '/library/items', { query })
 }
 
-export async function getLibraryItem(http: HttpClient, itemId: string): Promise<SharedItem> {
-  return (await http.get(`/library/items/${itemId}`)).data
+export function getLibraryItem(http: HttpClient, itemId: string): Promise<SharedItem> {
+  return sendRequest(http, 'get', '/library/items/{itemId}', { path: { itemId } })
 }
 
-export async function shareLibraryItem(
+export function shareLibraryItem(
   http: HttpClient,
   itemId: string,
   body: LibraryContentRequest,
 ): Promise<SharedItem> {
-  return (await http.put(`/library/items/${itemId}`, body)).data
+  return sendRequest(http, 'put', '/library/items/{itemId}', { path: { itemId }, body })
 }
 
-export async function withdrawLibraryItem(http: HttpClient, itemId: string): Promise<void> {
-  await http.delete(`/library/items/${itemId}`)
+export function withdrawLibraryItem(http: HttpClient, itemId: string): Promise<void> {
+  return sendRequest(http, 'delete', '/library/items/{itemId}', { path: { itemId } })
 }
 
-export async function rateLibraryItem(
+export function rateLibraryItem(
   http: HttpClient,
   itemId: string,
   stars: number,
 ): Promise<ItemRating> {
-  return (await http.put(`/library/items/${itemId}/rating`, { stars })).data
+  return sendRequest(http, 'put', '/library/items/{itemId}/rating', {
+    path: { itemId },
+    body: { stars },
+  })
 }
 
-export async function reportLibraryItem(
+export function reportLibraryItem(
   http: HttpClient,
   itemId: string,
   reason: ItemReportReason,
 ): Promise<void> {
-  await http.put(`/library/items/${itemId}/report`, { reason })
+  return sendRequest(http, 'put', '/library/items/{itemId}/report', {
+    path: { itemId },
+    body: { reason },
+  })
 }
 
-export async function hideAuthor(http: HttpClient, authorId: string): Promise<void> {
-  await http.put(`/library/hidden-authors/${authorId}`)
+export function hideAuthor(http: HttpClient, authorId: string): Promise<void> {
+  return sendRequest(http, 'put', '/library/hidden-authors/{authorId}', { path: { authorId } })
 }
 
-export async function unhideAuthor(http: HttpClient, authorId: string): Promise<void> {
-  await http.delete(`/library/hidden-authors/${authorId}`)
+export function unhideAuthor(http: HttpClient, authorId: string): Promise<void> {
+  return sendRequest(http, 'delete', '/library/hidden-authors/{authorId}', { path: { authorId } })
 }

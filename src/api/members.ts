@@ -1,49 +1,51 @@
 import type { Member, Role } from '../generated/api'
 import type { HttpClient } from './httpClient'
+import { sendRequest } from './sendRequest'
 
 export type MemberKey = { packId: string; memberId: string }
 
 /** For leaders and co-leaders only. The list includes removed members, who have `removedAt`. */
-export async function listMembers(http: HttpClient, packId: string): Promise<Member[]> {
-  return (await http.get(`/packs/${packId}/members`)).data
+export function listMembers(http: HttpClient, packId: string): Promise<Member[]> {
+  return sendRequest(http, 'get', '/packs/{packId}/members', { path: { packId } })
 }
 
-export async function changeMemberRole(
-  http: HttpClient,
-  key: MemberKey,
-  role: Role,
-): Promise<Member> {
-  return (await http.put(`${buildMemberPath(key)}/role`, { role })).data
+export function changeMemberRole(http: HttpClient, key: MemberKey, role: Role): Promise<Member> {
+  return sendRequest(http, 'put', '/packs/{packId}/members/{memberId}/role', {
+    path: key,
+    body: { role },
+  })
 }
 
-export async function setMemberMuted(
+export function setMemberMuted(
   http: HttpClient,
   key: MemberKey,
   isMuted: boolean,
 ): Promise<Member> {
-  return (await http.put(`${buildMemberPath(key)}/mute`, { isMuted })).data
+  return sendRequest(http, 'put', '/packs/{packId}/members/{memberId}/mute', {
+    path: key,
+    body: { isMuted },
+  })
 }
 
-export async function removeMember(http: HttpClient, key: MemberKey): Promise<void> {
-  await http.delete(buildMemberPath(key))
+export function removeMember(http: HttpClient, key: MemberKey): Promise<void> {
+  return sendRequest(http, 'delete', '/packs/{packId}/members/{memberId}', { path: key })
 }
 
-export async function readmitMember(http: HttpClient, key: MemberKey): Promise<Member> {
-  return (await http.post(`${buildMemberPath(key)}/readmission`)).data
+export function readmitMember(http: HttpClient, key: MemberKey): Promise<Member> {
+  return sendRequest(http, 'post', '/packs/{packId}/members/{memberId}/readmission', { path: key })
 }
 
-export async function linkHouseholds(
+export function linkHouseholds(
   http: HttpClient,
   key: MemberKey,
   relativeId: string,
 ): Promise<Member> {
-  return (await http.put(`${buildMemberPath(key)}/household`, { relativeId })).data
+  return sendRequest(http, 'put', '/packs/{packId}/members/{memberId}/household', {
+    path: key,
+    body: { relativeId },
+  })
 }
 
-export async function unlinkHousehold(http: HttpClient, key: MemberKey): Promise<Member> {
-  return (await http.delete(`${buildMemberPath(key)}/household`)).data
-}
-
-function buildMemberPath({ memberId, packId }: MemberKey): string {
-  return `/packs/${packId}/members/${memberId}`
+export function unlinkHousehold(http: HttpClient, key: MemberKey): Promise<Member> {
+  return sendRequest(http, 'delete', '/packs/{packId}/members/{memberId}/household', { path: key })
 }

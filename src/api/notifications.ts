@@ -1,5 +1,6 @@
 import type { Notification, RsvpReminderResult } from '../generated/api'
 import type { HttpClient } from './httpClient'
+import { sendRequest } from './sendRequest'
 
 /** The length limit of the server's list, and of the ids in one request. */
 export const MAX_LISTED_NOTIFICATIONS = 100
@@ -13,17 +14,14 @@ declare module './socketEvents' {
 }
 
 /** Resolves to the newest notifications of all the account's packs, newest first. */
-export async function listNotifications(http: HttpClient): Promise<Notification[]> {
-  return (await http.get('/notifications')).data
+export function listNotifications(http: HttpClient): Promise<Notification[]> {
+  return sendRequest(http, 'get', '/notifications', {})
 }
 
-export async function markNotificationsRead(http: HttpClient, ids: string[]): Promise<void> {
-  await http.post('/notifications/read', { ids })
+export function markNotificationsRead(http: HttpClient, ids: string[]): Promise<void> {
+  return sendRequest(http, 'post', '/notifications/read', { body: { ids } })
 }
 
-export async function remindHouseholds(
-  http: HttpClient,
-  eventId: string,
-): Promise<RsvpReminderResult> {
-  return (await http.post(`/events/${eventId}/rsvp-reminders`)).data
+export function remindHouseholds(http: HttpClient, eventId: string): Promise<RsvpReminderResult> {
+  return sendRequest(http, 'post', '/events/{eventId}/rsvp-reminders', { path: { eventId } })
 }

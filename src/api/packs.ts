@@ -7,78 +7,82 @@ import type {
   PackRequest,
 } from '../generated/api'
 import type { HttpClient } from './httpClient'
+import { sendRequest } from './sendRequest'
 
 const LOGO_UPLOAD_TIMEOUT_MS = 60_000
 
-export async function listMemberships(http: HttpClient): Promise<Membership[]> {
-  return (await http.get('/packs')).data
+export function listMemberships(http: HttpClient): Promise<Membership[]> {
+  return sendRequest(http, 'get', '/packs', {})
 }
 
-export async function createPack(http: HttpClient, body: PackRequest): Promise<Membership> {
-  return (await http.post('/packs', body)).data
+export function createPack(http: HttpClient, body: PackRequest): Promise<Membership> {
+  return sendRequest(http, 'post', '/packs', { body })
 }
 
-export async function updatePack(
-  http: HttpClient,
-  packId: string,
-  body: PackRequest,
-): Promise<Pack> {
-  return (await http.put(`/packs/${packId}/profile`, body)).data
+export function updatePack(http: HttpClient, packId: string, body: PackRequest): Promise<Pack> {
+  return sendRequest(http, 'put', '/packs/{packId}/profile', { path: { packId }, body })
 }
 
-export async function deletePack(http: HttpClient, packId: string): Promise<void> {
-  await http.delete(`/packs/${packId}`)
+export function deletePack(http: HttpClient, packId: string): Promise<void> {
+  return sendRequest(http, 'delete', '/packs/{packId}', { path: { packId } })
 }
 
-export async function replacePackLogo(
+export function replacePackLogo(
   http: HttpClient,
   packId: string,
   bytes: Uint8Array,
 ): Promise<Pack> {
   // axios sends a view's whole buffer, so `bytes` is copied into a buffer of its own length.
-  const response = await http.put(`/packs/${packId}/logo`, new Uint8Array(bytes).buffer, {
+  return sendRequest(http, 'put', '/packs/{packId}/logo', {
+    path: { packId },
+    body: new Uint8Array(bytes).buffer,
     headers: { 'Content-Type': 'application/octet-stream' },
     timeout: LOGO_UPLOAD_TIMEOUT_MS,
   })
-  return response.data
 }
 
-export async function removePackLogo(http: HttpClient, packId: string): Promise<Pack> {
-  return (await http.delete(`/packs/${packId}/logo`)).data
+export function removePackLogo(http: HttpClient, packId: string): Promise<Pack> {
+  return sendRequest(http, 'delete', '/packs/{packId}/logo', { path: { packId } })
 }
 
-export async function previewInvite(http: HttpClient, code: string): Promise<InvitePreview> {
-  return (await http.post('/invite-preview', { code })).data
+export function previewInvite(http: HttpClient, code: string): Promise<InvitePreview> {
+  return sendRequest(http, 'post', '/invite-preview', { body: { code } })
 }
 
-export async function joinPack(http: HttpClient, body: JoinInputRequest): Promise<Membership> {
-  return (await http.post('/join', body)).data
+export function joinPack(http: HttpClient, body: JoinInputRequest): Promise<Membership> {
+  return sendRequest(http, 'post', '/join', { body })
 }
 
-export async function leavePack(http: HttpClient, packId: string): Promise<void> {
-  await http.delete(`/packs/${packId}/membership`)
+export function leavePack(http: HttpClient, packId: string): Promise<void> {
+  return sendRequest(http, 'delete', '/packs/{packId}/membership', { path: { packId } })
 }
 
-export async function rotateInviteCode(http: HttpClient, packId: string): Promise<Invite> {
-  return (await http.post(`/packs/${packId}/code`)).data
+export function rotateInviteCode(http: HttpClient, packId: string): Promise<Invite> {
+  return sendRequest(http, 'post', '/packs/{packId}/code', { path: { packId } })
 }
 
-export async function updateOwnDens(
+export function updateOwnDens(
   http: HttpClient,
   packId: string,
   dens: string[],
 ): Promise<Membership> {
-  return (await http.put(`/packs/${packId}/membership/dens`, { dens })).data
+  return sendRequest(http, 'put', '/packs/{packId}/membership/dens', {
+    path: { packId },
+    body: { dens },
+  })
 }
 
-export async function linkOwnHousehold(
+export function linkOwnHousehold(
   http: HttpClient,
   packId: string,
   familyCode: string,
 ): Promise<Membership> {
-  return (await http.put(`/packs/${packId}/membership/household`, { familyCode })).data
+  return sendRequest(http, 'put', '/packs/{packId}/membership/household', {
+    path: { packId },
+    body: { familyCode },
+  })
 }
 
-export async function unlinkOwnHousehold(http: HttpClient, packId: string): Promise<Membership> {
-  return (await http.delete(`/packs/${packId}/membership/household`)).data
+export function unlinkOwnHousehold(http: HttpClient, packId: string): Promise<Membership> {
+  return sendRequest(http, 'delete', '/packs/{packId}/membership/household', { path: { packId } })
 }

@@ -1,6 +1,6 @@
 import type { FamilySheet, HouseholdRsvp, PackResponses, RsvpInputRequest } from '../generated/api'
-import { getIfModified } from './getIfModified'
 import type { HttpClient } from './httpClient'
+import { getIfModified, sendRequest } from './sendRequest'
 
 /** `etag` is absent once the phone has changed its copy. */
 export type CachedResponses = { etag?: string; responses: PackResponses }
@@ -11,35 +11,38 @@ export async function getPackResponses(
   packId: string,
   etag?: string,
 ): Promise<CachedResponses | null> {
-  const result = await getIfModified<PackResponses>(http, `/packs/${packId}/responses`, etag)
+  const result = await getIfModified(http, '/packs/{packId}/responses', { path: { packId } }, etag)
   return result && { etag: result.etag, responses: result.body }
 }
 
-export async function saveOwnRsvp(
+export function saveOwnRsvp(
   http: HttpClient,
   eventId: string,
   body: RsvpInputRequest,
 ): Promise<HouseholdRsvp> {
-  return (await http.put(`/events/${eventId}/rsvp`, body)).data
+  return sendRequest(http, 'put', '/events/{eventId}/rsvp', { path: { eventId }, body })
 }
 
-export async function saveHouseholdRsvp(
+export function saveHouseholdRsvp(
   http: HttpClient,
   eventId: string,
   householdId: string,
   body: RsvpInputRequest,
 ): Promise<HouseholdRsvp> {
-  return (await http.put(`/events/${eventId}/rsvps/${householdId}`, body)).data
+  return sendRequest(http, 'put', '/events/{eventId}/rsvps/{householdId}', {
+    path: { eventId, householdId },
+    body,
+  })
 }
 
-export async function claimSpot(http: HttpClient, sheetId: string): Promise<FamilySheet> {
-  return (await http.post(`/sheets/${sheetId}/claim`)).data
+export function claimSpot(http: HttpClient, sheetId: string): Promise<FamilySheet> {
+  return sendRequest(http, 'post', '/sheets/{sheetId}/claim', { path: { sheetId } })
 }
 
-export async function releaseOwnClaim(http: HttpClient, sheetId: string): Promise<FamilySheet> {
-  return (await http.delete(`/sheets/${sheetId}/claim`)).data
+export function releaseOwnClaim(http: HttpClient, sheetId: string): Promise<FamilySheet> {
+  return sendRequest(http, 'delete', '/sheets/{sheetId}/claim', { path: { sheetId } })
 }
 
-export async function releaseClaim(http: HttpClient, claimId: string): Promise<void> {
-  await http.delete(`/claims/${claimId}`)
+export function releaseClaim(http: HttpClient, claimId: string): Promise<void> {
+  return sendRequest(http, 'delete', '/claims/{claimId}', { path: { claimId } })
 }

@@ -1,18 +1,15 @@
 import type { BatchRequest, BatchResult, ChangePage } from '../generated/api'
 import type { HttpClient } from './httpClient'
+import { sendRequest } from './sendRequest'
 
-export async function pushChanges(
+export function pushChanges(
   http: HttpClient,
   packId: string,
   batch: BatchRequest,
 ): Promise<BatchResult> {
-  return (await http.post(`/packs/${packId}/changes`, batch)).data
+  return sendRequest(http, 'post', '/packs/{packId}/changes', { path: { packId }, body: batch })
 }
 
-export async function pullChanges(
-  http: HttpClient,
-  packId: string,
-  since: number,
-): Promise<ChangePage> {
-  return (await http.get(`/packs/${packId}/changes`, { params: { since } })).data
+export function pullChanges(http: HttpClient, packId: string, since: number): Promise<ChangePage> {
+  return sendRequest(http, 'get', '/packs/{packId}/changes', { path: { packId }, query: { since } })
 }
