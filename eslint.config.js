@@ -10,6 +10,15 @@ const layerZones = LAYERS.map((layer, index) => ({
   from: [...LAYERS.slice(0, index), 'native', 'App.tsx'].map((name) => `src/${name}`),
 }))
 
+const KIT_DIRECTORIES = ['forms', 'hooks', 'kit', 'layout', 'sheets']
+
+const kitZone = {
+  target: KIT_DIRECTORIES.map((name) => `src/components/${name}`),
+  from: 'src/components',
+  except: KIT_DIRECTORIES,
+  message: 'The shared kit imports no feature.',
+}
+
 module.exports = [
   { ignores: ['android/', 'ios/', 'out/', 'server/', 'src/generated/'] },
   ...reactNativeConfig,
@@ -31,7 +40,7 @@ module.exports = [
     rules: {
       'import/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, { target: '.', from: ['benchmarks', 'dev', 'test'] }] },
+        { zones: [...layerZones, kitZone, { target: '.', from: ['benchmarks', 'dev', 'test'] }] },
       ],
       'no-console': 'error',
       'no-restricted-imports': [
@@ -41,6 +50,15 @@ module.exports = [
           allowTypeImports: true,
           message: 'Import lucide-react-native/icons/<name>; the barrel adds 1.6 MB.',
         },
+      ],
+    },
+  },
+  {
+    files: ['dev/**/*.{ts,tsx}'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [{ target: 'dev', from: ['benchmarks', 'test'] }] },
       ],
     },
   },

@@ -20,6 +20,7 @@ function createProject(platform, testMatch) {
     resolver: 'react-native-reanimated/jest/resolver',
     roots: ['src', 'test'],
     setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/jestSetup.js'],
+    setupFilesAfterEnv: ['./test/support/failOnLoggedErrors.ts'],
     testMatch,
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],

@@ -31,7 +31,10 @@ export default function App(props: Props): React.ReactElement {
         setStore(opened.store)
         return opened.closeStore
       },
-      () => setFailedAttemptIndex(attemptIndex),
+      (error: unknown) => {
+        services.logger.logError('startup', error)
+        setFailedAttemptIndex(attemptIndex)
+      },
     )
     return () => {
       closing.then((closeStore) => closeStore?.())

@@ -6,6 +6,7 @@ import { filePicker } from './filePicker'
 import { imagePicker } from './imagePicker'
 import { keepAwake } from './keepAwake'
 import { localNotifications } from './localNotifications'
+import { logger } from './logger'
 import { notificationPermission } from './notificationPermission'
 import { printer } from './printer'
 import { share } from './share'
@@ -25,6 +26,7 @@ export const browserServices = {
     uses24HourClock: () => !hour12,
   },
   localNotifications,
+  logger,
   network: {
     watchConnection(listener) {
       const controller = new AbortController()

@@ -3,6 +3,7 @@ import Clipboard from '@react-native-clipboard/clipboard'
 import { Platform } from 'react-native'
 import { getTimeZone, uses24HourClock } from 'react-native-localize'
 
+import { createLogger } from '../global/services/Logger'
 import type { Services } from '../global/services/Services'
 import AndroidDateTimePicker from './AndroidDateTimePicker'
 import { calendarDownload } from './calendarDownload'
@@ -40,6 +41,7 @@ export function createNativeServices(
     keepAwake,
     locale: { getTimeZone, uses24HourClock },
     localNotifications: createLocalNotifications(),
+    logger: createLogger(createAsyncStorage('denlight-log')),
     network,
     notificationPermission,
     openSocket,

@@ -1,8 +1,10 @@
 import { KeyboardAvoidingView } from 'react-native'
 
 import { layoutStyles } from '../components/kit/layoutStyles'
+import { StatusBannerContext } from '../components/layout/StatusBannerContext'
 import { useNotificationRouting } from '../components/notifications/useNotificationRouting'
 import SheetHost from '../components/sheets/SheetHost'
+import BannerStatus from '../components/status/BannerStatus'
 import PromptExactAlarms from './PromptExactAlarms'
 import { useInviteLinks } from './useInviteLinks'
 import { useMembershipEndedNotice } from './useMembershipEndedNotice'
@@ -17,7 +19,7 @@ export default function RootLayout(props: Props): React.ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={layoutStyles.grow}>
       <SheetHost>
-        {props.children}
+        <StatusBannerContext value={BannerStatus}>{props.children}</StatusBannerContext>
         <PromptExactAlarms />
       </SheetHost>
     </KeyboardAvoidingView>

@@ -1,5 +1,6 @@
 import { ApiError } from '../api/ApiError'
 import { calculateBackoffMs } from '../api/backoff'
+import type { Logger } from '../global/services/Logger'
 
 type Task = () => Promise<void>
 
@@ -16,9 +17,14 @@ type TaskQueue = {
  */
 export class TaskRunner {
   private readonly queues = new Map<string, TaskQueue>()
+  private readonly logger: Logger
   private isStopped = false
 
-  /** Resolves after a run that began after this call. An ApiError does not reject it. */
+  constructor(logger: Logger) {
+    this.logger = logger
+  }
+
+  /** Resolves after a run that began after this call. A failure is logged, not thrown. */
   runTask(key: string, task: Task): Promise<void> {
     const queue = this.queues.get(key) ?? {
       lastRun: Promise.resolve(),
@@ -28,9 +34,7 @@ export class TaskRunner {
     this.queues.set(key, queue)
     if (!queue.hasWaitingRun) {
       queue.hasWaitingRun = true
-      queue.lastRun = Promise.allSettled([queue.lastRun]).then(() =>
-        this.executeTask(key, task, queue),
-      )
+      queue.lastRun = queue.lastRun.then(() => this.executeTask(key, task, queue))
     }
     return queue.lastRun
   }
@@ -51,7 +55,12 @@ export class TaskRunner {
       queue.failureCount = 0
     } catch (error) {
       if (!(error instanceof ApiError)) {
-        throw error
+        this.logger.logError(key, error)
+        return
+      }
+      // Logging lost connections and retries would push everything else out of the log.
+      if (error.status !== undefined && queue.failureCount === 0) {
+        this.logger.logWarning(key, error)
       }
       if (isTemporary(error) && !this.isStopped) {
         queue.retryTimer = setTimeout(

@@ -32,5 +32,5 @@ export function createDependencies(
     onEvent: (event) => dispatch(socketEventReceived(event)),
     onSessionExpired: () => dispatch(sessionExpired()),
   })
-  return { flushState, http, services, socket, tasks: new TaskRunner() }
+  return { flushState, http, services, socket, tasks: new TaskRunner(services.logger) }
 }

@@ -34,6 +34,7 @@ export async function openStore(services: Services): Promise<OpenStore> {
   )
   const listeners = createListenerMiddleware<RootState, AppDispatch, Dependencies>({
     extra: dependencies,
+    onError: (error) => services.logger.logError('listener', error),
   })
   // redux-persist reads `deserialize`, which its type declarations omit.
   const persistConfig: PersistConfig<RootState> & { deserialize: false } = {

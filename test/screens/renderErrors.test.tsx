@@ -5,6 +5,7 @@ import App from '../../src/App'
 import { buildCreate } from '../../src/domain/records/changes'
 import { saveChanges } from '../../src/redux/planning/planningThunks'
 import { flushStore } from '../support/flushStore'
+import { takeLoggedErrors } from '../support/services/logger'
 import { createTestServices } from '../support/testServices'
 import { openTestStore } from '../support/testStore'
 import { renderRoutes } from './renderRoutes'
@@ -37,10 +38,20 @@ async function exportData() {
 }
 
 describe('after a render error in a screen', () => {
+  afterEach(() => {
+    takeLoggedErrors()
+  })
+
   test('the failure message replaces it', async () => {
     await renderFailingScreen()
 
     expect(screen.getByText(FAILURE_TITLE)).toBeOnTheScreen()
+  })
+
+  test('the error is logged', async () => {
+    await renderFailingScreen()
+
+    expect(takeLoggedErrors()).toEqual([new Error('Injected render error.')])
   })
 
   test('Back returns to the previous screen', async () => {
@@ -79,6 +90,7 @@ test('after an error in the navigator, the export contains the stored data', asy
   const shareFile = jest.spyOn(services.share, 'shareFile')
   await render(<App services={services} />)
   await act(() => jest.advanceTimersByTimeAsync(1000))
+  takeLoggedErrors()
 
   await exportData()
 

@@ -20,6 +20,6 @@ test('a screen that fails to render', async ({ api, page, pageErrors }) => {
   await expect(getText(page, "Couldn't show this screen")).toBeVisible()
   await captureScreen(page, 'render-failure')
 
-  // React logs the error that the boundary caught.
-  expect(pageErrors.splice(0)).toHaveLength(1)
+  // React and the logger each print the error that the boundary caught.
+  expect(pageErrors.splice(0)).toHaveLength(2)
 })

@@ -3,6 +3,7 @@ import { createMemoryStorage, createTokenStorage } from '../../dev/standIns/memo
 import type { Services } from '../../src/global/services/Services'
 import { createTestImagePicker } from './services/imagePicker'
 import { createTestLocalNotifications } from './services/localNotifications'
+import { createTestLogger } from './services/logger'
 import { createTestPrinter } from './services/printer'
 import { createTestPushGateway } from './services/pushGateway'
 
@@ -22,6 +23,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     keepAwake: { setKeepAwake() {} },
     locale: { getTimeZone: () => 'America/Chicago', uses24HourClock: () => false },
     localNotifications: createTestLocalNotifications(),
+    logger: createTestLogger(),
     network: { watchConnection: () => () => {} },
     notificationPermission: {
       getPermission: async () => 'granted',

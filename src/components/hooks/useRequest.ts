@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react'
 
-import { getErrorMessage } from '../../api/ApiError'
+import { useReportError } from './useReportError'
 
 type Request = {
   errorMessage: string | undefined
@@ -12,6 +12,7 @@ type Request = {
 
 /** Tracks a request that the user started, for a spinner and an error message. */
 export function useRequest(): Request {
+  const reportError = useReportError()
   const [errorMessage, setErrorMessage] = useState<string>()
   const [isPending, setIsPending] = useState(false)
   const isRunningRef = useRef(false)
@@ -26,7 +27,7 @@ export function useRequest(): Request {
     try {
       await task()
     } catch (error) {
-      setErrorMessage(getErrorMessage(error))
+      setErrorMessage(reportError(error))
     } finally {
       isRunningRef.current = false
       setIsPending(false)

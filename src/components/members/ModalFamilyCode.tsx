@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 
 import { INVITE_CODE_LENGTH } from '../../domain/packs/inviteCode'
 import { linkOwnHousehold } from '../../redux/packs/packThunks'
+import ModalRequestForm from '../account/ModalRequestForm'
 import AppText from '../kit/AppText'
-import ModalRequestForm from '../sheets/ModalRequestForm'
 import type { CloseSheet } from '../sheets/useShowSheet'
 import InputFamilyCode from './InputFamilyCode'
 

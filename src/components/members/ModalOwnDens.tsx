@@ -6,7 +6,7 @@ import type { Membership } from '../../generated/api'
 import { selectFeed } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { updateOwnDens } from '../../redux/packs/packThunks'
-import ModalRequestForm from '../sheets/ModalRequestForm'
+import ModalRequestForm from '../account/ModalRequestForm'
 import type { CloseSheet } from '../sheets/useShowSheet'
 import InputOwnDens from './InputOwnDens'
 

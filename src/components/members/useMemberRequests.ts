@@ -12,7 +12,7 @@ import {
 } from '../../redux/members/memberThunks'
 import { rotateInviteCode } from '../../redux/packs/packThunks'
 import type { AppThunk } from '../../redux/types'
-import { useConfirmRequest } from '../sheets/useConfirmRequest'
+import { useConfirmRequest } from '../account/useConfirmRequest'
 import { MEMBER_ACTION_ICONS, type MemberAction } from './memberActionIcons'
 
 type Confirmation = Promise<boolean | undefined>

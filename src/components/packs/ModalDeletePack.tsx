@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next'
 
 import type { Pack } from '../../generated/api'
 import { deletePack } from '../../redux/packs/packThunks'
+import ModalRequestForm from '../account/ModalRequestForm'
 import InputText from '../forms/InputText'
 import AppText from '../kit/AppText'
-import ModalRequestForm from '../sheets/ModalRequestForm'
 import type { CloseSheet } from '../sheets/useShowSheet'
 
 type Props = { onClose: CloseSheet<boolean>; pack: Pack }

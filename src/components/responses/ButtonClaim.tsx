@@ -2,13 +2,13 @@ import Check from 'lucide-react-native/icons/check'
 import HandHelping from 'lucide-react-native/icons/hand-helping'
 import { useTranslation } from 'react-i18next'
 
-import { getErrorMessage } from '../../api/ApiError'
 import type { FamilySheet } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { setOwnClaim } from '../../redux/responses/claimThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { toastShown } from '../../redux/toast/toastSlice'
 import { useAccountGate } from '../account/useAccountGate'
+import { useReportError } from '../hooks/useReportError'
 import { useRequest } from '../hooks/useRequest'
 import ButtonAction from '../kit/ButtonAction'
 import { useConfirm } from '../sheets/useConfirm'
@@ -23,6 +23,7 @@ export default function ButtonClaim(props: Props): React.ReactElement {
   const confirm = useConfirm()
   const { requireAdult } = useAccountGate()
   const { isPending, runRequest } = useRequest()
+  const reportError = useReportError()
   const isOffline = useAppSelector(selectIsOffline)
   const labelKey = hasOwnClaim ? 'signedUp' : 'signUp'
 
@@ -32,7 +33,7 @@ export default function ButtonClaim(props: Props): React.ReactElement {
       await dispatch(setOwnClaim(id, true))
       dispatch(toastShown(t('responses.claim.confirmed')))
     } catch (error) {
-      dispatch(toastShown(getErrorMessage(error)))
+      dispatch(toastShown(reportError(error)))
     }
   }
 

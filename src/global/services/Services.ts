@@ -5,6 +5,7 @@ import type { CueKind } from '../../domain/live/liveRun'
 import type { Provider, SessionInputRequest } from '../../generated/api'
 import type { ImagePicker } from './ImagePicker'
 import type { LocalNotifications } from './LocalNotifications'
+import type { Logger } from './Logger'
 import type { Printer } from './Printer'
 import type { PushGateway } from './PushGateway'
 
@@ -121,6 +122,7 @@ export type Services = {
   keepAwake: { setKeepAwake: (isActive: boolean) => void }
   locale: { getTimeZone: () => string; uses24HourClock: () => boolean }
   localNotifications: LocalNotifications
+  logger: Logger
   network: NetworkService
   notificationPermission: NotificationPermissionService
   openSocket: SocketFactory

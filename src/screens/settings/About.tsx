@@ -17,6 +17,7 @@ import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import RowContact from '../../components/legal/RowContact'
+import RowErrorLog from '../../components/settings/RowErrorLog'
 import { getLegalDocument } from '../../domain/legal/legalDocuments'
 
 export default function About(): React.ReactElement {
@@ -56,6 +57,7 @@ export default function About(): React.ReactElement {
             title={getLegalDocument('terms').title}
           />
           <RowContact />
+          <RowErrorLog />
         </CardRows>
         <Section title={t('settings.about.creditsTitle')} variant="overline">
           {t('settings.about.credits', { returnObjects: true }).map((credit) => (

@@ -8,6 +8,7 @@ import {
 
 import { createServerApi } from '../../../dev/seeding/createServerApi'
 import type { TestAccount, TestApi } from '../../../dev/seeding/TestApi'
+import { takeLoggedErrors } from '../../support/services/logger'
 import { signInFromWelcome } from './actions'
 
 export { expect }
@@ -31,7 +32,7 @@ export const test = baseTest.extend<Fixtures>({
       const errors: Error[] = []
       collectErrors(page, errors)
       await provide(errors)
-      expect(errors).toEqual([])
+      expect([...errors, ...takeLoggedErrors()]).toEqual([])
     },
     { auto: true },
   ],

@@ -1,8 +1,8 @@
 import { useAppDispatch } from '../../redux/hooks'
 import type { AppThunk } from '../../redux/types'
-import { useAccountGate } from '../account/useAccountGate'
-import type { Question } from './ModalQuestion'
-import { useConfirm } from './useConfirm'
+import type { Question } from '../sheets/ModalQuestion'
+import { useConfirm } from '../sheets/useConfirm'
+import { useAccountGate } from './useAccountGate'
 
 type ConfirmRequest = (
   request: AppThunk<Promise<void>>,

@@ -12,12 +12,12 @@ import { selectUser } from '../../redux/session/sessionSlice'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { useAccountGate } from '../account/useAccountGate'
 import BannerNotice from '../kit/BannerNotice'
+import type { StatusBannerProps } from '../layout/StatusBannerContext'
 
-type Props = { isFullWidth?: boolean; offlineMessage?: string }
 type Notice = React.ComponentProps<typeof BannerNotice>
 
 /** Shows the most urgent of: a failed write, unsaved changes, an expired session, and Offline. */
-export default function BannerStatus(props: Props): React.ReactElement | null {
+export default function BannerStatus(props: StatusBannerProps): React.ReactElement | null {
   const { isFullWidth, offlineMessage } = props
   const notice = useStatusNotice(offlineMessage)
   if (!notice) {

@@ -1,12 +1,12 @@
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import type { AppThunk } from '../../redux/types'
-import { useAccountGate } from '../account/useAccountGate'
 import { useRequest } from '../hooks/useRequest'
 import BannerError from '../kit/BannerError'
 import ButtonAction from '../kit/ButtonAction'
-import ModalForm from './ModalForm'
-import type { CloseSheet } from './useShowSheet'
+import ModalForm from '../sheets/ModalForm'
+import type { CloseSheet } from '../sheets/useShowSheet'
+import { useAccountGate } from './useAccountGate'
 
 type Props = {
   canSubmit: boolean
