@@ -2002,7 +2002,7 @@ components:
           items:
             type: string
             format: uuid
-            title: Excluded event ids
+          maxItems: 20000
         lastImportedAt:
           type: string
           format: date-time
@@ -2039,6 +2039,7 @@ components:
           items:
             type: string
             maxLength: 60
+          maxItems: 100
         emergencyContactRole:
           type: string
           maxLength: 120
@@ -2046,8 +2047,8 @@ components:
           type: array
           items:
             type: string
-            title: Readiness checks
             maxLength: 40
+          maxItems: 100
       required:
       - depart
       - destination

@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid'
 
+import { buildRecord } from '../../src/domain/records/buildRecord'
 import { addDays } from '../../src/domain/time/localTime'
 import type { AwardItem, Block, Event, Meeting, Scout } from '../../src/generated/api'
 
@@ -8,33 +9,25 @@ export function getDateFromToday(days: number): string {
 }
 
 export function buildMeeting(values: Partial<Meeting> = {}): Meeting {
-  return {
+  return buildRecord('meeting', {
     id: createUuid(),
-    eventId: null,
     title: 'January Pack Night',
     date: getDateFromToday(7),
     startTime: '18:30',
-    notes: '',
-    publishedAt: null,
-    completedAt: null,
     ...values,
-  }
+  })
 }
 
 export function buildBlock(values: Partial<Block> = {}): Block {
-  return {
+  return buildRecord('block', {
     id: createUuid(),
     meetingId: createUuid(),
     order: 0,
     type: 'activity',
     title: 'Relay',
     minutes: 10,
-    presenter: '',
-    notes: '',
-    actualSeconds: null,
-    libraryItemId: null,
     ...values,
-  }
+  })
 }
 
 export function buildBlocks(meeting: Meeting, valueList: Partial<Block>[]): Block[] {
@@ -42,40 +35,32 @@ export function buildBlocks(meeting: Meeting, valueList: Partial<Block>[]): Bloc
 }
 
 export function buildScout(values: Partial<Scout> = {}): Scout {
-  return { id: createUuid(), firstName: 'Ava', lastInitial: 'R', den: 'Wolf', ...values }
+  return buildRecord('scout', {
+    id: createUuid(),
+    firstName: 'Ava',
+    lastInitial: 'R',
+    den: 'Wolf',
+    ...values,
+  })
 }
 
 export function buildAwardItem(values: Partial<AwardItem> = {}): AwardItem {
-  return {
+  return buildRecord('awardItem', {
     id: createUuid(),
     meetingId: createUuid(),
     scoutId: createUuid(),
     award: 'Paws on the Path',
-    given: false,
-    carriedFromDate: null,
     ...values,
-  }
+  })
 }
 
 export function buildEvent(values: Partial<Event> = {}): Event {
-  return {
+  return buildRecord('event', {
     id: createUuid(),
     type: 'derby',
     title: 'Pinewood Derby',
     start: `${getDateFromToday(7)}T15:00:00.000Z`,
     end: `${getDateFromToday(7)}T18:00:00.000Z`,
-    isAllDay: false,
-    location: '',
-    dens: [],
-    familyDetails: '',
-    notes: '',
-    seriesId: null,
-    canceledAt: null,
-    cancelReason: '',
-    sourceId: null,
-    sourceUid: '',
-    recurrenceId: '',
-    lastImportedValues: null,
     ...values,
-  }
+  })
 }

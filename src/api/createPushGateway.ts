@@ -1,9 +1,10 @@
+import { MAX_LISTED_NOTIFICATIONS } from '../domain/limits'
 import { serializeCalls } from '../domain/notifications/serializeCalls'
 import type { Notification } from '../generated/api'
 import type { PushGateway, PushListener } from '../global/services/PushGateway'
 import type { KeyValueStorage, Services } from '../global/services/Services'
 import { createHttpClient, type HttpClient } from './httpClient'
-import { listNotifications, MAX_LISTED_NOTIFICATIONS } from './notifications'
+import { listNotifications } from './notifications'
 
 const KNOWN_IDS_KEY = 'knownNotificationIds'
 const MAX_KNOWN_ID_COUNT = 3 * MAX_LISTED_NOTIFICATIONS

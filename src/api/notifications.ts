@@ -3,7 +3,6 @@ import type { HttpClient } from './httpClient'
 import { sendRequest } from './sendRequest'
 
 /** The length limit of the server's list, and of the ids in one request. */
-export const MAX_LISTED_NOTIFICATIONS = 100
 
 declare module './socketEvents' {
   interface ServerEventPayloads {

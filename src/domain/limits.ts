@@ -1,13 +1,4 @@
-export const MAX_TITLE_LENGTH = 120
-export const MAX_NOTES_LENGTH = 10_000
-export const MAX_NAME_LENGTH = 60
-export const MAX_DEN_LENGTH = 40
-export const MAX_LOCATION_LENGTH = 500
-export const MAX_PACK_NUMBER_LENGTH = 10
-export const MAX_BLOCKS_PER_MEETING = 100
-export const MAX_AWARDS_PER_MEETING = 500
-export const MAX_SCOUTS_PER_PACK = 500
-export const MAX_GEAR_PER_CAMPOUT = 500
+// The limits that the server enforces.
+export * from '../generated/limits'
+
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024
-export const MIN_BLOCK_MINUTES = 1
-export const MAX_BLOCK_MINUTES = 180

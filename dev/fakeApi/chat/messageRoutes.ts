@@ -1,10 +1,9 @@
+import { MESSAGE_PAGE_SIZE } from '../../../src/domain/limits'
 import type { Message } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, refuseRequest } from '../FakeBackend'
 import { getFakeNotifications, withdrawFakeNotifications } from '../fakeNotifications'
 import type { FakeChat } from './FakeChat'
-
-const PAGE_SIZE = 100
 
 export function createMessageRoutes(backend: FakeBackend, chat: FakeChat): Route[] {
   function getMessage(token: string, messageId: string): Message {
@@ -17,8 +16,8 @@ export function createMessageRoutes(backend: FakeBackend, chat: FakeChat): Route
       const { before = Infinity, since = Infinity } = query
       const { messages, revision } = chat.getChannel(token, path.channelId)
       const changes = messages.filter((message) => message.revision > since)
-      const isDelta = since <= revision && changes.length <= PAGE_SIZE
-      const page = messages.filter(({ sequence }) => sequence < before).slice(-PAGE_SIZE)
+      const isDelta = since <= revision && changes.length <= MESSAGE_PAGE_SIZE
+      const page = messages.filter(({ sequence }) => sequence < before).slice(-MESSAGE_PAGE_SIZE)
       return { messages: isDelta ? changes : page, revision, isDelta }
     }),
 

@@ -4,16 +4,19 @@ from django.db import models
 
 from denlight.accounts.models import User
 from denlight.common.limits import (
+    MAX_CANCEL_REASON_LENGTH,
     MAX_DEN_LENGTH,
     MAX_LOCATION_LENGTH,
     MAX_NAME_LENGTH,
     MAX_NOTES_LENGTH,
+    MAX_SHEET_CAP,
     MAX_TITLE_LENGTH,
+    MAX_UID_LENGTH,
+    MAX_URL_LENGTH,
+    MIN_SHEET_CAP,
 )
 from denlight.common.models import UuidModel
 from denlight.packs.models import Household, PlanningRecord
-
-MAX_SHEET_CAP = 99
 
 
 class EventType(models.TextChoices):
@@ -27,7 +30,7 @@ class EventType(models.TextChoices):
 class CalendarSource(PlanningRecord):
     name = models.CharField(max_length=MAX_TITLE_LENGTH)
     # Empty for a source imported from a file.
-    url = models.CharField(max_length=2000, blank=True)
+    url = models.CharField(max_length=MAX_URL_LENGTH, blank=True)
     dens = ArrayField(models.CharField(max_length=MAX_DEN_LENGTH), default=list, blank=True)
     excluded_event_ids = ArrayField(models.UUIDField(), default=list, blank=True)
     last_imported_at = models.DateTimeField()
@@ -46,11 +49,11 @@ class Event(PlanningRecord):
     notes = models.TextField(max_length=MAX_NOTES_LENGTH, blank=True)
     series_id = models.UUIDField(null=True, blank=True)
     canceled_at = models.DateTimeField(null=True, blank=True)
-    cancel_reason = models.CharField(max_length=500, blank=True)
+    cancel_reason = models.CharField(max_length=MAX_CANCEL_REASON_LENGTH, blank=True)
     source = models.ForeignKey(
         CalendarSource, models.RESTRICT, null=True, blank=True, related_name="events"
     )
-    source_uid = models.CharField(max_length=1000, blank=True)
+    source_uid = models.CharField(max_length=MAX_UID_LENGTH, blank=True)
     recurrence_id = models.CharField(max_length=40, blank=True)
     last_imported_values = models.JSONField(null=True, blank=True)
 
@@ -66,13 +69,14 @@ class SignupSheet(PlanningRecord):
     event = models.ForeignKey(Event, models.RESTRICT, related_name="sheets")
     item = models.CharField(max_length=MAX_TITLE_LENGTH)
     cap = models.PositiveSmallIntegerField(
-        validators=[MinValueValidator(1), MaxValueValidator(MAX_SHEET_CAP)]
+        validators=[MinValueValidator(MIN_SHEET_CAP), MaxValueValidator(MAX_SHEET_CAP)]
     )
 
     class Meta(PlanningRecord.Meta):
         constraints = [
             models.CheckConstraint(
-                condition=models.Q(cap__range=(1, MAX_SHEET_CAP)), name="sheet_cap_in_range"
+                condition=models.Q(cap__range=(MIN_SHEET_CAP, MAX_SHEET_CAP)),
+                name="sheet_cap_in_range",
             )
         ]
 

@@ -2,11 +2,9 @@ from typing import Any
 
 from rest_framework import serializers
 
+from denlight.common.limits import MAX_ANSWER_AGE_MS, MAX_PARTY_COUNT
 from denlight.common.serializers import DenListField, TimestampField
 from denlight.events.models import RsvpAnswer
-
-MAX_PARTY_COUNT = 20
-MAX_ANSWER_AGE_MS = 366 * 24 * 60 * 60 * 1000
 
 
 class RsvpValuesSerializer(serializers.Serializer[Any]):

@@ -6,6 +6,7 @@ from denlight.common.choices import BlockType
 from denlight.common.limits import (
     MAX_BLOCK_MINUTES,
     MAX_DEN_LENGTH,
+    MAX_FIRST_NAME_LENGTH,
     MAX_NAME_LENGTH,
     MAX_NOTES_LENGTH,
     MAX_TITLE_LENGTH,
@@ -16,7 +17,7 @@ from denlight.packs.models import PlanningRecord
 
 
 class Scout(PlanningRecord):
-    first_name = models.CharField(max_length=30)
+    first_name = models.CharField(max_length=MAX_FIRST_NAME_LENGTH)
     last_initial = models.CharField(max_length=1, blank=True)
     den = models.CharField(max_length=MAX_DEN_LENGTH, blank=True)
 

@@ -1,9 +1,8 @@
 from django.db.models import QuerySet
 
 from denlight.accounts.models import User
+from denlight.common.limits import MAX_LISTED_NOTIFICATIONS
 from denlight.notifications.models import Notification
-
-MAX_LISTED_NOTIFICATIONS = 100
 
 
 def list_notifications(*, user: User) -> QuerySet[Notification]:

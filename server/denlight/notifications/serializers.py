@@ -2,9 +2,9 @@ from typing import Any
 
 from rest_framework import serializers
 
+from denlight.common.limits import MAX_LISTED_NOTIFICATIONS
 from denlight.common.serializers import TimestampField
 from denlight.notifications.models import NotificationKind
-from denlight.notifications.queries import MAX_LISTED_NOTIFICATIONS
 
 
 class NotificationSerializer(serializers.Serializer[Any]):

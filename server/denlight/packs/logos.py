@@ -10,11 +10,11 @@ from PIL import Image, ImageOps
 from rest_framework.parsers import BaseParser
 
 from denlight.common.errors import ApiError
+from denlight.common.limits import MAX_LOGO_BYTES
 from denlight.packs.access import lock_pack
 from denlight.packs.models import Pack
 from denlight.packs.realtime import PackTopic, publish_pack_change
 
-MAX_LOGO_BYTES = 5 * 1024 * 1024
 MAX_LOGO_PIXELS = 25_000_000
 LOGO_FORMATS = ("GIF", "JPEG", "PNG", "WEBP")
 STORED_LOGO_SIZE = (512, 512)

@@ -5,7 +5,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
 from denlight.accounts.models import User
-from denlight.common.limits import MAX_DEN_LENGTH, MAX_NAME_LENGTH
+from denlight.common.limits import MAX_DEN_LENGTH, MAX_NAME_LENGTH, MAX_PACK_NUMBER_LENGTH
 from denlight.common.models import UuidModel
 from denlight.packs.codes import CODE_LENGTH, generate_code
 
@@ -21,7 +21,7 @@ LEADING_ROLES = (Role.LEADER, Role.COLEADER)
 
 class Pack(UuidModel):
     name = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
-    number = models.CharField(max_length=10)
+    number = models.CharField(max_length=MAX_PACK_NUMBER_LENGTH)
     time_zone = models.CharField(max_length=64)
     logo = models.FileField(upload_to="logos", blank=True)
     invite_code = models.CharField(max_length=CODE_LENGTH, unique=True)

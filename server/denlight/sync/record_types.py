@@ -1,50 +1,68 @@
-"""The planning record types. src/domain/records/references.ts mirrors the references."""
+"""The planning record types, each after the types that it references."""
 
-from dataclasses import dataclass, field
-from typing import Any
-
-from django.db.models import Manager, Model
-
+from denlight.common import limits
 from denlight.sync.records import campout_serializers, event_serializers, meeting_serializers
-from denlight.sync.records.base_serializers import RecordSerializer
-
-
-@dataclass(frozen=True)
-class RecordType:
-    serializer_class: type[RecordSerializer]
-    # Record type name -> its foreign key. These rows are deleted with the record.
-    children: dict[str, str] = field(default_factory=dict)
-    # Record type name -> its nullable foreign key, which is cleared when the record is deleted.
-    referrers: dict[str, str] = field(default_factory=dict)
-    affects_feed: bool = False
-
-    @property
-    def objects(self) -> Manager[Any]:
-        model: type[Model] = self.serializer_class.Meta.model
-        return model._default_manager
-
+from denlight.sync.records.definition import CountLimit, RecordType, list_references
 
 RECORD_TYPES = {
     "calendarSource": RecordType(
-        event_serializers.CalendarSourceSerializer, referrers={"event": "source"}
+        event_serializers.CalendarSourceSerializer,
+        count_limit=CountLimit(limits.MAX_CALENDAR_SOURCES_PER_PACK),
+        last_write_fields=["lastImportedAt"],
     ),
     "event": RecordType(
         event_serializers.EventSerializer,
-        children={"signupSheet": "event", "campout": "event"},
-        referrers={"meeting": "event"},
+        count_limit=CountLimit(limits.MAX_EVENTS_PER_PACK),
+        field_groups=[["start", "end", "isAllDay"]],
+        last_write_fields=[
+            "canceledAt",
+            "seriesId",
+            "sourceId",
+            "sourceUid",
+            "recurrenceId",
+            "lastImportedValues",
+        ],
         affects_feed=True,
     ),
-    "signupSheet": RecordType(event_serializers.SignupSheetSerializer, affects_feed=True),
-    "campout": RecordType(campout_serializers.CampoutSerializer, children={"gearItem": "campout"}),
-    "gearItem": RecordType(campout_serializers.GearItemSerializer),
-    "scout": RecordType(meeting_serializers.ScoutSerializer, children={"awardItem": "scout"}),
+    "signupSheet": RecordType(
+        event_serializers.SignupSheetSerializer,
+        count_limit=CountLimit(limits.MAX_SHEETS_PER_EVENT, per="eventId"),
+        affects_feed=True,
+    ),
+    "campout": RecordType(
+        campout_serializers.CampoutSerializer,
+        count_limit=CountLimit(1, per="eventId"),
+        field_groups=[["depart", "return"]],
+    ),
+    "gearItem": RecordType(
+        campout_serializers.GearItemSerializer,
+        count_limit=CountLimit(limits.MAX_GEAR_PER_CAMPOUT, per="campoutEventId"),
+        last_write_fields=["order"],
+    ),
+    "scout": RecordType(
+        meeting_serializers.ScoutSerializer, count_limit=CountLimit(limits.MAX_SCOUTS_PER_PACK)
+    ),
     "meeting": RecordType(
         meeting_serializers.MeetingSerializer,
-        children={"block": "meeting", "awardItem": "meeting"},
+        count_limit=CountLimit(limits.MAX_MEETINGS_PER_PACK),
+        last_write_fields=["publishedAt", "completedAt"],
         affects_feed=True,
     ),
-    "block": RecordType(meeting_serializers.BlockSerializer, affects_feed=True),
-    "awardItem": RecordType(meeting_serializers.AwardItemSerializer),
-    "template": RecordType(meeting_serializers.TemplateSerializer),
+    "block": RecordType(
+        meeting_serializers.BlockSerializer,
+        count_limit=CountLimit(limits.MAX_BLOCKS_PER_MEETING, per="meetingId"),
+        last_write_fields=["order", "actualSeconds", "libraryItemId"],
+        affects_feed=True,
+    ),
+    "awardItem": RecordType(
+        meeting_serializers.AwardItemSerializer,
+        count_limit=CountLimit(limits.MAX_AWARDS_PER_MEETING, per="meetingId"),
+        last_write_fields=["carriedFromDate"],
+    ),
+    "template": RecordType(
+        meeting_serializers.TemplateSerializer,
+        count_limit=CountLimit(limits.MAX_TEMPLATES_PER_PACK),
+    ),
 }
 RECORD_TYPE_NAMES = list(RECORD_TYPES)
+REFERENCES = list_references(RECORD_TYPES)

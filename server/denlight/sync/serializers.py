@@ -2,11 +2,10 @@ from typing import Any
 
 from rest_framework import serializers
 
+from denlight.common.limits import MAX_BATCH_SIZE
 from denlight.sync.changes import Change, Operation
 from denlight.sync.errors import RejectionReason
 from denlight.sync.record_types import RECORD_TYPE_NAMES, RECORD_TYPES
-
-MAX_BATCH_SIZE = 500
 
 
 class ComparedTextField(serializers.CharField):

@@ -6,12 +6,12 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_session, get_request_user
+from denlight.common.limits import MAX_BATCH_SIZE
 from denlight.common.serializers import validate_input
 from denlight.packs.access import get_leading_member
 from denlight.sync.pull import load_change_page
 from denlight.sync.push import apply_batch
 from denlight.sync.serializers import (
-    MAX_BATCH_SIZE,
     BatchResultSerializer,
     BatchSerializer,
     ChangePageSerializer,

@@ -9,7 +9,7 @@ from denlight.packs.models import Pack, PlanningRecord
 from denlight.sync.changes import Change, Operation, get_record_text
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
 from denlight.sync.models import Tombstone
-from denlight.sync.record_types import RECORD_TYPES
+from denlight.sync.record_types import RECORD_TYPES, REFERENCES
 
 
 class RecordWriter:
@@ -74,6 +74,7 @@ class RecordWriter:
         except ValidationError as error:
             message = f"Invalid values: {json.dumps(error.detail)}"
             raise ChangeRejectedError(RejectionReason.INVALID, message) from error
+        self._check_count_limit(change, attributes)
         attributes["revision"] = self._allocate_revision()
         if record:
             serializer.update(record, attributes)
@@ -101,11 +102,33 @@ class RecordWriter:
             row.delete()
 
     def _clear_references(self, type_name: str, record: PlanningRecord) -> None:
-        for referrer_type, foreign_key in RECORD_TYPES[type_name].referrers.items():
-            for referrer in RECORD_TYPES[referrer_type].objects.filter(**{foreign_key: record}):
-                setattr(referrer, foreign_key, None)
+        for reference in REFERENCES:
+            if reference.to_type != type_name or reference.on_delete == "cascade":
+                continue
+            column, is_set = reference.column, reference.on_delete == "remove"
+            lookup = {f"{column}__contains": [record.id]} if is_set else {column: record.id}
+            for referrer in RECORD_TYPES[reference.from_type].objects.filter(
+                pack=self.pack, **lookup
+            ):
+                ids = (
+                    [id_ for id_ in getattr(referrer, column) if id_ != record.id]
+                    if is_set
+                    else None
+                )
+                setattr(referrer, column, ids)
                 referrer.revision = self._allocate_revision()
-                referrer.save(update_fields=[foreign_key, "revision"])
+                referrer.save(update_fields=[column, "revision"])
+
+    def _check_count_limit(self, change: Change, attributes: dict[str, Any]) -> None:
+        record_type = RECORD_TYPES[change.record_type]
+        limit = record_type.count_limit
+        siblings = record_type.objects.filter(pack=self.pack).exclude(id=change.record_id)
+        if limit.per:
+            source = record_type.fields[limit.per].source
+            siblings = siblings.filter(**{source: attributes[source]})
+        if siblings.count() >= limit.max_count:
+            message = f"{change.record_type} count would exceed the limit of {limit.max_count}."
+            raise ChangeRejectedError(RejectionReason.LIMIT_EXCEEDED, message)
 
     def _allocate_revision(self) -> int:
         self.pack.revision += 1
@@ -128,7 +151,9 @@ def _find_unused_ids(pack: Pack, changes: list[Change]) -> set[UUID]:
 def _walk_children_first(
     type_name: str, record: PlanningRecord
 ) -> Iterator[tuple[str, PlanningRecord]]:
-    for child_type, foreign_key in RECORD_TYPES[type_name].children.items():
-        for child in RECORD_TYPES[child_type].objects.filter(**{foreign_key: record}):
-            yield from _walk_children_first(child_type, child)
+    for reference in REFERENCES:
+        if reference.to_type == type_name and reference.on_delete == "cascade":
+            children = RECORD_TYPES[reference.from_type].objects
+            for child in children.filter(**{reference.column: record.id}):
+                yield from _walk_children_first(reference.from_type, child)
     yield type_name, record

@@ -1,13 +1,12 @@
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import { MAX_CANCEL_REASON_LENGTH } from '../../domain/limits'
 import FieldText from '../forms/FieldText'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
 import ModalForm from '../sheets/ModalForm'
 import type { CloseSheet } from '../sheets/useShowSheet'
-
-const MAX_REASON_LENGTH = 500
 
 type Props = { onClose: CloseSheet<string> }
 
@@ -32,7 +31,7 @@ export default function ModalCancelEvent(props: Props): React.ReactElement {
       <FieldText
         control={control}
         label={t('calendar.cancel.reason')}
-        maxLength={MAX_REASON_LENGTH}
+        maxLength={MAX_CANCEL_REASON_LENGTH}
         multiline
         name="reason"
         placeholder={t('calendar.cancel.reasonPlaceholder')}

@@ -2,7 +2,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, TextInput, View } from 'react-native'
 
-import { MAX_MESSAGE_LENGTH } from '../../domain/chat/conversation'
+import { MAX_MESSAGE_LENGTH } from '../../domain/limits'
 import type { Channel } from '../../generated/api'
 import { RADIUS } from '../../global/theme/metrics'
 import { type AppTheme, useAppTheme, useThemedStyles } from '../../global/theme/theme'

@@ -2,16 +2,15 @@ import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
+import { inferBlockType, isBlockKind, type LibraryItem } from '../../domain/library/items'
+import { splitLines } from '../../domain/library/script'
 import {
-  inferBlockType,
-  isBlockKind,
-  type LibraryItem,
-  MAX_BODY_LENGTH,
+  MAX_LIBRARY_BODY_LENGTH,
+  MAX_NOTES_LENGTH,
   MAX_SUMMARY_LENGTH,
   MAX_SUPPLIES_LENGTH,
-} from '../../domain/library/items'
-import { splitLines } from '../../domain/library/script'
-import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits'
+  MAX_TITLE_LENGTH,
+} from '../../domain/limits'
 import { isValidBlockMinutes } from '../../domain/meetings/blocks'
 import { useAppDispatch } from '../../redux/hooks'
 import { saveOwnItem } from '../../redux/library/libraryThunks'
@@ -89,7 +88,7 @@ export default function ModalItemForm(props: Props): React.ReactElement {
         control={control}
         hint={t(kind === 'ceremony' ? 'library.form.scriptHint' : 'library.form.stepsHint')}
         label={t(`library.bodyLabels.${kind}`)}
-        maxLength={MAX_BODY_LENGTH}
+        maxLength={MAX_LIBRARY_BODY_LENGTH}
         multiline
         name="body"
         requiredMessage={kind === 'plan' ? undefined : t('library.form.bodyRequired')}

@@ -1,9 +1,9 @@
 import { Controller, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import { MAX_PARTY_COUNT } from '../../domain/limits'
 import {
   findRsvpError,
-  MAX_PARTY_COUNT,
   PARTY_FIELDS,
   pickRsvpValues,
   type RsvpValues,

@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy'
 import { useTranslation } from 'react-i18next'
 
-import { listTypedText } from '../../domain/records/labels'
+import { listUserText } from '../../domain/records/labels'
 import { EMPTY_REPLICA, getVisibleTables } from '../../domain/sync/replica'
 import { canRetryChange, listTextConflicts, type Resolution } from '../../domain/sync/resolution'
 import { joinDetails } from '../../domain/text'
@@ -27,7 +27,7 @@ export default function CardFailure(props: Props): React.ReactElement {
   const replica = useAppSelector((state) => state.planning.replicas[packId])
   const tables = getVisibleTables(replica ?? EMPTY_REPLICA)
   const conflicts = listTextConflicts(tables, change)
-  const typedText = listTypedText(change.values).join('\n')
+  const typedText = listUserText(change.recordType, change.values).join('\n')
   const canRetry = replica !== undefined && canRetryChange(tables, change)
   const operationKey = change.operation === 'delete' ? 'delete' : 'edit'
   const choiceKey = conflicts.length > 0 ? 'conflict' : operationKey

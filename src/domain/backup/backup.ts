@@ -1,6 +1,6 @@
 import type { Pack, RecordType } from '../../generated/api'
 import type { ItemContent } from '../library/items'
-import { REFERENCES } from '../records/references'
+import { filterReferencedIds, listReferencedIds, REFERENCES } from '../records/references'
 import { type AnyRecord, RECORD_TYPES } from '../records/types'
 import type { Preferences } from '../settings/preferences'
 
@@ -47,11 +47,16 @@ export function removeDanglingReferences(records: BackupRecords): BackupRecords 
   const result = { ...records }
   for (const { field, from, onDelete, to } of REFERENCES) {
     const ids = new Set<unknown>(result[to].map(({ id }) => id))
-    const isResolved = (record: AnyRecord) => record[field] === null || ids.has(record[field])
+    const hasId = (id: string) => ids.has(id)
+    const isResolved = (record: AnyRecord) => listReferencedIds(record[field]).every(hasId)
     result[from] =
       onDelete === 'cascade'
         ? result[from].filter(isResolved)
-        : result[from].map((record) => (isResolved(record) ? record : { ...record, [field]: null }))
+        : result[from].map((record) =>
+            isResolved(record)
+              ? record
+              : { ...record, [field]: filterReferencedIds(record[field], hasId) },
+          )
   }
   return result
 }

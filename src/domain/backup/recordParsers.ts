@@ -1,10 +1,20 @@
-import type { ImportedValues, RecordType, TemplateBlock } from '../../generated/api'
+import type { RecordType } from '../../generated/api'
 import { ITEM_KINDS } from '../library/items'
-import { MAX_BLOCK_MINUTES, MIN_BLOCK_MINUTES } from '../limits'
 import { BLOCK_TYPES } from '../meetings/blocks'
-import type { RecordOf } from '../records/types'
-import { MAX_SHEET_CAP } from '../responses/sheets'
-import type { BackupLibraryItem } from './backup'
+import { getDefinition, PLAN_BLOCK_FIELDS } from '../records/definitions'
+import {
+  type AnyField,
+  defineList,
+  defineNullable,
+  type FieldsOf,
+  ID,
+  INTEGER,
+  TEXT,
+  TIMESTAMP,
+} from '../records/fields'
+import { REFERENCES } from '../records/references'
+import type { AnyRecord } from '../records/types'
+import { type BackupLibraryItem, mapRecordTypes } from './backup'
 import {
   allowNull,
   createArrayParser,
@@ -20,138 +30,64 @@ import {
   parseTimestamp,
 } from './valueParsers'
 
-const MAX_INTEGER = 2 ** 31 - 1
-
-const parseOrder = createIntegerParser(-MAX_INTEGER, MAX_INTEGER)
-const parseDuration = createIntegerParser(0, MAX_INTEGER)
-const parseTexts = createArrayParser(parseText)
-
-const PLAN_BLOCK_PARSERS = {
-  type: createEnumParser(BLOCK_TYPES),
-  title: parseText,
-  minutes: createIntegerParser(MIN_BLOCK_MINUTES, MAX_BLOCK_MINUTES),
-  notes: parseText,
-  libraryItemId: allowNull(parseId),
-}
-
-/** Typed by the API's records, so a new field fails to compile until it is listed here. */
-export const RECORD_PARSERS: { [Type in RecordType]: Parser<RecordOf<Type>> } = {
-  awardItem: createObjectParser({
-    id: parseId,
-    meetingId: parseId,
-    scoutId: parseId,
-    award: parseText,
-    given: parseBoolean,
-    carriedFromDate: allowNull(parseDate),
-  }),
-  block: createObjectParser({
-    ...PLAN_BLOCK_PARSERS,
-    id: parseId,
-    meetingId: parseId,
-    order: parseOrder,
-    presenter: parseText,
-    actualSeconds: allowNull(parseDuration),
-  }),
-  calendarSource: createObjectParser({
-    id: parseId,
-    name: parseText,
-    url: parseText,
-    dens: parseTexts,
-    excludedEventIds: createArrayParser(parseId),
-    lastImportedAt: parseTimestamp,
-  }),
-  campout: createObjectParser<RecordOf<'campout'>>(
-    {
-      id: parseId,
-      eventId: parseId,
-      destination: parseText,
-      depart: parseTimestamp,
-      return: parseTimestamp,
-      drivers: parseTexts,
-      emergencyContactRole: parseText,
-      readinessChecks: parseTexts,
-    },
-    ({ eventId, id }) => id === eventId,
-  ),
-  event: createObjectParser<RecordOf<'event'>>(
-    {
-      id: parseId,
-      type: createEnumParser(['den_meeting', 'pack_night', 'campout', 'derby', 'other']),
-      title: parseText,
-      start: parseTimestamp,
-      end: parseTimestamp,
-      isAllDay: parseBoolean,
-      location: parseText,
-      dens: parseTexts,
-      familyDetails: parseText,
-      notes: parseText,
-      seriesId: allowNull(parseId),
-      canceledAt: allowNull(parseTimestamp),
-      cancelReason: parseText,
-      sourceId: allowNull(parseId),
-      sourceUid: parseText,
-      recurrenceId: parseText,
-      lastImportedValues: allowNull(
-        createObjectParser<ImportedValues>({
-          title: parseText,
-          start: parseTimestamp,
-          end: parseTimestamp,
-          isAllDay: parseBoolean,
-          location: parseText,
-          notes: parseText,
-        }),
-      ),
-    },
-    ({ end, start }) => start <= end,
-  ),
-  gearItem: createObjectParser({
-    id: parseId,
-    campoutEventId: parseId,
-    order: parseOrder,
-    name: parseText,
-    assignee: parseText,
-    packed: parseBoolean,
-  }),
-  meeting: createObjectParser({
-    id: parseId,
-    eventId: allowNull(parseId),
-    title: parseText,
-    date: parseDate,
-    startTime: parseTime,
-    notes: parseText,
-    publishedAt: allowNull(parseTimestamp),
-    completedAt: allowNull(parseTimestamp),
-  }),
-  scout: createObjectParser({
-    id: parseId,
-    firstName: parseText,
-    lastInitial: parseText,
-    den: parseText,
-  }),
-  signupSheet: createObjectParser({
-    id: parseId,
-    eventId: parseId,
-    item: parseText,
-    cap: createIntegerParser(1, MAX_SHEET_CAP),
-  }),
-  template: createObjectParser({
-    id: parseId,
-    title: parseText,
-    blocks: createArrayParser(createObjectParser<TemplateBlock>(PLAN_BLOCK_PARSERS)),
-  }),
-}
-
-export const parseLibraryItem = createObjectParser<BackupLibraryItem>({
+const SCALAR_PARSERS = {
+  boolean: parseBoolean,
+  date: parseDate,
   id: parseId,
-  createdAt: parseTimestamp,
-  kind: createEnumParser(ITEM_KINDS),
-  title: parseText,
-  summary: parseText,
-  minutes: allowNull(parseDuration),
-  prepMinutes: allowNull(parseDuration),
-  blockType: createEnumParser(BLOCK_TYPES),
-  tags: parseTexts,
-  supplies: parseTexts,
-  body: parseText,
-  blocks: createArrayParser(createObjectParser<TemplateBlock>(PLAN_BLOCK_PARSERS)),
-})
+  text: parseText,
+  time: parseTime,
+  timestamp: parseTimestamp,
+}
+
+export const RECORD_PARSERS = mapRecordTypes(createRecordParser)
+
+export const parseLibraryItem = createObjectParser(
+  createFieldParsers({
+    id: ID,
+    createdAt: TIMESTAMP,
+    kind: { kind: 'enum', choices: ITEM_KINDS },
+    title: TEXT,
+    summary: TEXT,
+    minutes: defineNullable({ ...INTEGER, min: 0 }),
+    prepMinutes: defineNullable({ ...INTEGER, min: 0 }),
+    blockType: { kind: 'enum', choices: BLOCK_TYPES },
+    tags: defineList(TEXT),
+    supplies: defineList(TEXT),
+    body: TEXT,
+    blocks: defineList({ kind: 'object', fields: PLAN_BLOCK_FIELDS }),
+  } satisfies FieldsOf<BackupLibraryItem>),
+) as Parser<BackupLibraryItem>
+
+function createRecordParser(recordType: RecordType): Parser<AnyRecord> {
+  const { fields, isConsistent = () => true } = getDefinition(recordType)
+  const idField = REFERENCES.find(({ from, sharesId }) => from === recordType && sharesId)?.field
+  return createObjectParser<AnyRecord>(
+    { id: parseId, ...createFieldParsers(fields) },
+    (record) => isConsistent(record) && record[idField ?? 'id'] === record.id,
+  )
+}
+
+function createFieldParsers(fields: Record<string, AnyField>): Record<string, Parser<unknown>> {
+  return Object.fromEntries(
+    Object.entries(fields).map(([name, field]) => [name, createFieldParser(field)]),
+  )
+}
+
+function createFieldParser(field: AnyField): Parser<unknown> {
+  return field.isNullable ? allowNull(createValueParser(field)) : createValueParser(field)
+}
+
+function createValueParser(field: AnyField): Parser<unknown> {
+  switch (field.kind) {
+    case 'enum':
+      return createEnumParser(field.choices)
+    case 'integer':
+      return createIntegerParser(field.min, field.max)
+    case 'list':
+      return createArrayParser(createFieldParser(field.item))
+    case 'object':
+      return createObjectParser(createFieldParsers(field.fields))
+    default:
+      return SCALAR_PARSERS[field.kind]
+  }
+}

@@ -1,4 +1,5 @@
-const MAX_URL_LENGTH = 2000
+import { MAX_URL_LENGTH } from '../limits'
+
 const URL_PATTERN =
   /^(?:(https?|webcals?):\/\/)?([\w-]+(?:\.[\w-]+)+|localhost)((?::\d+)?(?:[/?#].*)?)$/i
 

@@ -2,10 +2,8 @@ import type { Event, ImportedValues } from '../../generated/api'
 import type { ComparableEvent } from '../calendar/diffCalendar'
 import type { ParsedEvent } from '../calendar/parsing/types'
 import { groupBy, sortBy } from '../collections'
-import { MAX_LOCATION_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../limits'
+import { MAX_LOCATION_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH, MAX_UID_LENGTH } from '../limits'
 import type { IncomingEvent, StoredEvent } from './types'
-
-const MAX_UID_LENGTH = 1000
 
 export function convertParsedEvents(
   events: readonly ParsedEvent[],

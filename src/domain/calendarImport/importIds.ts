@@ -1,10 +1,6 @@
-import { parse as parseUuid, v5 as createUuid } from 'uuid'
-
 import type { CalendarSource } from '../../generated/api'
 import type { ComparableEvent } from '../calendar/diffCalendar'
-
-// Part of the stored format: every phone must derive the same ids.
-const NAMESPACE = parseUuid('5b0c1f0e-8a47-4d3b-9c55-2f6d7e41a9b3')
+import { hashIdParts } from '../records/deriveId'
 
 /** Derives record ids from content, so two leaders who import one calendar create the same rows. */
 export class ImportIdAllocator {
@@ -32,7 +28,7 @@ export class ImportIdAllocator {
     do {
       const repeatIndex = this.nextIndexes.get(key) ?? 0
       this.nextIndexes.set(key, repeatIndex + 1)
-      id = deriveId([this.scopeId, ...parts, repeatIndex])
+      id = hashIdParts([this.scopeId, ...parts, repeatIndex])
     } while (this.isIdInUse(id))
     return id
   }
@@ -44,10 +40,6 @@ export class ImportIdAllocator {
  */
 export function listExclusionIds(event: ComparableEvent & { hasUniqueUid: boolean }): string[] {
   const { hasUniqueUid, recurrenceId, start, title, uid } = event
-  const contentId = deriveId(['content', title, start])
-  return hasUniqueUid ? [contentId, deriveId(['uid', uid, recurrenceId])] : [contentId]
-}
-
-function deriveId(parts: (number | string)[]): string {
-  return createUuid(JSON.stringify(parts), NAMESPACE)
+  const contentId = hashIdParts(['content', title, start])
+  return hasUniqueUid ? [contentId, hashIdParts(['uid', uid, recurrenceId])] : [contentId]
 }

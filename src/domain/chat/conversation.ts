@@ -1,8 +1,6 @@
 import type { Channel, ChatUser, Message, MessageInputRequest } from '../../generated/api'
 import type { History } from './history'
 
-export const MAX_MESSAGE_LENGTH = 2000
-
 /** A message that the server has not confirmed. It has failed if `errorCode` is set. */
 export type OutgoingMessage = MessageInputRequest & { errorCode?: string }
 

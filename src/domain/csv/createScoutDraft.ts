@@ -1,5 +1,5 @@
-import { MAX_DEN_LENGTH } from '../limits'
-import { type FullName, getInitial, MAX_FIRST_NAME_LENGTH } from '../scouts/names'
+import { MAX_DEN_LENGTH, MAX_FIRST_NAME_LENGTH } from '../limits'
+import { type FullName, getInitial } from '../scouts/names'
 import type { ScoutDraft } from '../scouts/roster'
 import { checkCellLength } from './CsvError'
 

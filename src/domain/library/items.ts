@@ -7,10 +7,6 @@ import type {
 } from '../../generated/api'
 import { RANK_DENS } from '../dens'
 
-export const MAX_BODY_LENGTH = 20_000
-export const MAX_SUMMARY_LENGTH = 300
-export const MAX_SUPPLIES_LENGTH = 4000
-
 export type ItemContent = LibraryContentRequest
 
 /** `author` is null for a built-in item, and absent for one that was written on this phone. */

@@ -1,7 +1,8 @@
 import type { RecordType } from '../../generated/api'
 import type { Change } from './changes'
-import { REFERENCES } from './references'
+import { filterReferencedIds, REFERENCES } from './references'
 import { findRecords, getRecord, type Tables, type TableWriter, updateTables } from './tables'
+import type { AnyRecord } from './types'
 
 export function applyChanges(tables: Tables, changes: readonly Change[]): Tables {
   return updateTables(tables, (writer) => changes.forEach((change) => writeChange(writer, change)))
@@ -22,11 +23,13 @@ function writeChange(writer: TableWriter, change: Change): void {
 function deleteWithReferences(writer: TableWriter, recordType: RecordType, id: string): void {
   writer.removeRecord(recordType, id)
   for (const { from, field, onDelete } of REFERENCES.filter(({ to }) => to === recordType)) {
-    for (const referrer of findRecords(writer.tables, from, field, id)) {
+    const referrers: AnyRecord[] = findRecords(writer.tables, from, field, id)
+    for (const referrer of referrers) {
       if (onDelete === 'cascade') {
         deleteWithReferences(writer, from, referrer.id)
       } else {
-        writer.putRecord(from, { ...referrer, [field]: null })
+        const value = filterReferencedIds(referrer[field], (otherId) => otherId !== id)
+        writer.putRecord(from, { ...referrer, [field]: value })
       }
     }
   }

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal'
 
 import type { BaseTextRequest, ChangeRequest, RecordType } from '../../generated/api'
+import { buildRecord, type NewRecord } from './buildRecord'
 import { REFERENCES } from './references'
 import { findRecords, getRecord, type Tables } from './tables'
 import type { AnyRecord, RecordOf, TypedRecord } from './types'
@@ -14,10 +15,10 @@ export type TextField = (typeof TEXT_FIELDS)[number]
 /** `restoresDeleted` is for ids derived from content, which recur after a delete. */
 export function buildCreate<Type extends RecordType>(
   recordType: Type,
-  record: RecordOf<Type>,
+  record: NewRecord<Type>,
   options: { restoresDeleted?: boolean } = {},
 ): Change {
-  const { id, ...values } = record as AnyRecord
+  const { id, ...values } = buildRecord(recordType, record) as AnyRecord
   return { operation: 'create', recordType, recordId: id, values, ...options }
 }
 

@@ -1,42 +1,32 @@
 import type { RecordType } from '../../generated/api'
+import { getDefinition } from './definitions'
+import type { AnyField } from './fields'
 
-const LABEL_FIELDS: Record<RecordType, string> = {
-  awardItem: 'award',
-  block: 'title',
-  calendarSource: 'name',
-  campout: 'destination',
-  event: 'title',
-  gearItem: 'name',
-  meeting: 'title',
-  scout: 'firstName',
-  signupSheet: 'item',
-  template: 'title',
-}
-
-const TYPED_FIELDS = new Set([
-  ...Object.values(LABEL_FIELDS),
-  'assignee',
-  'cancelReason',
-  'drivers',
-  'emergencyContactRole',
-  'familyDetails',
-  'location',
-  'notes',
-  'presenter',
-])
+type Values = Record<string, unknown>
 
 /** Returns the text that identifies a record to its user, or '' if `values` lacks it. */
-export function getRecordLabel(
-  recordType: RecordType,
-  values: Record<string, unknown> = {},
-): string {
-  return String(values[LABEL_FIELDS[recordType]] ?? '')
+export function getRecordLabel(recordType: RecordType, values: Values = {}): string {
+  const { labelField } = getDefinition(recordType)
+  return labelField === null ? '' : String(values[labelField] ?? '')
 }
 
-/** Returns the non-empty values of the fields that users type into. */
-export function listTypedText(values: Record<string, unknown> = {}): string[] {
-  return Object.entries(values)
-    .filter(([field]) => TYPED_FIELDS.has(field))
-    .map(([, value]) => String(value))
-    .filter(Boolean)
+/** Returns the non-empty user text in `values`, including that of lists and nested objects. */
+export function listUserText(recordType: RecordType, values: Values = {}): string[] {
+  return listFieldText({ kind: 'object', fields: getDefinition(recordType).fields }, values)
+}
+
+function listFieldText(field: AnyField, value: unknown): string[] {
+  if (!value) {
+    return []
+  }
+  switch (field.kind) {
+    case 'list':
+      return (value as unknown[]).flatMap((item) => listFieldText(field.item, item))
+    case 'object':
+      return Object.entries(field.fields).flatMap(([name, nestedField]) =>
+        listFieldText(nestedField, (value as Values)[name]),
+      )
+    default:
+      return field.isUserText ? [String(value)] : []
+  }
 }

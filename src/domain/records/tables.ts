@@ -1,5 +1,5 @@
 import type { RecordType } from '../../generated/api'
-import { concatenateLists, groupBy } from '../collections'
+import { concatenateLists } from '../collections'
 import type { AnyRecord, RecordOf } from './types'
 
 /**
@@ -57,7 +57,7 @@ export function listDifferingRecords<Type extends RecordType>(
   return records as RecordOf<Type>[]
 }
 
-/** Returns the records whose `field` equals `value`, in no particular order. */
+/** Returns the records whose `field` equals or, as a list, contains `value`, in any order. */
 export function findRecords<Type extends RecordType>(
   tables: Tables,
   recordType: Type,
@@ -129,6 +129,19 @@ function listBucket(bucket: Bucket): AnyRecord[] {
 function getBucketIndex(bucket: Bucket, field: string): Map<unknown, AnyRecord[]> {
   const indexes = bucketIndexCache.get(bucket) ?? {}
   bucketIndexCache.set(bucket, indexes)
-  indexes[field] ??= groupBy(Object.values(bucket), (record) => record[field])
+  indexes[field] ??= buildIndex(Object.values(bucket), field)
   return indexes[field]
+}
+
+function buildIndex(records: readonly AnyRecord[], field: string): Map<unknown, AnyRecord[]> {
+  const index = new Map<unknown, AnyRecord[]>()
+  for (const record of records) {
+    const value = record[field]
+    for (const key of Array.isArray(value) ? value : [value]) {
+      const matches = index.get(key) ?? []
+      matches.push(record)
+      index.set(key, matches)
+    }
+  }
+  return index
 }

@@ -1,4 +1,5 @@
 import type { RecordLists, RecordType } from '../../generated/api'
+import { RECORD_RULES } from '../../generated/recordRules'
 
 export type RecordOf<Type extends RecordType> = RecordLists[Type][number]
 
@@ -8,15 +9,4 @@ export type AnyRecord = { id: string } & Record<string, unknown>
 export type TypedRecord = { recordType: RecordType; record: AnyRecord }
 
 /** All record types, each after the types that it references. */
-export const RECORD_TYPES: readonly RecordType[] = [
-  'calendarSource',
-  'event',
-  'signupSheet',
-  'campout',
-  'gearItem',
-  'scout',
-  'meeting',
-  'block',
-  'awardItem',
-  'template',
-]
+export const RECORD_TYPES = Object.keys(RECORD_RULES) as readonly RecordType[]

@@ -1,5 +1,5 @@
 import type { FamilyRsvp, HouseholdRsvp, RsvpAnswer } from '../../generated/api'
-import { DAY_MS } from '../time/localTime'
+import { MAX_ANSWER_AGE_MS, MAX_PARTY_COUNT } from '../limits'
 
 /** How many people of a household an RSVP covers. */
 export type Party = Pick<HouseholdRsvp, 'adults' | 'scouts' | 'siblingCount'>
@@ -7,8 +7,6 @@ export type RsvpValues = Party & { answer: RsvpAnswer }
 
 export const RSVP_ANSWERS = ['yes', 'maybe', 'no'] as const
 export const PARTY_FIELDS = ['adults', 'scouts', 'siblingCount'] as const
-export const MAX_PARTY_COUNT = 20
-const MAX_ANSWER_AGE_MS = 366 * DAY_MS
 
 export function countPeople({ adults, scouts, siblingCount }: Party): number {
   return adults + scouts + siblingCount

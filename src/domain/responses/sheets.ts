@@ -1,8 +1,6 @@
 import type { FamilySheet, SignupSheet } from '../../generated/api'
 import { sortBy } from '../collections'
-
-export const MIN_SHEET_CAP = 1
-export const MAX_SHEET_CAP = 99
+import { MAX_SHEET_CAP, MIN_SHEET_CAP } from '../limits'
 
 export function countOpenSpots(sheet: Pick<FamilySheet, 'cap' | 'claimCount'>): number {
   return Math.max(sheet.cap - sheet.claimCount, 0)

@@ -1,8 +1,6 @@
 import type { Scout } from '../../generated/api'
 import { normalizeText } from '../text'
 
-export const MAX_FIRST_NAME_LENGTH = 30
-
 const LETTER = /\p{L}/u
 const NAME_SUFFIX = /[, ]+(jr|sr|ii|iii|iv)\.?(?=,|$)/gi
 

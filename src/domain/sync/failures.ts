@@ -1,5 +1,5 @@
 import type { Change } from '../records/changes'
-import { getRecordLabel, listTypedText } from '../records/labels'
+import { getRecordLabel, listUserText } from '../records/labels'
 import type { FailedChange, FailureReason } from './replica'
 import { continuesEdit } from './resolution'
 
@@ -22,7 +22,7 @@ export function appendFailures(
 /** Keeps the changes that hold typed text, without `baseText`, which other leaders wrote. */
 export function retainTypedText(changes: readonly Change[], reason: FailureReason): FailedChange[] {
   return mergeSuccessiveEdits(changes.map((change) => ({ change, reason })))
-    .filter(({ change }) => listTypedText(change.values).length > 0)
+    .filter(({ change }) => listUserText(change.recordType, change.values).length > 0)
     .map(({ change: { operation, recordId, recordType, values } }) => ({
       change: { operation, recordId, recordType, values },
       label: getRecordLabel(recordType, values),

@@ -1,6 +1,6 @@
+import { MAX_BATCH_SIZE } from '../limits'
 import { type Change, isSameRecord } from '../records/changes'
 
-const MAX_BATCH_SIZE = 500
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, which keeps a batch under 1 MB.
 const MAX_BATCH_LENGTH = 330_000
 

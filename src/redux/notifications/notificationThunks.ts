@@ -1,4 +1,5 @@
 import * as notificationsApi from '../../api/notifications'
+import { MAX_LISTED_NOTIFICATIONS } from '../../domain/limits'
 import { isChatKind, type NotificationLink } from '../../domain/notifications/notificationKinds'
 import type { Notification } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
@@ -30,7 +31,7 @@ export function syncNotifications(): AppThunk<Promise<void>> {
 function sendReads(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { http }) => {
     const { unsentReadIds } = getState().notifications
-    const ids = unsentReadIds.slice(0, notificationsApi.MAX_LISTED_NOTIFICATIONS)
+    const ids = unsentReadIds.slice(0, MAX_LISTED_NOTIFICATIONS)
     if (ids.length > 0) {
       await notificationsApi.markNotificationsRead(http, ids)
       dispatch(readsAcknowledged(ids))

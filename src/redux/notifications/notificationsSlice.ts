@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
-import { MAX_LISTED_NOTIFICATIONS } from '../../api/notifications'
+import { MAX_LISTED_NOTIFICATIONS } from '../../domain/limits'
 import {
   isChatKind,
   type LocalNotificationKind,

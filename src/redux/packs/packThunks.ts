@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal'
 import { ApiError } from '../../api/ApiError'
 import type { HttpClient } from '../../api/httpClient'
 import * as packsApi from '../../api/packs'
+import { MAX_LOGO_BYTES } from '../../domain/limits'
 import type { InvitePreview, JoinInputRequest, Membership, PackRequest } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { realignMeetings } from '../planning/realignMeetings'
@@ -17,8 +18,6 @@ import {
   packActivated,
   pendingInviteCodeChanged,
 } from './packsSlice'
-
-const MAX_LOGO_BYTES = 5 * 1024 * 1024
 
 export function fetchMemberships(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { http }) => {

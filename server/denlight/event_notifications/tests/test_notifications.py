@@ -4,10 +4,10 @@ from uuid import uuid4
 import pytest
 from django.utils import timezone
 
+from denlight.common.limits import MAX_BATCH_SIZE
 from denlight.event_notifications.models import EventEdit
 from denlight.event_notifications.tasks import notify_event_edits
 from denlight.notifications.tests.support import fetch_notifications
-from denlight.sync.serializers import MAX_BATCH_SIZE
 from tests.clients import build_change, create_client, push_changes
 from tests.factories import EventFactory, MeetingFactory, MemberFactory
 

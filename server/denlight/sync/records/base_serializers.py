@@ -4,7 +4,7 @@ from django.db.models import QuerySet
 from rest_framework import serializers
 
 from denlight.common.serializers import CamelCaseModelSerializer
-from denlight.sync.errors import ChangeRejectedError, RejectionReason
+from denlight.packs.models import PlanningRecord
 
 
 class RecordReferenceField(serializers.PrimaryKeyRelatedField[Any]):
@@ -24,6 +24,23 @@ class RecordReferenceField(serializers.PrimaryKeyRelatedField[Any]):
         return reference_cache[key]
 
 
+class SetField(serializers.ListField):
+    """A list whose concurrent additions and removals merge instead of conflicting."""
+
+    def __init__(self, *, max_length: int, **kwargs: Any) -> None:
+        super().__init__(max_length=max_length, required=False, **kwargs)
+
+
+class RecordIdSetField(SetField):
+    """The ids of planning records of `model`. The id of a deleted record is removed."""
+
+    child = serializers.UUIDField()
+
+    def __init__(self, model: type[PlanningRecord], **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        self.model = model
+
+
 class RecordSerializer(CamelCaseModelSerializer[Any]):
     def get_fields(self) -> dict[str, Any]:
         fields = super().get_fields()
@@ -32,9 +49,3 @@ class RecordSerializer(CamelCaseModelSerializer[Any]):
                 # Conflict detection compares the stored text with the phone's, so none is altered.
                 field.trim_whitespace = False
         return fields
-
-    def check_count_limit(self, siblings: QuerySet[Any], limit: int) -> None:
-        """Rejects the change if adding this record to `siblings` would exceed `limit`."""
-        if siblings.exclude(id=getattr(self.instance, "id", None)).count() >= limit:
-            message = f"{siblings.model.__name__} count would exceed the limit of {limit}."
-            raise ChangeRejectedError(RejectionReason.LIMIT_EXCEEDED, message)

@@ -1,9 +1,21 @@
+from rest_framework import serializers
+
+from denlight.common import limits
 from denlight.events.models import Campout, Event, GearItem
-from denlight.sync.records.base_serializers import RecordReferenceField, RecordSerializer
+from denlight.sync.records.base_serializers import RecordReferenceField, RecordSerializer, SetField
 
 
 class CampoutSerializer(RecordSerializer):
     eventId = RecordReferenceField(source="event", queryset=Event.objects)
+    drivers = SetField(
+        child=serializers.CharField(max_length=limits.MAX_NAME_LENGTH, trim_whitespace=False),
+        max_length=limits.MAX_DRIVER_COUNT,
+    )
+    readinessChecks = SetField(
+        source="readiness_checks",
+        child=serializers.CharField(max_length=40),
+        max_length=limits.MAX_READINESS_CHECK_COUNT,
+    )
 
     class Meta:
         model = Campout

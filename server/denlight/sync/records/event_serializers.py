@@ -7,11 +7,16 @@ from denlight.common.serializers import DenListField
 from denlight.events.claims import lock_sheet
 from denlight.events.models import CalendarSource, Event, SignupSheet
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
-from denlight.sync.records.base_serializers import RecordReferenceField, RecordSerializer
+from denlight.sync.records.base_serializers import RecordReferenceField, RecordSerializer, SetField
 
 
 class CalendarSourceSerializer(RecordSerializer):
     dens = DenListField(required=False)
+    excludedEventIds = SetField(
+        source="excluded_event_ids",
+        child=serializers.UUIDField(),
+        max_length=limits.MAX_EXCLUDED_EVENT_IDS,
+    )
 
     class Meta:
         model = CalendarSource

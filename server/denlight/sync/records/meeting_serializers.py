@@ -1,5 +1,3 @@
-from typing import Any
-
 from rest_framework import serializers
 
 from denlight.common import limits
@@ -13,11 +11,6 @@ class ScoutSerializer(RecordSerializer):
     class Meta:
         model = Scout
         fields = ["id", "firstName", "lastInitial", "den"]
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        scouts = Scout.objects.filter(pack=self.context["pack"])
-        self.check_count_limit(scouts, limits.MAX_SCOUTS_PER_PACK)
-        return attrs
 
 
 class MeetingSerializer(RecordSerializer):
@@ -57,11 +50,6 @@ class BlockSerializer(RecordSerializer):
             "libraryItemId",
         ]
 
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if meeting := attrs.get("meeting"):
-            self.check_count_limit(meeting.blocks.all(), limits.MAX_BLOCKS_PER_MEETING)
-        return attrs
-
 
 class AwardItemSerializer(RecordSerializer):
     meetingId = RecordReferenceField(source="meeting", queryset=Meeting.objects)
@@ -70,11 +58,6 @@ class AwardItemSerializer(RecordSerializer):
     class Meta:
         model = AwardItem
         fields = ["id", "meetingId", "scoutId", "award", "given", "carriedFromDate"]
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if meeting := attrs.get("meeting"):
-            self.check_count_limit(meeting.award_items.all(), limits.MAX_AWARDS_PER_MEETING)
-        return attrs
 
 
 class TemplateBlockSerializer(PlanBlockSerializer):

@@ -1,0 +1,161 @@
+import type { RecordType } from '../../generated/api'
+import { MAX_BLOCK_MINUTES, MAX_SHEET_CAP, MIN_BLOCK_MINUTES, MIN_SHEET_CAP } from '../limits'
+import { BLOCK_TYPES } from '../meetings/blocks'
+import type { IdPart } from './deriveId'
+import {
+  type AnyField,
+  DATE,
+  defineList,
+  defineNullable,
+  type FieldsOf,
+  FLAG,
+  ID,
+  INTEGER,
+  OPTIONAL_USER_TEXT,
+  TEXT,
+  TIME,
+  TIMESTAMP,
+  USER_TEXT,
+} from './fields'
+import type { AnyRecord, RecordOf } from './types'
+
+type RecordDefinition<Value, Fields = FieldsOf<Omit<Value, 'id'>>> = {
+  fields: Fields
+  /** The field that identifies a record to its user, or null if its parent's label does. */
+  labelField: (keyof Value & string) | null
+  /** Checks a rule that spans several fields. */
+  isConsistent?: (record: Value) => boolean
+  /** For a type whose ids are derived: the parts for deriveId. A move into a pack uses them. */
+  listIdParts?: (record: Value) => IdPart[]
+}
+
+export const PLAN_BLOCK_FIELDS = {
+  type: { kind: 'enum', choices: BLOCK_TYPES },
+  title: USER_TEXT,
+  minutes: { kind: 'integer', min: MIN_BLOCK_MINUTES, max: MAX_BLOCK_MINUTES },
+  notes: OPTIONAL_USER_TEXT,
+  libraryItemId: defineNullable(ID),
+} as const
+
+/** Typed by the API's records, so a new type or field fails to compile until it is listed here. */
+export const RECORD_DEFINITIONS = {
+  awardItem: {
+    labelField: 'award',
+    fields: {
+      meetingId: ID,
+      scoutId: ID,
+      award: USER_TEXT,
+      given: FLAG,
+      carriedFromDate: defineNullable(DATE),
+    },
+  },
+  block: {
+    labelField: 'title',
+    fields: {
+      ...PLAN_BLOCK_FIELDS,
+      meetingId: ID,
+      order: INTEGER,
+      presenter: OPTIONAL_USER_TEXT,
+      actualSeconds: defineNullable({ ...INTEGER, min: 0 }),
+    },
+  },
+  calendarSource: {
+    labelField: 'name',
+    fields: {
+      name: USER_TEXT,
+      url: { ...TEXT, default: '' },
+      dens: defineList(TEXT),
+      excludedEventIds: defineList(ID),
+      lastImportedAt: TIMESTAMP,
+    },
+  },
+  campout: {
+    labelField: 'destination',
+    fields: {
+      eventId: ID,
+      destination: OPTIONAL_USER_TEXT,
+      depart: TIMESTAMP,
+      return: TIMESTAMP,
+      drivers: defineList(USER_TEXT),
+      emergencyContactRole: OPTIONAL_USER_TEXT,
+      readinessChecks: defineList(TEXT),
+    },
+  },
+  event: {
+    labelField: 'title',
+    fields: {
+      type: { kind: 'enum', choices: ['den_meeting', 'pack_night', 'campout', 'derby', 'other'] },
+      title: USER_TEXT,
+      start: TIMESTAMP,
+      end: TIMESTAMP,
+      isAllDay: FLAG,
+      location: OPTIONAL_USER_TEXT,
+      dens: defineList(TEXT),
+      familyDetails: OPTIONAL_USER_TEXT,
+      notes: OPTIONAL_USER_TEXT,
+      seriesId: defineNullable(ID),
+      canceledAt: defineNullable(TIMESTAMP),
+      cancelReason: OPTIONAL_USER_TEXT,
+      sourceId: defineNullable(ID),
+      sourceUid: { ...TEXT, default: '' },
+      recurrenceId: { ...TEXT, default: '' },
+      lastImportedValues: defineNullable({
+        kind: 'object',
+        fields: {
+          title: TEXT,
+          start: TIMESTAMP,
+          end: TIMESTAMP,
+          isAllDay: FLAG,
+          location: TEXT,
+          notes: TEXT,
+        },
+      }),
+    },
+    isConsistent: ({ end, start }) => start <= end,
+  },
+  gearItem: {
+    labelField: 'name',
+    fields: {
+      campoutEventId: ID,
+      order: INTEGER,
+      name: USER_TEXT,
+      assignee: OPTIONAL_USER_TEXT,
+      packed: FLAG,
+    },
+  },
+  meeting: {
+    labelField: 'title',
+    fields: {
+      eventId: defineNullable(ID),
+      title: USER_TEXT,
+      date: DATE,
+      startTime: TIME,
+      notes: OPTIONAL_USER_TEXT,
+      publishedAt: defineNullable(TIMESTAMP),
+      completedAt: defineNullable(TIMESTAMP),
+    },
+  },
+  scout: {
+    labelField: 'firstName',
+    fields: { firstName: USER_TEXT, lastInitial: { ...TEXT, default: '' }, den: TEXT },
+  },
+  signupSheet: {
+    labelField: 'item',
+    fields: {
+      eventId: ID,
+      item: USER_TEXT,
+      cap: { kind: 'integer', min: MIN_SHEET_CAP, max: MAX_SHEET_CAP },
+    },
+  },
+  template: {
+    labelField: 'title',
+    fields: { title: USER_TEXT, blocks: defineList({ kind: 'object', fields: PLAN_BLOCK_FIELDS }) },
+  },
+} satisfies { [Type in RecordType]: RecordDefinition<RecordOf<Type>> }
+
+type AnyDefinition = RecordDefinition<AnyRecord, Record<string, AnyField>>
+
+/** Returns a definition without its record's type, for code that treats all types alike. */
+export function getDefinition(recordType: RecordType): AnyDefinition {
+  return RECORD_DEFINITIONS[recordType] as AnyDefinition
+}

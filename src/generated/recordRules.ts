@@ -1,0 +1,189 @@
+// Generated from the server by `npm run generate:api`. Do not edit.
+
+export const RECORD_RULES = {
+  "calendarSource": {
+    "countLimit": {
+      "maxCount": 200,
+      "per": null
+    },
+    "fieldGroups": [],
+    "lastWriteFields": [
+      "lastImportedAt"
+    ],
+    "setFields": [
+      "excludedEventIds"
+    ]
+  },
+  "event": {
+    "countLimit": {
+      "maxCount": 50000,
+      "per": null
+    },
+    "fieldGroups": [
+      [
+        "start",
+        "end",
+        "isAllDay"
+      ]
+    ],
+    "lastWriteFields": [
+      "canceledAt",
+      "seriesId",
+      "sourceId",
+      "sourceUid",
+      "recurrenceId",
+      "lastImportedValues"
+    ],
+    "setFields": []
+  },
+  "signupSheet": {
+    "countLimit": {
+      "maxCount": 100,
+      "per": "eventId"
+    },
+    "fieldGroups": [],
+    "lastWriteFields": [],
+    "setFields": []
+  },
+  "campout": {
+    "countLimit": {
+      "maxCount": 1,
+      "per": "eventId"
+    },
+    "fieldGroups": [
+      [
+        "depart",
+        "return"
+      ]
+    ],
+    "lastWriteFields": [],
+    "setFields": [
+      "drivers",
+      "readinessChecks"
+    ]
+  },
+  "gearItem": {
+    "countLimit": {
+      "maxCount": 500,
+      "per": "campoutEventId"
+    },
+    "fieldGroups": [],
+    "lastWriteFields": [
+      "order"
+    ],
+    "setFields": []
+  },
+  "scout": {
+    "countLimit": {
+      "maxCount": 500,
+      "per": null
+    },
+    "fieldGroups": [],
+    "lastWriteFields": [],
+    "setFields": []
+  },
+  "meeting": {
+    "countLimit": {
+      "maxCount": 20000,
+      "per": null
+    },
+    "fieldGroups": [],
+    "lastWriteFields": [
+      "publishedAt",
+      "completedAt"
+    ],
+    "setFields": []
+  },
+  "block": {
+    "countLimit": {
+      "maxCount": 100,
+      "per": "meetingId"
+    },
+    "fieldGroups": [],
+    "lastWriteFields": [
+      "order",
+      "actualSeconds",
+      "libraryItemId"
+    ],
+    "setFields": []
+  },
+  "awardItem": {
+    "countLimit": {
+      "maxCount": 500,
+      "per": "meetingId"
+    },
+    "fieldGroups": [],
+    "lastWriteFields": [
+      "carriedFromDate"
+    ],
+    "setFields": []
+  },
+  "template": {
+    "countLimit": {
+      "maxCount": 1000,
+      "per": null
+    },
+    "fieldGroups": [],
+    "lastWriteFields": [],
+    "setFields": []
+  }
+} as const
+
+export const REFERENCES = [
+  {
+    "from": "event",
+    "field": "sourceId",
+    "to": "calendarSource",
+    "onDelete": "clear",
+    "sharesId": false
+  },
+  {
+    "from": "signupSheet",
+    "field": "eventId",
+    "to": "event",
+    "onDelete": "cascade",
+    "sharesId": false
+  },
+  {
+    "from": "campout",
+    "field": "eventId",
+    "to": "event",
+    "onDelete": "cascade",
+    "sharesId": true
+  },
+  {
+    "from": "gearItem",
+    "field": "campoutEventId",
+    "to": "campout",
+    "onDelete": "cascade",
+    "sharesId": false
+  },
+  {
+    "from": "meeting",
+    "field": "eventId",
+    "to": "event",
+    "onDelete": "clear",
+    "sharesId": false
+  },
+  {
+    "from": "block",
+    "field": "meetingId",
+    "to": "meeting",
+    "onDelete": "cascade",
+    "sharesId": false
+  },
+  {
+    "from": "awardItem",
+    "field": "meetingId",
+    "to": "meeting",
+    "onDelete": "cascade",
+    "sharesId": false
+  },
+  {
+    "from": "awardItem",
+    "field": "scoutId",
+    "to": "scout",
+    "onDelete": "cascade",
+    "sharesId": false
+  }
+] as const
