@@ -15,7 +15,7 @@ import { DARK_THEME } from './global/theme/theme'
 import AppNavigation from './navigation/AppNavigation'
 import { type AppStore, openStore } from './redux/store'
 import AppFailure from './screens/recovery/AppFailure'
-import StartupFailure from './screens/welcome/StartupFailure'
+import StartupFailure from './screens/recovery/StartupFailure'
 
 type Props = { services: Services }
 

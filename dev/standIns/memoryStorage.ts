@@ -1,16 +1,17 @@
 import type { KeyValueStorage, TokenStorage } from '../../src/global/services/Services'
+import { enforceStorageLimits } from './enforceStorageLimits'
 
 export function createMemoryStorage(
   values = new Map<string, string>(),
 ): KeyValueStorage & { values: Map<string, string> } {
-  return {
-    values,
+  const storage = enforceStorageLimits({
     getAllKeys: async () => [...values.keys()],
     getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null])),
     setMany: async (entries) =>
       Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
     removeMany: async (keys) => keys.forEach((key) => values.delete(key)),
-  }
+  })
+  return { ...storage, values }
 }
 
 /** Keeps the session token in ordinary storage, where there is no keychain. */

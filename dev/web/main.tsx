@@ -6,6 +6,7 @@ import { createFakeApi, createFakeCredential } from '../fakeApi/createFakeApi'
 import AppWithTestLogins from '../logins/AppWithTestLogins'
 import { fetchTestCredential } from '../logins/fetchTestCredential'
 import { TestApi } from '../seeding/TestApi'
+import { enforceStorageLimits } from '../standIns/enforceStorageLimits'
 import { createMemoryStorage, createTokenStorage } from '../standIns/memoryStorage'
 import { browserServices } from './browserServices'
 import { openBrowserSocket } from './openBrowserSocket'
@@ -25,7 +26,7 @@ function createServerProps(): AppProps {
         connection,
         createAsyncStorage('denlight-notifications'),
       ),
-      storage: createAsyncStorage('denlight'),
+      storage: enforceStorageLimits(createAsyncStorage('denlight')),
       tokenStorage: createTokenStorage(createAsyncStorage('denlight-token')),
     },
   }

@@ -63,3 +63,10 @@ export function findLowerBound<Item>(
   }
   return low
 }
+
+/** Returns consecutive slices of at most `size` items. */
+export function splitIntoBatches<Item>(items: readonly Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_value, index) =>
+    items.slice(index * size, (index + 1) * size),
+  )
+}

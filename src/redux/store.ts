@@ -5,14 +5,14 @@ import {
   type Store,
 } from '@reduxjs/toolkit'
 import { type PersistConfig, persistReducer, persistStore } from 'redux-persist'
-import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2'
 import { v4 as createUuid } from 'uuid'
 
 import type { Services } from '../global/services/Services'
 import { appStarted } from './appActions'
 import { createDependencies } from './createDependencies'
 import { createStorageEngine } from './persistence/createStorageEngine'
-import { migrateState, STATE_FORMAT_VERSION } from './persistence/migrations'
+import { STATE_FORMAT_VERSION } from './persistence/migrations'
+import { reconcileState } from './persistence/reconcileState'
 import { undoExpired } from './planning/planningSlice'
 import { addRootListeners } from './rootListeners'
 import { rootReducer, UNPERSISTED_SLICES } from './rootReducer'
@@ -41,11 +41,10 @@ export async function openStore(services: Services): Promise<OpenStore> {
     blacklist: UNPERSISTED_SLICES,
     deserialize: false,
     key: 'state',
-    migrate: migrateState,
     serialize: false,
-    // A field that the stored slice lacks gets its initial value.
-    stateReconciler: autoMergeLevel2,
-    storage: createStorageEngine(services.storage, {
+    stateReconciler: (storedState: object, _previousState: RootState, state: RootState) =>
+      reconcileState(storedState, state),
+    storage: createStorageEngine(services, {
       canWrite: () => store.getState().status.storageRead === 'succeeded',
       onWriteSettled: (result) => store.dispatch(storageWriteSettled(result)),
     }),

@@ -1,5 +1,5 @@
 import type { RecordType } from '../../generated/api'
-import { concatenateLists } from '../collections'
+import { concatenateLists, sumBy } from '../collections'
 import type { AnyRecord, RecordOf } from './types'
 
 /**
@@ -11,7 +11,7 @@ export type Tables = Partial<Record<RecordType, Table>>
 type Bucket = Record<string, AnyRecord>
 
 // Part of the stored format: changing it requires a migration.
-const BUCKET_COUNT = 64
+export const BUCKET_COUNT = 64
 
 const bucketIndexCache = new WeakMap<Bucket, Record<string, Map<unknown, AnyRecord[]>>>()
 const bucketListCache = new WeakMap<Bucket, AnyRecord[]>()
@@ -36,6 +36,10 @@ export function listRecords<Type extends RecordType>(
     recordListCache.get(table) ?? concatenateLists(Object.values(table).map(listBucket))
   recordListCache.set(table, records)
   return records as RecordOf<Type>[]
+}
+
+export function countRecords(table: Table): number {
+  return sumBy(Object.values(table), (bucket) => listBucket(bucket).length)
 }
 
 /** Returns the records of `tables` that `otherTables` lacks or holds in another version. */

@@ -18,7 +18,7 @@ import type { AppStore } from '../store'
 import { syncPack } from '../sync/syncPack'
 import { backupRestored } from './backupActions'
 import { selectPhoneData } from './backupSelectors'
-import { exportBackup, pickBackup } from './backupThunks'
+import { exportBackup, exportReadableState, pickBackup } from './backupThunks'
 
 const BACKUP_V1 = parseBackup(Buffer.from(JSON.stringify(exportV1)), PROFILE_ID)
 
@@ -187,6 +187,21 @@ describe('export', () => {
     await store.dispatch(exportBackup([]))
 
     expect(getExportedBackup().phone.records.event).toMatchObject([{ sourceUid: 'derby' }])
+  })
+
+  test('recovers the readable records when one stored table is corrupt', async () => {
+    const { getExportedBackup, services } = createExportServices()
+    const store = await openTestStore(services)
+    const event = buildEvent()
+    store.dispatch(
+      saveChanges([buildCreate('event', event), buildCreate('meeting', buildMeeting())]),
+    )
+    await flushStore(store)
+    await services.storage.setMany({ 'state/planning/localTables/meeting': '{"truncated":' })
+
+    await exportReadableState(services)
+
+    expect(getExportedBackup().phone.records).toMatchObject({ event: [event], meeting: [] })
   })
 
   test('omits a record whose parent was deleted', async () => {

@@ -11,6 +11,8 @@ import { BackupError } from '../../domain/backup/BackupError'
 import { parseBackup } from '../../domain/backup/parseBackup'
 import { listRecords, type Tables } from '../../domain/records/tables'
 import { convertToLocal } from '../../domain/time/localTime'
+import type { Services } from '../../global/services/Services'
+import { readStateSnapshot } from '../persistence/readStateSnapshot'
 import { selectPackTables } from '../planning/planningSelectors'
 import { undoExpired } from '../planning/planningSlice'
 import type { AppThunk, RootState } from '../types'
@@ -20,14 +22,14 @@ import { selectExportablePacks, selectPhoneData } from './backupSelectors'
 export function exportBackup(packIds: readonly string[]): AppThunk<Promise<void>> {
   return (dispatch, getState, { services }) => {
     dispatch(undoExpired())
-    const backup = buildBackup(getState(), packIds)
-    const { date } = convertToLocal(backup.exportedAt, services.locale.getTimeZone())
-    return services.share.shareFile({
-      mimeType: 'application/json',
-      name: `denlight-${date}.json`,
-      text: serializeBackup(backup),
-    })
+    return shareBackup(services, buildBackup(getState(), packIds))
   }
+}
+
+/** Exports whatever is readable of the stored state, when the store cannot be opened. */
+export async function exportReadableState(services: Services): Promise<void> {
+  const state = await readStateSnapshot(services)
+  await shareBackup(services, buildBackup(state, Object.keys(state.planning.replicas)))
 }
 
 /** Resolves to undefined if the user cancels the file picker. */
@@ -41,6 +43,15 @@ export function pickBackup(): AppThunk<Promise<Backup | undefined>> {
     const profileId = getState().settings.localProfile.id
     return file.status === 'picked' ? parseBackup(file.bytes, profileId) : undefined
   }
+}
+
+function shareBackup({ locale, share }: Services, backup: Backup): Promise<void> {
+  const { date } = convertToLocal(backup.exportedAt, locale.getTimeZone())
+  return share.shareFile({
+    mimeType: 'application/json',
+    name: `denlight-${date}.json`,
+    text: serializeBackup(backup),
+  })
 }
 
 function buildBackup(state: RootState, packIds: readonly string[]): Backup {

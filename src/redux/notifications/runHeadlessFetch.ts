@@ -4,8 +4,7 @@ import type { HttpClient } from '../../api/httpClient'
 import { listNotifications } from '../../api/notifications'
 import { listMemberships } from '../../api/packs'
 import type { Services } from '../../global/services/Services'
-import { createStorageEngine } from '../persistence/createStorageEngine'
-import { migrateState, STATE_FORMAT_VERSION } from '../persistence/migrations'
+import { readStateSnapshot } from '../persistence/readStateSnapshot'
 import { buildReminderNotifications, type ReminderState } from './buildReminderNotifications'
 
 /**
@@ -14,18 +13,12 @@ import { buildReminderNotifications, type ReminderState } from './buildReminderN
  */
 export async function runHeadlessFetch(services: Services): Promise<void> {
   const token = await services.tokenStorage.readToken()
-  const state = token ? await readStoredState(services) : undefined
-  if (token && state) {
+  const state = token ? await readStateSnapshot(services) : undefined
+  if (token && state?.session.user) {
     const http = createSessionClient(services, token)
     await showNewNotifications(services, http, state)
     await updateReminders(services, http, state)
   }
-}
-
-async function readStoredState({ storage }: Services): Promise<ReminderState | undefined> {
-  const engine = createStorageEngine(storage, { canWrite: () => false, onWriteSettled() {} })
-  const state = await migrateState(await engine.getItem('state'), STATE_FORMAT_VERSION)
-  return state as ReminderState | undefined
 }
 
 async function showNewNotifications(

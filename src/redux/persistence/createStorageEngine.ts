@@ -1,8 +1,9 @@
 import type { Storage } from 'redux-persist'
 
-import type { KeyValueStorage } from '../../global/services/Services'
-import { ChunkedStorage } from './ChunkedStorage'
-import { assembleState, diffState } from './storageLayout'
+import type { Services } from '../../global/services/Services'
+import { AtomicStorage, type StorageEntry } from './AtomicStorage'
+import { diffState } from './diffState'
+import { readState } from './readState'
 
 const RETRY_DELAY_MS = 5000
 
@@ -13,33 +14,51 @@ type Options = {
 
 /**
  * A redux-persist engine for unserialized state. It writes what changed since the last successful
- * write, in one transaction, and writes nothing until the stored state has been accepted.
+ * write, atomically, and writes nothing until the stored state has been accepted.
  */
 export function createStorageEngine(
-  keyValueStorage: KeyValueStorage,
+  { logger, storage: keyValueStorage }: Services,
   { canWrite, onWriteSettled }: Options,
 ): Storage {
-  const storage = new ChunkedStorage(keyValueStorage)
+  const storage = new AtomicStorage(keyValueStorage)
   let storedState: object | undefined
+  /** After a migration or a repair, the first write replaces everything that is stored. */
+  let removals: StorageEntry[] = []
   let latestState: object | undefined
   let lastWrite = Promise.resolve()
   let retryTimer: ReturnType<typeof setTimeout> | undefined
 
+  async function loadState(): Promise<object | undefined> {
+    const { hasCorruptEssentials, outdatedPaths, state } = await readState(storage, logger)
+    if (hasCorruptEssentials) {
+      throw new SyntaxError('An essential stored value is corrupt.')
+    }
+    removals = outdatedPaths.map((path) => [path, null])
+    storedState = removals.length === 0 ? state : undefined
+    return state
+  }
+
   async function writeLatestState(): Promise<void> {
     clearTimeout(retryTimer)
     const state = latestState
-    const values = canWrite() ? diffState(storedState, state) : []
-    if (values.length === 0) {
+    const entries = canWrite() ? diffState(storedState, state) : []
+    if (entries.length === 0) {
       return
     }
     try {
-      await storage.writeValues(values)
-    } catch {
+      await storage.writeValues([...removals, ...entries])
+    } catch (error) {
+      // The retries would otherwise fill the log.
+      if (retryTimer === undefined) {
+        logger.logWarning('storage write', error)
+      }
       onWriteSettled({ hasFailed: true })
       retryTimer = setTimeout(() => enqueueWrite(latestState), RETRY_DELAY_MS)
       return
     }
     storedState = state
+    removals = []
+    retryTimer = undefined
     onWriteSettled({ hasFailed: false })
   }
 
@@ -50,10 +69,11 @@ export function createStorageEngine(
   }
 
   return {
-    getItem: async () => {
-      storedState = assembleState(await storage.readValues())
-      return storedState
-    },
+    getItem: () =>
+      loadState().catch((error: unknown) => {
+        logger.logWarning('storage read', error)
+        throw error
+      }),
     // redux-persist mutates the object that it passes, so the engine keeps a copy.
     setItem: (_key, state: object) => enqueueWrite({ ...state }),
     removeItem: () => enqueueWrite(undefined),

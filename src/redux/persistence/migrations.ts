@@ -1,19 +1,19 @@
-import type { PersistedState } from 'redux-persist'
+import type { PersistState } from 'redux-persist'
 
+import { EMPTY_STORED_STATE } from '../../domain/migrations/emptyStoredState'
 import { migrateStoredState } from '../../domain/migrations/migrateStoredState'
-import type { StoredState } from '../../domain/migrations/StoredState'
+import type { StateNode } from './assembleState'
+import { reconcileState } from './reconcileState'
 
 export const STATE_FORMAT_VERSION = 2
 
-export async function migrateState(
-  state: PersistedState,
-  version: number,
-): Promise<PersistedState> {
-  if (!state || state._persist.version === version) {
-    return state
+/** Returns `state` itself if it has the current format. */
+export function migrateState(state: StateNode | undefined): StateNode | undefined {
+  const version = (state?._persist as PersistState | undefined)?.version ?? STATE_FORMAT_VERSION
+  if (version > STATE_FORMAT_VERSION) {
+    throw new RangeError(`Stored format version ${version} exceeds ${STATE_FORMAT_VERSION}.`)
   }
-  if (state._persist.version > version) {
-    throw new Error(`Stored format version ${state._persist.version} is newer than ${version}.`)
-  }
-  return migrateStoredState(state as unknown as StoredState, Date.now()) as PersistedState
+  return state && version === 1
+    ? migrateStoredState(reconcileState(state, EMPTY_STORED_STATE), Date.now())
+    : state
 }

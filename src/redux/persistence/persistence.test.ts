@@ -42,18 +42,54 @@ test('a failed read leaves the stored data intact', async () => {
   await expectFailedOpenToWriteNothing(services)
 })
 
-test('a corrupt value leaves the stored data intact', async () => {
-  const { services, storage } = await storeMeetings()
-  storage.values.set('state/settings', '{"appearance":')
+test.each(['state/planning/localTables/meeting', 'state/session', 'state/settings'])(
+  'a corrupt %s leaves the stored data intact',
+  async (path) => {
+    const { services, storage } = await storeMeetings()
+    storage.values.set(path, '{"truncated":')
 
-  await expectFailedOpenToWriteNothing(services)
+    await expectFailedOpenToWriteNothing(services)
+  },
+)
+
+test.each(['state/chat', 'state/chat/drafts', 'state/notifications', 'state/packs'])(
+  'the app starts without a corrupt %s',
+  async (path) => {
+    const { services, storage, store } = await storeMeetings()
+    storage.values.set(path, '{"truncated":')
+
+    const restartedStore = await openTestStore(services)
+    await flushStore(restartedStore)
+
+    expect(restartedStore.getState()).toEqual(store.getState())
+  },
+)
+
+test('a corrupt cache is logged once, because it is then replaced', async () => {
+  const { services, storage } = await storeMeetings()
+  storage.values.set('state/chat/histories/channel', '{"truncated":')
+
+  await flushStore(await openTestStore(services))
+  await openTestStore(services)
+
+  expect(await services.logger.readEntries()).toEqual([
+    expect.stringContaining('state/chat/histories/channel'),
+  ])
+})
+
+test('a write that keeps failing is logged once', async () => {
+  const { services, storage, store } = await storeMeetings()
+  jest.spyOn(storage, 'setMany').mockRejectedValue(new Error('Disk full'))
+
+  store.dispatch(saveChanges([buildCreate('meeting', buildMeeting())]))
+  await jest.advanceTimersByTimeAsync(20_000)
+
+  expect(await services.logger.readEntries()).toEqual([expect.stringContaining('storage write')])
 })
 
 test('state from a newer version is left intact', async () => {
   const { services, storage } = await storeMeetings()
   storage.values.set('state/_persist', '{"version":999,"rehydrated":true}')
-  // redux-persist logs a rejected migration outside production.
-  jest.spyOn(console, 'error').mockImplementationOnce(() => {})
 
   await expectFailedOpenToWriteNothing(services)
 })
@@ -85,7 +121,7 @@ test('a failed write is reported, then retried', async () => {
   )
 })
 
-test('an edit rewrites one bucket', async () => {
+test('an edit rewrites one page', async () => {
   const { storage, store } = await storeMeetings([
     meeting,
     ...Array.from({ length: 200 }, () => buildMeeting()),
@@ -96,6 +132,6 @@ test('an edit rewrites one bucket', async () => {
   await flushStore(store)
 
   expect(setMany.mock.calls.flatMap(([entries]) => Object.keys(entries))).toEqual([
-    expect.stringMatching(/meeting\/\d+$/),
+    expect.stringMatching(/meeting(\/@\d+)?$/),
   ])
 })

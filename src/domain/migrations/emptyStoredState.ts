@@ -1,0 +1,30 @@
+/** Version 1's initial slices. They replace corrupt values, so that every step finds its input. */
+export const EMPTY_STORED_STATE = {
+  calendarImport: {},
+  chat: {
+    blockedUsers: [],
+    channels: {},
+    drafts: {},
+    familyReadSequences: {},
+    histories: {},
+    localReadSequences: {},
+    outgoingMessages: [],
+  },
+  feeds: {},
+  library: {
+    cachedItemIds: [],
+    cachedItems: {},
+    hiddenAuthors: [],
+    ownItems: {},
+    ownListings: [],
+    ratings: {},
+  },
+  live: { run: null },
+  members: { dismissedSuggestionKeys: [], listsByPackId: {} },
+  notifications: { disabledKinds: [], items: null, unsentReadIds: [] },
+  packs: { activePackId: null, endedPacks: [], memberships: [] },
+  planning: { failures: [], localTables: {}, replicas: {}, undoableEdit: null },
+  responses: { cachedByPackId: {}, queuedRsvps: [] },
+  session: { isExpired: false, user: null },
+  settings: { localProfile: { id: '', name: '', number: '', timeZone: 'UTC' } },
+}
