@@ -77,4 +77,4 @@ class PackResponsesView(APIView):
     def get(self, request: Request, pack_id: UUID) -> Response:
         member = get_leading_member(user=get_request_user(request), pack_id=pack_id)
         body = PackResponsesSerializer(load_responses(member=member)).data
-        return Response(body, headers={"Cache-Control": "private, no-cache"})
+        return Response(body)

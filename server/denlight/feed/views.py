@@ -23,7 +23,7 @@ class FeedView(APIView):
     def get(self, request: Request, pack_id: UUID) -> Response:
         member = get_member(user=get_request_user(request), pack_id=pack_id)
         body = FEED_SERIALIZER.to_representation(load_feed(member=member))
-        return Response(body, headers={"Cache-Control": "private, no-cache"})
+        return Response(body)
 
 
 class CalendarLinkView(APIView):
@@ -56,5 +56,5 @@ def download_calendar(
     return HttpResponse(
         build_calendar_file(pack=member.pack, events=events),
         content_type="text/calendar; charset=utf-8",
-        headers={"Cache-Control": "private, no-cache", "X-Robots-Tag": "noindex"},
+        headers={"X-Robots-Tag": "noindex"},
     )
