@@ -19,6 +19,26 @@ const kitZone = {
   message: 'The shared kit imports no feature.',
 }
 
+const HERMES_MESSAGE = 'Hermes lacks it, although Node and the browser preview have it.'
+const HERMES_ABSENT_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'RegExp', property: 'escape' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+]
+
+const OVERSIZED_IMPORTS = [
+  {
+    name: 'lucide-react-native',
+    allowTypeImports: true,
+    message: 'Import lucide-react-native/icons/<name>; the barrel adds 1.6 MB.',
+  },
+  {
+    name: 'moment-timezone',
+    message: 'Import domain/time/moment; the full zone data adds 0.7 MB.',
+  },
+]
+
 module.exports = [
   { ignores: ['android/', 'ios/', 'out/', 'server/', 'src/generated/'] },
   ...reactNativeConfig,
@@ -43,13 +63,15 @@ module.exports = [
         { zones: [...layerZones, kitZone, { target: '.', from: ['benchmarks', 'dev', 'test'] }] },
       ],
       'no-console': 'error',
-      'no-restricted-imports': [
+      'no-restricted-globals': ['error', { name: 'structuredClone', message: HERMES_MESSAGE }],
+      'no-restricted-imports': ['error', ...OVERSIZED_IMPORTS],
+      'no-restricted-properties': [
         'error',
-        {
-          name: 'lucide-react-native',
-          allowTypeImports: true,
-          message: 'Import lucide-react-native/icons/<name>; the barrel adds 1.6 MB.',
-        },
+        ...HERMES_ABSENT_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
       ],
     },
   },
@@ -68,7 +90,10 @@ module.exports = [
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react', 'react-*', '@reduxjs/*', 'axios', 'i18next'] },
+        {
+          paths: OVERSIZED_IMPORTS,
+          patterns: ['react', 'react-*', '@reduxjs/*', 'axios', 'i18next'],
+        },
       ],
     },
   },

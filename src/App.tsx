@@ -1,7 +1,7 @@
 import './global/translations/i18n'
 
 import { useEffect, useState } from 'react'
-import { StatusBar, StyleSheet } from 'react-native'
+import { AppState, StatusBar, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider as StoreProvider } from 'react-redux'
@@ -26,7 +26,8 @@ export default function App(props: Props): React.ReactElement {
   const [failedAttemptIndex, setFailedAttemptIndex] = useState<number>()
 
   useEffect(() => {
-    const closing = openStore(services).then(
+    // iOS also mounts the app for a background fetch.
+    const closing = openStore(services, AppState.currentState === 'active').then(
       (opened) => {
         setStore(opened.store)
         return opened.closeStore

@@ -1,4 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs'
+import { spawnSync } from 'node:child_process'
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
 
 import { FONTS } from '../src/global/theme/typography'
 
@@ -18,4 +20,40 @@ test.each(SOUND_FILES)('res/raw holds a current copy of %s', (fileName) => {
   const copy = readFileSync(`android/app/src/main/res/raw/${fileName}`)
 
   expect(copy.equals(readFileSync(`src/assets/sounds/${fileName}`))).toBe(true)
+})
+
+describe('the store settings check', () => {
+  const IOS_SETTINGS = {
+    appleTeamId: 'ABCDE12345',
+    googleIosClientId: '2.apps.googleusercontent.com',
+    googleWebClientId: '1.apps.googleusercontent.com',
+    serverOrigin: 'https://pack.example.org',
+  }
+
+  function checkIosSettings(settings) {
+    const directory = mkdtempSync(`${tmpdir()}/denlight-`)
+    const configPath = `${directory}/app.json`
+    writeFileSync(configPath, JSON.stringify(settings))
+    const result = spawnSync(
+      process.execPath,
+      ['scripts/checkStoreSettings.js', 'ios', configPath],
+      { encoding: 'utf8' },
+    )
+    rmSync(directory, { recursive: true })
+    return result
+  }
+
+  test('accepts complete settings', () => {
+    expect(checkIosSettings(IOS_SETTINGS).status).toBe(0)
+  })
+
+  test.each([
+    ['googleIosClientId', ''],
+    ['serverOrigin', 'https://denlight.example'],
+  ])('rejects the placeholder of %s', (key, placeholder) => {
+    expect(checkIosSettings({ ...IOS_SETTINGS, [key]: placeholder })).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining(key),
+    })
+  })
 })

@@ -19,6 +19,7 @@ export const browserServices = {
   cues,
   DateTimePicker: BrowserDateTimePicker,
   filePicker,
+  haptics: { playHaptic() {} },
   imagePicker,
   keepAwake,
   locale: {

@@ -5,7 +5,7 @@ import type { CalendarDownloadService } from '../global/services/Services'
 // Separate from the API's client, so a calendar's host receives no session token and no cookies.
 const client = axios.create({
   adapter: 'xhr',
-  headers: { Accept: 'text/calendar, */*', 'Cache-Control': 'no-cache' },
+  headers: { Accept: 'text/calendar, */*', 'Cache-Control': 'no-cache, no-store' },
   responseType: 'arraybuffer',
   validateStatus: null,
   withCredentials: false,

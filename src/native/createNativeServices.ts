@@ -10,6 +10,7 @@ import { calendarDownload } from './calendarDownload'
 import { cues } from './cues'
 import { exactAlarms } from './exactAlarms'
 import { filePicker } from './filePicker'
+import { haptics } from './haptics'
 import { identity } from './identity'
 import { imagePicker } from './imagePicker'
 import IosDateTimePicker from './IosDateTimePicker'
@@ -35,6 +36,7 @@ export function createNativeServices(
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
     exactAlarms: Platform.OS === 'android' ? exactAlarms : undefined,
     filePicker,
+    haptics,
     httpAdapter,
     identity,
     imagePicker,

@@ -5,9 +5,9 @@ import Sound from 'react-native-sound'
 import { CUE_KINDS } from '../domain/live/cues'
 import type { CueKind } from '../domain/live/liveRun'
 import { serializeCalls } from '../domain/notifications/serializeCalls'
-import type { CueService } from '../global/services/Services'
+import type { CueOptions, CueService } from '../global/services/Services'
 import { i18n } from '../global/translations/i18n'
-import { postNotification } from './postNotification'
+import { type NotificationChannel, postNotification } from './postNotification'
 
 const SOUND_FILES: Record<CueKind, string> = {
   oneMinute: 'cue_one_minute.wav',
@@ -31,13 +31,28 @@ export const cues: CueService = {
     Vibration.vibrate(VIBRATION_PATTERNS[kind])
   },
   // Overlapping calls could schedule a cue after the later call has canceled all cues.
-  scheduleNotifications: serializeCalls(async (notifications, { hasSound }) => {
-    const variant = hasSound ? 'audible' : 'silent'
-    const name = i18n.t(`notifications.cueChannels.${variant}`)
-    const channel = { id: `${variant}_cues`, name, hasSound }
+  scheduleNotifications: serializeCalls(async (notifications, options) => {
     await notifee.cancelTriggerNotifications([...CUE_KINDS])
     for (const { body, dueAt, kind, title } of notifications) {
-      await postNotification({ id: kind, title, body, channel, dueAt })
+      const channel = buildCueChannel(kind, options)
+      await postNotification({ id: kind, title, body, channel, dueAt, isTimeSensitive: true })
     }
   }),
+}
+
+function buildCueChannel(kind: CueKind, options: CueOptions): NotificationChannel {
+  const mode = getCueMode(options)
+  return {
+    id: `cue_${kind}_${mode}`,
+    name: i18n.t(`notifications.cueChannels.${mode}`, { cue: i18n.t(`live.cues.${kind}`) }),
+    hasVibration: options.hasVibration,
+    sound: options.hasSound ? SOUND_FILES[kind] : undefined,
+  }
+}
+
+function getCueMode({ hasSound, hasVibration }: CueOptions) {
+  if (hasSound) {
+    return hasVibration ? 'soundAndVibration' : 'sound'
+  }
+  return hasVibration ? 'vibration' : 'silent'
 }

@@ -4,8 +4,10 @@ import { Platform } from 'react-native'
 import { v4 as createUuid } from 'uuid'
 
 import appConfig from '../../app.json'
+import { ApiError } from '../api/ApiError'
 import type { SessionInputRequest } from '../generated/api'
 import type { IdentityService } from '../global/services/Services'
+import IosAppleButton from './IosAppleButton'
 
 type AppleResponse = {
   identityToken?: string | null
@@ -17,19 +19,30 @@ type AppleResponse = {
 let appleDisplayName = ''
 
 export const identity: IdentityService = {
+  AppleButton: Platform.OS === 'ios' ? IosAppleButton : undefined,
   requestCredential: (provider) =>
     provider === 'google' ? requestGoogleCredential() : requestAppleCredential(),
 }
 
+/** Google's iOS SDK crashes a release build when a client id is empty. */
+function requireClientId(
+  key: 'appleServicesId' | 'googleIosClientId' | 'googleWebClientId',
+): string {
+  if (!appConfig[key]) {
+    throw new ApiError('provider_not_configured', `${key} in app.json is empty.`)
+  }
+  return appConfig[key]
+}
+
 async function requestGoogleCredential(): Promise<SessionInputRequest | null> {
   GoogleSignin.configure({
-    iosClientId: appConfig.googleIosClientId,
-    webClientId: appConfig.googleWebClientId,
+    iosClientId: Platform.OS === 'ios' ? requireClientId('googleIosClientId') : undefined,
+    webClientId: requireClientId('googleWebClientId'),
   })
   await GoogleSignin.hasPlayServices()
-  // Without this, Google reuses the last account instead of offering a choice.
-  await GoogleSignin.signOut()
   const { data } = await GoogleSignin.signIn()
+  // Only the token is needed. A signed-in SDK keeps the profile, and offers no choice of account.
+  await GoogleSignin.signOut()
   return data?.idToken ? { provider: 'google', identityToken: data.idToken } : null
 }
 
@@ -62,7 +75,7 @@ async function authorizeOnIos(nonce: string): Promise<AppleResponse> {
 
 async function authorizeOnAndroid(nonce: string): Promise<AppleResponse> {
   appleAuthAndroid.configure({
-    clientId: appConfig.appleServicesId,
+    clientId: requireClientId('appleServicesId'),
     nonce,
     // The library intercepts this redirect, so the server never receives it.
     redirectUri: `${appConfig.serverOrigin}/auth/apple`,

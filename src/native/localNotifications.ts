@@ -37,7 +37,12 @@ function postLinkedNotification(
   const link: NotificationLink = { id, kind, packId, targetId }
   return postNotification({
     ...notification,
-    channel: { id: kind, name: i18n.t(`notifications.kinds.${kind}.title`), hasSound: true },
+    channel: {
+      id: kind,
+      name: i18n.t(`notifications.kinds.${kind}.title`),
+      hasVibration: true,
+      sound: 'default',
+    },
     data: { link: JSON.stringify(link) },
   })
 }

@@ -14,5 +14,12 @@ export const openSocket: SocketFactory = (url, token, { onClose, onMessage, onOp
   socket.onopen = onOpen
   socket.onmessage = (event) => onMessage(event.data)
   socket.onclose = (event) => onClose(event.code)
-  return socket
+  return {
+    send: (frame) => socket.send(frame),
+    close() {
+      // Android ignores close() during the handshake, and the socket then opens.
+      socket.onopen = () => socket.close()
+      socket.close()
+    },
+  }
 }

@@ -9,13 +9,24 @@ import notifee, {
 import { LIGHT_COLORS } from '../global/theme/colors'
 import { notificationPermission } from './notificationPermission'
 
+/** Android lists `name` in its settings, and fixes the sound and vibration of an `id` at creation. */
+export type NotificationChannel = {
+  id: string
+  name: string
+  /** iOS has no such option: it vibrates with a sound, as its own settings direct. */
+  hasVibration: boolean
+  /** 'default', the file name of a bundled sound, or undefined for silence. */
+  sound: string | undefined
+}
+
 type Options = {
   id: string
   title: string
   body: string
   data?: Record<string, string>
-  /** Android lists `name` in its settings, and fixes a channel's sound at its creation. */
-  channel: { id: string; name: string; hasSound: boolean }
+  channel: NotificationChannel
+  /** Delivers it during an iOS Focus. */
+  isTimeSensitive?: boolean
   /** Epoch milliseconds. Without it, the notification is shown at once. */
   dueAt?: number
 }
@@ -26,14 +37,15 @@ export async function postNotification(options: Options): Promise<void> {
     return
   }
   const { channel, dueAt } = options
-  const sound = channel.hasSound ? { sound: 'default' } : {}
   await notifee.createChannel({
     id: channel.id,
     name: channel.name,
     importance: AndroidImportance.HIGH,
-    ...sound,
+    // Android names a raw resource without its extension.
+    sound: channel.sound?.replace('.wav', ''),
+    vibration: channel.hasVibration,
   })
-  const notification = { ...buildNotification(options), ios: sound }
+  const notification = buildNotification(options)
   if (dueAt === undefined) {
     await notifee.displayNotification(notification)
   } else if (dueAt > Date.now()) {
@@ -44,7 +56,8 @@ export async function postNotification(options: Options): Promise<void> {
   }
 }
 
-function buildNotification({ body, channel, data = {}, id, title }: Options): Notification {
+function buildNotification(options: Options): Notification {
+  const { body, channel, data = {}, id, isTimeSensitive, title } = options
   return {
     id,
     title: encodeText(title),
@@ -56,6 +69,10 @@ function buildNotification({ body, channel, data = {}, id, title }: Options): No
       pressAction: { id: 'default' },
       smallIcon: 'ic_notification',
       ...(body ? { style: { type: AndroidStyle.BIGTEXT, text: encodeText(body) } } : {}),
+    },
+    ios: {
+      interruptionLevel: isTimeSensitive ? 'timeSensitive' : 'active',
+      ...(channel.sound ? { sound: channel.sound } : {}),
     },
   }
 }

@@ -1,5 +1,6 @@
 import * as Keychain from 'react-native-keychain'
 
+import { ApiError } from '../api/ApiError'
 import type { TokenStorage } from '../global/services/Services'
 
 const SERVICE = 'com.denlight.app.session'
@@ -9,11 +10,7 @@ let cachedToken: string | null = null
 
 export const tokenStorage: TokenStorage = {
   async readToken() {
-    if (cachedToken === null) {
-      // An entry restored from another phone's backup cannot be decrypted. The session then expires.
-      const entry = await Keychain.getGenericPassword({ service: SERVICE }).catch(() => null)
-      cachedToken = entry ? entry.password : null
-    }
+    cachedToken ??= await readStoredToken()
     return cachedToken
   },
   async writeToken(token) {
@@ -27,4 +24,21 @@ export const tokenStorage: TokenStorage = {
     await Keychain.resetGenericPassword({ service: SERVICE })
     cachedToken = null
   },
+}
+
+async function readStoredToken(): Promise<string | null> {
+  const entry = await Keychain.getGenericPassword({ service: SERVICE }).catch(handleReadError)
+  return entry ? entry.password : null
+}
+
+/**
+ * An entry that can never be decrypted counts as absent, which expires the session. Any other error
+ * may pass, so it becomes an ApiError without a status, which background tasks retry.
+ */
+function handleReadError({ code, message }: Error & { code?: string }): null {
+  // Android has no error code for a wrong key or corrupt data.
+  if (code === Keychain.ERROR_CODE.AUTH_INVALIDATED || message.includes('Decryption failed')) {
+    return null
+  }
+  throw new ApiError('keychain_unavailable', `Reading the keychain failed with code ${code}.`)
 }

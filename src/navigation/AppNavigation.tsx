@@ -35,13 +35,14 @@ export default function AppNavigation(): React.ReactElement {
   }, [appearance])
 
   useEffect(() => {
-    // iOS also mounts the app for a background fetch.
-    if (AppState.currentState === 'background') {
-      dispatch(setForeground(false))
+    function updateForeground(): void {
+      // 'inactive' lies between the other two states, in both directions.
+      if (AppState.currentState !== 'inactive') {
+        dispatch(setForeground(AppState.currentState === 'active'))
+      }
     }
-    const subscription = AppState.addEventListener('change', (appState) => {
-      dispatch(setForeground(appState !== 'background'))
-    })
+    updateForeground()
+    const subscription = AppState.addEventListener('change', updateForeground)
     return () => subscription.remove()
   }, [dispatch])
 

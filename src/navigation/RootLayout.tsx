@@ -1,10 +1,8 @@
-import { KeyboardAvoidingView } from 'react-native'
-
-import { layoutStyles } from '../components/kit/layoutStyles'
 import { StatusBannerContext } from '../components/layout/StatusBannerContext'
 import { useNotificationRouting } from '../components/notifications/useNotificationRouting'
 import SheetHost from '../components/sheets/SheetHost'
 import BannerStatus from '../components/status/BannerStatus'
+import KeyboardArea from './KeyboardArea'
 import PromptExactAlarms from './PromptExactAlarms'
 import { useInviteLinks } from './useInviteLinks'
 import { useMembershipEndedNotice } from './useMembershipEndedNotice'
@@ -17,11 +15,11 @@ export default function RootLayout(props: Props): React.ReactElement {
   useMembershipEndedNotice()
   useNotificationRouting()
   return (
-    <KeyboardAvoidingView behavior="padding" style={layoutStyles.grow}>
+    <KeyboardArea>
       <SheetHost>
         <StatusBannerContext value={BannerStatus}>{props.children}</StatusBannerContext>
         <PromptExactAlarms />
       </SheetHost>
-    </KeyboardAvoidingView>
+    </KeyboardArea>
   )
 }

@@ -24,11 +24,14 @@ import BarTabs from './BarTabs'
 import { deferScreen } from './deferScreen'
 import { renderScreenBoundary } from './renderScreenBoundary'
 import { useCanPlan, useIsParent } from './roleConditions'
+import TabStoreScope from './TabStoreScope'
 
 /** The tabs follow the member's role, so a role change takes effect at once. */
 export const Tabs = createBottomTabNavigator({
-  screenLayout: renderScreenBoundary,
-  screenOptions: { freezeOnBlur: true, headerShown: false },
+  screenLayout: (props) => (
+    <TabStoreScope routeKey={props.route.key}>{renderScreenBoundary(props)}</TabStoreScope>
+  ),
+  screenOptions: { headerShown: false },
   tabBar: (props) => <BarTabs {...props} />,
   screens: {
     LeaderHome: deferScreen(() => LeaderHome, {

@@ -39,6 +39,11 @@ export class TaskRunner {
     return queue.lastRun
   }
 
+  /** Resolves after every run that has begun or is waiting, without their retries. */
+  async waitForTasks(): Promise<void> {
+    await Promise.all([...this.queues.values()].map(({ lastRun }) => lastRun))
+  }
+
   stopTasks(): void {
     this.isStopped = true
     this.queues.forEach(({ retryTimer }) => clearTimeout(retryTimer))

@@ -26,7 +26,7 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch }
 export type OpenStore = { store: AppStore; closeStore: () => void }
 
 /** Loads the stored state and starts background work. After a failed read, it writes nothing. */
-export async function openStore(services: Services): Promise<OpenStore> {
+export async function openStore(services: Services, isForeground = true): Promise<OpenStore> {
   const dependencies = createDependencies(
     services,
     (action) => store.dispatch(action),
@@ -70,6 +70,7 @@ export async function openStore(services: Services): Promise<OpenStore> {
     throw new Error('The stored state could not be read.')
   }
 
+  store.dispatch(foregroundChanged(isForeground))
   addRootListeners(listeners.startListening)
   const stopWatchingNetwork = services.network.watchConnection((isConnected) =>
     store.dispatch(networkChanged(isConnected)),

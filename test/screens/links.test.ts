@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
+import { TAB_ROLE } from '../../src/components/kit/tabRoles'
 import { TARGET_ROUTES } from '../../src/components/notifications/targetRoutes'
 import { createPackFixture, openMemberStore } from './createPackFixture'
 import { renderRoutes } from './renderRoutes'
@@ -24,7 +25,7 @@ describe.each(['leader', 'parent'] as const)('a %s', (role) => {
 
     await renderRoutes(store, { name: 'Tabs' })
 
-    expect(screen.getByRole('tab', { name: 'Calendar' })).toBeOnTheScreen()
+    expect(screen.getByRole(TAB_ROLE, { name: 'Calendar' })).toBeOnTheScreen()
   })
 
   test('reaches PackJoin from an invite link', async () => {

@@ -18,6 +18,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     cues: { playSound() {}, playVibration() {}, async scheduleNotifications() {} },
     DateTimePicker: () => null,
     filePicker: { pickFile: async () => ({ status: 'canceled' }) },
+    haptics: { playHaptic() {} },
     identity: { requestCredential: (provider) => createFakeCredential(provider, 'Maria Lopez') },
     imagePicker: createTestImagePicker(),
     keepAwake: { setKeepAwake() {} },

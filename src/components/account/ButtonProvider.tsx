@@ -3,8 +3,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
 import type { Provider } from '../../generated/api'
+import { useServices } from '../../global/services/ServicesContext'
 import { RADIUS } from '../../global/theme/metrics'
-import { PROVIDER_BRANDS } from '../../global/theme/providerBrands'
+import { PROVIDER_BRANDS, PROVIDER_BUTTON_HEIGHT } from '../../global/theme/providerBrands'
 import { FONTS } from '../../global/theme/typography'
 import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
@@ -15,6 +16,11 @@ type Props = { isLoading: boolean; onPress: () => void; provider: Provider }
 export default function ButtonProvider(props: Props): React.ReactElement {
   const { isLoading, onPress, provider } = props
   const { t } = useTranslation()
+  const { AppleButton } = useServices().identity
+  // Apple's button has no loading state.
+  if (provider === 'apple' && AppleButton && !isLoading) {
+    return <AppleButton onPress={onPress} />
+  }
   const { background, border, foreground, mark } = PROVIDER_BRANDS[provider]
   return (
     <TouchArea
@@ -47,7 +53,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     flexDirection: 'row',
     gap: 10,
-    minHeight: 50,
+    minHeight: PROVIDER_BUTTON_HEIGHT,
     paddingHorizontal: 16,
   },
   label: { flexShrink: 1, fontFamily: FONTS.medium },

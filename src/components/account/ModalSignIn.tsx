@@ -8,6 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectUnsavedCount } from '../../redux/session/sessionSelectors'
 import { signIn } from '../../redux/session/sessionThunks'
 import { useRequest } from '../hooks/useRequest'
+import AppText from '../kit/AppText'
 import BannerError from '../kit/BannerError'
 import BannerNotice from '../kit/BannerNotice'
 import ButtonAction from '../kit/ButtonAction'
@@ -53,7 +54,13 @@ export default function ModalSignIn(props: Props): React.ReactElement {
       message={t('account.signInMessage')}
       onDismiss={onClose}
       title={t('account.signInTitle')}>
-      {hasUnsentChanges && <BannerNotice message={t('account.useSameAccount')} />}
+      {hasUnsentChanges ? (
+        <BannerNotice message={t('account.useSameAccount')} />
+      ) : (
+        <AppText align="center" variant="control">
+          {t('account.useSameProvider')}
+        </AppText>
+      )}
       <BannerError message={errorMessage} />
     </ModalPrompt>
   )

@@ -1,12 +1,12 @@
-import { useScrollToTop } from '@react-navigation/native'
-import { useRef } from 'react'
 import { SectionList, StyleSheet } from 'react-native'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
+import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import CardSegment from '../kit/CardSegment'
 import { layoutStyles } from '../kit/layoutStyles'
+import PullToRefresh from '../kit/PullToRefresh'
 import SectionTitle from '../kit/SectionTitle'
 import CardSubscription from './CardSubscription'
 import RowEntry from './RowEntry'
@@ -28,8 +28,7 @@ type Props = {
 
 export default function ListEntries(props: Props): React.ReactElement {
   const { emptyState, header, sections } = props
-  const listRef = useRef<SectionList<CalendarEntry, EntrySection>>(null)
-  useScrollToTop(listRef)
+  const listRef = useScrollToTopRef<SectionList<CalendarEntry, EntrySection>>()
   return (
     <SectionList
       ListEmptyComponent={emptyState}
@@ -37,6 +36,7 @@ export default function ListEntries(props: Props): React.ReactElement {
       ListHeaderComponent={header}
       contentContainerStyle={[layoutStyles.screenContent, styles.content]}
       ref={listRef}
+      refreshControl={<PullToRefresh />}
       renderItem={({ index, item, section }) => (
         <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
           <RowEntry entry={item} />

@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
 
 import type { Conversation } from '../../domain/chat/conversation'
+import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import CardSegment from '../kit/CardSegment'
 import { layoutStyles } from '../kit/layoutStyles'
+import PullToRefresh from '../kit/PullToRefresh'
 import SectionTitle from '../kit/SectionTitle'
 import RowConversation from './RowConversation'
 
@@ -19,12 +21,15 @@ export default function ListConversations(props: Props): React.ReactElement {
       .filter(({ channel }) => channel.kind === kind)
       .map((conversation) => ({ conversation, kind })),
   )
+  const listRef = useScrollToTopRef<FlatList<(typeof rows)[number]>>()
   return (
     <FlatList
       ListHeaderComponent={header}
       contentContainerStyle={[layoutStyles.screenContent, layoutStyles.floatingButtonClearance]}
       data={rows}
       keyExtractor={({ conversation }) => conversation.channel.id}
+      ref={listRef}
+      refreshControl={<PullToRefresh />}
       renderItem={({ index, item: { conversation, kind } }) => {
         const isFirst = rows[index - 1]?.kind !== kind
         return (

@@ -112,6 +112,7 @@ export default function ListMessages(props: Props): React.ReactElement {
         initialNumToRender={initialRowCount}
         inverted
         keyExtractor={({ key }) => key}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onEndReached={hasOlder && !errorMessage ? loadOlderPage : undefined}

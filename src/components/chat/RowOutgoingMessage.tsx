@@ -8,6 +8,7 @@ import type { OutgoingMessage } from '../../domain/chat/conversation'
 import { selectCanSend } from '../../redux/chat/chatSelectors'
 import { messageDiscarded, messageSubmitted } from '../../redux/chat/chatSlice'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import AppText from '../kit/AppText'
 import ButtonLink from '../kit/ButtonLink'
 import Column from '../kit/Column'
@@ -25,6 +26,12 @@ export default function RowOutgoingMessage(props: Props): React.ReactElement {
   const copyAction = useCopyAction(input.body)
   const canSend = useAppSelector(selectCanSend)
   const hasFailed = errorCode !== undefined
+  const failureText = hasFailed
+    ? t('chat.message.failed', {
+        reason: getErrorMessage(new ApiError(errorCode, 'Message was not confirmed.')),
+      })
+    : undefined
+  useAnnouncement(failureText)
 
   function openMenu(): void {
     showActions(t('chat.message.menu'), [
@@ -46,11 +53,7 @@ export default function RowOutgoingMessage(props: Props): React.ReactElement {
         aria-live="polite"
         color={hasFailed ? 'danger' : 'textMuted'}
         variant="label">
-        {hasFailed
-          ? t('chat.message.failed', {
-              reason: getErrorMessage(new ApiError(errorCode, 'Message was not confirmed.')),
-            })
-          : t('chat.message.sending')}
+        {failureText ?? t('chat.message.sending')}
       </AppText>
       {hasFailed && (
         <ButtonLink

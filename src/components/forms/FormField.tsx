@@ -9,6 +9,7 @@ import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
+import TextFieldError from './TextFieldError'
 
 type Props = {
   children: React.ReactNode
@@ -32,11 +33,7 @@ export default function FormField(props: Props): React.ReactElement {
         {isLeadersOnly && <Lock color={colors.textMuted} size={12} />}
       </Row>
       {children}
-      {error !== undefined && (
-        <AppText aria-live="polite" color="danger" role="alert" variant="detail">
-          {error}
-        </AppText>
-      )}
+      <TextFieldError message={error} />
       {error === undefined && hint !== undefined && (
         <AppText color="textMuted" variant="detail">
           {hint}

@@ -6,10 +6,10 @@ import { Keyboard } from 'react-native'
 import { formatDate } from '../../domain/time/formatting'
 import { useServices } from '../../global/services/ServicesContext'
 import { useClockFormat } from '../hooks/useClockFormat'
-import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import Row from '../kit/Row'
 import InputChoice from './InputChoice'
+import TextFieldError from './TextFieldError'
 
 const DATE_FIELD_WIDTH = 194
 const TIME_FIELD_WIDTH = 128
@@ -55,11 +55,7 @@ export default function InputDateTime(props: Props): React.ReactElement {
           />
         )}
       </Row>
-      {error !== undefined && (
-        <AppText color="danger" role="alert" variant="detail">
-          {error}
-        </AppText>
-      )}
+      <TextFieldError message={error} />
       {openPart && (
         <DateTimePicker
           key={openMode}

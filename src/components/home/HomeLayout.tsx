@@ -12,6 +12,7 @@ import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
+import PullToRefresh from '../kit/PullToRefresh'
 import Row from '../kit/Row'
 import ScreenHero from '../layout/ScreenHero'
 import ScreenScroll from '../layout/ScreenScroll'
@@ -46,7 +47,7 @@ export default function HomeLayout(props: Props): React.ReactElement {
   return (
     <View style={layoutStyles.grow}>
       {!isBelowScreenBar && <View style={{ backgroundColor: colors.header, height: insets.top }} />}
-      <ScreenScroll contentContainerStyle={styles.content}>
+      <ScreenScroll contentContainerStyle={styles.content} refreshControl={<PullToRefresh />}>
         <ScreenHero backdrop={illustration} card={card} edgeColor={ILLUSTRATION_COLORS.ground}>
           <Row gap={0} style={styles.greeting}>
             {logoPath && !isNarrowScreen ? (

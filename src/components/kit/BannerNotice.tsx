@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import type { Tone } from '../../global/theme/colors'
 import { RADIUS, SCREEN_GUTTER } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from './AppText'
 import ButtonLink from './ButtonLink'
@@ -23,6 +24,7 @@ export default function BannerNotice(props: Props): React.ReactElement {
   const { action, icon: Glyph, isFullWidth, message, title, tone = 'warning' } = props
   const { colors } = useAppTheme()
   const hasLargeText = useHasLargeText()
+  useAnnouncement(tone === 'danger' ? message : undefined)
   return (
     <Row
       aria-live="polite"

@@ -13,7 +13,7 @@ type ListGroup<Item> = {
 
 type Props<Item> = Pick<
   SectionListProps<Item, ListGroup<Item>>,
-  'keyExtractor' | 'ListEmptyComponent' | 'ListHeaderComponent'
+  'keyExtractor' | 'ListEmptyComponent' | 'ListHeaderComponent' | 'refreshControl'
 > & { groups: ListGroup<Item>[]; renderRow: (item: Item) => React.ReactElement }
 
 /** A virtualized list with a heading and a card for each group that has rows. */

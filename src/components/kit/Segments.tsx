@@ -4,6 +4,7 @@ import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native
 import { MIN_TOUCH_TARGET, RADIUS, SHADOWS } from '../../global/theme/metrics'
 import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
 import AppText from './AppText'
+import { TAB_LIST_PROPS, TAB_ROLE } from './tabRoles'
 import TouchArea from './TouchArea'
 
 const NEXT_SEGMENT_PREVIEW_WIDTH = 24
@@ -42,7 +43,7 @@ export default function Segments<Value extends string>(props: Props<Value>): Rea
         keyboardShouldPersistTaps="handled"
         onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
         ref={scrollRef}
-        role="tablist"
+        {...TAB_LIST_PROPS}
         showsHorizontalScrollIndicator={false}>
         {options.map(({ label, value }) => (
           <TouchArea
@@ -50,7 +51,7 @@ export default function Segments<Value extends string>(props: Props<Value>): Rea
             key={value}
             onLayout={({ nativeEvent }) => saveEndOffset(value, nativeEvent.layout)}
             onPress={() => onChange(value)}
-            role="tab"
+            role={TAB_ROLE}
             style={styles.target}>
             <View style={[styles.segment, value === selectedValue && styles.selectedSegment]}>
               <AppText

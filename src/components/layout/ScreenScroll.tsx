@@ -1,14 +1,17 @@
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native'
 
+import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import { layoutStyles } from '../kit/layoutStyles'
 
 /** A screen's scrolling content. Lists that grow with the data use a virtualized list instead. */
 export default function ScreenScroll(props: ScrollViewProps): React.ReactElement {
   const { contentContainerStyle, ...scrollProps } = props
+  const scrollRef = useScrollToTopRef<React.ComponentRef<typeof ScrollView>>()
   return (
     <ScrollView
       contentContainerStyle={[layoutStyles.screenContent, styles.content, contentContainerStyle]}
       keyboardShouldPersistTaps="handled"
+      ref={scrollRef}
       {...scrollProps}
     />
   )

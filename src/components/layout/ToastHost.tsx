@@ -1,6 +1,5 @@
-import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -9,6 +8,7 @@ import { useAppTheme } from '../../global/theme/theme'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { editUndone } from '../../redux/planning/planningSlice'
 import { toastDismissed } from '../../redux/toast/toastSlice'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 
 const TAB_BAR_CLEARANCE = 64
 
@@ -24,13 +24,7 @@ export default function ToastHost(props: Props): React.ReactElement | null {
   const toastMessage = useAppSelector((state) => state.toast)
   const undoMessage = useAppSelector((state) => state.planning.undoableEdit?.message)
   const message = toastMessage ?? undoMessage
-
-  useEffect(() => {
-    // Snackbar's live region works only on Android.
-    if (message !== undefined && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(message)
-    }
-  }, [message])
+  useAnnouncement(message)
 
   if (message === undefined) {
     return null

@@ -1,5 +1,5 @@
 import ListFilter from 'lucide-react-native/icons/list-filter'
-import { useEffect, useMemo, useRef, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
 
@@ -9,6 +9,7 @@ import type { ItemKind } from '../../generated/api'
 import { useAppDispatch } from '../../redux/hooks'
 import { refreshLibraryOverview } from '../../redux/library/libraryThunks'
 import { useRequest } from '../hooks/useRequest'
+import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import ButtonAction from '../kit/ButtonAction'
 import { layoutStyles } from '../kit/layoutStyles'
 import ListGap from '../kit/ListGap'
@@ -26,7 +27,7 @@ export default function ListLibraryItems(props: Props): React.ReactElement {
   const { kind, onSelect } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const listRef = useRef<FlatList<Listing>>(null)
+  const listRef = useScrollToTopRef<FlatList<Listing>>()
   const [chosenFilter, setChosenFilter] = useState<ItemFilter>({ kind, sort: 'rating' })
   const filter = useMemo(() => applyKind(chosenFilter, kind), [chosenFilter, kind])
   const { listings, pages } = useListings(filter)
@@ -34,7 +35,7 @@ export default function ListLibraryItems(props: Props): React.ReactElement {
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ animated: false, offset: 0 })
-  }, [kind])
+  }, [kind, listRef])
 
   function refreshList(): Promise<void> {
     pages.reloadPages()

@@ -1,5 +1,5 @@
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 
 import { findDiagram } from '../../domain/library/diagrams'
 import { parseScript, type ScriptLine } from '../../domain/library/script'
@@ -79,7 +79,8 @@ function renderLine({ label, text, type }: ScriptLine, variant: Variant): React.
 }
 
 const styles = StyleSheet.create({
-  direction: { fontFamily: FONTS.italic },
+  // iOS selects a family's face by fontStyle. With it, Android would look for another font file.
+  direction: { fontFamily: FONTS.italic, fontStyle: Platform.OS === 'ios' ? 'italic' : 'normal' },
   heading: { marginTop: 8 },
   listItem: { flexDirection: 'row', gap: 8 },
   marker: { fontFamily: FONTS.medium, minWidth: 14 },

@@ -1,11 +1,13 @@
 import Blocks from 'lucide-react-native/icons/blocks'
 import Plus from 'lucide-react-native/icons/plus'
-import { useCallback } from 'react'
+import { useCallback, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Gesture } from 'react-native-gesture-handler'
 import ReorderableList from 'react-native-reorderable-list'
 
 import { calculateEndTime } from '../../domain/meetings/schedule'
 import type { Block, Meeting } from '../../generated/api'
+import { useServices } from '../../global/services/ServicesContext'
 import { useAppDispatch } from '../../redux/hooks'
 import { moveBlock } from '../../redux/meetings/meetingThunks'
 import ButtonAction from '../kit/ButtonAction'
@@ -17,6 +19,8 @@ import ModalBlock from './ModalBlock'
 import RowBlock from './RowBlock'
 import { useMeetingBlocks } from './useMeetingBlocks'
 
+const DRAG_ACTIVATION_DISTANCE = 8
+
 /** The props of each tab of the meeting editor. The header scrolls with the tab's content. */
 export type MeetingTabProps = {
   meeting: Meeting
@@ -27,6 +31,7 @@ export default function ListBlocks(props: MeetingTabProps): React.ReactElement {
   const { meeting, renderHeader } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const { haptics } = useServices()
   const showSheet = useShowSheet()
   const blocks = useMeetingBlocks(meeting.id)
   const openBlockSheet = useCallback(
@@ -34,6 +39,17 @@ export default function ListBlocks(props: MeetingTabProps): React.ReactElement {
       showSheet((close) => <ModalBlock block={block} meeting={meeting} onClose={close} />),
     [meeting, showSheet],
   )
+  // The default gesture also claims horizontal pans, such as the swipe back.
+  const panGesture = useMemo(
+    () => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
+    [],
+  )
+
+  function dropBlock(fromIndex: number, toIndex: number): void {
+    haptics.playHaptic('dragEnd')
+    dispatch(moveBlock(meeting.id, fromIndex, toIndex))
+  }
+
   return (
     <ReorderableList
       ListEmptyComponent={
@@ -55,7 +71,9 @@ export default function ListBlocks(props: MeetingTabProps): React.ReactElement {
       contentContainerStyle={layoutStyles.screenContent}
       data={blocks}
       keyExtractor={({ id }) => id}
-      onReorder={({ from, to }) => dispatch(moveBlock(meeting.id, from, to))}
+      onReorder={({ from, to }) => dropBlock(from, to)}
+      // @ts-expect-error The list takes a gesture builder, whose type Gesture Handler 3 renamed.
+      panGesture={panGesture}
       renderItem={({ index, item }) => (
         <RowBlock
           block={item}

@@ -4,9 +4,11 @@ import { groupBy } from '../../domain/collections'
 import { formatMonth } from '../../domain/time/formatting'
 import { getMonthStart } from '../../domain/time/localTime'
 import type { Meeting } from '../../generated/api'
+import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import { useToday } from '../hooks/useToday'
 import { layoutStyles } from '../kit/layoutStyles'
 import ListGap from '../kit/ListGap'
+import PullToRefresh from '../kit/PullToRefresh'
 import SectionTitle from '../kit/SectionTitle'
 import CardMeeting from './CardMeeting'
 
@@ -16,6 +18,7 @@ export default function ListMeetings(props: Props): React.ReactElement {
   const { emptyState, header, meetings } = props
   const today = useToday()
   const months = groupBy(meetings, ({ date }) => getMonthStart(date))
+  const listRef = useScrollToTopRef<SectionList<Meeting, { key: string }>>()
   return (
     <SectionList
       ItemSeparatorComponent={ListGap}
@@ -27,6 +30,8 @@ export default function ListMeetings(props: Props): React.ReactElement {
         styles.content,
       ]}
       keyboardShouldPersistTaps="handled"
+      ref={listRef}
+      refreshControl={<PullToRefresh />}
       renderItem={({ item }) => <CardMeeting meeting={item} />}
       renderSectionHeader={({ section }) => (
         <SectionTitle title={formatMonth(section.key, today)} variant="overline" />

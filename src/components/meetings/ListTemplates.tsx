@@ -7,6 +7,7 @@ import type { Template } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectTemplates } from '../../redux/meetings/meetingSelectors'
 import { deleteWithUndo } from '../../redux/planning/planningThunks'
+import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import { layoutStyles } from '../kit/layoutStyles'
 import ListGap from '../kit/ListGap'
 import SectionTitle from '../kit/SectionTitle'
@@ -35,6 +36,7 @@ export default function ListTemplates(props: Props): React.ReactElement {
     dispatch(deleteWithUndo('template', [template], t('meetings.templates.deleted')))
   }
 
+  const listRef = useScrollToTopRef<SectionList<Template, (typeof sections)[number]>>()
   return (
     <SectionList
       ItemSeparatorComponent={ListGap}
@@ -42,6 +44,7 @@ export default function ListTemplates(props: Props): React.ReactElement {
       ListHeaderComponent={header}
       contentContainerStyle={layoutStyles.screenContent}
       keyboardShouldPersistTaps="handled"
+      ref={listRef}
       renderItem={({ item, section }) => (
         <CardTemplate
           eventId={eventId}

@@ -7,6 +7,7 @@ import { useReorderableDrag } from 'react-native-reorderable-list'
 import { joinDetails } from '../../domain/text'
 import type { ClockTime } from '../../domain/time/localTime'
 import type { Block } from '../../generated/api'
+import { useServices } from '../../global/services/ServicesContext'
 import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
 import { useAppDispatch } from '../../redux/hooks'
@@ -29,7 +30,14 @@ export default memo(function RowBlock(props: Props): React.ReactElement {
   const dispatch = useAppDispatch()
   const { colors } = useAppTheme()
   const { formatShortTime } = useClockFormat()
-  const startDrag = useReorderableDrag()
+  const { haptics } = useServices()
+  const dragRow = useReorderableDrag()
+
+  function startDrag(): void {
+    haptics.playHaptic('dragStart')
+    dragRow()
+  }
+
   return (
     <Row gap={4} style={styles.row}>
       <AppText color="textMuted" style={styles.time} variant="label">

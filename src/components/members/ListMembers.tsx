@@ -8,8 +8,10 @@ import type { Membership } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectMembers } from '../../redux/members/memberSelectors'
 import { refreshMembers } from '../../redux/members/memberThunks'
+import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import CardSegment from '../kit/CardSegment'
 import { layoutStyles } from '../kit/layoutStyles'
+import PullToRefresh from '../kit/PullToRefresh'
 import StateNoResults from '../kit/StateNoResults'
 import RowMember from './RowMember'
 import StateMembersPending from './StateMembersPending'
@@ -33,6 +35,7 @@ export default function ListMembers(props: Props): React.ReactElement {
     }, [dispatch, packId]),
   )
 
+  const listRef = useScrollToTopRef<FlatList<(typeof matches)[number]>>()
   return (
     <FlatList
       ListEmptyComponent={
@@ -46,6 +49,8 @@ export default function ListMembers(props: Props): React.ReactElement {
       contentContainerStyle={layoutStyles.screenContent}
       data={matches}
       keyboardShouldPersistTaps="handled"
+      ref={listRef}
+      refreshControl={<PullToRefresh />}
       renderItem={({ index, item }) => (
         <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
           <RowMember member={item} onPress={showMemberActions} packId={packId} />

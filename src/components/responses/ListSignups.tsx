@@ -5,6 +5,7 @@ import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
 import ListGrouped from '../kit/ListGrouped'
+import PullToRefresh from '../kit/PullToRefresh'
 import StateMessage from '../kit/StateMessage'
 
 type Props<Sheet> = {
@@ -32,5 +33,12 @@ export default function ListSignups<Sheet>(props: Props<Sheet>): React.ReactElem
       {emptyAction}
     </StateMessage>
   )
-  return <ListGrouped ListEmptyComponent={emptyState} groups={groups} renderRow={renderRow} />
+  return (
+    <ListGrouped
+      ListEmptyComponent={emptyState}
+      groups={groups}
+      refreshControl={<PullToRefresh />}
+      renderRow={renderRow}
+    />
+  )
 }

@@ -7,6 +7,7 @@ import { joinDetails } from '../../domain/text'
 import type { Scout } from '../../generated/api'
 import ButtonLink from '../kit/ButtonLink'
 import ListGrouped from '../kit/ListGrouped'
+import PullToRefresh from '../kit/PullToRefresh'
 import RowCheckbox from '../kit/RowCheckbox'
 import { formatDen } from './formatDen'
 import RowScout from './RowScout'
@@ -55,6 +56,7 @@ export default function ListScouts(props: Props): React.ReactElement {
         title: joinDetails(formatDen(group.den), String(group.scouts.length)),
       }))}
       keyExtractor={({ id }) => id}
+      refreshControl={<PullToRefresh />}
       renderRow={(scout) =>
         selection ? (
           <RowCheckbox

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { MIN_TOUCH_TARGET, RADIUS, SCREEN_GUTTER } from '../../global/theme/metrics'
 import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { useBackPress } from '../hooks/useBackPress'
 import Column from '../kit/Column'
 import SectionTitle from '../kit/SectionTitle'
@@ -47,6 +48,7 @@ export default function ModalSheet(props: ModalSheetProps): React.ReactElement {
     },
   })
 
+  useAnnouncement(title)
   useBackPress(onDismiss)
   useEffect(() => {
     offset.set(withTiming(0, { duration: 200 }))

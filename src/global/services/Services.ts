@@ -38,6 +38,8 @@ export type SocketFactory = (
 ) => SocketConnection
 
 export type IdentityService = {
+  /** Apple's own button, which only iOS provides. */
+  AppleButton?: ComponentType<{ onPress: () => void }>
   /** Resolves to null if the user cancels. */
   requestCredential: (provider: Provider) => Promise<SessionInputRequest | null>
 }
@@ -49,12 +51,16 @@ export type NetworkService = {
 
 export type CueNotification = { kind: CueKind; title: string; body: string; dueAt: number }
 
+export type CueOptions = { hasSound: boolean; hasVibration: boolean }
+
 export type CueService = {
   playSound: (kind: CueKind) => void
   playVibration: (kind: CueKind) => void
   /** Replaces the cues that are scheduled as local notifications. */
-  scheduleNotifications: (cues: CueNotification[], options: { hasSound: boolean }) => Promise<void>
+  scheduleNotifications: (cues: CueNotification[], options: CueOptions) => Promise<void>
 }
+
+export type HapticKind = 'checkOff' | 'dragEnd' | 'dragStart'
 
 export type NotificationPermission = 'denied' | 'granted' | 'undetermined'
 
@@ -116,6 +122,7 @@ export type Services = {
   exactAlarms?: ExactAlarmService
   /** Leaves no copy of the picked file on the device. */
   filePicker: { pickFile: (options: { maxBytes: number }) => Promise<FilePickResult> }
+  haptics: { playHaptic: (kind: HapticKind) => void }
   httpAdapter: CreateAxiosDefaults['adapter']
   identity: IdentityService
   imagePicker: ImagePicker

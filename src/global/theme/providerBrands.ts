@@ -8,6 +8,8 @@ type ProviderBrand = {
   mark: { fill: string; outline: string }[]
 }
 
+export const PROVIDER_BUTTON_HEIGHT = 50
+
 /** Apple and Google require their own marks and colors on sign-in buttons. */
 export const PROVIDER_BRANDS: Record<Provider, ProviderBrand> = {
   apple: {

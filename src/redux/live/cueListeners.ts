@@ -23,6 +23,7 @@ export function addCueListeners(startListening: StartListening): void {
       const cues = listCueNotifications(getState())
       await extra.services.cues.scheduleNotifications(status.isForeground ? [] : cues, {
         hasSound: settings.isCueSoundEnabled,
+        hasVibration: settings.isCueVibrationEnabled,
       })
       const [nextCue] = cues
       if (status.isForeground && nextCue) {

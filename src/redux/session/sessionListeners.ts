@@ -19,23 +19,33 @@ export function refreshAccount(): AppThunk<Promise<void>> {
     })
 }
 
+/** Runs refreshAccount, and resolves when the features' requests have also settled. */
+export function refreshAllResources(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { tasks }) => {
+    await dispatch(refreshAccount())
+    await tasks.waitForTasks()
+  }
+}
+
 export function addSessionListeners(startListening: StartListening): void {
   startListening({
     predicate: (action, state, previousState) =>
       isAnyOf(appStarted, signedIn)(action) ||
       shouldConnect(state) !== shouldConnect(previousState),
-    effect: async (_action, { dispatch, extra, getState }) => {
-      const token = await extra.services.tokenStorage.readToken()
-      if (!shouldConnect(getState())) {
-        extra.socket.disconnect()
-        return
-      }
-      if (token) {
-        extra.socket.connect(token)
-      }
-      // This refresh serves networks that block WebSockets, and reports a missing token.
-      dispatch(refreshAccount())
-    },
+    // As a task, it is retried if the keychain is unavailable.
+    effect: (_action, { dispatch, extra, getState }) =>
+      extra.tasks.runTask('socket', async () => {
+        const token = await extra.services.tokenStorage.readToken()
+        if (!shouldConnect(getState())) {
+          extra.socket.disconnect()
+          return
+        }
+        if (token) {
+          extra.socket.connect(token)
+        }
+        // This refresh serves networks that block WebSockets, and reports a missing token.
+        dispatch(refreshAccount())
+      }),
   })
 
   startListening({

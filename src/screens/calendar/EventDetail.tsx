@@ -13,6 +13,7 @@ import SectionPublishedPlan from '../../components/calendar/SectionPublishedPlan
 import { useShareEvent } from '../../components/calendar/useShareEvent'
 import SectionEventCampout from '../../components/campouts/SectionEventCampout'
 import ButtonIcon from '../../components/kit/ButtonIcon'
+import PullToRefresh from '../../components/kit/PullToRefresh'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import ScreenScroll from '../../components/layout/ScreenScroll'
@@ -67,7 +68,7 @@ export default function EventDetail(props: Props): React.ReactElement {
   )
   return (
     <ScreenLayout actions={actions} footer={isOpen && <FooterRsvp eventId={eventId} />} hasHero>
-      <ScreenScroll>
+      <ScreenScroll refreshControl={<PullToRefresh />}>
         <HeroEvent
           card={
             headcount && <CardHeadcount eventId={eventId} headcount={headcount} isOpen={isOpen} />

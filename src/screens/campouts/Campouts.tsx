@@ -8,6 +8,7 @@ import { useToday } from '../../components/hooks/useToday'
 import ButtonAction from '../../components/kit/ButtonAction'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import ListGrouped from '../../components/kit/ListGrouped'
+import PullToRefresh from '../../components/kit/PullToRefresh'
 import StateLoading from '../../components/kit/StateLoading'
 import StateMessage from '../../components/kit/StateMessage'
 import ScreenLayout from '../../components/layout/ScreenLayout'
@@ -46,6 +47,7 @@ export default function Campouts(): React.ReactElement {
         ListEmptyComponent={isLoading ? <StateLoading /> : emptyState}
         groups={groups.map((group) => ({ ...group, title: t(`campouts.groups.${group.key}`) }))}
         keyExtractor={({ id }) => id}
+        refreshControl={<PullToRefresh />}
         renderRow={(entry) => <RowCampoutEntry entry={entry} />}
       />
     </ScreenLayout>

@@ -7,6 +7,7 @@ import { FlatList, StyleSheet } from 'react-native'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import CardSegment from '../../components/kit/CardSegment'
 import { layoutStyles } from '../../components/kit/layoutStyles'
+import PullToRefresh from '../../components/kit/PullToRefresh'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import CardNotificationPermission from '../../components/notifications/CardNotificationPermission'
 import RowNotification from '../../components/notifications/RowNotification'
@@ -53,6 +54,7 @@ export default function Notifications(): React.ReactElement {
         ListHeaderComponentStyle={styles.header}
         contentContainerStyle={layoutStyles.screenContent}
         data={notifications}
+        refreshControl={<PullToRefresh />}
         renderItem={({ index, item }) => (
           <CardSegment isFirst={index === 0} isLast={index === notifications.length - 1}>
             <RowNotification notification={item} onPress={() => openNotification(item)} />

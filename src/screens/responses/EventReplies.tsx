@@ -7,6 +7,7 @@ import InputSearch from '../../components/forms/InputSearch'
 import AppText from '../../components/kit/AppText'
 import Column from '../../components/kit/Column'
 import ListGrouped from '../../components/kit/ListGrouped'
+import PullToRefresh from '../../components/kit/PullToRefresh'
 import StateMessage from '../../components/kit/StateMessage'
 import StateNoResults from '../../components/kit/StateNoResults'
 import ScreenLayout from '../../components/layout/ScreenLayout'
@@ -68,6 +69,7 @@ export default function EventReplies(props: Props): React.ReactElement {
           ListHeaderComponent={header}
           groups={groups}
           keyExtractor={({ household }) => household.id}
+          refreshControl={<PullToRefresh />}
           renderRow={(reply) => <RowReply eventId={eventId} reply={reply} />}
         />
       )}

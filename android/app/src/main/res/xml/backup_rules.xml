@@ -2,5 +2,5 @@
 <!-- Android 11 and earlier. Keep the exclusions equal to those in data_extraction_rules.xml. -->
 <full-backup-content>
     <exclude domain="file" path="datastore/RN_KEYCHAIN.preferences_pb" />
-    <exclude domain="file" path="async-storage/databases/denlight-notifications" />
+    <exclude domain="database" path="async-storage/databases/denlight-notifications" />
 </full-backup-content>

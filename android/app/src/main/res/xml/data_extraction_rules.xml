@@ -3,10 +3,10 @@
 <data-extraction-rules>
     <cloud-backup>
         <exclude domain="file" path="datastore/RN_KEYCHAIN.preferences_pb" />
-        <exclude domain="file" path="async-storage/databases/denlight-notifications" />
+        <exclude domain="database" path="async-storage/databases/denlight-notifications" />
     </cloud-backup>
     <device-transfer>
         <exclude domain="file" path="datastore/RN_KEYCHAIN.preferences_pb" />
-        <exclude domain="file" path="async-storage/databases/denlight-notifications" />
+        <exclude domain="database" path="async-storage/databases/denlight-notifications" />
     </device-transfer>
 </data-extraction-rules>
