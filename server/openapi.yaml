@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Denlight API
-  version: 1.0.0
+  version: 2.0.0
 paths:
   /auth/other-sessions:
     delete:

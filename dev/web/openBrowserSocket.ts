@@ -1,6 +1,6 @@
 import type { SocketFactory } from '../../src/global/services/Services'
 
-/** Browsers cannot set handshake headers. The proxy turns this subprotocol into Authorization. */
+/** Browsers cannot set handshake headers. The proxy builds them from this subprotocol. */
 export const openBrowserSocket: SocketFactory = (url, token, { onClose, onMessage, onOpen }) => {
   const socket = new WebSocket(url, ['bearer', token])
   socket.onopen = onOpen

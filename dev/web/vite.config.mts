@@ -1,5 +1,6 @@
 import { defineConfig, type ProxyOptions } from 'vite'
 
+import { buildSocketHeaders } from '../../src/api/apiVersion.ts'
 import { createReactNativePlugin } from './reactNativePlugin.mts'
 
 // Libraries ship their browser code under .web extensions. src/ has no such file.
@@ -11,9 +12,9 @@ const apiProxy: ProxyOptions = {
   ws: true,
   configure(proxy) {
     proxy.on('proxyReqWs', (request) => {
-      const [protocol, token] = String(request.getHeader('sec-websocket-protocol')).split(', ')
+      const [protocol, token = ''] = String(request.getHeader('sec-websocket-protocol')).split(', ')
       request.removeHeader('sec-websocket-protocol')
-      request.setHeader('authorization', `Bearer ${token}`)
+      request.setHeaders(new Headers(buildSocketHeaders(token)))
       // The browser closes the socket unless the response accepts one of its subprotocols.
       request.prependListener('upgrade', (response) => {
         response.headers['sec-websocket-protocol'] = protocol

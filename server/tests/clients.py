@@ -6,20 +6,28 @@ from rest_framework.test import APIClient
 
 from denlight.accounts.authentication import issue_token
 from denlight.accounts.models import Session
+from denlight.common.api_versions import API_VERSION_HEADER, MIN_API_VERSION
 from denlight.config.asgi import application
+
+VERSION_HEADERS = {API_VERSION_HEADER: str(MIN_API_VERSION)}
 
 
 def create_token(user):
     return issue_token(Session.objects.create(user=user))
 
 
+def create_anonymous_client():
+    return APIClient(headers=VERSION_HEADERS)
+
+
 def create_client(user):
-    return APIClient(headers={"Authorization": f"Bearer {create_token(user)}"})
+    return APIClient(headers={**VERSION_HEADERS, "Authorization": f"Bearer {create_token(user)}"})
 
 
 async def open_socket(token):
-    headers = [(b"authorization", f"Bearer {token}".encode())]
-    socket = WebsocketCommunicator(application, "/socket", headers)
+    headers = {**VERSION_HEADERS, "Authorization": f"Bearer {token}"}
+    raw_headers = [(name.lower().encode(), value.encode()) for name, value in headers.items()]
+    socket = WebsocketCommunicator(application, "/socket", raw_headers)
     await socket.connect(timeout=10)
     return socket
 

@@ -13,7 +13,7 @@ from django.core.wsgi import get_wsgi_application
 from django.db import close_old_connections, connection, transaction
 
 from denlight.library.tests.support import CONTENT
-from tests.clients import build_change, create_token
+from tests.clients import VERSION_HEADERS, build_change, create_token
 from tests.images import encode_image
 
 SCHEMA = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")
@@ -155,7 +155,7 @@ def build_case(scenario, operation_id):
 
 def send_case(case, user):
     """Calls the application in process, through a transport that does not decompress."""
-    headers = {"Accept-Encoding": "identity"}
+    headers = {**VERSION_HEADERS, "Accept-Encoding": "identity"}
     if user:
         headers["Authorization"] = f"Bearer {create_token(user)}"
     # These receivers would close the connection that holds the test's transaction.

@@ -4,14 +4,20 @@ import json
 from uuid import uuid4
 
 import pytest
-from rest_framework.test import APIClient
 
 from denlight.accounts.models import User
 from denlight.chat.tests.support import create_announcements
 from denlight.library.tests.support import put_item
 from denlight.meetings.models import AwardItem, Block, Scout
 from denlight.packs.models import Household, Member
-from tests.clients import build_change, create_client, open_user_socket, post_batch, push_changes
+from tests.clients import (
+    build_change,
+    create_anonymous_client,
+    create_client,
+    open_user_socket,
+    post_batch,
+    push_changes,
+)
 from tests.factories import BlockFactory, EventFactory, MeetingFactory, UserFactory
 
 RECORD_FACTORIES = {
@@ -170,7 +176,7 @@ async def test_socket_frame_holds_16_kilobytes(leader, announcements, excess_byt
 
 def join_as_new_account(identity_token, code):
     """Sends the requests from opening an invite link to joining, and returns their statuses."""
-    client = APIClient()
+    client = create_anonymous_client()
     page = client.get(f"/join/{code}")
     session = client.post("/auth/session", {"provider": "google", "identityToken": identity_token})
     client.credentials(HTTP_AUTHORIZATION=f"Bearer {session.json()['token']}")

@@ -1,6 +1,6 @@
 import type { SocketConnection, SocketFactory } from '../global/services/Services'
 import { calculateBackoffMs } from './backoff'
-import type { ClientEvent, ServerEvent } from './socketEvents'
+import { type ClientEvent, parseServerEvent, type ServerEvent } from './socketEvents'
 
 type Options = {
   apiBaseUrl: string
@@ -11,6 +11,7 @@ type Options = {
 }
 
 export const SESSION_EXPIRED_CLOSE_CODE = 4401
+const UPDATE_REQUIRED_CLOSE_CODE = 4426
 // A connection that closes sooner counts as a failure, so the backoff keeps growing.
 const MIN_STABLE_DURATION_MS = 10_000
 
@@ -43,7 +44,7 @@ export class SocketClient {
       },
       onMessage: (frame) => {
         if (this.connection === connection) {
-          onEvent(JSON.parse(frame))
+          onEvent(parseServerEvent(frame))
         }
       },
       onClose: (code) => {
@@ -87,6 +88,9 @@ export class SocketClient {
     this.disconnect()
     if (code === SESSION_EXPIRED_CLOSE_CODE) {
       this.options.onSessionExpired()
+      return
+    }
+    if (code === UPDATE_REQUIRED_CLOSE_CODE) {
       return
     }
     this.reconnectTimer = setTimeout(

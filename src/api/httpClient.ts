@@ -3,6 +3,7 @@ import axios, { AxiosError, type AxiosInstance } from 'axios'
 import type { Error as ErrorBody } from '../generated/api'
 import type { Services } from '../global/services/Services'
 import { ApiError } from './ApiError'
+import { API_VERSION_HEADERS } from './apiVersion'
 
 export type HttpClient = AxiosInstance
 
@@ -23,6 +24,7 @@ export function createHttpClient({ adapter, baseUrl, getToken, onSettled }: Opti
     // The bearer token must never reach another host.
     allowAbsoluteUrls: false,
     baseURL: baseUrl,
+    headers: API_VERSION_HEADERS,
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
   })

@@ -2,8 +2,6 @@ import type { Notification, RsvpReminderResult } from '../generated/api'
 import type { HttpClient } from './httpClient'
 import { sendRequest } from './sendRequest'
 
-/** The length limit of the server's list, and of the ids in one request. */
-
 declare module './socketEvents' {
   interface ServerEventPayloads {
     'notification:new': Notification

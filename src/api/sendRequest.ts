@@ -1,6 +1,8 @@
 import type { AxiosRequestConfig } from 'axios'
 
 import type { paths } from '../generated/api'
+import { RESPONSE_SCHEMAS } from '../generated/responseEnums'
+import { applyEnumFallbacks } from './enumFallbacks'
 import type { HttpClient } from './httpClient'
 
 type Method = 'delete' | 'get' | 'patch' | 'post' | 'put'
@@ -35,6 +37,8 @@ type UntypedOptions = AxiosOptions & {
   query?: object
 }
 
+const SCHEMAS_BY_OPERATION: Record<string, string> = RESPONSE_SCHEMAS
+
 /** Sends an operation of server/openapi.yaml, which types its parameters, body and response. */
 export async function sendRequest<
   RequestMethod extends Method,
@@ -48,7 +52,9 @@ export async function sendRequest<
     RequestParameters<paths[Path][RequestMethod]>,
 ): Promise<ResponseBody<paths[Path][RequestMethod]>> {
   const config = buildConfig(pathTemplate, options as UntypedOptions)
-  return (await http.request({ ...config, method })).data
+  const { data } = await http.request({ ...config, method })
+  applyEnumFallbacks(data, SCHEMAS_BY_OPERATION[`${method} ${pathTemplate}`])
+  return data
 }
 
 /** Sends a conditional GET. Resolves to null if the resource still matches `etag`. */
@@ -63,6 +69,7 @@ export async function getIfModified<Path extends PathWith<'get'>>(
     headers: { 'If-None-Match': etag },
     validateStatus: (status) => status === 200 || status === 304,
   })
+  applyEnumFallbacks(response.data, SCHEMAS_BY_OPERATION[`get ${pathTemplate}`])
   return response.status === 304
     ? null
     : { body: response.data, etag: String(response.headers.etag) }

@@ -1,3 +1,4 @@
+import { buildSocketHeaders } from '../api/apiVersion'
 import type { SocketFactory } from '../global/services/Services'
 
 // React Native's WebSocket takes handshake headers, which the standard constructor lacks.
@@ -9,7 +10,7 @@ const WebSocketWithHeaders: new (
 
 export const openSocket: SocketFactory = (url, token, { onClose, onMessage, onOpen }) => {
   const socket = new WebSocketWithHeaders(url, undefined, {
-    headers: { Authorization: `Bearer ${token}` },
+    headers: buildSocketHeaders(token),
   })
   socket.onopen = onOpen
   socket.onmessage = (event) => onMessage(event.data)

@@ -1,4 +1,8 @@
+from django.conf import settings
 from django.db import connection
+from django.http import HttpRequest, HttpResponse
+from django.shortcuts import render
+from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -8,9 +12,17 @@ from rest_framework.views import APIView
 class HealthView(APIView):
     authentication_classes = []
     permission_classes = []
+    requires_api_version = False
 
     @extend_schema(operation_id="checkHealth", responses={204: None})
     def get(self, request: Request) -> Response:
         with connection.cursor() as cursor:
             cursor.execute("SELECT 1")
         return Response(status=204)
+
+
+@require_safe
+def render_update_page(request: HttpRequest) -> HttpResponse:
+    """The page that the app's "Update Denlight" banner opens."""
+    context = {"app_store_url": settings.APP_STORE_URL, "play_store_url": settings.PLAY_STORE_URL}
+    return render(request, "common/update.html", context)

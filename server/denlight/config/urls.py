@@ -1,11 +1,12 @@
 from django.contrib import admin
 from django.urls import include, path
 
-from denlight.common.views import HealthView
+from denlight.common.views import HealthView, render_update_page
 
 urlpatterns = [
     path("admin/", admin.site.urls),
     path("health", HealthView.as_view()),
+    path("update", render_update_page),
     path("", include("denlight.accounts.urls")),
     path("", include("denlight.packs.urls")),
     path("", include("denlight.library.urls")),

@@ -12,6 +12,7 @@ class AccountView(APIView):
     """Needs no adult confirmation: a user who declines the age gate can still be deleted."""
 
     permission_classes = [IsAuthenticated]
+    requires_api_version = False
 
     @extend_schema(operation_id="deleteAccount", responses={204: None})
     def delete(self, request: Request) -> Response:

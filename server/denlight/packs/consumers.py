@@ -11,10 +11,12 @@ from rest_framework.exceptions import AuthenticationFailed
 
 from denlight.accounts.authentication import BearerAuthentication
 from denlight.accounts.models import Session
+from denlight.common.api_versions import API_VERSION_HEADER, is_version_supported
 from denlight.common.realtime import get_pack_group, get_user_group
 from denlight.packs.models import Member
 
 SESSION_EXPIRED_CLOSE_CODE = 4401
+UPDATE_REQUIRED_CLOSE_CODE = 4426
 # The channel layer silently drops a group membership after 24 hours.
 MAX_CONNECTION_SECONDS = 12 * 60 * 60
 MAX_CONCURRENT_DISCONNECTS = 4
@@ -48,11 +50,12 @@ class DeviceConsumer(AsyncWebsocketConsumer):
         await getattr(self, get_handler_name(message))(message)
 
     async def connect(self) -> None:
+        if not is_version_supported(self._get_header(API_VERSION_HEADER)):
+            await self._reject_connection(UPDATE_REQUIRED_CLOSE_CODE)
+            return
         session = await run_in_thread(self.load_session)
         if session is None:
-            # A close code reaches the client only after the handshake is accepted.
-            await self.accept()
-            await self.close(SESSION_EXPIRED_CLOSE_CODE)
+            await self._reject_connection(SESSION_EXPIRED_CLOSE_CODE)
             return
         self.session = session
         await self.update_groups()
@@ -81,17 +84,25 @@ class DeviceConsumer(AsyncWebsocketConsumer):
             await self.channel_layer.group_discard(group, self.channel_name)
         self.groups = list(expected_groups)
 
+    async def _reject_connection(self, close_code: int) -> None:
+        # A close code reaches the client only after the handshake is accepted.
+        await self.accept()
+        await self.close(close_code)
+
     async def _close_after_timeout(self) -> None:
         await asyncio.sleep(MAX_CONNECTION_SECONDS)
         await self.close()
 
     def load_session(self) -> Session | None:
         """Returns the session of the handshake's token, or None if it is invalid or revoked."""
-        header = dict(self.scope["headers"]).get(b"authorization", b"")
         try:
-            return BearerAuthentication().load_session(header)
+            return BearerAuthentication().load_session(self._get_header("Authorization"))
         except AuthenticationFailed:
             return None
+
+    def _get_header(self, name: str) -> bytes:
+        headers: dict[bytes, bytes] = dict(self.scope["headers"])
+        return headers.get(name.lower().encode(), b"")
 
     def _load_groups(self) -> set[str]:
         user_id = self.session.user_id

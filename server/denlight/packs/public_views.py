@@ -27,6 +27,7 @@ class InvitePageView(APIView):
     authentication_classes = []
     permission_classes = []
     renderer_classes = [TemplateHTMLRenderer]
+    requires_api_version = False
     # Counted per IP address, which all families at one meeting can share.
     throttle_rate = "1000/hour"
 

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import AlarmClock from 'lucide-react-native/icons/alarm-clock'
+import Bell from 'lucide-react-native/icons/bell'
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import CalendarX from 'lucide-react-native/icons/calendar-x'
@@ -18,5 +19,6 @@ export const NOTIFICATION_STYLES: Record<LocalNotificationKind, { icon: LucideIc
     event_changed: { icon: CalendarClock, tone: 'warning' },
     event_reminder: { icon: AlarmClock, tone: 'teal' },
     meeting_published: { icon: ClipboardList, tone: 'purple' },
+    other: { icon: Bell, tone: 'neutral' },
     rsvp_request: { icon: CalendarCheck, tone: 'success' },
   }

@@ -9,7 +9,7 @@ const EVENT_ROUTE = { name: 'EventDetail', idParam: 'eventId' }
 const PLAN_ROUTE = { name: 'PublishedPlan', idParam: 'meetingId' }
 
 /** The screen that each kind opens, and the parameter that takes the notification's targetId. */
-export const TARGET_ROUTES: Record<LocalNotificationKind, TargetRoute> = {
+export const TARGET_ROUTES: Record<Exclude<LocalNotificationKind, 'other'>, TargetRoute> = {
   announcement: CHANNEL_ROUTE,
   direct_message: CHANNEL_ROUTE,
   event_canceled: EVENT_ROUTE,

@@ -33,6 +33,10 @@ export function useOpenNotification(): (link: NotificationLink) => Promise<void>
 
   const openTarget = useCallback(
     ({ kind, targetId }: NotificationLink) => {
+      if (kind === 'other') {
+        navigation.navigate('Notifications')
+        return
+      }
       const { idParam, name } = TARGET_ROUTES[kind]
       const navigationState = navigation.getState()
       if (targetId === null) {

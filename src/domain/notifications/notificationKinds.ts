@@ -1,7 +1,7 @@
 import type { NotificationKind } from '../../generated/api'
 
-/** The server's kinds, and the reminders that the device schedules. */
-export type LocalNotificationKind = NotificationKind | 'event_reminder'
+/** The server's kinds, the reminders that the device schedules, and an unknown kind's fallback. */
+export type LocalNotificationKind = NotificationKind | 'event_reminder' | 'other'
 
 /** Identifies a notification and the meeting, channel or event that it opens. */
 export type NotificationLink = {

@@ -1,10 +1,9 @@
 import time
 
 import pytest
-from rest_framework.test import APIClient
 
 from denlight.accounts.models import AppleGrant, User
-from tests.clients import create_client
+from tests.clients import create_anonymous_client, create_client
 from tests.factories import UserFactory
 from tests.identity_provider import NONCE, generate_signing_key
 
@@ -13,7 +12,7 @@ for_each_provider = pytest.mark.parametrize("provider", ["google", "apple"])
 
 def post_session(provider, token, **fields):
     body = {"provider": provider, "identityToken": token, "nonce": NONCE, **fields}
-    return APIClient().post("/auth/session", body)
+    return create_anonymous_client().post("/auth/session", body)
 
 
 def assert_refused(response):
@@ -25,7 +24,9 @@ def assert_refused(response):
 def test_valid_token_gives_a_working_bearer_token(identity_provider, provider):
     session = post_session(provider, identity_provider.sign_token(provider)).json()
 
-    response = APIClient().get("/me", headers={"Authorization": f"Bearer {session['token']}"})
+    response = create_anonymous_client().get(
+        "/me", headers={"Authorization": f"Bearer {session['token']}"}
+    )
 
     assert response.json() == session["user"]
 

@@ -1,12 +1,12 @@
-from rest_framework.test import APIClient
+from tests.clients import create_anonymous_client
 
 
 def post_body(body):
-    return APIClient().post("/auth/session", body, content_type="application/json")
+    return create_anonymous_client().post("/auth/session", body, content_type="application/json")
 
 
 def test_unknown_path_answers_json():
-    assert APIClient().get("/unknown").json()["code"] == "not_found"
+    assert create_anonymous_client().get("/unknown").json()["code"] == "not_found"
 
 
 def test_oversized_body_names_the_limit():

@@ -1,9 +1,7 @@
 from uuid import uuid4
 
-from rest_framework.test import APIClient
-
 from denlight.library.models import LibraryItem
-from tests.clients import create_client
+from tests.clients import create_anonymous_client, create_client
 from tests.factories import UserFactory
 
 CONTENT = {
@@ -32,7 +30,7 @@ def create_item(author=None, **fields):
 
 def get_page(**parameters):
     query = {"kind": "activity", "sort": "newest", **parameters}
-    return APIClient().get("/library/items", query).json()
+    return create_anonymous_client().get("/library/items", query).json()
 
 
 def search_titles(**parameters):

@@ -7,7 +7,9 @@ from typing import Any
 from django.apps import apps
 from django.core.management import BaseCommand
 from django.utils.module_loading import module_has_submodule
+from drf_spectacular.settings import spectacular_settings
 
+from denlight.common.response_enums import format_response_enums
 from denlight.sync.record_types import RECORD_TYPES, REFERENCES
 
 HEADER = "// Generated from the server by `npm run generate:api`. Do not edit.\n\n"
@@ -22,6 +24,8 @@ class Command(BaseCommand):
     def handle(self, *args: Any, output_directory: Path, **options: Any) -> None:
         (output_directory / "limits.ts").write_text(HEADER + _format_limits())
         (output_directory / "recordRules.ts").write_text(HEADER + _format_record_rules())
+        document = spectacular_settings.DEFAULT_GENERATOR_CLASS().get_schema(public=True)
+        (output_directory / "responseEnums.ts").write_text(HEADER + format_response_enums(document))
 
 
 def _format_limits() -> str:
