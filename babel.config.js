@@ -1,13 +1,17 @@
+const PRESET = 'module:@react-native/babel-preset'
+
 // Metro defers the evaluation of named imports only, and these modules have default exports.
-const LAZY_IMPORT_PATTERN = /^(\.\.\/)+(content|screens)\//
+function isLazyImport(specifier) {
+  return /^(\.\.\/)+(content|screens)\//.test(specifier)
+}
 
 module.exports = {
-  presets: [
-    [
-      'module:@react-native/babel-preset',
-      { lazyImportExportTransform: (specifier) => LAZY_IMPORT_PATTERN.test(specifier) },
-    ],
-  ],
+  presets: [PRESET],
   plugins: ['react-native-worklets/plugin'],
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    production: {
+      presets: [[PRESET, { lazyImportExportTransform: isLazyImport }]],
+      plugins: ['react-native-paper/babel'],
+    },
+  },
 }

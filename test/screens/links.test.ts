@@ -23,9 +23,9 @@ describe.each(['leader', 'parent'] as const)('a %s', (role) => {
   test('has the Calendar tab, which a notification about several events opens', async () => {
     const store = await openMemberStore(await createPackFixture(), role)
 
-    await renderRoutes(store, { name: 'Tabs' })
+    await renderRoutes(store, { name: 'Tabs', params: { screen: 'Calendar' } })
 
-    expect(screen.getByRole(TAB_ROLE, { name: 'Calendar' })).toBeOnTheScreen()
+    expect(screen.getByRole(TAB_ROLE, { name: 'Calendar', selected: true })).toBeOnTheScreen()
   })
 
   test('reaches PackJoin from an invite link', async () => {
