@@ -1,6 +1,10 @@
 import { type ChildProcess, spawn, type SpawnOptions } from 'node:child_process'
 import { once } from 'node:events'
+import { setTimeout as sleep } from 'node:timers/promises'
 
+import { isListening } from './network'
+
+const POLL_INTERVAL_MS = 100
 const KILL_TIMEOUT_MS = 5000
 
 /** Long-running child processes that stop together. */
@@ -11,7 +15,12 @@ export class ProcessGroup {
   /** Resolves to the name of the first process that exits. */
   readonly firstExit = this.exit.promise
 
-  startProcess(name: string, command: string, args: string[], options: SpawnOptions = {}): void {
+  startProcess(
+    name: string,
+    command: string,
+    args: string[],
+    options: SpawnOptions = {},
+  ): ChildProcess {
     // A detached child leads its own process group, so one signal also reaches its descendants.
     const child = spawn(command, args, {
       detached: true,
@@ -24,6 +33,17 @@ export class ProcessGroup {
       this.exit.resolve(name)
     })
     process.on('exit', () => this.signalChild(child, 'SIGKILL'))
+    return child
+  }
+
+  /** Rejects if a process exits before `port` accepts connections. */
+  async waitUntilListening(port: number): Promise<void> {
+    while (!(await isListening(port))) {
+      const exitedName = await Promise.race([this.firstExit, sleep(POLL_INTERVAL_MS)])
+      if (exitedName) {
+        throw new Error(`${exitedName} exited during start-up. Its error is printed above.`)
+      }
+    }
   }
 
   async stopProcess(name: string): Promise<void> {

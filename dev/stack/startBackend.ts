@@ -1,7 +1,7 @@
 import { execFileSync, spawnSync } from 'node:child_process'
 import { once } from 'node:events'
 import path from 'node:path'
-import { setTimeout as sleep } from 'node:timers/promises'
+import type { Readable } from 'node:stream'
 
 import { createIssuer, createIssuerEnvironment } from '../logins/issuer'
 import { checkRedis, createDatabaseIfMissing, getDatabaseUrl, REDIS_URL } from './databases'
@@ -22,6 +22,8 @@ export type Backend = {
   /** The server's settings, for running more server commands against the same data. */
   environment: NodeJS.ProcessEnv
   processes: ProcessGroup
+  /** The warnings and errors of Celery beat. */
+  schedulerLog: Readable
   stopBackend: () => Promise<void>
   startWorker: () => void
   stopWorker: () => Promise<void>
@@ -61,7 +63,12 @@ export async function startBackend({
   const workerCommand = '-m celery --app denlight.config --quiet worker --pool solo'
   const schedulerCommand = '-m celery --app denlight.config --quiet beat'
   processes.startProcess('API', python, apiCommand.split(' '), options)
-  processes.startProcess('Celery beat', python, schedulerCommand.split(' '), options)
+  const scheduler = processes.startProcess('Celery beat', python, schedulerCommand.split(' '), {
+    ...options,
+    stdio: ['ignore', 'inherit', 'pipe'],
+  })
+  const schedulerLog = scheduler.stderr!
+  schedulerLog.pipe(process.stderr)
   startWorker()
 
   function startWorker(): void {
@@ -77,14 +84,22 @@ export async function startBackend({
     await processes.stopProcesses()
   }
 
-  while (!(await isListening(ports.api))) {
-    const exitedName = await Promise.race([processes.firstExit, sleep(100)])
-    if (exitedName) {
-      await stopBackend()
-      throw new Error(`${exitedName} exited during start-up.`)
-    }
+  try {
+    await processes.waitUntilListening(ports.api)
+  } catch (error) {
+    await stopBackend()
+    throw error
   }
-  return { apiUrl, issuerUrl, environment, processes, startWorker, stopBackend, stopWorker }
+  return {
+    apiUrl,
+    issuerUrl,
+    environment,
+    processes,
+    schedulerLog,
+    startWorker,
+    stopBackend,
+    stopWorker,
+  }
 }
 
 export function findServerPython(): string {

@@ -11,6 +11,7 @@ import { createMemoryStorage, createTokenStorage } from '../standIns/memoryStora
 import { browserServices } from './browserServices'
 import { openBrowserSocket } from './openBrowserSocket'
 import { createBrowserPushGateway } from './pushGateway'
+import { trackPendingWrites } from './trackPendingWrites'
 
 type AppProps = React.ComponentProps<typeof AppWithTestLogins>
 
@@ -26,7 +27,7 @@ function createServerProps(): AppProps {
         connection,
         createAsyncStorage('denlight-notifications'),
       ),
-      storage: enforceStorageLimits(createAsyncStorage('denlight')),
+      storage: enforceStorageLimits(trackPendingWrites(createAsyncStorage('denlight'))),
       tokenStorage: createTokenStorage(createAsyncStorage('denlight-token')),
     },
   }

@@ -14,3 +14,5 @@ from denlight.config.settings import *  # noqa: F403
 from denlight.config.settings import DATABASES
 
 DATABASES["default"]["TEST"] = {"NAME": f"denlight_test_{os.getpid()}"}
+DATABASES["default"]["OPTIONS"]["options"] += " -c synchronous_commit=off"
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]

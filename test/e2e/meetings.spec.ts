@@ -8,6 +8,7 @@ import {
   startWithoutAccount,
   tapButton,
   tapTab,
+  waitForStableLayout,
 } from './support/actions'
 import { expect, test } from './support/fixtures'
 import { addBlock, createBlankMeeting } from './support/meetingActions'
@@ -42,9 +43,9 @@ test('dragging reorders blocks', async ({ page }) => {
 
   await page.mouse.move(x + 20, y + 30)
   await page.mouse.down()
-  await page.waitForTimeout(500)
+  await waitForStableLayout(page)
   await page.mouse.move(x + 20, y + 170, { steps: 20 })
-  await page.waitForTimeout(500)
+  await waitForStableLayout(page)
   await page.mouse.up()
 
   await expect(getBlockRows(page)).toContainText(['Flags', 'Relay', 'Gather'])

@@ -8,7 +8,6 @@ export default defineConfig({
   globalSetup: ['../support/setUpBackend.ts', '../support/setUpPreview.ts'],
   outputDir: '../../out/e2e',
   reporter: 'list',
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   use: {
     actionTimeout: 20_000,

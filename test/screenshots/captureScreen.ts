@@ -1,12 +1,12 @@
 import path from 'node:path'
 
 import AxeBuilder from '@axe-core/playwright'
-import { expect, type Page } from '@playwright/test'
+import { expect, type Page, test } from '@playwright/test'
 
 import { PROJECT_DIRECTORY } from '../../dev/stack/startBackend'
+import { waitForStableLayout } from '../e2e/support/actions'
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'out/screenshots')
-const LAYOUT_DELAY_MS = 150
 const LARGE_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } }
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } }
 // The last variant is the one that the page is left in.
@@ -17,6 +17,11 @@ const VARIANTS = [
   { phone: LARGE_PHONE, colorScheme: 'light' },
 ] as const
 
+/** False under accessibility.config.ts, which checks one variant and saves nothing. */
+export function shouldSaveImages() {
+  return test.info().config.metadata.shouldSaveImages !== false
+}
+
 /**
  * Saves the current screen in light and dark on two phone sizes, as
  * out/screenshots/<scheme>-<width>/<name>.png, and fails the test on a serious accessibility
@@ -24,12 +29,16 @@ const VARIANTS = [
  */
 export async function captureScreen(page: Page, name: string) {
   const session = await page.context().newCDPSession(page)
-  for (const { colorScheme, phone } of VARIANTS) {
+  for (const { colorScheme, phone } of shouldSaveImages() ? VARIANTS : VARIANTS.slice(-1)) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets })
     await page.setViewportSize({ width: phone.width, height: phone.height })
     await page.emulateMedia({ colorScheme })
-    await page.waitForTimeout(LAYOUT_DELAY_MS)
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${colorScheme}-${phone.width}/${name}.png` })
+    await waitForStableLayout(page)
+    if (shouldSaveImages()) {
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${colorScheme}-${phone.width}/${name}.png`,
+      })
+    }
   }
   await checkAccessibility(page, name)
 }

@@ -4,6 +4,7 @@ import path from 'node:path'
 import type { Page } from '@playwright/test'
 
 import { PROJECT_DIRECTORY } from '../../dev/stack/startBackend'
+import { shouldSaveImages } from './captureScreen'
 
 const SCREENSHOT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'out/screenshots')
 const STYLESHEET = `
@@ -12,6 +13,9 @@ const STYLESHEET = `
 
 /** Joins earlier captures into out/screenshots/screens.png, the source of docs/images/screens.png. */
 export async function saveScreenStrip(page: Page, captureNames: string[]) {
+  if (!shouldSaveImages()) {
+    return
+  }
   const imageTags = captureNames.map((name) => {
     const image = readFileSync(`${SCREENSHOT_DIRECTORY}/light-390/${name}.png`, 'base64')
     return `<img src="data:image/png;base64,${image}">`

@@ -2,9 +2,7 @@ import { execFileSync } from 'node:child_process'
 import { rmSync } from 'node:fs'
 import path from 'node:path'
 
-import { expect } from '@playwright/test'
-
-import { findFreePort, isListening, LOOPBACK_HOST } from '../../dev/stack/network'
+import { findFreePort, LOOPBACK_HOST } from '../../dev/stack/network'
 import { ProcessGroup } from '../../dev/stack/ProcessGroup'
 import { PROJECT_DIRECTORY } from '../../dev/stack/startBackend'
 
@@ -22,11 +20,12 @@ export default async function setUpPreview() {
     'preview',
     ...commonArgs,
     '--logLevel',
-    'silent',
+    'error',
     '--port',
     String(port),
   ])
-  await expect.poll(() => isListening(port), { timeout: 60_000 }).toBe(true)
+  // Vite allows one preview per project, so this fails while another browser suite is running.
+  await processes.waitUntilListening(port)
   process.env.PREVIEW_URL = `http://${LOOPBACK_HOST}:${port}`
   return async () => {
     await processes.stopProcesses()

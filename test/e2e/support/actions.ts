@@ -69,8 +69,27 @@ export async function signInFromWelcome(page: Page, { login }: TestAccount) {
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
 }
 
-/** Ends the app, as the system does some time after the last edit, and starts it again. */
+/** Moves the app to the background, which flushes its state, then ends it and starts it again. */
 export async function restartApp(page: Page) {
-  await page.waitForTimeout(1000)
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' })
+    document.dispatchEvent(new Event('visibilitychange'))
+  })
+  await expect(page.locator('body')).toHaveAttribute('data-pending-write-count', '0')
   await page.goto('/')
+}
+
+/** Resolves when the DOM has not changed for three animation frames. */
+export async function waitForStableLayout(page: Page) {
+  await page.waitForFunction(async () => {
+    let stableFrameCount = 0
+    const observer = new MutationObserver(() => (stableFrameCount = 0))
+    observer.observe(document.body, { attributes: true, childList: true, subtree: true })
+    while (stableFrameCount < 3) {
+      await new Promise(requestAnimationFrame)
+      stableFrameCount += 1
+    }
+    observer.disconnect()
+    return true
+  })
 }
