@@ -26,6 +26,8 @@ export type SafetySection = {
   summary: string
   /** Search phrases. A phrase matches a query that contains all of its words. */
   keywords: string[]
+  /** Search phrases for a threat to life. One match outranks any number of `keywords` matches. */
+  urgentKeywords?: string[]
   lists: SafetyList[]
   relatedIds: string[]
   /** `date` is display text, or null for an undated source. */

@@ -78,7 +78,29 @@ test.each([
   ['carpool', 'transport'],
   ['near miss', 'incident-reports'],
   ['overpass', 'tornado'],
+  ['pulled her out of the pool', 'cpr'],
+  ['found face down in the lake', 'cpr'],
+  ['choking and turning blue', 'choking'],
+  ['fell into the campfire', 'burns'],
+  ['spilled hot cocoa on her lap', 'burns'],
+  ["she's burning up", 'vomiting-or-fever'],
+  ['drank bug spray', 'poisoning'],
+  ['does it need stitches', 'bleeding'],
+  ['arm looks bent', 'sprain-or-fracture'],
+  ['stopped sweating and confused', 'heat-stroke'],
+  ['shivering in the tent', 'hypothermia'],
 ])('"%s" ranks %s first', (query, expectedId) => {
+  expect(searchIds(query)[0]).toBe(expectedId)
+})
+
+test.each([
+  ['stung by a yellow jacket and wheezing', 'anaphylaxis'],
+  ['poison ivy rash and swollen tongue', 'anaphylaxis'],
+  ['dog bite and now he is unconscious', 'cpr'],
+  ["throwing up with a fever and won't wake up", 'cpr'],
+  ['broken arm, blood spurting', 'bleeding'],
+  ['lightning while camping overnight in a tent', 'lightning'],
+])('the urgent keyword in "%s" ranks %s above a longer match', (query, expectedId) => {
   expect(searchIds(query)[0]).toBe(expectedId)
 })
 

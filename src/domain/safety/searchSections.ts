@@ -9,21 +9,24 @@ const STOP_WORDS = new Set(
 
 type IndexEntry = {
   section: SafetySection
-  /** The stems of the title and of each keyword. */
+  /** The stems of the title and of each keyword, urgent ones included. */
   phrases: string[][]
+  urgentPhrases: string[][]
   phraseWords: string[]
   bodyWords: string[]
 }
 
 export function buildSearchIndex(sections: readonly SafetySection[]): IndexEntry[] {
   return sections.map((section) => {
-    const phrases = [section.title, ...section.keywords].map(splitWords)
+    const { keywords, title, urgentKeywords = [] } = section
+    const phrases = [title, ...keywords, ...urgentKeywords].map(splitWords)
     const itemTexts = section.lists.flatMap(({ items }) =>
       items.flatMap(({ detail = '', text }) => [text, detail]),
     )
     return {
       section,
       phrases: phrases.map((words) => words.map(getStem)),
+      urgentPhrases: urgentKeywords.map((keyword) => splitWords(keyword).map(getStem)),
       phraseWords: phrases.flat(),
       bodyWords: splitWords([section.summary, ...itemTexts].join(' ')),
     }
@@ -31,20 +34,23 @@ export function buildSearchIndex(sections: readonly SafetySection[]): IndexEntry
 }
 
 /**
- * Ranks by the number of query terms in complete phrases, then in partial phrases. Ties keep the
- * index order, which puts emergencies first. A query with no terms matches all.
+ * Ranks a match of `urgentKeywords` first, then by the number of query terms in complete phrases,
+ * then in partial phrases. Ties keep the index order, which puts emergencies first. A query with no
+ * terms matches all.
  */
 export function searchSections(index: readonly IndexEntry[], query: string): SafetySection[] {
   const terms = splitWords(query).map(getStem)
   const matches = index
     .filter((entry) => isMatch(entry, terms))
-    .map(({ phrases, phraseWords, section }) => ({
+    .map(({ phrases, phraseWords, section, urgentPhrases }) => ({
       section,
+      isUrgent: countPhraseMatches(terms, urgentPhrases) > 0,
       phraseCount: countPhraseMatches(terms, phrases),
       prefixCount: countPrefixMatches(terms, phraseWords),
     }))
   return sortBy(
     matches,
+    ({ isUrgent }) => (isUrgent ? 0 : 1),
     ({ phraseCount }) => -phraseCount,
     ({ prefixCount }) => -prefixCount,
   ).map(({ section }) => section)
