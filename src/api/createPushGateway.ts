@@ -1,5 +1,5 @@
 import { MAX_LISTED_NOTIFICATIONS } from '../domain/limits'
-import { serializeCalls } from '../domain/notifications/serializeCalls'
+import { Mutex } from '../domain/Mutex'
 import type { Notification } from '../generated/api'
 import type { PushGateway, PushListener } from '../global/services/PushGateway'
 import type { KeyValueStorage, Services } from '../global/services/Services'
@@ -28,7 +28,7 @@ type Options = {
 
 export function createPushGateway({ connection, scheduler, storage }: Options): PushGateway {
   const listeners = new Set<PushListener>()
-  const runExclusively = serializeCalls((task: () => Promise<void>) => task())
+  const storageMutex = new Mutex()
   let registeredToken: string | null = null
 
   async function emitNewNotifications(notifications: readonly Notification[]): Promise<void> {
@@ -40,7 +40,7 @@ export function createPushGateway({ connection, scheduler, storage }: Options): 
   }
 
   function receiveNotifications(notifications: readonly Notification[]): Promise<void> {
-    return runExclusively(() => emitNewNotifications(notifications))
+    return storageMutex.runExclusively(() => emitNewNotifications(notifications))
   }
 
   async function pollServer(token: string): Promise<void> {
@@ -59,7 +59,7 @@ export function createPushGateway({ connection, scheduler, storage }: Options): 
       registeredToken = null
       await Promise.all([
         scheduler.stopTask(),
-        runExclusively(() => storage.removeMany([KNOWN_IDS_KEY])),
+        storageMutex.runExclusively(() => storage.removeMany([KNOWN_IDS_KEY])),
       ])
     },
     onMessage(listener) {

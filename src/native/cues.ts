@@ -4,8 +4,8 @@ import Sound from 'react-native-sound'
 
 import { CUE_KINDS } from '../domain/live/cues'
 import type { CueKind } from '../domain/live/liveRun'
-import { serializeCalls } from '../domain/notifications/serializeCalls'
-import type { CueOptions, CueService } from '../global/services/Services'
+import { Mutex } from '../domain/Mutex'
+import type { CueNotification, CueOptions, CueService } from '../global/services/Services'
 import { i18n } from '../global/translations/i18n'
 import { type NotificationChannel, postNotification } from './postNotification'
 
@@ -20,6 +20,9 @@ const VIBRATION_PATTERNS: Record<CueKind, number[]> =
     ? { oneMinute: [0, 400], overrun: [0, 400, 200, 400, 200, 400] }
     : { oneMinute: [0], overrun: [0, 600, 600] }
 
+// Overlapping calls could schedule a cue after the later call has canceled all cues.
+const scheduleMutex = new Mutex()
+
 export const cues: CueService = {
   playSound(kind) {
     // AppDelegate.swift sets the audio category on iOS. Android uses the media volume.
@@ -30,14 +33,8 @@ export const cues: CueService = {
   playVibration(kind) {
     Vibration.vibrate(VIBRATION_PATTERNS[kind])
   },
-  // Overlapping calls could schedule a cue after the later call has canceled all cues.
-  scheduleNotifications: serializeCalls(async (notifications, options) => {
-    await notifee.cancelTriggerNotifications([...CUE_KINDS])
-    for (const { body, dueAt, kind, title } of notifications) {
-      const channel = buildCueChannel(kind, options)
-      await postNotification({ id: kind, title, body, channel, dueAt, isTimeSensitive: true })
-    }
-  }),
+  scheduleNotifications: (notifications, options) =>
+    scheduleMutex.runExclusively(() => replaceNotifications(notifications, options)),
 }
 
 function buildCueChannel(kind: CueKind, options: CueOptions): NotificationChannel {
@@ -55,4 +52,15 @@ function getCueMode({ hasSound, hasVibration }: CueOptions) {
     return hasVibration ? 'soundAndVibration' : 'sound'
   }
   return hasVibration ? 'vibration' : 'silent'
+}
+
+async function replaceNotifications(
+  notifications: CueNotification[],
+  options: CueOptions,
+): Promise<void> {
+  await notifee.cancelTriggerNotifications([...CUE_KINDS])
+  for (const { body, dueAt, kind, title } of notifications) {
+    const channel = buildCueChannel(kind, options)
+    await postNotification({ id: kind, title, body, channel, dueAt, isTimeSensitive: true })
+  }
 }

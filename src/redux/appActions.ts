@@ -6,8 +6,8 @@ import type { ServerEvent } from '../api/socketEvents'
 export const appStarted = createAction('app/started')
 
 /**
- * Dispatched while signed in, on start, foreground and reconnect, after the memberships have been
- * fetched. Each feature then fetches whatever it may have missed.
+ * Dispatched while signed in, on start, foreground and reconnect, if the fetched memberships are
+ * unchanged. On this action or `membershipsReceived`, each feature fetches what it may have missed.
  */
 export const refreshRequested = createAction('app/refreshRequested')
 

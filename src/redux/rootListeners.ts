@@ -1,7 +1,8 @@
 import { addCalendarImportListeners } from './calendarImport/calendarImportListeners'
 import { addChatListeners } from './chat/chatListeners'
-import { addFeedListeners } from './feeds/feedListeners'
+import { feedResource } from './feeds/feedsSlice'
 import { addCueListeners } from './live/cueListeners'
+import { membersResource } from './members/membersSlice'
 import { addNotificationListeners } from './notifications/notificationListeners'
 import { addPackListeners } from './packs/packListeners'
 import { addResponseListeners } from './responses/responseListeners'
@@ -15,7 +16,6 @@ export function addRootListeners(startListening: StartListening): void {
   addCalendarImportListeners(startListening)
   addChatListeners(startListening)
   addCueListeners(startListening)
-  addFeedListeners(startListening)
   addNotificationListeners(startListening)
   addPackListeners(startListening)
   addResponseListeners(startListening)
@@ -23,4 +23,6 @@ export function addRootListeners(startListening: StartListening): void {
   addStatusListeners(startListening)
   addSyncListeners(startListening)
   addToastListeners(startListening)
+  feedResource.addListeners(startListening)
+  membersResource.addListeners(startListening)
 }

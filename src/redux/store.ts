@@ -10,6 +10,7 @@ import { v4 as createUuid } from 'uuid'
 import type { Services } from '../global/services/Services'
 import { appStarted } from './appActions'
 import { createDependencies } from './createDependencies'
+import { showNotification } from './notifications/notificationThunks'
 import { createStorageEngine } from './persistence/createStorageEngine'
 import { STATE_FORMAT_VERSION } from './persistence/migrations'
 import { reconcileState } from './persistence/reconcileState'
@@ -75,10 +76,14 @@ export async function openStore(services: Services, isForeground = true): Promis
   const stopWatchingNetwork = services.network.watchConnection((isConnected) =>
     store.dispatch(networkChanged(isConnected)),
   )
+  const stopReceivingPushes = services.pushGateway.onMessage((notification) =>
+    store.dispatch(showNotification(notification)),
+  )
   store.dispatch(startApp())
 
   function closeStore(): void {
     stopWatchingNetwork()
+    stopReceivingPushes()
     listeners.clearListeners()
     dependencies.socket.disconnect()
     dependencies.tasks.stopTasks()

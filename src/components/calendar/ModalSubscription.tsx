@@ -1,12 +1,12 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { CalendarLink, Membership } from '../../generated/api'
 import { loadSubscriptionLink, replaceSubscriptionLink } from '../../redux/calendar/calendarThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
-import { useRequest } from '../hooks/useRequest'
+import { useQuery } from '../hooks/useQuery'
 import AppText from '../kit/AppText'
 import BannerNotice from '../kit/BannerNotice'
 import ButtonLink from '../kit/ButtonLink'
@@ -25,13 +25,10 @@ export default function ModalSubscription(props: Props): React.ReactElement {
   const dispatch = useAppDispatch()
   const confirm = useConfirm()
   const isOffline = useAppSelector(selectIsOffline)
-  const { errorMessage, runRequest } = useRequest()
-  const [link, setLink] = useState<CalendarLink>()
+  const { data, errorMessage, reload } = useQuery(pack.id, loadSubscriptionLink(pack.id))
+  const [replacementLink, setReplacementLink] = useState<CalendarLink>()
+  const link = replacementLink ?? data
   const [isFilteredByDen, setIsFilteredByDen] = useState(role === 'parent' && dens.length > 0)
-
-  function loadLink(): void {
-    runRequest(async () => setLink(await dispatch(loadSubscriptionLink(pack.id))))
-  }
 
   function requestReplacement(): void {
     confirm({
@@ -39,20 +36,17 @@ export default function ModalSubscription(props: Props): React.ReactElement {
       icon: RefreshCw,
       isDestructive: true,
       message: t('calendar.subscription.replaceMessage'),
-      onConfirm: async () => setLink(await dispatch(replaceSubscriptionLink(pack.id))),
+      onConfirm: async () => setReplacementLink(await dispatch(replaceSubscriptionLink(pack.id))),
       title: t('calendar.subscription.replaceTitle'),
     })
   }
-
-  const loadLinkOnMount = useEffectEvent(loadLink)
-  useEffect(() => loadLinkOnMount(), [])
 
   return (
     <ModalSheet onDismiss={props.onClose} title={t('calendar.subscription.title')}>
       <AppText color="textMuted">{t('calendar.subscription.message')}</AppText>
       {errorMessage !== undefined && (
         <BannerNotice
-          action={{ label: t('common.tryAgain'), onPress: loadLink }}
+          action={{ label: t('common.tryAgain'), onPress: reload }}
           message={errorMessage}
           tone="danger"
         />

@@ -6,25 +6,25 @@ import { useTranslation } from 'react-i18next'
 import { matchesQuery } from '../../domain/text'
 import type { Contact } from '../../generated/api'
 import InputSearch from '../forms/InputSearch'
+import type { Query } from '../hooks/useQuery'
 import ButtonAction from '../kit/ButtonAction'
 import Column from '../kit/Column'
 import ListGrouped from '../kit/ListGrouped'
 import StateLoading from '../kit/StateLoading'
 import StateMessage from '../kit/StateMessage'
 import StateNoResults from '../kit/StateNoResults'
-import type { ContactsRequest } from './useContacts'
 
 const MIN_SEARCHABLE_COUNT = 8
 
 type Props = {
   header: React.ReactNode
   renderRow: (contact: Contact) => React.ReactElement
-  request: ContactsRequest
+  request: Query<Contact[]>
 }
 
 export default function ListContacts(props: Props): React.ReactElement {
   const { header, renderRow, request } = props
-  const { contacts = [], errorMessage, loadContacts } = request
+  const { data: contacts = [], errorMessage, reload } = request
   const { t } = useTranslation()
   const [query, setQuery] = useState('')
   const matches = contacts.filter(({ dens, displayName }) =>
@@ -42,11 +42,11 @@ export default function ListContacts(props: Props): React.ReactElement {
           message={errorMessage}
           title={t('chat.contacts.failed')}
           tone="danger">
-          <ButtonAction label={t('common.tryAgain')} onPress={loadContacts} variant="tonal" />
+          <ButtonAction label={t('common.tryAgain')} onPress={reload} variant="tonal" />
         </StateMessage>
       )
     }
-    return request.contacts ? (
+    return request.data ? (
       <StateMessage {...t('chat.contacts.empty', { returnObjects: true })} icon={Users} />
     ) : (
       <StateLoading />

@@ -42,7 +42,7 @@ export default function ListGroupDetails(props: Props): React.ReactElement {
   const userId = useAppSelector(selectUserId)
 
   function openEditor(): void {
-    const userIds = (request.contacts ?? []).map(({ id }) => id).filter((id) => id !== userId)
+    const userIds = (request.data ?? []).map(({ id }) => id).filter((id) => id !== userId)
     navigation.navigate('GroupEditor', { group: { channelId, name, userIds }, packId })
   }
 
@@ -78,7 +78,7 @@ export default function ListGroupDetails(props: Props): React.ReactElement {
       <CardRows>
         {isLeading && (
           <RowItem
-            isDisabled={isOffline || !request.contacts}
+            isDisabled={isOffline || !request.data}
             leading={<TileIcon icon={Pencil} />}
             onPress={openEditor}
             title={t('chat.group.edit')}

@@ -1,11 +1,11 @@
-import { useEffect, useMemo, useState } from 'react'
+import { useEffect, useLayoutEffect, useState } from 'react'
 
-import { getErrorMessage } from '../../api/ApiError'
 import type { ItemFilter } from '../../domain/library/search'
 import type { SharedListing } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { fetchPage } from '../../redux/library/libraryThunks'
 import { selectUser } from '../../redux/session/sessionSlice'
+import { useReportError } from '../hooks/useReportError'
 
 const SEARCH_DEBOUNCE_MS = 250
 
@@ -26,40 +26,48 @@ export function useSharedPages(filter: ItemFilter, isEnabled: boolean): SharedPa
   const dispatch = useAppDispatch()
   const userId = useAppSelector((state) => selectUser(state)?.id)
   const hasNetwork = useAppSelector((state) => state.status.hasNetwork)
+  const reportError = useReportError()
+  const [state, setState] = useState(INITIAL_STATE)
   const [reloadCount, setReloadCount] = useState(0)
-  // Loaded pages belong to one identity of `search`, so a change of any member discards them.
-  const search = useMemo(
-    () => ({ filter, hasNetwork, reloadCount, userId }),
-    [filter, hasNetwork, reloadCount, userId],
-  )
-  const [result, setResult] = useState({ search, state: INITIAL_STATE })
-  const state = result.search === search ? result.state : INITIAL_STATE
+  const { isLoading, listings, nextOffset } = state
+
+  // A layout effect discards the previous search's pages before they are painted again.
+  useLayoutEffect(() => setState(INITIAL_STATE), [filter, hasNetwork, reloadCount, userId])
 
   useEffect(() => {
-    const { isLoading, listings, nextOffset } = state
     if (!isEnabled || !isLoading || nextOffset === null) {
       return
     }
     let isCurrent = true
-    const delayMs = nextOffset === 0 && search.filter.query ? SEARCH_DEBOUNCE_MS : 0
+    const delayMs = nextOffset === 0 && filter.query ? SEARCH_DEBOUNCE_MS : 0
     const timer = setTimeout(async () => {
-      const update = await dispatch(fetchPage(search.filter, nextOffset)).then(
+      const update = await dispatch(fetchPage(filter, nextOffset)).then(
         (page) => ({ listings: [...listings, ...page.items], nextOffset: page.nextOffset }),
-        (error: unknown) => ({ errorMessage: getErrorMessage(error) }),
+        (error: unknown) => ({ errorMessage: reportError(error), listings, nextOffset }),
       )
       if (isCurrent) {
-        setResult({ search, state: { ...state, ...update, isLoading: false } })
+        setState({ ...update, isLoading: false })
       }
     }, delayMs)
     return () => {
       isCurrent = false
       clearTimeout(timer)
     }
-  }, [dispatch, isEnabled, search, state])
+  }, [
+    dispatch,
+    filter,
+    isEnabled,
+    isLoading,
+    listings,
+    nextOffset,
+    reloadCount,
+    reportError,
+    userId,
+  ])
 
   function loadNextPage(): void {
-    if (!state.isLoading && state.nextOffset !== null) {
-      setResult({ search, state: { ...state, errorMessage: undefined, isLoading: true } })
+    if (!isLoading && nextOffset !== null) {
+      setState({ isLoading: true, listings, nextOffset })
     }
   }
 

@@ -7,7 +7,7 @@ import { searchMembers } from '../../domain/members/memberList'
 import type { Membership } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectMembers } from '../../redux/members/memberSelectors'
-import { refreshMembers } from '../../redux/members/memberThunks'
+import { membersResource } from '../../redux/members/membersSlice'
 import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import CardSegment from '../kit/CardSegment'
 import { layoutStyles } from '../kit/layoutStyles'
@@ -31,7 +31,7 @@ export default function ListMembers(props: Props): React.ReactElement {
   // No socket event announces a changed display name.
   useFocusEffect(
     useCallback(() => {
-      dispatch(refreshMembers(packId))
+      dispatch(membersResource.refresh(packId))
     }, [dispatch, packId]),
   )
 

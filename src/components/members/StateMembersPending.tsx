@@ -1,10 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off'
-import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useAppDispatch } from '../../redux/hooks'
-import { fetchMembers } from '../../redux/members/memberThunks'
-import { useRequest } from '../hooks/useRequest'
+import { membersResource } from '../../redux/members/membersSlice'
+import { useQuery } from '../hooks/useQuery'
 import ButtonAction from '../kit/ButtonAction'
 import CardPrompt from '../kit/CardPrompt'
 import StateLoading from '../kit/StateLoading'
@@ -14,15 +12,7 @@ type Props = { packId: string }
 /** Requests a member list that this phone has not stored yet, and shows its progress or error. */
 export default function StateMembersPending(props: Props): React.ReactElement {
   const { t } = useTranslation()
-  const dispatch = useAppDispatch()
-  const { errorMessage, runRequest } = useRequest()
-
-  function loadMembers(): void {
-    runRequest(() => dispatch(fetchMembers(props.packId)))
-  }
-
-  const handleMount = useEffectEvent(loadMembers)
-  useEffect(() => handleMount(), [])
+  const { errorMessage, reload } = useQuery(props.packId, membersResource.fetch(props.packId))
 
   if (errorMessage === undefined) {
     return <StateLoading rowCount={3} />
@@ -33,7 +23,7 @@ export default function StateMembersPending(props: Props): React.ReactElement {
         flexGrow
         isCompact
         label={t('common.tryAgain')}
-        onPress={loadMembers}
+        onPress={reload}
         variant="tonal"
       />
     </CardPrompt>

@@ -1,7 +1,7 @@
 import { isLastLeader } from '../../domain/members/permissions'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
 import { selectActiveMembers } from '../../redux/members/memberSelectors'
-import { refreshMembers } from '../../redux/members/memberThunks'
+import { membersResource } from '../../redux/members/membersSlice'
 import { selectMembership } from '../../redux/packs/packSelectors'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalLastLeader from './ModalLastLeader'
@@ -16,7 +16,7 @@ export function useLastLeaderGate(): (packId: string) => Promise<boolean | undef
   const showSheet = useShowSheet()
   return async (packId) => {
     if (selectActiveMembers(store.getState(), packId).length === 0) {
-      await dispatch(refreshMembers(packId))
+      await dispatch(membersResource.refresh(packId))
     }
     const state = store.getState()
     const membership = selectMembership(state, packId)

@@ -1,3 +1,4 @@
+import { Mutex } from '../../domain/Mutex'
 import type { KeyValueStorage } from './Services'
 
 export const MAX_LOG_ENTRY_COUNT = 100
@@ -17,7 +18,7 @@ export type Logger = {
 
 /** `storage` is separate from the Redux state's, so that a failed start-up can be logged. */
 export function createLogger(storage: KeyValueStorage): Logger {
-  let lastWrite: Promise<unknown> = Promise.resolve()
+  const storageMutex = new Mutex()
 
   async function readStoredEntries(): Promise<string[]> {
     return JSON.parse((await storage.getMany([STORAGE_KEY]))[STORAGE_KEY] ?? '[]')
@@ -31,13 +32,13 @@ export function createLogger(storage: KeyValueStorage): Logger {
   function appendEntry(level: string, source: string, error: unknown): void {
     const entry = `${new Date().toISOString()} ${level} ${source}: ${formatError(error)}`
     // A failed write is ignored, because there is no other log to report it to.
-    lastWrite = lastWrite.then(() => storeEntry(entry.slice(0, MAX_ENTRY_LENGTH))).catch(() => {})
+    storageMutex.runExclusively(() => storeEntry(entry.slice(0, MAX_ENTRY_LENGTH))).catch(() => {})
   }
 
   return {
     logError: (source, error) => appendEntry('ERROR', source, error),
     logWarning: (source, error) => appendEntry('WARNING', source, error),
-    readEntries: () => lastWrite.then(readStoredEntries),
+    readEntries: () => storageMutex.runExclusively(readStoredEntries),
   }
 }
 

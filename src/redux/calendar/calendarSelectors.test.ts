@@ -2,7 +2,7 @@ import { buildEvent, buildMeeting, getDateFromToday } from '../../../dev/seeding
 import { PACK_INPUT } from '../../../dev/seeding/TestApi'
 import { buildCreate } from '../../domain/records/changes'
 import type { Role } from '../../generated/api'
-import { feedReceived } from '../feeds/feedsSlice'
+import { feedResource } from '../feeds/feedsSlice'
 import { editMade } from '../planning/planningSlice'
 import { rootReducer } from '../rootReducer'
 import {
@@ -40,7 +40,7 @@ test("a parent's calendar lists a published meeting only if it has no event", ()
 
   const state = rootReducer(
     buildMemberState('parent'),
-    feedReceived({ packId: PACK.id, cachedFeed }),
+    feedResource.received({ packId: PACK.id, value: cachedFeed }),
   )
 
   expect(selectCalendarEntries(state).map(({ id }) => id)).toEqual([event.id, unlinkedMeeting.id])

@@ -10,8 +10,8 @@ import { i18n } from '../../global/translations/i18n'
 import { selectPackProfile, selectTimeZone } from '../packs/packSelectors'
 import { selectTables } from '../planning/planningSelectors'
 import { saveChanges } from '../planning/planningThunks'
-import { refreshResponses } from '../responses/refreshResponses'
 import { selectEventIdsWithResponses } from '../responses/responseSelectors'
+import { responsesResource } from '../responses/responsesSlice'
 import type { AppThunk, RootState } from '../types'
 import { createCheckpoint } from './createCheckpoint'
 
@@ -57,7 +57,7 @@ export function applyImport(
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     // A stale copy of the RSVPs would have an answered event deleted instead of canceled.
-    await dispatch(refreshResponses(shownPreview.scopeId))
+    await dispatch(responsesResource.refresh(shownPreview.scopeId))
     let preview = shownPreview
     // Another leader's edits or import may have arrived since the preview was made.
     while (preview.tables !== selectTables(getState())) {

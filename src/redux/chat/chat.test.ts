@@ -16,8 +16,14 @@ import { removeMember } from '../../api/members'
 import { CACHED_MESSAGE_COUNT } from '../../domain/chat/history'
 import { signIn } from '../session/sessionThunks'
 import { selectConversation, selectUnreadMessageCount } from './chatSelectors'
-import { channelClosed, channelRead, draftChanged, messageSubmitted } from './chatSlice'
-import { loadOlderMessages, refreshChat } from './chatSync'
+import {
+  channelClosed,
+  channelRead,
+  chatResource,
+  draftChanged,
+  messageSubmitted,
+} from './chatSlice'
+import { loadOlderMessages } from './chatSync'
 import { sendDraft, setChannelMuted, setUserBlocked } from './chatThunks'
 
 /** Opens the store of a parent in a group. `network.dropsFrames` discards incoming frames. */
@@ -134,7 +140,7 @@ test('the read position survives a refresh', async () => {
   const { channelId, packId, store } = await openParentStore('First', 'Second', 'Third')
 
   store.dispatch(channelRead({ channelId, sequence: 1 }))
-  await store.dispatch(refreshChat(packId))
+  await store.dispatch(chatResource.refresh(packId))
 
   expect(selectUnreadMessageCount(store.getState())).toBe(2)
 })

@@ -1,22 +1,15 @@
-import { isAnyOf } from '@reduxjs/toolkit'
-
 import { REQUEST_TIMEOUT_MS } from '../../api/httpClient'
-import { refreshRequested, socketEventReceived } from '../appActions'
-import { listenToPackTopic } from '../packs/packListeners'
-import { membershipsReceived } from '../packs/packsSlice'
+import { socketEventReceived } from '../appActions'
 import type { RootState, StartListening } from '../types'
-import { channelRead, messageFailed, messageSubmitted } from './chatSlice'
-import { receiveMessage, refreshAllChats, refreshChat, syncReadSequence } from './chatSync'
+import { channelRead, chatResource, messageFailed, messageSubmitted } from './chatSlice'
+import { receiveMessage, syncChannels, syncReadSequence } from './chatSync'
 
 export function addChatListeners(startListening: StartListening): void {
-  // A role change, mute or removal changes who may post.
-  listenToPackTopic(startListening, 'members', refreshChat)
+  chatResource.addListeners(startListening)
 
   startListening({
-    matcher: isAnyOf(refreshRequested, membershipsReceived),
-    effect: (_action, { dispatch }) => {
-      dispatch(refreshAllChats())
-    },
+    actionCreator: chatResource.received,
+    effect: (_action, { dispatch }) => dispatch(syncChannels()),
   })
 
   startListening({
@@ -25,7 +18,7 @@ export function addChatListeners(startListening: StartListening): void {
       if (event === 'message:new') {
         dispatch(receiveMessage(payload))
       } else if (event === 'channel:update') {
-        dispatch(refreshChat(payload.packId))
+        dispatch(chatResource.refresh(payload.packId))
       } else if (event === 'error') {
         dispatch(messageFailed(payload))
       }

@@ -1,5 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit'
 
+import { getChatOverview } from '../../api/chat'
 import type { OutgoingMessage } from '../../domain/chat/conversation'
 import {
   applyPage,
@@ -16,6 +17,7 @@ import type {
 } from '../../generated/api'
 import { appStarted, signedOut } from '../appActions'
 import { membershipsReceived } from '../packs/packsSlice'
+import { createPackResource, type PackResource } from '../resources/createPackResource'
 import { socketConnectionChanged } from '../status/statusSlice'
 
 /** The records are keyed by channel id, except `familyReadSequences`, which is keyed by pack id. */
@@ -32,6 +34,15 @@ type ChatState = {
 
 type ChannelAction<Payload> = PayloadAction<Payload & { channelId: string }>
 
+/** A pack's channels, without their messages. */
+export const chatResource: PackResource<ChatOverview> = createPackResource({
+  name: 'chat',
+  audience: 'members',
+  // A role change, mute or removal changes who may post.
+  topics: ['members'],
+  fetchValue: getChatOverview,
+})
+
 const initialState: ChatState = {
   channels: {},
   histories: {},
@@ -46,22 +57,6 @@ export const chatSlice = createSlice({
   name: 'chat',
   initialState,
   reducers: {
-    overviewReceived(state, { payload }: PayloadAction<ChatOverview & { packId: string }>) {
-      const channelIds = new Set(payload.channels.map(({ id }) => id))
-      removeChannels(state, ({ id, packId }) => packId === payload.packId && !channelIds.has(id))
-      for (const channel of payload.channels) {
-        const readSequence = Math.max(
-          channel.readSequence,
-          state.localReadSequences[channel.id] ?? 0,
-        )
-        state.channels[channel.id] = { ...channel, readSequence }
-        if (readSequence === channel.readSequence) {
-          delete state.localReadSequences[channel.id]
-        }
-      }
-      state.familyReadSequences[payload.packId] = payload.familyReadSequences
-      state.blockedUsers = payload.blockedUsers
-    },
     pageReceived(state, { payload: { channelId, page } }: ChannelAction<{ page: MessagePage }>) {
       if (state.channels[channelId]) {
         const history = original(state)?.histories[channelId] ?? EMPTY_HISTORY
@@ -100,6 +95,9 @@ export const chatSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
+    builder.addCase(chatResource.received, (state, { payload }) => {
+      applyOverview(state, payload.packId, payload.value)
+    })
     builder.addCase(signedOut, () => initialState)
     builder.addCase(membershipsReceived, (state, { payload: memberships }) => {
       for (const packId of Object.keys(state.familyReadSequences)) {
@@ -125,9 +123,22 @@ export const {
   messageFailed,
   messageSubmitted,
   olderPageReceived,
-  overviewReceived,
   pageReceived,
 } = chatSlice.actions
+
+function applyOverview(state: ChatState, packId: string, overview: ChatOverview): void {
+  const channelIds = new Set(overview.channels.map(({ id }) => id))
+  removeChannels(state, (channel) => channel.packId === packId && !channelIds.has(channel.id))
+  for (const channel of overview.channels) {
+    const readSequence = Math.max(channel.readSequence, state.localReadSequences[channel.id] ?? 0)
+    state.channels[channel.id] = { ...channel, readSequence }
+    if (readSequence === channel.readSequence) {
+      delete state.localReadSequences[channel.id]
+    }
+  }
+  state.familyReadSequences[packId] = overview.familyReadSequences
+  state.blockedUsers = overview.blockedUsers
+}
 
 function removeChannels(state: ChatState, predicate: (channel: Channel) => boolean): void {
   for (const { id } of Object.values(state.channels).filter(predicate)) {

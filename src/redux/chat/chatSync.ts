@@ -1,30 +1,16 @@
 import * as chatApi from '../../api/chat'
 import { getFirstSequence, hasOlderMessages } from '../../domain/chat/history'
 import type { Message } from '../../generated/api'
-import { selectMembership, selectMemberships } from '../packs/packSelectors'
+import { selectMemberships } from '../packs/packSelectors'
 import type { AppThunk } from '../types'
 import { selectHistory } from './chatSelectors'
-import { olderPageReceived, overviewReceived, pageReceived } from './chatSlice'
-
-/** Fetches a pack's channels. Their histories then catch up in the background. */
-export function refreshChat(packId: string): AppThunk<Promise<void>> {
-  return (dispatch, getState, { http, tasks }) =>
-    tasks.runTask(`chat/overview/${packId}`, async () => {
-      const memberId = selectMembership(getState(), packId)?.id
-      if (!memberId) {
-        return
-      }
-      const overview = await chatApi.getChatOverview(http, packId)
-      if (selectMembership(getState(), packId)?.id === memberId) {
-        dispatch(overviewReceived({ ...overview, packId }))
-        dispatch(syncChannels())
-      }
-    })
-}
+import { chatResource, olderPageReceived, pageReceived } from './chatSlice'
 
 export function refreshAllChats(): AppThunk<Promise<unknown>> {
   return (dispatch, getState) =>
-    Promise.all(selectMemberships(getState()).map(({ pack }) => dispatch(refreshChat(pack.id))))
+    Promise.all(
+      selectMemberships(getState()).map(({ pack }) => dispatch(chatResource.refresh(pack.id))),
+    )
 }
 
 /** Fetches what was sent or deleted after the cached revision. */
@@ -80,7 +66,7 @@ export function loadOlderMessages(channelId: string): AppThunk<Promise<void>> {
 }
 
 /** Syncs one channel at a time, because a leader's first sign-in has one per family. */
-function syncChannels(): AppThunk<Promise<void>> {
+export function syncChannels(): AppThunk<Promise<void>> {
   return (dispatch, getState, { tasks }) =>
     tasks.runTask('chat/channels', async () => {
       for (const { id, revision } of Object.values(getState().chat.channels)) {

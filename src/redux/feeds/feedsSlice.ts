@@ -1,11 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
-import type { CachedFeed } from '../../api/feed'
+import { type CachedFeed, getFeed } from '../../api/feed'
 import { pickRsvpValues, upsertRsvp } from '../../domain/responses/rsvp'
 import type { FamilySheet } from '../../generated/api'
-import { signedOut } from '../appActions'
-import { membershipsReceived } from '../packs/packsSlice'
+import { createPackResource, type PackResource } from '../resources/createPackResource'
 import { rsvpAcknowledged } from '../responses/responsesSlice'
+
+export const feedResource: PackResource<CachedFeed> = createPackResource({
+  name: 'feed',
+  audience: 'members',
+  // Linking or unlinking households changes whose RSVPs the feed contains.
+  topics: ['feed', 'members'],
+  fetchValue: (http, packId, cached) => getFeed(http, packId, cached?.etag),
+  selectCached: (state, packId) => state.feeds[packId],
+})
 
 /** The last feed of each pack, by pack id. */
 const initialState: Record<string, CachedFeed> = {}
@@ -14,9 +22,6 @@ export const feedsSlice = createSlice({
   name: 'feeds',
   initialState,
   reducers: {
-    feedReceived(state, { payload }: PayloadAction<{ packId: string; cachedFeed: CachedFeed }>) {
-      state[payload.packId] = payload.cachedFeed
-    },
     sheetReceived(state, { payload: sheet }: PayloadAction<FamilySheet>) {
       for (const cached of Object.values(state)) {
         const index = cached.feed.sheets.findIndex(({ id }) => id === sheet.id)
@@ -28,7 +33,6 @@ export const feedsSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(signedOut, () => initialState)
     builder.addCase(rsvpAcknowledged, (state, { payload: { queued, rsvp } }) => {
       const cached = state[queued.packId]
       if (cached && !queued.householdId) {
@@ -37,14 +41,8 @@ export const feedsSlice = createSlice({
         delete cached.etag
       }
     })
-    builder.addCase(membershipsReceived, (state, { payload: memberships }) => {
-      for (const packId of Object.keys(state)) {
-        if (!memberships.some(({ pack }) => pack.id === packId)) {
-          delete state[packId]
-        }
-      }
-    })
+    feedResource.addReducers(builder, (state) => state)
   },
 })
 
-export const { feedReceived, sheetReceived } = feedsSlice.actions
+export const { sheetReceived } = feedsSlice.actions

@@ -1,34 +1,12 @@
-import isEqual from 'fast-deep-equal'
-
 import type { HttpClient } from '../../api/httpClient'
 import type { MemberKey } from '../../api/members'
 import * as membersApi from '../../api/members'
 import type { Role } from '../../generated/api'
-import { selectLeadsPack } from '../packs/packSelectors'
 import { refreshMemberships } from '../packs/packThunks'
 import type { AppThunk } from '../types'
-import { membersReceived } from './membersSlice'
+import { membersResource } from './membersSlice'
 
 type MemberThunk = AppThunk<Promise<void>>
-
-export function fetchMembers(packId: string): MemberThunk {
-  return async (dispatch, getState, { http }) => {
-    if (!selectLeadsPack(getState(), packId)) {
-      return
-    }
-    const members = await membersApi.listMembers(http, packId)
-    const hasChanged = !isEqual(members, getState().members.listsByPackId[packId])
-    // A response that arrives after a demotion or sign-out must not be stored.
-    if (hasChanged && selectLeadsPack(getState(), packId)) {
-      dispatch(membersReceived({ packId, members }))
-    }
-  }
-}
-
-export function refreshMembers(packId: string): MemberThunk {
-  return (dispatch, _getState, { tasks }) =>
-    tasks.runTask(`members/${packId}`, () => dispatch(fetchMembers(packId)))
-}
 
 export function changeMemberRole(key: MemberKey, role: Role): MemberThunk {
   return sendMemberChange(key, (http) => membersApi.changeMemberRole(http, key, role))
@@ -61,6 +39,6 @@ function sendMemberChange(
 ): MemberThunk {
   return async (dispatch, _getState, { http }) => {
     await sendRequest(http)
-    await Promise.all([dispatch(refreshMemberships()), dispatch(refreshMembers(packId))])
+    await Promise.all([dispatch(refreshMemberships()), dispatch(membersResource.refresh(packId))])
   }
 }

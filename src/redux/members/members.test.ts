@@ -3,11 +3,11 @@ import { selectMemberships } from '../packs/packSelectors'
 import { membershipsReceived } from '../packs/packsSlice'
 import { deletePack } from '../packs/packThunks'
 import { selectMembers } from './memberSelectors'
-import { refreshMembers } from './memberThunks'
+import { membersResource } from './membersSlice'
 
 test('a demotion clears the member list', async () => {
   const { packId, store } = await openLeaderStore()
-  await store.dispatch(refreshMembers(packId))
+  await store.dispatch(membersResource.refresh(packId))
   const [membership] = selectMemberships(store.getState())
   expect(selectMembers(store.getState(), packId)).toHaveLength(1)
 

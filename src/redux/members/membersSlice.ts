@@ -1,8 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
+import { listMembers } from '../../api/members'
 import type { Member } from '../../generated/api'
 import { signedOut } from '../appActions'
-import { membershipsReceived } from '../packs/packsSlice'
+import { createPackResource, type PackResource } from '../resources/createPackResource'
 
 type MembersState = {
   /** The member list of each pack that the user leads. */
@@ -10,29 +11,28 @@ type MembersState = {
   dismissedSuggestionKeys: string[]
 }
 
+export const membersResource: PackResource<Member[]> = createPackResource({
+  name: 'members',
+  audience: 'leaders',
+  topics: ['members'],
+  fetchValue: listMembers,
+  selectCached: (state, packId) => state.members.listsByPackId[packId],
+})
+
 const initialState: MembersState = { listsByPackId: {}, dismissedSuggestionKeys: [] }
 
 export const membersSlice = createSlice({
   name: 'members',
   initialState,
   reducers: {
-    membersReceived(state, { payload }: PayloadAction<{ packId: string; members: Member[] }>) {
-      state.listsByPackId[payload.packId] = payload.members
-    },
     linkSuggestionDismissed(state, action: PayloadAction<string>) {
       state.dismissedSuggestionKeys.push(action.payload)
     },
   },
   extraReducers: (builder) => {
     builder.addCase(signedOut, () => initialState)
-    builder.addCase(membershipsReceived, (state, { payload: memberships }) => {
-      for (const packId of Object.keys(state.listsByPackId)) {
-        if (!memberships.some(({ pack, role }) => pack.id === packId && role !== 'parent')) {
-          delete state.listsByPackId[packId]
-        }
-      }
-    })
+    membersResource.addReducers(builder, (state) => state.listsByPackId)
   },
 })
 
-export const { linkSuggestionDismissed, membersReceived } = membersSlice.actions
+export const { linkSuggestionDismissed } = membersSlice.actions

@@ -15,7 +15,6 @@ import {
 import {
   requestNotificationPermission,
   scheduleReminders,
-  showNotification,
   syncNotifications,
 } from './notificationThunks'
 
@@ -32,7 +31,7 @@ function addListListeners(startListening: StartListening): void {
       const { unsentReadIds } = state.notifications
       const hasNewReads =
         unsentReadIds.length > 0 && unsentReadIds !== previousState.notifications.unsentReadIds
-      return refreshRequested.match(action) || hasGainedPack(state, previousState) || hasNewReads
+      return isAnyOf(refreshRequested, membershipsReceived)(action) || hasNewReads
     },
     effect: (_action, { dispatch }) => dispatch(syncNotifications()),
   })
@@ -50,17 +49,6 @@ function addListListeners(startListening: StartListening): void {
 }
 
 function addGatewayListeners(startListening: StartListening): void {
-  startListening({
-    actionCreator: appStarted,
-    effect: async (_action, { condition, dispatch, extra: { services } }) => {
-      const unsubscribe = services.pushGateway.onMessage((notification) =>
-        dispatch(showNotification(notification)),
-      )
-      // The condition settles only when closing the store cancels this listener.
-      await condition(() => false).finally(unsubscribe)
-    },
-  })
-
   startListening({
     matcher: isAnyOf(appStarted, signedIn),
     effect: async (_action, { extra: { services }, getState }) => {

@@ -3,9 +3,10 @@ import { MAX_LISTED_NOTIFICATIONS } from '../../domain/limits'
 import { isChatKind, type NotificationLink } from '../../domain/notifications/notificationKinds'
 import type { Notification } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
-import { refreshFeed } from '../feeds/feedListeners'
+import { feedResource } from '../feeds/feedsSlice'
 import { selectMembership } from '../packs/packSelectors'
-import { selectHasSession, selectIsConfirmedAdult, selectUser } from '../session/sessionSlice'
+import { fetchLatest } from '../resources/fetchLatest'
+import { selectHasSession, selectIsConfirmedAdult } from '../session/sessionSlice'
 import { selectIsOffline } from '../status/statusSlice'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
@@ -40,19 +41,15 @@ function sendReads(): AppThunk<Promise<void>> {
 }
 
 function fetchNotifications(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { http }) => {
-    const stateBefore = getState()
-    const notifications = await notificationsApi.listNotifications(http)
-    // A response that predates a socket event would drop that event's notification.
-    const isStale =
-      getState().notifications.items !== stateBefore.notifications.items ||
-      selectUser(getState())?.id !== selectUser(stateBefore)?.id
-    if (isStale) {
-      dispatch(syncNotifications())
-    } else {
-      dispatch(notificationsFetched(notifications))
-    }
-  }
+  return (dispatch, _getState, { http }) =>
+    dispatch(
+      fetchLatest({
+        canRead: selectIsConfirmedAdult,
+        selectCached: (state) => state.notifications.items,
+        fetchValue: () => notificationsApi.listNotifications(http),
+        storeValue: (notifications) => dispatch(notificationsFetched(notifications)),
+      }),
+    )
 }
 
 /** Handles a message of the PushGateway. */
@@ -68,7 +65,7 @@ export function showNotification(notification: Notification): AppThunk<Promise<v
     }
     if (!isChatKind(kind) && !getState().status.isForeground) {
       // No socket refreshes the feed in the background, and a canceled event must not remind.
-      await dispatch(refreshFeed(packId))
+      await dispatch(feedResource.refresh(packId))
       await dispatch(scheduleReminders())
     }
   }
@@ -91,7 +88,7 @@ export function loadLinkTarget({
     const { events = [], meetings = [] } = getState().feeds[packId]?.feed ?? {}
     const isCached = [...events, ...meetings].some(({ id }) => id === targetId)
     if (targetId && !isChatKind(kind) && !isCached && !selectIsOffline(getState())) {
-      await dispatch(refreshFeed(packId))
+      await dispatch(feedResource.refresh(packId))
     }
   }
 }

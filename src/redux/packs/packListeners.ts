@@ -1,14 +1,11 @@
-import { isAnyOf } from '@reduxjs/toolkit'
-
 import type { PackChanged } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
-import { refreshRequested, socketEventReceived } from '../appActions'
-import { refreshMembers } from '../members/memberThunks'
+import { socketEventReceived } from '../appActions'
 import { realignMeetings } from '../planning/realignMeetings'
 import { localProfileChanged } from '../settings/settingsSlice'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk, StartListening } from '../types'
-import { selectMembership, selectMemberships } from './packSelectors'
+import { selectMembership } from './packSelectors'
 import { membershipsReceived } from './packsSlice'
 import { refreshMemberships } from './packThunks'
 
@@ -30,14 +27,6 @@ export function listenToPackTopic(
 
 export function addPackListeners(startListening: StartListening): void {
   listenToPackTopic(startListening, 'members', refreshMemberships)
-  listenToPackTopic(startListening, 'members', refreshMembers)
-
-  startListening({
-    matcher: isAnyOf(refreshRequested, membershipsReceived),
-    effect: (_action, { dispatch, getState }) => {
-      selectMemberships(getState()).forEach(({ pack }) => dispatch(refreshMembers(pack.id)))
-    },
-  })
 
   startListening({
     actionCreator: localProfileChanged,

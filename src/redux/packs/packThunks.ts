@@ -7,7 +7,8 @@ import { MAX_LOGO_BYTES } from '../../domain/limits'
 import type { InvitePreview, JoinInputRequest, Membership, PackRequest } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { realignMeetings } from '../planning/realignMeetings'
-import { selectIsConfirmedAdult, selectUser } from '../session/sessionSlice'
+import { fetchLatest } from '../resources/fetchLatest'
+import { selectIsConfirmedAdult } from '../session/sessionSlice'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
 import { selectMembership, selectMemberships } from './packSelectors'
@@ -19,23 +20,23 @@ import {
   pendingInviteCodeChanged,
 } from './packsSlice'
 
-export function fetchMemberships(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { http }) => {
-    const stateBefore = getState()
-    if (!selectIsConfirmedAdult(stateBefore)) {
-      return
-    }
-    const memberships = await packsApi.listMemberships(http)
-    // A response that predates a join, or a change of account, would drop that pack's data.
-    const isStale =
-      selectMemberships(getState()) !== selectMemberships(stateBefore) ||
-      selectUser(getState())?.id !== selectUser(stateBefore)?.id
-    if (isStale) {
-      await dispatch(fetchMemberships())
-    } else if (!isEqual(memberships, selectMemberships(getState()))) {
-      dispatch(membershipsReceived(memberships))
-    }
-  }
+/** `onUnchanged` is called in place of dispatching `membershipsReceived` with an equal list. */
+export function fetchMemberships(onUnchanged?: () => void): AppThunk<Promise<void>> {
+  return (dispatch, getState, { http }) =>
+    dispatch(
+      fetchLatest({
+        canRead: selectIsConfirmedAdult,
+        selectCached: selectMemberships,
+        fetchValue: () => packsApi.listMemberships(http),
+        storeValue(memberships) {
+          if (isEqual(memberships, selectMemberships(getState()))) {
+            onUnchanged?.()
+          } else {
+            dispatch(membershipsReceived(memberships))
+          }
+        },
+      }),
+    )
 }
 
 export function refreshMemberships(): AppThunk<Promise<void>> {

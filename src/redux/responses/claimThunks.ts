@@ -1,9 +1,8 @@
 import * as responsesApi from '../../api/responses'
-import { refreshFeed } from '../feeds/feedListeners'
-import { sheetReceived } from '../feeds/feedsSlice'
+import { feedResource, sheetReceived } from '../feeds/feedsSlice'
 import { selectActivePackId } from '../packs/packSelectors'
 import type { AppThunk } from '../types'
-import { refreshResponses } from './refreshResponses'
+import { responsesResource } from './responsesSlice'
 
 /** Claims or releases the user's spot on a sheet. */
 export function setOwnClaim(sheetId: string, hasOwnClaim: boolean): AppThunk<Promise<void>> {
@@ -29,7 +28,10 @@ function refreshClaims(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const packId = selectActivePackId(getState())
     if (packId !== null) {
-      await Promise.all([dispatch(refreshFeed(packId)), dispatch(refreshResponses(packId))])
+      await Promise.all([
+        dispatch(feedResource.refresh(packId)),
+        dispatch(responsesResource.refresh(packId)),
+      ])
     }
   }
 }

@@ -1,10 +1,11 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit'
 
-import type { CachedResponses } from '../../api/responses'
+import { type CachedResponses, getPackResponses } from '../../api/responses'
 import { type RsvpValues, upsertRsvp } from '../../domain/responses/rsvp'
 import type { HouseholdRsvp } from '../../generated/api'
 import { signedOut } from '../appActions'
 import { membershipsReceived } from '../packs/packsSlice'
+import { createPackResource, type PackResource } from '../resources/createPackResource'
 
 export type QueuedRsvp = {
   id: string
@@ -23,22 +24,24 @@ type ResponsesState = {
   queuedRsvps: QueuedRsvp[]
 }
 
+export const responsesResource: PackResource<CachedResponses> = createPackResource({
+  name: 'responses',
+  audience: 'leaders',
+  topics: ['feed', 'members'],
+  fetchValue: (http, packId, cached) => getPackResponses(http, packId, cached?.etag),
+  selectCached: (state, packId) => state.responses.cachedByPackId[packId],
+})
+
 const initialState: ResponsesState = { cachedByPackId: {}, queuedRsvps: [] }
 
 export const responsesSlice = createSlice({
   name: 'responses',
   initialState,
   reducers: {
-    responsesReceived(
-      state,
-      { payload }: PayloadAction<{ packId: string; cached: CachedResponses }>,
-    ) {
-      state.cachedByPackId[payload.packId] = payload.cached
-    },
     rsvpQueued(state, action: PayloadAction<QueuedRsvp>) {
       state.queuedRsvps = upsertRsvp(state.queuedRsvps, action.payload)
     },
-    /** `rsvp` is the server's row, which differs from `queued` if a later answer stands. */
+    /** `rsvp` is the server's row, which differs from `queued` if a later answer takes precedence. */
     rsvpAcknowledged(
       state,
       { payload: { queued, rsvp } }: PayloadAction<{ queued: QueuedRsvp; rsvp: HouseholdRsvp }>,
@@ -58,16 +61,11 @@ export const responsesSlice = createSlice({
   extraReducers: (builder) => {
     builder.addCase(signedOut, () => initialState)
     builder.addCase(membershipsReceived, (state, { payload: memberships }) => {
-      const rolesByPackId = new Map(memberships.map(({ pack, role }) => [pack.id, role]))
-      state.queuedRsvps = state.queuedRsvps.filter(({ packId }) => rolesByPackId.has(packId))
-      for (const packId of Object.keys(state.cachedByPackId)) {
-        if (!rolesByPackId.has(packId) || rolesByPackId.get(packId) === 'parent') {
-          delete state.cachedByPackId[packId]
-        }
-      }
+      const packIds = memberships.map(({ pack }) => pack.id)
+      state.queuedRsvps = state.queuedRsvps.filter(({ packId }) => packIds.includes(packId))
     })
+    responsesResource.addReducers(builder, (state) => state.cachedByPackId)
   },
 })
 
-export const { responsesReceived, rsvpAcknowledged, rsvpQueued, rsvpRejected } =
-  responsesSlice.actions
+export const { rsvpAcknowledged, rsvpQueued, rsvpRejected } = responsesSlice.actions

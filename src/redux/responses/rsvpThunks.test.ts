@@ -9,14 +9,14 @@ import { membershipsReceived } from '../packs/packsSlice'
 import { saveChanges } from '../planning/planningThunks'
 import { sessionExpired } from '../session/sessionSlice'
 import { syncPack } from '../sync/syncPack'
-import { refreshResponses } from './refreshResponses'
 import { selectEventHeadcount, selectPackResponses, selectQueuedRsvps } from './responseSelectors'
+import { responsesResource } from './responsesSlice'
 import { saveRsvp, sendQueuedRsvps } from './rsvpThunks'
 
 /** The event is still in the outbox. */
 async function openStoreWithEvent(values: Partial<Event> = {}) {
   const { packId, store } = await openLeaderStore()
-  await store.dispatch(refreshResponses(packId))
+  await store.dispatch(responsesResource.refresh(packId))
   const event = buildEvent(values)
   store.dispatch(saveChanges([buildCreate('event', event)]))
   return { eventId: event.id, packId, store }

@@ -7,13 +7,13 @@ import { saveHouseholdRsvp, saveOwnRsvp } from '../../api/responses'
 import { calculateAnswerAgeMs, pickRsvpValues, type RsvpValues } from '../../domain/responses/rsvp'
 import type { HouseholdRsvp } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
-import { refreshFeed } from '../feeds/feedListeners'
+import { feedResource } from '../feeds/feedsSlice'
 import { selectActivePackId } from '../packs/packSelectors'
 import { selectHasSession } from '../session/sessionSlice'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk, RootState } from '../types'
-import { refreshResponses } from './refreshResponses'
 import { selectOtherHouseholdId } from './responseSelectors'
+import { responsesResource } from './responsesSlice'
 import { type QueuedRsvp, rsvpAcknowledged, rsvpQueued, rsvpRejected } from './responsesSlice'
 
 /** Queues an answer for `householdId`, by default the user's own household. */
@@ -43,8 +43,8 @@ export function sendQueuedRsvps(): AppThunk<Promise<void>> {
       let queued = selectSendableRsvp(getState())
       while (queued && selectHasSession(getState())) {
         await dispatch(sendRsvp(queued))
-        dispatch(refreshFeed(queued.packId))
-        dispatch(refreshResponses(queued.packId))
+        dispatch(feedResource.refresh(queued.packId))
+        dispatch(responsesResource.refresh(queued.packId))
         queued = selectSendableRsvp(getState())
       }
     })

@@ -7,14 +7,16 @@ import { socketConnectionChanged } from '../status/statusSlice'
 import type { AppThunk, RootState, StartListening } from '../types'
 import { profileReceived, selectHasSession, signedIn } from './sessionSlice'
 
+const SOCKET_OPEN_TIMEOUT_MS = 2000
+
 /** Fetches the profile and memberships, then has every feature refresh. Retries on failure. */
 export function refreshAccount(): AppThunk<Promise<void>> {
   return (dispatch, getState, { http, tasks }) =>
     tasks.runTask('account', async () => {
       if (selectHasSession(getState())) {
         dispatch(profileReceived(await getProfile(http)))
-        await dispatch(fetchMemberships())
-        dispatch(refreshRequested())
+        // Changed memberships refresh every feature through `membershipsReceived`.
+        await dispatch(fetchMemberships(() => dispatch(refreshRequested())))
       }
     })
 }
@@ -32,20 +34,17 @@ export function addSessionListeners(startListening: StartListening): void {
     predicate: (action, state, previousState) =>
       isAnyOf(appStarted, signedIn)(action) ||
       shouldConnect(state) !== shouldConnect(previousState),
-    // As a task, it is retried if the keychain is unavailable.
-    effect: (_action, { dispatch, extra, getState }) =>
-      extra.tasks.runTask('socket', async () => {
-        const token = await extra.services.tokenStorage.readToken()
-        if (!shouldConnect(getState())) {
-          extra.socket.disconnect()
-          return
-        }
-        if (token) {
-          extra.socket.connect(token)
-        }
-        // This refresh serves networks that block WebSockets, and reports a missing token.
+    effect: async (_action, { cancelActiveListeners, dispatch, getState, take }) => {
+      cancelActiveListeners()
+      await dispatch(updateSocket())
+      if (isSocketPending(getState())) {
+        await take(socketConnectionChanged.match, SOCKET_OPEN_TIMEOUT_MS)
+      }
+      // An open socket causes the refresh below. This one serves networks that block WebSockets.
+      if (isSocketPending(getState())) {
         dispatch(refreshAccount())
-      }),
+      }
+    },
   })
 
   startListening({
@@ -57,6 +56,23 @@ export function addSessionListeners(startListening: StartListening): void {
       }
     },
   })
+}
+
+/** Opens or closes the socket. As a task, it is retried if the keychain is unavailable. */
+function updateSocket(): AppThunk<Promise<void>> {
+  return (_dispatch, getState, { services, socket, tasks }) =>
+    tasks.runTask('socket', async () => {
+      const token = await services.tokenStorage.readToken()
+      if (!shouldConnect(getState())) {
+        socket.disconnect()
+      } else if (token) {
+        socket.connect(token)
+      }
+    })
+}
+
+function isSocketPending(state: RootState): boolean {
+  return shouldConnect(state) && !state.status.isSocketConnected
 }
 
 function shouldConnect(state: RootState): boolean {

@@ -71,7 +71,7 @@ export default function GroupEditor(props: Props): React.ReactElement {
         returnKeyType="done"
       />
       <InputMemberShortcuts
-        contacts={request.contacts ?? []}
+        contacts={request.data ?? []}
         onChange={selection.onChange}
         value={selection.value}
       />
