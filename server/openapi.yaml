@@ -3106,6 +3106,78 @@ components:
       - update
       - delete
       type: string
+    OwnItem:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        itemId:
+          type: string
+          format: uuid
+        meetingId:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        kind:
+          $ref: '#/components/schemas/ItemKind'
+        title:
+          type: string
+          maxLength: 120
+        summary:
+          type: string
+          maxLength: 300
+        minutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        blockType:
+          $ref: '#/components/schemas/BlockType'
+        tags:
+          type: array
+          items:
+            type: string
+            maxLength: 40
+          maxItems: 30
+        supplies:
+          type: array
+          items:
+            type: string
+        prepMinutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        body:
+          type: string
+          maxLength: 20000
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanBlock'
+          maxItems: 100
+      required:
+      - blockType
+      - blocks
+      - body
+      - createdAt
+      - id
+      - itemId
+      - kind
+      - meetingId
+      - minutes
+      - prepMinutes
+      - summary
+      - supplies
+      - tags
+      - title
     Pack:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model
@@ -3372,6 +3444,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Template'
+        libraryItem:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwnItem'
       required:
       - awardItem
       - block
@@ -3379,6 +3455,7 @@ components:
       - campout
       - event
       - gearItem
+      - libraryItem
       - meeting
       - scout
       - signupSheet
@@ -3395,6 +3472,7 @@ components:
       - block
       - awardItem
       - template
+      - libraryItem
       type: string
     Rejection:
       type: object

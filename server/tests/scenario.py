@@ -15,7 +15,7 @@ from denlight.chat.tests.support import (
     post_message,
 )
 from denlight.events.models import CalendarSource, Campout, Event, GearItem, SignupClaim
-from denlight.library.models import LibraryItem
+from denlight.library.models import LibraryItem, OwnItem
 from denlight.library.services import hide_author, rate_item
 from denlight.library.tests.support import create_item
 from denlight.meetings.models import AwardItem, Scout, Template
@@ -116,6 +116,17 @@ def _add_planning_records(pack):
         BlockFactory(meeting=meeting)
         AwardItem.objects.create(meeting=meeting, scout=scout, award="Bobcat", **fields)
     Template.objects.create(title="Den night", blocks=[], **fields)
+    OwnItem.objects.create(
+        item_id=uuid4(),
+        meeting=meeting,
+        created_at=now,
+        kind="runbook",
+        block_type="other",
+        title="Derby day",
+        supplies=[],
+        blocks=[],
+        **fields,
+    )
     Tombstone.objects.create(record_type="scout", record_id=uuid4(), **fields)
     return event
 

@@ -1,6 +1,6 @@
 import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../../dev/seeding/records'
 import { pushRecords } from '../../dev/seeding/TestApi'
-import { getLibraryItem } from '../../src/api/library'
+import { getLibraryItem, getLibraryOverview } from '../../src/api/library'
 import { buildCreate } from '../../src/domain/records/changes'
 import { createUniqueTitle, shareTestItem } from '../support/libraryItems'
 import {
@@ -225,7 +225,7 @@ test('an author edits an item that was shared from another phone', async ({ api,
     .toMatchObject({ body: 'Use two buckets.' })
 })
 
-test('a withdrawn item stays on the phone', async ({ api, page }) => {
+test('a withdrawn item stays in the pack', async ({ api, page }) => {
   const author = await api.createLeader()
   const { id, title } = await shareTestItem(author, { kind: 'runbook' })
   await signInFromWelcome(page, author)
@@ -235,8 +235,41 @@ test('a withdrawn item stays on the phone', async ({ api, page }) => {
   await tapButton(page, 'Withdraw from the library')
   await tapButton(page, 'Withdraw')
 
-  await expect(getText(page, 'Runbook · On this phone')).toBeVisible()
+  await expect(getText(page, 'Runbook · Saved in Pack 214')).toBeVisible()
   await expect(getLibraryItem(author.http, id)).rejects.toMatchObject({ status: 404 })
+})
+
+test('an item that is withdrawn and deleted leaves the list', async ({ api, page }) => {
+  const author = await api.createLeader()
+  const { title } = await shareTestItem(author)
+  await signInFromWelcome(page, author)
+  await openLibraryItem(page, 'Activities', title)
+  await tapButton(page, 'More actions')
+  await tapButton(page, 'Withdraw from the library')
+  await tapButton(page, 'Withdraw')
+
+  await tapButton(page, 'More actions')
+  await tapButton(page, 'Delete')
+
+  await expect(getText(page, 'No results')).toBeVisible()
+})
+
+test('sharing a meeting again updates its plan', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  await signInFromWelcome(page, leader)
+  await createMeetingFromTemplate(page)
+
+  for (const summary of ['First version', 'Second version']) {
+    await tapButton(page, 'More actions')
+    await tapButton(page, /^Share as a plan/)
+    await getField(page, 'Summary').fill(summary)
+    await tapButton(page, 'Preview')
+    await tapButton(page, 'Share to the library')
+    await tapButton(page, 'Back')
+  }
+
+  const { ownItems } = await getLibraryOverview(leader.http)
+  expect(ownItems).toMatchObject([{ summary: 'Second version' }])
 })
 
 test("a hidden author's items leave the list until shown again", async ({ api, page }) => {

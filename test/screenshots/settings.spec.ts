@@ -66,7 +66,7 @@ test('restore in a pack', async ({ api, page }) => {
   await signInFromWelcome(page, await api.createLeader())
   await openRestore(page)
   await captureScreen(page, 'restore-start')
-  await chooseExportFile(page, EXPORT_V1_TEXT.replace('"version":1', '"version":2'))
+  await chooseExportFile(page, EXPORT_V1_TEXT.replace('"version":1', '"version":999'))
   await captureScreen(page, 'restore-newer-version')
   await chooseExportFile(page, EXPORT_V1_TEXT)
   await captureScreen(page, 'restore-preview')
@@ -105,7 +105,7 @@ test('terms at the age gate', async ({ api, page }) => {
 })
 
 test('web pages', async ({ api, page }) => {
-  for (const path of ['privacy', 'terms', 'delete-account']) {
+  for (const path of ['privacy', 'terms', 'delete-account', 'update']) {
     await page.goto(`${api.connection.apiBaseUrl}/${path}`)
     await captureScreen(page, `web-${path}`)
   }

@@ -13,3 +13,19 @@ export function buildMigrationSet(overrides: Partial<MigrationSet> = {}): Migrat
     ...overrides,
   }
 }
+
+const CONVERTED_FIELDS: Record<string, string[]> = {
+  calendarSource: ['dens'],
+  campout: ['depart', 'destination', 'return'],
+  event: ['dens'],
+  meeting: ['date', 'eventId', 'startTime', 'title'],
+  scout: ['den'],
+}
+
+/** Returns a version 1 record without the fields that a step converts, and its own test covers. */
+export function omitConvertedFields(recordType: string, record: object) {
+  const fields = Object.entries(record)
+  return Object.fromEntries(
+    fields.filter(([name]) => !CONVERTED_FIELDS[recordType]?.includes(name)),
+  )
+}

@@ -6,8 +6,8 @@ import { createTestServices } from './testServices'
 export const STORED_STATE_TIME = new Date('2027-01-20T00:32:00.000Z')
 
 /** Services over the storage of format version 1, with a server that never answers. */
-export function createStoredStateServices() {
-  const entries = Object.entries(storedStateV1).map(
+export function createStoredStateServices(storedValues: object = storedStateV1) {
+  const entries = Object.entries(storedValues).map(
     ([key, value]) => [key, JSON.stringify(value)] as const,
   )
   return createTestServices({

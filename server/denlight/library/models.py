@@ -10,6 +10,8 @@ from denlight.accounts.models import User
 from denlight.common import limits
 from denlight.common.choices import BlockType
 from denlight.common.models import Report, UuidModel
+from denlight.meetings.models import Meeting
+from denlight.packs.models import PlanningRecord
 
 MIN_STARS = 1
 MAX_STARS = 5
@@ -33,19 +35,38 @@ class ReportReason(models.TextChoices):
     SPAM = "spam"
 
 
-class LibraryItem(UuidModel):
-    # Null for built-in items.
-    author = models.ForeignKey(User, models.CASCADE, null=True, related_name="library_items")
+class ItemContent(models.Model):
     kind = models.CharField(max_length=20, choices=ItemKind.choices)
     title = models.CharField(max_length=limits.MAX_TITLE_LENGTH)
     summary = models.CharField(max_length=limits.MAX_SUMMARY_LENGTH, blank=True)
     minutes = models.PositiveSmallIntegerField(null=True)
     prep_minutes = models.PositiveSmallIntegerField(null=True)
     block_type = models.CharField(max_length=20, choices=BlockType.choices)
-    tags = ArrayField(models.TextField())
+    tags = ArrayField(models.TextField(), default=list)
     supplies = ArrayField(models.TextField())
     body = models.TextField(max_length=limits.MAX_LIBRARY_BODY_LENGTH, blank=True)
     blocks = models.JSONField(encoder=DjangoJSONEncoder)
+
+    class Meta:
+        abstract = True
+
+
+class OwnItem(PlanningRecord, ItemContent):
+    """An item that a pack's leaders wrote. Sharing copies it to a LibraryItem."""
+
+    # The id that blocks and the shared copy use. Unlike `id`, it is the same in every pack.
+    item_id = models.UUIDField()
+    # The meeting that a plan was made from.
+    meeting = models.ForeignKey(Meeting, models.SET_NULL, null=True, related_name="+")
+    created_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return self.title
+
+
+class LibraryItem(UuidModel, ItemContent):
+    # Null for built-in items.
+    author = models.ForeignKey(User, models.CASCADE, null=True, related_name="library_items")
     search_vector = SearchVectorField()
     rating_sum = models.PositiveIntegerField(db_default=0)
     rating_count = models.PositiveIntegerField(db_default=0)

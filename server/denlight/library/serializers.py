@@ -13,7 +13,7 @@ SUMMARY_FIELDS = ["kind", "title", "summary", "minutes", "blockType", "tags", "s
 DETAIL_FIELDS = ["prepMinutes", "body", "blocks"]
 
 
-class LibraryContentSerializer(CamelCaseModelSerializer[LibraryItem]):
+class ItemContentSerializer(CamelCaseModelSerializer[Any]):
     tags = serializers.ListField(
         child=serializers.CharField(max_length=limits.MAX_TAG_LENGTH),
         max_length=limits.MAX_TAG_COUNT,
@@ -23,17 +23,19 @@ class LibraryContentSerializer(CamelCaseModelSerializer[LibraryItem]):
         child=PlanBlockSerializer(), max_length=limits.MAX_BLOCKS_PER_MEETING
     )
 
-    class Meta:
-        model = LibraryItem
-        fields = SUMMARY_FIELDS + DETAIL_FIELDS
-        extra_kwargs = {name: {"required": True} for name in fields}
-
     def validate_supplies(self, supplies: list[str]) -> list[str]:
         if len("\n".join(supplies)) > limits.MAX_SUPPLIES_LENGTH:
             raise serializers.ValidationError(
                 f"supplies exceeds {limits.MAX_SUPPLIES_LENGTH} characters."
             )
         return supplies
+
+
+class LibraryContentSerializer(ItemContentSerializer):
+    class Meta:
+        model = LibraryItem
+        fields = SUMMARY_FIELDS + DETAIL_FIELDS
+        extra_kwargs = {name: {"required": True} for name in fields}
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if (attrs["kind"] == ItemKind.PLAN) != bool(attrs["blocks"]):

@@ -1,7 +1,12 @@
 """The planning record types, each after the types that it references."""
 
 from denlight.common import limits
-from denlight.sync.records import campout_serializers, event_serializers, meeting_serializers
+from denlight.sync.records import (
+    campout_serializers,
+    event_serializers,
+    library_serializers,
+    meeting_serializers,
+)
 from denlight.sync.records.definition import CountLimit, RecordType, list_references
 
 RECORD_TYPES = {
@@ -62,6 +67,11 @@ RECORD_TYPES = {
     "template": RecordType(
         meeting_serializers.TemplateSerializer,
         count_limit=CountLimit(limits.MAX_TEMPLATES_PER_PACK),
+    ),
+    "libraryItem": RecordType(
+        library_serializers.OwnItemSerializer,
+        count_limit=CountLimit(limits.MAX_LIBRARY_ITEMS_PER_PACK),
+        last_write_fields=["blockType", "createdAt"],
     ),
 }
 RECORD_TYPE_NAMES = list(RECORD_TYPES)

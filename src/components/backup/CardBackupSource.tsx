@@ -12,7 +12,8 @@ import ChipRow from '../kit/ChipRow'
 import Row from '../kit/Row'
 import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
-import { formatPackName, formatPackNumber } from '../packs/formatPackName'
+import { formatPackNumber } from '../packs/formatPackName'
+import { formatSetName } from './formatSetName'
 import { useFormatTimestamp } from './useFormatTimestamp'
 
 type Props = { backup: Backup; onChange: (recordSet: RecordSet) => void; recordSet: RecordSet }
@@ -25,19 +26,13 @@ export default function CardBackupSource(props: Props): React.ReactElement {
   const activePack = useAppSelector(selectActiveMembership)?.pack
   const recordSets = listNonEmptySets(backup)
 
-  function formatSetName(recordSet: RecordSet): string {
-    return recordSet === backup.phone
-      ? t('backup.preview.phoneSet')
-      : formatPackName(recordSet.profile)
-  }
-
   return (
     <Card>
       <Row gap={12}>
         <TileIcon icon={FileCheck} size={46} tone="success" />
         <TextPair
           detail={t('backup.preview.exportedAt', { time: formatTimestamp(backup.exportedAt) })}
-          title={formatSetName(selectedSet)}
+          title={formatSetName(backup, selectedSet)}
         />
       </Row>
       {recordSets.length > 1 && (
@@ -47,7 +42,7 @@ export default function CardBackupSource(props: Props): React.ReactElement {
               <Chip
                 isSelected={recordSet === selectedSet}
                 key={index}
-                label={formatSetName(recordSet)}
+                label={formatSetName(backup, recordSet)}
                 onPress={() => onChange(recordSet)}
               />
             ))}

@@ -65,8 +65,6 @@ function getEntryLabel(entry: RestoreEntry): string {
     case 'preferences':
     case 'profile':
       return ''
-    case 'libraryItem':
-      return entry.value.title
     default:
       return getRecordLabel(entry.kind, entry.value)
   }

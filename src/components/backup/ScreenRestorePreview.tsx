@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { type Backup, listNonEmptySets, type RecordSet } from '../../domain/backup/backup'
+import { type Backup, type RecordSet } from '../../domain/backup/backup'
 import { planRestore } from '../../domain/backup/planRestore'
 import { backupRestored } from '../../redux/backup/backupActions'
 import { selectPhoneData } from '../../redux/backup/backupSelectors'
@@ -15,15 +15,15 @@ import CardBackupSource from './CardBackupSource'
 import ListConflicts from './ListConflicts'
 import SectionAdditions from './SectionAdditions'
 
-type Props = { backup: Backup; onRestored: () => void }
+type Props = { backup: Backup; initialSet: RecordSet; onRestored: () => void }
 
 export default function ScreenRestorePreview(props: Props): React.ReactElement {
-  const { backup, onRestored } = props
+  const { backup, initialSet, onRestored } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const phoneData = useAppSelector(selectPhoneData)
-  const [recordSet, setRecordSet] = useState(listNonEmptySets(backup)[0] ?? backup.phone)
+  const [recordSet, setRecordSet] = useState(initialSet)
   const [replacedKeys, setReplacedKeys] = useState<ReadonlySet<string>>(new Set())
   const { additions, conflicts } = useMemo(
     () => planRestore(backup, recordSet, phoneData),

@@ -9,32 +9,13 @@ import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import Section from '../kit/Section'
 
-const KINDS_IN_DISPLAY_ORDER: RestoreEntry['kind'][] = [
-  'meeting',
-  'block',
-  'template',
-  'scout',
-  'awardItem',
-  'event',
-  'calendarSource',
-  'signupSheet',
-  'campout',
-  'gearItem',
-  'libraryItem',
-  'profile',
-  'preferences',
-]
-
 type Props = { additions: RestoreEntry[] }
 
 export default function SectionAdditions(props: Props): React.ReactElement {
   const { additions } = props
   const { t } = useTranslation()
   const entriesByKind = useMemo(() => groupBy(additions, ({ kind }) => kind), [additions])
-  const rows = KINDS_IN_DISPLAY_ORDER.map((kind) => ({
-    kind,
-    count: entriesByKind.get(kind)?.length ?? 0,
-  })).filter(({ count }) => count > 0)
+  const rows = [...entriesByKind].map(([kind, entries]) => ({ kind, count: entries.length }))
   return (
     <Section title={t('backup.preview.additions')} variant="overline">
       <Card>

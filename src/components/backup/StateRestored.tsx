@@ -9,8 +9,10 @@ import ButtonAction from '../kit/ButtonAction'
 import StateMessage from '../kit/StateMessage'
 import { formatPackNumber } from '../packs/formatPackName'
 
+type Props = { children: React.ReactNode }
+
 /** An active pack hides this phone's own records, so its member is told where to find them. */
-export default function StateRestored(): React.ReactElement {
+export default function StateRestored(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const openHome = useOpenHome()
@@ -31,6 +33,7 @@ export default function StateRestored(): React.ReactElement {
       }
       title={t('backup.restored.title')}
       tone="success">
+      {props.children}
       {pack && <ButtonAction label={t('backup.restored.showPhone')} onPress={showPhoneRecords} />}
       <ButtonAction
         label={t('common.done')}

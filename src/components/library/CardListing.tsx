@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import { formatAverageRating, type Listing } from '../../domain/library/items'
 import { useAppSelector } from '../../redux/hooks'
 import { selectIsOwnItem } from '../../redux/library/librarySelectors'
+import { selectActivePackId } from '../../redux/packs/packSelectors'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import Column from '../kit/Column'
@@ -21,6 +22,7 @@ export default function CardListing(props: Props): React.ReactElement {
   const { author, id, minutes, rating, summary, tags, title } = listing
   const { t } = useTranslation()
   const isOwn = useAppSelector((state) => selectIsOwnItem(state, id))
+  const owner = useAppSelector(selectActivePackId) === null ? 'phone' : 'pack'
   const average = formatAverageRating(rating)
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -31,7 +33,7 @@ export default function CardListing(props: Props): React.ReactElement {
         </Row>
         <Row flexWrap gap={6}>
           {minutes !== null && <Tag label={t('common.minutes', { count: minutes })} />}
-          {isOwn && <Tag label={t('library.list.mine')} tone="primary" />}
+          {isOwn && <Tag label={t(`library.list.owners.${owner}.tag`)} tone="primary" />}
           {!isOwn && author && <Tag label={formatAuthorName(author)} tone="teal" />}
           {author === null && tags[0] !== undefined && <Tag label={tags[0]} />}
           {rating && average ? (
@@ -46,7 +48,7 @@ export default function CardListing(props: Props): React.ReactElement {
             </Row>
           ) : (
             <AppText color="textMuted" style={styles.rating} variant="label">
-              {t(isOwn && !rating ? 'library.list.notShared' : 'library.rating.none')}
+              {t(isOwn && !rating ? `library.list.owners.${owner}.detail` : 'library.rating.none')}
             </AppText>
           )}
         </Row>

@@ -5,10 +5,12 @@ import { formatAverageRating, type LibraryItem } from '../../domain/library/item
 import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
 import { selectIsSharedByUser } from '../../redux/library/librarySelectors'
+import { selectActiveMembership } from '../../redux/packs/packSelectors'
 import AppText from '../kit/AppText'
 import CardStats, { type Stat } from '../kit/CardStats'
 import HeroTitle from '../layout/HeroTitle'
 import ScreenHero from '../layout/ScreenHero'
+import { formatPackNumber } from '../packs/formatPackName'
 import IconStar from './IconStar'
 import { formatAuthorName } from './itemDisplay'
 
@@ -19,6 +21,7 @@ export default function HeroLibraryItem(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const rating = useAppSelector((state) => state.library.ratings[id])
   const isSharedByUser = useAppSelector((state) => selectIsSharedByUser(state, id))
+  const pack = useAppSelector(selectActiveMembership)?.pack
   const average = formatAverageRating(rating)
   const stats: (Stat | false)[] = [
     minutes !== null && {
@@ -44,9 +47,12 @@ export default function HeroLibraryItem(props: Props): React.ReactElement {
     if (isSharedByUser) {
       return t('library.item.sharedByYou')
     }
-    return author === undefined
-      ? t('library.item.onThisPhone')
-      : t('library.item.byAuthor', { name: formatAuthorName(author) })
+    if (author !== undefined) {
+      return t('library.item.byAuthor', { name: formatAuthorName(author) })
+    }
+    return pack
+      ? t('library.item.inPack', { pack: formatPackNumber(pack) })
+      : t('library.item.onThisPhone')
   }
 
   return (

@@ -25,7 +25,7 @@ import InputTags from './InputTags'
 
 type Props = { item: LibraryItem; onClose: CloseSheet<boolean>; submitLabel?: string }
 
-/** Saves the item on this phone, and closes with true. */
+/** Saves the item as an own item, and closes with true. */
 export default function ModalItemForm(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const { item, onClose, submitLabel = t('common.save') } = props
@@ -42,17 +42,16 @@ export default function ModalItemForm(props: Props): React.ReactElement {
   }).field
 
   const submitForm = handleSubmit((values) => {
-    dispatch(
-      saveOwnItem({
-        ...values,
-        title: values.title.trim(),
-        summary: values.summary.trim(),
-        blockType: inferBlockType(kind, values.tags),
-        supplies: splitLines(values.supplies),
-        body: values.body.trim(),
-        blocks: values.blocks.map((block) => ({ ...block, title: block.title.trim() })),
-      }),
-    )
+    const editedItem = {
+      ...values,
+      title: values.title.trim(),
+      summary: values.summary.trim(),
+      blockType: inferBlockType(kind, values.tags),
+      supplies: splitLines(values.supplies),
+      body: values.body.trim(),
+      blocks: values.blocks.map((block) => ({ ...block, title: block.title.trim() })),
+    }
+    dispatch(saveOwnItem(editedItem, item))
     onClose(true)
   })
 

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { v4 as createUuid } from 'uuid'
 
 import { type ItemContent, type LibraryItem, pickContent } from '../../domain/library/items'
+import { replacePlanBlocks } from '../../domain/library/ownItems'
 import { buildPlanContent } from '../../domain/library/sharing'
 import type { Meeting } from '../../generated/api'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
+import { selectMeetingPlanItem } from '../../redux/library/librarySelectors'
 import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
 import { toastShown } from '../../redux/toast/toastSlice'
 import { useAccountGate } from '../account/useAccountGate'
@@ -15,7 +17,7 @@ import ModalItemPreview from './ModalItemPreview'
 
 type ItemAuthoring = {
   /** Opens the form on a new item with `content`, then the saved item's page. */
-  createItem: (content: ItemContent, submitLabel?: string) => Promise<LibraryItem | undefined>
+  createItem: (content: ItemContent) => Promise<void>
   /** Opens the form, and resolves to true if the item was saved. */
   editItem: (item: LibraryItem, submitLabel?: string) => Promise<boolean | undefined>
   /** Opens the age gate, then the preview that shares the item. */
@@ -37,15 +39,17 @@ export function useItemAuthoring(): ItemAuthoring {
     ))
   }
 
-  async function createItem(
-    content: ItemContent,
-    submitLabel?: string,
-  ): Promise<LibraryItem | undefined> {
-    const item = { ...pickContent(content), id: createUuid(), createdAt: new Date().toISOString() }
-    if (await editItem(item, submitLabel)) {
+  /** Resolves to true if the item was saved. */
+  async function editAndOpenItem(item: LibraryItem, submitLabel?: string): Promise<boolean> {
+    const isSaved = (await editItem(item, submitLabel)) ?? false
+    if (isSaved) {
       navigation.dispatch(StackActions.push('LibraryItemDetail', { itemId: item.id }))
     }
-    return store.getState().library.ownItems[item.id]
+    return isSaved
+  }
+
+  async function createItem(content: ItemContent): Promise<void> {
+    await editAndOpenItem(buildNewItem(content))
   }
 
   async function previewSharing(item: LibraryItem): Promise<void> {
@@ -60,11 +64,19 @@ export function useItemAuthoring(): ItemAuthoring {
       dispatch(toastShown(t('library.share.needsBlocks')))
       return
     }
-    const plan = await createItem(buildPlanContent(meeting, blocks), t('library.share.preview'))
-    if (plan) {
+    const content = buildPlanContent(meeting, blocks)
+    const existingPlan = selectMeetingPlanItem(store.getState(), meeting.id)
+    const plan = existingPlan
+      ? replacePlanBlocks(existingPlan, content)
+      : { ...buildNewItem(content), meetingId: meeting.id }
+    if (await editAndOpenItem(plan, t('library.share.preview'))) {
       await previewSharing(plan)
     }
   }
 
   return { createItem, editItem, previewSharing, shareMeeting }
+}
+
+function buildNewItem(content: ItemContent): LibraryItem {
+  return { ...pickContent(content), id: createUuid(), createdAt: new Date().toISOString() }
 }

@@ -8,8 +8,7 @@ import { useTranslation } from 'react-i18next'
 import type { LibraryItem } from '../../domain/library/items'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectIsOwnItem, selectIsSharedByUser } from '../../redux/library/librarySelectors'
-import { ownItemDeleted } from '../../redux/library/librarySlice'
-import { withdrawItem } from '../../redux/library/libraryThunks'
+import { deleteOwnItem, withdrawItem } from '../../redux/library/libraryThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import type { SheetAction } from '../sheets/ModalActions'
 import { useConfirm } from '../sheets/useConfirm'
@@ -47,18 +46,9 @@ export function useItemMenu(item: LibraryItem): () => void {
     })
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      confirmLabel: t('common.delete'),
-      icon: Trash2,
-      isDestructive: true,
-      message: t('library.menu.deleteMessage'),
-      title: t('library.menu.deleteTitle'),
-    })
-    if (isConfirmed) {
-      navigation.goBack()
-      dispatch(ownItemDeleted(item.id))
-    }
+  function deleteItem(): void {
+    navigation.goBack()
+    dispatch(deleteOwnItem(item))
   }
 
   const removalAction: SheetAction = isShared
@@ -68,7 +58,7 @@ export function useItemMenu(item: LibraryItem): () => void {
         label: t('library.withdraw.action'),
         onPress: confirmWithdrawal,
       }
-    : { icon: Trash2, label: t('common.delete'), onPress: confirmDeletion }
+    : { icon: Trash2, label: t('common.delete'), onPress: deleteItem }
   const ownActions: SheetAction[] = [
     { icon: Pencil, label: t('library.menu.edit'), onPress: editOwnItem },
     { icon: Copy, label: t('common.duplicate'), onPress: () => createItem(item) },

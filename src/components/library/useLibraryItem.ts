@@ -1,7 +1,11 @@
 import { findBuiltInItem } from '../../domain/library/builtInItems'
 import type { LibraryItem } from '../../domain/library/items'
 import { useAppSelector } from '../../redux/hooks'
-import { selectIsSharedByUser, selectLibraryItem } from '../../redux/library/librarySelectors'
+import {
+  selectIsSharedByUser,
+  selectLibraryItem,
+  selectOwnItems,
+} from '../../redux/library/librarySelectors'
 import { fetchItem } from '../../redux/library/libraryThunks'
 import { useQuery } from '../hooks/useQuery'
 
@@ -11,7 +15,7 @@ type ItemQuery = { error: unknown; item: LibraryItem | undefined; reloadItem: ()
 export function useLibraryItem(itemId: string): ItemQuery {
   const item = useAppSelector((state) => selectLibraryItem(state, itemId))
   const isShared = useAppSelector((state) =>
-    itemId in state.library.ownItems
+    selectOwnItems(state).has(itemId)
       ? selectIsSharedByUser(state, itemId)
       : !findBuiltInItem(itemId),
   )

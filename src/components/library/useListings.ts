@@ -12,6 +12,7 @@ import {
 } from '../../domain/library/search'
 import { matchesQuery } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
+import { selectOwnItems } from '../../redux/library/librarySelectors'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { useLibraryOverview } from './useLibraryOverview'
 import { type SharedPages, useSharedPages } from './useSharedPages'
@@ -19,6 +20,7 @@ import { type SharedPages, useSharedPages } from './useSharedPages'
 /** Lists own items, then built-in and shared ones. Offline, opened items replace the pages. */
 export function useListings(filter: ItemFilter): { listings: Listing[]; pages: SharedPages } {
   const library = useAppSelector((state) => state.library)
+  const ownItems = useAppSelector(selectOwnItems)
   const isOffline = useAppSelector(selectIsOffline)
   const pages = useSharedPages(filter, !isOffline)
   const usesCache = isOffline || pages.errorMessage !== undefined
@@ -26,20 +28,21 @@ export function useListings(filter: ItemFilter): { listings: Listing[]; pages: S
   useLibraryOverview()
 
   const listings = useMemo(() => {
-    const { cachedItems, hiddenAuthors, ownItems, ownListings, ratings } = library
+    const { cachedItems, hiddenAuthors, ownListings, ratings, removedItemIds } = library
     const addRatings = (items: readonly Listing[]): Listing[] =>
       items.map((item) => ({ ...item, rating: ratings[item.id] ?? item.rating }))
-    const ownMatches = filterItems([...Object.values(ownItems), ...ownListings], filter)
+    const ownMatches = filterItems([...ownItems.values(), ...ownListings], filter)
     const localItems = [...BUILT_IN_ITEMS, ...(usesCache ? Object.values(cachedItems) : [])]
     const localMatches = sortBy(filterItems(localItems, filter), ({ title }) =>
       matchesQuery(title, filter.query ?? '') ? 0 : 1,
     )
-    const loadedPages = { listings: addRatings(pages.listings), hasMore }
+    const sharedListings = pages.listings.filter(({ id }) => !removedItemIds.includes(id))
+    const loadedPages = { listings: addRatings(sharedListings), hasMore }
     return removeDuplicates([
       ...sortListings(addRatings(removeDuplicates(ownMatches)), filter.sort),
       ...mergeListings(addRatings(localMatches), loadedPages, filter.sort),
     ]).filter(({ author }) => !hiddenAuthors.some(({ id }) => id === author?.id))
-  }, [filter, hasMore, library, pages.listings, usesCache])
+  }, [filter, hasMore, library, ownItems, pages.listings, usesCache])
 
   return { listings, pages }
 }

@@ -1,4 +1,4 @@
-export type BackupErrorCode = 'damaged' | 'newerVersion' | 'notBackup' | 'tooLarge'
+export type BackupErrorCode = 'corrupt' | 'newerVersion' | 'notBackup' | 'tooLarge'
 
 /** A file that cannot be restored. The screen words it by `code`; `message` is for developers. */
 export class BackupError extends Error {

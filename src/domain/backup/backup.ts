@@ -1,5 +1,4 @@
 import type { Pack, RecordType } from '../../generated/api'
-import type { ItemContent } from '../library/items'
 import { filterReferencedIds, listReferencedIds, REFERENCES } from '../records/references'
 import { type AnyRecord, RECORD_TYPES } from '../records/types'
 import type { Preferences } from '../settings/preferences'
@@ -10,7 +9,6 @@ export const MAX_BACKUP_MEGABYTES = 50
 
 export type BackupProfile = Pick<Pack, 'name' | 'number' | 'timeZone'>
 export type BackupRecords = Record<RecordType, readonly AnyRecord[]>
-export type BackupLibraryItem = ItemContent & { id: string; createdAt: string }
 
 /** The planning records of the exporting phone, or of one pack. */
 export type RecordSet = { profile: BackupProfile; records: BackupRecords }
@@ -18,7 +16,6 @@ export type RecordSet = { profile: BackupProfile; records: BackupRecords }
 export type Backup = {
   exportedAt: string
   preferences: Preferences
-  libraryItems: BackupLibraryItem[]
   phone: RecordSet
   packs: RecordSet[]
 }

@@ -13,7 +13,7 @@ import {
   removeDanglingReferences,
 } from './backup'
 import { BackupError } from './BackupError'
-import { parseLibraryItem, RECORD_PARSERS } from './recordParsers'
+import { RECORD_PARSERS } from './recordParsers'
 import {
   createArrayParser,
   createEnumParser,
@@ -38,22 +38,21 @@ const parseRecordSet = createObjectParser<RecordSet>({
   ),
 })
 
-const parseContent = createObjectParser<Backup>(
-  {
-    exportedAt: parseTimestamp,
-    preferences: createObjectParser<Preferences>({
-      appearance: createEnumParser(APPEARANCES),
-      isCueSoundEnabled: parseBoolean,
-      isCueVibrationEnabled: parseBoolean,
-    }),
-    libraryItems: createArrayParser(parseLibraryItem),
-    phone: parseRecordSet,
-    packs: createArrayParser(parseRecordSet),
-  },
-  ({ libraryItems }) => hasUniqueIds(libraryItems),
-)
+const parseContent = createObjectParser<Backup>({
+  exportedAt: parseTimestamp,
+  preferences: createObjectParser<Preferences>({
+    appearance: createEnumParser(APPEARANCES),
+    isCueSoundEnabled: parseBoolean,
+    isCueVibrationEnabled: parseBoolean,
+  }),
+  phone: parseRecordSet,
+  packs: createArrayParser(parseRecordSet),
+})
 
-/** Validates every field and reference of an export file. Throws a BackupError otherwise. */
+/**
+ * Validates every field and reference of an export file, or throws a BackupError. `profileId` is
+ * the local profile that it will be restored into.
+ */
 export function parseBackup(bytes: Uint8Array, profileId: string): Backup {
   const content = parseJson(new TextDecoder().decode(bytes))
   if (!isObject(content) || content.format !== BACKUP_FORMAT) {
@@ -63,14 +62,23 @@ export function parseBackup(bytes: Uint8Array, profileId: string): Backup {
   if (version > BACKUP_FORMAT_VERSION) {
     throw new BackupError('newerVersion', `Version ${version} exceeds ${BACKUP_FORMAT_VERSION}.`)
   }
-  return parseContent(version === 1 ? migrateExport(content, profileId) : content, 'backup')
+  return parseContent(version === 1 ? migrateContent(content, profileId) : content, 'backup')
+}
+
+function migrateContent(content: Record<string, unknown>, profileId: string): unknown {
+  try {
+    return migrateExport(content, profileId)
+  } catch (error) {
+    // The steps run before validation, so a value of the wrong type can make one throw.
+    throw new BackupError('corrupt', `The content cannot be migrated: ${error}`)
+  }
 }
 
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text)
   } catch {
-    const code = text.includes(BACKUP_FORMAT) ? 'damaged' : 'notBackup'
+    const code = text.includes(BACKUP_FORMAT) ? 'corrupt' : 'notBackup'
     throw new BackupError(code, 'The file is not valid JSON.')
   }
 }

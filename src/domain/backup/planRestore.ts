@@ -4,14 +4,13 @@ import type { RecordType } from '../../generated/api'
 import { getRecord, listRecords, type Tables, updateTables } from '../records/tables'
 import { type AnyRecord, RECORD_TYPES } from '../records/types'
 import { DEFAULT_PREFERENCES, type Preferences } from '../settings/preferences'
-import type { Backup, BackupLibraryItem, BackupProfile, RecordSet } from './backup'
+import { type Backup, type BackupProfile, listNonEmptySets, type RecordSet } from './backup'
 
 type RecordEntry = { kind: RecordType; value: AnyRecord }
 
 /** One value of a file that a restore can write. */
 export type RestoreEntry =
   | RecordEntry
-  | { kind: 'libraryItem'; value: BackupLibraryItem }
   | { kind: 'preferences'; value: Preferences }
   | { kind: 'profile'; value: BackupProfile }
 
@@ -25,7 +24,6 @@ export type RestorePlan = {
 }
 
 export type PhoneData = {
-  libraryItems: Record<string, BackupLibraryItem>
   preferences: Preferences
   profile: BackupProfile
   tables: Tables
@@ -48,6 +46,13 @@ export function planRestore(backup: Backup, recordSet: RecordSet, phone: PhoneDa
   return plan
 }
 
+/** Returns the sets of `backup` that hold a record which `tables` lacks. */
+export function listUnrestoredSets(backup: Backup, tables: Tables): RecordSet[] {
+  return listNonEmptySets(backup).filter(({ records }) =>
+    RECORD_TYPES.some((type) => records[type].some(({ id }) => !getRecord(tables, type, id))),
+  )
+}
+
 /** Returns `tables` with the planning records among `entries` added or replaced. */
 export function restoreRecords(tables: Tables, entries: readonly RestoreEntry[]): Tables {
   return updateTables(tables, (writer) =>
@@ -62,7 +67,6 @@ function isRecordEntry(entry: RestoreEntry): entry is RecordEntry {
 function listEntries(backup: Backup, { profile, records }: RecordSet): RestoreEntry[] {
   return [
     ...RECORD_TYPES.flatMap((kind) => records[kind].map((value) => ({ kind, value }))),
-    ...backup.libraryItems.map((value) => ({ kind: 'libraryItem' as const, value })),
     { kind: 'profile', value: profile },
     { kind: 'preferences', value: backup.preferences },
   ]
@@ -73,8 +77,6 @@ function getPhoneValue(entry: RestoreEntry, phone: PhoneData): Record<string, un
     case 'preferences':
     case 'profile':
       return phone[entry.kind]
-    case 'libraryItem':
-      return phone.libraryItems[entry.value.id]
     default:
       return getRecord(phone.tables, entry.kind, entry.value.id)
   }

@@ -1,20 +1,9 @@
 import type { RecordType } from '../../generated/api'
-import { ITEM_KINDS } from '../library/items'
-import { BLOCK_TYPES } from '../meetings/blocks'
-import { getDefinition, PLAN_BLOCK_FIELDS } from '../records/definitions'
-import {
-  type AnyField,
-  defineList,
-  defineNullable,
-  type FieldsOf,
-  ID,
-  INTEGER,
-  TEXT,
-  TIMESTAMP,
-} from '../records/fields'
+import { getDefinition } from '../records/definitions'
+import type { AnyField } from '../records/fields'
 import { REFERENCES } from '../records/references'
 import type { AnyRecord } from '../records/types'
-import { type BackupLibraryItem, mapRecordTypes } from './backup'
+import { mapRecordTypes } from './backup'
 import {
   allowNull,
   createArrayParser,
@@ -40,23 +29,6 @@ const SCALAR_PARSERS = {
 }
 
 export const RECORD_PARSERS = mapRecordTypes(createRecordParser)
-
-export const parseLibraryItem = createObjectParser(
-  createFieldParsers({
-    id: ID,
-    createdAt: TIMESTAMP,
-    kind: { kind: 'enum', choices: ITEM_KINDS },
-    title: TEXT,
-    summary: TEXT,
-    minutes: defineNullable({ ...INTEGER, min: 0 }),
-    prepMinutes: defineNullable({ ...INTEGER, min: 0 }),
-    blockType: { kind: 'enum', choices: BLOCK_TYPES },
-    tags: defineList(TEXT),
-    supplies: defineList(TEXT),
-    body: TEXT,
-    blocks: defineList({ kind: 'object', fields: PLAN_BLOCK_FIELDS }),
-  } satisfies FieldsOf<BackupLibraryItem>),
-) as Parser<BackupLibraryItem>
 
 function createRecordParser(recordType: RecordType): Parser<AnyRecord> {
   const { fields, isConsistent = () => true } = getDefinition(recordType)

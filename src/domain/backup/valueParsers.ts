@@ -83,6 +83,6 @@ function isTimestamp(text: string): boolean {
 
 function assertValid(isValid: boolean, field: string): asserts isValid {
   if (!isValid) {
-    throw new BackupError('damaged', `Field ${field} has an invalid value.`)
+    throw new BackupError('corrupt', `Field ${field} has an invalid value.`)
   }
 }

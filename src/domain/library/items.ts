@@ -9,11 +9,13 @@ import { RANK_DENS } from '../dens'
 
 export type ItemContent = LibraryContentRequest
 
-/** `author` is null for a built-in item, and absent for one that was written on this phone. */
+/** `author` is null for a built-in item, and absent for a pack's or this phone's own. */
 export type LibraryItem = ItemContent & {
   id: string
   author?: LibraryAuthor | null
   createdAt: string
+  /** The meeting that an own plan was made from. */
+  meetingId?: string
   rating?: ItemRating
 }
 

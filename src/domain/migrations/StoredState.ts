@@ -1,4 +1,5 @@
 import type { Tables } from '../records/tables'
+import type { AnyRecord } from '../records/types'
 import type { MigrationSet, StoredChange, StoredFailure, Values } from './MigrationSet'
 
 type Owner = { id: string; timeZone: string }
@@ -11,7 +12,8 @@ export type StoredReplica = Pick<MigrationSet, 'batch' | 'outbox'> & {
 
 /** Version 1's stored state, by slice. Only what a migration reads is declared. */
 export type StoredState = Values & {
-  packs: { memberships: (Values & { pack: Owner })[] }
+  library: { ownItems: Record<string, AnyRecord> }
+  packs: { activePackId: string | null; memberships: (Values & { pack: Owner })[] }
   planning: {
     localTables: Tables
     replicas: Record<string, StoredReplica>

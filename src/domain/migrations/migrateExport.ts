@@ -6,8 +6,9 @@ import {
   parseTimestamp,
   parseTimeZone,
 } from '../backup/valueParsers'
-import { type AnyRecord, RECORD_TYPES } from '../records/types'
+import type { AnyRecord } from '../records/types'
 import { convertToLocal } from '../time/localTime'
+import { addLibraryItems } from './addLibraryItems'
 import { migrateSet } from './migrateSet'
 import { type MigrationSet, NO_UNSENT_CHANGES, type Values } from './MigrationSet'
 
@@ -40,24 +41,23 @@ const parseRecordLists = createObjectParser<MigrationSet['records']>(
 export function migrateExport(content: Values, ownerId: string): Values {
   const exportedAt = parseTimestamp(content.exportedAt, 'exportedAt')
 
-  function migrateExportedSet(value: unknown): Values {
+  function migrateExportedSet(value: unknown, libraryItems: AnyRecord[]): Values {
     const { profile, records } = isObject(value) ? value : ({} as Values)
     const timeZone = parseTimeZone(isObject(profile) && profile.timeZone, 'timeZone')
-    const set = migrateSet({
+    const set: MigrationSet = {
       ...NO_UNSENT_CHANGES,
       ownerId,
       isReplica: false,
       timeZone,
       referenceDate: convertToLocal(exportedAt, timeZone).date,
       records: parseRecordLists(records, 'records'),
-    })
-    const lists = RECORD_TYPES.map((recordType) => [recordType, set.records[recordType] ?? []])
-    return { profile, records: Object.fromEntries(lists) }
+    }
+    return { profile, records: migrateSet(addLibraryItems(set, libraryItems)).records }
   }
 
   return {
     ...content,
-    phone: migrateExportedSet(content.phone),
-    packs: createArrayParser(migrateExportedSet)(content.packs, 'packs'),
+    phone: migrateExportedSet(content.phone, parseRecords(content.libraryItems, 'libraryItems')),
+    packs: createArrayParser((value) => migrateExportedSet(value, []))(content.packs, 'packs'),
   }
 }

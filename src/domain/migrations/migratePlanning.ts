@@ -2,6 +2,7 @@ import { sortBy } from '../collections'
 import { listRecords, type Tables, updateTables } from '../records/tables'
 import { RECORD_TYPES } from '../records/types'
 import { convertToLocal } from '../time/localTime'
+import { addLibraryItems } from './addLibraryItems'
 import { migrateSet } from './migrateSet'
 import type { MigrationSet, Values } from './MigrationSet'
 import type { StoredState } from './StoredState'
@@ -44,7 +45,7 @@ function readSet(state: StoredState, packId: string | null, nowMs: number): Migr
   const tables = packId === null ? localTables : (replica?.tables ?? {})
   const membership = state.packs.memberships.find(({ pack }) => pack.id === packId)
   const { timeZone } = membership?.pack ?? localProfile
-  return {
+  const set: MigrationSet = {
     ownerId,
     isReplica: replica !== undefined,
     timeZone,
@@ -56,6 +57,13 @@ function readSet(state: StoredState, packId: string | null, nowMs: number): Migr
     undoableChanges: undoableEdit?.packId === packId ? undoableEdit.changes : [],
     failures: failures.filter((failure) => failure.packId === ownerId),
   }
+  const libraryItems = packId === getShownPackId(state) ? state.library.ownItems : {}
+  return addLibraryItems(set, Object.values(libraryItems))
+}
+
+/** Returns the pack whose records the leader's screens show, or null for the phone's own. */
+function getShownPackId({ packs: { activePackId }, planning }: StoredState): string | null {
+  return activePackId !== null && activePackId in planning.replicas ? activePackId : null
 }
 
 function buildTables({ records }: MigrationSet): Tables {

@@ -1,8 +1,9 @@
+import { fillDefaults } from './fillDefaults'
 import type { MigrationSet, MigrationStep } from './MigrationSet'
 
 /** From version 1 to 2, in order. A field or record type that only needs its default has none. */
 const STEPS: readonly MigrationStep[] = []
 
 export function migrateSet(set: MigrationSet): MigrationSet {
-  return STEPS.reduce((result, applyStep) => applyStep(result), set)
+  return fillDefaults(STEPS.reduce((result, applyStep) => applyStep(result), set))
 }

@@ -7,5 +7,7 @@ const SLICE_STEPS: readonly SliceStep[] = []
 
 export function migrateStoredState(state: StoredState, nowMs: number): Values {
   const slices = SLICE_STEPS.reduce((result, applyStep) => applyStep(result, nowMs), state)
-  return { ...slices, planning: migratePlanning(state, nowMs) }
+  // migratePlanning turns the own items into records.
+  const library = { ...slices.library, ownItems: undefined }
+  return { ...slices, library, planning: migratePlanning(state, nowMs) }
 }

@@ -1,4 +1,5 @@
 import type { RecordType } from '../../generated/api'
+import { ENUM_VALUES } from '../../generated/responseEnums'
 import { MAX_BLOCK_MINUTES, MAX_SHEET_CAP, MIN_BLOCK_MINUTES, MIN_SHEET_CAP } from '../limits'
 import { BLOCK_TYPES } from '../meetings/blocks'
 import type { IdPart } from './deriveId'
@@ -122,6 +123,25 @@ export const RECORD_DEFINITIONS = {
       assignee: OPTIONAL_USER_TEXT,
       packed: FLAG,
     },
+  },
+  libraryItem: {
+    labelField: 'title',
+    fields: {
+      itemId: ID,
+      meetingId: defineNullable(ID),
+      createdAt: TIMESTAMP,
+      kind: { kind: 'enum', choices: ENUM_VALUES.ItemKind },
+      title: USER_TEXT,
+      summary: OPTIONAL_USER_TEXT,
+      minutes: defineNullable({ ...INTEGER, min: 0 }),
+      prepMinutes: defineNullable({ ...INTEGER, min: 0 }),
+      blockType: PLAN_BLOCK_FIELDS.type,
+      tags: defineList(TEXT),
+      supplies: defineList(USER_TEXT),
+      body: OPTIONAL_USER_TEXT,
+      blocks: defineList({ kind: 'object', fields: PLAN_BLOCK_FIELDS }),
+    },
+    listIdParts: ({ itemId }) => ['libraryItem', itemId],
   },
   meeting: {
     labelField: 'title',

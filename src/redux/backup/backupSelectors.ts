@@ -7,16 +7,11 @@ import type { RootState } from '../types'
 
 /** What belongs to this phone, whichever pack is active. */
 export const selectPhoneData = createSelector(
-  [
-    (state: RootState) => state.library.ownItems,
-    (state: RootState) => state.planning.localTables,
-    (state: RootState) => state.settings,
-  ],
-  (libraryItems, tables, settings): PhoneData => {
+  [(state: RootState) => state.planning.localTables, (state: RootState) => state.settings],
+  (tables, settings): PhoneData => {
     const { appearance, isCueSoundEnabled, isCueVibrationEnabled } = settings
     const { name, number, timeZone } = settings.localProfile
     return {
-      libraryItems,
       preferences: { appearance, isCueSoundEnabled, isCueVibrationEnabled },
       profile: { name, number, timeZone },
       tables,

@@ -55,11 +55,10 @@ function shareBackup({ locale, share }: Services, backup: Backup): Promise<void>
 }
 
 function buildBackup(state: RootState, packIds: readonly string[]): Backup {
-  const { libraryItems, preferences, profile, tables } = selectPhoneData(state)
+  const { preferences, profile, tables } = selectPhoneData(state)
   return {
     exportedAt: new Date().toISOString(),
     preferences,
-    libraryItems: Object.values(libraryItems),
     phone: buildRecordSet(profile, tables),
     packs: selectExportablePacks(state)
       .filter(({ id }) => packIds.includes(id))

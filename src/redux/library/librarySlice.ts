@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
-import type { LibraryItem } from '../../domain/library/items'
 import type {
   ItemRating,
   LibraryAuthor,
@@ -9,14 +8,11 @@ import type {
   SharedItem,
   SharedListing,
 } from '../../generated/api'
-import { signedOut } from '../appActions'
-import { backupRestored } from '../backup/backupActions'
+import { appStarted, signedOut } from '../appActions'
 
 export const MAX_CACHED_ITEMS = 100
 
 type LibraryState = {
-  /** Written on this phone, by id. They outlast a sign-out. */
-  ownItems: Record<string, LibraryItem>
   /** What the account has shared, from any phone. */
   ownListings: SharedListing[]
   /** Shared items that were opened, by id, for reading offline. */
@@ -26,27 +22,23 @@ type LibraryState = {
   /** The ratings of the items on this phone, by item id. */
   ratings: Record<string, ItemRating>
   hiddenAuthors: LibraryAuthor[]
+  /** Items found to be withdrawn, which a list's loaded pages may still hold. */
+  removedItemIds: string[]
 }
 
 const initialState: LibraryState = {
-  ownItems: {},
   ownListings: [],
   cachedItems: {},
   cachedItemIds: [],
   ratings: {},
   hiddenAuthors: [],
+  removedItemIds: [],
 }
 
 export const librarySlice = createSlice({
   name: 'library',
   initialState,
   reducers: {
-    ownItemSaved(state, { payload: item }: PayloadAction<LibraryItem>) {
-      state.ownItems[item.id] = item
-    },
-    ownItemDeleted(state, { payload: itemId }: PayloadAction<string>) {
-      delete state.ownItems[itemId]
-    },
     overviewReceived(state, { payload }: PayloadAction<LibraryOverview>) {
       const { builtInRatings, hiddenAuthors, ownItems } = payload
       state.ownListings = ownItems
@@ -62,12 +54,14 @@ export const librarySlice = createSlice({
     },
     sharedItemReceived(state, { payload: item }: PayloadAction<SharedItem>) {
       state.cachedItems[item.id] = item
+      state.removedItemIds = state.removedItemIds.filter((id) => id !== item.id)
       state.ratings[item.id] = item.rating
       state.cachedItemIds = [item.id, ...state.cachedItemIds.filter((id) => id !== item.id)]
       state.cachedItemIds.slice(MAX_CACHED_ITEMS).forEach((id) => evictItem(state, id))
     },
     sharedItemRemoved(state, { payload: itemId }: PayloadAction<string>) {
       state.ownListings = state.ownListings.filter(({ id }) => id !== itemId)
+      state.removedItemIds.push(itemId)
       evictItem(state, itemId)
     },
     ratingReceived(state, { payload: rating }: PayloadAction<ItemRating>) {
@@ -81,14 +75,10 @@ export const librarySlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(backupRestored, (state, { payload: entries }) => {
-      for (const { kind, value } of entries) {
-        if (kind === 'libraryItem') {
-          state.ownItems[value.id] = value
-        }
-      }
+    builder.addCase(appStarted, (state) => {
+      state.removedItemIds = initialState.removedItemIds
     })
-    builder.addCase(signedOut, ({ ownItems }) => ({ ...initialState, ownItems }))
+    builder.addCase(signedOut, () => initialState)
   },
 })
 
@@ -102,8 +92,6 @@ export const {
   authorHidden,
   authorUnhidden,
   overviewReceived,
-  ownItemDeleted,
-  ownItemSaved,
   pageReceived,
   ratingReceived,
   sharedItemReceived,

@@ -2,12 +2,15 @@ import { hasStatus } from '../../api/ApiError'
 import * as libraryApi from '../../api/library'
 import { buildMeetingCopy } from '../../domain/library/copying'
 import { type LibraryItem, pickContent } from '../../domain/library/items'
+import { createItemRecord } from '../../domain/library/ownItems'
 import type { ItemFilter } from '../../domain/library/search'
-import { buildUpdate } from '../../domain/records/changes'
+import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import type { ItemReportReason, LibraryAuthor, LibraryPage, SharedItem } from '../../generated/api'
+import { i18n } from '../../global/translations/i18n'
 import { appendBlocks } from '../meetings/meetingThunks'
-import { selectRecord } from '../planning/planningSelectors'
-import { saveChanges } from '../planning/planningThunks'
+import { selectPackProfile } from '../packs/packSelectors'
+import { selectRecord, selectRecordsBy } from '../planning/planningSelectors'
+import { deleteWithUndo, saveChanges } from '../planning/planningThunks'
 import { selectUser } from '../session/sessionSlice'
 import type { AppThunk } from '../types'
 import { selectLibraryItem } from './librarySelectors'
@@ -15,7 +18,6 @@ import {
   authorHidden,
   authorUnhidden,
   overviewReceived,
-  ownItemSaved,
   pageReceived,
   ratingReceived,
   sharedItemReceived,
@@ -68,9 +70,23 @@ export function prefetchItems(itemIds: readonly string[]): AppThunk {
   }
 }
 
-export function saveOwnItem(item: LibraryItem): AppThunk {
-  return (dispatch) => {
-    dispatch(ownItemSaved({ ...pickContent(item), id: item.id, createdAt: item.createdAt }))
+/** `shownItem` is the item as the form showed it before the edit. */
+export function saveOwnItem(item: LibraryItem, shownItem?: LibraryItem): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState()
+    const [record] = selectRecordsBy(state, 'libraryItem', 'itemId', item.id)
+    const shownRecord = record && { ...record, ...pickContent(shownItem ?? record) }
+    const change = shownRecord
+      ? buildUpdate('libraryItem', shownRecord, pickContent(item))
+      : buildCreate('libraryItem', createItemRecord(selectPackProfile(state).id, item))
+    dispatch(saveChanges([change]))
+  }
+}
+
+export function deleteOwnItem({ id, title }: LibraryItem): AppThunk {
+  return (dispatch, getState) => {
+    const records = selectRecordsBy(getState(), 'libraryItem', 'itemId', id)
+    dispatch(deleteWithUndo('libraryItem', records, i18n.t('library.menu.deleted', { title })))
   }
 }
 
@@ -81,7 +97,7 @@ export function shareItem(item: LibraryItem): AppThunk<Promise<void>> {
   }
 }
 
-/** Takes the item out of the shared library, and keeps it on this phone. */
+/** Takes the item out of the shared library, and keeps it as an own item. */
 export function withdrawItem(item: LibraryItem): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { http }) => {
     dispatch(saveOwnItem(item))

@@ -4,21 +4,28 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import ScreenRestorePreview from '../../components/backup/ScreenRestorePreview'
+import SectionUnrestoredSets from '../../components/backup/SectionUnrestoredSets'
 import StateRestored from '../../components/backup/StateRestored'
 import ButtonAction from '../../components/kit/ButtonAction'
 import StateLoading from '../../components/kit/StateLoading'
 import StateMessage from '../../components/kit/StateMessage'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
-import { type Backup, MAX_BACKUP_MEGABYTES } from '../../domain/backup/backup'
+import {
+  type Backup,
+  listNonEmptySets,
+  MAX_BACKUP_MEGABYTES,
+  type RecordSet,
+} from '../../domain/backup/backup'
 import { BackupError, type BackupErrorCode } from '../../domain/backup/BackupError'
 import { pickBackup } from '../../redux/backup/backupThunks'
 import { useAppDispatch } from '../../redux/hooks'
 
 type Step =
-  | { name: 'idle' | 'reading' | 'restored' }
+  | { name: 'idle' | 'reading' }
   | { name: 'failed'; errorCode: BackupErrorCode | 'unreadable' }
-  | { name: 'preview'; backup: Backup }
+  | { name: 'preview'; backup: Backup; recordSet: RecordSet }
+  | { name: 'restored'; backup: Backup }
 
 export default function BackupRestore(): React.ReactElement {
   const { t } = useTranslation()
@@ -29,7 +36,7 @@ export default function BackupRestore(): React.ReactElement {
     setStep({ name: 'reading' })
     try {
       const backup = await dispatch(pickBackup())
-      setStep(backup ? { name: 'preview', backup } : step)
+      setStep(backup ? buildPreviewStep(backup) : step)
     } catch (error) {
       const errorCode = error instanceof BackupError ? error.code : 'unreadable'
       setStep({ name: 'failed', errorCode })
@@ -38,7 +45,11 @@ export default function BackupRestore(): React.ReactElement {
 
   if (step.name === 'preview') {
     return (
-      <ScreenRestorePreview backup={step.backup} onRestored={() => setStep({ name: 'restored' })} />
+      <ScreenRestorePreview
+        backup={step.backup}
+        initialSet={step.recordSet}
+        onRestored={() => setStep({ name: 'restored', backup: step.backup })}
+      />
     )
   }
   return (
@@ -62,8 +73,19 @@ export default function BackupRestore(): React.ReactElement {
             <ButtonAction label={t('backup.restore.chooseAnother')} onPress={chooseFile} />
           </StateMessage>
         )}
-        {step.name === 'restored' && <StateRestored />}
+        {step.name === 'restored' && (
+          <StateRestored>
+            <SectionUnrestoredSets
+              backup={step.backup}
+              onSelect={(recordSet) => setStep({ ...step, name: 'preview', recordSet })}
+            />
+          </StateRestored>
+        )}
       </ScreenScroll>
     </ScreenLayout>
   )
+}
+
+function buildPreviewStep(backup: Backup): Step {
+  return { name: 'preview', backup, recordSet: listNonEmptySets(backup)[0] ?? backup.phone }
 }
