@@ -2031,9 +2031,22 @@ components:
         depart:
           type: string
           format: date-time
+          nullable: true
         return:
           type: string
           format: date-time
+          nullable: true
+        baseDestination:
+          type: string
+          maxLength: 500
+        baseDepart:
+          type: string
+          format: date-time
+          nullable: true
+        baseReturn:
+          type: string
+          format: date-time
+          nullable: true
         drivers:
           type: array
           items:
@@ -2050,6 +2063,9 @@ components:
             maxLength: 40
           maxItems: 100
       required:
+      - baseDepart
+      - baseDestination
+      - baseReturn
       - depart
       - destination
       - drivers
@@ -2414,10 +2430,6 @@ components:
         cancelReason:
           type: string
           maxLength: 500
-        publishedMeetingId:
-          type: string
-          format: uuid
-          nullable: true
       required:
       - cancelReason
       - canceledAt
@@ -2427,7 +2439,6 @@ components:
       - id
       - isAllDay
       - location
-      - publishedMeetingId
       - start
       - title
       - type
@@ -2830,9 +2841,15 @@ components:
         date:
           type: string
           format: date
+          nullable: true
         startTime:
           type: string
           pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          nullable: true
+        startOffsetMinutes:
+          type: integer
+          maximum: 527040
+          minimum: -527040
         notes:
           type: string
           maxLength: 10000
@@ -2851,6 +2868,7 @@ components:
       - id
       - notes
       - publishedAt
+      - startOffsetMinutes
       - startTime
       - title
     Member:
@@ -3355,16 +3373,15 @@ components:
       - type
     PublishedMeeting:
       type: object
-      description: Reads each camelCase name in Meta.fields from the snake_case model
-        attribute.
       properties:
         id:
           type: string
           format: uuid
-          readOnly: true
+        eventId:
+          type: string
+          format: uuid
         title:
           type: string
-          maxLength: 120
         date:
           type: string
           format: date
@@ -3378,6 +3395,7 @@ components:
       required:
       - blocks
       - date
+      - eventId
       - id
       - startTime
       - title

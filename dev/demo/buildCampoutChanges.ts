@@ -9,9 +9,9 @@ const ASSIGNEES = ['Maria', 'Chris', 'Dana', 'Maria', 'Omar', '']
 const PACKED_ITEM_COUNT = 8
 const COMPLETED_CHECK_COUNT = 6
 
-export function buildCampoutChanges(event: Event, timeZone: string): Change[] {
+export function buildCampoutChanges(event: Event): Change[] {
   const campout = {
-    ...createCampoutRecord(event, timeZone),
+    ...createCampoutRecord(event.id),
     drivers: [MARIA, CHRIS, DANA],
     emergencyContactRole: 'Committee chair',
     readinessChecks: READINESS_CHECK_IDS.slice(0, COMPLETED_CHECK_COUNT),

@@ -1,7 +1,6 @@
 import { suggestAwards } from '../../src/domain/awards/awardNames'
 import { resolveBlock } from '../../src/domain/library/builtInItems'
 import { buildCreate, type Change } from '../../src/domain/records/changes'
-import { convertToLocal } from '../../src/domain/time/localTime'
 import type { AwardItem, Block, Event, Meeting, Scout } from '../../src/generated/api'
 import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../seeding/records'
 import type { DemoEvents, EventName } from './buildEvents'
@@ -100,10 +99,10 @@ const AGENDAS: readonly Agenda[] = [
 ]
 
 /** Returns the changes that create the roster and the meetings, with their blocks and awards. */
-export function buildMeetingChanges(events: DemoEvents, timeZone: string): Change[] {
+export function buildMeetingChanges(events: DemoEvents): Change[] {
   const scouts = buildScouts()
   const meetingChanges = AGENDAS.flatMap((agenda) => {
-    const meeting = buildLinkedMeeting(agenda, events[agenda.eventName], timeZone)
+    const meeting = buildAgendaMeeting(agenda, events[agenda.eventName])
     return [
       buildCreate('meeting', meeting),
       ...buildAgendaBlocks(agenda, meeting).map((block) => buildCreate('block', block)),
@@ -122,14 +121,10 @@ function buildScouts(): Scout[] {
   })
 }
 
-function buildLinkedMeeting(agenda: Agenda, event: Event, timeZone: string): Meeting {
+function buildAgendaMeeting(agenda: Agenda, event: Event): Meeting {
   const now = new Date().toISOString()
-  const { date, time } = convertToLocal(event.start, timeZone)
   return buildMeeting({
     eventId: event.id,
-    title: event.title,
-    date,
-    startTime: time,
     notes: agenda.notes ?? '',
     publishedAt: agenda.isPublished ? now : null,
     completedAt: event.end < now ? event.end : null,

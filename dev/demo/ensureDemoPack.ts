@@ -34,8 +34,8 @@ async function createDemoPack(
   const events = buildEvents(timeZone)
   await pushRecords(leader, [
     ...Object.values(events).map((event) => buildCreate('event', event)),
-    ...buildMeetingChanges(events, timeZone),
-    ...buildCampoutChanges(events.campout, timeZone),
+    ...buildMeetingChanges(events),
+    ...buildCampoutChanges(events.campout),
   ])
   await createResponses(pack, events)
   await createConversations(pack)

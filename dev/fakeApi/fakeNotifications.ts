@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid'
 
+import { resolveMeetings } from '../../src/domain/meetings/meeting'
 import { getRecord, listRecords } from '../../src/domain/records/tables'
 import { formatDate } from '../../src/domain/time/formatting'
 import type { Event, Notification } from '../../src/generated/api'
@@ -57,7 +58,11 @@ export function listOtherMembers(backend: FakeBackend, sender: FakeMember): Fake
 export function notifyRecordChanges(backend: FakeBackend, sender: FakeMember): void {
   const previousTables = sender.pack.history.at(-2) ?? {}
   const tables = getCurrentTables(sender.pack)
-  const meetingContents = listRecords(tables, 'meeting')
+  const meetingContents = resolveMeetings(
+    tables,
+    listRecords(tables, 'meeting'),
+    sender.pack.profile.timeZone,
+  )
     .filter(
       ({ id, publishedAt }) =>
         publishedAt && !getRecord(previousTables, 'meeting', id)?.publishedAt,

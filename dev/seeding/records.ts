@@ -1,21 +1,43 @@
 import { v4 as createUuid } from 'uuid'
 
 import { buildRecord } from '../../src/domain/records/buildRecord'
-import { addDays } from '../../src/domain/time/localTime'
+import { buildCreate, type Change } from '../../src/domain/records/changes'
+import { addDays, convertToTimestamp } from '../../src/domain/time/localTime'
 import type { AwardItem, Block, Event, Meeting, Scout } from '../../src/generated/api'
+
+const MEETING_TITLE = 'January Pack Night'
 
 export function getDateFromToday(days: number): string {
   return addDays(new Date().toISOString().slice(0, 10), days)
 }
 
+/** With an `eventId`, the meeting has its event's title, date and start. */
 export function buildMeeting(values: Partial<Meeting> = {}): Meeting {
+  const draftValues = { title: MEETING_TITLE, date: getDateFromToday(7), startTime: '18:30' }
   return buildRecord('meeting', {
     id: createUuid(),
-    title: 'January Pack Night',
-    date: getDateFromToday(7),
-    startTime: '18:30',
+    ...(!values.eventId && draftValues),
     ...values,
   })
+}
+
+/** Returns what Publish makes of a draft at 6:30 PM, Chicago time, and the changes that create it. */
+export function buildPublishedMeeting({
+  title = MEETING_TITLE,
+  ...values
+}: Partial<Meeting> = {}): {
+  changes: Change[]
+  event: Event
+  meeting: Meeting
+} {
+  const start = convertToTimestamp(getDateFromToday(7), '18:30', 'America/Chicago')
+  const event = buildEvent({ end: start, start, title, type: 'pack_night' })
+  const meeting = buildMeeting({
+    eventId: event.id,
+    publishedAt: new Date().toISOString(),
+    ...values,
+  })
+  return { changes: [buildCreate('event', event), buildCreate('meeting', meeting)], event, meeting }
 }
 
 export function buildBlock(values: Partial<Block> = {}): Block {

@@ -102,8 +102,9 @@ class MeetingFactory(RecordFactory):
         model = Meeting
 
     title = "Pack night"
-    date = factory.LazyFunction(timezone.localdate)
-    start_time = time(18, 30)
+    event = None
+    date = factory.LazyAttribute(lambda meeting: None if meeting.event else timezone.localdate())
+    start_time = factory.LazyAttribute(lambda meeting: None if meeting.event else time(18, 30))
 
 
 class BlockFactory(RecordFactory):

@@ -110,9 +110,7 @@ def _add_planning_records(pack):
     GearItem.objects.create(campout=campout, name="Lantern", **fields)
     scout = Scout.objects.create(first_name="Ava", **fields)
     for published_at in (None, now):
-        meeting = MeetingFactory(
-            pack=pack, event=event, date=event.start.date(), published_at=published_at
-        )
+        meeting = MeetingFactory(pack=pack, event=event, published_at=published_at)
         BlockFactory(meeting=meeting)
         AwardItem.objects.create(meeting=meeting, scout=scout, award="Bobcat", **fields)
     Template.objects.create(title="Den night", blocks=[], **fields)

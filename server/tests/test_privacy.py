@@ -91,7 +91,7 @@ def run_leader_actions(scenario):
     for operation_id in ("saveHouseholdRsvp", "releaseClaim", "remindHouseholds", "pushChanges"):
         send_case(build_case(scenario, operation_id), leader.user)
     meeting = MeetingFactory(
-        pack=scenario.pack, date=scenario.event.start.date(), **build_marked_values("meeting")
+        pack=scenario.pack, event=scenario.event, **build_marked_values("meeting")
     )
     BlockFactory(meeting=meeting, **build_marked_values("block"))
     push_changes(

@@ -1,8 +1,15 @@
-import { buildBlock, buildEvent, buildMeeting } from '../../dev/seeding/records'
+import {
+  buildBlock,
+  buildEvent,
+  buildMeeting,
+  buildPublishedMeeting,
+  getDateFromToday,
+} from '../../dev/seeding/records'
 import { pushRecords } from '../../dev/seeding/TestApi'
 import { getFeed } from '../../src/api/feed'
 import { pullChanges } from '../../src/api/sync'
 import { buildCreate, buildDelete } from '../../src/domain/records/changes'
+import { MINUTE_MS } from '../../src/domain/time/localTime'
 import { expect, test } from './fixtures'
 
 test('a pull returns the pushed records unchanged', async ({ api }) => {
@@ -48,19 +55,38 @@ test('a non-member gets 404 for the feed', async ({ api }) => {
 test('the feed holds only the published fields of published meetings', async ({ api }) => {
   const leader = await api.createLeader()
   const parent = await api.createParent(leader)
-  const meeting = buildMeeting({ notes: 'Private', publishedAt: new Date().toISOString() })
+  const { changes, event, meeting } = buildPublishedMeeting({ notes: 'Private' })
   const block = buildBlock({ meetingId: meeting.id, notes: 'Private', presenter: 'Dana' })
 
   await pushRecords(leader, [
     buildCreate('meeting', buildMeeting()),
-    buildCreate('meeting', meeting),
+    ...changes,
     buildCreate('block', block),
   ])
 
-  const { date, id, startTime, title } = meeting
   expect((await getFeed(parent.http, parent.packId))?.feed.meetings).toEqual([
-    { id, title, date, startTime, blocks: [{ type: 'activity', title: 'Relay', minutes: 10 }] },
+    {
+      id: meeting.id,
+      eventId: event.id,
+      title: event.title,
+      date: getDateFromToday(7),
+      startTime: '18:30',
+      blocks: [{ type: 'activity', title: 'Relay', minutes: 10 }],
+    },
   ])
+})
+
+test('an event in the feed ends with its published plan', async ({ api }) => {
+  const leader = await api.createLeader()
+  const { changes, event, meeting } = buildPublishedMeeting()
+
+  await pushRecords(leader, [
+    ...changes,
+    buildCreate('block', buildBlock({ meetingId: meeting.id, minutes: 55 })),
+  ])
+
+  const end = new Date(Date.parse(event.start) + 55 * MINUTE_MS).toISOString()
+  expect((await getFeed(leader.http, leader.packId))?.feed.events).toMatchObject([{ end }])
 })
 
 test('a push reaches members as pack:changed', async ({ api }) => {

@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test'
 
-import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../../dev/seeding/records'
+import {
+  buildAwardItem,
+  buildBlocks,
+  buildMeeting,
+  buildPublishedMeeting,
+  buildScout,
+} from '../../dev/seeding/records'
 import { pushRecords } from '../../dev/seeding/TestApi'
 import { buildCreate } from '../../src/domain/records/changes'
 import {
@@ -124,9 +130,7 @@ test('unpublishing removes the plan from an open parent screen', async ({
   page,
 }) => {
   const leader = await api.createLeader()
-  await pushRecords(leader, [
-    buildCreate('meeting', buildMeeting({ publishedAt: new Date().toISOString() })),
-  ])
+  await pushRecords(leader, [...buildPublishedMeeting().changes])
   await signInFromWelcome(page, await api.createParent(leader))
   await tapButton(page, /See the plan/)
 

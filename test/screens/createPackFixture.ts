@@ -1,6 +1,11 @@
 import { createFakeCredential } from '../../dev/fakeApi/createFakeApi'
 import { createPackWithGroup, postMessages } from '../../dev/seeding/chat'
-import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../../dev/seeding/records'
+import {
+  buildAwardItem,
+  buildBlocks,
+  buildPublishedMeeting,
+  buildScout,
+} from '../../dev/seeding/records'
 import { buildRsvpValues, createEventWithSheet } from '../../dev/seeding/responses'
 import { pushRecords, TestApi } from '../../dev/seeding/TestApi'
 import { previewInvite } from '../../src/api/packs'
@@ -20,12 +25,12 @@ export async function createPackFixture() {
   const api = new TestApi()
   const { channelId, leader, packId, parent } = await createPackWithGroup(api)
   const { event, sheet } = await createEventWithSheet(leader)
-  const meeting = buildMeeting({ publishedAt: new Date().toISOString() })
+  const { changes, meeting } = buildPublishedMeeting()
   const blocks = buildBlocks(meeting, [{ title: 'Flag Ceremony' }, { title: 'Knot Relay' }])
   const scout = buildScout()
   const trip = buildTrip(3)
   await pushRecords(leader, [
-    buildCreate('meeting', meeting),
+    ...changes,
     ...blocks.map((block) => buildCreate('block', block)),
     buildCreate('scout', scout),
     buildCreate('awardItem', buildAwardItem({ meetingId: meeting.id, scoutId: scout.id })),

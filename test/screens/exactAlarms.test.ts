@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import type { ExactAlarmService } from '../../src/global/services/Services'
 import { startMeeting } from '../../src/redux/live/liveThunks'
+import { selectMeeting } from '../../src/redux/meetings/meetingSelectors'
 import { createPackFixture, openMemberStore } from './createPackFixture'
 import { renderRoutes } from './renderRoutes'
 
@@ -16,7 +17,7 @@ const exactAlarms: ExactAlarmService = {
 test('requests exact alarms during a live meeting', async () => {
   const pack = await createPackFixture()
   const store = await openMemberStore(pack, 'leader', { exactAlarms })
-  store.dispatch(startMeeting(pack.meeting))
+  store.dispatch(startMeeting(selectMeeting(store.getState(), pack.meeting.id)))
 
   await renderRoutes(store, { name: 'LiveMeeting' })
 

@@ -1,5 +1,6 @@
 import { BUILT_IN_ITEMS } from '../../src/domain/library/builtInItems'
 import { startMeeting } from '../../src/redux/live/liveThunks'
+import { selectMeeting } from '../../src/redux/meetings/meetingSelectors'
 import type { AppStore } from '../../src/redux/store'
 import type { PackFixture, Role } from './createPackFixture'
 
@@ -72,7 +73,8 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   },
   LiveMeeting: {
     expectedText: /Knot Relay/,
-    prepareStore: (store, { meeting }) => store.dispatch(startMeeting(meeting)),
+    prepareStore: (store, { meeting }) =>
+      store.dispatch(startMeeting(selectMeeting(store.getState(), meeting.id)!)),
   },
   MeetingEditor: { expectedText: /Knot Relay/, getParams: getMeetingParams },
   MeetingSummary: { expectedText: /Paws on the Path/, getParams: getMeetingParams },

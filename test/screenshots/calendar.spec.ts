@@ -69,8 +69,6 @@ async function createPackCalendar(api: TestApi) {
   ]
   const meeting = buildMeeting({
     eventId: workshop.id,
-    title: workshop.title,
-    date: getDateFromToday(2),
     publishedAt: new Date().toISOString(),
   })
   const blocks = buildBlocks(meeting, [{ type: 'gathering' }, { minutes: 40 }, { type: 'closing' }])

@@ -42,7 +42,7 @@ async function createPackNight(leader: TestLeader) {
     end: convertToTimestamp(date, '19:30', PACK_INPUT.timeZone),
     location: 'School gym',
   })
-  const meeting = buildMeeting({ date, eventId: event.id, publishedAt: new Date().toISOString() })
+  const meeting = buildMeeting({ eventId: event.id, publishedAt: new Date().toISOString() })
   const scout = buildScout()
   const blocks = buildBlocks(meeting, [
     { type: 'gathering', title: 'Paper Plane Runway' },

@@ -32,7 +32,6 @@ export function buildTestChanges(
     cancelReason: 'Removed',
     eventIdsWithResponses,
     now: IMPORT_TIME,
-    timeZone: TEST_WINDOW.timeZone,
   }
   const changes = buildImportChanges(
     tables,

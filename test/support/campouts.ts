@@ -1,6 +1,7 @@
 import { buildEvent, getDateFromToday } from '../../dev/seeding/records'
 import { createCampoutRecord } from '../../src/domain/campouts/campout'
 import { createGearRecords, listStarterGear } from '../../src/domain/campouts/gear'
+import { getEventTrip } from '../../src/domain/campouts/trip'
 import { buildCreate } from '../../src/domain/records/changes'
 import type { Event } from '../../src/generated/api'
 
@@ -16,7 +17,7 @@ export function buildTrip(gearCount: number, eventValues: Partial<Event> = {}) {
     ...eventValues,
   })
   const campout = {
-    ...createCampoutRecord(event, 'America/Chicago'),
+    ...createCampoutRecord(event.id),
     drivers: ['Maria Lopez', 'Chris Okafor'],
     emergencyContactRole: 'Committee chair',
   }
@@ -29,7 +30,7 @@ export function buildTrip(gearCount: number, eventValues: Partial<Event> = {}) {
     ...item,
     packed: item.order % 3 === 2,
   }))
-  return { campout, event, gear }
+  return { campout, event, eventTrip: getEventTrip(event, 'America/Chicago'), gear }
 }
 
 export function buildTripChanges({ campout, event, gear }: ReturnType<typeof buildTrip>) {

@@ -1,11 +1,11 @@
-import { buildEvent, buildMeeting } from '../../dev/seeding/records'
+import { buildEvent, buildPublishedMeeting } from '../../dev/seeding/records'
 import { pushRecords, type TestMember } from '../../dev/seeding/TestApi'
 import { buildCreate, buildUpdate } from '../../src/domain/records/changes'
 import type { Event } from '../../src/generated/api'
 
 export async function publishMeeting(leader: TestMember, title = 'January Pack Night') {
-  const meeting = buildMeeting({ title, publishedAt: new Date().toISOString() })
-  await pushRecords(leader, [buildCreate('meeting', meeting)])
+  const { changes, meeting } = buildPublishedMeeting({ title })
+  await pushRecords(leader, changes)
   return meeting
 }
 

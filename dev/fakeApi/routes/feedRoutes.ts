@@ -1,17 +1,16 @@
 import { v4 as createUuid } from 'uuid'
 
+import { type ResolvedEvent, resolveEvent } from '../../../src/domain/calendar/planTimes'
 import { sortBy } from '../../../src/domain/collections'
 import { sortBlocks } from '../../../src/domain/meetings/blocks'
-import { sortMeetings } from '../../../src/domain/meetings/meeting'
+import {
+  type ResolvedMeeting,
+  resolveMeetings,
+  sortMeetings,
+} from '../../../src/domain/meetings/meeting'
 import { findRecords, listRecords, type Tables } from '../../../src/domain/records/tables'
 import { pickRsvpValues } from '../../../src/domain/responses/rsvp'
-import type {
-  CalendarLink,
-  Event,
-  FamilyEvent,
-  Meeting,
-  PublishedMeeting,
-} from '../../../src/generated/api'
+import type { CalendarLink, FamilyEvent, PublishedMeeting } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, type FakeMember, getCurrentTables } from '../FakeBackend'
 import { getFakeResponses, serializeSheet } from '../fakeResponses'
@@ -30,12 +29,14 @@ export function createFeedRoutes(backend: FakeBackend): Route[] {
     defineRoute('get', '/packs/{packId}/feed', ({ path, token }) => {
       const member = backend.getMember(token, path.packId)
       const tables = getCurrentTables(member.pack)
-      const meetings = sortMeetings(listRecords(tables, 'meeting')).filter(
-        ({ publishedAt }) => publishedAt,
+      const { timeZone } = member.pack.profile
+      const records = listRecords(tables, 'meeting').filter(
+        ({ eventId, publishedAt }) => eventId && publishedAt,
       )
+      const meetings = sortMeetings(resolveMeetings(tables, records, timeZone))
       const events = sortBy(listRecords(tables, 'event'), ({ start }) => start)
       return {
-        events: events.map((event) => serializeEvent(event, meetings)),
+        events: events.map((event) => serializeEvent(resolveEvent(tables, event, timeZone))),
         meetings: meetings.map((meeting) => serializeMeeting(meeting, tables)),
         sheets: listRecords(tables, 'signupSheet').map((sheet) => serializeSheet(sheet, member)),
         rsvps: getFakeResponses(member.pack)
@@ -54,7 +55,7 @@ export function createFeedRoutes(backend: FakeBackend): Route[] {
 }
 
 function serializeMeeting(
-  { date, id, startTime, title }: Meeting,
+  { date, eventId, id, startTime, title }: ResolvedMeeting,
   tables: Tables,
 ): PublishedMeeting {
   const blocks = sortBlocks(findRecords(tables, 'block', 'meetingId', id)).map((block) => ({
@@ -62,10 +63,10 @@ function serializeMeeting(
     title: block.title,
     minutes: block.minutes,
   }))
-  return { id, title, date, startTime, blocks }
+  return { id, eventId: eventId!, title, date, startTime, blocks }
 }
 
-function serializeEvent(event: Event, publishedMeetings: Meeting[]): FamilyEvent {
+function serializeEvent(event: ResolvedEvent): FamilyEvent {
   const {
     canceledAt,
     cancelReason,
@@ -79,7 +80,6 @@ function serializeEvent(event: Event, publishedMeetings: Meeting[]): FamilyEvent
     title,
     type,
   } = event
-  const publishedMeetingId = publishedMeetings.find(({ eventId }) => eventId === id)?.id ?? null
   return {
     id,
     type,
@@ -92,6 +92,5 @@ function serializeEvent(event: Event, publishedMeetings: Meeting[]): FamilyEvent
     familyDetails,
     canceledAt,
     cancelReason,
-    publishedMeetingId,
   }
 }

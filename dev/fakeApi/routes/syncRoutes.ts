@@ -1,3 +1,4 @@
+import { addPlanEffects } from '../../../src/domain/calendar/planEffects'
 import { applyChanges } from '../../../src/domain/records/applyChanges'
 import { getRecord, listRecords, type Tables } from '../../../src/domain/records/tables'
 import { RECORD_TYPES } from '../../../src/domain/records/types'
@@ -14,7 +15,13 @@ export function createSyncRoutes(backend: FakeBackend): Route[] {
       const { pack } = sender
       if (!appliedBatchIds.has(body.batchId)) {
         appliedBatchIds.add(body.batchId)
-        pack.history.push(applyChanges(getCurrentTables(pack), body.changes))
+        pack.history.push(
+          body.changes.reduce(
+            (tables, change) =>
+              applyChanges(tables, [addPlanEffects(tables, change, pack.profile.timeZone)]),
+            getCurrentTables(pack),
+          ),
+        )
         backend.publishPackChange(path.packId, 'records', 'feed')
         notifyRecordChanges(backend, sender)
       }

@@ -7,6 +7,7 @@ from denlight.common.errors import ApiError
 from denlight.events.audience import filter_members_by_dens
 from denlight.events.models import Event
 from denlight.events.schedule import format_event_summary, has_ended
+from denlight.meetings.schedule import resolve_events
 from denlight.notifications.models import Broadcast, NotificationKind
 from denlight.notifications.services import create_notifications
 from denlight.packs.access import lock_pack
@@ -19,6 +20,7 @@ MIN_REMINDER_INTERVAL = timedelta(hours=1)
 def remind_households(*, sender: Member, event: Event) -> int:
     """Notifies the households without an RSVP that `event` concerns, and returns their count."""
     pack = lock_pack(event.pack_id)
+    [event] = resolve_events(pack=pack, events=[event])
     _check_reminder_is_allowed(event, pack)
     members = Member.active.filter(pack=pack).exclude(household__rsvps__event=event)
     recipients = [

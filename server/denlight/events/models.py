@@ -41,6 +41,7 @@ class Event(PlanningRecord):
     title = models.CharField(max_length=MAX_TITLE_LENGTH)
     # An all-day event stores UTC midnights with an exclusive end, so no time zone shifts it.
     start = models.DateTimeField()
+    # A published plan can extend it. meetings/schedule.py derives the end that families see.
     end = models.DateTimeField()
     is_all_day = models.BooleanField(default=False)
     location = models.CharField(max_length=MAX_LOCATION_LENGTH, blank=True)
@@ -85,9 +86,14 @@ class Campout(PlanningRecord):
     """Has its event's id, so two leaders who start one campout offline create one row."""
 
     event = models.OneToOneField(Event, models.RESTRICT, related_name="campout")
+    # Overrides of the event's location, start and end. Each is empty unless a leader has set it.
     destination = models.CharField(max_length=MAX_LOCATION_LENGTH, blank=True)
-    departs_at = models.DateTimeField()
-    returns_at = models.DateTimeField()
+    departs_at = models.DateTimeField(null=True, blank=True)
+    returns_at = models.DateTimeField(null=True, blank=True)
+    # The event's values when each override was set, by which the app detects a later change.
+    base_destination = models.CharField(max_length=MAX_LOCATION_LENGTH, blank=True)
+    base_departs_at = models.DateTimeField(null=True, blank=True)
+    base_returns_at = models.DateTimeField(null=True, blank=True)
     drivers = ArrayField(models.CharField(max_length=MAX_NAME_LENGTH), default=list, blank=True)
     emergency_contact_role = models.CharField(max_length=MAX_TITLE_LENGTH, blank=True)
     readiness_checks = ArrayField(models.CharField(max_length=40), default=list, blank=True)

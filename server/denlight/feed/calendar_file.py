@@ -1,24 +1,25 @@
 """Writes a subscription's iCalendar file. It reads only the fields of FamilyEventSerializer."""
 
-from collections.abc import Iterable
+from collections.abc import Collection
 from datetime import timedelta
 
 import icalendar
 from django.utils import timezone
 
 from denlight.events.models import Event
+from denlight.meetings.schedule import resolve_events
 from denlight.packs.models import Pack
 
 REFRESH_INTERVAL = timedelta(hours=1)
 
 
-def build_calendar_file(*, pack: Pack, events: Iterable[Event]) -> bytes:
+def build_calendar_file(*, pack: Pack, events: Collection[Event]) -> bytes:
     calendar = icalendar.Calendar()
     calendar.add("prodid", "-//Denlight//Pack calendar//EN")
     calendar.add("version", "2.0")
     calendar.add("x-wr-calname", icalendar.vText(f"Pack {pack.number}"))
     calendar.add("refresh-interval", REFRESH_INTERVAL, parameters={"VALUE": "DURATION"})
-    for event in events:
+    for event in resolve_events(pack=pack, events=events):
         calendar.add_component(build_event_component(event))
     return bytes(calendar.to_ical())
 

@@ -6,11 +6,11 @@ from django.conf import settings
 from django.urls import reverse
 from rest_framework import serializers
 
-from denlight.common.serializers import CamelCaseModelSerializer
+from denlight.common.serializers import CamelCaseModelSerializer, ClockTimeField
 from denlight.events.models import Event
 from denlight.events.serializers import FamilySheetSerializer, RsvpValuesSerializer
 from denlight.feed.models import CalendarLink
-from denlight.meetings.models import Block, Meeting
+from denlight.meetings.models import Block
 
 
 class PublishedBlockSerializer(CamelCaseModelSerializer[Block]):
@@ -19,17 +19,16 @@ class PublishedBlockSerializer(CamelCaseModelSerializer[Block]):
         fields = ["type", "title", "minutes"]
 
 
-class PublishedMeetingSerializer(CamelCaseModelSerializer[Meeting]):
+class PublishedMeetingSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    eventId = serializers.UUIDField(source="event_id")
+    title = serializers.CharField()
+    date = serializers.DateField()
+    startTime = ClockTimeField(source="start_time")
     blocks = PublishedBlockSerializer(source="published_blocks", many=True)
-
-    class Meta:
-        model = Meeting
-        fields = ["id", "title", "date", "startTime", "blocks"]
 
 
 class FamilyEventSerializer(CamelCaseModelSerializer[Event]):
-    publishedMeetingId = serializers.UUIDField(source="published_meeting_id", allow_null=True)
-
     class Meta:
         model = Event
         fields = [
@@ -44,7 +43,6 @@ class FamilyEventSerializer(CamelCaseModelSerializer[Event]):
             "familyDetails",
             "canceledAt",
             "cancelReason",
-            "publishedMeetingId",
         ]
 
 

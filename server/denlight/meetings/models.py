@@ -9,6 +9,7 @@ from denlight.common.limits import (
     MAX_FIRST_NAME_LENGTH,
     MAX_NAME_LENGTH,
     MAX_NOTES_LENGTH,
+    MAX_START_OFFSET_MINUTES,
     MAX_TITLE_LENGTH,
     MIN_BLOCK_MINUTES,
 )
@@ -23,15 +24,38 @@ class Scout(PlanningRecord):
 
 
 class Meeting(PlanningRecord):
+    """Its event, if it has one, owns its title, date and start. schedule.py derives them."""
+
     event = models.ForeignKey(
         Event, models.RESTRICT, null=True, blank=True, related_name="meetings"
     )
-    title = models.CharField(max_length=MAX_TITLE_LENGTH)
-    date = models.DateField()
-    start_time = models.TimeField()
+    # Empty for a meeting that has its event's title.
+    title = models.CharField(max_length=MAX_TITLE_LENGTH, blank=True)
+    date = models.DateField(null=True, blank=True)
+    start_time = models.TimeField(null=True, blank=True)
+    start_offset_minutes = models.IntegerField(
+        default=0,
+        validators=[
+            MinValueValidator(-MAX_START_OFFSET_MINUTES),
+            MaxValueValidator(MAX_START_OFFSET_MINUTES),
+        ],
+    )
     notes = models.TextField(max_length=MAX_NOTES_LENGTH, blank=True)
     published_at = models.DateTimeField(null=True, blank=True)
     completed_at = models.DateTimeField(null=True, blank=True)
+
+    class Meta(PlanningRecord.Meta):
+        constraints = [
+            models.CheckConstraint(
+                condition=models.Q(event__isnull=False, date=None, start_time=None)
+                | models.Q(event=None, date__isnull=False, start_time__isnull=False),
+                name="meeting_start_has_one_owner",
+            ),
+            models.CheckConstraint(
+                condition=models.Q(event__isnull=False) | models.Q(published_at=None),
+                name="published_meeting_has_event",
+            ),
+        ]
 
 
 class Block(PlanningRecord):

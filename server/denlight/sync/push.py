@@ -3,13 +3,7 @@ from uuid import UUID
 
 from django.db import IntegrityError, transaction
 
-from denlight.event_notifications.edits import load_events, record_event_edit
-from denlight.event_notifications.publications import (
-    load_published_meetings,
-    notify_publication_changes,
-)
-from denlight.event_notifications.tasks import notify_event_edits
-from denlight.notifications.services import enqueue_on_commit
+from denlight.event_notifications.services import notify_families
 from denlight.packs.access import lock_membership, require_leader_or_coleader
 from denlight.packs.models import Member
 from denlight.packs.realtime import PackTopic, publish_pack_change
@@ -30,20 +24,18 @@ def apply_batch(
     pack = sender.pack
     if applied_batch := AppliedBatch.objects.filter(pack=pack, batch_id=batch_id).first():
         return applied_batch
-    meeting_ids = _list_record_ids(changes, "meeting")
-    previous_meetings = load_published_meetings(pack_id=pack.id, ids=meeting_ids)
-    previous_events = load_events(pack_id=pack.id, ids=_list_record_ids(changes, "event"))
-    rejections = _apply_changes(RecordWriter(pack, changes), changes)
+    with notify_families(
+        sender=sender,
+        event_ids=_list_record_ids(changes, "event"),
+        meeting_ids=_list_record_ids(changes, "meeting"),
+        is_full_batch=is_full_batch,
+    ):
+        rejections = _apply_changes(RecordWriter(pack, changes), changes)
     pack.save(update_fields=["revision"])
     topics = [PackTopic.RECORDS]
     if any(RECORD_TYPES[change.record_type].affects_feed for change in changes):
         topics.append(PackTopic.FEED)
     publish_pack_change(pack.id, *topics)
-    notify_publication_changes(sender=sender, ids=meeting_ids, previous_meetings=previous_meetings)
-    if record_event_edit(
-        sender=sender, previous_events=previous_events, is_full_batch=is_full_batch
-    ):
-        enqueue_on_commit(notify_event_edits)
     return AppliedBatch.objects.create(
         pack=pack, batch_id=batch_id, session_id=session_id, rejections=rejections
     )

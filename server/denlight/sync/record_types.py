@@ -3,6 +3,7 @@
 from denlight.common import limits
 from denlight.sync.records import (
     campout_serializers,
+    event_hooks,
     event_serializers,
     library_serializers,
     meeting_serializers,
@@ -28,6 +29,8 @@ RECORD_TYPES = {
             "lastImportedValues",
         ],
         affects_feed=True,
+        before_delete=event_hooks.prepare_event_delete,
+        before_update=event_hooks.prepare_event_update,
     ),
     "signupSheet": RecordType(
         event_serializers.SignupSheetSerializer,
@@ -38,6 +41,7 @@ RECORD_TYPES = {
         campout_serializers.CampoutSerializer,
         count_limit=CountLimit(1, per="eventId"),
         field_groups=[["depart", "return"]],
+        last_write_fields=["baseDestination", "baseDepart", "baseReturn"],
     ),
     "gearItem": RecordType(
         campout_serializers.GearItemSerializer,
@@ -50,6 +54,7 @@ RECORD_TYPES = {
     "meeting": RecordType(
         meeting_serializers.MeetingSerializer,
         count_limit=CountLimit(limits.MAX_MEETINGS_PER_PACK),
+        field_groups=[["eventId", "date", "startTime", "startOffsetMinutes"]],
         last_write_fields=["publishedAt", "completedAt"],
         affects_feed=True,
     ),

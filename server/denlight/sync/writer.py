@@ -44,6 +44,10 @@ class RecordWriter:
         elif record:
             self._delete_record(record, change)
 
+    def save_record(self, record: PlanningRecord) -> None:
+        record.revision = self._allocate_revision()
+        record.save()
+
     def _create_record(self, change: Change) -> None:
         tombstones = Tombstone.objects.filter(
             pack=self.pack, record_type=change.record_type, record_id=change.record_id
@@ -75,6 +79,8 @@ class RecordWriter:
             message = f"Invalid values: {json.dumps(error.detail)}"
             raise ChangeRejectedError(RejectionReason.INVALID, message) from error
         self._check_count_limit(change, attributes)
+        if record and (before_update := RECORD_TYPES[change.record_type].before_update):
+            before_update(self, record, attributes)
         attributes["revision"] = self._allocate_revision()
         if record:
             serializer.update(record, attributes)
@@ -92,6 +98,8 @@ class RecordWriter:
             if expected_texts.get((type_name, row.id)) != get_record_text(row):
                 message = f"{type_name} {row.id} is unlisted or differs from baseText."
                 raise ChangeRejectedError(RejectionReason.DELETE_CONFLICT, message)
+            if before_delete := RECORD_TYPES[type_name].before_delete:
+                before_delete(self, row)
             self._clear_references(type_name, row)
             Tombstone.objects.create(
                 pack=self.pack,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { Recipient } from '../../domain/awards/matchRecipients'
 import type { AwardRow } from '../../domain/awards/parseAwardCsv'
 import { type ImportedAward, listNewRecipients } from '../../domain/awards/planAwardImport'
-import type { Meeting } from '../../generated/api'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { importAwards } from '../../redux/awards/awardThunks'
 import { useAppDispatch } from '../../redux/hooks'
 import ButtonAction from '../kit/ButtonAction'
@@ -18,7 +18,7 @@ import { useChooseScout } from './useChooseScout'
 
 const GROUP_KEYS = ['ambiguous', 'otherMeeting', 'new', 'thisMeeting'] as const
 
-type Props = { incompleteRowNumbers: number[]; meeting: Meeting; rows: AwardRow[] }
+type Props = { incompleteRowNumbers: number[]; meeting: ResolvedMeeting; rows: AwardRow[] }
 
 export default function AwardImportReview(props: Props): React.ReactElement {
   const { incompleteRowNumbers, meeting, rows } = props

@@ -4,10 +4,10 @@ import CalendarIcon from 'lucide-react-native/icons/calendar'
 import { useTranslation } from 'react-i18next'
 
 import { groupAwards } from '../../domain/awards/awardList'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { formatScoutName } from '../../domain/scouts/names'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
-import type { Meeting } from '../../generated/api'
 import { selectCarryOverTargets, selectPendingAwards } from '../../redux/awards/awardSelectors'
 import { carryOverAwards } from '../../redux/awards/awardThunks'
 import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
@@ -21,7 +21,7 @@ import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
 import { useShowActions } from '../sheets/useShowActions'
 
-type Props = { meeting: Meeting }
+type Props = { meeting: ResolvedMeeting }
 
 /** Offers to move the awards that were not given to a later meeting. */
 export default function CardCarryOver(props: Props): React.ReactElement | null {

@@ -4,7 +4,7 @@ import type { ImportedAward } from '../../domain/awards/planAwardImport'
 import { formatScoutName } from '../../domain/scouts/names'
 import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
-import { selectRecord } from '../../redux/planning/planningSelectors'
+import { selectMeeting } from '../../redux/meetings/meetingSelectors'
 import RowCheckbox from '../kit/RowCheckbox'
 import RowItem from '../kit/RowItem'
 import Tag from '../kit/Tag'
@@ -20,9 +20,7 @@ export default function RowImportedAward(props: Props): React.ReactElement {
   const { isChecked, item, meetingId, onChange } = props
   const { draft, match } = item.recipient
   const { t } = useTranslation()
-  const existingMeeting = useAppSelector((state) =>
-    selectRecord(state, 'meeting', item.existingMeetingId),
-  )
+  const existingMeeting = useAppSelector((state) => selectMeeting(state, item.existingMeetingId))
   const scout = typeof match === 'object' ? match : draft
   const title = joinDetails(formatScoutName(scout), scout.den)
   if (item.existingMeetingId === meetingId) {

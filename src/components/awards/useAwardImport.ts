@@ -7,7 +7,7 @@ import {
 } from '../../domain/awards/matchRecipients'
 import type { AwardRow } from '../../domain/awards/parseAwardCsv'
 import { type ImportedAward, planAwardImport } from '../../domain/awards/planAwardImport'
-import type { Meeting } from '../../generated/api'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { selectAwardsNearDate } from '../../redux/awards/awardSelectors'
 import { useAppStore } from '../../redux/hooks'
 import { selectScouts } from '../../redux/scouts/scoutSelectors'
@@ -22,7 +22,7 @@ type AwardImport = {
 }
 
 /** The state of an import preview. It matches `rows` once, so rows do not move during review. */
-export function useAwardImport(meeting: Meeting, rows: readonly AwardRow[]): AwardImport {
+export function useAwardImport(meeting: ResolvedMeeting, rows: readonly AwardRow[]): AwardImport {
   const store = useAppStore()
   const [existingAwards] = useState(() => selectAwardsNearDate(store.getState(), meeting.date))
   const [recipients, setRecipients] = useState(() =>

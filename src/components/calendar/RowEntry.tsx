@@ -5,8 +5,6 @@ import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { joinDetails } from '../../domain/text'
-import { useAppSelector } from '../../redux/hooks'
-import { selectIsParent } from '../../redux/packs/packSelectors'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import Row from '../kit/Row'
@@ -35,7 +33,6 @@ export default memo(function RowEntry(props: Props): React.ReactElement {
   const navigation = useNavigation()
   const formatEntryDetail = useFormatEntryDetail()
   const { fontScale, width } = useWindowDimensions()
-  const isParent = useAppSelector(selectIsParent)
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_TAG
   const tone = getEntryTone(entry)
   const tag = (
@@ -48,7 +45,7 @@ export default memo(function RowEntry(props: Props): React.ReactElement {
 
   function openEntry(): void {
     if (type === 'meeting') {
-      navigation.navigate(isParent ? 'PublishedPlan' : 'MeetingEditor', { meetingId: id })
+      navigation.navigate('MeetingEditor', { meetingId: id })
     } else {
       navigation.navigate('EventDetail', { eventId: id })
     }

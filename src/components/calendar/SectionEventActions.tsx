@@ -5,6 +5,7 @@ import Copy from 'lucide-react-native/icons/copy'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useTranslation } from 'react-i18next'
 
+import type { ResolvedEvent } from '../../domain/calendar/planTimes'
 import type { Event } from '../../generated/api'
 import {
   cancelEvent,
@@ -23,7 +24,7 @@ import ModalCancelEvent from './ModalCancelEvent'
 import { useChooseSeriesScope } from './useChooseSeriesScope'
 import { useShareEvent } from './useShareEvent'
 
-type Props = { event: Event }
+type Props = { event: ResolvedEvent }
 
 export default function SectionEventActions(props: Props): React.ReactElement {
   const { event } = props
@@ -38,18 +39,18 @@ export default function SectionEventActions(props: Props): React.ReactElement {
   async function requestCancellation(): Promise<void> {
     const cancelReason = await showSheet<string>((close) => <ModalCancelEvent onClose={close} />)
     if (cancelReason !== undefined) {
-      dispatch(cancelEvent(event, cancelReason))
+      dispatch(cancelEvent(event.record, cancelReason))
       shareCancellation({ ...event, cancelReason })
     }
   }
 
   function undoCancellation(): void {
-    dispatch(restoreEvent(event))
+    dispatch(restoreEvent(event.record))
     dispatch(toastShown(t('calendar.cancel.restored')))
   }
 
   async function deleteEvents(followingEvents: Event[]): Promise<void> {
-    const events = [event, ...followingEvents]
+    const events = [event.record, ...followingEvents]
     if (await confirmDeletion(events.map(({ id }) => id))) {
       navigation.goBack()
       dispatch(deleteEventsWithUndo(events))
@@ -82,7 +83,9 @@ export default function SectionEventActions(props: Props): React.ReactElement {
         )}
         <RowItem
           leading={<TileIcon icon={Trash2} tone="danger" />}
-          onPress={() => chooseSeriesScope(event, t('calendar.series.deleteTitle'), deleteEvents)}
+          onPress={() =>
+            chooseSeriesScope(event.record, t('calendar.series.deleteTitle'), deleteEvents)
+          }
           title={t('calendar.detail.delete')}
           titleColor="danger"
           trailing={null}

@@ -2,29 +2,33 @@ import { useNavigation } from '@react-navigation/native'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import { useTranslation } from 'react-i18next'
 
-import { sortMeetings } from '../../domain/meetings/meeting'
-import type { Event } from '../../generated/api'
+import type { ResolvedEvent } from '../../domain/calendar/planTimes'
 import { useShallowSelector } from '../../redux/hooks'
-import { selectRecordsBy } from '../../redux/planning/planningSelectors'
+import { selectEventMeetings } from '../../redux/meetings/meetingSelectors'
 import ButtonAction from '../kit/ButtonAction'
+import ButtonLink from '../kit/ButtonLink'
 import CardPrompt from '../kit/CardPrompt'
 import Section from '../kit/Section'
 import CardMeeting from '../meetings/CardMeeting'
 
-type Props = { event: Event }
+type Props = { event: ResolvedEvent }
 
 export default function SectionEventMeeting(props: Props): React.ReactElement | null {
   const { canceledAt, id: eventId } = props.event
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const meetings = useShallowSelector((state) =>
-    sortMeetings(selectRecordsBy(state, 'meeting', 'eventId', eventId)),
-  )
+  const meetings = useShallowSelector((state) => selectEventMeetings(state, eventId))
   if (canceledAt && meetings.length === 0) {
     return null
   }
+  const addPlan = () => navigation.navigate('TemplatePicker', { eventId })
   return (
-    <Section title={t('calendar.plan.title')}>
+    <Section
+      action={
+        meetings.length > 0 &&
+        !canceledAt && <ButtonLink label={t('calendar.plan.add')} onPress={addPlan} />
+      }
+      title={t('calendar.plan.title', { count: meetings.length || 1 })}>
       {meetings.map((meeting) => (
         <CardMeeting key={meeting.id} meeting={meeting} />
       ))}
@@ -37,7 +41,7 @@ export default function SectionEventMeeting(props: Props): React.ReactElement | 
             flexGrow
             isCompact
             label={t('calendar.plan.create')}
-            onPress={() => navigation.navigate('TemplatePicker', { eventId })}
+            onPress={addPlan}
             variant="tonal"
           />
         </CardPrompt>

@@ -1,27 +1,31 @@
 import { useTranslation } from 'react-i18next'
 
 import { convertToLocalTimes, getLastDate } from '../../domain/calendar/eventTimes'
+import type { ResolvedEvent } from '../../domain/calendar/planTimes'
+import { getEventTrip, resolveTrip } from '../../domain/campouts/trip'
 import { joinDetails } from '../../domain/text'
-import type { Campout, Event } from '../../generated/api'
+import type { Campout } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 import { selectEventHeadcount } from '../../redux/responses/responseSelectors'
 import BannerCanceled from '../calendar/BannerCanceled'
 import AppText from '../kit/AppText'
 import ScreenHero from '../layout/ScreenHero'
-import BannerTripDates from './BannerTripDates'
+import BannerTripOverrides from './BannerTripOverrides'
 import { formatDateRange } from './formatDateRange'
 
-type Props = { campout: Campout; children: React.ReactNode; event: Event }
+type Props = { campout: Campout; children: React.ReactNode; event: ResolvedEvent }
 
 /** The planner's header and its warnings. `children` straddles the header's edge. */
 export default function HeroCampout(props: Props): React.ReactElement {
   const { campout, children, event } = props
   const { t } = useTranslation()
-  const times = convertToLocalTimes(event, useAppSelector(selectTimeZone))
+  const timeZone = useAppSelector(selectTimeZone)
+  const times = convertToLocalTimes(event, timeZone)
+  const { destination } = resolveTrip(campout, getEventTrip(event, timeZone))
   const attendeeCount = useAppSelector((state) => selectEventHeadcount(state, event.id)?.total ?? 0)
   // The street address that follows the site's name is left to the tour plan.
-  const [siteName] = campout.destination.split(/[,\n]/)
+  const [siteName] = destination.split(/[,\n]/)
   return (
     <>
       <ScreenHero card={children}>
@@ -34,7 +38,7 @@ export default function HeroCampout(props: Props): React.ReactElement {
         </AppText>
       </ScreenHero>
       <BannerCanceled event={event} />
-      <BannerTripDates campout={campout} event={event} />
+      <BannerTripOverrides campout={campout} event={event} />
     </>
   )
 }

@@ -2,6 +2,7 @@ import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { parseDrivers } from '../../domain/campouts/campout'
+import { convertToOverrides, resolveTrip, type Trip, TRIP_FIELDS } from '../../domain/campouts/trip'
 import { MAX_LOCATION_LENGTH, MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits'
 import { buildUpdate } from '../../domain/records/changes'
 import type { Campout } from '../../generated/api'
@@ -16,14 +17,15 @@ import type { TourFieldId } from './tourFields'
 
 const MAX_DRIVERS_TEXT_LENGTH = 3000
 
-type Props = { campout: Campout; focusedFieldId: TourFieldId; onClose: () => void }
+type Props = { campout: Campout; eventTrip: Trip; focusedFieldId: TourFieldId; onClose: () => void }
 
 export default function ModalTourPlan(props: Props): React.ReactElement {
-  const { campout, focusedFieldId, onClose } = props
+  const { campout, eventTrip, focusedFieldId, onClose } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const shownTrip = resolveTrip(campout, eventTrip)
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: { ...campout, drivers: campout.drivers.join('\n') },
+    defaultValues: { ...campout, ...shownTrip, drivers: campout.drivers.join('\n') },
     mode: 'onChange',
   })
   const departure = useController({ control, name: 'depart', rules: { deps: 'return' } })
@@ -42,12 +44,12 @@ export default function ModalTourPlan(props: Props): React.ReactElement {
   }
 
   const submitForm = handleSubmit((values) => {
+    const trip = { ...values, destination: values.destination.trim() }
+    const changedFields = TRIP_FIELDS.filter((field) => trip[field] !== shownTrip[field])
     const update = buildUpdate('campout', campout, {
-      depart: values.depart,
-      destination: values.destination.trim(),
+      ...convertToOverrides(trip, changedFields, eventTrip),
       drivers: parseDrivers(values.drivers),
       emergencyContactRole: values.emergencyContactRole.trim(),
-      return: values.return,
     })
     dispatch(saveChanges([update]))
     onClose()

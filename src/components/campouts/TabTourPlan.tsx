@@ -30,14 +30,24 @@ const FIELD_STYLES: Record<TourFieldId, { icon: LucideIcon; tone: Tone }> = {
 }
 
 export default function TabTourPlan(props: CampoutTabProps): React.ReactElement {
-  const { campout, header } = props
+  const { campout, eventTrip, header } = props
   const { t } = useTranslation()
   const showSheet = useShowSheet()
-  const fields = listTourFields(campout, useClockFormat(), useAppSelector(selectTimeZone))
+  const fields = listTourFields(
+    campout,
+    eventTrip,
+    useClockFormat(),
+    useAppSelector(selectTimeZone),
+  )
 
   function editField(fieldId: TourFieldId): void {
     showSheet((close) => (
-      <ModalTourPlan campout={campout} focusedFieldId={fieldId} onClose={close} />
+      <ModalTourPlan
+        campout={campout}
+        eventTrip={eventTrip}
+        focusedFieldId={fieldId}
+        onClose={close}
+      />
     ))
   }
 

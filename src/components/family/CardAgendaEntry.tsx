@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
-import { takesRsvp } from '../../domain/family/familyAgenda'
 import type { PublishedMeeting } from '../../generated/api'
 import ButtonLink from '../kit/ButtonLink'
 import Card from '../kit/Card'
@@ -14,26 +13,33 @@ import InputAnswer from '../responses/InputAnswer'
 import { useOwnRsvp } from '../responses/useOwnRsvp'
 import RowAgendaEntry from './RowAgendaEntry'
 
-type Props = { entry: CalendarEntry; isRaised?: boolean; plan: PublishedMeeting | undefined }
+type Props = { entry: CalendarEntry; isRaised?: boolean; plans: readonly PublishedMeeting[] }
 
 /** An event on Parent home, with its RSVP buttons until the household has answered. */
 export default function CardAgendaEntry(props: Props): React.ReactElement {
-  const { entry, isRaised, plan } = props
+  const { entry, isRaised, plans } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { editRsvp, rsvp, saveAnswer } = useOwnRsvp(entry.id)
-  const summary = takesRsvp(entry) && rsvp && <ButtonRsvpSummary onPress={editRsvp} rsvp={rsvp} />
-  const planLink = plan && (
+  const summary = !entry.isCanceled && rsvp && <ButtonRsvpSummary onPress={editRsvp} rsvp={rsvp} />
+  const [firstPlan] = plans
+  const planLink = firstPlan && (
     <ButtonLink
-      label={t('family.seePlan')}
-      onPress={() => navigation.navigate('PublishedPlan', { meetingId: plan.id })}
+      label={t('family.seePlan', { count: plans.length })}
+      onPress={() =>
+        plans.length > 1
+          ? navigation.navigate('EventDetail', { eventId: entry.id, isFamilyView: true })
+          : navigation.navigate('PublishedPlan', { meetingId: firstPlan.id })
+      }
     />
   )
   return (
     <Card isRaised={isRaised}>
       <RowAgendaEntry entry={entry} />
-      {plan && <BarTimeline blocks={plan.blocks} />}
-      {takesRsvp(entry) && !rsvp && <InputAnswer onChange={saveAnswer} value={undefined} />}
+      {plans.map((plan) => (
+        <BarTimeline blocks={plan.blocks} key={plan.id} />
+      ))}
+      {!entry.isCanceled && !rsvp && <InputAnswer onChange={saveAnswer} value={undefined} />}
       {(summary || planLink) && (
         <Row flexWrap gap={0} style={styles.links}>
           {summary}

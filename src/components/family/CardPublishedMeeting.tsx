@@ -30,7 +30,7 @@ export default function CardPublishedMeeting(props: Props): React.ReactElement {
       </Row>
       <BarTimeline blocks={blocks} />
       <AppText align="right" color="primary" variant="control">
-        {t('family.seePlan')}
+        {t('family.seePlan', { count: 1 })}
       </AppText>
     </Card>
   )

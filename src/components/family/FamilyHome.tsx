@@ -27,7 +27,7 @@ export default function FamilyHome(props: Props): React.ReactElement {
   const hasFeed = useAppSelector((state) => selectFeed(state) !== undefined)
   const agenda = useFamilyAgenda()
   const [nextItem] = agenda
-  const laterPlans = agenda.slice(EVENT_CARD_COUNT).flatMap(({ plan }) => plan ?? [])
+  const laterPlans = agenda.slice(EVENT_CARD_COUNT).flatMap(({ plans }) => plans)
 
   return (
     <HomeLayout {...props} card={nextItem && <CardAgendaEntry {...nextItem} isRaised />}>

@@ -20,10 +20,10 @@ import TouchArea from '../kit/TouchArea'
 
 type Props = { entry: CalendarEntry }
 
-/** The heading of a CardAgendaEntry. It opens the event or plan as families see it. */
+/** The heading of a CardAgendaEntry. It opens the event as families see it. */
 export default function RowAgendaEntry(props: Props): React.ReactElement {
   const { entry } = props
-  const { id, isCanceled, startDate, startTime, title, type } = entry
+  const { id, isCanceled, startDate, startTime, title } = entry
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const navigation = useNavigation()
@@ -37,16 +37,9 @@ export default function RowAgendaEntry(props: Props): React.ReactElement {
     entry.location,
   )
 
-  function openEntry(): void {
-    if (type === 'meeting') {
-      navigation.navigate('PublishedPlan', { meetingId: id })
-    } else {
-      navigation.navigate('EventDetail', { eventId: id, isFamilyView: true })
-    }
-  }
-
   return (
-    <TouchArea onPress={openEntry}>
+    <TouchArea
+      onPress={() => navigation.navigate('EventDetail', { eventId: id, isFamilyView: true })}>
       <Row gap={12}>
         <TileDate
           caption={getDateCaption(startDate, today)}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 
-import { takesRsvp } from '../../domain/family/familyAgenda'
 import { selectOwnRsvp } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import Section from '../kit/Section'
@@ -17,7 +16,7 @@ export default function SectionAgenda(props: Props): React.ReactElement | null {
   const { items, title } = props
   const { t } = useTranslation()
   const hasUnansweredEvent = useAppSelector((state) =>
-    items.some(({ entry }) => takesRsvp(entry) && !selectOwnRsvp(state, entry.id)),
+    items.some(({ entry }) => !entry.isCanceled && !selectOwnRsvp(state, entry.id)),
   )
   return items.length > 0 ? (
     <Section title={title ?? t(hasUnansweredEvent ? 'responses.rsvp.question' : 'family.comingUp')}>

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import { useTranslation } from 'react-i18next'
 
-import type { Meeting } from '../../generated/api'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import CardPrompt from '../kit/CardPrompt'
 import Section from '../kit/Section'
 import CardNextMeeting from '../meetings/CardNextMeeting'
 
-type Props = { isRunning: boolean; meeting: Meeting | undefined }
+type Props = { isRunning: boolean; meeting: ResolvedMeeting | undefined }
 
 export default function SectionNextMeeting(props: Props): React.ReactElement {
   const { isRunning, meeting } = props

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet } from 'react-native'
 
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { joinDetails } from '../../domain/text'
-import type { Meeting } from '../../generated/api'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useFormatDay } from '../hooks/useFormatDay'
 import ButtonAction from '../kit/ButtonAction'
@@ -12,8 +12,8 @@ import ModalSheet from '../sheets/ModalSheet'
 import type { CloseSheet } from '../sheets/useShowSheet'
 
 type Props = {
-  meetings: readonly Meeting[]
-  onClose: CloseSheet<Meeting>
+  meetings: readonly ResolvedMeeting[]
+  onClose: CloseSheet<ResolvedMeeting>
   /** Adds a "New meeting" button, which closes the sheet without a result. */
   onCreate?: () => void
   title: string

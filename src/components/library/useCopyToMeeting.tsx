@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { buildMeetingCopy } from '../../domain/library/copying'
 import { isBlockKind, type LibraryItem } from '../../domain/library/items'
-import { isUpcomingMeeting } from '../../domain/meetings/meeting'
-import type { Meeting } from '../../generated/api'
+import { isUpcomingMeeting, type ResolvedMeeting } from '../../domain/meetings/meeting'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { copyItemToMeeting } from '../../redux/library/libraryThunks'
 import { selectMeetings } from '../../redux/meetings/meetingSelectors'
@@ -35,7 +34,7 @@ export function useCopyToMeeting(item: LibraryItem): CopyActions {
     }
   }
 
-  async function copyToMeeting({ id, notes, title }: Meeting): Promise<void> {
+  async function copyToMeeting({ id, notes, title }: ResolvedMeeting): Promise<void> {
     const isAccepted = !buildMeetingCopy(item, notes).isTruncated || (await confirmTruncation())
     if (isAccepted && dispatch(copyItemToMeeting(item, id))) {
       const messageKey = item.kind === 'runbook' ? 'addedToNotes' : 'added'
@@ -48,7 +47,7 @@ export function useCopyToMeeting(item: LibraryItem): CopyActions {
     if (meetings.length === 0) {
       return copyToNewMeeting()
     }
-    const meeting = await showSheet<Meeting>((close) => (
+    const meeting = await showSheet<ResolvedMeeting>((close) => (
       <ModalMeetingPicker
         meetings={meetings}
         onClose={close}

@@ -5,7 +5,7 @@ import { v4 as createUuid } from 'uuid'
 import { type ItemContent, type LibraryItem, pickContent } from '../../domain/library/items'
 import { replacePlanBlocks } from '../../domain/library/ownItems'
 import { buildPlanContent } from '../../domain/library/sharing'
-import type { Meeting } from '../../generated/api'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
 import { selectMeetingPlanItem } from '../../redux/library/librarySelectors'
 import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
@@ -22,7 +22,7 @@ type ItemAuthoring = {
   editItem: (item: LibraryItem, submitLabel?: string) => Promise<boolean | undefined>
   /** Opens the age gate, then the preview that shares the item. */
   previewSharing: (item: LibraryItem) => Promise<void>
-  shareMeeting: (meeting: Meeting) => Promise<void>
+  shareMeeting: (meeting: ResolvedMeeting) => Promise<void>
 }
 
 export function useItemAuthoring(): ItemAuthoring {
@@ -58,7 +58,7 @@ export function useItemAuthoring(): ItemAuthoring {
     }
   }
 
-  async function shareMeeting(meeting: Meeting): Promise<void> {
+  async function shareMeeting(meeting: ResolvedMeeting): Promise<void> {
     const blocks = selectMeetingBlocks(store.getState(), meeting.id)
     if (blocks.length === 0) {
       dispatch(toastShown(t('library.share.needsBlocks')))

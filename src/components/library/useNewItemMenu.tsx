@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
 import { buildEmptyContent, ITEM_KINDS } from '../../domain/library/items'
-import type { ItemKind, Meeting } from '../../generated/api'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import type { ItemKind } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectMeetings } from '../../redux/meetings/meetingSelectors'
 import type { SheetAction } from '../sheets/ModalActions'
@@ -20,7 +21,7 @@ export function useNewItemMenu(): () => void {
   const meetings = useAppSelector(selectMeetings)
 
   async function shareChosenMeeting(): Promise<void> {
-    const meeting = await showSheet<Meeting>((close) => (
+    const meeting = await showSheet<ResolvedMeeting>((close) => (
       <ModalMeetingPicker
         meetings={[...meetings].reverse()}
         onClose={close}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import Play from 'lucide-react-native/icons/play'
 import { useTranslation } from 'react-i18next'
 
-import type { Meeting } from '../../generated/api'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectActiveRun } from '../../redux/live/liveSelectors'
 import { startMeeting } from '../../redux/live/liveThunks'
@@ -10,7 +10,7 @@ import ButtonAction from '../kit/ButtonAction'
 import { useMeetingBlocks } from '../meetings/useMeetingBlocks'
 import { useConfirm } from '../sheets/useConfirm'
 
-type Props = { isCompact?: boolean; meeting: Meeting }
+type Props = { isCompact?: boolean; meeting: ResolvedMeeting }
 
 export default function ButtonStartLive(props: Props): React.ReactElement {
   const { isCompact, meeting } = props

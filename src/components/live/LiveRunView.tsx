@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { enterBlock, type LiveRun } from '../../domain/live/liveRun'
 import { findCurrentIndex, findPreviousBlock, listLaterBlocks } from '../../domain/live/timing'
-import type { Block, Meeting } from '../../generated/api'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import type { Block } from '../../generated/api'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
 import { useAppDispatch } from '../../redux/hooks'
@@ -25,7 +26,7 @@ import LivePanel, { type LivePanelName } from './LivePanel'
 import ModalRunOrder, { type RunOrderResult } from './ModalRunOrder'
 import { useEndRun } from './useEndRun'
 
-type Props = { block: Block; meeting: Meeting; run: LiveRun }
+type Props = { block: Block; meeting: ResolvedMeeting; run: LiveRun }
 
 export default function LiveRunView(props: Props): React.ReactElement {
   const { block, meeting, run } = props

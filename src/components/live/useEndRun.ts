@@ -4,7 +4,7 @@ import TimerOff from 'lucide-react-native/icons/timer-off'
 import { useTranslation } from 'react-i18next'
 
 import type { LiveRun } from '../../domain/live/liveRun'
-import type { Meeting } from '../../generated/api'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { useAppDispatch } from '../../redux/hooks'
 import { runDiscarded } from '../../redux/live/liveSlice'
 import { finishMeeting } from '../../redux/live/liveThunks'
@@ -12,7 +12,7 @@ import { useConfirm } from '../sheets/useConfirm'
 
 type RunEndings = { discardRun: () => Promise<void>; finishRun: () => Promise<void> }
 
-export function useEndRun(run: LiveRun, meeting: Meeting): RunEndings {
+export function useEndRun(run: LiveRun, meeting: ResolvedMeeting): RunEndings {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()

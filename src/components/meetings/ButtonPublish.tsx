@@ -4,9 +4,9 @@ import Send from 'lucide-react-native/icons/send'
 import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
 
-import type { Meeting } from '../../generated/api'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
-import { setMeetingPublished } from '../../redux/meetings/meetingThunks'
+import { unpublishMeeting } from '../../redux/meetings/publishThunks'
 import { selectActivePackId } from '../../redux/packs/packSelectors'
 import { toastShown } from '../../redux/toast/toastSlice'
 import ButtonAction from '../kit/ButtonAction'
@@ -14,7 +14,7 @@ import { useConfirm } from '../sheets/useConfirm'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalPublish from './ModalPublish'
 
-type Props = { meeting: Meeting }
+type Props = { meeting: ResolvedMeeting }
 
 export default function ButtonPublish(props: Props): React.ReactElement {
   const { meeting } = props
@@ -42,8 +42,8 @@ export default function ButtonPublish(props: Props): React.ReactElement {
     showSheet((close) => <ModalPublish meeting={meeting} onClose={close} />)
   }
 
-  function unpublishMeeting(): void {
-    dispatch(setMeetingPublished(meeting, false))
+  function hidePlan(): void {
+    dispatch(unpublishMeeting(meeting.id))
     dispatch(toastShown(t('meetings.publish.unpublished')))
   }
 
@@ -53,7 +53,7 @@ export default function ButtonPublish(props: Props): React.ReactElement {
       icon={EyeOff}
       isCompact
       label={t('meetings.publish.unpublish')}
-      onPress={unpublishMeeting}
+      onPress={hidePlan}
       variant="tonal"
     />
   ) : (

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { calculateTotalMinutes } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
-import type { Meeting } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectRecordsBy } from '../../redux/planning/planningSelectors'
 import { useClockFormat } from '../hooks/useClockFormat'
@@ -12,7 +12,7 @@ import Card from '../kit/Card'
 import MeetingOverview from './MeetingOverview'
 import { useMeetingBlocks } from './useMeetingBlocks'
 
-type Props = { meeting: Meeting }
+type Props = { meeting: ResolvedMeeting }
 
 export default memo(function CardMeeting(props: Props): React.ReactElement {
   const { meeting } = props

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import Share from 'lucide-react-native/icons/share'
 import { useTranslation } from 'react-i18next'
 
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { calculateEndTime } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
-import type { Meeting } from '../../generated/api'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useFormatDay } from '../hooks/useFormatDay'
 import ButtonAction from '../kit/ButtonAction'
@@ -16,7 +16,7 @@ import { useShareMeeting } from '../sharing/useShareMeeting'
 import MeetingOverview from './MeetingOverview'
 import { useMeetingBlocks } from './useMeetingBlocks'
 
-type Props = { meeting: Meeting }
+type Props = { meeting: ResolvedMeeting }
 
 export default function CardNextMeeting(props: Props): React.ReactElement {
   const { meeting } = props

@@ -2,14 +2,14 @@ import CalendarIcon from 'lucide-react-native/icons/calendar'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { useTranslation } from 'react-i18next'
 
-import type { MeetingDetails } from '../../domain/meetings/meeting'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import type { MeetingDetails } from '../../domain/meetings/meetingDetails'
 import { calculateEndTime, calculateTotalMinutes } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
-import type { Meeting } from '../../generated/api'
-import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
+import { useAppDispatch, useShallowSelector } from '../../redux/hooks'
 import { updateMeetingDetails } from '../../redux/meetings/meetingThunks'
-import { selectRecord, selectRecordsBy } from '../../redux/planning/planningSelectors'
+import { selectRecordsBy } from '../../redux/planning/planningSelectors'
 import { formatDens } from '../calendar/formatDens'
 import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
@@ -27,7 +27,7 @@ import ModalMeetingDetails from './ModalMeetingDetails'
 import TagMeetingStatus from './TagMeetingStatus'
 import { useMeetingBlocks } from './useMeetingBlocks'
 
-type Props = { meeting: Meeting }
+type Props = { meeting: ResolvedMeeting }
 
 export default function HeroMeeting(props: Props): React.ReactElement {
   const { meeting } = props
@@ -39,11 +39,11 @@ export default function HeroMeeting(props: Props): React.ReactElement {
   const awardIds = useShallowSelector((state) =>
     selectRecordsBy(state, 'awardItem', 'meetingId', meeting.id).map(({ id }) => id),
   )
-  const event = useAppSelector((state) => selectRecord(state, 'event', meeting.eventId))
+  const { event } = meeting
 
   async function editDetails(): Promise<void> {
     const details = await showSheet<MeetingDetails>((close) => (
-      <ModalMeetingDetails details={meeting} isNew={false} onClose={close} />
+      <ModalMeetingDetails details={meeting} meeting={meeting} onClose={close} />
     ))
     if (details) {
       dispatch(updateMeetingDetails(meeting, details))

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { Gesture } from 'react-native-gesture-handler'
 import ReorderableList from 'react-native-reorderable-list'
 
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { calculateEndTime } from '../../domain/meetings/schedule'
-import type { Block, Meeting } from '../../generated/api'
+import type { Block } from '../../generated/api'
 import { useServices } from '../../global/services/ServicesContext'
 import { useAppDispatch } from '../../redux/hooks'
 import { moveBlock } from '../../redux/meetings/meetingThunks'
@@ -23,7 +24,7 @@ const DRAG_ACTIVATION_DISTANCE = 8
 
 /** The props of each tab of the meeting editor. The header scrolls with the tab's content. */
 export type MeetingTabProps = {
-  meeting: Meeting
+  meeting: ResolvedMeeting
   renderHeader: (action?: React.ReactNode) => React.ReactElement
 }
 

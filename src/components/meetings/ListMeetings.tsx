@@ -1,9 +1,9 @@
 import { SectionList, StyleSheet } from 'react-native'
 
 import { groupBy } from '../../domain/collections'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { formatMonth } from '../../domain/time/formatting'
 import { getMonthStart } from '../../domain/time/localTime'
-import type { Meeting } from '../../generated/api'
 import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import { useToday } from '../hooks/useToday'
 import { layoutStyles } from '../kit/layoutStyles'
@@ -12,13 +12,17 @@ import PullToRefresh from '../kit/PullToRefresh'
 import SectionTitle from '../kit/SectionTitle'
 import CardMeeting from './CardMeeting'
 
-type Props = { emptyState: React.ReactElement; header: React.ReactElement; meetings: Meeting[] }
+type Props = {
+  emptyState: React.ReactElement
+  header: React.ReactElement
+  meetings: ResolvedMeeting[]
+}
 
 export default function ListMeetings(props: Props): React.ReactElement {
   const { emptyState, header, meetings } = props
   const today = useToday()
   const months = groupBy(meetings, ({ date }) => getMonthStart(date))
-  const listRef = useScrollToTopRef<SectionList<Meeting, { key: string }>>()
+  const listRef = useScrollToTopRef<SectionList<ResolvedMeeting, { key: string }>>()
   return (
     <SectionList
       ItemSeparatorComponent={ListGap}

@@ -23,7 +23,7 @@ export default function MeetingNotes(props: MeetingTabProps): React.ReactElement
         maxLength={MAX_NOTES_LENGTH}
         multiline
         onChangeText={(notes) =>
-          dispatch(saveChanges([buildUpdate('meeting', meeting, { notes })]))
+          dispatch(saveChanges([buildUpdate('meeting', meeting.record, { notes })]))
         }
         placeholder={t('meetings.editor.notesPlaceholder')}
         style={styles.input}

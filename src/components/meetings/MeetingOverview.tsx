@@ -1,6 +1,4 @@
-import type { Meeting } from '../../generated/api'
-import { useAppSelector } from '../../redux/hooks'
-import { selectRecord } from '../../redux/planning/planningSelectors'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { EVENT_TYPE_STYLES } from '../calendar/eventTypeStyles'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import Column from '../kit/Column'
@@ -12,12 +10,12 @@ import BarTimeline from './BarTimeline'
 import TagMeetingStatus from './TagMeetingStatus'
 import { useMeetingBlocks } from './useMeetingBlocks'
 
-type Props = { detail: string; meeting: Meeting }
+type Props = { detail: string; meeting: ResolvedMeeting }
 
 /** A meeting's date, title, status and timeline, as cards show them. */
 export default function MeetingOverview(props: Props): React.ReactElement {
   const { detail, meeting } = props
-  const event = useAppSelector((state) => selectRecord(state, 'event', meeting.eventId))
+  const { event } = meeting
   const blocks = useMeetingBlocks(meeting.id)
   const isNarrowScreen = useIsNarrowScreen()
   return (

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next'
 
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits'
 import { BLOCK_TYPES, type BlockDraft, isValidBlockMinutes } from '../../domain/meetings/blocks'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { calculateEndTime } from '../../domain/meetings/schedule'
 import { buildUpdate } from '../../domain/records/changes'
-import type { Block, Meeting } from '../../generated/api'
+import type { Block } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectKnownPresenters } from '../../redux/meetings/meetingSelectors'
 import { appendBlocks } from '../../redux/meetings/meetingThunks'
@@ -36,7 +37,7 @@ const NEW_BLOCK: Required<BlockDraft> = {
 }
 
 /** Without `block`, the sheet adds a block to the end of `meeting`. */
-type Props = { block?: Block; meeting: Meeting; onClose: () => void }
+type Props = { block?: Block; meeting: ResolvedMeeting; onClose: () => void }
 
 export default function ModalBlock(props: Props): React.ReactElement {
   const { block, meeting, onClose } = props

@@ -1,43 +1,68 @@
 import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
+import { type CalendarEntry, isOnDate } from '../../domain/calendar/calendarEntries'
 import { MAX_TITLE_LENGTH } from '../../domain/limits'
-import type { MeetingDetails } from '../../domain/meetings/meeting'
-import { selectLinkableEvents } from '../../redux/calendar/calendarSelectors'
-import { useShallowSelector } from '../../redux/hooks'
-import InputEventLink from '../calendar/InputEventLink'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import type { MeetingDetails } from '../../domain/meetings/meetingDetails'
+import type { LocalDate } from '../../domain/time/localTime'
+import { selectEventChoices } from '../../redux/calendar/calendarSelectors'
+import { useAppSelector, useShallowSelector } from '../../redux/hooks'
+import { selectIsWholeEvent } from '../../redux/meetings/meetingSelectors'
 import FieldText from '../forms/FieldText'
 import InputDateTime from '../forms/InputDateTime'
+import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
 import ModalForm from '../sheets/ModalForm'
 import type { CloseSheet } from '../sheets/useShowSheet'
+import InputPlanEvent from './InputPlanEvent'
 
-type Props = { details: MeetingDetails; isNew: boolean; onClose: CloseSheet<MeetingDetails> }
+type Props = {
+  details: MeetingDetails
+  /** The meeting that is being edited. A new one has none. */
+  meeting?: ResolvedMeeting
+  onClose: CloseSheet<MeetingDetails>
+}
 
 export default function ModalMeetingDetails(props: Props): React.ReactElement {
-  const { details, isNew, onClose } = props
+  const { details, meeting, onClose } = props
+  const isNew = meeting === undefined
   const { t } = useTranslation()
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
     defaultValues: details,
+    mode: 'onChange',
   })
-  const date = useController({ control, name: 'date' }).field
+  const date = useController({ control, name: 'date', rules: { validate: validateDate } })
   const startTime = useController({ control, name: 'startTime' }).field
-  const eventId = useController({ control, name: 'eventId' }).field
+  const eventId = useController({ control, name: 'eventId', rules: { deps: 'date' } }).field
   const events = useShallowSelector((state) =>
-    selectLinkableEvents(state, date.value, isNew ? null : details.eventId),
+    selectEventChoices(state, date.field.value, details.eventId),
   )
+  const isWholeEvent = useAppSelector((state) => meeting && selectIsWholeEvent(state, meeting))
   // Changing the date can remove the checked event from the choices.
-  const linkedEventId = events.find(({ id }) => id === eventId.value)?.id ?? null
+  const checkedEvent = events.find(({ id }) => id === eventId.value)
+  const editsEvent = (event: CalendarEntry) => isWholeEvent && event.id === details.eventId
+  const hint =
+    checkedEvent &&
+    t(editsEvent(checkedEvent) ? 'meetings.details.editsEvent' : 'meetings.details.editsPlan', {
+      title: checkedEvent.title,
+    })
   const submitForm = handleSubmit((values) =>
-    onClose({ ...values, eventId: linkedEventId, title: values.title.trim() }),
+    onClose({ ...values, eventId: checkedEvent?.id ?? null, title: values.title.trim() }),
   )
+
+  function validateDate(value: LocalDate, values: MeetingDetails): string | undefined {
+    const event = events.find(({ id }) => id === values.eventId && id === details.eventId)
+    return event && !editsEvent(event) && value !== details.date && !isOnDate(event, value)
+      ? t('meetings.details.outsideEvent', { title: event.title })
+      : undefined
+  }
 
   function changeEvent(event: CalendarEntry | null): void {
     eventId.onChange(event?.id ?? null)
     if (event && isNew) {
       setValue('title', getValues('title') || event.title, { shouldValidate: true })
-      if (!event.isAllDay && event.startDate === date.value) {
+      if (!event.isAllDay && event.startDate === date.field.value) {
         startTime.onChange(event.startTime)
       }
     }
@@ -66,14 +91,26 @@ export default function ModalMeetingDetails(props: Props): React.ReactElement {
         returnKeyType="done"
       />
       <InputDateTime
-        date={{ label: t('common.date'), onChange: date.onChange, value: date.value }}
+        date={{ label: t('common.date'), onChange: date.field.onChange, value: date.field.value }}
+        error={date.fieldState.error?.message}
         time={{
           label: t('meetings.details.startTime'),
           onChange: startTime.onChange,
           value: startTime.value,
         }}
       />
-      <InputEventLink eventId={linkedEventId} events={events} onChange={changeEvent} />
+      {meeting?.publishedAt ? (
+        <AppText color="textMuted" variant="detail">
+          {hint}
+        </AppText>
+      ) : (
+        <InputPlanEvent
+          eventId={checkedEvent?.id ?? null}
+          events={events}
+          hint={hint}
+          onChange={changeEvent}
+        />
+      )}
     </ModalForm>
   )
 }

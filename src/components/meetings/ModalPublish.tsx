@@ -3,29 +3,26 @@ import Send from 'lucide-react-native/icons/send'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
-import type { Meeting } from '../../generated/api'
-import { selectLinkableEvents } from '../../redux/calendar/calendarSelectors'
+import { selectEventChoices } from '../../redux/calendar/calendarSelectors'
 import { useAppDispatch, useShallowSelector } from '../../redux/hooks'
-import {
-  addMeetingToCalendar,
-  setMeetingPublished,
-  updateMeetingDetails,
-} from '../../redux/meetings/meetingThunks'
+import { publishMeeting } from '../../redux/meetings/publishThunks'
 import { formatDens } from '../calendar/formatDens'
-import InputEventLink from '../calendar/InputEventLink'
 import InputDens from '../forms/InputDens'
+import AppText from '../kit/AppText'
 import BannerNotice from '../kit/BannerNotice'
 import ButtonAction from '../kit/ButtonAction'
 import Row from '../kit/Row'
-import RowCheckbox from '../kit/RowCheckbox'
 import TextPair from '../kit/TextPair'
 import TileDate from '../kit/TileDate'
 import ModalSheet from '../sheets/ModalSheet'
+import InputPlanEvent from './InputPlanEvent'
 import PlanTimeline from './PlanTimeline'
 import { useMeetingBlocks } from './useMeetingBlocks'
 
-type Props = { meeting: Meeting; onClose: () => void }
+type Props = { meeting: ResolvedMeeting; onClose: () => void }
 
 export default function ModalPublish(props: Props): React.ReactElement {
   const { meeting, onClose } = props
@@ -33,19 +30,20 @@ export default function ModalPublish(props: Props): React.ReactElement {
   const dispatch = useAppDispatch()
   const blocks = useMeetingBlocks(meeting.id)
   const events = useShallowSelector((state) =>
-    meeting.eventId ? [] : selectLinkableEvents(state, meeting.date, null),
+    meeting.eventId ? [] : selectEventChoices(state, meeting.date, null),
   )
-  const [eventId, setEventId] = useState(meeting.eventId)
-  // An event on the same day may be this meeting, so a second one is not added by default.
-  const [isNewEventChecked, setIsNewEventChecked] = useState(events.length === 0)
+  // An event that starts when this meeting does is probably the same evening.
+  const [chosenEventId, setChosenEventId] = useState(
+    events.find(
+      ({ startDate, startTime }) => startDate === meeting.date && startTime === meeting.startTime,
+    )?.id,
+  )
   const [dens, setDens] = useState<string[]>([])
-  const addsEvent = eventId === null && isNewEventChecked
+  const event = meeting.event ?? events.find(({ id }) => id === chosenEventId)
+  const eventId = event?.id ?? null
 
-  function publishMeeting(): void {
-    dispatch(
-      addsEvent ? addMeetingToCalendar(meeting, dens) : updateMeetingDetails(meeting, { eventId }),
-    )
-    dispatch(setMeetingPublished(meeting, true))
+  function submitForm(): void {
+    dispatch(publishMeeting(meeting.id, { dens, eventId }))
     onClose()
   }
 
@@ -53,20 +51,15 @@ export default function ModalPublish(props: Props): React.ReactElement {
     <ModalSheet
       footer={
         <>
-          {eventId === null && (
-            <RowCheckbox
-              detail={addsEvent ? formatDens(dens) : undefined}
-              isChecked={isNewEventChecked}
-              isOutlined
-              onChange={setIsNewEventChecked}
-              title={t('meetings.publish.addToCalendar')}
-            />
-          )}
-          <ButtonAction
-            icon={Send}
-            label={t('meetings.publish.confirm')}
-            onPress={publishMeeting}
-          />
+          <AppText align="center" color="textMuted" variant="detail">
+            {joinDetails(
+              event
+                ? t('meetings.publish.planOf', { title: event.title })
+                : t('meetings.publish.addsEvent'),
+              formatDens(event?.dens ?? dens),
+            )}
+          </AppText>
+          <ButtonAction icon={Send} label={t('meetings.publish.confirm')} onPress={submitForm} />
         </>
       }
       onDismiss={onClose}
@@ -77,12 +70,12 @@ export default function ModalPublish(props: Props): React.ReactElement {
         <TextPair detail={formatDate(meeting.date, 'long')} title={meeting.title} />
       </Row>
       <PlanTimeline blocks={blocks} startTime={meeting.startTime} />
-      <InputEventLink
+      <InputPlanEvent
         eventId={eventId}
         events={events}
-        onChange={(event) => setEventId(event?.id ?? null)}
+        onChange={(entry) => setChosenEventId(entry?.id)}
       />
-      {addsEvent && <InputDens onChange={setDens} value={dens} />}
+      {!event && <InputDens onChange={setDens} value={dens} />}
     </ModalSheet>
   )
 }

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next'
 
-import { getMeetingStatus, type MeetingStatus } from '../../domain/meetings/meeting'
-import type { Meeting } from '../../generated/api'
+import {
+  getMeetingStatus,
+  type MeetingStatus,
+  type ResolvedMeeting,
+} from '../../domain/meetings/meeting'
 import type { Tone } from '../../global/theme/colors'
-import { useAppSelector } from '../../redux/hooks'
-import { selectRecord } from '../../redux/planning/planningSelectors'
 import Tag from '../kit/Tag'
 
 const STATUS_TONES: Record<MeetingStatus, Tone> = {
@@ -13,13 +14,12 @@ const STATUS_TONES: Record<MeetingStatus, Tone> = {
   published: 'success',
 }
 
-type Props = { meeting: Meeting }
+type Props = { meeting: ResolvedMeeting }
 
 export default function TagMeetingStatus(props: Props): React.ReactElement {
   const { meeting } = props
   const { t } = useTranslation()
-  const event = useAppSelector((state) => selectRecord(state, 'event', meeting.eventId))
-  if (event?.canceledAt) {
+  if (meeting.event?.canceledAt) {
     return <Tag label={t('calendar.canceled')} tone="danger" />
   }
   const status = getMeetingStatus(meeting)

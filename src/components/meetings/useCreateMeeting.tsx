@@ -1,18 +1,17 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native'
 
-import { getMeetingDefaults } from '../../domain/calendar/meetingLink'
+import { DEFAULT_START_TIME, getDefaultDate } from '../../domain/calendar/eventDraft'
 import type { BlockDraft } from '../../domain/meetings/blocks'
-import type { MeetingDetails } from '../../domain/meetings/meeting'
+import { getMeetingDefaults, type MeetingDetails } from '../../domain/meetings/meetingDetails'
 import { convertToLocal } from '../../domain/time/localTime'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
 import { selectMeetings } from '../../redux/meetings/meetingSelectors'
 import { createMeeting } from '../../redux/meetings/meetingThunks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 import { selectRecord } from '../../redux/planning/planningSelectors'
+import type { RootState } from '../../redux/types'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalMeetingDetails from './ModalMeetingDetails'
-
-const DEFAULT_START_TIME = '18:30'
 
 type MeetingSeed = Partial<MeetingDetails> & { blocks?: readonly BlockDraft[]; notes?: string }
 
@@ -28,16 +27,11 @@ export function useCreateMeeting(): (seed?: MeetingSeed) => Promise<void> {
     const state = store.getState()
     const timeZone = selectTimeZone(state)
     const event = selectRecord(state, 'event', eventId)
-    const initialDetails: MeetingDetails = {
-      title: '',
-      date: convertToLocal(Date.now(), timeZone).date,
-      startTime: selectMeetings(state).at(-1)?.startTime ?? DEFAULT_START_TIME,
-      eventId: null,
-      ...seedDetails,
-      ...(event && getMeetingDefaults(event, timeZone)),
-    }
+    const initialDetails = event
+      ? getMeetingDefaults(event, timeZone)
+      : getDraftDefaults(state, seedDetails)
     const details = await showSheet<MeetingDetails>((close) => (
-      <ModalMeetingDetails details={initialDetails} isNew onClose={close} />
+      <ModalMeetingDetails details={initialDetails} onClose={close} />
     ))
     if (details) {
       const meetingId = dispatch(createMeeting({ ...details, notes }, blocks))
@@ -47,4 +41,12 @@ export function useCreateMeeting(): (seed?: MeetingSeed) => Promise<void> {
       navigation.dispatch(createAction('MeetingEditor', { meetingId }))
     }
   }
+}
+
+/** The proposed start is always in the future, so a seed's `date` that has passed is replaced. */
+function getDraftDefaults(state: RootState, seed: Partial<MeetingDetails>): MeetingDetails {
+  const startTime = seed.startTime ?? selectMeetings(state).at(-1)?.startTime ?? DEFAULT_START_TIME
+  const defaultDate = getDefaultDate(convertToLocal(Date.now(), selectTimeZone(state)), startTime)
+  const date = seed.date && seed.date > defaultDate ? seed.date : defaultDate
+  return { title: seed.title ?? '', date, startTime, eventId: null }
 }

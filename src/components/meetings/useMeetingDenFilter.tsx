@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { sortDens } from '../../domain/dens'
-import type { Meeting } from '../../generated/api'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { useAppSelector } from '../../redux/hooks'
 import { selectDensByEventId } from '../../redux/meetings/meetingSelectors'
 import Chip from '../kit/Chip'
@@ -11,21 +11,21 @@ import ChipRow from '../kit/ChipRow'
 type MeetingDenFilter = {
   /** Null if no meeting belongs to a den. */
   chipRow: React.ReactElement | null
-  filteredMeetings: Meeting[]
+  filteredMeetings: ResolvedMeeting[]
 }
 
 /** Filters meetings by their event's dens. Only choices that match a meeting are offered. */
-export function useMeetingDenFilter(meetings: Meeting[]): MeetingDenFilter {
+export function useMeetingDenFilter(meetings: ResolvedMeeting[]): MeetingDenFilter {
   const { t } = useTranslation()
   const densByEventId = useAppSelector(selectDensByEventId)
   const [chosenLabel, setChosenLabel] = useState<string>()
   const wholePackLabel = t('calendar.wholePack')
 
-  function getDens({ eventId }: Meeting): string[] {
+  function getDens({ eventId }: ResolvedMeeting): string[] {
     return densByEventId.get(eventId) ?? []
   }
 
-  function matchesLabel(meeting: Meeting, label: string): boolean {
+  function matchesLabel(meeting: ResolvedMeeting, label: string): boolean {
     const dens = getDens(meeting)
     return dens.length === 0 ? label === wholePackLabel : dens.includes(label)
   }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Copy from 'lucide-react-native/icons/copy'
 import Globe from 'lucide-react-native/icons/globe'
@@ -7,50 +6,43 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useTranslation } from 'react-i18next'
 
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { buildUpdate } from '../../domain/records/changes'
 import { addDays } from '../../domain/time/localTime'
-import type { Meeting } from '../../generated/api'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
 import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
 import { saveAsTemplate } from '../../redux/meetings/meetingThunks'
-import { deleteWithUndo, saveChanges } from '../../redux/planning/planningThunks'
+import { saveChanges } from '../../redux/planning/planningThunks'
 import { toastShown } from '../../redux/toast/toastSlice'
-import { useToday } from '../hooks/useToday'
 import { useItemAuthoring } from '../library/useItemAuthoring'
 import { useShowActions } from '../sheets/useShowActions'
 import { useCreateMeeting } from './useCreateMeeting'
+import { useDeleteMeeting } from './useDeleteMeeting'
 
 /** Returns a function that opens the editor's More menu. */
-export function useMeetingMenu(): (meeting: Meeting) => void {
+export function useMeetingMenu(): (meeting: ResolvedMeeting) => void {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const store = useAppStore()
-  const navigation = useNavigation()
   const showActions = useShowActions()
-  const today = useToday()
   const createMeeting = useCreateMeeting()
+  const deleteMeeting = useDeleteMeeting()
   const { shareMeeting } = useItemAuthoring()
 
-  function saveTemplate({ id, title }: Meeting): void {
+  function saveTemplate({ id, title }: ResolvedMeeting): void {
     dispatch(saveAsTemplate(id, title))
     dispatch(toastShown(t('meetings.templates.savedToast')))
   }
 
-  /** Proposes the same day of the following week, or today if that day has passed. */
-  function duplicateMeeting({ date, id, notes, startTime, title }: Meeting): void {
+  /** Proposes the same day of the following week, unless that day has passed. */
+  function duplicateMeeting({ date, id, notes, startTime, title }: ResolvedMeeting): void {
     const blocks = selectMeetingBlocks(store.getState(), id)
-    const nextDate = addDays(date, 7)
-    createMeeting({ blocks, date: nextDate < today ? today : nextDate, notes, startTime, title })
+    createMeeting({ blocks, date: addDays(date, 7), notes, startTime, title })
   }
 
-  function toggleCompletion(meeting: Meeting): void {
+  function toggleCompletion(meeting: ResolvedMeeting): void {
     const completedAt = meeting.completedAt ? null : new Date().toISOString()
-    dispatch(saveChanges([buildUpdate('meeting', meeting, { completedAt })]))
-  }
-
-  function deleteMeeting(meeting: Meeting): void {
-    navigation.goBack()
-    dispatch(deleteWithUndo('meeting', [meeting], t('meetings.menu.deleted')))
+    dispatch(saveChanges([buildUpdate('meeting', meeting.record, { completedAt })]))
   }
 
   return (meeting) =>

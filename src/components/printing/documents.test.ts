@@ -32,11 +32,12 @@ function buildAgendaSource(title: string, leaderText: string) {
 }
 
 test('the packet escapes markup in every field', () => {
-  const { campout, gear } = buildTrip(1)
+  const { campout, event, gear } = buildTrip(1)
 
   const markup = renderPacket({
     campout: { ...campout, destination: MARKUP, drivers: [MARKUP], emergencyContactRole: MARKUP },
-    event: { canceledAt: campout.depart, cancelReason: MARKUP, title: MARKUP },
+    event: { canceledAt: event.start, cancelReason: MARKUP, title: MARKUP },
+    eventTrip: { depart: event.start, destination: `Camp ${MARKUP}`, return: event.end },
     gear: [{ ...gear[0], assignee: MARKUP, name: MARKUP }],
     packName: MARKUP,
     sheets: [{ cap: 2, claims: [{ displayName: MARKUP }], item: MARKUP }],
@@ -85,4 +86,16 @@ test('a long gear list repeats its assignee', () => {
   const gear = buildTrip(40).gear.map((item) => ({ ...item, assignee: 'Maria' }))
 
   expect(renderPacket({ gear })).toContain('Maria · 40 items (continued)')
+})
+
+test("the packet prints the event's current location", () => {
+  const trip = buildTrip(0, { location: 'Camp Birch, 12 Lake Road' })
+
+  expect(renderPacket(trip)).toContain('12 Lake Road')
+})
+
+test('the packet warns of a destination that the event has changed since', () => {
+  const campout = { ...buildTrip(0).campout, baseDestination: 'Camp Oak', destination: 'Oak gate' }
+
+  expect(renderPacket({ campout })).toMatch(/Check the destination.*410 Ridge Road/)
 })

@@ -5,6 +5,7 @@ import {
   sortGear,
 } from '../../domain/campouts/gear'
 import { READINESS_CHECK_IDS } from '../../domain/campouts/readiness'
+import { listOutdatedOverrides, resolveTrip, type Trip } from '../../domain/campouts/trip'
 import { type Html, html } from '../../domain/printing/html'
 import {
   createDocument,
@@ -23,7 +24,7 @@ import { convertToLocal } from '../../domain/time/localTime'
 import type { Campout, Event, GearItem } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import type { SheetWithClaims } from '../../redux/responses/responseSelectors'
-import { listTourFields } from '../campouts/tourFields'
+import { formatTrip, listTourFields } from '../campouts/tourFields'
 import { renderEmergencySteps, renderPhoneNumbers } from './emergencySections'
 import { renderChecklist } from './renderChecklist'
 import { renderHeadcount, renderSignups } from './responseSections'
@@ -33,6 +34,7 @@ export type PacketSource = {
   clock: ClockFormat
   event: Pick<Event, 'canceledAt' | 'cancelReason' | 'title'>
   eventTimesText: string
+  eventTrip: Trip
   gear: readonly GearItem[]
   headcount: Headcount | undefined
   packName: string
@@ -56,14 +58,20 @@ export function createPacketDocument(source: PacketSource): PrintDocument {
     renderGear(gear),
     renderEmergencySteps(),
   ]
-  const fileName = `campout-packet-${convertToLocal(campout.depart, timeZone).date}`
+  const { depart } = resolveTrip(campout, source.eventTrip)
+  const fileName = `campout-packet-${convertToLocal(depart, timeZone).date}`
   return createDocument({ body: html`${sections}`, fileName, title })
 }
 
-function renderTourPlan({ campout, clock, timeZone }: PacketSource): Html {
-  const fields = listTourFields(campout, clock, timeZone)
+function renderTourPlan({ campout, clock, eventTrip, timeZone }: PacketSource): Html {
+  const fields = listTourFields(campout, eventTrip, clock, timeZone)
+  const eventTexts = formatTrip(eventTrip, clock, timeZone)
+  const warnings = listOutdatedOverrides(campout, eventTrip).map((field) =>
+    i18n.t(`campouts.tour.outdated.${field}.printed`, { value: eventTexts[field] }),
+  )
   return renderSection(i18n.t('campouts.tabs.tour'), [
     ...fields.map(({ label, value }) => renderField(label, value)),
+    ...warnings.map((warning) => html`<p class="notice">${warning}</p>`),
     renderFootnote(i18n.t('campouts.tour.disclaimer')),
   ])
 }

@@ -1,9 +1,10 @@
 import { groupAwards } from '../../domain/awards/awardList'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { calculateEndTime } from '../../domain/meetings/schedule'
 import { formatScoutName } from '../../domain/scouts/names'
 import { joinDetails } from '../../domain/text'
 import { type ClockFormat, formatDate } from '../../domain/time/formatting'
-import type { AwardItem, Block, Meeting, Scout } from '../../generated/api'
+import type { AwardItem, Block, Scout } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { formatDen } from '../scouts/formatDen'
 
@@ -11,14 +12,14 @@ import { formatDen } from '../scouts/formatDen'
 export type FamilySource = {
   blocks: readonly Pick<Block, 'minutes' | 'title'>[]
   clock: ClockFormat
-  meeting: Pick<Meeting, 'date' | 'startTime' | 'title'>
+  meeting: Pick<ResolvedMeeting, 'date' | 'startTime' | 'title'>
 }
 
 export type LeaderSource = {
   awards: readonly AwardItem[]
   blocks: Block[]
   clock: ClockFormat
-  meeting: Meeting
+  meeting: ResolvedMeeting
   scouts: readonly Scout[]
 }
 
@@ -38,7 +39,7 @@ export function formatHeading({ blocks, clock, meeting }: FamilySource): string 
 }
 
 /** Returns '' if the meeting has no notes. */
-export function formatMeetingNotes({ notes }: Meeting): string {
+export function formatMeetingNotes({ notes }: ResolvedMeeting): string {
   return notes.trim() && joinLines(i18n.t('sharing.text.notes'), notes.trim())
 }
 

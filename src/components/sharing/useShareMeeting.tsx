@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 
 import { summarizeMeeting } from '../../domain/live/summary'
 import { listPresenters } from '../../domain/meetings/blocks'
-import type { Meeting } from '../../generated/api'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
 import { useAppStore } from '../../redux/hooks'
 import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
@@ -23,7 +23,7 @@ import { formatFamilySummary, formatLeaderSummary } from './summaryText'
 
 type MeetingSharing = Record<
   'previewAgenda' | 'previewSummary' | 'showShareMenu',
-  (meeting: Meeting) => void
+  (meeting: ResolvedMeeting) => void
 >
 
 export function useShareMeeting(): MeetingSharing {
@@ -34,7 +34,7 @@ export function useShareMeeting(): MeetingSharing {
   const showActions = useShowActions()
   const showSheet = useShowSheet()
 
-  function readSource(meeting: Meeting): LeaderSource {
+  function readSource(meeting: ResolvedMeeting): LeaderSource {
     const state = store.getState()
     const awards = selectMeetingAwards(state, meeting.id)
     const blocks = selectMeetingBlocks(state, meeting.id)
@@ -50,7 +50,7 @@ export function useShareMeeting(): MeetingSharing {
     showSheet((close) => <ModalSharePreview onClose={close} title={title} versions={versions} />)
   }
 
-  function previewAgenda(meeting: Meeting): void {
+  function previewAgenda(meeting: ResolvedMeeting): void {
     const source = readSource(meeting)
     showPreview(t('sharing.agenda.title'), [
       createVersion('families', formatFamilyAgenda(source)),
@@ -58,7 +58,7 @@ export function useShareMeeting(): MeetingSharing {
     ])
   }
 
-  function previewSummary(meeting: Meeting): void {
+  function previewSummary(meeting: ResolvedMeeting): void {
     const source = readSource(meeting)
     const state = store.getState()
     const timeZone = selectTimeZone(state)
@@ -69,7 +69,7 @@ export function useShareMeeting(): MeetingSharing {
     ])
   }
 
-  function previewPresenterSheets(meeting: Meeting): void {
+  function previewPresenterSheets(meeting: ResolvedMeeting): void {
     const source = readSource(meeting)
     const versions = listPresenters(source.blocks).map((presenter) => ({
       description: t('sharing.presenter.description'),
@@ -79,7 +79,7 @@ export function useShareMeeting(): MeetingSharing {
     showPreview(t('sharing.presenter.title'), versions)
   }
 
-  function showShareMenu(meeting: Meeting): void {
+  function showShareMenu(meeting: ResolvedMeeting): void {
     const hasPresenters = listPresenters(readSource(meeting).blocks).length > 0
     showActions(t('sharing.share'), [
       {

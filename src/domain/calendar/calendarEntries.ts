@@ -1,12 +1,18 @@
-import type { EventType, FamilyEvent, Meeting } from '../../generated/api'
+import type { EventType, FamilyEvent } from '../../generated/api'
 import { createComparator } from '../collections'
 import { hasDenOverlap } from '../dens'
-import { addDays, addMonths, type LocalDate, type LocalDateTime } from '../time/localTime'
+import {
+  addDays,
+  addMonths,
+  type ClockTime,
+  type LocalDate,
+  type LocalDateTime,
+} from '../time/localTime'
 import { convertToLocalTimes, getLastDate, type LocalEventTimes } from './eventTimes'
 
 /** The fields that a leader's event record and a parent's feed event have in common. */
-export type CalendarEvent = Omit<FamilyEvent, 'publishedMeetingId'>
-export type CalendarMeeting = Pick<Meeting, 'date' | 'id' | 'startTime' | 'title'>
+export type CalendarEvent = FamilyEvent
+type CalendarMeeting = { date: LocalDate; id: string; startTime: ClockTime; title: string }
 export type EntryType = EventType | 'meeting'
 
 /** An event, or a meeting without an event, with its times in the pack's zone. */
@@ -33,12 +39,12 @@ const entryCache = new WeakMap<CalendarEvent, { entry: CalendarEntry; timeZone: 
 /** Returns the entries in order of their start. */
 export function buildEntries(
   events: readonly CalendarEvent[],
-  unlinkedMeetings: readonly CalendarMeeting[],
+  meetingsWithoutEvent: readonly CalendarMeeting[],
   timeZone: string,
 ): CalendarEntry[] {
   const entries = [
     ...events.map((event) => getEventEntry(event, timeZone)),
-    ...unlinkedMeetings.map(buildMeetingEntry),
+    ...meetingsWithoutEvent.map(buildMeetingEntry),
   ]
   return entries.sort(compareEntries)
 }

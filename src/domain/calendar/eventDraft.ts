@@ -1,15 +1,32 @@
-import type { Event, Meeting } from '../../generated/api'
-import { type LocalDate, shiftLocalDateTime } from '../time/localTime'
-import { convertToLocalTimes, type LocalEventTimes } from './eventTimes'
+import type { Event } from '../../generated/api'
+import {
+  addDays,
+  type ClockTime,
+  countMinutesBetween,
+  type LocalDate,
+  type LocalDateTime,
+} from '../time/localTime'
+import { convertToLocalTimes, type EventTimes, type LocalEventTimes } from './eventTimes'
 
-const DEFAULT_CLOCK_TIMES = { startTime: '18:30', endTime: '19:30' }
-const DEFAULT_DURATION_MINUTES = 60
+export const DEFAULT_START_TIME = '18:30'
+const DEFAULT_CLOCK_TIMES = { startTime: DEFAULT_START_TIME, endTime: '19:30' }
+// A nearer start would pass while the leader fills in the form.
+const MIN_LEAD_MINUTES = 15
 
 /** The fields of an event that its editor changes. */
 export type EventDraft = Pick<
   Event,
   'dens' | 'familyDetails' | 'location' | 'notes' | 'title' | 'type'
 > & { times: LocalEventTimes }
+
+/** Returns the default date of a new event or meeting: today if `startTime` is ahead, or tomorrow. */
+export function getDefaultDate(
+  now: LocalDateTime,
+  startTime: ClockTime = DEFAULT_START_TIME,
+): LocalDate {
+  const leadMinutes = countMinutesBetween(now, { date: now.date, time: startTime })
+  return leadMinutes >= MIN_LEAD_MINUTES ? now.date : addDays(now.date, 1)
+}
 
 export function createEventDraft(date: LocalDate): EventDraft {
   return {
@@ -24,26 +41,12 @@ export function createEventDraft(date: LocalDate): EventDraft {
 }
 
 /** An all-day event gets default clock times, which apply if "All day" is turned off. */
-export function convertToDraft(event: Event, timeZone: string): EventDraft {
+export function convertToDraft(
+  event: EventTimes & Omit<EventDraft, 'times'>,
+  timeZone: string,
+): EventDraft {
   const { dens, familyDetails, location, notes, title, type } = event
   const localTimes = convertToLocalTimes(event, timeZone)
   const times = event.isAllDay ? { ...localTimes, ...DEFAULT_CLOCK_TIMES } : localTimes
   return { type, title, times, location, dens, familyDetails, notes }
-}
-
-/** Describes the event of a meeting that lasts `minutes`. It copies none of the meeting's notes. */
-export function createMeetingEventDraft(
-  meeting: Meeting,
-  minutes: number,
-  dens: string[],
-): EventDraft {
-  const { date, startTime, title } = meeting
-  const end = shiftLocalDateTime({ date, time: startTime }, minutes || DEFAULT_DURATION_MINUTES)
-  return {
-    ...createEventDraft(date),
-    type: dens.length > 0 ? 'den_meeting' : 'pack_night',
-    title,
-    times: { isAllDay: false, startDate: date, startTime, endDate: end.date, endTime: end.time },
-    dens,
-  }
 }

@@ -5,23 +5,25 @@ import type { Event } from '../../generated/api'
 import { convertStoredEvents } from '../calendarImport/comparableEvents'
 import { listExclusionIds } from '../calendarImport/importIds'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/changes'
-import { findRecords, getRecord, listRecords, type Tables } from '../records/tables'
-import { addDays, countDaysBetween, type LocalDate } from '../time/localTime'
+import { findRecords, listRecords, type Tables } from '../records/tables'
+import { addDays, countDaysBetween, countMinutesBetween, type LocalDate } from '../time/localTime'
 import { convertToDraft, type EventDraft } from './eventDraft'
 import {
   convertToEventTimes,
   convertToLocalTimes,
+  getLocalStart,
   type LocalEventTimes,
   moveToDate,
+  shiftLocalTimes,
 } from './eventTimes'
-import { buildLinkedMeetingMoves } from './meetingLink'
+import type { ResolvedEvent } from './planTimes'
 
 export type EventEdit = {
   draft: EventDraft
   /** The later events of the series that also receive the changed fields. */
   followingEvents: readonly Event[]
   /** The event as it was when its editor opened. */
-  shownEvent: Event
+  shownEvent: ResolvedEvent
 }
 
 export function createEventRecord({ times, ...details }: EventDraft, timeZone: string): Event {
@@ -65,15 +67,15 @@ export function listFollowingEvents(tables: Tables, event: Event): Event[] {
 }
 
 /** Writes only what the edit changed, so each following event keeps its own other values. */
-export function buildEventUpdates(tables: Tables, edit: EventEdit, timeZone: string): Change[] {
+export function buildEventUpdates(edit: EventEdit, timeZone: string): Change[] {
   const { draft, followingEvents, shownEvent } = edit
   const { times, ...details } = draft
-  const update = buildUpdate('event', shownEvent, details)
+  const update = buildUpdate('event', shownEvent.record, details)
   const isMoved = !isEqual(times, convertToDraft(shownEvent, timeZone).times)
   return [
     update,
     ...followingEvents.map((event) => buildUpdate('event', event, { ...update.values })),
-    ...(isMoved ? buildEventMoves(tables, edit, timeZone) : []),
+    ...(isMoved ? buildEventMoves(edit, timeZone) : []),
   ]
 }
 
@@ -94,27 +96,33 @@ export function buildEventDeletes(tables: Tables, events: readonly Event[]): Cha
 }
 
 /** Following events shift by the same number of days, and take the clock times if those changed. */
-function buildEventMoves(tables: Tables, edit: EventEdit, timeZone: string): Change[] {
+function buildEventMoves(edit: EventEdit, timeZone: string): Change[] {
   const { draft, followingEvents, shownEvent } = edit
   const shownTimes = convertToDraft(shownEvent, timeZone).times
   const dayOffset = countDaysBetween(shownTimes.startDate, draft.times.startDate)
   const isDateOnlyEdit = isEqual(moveToDate(shownTimes, draft.times.startDate), draft.times)
 
-  function buildMove(event: Event, localTimes: LocalEventTimes): Change[] {
-    const times = convertToEventTimes(localTimes, timeZone)
-    return [
-      buildUpdate('event', event, times),
-      ...buildLinkedMeetingMoves(tables, event, times, timeZone),
-    ]
+  function buildMove(event: Event, localTimes: LocalEventTimes): Change {
+    return buildUpdate('event', event, convertToEventTimes(localTimes, timeZone))
   }
 
-  function buildFollowingMove(event: Event): Change[] {
+  function buildFollowingMove(event: Event): Change {
     const ownTimes = convertToLocalTimes(event, timeZone)
     const startDate = addDays(ownTimes.startDate, dayOffset)
     return buildMove(event, moveToDate(isDateOnlyEdit ? ownTimes : draft.times, startDate))
   }
 
-  // Another leader may have moved the event and its meeting while the editor was open.
-  const currentEvent = getRecord(tables, 'event', shownEvent.id) ?? shownEvent
-  return [...buildMove(currentEvent, draft.times), ...followingEvents.flatMap(buildFollowingMove)]
+  return [
+    buildMove(shownEvent.record, getStoredTimes(edit, timeZone)),
+    ...followingEvents.map(buildFollowingMove),
+  ]
+}
+
+/** The shown end may be a plan's. It is stored only if the edit changed the event's duration. */
+function getStoredTimes({ draft, shownEvent }: EventEdit, timeZone: string): LocalEventTimes {
+  const shownTimes = convertToDraft(shownEvent, timeZone).times
+  const minutes = countMinutesBetween(getLocalStart(shownTimes), getLocalStart(draft.times))
+  return isEqual(shiftLocalTimes(shownTimes, minutes), draft.times)
+    ? shiftLocalTimes(convertToDraft(shownEvent.record, timeZone).times, minutes)
+    : draft.times
 }

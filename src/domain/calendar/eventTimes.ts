@@ -80,6 +80,13 @@ export function shiftLocalTimes(times: LocalEventTimes, minutes: number): LocalE
   }
 }
 
+export function shiftEventTimes(times: EventTimes, minutes: number, timeZone: string): EventTimes {
+  return convertToEventTimes(
+    shiftLocalTimes(convertToLocalTimes(times, timeZone), minutes),
+    timeZone,
+  )
+}
+
 /** Keeps the clock times and the number of days. */
 export function moveToDate(times: LocalEventTimes, startDate: LocalDate): LocalEventTimes {
   return shiftLocalTimes(times, countDaysBetween(times.startDate, startDate) * DAY_MINUTES)

@@ -1,7 +1,6 @@
 import isEqual from 'fast-deep-equal'
 
 import type { Event, EventType } from '../../generated/api'
-import { buildLinkedMeetingMoves } from '../calendar/meetingLink'
 import { sortDens } from '../dens'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/changes'
 import { getRecord, type Tables } from '../records/tables'
@@ -14,7 +13,6 @@ type ApplyOptions = {
   /** The events that have RSVPs or claims. They are canceled instead of deleted. */
   eventIdsWithResponses: ReadonlySet<string>
   now: Timestamp
-  timeZone: string
 }
 
 /** New events start checked unless they are private. Removals start unchecked. */
@@ -41,9 +39,6 @@ export function buildImportChanges(
       .map((addition) => buildAddition(addition, plan.source.id, choices)),
     ...[...plan.changed, ...plan.unchanged].map((update) =>
       buildEventUpdate(tables, update, plan, choices),
-    ),
-    ...plan.changed.flatMap(({ event, values }) =>
-      buildLinkedMeetingMoves(tables, event, { ...event, ...values }, options.timeZone),
     ),
     ...plan.removed
       .filter(({ id }) => checkedIds.has(id))

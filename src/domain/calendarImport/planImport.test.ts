@@ -6,7 +6,8 @@ import {
   listEvents,
   planTestImport,
 } from '../../../test/support/calendarImports'
-import { formatEvent } from '../../../test/support/calendars'
+import { formatEvent, TEST_WINDOW } from '../../../test/support/calendars'
+import { resolveMeeting } from '../meetings/meeting'
 import { applyChanges } from '../records/applyChanges'
 import { buildCreate, buildDelete, buildUpdate } from '../records/changes'
 import { countUnreviewedChanges } from './planImport'
@@ -39,18 +40,15 @@ describe('a changed event', () => {
     expect(listEvents(await importEvents(tables, [MOVED_DERBY]))).toMatchObject([edits])
   })
 
-  test('moves its linked meeting', async () => {
+  test('moves its meeting', async () => {
     const imported = await importEvents({}, [DERBY])
-    const meeting = buildMeeting({
-      eventId: listEvents(imported)[0].id,
-      date: '2027-03-06',
-      startTime: '10:00',
-    })
-    const tables = applyChanges(imported, [buildCreate('meeting', meeting)])
+    const meeting = buildMeeting({ eventId: listEvents(imported)[0].id })
 
-    const changes = buildTestChanges(tables, await planTestImport(tables, [MOVED_DERBY]))
+    const tables = await importEvents(applyChanges(imported, [buildCreate('meeting', meeting)]), [
+      MOVED_DERBY,
+    ])
 
-    expect(changes.at(-1)).toMatchObject({ recordId: meeting.id, values: { startTime: '09:00' } })
+    expect(resolveMeeting(tables, meeting, TEST_WINDOW.timeZone)?.startTime).toBe('09:00')
   })
 
   test('stores a regenerated UID', async () => {

@@ -1,4 +1,5 @@
-import type { Block, Meeting, PlanBlock, Scout } from '../../generated/api'
+import type { Block, PlanBlock, Scout } from '../../generated/api'
+import type { ResolvedMeeting } from '../meetings/meeting'
 import { calculateTotalMinutes } from '../meetings/schedule'
 import { findBuiltInItem } from './builtInItems'
 import { convertToBlock } from './copying'
@@ -9,7 +10,7 @@ import { splitWords } from './search'
 export type NameMatch = { name: string; sentence: string }
 
 /** Keeps a meeting's title and its blocks' types, titles and minutes, and nothing else of it. */
-export function buildPlanContent(meeting: Meeting, blocks: readonly Block[]): ItemContent {
+export function buildPlanContent(meeting: ResolvedMeeting, blocks: readonly Block[]): ItemContent {
   return {
     ...buildEmptyContent('plan'),
     title: meeting.title,

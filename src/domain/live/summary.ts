@@ -1,5 +1,6 @@
-import type { Block, Meeting } from '../../generated/api'
+import type { Block } from '../../generated/api'
 import { sumBy } from '../collections'
+import type { ResolvedMeeting } from '../meetings/meeting'
 import { calculateTotalMinutes } from '../meetings/schedule'
 import {
   addMinutes,
@@ -25,7 +26,12 @@ export type MeetingSummary = {
   minutesLate: number
 }
 
-type Sources = { blocks: Block[]; lastRun: LiveRun | null; meeting: Meeting; timeZone: string }
+type Sources = {
+  blocks: Block[]
+  lastRun: LiveRun | null
+  meeting: ResolvedMeeting
+  timeZone: string
+}
 
 export function getActualSeconds(run: LiveRun, block: Block): number | null {
   const { elapsedMs } = getProgress(run, block.id)

@@ -1,27 +1,76 @@
-import type { Meeting } from '../../generated/api'
+import type { Event, Meeting } from '../../generated/api'
+import { calculatePlanStart } from '../calendar/planTimes'
 import { createComparator } from '../collections'
-import type { LocalDate } from '../time/localTime'
+import { getRecord, type Tables } from '../records/tables'
+import type { ClockTime, LocalDate } from '../time/localTime'
 
 export type MeetingStatus = 'done' | 'draft' | 'published'
-export type MeetingDetails = Pick<Meeting, 'date' | 'eventId' | 'startTime' | 'title'>
 
-export function getMeetingStatus(meeting: Meeting): MeetingStatus {
+/**
+ * A meeting as every screen shows it, with the title, date and start that its event gives it.
+ * Changes are built from `record`.
+ */
+export type ResolvedMeeting = Omit<Meeting, 'date' | 'startOffsetMinutes' | 'startTime'> & {
+  date: LocalDate
+  startTime: ClockTime
+  event: Event | undefined
+  record: Meeting
+}
+
+const resolvedMeetingCache = new WeakMap<Meeting, { meeting: ResolvedMeeting; timeZone: string }>()
+
+/**
+ * Returns the same object until the record, its event or `timeZone` changes. Returns undefined for
+ * an unsent meeting whose event another leader has deleted, until the server responds to it.
+ */
+export function resolveMeeting(
+  tables: Tables,
+  record: Meeting,
+  timeZone: string,
+): ResolvedMeeting | undefined {
+  const event = record.eventId ? getRecord(tables, 'event', record.eventId) : undefined
+  const cached = resolvedMeetingCache.get(record)
+  if (cached?.timeZone === timeZone && cached.meeting.event === event) {
+    return cached.meeting
+  }
+  const { startOffsetMinutes, ...values } = record
+  const { date, time } = event
+    ? calculatePlanStart(event, startOffsetMinutes, timeZone)
+    : { date: record.date, time: record.startTime }
+  if (date === null || time === null) {
+    return undefined
+  }
+  const title = record.title || (event?.title ?? '')
+  const meeting = { ...values, date, event, record, startTime: time, title }
+  resolvedMeetingCache.set(record, { meeting, timeZone })
+  return meeting
+}
+
+export function resolveMeetings(
+  tables: Tables,
+  records: readonly Meeting[],
+  timeZone: string,
+): ResolvedMeeting[] {
+  return records.flatMap((record) => resolveMeeting(tables, record, timeZone) ?? [])
+}
+
+export function getMeetingStatus(meeting: ResolvedMeeting): MeetingStatus {
   if (meeting.completedAt) {
     return 'done'
   }
   return meeting.publishedAt ? 'published' : 'draft'
 }
 
-export function isUpcomingMeeting(meeting: Meeting, today: LocalDate): boolean {
+export function isUpcomingMeeting(meeting: ResolvedMeeting, today: LocalDate): boolean {
   return meeting.date >= today && !meeting.completedAt
 }
 
-export const compareMeetings = createComparator<Meeting>(
+export const compareMeetings = createComparator<ResolvedMeeting>(
   (meeting) => meeting.date,
   (meeting) => meeting.startTime,
   (meeting) => meeting.id,
 )
 
-export function sortMeetings(meetings: readonly Meeting[]): Meeting[] {
+export function sortMeetings(meetings: readonly ResolvedMeeting[]): ResolvedMeeting[] {
   return [...meetings].sort(compareMeetings)
 }

@@ -1,8 +1,12 @@
 import {
+  allowNull,
   createArrayParser,
   createObjectParser,
   isObject,
+  parseBoolean,
+  parseDate,
   parseId,
+  parseTime,
   parseTimestamp,
   parseTimeZone,
 } from '../backup/valueParsers'
@@ -34,6 +38,16 @@ const parseRecordLists = createObjectParser<MigrationSet['records']>(
   Object.fromEntries(VERSION_1_RECORD_TYPES.map((recordType) => [recordType, parseRecords])),
 )
 
+/** Checks the fields that the steps calculate with or replace. */
+const checkConvertedFields = createObjectParser({
+  event: createArrayParser(
+    createObjectParser({ start: parseTimestamp, end: parseTimestamp, isAllDay: parseBoolean }),
+  ),
+  meeting: createArrayParser(
+    createObjectParser({ eventId: allowNull(parseId), date: parseDate, startTime: parseTime }),
+  ),
+})
+
 /**
  * Converts the content of a version 1 file, which the caller then validates as version 2. Its sets
  * have no ids, so derived ids start from `ownerId`, the profile that they are restored into.
@@ -44,6 +58,7 @@ export function migrateExport(content: Values, ownerId: string): Values {
   function migrateExportedSet(value: unknown, libraryItems: AnyRecord[]): Values {
     const { profile, records } = isObject(value) ? value : ({} as Values)
     const timeZone = parseTimeZone(isObject(profile) && profile.timeZone, 'timeZone')
+    checkConvertedFields(records, 'records')
     const set: MigrationSet = {
       ...NO_UNSENT_CHANGES,
       ownerId,

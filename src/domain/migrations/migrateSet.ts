@@ -1,8 +1,10 @@
 import { fillDefaults } from './fillDefaults'
+import { migrateMeetings } from './migrateMeetings'
+import { migrateTourPlans } from './migrateTourPlans'
 import type { MigrationSet, MigrationStep } from './MigrationSet'
 
 /** From version 1 to 2, in order. A field or record type that only needs its default has none. */
-const STEPS: readonly MigrationStep[] = []
+const STEPS: readonly MigrationStep[] = [migrateMeetings, migrateTourPlans]
 
 export function migrateSet(set: MigrationSet): MigrationSet {
   return fillDefaults(STEPS.reduce((result, applyStep) => applyStep(result), set))

@@ -10,6 +10,7 @@ export function applyChanges(tables: Tables, changes: readonly Change[]): Tables
 
 function writeChange(writer: TableWriter, change: Change): void {
   const { operation, recordId, recordType, values } = change
+  change.effects?.forEach((effect) => writeChange(writer, effect))
   const record = getRecord(writer.tables, recordType, recordId)
   if (operation === 'create' && !record) {
     writer.putRecord(recordType, { ...values, id: recordId })

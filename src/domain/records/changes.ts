@@ -6,7 +6,10 @@ import { REFERENCES } from './references'
 import { findRecords, getRecord, type Tables } from './tables'
 import type { AnyRecord, RecordOf, TypedRecord } from './types'
 
-export type Change = ChangeRequest
+export type Change = ChangeRequest & {
+  /** Updates of other records, which the server makes by itself if it accepts the change. */
+  effects?: Change[]
+}
 
 /** The fields whose concurrent edits the server rejects instead of overwriting. */
 export const TEXT_FIELDS = ['notes', 'familyDetails'] as const

@@ -1,6 +1,12 @@
 import type { RecordType } from '../../generated/api'
 import { ENUM_VALUES } from '../../generated/responseEnums'
-import { MAX_BLOCK_MINUTES, MAX_SHEET_CAP, MIN_BLOCK_MINUTES, MIN_SHEET_CAP } from '../limits'
+import {
+  MAX_BLOCK_MINUTES,
+  MAX_SHEET_CAP,
+  MAX_START_OFFSET_MINUTES,
+  MIN_BLOCK_MINUTES,
+  MIN_SHEET_CAP,
+} from '../limits'
 import { BLOCK_TYPES } from '../meetings/blocks'
 import type { IdPart } from './deriveId'
 import {
@@ -71,12 +77,15 @@ export const RECORD_DEFINITIONS = {
     },
   },
   campout: {
-    labelField: 'destination',
+    labelField: null,
     fields: {
       eventId: ID,
       destination: OPTIONAL_USER_TEXT,
-      depart: TIMESTAMP,
-      return: TIMESTAMP,
+      depart: defineNullable(TIMESTAMP),
+      return: defineNullable(TIMESTAMP),
+      baseDestination: { ...TEXT, default: '' },
+      baseDepart: defineNullable(TIMESTAMP),
+      baseReturn: defineNullable(TIMESTAMP),
       drivers: defineList(USER_TEXT),
       emergencyContactRole: OPTIONAL_USER_TEXT,
       readinessChecks: defineList(TEXT),
@@ -147,13 +156,21 @@ export const RECORD_DEFINITIONS = {
     labelField: 'title',
     fields: {
       eventId: defineNullable(ID),
-      title: USER_TEXT,
-      date: DATE,
-      startTime: TIME,
+      title: OPTIONAL_USER_TEXT,
+      date: defineNullable(DATE),
+      startTime: defineNullable(TIME),
+      startOffsetMinutes: {
+        kind: 'integer',
+        min: -MAX_START_OFFSET_MINUTES,
+        max: MAX_START_OFFSET_MINUTES,
+        default: 0,
+      },
       notes: OPTIONAL_USER_TEXT,
       publishedAt: defineNullable(TIMESTAMP),
       completedAt: defineNullable(TIMESTAMP),
     },
+    isConsistent: ({ date, eventId, startTime, title }) =>
+      Boolean(eventId ?? (title && date && startTime)),
   },
   scout: {
     labelField: 'firstName',

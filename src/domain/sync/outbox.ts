@@ -19,6 +19,7 @@ export function appendChanges(
     if (
       last?.operation === 'update' &&
       change.operation === 'update' &&
+      !change.effects &&
       isSameRecord(last, change)
     ) {
       unbatched[unbatched.length - 1] = mergeUpdates(last, change)

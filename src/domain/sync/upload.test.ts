@@ -20,7 +20,11 @@ async function buildLocalCampout() {
 }
 
 function uploadTables(tables, withheldIds: string[] = []) {
-  const { changes, remainingTables } = buildUpload(tables, 'pack', new Set(withheldIds))
+  const { changes, remainingTables } = buildUpload(
+    tables,
+    { id: 'pack', timeZone: 'America/Chicago' },
+    new Set(withheldIds),
+  )
   return { packTables: applyChanges({}, changes), remainingTables }
 }
 
@@ -53,6 +57,16 @@ test('a withheld event stays on the phone with its descendants', async () => {
 
   expect(Object.keys(packTables)).toEqual(['calendarSource', 'meeting'])
   expect(Object.keys(remainingTables)).toEqual(['event', 'campout', 'gearItem'])
+})
+
+test('the meeting of a withheld event takes its title and date', async () => {
+  const { eventId, tables } = await buildLocalCampout()
+
+  const { packTables } = uploadTables(tables, [eventId])
+
+  expect(listRecords(packTables, 'meeting')).toMatchObject([
+    { date: '2027-04-10', title: 'Campout' },
+  ])
 })
 
 test('a withheld event stays unchecked on a re-import into the pack', async () => {

@@ -1,4 +1,5 @@
-import type { Event } from '../../generated/api'
+import type { Event, Pack } from '../../generated/api'
+import { addPlanEffects } from '../calendar/planEffects'
 import { convertStoredEvents, markUniqueUids } from '../calendarImport/comparableEvents'
 import { ImportIdAllocator, listExclusionIds } from '../calendarImport/importIds'
 import { applyChanges } from '../records/applyChanges'
@@ -16,16 +17,18 @@ type Upload = {
 
 export function buildUpload(
   localTables: Tables,
-  packId: string,
+  pack: Pick<Pack, 'id' | 'timeZone'>,
   withheldEventIds: ReadonlySet<string>,
 ): Upload {
   const withheldEvents = listRecords(localTables, 'event').filter(({ id }) =>
     withheldEventIds.has(id),
   )
-  const newIds = deriveImportIds(localTables, packId)
+  const newIds = deriveImportIds(localTables, pack.id)
   const uploadedTables = applyChanges(localTables, [
     ...buildExclusionUpdates(localTables, withheldEventIds, newIds),
-    ...withheldEvents.map((event) => buildDelete(localTables, 'event', event)),
+    ...withheldEvents.map((event) =>
+      addPlanEffects(localTables, buildDelete(localTables, 'event', event), pack.timeZone),
+    ),
   ])
   const remainingRecords = listAllRecords(localTables).filter(
     ({ record, recordType }) => !getRecord(uploadedTables, recordType, record.id),

@@ -1,6 +1,6 @@
-import { isUpcomingMeeting } from '../../domain/meetings/meeting'
+import { isUpcomingMeeting, type ResolvedMeeting } from '../../domain/meetings/meeting'
 import { addDays, type LocalDate } from '../../domain/time/localTime'
-import type { AwardItem, Meeting } from '../../generated/api'
+import type { AwardItem } from '../../generated/api'
 import { selectMeetings } from '../meetings/meetingSelectors'
 import { selectRecord, selectRecordsBy } from '../planning/planningSelectors'
 import type { RootState } from '../types'
@@ -44,9 +44,9 @@ export function selectAwardsNearDate(state: RootState, date: LocalDate): AwardIt
  */
 export function selectCarryOverTargets(
   state: RootState,
-  source: Meeting,
+  source: ResolvedMeeting,
   today: LocalDate,
-): Meeting[] {
+): ResolvedMeeting[] {
   const meetings = selectMeetings(state).filter(
     (meeting) =>
       meeting.id !== source.id && meeting.date >= source.date && isUpcomingMeeting(meeting, today),

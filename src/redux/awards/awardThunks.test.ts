@@ -129,11 +129,11 @@ test('a re-import does not restore awards that were carried over', () => {
 
 test('the default carry-over target is not the meeting of another den', () => {
   const event = buildEvent({ dens: ['Bear'] })
-  const denMeeting = buildMeeting({ date: getDateFromToday(9), eventId: event.id })
+  const denMeeting = buildMeeting({ eventId: event.id })
   store.dispatch(saveChanges([buildCreate('event', event), buildCreate('meeting', denMeeting)]))
   importCsv('Name,Den,Award\nAva R,Wolf,Bobcat')
 
   const targets = selectCarryOverTargets(store.getState(), meeting, meeting.date)
 
-  expect(targets).toEqual([nextMeeting, denMeeting])
+  expect(targets.map(({ record }) => record)).toEqual([nextMeeting, denMeeting])
 })

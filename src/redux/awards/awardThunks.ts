@@ -4,8 +4,8 @@ import { getAwardKey } from '../../domain/awards/awardNames'
 import { type ImportedAward, listNewRecipients } from '../../domain/awards/planAwardImport'
 import { groupBy } from '../../domain/collections'
 import { MAX_AWARDS_PER_MEETING } from '../../domain/limits'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../../domain/records/changes'
-import type { Meeting } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { selectRecord, selectTables } from '../planning/planningSelectors'
 import { saveChanges } from '../planning/planningThunks'
@@ -68,7 +68,7 @@ export function setAwardsGiven(awardIds: readonly string[], given: boolean): App
 }
 
 /** Moves the pending awards of `source` to `target`, and deletes those that `target` already has. */
-export function carryOverAwards(source: Meeting, target: Meeting): AppThunk {
+export function carryOverAwards(source: ResolvedMeeting, target: ResolvedMeeting): AppThunk {
   return (dispatch, getState) => {
     const state = getState()
     const targetKeys = new Set(selectMeetingAwards(state, target.id).map(getAwardKey))

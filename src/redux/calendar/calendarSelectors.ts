@@ -8,7 +8,10 @@ import {
   compareEntries,
   isOnDate,
 } from '../../domain/calendar/calendarEntries'
+import { type ResolvedEvent, resolveEvent } from '../../domain/calendar/planTimes'
+import { resolveMeetings } from '../../domain/meetings/meeting'
 import { createSortedView } from '../../domain/records/createSortedView'
+import { getRecord } from '../../domain/records/tables'
 import type { LocalDate } from '../../domain/time/localTime'
 import { selectFeed, selectFeedEvent } from '../feeds/feedSelectors'
 import { selectActiveMembership, selectIsParent, selectTimeZone } from '../packs/packSelectors'
@@ -21,10 +24,20 @@ import {
 import type { RootState } from '../types'
 
 const getEntryView = lruMemoize((timeZone: string) =>
-  createSortedView((readRecords) => {
-    const unlinkedMeetings = readRecords('meeting').filter(({ eventId }) => eventId === null)
-    return buildEntries(readRecords('event'), unlinkedMeetings, timeZone)
-  }, compareEntries),
+  createSortedView(
+    (readRecords, tables) => {
+      const events = readRecords('event').map((event) => resolveEvent(tables, event, timeZone))
+      const meetings = readRecords('meeting').filter(({ eventId }) => eventId === null)
+      return buildEntries(events, resolveMeetings(tables, meetings, timeZone), timeZone)
+    },
+    compareEntries,
+    // An event's end depends on its published plans and their blocks.
+    (readRecords, tables) =>
+      readRecords('block')
+        .flatMap(({ meetingId }) => getRecord(tables, 'meeting', meetingId) ?? [])
+        .concat(readRecords('meeting'))
+        .flatMap(({ eventId, publishedAt }) => (publishedAt && eventId ? [eventId] : [])),
+  ),
 )
 
 function selectLeaderEntries(state: RootState): CalendarEntry[] {
@@ -32,12 +45,18 @@ function selectLeaderEntries(state: RootState): CalendarEntry[] {
   return listEntries(selectTables(state))
 }
 
-export const selectFeedEntries = createSelector([selectFeed, selectTimeZone], (feed, timeZone) => {
-  const { events = [], meetings = [] } = feed ?? {}
-  const linkedMeetingIds = new Set(events.map((event) => event.publishedMeetingId))
-  const unlinkedMeetings = meetings.filter(({ id }) => !linkedMeetingIds.has(id))
-  return buildEntries(events, unlinkedMeetings, timeZone)
-})
+export const selectFeedEntries = createSelector([selectFeed, selectTimeZone], (feed, timeZone) =>
+  buildEntries(feed?.events ?? [], [], timeZone),
+)
+
+/** A leader's event, with the end that families see. */
+export function selectEvent(
+  state: RootState,
+  eventId: string | null | undefined,
+): ResolvedEvent | undefined {
+  const record = selectRecord(state, 'event', eventId)
+  return record && resolveEvent(selectTables(state), record, selectTimeZone(state))
+}
 
 /** Reads the feed for a parent, and the planning records for anyone else. */
 export function selectCalendarEntries(state: RootState): CalendarEntry[] {
@@ -46,9 +65,7 @@ export function selectCalendarEntries(state: RootState): CalendarEntry[] {
 
 /** Reads the feed for a parent, and the planning records for anyone else. */
 export function selectCalendarEvent(state: RootState, eventId: string): CalendarEvent | undefined {
-  return selectIsParent(state)
-    ? selectFeedEvent(state, eventId)
-    : selectRecord(state, 'event', eventId)
+  return selectIsParent(state) ? selectFeedEvent(state, eventId) : selectEvent(state, eventId)
 }
 
 /** A parent's filter starts with their own dens. */
@@ -66,20 +83,19 @@ export function selectIsCalendarPending(state: RootState): boolean {
 }
 
 /**
- * The events that a meeting on `date` may link to: its own, and that day's events that have no
- * meeting. It returns a new array on each call, so use it with useShallowSelector.
+ * The events that a meeting on `date` can be the plan of: its own, and that day's events that have
+ * no plan or last a day or more. It returns a new array on each call, so use useShallowSelector.
  */
-export function selectLinkableEvents(
+export function selectEventChoices(
   state: RootState,
   date: LocalDate,
-  linkedEventId: string | null,
+  ownEventId: string | null,
 ): CalendarEntry[] {
+  const hasCapacity = ({ id, isAllDay, lastDate, startDate }: CalendarEntry): boolean =>
+    isAllDay ||
+    lastDate > startDate ||
+    selectRecordsBy(state, 'meeting', 'eventId', id).length === 0
   const isAvailable = (entry: CalendarEntry): boolean =>
-    isOnDate(entry, date) &&
-    entry.type !== 'meeting' &&
-    !entry.isCanceled &&
-    selectRecordsBy(state, 'meeting', 'eventId', entry.id).length === 0
-  return selectLeaderEntries(state).filter(
-    (entry) => entry.id === linkedEventId || isAvailable(entry),
-  )
+    isOnDate(entry, date) && entry.type !== 'meeting' && !entry.isCanceled && hasCapacity(entry)
+  return selectLeaderEntries(state).filter((entry) => entry.id === ownEventId || isAvailable(entry))
 }

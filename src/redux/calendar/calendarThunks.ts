@@ -11,10 +11,9 @@ import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import type { LocalDate } from '../../domain/time/localTime'
 import type { CalendarLink, Event } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
-import { selectActivePackId, selectTimeZone } from '../packs/packSelectors'
+import { selectTimeZone } from '../packs/packSelectors'
 import { selectTables } from '../planning/planningSelectors'
-import { undoableEditMade } from '../planning/planningSlice'
-import { saveChanges } from '../planning/planningThunks'
+import { saveChanges, saveWithUndo } from '../planning/planningThunks'
 import type { AppThunk } from '../types'
 
 /** Creates an event, and a copy on each of `repeatDates`. Returns the first event's id. */
@@ -34,8 +33,8 @@ export function createEvent(
 export function updateEvent(edit: EventEdit, repeatDates: readonly LocalDate[]): AppThunk {
   return (dispatch, getState) => {
     const timeZone = selectTimeZone(getState())
-    const updates = buildEventUpdates(selectTables(getState()), edit, timeZone)
-    const seriesChanges = buildSeries(edit.shownEvent, edit.draft, repeatDates, timeZone)
+    const updates = buildEventUpdates(edit, timeZone)
+    const seriesChanges = buildSeries(edit.shownEvent.record, edit.draft, repeatDates, timeZone)
     dispatch(saveChanges([...updates, ...seriesChanges]))
   }
 }
@@ -44,7 +43,7 @@ export function deleteEventsWithUndo(events: readonly Event[]): AppThunk {
   return (dispatch, getState) => {
     const changes = buildEventDeletes(selectTables(getState()), events)
     const message = i18n.t('calendar.deleted', { count: events.length })
-    dispatch(undoableEditMade({ packId: selectActivePackId(getState()), changes, message }))
+    dispatch(saveWithUndo(changes, message))
   }
 }
 

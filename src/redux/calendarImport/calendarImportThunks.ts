@@ -70,7 +70,6 @@ export function applyImport(
       cancelReason: i18n.t('calendarImport.cancelReason'),
       eventIdsWithResponses: selectEventIdsWithResponses(getState()),
       now: new Date().toISOString(),
-      timeZone: selectTimeZone(getState()),
     })
     dispatch(saveChanges(changes))
   }

@@ -22,7 +22,7 @@ export function startCampout(eventId: string): AppThunk {
   return (dispatch, getState) => {
     const event = selectRecord(getState(), 'event', eventId)
     if (event && !selectRecord(getState(), 'campout', eventId)) {
-      const campout = createCampoutRecord(event, selectTimeZone(getState()))
+      const campout = createCampoutRecord(eventId)
       dispatch(saveChanges([buildCreate('campout', campout, { restoresDeleted: true })]))
     }
   }
@@ -33,7 +33,7 @@ export function createCampoutEvent(draft: EventDraft): AppThunk<string> {
   return (dispatch, getState) => {
     const timeZone = selectTimeZone(getState())
     const event = createEventRecord(draft, timeZone)
-    const campout = createCampoutRecord(event, timeZone)
+    const campout = createCampoutRecord(event.id)
     dispatch(saveChanges([buildCreate('event', event), buildCreate('campout', campout)]))
     return event.id
   }

@@ -18,12 +18,10 @@ export function selectFeedEvent(state: RootState, eventId: string): FamilyEvent 
   return selectFeed(state)?.events.find(({ id }) => id === eventId)
 }
 
-/** Maps the id of a calendar entry, which is an event's or else the meeting's own, to its plan. */
-export const selectPlansByEntryId = createSelector([selectFeed], (feed) => {
-  const { events = [], meetings = [] } = feed ?? {}
-  const eventIdsByMeetingId = new Map(events.map((event) => [event.publishedMeetingId, event.id]))
-  return new Map(meetings.map((plan) => [eventIdsByMeetingId.get(plan.id) ?? plan.id, plan]))
-})
+/** Each event's published plans, in order of their start. */
+export const selectPlansByEventId = createSelector([selectFeed], (feed) =>
+  groupBy(feed?.meetings ?? [], ({ eventId }) => eventId),
+)
 
 export const selectFeedSheetsByEventId = createSelector([selectFeed], (feed) =>
   groupBy(sortSheets(feed?.sheets ?? []), ({ eventId }) => eventId),

@@ -1,9 +1,9 @@
 import { enterBlock, finishRun, type LiveRun, startRun } from '../../domain/live/liveRun'
 import { getActualSeconds } from '../../domain/live/summary'
 import { findReplacementBlock } from '../../domain/live/timing'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { buildUpdate } from '../../domain/records/changes'
 import { convertToTimestamp } from '../../domain/time/localTime'
-import type { Meeting } from '../../generated/api'
 import { selectMeetingBlocks } from '../meetings/meetingSelectors'
 import { selectTimeZone } from '../packs/packSelectors'
 import { saveChanges } from '../planning/planningThunks'
@@ -11,7 +11,7 @@ import type { AppThunk } from '../types'
 import { selectActiveRun } from './liveSelectors'
 import { runChanged } from './liveSlice'
 
-export function startMeeting(meeting: Meeting): AppThunk {
+export function startMeeting(meeting: ResolvedMeeting): AppThunk {
   return (dispatch, getState) => {
     const [firstBlock] = selectMeetingBlocks(getState(), meeting.id)
     if (firstBlock) {
@@ -47,7 +47,10 @@ export function replaceDeletedBlock(): AppThunk {
 }
 
 /** Ends the run. A rehearsal passes `marksDone: false`, which leaves the meeting unchanged. */
-export function finishMeeting(meeting: Meeting, { marksDone }: { marksDone: boolean }): AppThunk {
+export function finishMeeting(
+  meeting: ResolvedMeeting,
+  { marksDone }: { marksDone: boolean },
+): AppThunk {
   return (dispatch, getState) => {
     dispatch(updateRun(finishRun))
     const { run } = getState().live
@@ -56,7 +59,9 @@ export function finishMeeting(meeting: Meeting, { marksDone }: { marksDone: bool
         buildUpdate('block', block, { actualSeconds: getActualSeconds(run, block) }),
       )
       const completedAt = new Date().toISOString()
-      dispatch(saveChanges([...blockUpdates, buildUpdate('meeting', meeting, { completedAt })]))
+      dispatch(
+        saveChanges([...blockUpdates, buildUpdate('meeting', meeting.record, { completedAt })]),
+      )
     }
   }
 }

@@ -1,11 +1,21 @@
-import { createSelector } from '@reduxjs/toolkit'
+import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 
 import { createComparator, findLowerBound, sortBy } from '../../domain/collections'
 import { listPresenters, sortBlocks } from '../../domain/meetings/blocks'
-import { compareMeetings, isUpcomingMeeting } from '../../domain/meetings/meeting'
+import {
+  compareMeetings,
+  isUpcomingMeeting,
+  type ResolvedMeeting,
+  resolveMeeting,
+  resolveMeetings,
+  sortMeetings,
+} from '../../domain/meetings/meeting'
+import { isSingleMeetingEvent } from '../../domain/meetings/meetingDetails'
 import { createSortedView } from '../../domain/records/createSortedView'
+import { findRecords } from '../../domain/records/tables'
 import type { LocalDate } from '../../domain/time/localTime'
-import type { Block, Event, Meeting } from '../../generated/api'
+import type { Block, Event } from '../../generated/api'
+import { selectTimeZone } from '../packs/packSelectors'
 import {
   selectRecord,
   selectRecords,
@@ -14,26 +24,51 @@ import {
 } from '../planning/planningSelectors'
 import type { RootState } from '../types'
 
-const listSortedMeetings = createSortedView(
-  (readRecords) => readRecords('meeting'),
-  compareMeetings,
+const getMeetingView = lruMemoize((timeZone: string) =>
+  createSortedView(
+    (readRecords, tables) => resolveMeetings(tables, readRecords('meeting'), timeZone),
+    compareMeetings,
+    (readRecords, tables) =>
+      readRecords('event')
+        .flatMap(({ id }) => findRecords(tables, 'meeting', 'eventId', id))
+        .map(({ id }) => id),
+  ),
 )
 
+/** Screens read a meeting through this, because its record may hold no title, date or time. */
+export function selectMeeting(
+  state: RootState,
+  meetingId: string | null | undefined,
+): ResolvedMeeting | undefined {
+  const record = selectRecord(state, 'meeting', meetingId)
+  return record && resolveMeeting(selectTables(state), record, selectTimeZone(state))
+}
+
+/** Returns a new array on each call, so use it with useShallowSelector. */
+export function selectEventMeetings(state: RootState, eventId: string): ResolvedMeeting[] {
+  const records = selectRecordsBy(state, 'meeting', 'eventId', eventId)
+  return sortMeetings(resolveMeetings(selectTables(state), records, selectTimeZone(state)))
+}
+
+/** True if the meeting has an event and is all of it, so that the editor's header edits the event. */
+export function selectIsWholeEvent(state: RootState, { event }: ResolvedMeeting): boolean {
+  return (
+    event !== undefined && isSingleMeetingEvent(selectTables(state), event, selectTimeZone(state))
+  )
+}
+
 /** Returns the meetings in order of their start, as the same array until one changes. */
-export function selectMeetings(state: RootState): Meeting[] {
-  return listSortedMeetings(selectTables(state))
+export function selectMeetings(state: RootState): ResolvedMeeting[] {
+  const listMeetings = getMeetingView(selectTimeZone(state))
+  return listMeetings(selectTables(state))
 }
 
 /** Skips meetings whose event is canceled. */
-export function selectNextMeeting(state: RootState, today: LocalDate): Meeting | undefined {
+export function selectNextMeeting(state: RootState, today: LocalDate): ResolvedMeeting | undefined {
   const meetings = selectMeetings(state)
   return meetings
     .slice(findLowerBound(meetings, ({ date }) => date < today))
-    .find(
-      (meeting) =>
-        isUpcomingMeeting(meeting, today) &&
-        !selectRecord(state, 'event', meeting.eventId)?.canceledAt,
-    )
+    .find((meeting) => isUpcomingMeeting(meeting, today) && !meeting.event?.canceledAt)
 }
 
 const listEventDens = createSortedView<Pick<Event, 'dens' | 'id'>>(
@@ -44,7 +79,8 @@ const listEventDens = createSortedView<Pick<Event, 'dens' | 'id'>>(
 /** Returns the same map until an event is added or deleted, or its dens change. */
 export const selectDensByEventId = createSelector(
   [(state: RootState) => listEventDens(selectTables(state))],
-  (events) => new Map<Meeting['eventId'], string[]>(events.map(({ dens, id }) => [id, dens])),
+  (events) =>
+    new Map<ResolvedMeeting['eventId'], string[]>(events.map(({ dens, id }) => [id, dens])),
 )
 
 export const selectTemplates = createSelector(

@@ -1,35 +1,37 @@
 import { v4 as createUuid } from 'uuid'
 
-import { createMeetingEventDraft } from '../../domain/calendar/eventDraft'
-import { buildLinkedEventMoves } from '../../domain/calendar/meetingLink'
+import { buildEventDeletes } from '../../domain/calendar/eventEdits'
 import { MAX_BLOCKS_PER_MEETING } from '../../domain/limits'
 import { type BlockDraft, convertToTemplateBlock } from '../../domain/meetings/blocks'
-import type { MeetingDetails } from '../../domain/meetings/meeting'
-import { calculateTotalMinutes } from '../../domain/meetings/schedule'
-import { buildCreate, buildUpdate, type Change } from '../../domain/records/changes'
-import type { Meeting } from '../../generated/api'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import {
+  buildDetailsChanges,
+  convertToStoredDetails,
+  type MeetingDetails,
+} from '../../domain/meetings/meetingDetails'
+import { buildEndRetention } from '../../domain/meetings/publishing'
+import { buildRecord } from '../../domain/records/buildRecord'
+import { buildCreate, buildDelete, buildUpdate, type Change } from '../../domain/records/changes'
 import { i18n } from '../../global/translations/i18n'
-import { createEvent } from '../calendar/calendarThunks'
 import { selectTimeZone } from '../packs/packSelectors'
 import { selectRecord, selectTables } from '../planning/planningSelectors'
-import { saveChanges } from '../planning/planningThunks'
+import { saveChanges, saveWithUndo } from '../planning/planningThunks'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
-import { selectMeetingBlocks } from './meetingSelectors'
+import { selectMeeting, selectMeetingBlocks } from './meetingSelectors'
 
 /** Returns the new meeting's id. */
 export function createMeeting(
   details: MeetingDetails & { notes?: string },
   blocks: readonly BlockDraft[],
 ): AppThunk<string> {
-  return (dispatch) => {
-    const meeting: Meeting = {
-      ...details,
+  return (dispatch, getState) => {
+    const event = selectRecord(getState(), 'event', details.eventId)
+    const meeting = buildRecord('meeting', {
+      ...convertToStoredDetails(details, event, selectTimeZone(getState())),
       id: createUuid(),
-      notes: details.notes ?? '',
-      publishedAt: null,
-      completedAt: null,
-    }
+      notes: details.notes,
+    })
     dispatch(
       saveChanges([buildCreate('meeting', meeting), ...buildBlockCreates(meeting.id, blocks, 0)]),
     )
@@ -37,30 +39,41 @@ export function createMeeting(
   }
 }
 
-/** Also moves the meeting's event, unless the edit changes which event it is linked to. */
+/** `shownMeeting` is the meeting as it was when its form opened. */
 export function updateMeetingDetails(
-  shownMeeting: Meeting,
-  details: Partial<MeetingDetails>,
+  shownMeeting: ResolvedMeeting,
+  changedDetails: Partial<MeetingDetails>,
 ): AppThunk {
   return (dispatch, getState) => {
     const state = getState()
-    const update = buildUpdate('meeting', shownMeeting, details)
-    const meeting = selectRecord(state, 'meeting', shownMeeting.id) ?? shownMeeting
-    const updatedMeeting = { ...meeting, ...update.values }
-    const eventMoves =
-      updatedMeeting.eventId === meeting.eventId
-        ? buildLinkedEventMoves(selectTables(state), meeting, updatedMeeting, selectTimeZone(state))
-        : []
-    dispatch(saveChanges([update, ...eventMoves]))
+    const details = { ...shownMeeting, ...changedDetails }
+    dispatch(
+      saveChanges(
+        buildDetailsChanges(selectTables(state), shownMeeting, details, selectTimeZone(state)),
+      ),
+    )
   }
 }
 
-/** Creates an event for `dens` with the meeting's title and times, and links the two. */
-export function addMeetingToCalendar(meeting: Meeting, dens: string[]): AppThunk {
+/** Unless `deletesEvent`, the meeting's event stays, with the end that it showed. */
+export function deleteMeetingWithUndo(
+  meetingId: string,
+  { deletesEvent }: { deletesEvent: boolean },
+): AppThunk {
   return (dispatch, getState) => {
-    const minutes = calculateTotalMinutes(selectMeetingBlocks(getState(), meeting.id))
-    const eventId = dispatch(createEvent(createMeetingEventDraft(meeting, minutes, dens), []))
-    dispatch(updateMeetingDetails(meeting, { eventId }))
+    const meeting = selectMeeting(getState(), meetingId)
+    if (!meeting) {
+      return
+    }
+    const tables = selectTables(getState())
+    const eventChanges =
+      deletesEvent && meeting.event
+        ? buildEventDeletes(tables, [meeting.event])
+        : buildEndRetention(tables, meeting, selectTimeZone(getState()))
+    const message = i18n.t(deletesEvent ? 'meetings.delete.bothDeleted' : 'meetings.menu.deleted')
+    dispatch(
+      saveWithUndo([buildDelete(tables, 'meeting', meeting.record), ...eventChanges], message),
+    )
   }
 }
 
@@ -94,11 +107,6 @@ export function saveAsTemplate(meetingId: string, title: string): AppThunk {
     const blocks = selectMeetingBlocks(getState(), meetingId).map(convertToTemplateBlock)
     dispatch(saveChanges([buildCreate('template', { id: createUuid(), title, blocks })]))
   }
-}
-
-export function setMeetingPublished(meeting: Meeting, isPublished: boolean): AppThunk {
-  const publishedAt = isPublished ? new Date().toISOString() : null
-  return saveChanges([buildUpdate('meeting', meeting, { publishedAt })])
 }
 
 function buildBlockCreates(

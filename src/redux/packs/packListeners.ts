@@ -1,8 +1,6 @@
 import type { PackChanged } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { socketEventReceived } from '../appActions'
-import { realignMeetings } from '../planning/realignMeetings'
-import { localProfileChanged } from '../settings/settingsSlice'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk, StartListening } from '../types'
 import { selectMembership } from './packSelectors'
@@ -27,14 +25,6 @@ export function listenToPackTopic(
 
 export function addPackListeners(startListening: StartListening): void {
   listenToPackTopic(startListening, 'members', refreshMemberships)
-
-  startListening({
-    actionCreator: localProfileChanged,
-    effect: ({ payload }, { dispatch, getOriginalState }) => {
-      const oldZone = getOriginalState().settings.localProfile.timeZone
-      dispatch(realignMeetings(null, oldZone, payload.timeZone ?? oldZone))
-    },
-  })
 
   startListening({
     actionCreator: membershipsReceived,

@@ -6,12 +6,11 @@ import * as packsApi from '../../api/packs'
 import { MAX_LOGO_BYTES } from '../../domain/limits'
 import type { InvitePreview, JoinInputRequest, Membership, PackRequest } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
-import { realignMeetings } from '../planning/realignMeetings'
 import { fetchLatest } from '../resources/fetchLatest'
 import { selectIsConfirmedAdult } from '../session/sessionSlice'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
-import { selectMembership, selectMemberships } from './packSelectors'
+import { selectMemberships } from './packSelectors'
 import {
   exitingPackChanged,
   membershipsReceived,
@@ -70,11 +69,9 @@ export function rotateInviteCode(packId: string): AppThunk<Promise<void>> {
 }
 
 export function updatePack(packId: string, input: PackRequest): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { http }) => {
-    const oldZone = selectMembership(getState(), packId)?.pack.timeZone
+  return async (dispatch, _getState, { http }) => {
     const pack = await packsApi.updatePack(http, packId, input)
     dispatch(membershipUpdated({ packId, pack }))
-    dispatch(realignMeetings(packId, oldZone ?? pack.timeZone, pack.timeZone))
   }
 }
 

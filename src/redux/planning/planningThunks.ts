@@ -1,3 +1,4 @@
+import { addPlanEffects } from '../../domain/calendar/planEffects'
 import { MAX_NOTES_LENGTH } from '../../domain/limits'
 import {
   buildDelete,
@@ -9,9 +10,9 @@ import type { RecordOf } from '../../domain/records/types'
 import { buildResolution, measureJoinedText, type Resolution } from '../../domain/sync/resolution'
 import type { RecordType } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
-import { selectActivePackId, selectPackProfile } from '../packs/packSelectors'
+import { selectActivePackId, selectPackProfile, selectTimeZone } from '../packs/packSelectors'
 import { toastShown } from '../toast/toastSlice'
-import type { AppThunk } from '../types'
+import type { AppThunk, RootState } from '../types'
 import { selectPackTables, selectTables } from './planningSelectors'
 import {
   editMade,
@@ -33,13 +34,26 @@ export function saveChanges(allChanges: readonly Change[]): AppThunk {
       allChanges.filter((change) => !isEmptyUpdate(change)),
     )
     if (applicableChanges.length > 0) {
-      dispatch(editMade({ packId: selectActivePackId(state), changes: applicableChanges }))
+      dispatch(
+        editMade({
+          packId: selectActivePackId(state),
+          changes: addEffects(state, applicableChanges),
+        }),
+      )
     }
     if (orphanedChanges.length > 0) {
       dispatch(
         missingRecordsEdited({ packId: selectPackProfile(state).id, changes: orphanedChanges }),
       )
     }
+  }
+}
+
+/** Shows `changes` at once, with `message` and an Undo button, and saves them when Undo expires. */
+export function saveWithUndo(changes: readonly Change[], message: string): AppThunk {
+  return (dispatch, getState) => {
+    const packId = selectActivePackId(getState())
+    dispatch(undoableEditMade({ packId, changes: addEffects(getState(), changes), message }))
   }
 }
 
@@ -53,7 +67,7 @@ export function deleteWithUndo<Type extends RecordType>(
     const changes = records.map((record) =>
       buildDelete(selectTables(getState()), recordType, record),
     )
-    dispatch(undoableEditMade({ packId: selectActivePackId(getState()), changes, message }))
+    dispatch(saveWithUndo(changes, message))
   }
 }
 
@@ -75,4 +89,8 @@ export function resolveFailure(failure: Failure, resolution: Resolution): AppThu
     )
     dispatch(failureResolved({ failureId: id, packId, changes }))
   }
+}
+
+function addEffects(state: RootState, changes: readonly Change[]): Change[] {
+  return changes.map((change) => addPlanEffects(selectTables(state), change, selectTimeZone(state)))
 }

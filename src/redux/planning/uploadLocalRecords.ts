@@ -2,7 +2,6 @@ import { buildUpload } from '../../domain/sync/upload'
 import { selectMembership } from '../packs/packSelectors'
 import type { AppThunk } from '../types'
 import { localRecordsUploaded, undoExpired } from './planningSlice'
-import { realignMeetings } from './realignMeetings'
 
 /** Moves this phone's own records, except the withheld events, into a pack that the user leads. */
 export function uploadLocalRecords(
@@ -11,11 +10,10 @@ export function uploadLocalRecords(
 ): AppThunk {
   return (dispatch, getState) => {
     dispatch(undoExpired())
-    const { planning, settings } = getState()
+    const { planning } = getState()
     const pack = selectMembership(getState(), packId)?.pack
     if (pack && planning.replicas[packId]) {
-      dispatch(realignMeetings(null, settings.localProfile.timeZone, pack.timeZone))
-      const upload = buildUpload(getState().planning.localTables, packId, withheldEventIds)
+      const upload = buildUpload(planning.localTables, pack, withheldEventIds)
       dispatch(localRecordsUploaded({ packId, ...upload }))
     }
   }

@@ -4,7 +4,7 @@ import AwardImportReview from '../../components/awards/AwardImportReview'
 import ScreenMeetingMissing from '../../components/meetings/ScreenMeetingMissing'
 import type { AwardRow } from '../../domain/awards/parseAwardCsv'
 import { useAppSelector } from '../../redux/hooks'
-import { selectRecord } from '../../redux/planning/planningSelectors'
+import { selectMeeting } from '../../redux/meetings/meetingSelectors'
 
 type Props = StaticScreenProps<{
   incompleteRowNumbers: number[]
@@ -14,6 +14,6 @@ type Props = StaticScreenProps<{
 
 export default function AwardImport(props: Props): React.ReactElement {
   const { meetingId, ...file } = props.route.params
-  const meeting = useAppSelector((state) => selectRecord(state, 'meeting', meetingId))
+  const meeting = useAppSelector((state) => selectMeeting(state, meetingId))
   return meeting ? <AwardImportReview {...file} meeting={meeting} /> : <ScreenMeetingMissing />
 }

@@ -22,10 +22,9 @@ import FooterRsvp from '../../components/responses/FooterRsvp'
 import SectionFamilySheets from '../../components/responses/SectionFamilySheets'
 import SectionLeaderSheets from '../../components/responses/SectionLeaderSheets'
 import { useIsEventOpen } from '../../components/responses/useIsEventOpen'
-import { selectCalendarEvent } from '../../redux/calendar/calendarSelectors'
+import { selectCalendarEvent, selectEvent } from '../../redux/calendar/calendarSelectors'
 import { selectFeedEvent } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
-import { selectRecord } from '../../redux/planning/planningSelectors'
 import { selectEventHeadcount } from '../../redux/responses/responseSelectors'
 
 /** With `isFamilyView`, a leader sees the event as the feed gives it to parents. */
@@ -40,10 +39,10 @@ export default function EventDetail(props: Props): React.ReactElement {
     isFamilyView ? selectFeedEvent(state, eventId) : selectCalendarEvent(state, eventId),
   )
   // A parent's phone has no planning records.
-  const leaderRecord = useAppSelector((state) =>
-    isFamilyView ? undefined : selectRecord(state, 'event', eventId),
+  const leaderEvent = useAppSelector((state) =>
+    isFamilyView ? undefined : selectEvent(state, eventId),
   )
-  const headcount = useAppSelector((state) => leaderRecord && selectEventHeadcount(state, eventId))
+  const headcount = useAppSelector((state) => leaderEvent && selectEventHeadcount(state, eventId))
   const isOpen = useIsEventOpen(eventId)
   if (!event) {
     return (
@@ -57,7 +56,7 @@ export default function EventDetail(props: Props): React.ReactElement {
         label={t('calendar.share.title')}
         onPress={() => shareEventFile(event)}
       />
-      {leaderRecord && (
+      {leaderEvent && (
         <ButtonIcon
           icon={Pencil}
           label={t('calendar.editor.editTitle')}
@@ -76,17 +75,17 @@ export default function EventDetail(props: Props): React.ReactElement {
           event={event}
         />
         <BannerCanceled event={event} />
-        {leaderRecord && <SectionLeaderSheets eventId={eventId} isOpen={isOpen} />}
+        {leaderEvent && <SectionLeaderSheets eventId={eventId} isOpen={isOpen} />}
         <SectionEventText
           text={event.familyDetails}
-          title={t(leaderRecord ? 'calendar.familyDetails' : 'calendar.detail.details')}
+          title={t(leaderEvent ? 'calendar.familyDetails' : 'calendar.detail.details')}
         />
-        {leaderRecord ? (
+        {leaderEvent ? (
           <>
             <SectionEventCampout eventId={eventId} />
-            <SectionEventMeeting event={leaderRecord} />
-            <SectionEventText text={leaderRecord.notes} title={t('calendar.detail.leaderNotes')} />
-            <SectionEventActions event={leaderRecord} />
+            <SectionEventMeeting event={leaderEvent} />
+            <SectionEventText text={leaderEvent.notes} title={t('calendar.detail.leaderNotes')} />
+            <SectionEventActions event={leaderEvent} />
           </>
         ) : (
           <>

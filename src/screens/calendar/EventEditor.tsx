@@ -6,28 +6,33 @@ import { useTranslation } from 'react-i18next'
 import FormEvent, { type EventFormValues } from '../../components/calendar/FormEvent'
 import ModalRepeatDates from '../../components/calendar/ModalRepeatDates'
 import { useChooseSeriesScope } from '../../components/calendar/useChooseSeriesScope'
+import { useLocalNow } from '../../components/calendar/useLocalNow'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
-import { useToday } from '../../components/hooks/useToday'
 import BannerError from '../../components/kit/BannerError'
 import ButtonAction from '../../components/kit/ButtonAction'
 import Column from '../../components/kit/Column'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import { useShowSheet } from '../../components/sheets/useShowSheet'
-import { convertToDraft, createEventDraft, type EventDraft } from '../../domain/calendar/eventDraft'
+import {
+  convertToDraft,
+  createEventDraft,
+  type EventDraft,
+  getDefaultDate,
+} from '../../domain/calendar/eventDraft'
 import { createRepeatRule } from '../../domain/calendar/repeatRule'
 import type { LocalDate } from '../../domain/time/localTime'
+import { selectEvent } from '../../redux/calendar/calendarSelectors'
 import { createEvent, updateEvent } from '../../redux/calendar/calendarThunks'
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
-import { selectRecord } from '../../redux/planning/planningSelectors'
 
 /** Edits `eventId`, or a copy of it if `isCopy`. Without `eventId`, adds an event on `date`. */
 type Props = StaticScreenProps<{ date?: LocalDate; eventId?: string; isCopy?: boolean }>
 
 export default function EventEditor(props: Props): React.ReactElement {
-  const today = useToday()
-  const { date = today, eventId, isCopy } = props.route.params
+  const now = useLocalNow()
+  const { date = now.date, eventId, isCopy } = props.route.params
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const store = useAppStore()
@@ -36,9 +41,11 @@ export default function EventEditor(props: Props): React.ReactElement {
   const chooseSeriesScope = useChooseSeriesScope()
   const timeZone = useAppSelector(selectTimeZone)
   // A snapshot, so that saving writes only the fields that this leader changed.
-  const [sourceEvent] = useState(() => selectRecord(store.getState(), 'event', eventId))
+  const [sourceEvent] = useState(() => selectEvent(store.getState(), eventId))
   const shownEvent = isCopy ? undefined : sourceEvent
-  const initialDraft = sourceEvent ? convertToDraft(sourceEvent, timeZone) : createEventDraft(date)
+  const initialDraft = sourceEvent
+    ? convertToDraft(sourceEvent, timeZone)
+    : createEventDraft(date === now.date ? getDefaultDate(now) : date)
   const { control, formState, handleSubmit } = useForm<EventFormValues>({
     defaultValues: { ...initialDraft, repeat: createRepeatRule(initialDraft.times.startDate) },
     mode: 'onChange',
@@ -50,7 +57,7 @@ export default function EventEditor(props: Props): React.ReactElement {
 
   function saveEvent(draft: EventDraft, repeatDates: LocalDate[]): void {
     if (shownEvent) {
-      chooseSeriesScope(shownEvent, t('calendar.series.editTitle'), (followingEvents) => {
+      chooseSeriesScope(shownEvent.record, t('calendar.series.editTitle'), (followingEvents) => {
         dispatch(updateEvent({ draft, followingEvents, shownEvent }, repeatDates))
         disableDiscardGuard()
         navigation.goBack()

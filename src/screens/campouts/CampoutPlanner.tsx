@@ -14,7 +14,10 @@ import ButtonIcon from '../../components/kit/ButtonIcon'
 import Segments from '../../components/kit/Segments'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
+import { getEventTrip } from '../../domain/campouts/trip'
+import { selectEvent } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
+import { selectTimeZone } from '../../redux/packs/packSelectors'
 import { selectRecord } from '../../redux/planning/planningSelectors'
 
 const TAB_CONTENT = { gear: TabGear, tour: TabTourPlan, readiness: TabReadiness }
@@ -28,8 +31,9 @@ export default function CampoutPlanner(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const showMenu = useCampoutMenu(eventId)
-  const event = useAppSelector((state) => selectRecord(state, 'event', eventId))
+  const event = useAppSelector((state) => selectEvent(state, eventId))
   const campout = useAppSelector((state) => selectRecord(state, 'campout', eventId))
+  const timeZone = useAppSelector(selectTimeZone)
   const [tab, setTab] = useState<Tab>('gear')
   if (!event || !campout) {
     return (
@@ -62,7 +66,7 @@ export default function CampoutPlanner(props: Props): React.ReactElement {
       }
       hasHero
       title={event.title}>
-      <TabContent campout={campout} header={header} />
+      <TabContent campout={campout} eventTrip={getEventTrip(event, timeZone)} header={header} />
     </ScreenLayout>
   )
 }

@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native'
+import CalendarIcon from 'lucide-react-native/icons/calendar'
 import Clock from 'lucide-react-native/icons/clock'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import { useTranslation } from 'react-i18next'
@@ -21,7 +22,7 @@ import { useIsEventOpen } from '../../components/responses/useIsEventOpen'
 import { calculateEndTime } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
-import { selectFeed } from '../../redux/feeds/feedSelectors'
+import { selectFeed, selectFeedEvent } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
 
 type Props = StaticScreenProps<{ meetingId: string }>
@@ -33,11 +34,9 @@ export default function PublishedPlan(props: Props): React.ReactElement {
   const meeting = useAppSelector((state) =>
     selectFeed(state)?.meetings.find(({ id }) => id === meetingId),
   )
-  const event = useAppSelector((state) =>
-    selectFeed(state)?.events.find(({ publishedMeetingId }) => publishedMeetingId === meetingId),
-  )
+  const event = useAppSelector((state) => meeting && selectFeedEvent(state, meeting.eventId))
   const isOpen = useIsEventOpen(event?.id)
-  if (!meeting) {
+  if (!meeting || !event) {
     return (
       <ScreenMissing
         message={t('family.missingPlan.message')}
@@ -48,22 +47,23 @@ export default function PublishedPlan(props: Props): React.ReactElement {
   const { blocks, date, startTime, title } = meeting
   const timeRange = formatTimeRange(startTime, calculateEndTime(startTime, blocks))
   return (
-    <ScreenLayout footer={event && isOpen && <FooterRsvp eventId={event.id} />} hasHero>
+    <ScreenLayout footer={isOpen && <FooterRsvp eventId={event.id} />} hasHero>
       <ScreenScroll>
         <ScreenHero>
           <HeroTitle title={title} />
           <HeroDetail icon={Clock} text={joinDetails(formatDate(date), timeRange)} />
-          {event?.location ? <HeroDetail icon={MapPin} text={event.location} /> : null}
+          {event.title !== title && (
+            <HeroDetail icon={CalendarIcon} text={t('family.partOf', { title: event.title })} />
+          )}
+          {event.location !== '' && <HeroDetail icon={MapPin} text={event.location} />}
         </ScreenHero>
-        {event && <BannerCanceled event={event} />}
+        <BannerCanceled event={event} />
         <Section title={t('family.thePlan')}>
           <Card>
             <PlanTimeline blocks={blocks} startTime={startTime} />
           </Card>
         </Section>
-        {event && (
-          <SectionEventText text={event.familyDetails} title={t('calendar.detail.details')} />
-        )}
+        <SectionEventText text={event.familyDetails} title={t('calendar.detail.details')} />
         <ButtonMessageLeader />
       </ScreenScroll>
     </ScreenLayout>

@@ -8,6 +8,7 @@ import { useServices } from '../../global/services/ServicesContext'
 import { DARK_THEME } from '../../global/theme/theme'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { replaceDeletedBlock } from '../../redux/live/liveThunks'
+import { selectMeeting } from '../../redux/meetings/meetingSelectors'
 import { requestNotificationPermission } from '../../redux/notifications/notificationThunks'
 import { selectRecord } from '../../redux/planning/planningSelectors'
 
@@ -16,7 +17,7 @@ export default function LiveMeeting(): React.ReactElement {
   const dispatch = useAppDispatch()
   const { keepAwake } = useServices()
   const run = useAppSelector((state) => state.live.run)
-  const meeting = useAppSelector((state) => selectRecord(state, 'meeting', run?.meetingId))
+  const meeting = useAppSelector((state) => selectMeeting(state, run?.meetingId))
   const block = useAppSelector((state) => selectRecord(state, 'block', run?.currentBlockId))
 
   useEffect(() => {

@@ -20,8 +20,8 @@ import { useShareMeeting } from '../../components/sharing/useShareMeeting'
 import { summarizeMeeting } from '../../domain/live/summary'
 import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
+import { selectMeeting } from '../../redux/meetings/meetingSelectors'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
-import { selectRecord } from '../../redux/planning/planningSelectors'
 
 type Props = StaticScreenProps<{ meetingId: string }>
 
@@ -30,7 +30,7 @@ export default function MeetingSummary(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { formatTimeRange } = useClockFormat()
-  const meeting = useAppSelector((state) => selectRecord(state, 'meeting', meetingId))
+  const meeting = useAppSelector((state) => selectMeeting(state, meetingId))
   const lastRun = useAppSelector((state) => state.live.run)
   const timeZone = useAppSelector(selectTimeZone)
   const blocks = useMeetingBlocks(meetingId)

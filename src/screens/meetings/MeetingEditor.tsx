@@ -27,7 +27,7 @@ import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectActiveRun } from '../../redux/live/liveSelectors'
-import { selectRecord } from '../../redux/planning/planningSelectors'
+import { selectMeeting } from '../../redux/meetings/meetingSelectors'
 
 const TAB_CONTENT = { awards: MeetingAwards, blocks: ListBlocks, notes: MeetingNotes }
 type Tab = keyof typeof TAB_CONTENT
@@ -40,7 +40,7 @@ export default function MeetingEditor(props: Props): React.ReactElement {
   const navigation = useNavigation()
   const showMenu = useMeetingMenu()
   const { showShareMenu } = useShareMeeting()
-  const meeting = useAppSelector((state) => selectRecord(state, 'meeting', meetingId))
+  const meeting = useAppSelector((state) => selectMeeting(state, meetingId))
   const awardCount = useAppSelector((state) => selectMeetingAwards(state, meetingId).length)
   // Another leader can mark the meeting done while this phone's timer is running.
   const isRunning = useAppSelector((state) => selectActiveRun(state)?.meetingId === meetingId)

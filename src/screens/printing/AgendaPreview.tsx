@@ -15,8 +15,8 @@ import {
 import ScreenPrintPreview from '../../components/printing/ScreenPrintPreview'
 import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
 import { useAppSelector, useShallowSelector } from '../../redux/hooks'
+import { selectMeeting } from '../../redux/meetings/meetingSelectors'
 import { selectPackProfile } from '../../redux/packs/packSelectors'
-import { selectRecord } from '../../redux/planning/planningSelectors'
 import { selectScouts } from '../../redux/scouts/scoutSelectors'
 
 const AUDIENCES = ['families', 'leaders'] as const
@@ -27,7 +27,7 @@ export default function AgendaPreview(props: Props): React.ReactElement {
   const { meetingId } = props.route.params
   const { t } = useTranslation()
   const clock = useClockFormat()
-  const meeting = useAppSelector((state) => selectRecord(state, 'meeting', meetingId))
+  const meeting = useAppSelector((state) => selectMeeting(state, meetingId))
   const blocks = useMeetingBlocks(meetingId)
   const awards = useShallowSelector((state) => selectMeetingAwards(state, meetingId))
   const scouts = useAppSelector(selectScouts)

@@ -2,12 +2,14 @@ import type { StaticScreenProps } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { useFormatEventTimes } from '../../components/calendar/useFormatEventTimes'
-import BannerTripDates from '../../components/campouts/BannerTripDates'
+import BannerTripOverrides from '../../components/campouts/BannerTripOverrides'
 import { useClockFormat } from '../../components/hooks/useClockFormat'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import { formatPackName } from '../../components/packs/formatPackName'
 import { createPacketDocument } from '../../components/printing/packetDocument'
 import ScreenPrintPreview from '../../components/printing/ScreenPrintPreview'
+import { getEventTrip } from '../../domain/campouts/trip'
+import { selectEvent } from '../../redux/calendar/calendarSelectors'
 import { selectGear } from '../../redux/campouts/campoutSelectors'
 import { useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectPackProfile } from '../../redux/packs/packSelectors'
@@ -21,7 +23,7 @@ export default function PacketPreview(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const clock = useClockFormat()
   const formatEventTimes = useFormatEventTimes()
-  const event = useAppSelector((state) => selectRecord(state, 'event', eventId))
+  const event = useAppSelector((state) => selectEvent(state, eventId))
   const campout = useAppSelector((state) => selectRecord(state, 'campout', eventId))
   const gear = useShallowSelector((state) => selectGear(state, eventId))
   const profile = useAppSelector(selectPackProfile)
@@ -37,6 +39,7 @@ export default function PacketPreview(props: Props): React.ReactElement {
     clock,
     event,
     eventTimesText: formatEventTimes(event),
+    eventTrip: getEventTrip(event, profile.timeZone),
     gear,
     headcount,
     packName: formatPackName(profile),
@@ -47,7 +50,7 @@ export default function PacketPreview(props: Props): React.ReactElement {
   return (
     <ScreenPrintPreview
       document={document}
-      notice={<BannerTripDates campout={campout} event={event} />}
+      notice={<BannerTripOverrides campout={campout} event={event} />}
       title={t('printing.packet.action')}
     />
   )

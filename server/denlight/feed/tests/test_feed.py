@@ -1,3 +1,5 @@
+from datetime import UTC, datetime
+
 import pytest
 from django.utils import timezone
 
@@ -16,14 +18,18 @@ def get_feed(member, **kwargs):
 
 
 def test_published_meeting_has_exactly_the_published_fields(parent, pack):
-    meeting = MeetingFactory(pack=pack, notes="Private", published_at=timezone.now())
+    event = EventFactory(pack=pack, start=datetime(2100, 1, 20, 0, 30, tzinfo=UTC))
+    meeting = MeetingFactory(
+        pack=pack, event=event, title="", notes="Private", published_at=timezone.now()
+    )
     BlockFactory(meeting=meeting, notes="Private", presenter="Dana")
 
     assert get_feed(parent).json()["meetings"] == [
         {
             "id": str(meeting.id),
+            "eventId": str(event.id),
             "title": "Pack night",
-            "date": meeting.date.isoformat(),
+            "date": "2100-01-19",
             "startTime": "18:30",
             "blocks": [{"type": "activity", "title": "Relay", "minutes": 10}],
         }

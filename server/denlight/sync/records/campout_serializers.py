@@ -25,11 +25,19 @@ class CampoutSerializer(RecordSerializer):
             "destination",
             "depart",
             "return",
+            "baseDestination",
+            "baseDepart",
+            "baseReturn",
             "drivers",
             "emergencyContactRole",
             "readinessChecks",
         ]
-        extra_kwargs = {"depart": {"source": "departs_at"}, "return": {"source": "returns_at"}}
+        extra_kwargs = {
+            "depart": {"source": "departs_at"},
+            "return": {"source": "returns_at"},
+            "baseDepart": {"source": "base_departs_at"},
+            "baseReturn": {"source": "base_returns_at"},
+        }
 
 
 class GearItemSerializer(RecordSerializer):

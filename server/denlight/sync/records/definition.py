@@ -1,6 +1,6 @@
 """What sync knows about a record type. Field names are the serializer's."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from functools import cached_property
 from typing import Any, Literal
@@ -31,6 +31,8 @@ class RecordType:
     # Fields that never conflict: the later update takes precedence.
     last_write_fields: Sequence[str] = ()
     affects_feed: bool = False
+    before_delete: Callable[..., None] | None = None
+    before_update: Callable[..., None] | None = None
 
     @property
     def model(self) -> Any:

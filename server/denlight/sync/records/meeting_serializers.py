@@ -1,3 +1,5 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from denlight.common import limits
@@ -26,10 +28,21 @@ class MeetingSerializer(RecordSerializer):
             "title",
             "date",
             "startTime",
+            "startOffsetMinutes",
             "notes",
             "publishedAt",
             "completedAt",
         ]
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        """Clears the fields that do not apply, which a merge of two leaders' edits can leave."""
+        if attrs.get("event"):
+            return {**attrs, "date": None, "start_time": None}
+        if not (attrs.get("title") and attrs.get("date") and attrs.get("start_time")):
+            raise serializers.ValidationError(
+                "title, date and startTime are required without eventId."
+            )
+        return {**attrs, "start_offset_minutes": 0, "published_at": None}
 
 
 class BlockSerializer(RecordSerializer):

@@ -2,27 +2,28 @@ import { useTranslation } from 'react-i18next'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { joinDetails } from '../../domain/text'
+import { formatDens } from '../calendar/formatDens'
 import FormField from '../forms/FormField'
 import { useClockFormat } from '../hooks/useClockFormat'
 import RowCheckbox from '../kit/RowCheckbox'
-import { formatDens } from './formatDens'
 
 type Props = {
   eventId: string | null
   events: readonly CalendarEntry[]
+  hint?: string
   onChange: (event: CalendarEntry | null) => void
 }
 
-/** Links a meeting to at most one of `events`. */
-export default function InputEventLink(props: Props): React.ReactElement | null {
-  const { eventId, events, onChange } = props
+/** Chooses which of `events`, if any, a meeting is the plan of. */
+export default function InputPlanEvent(props: Props): React.ReactElement | null {
+  const { eventId, events, hint, onChange } = props
   const { t } = useTranslation()
   const { formatTime } = useClockFormat()
   if (events.length === 0) {
     return null
   }
   return (
-    <FormField hint={t('calendar.link.hint')} label={t('calendar.link.label')}>
+    <FormField hint={hint} label={t('meetings.details.event')}>
       {events.map((event) => (
         <RowCheckbox
           detail={joinDetails(

@@ -1,0 +1,37 @@
+"""What a change to an event does to its meetings. Each function returns unsaved meetings.
+
+src/domain/calendar/planEffects.ts shows the same results until the server has responded.
+"""
+
+from denlight.events.models import Event
+from denlight.meetings.models import Meeting
+from denlight.meetings.schedule import EventTimes, calculate_plan_time
+from denlight.packs.models import Pack
+
+
+def detach_meetings(*, event: Event, pack: Pack) -> list[Meeting]:
+    """Makes each meeting a draft with the title, date and time that `event` gave it."""
+    meetings = list(event.meetings.all())
+    for meeting in meetings:
+        start = calculate_plan_time(event, meeting.start_offset_minutes, pack)
+        meeting.event = None
+        meeting.title = meeting.title or event.title
+        meeting.date = start.date()
+        meeting.start_time = start.time()
+        meeting.start_offset_minutes = 0
+        meeting.published_at = None
+    return meetings
+
+
+def preserve_clock_times(*, event: Event, new_times: EventTimes, pack: Pack) -> list[Meeting]:
+    """Adjusts each offset, so that the plan keeps its day of the event and its clock time."""
+    minutes = _get_start_minute_of_day(event, pack) - _get_start_minute_of_day(new_times, pack)
+    meetings = list(event.meetings.all())
+    for meeting in meetings:
+        meeting.start_offset_minutes += minutes
+    return meetings
+
+
+def _get_start_minute_of_day(event: Event | EventTimes, pack: Pack) -> int:
+    start = calculate_plan_time(event, 0, pack)
+    return start.hour * 60 + start.minute

@@ -1,0 +1,82 @@
+import type { Event, Meeting } from '../../generated/api'
+import { sumBy } from '../collections'
+import { findRecords, type Tables } from '../records/tables'
+import {
+  convertToTimestamp,
+  countMinutesBetween,
+  DAY_MINUTES,
+  type LocalDateTime,
+  shiftLocalDateTime,
+  type Timestamp,
+} from '../time/localTime'
+import { convertToLocalTimes, type EventTimes, getLocalStart } from './eventTimes'
+
+// server/denlight/meetings/schedule.py has the same rules.
+
+/** An event as every screen shows it. Changes are built from `record`. */
+export type ResolvedEvent = Omit<Event, 'lastImportedValues'> & { record: Event }
+
+const resolvedEventCache = new WeakMap<Event, ResolvedEvent>()
+
+/** The offset is wall-clock time in `timeZone`, counted from midnight for an all-day event. */
+export function calculatePlanStart(
+  event: EventTimes,
+  startOffsetMinutes: number,
+  timeZone: string,
+): LocalDateTime {
+  return shiftLocalDateTime(getLocalStart(convertToLocalTimes(event, timeZone)), startOffsetMinutes)
+}
+
+/** The inverse of calculatePlanStart. */
+export function calculateStartOffset(
+  event: EventTimes,
+  planStart: LocalDateTime,
+  timeZone: string,
+): number {
+  return countMinutesBetween(calculatePlanStart(event, 0, timeZone), planStart)
+}
+
+export function listPublishedPlans(tables: Tables, eventId: string): Meeting[] {
+  return findRecords(tables, 'meeting', 'eventId', eventId).filter(({ publishedAt }) => publishedAt)
+}
+
+/** Returns the latest of the event's stored end and the ends of `plans`. */
+export function calculateEventEnd(
+  tables: Tables,
+  event: EventTimes,
+  plans: readonly Meeting[],
+  timeZone: string,
+): Timestamp {
+  return plans
+    .map((plan) => calculatePlanEnd(tables, event, plan, timeZone))
+    .reduce((latest, end) => (end > latest ? end : latest), event.end)
+}
+
+/** Returns the same object until the record or its derived end changes. */
+export function resolveEvent(tables: Tables, record: Event, timeZone: string): ResolvedEvent {
+  const end = calculateEventEnd(tables, record, listPublishedPlans(tables, record.id), timeZone)
+  const cached = resolvedEventCache.get(record)
+  if (cached?.end === end) {
+    return cached
+  }
+  const event = { ...record, end, record }
+  resolvedEventCache.set(record, event)
+  return event
+}
+
+/** For an all-day event, the end is rounded up to a UTC midnight, like the event's own. */
+function calculatePlanEnd(
+  tables: Tables,
+  event: EventTimes,
+  { id, startOffsetMinutes }: Meeting,
+  timeZone: string,
+): Timestamp {
+  const totalMinutes = sumBy(
+    findRecords(tables, 'block', 'meetingId', id),
+    ({ minutes }) => minutes,
+  )
+  const end = calculatePlanStart(event, startOffsetMinutes + totalMinutes, timeZone)
+  return event.isAllDay
+    ? convertToTimestamp(shiftLocalDateTime(end, DAY_MINUTES - 1).date, '00:00', 'UTC')
+    : convertToTimestamp(end.date, end.time, timeZone)
+}
