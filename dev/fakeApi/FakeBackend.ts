@@ -28,13 +28,15 @@ export type FakeSocket = { token: string; user: User; handlers: SocketHandlers }
 export class FakeBackend {
   readonly usersByLogin = new Map<string, User>()
   readonly usersByToken = new Map<string, User>()
+  readonly deletedAccountTokens = new Set<string>()
   readonly packs = new Set<FakePack>()
   readonly members = new Set<FakeMember>()
   readonly removedMembers = new Set<FakeMember>()
   readonly sockets = new Set<FakeSocket>()
 
   getUser(token: string): User {
-    return this.usersByToken.get(token) ?? refuseRequest(401, 'session_expired')
+    const code = this.deletedAccountTokens.has(token) ? 'account_deleted' : 'session_expired'
+    return this.usersByToken.get(token) ?? refuseRequest(401, code)
   }
 
   getAdult(token: string): User {

@@ -46,7 +46,7 @@ test('an account without an adult confirmation can be deleted', async ({ api }) 
 
   await deleteAccount(http)
 
-  await expect(getProfile(http)).rejects.toMatchObject({ status: 401, code: 'session_expired' })
+  await expect(getProfile(http)).rejects.toMatchObject({ status: 401, code: 'account_deleted' })
 })
 
 test('deleting an account closes its socket', async ({ api }) => {

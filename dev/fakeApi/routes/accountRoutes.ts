@@ -57,6 +57,11 @@ export function createAccountRoutes(backend: FakeBackend): Route[] {
         refuseRequest(409, 'last_leader')
       }
       memberships.forEach((member) => backend.members.delete(member))
+      for (const [userToken, tokenUser] of backend.usersByToken) {
+        if (tokenUser === user) {
+          backend.deletedAccountTokens.add(userToken)
+        }
+      }
       revokeSessions(user)
       for (const [login, loginUser] of backend.usersByLogin) {
         if (loginUser === user) {

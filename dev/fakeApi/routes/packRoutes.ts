@@ -61,6 +61,15 @@ export function createPackRoutes(backend: FakeBackend): Route[] {
       '/packs',
       ({ body, token }) => {
         const user = backend.getAdult(token)
+        const existingLeader = [...backend.members].find(
+          (member) =>
+            member.user === user &&
+            member.role === 'leader' &&
+            member.pack.profile.number === body.number,
+        )
+        if (existingLeader) {
+          return serializeMembership(backend, existingLeader)
+        }
         const pack = {
           profile: { id: createUuid(), name: '', logoPath: null, ...body },
           invite: { code: generateCode(), codeVersion: 1 },

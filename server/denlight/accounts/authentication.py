@@ -6,7 +6,8 @@ from rest_framework.request import Request
 from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.tokens import AccessToken
 
-from denlight.accounts.models import Session, User
+from denlight.accounts.models import DeletedAccount, Session, User
+from denlight.common.errors import AccountDeletedError
 
 SESSION_ID_CLAIM = "sid"
 
@@ -28,10 +29,13 @@ class BearerAuthentication(JWTAuthentication):
         raw_token = self.get_raw_token(authorization_header)
         if raw_token is None:
             return None
-        session_id = self.get_validated_token(raw_token).get(SESSION_ID_CLAIM)
+        token = self.get_validated_token(raw_token)
+        session_id = token.get(SESSION_ID_CLAIM)
         try:
             return Session.objects.select_related("user").get(id=session_id, user__is_active=True)
         except Session.DoesNotExist as error:
+            if DeletedAccount.objects.filter(id=token.get("user_id")).exists():
+                raise AccountDeletedError from error
             raise AuthenticationFailed from error
 
 

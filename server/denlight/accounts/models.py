@@ -45,6 +45,13 @@ class Session(UuidModel):
     created_at = models.DateTimeField(auto_now_add=True)
 
 
+class DeletedAccount(UuidModel):
+    """The id of a deleted user, which tells its other devices to erase their data.
+
+    A missing User row cannot say that, because a restored backup also lacks newer users.
+    """
+
+
 class AppleGrant(UuidModel):
     """The refresh token that account deletion revokes at Apple."""
 

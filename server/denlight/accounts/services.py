@@ -4,7 +4,7 @@ from django.utils import timezone
 
 from denlight.accounts.apple import exchange_authorization_code, verify_apple_token
 from denlight.accounts.google import verify_google_token
-from denlight.accounts.models import AppleGrant, Provider, Session, User
+from denlight.accounts.models import AppleGrant, DeletedAccount, Provider, Session, User
 from denlight.accounts.tasks import revoke_apple_grants
 from denlight.common.errors import ApiError
 from denlight.common.limits import MAX_NAME_LENGTH
@@ -47,6 +47,7 @@ def revoke_other_sessions(*, session: Session) -> None:
 
 def revoke_credentials(*, user: User) -> None:
     """Call it in the transaction that deletes `user`. An Apple or Redis outage does not fail it."""
+    DeletedAccount.objects.get_or_create(id=user.id)
     _revoke_sessions(list(user.sessions.all()))
     if user.apple_grants.exists():
         transaction.on_commit(revoke_apple_grants.delay, robust=True)

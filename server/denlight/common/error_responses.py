@@ -8,6 +8,8 @@ from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
 
+from denlight.common.errors import AccountDeletedError
+
 
 def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(error, RequestDataTooBig):
@@ -23,6 +25,8 @@ def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response 
 def serialize_error(error: exceptions.APIException) -> dict[str, Any]:
     if isinstance(error, exceptions.ValidationError):
         return {"code": "invalid", "message": "Request validation failed.", "fields": error.detail}
+    if isinstance(error, AccountDeletedError):
+        return {"code": "account_deleted", "message": "The account of the token was deleted."}
     if isinstance(error, exceptions.AuthenticationFailed | exceptions.NotAuthenticated):
         return {"code": "session_expired", "message": "Bearer token is missing or invalid."}
     return {"code": error.get_codes(), "message": str(error.detail)}

@@ -1,4 +1,4 @@
-from rest_framework.exceptions import APIException
+from rest_framework.exceptions import APIException, AuthenticationFailed
 
 
 class ApiError(APIException):
@@ -9,3 +9,7 @@ class ApiError(APIException):
         self.status_code = status_code
         self.code = code
         self.message = message
+
+
+class AccountDeletedError(AuthenticationFailed):
+    """The bearer token belongs to an account that was deleted."""

@@ -15,6 +15,12 @@ from denlight.packs.realtime import PackTopic, publish_membership_change, publis
 
 @transaction.atomic
 def create_pack(*, user: User, number: str, time_zone: str, name: str = "") -> Member:
+    """Returns the existing membership if `user` is already the leader of a pack with `number`."""
+    # Locking the user serializes a retry with the request that it repeats.
+    User.objects.select_for_update(no_key=True).get(id=user.id)
+    existing_member = Member.active.filter(user=user, role=Role.LEADER, pack__number=number).first()
+    if existing_member is not None:
+        return existing_member
     pack = Pack.objects.create(
         name=name,
         number=number,

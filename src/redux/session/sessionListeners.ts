@@ -6,6 +6,7 @@ import { fetchMemberships } from '../packs/packThunks'
 import { socketConnectionChanged } from '../status/statusSlice'
 import type { AppThunk, RootState, StartListening } from '../types'
 import { profileReceived, selectHasSession, signedIn } from './sessionSlice'
+import { checkAccountDeletion } from './sessionThunks'
 
 const SOCKET_OPEN_TIMEOUT_MS = 2000
 
@@ -48,6 +49,13 @@ export function addSessionListeners(startListening: StartListening): void {
   })
 
   startListening({
+    predicate: (action, state, previousState) =>
+      shouldCheckDeletion(state) &&
+      (appStarted.match(action) || !shouldCheckDeletion(previousState)),
+    effect: (_action, { dispatch }) => dispatch(checkAccountDeletion()),
+  })
+
+  startListening({
     actionCreator: socketConnectionChanged,
     effect: ({ payload: isConnected }, { dispatch }) => {
       // Events published before the socket subscribed were not delivered.
@@ -77,4 +85,8 @@ function isSocketPending(state: RootState): boolean {
 
 function shouldConnect(state: RootState): boolean {
   return selectHasSession(state) && state.status.hasNetwork && state.status.isForeground
+}
+
+function shouldCheckDeletion({ session, status }: RootState): boolean {
+  return session.isExpired && status.hasNetwork && status.isForeground
 }

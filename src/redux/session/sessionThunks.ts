@@ -1,7 +1,10 @@
 import * as accountsApi from '../../api/accounts'
+import { hasStatus } from '../../api/ApiError'
 import type { Provider } from '../../generated/api'
+import { i18n } from '../../global/translations/i18n'
 import { signedOut } from '../appActions'
 import { fetchMemberships } from '../packs/packThunks'
+import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
 import { profileReceived, selectUser, signedIn } from './sessionSlice'
 
@@ -47,6 +50,25 @@ export function deleteAccount(): AppThunk<Promise<void>> {
     await accountsApi.deleteAccount(http)
     await dispatch(clearSession())
   }
+}
+
+/** Asks the server why it rejects the session, and signs out if the account was deleted. */
+export function checkAccountDeletion(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { http, tasks }) =>
+    tasks.runTask('accountDeletion', async () => {
+      try {
+        await accountsApi.getProfile(http)
+      } catch (error) {
+        if (!hasStatus(error, 401)) {
+          throw error
+        }
+        // A sign-in during the request clears `isExpired`.
+        if (error.code === 'account_deleted' && getState().session.isExpired) {
+          await dispatch(clearSession())
+          dispatch(toastShown(i18n.t('account.delete.done')))
+        }
+      }
+    })
 }
 
 export function confirmAdult(): AppThunk<Promise<void>> {

@@ -16,7 +16,8 @@ import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import FieldDisplayName from '../../components/members/FieldDisplayName'
 import FieldsPackProfile from '../../components/packs/FieldsPackProfile'
-import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
+import { selectMembership } from '../../redux/packs/packSelectors'
 import { createPack } from '../../redux/packs/packThunks'
 import { selectLocalRecordCount } from '../../redux/planning/planningSelectors'
 import { uploadLocalRecords } from '../../redux/planning/uploadLocalRecords'
@@ -28,6 +29,7 @@ import { toastShown } from '../../redux/toast/toastSlice'
 export default function PackCreate(): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const store = useAppStore()
   const navigation = useNavigation()
   const { requireAdult } = useAccountGate()
   const { errorMessage, isPending, runRequest } = useRequest()
@@ -44,11 +46,13 @@ export default function PackCreate(): React.ReactElement {
     if (displayName !== '') {
       await dispatch(saveDisplayName(displayName.trim()))
     }
+    const previousState = store.getState()
     const { pack } = await dispatch(createPack(profile))
     if (uploadsLocalRecords) {
       dispatch(uploadLocalRecords(pack.id, withheldEventIds))
     }
-    dispatch(toastShown(t('packs.create.created', { number: pack.number })))
+    const outcome = selectMembership(previousState, pack.id) ? 'existing' : 'created'
+    dispatch(toastShown(t(`packs.create.${outcome}`, { number: pack.number })))
     disableGuard()
     navigation.goBack()
   })
