@@ -18,6 +18,11 @@ export function hasStatus(error: unknown, ...statuses: number[]): error is ApiEr
   return error instanceof ApiError && statuses.some((status) => status === error.status)
 }
 
+/** True if no response arrived, or if a proxy responded in place of the API. */
+export function isServerUnreachable({ code, status }: ApiError): boolean {
+  return status === undefined || (code === 'server_error' && [502, 503, 504].includes(status))
+}
+
 /** Returns the user's wording for an error, from the `errors` translations. */
 export function getErrorMessage(error: unknown): string {
   const messages: Record<string, string> = i18n.t('errors', { returnObjects: true })

@@ -1,5 +1,5 @@
 import { StatusBannerContext } from '../components/layout/StatusBannerContext'
-import { useNotificationRouting } from '../components/notifications/useNotificationRouting'
+import NotificationRouter from '../components/notifications/NotificationRouter'
 import SheetHost from '../components/sheets/SheetHost'
 import BannerStatus from '../components/status/BannerStatus'
 import KeyboardArea from './KeyboardArea'
@@ -13,11 +13,11 @@ type Props = { children: React.ReactNode }
 export default function RootLayout(props: Props): React.ReactElement {
   useInviteLinks()
   useMembershipEndedNotice()
-  useNotificationRouting()
   return (
     <KeyboardArea>
       <SheetHost>
         <StatusBannerContext value={BannerStatus}>{props.children}</StatusBannerContext>
+        <NotificationRouter />
         <PromptExactAlarms />
       </SheetHost>
     </KeyboardArea>

@@ -18,13 +18,13 @@ import { packGroup } from './groups/packGroup'
 import { safetyGroup } from './groups/safetyGroup'
 import { scoutGroup } from './groups/scoutGroup'
 import { settingsGroup } from './groups/settingsGroup'
-import { renderScreenBoundary } from './renderScreenBoundary'
+import { renderStackScreen } from './renderStackScreen'
 import RootLayout from './RootLayout'
 import { Tabs } from './Tabs'
 
 export const RootStack = createStackNavigator({
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
-  screenLayout: renderScreenBoundary,
+  screenLayout: renderStackScreen,
   screenOptions: { cardStyle: layoutStyles.grow, headerShown: false },
   screens: {
     Tabs,

@@ -4,10 +4,13 @@ import type { Logger } from '../global/services/Logger'
 
 type Task = () => Promise<void>
 
+type OnStatusChange = (status: { key: string; hasFailed: boolean }) => void
+
 type TaskQueue = {
   lastRun: Promise<void>
   hasWaitingRun: boolean
   failureCount: number
+  hasFailed: boolean
   retryTimer?: ReturnType<typeof setTimeout>
 }
 
@@ -18,10 +21,12 @@ type TaskQueue = {
 export class TaskRunner {
   private readonly queues = new Map<string, TaskQueue>()
   private readonly logger: Logger
+  private readonly onStatusChange: OnStatusChange
   private isStopped = false
 
-  constructor(logger: Logger) {
+  constructor(logger: Logger, onStatusChange: OnStatusChange) {
     this.logger = logger
+    this.onStatusChange = onStatusChange
   }
 
   /** Resolves after a run that began after this call. A failure is logged, not thrown. */
@@ -30,6 +35,7 @@ export class TaskRunner {
       lastRun: Promise.resolve(),
       hasWaitingRun: false,
       failureCount: 0,
+      hasFailed: false,
     }
     this.queues.set(key, queue)
     if (!queue.hasWaitingRun) {
@@ -49,6 +55,13 @@ export class TaskRunner {
     this.queues.forEach(({ retryTimer }) => clearTimeout(retryTimer))
   }
 
+  private updateStatus(key: string, queue: TaskQueue, hasFailed: boolean): void {
+    if (queue.hasFailed !== hasFailed) {
+      queue.hasFailed = hasFailed
+      this.onStatusChange({ key, hasFailed })
+    }
+  }
+
   private async executeTask(key: string, task: Task, queue: TaskQueue): Promise<void> {
     queue.hasWaitingRun = false
     clearTimeout(queue.retryTimer)
@@ -58,7 +71,9 @@ export class TaskRunner {
     try {
       await task()
       queue.failureCount = 0
+      this.updateStatus(key, queue, false)
     } catch (error) {
+      this.updateStatus(key, queue, true)
       if (!(error instanceof ApiError)) {
         this.logger.logError(key, error)
         return

@@ -1,11 +1,17 @@
 import type { UnknownAction } from '@reduxjs/toolkit'
 
+import { isServerUnreachable } from '../api/ApiError'
 import { createHttpClient } from '../api/httpClient'
 import { SocketClient } from '../api/SocketClient'
 import type { Services } from '../global/services/Services'
 import { socketEventReceived } from './appActions'
 import { sessionExpired } from './session/sessionSlice'
-import { reachabilityChanged, socketConnectionChanged } from './status/statusSlice'
+import {
+  reachabilityChanged,
+  socketConnectionChanged,
+  taskStatusChanged,
+  updateRequired,
+} from './status/statusSlice'
 import { TaskRunner } from './TaskRunner'
 import type { Dependencies } from './types'
 
@@ -19,9 +25,11 @@ export function createDependencies(
     baseUrl: services.apiBaseUrl,
     getToken: services.tokenStorage.readToken,
     onSettled: (error) => {
-      dispatch(reachabilityChanged(error?.code !== 'network'))
-      if (error?.code === 'session_expired') {
+      dispatch(reachabilityChanged(!error || !isServerUnreachable(error)))
+      if (error?.code === 'session_expired' || error?.code === 'account_deleted') {
         dispatch(sessionExpired())
+      } else if (error?.status === 426) {
+        dispatch(updateRequired())
       }
     },
   })
@@ -32,5 +40,6 @@ export function createDependencies(
     onEvent: (event) => dispatch(socketEventReceived(event)),
     onSessionExpired: () => dispatch(sessionExpired()),
   })
-  return { flushState, http, services, socket, tasks: new TaskRunner(services.logger) }
+  const tasks = new TaskRunner(services.logger, (result) => dispatch(taskStatusChanged(result)))
+  return { flushState, http, services, socket, tasks }
 }

@@ -18,7 +18,7 @@ export function useAccountGate(): AccountGate {
   async function requireSignIn(): Promise<boolean | undefined> {
     return (
       selectHasSession(store.getState()) ||
-      showSheet<boolean>((close) => <ModalSignIn onClose={close} />)
+      showSheet<boolean>((close) => <ModalSignIn onClose={close} />, { isPackIndependent: true })
     )
   }
 
@@ -28,7 +28,7 @@ export function useAccountGate(): AccountGate {
     }
     return (
       selectIsConfirmedAdult(store.getState()) ||
-      showSheet<boolean>((close) => <ModalAgeGate onClose={close} />)
+      showSheet<boolean>((close) => <ModalAgeGate onClose={close} />, { isPackIndependent: true })
     )
   }
 

@@ -2,23 +2,23 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import { useTranslation } from 'react-i18next'
 
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
-import { selectUnsavedCount } from '../../redux/session/sessionSelectors'
 import { signOut } from '../../redux/session/sessionThunks'
 import { useConfirm } from '../sheets/useConfirm'
+import { formatUnsavedWarning } from './formatUnsavedWarning'
 
-/** Returns a function that asks for confirmation, warning about unsent changes, then signs out. */
+/** Returns a function that asks for confirmation, warning about unsent work, then signs out. */
 export function useSignOut(): () => void {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const store = useAppStore()
   const confirm = useConfirm()
   return () => {
-    const count = selectUnsavedCount(store.getState())
+    const warning = formatUnsavedWarning(store.getState())
     confirm({
       confirmLabel: t('account.signOut'),
       icon: LogOut,
-      isDestructive: count > 0,
-      message: count > 0 ? t('account.signOutUnsent', { count }) : t('account.signOutMessage'),
+      isDestructive: warning !== '',
+      message: warning || t('account.signOutMessage'),
       onConfirm: () => dispatch(signOut()),
       title: t('account.signOutTitle'),
     })

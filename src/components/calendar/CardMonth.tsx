@@ -77,12 +77,14 @@ export default function CardMonth(props: Props): React.ReactElement {
         <ButtonIcon
           color="primary"
           icon={ChevronLeft}
+          isRepeatable
           label={t('calendar.month.previous')}
           onPress={() => changeMonth(-1)}
         />
         <ButtonIcon
           color="primary"
           icon={ChevronRight}
+          isRepeatable
           label={t('calendar.month.next')}
           onPress={() => changeMonth(1)}
         />

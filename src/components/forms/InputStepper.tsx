@@ -36,6 +36,7 @@ export default function InputStepper(props: Props): React.ReactElement {
         color="primary"
         icon={Minus}
         isDisabled={value <= min}
+        isRepeatable
         label={t('common.decrease', { label })}
         onPress={() => stepValue(-1)}
       />
@@ -53,6 +54,7 @@ export default function InputStepper(props: Props): React.ReactElement {
         color="primary"
         icon={Plus}
         isDisabled={value >= max}
+        isRepeatable
         label={t('common.increase', { label })}
         onPress={() => stepValue(1)}
       />

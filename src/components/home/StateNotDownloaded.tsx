@@ -1,26 +1,43 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { useAppSelector } from '../../redux/hooks'
-import { selectIsOffline } from '../../redux/status/statusSlice'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { refreshAllResources } from '../../redux/session/sessionListeners'
+import { selectDownloadStatus } from '../../redux/status/statusSelectors'
+import { useRequest } from '../hooks/useRequest'
+import ButtonAction from '../kit/ButtonAction'
 import StateLoading from '../kit/StateLoading'
 import StateMessage from '../kit/StateMessage'
 
-/** Replaces pack data that this phone has not stored yet: a skeleton, or a message while offline. */
+/** Replaces data that this phone has not stored yet: a skeleton, or why it cannot be loaded. */
 export default function StateNotDownloaded(): React.ReactElement {
   const { t } = useTranslation()
-  const isOffline = useAppSelector(selectIsOffline)
-  return isOffline ? (
+  const dispatch = useAppDispatch()
+  const { isPending, runRequest } = useRequest()
+  const status = useAppSelector(selectDownloadStatus)
+  if (status === 'loading') {
+    return (
+      <View style={styles.skeleton}>
+        <StateLoading />
+      </View>
+    )
+  }
+  return (
     <StateMessage
-      icon={WifiOff}
-      message={t('home.notDownloaded.message')}
-      title={t('home.notDownloaded.title')}
-    />
-  ) : (
-    <View style={styles.skeleton}>
-      <StateLoading />
-    </View>
+      icon={status === 'offline' ? WifiOff : CloudOff}
+      message={t(`home.notDownloaded.${status}`)}
+      title={t('home.notDownloaded.title')}>
+      {status === 'failed' && (
+        <ButtonAction
+          isLoading={isPending}
+          label={t('common.tryAgain')}
+          onPress={() => runRequest(() => dispatch(refreshAllResources()))}
+          variant="tonal"
+        />
+      )}
+    </StateMessage>
   )
 }
 

@@ -13,6 +13,8 @@ type Props = {
   color?: ColorName
   icon: LucideIcon
   isDisabled?: boolean
+  /** Accepts rapid taps, as a stepper does. */
+  isRepeatable?: boolean
   label: string
   onPress: () => void
 }
@@ -24,6 +26,7 @@ export default function ButtonIcon(props: Props): React.ReactElement {
     <TouchArea
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={props.isRepeatable}
       onPress={() => onPress()}
       style={[layoutStyles.center, styles.button, isDisabled && styles.disabled]}>
       <Glyph color={colors[color]} size={24} />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { type GestureResponderEvent } from 'react-native'
 import { StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -9,6 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { editUndone } from '../../redux/planning/planningSlice'
 import { toastDismissed } from '../../redux/toast/toastSlice'
 import { useAnnouncement } from '../hooks/useAnnouncement'
+import { useAcceptTap } from '../kit/DoubleTapGuard'
 
 const TAB_BAR_CLEARANCE = 64
 
@@ -21,6 +23,7 @@ export default function ToastHost(props: Props): React.ReactElement | null {
   const { colors } = useAppTheme()
   const dispatch = useAppDispatch()
   const insets = useSafeAreaInsets()
+  const acceptTap = useAcceptTap()
   const toastMessage = useAppSelector((state) => state.toast)
   const undoMessage = useAppSelector((state) => state.planning.undoableEdit?.message)
   const message = toastMessage ?? undoMessage
@@ -29,7 +32,10 @@ export default function ToastHost(props: Props): React.ReactElement | null {
   if (message === undefined) {
     return null
   }
-  const undoAction = { label: t('common.undo'), onPress: () => dispatch(editUndone()) }
+  const undoAction = {
+    label: t('common.undo'),
+    onPress: (event: GestureResponderEvent) => acceptTap(event) && dispatch(editUndone()),
+  }
   // Snackbar adds the bottom inset itself.
   const bottom = footerOffset === undefined ? TAB_BAR_CLEARANCE : footerOffset - insets.bottom
   return (

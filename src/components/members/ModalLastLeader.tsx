@@ -32,7 +32,11 @@ export default function ModalLastLeader(props: Props): React.ReactElement {
   }
 
   async function confirmDeletion(): Promise<void> {
-    if (await showSheet<boolean>((close) => <ModalDeletePack onClose={close} pack={pack} />)) {
+    if (
+      await showSheet<boolean>((close) => <ModalDeletePack onClose={close} pack={pack} />, {
+        isPackIndependent: true,
+      })
+    ) {
       onClose(true)
     }
   }

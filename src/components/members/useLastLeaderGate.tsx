@@ -23,6 +23,9 @@ export function useLastLeaderGate(): (packId: string) => Promise<boolean | undef
     if (!membership || !isLastLeader(membership, selectActiveMembers(state, packId))) {
       return true
     }
-    return showSheet<boolean>((close) => <ModalLastLeader onClose={close} pack={membership.pack} />)
+    return showSheet<boolean>(
+      (close) => <ModalLastLeader onClose={close} pack={membership.pack} />,
+      { isPackIndependent: true },
+    )
   }
 }

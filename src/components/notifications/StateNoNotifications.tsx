@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
-import StateLoading from '../kit/StateLoading'
+import StateNotDownloaded from '../home/StateNotDownloaded'
 import StateMessage from '../kit/StateMessage'
 
 export default function StateNoNotifications(): React.ReactElement {
@@ -12,7 +12,7 @@ export default function StateNoNotifications(): React.ReactElement {
   const isLoaded = useAppSelector((state) => state.notifications.items !== null)
   const isOffline = useAppSelector(selectIsOffline)
   if (!isLoaded && !isOffline) {
-    return <StateLoading />
+    return <StateNotDownloaded />
   }
   const stateName = isLoaded ? 'empty' : 'offline'
   return (

@@ -7,7 +7,11 @@ import { useShowSheet } from './useShowSheet'
 export function useConfirm(): (question: Question) => Promise<boolean | undefined> {
   const showSheet = useShowSheet()
   return useCallback(
-    (question) => showSheet<boolean>((close) => <ModalQuestion {...question} onClose={close} />),
+    (question) =>
+      showSheet<boolean>((close) => <ModalQuestion {...question} onClose={close} />, {
+        // A request names its own pack, and may be the one that leaves it.
+        isPackIndependent: question.onConfirm !== undefined,
+      }),
     [showSheet],
   )
 }

@@ -1,10 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Download from 'lucide-react-native/icons/download'
 import LogIn from 'lucide-react-native/icons/log-in'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { useServices } from '../../global/services/ServicesContext'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { useAppSelector } from '../../redux/hooks'
 import { selectUnsentCount } from '../../redux/planning/planningSelectors'
@@ -13,34 +15,32 @@ import { selectIsOffline } from '../../redux/status/statusSlice'
 import { useAccountGate } from '../account/useAccountGate'
 import BannerNotice from '../kit/BannerNotice'
 import type { StatusBannerProps } from '../layout/StatusBannerContext'
+import { useOpenUrl } from '../safety/useOpenUrl'
 
 type Notice = React.ComponentProps<typeof BannerNotice>
 
-/** Shows the most urgent of: a failed write, unsaved changes, an expired session, and Offline. */
+/** Shows up to two notices: one about saving, and one about the connection. */
 export default function BannerStatus(props: StatusBannerProps): React.ReactElement | null {
   const { isFullWidth, offlineMessage } = props
-  const notice = useStatusNotice(offlineMessage)
-  if (!notice) {
+  const saveNotice = useSaveNotice()
+  const connectionNotice = useConnectionNotice(offlineMessage)
+  if (!saveNotice && !connectionNotice) {
     return null
   }
   return (
     <View style={!isFullWidth && styles.inset}>
-      <BannerNotice {...notice} isFullWidth={isFullWidth} />
+      {saveNotice && <BannerNotice {...saveNotice} isFullWidth={isFullWidth} />}
+      {connectionNotice && <BannerNotice {...connectionNotice} isFullWidth={isFullWidth} />}
     </View>
   )
 }
 
-function useStatusNotice(offlineMessage: string | undefined): Notice | undefined {
+function useSaveNotice(): Notice | undefined {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const route = useRoute()
-  const { requireSignIn } = useAccountGate()
   const hasWriteFailed = useAppSelector((state) => state.status.hasStorageWriteFailed)
   const failureCount = useAppSelector((state) => state.planning.failures.length)
-  const isExpired = useAppSelector((state) => state.session.isExpired)
-  const isOffline = useAppSelector(selectIsOffline)
-  const hasAccount = useAppSelector((state) => selectUser(state) !== null)
-  const hasUnsentChanges = useAppSelector((state) => isOffline && selectUnsentCount(state) > 0)
 
   if (hasWriteFailed) {
     return { icon: CircleAlert, message: t('sync.writeFailed'), tone: 'danger' }
@@ -51,6 +51,32 @@ function useStatusNotice(offlineMessage: string | undefined): Notice | undefined
       icon: CircleAlert,
       message: t('sync.failureCount', { count: failureCount }),
       tone: 'danger',
+    }
+  }
+  return undefined
+}
+
+function useConnectionNotice(offlineMessage: string | undefined): Notice | undefined {
+  const { t } = useTranslation()
+  const { requireSignIn } = useAccountGate()
+  const { appLinkOrigin } = useServices()
+  const openUrl = useOpenUrl()
+  const isUpdateRequired = useAppSelector((state) => state.status.isUpdateRequired)
+  const isExpired = useAppSelector((state) => state.session.isExpired)
+  const isOffline = useAppSelector(selectIsOffline)
+  const hasAccount = useAppSelector((state) => selectUser(state) !== null)
+  const hasUnsentChanges = useAppSelector((state) => isOffline && selectUnsentCount(state) > 0)
+
+  if (isUpdateRequired) {
+    const url = `${appLinkOrigin}/update`
+    return {
+      action: {
+        label: t('system.update.action'),
+        onPress: () => openUrl(url, t('settings.about.contactFailed', { url })),
+      },
+      icon: Download,
+      message: t('system.update.message'),
+      title: t('system.update.title'),
     }
   }
   if (isExpired) {
@@ -69,4 +95,6 @@ function useStatusNotice(offlineMessage: string | undefined): Notice | undefined
   return undefined
 }
 
-const styles = StyleSheet.create({ inset: { marginHorizontal: SCREEN_GUTTER, marginTop: 12 } })
+const styles = StyleSheet.create({
+  inset: { gap: 8, marginHorizontal: SCREEN_GUTTER, marginTop: 12 },
+})

@@ -1,12 +1,10 @@
 import { useAppSelector } from '../../redux/hooks'
 import { selectIsFirstPullPending } from '../../redux/planning/planningSelectors'
-import { selectHasSession } from '../../redux/session/sessionSlice'
-import { selectIsOffline } from '../../redux/status/statusSlice'
+import { selectDownloadStatus } from '../../redux/status/statusSelectors'
 
 /** False while the first pull cannot run, so that a skeleton never blocks local work. */
 export function useIsDownloadingPack(): boolean {
   return useAppSelector(
-    (state) =>
-      selectIsFirstPullPending(state) && selectHasSession(state) && !selectIsOffline(state),
+    (state) => selectIsFirstPullPending(state) && selectDownloadStatus(state) === 'loading',
   )
 }

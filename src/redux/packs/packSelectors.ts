@@ -28,6 +28,11 @@ export function selectIsParent(state: RootState): boolean {
   return selectActiveMembership(state)?.role === 'parent'
 }
 
+/** Changes with the active pack, and when the user starts or stops leading it. */
+export function selectAccessKey(state: RootState): string {
+  return `${selectActivePackId(state)}/${selectIsParent(state) ? 'parent' : 'planner'}`
+}
+
 /** The active pack, or the local profile when there is none. */
 export function selectPackProfile(state: RootState): PackProfile {
   return selectActiveMembership(state)?.pack ?? state.settings.localProfile

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { REHYDRATE, type RehydrateAction } from 'redux-persist'
 
+import { profileReceived } from '../session/sessionSlice'
+
 /** Conditions of this run of the app. Not persisted. */
 type StatusState = {
   storageRead: 'failed' | 'pending' | 'succeeded'
@@ -9,6 +11,10 @@ type StatusState = {
   isServerReachable: boolean
   isSocketConnected: boolean
   isForeground: boolean
+  /** The server rejects this app's API version. */
+  isUpdateRequired: boolean
+  /** The keys of the background tasks whose last run failed. */
+  failedTaskKeys: string[]
 }
 
 const initialState: StatusState = {
@@ -18,6 +24,8 @@ const initialState: StatusState = {
   isServerReachable: true,
   isSocketConnected: false,
   isForeground: true,
+  isUpdateRequired: false,
+  failedTaskKeys: [],
 }
 
 export const statusSlice = createSlice({
@@ -39,14 +47,25 @@ export const statusSlice = createSlice({
     storageWriteSettled(state, action: PayloadAction<{ hasFailed: boolean }>) {
       state.hasStorageWriteFailed = action.payload.hasFailed
     },
+    taskStatusChanged(state, { payload }: PayloadAction<{ key: string; hasFailed: boolean }>) {
+      const otherKeys = state.failedTaskKeys.filter((key) => key !== payload.key)
+      state.failedTaskKeys = payload.hasFailed ? [...otherKeys, payload.key] : otherKeys
+    },
+    updateRequired(state) {
+      state.isUpdateRequired = true
+    },
   },
   extraReducers: (builder) => {
+    builder.addCase(profileReceived, (state) => {
+      state.isUpdateRequired = false
+    })
     builder.addCase<typeof REHYDRATE, RehydrateAction>(REHYDRATE, (state, action) => {
       state.storageRead = action.err ? 'failed' : 'succeeded'
     })
   },
   selectors: {
-    selectIsOffline: (state) => !state.hasNetwork || !state.isServerReachable,
+    selectIsOffline: (state) =>
+      !state.hasNetwork || !state.isServerReachable || state.isUpdateRequired,
   },
 })
 
@@ -56,5 +75,7 @@ export const {
   reachabilityChanged,
   socketConnectionChanged,
   storageWriteSettled,
+  taskStatusChanged,
+  updateRequired,
 } = statusSlice.actions
 export const { selectIsOffline } = statusSlice.selectors

@@ -1,6 +1,7 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x'
 import { useTranslation } from 'react-i18next'
 
+import { formatUnsavedWarning } from '../../components/account/formatUnsavedWarning'
 import { useAccountGate } from '../../components/account/useAccountGate'
 import { useOpenHome } from '../../components/home/useOpenHome'
 import AppText from '../../components/kit/AppText'
@@ -47,7 +48,9 @@ export default function AccountDelete(): React.ReactElement {
       confirmLabel: t('account.delete.confirm'),
       icon: UserRoundX,
       isDestructive: true,
-      message: t('account.delete.message'),
+      message: [t('account.delete.message'), formatUnsavedWarning(store.getState())]
+        .filter(Boolean)
+        .join('\n\n'),
       onConfirm: () => dispatch(deleteAccount()),
       title: t('account.delete.question'),
     })

@@ -59,7 +59,11 @@ export default function PackEditor(props: Props): React.ReactElement {
   }
 
   async function confirmDeletion(pack: Pack): Promise<void> {
-    if (await showSheet<boolean>((close) => <ModalDeletePack onClose={close} pack={pack} />)) {
+    if (
+      await showSheet<boolean>((close) => <ModalDeletePack onClose={close} pack={pack} />, {
+        isPackIndependent: true,
+      })
+    ) {
       disableGuard()
       openHome()
     }

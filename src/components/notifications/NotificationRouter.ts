@@ -1,5 +1,5 @@
 import { useNavigationState } from '@react-navigation/native'
-import { useEffect } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 
 import { useServices } from '../../global/services/ServicesContext'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
@@ -8,19 +8,21 @@ import { getFocusedTargetId } from './targetRoutes'
 import { useOpenNotification } from './useOpenNotification'
 
 /** Opens pressed system notifications, and tells the store which target is on screen. */
-export function useNotificationRouting(): void {
+export default function NotificationRouter(): null {
   const dispatch = useAppDispatch()
   const { localNotifications } = useServices()
-  const openNotification = useOpenNotification()
+  const openNotification = useEffectEvent(useOpenNotification())
   const focusedTargetId = useNavigationState(getFocusedTargetId)
   const isForeground = useAppSelector((state) => state.status.isForeground)
 
   useEffect(
-    () => localNotifications.onPress(openNotification),
-    [localNotifications, openNotification],
+    () => localNotifications.onPress((link) => openNotification(link)),
+    [localNotifications],
   )
 
   useEffect(() => {
     dispatch(visibleTargetChanged(isForeground ? focusedTargetId : null))
   }, [dispatch, focusedTargetId, isForeground])
+
+  return null
 }
