@@ -3,7 +3,8 @@ from threading import Thread
 import pytest
 
 from denlight.packs.models import Role
-from tests.factories import MemberFactory, PackFactory
+from denlight.packs.program_year import get_program_year
+from tests.factories import DenFactory, MemberFactory, PackFactory
 from tests.identity_provider import CLIENT_ID, IdentityProvider, generate_apple_client_key
 
 
@@ -25,6 +26,16 @@ def coleader(pack):
 @pytest.fixture
 def parent(pack):
     return MemberFactory(pack=pack, role=Role.PARENT)
+
+
+@pytest.fixture
+def wolf_den(pack):
+    return DenFactory(pack=pack, kindergarten_year=get_program_year(pack) - 2)
+
+
+@pytest.fixture
+def bear_den(pack):
+    return DenFactory(pack=pack, kindergarten_year=get_program_year(pack) - 3)
 
 
 @pytest.fixture

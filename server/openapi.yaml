@@ -1427,6 +1427,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /packs/{packId}/members/{memberId}/dens:
+    put:
+      operationId: updateHouseholdDens
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DensInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /packs/{packId}/members/{memberId}/household:
     put:
       operationId: linkHouseholds
@@ -1521,6 +1560,45 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/MemberMuteInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/members/{memberId}/position:
+    put:
+      operationId: updateMemberPosition
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PositionInputRequest'
         required: true
       security:
       - jwtAuth: []
@@ -1841,6 +1919,23 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Audience:
+      type: object
+      description: Each of `eventIds` is for exactly the households of `householdIds`.
+      properties:
+        eventIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        householdIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - eventIds
+      - householdIds
     AwardItem:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model
@@ -1991,11 +2086,11 @@ components:
         url:
           type: string
           maxLength: 2000
-        dens:
+        denIds:
           type: array
           items:
             type: string
-            maxLength: 40
+            format: uuid
           maxItems: 50
         excludedEventIds:
           type: array
@@ -2007,7 +2102,7 @@ components:
           type: string
           format: date-time
       required:
-      - dens
+      - denIds
       - excludedEventIds
       - id
       - lastImportedAt
@@ -2235,17 +2330,29 @@ components:
           type: string
         role:
           $ref: '#/components/schemas/Role'
-        dens:
+        title:
+          type: string
+        ledDenIds:
           type: array
           items:
             type: string
-            maxLength: 40
-          maxItems: 50
+            format: uuid
+          readOnly: true
+        denIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The dens of the member's household. Empty unless the caller
+            leads the pack.
+          readOnly: true
       required:
-      - dens
+      - denIds
       - displayName
       - id
+      - ledDenIds
       - role
+      - title
     DeletedChildRequest:
       type: object
       properties:
@@ -2260,15 +2367,44 @@ components:
       - baseText
       - recordId
       - recordType
+    Den:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kindergartenYear:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        label:
+          type: string
+          maxLength: 40
+        crossedOverOn:
+          type: string
+          format: date
+          nullable: true
+        mergedIntoId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - crossedOverOn
+      - id
+      - kindergartenYear
+      - label
+      - mergedIntoId
     DensInputRequest:
       type: object
       properties:
         dens:
           type: array
           items:
-            type: string
-            minLength: 1
-            maxLength: 40
+            $ref: '#/components/schemas/HouseholdDenRequest'
           maxItems: 50
       required:
       - dens
@@ -2318,11 +2454,11 @@ components:
         location:
           type: string
           maxLength: 500
-        dens:
+        denIds:
           type: array
           items:
             type: string
-            maxLength: 40
+            format: uuid
           maxItems: 50
         familyDetails:
           type: string
@@ -2358,7 +2494,7 @@ components:
       required:
       - cancelReason
       - canceledAt
-      - dens
+      - denIds
       - end
       - familyDetails
       - id
@@ -2390,6 +2526,37 @@ components:
           maxLength: 40
       required:
       - familyCode
+    FamilyDen:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kindergartenYear:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        label:
+          type: string
+          maxLength: 40
+        crossedOverOn:
+          type: string
+          format: date
+          nullable: true
+        mergedIntoId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - crossedOverOn
+      - id
+      - kindergartenYear
+      - label
+      - mergedIntoId
     FamilyEvent:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model
@@ -2415,11 +2582,14 @@ components:
         location:
           type: string
           maxLength: 500
-        dens:
+        denIds:
           type: array
           items:
             type: string
-            maxLength: 40
+            format: uuid
+            title: Den ids
+        isForHousehold:
+          type: boolean
         familyDetails:
           type: string
           maxLength: 10000
@@ -2433,11 +2603,12 @@ components:
       required:
       - cancelReason
       - canceledAt
-      - dens
+      - denIds
       - end
       - familyDetails
       - id
       - isAllDay
+      - isForHousehold
       - location
       - start
       - title
@@ -2496,6 +2667,10 @@ components:
     Feed:
       type: object
       properties:
+        dens:
+          type: array
+          items:
+            $ref: '#/components/schemas/FamilyDen'
         events:
           type: array
           items:
@@ -2514,6 +2689,7 @@ components:
             $ref: '#/components/schemas/FamilyRsvp'
           description: The answers of the caller's household, oldest first.
       required:
+      - dens
       - events
       - meetings
       - rsvps
@@ -2565,6 +2741,36 @@ components:
       required:
       - name
       - userIds
+    HouseholdDen:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        denId:
+          type: string
+          format: uuid
+        scoutCount:
+          type: integer
+          maximum: 9
+          minimum: 1
+      required:
+      - denId
+      - scoutCount
+    HouseholdDenRequest:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        denId:
+          type: string
+          format: uuid
+        scoutCount:
+          type: integer
+          maximum: 9
+          minimum: 1
+      required:
+      - denId
+      - scoutCount
     HouseholdRsvp:
       type: object
       properties:
@@ -2645,14 +2851,13 @@ components:
       - code
     InvitePreview:
       type: object
-      description: '`dens` holds the den names that the pack''s events use.'
       properties:
         pack:
           $ref: '#/components/schemas/Pack'
         dens:
           type: array
           items:
-            type: string
+            $ref: '#/components/schemas/FamilyDen'
         isMember:
           type: boolean
       required:
@@ -2709,9 +2914,8 @@ components:
         dens:
           type: array
           items:
-            type: string
-            minLength: 1
-            maxLength: 40
+            $ref: '#/components/schemas/HouseholdDenRequest'
+          description: Empty for no scout in the pack. Omitted if not chosen.
           maxItems: 50
         familyCode:
           type: string
@@ -2889,11 +3093,20 @@ components:
           format: uuid
         role:
           $ref: '#/components/schemas/Role'
+        title:
+          type: string
+          maxLength: 40
         dens:
           type: array
           items:
+            $ref: '#/components/schemas/HouseholdDen'
+          nullable: true
+        ledDenIds:
+          type: array
+          items:
             type: string
-            maxLength: 40
+            format: uuid
+          readOnly: true
         mutedAt:
           type: string
           format: date-time
@@ -2907,9 +3120,11 @@ components:
       - displayName
       - householdId
       - id
+      - ledDenIds
       - mutedAt
       - removedAt
       - role
+      - title
       - userId
     MemberMuteInputRequest:
       type: object
@@ -2930,11 +3145,20 @@ components:
           $ref: '#/components/schemas/Pack'
         role:
           $ref: '#/components/schemas/Role'
+        title:
+          type: string
+          maxLength: 40
         dens:
           type: array
           items:
+            $ref: '#/components/schemas/HouseholdDen'
+          nullable: true
+        ledDenIds:
+          type: array
+          items:
             type: string
-            maxLength: 40
+            format: uuid
+          readOnly: true
         invite:
           allOf:
           - $ref: '#/components/schemas/Invite'
@@ -2953,9 +3177,11 @@ components:
       - familyCode
       - id
       - invite
+      - ledDenIds
       - pack
       - relativeNames
       - role
+      - title
     Message:
       type: object
       description: A deleted message has a null `sender` and an empty `body`.
@@ -3214,6 +3440,11 @@ components:
         timeZone:
           type: string
           maxLength: 64
+        yearStartMonth:
+          allOf:
+          - $ref: '#/components/schemas/YearStartMonth'
+          minimum: 0
+          maximum: 32767
         logoPath:
           type: string
           nullable: true
@@ -3224,6 +3455,7 @@ components:
       - name
       - number
       - timeZone
+      - yearStartMonth
     PackChanged:
       type: object
       properties:
@@ -3253,6 +3485,11 @@ components:
           type: string
           minLength: 1
           maxLength: 64
+        yearStartMonth:
+          allOf:
+          - $ref: '#/components/schemas/YearStartMonth'
+          minimum: 0
+          maximum: 32767
       required:
       - number
       - timeZone
@@ -3272,6 +3509,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RespondingHousehold'
+        audiences:
+          type: array
+          items:
+            $ref: '#/components/schemas/Audience'
         rsvps:
           type: array
           items:
@@ -3282,6 +3523,7 @@ components:
           items:
             $ref: '#/components/schemas/NamedClaim'
       required:
+      - audiences
       - claims
       - historyStart
       - households
@@ -3340,6 +3582,21 @@ components:
       - notes
       - title
       - type
+    PositionInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 40
+        ledDenIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+      required:
+      - ledDenIds
+      - title
     PostingRestrictionEnum:
       enum:
       - member_muted
@@ -3422,6 +3679,10 @@ components:
     RecordLists:
       type: object
       properties:
+        den:
+          type: array
+          items:
+            $ref: '#/components/schemas/Den'
         calendarSource:
           type: array
           items:
@@ -3471,6 +3732,7 @@ components:
       - block
       - calendarSource
       - campout
+      - den
       - event
       - gearItem
       - libraryItem
@@ -3480,6 +3742,7 @@ components:
       - template
     RecordType:
       enum:
+      - den
       - calendarSource
       - event
       - signupSheet
@@ -3535,13 +3798,19 @@ components:
         dens:
           type: array
           items:
+            $ref: '#/components/schemas/HouseholdDen'
+          nullable: true
+        mergedIds:
+          type: array
+          items:
             type: string
-            maxLength: 40
-          maxItems: 50
+            format: uuid
+          description: The households that were merged into this one.
       required:
       - dens
       - id
       - memberNames
+      - mergedIds
     Role:
       enum:
       - leader
@@ -3611,11 +3880,12 @@ components:
         lastInitial:
           type: string
           maxLength: 1
-        den:
+        denId:
           type: string
-          maxLength: 40
+          format: uuid
+          nullable: true
       required:
-      - den
+      - denId
       - firstName
       - id
       - lastInitial
@@ -3894,6 +4164,12 @@ components:
           maxLength: 60
       required:
       - displayName
+    YearStartMonth:
+      enum:
+      - 6
+      - 7
+      - 8
+      type: integer
   securitySchemes:
     jwtAuth:
       type: http

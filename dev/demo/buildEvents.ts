@@ -10,7 +10,8 @@ import {
   parseLocalDate,
   shiftLocalDateTime,
 } from '../../src/domain/time/localTime'
-import type { Event } from '../../src/generated/api'
+import type { Event, Pack } from '../../src/generated/api'
+import { listDenIds } from '../seeding/dens'
 import { buildEvent } from '../seeding/records'
 
 const SATURDAY = 6
@@ -22,7 +23,6 @@ const EVENT_VALUES = {
   lastDenMeeting: {
     type: 'den_meeting',
     title: 'Wolves: Mapmakers',
-    dens: ['Wolf'],
     location: HALL,
   },
   packNight: {
@@ -41,14 +41,12 @@ const EVENT_VALUES = {
   wolfMeeting: {
     type: 'den_meeting',
     title: 'Wolves: Bridges',
-    dens: ['Wolf'],
     location: HALL,
   },
-  bearMeeting: { type: 'den_meeting', title: 'Bears: Knots Night', dens: ['Bear'], location: HALL },
+  bearMeeting: { type: 'den_meeting', title: 'Bears: Knots Night', location: HALL },
   hike: {
     type: 'other',
     title: 'Ridge Trail Hike',
-    dens: ['Webelos'],
     location: 'North trailhead',
   },
   campout: {
@@ -64,6 +62,14 @@ const EVENT_VALUES = {
 export type EventName = keyof typeof EVENT_VALUES
 export type DemoEvents = Record<EventName, Event>
 
+/** The den names of each event that is not for the whole pack. */
+export const EVENT_DENS: Partial<Record<EventName, string[]>> = {
+  lastDenMeeting: ['Wolf'],
+  wolfMeeting: ['Wolf'],
+  bearMeeting: ['Bear'],
+  hike: ['Webelos'],
+}
+
 type Schedule = { date: LocalDate; time: ClockTime; hours: number }
 
 /** Returns today, or tomorrow from 18:00 on, so that the pack night has not started yet. */
@@ -71,7 +77,8 @@ export function getPackNightDate(timeZone: string): LocalDate {
   return convertToLocal(Date.now() + 6 * HOUR_MS, timeZone).date
 }
 
-export function buildEvents(timeZone: string): DemoEvents {
+export function buildEvents(pack: Pack): DemoEvents {
+  const { timeZone } = pack
   const date = getPackNightDate(timeZone)
   const lastMonthDate = addMonths(date, -1)
   const derbyDate = addDays(date, SATURDAY - parseLocalDate(date).day() + 7)
@@ -86,7 +93,12 @@ export function buildEvents(timeZone: string): DemoEvents {
       endTime: end.time,
     }
     const times = convertToEventTimes(localTimes, timeZone)
-    return buildEvent({ ...EVENT_VALUES[name], ...times, ...values })
+    return buildEvent({
+      ...EVENT_VALUES[name],
+      ...times,
+      denIds: listDenIds(EVENT_DENS[name] ?? [], pack),
+      ...values,
+    })
   }
 
   function schedulePackNight(name: EventName, nightDate: LocalDate): Event {

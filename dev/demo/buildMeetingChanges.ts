@@ -1,10 +1,15 @@
 import { suggestAwards } from '../../src/domain/awards/awardNames'
+import { findRank } from '../../src/domain/dens/denNames'
+import type { Rank } from '../../src/domain/dens/ranks'
 import { resolveBlock } from '../../src/domain/library/builtInItems'
 import { buildCreate, type Change } from '../../src/domain/records/changes'
-import type { AwardItem, Block, Event, Meeting, Scout } from '../../src/generated/api'
+import type { AwardItem, Block, Event, Meeting, Pack, Scout } from '../../src/generated/api'
+import { buildDen } from '../seeding/dens'
 import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../seeding/records'
 import type { DemoEvents, EventName } from './buildEvents'
 import { HOUSEHOLDS } from './households'
+
+type RankedScout = Scout & { rank: Rank }
 
 type Agenda = {
   eventName: EventName
@@ -99,8 +104,8 @@ const AGENDAS: readonly Agenda[] = [
 ]
 
 /** Returns the changes that create the roster and the meetings, with their blocks and awards. */
-export function buildMeetingChanges(events: DemoEvents): Change[] {
-  const scouts = buildScouts()
+export function buildMeetingChanges(events: DemoEvents, pack: Pack): Change[] {
+  const scouts = buildScouts(pack)
   const meetingChanges = AGENDAS.flatMap((agenda) => {
     const meeting = buildAgendaMeeting(agenda, events[agenda.eventName])
     return [
@@ -112,12 +117,13 @@ export function buildMeetingChanges(events: DemoEvents): Change[] {
   return [...scouts.map((scout) => buildCreate('scout', scout)), ...meetingChanges]
 }
 
-function buildScouts(): Scout[] {
+function buildScouts(pack: Pack): RankedScout[] {
   return HOUSEHOLDS.flatMap(({ adult, densByScout }) => {
     const lastInitial = adult.charAt(adult.indexOf(' ') + 1)
-    return Object.entries(densByScout).map(([firstName, den]) =>
-      buildScout({ den, firstName, lastInitial }),
-    )
+    return Object.entries(densByScout).map(([firstName, den]) => ({
+      ...buildScout({ denId: buildDen(den, pack).id, firstName, lastInitial }),
+      rank: findRank(den)!,
+    }))
   })
 }
 
@@ -141,7 +147,7 @@ function buildAgendaBlocks({ editsBySlug, presentersBySlug }: Agenda, meeting: M
   return buildBlocks(meeting, blockValues)
 }
 
-function buildAwards({ awards }: Agenda, meeting: Meeting, scouts: Scout[]): AwardItem[] {
+function buildAwards({ awards }: Agenda, meeting: Meeting, scouts: RankedScout[]): AwardItem[] {
   if (!awards) {
     return []
   }
@@ -149,7 +155,7 @@ function buildAwards({ awards }: Agenda, meeting: Meeting, scouts: Scout[]): Awa
     buildAwardItem({
       meetingId: meeting.id,
       scoutId: scout.id,
-      award: suggestAwards([scout.den], '')[awards.catalogIndex],
+      award: suggestAwards([scout.rank], '')[awards.catalogIndex],
       given: meeting.completedAt !== null,
     }),
   )

@@ -1,14 +1,16 @@
 import { confirmAdult } from '../../src/api/accounts'
-import { changeMemberRole } from '../../src/api/members'
-import { joinPack } from '../../src/api/packs'
+import { changeMemberRole, updateMemberPosition } from '../../src/api/members'
+import { joinPack, updateOwnDens } from '../../src/api/packs'
 import type { JoinInputRequest } from '../../src/generated/api'
 import type { Login } from '../logins/testAccounts'
+import { buildHouseholdDens, listDenIds } from '../seeding/dens'
 import { getMemberKey, type TestApi, type TestMember } from '../seeding/TestApi'
 import type { DemoPack } from './DemoPack'
-import { CHRIS, type Household, HOUSEHOLDS, listDens } from './households'
+import { CHRIS, type Household, HOUSEHOLDS, listDens, POSITIONS } from './households'
 
-/** Joins every other household to the pack of `leader`, and promotes the co-leader. */
+/** Joins every other household to the pack of `leader`, which creates its dens. */
 export async function createMembers(api: TestApi, leader: TestMember): Promise<DemoPack> {
+  const { pack } = leader.membership
   const membersByLogin = new Map([[leader.login, leader]])
 
   function getMember(login: Login): TestMember {
@@ -28,14 +30,23 @@ export async function createMembers(api: TestApi, leader: TestMember): Promise<D
 
   async function joinHousehold(household: Household): Promise<void> {
     const { adult, secondAdult } = household
-    const input = { code: leader.membership.invite!.code, dens: listDens(household) }
-    await joinAdult(adult, input)
+    const input = {
+      code: leader.membership.invite!.code,
+      dens: buildHouseholdDens(listDens(household), pack),
+    }
+    await (adult === leader.login
+      ? updateOwnDens(leader.http, pack.id, input.dens)
+      : joinAdult(adult, input))
     if (secondAdult) {
       await joinAdult(secondAdult, { ...input, familyCode: getMember(adult).membership.familyCode })
     }
   }
 
-  await Promise.all(HOUSEHOLDS.filter(({ adult }) => adult !== leader.login).map(joinHousehold))
+  await Promise.all(HOUSEHOLDS.map(joinHousehold))
   await changeMemberRole(leader.http, getMemberKey(getMember(CHRIS)), 'coleader')
+  for (const { ledDens, login, title } of POSITIONS) {
+    const position = { ledDenIds: listDenIds(ledDens, pack), title }
+    await updateMemberPosition(leader.http, getMemberKey(getMember(login)), position)
+  }
   return { api, getMember }
 }

@@ -1,10 +1,10 @@
 import { claimSpot, saveOwnRsvp } from '../../src/api/responses'
 import { buildCreate } from '../../src/domain/records/changes'
-import type { Event, RsvpAnswer } from '../../src/generated/api'
+import type { RsvpAnswer } from '../../src/generated/api'
 import type { Login } from '../logins/testAccounts'
 import { buildSheet } from '../seeding/responses'
 import { pushRecords } from '../seeding/TestApi'
-import type { DemoEvents, EventName } from './buildEvents'
+import { type DemoEvents, EVENT_DENS, type EventName } from './buildEvents'
 import type { DemoPack } from './DemoPack'
 import { CHRIS, DANA, filterHouseholds, JORDAN, listAdults, MARIA, OMAR, PRIYA } from './households'
 
@@ -32,21 +32,27 @@ const SHEETS: readonly { eventName: EventName; item: string; cap: number; claima
 
 /** Each parent login keeps an unanswered event, so that Parent home shows the RSVP buttons. */
 export async function createResponses(pack: DemoPack, events: DemoEvents): Promise<void> {
-  await createRsvps(pack, events.packNight, [])
-  await createRsvps(pack, events.derby, [JORDAN])
-  await createRsvps(pack, events.wolfMeeting, [PRIYA])
-  await createRsvps(pack, events.campout, [JORDAN, PRIYA])
+  await createRsvps(pack, events, 'packNight', [])
+  await createRsvps(pack, events, 'derby', [JORDAN])
+  await createRsvps(pack, events, 'wolfMeeting', [PRIYA])
+  await createRsvps(pack, events, 'campout', [JORDAN, PRIYA])
   await createSheets(pack, events)
 }
 
-async function createRsvps(pack: DemoPack, event: Event, excludedLogins: Login[]): Promise<void> {
-  const requests = filterHouseholds(event.dens).map(async (household, index) => {
+async function createRsvps(
+  pack: DemoPack,
+  events: DemoEvents,
+  eventName: EventName,
+  excludedLogins: Login[],
+): Promise<void> {
+  const dens = EVENT_DENS[eventName] ?? []
+  const requests = filterHouseholds(dens).map(async (household, index) => {
     const answer = ANSWER_CYCLE[index % ANSWER_CYCLE.length]
     if (answer && !excludedLogins.includes(household.adult)) {
-      await saveOwnRsvp(pack.getMember(household.adult).http, event.id, {
+      await saveOwnRsvp(pack.getMember(household.adult).http, events[eventName].id, {
         answer,
         adults: listAdults(household).length,
-        scouts: event.dens.length > 0 ? 1 : Object.keys(household.densByScout).length,
+        scouts: dens.length > 0 ? 1 : Object.keys(household.densByScout).length,
         siblingCount: index % 4 === 3 ? 1 : 0,
       })
     }

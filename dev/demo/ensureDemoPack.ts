@@ -31,10 +31,10 @@ async function createDemoPack(
   const membership = await createPack(account.http, { ...PACK_INPUT, timeZone })
   const leader = { ...account, membership, packId: membership.pack.id }
   const pack = await createMembers(api, leader)
-  const events = buildEvents(timeZone)
+  const events = buildEvents(membership.pack)
   await pushRecords(leader, [
     ...Object.values(events).map((event) => buildCreate('event', event)),
-    ...buildMeetingChanges(events),
+    ...buildMeetingChanges(events, membership.pack),
     ...buildCampoutChanges(events.campout),
   ])
   await createResponses(pack, events)

@@ -41,6 +41,13 @@ export const HOUSEHOLDS: readonly Household[] = [
   { adult: 'Mei Lin', densByScout: { Grace: 'Bear' } },
 ]
 
+export const POSITIONS: readonly { ledDens: string[]; login: Login; title: string }[] = [
+  { login: MARIA, title: 'Cubmaster', ledDens: [] },
+  { login: CHRIS, title: '', ledDens: ['Wolf'] },
+  { login: OMAR, title: '', ledDens: ['Bear'] },
+  { login: DANA, title: 'Treasurer', ledDens: [] },
+]
+
 export function listAdults({ adult, secondAdult }: Household): Login[] {
   return secondAdult ? [adult, secondAdult] : [adult]
 }

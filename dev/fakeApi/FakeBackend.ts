@@ -1,7 +1,7 @@
 import { ApiError } from '../../src/api/ApiError'
 import type { ServerEvent } from '../../src/api/socketEvents'
 import type { Tables } from '../../src/domain/records/tables'
-import type { Invite, Pack, PackChanged, Role, User } from '../../src/generated/api'
+import type { HouseholdDen, Invite, Pack, PackChanged, Role, User } from '../../src/generated/api'
 import type { SocketHandlers } from '../../src/global/services/Services'
 
 export type FakePack = {
@@ -18,7 +18,10 @@ export type FakeMember = {
   householdId: string
   familyCode: string
   role: Role
-  dens: string[]
+  /** The dens of the household, which all its adults share. */
+  dens: HouseholdDen[] | null
+  ledDenIds: string[]
+  title: string
   mutedAt: string | null
   removedAt: string | null
 }

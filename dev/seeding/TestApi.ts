@@ -5,15 +5,25 @@ import { createHttpClient, type HttpClient } from '../../src/api/httpClient'
 import { changeMemberRole, type MemberKey } from '../../src/api/members'
 import { createPack, joinPack } from '../../src/api/packs'
 import { pushChanges } from '../../src/api/sync'
+import { DEFAULT_YEAR_START_MONTH } from '../../src/domain/dens/programYear'
 import type { Change } from '../../src/domain/records/changes'
-import type { JoinInputRequest, Membership, User } from '../../src/generated/api'
+import type { Membership, User } from '../../src/generated/api'
 import { type ApiConnection, createFakeApi, createFakeCredential } from '../fakeApi/createFakeApi'
+import { buildDenCreates, buildHouseholdDens, listDenIds } from './dens'
 
-export const PACK_INPUT = { name: 'Maple Grove', number: '214', timeZone: 'America/Chicago' }
+export const PACK_INPUT = {
+  name: 'Maple Grove',
+  number: '214',
+  timeZone: 'America/Chicago',
+  yearStartMonth: DEFAULT_YEAR_START_MONTH,
+}
 
 export type TestAccount = { http: HttpClient; login: string; token: string; user: User }
 export type TestMember = TestAccount & { membership: Membership; packId: string }
 export type TestLeader = TestMember & { inviteCode: string }
+
+/** `dens` has the den name of each scout. */
+type JoinDetails = { dens?: readonly string[]; familyCode?: string }
 
 /** Sets up accounts and packs through the public API, fake or real. */
 export class TestApi {
@@ -66,10 +76,14 @@ export class TestApi {
   async createParent(
     leader: TestLeader,
     name = 'Jordan Tate',
-    details: Omit<JoinInputRequest, 'code'> = {},
+    { dens, familyCode }: JoinDetails = {},
   ): Promise<TestMember> {
     const account = await this.createAdult(name)
-    const membership = await joinPack(account.http, { ...details, code: leader.inviteCode })
+    const membership = await joinPack(account.http, {
+      code: leader.inviteCode,
+      dens: dens && buildHouseholdDens(dens, leader.membership.pack),
+      familyCode,
+    })
     return { ...account, membership, packId: leader.packId }
   }
 
@@ -106,4 +120,10 @@ export async function pushRecords({ http, packId }: TestMember, changes: Change[
   if (rejections.length > 0) {
     throw new Error(`The API rejected changes: ${JSON.stringify(rejections)}`)
   }
+}
+
+/** Creates the dens with `names` unless they exist, and resolves to their ids. */
+export async function pushDens(member: TestMember, names: readonly string[]): Promise<string[]> {
+  await pushRecords(member, buildDenCreates(names, member.membership.pack))
+  return listDenIds(names, member.membership.pack)
 }

@@ -61,7 +61,6 @@ export function buildScout(values: Partial<Scout> = {}): Scout {
     id: createUuid(),
     firstName: 'Ava',
     lastInitial: 'R',
-    den: 'Wolf',
     ...values,
   })
 }

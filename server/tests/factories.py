@@ -1,3 +1,4 @@
+from collections import Counter
 from datetime import time, timedelta
 
 import factory
@@ -8,7 +9,9 @@ from denlight.accounts.models import User
 from denlight.events.models import Event, Rsvp, SignupClaim, SignupSheet
 from denlight.meetings.models import Block, Meeting
 from denlight.packs.codes import generate_code
-from denlight.packs.models import Household, Member, Pack
+from denlight.packs.household_dens import save_scout_counts
+from denlight.packs.models import Den, Household, Member, Pack
+from denlight.packs.program_year import get_program_year
 
 
 class UserFactory(DjangoModelFactory):
@@ -40,10 +43,17 @@ class HouseholdFactory(DjangoModelFactory):
 class MemberFactory(DjangoModelFactory):
     class Meta:
         model = Member
+        skip_postgeneration_save = True
 
     pack = factory.SubFactory(PackFactory)
     user = factory.SubFactory(UserFactory)
     household = factory.SubFactory(HouseholdFactory, pack=factory.SelfAttribute("..pack"))
+
+    @factory.post_generation
+    def dens(self, _create, dens):
+        """Sets the household's dens from a list with one den for each scout."""
+        if dens is not None:
+            save_scout_counts(self.household, Counter(den.id for den in dens))
 
 
 class RecordFactory(DjangoModelFactory):
@@ -55,6 +65,13 @@ class RecordFactory(DjangoModelFactory):
         self.pack.revision += 1
         self.pack.save(update_fields=["revision"])
         return self.pack.revision
+
+
+class DenFactory(RecordFactory):
+    class Meta:
+        model = Den
+
+    kindergarten_year = factory.LazyAttribute(lambda den: get_program_year(den.pack))
 
 
 class EventFactory(RecordFactory):

@@ -13,6 +13,7 @@ from django.core.wsgi import get_wsgi_application
 from django.db import close_old_connections, connection, transaction
 
 from denlight.library.tests.support import CONTENT
+from denlight.packs.models import Den
 from tests.clients import VERSION_HEADERS, build_change, create_token
 from tests.images import encode_image
 
@@ -55,6 +56,11 @@ def build_batch(scenario):
     return {"batchId": str(uuid4()), "changes": [change]}
 
 
+def build_dens_body(scenario):
+    den = Den.objects.filter(pack=scenario.pack).first()
+    return {"dens": [{"denId": str(den.id), "scoutCount": 1}]}
+
+
 PACK_BODY = {"name": "Riverside", "number": "42", "timeZone": "America/Denver"}
 RSVP_BODY = {"answer": "yes", "adults": 1, "scouts": 1, "siblingCount": 0}
 
@@ -81,7 +87,9 @@ OPERATIONS = {
     "rotateInviteCode": Row(LEADING),
     "deletePack": Row(LEADER),
     # Members
-    "updateOwnDens": Row(MEMBER, {"dens": ["Wolf"]}),
+    "updateOwnDens": Row(MEMBER, build_dens_body),
+    "updateHouseholdDens": Row(LEADING, build_dens_body),
+    "updateMemberPosition": Row(LEADING, {"title": "Treasurer", "ledDenIds": []}),
     "linkOwnHousehold": Row(
         MEMBER, lambda scenario: {"familyCode": scenario.other_parent.household.join_code}
     ),

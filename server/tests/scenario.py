@@ -24,6 +24,7 @@ from denlight.packs.models import Member, Pack, Role
 from denlight.sync.models import Tombstone
 from tests.factories import (
     BlockFactory,
+    DenFactory,
     EventFactory,
     MeetingFactory,
     MemberFactory,
@@ -89,7 +90,9 @@ def create_scenario(identity_token):
 
 def add_rows(scenario):
     """Adds at least one row to each list that an operation reads."""
-    member = MemberFactory(pack=scenario.pack)
+    den = DenFactory(pack=scenario.pack)
+    member = MemberFactory(pack=scenario.pack, dens=[den])
+    member.led_dens.add(den)
     event = _add_planning_records(scenario.pack)
     sheet = SignupSheetFactory(pack=scenario.pack, event=event, cap=4)
     for respondent in (member, scenario.leader, scenario.parent, scenario.other_parent):

@@ -27,7 +27,8 @@ from tests.operations import OPERATIONS, build_case, call_operation, send_case
 MARKER = "~"
 # Every other text field of a planning record is private, including any that is added later.
 FAMILY_FIELDS = {
-    "event": ["title", "location", "dens", "family_details", "cancel_reason"],
+    "den": ["label"],
+    "event": ["title", "location", "family_details", "cancel_reason"],
     "signupSheet": ["item"],
     "meeting": ["title"],
     "block": ["title"],
@@ -111,7 +112,10 @@ def run_leader_actions(scenario):
 def test_leader_receives_the_marker_in_every_record_type_with_private_text(scenario):
     records = pull_changes(scenario.leader)["records"]
 
-    assert [name for name, rows in records.items() if MARKER not in str(rows)] == ["signupSheet"]
+    assert [name for name, rows in records.items() if MARKER not in str(rows)] == [
+        "den",
+        "signupSheet",
+    ]
 
 
 def test_responses_hold_nothing_private(scenario):

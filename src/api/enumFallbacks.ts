@@ -19,6 +19,7 @@ const ENUM_FALLBACKS: { [Name in EnumName]: (typeof ENUM_VALUES)[Name][number] |
     Role: 'parent',
     RsvpAnswer: 'maybe',
     TopicsEnum: null,
+    YearStartMonth: null,
   }
 
 const FIELDS_BY_SCHEMA: Record<string, Record<string, string>> = ENUM_FIELDS

@@ -1,4 +1,4 @@
-import type { Member, Role } from '../generated/api'
+import type { HouseholdDen, Member, PositionInputRequest, Role } from '../generated/api'
 import type { HttpClient } from './httpClient'
 import { sendRequest } from './sendRequest'
 
@@ -13,6 +13,28 @@ export function changeMemberRole(http: HttpClient, key: MemberKey, role: Role): 
   return sendRequest(http, 'put', '/packs/{packId}/members/{memberId}/role', {
     path: key,
     body: { role },
+  })
+}
+
+export function updateHouseholdDens(
+  http: HttpClient,
+  key: MemberKey,
+  dens: HouseholdDen[],
+): Promise<Member> {
+  return sendRequest(http, 'put', '/packs/{packId}/members/{memberId}/dens', {
+    path: key,
+    body: { dens },
+  })
+}
+
+export function updateMemberPosition(
+  http: HttpClient,
+  key: MemberKey,
+  body: PositionInputRequest,
+): Promise<Member> {
+  return sendRequest(http, 'put', '/packs/{packId}/members/{memberId}/position', {
+    path: key,
+    body,
   })
 }
 

@@ -1,4 +1,5 @@
 import type {
+  HouseholdDen,
   Invite,
   InvitePreview,
   JoinInputRequest,
@@ -64,7 +65,7 @@ export function rotateInviteCode(http: HttpClient, packId: string): Promise<Invi
 export function updateOwnDens(
   http: HttpClient,
   packId: string,
-  dens: string[],
+  dens: HouseholdDen[],
 ): Promise<Membership> {
   return sendRequest(http, 'put', '/packs/{packId}/membership/dens', {
     path: { packId },

@@ -16,7 +16,14 @@ test('a parent is offered only leaders as contacts', async ({ api }) => {
   await api.createParent(leader, 'Dana Wu')
 
   expect(await chatApi.listContacts(parent.http, packId)).toEqual([
-    { id: leader.user.id, displayName: 'Maria Lopez', role: 'leader', dens: [] },
+    {
+      id: leader.user.id,
+      displayName: 'Maria Lopez',
+      role: 'leader',
+      title: '',
+      ledDenIds: [],
+      denIds: [],
+    },
   ])
 })
 

@@ -1,4 +1,5 @@
-import { getMemberKey, type TestLeader, type TestMember } from '../../dev/seeding/TestApi'
+import { buildHouseholdDens } from '../../dev/seeding/dens'
+import { getMemberKey, pushDens, type TestLeader, type TestMember } from '../../dev/seeding/TestApi'
 import {
   changeMemberRole,
   linkHouseholds,
@@ -13,6 +14,7 @@ import {
   leavePack,
   linkOwnHousehold,
   listMemberships,
+  previewInvite,
   unlinkOwnHousehold,
   updateOwnDens,
 } from '../../src/api/packs'
@@ -86,9 +88,18 @@ test('a co-leader who left rejoins as a parent', async ({ api, leader }) => {
 })
 
 test('a member updates their own dens', async ({ parent }) => {
-  await updateOwnDens(parent.http, parent.packId, ['Bear'])
+  const dens = buildHouseholdDens(['Bear', 'Bear'], parent.membership.pack)
 
-  expect(await listMemberships(parent.http)).toMatchObject([{ dens: ['Bear'] }])
+  await updateOwnDens(parent.http, parent.packId, dens)
+
+  expect(await listMemberships(parent.http)).toMatchObject([{ dens }])
+})
+
+test('a joining parent and a leader who choose one rank make one den', async ({ api, leader }) => {
+  await api.createParent(leader, 'Al', { dens: ['Wolf'] })
+  const [id] = await pushDens(leader, ['Wolf'])
+
+  expect((await previewInvite(leader.http, leader.inviteCode)).dens).toMatchObject([{ id }])
 })
 
 test('an unknown family code refuses the join', async ({ api, leader }) => {

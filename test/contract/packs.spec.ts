@@ -1,5 +1,4 @@
-import { buildEvent } from '../../dev/seeding/records'
-import { PACK_INPUT, pushRecords } from '../../dev/seeding/TestApi'
+import { PACK_INPUT, pushDens } from '../../dev/seeding/TestApi'
 import {
   createPack,
   deletePack,
@@ -9,7 +8,6 @@ import {
   rotateInviteCode,
   updatePack,
 } from '../../src/api/packs'
-import { buildCreate } from '../../src/domain/records/changes'
 import { expect, test } from './fixtures'
 
 test('an invite code has 8 unambiguous characters', async ({ api }) => {
@@ -68,14 +66,14 @@ test('a parent cannot replace the code', async ({ api }) => {
   await expect(rotateInviteCode(http, packId)).rejects.toMatchObject({ status: 403 })
 })
 
-test('a preview lists the dens in use and does not join', async ({ api }) => {
+test('a preview lists the dens and does not join', async ({ api }) => {
   const leader = await api.createLeader()
-  await pushRecords(leader, [buildCreate('event', buildEvent({ dens: ['Den 4'] }))])
+  await pushDens(leader, ['Den 4'])
   const { http } = await api.createAdult()
 
   const preview = await previewInvite(http, leader.inviteCode)
 
-  expect(preview).toMatchObject({ pack: PACK_INPUT, dens: ['Den 4'], isMember: false })
+  expect(preview).toMatchObject({ pack: PACK_INPUT, dens: [{ label: 'Den 4' }], isMember: false })
   expect(await listMemberships(http)).toEqual([])
 })
 

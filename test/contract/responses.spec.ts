@@ -39,7 +39,8 @@ test("a leader reads a household's latest answer, with its names", async ({ api 
   expect(households).toContainEqual({
     id: rsvp.householdId,
     memberNames: ['Jordan Tate'],
-    dens: [],
+    dens: null,
+    mergedIds: [],
   })
 })
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises'
 
 import { buildEvent, buildMeeting, getDateFromToday } from '../../dev/seeding/records'
-import { pushRecords } from '../../dev/seeding/TestApi'
+import { pushDens, pushRecords } from '../../dev/seeding/TestApi'
 import { buildCreate } from '../../src/domain/records/changes'
 import { formatDate } from '../../src/domain/time/formatting'
 import {
@@ -99,7 +99,7 @@ test.describe('without an account', () => {
   })
 
   test("a meeting created on an event's date can be linked to it", async ({ page }) => {
-    await toggleCheckbox(page, 'Wolf')
+    await toggleCheckbox(page, 'Wolf · 2nd grade')
     await tapButton(page, 'Save')
     await tapButton(page, 'Back')
 
@@ -126,15 +126,21 @@ test.describe('without an account', () => {
 test('a parent filters the calendar by den', async ({ api, page }) => {
   const leader = await api.createLeader()
   await pushRecords(leader, [
-    buildCreate('event', buildEvent({ dens: ['Wolf'], title: 'Wolf Hike' })),
-    buildCreate('event', buildEvent({ dens: ['Bear'], title: 'Bear Hike' })),
+    buildCreate(
+      'event',
+      buildEvent({ denIds: await pushDens(leader, ['Wolf']), title: 'Wolf Hike' }),
+    ),
+    buildCreate(
+      'event',
+      buildEvent({ denIds: await pushDens(leader, ['Bear']), title: 'Bear Hike' }),
+    ),
   ])
   await signInFromWelcome(page, await api.createParent(leader))
   await tapTab(page, 'Calendar')
   await expect(getButton(page, /Hike/)).toHaveCount(2)
 
   await tapButton(page, 'Filter by den, All dens')
-  await toggleCheckbox(page, 'Wolf')
+  await toggleCheckbox(page, 'Wolf · 2nd grade')
   await tapButton(page, 'Done')
 
   await expect(getButton(page, /Hike/)).toHaveText([/Wolf Hike/])
@@ -185,7 +191,7 @@ test("publishing adds a meeting to a parent's subscription", async ({ api, openP
 
 test("the Meetings list filters by the event's den", async ({ api, page }) => {
   const leader = await api.createLeader()
-  const event = buildEvent({ dens: ['Wolf'] })
+  const event = buildEvent({ denIds: await pushDens(leader, ['Wolf']) })
   await pushRecords(leader, [
     buildCreate('event', event),
     buildCreate('meeting', buildMeeting({ eventId: event.id, title: 'Wolf Night' })),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import type { Page } from '@playwright/test'
 
+import { listDenIds } from '../../dev/seeding/dens'
 import { getDateFromToday } from '../../dev/seeding/records'
 import { buildRsvpValues, buildSheet } from '../../dev/seeding/responses'
 import { PACK_INPUT, pushRecords, type TestLeader } from '../../dev/seeding/TestApi'
@@ -143,7 +144,9 @@ test("the preview's choices reach the pack", async ({ api, page }) => {
 
   await expect
     .poll(() => getServerEvents(leader))
-    .toMatchObject([{ title: 'Hike', type: 'den_meeting', dens: ['Wolf'] }])
+    .toMatchObject([
+      { title: 'Hike', type: 'den_meeting', denIds: listDenIds(['Wolf'], leader.membership.pack) },
+    ])
 })
 
 test("a calendar's host receives no token or cookie", async ({ api, page }) => {

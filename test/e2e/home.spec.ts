@@ -1,5 +1,5 @@
 import { buildEvent, buildMeeting, buildScout } from '../../dev/seeding/records'
-import { pushRecords } from '../../dev/seeding/TestApi'
+import { pushDens, pushRecords } from '../../dev/seeding/TestApi'
 import { buildCreate } from '../../src/domain/records/changes'
 import { getButton, getText, signInFromWelcome, tapButton, tapTab } from './support/actions'
 import { expect, test } from './support/fixtures'
@@ -32,8 +32,14 @@ test.describe('a Wolf parent', () => {
   test.beforeEach(async ({ api, page }) => {
     const leader = await api.createLeader()
     await pushRecords(leader, [
-      buildCreate('event', buildEvent({ dens: ['Wolf'], title: 'Wolf Hike' })),
-      buildCreate('event', buildEvent({ dens: ['Bear'], title: 'Bear Hike' })),
+      buildCreate(
+        'event',
+        buildEvent({ denIds: await pushDens(leader, ['Wolf']), title: 'Wolf Hike' }),
+      ),
+      buildCreate(
+        'event',
+        buildEvent({ denIds: await pushDens(leader, ['Bear']), title: 'Bear Hike' }),
+      ),
     ])
     await signInFromWelcome(page, await api.createParent(leader, 'Jordan Tate', { dens: ['Wolf'] }))
   })

@@ -1,3 +1,4 @@
+import { buildHouseholdDens } from '../../dev/seeding/dens'
 import { runQuery } from '../../dev/stack/databases'
 import { listMemberships } from '../../src/api/packs'
 import {
@@ -80,13 +81,14 @@ test('joining saves the name, dens and family', async ({ api, page }) => {
   await enterInviteCode(page, leader.inviteCode, account.login)
 
   await getField(page, 'Your name').fill('Casey Tate')
-  await page.getByRole('checkbox', { name: 'Wolf' }).click()
   await page.getByRole('checkbox', { name: /Another adult/ }).click()
   await getField(page, 'Family code').fill(relative.membership.familyCode)
-  await submitJoinDetails(page)
+  await submitJoinDetails(page, 'Wolf')
 
   await expect(getText(page, PACK_NAME)).toBeVisible()
-  expect(await listMemberships(account.http)).toMatchObject([{ dens: ['Wolf'] }])
+  expect(await listMemberships(account.http)).toMatchObject([
+    { dens: buildHouseholdDens(['Wolf'], leader.membership.pack) },
+  ])
   expect(await listMemberships(relative.http)).toMatchObject([{ relativeNames: ['Casey Tate'] }])
 })
 

@@ -71,7 +71,7 @@ test.describe('without an account', () => {
     await tapButton(page, 'Select')
     await tapButton(page, 'Select all, Wolf')
     await tapButton(page, 'Move to a den')
-    await tapChip(page, 'Bear')
+    await tapChip(page, 'Bear · 3rd grade')
     await tapButton(page, 'Move 2 scouts')
 
     await expect(getText(page, 'Bear · 2')).toBeVisible()

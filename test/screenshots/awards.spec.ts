@@ -43,7 +43,7 @@ test('roster', async ({ page }) => {
   await getField(page, 'One scout on each line').fill(ROSTER)
   await tapButton(page, 'Preview')
   await tapButton(page, 'Add 5 scouts')
-  await tapChip(page, 'Wolf')
+  await tapChip(page, 'Wolf · 2nd grade')
   await captureScreen(page, 'roster')
   await previewPastedRoster(page, 'Ava R, Bear\nBen K, Wolf\nZoë D, Lion\nTheo M')
   await captureScreen(page, 'roster-preview')

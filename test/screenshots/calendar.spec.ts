@@ -1,5 +1,5 @@
 import { buildBlocks, buildEvent, buildMeeting, getDateFromToday } from '../../dev/seeding/records'
-import { PACK_INPUT, pushRecords, type TestApi } from '../../dev/seeding/TestApi'
+import { PACK_INPUT, pushDens, pushRecords, type TestApi } from '../../dev/seeding/TestApi'
 import { buildCreate } from '../../src/domain/records/changes'
 import { convertToTimestamp } from '../../src/domain/time/localTime'
 import type { Event } from '../../src/generated/api'
@@ -33,12 +33,16 @@ async function createPackCalendar(api: TestApi) {
   const workshop = buildEveningEvent(2, {
     type: 'den_meeting',
     title: 'Car Workshop',
-    dens: ['Wolf'],
+    denIds: await pushDens(leader, ['Wolf']),
     familyDetails: 'Bring your car kit and wear clothes that can get paint on them.',
   })
   const events = [
     workshop,
-    buildEveningEvent(-3, { type: 'den_meeting', title: 'Knots Night', dens: ['Bear'] }),
+    buildEveningEvent(-3, {
+      type: 'den_meeting',
+      title: 'Knots Night',
+      denIds: await pushDens(leader, ['Bear']),
+    }),
     buildEveningEvent(0, {
       type: 'pack_night',
       title: 'Winter Pack Night',
@@ -58,7 +62,7 @@ async function createPackCalendar(api: TestApi) {
       type: 'other',
       title: LONG_TEXT,
       location: LONG_TEXT,
-      dens: ['Lion', 'Tiger', 'Webelos', 'Arrow of Light'],
+      denIds: await pushDens(leader, ['Lion', 'Tiger', 'Webelos', 'Arrow of Light']),
     }),
     buildEveningEvent(4, {
       type: 'other',
@@ -159,12 +163,15 @@ test('editor', async ({ page }) => {
 
 test('filtered and offline', async ({ api, page }) => {
   const leader = await api.createLeader()
-  await pushRecords(leader, [buildCreate('event', buildEvent({ dens: ['Bear'] }))])
+  await pushDens(leader, ['Wolf'])
+  await pushRecords(leader, [
+    buildCreate('event', buildEvent({ denIds: await pushDens(leader, ['Bear']) })),
+  ])
   await signInFromWelcome(page, await api.createParent(leader))
   await tapTab(page, 'Calendar')
   await tapTab(page, 'List')
   await tapButton(page, /^Filter by den/)
-  await toggleCheckbox(page, 'Wolf')
+  await toggleCheckbox(page, 'Wolf · 2nd grade')
   await tapButton(page, 'Done')
   await page.context().setOffline(true)
   await captureScreen(page, 'calendar-filtered-offline')

@@ -4,6 +4,7 @@ import {
   getAnnouncementsId,
   postMessages,
 } from '../../dev/seeding/chat'
+import { buildHouseholdDens } from '../../dev/seeding/dens'
 import type { TestApi } from '../../dev/seeding/TestApi'
 import { deleteMessage, markChannelRead, openDirectChannel } from '../../src/api/chat'
 import { changeMemberRole } from '../../src/api/members'
@@ -82,7 +83,10 @@ test('chat as a parent', async ({ api, page }) => {
 test('chat as a leader', async ({ api, page }) => {
   const { leader } = await createConversations(api)
   const { http } = await api.createAdult(LONG_NAME)
-  await joinPack(http, { code: leader.inviteCode, dens: ['Wolf', 'Bear'] })
+  await joinPack(http, {
+    code: leader.inviteCode,
+    dens: buildHouseholdDens(['Wolf', 'Bear'], leader.membership.pack),
+  })
   await signInFromWelcome(page, leader)
   await getButton(page, /^Derby crew/).scrollIntoViewIfNeeded()
   await captureScreen(page, 'chat-leader-home')

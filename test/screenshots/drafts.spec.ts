@@ -10,7 +10,7 @@ import { captureScreen } from './captureScreen'
 
 test('drafts in a pack', async ({ api, page }) => {
   const denMeetings = [15, 22, 29, 36, 43].map((dayCount) =>
-    buildEventInDays(dayCount, { dens: ['Wolf'], title: 'Den Meeting', type: 'den_meeting' }),
+    buildEventInDays(dayCount, { title: 'Den Meeting', type: 'den_meeting' }),
   )
   const banquet = buildEventInDays(10, {
     title:

@@ -8,6 +8,7 @@ import {
   restartApp,
   signInFromWelcome,
   tapButton,
+  tapChip,
   tapTab,
 } from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
@@ -50,6 +51,26 @@ test('member list', async ({ api, page }) => {
   await captureScreen(page, 'member-picker')
 })
 
+test('dens of a member', async ({ api, page }) => {
+  await signInFromWelcome(page, await createPopulatedPack(api))
+  await tapTab(page, 'Pack')
+  await chooseMemberAction(page, 'Jordan Tate', /^Family's dens/)
+  await captureScreen(page, 'member-dens')
+  await submitSheet(page, 'Close')
+  await tapButton(page, /^Chris Okafor/)
+  await tapButton(page, /^Title and dens led/)
+  await getField(page, 'Title').fill('Assistant Cubmaster')
+  await tapButton(page, 'Add a den')
+  await tapChip(page, 'Wolf · 2nd grade')
+  await getField(page, 'Name or number').fill('7')
+  await captureScreen(page, 'den-create')
+  await tapButton(page, 'Add den')
+  await captureScreen(page, 'member-position')
+  await submitSheet(page, 'Save')
+  await getText(page, 'Assistant Cubmaster · Wolf 7 den leader').scrollIntoViewIfNeeded()
+  await captureScreen(page, 'member-with-position')
+})
+
 test('last leader', async ({ api, page }) => {
   await signInFromWelcome(page, await createPopulatedPack(api))
   await tapTab(page, 'Pack')
@@ -84,11 +105,13 @@ test('join details', async ({ api, page }) => {
   await updatePack(leader.http, leader.packId, { ...PACK_INPUT, name: LONG_PACK_NAME })
   await page.goto('/')
   await enterInviteCode(page, leader.inviteCode, (await api.createAdult()).login)
+  await tapButton(page, /^Join Pack /)
+  await captureScreen(page, 'join-details-no-den')
   await page.getByRole('checkbox', { name: 'Wolf' }).click()
   await captureScreen(page, 'join-details')
   await page.getByRole('checkbox', { name: /Another adult/ }).click()
   await getField(page, 'Family code').fill('K7MX4QPA')
-  await submitJoinDetails(page)
+  await submitJoinDetails(page, 'Wolf')
   await page.getByRole('alert').waitFor()
   await captureScreen(page, 'join-details-error')
 })

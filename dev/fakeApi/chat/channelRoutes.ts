@@ -1,6 +1,7 @@
 import { v5 as createNamedUuid } from 'uuid'
 
 import { groupBy, sortBy } from '../../../src/domain/collections'
+import { listHouseholdDenIds } from '../../../src/domain/dens/householdDens'
 import type { Channel, ChatUser, Contact } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, type FakeMember, refuseRequest } from '../FakeBackend'
@@ -17,6 +18,7 @@ export function createChannelRoutes(backend: FakeBackend, chat: FakeChat): Route
     const member = backend.getMember(token, packId)
     const others = backend.listMembers(packId).filter((other) => other !== member)
     return serializeContacts(
+      member,
       others.filter(({ role }) => member.role !== 'parent' || role !== 'parent'),
     )
   }
@@ -96,7 +98,10 @@ export function createChannelRoutes(backend: FakeBackend, chat: FakeChat): Route
     }),
 
     defineRoute('get', `${GROUP_PATH}/members`, ({ path, token }) =>
-      serializeContacts(chat.listMembers(chat.getChannel(token, path.channelId))),
+      serializeContacts(
+        backend.getMember(token, path.packId),
+        chat.listMembers(chat.getChannel(token, path.channelId)),
+      ),
     ),
 
     defineRoute('post', `${GROUP_PATH}/leave`, ({ path, token }) => {
@@ -124,11 +129,13 @@ export function createChannelRoutes(backend: FakeBackend, chat: FakeChat): Route
   ]
 }
 
-function serializeContacts(members: FakeMember[]): Contact[] {
-  const contacts = members.map(({ dens, role, user }) => ({
+function serializeContacts(caller: FakeMember, members: FakeMember[]): Contact[] {
+  const contacts = members.map(({ dens, ledDenIds, role, title, user }) => ({
     ...serializeChatUser(user),
     role,
-    dens,
+    title,
+    ledDenIds,
+    denIds: caller.role === 'parent' ? [] : listHouseholdDenIds(dens),
   }))
   return sortBy(contacts, ({ displayName }) => displayName)
 }

@@ -13,6 +13,7 @@ import { pickRsvpValues } from '../../../src/domain/responses/rsvp'
 import type { CalendarLink, FamilyEvent, PublishedMeeting } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, type FakeMember, getCurrentTables } from '../FakeBackend'
+import { isEventForHousehold, listFakeDens } from '../fakeDens'
 import { getFakeResponses, serializeSheet } from '../fakeResponses'
 
 export function createFeedRoutes(backend: FakeBackend): Route[] {
@@ -36,7 +37,11 @@ export function createFeedRoutes(backend: FakeBackend): Route[] {
       const meetings = sortMeetings(resolveMeetings(tables, records, timeZone))
       const events = sortBy(listRecords(tables, 'event'), ({ start }) => start)
       return {
-        events: events.map((event) => serializeEvent(resolveEvent(tables, event, timeZone))),
+        dens: listFakeDens(member.pack),
+        events: events.map((event) => ({
+          ...serializeEvent(resolveEvent(tables, event, timeZone)),
+          isForHousehold: isEventForHousehold(backend, event, member),
+        })),
         meetings: meetings.map((meeting) => serializeMeeting(meeting, tables)),
         sheets: listRecords(tables, 'signupSheet').map((sheet) => serializeSheet(sheet, member)),
         rsvps: getFakeResponses(member.pack)
@@ -66,11 +71,11 @@ function serializeMeeting(
   return { id, eventId: eventId!, title, date, startTime, blocks }
 }
 
-function serializeEvent(event: ResolvedEvent): FamilyEvent {
+function serializeEvent(event: ResolvedEvent): Omit<FamilyEvent, 'isForHousehold'> {
   const {
     canceledAt,
     cancelReason,
-    dens,
+    denIds,
     end,
     familyDetails,
     id,
@@ -88,7 +93,7 @@ function serializeEvent(event: ResolvedEvent): FamilyEvent {
     end,
     isAllDay,
     location,
-    dens,
+    denIds,
     familyDetails,
     canceledAt,
     cancelReason,

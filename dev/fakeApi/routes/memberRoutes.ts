@@ -1,16 +1,19 @@
 import type { MemberKey } from '../../../src/api/members'
-import type { Member } from '../../../src/generated/api'
+import { listHouseholdDenIds } from '../../../src/domain/dens/householdDens'
+import type { HouseholdDen, Member } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, type FakeMember, refuseRequest } from '../FakeBackend'
+import { ensureDens } from '../fakeDens'
 import {
   createHousehold,
   type FakeHousehold,
   getHouseholdByCode,
   listRelatives,
+  mergeHouseholdDens,
   serializeMembership,
 } from '../fakeMemberships'
 
-/** Household changes move members only. The server also merges their RSVPs. */
+/** Household changes move members and dens only. The server also merges their RSVPs. */
 export function createMemberRoutes(backend: FakeBackend): Route[] {
   function listAllMembers(token: string, packId: string): FakeMember[] {
     const { pack } = backend.getLeadingMember(token, packId)
@@ -59,6 +62,13 @@ export function createMemberRoutes(backend: FakeBackend): Route[] {
     for (const adult of [member, ...listRelatives(backend, member)]) {
       updateMember(adult, { familyCode, householdId })
     }
+    mergeHouseholdDens(backend, member)
+  }
+
+  function updateDens(member: FakeMember, dens: HouseholdDen[]): FakeMember {
+    ensureDens(backend, member.pack, listHouseholdDenIds(dens))
+    listRelatives(backend, member).forEach((adult) => updateMember(adult, { dens }))
+    return updateMember(member, { dens })
   }
 
   return [
@@ -74,6 +84,16 @@ export function createMemberRoutes(backend: FakeBackend): Route[] {
       if (body.role !== 'leader') {
         requireOtherLeader(member)
       }
+      return serializeMember(updateMember(member, body))
+    }),
+
+    defineRoute('put', '/packs/{packId}/members/{memberId}/dens', ({ body, path, token }) =>
+      serializeMember(updateDens(getTarget(token, path), body.dens)),
+    ),
+
+    defineRoute('put', '/packs/{packId}/members/{memberId}/position', ({ body, path, token }) => {
+      const member = getTarget(token, path)
+      ensureDens(backend, member.pack, body.ledDenIds)
       return serializeMember(updateMember(member, body))
     }),
 
@@ -110,7 +130,7 @@ export function createMemberRoutes(backend: FakeBackend): Route[] {
     ),
 
     defineRoute('put', '/packs/{packId}/membership/dens', ({ body, path, token }) =>
-      serializeMembership(backend, updateMember(backend.getMember(token, path.packId), body)),
+      serializeMembership(backend, updateDens(backend.getMember(token, path.packId), body.dens)),
     ),
 
     defineRoute('put', '/packs/{packId}/membership/household', ({ body, path, token }) => {
@@ -127,7 +147,7 @@ export function createMemberRoutes(backend: FakeBackend): Route[] {
 }
 
 function serializeMember(member: FakeMember): Member {
-  const { dens, householdId, id, mutedAt, removedAt, role, user } = member
+  const { dens, householdId, id, ledDenIds, mutedAt, removedAt, role, title, user } = member
   const { displayName, id: userId } = user
-  return { id, userId, displayName, householdId, role, dens, mutedAt, removedAt }
+  return { id, userId, displayName, householdId, role, title, dens, ledDenIds, mutedAt, removedAt }
 }

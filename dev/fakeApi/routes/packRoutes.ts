@@ -1,27 +1,35 @@
 import { v4 as createUuid } from 'uuid'
 
+import { listHouseholdDenIds } from '../../../src/domain/dens/householdDens'
+import { DEFAULT_YEAR_START_MONTH } from '../../../src/domain/dens/programYear'
 import { normalizeInviteCode } from '../../../src/domain/packs/inviteCode'
-import { listRecords } from '../../../src/domain/records/tables'
 import type { Pack, User } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
-import {
-  type FakeBackend,
-  type FakeMember,
-  type FakePack,
-  getCurrentTables,
-  refuseRequest,
-} from '../FakeBackend'
+import { type FakeBackend, type FakeMember, type FakePack, refuseRequest } from '../FakeBackend'
+import { ensureDens, listFakeDens } from '../fakeDens'
 import {
   createHousehold,
   generateCode,
   getHouseholdByCode,
+  mergeHouseholdDens,
   serializeMembership,
 } from '../fakeMemberships'
 
 export function createPackRoutes(backend: FakeBackend): Route[] {
-  function addMember(fields: Omit<FakeMember, 'id' | 'mutedAt' | 'removedAt'>): FakeMember {
-    const member = { ...fields, id: createUuid(), mutedAt: null, removedAt: null }
+  function addMember(
+    fields: Omit<FakeMember, 'id' | 'ledDenIds' | 'mutedAt' | 'removedAt' | 'title'>,
+  ): FakeMember {
+    const member = {
+      ...fields,
+      id: createUuid(),
+      ledDenIds: [],
+      mutedAt: null,
+      removedAt: null,
+      title: '',
+    }
+    ensureDens(backend, member.pack, listHouseholdDenIds(member.dens))
     backend.members.add(member)
+    mergeHouseholdDens(backend, member)
     backend.publishPackChange(member.pack.profile.id, 'members')
     return member
   }
@@ -71,13 +79,19 @@ export function createPackRoutes(backend: FakeBackend): Route[] {
           return serializeMembership(backend, existingLeader)
         }
         const pack = {
-          profile: { id: createUuid(), name: '', logoPath: null, ...body },
+          profile: {
+            id: createUuid(),
+            name: '',
+            logoPath: null,
+            yearStartMonth: DEFAULT_YEAR_START_MONTH,
+            ...body,
+          },
           invite: { code: generateCode(), codeVersion: 1 },
           replacedCodes: [],
           history: [{}],
         }
         backend.packs.add(pack)
-        const leader = addMember({ ...createHousehold(), pack, user, role: 'leader', dens: [] })
+        const leader = addMember({ ...createHousehold(), pack, user, role: 'leader', dens: null })
         return serializeMembership(backend, leader)
       },
       201,
@@ -108,11 +122,10 @@ export function createPackRoutes(backend: FakeBackend): Route[] {
 
     defineRoute('post', '/invite-preview', ({ body, token }) => {
       const { member, pack } = resolveInvite(backend.getAdult(token), body.code)
-      const dens = listRecords(getCurrentTables(pack), 'event').flatMap((event) => event.dens)
-      return { pack: pack.profile, dens: [...new Set(dens)].sort(), isMember: member !== undefined }
+      return { pack: pack.profile, dens: listFakeDens(pack), isMember: member !== undefined }
     }),
 
-    defineRoute('post', '/join', ({ body: { code, dens = [], familyCode }, token }) => {
+    defineRoute('post', '/join', ({ body: { code, dens = null, familyCode }, token }) => {
       const user = backend.getAdult(token)
       const { member, pack } = resolveInvite(user, code)
       const household = familyCode

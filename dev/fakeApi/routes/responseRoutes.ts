@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid'
 
 import { groupBy } from '../../../src/domain/collections'
-import { getRecord } from '../../../src/domain/records/tables'
+import { getRecord, listRecords } from '../../../src/domain/records/tables'
 import type { RecordOf } from '../../../src/domain/records/types'
 import { findRsvpError, pickRsvpValues, upsertRsvp } from '../../../src/domain/responses/rsvp'
 import type {
@@ -18,6 +18,7 @@ import {
   getCurrentTables,
   refuseRequest,
 } from '../FakeBackend'
+import { isEventForHousehold } from '../fakeDens'
 import { getFakeResponses, serializeSheet } from '../fakeResponses'
 
 export function createResponseRoutes(backend: FakeBackend): Route[] {
@@ -25,10 +26,7 @@ export function createResponseRoutes(backend: FakeBackend): Route[] {
     ...createRsvpRoutes(backend),
     ...createClaimRoutes(backend),
     defineRoute('get', '/packs/{packId}/responses', ({ path, token }) =>
-      serializeResponses(
-        backend.getLeadingMember(token, path.packId),
-        backend.listMembers(path.packId),
-      ),
+      serializeResponses(backend, backend.getLeadingMember(token, path.packId)),
     ),
   ]
 }
@@ -124,7 +122,8 @@ function checkEventIsOpen(pack: FakePack, eventId: string): void {
   }
 }
 
-function serializeResponses(reader: FakeMember, members: FakeMember[]): PackResponses {
+function serializeResponses(backend: FakeBackend, reader: FakeMember): PackResponses {
+  const members = backend.listMembers(reader.pack.profile.id)
   const { claims, rsvps } = getFakeResponses(reader.pack)
   const membersByHouseholdId = groupBy(members, ({ householdId }) => householdId)
   return {
@@ -133,8 +132,16 @@ function serializeResponses(reader: FakeMember, members: FakeMember[]): PackResp
     households: [...membersByHouseholdId].map(([id, householdMembers]) => ({
       id,
       memberNames: householdMembers.map(({ user }) => user.displayName),
-      dens: [...new Set(householdMembers.flatMap(({ dens }) => dens))].sort(),
+      dens: householdMembers[0]?.dens ?? null,
+      mergedIds: [],
     })),
+    audiences: listRecords(getCurrentTables(reader.pack), 'event').map((event) => {
+      const audience = members.filter((member) => isEventForHousehold(backend, event, member))
+      return {
+        eventIds: [event.id],
+        householdIds: [...new Set(audience.map((member) => member.householdId))],
+      }
+    }),
     rsvps: rsvps.filter(({ householdId }) => membersByHouseholdId.has(householdId)),
     claims: claims.map(({ id, member, sheetId }) => ({
       id,

@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 from rest_framework import serializers
 
@@ -7,8 +8,9 @@ from denlight.chat.limits import MAX_MESSAGE_LENGTH
 from denlight.chat.models import ChannelKind, Message, MessageReportReason
 from denlight.common.limits import MAX_MEMBERS_PER_PACK, MAX_NAME_LENGTH
 from denlight.common.schema import register_socket_payload
-from denlight.common.serializers import CamelCaseModelSerializer, DenListField
-from denlight.packs.models import Role
+from denlight.common.serializers import CamelCaseModelSerializer
+from denlight.packs.models import Member, Role
+from denlight.packs.serializers import create_led_den_ids_field
 
 
 class ChatUserSerializer(serializers.Serializer[Any]):
@@ -22,7 +24,15 @@ class ContactSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(source="user_id")
     displayName = serializers.CharField(source="user.display_name")
     role = serializers.ChoiceField(Role.choices)
-    dens = DenListField()
+    title = serializers.CharField()
+    ledDenIds = create_led_den_ids_field()
+    denIds = serializers.SerializerMethodField("get_den_ids")
+
+    def get_den_ids(self, member: Member) -> list[UUID]:
+        """The dens of the member's household. Empty unless the caller leads the pack."""
+        if not self.context["caller"].is_leading:
+            return []
+        return [den.den_id for den in member.household.dens.all()]
 
 
 class ChannelSerializer(serializers.Serializer[Any]):

@@ -18,6 +18,7 @@ from denlight.chat.realtime import (
     publish_channel_updates,
 )
 from denlight.common.errors import ApiError
+from denlight.notifications.models import Broadcast
 from denlight.packs.access import get_leading_member, get_member
 from denlight.packs.models import LEADING_ROLES, Member
 
@@ -108,11 +109,11 @@ def remove_member_from_chat(*, member: Member) -> None:
 
 @transaction.atomic
 def delete_chat_data(*, user: User) -> None:
-    """Deletes the user's direct channels, and their messages in all other channels.
-
-    The notifications of those messages are deleted with the user's memberships.
-    """
-    erase_messages(messages=Message.objects.filter(sender=user))
+    """Deletes the user's direct channels, and their messages in all other channels."""
+    messages = Message.objects.filter(sender=user)
+    # A message's notification holds its text and the sender's name.
+    Broadcast.objects.filter(subject_id__in=messages.values("id")).delete()
+    erase_messages(messages=messages)
     _delete_channels(list(user.channels.filter(kind=ChannelKind.DIRECT)))
 
 

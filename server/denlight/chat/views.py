@@ -38,7 +38,7 @@ class ContactListView(APIView):
     @extend_schema(operation_id="listContacts", responses=ContactSerializer(many=True))
     def get(self, request: Request, pack_id: UUID) -> Response:
         member = get_member(user=get_request_user(request), pack_id=pack_id)
-        return _render_contacts(queries.select_contacts(member=member))
+        return _render_contacts(queries.select_contacts(member=member), caller=member)
 
 
 class DirectChannelView(APIView):
@@ -76,8 +76,10 @@ class GroupView(APIView):
 class GroupMemberListView(APIView):
     @extend_schema(operation_id="listGroupMembers", responses=ContactSerializer(many=True))
     def get(self, request: Request, pack_id: UUID, channel_id: UUID) -> Response:
-        group = get_object_or_404(select_groups(get_request_user(request), pack_id), id=channel_id)
-        return _render_contacts(select_channel_members(group))
+        user = get_request_user(request)
+        member = get_member(user=user, pack_id=pack_id)
+        group = get_object_or_404(select_groups(user, pack_id), id=channel_id)
+        return _render_contacts(select_channel_members(group), caller=member)
 
 
 class GroupLeaveView(APIView):
@@ -150,6 +152,10 @@ class BlockedUserView(APIView):
         return Response(status=204)
 
 
-def _render_contacts(members: QuerySet[Member]) -> Response:
-    sorted_members = members.select_related("user").order_by("user__display_name")
-    return Response(ContactSerializer(sorted_members, many=True).data)
+def _render_contacts(members: QuerySet[Member], *, caller: Member) -> Response:
+    contacts = (
+        members.select_related("household", "user")
+        .prefetch_related("household__dens", "led_dens")
+        .order_by("user__display_name")
+    )
+    return Response(ContactSerializer(contacts, many=True, context={"caller": caller}).data)

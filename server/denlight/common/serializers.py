@@ -10,7 +10,6 @@ from denlight.common.choices import BlockType
 from denlight.common.limits import (
     MAX_BLOCK_MINUTES,
     MAX_DEN_COUNT,
-    MAX_DEN_LENGTH,
     MAX_NOTES_LENGTH,
     MAX_TITLE_LENGTH,
     MIN_BLOCK_MINUTES,
@@ -43,8 +42,8 @@ class ClockTimeField(serializers.TimeField):
     input_formats = ["%H:%M"]
 
 
-class DenListField(serializers.ListField):
-    child = serializers.CharField(max_length=MAX_DEN_LENGTH)
+class DenIdListField(serializers.ListField):
+    child = serializers.UUIDField()
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_length=MAX_DEN_COUNT, **kwargs)

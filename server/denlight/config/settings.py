@@ -227,6 +227,7 @@ SPECTACULAR_SETTINGS = {
         "RejectionReason": "denlight.sync.errors.RejectionReason",
         "Role": "denlight.packs.models.Role",
         "RsvpAnswer": "denlight.events.models.RsvpAnswer",
+        "YearStartMonth": "denlight.packs.models.YearStartMonth",
     },
     "DEFAULT_GENERATOR_CLASS": "denlight.config.schema.ApiSchemaGenerator",
     "POSTPROCESSING_HOOKS": [

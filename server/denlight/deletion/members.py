@@ -30,7 +30,9 @@ def _end_membership(member: Member, *, has_left: bool) -> None:
     member.role = Role.PARENT
     member.removed_at = timezone.now()
     member.has_left = has_left
-    member.save(update_fields=["role", "removed_at", "has_left"])
+    member.title = ""
+    member.save(update_fields=["role", "removed_at", "has_left", "title"])
+    member.led_dens.clear()
     # Published first, so that the member's sockets unsubscribe before the events that follow.
     publish_membership_change(member)
     SignupClaim.objects.filter(user_id=member.user_id, sheet__pack_id=member.pack_id).delete()

@@ -6,10 +6,11 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from denlight.accounts.models import User
 from denlight.event_notifications.edits import EventChange
 from denlight.event_notifications.models import EventEdit
-from denlight.events.audience import filter_members_by_dens
-from denlight.events.models import Rsvp
+from denlight.events.audience import list_audience_member_ids
+from denlight.events.models import Event
 from denlight.notifications.models import NotificationKind
 from denlight.notifications.services import create_notifications
 from denlight.packs.models import Member
@@ -22,34 +23,43 @@ def notify_next_event_edit() -> bool:
     edit = due_edits.select_for_update(skip_locked=True).first()
     if edit is None:
         return False
-    for change_indexes, member_ids in _group_recipients(edit).items():
-        _notify_members(edit.sender, member_ids, [edit.changes[index] for index in change_indexes])
-    edit.delete()
+    _deliver_edit(edit)
     return True
 
 
+@transaction.atomic
+def notify_pending_event_edits(*, user: User) -> None:
+    """Queues the notifications of the edits of `user`, which are deleted with the account."""
+    for edit in EventEdit.objects.filter(sender__user=user).select_for_update(of=["self"]):
+        _deliver_edit(edit)
+
+
+def _deliver_edit(edit: EventEdit) -> None:
+    for change_indexes, member_ids in _group_recipients(edit).items():
+        _notify_members(edit.sender, member_ids, [edit.changes[index] for index in change_indexes])
+    edit.delete()
+
+
 def _group_recipients(edit: EventEdit) -> dict[tuple[int, ...], list[UUID]]:
-    """Groups member ids by the indexes of the changes that concern them, by den or by RSVP."""
-    members = list(Member.active.filter(pack_id=edit.sender.pack_id).only("household", "dens"))
-    respondent_ids = _load_respondent_ids([change["event_id"] for change in edit.changes])
+    """Groups member ids by the indexes of the changes whose event is for their household."""
+    # Unsaved instances, because an event may have been deleted since the edit.
+    events = [
+        Event(
+            id=UUID(change["event_id"]),
+            pack_id=edit.sender.pack_id,
+            den_ids=[UUID(den_id) for den_id in change["den_ids"]],
+        )
+        for change in edit.changes
+    ]
+    audiences = list_audience_member_ids(events=events)
     indexes_by_member: dict[UUID, list[int]] = defaultdict(list)
-    for index, change in enumerate(edit.changes):
-        den_members = filter_members_by_dens(members=members, dens=change["dens"])
-        for member_id in {member.id for member in den_members} | respondent_ids[change["event_id"]]:
+    for index, event in enumerate(events):
+        for member_id in audiences[event.id]:
             indexes_by_member[member_id].append(index)
     groups: dict[tuple[int, ...], list[UUID]] = defaultdict(list)
     for member_id, indexes in indexes_by_member.items():
         groups[tuple(indexes)].append(member_id)
     return groups
-
-
-def _load_respondent_ids(event_ids: list[str]) -> dict[str, set[UUID]]:
-    """Maps each event id to the members of the households that answered it."""
-    rsvps = Rsvp.objects.filter(event_id__in=event_ids, household__members__isnull=False)
-    respondent_ids: dict[str, set[UUID]] = defaultdict(set)
-    for event_id, member_id in rsvps.values_list("event_id", "household__members"):
-        respondent_ids[str(event_id)].add(member_id)
-    return respondent_ids
 
 
 def _notify_members(sender: Member, member_ids: list[UUID], changes: list[EventChange]) -> None:

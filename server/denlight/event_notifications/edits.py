@@ -21,7 +21,7 @@ class EventChange(TypedDict):
     label: str
     title: str
     summary: str
-    dens: list[str]
+    den_ids: list[str]
     is_canceled: bool
 
 
@@ -58,7 +58,7 @@ def _list_plan_moves(pack: Pack, previous: Snapshot, current: Snapshot) -> list[
             label="New time",
             title=plan.title,
             summary=format_start(plan.start.date(), plan.start.time()),
-            dens=plan.event.dens,
+            den_ids=[str(den_id) for den_id in plan.event.den_ids],
             is_canceled=False,
         )
         for plan in current.plans.values()
@@ -75,7 +75,7 @@ def _list_event_changes(pack: Pack, previous: Snapshot, current: Snapshot) -> li
             label=label,
             title=event.title,
             summary=format_event_summary(event, pack),
-            dens=event.dens,
+            den_ids=[str(den_id) for den_id in event.den_ids],
             is_canceled=event.canceled_at is not None,
         )
         for event in current.events.values()

@@ -1,10 +1,11 @@
 from denlight.event_notifications.snapshots import Snapshot
-from denlight.events.audience import filter_members_by_dens
-from denlight.events.schedule import format_start, get_pack_date
+from denlight.events.audience import list_audience_member_ids
+from denlight.events.schedule import format_start
 from denlight.meetings.queries import PublishedPlan
 from denlight.notifications.models import NotificationKind
 from denlight.notifications.services import create_notifications, withdraw_notifications
 from denlight.packs.models import Member
+from denlight.packs.program_year import get_pack_date
 
 
 def notify_publication_changes(*, sender: Member, previous: Snapshot, current: Snapshot) -> None:
@@ -17,13 +18,9 @@ def notify_publication_changes(*, sender: Member, previous: Snapshot, current: S
 
 
 def _announce_plan(sender: Member, plan: PublishedPlan) -> None:
-    recipients = filter_members_by_dens(
-        members=list(Member.active.filter(pack_id=sender.pack_id).only("household", "dens")),
-        dens=plan.event.dens,
-    )
     create_notifications(
         sender=sender,
-        recipient_ids=[member.id for member in recipients],
+        recipient_ids=list_audience_member_ids(events=[plan.event])[plan.event.id],
         kind=NotificationKind.MEETING_PUBLISHED,
         title=f"New plan: {plan.title}",
         body=format_start(plan.start.date(), plan.start.time()),

@@ -4,7 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from denlight.common.errors import ApiError
-from denlight.events.audience import filter_members_by_dens
+from denlight.events.audience import list_audience_member_ids
 from denlight.events.models import Event
 from denlight.events.schedule import format_event_summary, has_ended
 from denlight.meetings.schedule import resolve_events
@@ -22,12 +22,8 @@ def remind_households(*, sender: Member, event: Event) -> int:
     pack = lock_pack(event.pack_id)
     [event] = resolve_events(pack=pack, events=[event])
     _check_reminder_is_allowed(event, pack)
-    members = Member.active.filter(pack=pack).exclude(household__rsvps__event=event)
-    recipients = [
-        member
-        for member in filter_members_by_dens(members=list(members), dens=event.dens)
-        if member != sender
-    ]
+    members = Member.active.filter(id__in=list_audience_member_ids(events=[event])[event.id])
+    recipients = members.exclude(household__rsvps__event=event).exclude(id=sender.id)
     create_notifications(
         sender=sender,
         recipient_ids=[member.id for member in recipients],

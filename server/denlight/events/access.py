@@ -29,7 +29,9 @@ def get_managed_household(*, user: User, pack_id: UUID, household_id: UUID) -> H
     """Only leaders and co-leaders answer for another household, which needs an active member."""
     get_leading_member(user=user, pack_id=pack_id)
     household_ids = Member.active.filter(pack_id=pack_id).values("household_id")
-    return get_object_or_404(Household, id=household_id, id__in=household_ids)
+    household = get_object_or_404(Household, id=household_id, pack_id=pack_id)
+    current_id = household.merged_into_id or household.id
+    return get_object_or_404(Household, id=current_id, id__in=household_ids)
 
 
 def get_managed_claim(*, user: User, claim_id: UUID) -> SignupClaim:

@@ -5,7 +5,6 @@ from django.db import models
 from denlight.accounts.models import User
 from denlight.common.limits import (
     MAX_CANCEL_REASON_LENGTH,
-    MAX_DEN_LENGTH,
     MAX_LOCATION_LENGTH,
     MAX_NAME_LENGTH,
     MAX_NOTES_LENGTH,
@@ -31,7 +30,8 @@ class CalendarSource(PlanningRecord):
     name = models.CharField(max_length=MAX_TITLE_LENGTH)
     # Empty for a source imported from a file.
     url = models.CharField(max_length=MAX_URL_LENGTH, blank=True)
-    dens = ArrayField(models.CharField(max_length=MAX_DEN_LENGTH), default=list, blank=True)
+    # Empty for the whole pack.
+    den_ids = ArrayField(models.UUIDField(), default=list, blank=True)
     excluded_event_ids = ArrayField(models.UUIDField(), default=list, blank=True)
     last_imported_at = models.DateTimeField()
 
@@ -45,7 +45,8 @@ class Event(PlanningRecord):
     end = models.DateTimeField()
     is_all_day = models.BooleanField(default=False)
     location = models.CharField(max_length=MAX_LOCATION_LENGTH, blank=True)
-    dens = ArrayField(models.CharField(max_length=MAX_DEN_LENGTH), default=list, blank=True)
+    # Empty for the whole pack.
+    den_ids = ArrayField(models.UUIDField(), default=list, blank=True)
     family_details = models.TextField(max_length=MAX_NOTES_LENGTH, blank=True)
     notes = models.TextField(max_length=MAX_NOTES_LENGTH, blank=True)
     series_id = models.UUIDField(null=True, blank=True)

@@ -1,12 +1,13 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any, TypedDict
 from uuid import UUID
 
 from django.db.models import Count, Q, QuerySet
 from django.utils import timezone
 
-from denlight.events.models import Rsvp, SignupClaim, SignupSheet
-from denlight.packs.models import Member
+from denlight.events.audience import is_event_for_household, load_pack_households
+from denlight.events.models import Event, Rsvp, SignupClaim, SignupSheet
+from denlight.packs.models import Household, Member
 
 RESPONSE_HISTORY = timedelta(days=366)
 
@@ -45,21 +46,45 @@ def load_responses(*, member: Member) -> dict[str, Any]:
         "history_start": history_start,
         "own_household_id": member.household_id,
         "households": households,
+        "audiences": _list_audiences(member.pack_id, history_start),
         "rsvps": rsvps.order_by("answered_at", "id"),
         "claims": claims.order_by("claimed_at", "id"),
     }
 
 
 def _list_households(pack_id: UUID) -> list[dict[str, Any]]:
-    members = Member.active.filter(pack_id=pack_id).select_related("user")
-    members_by_household: dict[UUID, list[Member]] = {}
+    members = (
+        Member.active.filter(pack_id=pack_id)
+        .select_related("household", "user")
+        .prefetch_related("household__dens", "household__merged_households")
+    )
+    members_by_household: dict[Household, list[Member]] = {}
     for member in members.order_by("joined_at", "id"):
-        members_by_household.setdefault(member.household_id, []).append(member)
+        members_by_household.setdefault(member.household, []).append(member)
     return [
         {
-            "id": household_id,
+            "id": household.id,
+            "household": household,
             "member_names": [member.user.display_name for member in household_members],
-            "dens": sorted({den for member in household_members for den in member.dens}),
+            "merged_ids": sorted(merged.id for merged in household.merged_households.all()),
         }
-        for household_id, household_members in members_by_household.items()
+        for household, household_members in members_by_household.items()
+    ]
+
+
+def _list_audiences(pack_id: UUID, history_start: datetime) -> list[dict[str, Any]]:
+    """Groups the events by the households that they are for, since most share them with others."""
+    events = Event.objects.filter(pack_id=pack_id, end__gte=history_start)
+    households = load_pack_households(pack_id=pack_id, events=events)
+    event_ids_by_audience: dict[tuple[UUID, ...], list[UUID]] = {}
+    for event_id, den_ids in events.order_by("id").values_list("id", "den_ids"):
+        household_ids = tuple(
+            household.id
+            for household in households
+            if is_event_for_household(event_id=event_id, den_ids=den_ids, household=household)
+        )
+        event_ids_by_audience.setdefault(household_ids, []).append(event_id)
+    return [
+        {"event_ids": event_ids, "household_ids": household_ids}
+        for household_ids, event_ids in event_ids_by_audience.items()
     ]

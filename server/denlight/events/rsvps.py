@@ -2,16 +2,14 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from denlight.accounts.models import User
 from denlight.common.errors import ApiError
-from denlight.common.realtime import get_user_group, publish_event
 from denlight.events.models import Event, Rsvp
-from denlight.packs.models import LEADING_ROLES, Member
-from denlight.packs.realtime import PackTopic
+from denlight.packs.models import Household
+from denlight.packs.realtime import PackTopic, publish_household_change
 
 
 @transaction.atomic
@@ -34,6 +32,7 @@ def save_rsvp(
     event = get_object_or_404(Event.objects.select_for_update(no_key=True), id=event_id)
     if event.canceled_at:
         raise ApiError(409, "event_canceled", "The event has canceledAt set.")
+    household_id = _lock_current_household(household_id)
     answered_at = timezone.now() - timedelta(milliseconds=age_ms)
     later_rsvps = event.rsvps.filter(household_id=household_id, answered_at__gt=answered_at)
     if later_rsvp := later_rsvps.exclude(user=user).first():
@@ -49,15 +48,11 @@ def save_rsvp(
             "answered_at": answered_at,
         },
     )
-    _publish_rsvp_change(event.pack_id, household_id)
+    publish_household_change(event.pack_id, household_id, PackTopic.FEED)
     return rsvp
 
 
-def _publish_rsvp_change(pack_id: UUID, household_id: UUID) -> None:
-    """Addresses only those who can read the RSVP, so that other families do not fetch again."""
-    readers = Member.active.filter(
-        Q(role__in=LEADING_ROLES) | Q(household_id=household_id), pack_id=pack_id
-    )
-    payload = {"packId": str(pack_id), "topics": [PackTopic.FEED]}
-    for user_id in readers.values_list("user_id", flat=True):
-        publish_event(get_user_group(user_id), "pack:changed", payload)
+def _lock_current_household(household_id: UUID) -> UUID:
+    """Returns the id of the household, or of the one that a concurrent merge moved it into."""
+    household = get_object_or_404(Household.objects.select_for_update(no_key=True), id=household_id)
+    return household.merged_into_id or household.id

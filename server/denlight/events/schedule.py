@@ -7,10 +7,7 @@ from django.utils import dateformat, timezone
 
 from denlight.events.models import Event
 from denlight.packs.models import Pack
-
-
-def get_pack_date(pack: Pack) -> date:
-    return timezone.localdate(timezone=ZoneInfo(pack.time_zone))
+from denlight.packs.program_year import get_pack_date
 
 
 def has_ended(event: Event, pack: Pack) -> bool:

@@ -3,8 +3,9 @@ from typing import Any
 from rest_framework import serializers
 
 from denlight.common.limits import MAX_ANSWER_AGE_MS, MAX_PARTY_COUNT
-from denlight.common.serializers import DenListField, TimestampField
+from denlight.common.serializers import TimestampField
 from denlight.events.models import RsvpAnswer
+from denlight.packs.serializers import HouseholdDensField
 
 
 class RsvpValuesSerializer(serializers.Serializer[Any]):
@@ -51,7 +52,19 @@ class FamilySheetSerializer(serializers.Serializer[Any]):
 class RespondingHouseholdSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     memberNames = serializers.ListField(source="member_names", child=serializers.CharField())
-    dens = DenListField()
+    dens = HouseholdDensField(source="household", allow_null=True)
+    mergedIds = serializers.ListField(
+        source="merged_ids",
+        child=serializers.UUIDField(),
+        help_text="The households that were merged into this one.",
+    )
+
+
+class AudienceSerializer(serializers.Serializer[Any]):
+    """Each of `eventIds` is for exactly the households of `householdIds`."""
+
+    eventIds = serializers.ListField(source="event_ids", child=serializers.UUIDField())
+    householdIds = serializers.ListField(source="household_ids", child=serializers.UUIDField())
 
 
 class NamedClaimSerializer(serializers.Serializer[Any]):
@@ -68,5 +81,6 @@ class PackResponsesSerializer(serializers.Serializer[Any]):
     )
     ownHouseholdId = serializers.UUIDField(source="own_household_id")
     households = RespondingHouseholdSerializer(many=True)
+    audiences = AudienceSerializer(many=True)
     rsvps = HouseholdRsvpSerializer(many=True, help_text="Oldest answer first.")
     claims = NamedClaimSerializer(many=True)

@@ -24,7 +24,7 @@ FAMILY_EVENT_FIELDS = [
     "end",
     "is_all_day",
     "location",
-    "dens",
+    "den_ids",
     "family_details",
     "canceled_at",
     "cancel_reason",

@@ -1,6 +1,5 @@
 """What an adult who holds a valid invite code reads before joining."""
 
-from itertools import chain
 from typing import Any
 
 from drf_spectacular.utils import extend_schema
@@ -11,8 +10,8 @@ from rest_framework.views import APIView
 from denlight.accounts.authentication import get_request_user
 from denlight.accounts.models import User
 from denlight.common.serializers import validate_input
-from denlight.events.models import Event
 from denlight.packs.invites import get_invited_pack
+from denlight.packs.models import Den
 from denlight.packs.serializers import InviteCodeInputSerializer, InvitePreviewSerializer
 from denlight.packs.services import find_joining_member
 
@@ -34,9 +33,8 @@ class InvitePreviewView(APIView):
 def load_invite_preview(*, user: User, code: str) -> dict[str, Any]:
     pack = get_invited_pack(code)
     member = find_joining_member(user=user, pack=pack)
-    den_lists = Event.objects.filter(pack=pack).values_list("dens", flat=True).distinct()
     return {
         "pack": pack,
-        "dens": sorted(set(chain.from_iterable(den_lists))),
+        "dens": Den.objects.filter(pack=pack).order_by("id"),
         "is_member": member is not None and member.removed_at is None,
     }

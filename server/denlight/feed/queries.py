@@ -1,14 +1,14 @@
 from datetime import timedelta
 from typing import Any
 
-from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
+from denlight.events.audience import is_event_for_household, load_own_household
 from denlight.events.models import Event, Rsvp
 from denlight.events.queries import list_counted_sheets
 from denlight.feed.family_calendar import load_family_calendar
-from denlight.packs.models import Member, Pack
+from denlight.packs.models import Den, Member
 
 FEED_HISTORY = timedelta(days=366)
 
@@ -22,8 +22,18 @@ def load_feed(*, member: Member) -> dict[str, Any]:
     )
     rsvps = Rsvp.objects.filter(household_id=member.household_id, event__end__gte=history_start)
     family_events, meetings = load_family_calendar(pack=member.pack, events=events)
+    household = load_own_household(member=member, events=events)
     return {
-        "events": family_events,
+        "dens": Den.objects.filter(pack_id=member.pack_id).order_by("id"),
+        "events": [
+            {
+                **event,
+                "is_for_household": is_event_for_household(
+                    event_id=event["id"], den_ids=event["den_ids"], household=household
+                ),
+            }
+            for event in family_events
+        ],
         "meetings": meetings,
         "sheets": sheets.order_by("id"),
         "rsvps": rsvps.order_by("answered_at", "id").values(
@@ -36,9 +46,14 @@ def get_subscriber(*, token: str) -> Member:
     return get_object_or_404(Member.active.select_related("pack"), calendar_link__token=token)
 
 
-def list_subscribed_events(*, pack: Pack, dens: list[str]) -> QuerySet[Event]:
-    """Returns whole-pack events and those of `dens`, or every event if `dens` is empty."""
-    events = Event.objects.filter(pack=pack, end__gte=timezone.now() - FEED_HISTORY)
-    if dens:
-        events = events.filter(Q(dens=[]) | Q(dens__overlap=dens))
-    return events.order_by("start", "id")
+def list_subscribed_events(*, member: Member, is_filtered_by_household: bool) -> list[Event]:
+    events = Event.objects.filter(pack_id=member.pack_id, end__gte=timezone.now() - FEED_HISTORY)
+    sorted_events = list(events.order_by("start", "id"))
+    if not is_filtered_by_household:
+        return sorted_events
+    household = load_own_household(member=member, events=events)
+    return [
+        event
+        for event in sorted_events
+        if is_event_for_household(event_id=event.id, den_ids=event.den_ids, household=household)
+    ]

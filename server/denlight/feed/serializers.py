@@ -11,6 +11,7 @@ from denlight.events.models import Event
 from denlight.events.serializers import FamilySheetSerializer, RsvpValuesSerializer
 from denlight.feed.models import CalendarLink
 from denlight.meetings.models import Block
+from denlight.packs.serializers import FamilyDenSerializer
 
 
 class PublishedBlockSerializer(CamelCaseModelSerializer[Block]):
@@ -29,6 +30,8 @@ class PublishedMeetingSerializer(serializers.Serializer[Any]):
 
 
 class FamilyEventSerializer(CamelCaseModelSerializer[Event]):
+    isForHousehold = serializers.BooleanField(source="is_for_household")
+
     class Meta:
         model = Event
         fields = [
@@ -39,7 +42,8 @@ class FamilyEventSerializer(CamelCaseModelSerializer[Event]):
             "end",
             "isAllDay",
             "location",
-            "dens",
+            "denIds",
+            "isForHousehold",
             "familyDetails",
             "canceledAt",
             "cancelReason",
@@ -51,6 +55,7 @@ class FamilyRsvpSerializer(RsvpValuesSerializer):
 
 
 class FeedSerializer(serializers.Serializer[Any]):
+    dens = FamilyDenSerializer(many=True)
     events = FamilyEventSerializer(many=True)
     meetings = PublishedMeetingSerializer(many=True)
     sheets = FamilySheetSerializer(many=True)

@@ -19,7 +19,7 @@ urlpatterns = [
     path(
         "calendars/<slug:token>/dens.ics",
         download_calendar,
-        {"is_filtered_by_den": True},
+        {"is_filtered_by_household": True},
         name="den-calendar",
     ),
 ]

@@ -46,12 +46,12 @@ class CalendarLinkReplacementView(APIView):
 
 @require_safe
 def download_calendar(
-    request: HttpRequest, token: str, *, is_filtered_by_den: bool = False
+    request: HttpRequest, token: str, *, is_filtered_by_household: bool = False
 ) -> HttpResponse:
     """A plain Django view, because calendar apps send no bearer token and do not accept JSON."""
     member = get_subscriber(token=token)
     events = list_subscribed_events(
-        pack=member.pack, dens=member.dens if is_filtered_by_den else []
+        member=member, is_filtered_by_household=is_filtered_by_household
     )
     return HttpResponse(
         build_calendar_file(pack=member.pack, events=events),

@@ -3,12 +3,13 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Exists, OuterRef
+from django.db.models import Exists, OuterRef, Q
 
 from denlight.common.errors import ApiError
 from denlight.events.models import Rsvp
 from denlight.packs.access import get_active_member, lock_membership, require_leader_or_coleader
 from denlight.packs.codes import generate_code
+from denlight.packs.household_dens import load_scout_counts, merge_scout_counts, save_scout_counts
 from denlight.packs.models import Household, Member
 from denlight.packs.queries import get_household_by_code
 from denlight.packs.realtime import PackTopic, publish_pack_change
@@ -48,10 +49,11 @@ def unlink_household(*, actor: Member, member_id: UUID) -> Member:
 
 
 def detach_from_household(member: Member) -> None:
-    """Moves `member` to a new household. The caller holds the pack lock."""
+    """Moves `member` to a new household with the same dens. The caller holds the pack lock."""
     previous_household = member.household
     member.household = Household.objects.create(pack_id=member.pack_id)
     member.save(update_fields=["household"])
+    save_scout_counts(member.household, load_scout_counts(previous_household))
     if previous_household.members.exists():
         # The detached member knows the previous code and could use it to link again.
         previous_household.join_code = generate_code()
@@ -63,9 +65,13 @@ def detach_from_household(member: Member) -> None:
 
 def _merge_household(member: Member, target: Household) -> None:
     source = member.household
+    # The lock waits for an RSVP of either household that is being saved.
+    list(Household.objects.filter(id__in=[source.id, target.id]).select_for_update(no_key=True))
+    Household.objects.filter(Q(id=source.id) | Q(merged_into=source)).update(merged_into=target)
     _merge_rsvps(source, target)
+    merge_scout_counts(target, load_scout_counts(source))
+    source.dens.all().delete()
     source.members.update(household=target)
-    source.delete()
     member.household = target
     publish_pack_change(member.pack_id, PackTopic.MEMBERS, PackTopic.FEED)
 
@@ -77,3 +83,4 @@ def _merge_rsvps(source: Household, target: Household) -> None:
     )
     target.rsvps.filter(Exists(later_source_rsvps)).delete()
     source.rsvps.exclude(event__in=target.rsvps.values("event")).update(household=target)
+    source.rsvps.all().delete()

@@ -5,7 +5,6 @@ from django.db import models
 from denlight.common.choices import BlockType
 from denlight.common.limits import (
     MAX_BLOCK_MINUTES,
-    MAX_DEN_LENGTH,
     MAX_FIRST_NAME_LENGTH,
     MAX_NAME_LENGTH,
     MAX_NOTES_LENGTH,
@@ -14,13 +13,13 @@ from denlight.common.limits import (
     MIN_BLOCK_MINUTES,
 )
 from denlight.events.models import Event
-from denlight.packs.models import PlanningRecord
+from denlight.packs.models import Den, PlanningRecord
 
 
 class Scout(PlanningRecord):
     first_name = models.CharField(max_length=MAX_FIRST_NAME_LENGTH)
     last_initial = models.CharField(max_length=1, blank=True)
-    den = models.CharField(max_length=MAX_DEN_LENGTH, blank=True)
+    den = models.ForeignKey(Den, models.RESTRICT, null=True, blank=True, related_name="scouts")
 
 
 class Meeting(PlanningRecord):

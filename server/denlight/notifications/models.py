@@ -2,7 +2,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
 from denlight.common.models import UuidModel
-from denlight.packs.models import Member
+from denlight.packs.models import Member, Pack
 
 MAX_NOTIFICATION_TITLE_LENGTH = 160
 MAX_NOTIFICATION_BODY_LENGTH = 300
@@ -23,7 +23,7 @@ class Broadcast(UuidModel):
     Rows without `delivered_at` are the worker's queue, so a Redis outage loses none.
     """
 
-    sender = models.ForeignKey(Member, models.CASCADE, related_name="+")
+    pack = models.ForeignKey(Pack, models.CASCADE, related_name="+")
     kind = models.CharField(max_length=20, choices=NotificationKind.choices)
     title = models.CharField(max_length=MAX_NOTIFICATION_TITLE_LENGTH)
     body = models.CharField(max_length=MAX_NOTIFICATION_BODY_LENGTH, blank=True)

@@ -42,7 +42,7 @@ def create_notifications(
     if not member_ids:
         return
     Broadcast.objects.create(
-        sender=sender,
+        pack_id=sender.pack_id,
         recipient_ids=member_ids,
         kind=kind,
         title=_truncate_text(title, MAX_NOTIFICATION_TITLE_LENGTH),
@@ -56,7 +56,7 @@ def create_notifications(
 @transaction.atomic
 def withdraw_notifications(*, pack_id: UUID, subject_id: UUID) -> None:
     """Deletes the queued and delivered notifications of `subject_id`, also from devices."""
-    broadcasts = Broadcast.objects.filter(sender__pack_id=pack_id, subject_id=subject_id)
+    broadcasts = Broadcast.objects.filter(pack_id=pack_id, subject_id=subject_id)
     # The lock waits for a running fan-out, so that the delete includes its rows.
     if list(broadcasts.select_for_update(of=["self"]).only("id")):
         broadcasts.delete()

@@ -8,13 +8,20 @@ from rest_framework.views import APIView
 from denlight.accounts.authentication import get_request_user
 from denlight.common.serializers import validate_input
 from denlight.packs.access import get_leading_member, get_member
-from denlight.packs.members import change_role, readmit_member, set_muted, update_dens
+from denlight.packs.members import (
+    change_role,
+    readmit_member,
+    set_muted,
+    update_household_dens,
+    update_position,
+)
 from denlight.packs.queries import list_members
 from denlight.packs.serializers import (
     DensInputSerializer,
     MemberMuteInputSerializer,
     MemberSerializer,
     MembershipSerializer,
+    PositionInputSerializer,
     RoleInputSerializer,
 )
 
@@ -62,4 +69,29 @@ class MembershipDensView(APIView):
     def put(self, request: Request, pack_id: UUID) -> Response:
         member = get_member(user=get_request_user(request), pack_id=pack_id)
         fields = validate_input(DensInputSerializer, request.data)
-        return Response(MembershipSerializer(update_dens(member=member, **fields)).data)
+        member = update_household_dens(actor=member, member_id=member.id, **fields)
+        return Response(MembershipSerializer(member).data)
+
+
+class MemberDensView(APIView):
+    @extend_schema(
+        operation_id="updateHouseholdDens", request=DensInputSerializer, responses=MemberSerializer
+    )
+    def put(self, request: Request, pack_id: UUID, member_id: UUID) -> Response:
+        actor = get_leading_member(user=get_request_user(request), pack_id=pack_id)
+        fields = validate_input(DensInputSerializer, request.data)
+        member = update_household_dens(actor=actor, member_id=member_id, **fields)
+        return Response(MemberSerializer(member).data)
+
+
+class MemberPositionView(APIView):
+    @extend_schema(
+        operation_id="updateMemberPosition",
+        request=PositionInputSerializer,
+        responses=MemberSerializer,
+    )
+    def put(self, request: Request, pack_id: UUID, member_id: UUID) -> Response:
+        actor = get_leading_member(user=get_request_user(request), pack_id=pack_id)
+        fields = validate_input(PositionInputSerializer, request.data)
+        member = update_position(actor=actor, member_id=member_id, **fields)
+        return Response(MemberSerializer(member).data)

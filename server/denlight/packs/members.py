@@ -1,5 +1,6 @@
 """Changes to one member. Each locks the pack and then authorizes `actor` by its current role."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from django.db import transaction
@@ -9,14 +10,22 @@ from django.utils import timezone
 from denlight.common.errors import ApiError
 from denlight.common.limits import MAX_MEMBERS_PER_PACK
 from denlight.packs.access import (
+    get_active_member,
     get_managed_member,
     lock_membership,
     require_leader_or_coleader,
     require_leader_role,
 )
+from denlight.packs.dens import resolve_den_ids
+from denlight.packs.household_dens import HouseholdDenInput, resolve_scout_counts, save_scout_counts
 from denlight.packs.models import Member, Pack, Role
 from denlight.packs.queries import list_members
-from denlight.packs.realtime import PackTopic, publish_membership_change, publish_pack_change
+from denlight.packs.realtime import (
+    PackTopic,
+    publish_household_change,
+    publish_membership_change,
+    publish_pack_change,
+)
 
 
 @transaction.atomic
@@ -60,10 +69,30 @@ def readmit_member(*, actor: Member, member_id: UUID) -> Member:
 
 
 @transaction.atomic
-def update_dens(*, member: Member, dens: list[str]) -> Member:
-    member.dens = dens
-    member.save(update_fields=["dens"])
-    publish_pack_change(member.pack_id, PackTopic.MEMBERS)
+def update_household_dens(
+    *, actor: Member, member_id: UUID, dens: Sequence[HouseholdDenInput]
+) -> Member:
+    """Replaces the dens of the member's household. A parent may change only its own."""
+    actor = lock_membership(actor)
+    if member_id != actor.id:
+        require_leader_or_coleader(actor)
+    member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
+    save_scout_counts(member.household, resolve_scout_counts(pack=member.pack, dens=dens))
+    publish_household_change(member.pack_id, member.household_id, PackTopic.MEMBERS, PackTopic.FEED)
+    return member
+
+
+@transaction.atomic
+def update_position(
+    *, actor: Member, member_id: UUID, title: str, led_den_ids: Sequence[UUID]
+) -> Member:
+    require_leader_or_coleader(lock_membership(actor))
+    member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
+    current_ids = resolve_den_ids(pack=member.pack, den_ids=led_den_ids)
+    member.led_dens.set({current_ids[den_id] for den_id in led_den_ids})
+    member.title = title
+    member.save(update_fields=["title"])
+    publish_household_change(member.pack_id, member.household_id, PackTopic.MEMBERS, PackTopic.FEED)
     return member
 
 

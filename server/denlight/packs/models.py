@@ -1,11 +1,17 @@
 import uuid
 from typing import ClassVar
 
-from django.contrib.postgres.fields import ArrayField
+from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 
 from denlight.accounts.models import User
-from denlight.common.limits import MAX_DEN_LENGTH, MAX_NAME_LENGTH, MAX_PACK_NUMBER_LENGTH
+from denlight.common.limits import (
+    MAX_DEN_LENGTH,
+    MAX_HOUSEHOLD_SCOUTS_PER_DEN,
+    MAX_MEMBER_TITLE_LENGTH,
+    MAX_NAME_LENGTH,
+    MAX_PACK_NUMBER_LENGTH,
+)
 from denlight.common.models import UuidModel
 from denlight.packs.codes import CODE_LENGTH, generate_code
 
@@ -19,10 +25,19 @@ class Role(models.TextChoices):
 LEADING_ROLES = (Role.LEADER, Role.COLEADER)
 
 
+class YearStartMonth(models.IntegerChoices):
+    JUNE = 6
+    JULY = 7
+    AUGUST = 8
+
+
 class Pack(UuidModel):
     name = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
     number = models.CharField(max_length=MAX_PACK_NUMBER_LENGTH)
     time_zone = models.CharField(max_length=64)
+    year_start_month = models.PositiveSmallIntegerField(
+        choices=YearStartMonth.choices, default=YearStartMonth.JUNE
+    )
     logo = models.FileField(upload_to="logos", blank=True)
     invite_code = models.CharField(max_length=CODE_LENGTH, unique=True)
     code_version = models.PositiveIntegerField(default=1)
@@ -43,6 +58,12 @@ class ReplacedInviteCode(UuidModel):
 class Household(UuidModel):
     pack = models.ForeignKey(Pack, models.CASCADE, related_name="households")
     join_code = models.CharField(max_length=CODE_LENGTH, default=generate_code)
+    # Until this is true, every den's events are for the household.
+    has_chosen_dens = models.BooleanField(default=False)
+    # Set on a household that a merge emptied, so that queued requests reach its successor.
+    merged_into = models.ForeignKey(
+        "self", models.CASCADE, null=True, blank=True, related_name="merged_households"
+    )
 
     class Meta:
         constraints = [
@@ -60,7 +81,9 @@ class Member(UuidModel):
     user = models.ForeignKey(User, models.CASCADE, related_name="memberships")
     household = models.ForeignKey(Household, models.RESTRICT, related_name="members")
     role = models.CharField(max_length=10, choices=Role.choices, default=Role.PARENT)
-    dens = ArrayField(models.CharField(max_length=MAX_DEN_LENGTH), default=list, blank=True)
+    # Neither `led_dens` nor `title` grants access.
+    led_dens = models.ManyToManyField("Den", blank=True, related_name="leaders")
+    title = models.CharField(max_length=MAX_MEMBER_TITLE_LENGTH, blank=True)
     joined_at = models.DateTimeField(auto_now_add=True)
     muted_at = models.DateTimeField(null=True, blank=True)
     removed_at = models.DateTimeField(null=True, blank=True)
@@ -87,3 +110,41 @@ class PlanningRecord(UuidModel):
     class Meta:
         abstract = True
         indexes = [models.Index(fields=["pack", "revision"], name="%(class)s_revision")]
+
+
+class Den(PlanningRecord):
+    """A cohort, whose rank and name are derived for a date. It is ended or merged, not deleted."""
+
+    # The program year in which the den is, was or will be Lion. Null for a den without a rank.
+    kindergarten_year = models.PositiveSmallIntegerField(null=True, blank=True)
+    label = models.CharField(max_length=MAX_DEN_LENGTH, blank=True)
+    # The last day of a den that ends early.
+    crossed_over_on = models.DateField(null=True, blank=True)
+    # After a push, no row refers to a merged den.
+    merged_into = models.ForeignKey(
+        "self", models.RESTRICT, null=True, blank=True, related_name="merged_dens"
+    )
+
+    class Meta(PlanningRecord.Meta):
+        constraints = [
+            models.CheckConstraint(
+                condition=~models.Q(kindergarten_year=None, label=""), name="den_has_rank_or_label"
+            )
+        ]
+
+    def get_current_den(self) -> "Den":
+        return self.merged_into.get_current_den() if self.merged_into else self
+
+
+class HouseholdDen(UuidModel):
+    household = models.ForeignKey(Household, models.CASCADE, related_name="dens")
+    den = models.ForeignKey(Den, models.CASCADE, related_name="household_dens")
+    scout_count = models.PositiveSmallIntegerField(
+        validators=[MinValueValidator(1), MaxValueValidator(MAX_HOUSEHOLD_SCOUTS_PER_DEN)]
+    )
+
+    class Meta:
+        ordering = ["den_id"]
+        constraints = [
+            models.UniqueConstraint(fields=["household", "den"], name="one_count_per_den")
+        ]

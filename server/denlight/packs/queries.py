@@ -11,13 +11,19 @@ from denlight.packs.models import Household, Member
 def list_memberships(*, user: User) -> QuerySet[Member]:
     household_members = Prefetch("household__members", Member.objects.select_related("user"))
     memberships = Member.active.filter(user=user).select_related("household", "pack")
-    return memberships.prefetch_related(household_members).order_by("joined_at")
+    return memberships.prefetch_related(household_members, "household__dens", "led_dens").order_by(
+        "joined_at"
+    )
 
 
 def list_members(*, pack_id: UUID) -> QuerySet[Member]:
     """Returns active and removed members, without those who left."""
     members = Member.objects.filter(pack_id=pack_id, has_left=False)
-    return members.select_related("user").order_by("joined_at")
+    return (
+        members.select_related("household", "user")
+        .prefetch_related("household__dens", "led_dens")
+        .order_by("joined_at")
+    )
 
 
 def get_household_by_code(*, pack_id: UUID, family_code: str) -> Household:

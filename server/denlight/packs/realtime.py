@@ -8,7 +8,7 @@ from denlight.common.realtime import (
     publish_event,
     publish_on_commit,
 )
-from denlight.packs.models import Member
+from denlight.packs.models import LEADING_ROLES, Member
 
 
 class PackTopic(models.TextChoices):
@@ -29,6 +29,15 @@ def publish_membership_change(member: Member) -> None:
     publish_on_commit(user_group, {"type": "update.groups"})
     _publish_topics(user_group, member.pack_id, (PackTopic.MEMBERS,))
     publish_pack_change(member.pack_id, PackTopic.MEMBERS)
+
+
+def publish_household_change(pack_id: UUID, household_id: UUID, *topics: PackTopic) -> None:
+    """Addresses only the household and those who lead, so other families do not fetch again."""
+    readers = Member.active.filter(
+        models.Q(role__in=LEADING_ROLES) | models.Q(household_id=household_id), pack_id=pack_id
+    )
+    for user_id in readers.values_list("user_id", flat=True):
+        _publish_topics(get_user_group(user_id), pack_id, topics)
 
 
 def _publish_topics(group: str, pack_id: UUID, topics: tuple[PackTopic, ...]) -> None:

@@ -5,9 +5,10 @@ from zoneinfo import available_timezones
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from denlight.common.limits import MAX_DEN_COUNT, MAX_MEMBER_TITLE_LENGTH
 from denlight.common.schema import register_socket_payload
-from denlight.common.serializers import CamelCaseModelSerializer, DenListField
-from denlight.packs.models import Member, Pack, Role
+from denlight.common.serializers import CamelCaseModelSerializer, DenIdListField
+from denlight.packs.models import Den, Household, HouseholdDen, Member, Pack, Role
 from denlight.packs.realtime import PackTopic
 
 MAX_CODE_INPUT_LENGTH = 40
@@ -20,7 +21,7 @@ class PackSerializer(CamelCaseModelSerializer[Pack]):
 
     class Meta:
         model = Pack
-        fields = ["id", "name", "number", "timeZone", "logoPath"]
+        fields = ["id", "name", "number", "timeZone", "yearStartMonth", "logoPath"]
 
     def get_logo_path(self, pack: Pack) -> str | None:
         return f"/{pack.logo.name}" if pack.logo else None
@@ -36,17 +37,63 @@ class InviteSerializer(serializers.Serializer[Pack]):
     codeVersion = serializers.IntegerField(source="code_version")
 
 
+class FamilyDenSerializer(CamelCaseModelSerializer[Den]):
+    mergedIntoId = serializers.UUIDField(source="merged_into_id", allow_null=True)
+
+    class Meta:
+        model = Den
+        fields = ["id", "kindergartenYear", "label", "crossedOverOn", "mergedIntoId"]
+
+
+class HouseholdDenSerializer(CamelCaseModelSerializer[HouseholdDen]):
+    denId = serializers.UUIDField(source="den_id")
+
+    class Meta:
+        model = HouseholdDen
+        fields = ["denId", "scoutCount"]
+
+
+@extend_schema_field(HouseholdDenSerializer(many=True, allow_null=True))
+class HouseholdDensField(serializers.Field[Household, Any, Any, Any]):
+    """A household's dens, or null until it has chosen them."""
+
+    def to_representation(self, value: Household) -> list[dict[str, Any]] | None:
+        if not value.has_chosen_dens:
+            return None
+        return [
+            {"denId": str(den.den_id), "scoutCount": den.scout_count} for den in value.dens.all()
+        ]
+
+
+def create_led_den_ids_field() -> serializers.Field[Any, Any, Any, Any]:
+    return serializers.PrimaryKeyRelatedField(
+        source="led_dens", many=True, read_only=True, pk_field=serializers.UUIDField()
+    )
+
+
 class MembershipSerializer(CamelCaseModelSerializer[Member]):
     """The caller's own membership. `invite` is null for parents."""
 
     pack = PackSerializer()
+    dens = HouseholdDensField(source="household", allow_null=True)
+    ledDenIds = create_led_den_ids_field()
     invite = serializers.SerializerMethodField()
     familyCode = serializers.CharField(source="household.join_code")
     relativeNames = serializers.SerializerMethodField("get_relative_names")
 
     class Meta:
         model = Member
-        fields = ["id", "pack", "role", "dens", "invite", "familyCode", "relativeNames"]
+        fields = [
+            "id",
+            "pack",
+            "role",
+            "title",
+            "dens",
+            "ledDenIds",
+            "invite",
+            "familyCode",
+            "relativeNames",
+        ]
 
     @extend_schema_field(InviteSerializer(allow_null=True))
     def get_invite(self, member: Member) -> dict[str, Any] | None:
@@ -64,6 +111,8 @@ class MemberSerializer(CamelCaseModelSerializer[Member]):
     userId = serializers.UUIDField(source="user_id")
     displayName = serializers.CharField(source="user.display_name")
     householdId = serializers.UUIDField(source="household_id")
+    dens = HouseholdDensField(source="household", allow_null=True)
+    ledDenIds = create_led_den_ids_field()
 
     class Meta:
         model = Member
@@ -73,17 +122,17 @@ class MemberSerializer(CamelCaseModelSerializer[Member]):
             "displayName",
             "householdId",
             "role",
+            "title",
             "dens",
+            "ledDenIds",
             "mutedAt",
             "removedAt",
         ]
 
 
 class InvitePreviewSerializer(serializers.Serializer[Any]):
-    """`dens` holds the den names that the pack's events use."""
-
     pack = PackSerializer()
-    dens = serializers.ListField(child=serializers.CharField())
+    dens = FamilyDenSerializer(many=True)
     isMember = serializers.BooleanField(source="is_member")
 
 
@@ -92,14 +141,24 @@ class InviteCodeInputSerializer(serializers.Serializer[Any]):
 
 
 class JoinInputSerializer(InviteCodeInputSerializer):
-    dens = DenListField(required=False)
+    dens = serializers.ListField(
+        child=HouseholdDenSerializer(),
+        max_length=MAX_DEN_COUNT,
+        required=False,
+        help_text="Empty for no scout in the pack. Omitted if not chosen.",
+    )
     familyCode = serializers.CharField(
         source="family_code", required=False, allow_blank=True, max_length=MAX_CODE_INPUT_LENGTH
     )
 
 
 class DensInputSerializer(serializers.Serializer[Any]):
-    dens = DenListField()
+    dens = serializers.ListField(child=HouseholdDenSerializer(), max_length=MAX_DEN_COUNT)
+
+
+class PositionInputSerializer(serializers.Serializer[Any]):
+    title = serializers.CharField(max_length=MAX_MEMBER_TITLE_LENGTH, allow_blank=True)
+    ledDenIds = DenIdListField(source="led_den_ids")
 
 
 class RoleInputSerializer(serializers.Serializer[Any]):

@@ -6,15 +6,33 @@ from django.db import transaction
 from denlight.accounts.models import User
 from denlight.common.errors import ApiError
 from denlight.packs.access import lock_pack
+from denlight.packs.household_dens import (
+    HouseholdDenInput,
+    merge_scout_counts,
+    resolve_scout_counts,
+    save_scout_counts,
+)
 from denlight.packs.invites import generate_invite_code, get_invited_pack
 from denlight.packs.members import require_member_capacity
-from denlight.packs.models import Household, Member, Pack, Role
+from denlight.packs.models import Household, Member, Pack, Role, YearStartMonth
 from denlight.packs.queries import get_household_by_code
-from denlight.packs.realtime import PackTopic, publish_membership_change, publish_pack_change
+from denlight.packs.realtime import (
+    PackTopic,
+    publish_household_change,
+    publish_membership_change,
+    publish_pack_change,
+)
 
 
 @transaction.atomic
-def create_pack(*, user: User, number: str, time_zone: str, name: str = "") -> Member:
+def create_pack(
+    *,
+    user: User,
+    number: str,
+    time_zone: str,
+    name: str = "",
+    year_start_month: int = YearStartMonth.JUNE,
+) -> Member:
     """Returns the existing membership if `user` is already the leader of a pack with `number`."""
     # Locking the user serializes a retry with the request that it repeats.
     User.objects.select_for_update(no_key=True).get(id=user.id)
@@ -25,6 +43,7 @@ def create_pack(*, user: User, number: str, time_zone: str, name: str = "") -> M
         name=name,
         number=number,
         time_zone=time_zone,
+        year_start_month=year_start_month,
         invite_code=generate_invite_code(),
         owner=user,
     )
@@ -35,18 +54,28 @@ def create_pack(*, user: User, number: str, time_zone: str, name: str = "") -> M
 
 
 @transaction.atomic
-def update_pack(*, pack_id: UUID, number: str, time_zone: str, name: str = "") -> Pack:
+def update_pack(
+    *,
+    pack_id: UUID,
+    number: str,
+    time_zone: str,
+    name: str = "",
+    year_start_month: int | None = None,
+) -> Pack:
     pack = lock_pack(pack_id)
     pack.name = name
     pack.number = number
     pack.time_zone = time_zone
-    pack.save(update_fields=["name", "number", "time_zone"])
+    pack.year_start_month = year_start_month or pack.year_start_month
+    pack.save(update_fields=["name", "number", "time_zone", "year_start_month"])
     publish_pack_change(pack.id, PackTopic.MEMBERS)
     return pack
 
 
 @transaction.atomic
-def join_pack(*, user: User, code: str, dens: Sequence[str] = (), family_code: str = "") -> Member:
+def join_pack(
+    *, user: User, code: str, dens: Sequence[HouseholdDenInput] | None = None, family_code: str = ""
+) -> Member:
     """Adds `user` as a parent. Repeating the call returns the existing membership."""
     pack = lock_pack(get_invited_pack(code).id)
     member = find_joining_member(user=user, pack=pack)
@@ -55,12 +84,14 @@ def join_pack(*, user: User, code: str, dens: Sequence[str] = (), family_code: s
     require_member_capacity(pack.id)
     previous_household = member.household if member else None
     member = member or Member(pack=pack, user=user)
-    member.household = (
-        get_household_by_code(pack_id=pack.id, family_code=family_code)
-        if family_code
-        else Household.objects.create(pack=pack)
-    )
-    member.dens = list(dens)
+    scout_counts = None if dens is None else resolve_scout_counts(pack=pack, dens=dens)
+    if family_code:
+        member.household = get_household_by_code(pack_id=pack.id, family_code=family_code)
+        merge_scout_counts(member.household, scout_counts)
+        publish_household_change(pack.id, member.household_id, PackTopic.FEED)
+    else:
+        member.household = Household.objects.create(pack=pack)
+        save_scout_counts(member.household, scout_counts)
     member.removed_at = None
     member.has_left = False
     member.save()

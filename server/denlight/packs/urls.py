@@ -12,6 +12,8 @@ urlpatterns = [
     path("packs/<uuid:pack_id>/profile", views.PackProfileView.as_view()),
     path("packs/<uuid:pack_id>/members", member_views.MemberListView.as_view()),
     path("packs/<uuid:pack_id>/membership/dens", member_views.MembershipDensView.as_view()),
+    path(f"{MEMBER_PATH}/dens", member_views.MemberDensView.as_view()),
+    path(f"{MEMBER_PATH}/position", member_views.MemberPositionView.as_view()),
     path(f"{MEMBER_PATH}/mute", member_views.MemberMuteView.as_view()),
     path(f"{MEMBER_PATH}/readmission", member_views.MemberReadmissionView.as_view()),
     path(f"{MEMBER_PATH}/role", member_views.MemberRoleView.as_view()),

@@ -8,6 +8,7 @@ from denlight.packs.access import lock_membership, require_leader_or_coleader
 from denlight.packs.models import Member
 from denlight.packs.realtime import PackTopic, publish_pack_change
 from denlight.sync.changes import Change
+from denlight.sync.den_merges import apply_den_merges
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
 from denlight.sync.models import AppliedBatch
 from denlight.sync.record_types import RECORD_TYPES
@@ -31,6 +32,7 @@ def apply_batch(
         is_full_batch=is_full_batch,
     ):
         rejections = _apply_changes(RecordWriter(pack, changes), changes)
+        apply_den_merges(pack=pack, changes=changes)
     pack.save(update_fields=["revision"])
     topics = [PackTopic.RECORDS]
     if any(RECORD_TYPES[change.record_type].affects_feed for change in changes):

@@ -3,6 +3,7 @@
 from denlight.common import limits
 from denlight.sync.records import (
     campout_serializers,
+    den_serializers,
     event_hooks,
     event_serializers,
     library_serializers,
@@ -11,6 +12,11 @@ from denlight.sync.records import (
 from denlight.sync.records.definition import CountLimit, RecordType, list_references
 
 RECORD_TYPES = {
+    "den": RecordType(
+        den_serializers.DenSerializer,
+        count_limit=CountLimit(limits.MAX_DENS_PER_PACK),
+        affects_feed=True,
+    ),
     "calendarSource": RecordType(
         event_serializers.CalendarSourceSerializer,
         count_limit=CountLimit(limits.MAX_CALENDAR_SOURCES_PER_PACK),

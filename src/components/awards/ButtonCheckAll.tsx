@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next'
 
+import type { DatedDen } from '../../domain/dens/denDirectory'
 import { setAwardsGiven } from '../../redux/awards/awardThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectRecord } from '../../redux/planning/planningSelectors'
+import { formatDen } from '../dens/denDisplay'
 import ButtonLink from '../kit/ButtonLink'
-import { formatDen } from '../scouts/formatDen'
 
-type Props = { awardIds: readonly string[]; den: string }
+type Props = { awardIds: readonly string[]; den: DatedDen | undefined }
 
 export default function ButtonCheckAll(props: Props): React.ReactElement {
   const { awardIds, den } = props

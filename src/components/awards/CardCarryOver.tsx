@@ -11,7 +11,7 @@ import { formatDate } from '../../domain/time/formatting'
 import { selectCarryOverTargets, selectPendingAwards } from '../../redux/awards/awardSelectors'
 import { carryOverAwards } from '../../redux/awards/awardThunks'
 import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
-import { selectScouts } from '../../redux/scouts/scoutSelectors'
+import { selectMeetingRoster } from '../../redux/scouts/scoutSelectors'
 import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
@@ -31,7 +31,7 @@ export default function CardCarryOver(props: Props): React.ReactElement | null {
   const navigation = useNavigation()
   const showActions = useShowActions()
   const today = useToday()
-  const scouts = useAppSelector(selectScouts)
+  const scouts = useAppSelector((state) => selectMeetingRoster(state, meeting.id))
   const awards = useShallowSelector((state) => selectPendingAwards(state, meeting.id))
   const targets = useShallowSelector((state) => selectCarryOverTargets(state, meeting, today))
   const [preferredTarget] = targets

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native'
 
 import { suggestAwards } from '../../domain/awards/awardNames'
 import { MAX_TITLE_LENGTH } from '../../domain/limits'
+import { listScoutDens, type RosterScout } from '../../domain/scouts/roster'
 import InputText from '../forms/InputText'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
@@ -11,18 +12,19 @@ import Column from '../kit/Column'
 
 const MAX_SUGGESTION_COUNT = 40
 
-type Props = { control: Control<{ award: string }>; dens: readonly string[] }
+type Props = { control: Control<{ award: string }>; scouts: readonly RosterScout[] }
 
-/** Free text, with the adventures of the ranks of `dens` as suggestions. */
+/** Free text, with the adventures of the ranks of `scouts` as suggestions. */
 export default function FieldAward(props: Props): React.ReactElement {
-  const { control, dens } = props
+  const { control, scouts } = props
   const { t } = useTranslation()
   const { field, fieldState } = useController({
     control,
     name: 'award',
     rules: { validate: (text) => text.trim() !== '' || t('awards.field.required') },
   })
-  const suggestions = suggestAwards(dens, field.value).slice(0, MAX_SUGGESTION_COUNT)
+  const ranks = listScoutDens(scouts).flatMap(({ rank }) => rank ?? [])
+  const suggestions = suggestAwards(ranks, field.value).slice(0, MAX_SUGGESTION_COUNT)
 
   function selectSuggestion(name: string): void {
     field.onChange(name)

@@ -6,9 +6,9 @@ import { joinDetails } from '../../domain/text'
 import type { AwardItem } from '../../generated/api'
 import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
 import { useAppSelector } from '../../redux/hooks'
-import { selectScouts } from '../../redux/scouts/scoutSelectors'
+import { selectMeetingRoster } from '../../redux/scouts/scoutSelectors'
+import { formatDen } from '../dens/denDisplay'
 import ListGrouped from '../kit/ListGrouped'
-import { formatDen } from '../scouts/formatDen'
 import BarAwardProgress from './BarAwardProgress'
 import ButtonCheckAll from './ButtonCheckAll'
 import RowAward from './RowAward'
@@ -25,14 +25,14 @@ export default function ListAwards(props: Props): React.ReactElement {
   const { emptyState, header, meetingId, onEdit } = props
   const { t } = useTranslation()
   const awards = useAppSelector((state) => selectMeetingAwards(state, meetingId), haveSameRows)
-  const scouts = useAppSelector(selectScouts)
+  const scouts = useAppSelector((state) => selectMeetingRoster(state, meetingId))
   const denAwards = useMemo(() => groupAwards(awards, scouts), [awards, scouts])
   const groups = denAwards.map(({ den, recipients }) => {
     const awardIds = recipients.flatMap((recipient) => recipient.awards.map(({ id }) => id))
     return {
       action: <ButtonCheckAll awardIds={awardIds} den={den} />,
       data: awardIds,
-      key: `den ${den}`,
+      key: `den ${den?.id}`,
       title: joinDetails(formatDen(den), t('awards.count', { count: awardIds.length })),
     }
   })

@@ -6,8 +6,8 @@ import { buildUpdate } from '../../domain/records/changes'
 import { formatScoutName } from '../../domain/scouts/names'
 import type { AwardItem } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
-import { selectRecord } from '../../redux/planning/planningSelectors'
 import { deleteWithUndo, saveChanges } from '../../redux/planning/planningThunks'
+import { selectMeetingRoster } from '../../redux/scouts/scoutSelectors'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import ModalForm from '../sheets/ModalForm'
@@ -19,7 +19,9 @@ export default function ModalAward(props: Props): React.ReactElement {
   const { item, onClose } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const scout = useAppSelector((state) => selectRecord(state, 'scout', item.scoutId))
+  const scout = useAppSelector((state) =>
+    selectMeetingRoster(state, item.meetingId).find(({ id }) => id === item.scoutId),
+  )
   const { control, formState, handleSubmit } = useForm({ defaultValues: { award: item.award } })
 
   const submitForm = handleSubmit(({ award }) => {
@@ -41,7 +43,7 @@ export default function ModalAward(props: Props): React.ReactElement {
       isDirty={formState.isDirty}
       onDismiss={onClose}
       title={scout ? formatScoutName(scout) : t('awards.field.label')}>
-      <FieldAward control={control} dens={scout ? [scout.den] : []} />
+      <FieldAward control={control} scouts={scout ? [scout] : []} />
     </ModalForm>
   )
 }

@@ -5,6 +5,7 @@ import { formatScoutName } from '../../domain/scouts/names'
 import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
 import { selectMeeting } from '../../redux/meetings/meetingSelectors'
+import { formatDen } from '../dens/denDisplay'
 import RowCheckbox from '../kit/RowCheckbox'
 import RowItem from '../kit/RowItem'
 import Tag from '../kit/Tag'
@@ -22,7 +23,7 @@ export default function RowImportedAward(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const existingMeeting = useAppSelector((state) => selectMeeting(state, item.existingMeetingId))
   const scout = typeof match === 'object' ? match : draft
-  const title = joinDetails(formatScoutName(scout), scout.den)
+  const title = joinDetails(formatScoutName(scout), scout.den && formatDen(scout.den))
   if (item.existingMeetingId === meetingId) {
     return <RowItem detail={item.award} title={title} titleColor="textMuted" />
   }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import type { Recipient } from '../../domain/awards/matchRecipients'
 import { formatScoutName } from '../../domain/scouts/names'
 import { joinDetails } from '../../domain/text'
+import { formatDen } from '../dens/denDisplay'
 import RowItem from '../kit/RowItem'
 import Tag from '../kit/Tag'
 
@@ -19,7 +20,7 @@ export default function RowRecipient(props: Props): React.ReactElement {
     <RowItem
       detail={awards.join(', ')}
       onPress={props.onPress}
-      title={joinDetails(formatScoutName(draft), draft.den)}
+      title={joinDetails(formatScoutName(draft), draft.den && formatDen(draft.den))}
       trailing={
         <Tag
           label={t(`scouts.import.decisions.${decision}`)}

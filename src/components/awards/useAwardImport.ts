@@ -8,9 +8,12 @@ import {
 import type { AwardRow } from '../../domain/awards/parseAwardCsv'
 import { type ImportedAward, planAwardImport } from '../../domain/awards/planAwardImport'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import { resolveScoutRows } from '../../domain/scouts/roster'
 import { selectAwardsNearDate } from '../../redux/awards/awardSelectors'
+import { selectDenDirectory } from '../../redux/dens/denSelectors'
 import { useAppStore } from '../../redux/hooks'
-import { selectScouts } from '../../redux/scouts/scoutSelectors'
+import { selectRoster } from '../../redux/scouts/scoutSelectors'
+import { useToday } from '../hooks/useToday'
 
 type AwardImport = {
   /** Each has the user's choice as its `match`, once there is one. */
@@ -24,10 +27,15 @@ type AwardImport = {
 /** The state of an import preview. It matches `rows` once, so rows do not move during review. */
 export function useAwardImport(meeting: ResolvedMeeting, rows: readonly AwardRow[]): AwardImport {
   const store = useAppStore()
+  const today = useToday()
+  // A file cannot name the ranks of a program year that has not started.
+  const rankDate = meeting.date < today ? meeting.date : today
   const [existingAwards] = useState(() => selectAwardsNearDate(store.getState(), meeting.date))
-  const [recipients, setRecipients] = useState(() =>
-    matchRecipients(rows, selectScouts(store.getState()), existingAwards),
-  )
+  const [recipients, setRecipients] = useState(() => {
+    const state = store.getState()
+    const resolvedRows = resolveScoutRows(rows, selectDenDirectory(state), rankDate)
+    return matchRecipients(resolvedRows, selectRoster(state, rankDate), existingAwards)
+  })
   const [ambiguousIndexes] = useState(
     () => new Set(recipients.filter(({ match }) => !match).map(({ index }) => index)),
   )

@@ -9,7 +9,7 @@ import { joinDetails } from '../../domain/text'
 import type { Scout } from '../../generated/api'
 import { selectScoutAwards } from '../../redux/awards/awardSelectors'
 import { useAppStore } from '../../redux/hooks'
-import { formatDen } from '../scouts/formatDen'
+import { formatDen } from '../dens/denDisplay'
 import { useShowActions } from '../sheets/useShowActions'
 
 /** Returns a function that asks which scout one of the ambiguous `recipients` is. */
@@ -42,7 +42,7 @@ export function useChooseScout(
         onPress: () => onChoose(recipient, scout),
       })),
       {
-        detail: joinDetails(formatScoutName(recipient.draft), recipient.draft.den),
+        detail: joinDetails(formatScoutName(recipient.draft), formatDen(recipient.draft.den)),
         icon: UserPlus,
         label: t('scouts.import.addAsNew'),
         onPress: () => onChoose(recipient, 'new'),

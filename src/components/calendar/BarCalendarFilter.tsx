@@ -2,17 +2,17 @@ import ListFilter from 'lucide-react-native/icons/list-filter'
 import { useTranslation } from 'react-i18next'
 
 import type { CalendarEntry, CalendarFilter } from '../../domain/calendar/calendarEntries'
+import { useFormatDens } from '../dens/useFormatDens'
 import { toggleSelection } from '../forms/toggleSelection'
 import ButtonLink from '../kit/ButtonLink'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 import { useShowSheet } from '../sheets/useShowSheet'
 import { ENTRY_TYPE_STYLES, ENTRY_TYPES } from './eventTypeStyles'
-import { formatDens } from './formatDens'
 import ModalDenFilter from './ModalDenFilter'
 
 type Props = {
-  /** The unfiltered entries, whose types and dens are offered. */
+  /** The unfiltered entries, whose types are offered. */
   entries: readonly CalendarEntry[]
   filter: CalendarFilter
   onChange: (filter: CalendarFilter) => void
@@ -21,20 +21,20 @@ type Props = {
 export default function BarCalendarFilter(props: Props): React.ReactElement | null {
   const { entries, filter, onChange } = props
   const { t } = useTranslation()
+  const formatDens = useFormatDens()
   const showSheet = useShowSheet()
   if (entries.length === 0) {
     return null
   }
   const offeredTypes = new Set([...filter.types, ...entries.map(({ type }) => type)])
-  const denText = filter.dens.length > 0 ? formatDens(filter.dens) : t('calendar.filter.allDens')
+  const denText = formatDens(filter.denIds) || t('calendar.filter.allDens')
 
   async function chooseDens(): Promise<void> {
-    const usedDens = entries.flatMap((entry) => entry.dens)
-    const dens = await showSheet<readonly string[]>((close) => (
-      <ModalDenFilter initialDens={filter.dens} onClose={close} usedDens={usedDens} />
+    const denIds = await showSheet<readonly string[]>((close) => (
+      <ModalDenFilter initialDenIds={filter.denIds} onClose={close} />
     ))
-    if (dens) {
-      onChange({ ...filter, dens })
+    if (denIds) {
+      onChange({ ...filter, denIds })
     }
   }
 

@@ -9,9 +9,9 @@ import {
   type RepeatRule,
 } from '../../domain/calendar/repeatRule'
 import { MAX_LOCATION_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits'
+import InputDens from '../dens/InputDens'
 import FieldText from '../forms/FieldText'
 import FormField from '../forms/FormField'
-import InputDens from '../forms/InputDens'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 import { EVENT_TYPE_STYLES, EVENT_TYPES } from './eventTypeStyles'
@@ -26,7 +26,7 @@ export default function FormEvent(props: Props): React.ReactElement {
   const { canRepeat, control } = props
   const { t } = useTranslation()
   const type = useController({ control, name: 'type' }).field
-  const dens = useController({ control, name: 'dens' }).field
+  const denIds = useController({ control, name: 'denIds' }).field
   const times = useController({
     control,
     name: 'times',
@@ -87,7 +87,11 @@ export default function FormEvent(props: Props): React.ReactElement {
         name="location"
         returnKeyType="done"
       />
-      <InputDens onChange={dens.onChange} value={dens.value} />
+      <InputDens
+        date={times.field.value.startDate}
+        onChange={denIds.onChange}
+        value={denIds.value}
+      />
       <FieldText
         control={control}
         label={t('calendar.familyDetails')}

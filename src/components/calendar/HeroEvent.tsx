@@ -4,6 +4,10 @@ import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
 
 import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
+import { convertToLocalTimes } from '../../domain/calendar/eventTimes'
+import { useAppSelector } from '../../redux/hooks'
+import { selectTimeZone } from '../../redux/packs/packSelectors'
+import { useFormatDens } from '../dens/useFormatDens'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import Tag from '../kit/Tag'
@@ -12,7 +16,6 @@ import HeroTitle from '../layout/HeroTitle'
 import ScreenHero from '../layout/ScreenHero'
 import TagUnsent from '../sync/TagUnsent'
 import { EVENT_TYPE_STYLES } from './eventTypeStyles'
-import { formatDens } from './formatDens'
 import { entryStyles } from './RowEntry'
 import { useFormatEventTimes } from './useFormatEventTimes'
 
@@ -21,7 +24,9 @@ type Props = { card?: React.ReactNode; event: CalendarEvent }
 export default function HeroEvent(props: Props): React.ReactElement {
   const { card, event } = props
   const { t } = useTranslation()
+  const formatDens = useFormatDens()
   const formatEventTimes = useFormatEventTimes()
+  const { startDate } = convertToLocalTimes(event, useAppSelector(selectTimeZone))
   return (
     <ScreenHero card={card}>
       <Row flexWrap>
@@ -36,7 +41,9 @@ export default function HeroEvent(props: Props): React.ReactElement {
       </Row>
       <HeroDetail icon={Clock} text={formatEventTimes(event)} />
       {event.location !== '' && <HeroDetail icon={MapPin} text={event.location} />}
-      {event.dens.length > 0 && <HeroDetail icon={Users} text={formatDens(event.dens)} />}
+      {event.denIds.length > 0 && (
+        <HeroDetail icon={Users} text={formatDens(event.denIds, startDate)} />
+      )}
       <TagUnsent recordIds={[event.id]} />
     </ScreenHero>
   )

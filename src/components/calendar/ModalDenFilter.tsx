@@ -1,32 +1,31 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import InputDens from '../forms/InputDens'
+import InputDens from '../dens/InputDens'
 import ButtonAction from '../kit/ButtonAction'
 import ModalSheet from '../sheets/ModalSheet'
 import type { CloseSheet } from '../sheets/useShowSheet'
 
 type Props = {
-  initialDens: readonly string[]
+  initialDenIds: readonly string[]
   onClose: CloseSheet<readonly string[]>
-  usedDens: readonly string[]
 }
 
 export default function ModalDenFilter(props: Props): React.ReactElement {
-  const { initialDens, onClose, usedDens } = props
+  const { initialDenIds, onClose } = props
   const { t } = useTranslation()
-  const [dens, setDens] = useState(initialDens)
+  const [denIds, setDenIds] = useState(initialDenIds)
   return (
     <ModalSheet
-      footer={<ButtonAction label={t('common.done')} onPress={() => onClose(dens)} />}
+      footer={<ButtonAction label={t('common.done')} onPress={() => onClose(denIds)} />}
       onDismiss={onClose}
       title={t('calendar.filter.title')}>
       <InputDens
         emptyLabel={t('calendar.filter.allDens')}
-        extraChoices={usedDens}
         hint={t('calendar.filter.hint')}
-        onChange={setDens}
-        value={dens}
+        isFilter
+        onChange={setDenIds}
+        value={denIds}
       />
     </ModalSheet>
   )

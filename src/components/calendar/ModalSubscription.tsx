@@ -2,10 +2,12 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { listHouseholdDenIds } from '../../domain/dens/householdDens'
 import type { CalendarLink, Membership } from '../../generated/api'
 import { loadSubscriptionLink, replaceSubscriptionLink } from '../../redux/calendar/calendarThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
+import { useFormatDens } from '../dens/useFormatDens'
 import { useQuery } from '../hooks/useQuery'
 import AppText from '../kit/AppText'
 import BannerNotice from '../kit/BannerNotice'
@@ -14,21 +16,22 @@ import RowCheckbox from '../kit/RowCheckbox'
 import StateLoading from '../kit/StateLoading'
 import ModalSheet from '../sheets/ModalSheet'
 import { useConfirm } from '../sheets/useConfirm'
-import { formatDens } from './formatDens'
 import SectionSubscriptionUrl from './SectionSubscriptionUrl'
 
 type Props = { membership: Membership; onClose: () => void }
 
 export default function ModalSubscription(props: Props): React.ReactElement {
-  const { dens, pack, role } = props.membership
+  const { dens, ledDenIds, pack, role } = props.membership
   const { t } = useTranslation()
+  const formatDens = useFormatDens(pack.id)
   const dispatch = useAppDispatch()
   const confirm = useConfirm()
   const isOffline = useAppSelector(selectIsOffline)
   const { data, errorMessage, reload } = useQuery(pack.id, loadSubscriptionLink(pack.id))
   const [replacementLink, setReplacementLink] = useState<CalendarLink>()
   const link = replacementLink ?? data
-  const [isFilteredByDen, setIsFilteredByDen] = useState(role === 'parent' && dens.length > 0)
+  const [isFilteredByDen, setIsFilteredByDen] = useState(role === 'parent' && dens !== null)
+  const denText = formatDens([...listHouseholdDenIds(dens), ...ledDenIds])
 
   function requestReplacement(): void {
     confirm({
@@ -54,9 +57,13 @@ export default function ModalSubscription(props: Props): React.ReactElement {
       {!link && errorMessage === undefined && <StateLoading rowCount={2} />}
       {link && (
         <>
-          {dens.length > 0 && (
+          {dens !== null && (
             <RowCheckbox
-              detail={t('calendar.subscription.ownDensDetail', { dens: formatDens(dens) })}
+              detail={
+                denText
+                  ? t('calendar.subscription.ownDensDetail', { dens: denText })
+                  : t('calendar.wholePack')
+              }
               isChecked={isFilteredByDen}
               isOutlined
               onChange={setIsFilteredByDen}

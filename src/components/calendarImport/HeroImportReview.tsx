@@ -9,14 +9,14 @@ import { joinDetails } from '../../domain/text'
 import type { ImportPreview } from '../../redux/calendarImport/calendarImportThunks'
 import { useAppSelector } from '../../redux/hooks'
 import { selectActivePackId } from '../../redux/packs/packSelectors'
-import InputDens from '../forms/InputDens'
+import InputDens from '../dens/InputDens'
 import AppText from '../kit/AppText'
 import BannerNotice from '../kit/BannerNotice'
 import CardStats from '../kit/CardStats'
 import Column from '../kit/Column'
 import ScreenHero from '../layout/ScreenHero'
 
-type Props = { dens: string[]; onChangeDens: (dens: string[]) => void; preview: ImportPreview }
+type Props = { denIds: string[]; onChangeDens: (denIds: string[]) => void; preview: ImportPreview }
 
 const STAT_COLORS = [
   ['added', 'success'],
@@ -25,7 +25,7 @@ const STAT_COLORS = [
 ] as const
 
 export default function HeroImportReview(props: Props): React.ReactElement {
-  const { dens, onChangeDens, preview } = props
+  const { denIds, onChangeDens, preview } = props
   const { calendar, plan } = preview
   const { t } = useTranslation()
   const isInPack = useAppSelector(selectActivePackId) !== null
@@ -67,7 +67,7 @@ export default function HeroImportReview(props: Props): React.ReactElement {
         />
       )}
       {plan.isNewSource && calendar.events.length > 0 && (
-        <InputDens label={t('calendarImport.review.dens')} onChange={onChangeDens} value={dens} />
+        <InputDens label={t('calendarImport.review.dens')} onChange={onChangeDens} value={denIds} />
       )}
     </Column>
   )

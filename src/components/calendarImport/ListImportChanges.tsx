@@ -97,8 +97,8 @@ export default function ListImportChanges(props: Props): React.ReactElement {
       }
       ListHeaderComponent={
         <HeroImportReview
-          dens={choices.dens}
-          onChangeDens={(dens) => onChange({ ...choices, dens })}
+          denIds={choices.denIds}
+          onChangeDens={(denIds) => onChange({ ...choices, denIds })}
           preview={preview}
         />
       }

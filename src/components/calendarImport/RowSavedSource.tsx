@@ -13,6 +13,7 @@ import { selectPendingChangeCount } from '../../redux/calendarImport/calendarImp
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 import { deleteWithUndo } from '../../redux/planning/planningThunks'
+import { useFormatDens } from '../dens/useFormatDens'
 import AppText from '../kit/AppText'
 import ButtonIcon from '../kit/ButtonIcon'
 import Column from '../kit/Column'
@@ -24,8 +25,9 @@ type Props = { onRefresh: () => void; source: CalendarSource }
 
 export default function RowSavedSource(props: Props): React.ReactElement {
   const { onRefresh, source } = props
-  const { dens, lastImportedAt, name, url } = source
+  const { denIds, lastImportedAt, name, url } = source
   const { t } = useTranslation()
+  const formatDens = useFormatDens()
   const dispatch = useAppDispatch()
   const showActions = useShowActions()
   const changeCount = useAppSelector((state) => selectPendingChangeCount(state, source))
@@ -53,7 +55,10 @@ export default function RowSavedSource(props: Props): React.ReactElement {
           {name}
         </AppText>
         <AppText color="textMuted" numberOfLines={2} variant="detail">
-          {joinDetails(url ? getUrlHost(url) : t('calendarImport.sources.file'), dens.join(', '))}
+          {joinDetails(
+            url ? getUrlHost(url) : t('calendarImport.sources.file'),
+            formatDens(denIds),
+          )}
         </AppText>
         <AppText color="textMuted" variant="detail">
           {t('calendarImport.sources.imported', { date: formatDate(importDate, 'full') })}

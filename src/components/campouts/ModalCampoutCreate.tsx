@@ -8,8 +8,8 @@ import { createCampoutEvent } from '../../redux/campouts/campoutThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectActivePackId } from '../../redux/packs/packSelectors'
 import InputEventTimes from '../calendar/InputEventTimes'
+import InputDens from '../dens/InputDens'
 import FieldText from '../forms/FieldText'
-import InputDens from '../forms/InputDens'
 import { useToday } from '../hooks/useToday'
 import ButtonAction from '../kit/ButtonAction'
 import ModalForm from '../sheets/ModalForm'
@@ -25,7 +25,7 @@ export default function ModalCampoutCreate(props: Props): React.ReactElement {
   const hasPack = useAppSelector(selectActivePackId) !== null
   const defaultValues = createCampoutEventDraft(useToday())
   const { control, formState, handleSubmit } = useForm({ defaultValues, mode: 'onChange' })
-  const dens = useController({ control, name: 'dens' }).field
+  const denIds = useController({ control, name: 'denIds' }).field
   const { field: times, fieldState: timesState } = useController({
     control,
     name: 'times',
@@ -68,7 +68,7 @@ export default function ModalCampoutCreate(props: Props): React.ReactElement {
         onChange={times.onChange}
         value={times.value}
       />
-      <InputDens onChange={dens.onChange} value={dens.value} />
+      <InputDens date={times.value.startDate} onChange={denIds.onChange} value={denIds.value} />
     </ModalForm>
   )
 }

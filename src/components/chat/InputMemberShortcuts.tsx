@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next'
 
-import { sortDens } from '../../domain/dens'
+import { listActiveDens } from '../../domain/dens/denDirectory'
 import type { Contact } from '../../generated/api'
+import { selectDenDirectory } from '../../redux/dens/denSelectors'
+import { useAppSelector } from '../../redux/hooks'
+import { formatDen } from '../dens/denDisplay'
 import FormField from '../forms/FormField'
+import { useToday } from '../hooks/useToday'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 
@@ -12,10 +16,12 @@ type Props = { contacts: Contact[]; onChange: (userIds: string[]) => void; value
 export default function InputMemberShortcuts(props: Props): React.ReactElement | null {
   const { contacts, onChange, value } = props
   const { t } = useTranslation()
+  const today = useToday()
+  const directory = useAppSelector(selectDenDirectory)
   const selectedIds = new Set(value)
-  const denShortcuts = sortDens(contacts.flatMap(({ dens }) => dens)).map((den) => ({
-    label: den,
-    members: contacts.filter(({ dens }) => dens.includes(den)),
+  const denShortcuts = listActiveDens(directory, today).map((den) => ({
+    label: formatDen(den),
+    members: contacts.filter(({ denIds, ledDenIds }) => [...denIds, ...ledDenIds].includes(den.id)),
   }))
   const leaders = contacts.filter(({ role }) => role !== 'parent')
   const shortcuts = [

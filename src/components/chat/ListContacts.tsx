@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import { matchesQuery } from '../../domain/text'
 import type { Contact } from '../../generated/api'
+import { useFormatDens } from '../dens/useFormatDens'
 import InputSearch from '../forms/InputSearch'
 import type { Query } from '../hooks/useQuery'
 import ButtonAction from '../kit/ButtonAction'
@@ -13,6 +14,7 @@ import ListGrouped from '../kit/ListGrouped'
 import StateLoading from '../kit/StateLoading'
 import StateMessage from '../kit/StateMessage'
 import StateNoResults from '../kit/StateNoResults'
+import { formatContactDetail } from './chatDisplay'
 
 const MIN_SEARCHABLE_COUNT = 8
 
@@ -26,9 +28,10 @@ export default function ListContacts(props: Props): React.ReactElement {
   const { header, renderRow, request } = props
   const { data: contacts = [], errorMessage, reload } = request
   const { t } = useTranslation()
+  const formatDens = useFormatDens()
   const [query, setQuery] = useState('')
-  const matches = contacts.filter(({ dens, displayName }) =>
-    matchesQuery([displayName, ...dens].join(' '), query),
+  const matches = contacts.filter((contact) =>
+    matchesQuery(`${contact.displayName} ${formatContactDetail(contact, formatDens)}`, query),
   )
 
   function renderEmptyState(): React.ReactElement {

@@ -1,6 +1,8 @@
 import { joinDetails } from '../../domain/text'
 import type { Channel, ChatUser, Contact, Role } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
+import type { FormatDens } from '../dens/useFormatDens'
+import { formatPosition } from '../members/memberDisplay'
 
 export function formatUserName(user: ChatUser | null): string {
   return user?.displayName || i18n.t('chat.unnamedMember')
@@ -10,8 +12,11 @@ export function formatRole(role: Role): string {
   return i18n.t(`members.roles.${role}`)
 }
 
-export function formatContactDetail({ dens, role }: Contact): string {
-  return joinDetails(formatRole(role), dens.join(', '))
+export function formatContactDetail(contact: Contact, formatDens: FormatDens): string {
+  return joinDetails(
+    formatPosition(contact, formatDens) || formatRole(contact.role),
+    formatDens(contact.denIds),
+  )
 }
 
 export function formatChannelName({ kind, name, peer }: Channel): string {

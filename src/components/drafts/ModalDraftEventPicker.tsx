@@ -9,6 +9,7 @@ import { formatDate } from '../../domain/time/formatting'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
 import { getEntryTone } from '../calendar/eventTypeStyles'
+import { useFormatDens } from '../dens/useFormatDens'
 import InputSearch from '../forms/InputSearch'
 import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
@@ -32,6 +33,7 @@ type Props = {
 export default function ModalDraftEventPicker(props: Props): React.ReactElement {
   const { entries, onClose, selectedId } = props
   const { t } = useTranslation()
+  const formatDens = useFormatDens()
   const { colors } = useAppTheme()
   const { formatTime } = useClockFormat()
   const [query, setQuery] = useState('')
@@ -67,7 +69,7 @@ export default function ModalDraftEventPicker(props: Props): React.ReactElement 
               entry.isCanceled && t('calendar.canceled'),
               formatDate(entry.startDate, 'longWeekday'),
               entry.isAllDay ? t('calendar.allDay') : formatTime(entry.startTime),
-              entry.dens.join(', '),
+              formatDens(entry.denIds, entry.startDate),
             )}
             leading={
               <TileDate caption="shortMonth" date={entry.startDate} tone={getEntryTone(entry)} />

@@ -1,4 +1,5 @@
 import { buildEvent } from '../../../dev/seeding/records'
+import { buildDatedDen } from '../../../test/support/dens'
 import { buildEntries } from '../../domain/calendar/calendarEntries'
 import {
   DRAFT_KINDS,
@@ -33,10 +34,10 @@ const BLANK_OPTIONAL_VALUES = {
 }
 const BLANK_EVENT = { date: '', eventName: '', location: '' }
 
-function buildValues(eventFields: Parameters<typeof buildEvent>[0]) {
+function buildValues(eventFields: Parameters<typeof buildEvent>[0], dens = []) {
   const event = buildEvent(eventFields)
   const [entry] = buildEntries([event], [], 'America/Chicago')
-  return buildEventValues({ entry, event, tasks: [] }, createClockFormat(false))
+  return buildEventValues({ dens, entry, event, tasks: [] }, createClockFormat(false))
 }
 
 describe.each(DRAFT_KINDS)('the %s draft', (kind) => {
@@ -97,7 +98,7 @@ test.each([
   ['Den Meeting', 'Den Meeting (Wolf)'],
   ['Wolf Den Meeting', 'Wolf Den Meeting'],
 ])("names a den's event titled %s as %s", (title, expected) => {
-  expect(buildValues({ dens: ['Wolf'], title }).eventName).toBe(expected)
+  expect(buildValues({ title }, [buildDatedDen('Wolf')]).eventName).toBe(expected)
 })
 
 test("reads no value from the leaders' notes", () => {

@@ -4,12 +4,12 @@ import { matchesQuery } from '../../domain/text'
 import { type ClockFormat, formatDate } from '../../domain/time/formatting'
 import { i18n } from '../../global/translations/i18n'
 import type { DraftSource } from '../../redux/drafts/draftSelectors'
-import { formatDens } from '../calendar/formatDens'
+import { formatDen } from '../dens/denDisplay'
 
 export function buildEventValues(source: DraftSource, clock: ClockFormat): EventValues {
-  const { entry, event, tasks } = source
+  const { dens, entry, event, tasks } = source
   return {
-    eventName: entry ? formatEventName(entry) : '',
+    eventName: entry ? formatEventName(entry.title, dens.map(formatDen)) : '',
     date: entry ? formatEventDate(entry, clock) : '',
     location: entry?.location ?? '',
     details: event?.familyDetails ?? '',
@@ -19,8 +19,10 @@ export function buildEventValues(source: DraftSource, clock: ClockFormat): Event
 }
 
 /** The greeting addresses the whole pack, so the name of a den's event includes its dens. */
-function formatEventName({ dens, title }: CalendarEntry): string {
-  return dens.every((den) => matchesQuery(title, den)) ? title : `${title} (${formatDens(dens)})`
+function formatEventName(title: string, denNames: string[]): string {
+  return denNames.every((name) => matchesQuery(title, name))
+    ? title
+    : `${title} (${denNames.join(', ')})`
 }
 
 function formatEventDate(entry: CalendarEntry, clock: ClockFormat): string {

@@ -10,7 +10,7 @@ import { formatDate } from '../../domain/time/formatting'
 import { useAppDispatch, useShallowSelector } from '../../redux/hooks'
 import { updateMeetingDetails } from '../../redux/meetings/meetingThunks'
 import { selectRecordsBy } from '../../redux/planning/planningSelectors'
-import { formatDens } from '../calendar/formatDens'
+import { useFormatDens } from '../dens/useFormatDens'
 import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
@@ -32,6 +32,7 @@ type Props = { meeting: ResolvedMeeting }
 export default function HeroMeeting(props: Props): React.ReactElement {
   const { meeting } = props
   const { t } = useTranslation()
+  const formatDens = useFormatDens()
   const dispatch = useAppDispatch()
   const showSheet = useShowSheet()
   const { formatTime } = useClockFormat()
@@ -78,7 +79,7 @@ export default function HeroMeeting(props: Props): React.ReactElement {
           text={joinDetails(
             formatDate(meeting.date),
             formatTime(meeting.startTime),
-            event && formatDens(event.dens),
+            event && (formatDens(event.denIds, meeting.date) || t('calendar.wholePack')),
           )}
           trailingIcon={Pencil}
         />

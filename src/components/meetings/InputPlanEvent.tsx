@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { joinDetails } from '../../domain/text'
-import { formatDens } from '../calendar/formatDens'
+import { useFormatDens } from '../dens/useFormatDens'
 import FormField from '../forms/FormField'
 import { useClockFormat } from '../hooks/useClockFormat'
 import RowCheckbox from '../kit/RowCheckbox'
@@ -18,6 +18,7 @@ type Props = {
 export default function InputPlanEvent(props: Props): React.ReactElement | null {
   const { eventId, events, hint, onChange } = props
   const { t } = useTranslation()
+  const formatDens = useFormatDens()
   const { formatTime } = useClockFormat()
   if (events.length === 0) {
     return null
@@ -28,7 +29,7 @@ export default function InputPlanEvent(props: Props): React.ReactElement | null 
         <RowCheckbox
           detail={joinDetails(
             event.isAllDay ? t('calendar.allDay') : formatTime(event.startTime),
-            formatDens(event.dens),
+            formatDens(event.denIds, event.startDate) || t('calendar.wholePack'),
           )}
           isChecked={event.id === eventId}
           isOutlined

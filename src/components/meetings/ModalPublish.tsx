@@ -9,8 +9,8 @@ import { formatDate } from '../../domain/time/formatting'
 import { selectEventChoices } from '../../redux/calendar/calendarSelectors'
 import { useAppDispatch, useShallowSelector } from '../../redux/hooks'
 import { publishMeeting } from '../../redux/meetings/publishThunks'
-import { formatDens } from '../calendar/formatDens'
-import InputDens from '../forms/InputDens'
+import InputDens from '../dens/InputDens'
+import { useFormatDens } from '../dens/useFormatDens'
 import AppText from '../kit/AppText'
 import BannerNotice from '../kit/BannerNotice'
 import ButtonAction from '../kit/ButtonAction'
@@ -28,6 +28,7 @@ export default function ModalPublish(props: Props): React.ReactElement {
   const { meeting, onClose } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const formatDens = useFormatDens()
   const blocks = useMeetingBlocks(meeting.id)
   const events = useShallowSelector((state) =>
     meeting.eventId ? [] : selectEventChoices(state, meeting.date, null),
@@ -38,12 +39,12 @@ export default function ModalPublish(props: Props): React.ReactElement {
       ({ startDate, startTime }) => startDate === meeting.date && startTime === meeting.startTime,
     )?.id,
   )
-  const [dens, setDens] = useState<string[]>([])
+  const [denIds, setDenIds] = useState<string[]>([])
   const event = meeting.event ?? events.find(({ id }) => id === chosenEventId)
   const eventId = event?.id ?? null
 
   function submitForm(): void {
-    dispatch(publishMeeting(meeting.id, { dens, eventId }))
+    dispatch(publishMeeting(meeting.id, { denIds, eventId }))
     onClose()
   }
 
@@ -56,7 +57,7 @@ export default function ModalPublish(props: Props): React.ReactElement {
               event
                 ? t('meetings.publish.planOf', { title: event.title })
                 : t('meetings.publish.addsEvent'),
-              formatDens(event?.dens ?? dens),
+              formatDens(event?.denIds ?? denIds, meeting.date) || t('calendar.wholePack'),
             )}
           </AppText>
           <ButtonAction icon={Send} label={t('meetings.publish.confirm')} onPress={submitForm} />
@@ -75,7 +76,7 @@ export default function ModalPublish(props: Props): React.ReactElement {
         events={events}
         onChange={(entry) => setChosenEventId(entry?.id)}
       />
-      {!event && <InputDens onChange={setDens} value={dens} />}
+      {!event && <InputDens date={meeting.date} onChange={setDenIds} value={denIds} />}
     </ModalSheet>
   )
 }

@@ -1,12 +1,16 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { sortDens } from '../../domain/dens'
+import { listDens } from '../../domain/dens/denDirectory'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import { selectDenDirectory } from '../../redux/dens/denSelectors'
 import { useAppSelector } from '../../redux/hooks'
-import { selectDensByEventId } from '../../redux/meetings/meetingSelectors'
+import { formatDen } from '../dens/denDisplay'
+import { useToday } from '../hooks/useToday'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
+
+const WHOLE_PACK_KEY = 'wholePack'
 
 type MeetingDenFilter = {
   /** Null if no meeting belongs to a den. */
@@ -17,47 +21,45 @@ type MeetingDenFilter = {
 /** Filters meetings by their event's dens. Only choices that match a meeting are offered. */
 export function useMeetingDenFilter(meetings: ResolvedMeeting[]): MeetingDenFilter {
   const { t } = useTranslation()
-  const densByEventId = useAppSelector(selectDensByEventId)
-  const [chosenLabel, setChosenLabel] = useState<string>()
-  const wholePackLabel = t('calendar.wholePack')
+  const today = useToday()
+  const directory = useAppSelector(selectDenDirectory)
+  const [chosenKey, setChosenKey] = useState<string>()
 
-  function getDens({ eventId }: ResolvedMeeting): string[] {
-    return densByEventId.get(eventId) ?? []
+  function listKeys({ event }: ResolvedMeeting): string[] {
+    const denIds = event?.denIds ?? []
+    return denIds.length > 0 ? denIds : [WHOLE_PACK_KEY]
   }
 
-  function matchesLabel(meeting: ResolvedMeeting, label: string): boolean {
-    const dens = getDens(meeting)
-    return dens.length === 0 ? label === wholePackLabel : dens.includes(label)
-  }
-
-  const usedDens = sortDens(meetings.flatMap(getDens))
-  if (usedDens.length === 0) {
+  const usedKeys = new Set(meetings.flatMap(listKeys))
+  const dens = listDens(directory, [...usedKeys], today)
+  if (dens.length === 0) {
     return { chipRow: null, filteredMeetings: meetings }
   }
-  const labels = [wholePackLabel, ...usedDens].filter((label) =>
-    meetings.some((meeting) => matchesLabel(meeting, label)),
-  )
-  const selectedLabel = labels.find((label) => label === chosenLabel)
+  const choices = [
+    { key: WHOLE_PACK_KEY, label: t('calendar.wholePack') },
+    ...dens.map((den) => ({ key: den.id, label: formatDen(den) })),
+  ].filter(({ key }) => usedKeys.has(key))
+  const selectedKey = choices.find(({ key }) => key === chosenKey)?.key
   return {
     chipRow: (
       <ChipRow>
         <Chip
-          isSelected={!selectedLabel}
+          isSelected={!selectedKey}
           label={t('meetings.allDens')}
-          onPress={() => setChosenLabel(undefined)}
+          onPress={() => setChosenKey(undefined)}
         />
-        {labels.map((label) => (
+        {choices.map(({ key, label }) => (
           <Chip
-            isSelected={label === selectedLabel}
-            key={label}
+            isSelected={key === selectedKey}
+            key={key}
             label={label}
-            onPress={() => setChosenLabel(label)}
+            onPress={() => setChosenKey(key)}
           />
         ))}
       </ChipRow>
     ),
     filteredMeetings: meetings.filter(
-      (meeting) => !selectedLabel || matchesLabel(meeting, selectedLabel),
+      (meeting) => !selectedKey || listKeys(meeting).includes(selectedKey),
     ),
   }
 }

@@ -3,16 +3,19 @@ import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
 
-import { searchMembers } from '../../domain/members/memberList'
+import { listHouseholdDenIds } from '../../domain/dens/householdDens'
+import { getListedRole, searchMembers } from '../../domain/members/memberList'
 import type { Membership } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectMembers } from '../../redux/members/memberSelectors'
 import { membersResource } from '../../redux/members/membersSlice'
+import { useFormatDens } from '../dens/useFormatDens'
 import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import CardSegment from '../kit/CardSegment'
 import { layoutStyles } from '../kit/layoutStyles'
 import PullToRefresh from '../kit/PullToRefresh'
 import StateNoResults from '../kit/StateNoResults'
+import { formatPosition } from './memberDisplay'
 import RowMember from './RowMember'
 import StateMembersPending from './StateMembersPending'
 import { useShowMemberActions } from './useShowMemberActions'
@@ -23,10 +26,15 @@ export default function ListMembers(props: Props): React.ReactElement {
   const { header, membership, query = '' } = props
   const packId = membership.pack.id
   const { t } = useTranslation()
+  const formatDens = useFormatDens(packId)
   const dispatch = useAppDispatch()
   const showMemberActions = useShowMemberActions(membership)
   const members = useAppSelector((state) => selectMembers(state, packId))
-  const matches = searchMembers(members, query, t('members.roles', { returnObjects: true }))
+  const matches = searchMembers(members, query, (member) => [
+    t(`members.roles.${getListedRole(member)}`),
+    formatPosition(member, formatDens),
+    formatDens(listHouseholdDenIds(member.dens)),
+  ])
 
   // No socket event announces a changed display name.
   useFocusEffect(

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { listHouseholdDenIds } from '../../domain/dens/householdDens'
 import { listRelatives } from '../../domain/members/households'
 import { getListedRole } from '../../domain/members/memberList'
 import { joinDetails } from '../../domain/text'
@@ -7,8 +8,10 @@ import type { Member } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectMembers } from '../../redux/members/memberSelectors'
 import { selectUser } from '../../redux/session/sessionSlice'
+import { useFormatDens } from '../dens/useFormatDens'
 import RowItem from '../kit/RowItem'
 import TileInitials from '../kit/TileInitials'
+import { formatPosition } from './memberDisplay'
 import TagMemberRole from './TagMemberRole'
 
 type Props = { member: Member; onPress: (member: Member) => void; packId: string }
@@ -17,6 +20,7 @@ export default function RowMember(props: Props): React.ReactElement {
   const { member, onPress, packId } = props
   const { dens, displayName, mutedAt, userId } = member
   const { t } = useTranslation()
+  const formatDens = useFormatDens(packId)
   const members = useAppSelector((state) => selectMembers(state, packId))
   const isSelf = useAppSelector((state) => selectUser(state)?.id === userId)
   const relativeNames = listRelatives(members, member).map((relative) => relative.displayName)
@@ -24,7 +28,7 @@ export default function RowMember(props: Props): React.ReactElement {
     <RowItem
       detail={joinDetails(
         mutedAt !== null && t('members.muted'),
-        dens.join(', '),
+        formatPosition(member, formatDens) || formatDens(listHouseholdDenIds(dens)),
         relativeNames.length > 0 && t('members.relatives', { names: relativeNames.join(', ') }),
       )}
       leading={<TileInitials name={displayName} />}

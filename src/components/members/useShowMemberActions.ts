@@ -14,6 +14,7 @@ import { MEMBER_ACTION_ICONS, type MemberAction } from './memberActionIcons'
 import { useChooseMember } from './useChooseMember'
 import { useLastLeaderGate } from './useLastLeaderGate'
 import { useLeavePack } from './useLeavePack'
+import { useMemberDetailActions } from './useMemberDetailActions'
 import { useMemberRequests } from './useMemberRequests'
 
 type MenuEntry = SheetAction | false
@@ -25,6 +26,7 @@ export function useShowMemberActions(actor: Membership): (member: Member) => voi
   const store = useAppStore()
   const showActions = useShowActions()
   const chooseMember = useChooseMember(pack.id)
+  const listDetailActions = useMemberDetailActions(actor)
   const requests = useMemberRequests(pack.id)
   const requireOtherLeader = useLastLeaderGate()
   const confirmLeaving = useLeavePack()
@@ -68,26 +70,28 @@ export function useShowMemberActions(actor: Membership): (member: Member) => voi
     ]
   }
 
-  function buildModerationEntries(member: Member): MenuEntry[] {
+  function buildMuteEntry(member: Member): SheetAction {
     const isMuted = member.mutedAt !== null
-    return [
-      buildEntry(isMuted ? 'unmute' : 'mute', () => requests.confirmMuted(member, !isMuted)),
-      buildEntry('remove', async () => {
-        if (await requests.confirmRemoval(member)) {
-          await requests.confirmNewCode(member)
-        }
-      }),
-    ]
+    return buildEntry(isMuted ? 'unmute' : 'mute', () => requests.confirmMuted(member, !isMuted))
+  }
+
+  async function confirmRemoval(member: Member): Promise<void> {
+    if (await requests.confirmRemoval(member)) {
+      await requests.confirmNewCode(member)
+    }
   }
 
   function buildEntries(member: Member): MenuEntry[] {
     if (!isActiveMember(member)) {
       return [buildEntry('readmit', () => requests.confirmReadmission(member))]
     }
+    const canModerate = canModerateMember(actor, member)
     return [
-      ...listAssignableRoles(actor, member).map((role) => buildRoleEntry(member, role)),
+      ...listDetailActions(member),
       ...buildHouseholdEntries(member),
-      ...(canModerateMember(actor, member) ? buildModerationEntries(member) : []),
+      canModerate && buildMuteEntry(member),
+      ...listAssignableRoles(actor, member).map((role) => buildRoleEntry(member, role)),
+      canModerate && buildEntry('remove', () => confirmRemoval(member)),
       member.id === actor.id && buildEntry('leave', () => confirmLeaving(pack)),
     ]
   }

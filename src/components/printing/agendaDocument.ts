@@ -13,7 +13,7 @@ import { joinDetails } from '../../domain/text'
 import { type ClockFormat, formatDate } from '../../domain/time/formatting'
 import type { ClockTime } from '../../domain/time/localTime'
 import { i18n } from '../../global/translations/i18n'
-import { formatDen } from '../scouts/formatDen'
+import { formatDen } from '../dens/denDisplay'
 import type { FamilySource, LeaderSource } from '../sharing/messageParts'
 import { renderChecklist } from './renderChecklist'
 

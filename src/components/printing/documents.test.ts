@@ -1,5 +1,6 @@
-import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../../../dev/seeding/records'
+import { buildAwardItem, buildBlocks, buildMeeting } from '../../../dev/seeding/records'
 import { buildTrip } from '../../../test/support/campouts'
+import { buildRosterScout } from '../../../test/support/dens'
 import { createClockFormat } from '../../domain/time/formatting'
 import { createFamilyAgendaDocument, createLeaderAgendaDocument } from './agendaDocument'
 import { createPacketDocument, type PacketSource } from './packetDocument'
@@ -25,7 +26,7 @@ function renderPacket(values: Partial<PacketSource>) {
 /** Puts `leaderText` in every field that only leaders may see. */
 function buildAgendaSource(title: string, leaderText: string) {
   const meeting = buildMeeting({ notes: leaderText, title })
-  const scout = buildScout({ den: leaderText, firstName: leaderText })
+  const scout = buildRosterScout({ den: leaderText, firstName: leaderText })
   const blocks = buildBlocks(meeting, [{ notes: leaderText, presenter: leaderText, title }])
   const awards = [buildAwardItem({ award: leaderText, scoutId: scout.id })]
   return { awards, blocks, clock, meeting, scouts: [scout] }

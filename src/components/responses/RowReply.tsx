@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next'
 
+import { listHouseholdDenIds } from '../../domain/dens/householdDens'
 import type { HouseholdReply } from '../../domain/responses/headcount'
 import type { RsvpValues } from '../../domain/responses/rsvp'
 import { joinDetails } from '../../domain/text'
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
 import { selectHouseholdParty, selectQueuedRsvp } from '../../redux/responses/responseSelectors'
 import { saveRsvp } from '../../redux/responses/rsvpThunks'
+import { useFormatDens } from '../dens/useFormatDens'
 import RowItem from '../kit/RowItem'
 import TileInitials from '../kit/TileInitials'
 import { useShowSheet } from '../sheets/useShowSheet'
@@ -20,6 +22,7 @@ export default function RowReply(props: Props): React.ReactElement {
   const { eventId } = props
   const { household, rsvp } = props.reply
   const { t } = useTranslation()
+  const formatDens = useFormatDens()
   const dispatch = useAppDispatch()
   const store = useAppStore()
   const showSheet = useShowSheet()
@@ -44,7 +47,7 @@ export default function RowReply(props: Props): React.ReactElement {
     <RowItem
       detail={joinDetails(
         rsvp && rsvp.answer !== 'no' && formatParty(rsvp),
-        household.dens.join(', '),
+        formatDens(listHouseholdDenIds(household.dens)),
       )}
       leading={<TileInitials name={household.memberNames.join(' ')} />}
       onPress={editRsvp}

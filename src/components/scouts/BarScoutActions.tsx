@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next'
 
 import type { Scout } from '../../generated/api'
-import { useAppDispatch } from '../../redux/hooks'
+import { selectDenDirectory } from '../../redux/dens/denSelectors'
+import { useAppDispatch, useAppStore } from '../../redux/hooks'
 import { updateScouts } from '../../redux/scouts/scoutThunks'
 import { toastShown } from '../../redux/toast/toastSlice'
+import { formatDenIds } from '../dens/denDisplay'
 import { useBackPress } from '../hooks/useBackPress'
+import { useToday } from '../hooks/useToday'
 import ButtonAction from '../kit/ButtonAction'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalMoveScouts from './ModalMoveScouts'
@@ -17,16 +20,19 @@ export default function BarScoutActions(props: Props): React.ReactElement {
   const { onClose, scouts } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const store = useAppStore()
+  const today = useToday()
   const showSheet = useShowSheet()
   const deleteScouts = useDeleteScouts()
   useBackPress(onClose)
 
   async function moveSelection(): Promise<void> {
-    const den = await showSheet<string>((close) => (
+    const denId = await showSheet<string>((close) => (
       <ModalMoveScouts onClose={close} scoutCount={scouts.length} />
     ))
-    if (den) {
-      dispatch(updateScouts(scouts.map((scout) => ({ scout, values: { den } }))))
+    if (denId) {
+      const den = formatDenIds(selectDenDirectory(store.getState()), [denId], today)
+      dispatch(updateScouts(scouts.map((scout) => ({ scout, values: { denId } }))))
       dispatch(toastShown(t('scouts.move.moved', { count: scouts.length, den })))
       onClose()
     }

@@ -20,7 +20,7 @@ export default function CardAddScout(props: Props): React.ReactElement {
 
   const submitForm = form.handleSubmit((draft) => {
     if (dispatch(addScouts([draft]))) {
-      const name = formatScoutName(normalizeScout(draft, []))
+      const name = formatScoutName(normalizeScout(draft))
       dispatch(toastShown(t('scouts.addedName', { name })))
       form.resetField('firstName')
       form.resetField('lastInitial')

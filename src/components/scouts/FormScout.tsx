@@ -6,10 +6,10 @@ import { MAX_FIRST_NAME_LENGTH } from '../../domain/limits'
 import { getInitial } from '../../domain/scouts/names'
 import type { ScoutDraft } from '../../domain/scouts/roster'
 import { TYPOGRAPHY } from '../../global/theme/typography'
+import InputDens from '../dens/InputDens'
 import FieldText from '../forms/FieldText'
 import InputText from '../forms/InputText'
 import Row from '../kit/Row'
-import InputDen from './InputDen'
 
 const INITIAL_WIDTH = 64
 const MIN_NAME_WIDTH = 96
@@ -28,7 +28,7 @@ export default function FormScout(props: Props): React.ReactElement {
   const { control, setFocus } = form
   const { t } = useTranslation()
   const { fontScale } = useWindowDimensions()
-  const den = useController({ control, name: 'den' }).field
+  const denId = useController({ control, name: 'denId' }).field
   const initial = useController({
     control,
     name: 'lastInitial',
@@ -72,7 +72,12 @@ export default function FormScout(props: Props): React.ReactElement {
         </View>
         {button && <View style={{ marginTop: labelHeight }}>{button}</View>}
       </Row>
-      <InputDen onChange={den.onChange} value={den.value} />
+      <InputDens
+        isSingle
+        label={t('scouts.form.den')}
+        onChange={([chosenId = null]) => denId.onChange(chosenId)}
+        value={denId.value ? [denId.value] : []}
+      />
     </>
   )
 }

@@ -2,14 +2,13 @@ import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { formatScoutName } from '../../domain/scouts/names'
-import { type DenGroup, groupScoutsByDen } from '../../domain/scouts/roster'
+import { type DenGroup, groupScoutsByDen, type RosterScout } from '../../domain/scouts/roster'
 import { joinDetails } from '../../domain/text'
-import type { Scout } from '../../generated/api'
+import { formatDen } from '../dens/denDisplay'
 import ButtonLink from '../kit/ButtonLink'
 import ListGrouped from '../kit/ListGrouped'
 import PullToRefresh from '../kit/PullToRefresh'
 import RowCheckbox from '../kit/RowCheckbox'
-import { formatDen } from './formatDen'
 import RowScout from './RowScout'
 import type { ScoutSelection } from './useScoutSelection'
 
@@ -18,7 +17,7 @@ type Props = {
   header?: React.ReactElement
   /** Adds a Select link to each den while there is no `selection`. */
   onStartSelection?: () => void
-  scouts: readonly Scout[]
+  scouts: readonly RosterScout[]
   /** Turns the rows into checkboxes. Without it, a row opens its scout for editing. */
   selection?: ScoutSelection
 }
@@ -52,7 +51,7 @@ export default function ListScouts(props: Props): React.ReactElement {
       groups={denGroups.map((group) => ({
         action: renderDenAction(group),
         data: group.scouts,
-        key: `den ${group.den}`,
+        key: `den ${group.den?.id}`,
         title: joinDetails(formatDen(group.den), String(group.scouts.length)),
       }))}
       keyExtractor={({ id }) => id}

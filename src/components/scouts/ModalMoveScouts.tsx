@@ -1,32 +1,32 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import InputDens from '../dens/InputDens'
 import ButtonAction from '../kit/ButtonAction'
 import ModalForm from '../sheets/ModalForm'
 import type { CloseSheet } from '../sheets/useShowSheet'
-import InputDen from './InputDen'
 
 type Props = { onClose: CloseSheet<string>; scoutCount: number }
 
-/** Closes with the chosen den. */
+/** Closes with the chosen den's id. */
 export default function ModalMoveScouts(props: Props): React.ReactElement {
   const { onClose, scoutCount } = props
   const { t } = useTranslation()
-  const [den, setDen] = useState('')
-  const hasDen = den.trim() !== ''
+  const [denIds, setDenIds] = useState<string[]>([])
+  const hasDen = denIds.length > 0
   return (
     <ModalForm
       footer={
         <ButtonAction
           isDisabled={!hasDen}
           label={t('scouts.move.confirm', { count: scoutCount })}
-          onPress={() => onClose(den.trim())}
+          onPress={() => onClose(denIds[0])}
         />
       }
       isDirty={hasDen}
       onDismiss={onClose}
       title={t('scouts.move.title')}>
-      <InputDen onChange={setDen} value={den} />
+      <InputDens isSingle label={t('scouts.form.den')} onChange={setDenIds} value={denIds} />
     </ModalForm>
   )
 }

@@ -2,30 +2,33 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
+import { listActiveDens } from '../../domain/dens/denDirectory'
 import { parseRosterList } from '../../domain/scouts/parseRosterList'
-import type { ScoutDraft } from '../../domain/scouts/roster'
+import type { ScoutRow } from '../../domain/scouts/roster'
+import { selectDenDirectory } from '../../redux/dens/denSelectors'
 import { useAppSelector } from '../../redux/hooks'
-import { selectDenChoices } from '../../redux/planning/planningSelectors'
 import { getCsvErrorMessage } from '../csv/getCsvErrorMessage'
+import { formatDen } from '../dens/denDisplay'
 import FieldText from '../forms/FieldText'
+import { useToday } from '../hooks/useToday'
 import ButtonAction from '../kit/ButtonAction'
 import ModalForm from '../sheets/ModalForm'
 
 type Props = {
   onClose: () => void
-  /** Resolves to true once `drafts` are imported. Otherwise the sheet stays open with its text. */
-  onPreview: (drafts: ScoutDraft[]) => Promise<boolean>
+  /** Resolves to true once `rows` are imported. Otherwise the sheet stays open with its text. */
+  onPreview: (rows: ScoutRow[]) => Promise<boolean>
 }
 
 export default function ModalPasteRoster(props: Props): React.ReactElement {
   const { onClose, onPreview } = props
   const { t } = useTranslation()
-  const dens = useAppSelector(selectDenChoices)
+  const denNames = listActiveDens(useAppSelector(selectDenDirectory), useToday()).map(formatDen)
   const { control, formState, handleSubmit, setError } = useForm({ defaultValues: { text: '' } })
 
   const submitForm = handleSubmit(async ({ text }) => {
     try {
-      if (await onPreview(parseRosterList(text, dens))) {
+      if (await onPreview(parseRosterList(text, denNames))) {
         onClose()
       }
     } catch (error) {

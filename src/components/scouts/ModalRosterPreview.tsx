@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { RosterMatch } from '../../domain/scouts/matchRoster'
+import { listScoutDens } from '../../domain/scouts/roster'
 import { joinDetails } from '../../domain/text'
 import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
+import { saveDens } from '../../redux/dens/denThunks'
 import { useAppDispatch } from '../../redux/hooks'
-import { addScouts, updateScouts } from '../../redux/scouts/scoutThunks'
+import { addScouts, checkScoutLimit, updateScouts } from '../../redux/scouts/scoutThunks'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
@@ -31,7 +33,7 @@ export default function ModalRosterPreview(props: Props): React.ReactElement {
   const additions = matches.filter((match) => decisions.get(match) === 'add')
   const moves = matches
     .filter((match) => decisions.get(match) === 'move')
-    .flatMap(({ draft, scout }) => (scout ? [{ scout, values: { den: draft.den } }] : []))
+    .flatMap(({ draft, scout }) => (scout ? [{ scout, values: { denId: draft.denId } }] : []))
   const applyLabel = joinDetails(
     additions.length > 0 && t('scouts.import.add', { count: additions.length }),
     moves.length > 0 && t('scouts.move.confirm', { count: moves.length }),
@@ -46,7 +48,10 @@ export default function ModalRosterPreview(props: Props): React.ReactElement {
   }
 
   function applyImport(): void {
-    if (dispatch(addScouts(additions.map(({ draft }) => draft)))) {
+    if (dispatch(checkScoutLimit(additions.length))) {
+      const accepted = matches.filter((match) => (decisions.get(match) ?? 'omit') !== 'omit')
+      dispatch(saveDens(listScoutDens(accepted.map(({ draft }) => draft))))
+      dispatch(addScouts(additions.map(({ draft }) => draft)))
       dispatch(updateScouts(moves))
       onClose(additions.length)
     }

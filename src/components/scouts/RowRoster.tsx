@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native'
 import PawPrint from 'lucide-react-native/icons/paw-print'
 import { useTranslation } from 'react-i18next'
 
-import { listDens } from '../../domain/scouts/roster'
 import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
 import { selectScouts } from '../../redux/scouts/scoutSelectors'
@@ -14,7 +13,7 @@ export default function RowRoster(): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const scouts = useAppSelector(selectScouts)
-  const denCount = listDens(scouts).filter(Boolean).length
+  const denCount = new Set(scouts.flatMap(({ denId }) => denId ?? [])).size
   return (
     <RowItem
       detail={joinDetails(

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next'
 
 import type { RosterMatch } from '../../domain/scouts/matchRoster'
 import { formatScoutName } from '../../domain/scouts/names'
+import { formatDen } from '../dens/denDisplay'
 import RowCheckbox from '../kit/RowCheckbox'
 import RowItem from '../kit/RowItem'
 import Tag from '../kit/Tag'
 import { useShowActions } from '../sheets/useShowActions'
-import { formatDen } from './formatDen'
 
 export type RosterDecision = 'add' | 'move' | 'omit'
 
@@ -38,7 +38,7 @@ export default function RowRosterMatch(props: Props): React.ReactElement {
   if (status === 'existing') {
     return <RowItem detail={formatDen(scout.den)} title={name} titleColor="textMuted" />
   }
-  const values = { den: draft.den, name, rosterDen: formatDen(scout.den) }
+  const values = { den: formatDen(draft.den), name, rosterDen: formatDen(scout.den) }
 
   function showDecisions(): void {
     showActions(t('scouts.import.question', values), [

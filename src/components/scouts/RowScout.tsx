@@ -1,28 +1,18 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { findRank } from '../../domain/scouts/denNames'
 import { formatScoutName } from '../../domain/scouts/names'
-import type { Scout } from '../../generated/api'
-import type { Tone } from '../../global/theme/colors'
+import type { RosterScout } from '../../domain/scouts/roster'
 import { useAppSelector } from '../../redux/hooks'
 import { selectHasUnsentChanges } from '../../redux/planning/planningSelectors'
 import { selectIsOffline } from '../../redux/status/statusSlice'
+import { getRankTone } from '../dens/denDisplay'
 import RowItem from '../kit/RowItem'
 import TileInitials from '../kit/TileInitials'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalScout from './ModalScout'
 
-const RANK_TONES: Record<string, Tone> = {
-  Lion: 'warning',
-  Tiger: 'orange',
-  Wolf: 'pink',
-  Bear: 'primary',
-  Webelos: 'success',
-  'Arrow of Light': 'purple',
-}
-
-type Props = { scout: Scout }
+type Props = { scout: RosterScout }
 
 export default memo(function RowScout(props: Props): React.ReactElement {
   const { scout } = props
@@ -31,7 +21,7 @@ export default memo(function RowScout(props: Props): React.ReactElement {
   const isUnsent = useAppSelector(
     (state) => selectIsOffline(state) && selectHasUnsentChanges(state, [scout.id]),
   )
-  const tone = RANK_TONES[findRank(scout.den) ?? ''] ?? 'teal'
+  const tone = getRankTone(scout.den?.rank)
   const [firstWord] = scout.firstName.split(' ')
 
   function editScout(): void {

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next'
 
 import { matchRoster } from '../../domain/scouts/matchRoster'
 import { parseRosterCsv } from '../../domain/scouts/parseRosterCsv'
-import type { ScoutDraft } from '../../domain/scouts/roster'
+import { resolveScoutRows, type ScoutRow } from '../../domain/scouts/roster'
+import { selectDenDirectory } from '../../redux/dens/denSelectors'
 import { useAppStore } from '../../redux/hooks'
-import { selectScouts } from '../../redux/scouts/scoutSelectors'
+import { selectRoster } from '../../redux/scouts/scoutSelectors'
 import { usePickCsv } from '../csv/usePickCsv'
+import { useToday } from '../hooks/useToday'
 import { useShowActions } from '../sheets/useShowActions'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalPasteRoster from './ModalPasteRoster'
@@ -19,10 +21,13 @@ export function useImportRoster(onImported: (addedCount: number) => void): () =>
   const store = useAppStore()
   const showActions = useShowActions()
   const showSheet = useShowSheet()
+  const today = useToday()
   const pickCsv = usePickCsv()
 
-  async function previewDrafts(drafts: ScoutDraft[]): Promise<boolean> {
-    const matches = matchRoster(drafts, selectScouts(store.getState()))
+  async function previewRows(rows: ScoutRow[]): Promise<boolean> {
+    const state = store.getState()
+    const drafts = resolveScoutRows(rows, selectDenDirectory(state), today)
+    const matches = matchRoster(drafts, selectRoster(state, today))
     const addedCount = await showSheet<number>((close) => (
       <ModalRosterPreview matches={matches} onClose={close} />
     ))
@@ -33,14 +38,14 @@ export function useImportRoster(onImported: (addedCount: number) => void): () =>
   }
 
   async function importFile(): Promise<void> {
-    const drafts = await pickCsv(parseRosterCsv)
-    if (drafts) {
-      await previewDrafts(drafts)
+    const rows = await pickCsv(parseRosterCsv)
+    if (rows) {
+      await previewRows(rows)
     }
   }
 
   function importList(): void {
-    showSheet((close) => <ModalPasteRoster onClose={close} onPreview={previewDrafts} />)
+    showSheet((close) => <ModalPasteRoster onClose={close} onPreview={previewRows} />)
   }
 
   return () =>

@@ -2,11 +2,12 @@ import { groupAwards } from '../../domain/awards/awardList'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { calculateEndTime } from '../../domain/meetings/schedule'
 import { formatScoutName } from '../../domain/scouts/names'
+import type { RosterScout } from '../../domain/scouts/roster'
 import { joinDetails } from '../../domain/text'
 import { type ClockFormat, formatDate } from '../../domain/time/formatting'
-import type { AwardItem, Block, Scout } from '../../generated/api'
+import type { AwardItem, Block } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
-import { formatDen } from '../scouts/formatDen'
+import { formatDen } from '../dens/denDisplay'
 
 /** The published fields. A families version takes this type, so it cannot read any other field. */
 export type FamilySource = {
@@ -20,7 +21,7 @@ export type LeaderSource = {
   blocks: Block[]
   clock: ClockFormat
   meeting: ResolvedMeeting
-  scouts: readonly Scout[]
+  scouts: readonly RosterScout[]
 }
 
 export function joinLines(...lines: (string | false)[]): string {
@@ -47,7 +48,7 @@ export function formatMeetingNotes({ notes }: ResolvedMeeting): string {
 export function formatAwards(
   heading: string,
   awards: readonly AwardItem[],
-  scouts: readonly Scout[],
+  scouts: readonly RosterScout[],
 ): string {
   const lines = groupAwards(awards, scouts).flatMap(({ den, recipients }) =>
     recipients.map((recipient) => {

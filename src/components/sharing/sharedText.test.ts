@@ -1,11 +1,12 @@
-import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../../../dev/seeding/records'
+import { buildAwardItem, buildBlocks, buildMeeting } from '../../../dev/seeding/records'
+import { buildRosterScout } from '../../../test/support/dens'
 import { summarizeMeeting } from '../../domain/live/summary'
 import { createClockFormat } from '../../domain/time/formatting'
 import { formatFamilyAgenda, formatLeaderAgenda, formatPresenterSheet } from './agendaText'
 import { formatFamilySummary, formatLeaderSummary } from './summaryText'
 
 const meeting = buildMeeting({ date: '2027-01-19', notes: 'Door code 4411' })
-const scout = buildScout()
+const scout = buildRosterScout()
 const source = {
   awards: [buildAwardItem({ scoutId: scout.id })],
   blocks: buildBlocks(meeting, [

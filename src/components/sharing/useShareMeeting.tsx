@@ -12,7 +12,7 @@ import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
 import { useAppStore } from '../../redux/hooks'
 import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
-import { selectScouts } from '../../redux/scouts/scoutSelectors'
+import { selectRoster } from '../../redux/scouts/scoutSelectors'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useShowActions } from '../sheets/useShowActions'
 import { useShowSheet } from '../sheets/useShowSheet'
@@ -38,7 +38,7 @@ export function useShareMeeting(): MeetingSharing {
     const state = store.getState()
     const awards = selectMeetingAwards(state, meeting.id)
     const blocks = selectMeetingBlocks(state, meeting.id)
-    return { awards, blocks, clock, meeting, scouts: selectScouts(state) }
+    return { awards, blocks, clock, meeting, scouts: selectRoster(state, meeting.date) }
   }
 
   function createVersion(audience: 'families' | 'leaders', text: string): ShareVersion {

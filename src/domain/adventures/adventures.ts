@@ -1,4 +1,6 @@
 import content from '../../../content/adventures.json'
+import { findRank } from '../dens/denNames'
+import type { Rank } from '../dens/ranks'
 import type { LocalDate } from '../time/localTime'
 
 /** The date of the official requirements that the labels summarize. */
@@ -17,7 +19,7 @@ export type Requirement = {
 export type Adventure = {
   /** Stored in planning records, so it never changes. */
   id: string
-  rank: string
+  rank: Rank
   name: string
   isRequired: boolean
   /** Only a required adventure has one. */
@@ -29,7 +31,10 @@ export type Adventure = {
 }
 
 /** Read it inside functions only: Metro's inline requires then load the content on first use. */
-export const ADVENTURES = content as Adventure[]
+export const ADVENTURES = content.map((entry) => ({
+  ...entry,
+  rank: findRank(entry.rank),
+})) as Adventure[]
 
 const ADVENTURES_BY_ID = new Map(ADVENTURES.map((adventure) => [adventure.id, adventure]))
 
@@ -38,7 +43,7 @@ export function findAdventure(adventureId: string): Adventure | undefined {
 }
 
 /** Returns Bobcat, the other required adventures in teaching order, then the electives. */
-export function listAdventures(rank: string): Adventure[] {
+export function listAdventures(rank: Rank): Adventure[] {
   return ADVENTURES.filter((adventure) => adventure.rank === rank)
 }
 

@@ -1,12 +1,16 @@
 import type { AwardItem, Scout } from '../../generated/api'
 import { groupBy, sortBy } from '../collections'
-import { groupScoutsByDen } from '../scouts/roster'
+import type { DatedDen } from '../dens/denDirectory'
+import { groupScoutsByDen, type RosterScout } from '../scouts/roster'
 
 export type ScoutAwards = { awards: AwardItem[]; scout: Scout }
-export type DenAwards = { den: string; recipients: ScoutAwards[] }
+export type DenAwards = { den: DatedDen | undefined; recipients: ScoutAwards[] }
 
 /** Groups `awards` by den and scout, in roster order. Scouts without an award are omitted. */
-export function groupAwards(awards: readonly AwardItem[], scouts: readonly Scout[]): DenAwards[] {
+export function groupAwards(
+  awards: readonly AwardItem[],
+  scouts: readonly RosterScout[],
+): DenAwards[] {
   const awardsByScoutId = groupBy(awards, ({ scoutId }) => scoutId)
   return groupScoutsByDen(scouts.filter(({ id }) => awardsByScoutId.has(id))).map((group) => ({
     den: group.den,

@@ -1,7 +1,7 @@
 import catalog from '../../../content/awards.json'
 import { listAdventures } from '../adventures/adventures'
-import { RANK_DENS } from '../dens'
-import { findRank } from '../scouts/denNames'
+import { findRank } from '../dens/denNames'
+import { ENGLISH_RANK_NAMES, type Rank, RANKS } from '../dens/ranks'
 import { collapseWhitespace } from '../scouts/names'
 import { matchesQuery, normalizeText } from '../text'
 
@@ -14,7 +14,7 @@ let catalogNamesByKey: Map<string, string> | undefined
 /** Returns the catalog's spelling, such as "Bobcat" for "Bobcat (Wolf) Adventure", or else `name`. */
 export function normalizeAwardName(name: string): string {
   catalogNamesByKey ??= new Map(
-    listCatalogNames(RANK_DENS).map((entry) => [getCatalogKey(entry), entry]),
+    listCatalogNames(RANKS).map((entry) => [getCatalogKey(entry), entry]),
   )
   const text = collapseWhitespace(name)
   return catalogNamesByKey.get(getCatalogKey(text)) ?? text
@@ -25,19 +25,21 @@ export function getAwardKey({ award, scoutId }: { award: string; scoutId: string
   return `${scoutId} ${normalizeText(normalizeAwardName(award))}`
 }
 
-/** Returns the catalog names for the ranks of `dens`, or for all ranks if they name none. */
-export function suggestAwards(dens: readonly string[], query: string): string[] {
-  const ranks = dens.flatMap((den) => findRank(den) ?? [])
-  return listCatalogNames(ranks.length > 0 ? ranks : RANK_DENS).filter((name) =>
+/** Returns the catalog names for `ranks`, or for all ranks if it is empty. */
+export function suggestAwards(ranks: readonly Rank[], query: string): string[] {
+  return listCatalogNames(ranks.length > 0 ? ranks : RANKS).filter((name) =>
     matchesQuery(name, query.replaceAll('’', "'")),
   )
 }
 
-function listCatalogNames(ranks: readonly string[]): string[] {
+function listCatalogNames(ranks: readonly Rank[]): string[] {
   const rankAwardNames = ranks.flatMap((rank) =>
     listAdventures(rank)
       .map(({ name }) => name)
-      .concat(RANGE_ELECTIVES_BY_RANK[rank] ?? [], BADGE_BY_RANK[rank] ?? []),
+      .concat(
+        RANGE_ELECTIVES_BY_RANK[ENGLISH_RANK_NAMES[rank]] ?? [],
+        BADGE_BY_RANK[ENGLISH_RANK_NAMES[rank]] ?? [],
+      ),
   )
   return [...new Set([...rankAwardNames, ...catalog.recognitions])]
 }

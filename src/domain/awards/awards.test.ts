@@ -1,13 +1,13 @@
-import { buildScout } from '../../../dev/seeding/records'
+import { buildRosterScout, resolveRows } from '../../../test/support/dens'
 import { normalizeAwardName, suggestAwards } from './awardNames'
 import { matchRecipients } from './matchRecipients'
 import { parseAwardCsv } from './parseAwardCsv'
 
-const liam = buildScout({ firstName: 'Liam', lastInitial: 'T', den: 'Wolf' })
+const liam = buildRosterScout({ firstName: 'Liam', lastInitial: 'T', den: 'Wolf' })
 
 function listMatches(lines, scouts) {
   const rows = parseAwardCsv(['Name,Den,Award', ...lines].join('\n'))
-  return matchRecipients(rows, scouts, []).map(({ match }) => match)
+  return matchRecipients(resolveRows(rows, scouts), scouts, []).map(({ match }) => match)
 }
 
 test.each([
@@ -21,8 +21,8 @@ test.each([
   expect(normalizeAwardName(name)).toBe(expected)
 })
 
-test('suggests only the adventures of the rank of a den', () => {
-  expect(suggestAwards(['Bear Den 4'], 'paws')).toEqual(['Paws for Action'])
+test('suggests only the adventures of a rank', () => {
+  expect(suggestAwards(['bear'], 'paws')).toEqual(['Paws for Action'])
 })
 
 test('an advancement export gives only approved awards that are not yet awarded', () => {
@@ -59,13 +59,13 @@ test('rejects a file without an award column', () => {
 })
 
 test('the den selects between two scouts with the same name', () => {
-  const bear = { ...liam, id: buildScout().id, den: 'Bear' }
+  const bear = buildRosterScout({ firstName: 'Liam', lastInitial: 'T', den: 'Bear' })
 
   expect(listMatches(['Liam Tarn,wolves,Bobcat'], [bear, liam])).toEqual([liam])
 })
 
 test('two roster scouts with the same name and den are ambiguous', () => {
-  const otherLiam = { ...liam, id: buildScout().id }
+  const otherLiam = { ...liam, id: buildRosterScout().id }
 
   expect(listMatches(['Liam Tarn,Wolf,Bobcat'], [liam, otherLiam])).toEqual([undefined])
 })

@@ -1,20 +1,22 @@
-import type { AwardItem, Scout } from '../../generated/api'
+import type { AwardItem } from '../../generated/api'
 import { groupBy, sortBy } from '../collections'
-import { areDensCompatible, normalizeDens } from '../scouts/denNames'
-import { listDens, type ScoutDraft } from '../scouts/roster'
+import { areDenNamesCompatible } from '../dens/denNames'
+import type { ImportedScout, RosterScout } from '../scouts/roster'
 import { normalizeText } from '../text'
 import { getAwardKey, normalizeAwardName } from './awardNames'
 import type { AwardRow } from './parseAwardCsv'
 
+type ResolvedAwardRow = ImportedScout & Omit<AwardRow, 'den'>
+
 /** A roster scout, a scout to create, or a recipient whose awards are not imported. */
-export type RecipientMatch = Scout | 'new' | 'omitted'
+export type RecipientMatch = RosterScout | 'new' | 'omitted'
 
 /** One scout of an award file. */
 export type Recipient = {
   awards: string[]
   /** The roster scouts with this name, in any den. */
-  candidates: Scout[]
-  draft: ScoutDraft
+  candidates: RosterScout[]
+  draft: ImportedScout
   index: number
   /** Undefined if the match is ambiguous and the user must choose. */
   match?: RecipientMatch
@@ -22,8 +24,8 @@ export type Recipient = {
 
 /** Groups `rows` by recipient, and matches each to the roster where that is unambiguous. */
 export function matchRecipients(
-  rows: readonly AwardRow[],
-  scouts: readonly Scout[],
+  rows: readonly ResolvedAwardRow[],
+  scouts: readonly RosterScout[],
   existingAwards: readonly AwardItem[],
 ): Recipient[] {
   const recipients = listRecipients(rows, scouts)
@@ -32,10 +34,13 @@ export function matchRecipients(
   return [...groups.values()].flatMap((group) => matchGroup(group, existingKeys))
 }
 
-function listRecipients(rows: readonly AwardRow[], scouts: readonly Scout[]): Recipient[] {
+function listRecipients(
+  rows: readonly ResolvedAwardRow[],
+  scouts: readonly RosterScout[],
+): Recipient[] {
   const scoutsByFirstName = groupBy(scouts, ({ firstName }) => normalizeText(firstName))
   const recipients = new Map<number, Recipient>()
-  for (const { award, recipientIndex: index, ...draft } of normalizeDens(rows, listDens(scouts))) {
+  for (const { award, recipientIndex: index, ...draft } of rows) {
     const recipient = recipients.get(index) ?? {
       awards: [],
       candidates: (scoutsByFirstName.get(normalizeText(draft.firstName)) ?? []).filter((scout) =>
@@ -54,7 +59,7 @@ function listRecipients(rows: readonly AwardRow[], scouts: readonly Scout[]): Re
 
 /** Matches recipients that share a first name. No scout is matched to two of them. */
 function matchGroup(group: Recipient[], existingKeys: Set<string>): Recipient[] {
-  const matchedScouts = new Set<Scout>()
+  const matchedScouts = new Set<RosterScout>()
   const matchedGroup = sortBy(group, ({ awards }) => -awards.length).map((recipient) => {
     const match = listCertainScouts(recipient, group, existingKeys).find(
       (scout) => !matchedScouts.has(scout),
@@ -76,7 +81,7 @@ function listCertainScouts(
   recipient: Recipient,
   group: Recipient[],
   existingKeys: Set<string>,
-): Scout[] {
+): RosterScout[] {
   const scouts = recipient.candidates.filter((scout) => isPossibleMatch(recipient, scout))
   const recipientCount = group.filter((other) =>
     scouts.some((scout) => isPossibleMatch(other, scout)),
@@ -93,8 +98,8 @@ function listCertainScouts(
   )
 }
 
-function isPossibleMatch({ candidates, draft }: Recipient, scout: Scout): boolean {
-  return candidates.includes(scout) && areDensCompatible(scout.den, draft.den)
+function isPossibleMatch({ candidates, draft }: Recipient, scout: RosterScout): boolean {
+  return candidates.includes(scout) && areDenNamesCompatible(scout.den, draft.den)
 }
 
 function areInitialsCompatible(left: string, right: string): boolean {

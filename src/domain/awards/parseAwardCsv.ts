@@ -1,23 +1,23 @@
-import { createScoutDraft } from '../csv/createScoutDraft'
+import { createScoutRow } from '../csv/createScoutRow'
 import { checkCellLength, CsvError } from '../csv/CsvError'
 import { readScoutName } from '../csv/readScoutName'
 import { readScoutTable, type TableRow } from '../csv/readScoutTable'
+import { areDenNamesCompatible, type DenName, parseDenName } from '../dens/denNames'
 import { MAX_AWARDS_PER_MEETING, MAX_TITLE_LENGTH } from '../limits'
-import { areDensCompatible } from '../scouts/denNames'
 import { type FullName, isInitial } from '../scouts/names'
-import type { ScoutDraft } from '../scouts/roster'
+import type { ScoutRow } from '../scouts/roster'
 import { normalizeText } from '../text'
 
 const TRUE_VALUE = /^(1|true|x|y|yes)$/i
 
-export type AwardRow = ScoutDraft & {
+export type AwardRow = ScoutRow & {
   award: string
   /** Equal for the rows of one scout. It separates two "Liam T" without keeping a last name. */
   recipientIndex: number
 }
 
 /** What distinguishes the scouts of one file. `nameKey` holds a last name, so it is not returned. */
-type Identity = { den: string; nameKey: string }
+type Identity = { den: DenName | undefined; nameKey: string }
 
 /**
  * Returns the awards to give in file order, with dens and awards as the file spells them.
@@ -44,7 +44,7 @@ export function parseAwardCsv(
       throw new CsvError('tooManyAwards', { limit: MAX_AWARDS_PER_MEETING })
     }
     const recipientIndex = findOrAddIdentity(identities, readIdentity(row, name))
-    const draft = createScoutDraft(name, row.getCell('den'), row.rowNumber)
+    const draft = createScoutRow(name, row.getCell('den'), row.rowNumber)
     awardRows.push({ ...draft, award, recipientIndex })
   }
   if (awardRows.length === 0) {
@@ -66,7 +66,7 @@ function isPendingAdvancement(row: TableRow): boolean {
 function readIdentity(row: TableRow, { firstName, lastName }: FullName): Identity {
   const nameParts = [row.getCell('memberId'), firstName, lastName.replace('.', '')]
   return {
-    den: lastName === '' || isInitial(lastName) ? normalizeText(row.getCell('den')) : '',
+    den: lastName === '' || isInitial(lastName) ? parseDenName(row.getCell('den')) : undefined,
     nameKey: normalizeText(nameParts.join('|')),
   }
 }
@@ -74,7 +74,7 @@ function readIdentity(row: TableRow, { firstName, lastName }: FullName): Identit
 /** Returns the index of `identity` in `identities`, after appending it if it is new. */
 function findOrAddIdentity(identities: Identity[], identity: Identity): number {
   const index = identities.findIndex(
-    ({ den, nameKey }) => nameKey === identity.nameKey && areDensCompatible(den, identity.den),
+    ({ den, nameKey }) => nameKey === identity.nameKey && areDenNamesCompatible(den, identity.den),
   )
   return index === -1 ? identities.push(identity) - 1 : index
 }

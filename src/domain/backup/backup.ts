@@ -7,7 +7,7 @@ export const BACKUP_FORMAT = 'denlight-export'
 export const BACKUP_FORMAT_VERSION = 2
 export const MAX_BACKUP_MEGABYTES = 50
 
-export type BackupProfile = Pick<Pack, 'name' | 'number' | 'timeZone'>
+export type BackupProfile = Pick<Pack, 'name' | 'number' | 'timeZone' | 'yearStartMonth'>
 export type BackupRecords = Record<RecordType, readonly AnyRecord[]>
 
 /** The planning records of the exporting phone, or of one pack. */

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal'
 
+import { YEAR_START_MONTHS } from '../dens/programYear'
 import { migrateExport } from '../migrations/migrateExport'
 import type { AnyRecord } from '../records/types'
 import { APPEARANCES, type Preferences } from '../settings/preferences'
@@ -29,7 +30,12 @@ import {
 const parseVersion = createIntegerParser(1, Infinity)
 
 const parseRecordSet = createObjectParser<RecordSet>({
-  profile: createObjectParser({ name: parseText, number: parseText, timeZone: parseTimeZone }),
+  profile: createObjectParser({
+    name: parseText,
+    number: parseText,
+    timeZone: parseTimeZone,
+    yearStartMonth: createEnumParser(YEAR_START_MONTHS),
+  }),
   records: createObjectParser<BackupRecords>(
     mapRecordTypes((recordType) => createArrayParser<AnyRecord>(RECORD_PARSERS[recordType])),
     (records) =>

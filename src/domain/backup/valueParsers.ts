@@ -28,7 +28,9 @@ export function createIntegerParser(min: number, max: number): Parser<number> {
   )
 }
 
-export function createEnumParser<Value extends string>(choices: readonly Value[]): Parser<Value> {
+export function createEnumParser<Value extends number | string>(
+  choices: readonly Value[],
+): Parser<Value> {
   return createParser((value) => choices.includes(value as Value))
 }
 

@@ -53,11 +53,14 @@ test('meetings sort among events by local start time', () => {
 })
 
 test('a den filter keeps whole-pack events', () => {
-  const events = [[], ['Wolf', 'Bear'], ['Lion']].map((dens) => buildEvent({ dens }))
+  const events = [[], ['Wolf', 'Bear'], ['Lion']].map((denIds) => buildEvent({ denIds }))
 
-  const entries = filterEntries(buildEntries(events, [], TIME_ZONE), { dens: ['Wolf'], types: [] })
+  const entries = filterEntries(buildEntries(events, [], TIME_ZONE), {
+    denIds: ['Wolf'],
+    types: [],
+  })
 
-  expect(entries.map(({ dens }) => dens).sort()).toEqual([[], ['Wolf', 'Bear']])
+  expect(entries.map(({ denIds }) => denIds).sort()).toEqual([[], ['Wolf', 'Bear']])
 })
 
 test('an event is upcoming until it ends', () => {

@@ -1,6 +1,5 @@
 import type { EventType, FamilyEvent } from '../../generated/api'
 import { createComparator } from '../collections'
-import { hasDenOverlap } from '../dens'
 import {
   addDays,
   addMonths,
@@ -11,20 +10,20 @@ import {
 import { convertToLocalTimes, getLastDate, type LocalEventTimes } from './eventTimes'
 
 /** The fields that a leader's event record and a parent's feed event have in common. */
-export type CalendarEvent = FamilyEvent
+export type CalendarEvent = Omit<FamilyEvent, 'isForHousehold'>
 type CalendarMeeting = { date: LocalDate; id: string; startTime: ClockTime; title: string }
 export type EntryType = EventType | 'meeting'
 
 /** An event, or a meeting without an event, with its times in the pack's zone. */
 export type CalendarEntry = LocalEventTimes &
-  Pick<CalendarEvent, 'dens' | 'id' | 'location' | 'title'> & {
+  Pick<CalendarEvent, 'denIds' | 'id' | 'location' | 'title'> & {
     isCanceled: boolean
     lastDate: LocalDate
     type: EntryType
   }
 
 /** An empty list does not filter. */
-export type CalendarFilter = { dens: readonly string[]; types: readonly EntryType[] }
+export type CalendarFilter = { denIds: readonly string[]; types: readonly EntryType[] }
 
 export const compareEntries = createComparator<CalendarEntry>(
   ({ startDate }) => startDate,
@@ -52,11 +51,16 @@ export function buildEntries(
 /** A whole-pack entry passes every den filter. */
 export function filterEntries(
   entries: readonly CalendarEntry[],
-  { dens, types }: CalendarFilter,
+  { denIds, types }: CalendarFilter,
 ): CalendarEntry[] {
   return entries
     .filter((entry) => types.length === 0 || types.includes(entry.type))
-    .filter((entry) => hasDenOverlap(dens, entry.dens))
+    .filter(
+      (entry) =>
+        denIds.length === 0 ||
+        entry.denIds.length === 0 ||
+        entry.denIds.some((denId) => denIds.includes(denId)),
+    )
 }
 
 export function isOnDate(entry: CalendarEntry, date: LocalDate): boolean {
@@ -95,11 +99,11 @@ function getEventEntry(event: CalendarEvent, timeZone: string): CalendarEntry {
   if (cached?.timeZone === timeZone) {
     return cached.entry
   }
-  const { canceledAt, dens, id, location, title, type } = event
+  const { canceledAt, denIds, id, location, title, type } = event
   const times = convertToLocalTimes(event, timeZone)
   const isCanceled = canceledAt !== null
   const lastDate = getLastDate(times)
-  const entry = { ...times, dens, id, isCanceled, lastDate, location, title, type }
+  const entry = { ...times, denIds, id, isCanceled, lastDate, location, title, type }
   entryCache.set(event, { entry, timeZone })
   return entry
 }
@@ -109,7 +113,7 @@ function buildMeetingEntry({ date, id, startTime, title }: CalendarMeeting): Cal
     id,
     type: 'meeting',
     title,
-    dens: [],
+    denIds: [],
     location: '',
     isAllDay: false,
     isCanceled: false,

@@ -16,7 +16,7 @@ const MIN_LEAD_MINUTES = 15
 /** The fields of an event that its editor changes. */
 export type EventDraft = Pick<
   Event,
-  'dens' | 'familyDetails' | 'location' | 'notes' | 'title' | 'type'
+  'denIds' | 'familyDetails' | 'location' | 'notes' | 'title' | 'type'
 > & { times: LocalEventTimes }
 
 /** Returns the default date of a new event or meeting: today if `startTime` is ahead, or tomorrow. */
@@ -34,7 +34,7 @@ export function createEventDraft(date: LocalDate): EventDraft {
     title: '',
     times: { ...DEFAULT_CLOCK_TIMES, isAllDay: false, startDate: date, endDate: date },
     location: '',
-    dens: [],
+    denIds: [],
     familyDetails: '',
     notes: '',
   }
@@ -45,8 +45,8 @@ export function convertToDraft(
   event: EventTimes & Omit<EventDraft, 'times'>,
   timeZone: string,
 ): EventDraft {
-  const { dens, familyDetails, location, notes, title, type } = event
+  const { denIds, familyDetails, location, notes, title, type } = event
   const localTimes = convertToLocalTimes(event, timeZone)
   const times = event.isAllDay ? { ...localTimes, ...DEFAULT_CLOCK_TIMES } : localTimes
-  return { type, title, times, location, dens, familyDetails, notes }
+  return { type, title, times, location, denIds, familyDetails, notes }
 }

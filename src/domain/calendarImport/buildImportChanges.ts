@@ -1,7 +1,6 @@
 import isEqual from 'fast-deep-equal'
 
 import type { Event, EventType } from '../../generated/api'
-import { sortDens } from '../dens'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/changes'
 import { getRecord, type Tables } from '../records/tables'
 import type { Timestamp } from '../time/localTime'
@@ -18,7 +17,7 @@ type ApplyOptions = {
 /** New events start checked unless they are private. Removals start unchecked. */
 export function getDefaultChoices({ added, source }: ImportPlan): ImportChoices {
   const publicIds = added.filter(({ incoming }) => !incoming.isPrivate).map(({ id }) => id)
-  return { checkedIds: new Set(publicIds), typesByTitle: new Map(), dens: source.dens }
+  return { checkedIds: new Set(publicIds), typesByTitle: new Map(), denIds: source.denIds }
 }
 
 export function getChosenType(addition: Addition, { typesByTitle }: ImportChoices): EventType {
@@ -54,7 +53,7 @@ function buildSourceChange(
 ): Change {
   const source = {
     ...plan.source,
-    dens: choices.dens,
+    denIds: choices.denIds,
     excludedEventIds: listExcludedIds(plan, choices),
     lastImportedAt: now,
   }
@@ -85,7 +84,7 @@ function buildAddition(addition: Addition, sourceId: string, choices: ImportChoi
     ...importedValues,
     id,
     type: getChosenType(addition, choices),
-    dens: choices.dens,
+    denIds: choices.denIds,
     familyDetails: '',
     seriesId: null,
     canceledAt: null,
@@ -106,14 +105,14 @@ function buildEventUpdate(
   choices: ImportChoices,
 ): Change {
   const owner = event.sourceId ? getRecord(tables, 'calendarSource', event.sourceId) : undefined
-  const gainsDens = plan.isNewSource && isEqual(event.dens, owner?.dens)
-  const dens = gainsDens ? mergeDens(event.dens, choices.dens) : event.dens
-  return buildUpdate('event', event, { ...values, dens })
+  const gainsDens = plan.isNewSource && isEqual(event.denIds, owner?.denIds)
+  const denIds = gainsDens ? mergeDens(event.denIds, choices.denIds) : event.denIds
+  return buildUpdate('event', event, { ...values, denIds })
 }
 
 /** An empty list means the whole pack. */
 function mergeDens(left: string[], right: string[]): string[] {
-  return left.length === 0 || right.length === 0 ? [] : sortDens([...left, ...right])
+  return left.length === 0 || right.length === 0 ? [] : [...new Set([...left, ...right])]
 }
 
 function buildRemoval(tables: Tables, event: Event, options: ApplyOptions): Change {

@@ -15,8 +15,8 @@ import { countUnreviewedChanges } from './planImport'
 const DERBY = formatEvent('UID:derby', 'SUMMARY:Derby', 'DTSTART:20270306T100000', 'LOCATION:Gym')
 const MOVED_DERBY = DERBY.replace('T100000', 'T090000')
 const HIKE = formatEvent('UID:hike', 'SUMMARY:Hike', 'DTSTART:20270410')
-const WOLF_LINK = { url: 'https://pack.example/wolf', dens: ['Wolf'] }
-const BEAR_LINK = { url: 'https://pack.example/bear', dens: ['Bear'] }
+const WOLF_LINK = { url: 'https://pack.example/wolf', denIds: ['Wolf'] }
+const BEAR_LINK = { url: 'https://pack.example/bear', denIds: ['Bear'] }
 
 describe('a changed event', () => {
   test('keeps its id', async () => {
@@ -30,7 +30,7 @@ describe('a changed event', () => {
   test("keeps a leader's edits to the fields that the source did not change", async () => {
     const edits = {
       type: 'other' as const,
-      dens: ['Bear'],
+      denIds: ['Bear'],
       familyDetails: 'Cars',
       location: 'Hall',
     }
@@ -156,7 +156,7 @@ describe('sources', () => {
     const tables = await importEvents({}, [DERBY], WOLF_LINK)
 
     expect(listEvents(await importEvents(tables, [DERBY], BEAR_LINK))).toMatchObject([
-      { dens: ['Wolf', 'Bear'] },
+      { denIds: ['Wolf', 'Bear'] },
     ])
   })
 

@@ -68,7 +68,7 @@ export async function planImport(
     : {
         ...origin,
         id: ids.allocateSourceId(origin),
-        dens: [],
+        denIds: [],
         excludedEventIds: [],
         lastImportedAt: now,
       }

@@ -46,5 +46,5 @@ export type ImportChoices = {
   checkedIds: ReadonlySet<string>
   /** Corrections of the guessed type, which apply to every addition with that title. */
   typesByTitle: ReadonlyMap<string, EventType>
-  dens: string[]
+  denIds: string[]
 }

@@ -5,6 +5,7 @@ const HEADER_KEYS = {
   award: ['itemname', 'advancement', 'award', 'awardname', 'awards', 'adventure', 'badge', 'item'],
   awarded: ['awarded'],
   den: ['den', 'dentype', 'denname', 'patrol', 'patrolname'],
+  denNumber: ['dennumber', 'denno'],
   firstName: ['scoutfirstname', 'firstname', 'first', 'givenname'],
   fullName: ['scoutname', 'scoutsname', 'scout', 'scouts', 'cubscout', 'name', 'names', 'fullname'],
   lastName: ['scoutlastname', 'lastname', 'last', 'surname', 'lastinitial', 'initial'],

@@ -1,7 +1,7 @@
 // Metro inlines the require of a named import, so the parser loads on first use.
 import { parse } from 'papaparse'
 
-import { sortBy } from '../collections'
+import { groupBy, sortBy } from '../collections'
 import { collapseWhitespace } from '../scouts/names'
 import { type ColumnIndexes, type ColumnName, findColumnIndexes, hasNameColumn } from './columns'
 import { CsvError } from './CsvError'
@@ -46,7 +46,10 @@ export function readScoutTable(text: string): ScoutTable {
   const dataRows = rows.filter((row) => isDataRow(row, header))
   // A youth section repeats its guardian columns past the end of the header.
   dataRows.forEach((row) => checkRow(row, youthRows ? Infinity : header.cells.length))
-  return { columns: header.columns, rows: dataRows.map((row) => createTableRow(row, header)) }
+  return {
+    columns: header.columns,
+    rows: appendDenNumbers(dataRows.map((row) => createTableRow(row, header))),
+  }
 }
 
 /**
@@ -123,6 +126,22 @@ function createTableRow({ cells, rowNumber }: RawRow, { columns }: Header): Tabl
     rowNumber,
     getCell: (columnName) => collapseWhitespace(cells[columns[columnName] ?? -1] ?? ''),
   }
+}
+
+/** Appends the den number to a den name that has several, which would otherwise be one den. */
+function appendDenNumbers(rows: TableRow[]): TableRow[] {
+  const numberedRows = rows.filter((row) => row.getCell('den') && row.getCell('denNumber'))
+  const ambiguousRows = new Set(
+    [...groupBy(numberedRows, (row) => row.getCell('den').toLowerCase()).values()]
+      .filter((denRows) => new Set(denRows.map((row) => row.getCell('denNumber'))).size > 1)
+      .flat(),
+  )
+  return rows.map((row) => {
+    const den = `${row.getCell('den')} ${row.getCell('denNumber')}`
+    return ambiguousRows.has(row)
+      ? { ...row, getCell: (columnName) => (columnName === 'den' ? den : row.getCell(columnName)) }
+      : row
+  })
 }
 
 function getLeadingText({ cells }: RawRow): string {

@@ -30,7 +30,7 @@ export function findDefaultEntry(
     case 'thanks':
       return candidates[0]
     case 'welcome':
-      return futureEntries.find(({ dens }) => dens.length === 0)
+      return futureEntries.find(({ denIds }) => denIds.length === 0)
     default:
       return futureEntries[0]
   }

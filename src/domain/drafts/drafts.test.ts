@@ -13,7 +13,7 @@ const entries = buildEntries(
     buildEventOn('2027-01-03', { title: 'Food Drive' }),
     buildEventOn('2027-01-10', { title: 'Hike' }),
     buildEventOn('2027-01-11', { title: 'Skating', canceledAt: '2027-01-09T00:00:00.000Z' }),
-    buildEventOn('2027-01-12', { title: 'Den Meeting', dens: ['Wolf'] }),
+    buildEventOn('2027-01-12', { title: 'Den Meeting', denIds: ['Wolf'] }),
     buildEventOn('2027-01-19', { title: 'Pack Night' }),
     buildEventOn('2027-01-23', { title: 'Cabin Trip', type: 'campout' }),
   ],

@@ -1,13 +1,15 @@
-import { type CalendarEntry, filterEntries, isUpcomingEvent } from '../calendar/calendarEntries'
+import type { FamilyEvent } from '../../generated/api'
+import { type CalendarEntry, isUpcomingEvent } from '../calendar/calendarEntries'
 import type { LocalDateTime } from '../time/localTime'
 
-/** The events ahead of a family in `dens`. A canceled event stays until it would end. */
+/** The events ahead of a family. A canceled event stays until it would end. */
 export function listAgendaEntries(
   entries: readonly CalendarEntry[],
-  dens: readonly string[],
+  events: readonly Pick<FamilyEvent, 'id' | 'isForHousehold'>[],
   now: LocalDateTime,
 ): CalendarEntry[] {
-  return filterEntries(entries, { dens, types: [] }).filter((entry) =>
-    isUpcomingEvent({ ...entry, isCanceled: false }, now),
-  )
+  const otherEventIds = new Set(events.filter((event) => !event.isForHousehold).map(({ id }) => id))
+  return entries
+    .filter(({ id }) => !otherEventIds.has(id))
+    .filter((entry) => isUpcomingEvent({ ...entry, isCanceled: false }, now))
 }

@@ -5,7 +5,7 @@ import type {
   LibraryAuthor,
   LibraryContentRequest,
 } from '../../generated/api'
-import { RANK_DENS } from '../dens'
+import { ENGLISH_RANK_NAMES } from '../dens/ranks'
 
 export type ItemContent = LibraryContentRequest
 
@@ -51,7 +51,7 @@ export const TAGS_BY_KIND: Record<ItemKind, readonly string[]> = {
     ...MEETING_TAGS,
   ],
   runbook: ['Indoor', 'Outdoor'],
-  plan: [...MEETING_TAGS, ...RANK_DENS],
+  plan: [...MEETING_TAGS, ...Object.values(ENGLISH_RANK_NAMES)],
 }
 
 const BLOCK_TYPES_BY_TAG = new Map<string, BlockType>([

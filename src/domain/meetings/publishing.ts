@@ -20,12 +20,12 @@ export function deriveMeetingEventId(
 /** The event stores an end equal to its start, so it lasts as long as its published plan. */
 export function createMeetingEvent(
   { date, startTime, title }: Omit<MeetingDetails, 'eventId'>,
-  { dens, id }: Pick<Event, 'dens' | 'id'>,
+  { denIds, id }: Pick<Event, 'denIds' | 'id'>,
   timeZone: string,
 ): Event {
   const start = convertToTimestamp(date, startTime, timeZone)
-  const type = dens.length > 0 ? 'den_meeting' : 'pack_night'
-  return buildRecord('event', { id, type, title, start, end: start, dens })
+  const type = denIds.length > 0 ? 'den_meeting' : 'pack_night'
+  return buildRecord('event', { id, type, title, start, end: start, denIds })
 }
 
 /** Stores the event's shown end if it comes from `meeting`, which is being unpublished or deleted. */

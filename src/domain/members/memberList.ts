@@ -15,17 +15,17 @@ export function getListedRole(member: Member): ListedRole {
   return isActiveMember(member) ? member.role : 'removed'
 }
 
-/** Matches `query` against each member's name, dens and role label. */
+/** Matches `query` against each member's name and the result of `listTerms`. */
 export function searchMembers(
   members: readonly Member[],
   query: string,
-  roleLabels: Record<ListedRole, string>,
+  listTerms: (member: Member) => string[],
 ): readonly Member[] {
   if (query === '') {
     return members
   }
   return members.filter((member) => {
-    const terms = [member.displayName, ...member.dens, roleLabels[getListedRole(member)]]
+    const terms = [member.displayName, ...listTerms(member)]
     return matchesQuery(terms.join(' '), query)
   })
 }

@@ -10,6 +10,7 @@ import {
   parseTimestamp,
   parseTimeZone,
 } from '../backup/valueParsers'
+import { DEFAULT_YEAR_START_MONTH } from '../dens/programYear'
 import type { AnyRecord } from '../records/types'
 import { convertToLocal } from '../time/localTime'
 import { addLibraryItems } from './addLibraryItems'
@@ -67,7 +68,10 @@ export function migrateExport(content: Values, ownerId: string): Values {
       referenceDate: convertToLocal(exportedAt, timeZone).date,
       records: parseRecordLists(records, 'records'),
     }
-    return { profile, records: migrateSet(addLibraryItems(set, libraryItems)).records }
+    return {
+      profile: { ...(profile as Values), yearStartMonth: DEFAULT_YEAR_START_MONTH },
+      records: migrateSet(addLibraryItems(set, libraryItems)).records,
+    }
   }
 
   return {

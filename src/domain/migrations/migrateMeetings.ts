@@ -78,7 +78,7 @@ function createEvent(
   set: MigrationSet,
 ): Event {
   const id = deriveMeetingEventId(set.ownerId, meeting.id, () => false)
-  const event = createMeetingEvent(meeting, { dens: [], id }, set.timeZone)
+  const event = createMeetingEvent(meeting, { denIds: [], id }, set.timeZone)
   const copiedFields = ['type', 'location', 'dens', 'familyDetails', 'canceledAt', 'cancelReason']
   return { ...event, ...pickFields(formerEvent ?? {}, copiedFields) }
 }

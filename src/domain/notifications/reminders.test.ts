@@ -1,21 +1,22 @@
 import { buildEvent } from '../../../dev/seeding/records'
-import type { Event, RsvpAnswer } from '../../generated/api'
+import type { FamilyEvent, RsvpAnswer } from '../../generated/api'
 import { DAY_MS } from '../time/localTime'
 import { listReminders, MAX_REMINDER_COUNT, type PackFeed } from './reminders'
 
 const NOW = '2027-03-01T12:00:00.000Z'
 const TIMES = { start: '2027-03-06T15:00:00.000Z', end: '2027-03-06T18:00:00.000Z' }
 
-function buildPackFeed(valueList: Partial<Event>[], answer?: RsvpAnswer): PackFeed {
+function buildPackFeed(valueList: Partial<FamilyEvent>[], answer?: RsvpAnswer): PackFeed {
   const events = valueList.map((values) => ({
     ...buildEvent({ ...TIMES, ...values }),
+    isForHousehold: values.isForHousehold ?? true,
     publishedMeetingId: null,
   }))
   const party = { adults: 1, scouts: 1, siblingCount: 0 }
   const rsvps = answer ? events.map(({ id }) => ({ ...party, answer, eventId: id })) : []
   return {
     feed: { events, rsvps },
-    membership: { dens: ['Wolf'], pack: { id: 'pack', timeZone: 'America/Chicago' } },
+    membership: { pack: { id: 'pack', timeZone: 'America/Chicago' } },
   }
 }
 
@@ -52,13 +53,9 @@ test('a reminder whose time has passed is left out', () => {
 test.each([
   ['a canceled event', buildPackFeed([{ canceledAt: NOW }])],
   ['an event that the household declined', buildPackFeed([{}], 'no')],
-  ['an event of another den', buildPackFeed([{ dens: ['Bear'] }])],
+  ['an event that is not for the household', buildPackFeed([{ isForHousehold: false }])],
 ])('%s has no reminders', (_name, packFeed) => {
   expect(listDueTimes([packFeed])).toEqual([])
-})
-
-test('an accepted event of another den has reminders', () => {
-  expect(listDueTimes([buildPackFeed([{ dens: ['Bear'] }], 'yes')])).toHaveLength(2)
 })
 
 test('only the nearest reminders of all packs are kept', () => {

@@ -1,7 +1,6 @@
 import type { FamilyEvent, Feed, Membership } from '../../generated/api'
 import { convertToLocalTimes } from '../calendar/eventTimes'
 import { sortBy } from '../collections'
-import { hasDenOverlap } from '../dens'
 import { addDays, convertToTimestamp, HOUR_MS } from '../time/localTime'
 
 // iOS keeps 64 scheduled notifications, which the live view's cues also use.
@@ -10,7 +9,7 @@ const ALL_DAY_REMINDER_TIMES = { dayBefore: '18:00', sameDay: '08:00' }
 
 export type PackFeed = {
   feed: Pick<Feed, 'events' | 'rsvps'>
-  membership: Pick<Membership, 'dens'> & { pack: Pick<Membership['pack'], 'id' | 'timeZone'> }
+  membership: { pack: Pick<Membership['pack'], 'id' | 'timeZone'> }
 }
 
 export type Reminder = {
@@ -32,14 +31,11 @@ export function listReminders(packFeeds: readonly PackFeed[], nowMs: number): Re
   return sortBy(reminders, ({ dueAt }) => dueAt).slice(0, MAX_REMINDER_COUNT)
 }
 
-/** The household's answer decides. Without an answer, the member's dens do. */
-function listEligibleEvents({ feed, membership }: PackFeed, nowMs: number): FamilyEvent[] {
+function listEligibleEvents({ feed }: PackFeed, nowMs: number): FamilyEvent[] {
   const answers = new Map(feed.rsvps.map(({ answer, eventId }) => [eventId, answer]))
   return feed.events
     .filter(({ canceledAt, end }) => !canceledAt && Date.parse(end) > nowMs)
-    .filter(({ dens, id }) =>
-      answers.has(id) ? answers.get(id) !== 'no' : hasDenOverlap(dens, membership.dens),
-    )
+    .filter(({ id, isForHousehold }) => isForHousehold && answers.get(id) !== 'no')
 }
 
 function buildReminders(event: FamilyEvent, pack: Reminder['pack']): Reminder[] {

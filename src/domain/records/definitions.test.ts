@@ -8,7 +8,7 @@ const PACK_ID = '00000000-0000-4000-8000-000000000001'
 
 test('lists each record type after the types that it references', () => {
   const forwardReferences = REFERENCES.filter(
-    ({ from, to }) => RECORD_TYPES.indexOf(to) >= RECORD_TYPES.indexOf(from),
+    ({ from, to }) => RECORD_TYPES.indexOf(to) > RECORD_TYPES.indexOf(from),
   )
 
   expect(forwardReferences).toEqual([])

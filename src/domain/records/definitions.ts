@@ -1,5 +1,6 @@
 import type { RecordType } from '../../generated/api'
 import { ENUM_VALUES } from '../../generated/responseEnums'
+import { listDenIdParts } from '../dens/denDirectory'
 import {
   MAX_BLOCK_MINUTES,
   MAX_SHEET_CAP,
@@ -71,7 +72,7 @@ export const RECORD_DEFINITIONS = {
     fields: {
       name: USER_TEXT,
       url: { ...TEXT, default: '' },
-      dens: defineList(TEXT),
+      denIds: defineList(ID),
       excludedEventIds: defineList(ID),
       lastImportedAt: TIMESTAMP,
     },
@@ -91,6 +92,17 @@ export const RECORD_DEFINITIONS = {
       readinessChecks: defineList(TEXT),
     },
   },
+  den: {
+    labelField: 'label',
+    fields: {
+      kindergartenYear: defineNullable({ kind: 'integer', min: 0, max: 9999 }),
+      label: OPTIONAL_USER_TEXT,
+      crossedOverOn: defineNullable(DATE),
+      mergedIntoId: defineNullable(ID),
+    },
+    isConsistent: ({ kindergartenYear, label }) => kindergartenYear !== null || label !== '',
+    listIdParts: listDenIdParts,
+  },
   event: {
     labelField: 'title',
     fields: {
@@ -100,7 +112,7 @@ export const RECORD_DEFINITIONS = {
       end: TIMESTAMP,
       isAllDay: FLAG,
       location: OPTIONAL_USER_TEXT,
-      dens: defineList(TEXT),
+      denIds: defineList(ID),
       familyDetails: OPTIONAL_USER_TEXT,
       notes: OPTIONAL_USER_TEXT,
       seriesId: defineNullable(ID),
@@ -174,7 +186,11 @@ export const RECORD_DEFINITIONS = {
   },
   scout: {
     labelField: 'firstName',
-    fields: { firstName: USER_TEXT, lastInitial: { ...TEXT, default: '' }, den: TEXT },
+    fields: {
+      firstName: USER_TEXT,
+      lastInitial: { ...TEXT, default: '' },
+      denId: defineNullable(ID),
+    },
   },
   signupSheet: {
     labelField: 'item',

@@ -1,6 +1,5 @@
 import type { HouseholdRsvp, RespondingHousehold, RsvpAnswer } from '../../generated/api'
 import { sumBy } from '../collections'
-import { hasDenOverlap } from '../dens'
 import { countPeople, type Party, RSVP_ANSWERS } from './rsvp'
 
 export type ReplyStatus = RsvpAnswer | 'noReply'
@@ -11,16 +10,16 @@ export type Headcount = Party & { total: number; householdCounts: Record<ReplySt
 
 export const REPLY_STATUSES = [...RSVP_ANSWERS, 'noReply'] as const
 
-/** Lists the households that answered one event, and those that its dens concern. */
+/** Lists the households that answered one event, and those that it is for. */
 export function listReplies(
   households: readonly RespondingHousehold[],
   eventRsvps: readonly HouseholdRsvp[],
-  eventDens: readonly string[],
+  audienceHouseholdIds: ReadonlySet<string>,
 ): HouseholdReply[] {
   const rsvpsByHouseholdId = new Map(eventRsvps.map((rsvp) => [rsvp.householdId, rsvp]))
   return households
     .map((household) => ({ household, rsvp: rsvpsByHouseholdId.get(household.id) }))
-    .filter(({ household, rsvp }) => rsvp || hasDenOverlap(eventDens, household.dens))
+    .filter(({ household, rsvp }) => rsvp || audienceHouseholdIds.has(household.id))
 }
 
 export function filterReplies(

@@ -1,12 +1,12 @@
 import type { HouseholdRsvp } from '../../generated/api'
 import { calculateHeadcount, listReplies } from './headcount'
-import { calculateAnswerAgeMs, findRsvpError, getDefaultParty } from './rsvp'
+import { calculateAnswerAgeMs, findRsvpError } from './rsvp'
 import { findCapError } from './sheets'
 
 const HOUSEHOLDS = [
-  { id: 'wolf', dens: ['Wolf'], memberNames: ['Jordan Tate', 'Alex Tate'] },
-  { id: 'bear', dens: ['Bear'], memberNames: ['Priya Nair'] },
-  { id: 'unassigned', dens: [], memberNames: ['Dana Wu'] },
+  { id: 'wolf', memberNames: ['Jordan Tate', 'Alex Tate'] },
+  { id: 'bear', memberNames: ['Priya Nair'] },
+  { id: 'unassigned', memberNames: ['Dana Wu'] },
 ]
 
 function buildRsvp(values: Partial<HouseholdRsvp> = {}): HouseholdRsvp {
@@ -18,44 +18,28 @@ describe('headcount', () => {
   test('adds adults, scouts and siblings over "yes" only', () => {
     const rsvps = [buildRsvp(), buildRsvp({ householdId: 'bear', answer: 'maybe' })]
 
-    expect(calculateHeadcount(listReplies(HOUSEHOLDS, rsvps, []))).toMatchObject({
+    expect(
+      calculateHeadcount(listReplies(HOUSEHOLDS, rsvps, new Set(['unassigned']))),
+    ).toMatchObject({
       total: 5,
       householdCounts: { yes: 1, maybe: 1, no: 0, noReply: 1 },
     })
   })
 
-  test("expects no reply from a household outside the event's dens", () => {
-    const replies = listReplies(HOUSEHOLDS, [], ['Wolf'])
+  test("expects no reply from a household outside the event's audience", () => {
+    const replies = listReplies(HOUSEHOLDS, [], new Set(['wolf', 'unassigned']))
 
     expect(replies.map(({ household }) => household.id)).toEqual(['wolf', 'unassigned'])
   })
 
-  test("counts an answer from outside the event's dens", () => {
-    const replies = listReplies(HOUSEHOLDS, [buildRsvp({ householdId: 'bear' })], ['Wolf'])
+  test("counts an answer from outside the event's audience", () => {
+    const replies = listReplies(
+      HOUSEHOLDS,
+      [buildRsvp({ householdId: 'bear' })],
+      new Set(['wolf', 'unassigned']),
+    )
 
     expect(calculateHeadcount(replies).total).toBe(5)
-  })
-})
-
-describe('getDefaultParty', () => {
-  const rsvps = [buildRsvp({ adults: 3 }), buildRsvp({ eventId: 'hike', adults: 4 })]
-
-  test('reuses the last counts for a new event', () => {
-    expect(getDefaultParty(rsvps, 'campout', []).adults).toBe(4)
-  })
-
-  test("keeps an answered event's own counts", () => {
-    expect(getDefaultParty(rsvps, 'derby', []).adults).toBe(3)
-  })
-
-  test('skips the counts of a "no" with nobody in it', () => {
-    const emptyRsvp = buildRsvp({ answer: 'no', adults: 0, scouts: 0, siblingCount: 0 })
-
-    expect(getDefaultParty([emptyRsvp], 'derby', []).adults).toBe(1)
-  })
-
-  test('starts with one adult and a scout for each den', () => {
-    expect(getDefaultParty([], 'derby', ['Wolf', 'Bear'])).toMatchObject({ adults: 1, scouts: 2 })
   })
 })
 

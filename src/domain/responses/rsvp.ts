@@ -1,4 +1,4 @@
-import type { FamilyRsvp, HouseholdRsvp, RsvpAnswer } from '../../generated/api'
+import type { HouseholdRsvp, RsvpAnswer } from '../../generated/api'
 import { MAX_ANSWER_AGE_MS, MAX_PARTY_COUNT } from '../limits'
 
 /** How many people of a household an RSVP covers. */
@@ -10,22 +10,6 @@ export const PARTY_FIELDS = ['adults', 'scouts', 'siblingCount'] as const
 
 export function countPeople({ adults, scouts, siblingCount }: Party): number {
   return adults + scouts + siblingCount
-}
-
-/**
- * The counts that a new answer starts from: those of a "yes" or "maybe" to this event, else the
- * household's last counts, else one adult and a scout for each den. `rsvps` is oldest first.
- */
-export function getDefaultParty(
-  rsvps: readonly FamilyRsvp[],
-  eventId: string,
-  dens: readonly string[],
-): Party {
-  const scouts = Math.min(Math.max(dens.length, 1), MAX_PARTY_COUNT)
-  return (
-    rsvps.find((rsvp) => rsvp.eventId === eventId && rsvp.answer !== 'no') ??
-    rsvps.filter((rsvp) => countPeople(rsvp) > 0).at(-1) ?? { adults: 1, scouts, siblingCount: 0 }
-  )
 }
 
 export function pickRsvpValues({ adults, answer, scouts, siblingCount }: RsvpValues): RsvpValues {

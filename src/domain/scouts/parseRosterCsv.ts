@@ -1,29 +1,29 @@
-import { createScoutDraft } from '../csv/createScoutDraft'
+import { createScoutRow } from '../csv/createScoutRow'
 import { CsvError } from '../csv/CsvError'
 import { readScoutName } from '../csv/readScoutName'
 import { readScoutTable, type TableRow } from '../csv/readScoutTable'
 import { MAX_SCOUTS_PER_PACK } from '../limits'
 import { getInitial } from './names'
-import type { ScoutDraft } from './roster'
+import type { ScoutRow } from './roster'
 
 /** Returns the scouts in file order, with dens as the file spells them. Throws CsvError. */
-export function parseRosterCsv(text: string): ScoutDraft[] {
-  const drafts = readScoutTable(text)
+export function parseRosterCsv(text: string): ScoutRow[] {
+  const scouts = readScoutTable(text)
     .rows.filter((row) => !isAdult(row))
-    .map((row) => createScoutDraft(readScoutName(row), row.getCell('den'), row.rowNumber))
+    .map((row) => createScoutRow(readScoutName(row), row.getCell('den'), row.rowNumber))
     .filter(({ firstName }) => getInitial(firstName) !== '')
-  return checkScoutCount(drafts)
+  return checkScoutCount(scouts)
 }
 
-/** Returns `drafts`, or throws if there are none or more than a pack may have. */
-export function checkScoutCount(drafts: ScoutDraft[]): ScoutDraft[] {
-  if (drafts.length === 0) {
+/** Returns `scouts`, or throws if there are none or more than a pack may have. */
+export function checkScoutCount(scouts: ScoutRow[]): ScoutRow[] {
+  if (scouts.length === 0) {
     throw new CsvError('noScouts')
   }
-  if (drafts.length > MAX_SCOUTS_PER_PACK) {
+  if (scouts.length > MAX_SCOUTS_PER_PACK) {
     throw new CsvError('tooManyScouts', { limit: MAX_SCOUTS_PER_PACK })
   }
-  return drafts
+  return scouts
 }
 
 function isAdult(row: TableRow): boolean {

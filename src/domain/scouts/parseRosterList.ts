@@ -1,10 +1,11 @@
-import { createScoutDraft } from '../csv/createScoutDraft'
+import { createScoutRow } from '../csv/createScoutRow'
 import { CsvError } from '../csv/CsvError'
 import { findDelimiter } from '../csv/readScoutTable'
-import { findDen, findRank } from './denNames'
+import { findRank } from '../dens/denNames'
+import { normalizeText } from '../text'
 import { collapseWhitespace, type FullName, isInitial, splitFullName } from './names'
 import { checkScoutCount, parseRosterCsv } from './parseRosterCsv'
-import type { ScoutDraft } from './roster'
+import type { ScoutRow } from './roster'
 
 const LIST_MARKER = /^\s*(\d+[.)]|[-–•*]+)/
 const PART_SEPARATOR = /[;\t()]|,(?! ?(?:jr|sr|ii|iii|iv)\b)| [-–—] /i
@@ -15,11 +16,11 @@ const NON_NAME_CHARACTER = /[\d@:/]/
  * Parses pasted text: a table with a header, or one scout per line with an optional den after the
  * name. A line that holds only a den applies to the lines below it. Throws CsvError.
  */
-export function parseRosterList(text: string, knownDens: readonly string[]): ScoutDraft[] {
+export function parseRosterList(text: string, knownDens: readonly string[]): ScoutRow[] {
   if (findDelimiter(text)) {
     return parseRosterCsv(text)
   }
-  const drafts: ScoutDraft[] = []
+  const rows: ScoutRow[] = []
   let headingDen = ''
   for (const [index, markedLine] of text.split(/\r\n?|\n/).entries()) {
     const line = markedLine.replace(LIST_MARKER, '')
@@ -28,17 +29,20 @@ export function parseRosterList(text: string, knownDens: readonly string[]): Sco
     const nameParts = den ? parts.slice(0, -1) : parts
     if (nameParts.length > 0) {
       const name = parseName(nameParts, line, index + 1)
-      drafts.push(createScoutDraft(name, den ?? headingDen, index + 1))
+      rows.push(createScoutRow(name, den ?? headingDen, index + 1))
     } else if (den) {
       headingDen = den
     }
   }
-  return checkScoutCount(drafts)
+  return checkScoutCount(rows)
 }
 
 function parseDen(part: string, knownDens: readonly string[]): string | undefined {
   const text = part.replace(/:$/, '')
-  const isDen = findRank(text) || /^den\b|\b(den|patrol)$/i.test(text) || findDen(text, knownDens)
+  const isDen =
+    findRank(text) ||
+    /^den\b|\b(den|patrol)$/i.test(text) ||
+    knownDens.some((name) => normalizeText(name) === normalizeText(text))
   return isDen ? text : undefined
 }
 

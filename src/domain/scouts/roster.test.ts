@@ -1,12 +1,13 @@
-import { buildScout } from '../../../dev/seeding/records'
+import { buildRosterScout, resolveRows } from '../../../test/support/dens'
 import { matchRoster } from './matchRoster'
 import { getInitial } from './names'
+import { parseRosterCsv } from './parseRosterCsv'
 import { groupScoutsByDen, normalizeScout } from './roster'
 
 const AVA = { firstName: 'Ava', lastInitial: 'R', den: 'Wolf' }
 
 function listStatuses(drafts, scouts) {
-  return matchRoster(drafts, scouts).map(({ status }) => status)
+  return matchRoster(resolveRows(drafts, scouts), scouts).map(({ status }) => status)
 }
 
 test.each([
@@ -20,35 +21,52 @@ test.each([
   expect(getInitial(lastName)).toBe(expected)
 })
 
-test('normalizes a typed scout', () => {
-  const draft = { firstName: ' Ava ', lastInitial: 'r', den: 'wolf ' }
+test('trims the name and uppercases the initial', () => {
+  const draft = { firstName: ' Ava ', lastInitial: 'r', denId: null }
 
-  expect(normalizeScout(draft, ['Wolf'])).toEqual(AVA)
+  expect(normalizeScout(draft)).toMatchObject({ firstName: 'Ava', lastInitial: 'R' })
 })
 
 test('orders dens by rank, with the empty den last', () => {
-  const scouts = ['', 'Dragons', 'Bear', 'Lion'].map((den) => buildScout({ den }))
+  const scouts = ['', 'Dragons', 'Bear', 'Lion'].map((den) => buildRosterScout({ den }))
 
-  expect(groupScoutsByDen(scouts).map(({ den }) => den)).toEqual(['Lion', 'Bear', 'Dragons', ''])
+  expect(groupScoutsByDen(scouts).map(({ den }) => den?.rank ?? den?.label)).toEqual([
+    'lion',
+    'bear',
+    'Dragons',
+    undefined,
+  ])
 })
 
 test.each(['wolves', 'Wolves.', 'Ｗｏｌｆ', 'Wolf Den 3', ''])(
   'matches an existing Wolf to the den "%s"',
   (den) => {
-    expect(listStatuses([{ ...AVA, den }], [buildScout(AVA)])).toEqual(['existing'])
+    expect(listStatuses([{ ...AVA, den }], [buildRosterScout(AVA)])).toEqual(['existing'])
   },
 )
 
 test('a second scout with the same name and initial is new', () => {
-  expect(listStatuses([AVA, AVA], [buildScout(AVA)])).toEqual(['existing', 'new'])
+  expect(listStatuses([AVA, AVA], [buildRosterScout(AVA)])).toEqual(['existing', 'new'])
 })
 
 test('the same name in another den is ambiguous', () => {
-  expect(listStatuses([{ ...AVA, den: 'Bear' }], [buildScout(AVA)])).toEqual(['otherDen'])
+  expect(listStatuses([{ ...AVA, den: 'Bear' }], [buildRosterScout(AVA)])).toEqual(['otherDen'])
 })
 
 test('a match in the same den has priority over an earlier row', () => {
   const drafts = [{ ...AVA, den: 'Bear' }, AVA]
 
-  expect(listStatuses(drafts, [buildScout(AVA)])).toEqual(['new', 'existing'])
+  expect(listStatuses(drafts, [buildRosterScout(AVA)])).toEqual(['new', 'existing'])
+})
+
+test('the same name in the other den of a rank is ambiguous', () => {
+  const scout = buildRosterScout({ ...AVA, den: 'Wolf 3' })
+
+  expect(listStatuses([{ ...AVA, den: 'Wolf Den 7' }], [scout])).toEqual(['otherDen'])
+})
+
+test('a den number column separates two dens of one rank', () => {
+  const text = 'Name,Den Type,Den Number\nAva R,Wolf,3\nBen K,Wolf,7\nCora M,Bear,4'
+
+  expect(parseRosterCsv(text).map(({ den }) => den)).toEqual(['Wolf 3', 'Wolf 7', 'Bear'])
 })

@@ -1,39 +1,62 @@
 import type { Scout } from '../../generated/api'
 import { groupBy, sortBy } from '../collections'
-import { sortDens } from '../dens'
-import { matchesQuery } from '../text'
-import { findDen } from './denNames'
-import { collapseWhitespace, formatScoutName, getInitial, getNameKey } from './names'
+import { type DatedDen, type DenDirectory, findDen, sortDens } from '../dens/denDirectory'
+import { resolveDenNames } from '../dens/resolveDenNames'
+import type { LocalDate } from '../time/localTime'
+import { collapseWhitespace, getInitial, getNameKey } from './names'
 
-export type ScoutDraft = Omit<Scout, 'id'>
-export type DenGroup = { den: string; scouts: Scout[] }
+export type ScoutDraft = Pick<Scout, 'denId' | 'firstName' | 'lastInitial'>
+/** A scout with its den on one date. */
+export type RosterScout = Scout & { den: DatedDen | undefined }
+/** A scout of an imported file, with the den as the file spells it. */
+export type ScoutRow = Pick<Scout, 'firstName' | 'lastInitial'> & { den: string }
+/** A scout of an imported file. Its den may be unsaved. */
+export type ImportedScout = ScoutDraft & { den: DatedDen | undefined }
+export type DenGroup = { den: DatedDen | undefined; scouts: RosterScout[] }
 
-/** Trims the name, uppercases the initial and reuses the spelling of an entry of `knownDens`. */
-export function normalizeScout(draft: ScoutDraft, knownDens: readonly string[]): ScoutDraft {
-  const den = collapseWhitespace(draft.den)
-  return {
-    firstName: collapseWhitespace(draft.firstName),
-    lastInitial: getInitial(draft.lastInitial),
-    den: findDen(den, knownDens) ?? den,
-  }
+/** Trims the name and uppercases the initial. */
+export function normalizeScout({ denId, firstName, lastInitial }: ScoutDraft): ScoutDraft {
+  return { firstName: collapseWhitespace(firstName), lastInitial: getInitial(lastInitial), denId }
 }
 
-/** Orders dens from youngest to oldest, with the empty den last, and scouts by name. */
-export function groupScoutsByDen(scouts: readonly Scout[]): DenGroup[] {
-  const scoutsByDen = groupBy(sortScouts(scouts), ({ den }) => den)
-  const dens = sortBy(listDens(scouts), (den) => Number(den === ''))
-  return dens.map((den) => ({ den, scouts: scoutsByDen.get(den) ?? [] }))
+export function buildRoster(
+  scouts: readonly Scout[],
+  directory: DenDirectory,
+  date: LocalDate,
+): RosterScout[] {
+  return [...groupBy(scouts, ({ denId }) => denId)].flatMap(([denId, denScouts]) => {
+    const den = findDen(directory, denId, date)
+    return denScouts.map((scout) => ({ ...scout, den }))
+  })
 }
 
-export function searchScouts(scouts: readonly Scout[], query: string): Scout[] {
-  return scouts.filter((scout) => matchesQuery(`${formatScoutName(scout)} ${scout.den}`, query))
+/** Replaces the den name of each row with the den that it denotes on `date`. */
+export function resolveScoutRows<Row extends ScoutRow>(
+  rows: readonly Row[],
+  directory: DenDirectory,
+  date: LocalDate,
+): (ImportedScout & Omit<Row, 'den'>)[] {
+  const texts = rows.map(({ den }) => den)
+  const densByText = resolveDenNames(directory, texts, date)
+  return rows.map(({ den: text, ...row }) => {
+    const den = densByText.get(text)
+    return { ...row, den, denId: den?.id ?? null } as ImportedScout & Omit<Row, 'den'>
+  })
 }
 
-export function listDens(scouts: readonly Scout[]): string[] {
-  return sortDens(scouts.map(({ den }) => den))
+/** Orders dens from youngest to oldest, with the scouts in no den last, and scouts by name. */
+export function groupScoutsByDen(scouts: readonly RosterScout[]): DenGroup[] {
+  const scoutsByDenId = groupBy(sortScouts(scouts), ({ den }) => den?.id)
+  return [...listScoutDens(scouts), undefined]
+    .map((den) => ({ den, scouts: scoutsByDenId.get(den?.id) ?? [] }))
+    .filter((group) => group.scouts.length > 0)
 }
 
-function sortScouts(scouts: readonly Scout[]): Scout[] {
+export function listScoutDens(scouts: readonly Pick<RosterScout, 'den'>[]): DatedDen[] {
+  return sortDens(scouts.flatMap(({ den }) => den ?? []))
+}
+
+function sortScouts(scouts: readonly RosterScout[]): RosterScout[] {
   return sortBy(
     scouts.map((scout) => ({ nameKey: getNameKey(scout), scout })),
     ({ nameKey }) => nameKey,

@@ -9,6 +9,7 @@ import calendarImport from './en/calendarImport.json'
 import campouts from './en/campouts.json'
 import chat from './en/chat.json'
 import common from './en/common.json'
+import dens from './en/dens.json'
 import drafts from './en/drafts.json'
 import errors from './en/errors.json'
 import family from './en/family.json'
@@ -37,11 +38,13 @@ const en = {
   campouts,
   chat,
   common,
+  dens,
   drafts,
   // The wording of each API error code.
   errors: {
     ...errors,
     ...chat.apiErrors,
+    ...dens.apiErrors,
     ...members.apiErrors,
     ...notifications.apiErrors,
     ...responses.apiErrors,

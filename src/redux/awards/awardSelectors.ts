@@ -51,12 +51,12 @@ export function selectCarryOverTargets(
     (meeting) =>
       meeting.id !== source.id && meeting.date >= source.date && isUpcomingMeeting(meeting, today),
   )
-  const recipientDens = selectPendingAwards(state, source.id).map(
-    ({ scoutId }) => selectRecord(state, 'scout', scoutId)?.den ?? '',
+  const recipientDenIds = selectPendingAwards(state, source.id).map(
+    ({ scoutId }) => selectRecord(state, 'scout', scoutId)?.denId ?? '',
   )
   const preferred = meetings.find(({ eventId }) => {
-    const dens = selectRecord(state, 'event', eventId)?.dens ?? []
-    return dens.length === 0 || recipientDens.every((den) => dens.includes(den))
+    const denIds = selectRecord(state, 'event', eventId)?.denIds ?? []
+    return denIds.length === 0 || recipientDenIds.every((denId) => denIds.includes(denId))
   })
   return preferred ? [preferred, ...meetings.filter((meeting) => meeting !== preferred)] : meetings
 }

@@ -14,8 +14,10 @@ import { parseAwardCsv } from '../../domain/awards/parseAwardCsv'
 import { planAwardImport } from '../../domain/awards/planAwardImport'
 import { buildCreate } from '../../domain/records/changes'
 import { parseRosterCsv } from '../../domain/scouts/parseRosterCsv'
+import { resolveScoutRows } from '../../domain/scouts/roster'
+import { selectDenDirectory } from '../dens/denSelectors'
 import { saveChanges } from '../planning/planningThunks'
-import { selectScouts } from '../scouts/scoutSelectors'
+import { selectRoster, selectScouts } from '../scouts/scoutSelectors'
 import { addScouts } from '../scouts/scoutThunks'
 import { selectAwardsNearDate, selectCarryOverTargets, selectMeetingAwards } from './awardSelectors'
 import { addAward, carryOverAwards, importAwards, setAwardsGiven } from './awardThunks'
@@ -27,7 +29,8 @@ let store
 
 function importCsv(text, { date, id } = meeting) {
   const existing = selectAwardsNearDate(store.getState(), date)
-  const recipients = matchRecipients(parseAwardCsv(text), selectScouts(store.getState()), existing)
+  const rows = resolveScoutRows(parseAwardCsv(text), selectDenDirectory(store.getState()), date)
+  const recipients = matchRecipients(rows, selectRoster(store.getState(), date), existing)
   const awards = planAwardImport(recipients, existing, id).filter((item) => !item.existingMeetingId)
   store.dispatch(importAwards(id, awards))
   return recipients
@@ -128,7 +131,7 @@ test('a re-import does not restore awards that were carried over', () => {
 })
 
 test('the default carry-over target is not the meeting of another den', () => {
-  const event = buildEvent({ dens: ['Bear'] })
+  const event = buildEvent({ denIds: ['bear'] })
   const denMeeting = buildMeeting({ eventId: event.id })
   store.dispatch(saveChanges([buildCreate('event', event), buildCreate('meeting', denMeeting)]))
   importCsv('Name,Den,Award\nAva R,Wolf,Bobcat')

@@ -6,7 +6,9 @@ import { groupBy } from '../../domain/collections'
 import { MAX_AWARDS_PER_MEETING } from '../../domain/limits'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../../domain/records/changes'
+import { listScoutDens, normalizeScout } from '../../domain/scouts/roster'
 import { i18n } from '../../global/translations/i18n'
+import { saveDens } from '../dens/denThunks'
 import { selectRecord, selectTables } from '../planning/planningSelectors'
 import { saveChanges } from '../planning/planningThunks'
 import { checkScoutLimit } from '../scouts/scoutThunks'
@@ -46,11 +48,12 @@ export function importAwards(
     ) {
       return false
     }
+    dispatch(saveDens(listScoutDens(listNewRecipients(awards).map(({ draft }) => draft))))
     const changes: Change[] = []
     for (const [{ draft, match }, entries] of groupBy(awards, ({ recipient }) => recipient)) {
       const scoutId = typeof match === 'object' ? match.id : createUuid()
       if (match === 'new') {
-        changes.push(buildCreate('scout', { ...draft, id: scoutId }))
+        changes.push(buildCreate('scout', { ...normalizeScout(draft), id: scoutId }))
       }
       changes.push(...entries.map(({ award }) => buildAwardCreate(meetingId, scoutId, award)))
     }

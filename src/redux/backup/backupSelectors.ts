@@ -10,10 +10,10 @@ export const selectPhoneData = createSelector(
   [(state: RootState) => state.planning.localTables, (state: RootState) => state.settings],
   (tables, settings): PhoneData => {
     const { appearance, isCueSoundEnabled, isCueVibrationEnabled } = settings
-    const { name, number, timeZone } = settings.localProfile
+    const { name, number, timeZone, yearStartMonth } = settings.localProfile
     return {
       preferences: { appearance, isCueSoundEnabled, isCueVibrationEnabled },
-      profile: { name, number, timeZone },
+      profile: { name, number, timeZone, yearStartMonth },
       tables,
     }
   },

@@ -66,8 +66,14 @@ function buildBackup(state: RootState, packIds: readonly string[]): Backup {
   }
 }
 
-function buildRecordSet({ name, number, timeZone }: BackupProfile, tables: Tables): RecordSet {
+function buildRecordSet(
+  { name, number, timeZone, yearStartMonth }: BackupProfile,
+  tables: Tables,
+): RecordSet {
   const records = mapRecordTypes((recordType) => listRecords(tables, recordType))
   // An unsent record can reference one that another leader has since deleted.
-  return { profile: { name, number, timeZone }, records: removeDanglingReferences(records) }
+  return {
+    profile: { name, number, timeZone, yearStartMonth },
+    records: removeDanglingReferences(records),
+  }
 }

@@ -10,7 +10,14 @@ const PACK = { ...PACK_INPUT, id: 'pack' }
 const INITIAL_STATE = rootReducer(undefined, { type: 'initialized' })
 
 function buildMemberState(role: Role) {
-  const membership = { id: 'member', dens: ['Wolf'], invite: null, pack: PACK, role }
+  const membership = {
+    id: 'member',
+    dens: [{ denId: 'wolf', scoutCount: 1 }],
+    ledDenIds: ['bear'],
+    invite: null,
+    pack: PACK,
+    role,
+  }
   return {
     ...INITIAL_STATE,
     packs: { ...INITIAL_STATE.packs, activePackId: PACK.id, memberships: [membership] },
@@ -18,10 +25,10 @@ function buildMemberState(role: Role) {
 }
 
 test.each<[Role, string[]]>([
-  ['parent', ['Wolf']],
-  ['coleader', []],
+  ['parent', ['wolf', 'bear']],
+  ['coleader', ['bear']],
 ])('the den filter of a %s starts as %j', (role, expectedDens) => {
-  expect(selectDefaultCalendarFilter(buildMemberState(role)).dens).toEqual(expectedDens)
+  expect(selectDefaultCalendarFilter(buildMemberState(role)).denIds).toEqual(expectedDens)
 })
 
 test('an event that is canceled or has a meeting is not offered for a plan', () => {

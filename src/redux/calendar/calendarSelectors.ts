@@ -9,6 +9,7 @@ import {
   isOnDate,
 } from '../../domain/calendar/calendarEntries'
 import { type ResolvedEvent, resolveEvent } from '../../domain/calendar/planTimes'
+import { listHouseholdDenIds } from '../../domain/dens/householdDens'
 import { resolveMeetings } from '../../domain/meetings/meeting'
 import { createSortedView } from '../../domain/records/createSortedView'
 import { getRecord } from '../../domain/records/tables'
@@ -68,13 +69,13 @@ export function selectCalendarEvent(state: RootState, eventId: string): Calendar
   return selectIsParent(state) ? selectFeedEvent(state, eventId) : selectEvent(state, eventId)
 }
 
-/** A parent's filter starts with their own dens. */
+/** Starts with the dens that the member leads and, for a parent, those of the household. */
 export const selectDefaultCalendarFilter = createSelector(
   [selectActiveMembership],
-  (membership): CalendarFilter => ({
-    dens: membership?.role === 'parent' ? membership.dens : [],
-    types: [],
-  }),
+  (membership): CalendarFilter => {
+    const scoutDenIds = membership?.role === 'parent' ? listHouseholdDenIds(membership.dens) : []
+    return { denIds: [...new Set([...scoutDenIds, ...(membership?.ledDenIds ?? [])])], types: [] }
+  },
 )
 
 /** True until the active pack's events have been downloaded for the first time. */

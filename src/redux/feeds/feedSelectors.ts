@@ -1,10 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { groupBy } from '../../domain/collections'
-import { getDefaultParty, type Party, upsertRsvp } from '../../domain/responses/rsvp'
+import { getDefaultParty } from '../../domain/responses/defaultParty'
+import { type Party, upsertRsvp } from '../../domain/responses/rsvp'
 import { sortSheets } from '../../domain/responses/sheets'
 import type { FamilyEvent, FamilyRsvp, Feed } from '../../generated/api'
-import { selectActiveMembership, selectActivePackId } from '../packs/packSelectors'
+import { selectDenDirectory } from '../dens/denSelectors'
+import {
+  selectActiveMembership,
+  selectActivePackId,
+  selectIsParent,
+  selectTimeZone,
+} from '../packs/packSelectors'
+import { selectRecords } from '../planning/planningSelectors'
 import { selectQueuedRsvps } from '../responses/responseSelectors'
 import type { RootState } from '../types'
 
@@ -45,5 +53,13 @@ export function selectHasKnownParty(state: RootState): boolean {
 }
 
 export function selectOwnParty(state: RootState, eventId: string): Party {
-  return getDefaultParty(selectOwnRsvps(state), eventId, selectActiveMembership(state)?.dens ?? [])
+  return getDefaultParty(eventId, {
+    dens: selectActiveMembership(state)?.dens ?? null,
+    directory: selectDenDirectory(state),
+    events: selectIsParent(state)
+      ? (selectFeed(state)?.events ?? [])
+      : selectRecords(state, 'event'),
+    rsvps: selectOwnRsvps(state),
+    timeZone: selectTimeZone(state),
+  })
 }

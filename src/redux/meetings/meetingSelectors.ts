@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 
-import { createComparator, findLowerBound, sortBy } from '../../domain/collections'
+import { findLowerBound, sortBy } from '../../domain/collections'
 import { listPresenters, sortBlocks } from '../../domain/meetings/blocks'
 import {
   compareMeetings,
@@ -14,7 +14,7 @@ import { isSingleMeetingEvent } from '../../domain/meetings/meetingDetails'
 import { createSortedView } from '../../domain/records/createSortedView'
 import { findRecords } from '../../domain/records/tables'
 import type { LocalDate } from '../../domain/time/localTime'
-import type { Block, Event } from '../../generated/api'
+import type { Block } from '../../generated/api'
 import { selectTimeZone } from '../packs/packSelectors'
 import {
   selectRecord,
@@ -70,18 +70,6 @@ export function selectNextMeeting(state: RootState, today: LocalDate): ResolvedM
     .slice(findLowerBound(meetings, ({ date }) => date < today))
     .find((meeting) => isUpcomingMeeting(meeting, today) && !meeting.event?.canceledAt)
 }
-
-const listEventDens = createSortedView<Pick<Event, 'dens' | 'id'>>(
-  (readRecords) => readRecords('event').map(({ dens, id }) => ({ dens, id })),
-  createComparator(({ id }) => id),
-)
-
-/** Returns the same map until an event is added or deleted, or its dens change. */
-export const selectDensByEventId = createSelector(
-  [(state: RootState) => listEventDens(selectTables(state))],
-  (events) =>
-    new Map<ResolvedMeeting['eventId'], string[]>(events.map(({ dens, id }) => [id, dens])),
-)
 
 export const selectTemplates = createSelector(
   [(state: RootState) => selectRecords(state, 'template')],

@@ -12,7 +12,7 @@ import type { AppThunk } from '../types'
 import { selectMeeting } from './meetingSelectors'
 
 /** For a meeting without an event: an existing event, or else the dens of the one to create. */
-type EventChoice = { dens?: string[]; eventId?: string | null }
+type EventChoice = { denIds?: string[]; eventId?: string | null }
 
 export function publishMeeting(meetingId: string, choice: EventChoice = {}): AppThunk {
   return (dispatch, getState) => {
@@ -27,7 +27,7 @@ export function publishMeeting(meetingId: string, choice: EventChoice = {}): App
       Boolean(selectRecord(state, 'event', eventId)),
     )
     const event =
-      existingEvent ?? createMeetingEvent(meeting, { dens: choice.dens ?? [], id }, timeZone)
+      existingEvent ?? createMeetingEvent(meeting, { denIds: choice.denIds ?? [], id }, timeZone)
     const update = buildUpdate('meeting', meeting.record, {
       ...(!meeting.event && convertToStoredDetails(meeting, event, timeZone)),
       publishedAt: new Date().toISOString(),

@@ -1,8 +1,9 @@
 import type { HttpClient } from '../../api/httpClient'
 import type { MemberKey } from '../../api/members'
 import * as membersApi from '../../api/members'
-import type { Role } from '../../generated/api'
+import type { HouseholdDen, PositionInputRequest, Role } from '../../generated/api'
 import { refreshMemberships } from '../packs/packThunks'
+import { syncPack } from '../sync/syncPack'
 import type { AppThunk } from '../types'
 import { membersResource } from './membersSlice'
 
@@ -10,6 +11,22 @@ type MemberThunk = AppThunk<Promise<void>>
 
 export function changeMemberRole(key: MemberKey, role: Role): MemberThunk {
   return sendMemberChange(key, (http) => membersApi.changeMemberRole(http, key, role))
+}
+
+export function updateHouseholdDens(key: MemberKey, dens: HouseholdDen[]): MemberThunk {
+  return sendMemberChange(key, (http) => membersApi.updateHouseholdDens(http, key, dens))
+}
+
+export function updateMemberPosition(key: MemberKey, position: PositionInputRequest): MemberThunk {
+  return sendMemberChange(key, (http) => membersApi.updateMemberPosition(http, key, position))
+}
+
+/** Sends the pack's outbox before `request`, which may refer to a den that was just added. */
+export function sendAfterSync(packId: string, request: MemberThunk): MemberThunk {
+  return async (dispatch) => {
+    await dispatch(syncPack(packId))
+    await dispatch(request)
+  }
 }
 
 export function setMemberMuted(key: MemberKey, isMuted: boolean): MemberThunk {

@@ -4,7 +4,13 @@ import { ApiError } from '../../api/ApiError'
 import type { HttpClient } from '../../api/httpClient'
 import * as packsApi from '../../api/packs'
 import { MAX_LOGO_BYTES } from '../../domain/limits'
-import type { InvitePreview, JoinInputRequest, Membership, PackRequest } from '../../generated/api'
+import type {
+  HouseholdDen,
+  InvitePreview,
+  JoinInputRequest,
+  Membership,
+  PackRequest,
+} from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { fetchLatest } from '../resources/fetchLatest'
 import { selectIsConfirmedAdult } from '../session/sessionSlice'
@@ -96,7 +102,7 @@ export function removePackLogo(packId: string): AppThunk<Promise<void>> {
   }
 }
 
-export function updateOwnDens(packId: string, dens: string[]): AppThunk<Promise<void>> {
+export function updateOwnDens(packId: string, dens: HouseholdDen[]): AppThunk<Promise<void>> {
   return changeMembership((http) => packsApi.updateOwnDens(http, packId, dens))
 }
 

@@ -118,7 +118,7 @@ test("the phone's library item is in the leader's pack", () => {
 })
 
 test('an edit survives the next restart', async () => {
-  store.dispatch(saveChanges([buildUpdate('scout', records.scout[0], { den: 'Bear' })]))
+  store.dispatch(saveChanges([buildUpdate('scout', records.scout[0], { firstName: 'Bea' })]))
   await flushStore(store)
 
   const restartedStore = await openTestStore(services)

@@ -1,7 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 
 import { sumBy } from '../../domain/collections'
-import { RANK_DENS, sortDens } from '../../domain/dens'
 import { applyChanges } from '../../domain/records/applyChanges'
 import { findRecords, getRecord, listRecords, type Tables } from '../../domain/records/tables'
 import { RECORD_TYPES, type RecordOf } from '../../domain/records/types'
@@ -54,18 +53,6 @@ export function selectRecordsBy<Type extends RecordType>(
 ): RecordOf<Type>[] {
   return findRecords(selectTables(state), recordType, field, value)
 }
-
-/** The six ranks, then every other den name in use. */
-export const selectDenChoices = createSelector(
-  [
-    (state: RootState) => selectRecords(state, 'scout'),
-    (state: RootState) => selectRecords(state, 'event'),
-  ],
-  (scouts, events) => {
-    const usedDens = [...scouts.map(({ den }) => den), ...events.flatMap(({ dens }) => dens)]
-    return sortDens([...RANK_DENS, ...usedDens.filter(Boolean)])
-  },
-)
 
 export function selectLocalRecordCount(state: RootState): number {
   return sumBy(RECORD_TYPES, (type) => listRecords(state.planning.localTables, type).length)

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { groupBy, sumBy } from '../../domain/collections'
+import { getDefaultParty } from '../../domain/responses/defaultParty'
 import {
   calculateHeadcount,
   filterReplies,
@@ -8,7 +9,7 @@ import {
   type HouseholdReply,
   listReplies,
 } from '../../domain/responses/headcount'
-import { getDefaultParty, type Party, upsertRsvp } from '../../domain/responses/rsvp'
+import { type Party, upsertRsvp } from '../../domain/responses/rsvp'
 import { sortSheets } from '../../domain/responses/sheets'
 import type {
   NamedClaim,
@@ -16,7 +17,8 @@ import type {
   RespondingHousehold,
   SignupSheet,
 } from '../../generated/api'
-import { selectActivePackId } from '../packs/packSelectors'
+import { selectDenDirectory } from '../dens/denSelectors'
+import { selectActivePackId, selectTimeZone } from '../packs/packSelectors'
 import { selectRecord, selectRecords } from '../planning/planningSelectors'
 import type { RootState } from '../types'
 import type { QueuedRsvp } from './responsesSlice'
@@ -62,7 +64,13 @@ export function selectHouseholdParty(
   { dens, id }: RespondingHousehold,
 ): Party {
   const rsvps = selectPackResponses(state)?.rsvps.filter(({ householdId }) => householdId === id)
-  return getDefaultParty(rsvps ?? [], eventId, dens)
+  return getDefaultParty(eventId, {
+    dens,
+    directory: selectDenDirectory(state),
+    events: selectRecords(state, 'event'),
+    rsvps: rsvps ?? [],
+    timeZone: selectTimeZone(state),
+  })
 }
 
 const selectStoredRsvpsByEventId = createSelector([selectPackResponses], (responses) =>
@@ -75,7 +83,10 @@ const selectRsvpsByEventId = createSelector(
     const rsvpsByEventId = new Map(storedRsvpsByEventId)
     if (responses) {
       for (const { eventId, householdId = responses.ownHouseholdId, values } of queuedRsvps) {
-        const rsvp = { ...values, eventId, householdId }
+        const successor = responses.households.find(({ mergedIds }) =>
+          mergedIds.includes(householdId),
+        )
+        const rsvp = { ...values, eventId, householdId: successor?.id ?? householdId }
         rsvpsByEventId.set(eventId, upsertRsvp(rsvpsByEventId.get(eventId) ?? [], rsvp))
       }
     }
@@ -83,16 +94,30 @@ const selectRsvpsByEventId = createSelector(
   },
 )
 
+/** The households that each event is for. An event that the server has not received has none. */
+const selectAudiencesByEventId = createSelector([selectPackResponses], (responses) => {
+  const entries = (responses?.audiences ?? []).flatMap(({ eventIds, householdIds }) => {
+    const audience = new Set(householdIds)
+    return eventIds.map((eventId) => [eventId, audience] as const)
+  })
+  return new Map(entries)
+})
+
 /** Undefined if the event's RSVPs are not on this phone. Queued answers are included. */
 export const selectEventReplies = createSelector(
   [
     selectPackResponses,
     selectRsvpsByEventId,
+    selectAudiencesByEventId,
     (state: RootState, eventId: string) => selectRecord(state, 'event', eventId),
   ],
-  (responses, rsvpsByEventId, event): HouseholdReply[] | undefined =>
+  (responses, rsvpsByEventId, audiences, event): HouseholdReply[] | undefined =>
     responses && event && event.end >= responses.historyStart
-      ? listReplies(responses.households, rsvpsByEventId.get(event.id) ?? [], event.dens)
+      ? listReplies(
+          responses.households,
+          rsvpsByEventId.get(event.id) ?? [],
+          audiences.get(event.id) ?? new Set(),
+        )
       : undefined,
 )
 

@@ -5,7 +5,6 @@ import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import { normalizeScout, type ScoutDraft } from '../../domain/scouts/roster'
 import type { Scout } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
-import { selectDenChoices } from '../planning/planningSelectors'
 import { saveChanges } from '../planning/planningThunks'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
@@ -26,22 +25,20 @@ export function checkScoutLimit(addedCount: number): AppThunk<boolean> {
 
 /** Returns false, and adds nobody, if the roster would exceed its limit. */
 export function addScouts(drafts: readonly ScoutDraft[]): AppThunk<boolean> {
-  return (dispatch, getState) => {
+  return (dispatch) => {
     if (!dispatch(checkScoutLimit(drafts.length))) {
       return false
     }
-    const dens = selectDenChoices(getState())
-    const scouts = drafts.map((draft) => ({ ...normalizeScout(draft, dens), id: createUuid() }))
+    const scouts = drafts.map((draft) => ({ ...normalizeScout(draft), id: createUuid() }))
     dispatch(saveChanges(scouts.map((scout) => buildCreate('scout', scout))))
     return true
   }
 }
 
 export function updateScouts(updates: readonly ScoutUpdate[]): AppThunk {
-  return (dispatch, getState) => {
-    const dens = selectDenChoices(getState())
+  return (dispatch) => {
     const changes = updates.map(({ scout, values }) =>
-      buildUpdate('scout', scout, normalizeScout({ ...scout, ...values }, dens)),
+      buildUpdate('scout', scout, normalizeScout({ ...scout, ...values })),
     )
     dispatch(saveChanges(changes))
   }

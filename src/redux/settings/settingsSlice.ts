@@ -1,10 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
+import { DEFAULT_YEAR_START_MONTH } from '../../domain/dens/programYear'
 import { DEFAULT_PREFERENCES, type Preferences } from '../../domain/settings/preferences'
 import type { Pack } from '../../generated/api'
 import { backupRestored } from '../backup/backupActions'
 
-export type PackProfile = Pick<Pack, 'id' | 'name' | 'number' | 'timeZone'>
+export type PackProfile = Pick<Pack, 'id' | 'name' | 'number' | 'timeZone' | 'yearStartMonth'>
 
 /** What belongs to this phone, and so survives a sign-out. */
 type SettingsState = Preferences & {
@@ -16,7 +17,13 @@ type SettingsState = Preferences & {
 const initialState: SettingsState = {
   ...DEFAULT_PREFERENCES,
   hasCompletedWelcome: false,
-  localProfile: { id: '', name: '', number: '', timeZone: 'UTC' },
+  localProfile: {
+    id: '',
+    name: '',
+    number: '',
+    timeZone: 'UTC',
+    yearStartMonth: DEFAULT_YEAR_START_MONTH,
+  },
 }
 
 export const settingsSlice = createSlice({

@@ -44,7 +44,7 @@ export default function Calendar(): React.ReactElement {
       <StateNoEvents
         isCompact={view === 'month'}
         isFiltered={allEntries.some(({ lastDate }) => lastDate >= today)}
-        onClearFilter={() => setFilter({ dens: [], types: [] })}
+        onClearFilter={() => setFilter({ denIds: [], types: [] })}
       />
     ),
     entries,

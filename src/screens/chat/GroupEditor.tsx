@@ -9,6 +9,7 @@ import { formatContactDetail, formatUserName } from '../../components/chat/chatD
 import InputMemberShortcuts from '../../components/chat/InputMemberShortcuts'
 import ListContacts from '../../components/chat/ListContacts'
 import { useContacts } from '../../components/chat/useContacts'
+import { useFormatDens } from '../../components/dens/useFormatDens'
 import FieldText from '../../components/forms/FieldText'
 import { toggleSelection } from '../../components/forms/toggleSelection'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
@@ -34,6 +35,7 @@ type Props = StaticScreenProps<{
 export default function GroupEditor(props: Props): React.ReactElement {
   const { group, packId } = props.route.params
   const { t } = useTranslation()
+  const formatDens = useFormatDens()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const [channelId] = useState(() => group?.channelId ?? createUuid())
@@ -100,7 +102,7 @@ export default function GroupEditor(props: Props): React.ReactElement {
         header={header}
         renderRow={(contact) => (
           <RowCheckbox
-            detail={formatContactDetail(contact)}
+            detail={formatContactDetail(contact, formatDens)}
             isChecked={selection.value.includes(contact.id)}
             onChange={() => selection.onChange(toggleSelection(selection.value, contact.id))}
             title={formatUserName(contact)}

@@ -35,11 +35,15 @@ export default function PackCreate(): React.ReactElement {
   const { errorMessage, isPending, runRequest } = useRequest()
   const isOffline = useAppSelector(selectIsOffline)
   const hasLocalRecords = useAppSelector((state) => selectLocalRecordCount(state) > 0)
-  const { name, number, timeZone } = useAppSelector((state) => state.settings.localProfile)
+  const { name, number, timeZone, yearStartMonth } = useAppSelector(
+    (state) => state.settings.localProfile,
+  )
   const [uploadsLocalRecords, setUploadsLocalRecords] = useState(true)
   const [withheldEventIds, setWithheldEventIds] = useState<ReadonlySet<string>>(new Set())
   const needsDisplayName = useAppSelector((state) => selectUser(state)?.displayName === '')
-  const form = useForm({ defaultValues: { displayName: '', name, number, timeZone } })
+  const form = useForm({
+    defaultValues: { displayName: '', name, number, timeZone, yearStartMonth },
+  })
   const disableGuard = useDiscardGuard(form.formState.isDirty)
 
   const submitPack = form.handleSubmit(async ({ displayName, ...profile }) => {

@@ -1,6 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import Trash2 from 'lucide-react-native/icons/trash-2'
-import { FormProvider, useForm } from 'react-hook-form'
+import { FormProvider, useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { useAccountGate } from '../../components/account/useAccountGate'
@@ -16,6 +16,7 @@ import ScreenScroll from '../../components/layout/ScreenScroll'
 import CardExitAction from '../../components/packs/CardExitAction'
 import CardPackLogo from '../../components/packs/CardPackLogo'
 import FieldsPackProfile from '../../components/packs/FieldsPackProfile'
+import InputYearStart from '../../components/packs/InputYearStart'
 import ModalDeletePack from '../../components/packs/ModalDeletePack'
 import ScreenPackMissing from '../../components/packs/ScreenPackMissing'
 import { useShowSheet } from '../../components/sheets/useShowSheet'
@@ -41,8 +42,9 @@ export default function PackEditor(props: Props): React.ReactElement {
   const isOffline = useAppSelector(selectIsOffline)
   const membership = useAppSelector((state) => selectMembership(state, packId))
   const localProfile = useAppSelector((state) => state.settings.localProfile)
-  const { name, number, timeZone } = membership?.pack ?? localProfile
-  const form = useForm({ defaultValues: { name, number, timeZone } })
+  const { name, number, timeZone, yearStartMonth } = membership?.pack ?? localProfile
+  const form = useForm({ defaultValues: { name, number, timeZone, yearStartMonth } })
+  const yearStart = useController({ control: form.control, name: 'yearStartMonth' }).field
   const disableGuard = useDiscardGuard(form.formState.isDirty)
 
   async function saveProfile(values: Required<PackRequest>): Promise<void> {
@@ -92,6 +94,7 @@ export default function PackEditor(props: Props): React.ReactElement {
         <FormProvider {...form}>
           <FieldsPackProfile isNumberOptional={packId === null} />
         </FormProvider>
+        <InputYearStart onChange={yearStart.onChange} value={yearStart.value} />
         {membership && <CardPackLogo pack={membership.pack} />}
         {membership?.role === 'leader' && (
           <CardExitAction

@@ -15,10 +15,11 @@ import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import FieldDisplayName from '../../components/members/FieldDisplayName'
 import FieldFamilyCode from '../../components/members/FieldFamilyCode'
-import InputOwnDens from '../../components/members/InputOwnDens'
+import InputHouseholdDens from '../../components/members/InputHouseholdDens'
 import { formatPackNumber } from '../../components/packs/formatPackName'
 import TilePack from '../../components/packs/TilePack'
-import type { InvitePreview } from '../../generated/api'
+import { isScoutCountValid } from '../../domain/dens/householdDens'
+import type { HouseholdDen, InvitePreview } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { joinPack } from '../../redux/packs/packThunks'
 import { selectUser } from '../../redux/session/sessionSlice'
@@ -26,7 +27,7 @@ import { saveDisplayName } from '../../redux/session/sessionThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 
 type Props = StaticScreenProps<{ code: string; preview: InvitePreview }>
-type Values = { dens: string[]; displayName: string; familyCode: string }
+type Values = { dens: HouseholdDen[] | null; displayName: string; familyCode: string }
 
 /** The second step of joining, reached only with a valid invite code. */
 export default function PackJoinDetails(props: Props): React.ReactElement {
@@ -39,15 +40,24 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
   const isOffline = useAppSelector(selectIsOffline)
   const savedName = useAppSelector((state) => selectUser(state)?.displayName ?? '')
   const form = useForm<Values>({
-    defaultValues: { dens: [], displayName: savedName, familyCode: '' },
+    defaultValues: { dens: null, displayName: savedName, familyCode: '' },
   })
-  const { field: densField } = useController({ control: form.control, name: 'dens' })
+  const densController = useController({
+    control: form.control,
+    name: 'dens',
+    rules: {
+      // With a family code, the household's dens apply.
+      validate: (dens, { familyCode }) =>
+        dens ? dens.every(isScoutCountValid) : familyCode !== '' || t('members.dens.required'),
+    },
+  })
+  const { id: packId, yearStartMonth } = preview.pack
   const disableGuard = useDiscardGuard(form.formState.isDirty)
 
   async function submitDetails({ dens, displayName, familyCode }: Values): Promise<void> {
     if (await requireAdult()) {
       await dispatch(saveDisplayName(displayName.trim()))
-      await dispatch(joinPack({ code, dens, familyCode }))
+      await dispatch(joinPack({ code, dens: dens ?? undefined, familyCode }))
       disableGuard()
       openHome()
     }
@@ -78,10 +88,12 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
         </CardRows>
         <FormProvider {...form}>
           <FieldDisplayName />
-          <InputOwnDens
-            extraChoices={preview.dens}
-            onChange={densField.onChange}
-            value={densField.value}
+          <InputHouseholdDens
+            directory={{ dens: preview.dens, packId, yearStartMonth }}
+            error={densController.fieldState.error?.message || undefined}
+            isOwnHousehold
+            onChange={densController.field.onChange}
+            value={densController.field.value}
           />
           <FieldFamilyCode />
         </FormProvider>

@@ -17,7 +17,7 @@ import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
 import { useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectMeeting } from '../../redux/meetings/meetingSelectors'
 import { selectPackProfile } from '../../redux/packs/packSelectors'
-import { selectScouts } from '../../redux/scouts/scoutSelectors'
+import { selectMeetingRoster } from '../../redux/scouts/scoutSelectors'
 
 const AUDIENCES = ['families', 'leaders'] as const
 
@@ -30,7 +30,7 @@ export default function AgendaPreview(props: Props): React.ReactElement {
   const meeting = useAppSelector((state) => selectMeeting(state, meetingId))
   const blocks = useMeetingBlocks(meetingId)
   const awards = useShallowSelector((state) => selectMeetingAwards(state, meetingId))
-  const scouts = useAppSelector(selectScouts)
+  const scouts = useAppSelector((state) => selectMeetingRoster(state, meetingId))
   const packName = formatPackName(useAppSelector(selectPackProfile))
   const [audience, setAudience] = useState<(typeof AUDIENCES)[number]>('families')
   if (!meeting) {

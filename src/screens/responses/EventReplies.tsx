@@ -3,6 +3,7 @@ import Users from 'lucide-react-native/icons/users'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { type FormatDens, useFormatDens } from '../../components/dens/useFormatDens'
 import InputSearch from '../../components/forms/InputSearch'
 import AppText from '../../components/kit/AppText'
 import Column from '../../components/kit/Column'
@@ -15,6 +16,7 @@ import ScreenMissing from '../../components/layout/ScreenMissing'
 import RowReply from '../../components/responses/RowReply'
 import { formatHousehold } from '../../components/responses/rsvpDisplay'
 import { sortBy } from '../../domain/collections'
+import { listHouseholdDenIds } from '../../domain/dens/householdDens'
 import {
   filterReplies,
   type HouseholdReply,
@@ -33,6 +35,7 @@ type Props = StaticScreenProps<{ eventId: string }>
 export default function EventReplies(props: Props): React.ReactElement {
   const { eventId } = props.route.params
   const { t } = useTranslation()
+  const formatDens = useFormatDens()
   const [query, setQuery] = useState('')
   const replies = useAppSelector((state) => selectEventReplies(state, eventId))
   if (!replies) {
@@ -40,7 +43,7 @@ export default function EventReplies(props: Props): React.ReactElement {
       <ScreenMissing message={t('calendar.missing.message')} title={t('calendar.missing.title')} />
     )
   }
-  const matchingReplies = searchReplies(replies, query)
+  const matchingReplies = searchReplies(replies, query, formatDens)
   const groups = REPLY_STATUSES.map((status) => ({
     data: filterReplies(matchingReplies, status),
     key: status,
@@ -77,9 +80,15 @@ export default function EventReplies(props: Props): React.ReactElement {
   )
 }
 
-function searchReplies(replies: readonly HouseholdReply[], query: string): HouseholdReply[] {
-  const matchingReplies = replies.filter(({ household: { dens, memberNames } }) =>
-    matchesQuery([...memberNames, ...dens].join(' '), query),
+function searchReplies(
+  replies: readonly HouseholdReply[],
+  query: string,
+  formatDens: FormatDens,
+): HouseholdReply[] {
+  const matchingReplies = replies.filter(
+    ({ household: { dens, memberNames } }) =>
+      query === '' ||
+      matchesQuery([...memberNames, formatDens(listHouseholdDenIds(dens))].join(' '), query),
   )
   return sortBy(matchingReplies, ({ household }) => formatHousehold(household).toLowerCase())
 }

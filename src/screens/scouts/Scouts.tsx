@@ -6,7 +6,9 @@ import { useMemo, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import { formatDen } from '../../components/dens/denDisplay'
 import InputSearch from '../../components/forms/InputSearch'
+import { useToday } from '../../components/hooks/useToday'
 import ButtonAction from '../../components/kit/ButtonAction'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import ListGap from '../../components/kit/ListGap'
@@ -21,15 +23,20 @@ import { useImportRoster } from '../../components/scouts/useImportRoster'
 import { useRosterExitPrompt } from '../../components/scouts/useRosterExitPrompt'
 import { useScoutSelection } from '../../components/scouts/useScoutSelection'
 import { useIsDownloadingPack } from '../../components/sync/useIsDownloadingPack'
-import { type ScoutDraft, searchScouts } from '../../domain/scouts/roster'
+import { formatScoutName } from '../../domain/scouts/names'
+import { type RosterScout, type ScoutDraft } from '../../domain/scouts/roster'
+import { matchesQuery } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
-import { selectScouts } from '../../redux/scouts/scoutSelectors'
+import { selectRoster } from '../../redux/scouts/scoutSelectors'
 
 export default function Scouts(): React.ReactElement {
   const { t } = useTranslation()
-  const scouts = useAppSelector(selectScouts)
+  const today = useToday()
+  const scouts = useAppSelector((state) => selectRoster(state, today))
   const isLoading = useIsDownloadingPack()
-  const form = useForm<ScoutDraft>({ defaultValues: { firstName: '', lastInitial: '', den: '' } })
+  const form = useForm<ScoutDraft>({
+    defaultValues: { firstName: '', lastInitial: '', denId: null },
+  })
   const selection = useScoutSelection()
   const [isSelecting, setIsSelecting] = useState(false)
   // Null while the search field is closed.
@@ -116,5 +123,11 @@ export default function Scouts(): React.ReactElement {
         selection={isSelecting ? selection : undefined}
       />
     </ScreenLayout>
+  )
+}
+
+function searchScouts(scouts: readonly RosterScout[], query: string): RosterScout[] {
+  return scouts.filter((scout) =>
+    matchesQuery(`${formatScoutName(scout)} ${formatDen(scout.den)}`, query),
   )
 }

@@ -16,6 +16,7 @@ export async function submitInviteCode(page: Page, code: string, login: string) 
   await submitJoinDetails(page)
 }
 
-export async function submitJoinDetails(page: Page) {
+export async function submitJoinDetails(page: Page, denChoice = 'No scout in the pack') {
+  await page.getByRole('checkbox', { name: denChoice }).check()
   await tapButton(page, /^Join Pack /)
 }

@@ -15,7 +15,7 @@ export async function submitSheet(page: Page, name: RegExp | string) {
 }
 
 /** From a member list. */
-export async function chooseMemberAction(page: Page, name: string, action: string) {
+export async function chooseMemberAction(page: Page, name: string, action: RegExp | string) {
   await tapButton(page, new RegExp(`^${name}`))
   await submitSheet(page, action)
 }

@@ -8,14 +8,16 @@ from denlight.accounts.models import AppleGrant, User
 from denlight.accounts.tasks import revoke_apple_grants
 from denlight.chat.models import Message
 from denlight.chat.tests.support import create_direct_channel, create_group, post_message
+from denlight.event_notifications.tasks import notify_event_edits
 from denlight.events.models import Rsvp, SignupClaim, SignupSheet
 from denlight.library.models import LibraryItem
 from denlight.library.tests.support import create_item
 from denlight.meetings.models import Meeting
 from denlight.notifications.models import Broadcast
+from denlight.notifications.tasks import deliver_broadcasts
 from denlight.packs.models import Household, Role
-from tests.clients import create_client
-from tests.factories import EventFactory, MeetingFactory, MemberFactory, UserFactory
+from tests.clients import build_change, create_client, push_changes
+from tests.factories import EventFactory, MeetingFactory, MemberFactory, RsvpFactory, UserFactory
 from tests.identity_provider import CLIENT_ID
 
 
@@ -70,13 +72,45 @@ def test_deletes_the_users_claims(parent):
     assert not sheet.claims.exists()
 
 
-def test_deletes_only_the_rsvps_that_the_user_gave(parent):
+def test_deletes_the_rsvps_of_a_household_with_no_other_adult(parent):
     create_rsvp(parent)
-    relative_rsvp = create_rsvp(MemberFactory(pack=parent.pack, household=parent.household))
 
     request_deletion(parent.user)
 
-    assert list(Rsvp.objects.all()) == [relative_rsvp]
+    assert not Rsvp.objects.exists()
+
+
+def test_keeps_the_rsvp_that_the_user_gave_for_the_remaining_adults(parent):
+    relative = MemberFactory(pack=parent.pack, household=parent.household)
+    rsvp = create_rsvp(parent)
+
+    request_deletion(parent.user)
+
+    assert list(relative.household.rsvps.all()) == [rsvp]
+
+
+def test_keeps_the_rsvp_that_a_leader_gave_for_a_family(coleader, parent):
+    event = EventFactory(pack=parent.pack)
+    rsvp = RsvpFactory(event=event, household=parent.household, user=coleader.user)
+
+    request_deletion(coleader.user)
+
+    assert list(parent.household.rsvps.all()) == [rsvp]
+
+
+@pytest.mark.parametrize("is_delivered_first", [False, True])
+def test_keeps_the_notifications_of_the_users_event_changes(coleader, parent, is_delivered_first):
+    event = EventFactory(pack=parent.pack, title="Hike")
+    values = {"canceledAt": event.start}
+    push_changes(coleader, build_change("update", "event", event.id, values=values))
+    if is_delivered_first:
+        notify_event_edits()
+        deliver_broadcasts()
+
+    request_deletion(coleader.user)
+    deliver_broadcasts()
+
+    assert [row.broadcast.title for row in parent.notifications.all()] == ["Canceled: Hike"]
 
 
 def test_leaves_no_empty_household(parent):

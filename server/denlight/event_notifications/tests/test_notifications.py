@@ -8,8 +8,9 @@ from denlight.common.limits import MAX_BATCH_SIZE
 from denlight.event_notifications.models import EventEdit
 from denlight.event_notifications.tasks import notify_event_edits
 from denlight.notifications.tests.support import fetch_notifications
+from denlight.packs.services import join_pack
 from tests.clients import build_change, create_client, push_changes
-from tests.factories import BlockFactory, EventFactory, MeetingFactory, MemberFactory
+from tests.factories import BlockFactory, EventFactory, MeetingFactory, MemberFactory, UserFactory
 
 START = datetime(2100, 1, 30, 15, tzinfo=UTC)
 TIMESTAMP = "2027-01-01T00:00:00Z"
@@ -125,9 +126,9 @@ def test_reminder_is_allowed_until_the_published_plan_ends(leader, pack):
     assert request_reminder(leader, event).status_code == 200
 
 
-def test_meeting_of_a_den_event_skips_other_dens(leader, pack):
-    bear_parent = MemberFactory(pack=pack, dens=["Bear"])
-    event = EventFactory(pack=pack, dens=["Wolf"])
+def test_meeting_of_a_den_event_skips_other_dens(leader, pack, wolf_den, bear_den):
+    bear_parent = MemberFactory(pack=pack, dens=[bear_den])
+    event = EventFactory(pack=pack, den_ids=[wolf_den.id])
     meeting = MeetingFactory(pack=pack, event=event)
 
     push_changes(leader, build_update(meeting, publishedAt=TIMESTAMP))
@@ -195,18 +196,23 @@ def test_resent_batch_notifies_once(leader, parent, event):
     assert fetch_titles(parent) == ["New location: Derby"]
 
 
-def test_each_member_gets_one_notification_for_the_events_of_their_dens(leader, pack):
-    members = [MemberFactory(pack=pack, dens=dens) for dens in (["Wolf"], ["Lion"], [])]
-    events = [EventFactory(pack=pack, title=den, dens=[den]) for den in ("Wolf", "Bear")]
+def test_each_member_gets_one_notification_for_the_events_of_their_dens(
+    leader, pack, wolf_den, bear_den
+):
+    members = [MemberFactory(pack=pack, dens=dens) for dens in ([wolf_den], [], None)]
+    events = [
+        EventFactory(pack=pack, title=title, den_ids=[den.id])
+        for title, den in (("Wolf", wolf_den), ("Bear", bear_den))
+    ]
 
     push_changes(leader, *(build_update(event, location="Park") for event in events))
 
     assert list(map(fetch_titles, members)) == [["New location: Wolf"], [], ["2 events changed"]]
 
 
-def test_household_that_answered_is_notified_outside_its_dens(leader, pack):
-    bear_parent = MemberFactory(pack=pack, dens=["Bear"])
-    event = EventFactory(pack=pack, title="Hike", dens=["Wolf"])
+def test_household_that_answered_is_notified_outside_its_dens(leader, pack, wolf_den, bear_den):
+    bear_parent = MemberFactory(pack=pack, dens=[bear_den])
+    event = EventFactory(pack=pack, title="Hike", den_ids=[wolf_den.id])
     answer_event(bear_parent, event)
 
     push_changes(leader, build_update(event, canceledAt=TIMESTAMP))
@@ -245,21 +251,23 @@ def test_reminder_skips_a_household_that_answered(leader, parent, event):
     assert request_reminder(leader, event).json() == {"householdCount": 0}
 
 
-@pytest.mark.parametrize(("partner_dens", "expected_count"), [(["Wolf"], 1), ([], 0)])
-def test_reminder_matches_the_combined_dens_of_a_household(
-    leader, pack, partner_dens, expected_count
+def test_adult_who_joins_a_household_without_choosing_dens_is_neither_asked_nor_told(
+    leader, pack, wolf_den, bear_den
 ):
-    bear_parent = MemberFactory(pack=pack, dens=["Bear"])
-    partner = MemberFactory(pack=pack, household=bear_parent.household, dens=partner_dens)
+    household = MemberFactory(pack=pack, dens=[wolf_den]).household
+    adult = join_pack(user=UserFactory(), code=pack.invite_code, family_code=household.join_code)
+    event = EventFactory(pack=pack, den_ids=[bear_den.id])
 
-    request_reminder(leader, EventFactory(pack=pack, dens=["Wolf"]))
+    request_reminder(leader, event)
+    push_changes(leader, build_update(event, canceledAt=TIMESTAMP))
 
-    assert len(fetch_titles(bear_parent)) == len(fetch_titles(partner)) == expected_count
+    [feed_event] = create_client(adult.user).get(f"/packs/{pack.id}/feed").json()["events"]
+    assert (feed_event["isForHousehold"], fetch_titles(adult)) == (False, [])
 
 
-def test_reminder_skips_other_dens(leader, pack):
-    MemberFactory(pack=pack, dens=["Bear"])
-    event = EventFactory(pack=pack, dens=["Wolf"])
+def test_reminder_skips_other_dens(leader, pack, wolf_den, bear_den):
+    MemberFactory(pack=pack, dens=[bear_den])
+    event = EventFactory(pack=pack, den_ids=[wolf_den.id])
 
     assert request_reminder(leader, event).json() == {"householdCount": 0}
 

@@ -5,7 +5,7 @@ from django.test import Client
 from django.utils import timezone
 
 from tests.clients import create_client
-from tests.factories import EventFactory, UserFactory
+from tests.factories import EventFactory, MemberFactory, RsvpFactory, UserFactory
 
 
 def ensure_link(member):
@@ -72,16 +72,17 @@ def test_calendar_syntax_in_a_field_stays_text(parent, pack):
     assert [component["location"] for component in download_events(parent)] == [location]
 
 
-def test_den_link_serves_the_members_dens_and_whole_pack_events(parent, pack):
-    parent.dens = ["Wolf"]
-    parent.save()
+def test_den_link_serves_the_events_that_are_for_the_household(pack, wolf_den, bear_den):
+    parent = MemberFactory(pack=pack, dens=[wolf_den])
+    answered_event = EventFactory(pack=pack, title="Answered", den_ids=[bear_den.id])
+    RsvpFactory(event=answered_event, household=parent.household)
     EventFactory(pack=pack, title="Pack")
-    EventFactory(pack=pack, title="Wolf", dens=["Tiger", "Wolf"])
-    EventFactory(pack=pack, title="Bear", dens=["Bear"])
+    EventFactory(pack=pack, title="Wolf", den_ids=[bear_den.id, wolf_den.id])
+    EventFactory(pack=pack, title="Bear", den_ids=[bear_den.id])
 
     titles = {str(component["summary"]) for component in download_events(parent, "densUrl")}
 
-    assert titles == {"Pack", "Wolf"}
+    assert titles == {"Answered", "Pack", "Wolf"}
 
 
 def test_replacing_disables_the_previous_link(parent):

@@ -3,15 +3,15 @@ from typing import Any
 from rest_framework import serializers
 
 from denlight.common import limits
-from denlight.common.serializers import DenListField
 from denlight.events.claims import lock_sheet
 from denlight.events.models import CalendarSource, Event, SignupSheet
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
 from denlight.sync.records.base_serializers import RecordReferenceField, RecordSerializer, SetField
+from denlight.sync.records.den_serializers import DenIdSetField
 
 
 class CalendarSourceSerializer(RecordSerializer):
-    dens = DenListField(required=False)
+    denIds = DenIdSetField()
     excludedEventIds = SetField(
         source="excluded_event_ids",
         child=serializers.UUIDField(),
@@ -20,7 +20,7 @@ class CalendarSourceSerializer(RecordSerializer):
 
     class Meta:
         model = CalendarSource
-        fields = ["id", "name", "url", "dens", "excludedEventIds", "lastImportedAt"]
+        fields = ["id", "name", "url", "denIds", "excludedEventIds", "lastImportedAt"]
 
 
 class ImportedValuesSerializer(serializers.Serializer[Any]):
@@ -39,7 +39,7 @@ class ImportedValuesSerializer(serializers.Serializer[Any]):
 
 
 class EventSerializer(RecordSerializer):
-    dens = DenListField(required=False)
+    denIds = DenIdSetField()
     sourceId = RecordReferenceField(
         source="source", queryset=CalendarSource.objects, allow_null=True, required=False
     )
@@ -57,7 +57,7 @@ class EventSerializer(RecordSerializer):
             "end",
             "isAllDay",
             "location",
-            "dens",
+            "denIds",
             "familyDetails",
             "notes",
             "seriesId",

@@ -6,13 +6,18 @@ from denlight.common import limits
 from denlight.common.serializers import PlanBlockSerializer
 from denlight.events.models import Event
 from denlight.meetings.models import AwardItem, Block, Meeting, Scout, Template
+from denlight.packs.models import Den
 from denlight.sync.records.base_serializers import RecordReferenceField, RecordSerializer
 
 
 class ScoutSerializer(RecordSerializer):
+    denId = RecordReferenceField(
+        source="den", queryset=Den.objects, allow_null=True, required=False
+    )
+
     class Meta:
         model = Scout
-        fields = ["id", "firstName", "lastInitial", "den"]
+        fields = ["id", "firstName", "lastInitial", "denId"]
 
 
 class MeetingSerializer(RecordSerializer):

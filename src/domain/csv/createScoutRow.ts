@@ -1,10 +1,10 @@
 import { MAX_DEN_LENGTH, MAX_FIRST_NAME_LENGTH } from '../limits'
 import { type FullName, getInitial } from '../scouts/names'
-import type { ScoutDraft } from '../scouts/roster'
+import type { ScoutRow } from '../scouts/roster'
 import { checkCellLength } from './CsvError'
 
 /** Reduces an imported name to what the roster may store. */
-export function createScoutDraft(name: FullName, den: string, rowNumber: number): ScoutDraft {
+export function createScoutRow(name: FullName, den: string, rowNumber: number): ScoutRow {
   return {
     firstName: checkCellLength(name.firstName, MAX_FIRST_NAME_LENGTH, rowNumber),
     lastInitial: getInitial(name.lastName),

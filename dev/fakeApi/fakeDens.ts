@@ -1,0 +1,61 @@
+import { listDenChoices } from '../../src/domain/dens/denDirectory'
+import { listHouseholdDenIds } from '../../src/domain/dens/householdDens'
+import { applyChanges } from '../../src/domain/records/applyChanges'
+import { buildCreate } from '../../src/domain/records/changes'
+import { getRecord, listRecords } from '../../src/domain/records/tables'
+import { convertToLocal } from '../../src/domain/time/localTime'
+import type { Den, Event } from '../../src/generated/api'
+import {
+  type FakeBackend,
+  type FakeMember,
+  type FakePack,
+  getCurrentTables,
+  refuseRequest,
+} from './FakeBackend'
+import { listRelatives } from './fakeMemberships'
+import { getFakeResponses } from './fakeResponses'
+
+export function listFakeDens(pack: FakePack): Den[] {
+  return [...listRecords(getCurrentTables(pack), 'den')]
+}
+
+/** Creates those of `denIds` that a picker offers for a rank without a den. */
+export function ensureDens(backend: FakeBackend, pack: FakePack, denIds: readonly string[]): void {
+  const { id: packId, timeZone, yearStartMonth } = pack.profile
+  const today = convertToLocal(Date.now(), timeZone).date
+  const choices = listDenChoices({ dens: listFakeDens(pack), packId, yearStartMonth }, today)
+  for (const denId of denIds.filter((id) => !getRecord(getCurrentTables(pack), 'den', id))) {
+    const den = choices.find(({ id }) => id === denId) ?? refuseRequest(404, 'den_unknown')
+    pack.history.push(applyChanges(getCurrentTables(pack), [buildCreate('den', den)]))
+    backend.publishPackChange(packId, 'records', 'feed')
+  }
+}
+
+/** Stands in for the server's is_event_for_household. */
+export function isEventForHousehold(
+  backend: FakeBackend,
+  event: Event,
+  member: FakeMember,
+): boolean {
+  const adults = [member, ...listRelatives(backend, member)]
+  const denIds = [
+    ...listHouseholdDenIds(member.dens),
+    ...adults.flatMap((adult) => adult.ledDenIds),
+  ]
+  const { claims, rsvps } = getFakeResponses(member.pack)
+  const tables = getCurrentTables(member.pack)
+  const respondedEventIds = [
+    ...rsvps
+      .filter(({ answer, householdId }) => householdId === member.householdId && answer !== 'no')
+      .map(({ eventId }) => eventId),
+    ...claims
+      .filter((claim) => adults.includes(claim.member))
+      .map(({ sheetId }) => getRecord(tables, 'signupSheet', sheetId)?.eventId),
+  ]
+  return (
+    event.denIds.length === 0 ||
+    member.dens === null ||
+    event.denIds.some((denId) => denIds.includes(denId)) ||
+    respondedEventIds.includes(event.id)
+  )
+}

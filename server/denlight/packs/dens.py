@@ -1,0 +1,57 @@
+"""Resolves the den ids of a request. The caller holds the pack lock."""
+
+from collections.abc import Collection, Iterable
+from uuid import UUID
+
+from denlight.common.derived_ids import derive_available_id
+from denlight.common.errors import ApiError
+from denlight.common.limits import MAX_DENS_PER_PACK
+from denlight.packs.models import Den, Pack
+from denlight.packs.program_year import get_program_year
+from denlight.packs.realtime import PackTopic, publish_pack_change
+
+RANK_COUNT = 6
+
+
+def load_current_den_ids(pack_id: UUID) -> dict[UUID, UUID]:
+    """Maps each den id of the pack to itself, or to the den that it was merged into."""
+    rows = Den.objects.filter(pack_id=pack_id).values_list("id", "merged_into_id")
+    return {den_id: merged_into_id or den_id for den_id, merged_into_id in rows}
+
+
+def resolve_den_ids(*, pack: Pack, den_ids: Iterable[UUID]) -> dict[UUID, UUID]:
+    """Like `load_current_den_ids`, after creating each of `den_ids` that identifies a rank's den.
+
+    A picker offers a rank that has no den yet under the id that its den will have.
+    """
+    current_ids = load_current_den_ids(pack.id)
+    years_by_id = _derive_new_den_ids(pack, used_ids=current_ids)
+    for den_id in set(den_ids) - current_ids.keys():
+        if den_id not in years_by_id:
+            raise ApiError(404, "den_unknown", f"The pack has no den with id {den_id}.")
+        if len(current_ids) >= MAX_DENS_PER_PACK:
+            raise ApiError(409, "den_limit", f"A pack has at most {MAX_DENS_PER_PACK} dens.")
+        _create_den(pack, den_id, years_by_id[den_id])
+        current_ids[den_id] = den_id
+    return current_ids
+
+
+def _derive_new_den_ids(pack: Pack, *, used_ids: Collection[UUID]) -> dict[UUID, int]:
+    """Maps the id that the app's findOrBuildDen gives a den without a label to its year."""
+    # One more year at each end covers a form that is open while the program year changes.
+    program_year = get_program_year(pack)
+    return {
+        derive_available_id(
+            pack.id, ["den", year, ""], is_taken=lambda den_id: den_id in used_ids
+        ): year
+        for year in range(program_year - RANK_COUNT, program_year + 2)
+    }
+
+
+def _create_den(pack: Pack, den_id: UUID, kindergarten_year: int) -> None:
+    pack.revision += 1
+    pack.save(update_fields=["revision"])
+    Den.objects.create(
+        id=den_id, pack=pack, revision=pack.revision, kindergarten_year=kindergarten_year
+    )
+    publish_pack_change(pack.id, PackTopic.RECORDS, PackTopic.FEED)

@@ -1,0 +1,21 @@
+import type { YearStartMonth } from '../../generated/api'
+import type { LocalDate } from '../time/localTime'
+import { type Rank, RANKS } from './ranks'
+
+export const YEAR_START_MONTHS: readonly YearStartMonth[] = [6, 7, 8]
+export const DEFAULT_YEAR_START_MONTH: YearStartMonth = 6
+
+/** Returns the calendar year in which the program year of `date` starts. */
+export function getProgramYear(date: LocalDate, yearStartMonth: YearStartMonth): number {
+  const year = Number(date.slice(0, 4))
+  return Number(date.slice(5, 7)) >= yearStartMonth ? year : year - 1
+}
+
+/** Returns the `kindergartenYear` of a den that has `rank` on `date`. */
+export function getKindergartenYear(
+  rank: Rank | undefined,
+  date: LocalDate,
+  yearStartMonth: YearStartMonth,
+): number | null {
+  return rank ? getProgramYear(date, yearStartMonth) - RANKS.indexOf(rank) : null
+}
