@@ -978,6 +978,11 @@ paths:
           format: uuid
         required: true
       - in: query
+        name: revisionToken
+        schema:
+          type: string
+          format: uuid
+      - in: query
         name: since
         schema:
           type: integer
@@ -1967,14 +1972,6 @@ components:
       - id
       - meetingId
       - scoutId
-    BaseTextRequest:
-      type: object
-      description: The text that the phone showed before the change.
-      properties:
-        notes:
-          type: string
-        familyDetails:
-          type: string
     BatchRequest:
       type: object
       properties:
@@ -1986,6 +1983,18 @@ components:
           items:
             $ref: '#/components/schemas/ChangeRequest'
           maxItems: 500
+        hasMore:
+          type: boolean
+          description: True if another batch follows at once.
+        since:
+          type: integer
+          maximum: 9007199254740992
+          minimum: 0
+          format: int64
+          description: The revision of the last pull.
+        revisionToken:
+          type: string
+          format: uuid
       required:
       - batchId
       - changes
@@ -2172,11 +2181,15 @@ components:
     ChangePage:
       type: object
       properties:
-        syncEpoch:
-          type: string
-          format: uuid
         revision:
           type: integer
+        revisionToken:
+          type: string
+          format: uuid
+        isRestored:
+          type: boolean
+          description: True if a database restore lost revision `since`. The page
+            then starts at 0.
         hasMore:
           type: boolean
         records:
@@ -2187,9 +2200,10 @@ components:
             $ref: '#/components/schemas/RecordKey'
       required:
       - hasMore
+      - isRestored
       - records
       - revision
-      - syncEpoch
+      - revisionToken
       - tombstones
     ChangeRequest:
       type: object
@@ -2204,14 +2218,18 @@ components:
         values:
           type: object
           additionalProperties: {}
-        baseText:
-          $ref: '#/components/schemas/BaseTextRequest'
-        children:
-          type: array
-          items:
-            $ref: '#/components/schemas/DeletedChildRequest'
-        restoresDeleted:
-          type: boolean
+        baseValues:
+          type: object
+          additionalProperties: {}
+          description: What the form showed before an update. A field with no base
+            value overwrites.
+        baseRevision:
+          type: integer
+          maximum: 9007199254740992
+          minimum: 0
+          format: int64
+          description: The last revision seen before a create or delete. Omit it to
+            skip the check.
       required:
       - operation
       - recordId
@@ -2353,20 +2371,6 @@ components:
       - ledDenIds
       - role
       - title
-    DeletedChildRequest:
-      type: object
-      properties:
-        recordType:
-          $ref: '#/components/schemas/RecordType'
-        recordId:
-          type: string
-          format: uuid
-        baseText:
-          $ref: '#/components/schemas/BaseTextRequest'
-      required:
-      - baseText
-      - recordId
-      - recordType
     Den:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model
@@ -3762,17 +3766,25 @@ components:
           type: integer
         reason:
           $ref: '#/components/schemas/RejectionReason'
+        fieldNames:
+          type: array
+          items:
+            type: string
+          description: The invalid or conflicting fields. After a conflict, the others
+            were applied.
         message:
           type: string
       required:
+      - fieldNames
       - index
       - message
       - reason
     RejectionReason:
       enum:
-      - text_conflict
+      - field_conflict
       - delete_conflict
       - record_deleted
+      - parent_deleted
       - limit_exceeded
       - cap_below_claims
       - invalid
@@ -4151,10 +4163,16 @@ components:
           type: string
           format: date-time
           nullable: true
+        identityHash:
+          type: string
+          description: Identifies the person, also when a database restore gives them
+            a new account id.
+          readOnly: true
       required:
       - adultConfirmedAt
       - displayName
       - id
+      - identityHash
     UserInputRequest:
       type: object
       properties:

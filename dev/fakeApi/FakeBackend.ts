@@ -35,6 +35,8 @@ export class FakeBackend {
   readonly packs = new Set<FakePack>()
   readonly members = new Set<FakeMember>()
   readonly removedMembers = new Set<FakeMember>()
+  /** Those who left or were removed, and the members of deleted packs. */
+  readonly formerMembers = new Set<FakeMember>()
   readonly sockets = new Set<FakeSocket>()
 
   getUser(token: string): User {
@@ -62,6 +64,11 @@ export class FakeBackend {
 
   listMembers(packId: string): FakeMember[] {
     return [...this.members].filter(({ pack }) => pack.profile.id === packId)
+  }
+
+  endMembership(member: FakeMember): void {
+    this.members.delete(member)
+    this.formerMembers.add(member)
   }
 
   publishEvent(recipients: readonly User[], event: ServerEvent): void {

@@ -31,9 +31,8 @@ const ROUTE_FACTORIES = [
   createSyncRoutes,
 ]
 
-/** An in-memory API with the server's response shapes and status codes, and no sync conflicts. */
-export function createFakeApi(): ApiConnection {
-  const backend = new FakeBackend()
+/** An in-memory API with the server's response shapes, status codes and sync rules. */
+export function createFakeApi(backend = new FakeBackend()): ApiConnection {
   const chat = new FakeChat(backend)
   return {
     apiBaseUrl: 'https://fake.invalid',

@@ -41,17 +41,18 @@ def build_change(operation, record_type, record_id=None, **fields):
     return {"operation": operation, "recordType": record_type, "recordId": record_id, **fields}
 
 
-def post_batch(member, changes, batch_id=None):
-    batch = {"batchId": batch_id or uuid4(), "changes": changes}
+def post_batch(member, changes, batch_id=None, **fields):
+    batch = {"batchId": batch_id or uuid4(), "changes": changes, **fields}
     return create_client(member.user).post(f"/packs/{member.pack_id}/changes", batch)
 
 
-def push_changes(member, *changes, batch_id=None):
+def push_changes(member, *changes, batch_id=None, **fields):
     """Pushes one batch and returns its rejection reasons by change index."""
-    response = post_batch(member, changes, batch_id)
+    response = post_batch(member, changes, batch_id, **fields)
     assert response.status_code == 200, response.json()
     return {rejection["index"]: rejection["reason"] for rejection in response.json()["rejections"]}
 
 
-def pull_changes(member, since=0):
-    return create_client(member.user).get(f"/packs/{member.pack_id}/changes?since={since}").json()
+def pull_changes(member, since=0, **query):
+    path = f"/packs/{member.pack_id}/changes"
+    return create_client(member.user).get(path, {"since": since, **query}).json()

@@ -70,7 +70,7 @@ def test_generated_requests_conform(scenario, settings, operation_id):
 def test_pull_conforms_after_a_boundary_value_is_pushed_to_every_field(scenario, value):
     """The schema leaves a change's `values` open, so generated requests name no record field."""
     changes = [
-        build_change("update", record_type, record["id"], values={name: value}, baseText=record)
+        build_change("update", record_type, record["id"], values={name: value})
         for record_type, [record, *_] in pull_changes(scenario.leader)["records"].items()
         for name in record
     ]

@@ -17,10 +17,15 @@ export function pushChanges(
   })
 }
 
-export function pullChanges(http: HttpClient, packId: string, since: number): Promise<ChangePage> {
+export function pullChanges(
+  http: HttpClient,
+  packId: string,
+  since: number,
+  revisionToken?: string,
+): Promise<ChangePage> {
   return sendRequest(http, 'get', '/packs/{packId}/changes', {
     path: { packId },
-    query: { since },
+    query: { since, revisionToken },
     timeout: SYNC_TIMEOUT_MS,
   })
 }

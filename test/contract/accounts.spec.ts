@@ -14,6 +14,7 @@ test('a new account has its name and no adult confirmation', async ({ api }) => 
   expect(await getProfile(http)).toMatchObject({
     displayName: 'Sam Rivera',
     adultConfirmedAt: null,
+    identityHash: expect.any(String),
   })
 })
 

@@ -33,7 +33,7 @@ test('a pull reports a delete as a tombstone', async ({ api }) => {
   await pushRecords(leader, [buildCreate('meeting', meeting)])
   const { revision } = await pullChanges(leader.http, leader.packId, 0)
 
-  await pushRecords(leader, [buildDelete({}, 'meeting', meeting)])
+  await pushRecords(leader, [buildDelete('meeting', meeting)])
 
   const { tombstones } = await pullChanges(leader.http, leader.packId, revision)
   expect(tombstones).toEqual([{ recordType: 'meeting', recordId: meeting.id }])

@@ -122,6 +122,7 @@ test('conflicting notes can both be kept', async ({ api, page }) => {
   await page.context().setOffline(false)
   await tapButton(page, 'Review')
   await tapButton(page, 'Keep both')
+  await tapButton(page, 'Done')
 
   await expect.poll(() => getServerNotes(leader)).toBe('Door code 12\n\nBring rope')
 })

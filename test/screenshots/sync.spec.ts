@@ -56,7 +56,7 @@ test('meeting deleted by another leader', async ({ api, page }) => {
   await page.context().setOffline(true)
   await tapChip(page, 'Notes')
   await getField(page, 'Meeting notes').fill('Bring the rope and two spare flags.')
-  await pushRecords(leader, [buildDelete({}, 'meeting', meeting)])
+  await pushRecords(leader, [buildDelete('meeting', meeting)])
   await page.context().setOffline(false)
   await expect(getText(page, 'This meeting is gone')).toBeVisible()
   await captureScreen(page, 'meeting-missing')

@@ -1,10 +1,11 @@
 import { mapRecordTypes } from '../../src/domain/backup/backup'
 import type { ChangePage, RecordLists } from '../../src/generated/api'
 
-export function buildChangePage(records: Partial<RecordLists>, syncEpoch: string): ChangePage {
+export function buildChangePage(records: Partial<RecordLists>, isRestored = false): ChangePage {
   return {
-    syncEpoch,
     revision: 2,
+    revisionToken: 'token',
+    isRestored,
     hasMore: false,
     records: { ...mapRecordTypes(() => []), ...records },
     tombstones: [],

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid'
 
 import { SESSION_EXPIRED_CLOSE_CODE } from '../../../src/api/SocketClient'
+import { hashIdParts } from '../../../src/domain/records/deriveId'
 import type { User } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, type FakeMember, refuseRequest } from '../FakeBackend'
@@ -34,6 +35,7 @@ export function createAccountRoutes(backend: FakeBackend): Route[] {
         id: createUuid(),
         displayName: body.displayName ?? '',
         adultConfirmedAt: null,
+        identityHash: hashIdParts([body.provider, body.identityToken]),
       }
       const token = createUuid()
       backend.usersByLogin.set(login, user)

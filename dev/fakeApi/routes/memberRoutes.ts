@@ -55,7 +55,7 @@ export function createMemberRoutes(backend: FakeBackend): Route[] {
     requireOtherLeader(member)
     const removedAt = new Date().toISOString()
     updateMember(member, { ...createHousehold(), role: 'parent', removedAt })
-    backend.members.delete(member)
+    backend.endMembership(member)
   }
 
   function mergeHousehold(member: FakeMember, { familyCode, householdId }: FakeHousehold): void {

@@ -116,7 +116,7 @@ export function createPackRoutes(backend: FakeBackend): Route[] {
         refuseRequest(403, 'leader_role_required')
       }
       backend.publishPackChange(path.packId, 'members')
-      backend.listMembers(path.packId).forEach((member) => backend.members.delete(member))
+      backend.listMembers(path.packId).forEach((member) => backend.endMembership(member))
       backend.packs.delete(pack)
     }),
 

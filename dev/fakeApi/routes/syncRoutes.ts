@@ -1,45 +1,82 @@
-import { addPlanEffects } from '../../../src/domain/calendar/planEffects'
+import { v4 as createUuid } from 'uuid'
+
 import { applyChanges } from '../../../src/domain/records/applyChanges'
 import { getRecord, listRecords, type Tables } from '../../../src/domain/records/tables'
 import { RECORD_TYPES } from '../../../src/domain/records/types'
-import type { RecordKey, RecordLists } from '../../../src/generated/api'
+import type { BatchRequest, RecordKey, RecordLists, Rejection } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
-import { type FakeBackend, getCurrentTables } from '../FakeBackend'
+import {
+  type FakeBackend,
+  type FakeMember,
+  type FakePack,
+  getCurrentTables,
+  refuseRequest,
+} from '../FakeBackend'
 import { notifyRecordChanges } from '../fakeNotifications'
+import { FakeRecordWriter } from '../FakeRecordWriter'
+
+type Cursor = Pick<BatchRequest, 'revisionToken' | 'since'>
 
 export function createSyncRoutes(backend: FakeBackend): Route[] {
-  const appliedBatchIds = new Set<string>()
+  const rejectionsByBatchId = new Map<string, Rejection[]>()
+  const tokensByTables = new WeakMap<Tables, string>()
+
+  function getRevisionToken(tables: Tables): string {
+    const token = tokensByTables.get(tables) ?? createUuid()
+    tokensByTables.set(tables, token)
+    return token
+  }
+
+  function isRevisionLost(pack: FakePack, { revisionToken, since = 0 }: Cursor): boolean {
+    const tables = pack.history[since]
+    return !tables || (revisionToken !== undefined && revisionToken !== getRevisionToken(tables))
+  }
+
+  function applyBatch(sender: FakeMember, batch: BatchRequest): Rejection[] {
+    const { pack } = sender
+    const writer = new FakeRecordWriter(pack.history)
+    const rejections = writer.applyChanges(
+      isRevisionLost(pack, batch)
+        ? batch.changes.map((change) => ({ ...change, baseRevision: 0 }))
+        : batch.changes,
+    )
+    rejectionsByBatchId.set(batch.batchId, rejections)
+    pack.history.push(writer.tables)
+    backend.publishPackChange(pack.profile.id, 'records', 'feed')
+    notifyRecordChanges(backend, sender)
+    return rejections
+  }
+
   return [
     defineRoute('post', '/packs/{packId}/changes', ({ body, path, token }) => {
-      const sender = backend.getLeadingMember(token, path.packId)
-      const { pack } = sender
-      if (!appliedBatchIds.has(body.batchId)) {
-        appliedBatchIds.add(body.batchId)
-        pack.history.push(
-          body.changes.reduce(
-            (tables, change) =>
-              applyChanges(tables, [addPlanEffects(tables, change, pack.profile.timeZone)]),
-            getCurrentTables(pack),
-          ),
-        )
-        backend.publishPackChange(path.packId, 'records', 'feed')
-        notifyRecordChanges(backend, sender)
-      }
-      return { rejections: [] }
+      const sender = getSyncingMember(backend, token, path.packId)
+      return { rejections: rejectionsByBatchId.get(body.batchId) ?? applyBatch(sender, body) }
     }),
 
     defineRoute('get', '/packs/{packId}/changes', ({ path, query, token }) => {
-      const { pack } = backend.getLeadingMember(token, path.packId)
-      const knownTables = pack.history[query.since] ?? {}
+      const { pack } = getSyncingMember(backend, token, path.packId)
+      const isRestored = isRevisionLost(pack, query)
+      const knownTables = isRestored ? {} : (pack.history[query.since] ?? {})
+      const tables = getCurrentTables(pack)
       return {
-        syncEpoch: path.packId,
         revision: pack.history.length - 1,
+        revisionToken: getRevisionToken(tables),
+        isRestored,
         hasMore: false,
-        records: listChangedRecords(knownTables, getCurrentTables(pack)),
-        tombstones: listTombstones(knownTables, getCurrentTables(pack)),
+        records: listChangedRecords(knownTables, tables),
+        tombstones: listTombstones(knownTables, tables),
       }
     }),
   ]
+}
+
+function getSyncingMember(backend: FakeBackend, token: string, packId: string): FakeMember {
+  const user = backend.getAdult(token)
+  const isOwn = (member: FakeMember) => member.user === user && member.pack.profile.id === packId
+  if (![...backend.members].some(isOwn) && [...backend.formerMembers].some(isOwn)) {
+    refuseRequest(404, 'membership_ended')
+  }
+  return backend.getLeadingMember(token, packId)
 }
 
 function listChangedRecords(knownTables: Tables, tables: Tables): RecordLists {

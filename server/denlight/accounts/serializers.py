@@ -1,3 +1,4 @@
+from hashlib import sha256
 from typing import Any
 
 from rest_framework import serializers
@@ -8,9 +9,15 @@ from denlight.common.serializers import CamelCaseModelSerializer
 
 
 class UserSerializer(CamelCaseModelSerializer[User]):
+    identityHash = serializers.SerializerMethodField("get_identity_hash")
+
     class Meta:
         model = User
-        fields = ["id", "displayName", "adultConfirmedAt"]
+        fields = ["id", "displayName", "adultConfirmedAt", "identityHash"]
+
+    def get_identity_hash(self, user: User) -> str:
+        """Identifies the person, also when a database restore gives them a new account id."""
+        return sha256(user.username.encode()).hexdigest()
 
 
 class UserInputSerializer(serializers.Serializer[Any]):

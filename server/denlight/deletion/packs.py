@@ -4,6 +4,7 @@ from denlight.packs.access import lock_membership, require_leader_role
 from denlight.packs.logos import delete_logo_on_commit
 from denlight.packs.models import Member
 from denlight.packs.realtime import PackTopic, publish_pack_change
+from denlight.sync.models import DeletedPackMember
 
 
 @transaction.atomic
@@ -13,4 +14,8 @@ def delete_pack(*, actor: Member) -> None:
     require_leader_role(actor)
     delete_logo_on_commit(actor.pack)
     publish_pack_change(actor.pack_id, PackTopic.MEMBERS)
+    DeletedPackMember.objects.bulk_create(
+        DeletedPackMember(user_id=user_id, pack_id=actor.pack_id)
+        for user_id in actor.pack.members.values_list("user_id", flat=True)
+    )
     actor.pack.delete()

@@ -26,7 +26,7 @@ class EventChange(TypedDict):
 
 
 def record_event_edit(
-    *, sender: Member, previous: Snapshot, current: Snapshot, is_full_batch: bool
+    *, sender: Member, previous: Snapshot, current: Snapshot, has_more: bool
 ) -> bool:
     """Adds the changes since `previous` to the sender's edit. True if the edit is due.
 
@@ -45,9 +45,9 @@ def record_event_edit(
         return False
     # An event's last change replaces its earlier ones.
     edit.changes = list({change["event_id"]: change for change in changes}.values())
-    edit.due_at = now + NEXT_BATCH_TIMEOUT if is_full_batch else now
+    edit.due_at = now + NEXT_BATCH_TIMEOUT if has_more else now
     edit.save()
-    return not is_full_batch
+    return not has_more
 
 
 def _list_plan_moves(pack: Pack, previous: Snapshot, current: Snapshot) -> list[EventChange]:

@@ -12,7 +12,7 @@ from denlight.packs.models import Member
 
 @contextmanager
 def notify_families(
-    *, sender: Member, event_ids: list[UUID], meeting_ids: list[UUID], is_full_batch: bool
+    *, sender: Member, event_ids: list[UUID], meeting_ids: list[UUID], has_more: bool
 ) -> Iterator[None]:
     """Queues notifications of what the enclosed block changes in these events and meetings."""
     previous = load_snapshot(pack=sender.pack, event_ids=event_ids, meeting_ids=meeting_ids)
@@ -21,7 +21,5 @@ def notify_families(
         pack=sender.pack, event_ids=list(previous.events), meeting_ids=meeting_ids
     )
     notify_publication_changes(sender=sender, previous=previous, current=current)
-    if record_event_edit(
-        sender=sender, previous=previous, current=current, is_full_batch=is_full_batch
-    ):
+    if record_event_edit(sender=sender, previous=previous, current=current, has_more=has_more):
         enqueue_on_commit(notify_event_edits)

@@ -9,6 +9,7 @@ from denlight.common.limits import MAX_DENS_PER_PACK
 from denlight.packs.models import Den, Pack
 from denlight.packs.program_year import get_program_year
 from denlight.packs.realtime import PackTopic, publish_pack_change
+from denlight.packs.revisions import save_allocated_revisions
 
 RANK_COUNT = 6
 
@@ -49,9 +50,7 @@ def _derive_new_den_ids(pack: Pack, *, used_ids: Collection[UUID]) -> dict[UUID,
 
 
 def _create_den(pack: Pack, den_id: UUID, kindergarten_year: int) -> None:
-    pack.revision += 1
-    pack.save(update_fields=["revision"])
-    Den.objects.create(
-        id=den_id, pack=pack, revision=pack.revision, kindergarten_year=kindergarten_year
-    )
+    with save_allocated_revisions(pack):
+        revision = pack.allocate_revision()
+    Den.objects.create(id=den_id, pack=pack, revision=revision, kindergarten_year=kindergarten_year)
     publish_pack_change(pack.id, PackTopic.RECORDS, PackTopic.FEED)

@@ -1,4 +1,3 @@
-import uuid
 from typing import ClassVar
 
 from django.core.validators import MaxValueValidator, MinValueValidator
@@ -43,11 +42,29 @@ class Pack(UuidModel):
     code_version = models.PositiveIntegerField(default=1)
     owner = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     revision = models.PositiveBigIntegerField(default=0)
-    sync_epoch = models.UUIDField(default=uuid.uuid4)
     created_at = models.DateTimeField(auto_now_add=True)
 
     def __str__(self) -> str:
         return f"Pack {self.number}"
+
+    def allocate_revision(self) -> int:
+        """Call it inside `save_allocated_revisions`."""
+        self.revision += 1
+        return self.revision
+
+
+class RevisionToken(UuidModel):
+    """Its random id identifies the revisions from `first_revision` up to the next token's."""
+
+    pack = models.ForeignKey(Pack, models.CASCADE, related_name="+", db_index=False)
+    first_revision = models.PositiveBigIntegerField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["pack", "first_revision"], name="one_token_per_revision"
+            )
+        ]
 
 
 class ReplacedInviteCode(UuidModel):

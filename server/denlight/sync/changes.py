@@ -4,10 +4,8 @@ from uuid import UUID
 
 from django.db import models
 
-from denlight.packs.models import PlanningRecord
-
-# JSON name -> model attribute of the fields whose concurrent edits are never overwritten.
-TEXT_FIELDS = {"notes": "notes", "familyDetails": "family_details"}
+# A record's fields in their JSON form, by the serializer's names.
+Values = dict[str, Any]
 
 
 class Operation(models.TextChoices):
@@ -21,15 +19,9 @@ class Change:
     operation: str
     record_type: str
     record_id: UUID
-    values: dict[str, Any] = field(default_factory=dict)
-    base_text: dict[str, str] = field(default_factory=dict)
-    children: list[dict[str, Any]] = field(default_factory=list)
-    restores_deleted: bool = False
+    values: Values = field(default_factory=dict)
+    base_values: Values = field(default_factory=dict)
+    base_revision: int | None = None
 
-
-def get_record_text(record: PlanningRecord) -> dict[str, str]:
-    return {
-        name: getattr(record, attribute)
-        for name, attribute in TEXT_FIELDS.items()
-        if hasattr(record, attribute)
-    }
+    def has_seen(self, revision: int) -> bool:
+        return self.base_revision is None or revision <= self.base_revision

@@ -13,7 +13,7 @@ DEN_REFERENCES = [reference for reference in REFERENCES if reference.to_type == 
 def apply_den_merges(*, pack: Pack, changes: list[Change]) -> None:
     """Empties each den that `changes` merged, or refer to although it was merged earlier.
 
-    The caller holds the pack lock and saves `pack.revision`.
+    Call it inside the pack's lock and `save_allocated_revisions`.
     """
     mentioned_ids = {den_id for change in changes for den_id in _list_den_ids(change)}
     if not mentioned_ids:
@@ -42,8 +42,7 @@ def _move_records(pack: Pack, source: Den, target: Den) -> None:
         for record in record_type.objects.filter(pack=pack, **lookup):
             value = _replace_id(getattr(record, column), source, target) if is_set else target.id
             setattr(record, column, value)
-            pack.revision += 1
-            record.revision = pack.revision
+            record.revision = pack.allocate_revision()
             record.save(update_fields=[column, "revision"])
 
 

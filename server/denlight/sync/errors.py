@@ -1,18 +1,22 @@
+from collections.abc import Sequence
+
 from django.db import models
 
 
 class RejectionReason(models.TextChoices):
-    TEXT_CONFLICT = "text_conflict"
+    FIELD_CONFLICT = "field_conflict"
     DELETE_CONFLICT = "delete_conflict"
     RECORD_DELETED = "record_deleted"
+    PARENT_DELETED = "parent_deleted"
     LIMIT_EXCEEDED = "limit_exceeded"
     CAP_BELOW_CLAIMS = "cap_below_claims"
     INVALID = "invalid"
 
 
 class ChangeRejectedError(Exception):
-    """Rejects one change. The rest of its batch still applies."""
+    """Rejects one change, or for a field conflict only its `fields`. The batch still applies."""
 
-    def __init__(self, reason: RejectionReason, message: str) -> None:
+    def __init__(self, reason: RejectionReason, message: str, fields: Sequence[str] = ()) -> None:
         super().__init__(message)
         self.reason = reason
+        self.fields = list(fields)

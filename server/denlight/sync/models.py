@@ -1,5 +1,6 @@
 from django.db import models
 
+from denlight.accounts.models import User
 from denlight.common.models import UuidModel
 from denlight.packs.models import Pack
 
@@ -22,7 +23,7 @@ class Tombstone(UuidModel):
 
 
 class AppliedBatch(UuidModel):
-    """The stored answer to a push, returned again when the phone resends the batch."""
+    """The stored response to a push, returned again when the phone resends the batch."""
 
     pack = models.ForeignKey(Pack, models.CASCADE, related_name="+", db_index=False)
     batch_id = models.UUIDField()
@@ -33,3 +34,10 @@ class AppliedBatch(UuidModel):
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["pack", "batch_id"], name="unique_batch")]
+
+
+class DeletedPackMember(UuidModel):
+    """Tells a user's phones that their pack was deleted, not lost in a database restore."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="+")
+    pack_id = models.UUIDField()

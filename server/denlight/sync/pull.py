@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from denlight.packs.models import Pack, PlanningRecord
+from denlight.packs.revisions import get_revision_token, is_revision_lost
 from denlight.sync.models import Tombstone
 from denlight.sync.record_types import RECORD_TYPES
 
@@ -10,14 +11,19 @@ PAGE_SIZE = 1000
 
 @dataclass(frozen=True)
 class ChangePage:
-    sync_epoch: UUID
     revision: int
+    revision_token: UUID
+    is_restored: bool
     has_more: bool
     records: dict[str, list[PlanningRecord]]
     tombstones: list[Tombstone]
 
 
-def load_change_page(*, pack: Pack, since: int) -> ChangePage:
+def load_change_page(*, pack: Pack, since: int, revision_token: UUID | None = None) -> ChangePage:
+    """Returns the rows after revision `since`, or from the start if a restore lost it."""
+    is_restored = is_revision_lost(pack=pack, revision=since, token=revision_token)
+    if is_restored:
+        since = 0
     last_revision = _find_last_revision(pack, since)
     page_filter = {"pack": pack, "revision__gt": since, "revision__lte": last_revision}
     records = {
@@ -28,7 +34,8 @@ def load_change_page(*, pack: Pack, since: int) -> ChangePage:
     # Read last: a push that committed during the reads above then forces another page,
     # so the pages of one pull always add up to a consistent snapshot.
     has_more = Pack.objects.filter(id=pack.id, revision__gt=last_revision).exists()
-    return ChangePage(pack.sync_epoch, last_revision, has_more, records, tombstones)
+    token = get_revision_token(pack=pack, revision=last_revision)
+    return ChangePage(last_revision, token, is_restored, has_more, records, tombstones)
 
 
 def _find_last_revision(pack: Pack, since: int) -> int:

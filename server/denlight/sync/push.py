@@ -1,39 +1,56 @@
+from dataclasses import replace
 from typing import Any
 from uuid import UUID
 
-from django.db import IntegrityError, transaction
+from django.db import transaction
 
 from denlight.event_notifications.services import notify_families
 from denlight.packs.access import lock_membership, require_leader_or_coleader
 from denlight.packs.models import Member
 from denlight.packs.realtime import PackTopic, publish_pack_change
+from denlight.packs.revisions import is_revision_lost, save_allocated_revisions
 from denlight.sync.changes import Change
 from denlight.sync.den_merges import apply_den_merges
-from denlight.sync.errors import ChangeRejectedError, RejectionReason
 from denlight.sync.models import AppliedBatch
 from denlight.sync.record_types import RECORD_TYPES
-from denlight.sync.writer import RecordWriter
+from denlight.sync.writer import RecordWriter, Rejections
+
+
+def find_applied_batch(*, pack_id: UUID, batch_id: UUID) -> AppliedBatch | None:
+    return AppliedBatch.objects.filter(pack_id=pack_id, batch_id=batch_id).first()
 
 
 @transaction.atomic
 def apply_batch(
-    *, sender: Member, session_id: UUID, batch_id: UUID, changes: list[Change], is_full_batch: bool
+    *,
+    sender: Member,
+    session_id: UUID,
+    batch_id: UUID,
+    changes: list[Change],
+    has_more: bool = False,
+    since: int = 0,
+    revision_token: UUID | None = None,
 ) -> AppliedBatch:
     """Applies `changes` in order and queues their notifications, once per `batch_id`."""
     sender = lock_membership(sender)
     require_leader_or_coleader(sender)
     pack = sender.pack
-    if applied_batch := AppliedBatch.objects.filter(pack=pack, batch_id=batch_id).first():
+    if applied_batch := find_applied_batch(pack_id=pack.id, batch_id=batch_id):
         return applied_batch
-    with notify_families(
-        sender=sender,
-        event_ids=_list_record_ids(changes, "event"),
-        meeting_ids=_list_record_ids(changes, "meeting"),
-        is_full_batch=is_full_batch,
+    if is_revision_lost(pack=pack, revision=since, token=revision_token):
+        # The restored database reuses revision numbers, so the phone's prove nothing.
+        changes = [replace(change, base_revision=0) for change in changes]
+    with (
+        save_allocated_revisions(pack),
+        notify_families(
+            sender=sender,
+            event_ids=_list_record_ids(changes, "event"),
+            meeting_ids=_list_record_ids(changes, "meeting"),
+            has_more=has_more,
+        ),
     ):
-        rejections = _apply_changes(RecordWriter(pack, changes), changes)
+        rejections = _serialize_rejections(RecordWriter(pack).apply_changes(changes))
         apply_den_merges(pack=pack, changes=changes)
-    pack.save(update_fields=["revision"])
     topics = [PackTopic.RECORDS]
     if any(RECORD_TYPES[change.record_type].affects_feed for change in changes):
         topics.append(PackTopic.FEED)
@@ -47,18 +64,8 @@ def _list_record_ids(changes: list[Change], record_type: str) -> list[UUID]:
     return [change.record_id for change in changes if change.record_type == record_type]
 
 
-def _apply_changes(writer: RecordWriter, changes: list[Change]) -> list[dict[str, Any]]:
-    rejections = []
-    for index, change in enumerate(changes):
-        try:
-            # The savepoint rolls back a rejected change's partial writes.
-            with transaction.atomic():
-                writer.apply_change(change)
-        except ChangeRejectedError as error:
-            rejections.append({"index": index, "reason": error.reason, "message": str(error)})
-        except IntegrityError:
-            message = "The values violate a database constraint."
-            rejections.append(
-                {"index": index, "reason": RejectionReason.INVALID, "message": message}
-            )
-    return rejections
+def _serialize_rejections(rejections: Rejections) -> list[dict[str, Any]]:
+    return [
+        {"index": index, "reason": error.reason, "field_names": error.fields, "message": str(error)}
+        for index, error in rejections.items()
+    ]

@@ -15,6 +15,7 @@ RECORD_TYPES = {
     "den": RecordType(
         den_serializers.DenSerializer,
         count_limit=CountLimit(limits.MAX_DENS_PER_PACK),
+        before_update=den_serializers.prevent_merge_cycle,
         affects_feed=True,
     ),
     "calendarSource": RecordType(
@@ -41,6 +42,7 @@ RECORD_TYPES = {
     "signupSheet": RecordType(
         event_serializers.SignupSheetSerializer,
         count_limit=CountLimit(limits.MAX_SHEETS_PER_EVENT, per="eventId"),
+        before_update=event_serializers.check_sheet_cap,
         affects_feed=True,
     ),
     "campout": RecordType(

@@ -8,19 +8,9 @@ from denlight.sync.errors import RejectionReason
 from denlight.sync.record_types import RECORD_TYPE_NAMES, RECORD_TYPES
 
 
-class ComparedTextField(serializers.CharField):
-    """Accepts characters that cannot be stored, so that they do not fail the whole batch."""
-
-    def __init__(self) -> None:
-        super().__init__(required=False, allow_blank=True, trim_whitespace=False)
-        self.validators = []
-
-
-class BaseTextSerializer(serializers.Serializer[Any]):
-    """The text that the phone showed before the change."""
-
-    notes = ComparedTextField()
-    familyDetails = ComparedTextField()
+class RevisionField(serializers.IntegerField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=0, max_value=2**53, **kwargs)
 
 
 class RecordKeySerializer(serializers.Serializer[Any]):
@@ -28,29 +18,45 @@ class RecordKeySerializer(serializers.Serializer[Any]):
     recordId = serializers.UUIDField(source="record_id")
 
 
-class DeletedChildSerializer(RecordKeySerializer):
-    baseText = BaseTextSerializer(source="base_text")
-
-
 class ChangeSerializer(RecordKeySerializer):
     operation = serializers.ChoiceField(Operation.choices)
     values = serializers.DictField(required=False)
-    baseText = BaseTextSerializer(source="base_text", required=False)
-    children = DeletedChildSerializer(many=True, required=False)
-    restoresDeleted = serializers.BooleanField(source="restores_deleted", required=False)
+    baseValues = serializers.DictField(
+        source="base_values",
+        required=False,
+        help_text="What the form showed before an update. A field with no base value overwrites.",
+    )
+    baseRevision = RevisionField(
+        source="base_revision",
+        required=False,
+        help_text="The last revision seen before a create or delete. Omit it to skip the check.",
+    )
 
     def validate(self, attrs: dict[str, Any]) -> Change:
         return Change(**attrs)
 
 
-class BatchSerializer(serializers.Serializer[Any]):
+class BatchIdSerializer(serializers.Serializer[Any]):
     batchId = serializers.UUIDField(source="batch_id")
+
+
+class BatchSerializer(BatchIdSerializer):
     changes = serializers.ListField(child=ChangeSerializer(), max_length=MAX_BATCH_SIZE)
+    hasMore = serializers.BooleanField(
+        source="has_more", required=False, help_text="True if another batch follows at once."
+    )
+    since = RevisionField(required=False, help_text="The revision of the last pull.")
+    revisionToken = serializers.UUIDField(source="revision_token", required=False)
 
 
 class RejectionSerializer(serializers.Serializer[Any]):
     index = serializers.IntegerField()
     reason = serializers.ChoiceField(RejectionReason.choices)
+    fieldNames = serializers.ListField(
+        source="field_names",
+        child=serializers.CharField(),
+        help_text="The invalid or conflicting fields. After a conflict, the others were applied.",
+    )
     message = serializers.CharField()
 
 
@@ -59,7 +65,8 @@ class BatchResultSerializer(serializers.Serializer[Any]):
 
 
 class PullQuerySerializer(serializers.Serializer[Any]):
-    since = serializers.IntegerField(min_value=0, max_value=2**53)
+    since = RevisionField()
+    revisionToken = serializers.UUIDField(source="revision_token", required=False)
 
 
 class RecordListsSerializer(serializers.Serializer[Any]):
@@ -71,8 +78,12 @@ class RecordListsSerializer(serializers.Serializer[Any]):
 
 
 class ChangePageSerializer(serializers.Serializer[Any]):
-    syncEpoch = serializers.UUIDField(source="sync_epoch")
     revision = serializers.IntegerField()
+    revisionToken = serializers.UUIDField(source="revision_token")
+    isRestored = serializers.BooleanField(
+        source="is_restored",
+        help_text="True if a database restore lost revision `since`. The page then starts at 0.",
+    )
     hasMore = serializers.BooleanField(source="has_more")
     records = RecordListsSerializer()
     tombstones = RecordKeySerializer(many=True)

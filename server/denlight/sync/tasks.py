@@ -12,7 +12,7 @@ BATCH_RETENTION_PERIOD = timedelta(days=400)
 
 @shared_task
 def delete_superseded_batches() -> None:
-    """Keeps each session's last batch at any age, because its answer may have been lost."""
+    """Keeps each session's last batch at any age, because its response may have been lost."""
     later_batches = AppliedBatch.objects.filter(
         pack=OuterRef("pack"),
         session_id=OuterRef("session_id"),

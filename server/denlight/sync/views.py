@@ -6,20 +6,17 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_session, get_request_user
-from denlight.common.limits import MAX_BATCH_SIZE
 from denlight.common.serializers import validate_input
-from denlight.packs.access import get_leading_member
+from denlight.sync.access import get_syncing_member
 from denlight.sync.pull import load_change_page
-from denlight.sync.push import apply_batch
+from denlight.sync.push import apply_batch, find_applied_batch
 from denlight.sync.serializers import (
+    BatchIdSerializer,
     BatchResultSerializer,
     BatchSerializer,
     ChangePageSerializer,
     PullQuerySerializer,
 )
-
-# The app ends a batch before the change that would take it past 330,000 characters.
-FULL_BATCH_BYTES = 250_000
 
 
 class ChangesView(APIView):
@@ -27,7 +24,7 @@ class ChangesView(APIView):
         operation_id="pullChanges", parameters=[PullQuerySerializer], responses=ChangePageSerializer
     )
     def get(self, request: Request, pack_id: UUID) -> Response:
-        member = get_leading_member(user=get_request_user(request), pack_id=pack_id)
+        member = get_syncing_member(user=get_request_user(request), pack_id=pack_id)
         query = validate_input(PullQuerySerializer, request.query_params)
         return Response(ChangePageSerializer(load_change_page(pack=member.pack, **query)).data)
 
@@ -35,14 +32,12 @@ class ChangesView(APIView):
         operation_id="pushChanges", request=BatchSerializer, responses=BatchResultSerializer
     )
     def post(self, request: Request, pack_id: UUID) -> Response:
-        member = get_leading_member(user=get_request_user(request), pack_id=pack_id)
-        batch = validate_input(BatchSerializer, request.data)
-        body_bytes = int(request.headers.get("Content-Length") or 0)
-        is_full_batch = len(batch["changes"]) == MAX_BATCH_SIZE or body_bytes >= FULL_BATCH_BYTES
-        applied_batch = apply_batch(
+        member = get_syncing_member(user=get_request_user(request), pack_id=pack_id)
+        # An applied batch keeps its result, even if an upgrade has since made its body invalid.
+        batch_id = validate_input(BatchIdSerializer, request.data)["batch_id"]
+        applied_batch = find_applied_batch(pack_id=pack_id, batch_id=batch_id) or apply_batch(
             sender=member,
             session_id=get_request_session(request).id,
-            is_full_batch=is_full_batch,
-            **batch,
+            **validate_input(BatchSerializer, request.data),
         )
         return Response(BatchResultSerializer(applied_batch).data)

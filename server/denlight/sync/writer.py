@@ -1,167 +1,196 @@
-import json
-from collections.abc import Iterator
+from itertools import groupby
 from typing import Any
 from uuid import UUID
 
-from rest_framework.exceptions import ValidationError
+from django.db import IntegrityError, transaction
 
 from denlight.packs.models import Pack, PlanningRecord
-from denlight.sync.changes import Change, Operation, get_record_text
+from denlight.sync.changes import Change, Operation
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
+from denlight.sync.merge import merge_change
 from denlight.sync.models import Tombstone
-from denlight.sync.record_types import RECORD_TYPES, REFERENCES
+from denlight.sync.record_types import RECORD_TYPES
+from denlight.sync.referrers import detach_referrers, load_with_descendants
+from denlight.sync.validation import RecordValidator
+
+# Consecutive changes of one operation and record type, each with its index in the batch.
+Run = list[tuple[int, Change]]
+Rejections = dict[int, ChangeRejectedError]
+RecordKey = tuple[type[PlanningRecord], UUID]
 
 
 class RecordWriter:
-    """Applies changes to one pack. The caller holds the pack's lock and saves pack.revision."""
+    """Applies one batch to a pack, inside the pack's lock and `save_allocated_revisions`."""
 
-    def __init__(self, pack: Pack, changes: list[Change]) -> None:
+    def __init__(self, pack: Pack) -> None:
         self.pack = pack
-        self.unused_ids = _find_unused_ids(pack, changes)
-        self.reference_cache: dict[tuple[str, str], PlanningRecord] = {}
-        context = {"pack": pack, "reference_cache": self.reference_cache}
-        # Building a serializer's fields costs more than validating a record, so each is reused.
-        self.serializers = {
-            name: record_type.serializer_class(context=context)
-            for name, record_type in RECORD_TYPES.items()
-        }
+        self.initial_revision = pack.revision
+        self.validators: dict[str, RecordValidator] = {}
+        # The revisions that rows had before this batch first wrote them.
+        self.prior_revisions: dict[RecordKey, int] = {}
+        self.conflicting_keys: set[RecordKey] = set()
+        self.redundant_delete_ids: set[UUID] = set()
 
-    def apply_change(self, change: Change) -> None:
-        if change.operation == Operation.CREATE and change.record_id in self.unused_ids:
-            self._save_values(change, None, change.values)
-            self.unused_ids.remove(change.record_id)
-            return
-        record = RECORD_TYPES[change.record_type].objects.filter(id=change.record_id).first()
-        if record and record.pack_id != self.pack.id:
-            raise ChangeRejectedError(RejectionReason.INVALID, "recordId is unavailable.")
-        if change.operation == Operation.CREATE:
-            if record is None:
-                self._create_record(change)
-        elif change.operation == Operation.UPDATE:
-            if record is None:
-                raise ChangeRejectedError(RejectionReason.RECORD_DELETED, "recordId has no row.")
-            self._update_record(record, change)
-        elif record:
-            self._delete_record(record, change)
+    def apply_changes(self, changes: list[Change]) -> Rejections:
+        """Applies `changes` in order, and returns the rejections by index."""
+        runs = groupby(enumerate(changes), lambda item: (item[1].operation, item[1].record_type))
+        rejections: Rejections = {}
+        for _, run in runs:
+            rejections |= self._apply_run(list(run))
+        return rejections
 
     def save_record(self, record: PlanningRecord) -> None:
-        record.revision = self._allocate_revision()
-        record.save()
+        """Saves a changed row under a new revision."""
+        self.prior_revisions[_get_key(record)] = self._get_prior_revision(record)
+        record.revision = self.pack.allocate_revision()
+        record.save(force_update=True)
 
-    def _create_record(self, change: Change) -> None:
-        tombstones = Tombstone.objects.filter(
-            pack=self.pack, record_type=change.record_type, record_id=change.record_id
-        )
-        if change.restores_deleted:
-            tombstones.delete()
-        elif tombstones.exists():
-            raise ChangeRejectedError(RejectionReason.RECORD_DELETED, "recordId was deleted.")
-        self._save_values(change, None, change.values)
-
-    def _update_record(self, record: PlanningRecord, change: Change) -> None:
-        for name, stored_text in get_record_text(record).items():
-            accepted_texts = (change.base_text.get(name), change.values.get(name))
-            if name in change.values and stored_text not in accepted_texts:
-                message = f"Stored {name} differs from baseText."
-                raise ChangeRejectedError(RejectionReason.TEXT_CONFLICT, message)
-        # The whole row is validated, because partial validation skips required nested fields.
-        stored_values = self.serializers[change.record_type].to_representation(record)
-        self._save_values(change, record, {**stored_values, **change.values})
-
-    def _save_values(
-        self, change: Change, record: PlanningRecord | None, values: dict[str, Any]
-    ) -> None:
-        serializer = self.serializers[change.record_type]
-        serializer.instance = record
+    def _apply_run(self, run: Run) -> Rejections:
+        """Writes a run with shared queries. If a change fails, rolls back and retries each half."""
         try:
-            attributes = serializer.run_validation(values)
-        except ValidationError as error:
-            message = f"Invalid values: {json.dumps(error.detail)}"
-            raise ChangeRejectedError(RejectionReason.INVALID, message) from error
-        self._check_count_limit(change, attributes)
-        if record and (before_update := RECORD_TYPES[change.record_type].before_update):
-            before_update(self, record, attributes)
-        attributes["revision"] = self._allocate_revision()
-        if record:
-            serializer.update(record, attributes)
-        else:
-            serializer.create({**attributes, "id": change.record_id, "pack": self.pack})
+            with transaction.atomic():
+                return self._write_run(run)
+        except ChangeRejectedError as error:
+            rejection = error
+        except IntegrityError:
+            message = "The values violate a database constraint."
+            rejection = ChangeRejectedError(RejectionReason.INVALID, message)
+        if len(run) == 1:
+            return {run[0][0]: rejection}
+        middle = len(run) // 2
+        return self._apply_run(run[:middle]) | self._apply_run(run[middle:])
 
-    def _delete_record(self, record: PlanningRecord, change: Change) -> None:
-        self.reference_cache.clear()
-        expected_texts = {
-            (child["record_type"], child["record_id"]): child["base_text"]
-            for child in change.children
+    def _write_run(self, run: Run) -> Rejections:
+        """Returns the field conflicts, and raises any other rejection."""
+        changes = [change for _, change in run]
+        records = self._load_records(changes)
+        if changes[0].operation == Operation.DELETE:
+            for change in changes:
+                self._delete_record(records.pop(change.record_id, None), change)
+            return {}
+        validator = self._get_validator(changes[0].record_type)
+        stored_values = [validator.serialize_record(record) for record in records.values()]
+        validator.load_references([*stored_values, *(change.values for change in changes)])
+        conflicts = {
+            index: conflict
+            for index, change in run
+            if change.record_id in records
+            and (conflict := self._merge_record(validator, records[change.record_id], change))
         }
-        expected_texts[change.record_type, change.record_id] = change.base_text
-        for type_name, row in _walk_children_first(change.record_type, record):
-            if expected_texts.get((type_name, row.id)) != get_record_text(row):
-                message = f"{type_name} {row.id} is unlisted or differs from baseText."
-                raise ChangeRejectedError(RejectionReason.DELETE_CONFLICT, message)
-            if before_delete := RECORD_TYPES[type_name].before_delete:
-                before_delete(self, row)
-            self._clear_references(type_name, row)
-            Tombstone.objects.create(
+        if creates := [change for change in changes if change.record_id not in records]:
+            self._create_records(validator, creates)
+        return conflicts
+
+    def _load_records(self, changes: list[Change]) -> dict[UUID, Any]:
+        ids = {change.record_id for change in changes}
+        records = RECORD_TYPES[changes[0].record_type].objects.in_bulk(ids)
+        if any(record.pack_id != self.pack.id for record in records.values()):
+            raise ChangeRejectedError(RejectionReason.INVALID, "recordId is unavailable.")
+        if changes[0].operation == Operation.UPDATE and len(records) < len(ids):
+            raise ChangeRejectedError(RejectionReason.RECORD_DELETED, "recordId has no row.")
+        return records
+
+    def _create_records(self, validator: RecordValidator, changes: list[Change]) -> None:
+        self._remove_tombstones(changes)
+        record_type = validator.record_type
+        records = [
+            record_type.model(
+                **validator.validate_values(change.record_id, change.values),
+                id=change.record_id,
                 pack=self.pack,
-                record_type=type_name,
-                record_id=row.id,
-                revision=self._allocate_revision(),
+                revision=self.pack.allocate_revision(),
             )
-            row.delete()
+            for change in changes
+        ]
+        record_type.objects.bulk_create(records)
+        validator.check_count_limit(records)
 
-    def _clear_references(self, type_name: str, record: PlanningRecord) -> None:
-        for reference in REFERENCES:
-            if reference.to_type != type_name or reference.on_delete == "cascade":
-                continue
-            column, is_set = reference.column, reference.on_delete == "remove"
-            lookup = {f"{column}__contains": [record.id]} if is_set else {column: record.id}
-            for referrer in RECORD_TYPES[reference.from_type].objects.filter(
-                pack=self.pack, **lookup
-            ):
-                ids = (
-                    [id_ for id_ in getattr(referrer, column) if id_ != record.id]
-                    if is_set
-                    else None
-                )
-                setattr(referrer, column, ids)
-                referrer.revision = self._allocate_revision()
-                referrer.save(update_fields=[column, "revision"])
-
-    def _check_count_limit(self, change: Change, attributes: dict[str, Any]) -> None:
-        record_type = RECORD_TYPES[change.record_type]
-        limit = record_type.count_limit
-        siblings = record_type.objects.filter(pack=self.pack).exclude(id=change.record_id)
-        if limit.per:
-            source = record_type.fields[limit.per].source
-            siblings = siblings.filter(**{source: attributes[source]})
-        if siblings.count() >= limit.max_count:
-            message = f"{change.record_type} count would exceed the limit of {limit.max_count}."
-            raise ChangeRejectedError(RejectionReason.LIMIT_EXCEEDED, message)
-
-    def _allocate_revision(self) -> int:
-        self.pack.revision += 1
-        return self.pack.revision
-
-
-def _find_unused_ids(pack: Pack, changes: list[Change]) -> set[UUID]:
-    """Returns the ids of the creates that have neither a row nor a tombstone."""
-    creates = [change for change in changes if change.operation == Operation.CREATE]
-    ids = {change.record_id for change in creates}
-    for type_name in {change.record_type for change in creates}:
-        records = RECORD_TYPES[type_name].objects.filter(id__in=ids)
-        tombstones = Tombstone.objects.filter(pack=pack, record_type=type_name, record_id__in=ids)
-        ids = ids.difference(
-            records.values_list("id", flat=True), tombstones.values_list("record_id", flat=True)
+    def _remove_tombstones(self, creates: list[Change]) -> None:
+        """Frees each deleted id whose delete the phone had pulled, or made itself."""
+        creates_by_id = {change.record_id: change for change in creates}
+        tombstones = Tombstone.objects.filter(
+            pack=self.pack, record_type=creates[0].record_type, record_id__in=creates_by_id
         )
-    return ids
+        for tombstone in tombstones:
+            is_own_delete = (
+                tombstone.revision > self.initial_revision
+                or tombstone.record_id in self.redundant_delete_ids
+            )
+            if not (
+                is_own_delete or creates_by_id[tombstone.record_id].has_seen(tombstone.revision)
+            ):
+                message = "recordId was deleted after baseRevision."
+                raise ChangeRejectedError(RejectionReason.RECORD_DELETED, message)
+        if tombstones:
+            tombstones.delete()
+
+    def _merge_record(
+        self, validator: RecordValidator, record: PlanningRecord, change: Change
+    ) -> ChangeRejectedError | None:
+        """Saves the fields of `change` that do not conflict, and returns the conflict, if any."""
+        record_type = validator.record_type
+        stored_values = validator.serialize_record(record)
+        merge = merge_change(record_type, stored_values, change)
+        if merge.values:
+            # The whole row is validated, because partial validation skips required nested fields.
+            attributes = validator.validate_values(record.id, stored_values | merge.values)
+            if record_type.before_update:
+                record_type.before_update(self, record, attributes)
+            for name, value in attributes.items():
+                setattr(record, name, value)
+            self.save_record(record)
+            if record_type.count_limit.per in merge.values:
+                validator.check_count_limit([record])
+        if not merge.conflicting_fields:
+            return None
+        self.conflicting_keys.add(_get_key(record))
+        message = "The stored values of fields differ from both values and baseValues."
+        return ChangeRejectedError(
+            RejectionReason.FIELD_CONFLICT, message, merge.conflicting_fields
+        )
+
+    def _delete_record(self, record: PlanningRecord | None, change: Change) -> None:
+        if record is None:
+            self.redundant_delete_ids.add(change.record_id)
+            return
+        for type_name, rows in load_with_descendants(change.record_type, [record]):
+            record_type = RECORD_TYPES[type_name]
+            for row in rows:
+                self._check_unchanged(row, change)
+                if record_type.before_delete:
+                    record_type.before_delete(self, row)
+            ids = [row.id for row in rows]
+            for referrer in detach_referrers(self.pack, type_name, ids):
+                self.save_record(referrer)
+            record_type.objects.filter(id__in=ids).delete()
+            Tombstone.objects.bulk_create(
+                Tombstone(
+                    pack=self.pack,
+                    record_type=type_name,
+                    record_id=record_id,
+                    revision=self.pack.allocate_revision(),
+                )
+                for record_id in ids
+            )
+
+    def _check_unchanged(self, record: PlanningRecord, delete: Change) -> None:
+        # After a field conflict, the phone showed its own value in place of the stored one.
+        was_hidden = _get_key(record) in self.conflicting_keys
+        if was_hidden or not delete.has_seen(self._get_prior_revision(record)):
+            message = f"Record {record.id} changed after baseRevision."
+            raise ChangeRejectedError(RejectionReason.DELETE_CONFLICT, message)
+
+    def _get_prior_revision(self, record: PlanningRecord) -> int:
+        """Returns the row's revision before this batch, or 0 if this batch created it."""
+        if record.revision <= self.initial_revision:
+            return record.revision
+        return self.prior_revisions.get(_get_key(record), 0)
+
+    def _get_validator(self, type_name: str) -> RecordValidator:
+        if type_name not in self.validators:
+            self.validators[type_name] = RecordValidator(self.pack, type_name)
+        return self.validators[type_name]
 
 
-def _walk_children_first(
-    type_name: str, record: PlanningRecord
-) -> Iterator[tuple[str, PlanningRecord]]:
-    for reference in REFERENCES:
-        if reference.to_type == type_name and reference.on_delete == "cascade":
-            children = RECORD_TYPES[reference.from_type].objects
-            for child in children.filter(**{reference.column: record.id}):
-                yield from _walk_children_first(reference.from_type, child)
-    yield type_name, record
+def _get_key(record: PlanningRecord) -> RecordKey:
+    return type(record), record.id

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { Pack } from '../../generated/api'
 import { useAppDispatch } from '../../redux/hooks'
-import { uploadLocalRecords } from '../../redux/planning/uploadLocalRecords'
+import { moveLocalRecords } from '../../redux/sync/moveLocalRecords'
 import { toastShown } from '../../redux/toast/toastSlice'
 import RowUploadEvents from '../calendarImport/RowUploadEvents'
 import ButtonAction from '../kit/ButtonAction'
@@ -19,8 +19,8 @@ export default function ModalMoveRecords(props: Props): React.ReactElement {
   const [withheldEventIds, setWithheldEventIds] = useState<ReadonlySet<string>>(new Set())
 
   function moveRecords(): void {
-    dispatch(uploadLocalRecords(pack.id, withheldEventIds))
-    dispatch(toastShown(t('packs.move.moved', { number: pack.number })))
+    dispatch(moveLocalRecords(pack.id, withheldEventIds))
+    dispatch(toastShown(t('packs.move.moving', { number: pack.number })))
     onClose()
   }
 

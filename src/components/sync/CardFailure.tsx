@@ -1,19 +1,28 @@
+import { selectOwnerTimeZone } from '../../redux/packs/packSelectors'
 import Copy from 'lucide-react-native/icons/copy'
 import { useTranslation } from 'react-i18next'
 
-import { listUserText } from '../../domain/records/labels'
-import { EMPTY_REPLICA, getVisibleTables } from '../../domain/sync/replica'
-import { canRetryChange, listTextConflicts, type Resolution } from '../../domain/sync/resolution'
+import { listUserText, listVisibleFields } from '../../domain/records/labels'
+import { getRecord } from '../../domain/records/tables'
+import { listDifferingFields, pickValues, type Values } from '../../domain/records/values'
+import type { Failure } from '../../domain/sync/failures'
+import {
+  buildResolution,
+  listMissingPrerequisites,
+  type Resolution,
+} from '../../domain/sync/resolution'
 import { joinDetails } from '../../domain/text'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
-import type { Failure } from '../../redux/planning/planningSlice'
-import { resolveFailure } from '../../redux/planning/planningThunks'
+import { selectEditableTables } from '../../redux/planning/planningSelectors'
+import { resolveFailures } from '../../redux/planning/planningThunks'
 import { useCopyText } from '../hooks/useCopyText'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
 import Card from '../kit/Card'
 import Column from '../kit/Column'
 import Row from '../kit/Row'
+import { useFormatField } from '../records/useFormatField'
+import { describeCause } from './describeCause'
 import TextVersion from './TextVersion'
 
 type Props = { failure: Failure }
@@ -21,43 +30,73 @@ type Props = { failure: Failure }
 export default function CardFailure(props: Props): React.ReactElement {
   const { failure } = props
   const { change, label, packId, reason } = failure
+  const { operation, recordId, recordType, values = {} } = change
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const copyText = useCopyText()
-  const replica = useAppSelector((state) => state.planning.replicas[packId])
-  const tables = getVisibleTables(replica ?? EMPTY_REPLICA)
-  const conflicts = listTextConflicts(tables, change)
-  const typedText = listUserText(change.recordType, change.values).join('\n')
-  const canRetry = replica !== undefined && canRetryChange(tables, change)
-  const operationKey = change.operation === 'delete' ? 'delete' : 'edit'
-  const choiceKey = conflicts.length > 0 ? 'conflict' : operationKey
+  const editableTables = useAppSelector((state) => selectEditableTables(state, packId))
+  const tables = editableTables ?? {}
+  const timeZone = useAppSelector((state) => selectOwnerTimeZone(state, packId))
+  const formatField = useFormatField(tables, timeZone)
+  const record = getRecord(tables, recordType, recordId)
+  const changedValues = pickValues(values, listDifferingFields(record ?? {}, values))
+  const fields = listVisibleFields(recordType, changedValues)
+  const userText = listUserText(recordType, values).join('\n')
+  const ownText =
+    operation === 'create' && !record ? userText : formatFields({ ...record, ...values })
+  const choiceKey = getChoiceKey()
+
+  function formatFields(version: Values): string {
+    const lines = fields.map((field) =>
+      t('sync.fieldValue', {
+        field: t(`records.fields.${field}`),
+        value: formatField(recordType, field, version),
+      }),
+    )
+    return lines.join('\n')
+  }
+
+  function getChoiceKey(): 'conflict' | 'delete' | 'edit' | 'restore' {
+    if (operation === 'delete') {
+      return 'delete'
+    }
+    if (listMissingPrerequisites(tables, failure).length > 0) {
+      return 'restore'
+    }
+    return record && reason === 'field_conflict' ? 'conflict' : 'edit'
+  }
+
+  function canChoose(resolution: Resolution): boolean {
+    return editableTables !== null && buildResolution(editableTables, failure, resolution) !== null
+  }
 
   function chooseResolution(resolution: Resolution): void {
-    dispatch(resolveFailure(failure, resolution))
+    dispatch(resolveFailures([failure], resolution))
   }
 
   return (
     <Card>
       <Column gap={2}>
         <AppText variant="itemTitle">
-          {joinDetails(t(`sync.recordTypes.${change.recordType}`), label)}
+          {joinDetails(t(`records.types.${recordType}`, { count: 1 }), label)}
         </AppText>
         <AppText color="textMuted" variant="detail">
-          {t(`sync.reasons.${reason}`)}
+          {describeCause(failure)}
         </AppText>
       </Column>
-      {conflicts.map((conflict) => (
-        <Row key={conflict.field}>
-          <TextVersion label={t('sync.typedText')} text={conflict.typedText} tone="primary" />
-          <TextVersion label={t('sync.currentText')} text={conflict.currentText} tone="neutral" />
-        </Row>
-      ))}
-      {conflicts.length === 0 && typedText !== '' && (
-        <Row>
-          <TextVersion label={t('sync.typedText')} text={typedText} tone="primary" />
-        </Row>
+      {ownText !== '' && (
+        <Column gap={8}>
+          <TextVersion label={t('sync.ownVersion')} text={ownText} tone="primary" />
+          {record && (
+            <TextVersion
+              label={t('sync.currentVersion')}
+              text={formatFields(record)}
+              tone="neutral"
+            />
+          )}
+        </Column>
       )}
-      {conflicts.length > 0 && (
+      {canChoose('both') && (
         <ButtonAction
           isCompact
           label={t('sync.keepBoth')}
@@ -65,24 +104,25 @@ export default function CardFailure(props: Props): React.ReactElement {
         />
       )}
       <Row flexWrap>
-        {canRetry && (
+        {canChoose('own') ? (
           <ButtonAction
             flexGrow
             isCompact
-            label={t(`sync.choices.${choiceKey}.typed`)}
-            onPress={() => chooseResolution('typed')}
+            label={t(`sync.choices.${choiceKey}.own`)}
+            onPress={() => chooseResolution('own')}
             variant="tonal"
           />
-        )}
-        {!canRetry && typedText !== '' && (
-          <ButtonAction
-            flexGrow
-            icon={Copy}
-            isCompact
-            label={t('sync.copyText')}
-            onPress={() => copyText(typedText)}
-            variant="tonal"
-          />
+        ) : (
+          userText !== '' && (
+            <ButtonAction
+              flexGrow
+              icon={Copy}
+              isCompact
+              label={t('sync.copyText')}
+              onPress={() => copyText(userText)}
+              variant="tonal"
+            />
+          )
         )}
         <ButtonAction
           flexGrow

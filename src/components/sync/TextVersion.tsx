@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import type { Tone } from '../../global/theme/colors'
@@ -11,20 +10,19 @@ type Props = { label: string; text: string; tone: Tone }
 
 export default function TextVersion(props: Props): React.ReactElement {
   const { label, text, tone } = props
-  const { t } = useTranslation()
   const { colors } = useAppTheme()
   return (
-    <Column flexGrow gap={4} style={[styles.box, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <Column gap={4} style={[styles.box, { backgroundColor: colors[`${tone}Tint`] }]}>
       <AppText color={tone} variant="overline">
         {label}
       </AppText>
       <AppText selectable variant="detail">
-        {text || t('sync.emptyText')}
+        {text}
       </AppText>
     </Column>
   )
 }
 
 const styles = StyleSheet.create({
-  box: { alignSelf: 'stretch', borderRadius: RADIUS.control, padding: 12 },
+  box: { borderRadius: RADIUS.control, padding: 12 },
 })

@@ -92,7 +92,7 @@ export function buildEventDeletes(tables: Tables, events: readonly Event[]): Cha
       ? [buildUpdate('calendarSource', source, { excludedEventIds })]
       : []
   })
-  return [...events.map((event) => buildDelete(tables, 'event', event)), ...exclusions]
+  return [...events.map((event) => buildDelete('event', event)), ...exclusions]
 }
 
 /** Following events shift by the same number of days, and take the clock times if those changed. */

@@ -60,7 +60,7 @@ function buildSourceChange(
   const savedSource = getRecord(tables, 'calendarSource', source.id)
   return savedSource
     ? buildUpdate('calendarSource', savedSource, source)
-    : buildCreate('calendarSource', source, { restoresDeleted: true })
+    : buildCreate('calendarSource', source)
 }
 
 /** The source remembers each addition and removal that a leader left unchecked. */
@@ -94,7 +94,7 @@ function buildAddition(addition: Addition, sourceId: string, choices: ImportChoi
     recurrenceId: incoming.recurrenceId,
     lastImportedValues: importedValues,
   }
-  return buildCreate('event', event, { restoresDeleted: true })
+  return buildCreate('event', event)
 }
 
 /** An event that a new source also carries gains its dens, unless a leader chose the event's. */
@@ -119,5 +119,5 @@ function buildRemoval(tables: Tables, event: Event, options: ApplyOptions): Chan
   const { cancelReason, eventIdsWithResponses, now } = options
   return eventIdsWithResponses.has(event.id)
     ? buildUpdate('event', event, { canceledAt: now, cancelReason })
-    : buildDelete(tables, 'event', event)
+    : buildDelete('event', event)
 }

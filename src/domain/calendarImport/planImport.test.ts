@@ -137,10 +137,10 @@ describe('a new event', () => {
   test('restores the id of a deleted event', async () => {
     const imported = await importEvents({}, [DERBY])
     const [event] = listEvents(imported)
-    const tables = applyChanges(imported, [buildDelete(imported, 'event', event)])
+    const tables = applyChanges(imported, [buildDelete('event', event)])
 
     expect(buildTestChanges(tables, await planTestImport(tables, [DERBY]))).toMatchObject([
-      { recordId: event.id, restoresDeleted: true },
+      { operation: 'create', recordId: event.id },
     ])
   })
 

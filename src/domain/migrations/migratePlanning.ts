@@ -1,10 +1,16 @@
+import { v4 as createUuid } from 'uuid'
+
+import type { RecordType } from '../../generated/api'
 import { sortBy } from '../collections'
+import type { Change } from '../records/changes'
 import { listRecords, type Tables, updateTables } from '../records/tables'
 import { RECORD_TYPES } from '../records/types'
+import type { Failure } from '../sync/failures'
+import type { Replica } from '../sync/replica'
 import { convertToLocal } from '../time/localTime'
 import { addLibraryItems } from './addLibraryItems'
 import { migrateSet } from './migrateSet'
-import type { MigrationSet, Values } from './MigrationSet'
+import type { MigrationSet, StoredChange, StoredFailure, Values } from './MigrationSet'
 import type { StoredState } from './StoredState'
 
 /** Returns the `planning` slice of version 2. */
@@ -18,19 +24,18 @@ export function migratePlanning(state: StoredState, nowMs: number): Values {
   const sets = [localSet, ...[...packIds].map((id) => migrateSet(readSet(state, id, nowMs)))]
   const newReplicas = sets
     .filter(({ isReplica }) => isReplica)
-    .map((set) => [
-      set.ownerId,
-      { ...replicas[set.ownerId], outbox: set.outbox, tables: buildTables(set) },
-    ])
+    .map((set) => [set.ownerId, buildReplica(set, replicas[set.ownerId]?.revision ?? 0)])
   return {
     localTables: buildTables(localSet),
     replicas: Object.fromEntries(newReplicas),
     undoableEdit: undoableEdit && {
       ...undoableEdit,
-      changes: sets.flatMap((set) => set.undoableChanges),
+      changes: sets.flatMap((set) =>
+        set.undoableChanges.map((change) => convertChange(change, replicas[set.ownerId]?.revision)),
+      ),
     },
     failures: sortBy(
-      sets.flatMap((set) => set.failures),
+      sets.flatMap((set) => set.failures.map(convertFailure)),
       ({ id }) => id,
     ),
   }
@@ -64,6 +69,32 @@ function readSet(state: StoredState, packId: string | null, nowMs: number): Migr
 /** Returns the pack whose records the leader's screens show, or null for the phone's own. */
 function getShownPackId({ packs: { activePackId }, planning }: StoredState): string | null {
   return activePackId !== null && activePackId in planning.replicas ? activePackId : null
+}
+
+function buildReplica(set: MigrationSet, revision: number): Replica {
+  const { batch, outbox, prerequisiteChanges } = set
+  const prerequisiteBatch = { id: createUuid(), size: prerequisiteChanges.length }
+  return {
+    tables: buildTables(set),
+    outbox: [...prerequisiteChanges, ...outbox].map((change) => convertChange(change, revision)),
+    batches: [prerequisiteBatch, ...(batch ? [batch] : [])].filter(({ size }) => size > 0),
+    revision,
+    revisionToken: null,
+  }
+}
+
+function convertChange(change: StoredChange, revision?: number): Change {
+  const { baseText, operation, recordId, recordType, restoresDeleted, values } = change
+  const base =
+    operation === 'update'
+      ? { baseValues: baseText }
+      : { baseRevision: restoresDeleted ? undefined : revision }
+  return { operation, recordType: recordType as RecordType, recordId, values, ...base }
+}
+
+function convertFailure(failure: StoredFailure): Failure {
+  const reason = failure.reason === 'text_conflict' ? 'field_conflict' : failure.reason
+  return { ...failure, change: convertChange(failure.change), reason: reason as Failure['reason'] }
 }
 
 function buildTables({ records }: MigrationSet): Tables {

@@ -13,6 +13,7 @@ import type { IdPart } from './deriveId'
 import {
   type AnyField,
   DATE,
+  defineInternal,
   defineList,
   defineNullable,
   type FieldsOf,
@@ -42,7 +43,7 @@ export const PLAN_BLOCK_FIELDS = {
   title: USER_TEXT,
   minutes: { kind: 'integer', min: MIN_BLOCK_MINUTES, max: MAX_BLOCK_MINUTES },
   notes: OPTIONAL_USER_TEXT,
-  libraryItemId: defineNullable(ID),
+  libraryItemId: defineInternal(defineNullable(ID)),
 } as const
 
 /** Typed by the API's records, so a new type or field fails to compile until it is listed here. */
@@ -54,7 +55,7 @@ export const RECORD_DEFINITIONS = {
       scoutId: ID,
       award: USER_TEXT,
       given: FLAG,
-      carriedFromDate: defineNullable(DATE),
+      carriedFromDate: defineInternal(defineNullable(DATE)),
     },
   },
   block: {
@@ -62,9 +63,9 @@ export const RECORD_DEFINITIONS = {
     fields: {
       ...PLAN_BLOCK_FIELDS,
       meetingId: ID,
-      order: INTEGER,
+      order: defineInternal(INTEGER),
       presenter: OPTIONAL_USER_TEXT,
-      actualSeconds: defineNullable({ ...INTEGER, min: 0 }),
+      actualSeconds: defineInternal(defineNullable({ ...INTEGER, min: 0 })),
     },
   },
   calendarSource: {
@@ -73,8 +74,8 @@ export const RECORD_DEFINITIONS = {
       name: USER_TEXT,
       url: { ...TEXT, default: '' },
       denIds: defineList(ID),
-      excludedEventIds: defineList(ID),
-      lastImportedAt: TIMESTAMP,
+      excludedEventIds: defineInternal(defineList(ID)),
+      lastImportedAt: defineInternal(TIMESTAMP),
     },
   },
   campout: {
@@ -84,9 +85,9 @@ export const RECORD_DEFINITIONS = {
       destination: OPTIONAL_USER_TEXT,
       depart: defineNullable(TIMESTAMP),
       return: defineNullable(TIMESTAMP),
-      baseDestination: { ...TEXT, default: '' },
-      baseDepart: defineNullable(TIMESTAMP),
-      baseReturn: defineNullable(TIMESTAMP),
+      baseDestination: defineInternal({ ...TEXT, default: '' }),
+      baseDepart: defineInternal(defineNullable(TIMESTAMP)),
+      baseReturn: defineInternal(defineNullable(TIMESTAMP)),
       drivers: defineList(USER_TEXT),
       emergencyContactRole: OPTIONAL_USER_TEXT,
       readinessChecks: defineList(TEXT),
@@ -115,14 +116,15 @@ export const RECORD_DEFINITIONS = {
       denIds: defineList(ID),
       familyDetails: OPTIONAL_USER_TEXT,
       notes: OPTIONAL_USER_TEXT,
-      seriesId: defineNullable(ID),
+      seriesId: defineInternal(defineNullable(ID)),
       canceledAt: defineNullable(TIMESTAMP),
       cancelReason: OPTIONAL_USER_TEXT,
-      sourceId: defineNullable(ID),
-      sourceUid: { ...TEXT, default: '' },
-      recurrenceId: { ...TEXT, default: '' },
+      sourceId: defineInternal(defineNullable(ID)),
+      sourceUid: defineInternal({ ...TEXT, default: '' }),
+      recurrenceId: defineInternal({ ...TEXT, default: '' }),
       lastImportedValues: defineNullable({
         kind: 'object',
+        isInternal: true,
         fields: {
           title: TEXT,
           start: TIMESTAMP,
@@ -138,8 +140,8 @@ export const RECORD_DEFINITIONS = {
   gearItem: {
     labelField: 'name',
     fields: {
-      campoutEventId: ID,
-      order: INTEGER,
+      campoutEventId: defineInternal(ID),
+      order: defineInternal(INTEGER),
       name: USER_TEXT,
       assignee: OPTIONAL_USER_TEXT,
       packed: FLAG,
@@ -148,15 +150,15 @@ export const RECORD_DEFINITIONS = {
   libraryItem: {
     labelField: 'title',
     fields: {
-      itemId: ID,
+      itemId: defineInternal(ID),
       meetingId: defineNullable(ID),
-      createdAt: TIMESTAMP,
+      createdAt: defineInternal(TIMESTAMP),
       kind: { kind: 'enum', choices: ENUM_VALUES.ItemKind },
       title: USER_TEXT,
       summary: OPTIONAL_USER_TEXT,
       minutes: defineNullable({ ...INTEGER, min: 0 }),
       prepMinutes: defineNullable({ ...INTEGER, min: 0 }),
-      blockType: PLAN_BLOCK_FIELDS.type,
+      blockType: defineInternal(PLAN_BLOCK_FIELDS.type),
       tags: defineList(TEXT),
       supplies: defineList(USER_TEXT),
       body: OPTIONAL_USER_TEXT,

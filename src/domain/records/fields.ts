@@ -1,22 +1,26 @@
 type StringKind = 'date' | 'id' | 'text' | 'time' | 'timestamp'
 
+type FieldOptions = {
+  /** True for a field that users never see. Every other field has a label in records.json. */
+  isInternal?: true
+  isUserText?: boolean
+}
+
 /** The definition of a field of any type, for code that treats all fields alike. */
-export type AnyField = { default?: unknown; isNullable?: boolean; isUserText?: boolean } & (
-  | { kind: 'boolean' | StringKind }
-  | { kind: 'enum'; choices: readonly string[] }
-  | { kind: 'integer'; min: number; max: number }
-  | { kind: 'list'; item: AnyField }
-  | { kind: 'object'; fields: Record<string, AnyField> }
-)
+export type AnyField = FieldOptions & { default?: unknown; isNullable?: boolean } & (
+    | { kind: 'boolean' | StringKind }
+    | { kind: 'enum'; choices: readonly string[] }
+    | { kind: 'integer'; min: number; max: number }
+    | { kind: 'list'; item: AnyField }
+    | { kind: 'object'; fields: Record<string, AnyField> }
+  )
 
 /** One definition for each property of `Value`. A field with a `default` is optional on create. */
 export type FieldsOf<Value> = { [Name in keyof Value]-?: FieldOf<Value[Name]> }
 
 type FieldOf<Value> = KindOf<NonNullable<Value>> &
-  (null extends Value ? { isNullable: true } : { isNullable?: false }) & {
-    default?: Readonly<Value>
-    isUserText?: boolean
-  }
+  (null extends Value ? { isNullable: true } : { isNullable?: false }) &
+  FieldOptions & { default?: Readonly<Value> }
 
 // The brackets keep a union, such as an enum, from being split into its members.
 type KindOf<Value> = [Value] extends [boolean]
@@ -57,4 +61,10 @@ export function defineList<const Item extends AnyField>(
   item: Item,
 ): { kind: 'list'; item: Item; default: readonly never[] } {
   return { kind: 'list', item, default: [] }
+}
+
+export function defineInternal<const Field extends AnyField>(
+  field: Field,
+): Field & { isInternal: true } {
+  return { ...field, isInternal: true }
 }

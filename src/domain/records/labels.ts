@@ -1,13 +1,28 @@
 import type { RecordType } from '../../generated/api'
-import { getDefinition } from './definitions'
+import { getDefinition, type RECORD_DEFINITIONS } from './definitions'
 import type { AnyField } from './fields'
+import type { Values } from './values'
 
-type Values = Record<string, unknown>
+type VisibleNames<Fields> = {
+  [Name in keyof Fields]: Fields[Name] extends { isInternal: true } ? never : Name
+}[keyof Fields]
+
+/** The name of any field that users see. */
+export type VisibleField = {
+  [Type in RecordType]: VisibleNames<(typeof RECORD_DEFINITIONS)[Type]['fields']>
+}[RecordType]
 
 /** Returns the text that identifies a record to its user, or '' if `values` lacks it. */
 export function getRecordLabel(recordType: RecordType, values: Values = {}): string {
   const { labelField } = getDefinition(recordType)
   return labelField === null ? '' : String(values[labelField] ?? '')
+}
+
+/** Returns the fields of `values` that users see, in the definition's order. */
+export function listVisibleFields(recordType: RecordType, values: Values = {}): VisibleField[] {
+  return Object.entries(getDefinition(recordType).fields)
+    .filter(([name, { isInternal }]) => name in values && !isInternal)
+    .map(([name]) => name as VisibleField)
 }
 
 /** Returns the non-empty user text in `values`, including that of lists and nested objects. */

@@ -12,7 +12,7 @@ const meetings = Array.from({ length: 6 }, (_value, index) => buildMeeting({ id:
 const meetingArbitrary = fc.constantFrom(...meetings)
 const changeArbitrary = fc.oneof(
   meetingArbitrary.map((meeting) => buildCreate('meeting', meeting)),
-  meetingArbitrary.map((meeting) => buildDelete({}, 'meeting', meeting)),
+  meetingArbitrary.map((meeting) => buildDelete('meeting', meeting)),
   meetingArbitrary.map(({ id }) => buildCreate('block', buildBlock({ id, meetingId: id }))),
   fc
     .tuple(meetingArbitrary, fc.constantFrom('09:00', '19:00', '20:00'))

@@ -1,6 +1,6 @@
 import { buildMeeting } from '../../../dev/seeding/records'
 import { buildUpdate } from '../records/changes'
-import { appendFailures, retainTypedText } from './failures'
+import { appendFailures, retainUserText } from './failures'
 
 const meeting = buildMeeting()
 
@@ -9,8 +9,13 @@ function buildNotesEdit(shownNotes: string, notes: string) {
 }
 
 function listFailedNotes(changes) {
-  const failedChanges = changes.map((change) => ({ change, label: '', reason: 'text_conflict' }))
-  return appendFailures([], 'pack', failedChanges).map(({ change }) => change.values.notes)
+  const failedChanges = changes.map((change) => ({
+    change,
+    label: '',
+    packId: 'pack',
+    reason: 'field_conflict',
+  }))
+  return appendFailures([], failedChanges).map(({ change }) => change.values.notes)
 }
 
 test('continued typing makes one failure', () => {
@@ -24,7 +29,7 @@ test('an edit that started from other text makes a second failure', () => {
 test('retained text holds only the last version of continued typing', () => {
   const changes = [buildNotesEdit('', 'A'), buildNotesEdit('A', 'AB')]
 
-  expect(retainTypedText(changes, 'access_lost')).toMatchObject([
+  expect(retainUserText(changes, 'access_lost')).toMatchObject([
     { change: { values: { notes: 'AB' } } },
   ])
 })

@@ -1,27 +1,46 @@
-import type { Change } from '../records/changes'
-import { getRecordLabel, listUserText } from '../records/labels'
-import type { FailedChange, FailureReason } from './replica'
-import { continuesEdit } from './resolution'
+import { type Change, combineEdits, continuesEdit } from '../records/changes'
+import { getRecordLabel, listUserText, listVisibleFields } from '../records/labels'
+import { getRules } from '../records/rules'
+import { getRecord, type Tables } from '../records/tables'
+import { listDifferingFields } from '../records/values'
+import type { FailedChange, FailureReason } from './failedChange'
 
+/** For this phone's own records, `packId` is the local profile's id. */
 export type Failure = FailedChange & { id: number; packId: string }
 
-/** Returns `failures` with `failedChanges` added. Successive edits of a record become one. */
+export type FailureGroup = [Failure, ...Failure[]]
+
+/** Returns `failures` with `added` at the end. Successive edits of a record become one. */
 export function appendFailures(
   failures: Failure[],
-  packId: string,
-  failedChanges: readonly FailedChange[],
+  added: readonly Omit<Failure, 'id'>[],
 ): Failure[] {
-  if (failedChanges.length === 0) {
+  if (added.length === 0) {
     return failures
   }
-  const firstId = (failures.at(-1)?.id ?? 0) + 1
-  const added = failedChanges.map((failed, index) => ({ ...failed, id: firstId + index, packId }))
-  return mergeSuccessiveEdits([...failures, ...added])
+  const firstId = failures.reduce((maxId, { id }) => Math.max(maxId, id), 0) + 1
+  const numbered = added.map((failure, index) => ({ ...failure, id: firstId + index }))
+  return combineSuccessiveEdits([...failures, ...numbered])
 }
 
-/** Keeps the changes that hold typed text, without `baseText`, which other leaders wrote. */
-export function retainTypedText(changes: readonly Change[], reason: FailureReason): FailedChange[] {
-  return mergeSuccessiveEdits(changes.map((change) => ({ change, reason })))
+/** Removes the pack's failures whose values `tables` now holds, whoever saved them. */
+export function removeStoredFailures(
+  failures: Failure[],
+  packId: string,
+  tables: Tables,
+): Failure[] {
+  const remaining = failures.filter(({ change, packId: failurePackId }) => {
+    const record = getRecord(tables, change.recordType, change.recordId)
+    const isStored =
+      record && change.values && listDifferingFields(record, change.values).length === 0
+    return failurePackId !== packId || !isStored
+  })
+  return remaining.length === failures.length ? failures : remaining
+}
+
+/** Keeps the changes that hold user text, without `baseValues`, which other leaders wrote. */
+export function retainUserText(changes: readonly Change[], reason: FailureReason): FailedChange[] {
+  return combineSuccessiveEdits(changes.map((change) => ({ change, reason })))
     .filter(({ change }) => listUserText(change.recordType, change.values).length > 0)
     .map(({ change: { operation, recordId, recordType, values } }) => ({
       change: { operation, recordId, recordType, values },
@@ -30,23 +49,41 @@ export function retainTypedText(changes: readonly Change[], reason: FailureReaso
     }))
 }
 
-function mergeSuccessiveEdits<Entry extends Omit<FailedChange, 'label'>>(
+/** False for a change that only reorders records or records an action, such as publishing. */
+export function hasEnteredValue({ recordType, values }: Change): boolean {
+  const { lastWriteFields } = getRules(recordType)
+  return listVisibleFields(recordType, values).some((field) => !lastWriteFields.includes(field))
+}
+
+function combineSuccessiveEdits<Entry extends Pick<FailedChange, 'change' | 'reason'>>(
   entries: readonly Entry[],
 ): Entry[] {
   const result: Entry[] = []
-  const lastIndexByRecordId = new Map<string, number>()
+  const lastIndexByKey = new Map<string, number>()
   for (const entry of entries) {
-    const index = lastIndexByRecordId.get(entry.change.recordId) ?? -1
+    const key = getEditKey(entry)
+    const index = lastIndexByKey.get(key) ?? -1
     const earlier = result[index]
-    // The failure of a restore is a copy of the pack's row, not an edit by this user.
-    const areOwnEdits = ![earlier?.reason, entry.reason].includes('server_restored')
-    if (earlier && areOwnEdits && continuesEdit(earlier.change, entry.change)) {
-      const values = { ...earlier.change.values, ...entry.change.values }
-      result[index] = { ...earlier, change: { ...earlier.change, values } }
+    if (earlier && continuesEdit(earlier.change, entry.change)) {
+      result[index] = { ...earlier, change: combineEdits(earlier.change, entry.change) }
     } else {
-      lastIndexByRecordId.set(entry.change.recordId, result.length)
+      lastIndexByKey.set(key, result.length)
       result.push(entry)
     }
   }
   return result
+}
+
+/** Only failures with equal keys can be combined. */
+function getEditKey({ change, reason }: Pick<FailedChange, 'change' | 'reason'>): string {
+  const recordKey = `${change.recordType}/${change.recordId}`
+  switch (reason) {
+    case 'field_conflict':
+      return `${recordKey}/${Object.keys(change.values ?? {}).join()}`
+    // This is a copy of the pack's row, not an edit by this user.
+    case 'server_restored':
+      return `${recordKey}/${reason}`
+    default:
+      return recordKey
+  }
 }

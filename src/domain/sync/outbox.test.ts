@@ -7,14 +7,20 @@ const meeting = buildMeeting({ notes: 'A' })
 const firstEdit = buildUpdate('meeting', meeting, { notes: 'AB' })
 const secondEdit = buildUpdate('meeting', { ...meeting, notes: 'AB' }, { notes: 'ABC' })
 
-test('merged updates keep the earliest base text', () => {
+test('merged updates keep the earliest base value', () => {
   const { outbox } = enqueueChanges(EMPTY_REPLICA, [firstEdit, secondEdit])
 
-  expect(outbox).toMatchObject([{ values: { notes: 'ABC' }, baseText: { notes: 'A' } }])
+  expect(outbox).toMatchObject([{ values: { notes: 'ABC' }, baseValues: { notes: 'A' } }])
+})
+
+test('an update from a stale form does not replace a queued value', () => {
+  const staleEdit = buildUpdate('meeting', meeting, { notes: 'AX' })
+
+  expect(enqueueChanges(EMPTY_REPLICA, [firstEdit, staleEdit]).outbox).toHaveLength(2)
 })
 
 test('an update does not merge into a batch', () => {
-  const replica = { ...EMPTY_REPLICA, outbox: [firstEdit], batch: { id: 'batch', size: 1 } }
+  const replica = { ...EMPTY_REPLICA, outbox: [firstEdit], batches: [{ id: 'batch', size: 1 }] }
 
   expect(enqueueChanges(replica, [secondEdit]).outbox).toEqual([firstEdit, secondEdit])
 })
@@ -28,7 +34,7 @@ test('unpublishing cancels an unsent publish', () => {
     buildUpdate('meeting', { ...meeting, publishedAt }, { publishedAt: null }),
   ])
 
-  expect(JSON.stringify(outbox)).not.toContain(publishedAt)
+  expect(outbox.map(({ values }) => values.publishedAt)).not.toContain(publishedAt)
 })
 
 test('a batch holds at most 500 changes', () => {

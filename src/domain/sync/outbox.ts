@@ -1,33 +1,28 @@
 import { MAX_BATCH_SIZE } from '../limits'
-import { type Change, isSameRecord } from '../records/changes'
+import { type Change, combineEdits, continuesEdit, isSameRecord } from '../records/changes'
 
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, which keeps a batch under 1 MB.
 const MAX_BATCH_LENGTH = 330_000
 
-/** Returns `outbox` with `changes` appended or merged. Its first `batchSize` changes stay as is. */
+/** Returns `outbox` with `changes` appended or merged. The first `batchedCount` stay as is. */
 export function appendChanges(
   outbox: readonly Change[],
   changes: readonly Change[],
-  batchSize: number,
+  batchedCount: number,
 ): Change[] {
-  let unbatched = outbox.slice(batchSize)
+  let unbatched = outbox.slice(batchedCount)
   for (const change of changes) {
     if (isUnpublish(change)) {
       unbatched = unbatched.map((queued) => cancelPublish(queued, change))
     }
     const last = unbatched.at(-1)
-    if (
-      last?.operation === 'update' &&
-      change.operation === 'update' &&
-      !change.effects &&
-      isSameRecord(last, change)
-    ) {
-      unbatched[unbatched.length - 1] = mergeUpdates(last, change)
+    if (last?.operation === 'update' && !change.effects && continuesEdit(last, change)) {
+      unbatched[unbatched.length - 1] = combineEdits(last, change)
     } else {
       unbatched.push(change)
     }
   }
-  return outbox.slice(0, batchSize).concat(unbatched)
+  return outbox.slice(0, batchedCount).concat(unbatched)
 }
 
 /** Returns how many leading changes fit in one push. A single change always fits. */
@@ -40,14 +35,6 @@ export function calculateBatchSize(outbox: readonly Change[]): number {
     }
   }
   return outbox.length
-}
-
-function mergeUpdates(earlier: Change, later: Change): Change {
-  return {
-    ...earlier,
-    values: { ...earlier.values, ...later.values },
-    baseText: { ...later.baseText, ...earlier.baseText },
-  }
 }
 
 function isUnpublish(change: Change): boolean {

@@ -1,9 +1,10 @@
-import type { RejectionReason } from '../../generated/api'
+import { sumBy } from '../collections'
 import { applyChanges } from '../records/applyChanges'
 import type { Change } from '../records/changes'
-import { getRecordLabel } from '../records/labels'
-import { getRecord, type Tables } from '../records/tables'
+import type { Tables } from '../records/tables'
 import { appendChanges } from './outbox'
+
+export type Batch = { id: string; size: number }
 
 /** One pack's planning data on this phone. */
 export type Replica = {
@@ -11,24 +12,19 @@ export type Replica = {
   tables: Tables
   /** The changes that `tables` does not hold yet, oldest first. */
   outbox: Change[]
-  /** The first `size` changes of the outbox, which are resent unchanged until a pull commits. */
-  batch: { id: string; size: number } | null
+  /** Consecutive runs at the head of the outbox. Each is resent unchanged until a pull commits. */
+  batches: Batch[]
   revision: number
-  /** Null until the first pull. */
-  syncEpoch: string | null
+  /** The server's token for `revision`. While it is null, the next pull replaces `tables`. */
+  revisionToken: string | null
 }
-
-export type FailureReason = RejectionReason | 'access_lost' | 'server_restored'
-
-/** A change that the server did not store, kept until the user decides what to do with it. */
-export type FailedChange = { change: Change; label: string; reason: FailureReason }
 
 export const EMPTY_REPLICA: Replica = {
   tables: {},
   outbox: [],
-  batch: null,
+  batches: [],
   revision: 0,
-  syncEpoch: null,
+  revisionToken: null,
 }
 
 const replayCache = new WeakMap<Replica['outbox'], { tables: Tables; visibleTables: Tables }>()
@@ -45,21 +41,28 @@ export function getVisibleTables({ outbox, tables }: Replica): Tables {
 }
 
 export function enqueueChanges(replica: Replica, changes: readonly Change[]): Replica {
-  const outbox = appendChanges(replica.outbox, changes, replica.batch?.size ?? 0)
-  // Caching the result here spares an edit the replay of the whole outbox.
+  const outbox = appendChanges(
+    replica.outbox,
+    addBaseRevisions(changes, replica.revision),
+    countBatchedChanges(replica),
+  )
+  // Caching the result here avoids a replay of the whole outbox after each edit.
   const visibleTables = applyChanges(getVisibleTables(replica), changes)
   replayCache.set(outbox, { tables: replica.tables, visibleTables })
   return { ...replica, outbox }
 }
 
-export function buildFailedChange(
-  replica: Replica,
-  change: Change,
-  reason: FailureReason,
-): FailedChange {
-  const { recordId, recordType, values } = change
-  const record =
-    getRecord(getVisibleTables(replica), recordType, recordId) ??
-    getRecord(replica.tables, recordType, recordId)
-  return { change, label: getRecordLabel(recordType, record ?? values), reason }
+/** Sets `baseRevision` on each create and delete that has none. */
+export function addBaseRevisions(changes: readonly Change[], baseRevision: number): Change[] {
+  return changes.map((change) =>
+    change.operation === 'update' ? change : { baseRevision, ...change },
+  )
+}
+
+export function countBatchedChanges({ batches }: Replica): number {
+  return sumBy(batches, ({ size }) => size)
+}
+
+export function isFirstPullPending({ revision, revisionToken }: Replica): boolean {
+  return revisionToken === null && revision === 0
 }

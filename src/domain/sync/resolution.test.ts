@@ -1,39 +1,51 @@
 import { buildBlock, buildEvent, buildMeeting } from '../../../dev/seeding/records'
 import { applyChanges } from '../records/applyChanges'
-import { buildCreate, buildDelete, buildUpdate } from '../records/changes'
-import { buildResolution, canRetryChange } from './resolution'
+import { buildCreate, buildUpdate } from '../records/changes'
+import { buildResolution, buildResolutions } from './resolution'
 
 const shownMeeting = buildMeeting({ notes: 'Shown' })
 const tables = applyChanges({}, [buildCreate('meeting', { ...shownMeeting, notes: 'Theirs' })])
 
 test.each([
-  ['both', { notes: 'Theirs\n\nMine', title: 'Derby' }],
-  ['typed', { notes: 'Mine', title: 'Derby' }],
-  ['current', { title: 'Derby' }],
+  ['both', [{ notes: 'Theirs\n\nMine' }]],
+  ['own', [{ notes: 'Mine' }]],
+  ['current', []],
 ])('resolving a text conflict with %s saves %j', (resolution, expectedValues) => {
-  const change = buildUpdate('meeting', shownMeeting, { notes: 'Mine', title: 'Derby' })
+  const change = buildUpdate('meeting', shownMeeting, { notes: 'Mine' })
 
-  const [update] = buildResolution(tables, { change, reason: 'text_conflict' }, resolution)
+  const updates = buildResolution(tables, { change }, resolution)
 
-  expect(update.values).toEqual(expectedValues)
+  expect(updates.map(({ values }) => values)).toEqual(expectedValues)
 })
 
-test('a repeated delete carries the current text', () => {
-  const change = buildDelete({}, 'meeting', shownMeeting)
+test('two titles cannot both be kept', () => {
+  const change = buildUpdate('meeting', shownMeeting, { title: 'Derby' })
 
-  expect(buildResolution(tables, { change, reason: 'delete_conflict' }, 'typed')).toMatchObject([
-    { operation: 'delete', baseText: { notes: 'Theirs' } },
-  ])
+  expect(buildResolution(tables, { change }, 'both')).toBeNull()
 })
 
-test('a repeated create drops its link to a deleted event', () => {
-  const change = buildCreate('meeting', buildMeeting({ eventId: buildEvent().id }))
+test('a bulk retry creates a meeting before its block', () => {
+  const meeting = buildMeeting()
+  const failures = [
+    { change: buildCreate('block', buildBlock({ meetingId: meeting.id })) },
+    { change: buildCreate('meeting', meeting) },
+  ]
 
-  expect(buildResolution(tables, { change, reason: 'invalid' }, 'typed')).toMatchObject([
-    { operation: 'create', values: { eventId: null } },
+  const { changes } = buildResolutions({}, failures, 'own')
+
+  expect(changes.map(({ recordType }) => recordType)).toEqual(['meeting', 'block'])
+})
+
+test('a repeated create drops an optional reference to a deleted record', () => {
+  const change = buildCreate('event', buildEvent({ sourceId: buildEvent().id }))
+
+  expect(buildResolution(tables, { change }, 'own')).toMatchObject([
+    { operation: 'create', values: { sourceId: null } },
   ])
 })
 
 test('a create whose parent is deleted cannot be retried', () => {
-  expect(canRetryChange(tables, buildCreate('block', buildBlock()))).toBe(false)
+  const change = buildCreate('block', buildBlock())
+
+  expect(buildResolution(tables, { change }, 'own')).toBeNull()
 })

@@ -1,90 +1,119 @@
-import {
-  buildDelete,
-  buildUpdate,
-  type Change,
-  isSameRecord,
-  TEXT_FIELDS,
-  type TextField,
-} from '../records/changes'
-import { REFERENCES } from '../records/references'
-import { getRecord, type Tables } from '../records/tables'
-import type { AnyRecord } from '../records/types'
-import type { FailedChange } from './replica'
+import { sortBy } from '../collections'
+import { applyChanges, writeChange } from '../records/applyChanges'
+import { buildDelete, buildUpdate, type Change, isEmptyUpdate } from '../records/changes'
+import { getDefinition } from '../records/definitions'
+import { mergeChange } from '../records/merge'
+import { findOrphanReason, listDanglingReferences } from '../records/orphans'
+import { getRules } from '../records/rules'
+import { getRecord, type Tables, TableWriter } from '../records/tables'
+import { type AnyRecord, RECORD_TYPES } from '../records/types'
+import { listDifferingFields, pickValues, type Values } from '../records/values'
+import type { FailedChange } from './failedChange'
+import { joinTexts } from './joinTexts'
 
-export type Resolution = 'both' | 'current' | 'typed'
-export type TextConflict = { field: TextField; currentText: string; typedText: string }
+/** Keep both texts, what is stored now, or the user's own change. */
+export type Resolution = 'both' | 'current' | 'own'
 
-export function listTextConflicts(tables: Tables, change: Change): TextConflict[] {
-  const record: AnyRecord | undefined = getRecord(tables, change.recordType, change.recordId)
-  const { values = {} } = change
-  if (!record) {
+/**
+ * Returns the changes that carry out the user's choice against today's records, or null if the
+ * choice is not available.
+ */
+export function buildResolution(
+  tables: Tables,
+  failedChange: FailedChange,
+  resolution: Resolution,
+): Change[] | null {
+  if (resolution === 'current') {
     return []
   }
-  return TEXT_FIELDS.filter((field) => field in values && values[field] !== record[field]).map(
-    (field) => ({ field, currentText: String(record[field]), typedText: String(values[field]) }),
+  const { change } = failedChange
+  if (change.operation === 'delete') {
+    return resolution === 'own' ? [buildDelete(change.recordType, { id: change.recordId })] : null
+  }
+  const values = resolution === 'both' ? joinValues(tables, change) : change.values
+  if (!values) {
+    return null
+  }
+  const prerequisites = listMissingPrerequisites(tables, failedChange)
+  const retry = buildRetry(applyChanges(tables, prerequisites), { ...change, values })
+  return retry && [...prerequisites, retry].filter((entry) => !isEmptyUpdate(entry))
+}
+
+/** Resolves each of `failures` for which the choice is available, referenced records first. */
+export function buildResolutions<Entry extends FailedChange>(
+  tables: Tables,
+  failures: readonly Entry[],
+  resolution: Resolution,
+): { changes: Change[]; resolvedFailures: Entry[] } {
+  const writer = new TableWriter(tables)
+  const allChanges: Change[] = []
+  const resolvedFailures: Entry[] = []
+  for (const failure of sortBy(failures, ({ change }) => RECORD_TYPES.indexOf(change.recordType))) {
+    const changes = buildResolution(writer.tables, failure, resolution)
+    if (changes) {
+      changes.forEach((change) => writeChange(writer, change))
+      allChanges.push(...changes)
+      resolvedFailures.push(failure)
+    }
+  }
+  return { changes: allChanges, resolvedFailures }
+}
+
+export function listMissingPrerequisites(tables: Tables, failedChange: FailedChange): Change[] {
+  return (failedChange.prerequisites ?? []).filter(
+    ({ recordId, recordType }) => !getRecord(tables, recordType, recordId),
   )
 }
 
-/** Returns false when the record, or the parent of a record to be created, no longer exists. */
-export function canRetryChange(tables: Tables, change: Change): boolean {
-  if (change.operation !== 'create') {
-    return getRecord(tables, change.recordType, change.recordId) !== undefined
-  }
-  return listDanglingReferences(tables, change).every(({ onDelete }) => onDelete === 'clear')
+/** Returns the length limit that a text of `change` exceeds, if any. */
+export function findExceededTextLimit({ recordType, values = {} }: Change): number | undefined {
+  const limits = Object.entries(getRules(recordType).longTextLimits)
+  return limits.find(([field, limit = 0]) => String(values[field] ?? '').length > limit)?.[1]
 }
 
-/** Builds the changes that carry out the user's choice against today's records. */
-export function buildResolution(
-  tables: Tables,
-  { change, reason }: FailedChange,
-  resolution: Resolution,
-): Change[] {
-  const record = getRecord(tables, change.recordType, change.recordId)
-  // After a text conflict, the change's other fields are still to be saved.
-  if (resolution === 'current' && reason !== 'text_conflict') {
-    return []
+/** Returns the values of `change` joined to the stored ones. Only multi-line texts can be joined. */
+function joinValues(tables: Tables, change: Change): Values | null {
+  const { baseValues = {}, recordId, recordType, values = {} } = change
+  const record: AnyRecord | undefined = getRecord(tables, recordType, recordId)
+  const fields = record ? listDifferingFields(record, values) : []
+  const isJoinable = (field: string): boolean =>
+    field in getRules(recordType).longTextLimits && values[field] !== '' && record?.[field] !== ''
+  if (!record || fields.length === 0 || !fields.every(isJoinable)) {
+    return null
   }
-  if (change.operation === 'delete') {
-    return record ? [buildDelete(tables, change.recordType, record)] : []
+  return Object.fromEntries(
+    fields.map((field) => [
+      field,
+      joinTexts(String(record[field]), String(values[field]), String(baseValues[field] ?? '')),
+    ]),
+  )
+}
+
+/** Returns `change` based on today's record and without references to deleted records, or null. */
+function buildRetry(tables: Tables, change: Change): Change | null {
+  if (findOrphanReason(tables, change)) {
+    return null
   }
-  const values = { ...change.values }
+  const { recordId, recordType } = change
+  const record = getRecord(tables, recordType, recordId)
+  const values = { ...change.values, ...(record && mergeSets(record, change)) }
   for (const { field } of listDanglingReferences(tables, change)) {
     values[field] = null
   }
-  for (const conflict of listTextConflicts(tables, change)) {
-    values[conflict.field] = resolveText(conflict, resolution)
+  const { isConsistent = () => true } = getDefinition(recordType)
+  if (!isConsistent({ ...record, ...values, id: recordId })) {
+    return null
   }
   return record
-    ? [buildUpdate(change.recordType, record, values)]
-    : [{ ...change, values, restoresDeleted: true }]
+    ? buildUpdate(recordType, record, values)
+    : { operation: 'create', recordType, recordId, values }
 }
 
-/** Returns the length of the longest text that the resolution 'both' would save. */
-export function measureJoinedText(tables: Tables, change: Change): number {
-  const texts = listTextConflicts(tables, change).map((conflict) => resolveText(conflict, 'both'))
-  return Math.max(0, ...texts.map(({ length }) => length))
-}
-
-/** Returns true if `later` updates the same record, and replaces only text that it started from. */
-export function continuesEdit(earlier: Change, later: Change): boolean {
-  return (
-    earlier.operation !== 'delete' &&
-    later.operation === 'update' &&
-    isSameRecord(earlier, later) &&
-    TEXT_FIELDS.filter(
-      (field) => earlier.values?.[field] !== undefined && later.values?.[field] !== undefined,
-    ).every((field) => later.baseText?.[field] === earlier.values?.[field])
+/** A retry applies only its own additions and removals to a set, as its first attempt would have. */
+function mergeSets(record: Values, change: Change): Values {
+  const { conflictingFields, values } = mergeChange(record, change)
+  const setFields = getRules(change.recordType).setFields.filter(
+    (field) => !conflictingFields.includes(field),
   )
-}
-
-function resolveText({ currentText, typedText }: TextConflict, resolution: Resolution): string {
-  const texts = { both: [currentText, typedText], current: [currentText], typed: [typedText] }
-  return texts[resolution].filter(Boolean).join('\n\n')
-}
-
-function listDanglingReferences(tables: Tables, change: Change): typeof REFERENCES {
-  return REFERENCES.filter(({ from, field, to }) => {
-    const id = change.values?.[field]
-    return from === change.recordType && typeof id === 'string' && !getRecord(tables, to, id)
-  })
+  return pickValues({ ...record, ...values }, setFields)
 }

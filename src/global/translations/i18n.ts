@@ -21,6 +21,7 @@ import members from './en/members.json'
 import notifications from './en/notifications.json'
 import packs from './en/packs.json'
 import printing from './en/printing.json'
+import records from './en/records.json'
 import responses from './en/responses.json'
 import safety from './en/safety.json'
 import scouts from './en/scouts.json'
@@ -58,6 +59,7 @@ const en = {
   notifications,
   packs,
   printing,
+  records,
   responses,
   safety,
   scouts,

@@ -77,7 +77,7 @@ export function carryOverAwards(source: ResolvedMeeting, target: ResolvedMeeting
     const targetKeys = new Set(selectMeetingAwards(state, target.id).map(getAwardKey))
     const changes = selectPendingAwards(state, source.id).map((award) =>
       targetKeys.has(getAwardKey(award))
-        ? buildDelete(selectTables(state), 'awardItem', award)
+        ? buildDelete('awardItem', award)
         : buildUpdate('awardItem', award, {
             carriedFromDate: award.carriedFromDate ?? source.date,
             meetingId: target.id,

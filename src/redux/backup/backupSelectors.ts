@@ -3,6 +3,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 import type { PhoneData } from '../../domain/backup/planRestore'
 import type { Pack } from '../../generated/api'
 import { selectMemberships } from '../packs/packSelectors'
+import { selectHasPulled } from '../planning/planningSelectors'
 import type { RootState } from '../types'
 
 /** What belongs to this phone, whichever pack is active. */
@@ -24,5 +25,5 @@ export const selectPhoneData = createSelector(
 export function selectExportablePacks(state: RootState): Pack[] {
   return selectMemberships(state)
     .map(({ pack }) => pack)
-    .filter(({ id }) => state.planning.replicas[id]?.syncEpoch)
+    .filter(({ id }) => selectHasPulled(state, id))
 }

@@ -23,7 +23,7 @@ export function startCampout(eventId: string): AppThunk {
     const event = selectRecord(getState(), 'event', eventId)
     if (event && !selectRecord(getState(), 'campout', eventId)) {
       const campout = createCampoutRecord(eventId)
-      dispatch(saveChanges([buildCreate('campout', campout, { restoresDeleted: true })]))
+      dispatch(saveChanges([buildCreate('campout', campout)]))
     }
   }
 }

@@ -72,7 +72,7 @@ export function deleteMeetingWithUndo(
         : buildEndRetention(tables, meeting, selectTimeZone(getState()))
     const message = i18n.t(deletesEvent ? 'meetings.delete.bothDeleted' : 'meetings.menu.deleted')
     dispatch(
-      saveWithUndo([buildDelete(tables, 'meeting', meeting.record), ...eventChanges], message),
+      saveWithUndo([buildDelete('meeting', meeting.record), ...eventChanges], message),
     )
   }
 }

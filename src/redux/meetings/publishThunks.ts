@@ -34,7 +34,7 @@ export function publishMeeting(meetingId: string, choice: EventChoice = {}): App
     })
     dispatch(
       saveChanges(
-        existingEvent ? [update] : [buildCreate('event', event, { restoresDeleted: true }), update],
+        existingEvent ? [update] : [buildCreate('event', event), update],
       ),
     )
   }

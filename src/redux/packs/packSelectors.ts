@@ -41,3 +41,8 @@ export function selectPackProfile(state: RootState): PackProfile {
 export function selectTimeZone(state: RootState): string {
   return selectPackProfile(state).timeZone
 }
+
+/** `ownerId` is the id of a pack or of the local profile. */
+export function selectOwnerTimeZone(state: RootState, ownerId: string): string {
+  return (selectMembership(state, ownerId)?.pack ?? state.settings.localProfile).timeZone
+}

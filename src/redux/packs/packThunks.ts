@@ -16,6 +16,7 @@ import { fetchLatest } from '../resources/fetchLatest'
 import { selectIsConfirmedAdult } from '../session/sessionSlice'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
+import { fetchMissingPacks, keepMissingPacks, selectLedPacks } from './missingPacks'
 import { selectMemberships } from './packSelectors'
 import {
   exitingPackChanged,
@@ -32,11 +33,16 @@ export function fetchMemberships(onUnchanged?: () => void): AppThunk<Promise<voi
       fetchLatest({
         canRead: selectIsConfirmedAdult,
         selectCached: selectMemberships,
-        fetchValue: () => packsApi.listMemberships(http),
-        storeValue(memberships) {
+        async fetchValue() {
+          const memberships = await packsApi.listMemberships(http)
+          const ledPacks = selectLedPacks(getState())
+          return { memberships, missingPacks: await fetchMissingPacks(http, ledPacks, memberships) }
+        },
+        storeValue({ memberships, missingPacks }) {
           if (isEqual(memberships, selectMemberships(getState()))) {
             onUnchanged?.()
           } else {
+            dispatch(keepMissingPacks(missingPacks))
             dispatch(membershipsReceived(memberships))
           }
         },

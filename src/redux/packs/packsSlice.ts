@@ -3,6 +3,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { Membership, Pack } from '../../generated/api'
 import { signedOut } from '../appActions'
 
+/** `isMissing` marks a pack that a server restore lost, whose records this phone kept. */
+export type EndedPack = Pack & { isMissing?: boolean }
+
 type PacksState = {
   memberships: Membership[]
   /** Null selects this phone's own records. */
@@ -10,7 +13,7 @@ type PacksState = {
   /** The code being joined with, kept through sign-in, the age gate and a restart. */
   pendingInviteCode: string
   /** Packs whose membership ended elsewhere, until the user has been told. */
-  endedPacks: Pack[]
+  endedPacks: EndedPack[]
   /** The pack that this phone is leaving or deleting, which is never added to `endedPacks`. */
   exitingPackId: string | null
 }
@@ -41,6 +44,16 @@ export const packsSlice = createSlice({
       )
       state.memberships = memberships
     },
+    packFoundMissing(
+      state,
+      { payload: { pack } }: PayloadAction<{ pack: Pack; localProfileId: string }>,
+    ) {
+      state.memberships = state.memberships.filter((membership) => membership.pack.id !== pack.id)
+      state.endedPacks.push({ ...pack, isMissing: true })
+      if (state.activePackId === pack.id) {
+        state.activePackId = null
+      }
+    },
     membershipUpdated(state, { payload: { packId, ...fields } }: PayloadAction<MembershipUpdate>) {
       const membership = state.memberships.find(({ pack }) => pack.id === packId)
       if (membership) {
@@ -61,7 +74,11 @@ export const packsSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(signedOut, ({ pendingInviteCode }) => ({ ...initialState, pendingInviteCode }))
+    builder.addCase(signedOut, ({ endedPacks, pendingInviteCode }) => ({
+      ...initialState,
+      endedPacks: endedPacks.filter(({ isMissing }) => isMissing),
+      pendingInviteCode,
+    }))
   },
 })
 
@@ -71,5 +88,6 @@ export const {
   membershipsReceived,
   membershipUpdated,
   packActivated,
+  packFoundMissing,
   pendingInviteCodeChanged,
 } = packsSlice.actions

@@ -4,7 +4,12 @@ import { sumBy } from '../../domain/collections'
 import { applyChanges } from '../../domain/records/applyChanges'
 import { findRecords, getRecord, listRecords, type Tables } from '../../domain/records/tables'
 import { RECORD_TYPES, type RecordOf } from '../../domain/records/types'
-import { EMPTY_REPLICA, getVisibleTables, type Replica } from '../../domain/sync/replica'
+import {
+  EMPTY_REPLICA,
+  getVisibleTables,
+  isFirstPullPending,
+  type Replica,
+} from '../../domain/sync/replica'
 import type { RecordType } from '../../generated/api'
 import { selectActivePackId } from '../packs/packSelectors'
 import type { RootState } from '../types'
@@ -76,7 +81,27 @@ export function selectHasUnsentChanges(state: RootState, recordIds: readonly str
 
 /** True until a led pack's records have been downloaded for the first time. */
 export function selectIsFirstPullPending(state: RootState): boolean {
-  return selectActiveReplica(state)?.syncEpoch === null
+  const replica = selectActiveReplica(state)
+  return replica !== undefined && isFirstPullPending(replica)
+}
+
+/** True once a led pack's records are on this phone. */
+export function selectHasPulled(state: RootState, packId: string): boolean {
+  return !isFirstPullPending(state.planning.replicas[packId] ?? EMPTY_REPLICA)
+}
+
+/**
+ * The records of one owner, or null if the user can no longer edit them.
+ * `ownerId` is the id of a pack or of the local profile.
+ */
+export function selectEditableTables(state: RootState, ownerId: string): Tables | null {
+  const packId = ownerId === state.settings.localProfile.id ? null : ownerId
+  if (packId !== null && !state.planning.replicas[packId]) {
+    return null
+  }
+  return packId === selectActivePackId(state)
+    ? selectTables(state)
+    : selectPackTables(state, packId)
 }
 
 function selectActiveReplica(state: RootState): Replica | undefined {

@@ -4,14 +4,16 @@ import { buildChangePage } from '../../../test/support/changePages'
 import { flushStore } from '../../../test/support/flushStore'
 import { createTestServices } from '../../../test/support/testServices'
 import { openLeaderStore, openTestStore } from '../../../test/support/testStore'
+import { buildRecord } from '../../domain/records/buildRecord'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
+import { listUserText } from '../../domain/records/labels'
 import { selectActiveMembership } from '../packs/packSelectors'
 import { membershipsReceived } from '../packs/packsSlice'
 import { signIn, signOut } from '../session/sessionThunks'
 import { syncPack } from '../sync/syncPack'
 import { selectHasUnsentChanges, selectRecords, selectUnsentCount } from './planningSelectors'
-import { batchStarted, editMade, pullCompleted } from './planningSlice'
-import { deleteWithUndo, resolveFailure, saveChanges } from './planningThunks'
+import { editMade, pullCompleted } from './planningSlice'
+import { deleteWithUndo, resolveFailures, saveChanges } from './planningThunks'
 
 const meeting = buildMeeting({ notes: 'Synced note' })
 
@@ -71,6 +73,27 @@ test('a demotion clears leader data except unsent text', async () => {
   expect(await readStoredText()).toContain('Unsent note')
 })
 
+test('a demotion keeps the block text of an unsent template', async () => {
+  const { packId, store } = await openStoreWithSyncedMeeting()
+  const template = buildRecord('template', { id: meeting.id, title: 'Games' })
+  const blocks = [buildBlock({ notes: 'Two teams' })]
+  store.dispatch(editMade({ packId, changes: [buildUpdate('template', template, { blocks })] }))
+
+  demoteUser(store)
+
+  const [{ change }] = store.getState().planning.failures
+  expect(listUserText('template', change.values)).toContain('Two teams')
+})
+
+test('text saved after a demotion names the demotion as the cause', async () => {
+  const { store } = await openStoreWithSyncedMeeting()
+  demoteUser(store)
+
+  store.dispatch(saveChanges([buildUpdate('meeting', meeting, { notes: 'Late note' })]))
+
+  expect(store.getState().planning.failures).toMatchObject([{ reason: 'access_lost' }])
+})
+
 test('edits made with an expired session are sent after signing in again', async () => {
   const { packId, services, store } = await openStoreWithSyncedMeeting()
   await services.tokenStorage.writeToken('revoked')
@@ -116,7 +139,7 @@ test('only an edited record has unsent changes', async () => {
 
 test('a demotion clears the rows that a restore listed as failures', async () => {
   const { packId, readStoredText, store } = await openStoreWithSyncedMeeting()
-  const pages = [buildChangePage({}, 'restored')]
+  const pages = [buildChangePage({}, true)]
   store.dispatch(pullCompleted({ packId, pages, rejections: [] }))
   expect(await readStoredText()).toContain('Synced note')
 
@@ -166,21 +189,19 @@ describe('with full storage', () => {
 })
 
 describe('keeping both texts', () => {
-  /** The fake API rejects nothing, so the server's answer is dispatched directly. */
   async function openStoreWithConflict(notes: string) {
     const { packId, store } = await openStoreWithSyncedMeeting()
-    store.dispatch(saveChanges([buildUpdate('meeting', meeting, { notes })]))
-    store.dispatch(batchStarted({ packId, batch: { id: 'batch', size: 1 } }))
-    const rejections = [{ index: 0, reason: 'text_conflict', message: '' }]
-    store.dispatch(pullCompleted({ packId, pages: [], rejections }))
+    const shownMeeting = { ...meeting, notes: '' }
+    store.dispatch(saveChanges([buildUpdate('meeting', shownMeeting, { notes })]))
+    await store.dispatch(syncPack(packId))
     return { failure: store.getState().planning.failures[0], store }
   }
 
   test('twice joins them once', async () => {
     const { failure, store } = await openStoreWithConflict('Bring rope')
 
-    store.dispatch(resolveFailure(failure, 'both'))
-    store.dispatch(resolveFailure(failure, 'both'))
+    store.dispatch(resolveFailures([failure], 'both'))
+    store.dispatch(resolveFailures([failure], 'both'))
 
     expect(selectRecords(store.getState(), 'meeting')[0].notes).toBe('Synced note\n\nBring rope')
   })
@@ -188,7 +209,7 @@ describe('keeping both texts', () => {
   test('past the limit names the limit and keeps the failure', async () => {
     const { failure, store } = await openStoreWithConflict('x'.repeat(9990))
 
-    store.dispatch(resolveFailure(failure, 'both'))
+    store.dispatch(resolveFailures([failure], 'both'))
 
     expect(store.getState().toast).toContain('10,000')
     expect(store.getState().planning.failures).toEqual([failure])

@@ -1,26 +1,22 @@
+import type { Edit } from './planningState'
 import { addPlanEffects } from '../../domain/calendar/planEffects'
-import { MAX_NOTES_LENGTH } from '../../domain/limits'
-import {
-  buildDelete,
-  type Change,
-  isEmptyUpdate,
-  partitionChanges,
-} from '../../domain/records/changes'
+import { buildDelete, type Change, isEmptyUpdate } from '../../domain/records/changes'
+import { findOrphanReason } from '../../domain/records/orphans'
 import type { RecordOf } from '../../domain/records/types'
-import { buildResolution, measureJoinedText, type Resolution } from '../../domain/sync/resolution'
+import { buildFailedChange, type FailedChange } from '../../domain/sync/failedChange'
+import { type Failure, hasEnteredValue } from '../../domain/sync/failures'
+import {
+  buildResolutions,
+  findExceededTextLimit,
+  type Resolution,
+} from '../../domain/sync/resolution'
 import type { RecordType } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
-import { selectActivePackId, selectPackProfile, selectTimeZone } from '../packs/packSelectors'
+import { selectOwnerTimeZone, selectPackProfile } from '../packs/packSelectors'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk, RootState } from '../types'
-import { selectPackTables, selectTables } from './planningSelectors'
-import {
-  editMade,
-  type Failure,
-  failureResolved,
-  missingRecordsEdited,
-  undoableEditMade,
-} from './planningSlice'
+import { selectEditableTables, selectTables } from './planningSelectors'
+import { editFailed, editMade, undoableEditMade, undoExpired } from './planningSlice'
 
 /**
  * Saves changes to the active pack or to this phone, in one storage transaction. Text for a record
@@ -29,22 +25,28 @@ import {
 export function saveChanges(allChanges: readonly Change[]): AppThunk {
   return (dispatch, getState) => {
     const state = getState()
-    const { applicableChanges, orphanedChanges } = partitionChanges(
-      selectTables(state),
-      allChanges.filter((change) => !isEmptyUpdate(change)),
+    const tables = selectTables(state)
+    const profileId = selectPackProfile(state).id
+    // After a demotion no record is visible, and editMade keeps the text as `access_lost`.
+    const hasAccess = selectEditableTables(state, profileId) !== null
+    const createdIds = new Set(
+      allChanges.filter(({ operation }) => operation === 'create').map(({ recordId }) => recordId),
     )
-    if (applicableChanges.length > 0) {
-      dispatch(
-        editMade({
-          packId: selectActivePackId(state),
-          changes: addEffects(state, applicableChanges),
-        }),
-      )
+    const changes: Change[] = []
+    const failedChanges: FailedChange[] = []
+    for (const change of allChanges.filter((entry) => !isEmptyUpdate(entry))) {
+      const reason = hasAccess ? findOrphanReason(tables, change, createdIds) : null
+      if (reason === null) {
+        changes.push(change)
+      } else if (hasEnteredValue(change)) {
+        failedChanges.push(buildFailedChange(tables, change, reason))
+      }
     }
-    if (orphanedChanges.length > 0) {
-      dispatch(
-        missingRecordsEdited({ packId: selectPackProfile(state).id, changes: orphanedChanges }),
-      )
+    if (changes.length > 0) {
+      dispatch(editMade(buildEdit(state, profileId, changes)))
+    }
+    if (failedChanges.length > 0) {
+      dispatch(editFailed({ packId: profileId, failedChanges }))
     }
   }
 }
@@ -52,8 +54,8 @@ export function saveChanges(allChanges: readonly Change[]): AppThunk {
 /** Shows `changes` at once, with `message` and an Undo button, and saves them when Undo expires. */
 export function saveWithUndo(changes: readonly Change[], message: string): AppThunk {
   return (dispatch, getState) => {
-    const packId = selectActivePackId(getState())
-    dispatch(undoableEditMade({ packId, changes: addEffects(getState(), changes), message }))
+    const edit = buildEdit(getState(), selectPackProfile(getState()).id, changes)
+    dispatch(undoableEditMade({ ...edit, message }))
   }
 }
 
@@ -63,34 +65,45 @@ export function deleteWithUndo<Type extends RecordType>(
   records: readonly RecordOf<Type>[],
   message: string,
 ): AppThunk {
-  return (dispatch, getState) => {
-    const changes = records.map((record) =>
-      buildDelete(selectTables(getState()), recordType, record),
-    )
-    dispatch(saveWithUndo(changes, message))
-  }
+  return saveWithUndo(
+    records.map((record) => buildDelete(recordType, record)),
+    message,
+  )
 }
 
-export function resolveFailure(failure: Failure, resolution: Resolution): AppThunk {
+/** Applies one choice, with Undo, to those of one pack's `failures` that offer it. */
+export function resolveFailures(failures: readonly Failure[], resolution: Resolution): AppThunk {
   return (dispatch, getState) => {
-    const { id, packId } = failure
     // A second tap can arrive before the card unmounts.
-    if (!getState().planning.failures.includes(failure)) {
+    const listedFailures = new Set(getState().planning.failures)
+    const openFailures = failures.filter((failure) => listedFailures.has(failure))
+    const ownerId = openFailures[0]?.packId
+    if (ownerId === undefined) {
       return
     }
-    const tables = selectPackTables(getState(), packId)
-    const length = measureJoinedText(tables, failure.change)
-    if (resolution === 'both' && length > MAX_NOTES_LENGTH) {
-      dispatch(toastShown(i18n.t('sync.tooLongToKeepBoth', { limit: MAX_NOTES_LENGTH })))
+    dispatch(undoExpired())
+    const state = getState()
+    const tables = selectEditableTables(state, ownerId)
+    if (tables === null && resolution !== 'current') {
       return
     }
-    const changes = buildResolution(tables, failure, resolution).filter(
-      (change) => !isEmptyUpdate(change),
-    )
-    dispatch(failureResolved({ failureId: id, packId, changes }))
+    const { changes, resolvedFailures } = buildResolutions(tables ?? {}, openFailures, resolution)
+    const limit = changes.map(findExceededTextLimit).find(Boolean)
+    if (resolution === 'both' && limit !== undefined) {
+      dispatch(toastShown(i18n.t('sync.tooLongToKeepBoth', { limit })))
+    } else if (resolvedFailures.length > 0) {
+      const message = i18n.t(`sync.resolutions.${resolution}`, { count: resolvedFailures.length })
+      dispatch(undoableEditMade({ ...buildEdit(state, ownerId, changes), message, resolvedFailures }))
+    }
   }
 }
 
-function addEffects(state: RootState, changes: readonly Change[]): Change[] {
-  return changes.map((change) => addPlanEffects(selectTables(state), change, selectTimeZone(state)))
+/** `ownerId` is the id of a pack or of the local profile. */
+function buildEdit(state: RootState, ownerId: string, changes: readonly Change[]): Edit {
+  const tables = selectEditableTables(state, ownerId) ?? {}
+  const timeZone = selectOwnerTimeZone(state, ownerId)
+  return {
+    packId: ownerId === state.settings.localProfile.id ? null : ownerId,
+    changes: changes.map((change) => addPlanEffects(tables, change, timeZone)),
+  }
 }

@@ -3,6 +3,7 @@ import { hasStatus } from '../../api/ApiError'
 import type { Provider } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { signedOut } from '../appActions'
+import { keepMissingPacks, selectLedPacks } from '../packs/missingPacks'
 import { fetchMemberships } from '../packs/packThunks'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
@@ -18,6 +19,10 @@ export function signIn(provider: Provider): AppThunk<Promise<boolean>> {
     const { token, user } = await accountsApi.createSession(http, credential)
     const previousUser = selectUser(getState())
     if (previousUser && previousUser.id !== user.id) {
+      // The same person has a new account if the server was restored from before their sign-up.
+      if (previousUser.identityHash === user.identityHash) {
+        dispatch(keepMissingPacks(selectLedPacks(getState())))
+      }
       dispatch(signedOut())
     }
     // A restart must never find one user's data beside another user's token.

@@ -1,15 +1,18 @@
 import { isAnyOf } from '@reduxjs/toolkit'
 
+import { i18n } from '../../global/translations/i18n'
 import { refreshRequested } from '../appActions'
 import { listenToPackTopic } from '../packs/packListeners'
+import { selectMembership } from '../packs/packSelectors'
 import { membershipsReceived } from '../packs/packsSlice'
 import {
   editMade,
-  failureResolved,
-  localRecordsUploaded,
+  moveStarted,
+  pullCompleted,
   undoableEditMade,
   undoExpired,
 } from '../planning/planningSlice'
+import { toastShown } from '../toast/toastSlice'
 import type { StartListening } from '../types'
 import { syncPack } from './syncPack'
 
@@ -28,13 +31,7 @@ export function addSyncListeners(startListening: StartListening): void {
   })
 
   startListening({
-    matcher: isAnyOf(
-      editMade,
-      failureResolved,
-      localRecordsUploaded,
-      undoableEditMade,
-      undoExpired,
-    ),
+    matcher: isAnyOf(editMade, moveStarted, undoableEditMade, undoExpired),
     effect: async (_action, { cancelActiveListeners, delay, dispatch, getState }) => {
       cancelActiveListeners()
       // Timers do not run in the background.
@@ -45,6 +42,22 @@ export function addSyncListeners(startListening: StartListening): void {
         if (outbox.length > 0) {
           dispatch(syncPack(packId))
         }
+      }
+    },
+  })
+
+  startListening({
+    actionCreator: pullCompleted,
+    effect: ({ payload: { packId } }, { dispatch, getOriginalState, getState }) => {
+      const { failures, pendingMove } = getState().planning
+      if (getOriginalState().planning.pendingMove && !pendingMove) {
+        const number = selectMembership(getState(), packId)?.pack.number ?? ''
+        const hasFailures = failures.some(
+          (failure) => failure.packId === packId && failure.change.localId,
+        )
+        dispatch(
+          toastShown(i18n.t(`packs.move.${hasFailures ? 'partlyMoved' : 'moved'}`, { number })),
+        )
       }
     },
   })

@@ -4,8 +4,8 @@ import { hasStatus } from '../../api/ApiError'
 import type { HttpClient } from '../../api/httpClient'
 import { pullChanges, pushChanges } from '../../api/sync'
 import { calculateBatchSize } from '../../domain/sync/outbox'
-import type { Replica } from '../../domain/sync/replica'
-import type { ChangePage, Rejection } from '../../generated/api'
+import type { Batch, Replica } from '../../domain/sync/replica'
+import type { BatchRequest, ChangePage, Rejection } from '../../generated/api'
 import { fetchMemberships } from '../packs/packThunks'
 import { batchStarted, pullCompleted } from '../planning/planningSlice'
 import { selectHasSession } from '../session/sessionSlice'
@@ -38,7 +38,7 @@ export function syncPack(packId: string): AppThunk<Promise<void>> {
 function startBatch(packId: string): AppThunk {
   return (dispatch, getState) => {
     const replica = getState().planning.replicas[packId]
-    if (replica && !replica.batch && replica.outbox.length > 0) {
+    if (replica?.batches.length === 0 && replica.outbox.length > 0) {
       const batch = { id: createUuid(), size: calculateBatchSize(replica.outbox) }
       dispatch(batchStarted({ packId, batch }))
     }
@@ -48,7 +48,7 @@ function startBatch(packId: string): AppThunk {
 /** After a restart, a batch whose id was not stored would be sent, and applied, a second time. */
 function isBatchUnstored(packId: string): AppThunk<Promise<boolean>> {
   return async (_dispatch, getState, { flushState }) => {
-    if (!getState().planning.replicas[packId]?.batch) {
+    if (!getState().planning.replicas[packId]?.batches.length) {
       return false
     }
     await flushState()
@@ -62,48 +62,84 @@ function exchangeChanges(packId: string): AppThunk<Promise<void>> {
     if (!replica) {
       return
     }
-    const rejections = await pushBatch(http, packId, replica)
+    let rejections: Rejection[]
+    try {
+      rejections = await pushBatch(http, packId, replica)
+    } catch (error) {
+      // A batch that crashes the server is retried, and must not hold back other leaders' changes.
+      if (hasStatus(error, 500)) {
+        await dispatch(pullAndCommit(packId, replica, null))
+      }
+      throw error
+    }
+    await dispatch(pullAndCommit(packId, replica, rejections))
+  }
+}
+
+function pullAndCommit(
+  packId: string,
+  replica: Replica,
+  rejections: Rejection[] | null,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { http }) => {
     const pages = await pullPages(http, packId, replica)
     // A sign-out or demotion during the requests replaces the replica that they describe.
     const latest = getState().planning.replicas[packId]
-    if (latest?.revision === replica.revision && latest.batch === replica.batch) {
+    if (latest?.revision === replica.revision && latest.batches[0] === replica.batches[0]) {
       dispatch(pullCompleted({ packId, pages, rejections }))
     }
   }
 }
 
-async function pushBatch(
-  http: HttpClient,
-  packId: string,
-  { batch, outbox }: Replica,
-): Promise<Rejection[]> {
+async function pushBatch(http: HttpClient, packId: string, replica: Replica): Promise<Rejection[]> {
+  const [batch] = replica.batches
   if (!batch) {
     return []
   }
-  const changes = outbox.slice(0, batch.size)
+  const request = buildBatchRequest(replica, batch)
   try {
-    return (await pushChanges(http, packId, { batchId: batch.id, changes })).rejections
+    return (await pushChanges(http, packId, request)).rejections
   } catch (error) {
-    if (hasStatus(error, 400, 413)) {
-      return changes.map((_change, index) => ({ index, reason: 'invalid', message: error.message }))
+    if (!hasStatus(error, 400, 413)) {
+      throw error
     }
-    throw error
+    const { message } = error
+    return request.changes.map((_change, index) => ({
+      index,
+      reason: 'invalid',
+      fieldNames: [],
+      message,
+    }))
+  }
+}
+
+function buildBatchRequest(
+  { outbox, revision, revisionToken }: Replica,
+  { id, size }: Batch,
+): BatchRequest {
+  return {
+    batchId: id,
+    changes: outbox
+      .slice(0, size)
+      .map((change) => ({ ...change, effects: undefined, localId: undefined })),
+    hasMore: outbox.length > size,
+    since: revision,
+    revisionToken: revisionToken ?? undefined,
   }
 }
 
 async function pullPages(
   http: HttpClient,
   packId: string,
-  cursor: Pick<Replica, 'revision' | 'syncEpoch'>,
+  replica: Replica,
 ): Promise<ChangePage[]> {
-  const pages: ChangePage[] = []
-  do {
-    const { revision, syncEpoch } = pages.at(-1) ?? cursor
-    const page = await pullChanges(http, packId, revision)
-    if (syncEpoch !== null && page.syncEpoch !== syncEpoch) {
-      return pullPages(http, packId, { revision: 0, syncEpoch: null })
-    }
-    pages.push(page)
-  } while (pages.at(-1)?.hasMore)
+  let page = await (replica.revisionToken === null
+    ? pullChanges(http, packId, 0)
+    : pullChanges(http, packId, replica.revision, replica.revisionToken))
+  let pages = [page]
+  while (page.hasMore) {
+    page = await pullChanges(http, packId, page.revision, page.revisionToken)
+    pages = page.isRestored ? [page] : [...pages, page]
+  }
   return pages
 }

@@ -6,12 +6,13 @@ import ButtonAction from '../../components/kit/ButtonAction'
 import StateMessage from '../../components/kit/StateMessage'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
-import type { Pack } from '../../generated/api'
+import type { EndedPack } from '../../redux/packs/packsSlice'
 
-type Props = StaticScreenProps<{ pack: Pack }>
+type Props = StaticScreenProps<{ pack: EndedPack }>
 
 export default function MembershipEnded(props: Props): React.ReactElement {
-  const { number } = props.route.params.pack
+  const { isMissing, number } = props.route.params.pack
+  const textKey = isMissing ? 'sync.packMissing' : 'members.ended'
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
@@ -19,8 +20,8 @@ export default function MembershipEnded(props: Props): React.ReactElement {
       <ScreenScroll>
         <StateMessage
           icon={Signpost}
-          message={t('members.ended.message')}
-          title={t('members.ended.title', { number })}>
+          message={t(`${textKey}.message`)}
+          title={t(`${textKey}.title`, { number })}>
           <ButtonAction label={t('common.continue')} onPress={navigation.goBack} />
         </StateMessage>
       </ScreenScroll>

@@ -20,10 +20,10 @@ import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
 import { selectMembership } from '../../redux/packs/packSelectors'
 import { createPack } from '../../redux/packs/packThunks'
 import { selectLocalRecordCount } from '../../redux/planning/planningSelectors'
-import { uploadLocalRecords } from '../../redux/planning/uploadLocalRecords'
 import { selectUser } from '../../redux/session/sessionSlice'
 import { saveDisplayName } from '../../redux/session/sessionThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
+import { moveLocalRecords } from '../../redux/sync/moveLocalRecords'
 import { toastShown } from '../../redux/toast/toastSlice'
 
 export default function PackCreate(): React.ReactElement {
@@ -53,7 +53,7 @@ export default function PackCreate(): React.ReactElement {
     const previousState = store.getState()
     const { pack } = await dispatch(createPack(profile))
     if (uploadsLocalRecords) {
-      dispatch(uploadLocalRecords(pack.id, withheldEventIds))
+      await dispatch(moveLocalRecords(pack.id, withheldEventIds))
     }
     const outcome = selectMembership(previousState, pack.id) ? 'existing' : 'created'
     dispatch(toastShown(t(`packs.create.${outcome}`, { number: pack.number })))

@@ -4,7 +4,6 @@ from uuid import uuid4
 import pytest
 from django.utils import timezone
 
-from denlight.common.limits import MAX_BATCH_SIZE
 from denlight.event_notifications.models import EventEdit
 from denlight.event_notifications.tasks import notify_event_edits
 from denlight.notifications.tests.support import fetch_notifications
@@ -28,10 +27,6 @@ def meeting(pack, event):
 
 def build_update(record, **values):
     return build_change("update", record._meta.model_name, record.id, values=values)
-
-
-def build_full_batch(change):
-    return [change, *(build_change("delete", "scout") for _ in range(MAX_BATCH_SIZE - 1))]
 
 
 def fetch_texts(member):
@@ -76,9 +71,8 @@ def test_unpublishing_withdraws_the_notification(leader, parent, meeting):
 
 def test_deleting_an_event_withdraws_the_notification_of_its_plan(leader, parent, event, meeting):
     push_changes(leader, build_update(meeting, publishedAt=TIMESTAMP))
-    base_text = {"notes": "Private", "familyDetails": ""}
 
-    push_changes(leader, build_change("delete", "event", event.id, baseText=base_text))
+    push_changes(leader, build_change("delete", "event", event.id))
 
     assert fetch_titles(parent) == []
 
@@ -167,9 +161,8 @@ def test_restoring_a_canceled_event_notifies(leader, parent, event):
 
 def test_cancellation_is_delivered_after_the_event_is_deleted(leader, parent, event):
     push_changes(leader, build_update(event, canceledAt=TIMESTAMP))
-    base_text = {"notes": "Private", "familyDetails": ""}
 
-    assert push_changes(leader, build_change("delete", "event", event.id, baseText=base_text)) == {}
+    assert push_changes(leader, build_change("delete", "event", event.id)) == {}
     assert fetch_titles(parent) == ["Canceled: Derby"]
 
 
@@ -221,7 +214,7 @@ def test_household_that_answered_is_notified_outside_its_dens(leader, pack, wolf
 
 
 def test_edit_that_spans_batches_notifies_once(leader, parent, pack, event):
-    push_changes(leader, *build_full_batch(build_update(event, location="Park")))
+    push_changes(leader, build_update(event, location="Park"), hasMore=True)
     notify_event_edits()
 
     push_changes(leader, build_update(EventFactory(pack=pack), location="Park"))
@@ -229,8 +222,8 @@ def test_edit_that_spans_batches_notifies_once(leader, parent, pack, event):
     assert fetch_titles(parent) == ["2 events changed"]
 
 
-def test_full_batch_notifies_after_the_timeout(leader, parent, event):
-    push_changes(leader, *build_full_batch(build_update(event, location="Park")))
+def test_unfinished_edit_notifies_after_the_timeout(leader, parent, event):
+    push_changes(leader, build_update(event, location="Park"), hasMore=True)
     assert fetch_titles(parent) == []
 
     EventEdit.objects.update(due_at=timezone.now())

@@ -1,10 +1,10 @@
-from typing import Any, cast
+from typing import Any
 
-from django.db.models import QuerySet
 from rest_framework import serializers
 
 from denlight.common.serializers import CamelCaseModelSerializer
 from denlight.packs.models import PlanningRecord
+from denlight.sync.errors import ChangeRejectedError, RejectionReason
 
 
 class RecordReferenceField(serializers.PrimaryKeyRelatedField[Any]):
@@ -13,19 +13,15 @@ class RecordReferenceField(serializers.PrimaryKeyRelatedField[Any]):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(pk_field=serializers.UUIDField(), **kwargs)
 
-    def get_queryset(self) -> QuerySet[Any]:
-        return cast(QuerySet[Any], super().get_queryset()).filter(pack=self.context["pack"])
-
     def to_internal_value(self, data: Any) -> Any:
-        reference_cache = self.context["reference_cache"]
-        key = (self.source, str(data))
-        if key not in reference_cache:
-            reference_cache[key] = super().to_internal_value(data)
-        return reference_cache[key]
+        record_id = serializers.UUIDField().to_internal_value(data)
+        if record := self.context["referenced_records"][self.field_name].get(record_id):
+            return record
+        raise ChangeRejectedError(RejectionReason.PARENT_DELETED, f"{self.field_name} has no row.")
 
 
 class SetField(serializers.ListField):
-    """A list whose concurrent additions and removals merge instead of conflicting."""
+    """A list of strings whose concurrent additions and removals merge instead of conflicting."""
 
     def __init__(self, *, max_length: int, **kwargs: Any) -> None:
         super().__init__(max_length=max_length, required=False, **kwargs)
@@ -40,12 +36,25 @@ class RecordIdSetField(SetField):
         super().__init__(**kwargs)
         self.model = model
 
+    def to_internal_value(self, data: Any) -> list[Any]:
+        records = self.context["referenced_records"][self.field_name]
+        return [id_ for id_ in dict.fromkeys(super().to_internal_value(data)) if id_ in records]
+
 
 class RecordSerializer(CamelCaseModelSerializer[Any]):
     def get_fields(self) -> dict[str, Any]:
         fields = super().get_fields()
         for field in fields.values():
-            if isinstance(field, serializers.CharField):
-                # Conflict detection compares the stored text with the phone's, so none is altered.
-                field.trim_whitespace = False
+            _disable_trimming(field)
         return fields
+
+
+def _disable_trimming(field: Any) -> None:
+    """Conflict detection compares the stored text with the phone's, so none may be altered."""
+    if isinstance(field, serializers.CharField):
+        field.trim_whitespace = False
+    elif isinstance(field, serializers.ListField):
+        _disable_trimming(field.child)
+    elif isinstance(field, serializers.Serializer):
+        for nested_field in field.fields.values():
+            _disable_trimming(nested_field)

@@ -8,7 +8,7 @@ from denlight.sync.records.base_serializers import RecordReferenceField, RecordS
 class CampoutSerializer(RecordSerializer):
     eventId = RecordReferenceField(source="event", queryset=Event.objects)
     drivers = SetField(
-        child=serializers.CharField(max_length=limits.MAX_NAME_LENGTH, trim_whitespace=False),
+        child=serializers.CharField(max_length=limits.MAX_NAME_LENGTH),
         max_length=limits.MAX_DRIVER_COUNT,
     )
     readinessChecks = SetField(

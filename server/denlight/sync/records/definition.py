@@ -3,16 +3,25 @@
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from functools import cached_property
-from typing import Any, Literal
+from typing import Any, Literal, Protocol
 
-from django.db.models import Manager
+from django.db.models import Manager, TextField
 
+from denlight.packs.models import Pack, PlanningRecord
 from denlight.sync.records.base_serializers import (
     RecordIdSetField,
     RecordReferenceField,
     RecordSerializer,
     SetField,
 )
+
+
+class RecordSaver(Protocol):
+    """What a record type's hooks may use of the writer."""
+
+    pack: Pack
+
+    def save_record(self, record: PlanningRecord) -> None: ...
 
 
 @dataclass(frozen=True)
@@ -31,8 +40,10 @@ class RecordType:
     # Fields that never conflict: the later update takes precedence.
     last_write_fields: Sequence[str] = ()
     affects_feed: bool = False
-    before_delete: Callable[..., None] | None = None
-    before_update: Callable[..., None] | None = None
+    # Hooks that may raise ChangeRejectedError or save records of other types. They receive the
+    # stored row, and for an update all of its new attributes, which they may change.
+    before_update: Callable[[RecordSaver, Any, dict[str, Any]], None] | None = None
+    before_delete: Callable[[RecordSaver, Any], None] | None = None
 
     @property
     def model(self) -> Any:
@@ -50,6 +61,20 @@ class RecordType:
     @cached_property
     def set_fields(self) -> list[str]:
         return [name for name, field in self.fields.items() if isinstance(field, SetField)]
+
+    @cached_property
+    def foreign_key_fields(self) -> list[str]:
+        return [
+            name for name, field in self.fields.items() if isinstance(field, RecordReferenceField)
+        ]
+
+    @cached_property
+    def long_text_limits(self) -> dict[str, int]:
+        """The maximum length of each multi-line text, whose conflicting versions can be joined."""
+        sources = {field.name for field in self.model._meta.fields if isinstance(field, TextField)}
+        return {
+            name: field.max_length for name, field in self.fields.items() if field.source in sources
+        }
 
 
 @dataclass(frozen=True)

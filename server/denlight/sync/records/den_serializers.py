@@ -9,6 +9,7 @@ from denlight.sync.records.base_serializers import (
     RecordReferenceField,
     RecordSerializer,
 )
+from denlight.sync.records.definition import RecordSaver
 
 
 class DenIdSetField(RecordIdSetField):
@@ -19,13 +20,7 @@ class DenIdSetField(RecordIdSetField):
 
     def to_internal_value(self, data: Any) -> Any:
         den_ids = super().to_internal_value(data)
-        # Dens are never deleted, so an id that one change of the batch found stays valid.
-        known_ids = self.context.setdefault("known_den_ids", set())
-        if not known_ids.issuperset(den_ids):
-            known_ids.update(
-                Den.objects.filter(pack=self.context["pack"]).values_list("id", flat=True)
-            )
-        if not known_ids.issuperset(den_ids):
+        if len(den_ids) < len(set(data)):
             raise serializers.ValidationError("An id does not belong to a den of the pack.")
         return den_ids
 
@@ -41,7 +36,11 @@ class DenSerializer(RecordSerializer):
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if target := attrs.get("merged_into"):
-            target = Den.objects.get(id=target.id).get_current_den()
-            # If two leaders merge two dens in opposite directions, the first merge is kept.
-            attrs["merged_into"] = None if target == self.instance else target
+            attrs["merged_into"] = Den.objects.get(id=target.id).get_current_den()
         return attrs
+
+
+def prevent_merge_cycle(writer: RecordSaver, den: Den, attributes: dict[str, Any]) -> None:
+    """If two leaders merge two dens in opposite directions, the first merge is kept."""
+    if attributes["merged_into"] == den:
+        attributes["merged_into"] = None

@@ -1,21 +1,19 @@
 """Updates an event's meetings with it, including those that the sending phone has not seen."""
 
-from typing import TYPE_CHECKING, Any
+from typing import Any
 
 from denlight.events.models import Event
 from denlight.meetings.plan_effects import detach_meetings, preserve_clock_times
 from denlight.meetings.schedule import EventTimes
-
-if TYPE_CHECKING:
-    from denlight.sync.writer import RecordWriter
+from denlight.sync.records.definition import RecordSaver
 
 
-def prepare_event_delete(writer: "RecordWriter", event: Event) -> None:
+def prepare_event_delete(writer: RecordSaver, event: Event) -> None:
     for meeting in detach_meetings(event=event, pack=writer.pack):
         writer.save_record(meeting)
 
 
-def prepare_event_update(writer: "RecordWriter", event: Event, attributes: dict[str, Any]) -> None:
+def prepare_event_update(writer: RecordSaver, event: Event, attributes: dict[str, Any]) -> None:
     new_times = EventTimes(attributes["start"], attributes["end"], attributes["is_all_day"])
     if new_times.is_all_day != event.is_all_day:
         for meeting in preserve_clock_times(event=event, new_times=new_times, pack=writer.pack):

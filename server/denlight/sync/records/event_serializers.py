@@ -7,6 +7,7 @@ from denlight.events.claims import lock_sheet
 from denlight.events.models import CalendarSource, Event, SignupSheet
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
 from denlight.sync.records.base_serializers import RecordReferenceField, RecordSerializer, SetField
+from denlight.sync.records.definition import RecordSaver
 from denlight.sync.records.den_serializers import DenIdSetField
 
 
@@ -26,16 +27,12 @@ class CalendarSourceSerializer(RecordSerializer):
 class ImportedValuesSerializer(serializers.Serializer[Any]):
     """What the source said at the last import. The app compares it with the next import."""
 
-    title = serializers.CharField(max_length=limits.MAX_TITLE_LENGTH, trim_whitespace=False)
+    title = serializers.CharField(max_length=limits.MAX_TITLE_LENGTH)
     start = serializers.CharField(max_length=40)
     end = serializers.CharField(max_length=40)
     isAllDay = serializers.BooleanField()
-    location = serializers.CharField(
-        max_length=limits.MAX_LOCATION_LENGTH, allow_blank=True, trim_whitespace=False
-    )
-    notes = serializers.CharField(
-        max_length=limits.MAX_NOTES_LENGTH, allow_blank=True, trim_whitespace=False
-    )
+    location = serializers.CharField(max_length=limits.MAX_LOCATION_LENGTH, allow_blank=True)
+    notes = serializers.CharField(max_length=limits.MAX_NOTES_LENGTH, allow_blank=True)
 
 
 class EventSerializer(RecordSerializer):
@@ -82,9 +79,9 @@ class SignupSheetSerializer(RecordSerializer):
         model = SignupSheet
         fields = ["id", "eventId", "item", "cap"]
 
-    def update(self, instance: SignupSheet, validated_data: dict[str, Any]) -> Any:
-        claim_count = lock_sheet(instance.id).claims.count()
-        if validated_data["cap"] < claim_count:
-            message = f"cap is below the claim count of {claim_count}."
-            raise ChangeRejectedError(RejectionReason.CAP_BELOW_CLAIMS, message)
-        return super().update(instance, validated_data)
+
+def check_sheet_cap(writer: RecordSaver, sheet: SignupSheet, attributes: dict[str, Any]) -> None:
+    claim_count = lock_sheet(sheet.id).claims.count()
+    if attributes["cap"] < claim_count:
+        message = f"cap is below the claim count of {claim_count}."
+        raise ChangeRejectedError(RejectionReason.CAP_BELOW_CLAIMS, message)

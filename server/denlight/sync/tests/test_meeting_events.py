@@ -24,8 +24,7 @@ def meeting(pack, event):
 
 
 def delete_event(leader, event):
-    base_text = {"notes": "", "familyDetails": ""}
-    assert push_changes(leader, build_change("delete", "event", event.id, baseText=base_text)) == {}
+    assert push_changes(leader, build_change("delete", "event", event.id)) == {}
 
 
 def test_deleting_an_event_copies_its_title_and_start_into_its_meeting(leader, event, meeting):

@@ -1,7 +1,7 @@
-from django.core.management import call_command
+from uuid import uuid4
 
 from denlight.sync import pull
-from tests.clients import pull_changes
+from tests.clients import create_client, pull_changes
 from tests.factories import MeetingFactory
 
 
@@ -17,9 +17,19 @@ def test_pages_cover_every_row_once(leader, pack, monkeypatch):
     assert sorted(row["id"] for row in rows) == sorted(str(meeting.id) for meeting in meetings)
 
 
-def test_reset_command_changes_the_sync_epoch(leader):
-    previous_epoch = pull_changes(leader)["syncEpoch"]
+def test_removed_member_is_told_that_the_membership_ended(leader, coleader):
+    create_client(leader.user).delete(f"/packs/{leader.pack_id}/members/{coleader.id}")
 
-    call_command("reset_sync_epochs")
+    assert pull_changes(coleader)["code"] == "membership_ended"
 
-    assert pull_changes(leader)["syncEpoch"] != previous_epoch
+
+def test_member_of_a_deleted_pack_is_told_that_the_membership_ended(leader, coleader):
+    create_client(leader.user).delete(f"/packs/{leader.pack_id}")
+
+    assert pull_changes(coleader)["code"] == "membership_ended"
+
+
+def test_unknown_pack_is_not_reported_as_ended(leader):
+    response = create_client(leader.user).get(f"/packs/{uuid4()}/changes?since=0")
+
+    assert response.json()["code"] == "not_found"

@@ -47,6 +47,7 @@ def _format_record_rules() -> str:
             },
             "fieldGroups": record_type.field_groups,
             "lastWriteFields": record_type.last_write_fields,
+            "longTextLimits": record_type.long_text_limits,
             "setFields": record_type.set_fields,
         }
         for name, record_type in RECORD_TYPES.items()

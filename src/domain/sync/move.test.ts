@@ -4,7 +4,7 @@ import { formatEvent } from '../../../test/support/calendars'
 import { applyChanges } from '../records/applyChanges'
 import { buildCreate } from '../records/changes'
 import { listRecords } from '../records/tables'
-import { buildUpload } from './upload'
+import { buildMove, removeMovedRecords } from './move'
 
 const CAMPOUT = formatEvent('UID:a', 'SUMMARY:Campout', 'DTSTART:20270410')
 
@@ -19,23 +19,23 @@ async function buildLocalCampout() {
   return { eventId, tables }
 }
 
-function uploadTables(tables, withheldIds: string[] = []) {
-  const { changes, remainingTables } = buildUpload(
-    tables,
-    { id: 'pack', timeZone: 'America/Chicago' },
-    new Set(withheldIds),
-  )
-  return { packTables: applyChanges({}, changes), remainingTables }
+function moveTables(tables, withheldIds: string[] = [], packTables = {}) {
+  const pack = { id: 'pack', timeZone: 'America/Chicago' }
+  const move = buildMove(tables, packTables, pack, new Set(withheldIds))
+  return {
+    packTables: applyChanges(packTables, move.packChanges),
+    remainingTables: removeMovedRecords(applyChanges(tables, move.localChanges), move.pendingMove),
+  }
 }
 
 test('an imported event gets the ids that an import into the pack derives', async () => {
-  const { packTables } = uploadTables((await buildLocalCampout()).tables)
+  const { packTables } = moveTables((await buildLocalCampout()).tables)
 
   expect(listEvents(packTables)).toEqual(listEvents(await importEvents({}, [CAMPOUT])))
 })
 
 test('references follow the new id of an imported event', async () => {
-  const { packTables } = uploadTables((await buildLocalCampout()).tables)
+  const { packTables } = moveTables((await buildLocalCampout()).tables)
   const eventId = listEvents(packTables)[0].id
 
   expect(listRecords(packTables, 'campout')).toMatchObject([{ id: eventId, eventId }])
@@ -43,36 +43,37 @@ test('references follow the new id of an imported event', async () => {
   expect(listRecords(packTables, 'meeting')).toMatchObject([{ eventId }])
 })
 
-test('an event that a leader typed keeps its id', () => {
+test('a record gets a new id, because another pack may hold the old one', () => {
   const event = buildEvent()
-  const tables = applyChanges({}, [buildCreate('event', event)])
 
-  expect(listEvents(uploadTables(tables).packTables)).toEqual([event])
+  const [movedEvent] = listEvents(
+    moveTables(applyChanges({}, [buildCreate('event', event)])).packTables,
+  )
+
+  expect(movedEvent).toEqual({ ...event, id: expect.not.stringMatching(event.id) })
+})
+
+test('moving a record twice creates it once', () => {
+  const tables = applyChanges({}, [buildCreate('event', buildEvent())])
+
+  const { packTables } = moveTables(tables, [], moveTables(tables).packTables)
+
+  expect(listEvents(packTables)).toHaveLength(1)
 })
 
 test('a withheld event stays on the phone with its descendants', async () => {
   const { eventId, tables } = await buildLocalCampout()
 
-  const { packTables, remainingTables } = uploadTables(tables, [eventId])
+  const { packTables, remainingTables } = moveTables(tables, [eventId])
 
   expect(Object.keys(packTables)).toEqual(['calendarSource', 'meeting'])
   expect(Object.keys(remainingTables)).toEqual(['event', 'campout', 'gearItem'])
 })
 
-test('the meeting of a withheld event takes its title and date', async () => {
-  const { eventId, tables } = await buildLocalCampout()
-
-  const { packTables } = uploadTables(tables, [eventId])
-
-  expect(listRecords(packTables, 'meeting')).toMatchObject([
-    { date: '2027-04-10', title: 'Campout' },
-  ])
-})
-
 test('a withheld event stays unchecked on a re-import into the pack', async () => {
   const { eventId, tables } = await buildLocalCampout()
 
-  const plan = await planTestImport(uploadTables(tables, [eventId]).packTables, [CAMPOUT])
+  const plan = await planTestImport(moveTables(tables, [eventId]).packTables, [CAMPOUT])
 
   expect(plan).toMatchObject({ added: [], excluded: [{ incoming: { title: 'Campout' } }] })
 })

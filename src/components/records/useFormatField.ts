@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next'
+
+import { getDefinition } from '../../domain/records/definitions'
+import type { AnyField } from '../../domain/records/fields'
+import { getRecordLabel } from '../../domain/records/labels'
+import { REFERENCES } from '../../domain/records/references'
+import { getRules } from '../../domain/records/rules'
+import { getRecord, type Tables } from '../../domain/records/tables'
+import type { Values } from '../../domain/records/values'
+import { joinDetails } from '../../domain/text'
+import { formatDate } from '../../domain/time/formatting'
+import { addDays, convertToLocal } from '../../domain/time/localTime'
+import type { RecordType } from '../../generated/api'
+import { useClockFormat } from '../hooks/useClockFormat'
+
+type FormatField = (recordType: RecordType, name: string, values: Values) => string
+
+/** The translations of the values of enum fields. */
+const CHOICE_KEYS = ['calendar.eventTypes', 'library.kinds', 'meetings.blockTypes'] as const
+
+/** Returns a function that formats one field of a record. `tables` holds the referenced records. */
+export function useFormatField(tables: Tables, timeZone: string): FormatField {
+  const { t } = useTranslation()
+  const { formatTime } = useClockFormat()
+
+  function formatFlag(value: unknown): string {
+    return t(value ? 'records.values.yes' : 'records.values.no')
+  }
+
+  function formatChoice(value: string, choices: readonly string[]): string {
+    const labelSets = CHOICE_KEYS.map((key): Partial<Record<string, string>> =>
+      t(key, { returnObjects: true }),
+    )
+    return labelSets.find((labels) => choices.every((choice) => choice in labels))?.[value] ?? value
+  }
+
+  function formatValue(field: AnyField, value: unknown, referencedType?: RecordType): string {
+    if (value === null || field.isInternal) {
+      return ''
+    }
+    switch (field.kind) {
+      case 'boolean':
+        return formatFlag(value)
+      case 'date':
+        return formatDate(String(value), 'full')
+      case 'enum':
+        return formatChoice(String(value), field.choices)
+      case 'id':
+        return referencedType
+          ? getRecordLabel(referencedType, getRecord(tables, referencedType, String(value)))
+          : ''
+      case 'list':
+        return (value as unknown[])
+          .map((item) => formatValue(field.item, item, referencedType))
+          .join(field.item.kind === 'object' ? '\n' : ', ')
+      case 'object':
+        return joinDetails(
+          ...Object.entries(field.fields).map(([name, nestedField]) =>
+            formatValue(nestedField, (value as Values)[name]),
+          ),
+        )
+      case 'time':
+        return formatTime(String(value))
+      case 'timestamp': {
+        const { date, time } = convertToLocal(String(value), timeZone)
+        return `${formatDate(date, 'full')}, ${formatTime(time)}`
+      }
+      default:
+        return String(value)
+    }
+  }
+
+  return (recordType, name, values) => {
+    const field = getDefinition(recordType).fields[name]
+    const value = values[name]
+    // Such a timestamp records that an action, such as publishing, was done.
+    if (field?.kind === 'timestamp' && getRules(recordType).lastWriteFields.includes(name)) {
+      return formatFlag(value)
+    }
+    // An all-day event stores UTC midnights with an exclusive end.
+    if (field?.kind === 'timestamp' && values.isAllDay) {
+      return formatDate(addDays(String(value).slice(0, 10), name === 'end' ? -1 : 0), 'full')
+    }
+    if (name === 'readinessChecks') {
+      return t('records.values.checkedCount', { count: (value as string[]).length })
+    }
+    const reference = REFERENCES.find((entry) => entry.from === recordType && entry.field === name)
+    return (field && formatValue(field, value, reference?.to)) || t('records.values.empty')
+  }
+}

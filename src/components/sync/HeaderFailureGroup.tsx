@@ -1,0 +1,44 @@
+import { selectOwnerTimeZone } from '../../redux/packs/packSelectors'
+import { useAppSelector } from '../../redux/hooks'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import type { FailureParent } from '../../domain/sync/failedChange'
+import type { FailureGroup } from '../../domain/sync/failures'
+import { formatDate } from '../../domain/time/formatting'
+import { convertToLocal, type LocalDate } from '../../domain/time/localTime'
+import AppText from '../kit/AppText'
+import Column from '../kit/Column'
+import RowBulkChoices from './RowBulkChoices'
+
+type Props = { failures: FailureGroup }
+
+export default function HeaderFailureGroup(props: Props): React.ReactElement {
+  const { failures } = props
+  const { change, packId, parent } = failures[0]
+  const { t } = useTranslation()
+  const timeZone = useAppSelector((state) => selectOwnerTimeZone(state, packId))
+  const date = parent && getParentDate(parent, timeZone)
+  return (
+    <Column gap={0} style={styles.header}>
+      <AppText role="heading" variant="title">
+        {parent?.title || t(`records.types.${change.recordType}_other`)}
+      </AppText>
+      {date && (
+        <AppText color="textMuted" variant="detail">
+          {formatDate(date, 'full')}
+        </AppText>
+      )}
+      {failures.length > 1 && <RowBulkChoices failures={failures} />}
+    </Column>
+  )
+}
+
+function getParentDate(parent: FailureParent, timeZone: string): LocalDate | null {
+  if ('date' in parent) {
+    return parent.date
+  }
+  return convertToLocal(parent.start, parent.isAllDay ? 'UTC' : timeZone).date
+}
+
+const styles = StyleSheet.create({ header: { paddingTop: 8 } })

@@ -1,0 +1,40 @@
+import { listReferencedIds, REFERENCES } from './references'
+import { getRecord, listRecords, type Tables } from './tables'
+import { type AnyRecord, RECORD_TYPES, type TypedRecord } from './types'
+
+/** Returns every record, each after the records that it references. */
+export function listAllRecords(tables: Tables): TypedRecord[] {
+  const records = RECORD_TYPES.flatMap((recordType) =>
+    listRecords(tables, recordType).map((record) => ({ recordType, record })),
+  )
+  return listReferencedFirst(tables, records)
+}
+
+/** Returns `roots` and all that they reference, each after the records that it references. */
+export function listReferencedFirst(tables: Tables, roots: readonly TypedRecord[]): TypedRecord[] {
+  const visitedRecords = new Set<AnyRecord>()
+  const result: TypedRecord[] = []
+
+  function visitRecord(entry: TypedRecord): void {
+    if (!visitedRecords.has(entry.record)) {
+      visitedRecords.add(entry.record)
+      listReferencedRecords(tables, entry).forEach(visitRecord)
+      result.push(entry)
+    }
+  }
+
+  roots.forEach(visitRecord)
+  return result
+}
+
+export function listReferencedRecords(
+  tables: Tables,
+  { record, recordType }: TypedRecord,
+): TypedRecord[] {
+  return REFERENCES.filter(({ from }) => from === recordType).flatMap(({ field, to }) =>
+    listReferencedIds(record[field]).flatMap((id) => {
+      const target = getRecord(tables, to, id)
+      return target ? [{ recordType: to, record: target }] : []
+    }),
+  )
+}

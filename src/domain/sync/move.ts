@@ -1,0 +1,84 @@
+import { addPlanEffects } from '../calendar/planEffects'
+import type { Pack } from '../../generated/api'
+import { convertStoredEvents, markUniqueUids } from '../calendarImport/comparableEvents'
+import { listExclusionIds } from '../calendarImport/importIds'
+import { applyChanges } from '../records/applyChanges'
+import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/changes'
+import { listAllRecords, listReferencedFirst } from '../records/recordGraph'
+import { findRecords, getRecord, listRecords, type Tables, updateTables } from '../records/tables'
+import type { RecordOf } from '../records/types'
+import { type IdMap, mapIdsToPack, replaceIds } from './moveIds'
+
+/** A move whose creates are in the pack's outbox. The phone keeps its own records until it ends. */
+export type PendingMove = {
+  packId: string
+  /** The own records that stay afterwards: withheld, rejected, or edited during the move. */
+  retainedIds: string[]
+}
+
+export type Move = {
+  /** The creates for the pack, referenced records first. */
+  packChanges: Change[]
+  localChanges: Change[]
+  pendingMove: PendingMove
+}
+
+/** Plans to move this phone's own records, except the withheld events and their descendants. */
+export function buildMove(
+  localTables: Tables,
+  packTables: Tables,
+  pack: Pick<Pack, 'id' | 'timeZone'>,
+  withheldEventIds: ReadonlySet<string>,
+): Move {
+  const withheldEvents = listRecords(localTables, 'event').filter(({ id }) =>
+    withheldEventIds.has(id),
+  )
+  const newIds = mapIdsToPack(localTables, packTables, pack.id)
+  const movedTables = applyChanges(localTables, [
+    ...buildExclusionUpdates(localTables, withheldEventIds),
+    ...withheldEvents.map((event) => addPlanEffects(localTables, buildDelete('event', event), pack.timeZone)),
+  ])
+  const retainedIds = listAllRecords(localTables)
+    .filter(({ record, recordType }) => !getRecord(movedTables, recordType, record.id))
+    .map(({ record }) => record.id)
+  return {
+    packChanges: buildCreates(movedTables, newIds),
+    // The calendar that a withheld event came from moves into the pack.
+    localChanges: withheldEvents.map((event) => buildUpdate('event', event, { sourceId: null })),
+    pendingMove: { packId: pack.id, retainedIds },
+  }
+}
+
+/** Returns the retained records, with the records that they reference. */
+export function removeMovedRecords(localTables: Tables, { retainedIds }: PendingMove): Tables {
+  const ids = new Set(retainedIds)
+  const retainedRecords = listAllRecords(localTables).filter(({ record }) => ids.has(record.id))
+  return updateTables({}, (writer) => {
+    for (const { record, recordType } of listReferencedFirst(localTables, retainedRecords)) {
+      writer.putRecord(recordType, record)
+    }
+  })
+}
+
+function buildCreates(tables: Tables, newIds: IdMap): Change[] {
+  return listAllRecords(tables).map((entry) => ({
+    ...buildCreate(
+      entry.recordType,
+      replaceIds(entry, newIds) as RecordOf<typeof entry.recordType>,
+    ),
+    localId: entry.record.id,
+  }))
+}
+
+/** Keeps withheld events unchecked when their source is imported again in the pack. */
+function buildExclusionUpdates(tables: Tables, withheldEventIds: ReadonlySet<string>): Change[] {
+  return listRecords(tables, 'calendarSource').map((source) => {
+    const events = convertStoredEvents(findRecords(tables, 'event', 'sourceId', source.id))
+    const withheldIds = markUniqueUids(events)
+      .filter(({ event }) => withheldEventIds.has(event.id))
+      .flatMap(listExclusionIds)
+    return buildUpdate('calendarSource', source, {
+      excludedEventIds: [...source.excludedEventIds, ...withheldIds],
+    })
+  })
+}

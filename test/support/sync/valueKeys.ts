@@ -1,0 +1,34 @@
+import { listUserText } from '../../../src/domain/records/labels'
+import { REFERENCES } from '../../../src/domain/records/references'
+import { getRules, listFieldGroups } from '../../../src/domain/records/rules'
+import type { Values } from '../../../src/domain/records/values'
+import type { RecordType } from '../../../src/generated/api'
+
+/** Returns a key for each word of user text, item of a set and other non-empty value. */
+export function listValueKeys(recordType: RecordType, id: string, values: Values = {}): string[] {
+  const exemptFields = listExemptFields(recordType)
+  return Object.entries(values)
+    .filter(([field, value]) => value && !exemptFields.includes(field))
+    .flatMap(([field, value]) => {
+      const words = listUserText(recordType, { [field]: value }).flatMap((text) =>
+        text.split(/\s+/),
+      )
+      const items = words.length > 0 ? words : [value].flat()
+      return items.map((item) => `${recordType} ${id} ${field} ${JSON.stringify(item)}`)
+    })
+}
+
+/**
+ * The fields that change without a choice by design: last-write fields, and optional references
+ * with their groups, which follow the record that they reference.
+ */
+function listExemptFields(recordType: RecordType): string[] {
+  const references = REFERENCES.filter(
+    ({ from, onDelete }) => from === recordType && onDelete !== 'cascade',
+  )
+  const referenceGroups = listFieldGroups(
+    recordType,
+    references.map(({ field }) => field),
+  )
+  return ['id', ...getRules(recordType).lastWriteFields, ...referenceGroups.flat()]
+}
