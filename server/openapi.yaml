@@ -459,15 +459,18 @@ paths:
       description: Reads need no account. Writes keep the default permissions.
       parameters:
       - in: query
-        name: kind
+        name: kinds
         schema:
-          enum:
-          - ceremony
-          - activity
-          - runbook
-          - plan
-          type: string
-          minLength: 1
+          type: array
+          items:
+            enum:
+            - ceremony
+            - activity
+            - runbook
+            - plan
+            type: string
+          maxItems: 4
+          minItems: 1
         required: true
       - in: query
         name: noSupplies

@@ -138,7 +138,7 @@ OPERATIONS = {
     "markNotificationsRead": Row(ADULT, {"ids": [str(uuid4())]}),
     # Library
     "getLibraryOverview": Row(PUBLIC),
-    "searchLibrary": Row(PUBLIC, query={"kind": "activity", "sort": "rating"}),
+    "searchLibrary": Row(PUBLIC, query={"kinds": ["activity"], "sort": "rating"}),
     "getLibraryItem": Row(PUBLIC),
     "shareLibraryItem": Row(ADULT, CONTENT, path_overrides={"itemId": uuid4()}),
     "withdrawLibraryItem": Row(ADULT),

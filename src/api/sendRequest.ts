@@ -80,5 +80,6 @@ function buildConfig(pathTemplate: string, options: UntypedOptions): AxiosReques
   const url = pathTemplate.replace(/\{(\w+)\}/g, (_match, name: string) =>
     encodeURIComponent(String(path[name])),
   )
-  return { ...axiosOptions, data: body, params: query, url }
+  // `indexes: null` repeats the key of an array parameter, as Django expects.
+  return { ...axiosOptions, data: body, params: query, paramsSerializer: { indexes: null }, url }
 }

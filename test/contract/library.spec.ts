@@ -14,7 +14,7 @@ import { shareTestItem } from '../support/libraryItems'
 import { expect, test } from './fixtures'
 
 async function searchIds(http: HttpClient, query: string) {
-  const { items } = await searchLibrary(http, { kind: 'activity', sort: 'rating', query })
+  const { items } = await searchLibrary(http, { kinds: ['activity'], sort: 'rating', query })
   return items.map(({ id }) => id)
 }
 

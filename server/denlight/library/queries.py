@@ -32,7 +32,7 @@ def get_item(*, user_id: UUID | None, item_id: UUID) -> LibraryItem:
 def search_items(
     *,
     user_id: UUID | None,
-    kind: str,
+    kinds: list[str],
     sort: str,
     query: str = "",
     tag: str = "",
@@ -40,7 +40,7 @@ def search_items(
     offset: int = 0,
 ) -> dict[str, Any]:
     """Returns one page of other authors' items. The app lists built-in and own items itself."""
-    items = _select_listings(user_id).filter(kind=kind, author__isnull=False)
+    items = _select_listings(user_id).filter(kind__in=kinds, author__isnull=False)
     if user_id:
         hidden_author_ids = HiddenAuthor.objects.filter(user_id=user_id).values("author_id")
         items = items.exclude(author_id=user_id).exclude(author_id__in=hidden_author_ids)

@@ -93,7 +93,9 @@ class LibraryOverviewSerializer(serializers.Serializer[Any]):
 
 
 class SearchQuerySerializer(serializers.Serializer[Any]):
-    kind = serializers.ChoiceField(ItemKind.choices)
+    kinds = serializers.ListField(
+        child=serializers.ChoiceField(ItemKind.choices), min_length=1, max_length=len(ItemKind)
+    )
     sort = serializers.ChoiceField(ItemSort.choices)
     query = serializers.CharField(
         required=False, allow_blank=True, max_length=limits.MAX_TITLE_LENGTH

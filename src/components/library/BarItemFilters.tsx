@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native'
 
 import { TAGS_BY_KIND } from '../../domain/library/items'
 import type { ItemFilter } from '../../domain/library/search'
+import type { ItemKind } from '../../generated/api'
 import InputSearch from '../forms/InputSearch'
+import AppText from '../kit/AppText'
 import ButtonLink from '../kit/ButtonLink'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
@@ -15,12 +17,14 @@ type Props = {
   /** Shown after the last chip. */
   action: React.ReactNode
   filter: ItemFilter
+  /** The selected tab, whose chips are offered. */
+  kind: ItemKind
   onChange: (filter: ItemFilter) => void
 }
 
 export default function BarItemFilters(props: Props): React.ReactElement {
-  const { action, filter, onChange } = props
-  const { kind, noSupplies = false, query = '', sort } = filter
+  const { action, filter, kind, onChange } = props
+  const { noSupplies = false, query = '', sort } = filter
   const { t } = useTranslation()
   const updateFilter = (values: Partial<ItemFilter>): void => onChange({ ...filter, ...values })
   return (
@@ -60,6 +64,11 @@ export default function BarItemFilters(props: Props): React.ReactElement {
         ))}
         {action}
       </ChipRow>
+      {filter.kinds.length > 1 && (
+        <AppText color="textMuted" variant="overline">
+          {t('library.list.allTabs')}
+        </AppText>
+      )}
     </Column>
   )
 }

@@ -15,10 +15,10 @@ import TileIcon from '../kit/TileIcon'
 import IconStar from './IconStar'
 import { formatAuthorName, getItemStyle } from './itemDisplay'
 
-type Props = { listing: Listing; onPress: () => void }
+type Props = { listing: Listing; onPress: () => void; showsKind: boolean }
 
 export default function CardListing(props: Props): React.ReactElement {
-  const { listing, onPress } = props
+  const { listing, onPress, showsKind } = props
   const { author, id, minutes, rating, summary, tags, title } = listing
   const { t } = useTranslation()
   const isOwn = useAppSelector((state) => selectIsOwnItem(state, id))
@@ -32,6 +32,7 @@ export default function CardListing(props: Props): React.ReactElement {
           <TextPair detail={summary} title={title} />
         </Row>
         <Row flexWrap gap={6}>
+          {showsKind && <Tag label={t(`library.kinds.${listing.kind}`)} />}
           {minutes !== null && <Tag label={t('common.minutes', { count: minutes })} />}
           {isOwn && <Tag label={t(`library.list.owners.${owner}.tag`)} tone="primary" />}
           {!isOwn && author && <Tag label={formatAuthorName(author)} tone="teal" />}

@@ -21,15 +21,25 @@ import CardListing from './CardListing'
 import FooterListings from './FooterListings'
 import { useListings } from './useListings'
 
-type Props = { kind: ItemKind; onSelect: (itemId: string) => void }
+type ChosenFilter = Omit<ItemFilter, 'kinds'>
+
+type Props = {
+  kind: ItemKind
+  onSelect: (itemId: string) => void
+  /** The kinds of all tabs, which a search covers. The array must keep its identity. */
+  searchedKinds?: readonly ItemKind[]
+}
 
 export default function ListLibraryItems(props: Props): React.ReactElement {
-  const { kind, onSelect } = props
+  const { kind, onSelect, searchedKinds } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const listRef = useScrollToTopRef<FlatList<Listing>>()
-  const [chosenFilter, setChosenFilter] = useState<ItemFilter>({ kind, sort: 'rating' })
-  const filter = useMemo(() => applyKind(chosenFilter, kind), [chosenFilter, kind])
+  const [chosenFilter, setChosenFilter] = useState<ChosenFilter>({ sort: 'rating' })
+  const filter = useMemo(
+    () => applyTab(chosenFilter, kind, searchedKinds),
+    [chosenFilter, kind, searchedKinds],
+  )
   const { listings, pages } = useListings(filter)
   const { isPending: isRefreshing, runRequest } = useRequest()
 
@@ -67,6 +77,7 @@ export default function ListLibraryItems(props: Props): React.ReactElement {
         <BarItemFilters
           action={<ButtonHiddenAuthors onUnhide={pages.reloadPages} />}
           filter={filter}
+          kind={kind}
           onChange={setChosenFilter}
         />
       }
@@ -78,17 +89,25 @@ export default function ListLibraryItems(props: Props): React.ReactElement {
       onRefresh={() => runRequest(refreshList)}
       ref={listRef}
       refreshing={isRefreshing}
-      renderItem={({ item }) => <CardListing listing={item} onPress={() => onSelect(item.id)} />}
+      renderItem={({ item }) => (
+        <CardListing
+          listing={item}
+          onPress={() => onSelect(item.id)}
+          showsKind={filter.kinds.length > 1}
+        />
+      )}
     />
   )
 }
 
-/** Keeps the search and the sort across tabs, and the filters that the new tab also offers. */
-function applyKind(filter: ItemFilter, kind: ItemKind): ItemFilter {
-  return {
-    ...filter,
-    kind,
-    noSupplies: filter.noSupplies && kind === 'activity',
-    tag: TAGS_BY_KIND[kind].find((tag) => tag === filter.tag),
-  }
+/** Keeps the chips that the tab offers. A search covers all tabs, unless a chip narrows it. */
+function applyTab(
+  filter: ChosenFilter,
+  kind: ItemKind,
+  searchedKinds: readonly ItemKind[] = [kind],
+): ItemFilter {
+  const noSupplies = filter.noSupplies && kind === 'activity'
+  const tag = TAGS_BY_KIND[kind].find((offeredTag) => offeredTag === filter.tag)
+  const coversAllTabs = Boolean(filter.query?.trim()) && !noSupplies && !tag
+  return { ...filter, kinds: coversAllTabs ? [...searchedKinds] : [kind], noSupplies, tag }
 }

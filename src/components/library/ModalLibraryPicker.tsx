@@ -17,6 +17,8 @@ import ModalSheet from '../sheets/ModalSheet'
 import type { CloseSheet } from '../sheets/useShowSheet'
 import ListLibraryItems from './ListLibraryItems'
 
+const BLOCK_KINDS = ITEM_KINDS.filter(isBlockKind)
+
 type Props = { initialKind: ItemKind; onClose: CloseSheet<LibraryItem> }
 
 /** Picks a ceremony or an activity, and downloads it first if this phone lacks it. */
@@ -29,7 +31,7 @@ export default function ModalLibraryPicker(props: Props): React.ReactElement {
   const { height } = useWindowDimensions()
   const { errorMessage, isPending, runRequest } = useRequest()
   const [kind, setKind] = useState(initialKind)
-  const options = ITEM_KINDS.filter(isBlockKind).map((value) => ({
+  const options = BLOCK_KINDS.map((value) => ({
     label: t(`library.tabs.${value}`),
     value,
   }))
@@ -50,7 +52,11 @@ export default function ModalLibraryPicker(props: Props): React.ReactElement {
           <Segments<ItemKind> onChange={setKind} options={options} value={kind} />
           <BannerError message={errorMessage} />
         </Column>
-        <ListLibraryItems kind={kind} onSelect={(itemId) => runRequest(() => pickItem(itemId))} />
+        <ListLibraryItems
+          kind={kind}
+          onSelect={(itemId) => runRequest(() => pickItem(itemId))}
+          searchedKinds={BLOCK_KINDS}
+        />
       </View>
     </ModalSheet>
   )

@@ -10,7 +10,7 @@ import { buildPlanContent, findRosterNames } from './sharing'
 describe('search', () => {
   const item = buildLibraryItem({ title: 'Piñata Relay', body: 'Start at the (red) line.' })
   const countMatches = (query: string) =>
-    filterItems([item], { kind: 'activity', sort: 'rating', query }).length
+    filterItems([item], { kinds: ['activity'], sort: 'rating', query }).length
 
   test.each(['PINATA', 'piñ', ' relay  piñata ', 'red', ''])('matches "%s"', (query) => {
     expect(countMatches(query)).toBe(1)

@@ -4,7 +4,7 @@ import { normalizeText } from '../text'
 import type { ItemContent, Listing } from './items'
 
 export type ItemFilter = {
-  kind: ItemKind
+  kinds: ItemKind[]
   sort: 'newest' | 'rating'
   query?: string
   tag?: string
@@ -28,12 +28,12 @@ export function splitWords(text: string): string[] {
 /** Applies the server's rule: each word of the query begins some word of the item. */
 export function filterItems<Item extends SearchableItem>(
   items: readonly Item[],
-  { kind, noSupplies, query = '', tag }: ItemFilter,
+  { kinds, noSupplies, query = '', tag }: ItemFilter,
 ): Item[] {
   const words = splitWords(query)
   return items.filter(
     (item) =>
-      item.kind === kind &&
+      kinds.includes(item.kind) &&
       (!tag || item.tags.includes(tag)) &&
       (!noSupplies || item.supplies.length === 0) &&
       words.every((word) => getSearchText(item).includes(` ${word}`)),

@@ -31,6 +31,7 @@ export default function Library(): React.ReactElement {
       <ListLibraryItems
         kind={kind}
         onSelect={(itemId) => navigation.navigate('LibraryItemDetail', { itemId })}
+        searchedKinds={ITEM_KINDS}
       />
     </ScreenLayout>
   )

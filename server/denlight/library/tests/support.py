@@ -29,7 +29,7 @@ def create_item(author=None, **fields):
 
 
 def get_page(**parameters):
-    query = {"kind": "activity", "sort": "newest", **parameters}
+    query = {"kinds": ["activity"], "sort": "newest", **parameters}
     return create_anonymous_client().get("/library/items", query).json()
 
 

@@ -57,3 +57,14 @@ def test_page_takes_one_query(django_assert_num_queries):
 
     with django_assert_num_queries(1):
         get_page(query="sock")
+
+
+def test_a_search_covers_each_requested_kind():
+    create_item(kind="activity", title="Flag Tag")
+    create_item(kind="ceremony", title="Flag Opening")
+    create_item(kind="runbook", title="Flag Retirement")
+
+    assert search_titles(kinds=["activity", "ceremony"], query="flag") == [
+        "Flag Opening",
+        "Flag Tag",
+    ]

@@ -29,12 +29,35 @@ class Command(BaseCommand):
             for file_name in FILE_NAMES
             for entry in json.loads((options["directory"] / file_name).read_bytes())
         }
-        for slug, entry in entries_by_slug.items():
+        entries = [
+            *entries_by_slug.values(),
+            *load_adventure_plans(options["directory"].parent / "adventurePlans"),
+        ]
+        for entry in entries:
             serializer = LibraryContentSerializer(data=build_content(entry, entries_by_slug))
             if not serializer.is_valid():
-                raise CommandError(f"Item {slug} is invalid: {serializer.errors}")
+                raise CommandError(f"Item {entry['id']} is invalid: {serializer.errors}")
             save_item(item_id=entry["id"], author=None, content=serializer.validated_data)
-        self.stdout.write(f"Loaded {len(entries_by_slug)} built-in items.")
+        self.stdout.write(f"Loaded {len(entries)} built-in items.")
+
+
+def load_adventure_plans(directory: Path) -> list[Entry]:
+    """Returns the plans in the format of the other entries. The rows exist to hold ratings."""
+    return [
+        {
+            **plan,
+            "kind": "plan",
+            "minutes": None,
+            "prepMinutes": None,
+            "blockType": None,
+            "tags": [],
+            "supplies": [],
+            "blocks": [{**block, "notes": "\n".join(block["notes"])} for block in plan["blocks"]],
+        }
+        for path in sorted(directory.glob("*.json"))
+        for adventure in json.loads(path.read_bytes())
+        for plan in adventure["plans"]
+    ]
 
 
 def build_content(entry: Entry, entries_by_slug: dict[str, Entry]) -> Entry:

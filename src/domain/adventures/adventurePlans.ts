@@ -1,0 +1,59 @@
+import arrowOfLight from '../../../content/adventurePlans/arrow-of-light.json'
+import bear from '../../../content/adventurePlans/bear.json'
+import lion from '../../../content/adventurePlans/lion.json'
+import tiger from '../../../content/adventurePlans/tiger.json'
+import webelos from '../../../content/adventurePlans/webelos.json'
+import wolf from '../../../content/adventurePlans/wolf.json'
+import type { BlockType } from '../../generated/api'
+
+export type Supply = {
+  name: string
+  quantity: number
+  per: 'meeting' | 'pair' | 'scout'
+  isConsumable: boolean
+}
+
+/** If `isForFamilies`, `text` is a message that the leader can send unchanged. */
+export type PreparationStep = { text: string; daysAhead: number; isForFamilies: boolean }
+
+export type AdventureBlock = {
+  type: BlockType
+  title: string
+  minutes: number
+  notes: string[]
+  /** The requirements that the block completes, each as ADVENTURE_ID:NUMBER. */
+  requirements?: string[]
+  supplies?: Supply[]
+  preparation?: PreparationStep[]
+}
+
+export type AdventurePlan = {
+  /** Also the id of its library item. */
+  id: string
+  title: string
+  summary: string
+  /** An outing can take the den's usual time. A weekend plan takes several hours or a night. */
+  setting: 'meeting' | 'outing' | 'weekend'
+  /** 'mild' needs daylight or mild weather. 'derby' belongs on or just before the pack's derby. */
+  season?: 'derby' | 'mild'
+  body: string[]
+  blocks: AdventureBlock[]
+}
+
+export type PlannedAdventure = {
+  adventureId: string
+  /** The at-home version of each requirement, by its number. */
+  makeUps: Partial<Record<string, string>>
+  /** In the order in which a den runs them. */
+  plans: AdventurePlan[]
+}
+
+/** Read it inside functions only, so that start-up does not load the plans. */
+export const PLANNED_ADVENTURES = [
+  ...lion,
+  ...tiger,
+  ...wolf,
+  ...bear,
+  ...webelos,
+  ...arrowOfLight,
+] as PlannedAdventure[]
