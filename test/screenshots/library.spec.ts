@@ -4,6 +4,7 @@ import { rateLibraryItem, withdrawLibraryItem } from '../../src/api/library'
 import { BUILT_IN_ITEMS } from '../../src/domain/library/builtInItems'
 import { buildCreate } from '../../src/domain/records/changes'
 import {
+  getButton,
   getField,
   signInFromWelcome,
   startWithoutAccount,
@@ -128,4 +129,17 @@ test('loading, errors and offline', async ({ api, context, page }) => {
   await context.setOffline(true)
   await tapButton(page, 'Clear')
   await captureScreen(page, 'library-offline')
+})
+
+test('adventure plans', async ({ page }) => {
+  await startWithoutAccount(page)
+  await tapTab(page, 'Library')
+  await getField(page, 'Search').fill('council fire')
+  await captureScreen(page, 'library-all-tabs')
+  await tapButton(page, /^Council Fire: Box Town/)
+  await tapButton(page, /^Fold the Flag/)
+  await page.getByRole('img', { name: /^Fold the flag/ }).scrollIntoViewIfNeeded()
+  await captureScreen(page, 'library-diagram')
+  await getButton(page, 'Official requirements').scrollIntoViewIfNeeded()
+  await captureScreen(page, 'library-requirements')
 })

@@ -14,6 +14,7 @@ import {
   selectIsOwnItem,
   selectIsSharedByUser,
 } from '../../redux/library/librarySelectors'
+import CardPlanRequirements from '../adventures/CardPlanRequirements'
 import { useRequest } from '../hooks/useRequest'
 import BannerError from '../kit/BannerError'
 import BannerNotice from '../kit/BannerNotice'
@@ -88,6 +89,7 @@ export default function ScreenLibraryItem(props: Props): React.ReactElement {
           />
         )}
         <SectionItemContent content={item} />
+        <CardPlanRequirements planId={item.id} />
         {!isOwn && (
           <CardRows>
             <RowRating itemId={item.id} title={t('library.rating.prompt')} />

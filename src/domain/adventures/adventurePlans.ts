@@ -5,6 +5,7 @@ import tiger from '../../../content/adventurePlans/tiger.json'
 import webelos from '../../../content/adventurePlans/webelos.json'
 import wolf from '../../../content/adventurePlans/wolf.json'
 import type { BlockType } from '../../generated/api'
+import { type Adventure, findAdventure } from './adventures'
 
 export type Supply = {
   name: string
@@ -57,3 +58,17 @@ export const PLANNED_ADVENTURES = [
   ...webelos,
   ...arrowOfLight,
 ] as PlannedAdventure[]
+
+/** Returns an adventure's plans in running order. Most electives have none. */
+export function listPlans(adventureId: string): AdventurePlan[] {
+  return PLANNED_ADVENTURES.find((entry) => entry.adventureId === adventureId)?.plans ?? []
+}
+
+export function findPlanAdventure(planId: string): Adventure | undefined {
+  const entry = PLANNED_ADVENTURES.find(({ plans }) => plans.some(({ id }) => id === planId))
+  return entry && findAdventure(entry.adventureId)
+}
+
+export function listPlanRequirementIds({ blocks }: AdventurePlan): string[] {
+  return blocks.flatMap(({ requirements = [] }) => requirements)
+}

@@ -26,8 +26,8 @@ export type Adventure = {
   area?: AdventureArea
   url: string
   requirements: Requirement[]
-  /** The adventure needs `count` of the requirements in `numbers`, and all of the others. */
-  choice?: { count: number; numbers: number[] }
+  /** Another way to earn the adventure, which replaces all of its requirements. */
+  alternative?: string
 }
 
 /** Read it inside functions only: Metro's inline requires then load the content on first use. */
@@ -49,17 +49,4 @@ export function listAdventures(rank: Rank): Adventure[] {
 
 export function formatRequirementId(adventureId: string, requirementNumber: number): string {
   return `${adventureId}:${requirementNumber}`
-}
-
-export function isAdventureComplete(
-  { choice, id, requirements }: Adventure,
-  finishedRequirementIds: ReadonlySet<string>,
-): boolean {
-  const { count = 0, numbers = [] } = choice ?? {}
-  const isFinished = (number: number): boolean =>
-    finishedRequirementIds.has(formatRequirementId(id, number))
-  return (
-    numbers.filter(isFinished).length >= count &&
-    requirements.every(({ number }) => numbers.includes(number) || isFinished(number))
-  )
 }

@@ -9,6 +9,7 @@ import plans from '../../../content/library/plans.json'
 import runbooks from '../../../content/library/runbooks.json'
 import type { BlockType, PlanBlock } from '../../generated/api'
 import { calculateTotalMinutes } from '../meetings/schedule'
+import { listAdventurePlanItems } from './adventurePlanItems'
 import { convertToBlock } from './copying'
 import type { ItemContent, LibraryItem } from './items'
 
@@ -24,7 +25,10 @@ type ItemEntry = Omit<LibraryItem, 'blocks' | 'blockType' | 'body' | 'createdAt'
 
 const ENTRIES = [...ceremonies, ...activities, ...campfire, ...runbooks, ...plans] as ItemEntry[]
 
-export const BUILT_IN_ITEMS: readonly LibraryItem[] = ENTRIES.map(convertToItem)
+export const BUILT_IN_ITEMS: readonly LibraryItem[] = [
+  ...ENTRIES.map(convertToItem),
+  ...listAdventurePlanItems(),
+]
 
 export function findBuiltInItem(id: string | null): LibraryItem | undefined {
   return BUILT_IN_ITEMS.find((item) => item.id === id)

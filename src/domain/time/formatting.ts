@@ -8,6 +8,7 @@ const DATE_PATTERNS = {
   longWeekday: 'dddd',
   month: 'MMMM',
   monthDay: 'MMM D',
+  monthDayYear: 'MMMM D, YYYY',
   monthYear: 'MMMM YYYY',
   short: 'ddd, MMM D',
   shortMonth: 'MMM',

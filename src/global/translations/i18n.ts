@@ -2,6 +2,7 @@ import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 
 import account from './en/account.json'
+import adventures from './en/adventures.json'
 import awards from './en/awards.json'
 import backup from './en/backup.json'
 import calendar from './en/calendar.json'
@@ -32,6 +33,7 @@ import system from './en/system.json'
 
 const en = {
   account,
+  adventures,
   awards,
   backup,
   calendar,
