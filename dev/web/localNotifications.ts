@@ -1,8 +1,10 @@
+import { CUE_KINDS } from '../../src/domain/live/cues'
 import type { NotificationLink } from '../../src/domain/notifications/notificationKinds'
 import type {
   LocalNotification,
   LocalNotifications,
 } from '../../src/global/services/LocalNotifications'
+import { checkPendingCount } from '../standIns/notificationLimit'
 import { notificationPermission } from './notificationPermission'
 
 // setTimeout fires at once for a longer delay.
@@ -23,6 +25,7 @@ let pressListener: ((link: NotificationLink) => void) | undefined
 export const localNotifications: LocalNotifications = {
   showNotification,
   async scheduleReminders(reminders) {
+    checkPendingCount(reminders.length + CUE_KINDS.length)
     reminderTimers.forEach((timer) => clearTimeout(timer))
     reminderTimers = reminders
       .filter(({ dueAt }) => dueAt - Date.now() < MAX_TIMEOUT_MS)

@@ -51,12 +51,13 @@ function addListListeners(startListening: StartListening): void {
 function addGatewayListeners(startListening: StartListening): void {
   startListening({
     matcher: isAnyOf(appStarted, signedIn),
-    effect: async (_action, { extra: { services }, getState }) => {
-      const token = await services.tokenStorage.readToken()
-      if (token && selectHasSession(getState())) {
-        await services.pushGateway.register(token)
-      }
-    },
+    effect: (_action, { extra: { services, tasks }, getState }) =>
+      tasks.runTask('pushRegistration', async () => {
+        const token = await services.tokenStorage.readToken()
+        if (token && selectHasSession(getState())) {
+          await services.pushGateway.register(token)
+        }
+      }),
   })
 
   startListening({

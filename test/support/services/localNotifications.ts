@@ -1,3 +1,5 @@
+import { checkPendingCount } from '../../../dev/standIns/notificationLimit'
+import { CUE_KINDS } from '../../../src/domain/live/cues'
 import type {
   LocalNotification,
   LocalNotifications,
@@ -14,6 +16,7 @@ export function createTestLocalNotifications(): LocalNotifications & { tray: Tra
       tray.shown.push(notification)
     },
     async scheduleReminders(reminders) {
+      checkPendingCount(reminders.length + CUE_KINDS.length)
       tray.reminders = reminders
     },
     async dismissNotifications(predicate) {

@@ -1,0 +1,189 @@
+import { buildEvent } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
+import { MAX_REMINDER_COUNT } from '../../src/domain/notifications/reminders'
+import { buildCreate } from '../../src/domain/records/changes'
+import { DAY_MS, MINUTE_MS } from '../../src/domain/time/localTime'
+import { i18n } from '../../src/global/translations/i18n'
+import { startMeeting } from '../../src/redux/live/liveThunks'
+import { cueSoundToggled, cueVibrationToggled } from '../../src/redux/settings/settingsSlice'
+import { createPackFixture } from '../screens/createPackFixture'
+import { launchMemberApp, prepareInstallation } from './launchMemberApp'
+import { AppDriver } from './support/AppDriver'
+import { PLATFORMS, readReleaseBundle } from './support/ReleaseBundle'
+
+const BUNDLES = { android: readReleaseBundle('android'), ios: readReleaseBundle('ios') }
+
+let pack
+
+beforeEach(async () => {
+  pack = await createPackFixture()
+})
+
+describe.each(PLATFORMS)('%s', (platform) => {
+  const bundle = BUNDLES[platform]
+
+  /** Starts a meeting whose first block takes 10 minutes. */
+  async function launchLiveMeeting() {
+    const app = await launchMemberApp(bundle, pack, 'leader')
+    app.store.dispatch(startMeeting(pack.meeting))
+    await app.openScreen('LiveMeeting')
+    return app
+  }
+
+  test('keeps the screen awake until the live view closes', async () => {
+    const app = await launchLiveMeeting()
+    expect(app.nativeModules.listCalls('ReactNativeKCKeepAwake.activate')).toEqual([[]])
+    expect(app.nativeModules.listCalls('ReactNativeKCKeepAwake.deactivate')).toEqual([])
+
+    await app.openScreen('Tabs')
+
+    expect(app.nativeModules.listCalls('ReactNativeKCKeepAwake.deactivate')).toEqual([[]])
+  })
+
+  test('plays the bundled sound at one minute left', async () => {
+    const app = await launchLiveMeeting()
+
+    await jest.advanceTimersByTimeAsync(9 * MINUTE_MS)
+
+    const [[soundPath, soundKey]] = app.nativeModules.listCalls('RNSound.prepare')
+    expect(soundPath).toBe(platform === 'ios' ? '/bundle/cue_one_minute.wav' : 'cue_one_minute')
+    expect(app.nativeModules.listCalls('RNSound.play')).toEqual([[soundKey, expect.anything()]])
+  })
+
+  test('vibrates at one minute left', async () => {
+    const app = await launchLiveMeeting()
+
+    await jest.advanceTimersByTimeAsync(9 * MINUTE_MS)
+
+    const [methodName, expectedArgs] =
+      platform === 'ios' ? ['vibrate', [400]] : ['vibrateByPattern', [[0, 400], -1]]
+    expect(app.nativeModules.listCalls(`Vibration.${methodName}`)).toEqual([expectedArgs])
+  })
+
+  test('schedules both cues in the background', async () => {
+    const app = await launchMemberApp(bundle, pack, 'leader')
+    const startMs = Date.now()
+    app.store.dispatch(startMeeting(pack.meeting))
+
+    await app.setAppState('background')
+
+    expect(app.pendingNotifications.get('oneMinute').trigger.timestamp).toBe(
+      startMs + 9 * MINUTE_MS,
+    )
+    expect(app.pendingNotifications.get('overrun').trigger.timestamp).toBe(startMs + 10 * MINUTE_MS)
+  })
+
+  test("schedules a parent's reminder a day before an event", async () => {
+    const app = await launchMemberApp(bundle, pack, 'parent')
+
+    expect([...app.pendingNotifications.values()]).toContainEqual({
+      notification: expect.objectContaining({ title: pack.event.title }),
+      trigger: expect.objectContaining({ timestamp: Date.parse(pack.event.start) - DAY_MS }),
+    })
+  })
+
+  test('the reminders of 100 events leave room for both cues', async () => {
+    await pushRecords(
+      pack.leader,
+      Array.from({ length: 100 }, () => buildCreate('event', buildEvent())),
+    )
+    const app = await launchLiveMeeting()
+
+    await app.setAppState('background')
+
+    expect(app.pendingNotifications.size).toBe(MAX_REMINDER_COUNT + 2)
+  })
+
+  test('shares the invite link as text', async () => {
+    const app = await launchMemberApp(bundle, pack, 'leader')
+    await app.openScreen('Tabs', { screen: 'Pack' })
+
+    await app.pressControl(i18n.t('packs.invite.shareLink'))
+
+    expect(app.nativeModules.listCalls('RNShare.open')).toMatchObject([
+      [{ message: expect.stringContaining(`/join/${pack.leader.inviteCode}`) }],
+    ])
+  })
+
+  test('prints by sharing a PDF of letter size from the cache directory', async () => {
+    const app = await launchMemberApp(bundle, pack, 'leader')
+    await app.openScreen('PacketPreview', { eventId: pack.trip.event.id })
+
+    await app.pressControl(i18n.t('printing.print'))
+
+    expect(app.nativeModules.listCalls('HtmlToPdf.convert')).toMatchObject([
+      [{ height: 792, html: expect.stringContaining(pack.trip.event.title), width: 612 }],
+    ])
+    const url = expect.stringMatching(/^file:\/\/\/cache\/.+\.pdf$/)
+    expect(app.nativeModules.listCalls('RNShare.open')).toMatchObject([
+      [{ type: 'application/pdf', ...(platform === 'ios' ? { urls: [url] } : { url }) }],
+    ])
+  })
+
+  test('checking off an award plays a haptic', async () => {
+    const app = await launchMemberApp(bundle, pack, 'leader')
+    await app.openScreen('MeetingEditor', { initialTab: 'awards', meetingId: pack.meeting.id })
+
+    await app.pressView(app.viewTree.listViews().find(({ props }) => props.role === 'checkbox'))
+
+    expect(app.nativeModules.listCalls('RNHapticFeedback.trigger')).toEqual([
+      ['impactLight', expect.anything()],
+    ])
+  })
+})
+
+describe('a cue in the background', () => {
+  async function scheduleOverrunCue(platform, ...settingsActions) {
+    const app = await launchMemberApp(BUNDLES[platform], pack, 'leader')
+    settingsActions.forEach((action) => app.store.dispatch(action))
+    app.store.dispatch(startMeeting(pack.meeting))
+    await app.setAppState('background')
+    const { notification } = app.pendingNotifications.get('overrun')
+    const channels = app.nativeModules.listCalls('NotifeeApiModule.createChannel').flat()
+    return {
+      channel: channels.find(({ id }) => id === notification.android.channelId),
+      notification,
+    }
+  }
+
+  test('is time-sensitive and has the bundled sound on iOS', async () => {
+    const { notification } = await scheduleOverrunCue('ios')
+
+    expect(notification.ios).toMatchObject({
+      interruptionLevel: 'timeSensitive',
+      sound: 'cue_overrun.wav',
+    })
+  })
+
+  test.each([
+    ['soundAndVibration', [], 'cue_overrun', true],
+    ['sound', [cueVibrationToggled()], 'cue_overrun', false],
+    ['vibration', [cueSoundToggled()], undefined, true],
+    ['silent', [cueSoundToggled(), cueVibrationToggled()], undefined, false],
+  ])('uses the %s channel on Android', async (mode, settingsActions, sound, hasVibration) => {
+    const { channel } = await scheduleOverrunCue('android', ...settingsActions)
+
+    expect([channel.id, channel.sound, channel.vibration]).toEqual([
+      `cue_overrun_${mode}`,
+      sound,
+      hasVibration,
+    ])
+  })
+})
+
+test("Android's headless fetch schedules the reminders of a new event", async () => {
+  const bundle = BUNDLES.android
+  const app = new AppDriver(bundle, await prepareInstallation(bundle, pack, 'parent'))
+  await pushRecords(pack.leader, [buildCreate('event', buildEvent({ title: 'Bike Rodeo' }))])
+
+  app.runtime.callModule('AppRegistry', 'startHeadlessTask', 1, 'BackgroundFetch', {
+    taskId: 'fetch',
+  })
+  await app.settleApp()
+
+  const titles = [...app.pendingNotifications.values()].map(
+    ({ notification }) => notification.title,
+  )
+  expect(titles).toContain('Bike Rodeo')
+  expect(app.nativeModules.listCalls('RNBackgroundFetch.finish')).toEqual([['fetch']])
+})

@@ -1,0 +1,52 @@
+import { createPackFixture } from '../screens/createPackFixture'
+import { prepareInstallation } from './launchMemberApp'
+import { launchApp } from './support/AppDriver'
+import { PLATFORMS, readReleaseBundle } from './support/ReleaseBundle'
+
+function listEvaluatedScreensAndContent(app) {
+  return app.runtime.evaluatedPaths.filter(
+    // The error boundaries hold their fallback screens from the start.
+    (modulePath) =>
+      /^(content|src\/screens)\//.test(modulePath) && !modulePath.includes('/recovery/'),
+  )
+}
+
+describe.each(PLATFORMS)('%s', (platform) => {
+  const bundle = readReleaseBundle(platform)
+
+  test('the first launch evaluates only Welcome', async () => {
+    const app = await launchApp(bundle)
+
+    expect(listEvaluatedScreensAndContent(app)).toEqual(['src/screens/welcome/Welcome.tsx'])
+  })
+
+  test.each([
+    ['leader', 'src/screens/home/LeaderHome.tsx'],
+    ['parent', 'src/screens/family/ParentHome.tsx'],
+  ])("a %s's launch evaluates only %s", async (role, homePath) => {
+    const installation = await prepareInstallation(bundle, await createPackFixture(), role)
+
+    const app = await launchApp(bundle, installation)
+
+    expect(listEvaluatedScreensAndContent(app)).toEqual([homePath])
+  })
+
+  test('a launch in the background opens the socket only when the app becomes active', async () => {
+    const installation = await prepareInstallation(bundle, await createPackFixture(), 'leader')
+    const app = await launchApp(bundle, { ...installation, appState: 'background' })
+    await app.setAppState('inactive')
+    expect(app.nativeModules.listCalls('WebSocketModule.connect')).toHaveLength(0)
+
+    await app.setAppState('active')
+
+    expect(app.nativeModules.listCalls('WebSocketModule.connect')).toHaveLength(1)
+  })
+
+  test.each([
+    'node_modules/css-tree/',
+    'node_modules/moment-timezone/data/',
+    'node_modules/react-native-paper/lib/module/index.js',
+  ])('the bundle omits %s', (pathPrefix) => {
+    expect(bundle.modulePaths.filter((modulePath) => modulePath.startsWith(pathPrefix))).toEqual([])
+  })
+})

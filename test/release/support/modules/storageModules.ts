@@ -1,0 +1,50 @@
+import { createMemoryStorage } from '../../../../dev/standIns/memoryStorage'
+import type { NativeModule } from '../NativeModules'
+
+type Database = ReturnType<typeof createMemoryStorage>
+type Entry = { key: string; value: string }
+
+/** What persists between launches of the app. */
+export class DeviceStorage {
+  keychainPassword: string | undefined
+  /** While it is set, reading the keychain rejects with it. */
+  keychainError: Error | undefined
+  private readonly databases: Record<string, Database> = {}
+
+  getDatabase(name: string): Database {
+    return (this.databases[name] ??= createMemoryStorage())
+  }
+}
+
+export function createAsyncStorageModule(storage: DeviceStorage): NativeModule {
+  return {
+    getKeys: (name: string) => storage.getDatabase(name).getAllKeys(),
+    async getValues(name: string, keys: string[]) {
+      const values = await storage.getDatabase(name).getMany(keys)
+      return Object.entries(values).map(([key, value]) => ({ key, value }))
+    },
+    removeValues: (name: string, keys: string[]) => storage.getDatabase(name).removeMany(keys),
+    async setValues(name: string, entries: Entry[]) {
+      const values = Object.fromEntries(entries.map(({ key, value }) => [key, value]))
+      await storage.getDatabase(name).setMany(values)
+      return entries
+    },
+  }
+}
+
+export function createKeychainModule(storage: DeviceStorage): NativeModule {
+  return {
+    async getGenericPasswordForOptions() {
+      if (storage.keychainError) {
+        throw storage.keychainError
+      }
+      return storage.keychainPassword ? { password: storage.keychainPassword } : false
+    },
+    async resetGenericPasswordForOptions() {
+      storage.keychainPassword = undefined
+    },
+    async setGenericPasswordForOptions(_options: object, _username: string, password: string) {
+      storage.keychainPassword = password
+    },
+  }
+}
