@@ -1,4 +1,5 @@
 from collections.abc import Mapping
+from contextlib import suppress
 from functools import partial
 from io import BytesIO
 from typing import IO, Any
@@ -77,10 +78,22 @@ def _decode_image(content: bytes) -> Image.Image:
             if image.width * image.height > MAX_LOGO_PIXELS:
                 raise Image.DecompressionBombError
             image.draft(None, STORED_LOGO_SIZE)
-            return ImageOps.exif_transpose(image).convert("RGBA")
+            image.load()
+            # Corrupt EXIF raises many types of error, and the pixels are usable without it.
+            with suppress(Exception):
+                ImageOps.exif_transpose(image, in_place=True)
+            return (_scale_to_8_bits(image) if image.mode == "I;16" else image).convert("RGBA")
     except Image.DecompressionBombError as error:
         message = f"The logo exceeds {MAX_LOGO_PIXELS} pixels."
         raise ApiError(413, "logo_too_many_pixels", message) from error
     except (OSError, SyntaxError, ValueError) as error:
         message = f"The logo is not a readable image in one of {LOGO_FORMATS}."
         raise ApiError(400, "logo_invalid", message) from error
+
+
+def _scale_to_8_bits(image: Image.Image) -> Image.Image:
+    """Pillow's own conversion clips 16-bit gray levels at 255."""
+    scaled_image = image.point(lambda level: level / 256)
+    if "transparency" in scaled_image.info:
+        scaled_image.info["transparency"] //= 256
+    return scaled_image

@@ -52,6 +52,25 @@ def test_exif_orientation_is_applied(client, leader):
     assert Image.open(BytesIO(download_logo(client, response))).size == (20, 40)
 
 
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
+@pytest.mark.parametrize("exif_length", [8, 12, 20])
+def test_logo_with_truncated_exif_is_accepted(leader, exif_length):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    content = encode_image(image_format="WEBP", exif=exif.tobytes()[:exif_length])
+
+    assert put_logo(leader, content).status_code == 200
+
+
+@pytest.mark.parametrize(("transparent_level", "expected_alpha"), [(0, 255), (0x4000, 0)])
+def test_16_bit_gray_keeps_its_shade(client, leader, transparent_level, expected_alpha):
+    content = encode_image(mode="I;16", color=0x4000, transparency=transparent_level)
+
+    logo = Image.open(BytesIO(download_logo(client, put_logo(leader, content))))
+
+    assert logo.getpixel((0, 0)) == (0x40, 0x40, 0x40, expected_alpha)
+
+
 def test_logo_at_the_pixel_limit_is_accepted(leader):
     assert put_logo(leader, encode_image((5000, 5000), mode="1")).status_code == 200
 
