@@ -14,5 +14,7 @@ from denlight.config.settings import *  # noqa: F403
 from denlight.config.settings import DATABASES
 
 DATABASES["default"]["TEST"] = {"NAME": f"denlight_test_{os.getpid()}"}
+# A connection that a socket thread keeps open would prevent dropping the test database.
+DATABASES["default"]["CONN_MAX_AGE"] = 0
 DATABASES["default"]["OPTIONS"]["options"] += " -c synchronous_commit=off"
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]

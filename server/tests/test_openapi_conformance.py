@@ -1,5 +1,7 @@
 """No request gets a 5xx, or a response that the OpenAPI file does not describe."""
 
+from uuid import uuid4
+
 import pytest
 from hypothesis import HealthCheck, given, strategies
 from hypothesis import settings as hypothesis_settings
@@ -45,8 +47,6 @@ def test_valid_requests_conform(scenario, caller):
 
 @pytest.mark.parametrize("operation_id", OPERATIONS_WITH_INPUT)
 def test_generated_requests_conform(scenario, settings, operation_id):
-    # Without a cache, no rate limit answers before the view does.
-    settings.CACHES = {"default": {"BACKEND": "django.core.cache.backends.dummy.DummyCache"}}
     valid_case = build_case(scenario, operation_id)
     cases = strategies.one_of(
         valid_case.operation.as_strategy(mode, path_parameters=valid_case.path_parameters)
@@ -61,6 +61,8 @@ def test_generated_requests_conform(scenario, settings, operation_id):
         suppress_health_check=list(HealthCheck),
     )
     def validate_generated_case(case):
+        # A new prefix resets the rate limits, which would otherwise respond before the view.
+        settings.REDIS_KEY_PREFIX = f"denlight-test-{uuid4()}"
         validate_case(case, scenario.leader.user)
 
     validate_generated_case()

@@ -1,6 +1,8 @@
 from io import BytesIO
 from typing import Any
+from uuid import UUID
 
+from django.db import OperationalError
 from django.http import Http404
 from rest_framework.exceptions import APIException, AuthenticationFailed, NotFound
 
@@ -12,7 +14,7 @@ from denlight.chat.serializers import (
     MessageInputSerializer,
     SocketErrorSerializer,
 )
-from denlight.common.error_responses import serialize_error
+from denlight.common.error_responses import convert_database_error, serialize_error
 from denlight.common.errors import ApiError
 from denlight.common.parsers import BoundedJsonParser
 from denlight.common.realtime import encode_frame
@@ -43,12 +45,18 @@ class ChatConsumer(DeviceConsumer):
             if session is None:
                 raise AuthenticationFailed
             send_message(user=session.user, **validate_input(MessageInputSerializer, payload))
-        except (APIException, Http404) as error:
-            fields = serialize_error(error if isinstance(error, APIException) else NotFound())
-            return encode_frame(
-                "error", SocketErrorSerializer({**fields, "message_id": message_id}).data
-            )
+        except APIException as error:
+            return _encode_error(error, message_id)
+        except Http404:
+            return _encode_error(NotFound(), message_id)
+        except OperationalError as error:
+            return _encode_error(convert_database_error(error), message_id)
         return None
+
+
+def _encode_error(error: APIException, message_id: UUID | None) -> str:
+    payload = SocketErrorSerializer({**serialize_error(error), "message_id": message_id}).data
+    return encode_frame("error", payload)
 
 
 def _parse_payload(frame: bytes) -> Any:

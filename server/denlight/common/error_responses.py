@@ -1,14 +1,38 @@
 """Renders every error as {code, message, fields?}."""
 
+import logging
 from typing import Any
 
 from django.core.exceptions import RequestDataTooBig
+from django.db import OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
+from django.utils.deprecation import MiddlewareMixin
+from psycopg.errors import DeadlockDetected, LockNotAvailable
 from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
 
-from denlight.common.errors import AccountDeletedError
+from denlight.common.errors import AccountDeletedError, ApiError, ServerBusyError
+
+RETRY_AFTER_SECONDS = 2
+
+logger = logging.getLogger(__name__)
+
+
+class DatabaseErrorMiddleware(MiddlewareMixin):
+    """Responds with 503, not 500, to a lock timeout or a lost database connection."""
+
+    def process_exception(self, request: HttpRequest, error: Exception) -> JsonResponse | None:
+        if isinstance(error, OperationalError):
+            return render_error(convert_database_error(error))
+        return None
+
+
+def convert_database_error(error: OperationalError) -> ApiError:
+    if isinstance(error.__cause__, DeadlockDetected | LockNotAvailable):
+        return ServerBusyError()
+    logger.error("PostgreSQL failed: %s", error)
+    return ApiError(503, "server_error", "The database is unavailable.")
 
 
 def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response | None:
@@ -29,11 +53,19 @@ def serialize_error(error: exceptions.APIException) -> dict[str, Any]:
         return {"code": "account_deleted", "message": "The account of the token was deleted."}
     if isinstance(error, exceptions.AuthenticationFailed | exceptions.NotAuthenticated):
         return {"code": "session_expired", "message": "Bearer token is missing or invalid."}
+    if isinstance(error, ApiError) and error.fields:
+        return {"code": error.code, "message": error.message, "fields": error.fields}
     return {"code": error.get_codes(), "message": str(error.detail)}
 
 
+def render_error(error: exceptions.APIException) -> JsonResponse:
+    """Renders an error that REST framework's exception handler does not see."""
+    headers = {"Retry-After": str(RETRY_AFTER_SECONDS)} if error.status_code == 503 else {}
+    return JsonResponse(serialize_error(error), status=error.status_code, headers=headers)
+
+
 def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return JsonResponse(serialize_error(exceptions.NotFound()), status=404)
+    return render_error(exceptions.NotFound())
 
 
 def handle_server_error(request: HttpRequest) -> JsonResponse:

@@ -1,18 +1,15 @@
 """Publishes to socket groups. Delivery is at most once; PostgreSQL is the record."""
 
 import json
-import logging
 from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import transaction
-from redis import RedisError
 
-logger = logging.getLogger(__name__)
+from denlight.common.redis_calls import run_redis_call
 
 
 def get_pack_group(pack_id: UUID) -> str:
@@ -29,16 +26,8 @@ def encode_frame(event: str, payload: Mapping[str, Any]) -> str:
 
 def publish_on_commit(group: str, message: dict[str, Any]) -> None:
     """Sends a channel layer message to `group` after the current transaction commits."""
-
-    def publish_message() -> None:
-        try:
-            async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)(group, message)
-        except RedisError:
-            logger.warning(
-                "Message %s to %s dropped: Redis is unreachable.", message["type"], group
-            )
-
-    transaction.on_commit(publish_message)
+    channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
+    transaction.on_commit(lambda: run_redis_call(channel_layer.group_send(group, message)))
 
 
 def publish_event(group: str, event: str, payload: Mapping[str, Any]) -> None:

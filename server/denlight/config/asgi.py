@@ -1,9 +1,20 @@
+from a2wsgi import WSGIMiddleware
 from channels.routing import ProtocolTypeRouter
-from django.core.asgi import get_asgi_application
+from django.conf import settings
+from django.core.wsgi import get_wsgi_application
 
-http_application = get_asgi_application()
+wsgi_application = get_wsgi_application()
 
-# The consumer imports models, which requires the app registry that the call above loads.
+# These modules import models, which requires the app registry that the call above loads.
 from denlight.chat.consumers import ChatConsumer  # noqa: E402
+from denlight.config.admission import AdmissionMiddleware  # noqa: E402
 
-application = ProtocolTypeRouter({"http": http_application, "websocket": ChatConsumer.as_asgi()})
+# Every view is synchronous, and Django's ASGI handler would start one thread for each request.
+# With an unbounded send queue, a client that reads its response slowly holds no thread.
+thread_pool = WSGIMiddleware(
+    wsgi_application, workers=settings.HTTP_THREAD_COUNT, send_queue_size=0
+)
+
+application = ProtocolTypeRouter(
+    {"http": AdmissionMiddleware(thread_pool), "websocket": ChatConsumer.as_asgi()}
+)

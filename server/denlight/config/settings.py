@@ -57,6 +57,7 @@ MIDDLEWARE = [
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "denlight.common.api_versions.ApiVersionMiddleware",
+    "denlight.common.error_responses.DatabaseErrorMiddleware",
 ]
 TEMPLATES = [
     {
@@ -100,35 +101,28 @@ ANDROID_CERTIFICATE_FINGERPRINTS: list[str] = env.list(
     "ANDROID_CERTIFICATE_FINGERPRINTS", default=[]
 )
 
-DATABASES = {"default": env.db("DATABASE_URL")}
+LOCK_TIMEOUT_SECONDS = 2
+# Each thread keeps one connection, and replaces it at once if PostgreSQL has restarted.
+DATABASE_POOL_SIZE: int = env.int("DATABASE_POOL_SIZE", default=10)
+SOCKET_THREAD_COUNT = max(DATABASE_POOL_SIZE * 2 // 5, 1)
+HTTP_THREAD_COUNT = max(DATABASE_POOL_SIZE - SOCKET_THREAD_COUNT, 1)
+DATABASES = {"default": {**env.db("DATABASE_URL"), "CONN_HEALTH_CHECKS": True, "CONN_MAX_AGE": 600}}
 DATABASES["default"].setdefault("OPTIONS", {}).update(
-    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10)},
-    options="-c lock_timeout=10s",
+    connect_timeout=3,
+    options=f"-c lock_timeout={LOCK_TIMEOUT_SECONDS}s",
+    tcp_user_timeout=5000,
 )
 
 REDIS_URL: str = env.str("REDIS_URL")
 REDIS_KEY_PREFIX: str = env.str("REDIS_KEY_PREFIX", default="denlight")
-CACHES = {
-    "default": {
-        "BACKEND": "django.core.cache.backends.redis.RedisCache",
-        "LOCATION": REDIS_URL,
-        "KEY_PREFIX": REDIS_KEY_PREFIX,
-        "OPTIONS": {"socket_connect_timeout": 1, "socket_timeout": 1},
-    }
-}
+# socket_timeout must exceed the channel layer's 5 s blocking read, or idle sockets close. A send
+# gets as long as a read, so an outage that drops an event also closes the sockets.
+REDIS_OPTIONS = {"max_connections": 5000, "socket_connect_timeout": 15, "socket_timeout": 15}
 CHANNEL_LAYERS = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "BACKEND": "denlight.common.channel_layer.CancellableChannelLayer",
         "CONFIG": {
-            # socket_timeout must exceed the layer's 5 s blocking read, or idle sockets close.
-            "hosts": [
-                {
-                    "address": REDIS_URL,
-                    "socket_connect_timeout": 1,
-                    "socket_timeout": 15,
-                    "max_connections": 5000,
-                }
-            ],
+            "hosts": [{"address": REDIS_URL, **REDIS_OPTIONS}],
             # capacity bounds one queue that all sockets of a process share.
             "capacity": 10_000,
             "prefix": f"{REDIS_KEY_PREFIX}:socket",
@@ -239,7 +233,8 @@ SPECTACULAR_SETTINGS = {
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "filters": {"route": {"()": "denlight.common.logs.RouteFilter"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "filters": ["route"]}},
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {"django.request": {"level": "ERROR"}},
 }

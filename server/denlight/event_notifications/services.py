@@ -2,11 +2,11 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
+from denlight.common.redis_calls import enqueue_on_commit
 from denlight.event_notifications.edits import record_event_edit
 from denlight.event_notifications.publications import notify_publication_changes
 from denlight.event_notifications.snapshots import load_snapshot
 from denlight.event_notifications.tasks import notify_event_edits
-from denlight.notifications.services import enqueue_on_commit
 from denlight.packs.models import Member
 
 

@@ -1,18 +1,10 @@
-import logging
-
-from asgiref.sync import async_to_sync
-from channels import DEFAULT_CHANNEL_LAYER
-from channels.layers import channel_layers
 from django.db import transaction
 from django.utils import timezone
-from redis import RedisError
 
-from denlight.common.realtime import encode_frame, get_user_group
+from denlight.common.realtime import get_user_group, publish_event
 from denlight.notifications.models import Broadcast, Notification
 from denlight.notifications.serializers import NotificationSerializer
 from denlight.packs.models import Member
-
-logger = logging.getLogger(__name__)
 
 
 @transaction.atomic
@@ -32,21 +24,7 @@ def deliver_next_broadcast() -> bool:
     )
     broadcast.delivered_at = timezone.now()
     broadcast.save(update_fields=["delivered_at"])
-    transaction.on_commit(lambda: _publish_notifications(notifications))
-    return True
-
-
-@async_to_sync
-async def _publish_notifications(notifications: list[Notification]) -> None:
-    """Uses one event loop for all recipients, because each loop opens a Redis connection."""
-    channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
     payloads = NotificationSerializer(notifications, many=True).data
-    try:
-        for notification, payload in zip(notifications, payloads, strict=True):
-            await channel_layer.group_send(
-                get_user_group(notification.member.user_id),
-                {"type": "send.frame", "frame": encode_frame("notification:new", payload)},
-            )
-    except RedisError:
-        # The outage also closes the sockets, and a device fetches its list on reconnect.
-        logger.warning("notification:new events dropped: Redis is unreachable.")
+    for notification, payload in zip(notifications, payloads, strict=True):
+        publish_event(get_user_group(notification.member.user_id), "notification:new", payload)
+    return True

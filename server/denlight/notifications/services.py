@@ -1,14 +1,12 @@
-import logging
 from collections.abc import Iterable
 from uuid import UUID
 
-from celery import Task
 from django.db import transaction
 from django.utils.text import Truncator
-from kombu.exceptions import OperationalError
 
 from denlight.accounts.models import User
 from denlight.common.realtime import get_pack_group, get_user_group, publish_event
+from denlight.common.redis_calls import enqueue_on_commit
 from denlight.notifications.models import (
     MAX_NOTIFICATION_BODY_LENGTH,
     MAX_NOTIFICATION_TITLE_LENGTH,
@@ -18,8 +16,6 @@ from denlight.notifications.models import (
 )
 from denlight.notifications.tasks import deliver_broadcasts
 from denlight.packs.models import Member
-
-logger = logging.getLogger(__name__)
 
 
 def create_notifications(
@@ -67,18 +63,6 @@ def mark_notifications_read(*, user: User, ids: list[UUID]) -> None:
     unread_notifications = Notification.objects.filter(member__user=user, id__in=ids, is_read=False)
     if unread_notifications.update(is_read=True):
         publish_event(get_user_group(user.id), "notification:update", {})
-
-
-def enqueue_on_commit(task: "Task[[], None]") -> None:
-    """`task` must also be in CELERY_BEAT_SCHEDULE, which runs it after a Redis outage."""
-
-    def enqueue_task() -> None:
-        try:
-            task.delay()
-        except OperationalError:
-            logger.warning("Task %s not enqueued: Redis is unreachable.", task.name)
-
-    transaction.on_commit(enqueue_task)
 
 
 def _truncate_text(text: str, max_length: int) -> str:
