@@ -21,25 +21,18 @@ from denlight.packs.models import Household, Pack
 from denlight.sync.record_types import RECORD_TYPES
 from tests.clients import build_change, create_client, open_user_socket, pull_changes, push_changes
 from tests.factories import BlockFactory, MeetingFactory
+from tests.family_fields import list_private_fields
 from tests.operations import OPERATIONS, build_case, call_operation, send_case
 
 # One character, so that it fits a scout's initial. JSON, HTML and iCalendar leave it unescaped.
 MARKER = "~"
-# Every other text field of a planning record is private, including any that is added later.
-FAMILY_FIELDS = {
-    "den": ["label"],
-    "event": ["title", "location", "family_details", "cancel_reason"],
-    "signupSheet": ["item"],
-    "meeting": ["title"],
-    "block": ["title"],
-}
 LAST_MESSAGE_BODY = "See you on Tuesday."
 
 
 def build_marked_values(record_type):
     values = {}
-    for field in RECORD_TYPES[record_type].objects.model._meta.fields:
-        if field.choices or field.name in FAMILY_FIELDS.get(record_type, []):
+    for field in list_private_fields(record_type):
+        if field.choices:
             continue
         if isinstance(field, models.CharField | models.TextField):
             values[field.name] = MARKER

@@ -1,5 +1,6 @@
+import type { Page } from '@playwright/test'
 import { buildBlock, buildMeeting, getDateFromToday } from '../../dev/seeding/records'
-import { pushRecords } from '../../dev/seeding/TestApi'
+import { pushRecords, type TestApi } from '../../dev/seeding/TestApi'
 import { pullChanges } from '../../src/api/sync'
 import { buildCreate } from '../../src/domain/records/changes'
 import { buildPurchaseOrder } from '../support/purchaseOrder'
@@ -15,10 +16,7 @@ import { createRoster, previewAwardImport } from './support/awardActions'
 import { expect, test } from './support/fixtures'
 import { createMeetingFromTemplate } from './support/meetingActions'
 
-test(
-  'imports, checks and carries over 80 awards',
-  { tag: '@award-import' },
-  async ({ api, page }) => {
+async function importAwards(api: TestApi, page: Page) {
     const leader = await api.createLeader()
     const meeting = buildMeeting()
     const nextMeeting = buildMeeting({ date: getDateFromToday(35), title: 'Blue and Gold' })
@@ -29,38 +27,54 @@ test(
       buildCreate('block', buildBlock({ meetingId: meeting.id, order: 1, title: 'Relay' })),
     ])
     await signInFromWelcome(page, leader)
-
-    await test.step('import in five taps from Home', async () => {
       await tapButton(page, /January Pack Night/)
       await previewAwardImport(page, buildPurchaseOrder(80))
       await tapButton(page, 'Add 80 awards')
-      await expect(getText(page, 'Awards · 80')).toBeVisible()
-    })
+return { leader, nextMeeting }
+}
 
-    await test.step('check awards beside the timer and the next block', async () => {
-      await tapButton(page, 'Start live')
-      await tapButton(page, 'Awards, 0 of 80 given')
+/** Checks 21 of the 80 awards. */
+async function checkAwardsLive(page: Page) {
+  await tapButton(page, 'Start live')
+  await tapButton(page, 'Awards, 0 of 80 given')
       await tapButton(page, 'Check all, Lion')
       await page.getByRole('checkbox', { name: 'Ava R. Bobcat' }).click()
+}
+
+test.describe('a purchase order of 80 awards', { tag: '@award-import' }, () => {
+  test('is imported in five taps from Home', async ({ api, page }) => {
+    await importAwards(api, page)
+
+    await expect(getText(page, 'Awards · 80')).toBeVisible()
+  })
+
+  test('is checked beside the timer and the next block', async ({ api, page }) => {
+    await importAwards(api, page)
+
+    await checkAwardsLive(page)
+
       await expect(getText(page, '21 of 80 given')).toBeVisible()
       await expect(page.getByRole('timer')).toBeInViewport()
       await expect(getText(page, 'Relay')).toBeInViewport()
-    })
+  })
 
-    await test.step('carry the rest over', async () => {
+  test('carries its unchecked awards over', async ({ api, page }) => {
+    const { leader, nextMeeting } = await importAwards(api, page)
+    await checkAwardsLive(page)
+
       await tapButton(page, 'Next')
       await tapButton(page, 'Finish')
       await tapButton(page, 'Mark as done')
       await tapButton(page, 'Move to Blue and Gold')
+
       await expect
         .poll(async () => {
           const { records } = await pullChanges(leader.http, leader.packId, 0)
           return records.awardItem.filter(({ meetingId }) => meetingId === nextMeeting.id)
         })
         .toHaveLength(59)
-    })
-  },
-)
+})
+})
 
 test.describe('without an account', () => {
   test.beforeEach(({ page }) => startWithoutAccount(page))

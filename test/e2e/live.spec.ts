@@ -13,13 +13,20 @@ function getTime(clockTime: string) {
 async function startLive(page: Page, blocks: Record<string, number>) {
   await startWithoutAccount(page)
   await createBlankMeeting(page, blocks)
+  await tapStartLive(page)
+}
+
+async function tapStartLive(page: Page) {
   await tapButton(page, 'Start live')
   await expect(page.getByRole('timer')).toBeVisible()
 }
 
 async function startLiveAt(page: Page, clockTime: string) {
+  await page.clock.setFixedTime(getTime('09:00'))
+  await startWithoutAccount(page)
+  await createBlankMeeting(page, BLOCKS)
   await page.clock.setFixedTime(getTime(clockTime))
-  await startLive(page, BLOCKS)
+  await tapStartLive(page)
 }
 
 test('stays awake with the next block visible', { tag: '@acceptance-2' }, async ({ page }) => {

@@ -19,7 +19,7 @@ import ScreenFooter from '../layout/ScreenFooter'
 import { useMeetingBlocks } from '../meetings/useMeetingBlocks'
 import { useShowSheet } from '../sheets/useShowSheet'
 import BarLive from './BarLive'
-import ButtonFinish from './ButtonFinish'
+import Check from 'lucide-react-native/icons/check'
 import CardUpNext from './CardUpNext'
 import LiveBlock from './LiveBlock'
 import LivePanel, { type LivePanelName } from './LivePanel'
@@ -89,7 +89,7 @@ export default function LiveRunView(props: Props): React.ReactElement {
               variant="accent"
             />
           ) : (
-            <ButtonFinish onPress={finishRun} />
+            <ButtonAction flexGrow icon={Check} label={t('live.finish')} variant="accent" onPress={finishRun} />
           )}
         </Row>
       </ScreenFooter>
