@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test'
+
 import { buildBlock, buildMeeting, getDateFromToday } from '../../dev/seeding/records'
 import { pushRecords, type TestApi } from '../../dev/seeding/TestApi'
 import { pullChanges } from '../../src/api/sync'
@@ -17,28 +18,28 @@ import { expect, test } from './support/fixtures'
 import { createMeetingFromTemplate } from './support/meetingActions'
 
 async function importAwards(api: TestApi, page: Page) {
-    const leader = await api.createLeader()
-    const meeting = buildMeeting()
-    const nextMeeting = buildMeeting({ date: getDateFromToday(35), title: 'Blue and Gold' })
-    await pushRecords(leader, [
-      buildCreate('meeting', meeting),
-      buildCreate('meeting', nextMeeting),
-      buildCreate('block', buildBlock({ meetingId: meeting.id, title: 'Ceremony' })),
-      buildCreate('block', buildBlock({ meetingId: meeting.id, order: 1, title: 'Relay' })),
-    ])
-    await signInFromWelcome(page, leader)
-      await tapButton(page, /January Pack Night/)
-      await previewAwardImport(page, buildPurchaseOrder(80))
-      await tapButton(page, 'Add 80 awards')
-return { leader, nextMeeting }
+  const leader = await api.createLeader()
+  const meeting = buildMeeting()
+  const nextMeeting = buildMeeting({ date: getDateFromToday(35), title: 'Blue and Gold' })
+  await pushRecords(leader, [
+    buildCreate('meeting', meeting),
+    buildCreate('meeting', nextMeeting),
+    buildCreate('block', buildBlock({ meetingId: meeting.id, title: 'Ceremony' })),
+    buildCreate('block', buildBlock({ meetingId: meeting.id, order: 1, title: 'Relay' })),
+  ])
+  await signInFromWelcome(page, leader)
+  await tapButton(page, /January Pack Night/)
+  await previewAwardImport(page, buildPurchaseOrder(80))
+  await tapButton(page, 'Add 80 awards')
+  return { leader, nextMeeting }
 }
 
 /** Checks 21 of the 80 awards. */
 async function checkAwardsLive(page: Page) {
   await tapButton(page, 'Start live')
   await tapButton(page, 'Awards, 0 of 80 given')
-      await tapButton(page, 'Check all, Lion')
-      await page.getByRole('checkbox', { name: 'Ava R. Bobcat' }).click()
+  await tapButton(page, 'Check all, Lion')
+  await page.getByRole('checkbox', { name: 'Ava R. Bobcat' }).click()
 }
 
 test.describe('a purchase order of 80 awards', { tag: '@award-import' }, () => {
@@ -53,27 +54,27 @@ test.describe('a purchase order of 80 awards', { tag: '@award-import' }, () => {
 
     await checkAwardsLive(page)
 
-      await expect(getText(page, '21 of 80 given')).toBeVisible()
-      await expect(page.getByRole('timer')).toBeInViewport()
-      await expect(getText(page, 'Relay')).toBeInViewport()
+    await expect(getText(page, '21 of 80 given')).toBeVisible()
+    await expect(page.getByRole('timer')).toBeInViewport()
+    await expect(getText(page, 'Relay')).toBeInViewport()
   })
 
   test('carries its unchecked awards over', async ({ api, page }) => {
     const { leader, nextMeeting } = await importAwards(api, page)
     await checkAwardsLive(page)
 
-      await tapButton(page, 'Next')
-      await tapButton(page, 'Finish')
-      await tapButton(page, 'Mark as done')
-      await tapButton(page, 'Move to Blue and Gold')
+    await tapButton(page, 'Next')
+    await tapButton(page, 'Finish')
+    await tapButton(page, 'Mark as done')
+    await tapButton(page, 'Move to Blue and Gold')
 
-      await expect
-        .poll(async () => {
-          const { records } = await pullChanges(leader.http, leader.packId, 0)
-          return records.awardItem.filter(({ meetingId }) => meetingId === nextMeeting.id)
-        })
-        .toHaveLength(59)
-})
+    await expect
+      .poll(async () => {
+        const { records } = await pullChanges(leader.http, leader.packId, 0)
+        return records.awardItem.filter(({ meetingId }) => meetingId === nextMeeting.id)
+      })
+      .toHaveLength(59)
+  })
 })
 
 test.describe('without an account', () => {

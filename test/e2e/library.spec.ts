@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test'
+
 import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../../dev/seeding/records'
 import { pushRecords, type TestApi } from '../../dev/seeding/TestApi'
 import { getLibraryItem, getLibraryOverview } from '../../src/api/library'
@@ -30,22 +31,22 @@ const PRIVATE_MARKER = 'Zzprivate'
 
 /** Previews a plan made from a meeting whose first block is titled with a scout's name. */
 async function previewPlan(api: TestApi, page: Page) {
-    const author = await api.createLeader()
-    const meeting = buildMeeting({
-      title: createUniqueTitle('Rocket Night'),
-      notes: PRIVATE_MARKER,
-    })
-    const scout = buildScout({ firstName: PRIVATE_MARKER })
-    const blocks = buildBlocks(meeting, [
-      { title: `Flags with ${PRIVATE_MARKER}`, notes: PRIVATE_MARKER },
-      { title: 'Launch', presenter: PRIVATE_MARKER },
-    ])
-    await pushRecords(author, [
-      buildCreate('meeting', meeting),
-      buildCreate('scout', scout),
-      buildCreate('awardItem', buildAwardItem({ meetingId: meeting.id, scoutId: scout.id })),
-      ...blocks.map((block) => buildCreate('block', block)),
-    ])
+  const author = await api.createLeader()
+  const meeting = buildMeeting({
+    title: createUniqueTitle('Rocket Night'),
+    notes: PRIVATE_MARKER,
+  })
+  const scout = buildScout({ firstName: PRIVATE_MARKER })
+  const blocks = buildBlocks(meeting, [
+    { title: `Flags with ${PRIVATE_MARKER}`, notes: PRIVATE_MARKER },
+    { title: 'Launch', presenter: PRIVATE_MARKER },
+  ])
+  await pushRecords(author, [
+    buildCreate('meeting', meeting),
+    buildCreate('scout', scout),
+    buildCreate('awardItem', buildAwardItem({ meetingId: meeting.id, scoutId: scout.id })),
+    ...blocks.map((block) => buildCreate('block', block)),
+  ])
   await signInFromWelcome(page, author)
   await tapButton(page, /Rocket Night/)
   await tapButton(page, 'More actions')

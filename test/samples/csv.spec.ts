@@ -5,7 +5,7 @@ import { expect, test } from '@playwright/test'
 
 import { parseAwardCsv } from '../../src/domain/awards/parseAwardCsv'
 import { decodeCsv } from '../../src/domain/csv/decodeCsv'
-import { parseRosterCsv } from '../../src/domain/scouts/parseRosterCsv'
+import { parseRosterCsv } from '../../src/domain/csv/parseRosterCsv'
 
 const rosterPaths = globSync(`${process.env.SAMPLES_DIRECTORY}/csv/roster_*.csv`)
 const awardPaths = globSync(`${process.env.SAMPLES_DIRECTORY}/csv/awards_*.csv`)

@@ -18,10 +18,10 @@ import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
 import TileIcon from '../kit/TileIcon'
-import { useConfirmEventDeletion } from '../responses/useConfirmEventDeletion'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalCancelEvent from './ModalCancelEvent'
 import { useChooseSeriesScope } from './useChooseSeriesScope'
+import { useConfirmEventDeletion } from './useConfirmEventDeletion'
 import { useShareEvent } from './useShareEvent'
 
 type Props = { event: ResolvedEvent }

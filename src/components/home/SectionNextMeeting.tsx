@@ -7,7 +7,7 @@ import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import CardPrompt from '../kit/CardPrompt'
 import Section from '../kit/Section'
-import CardNextMeeting from '../meetings/CardNextMeeting'
+import CardNextMeeting from './CardNextMeeting'
 
 type Props = { isRunning: boolean; meeting: ResolvedMeeting | undefined }
 

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useState } from 'react'
@@ -19,7 +20,6 @@ import ScreenFooter from '../layout/ScreenFooter'
 import { useMeetingBlocks } from '../meetings/useMeetingBlocks'
 import { useShowSheet } from '../sheets/useShowSheet'
 import BarLive from './BarLive'
-import Check from 'lucide-react-native/icons/check'
 import CardUpNext from './CardUpNext'
 import LiveBlock from './LiveBlock'
 import LivePanel, { type LivePanelName } from './LivePanel'
@@ -89,7 +89,13 @@ export default function LiveRunView(props: Props): React.ReactElement {
               variant="accent"
             />
           ) : (
-            <ButtonAction flexGrow icon={Check} label={t('live.finish')} variant="accent" onPress={finishRun} />
+            <ButtonAction
+              flexGrow
+              icon={Check}
+              label={t('live.finish')}
+              onPress={finishRun}
+              variant="accent"
+            />
           )}
         </Row>
       </ScreenFooter>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { SectionList } from 'react-native'
 
-import { BUILT_IN_TEMPLATES } from '../../domain/meetings/builtInTemplates'
+import { BUILT_IN_TEMPLATES } from '../../domain/library/builtInTemplates'
 import { matchesQuery } from '../../domain/text'
 import type { Template } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'

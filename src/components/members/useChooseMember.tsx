@@ -1,5 +1,5 @@
 import type { Member } from '../../generated/api'
-import ModalSearchList from '../sheets/ModalSearchList'
+import ModalSearchList from '../forms/ModalSearchList'
 import { useShowSheet } from '../sheets/useShowSheet'
 import RowMember from './RowMember'
 

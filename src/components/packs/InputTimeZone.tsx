@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native'
 import { listTimeZones } from '../../domain/packs/timeZones'
 import { useThemedStyles } from '../../global/theme/theme'
 import FormField, { createInputStyles } from '../forms/FormField'
+import ModalSearchList from '../forms/ModalSearchList'
 import RowItem from '../kit/RowItem'
 import Tag from '../kit/Tag'
-import ModalSearchList from '../sheets/ModalSearchList'
 import { useShowSheet } from '../sheets/useShowSheet'
 
 type Props = { onChange: (timeZone: string) => void; value: string }

@@ -12,11 +12,11 @@ import Column from '../kit/Column'
 import SectionTitle from '../kit/SectionTitle'
 import CardLinkSuggestion from '../members/CardLinkSuggestion'
 import ListMembers from '../members/ListMembers'
-import RowJoinPoster from '../printing/RowJoinPoster'
 import RowSignups from '../responses/RowSignups'
-import RowRoster from '../scouts/RowRoster'
 import HeroPack from './HeroPack'
+import RowJoinPoster from './RowJoinPoster'
 import RowMoveRecords from './RowMoveRecords'
+import RowRoster from './RowRoster'
 
 type Props = { membership: Membership }
 

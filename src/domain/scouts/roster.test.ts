@@ -1,7 +1,7 @@
 import { buildRosterScout, resolveRows } from '../../../test/support/dens'
+import { parseRosterCsv } from '../csv/parseRosterCsv'
 import { matchRoster } from './matchRoster'
 import { getInitial } from './names'
-import { parseRosterCsv } from './parseRosterCsv'
 import { groupScoutsByDen, normalizeScout } from './roster'
 
 const AVA = { firstName: 'Ava', lastInitial: 'R', den: 'Wolf' }

@@ -11,12 +11,12 @@ import { listUnrestoredSets, planRestore } from '../../domain/backup/planRestore
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import { RECORD_TYPES } from '../../domain/records/types'
 import { saveOwnItem } from '../library/libraryThunks'
+import { backupRestored } from '../planning/backupActions'
 import { selectLocalRecordCount, selectRecords } from '../planning/planningSelectors'
 import { saveChanges } from '../planning/planningThunks'
 import { appearanceChanged, localProfileChanged } from '../settings/settingsSlice'
 import type { AppStore } from '../store'
 import { syncPack } from '../sync/syncPack'
-import { backupRestored } from './backupActions'
 import { selectPhoneData } from './backupSelectors'
 import { exportBackup, exportReadableState, pickBackup } from './backupThunks'
 

@@ -12,7 +12,7 @@ import type {
   PackRequest,
 } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
-import { fetchLatest } from '../resources/fetchLatest'
+import { fetchLatest } from '../fetchLatest'
 import { selectIsConfirmedAdult } from '../session/sessionSlice'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'

@@ -7,8 +7,8 @@ import type { FailedChange } from '../../domain/sync/failedChange'
 import type { Move } from '../../domain/sync/move'
 import { addBaseRevisions, type Batch, EMPTY_REPLICA } from '../../domain/sync/replica'
 import { signedOut } from '../appActions'
-import { backupRestored } from '../backup/backupActions'
 import { membershipsReceived, packFoundMissing } from '../packs/packsSlice'
+import { backupRestored } from './backupActions'
 import {
   addFailures,
   applyPull,

@@ -10,10 +10,10 @@ import isEqual from 'fast-deep-equal'
 import type { HttpClient } from '../../api/httpClient'
 import type { Membership, PackChanged } from '../../generated/api'
 import { refreshRequested, signedOut, socketEventReceived } from '../appActions'
+import { fetchLatest } from '../fetchLatest'
 import { selectMemberships } from '../packs/packSelectors'
 import { membershipsReceived } from '../packs/packsSlice'
 import type { AppThunk, RootState, StartListening } from '../types'
-import { fetchLatest } from './fetchLatest'
 
 type Definition<Value> = {
   name: string

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { DEFAULT_YEAR_START_MONTH } from '../../domain/dens/programYear'
 import { DEFAULT_PREFERENCES, type Preferences } from '../../domain/settings/preferences'
 import type { Pack } from '../../generated/api'
-import { backupRestored } from '../backup/backupActions'
+import { backupRestored } from '../planning/backupActions'
 
 export type PackProfile = Pick<Pack, 'id' | 'name' | 'number' | 'timeZone' | 'yearStartMonth'>
 

@@ -8,12 +8,12 @@ import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import { formatPackNumber } from '../../components/packs/formatPackName'
 import PackOverview from '../../components/packs/PackOverview'
+import RowRoster from '../../components/packs/RowRoster'
 import RowSwitchPack from '../../components/packs/RowSwitchPack'
 import StateNoPack from '../../components/packs/StateNoPack'
-import RowRoster from '../../components/scouts/RowRoster'
 import { useAppSelector } from '../../redux/hooks'
 import { selectActiveMembership, selectPackProfile } from '../../redux/packs/packSelectors'
-import { selectCanSwitchPack } from '../../redux/packs/switcherSelectors'
+import { selectCanSwitchPack } from '../../redux/planning/switcherSelectors'
 
 export default function Pack(): React.ReactElement {
   const { t } = useTranslation()

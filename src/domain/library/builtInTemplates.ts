@@ -1,6 +1,6 @@
 import templates from '../../../content/library/templates.json'
 import type { Template } from '../../generated/api'
-import { type BlockEntry, resolveBlock } from '../library/builtInItems'
+import { type BlockEntry, resolveBlock } from './builtInItems'
 
 export const BUILT_IN_TEMPLATES: Template[] = templates.map(({ blocks, id, title }) => ({
   id,

@@ -1,4 +1,4 @@
-import { decodeCsv } from '../csv/decodeCsv'
+import { decodeCsv } from './decodeCsv'
 import { parseRosterCsv } from './parseRosterCsv'
 import { parseRosterList } from './parseRosterList'
 

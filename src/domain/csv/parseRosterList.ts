@@ -1,11 +1,11 @@
-import { createScoutRow } from '../csv/createScoutRow'
-import { CsvError } from '../csv/CsvError'
-import { findDelimiter } from '../csv/readScoutTable'
 import { findRank } from '../dens/denNames'
+import { collapseWhitespace, type FullName, isInitial, splitFullName } from '../scouts/names'
+import type { ScoutRow } from '../scouts/roster'
 import { normalizeText } from '../text'
-import { collapseWhitespace, type FullName, isInitial, splitFullName } from './names'
+import { createScoutRow } from './createScoutRow'
+import { CsvError } from './CsvError'
 import { checkScoutCount, parseRosterCsv } from './parseRosterCsv'
-import type { ScoutRow } from './roster'
+import { findDelimiter } from './readScoutTable'
 
 const LIST_MARKER = /^\s*(\d+[.)]|[-–•*]+)/
 const PART_SEPARATOR = /[;\t()]|,(?! ?(?:jr|sr|ii|iii|iv)\b)| [-–—] /i

@@ -3,10 +3,10 @@ import { FlatList, StyleSheet, View } from 'react-native'
 
 import { matchesQuery } from '../../domain/text'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
-import InputSearch from '../forms/InputSearch'
 import { rowStyles } from '../kit/RowItem'
 import StateNoResults from '../kit/StateNoResults'
-import ModalSheet from './ModalSheet'
+import ModalSheet from '../sheets/ModalSheet'
+import InputSearch from './InputSearch'
 
 type Props<Item> = {
   getSearchText: (item: Item) => string

@@ -12,9 +12,9 @@ import Card from '../kit/Card'
 import Row from '../kit/Row'
 import TouchArea from '../kit/TouchArea'
 import ButtonStartLive from '../live/ButtonStartLive'
+import MeetingOverview from '../meetings/MeetingOverview'
+import { useMeetingBlocks } from '../meetings/useMeetingBlocks'
 import { useShareMeeting } from '../sharing/useShareMeeting'
-import MeetingOverview from './MeetingOverview'
-import { useMeetingBlocks } from './useMeetingBlocks'
 
 type Props = { meeting: ResolvedMeeting }
 

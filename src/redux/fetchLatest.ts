@@ -1,5 +1,5 @@
-import { selectUser } from '../session/sessionSlice'
-import type { AppThunk, RootState } from '../types'
+import { selectUser } from './session/sessionSlice'
+import type { AppThunk, RootState } from './types'
 
 type Options<Value> = {
   canRead: (state: RootState) => boolean

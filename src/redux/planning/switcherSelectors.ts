@@ -1,6 +1,6 @@
-import { selectLocalRecordCount } from '../planning/planningSelectors'
+import { selectActivePackId, selectMemberships } from '../packs/packSelectors'
 import type { RootState } from '../types'
-import { selectActivePackId, selectMemberships } from './packSelectors'
+import { selectLocalRecordCount } from './planningSelectors'
 
 /** Records that were never moved into a pack must stay reachable. */
 export function selectOffersLocalRecords(state: RootState): boolean {

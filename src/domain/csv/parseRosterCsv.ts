@@ -1,10 +1,10 @@
-import { createScoutRow } from '../csv/createScoutRow'
-import { CsvError } from '../csv/CsvError'
-import { readScoutName } from '../csv/readScoutName'
-import { readScoutTable, type TableRow } from '../csv/readScoutTable'
 import { MAX_SCOUTS_PER_PACK } from '../limits'
-import { getInitial } from './names'
-import type { ScoutRow } from './roster'
+import { getInitial } from '../scouts/names'
+import type { ScoutRow } from '../scouts/roster'
+import { createScoutRow } from './createScoutRow'
+import { CsvError } from './CsvError'
+import { readScoutName } from './readScoutName'
+import { readScoutTable, type TableRow } from './readScoutTable'
 
 /** Returns the scouts in file order, with dens as the file spells them. Throws CsvError. */
 export function parseRosterCsv(text: string): ScoutRow[] {
