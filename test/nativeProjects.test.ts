@@ -16,7 +16,7 @@ test.each(FONT_FILES)('Info.plist registers %s', (fileName) => {
   expect(readFileSync('ios/Denlight/Info.plist', 'utf8')).toContain(`<string>${fileName}</string>`)
 })
 
-test.each(SOUND_FILES)('res/raw holds a current copy of %s', (fileName) => {
+test.each(SOUND_FILES)('res/raw contains a current copy of %s', (fileName) => {
   const copy = readFileSync(`android/app/src/main/res/raw/${fileName}`)
 
   expect(copy.equals(readFileSync(`src/assets/sounds/${fileName}`))).toBe(true)

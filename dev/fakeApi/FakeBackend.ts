@@ -90,5 +90,5 @@ export function getCurrentTables(pack: FakePack): Tables {
 }
 
 export function refuseRequest(status: number, code: string): never {
-  throw new ApiError(code, `The fake API refused the request with code ${code}.`, status)
+  throw new ApiError(code, `The fake API rejected the request with code ${code}.`, status)
 }

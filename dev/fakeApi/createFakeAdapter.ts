@@ -6,7 +6,7 @@ import { refuseRequest } from './FakeBackend'
 
 export function createFakeAdapter(routes: readonly Route[]): AxiosAdapter {
   return async (config) => {
-    const { body, status } = answerRequest(routes, config)
+    const { body, status } = handleRequest(routes, config)
     const response = { config, data: JSON.stringify(body), headers: {}, status, statusText: '' }
     if (!config.validateStatus?.(status)) {
       throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_REQUEST, config, null, response)
@@ -15,7 +15,7 @@ export function createFakeAdapter(routes: readonly Route[]): AxiosAdapter {
   }
 }
 
-function answerRequest(
+function handleRequest(
   routes: readonly Route[],
   { data, headers, method, params = {}, url = '' }: InternalAxiosRequestConfig,
 ): { body: unknown; status: number } {

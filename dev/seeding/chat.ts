@@ -44,16 +44,16 @@ export async function createPackWithGroup(api: TestApi) {
   return { channelId: await createGroup(leader, [parent]), leader, packId: leader.packId, parent }
 }
 
-/** Sends `payload` on a new socket, and resolves to the event that answers it. */
+/** Sends `payload` on a new socket, and resolves to the event that responds to it. */
 export async function sendFrame(api: TestApi, { token }: TestMember, payload: MessageInputRequest) {
   const { apiBaseUrl, openSocket } = api.connection
-  const answer = Promise.withResolvers<ServerEvent>()
+  const response = Promise.withResolvers<ServerEvent>()
   const socket = openSocket(`${apiBaseUrl.replace('http', 'ws')}/socket`, token, {
     onOpen: () => socket.send(JSON.stringify({ event: 'message:send', payload })),
-    onMessage: (frame) => frame.includes(payload.id) && answer.resolve(JSON.parse(frame)),
-    onClose: (code) => answer.reject(new Error(`Socket closed with code ${code}.`)),
+    onMessage: (frame) => frame.includes(payload.id) && response.resolve(JSON.parse(frame)),
+    onClose: (code) => response.reject(new Error(`Socket closed with code ${code}.`)),
   })
-  return answer.promise.finally(() => socket.close())
+  return response.promise.finally(() => socket.close())
 }
 
 /** Sends one message per body, and resolves to the id of the last. */

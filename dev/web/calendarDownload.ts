@@ -1,6 +1,6 @@
 import type { CalendarDownloadService } from '../../src/global/services/Services'
 
-/** Sends no custom header, because few calendar hosts answer a CORS preflight. */
+/** Sends no custom header, because few calendar hosts respond to a CORS preflight. */
 export const calendarDownload: CalendarDownloadService = {
   async downloadCalendar(url, { onProgress, signal }) {
     const response = await fetch(url, { cache: 'no-store', credentials: 'omit', signal })

@@ -12,7 +12,7 @@ export const cues: CueService = {
   playSound(kind) {
     playedKinds.push(kind)
     document.body.dataset.playedCues = playedKinds.join(' ')
-    // Browsers refuse to play sound before the first interaction with a page.
+    // Browsers block sound before the first interaction with a page.
     if (navigator.userActivation.hasBeenActive) {
       new Audio(SOUND_URLS[kind]).play()
     }

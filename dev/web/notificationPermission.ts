@@ -5,7 +5,7 @@ import type {
 
 const STORAGE_KEY = 'notificationPermission'
 
-/** Grants permission when asked. Set localStorage.notificationPermission to 'denied' to refuse. */
+/** Grants permission when asked. Set localStorage.notificationPermission to 'denied' to deny it. */
 export const notificationPermission: NotificationPermissionService = {
   getPermission: async () =>
     (localStorage.getItem(STORAGE_KEY) as NotificationPermission | null) ?? 'undetermined',

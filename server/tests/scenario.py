@@ -56,7 +56,7 @@ def create_scenario(identity_token):
     leader = MemberFactory(pack=pack, role=Role.LEADER)
     coleader = MemberFactory(pack=pack, role=Role.COLEADER)
     parent, other_parent = MemberFactory.create_batch(2, pack=pack)
-    # Both have the highest role and are in the group, so only the tested condition refuses them.
+    # Both have the highest role and are in the group, so only the tested condition rejects them.
     unconfirmed = MemberFactory(pack=pack, role=Role.LEADER, user__adult_confirmed_at=None)
     removed = MemberFactory(pack=pack, role=Role.LEADER, removed_at=timezone.now())
     other_pack_leader, _ = MemberFactory.create_batch(2, pack=PackFactory(), role=Role.LEADER)

@@ -16,7 +16,7 @@ def test_every_operation_has_a_row():
 
 
 @pytest.mark.parametrize("caller", CALLERS)
-def test_every_operation_answers_with_the_status_of_its_row(scenario, caller):
+def test_every_operation_responds_with_the_status_of_its_row(scenario, caller):
     statuses = {
         operation_id: get_status(call_operation(scenario, operation_id, caller))
         for operation_id in OPERATIONS

@@ -1,4 +1,4 @@
-"""Each limit accepts its own value and refuses the next. Logo limits are in test_logos.py."""
+"""Each limit accepts its own value and rejects the next. Logo limits are in test_logos.py."""
 
 import json
 from uuid import uuid4
@@ -95,20 +95,20 @@ def test_record_text_length(leader, pack, record_type, field, limit):
 @pytest.mark.parametrize(("field", "limit"), [("title", 120), ("body", 20_000)])
 def test_library_text_length(leader, field, limit):
     accepted = put_item(leader.user, **{field: "é" * limit})
-    refused = put_item(leader.user, **{field: "é" * (limit + 1)})
+    rejected = put_item(leader.user, **{field: "é" * (limit + 1)})
 
     assert accepted.status_code == 200
-    assert str(limit) in refused.json()["fields"][field][0]
+    assert str(limit) in rejected.json()["fields"][field][0]
 
 
-def test_meeting_holds_100_blocks(leader, pack, meeting):
+def test_meeting_is_limited_to_100_blocks(leader, pack, meeting):
     values = {"order": 0, "type": "other", "title": "Game", "minutes": 5}
     insert_records(Block, 99, pack=pack, meeting=meeting, **values)
 
     assert_only_one_more_fits(leader, "block", {**values, "meetingId": meeting.id}, 100)
 
 
-def test_meeting_holds_500_awards(leader, pack, meeting):
+def test_meeting_is_limited_to_500_awards(leader, pack, meeting):
     [scout] = insert_records(Scout, 1, pack=pack, first_name="Ava")
     insert_records(AwardItem, 499, pack=pack, meeting=meeting, scout=scout, award="Bobcat")
     values = {"meetingId": meeting.id, "scoutId": scout.id, "award": "Bobcat"}
@@ -116,7 +116,7 @@ def test_meeting_holds_500_awards(leader, pack, meeting):
     assert_only_one_more_fits(leader, "awardItem", values, 500)
 
 
-def test_pack_holds_500_scouts(leader, pack):
+def test_pack_is_limited_to_500_scouts(leader, pack):
     insert_records(Scout, 499, pack=pack, first_name="Ava")
 
     assert_only_one_more_fits(leader, "scout", {"firstName": "Ava"}, 500)
@@ -139,27 +139,27 @@ def test_scout_of_a_full_roster_can_be_edited(leader, pack):
     assert push_changes(leader, change) == {}
 
 
-def test_pack_holds_1000_members(pack):
+def test_pack_is_limited_to_1000_members(pack):
     insert_members(pack, 999)
 
-    accepted, refused = (
+    accepted, rejected = (
         create_client(user).post("/join", {"code": pack.invite_code})
         for user in UserFactory.create_batch(2)
     )
 
-    assert (accepted.status_code, refused.status_code) == (200, 409)
-    assert "1000" in refused.json()["message"]
+    assert (accepted.status_code, rejected.status_code) == (200, 409)
+    assert "1000" in rejected.json()["message"]
 
 
 @pytest.mark.parametrize(("change_count", "expected_status"), [(500, 200), (501, 400)])
-def test_batch_holds_500_changes(leader, change_count, expected_status):
+def test_batch_is_limited_to_500_changes(leader, change_count, expected_status):
     changes = [build_change("delete", "scout")] * change_count
 
     assert post_batch(leader, changes).status_code == expected_status
 
 
 @pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 200), (1, 413)])
-def test_request_body_holds_2_megabytes(parent, excess_bytes, expected_status):
+def test_request_body_is_limited_to_2_megabytes(parent, excess_bytes, expected_status):
     body = '{"displayName": "Dana Wu"}'.ljust(2 * 1024 * 1024 + excess_bytes)
 
     response = create_client(parent.user).put("/me", body, content_type="application/json")
@@ -169,7 +169,7 @@ def test_request_body_holds_2_megabytes(parent, excess_bytes, expected_status):
 
 @pytest.mark.django_db(transaction=True)
 @pytest.mark.parametrize(("length", "expected_event"), [(2000, "message:new"), (2001, "error")])
-async def test_message_holds_2000_characters(leader, announcements, length, expected_event):
+async def test_message_is_limited_to_2000_characters(leader, announcements, length, expected_event):
     reply = await send_message(leader, announcements, "é" * length)
 
     assert reply["event"] == expected_event
@@ -177,7 +177,9 @@ async def test_message_holds_2000_characters(leader, announcements, length, expe
 
 @pytest.mark.django_db(transaction=True)
 @pytest.mark.parametrize(("excess_bytes", "expected_event"), [(0, "message:new"), (1, "error")])
-async def test_socket_frame_holds_16_kilobytes(leader, announcements, excess_bytes, expected_event):
+async def test_socket_frame_is_limited_to_16_kilobytes(
+    leader, announcements, excess_bytes, expected_event
+):
     reply = await send_message(leader, announcements, "Hello", 16 * 1024 + excess_bytes)
 
     assert reply["event"] == expected_event

@@ -111,7 +111,7 @@ def test_leader_receives_the_marker_in_every_record_type_with_private_text(scena
     ]
 
 
-def test_responses_hold_nothing_private(scenario):
+def test_responses_contain_nothing_private(scenario):
     # The family code in linkOwnHousehold's request makes the other family the caller's own.
     for operation_id in OPERATIONS.keys() - {"linkOwnHousehold"}:
         response = call_operation(scenario, operation_id, "parent")
@@ -119,7 +119,7 @@ def test_responses_hold_nothing_private(scenario):
         assert find_private_values(scenario, response.text) == [], operation_id
 
 
-def test_channels_hold_nothing_private(scenario):
+def test_channels_contain_nothing_private(scenario):
     client = create_client(scenario.parent.user)
 
     for channel_id in set(Message.objects.values_list("channel_id", flat=True)):
@@ -128,7 +128,7 @@ def test_channels_hold_nothing_private(scenario):
         assert find_private_values(scenario, response.text) == []
 
 
-def test_notifications_hold_nothing_private(scenario):
+def test_notifications_contain_nothing_private(scenario):
     run_leader_actions(scenario)
 
     notifications = fetch_notifications(scenario.parent)
@@ -138,7 +138,7 @@ def test_notifications_hold_nothing_private(scenario):
 
 
 @pytest.mark.django_db(transaction=True)
-async def test_socket_events_hold_nothing_private(scenario):
+async def test_socket_events_contain_nothing_private(scenario):
     socket = await open_user_socket(scenario.parent.user)
 
     await database_sync_to_async(run_leader_actions)(scenario)
@@ -162,7 +162,7 @@ def test_calendar_subscription_holds_nothing_private(client, scenario, url_name)
     assert find_private_values(scenario, unfolded_text) == []
 
 
-def test_invite_page_holds_only_the_code_of_its_url(client, scenario):
+def test_invite_page_contains_only_the_code_of_its_url(client, scenario):
     page = client.get(f"/join/{scenario.pack.invite_code}")
 
     assert find_private_values(scenario, page.text) == [scenario.pack.invite_code]

@@ -67,14 +67,14 @@ export class SocketClient {
     }
   }
 
-  /** Drops `event` unless the socket is open. The caller times out if no answer arrives. */
+  /** Drops `event` unless the socket is open. The caller times out if no response arrives. */
   sendEvent(event: ClientEvent): void {
     if (this.isOpen) {
       this.connection?.send(JSON.stringify(event))
     }
   }
 
-  /** Replaces an open connection that has stopped answering. */
+  /** Replaces an open connection that has stopped responding. */
   reconnect(): void {
     if (this.isOpen) {
       this.connect(this.token)

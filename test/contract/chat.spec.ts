@@ -27,7 +27,7 @@ test('a parent is offered only leaders as contacts', async ({ api }) => {
   ])
 })
 
-test('a direct channel between two parents answers 403', async ({ api }) => {
+test('a direct channel between two parents responds with 403', async ({ api }) => {
   const { leader, packId, parent } = await createPackWithGroup(api)
   const { user } = await api.createParent(leader)
 
@@ -74,9 +74,12 @@ test('a resent message is confirmed and stored once', async ({ api }) => {
   const { channelId, parent } = await createPackWithGroup(api)
   const input = { id: createUuid(), channelId, body: 'Hi' }
 
-  const answers = await Promise.all([sendFrame(api, parent, input), sendFrame(api, parent, input)])
+  const responses = await Promise.all([
+    sendFrame(api, parent, input),
+    sendFrame(api, parent, input),
+  ])
 
-  expect(answers.map(({ event }) => event)).toEqual(['message:new', 'message:new'])
+  expect(responses.map(({ event }) => event)).toEqual(['message:new', 'message:new'])
   expect((await chatApi.listMessages(parent.http, channelId)).messages).toMatchObject([input])
 })
 

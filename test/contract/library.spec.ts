@@ -34,11 +34,11 @@ test('an expired session still reads shared items', async ({ api }) => {
 test('sharing, rating and reporting require the adult confirmation', async ({ api }) => {
   const item = await shareTestItem(await api.createAdult())
   const account = await api.createAccount()
-  const refusal = { status: 403, code: 'adult_confirmation_required' }
+  const rejection = { status: 403, code: 'adult_confirmation_required' }
 
-  await expect(shareTestItem(account)).rejects.toMatchObject(refusal)
-  await expect(rateLibraryItem(account.http, item.id, 5)).rejects.toMatchObject(refusal)
-  await expect(reportLibraryItem(account.http, item.id, 'spam')).rejects.toMatchObject(refusal)
+  await expect(shareTestItem(account)).rejects.toMatchObject(rejection)
+  await expect(rateLibraryItem(account.http, item.id, 5)).rejects.toMatchObject(rejection)
+  await expect(reportLibraryItem(account.http, item.id, 'spam')).rejects.toMatchObject(rejection)
 })
 
 test('only the author edits an item', async ({ api }) => {
@@ -50,7 +50,7 @@ test('only the author edits an item', async ({ api }) => {
   })
 })
 
-test('a withdrawn item answers 404', async ({ api }) => {
+test('a withdrawn item responds with 404', async ({ api }) => {
   const author = await api.createAdult()
   const { id } = await shareTestItem(author)
 

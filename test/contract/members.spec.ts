@@ -54,12 +54,12 @@ test('a co-leader cannot remove a leader', async ({ api, leader }) => {
 
 test('the last leader can neither step down nor leave', async ({ leader }) => {
   const { http, packId } = leader
-  const refusal = { status: 409, code: 'last_leader' }
+  const rejection = { status: 409, code: 'last_leader' }
 
   await expect(changeMemberRole(http, getMemberKey(leader), 'parent')).rejects.toMatchObject(
-    refusal,
+    rejection,
   )
-  await expect(leavePack(http, packId)).rejects.toMatchObject(refusal)
+  await expect(leavePack(http, packId)).rejects.toMatchObject(rejection)
 })
 
 test('a removed member cannot rejoin', async ({ leader, parent }) => {
@@ -102,7 +102,7 @@ test('a joining parent and a leader who choose one rank make one den', async ({ 
   expect((await previewInvite(leader.http, leader.inviteCode)).dens).toMatchObject([{ id }])
 })
 
-test('an unknown family code refuses the join', async ({ api, leader }) => {
+test('an unknown family code rejects the join', async ({ api, leader }) => {
   await expect(api.createParent(leader, 'Al', { familyCode: 'AAAAAAAA' })).rejects.toMatchObject({
     code: 'family_code_unknown',
   })

@@ -56,7 +56,7 @@ test('a reminder reaches a family that has not replied', async ({ api }) => {
   expect(await waitForNotification(parent)).toMatchObject({ kind: 'rsvp_request', targetId: id })
 })
 
-test('a second reminder within an hour is refused', async ({ api }) => {
+test('a second reminder within an hour is rejected', async ({ api }) => {
   const leader = await api.createLeader()
   await api.createParent(leader)
   const { id } = await pushEvent(leader)

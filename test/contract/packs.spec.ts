@@ -31,7 +31,7 @@ test('a code ignores case, spaces and hyphens', async ({ api }) => {
   expect(membership.pack.id).toBe(packId)
 })
 
-test('an unknown code answers 404', async ({ api }) => {
+test('an unknown code responds with 404', async ({ api }) => {
   const { http } = await api.createAdult()
 
   await expect(joinPack(http, { code: 'AAAAAAAA' })).rejects.toMatchObject({
@@ -40,7 +40,7 @@ test('an unknown code answers 404', async ({ api }) => {
   })
 })
 
-test('a replaced code answers 410', async ({ api }) => {
+test('a replaced code responds with 410', async ({ api }) => {
   const leader = await api.createLeader()
 
   expect(await rotateInviteCode(leader.http, leader.packId)).toMatchObject({ codeVersion: 2 })
@@ -54,10 +54,10 @@ test('a replaced code answers 410', async ({ api }) => {
 test('joining and creating a pack require the adult confirmation', async ({ api }) => {
   const { inviteCode } = await api.createLeader()
   const { http } = await api.createAccount()
-  const refusal = { status: 403, code: 'adult_confirmation_required' }
+  const rejection = { status: 403, code: 'adult_confirmation_required' }
 
-  await expect(joinPack(http, { code: inviteCode })).rejects.toMatchObject(refusal)
-  await expect(createPack(http, PACK_INPUT)).rejects.toMatchObject(refusal)
+  await expect(joinPack(http, { code: inviteCode })).rejects.toMatchObject(rejection)
+  await expect(createPack(http, PACK_INPUT)).rejects.toMatchObject(rejection)
 })
 
 test('a parent cannot replace the code', async ({ api }) => {

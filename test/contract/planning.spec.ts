@@ -52,7 +52,7 @@ test('a non-member gets 404 for the feed', async ({ api }) => {
   await expect(getFeed(otherLeader.http, leader.packId)).rejects.toMatchObject({ status: 404 })
 })
 
-test('the feed holds only the published fields of published meetings', async ({ api }) => {
+test('the feed contains only the published fields of published meetings', async ({ api }) => {
   const leader = await api.createLeader()
   const parent = await api.createParent(leader)
   const { changes, event, meeting } = buildPublishedMeeting({ notes: 'Private' })

@@ -79,7 +79,7 @@ test('a parent cannot answer for another household', async ({ api }) => {
   await expect(request).rejects.toMatchObject({ status: 403 })
 })
 
-test('a full sheet answers 409', async ({ api }) => {
+test('a full sheet responds with 409', async ({ api }) => {
   const { leader, parent, sheet } = await setUpPack(api)
   await claimSpot(leader.http, sheet.id)
 

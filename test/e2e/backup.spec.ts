@@ -42,7 +42,7 @@ test(
   },
 )
 
-test("a leader's export holds the pack's meetings", async ({ api, openPhone, page }) => {
+test("a leader's export contains the pack's meetings", async ({ api, openPhone, page }) => {
   const leader = await api.createLeader()
   await pushRecords(leader, [buildCreate('meeting', buildMeeting({ title: 'Rocket Night' }))])
   const leaderPhone = await openPhone(leader)

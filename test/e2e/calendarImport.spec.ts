@@ -172,7 +172,7 @@ test('an import cannot be applied to a pack offline', async ({ api, page }) => {
   await expect(getButton(page, 'Apply 2 changes')).toBeDisabled()
 })
 
-test('a sign-in page is refused with its cause', async ({ page }) => {
+test('a sign-in page is rejected with its cause', async ({ page }) => {
   await startWithoutAccount(page)
 
   await previewLink(page, '<html><body>Sign in</body></html>')
@@ -181,7 +181,7 @@ test('a sign-in page is refused with its cause', async ({ page }) => {
   await expect(getText(page, /That link opens a web page/)).toBeVisible()
 })
 
-test('canceling a download keeps the typed link', async ({ page }) => {
+test('canceling a download keeps the entered link', async ({ page }) => {
   await startWithoutAccount(page)
   await previewLink(page, undefined)
 

@@ -26,7 +26,7 @@ test('a reminder shares the family fields of the next event and the invite link'
   expect(text).not.toContain('Door code')
 })
 
-test('choosing another event replaces typed details after a confirmation', async ({
+test('choosing another event replaces entered details after a confirmation', async ({
   api,
   page,
 }) => {

@@ -17,7 +17,7 @@ const PACK_NAME = 'Pack 214 · Maple Grove'
 
 test.beforeEach(({ page }) => page.goto('/'))
 
-test('a replaced code is refused', { tag: '@acceptance-6' }, async ({ api, openPhone, page }) => {
+test('a replaced code is rejected', { tag: '@acceptance-6' }, async ({ api, openPhone, page }) => {
   const leader = await api.createLeader()
   const leaderPage = await openPhone(leader)
   await tapTab(leaderPage, 'Pack')

@@ -174,7 +174,7 @@ test('scrolling loads the next page', async ({ api, page }) => {
   }).toPass()
 })
 
-test('"From library" fills the block sheet and keeps typed notes', async ({ page }) => {
+test('"From library" fills the block sheet and keeps entered notes', async ({ page }) => {
   await startWithoutAccount(page)
   await createBlankMeeting(page)
   await tapButton(page, 'Add a block')

@@ -125,7 +125,7 @@ test('an answer given offline survives a restart and is sent', async ({ api, pag
   await expect.poll(() => readResponses(leader)).toMatchObject({ rsvps: [{ answer: 'no' }] })
 })
 
-test('a queued answer yields to a later one', async ({ api, page }) => {
+test('a later answer takes precedence over a queued one', async ({ api, page }) => {
   const leader = await api.createLeader()
   const { event } = await createEventWithSheet(leader)
   await signInFromWelcome(page, await api.createParent(leader))

@@ -42,7 +42,7 @@ test.describe('without an account', () => {
     await expect(getField(page, 'Pack number')).toBeVisible()
   })
 
-  test('leaving asks before discarding a typed name', async ({ page }) => {
+  test('leaving asks before discarding an entered name', async ({ page }) => {
     await openRoster(page)
     await getField(page, 'First name').fill('Ava')
 

@@ -36,7 +36,7 @@ async function uploadLogo(byteCount: number) {
   return store.dispatch(pickPackLogo(packId))
 }
 
-test('a meeting holds 100 blocks', async () => {
+test('a meeting is limited to 100 blocks', async () => {
   const store = await openTestStore()
   const meeting = buildMeeting()
   store.dispatch(saveChanges([buildCreate('meeting', meeting)]))
@@ -54,27 +54,27 @@ test('a meeting holds 100 blocks', async () => {
   expect(store.getState().toast).toContain('up to 100 blocks')
 })
 
-test('a roster file holds 500 scouts', () => {
+test('a roster file is limited to 500 scouts', () => {
   expect(() => parseRosterCsv(`Name\n${'Ava R\n'.repeat(500)}`)).not.toThrow()
   expect(() => parseRosterCsv(`Name\n${'Ava R\n'.repeat(501)}`)).toThrow('tooManyScouts')
 })
 
-test('an award file holds 500 awards', () => {
+test('an award file is limited to 500 awards', () => {
   expect(parseAwardCsv(buildPurchaseOrder(500))).toHaveLength(500)
   expect(() => parseAwardCsv(buildPurchaseOrder(501))).toThrow('tooManyAwards')
 })
 
-test('a calendar file holds 10 MB', async () => {
+test('a calendar file is limited to 10 MB', async () => {
   await expect(parsePaddedCalendar(10 * MEGABYTE)).resolves.toHaveLength(1)
   await expect(parsePaddedCalendar(10 * MEGABYTE + 1)).rejects.toMatchObject({ reason: 'tooLarge' })
 })
 
-test('an import holds 10,000 occurrences', async () => {
+test('an import is limited to 10,000 occurrences', async () => {
   await expect(parseOccurrences(10_000)).resolves.toHaveLength(10_000)
   await expect(parseOccurrences(10_001)).rejects.toMatchObject({ reason: 'tooManyEvents' })
 })
 
-test('a logo holds 5 MB', async () => {
+test('a logo is limited to 5 MB', async () => {
   await expect(uploadLogo(5 * MEGABYTE)).resolves.toBeUndefined()
   await expect(uploadLogo(5 * MEGABYTE + 1)).rejects.toMatchObject({ code: 'logo_too_large' })
 })

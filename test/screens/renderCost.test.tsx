@@ -27,7 +27,7 @@ function listElements(root) {
   return root.queryAll(() => true, { includeSelf: true })
 }
 
-test('Home renders from storage while no request has been answered', async () => {
+test('Home renders from storage while no response has arrived', async () => {
   await renderStoredScreen(LeaderHome)
 
   expect(screen.getByText('January Pack Night')).toBeOnTheScreen()

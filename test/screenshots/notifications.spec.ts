@@ -45,5 +45,5 @@ test('reminding families', async ({ api, page }) => {
   await tapButton(page, /^Remind \d famil/)
   await tapButton(page, 'Send reminder')
   await page.getByRole('alert').waitFor()
-  await captureScreen(page, 'notifications-remind-refused')
+  await captureScreen(page, 'notifications-remind-rejected')
 })

@@ -6,7 +6,7 @@ import type { SharedItem, User } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, refuseRequest } from '../FakeBackend'
 
-/** Answers a search in one page, and has no moderators. */
+/** Responds to a search in one page, and has no moderators. */
 export function createLibraryRoutes(backend: FakeBackend): Route[] {
   const items = new Map(BUILT_IN_ITEMS.map((item) => [item.id, item]))
   const ratings = new Map<string, { itemId: string; user: User; stars: number }>()

@@ -34,8 +34,8 @@ export function createPackRoutes(backend: FakeBackend): Route[] {
     return member
   }
 
-  function resolveInvite(user: User, typedCode: string): { pack: FakePack; member?: FakeMember } {
-    const code = normalizeInviteCode(typedCode)
+  function resolveInvite(user: User, enteredCode: string): { pack: FakePack; member?: FakeMember } {
+    const code = normalizeInviteCode(enteredCode)
     const packs = [...backend.packs]
     if (packs.some(({ replacedCodes }) => replacedCodes.includes(code))) {
       refuseRequest(410, 'invite_replaced')

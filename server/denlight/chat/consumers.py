@@ -23,7 +23,7 @@ from denlight.packs.consumers import DeviceConsumer, run_in_thread
 
 
 class ChatConsumer(DeviceConsumer):
-    """Adds `message:send`, which is answered by `message:new` or `error`."""
+    """Adds `message:send`, whose response is `message:new` or `error`."""
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         frame = text_data.encode() if text_data else bytes_data or b""

@@ -29,7 +29,7 @@ def open_direct_channel(*, user: User, pack_id: UUID, peer_id: UUID) -> Channel:
     member = get_member(user=user, pack_id=pack_id)
     peer = select_contacts(member=member).filter(user_id=peer_id).first()
     if peer is None:
-        # The same answer for a parent and a non-member, so it reveals nobody's membership.
+        # The same response for a parent and a non-member, so it reveals nobody's membership.
         raise ApiError(403, "recipient_not_allowed", "userId is not among the contacts.")
     user_ids = sorted([user.id, peer_id])
     channel, _ = Channel.objects.get_or_create(

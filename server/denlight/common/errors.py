@@ -2,7 +2,7 @@ from rest_framework.exceptions import APIException, AuthenticationFailed
 
 
 class ApiError(APIException):
-    """An expected refusal. Clients branch on `code`; `message` is for developers."""
+    """An expected rejection. Clients branch on `code`; `message` is for developers."""
 
     def __init__(
         self, status_code: int, code: str, message: str, fields: dict[str, str] | None = None

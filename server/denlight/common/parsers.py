@@ -6,7 +6,7 @@ from rest_framework.parsers import JSONParser
 
 
 class BoundedJsonParser(JSONParser):
-    """Answers 400, not 500, to JSON nested past the interpreter's recursion limit."""
+    """Responds with 400, not 500, to JSON nested past the interpreter's recursion limit."""
 
     def parse(
         self,

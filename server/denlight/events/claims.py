@@ -14,7 +14,7 @@ def claim_spot(*, sheet: CountedSheet, user_id: UUID) -> None:
     """Gives `user_id` a spot on `sheet`. Repeating one's own claim succeeds, even when full."""
     if sheet["own_claim_count"]:
         return
-    # Requests for a sheet that is already full are refused without waiting for its lock.
+    # Requests for a sheet that is already full are rejected without waiting for its lock.
     _check_capacity(sheet["claim_count"], sheet["cap"])
     _insert_claim(sheet["pack_id"], sheet["id"], user_id)
 

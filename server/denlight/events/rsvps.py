@@ -26,8 +26,8 @@ def save_rsvp(
 ) -> Rsvp:
     """Stores an answer given `age_ms` ago, and returns the household's current RSVP.
 
-    A later answer by another user stands. The phone reports an age instead of a timestamp, so that
-    its clock error cannot reorder answers.
+    A later answer by another user takes precedence. The phone reports an age instead of a
+    timestamp, so that its clock error cannot reorder answers.
     """
     event = get_object_or_404(Event.objects.select_for_update(no_key=True), id=event_id)
     if event.canceled_at:

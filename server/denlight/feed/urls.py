@@ -11,7 +11,7 @@ from denlight.feed.views import (
 
 urlpatterns = [
     path("invite-preview", InvitePreviewView.as_view()),
-    # conditional_page sets an ETag that hashes the body, and answers a matching request with 304.
+    # conditional_page sets an ETag that hashes the body, and responds with 304 if it matches.
     path("packs/<uuid:pack_id>/feed", conditional_page(FeedView.as_view())),
     path("packs/<uuid:pack_id>/calendar-link", CalendarLinkView.as_view()),
     path("packs/<uuid:pack_id>/calendar-link/replace", CalendarLinkReplacementView.as_view()),

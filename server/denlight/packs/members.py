@@ -45,7 +45,7 @@ def change_role(*, actor: Member, member_id: UUID, role: str) -> Member:
 
 @transaction.atomic
 def set_muted(*, actor: Member, member_id: UUID, is_muted: bool) -> Member:
-    """Refuses the actor's own membership, so that a muted coleader cannot lift the mute."""
+    """Rejects the actor's own membership, so that a muted coleader cannot lift the mute."""
     member = get_managed_member(actor=lock_membership(actor), member_id=member_id)
     if member.id == actor.id:
         raise ApiError(403, "own_membership", "A member cannot mute or unmute itself.")

@@ -102,7 +102,7 @@ def join_pack(
 
 
 def find_joining_member(*, user: User, pack: Pack) -> Member | None:
-    """Returns the current or former membership of `user`. Refuses one that a leader removed."""
+    """Returns the current or former membership of `user`. Rejects one that a leader removed."""
     member = Member.objects.filter(pack=pack, user=user).first()
     if member and member.removed_at and not member.has_left:
         raise ApiError(403, "member_removed", "The account was removed from this pack.")

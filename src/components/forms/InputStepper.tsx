@@ -14,7 +14,7 @@ type Props = {
   label: string
   max: number
   min: number
-  /** Receives NaN for an empty field. A typed number may be out of range; validate it. */
+  /** Receives NaN for an empty field. An entered number may be out of range; validate it. */
   onChange: (value: number) => void
   value: number
 }

@@ -15,7 +15,7 @@ type Props = {
   value: string
 }
 
-/** An optional name, chosen from chips or typed. Pressing the selected chip clears it. */
+/** An optional name, chosen from chips or entered. Pressing the selected chip clears it. */
 export default function InputSuggested(props: Props): React.ReactElement {
   const { label, maxLength, onChange, otherLabel, placeholder, suggestions, value } = props
   const [choices] = useState(() => [...new Set([...suggestions, value])].filter(Boolean))

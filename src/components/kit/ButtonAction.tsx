@@ -25,7 +25,7 @@ const VARIANTS: Record<Variant, { background?: ColorName; foreground: ColorName 
 
 type Props = {
   accessibilityLabel?: string
-  /** Shares a row's spare width with its siblings. */
+  /** Shares a row's remaining width with its siblings. */
   flexGrow?: boolean
   icon?: LucideIcon
   isCompact?: boolean

@@ -25,7 +25,7 @@ export default function ScreenBar(props: Props): React.ReactElement {
   const insets = useSafeAreaInsets()
   const { width } = useWindowDimensions()
   const [actionsWidth, setActionsWidth] = useState(0)
-  // Equal sides center the title. A long title takes the leading side's spare width.
+  // Equal sides center the title. A long title takes the leading side's remaining width.
   const sideWidth = Math.max(actionsWidth, MIN_TOUCH_TARGET)
   const maxTitleWidth = width - 2 * BAR_PADDING - MIN_TOUCH_TARGET - sideWidth
   return (

@@ -15,14 +15,14 @@ import { useConfirmTruncation } from './useConfirmTruncation'
 
 const CEREMONY_BLOCK_TYPES: BlockType[] = ['opening', 'ceremony', 'closing']
 
-/** Returns a function that fills `draft` from a picked item, keeping a typed title and notes. */
+/** Returns a function that fills `draft` from a picked item, keeping an entered title and notes. */
 export function usePickLibraryBlock(): (draft: PlanBlock) => Promise<PlanBlock | undefined> {
   const store = useAppStore()
   const showSheet = useShowSheet()
   const confirmTruncation = useConfirmTruncation()
 
   /** Leaves out the unedited text of an earlier pick, which the new pick replaces. */
-  function getTypedText({
+  function getUserText({
     libraryItemId,
     notes,
     title,
@@ -43,14 +43,14 @@ export function usePickLibraryBlock(): (draft: PlanBlock) => Promise<PlanBlock |
     if (!item) {
       return undefined
     }
-    const typedText = getTypedText(draft)
-    const notes = joinParagraphs(typedText.notes, formatItemNotes(item))
+    const userText = getUserText(draft)
+    const notes = joinParagraphs(userText.notes, formatItemNotes(item))
     if (notes.length > MAX_NOTES_LENGTH && !(await confirmTruncation())) {
       return undefined
     }
     return {
       ...convertToBlock(item),
-      title: typedText.title || item.title,
+      title: userText.title || item.title,
       notes: truncateNotes(notes),
     }
   }

@@ -13,10 +13,10 @@ type Props = { onClose: CloseSheet<boolean>; pack: Pack }
 export default function ModalDeletePack(props: Props): React.ReactElement {
   const { onClose, pack } = props
   const { t } = useTranslation()
-  const [typedNumber, setTypedNumber] = useState('')
+  const [enteredNumber, setEnteredNumber] = useState('')
   return (
     <ModalRequestForm
-      canSubmit={typedNumber.trim() === pack.number}
+      canSubmit={enteredNumber.trim() === pack.number}
       isDestructive
       isDirty={false}
       onClose={onClose}
@@ -29,9 +29,9 @@ export default function ModalDeletePack(props: Props): React.ReactElement {
         autoCorrect={false}
         keyboardType="numbers-and-punctuation"
         label={t('packs.delete.confirmation', { number: pack.number })}
-        onChangeText={setTypedNumber}
+        onChangeText={setEnteredNumber}
         returnKeyType="done"
-        value={typedNumber}
+        value={enteredNumber}
       />
     </ModalRequestForm>
   )

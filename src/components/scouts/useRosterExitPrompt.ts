@@ -11,7 +11,7 @@ import { useConfirmDiscard } from '../sheets/useConfirmDiscard'
 
 /**
  * Intercepts the header button, the back gesture and Android's back button. It asks before
- * discarding a typed name, then offers the pack link if `addedCount` is positive.
+ * discarding an entered name, then offers the pack link if `addedCount` is positive.
  */
 export function useRosterExitPrompt(addedCount: number, hasUnsavedName: boolean): void {
   const { t } = useTranslation()

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useConfirm } from './useConfirm'
 
-/** Asks whether to discard what was typed into a form. */
+/** Asks whether to discard what was entered into a form. */
 export function useConfirmDiscard(): () => Promise<boolean | undefined> {
   const { t } = useTranslation()
   const confirm = useConfirm()

@@ -46,7 +46,7 @@ test('reports the numbers of incomplete rows', () => {
 })
 
 test.each([
-  ['one scout when the den is typed once', 'Liam T.,,Footsteps', [0, 0]],
+  ['one scout when the den is entered once', 'Liam T.,,Footsteps', [0, 0]],
   ['two scouts when the dens differ', 'Liam T,Bear,Footsteps', [0, 1]],
 ])('rows with the same name and initial are %s', (_description, line, expected) => {
   const rows = parseAwardCsv(`Name,Den,Award\nLiam T,Wolf,Bobcat\n${line}`)

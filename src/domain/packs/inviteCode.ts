@@ -5,7 +5,7 @@ export function parseInviteLink(text: string): string | null {
   return /\/join\/([a-z0-9]{8})\b/i.exec(text)?.[1]?.toUpperCase() ?? null
 }
 
-/** Reduces typed or pasted text to at most 8 uppercase code characters. */
+/** Reduces entered or pasted text to at most 8 uppercase code characters. */
 export function normalizeInviteCode(text: string): string {
   const code = parseInviteLink(text) ?? text.replace(/[^a-z0-9]/gi, '')
   return code.toUpperCase().slice(0, INVITE_CODE_LENGTH)

@@ -26,7 +26,7 @@ test('an edit that started from other text makes a second failure', () => {
   expect(listFailedNotes([buildNotesEdit('', 'A'), buildNotesEdit('X', 'XY')])).toEqual(['A', 'XY'])
 })
 
-test('retained text holds only the last version of continued typing', () => {
+test('retained text contains only the last version of continued typing', () => {
   const changes = [buildNotesEdit('', 'A'), buildNotesEdit('A', 'AB')]
 
   expect(retainUserText(changes, 'access_lost')).toMatchObject([

@@ -37,11 +37,11 @@ test('unpublishing cancels an unsent publish', () => {
   expect(outbox.map(({ values }) => values.publishedAt)).not.toContain(publishedAt)
 })
 
-test('a batch holds at most 500 changes', () => {
+test('a batch is limited to 500 changes', () => {
   expect(calculateBatchSize(Array(501).fill(firstEdit))).toBe(500)
 })
 
-test('a batch holds at most 1 MB', () => {
+test('a batch is limited to 1 MB', () => {
   const outbox = Array(500).fill(buildUpdate('meeting', meeting, { notes: '語'.repeat(10_000) }))
 
   const batch = outbox.slice(0, calculateBatchSize(outbox))

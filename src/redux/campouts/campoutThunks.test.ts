@@ -48,7 +48,7 @@ test.each([
   expect(listGearValues(store, targetId, 'assignee')).toEqual(expected)
 })
 
-test('refuses gear past the limit and names the limit', async () => {
+test('rejects gear past the limit and names the limit', async () => {
   const store = await openTestStore()
   const campoutId = saveTrip(store, MAX_GEAR_PER_CAMPOUT)
 

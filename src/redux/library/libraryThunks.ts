@@ -29,7 +29,7 @@ export function refreshLibraryOverview(): AppThunk<Promise<void>> {
     tasks.runTask('library', async () => {
       const userId = selectUser(getState())?.id
       const overview = await libraryApi.getLibraryOverview(http)
-      // The server answers an expired session as it does a caller without an account.
+      // The server treats an expired session as a caller without an account.
       if (selectUser(getState())?.id === userId && !getState().session.isExpired) {
         dispatch(overviewReceived(overview))
       }
@@ -130,7 +130,7 @@ export function unhideAuthor(authorId: string): AppThunk<Promise<void>> {
   }
 }
 
-/** Returns false, and changes nothing, if the meeting is gone or would exceed its block limit. */
+/** Returns false, and changes nothing, if the meeting was deleted or would exceed its block limit. */
 export function copyItemToMeeting(item: LibraryItem, meetingId: string): AppThunk<boolean> {
   return (dispatch, getState) => {
     const meeting = selectRecord(getState(), 'meeting', meetingId)

@@ -11,7 +11,7 @@ export function setOwnClaim(sheetId: string, hasOwnClaim: boolean): AppThunk<Pro
     try {
       dispatch(sheetReceived(await sendRequest(http, sheetId)))
     } finally {
-      // A refusal means that the counts are stale, and a timed-out request may have succeeded.
+      // A rejection means that the counts are stale, and a timed-out request may have succeeded.
       dispatch(refreshClaims())
     }
   }

@@ -32,7 +32,7 @@ export function signIn(provider: Provider): AppThunk<Promise<boolean>> {
     }
     await services.tokenStorage.writeToken(token)
     dispatch(signedIn(user))
-    // The sign-in stands if this fails; the next refresh fetches the memberships again.
+    // The sign-in persists if this fails; the next refresh fetches the memberships again.
     await Promise.allSettled([dispatch(fetchMemberships())])
     return true
   }

@@ -15,7 +15,7 @@ export function formatPackCalendar(...events: string[]) {
   return formatCalendar('X-WR-CALNAME:Pack 214 calendar', ...events)
 }
 
-/** Answers the feed's link with `body`, or never if it is undefined. Returns the requests' headers. */
+/** Responds to the feed's link with `body`, or never if it is undefined. Returns the requests' headers. */
 export async function serveFeed(page: Page, body: string | undefined) {
   const requestHeaders: Record<string, string>[] = []
   await page.route(FEED_URL, async (route) => {

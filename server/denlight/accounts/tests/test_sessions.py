@@ -15,7 +15,7 @@ def post_session(provider, token, **fields):
     return create_anonymous_client().post("/auth/session", body)
 
 
-def assert_refused(response):
+def assert_rejected(response):
     assert (response.status_code, response.json()["code"]) == (401, "identity_token_invalid")
     assert not User.objects.exists()
 
@@ -32,52 +32,52 @@ def test_valid_token_gives_a_working_bearer_token(identity_provider, provider):
 
 
 @for_each_provider
-def test_expired_token_is_refused(identity_provider, provider):
+def test_expired_token_is_rejected(identity_provider, provider):
     token = identity_provider.sign_token(provider, exp=int(time.time()) - 60)
 
-    assert_refused(post_session(provider, token))
+    assert_rejected(post_session(provider, token))
 
 
 @for_each_provider
-def test_wrong_audience_is_refused(identity_provider, provider):
-    assert_refused(post_session(provider, identity_provider.sign_token(provider, aud="other.app")))
+def test_wrong_audience_is_rejected(identity_provider, provider):
+    assert_rejected(post_session(provider, identity_provider.sign_token(provider, aud="other.app")))
 
 
 @for_each_provider
-def test_wrong_issuer_is_refused(identity_provider, provider):
+def test_wrong_issuer_is_rejected(identity_provider, provider):
     token = identity_provider.sign_token(provider, iss="https://issuer.example")
 
-    assert_refused(post_session(provider, token))
+    assert_rejected(post_session(provider, token))
 
 
 @for_each_provider
-def test_wrong_signature_is_refused(identity_provider, provider):
+def test_wrong_signature_is_rejected(identity_provider, provider):
     token = identity_provider.sign_token(provider, signing_key=generate_signing_key())
 
-    assert_refused(post_session(provider, token))
+    assert_rejected(post_session(provider, token))
 
 
 @for_each_provider
-def test_malformed_token_is_refused(identity_provider, provider):
-    assert_refused(post_session(provider, "not-a-token"))
+def test_malformed_token_is_rejected(identity_provider, provider):
+    assert_rejected(post_session(provider, "not-a-token"))
 
 
 @for_each_provider
-def test_provider_without_client_ids_refuses_every_token(identity_provider, provider, settings):
+def test_provider_without_client_ids_rejects_every_token(identity_provider, provider, settings):
     settings.GOOGLE_CLIENT_IDS = settings.APPLE_CLIENT_IDS = []
 
-    assert_refused(post_session(provider, identity_provider.sign_token(provider)))
+    assert_rejected(post_session(provider, identity_provider.sign_token(provider)))
 
 
 @for_each_provider
-def test_key_endpoint_outage_answers_503(identity_provider, provider, settings):
+def test_key_endpoint_outage_responds_with_503(identity_provider, provider, settings):
     settings.GOOGLE_CERTS_URL = settings.APPLE_AUTH_URL = f"{identity_provider.url}/unavailable"
 
     assert post_session(provider, identity_provider.sign_token(provider)).status_code == 503
 
 
-def test_wrong_apple_nonce_is_refused(identity_provider):
-    assert_refused(post_session("apple", identity_provider.sign_token("apple"), nonce="other"))
+def test_wrong_apple_nonce_is_rejected(identity_provider):
+    assert_rejected(post_session("apple", identity_provider.sign_token("apple"), nonce="other"))
 
 
 def test_apple_refresh_token_is_stored(identity_provider):

@@ -272,7 +272,7 @@ def test_reminder_skips_other_dens(leader, pack, wolf_den, bear_den):
         ({"start": datetime(2020, 1, 1, tzinfo=UTC)}, "event_ended"),
     ],
 )
-def test_reminder_is_refused_for_a_closed_event(leader, pack, values, expected_code):
+def test_reminder_is_rejected_for_a_closed_event(leader, pack, values, expected_code):
     response = request_reminder(leader, EventFactory(pack=pack, **values))
 
     assert (response.status_code, response.json()["code"]) == (409, expected_code)

@@ -60,7 +60,7 @@ def test_claim_respects_a_simultaneously_lowered_cap(leader, parent, sheet):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_claim_during_a_removal_is_refused(leader, parent, sheet):
+def test_claim_during_a_removal_is_rejected(leader, parent, sheet):
     statuses = run_interleaved(
         lambda: delete_member(leader, parent), lambda: post_claim(parent, sheet)
     )

@@ -64,7 +64,7 @@ def test_one_users_answers_apply_in_order_of_arrival(event, parent):
         {"ageMs": 10**30},
     ],
 )
-def test_invalid_values_are_refused(event, parent, values):
+def test_invalid_values_are_rejected(event, parent, values):
     assert put_rsvp(parent, event, **values).status_code == 400
 
 
@@ -110,7 +110,7 @@ def test_responses_query_count_is_constant(django_assert_num_queries, leader, pa
 
 def test_deleting_an_event_deletes_its_rsvps_and_claims(event, leader, pack):
     RsvpFactory(event=event)
-    claim = SignupClaimFactory(sheet__pack=pack, sheet__event=event)
+    SignupClaimFactory(sheet__pack=pack, sheet__event=event)
 
     push_changes(leader, build_change("delete", "event", event.id))
 

@@ -42,7 +42,7 @@ def test_event_does_not_reveal_its_draft_meeting(parent, pack):
     assert str(meeting.id) not in get_feed(parent).text
 
 
-def test_unchanged_feed_answers_304(parent):
+def test_unchanged_feed_responds_with_304(parent):
     etag = get_feed(parent)["ETag"]
 
     assert get_feed(parent, headers={"If-None-Match": etag}).status_code == 304

@@ -89,7 +89,7 @@ def test_logo_at_the_byte_limit_is_accepted(leader):
         pytest.param(encode_image((5001, 5000), mode="1"), "logo_too_many_pixels", id="pixels"),
     ],
 )
-def test_refused_upload_keeps_the_logo(leader, content, expected_code):
+def test_rejected_upload_keeps_the_logo(leader, content, expected_code):
     logo_path = put_logo(leader, encode_image()).json()["logoPath"]
 
     assert put_logo(leader, content).json()["code"] == expected_code

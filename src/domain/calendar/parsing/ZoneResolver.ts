@@ -6,7 +6,7 @@ import { createDefinedZone } from './definedZone'
 import { type Component, readText } from './properties'
 import type { StepBudget } from './StepBudget'
 
-// A lookup can scan every zone name, so a file with thousands of distinct TZIDs is refused.
+// A lookup can scan every zone name, so a file with thousands of distinct TZIDs is rejected.
 const STEPS_PER_ZONE_LOOKUP = 1000
 // IANA zones without daylight saving, which producers also use as names for zones with it.
 const AMBIGUOUS_ZONE_NAMES = ['est', 'mst']
