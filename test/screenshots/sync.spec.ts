@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test'
 
-import { buildMeeting } from '../../dev/seeding/records'
+import { buildBlock, buildMeeting } from '../../dev/seeding/records'
 import { pushRecords } from '../../dev/seeding/TestApi'
-import { buildCreate, buildDelete } from '../../src/domain/records/changes'
-import {
+import { buildUpdate, buildCreate, buildDelete } from '../../src/domain/records/changes'
+import { restartApp,
   getField,
   getText,
   signInFromWelcome,
@@ -64,6 +64,55 @@ test('meeting deleted by another leader', async ({ api, page }) => {
   await captureScreen(page, 'sync-deleted')
   await tapButton(page, 'Discard')
   await captureScreen(page, 'sync-resolved')
+})
+
+test('several changes that could not be saved', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  const meeting = buildMeeting({ notes: 'Gym opens at 6.' })
+  const otherMeeting = buildMeeting({ title: 'Blue and Gold Banquet with the Arrow of Light crossover' })
+  const block = buildBlock({ meetingId: meeting.id })
+  await pushRecords(leader, [
+    buildCreate('meeting', meeting),
+    buildCreate('meeting', otherMeeting),
+    buildCreate('block', block),
+  ])
+  await signInFromWelcome(page, leader)
+  await tapTab(page, 'Meetings')
+  await tapButton(page, /January Pack Night/)
+  await page.context().setOffline(true)
+  await getText(page, 'Relay').click()
+  await getField(page, 'Title').fill('Snowball relay')
+  await tapButton(page, 'Save')
+  await tapChip(page, 'Notes')
+  await getField(page, 'Meeting notes').fill('Gym opens at 6. Bring the rope and two spare flags.')
+  await tapButton(page, 'Back')
+  await tapButton(page, /Blue and Gold/)
+  await tapChip(page, 'Notes')
+  await getField(page, 'Meeting notes').fill('Ask Troop 12 for the bridge.')
+  await pushRecords(leader, [
+    buildUpdate('block', block, { title: 'Sled relay' }),
+    buildUpdate('meeting', meeting, { notes: 'Gym opens at 6. The door code is 1214.' }),
+    buildDelete('meeting', otherMeeting),
+  ])
+  await page.context().setOffline(false)
+  await tapButton(page, 'Review')
+  await captureScreen(page, 'sync-failures')
+  await tapButton(page, 'Keep both')
+  await captureScreen(page, 'sync-failures-undo')
+})
+
+test('pack missing from the server', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  await pushRecords(leader, [buildCreate('meeting', buildMeeting())])
+  await signInFromWelcome(page, leader)
+  await expect(getText(page, 'January Pack Night')).toBeVisible()
+  await page.route('**/api/packs', (route) => route.fulfill({ json: [] }))
+  await page.route(CHANGES_URL, (route) =>
+    route.fulfill({ json: { code: 'not_found', message: '' }, status: 404 }),
+  )
+  await restartApp(page)
+  await expect(getText(page, "Pack 214 isn't on the server")).toBeVisible()
+  await captureScreen(page, 'pack-missing')
 })
 
 test('storage write failure', async ({ page }) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { parseDrivers } from '../../domain/campouts/campout'
 import { convertToOverrides, resolveTrip, type Trip, TRIP_FIELDS } from '../../domain/campouts/trip'
-import { MAX_LOCATION_LENGTH, MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits'
+import { MAX_DRIVER_COUNT, MAX_LOCATION_LENGTH, MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits'
 import { buildUpdate } from '../../domain/records/changes'
 import type { Campout } from '../../generated/api'
 import { useAppDispatch } from '../../redux/hooks'
@@ -39,7 +39,11 @@ export default function ModalTourPlan(props: Props): React.ReactElement {
   const drivers = useController({ control, name: 'drivers', rules: { validate: validateDrivers } })
 
   function validateDrivers(text: string): string | true {
-    const isValid = parseDrivers(text).every((driver) => driver.length <= MAX_NAME_LENGTH)
+    const names = parseDrivers(text)
+    if (names.length > MAX_DRIVER_COUNT) {
+      return t('campouts.tour.tooManyDrivers', { limit: MAX_DRIVER_COUNT })
+    }
+    const isValid = names.every((driver) => driver.length <= MAX_NAME_LENGTH)
     return isValid || t('campouts.tour.driverTooLong', { limit: MAX_NAME_LENGTH })
   }
 

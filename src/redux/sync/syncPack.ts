@@ -38,7 +38,8 @@ export function syncPack(packId: string): AppThunk<Promise<void>> {
 function startBatch(packId: string): AppThunk {
   return (dispatch, getState) => {
     const replica = getState().planning.replicas[packId]
-    if (replica?.batches.length === 0 && replica.outbox.length > 0) {
+    // A replica with no token pulls first, which brings its base revisions up to date.
+    if (replica?.revisionToken && replica.batches.length === 0 && replica.outbox.length > 0) {
       const batch = { id: createUuid(), size: calculateBatchSize(replica.outbox) }
       dispatch(batchStarted({ packId, batch }))
     }

@@ -9,6 +9,9 @@ import type { AnyRecord } from '../../../src/domain/records/types'
 import type { Values } from '../../../src/domain/records/values'
 import type { RecordType } from '../../../src/generated/api'
 
+// The parameters of the Park-Miller generator.
+const RANDOM_MULTIPLIER = 48_271
+const RANDOM_MODULUS = 2 ** 31 - 1
 const MAX_ATTEMPTS = 50
 // Few enough that several devices create, and recreate, the same ids.
 const DERIVED_ID_COUNT = 2
@@ -18,17 +21,18 @@ const TIME_STEP_MS = 1441 * 60_000
 /** Generates valid records and edits of any type from RECORD_DEFINITIONS, for one pack. */
 export class RecordGenerator {
   private readonly packId: string
-  private readonly randomNumbers: Iterator<number>
+  private randomState: number
   private readonly createdIds: string[] = []
   private valueCount = 0
 
-  constructor(packId: string, randomNumbers: Iterator<number>) {
+  constructor(packId: string, seed: number) {
     this.packId = packId
-    this.randomNumbers = randomNumbers
+    this.randomState = seed
   }
 
   pickIndex(length: number): number {
-    return this.randomNumbers.next().value % length
+    this.randomState = (this.randomState * RANDOM_MULTIPLIER) % RANDOM_MODULUS
+    return Math.floor((this.randomState / RANDOM_MODULUS) * length)
   }
 
   pickItem<Item>(items: readonly Item[]): Item {
