@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet } from 'react-native'
 
 import type { Conflict } from '../../domain/backup/planRestore'
+import type { Tables } from '../../domain/records/tables'
 import { toggleSelection } from '../forms/toggleSelection'
 import AppText from '../kit/AppText'
 import ButtonLink from '../kit/ButtonLink'
@@ -18,10 +19,12 @@ type Props = {
   onChange: (replacedKeys: ReadonlySet<string>) => void
   /** The keys of the conflicts that take the file's version. */
   replacedKeys: ReadonlySet<string>
+  /** The records that either version of a conflict references. */
+  tables: Tables
 }
 
 export default function ListConflicts(props: Props): React.ReactElement {
-  const { children, conflicts, onChange, replacedKeys } = props
+  const { children, conflicts, onChange, replacedKeys, tables } = props
   const { t } = useTranslation()
   const replacesAll = conflicts.every(({ key }) => replacedKeys.has(key))
   return (
@@ -58,6 +61,7 @@ export default function ListConflicts(props: Props): React.ReactElement {
             conflict={conflict}
             isReplaced={replacedKeys.has(conflict.key)}
             onToggle={() => onChange(new Set(toggleSelection([...replacedKeys], conflict.key)))}
+            tables={tables}
           />
         </CardSegment>
       )}

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { type Backup, type RecordSet } from '../../domain/backup/backup'
-import { planRestore } from '../../domain/backup/planRestore'
+import { planRestore, restoreRecords } from '../../domain/backup/planRestore'
 import { selectPhoneData } from '../../redux/backup/backupSelectors'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { backupRestored } from '../../redux/planning/backupActions'
@@ -29,6 +29,7 @@ export default function ScreenRestorePreview(props: Props): React.ReactElement {
     () => planRestore(backup, recordSet, phoneData),
     [backup, phoneData, recordSet],
   )
+  const tables = useMemo(() => restoreRecords(phoneData.tables, additions), [additions, phoneData])
   const replacements = conflicts
     .filter(({ key }) => replacedKeys.has(key))
     .map(({ entry }) => entry)
@@ -60,7 +61,11 @@ export default function ScreenRestorePreview(props: Props): React.ReactElement {
         )
       }
       title={t('backup.restore.title')}>
-      <ListConflicts conflicts={conflicts} onChange={setReplacedKeys} replacedKeys={replacedKeys}>
+      <ListConflicts
+        conflicts={conflicts}
+        onChange={setReplacedKeys}
+        replacedKeys={replacedKeys}
+        tables={tables}>
         <CardBackupSource backup={backup} onChange={changeRecordSet} recordSet={recordSet} />
         {additions.length > 0 && <SectionAdditions additions={additions} />}
         {isUpToDate && (

@@ -2,12 +2,13 @@ import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { RestoreEntry } from '../../domain/backup/planRestore'
-import { groupBy } from '../../domain/collections'
+import { groupBy, sortBy } from '../../domain/collections'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import Section from '../kit/Section'
+import { formatEntryKind } from './formatEntryKind'
 
 type Props = { additions: RestoreEntry[] }
 
@@ -19,9 +20,9 @@ export default function SectionAdditions(props: Props): React.ReactElement {
   return (
     <Section title={t('backup.preview.additions')} variant="overline">
       <Card>
-        {rows.map(({ count, kind }) => (
+        {sortBy(rows, ({ count }) => -count).map(({ count, kind }) => (
           <Row accessible justifyContent="space-between" key={kind}>
-            <AppText style={layoutStyles.shrink}>{t(`backup.kinds.${kind}`, { count })}</AppText>
+            <AppText style={layoutStyles.shrink}>{formatEntryKind(kind, count)}</AppText>
             <AppText color="success" variant="itemTitle">
               {t('backup.preview.addedCount', { count })}
             </AppText>

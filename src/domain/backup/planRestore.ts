@@ -60,7 +60,7 @@ export function restoreRecords(tables: Tables, entries: readonly RestoreEntry[])
   )
 }
 
-function isRecordEntry(entry: RestoreEntry): entry is RecordEntry {
+export function isRecordEntry(entry: RestoreEntry): entry is RecordEntry {
   return RECORD_TYPES.includes(entry.kind as RecordType)
 }
 

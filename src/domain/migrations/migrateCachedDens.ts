@@ -71,7 +71,13 @@ export function migrateCachedDens(state: StoredState, nowMs: number): StoredStat
           dens: convertHouseholdDens(owner, household.dens),
           mergedIds: [],
         }))
-        return { etag: '', responses: { ...cached.responses, audiences: [], households } }
+        const audiences = (feeds?.[owner.ownerId]?.feed.events ?? []).map((event) => ({
+          eventIds: [event.id],
+          householdIds: cached.responses.households
+            .filter((household) => isEventForDens(event.dens, household.dens))
+            .map(({ id }) => id),
+        }))
+        return { etag: '', responses: { ...cached.responses, audiences, households } }
       }),
     },
   }
@@ -82,7 +88,6 @@ function convertHouseholdDens(owner: DenOwner, names: string[]): HouseholdDen[] 
   return dens.length > 0 ? dens : null
 }
 
-/** An event is for the household if version 1 showed it on Home. */
 function convertFeed(owner: DenOwner, feed: { events: WithDens[] }, ownNames: string[]): Values {
   return {
     ...feed,
@@ -90,10 +95,16 @@ function convertFeed(owner: DenOwner, feed: { events: WithDens[] }, ownNames: st
     events: feed.events.map(({ dens: names, ...event }) => ({
       ...event,
       denIds: convertDenNames(owner, names).map(({ id }) => id),
-      isForHousehold:
-        names.length === 0 ||
-        ownNames.length === 0 ||
-        names.some((name) => ownNames.includes(name)),
+      isForHousehold: isEventForDens(names, ownNames),
     })),
   }
+}
+
+/** Returns true if version 1 showed the event on the household's Home. */
+function isEventForDens(eventDens: string[], householdDens: string[]): boolean {
+  return (
+    eventDens.length === 0 ||
+    householdDens.length === 0 ||
+    eventDens.some((name) => householdDens.includes(name))
+  )
 }

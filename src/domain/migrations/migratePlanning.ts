@@ -1,16 +1,12 @@
-import { v4 as createUuid } from 'uuid'
-
-import type { RecordType } from '../../generated/api'
 import { sortBy } from '../collections'
-import type { Change } from '../records/changes'
 import { listRecords, type Tables, updateTables } from '../records/tables'
 import { RECORD_TYPES } from '../records/types'
-import type { Failure } from '../sync/failures'
 import type { Replica } from '../sync/replica'
 import { convertToLocal } from '../time/localTime'
 import { addLibraryItems } from './addLibraryItems'
+import { convertChange, convertFailure, convertOutbox } from './convertChanges'
 import { migrateSet } from './migrateSet'
-import type { MigrationSet, StoredChange, StoredFailure, Values } from './MigrationSet'
+import type { MigrationSet, Values } from './MigrationSet'
 import type { StoredState } from './StoredState'
 
 /** Returns the `planning` slice of version 2. */
@@ -71,30 +67,14 @@ function getShownPackId({ packs: { activePackId }, planning }: StoredState): str
   return activePackId !== null && activePackId in planning.replicas ? activePackId : null
 }
 
+/** The null token makes the next pull start from zero and replace `tables`. */
 function buildReplica(set: MigrationSet, revision: number): Replica {
-  const { batch, outbox, prerequisiteChanges } = set
-  const prerequisiteBatch = { id: createUuid(), size: prerequisiteChanges.length }
   return {
+    ...convertOutbox(set, revision),
     tables: buildTables(set),
-    outbox: [...prerequisiteChanges, ...outbox].map((change) => convertChange(change, revision)),
-    batches: [prerequisiteBatch, ...(batch ? [batch] : [])].filter(({ size }) => size > 0),
     revision,
     revisionToken: null,
   }
-}
-
-function convertChange(change: StoredChange, revision?: number): Change {
-  const { baseText, operation, recordId, recordType, restoresDeleted, values } = change
-  const base =
-    operation === 'update'
-      ? { baseValues: baseText }
-      : { baseRevision: restoresDeleted ? undefined : revision }
-  return { operation, recordType: recordType as RecordType, recordId, values, ...base }
-}
-
-function convertFailure(failure: StoredFailure): Failure {
-  const reason = failure.reason === 'text_conflict' ? 'field_conflict' : failure.reason
-  return { ...failure, change: convertChange(failure.change), reason: reason as Failure['reason'] }
 }
 
 function buildTables({ records }: MigrationSet): Tables {

@@ -2,10 +2,11 @@ import { buildMeeting } from '../../../dev/seeding/records'
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage'
 import { flushStore } from '../../../test/support/flushStore'
 import { createTestServices } from '../../../test/support/testServices'
-import { openTestStore } from '../../../test/support/testStore'
+import { openLeaderStore, openTestStore } from '../../../test/support/testStore'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import { selectRecords } from '../planning/planningSelectors'
 import { saveChanges } from '../planning/planningThunks'
+import { syncPack } from '../sync/syncPack'
 
 const meeting = buildMeeting()
 
@@ -64,6 +65,20 @@ test.each(['state/chat', 'state/chat/drafts', 'state/notifications', 'state/pack
     expect(restartedStore.getState()).toEqual(store.getState())
   },
 )
+
+test("a pack's corrupt rows are pulled again", async () => {
+  const services = createTestServices()
+  const { packId, store } = await openLeaderStore(services)
+  store.dispatch(saveChanges([buildCreate('meeting', meeting)]))
+  await store.dispatch(syncPack(packId))
+  await flushStore(store)
+  await services.storage.setMany({ [`state/planning/replicas/${packId}/tables/meeting`]: '{' })
+
+  const restartedStore = await openTestStore(services)
+  await restartedStore.dispatch(syncPack(packId))
+
+  expect(selectRecords(restartedStore.getState(), 'meeting')).toEqual([meeting])
+})
 
 test('a corrupt cache is logged once, because it is then replaced', async () => {
   const { services, storage } = await storeMeetings()
