@@ -98,7 +98,7 @@ test.describe('without an account', () => {
     await expect(getText(page, /7:15–8:15\sPM$/)).toBeVisible()
   })
 
-  test("a meeting created on an event's date can be linked to it", async ({ page }) => {
+  test("a meeting created on an event's date can be its plan", async ({ page }) => {
     await toggleCheckbox(page, 'Wolf · 2nd grade')
     await tapButton(page, 'Save')
     await tapButton(page, 'Back')

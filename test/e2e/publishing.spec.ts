@@ -1,3 +1,5 @@
+import { buildRsvpValues } from '../../dev/seeding/responses'
+import { saveOwnRsvp } from '../../src/api/responses'
 import type { Page } from '@playwright/test'
 
 import {
@@ -130,7 +132,7 @@ test('unpublishing removes the plan from an open parent screen', async ({
   page,
 }) => {
   const leader = await api.createLeader()
-  await pushRecords(leader, [...buildPublishedMeeting().changes])
+  await pushRecords(leader, buildPublishedMeeting().changes)
   await signInFromWelcome(page, await api.createParent(leader))
   await tapButton(page, /See the plan/)
 
@@ -139,4 +141,33 @@ test('unpublishing removes the plan from an open parent screen', async ({
   await tapButton(leaderPage, 'Unpublish')
 
   await expect(getText(page, "This plan isn't available")).toBeVisible()
+})
+
+test('deleting a published meeting can cancel it for a family that said Yes', async ({ api, openPhone, page }) => {
+  const leader = await api.createLeader()
+  const parent = await api.createParent(leader)
+  const { changes, event } = buildPublishedMeeting()
+  await pushRecords(leader, changes)
+  await saveOwnRsvp(parent.http, event.id, buildRsvpValues())
+  await signInFromWelcome(page, parent)
+  await expect(getText(page, /^Going/)).toBeVisible()
+  const leaderPage = await openPhone(leader)
+  await tapButton(leaderPage, /January Pack Night/)
+
+  await tapButton(leaderPage, 'More actions')
+  await tapButton(leaderPage, 'Delete meeting')
+  await tapButton(leaderPage, /^Cancel the meeting/)
+  await tapButton(leaderPage, 'Cancel event')
+
+  await expect(getText(page, /^Canceled$/)).toBeVisible()
+  await expect(getText(page, /^Going/)).toBeHidden()
+})
+
+test('a meeting planned at 9 PM starts the next day', async ({ page }) => {
+  await page.clock.install({ time: '2027-05-31T21:00:00-05:00' })
+  await startWithoutAccount(page)
+
+  await createMeetingFromTemplate(page)
+
+  await expect(getText(page, /^Tue, Jun 1 · 6:30/)).toBeVisible()
 })

@@ -1,3 +1,6 @@
+import { useAppSelector } from '../../redux/hooks'
+import { selectIsEndExtended } from '../../redux/calendar/calendarSelectors'
+import type { ResolvedEvent } from '../../domain/calendar/planTimes'
 import { type Control, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -12,6 +15,8 @@ import { MAX_LOCATION_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../d
 import InputDens from '../dens/InputDens'
 import FieldText from '../forms/FieldText'
 import FormField from '../forms/FormField'
+import InputDens from '../forms/InputDens'
+import BannerNotice from '../kit/BannerNotice'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 import { EVENT_TYPE_STYLES, EVENT_TYPES } from './eventTypeStyles'
@@ -20,10 +25,10 @@ import InputRepeat from './InputRepeat'
 
 export type EventFormValues = EventDraft & { repeat: RepeatRule }
 
-type Props = { canRepeat: boolean; control: Control<EventFormValues> }
+type Props = { canRepeat: boolean; control: Control<EventFormValues>; shownEvent?: ResolvedEvent }
 
 export default function FormEvent(props: Props): React.ReactElement {
-  const { canRepeat, control } = props
+  const { canRepeat, control, shownEvent } = props
   const { t } = useTranslation()
   const type = useController({ control, name: 'type' }).field
   const denIds = useController({ control, name: 'denIds' }).field
@@ -36,6 +41,9 @@ export default function FormEvent(props: Props): React.ReactElement {
     },
   })
   const repeat = useController({ control, name: 'repeat', rules: { validate: validateRepeat } })
+  const isEndExtended = useAppSelector(
+    (state) => shownEvent && selectIsEndExtended(state, shownEvent, times.field.value),
+  )
 
   function validateRepeat(rule: RepeatRule, values: EventFormValues): string | undefined {
     const error = findRepeatError(values.times.startDate, rule)
@@ -71,6 +79,7 @@ export default function FormEvent(props: Props): React.ReactElement {
         onChange={times.field.onChange}
         value={times.field.value}
       />
+      {isEndExtended && <BannerNotice message={t('calendar.editor.endExtended')} />}
       {canRepeat && (
         <InputRepeat
           error={repeat.fieldState.error?.message}

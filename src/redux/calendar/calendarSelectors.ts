@@ -1,3 +1,5 @@
+import { calculateEventEnd, listPublishedPlans, type ResolvedEvent, resolveEvent } from '../../domain/calendar/planTimes'
+import { convertToEventTimes, type LocalEventTimes } from '../../domain/calendar/eventTimes'
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 
 import {
@@ -8,7 +10,6 @@ import {
   compareEntries,
   isOnDate,
 } from '../../domain/calendar/calendarEntries'
-import { type ResolvedEvent, resolveEvent } from '../../domain/calendar/planTimes'
 import { listHouseholdDenIds } from '../../domain/dens/householdDens'
 import { resolveMeetings } from '../../domain/meetings/meeting'
 import { createSortedView } from '../../domain/records/createSortedView'
@@ -57,6 +58,16 @@ export function selectEvent(
 ): ResolvedEvent | undefined {
   const record = selectRecord(state, 'event', eventId)
   return record && resolveEvent(selectTables(state), record, selectTimeZone(state))
+}
+
+/** True if a published plan would run past the end of `event` with `times`. */
+export function selectIsEndExtended(state: RootState, event: ResolvedEvent, times: LocalEventTimes): boolean {
+  const tables = selectTables(state)
+  const timeZone = selectTimeZone(state)
+  const newTimes = convertToEventTimes(times, timeZone)
+  // The offsets are rewritten when isAllDay changes.
+  const plans = times.isAllDay === event.isAllDay ? listPublishedPlans(tables, event.id) : []
+  return calculateEventEnd(tables, newTimes, plans, timeZone) > newTimes.end
 }
 
 /** Reads the feed for a parent, and the planning records for anyone else. */

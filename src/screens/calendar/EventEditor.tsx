@@ -96,7 +96,7 @@ export default function EventEditor(props: Props): React.ReactElement {
       leading="close"
       title={t(shownEvent ? 'calendar.editor.editTitle' : 'calendar.editor.newTitle')}>
       <ScreenScroll>
-        <FormEvent canRepeat={!shownEvent?.seriesId && !shownEvent?.sourceId} control={control} />
+        <FormEvent canRepeat={!shownEvent?.seriesId && !shownEvent?.sourceId} control={control} shownEvent={shownEvent} />
       </ScreenScroll>
     </ScreenLayout>
   )
