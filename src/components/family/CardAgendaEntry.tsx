@@ -36,9 +36,7 @@ export default function CardAgendaEntry(props: Props): React.ReactElement {
   return (
     <Card isRaised={isRaised}>
       <RowAgendaEntry entry={entry} />
-      {plans.map((plan) => (
-        <BarTimeline blocks={plan.blocks} key={plan.id} />
-      ))}
+      {firstPlan && <BarTimeline blocks={plans.flatMap(({ blocks }) => blocks)} />}
       {!entry.isCanceled && !rsvp && <InputAnswer onChange={saveAnswer} value={undefined} />}
       {(summary || planLink) && (
         <Row flexWrap gap={0} style={styles.links}>

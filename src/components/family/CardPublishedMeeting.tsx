@@ -1,7 +1,8 @@
+import { useAppSelector } from '../../redux/hooks'
+import { selectPlanEnd } from '../../redux/feeds/feedSelectors'
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { calculateEndTime } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
 import type { PublishedMeeting } from '../../generated/api'
 import { useClockFormat } from '../hooks/useClockFormat'
@@ -21,7 +22,8 @@ export default function CardPublishedMeeting(props: Props): React.ReactElement {
   const navigation = useNavigation()
   const { formatTimeRange } = useClockFormat()
   const formatDay = useFormatDay()
-  const timeRange = formatTimeRange(startTime, calculateEndTime(startTime, blocks))
+  const endTime = useAppSelector((state) => selectPlanEnd(state, props.meeting))
+  const timeRange = formatTimeRange(startTime, endTime)
   return (
     <Card onPress={() => navigation.navigate('PublishedPlan', { meetingId: id })}>
       <Row gap={12}>

@@ -67,6 +67,11 @@ export function getLastDate(times: LocalEventTimes): LocalDate {
   return lastDate < startDate ? startDate : lastDate
 }
 
+/** False for an event that is all-day or lasts several days. */
+export function isWithinOneDay(times: LocalEventTimes): boolean {
+  return !times.isAllDay && getLastDate(times) === times.startDate
+}
+
 /** Moves the start and the end by the same number of wall-clock minutes. */
 export function shiftLocalTimes(times: LocalEventTimes, minutes: number): LocalEventTimes {
   const start = shiftLocalDateTime(getLocalStart(times), minutes)

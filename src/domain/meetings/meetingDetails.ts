@@ -1,6 +1,6 @@
 import type { Event, Meeting } from '../../generated/api'
 import { convertToDraft } from '../calendar/eventDraft'
-import { convertToLocalTimes, getLastDate, shiftEventTimes } from '../calendar/eventTimes'
+import { convertToLocalTimes, isWithinOneDay, shiftEventTimes } from '../calendar/eventTimes'
 import { calculateStartOffset } from '../calendar/planTimes'
 import { buildUpdate, type Change } from '../records/changes'
 import { findRecords, getRecord, type Tables } from '../records/tables'
@@ -38,10 +38,8 @@ export function convertToStoredDetails(
 
 /** False if a plan is only part of `event`: it is all-day, lasts several days or has other plans. */
 export function isSingleMeetingEvent(tables: Tables, event: Event, timeZone: string): boolean {
-  const times = convertToLocalTimes(event, timeZone)
   return (
-    !event.isAllDay &&
-    getLastDate(times) === times.startDate &&
+    isWithinOneDay(convertToLocalTimes(event, timeZone)) &&
     findRecords(tables, 'meeting', 'eventId', event.id).length === 1
   )
 }

@@ -1,5 +1,5 @@
+import { isWithinOneDay, convertToEventTimes, type LocalEventTimes } from '../../domain/calendar/eventTimes'
 import { calculateEventEnd, listPublishedPlans, type ResolvedEvent, resolveEvent } from '../../domain/calendar/planTimes'
-import { convertToEventTimes, type LocalEventTimes } from '../../domain/calendar/eventTimes'
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 
 import {
@@ -103,10 +103,8 @@ export function selectEventChoices(
   date: LocalDate,
   ownEventId: string | null,
 ): CalendarEntry[] {
-  const hasCapacity = ({ id, isAllDay, lastDate, startDate }: CalendarEntry): boolean =>
-    isAllDay ||
-    lastDate > startDate ||
-    selectRecordsBy(state, 'meeting', 'eventId', id).length === 0
+  const hasCapacity = (entry: CalendarEntry): boolean =>
+    !isWithinOneDay(entry) || selectRecordsBy(state, 'meeting', 'eventId', entry.id).length === 0
   const isAvailable = (entry: CalendarEntry): boolean =>
     isOnDate(entry, date) && entry.type !== 'meeting' && !entry.isCanceled && hasCapacity(entry)
   return selectLeaderEntries(state).filter((entry) => entry.id === ownEventId || isAvailable(entry))

@@ -1,17 +1,14 @@
+import type { PublishedMeeting, FamilyEvent, FamilyRsvp, Feed } from '../../generated/api'
+import { selectTimeZone, selectActiveMembership, selectActivePackId, selectIsParent } from '../packs/packSelectors'
+import type { ClockTime } from '../../domain/time/localTime'
+import { getShownPlanEnd } from '../../domain/family/planEnd'
 import { createSelector } from '@reduxjs/toolkit'
 
 import { groupBy } from '../../domain/collections'
 import { getDefaultParty } from '../../domain/responses/defaultParty'
 import { type Party, upsertRsvp } from '../../domain/responses/rsvp'
 import { sortSheets } from '../../domain/responses/sheets'
-import type { FamilyEvent, FamilyRsvp, Feed } from '../../generated/api'
 import { selectDenDirectory } from '../dens/denSelectors'
-import {
-  selectActiveMembership,
-  selectActivePackId,
-  selectIsParent,
-  selectTimeZone,
-} from '../packs/packSelectors'
 import { selectRecords } from '../planning/planningSelectors'
 import { selectQueuedRsvps } from '../responses/responseSelectors'
 import type { RootState } from '../types'
@@ -30,6 +27,11 @@ export function selectFeedEvent(state: RootState, eventId: string): FamilyEvent 
 export const selectPlansByEventId = createSelector([selectFeed], (feed) =>
   groupBy(feed?.meetings ?? [], ({ eventId }) => eventId),
 )
+
+export function selectPlanEnd(state: RootState, plan: PublishedMeeting): ClockTime {
+  const { events = [], meetings = [] } = selectFeed(state) ?? {}
+  return getShownPlanEnd(plan, { events, meetings }, selectTimeZone(state))
+}
 
 export const selectFeedSheetsByEventId = createSelector([selectFeed], (feed) =>
   groupBy(sortSheets(feed?.sheets ?? []), ({ eventId }) => eventId),

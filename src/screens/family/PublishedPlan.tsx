@@ -1,3 +1,4 @@
+import { selectPlanEnd, selectFeed, selectFeedEvent } from '../../redux/feeds/feedSelectors'
 import type { StaticScreenProps } from '@react-navigation/native'
 import CalendarIcon from 'lucide-react-native/icons/calendar'
 import Clock from 'lucide-react-native/icons/clock'
@@ -19,10 +20,8 @@ import ScreenScroll from '../../components/layout/ScreenScroll'
 import PlanTimeline from '../../components/meetings/PlanTimeline'
 import FooterRsvp from '../../components/responses/FooterRsvp'
 import { useIsEventOpen } from '../../components/responses/useIsEventOpen'
-import { calculateEndTime } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
-import { selectFeed, selectFeedEvent } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
 
 type Props = StaticScreenProps<{ meetingId: string }>
@@ -35,8 +34,9 @@ export default function PublishedPlan(props: Props): React.ReactElement {
     selectFeed(state)?.meetings.find(({ id }) => id === meetingId),
   )
   const event = useAppSelector((state) => meeting && selectFeedEvent(state, meeting.eventId))
+  const endTime = useAppSelector((state) => meeting && selectPlanEnd(state, meeting))
   const isOpen = useIsEventOpen(event?.id)
-  if (!meeting || !event) {
+  if (!meeting || !event || !endTime) {
     return (
       <ScreenMissing
         message={t('family.missingPlan.message')}
@@ -45,7 +45,7 @@ export default function PublishedPlan(props: Props): React.ReactElement {
     )
   }
   const { blocks, date, startTime, title } = meeting
-  const timeRange = formatTimeRange(startTime, calculateEndTime(startTime, blocks))
+  const timeRange = formatTimeRange(startTime, endTime)
   return (
     <ScreenLayout footer={isOpen && <FooterRsvp eventId={event.id} />} hasHero>
       <ScreenScroll>
