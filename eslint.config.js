@@ -20,6 +20,7 @@ const kitZone = {
 }
 
 const HERMES_MESSAGE = 'Hermes lacks it, although Node and the browser preview have it.'
+const HERMES_ABSENT_SYNTAX = { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE }
 const HERMES_ABSENT_PROPERTIES = [
   { property: 'toSorted' },
   { object: 'Array', property: 'fromAsync' },
@@ -69,9 +70,21 @@ module.exports = [
         'error',
         ...HERMES_ABSENT_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
       ],
+      'no-restricted-syntax': ['error', HERMES_ABSENT_SYNTAX],
+    },
+  },
+  {
+    files: ['src/{components,screens}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: {
       'no-restricted-syntax': [
         'error',
-        { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
+        HERMES_ABSENT_SYNTAX,
+        {
+          selector: "CallExpression[callee.name=/^selectRecord/] > Literal[value='meeting']",
+          message:
+            'A meeting record may have no title or date. Use selectMeeting or selectMeetings.',
+        },
       ],
     },
   },

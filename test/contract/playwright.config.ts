@@ -4,7 +4,11 @@ export default defineConfig({
   fullyParallel: true,
   globalSetup: '../support/setUpBackend.ts',
   outputDir: '../../out/contract',
-  projects: [{ name: 'fake' }, { name: 'server' }],
+  projects: [
+    // These specs need subscriptions and notification texts, which the fake API lacks.
+    { name: 'fake', testIgnore: ['eventAgreement.spec.ts', 'meetingEvents.spec.ts'] },
+    { name: 'server' },
+  ],
   reporter: 'dot',
   timeout: 60_000,
   workers: 2,

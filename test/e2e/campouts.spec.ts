@@ -1,10 +1,10 @@
-import { PACK_INPUT, pushRecords, type TestLeader } from '../../dev/seeding/TestApi'
-import { convertToTimestamp } from '../../src/domain/time/localTime'
 import type { Page } from '@playwright/test'
 
 import { getDateFromToday } from '../../dev/seeding/records'
+import { PACK_INPUT, pushRecords, type TestLeader } from '../../dev/seeding/TestApi'
 import { pullChanges } from '../../src/api/sync'
 import { buildUpdate } from '../../src/domain/records/changes'
+import { convertToTimestamp } from '../../src/domain/time/localTime'
 import { buildTrip } from '../support/campouts'
 import {
   getField,
@@ -169,12 +169,19 @@ test('a deleted campout can be started again', async ({ api, page }) => {
 test("the packet prints an event's new location and hours", async ({ api, page }) => {
   const trip = buildTrip(0)
   const leader = await openPackTrip(api, page, trip)
-  const [start, end] = [14, 15].map((days) => convertToTimestamp(getDateFromToday(days), '13:45', PACK_INPUT.timeZone))
-  await pushRecords(leader, [buildUpdate('event', trip.event, { end, location: '12 Lake Road', start })])
+  const [start, end] = [14, 15].map((days) =>
+    convertToTimestamp(getDateFromToday(days), '13:45', PACK_INPUT.timeZone),
+  )
+  await pushRecords(leader, [
+    buildUpdate('event', trip.event, { end, location: '12 Lake Road', start }),
+  ])
 
   await tapButton(page, 'Print packet')
 
-  await expect(getPreviewFrame(page)).toHaveAttribute('srcdoc', /Destination.*12 Lake Road.*Departure.*1:45\sPM.*Return/s)
+  await expect(getPreviewFrame(page)).toHaveAttribute(
+    'srcdoc',
+    /Destination.*12 Lake Road.*Departure.*1:45\sPM.*Return/s,
+  )
 })
 
 test("the packet's preview offers to replace an outdated destination", async ({ api, page }) => {

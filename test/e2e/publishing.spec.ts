@@ -1,5 +1,3 @@
-import { buildRsvpValues } from '../../dev/seeding/responses'
-import { saveOwnRsvp } from '../../src/api/responses'
 import type { Page } from '@playwright/test'
 
 import {
@@ -9,7 +7,9 @@ import {
   buildPublishedMeeting,
   buildScout,
 } from '../../dev/seeding/records'
+import { buildRsvpValues } from '../../dev/seeding/responses'
 import { pushRecords } from '../../dev/seeding/TestApi'
+import { saveOwnRsvp } from '../../src/api/responses'
 import { buildCreate } from '../../src/domain/records/changes'
 import {
   completeAgeGate,
@@ -143,7 +143,11 @@ test('unpublishing removes the plan from an open parent screen', async ({
   await expect(getText(page, "This plan isn't available")).toBeVisible()
 })
 
-test('deleting a published meeting can cancel it for a family that said Yes', async ({ api, openPhone, page }) => {
+test('deleting a published meeting can cancel it for a family that said Yes', async ({
+  api,
+  openPhone,
+  page,
+}) => {
   const leader = await api.createLeader()
   const parent = await api.createParent(leader)
   const { changes, event } = buildPublishedMeeting()

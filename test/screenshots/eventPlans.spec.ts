@@ -1,8 +1,19 @@
-import { buildBlocks, buildEvent, buildMeeting, buildPublishedMeeting } from '../../dev/seeding/records'
+import {
+  buildBlocks,
+  buildEvent,
+  buildMeeting,
+  buildPublishedMeeting,
+} from '../../dev/seeding/records'
 import { pushRecords } from '../../dev/seeding/TestApi'
 import { buildCreate } from '../../src/domain/records/changes'
 import type { Meeting } from '../../src/generated/api'
-import { getButton, pickDateTime, signInFromWelcome, tapButton, tapTab } from '../e2e/support/actions'
+import {
+  getButton,
+  pickDateTime,
+  signInFromWelcome,
+  tapButton,
+  tapTab,
+} from '../e2e/support/actions'
 import { toggleCheckbox } from '../e2e/support/calendarActions'
 import { openPackTrip } from '../e2e/support/campoutActions'
 import { test } from '../e2e/support/fixtures'
@@ -42,7 +53,11 @@ test('a published meeting and its event', async ({ api, page }) => {
 test('publishing on a day that has an event', async ({ api, page }) => {
   const leader = await api.createLeader()
   const meeting = buildMeeting({ title: 'Derby Awards' })
-  await pushRecords(leader, [buildCreate('event', buildEvent()), buildCreate('meeting', meeting), ...buildBlockCreates(meeting)])
+  await pushRecords(leader, [
+    buildCreate('event', buildEvent()),
+    buildCreate('meeting', meeting),
+    ...buildBlockCreates(meeting),
+  ])
   await signInFromWelcome(page, leader)
   await tapButton(page, /Derby Awards/)
   await tapButton(page, 'Publish')
@@ -79,7 +94,11 @@ test('an event with several plans', async ({ api, openPhone, page }) => {
 
 test('an outdated tour plan', async ({ api, page }) => {
   const trip = buildTrip(3)
-  const campout = { ...trip.campout, baseDestination: 'Camp Oak', destination: 'Camp Oak, north gate' }
+  const campout = {
+    ...trip.campout,
+    baseDestination: 'Camp Oak',
+    destination: 'Camp Oak, north gate',
+  }
   await openPackTrip(api, page, { ...trip, campout })
   await tapTab(page, 'Tour plan')
   await captureScreen(page, 'tour-plan-outdated')

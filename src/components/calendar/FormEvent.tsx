@@ -1,21 +1,20 @@
-import { useAppSelector } from '../../redux/hooks'
-import { selectIsEndExtended } from '../../redux/calendar/calendarSelectors'
-import type { ResolvedEvent } from '../../domain/calendar/planTimes'
 import { type Control, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import type { EventDraft } from '../../domain/calendar/eventDraft'
 import { isEndBeforeStart } from '../../domain/calendar/eventTimes'
+import type { ResolvedEvent } from '../../domain/calendar/planTimes'
 import {
   findRepeatError,
   MAX_REPEAT_MONTHS,
   type RepeatRule,
 } from '../../domain/calendar/repeatRule'
 import { MAX_LOCATION_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits'
+import { selectIsEndExtended } from '../../redux/calendar/calendarSelectors'
+import { useAppSelector } from '../../redux/hooks'
 import InputDens from '../dens/InputDens'
 import FieldText from '../forms/FieldText'
 import FormField from '../forms/FormField'
-import InputDens from '../forms/InputDens'
 import BannerNotice from '../kit/BannerNotice'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'

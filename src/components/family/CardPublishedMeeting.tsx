@@ -1,10 +1,10 @@
-import { useAppSelector } from '../../redux/hooks'
-import { selectPlanEnd } from '../../redux/feeds/feedSelectors'
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { joinDetails } from '../../domain/text'
 import type { PublishedMeeting } from '../../generated/api'
+import { selectPlanEnd } from '../../redux/feeds/feedSelectors'
+import { useAppSelector } from '../../redux/hooks'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useFormatDay } from '../hooks/useFormatDay'
 import AppText from '../kit/AppText'

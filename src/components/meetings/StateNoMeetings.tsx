@@ -2,8 +2,8 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import { useTranslation } from 'react-i18next'
 
 import { useAppSelector } from '../../redux/hooks'
+import { selectMeetings } from '../../redux/meetings/meetingSelectors'
 import { selectActivePackId } from '../../redux/packs/packSelectors'
-import { selectRecords } from '../../redux/planning/planningSelectors'
 import ButtonAction from '../kit/ButtonAction'
 import StateLoading from '../kit/StateLoading'
 import StateMessage from '../kit/StateMessage'
@@ -16,7 +16,7 @@ export default function StateNoMeetings(): React.ReactElement {
   const { t } = useTranslation()
   const actions = useNewMeetingActions()
   const hasPack = useAppSelector((state) => selectActivePackId(state) !== null)
-  const hasMeetings = useAppSelector((state) => selectRecords(state, 'meeting').length > 0)
+  const hasMeetings = useAppSelector((state) => selectMeetings(state).length > 0)
   const isLoading = useIsDownloadingPack()
   if (isLoading) {
     return <StateLoading />

@@ -6,7 +6,12 @@ import {
   type LocalDate,
   type LocalDateTime,
 } from '../time/localTime'
-import { convertToLocalTimes, type EventTimes, type LocalEventTimes } from './eventTimes'
+import {
+  convertToLocalTimes,
+  type EventTimes,
+  type LocalEventTimes,
+  moveToDate,
+} from './eventTimes'
 
 export const DEFAULT_START_TIME = '18:30'
 const DEFAULT_CLOCK_TIMES = { startTime: DEFAULT_START_TIME, endTime: '19:30' }
@@ -26,6 +31,12 @@ export function getDefaultDate(
 ): LocalDate {
   const leadMinutes = countMinutesBetween(now, { date: now.date, time: startTime })
   return leadMinutes >= MIN_LEAD_MINUTES ? now.date : addDays(now.date, 1)
+}
+
+/** Moves a draft whose start has passed, or is about to, to the default date. */
+export function moveToFuture(draft: EventDraft, now: LocalDateTime): EventDraft {
+  const date = getDefaultDate(now, draft.times.startTime)
+  return draft.times.startDate < date ? { ...draft, times: moveToDate(draft.times, date) } : draft
 }
 
 export function createEventDraft(date: LocalDate): EventDraft {

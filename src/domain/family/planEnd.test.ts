@@ -4,7 +4,13 @@ import { getShownPlanEnd } from './planEnd'
 const event = buildEvent({ start: '2027-01-19T18:30:00.000Z', end: '2027-01-19T19:30:00.000Z' })
 
 function getEnd(title) {
-  const plan = { id: 'plan', eventId: event.id, title, startTime: '18:30', blocks: [{ minutes: 45 }] }
+  const plan = {
+    id: 'plan',
+    eventId: event.id,
+    title,
+    startTime: '18:30',
+    blocks: [{ minutes: 45 }],
+  }
   return getShownPlanEnd(plan, { events: [event], meetings: [plan] }, 'UTC')
 }
 

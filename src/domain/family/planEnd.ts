@@ -11,7 +11,9 @@ export function getShownPlanEnd(
 ): ClockTime {
   const event = events.find(({ id, title }) => id === plan.eventId && title === plan.title)
   const times = event && convertToLocalTimes(event, timeZone)
-  const hasOtherPlans = meetings.some(({ eventId, id }) => eventId === plan.eventId && id !== plan.id)
+  const hasOtherPlans = meetings.some(
+    ({ eventId, id }) => eventId === plan.eventId && id !== plan.id,
+  )
   return times && isWithinOneDay(times) && !hasOtherPlans
     ? times.endTime
     : calculateEndTime(plan.startTime, plan.blocks)

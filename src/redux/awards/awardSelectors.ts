@@ -54,8 +54,8 @@ export function selectCarryOverTargets(
   const recipientDenIds = selectPendingAwards(state, source.id).map(
     ({ scoutId }) => selectRecord(state, 'scout', scoutId)?.denId ?? '',
   )
-  const preferred = meetings.find(({ eventId }) => {
-    const denIds = selectRecord(state, 'event', eventId)?.denIds ?? []
+  const preferred = meetings.find(({ event }) => {
+    const denIds = event?.denIds ?? []
     return denIds.length === 0 || recipientDenIds.every((denId) => denIds.includes(denId))
   })
   return preferred ? [preferred, ...meetings.filter((meeting) => meeting !== preferred)] : meetings

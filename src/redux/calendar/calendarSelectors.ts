@@ -1,5 +1,3 @@
-import { isWithinOneDay, convertToEventTimes, type LocalEventTimes } from '../../domain/calendar/eventTimes'
-import { calculateEventEnd, listPublishedPlans, type ResolvedEvent, resolveEvent } from '../../domain/calendar/planTimes'
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 
 import {
@@ -10,6 +8,17 @@ import {
   compareEntries,
   isOnDate,
 } from '../../domain/calendar/calendarEntries'
+import {
+  convertToEventTimes,
+  isWithinOneDay,
+  type LocalEventTimes,
+} from '../../domain/calendar/eventTimes'
+import {
+  calculateEventEnd,
+  listPublishedPlans,
+  type ResolvedEvent,
+  resolveEvent,
+} from '../../domain/calendar/planTimes'
 import { listHouseholdDenIds } from '../../domain/dens/householdDens'
 import { resolveMeetings } from '../../domain/meetings/meeting'
 import { createSortedView } from '../../domain/records/createSortedView'
@@ -61,7 +70,11 @@ export function selectEvent(
 }
 
 /** True if a published plan would run past the end of `event` with `times`. */
-export function selectIsEndExtended(state: RootState, event: ResolvedEvent, times: LocalEventTimes): boolean {
+export function selectIsEndExtended(
+  state: RootState,
+  event: ResolvedEvent,
+  times: LocalEventTimes,
+): boolean {
   const tables = selectTables(state)
   const timeZone = selectTimeZone(state)
   const newTimes = convertToEventTimes(times, timeZone)

@@ -1,14 +1,19 @@
-import type { PublishedMeeting, FamilyEvent, FamilyRsvp, Feed } from '../../generated/api'
-import { selectTimeZone, selectActiveMembership, selectActivePackId, selectIsParent } from '../packs/packSelectors'
-import type { ClockTime } from '../../domain/time/localTime'
-import { getShownPlanEnd } from '../../domain/family/planEnd'
 import { createSelector } from '@reduxjs/toolkit'
 
 import { groupBy } from '../../domain/collections'
+import { getShownPlanEnd } from '../../domain/family/planEnd'
 import { getDefaultParty } from '../../domain/responses/defaultParty'
 import { type Party, upsertRsvp } from '../../domain/responses/rsvp'
 import { sortSheets } from '../../domain/responses/sheets'
+import type { ClockTime } from '../../domain/time/localTime'
+import type { FamilyEvent, FamilyRsvp, Feed, PublishedMeeting } from '../../generated/api'
 import { selectDenDirectory } from '../dens/denSelectors'
+import {
+  selectActiveMembership,
+  selectActivePackId,
+  selectIsParent,
+  selectTimeZone,
+} from '../packs/packSelectors'
 import { selectRecords } from '../planning/planningSelectors'
 import { selectQueuedRsvps } from '../responses/responseSelectors'
 import type { RootState } from '../types'

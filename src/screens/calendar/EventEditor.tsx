@@ -18,7 +18,7 @@ import {
   convertToDraft,
   createEventDraft,
   type EventDraft,
-  getDefaultDate,
+  moveToFuture,
 } from '../../domain/calendar/eventDraft'
 import { createRepeatRule } from '../../domain/calendar/repeatRule'
 import type { LocalDate } from '../../domain/time/localTime'
@@ -43,9 +43,7 @@ export default function EventEditor(props: Props): React.ReactElement {
   // A snapshot, so that saving writes only the fields that this leader changed.
   const [sourceEvent] = useState(() => selectEvent(store.getState(), eventId))
   const shownEvent = isCopy ? undefined : sourceEvent
-  const initialDraft = sourceEvent
-    ? convertToDraft(sourceEvent, timeZone)
-    : createEventDraft(date === now.date ? getDefaultDate(now) : date)
+  const initialDraft = getInitialDraft()
   const { control, formState, handleSubmit } = useForm<EventFormValues>({
     defaultValues: { ...initialDraft, repeat: createRepeatRule(initialDraft.times.startDate) },
     mode: 'onChange',
@@ -54,6 +52,12 @@ export default function EventEditor(props: Props): React.ReactElement {
   const disableDiscardGuard = useDiscardGuard(formState.isDirty)
   // The footer repeats it, because its field may be scrolled out of view.
   const [firstError] = Object.values(formState.errors)
+
+  /** A past day that the leader selected on the calendar is kept. */
+  function getInitialDraft(): EventDraft {
+    const draft = sourceEvent ? convertToDraft(sourceEvent, timeZone) : createEventDraft(date)
+    return shownEvent || date < now.date ? draft : moveToFuture(draft, now)
+  }
 
   function saveEvent(draft: EventDraft, repeatDates: LocalDate[]): void {
     if (shownEvent) {
@@ -96,7 +100,11 @@ export default function EventEditor(props: Props): React.ReactElement {
       leading="close"
       title={t(shownEvent ? 'calendar.editor.editTitle' : 'calendar.editor.newTitle')}>
       <ScreenScroll>
-        <FormEvent canRepeat={!shownEvent?.seriesId && !shownEvent?.sourceId} control={control} shownEvent={shownEvent} />
+        <FormEvent
+          canRepeat={!shownEvent?.seriesId && !shownEvent?.sourceId}
+          control={control}
+          shownEvent={shownEvent}
+        />
       </ScreenScroll>
     </ScreenLayout>
   )

@@ -1,4 +1,3 @@
-import { selectPlanEnd, selectFeed, selectFeedEvent } from '../../redux/feeds/feedSelectors'
 import type { StaticScreenProps } from '@react-navigation/native'
 import CalendarIcon from 'lucide-react-native/icons/calendar'
 import Clock from 'lucide-react-native/icons/clock'
@@ -22,6 +21,7 @@ import FooterRsvp from '../../components/responses/FooterRsvp'
 import { useIsEventOpen } from '../../components/responses/useIsEventOpen'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
+import { selectFeed, selectFeedEvent, selectPlanEnd } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
 
 type Props = StaticScreenProps<{ meetingId: string }>
