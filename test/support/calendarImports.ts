@@ -12,14 +12,20 @@ import { listRecords, type Tables } from '../../src/domain/records/tables'
 import { encodeCalendar, TEST_WINDOW } from './calendars'
 
 export const IMPORT_TIME = '2027-02-01T12:00:00.000Z'
+export const PLAN_OPTIONS = {
+  cancelReasons: ['Removed'],
+  defaultTitle: 'Untitled',
+  now: IMPORT_TIME,
+  scopeId: 'pack',
+}
 
-type Origin = { name?: string; scopeId?: string; url?: string }
+type Origin = { chosenSourceId?: string | null; name?: string; scopeId?: string; url?: string }
 
 export async function planTestImport(tables: Tables, components: string[], origin: Origin = {}) {
-  const { name = 'Pack', scopeId = 'pack', url = '' } = origin
+  const { chosenSourceId, name = 'Pack', scopeId = 'pack', url = '' } = origin
   const parsed = await readCalendar(encodeCalendar(...components), TEST_WINDOW)
   const calendar = { ...parsed, name, url, window: TEST_WINDOW }
-  return planImport(tables, calendar, { defaultTitle: 'Untitled', now: IMPORT_TIME, scopeId })
+  return planImport(tables, calendar, { ...PLAN_OPTIONS, chosenSourceId, scopeId })
 }
 
 export function buildTestChanges(

@@ -30,10 +30,15 @@ export default function HeroImportReview(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const isInPack = useAppSelector(selectActivePackId) !== null
   const unchangedCount = plan.unchanged.length
+  const counts = {
+    added: plan.added.length,
+    changed: plan.changed.length,
+    removed: plan.removed.length + plan.canceled.length,
+  }
   const stats = STAT_COLORS.map(([kind, color]) => ({
     color,
     label: t(`calendarImport.review.counts.${kind}`),
-    value: String(plan[kind].length),
+    value: String(counts[kind]),
   }))
   return (
     <Column gap={12}>

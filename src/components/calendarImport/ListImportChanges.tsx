@@ -15,7 +15,7 @@ import StateMessage from '../kit/StateMessage'
 import HeroImportReview from './HeroImportReview'
 import RowAddedEvent from './RowAddedEvent'
 import RowChangedEvent from './RowChangedEvent'
-import RowRemovedEvent from './RowRemovedEvent'
+import RowStatusChange from './RowStatusChange'
 
 type Props = {
   choices: ImportChoices
@@ -26,7 +26,7 @@ type Props = {
 type Item = Addition | Event | Update
 type ChangeSection = { key: (typeof SECTION_KEYS)[number]; data: readonly Item[] }
 
-const SECTION_KEYS = ['added', 'changed', 'removed', 'excluded'] as const
+const SECTION_KEYS = ['canceled', 'restorable', 'added', 'changed', 'removed', 'excluded'] as const
 
 export default function ListImportChanges(props: Props): React.ReactElement {
   const { choices, onChange, preview } = props
@@ -61,7 +61,7 @@ export default function ListImportChanges(props: Props): React.ReactElement {
     )
   }
 
-  function renderRow(item: Item): React.ReactElement {
+  function renderRow(item: Item, { key }: ChangeSection): React.ReactElement {
     if ('changedFields' in item) {
       return <RowChangedEvent update={item} />
     }
@@ -82,7 +82,11 @@ export default function ListImportChanges(props: Props): React.ReactElement {
         type={getChosenType(item, choices)}
       />
     ) : (
-      <RowRemovedEvent {...checkProps} event={item} />
+      <RowStatusChange
+        {...checkProps}
+        event={item}
+        kind={key === 'canceled' || key === 'restorable' ? key : 'removed'}
+      />
     )
   }
 
@@ -106,7 +110,7 @@ export default function ListImportChanges(props: Props): React.ReactElement {
       keyExtractor={getItemId}
       renderItem={({ index, item, section }) => (
         <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
-          {renderRow(item)}
+          {renderRow(item, section)}
         </CardSegment>
       )}
       renderSectionHeader={({ section }) => renderSectionTitle(section)}

@@ -9,6 +9,7 @@ import type { DownloadProgress } from '../../global/services/Services'
 import { useServices } from '../../global/services/ServicesContext'
 import {
   type CalendarInput,
+  chooseImportSource,
   type ImportPreview,
   previewImport,
 } from '../../redux/calendarImport/calendarImportThunks'
@@ -22,6 +23,7 @@ type LoadState =
 
 type CalendarLoader = {
   state: LoadState
+  chooseSource: (preview: ImportPreview, sourceId: string | null) => Promise<void>
   loadCalendar: (input: CalendarInput) => Promise<void>
   pickFile: () => Promise<void>
   /** Cancels any load in progress and returns to the idle state. */
@@ -61,6 +63,10 @@ export function useCalendarLoader(): CalendarLoader {
     [dispatch],
   )
 
+  async function chooseSource(preview: ImportPreview, sourceId: string | null): Promise<void> {
+    setState({ status: 'loaded', preview: await dispatch(chooseImportSource(preview, sourceId)) })
+  }
+
   async function pickFile(): Promise<void> {
     const result = await filePicker.pickFile({ maxBytes: MAX_IMPORT_BYTES }).catch(() => undefined)
     if (result?.status === 'picked') {
@@ -75,5 +81,5 @@ export function useCalendarLoader(): CalendarLoader {
     setState({ status: 'idle' })
   }
 
-  return { state, loadCalendar, pickFile, resetLoader }
+  return { state, chooseSource, loadCalendar, pickFile, resetLoader }
 }

@@ -1,21 +1,17 @@
 import type { ImportedValues } from '../../generated/api'
 import { groupBy } from '../collections'
-
-export type ComparableEvent = ImportedValues & { uid: string; recurrenceId: string }
+import { type EventPair, matchEvents, type MatchRule } from './matchEvents'
+import {
+  type ComparableEvent,
+  createUniqueTitleRule,
+  createUniqueUidRule,
+  EXACT_RULES,
+  SAME_DAY_RULES,
+  SERIES_RULES,
+} from './matchRules'
 
 /** `time` stands for start, end and the all-day flag, which are only valid together. */
 export type ChangedField = 'location' | 'notes' | 'time' | 'title'
-
-export type EventPair<Previous, Incoming> = { previous: Previous; incoming: Incoming }
-
-/** The fields that must be equal for two events to match. */
-export type MatchKey = readonly (keyof ComparableEvent)[]
-
-type Matching<Previous, Incoming> = {
-  pairs: EventPair<Previous, Incoming>[]
-  added: Incoming[]
-  removed: Previous[]
-}
 
 type CalendarDiff<Previous, Incoming> = {
   added: Incoming[]
@@ -24,24 +20,16 @@ type CalendarDiff<Previous, Incoming> = {
   unchanged: EventPair<Previous, Incoming>[]
 }
 
-// Producers share, omit and regenerate UIDs, so the keys run from the most to the least specific.
-const MATCH_KEYS: MatchKey[] = [
-  ['uid', 'recurrenceId', 'title', 'start', 'end'],
-  ['uid', 'recurrenceId', 'title', 'start'],
-  ['uid', 'recurrenceId', 'start'],
-  ['uid', 'recurrenceId', 'title'],
-  ['uid', 'recurrenceId'],
-  ['title', 'start', 'end', 'location', 'notes'],
-  ['title', 'start'],
-]
-
-/** Compares two versions of one calendar, in linear time. */
+/** Compares two versions of one calendar, in a fixed number of passes over the events. */
 export function diffCalendar<Previous extends ComparableEvent, Incoming extends ComparableEvent>(
   previousEvents: readonly Previous[],
   incomingEvents: readonly Incoming[],
 ): CalendarDiff<Previous, Incoming> {
-  const { added, pairs, removed } = matchEvents(previousEvents, incomingEvents, MATCH_KEYS)
-  const groups = groupBy(pairs, ({ incoming, previous }) =>
+  const exact = matchEvents(previousEvents, incomingEvents, EXACT_RULES)
+  const hasCandidates = exact.removed.length > 0 && exact.added.length > 0
+  const rules = hasCandidates ? listMoveRules([previousEvents, incomingEvents], exact.pairs) : []
+  const { added, pairs, removed } = matchEvents(exact.removed, exact.added, rules)
+  const groups = groupBy([...exact.pairs, ...pairs], ({ incoming, previous }) =>
     listChangedFields(previous, incoming).length > 0 ? 'changed' : 'unchanged',
   )
   return {
@@ -50,36 +38,6 @@ export function diffCalendar<Previous extends ComparableEvent, Incoming extends 
     removed,
     unchanged: groups.get('unchanged') ?? [],
   }
-}
-
-/** Pairs events one to one. Each key is tried on the events that earlier keys left unmatched. */
-export function matchEvents<Previous extends ComparableEvent, Incoming extends ComparableEvent>(
-  previousEvents: readonly Previous[],
-  incomingEvents: readonly Incoming[],
-  matchKeys: readonly MatchKey[],
-): Matching<Previous, Incoming> {
-  const pairs: EventPair<Previous, Incoming>[] = []
-  const removed = new Set(previousEvents)
-  const added = new Set(incomingEvents)
-  const incomingUids = new Set(incomingEvents.map(({ uid }) => uid).filter(Boolean))
-  for (const matchKey of matchKeys) {
-    const requiresUid = matchKey.includes('uid')
-    const candidates = [...removed].filter(({ uid }) => !requiresUid || incomingUids.has(uid))
-    if (candidates.length === 0 || added.size === 0) {
-      continue
-    }
-    // Reversed, so that pop() returns the candidates of a key in their original order.
-    const candidatesByKey = groupBy(candidates.reverse(), (event) => formatKey(event, matchKey))
-    for (const incoming of added) {
-      const previous = candidatesByKey.get(formatKey(incoming, matchKey))?.pop()
-      if (previous) {
-        pairs.push({ previous, incoming })
-        removed.delete(previous)
-        added.delete(incoming)
-      }
-    }
-  }
-  return { pairs, added: [...added], removed: [...removed] }
 }
 
 export function listChangedFields(
@@ -95,6 +53,18 @@ export function listChangedFields(
   )
 }
 
-function formatKey(event: ComparableEvent, matchKey: MatchKey): string {
-  return matchKey.map((field) => event[field]).join('\0')
+/** Where the producer keeps its UIDs, a single event with a new UID on another day is a new event. */
+function listMoveRules(
+  calendars: (readonly ComparableEvent[])[],
+  exactPairs: EventPair<ComparableEvent, ComparableEvent>[],
+): MatchRule<ComparableEvent>[] {
+  const hasUnstableUids =
+    exactPairs.length > 0 &&
+    exactPairs.every(({ incoming, previous }) => !incoming.uid || incoming.uid !== previous.uid)
+  return [
+    ...SAME_DAY_RULES,
+    createUniqueUidRule(calendars),
+    ...SERIES_RULES,
+    ...(hasUnstableUids ? [createUniqueTitleRule(calendars)] : []),
+  ]
 }

@@ -1,10 +1,15 @@
 import ICAL from 'ical.js'
 
 import { normalizeText } from '../text'
-import type { Timestamp } from '../time/localTime'
+import { SECOND_MS, type Timestamp } from '../time/localTime'
 import type { CalendarEvent } from './calendarEntries'
 
 type EventFile = { mimeType: string; name: string; text: string }
+
+// Outlook shows an imported event as canceled only by its title.
+const CANCELED_PREFIX = 'Canceled: '
+// SEQUENCE is a 32-bit integer, which holds the seconds from this instant until 2088.
+const SEQUENCE_EPOCH_MS = Date.UTC(2020, 0)
 
 /** Writes the family fields of one event as an iCalendar file. */
 export function buildEventFile(event: CalendarEvent, createdAt: Timestamp): EventFile {
@@ -18,12 +23,15 @@ export function buildEventFile(event: CalendarEvent, createdAt: Timestamp): Even
 
 function buildEventComponent(event: CalendarEvent, createdAt: Timestamp): ICAL.Component {
   const convertTime = event.isAllDay ? convertToDate : convertToDateTime
+  const title = event.canceledAt ? CANCELED_PREFIX + event.title : event.title
   const description = [event.cancelReason, event.familyDetails].filter(Boolean).join('\n\n')
   const component = new ICAL.Component('vevent')
   component.addPropertyWithValue('uid', event.id)
   component.addPropertyWithValue('dtstamp', convertToDateTime(createdAt))
-  component.addPropertyWithValue('summary', normalizeLineBreaks(event.title))
+  component.addPropertyWithValue('sequence', calculateSequence(createdAt))
+  component.addPropertyWithValue('summary', normalizeLineBreaks(title))
   component.addPropertyWithValue('status', event.canceledAt ? 'CANCELLED' : 'CONFIRMED')
+  component.addPropertyWithValue('transp', event.canceledAt ? 'TRANSPARENT' : 'OPAQUE')
   component.addPropertyWithValue('dtstart', convertTime(event.start))
   // RFC 5545 requires DTEND to be later than DTSTART.
   if (event.end > event.start) {
@@ -32,6 +40,11 @@ function buildEventComponent(event: CalendarEvent, createdAt: Timestamp): ICAL.C
   component.addPropertyWithValue('location', normalizeLineBreaks(event.location))
   component.addPropertyWithValue('description', normalizeLineBreaks(description))
   return component
+}
+
+/** A parent's phone has no revision of the event, so a later file supersedes an earlier one. */
+function calculateSequence(createdAt: Timestamp): number {
+  return Math.max(0, Math.floor((Date.parse(createdAt) - SEQUENCE_EPOCH_MS) / SECOND_MS))
 }
 
 function convertToDate(timestamp: Timestamp): ICAL.Time {

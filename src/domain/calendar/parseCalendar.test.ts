@@ -289,6 +289,74 @@ describe('series', () => {
   })
 })
 
+describe('EXRULE', () => {
+  test.each([
+    ['the starts that it yields', 'FREQ=MONTHLY;BYDAY=2TU', [0, 2]],
+    ['DTSTART if that fits the rule', 'FREQ=WEEKLY;INTERVAL=2', [1]],
+    [
+      'COUNT starts, not counting a DTSTART that does not fit',
+      'FREQ=MONTHLY;BYDAY=2TU,3TU;COUNT=1',
+      [0, 2],
+    ],
+  ])('omits %s', async (_name, rule, expectedIndexes) => {
+    expect(await listStarts(formatEvent(...WEEKLY_SERIES, `EXRULE:${rule}`))).toEqual(
+      expectedIndexes.map((index) => WEEKLY_STARTS[index]),
+    )
+  })
+
+  test('is subject to the step limit', async () => {
+    await expect(parseEvent(...WEEKLY_SERIES, 'EXRULE:FREQ=SECONDLY')).rejects.toMatchObject({
+      reason: 'tooComplex',
+    })
+  })
+})
+
+test.each([
+  ['event', [formatEvent('UID:a', START, 'STATUS:CANCELLED')], ['']],
+  [
+    'occurrence',
+    [formatEvent(...WEEKLY_SERIES), formatEvent('UID:a', SECOND_OCCURRENCE, 'STATUS:CANCELLED')],
+    ['2027-03-09'],
+  ],
+  [
+    'series with an override',
+    [formatEvent(...WEEKLY_SERIES, 'STATUS:CANCELLED'), formatEvent('UID:a', SECOND_OCCURRENCE)],
+    ['2027-03-02', '2027-03-09', '2027-03-16'],
+  ],
+])('reports a canceled %s', async (_name, components, expectedRecurrenceIds) => {
+  const { canceledEvents } = await readCalendar(encodeCalendar(...components), TEST_WINDOW)
+
+  expect(canceledEvents.map(({ recurrenceId }) => recurrenceId)).toEqual(expectedRecurrenceIds)
+})
+
+describe('revisions of one UID', () => {
+  function formatRevision(sequence: number, title: string, day: string, ...lines: string[]) {
+    const start = `DTSTART:202703${day}`
+    return formatEvent('UID:a', `SEQUENCE:${sequence}`, `SUMMARY:${title}`, start, ...lines)
+  }
+
+  const derby = formatRevision(2, 'Derby', '06')
+
+  test.each([
+    ['date', formatRevision(10, 'Derby', '13'), ['2027-03-13']],
+    ['title', formatRevision(3, 'Race', '06'), ['2027-03-06']],
+    ['date and a longer title', formatRevision(3, 'Derby (postponed)', '13'), ['2027-03-13']],
+    ['status', formatRevision(3, 'Derby', '06', 'STATUS:CANCELLED'), []],
+  ])('keeps only the higher SEQUENCE, which has a new %s', async (_name, revision, expected) => {
+    expect(await listStarts(revision, derby)).toEqual(expected)
+  })
+
+  test('keeps an event with another title and date', async () => {
+    expect(await listStarts(derby, formatRevision(3, 'Picnic', '13'))).toHaveLength(2)
+  })
+
+  test('keeps every event if two distinct ones have one SEQUENCE', async () => {
+    const laterRaces = [formatRevision(2, 'Derby', '13'), formatRevision(3, 'Derby', '20')]
+
+    expect(await listStarts(derby, ...laterRaces)).toHaveLength(3)
+  })
+})
+
 test.each([
   ['drops an exact repeat', ['UID:a', 'SUMMARY:Hike'], 1],
   ['keeps different events that share a UID', ['UID:a', 'SUMMARY:Picnic'], 2],
@@ -306,7 +374,7 @@ test.each([
   ['skippedEvent', ['DTSTART:20270230T120000']],
   ['skippedEvent', [START, 'RRULE:FREQ=FORTNIGHTLY']],
   ['unknownZone', ['DTSTART;TZID=Camp Time:20270302T183000']],
-  ['damagedText', [START, 'LOCATION:Caf\ufffd']],
+  ['corruptText', [START, 'LOCATION:Caf\ufffd']],
 ])('warns of %s for %j', async (kind, lines) => {
   const { warnings } = await readCalendar(encodeCalendar(formatEvent(...lines)), TEST_WINDOW)
 

@@ -33,7 +33,7 @@ export async function parseCalendar(
   return (await readCalendar(bytes, options)).events
 }
 
-/** Like parseCalendar, with the calendar's name and a warning for each fault that it tolerated. */
+/** Like parseCalendar, with the name, the cancellations and a warning for each tolerated fault. */
 export async function readCalendar(
   bytes: Uint8Array,
   options: ParseOptions,
@@ -53,10 +53,14 @@ export async function readCalendar(
   }
   const context = { budget, producerZone: zones.producerZone, range }
   const collector = new EventCollector(options, zones.packZone)
+  const canceledCollector = new EventCollector(options, zones.packZone)
   const seriesList = [...groupBy(schedules, (schedule) => schedule.uid || schedule).values()]
   for (let index = 0; index < seriesList.length; index += 1) {
     const stepCount = budget.totalStepCount
-    collector.addOccurrences(expandSeries(seriesList[index]!, context))
+    for (const occurrence of expandSeries(seriesList[index]!, context)) {
+      const target = occurrence.schedule.isCanceled ? canceledCollector : collector
+      target.addOccurrence(occurrence)
+    }
     // One rule can cost as much as thousands of single events.
     if (budget.totalStepCount > stepCount || index % EVENTS_PER_CHECKPOINT === 0) {
       await onCheckpoint?.()
@@ -65,6 +69,7 @@ export async function readCalendar(
   return {
     name: readText(calendar, 'X-WR-CALNAME') || readText(calendar, 'NAME'),
     events: collector.listEvents(),
+    canceledEvents: canceledCollector.listEvents(),
     warnings: [...warnings, ...collector.warnings],
   }
 }

@@ -5,6 +5,7 @@ import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/c
 import { getRecord, type Tables } from '../records/tables'
 import type { Timestamp } from '../time/localTime'
 import { pickImportedValues } from './comparableEvents'
+import { listNewProposals, listProposals } from './proposals'
 import type { Addition, ImportChoices, ImportPlan, Update } from './types'
 
 type ApplyOptions = {
@@ -14,10 +15,10 @@ type ApplyOptions = {
   now: Timestamp
 }
 
-/** New events start checked unless they are private. Removals start unchecked. */
-export function getDefaultChoices({ added, source }: ImportPlan): ImportChoices {
-  const publicIds = added.filter(({ incoming }) => !incoming.isPrivate).map(({ id }) => id)
-  return { checkedIds: new Set(publicIds), typesByTitle: new Map(), denIds: source.denIds }
+export function getDefaultChoices(plan: ImportPlan): ImportChoices {
+  const proposals = listNewProposals(plan).filter(({ isCheckedByDefault }) => isCheckedByDefault)
+  const checkedIds = new Set(proposals.map(({ id }) => id))
+  return { checkedIds, typesByTitle: new Map(), denIds: plan.source.denIds }
 }
 
 export function getChosenType(addition: Addition, { typesByTitle }: ImportChoices): EventType {
@@ -30,18 +31,20 @@ export function buildImportChanges(
   choices: ImportChoices,
   options: ApplyOptions,
 ): Change[] {
-  const { checkedIds } = choices
+  const isChecked = ({ id }: { id: string }): boolean => choices.checkedIds.has(id)
   return [
     buildSourceChange(tables, plan, choices, options.now),
     ...[...plan.added, ...plan.excluded]
-      .filter(({ id }) => checkedIds.has(id))
+      .filter(isChecked)
       .map((addition) => buildAddition(addition, plan.source.id, choices)),
     ...[...plan.changed, ...plan.unchanged].map((update) =>
       buildEventUpdate(tables, update, plan, choices),
     ),
-    ...plan.removed
-      .filter(({ id }) => checkedIds.has(id))
-      .map((event) => buildRemoval(tables, event, options)),
+    ...plan.removed.filter(isChecked).map((event) => buildRemoval(event, options)),
+    ...plan.canceled.filter(isChecked).map((event) => buildCancellation(event, options)),
+    ...plan.restorable
+      .filter(isChecked)
+      .map((event) => buildUpdate('event', event, { canceledAt: null, cancelReason: '' })),
   ]
 }
 
@@ -63,10 +66,9 @@ function buildSourceChange(
     : buildCreate('calendarSource', source)
 }
 
-/** The source remembers each addition and removal that a leader left unchecked. */
+/** The source remembers each proposal that a leader left unchecked. */
 function listExcludedIds(plan: ImportPlan, { checkedIds }: ImportChoices): string[] {
-  const removals = plan.removed.map(({ id }) => ({ id, exclusionIds: [id] }))
-  const proposals = [...plan.added, ...plan.excluded, ...removals]
+  const proposals = listProposals(plan)
   const acceptedIds = new Set(
     proposals.flatMap(({ exclusionIds, id }) => (checkedIds.has(id) ? exclusionIds : [])),
   )
@@ -97,7 +99,7 @@ function buildAddition(addition: Addition, sourceId: string, choices: ImportChoi
   return buildCreate('event', event)
 }
 
-/** An event that a new source also carries gains its dens, unless a leader chose the event's. */
+/** An event that a new source also carries gains its dens, unless a leader overrode its source's. */
 function buildEventUpdate(
   tables: Tables,
   { event, values }: Update,
@@ -105,7 +107,8 @@ function buildEventUpdate(
   choices: ImportChoices,
 ): Change {
   const owner = event.sourceId ? getRecord(tables, 'calendarSource', event.sourceId) : undefined
-  const gainsDens = plan.isNewSource && isEqual(event.denIds, owner?.denIds)
+  const gainsDens =
+    plan.isNewSource && (owner ? isEqual(event.denIds, owner.denIds) : choices.denIds.length > 0)
   const denIds = gainsDens ? mergeDens(event.denIds, choices.denIds) : event.denIds
   return buildUpdate('event', event, { ...values, denIds })
 }
@@ -115,9 +118,12 @@ function mergeDens(left: string[], right: string[]): string[] {
   return left.length === 0 || right.length === 0 ? [] : [...new Set([...left, ...right])]
 }
 
-function buildRemoval(tables: Tables, event: Event, options: ApplyOptions): Change {
-  const { cancelReason, eventIdsWithResponses, now } = options
-  return eventIdsWithResponses.has(event.id)
-    ? buildUpdate('event', event, { canceledAt: now, cancelReason })
+function buildRemoval(event: Event, options: ApplyOptions): Change {
+  return options.eventIdsWithResponses.has(event.id)
+    ? buildCancellation(event, options)
     : buildDelete('event', event)
+}
+
+function buildCancellation(event: Event, { cancelReason, now }: ApplyOptions): Change {
+  return buildUpdate('event', event, { canceledAt: now, cancelReason })
 }

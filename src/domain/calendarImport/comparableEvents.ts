@@ -1,5 +1,5 @@
 import type { Event, ImportedValues } from '../../generated/api'
-import type { ComparableEvent } from '../calendar/diffCalendar'
+import type { ComparableEvent } from '../calendar/matchRules'
 import type { ParsedEvent } from '../calendar/parsing/types'
 import { groupBy, sortBy } from '../collections'
 import { MAX_LOCATION_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH, MAX_UID_LENGTH } from '../limits'

@@ -1,5 +1,5 @@
 import type { CalendarSource } from '../../generated/api'
-import type { ComparableEvent } from '../calendar/diffCalendar'
+import type { ComparableEvent } from '../calendar/matchRules'
 import { hashIdParts } from '../records/deriveId'
 
 /** Derives record ids from content, so two leaders who import one calendar create the same rows. */

@@ -1,12 +1,7 @@
 import type { CalendarSource, Event, ImportedValues } from '../../generated/api'
-import {
-  diffCalendar,
-  type EventPair,
-  listChangedFields,
-  matchEvents,
-  type MatchKey,
-} from '../calendar/diffCalendar'
+import { listChangedFields } from '../calendar/diffCalendar'
 import type { EventTimes } from '../calendar/eventTimes'
+import type { EventPair } from '../calendar/matchEvents'
 import type { Checkpoint } from '../calendar/parsing/types'
 import { sortBy } from '../collections'
 import { MAX_TITLE_LENGTH } from '../limits'
@@ -26,9 +21,15 @@ import {
 import { findSource } from './findSource'
 import { guessEventType } from './guessEventType'
 import { ImportIdAllocator, listExclusionIds } from './importIds'
+import { matchStoredEvents } from './matchStoredEvents'
+import { listNewProposals } from './proposals'
 import type { ImportPlan, IncomingEvent, LoadedCalendar, StoredEvent, Update } from './types'
 
 type PlanOptions = {
+  /** The `cancelReason` that an import writes, in every language. */
+  cancelReasons: readonly string[]
+  /** A leader's choice among `possibleSources`, or null for a new source. */
+  chosenSourceId?: string | null
   /** The title of an event that has none. */
   defaultTitle: string
   now: Timestamp
@@ -37,22 +38,16 @@ type PlanOptions = {
   scopeId: string
 }
 
-// Across sources, neither a UID nor a title at one time is enough: two dens' feeds can share either.
-const CROSS_SOURCE_KEYS: MatchKey[] = [
-  ['uid', 'title', 'start'],
-  ['title', 'start', 'location'],
-]
-// A shorter UID may be a row number, which unrelated calendars also use.
-const MIN_GLOBAL_UID_LENGTH = 16
-
 /** Compares a calendar with the stored events. It changes nothing. */
 export async function planImport(
   tables: Tables,
   calendar: LoadedCalendar,
   options: PlanOptions,
 ): Promise<ImportPlan> {
-  const { defaultTitle, now, onCheckpoint, scopeId } = options
-  const incomingEvents = convertParsedEvents(calendar.events, defaultTitle)
+  const { cancelReasons, chosenSourceId, defaultTitle, now, onCheckpoint, scopeId } = options
+  const { timeZone } = calendar.window
+  const events = convertParsedEvents(calendar.events, defaultTitle)
+  const canceledEvents = convertParsedEvents(calendar.canceledEvents, defaultTitle)
   await onCheckpoint?.()
   const storedEvents = listStoredEvents(tables, calendar)
   await onCheckpoint?.()
@@ -62,7 +57,10 @@ export async function planImport(
   )
   const origin = { name: truncateText(calendar.name, MAX_TITLE_LENGTH), url: calendar.url }
   const sources = listRecords(tables, 'calendarSource')
-  const savedSource = findSource(sources, origin, storedEvents, incomingEvents)
+  const { possibleSources, source: savedSource } =
+    chosenSourceId === undefined
+      ? findSource(sources, origin, storedEvents, [...events, ...canceledEvents])
+      : { possibleSources: [], source: sources.find(({ id }) => id === chosenSourceId) }
   const source: CalendarSource = savedSource
     ? { ...savedSource, url: savedSource.url || origin.url }
     : {
@@ -74,23 +72,33 @@ export async function planImport(
       }
   await onCheckpoint?.()
 
-  const { added, pairs, removed } = matchStoredEvents(source, storedEvents, incomingEvents)
+  const matching = matchStoredEvents(storedEvents, { canceledEvents, events, source, timeZone })
+  const isUpcoming = createIsUpcoming(now, timeZone)
+  const listScheduledEvents = (entries: StoredEvent[]): Event[] =>
+    entries.map(({ event }) => event).filter((event) => !event.canceledAt && isUpcoming(event))
   const plan: ImportPlan = {
     source,
     isNewSource: !savedSource,
+    possibleSources,
     added: [],
     excluded: [],
     changed: [],
     unchanged: [],
-    removed: listRemovableEvents(removed, calendar, now),
+    removed: listScheduledEvents(listRemovedEvents(matching.removed, calendar)),
+    canceled: listScheduledEvents(sortBy(matching.canceled, ({ start }) => start)),
+    restorable: [],
   }
-  for (const pair of sortBy(pairs, ({ incoming }) => incoming.start)) {
+  for (const pair of sortBy(matching.pairs, ({ incoming }) => incoming.start)) {
     const update = planUpdate(tables, source, pair)
     plan[update.changedFields.length > 0 ? 'changed' : 'unchanged'].push(update)
+    const { canceledAt, cancelReason } = update.event
+    if (canceledAt && cancelReasons.includes(cancelReason) && isUpcoming(pair.incoming)) {
+      plan.restorable.push(update.event)
+    }
     await onCheckpoint?.()
   }
   const excludedIds = new Set(source.excludedEventIds)
-  for (const incoming of added) {
+  for (const incoming of matching.added) {
     const exclusionIds = listExclusionIds(incoming)
     const additions = exclusionIds.some((id) => excludedIds.has(id)) ? plan.excluded : plan.added
     const guessedType = guessEventType(incoming.title)
@@ -101,9 +109,8 @@ export async function planImport(
 }
 
 /** Counts the changes that no leader has decided on yet. */
-export function countUnreviewedChanges({ added, changed, removed, source }: ImportPlan): number {
-  const excludedIds = new Set(source.excludedEventIds)
-  return added.length + changed.length + removed.filter(({ id }) => !excludedIds.has(id)).length
+export function countUnreviewedChanges(plan: ImportPlan): number {
+  return plan.changed.length + listNewProposals(plan).length
 }
 
 function listStoredEvents(tables: Tables, { window }: LoadedCalendar): StoredEvent[] {
@@ -112,31 +119,6 @@ function listStoredEvents(tables: Tables, { window }: LoadedCalendar): StoredEve
     (event) => !startsBeforeWindow(event) || !startsBeforeWindow(event.lastImportedValues ?? event),
   )
   return convertStoredEvents(recentEvents)
-}
-
-/** Matches the source's own events first, then those of other sources and those typed by hand. */
-function matchStoredEvents(
-  source: CalendarSource,
-  storedEvents: StoredEvent[],
-  incomingEvents: IncomingEvent[],
-): ReturnType<typeof matchEvents<StoredEvent, IncomingEvent>> {
-  const ownEvents = storedEvents.filter(({ event }) => event.sourceId === source.id)
-  const otherEvents = storedEvents.filter(({ event }) => event.sourceId !== source.id)
-  const own = diffCalendar(ownEvents, incomingEvents)
-  const byContent = matchEvents(otherEvents, own.added, CROSS_SOURCE_KEYS)
-  const byUid = matchEvents(
-    byContent.removed.filter(({ uid }) => uid.length >= MIN_GLOBAL_UID_LENGTH),
-    byContent.added,
-    [
-      ['uid', 'recurrenceId', 'start'],
-      ['uid', 'recurrenceId', 'title'],
-    ],
-  )
-  return {
-    pairs: [...own.changed, ...own.unchanged, ...byContent.pairs, ...byUid.pairs],
-    added: byUid.added,
-    removed: own.removed,
-  }
 }
 
 function planUpdate(
@@ -152,13 +134,23 @@ function planUpdate(
     return { event, values: {}, changedFields: [] }
   }
   const values = {
-    ...pickChangedValues(event.lastImportedValues ?? incoming, incoming),
+    ...pickChangedValues(event.lastImportedValues ?? buildBaseline(event, incoming), incoming),
     sourceId: source.id,
     sourceUid: incoming.uid,
     recurrenceId: incoming.recurrenceId,
     lastImportedValues: pickImportedValues(incoming),
   }
   return { event, values, changedFields: listChangedFields(event, { ...event, ...values }) }
+}
+
+/** Stands in for the last import of an entered event, which takes a new start and any missing text. */
+function buildBaseline(event: Event, incoming: ImportedValues): ImportedValues {
+  return {
+    ...pickImportedValues(event.start === incoming.start ? incoming : event),
+    title: incoming.title,
+    location: event.location && incoming.location,
+    notes: event.notes && incoming.notes,
+  }
 }
 
 /** Returns only what the source changed, so a leader's correction of another field survives. */
@@ -172,24 +164,22 @@ function pickChangedValues(
   return Object.fromEntries(fields.map((field) => [field, incoming[field]]))
 }
 
-/** An event that is past, unreadable or outside the window is absent without having been removed. */
-function listRemovableEvents(
-  missingEvents: StoredEvent[],
-  calendar: LoadedCalendar,
-  now: Timestamp,
-): Event[] {
+/** An event that is unreadable or outside the window is absent without having been removed. */
+function listRemovedEvents(missingEvents: StoredEvent[], calendar: LoadedCalendar): StoredEvent[] {
   const { timeZone, windowEnd, windowStart } = calendar.window
   const startsBeforeWindow = createStartsBefore(windowStart, timeZone)
   const startsBeforeWindowEnd = createStartsBefore(windowEnd, timeZone)
-  const today = convertToLocal(now, timeZone).date
   const skippedUids = new Set(
     calendar.warnings.flatMap((warning) => (warning.kind === 'skippedEvent' ? [warning.uid] : [])),
   )
   return missingEvents
     .filter((stored) => !startsBeforeWindow(stored) && startsBeforeWindowEnd(stored))
     .filter(({ uid }) => !skippedUids.has(uid))
-    .map(({ event }) => event)
-    .filter(({ canceledAt, isAllDay, start }) => !canceledAt && start >= (isAllDay ? today : now))
+}
+
+function createIsUpcoming(now: Timestamp, timeZone: string): (times: EventTimes) => boolean {
+  const today = convertToLocal(now, timeZone).date
+  return ({ isAllDay, start }) => start >= (isAllDay ? today : now)
 }
 
 function createStartsBefore(date: LocalDate, timeZone: string): (times: EventTimes) => boolean {

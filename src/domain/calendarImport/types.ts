@@ -1,5 +1,6 @@
 import type { CalendarSource, Event, EventType } from '../../generated/api'
-import type { ChangedField, ComparableEvent } from '../calendar/diffCalendar'
+import type { ChangedField } from '../calendar/diffCalendar'
+import type { ComparableEvent } from '../calendar/matchRules'
 import type { ImportWindow, ParsedCalendar } from '../calendar/parsing/types'
 
 /** A calendar that has been read. `url` is empty for a file. */
@@ -32,6 +33,8 @@ export type Update = {
 export type ImportPlan = {
   source: CalendarSource
   isNewSource: boolean
+  /** If there are any, `source` is a guess, and a leader must choose one of these or a new one. */
+  possibleSources: CalendarSource[]
   added: Addition[]
   /** The events that a leader unchecked in an earlier import. */
   excluded: Addition[]
@@ -39,10 +42,14 @@ export type ImportPlan = {
   unchanged: Update[]
   /** This source's future events that the calendar no longer has. */
   removed: Event[]
+  /** The future events that the calendar marks as canceled. */
+  canceled: Event[]
+  /** The future events that an import canceled, and that the calendar has again. */
+  restorable: Event[]
 }
 
 export type ImportChoices = {
-  /** The ids of the additions to create and of the events to remove. */
+  /** The ids of the additions to create and of the events to remove, cancel or restore. */
   checkedIds: ReadonlySet<string>
   /** Corrections of the guessed type, which apply to every addition with that title. */
   typesByTitle: ReadonlyMap<string, EventType>

@@ -19,6 +19,8 @@ export type CalendarInput = { url: string } | { name: string; bytes: Uint8Array 
 
 export type ImportPreview = {
   calendar: LoadedCalendar
+  /** Undefined unless a leader was asked. Null stands for a new source. */
+  chosenSourceId?: string | null
   plan: ImportPlan
   /** The pack or local profile, and its records, that `plan` was made for. */
   scopeId: string
@@ -47,8 +49,17 @@ export function previewImport(
       onCheckpoint: createCheckpoint(options.signal),
     })
     const calendarName = parsed.name || name || i18n.t('calendarImport.defaultName')
-    return buildPreview(getState(), { ...parsed, name: calendarName, url, window }, options.signal)
+    const calendar = { ...parsed, name: calendarName, url, window }
+    return buildPreview(getState(), { calendar }, options.signal)
   }
+}
+
+/** Previews the same calendar as a version of the chosen source, or as a new source for null. */
+export function chooseImportSource(
+  { calendar }: ImportPreview,
+  chosenSourceId: string | null,
+): AppThunk<Promise<ImportPreview>> {
+  return (_dispatch, getState) => buildPreview(getState(), { calendar, chosenSourceId })
 }
 
 export function applyImport(
@@ -61,7 +72,7 @@ export function applyImport(
     let preview = shownPreview
     // Another leader's edits or import may have arrived since the preview was made.
     while (preview.tables !== selectTables(getState())) {
-      preview = await buildPreview(getState(), preview.calendar)
+      preview = await buildPreview(getState(), preview)
     }
     if (selectPackProfile(getState()).id !== shownPreview.scopeId) {
       throw new Error('The active pack changed after the import was previewed.')
@@ -77,16 +88,20 @@ export function applyImport(
 
 async function buildPreview(
   state: RootState,
-  calendar: LoadedCalendar,
+  { calendar, chosenSourceId }: Pick<ImportPreview, 'calendar' | 'chosenSourceId'>,
   signal?: AbortSignal,
 ): Promise<ImportPreview> {
   const scopeId = selectPackProfile(state).id
   const tables = selectTables(state)
   const plan = await planImport(tables, calendar, {
+    cancelReasons: Object.keys(i18n.store.data).map((lng) =>
+      i18n.t('calendarImport.cancelReason', { lng }),
+    ),
+    chosenSourceId,
     defaultTitle: i18n.t('calendarImport.defaultTitle'),
     now: new Date().toISOString(),
     onCheckpoint: createCheckpoint(signal),
     scopeId,
   })
-  return { calendar, plan, scopeId, tables }
+  return { calendar, chosenSourceId, plan, scopeId, tables }
 }

@@ -6,6 +6,7 @@ import FormCalendarLink from '../../components/calendarImport/FormCalendarLink'
 import ImportReview from '../../components/calendarImport/ImportReview'
 import SectionImportHelp from '../../components/calendarImport/SectionImportHelp'
 import SectionSavedSources from '../../components/calendarImport/SectionSavedSources'
+import SourceQuestion from '../../components/calendarImport/SourceQuestion'
 import StateImportFailed from '../../components/calendarImport/StateImportFailed'
 import StateImportProgress from '../../components/calendarImport/StateImportProgress'
 import { useCalendarLoader } from '../../components/calendarImport/useCalendarLoader'
@@ -19,7 +20,7 @@ type Props = StaticScreenProps<{ sourceId?: string } | undefined>
 
 export default function CalendarImport({ route }: Props): React.ReactElement {
   const { t } = useTranslation()
-  const { loadCalendar, pickFile, resetLoader, state } = useCalendarLoader()
+  const { chooseSource, loadCalendar, pickFile, resetLoader, state } = useCalendarLoader()
   // Held here, so that the typed link outlasts a canceled or failed download.
   const [linkText, setLinkText] = useState('')
   const initialUrl = useAppSelector(
@@ -37,7 +38,15 @@ export default function CalendarImport({ route }: Props): React.ReactElement {
   }
 
   if (state.status === 'loaded') {
-    return <ImportReview preview={state.preview} />
+    const { preview } = state
+    return preview.plan.possibleSources.length > 0 ? (
+      <SourceQuestion
+        onChoose={(sourceId) => chooseSource(preview, sourceId)}
+        sources={preview.plan.possibleSources}
+      />
+    ) : (
+      <ImportReview preview={preview} />
+    )
   }
   return (
     <ScreenLayout

@@ -29,14 +29,12 @@ export class EventCollector {
     }
   }
 
-  addOccurrences(occurrences: readonly Occurrence[]): void {
-    for (const occurrence of occurrences) {
-      const { isDate, localMs, zone } = occurrence.start
-      const startMs = convertToInstantMs(localMs, zone)
-      const window = isDate ? this.dateWindow : this.instantWindow
-      if (startMs >= window.startMs && startMs < window.endMs) {
-        this.addEvent(occurrence, startMs)
-      }
+  addOccurrence(occurrence: Occurrence): void {
+    const { isDate, localMs, zone } = occurrence.start
+    const startMs = convertToInstantMs(localMs, zone)
+    const window = isDate ? this.dateWindow : this.instantWindow
+    if (startMs >= window.startMs && startMs < window.endMs) {
+      this.addEvent(occurrence, startMs)
     }
   }
 
@@ -75,7 +73,7 @@ export class EventCollector {
       this.warnings.push({ kind: 'unknownZone', subject: schedule.unknownZoneId })
     }
     if (`${details.title}${details.location}${details.notes}`.includes(REPLACEMENT_CHARACTER)) {
-      this.warnings.push({ kind: 'damagedText', subject: details.title })
+      this.warnings.push({ kind: 'corruptText', subject: details.title })
     }
     return details
   }

@@ -25,7 +25,7 @@ const EPOCH_YEAR = 1970
 const EPOCH_WEEKDAY = 4
 
 /**
- * Returns the wall-clock starts in `range`. `startMs` (DTSTART) is always the first occurrence.
+ * Returns the wall-clock starts in `range`. `startMs` is DTSTART.
  * ICAL.RecurIterator is not used: it cannot skip ahead, and never returns if no date matches.
  */
 export function expandRule(
@@ -43,7 +43,8 @@ export function expandRule(
   }
 
   budget.startRule()
-  const starts = [startMs]
+  const starts = rule.includesStart ? [startMs] : []
+  const earliestMs = rule.includesStart ? startMs + 1 : startMs
   const listOffsets = createOffsetLister(rule, startMs, budget)
   const isUniform = hasUniformWeeks(rule)
   let offsets: number[] | undefined
@@ -55,7 +56,7 @@ export function expandRule(
       budget.consumeSteps(1 + offsets.length)
     }
     for (const offsetMs of offsets) {
-      if (fromMs + offsetMs > startMs && starts.length < count) {
+      if (fromMs + offsetMs >= earliestMs && starts.length < count) {
         starts.push(fromMs + offsetMs)
       }
     }

@@ -9,9 +9,9 @@ import {
   type Zone,
 } from './dateValues'
 import { expandRule, type LocalRange } from './expandRule'
-import { readText } from './properties'
-import { isCanceled, type Period, type Schedule } from './readSchedule'
+import type { Period, Schedule } from './readSchedule'
 import type { RecurrenceRule } from './recurrenceRule'
+import { omitSupersededMasters, sortRevisions } from './revisions'
 import type { StepBudget } from './StepBudget'
 
 /** `originalMs` is the start that the series gave the occurrence. A single event has none. */
@@ -24,34 +24,30 @@ type Override = Schedule & { originalStart: DateValue }
 /** How a RANGE=THISANDFUTURE override moves the occurrences that start at `fromMs` or later. */
 type FutureShift = { override: Override; fromMs: LocalMs; shiftMs: number }
 
-/** Returns the occurrences of the VEVENTs that share one UID. Some may lie outside the range. */
+/**
+ * Returns the occurrences of the VEVENTs that share one UID, canceled ones included. Some may lie
+ * outside the range.
+ */
 export function expandSeries(schedules: Schedule[], context: ExpansionContext): Occurrence[] {
   const first = schedules[0]!
   if (schedules.length === 1 && !first.originalStart) {
-    return isCanceled(first.component) ? [] : expandMaster(first, [], context)
+    return expandMaster(first, [], context)
   }
-  const revisions = sortBy(
-    schedules,
-    ({ component }) => Number(readText(component, 'SEQUENCE')) || 0,
+  const revisions = sortRevisions(schedules)
+  const masters = omitSupersededMasters(revisions.filter((schedule) => !isOverride(schedule)))
+  const mainMaster = masters.find(({ isCanceled }) => !isCanceled) ?? masters[0]
+  const overrides = listLatestOverrides(revisions).map((override) =>
+    mainMaster?.isCanceled ? { ...override, isCanceled: true } : override,
   )
-  const masters = revisions.filter((schedule) => !isOverride(schedule))
-  const activeMasters = masters.filter(({ component }) => !isCanceled(component))
-  const [firstMaster] = activeMasters
-  if (masters.length > 0 && !firstMaster) {
-    return []
-  }
-  const overrides = listLatestOverrides(revisions)
-  const overrideOccurrences = overrides
-    .filter(({ component }) => !isCanceled(component))
-    .map((override) => ({
-      schedule: override,
-      start: override.start,
-      duration: override.duration,
-      originalMs: firstMaster
-        ? convertToSeriesTime(override.originalStart, firstMaster, context)
-        : override.originalStart.localMs,
-    }))
-  return activeMasters
+  const overrideOccurrences = overrides.map((override) => ({
+    schedule: override,
+    start: override.start,
+    duration: override.duration,
+    originalMs: mainMaster
+      ? convertToSeriesTime(override.originalStart, mainMaster, context)
+      : override.originalStart.localMs,
+  }))
+  return masters
     .flatMap((master) => expandMaster(master, overrides, context))
     .concat(overrideOccurrences)
 }
@@ -87,11 +83,10 @@ function expandMaster(
   const isOmitted = createDateMatcher(omittedDates, master, context)
   return listOccurrences(master, { ...context, range })
     .filter((occurrence) => !isOmitted(occurrence.start.localMs))
-    .flatMap((occurrence) => applyFutureShifts(occurrence, shifts) ?? [])
+    .map((occurrence) => applyFutureShifts(occurrence, shifts))
 }
 
-/** Returns undefined if the shift that applies to `occurrence` cancels it. */
-function applyFutureShifts(occurrence: Occurrence, shifts: FutureShift[]): Occurrence | undefined {
+function applyFutureShifts(occurrence: Occurrence, shifts: FutureShift[]): Occurrence {
   const { localMs } = occurrence.start
   const shift = shifts.find(({ fromMs }) => fromMs <= localMs)
   if (!shift) {
@@ -99,9 +94,7 @@ function applyFutureShifts(occurrence: Occurrence, shifts: FutureShift[]): Occur
   }
   const { override, shiftMs } = shift
   const start = { ...override.start, localMs: localMs + shiftMs }
-  return isCanceled(override.component)
-    ? undefined
-    : { ...occurrence, schedule: override, start, duration: override.duration }
+  return { ...occurrence, schedule: override, start, duration: override.duration }
 }
 
 /** Returns the latest shift first. */
@@ -119,16 +112,13 @@ function listFutureShifts(
     .reverse()
 }
 
-/** Returns the union of DTSTART, each RRULE and each RDATE. */
+/** Returns the union of DTSTART, each RRULE and each RDATE, without the starts of any EXRULE. */
 function listOccurrences(master: Schedule, context: ExpansionContext): Occurrence[] {
   const { addedPeriods, duration, rules, start } = master
   if (rules.length === 0 && addedPeriods.length === 0) {
     return [{ schedule: master, start, duration, originalMs: undefined }]
   }
-  const ruleStarts = rules.flatMap((rule) => {
-    const toMs = Math.min(context.range.toMs, getUntilMs(rule, start, context.producerZone))
-    return expandRule(rule, start.localMs, { ...context.range, toMs }, context.budget)
-  })
+  const ruleStarts = rules.length > 0 ? expandRules(rules, start, context) : [start.localMs]
   const addedDurations = new Map<LocalMs, Period['duration']>()
   for (const period of addedPeriods) {
     const timeOfDayMs = period.start.isDate ? start.localMs - getDayStart(start.localMs) : 0
@@ -137,14 +127,26 @@ function listOccurrences(master: Schedule, context: ExpansionContext): Occurrenc
       period.duration,
     )
   }
-  const starts = [...(rules.length > 0 ? ruleStarts : [start.localMs]), ...addedDurations.keys()]
+  const starts = new Set([...ruleStarts, ...addedDurations.keys()])
+  expandRules(master.exclusionRules, start, context).forEach((localMs) => starts.delete(localMs))
   const { isDate, zone } = start
-  return [...new Set(starts)].map((localMs) => ({
+  return [...starts].map((localMs) => ({
     schedule: master,
     start: { localMs, isDate, zone },
     duration: addedDurations.get(localMs) ?? duration,
     originalMs: localMs,
   }))
+}
+
+function expandRules(
+  rules: RecurrenceRule[],
+  start: DateValue,
+  context: ExpansionContext,
+): LocalMs[] {
+  return rules.flatMap((rule) => {
+    const toMs = Math.min(context.range.toMs, getUntilMs(rule, start, context.producerZone))
+    return expandRule(rule, start.localMs, { ...context.range, toMs }, context.budget)
+  })
 }
 
 /** If UNTIL or DTSTART is a date, the series includes the day that UNTIL is written with. */

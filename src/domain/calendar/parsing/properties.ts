@@ -10,6 +10,7 @@ export const PROPERTY_NAMES = [
   'DTSTART',
   'DURATION',
   'EXDATE',
+  'EXRULE',
   'LOCATION',
   'NAME',
   'RDATE',

@@ -25,6 +25,8 @@ export type Schedule = Period & {
   rules: RecurrenceRule[]
   addedPeriods: Period[]
   excludedDates: DateValue[]
+  exclusionRules: RecurrenceRule[]
+  isCanceled: boolean
   /** RECURRENCE-ID: the start of the occurrence that this VEVENT overrides. */
   originalStart: DateValue | undefined
   overridesFuture: boolean
@@ -61,6 +63,8 @@ export function readSchedule(component: Component, zones: ZoneResolver): Schedul
     excludedDates: readList(component, 'EXDATE').map((property) =>
       parseDate(property, zones, start.zone),
     ),
+    exclusionRules: readRules(component, start, 'EXRULE'),
+    isCanceled: isCanceled(component),
     originalStart: recurrenceId && parseDate(recurrenceId, zones, start.zone),
     overridesFuture: recurrenceId?.parameters.range?.toUpperCase() === 'THISANDFUTURE',
     unknownZoneId: tzid && !zones.findZone(tzid) ? tzid : undefined,

@@ -7,6 +7,8 @@ import { type Component, parseValue } from './properties'
 
 /** Weekdays are numbered from 0 for Sunday. */
 export type RecurrenceRule = {
+  /** An RRULE always yields DTSTART. An EXRULE yields it only if it fits the rule. */
+  includesStart: boolean
   frequency: string
   interval: number
   count: number
@@ -22,8 +24,14 @@ const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA']
 const UNTIL_PATTERN = /UNTIL=([^;]+)/i
 const EMPTY_PART_PATTERN = /\b[A-Z]+=(;|$)/g
 
-export function readRules(component: Component, start: DateValue): RecurrenceRule[] {
-  return component.properties.RRULE?.map(({ value }) => parseRule(value, start)) ?? []
+export function readRules(
+  component: Component,
+  start: DateValue,
+  name: 'EXRULE' | 'RRULE' = 'RRULE',
+): RecurrenceRule[] {
+  return (
+    component.properties[name]?.map(({ value }) => parseRule(value, start, name === 'RRULE')) ?? []
+  )
 }
 
 /** Tests the day that begins at `date` against every BYxxx part that selects days. */
@@ -45,7 +53,7 @@ export function includesPosition(values: readonly number[], position: Position):
   return values.includes(position.fromStart) || values.includes(position.fromEnd)
 }
 
-function parseRule(text: string, start: DateValue): RecurrenceRule {
+function parseRule(text: string, start: DateValue, includesStart: boolean): RecurrenceRule {
   const untilText = UNTIL_PATTERN.exec(text)?.[1]
   const recur = parseValue(text, (ruleText) =>
     ICAL.Recur.fromString(ruleText.replace(UNTIL_PATTERN, '').replace(EMPTY_PART_PATTERN, '')),
@@ -55,6 +63,7 @@ function parseRule(text: string, start: DateValue): RecurrenceRule {
   }
   const parts = { ...getImpliedParts(recur, new Date(start.localMs)), ...recur.parts }
   return {
+    includesStart,
     frequency: recur.freq,
     interval: recur.interval,
     count: recur.count && recur.count > 0 ? recur.count : Infinity,

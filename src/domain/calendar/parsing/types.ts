@@ -17,9 +17,15 @@ export type ParsedEvent = {
 
 export type CalendarWarning =
   | { kind: 'skippedEvent'; subject: string; uid: string }
-  | { kind: 'damagedText' | 'unknownZone'; subject: string }
+  | { kind: 'corruptText' | 'unknownZone'; subject: string }
 
-export type ParsedCalendar = { name: string; events: ParsedEvent[]; warnings: CalendarWarning[] }
+export type ParsedCalendar = {
+  name: string
+  events: ParsedEvent[]
+  /** The occurrences with STATUS:CANCELLED, which `events` omits. */
+  canceledEvents: ParsedEvent[]
+  warnings: CalendarWarning[]
+}
 
 /** Selects the occurrences that start in [windowStart, windowEnd), as dates in `timeZone`. */
 export type ImportWindow = { timeZone: string; windowStart: LocalDate; windowEnd: LocalDate }

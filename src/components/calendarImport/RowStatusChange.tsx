@@ -13,10 +13,16 @@ import RowCheckbox from '../kit/RowCheckbox'
 import RowItem from '../kit/RowItem'
 import TileEventStart from './TileEventStart'
 
-type Props = { event: Event; isChecked: boolean; onCheck: (isChecked: boolean) => void }
+type Props = {
+  event: Event
+  isChecked: boolean
+  kind: 'canceled' | 'removed' | 'restorable'
+  onCheck: (isChecked: boolean) => void
+}
 
-export default function RowRemovedEvent(props: Props): React.ReactElement {
-  const { event, isChecked, onCheck } = props
+/** A stored event that the import offers to remove, cancel or restore. */
+export default function RowStatusChange(props: Props): React.ReactElement {
+  const { event, isChecked, kind, onCheck } = props
   const { t } = useTranslation()
   const formatEventTimes = useFormatEventTimes()
   const hasResponses = useAppSelector((state) => selectEventIdsWithResponses(state).has(event.id))
@@ -25,6 +31,12 @@ export default function RowRemovedEvent(props: Props): React.ReactElement {
   const sheetCount = useAppSelector(
     (state) => selectRecordsBy(state, 'signupSheet', 'eventId', event.id).length,
   )
+  const actions = {
+    canceled: 'cancel',
+    removed: hasResponses ? 'cancelAnswered' : 'remove',
+    restorable: 'restore',
+  } as const
+  const action = actions[kind]
   return (
     <>
       <RowItem
@@ -38,10 +50,12 @@ export default function RowRemovedEvent(props: Props): React.ReactElement {
         title={event.title}
       />
       <RowCheckbox
-        detail={hasResponses ? t('calendarImport.review.cancelDetail') : undefined}
+        detail={
+          action === 'remove' ? undefined : t(`calendarImport.review.actions.${action}.detail`)
+        }
         isChecked={isChecked}
         onChange={onCheck}
-        title={t(hasResponses ? 'calendarImport.review.cancel' : 'calendarImport.review.remove')}
+        title={t(`calendarImport.review.actions.${action}.title`)}
       />
     </>
   )
