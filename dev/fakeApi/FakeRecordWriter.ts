@@ -80,6 +80,9 @@ export class FakeRecordWriter {
   }
 
   private deleteRecord(change: Change): Result {
+    if (change.recordType === 'den') {
+      return { reason: 'invalid' }
+    }
     if (this.hasUnseenChange(change.recordType, change.recordId, change.baseRevision)) {
       return { reason: 'delete_conflict' }
     }

@@ -1,3 +1,4 @@
+import { groupBy, sumBy } from '../../src/domain/collections'
 import { listDenChoices } from '../../src/domain/dens/denDirectory'
 import { listHouseholdDenIds } from '../../src/domain/dens/householdDens'
 import { applyChanges } from '../../src/domain/records/applyChanges'
@@ -28,6 +29,24 @@ export function ensureDens(backend: FakeBackend, pack: FakePack, denIds: readonl
     const den = choices.find(({ id }) => id === denId) ?? refuseRequest(404, 'den_unknown')
     pack.history.push(applyChanges(getCurrentTables(pack), [buildCreate('den', den)]))
     backend.publishPackChange(packId, 'records', 'feed')
+  }
+}
+
+/** Moves the households and leaders of each merged den to the den that it was merged into. */
+export function moveMergedDenMembers(backend: FakeBackend, pack: FakePack): void {
+  const getCurrentId = (denId: string): string =>
+    getRecord(getCurrentTables(pack), 'den', denId)?.mergedIntoId ?? denId
+  for (const member of backend.listMembers(pack.profile.id)) {
+    const denIds = [...listHouseholdDenIds(member.dens), ...member.ledDenIds]
+    if (denIds.some((denId) => getCurrentId(denId) !== denId)) {
+      const groups = [...groupBy(member.dens ?? [], ({ denId }) => getCurrentId(denId))]
+      member.dens &&= groups.map(([denId, dens]) => ({
+        denId,
+        scoutCount: sumBy(dens, (den) => den.scoutCount),
+      }))
+      member.ledDenIds = [...new Set(member.ledDenIds.map(getCurrentId))]
+      backend.publishPackChange(pack.profile.id, 'members')
+    }
   }
 }
 

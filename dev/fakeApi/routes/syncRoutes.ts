@@ -1,6 +1,5 @@
 import { v4 as createUuid } from 'uuid'
 
-import { applyChanges } from '../../../src/domain/records/applyChanges'
 import { getRecord, listRecords, type Tables } from '../../../src/domain/records/tables'
 import { RECORD_TYPES } from '../../../src/domain/records/types'
 import type { BatchRequest, RecordKey, RecordLists, Rejection } from '../../../src/generated/api'
@@ -12,6 +11,7 @@ import {
   getCurrentTables,
   refuseRequest,
 } from '../FakeBackend'
+import { moveMergedDenMembers } from '../fakeDens'
 import { notifyRecordChanges } from '../fakeNotifications'
 import { FakeRecordWriter } from '../FakeRecordWriter'
 
@@ -42,6 +42,7 @@ export function createSyncRoutes(backend: FakeBackend): Route[] {
     )
     rejectionsByBatchId.set(batch.batchId, rejections)
     pack.history.push(writer.tables)
+    moveMergedDenMembers(backend, pack)
     backend.publishPackChange(pack.profile.id, 'records', 'feed')
     notifyRecordChanges(backend, sender)
     return rejections

@@ -18,7 +18,7 @@ from denlight.packs.access import (
 )
 from denlight.packs.dens import resolve_den_ids
 from denlight.packs.household_dens import HouseholdDenInput, resolve_scout_counts, save_scout_counts
-from denlight.packs.models import Member, Pack, Role
+from denlight.packs.models import Den, Member, Pack, Role
 from denlight.packs.queries import list_members
 from denlight.packs.realtime import (
     PackTopic,
@@ -89,7 +89,7 @@ def update_position(
     require_leader_or_coleader(lock_membership(actor))
     member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
     current_ids = resolve_den_ids(pack=member.pack, den_ids=led_den_ids)
-    member.led_dens.set({current_ids[den_id] for den_id in led_den_ids})
+    member.led_dens.set(Den.objects.filter(id__in=[current_ids[den_id] for den_id in led_den_ids]))
     member.title = title
     member.save(update_fields=["title"])
     publish_household_change(member.pack_id, member.household_id, PackTopic.MEMBERS, PackTopic.FEED)

@@ -15,7 +15,9 @@ RECORD_TYPES = {
     "den": RecordType(
         den_serializers.DenSerializer,
         count_limit=CountLimit(limits.MAX_DENS_PER_PACK),
+        last_write_fields=["kindergartenYear", "crossedOverOn"],
         before_update=den_serializers.prevent_merge_cycle,
+        before_delete=den_serializers.reject_den_delete,
         affects_feed=True,
     ),
     "calendarSource": RecordType(

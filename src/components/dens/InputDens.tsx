@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import {
   type DatedDen,
   type DenDirectory,
+  findDen,
   listActiveDens,
   listDenChoices,
   listDens,
@@ -22,7 +23,8 @@ import ButtonLink from '../kit/ButtonLink'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 import { useShowSheet } from '../sheets/useShowSheet'
-import { formatDenChoice, getRankTone } from './denDisplay'
+import { formatDen } from './denDisplay'
+import GridDenChoices from './GridDenChoices'
 import ModalDenCreate from './ModalDenCreate'
 
 type Props = {
@@ -32,7 +34,6 @@ type Props = {
   directory?: DenDirectory
   /** The label of the chip for an empty `value`. Defaults to "Whole pack". */
   emptyLabel?: string
-  error?: string
   hint?: string
   /** A filter offers only the dens that exist. */
   isFilter?: boolean
@@ -40,7 +41,7 @@ type Props = {
   isSingle?: boolean
   label?: string
   onChange: (denIds: string[]) => void
-  /** Null selects no chip. */
+  /** Null selects nothing. */
   value: readonly string[] | null
 }
 
@@ -56,11 +57,12 @@ export default function InputDens(props: Props): React.ReactElement {
   const activeDirectory = useAppSelector(selectDenDirectory)
   const isParent = useAppSelector(selectIsParent)
   const { date = today, directory = activeDirectory, isFilter, isSingle, onChange, value } = props
-  const { emptyLabel = t('calendar.wholePack'), error, hint, label = t('calendar.dens') } = props
+  const { emptyLabel = t('calendar.wholePack'), hint, label = t('calendar.dens') } = props
   const [initialIds] = useState(value ?? [])
 
   const createsDens = !isFilter && !isParent && directory.packId === activeDirectory.packId
-  const selectedIds = value ?? []
+  // A den can be merged while the form is open.
+  const selectedIds = [...new Set(value?.map((id) => findDen(directory, id, date)?.id ?? id))]
   const choices = sortDens([
     ...(isFilter ? listActiveDens(directory, date) : listDenChoices(directory, date)),
     ...listDens(directory, [...initialIds, ...selectedIds], date),
@@ -82,7 +84,17 @@ export default function InputDens(props: Props): React.ReactElement {
   }
 
   return (
-    <FormField error={error} hint={hint} label={label}>
+    <FormField hint={hint} label={label}>
+      <GridDenChoices
+        choices={choices.map((den) => ({
+          isSelected: selectedIds.includes(den.id),
+          key: den.id,
+          name: formatDen(den),
+          onPress: () => toggleDen(den),
+          rank: den.rank,
+        }))}
+        role={isSingle ? 'radio' : 'checkbox'}
+      />
       <ChipRow flexWrap>
         {!isSingle && (
           <Chip
@@ -92,16 +104,6 @@ export default function InputDens(props: Props): React.ReactElement {
             role="checkbox"
           />
         )}
-        {choices.map((den) => (
-          <Chip
-            isSelected={selectedIds.includes(den.id)}
-            key={den.id}
-            label={formatDenChoice(den)}
-            onPress={() => toggleDen(den)}
-            role={isSingle ? 'radio' : 'checkbox'}
-            tone={getRankTone(den.rank)}
-          />
-        ))}
         {createsDens && <ButtonLink icon={Plus} label={t('dens.add.open')} onPress={askForDen} />}
       </ChipRow>
     </FormField>

@@ -1,7 +1,6 @@
 import { type DatedDen, type DenDirectory, listDens } from '../../domain/dens/denDirectory'
 import type { DenName } from '../../domain/dens/denNames'
 import type { Rank } from '../../domain/dens/ranks'
-import { joinDetails } from '../../domain/text'
 import type { LocalDate } from '../../domain/time/localTime'
 import type { Tone } from '../../global/theme/colors'
 import { i18n } from '../../global/translations/i18n'
@@ -29,11 +28,6 @@ export function formatDen(den: DatedDen | undefined): string {
   }
   const { rank, year } = den.boundary
   return i18n.t(`dens.${den.status}Name`, { name: formatDenName({ label: den.label, rank }), year })
-}
-
-/** "Wolf 3 · 2nd grade" */
-export function formatDenChoice(den: DatedDen): string {
-  return joinDetails(formatDen(den), den.rank && i18n.t(`dens.grades.${den.rank}`))
 }
 
 /** "Wolf, Bear", as the dens are named on `date`. Returns '' for no dens. */

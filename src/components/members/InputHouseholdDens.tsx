@@ -24,7 +24,6 @@ import Row from '../kit/Row'
 
 type Props = {
   directory: DenDirectory
-  error?: string
   /** False when a leader edits another household. */
   isOwnHousehold: boolean
   onChange: (dens: HouseholdDen[]) => void
@@ -33,7 +32,7 @@ type Props = {
 
 /** Chooses a household's dens, and its number of scouts in each. */
 export default function InputHouseholdDens(props: Props): React.ReactElement {
-  const { directory, error, isOwnHousehold, onChange, value } = props
+  const { directory, isOwnHousehold, onChange, value } = props
   const { t } = useTranslation()
   const today = useToday()
   const householdDens = value ?? []
@@ -56,7 +55,6 @@ export default function InputHouseholdDens(props: Props): React.ReactElement {
       <InputDens
         directory={directory}
         emptyLabel={t('members.dens.none')}
-        error={error}
         hint={isOwnHousehold ? t('members.dens.hint') : undefined}
         label={t(isOwnHousehold ? 'members.dens.label' : 'members.dens.familyLabel')}
         onChange={(chosenIds) => onChange(chosenIds.map(getHouseholdDen))}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { describeDen } from '../../domain/dens/denDirectory'
 import { getDefinition } from '../../domain/records/definitions'
 import type { AnyField } from '../../domain/records/fields'
 import { getRecordLabel } from '../../domain/records/labels'
@@ -11,7 +12,11 @@ import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
 import { addDays, convertToLocal } from '../../domain/time/localTime'
 import type { RecordType } from '../../generated/api'
+import { useAppSelector } from '../../redux/hooks'
+import { selectPackProfile } from '../../redux/packs/packSelectors'
+import { formatDen } from '../dens/denDisplay'
 import { useClockFormat } from '../hooks/useClockFormat'
+import { useToday } from '../hooks/useToday'
 
 type FormatField = (recordType: RecordType, name: string, values: Values) => string
 
@@ -22,6 +27,8 @@ const CHOICE_KEYS = ['calendar.eventTypes', 'library.kinds', 'meetings.blockType
 export function useFormatField(tables: Tables, timeZone: string): FormatField {
   const { t } = useTranslation()
   const { formatTime } = useClockFormat()
+  const today = useToday()
+  const { yearStartMonth } = useAppSelector(selectPackProfile)
 
   function formatFlag(value: unknown): string {
     return t(value ? 'records.values.yes' : 'records.values.no')
@@ -32,6 +39,13 @@ export function useFormatField(tables: Tables, timeZone: string): FormatField {
       t(key, { returnObjects: true }),
     )
     return labelSets.find((labels) => choices.every((choice) => choice in labels))?.[value] ?? value
+  }
+
+  function formatReference(recordType: RecordType, id: string): string {
+    const den = recordType === 'den' ? getRecord(tables, 'den', id) : undefined
+    return den
+      ? formatDen(describeDen(den, today, yearStartMonth))
+      : getRecordLabel(recordType, getRecord(tables, recordType, id))
   }
 
   function formatValue(field: AnyField, value: unknown, referencedType?: RecordType): string {
@@ -46,9 +60,7 @@ export function useFormatField(tables: Tables, timeZone: string): FormatField {
       case 'enum':
         return formatChoice(String(value), field.choices)
       case 'id':
-        return referencedType
-          ? getRecordLabel(referencedType, getRecord(tables, referencedType, String(value)))
-          : ''
+        return referencedType ? formatReference(referencedType, String(value)) : ''
       case 'list':
         return (value as unknown[])
           .map((item) => formatValue(field.item, item, referencedType))

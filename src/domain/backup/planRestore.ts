@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal'
 
 import type { RecordType } from '../../generated/api'
+import { mergeIntoAddedDens } from '../dens/denMerges'
 import { getRecord, listRecords, type Tables, updateTables } from '../records/tables'
 import { type AnyRecord, RECORD_TYPES } from '../records/types'
 import { DEFAULT_PREFERENCES, type Preferences } from '../settings/preferences'
@@ -53,11 +54,15 @@ export function listUnrestoredSets(backup: Backup, tables: Tables): RecordSet[] 
   )
 }
 
-/** Returns `tables` with the planning records among `entries` added or replaced. */
+/**
+ * Returns `tables` with the planning records among `entries` added or replaced.
+ * A den of the phone is merged into a restored den with its name.
+ */
 export function restoreRecords(tables: Tables, entries: readonly RestoreEntry[]): Tables {
-  return updateTables(tables, (writer) =>
+  const restoredTables = updateTables(tables, (writer) =>
     entries.filter(isRecordEntry).forEach(({ kind, value }) => writer.putRecord(kind, value)),
   )
+  return mergeIntoAddedDens(restoredTables, listRecords(tables, 'den'))
 }
 
 export function isRecordEntry(entry: RestoreEntry): entry is RecordEntry {

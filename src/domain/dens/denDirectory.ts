@@ -113,3 +113,13 @@ export function sortDens(dens: readonly DatedDen[]): DatedDen[] {
     ({ id }) => id,
   )
 }
+
+/** True for two different dens, neither ended early nor merged, that always have the same name. */
+export function areDuplicateDens(left: Den, right: Den): boolean {
+  return (
+    left.id !== right.id &&
+    [left, right].every((den) => den.crossedOverOn === null && den.mergedIntoId === null) &&
+    left.kindergartenYear === right.kindergartenYear &&
+    hasLabel(left, right.label)
+  )
+}

@@ -1,6 +1,6 @@
-import { buildDenMerge } from '../../domain/dens/buildDenMerge'
-import { findOrBuildDen } from '../../domain/dens/denDirectory'
-import { type DenName, hasLabel, isEmptyDenName } from '../../domain/dens/denNames'
+import { areDuplicateDens, findOrBuildDen } from '../../domain/dens/denDirectory'
+import { buildDenMerge } from '../../domain/dens/denMerges'
+import { type DenName, isEmptyDenName } from '../../domain/dens/denNames'
 import { getKindergartenYear } from '../../domain/dens/programYear'
 import type { Rank } from '../../domain/dens/ranks'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
@@ -89,10 +89,5 @@ function findDenError(den: Den, dens: readonly Den[]): DenError | undefined {
   if (den.kindergartenYear === null && den.label === '') {
     return 'unnamed'
   }
-  const equalDens = [den, ...dens.filter(({ id }) => id !== den.id)]
-    .filter(({ crossedOverOn, mergedIntoId }) => crossedOverOn === null && mergedIntoId === null)
-    .filter(
-      (other) => other.kindergartenYear === den.kindergartenYear && hasLabel(other, den.label),
-    )
-  return equalDens.length > 1 ? 'duplicate' : undefined
+  return dens.some((other) => areDuplicateDens(den, other)) ? 'duplicate' : undefined
 }

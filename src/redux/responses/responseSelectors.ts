@@ -36,10 +36,28 @@ export function selectPackResponses(state: RootState): PackResponses | undefined
   return packId === null ? undefined : state.responses.cachedByPackId[packId]?.responses
 }
 
+/** An answer for a household that has since been merged counts for the merged household. */
 export const selectQueuedRsvps = createSelector(
-  [(state: RootState) => state.responses.queuedRsvps, selectActivePackId],
-  (queuedRsvps, activePackId) => queuedRsvps.filter(({ packId }) => packId === activePackId),
+  [(state: RootState) => state.responses.queuedRsvps, selectActivePackId, selectPackResponses],
+  (queuedRsvps, activePackId, responses) =>
+    queuedRsvps
+      .filter(({ packId }) => packId === activePackId)
+      .map((queued) => followHouseholdMerge(queued, responses)),
 )
+
+function followHouseholdMerge(queued: QueuedRsvp, responses?: PackResponses): QueuedRsvp {
+  const { householdId } = queued
+  const successorId =
+    householdId &&
+    responses?.households.find(({ mergedIds }) => mergedIds.includes(householdId))?.id
+  if (!successorId) {
+    return queued
+  }
+  return {
+    ...queued,
+    householdId: successorId === responses?.ownHouseholdId ? undefined : successorId,
+  }
+}
 
 /** `householdId` defaults to the user's own household. */
 export function selectQueuedRsvp(
@@ -83,10 +101,7 @@ const selectRsvpsByEventId = createSelector(
     const rsvpsByEventId = new Map(storedRsvpsByEventId)
     if (responses) {
       for (const { eventId, householdId = responses.ownHouseholdId, values } of queuedRsvps) {
-        const successor = responses.households.find(({ mergedIds }) =>
-          mergedIds.includes(householdId),
-        )
-        const rsvp = { ...values, eventId, householdId: successor?.id ?? householdId }
+        const rsvp = { ...values, eventId, householdId }
         rsvpsByEventId.set(eventId, upsertRsvp(rsvpsByEventId.get(eventId) ?? [], rsvp))
       }
     }
@@ -102,6 +117,10 @@ const selectAudiencesByEventId = createSelector([selectPackResponses], (response
   })
   return new Map(entries)
 })
+
+export function selectIsAudienceKnown(state: RootState, eventId: string): boolean {
+  return selectAudiencesByEventId(state).has(eventId)
+}
 
 /** Undefined if the event's RSVPs are not on this phone. Queued answers are included. */
 export const selectEventReplies = createSelector(

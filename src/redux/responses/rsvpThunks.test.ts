@@ -65,3 +65,14 @@ test("demotion clears other families' answers from the phone", async () => {
 
   expect(selectPackResponses(store.getState())).toBeUndefined()
 })
+
+test('a queued answer follows its household into a merged one', async () => {
+  const { eventId, packId, store } = await openStoreWithEvent()
+  store.dispatch(saveRsvp(eventId, buildRsvpValues(), 'former'))
+
+  const household = { id: 'merged', dens: null, memberNames: ['Dana Wu'], mergedIds: ['former'] }
+  const responses = { ...selectPackResponses(store.getState()), households: [household] }
+  store.dispatch(responsesResource.received({ packId, value: { responses } }))
+
+  expect(selectEventHeadcount(store.getState(), eventId)?.householdCounts.yes).toBe(1)
+})

@@ -19,6 +19,7 @@ import InputHouseholdDens from '../../components/members/InputHouseholdDens'
 import { formatPackNumber } from '../../components/packs/formatPackName'
 import TilePack from '../../components/packs/TilePack'
 import { isScoutCountValid } from '../../domain/dens/householdDens'
+import { MAX_HOUSEHOLD_SCOUTS_PER_DEN } from '../../domain/limits'
 import type { HouseholdDen, InvitePreview } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { joinPack } from '../../redux/packs/packThunks'
@@ -48,7 +49,10 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
     rules: {
       // With a family code, the household's dens apply.
       validate: (dens, { familyCode }) =>
-        dens ? dens.every(isScoutCountValid) : familyCode !== '' || t('members.dens.required'),
+        dens
+          ? dens.every(isScoutCountValid) ||
+            t('members.dens.scoutCountRange', { limit: MAX_HOUSEHOLD_SCOUTS_PER_DEN })
+          : familyCode !== '' || t('members.dens.required'),
     },
   })
   const { id: packId, yearStartMonth } = preview.pack
@@ -67,7 +71,7 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
     <ScreenLayout
       footer={
         <Column flexGrow gap={8}>
-          <BannerError message={errorMessage} />
+          <BannerError message={densController.fieldState.error?.message ?? errorMessage} />
           <ButtonAction
             isDisabled={isOffline}
             isLoading={isPending}
@@ -90,7 +94,6 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
           <FieldDisplayName />
           <InputHouseholdDens
             directory={{ dens: preview.dens, packId, yearStartMonth }}
-            error={densController.fieldState.error?.message || undefined}
             isOwnHousehold
             onChange={densController.field.onChange}
             value={densController.field.value}

@@ -28,7 +28,7 @@ import { countPeople } from '../../domain/responses/rsvp'
 import { joinDetails, matchesQuery } from '../../domain/text'
 import { i18n } from '../../global/translations/i18n'
 import { useAppSelector } from '../../redux/hooks'
-import { selectEventReplies } from '../../redux/responses/responseSelectors'
+import { selectEventReplies, selectIsAudienceKnown } from '../../redux/responses/responseSelectors'
 
 type Props = StaticScreenProps<{ eventId: string }>
 
@@ -38,6 +38,7 @@ export default function EventReplies(props: Props): React.ReactElement {
   const formatDens = useFormatDens()
   const [query, setQuery] = useState('')
   const replies = useAppSelector((state) => selectEventReplies(state, eventId))
+  const isAudienceKnown = useAppSelector((state) => selectIsAudienceKnown(state, eventId))
   if (!replies) {
     return (
       <ScreenMissing message={t('calendar.missing.message')} title={t('calendar.missing.title')} />
@@ -63,7 +64,7 @@ export default function EventReplies(props: Props): React.ReactElement {
       {replies.length === 0 ? (
         <StateMessage
           icon={Users}
-          message={t('responses.replies.emptyMessage')}
+          message={t(`responses.replies.${isAudienceKnown ? 'emptyMessage' : 'unsentMessage'}`)}
           title={t('responses.replies.emptyTitle')}
         />
       ) : (

@@ -1,7 +1,8 @@
 from denlight.deletion.packs import delete_pack
 from denlight.events.models import Event
-from denlight.packs.models import Member, Pack
-from tests.factories import BlockFactory, EventFactory, MeetingFactory, MemberFactory
+from denlight.packs.models import Den, Member, Pack
+from tests.clients import create_client
+from tests.factories import BlockFactory, DenFactory, EventFactory, MeetingFactory, MemberFactory
 
 
 def test_deletion_removes_the_rows_of_that_pack_only(leader, parent, pack):
@@ -14,3 +15,12 @@ def test_deletion_removes_the_rows_of_that_pack_only(leader, parent, pack):
     assert Pack.objects.get() == other_member.pack
     assert Member.objects.get() == other_member
     assert Event.objects.get() == other_event
+
+
+def test_deletes_a_pack_with_merged_dens(leader, wolf_den):
+    DenFactory(pack=leader.pack, merged_into=wolf_den)
+    MemberFactory(pack=leader.pack, dens=[wolf_den])
+
+    create_client(leader.user).delete(f"/packs/{leader.pack_id}")
+
+    assert not Den.objects.exists()

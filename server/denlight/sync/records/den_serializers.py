@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from denlight.common import limits
 from denlight.packs.models import Den
+from denlight.sync.errors import ChangeRejectedError, RejectionReason
 from denlight.sync.records.base_serializers import (
     RecordIdSetField,
     RecordReferenceField,
@@ -44,3 +45,9 @@ def prevent_merge_cycle(writer: RecordSaver, den: Den, attributes: dict[str, Any
     """If two leaders merge two dens in opposite directions, the first merge is kept."""
     if attributes["merged_into"] == den:
         attributes["merged_into"] = None
+
+
+def reject_den_delete(writer: RecordSaver, den: Den) -> None:
+    """Without the den, its events would be for the whole pack."""
+    message = "A den cannot be deleted. Set crossedOverOn or mergedIntoId instead."
+    raise ChangeRejectedError(RejectionReason.INVALID, message)

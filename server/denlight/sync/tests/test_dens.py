@@ -67,3 +67,20 @@ def test_rejects_an_event_of_an_unknown_den(leader, pack):
     change = build_change("update", "event", event.id, values={"denIds": [str(uuid4())]})
 
     assert push_changes(leader, change) == {0: "invalid"}
+
+
+def test_deleting_a_den_is_rejected_and_leaves_its_events(leader, pack, wolf_den):
+    event = EventFactory(pack=pack, den_ids=[wolf_den.id])
+
+    rejections = push_changes(leader, build_change("delete", "den", wolf_den.id))
+
+    event.refresh_from_db()
+    assert (rejections, event.den_ids) == ({0: "invalid"}, [wolf_den.id])
+
+
+def test_stored_year_takes_precedence_over_that_of_a_phone_upgraded_later(leader, wolf_den):
+    values = {"kindergartenYear": wolf_den.kindergarten_year + 1, "label": ""}
+
+    rejections = push_changes(leader, build_change("create", "den", wolf_den.id, values=values))
+
+    assert (rejections, Den.objects.get().kindergarten_year) == ({}, wolf_den.kindergarten_year)

@@ -1,8 +1,10 @@
 import type { Den } from '../../generated/api'
+import { applyChanges } from '../records/applyChanges'
 import { buildUpdate, type Change } from '../records/changes'
 import { listReferencedIds, REFERENCES } from '../records/references'
 import { listRecords, type Tables } from '../records/tables'
 import type { AnyRecord } from '../records/types'
+import { areDuplicateDens } from './denDirectory'
 
 /**
  * Moves every record of `source` to the den with `targetId`. When `mergedIntoId` arrives, the server
@@ -23,4 +25,15 @@ export function buildDenMerge(tables: Tables, source: Den, targetId: string): Ch
     }),
   )
   return [...updates, buildUpdate('den', source, { mergedIntoId: targetId })]
+}
+
+/** Merges each of `dens` into a den of `tables` that is not among them and has its name. */
+export function mergeIntoAddedDens(tables: Tables, dens: readonly Den[]): Tables {
+  const addedDens = listRecords(tables, 'den').filter(
+    ({ id }) => !dens.some((den) => den.id === id),
+  )
+  return dens.reduce((result, den) => {
+    const target = addedDens.find((addedDen) => areDuplicateDens(den, addedDen))
+    return target ? applyChanges(result, buildDenMerge(result, den, target.id)) : result
+  }, tables)
 }
