@@ -14,26 +14,23 @@ from denlight.packs.revisions import save_allocated_revisions
 RANK_COUNT = 6
 
 
-def load_current_den_ids(pack_id: UUID) -> dict[UUID, UUID]:
+def _load_current_den_ids(pack_id: UUID) -> dict[UUID, UUID]:
     """Maps each den id of the pack to itself, or to the den that it was merged into."""
     rows = Den.objects.filter(pack_id=pack_id).values_list("id", "merged_into_id")
     return {den_id: merged_into_id or den_id for den_id, merged_into_id in rows}
 
 
 def resolve_den_ids(*, pack: Pack, den_ids: Iterable[UUID]) -> dict[UUID, UUID]:
-    """Like `load_current_den_ids`, after creating each of `den_ids` that identifies a rank's den.
+    """Like `_load_current_den_ids`, after creating each of `den_ids` that identifies a rank's den.
 
     A picker offers a rank that has no den yet under the id that its den will have.
     """
-    current_ids = load_current_den_ids(pack.id)
+    current_ids = _load_current_den_ids(pack.id)
     years_by_id = _derive_new_den_ids(pack, used_ids=current_ids)
     for den_id in set(den_ids) - current_ids.keys():
         if den_id not in years_by_id:
             raise ApiError(404, "den_unknown", f"The pack has no den with id {den_id}.")
-        if len(current_ids) >= MAX_DENS_PER_PACK:
-            raise ApiError(409, "den_limit", f"A pack has at most {MAX_DENS_PER_PACK} dens.")
-        _create_den(pack, den_id, years_by_id[den_id])
-        current_ids[den_id] = den_id
+        current_ids[den_id] = _find_or_create_den(pack, den_id, years_by_id[den_id])
     return current_ids
 
 
@@ -49,8 +46,16 @@ def _derive_new_den_ids(pack: Pack, *, used_ids: Collection[UUID]) -> dict[UUID,
     }
 
 
-def _create_den(pack: Pack, den_id: UUID, kindergarten_year: int) -> None:
+def _find_or_create_den(pack: Pack, den_id: UUID, kindergarten_year: int) -> UUID:
+    dens = Den.objects.filter(pack=pack)
+    active_dens = dens.filter(crossed_over_on=None, merged_into=None)
+    # The phone derived `den_id` before it had received this den.
+    if existing_den := active_dens.filter(kindergarten_year=kindergarten_year, label="").first():
+        return existing_den.id
+    if dens.count() >= MAX_DENS_PER_PACK:
+        raise ApiError(409, "den_limit", f"A pack has at most {MAX_DENS_PER_PACK} dens.")
     with save_allocated_revisions(pack):
         revision = pack.allocate_revision()
     Den.objects.create(id=den_id, pack=pack, revision=revision, kindergarten_year=kindergarten_year)
     publish_pack_change(pack.id, PackTopic.RECORDS, PackTopic.FEED)
+    return den_id

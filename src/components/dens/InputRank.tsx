@@ -1,10 +1,10 @@
-import GridDenChoices from './GridDenChoices'
 import { useTranslation } from 'react-i18next'
 
 import { type Rank, RANKS } from '../../domain/dens/ranks'
 import FormField from '../forms/FormField'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
+import GridDenChoices from './GridDenChoices'
 
 type Props = { onChange: (rank: Rank | undefined) => void; value: Rank | undefined }
 

@@ -65,6 +65,14 @@ def test_joining_skips_the_id_of_a_den_whose_rank_was_corrected(pack):
     assert request_join(pack, dens=build_dens(den_id)).json()["dens"] == build_dens(den_id)
 
 
+def test_joining_finds_the_den_of_a_rank_under_another_id(pack):
+    lion_den = DenFactory(pack=pack)
+
+    response = request_join(pack, dens=build_dens(derive_lion_id(pack)))
+
+    assert response.json()["dens"] == build_dens(lion_den.id)
+
+
 def test_joining_rejects_the_den_of_another_pack(pack):
     assert request_join(pack, dens=build_dens(DenFactory().id)).json()["code"] == "den_unknown"
 
