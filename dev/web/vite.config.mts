@@ -1,6 +1,5 @@
 import { defineConfig, type ProxyOptions } from 'vite'
 
-import { buildSocketHeaders } from '../../src/api/apiVersion.ts'
 import { createReactNativePlugin } from './reactNativePlugin.mts'
 
 // Libraries ship their browser code under .web extensions. src/ has no such file.
@@ -12,9 +11,11 @@ const apiProxy: ProxyOptions = {
   ws: true,
   configure(proxy) {
     proxy.on('proxyReqWs', (request) => {
-      const [protocol, token = ''] = String(request.getHeader('sec-websocket-protocol')).split(', ')
+      const protocols = String(request.getHeader('sec-websocket-protocol')).split(', ')
+      const [protocol, token, apiVersion = ''] = protocols
       request.removeHeader('sec-websocket-protocol')
-      request.setHeaders(new Headers(buildSocketHeaders(token)))
+      request.setHeader('authorization', `Bearer ${token}`)
+      request.setHeader('denlight-api-version', apiVersion)
       // The browser closes the socket unless the response accepts one of its subprotocols.
       request.prependListener('upgrade', (response) => {
         response.headers['sec-websocket-protocol'] = protocol
