@@ -12,8 +12,8 @@ const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } }
 // The last variant is the one that the page is left in.
 const VARIANTS = [
   { phone: SMALL_PHONE, colorScheme: 'light' },
-  { phone: SMALL_PHONE, colorScheme: 'dark' },
   { phone: LARGE_PHONE, colorScheme: 'dark' },
+  { phone: SMALL_PHONE, colorScheme: 'dark' },
   { phone: LARGE_PHONE, colorScheme: 'light' },
 ] as const
 
@@ -29,7 +29,7 @@ export function shouldSaveImages() {
  */
 export async function captureScreen(page: Page, name: string) {
   const session = await page.context().newCDPSession(page)
-  for (const { colorScheme, phone } of shouldSaveImages() ? VARIANTS : VARIANTS.slice(-1)) {
+  for (const { colorScheme, phone } of listVariants()) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets })
     await page.setViewportSize({ width: phone.width, height: phone.height })
     await page.emulateMedia({ colorScheme })
@@ -41,6 +41,13 @@ export async function captureScreen(page: Page, name: string) {
     }
   }
   await checkAccessibility(page, name)
+}
+
+function listVariants() {
+  if (!shouldSaveImages()) {
+    return VARIANTS.slice(-1)
+  }
+  return process.env.SCREENSHOT_VARIANTS === 'quick' ? VARIANTS.slice(-2) : VARIANTS
 }
 
 async function checkAccessibility(page: Page, name: string) {
