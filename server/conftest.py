@@ -4,7 +4,7 @@ import pytest
 
 from denlight.packs.models import Role
 from denlight.packs.program_year import get_program_year
-from tests.factories import DenFactory, MemberFactory, PackFactory
+from tests.factories import DenFactory, MemberFactory, PackFactory, UserFactory
 from tests.identity_provider import CLIENT_ID, IdentityProvider, generate_apple_client_key
 
 
@@ -36,6 +36,12 @@ def wolf_den(pack):
 @pytest.fixture
 def bear_den(pack):
     return DenFactory(pack=pack, kindergarten_year=get_program_year(pack) - 3)
+
+
+@pytest.fixture
+def moderator_client(client, db):
+    client.force_login(UserFactory(is_staff=True, is_superuser=True))
+    return client
 
 
 @pytest.fixture

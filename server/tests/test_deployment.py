@@ -3,6 +3,10 @@ import secrets
 import subprocess
 import sys
 
+import pytest
+from django.core.management import call_command
+from django.core.management.base import SystemCheckError
+
 from denlight.config import celery_app
 
 
@@ -10,6 +14,7 @@ def test_production_settings_pass_the_deployment_checks(settings):
     environment = {
         **os.environ,
         "DJANGO_SETTINGS_MODULE": "denlight.config.settings",
+        "GOOGLE_CLIENT_IDS": "client-id",
         "PUBLIC_ORIGIN": "https://denlight.example",
         "SECRET_KEY": secrets.token_urlsafe(50),
     }
@@ -20,6 +25,24 @@ def test_production_settings_pass_the_deployment_checks(settings):
     )
 
     assert result.returncode == 0, result.stderr
+
+
+@pytest.mark.parametrize(
+    ("name", "value", "expected_id"),
+    [
+        ("SECRET_KEY", "a-short-key", "accounts.E001"),
+        ("GOOGLE_CLIENT_IDS", [], "accounts.E002"),
+        ("APPLE_CLIENT_IDS", ["com.denlight.signin"], "accounts.E003"),
+        ("IS_HTTPS", False, "accounts.E004"),
+    ],
+)
+def test_unsafe_setting_fails_the_deployment_checks(settings, name, value, expected_id):
+    settings.GOOGLE_CLIENT_IDS = ["client-id"]
+    settings.IS_HTTPS = True
+    setattr(settings, name, value)
+
+    with pytest.raises(SystemCheckError, match=expected_id):
+        call_command("check", deploy=True, tags=["security"])
 
 
 def test_every_task_is_scheduled(settings):

@@ -19,7 +19,7 @@ from tests.clients import (
     post_batch,
     push_changes,
 )
-from tests.factories import BlockFactory, EventFactory, MeetingFactory, UserFactory
+from tests.factories import BlockFactory, EventFactory, MeetingFactory, MemberFactory, UserFactory
 
 RECORD_FACTORIES = {
     "block": lambda pack: BlockFactory(meeting__pack=pack),
@@ -149,6 +149,41 @@ def test_pack_is_limited_to_1000_members(pack):
 
     assert (accepted.status_code, rejected.status_code) == (200, 409)
     assert "1000" in rejected.json()["message"]
+
+
+def test_rejects_creating_pack_21(leader):
+    MemberFactory.create_batch(18, user=leader.user)
+
+    accepted, rejected = (
+        create_client(leader.user).post("/packs", {"number": number, "timeZone": "UTC"})
+        for number in ("1", "2")
+    )
+
+    assert (accepted.status_code, rejected.json()["code"]) == (201, "pack_limit")
+    assert "20" in rejected.json()["message"]
+
+
+def test_rejects_joining_pack_21(pack):
+    user = UserFactory()
+    MemberFactory.create_batch(20, user=user)
+
+    response = create_client(user).post("/join", {"code": pack.invite_code})
+
+    assert response.json()["code"] == "pack_limit"
+
+
+def test_rejects_a_template_with_more_than_100000_characters_of_notes(leader):
+    block = {"type": "other", "title": "Game", "minutes": 5, "libraryItemId": None}
+    blocks = [{**block, "notes": "x" * 10_000}] * 10
+    changes = [
+        build_change("create", "template", values={"title": "Long", "blocks": template_blocks})
+        for template_blocks in (blocks, [*blocks, {**block, "notes": "x"}])
+    ]
+
+    [rejection] = post_batch(leader, changes).json()["rejections"]
+
+    assert rejection["index"] == 1
+    assert "100000" in rejection["message"]
 
 
 @pytest.mark.parametrize(("change_count", "expected_status"), [(500, 200), (501, 400)])

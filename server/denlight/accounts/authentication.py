@@ -1,5 +1,8 @@
+from datetime import timedelta
 from typing import Any, cast
 
+from django.conf import settings
+from django.utils import timezone
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
@@ -10,6 +13,7 @@ from denlight.accounts.models import DeletedAccount, Session, User
 from denlight.common.errors import AccountDeletedError
 
 SESSION_ID_CLAIM = "sid"
+RENEWAL_INTERVAL = timedelta(days=1)
 
 
 def issue_token(session: Session) -> str:
@@ -26,17 +30,24 @@ class BearerAuthentication(JWTAuthentication):
         return (session.user, session) if session else None
 
     def load_session(self, authorization_header: bytes) -> Session | None:
+        """Also renews the session, with one write per RENEWAL_INTERVAL."""
         raw_token = self.get_raw_token(authorization_header)
         if raw_token is None:
             return None
         token = self.get_validated_token(raw_token)
-        session_id = token.get(SESSION_ID_CLAIM)
+        now = timezone.now()
+        sessions = Session.objects.filter(
+            renewed_at__gt=now - settings.SESSION_IDLE_LIFETIME, user__is_active=True
+        )
         try:
-            return Session.objects.select_related("user").get(id=session_id, user__is_active=True)
+            session = sessions.select_related("user").get(id=token.get(SESSION_ID_CLAIM))
         except Session.DoesNotExist as error:
             if DeletedAccount.objects.filter(id=token.get("user_id")).exists():
                 raise AccountDeletedError from error
             raise AuthenticationFailed from error
+        if session.renewed_at < now - RENEWAL_INTERVAL:
+            Session.objects.filter(id=session.id).update(renewed_at=now)
+        return session
 
 
 class BearerScheme(SimpleJWTScheme):

@@ -10,12 +10,13 @@ PROVIDER_TIMEOUT_SECONDS = 5
 class Identity:
     subject: str
     client_id: str
+    expiry_timestamp: int
     name: str = ""
 
 
 class InvalidIdentityTokenError(ApiError):
     def __init__(self) -> None:
-        super().__init__(401, "identity_token_invalid", "identityToken failed verification.")
+        super().__init__(401, "identity_token_invalid", "The token failed verification.")
 
 
 class ProviderUnavailableError(ApiError):

@@ -3,7 +3,9 @@ from typing import ClassVar
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.hashers import make_password
 from django.contrib.auth.models import PermissionsMixin
+from django.contrib.auth.password_validation import validate_password
 from django.db import models
+from django.utils import timezone
 
 from denlight.common.limits import MAX_NAME_LENGTH
 from denlight.common.models import UuidModel
@@ -16,6 +18,8 @@ class Provider(models.TextChoices):
 
 class UserManager(BaseUserManager["User"]):
     def create_superuser(self, username: str, password: str) -> "User":
+        # createsuperuser skips this with --noinput, and otherwise offers to.
+        validate_password(password or "")
         return self.create(
             username=username, password=make_password(password), is_staff=True, is_superuser=True
         )
@@ -37,12 +41,24 @@ class User(UuidModel, AbstractBaseUser, PermissionsMixin):
     def __str__(self) -> str:
         return self.display_name or self.username
 
+    def format_report_label(self) -> str:
+        """Includes the provider's subject, which identifies the person after account deletion."""
+        return f"{self.display_name} ({self.username})"
+
 
 class Session(UuidModel):
     """One signed-in device. Deleting the row revokes its bearer token."""
 
     user = models.ForeignKey(User, models.CASCADE, related_name="sessions")
     created_at = models.DateTimeField(auto_now_add=True)
+    renewed_at = models.DateTimeField(default=timezone.now)
+
+
+class UsedIdentityToken(UuidModel):
+    """Keeps an identity token from creating a second session before it expires."""
+
+    digest = models.CharField(max_length=64, unique=True)
+    expires_at = models.DateTimeField()
 
 
 class DeletedAccount(UuidModel):

@@ -39,3 +39,7 @@ class SessionInputSerializer(serializers.Serializer[Any]):
 class SessionSerializer(serializers.Serializer[Any]):
     token = serializers.CharField()
     user = UserSerializer()
+
+
+class AppleNoticeInputSerializer(serializers.Serializer[Any]):
+    payload = serializers.CharField(max_length=8000)

@@ -1,14 +1,29 @@
+import logging
+from datetime import UTC, datetime
+from hashlib import sha256
+
 from django.contrib.auth.hashers import make_password
 from django.db import transaction
 from django.utils import timezone
 
 from denlight.accounts.apple import exchange_authorization_code, verify_apple_token
 from denlight.accounts.google import verify_google_token
-from denlight.accounts.models import AppleGrant, DeletedAccount, Provider, Session, User
+from denlight.accounts.identity import CLOCK_SKEW_SECONDS, Identity, InvalidIdentityTokenError
+from denlight.accounts.models import (
+    AppleGrant,
+    DeletedAccount,
+    Provider,
+    Session,
+    UsedIdentityToken,
+    User,
+)
 from denlight.accounts.tasks import revoke_apple_grants
 from denlight.common.errors import ApiError
 from denlight.common.limits import MAX_NAME_LENGTH
 from denlight.common.realtime import get_user_group, publish_on_commit
+from denlight.common.redis_calls import enqueue_on_commit
+
+logger = logging.getLogger(__name__)
 
 
 def create_session(
@@ -19,10 +34,7 @@ def create_session(
     authorization_code: str = "",
     display_name: str = "",
 ) -> Session:
-    if provider == Provider.APPLE:
-        identity = verify_apple_token(identity_token, nonce)
-    else:
-        identity = verify_google_token(identity_token)
+    identity = _verify_identity_token(provider, identity_token, nonce)
     user, _ = User.objects.get_or_create(
         username=f"{provider}:{identity.subject}",
         defaults={
@@ -50,7 +62,22 @@ def revoke_credentials(*, user: User) -> None:
     DeletedAccount.objects.get_or_create(id=user.id)
     _revoke_sessions(list(user.sessions.all()))
     if user.apple_grants.exists():
-        transaction.on_commit(revoke_apple_grants.delay, robust=True)
+        enqueue_on_commit(revoke_apple_grants)
+
+
+@transaction.atomic
+def revoke_apple_consent(*, user: User, revoked_at: datetime) -> None:
+    """Keeps the session and grant of a sign-in after `revoked_at`, since a notice can be late."""
+    _revoke_sessions(list(user.sessions.filter(created_at__lt=revoked_at)))
+    if not user.sessions.exists():
+        user.apple_grants.all().delete()
+
+
+@transaction.atomic
+def suspend_user(*, user: User) -> None:
+    user.is_active = False
+    user.save(update_fields=["is_active"])
+    _revoke_sessions(list(user.sessions.all()))
 
 
 def confirm_adult(*, user: User) -> None:
@@ -62,6 +89,32 @@ def confirm_adult(*, user: User) -> None:
 def rename_user(*, user: User, display_name: str) -> None:
     user.display_name = display_name
     user.save(update_fields=["display_name"])
+
+
+def _verify_identity_token(provider: str, identity_token: str, nonce: str) -> Identity:
+    try:
+        if provider == Provider.APPLE:
+            identity = verify_apple_token(identity_token, nonce)
+        else:
+            identity = verify_google_token(identity_token)
+        _consume_identity_token(identity_token, identity)
+    except InvalidIdentityTokenError as error:
+        # The log is where an operator learns of a wrong client id. google-auth can quote the token.
+        reason = repr(error.__cause__).replace(identity_token, "")
+        logger.warning("Rejected a %s identity token: %.300s", provider, reason)
+        raise
+    return identity
+
+
+def _consume_identity_token(identity_token: str, identity: Identity) -> None:
+    # One signature has several base64 spellings, so the digest covers only the signed part.
+    signed_part, _, _ = identity_token.rpartition(".")
+    expires_at = datetime.fromtimestamp(identity.expiry_timestamp + CLOCK_SKEW_SECONDS, UTC)
+    _, is_first_use = UsedIdentityToken.objects.get_or_create(
+        digest=sha256(signed_part.encode()).hexdigest(), defaults={"expires_at": expires_at}
+    )
+    if not is_first_use:
+        raise InvalidIdentityTokenError from ValueError("The token was already used.")
 
 
 def _revoke_sessions(sessions: list[Session]) -> None:

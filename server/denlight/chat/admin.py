@@ -10,9 +10,9 @@ from denlight.common.admin import ReportQueueAdmin
 @admin.register(MessageReport)
 class MessageReportAdmin(ReportQueueAdmin):
     actions = ["remove_messages", "dismiss_reports"]
-    fields = readonly_fields = ("reason", "sender", "body", "reporter", "created_at")
-    list_display = ["reason", "sender", "body", "reporter", "created_at"]
-    list_select_related = ["sender", "reporter"]
+    fields = readonly_fields = ("reason", "format_author", "body", "reporter", "created_at")
+    list_display = fields
+    list_select_related = ["reporter"]
 
     @admin.action(description="Delete the reported messages", permissions=["change"])
     def remove_messages(self, request: HttpRequest, reports: QuerySet[MessageReport]) -> None:

@@ -20,6 +20,7 @@ from denlight.chat.models import Channel, ChannelKind, Message, MessageReport, U
 from denlight.chat.notifications import notify_recipients
 from denlight.chat.realtime import list_recipient_ids, publish_channel_updates, publish_message
 from denlight.common.errors import ApiError
+from denlight.common.word_filter import check_words
 from denlight.notifications.services import withdraw_notifications
 from denlight.packs.access import get_leading_member
 from denlight.packs.models import Member
@@ -37,6 +38,7 @@ def send_message(*, user: User, channel_id: UUID, message_id: UUID, body: str) -
         return stored_message
     _check_posting_restriction(member, channel)
     _check_message_rate(user)
+    check_words(body)
     sequence = _increment_revision(channel)
     message = channel.messages.create(
         id=message_id,
@@ -82,7 +84,13 @@ def report_message(*, user: User, message_id: UUID, reason: str) -> None:
     message = _get_message(user, message_id)
     if message.sender is None:
         raise ApiError(404, "not_found", f"Message {message_id} was deleted.")
-    values = {"sender": message.sender, "body": message.body, "reason": reason, "resolved_at": None}
+    values = {
+        "author_id": message.sender.id,
+        "author_label": message.sender.format_report_label(),
+        "body": message.body,
+        "reason": reason,
+        "resolved_at": None,
+    }
     message.reports.update_or_create(reporter=user, defaults=values)
 
 

@@ -95,11 +95,7 @@ class UserBlock(UuidModel):
 
 
 class MessageReport(Report):
-    """Copies the sender and body, so that deleting the message does not erase the evidence."""
-
     message = models.ForeignKey(Message, models.SET_NULL, null=True, related_name="reports")
-    sender = models.ForeignKey(User, models.CASCADE, related_name="+")
-    body = models.TextField()
     reason = models.CharField(max_length=30, choices=MessageReportReason.choices)
 
     class Meta:
@@ -110,4 +106,4 @@ class MessageReport(Report):
         ]
 
     def __str__(self) -> str:
-        return f"{self.get_reason_display()}: {self.sender}"
+        return f"{self.get_reason_display()}: {self.author_label}"

@@ -18,6 +18,7 @@ from denlight.chat.realtime import (
     publish_channel_updates,
 )
 from denlight.common.errors import ApiError
+from denlight.common.word_filter import check_words
 from denlight.notifications.models import Broadcast
 from denlight.packs.access import get_leading_member, get_member
 from denlight.packs.models import LEADING_ROLES, Member
@@ -45,6 +46,7 @@ def save_group(
 ) -> Channel:
     """Creates or replaces a group. It always includes `user`, and ignores non-members' ids."""
     get_leading_member(user=user, pack_id=pack_id)
+    check_words(name)
     channel, is_new = Channel.objects.get_or_create(
         id=channel_id, defaults={"pack_id": pack_id, "kind": ChannelKind.GROUP}
     )
@@ -135,4 +137,7 @@ def _remove_from_groups(groups: list[Channel], user: User) -> None:
 
 def _delete_channels(channels: list[Channel]) -> None:
     publish_channel_updates(channels)
-    Channel.objects.filter(id__in=[channel.id for channel in channels]).delete()
+    channel_ids = [channel.id for channel in channels]
+    # The notifications hold the text of both sides' messages.
+    Broadcast.objects.filter(target_id__in=channel_ids).delete()
+    Channel.objects.filter(id__in=channel_ids).delete()

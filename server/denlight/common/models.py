@@ -12,8 +12,15 @@ class UuidModel(models.Model):
 
 
 class Report(UuidModel):
-    """A user's report of content. It stays in the moderators' queue until `resolved_at` is set."""
+    """A user's report of content. It stays in the moderators' queue until `resolved_at` is set.
 
+    It copies the text and its author, so that editing or deleting either erases no evidence.
+    """
+
+    # Null for a built-in library item.
+    author_id = models.UUIDField(null=True)
+    author_label = models.TextField(blank=True)
+    body = models.TextField()
     reporter = models.ForeignKey(
         settings.AUTH_USER_MODEL, models.SET_NULL, null=True, related_name="+"
     )

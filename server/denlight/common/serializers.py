@@ -11,6 +11,7 @@ from denlight.common.limits import (
     MAX_BLOCK_MINUTES,
     MAX_DEN_COUNT,
     MAX_NOTES_LENGTH,
+    MAX_PLAN_NOTES_LENGTH,
     MAX_TITLE_LENGTH,
     MIN_BLOCK_MINUTES,
 )
@@ -77,6 +78,13 @@ class PlanBlockSerializer(serializers.Serializer[Any]):
         max_length=MAX_NOTES_LENGTH, allow_blank=True, trim_whitespace=False
     )
     libraryItemId = serializers.UUIDField(allow_null=True)
+
+
+def validate_plan_size(blocks: list[dict[str, Any]]) -> None:
+    if sum(len(block["notes"]) for block in blocks) > MAX_PLAN_NOTES_LENGTH:
+        raise serializers.ValidationError(
+            f"The notes of all blocks exceed {MAX_PLAN_NOTES_LENGTH} characters."
+        )
 
 
 class ErrorSerializer(serializers.Serializer[Any]):

@@ -75,6 +75,15 @@ TEMPLATES = [
 ROOT_URLCONF = "denlight.config.urls"
 APPEND_SLASH = False
 AUTH_USER_MODEL = "accounts.User"
+# Only moderators have passwords.
+AUTH_PASSWORD_VALIDATORS = [
+    {
+        "NAME": "django.contrib.auth.password_validation.MinimumLengthValidator",
+        "OPTIONS": {"min_length": 12},
+    },
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
+]
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 TIME_ZONE = "UTC"
 USE_I18N = False
@@ -93,6 +102,8 @@ STORAGES = {
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
 
+# The iOS bundle id and the Android package name.
+APPLICATION_ID = "com.denlight.app"
 OPERATOR_NAME: str = env.str("OPERATOR_NAME", default="Denlight")
 OPERATOR_EMAIL: str = env.str("OPERATOR_EMAIL")
 APP_STORE_URL: str = env.str("APP_STORE_URL", default="")
@@ -162,6 +173,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "denlight.accounts.tasks.delete_expired_sessions",
         "schedule": timedelta(hours=1),
     },
+    "delete-resolved-reports": {
+        "task": "denlight.deletion.tasks.delete_resolved_reports",
+        "schedule": timedelta(hours=6),
+    },
     "delete-superseded-batches": {
         "task": "denlight.sync.tasks.delete_superseded_batches",
         "schedule": timedelta(hours=6),
@@ -182,8 +197,10 @@ APPLE_TEAM_ID: str = env.str("APPLE_TEAM_ID", default="")
 APPLE_KEY_ID: str = env.str("APPLE_KEY_ID", default="")
 APPLE_PRIVATE_KEY: str = env.str("APPLE_PRIVATE_KEY", default="", multiline=True)
 
-# A token is valid only while its Session row exists, so the lifetime can span a program year.
-SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(days=400)}
+SESSION_IDLE_LIFETIME = timedelta(days=400)
+# A token is valid while its Session row is, and each use renews that row. The leeway keeps the
+# token's own exp claim, which cannot be renewed, from ending the session.
+SIMPLE_JWT = {"LEEWAY": timedelta(days=100 * 365)}
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["denlight.accounts.authentication.BearerAuthentication"],

@@ -4,8 +4,11 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from denlight.accounts.apple import verify_apple_notice
 from denlight.accounts.authentication import get_request_user
-from denlight.deletion.accounts import delete_account
+from denlight.accounts.serializers import AppleNoticeInputSerializer
+from denlight.common.serializers import validate_input
+from denlight.deletion.accounts import apply_apple_notice, delete_account
 
 
 class AccountView(APIView):
@@ -18,3 +21,18 @@ class AccountView(APIView):
     def delete(self, request: Request) -> Response:
         delete_account(user=get_request_user(request))
         return Response(status=204)
+
+
+@extend_schema(exclude=True)
+class AppleNoticeView(APIView):
+    """Receives Apple's server-to-server notifications. The payload's signature authorizes."""
+
+    authentication_classes = []
+    permission_classes = []
+    requires_api_version = False
+    throttle_rate = "1000/hour"
+
+    def post(self, request: Request) -> Response:
+        fields = validate_input(AppleNoticeInputSerializer, request.data)
+        apply_apple_notice(verify_apple_notice(**fields))
+        return Response(status=200)

@@ -12,15 +12,16 @@ from denlight.library.models import ItemReport, LibraryItem
 @admin.register(ItemReport)
 class ItemReportAdmin(ReportQueueAdmin):
     actions = ["remove_items", "dismiss_reports"]
-    fields = readonly_fields = ("item", "reason", "reporter", "created_at", "format_item_text")
-    list_display = ["item", "reason", "item__author", "reporter", "created_at"]
-    list_select_related = ["item__author", "reporter"]
-
-    @admin.display(description="Item text")
-    def format_item_text(self, report: ItemReport) -> str:
-        item = report.item
-        block_texts = [f"{block['title']}\n{block['notes']}" for block in item.blocks]
-        return "\n\n".join([item.summary, *item.tags, *item.supplies, item.body, *block_texts])
+    fields = readonly_fields = (
+        "title",
+        "reason",
+        "format_author",
+        "reporter",
+        "created_at",
+        "body",
+    )
+    list_display = ["title", "reason", "format_author", "reporter", "created_at"]
+    list_select_related = ["reporter"]
 
     @admin.action(description="Remove the reported items", permissions=["change"])
     def remove_items(self, request: HttpRequest, reports: QuerySet[ItemReport]) -> None:

@@ -119,7 +119,11 @@ class Rating(UuidModel):
 
 
 class ItemReport(Report):
-    item = models.ForeignKey(LibraryItem, models.CASCADE, related_name="reports")
+    # The id persists after a withdrawal, so the report applies if the item is shared again.
+    item = models.ForeignKey(
+        LibraryItem, models.DO_NOTHING, db_constraint=False, related_name="reports"
+    )
+    title = models.CharField(max_length=limits.MAX_TITLE_LENGTH)
     reason = models.CharField(max_length=30, choices=ReportReason.choices)
 
     class Meta:
@@ -128,7 +132,7 @@ class ItemReport(Report):
         ]
 
     def __str__(self) -> str:
-        return f"{self.get_reason_display()}: {self.item}"
+        return f"{self.get_reason_display()}: {self.title}"
 
 
 class HiddenAuthor(UuidModel):

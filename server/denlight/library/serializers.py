@@ -4,7 +4,11 @@ from rest_framework import serializers
 
 from denlight.accounts.models import User
 from denlight.common import limits
-from denlight.common.serializers import CamelCaseModelSerializer, PlanBlockSerializer
+from denlight.common.serializers import (
+    CamelCaseModelSerializer,
+    PlanBlockSerializer,
+    validate_plan_size,
+)
 from denlight.library.models import MAX_STARS, MIN_STARS, ItemKind, LibraryItem, ReportReason
 from denlight.library.queries import ItemSort
 
@@ -20,7 +24,9 @@ class ItemContentSerializer(CamelCaseModelSerializer[Any]):
     )
     supplies = serializers.ListField(child=serializers.CharField())
     blocks = serializers.ListField(
-        child=PlanBlockSerializer(), max_length=limits.MAX_BLOCKS_PER_MEETING
+        child=PlanBlockSerializer(),
+        max_length=limits.MAX_BLOCKS_PER_MEETING,
+        validators=[validate_plan_size],
     )
 
     def validate_supplies(self, supplies: list[str]) -> list[str]:

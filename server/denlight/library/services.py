@@ -4,12 +4,14 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import F, OuterRef, Q, QuerySet, Subquery
+from django.forms import model_to_dict
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from denlight.accounts.models import User
 from denlight.common.errors import ApiError
 from denlight.common.limits import MAX_SHARED_ITEMS_PER_USER
+from denlight.common.word_filter import check_words
 from denlight.library.models import HiddenAuthor, ItemReport, LibraryItem, Rating
 from denlight.library.search import build_search_vector
 
@@ -22,6 +24,7 @@ def save_item(*, item_id: UUID, author: User | None, content: Mapping[str, Any])
 
 @transaction.atomic
 def share_item(*, user: User, item_id: UUID, content: Mapping[str, Any]) -> None:
+    check_words(*_list_texts(content))
     item = LibraryItem.objects.select_for_update().filter(id=item_id).first()
     if item and item.author_id != user.id:
         raise ApiError(403, "author_required", f"Item {item_id} has another author.")
@@ -58,9 +61,16 @@ def rate_item(*, user: User, item_id: UUID, stars: int) -> None:
 @transaction.atomic
 def report_item(*, user: User, item_id: UUID, reason: str) -> None:
     """A repeated report replaces the user's earlier one and reopens it."""
-    _lock_item(item_id).reports.update_or_create(
-        reporter=user, defaults={"reason": reason, "resolved_at": None}
-    )
+    item = _lock_item(item_id)
+    values = {
+        "author_id": item.author_id,
+        "author_label": item.author.format_report_label() if item.author else "",
+        "title": item.title,
+        "body": "\n\n".join(_list_texts(model_to_dict(item))),
+        "reason": reason,
+        "resolved_at": None,
+    }
+    item.reports.update_or_create(reporter=user, defaults=values)
 
 
 @transaction.atomic
@@ -94,6 +104,17 @@ def delete_library_data(*, user: User) -> None:
     )
     ratings.filter(item_id__in=locked_ids).delete()
     user.library_items.all().delete()
+
+
+def _list_texts(content: Mapping[str, Any]) -> list[str]:
+    return [
+        content["title"],
+        content["summary"],
+        *content["tags"],
+        *content["supplies"],
+        content["body"],
+        *(block[field] for block in content["blocks"] for field in ("title", "notes")),
+    ]
 
 
 def _lock_item(item_id: UUID) -> LibraryItem:

@@ -16,7 +16,6 @@ from rest_framework.views import APIView
 from denlight.common.errors import ApiError
 from denlight.packs.invites import get_invited_pack
 
-APPLICATION_ID = "com.denlight.app"
 LOGO_MAX_AGE_SECONDS = 365 * 24 * 60 * 60
 
 
@@ -60,7 +59,7 @@ def download_logo(request: HttpRequest, logo_id: UUID) -> HttpResponse:
 @require_safe
 def get_apple_app_site_association(request: HttpRequest) -> JsonResponse:
     app = {
-        "appIDs": [f"{settings.APPLE_TEAM_ID}.{APPLICATION_ID}"],
+        "appIDs": [f"{settings.APPLE_TEAM_ID}.{settings.APPLICATION_ID}"],
         "components": [{"/": "/join/*"}],
     }
     return JsonResponse({"applinks": {"details": [app]}})
@@ -72,7 +71,7 @@ def get_android_asset_links(request: HttpRequest) -> JsonResponse:
         "relation": ["delegate_permission/common.handle_all_urls"],
         "target": {
             "namespace": "android_app",
-            "package_name": APPLICATION_ID,
+            "package_name": settings.APPLICATION_ID,
             "sha256_cert_fingerprints": settings.ANDROID_CERTIFICATE_FINGERPRINTS,
         },
     }

@@ -5,6 +5,7 @@ from django.db import transaction
 
 from denlight.accounts.models import User
 from denlight.common.errors import ApiError
+from denlight.common.limits import MAX_PACKS_PER_USER
 from denlight.packs.access import lock_pack
 from denlight.packs.household_dens import (
     HouseholdDenInput,
@@ -39,6 +40,7 @@ def create_pack(
     existing_member = Member.active.filter(user=user, role=Role.LEADER, pack__number=number).first()
     if existing_member is not None:
         return existing_member
+    _require_pack_capacity(user)
     pack = Pack.objects.create(
         name=name,
         number=number,
@@ -82,6 +84,7 @@ def join_pack(
     if member and member.removed_at is None:
         return member
     require_member_capacity(pack.id)
+    _require_pack_capacity(user)
     previous_household = member.household if member else None
     member = member or Member(pack=pack, user=user)
     scout_counts = None if dens is None else resolve_scout_counts(pack=pack, dens=dens)
@@ -107,3 +110,8 @@ def find_joining_member(*, user: User, pack: Pack) -> Member | None:
     if member and member.removed_at and not member.has_left:
         raise ApiError(403, "member_removed", "The account was removed from this pack.")
     return member
+
+
+def _require_pack_capacity(user: User) -> None:
+    if Member.active.filter(user=user).count() >= MAX_PACKS_PER_USER:
+        raise ApiError(409, "pack_limit", f"An account is in at most {MAX_PACKS_PER_USER} packs.")

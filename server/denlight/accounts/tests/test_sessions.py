@@ -7,6 +7,8 @@ from tests.clients import create_anonymous_client, create_client
 from tests.factories import UserFactory
 from tests.identity_provider import NONCE, generate_signing_key
 
+SERVICES_ID = "com.denlight.signin"
+
 for_each_provider = pytest.mark.parametrize("provider", ["google", "apple"])
 
 
@@ -85,6 +87,65 @@ def test_apple_refresh_token_is_stored(identity_provider):
 
     assert identity_provider.posted_forms[0][1]["code"] == "code-1"
     assert AppleGrant.objects.get().refresh_token == "apple-refresh-token"
+
+
+def test_iphone_signs_in_when_only_the_services_id_is_configured(identity_provider, settings):
+    settings.APPLE_CLIENT_IDS = [SERVICES_ID]
+    token = identity_provider.sign_token("apple", aud=settings.APPLICATION_ID)
+
+    assert post_session("apple", token).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("audience", "expected_uri"),
+    [(SERVICES_ID, "http://testserver/auth/apple"), ("com.denlight.app", None)],
+)
+def test_only_androids_code_exchange_has_a_redirect_uri(
+    identity_provider, settings, audience, expected_uri
+):
+    settings.APPLE_CLIENT_IDS = [SERVICES_ID]
+
+    post_session(
+        "apple", identity_provider.sign_token("apple", aud=audience), authorizationCode="1"
+    )
+
+    [(_, form)] = identity_provider.posted_forms
+    assert form.get("redirect_uri") == expected_uri
+
+
+@for_each_provider
+def test_log_names_the_reason_for_a_rejection(identity_provider, provider, caplog):
+    post_session(provider, identity_provider.sign_token(provider, aud="other.app"))
+
+    assert "audience" in caplog.text.lower()
+
+
+@for_each_provider
+@pytest.mark.parametrize("padding", ["", "=="])
+def test_identity_token_creates_no_session_after_sign_out(identity_provider, provider, padding):
+    token = identity_provider.sign_token(provider)
+    headers = {"Authorization": f"Bearer {post_session(provider, token).json()['token']}"}
+    create_anonymous_client().delete("/auth/session", headers=headers)
+
+    assert post_session(provider, token + padding).status_code == 401
+
+
+def test_new_google_key_is_accepted_while_the_old_ones_are_cached(identity_provider):
+    post_session("google", identity_provider.sign_token("google"))
+
+    identity_provider.key_id = "rotated-key"
+
+    assert post_session("google", identity_provider.sign_token("google")).status_code == 200
+
+
+def test_invented_google_key_ids_do_not_each_cause_a_download(identity_provider):
+    token = identity_provider.sign_token("google")
+    identity_provider.key_id = "rotated-key"
+
+    for _ in range(10):
+        post_session("google", token)
+
+    assert identity_provider.download_count < 10
 
 
 def test_providers_with_equal_subjects_get_separate_accounts(identity_provider):

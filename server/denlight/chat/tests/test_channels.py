@@ -111,3 +111,19 @@ def test_overview_query_count_is_constant(
 
     with django_assert_num_queries(expected_count):
         get_overview(leader)
+
+
+def test_group_name_with_a_blocked_word_is_rejected(leader, group):
+    body = {"name": "Bullshit", "userIds": []}
+
+    response = create_client(leader.user).put(get_group_url(group), body)
+
+    assert response.json()["code"] == "word_blocked"
+
+
+def test_parent_receives_no_dens_of_group_members(leader, parent, wolf_den):
+    group = create_group(leader, parent, MemberFactory(pack=parent.pack, dens=[wolf_den]))
+    path = f"{get_group_url(group)}/members"
+
+    assert str(wolf_den.id) in create_client(leader.user).get(path).text
+    assert str(wolf_den.id) not in create_client(parent.user).get(path).text

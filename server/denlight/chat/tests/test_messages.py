@@ -94,3 +94,10 @@ def test_action_resolves_the_report(client, reported_message, action, expected_b
     reported_message.refresh_from_db()
     assert reported_message.body == expected_body
     assert "Buy now" not in client.get(QUEUE_URL).text
+
+
+def test_message_with_a_blocked_word_is_rejected(parent, group):
+    with pytest.raises(ApiError) as error:
+        post_message(parent, group, "This is bullshit")
+
+    assert error.value.code == "word_blocked"

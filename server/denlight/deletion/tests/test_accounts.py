@@ -39,8 +39,7 @@ def create_rsvp(member):
 
 
 @pytest.fixture
-def apple_user(identity_provider, settings, transactional_db):
-    settings.CELERY_TASK_ALWAYS_EAGER = True
+def apple_user(identity_provider):
     user = UserFactory()
     AppleGrant.objects.create(user=user, client_id=CLIENT_ID, refresh_token="refresh-1")
     return user
@@ -129,6 +128,14 @@ def test_deletes_message_text_from_chat_and_notifications(leader, parent):
     assert not Broadcast.objects.exists()
 
 
+def test_deletes_the_notifications_of_messages_to_the_user(leader, parent):
+    post_message(leader, create_direct_channel(leader, parent), "Call me")
+
+    request_deletion(parent.user)
+
+    assert not Broadcast.objects.exists()
+
+
 def test_deletes_the_users_shared_items(db):
     request_deletion(create_item().author)
 
@@ -165,6 +172,7 @@ def test_last_leader_is_refused_and_keeps_every_membership(leader):
 
 def test_revokes_the_apple_token(apple_user, identity_provider):
     request_deletion(apple_user)
+    revoke_apple_grants()
 
     [(path, form)] = identity_provider.posted_forms
     assert (path, form["token"]) == ("/revoke", "refresh-1")
@@ -182,6 +190,19 @@ def test_apple_outage_keeps_the_token_for_a_retry(apple_user, apple_outage):
     revoke_apple_grants()
 
     assert AppleGrant.objects.get().user is None
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_attempts"), [("invalid_grant", 1), ("invalid_client", 2)]
+)
+def test_only_a_correctable_400_is_retried(apple_user, identity_provider, error, expected_attempts):
+    identity_provider.form_error = error
+    apple_user.delete()
+
+    revoke_apple_grants()
+    revoke_apple_grants()
+
+    assert len(identity_provider.posted_forms) == expected_attempts
 
 
 def test_revocation_skips_existing_accounts(apple_user, identity_provider):

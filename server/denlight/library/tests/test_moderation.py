@@ -9,12 +9,6 @@ QUEUE_URL = "/admin/library/itemreport/"
 
 
 @pytest.fixture
-def moderator_client(client, db):
-    client.force_login(UserFactory(is_staff=True, is_superuser=True))
-    return client
-
-
-@pytest.fixture
 def report(db):
     item = create_item(body="<b>Buy now</b>")
     create_client(UserFactory()).put(f"/library/items/{item.id}/report", {"reason": "spam"})
@@ -39,6 +33,27 @@ def test_action_resolves_the_report(moderator_client, report, action, expected_t
 
     assert search_titles() == expected_titles
     assert report.item.title not in moderator_client.get(QUEUE_URL).text
+
+
+def test_report_persists_after_the_author_deletes_the_account(moderator_client, report):
+    create_client(report.item.author).delete("/me/account")
+
+    assert "Buy now" in moderator_client.get(f"{QUEUE_URL}{report.id}/change/").text
+
+
+def test_report_keeps_the_text_that_the_author_replaces(moderator_client, report):
+    put_item(report.item.author, report.item_id, body="Harmless")
+
+    assert "Buy now" in moderator_client.get(f"{QUEUE_URL}{report.id}/change/").text
+
+
+def test_report_removes_an_item_that_was_withdrawn_and_shared_again(moderator_client, report):
+    create_client(report.item.author).delete(f"/library/items/{report.item_id}")
+    assert put_item(report.item.author, report.item_id).status_code == 200
+
+    moderator_client.post(QUEUE_URL, {"action": "remove_items", "_selected_action": report.id})
+
+    assert search_titles() == []
 
 
 def test_removed_item_cannot_be_shared_again(db):

@@ -31,6 +31,24 @@ def test_invalid_content_names_the_field(fields, invalid_field):
     assert list(put_item(UserFactory(), **fields).json()["fields"]) == [invalid_field]
 
 
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"title": "Shit"},
+        {"summary": "Shit"},
+        {"tags": ["Shit"]},
+        {"supplies": ["Shit"]},
+        {"body": "Shit"},
+        {"kind": "plan", "blocks": [{**BLOCK, "title": "Shit"}]},
+        {"kind": "plan", "blocks": [{**BLOCK, "notes": "Shit"}]},
+    ],
+)
+def test_blocked_word_is_named(fields):
+    error = put_item(UserFactory(), **fields).json()
+
+    assert (error["code"], error["fields"]) == ("word_blocked", {"word": "shit"})
+
+
 def test_another_user_cannot_withdraw_an_item():
     item = create_item()
 

@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from denlight.common import limits
-from denlight.common.serializers import PlanBlockSerializer
+from denlight.common.serializers import PlanBlockSerializer, validate_plan_size
 from denlight.events.models import Event
 from denlight.meetings.models import AwardItem, Block, Meeting, Scout, Template
 from denlight.packs.models import Den
@@ -84,7 +84,9 @@ class TemplateBlockSerializer(PlanBlockSerializer):
 
 class TemplateSerializer(RecordSerializer):
     blocks = serializers.ListField(
-        child=TemplateBlockSerializer(), max_length=limits.MAX_BLOCKS_PER_MEETING
+        child=TemplateBlockSerializer(),
+        max_length=limits.MAX_BLOCKS_PER_MEETING,
+        validators=[validate_plan_size],
     )
 
     class Meta:

@@ -17,6 +17,15 @@ def test_pages_cover_every_row_once(leader, pack, monkeypatch):
     assert sorted(row["id"] for row in rows) == sorted(str(meeting.id) for meeting in meetings)
 
 
+def test_page_ends_with_the_row_that_reaches_the_byte_limit(leader, pack):
+    MeetingFactory.create_batch(11, pack=pack, notes="x" * (pull.MAX_PAGE_BYTES // 8))
+
+    first_page = pull_changes(leader)
+    last_page = pull_changes(leader, first_page["revision"])
+
+    assert [len(page["records"]["meeting"]) for page in (first_page, last_page)] == [8, 3]
+
+
 def test_removed_member_is_told_that_the_membership_ended(leader, coleader):
     create_client(leader.user).delete(f"/packs/{leader.pack_id}/members/{coleader.id}")
 
