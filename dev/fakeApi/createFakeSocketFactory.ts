@@ -1,4 +1,4 @@
-import { SESSION_EXPIRED_CLOSE_CODE } from '../../src/api/SocketClient'
+import { PING_FRAME, PONG_FRAME, SESSION_EXPIRED_CLOSE_CODE } from '../../src/api/SocketClient'
 import type { SocketFactory } from '../../src/global/services/Services'
 import type { FakeChat } from './chat/FakeChat'
 import type { FakeBackend } from './FakeBackend'
@@ -14,7 +14,13 @@ export function createFakeSocketFactory(backend: FakeBackend, chat: FakeChat): S
       socket ? handlers.onOpen() : handlers.onClose(SESSION_EXPIRED_CLOSE_CODE),
     )
     return {
-      send: (frame) => socket && chat.receiveFrame(socket, frame),
+      send(frame) {
+        if (frame === PING_FRAME) {
+          handlers.onMessage(PONG_FRAME)
+        } else if (socket) {
+          chat.receiveFrame(socket, frame)
+        }
+      },
       close: () => socket && backend.sockets.delete(socket),
     }
   }

@@ -20,5 +20,8 @@ export function createTokenStorage(storage: KeyValueStorage): TokenStorage {
     readToken: async () => (await storage.getMany(['token'])).token ?? null,
     writeToken: (token) => storage.setMany({ token }),
     deleteToken: () => storage.removeMany(['token']),
+    readSignedOutTokens: async () =>
+      JSON.parse((await storage.getMany(['signedOutTokens'])).signedOutTokens ?? '[]'),
+    writeSignedOutTokens: (tokens) => storage.setMany({ signedOutTokens: JSON.stringify(tokens) }),
   }
 }

@@ -4,6 +4,13 @@ import type { Error as ErrorBody } from '../generated/api'
 import type { Services } from '../global/services/Services'
 import { ApiError } from './ApiError'
 import { API_VERSION_HEADERS } from './apiVersion'
+import { calculateRetryDelayMs } from './backoff'
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    busyRetryCount?: number
+  }
+}
 
 export type HttpClient = AxiosInstance
 
@@ -16,6 +23,7 @@ type Options = {
 }
 
 export const REQUEST_TIMEOUT_MS = 15_000
+const MAX_BUSY_RETRY_COUNT = 2
 
 /** Creates the API's axios instance, which sends the bearer token and rejects with ApiError. */
 export function createHttpClient({ adapter, baseUrl, getToken, onSettled }: Options): HttpClient {
@@ -46,6 +54,16 @@ export function createHttpClient({ adapter, baseUrl, getToken, onSettled }: Opti
         throw error
       }
       const apiError = convertToApiError(error)
+      const { busyRetryCount = 0 } = error.config ?? {}
+      // The server rolled a busy request back, so even a write is safe to repeat.
+      if (apiError.code === 'server_busy' && busyRetryCount < MAX_BUSY_RETRY_COUNT) {
+        await new Promise<void>((resolve) =>
+          setTimeout(resolve, calculateRetryDelayMs(apiError, 0)),
+        )
+        if (wasSentWith(error, await getToken())) {
+          return client.request({ ...error.config, busyRetryCount: busyRetryCount + 1 })
+        }
+      }
       // A late 401 for a replaced token says nothing about the current session.
       if (apiError.status !== 401 || wasSentWith(error, await getToken())) {
         onSettled?.(apiError)
@@ -64,6 +82,9 @@ function convertToApiError({ code, message, response }: AxiosError<ErrorBody | n
   if (!response) {
     return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network', message)
   }
-  const { data, status } = response
-  return new ApiError(data?.code ?? 'server_error', data?.message ?? message, status)
+  const { data, headers, status } = response
+  return new ApiError(data?.code ?? 'server_error', data?.message ?? message, status, {
+    blockedWord: data?.code === 'word_blocked' ? String(data.fields?.word) : undefined,
+    retryAfterMs: Number(headers['retry-after']) * 1000 || undefined,
+  })
 }

@@ -43,7 +43,12 @@ async function requestGoogleCredential(): Promise<SessionInputRequest | null> {
   const { data } = await GoogleSignin.signIn()
   // Only the token is needed. A signed-in SDK keeps the profile, and offers no choice of account.
   await GoogleSignin.signOut()
-  return data?.idToken ? { provider: 'google', identityToken: data.idToken } : null
+  if (!data?.idToken) {
+    return null
+  }
+  // The server accepts a token once, so Android must not serve this one from its cache again.
+  await GoogleSignin.clearCachedAccessToken(data.idToken)
+  return { provider: 'google', identityToken: data.idToken }
 }
 
 async function requestAppleCredential(): Promise<SessionInputRequest | null> {

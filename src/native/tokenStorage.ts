@@ -3,32 +3,39 @@ import * as Keychain from 'react-native-keychain'
 import { ApiError } from '../api/ApiError'
 import type { TokenStorage } from '../global/services/Services'
 
-const SERVICE = 'com.denlight.app.session'
+const SESSION_SERVICE = 'com.denlight.app.session'
+const SIGNED_OUT_SERVICE = 'com.denlight.app.signed-out'
 
 // Every request needs the token, and a keychain read takes tens of milliseconds.
 let cachedToken: string | null = null
 
 export const tokenStorage: TokenStorage = {
   async readToken() {
-    cachedToken ??= await readStoredToken()
+    cachedToken ??= await readEntry(SESSION_SERVICE)
     return cachedToken
   },
   async writeToken(token) {
-    await Keychain.setGenericPassword('session', token, {
-      accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      service: SERVICE,
-    })
+    await writeEntry(SESSION_SERVICE, token)
     cachedToken = token
   },
   async deleteToken() {
-    await Keychain.resetGenericPassword({ service: SERVICE })
+    await Keychain.resetGenericPassword({ service: SESSION_SERVICE })
     cachedToken = null
   },
+  readSignedOutTokens: async () => JSON.parse((await readEntry(SIGNED_OUT_SERVICE)) ?? '[]'),
+  writeSignedOutTokens: (tokens) => writeEntry(SIGNED_OUT_SERVICE, JSON.stringify(tokens)),
 }
 
-async function readStoredToken(): Promise<string | null> {
-  const entry = await Keychain.getGenericPassword({ service: SERVICE }).catch(handleReadError)
+async function readEntry(service: string): Promise<string | null> {
+  const entry = await Keychain.getGenericPassword({ service }).catch(handleReadError)
   return entry ? entry.password : null
+}
+
+async function writeEntry(service: string, value: string): Promise<void> {
+  await Keychain.setGenericPassword('session', value, {
+    accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    service,
+  })
 }
 
 /**

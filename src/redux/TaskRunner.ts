@@ -1,5 +1,5 @@
 import { ApiError } from '../api/ApiError'
-import { calculateBackoffMs } from '../api/backoff'
+import { calculateRetryDelayMs } from '../api/backoff'
 import type { Logger } from '../global/services/Logger'
 
 type Task = () => Promise<void>
@@ -85,7 +85,7 @@ export class TaskRunner {
       if (isTemporary(error) && !this.isStopped) {
         queue.retryTimer = setTimeout(
           () => this.runTask(key, task),
-          calculateBackoffMs(queue.failureCount),
+          calculateRetryDelayMs(error, queue.failureCount),
         )
         queue.failureCount += 1
       }

@@ -63,7 +63,7 @@ describe.each(PLATFORMS)('%s', (platform) => {
     app.store.dispatch(signOut())
     await app.settleApp()
 
-    expect(app.storage.keychainPassword).toBeUndefined()
+    expect(app.storage.keychainPasswords.has('com.denlight.app.session')).toBe(false)
   })
 
   test('connects after a temporary keychain error has passed', async () => {

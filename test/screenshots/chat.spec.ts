@@ -115,3 +115,10 @@ test('a failed chat message', async ({ api, page }) => {
   await getButton(page, 'Try again').waitFor()
   await captureScreen(page, 'chat-message-failed')
 })
+
+test('a chat message with a blocked word', async ({ api, page }) => {
+  await openGroupAsParent(page, (await createPackWithGroup(api)).parent)
+  await submitMessage(page, 'The weather looks shitty for Saturday. Are we still on?')
+  await getButton(page, 'Edit message').waitFor()
+  await captureScreen(page, 'chat-message-blocked')
+})

@@ -1,4 +1,9 @@
-import axios, { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios'
+import axios, {
+  type AxiosAdapter,
+  AxiosError,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios'
 
 import type { ApiConnection } from '../../dev/fakeApi/createFakeApi'
 
@@ -17,9 +22,13 @@ export function interceptRequests(connection: ApiConnection) {
   return { httpAdapter, interceptor }
 }
 
-/** Fails a request as a proxy does, with a body that is not the API's JSON. */
-export function rejectWithStatus(config: InternalAxiosRequestConfig, status: number) {
-  const response = { config, data: '<html>', headers: {}, status, statusText: '' }
+/** Fails a request. The default body is a proxy's, not the API's JSON. */
+export function rejectWithStatus(
+  config: InternalAxiosRequestConfig,
+  status: number,
+  overrides?: Partial<AxiosResponse>,
+) {
+  const response = { config, data: '<html>', headers: {}, status, statusText: '', ...overrides }
   return Promise.reject(new AxiosError(`Status ${status}.`, undefined, config, {}, response))
 }
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import Copy from 'lucide-react-native/icons/copy'
 import LogOut from 'lucide-react-native/icons/log-out'
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone'
 import UserRound from 'lucide-react-native/icons/user-round'
@@ -10,6 +11,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { signOutOtherDevices } from '../../redux/session/sessionThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { toastShown } from '../../redux/toast/toastSlice'
+import { useCopyText } from '../hooks/useCopyText'
 import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
@@ -24,6 +26,7 @@ type Props = { user: User }
 
 export default function SectionAccount(props: Props): React.ReactElement {
   const { t } = useTranslation()
+  const copyText = useCopyText()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const confirm = useConfirm()
@@ -63,6 +66,13 @@ export default function SectionAccount(props: Props): React.ReactElement {
           leading={<TileIcon icon={UserRound} />}
           onPress={editDisplayName}
           title={t('account.displayName.title')}
+        />
+        <RowItem
+          detail={props.user.id}
+          leading={<TileIcon icon={Copy} tone="neutral" />}
+          onPress={() => copyText(props.user.id)}
+          title={t('settings.copyAccountId')}
+          trailing={null}
         />
         <RowItem
           leading={<TileIcon icon={LogOut} tone="neutral" />}

@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import Trash from 'lucide-react-native/icons/trash'
 import { useTranslation } from 'react-i18next'
@@ -7,6 +8,7 @@ import { ApiError, getErrorMessage } from '../../api/ApiError'
 import type { OutgoingMessage } from '../../domain/chat/conversation'
 import { selectCanSend } from '../../redux/chat/chatSelectors'
 import { messageDiscarded, messageSubmitted } from '../../redux/chat/chatSlice'
+import { editFailedMessage } from '../../redux/chat/chatThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { useAnnouncement } from '../hooks/useAnnouncement'
 import AppText from '../kit/AppText'
@@ -26,6 +28,7 @@ export default function RowOutgoingMessage(props: Props): React.ReactElement {
   const copyAction = useCopyAction(input.body)
   const canSend = useAppSelector(selectCanSend)
   const hasFailed = errorCode !== undefined
+  const needsEdit = errorCode === 'word_blocked'
   const failureText = hasFailed
     ? t('chat.message.failed', {
         reason: getErrorMessage(new ApiError(errorCode, 'Message was not confirmed.')),
@@ -55,7 +58,14 @@ export default function RowOutgoingMessage(props: Props): React.ReactElement {
         variant="label">
         {failureText ?? t('chat.message.sending')}
       </AppText>
-      {hasFailed && (
+      {needsEdit && (
+        <ButtonLink
+          icon={Pencil}
+          label={t('chat.message.edit')}
+          onPress={() => dispatch(editFailedMessage(input))}
+        />
+      )}
+      {hasFailed && !needsEdit && (
         <ButtonLink
           icon={RotateCw}
           isDisabled={!canSend}

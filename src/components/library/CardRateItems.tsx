@@ -1,10 +1,11 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useAppDispatch, useShallowSelector } from '../../redux/hooks'
+import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectIsOwnItem, selectLibraryItem } from '../../redux/library/librarySelectors'
 import { prefetchItems } from '../../redux/library/libraryThunks'
 import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
+import { selectHasSession } from '../../redux/session/sessionSlice'
 import CardRows from '../kit/CardRows'
 import Section from '../kit/Section'
 import RowRating from './RowRating'
@@ -25,8 +26,14 @@ export default function CardRateItems(props: Props): React.ReactElement | null {
       .filter((id) => !selectIsOwnItem(state, id))
       .flatMap((id) => selectLibraryItem(state, id) ?? []),
   )
-  useLibraryOverview()
-  useEffect(() => dispatch(prefetchItems(itemIds)), [dispatch, itemIds])
+  // Without an account, only browsing the library contacts the server.
+  const hasSession = useAppSelector(selectHasSession)
+  useLibraryOverview(hasSession)
+  useEffect(() => {
+    if (hasSession) {
+      dispatch(prefetchItems(itemIds))
+    }
+  }, [dispatch, hasSession, itemIds])
 
   if (items.length === 0) {
     return null

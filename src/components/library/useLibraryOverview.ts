@@ -5,13 +5,13 @@ import { refreshLibraryOverview } from '../../redux/library/libraryThunks'
 import { selectHasSession } from '../../redux/session/sessionSlice'
 
 /** Refreshes ratings, own listings and hidden authors on mount, sign-in, reconnect and foreground. */
-export function useLibraryOverview(): void {
+export function useLibraryOverview(isEnabled = true): void {
   const dispatch = useAppDispatch()
   const hasSession = useAppSelector(selectHasSession)
   const canFetch = useAppSelector(({ status }) => status.hasNetwork && status.isForeground)
   useEffect(() => {
-    if (canFetch) {
+    if (canFetch && isEnabled) {
       dispatch(refreshLibraryOverview())
     }
-  }, [canFetch, dispatch, hasSession])
+  }, [canFetch, dispatch, hasSession, isEnabled])
 }

@@ -23,6 +23,9 @@ export type TokenStorage = {
   readToken: () => Promise<string | null>
   writeToken: (token: string) => Promise<void>
   deleteToken: () => Promise<void>
+  /** The tokens of sign-outs that the server has not confirmed. */
+  readSignedOutTokens: () => Promise<string[]>
+  writeSignedOutTokens: (tokens: string[]) => Promise<void>
 }
 
 export type SocketHandlers = {

@@ -8,10 +8,11 @@ import type {
   Contact,
   GroupInputRequest,
   Message,
+  MessageInputRequest,
   MessageReportInputRequest,
 } from '../../generated/api'
 import type { AppThunk } from '../types'
-import { draftChanged, messageSubmitted } from './chatSlice'
+import { draftChanged, messageDiscarded, messageSubmitted } from './chatSlice'
 import { refreshAllChats, syncHistory } from './chatSync'
 
 export function sendDraft(channelId: string): AppThunk {
@@ -21,6 +22,15 @@ export function sendDraft(channelId: string): AppThunk {
       dispatch(messageSubmitted({ id: createUuid(), channelId, body }))
       dispatch(draftChanged({ channelId, text: '' }))
     }
+  }
+}
+
+/** Moves a failed message back to the composer, ahead of any text that is there. */
+export function editFailedMessage({ body, channelId, id }: MessageInputRequest): AppThunk {
+  return (dispatch, getState) => {
+    const text = [body, getState().chat.drafts[channelId]].filter(Boolean).join('\n')
+    dispatch(draftChanged({ channelId, text }))
+    dispatch(messageDiscarded(id))
   }
 }
 

@@ -1,10 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit'
 
 import { getProfile } from '../../api/accounts'
-import { appStarted, refreshRequested } from '../appActions'
+import { appStarted, refreshRequested, signedOut } from '../appActions'
 import { fetchMemberships } from '../packs/packThunks'
 import { socketConnectionChanged } from '../status/statusSlice'
 import type { AppThunk, RootState, StartListening } from '../types'
+import { revokeSignedOutTokens } from './revocation'
 import { profileReceived, selectHasSession, signedIn } from './sessionSlice'
 import { checkAccountDeletion } from './sessionThunks'
 
@@ -53,6 +54,12 @@ export function addSessionListeners(startListening: StartListening): void {
       shouldCheckDeletion(state) &&
       (appStarted.match(action) || !shouldCheckDeletion(previousState)),
     effect: (_action, { dispatch }) => dispatch(checkAccountDeletion()),
+  })
+
+  startListening({
+    predicate: (action, { status }, { status: previousStatus }) =>
+      isAnyOf(appStarted, signedOut)(action) || (status.hasNetwork && !previousStatus.hasNetwork),
+    effect: (_action, { dispatch }) => dispatch(revokeSignedOutTokens()),
   })
 
   startListening({

@@ -7,6 +7,7 @@ import { keepMissingPacks, selectLedPacks } from '../packs/missingPacks'
 import { fetchMemberships } from '../packs/packThunks'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
+import { queueRevocation } from './revocation'
 import { profileReceived, selectUser, signedIn } from './sessionSlice'
 
 /** Resolves to false if the user cancels the provider's dialog. */
@@ -38,10 +39,12 @@ export function signIn(provider: Provider): AppThunk<Promise<boolean>> {
   }
 }
 
+/** Does not wait for the server. `revokeSignedOutTokens` ends the session when it is reachable. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { http }) => {
-    // Signing out works offline too: the only copy of the token is deleted either way.
-    await Promise.allSettled([accountsApi.deleteSession(http)])
+  return async (dispatch, _getState, { services }) => {
+    await queueRevocation(services.tokenStorage).catch((error: unknown) =>
+      services.logger.logWarning('signOut', error),
+    )
     await dispatch(clearSession())
   }
 }

@@ -49,6 +49,7 @@ export function createGoogleModule(
   login: string | undefined,
 ): NativeModule {
   return {
+    async clearCachedAccessToken() {},
     async signIn() {
       sdk.isSignedIn = true
       return { idToken: login }

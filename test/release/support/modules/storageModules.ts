@@ -2,11 +2,12 @@ import { createMemoryStorage } from '../../../../dev/standIns/memoryStorage'
 import type { NativeModule } from '../NativeModules'
 
 type Database = ReturnType<typeof createMemoryStorage>
+type KeychainOptions = { service: string }
 type Entry = { key: string; value: string }
 
 /** What persists between launches of the app. */
 export class DeviceStorage {
-  keychainPassword: string | undefined
+  readonly keychainPasswords = new Map<string, string>()
   /** While it is set, reading the keychain rejects with it. */
   keychainError: Error | undefined
   private readonly databases: Record<string, Database> = {}
@@ -34,17 +35,22 @@ export function createAsyncStorageModule(storage: DeviceStorage): NativeModule {
 
 export function createKeychainModule(storage: DeviceStorage): NativeModule {
   return {
-    async getGenericPasswordForOptions() {
+    async getGenericPasswordForOptions({ service }: KeychainOptions) {
       if (storage.keychainError) {
         throw storage.keychainError
       }
-      return storage.keychainPassword ? { password: storage.keychainPassword } : false
+      const password = storage.keychainPasswords.get(service)
+      return password ? { password } : false
     },
-    async resetGenericPasswordForOptions() {
-      storage.keychainPassword = undefined
+    async resetGenericPasswordForOptions({ service }: KeychainOptions) {
+      storage.keychainPasswords.delete(service)
     },
-    async setGenericPasswordForOptions(_options: object, _username: string, password: string) {
-      storage.keychainPassword = password
+    async setGenericPasswordForOptions(
+      { service }: KeychainOptions,
+      _username: string,
+      password: string,
+    ) {
+      storage.keychainPasswords.set(service, password)
     },
   }
 }
