@@ -48,7 +48,7 @@ ALLOWED_TEXT = re.compile(
 def check_words(*texts: str) -> None:
     """Raises ApiError `word_blocked` if a text has a blocked word. `fields.word` is the first."""
     # The period keeps a phrase from matching across two texts.
-    text = unicodedata.normalize("NFKC", ".\n".join(texts))
+    text = unicodedata.normalize("NFC", ".\n".join(texts))
     if match := _compile_blocked_pattern().search(ALLOWED_TEXT.sub(".", text).lower()):
         fields = {"word": match.group()}
         raise ApiError(400, "word_blocked", "The text contains a blocked word.", fields=fields)

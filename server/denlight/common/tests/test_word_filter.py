@@ -32,7 +32,7 @@ def list_strings(value):
         ("What the FUCK?", "fuck"),
         ("Those assholes", "assholes"),
         ("This is sh!t", "sh!t"),
-        ("\N{FULLWIDTH LATIN SMALL LETTER S}hit", "shit"),
+        ("cabro\N{COMBINING ACUTE ACCENT}n", "cabrón"),
         ("Don't be a dick", "dick"),
         ("Meet at the strip club", "strip club"),
         ("Eres un pendejo", "pendejo"),
