@@ -5,6 +5,7 @@ import { buildCreate } from '../../src/domain/records/changes'
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time/localTime'
 import { i18n } from '../../src/global/translations/i18n'
 import { startMeeting } from '../../src/redux/live/liveThunks'
+import { selectMeeting } from '../../src/redux/meetings/meetingSelectors'
 import { cueSoundToggled, cueVibrationToggled } from '../../src/redux/settings/settingsSlice'
 import { createPackFixture } from '../screens/createPackFixture'
 import { launchMemberApp, prepareInstallation } from './launchMemberApp'
@@ -19,13 +20,17 @@ beforeEach(async () => {
   pack = await createPackFixture()
 })
 
+function startPackMeeting({ store }) {
+  store.dispatch(startMeeting(selectMeeting(store.getState(), pack.meeting.id)))
+}
+
 describe.each(PLATFORMS)('%s', (platform) => {
   const bundle = BUNDLES[platform]
 
   /** Starts a meeting whose first block takes 10 minutes. */
   async function launchLiveMeeting() {
     const app = await launchMemberApp(bundle, pack, 'leader')
-    app.store.dispatch(startMeeting(pack.meeting))
+    startPackMeeting(app)
     await app.openScreen('LiveMeeting')
     return app
   }
@@ -63,7 +68,7 @@ describe.each(PLATFORMS)('%s', (platform) => {
   test('schedules both cues in the background', async () => {
     const app = await launchMemberApp(bundle, pack, 'leader')
     const startMs = Date.now()
-    app.store.dispatch(startMeeting(pack.meeting))
+    startPackMeeting(app)
 
     await app.setAppState('background')
 
@@ -136,7 +141,7 @@ describe('a cue in the background', () => {
   async function scheduleOverrunCue(platform, ...settingsActions) {
     const app = await launchMemberApp(BUNDLES[platform], pack, 'leader')
     settingsActions.forEach((action) => app.store.dispatch(action))
-    app.store.dispatch(startMeeting(pack.meeting))
+    startPackMeeting(app)
     await app.setAppState('background')
     const { notification } = app.pendingNotifications.get('overrun')
     const channels = app.nativeModules.listCalls('NotifeeApiModule.createChannel').flat()
