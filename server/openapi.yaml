@@ -1927,6 +1927,40 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AdventureProgress:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        scoutId:
+          type: string
+          format: uuid
+        adventureId:
+          type: string
+          maxLength: 80
+        finishedRequirements:
+          type: array
+          items:
+            type: string
+            maxLength: 80
+          maxItems: 30
+        creditedOn:
+          type: string
+          format: date
+          nullable: true
+        isEntered:
+          type: boolean
+      required:
+      - adventureId
+      - creditedOn
+      - finishedRequirements
+      - id
+      - isEntered
+      - scoutId
     Audience:
       type: object
       description: Each of `eventIds` is for exactly the households of `householdIds`.
@@ -1968,11 +2002,18 @@ components:
           type: string
           format: date
           nullable: true
+        adventureId:
+          type: string
+          maxLength: 80
+        isConfirmed:
+          type: boolean
       required:
+      - adventureId
       - award
       - carriedFromDate
       - given
       - id
+      - isConfirmed
       - meetingId
       - scoutId
     BatchRequest:
@@ -2405,6 +2446,28 @@ components:
       - kindergartenYear
       - label
       - mergedIntoId
+    DenAdventure:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        denId:
+          type: string
+          format: uuid
+        adventureId:
+          type: string
+          maxLength: 80
+        isFinished:
+          type: boolean
+      required:
+      - adventureId
+      - denId
+      - id
+      - isFinished
     DensInputRequest:
       type: object
       properties:
@@ -3072,10 +3135,31 @@ components:
           type: string
           format: date-time
           nullable: true
+        expectedScoutIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        absentScoutIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        finishedRequirements:
+          type: array
+          items:
+            type: string
+            maxLength: 80
+          maxItems: 1000
       required:
+      - absentScoutIds
       - completedAt
       - date
       - eventId
+      - expectedScoutIds
+      - finishedRequirements
       - id
       - notes
       - publishedAt
@@ -3714,6 +3798,14 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Scout'
+        adventureProgress:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdventureProgress'
+        denAdventure:
+          type: array
+          items:
+            $ref: '#/components/schemas/DenAdventure'
         meeting:
           type: array
           items:
@@ -3735,11 +3827,13 @@ components:
           items:
             $ref: '#/components/schemas/OwnItem'
       required:
+      - adventureProgress
       - awardItem
       - block
       - calendarSource
       - campout
       - den
+      - denAdventure
       - event
       - gearItem
       - libraryItem
@@ -3756,6 +3850,8 @@ components:
       - campout
       - gearItem
       - scout
+      - adventureProgress
+      - denAdventure
       - meeting
       - block
       - awardItem
@@ -3899,7 +3995,12 @@ components:
           type: string
           format: uuid
           nullable: true
+        archivedOn:
+          type: string
+          format: date
+          nullable: true
       required:
+      - archivedOn
       - denId
       - firstName
       - id

@@ -18,7 +18,7 @@ from denlight.events.models import CalendarSource, Campout, Event, GearItem, Sig
 from denlight.library.models import LibraryItem, OwnItem
 from denlight.library.services import hide_author, rate_item
 from denlight.library.tests.support import create_item
-from denlight.meetings.models import AwardItem, Scout, Template
+from denlight.meetings.models import AdventureProgress, AwardItem, DenAdventure, Scout, Template
 from denlight.notifications.tasks import deliver_broadcasts
 from denlight.packs.models import Member, Pack, Role
 from denlight.sync.models import Tombstone
@@ -112,8 +112,11 @@ def _add_planning_records(pack):
     )
     GearItem.objects.create(campout=campout, name="Lantern", **fields)
     scout = Scout.objects.create(first_name="Ava", **fields)
+    AdventureProgress.objects.create(scout=scout, adventure_id="footsteps", **fields)
+    DenAdventure.objects.create(den=DenFactory(pack=pack), adventure_id="footsteps", **fields)
+    attendance = {"expected_scout_ids": [scout.id], "absent_scout_ids": [scout.id]}
     for published_at in (None, now):
-        meeting = MeetingFactory(pack=pack, event=event, published_at=published_at)
+        meeting = MeetingFactory(pack=pack, event=event, published_at=published_at, **attendance)
         BlockFactory(meeting=meeting)
         AwardItem.objects.create(meeting=meeting, scout=scout, award="Bobcat", **fields)
     Template.objects.create(title="Den night", blocks=[], **fields)

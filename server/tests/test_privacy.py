@@ -13,7 +13,7 @@ from denlight.chat.models import Message
 from denlight.chat.tests.support import create_direct_channel, post_message
 from denlight.event_notifications.tasks import notify_event_edits
 from denlight.events.models import Event
-from denlight.meetings.models import Block, Meeting, Template
+from denlight.meetings.models import Block, Meeting, Scout, Template
 from denlight.notifications.models import NotificationKind
 from denlight.notifications.tasks import deliver_broadcasts
 from denlight.notifications.tests.support import fetch_notifications
@@ -74,6 +74,7 @@ def find_private_values(scenario, text):
         *Pack.objects.values_list("invite_code", flat=True),
         *other_households.values_list("join_code", flat=True),
         *Meeting.objects.filter(published_at=None).values_list("id", flat=True),
+        *Scout.objects.values_list("id", flat=True),
         scenario.other_parent.user_id,
     ]
     return [value for value in private_values if str(value) in text]

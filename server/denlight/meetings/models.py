@@ -1,3 +1,4 @@
+from django.contrib.postgres.fields import ArrayField
 from django.core.serializers.json import DjangoJSONEncoder
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
@@ -13,6 +14,7 @@ from denlight.common.limits import (
     MIN_BLOCK_MINUTES,
 )
 from denlight.events.models import Event
+from denlight.meetings.limits import MAX_ADVENTURE_ID_LENGTH
 from denlight.packs.models import Den, PlanningRecord
 
 
@@ -20,6 +22,7 @@ class Scout(PlanningRecord):
     first_name = models.CharField(max_length=MAX_FIRST_NAME_LENGTH)
     last_initial = models.CharField(max_length=1, blank=True)
     den = models.ForeignKey(Den, models.RESTRICT, null=True, blank=True, related_name="scouts")
+    archived_on = models.DateField(null=True, blank=True)
 
 
 class Meeting(PlanningRecord):
@@ -42,6 +45,12 @@ class Meeting(PlanningRecord):
     notes = models.TextField(max_length=MAX_NOTES_LENGTH, blank=True)
     published_at = models.DateTimeField(null=True, blank=True)
     completed_at = models.DateTimeField(null=True, blank=True)
+    # A scout attended if expected and not absent. With two sets, an absence survives a merge.
+    expected_scout_ids = ArrayField(models.UUIDField(), default=list, blank=True)
+    absent_scout_ids = ArrayField(models.UUIDField(), default=list, blank=True)
+    finished_requirements = ArrayField(
+        models.CharField(max_length=MAX_ADVENTURE_ID_LENGTH), default=list, blank=True
+    )
 
     class Meta(PlanningRecord.Meta):
         constraints = [
@@ -87,6 +96,32 @@ class AwardItem(PlanningRecord):
     given = models.BooleanField(default=False)
     # The date of the meeting that first listed the award, once it has been carried over.
     carried_from_date = models.DateField(null=True, blank=True)
+    # The id of an adventure or a rank's badge. If empty, the phone derives it from `award`.
+    adventure_id = models.CharField(max_length=MAX_ADVENTURE_ID_LENGTH, blank=True)
+    # True if a leader entered, imported or kept it, so that it does not depend on attendance.
+    is_confirmed = models.BooleanField(default=False)
+
+
+class AdventureProgress(PlanningRecord):
+    """What a scout finished outside meetings."""
+
+    scout = models.ForeignKey(Scout, models.RESTRICT, related_name="adventure_progress")
+    adventure_id = models.CharField(max_length=MAX_ADVENTURE_ID_LENGTH)
+    finished_requirements = ArrayField(
+        models.CharField(max_length=MAX_ADVENTURE_ID_LENGTH), default=list, blank=True
+    )
+    # The date on which a requirement was last added.
+    credited_on = models.DateField(null=True, blank=True)
+    # True once a leader has entered the completed adventure in Scoutbook.
+    is_entered = models.BooleanField(default=False)
+
+
+class DenAdventure(PlanningRecord):
+    """An adventure that a den chose, or finished without a recorded meeting."""
+
+    den = models.ForeignKey(Den, models.RESTRICT, related_name="adventures")
+    adventure_id = models.CharField(max_length=MAX_ADVENTURE_ID_LENGTH)
+    is_finished = models.BooleanField(default=False)
 
 
 class Template(PlanningRecord):

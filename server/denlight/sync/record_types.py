@@ -1,6 +1,7 @@
 """The planning record types, each after the types that it references."""
 
 from denlight.common import limits
+from denlight.meetings.limits import MAX_ADVENTURES_PER_DEN, MAX_ADVENTURES_PER_SCOUT
 from denlight.sync.records import (
     campout_serializers,
     den_serializers,
@@ -8,6 +9,7 @@ from denlight.sync.records import (
     event_serializers,
     library_serializers,
     meeting_serializers,
+    progress_serializers,
 )
 from denlight.sync.records.definition import CountLimit, RecordType, list_references
 
@@ -59,7 +61,18 @@ RECORD_TYPES = {
         last_write_fields=["order"],
     ),
     "scout": RecordType(
-        meeting_serializers.ScoutSerializer, count_limit=CountLimit(limits.MAX_SCOUTS_PER_PACK)
+        meeting_serializers.ScoutSerializer,
+        count_limit=CountLimit(limits.MAX_SCOUTS_PER_PACK),
+        last_write_fields=["archivedOn"],
+    ),
+    "adventureProgress": RecordType(
+        progress_serializers.AdventureProgressSerializer,
+        count_limit=CountLimit(MAX_ADVENTURES_PER_SCOUT, per="scoutId"),
+        last_write_fields=["creditedOn"],
+    ),
+    "denAdventure": RecordType(
+        progress_serializers.DenAdventureSerializer,
+        count_limit=CountLimit(MAX_ADVENTURES_PER_DEN, per="denId"),
     ),
     "meeting": RecordType(
         meeting_serializers.MeetingSerializer,

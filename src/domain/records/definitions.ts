@@ -35,7 +35,7 @@ type RecordDefinition<Value, Fields = FieldsOf<Omit<Value, 'id'>>> = {
   /** Checks a rule that spans several fields. */
   isConsistent?: (record: Value) => boolean
   /** For a type whose ids are derived: the parts for deriveId. A move into a pack uses them. */
-  listIdParts?: (record: Value) => IdPart[]
+  listIdParts?: (record: Value) => IdPart[] | undefined
 }
 
 export const PLAN_BLOCK_FIELDS = {
@@ -48,6 +48,17 @@ export const PLAN_BLOCK_FIELDS = {
 
 /** Typed by the API's records, so a new type or field fails to compile until it is listed here. */
 export const RECORD_DEFINITIONS = {
+  adventureProgress: {
+    labelField: null,
+    fields: {
+      scoutId: ID,
+      adventureId: defineInternal(TEXT),
+      finishedRequirements: defineList(TEXT),
+      creditedOn: defineInternal(defineNullable(DATE)),
+      isEntered: FLAG,
+    },
+    listIdParts: ({ adventureId, scoutId }) => ['adventureProgress', scoutId, adventureId],
+  },
   awardItem: {
     labelField: 'award',
     fields: {
@@ -56,7 +67,11 @@ export const RECORD_DEFINITIONS = {
       award: USER_TEXT,
       given: FLAG,
       carriedFromDate: defineInternal(defineNullable(DATE)),
+      adventureId: defineInternal({ ...TEXT, default: '' }),
+      isConfirmed: defineInternal(FLAG),
     },
+    listIdParts: ({ adventureId, scoutId }) =>
+      adventureId ? ['awardItem', scoutId, adventureId] : undefined,
   },
   block: {
     labelField: 'title',
@@ -103,6 +118,11 @@ export const RECORD_DEFINITIONS = {
     },
     isConsistent: ({ kindergartenYear, label }) => kindergartenYear !== null || label !== '',
     listIdParts: listDenIdParts,
+  },
+  denAdventure: {
+    labelField: null,
+    fields: { denId: ID, adventureId: defineInternal(TEXT), isFinished: FLAG },
+    listIdParts: ({ adventureId, denId }) => ['denAdventure', denId, adventureId],
   },
   event: {
     labelField: 'title',
@@ -182,6 +202,9 @@ export const RECORD_DEFINITIONS = {
       notes: OPTIONAL_USER_TEXT,
       publishedAt: defineNullable(TIMESTAMP),
       completedAt: defineNullable(TIMESTAMP),
+      expectedScoutIds: defineList(ID),
+      absentScoutIds: defineList(ID),
+      finishedRequirements: defineList(TEXT),
     },
     isConsistent: ({ date, eventId, startTime, title }) =>
       Boolean(eventId ?? (title && date && startTime)),
@@ -192,6 +215,7 @@ export const RECORD_DEFINITIONS = {
       firstName: USER_TEXT,
       lastInitial: { ...TEXT, default: '' },
       denId: defineNullable(ID),
+      archivedOn: defineNullable(DATE),
     },
   },
   signupSheet: {

@@ -5,9 +5,15 @@ from rest_framework import serializers
 from denlight.common import limits
 from denlight.common.serializers import PlanBlockSerializer, validate_plan_size
 from denlight.events.models import Event
+from denlight.meetings.limits import MAX_ADVENTURE_ID_LENGTH, MAX_FINISHED_REQUIREMENTS_PER_MEETING
 from denlight.meetings.models import AwardItem, Block, Meeting, Scout, Template
 from denlight.packs.models import Den
-from denlight.sync.records.base_serializers import RecordReferenceField, RecordSerializer
+from denlight.sync.records.base_serializers import (
+    RecordIdSetField,
+    RecordReferenceField,
+    RecordSerializer,
+    SetField,
+)
 
 
 class ScoutSerializer(RecordSerializer):
@@ -17,12 +23,23 @@ class ScoutSerializer(RecordSerializer):
 
     class Meta:
         model = Scout
-        fields = ["id", "firstName", "lastInitial", "denId"]
+        fields = ["id", "firstName", "lastInitial", "denId", "archivedOn"]
 
 
 class MeetingSerializer(RecordSerializer):
     eventId = RecordReferenceField(
         source="event", queryset=Event.objects, allow_null=True, required=False
+    )
+    expectedScoutIds = RecordIdSetField(
+        Scout, source="expected_scout_ids", max_length=limits.MAX_SCOUTS_PER_PACK
+    )
+    absentScoutIds = RecordIdSetField(
+        Scout, source="absent_scout_ids", max_length=limits.MAX_SCOUTS_PER_PACK
+    )
+    finishedRequirements = SetField(
+        source="finished_requirements",
+        child=serializers.CharField(max_length=MAX_ADVENTURE_ID_LENGTH),
+        max_length=MAX_FINISHED_REQUIREMENTS_PER_MEETING,
     )
 
     class Meta:
@@ -37,6 +54,9 @@ class MeetingSerializer(RecordSerializer):
             "notes",
             "publishedAt",
             "completedAt",
+            "expectedScoutIds",
+            "absentScoutIds",
+            "finishedRequirements",
         ]
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
@@ -75,7 +95,16 @@ class AwardItemSerializer(RecordSerializer):
 
     class Meta:
         model = AwardItem
-        fields = ["id", "meetingId", "scoutId", "award", "given", "carriedFromDate"]
+        fields = [
+            "id",
+            "meetingId",
+            "scoutId",
+            "award",
+            "given",
+            "carriedFromDate",
+            "adventureId",
+            "isConfirmed",
+        ]
 
 
 class TemplateBlockSerializer(PlanBlockSerializer):
