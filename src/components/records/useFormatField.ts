@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
+import { calculatePlanStart } from '../../domain/calendar/planTimes'
+import { TRIP_FIELDS } from '../../domain/campouts/trip'
 import { describeDen } from '../../domain/dens/denDirectory'
 import { getDefinition } from '../../domain/records/definitions'
 import type { AnyField } from '../../domain/records/fields'
@@ -10,7 +12,7 @@ import { getRecord, type Tables } from '../../domain/records/tables'
 import type { Values } from '../../domain/records/values'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
-import { addDays, convertToLocal } from '../../domain/time/localTime'
+import { addDays, convertToLocal, type LocalDateTime } from '../../domain/time/localTime'
 import type { RecordType } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectPackProfile } from '../../redux/packs/packSelectors'
@@ -19,6 +21,12 @@ import { useClockFormat } from '../hooks/useClockFormat'
 import { useToday } from '../hooks/useToday'
 
 type FormatField = (recordType: RecordType, name: string, values: Values) => string
+
+/** The fields that follow the record's event while they are empty. */
+const EVENT_OWNED_FIELDS: Partial<Record<RecordType, readonly string[]>> = {
+  campout: TRIP_FIELDS,
+  meeting: ['date', 'startTime', 'title'],
+}
 
 /** The translations of the values of enum fields. */
 const CHOICE_KEYS = ['calendar.eventTypes', 'library.kinds', 'meetings.blockTypes'] as const
@@ -29,6 +37,10 @@ export function useFormatField(tables: Tables, timeZone: string): FormatField {
   const { formatTime } = useClockFormat()
   const today = useToday()
   const { yearStartMonth } = useAppSelector(selectPackProfile)
+
+  function formatDateTime({ date, time }: LocalDateTime): string {
+    return `${formatDate(date, 'full')}, ${formatTime(time)}`
+  }
 
   function formatFlag(value: unknown): string {
     return t(value ? 'records.values.yes' : 'records.values.no')
@@ -73,10 +85,8 @@ export function useFormatField(tables: Tables, timeZone: string): FormatField {
         )
       case 'time':
         return formatTime(String(value))
-      case 'timestamp': {
-        const { date, time } = convertToLocal(String(value), timeZone)
-        return `${formatDate(date, 'full')}, ${formatTime(time)}`
-      }
+      case 'timestamp':
+        return formatDateTime(convertToLocal(String(value), timeZone))
       default:
         return String(value)
     }
@@ -92,6 +102,15 @@ export function useFormatField(tables: Tables, timeZone: string): FormatField {
     // An all-day event stores UTC midnights with an exclusive end.
     if (field?.kind === 'timestamp' && values.isAllDay) {
       return formatDate(addDays(String(value).slice(0, 10), name === 'end' ? -1 : 0), 'full')
+    }
+    const event = values.eventId ? getRecord(tables, 'event', String(values.eventId)) : undefined
+    if (name === 'startOffsetMinutes') {
+      return event
+        ? formatDateTime(calculatePlanStart(event, Number(value), timeZone))
+        : t('records.values.empty')
+    }
+    if (event && !value && EVENT_OWNED_FIELDS[recordType]?.includes(name)) {
+      return t('records.values.fromEvent')
     }
     if (name === 'readinessChecks') {
       return t('records.values.checkedCount', { count: (value as string[]).length })

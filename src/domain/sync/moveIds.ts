@@ -29,7 +29,7 @@ export function mapIdsToPack(localTables: Tables, packTables: Tables, packId: st
       replaceIds({ record, recordType }, newIds),
     )
     if (!parts) {
-      return importIds.get(record.id) ?? deriveId(packId, 'moved', record.id)
+      return importIds.get(record.id) ?? deriveMovedId(packId, record.id)
     }
     return (
       packIdsByKey.get(JSON.stringify([recordType, parts])) ??
@@ -44,6 +44,11 @@ export function mapIdsToPack(localTables: Tables, packTables: Tables, packId: st
     }
   }
   return newIds
+}
+
+/** The id in the pack of a moved record whose id is not derived from its content. */
+export function deriveMovedId(packId: string, localId: string): string {
+  return deriveId(packId, 'moved', localId)
 }
 
 /** Replaces the record's id and every id in its fields, also within lists and nested objects. */

@@ -13,9 +13,10 @@ import {
 import { isSingleMeetingEvent } from '../../domain/meetings/meetingDetails'
 import { createSortedView } from '../../domain/records/createSortedView'
 import { findRecords } from '../../domain/records/tables'
+import { deriveMovedId } from '../../domain/sync/moveIds'
 import type { LocalDate } from '../../domain/time/localTime'
 import type { Block } from '../../generated/api'
-import { selectTimeZone } from '../packs/packSelectors'
+import { selectActivePackId, selectTimeZone } from '../packs/packSelectors'
 import {
   selectRecord,
   selectRecords,
@@ -55,6 +56,14 @@ export function selectIsWholeEvent(state: RootState, { event }: ResolvedMeeting)
   return (
     event !== undefined && isSingleMeetingEvent(selectTables(state), event, selectTimeZone(state))
   )
+}
+
+/** Follows one of this phone's own meetings into the active pack, where it has another id. */
+export function selectCurrentMeetingId(state: RootState, meetingId: string): string {
+  const packId = selectActivePackId(state)
+  return packId === null || selectRecord(state, 'meeting', meetingId)
+    ? meetingId
+    : deriveMovedId(packId, meetingId)
 }
 
 /** Returns the meetings in order of their start, as the same array until one changes. */

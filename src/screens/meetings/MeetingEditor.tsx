@@ -27,7 +27,7 @@ import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectActiveRun } from '../../redux/live/liveSelectors'
-import { selectMeeting } from '../../redux/meetings/meetingSelectors'
+import { selectCurrentMeetingId, selectMeeting } from '../../redux/meetings/meetingSelectors'
 
 const TAB_CONTENT = { awards: MeetingAwards, blocks: ListBlocks, notes: MeetingNotes }
 type Tab = keyof typeof TAB_CONTENT
@@ -35,11 +35,13 @@ type Tab = keyof typeof TAB_CONTENT
 type Props = StaticScreenProps<{ meetingId: string; initialTab?: Tab }>
 
 export default function MeetingEditor(props: Props): React.ReactElement {
-  const { initialTab = 'blocks', meetingId } = props.route.params
+  const { initialTab = 'blocks', meetingId: openedId } = props.route.params
   const { t } = useTranslation()
   const navigation = useNavigation()
   const showMenu = useMeetingMenu()
   const { showShareMenu } = useShareMeeting()
+  // Publish can lead to creating a pack, which moves the open meeting into it.
+  const meetingId = useAppSelector((state) => selectCurrentMeetingId(state, openedId))
   const meeting = useAppSelector((state) => selectMeeting(state, meetingId))
   const awardCount = useAppSelector((state) => selectMeetingAwards(state, meetingId).length)
   // Another leader can mark the meeting done while this phone's timer is running.
