@@ -8,7 +8,13 @@ import {
   tapButton,
   tapChip,
 } from './support/actions'
-import { addScout, createRoster, openRoster, pickCsv } from './support/awardActions'
+import {
+  addScout,
+  createRoster,
+  openRoster,
+  pickCsv,
+  previewPastedRoster,
+} from './support/awardActions'
 import { expect, test } from './support/fixtures'
 
 test(
@@ -62,6 +68,28 @@ test.describe('without an account', () => {
     await tapButton(page, 'Done')
 
     await expect(getButton(page, 'Liam T.')).toHaveCount(2)
+  })
+
+  test('a matched row can be added as a different scout', async ({ page }) => {
+    await createRoster(page, 'Robert Q, Wolf')
+    await openRoster(page)
+    await previewPastedRoster(page, 'Robert Quimby, Wolf')
+
+    await tapButton(page, /A different scout$/)
+    await tapButton(page, 'Add 1 scout')
+
+    await expect(getButton(page, 'Robert Q.')).toHaveCount(2)
+  })
+
+  test('asks about a full name entered as the first name', async ({ page }) => {
+    await openRoster(page)
+    await getField(page, 'First name').fill('Ava Rookwood')
+    await getField(page, 'Initial').fill('r')
+
+    await tapButton(page, 'Add')
+    await tapButton(page, 'Save as Ava R.')
+
+    await expect(getButton(page, 'Ava R.')).toBeVisible()
   })
 
   test('moves several scouts to another den', async ({ page }) => {

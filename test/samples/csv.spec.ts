@@ -3,8 +3,8 @@ import path from 'node:path'
 
 import { expect, test } from '@playwright/test'
 
-import { parseAwardCsv } from '../../src/domain/awards/parseAwardCsv'
 import { decodeCsv } from '../../src/domain/csv/decodeCsv'
+import { parseAwardCsv } from '../../src/domain/csv/parseAwardCsv'
 import { parseRosterCsv } from '../../src/domain/csv/parseRosterCsv'
 
 const rosterPaths = globSync(`${process.env.SAMPLES_DIRECTORY}/csv/roster_*.csv`)

@@ -1,3 +1,4 @@
+import { readSheet } from '../../src/domain/csv/readSheet'
 import { BUILT_IN_ITEMS } from '../../src/domain/library/builtInItems'
 import { startMeeting } from '../../src/redux/live/liveThunks'
 import { selectMeeting } from '../../src/redux/meetings/meetingSelectors'
@@ -12,13 +13,7 @@ export type ScreenCase = {
   role?: Role
 }
 
-const AWARD_ROW = {
-  award: 'Bobcat',
-  den: 'Bear',
-  firstName: 'Liam',
-  lastInitial: 'T',
-  recipientIndex: 0,
-}
+const AWARD_SHEET = readSheet('Name,Den,Award\nLiam T,Bear,Bobcat')
 
 const getCampoutParams = ({ trip }: PackFixture) => ({ eventId: trip.event.id })
 const getChannelParams = ({ channelId }: PackFixture) => ({ channelId })
@@ -44,11 +39,7 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   AwardCreate: { expectedText: /Ava R/, getParams: getMeetingParams },
   AwardImport: {
     expectedText: /Liam T/,
-    getParams: (pack) => ({
-      ...getMeetingParams(pack),
-      incompleteRowNumbers: [],
-      rows: [AWARD_ROW],
-    }),
+    getParams: (pack) => ({ ...getMeetingParams(pack), sheet: AWARD_SHEET }),
   },
   BackupRestore: { expectedText: /Bring your plans back/ },
   CalendarImport: { expectedText: /Import calendar/ },
@@ -98,6 +89,10 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   PlanPicker: { expectedText: /Meeting plans/ },
   PosterPreview: { expectedText: /Print poster/ },
   PublishedPlan: { expectedText: /Knot Relay/, getParams: getMeetingParams, role: 'parent' },
+  RosterImport: {
+    expectedText: /Liam T/,
+    getParams: () => ({ importedCount: 0, sheet: AWARD_SHEET }),
+  },
   Safety: { expectedText: /Choking/ },
   SafetyDetail: { expectedText: /Choking/, getParams: () => ({ sectionId: 'choking' }) },
   Scouts: { expectedText: /Ava R/ },

@@ -3,6 +3,7 @@ import { pushRecords } from '../../dev/seeding/TestApi'
 import { buildCreate } from '../../src/domain/records/changes'
 import {
   getField,
+  getText,
   signInFromWelcome,
   startWithoutAccount,
   tapButton,
@@ -22,6 +23,16 @@ import { buildPurchaseOrder } from '../support/purchaseOrder'
 import { captureScreen } from './captureScreen'
 
 const ROSTER = 'Wolf\nAva R\nBen K\nMateo S\nBear\nIsla M\nNoah P'
+const JOIN_NIGHT_CSV = `Parent name,Scout’s name,Grade,Sibling
+Dana Wren,Tobin Farrow,2nd,Milo (K)
+Lee Quill,Wren Quill,1st,
+Sam Rookwood,Ava Rookwood,2nd,`
+const AMBIGUOUS_LIST = `Ivy Lane, Tiger
+Ivy L., Tiger
+Mary Kate Olsen, Lion
+Benjamin Kettleby, Bear
+Dana Wren (Den Leader)
+Maximiliana-Bartholomea-Josefa W, Arrow of Light`
 const LONG_TEXT_CSV = `Name,Den,Award
 Maximiliana-Bartholomea-Josefa W,The Thursday Night Fire-Breathing Dragon,Outstanding Service to the Community Food Drive and the Spring Creek Cleanup with a Second Year Gold Star`
 
@@ -38,7 +49,7 @@ test('roster', async ({ page }) => {
   await captureScreen(page, 'pack-without-account')
   await tapButton(page, /^Scouts/)
   await captureScreen(page, 'roster-empty')
-  await previewPastedRoster(page, 'Rookwood\tAva')
+  await previewPastedRoster(page, ' ')
   await captureScreen(page, 'roster-paste-error')
   await getField(page, 'One scout on each line').fill(ROSTER)
   await tapButton(page, 'Preview')
@@ -70,6 +81,40 @@ test('roster', async ({ page }) => {
   await captureScreen(page, 'roster-share-prompt')
 })
 
+test('choosing columns', async ({ page }) => {
+  await startWithoutAccount(page)
+  await openRoster(page)
+  await previewPastedRoster(page, 'Ava, Rookwood, Wolf\nBen, Kettleby, Bear')
+  await captureScreen(page, 'roster-import-question')
+  await tapButton(page, 'Choose the column')
+  await captureScreen(page, 'roster-import-column-menu')
+  await tapChip(page, /^Column 1/)
+  await tapButton(page, 'Add 2 scouts')
+  await tapButton(page, 'Import scouts')
+  await pickCsv(page, /^Choose a CSV file/, JOIN_NIGHT_CSV)
+  await captureScreen(page, 'roster-import')
+  await tapButton(page, 'Close')
+  await previewPastedRoster(page, AMBIGUOUS_LIST)
+  await getText(page, 'New · 2').scrollIntoViewIfNeeded()
+  await captureScreen(page, 'roster-import-checks')
+  await tapButton(page, 'Close')
+  await previewPastedRoster(page, 'Name,Den\nAva, Rookwood, Wolf')
+  await tapButton(page, 'Layout')
+  await captureScreen(page, 'roster-import-error')
+})
+
+test('pasting an award grid', async ({ page }) => {
+  await startWithoutAccount(page)
+  await createMeetingFromTemplate(page)
+  await tapChip(page, 'Awards')
+  await tapButton(page, 'Paste cells')
+  await getField(page, 'Scouts and their awards').fill(
+    'Scout\tBobcat\tFootsteps\nAva R\tx\tx\nBen K\tx\t50%',
+  )
+  await tapButton(page, 'Preview')
+  await captureScreen(page, 'award-import-grid')
+})
+
 test('adding awards', async ({ page }) => {
   await startWithoutAccount(page)
   await createMeetingFromTemplate(page)
@@ -78,7 +123,7 @@ test('adding awards', async ({ page }) => {
   await tapButton(page, 'Add an award')
   await captureScreen(page, 'award-create-empty')
   await tapButton(page, 'Close')
-  await pickCsv(page, 'Import a CSV file', 'Name,Den\nAva R,Wolf')
+  await pickCsv(page, 'Import a CSV file', '\n')
   await captureScreen(page, 'award-import-error')
   await pickCsv(page, 'Choose another file', LONG_TEXT_CSV)
   await captureScreen(page, 'award-import-long-text')

@@ -98,3 +98,29 @@ test('a first import into a pack', async ({ api, page }) => {
   await page.context().setOffline(true)
   await captureScreen(page, 'import-review-offline')
 })
+
+test("a second den's file, a cancellation and a return", async ({ page }) => {
+  const derby = formatUpcomingEvent('Pinewood Derby', 22, '1000')
+  const skating = formatUpcomingEvent('Ice Skating', 29, '1400')
+  const cancelEvent = (event: string) => event.replace('DURATION', 'STATUS:CANCELLED\r\nDURATION')
+  async function previewEvents(...events: string[]) {
+    await openImport(page)
+    await chooseCalendarFile(page, formatPackCalendar(...events))
+  }
+
+  await startWithoutAccount(page)
+  await previewEvents(derby, skating)
+  await page.getByRole('checkbox', { name: 'Wolf' }).click()
+  await tapButton(page, 'Apply 2 changes')
+  await previewEvents(derby, cancelEvent(skating))
+  await tapButton(page, 'Apply 1 change')
+  await previewEvents(cancelEvent(derby), skating)
+  await getText(page, 'Back in this calendar').waitFor()
+  await captureScreen(page, 'import-review-status')
+  await tapButton(page, 'Close')
+  await previewEvents(derby, formatUpcomingEvent('Bear Den', 5, '1800'))
+  await getText(page, 'Which calendar is this?').waitFor()
+  await captureScreen(page, 'import-question')
+  await tapButton(page, /^A different calendar/)
+  await getText(page, 'Who is this calendar for?').waitFor()
+})

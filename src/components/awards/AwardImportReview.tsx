@@ -1,12 +1,17 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import type { Recipient } from '../../domain/awards/matchRecipients'
-import type { AwardRow } from '../../domain/awards/parseAwardCsv'
+import type { AwardRow, Recipient } from '../../domain/awards/matchRecipients'
 import { type ImportedAward, listNewRecipients } from '../../domain/awards/planAwardImport'
+import { detectAwardLayout } from '../../domain/csv/awardColumns'
+import { readAwards } from '../../domain/csv/parseAwardCsv'
+import type { Sheet } from '../../domain/csv/readSheet'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { importAwards } from '../../redux/awards/awardThunks'
 import { useAppDispatch } from '../../redux/hooks'
+import { useChooseAwardColumn } from '../csv/useChooseAwardColumn'
+import { useChooseNameColumn } from '../csv/useChooseColumn'
+import { useSheetLayout } from '../csv/useSheetLayout'
 import ButtonAction from '../kit/ButtonAction'
 import ListGrouped from '../kit/ListGrouped'
 import ScreenLayout from '../layout/ScreenLayout'
@@ -17,15 +22,20 @@ import { useAwardImport } from './useAwardImport'
 import { useChooseScout } from './useChooseScout'
 
 const GROUP_KEYS = ['ambiguous', 'otherMeeting', 'new', 'thisMeeting'] as const
+const NO_ROWS: AwardRow[] = []
 
-type Props = { incompleteRowNumbers: number[]; meeting: ResolvedMeeting; rows: AwardRow[] }
+type Props = { meeting: ResolvedMeeting; sheet: Sheet }
 
 export default function AwardImportReview(props: Props): React.ReactElement {
-  const { incompleteRowNumbers, meeting, rows } = props
+  const { meeting, sheet } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
-  const preview = useAwardImport(meeting, rows)
+  const layoutState = useSheetLayout(sheet, detectAwardLayout, readAwards)
+  const { error, result } = layoutState
+  const chooseNameColumn = useChooseNameColumn(layoutState)
+  const chooseAwardColumn = useChooseAwardColumn(layoutState)
+  const preview = useAwardImport(meeting, result?.rows ?? NO_ROWS)
   const chooseScout = useChooseScout(preview.ambiguousRecipients, preview.setMatch)
   const unmatchedRecipients = preview.ambiguousRecipients.filter(({ match }) => !match)
   const [nextUnmatched] = unmatchedRecipients
@@ -48,6 +58,23 @@ export default function AwardImportReview(props: Props): React.ReactElement {
     }
   }
 
+  function getNextStep(): { label: string; onPress: () => void } {
+    if (error?.code === 'noNameColumn') {
+      return { label: t('scouts.columns.choose'), onPress: () => chooseNameColumn(0) }
+    }
+    if (error?.code === 'noAwardColumn') {
+      return { label: t('scouts.columns.choose'), onPress: chooseAwardColumn }
+    }
+    if (nextUnmatched) {
+      const label = t('awards.import.match', { count: unmatchedRecipients.length })
+      return { label, onPress: () => chooseScout(nextUnmatched) }
+    }
+    const label = error
+      ? t('scouts.csv.back')
+      : t('awards.import.apply', { count: checkedAwards.length })
+    return { label, onPress: applyImport }
+  }
+
   function renderRow(item: ImportedAward | Recipient): React.ReactElement {
     return 'candidates' in item ? (
       <RowRecipient onPress={() => chooseScout(item)} recipient={item} />
@@ -63,21 +90,7 @@ export default function AwardImportReview(props: Props): React.ReactElement {
 
   return (
     <ScreenLayout
-      footer={
-        nextUnmatched ? (
-          <ButtonAction
-            flexGrow
-            label={t('awards.import.match', { count: unmatchedRecipients.length })}
-            onPress={() => chooseScout(nextUnmatched)}
-          />
-        ) : (
-          <ButtonAction
-            flexGrow
-            label={t('awards.import.apply', { count: checkedAwards.length })}
-            onPress={applyImport}
-          />
-        )
-      }
+      footer={<ButtonAction flexGrow {...getNextStep()} />}
       hasHero
       leading="close"
       title={t('awards.import.title')}>
@@ -86,7 +99,7 @@ export default function AwardImportReview(props: Props): React.ReactElement {
           <HeroAwardImport
             awardCount={checkedAwards.length}
             duplicateCount={duplicates.length}
-            incompleteRowNumbers={incompleteRowNumbers}
+            layoutState={layoutState}
             meetingTitle={meeting.title}
             newScoutCount={listNewRecipients(checkedAwards).length}
           />

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import Award from 'lucide-react-native/icons/award'
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste'
 import FileUp from 'lucide-react-native/icons/file-up'
 import Plus from 'lucide-react-native/icons/plus'
 import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { parseAwardCsv } from '../../domain/awards/parseAwardCsv'
 import type { AwardItem } from '../../generated/api'
-import { usePickCsv } from '../csv/usePickCsv'
+import { useLoadSheet } from '../csv/useLoadSheet'
 import ButtonAction from '../kit/ButtonAction'
 import StateMessage from '../kit/StateMessage'
 import ButtonAddRow from '../meetings/ButtonAddRow'
@@ -24,24 +24,16 @@ export default function MeetingAwards(props: MeetingTabProps): React.ReactElemen
   const navigation = useNavigation()
   const showActions = useShowActions()
   const showSheet = useShowSheet()
-  const pickCsv = usePickCsv()
+  const { pasteCells, pickFile } = useLoadSheet('awards', ({ sheet }) =>
+    navigation.navigate('AwardImport', { meetingId: meeting.id, sheet }),
+  )
   const editAward = useCallback(
     (item: AwardItem) => showSheet((close) => <ModalAward item={item} onClose={close} />),
     [showSheet],
   )
 
-  async function importFile(): Promise<void> {
-    const file = await pickCsv((text) => {
-      const incompleteRowNumbers: number[] = []
-      const rows = parseAwardCsv(text, (rowNumber) => incompleteRowNumbers.push(rowNumber))
-      return { incompleteRowNumbers, rows }
-    })
-    if (file) {
-      navigation.navigate('AwardImport', { ...file, meetingId: meeting.id })
-    }
-  }
-
-  const importAction = { icon: FileUp, label: t('awards.import.action'), onPress: importFile }
+  const importAction = { icon: FileUp, label: t('awards.import.action'), onPress: pickFile }
+  const pasteAction = { icon: ClipboardPaste, label: t('awards.paste.title'), onPress: pasteCells }
   const addAction = {
     icon: Plus,
     label: t('awards.add.title'),
@@ -52,6 +44,7 @@ export default function MeetingAwards(props: MeetingTabProps): React.ReactElemen
     showActions(t('awards.addAwards'), [
       { ...addAction, detail: t('awards.add.detail') },
       { ...importAction, detail: t('awards.import.detail') },
+      { ...pasteAction, detail: t('awards.paste.detail') },
     ])
   }
 
@@ -66,6 +59,7 @@ export default function MeetingAwards(props: MeetingTabProps): React.ReactElemen
           tone="purple">
           <ButtonAction {...importAction} />
           <ButtonAction {...addAction} variant="tonal" />
+          <ButtonAction {...pasteAction} variant="plain" />
         </StateMessage>
       }
       header={renderHeader(

@@ -18,7 +18,7 @@ export default function RowRecipient(props: Props): React.ReactElement {
   const decision = typeof match === 'object' ? 'matched' : DECISION_KEYS[match ?? 'undecided']
   return (
     <RowItem
-      detail={awards.join(', ')}
+      detail={awards.map(({ award }) => award).join(', ')}
       onPress={props.onPress}
       title={joinDetails(formatScoutName(draft), draft.den && formatDen(draft.den))}
       trailing={

@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react'
 
 import {
+  type AwardRow,
   matchRecipients,
   type Recipient,
   type RecipientMatch,
 } from '../../domain/awards/matchRecipients'
-import type { AwardRow } from '../../domain/awards/parseAwardCsv'
 import { type ImportedAward, planAwardImport } from '../../domain/awards/planAwardImport'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
-import { resolveScoutRows } from '../../domain/scouts/roster'
+import { type ImportedScout, resolveScoutRows } from '../../domain/scouts/roster'
 import { selectAwardsNearDate } from '../../redux/awards/awardSelectors'
 import { selectDenDirectory } from '../../redux/dens/denSelectors'
 import { useAppStore } from '../../redux/hooks'
@@ -31,13 +31,20 @@ export function useAwardImport(meeting: ResolvedMeeting, rows: readonly AwardRow
   // A file cannot name the ranks of a program year that has not started.
   const rankDate = meeting.date < today ? meeting.date : today
   const [existingAwards] = useState(() => selectAwardsNearDate(store.getState(), meeting.date))
-  const [recipients, setRecipients] = useState(() => {
+  const matchedRecipients = useMemo(() => {
     const state = store.getState()
     const resolvedRows = resolveScoutRows(rows, selectDenDirectory(state), rankDate)
     return matchRecipients(resolvedRows, selectRoster(state, rankDate), existingAwards)
-  })
-  const [ambiguousIndexes] = useState(
-    () => new Set(recipients.filter(({ match }) => !match).map(({ index }) => index)),
+  }, [existingAwards, rankDate, rows, store])
+  // Other rows have other drafts, so a change of columns discards the choices.
+  const [choices, setChoices] = useState(new Map<ImportedScout, RecipientMatch>())
+  const recipients = useMemo(
+    () =>
+      matchedRecipients.map((entry) => ({
+        ...entry,
+        match: entry.match ?? choices.get(entry.draft),
+      })),
+    [choices, matchedRecipients],
   )
   const [checkedByKey, setCheckedByKey] = useState<Record<string, boolean>>({})
   const awards = useMemo(
@@ -45,14 +52,11 @@ export function useAwardImport(meeting: ResolvedMeeting, rows: readonly AwardRow
     [existingAwards, meeting.id, recipients],
   )
   return {
-    ambiguousRecipients: recipients.filter(({ index }) => ambiguousIndexes.has(index)),
+    ambiguousRecipients: recipients.filter(({ draft, match }) => !match || choices.has(draft)),
     awards,
     isChecked: ({ existingMeetingId, key }) => checkedByKey[key] ?? existingMeetingId === undefined,
     setChecked: ({ key }, isChecked) =>
       setCheckedByKey((previous) => ({ ...previous, [key]: isChecked })),
-    setMatch: ({ index }, match) =>
-      setRecipients((previous) =>
-        previous.map((entry) => (entry.index === index ? { ...entry, match } : entry)),
-      ),
+    setMatch: ({ draft }, match) => setChoices((previous) => new Map(previous).set(draft, match)),
   }
 }

@@ -34,7 +34,7 @@ export function useChooseScout(
   }
 
   return (recipient) =>
-    showActions(t('awards.import.question', { award: recipient.awards[0] }), [
+    showActions(t('awards.import.question', { award: recipient.awards[0]?.award }), [
       ...recipient.candidates.map((scout) => ({
         detail: describeCandidate(scout, recipient),
         icon: User,

@@ -2,13 +2,14 @@ import type { UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { formatScoutName } from '../../domain/scouts/names'
-import { normalizeScout, type ScoutDraft } from '../../domain/scouts/roster'
+import type { ScoutDraft } from '../../domain/scouts/roster'
 import { useAppDispatch } from '../../redux/hooks'
 import { addScouts } from '../../redux/scouts/scoutThunks'
 import { toastShown } from '../../redux/toast/toastSlice'
 import ButtonAction from '../kit/ButtonAction'
 import Card from '../kit/Card'
 import FormScout from './FormScout'
+import { useConfirmFirstName } from './useConfirmFirstName'
 
 type Props = { form: UseFormReturn<ScoutDraft>; onAdded: () => void }
 
@@ -17,10 +18,12 @@ export default function CardAddScout(props: Props): React.ReactElement {
   const { form, onAdded } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const confirmFirstName = useConfirmFirstName()
 
-  const submitForm = form.handleSubmit((draft) => {
-    if (dispatch(addScouts([draft]))) {
-      const name = formatScoutName(normalizeScout(draft))
+  const submitForm = form.handleSubmit(async (values) => {
+    const draft = await confirmFirstName(values)
+    if (draft && dispatch(addScouts([draft]))) {
+      const name = formatScoutName(draft)
       dispatch(toastShown(t('scouts.addedName', { name })))
       form.resetField('firstName')
       form.resetField('lastInitial')

@@ -10,6 +10,7 @@ import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import ModalForm from '../sheets/ModalForm'
 import FormScout from './FormScout'
+import { useConfirmFirstName } from './useConfirmFirstName'
 import { useDeleteScouts } from './useDeleteScouts'
 
 type Props = { onClose: () => void; scout: Scout }
@@ -18,12 +19,16 @@ export default function ModalScout(props: Props): React.ReactElement {
   const { onClose, scout } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const confirmFirstName = useConfirmFirstName()
   const deleteScouts = useDeleteScouts()
   const form = useForm<ScoutDraft>({ defaultValues: scout })
 
-  const submitForm = form.handleSubmit((values) => {
-    dispatch(updateScouts([{ scout, values }]))
-    onClose()
+  const submitForm = form.handleSubmit(async (draft) => {
+    const values = draft.firstName === scout.firstName ? draft : await confirmFirstName(draft)
+    if (values) {
+      dispatch(updateScouts([{ scout, values }]))
+      onClose()
+    }
   })
 
   async function deleteScout(): Promise<void> {

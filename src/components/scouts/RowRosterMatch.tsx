@@ -1,68 +1,107 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
-import type { RosterMatch } from '../../domain/scouts/matchRoster'
+import type { RosterChoice, RosterMatch } from '../../domain/scouts/matchRoster'
 import { formatScoutName } from '../../domain/scouts/names'
+import { listImportedNames } from '../../domain/scouts/roster'
+import { joinDetails } from '../../domain/text'
 import { formatDen } from '../dens/denDisplay'
-import RowCheckbox from '../kit/RowCheckbox'
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
+import AppText from '../kit/AppText'
 import RowItem from '../kit/RowItem'
-import Tag from '../kit/Tag'
+import TileIcon from '../kit/TileIcon'
 import { useShowActions } from '../sheets/useShowActions'
 
-export type RosterDecision = 'add' | 'move' | 'omit'
+type Props = { choice: RosterChoice; match: RosterMatch; onChange: (choice: RosterChoice) => void }
 
-type Props = {
-  decision: RosterDecision | undefined
-  match: RosterMatch
-  onChange: (decision: RosterDecision) => void
-}
-
+/** An imported scout who may be on the roster or in the sheet already, or whose name is ambiguous. */
 export default function RowRosterMatch(props: Props): React.ReactElement {
-  const { decision, match, onChange } = props
+  const { choice, match, onChange } = props
   const { draft, scout, status } = match
   const { t } = useTranslation()
   const showActions = useShowActions()
-  const name = formatScoutName(draft)
-  if (!scout) {
-    return (
-      <RowCheckbox
-        detail={formatDen(draft.den)}
-        isChecked={decision === 'add'}
-        onChange={(isChecked) => onChange(isChecked ? 'add' : 'omit')}
-        title={name}
-      />
-    )
+  const isNarrowScreen = useIsNarrowScreen()
+  const reason = status === 'new' ? (draft.ambiguity ?? 'singleName') : status
+  const hasMenu = reason === 'otherDen' || reason === 'wordCount'
+  const isOmitted = choice.action === 'omit'
+  const isOpen = isOmitted || (reason === 'wordCount' && !choice.name)
+  const values = {
+    den: formatDen(draft.den),
+    name: formatScoutName(choice.name ?? draft),
+    rosterDen: formatDen(scout?.den),
+    rosterName: scout && formatScoutName(scout),
   }
-  if (status === 'existing') {
-    return <RowItem detail={formatDen(scout.den)} title={name} titleColor="textMuted" />
-  }
-  const values = { den: formatDen(draft.den), name, rosterDen: formatDen(scout.den) }
+  const shownScout =
+    status === 'existing' && scout && isOmitted ? scout : { ...draft, ...choice.name }
 
-  function showDecisions(): void {
-    showActions(t('scouts.import.question', values), [
-      {
+  function getDetail(): string {
+    if (reason === 'wordCount' && isOmitted) {
+      return t('scouts.import.decisions.omit')
+    }
+    return isOpen
+      ? t(`scouts.import.reasons.${reason}`, values)
+      : t(`scouts.import.decisions.${choice.action}`, values)
+  }
+
+  function getLinkLabel(): string {
+    if (hasMenu) {
+      return t(isOpen ? 'scouts.import.decisions.undecided' : 'scouts.import.change')
+    }
+    if (!isOmitted) {
+      return t('common.undo')
+    }
+    return t(reason === 'singleName' ? 'common.add' : 'scouts.import.differentScout')
+  }
+
+  function showChoices(): void {
+    const names = reason === 'wordCount' ? listImportedNames(draft) : [draft]
+    showActions(t(scout ? 'scouts.import.question' : 'scouts.import.nameQuestion', values), [
+      scout !== undefined && {
         icon: ArrowRight,
         label: t('scouts.import.sameScout', values),
-        onPress: () => onChange('move'),
+        onPress: () => onChange({ action: 'move' }),
       },
-      { icon: UserPlus, label: t('scouts.import.addAsNew'), onPress: () => onChange('add') },
-      { icon: X, label: t('scouts.import.omit'), onPress: () => onChange('omit'), tone: 'neutral' },
+      ...names.map(({ firstName, lastInitial }) => ({
+        icon: UserPlus,
+        label: scout
+          ? t('scouts.import.differentScout')
+          : formatScoutName({ firstName, lastInitial }),
+        onPress: () => onChange({ action: 'add', name: { firstName, lastInitial } }),
+      })),
+      {
+        icon: X,
+        label: t('scouts.import.omit'),
+        onPress: () => onChange({ action: 'omit' }),
+        tone: 'neutral',
+      },
     ])
   }
 
+  const decidedIcon = choice.action === 'move' ? ArrowRight : UserPlus
   return (
     <RowItem
-      detail={t('scouts.import.denConflict', values)}
-      onPress={showDecisions}
-      title={name}
+      detail={getDetail()}
+      leading={
+        !isNarrowScreen && (
+          <TileIcon
+            icon={isOpen ? CircleQuestionMark : decidedIcon}
+            tone={isOpen ? 'warning' : 'success'}
+          />
+        )
+      }
+      onPress={hasMenu ? showChoices : () => onChange({ action: isOmitted ? 'add' : 'omit' })}
+      title={joinDetails(formatScoutName(shownScout), shownScout.den && formatDen(shownScout.den))}
       trailing={
-        <Tag
-          label={t(`scouts.import.decisions.${decision ?? 'undecided'}`)}
-          tone={decision ? 'primary' : 'warning'}
-        />
+        <AppText color="primary" style={styles.link} variant="control">
+          {getLinkLabel()}
+        </AppText>
       }
     />
   )
 }
+
+const styles = StyleSheet.create({ link: { maxWidth: '45%' } })

@@ -2,6 +2,7 @@ import catalog from '../../../content/awards.json'
 import { listAdventures } from '../adventures/adventures'
 import { findRank } from '../dens/denNames'
 import { ENGLISH_RANK_NAMES, type Rank, RANKS } from '../dens/ranks'
+import { MAX_TITLE_LENGTH } from '../limits'
 import { collapseWhitespace } from '../scouts/names'
 import { matchesQuery, normalizeText } from '../text'
 
@@ -13,11 +14,17 @@ let catalogNamesByKey: Map<string, string> | undefined
 
 /** Returns the catalog's spelling, such as "Bobcat" for "Bobcat (Wolf) Adventure", or else `name`. */
 export function normalizeAwardName(name: string): string {
-  catalogNamesByKey ??= new Map(
-    listCatalogNames(RANKS).map((entry) => [getCatalogKey(entry), entry]),
-  )
   const text = collapseWhitespace(name)
-  return catalogNamesByKey.get(getCatalogKey(text)) ?? text
+  return findCatalogName(text) ?? text
+}
+
+export function isCatalogAward(name: string): boolean {
+  return name.length <= MAX_TITLE_LENGTH && findCatalogName(collapseWhitespace(name)) !== undefined
+}
+
+/** Returns the rank in a name such as "Bobcat (Wolf)", which normalizeAwardName removes. */
+export function findStatedRank(name: string): Rank | undefined {
+  return findRank(/\(([^()]*)\)/.exec(name)?.[1] ?? '')
 }
 
 /** Returns the key under which two awards of one scout are duplicates. */
@@ -30,6 +37,13 @@ export function suggestAwards(ranks: readonly Rank[], query: string): string[] {
   return listCatalogNames(ranks.length > 0 ? ranks : RANKS).filter((name) =>
     matchesQuery(name, query.replaceAll('’', "'")),
   )
+}
+
+function findCatalogName(name: string): string | undefined {
+  catalogNamesByKey ??= new Map(
+    listCatalogNames(RANKS).map((entry) => [getCatalogKey(entry), entry]),
+  )
+  return catalogNamesByKey.get(getCatalogKey(name))
 }
 
 function listCatalogNames(ranks: readonly Rank[]): string[] {
@@ -51,5 +65,6 @@ function getCatalogKey(name: string): string {
     .replace(/\.$/, '')
     .replace(/ ?\(([^()]*)\)/, (parenthetical, text) => (findRank(text) ? '' : parenthetical))
     .replace(TYPE_SUFFIX, '')
+    .replace('&', 'and')
     .replace(/['’]s\b|[\s!,'’–-]/g, '')
 }

@@ -1,10 +1,25 @@
 import type { AwardItem } from '../../generated/api'
 import { groupBy, sortBy } from '../collections'
 import { areDenNamesCompatible } from '../dens/denNames'
-import type { ImportedScout, RosterScout } from '../scouts/roster'
+import type { Rank } from '../dens/ranks'
+import { NameIndex } from '../scouts/NameIndex'
+import {
+  type ImportedScout,
+  listImportedNames,
+  type RosterScout,
+  type SheetScout,
+} from '../scouts/roster'
 import { normalizeText } from '../text'
-import { getAwardKey, normalizeAwardName } from './awardNames'
-import type { AwardRow } from './parseAwardCsv'
+import { findStatedRank, getAwardKey, normalizeAwardName } from './awardNames'
+
+export type AwardRow = SheetScout & {
+  award: string
+  /** Equal for the rows of one scout. It separates two "Liam T" without keeping a last name. */
+  recipientIndex: number
+}
+
+/** `award` has the catalog's spelling. `statedRank` is the rank in a name such as "Bobcat (Wolf)". */
+export type RecipientAward = { award: string; statedRank: Rank | undefined }
 
 type ResolvedAwardRow = ImportedScout & Omit<AwardRow, 'den'>
 
@@ -13,8 +28,8 @@ export type RecipientMatch = RosterScout | 'new' | 'omitted'
 
 /** One scout of an award file. */
 export type Recipient = {
-  awards: string[]
-  /** The roster scouts with this name, in any den. */
+  awards: RecipientAward[]
+  /** The roster scouts with this name, or else with a similar one, in any den. */
   candidates: RosterScout[]
   draft: ImportedScout
   index: number
@@ -38,23 +53,26 @@ function listRecipients(
   rows: readonly ResolvedAwardRow[],
   scouts: readonly RosterScout[],
 ): Recipient[] {
-  const scoutsByFirstName = groupBy(scouts, ({ firstName }) => normalizeText(firstName))
-  const recipients = new Map<number, Recipient>()
-  for (const { award, recipientIndex: index, ...draft } of rows) {
-    const recipient = recipients.get(index) ?? {
-      awards: [],
-      candidates: (scoutsByFirstName.get(normalizeText(draft.firstName)) ?? []).filter((scout) =>
-        areInitialsCompatible(scout.lastInitial, draft.lastInitial),
-      ),
+  const nameIndex = new NameIndex(scouts)
+  return [...groupBy(rows, ({ recipientIndex }) => recipientIndex)].map(([index, scoutRows]) => {
+    // A sheet may give a scout's initial or den on only some of the rows.
+    const draft = sortBy(
+      scoutRows,
+      ({ lastInitial }) => Number(!lastInitial),
+      ({ den }) => Number(!den),
+    )[0]!
+    const similarScouts = nameIndex.listSimilarScouts(draft)
+    const namedScouts = similarScouts.filter((scout) => hasImportedName(scout, draft))
+    return {
+      awards: scoutRows.map(({ award }) => ({
+        award: normalizeAwardName(award),
+        statedRank: findStatedRank(award),
+      })),
+      candidates: namedScouts.length > 0 ? namedScouts : similarScouts,
       draft,
       index,
     }
-    recipients.set(index, {
-      ...recipient,
-      awards: [...recipient.awards, normalizeAwardName(award)],
-    })
-  }
-  return [...recipients.values()]
+  })
 }
 
 /** Matches recipients that share a first name. No scout is matched to two of them. */
@@ -70,7 +88,9 @@ function matchGroup(group: Recipient[], existingKeys: Set<string>): Recipient[] 
     return { ...recipient, match }
   })
   return matchedGroup.map((recipient) =>
-    !recipient.match && recipient.candidates.every((scout) => matchedScouts.has(scout))
+    !recipient.match &&
+    recipient.draft.ambiguity !== 'repeat' &&
+    recipient.candidates.every((scout) => matchedScouts.has(scout))
       ? { ...recipient, match: 'new' }
       : recipient,
   )
@@ -94,12 +114,24 @@ function listCertainScouts(
   }
   // On a re-import, the awards of the earlier import identify each scout.
   return scouts.filter(({ id: scoutId }) =>
-    recipient.awards.every((award) => existingKeys.has(getAwardKey({ award, scoutId }))),
+    recipient.awards.every(({ award }) => existingKeys.has(getAwardKey({ award, scoutId }))),
   )
 }
 
 function isPossibleMatch({ candidates, draft }: Recipient, scout: RosterScout): boolean {
-  return candidates.includes(scout) && areDenNamesCompatible(scout.den, draft.den)
+  return (
+    candidates.includes(scout) &&
+    hasImportedName(scout, draft) &&
+    areDenNamesCompatible(scout.den, draft.den)
+  )
+}
+
+function hasImportedName(scout: RosterScout, draft: ImportedScout): boolean {
+  return listImportedNames(draft).some(
+    ({ firstName, lastInitial }) =>
+      normalizeText(firstName) === normalizeText(scout.firstName) &&
+      areInitialsCompatible(lastInitial, scout.lastInitial),
+  )
 }
 
 function areInitialsCompatible(left: string, right: string): boolean {

@@ -1,10 +1,9 @@
 import type { AwardItem } from '../../generated/api'
 import { groupBy, sortBy } from '../collections'
 import { getAwardKey } from './awardNames'
-import type { Recipient } from './matchRecipients'
+import type { Recipient, RecipientAward } from './matchRecipients'
 
-export type ImportedAward = {
-  award: string
+export type ImportedAward = RecipientAward & {
   /** The meeting that already lists this award for this scout. */
   existingMeetingId: string | undefined
   key: string
@@ -27,11 +26,11 @@ export function planAwardImport(
     if (match === undefined || match === 'omitted') {
       continue
     }
-    for (const award of awards) {
+    for (const { award, statedRank } of awards) {
       const key = getAwardKey({ award, scoutId: match === 'new' ? `new-${index}` : match.id })
       const meetingIds = existingByKey.get(key)?.map((existing) => existing.meetingId) ?? []
       const existingMeetingId = meetingIds.includes(meetingId) ? meetingId : meetingIds[0]
-      importedByKey.set(key, { award, existingMeetingId, key, recipient })
+      importedByKey.set(key, { award, existingMeetingId, key, recipient, statedRank })
     }
   }
   return [...importedByKey.values()]

@@ -10,8 +10,8 @@ export type CsvErrorCode =
   | 'noNameColumn'
   | 'noScouts'
   | 'tooManyAwards'
+  | 'tooManyColumns'
   | 'tooManyScouts'
-  | 'unrecognizedLine'
 
 /** Holds no cell text, because cells may contain last names, birth dates and addresses. */
 export class CsvError extends Error {
@@ -25,8 +25,11 @@ export class CsvError extends Error {
   }
 }
 
-/** Returns `text`, or throws if it is longer than `limit`. */
-export function checkCellLength(text: string, limit: number, rowNumber: number): string {
+/** Returns `text`, or throws if it has an undecodable byte or is longer than `limit`. */
+export function checkCell(text: string, limit: number, rowNumber: number): string {
+  if (text.includes('\ufffd')) {
+    throw new CsvError('encoding')
+  }
   if (text.length > limit) {
     throw new CsvError('cellTooLong', { limit, rowNumber })
   }

@@ -1,4 +1,4 @@
-/** Decodes UTF-8. Invalid bytes become U+FFFD, which readScoutTable rejects. */
+/** Decodes UTF-8. Invalid bytes become U+FFFD, which checkCell rejects in a cell that is used. */
 export function decodeCsv(bytes: Uint8Array): string {
   return new TextDecoder().decode(bytes)
 }

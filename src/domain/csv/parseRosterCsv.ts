@@ -1,34 +1,81 @@
 import { MAX_SCOUTS_PER_PACK } from '../limits'
-import { getInitial } from '../scouts/names'
-import type { ScoutRow } from '../scouts/roster'
-import { createScoutRow } from './createScoutRow'
+import type { ScoutRow, SheetScout } from '../scouts/roster'
+import { getCell } from './cellValues'
 import { CsvError } from './CsvError'
-import { readScoutName } from './readScoutName'
-import { readScoutTable, type TableRow } from './readScoutTable'
+import { haveCompatibleDens, identifyScouts } from './identifyScouts'
+import { listDataRows } from './listDataRows'
+import { createNonScoutTest, isOmittedGroup } from './memberFilter'
+import { createScoutReader, fillDens, type ScoutEntry } from './readScouts'
+import { readRosterSheet } from './readSheet'
+import { detectRosterLayout, type RosterLayout } from './scoutColumns'
+import { buildTable } from './table'
 
-/** Returns the scouts in file order, with dens as the file spells them. Throws CsvError. */
-export function parseRosterCsv(text: string): ScoutRow[] {
-  const scouts = readScoutTable(text)
-    .rows.filter((row) => !isAdult(row))
-    .map((row) => createScoutRow(readScoutName(row), row.getCell('den'), row.rowNumber))
-    .filter(({ firstName }) => getInitial(firstName) !== '')
-  return checkScoutCount(scouts)
+export type ParsedRoster = {
+  /** Adults, den chiefs and former members. */
+  nonScoutCount: number
+  scouts: SheetScout[]
+  /** The rows whose name cells have text that is not a scout's name. */
+  unreadableRowNumbers: number[]
 }
 
-/** Returns `scouts`, or throws if there are none or more than a pack may have. */
-export function checkScoutCount(scouts: ScoutRow[]): ScoutRow[] {
-  if (scouts.length === 0) {
+/** Returns each scout once, in file order, with dens as the file spells them. Throws CsvError. */
+export function parseRosterCsv(text: string): ScoutRow[] {
+  const { scouts } = readRoster(detectRosterLayout(buildTable(readRosterSheet(text))))
+  return scouts
+    .filter(({ ambiguity }) => ambiguity !== 'repeat')
+    .map(({ den, firstName, lastInitial }) => ({ firstName, lastInitial, den }))
+}
+
+/** Like parseRosterCsv, with chosen columns, and with what a leader should review. */
+export function readRoster({ scouts: scoutColumns, table }: RosterLayout): ParsedRoster {
+  const [columns = {}] = scoutColumns
+  const isNonScout = createNonScoutTest(table, columns)
+  const allRows = fillDens(listDataRows(table, columns), columns)
+  const rows = allRows.filter((row) => !isOmittedGroup(row.heading) && !isNonScout(row))
+  const readScouts = createScoutReader(table, scoutColumns, rows)
+  const entries: ScoutEntry[] = []
+  const unreadableRowNumbers: number[] = []
+  for (const row of rows) {
+    const rowEntries = readScouts(row)
+    if (
+      rowEntries.length === 0 &&
+      getCell(row, columns.name) + getCell(row, columns.lastName) !== ''
+    ) {
+      unreadableRowNumbers.push(row.rowNumber)
+    }
+    entries.push(...rowEntries)
+    if (entries.length > MAX_SCOUTS_PER_PACK) {
+      throw new CsvError('tooManyScouts', { limit: MAX_SCOUTS_PER_PACK })
+    }
+  }
+  if (entries.length === 0) {
     throw new CsvError('noScouts')
   }
-  if (scouts.length > MAX_SCOUTS_PER_PACK) {
-    throw new CsvError('tooManyScouts', { limit: MAX_SCOUTS_PER_PACK })
+  return {
+    nonScoutCount: allRows.length - rows.length,
+    scouts: markAmbiguities(entries),
+    unreadableRowNumbers,
   }
-  return scouts
 }
 
-function isAdult(row: TableRow): boolean {
-  const position = row.getCell('position')
-  return position
-    ? !/^youth/i.test(position)
-    : /adult|leader|parent/i.test(row.getCell('memberType'))
+/** Two rows with one first name and initial are two scouts, unless a last name shows otherwise. */
+function markAmbiguities(entries: ScoutEntry[]): SheetScout[] {
+  const identities = identifyScouts(entries)
+  const expectsInitials =
+    entries.filter(({ scout }) => scout.lastInitial).length >= entries.length / 2
+  const firstEntries = new Map<number, ScoutEntry>()
+  return entries.map((entry, entryIndex) => {
+    const { hasLastName, index, isAmbiguous } = identities[entryIndex]!
+    const firstEntry = firstEntries.get(index) ?? entry
+    firstEntries.set(index, firstEntry)
+    if (
+      isAmbiguous ||
+      (hasLastName && firstEntry !== entry && haveCompatibleDens(firstEntry, entry))
+    ) {
+      return { ...entry.scout, ambiguity: 'repeat' }
+    }
+    return expectsInitials && entry.scout.lastInitial === ''
+      ? { ...entry.scout, ambiguity: 'singleName' }
+      : entry.scout
+  })
 }

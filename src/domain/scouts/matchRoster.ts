@@ -1,17 +1,27 @@
-import { groupBy } from '../collections'
 import type { DatedDen } from '../dens/denDirectory'
 import { areDenNamesCompatible } from '../dens/denNames'
-import { getNameKey } from './names'
+import { NameIndex } from './NameIndex'
+import type { ScoutName } from './names'
 import type { ImportedScout, RosterScout } from './roster'
 
 export type RosterMatch = {
   draft: ImportedScout
   scout: RosterScout | undefined
-  /** `otherDen` is ambiguous: either `scout` changed dens, or `draft` is another child. */
-  status: 'existing' | 'new' | 'otherDen'
+  /** With `otherDen` and `similarName`, `draft` may be `scout` or another child. */
+  status: 'existing' | 'new' | 'otherDen' | 'similarName'
 }
 
-const DEN_CONDITIONS_BY_PRIORITY: ((left?: DatedDen, right?: DatedDen) => boolean)[] = [
+/** `name` replaces the imported name of a scout to add. */
+export type RosterChoice = { action: 'add' | 'move' | 'omit'; name?: ScoutName }
+export type RosterChoices = ReadonlyMap<RosterMatch, RosterChoice>
+export type RosterImportPlan = {
+  additions: ImportedScout[]
+  moves: { draft: ImportedScout; scout: RosterScout }[]
+}
+
+type DenCondition = (left?: DatedDen, right?: DatedDen) => boolean
+
+const DEN_CONDITIONS_BY_PRIORITY: DenCondition[] = [
   (left, right) => left?.id === right?.id,
   areDenNamesCompatible,
   () => true,
@@ -22,24 +32,63 @@ export function matchRoster(
   drafts: readonly ImportedScout[],
   scouts: readonly RosterScout[],
 ): RosterMatch[] {
-  const unmatchedByName = groupBy(scouts, getNameKey)
-  const scoutByDraft = new Map<ImportedScout, RosterScout | undefined>()
-  for (const matchesDen of DEN_CONDITIONS_BY_PRIORITY) {
-    for (const draft of drafts.filter((entry) => !scoutByDraft.has(entry))) {
-      const candidates = unmatchedByName.get(getNameKey(draft)) ?? []
-      const index = candidates.findIndex(({ den }) => matchesDen(den, draft.den))
-      if (index !== -1) {
-        scoutByDraft.set(draft, candidates.splice(index, 1)[0])
+  const index = new NameIndex(scouts)
+  const unmatchedScouts = new Set(scouts)
+  const scoutByDraft = new Map<ImportedScout, RosterScout>()
+
+  function pairDrafts(
+    listCandidates: (draft: ImportedScout) => RosterScout[],
+    matchesDen: DenCondition,
+  ): void {
+    for (const draft of drafts.filter(
+      (entry) => !scoutByDraft.has(entry) && entry.ambiguity !== 'repeat',
+    )) {
+      const scout = listCandidates(draft).find(
+        (entry) => unmatchedScouts.has(entry) && matchesDen(entry.den, draft.den),
+      )
+      if (scout) {
+        unmatchedScouts.delete(scout)
+        scoutByDraft.set(draft, scout)
       }
     }
   }
+
+  for (const matchesDen of DEN_CONDITIONS_BY_PRIORITY) {
+    pairDrafts((draft) => index.listEqualScouts(draft), matchesDen)
+  }
+  pairDrafts((draft) => index.listSimilarScouts(draft), areDenNamesCompatible)
   return drafts.map((draft) => {
     const scout = scoutByDraft.get(draft)
     if (!scout) {
       return { draft, scout, status: 'new' }
     }
+    if (!index.listEqualScouts(draft).includes(scout)) {
+      return { draft, scout, status: 'similarName' }
+    }
     return { draft, scout, status: isInImportedDen(scout, draft.den) ? 'existing' : 'otherDen' }
   })
+}
+
+/** A row that may repeat a scout, or may hold only a last name, is omitted until a leader adds it. */
+export function getRosterChoice(match: RosterMatch, choices: RosterChoices): RosterChoice {
+  const { ambiguity } = match.draft
+  const isAdded = match.status === 'new' && ambiguity !== 'repeat' && ambiguity !== 'singleName'
+  return choices.get(match) ?? { action: isAdded ? 'add' : 'omit' }
+}
+
+export function planRosterImport(
+  matches: readonly RosterMatch[],
+  choices: RosterChoices,
+): RosterImportPlan {
+  const entries = matches.map((match) => ({ ...match, ...getRosterChoice(match, choices) }))
+  return {
+    additions: entries.flatMap(({ action, draft, name }) =>
+      action === 'add' ? [{ ...draft, ...name }] : [],
+    ),
+    moves: entries.flatMap(({ action, draft, scout }) =>
+      action === 'move' && scout ? [{ draft, scout }] : [],
+    ),
+  }
 }
 
 /** A file that gives only a rank agrees with every den of that rank. */

@@ -1,7 +1,7 @@
 import { buildRosterScout, resolveRows } from '../../../test/support/dens'
 import { parseRosterCsv } from '../csv/parseRosterCsv'
 import { matchRoster } from './matchRoster'
-import { getInitial } from './names'
+import { findShorterFirstName, getInitial } from './names'
 import { groupScoutsByDen, normalizeScout } from './roster'
 
 const AVA = { firstName: 'Ava', lastInitial: 'R', den: 'Wolf' }
@@ -64,6 +64,32 @@ test('the same name in the other den of a rank is ambiguous', () => {
 
   expect(listStatuses([{ ...AVA, den: 'Wolf Den 7' }], [scout])).toEqual(['otherDen'])
 })
+
+test.each([
+  ['a longer first name', { firstName: 'Avalon' }, 'similarName'],
+  [
+    'a second first name with that initial',
+    { firstName: 'Ava Rose', lastInitial: 'O' },
+    'similarName',
+  ],
+  ['that nickname', { firstName: 'Genevieve', otherNames: [AVA] }, 'existing'],
+  ['another initial', { lastInitial: 'S' }, 'new'],
+])('beside Ava R., a scout with %s has the expected status', (_description, values, expected) => {
+  expect(listStatuses([{ ...AVA, ...values }], [buildRosterScout(AVA)])).toEqual([expected])
+})
+
+test.each([
+  ['Ava Rookwood', 'R', 'Ava'],
+  ['Rookwood, Ava', 'R', 'Ava'],
+  ['Mary Kate Olsen', 'O', 'Mary Kate'],
+  ['Mary Kate', 'O', undefined],
+  ['Rose', 'R', undefined],
+])(
+  'the first name "%s" with the initial %s is shortened to %s',
+  (firstName, lastInitial, expected) => {
+    expect(findShorterFirstName({ firstName, lastInitial })).toBe(expected)
+  },
+)
 
 test('a den number column separates two dens of one rank', () => {
   const text = 'Name,Den Type,Den Number\nAva R,Wolf,3\nBen K,Wolf,7\nCora M,Bear,4'

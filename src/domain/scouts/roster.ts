@@ -3,20 +3,33 @@ import { groupBy, sortBy } from '../collections'
 import { type DatedDen, type DenDirectory, findDen, sortDens } from '../dens/denDirectory'
 import { resolveDenNames } from '../dens/resolveDenNames'
 import type { LocalDate } from '../time/localTime'
-import { collapseWhitespace, getInitial, getNameKey } from './names'
+import { collapseWhitespace, getInitial, getNameKey, type ScoutName } from './names'
 
 export type ScoutDraft = Pick<Scout, 'denId' | 'firstName' | 'lastInitial'>
 /** A scout with its den on one date. */
 export type RosterScout = Scout & { den: DatedDen | undefined }
 /** A scout of an imported file, with the den as the file spells it. */
 export type ScoutRow = Pick<Scout, 'firstName' | 'lastInitial'> & { den: string }
+/** What an imported file leaves open about a scout. */
+type ImportHints = {
+  /** The row may repeat another, has one name where others have two, or has three or more words. */
+  ambiguity?: 'repeat' | 'singleName' | 'wordCount'
+  /** Other readings of the name, and its nickname. The roster may have the scout under any. */
+  otherNames?: ScoutName[]
+}
+/** `nameColumn` is the index of the column that the name came from. */
+export type SheetScout = ScoutRow & ImportHints & { nameColumn?: number }
 /** A scout of an imported file. Its den may be unsaved. */
-export type ImportedScout = ScoutDraft & { den: DatedDen | undefined }
+export type ImportedScout = ScoutDraft & ImportHints & { den: DatedDen | undefined }
 export type DenGroup = { den: DatedDen | undefined; scouts: RosterScout[] }
 
 /** Trims the name and uppercases the initial. */
 export function normalizeScout({ denId, firstName, lastInitial }: ScoutDraft): ScoutDraft {
   return { firstName: collapseWhitespace(firstName), lastInitial: getInitial(lastInitial), denId }
+}
+
+export function listImportedNames(scout: ImportedScout): ScoutName[] {
+  return [scout, ...(scout.otherNames ?? [])]
 }
 
 export function buildRoster(

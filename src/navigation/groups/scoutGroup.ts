@@ -1,5 +1,6 @@
 import AwardCreate from '../../screens/awards/AwardCreate'
 import AwardImport from '../../screens/awards/AwardImport'
+import RosterImport from '../../screens/scouts/RosterImport'
 import Scouts from '../../screens/scouts/Scouts'
 import { deferScreen } from '../deferScreen'
 import { useCanPlan } from '../roleConditions'
@@ -9,6 +10,7 @@ export const scoutGroup = {
   screens: {
     AwardCreate: deferScreen(() => AwardCreate),
     AwardImport: deferScreen(() => AwardImport),
+    RosterImport: deferScreen(() => RosterImport),
     Scouts: deferScreen(() => Scouts),
   },
 }

@@ -2,9 +2,11 @@ import { v4 as createUuid } from 'uuid'
 
 import { MAX_SCOUTS_PER_PACK } from '../../domain/limits'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
-import { normalizeScout, type ScoutDraft } from '../../domain/scouts/roster'
+import type { RosterImportPlan } from '../../domain/scouts/matchRoster'
+import { listScoutDens, normalizeScout, type ScoutDraft } from '../../domain/scouts/roster'
 import type { Scout } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
+import { saveDens } from '../dens/denThunks'
 import { saveChanges } from '../planning/planningThunks'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
@@ -32,6 +34,20 @@ export function addScouts(drafts: readonly ScoutDraft[]): AppThunk<boolean> {
     const scouts = drafts.map((draft) => ({ ...normalizeScout(draft), id: createUuid() }))
     dispatch(saveChanges(scouts.map((scout) => buildCreate('scout', scout))))
     return true
+  }
+}
+
+/** Returns false, and saves nothing, if the roster would exceed its limit. */
+export function importRoster({ additions, moves }: RosterImportPlan): AppThunk<boolean> {
+  return (dispatch) => {
+    if (!dispatch(checkScoutLimit(additions.length))) {
+      return false
+    }
+    dispatch(saveDens(listScoutDens([...additions, ...moves.map(({ draft }) => draft)])))
+    dispatch(
+      updateScouts(moves.map(({ draft, scout }) => ({ scout, values: { denId: draft.denId } }))),
+    )
+    return dispatch(addScouts(additions))
   }
 }
 

@@ -45,7 +45,7 @@ export default function CalendarImport({ route }: Props): React.ReactElement {
         sources={preview.plan.possibleSources}
       />
     ) : (
-      <ImportReview preview={preview} />
+      <ImportReview key={preview.plan.source.id} preview={preview} />
     )
   }
   return (

@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native'
 import FileUp from 'lucide-react-native/icons/file-up'
 import PawPrint from 'lucide-react-native/icons/paw-print'
 import Search from 'lucide-react-native/icons/search'
@@ -29,7 +30,11 @@ import { matchesQuery } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
 import { selectRoster } from '../../redux/scouts/scoutSelectors'
 
-export default function Scouts(): React.ReactElement {
+/** RosterImport returns with the number of scouts imported since this screen opened. */
+type Props = StaticScreenProps<{ importedCount: number } | undefined>
+
+export default function Scouts(props: Props): React.ReactElement {
+  const importedCount = props.route.params?.importedCount ?? 0
   const { t } = useTranslation()
   const today = useToday()
   const scouts = useAppSelector((state) => selectRoster(state, today))
@@ -42,15 +47,15 @@ export default function Scouts(): React.ReactElement {
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null)
   const [addedCount, setAddedCount] = useState(0)
-  const importRoster = useImportRoster(countAdditions)
+  const importRoster = useImportRoster(importedCount)
   const visibleScouts = useMemo(
     () => (query ? searchScouts(scouts, query) : scouts),
     [query, scouts],
   )
-  useRosterExitPrompt(addedCount, Boolean(form.formState.dirtyFields.firstName))
+  useRosterExitPrompt(addedCount + importedCount, Boolean(form.formState.dirtyFields.firstName))
 
-  function countAdditions(count: number): void {
-    setAddedCount((previousCount) => previousCount + count)
+  function countAddition(): void {
+    setAddedCount((previousCount) => previousCount + 1)
   }
 
   function endSelection(): void {
@@ -79,7 +84,7 @@ export default function Scouts(): React.ReactElement {
     if (query !== null) {
       return <InputSearch autoFocus onChange={setQuery} value={query} />
     }
-    return isSelecting ? undefined : <CardAddScout form={form} onAdded={() => countAdditions(1)} />
+    return isSelecting ? undefined : <CardAddScout form={form} onAdded={countAddition} />
   }
 
   const selectedScouts = scouts.filter(({ id }) => selection.selectedIds.has(id))

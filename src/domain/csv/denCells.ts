@@ -1,0 +1,54 @@
+import { findRank } from '../dens/denNames'
+import { ENGLISH_RANK_NAMES, RANKS } from '../dens/ranks'
+import { normalizeText } from '../text'
+import { isBlank } from './cellValues'
+
+/** Indexed like RANKS. */
+const GRADE_PATTERNS = [
+  /^(kg?|kinder(gar[dt]en)?)$/,
+  /^(1st|first)$/,
+  /^(2nd|second)$/,
+  /^(3rd|third)$/,
+  /^(4th|fourth)$/,
+  /^(5th|fifth)$/,
+]
+const NO_DEN_PATTERN = /^\W*(unassigned|not assigned|no (den|patrol))\b/i
+const UNRANKED_DEN_PATTERN = /^den ?#? ?(\d+|[a-z])$|^(\S+ ){1,2}(den|patrol)$/i
+const PART_SEPARATOR = / ?[():] ?| [-–—/] /
+const MAX_HEADING_LENGTH = 200
+
+/** Returns the den as the cell spells it, the rank of a school grade, or '' for no den. */
+export function readDenCell(text: string, isGradeColumn: boolean): string {
+  if (isBlank(text) || NO_DEN_PATTERN.test(text)) {
+    return ''
+  }
+  const parts = text.split(PART_SEPARATOR)
+  const rankName = parts.map((part) => findGradeRankName(part, isGradeColumn)).find(Boolean)
+  if (rankName) {
+    return parts.find(findRank) ?? rankName
+  }
+  return isGradeColumn && !findRank(text) ? '' : text
+}
+
+/** Returns the den that a heading such as "Tigers - Mrs. Wren" names, or undefined if it is none. */
+export function findDenName(text: string, knownDens: readonly string[]): string | undefined {
+  if (text.length > MAX_HEADING_LENGTH) {
+    return undefined
+  }
+  const name = readDenCell(text.replace(/^[-*=# ]+|([-*=: ]|\(\d+\))+$/g, ''), false)
+  return [name, name.split(PART_SEPARATOR)[0]!].find(
+    (candidate) =>
+      findRank(candidate) ||
+      UNRANKED_DEN_PATTERN.test(candidate) ||
+      knownDens.some((den) => normalizeText(den) === normalizeText(candidate)),
+  )
+}
+
+/** A bare number is a grade only in a grade column. Elsewhere it is a den's number. */
+function findGradeRankName(text: string, isGradeColumn: boolean): string | undefined {
+  const key = text.toLowerCase().replace(/grader?|[ .]/g, '')
+  const isNumber = /^0?\d$/.test(key) && (isGradeColumn || /grade/i.test(text))
+  const rank =
+    RANKS[isNumber ? Number(key) : GRADE_PATTERNS.findIndex((pattern) => pattern.test(key))]
+  return rank && ENGLISH_RANK_NAMES[rank]
+}

@@ -1,0 +1,71 @@
+import { isCatalogAward } from '../awards/awardNames'
+import { sortBy } from '../collections'
+import { findRank } from '../dens/denNames'
+import { canBeName, countFilledCells, getCell, isMajority, type SheetRow } from './cellValues'
+import { findDenName } from './denCells'
+import { isNameHeader, parseHeaders } from './headers'
+
+const HEADER_SEARCH_ROW_COUNT = 50
+const STATUS_PATTERN = /^(x|y|yes|true|false|done|completed?|approved|awarded)$/i
+
+/** Finds the row with a name column and the most known columns. */
+export function findNamedHeader(
+  rows: readonly SheetRow[],
+): { index: number; matchCount: number } | undefined {
+  const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row, index) => ({
+    index,
+    isTitle: countFilledCells(row) === 1,
+    matchCount: countHeaderMatches(row.cells),
+  }))
+  return sortBy(
+    candidates.filter(({ matchCount }) => matchCount > 0),
+    ({ matchCount }) => -matchCount,
+    ({ isTitle }) => Number(isTitle),
+  )[0]
+}
+
+/** Returns 0 unless `labels` have a name column. "Den 3" is not counted, since data also has it. */
+export function countHeaderMatches(labels: readonly string[]): number {
+  const headers = parseHeaders(labels).filter(({ key, role }) => role && !/^den\d/.test(key))
+  return headers.some(isNameHeader) ? headers.length : 0
+}
+
+/** Returns the index of the first row below the titles, which have one cell. */
+export function findFirstTableIndex(rows: readonly SheetRow[]): number {
+  return Math.max(
+    0,
+    rows.findIndex((row) => countFilledCells(row) > 1 || getCell(row, 0) === ''),
+  )
+}
+
+/** Finds a header without a known name column: the first row, if it differs in kind from the rest. */
+export function findOtherHeaderIndex(rows: readonly SheetRow[]): number | undefined {
+  const index = findFirstTableIndex(rows)
+  const [firstRow, ...dataRows] = rows.slice(index, index + HEADER_SEARCH_ROW_COUNT)
+  const labels = firstRow?.cells.map((_cell, columnIndex) => getCell(firstRow, columnIndex)) ?? []
+  const isHeader =
+    new Set(labels.flatMap((label) => findRank(label) ?? [])).size > 1 ||
+    parseHeaders(labels).some(({ index: columnIndex, label, role }) => {
+      const values = dataRows.map((row) => getCell(row, columnIndex)).filter(Boolean)
+      const isGridLabel =
+        isCatalogAward(label) && !findRank(label) && isMajority(values, isStatusValue)
+      return (
+        isGridLabel || (label !== '' && !isDataValue(label) && (role || isNonTextColumn(values)))
+      )
+    })
+  return isHeader ? index : undefined
+}
+
+/** Names and dens vary too much to tell a label from a value, but numbers and addresses do not. */
+function isNonTextColumn(values: string[]): boolean {
+  return isMajority(values, (value) => !canBeName(value) && !findDenName(value, []))
+}
+
+function isDataValue(text: string): boolean {
+  return isStatusValue(text) || isCatalogAward(text) || findRank(text) !== undefined
+}
+
+/** True for a cell of a grid, as opposed to a name. */
+export function isStatusValue(text: string): boolean {
+  return !canBeName(text) || STATUS_PATTERN.test(text)
+}

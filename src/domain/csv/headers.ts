@@ -1,0 +1,98 @@
+/** What a column holds, by what remains of its label without the scout words. Earlier entries take precedence. */
+const ROLE_PATTERNS = [
+  ['firstName', /^(first(names?)?|givenname|fname|namefirst)$/],
+  ['fullName', /^((full)?names?|(name)?(first(name)?last|last(name)?first)(names?)?)$/],
+  ['fullName', /^(member(name)?|who|(awarded|presented)to|earnedby)$/],
+  ['lastName', /^(last(names?|initial)?|surname|family(name)?|lname|namelast|initial)$/],
+  ['nickname', /^(nickname|preferred(first)?name|goesby)$/],
+  ['den', /^(current|assigned|new)?dens?$/],
+  ['den', /^(den(type|level|rank|grade)|(rank|grade)den)$/],
+  ['den', /^(den(assignment|patrol)?|patrol(den)?|subunit)(name)?$/],
+  ['denNumber', /^den(number|no|num)$/],
+  ['rank', /^(current)?(rank|level)$/],
+  ['grade', /^(school|current|fall)?grade(level|school|fall)?(year)?$/],
+  ['award', /^(itemname|advancements?)$/],
+  [
+    'award',
+    /^(other)?(award|adventure|achievement|badge|(belt)?loop|pin|recognition|elective)s?(name|earned|due|completed)?$/,
+  ],
+  ['item', /^items?$/],
+  ['memberId', /^((bsa|scouting)?memberid|bsa(id|number))$/],
+  [
+    'other',
+    /^(parent|guardian)?(e?mail(address)?|phone(number)?|address|notes?|role|type|position|age|timestamp)$|^(parent|guardian)(first|last)?name$/,
+  ],
+] as const
+
+export type ColumnRole = (typeof ROLE_PATTERNS)[number][0]
+
+export type Header = {
+  index: number
+  label: string
+  /** The label's letters and digits in lowercase, without filler words. */
+  key: string
+  role: ColumnRole | undefined
+  /** Among columns that could serve one purpose, the lowest value takes precedence. */
+  priority: number
+  /** True for "Scout's name", and false for "Name", which may be a parent's. */
+  namesScout: boolean
+  /** 0 for a row's first scout, and 1 for its sibling. */
+  scoutIndex: number
+}
+
+const MAX_LABEL_LENGTH = 200
+const FILLER_WORDS = new Set(
+  'and be enter for in is legal of or please the this what which will'.split(' '),
+)
+const SCOUT_WORD =
+  '(cubscout|scout|cub|child(ren)?|youth|student|kid|participant|recipient|sibling)'
+// The lookahead keeps the first letter of "surname" and "school".
+const SCOUT_PATTERN = new RegExp(`(^first|^1st)?(your)?${SCOUT_WORD}(s(?!ur|ch))?`, 'g')
+const MEANINGFUL_NOTE_PATTERN = new RegExp(
+  `^\\((first|last|parent|guardian|adult|${SCOUT_WORD})\\)$`,
+)
+const ORDINAL_PATTERNS = [/1/, /2nd|2|second|additional|another/, /3rd|3|third/, /4th|4|fourth/]
+
+export const MAX_SCOUTS_PER_ROW = ORDINAL_PATTERNS.length
+
+/** Only whole labels match, so "Date Joined Den" is not a den and "Parent name" is not a name. */
+export function parseHeaders(labels: readonly string[]): Header[] {
+  const countsByKey = new Map<string, number>()
+  return labels.map((label, index) => {
+    const header = parseHeader(label, index)
+    // A form repeats its questions for each sibling.
+    const repeatCount = countsByKey.get(header.key) ?? 0
+    countsByKey.set(header.key, repeatCount + 1)
+    return { ...header, scoutIndex: header.scoutIndex + repeatCount }
+  })
+}
+
+export function isNameHeader({ role }: Header): boolean {
+  return role === 'firstName' || role === 'fullName'
+}
+
+export function getHeaderKey(label: string): string {
+  return label
+    .slice(0, MAX_LABEL_LENGTH)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/['’\ufffd]s\b|\bif (any|applicable|known).*/g, '')
+    .replace(/\([^()]*\)/g, (note) => (MEANINGFUL_NOTE_PATTERN.test(note) ? note : ''))
+    .replace(/#\s*$/, 'number')
+    .split(/[^a-z0-9]+/)
+    .filter((word) => !FILLER_WORDS.has(word))
+    .join('')
+}
+
+function parseHeader(label: string, index: number): Header {
+  const key = getHeaderKey(label)
+  const unownedKey = key.replace(SCOUT_PATTERN, '')
+  const namesScout = unownedKey !== key
+  const undatedKey = unownedKey.replace(/\d{4,}/, '')
+  const ordinal = ORDINAL_PATTERNS.findIndex((pattern) => pattern.test(undatedKey))
+  const topic =
+    undatedKey.replace(ORDINAL_PATTERNS[ordinal] ?? /\d$/, '') || (namesScout ? 'name' : '')
+  const priority = ROLE_PATTERNS.findIndex(([, pattern]) => pattern.test(topic))
+  const scoutIndex = Math.max(ordinal, 0) + Number(key.includes('sibling'))
+  return { index, key, label, namesScout, priority, role: ROLE_PATTERNS[priority]?.[0], scoutIndex }
+}

@@ -1,0 +1,158 @@
+import { isCatalogAward } from '../awards/awardNames'
+import { removeSuffix, startsWithParticle } from '../scouts/names'
+import { canBeName, countFilledCells, getCell, type SheetRow } from './cellValues'
+import { CsvError } from './CsvError'
+import { findDenName } from './denCells'
+import { isOmittedGroup } from './memberFilter'
+import { getLeadingText } from './readSheet'
+import type { ScoutColumns } from './scoutColumns'
+import type { Table } from './table'
+
+/** `heading` is the den or group that the nearest heading row above names, or ''. */
+export type DataRow = SheetRow & { heading: string }
+
+const TOTAL_LABEL = /^(grand |sub)?totals?\b/i
+const SCOUTS_HEADING =
+  /^(cub |active |current |new )?(scouts|cubs|youth):?$|^(unassigned|no den):?$/i
+
+/** Omits headings, repeated headers and totals. Throws CsvError for a row that may have shifted. */
+export function listDataRows(table: Table, columns: ScoutColumns, awardColumn?: number): DataRow[] {
+  const nameHeader = table.headers[columns.name ?? -1]
+  if (!nameHeader) {
+    throw new CsvError('noNameColumn')
+  }
+  const nameLabel = nameHeader.label.toLowerCase()
+  const repeatsHeader = (row: SheetRow): boolean =>
+    nameLabel !== '' && getCell(row, columns.name).toLowerCase() === nameLabel
+
+  /** A heading has a den or a group in its first filled cell, and no scout or award in another. */
+  function readHeading(row: SheetRow): string | undefined {
+    const index = row.cells.findIndex((cell) => cell.trim() !== '')
+    const hasOtherData = [columns.name, columns.lastName, awardColumn].some(
+      (other) => other !== undefined && other !== index && row.cells[other]?.trim(),
+    )
+    const isHeadingColumn =
+      index === columns.name ||
+      index === columns.lastName ||
+      (countFilledCells(row) === 1 && (index === 0 || index !== awardColumn))
+    return isHeadingColumn && !hasOtherData ? parseHeading(getCell(row, index), table) : undefined
+  }
+
+  const rows: DataRow[] = []
+  let heading =
+    (table.titleRow && countFilledCells(table.titleRow) === 1 && readHeading(table.titleRow)) || ''
+  for (const row of table.rows) {
+    if (row.hasInvalidQuotes) {
+      throw new CsvError('invalidQuotes', { rowNumber: row.rowNumber })
+    }
+    const rowHeading = readHeading(row)
+    if (rowHeading !== undefined) {
+      heading = rowHeading
+    } else if (!repeatsHeader(row) && !TOTAL_LABEL.test(getLeadingText(row))) {
+      const cells =
+        table.shape === 'header' ? alignCells(table, row, columns, awardColumn) : row.cells
+      rows.push({ cells, heading, rowNumber: row.rowNumber })
+    }
+  }
+  return rows
+}
+
+/**
+ * Copies each value of `columnIndexes` into the blank rows directly below it, as merged cells
+ * need. A sheet that repeats a value in consecutive rows does not rely on that, and is unchanged.
+ */
+export function fillDown(rows: DataRow[], columnIndexes: (number | undefined)[]): DataRow[] {
+  const indexes = columnIndexes.filter((index) => index !== undefined)
+  const getKey = (row: DataRow): string =>
+    indexes.map((index) => row.cells[index]?.trim() ?? '').join('')
+  if (
+    rows.some(
+      (row, index) => index > 0 && getKey(row) !== '' && getKey(row) === getKey(rows[index - 1]!),
+    )
+  ) {
+    return rows
+  }
+  const filledRows: DataRow[] = []
+  for (const row of rows) {
+    const previous = filledRows.at(-1)
+    const cells = [...row.cells]
+    if (getKey(row) === '' && previous?.rowNumber === row.rowNumber - 1) {
+      indexes.forEach((index) => (cells[index] = previous.cells[index] ?? ''))
+    }
+    filledRows.push({ ...row, cells })
+  }
+  return filledRows
+}
+
+function parseHeading(text: string, { knownDens }: Table): string | undefined {
+  if (SCOUTS_HEADING.test(text)) {
+    return ''
+  }
+  return isOmittedGroup(text) ? text : findDenName(text, knownDens)
+}
+
+/** Joins the cells of an unquoted "Last, First", and of an unquoted award in the last column. */
+function alignCells(
+  table: Table,
+  row: SheetRow,
+  columns: ScoutColumns,
+  awardColumn?: number,
+): string[] {
+  const columnCount = table.headers.length
+  let { cells } = row
+  const startsWithSpace = (index: number): boolean => /^ \S/.test(cells[index] ?? '')
+  if (hasSplitName(table, row, columns, awardColumn)) {
+    // With a space after every comma, "Ava, Rookwood" may as well be first name first.
+    if (!startsWithSpace(columns.name! + 1) || startsWithSpace(columns.name! + 2)) {
+      throw new CsvError('extraCells', { rowNumber: row.rowNumber })
+    }
+    cells = joinCells(cells, columns.name!, columns.name! + 2)
+  }
+  if (awardColumn === columnCount - 1 && startsWithSpace(columnCount)) {
+    cells = joinCells(cells, awardColumn, cells.length)
+  }
+  if (!table.isSection && cells.slice(columnCount).some((cell) => cell.trim() !== '')) {
+    throw new CsvError('extraCells', { rowNumber: row.rowNumber })
+  }
+  return cells
+}
+
+/** True if a whole-name column has half of a name, and the next column seems to have the rest. */
+function hasSplitName(
+  table: Table,
+  row: SheetRow,
+  { lastName, name = 0 }: ScoutColumns,
+  awardColumn?: number,
+): boolean {
+  if (lastName !== undefined || table.headers[name]?.role === 'firstName') {
+    return false
+  }
+  const text = removeSuffix(getCell(row, name))
+  if (text === '' || text.includes(',') || (text.includes(' ') && !startsWithParticle(text))) {
+    return false
+  }
+  const isKnownValue = (value: string): boolean =>
+    isCatalogAward(value) || findDenName(value, table.knownDens) !== undefined
+  const nextText = getCell(row, name + 1)
+  const followingText = getCell(row, name + 2)
+  if (
+    !canBeName(nextText) ||
+    isKnownValue(nextText) ||
+    (awardColumn === name + 1 && !followingText)
+  ) {
+    return false
+  }
+  const isShifted =
+    ['award', 'den'].includes(table.headers[name + 1]?.role ?? '') &&
+    !['award', 'den', 'grade', 'rank'].includes(table.headers[name + 2]?.role ?? '') &&
+    isKnownValue(followingText)
+  return isShifted || (!table.hasPaddedCells && row.cells[name + 1]!.startsWith(' '))
+}
+
+function joinCells(cells: string[], startIndex: number, endIndex: number): string[] {
+  return [
+    ...cells.slice(0, startIndex),
+    cells.slice(startIndex, endIndex).join(','),
+    ...cells.slice(endIndex),
+  ]
+}

@@ -1,0 +1,73 @@
+import { getCell, isNo, isSet, isYes, type SheetRow } from './cellValues'
+import { isNameHeader } from './headers'
+import type { ScoutColumns } from './scoutColumns'
+import type { Table } from './table'
+
+/** A pattern for header keys, and the test of such a column's value that selects a row. */
+export type ColumnTest = [keyPattern: RegExp, matches: (value: string) => boolean]
+
+const ADULT_AGE = 18
+const ADULT_ROLE_PATTERN =
+  /adult|leader|parent|guardian|master|committee|chair|treasurer|secretary|chief|charter|coordinator|volunteer|trainer|executive|scouter|^(a|a?dl|a?cm|cc|cor|mom|dad|mother|father|sibling)$/i
+const FORMER_STATUS_PATTERN =
+  /inactive|former|dropped|left|moved(?! up)|transferred(?! in)|crossed|alumn|quit|withdr|aged out|graduated|not returning/i
+const OMITTED_GROUP_PATTERN =
+  /^(pack |den |adult )?(adults?|leaders(hip)?|committee( members)?|parents|volunteers|chiefs|alumni|dropped|crossed over|(inactive|former)( scouts| members)?):?$/i
+const ADULT_LABEL_PATTERN =
+  /\b(leader|cubmaster|den chief|committee|treasurer)\b|\((adult|parent|mom|dad|a?dl)\)/i
+
+const ADULT_TESTS: ColumnTest[] = [
+  [/^adult$/, isYes],
+  [/^(youth|scout)$/, isNo],
+  [/^age$/, (value) => parseInt(value, 10) >= ADULT_AGE],
+  [/^positionname$/, (value) => value !== '' && !/^youth/i.test(value)],
+  [
+    /^(member|person|user|registration|pack|current)?(type|roles?|positions?|leadership|title|adultyouth|youthadult|scoutadult|adultscout)$/,
+    (value) => ADULT_ROLE_PATTERN.test(value) && !/^youth|patrol leader/i.test(value),
+  ],
+]
+const FORMER_MEMBER_TESTS: ColumnTest[] = [
+  [/^(date)?(left(unit|pack)?|dropped|inactive)(date)?$/, isSet],
+  [/^active$/, isNo],
+  [
+    /^(member|membership|registration|renewal|scout)?status$/,
+    (value) => FORMER_STATUS_PATTERN.test(value),
+  ],
+]
+
+/** Returns a test that is true for the row of an adult, a den chief or a former member. */
+export function createNonScoutTest(
+  table: Table,
+  columns: ScoutColumns,
+): (row: SheetRow) => boolean {
+  const nameHeader = table.headers[columns.name ?? -1]
+  // In a family's row, a role or an age may be the parent's.
+  const isFamilyRow =
+    nameHeader?.namesScout &&
+    table.headers.some(
+      (header) =>
+        (isNameHeader(header) && !header.namesScout) ||
+        /^(parent|guardian|your).*name$/.test(header.key),
+    )
+  const matchesColumn = createRowTest(table, [
+    ...(isFamilyRow ? [] : ADULT_TESTS),
+    ...FORMER_MEMBER_TESTS,
+  ])
+  return (row) =>
+    matchesColumn(row) ||
+    isOmittedGroup(getCell(row, columns.den)) ||
+    ADULT_LABEL_PATTERN.test(getCell(row, columns.name))
+}
+
+/** True for a heading or a den such as "Leaders" and "Former scouts". */
+export function isOmittedGroup(text: string): boolean {
+  return OMITTED_GROUP_PATTERN.test(text)
+}
+
+/** Returns a test that is true if any column of a row passes the test for its header. */
+export function createRowTest({ headers }: Table, tests: ColumnTest[]): (row: SheetRow) => boolean {
+  const columnTests = headers.flatMap(({ index, key }) =>
+    tests.filter(([keyPattern]) => keyPattern.test(key)).map(([, matches]) => ({ index, matches })),
+  )
+  return (row) => columnTests.some(({ index, matches }) => matches(getCell(row, index)))
+}

@@ -1,0 +1,138 @@
+import { detectAwardLayout } from './awardColumns'
+import { parseAwardCsv, readAwards } from './parseAwardCsv'
+import { readSheet } from './readSheet'
+import { buildTable } from './table'
+
+function listAwards(text: string) {
+  return parseAwardCsv(text).map(
+    ({ award, firstName, lastInitial }) => `${firstName}|${lastInitial}|${award}`,
+  )
+}
+
+function readText(text: string) {
+  return readAwards(detectAwardLayout(buildTable(readSheet(text))))
+}
+
+test.each([
+  ['commas between awards', 'Scout,Awards\nAva Rookwood,"Bobcat, Footsteps"\nBen Kettleby,Bobcat'],
+  [
+    'unquoted commas between awards',
+    'Scout,Awards\nAva Rookwood,Bobcat, Footsteps\nBen Kettleby,Bobcat',
+  ],
+  ['line breaks between awards', 'Scout,Awards earned\nAva R,"Bobcat\nFootsteps"\nBen K,Bobcat'],
+  ['"and" between awards', 'Scout,Belt loops\nAva R,Bobcat and Footsteps\nBen K,Bobcat'],
+  ['numbered award columns', 'Name,Award 1,Award 2\nAva R,Bobcat,Footsteps\nBen K,Bobcat,n/a'],
+  [
+    'a name on the first row only',
+    'First,Last,Award\nAva,Rookwood,Bobcat\n,,Footsteps\nBen,Kettleby,Bobcat',
+  ],
+  ['a name above its awards', 'Scout,Award\nAva R,\n,Bobcat\n,Footsteps\n\nBen K,\n,Bobcat'],
+  ['den headings', 'Scout,Award\nWolves,\nAva R,Bobcat\nAva R,Footsteps\nBears,\nBen K,Bobcat'],
+  ['a grid of marks', 'Name,Dues paid,Bobcat,Footsteps\nAva R,x,✓,X\nBen K,x,TRUE,FALSE'],
+  ['a grid of dates', ',Bobcat,Footsteps\nAva R,10/6,2026-12-01\nBen K,Oct 6,3/5'],
+  [
+    'scouts as columns',
+    'Adventure,Ava Rookwood,Ben Kettleby\nNext Rank,Wolf,Wolf\nBobcat,Approved,Approved\n1a. Meet your den,Approved,Approved\nFootsteps,Approved,Awarded',
+  ],
+  [
+    'dates on which awards were given',
+    'Name,Award,Date given\nAva R,Bobcat,\nAva R,Footsteps,not yet\nBen K,Bobcat,\nBen K,Footsteps,1/5',
+  ],
+  [
+    'a status column',
+    'Name,Award,Status\nAva R,Bobcat,Not awarded\nAva R,Footsteps,Bought\nBen K,Bobcat,\nBen K,Footsteps,Presented',
+  ],
+  [
+    'pasted cells without a header',
+    'Ava Rookwood\tWolf\tBobcat; Footsteps\nKettleby, Ben\tWolf\tBobcat',
+  ],
+  [
+    'an unquoted "Last, First"',
+    'Name,Award\nRookwood, Ava,Bobcat\nRookwood, Ava,Footsteps\nKettleby, Ben,Bobcat',
+  ],
+])('reads a sheet with %s', (_description, text) => {
+  expect(listAwards(text)).toEqual(['Ava|R|Bobcat', 'Ava|R|Footsteps', 'Ben|K|Bobcat'])
+})
+
+test.each([
+  'Ava Rookwood, Ben Kettleby',
+  'Ava R., Ben K.',
+  'Ava Rookwood and Ben Kettleby, Jr.',
+  'Ava Rookwood\nBen Kettleby',
+  'Rookwood, Ava; Kettleby, Ben',
+])('reads the two scouts of %j', (cell) => {
+  expect(listAwards(`Award,Scouts\nBobcat,"${cell}"`)).toEqual(['Ava|R|Bobcat', 'Ben|K|Bobcat'])
+})
+
+test('reads two first names as a list if another cell lists three', () => {
+  const awards = listAwards('Award,Scouts\nBobcat,"Ava, Ben, Isla"\nFootsteps,"Ava, Ben"')
+
+  expect(awards.slice(3)).toEqual(['Ava||Footsteps', 'Ben||Footsteps'])
+})
+
+test('an award on its first row only applies to the scouts below', () => {
+  expect(listAwards('Award,Scout\nBobcat,Ava R\n,Ben K')).toEqual(['Ava|R|Bobcat', 'Ben|K|Bobcat'])
+})
+
+test.each([
+  'Build It Up, Knock It Down',
+  'Curiosity, Intrigue, and Magical Mysteries Adventure',
+  'Ready, Set, Grow',
+  'Stronger, Faster, Higher pin',
+  'Floats and Boats',
+  'Derby (first place, speed)',
+])('keeps "%s" whole in a list', (award) => {
+  const rows = parseAwardCsv(`Name,Awards\nAva R,"Bobcat, ${award}, and Footsteps"`)
+
+  expect(rows.map((row) => row.award)).toEqual(['Bobcat', award, 'Footsteps'])
+})
+
+test("keeps a pack's own award with a comma whole", () => {
+  expect(listAwards('Name,Award\nAva R,"Derby, first place"')).toEqual(['Ava|R|Derby, first place'])
+})
+
+test('an advancement export gives only approved awards that are not yet awarded', () => {
+  const text = [
+    'First Name,Last Name,Advancement Type,Advancement,Approved,Awarded',
+    'Liam,T,Adventure,Council Fire,True,False',
+    'Liam,T,Adventure Requirement,Council Fire #1,True,False',
+    'Liam,T,Adventure,Footsteps,0,0',
+    'Liam,T,Adventure,Bobcat,1,1',
+  ].join('\n')
+
+  expect(listAwards(text)).toEqual(['Liam|T|Council Fire'])
+})
+
+test.each([
+  ['a missing scout or award', 'Name,Award\nLiam T,Bobcat\n\n,Footsteps\nAva R,', [4, 5]],
+  [
+    "a purchase order's supplies",
+    'First Name,Last Name,Item Name\nLiam,T,Bobcat\n,,Award cards',
+    [3],
+  ],
+  ['a den in place of a scout', 'Name,Award\nLiam T,Bobcat\nWolf Den,Footsteps', [3]],
+  ['partial progress in a grid', 'Name,Bobcat,Footsteps\nLiam T,x,50%', [2]],
+])('reports the rows with %s', (_description, text, expected) => {
+  expect(readText(text).incompleteRowNumbers).toEqual(expected)
+})
+
+test.each([
+  ['one scout when the den is entered once', ['Liam T,Wolf', 'Liam T.,'], [0, 0]],
+  ['two scouts when the dens differ', ['Liam T,Wolf', 'Liam T,Bear'], [0, 1]],
+  ['one scout when one has the last name', ['Ivy L.,', 'Ivy Lane,'], [0, 0]],
+  ['three scouts when two last names fit', ['Ivy Lane,', 'Ivy Lowe,', 'Ivy L.,'], [0, 1, 2]],
+])('rows with the same name and initial are %s', (_description, lines, expected) => {
+  const rows = parseAwardCsv(
+    ['Name,Den,Award', ...lines.map((line) => `${line},Bobcat`)].join('\n'),
+  )
+
+  expect(rows.map(({ recipientIndex }) => recipientIndex)).toEqual(expected)
+})
+
+test.each([
+  ['noAwardColumn', 'Name,Den\nLiam T,Wolf'],
+  ['encoding', 'Name,Award\nLiam T,Lion\ufffds Roar'],
+  ['tooManyAwards', `Name,Award\n${'Ava R & Ben K,Bobcat\n'.repeat(251)}`],
+])('rejects a file with code %s', (code, text) => {
+  expect(() => parseAwardCsv(text)).toThrow(`code ${code}`)
+})
