@@ -2,6 +2,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import CalendarSearch from 'lucide-react-native/icons/calendar-search'
 import CalendarSync from 'lucide-react-native/icons/calendar-sync'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import type { CalendarSource } from '../../generated/api'
 import { useFormatDens } from '../dens/useFormatDens'
@@ -25,7 +26,7 @@ export default function SourceQuestion(props: Props): React.ReactElement {
   const formatDens = useFormatDens()
   return (
     <ScreenLayout leading="close" title={t('calendarImport.title')}>
-      <ScreenScroll>
+      <ScreenScroll contentContainerStyle={styles.content}>
         <StateMessage
           icon={CalendarSearch}
           isCompact
@@ -57,3 +58,6 @@ export default function SourceQuestion(props: Props): React.ReactElement {
     </ScreenLayout>
   )
 }
+
+// StateMessage has its own gutter.
+const styles = StyleSheet.create({ content: { paddingHorizontal: 0 } })

@@ -36,7 +36,7 @@ function createStyles({ colors }: AppTheme) {
       borderColor: colors.divider,
       borderRadius: RADIUS.pill,
       borderWidth: 1,
-      maxWidth: '52%',
+      maxWidth: '56%',
       minHeight: 36,
       paddingHorizontal: 13,
     },

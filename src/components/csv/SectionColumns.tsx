@@ -106,6 +106,9 @@ export default function SectionColumns<Layout extends RosterLayout>(
   }
 
   function formatTitle(field: keyof ScoutColumns, scoutIndex: number): string {
+    if (field === 'name' && scoutIndex === 1) {
+      return t('scouts.columns.secondScout')
+    }
     const group = scoutIndex === 0 ? 'titles' : 'siblingTitles'
     return t(`scouts.columns.${group}.${field}`, { number: scoutIndex + 1 })
   }
