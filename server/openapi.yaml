@@ -2091,6 +2091,22 @@ components:
           type: string
           format: uuid
           nullable: true
+        requirements:
+          type: array
+          items:
+            type: string
+            maxLength: 80
+          maxItems: 30
+        supplies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Supply'
+          maxItems: 30
+        preparation:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreparationStep'
+          maxItems: 10
       required:
       - actualSeconds
       - id
@@ -2099,7 +2115,10 @@ components:
       - minutes
       - notes
       - order
+      - preparation
       - presenter
+      - requirements
+      - supplies
       - title
       - type
     BlockType:
@@ -3135,6 +3154,12 @@ components:
           type: string
           format: date-time
           nullable: true
+        readinessChecks:
+          type: array
+          items:
+            type: string
+            maxLength: 40
+          maxItems: 4000
         expectedScoutIds:
           type: array
           items:
@@ -3163,6 +3188,7 @@ components:
       - id
       - notes
       - publishedAt
+      - readinessChecks
       - startOffsetMinutes
       - startTime
       - title
@@ -3377,6 +3403,29 @@ components:
       - displayName
       - id
       - sheetId
+    NoMeetingDate:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        label:
+          type: string
+          maxLength: 120
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - endDate
+      - id
+      - label
+      - startDate
     Notification:
       type: object
       properties:
@@ -3640,10 +3689,29 @@ components:
           type: string
           format: uuid
           nullable: true
+        requirements:
+          type: array
+          items:
+            type: string
+            maxLength: 80
+          maxItems: 30
+        supplies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Supply'
+          maxItems: 30
+        preparation:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreparationStep'
+          maxItems: 10
       required:
       - libraryItemId
       - minutes
       - notes
+      - preparation
+      - requirements
+      - supplies
       - title
       - type
     PlanBlockRequest:
@@ -3667,10 +3735,30 @@ components:
           type: string
           format: uuid
           nullable: true
+        requirements:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 80
+          maxItems: 30
+        supplies:
+          type: array
+          items:
+            $ref: '#/components/schemas/SupplyRequest'
+          maxItems: 30
+        preparation:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreparationStepRequest'
+          maxItems: 10
       required:
       - libraryItemId
       - minutes
       - notes
+      - preparation
+      - requirements
+      - supplies
       - title
       - type
     PositionInputRequest:
@@ -3696,6 +3784,43 @@ components:
       - recipient_blocked
       - channel_read_only
       type: string
+    PreparationStep:
+      type: object
+      description: If `isForFamilies`, `text` is a message that the leader can send
+        unchanged.
+      properties:
+        text:
+          type: string
+          maxLength: 500
+        daysAhead:
+          type: integer
+          maximum: 90
+          minimum: 0
+        isForFamilies:
+          type: boolean
+      required:
+      - daysAhead
+      - isForFamilies
+      - text
+    PreparationStepRequest:
+      type: object
+      description: If `isForFamilies`, `text` is a message that the leader can send
+        unchanged.
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        daysAhead:
+          type: integer
+          maximum: 90
+          minimum: 0
+        isForFamilies:
+          type: boolean
+      required:
+      - daysAhead
+      - isForFamilies
+      - text
     Provider:
       enum:
       - google
@@ -3782,6 +3907,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Event'
+        noMeetingDate:
+          type: array
+          items:
+            $ref: '#/components/schemas/NoMeetingDate'
         signupSheet:
           type: array
           items:
@@ -3838,6 +3967,7 @@ components:
       - gearItem
       - libraryItem
       - meeting
+      - noMeetingDate
       - scout
       - signupSheet
       - template
@@ -3846,6 +3976,7 @@ components:
       - den
       - calendarSource
       - event
+      - noMeetingDate
       - signupSheet
       - campout
       - gearItem
@@ -4198,6 +4329,55 @@ components:
       - code
       - message
       - messageId
+    Supply:
+      type: object
+      description: Across the blocks of a meeting, consumables add up and the others
+        are reused.
+      properties:
+        name:
+          type: string
+          maxLength: 120
+        quantity:
+          type: integer
+          maximum: 999
+          minimum: 1
+        per:
+          $ref: '#/components/schemas/SupplyBasis'
+        isConsumable:
+          type: boolean
+      required:
+      - isConsumable
+      - name
+      - per
+      - quantity
+    SupplyBasis:
+      enum:
+      - meeting
+      - pair
+      - scout
+      type: string
+    SupplyRequest:
+      type: object
+      description: Across the blocks of a meeting, consumables add up and the others
+        are reused.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        quantity:
+          type: integer
+          maximum: 999
+          minimum: 1
+        per:
+          $ref: '#/components/schemas/SupplyBasis'
+        isConsumable:
+          type: boolean
+      required:
+      - isConsumable
+      - name
+      - per
+      - quantity
     Template:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model
@@ -4239,10 +4419,29 @@ components:
           type: string
           format: uuid
           nullable: true
+        requirements:
+          type: array
+          items:
+            type: string
+            maxLength: 80
+          maxItems: 30
+        supplies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Supply'
+          maxItems: 30
+        preparation:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreparationStep'
+          maxItems: 10
       required:
       - libraryItemId
       - minutes
       - notes
+      - preparation
+      - requirements
+      - supplies
       - title
       - type
     TopicsEnum:

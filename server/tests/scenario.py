@@ -14,7 +14,14 @@ from denlight.chat.tests.support import (
     create_group,
     post_message,
 )
-from denlight.events.models import CalendarSource, Campout, Event, GearItem, SignupClaim
+from denlight.events.models import (
+    CalendarSource,
+    Campout,
+    Event,
+    GearItem,
+    NoMeetingDate,
+    SignupClaim,
+)
 from denlight.library.models import LibraryItem, OwnItem
 from denlight.library.services import hide_author, rate_item
 from denlight.library.tests.support import create_item
@@ -111,6 +118,9 @@ def _add_planning_records(pack):
         id=event.id, event=event, departs_at=now, returns_at=now, **fields
     )
     GearItem.objects.create(campout=campout, name="Lantern", **fields)
+    NoMeetingDate.objects.create(
+        label="Break", start_date=now.date(), end_date=now.date(), **fields
+    )
     scout = Scout.objects.create(first_name="Ava", **fields)
     AdventureProgress.objects.create(scout=scout, adventure_id="footsteps", **fields)
     DenAdventure.objects.create(den=DenFactory(pack=pack), adventure_id="footsteps", **fields)

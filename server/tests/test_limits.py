@@ -173,7 +173,15 @@ def test_rejects_joining_pack_21(pack):
 
 
 def test_rejects_a_template_with_more_than_100000_characters_of_notes(leader):
-    block = {"type": "other", "title": "Game", "minutes": 5, "libraryItemId": None}
+    block = {
+        "type": "other",
+        "title": "Game",
+        "minutes": 5,
+        "libraryItemId": None,
+        "requirements": [],
+        "supplies": [],
+        "preparation": [],
+    }
     blocks = [{**block, "notes": "x" * 10_000}] * 10
     changes = [
         build_change("create", "template", values={"title": "Long", "blocks": template_blocks})

@@ -46,8 +46,14 @@ def mark_planning_records():
         record_type.objects.update(**build_marked_values(name))
     imported_values = dict.fromkeys(["title", "start", "end", "location", "notes"], MARKER)
     Event.objects.update(last_imported_values={**imported_values, "isAllDay": False})
+    block_details = {
+        "requirements": [MARKER],
+        "supplies": [{"name": MARKER, "quantity": 1, "per": "scout", "isConsumable": True}],
+        "preparation": [{"text": MARKER, "daysAhead": 1, "isForFamilies": True}],
+    }
+    Block.objects.update(**block_details)
     Template.objects.update(
-        blocks=[{"type": "other", "title": MARKER, "minutes": 5, "notes": MARKER}]
+        blocks=[{"type": "other", "title": MARKER, "minutes": 5, "notes": MARKER, **block_details}]
     )
     Meeting.objects.filter(published_at=None).update(title=MARKER)
     Block.objects.filter(meeting__published_at=None).update(title=MARKER)

@@ -18,6 +18,7 @@ const ENUM_FALLBACKS: { [Name in EnumName]: (typeof ENUM_VALUES)[Name][number] |
     RejectionReason: 'invalid',
     Role: 'parent',
     RsvpAnswer: 'maybe',
+    SupplyBasis: 'meeting',
     TopicsEnum: null,
     YearStartMonth: null,
   }

@@ -9,3 +9,9 @@ class BlockType(models.TextChoices):
     ANNOUNCEMENTS = "announcements"
     CLOSING = "closing"
     OTHER = "other"
+
+
+class SupplyBasis(models.TextChoices):
+    MEETING = "meeting"
+    PAIR = "pair"
+    SCOUT = "scout"

@@ -6,12 +6,19 @@ from django.db import models
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from denlight.common.choices import BlockType
+from denlight.common.choices import BlockType, SupplyBasis
 from denlight.common.limits import (
     MAX_BLOCK_MINUTES,
     MAX_DEN_COUNT,
     MAX_NOTES_LENGTH,
     MAX_PLAN_NOTES_LENGTH,
+    MAX_REQUIREMENT_ID_LENGTH,
+    MAX_REQUIREMENTS_PER_BLOCK,
+    MAX_STEP_DAYS_AHEAD,
+    MAX_STEP_LENGTH,
+    MAX_STEPS_PER_BLOCK,
+    MAX_SUPPLIES_PER_BLOCK,
+    MAX_SUPPLY_QUANTITY,
     MAX_TITLE_LENGTH,
     MIN_BLOCK_MINUTES,
 )
@@ -68,6 +75,23 @@ class CamelCaseModelSerializer(serializers.ModelSerializer[ModelT]):
         return extra_kwargs
 
 
+class SupplySerializer(serializers.Serializer[Any]):
+    """Across the blocks of a meeting, consumables add up and the others are reused."""
+
+    name = serializers.CharField(max_length=MAX_TITLE_LENGTH)
+    quantity = serializers.IntegerField(min_value=1, max_value=MAX_SUPPLY_QUANTITY)
+    per = serializers.ChoiceField(SupplyBasis.choices)
+    isConsumable = serializers.BooleanField()
+
+
+class PreparationStepSerializer(serializers.Serializer[Any]):
+    """If `isForFamilies`, `text` is a message that the leader can send unchanged."""
+
+    text = serializers.CharField(max_length=MAX_STEP_LENGTH)
+    daysAhead = serializers.IntegerField(min_value=0, max_value=MAX_STEP_DAYS_AHEAD)
+    isForFamilies = serializers.BooleanField()
+
+
 class PlanBlockSerializer(serializers.Serializer[Any]):
     """The fields of a block that are independent of a particular meeting."""
 
@@ -78,10 +102,29 @@ class PlanBlockSerializer(serializers.Serializer[Any]):
         max_length=MAX_NOTES_LENGTH, allow_blank=True, trim_whitespace=False
     )
     libraryItemId = serializers.UUIDField(allow_null=True)
+    # Each is ADVENTURE_ID:NUMBER.
+    requirements = serializers.ListField(
+        child=serializers.CharField(max_length=MAX_REQUIREMENT_ID_LENGTH),
+        max_length=MAX_REQUIREMENTS_PER_BLOCK,
+    )
+    supplies = serializers.ListField(child=SupplySerializer(), max_length=MAX_SUPPLIES_PER_BLOCK)
+    preparation = serializers.ListField(
+        child=PreparationStepSerializer(), max_length=MAX_STEPS_PER_BLOCK
+    )
+
+
+def list_block_notes(block: dict[str, Any]) -> list[str]:
+    """Returns a plan block's notes, supply names and preparation steps."""
+    return [
+        block["notes"],
+        *(supply["name"] for supply in block["supplies"]),
+        *(step["text"] for step in block["preparation"]),
+    ]
 
 
 def validate_plan_size(blocks: list[dict[str, Any]]) -> None:
-    if sum(len(block["notes"]) for block in blocks) > MAX_PLAN_NOTES_LENGTH:
+    length = sum(len(text) for block in blocks for text in list_block_notes(block))
+    if length > MAX_PLAN_NOTES_LENGTH:
         raise serializers.ValidationError(
             f"The notes of all blocks exceed {MAX_PLAN_NOTES_LENGTH} characters."
         )

@@ -238,6 +238,7 @@ SPECTACULAR_SETTINGS = {
         "RejectionReason": "denlight.sync.errors.RejectionReason",
         "Role": "denlight.packs.models.Role",
         "RsvpAnswer": "denlight.events.models.RsvpAnswer",
+        "SupplyBasis": "denlight.common.choices.SupplyBasis",
         "YearStartMonth": "denlight.packs.models.YearStartMonth",
     },
     "DEFAULT_GENERATOR_CLASS": "denlight.config.schema.ApiSchemaGenerator",

@@ -67,6 +67,23 @@ class Event(PlanningRecord):
         ]
 
 
+class NoMeetingDate(PlanningRecord):
+    """A holiday or school break, which repeats and a den's planned year skip."""
+
+    label = models.CharField(max_length=MAX_TITLE_LENGTH)
+    start_date = models.DateField()
+    # Inclusive.
+    end_date = models.DateField()
+
+    class Meta(PlanningRecord.Meta):
+        constraints = [
+            models.CheckConstraint(
+                condition=models.Q(end_date__gte=models.F("start_date")),
+                name="no_meeting_end_not_before_start",
+            )
+        ]
+
+
 class SignupSheet(PlanningRecord):
     event = models.ForeignKey(Event, models.RESTRICT, related_name="sheets")
     item = models.CharField(max_length=MAX_TITLE_LENGTH)

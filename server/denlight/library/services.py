@@ -11,6 +11,7 @@ from django.utils import timezone
 from denlight.accounts.models import User
 from denlight.common.errors import ApiError
 from denlight.common.limits import MAX_SHARED_ITEMS_PER_USER
+from denlight.common.serializers import list_block_notes
 from denlight.common.word_filter import check_words
 from denlight.library.models import HiddenAuthor, ItemReport, LibraryItem, Rating
 from denlight.library.search import build_search_vector
@@ -113,7 +114,11 @@ def _list_texts(content: Mapping[str, Any]) -> list[str]:
         *content["tags"],
         *content["supplies"],
         content["body"],
-        *(block[field] for block in content["blocks"] for field in ("title", "notes")),
+        *(
+            text
+            for block in content["blocks"]
+            for text in (block["title"], *list_block_notes(block))
+        ),
     ]
 
 

@@ -45,6 +45,8 @@ class Meeting(PlanningRecord):
     notes = models.TextField(max_length=MAX_NOTES_LENGTH, blank=True)
     published_at = models.DateTimeField(null=True, blank=True)
     completed_at = models.DateTimeField(null=True, blank=True)
+    # The keys of the supplies and preparation steps that a leader has checked.
+    readiness_checks = ArrayField(models.CharField(max_length=40), default=list, blank=True)
     # A scout attended if expected and not absent. With two sets, an absence survives a merge.
     expected_scout_ids = ArrayField(models.UUIDField(), default=list, blank=True)
     absent_scout_ids = ArrayField(models.UUIDField(), default=list, blank=True)
@@ -78,6 +80,9 @@ class Block(PlanningRecord):
     notes = models.TextField(max_length=MAX_NOTES_LENGTH, blank=True)
     actual_seconds = models.PositiveIntegerField(null=True, blank=True)
     library_item_id = models.UUIDField(null=True, blank=True)
+    requirements = ArrayField(models.TextField(), default=list, blank=True)
+    supplies = models.JSONField(default=list, blank=True)
+    preparation = models.JSONField(default=list, blank=True)
 
     class Meta(PlanningRecord.Meta):
         ordering = ["order", "id"]

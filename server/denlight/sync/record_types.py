@@ -43,6 +43,11 @@ RECORD_TYPES = {
         before_delete=event_hooks.prepare_event_delete,
         before_update=event_hooks.prepare_event_update,
     ),
+    "noMeetingDate": RecordType(
+        event_serializers.NoMeetingDateSerializer,
+        count_limit=CountLimit(limits.MAX_NO_MEETING_DATES_PER_PACK),
+        field_groups=[["startDate", "endDate"]],
+    ),
     "signupSheet": RecordType(
         event_serializers.SignupSheetSerializer,
         count_limit=CountLimit(limits.MAX_SHEETS_PER_EVENT, per="eventId"),

@@ -48,8 +48,12 @@ export function usePickLibraryBlock(): (draft: PlanBlock) => Promise<PlanBlock |
     if (notes.length > MAX_NOTES_LENGTH && !(await confirmTruncation())) {
       return undefined
     }
+    const { preparation, requirements, supplies } = draft
     return {
       ...convertToBlock(item),
+      preparation,
+      requirements,
+      supplies,
       title: userText.title || item.title,
       notes: truncateNotes(notes),
     }

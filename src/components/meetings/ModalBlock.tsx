@@ -34,6 +34,9 @@ const NEW_BLOCK: Required<BlockDraft> = {
   presenter: '',
   notes: '',
   libraryItemId: null,
+  requirements: [],
+  supplies: [],
+  preparation: [],
 }
 
 /** Without `block`, the sheet adds a block to the end of `meeting`. */

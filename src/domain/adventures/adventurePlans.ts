@@ -4,18 +4,8 @@ import lion from '../../../content/adventurePlans/lion.json'
 import tiger from '../../../content/adventurePlans/tiger.json'
 import webelos from '../../../content/adventurePlans/webelos.json'
 import wolf from '../../../content/adventurePlans/wolf.json'
-import type { BlockType } from '../../generated/api'
+import type { BlockType, PreparationStep, Supply } from '../../generated/api'
 import { type Adventure, findAdventure } from './adventures'
-
-export type Supply = {
-  name: string
-  quantity: number
-  per: 'meeting' | 'pair' | 'scout'
-  isConsumable: boolean
-}
-
-/** If `isForFamilies`, `text` is a message that the leader can send unchanged. */
-export type PreparationStep = { text: string; daysAhead: number; isForFamilies: boolean }
 
 export type AdventureBlock = {
   type: BlockType
@@ -35,8 +25,11 @@ export type AdventurePlan = {
   summary: string
   /** An outing can take the den's usual time. A weekend plan takes several hours or a night. */
   setting: 'meeting' | 'outing' | 'weekend'
-  /** 'mild' needs daylight or mild weather. 'derby' belongs on or just before the pack's derby. */
-  season?: 'derby' | 'mild'
+  /**
+   * 'mild' needs daylight or mild weather, and 'dark' an early sunset. 'derby' belongs just before
+   * the pack's derby or, for an outing, at it.
+   */
+  season?: 'dark' | 'derby' | 'mild'
   body: string[]
   blocks: AdventureBlock[]
 }

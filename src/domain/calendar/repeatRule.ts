@@ -62,7 +62,7 @@ export function findRepeatError(startDate: LocalDate, rule: RepeatRule): RepeatE
   return listRepeatDates(startDate, rule).length === 0 ? 'noDates' : undefined
 }
 
-function matchesOrdinal(date: LocalDate, ordinal: WeekOrdinal): boolean {
+export function matchesOrdinal(date: LocalDate, ordinal: WeekOrdinal): boolean {
   if (ordinal === 'last') {
     return getMonthStart(addDays(date, WEEK_DAYS)) !== getMonthStart(date)
   }

@@ -1,6 +1,7 @@
 import { type AdventurePlan, listPlans } from '../adventures/adventurePlans'
 import { type Adventure, ADVENTURES } from '../adventures/adventures'
 import { ENGLISH_RANK_NAMES } from '../dens/ranks'
+import { NO_BLOCK_DETAILS } from '../meetings/blocks'
 import { calculateTotalMinutes } from '../meetings/schedule'
 import type { LibraryItem } from './items'
 
@@ -10,7 +11,7 @@ export function listAdventurePlanItems(): LibraryItem[] {
   )
 }
 
-function convertPlanToItem({ name, rank }: Adventure, plan: AdventurePlan): LibraryItem {
+export function convertPlanToItem({ name, rank }: Adventure, plan: AdventurePlan): LibraryItem {
   const supplies = plan.blocks.flatMap((block) => block.supplies ?? [])
   return {
     id: plan.id,
@@ -25,11 +26,10 @@ function convertPlanToItem({ name, rank }: Adventure, plan: AdventurePlan): Libr
     tags: [ENGLISH_RANK_NAMES[rank], plan.setting === 'meeting' ? 'Den meeting' : 'Outing'],
     supplies: [...new Set(supplies.map((supply) => supply.name))],
     body: plan.body.join('\n'),
-    blocks: plan.blocks.map(({ minutes, notes, title, type }) => ({
-      type,
-      title,
-      minutes,
-      notes: notes.join('\n'),
+    blocks: plan.blocks.map((block) => ({
+      ...NO_BLOCK_DETAILS,
+      ...block,
+      notes: block.notes.join('\n'),
       libraryItemId: null,
     })),
   }

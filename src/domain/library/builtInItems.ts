@@ -8,13 +8,15 @@ import ceremonies from '../../../content/library/ceremonies.json'
 import plans from '../../../content/library/plans.json'
 import runbooks from '../../../content/library/runbooks.json'
 import type { BlockType, PlanBlock } from '../../generated/api'
+import { NO_BLOCK_DETAILS } from '../meetings/blocks'
 import { calculateTotalMinutes } from '../meetings/schedule'
 import { listAdventurePlanItems } from './adventurePlanItems'
 import { convertToBlock } from './copying'
 import type { ItemContent, LibraryItem } from './items'
 
 /** A block as the content files write it: a reference to an item, or its own text. */
-export type BlockEntry = { itemSlug: string; minutes?: number } | Omit<PlanBlock, 'libraryItemId'>
+export type BlockEntry =
+  { itemSlug: string; minutes?: number } | Pick<PlanBlock, 'minutes' | 'notes' | 'title' | 'type'>
 
 type ItemEntry = Omit<LibraryItem, 'blocks' | 'blockType' | 'body' | 'createdAt'> & {
   slug: string
@@ -44,7 +46,7 @@ export function listSupplies({ blocks, supplies }: ItemContent): string[] {
 
 export function resolveBlock(block: BlockEntry): PlanBlock {
   if (!('itemSlug' in block)) {
-    return { ...block, libraryItemId: null }
+    return { ...NO_BLOCK_DETAILS, ...block, libraryItemId: null }
   }
   const entry = ENTRIES.find(({ slug }) => slug === block.itemSlug)
   if (!entry) {

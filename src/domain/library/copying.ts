@@ -1,10 +1,15 @@
 import type { PlanBlock } from '../../generated/api'
 import { MAX_NOTES_LENGTH, MIN_BLOCK_MINUTES } from '../limits'
+import { NO_BLOCK_DETAILS } from '../meetings/blocks'
 import { isBlockKind, type ItemContent, type LibraryItem } from './items'
 
-/** Returns the item's text, then its supplies, in the script format of the content files. */
-export function formatItemNotes({ body, supplies }: ItemContent): string {
-  return joinParagraphs(body, supplies.length > 0 ? `Supplies:\n${formatBulletList(supplies)}` : '')
+export const SUPPLIES_HEADING = 'Supplies:'
+
+/** Returns the item's text, then the supplies that none of its blocks holds, in script format. */
+export function formatItemNotes({ blocks, body, supplies }: ItemContent): string {
+  const blockSupplies = blocks.flatMap((block) => block.supplies.map(({ name }) => name))
+  const list = formatBulletList(supplies.filter((name) => !blockSupplies.includes(name)))
+  return joinParagraphs(body, list && `${SUPPLIES_HEADING}\n${list}`)
 }
 
 export function formatBulletList(lines: readonly string[]): string {
@@ -22,6 +27,7 @@ export function truncateNotes(notes: string): string {
 
 export function convertToBlock(item: LibraryItem): PlanBlock {
   return {
+    ...NO_BLOCK_DETAILS,
     type: item.blockType,
     title: item.title,
     minutes: item.minutes ?? MIN_BLOCK_MINUTES,

@@ -1,4 +1,5 @@
 import type { Block, PlanBlock, Scout } from '../../generated/api'
+import { convertToTemplateBlock } from '../meetings/blocks'
 import type { ResolvedMeeting } from '../meetings/meeting'
 import { calculateTotalMinutes } from '../meetings/schedule'
 import { findBuiltInItem } from './builtInItems'
@@ -9,7 +10,7 @@ import { splitWords } from './search'
 
 export type NameMatch = { name: string; sentence: string }
 
-/** Keeps a meeting's title and its blocks' types, titles and minutes, and nothing else of it. */
+/** Leaves out a meeting's date, notes, presenters and awards. */
 export function buildPlanContent(meeting: ResolvedMeeting, blocks: readonly Block[]): ItemContent {
   return {
     ...buildEmptyContent('plan'),
@@ -34,13 +35,20 @@ export function findRosterNames(content: ItemContent, scouts: readonly Scout[]):
 }
 
 /** A block from a built-in item gets that item's public text, never the meeting's notes. */
-function buildPlanBlock({ libraryItemId, minutes, title, type }: Block): PlanBlock {
-  const notes = getBuiltInNotes(libraryItemId)
-  return { type, title, minutes, notes, libraryItemId: notes ? libraryItemId : null }
+function buildPlanBlock(block: Block): PlanBlock {
+  const notes = getBuiltInNotes(block.libraryItemId)
+  const libraryItemId = notes ? block.libraryItemId : null
+  return { ...convertToTemplateBlock(block), notes, libraryItemId }
 }
 
-function listAuthoredTexts({ libraryItemId, notes, title }: PlanBlock): string[] {
-  return notes === getBuiltInNotes(libraryItemId) ? [title] : [title, notes]
+function listAuthoredTexts(block: PlanBlock): string[] {
+  const { libraryItemId, notes, preparation, supplies, title } = block
+  return [
+    title,
+    ...(notes === getBuiltInNotes(libraryItemId) ? [] : [notes]),
+    ...supplies.map(({ name }) => name),
+    ...preparation.map(({ text }) => text),
+  ]
 }
 
 function getBuiltInNotes(itemId: string | null): string {

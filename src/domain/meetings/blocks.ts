@@ -2,8 +2,13 @@ import type { Block, BlockType, TemplateBlock } from '../../generated/api'
 import { groupBy, sortBy } from '../collections'
 import { MAX_BLOCK_MINUTES, MIN_BLOCK_MINUTES } from '../limits'
 
+/** What a block completes and needs. Each requirement is ADVENTURE_ID:NUMBER. */
+export type BlockDetails = Pick<Block, 'preparation' | 'requirements' | 'supplies'>
+
 /** The content of a block that is not in a meeting yet. */
 export type BlockDraft = TemplateBlock & { presenter?: string }
+
+export const NO_BLOCK_DETAILS: BlockDetails = { preparation: [], requirements: [], supplies: [] }
 
 export const BLOCK_TYPES: readonly BlockType[] = [
   'gathering',
@@ -29,8 +34,8 @@ export function isValidBlockMinutes(minutes: number): boolean {
 
 /** Keeps the fields that are independent of a particular meeting. */
 export function convertToTemplateBlock(block: TemplateBlock): TemplateBlock {
-  const { libraryItemId, minutes, notes, title, type } = block
-  return { libraryItemId, minutes, notes, title, type }
+  const { libraryItemId, minutes, notes, preparation, requirements, supplies, title, type } = block
+  return { libraryItemId, minutes, notes, preparation, requirements, supplies, title, type }
 }
 
 /** Returns the key under which "Dave" and "dave " are one presenter. */

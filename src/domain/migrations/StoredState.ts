@@ -12,7 +12,7 @@ export type StoredReplica = Pick<MigrationSet, 'batch' | 'outbox'> & {
 
 /** Version 1's stored state, by slice. Only what a migration reads is declared. */
 export type StoredState = Values & {
-  library: { ownItems: Record<string, AnyRecord> }
+  library: { cachedItems?: Record<string, Values>; ownItems: Record<string, AnyRecord> }
   packs: { activePackId: string | null; memberships: (Values & { pack: Owner })[] }
   planning: {
     localTables: Tables

@@ -1,11 +1,17 @@
 import { fillDefaults } from './fillDefaults'
 import { migrateDens } from './migrateDens'
 import { migrateMeetings } from './migrateMeetings'
+import { migratePlanBlocks } from './migratePlanBlocks'
 import { migrateTourPlans } from './migrateTourPlans'
 import type { MigrationSet, MigrationStep } from './MigrationSet'
 
 /** From version 1 to 2, in order. A field or record type that only needs its default has none. */
-const STEPS: readonly MigrationStep[] = [migrateMeetings, migrateTourPlans, migrateDens]
+const STEPS: readonly MigrationStep[] = [
+  migrateMeetings,
+  migrateTourPlans,
+  migrateDens,
+  migratePlanBlocks,
+]
 
 export function migrateSet(set: MigrationSet): MigrationSet {
   return fillDefaults(STEPS.reduce((result, applyStep) => applyStep(result), set))

@@ -1,11 +1,16 @@
 import { migrateCachedDens } from './migrateCachedDens'
 import { migrateFeedPlans } from './migrateFeedPlans'
+import { migrateCachedPlanBlocks } from './migratePlanBlocks'
 import { migratePlanning } from './migratePlanning'
 import type { Values } from './MigrationSet'
 import type { SliceStep, StoredState } from './StoredState'
 
 /** From version 1 to 2, in order. A slice or top-level field that starts empty has none. */
-const SLICE_STEPS: readonly SliceStep[] = [migrateFeedPlans, migrateCachedDens]
+const SLICE_STEPS: readonly SliceStep[] = [
+  migrateFeedPlans,
+  migrateCachedDens,
+  migrateCachedPlanBlocks,
+]
 
 export function migrateStoredState(state: StoredState, nowMs: number): Values {
   const slices = SLICE_STEPS.reduce((result, applyStep) => applyStep(result, nowMs), state)

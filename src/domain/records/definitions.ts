@@ -5,6 +5,8 @@ import {
   MAX_BLOCK_MINUTES,
   MAX_SHEET_CAP,
   MAX_START_OFFSET_MINUTES,
+  MAX_STEP_DAYS_AHEAD,
+  MAX_SUPPLY_QUANTITY,
   MIN_BLOCK_MINUTES,
   MIN_SHEET_CAP,
 } from '../limits'
@@ -44,6 +46,24 @@ export const PLAN_BLOCK_FIELDS = {
   minutes: { kind: 'integer', min: MIN_BLOCK_MINUTES, max: MAX_BLOCK_MINUTES },
   notes: OPTIONAL_USER_TEXT,
   libraryItemId: defineInternal(defineNullable(ID)),
+  requirements: defineList(TEXT),
+  supplies: defineList({
+    kind: 'object',
+    fields: {
+      name: USER_TEXT,
+      quantity: { kind: 'integer', min: 1, max: MAX_SUPPLY_QUANTITY },
+      per: { kind: 'enum', choices: ENUM_VALUES.SupplyBasis },
+      isConsumable: defineInternal(FLAG),
+    },
+  }),
+  preparation: defineList({
+    kind: 'object',
+    fields: {
+      text: USER_TEXT,
+      daysAhead: { kind: 'integer', min: 0, max: MAX_STEP_DAYS_AHEAD },
+      isForFamilies: defineInternal(FLAG),
+    },
+  }),
 } as const
 
 /** Typed by the API's records, so a new type or field fails to compile until it is listed here. */
@@ -202,12 +222,18 @@ export const RECORD_DEFINITIONS = {
       notes: OPTIONAL_USER_TEXT,
       publishedAt: defineNullable(TIMESTAMP),
       completedAt: defineNullable(TIMESTAMP),
+      readinessChecks: defineList(TEXT),
       expectedScoutIds: defineList(ID),
       absentScoutIds: defineList(ID),
       finishedRequirements: defineList(TEXT),
     },
     isConsistent: ({ date, eventId, startTime, title }) =>
       Boolean(eventId ?? (title && date && startTime)),
+  },
+  noMeetingDate: {
+    labelField: 'label',
+    fields: { label: USER_TEXT, startDate: DATE, endDate: DATE },
+    isConsistent: ({ endDate, startDate }) => startDate <= endDate,
   },
   scout: {
     labelField: 'firstName',

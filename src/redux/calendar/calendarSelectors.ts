@@ -13,12 +13,14 @@ import {
   isWithinOneDay,
   type LocalEventTimes,
 } from '../../domain/calendar/eventTimes'
+import { listLocations } from '../../domain/calendar/locations'
 import {
   calculateEventEnd,
   listPublishedPlans,
   type ResolvedEvent,
   resolveEvent,
 } from '../../domain/calendar/planTimes'
+import { sortBy } from '../../domain/collections'
 import { listHouseholdDenIds } from '../../domain/dens/householdDens'
 import { resolveMeetings } from '../../domain/meetings/meeting'
 import { createSortedView } from '../../domain/records/createSortedView'
@@ -29,6 +31,7 @@ import { selectActiveMembership, selectIsParent, selectTimeZone } from '../packs
 import {
   selectIsFirstPullPending,
   selectRecord,
+  selectRecords,
   selectRecordsBy,
   selectTables,
 } from '../planning/planningSelectors'
@@ -92,6 +95,13 @@ export function selectCalendarEntries(state: RootState): CalendarEntry[] {
 export function selectCalendarEvent(state: RootState, eventId: string): CalendarEvent | undefined {
   return selectIsParent(state) ? selectFeedEvent(state, eventId) : selectEvent(state, eventId)
 }
+
+export const selectKnownLocations = createSelector([selectLeaderEntries], listLocations)
+
+export const selectNoMeetingDates = createSelector(
+  [(state: RootState) => selectRecords(state, 'noMeetingDate')],
+  (noMeetingDates) => sortBy(noMeetingDates, ({ startDate }) => startDate),
+)
 
 /** Starts with the dens that the member leads and, for a parent, those of the household. */
 export const selectDefaultCalendarFilter = createSelector(

@@ -6,7 +6,18 @@ from tests.factories import UserFactory
 
 pytestmark = pytest.mark.django_db
 
-BLOCK = {"type": "opening", "title": "Flags", "minutes": 5, "notes": "", "libraryItemId": None}
+SUPPLY = {"name": "Rope", "quantity": 1, "per": "pair", "isConsumable": False}
+STEP = {"text": "Cut the rope", "daysAhead": 1, "isForFamilies": False}
+BLOCK = {
+    "type": "opening",
+    "title": "Flags",
+    "minutes": 5,
+    "notes": "",
+    "libraryItemId": None,
+    "requirements": [],
+    "supplies": [],
+    "preparation": [],
+}
 
 
 def test_plan_does_not_store_a_presenter():
@@ -41,6 +52,8 @@ def test_invalid_content_names_the_field(fields, invalid_field):
         {"body": "Shit"},
         {"kind": "plan", "blocks": [{**BLOCK, "title": "Shit"}]},
         {"kind": "plan", "blocks": [{**BLOCK, "notes": "Shit"}]},
+        {"kind": "plan", "blocks": [{**BLOCK, "supplies": [{**SUPPLY, "name": "Shit"}]}]},
+        {"kind": "plan", "blocks": [{**BLOCK, "preparation": [{**STEP, "text": "Shit"}]}]},
     ],
 )
 def test_blocked_word_is_named(fields):

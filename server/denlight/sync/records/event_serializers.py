@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from denlight.common import limits
 from denlight.events.claims import lock_sheet
-from denlight.events.models import CalendarSource, Event, SignupSheet
+from denlight.events.models import CalendarSource, Event, NoMeetingDate, SignupSheet
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
 from denlight.sync.records.base_serializers import RecordReferenceField, RecordSerializer, SetField
 from denlight.sync.records.definition import RecordSaver
@@ -69,6 +69,17 @@ class EventSerializer(RecordSerializer):
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs["end"] < attrs["start"]:
             raise serializers.ValidationError({"end": "end precedes start."})
+        return attrs
+
+
+class NoMeetingDateSerializer(RecordSerializer):
+    class Meta:
+        model = NoMeetingDate
+        fields = ["id", "label", "startDate", "endDate"]
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs["end_date"] < attrs["start_date"]:
+            raise serializers.ValidationError({"endDate": "endDate precedes startDate."})
         return attrs
 
 

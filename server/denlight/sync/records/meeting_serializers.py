@@ -3,7 +3,12 @@ from typing import Any
 from rest_framework import serializers
 
 from denlight.common import limits
-from denlight.common.serializers import PlanBlockSerializer, validate_plan_size
+from denlight.common.serializers import (
+    PlanBlockSerializer,
+    PreparationStepSerializer,
+    SupplySerializer,
+    validate_plan_size,
+)
 from denlight.events.models import Event
 from denlight.meetings.limits import MAX_ADVENTURE_ID_LENGTH, MAX_FINISHED_REQUIREMENTS_PER_MEETING
 from denlight.meetings.models import AwardItem, Block, Meeting, Scout, Template
@@ -30,6 +35,11 @@ class MeetingSerializer(RecordSerializer):
     eventId = RecordReferenceField(
         source="event", queryset=Event.objects, allow_null=True, required=False
     )
+    readinessChecks = SetField(
+        source="readiness_checks",
+        child=serializers.CharField(max_length=40),
+        max_length=limits.MAX_READINESS_CHECKS_PER_MEETING,
+    )
     expectedScoutIds = RecordIdSetField(
         Scout, source="expected_scout_ids", max_length=limits.MAX_SCOUTS_PER_PACK
     )
@@ -54,6 +64,7 @@ class MeetingSerializer(RecordSerializer):
             "notes",
             "publishedAt",
             "completedAt",
+            "readinessChecks",
             "expectedScoutIds",
             "absentScoutIds",
             "finishedRequirements",
@@ -72,6 +83,16 @@ class MeetingSerializer(RecordSerializer):
 
 class BlockSerializer(RecordSerializer):
     meetingId = RecordReferenceField(source="meeting", queryset=Meeting.objects)
+    requirements = SetField(
+        child=serializers.CharField(max_length=limits.MAX_REQUIREMENT_ID_LENGTH),
+        max_length=limits.MAX_REQUIREMENTS_PER_BLOCK,
+    )
+    supplies = serializers.ListField(
+        child=SupplySerializer(), max_length=limits.MAX_SUPPLIES_PER_BLOCK, required=False
+    )
+    preparation = serializers.ListField(
+        child=PreparationStepSerializer(), max_length=limits.MAX_STEPS_PER_BLOCK, required=False
+    )
 
     class Meta:
         model = Block
@@ -86,6 +107,9 @@ class BlockSerializer(RecordSerializer):
             "notes",
             "actualSeconds",
             "libraryItemId",
+            "requirements",
+            "supplies",
+            "preparation",
         ]
 
 

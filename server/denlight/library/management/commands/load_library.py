@@ -14,6 +14,8 @@ FILE_NAMES = ["ceremonies.json", "activities.json", "campfire.json", "runbooks.j
 
 Entry = dict[str, Any]
 
+NO_BLOCK_DETAILS: Entry = {"requirements": [], "supplies": [], "preparation": []}
+
 
 class Command(BaseCommand):
     help = "Creates or updates the built-in library items. Their ratings are kept."
@@ -71,9 +73,10 @@ def build_content(entry: Entry, entries_by_slug: dict[str, Entry]) -> Entry:
 
 def resolve_block(block: Entry, entries_by_slug: dict[str, Entry]) -> Entry:
     if "itemSlug" not in block:
-        return {**block, "libraryItemId": None}
+        return {**NO_BLOCK_DETAILS, **block, "libraryItemId": None}
     entry = entries_by_slug[block["itemSlug"]]
     return {
+        **NO_BLOCK_DETAILS,
         "type": entry["blockType"],
         "title": entry["title"],
         "minutes": block.get("minutes", entry["minutes"]),
