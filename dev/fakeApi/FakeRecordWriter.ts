@@ -1,3 +1,4 @@
+import { listChildren } from '../../src/domain/records/recordGraph'
 import { applyChanges } from '../../src/domain/records/applyChanges'
 import type { Change } from '../../src/domain/records/changes'
 import { mergeChange } from '../../src/domain/records/merge'
@@ -16,7 +17,8 @@ export class FakeRecordWriter {
   /** The records at each revision before this batch. */
   private readonly history: readonly Tables[]
   private readonly priorTables: Tables
-  private readonly conflictingIds = new Set<string>()
+  /** The type and id of each record that a conflicting change hid on the phone. */
+  private readonly hiddenKeys = new Set<string>()
   private readonly deletedIds = new Set<string>()
 
   constructor(history: readonly Tables[]) {
@@ -49,6 +51,9 @@ export class FakeRecordWriter {
   private mergeRecord(record: AnyRecord, change: Change): Result {
     const { conflictingFields, values } = mergeChange(record, change)
     const { recordId, recordType } = change
+    if (conflictingFields.length > 0) {
+      this.hiddenKeys.add(recordType + recordId)
+    }
     const rejection =
       Object.keys(values).length > 0
         ? this.saveChange({ operation: 'update', recordType, recordId, values })
@@ -56,7 +61,6 @@ export class FakeRecordWriter {
     if (rejection || conflictingFields.length === 0) {
       return rejection
     }
-    this.conflictingIds.add(recordId)
     return { reason: 'field_conflict', fieldNames: conflictingFields }
   }
 
@@ -83,7 +87,9 @@ export class FakeRecordWriter {
     if (change.recordType === 'den') {
       return { reason: 'invalid' }
     }
-    if (this.hasUnseenChange(change.recordType, change.recordId, change.baseRevision)) {
+    const unseenKeys = this.listUnseenKeys(change.recordType, change.recordId, change.baseRevision)
+    if (unseenKeys.length > 0) {
+      unseenKeys.forEach((key) => this.hiddenKeys.add(key))
       return { reason: 'delete_conflict' }
     }
     this.deletedIds.add(change.recordId)
@@ -104,22 +110,18 @@ export class FakeRecordWriter {
     return operation === 'create' ? listRecords(this.tables, recordType).length : 0
   }
 
-  private hasUnseenChange(recordType: RecordType, id: string, baseRevision = -1): boolean {
+  private listUnseenKeys(recordType: RecordType, id: string, baseRevision = -1): string[] {
     if (!getRecord(this.tables, recordType, id)) {
-      return false
+      return []
     }
+    const key = recordType + id
     const priorRecord = getRecord(this.priorTables, recordType, id)
     const seenRecord = getRecord(this.history.at(baseRevision) ?? {}, recordType, id)
-    if (this.conflictingIds.has(id) || (priorRecord && priorRecord !== seenRecord)) {
-      return true
-    }
-    return REFERENCES.filter(
-      ({ onDelete, to }) => to === recordType && onDelete === 'cascade',
-    ).some(({ field, from }) =>
-      findRecords(this.tables, from, field, id).some((child) =>
-        this.hasUnseenChange(from, child.id, baseRevision),
-      ),
+    const isUnseen = this.hiddenKeys.has(key) || (priorRecord && priorRecord !== seenRecord)
+    const childKeys = listChildren(this.tables, recordType, id).flatMap((child) =>
+      this.listUnseenKeys(child.recordType, child.record.id, baseRevision),
     )
+    return isUnseen ? [key, ...childKeys] : childKeys
   }
 
   private hasUnseenDelete({ baseRevision = -1, recordId, recordType }: Change): boolean {

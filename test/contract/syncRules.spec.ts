@@ -126,6 +126,16 @@ test.describe('a delete', () => {
     ])
   })
 
+  test('conflicts with a descendant that a conflicting delete hid', async ({ api }) => {
+    const { block, meeting, pullPage, pushBatch } = await createPack(api)
+    await pushBatch(buildUpdate('block', block, { notes: 'Unseen' }))
+    const { revision: baseRevision } = await pullPage()
+
+    await pushBatch(buildDelete('block', block), { ...buildDelete('meeting', meeting), baseRevision })
+
+    expect((await pullPage()).records.block).toMatchObject([{ notes: 'Unseen' }])
+  })
+
   test('does not conflict with the changes of its own batch', async ({ api }) => {
     const { block, meeting, pushBatch } = await createPack(api)
 

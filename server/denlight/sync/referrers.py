@@ -7,17 +7,17 @@ from denlight.packs.models import Pack, PlanningRecord
 from denlight.sync.record_types import RECORD_TYPES, REFERENCES
 
 
-def load_with_descendants(
-    type_name: str, records: list[PlanningRecord]
-) -> Iterator[tuple[str, list[PlanningRecord]]]:
-    """Yields `records` and the rows that are deleted with them, by type, children first."""
-    ids = [record.id for record in records]
+def load_with_descendants(type_name: str, record: PlanningRecord) -> dict[str, set[PlanningRecord]]:
+    """Returns `record` and the rows that are deleted with it, by type, parents first."""
+    rows_by_type = {type_name: {record}}
+    # REFERENCES lists a type's own references before those to it, so one pass is enough.
     for reference in REFERENCES:
-        if reference.to_type == type_name and reference.on_delete == "cascade":
-            rows = RECORD_TYPES[reference.from_type].objects
-            if children := list(rows.filter(**{f"{reference.column}__in": ids})):
-                yield from load_with_descendants(reference.from_type, children)
-    yield type_name, records
+        parents = rows_by_type.get(reference.to_type)
+        if parents and reference.on_delete == "cascade":
+            lookup = {f"{reference.column}__in": [parent.id for parent in parents]}
+            if children := RECORD_TYPES[reference.from_type].objects.filter(**lookup):
+                rows_by_type.setdefault(reference.from_type, set()).update(children)
+    return rows_by_type
 
 
 def detach_referrers(pack: Pack, type_name: str, ids: list[UUID]) -> Iterator[PlanningRecord]:

@@ -1,4 +1,5 @@
-from itertools import groupby
+from collections.abc import Iterable
+from itertools import chain, groupby
 from typing import Any
 from uuid import UUID
 
@@ -28,7 +29,8 @@ class RecordWriter:
         self.validators: dict[str, RecordValidator] = {}
         # The revisions that rows had before this batch first wrote them.
         self.prior_revisions: dict[RecordKey, int] = {}
-        self.conflicting_keys: set[RecordKey] = set()
+        # The rows that a conflicting change hid on the phone, even if the phone had pulled them.
+        self.hidden_keys: set[RecordKey] = set()
         self.redundant_delete_ids: set[UUID] = set()
 
     def apply_changes(self, changes: list[Change]) -> Rejections:
@@ -131,6 +133,8 @@ class RecordWriter:
         record_type = validator.record_type
         stored_values = validator.serialize_record(record)
         merge = merge_change(record_type, stored_values, change)
+        if merge.conflicting_fields:
+            self.hidden_keys.add(_get_key(record))
         if merge.values:
             # The whole row is validated, because partial validation skips required nested fields.
             attributes = validator.validate_values(record.id, stored_values | merge.values)
@@ -143,7 +147,6 @@ class RecordWriter:
                 validator.check_count_limit([record])
         if not merge.conflicting_fields:
             return None
-        self.conflicting_keys.add(_get_key(record))
         message = "The stored values of fields differ from both values and baseValues."
         return ChangeRejectedError(
             RejectionReason.FIELD_CONFLICT, message, merge.conflicting_fields
@@ -153,11 +156,12 @@ class RecordWriter:
         if record is None:
             self.redundant_delete_ids.add(change.record_id)
             return
-        for type_name, rows in load_with_descendants(change.record_type, [record]):
+        rows_by_type = load_with_descendants(change.record_type, record)
+        self._check_seen(chain(*rows_by_type.values()), change)
+        for type_name, rows in reversed(rows_by_type.items()):
             record_type = RECORD_TYPES[type_name]
-            for row in rows:
-                self._check_unchanged(row, change)
-                if record_type.before_delete:
+            if record_type.before_delete:
+                for row in rows:
                     record_type.before_delete(self, row)
             ids = [row.id for row in rows]
             for referrer in detach_referrers(self.pack, type_name, ids):
@@ -173,11 +177,16 @@ class RecordWriter:
                 for record_id in ids
             )
 
-    def _check_unchanged(self, record: PlanningRecord, delete: Change) -> None:
-        # After a field conflict, the phone showed its own value in place of the stored one.
-        was_hidden = _get_key(record) in self.conflicting_keys
-        if was_hidden or not delete.has_seen(self._get_prior_revision(record)):
-            message = f"Record {record.id} changed after baseRevision."
+    def _check_seen(self, rows: Iterable[PlanningRecord], delete: Change) -> None:
+        unseen_keys = {
+            _get_key(row)
+            for row in rows
+            if _get_key(row) in self.hidden_keys
+            or not delete.has_seen(self._get_prior_revision(row))
+        }
+        if unseen_keys:
+            self.hidden_keys |= unseen_keys
+            message = "The record or a descendant changed after baseRevision."
             raise ChangeRejectedError(RejectionReason.DELETE_CONFLICT, message)
 
     def _get_prior_revision(self, record: PlanningRecord) -> int:

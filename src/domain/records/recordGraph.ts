@@ -1,5 +1,6 @@
+import type { RecordType } from '../../generated/api'
 import { listReferencedIds, REFERENCES } from './references'
-import { getRecord, listRecords, type Tables } from './tables'
+import { findRecords, getRecord, listRecords, type Tables } from './tables'
 import { type AnyRecord, RECORD_TYPES, type TypedRecord } from './types'
 
 /** Returns every record, each after the records that it references. */
@@ -27,7 +28,14 @@ export function listReferencedFirst(tables: Tables, roots: readonly TypedRecord[
   return result
 }
 
-export function listReferencedRecords(
+/** Returns the records that directly belong to a record, and are deleted with it. */
+export function listChildren(tables: Tables, recordType: RecordType, id: string): TypedRecord[] {
+  return REFERENCES.filter(({ onDelete, to }) => to === recordType && onDelete === 'cascade').flatMap(
+    ({ field, from }) => findRecords(tables, from, field, id).map((record) => ({ recordType: from, record })),
+  )
+}
+
+function listReferencedRecords(
   tables: Tables,
   { record, recordType }: TypedRecord,
 ): TypedRecord[] {

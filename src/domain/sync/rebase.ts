@@ -1,10 +1,10 @@
+import { listChildren } from '../records/recordGraph'
 import isEqual from 'fast-deep-equal'
 
 import type { ChangePage, RecordType } from '../../generated/api'
 import { applyChanges, writeChange } from '../records/applyChanges'
 import type { Change } from '../records/changes'
-import { REFERENCES } from '../records/references'
-import { findRecords, getRecord, type Tables, TableWriter } from '../records/tables'
+import { getRecord, type Tables, TableWriter } from '../records/tables'
 import type { Replica } from './replica'
 
 export type Pull = {
@@ -39,13 +39,7 @@ export function rebaseChanges(queuedChanges: readonly Change[], pull: Pull): Cha
     if (record && !isEqual(record, getRecord(expectedTables, recordType, id))) {
       return true
     }
-    return REFERENCES.filter(
-      ({ onDelete, to }) => to === recordType && onDelete === 'cascade',
-    ).some(({ field, from }) =>
-      findRecords(writer.tables, from, field, id).some((child) =>
-        hasUnexpectedChange(from, child.id),
-      ),
-    )
+    return listChildren(writer.tables, recordType, id).some((child) => hasUnexpectedChange(child.recordType, child.record.id))
   }
 
   function rebaseChange(change: Change): Change {

@@ -15,7 +15,7 @@ import { selectActiveRun, selectCurrentBlock } from '../live/liveSelectors'
 import { selectUnreadNotificationCount } from '../notifications/notificationsSlice'
 import { selectActiveMembership, selectActivePackId } from '../packs/packSelectors'
 import { selectPackTables, selectRecords } from '../planning/planningSelectors'
-import { resolveFailure, saveChanges } from '../planning/planningThunks'
+import { resolveFailures, saveChanges } from '../planning/planningThunks'
 import { selectEventHeadcount } from '../responses/responseSelectors'
 import { rootReducer } from '../rootReducer'
 import { selectUser } from '../session/sessionSlice'
@@ -69,15 +69,15 @@ test("the outbox shows over the pack's rows", () => {
   expect(selectRecords(state, 'awardItem')).toMatchObject([{ given: true }])
 })
 
-test('the unanswered batch keeps its id', () => {
-  expect(state.planning.replicas[selectActivePackId(state)].batch).toEqual({
+test('the pending batch keeps its id', () => {
+  expect(state.planning.replicas[selectActivePackId(state)].batches).toContainEqual({
     id: '0c5b1d7e-52f3-4a86-9d41-7be2a90c6f18',
     size: 1,
   })
 })
 
 test('the failure can be resolved', () => {
-  store.dispatch(resolveFailure(state.planning.failures[0], 'both'))
+  store.dispatch(resolveFailures(state.planning.failures, 'both'))
 
   const [meeting] = selectRecords(store.getState(), 'meeting')
   expect(meeting.notes).toBe('Unlock the gym at 6.\n\nBring rope.')

@@ -28,14 +28,7 @@ export class SyncUser {
 
   /** Lists the values in the records and under "Couldn't save". */
   listVisibleKeys(): string[] {
-    return [
-      ...listAllRecords(this.tables).flatMap(({ record, recordType }) =>
-        listValueKeys(recordType, record.id, record),
-      ),
-      ...this.device.failures.flatMap(({ change }) =>
-        listValueKeys(change.recordType, change.recordId, change.values),
-      ),
-    ]
+    return [...this.listRecordKeys(), ...this.listFailureKeys()]
   }
 
   createRecord(recordType: RecordType, hasDerivedId = false) {
@@ -106,15 +99,30 @@ export class SyncUser {
     )
     const shownKeys = listValueKeys(recordType, record.id, change.baseValues)
     const newKeys = listValueKeys(recordType, record.id, change.values)
-    this.enteredKeys.push(...newKeys.filter((key) => !shownKeys.includes(key)))
-    this.removedKeys.push(...shownKeys.filter((key) => !newKeys.includes(key)))
+    this.enteredKeys.push(...subtractKeys(newKeys, shownKeys))
+    this.removedKeys.push(...subtractKeys(shownKeys, newKeys))
     this.device.saveChanges(change)
   }
 
-  private trackRemovals(makeEdit: () => void) {
-    const keysBefore = this.listVisibleKeys()
-    makeEdit()
-    const keysAfter = new Set(this.listVisibleKeys())
-    this.removedKeys.push(...keysBefore.filter((key) => !keysAfter.has(key)))
+  private listRecordKeys() {
+    return listAllRecords(this.tables).flatMap(({ record, recordType }) => listValueKeys(recordType, record.id, record))
   }
+
+  private listFailureKeys() {
+    return this.device.failures.flatMap(({ change }) => listValueKeys(change.recordType, change.recordId, change.values))
+  }
+
+  private trackRemovals(makeEdit: () => void) {
+    const [recordKeys, failureKeys] = [this.listRecordKeys(), this.listFailureKeys()]
+    makeEdit()
+    this.removedKeys.push(
+      ...subtractKeys(recordKeys, this.listRecordKeys()),
+      ...subtractKeys(failureKeys, this.listVisibleKeys()),
+    )
+  }
+}
+
+function subtractKeys(keys: string[], otherKeys: string[]) {
+  const otherKeySet = new Set(otherKeys)
+  return keys.filter((key) => !otherKeySet.has(key))
 }
