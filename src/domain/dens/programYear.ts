@@ -19,3 +19,7 @@ export function getKindergartenYear(
 ): number | null {
   return rank ? getProgramYear(date, yearStartMonth) - RANKS.indexOf(rank) : null
 }
+
+export function getProgramYearStart(year: number, yearStartMonth: YearStartMonth): LocalDate {
+  return `${year}-0${yearStartMonth}-01`
+}

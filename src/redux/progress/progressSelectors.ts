@@ -1,0 +1,79 @@
+import { createSelector } from '@reduxjs/toolkit'
+
+import { findLowerBound } from '../../domain/collections'
+import type { Rank } from '../../domain/dens/ranks'
+import { isUpcomingMeeting, type ResolvedMeeting } from '../../domain/meetings/meeting'
+import { type DenYear, deriveDenYear } from '../../domain/progress/denYear'
+import type { ProgressSource } from '../../domain/progress/progressSource'
+import { deriveScoutProgress, type ScoutProgress } from '../../domain/progress/scoutProgress'
+import { getRecord } from '../../domain/records/tables'
+import type { LocalDate } from '../../domain/time/localTime'
+import type { Scout } from '../../generated/api'
+import { selectDenDirectory } from '../dens/denSelectors'
+import { selectMeetings } from '../meetings/meetingSelectors'
+import { selectTimeZone } from '../packs/packSelectors'
+import { selectTables } from '../planning/planningSelectors'
+import type { RootState } from '../types'
+
+export const selectProgressSource = createSelector(
+  [selectDenDirectory, selectTables, selectTimeZone],
+  (directory, tables, timeZone): ProgressSource => ({ directory, tables, timeZone }),
+)
+
+/** Takes `(state, denId, programYear)`. A merged den gives the den that it was merged into. */
+export const selectDenYear = createSelector(
+  [
+    selectProgressSource,
+    selectMeetings,
+    (_state: RootState, denId: string) => denId,
+    (_state: RootState, _denId: string, year: number) => year,
+  ],
+  (source, meetings, denId, year): DenYear | undefined => {
+    const currentId = getRecord(source.tables, 'den', denId)?.mergedIntoId ?? denId
+    const den = getRecord(source.tables, 'den', currentId)
+    return den && deriveDenYear(source, meetings, den, year)
+  },
+)
+
+/** Takes `(state, scoutId, rank)`. */
+export const selectScoutProgress = createSelector(
+  [
+    selectProgressSource,
+    (_state: RootState, scoutId: string) => scoutId,
+    (_state: RootState, _scoutId: string, rank: Rank) => rank,
+  ],
+  (source, scoutId, rank): ScoutProgress | undefined => {
+    const scout = getRecord(source.tables, 'scout', scoutId)
+    return scout && deriveScoutProgress(source, scout, rank)
+  },
+)
+
+/** Returns a new array on each call, so use it with useShallowSelector. */
+export function selectProgressOfScouts(
+  state: RootState,
+  scoutIds: readonly string[],
+  rank: Rank,
+): ScoutProgress[] {
+  return scoutIds.flatMap((scoutId) => selectScoutProgress(state, scoutId, rank) ?? [])
+}
+
+/**
+ * Returns the upcoming meetings that all of `scouts` attend: the next pack night, then the others in
+ * date order. It returns a new array on each call, so use it with useShallowSelector.
+ */
+export function selectAwardMeetings(
+  state: RootState,
+  scouts: readonly Scout[],
+  today: LocalDate,
+): ResolvedMeeting[] {
+  const allMeetings = selectMeetings(state)
+  const meetings = allMeetings
+    .slice(findLowerBound(allMeetings, ({ date }) => date < today))
+    .filter((meeting) => isUpcomingMeeting(meeting, today) && !meeting.event?.canceledAt)
+    .filter(
+      ({ event }) =>
+        !event?.denIds.length || scouts.every(({ denId }) => denId && event.denIds.includes(denId)),
+    )
+  const packNight = meetings.find(({ event }) => event?.type === 'pack_night')
+  return packNight ? [packNight, ...meetings.filter((meeting) => meeting !== packNight)] : meetings
+}
