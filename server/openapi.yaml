@@ -2082,11 +2082,6 @@ components:
         notes:
           type: string
           maxLength: 10000
-        actualSeconds:
-          type: integer
-          maximum: 2147483647
-          minimum: 0
-          nullable: true
         libraryItemId:
           type: string
           format: uuid
@@ -2108,7 +2103,6 @@ components:
             $ref: '#/components/schemas/PreparationStep'
           maxItems: 10
       required:
-      - actualSeconds
       - id
       - libraryItemId
       - meetingId
@@ -2255,6 +2249,10 @@ components:
             then starts at 0.
         hasMore:
           type: boolean
+        serverTime:
+          type: string
+          format: date-time
+          description: Phones measure the offset of their clocks by it.
         records:
           $ref: '#/components/schemas/RecordLists'
         tombstones:
@@ -2267,6 +2265,7 @@ components:
       - records
       - revision
       - revisionToken
+      - serverTime
       - tombstones
     ChangeRequest:
       type: object
@@ -3192,6 +3191,67 @@ components:
       - startOffsetMinutes
       - startTime
       - title
+    MeetingRun:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        meetingId:
+          type: string
+          format: uuid
+        runnerUserId:
+          type: string
+          format: uuid
+          nullable: true
+        runnerDeviceId:
+          type: string
+          format: uuid
+          nullable: true
+        clockOffsetMs:
+          type: integer
+          maximum: 3162240000000
+          minimum: -3162240000000
+          format: int64
+        plannedStartAt:
+          type: string
+          format: date-time
+        startedAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        isPaused:
+          type: boolean
+        currentBlockId:
+          type: string
+          format: uuid
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/RunBlock'
+          maxItems: 100
+      required:
+      - blocks
+      - clockOffsetMs
+      - currentBlockId
+      - endedAt
+      - id
+      - isPaused
+      - meetingId
+      - plannedStartAt
+      - runnerDeviceId
+      - runnerUserId
+      - startedAt
+      - updatedAt
     Member:
       type: object
       description: An entry of the member list, which only leaders and coleaders receive.
@@ -3943,6 +4003,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Block'
+        meetingRun:
+          type: array
+          items:
+            $ref: '#/components/schemas/MeetingRun'
         awardItem:
           type: array
           items:
@@ -3967,6 +4031,7 @@ components:
       - gearItem
       - libraryItem
       - meeting
+      - meetingRun
       - noMeetingDate
       - scout
       - signupSheet
@@ -3985,6 +4050,7 @@ components:
       - denAdventure
       - meeting
       - block
+      - meetingRun
       - awardItem
       - template
       - libraryItem
@@ -4107,6 +4173,46 @@ components:
           type: integer
       required:
       - householdCount
+    RunBlock:
+      type: object
+      description: A block as it was planned when the meeting ran, and the time that
+        it took.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/BlockType'
+        title:
+          type: string
+          maxLength: 120
+        presenter:
+          type: string
+          maxLength: 60
+        minutes:
+          type: integer
+          maximum: 180
+          minimum: 1
+        addedMinutes:
+          type: integer
+          maximum: 1440
+          minimum: -1440
+        elapsedMs:
+          type: integer
+          maximum: 3162240000000
+          minimum: 0
+          format: int64
+        isSkipped:
+          type: boolean
+      required:
+      - addedMinutes
+      - elapsedMs
+      - id
+      - isSkipped
+      - minutes
+      - presenter
+      - title
+      - type
     Scout:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model

@@ -6,6 +6,7 @@ import { buildCreate, type Change } from '../../src/domain/records/changes'
 import type { AwardItem, Block, Event, Meeting, Pack, Scout } from '../../src/generated/api'
 import { buildDen } from '../seeding/dens'
 import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../seeding/records'
+import { buildFinishedRun } from '../seeding/runs'
 import type { DemoEvents, EventName } from './buildEvents'
 import { HOUSEHOLDS } from './households'
 
@@ -108,9 +109,14 @@ export function buildMeetingChanges(events: DemoEvents, pack: Pack): Change[] {
   const scouts = buildScouts(pack)
   const meetingChanges = AGENDAS.flatMap((agenda) => {
     const meeting = buildAgendaMeeting(agenda, events[agenda.eventName])
+    const blocks = buildAgendaBlocks(agenda, meeting)
+    const runs = meeting.completedAt
+      ? [buildFinishedRun(blocks, events[agenda.eventName].start)]
+      : []
     return [
       buildCreate('meeting', meeting),
-      ...buildAgendaBlocks(agenda, meeting).map((block) => buildCreate('block', block)),
+      ...blocks.map((block) => buildCreate('block', block)),
+      ...runs.map((run) => buildCreate('meetingRun', run)),
       ...buildAwards(agenda, meeting, scouts).map((award) => buildCreate('awardItem', award)),
     ]
   })
@@ -138,12 +144,11 @@ function buildAgendaMeeting(agenda: Agenda, event: Event): Meeting {
 }
 
 function buildAgendaBlocks({ editsBySlug, presentersBySlug }: Agenda, meeting: Meeting): Block[] {
-  const blockValues = Object.entries(presentersBySlug).map(([itemSlug, presenter], index) => {
-    const block = { ...resolveBlock({ itemSlug }), ...editsBySlug?.[itemSlug] }
-    const overrunMinutes = (index % 3) - 1
-    const actualSeconds = meeting.completedAt ? (block.minutes + overrunMinutes) * 60 : null
-    return { ...block, actualSeconds, presenter }
-  })
+  const blockValues = Object.entries(presentersBySlug).map(([itemSlug, presenter]) => ({
+    ...resolveBlock({ itemSlug }),
+    ...editsBySlug?.[itemSlug],
+    presenter,
+  }))
   return buildBlocks(meeting, blockValues)
 }
 

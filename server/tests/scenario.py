@@ -25,7 +25,14 @@ from denlight.events.models import (
 from denlight.library.models import LibraryItem, OwnItem
 from denlight.library.services import hide_author, rate_item
 from denlight.library.tests.support import create_item
-from denlight.meetings.models import AdventureProgress, AwardItem, DenAdventure, Scout, Template
+from denlight.meetings.models import (
+    AdventureProgress,
+    AwardItem,
+    DenAdventure,
+    MeetingRun,
+    Scout,
+    Template,
+)
 from denlight.notifications.tasks import deliver_broadcasts
 from denlight.packs.models import Member, Pack, Role
 from denlight.sync.models import Tombstone
@@ -129,6 +136,16 @@ def _add_planning_records(pack):
         meeting = MeetingFactory(pack=pack, event=event, published_at=published_at, **attendance)
         BlockFactory(meeting=meeting)
         AwardItem.objects.create(meeting=meeting, scout=scout, award="Bobcat", **fields)
+    MeetingRun.objects.create(
+        id=meeting.id,
+        meeting=meeting,
+        planned_start_at=now,
+        started_at=now,
+        updated_at=now,
+        current_block_id=uuid4(),
+        blocks=[],
+        **fields,
+    )
     Template.objects.create(title="Den night", blocks=[], **fields)
     OwnItem.objects.create(
         item_id=uuid4(),

@@ -13,6 +13,7 @@ from tests.operations import OPERATIONS, SCHEMA, build_case, send_case
 
 # No row of the scenario has these values. A field of another type raises KeyError.
 UNUSED_VALUES = {
+    "BigIntegerField": 99,
     "CharField": "~",
     "DateField": date(1999, 9, 9),
     "DateTimeField": datetime(1999, 9, 9, tzinfo=UTC),

@@ -2,6 +2,7 @@ import { addCalendarImportListeners } from './calendarImport/calendarImportListe
 import { addChatListeners } from './chat/chatListeners'
 import { feedResource } from './feeds/feedsSlice'
 import { addCueListeners } from './live/cueListeners'
+import { addRunListeners } from './live/runListeners'
 import { membersResource } from './members/membersSlice'
 import { addNotificationListeners } from './notifications/notificationListeners'
 import { addPackListeners } from './packs/packListeners'
@@ -19,6 +20,7 @@ export function addRootListeners(startListening: StartListening): void {
   addNotificationListeners(startListening)
   addPackListeners(startListening)
   addResponseListeners(startListening)
+  addRunListeners(startListening)
   addSessionListeners(startListening)
   addStatusListeners(startListening)
   addSyncListeners(startListening)

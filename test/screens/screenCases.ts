@@ -1,3 +1,5 @@
+import { buildBlocks } from '../../dev/seeding/records'
+import { buildFinishedRun } from '../../dev/seeding/runs'
 import { readSheet } from '../../src/domain/csv/readSheet'
 import { BUILT_IN_ITEMS } from '../../src/domain/library/builtInItems'
 import { startMeeting } from '../../src/redux/live/liveThunks'
@@ -69,6 +71,12 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   },
   MeetingEditor: { expectedText: /Knot Relay/, getParams: getMeetingParams },
   MeetingSummary: { expectedText: /Paws on the Path/, getParams: getMeetingParams },
+  PracticeSummary: {
+    expectedText: /nothing was saved/,
+    getParams: ({ meeting }) => ({
+      run: buildFinishedRun(buildBlocks(meeting, [{}]), new Date().toISOString()),
+    }),
+  },
   MemberSearch: { expectedText: /Jordan Tate/, getParams: getPackParams },
   MembershipEnded: {
     expectedText: /no longer in Pack 214/,

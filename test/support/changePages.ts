@@ -7,6 +7,7 @@ export function buildChangePage(records: Partial<RecordLists>, isRestored = fals
     revisionToken: 'token',
     isRestored,
     hasMore: false,
+    serverTime: new Date().toISOString(),
     records: { ...mapRecordTypes(() => []), ...records },
     tombstones: [],
   }

@@ -15,6 +15,7 @@ export function buildMigrationSet(overrides: Partial<MigrationSet> = {}): Migrat
 }
 
 const CONVERTED_FIELDS: Record<string, string[]> = {
+  block: ['actualSeconds'],
   calendarSource: ['dens'],
   campout: ['depart', 'destination', 'return'],
   event: ['dens'],

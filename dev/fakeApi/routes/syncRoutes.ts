@@ -64,6 +64,7 @@ export function createSyncRoutes(backend: FakeBackend): Route[] {
         revisionToken: getRevisionToken(tables),
         isRestored,
         hasMore: false,
+        serverTime: new Date().toISOString(),
         records: listChangedRecords(knownTables, tables),
         tombstones: listTombstones(knownTables, tables),
       }

@@ -6,6 +6,7 @@ from django.db import models
 from denlight.common.choices import BlockType
 from denlight.common.limits import (
     MAX_BLOCK_MINUTES,
+    MAX_DURATION_MS,
     MAX_FIRST_NAME_LENGTH,
     MAX_NAME_LENGTH,
     MAX_NOTES_LENGTH,
@@ -78,7 +79,6 @@ class Block(PlanningRecord):
     )
     presenter = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
     notes = models.TextField(max_length=MAX_NOTES_LENGTH, blank=True)
-    actual_seconds = models.PositiveIntegerField(null=True, blank=True)
     library_item_id = models.UUIDField(null=True, blank=True)
     requirements = ArrayField(models.TextField(), default=list, blank=True)
     supplies = models.JSONField(default=list, blank=True)
@@ -90,6 +90,36 @@ class Block(PlanningRecord):
             models.CheckConstraint(
                 condition=models.Q(minutes__range=(MIN_BLOCK_MINUTES, MAX_BLOCK_MINUTES)),
                 name="block_minutes_in_range",
+            )
+        ]
+
+
+class MeetingRun(PlanningRecord):
+    """What happened at a meeting. It has its meeting's id, and its runner's clock."""
+
+    meeting = models.OneToOneField(Meeting, models.RESTRICT, related_name="run")
+    planned_start_at = models.DateTimeField()
+    started_at = models.DateTimeField()
+    # The time of the last step, up to which `blocks` holds the elapsed times.
+    updated_at = models.DateTimeField()
+    ended_at = models.DateTimeField(null=True, blank=True)
+    is_paused = models.BooleanField(default=False)
+    current_block_id = models.UUIDField()
+    # Copies of the plan's blocks, so that later edits do not change the history.
+    blocks = models.JSONField(encoder=DjangoJSONEncoder)
+    runner_user_id = models.UUIDField(null=True, blank=True)
+    runner_device_id = models.UUIDField(null=True, blank=True)
+    # The server's clock minus the runner's.
+    clock_offset_ms = models.BigIntegerField(
+        default=0,
+        validators=[MinValueValidator(-MAX_DURATION_MS), MaxValueValidator(MAX_DURATION_MS)],
+    )
+
+    class Meta(PlanningRecord.Meta):
+        constraints = [
+            models.CheckConstraint(
+                condition=models.Q(ended_at__gte=models.F("started_at")),
+                name="run_ends_after_start",
             )
         ]
 

@@ -23,6 +23,13 @@ def publish_pack_change(pack_id: UUID, *topics: PackTopic) -> None:
     _publish_topics(get_pack_group(pack_id), pack_id, topics)
 
 
+def publish_records_change(pack_id: UUID) -> None:
+    """Addresses only those who lead, since no other phone holds planning records."""
+    readers = Member.active.filter(pack_id=pack_id, role__in=LEADING_ROLES)
+    for user_id in readers.values_list("user_id", flat=True):
+        _publish_topics(get_user_group(user_id), pack_id, (PackTopic.RECORDS,))
+
+
 def publish_membership_change(member: Member) -> None:
     """Announces a join, role change or removal, and updates that user's socket groups."""
     user_group = get_user_group(member.user_id)

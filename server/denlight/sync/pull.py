@@ -1,7 +1,9 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from datetime import datetime
 from uuid import UUID
 
 from django.db.models.expressions import RawSQL
+from django.utils import timezone
 
 from denlight.packs.models import Pack, PlanningRecord
 from denlight.packs.revisions import get_revision_token, is_revision_lost
@@ -20,6 +22,7 @@ class ChangePage:
     has_more: bool
     records: dict[str, list[PlanningRecord]]
     tombstones: list[Tombstone]
+    server_time: datetime = field(default_factory=timezone.now)
 
 
 def load_change_page(*, pack: Pack, since: int, revision_token: UUID | None = None) -> ChangePage:

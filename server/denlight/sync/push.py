@@ -7,7 +7,7 @@ from django.db import transaction
 from denlight.event_notifications.services import notify_families
 from denlight.packs.access import lock_membership, require_leader_or_coleader
 from denlight.packs.models import Member
-from denlight.packs.realtime import PackTopic, publish_pack_change
+from denlight.packs.realtime import PackTopic, publish_pack_change, publish_records_change
 from denlight.packs.revisions import is_revision_lost, save_allocated_revisions
 from denlight.sync.changes import Change
 from denlight.sync.den_merges import apply_den_merges
@@ -51,10 +51,10 @@ def apply_batch(
     ):
         rejections = _serialize_rejections(RecordWriter(pack).apply_changes(changes))
         apply_den_merges(pack=pack, changes=changes)
-    topics = [PackTopic.RECORDS]
     if any(RECORD_TYPES[change.record_type].affects_feed for change in changes):
-        topics.append(PackTopic.FEED)
-    publish_pack_change(pack.id, *topics)
+        publish_pack_change(pack.id, PackTopic.RECORDS, PackTopic.FEED)
+    else:
+        publish_records_change(pack.id)
     return AppliedBatch.objects.create(
         pack=pack, batch_id=batch_id, session_id=session_id, rejections=rejections
     )

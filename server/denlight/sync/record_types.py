@@ -10,6 +10,7 @@ from denlight.sync.records import (
     library_serializers,
     meeting_serializers,
     progress_serializers,
+    run_serializers,
 )
 from denlight.sync.records.definition import CountLimit, RecordType, list_references
 
@@ -89,8 +90,13 @@ RECORD_TYPES = {
     "block": RecordType(
         meeting_serializers.BlockSerializer,
         count_limit=CountLimit(limits.MAX_BLOCKS_PER_MEETING, per="meetingId"),
-        last_write_fields=["order", "actualSeconds", "libraryItemId"],
+        last_write_fields=["order", "libraryItemId"],
         affects_feed=True,
+    ),
+    "meetingRun": RecordType(
+        run_serializers.MeetingRunSerializer,
+        count_limit=CountLimit(1, per="meetingId"),
+        field_groups=[run_serializers.RUN_FIELDS],
     ),
     "awardItem": RecordType(
         meeting_serializers.AwardItemSerializer,

@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from denlight.common.limits import MAX_BATCH_SIZE
+from denlight.common.serializers import TimestampField
 from denlight.sync.changes import Change, Operation
 from denlight.sync.errors import RejectionReason
 from denlight.sync.record_types import RECORD_TYPE_NAMES, RECORD_TYPES
@@ -85,5 +86,8 @@ class ChangePageSerializer(serializers.Serializer[Any]):
         help_text="True if a database restore lost revision `since`. The page then starts at 0.",
     )
     hasMore = serializers.BooleanField(source="has_more")
+    serverTime = TimestampField(
+        source="server_time", help_text="Phones measure the offset of their clocks by it."
+    )
     records = RecordListsSerializer()
     tombstones = RecordKeySerializer(many=True)

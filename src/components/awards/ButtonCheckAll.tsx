@@ -1,27 +1,31 @@
 import { useTranslation } from 'react-i18next'
 
-import type { DatedDen } from '../../domain/dens/denDirectory'
-import { setAwardsGiven } from '../../redux/awards/awardThunks'
-import { useAppDispatch, useAppSelector } from '../../redux/hooks'
-import { selectRecord } from '../../redux/planning/planningSelectors'
+import { type DenAwards, listAwardIds } from '../../domain/awards/awardList'
+import { selectPresentRecipients } from '../../redux/awards/awardSelectors'
+import { useShallowSelector } from '../../redux/hooks'
 import { formatDen } from '../dens/denDisplay'
 import ButtonLink from '../kit/ButtonLink'
+import { useAwardChecks } from './useAwardChecks'
 
-type Props = { awardIds: readonly string[]; den: DatedDen | undefined }
+type Props = { group: DenAwards; meetingId: string }
 
-export default function ButtonCheckAll(props: Props): React.ReactElement {
-  const { awardIds, den } = props
+/** Checks a den's awards, except those of scouts who are away. */
+export default function ButtonCheckAll(props: Props): React.ReactElement | null {
+  const { group, meetingId } = props
   const { t } = useTranslation()
-  const dispatch = useAppDispatch()
-  const areAllGiven = useAppSelector((state) =>
-    awardIds.every((id) => selectRecord(state, 'awardItem', id)?.given),
+  const awardIds = useShallowSelector((state) =>
+    listAwardIds(selectPresentRecipients(state, meetingId, group.recipients)),
   )
+  const { areAllGiven, toggleAll } = useAwardChecks(awardIds)
+  if (awardIds.length === 0) {
+    return null
+  }
   const label = t(areAllGiven ? 'awards.uncheckAll' : 'awards.checkAll')
   return (
     <ButtonLink
-      accessibilityLabel={`${label}, ${formatDen(den)}`}
+      accessibilityLabel={`${label}, ${formatDen(group.den)}`}
       label={label}
-      onPress={() => dispatch(setAwardsGiven(awardIds, !areAllGiven))}
+      onPress={toggleAll}
     />
   )
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import Award from 'lucide-react-native/icons/award'
-import CalendarIcon from 'lucide-react-native/icons/calendar'
 import { useTranslation } from 'react-i18next'
 
 import { groupAwards } from '../../domain/awards/awardList'
@@ -8,8 +7,8 @@ import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { formatScoutName } from '../../domain/scouts/names'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
+import { moveAwards } from '../../redux/awards/awardMoves'
 import { selectCarryOverTargets, selectPendingAwards } from '../../redux/awards/awardSelectors'
-import { carryOverAwards } from '../../redux/awards/awardThunks'
 import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectMeetingRoster } from '../../redux/scouts/scoutSelectors'
 import { useToday } from '../hooks/useToday'
@@ -19,7 +18,7 @@ import Card from '../kit/Card'
 import Row from '../kit/Row'
 import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
-import { useShowActions } from '../sheets/useShowActions'
+import { useChooseAwardTarget } from './useChooseAwardTarget'
 
 type Props = { meeting: ResolvedMeeting }
 
@@ -29,7 +28,7 @@ export default function CardCarryOver(props: Props): React.ReactElement | null {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
-  const showActions = useShowActions()
+  const chooseTarget = useChooseAwardTarget(meeting.id)
   const today = useToday()
   const scouts = useAppSelector((state) => selectMeetingRoster(state, meeting.id))
   const awards = useShallowSelector((state) => selectPendingAwards(state, meeting.id))
@@ -41,16 +40,6 @@ export default function CardCarryOver(props: Props): React.ReactElement | null {
   const names = groupAwards(awards, scouts).flatMap(({ recipients }) =>
     recipients.map(({ scout }) => formatScoutName(scout)),
   )
-
-  function showTargets(): void {
-    const actions = targets.map((target) => ({
-      detail: formatDate(target.date),
-      icon: CalendarIcon,
-      label: target.title,
-      onPress: () => dispatch(carryOverAwards(meeting, target)),
-    }))
-    showActions(t('awards.carryOver.chooseTitle'), actions)
-  }
 
   return (
     <Card>
@@ -64,8 +53,11 @@ export default function CardCarryOver(props: Props): React.ReactElement | null {
       {preferredTarget ? (
         <ButtonAction
           isCompact
-          label={t('awards.carryOver.move', { title: preferredTarget.title })}
-          onPress={() => dispatch(carryOverAwards(meeting, preferredTarget))}
+          label={t('awards.carryOver.move', {
+            date: formatDate(preferredTarget.date, 'monthDay'),
+            title: preferredTarget.title,
+          })}
+          onPress={() => dispatch(moveAwards(awards, meeting, preferredTarget))}
           variant="tonal"
         />
       ) : (
@@ -85,7 +77,7 @@ export default function CardCarryOver(props: Props): React.ReactElement | null {
         <ButtonAction
           isCompact
           label={t('awards.carryOver.choose')}
-          onPress={showTargets}
+          onPress={() => chooseTarget(awards)}
           variant="plain"
         />
       )}

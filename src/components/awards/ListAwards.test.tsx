@@ -12,23 +12,25 @@ function listRowStyles() {
   return screen.getAllByRole('checkbox').map((row) => row.props.style)
 }
 
-test('checking one of 500 awards renders one row', async () => {
+test('checking one scout among 500 awards renders one row', async () => {
   jest.useFakeTimers()
   const store = await openTestStore()
   const meeting = buildMeeting()
   const meetingId = meeting.id
-  const scout = buildScout()
-  const awardCreates = Array.from({ length: 500 }, () =>
+  const scoutCreates = Array.from({ length: 250 }, () => buildScout()).flatMap((scout) => [
+    buildCreate('scout', scout),
+    buildCreate('awardItem', buildAwardItem({ award: 'Bobcat', meetingId, scoutId: scout.id })),
     buildCreate('awardItem', buildAwardItem({ meetingId, scoutId: scout.id })),
+  ])
+  store.dispatch(saveChanges([buildCreate('meeting', meeting), ...scoutCreates]))
+  await renderWithProviders(
+    <ListAwards emptyState={<></>} meetingId={meetingId} onEdit={jest.fn()} />,
+    store,
   )
-  store.dispatch(
-    saveChanges([buildCreate('meeting', meeting), buildCreate('scout', scout), ...awardCreates]),
-  )
-  await renderWithProviders(<ListAwards emptyState={<></>} meetingId={meetingId} />, store)
   const stylesBefore = listRowStyles()
 
   await fireEvent.press(screen.getAllByRole('checkbox')[3])
 
-  expect(screen.getByText('1 of 500 given')).toBeOnTheScreen()
+  expect(screen.getByText('2 of 500 given')).toBeOnTheScreen()
   expect(listRowStyles().filter((style) => !stylesBefore.includes(style))).toHaveLength(1)
 })

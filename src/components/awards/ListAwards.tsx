@@ -1,53 +1,89 @@
-import { useMemo } from 'react'
+import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { groupAwards, haveSameRows } from '../../domain/awards/awardList'
+import { listAwardIds, type ScoutAwards } from '../../domain/awards/awardList'
 import { joinDetails } from '../../domain/text'
 import type { AwardItem } from '../../generated/api'
-import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
-import { useAppSelector } from '../../redux/hooks'
-import { selectMeetingRoster } from '../../redux/scouts/scoutSelectors'
 import { formatDen } from '../dens/denDisplay'
+import Chip from '../kit/Chip'
+import ChipRow from '../kit/ChipRow'
+import Column from '../kit/Column'
 import ListGrouped from '../kit/ListGrouped'
+import { useShowSheet } from '../sheets/useShowSheet'
 import BarAwardProgress from './BarAwardProgress'
 import ButtonCheckAll from './ButtonCheckAll'
-import RowAward from './RowAward'
+import ChipDenAwards from './ChipDenAwards'
+import ModalScoutAwards from './ModalScoutAwards'
+import RowScoutAwards from './RowScoutAwards'
+import { useDenAwards } from './useDenAwards'
 
 type Props = {
   emptyState: React.ReactElement
   header?: React.ReactElement
   meetingId: string
-  onEdit?: (item: AwardItem) => void
+  onEdit: (item: AwardItem) => void
 }
 
-/** A meeting's award checklist, by den and scout. Checking an award does not render the list. */
+/** A meeting's award checklist, with a row for each scout. A check does not render the list. */
 export default function ListAwards(props: Props): React.ReactElement {
   const { emptyState, header, meetingId, onEdit } = props
   const { t } = useTranslation()
-  const awards = useAppSelector((state) => selectMeetingAwards(state, meetingId), haveSameRows)
-  const scouts = useAppSelector((state) => selectMeetingRoster(state, meetingId))
-  const denAwards = useMemo(() => groupAwards(awards, scouts), [awards, scouts])
-  const groups = denAwards.map(({ den, recipients }) => {
-    const awardIds = recipients.flatMap((recipient) => recipient.awards.map(({ id }) => id))
-    return {
-      action: <ButtonCheckAll awardIds={awardIds} den={den} />,
-      data: awardIds,
-      key: `den ${den?.id}`,
-      title: joinDetails(formatDen(den), t('awards.count', { count: awardIds.length })),
-    }
-  })
+  const showSheet = useShowSheet()
+  const groups = useDenAwards(meetingId)
+  const [selectedKey, setSelectedKey] = useState<string>()
+  const selectedGroup = groups.find(({ key }) => key === selectedKey)
+  const showDetails = useCallback(
+    ({ scout }: ScoutAwards) =>
+      showSheet((close) => (
+        <ModalScoutAwards meetingId={meetingId} onClose={close} onEdit={onEdit} scout={scout} />
+      )),
+    [meetingId, onEdit, showSheet],
+  )
+
+  const denSwitcher = (
+    <ChipRow>
+      <Chip
+        isSelected={!selectedGroup}
+        label={t('awards.allDens')}
+        onPress={() => setSelectedKey(undefined)}
+      />
+      {groups.map((group) => (
+        <ChipDenAwards
+          group={group}
+          isSelected={group === selectedGroup}
+          key={group.key}
+          meetingId={meetingId}
+          onPress={() => setSelectedKey(group.key)}
+        />
+      ))}
+    </ChipRow>
+  )
+
   return (
     <ListGrouped
       ListEmptyComponent={emptyState}
       ListHeaderComponent={
         <>
           {header}
-          {awards.length > 0 && <BarAwardProgress meetingId={meetingId} />}
+          <Column gap={6}>
+            {groups.length > 0 && <BarAwardProgress meetingId={meetingId} />}
+            {groups.length > 1 && denSwitcher}
+          </Column>
         </>
       }
-      groups={groups}
-      keyExtractor={(awardId) => awardId}
-      renderRow={(awardId) => <RowAward awardId={awardId} onEdit={onEdit} />}
+      groups={(selectedGroup ? [selectedGroup] : groups).map((group) => ({
+        action: <ButtonCheckAll group={group} meetingId={meetingId} />,
+        data: group.recipients,
+        key: group.key,
+        title: joinDetails(
+          formatDen(group.den),
+          t('awards.count', { count: listAwardIds(group.recipients).length }),
+        ),
+      }))}
+      keyExtractor={({ scout }) => scout.id}
+      renderRow={(recipient) => (
+        <RowScoutAwards meetingId={meetingId} onShowDetails={showDetails} recipient={recipient} />
+      )}
     />
   )
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectIsOwnItem, selectLibraryItem } from '../../redux/library/librarySelectors'
 import { prefetchItems } from '../../redux/library/libraryThunks'
-import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
+import { selectBlocksThatRan } from '../../redux/live/liveSelectors'
 import { selectHasSession } from '../../redux/session/sessionSlice'
 import CardRows from '../kit/CardRows'
 import Section from '../kit/Section'
@@ -18,7 +18,7 @@ export default function CardRateItems(props: Props): React.ReactElement | null {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const itemIds = useShallowSelector((state) => {
-    const blocks = selectMeetingBlocks(state, props.meetingId)
+    const blocks = selectBlocksThatRan(state, props.meetingId)
     return [...new Set(blocks.flatMap((block) => block.libraryItemId ?? []))]
   })
   const items = useShallowSelector((state) =>

@@ -3,17 +3,42 @@ import { Platform, StyleSheet, View } from 'react-native'
 
 import { findDiagram } from '../../domain/library/diagrams'
 import { parseScript, type ScriptLine } from '../../domain/library/script'
-import { FONTS } from '../../global/theme/typography'
+import type { ColorName } from '../../global/theme/colors'
+import { LIGHT_THEME } from '../../global/theme/theme'
+import { FONTS, type TextVariant } from '../../global/theme/typography'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
 import ImageDiagram from './ImageDiagram'
+import TextListMarker from './TextListMarker'
 
-type Variant = 'body' | 'script'
+type Variant = 'body' | 'liveScript'
+
+type VariantStyle = Record<'direction' | 'heading' | 'speech', TextVariant> & {
+  gap: number
+  speakerColor: ColorName
+}
+
+const VARIANT_STYLES: Record<Variant, VariantStyle> = {
+  body: {
+    direction: 'body',
+    gap: 12,
+    heading: 'itemTitle',
+    speakerColor: 'textMuted',
+    speech: 'script',
+  },
+  liveScript: {
+    direction: 'script',
+    gap: 18,
+    heading: 'title',
+    speakerColor: 'accent',
+    speech: 'liveScript',
+  },
+}
 
 type Props = {
   text: string
-  /** The size of everything but spoken lines, which always have the larger `script` size. */
+  /** `liveScript` is readable at arm's length. */
   variant?: Variant
 }
 
@@ -21,7 +46,7 @@ type Props = {
 export default memo(function TextScript(props: Props): React.ReactElement {
   const { text, variant = 'body' } = props
   return (
-    <Column gap={10}>
+    <Column gap={VARIANT_STYLES[variant].gap}>
       {parseScript(text).map((line, index) => (
         <View key={index} style={line.type === 'heading' && index > 0 && styles.heading}>
           {renderLine(line, variant)}
@@ -32,6 +57,7 @@ export default memo(function TextScript(props: Props): React.ReactElement {
 })
 
 function renderLine({ label, text, type }: ScriptLine, variant: Variant): React.ReactElement {
+  const { direction, heading, speakerColor, speech } = VARIANT_STYLES[variant]
   switch (type) {
     case 'diagram': {
       const diagram = findDiagram(text)
@@ -43,31 +69,29 @@ function renderLine({ label, text, type }: ScriptLine, variant: Variant): React.
     }
     case 'heading':
       return (
-        <AppText role="heading" variant={variant === 'script' ? 'title' : 'itemTitle'}>
+        <AppText role="heading" variant={heading}>
           {text}
         </AppText>
       )
     case 'speech':
       return (
-        <>
-          <AppText color="purple" variant="overline">
+        <View style={variant === 'body' && styles.speech}>
+          <AppText color={speakerColor} variant="overline">
             {label}
           </AppText>
-          <AppText variant="script">{text}</AppText>
-        </>
+          <AppText variant={speech}>{text}</AppText>
+        </View>
       )
     case 'direction':
       return (
-        <AppText color="textMuted" style={styles.direction} variant={variant}>
+        <AppText color="textMuted" style={styles.direction} variant={direction}>
           {text}
         </AppText>
       )
     case 'listItem':
       return (
         <View style={styles.listItem}>
-          <AppText color="primary" style={styles.marker} variant={variant}>
-            {label}
-          </AppText>
+          <TextListMarker label={label} variant={variant} />
           <AppText style={layoutStyles.grow} variant={variant}>
             {text}
           </AppText>
@@ -82,6 +106,7 @@ const styles = StyleSheet.create({
   // iOS selects a family's face by fontStyle. With it, Android would look for another font file.
   direction: { fontFamily: FONTS.italic, fontStyle: Platform.OS === 'ios' ? 'italic' : 'normal' },
   heading: { marginTop: 8 },
-  listItem: { flexDirection: 'row', gap: 8 },
-  marker: { fontFamily: FONTS.medium, minWidth: 14 },
+  listItem: { alignItems: 'flex-start', flexDirection: 'row', gap: 10 },
+  // The accent color is the same in both schemes.
+  speech: { borderLeftColor: LIGHT_THEME.colors.accent, borderLeftWidth: 3, paddingLeft: 12 },
 })

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next'
 
 import { sumBy } from '../../domain/collections'
 import { applyCuts, proposeCuts } from '../../domain/live/catchUp'
-import type { LiveRun } from '../../domain/live/liveRun'
+import type { LiveSession } from '../../domain/live/liveRun'
 import { addMinutes } from '../../domain/time/localTime'
-import type { Block } from '../../generated/api'
 import { useAppDispatch } from '../../redux/hooks'
 import { updateRun } from '../../redux/live/liveThunks'
 import { useClockFormat } from '../hooks/useClockFormat'
@@ -13,16 +12,16 @@ import BannerNotice from '../kit/BannerNotice'
 import { useConfirm } from '../sheets/useConfirm'
 import { useProjection } from './useProjection'
 
-type Props = { blocks: readonly Block[]; run: LiveRun }
+type Props = { session: LiveSession }
 
 export default function BannerCatchUp(props: Props): React.ReactElement | null {
-  const { blocks, run } = props
+  const { session } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const confirm = useConfirm()
   const { formatShortTime } = useClockFormat()
-  const { endTime } = useProjection(run, blocks)
-  const cuts = proposeCuts(run, blocks, Date.now())
+  const { endTime } = useProjection(session)
+  const cuts = proposeCuts(session.run, Date.now())
   const [firstCut] = cuts
   if (!firstCut) {
     return null
@@ -45,7 +44,7 @@ export default function BannerCatchUp(props: Props): React.ReactElement | null {
   async function applyProposal(): Promise<void> {
     // The banner already names a single cut.
     if (cuts.length === 1 || (await confirmCuts())) {
-      dispatch(updateRun((currentRun) => applyCuts(currentRun, cuts)))
+      dispatch(updateRun((run) => applyCuts(run, cuts)))
     }
   }
 

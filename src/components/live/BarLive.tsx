@@ -6,7 +6,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import type { Block } from '../../generated/api'
+import { findCurrentIndex, type LiveSession } from '../../domain/live/liveRun'
 import { MIN_TOUCH_TARGET, SCREEN_GUTTER } from '../../global/theme/metrics'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { cueSoundToggled } from '../../redux/settings/settingsSlice'
@@ -16,11 +16,13 @@ import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import BarTimeline from '../meetings/BarTimeline'
 import ButtonSafety from '../safety/ButtonSafety'
+import { formatPosition } from './runDisplay'
 
-type Props = { blocks: readonly Block[]; currentIndex: number; onShowBlocks: () => void }
+type Props = { onShowBlocks: () => void; session: LiveSession }
 
+/** The header of the Timer mode. */
 export default function BarLive(props: Props): React.ReactElement {
-  const { blocks, currentIndex, onShowBlocks } = props
+  const { onShowBlocks, session } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
@@ -28,22 +30,26 @@ export default function BarLive(props: Props): React.ReactElement {
   return (
     <View>
       <Row gap={0} style={styles.bar}>
-        <Row gap={0} style={styles.leading}>
+        <Row gap={0} style={styles.buttons}>
           <ButtonIcon icon={ChevronDown} label={t('live.minimize')} onPress={navigation.goBack} />
           <ButtonSafety />
         </Row>
         <AppText align="center" color="textMuted" style={layoutStyles.grow} variant="detail">
-          {t('live.position', { position: currentIndex + 1, total: blocks.length })}
+          {formatPosition(session)}
         </AppText>
-        <ButtonIcon
-          icon={hasSound ? Volume2 : VolumeX}
-          label={t(hasSound ? 'live.mute' : 'live.unmute')}
-          onPress={() => dispatch(cueSoundToggled())}
-        />
-        <ButtonIcon icon={List} label={t('live.allBlocks')} onPress={onShowBlocks} />
+        <Row gap={0} justifyContent="flex-end" style={styles.buttons}>
+          {session.role !== 'follower' && (
+            <ButtonIcon
+              icon={hasSound ? Volume2 : VolumeX}
+              label={t(hasSound ? 'live.mute' : 'live.unmute')}
+              onPress={() => dispatch(cueSoundToggled())}
+            />
+          )}
+          <ButtonIcon icon={List} label={t('live.allBlocks')} onPress={onShowBlocks} />
+        </Row>
       </Row>
       <View style={styles.timeline}>
-        <BarTimeline blocks={blocks} currentIndex={currentIndex} />
+        <BarTimeline blocks={session.run.blocks} currentIndex={findCurrentIndex(session.run)} />
       </View>
     </View>
   )
@@ -51,6 +57,6 @@ export default function BarLive(props: Props): React.ReactElement {
 
 const styles = StyleSheet.create({
   bar: { minHeight: 52, paddingHorizontal: 10 },
-  leading: { width: 2 * MIN_TOUCH_TARGET },
+  buttons: { width: 2 * MIN_TOUCH_TARGET },
   timeline: { paddingHorizontal: SCREEN_GUTTER },
 })

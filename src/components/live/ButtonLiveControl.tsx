@@ -8,16 +8,23 @@ import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
 import TouchArea from '../kit/TouchArea'
 
-type Props = { accessibilityLabel?: string; icon: LucideIcon; label: string; onPress: () => void }
+type Props = {
+  accessibilityLabel?: string
+  icon: LucideIcon
+  isRepeatable?: boolean
+  label: string
+  onPress: () => void
+}
 
 /** A tonal button that is narrow enough for three to share a row on a 320-point screen. */
 export default function ButtonLiveControl(props: Props): React.ReactElement {
-  const { accessibilityLabel, icon: Glyph, label, onPress } = props
+  const { accessibilityLabel, icon: Glyph, isRepeatable, label, onPress } = props
   const { colors } = useAppTheme()
   const isNarrowScreen = useIsNarrowScreen()
   return (
     <TouchArea
       aria-label={accessibilityLabel}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[layoutStyles.center, styles.button, { backgroundColor: colors.primaryTint }]}>
       <Glyph color={colors.primary} size={isNarrowScreen ? 16 : 20} />

@@ -1,54 +1,38 @@
 import { useNavigation } from '@react-navigation/native'
 import Play from 'lucide-react-native/icons/play'
+import Radio from 'lucide-react-native/icons/radio'
 import { useTranslation } from 'react-i18next'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
-import { useAppDispatch, useAppSelector } from '../../redux/hooks'
-import { selectActiveRun } from '../../redux/live/liveSelectors'
-import { startMeeting } from '../../redux/live/liveThunks'
+import { useAppSelector } from '../../redux/hooks'
+import { selectLiveRole } from '../../redux/live/liveSelectors'
 import ButtonAction from '../kit/ButtonAction'
 import { useMeetingBlocks } from '../meetings/useMeetingBlocks'
-import { useConfirm } from '../sheets/useConfirm'
+import { useStartLive } from './useStartLive'
 
 type Props = { isCompact?: boolean; meeting: ResolvedMeeting }
 
+/** Starts the meeting, or opens it if it is already live on this or another phone. */
 export default function ButtonStartLive(props: Props): React.ReactElement {
   const { isCompact, meeting } = props
   const { t } = useTranslation()
-  const dispatch = useAppDispatch()
   const navigation = useNavigation()
-  const confirm = useConfirm()
+  const startLive = useStartLive(meeting)
   const blocks = useMeetingBlocks(meeting.id)
-  const runningMeetingId = useAppSelector((state) => selectActiveRun(state)?.meetingId)
-  const isRunning = runningMeetingId === meeting.id
+  const role = useAppSelector((state) => selectLiveRole(state, meeting.id))
 
-  function confirmReplacement(): Promise<boolean | undefined> {
-    return confirm({
-      confirmLabel: t('live.replace.confirm'),
-      icon: Play,
-      message: t('live.replace.message'),
-      title: t('live.replace.title'),
-    })
-  }
-
-  async function openLiveView(): Promise<void> {
-    if (!isRunning) {
-      if (runningMeetingId && !(await confirmReplacement())) {
-        return
-      }
-      dispatch(startMeeting(meeting))
-    }
-    navigation.navigate('LiveMeeting')
+  function openLiveView(): void {
+    navigation.navigate('LiveMeeting', { meetingId: meeting.id })
   }
 
   return (
     <ButtonAction
       flexGrow
-      icon={Play}
+      icon={role === 'follower' ? Radio : Play}
       isCompact={isCompact}
-      isDisabled={blocks.length === 0}
-      label={t(isRunning ? 'live.resumeLive' : 'live.start')}
-      onPress={openLiveView}
+      isDisabled={!role && blocks.length === 0}
+      label={role ? t(`live.open.${role}`) : t('live.start.action')}
+      onPress={role ? openLiveView : startLive}
       variant="accent"
     />
   )

@@ -1,11 +1,9 @@
 import PartyPopper from 'lucide-react-native/icons/party-popper'
 import { useTranslation } from 'react-i18next'
 
-import type { LiveRun } from '../../domain/live/liveRun'
-import { getAllottedMs } from '../../domain/live/timing'
+import { getAllottedMinutes } from '../../domain/live/timing'
 import { joinDetails } from '../../domain/text'
-import { MINUTE_MS } from '../../domain/time/localTime'
-import type { Block } from '../../generated/api'
+import type { RunBlock } from '../../generated/api'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
@@ -17,13 +15,13 @@ import { BLOCK_TYPE_STYLES } from '../meetings/blockTypeStyles'
 // The card is pinned, so larger text would take the timer's space.
 const MAX_FONT_SCALE = 1.4
 
-type Props = { block: Block | undefined; run: LiveRun }
+type Props = { block: RunBlock | undefined }
 
 export default function CardUpNext(props: Props): React.ReactElement {
-  const { block, run } = props
+  const { block } = props
   const { t } = useTranslation()
   const isNarrowScreen = useIsNarrowScreen()
-  const duration = block && t('common.minutes', { count: getAllottedMs(run, block) / MINUTE_MS })
+  const duration = block && t('common.minutes', { count: getAllottedMinutes(block) })
   return (
     <Card>
       <Row accessible gap={12}>

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { enterBlock, getProgress, updateProgress } from '../../domain/live/liveRun'
-import { findCurrentIndex, getAllottedMs } from '../../domain/live/timing'
+import { enterBlock, findCurrentIndex, updateProgress } from '../../domain/live/liveRun'
+import { getAllottedMinutes } from '../../domain/live/timing'
 import { joinDetails } from '../../domain/text'
-import { MINUTE_MS } from '../../domain/time/localTime'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
-import { selectActiveRun } from '../../redux/live/liveSelectors'
+import { selectLiveSession } from '../../redux/live/liveSelectors'
 import { updateRun } from '../../redux/live/liveThunks'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
@@ -17,84 +16,92 @@ import RowItem from '../kit/RowItem'
 import Tag from '../kit/Tag'
 import TileIcon from '../kit/TileIcon'
 import { BLOCK_TYPE_STYLES } from '../meetings/blockTypeStyles'
-import { useMeetingBlocks } from '../meetings/useMeetingBlocks'
+import ModalBlockScript from '../meetings/ModalBlockScript'
 import ModalSheet from '../sheets/ModalSheet'
-import type { CloseSheet } from '../sheets/useShowSheet'
+import { type CloseSheet, useShowSheet } from '../sheets/useShowSheet'
 
 export type RunOrderResult = 'discard' | 'finish'
 
 type Props = { meetingId: string; onClose: CloseSheet<RunOrderResult> }
 
-/** Lists all blocks, to jump to one, skip one, or end the run. */
+/** Lists all blocks. The runner jumps to one, skips one or ends the run; a follower reads one. */
 export default function ModalRunOrder(props: Props): React.ReactElement {
   const { meetingId, onClose } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const run = useAppSelector(selectActiveRun)
-  const blocks = useMeetingBlocks(meetingId)
+  const showSheet = useShowSheet()
+  const session = useAppSelector((state) => selectLiveSession(state, meetingId))
+  const hasControl = session !== undefined && session.role !== 'follower'
+  const currentIndex = session ? findCurrentIndex(session.run) : 0
 
-  function jumpToBlock(blockId: string): void {
-    dispatch(updateRun((current, now) => enterBlock(current, blockId, now)))
-    onClose()
+  function openBlock(blockId: string): void {
+    if (hasControl) {
+      dispatch(updateRun((run) => enterBlock(run, blockId)))
+      onClose()
+    } else {
+      showSheet((close) => <ModalBlockScript blockId={blockId} onClose={close} />)
+    }
   }
 
   function setSkipped(blockId: string, isSkipped: boolean): void {
-    dispatch(updateRun((current) => updateProgress(current, blockId, { isSkipped })))
+    dispatch(updateRun((run) => updateProgress(run, blockId, { isSkipped })))
   }
+
+  const endButtons = (
+    <Row flexWrap>
+      <ButtonAction
+        flexGrow
+        label={t('live.discard.action')}
+        onPress={() => onClose('discard')}
+        variant="neutral"
+      />
+      <ButtonAction
+        flexGrow
+        label={t(session?.role === 'practice' ? 'live.practice.finish' : 'live.finishNow')}
+        onPress={() => onClose('finish')}
+        variant="tonal"
+      />
+    </Row>
+  )
 
   return (
     <ModalSheet
-      footer={
-        <Row flexWrap>
-          <ButtonAction
-            flexGrow
-            label={t('live.discard.action')}
-            onPress={() => onClose('discard')}
-            variant="neutral"
-          />
-          <ButtonAction
-            flexGrow
-            label={t('live.finishNow')}
-            onPress={() => onClose('finish')}
-            variant="tonal"
-          />
-        </Row>
-      }
+      footer={hasControl ? endButtons : undefined}
       onDismiss={onClose}
       title={t('live.allBlocks')}>
       <AppText color="textMuted" variant="detail">
-        {t('live.jumpHint')}
+        {session
+          ? t(hasControl ? 'live.jumpHint' : 'live.follow.readHint')
+          : t('live.missing.title')}
       </AppText>
       <View style={styles.rows}>
-        {run &&
-          blocks.map((block, index) => {
-            const { isSkipped } = getProgress(run, block.id)
-            const currentIndex = findCurrentIndex(run, blocks)
-            const length = t('common.minutes', { count: getAllottedMs(run, block) / MINUTE_MS })
-            const skipLabel = t(isSkipped ? 'live.unskip' : 'live.skip')
-            return (
-              <Row gap={0} key={block.id}>
-                <View style={layoutStyles.grow}>
-                  <RowItem
-                    detail={isSkipped ? t('live.skipped') : joinDetails(length, block.presenter)}
-                    leading={<TileIcon {...BLOCK_TYPE_STYLES[block.type]} />}
-                    onPress={() => jumpToBlock(block.id)}
-                    title={block.title}
-                    titleColor={isSkipped || index < currentIndex ? 'textMuted' : 'text'}
-                    trailing={null}
-                  />
-                </View>
-                {index === currentIndex && <Tag label={t('live.now')} tone="warning" />}
-                {index > currentIndex && (
-                  <ButtonLink
-                    accessibilityLabel={`${skipLabel} ${block.title}`}
-                    label={skipLabel}
-                    onPress={() => setSkipped(block.id, !isSkipped)}
-                  />
-                )}
-              </Row>
-            )
-          })}
+        {session?.run.blocks.map((block, index) => {
+          const { id, isSkipped, presenter, title, type } = block
+          const length = t('common.minutes', { count: getAllottedMinutes(block) })
+          const skipLabel = t(isSkipped ? 'live.unskip' : 'live.skip')
+          return (
+            <Row gap={0} key={id}>
+              <View style={layoutStyles.grow}>
+                <RowItem
+                  detail={isSkipped ? t('live.skipped') : joinDetails(length, presenter)}
+                  leading={<TileIcon {...BLOCK_TYPE_STYLES[type]} />}
+                  onPress={() => openBlock(id)}
+                  title={title}
+                  titleColor={isSkipped || index < currentIndex ? 'textMuted' : 'text'}
+                  trailing={null}
+                />
+              </View>
+              {index === currentIndex && <Tag label={t('live.now')} tone="warning" />}
+              {hasControl && (index > currentIndex || isSkipped) && (
+                <ButtonLink
+                  accessibilityLabel={`${skipLabel} ${title}`}
+                  label={skipLabel}
+                  onPress={() => setSkipped(id, !isSkipped)}
+                />
+              )}
+            </Row>
+          )
+        })}
       </View>
     </ModalSheet>
   )

@@ -1,23 +1,22 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import type { LiveRun } from '../../domain/live/liveRun'
+import type { LiveSession } from '../../domain/live/liveRun'
 import { getPace } from '../../domain/live/timing'
-import type { Block } from '../../generated/api'
 import { RADIUS } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
 import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
 import { useProjection } from './useProjection'
 
-type Props = { blocks: readonly Block[]; run: LiveRun }
+type Props = { session: LiveSession }
 
 export default function TagProjection(props: Props): React.ReactElement {
-  const { blocks, run } = props
+  const { session } = props
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const { formatTime } = useClockFormat()
-  const { endTime, minutesBehind } = useProjection(run, blocks)
+  const { endTime, minutesBehind } = useProjection(session)
   const tone = minutesBehind > 0 ? 'danger' : 'success'
   return (
     <View style={[styles.pill, { backgroundColor: colors[`${tone}Tint`] }]}>

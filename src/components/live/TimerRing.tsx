@@ -2,8 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'
 
-import type { LiveRun } from '../../domain/live/liveRun'
-import type { Block } from '../../generated/api'
+import type { LiveSession } from '../../domain/live/liveRun'
 import { useAppTheme } from '../../global/theme/theme'
 import { TYPOGRAPHY } from '../../global/theme/typography'
 import AppText from '../kit/AppText'
@@ -16,13 +15,13 @@ const MIN_RING_SIZE = 140
 const MAX_RING_SIZE = 264
 const MAX_FONT_SIZE_WITHOUT_RING = 64
 
-type Props = { block: Block; run: LiveRun }
+type Props = { session: LiveSession }
 
 /** Fills the height that the other controls leave. Without room for a ring, it shows digits only. */
 export default function TimerRing(props: Props): React.ReactElement {
-  const { block, run } = props
+  const { session } = props
   const { colors } = useAppTheme()
-  const { caption, remainingFraction, text, tone } = useCountdown(run, block)
+  const { caption, remainingFraction, text, tone } = useCountdown(session)
   const [size, setSize] = useState(MAX_RING_SIZE)
   const { fontScale } = useWindowDimensions()
   const hasRing = size >= MIN_RING_SIZE * fontScale

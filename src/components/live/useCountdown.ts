@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next'
 
-import { findReachedCue } from '../../domain/live/cues'
-import type { CueKind, LiveRun } from '../../domain/live/liveRun'
-import { formatCountdown, getAllottedMs, getRemainingMs } from '../../domain/live/timing'
+import { type CueKind, findReachedCue } from '../../domain/live/cues'
+import type { LiveSession } from '../../domain/live/liveRun'
+import { formatCountdown, getAllottedMinutes, getRemainingMs } from '../../domain/live/timing'
 import { MINUTE_MS } from '../../domain/time/localTime'
-import type { Block } from '../../generated/api'
 import type { Tone } from '../../global/theme/colors'
-import { useClockValue } from '../hooks/useClockValue'
+import { useRunClock } from './useRunClock'
 
 const POLL_INTERVAL_MS = 200
 const CUE_TONES: Record<CueKind, Tone> = { oneMinute: 'orange', overrun: 'danger' }
@@ -20,23 +19,24 @@ type Countdown = {
 }
 
 /** Renders its component once a second, so only the timer itself should call it. */
-export function useCountdown(run: LiveRun, block: Block): Countdown {
+export function useCountdown(session: LiveSession): Countdown {
+  const { clockSkewMs, currentBlock, run } = session
   const { t } = useTranslation()
-  const text = useClockValue(
-    (now) => formatCountdown(getRemainingMs(run, block, now)),
+  const text = useRunClock(
+    session,
+    (now) => formatCountdown(getRemainingMs(run, currentBlock, now)),
     POLL_INTERVAL_MS,
   )
-  const now = Date.now()
-  const allottedMs = getAllottedMs(run, block)
-  const cue = findReachedCue(run, block, now)
-  const isPaused = run.resumedAt === null
+  const now = Date.now() + clockSkewMs
+  const allottedMinutes = getAllottedMinutes(currentBlock)
+  const cue = findReachedCue(run, currentBlock, now)
   const runningCaption = cue
     ? t(`live.captions.${cue}`)
-    : t('live.captions.remaining', { count: allottedMs / MINUTE_MS })
+    : t('live.captions.remaining', { count: allottedMinutes })
   return {
-    caption: isPaused ? t('live.captions.paused') : runningCaption,
-    remainingFraction: getRemainingMs(run, block, now) / allottedMs,
+    caption: run.isPaused ? t('live.captions.paused') : runningCaption,
+    remainingFraction: getRemainingMs(run, currentBlock, now) / (allottedMinutes * MINUTE_MS),
     text,
-    tone: isPaused ? 'neutral' : cue && CUE_TONES[cue],
+    tone: run.isPaused ? 'neutral' : cue && CUE_TONES[cue],
   }
 }

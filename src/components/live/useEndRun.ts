@@ -1,52 +1,58 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
 import TimerOff from 'lucide-react-native/icons/timer-off'
+import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { LiveRun } from '../../domain/live/liveRun'
-import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import { finishRun } from '../../domain/live/ending'
+import type { LiveSession } from '../../domain/live/liveRun'
+import { isOverdue } from '../../domain/live/timing'
 import { useAppDispatch } from '../../redux/hooks'
-import { runDiscarded } from '../../redux/live/liveSlice'
-import { finishMeeting } from '../../redux/live/liveThunks'
+import { discardRun } from '../../redux/live/liveThunks'
 import { useConfirm } from '../sheets/useConfirm'
+import { useFinishOwnRun } from './useFinishOwnRun'
+import { useRunClock } from './useRunClock'
 
-type RunEndings = { discardRun: () => Promise<void>; finishRun: () => Promise<void> }
+type SessionEndings = { discardSession: () => Promise<void>; finishSession: () => void }
 
-export function useEndRun(run: LiveRun, meeting: ResolvedMeeting): RunEndings {
+/** Also asks the runner, unprompted, when an overdue meeting ended. */
+export function useEndRun(session: LiveSession): SessionEndings {
+  const { role, run } = session
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const confirm = useConfirm()
+  const finishOwnRun = useFinishOwnRun()
+  const isOwnRunOverdue = useRunClock(session, (now) => role === 'runner' && isOverdue(run, now))
+  const askForEnd = useEffectEvent(finishOwnRun)
 
-  async function finishRun(): Promise<void> {
-    const marksDone =
-      !run.isOffSchedule ||
-      (await confirm({
-        cancelLabel: t('live.offSchedule.practice'),
-        confirmLabel: t('live.offSchedule.confirm'),
-        icon: CircleCheck,
-        message: t('live.offSchedule.message'),
-        title: t('live.offSchedule.title'),
-      }))
-    if (marksDone !== undefined) {
-      dispatch(finishMeeting(meeting, { marksDone }))
-      navigation.dispatch(StackActions.replace('MeetingSummary', { meetingId: meeting.id }))
+  useEffect(() => {
+    if (isOwnRunOverdue) {
+      askForEnd()
     }
+  }, [isOwnRunOverdue])
+
+  function finishPractice(): void {
+    const params = { run: finishRun(run, Date.now()) }
+    navigation.dispatch(StackActions.replace('PracticeSummary', params))
+    dispatch(discardRun())
   }
 
-  async function discardRun(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmDiscard(): Promise<boolean | undefined> {
+    return confirm({
       confirmLabel: t('live.discard.confirm'),
       icon: TimerOff,
       isDestructive: true,
       message: t('live.discard.message'),
       title: t('live.discard.title'),
     })
-    if (isConfirmed) {
+  }
+
+  async function discardSession(): Promise<void> {
+    if (role === 'practice' || (await confirmDiscard())) {
       navigation.goBack()
-      dispatch(runDiscarded())
+      dispatch(discardRun())
     }
   }
 
-  return { discardRun, finishRun }
+  return { discardSession, finishSession: role === 'practice' ? finishPractice : finishOwnRun }
 }

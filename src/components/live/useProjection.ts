@@ -1,25 +1,21 @@
-import type { LiveRun } from '../../domain/live/liveRun'
-import { calculateMinutesBehind, calculateProjectedEnd } from '../../domain/live/timing'
-import { calculateTotalMinutes } from '../../domain/meetings/schedule'
-import { addMinutes, type ClockTime, convertToLocal, SECOND_MS } from '../../domain/time/localTime'
-import type { Block } from '../../generated/api'
+import type { LiveSession } from '../../domain/live/liveRun'
+import {
+  calculateMinutesBehind,
+  calculatePlannedEnd,
+  calculateProjectedEnd,
+} from '../../domain/live/timing'
+import { type ClockTime, convertToLocal, MINUTE_MS } from '../../domain/time/localTime'
 import { useAppSelector } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
-import { useClockValue } from '../hooks/useClockValue'
+import { useRunClock } from './useRunClock'
 
 /** Renders its component only when the projection moves by a minute. */
-export function useProjection(
-  run: LiveRun,
-  blocks: readonly Block[],
-): { endTime: ClockTime; minutesBehind: number } {
+export function useProjection(session: LiveSession): { endTime: ClockTime; minutesBehind: number } {
+  const { run } = session
   const timeZone = useAppSelector(selectTimeZone)
-  const minutesBehind = useClockValue(
-    (now) => calculateMinutesBehind(run, blocks, calculateProjectedEnd(run, blocks, now)),
-    SECOND_MS,
+  const minutesBehind = useRunClock(session, (now) =>
+    calculateMinutesBehind(run, calculateProjectedEnd(run, now)),
   )
-  const baselineTime = convertToLocal(run.baselineAt, timeZone).time
-  return {
-    endTime: addMinutes(baselineTime, calculateTotalMinutes(blocks) + minutesBehind),
-    minutesBehind,
-  }
+  const endAt = calculatePlannedEnd(run) + minutesBehind * MINUTE_MS
+  return { endTime: convertToLocal(endAt, timeZone).time, minutesBehind }
 }

@@ -1,24 +1,22 @@
 import Blocks from 'lucide-react-native/icons/blocks'
 import Plus from 'lucide-react-native/icons/plus'
-import { useCallback, useMemo } from 'react'
+import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Gesture } from 'react-native-gesture-handler'
 import ReorderableList from 'react-native-reorderable-list'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { calculateEndTime } from '../../domain/meetings/schedule'
-import type { Block } from '../../generated/api'
 import { useServices } from '../../global/services/ServicesContext'
 import { useAppDispatch } from '../../redux/hooks'
 import { moveBlock } from '../../redux/meetings/meetingThunks'
 import ButtonAction from '../kit/ButtonAction'
 import { layoutStyles } from '../kit/layoutStyles'
 import StateMessage from '../kit/StateMessage'
-import { useShowSheet } from '../sheets/useShowSheet'
 import ButtonAddRow from './ButtonAddRow'
-import ModalBlock from './ModalBlock'
 import RowBlock from './RowBlock'
 import { useMeetingBlocks } from './useMeetingBlocks'
+import { useOpenBlock } from './useOpenBlock'
 
 const DRAG_ACTIVATION_DISTANCE = 8
 
@@ -33,13 +31,8 @@ export default function ListBlocks(props: MeetingTabProps): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const { haptics } = useServices()
-  const showSheet = useShowSheet()
   const blocks = useMeetingBlocks(meeting.id)
-  const openBlockSheet = useCallback(
-    (block?: Block) =>
-      showSheet((close) => <ModalBlock block={block} meeting={meeting} onClose={close} />),
-    [meeting, showSheet],
-  )
+  const { openBlock, openBlockForm } = useOpenBlock(meeting)
   // The default gesture also claims horizontal pans, such as the swipe back.
   const panGesture = useMemo(
     () => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
@@ -62,12 +55,12 @@ export default function ListBlocks(props: MeetingTabProps): React.ReactElement {
           <ButtonAction
             icon={Plus}
             label={t('meetings.editor.addFirstBlock')}
-            onPress={openBlockSheet}
+            onPress={openBlockForm}
           />
         </StateMessage>
       }
       ListHeaderComponent={renderHeader(
-        <ButtonAddRow accessibilityLabel={t('meetings.block.addTitle')} onPress={openBlockSheet} />,
+        <ButtonAddRow accessibilityLabel={t('meetings.block.addTitle')} onPress={openBlockForm} />,
       )}
       contentContainerStyle={layoutStyles.screenContent}
       data={blocks}
@@ -79,7 +72,7 @@ export default function ListBlocks(props: MeetingTabProps): React.ReactElement {
         <RowBlock
           block={item}
           index={index}
-          onPress={openBlockSheet}
+          onPress={openBlock}
           startTime={calculateEndTime(meeting.startTime, blocks.slice(0, index))}
         />
       )}

@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits'
-import { BLOCK_TYPES, type BlockDraft, isValidBlockMinutes } from '../../domain/meetings/blocks'
+import { type BlockDraft, isValidBlockMinutes } from '../../domain/meetings/blocks'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { calculateEndTime } from '../../domain/meetings/schedule'
 import { buildUpdate } from '../../domain/records/changes'
@@ -18,11 +18,9 @@ import InputSuggested from '../forms/InputSuggested'
 import { useClockFormat } from '../hooks/useClockFormat'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
-import Chip from '../kit/Chip'
-import ChipRow from '../kit/ChipRow'
 import { usePickLibraryBlock } from '../library/usePickLibraryBlock'
 import ModalForm from '../sheets/ModalForm'
-import { BLOCK_TYPE_STYLES } from './blockTypeStyles'
+import InputBlockType from './InputBlockType'
 import InputMinutes from './InputMinutes'
 import { useMeetingBlocks } from './useMeetingBlocks'
 
@@ -115,17 +113,6 @@ export default function ModalBlock(props: Props): React.ReactElement {
       isDirty={formState.isDirty}
       onDismiss={onClose}
       title={t(block ? 'meetings.block.editTitle' : 'meetings.block.addTitle')}>
-      <ChipRow flexWrap>
-        {BLOCK_TYPES.map((blockType) => (
-          <Chip
-            key={blockType}
-            {...BLOCK_TYPE_STYLES[blockType]}
-            isSelected={blockType === type.value}
-            label={t(`meetings.blockTypes.${blockType}`)}
-            onPress={() => type.onChange(blockType)}
-          />
-        ))}
-      </ChipRow>
       <FieldText
         autoCapitalize="words"
         control={control}
@@ -140,6 +127,16 @@ export default function ModalBlock(props: Props): React.ReactElement {
         onChange={minutes.onChange}
         value={minutes.value}
       />
+      <FieldText
+        control={control}
+        isLeadersOnly
+        label={t('common.notes')}
+        maxLength={MAX_NOTES_LENGTH}
+        multiline
+        name="notes"
+        placeholder={t('meetings.block.notesPlaceholder')}
+      />
+      <InputBlockType onChange={type.onChange} value={type.value} />
       <InputSuggested
         label={t('meetings.block.presenter')}
         maxLength={MAX_NAME_LENGTH}
@@ -148,14 +145,6 @@ export default function ModalBlock(props: Props): React.ReactElement {
         placeholder={t('meetings.block.presenterPlaceholder')}
         suggestions={presenters.slice(0, MAX_SUGGESTED_PRESENTERS)}
         value={presenter.value}
-      />
-      <FieldText
-        control={control}
-        isLeadersOnly
-        label={t('common.notes')}
-        maxLength={MAX_NOTES_LENGTH}
-        multiline
-        name="notes"
       />
     </ModalForm>
   )

@@ -22,7 +22,12 @@ import TileIcon from '../kit/TileIcon'
 import TouchArea from '../kit/TouchArea'
 import { BLOCK_TYPE_STYLES } from './blockTypeStyles'
 
-type Props = { block: Block; index: number; onPress: (block: Block) => void; startTime: ClockTime }
+type Props = {
+  block: Block
+  index: number
+  onPress: (block: Block, startTime: ClockTime) => void
+  startTime: ClockTime
+}
 
 export default memo(function RowBlock(props: Props): React.ReactElement {
   const { block, index, onPress, startTime } = props
@@ -54,7 +59,7 @@ export default memo(function RowBlock(props: Props): React.ReactElement {
             dispatch(moveBlock(block.meetingId, index, index + offset))
           }}
           onLongPress={startDrag}
-          onPress={() => onPress(block)}
+          onPress={() => onPress(block, startTime)}
           style={styles.content}>
           <TileIcon {...BLOCK_TYPE_STYLES[block.type]} />
           <TextPair

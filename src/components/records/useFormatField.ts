@@ -13,12 +13,14 @@ import type { Values } from '../../domain/records/values'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
 import { addDays, convertToLocal, type LocalDateTime } from '../../domain/time/localTime'
-import type { RecordType } from '../../generated/api'
-import { useAppSelector } from '../../redux/hooks'
+import type { RecordType, RunBlock } from '../../generated/api'
+import { useAppSelector, useAppStore } from '../../redux/hooks'
+import { selectRunnerName } from '../../redux/live/liveSelectors'
 import { selectPackProfile } from '../../redux/packs/packSelectors'
 import { formatDen } from '../dens/denDisplay'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useToday } from '../hooks/useToday'
+import { formatRunBlocks } from '../live/runDisplay'
 
 type FormatField = (recordType: RecordType, name: string, values: Values) => string
 
@@ -35,6 +37,7 @@ const CHOICE_KEYS = ['calendar.eventTypes', 'library.kinds', 'meetings.blockType
 export function useFormatField(tables: Tables, timeZone: string): FormatField {
   const { t } = useTranslation()
   const { formatTime } = useClockFormat()
+  const store = useAppStore()
   const today = useToday()
   const { yearStartMonth } = useAppSelector(selectPackProfile)
 
@@ -111,6 +114,15 @@ export function useFormatField(tables: Tables, timeZone: string): FormatField {
     }
     if (event && !value && EVENT_OWNED_FIELDS[recordType]?.includes(name)) {
       return t('records.values.fromEvent')
+    }
+    if (name === 'runnerUserId') {
+      return selectRunnerName(store.getState(), value as string | null) || t('live.anotherLeader')
+    }
+    if (recordType === 'meetingRun' && name === 'blocks') {
+      return formatRunBlocks(value as RunBlock[])
+    }
+    if (recordType === 'meetingRun' && value === null) {
+      return t('records.values.stillRunning')
     }
     if (name === 'readinessChecks') {
       return t('records.values.checkedCount', { count: (value as string[]).length })

@@ -1,7 +1,9 @@
+import { listAwardBlocks } from '../../domain/awards/awardBlocks'
 import { getPresenterKey } from '../../domain/meetings/blocks'
 import { scheduleBlocks } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
 import { addMinutes } from '../../domain/time/localTime'
+import type { Block } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import {
   type FamilySource,
@@ -41,11 +43,13 @@ export function formatLeaderAgenda(source: LeaderSource): string {
   )
 }
 
-/** Lists only the blocks of `presenter`, with their times and notes. */
+/** Lists only the blocks of `presenter`, and the recipients if one of them hands out awards. */
 export function formatPresenterSheet(source: LeaderSource, presenter: string): string {
-  const { blocks, clock, meeting } = source
+  const { awards, blocks, clock, meeting, scouts } = source
+  const isOwnBlock = (block: Block): boolean =>
+    getPresenterKey(block.presenter) === getPresenterKey(presenter)
   const paragraphs = scheduleBlocks(meeting.startTime, blocks)
-    .filter((block) => getPresenterKey(block.presenter) === getPresenterKey(presenter))
+    .filter(isOwnBlock)
     .map(({ minutes, notes, startTime, title }) =>
       joinLines(
         `${clock.formatTimeRange(startTime, addMinutes(startTime, minutes))} ${title}`,
@@ -56,5 +60,7 @@ export function formatPresenterSheet(source: LeaderSource, presenter: string): s
     formatHeading(source),
     i18n.t('sharing.text.presenterIntro', { count: paragraphs.length, presenter }),
     ...paragraphs,
+    listAwardBlocks(blocks).some(isOwnBlock) &&
+      formatAwards(i18n.t('sharing.text.awards', { total: awards.length }), awards, scouts),
   )
 }

@@ -1,9 +1,9 @@
-import type { MeetingSummary } from '../../domain/live/summary'
-import { getPace } from '../../domain/live/timing'
+import { didBlockRun, type FinishedRun, getActualMinutes } from '../../domain/live/summary'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
-import type { Block } from '../../generated/api'
+import type { Block, RunBlock } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
+import { formatPace, formatRunTimes } from '../live/runDisplay'
 import {
   type FamilySource,
   formatAwards,
@@ -13,9 +13,9 @@ import {
   type LeaderSource,
 } from './messageParts'
 
-/** `blocks` are the blocks that were run. */
-export function formatFamilySummary({ blocks, meeting }: FamilySource): string {
-  const lines = blocks.map(({ title }) => `• ${title}`)
+/** Lists the titles of the blocks that ran, or of all blocks if the meeting has no run. */
+export function formatFamilySummary({ blocks, meeting }: FamilySource, run?: FinishedRun): string {
+  const lines = (run?.blocks.filter(didBlockRun) ?? blocks).map(({ title }) => `• ${title}`)
   return joinParagraphs(
     joinLines(meeting.title, formatDate(meeting.date, 'long')),
     lines.length > 0 && joinLines(i18n.t('sharing.text.recap'), ...lines),
@@ -23,19 +23,22 @@ export function formatFamilySummary({ blocks, meeting }: FamilySource): string {
   )
 }
 
-export function formatLeaderSummary(source: LeaderSource, summary: MeetingSummary): string {
-  const { awards, clock, meeting, scouts } = source
+export function formatLeaderSummary(
+  source: LeaderSource,
+  run: FinishedRun | undefined,
+  timeZone: string,
+): string {
+  const { awards, blocks, clock, meeting, scouts } = source
   const given = awards.filter((award) => award.given)
   const pending = awards.filter((award) => !award.given)
-  const times = clock.formatTimeRange(summary.startTime, summary.endTime)
-  const blockLines = summary.blocks.map((block) =>
-    joinDetails(`• ${block.title}`, formatDuration(block, summary), block.presenter.trim()),
-  )
+  const blockLines = run
+    ? run.blocks.map((block) => formatBlock(block, formatActualTime(block)))
+    : blocks.map((block) => formatBlock(block, i18n.t('common.minutes', { count: block.minutes })))
   return joinParagraphs(
     joinLines(
       meeting.title,
-      joinDetails(formatDate(meeting.date, 'long'), times),
-      summary.isTimed && formatPace(summary),
+      joinDetails(formatDate(meeting.date, 'long'), run && formatRunTimes(run, clock, timeZone)),
+      run !== undefined && formatPace(run),
     ),
     joinLines(...blockLines),
     formatAwards(i18n.t('sharing.text.given', { total: given.length }), given, scouts),
@@ -44,16 +47,12 @@ export function formatLeaderSummary(source: LeaderSource, summary: MeetingSummar
   )
 }
 
-/** "Ended 4 min late" */
-export function formatPace({ minutesLate }: MeetingSummary): string {
-  return i18n.t(`live.summary.pace.${getPace(minutesLate)}`, { count: Math.abs(minutesLate) })
+function formatBlock({ presenter, title }: Block | RunBlock, duration: string): string {
+  return joinDetails(`• ${title}`, duration, presenter.trim())
 }
 
-function formatDuration({ actualSeconds, minutes }: Block, { isTimed }: MeetingSummary): string {
-  if (!isTimed) {
-    return i18n.t('common.minutes', { count: minutes })
-  }
-  return actualSeconds === null
-    ? i18n.t('live.skipped')
-    : i18n.t('sharing.text.duration', { actual: Math.round(actualSeconds / 60), planned: minutes })
+function formatActualTime(block: RunBlock): string {
+  return didBlockRun(block)
+    ? i18n.t('sharing.text.duration', { actual: getActualMinutes(block), planned: block.minutes })
+    : i18n.t('live.skipped')
 }

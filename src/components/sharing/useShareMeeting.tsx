@@ -5,11 +5,11 @@ import Mic from 'lucide-react-native/icons/mic'
 import Printer from 'lucide-react-native/icons/printer'
 import { useTranslation } from 'react-i18next'
 
-import { summarizeMeeting } from '../../domain/live/summary'
 import { listPresenters } from '../../domain/meetings/blocks'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
 import { useAppStore } from '../../redux/hooks'
+import { selectFinishedRun } from '../../redux/live/liveSelectors'
 import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 import { selectRoster } from '../../redux/scouts/scoutSelectors'
@@ -61,11 +61,10 @@ export function useShareMeeting(): MeetingSharing {
   function previewSummary(meeting: ResolvedMeeting): void {
     const source = readSource(meeting)
     const state = store.getState()
-    const timeZone = selectTimeZone(state)
-    const summary = summarizeMeeting({ ...source, lastRun: state.live.run, timeZone })
+    const run = selectFinishedRun(state, meeting.id)
     showPreview(t('sharing.summary.title'), [
-      createVersion('families', formatFamilySummary({ ...source, blocks: summary.runBlocks })),
-      createVersion('leaders', formatLeaderSummary(source, summary)),
+      createVersion('families', formatFamilySummary(source, run)),
+      createVersion('leaders', formatLeaderSummary(source, run, selectTimeZone(state))),
     ])
   }
 

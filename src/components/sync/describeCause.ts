@@ -10,6 +10,9 @@ export function describeCause({ change, invalidFields = [], reason }: FailedChan
   if (reason === 'field_conflict' && localId) {
     return i18n.t('sync.reasons.move_conflict')
   }
+  if (reason === 'field_conflict' && recordType === 'meetingRun') {
+    return i18n.t('live.conflict')
+  }
   const [invalidField] = listVisibleFields(recordType, pickValues(values, invalidFields))
   if (invalidField) {
     return i18n.t('sync.reasons.invalid_field', { field: i18n.t(`records.fields.${invalidField}`) })

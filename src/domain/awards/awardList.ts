@@ -4,7 +4,7 @@ import type { DatedDen } from '../dens/denDirectory'
 import { groupScoutsByDen, type RosterScout } from '../scouts/roster'
 
 export type ScoutAwards = { awards: AwardItem[]; scout: Scout }
-export type DenAwards = { den: DatedDen | undefined; recipients: ScoutAwards[] }
+export type DenAwards = { den: DatedDen | undefined; key: string; recipients: ScoutAwards[] }
 
 /** Groups `awards` by den and scout, in roster order. Scouts without an award are omitted. */
 export function groupAwards(
@@ -14,11 +14,16 @@ export function groupAwards(
   const awardsByScoutId = groupBy(awards, ({ scoutId }) => scoutId)
   return groupScoutsByDen(scouts.filter(({ id }) => awardsByScoutId.has(id))).map((group) => ({
     den: group.den,
+    key: group.den?.id ?? 'noDen',
     recipients: group.scouts.map((scout) => ({
       awards: sortBy(awardsByScoutId.get(scout.id) ?? [], ({ award }) => award),
       scout,
     })),
   }))
+}
+
+export function listAwardIds(recipients: readonly ScoutAwards[]): string[] {
+  return recipients.flatMap(({ awards }) => awards.map(({ id }) => id))
 }
 
 /** True if both lists give the same rows in the same order, whichever awards are checked. */

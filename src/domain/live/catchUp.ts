@@ -1,22 +1,21 @@
-import type { Block } from '../../generated/api'
+import type { MeetingRun, RunBlock } from '../../generated/api'
 import { sortBy } from '../collections'
 import { MINUTE_MS } from '../time/localTime'
-import { addBlockTime, type LiveRun } from './liveRun'
+import { addBlockMinutes, listLaterBlocks } from './liveRun'
 import {
   calculateMinutesBehind,
   calculateProjectedEnd,
-  getAllottedMs,
+  getAllottedMinutes,
   getRemainingMs,
-  listLaterBlocks,
 } from './timing'
 
-export type BlockCut = { block: Block; minutes: number }
+export type BlockCut = { block: RunBlock; minutes: number }
 
 /** Proposes cuts to later blocks: activities first, longest first, none below half its minutes. */
-export function proposeCuts(run: LiveRun, blocks: readonly Block[], now: number): BlockCut[] {
-  let minutesBehind = calculateMinutesBehind(run, blocks, calculateProjectedEnd(run, blocks, now))
+export function proposeCuts(run: MeetingRun, now: number): BlockCut[] {
+  let minutesBehind = calculateMinutesBehind(run, calculateProjectedEnd(run, now))
   const candidates = sortBy(
-    listLaterBlocks(run, blocks),
+    listLaterBlocks(run),
     (block) => (block.type === 'activity' ? 0 : 1),
     (block) => -block.minutes,
   )
@@ -31,14 +30,11 @@ export function proposeCuts(run: LiveRun, blocks: readonly Block[], now: number)
   return cuts
 }
 
-export function applyCuts(run: LiveRun, cuts: readonly BlockCut[]): LiveRun {
-  return cuts.reduce(
-    (result, cut) => addBlockTime(result, cut.block.id, -cut.minutes * MINUTE_MS),
-    run,
-  )
+export function applyCuts(run: MeetingRun, cuts: readonly BlockCut[]): MeetingRun {
+  return cuts.reduce((result, cut) => addBlockMinutes(result, cut.block, -cut.minutes), run)
 }
 
-function calculateSpareMinutes(run: LiveRun, block: Block, now: number): number {
-  const aboveHalfMs = getAllottedMs(run, block) - (block.minutes * MINUTE_MS) / 2
-  return Math.floor(Math.min(aboveHalfMs, getRemainingMs(run, block, now)) / MINUTE_MS)
+function calculateSpareMinutes(run: MeetingRun, block: RunBlock, now: number): number {
+  const minutesAboveHalf = getAllottedMinutes(block) - block.minutes / 2
+  return Math.floor(Math.min(minutesAboveHalf, getRemainingMs(run, block, now) / MINUTE_MS))
 }

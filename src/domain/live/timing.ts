@@ -1,49 +1,51 @@
-import type { Block } from '../../generated/api'
+import type { MeetingRun, RunBlock } from '../../generated/api'
 import { sumBy } from '../collections'
+import { MIN_BLOCK_MINUTES } from '../limits'
 import { calculateTotalMinutes } from '../meetings/schedule'
-import { MINUTE_MS, SECOND_MS } from '../time/localTime'
-import { getElapsedMs, getProgress, type LiveRun } from './liveRun'
+import { HOUR_MS, MINUTE_MS, SECOND_MS, type Timestamp } from '../time/localTime'
+import { findCurrentIndex, getElapsedMs } from './liveRun'
 
-export function getAllottedMs(run: LiveRun, block: Block): number {
-  return block.minutes * MINUTE_MS + getProgress(run, block.id).addedMs
+const OFF_SCHEDULE_THRESHOLD_MS = HOUR_MS
+const OVERDUE_THRESHOLD_MS = 2 * HOUR_MS
+
+/** True if a start at `startAt` is so far from the plan that it may be practice. */
+export function isOffSchedule(plannedStartAt: Timestamp, startAt: number): boolean {
+  return Math.abs(startAt - Date.parse(plannedStartAt)) > OFF_SCHEDULE_THRESHOLD_MS
+}
+
+/** A run that started off schedule is measured from its actual start. */
+export function calculatePlannedEnd({ blocks, plannedStartAt, startedAt }: MeetingRun): number {
+  const baseline = isOffSchedule(plannedStartAt, Date.parse(startedAt)) ? startedAt : plannedStartAt
+  return Date.parse(baseline) + calculateTotalMinutes(blocks) * MINUTE_MS
+}
+
+/** True if `now` is so long after the planned end that the meeting is assumed to be over. */
+export function isOverdue(run: MeetingRun, now: number): boolean {
+  return now - calculatePlannedEnd(run) > OVERDUE_THRESHOLD_MS
+}
+
+export function getAllottedMinutes({ addedMinutes, minutes }: RunBlock): number {
+  return Math.max(minutes + addedMinutes, MIN_BLOCK_MINUTES)
 }
 
 /** Negative once the block has overrun. */
-export function getRemainingMs(run: LiveRun, block: Block, now: number): number {
-  return getAllottedMs(run, block) - getElapsedMs(run, block.id, now)
+export function getRemainingMs(run: MeetingRun, block: RunBlock, now: number): number {
+  return getAllottedMinutes(block) * MINUTE_MS - getElapsedMs(run, block, now)
 }
 
-/** Returns -1 if the current block was deleted during the run. */
-export function findCurrentIndex(run: LiveRun, blocks: readonly Block[]): number {
-  return blocks.findIndex((block) => block.id === run.currentBlockId)
+/** Returns when the later block at `index` starts, if no block before it overruns any further. */
+export function calculateProjectedStart(run: MeetingRun, index: number, now: number): number {
+  const blocks = run.blocks.slice(findCurrentIndex(run), index).filter((block) => !block.isSkipped)
+  return now + sumBy(blocks, (block) => Math.max(getRemainingMs(run, block, now), 0))
 }
 
-export function listLaterBlocks(run: LiveRun, blocks: readonly Block[]): Block[] {
-  return omitSkipped(run, blocks.slice(findCurrentIndex(run, blocks) + 1))
-}
-
-export function findPreviousBlock(run: LiveRun, blocks: readonly Block[]): Block | undefined {
-  return omitSkipped(run, blocks.slice(0, findCurrentIndex(run, blocks))).at(-1)
-}
-
-/** Returns the block to continue with after the current block was deleted. */
-export function findReplacementBlock(run: LiveRun, blocks: readonly Block[]): Block | undefined {
-  const isUnstarted = (block: Block): boolean => getProgress(run, block.id).elapsedMs === 0
-  return omitSkipped(run, blocks).find(isUnstarted) ?? blocks.at(-1)
-}
-
-export function calculateProjectedEnd(run: LiveRun, blocks: readonly Block[], now: number): number {
-  const unfinishedBlocks = omitSkipped(run, blocks.slice(findCurrentIndex(run, blocks)))
-  return now + sumBy(unfinishedBlocks, (block) => Math.max(getRemainingMs(run, block, now), 0))
+export function calculateProjectedEnd(run: MeetingRun, now: number): number {
+  return calculateProjectedStart(run, run.blocks.length, now)
 }
 
 /** Returns how many minutes `endAt` falls after the planned end; negative when ahead. */
-export function calculateMinutesBehind(
-  run: LiveRun,
-  blocks: readonly Block[],
-  endAt: number,
-): number {
-  return Math.round((endAt - run.baselineAt) / MINUTE_MS) - calculateTotalMinutes(blocks)
+export function calculateMinutesBehind(run: MeetingRun, endAt: number): number {
+  return Math.round((endAt - calculatePlannedEnd(run)) / MINUTE_MS)
 }
 
 export function getPace(minutesBehind: number): 'ahead' | 'behind' | 'onTime' {
@@ -59,8 +61,4 @@ export function formatCountdown(remainingMs: number): string {
   const seconds = Math.abs(signedSeconds)
   const sign = signedSeconds < 0 ? '+' : ''
   return `${sign}${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
-}
-
-function omitSkipped(run: LiveRun, blocks: readonly Block[]): Block[] {
-  return blocks.filter((block) => !getProgress(run, block.id).isSkipped)
 }

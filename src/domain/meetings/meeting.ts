@@ -2,7 +2,12 @@ import type { Event, Meeting } from '../../generated/api'
 import { calculatePlanStart } from '../calendar/planTimes'
 import { createComparator } from '../collections'
 import { getRecord, type Tables } from '../records/tables'
-import type { ClockTime, LocalDate } from '../time/localTime'
+import {
+  type ClockTime,
+  convertToTimestamp,
+  type LocalDate,
+  type Timestamp,
+} from '../time/localTime'
 
 export type MeetingStatus = 'done' | 'draft' | 'published'
 
@@ -52,6 +57,10 @@ export function resolveMeetings(
   timeZone: string,
 ): ResolvedMeeting[] {
   return records.flatMap((record) => resolveMeeting(tables, record, timeZone) ?? [])
+}
+
+export function getPlannedStart({ date, startTime }: ResolvedMeeting, timeZone: string): Timestamp {
+  return convertToTimestamp(date, startTime, timeZone)
 }
 
 export function getMeetingStatus(meeting: ResolvedMeeting): MeetingStatus {

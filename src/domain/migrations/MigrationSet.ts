@@ -1,3 +1,4 @@
+import type { MeetingRun } from '../../generated/api'
 import type { AnyRecord } from '../records/types'
 import type { LocalDate } from '../time/localTime'
 
@@ -40,6 +41,8 @@ export type MigrationSet = {
   /** The deletes that were awaiting Undo. */
   undoableChanges: StoredChange[]
   failures: StoredFailure[]
+  /** This phone's timer, which may belong to a meeting of another set. */
+  unfinishedRun?: MeetingRun
 }
 
 export type MigrationStep = (set: MigrationSet) => MigrationSet

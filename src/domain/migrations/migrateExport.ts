@@ -1,6 +1,7 @@
 import {
   allowNull,
   createArrayParser,
+  createIntegerParser,
   createObjectParser,
   isObject,
   parseBoolean,
@@ -11,6 +12,7 @@ import {
   parseTimeZone,
 } from '../backup/valueParsers'
 import { DEFAULT_YEAR_START_MONTH } from '../dens/programYear'
+import { INTEGER } from '../records/fields'
 import type { AnyRecord } from '../records/types'
 import { convertToLocal } from '../time/localTime'
 import { addLibraryItems } from './addLibraryItems'
@@ -41,11 +43,19 @@ const parseRecordLists = createObjectParser<MigrationSet['records']>(
 
 /** Checks the fields that the steps calculate with or replace. */
 const checkConvertedFields = createObjectParser({
+  block: createArrayParser(
+    createObjectParser({ actualSeconds: allowNull(createIntegerParser(0, INTEGER.max)) }),
+  ),
   event: createArrayParser(
     createObjectParser({ start: parseTimestamp, end: parseTimestamp, isAllDay: parseBoolean }),
   ),
   meeting: createArrayParser(
-    createObjectParser({ eventId: allowNull(parseId), date: parseDate, startTime: parseTime }),
+    createObjectParser({
+      eventId: allowNull(parseId),
+      date: parseDate,
+      startTime: parseTime,
+      completedAt: allowNull(parseTimestamp),
+    }),
   ),
 })
 

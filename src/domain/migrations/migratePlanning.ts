@@ -6,6 +6,7 @@ import { convertToLocal } from '../time/localTime'
 import { addLibraryItems } from './addLibraryItems'
 import { convertChange, convertFailure, convertOutbox } from './convertChanges'
 import { migrateSet } from './migrateSet'
+import { readTimer } from './migrateTimer'
 import type { MigrationSet, Values } from './MigrationSet'
 import type { StoredState } from './StoredState'
 
@@ -57,6 +58,7 @@ function readSet(state: StoredState, packId: string | null, nowMs: number): Migr
     batch: replica?.batch ?? null,
     undoableChanges: undoableEdit?.packId === packId ? undoableEdit.changes : [],
     failures: failures.filter((failure) => failure.packId === ownerId),
+    unfinishedRun: readTimer(state, nowMs, { isOffSchedule: false }),
   }
   const libraryItems = packId === getShownPackId(state) ? state.library.ownItems : {}
   return addLibraryItems(set, Object.values(libraryItems))

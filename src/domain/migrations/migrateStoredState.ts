@@ -2,11 +2,13 @@ import { migrateCachedDens } from './migrateCachedDens'
 import { migrateFeedPlans } from './migrateFeedPlans'
 import { migrateCachedPlanBlocks } from './migratePlanBlocks'
 import { migratePlanning } from './migratePlanning'
+import { migrateTimer } from './migrateTimer'
 import type { Values } from './MigrationSet'
 import type { SliceStep, StoredState } from './StoredState'
 
 /** From version 1 to 2, in order. A slice or top-level field that starts empty has none. */
 const SLICE_STEPS: readonly SliceStep[] = [
+  migrateTimer,
   migrateFeedPlans,
   migrateCachedDens,
   migrateCachedPlanBlocks,

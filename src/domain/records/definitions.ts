@@ -2,7 +2,9 @@ import type { RecordType } from '../../generated/api'
 import { ENUM_VALUES } from '../../generated/responseEnums'
 import { listDenIdParts } from '../dens/denDirectory'
 import {
+  MAX_ADDED_MINUTES,
   MAX_BLOCK_MINUTES,
+  MAX_DURATION_MS,
   MAX_SHEET_CAP,
   MAX_START_OFFSET_MINUTES,
   MAX_STEP_DAYS_AHEAD,
@@ -100,7 +102,6 @@ export const RECORD_DEFINITIONS = {
       meetingId: ID,
       order: defineInternal(INTEGER),
       presenter: OPTIONAL_USER_TEXT,
-      actualSeconds: defineInternal(defineNullable({ ...INTEGER, min: 0 })),
     },
   },
   calendarSource: {
@@ -229,6 +230,35 @@ export const RECORD_DEFINITIONS = {
     },
     isConsistent: ({ date, eventId, startTime, title }) =>
       Boolean(eventId ?? (title && date && startTime)),
+  },
+  meetingRun: {
+    labelField: null,
+    fields: {
+      meetingId: defineInternal(ID),
+      runnerUserId: defineNullable(ID),
+      runnerDeviceId: defineInternal(defineNullable(ID)),
+      clockOffsetMs: defineInternal({ ...INTEGER, min: -MAX_DURATION_MS, max: MAX_DURATION_MS }),
+      plannedStartAt: defineInternal(TIMESTAMP),
+      startedAt: TIMESTAMP,
+      updatedAt: defineInternal(TIMESTAMP),
+      endedAt: defineNullable(TIMESTAMP),
+      isPaused: defineInternal(FLAG),
+      currentBlockId: defineInternal(ID),
+      blocks: defineList({
+        kind: 'object',
+        fields: {
+          id: ID,
+          type: PLAN_BLOCK_FIELDS.type,
+          title: TEXT,
+          presenter: TEXT,
+          minutes: PLAN_BLOCK_FIELDS.minutes,
+          addedMinutes: { ...INTEGER, min: -MAX_ADDED_MINUTES, max: MAX_ADDED_MINUTES },
+          elapsedMs: { ...INTEGER, min: 0, max: MAX_DURATION_MS },
+          isSkipped: FLAG,
+        },
+      }),
+    },
+    isConsistent: ({ endedAt, startedAt }) => endedAt === null || startedAt <= endedAt,
   },
   noMeetingDate: {
     labelField: 'label',

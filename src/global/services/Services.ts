@@ -1,7 +1,7 @@
 import type { CreateAxiosDefaults } from 'axios'
 import type { ComponentType } from 'react'
 
-import type { CueKind } from '../../domain/live/liveRun'
+import type { CueKind } from '../../domain/live/cues'
 import type { Provider, SessionInputRequest } from '../../generated/api'
 import type { ImagePicker } from './ImagePicker'
 import type { LocalNotifications } from './LocalNotifications'

@@ -20,6 +20,7 @@ export const TYPOGRAPHY = {
   headline: { fontFamily: FONTS.heading, fontSize: 22, lineHeight: 28 },
   title: { fontFamily: FONTS.heading, fontSize: 18, lineHeight: 24 },
   itemTitle: { fontFamily: FONTS.subheading, fontSize: 15, lineHeight: 20 },
+  liveScript: { fontFamily: FONTS.body, fontSize: 23, lineHeight: 32 },
   script: { fontFamily: FONTS.body, fontSize: 18, lineHeight: 27 },
   body: { fontFamily: FONTS.body, fontSize: 16, lineHeight: 23 },
   detail: { fontFamily: FONTS.body, fontSize: 14, lineHeight: 19 },
@@ -41,5 +42,6 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   brand: 1.3,
   display: 1.5,
   headline: 1.7,
+  liveScript: 1.7,
   title: 2,
 }

@@ -1,5 +1,6 @@
 import LiveMeeting from '../../screens/live/LiveMeeting'
 import MeetingSummary from '../../screens/live/MeetingSummary'
+import PracticeSummary from '../../screens/live/PracticeSummary'
 import MeetingEditor from '../../screens/meetings/MeetingEditor'
 import TemplatePicker from '../../screens/meetings/TemplatePicker'
 import { deferScreen } from '../deferScreen'
@@ -13,6 +14,7 @@ export const meetingGroup = {
     }),
     MeetingEditor: deferScreen(() => MeetingEditor),
     MeetingSummary: deferScreen(() => MeetingSummary),
+    PracticeSummary: deferScreen(() => PracticeSummary),
     TemplatePicker: deferScreen(() => TemplatePicker),
   },
 }

@@ -1,3 +1,4 @@
+import type { ScoutAwards } from '../../domain/awards/awardList'
 import { isUpcomingMeeting, type ResolvedMeeting } from '../../domain/meetings/meeting'
 import { addDays, type LocalDate } from '../../domain/time/localTime'
 import type { AwardItem } from '../../generated/api'
@@ -9,6 +10,9 @@ import type { RootState } from '../types'
 const DUPLICATE_WINDOW_DAYS = 120
 
 export type AwardProgress = { givenCount: number; totalCount: number }
+
+/** With `isPractice`, the practice's checkmarks take precedence over the saved ones. */
+type CheckScope = { isPractice?: boolean }
 
 // The selectors that return an array or object build a new one, so use useShallowSelector.
 
@@ -24,9 +28,44 @@ export function selectPendingAwards(state: RootState, meetingId: string): AwardI
   return selectMeetingAwards(state, meetingId).filter(({ given }) => !given)
 }
 
-export function selectAwardProgress(state: RootState, meetingId: string): AwardProgress {
-  const awards = selectMeetingAwards(state, meetingId)
-  return { givenCount: awards.filter(({ given }) => given).length, totalCount: awards.length }
+export function selectAwardProgress(
+  state: RootState,
+  meetingId: string,
+  scope: CheckScope = {},
+): AwardProgress {
+  const awardIds = selectMeetingAwards(state, meetingId).map(({ id }) => id)
+  return { givenCount: selectGivenCount(state, awardIds, scope), totalCount: awardIds.length }
+}
+
+export function selectGivenCount(
+  state: RootState,
+  awardIds: readonly string[],
+  { isPractice }: CheckScope,
+): number {
+  const practiceChecks = isPractice ? state.live.practice?.givenByAwardId : undefined
+  return awardIds.filter(
+    (id) => practiceChecks?.[id] ?? selectRecord(state, 'awardItem', id)?.given,
+  ).length
+}
+
+export function selectAreAwardsGiven(
+  state: RootState,
+  awardIds: readonly string[],
+  scope: CheckScope,
+): boolean {
+  return selectGivenCount(state, awardIds, scope) === awardIds.length
+}
+
+export function selectIsScoutAway(state: RootState, meetingId: string, scoutId: string): boolean {
+  return selectRecord(state, 'meeting', meetingId)?.absentScoutIds.includes(scoutId) ?? false
+}
+
+export function selectPresentRecipients(
+  state: RootState,
+  meetingId: string,
+  recipients: readonly ScoutAwards[],
+): ScoutAwards[] {
+  return recipients.filter(({ scout }) => !selectIsScoutAway(state, meetingId, scout.id))
 }
 
 /** Returns the awards of the meetings within DUPLICATE_WINDOW_DAYS of `date`. */
@@ -38,25 +77,44 @@ export function selectAwardsNearDate(state: RootState, date: LocalDate): AwardIt
     .flatMap(({ id }) => selectMeetingAwards(state, id))
 }
 
-/**
- * Returns the upcoming meetings that can take over the pending awards of `source`. The first is the
- * earliest that includes the den of every recipient, if there is one; the rest are in date order.
- */
+/** Returns the meetings to which `awards` can move: the default first, then in date order. */
 export function selectCarryOverTargets(
   state: RootState,
   source: ResolvedMeeting,
   today: LocalDate,
+  awards: readonly AwardItem[] = selectPendingAwards(state, source.id),
 ): ResolvedMeeting[] {
-  const meetings = selectMeetings(state).filter(
-    (meeting) =>
-      meeting.id !== source.id && meeting.date >= source.date && isUpcomingMeeting(meeting, today),
-  )
-  const recipientDenIds = selectPendingAwards(state, source.id).map(
+  const meetings = selectLaterMeetings(state, source, today)
+  const preferred = selectDefaultAwardTarget(state, source, today, awards)
+  return preferred ? [preferred, ...meetings.filter((meeting) => meeting !== preferred)] : meetings
+}
+
+/** Returns the earliest later meeting that includes the den of every recipient of `awards`. */
+export function selectDefaultAwardTarget(
+  state: RootState,
+  source: ResolvedMeeting,
+  today: LocalDate,
+  awards: readonly AwardItem[],
+): ResolvedMeeting | undefined {
+  const recipientDenIds = awards.map(
     ({ scoutId }) => selectRecord(state, 'scout', scoutId)?.denId ?? '',
   )
-  const preferred = meetings.find(({ event }) => {
+  return selectLaterMeetings(state, source, today).find(({ event }) => {
     const denIds = event?.denIds ?? []
     return denIds.length === 0 || recipientDenIds.every((denId) => denIds.includes(denId))
   })
-  return preferred ? [preferred, ...meetings.filter((meeting) => meeting !== preferred)] : meetings
+}
+
+function selectLaterMeetings(
+  state: RootState,
+  source: ResolvedMeeting,
+  today: LocalDate,
+): ResolvedMeeting[] {
+  return selectMeetings(state).filter(
+    (meeting) =>
+      meeting.id !== source.id &&
+      meeting.date >= source.date &&
+      isUpcomingMeeting(meeting, today) &&
+      !meeting.event?.canceledAt,
+  )
 }

@@ -19,8 +19,14 @@ import { selectDenDirectory } from '../dens/denSelectors'
 import { saveChanges } from '../planning/planningThunks'
 import { selectRoster, selectScouts } from '../scouts/scoutSelectors'
 import { addScouts } from '../scouts/scoutThunks'
-import { selectAwardsNearDate, selectCarryOverTargets, selectMeetingAwards } from './awardSelectors'
-import { addAward, carryOverAwards, importAwards, setAwardsGiven } from './awardThunks'
+import { moveAwards } from './awardMoves'
+import {
+  selectAwardsNearDate,
+  selectCarryOverTargets,
+  selectMeetingAwards,
+  selectPendingAwards,
+} from './awardSelectors'
+import { addAward, importAwards, setAwardsGiven } from './awardThunks'
 
 const meeting = buildMeeting()
 const nextMeeting = buildMeeting({ date: getDateFromToday(35) })
@@ -102,12 +108,17 @@ test('adding an award skips a scout who already has it', () => {
   expect(listAwards()).toHaveLength(1)
 })
 
+function carryOverAwards() {
+  const awards = selectPendingAwards(store.getState(), meeting.id)
+  store.dispatch(moveAwards(awards, meeting, nextMeeting))
+}
+
 test('carrying over moves only the pending awards', () => {
   importCsv(buildPurchaseOrder(2))
   const [given, pending] = listAwards()
   store.dispatch(setAwardsGiven([given.id], true))
 
-  store.dispatch(carryOverAwards(meeting, nextMeeting))
+  carryOverAwards()
 
   expect(listAwards(nextMeeting)).toMatchObject([{ id: pending.id, carriedFromDate: meeting.date }])
 })
@@ -116,14 +127,14 @@ test('carrying over does not duplicate an award of the target', () => {
   importCsv(buildPurchaseOrder(1))
   store.dispatch(addAward(nextMeeting.id, 'Bobcat', [listAwards()[0].scoutId]))
 
-  store.dispatch(carryOverAwards(meeting, nextMeeting))
+  carryOverAwards()
 
   expect([...listAwards(), ...listAwards(nextMeeting)]).toHaveLength(1)
 })
 
 test('a re-import does not restore awards that were carried over', () => {
   importCsv(buildPurchaseOrder(2))
-  store.dispatch(carryOverAwards(meeting, nextMeeting))
+  carryOverAwards()
 
   importCsv(buildPurchaseOrder(2))
 

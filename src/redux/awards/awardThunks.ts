@@ -4,17 +4,16 @@ import { getAwardKey } from '../../domain/awards/awardNames'
 import { type ImportedAward, listNewRecipients } from '../../domain/awards/planAwardImport'
 import { groupBy } from '../../domain/collections'
 import { MAX_AWARDS_PER_MEETING } from '../../domain/limits'
-import type { ResolvedMeeting } from '../../domain/meetings/meeting'
-import { buildCreate, buildDelete, buildUpdate, type Change } from '../../domain/records/changes'
+import { buildCreate, buildUpdate, type Change } from '../../domain/records/changes'
 import { listScoutDens, normalizeScout } from '../../domain/scouts/roster'
 import { i18n } from '../../global/translations/i18n'
 import { saveDens } from '../dens/denThunks'
-import { selectRecord, selectTables } from '../planning/planningSelectors'
+import { selectRecord } from '../planning/planningSelectors'
 import { saveChanges } from '../planning/planningThunks'
 import { checkScoutLimit } from '../scouts/scoutThunks'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
-import { selectMeetingAwards, selectPendingAwards } from './awardSelectors'
+import { selectMeetingAwards } from './awardSelectors'
 
 /** Skips scouts who already have `award` in the meeting. Returns false at the award limit. */
 export function addAward(
@@ -70,30 +69,8 @@ export function setAwardsGiven(awardIds: readonly string[], given: boolean): App
   }
 }
 
-/** Moves the pending awards of `source` to `target`, and deletes those that `target` already has. */
-export function carryOverAwards(source: ResolvedMeeting, target: ResolvedMeeting): AppThunk {
-  return (dispatch, getState) => {
-    const state = getState()
-    const targetKeys = new Set(selectMeetingAwards(state, target.id).map(getAwardKey))
-    const changes = selectPendingAwards(state, source.id).map((award) =>
-      targetKeys.has(getAwardKey(award))
-        ? buildDelete('awardItem', award)
-        : buildUpdate('awardItem', award, {
-            carriedFromDate: award.carriedFromDate ?? source.date,
-            meetingId: target.id,
-          }),
-    )
-    const movedCount = changes.filter(({ operation }) => operation === 'update').length
-    if (dispatch(checkAwardLimit(target.id, movedCount))) {
-      dispatch(saveChanges(changes))
-      const values = { count: changes.length, title: target.title }
-      dispatch(toastShown(i18n.t('awards.carryOver.moved', values)))
-    }
-  }
-}
-
 /** Returns false, and tells the user, if `addedCount` more awards would exceed the limit. */
-function checkAwardLimit(meetingId: string, addedCount: number): AppThunk<boolean> {
+export function checkAwardLimit(meetingId: string, addedCount: number): AppThunk<boolean> {
   return (dispatch, getState) => {
     const total = selectMeetingAwards(getState(), meetingId).length + addedCount
     if (total > MAX_AWARDS_PER_MEETING) {

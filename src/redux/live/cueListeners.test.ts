@@ -5,7 +5,7 @@ import { buildCreate } from '../../domain/records/changes'
 import { MINUTE_MS } from '../../domain/time/localTime'
 import { saveChanges } from '../planning/planningThunks'
 import { setForeground } from '../store'
-import { startMeeting } from './liveThunks'
+import { startMeeting, updateRun } from './liveThunks'
 
 beforeEach(() => jest.useFakeTimers())
 
@@ -52,4 +52,15 @@ test('a cue that came due in the background does not sound again', async () => {
   await jest.advanceTimersByTimeAsync(MINUTE_MS)
 
   expect(cues.playSound.mock.calls).toEqual([['overrun']])
+})
+
+test('pausing and resuming does not repeat a cue', async () => {
+  const { cues, store } = await startTwoMinuteBlock()
+  await jest.advanceTimersByTimeAsync(MINUTE_MS)
+
+  store.dispatch(updateRun((run) => ({ ...run, isPaused: true })))
+  store.dispatch(updateRun((run) => ({ ...run, isPaused: false })))
+  await jest.advanceTimersByTimeAsync(1000)
+
+  expect(cues.playSound.mock.calls).toEqual([['oneMinute']])
 })

@@ -1,22 +1,20 @@
-import { listPendingCues, markCuesFired } from '../../domain/live/cues'
+import { listPendingCues } from '../../domain/live/cues'
 import type { CueNotification } from '../../global/services/Services'
 import { i18n } from '../../global/translations/i18n'
 import { appStarted } from '../appActions'
 import type { AppThunk, RootState, StartListening } from '../types'
-import { selectActiveRun, selectCurrentBlock } from './liveSelectors'
-import { updateRun } from './liveThunks'
+import { selectActiveSession } from './liveSelectors'
 
 // A cue older than this came due in the background, where a notification delivered it.
 const MAX_CUE_DELAY_MS = 5000
 
-/** Fires cues on whichever screen is open, and as local notifications in the background. */
+/** Fires the runner's cues on any screen, and as local notifications in the background. */
 export function addCueListeners(startListening: StartListening): void {
   startListening({
     predicate: (action, state, previousState) =>
       appStarted.match(action) ||
       state.status.isForeground !== previousState.status.isForeground ||
-      selectActiveRun(state) !== selectActiveRun(previousState) ||
-      selectCurrentBlock(state) !== selectCurrentBlock(previousState),
+      selectActiveSession(state) !== selectActiveSession(previousState),
     effect: async (_action, { cancelActiveListeners, delay, dispatch, extra, getState }) => {
       cancelActiveListeners()
       const { settings, status } = getState()
@@ -25,30 +23,30 @@ export function addCueListeners(startListening: StartListening): void {
         hasSound: settings.isCueSoundEnabled,
         hasVibration: settings.isCueVibrationEnabled,
       })
-      const [nextCue] = cues
-      if (status.isForeground && nextCue) {
-        await delay(Math.max(nextCue.dueAt - Date.now(), 0))
-        dispatch(fireCue(nextCue))
+      if (status.isForeground) {
+        for (const cue of cues) {
+          await delay(Math.max(cue.dueAt - Date.now(), 0))
+          dispatch(fireCue(cue))
+        }
       }
     },
   })
 }
 
 function listCueNotifications(state: RootState): CueNotification[] {
-  const run = selectActiveRun(state)
-  const block = selectCurrentBlock(state)
-  if (!run || !block) {
+  const session = selectActiveSession(state)
+  if (!session) {
     return []
   }
-  return listPendingCues(run, block, Date.now()).map((cue) => ({
+  return listPendingCues(session.run, session.currentBlock, Date.now()).map((cue) => ({
     ...cue,
     title: i18n.t(`live.cues.${cue.kind}`),
-    body: block.title,
+    body: session.currentBlock.title,
   }))
 }
 
 function fireCue({ dueAt, kind }: CueNotification): AppThunk {
-  return (dispatch, getState, { services }) => {
+  return (_dispatch, getState, { services }) => {
     const { isCueSoundEnabled, isCueVibrationEnabled } = getState().settings
     const isRecent = Date.now() - dueAt <= MAX_CUE_DELAY_MS
     if (isRecent && isCueSoundEnabled) {
@@ -57,6 +55,5 @@ function fireCue({ dueAt, kind }: CueNotification): AppThunk {
     if (isRecent && isCueVibrationEnabled) {
       services.cues.playVibration(kind)
     }
-    dispatch(updateRun((run) => markCuesFired(run, [kind])))
   }
 }

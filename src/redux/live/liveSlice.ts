@@ -1,19 +1,47 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
-import type { LiveRun } from '../../domain/live/liveRun'
+import type { MeetingRun } from '../../generated/api'
 
-/** The run in progress, or the last finished run, whose times the summary shows. */
-type LiveState = { run: LiveRun | null }
+/** A run and its award checkmarks, which are never saved as records. */
+type Practice = { run: MeetingRun; givenByAwardId: Record<string, boolean> }
 
-const initialState: LiveState = { run: null }
+type LiveState = {
+  /** The server's clock minus this phone's. */
+  clockOffsetMs: number
+  practice: Practice | null
+}
+
+/** Epoch milliseconds. The server read its clock between the phone's two readings. */
+type ClockSample = { requestedAt: number; respondedAt: number; serverTime: number }
+
+const initialState: LiveState = { clockOffsetMs: 0, practice: null }
 
 export const liveSlice = createSlice({
   name: 'live',
   initialState,
   reducers: {
-    runChanged: (_state, action: PayloadAction<LiveRun>) => ({ run: action.payload }),
-    runDiscarded: () => initialState,
+    /** Moves the offset only as far as the sample proves, so a slow response does not distort it. */
+    clockSampled(state, { payload }: PayloadAction<ClockSample>) {
+      const minOffsetMs = payload.serverTime - payload.respondedAt
+      const maxOffsetMs = payload.serverTime - payload.requestedAt
+      state.clockOffsetMs = Math.min(Math.max(state.clockOffsetMs, minOffsetMs), maxOffsetMs)
+    },
+    practiceAwardsChecked(
+      { practice },
+      { payload }: PayloadAction<{ awardIds: readonly string[]; given: boolean }>,
+    ) {
+      if (practice) {
+        payload.awardIds.forEach((id) => (practice.givenByAwardId[id] = payload.given))
+      }
+    },
+    practiceEnded(state) {
+      state.practice = null
+    },
+    practiceRunChanged(state, { payload: run }: PayloadAction<MeetingRun>) {
+      state.practice = { givenByAwardId: state.practice?.givenByAwardId ?? {}, run }
+    },
   },
 })
 
-export const { runChanged, runDiscarded } = liveSlice.actions
+export const { clockSampled, practiceAwardsChecked, practiceEnded, practiceRunChanged } =
+  liveSlice.actions

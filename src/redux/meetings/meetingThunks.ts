@@ -71,9 +71,7 @@ export function deleteMeetingWithUndo(
         ? buildEventDeletes(tables, [meeting.event])
         : buildEndRetention(tables, meeting, selectTimeZone(getState()))
     const message = i18n.t(deletesEvent ? 'meetings.delete.bothDeleted' : 'meetings.menu.deleted')
-    dispatch(
-      saveWithUndo([buildDelete('meeting', meeting.record), ...eventChanges], message),
-    )
+    dispatch(saveWithUndo([buildDelete('meeting', meeting.record), ...eventChanges], message))
   }
 }
 
@@ -121,7 +119,6 @@ function buildBlockCreates(
       meetingId,
       order: firstOrder + index,
       presenter: draft.presenter ?? '',
-      actualSeconds: null,
     }),
   )
 }

@@ -1,4 +1,5 @@
 import exportV1 from '../../../test/fixtures/export-v1.json'
+import storedStateV1 from '../../../test/fixtures/stored-state-v1.json'
 import { flushStore } from '../../../test/support/flushStore'
 import { omitConvertedFields } from '../../../test/support/migrations'
 import { createStoredStateServices, STORED_STATE_TIME } from '../../../test/support/storedState'
@@ -11,7 +12,7 @@ import { MINUTE_MS } from '../../domain/time/localTime'
 import { selectConversations } from '../chat/chatSelectors'
 import { selectOwnRsvp } from '../feeds/feedSelectors'
 import { selectLibraryItem } from '../library/librarySelectors'
-import { selectActiveRun, selectCurrentBlock } from '../live/liveSelectors'
+import { selectActiveSession } from '../live/liveSelectors'
 import { selectUnreadNotificationCount } from '../notifications/notificationsSlice'
 import { selectActiveMembership, selectActivePackId } from '../packs/packSelectors'
 import { selectPackTables, selectRecords } from '../planning/planningSelectors'
@@ -84,9 +85,22 @@ test('the failure can be resolved', () => {
 })
 
 test('the live run continues', () => {
-  const remainingMs = getRemainingMs(selectActiveRun(state), selectCurrentBlock(state), Date.now())
+  const { currentBlock, role, run } = selectActiveSession(state)
 
-  expect(remainingMs).toBe(3 * MINUTE_MS)
+  expect([role, getRemainingMs(run, currentBlock, Date.now())]).toEqual(['runner', 3 * MINUTE_MS])
+})
+
+test('a paused run that started off schedule continues as practice', async () => {
+  const { run: storedRun } = storedStateV1['state/live']
+  const progress = {
+    [storedRun.currentBlockId]: { addedMs: MINUTE_MS, elapsedMs: 2 * MINUTE_MS, isSkipped: false },
+  }
+  const live = { run: { ...storedRun, isOffSchedule: true, progress, resumedAt: null } }
+
+  store = await openTestStore(createStoredStateServices({ ...storedStateV1, 'state/live': live }))
+
+  const { currentBlock, role, run } = selectActiveSession(store.getState())
+  expect([role, getRemainingMs(run, currentBlock, Date.now())]).toEqual(['practice', 4 * MINUTE_MS])
 })
 
 test('the chat history is read', () => {

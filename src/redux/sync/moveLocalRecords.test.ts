@@ -1,8 +1,10 @@
 import { buildBlock, buildMeeting } from '../../../dev/seeding/records'
+import { buildRun } from '../../../dev/seeding/runs'
 import { flushStore } from '../../../test/support/flushStore'
 import { openSyncedPack } from '../../../test/support/sync/openSyncedPack'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import { listRecords } from '../../domain/records/tables'
+import { selectActiveSession } from '../live/liveSelectors'
 import { selectLocalRecordCount } from '../planning/planningSelectors'
 import { editMade } from '../planning/planningSlice'
 import { moveLocalRecords } from './moveLocalRecords'
@@ -84,4 +86,19 @@ test('a record edited during the move stays on the phone', async () => {
 
   const { localTables } = device.store.getState().planning
   expect(listRecords(localTables, 'meeting')).toMatchObject([{ notes: 'Edited copy' }])
+})
+
+test('a run in progress continues under the new ids', async () => {
+  const { device } = await openSyncedPack([])
+  const block = buildBlock({ meetingId: meeting.id })
+  const runnerDeviceId = device.store.getState().settings.localProfile.id
+  const run = { ...buildRun([block], new Date().toISOString()), runnerDeviceId }
+
+  await startMove(device, [CREATES[0], buildCreate('block', block), buildCreate('meetingRun', run)])
+  await device.syncChanges()
+
+  expect(selectActiveSession(device.store.getState())).toMatchObject({
+    currentBlock: { id: device.listRecords('block')[0].id },
+    role: 'runner',
+  })
 })

@@ -6,6 +6,7 @@ import { pullChanges, pushChanges } from '../../api/sync'
 import { calculateBatchSize } from '../../domain/sync/outbox'
 import type { Batch, Replica } from '../../domain/sync/replica'
 import type { BatchRequest, ChangePage, Rejection } from '../../generated/api'
+import { clockSampled } from '../live/liveSlice'
 import { fetchMemberships } from '../packs/packThunks'
 import { batchStarted, pullCompleted } from '../planning/planningSlice'
 import { selectHasSession } from '../session/sessionSlice'
@@ -83,7 +84,13 @@ function pullAndCommit(
   rejections: Rejection[] | null,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { http }) => {
+    const requestedAt = Date.now()
     const pages = await pullPages(http, packId, replica)
+    for (const { serverTime } of pages) {
+      dispatch(
+        clockSampled({ requestedAt, respondedAt: Date.now(), serverTime: Date.parse(serverTime) }),
+      )
+    }
     // A sign-out or demotion during the requests replaces the replica that they describe.
     const latest = getState().planning.replicas[packId]
     if (latest?.revision === replica.revision && latest.batches[0] === replica.batches[0]) {

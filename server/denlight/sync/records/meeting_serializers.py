@@ -105,7 +105,6 @@ class BlockSerializer(RecordSerializer):
             "minutes",
             "presenter",
             "notes",
-            "actualSeconds",
             "libraryItemId",
             "requirements",
             "supplies",

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next'
+
+import { isBlockKind } from '../../domain/library/items'
+import type { Block } from '../../generated/api'
+import { useAppSelector } from '../../redux/hooks'
+import { selectLibraryItem } from '../../redux/library/librarySelectors'
+import Row from '../kit/Row'
+import Tag from '../kit/Tag'
+
+const MAX_ITEM_TAG_COUNT = 3
+
+type Props = { block: Block }
+
+/** Shows the tags and preparation time of the library item that a block came from. */
+export default function RowBlockTags(props: Props): React.ReactElement | null {
+  const { libraryItemId } = props.block
+  const { t } = useTranslation()
+  const item = useAppSelector((state) => libraryItemId && selectLibraryItem(state, libraryItemId))
+  const labels = item && isBlockKind(item.kind) ? item.tags.slice(0, MAX_ITEM_TAG_COUNT) : []
+  if (item && isBlockKind(item.kind) && item.prepMinutes) {
+    labels.push(t('meetings.block.prepMinutes', { count: item.prepMinutes }))
+  }
+  if (labels.length === 0) {
+    return null
+  }
+  return (
+    <Row flexWrap>
+      {labels.map((label) => (
+        <Tag key={label} label={label} />
+      ))}
+    </Row>
+  )
+}
