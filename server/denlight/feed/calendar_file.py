@@ -10,7 +10,8 @@ from denlight.events.models import Event
 from denlight.meetings.schedule import resolve_events
 from denlight.packs.models import Pack
 
-REFRESH_INTERVAL = timedelta(hours=1)
+REFRESH_HOURS = 1
+REFRESH_INTERVAL = timedelta(hours=REFRESH_HOURS)
 
 
 def build_calendar_file(*, pack: Pack, events: Collection[Event]) -> bytes:
@@ -19,7 +20,7 @@ def build_calendar_file(*, pack: Pack, events: Collection[Event]) -> bytes:
     calendar.add("version", "2.0")
     calendar.add("x-wr-calname", icalendar.vText(f"Pack {pack.number}"))
     calendar.add("refresh-interval", REFRESH_INTERVAL, parameters={"VALUE": "DURATION"})
-    calendar.add("x-published-ttl", icalendar.vDuration(REFRESH_INTERVAL).to_ical().decode())
+    calendar.add("x-published-ttl", f"PT{REFRESH_HOURS}H")
     for event in resolve_events(pack=pack, events=events):
         calendar.add_component(build_event_component(event))
     if not events:

@@ -3,11 +3,12 @@ import { groupBy } from '../collections'
 import { type EventPair, matchEvents, type MatchRule } from './matchEvents'
 import {
   type ComparableEvent,
+  CONTENT_RULES,
   createUniqueTitleRule,
   createUniqueUidRule,
-  EXACT_RULES,
   SAME_DAY_RULES,
   SERIES_RULES,
+  UID_RULES,
 } from './matchRules'
 
 /** `time` stands for start, end and the all-day flag, which are only valid together. */
@@ -25,7 +26,9 @@ export function diffCalendar<Previous extends ComparableEvent, Incoming extends 
   previousEvents: readonly Previous[],
   incomingEvents: readonly Incoming[],
 ): CalendarDiff<Previous, Incoming> {
-  const exact = matchEvents(previousEvents, incomingEvents, EXACT_RULES)
+  const incomingUids = new Set(incomingEvents.map(({ uid }) => uid))
+  const uidRules = previousEvents.some(({ uid }) => incomingUids.has(uid)) ? UID_RULES : []
+  const exact = matchEvents(previousEvents, incomingEvents, [...uidRules, ...CONTENT_RULES])
   const hasCandidates = exact.removed.length > 0 && exact.added.length > 0
   const rules = hasCandidates ? listMoveRules([previousEvents, incomingEvents], exact.pairs) : []
   const { added, pairs, removed } = matchEvents(exact.removed, exact.added, rules)

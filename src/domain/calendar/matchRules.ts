@@ -15,12 +15,16 @@ const FIRST_SUNDAY_MS = Date.UTC(1970, 0, 4)
 const SPLIT_SUFFIX_PATTERN = /_R\d{8}(T\d{6}Z?)?(?=@|$)/
 const ROW_NUMBER_PATTERN = /^[a-z_-]*\d{1,3}(@|$)/i
 
-/** Producers share, omit and regenerate UIDs, so the rules run from the most to the least specific. */
-export const EXACT_RULES: Rule[] = [
+/** Producers give distinct events one UID, so the rules run from the most to the least specific. */
+export const UID_RULES: Rule[] = [
   createUidRule('title', 'start', 'end'),
   createUidRule('title', 'start'),
   createUidRule('start'),
   createUidRule('title'),
+]
+
+/** For an event whose UID is absent or regenerated. */
+export const CONTENT_RULES: Rule[] = [
   {
     getKey: ({ end, location, notes, start, title }) => joinKey(title, start, end, location, notes),
   },

@@ -3,10 +3,11 @@ import { diffCalendar } from '../calendar/diffCalendar'
 import { joinKey, matchEvents, type Matching, type MatchRule } from '../calendar/matchEvents'
 import {
   type ComparableEvent,
+  CONTENT_RULES,
   createUidRule,
   createUniqueUidRule,
-  EXACT_RULES,
   isRowNumber,
+  UID_RULES,
 } from '../calendar/matchRules'
 import { normalizeText } from '../text'
 import { convertToLocal } from '../time/localTime'
@@ -65,7 +66,11 @@ function matchCancellations(
     [...ownEvents, ...otherEvents],
     [...events, ...canceledEvents],
   ])
-  const own = matchEvents(ownEvents, canceledEvents, [...EXACT_RULES, uniqueUidRule])
+  const own = matchEvents(ownEvents, canceledEvents, [
+    ...UID_RULES,
+    ...CONTENT_RULES,
+    uniqueUidRule,
+  ])
   const other = matchEvents(otherEvents, own.added, [...GLOBAL_UID_RULES, uniqueUidRule])
   return {
     canceled: [...own.pairs, ...other.pairs].map(({ previous }) => previous),

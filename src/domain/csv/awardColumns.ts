@@ -18,7 +18,10 @@ const REQUIREMENT_LABEL_PATTERN = /^(req\w*\.? ?)?\d+[a-z]?([.):/-]|$)|#\d/i
 export type AwardLayout = RosterLayout & { awards: AwardColumns }
 
 export function detectAwardLayout(table: Table): AwardLayout {
-  return { ...detectRosterLayout(table), awards: detectAwardColumns(table) }
+  const layout = detectRosterLayout(table)
+  const { indexes, isGrid } = detectAwardColumns(table)
+  const isUnused = (index: number): boolean => layout.scouts.every(({ name }) => name !== index)
+  return { ...layout, awards: { indexes: indexes.filter(isUnused), isGrid } }
 }
 
 function detectAwardColumns(table: Table): AwardColumns {

@@ -12,6 +12,8 @@ const GRADE_PATTERNS = [
   /^(4th|fourth)$/,
   /^(5th|fifth)$/,
 ]
+const GRADE_PHRASE_PATTERN =
+  /[ (/,:–—-]{0,3}\b(k|kindergarten|1st|2nd|3rd|[45]th|grade [k1-5])\b( grade)?[ )/,:–—-]{0,3}/i
 const NO_DEN_PATTERN = /^\W*(unassigned|not assigned|no (den|patrol))\b/i
 const UNRANKED_DEN_PATTERN = /^den ?#? ?(\d+|[a-z])$|^(\S+ ){1,2}(den|patrol)$/i
 const PART_SEPARATOR = / ?[():] ?| [-–—/] /
@@ -22,12 +24,16 @@ export function readDenCell(text: string, isGradeColumn: boolean): string {
   if (isBlank(text) || NO_DEN_PATTERN.test(text)) {
     return ''
   }
+  const ungradedText = text.replace(GRADE_PHRASE_PATTERN, '')
+  if (findRank(ungradedText)) {
+    return ungradedText
+  }
   const parts = text.split(PART_SEPARATOR)
   const rankName = parts.map((part) => findGradeRankName(part, isGradeColumn)).find(Boolean)
   if (rankName) {
     return parts.find(findRank) ?? rankName
   }
-  return isGradeColumn && !findRank(text) ? '' : text
+  return isGradeColumn ? '' : text
 }
 
 /** Returns the den that a heading such as "Tigers - Mrs. Wren" names, or undefined if it is none. */
@@ -46,7 +52,7 @@ export function findDenName(text: string, knownDens: readonly string[]): string 
 
 /** A bare number is a grade only in a grade column. Elsewhere it is a den's number. */
 function findGradeRankName(text: string, isGradeColumn: boolean): string | undefined {
-  const key = text.toLowerCase().replace(/grader?|[ .]/g, '')
+  const key = text.toLowerCase().replace(/grader?|\.0$|[ .]/g, '')
   const isNumber = /^0?\d$/.test(key) && (isGradeColumn || /grade/i.test(text))
   const rank =
     RANKS[isNumber ? Number(key) : GRADE_PATTERNS.findIndex((pattern) => pattern.test(key))]

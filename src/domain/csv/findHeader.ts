@@ -44,6 +44,7 @@ export function findOtherHeaderIndex(rows: readonly SheetRow[]): number | undefi
   const [firstRow, ...dataRows] = rows.slice(index, index + HEADER_SEARCH_ROW_COUNT)
   const labels = firstRow?.cells.map((_cell, columnIndex) => getCell(firstRow, columnIndex)) ?? []
   const isHeader =
+    (labels.length > 1 && labels.every(isCatalogAward)) ||
     new Set(labels.flatMap((label) => findRank(label) ?? [])).size > 1 ||
     parseHeaders(labels).some(({ index: columnIndex, label, role }) => {
       const values = dataRows.map((row) => getCell(row, columnIndex)).filter(Boolean)

@@ -14,7 +14,7 @@ const ROLE_PATTERNS = [
   ['award', /^(itemname|advancements?)$/],
   [
     'award',
-    /^(other)?(award|adventure|achievement|badge|(belt)?loop|pin|recognition|elective)s?(name|earned|due|completed)?$/,
+    /^(other)?(award|adventure|achievement|badge|(belt)?loop|pin|recognition|elective)s?(name|earned|due|completed)?$|^rankearned$/,
   ],
   ['item', /^items?$/],
   ['memberId', /^((bsa|scouting)?memberid|bsa(id|number))$/],
@@ -45,7 +45,7 @@ const FILLER_WORDS = new Set(
   'and be enter for in is legal of or please the this what which will'.split(' '),
 )
 const SCOUT_WORD =
-  '(cubscout|scout|cub|child(ren)?|youth|student|kid|participant|recipient|sibling)'
+  '(cubscout|scout|cub|child(ren)?|youth|student|kid|son|daughter|attendee|participant|recipient|sibling)'
 // The lookahead keeps the first letter of "surname" and "school".
 const SCOUT_PATTERN = new RegExp(`(^first|^1st)?(your)?${SCOUT_WORD}(s(?!ur|ch))?`, 'g')
 const MEANINGFUL_NOTE_PATTERN = new RegExp(

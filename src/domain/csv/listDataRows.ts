@@ -50,7 +50,9 @@ export function listDataRows(table: Table, columns: ScoutColumns, awardColumn?: 
       heading = rowHeading
     } else if (!repeatsHeader(row) && !TOTAL_LABEL.test(getLeadingText(row))) {
       const cells =
-        table.shape === 'header' ? alignCells(table, row, columns, awardColumn) : row.cells
+        table.shape === 'header'
+          ? alignCells(table, row, columns, awardColumn)
+          : joinAwardList(row, columns, awardColumn)
       rows.push({ cells, heading, rowNumber: row.rowNumber })
     }
   }
@@ -115,6 +117,18 @@ function alignCells(
     throw new CsvError('extraCells', { rowNumber: row.rowNumber })
   }
   return cells
+}
+
+/** Without a header, everything after the name in "Ava R, Ready, Set, Grow" is one award cell. */
+function joinAwardList(
+  { cells }: SheetRow,
+  { den = 0, name = 0 }: ScoutColumns,
+  awardColumn = -1,
+): string[] {
+  const isList = awardColumn > Math.max(den, name) && cells[awardColumn + 1]?.startsWith(' ')
+  return isList && cells.slice(awardColumn + 1).every(canBeName)
+    ? joinCells(cells, awardColumn, cells.length)
+    : cells
 }
 
 /** True if a whole-name column has half of a name, and the next column seems to have the rest. */

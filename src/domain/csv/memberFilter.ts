@@ -26,6 +26,7 @@ const ADULT_TESTS: ColumnTest[] = [
     (value) => ADULT_ROLE_PATTERN.test(value) && !/^youth|patrol leader/i.test(value),
   ],
 ]
+const RELATIONSHIP_TEST: ColumnTest = [/^relationship$/, (value) => ADULT_ROLE_PATTERN.test(value)]
 const FORMER_MEMBER_TESTS: ColumnTest[] = [
   [/^(date)?(left(unit|pack)?|dropped|inactive)(date)?$/, isSet],
   [/^active$/, isNo],
@@ -49,8 +50,10 @@ export function createNonScoutTest(
         (isNameHeader(header) && !header.namesScout) ||
         /^(parent|guardian|your).*name$/.test(header.key),
     )
+  const hasContact = table.headers.some(({ key }) => /parent|guardian|contact|emergency/.test(key))
   const matchesColumn = createRowTest(table, [
     ...(isFamilyRow ? [] : ADULT_TESTS),
+    ...(isFamilyRow || hasContact ? [] : [RELATIONSHIP_TEST]),
     ...FORMER_MEMBER_TESTS,
   ])
   return (row) =>

@@ -91,6 +91,23 @@ test("keeps a pack's own award with a comma whole", () => {
   expect(listAwards('Name,Award\nAva R,"Derby, first place"')).toEqual(['Ava|R|Derby, first place'])
 })
 
+test('reads the awards after a pasted name as one list', () => {
+  expect(listAwards('Ava R, Bobcat, Footsteps\nBen K, Build It Up, Knock It Down')).toEqual([
+    'Ava|R|Bobcat',
+    'Ava|R|Footsteps',
+    'Ben|K|Build It Up, Knock It Down',
+  ])
+})
+
+test.each([
+  ['given', 'Notes', 1],
+  ['in stock', 'Ordered', 2],
+])('"Received" means %s beside a column %s', (_meaning, label, expectedCount) => {
+  expect(listAwards(`Name,Award,Received,${label}\nAva R,Bobcat,x,\nBen K,Bobcat,,`)).toHaveLength(
+    expectedCount,
+  )
+})
+
 test('an advancement export gives only approved awards that are not yet awarded', () => {
   const text = [
     'First Name,Last Name,Advancement Type,Advancement,Approved,Awarded',
@@ -131,6 +148,7 @@ test.each([
 
 test.each([
   ['noAwardColumn', 'Name,Den\nLiam T,Wolf'],
+  ['noAwardColumn', 'Bobcat\nAva R\nBen K'],
   ['encoding', 'Name,Award\nLiam T,Lion\ufffds Roar'],
   ['tooManyAwards', `Name,Award\n${'Ava R & Ben K,Bobcat\n'.repeat(251)}`],
 ])('rejects a file with code %s', (code, text) => {

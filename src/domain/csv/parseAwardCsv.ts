@@ -100,13 +100,18 @@ function listAwardRows(
     : fillDown(rows, [columns.name, columns.lastName, findColumn(table, 'memberId')])
 }
 
-/** An advancement export is a full history, in which a blank Approved cell means no. */
 function createSettledTest(table: Table): (row: DataRow) => boolean {
-  const isHistory = table.headers.some(({ key }) => key === 'advancementtype')
-  return createRowTest(
-    table,
-    isHistory ? [...SETTLED_TESTS, [/^approved$/, isBlank]] : SETTLED_TESTS,
-  )
+  const hasColumn = (pattern: RegExp): boolean => table.headers.some(({ key }) => pattern.test(key))
+  const tests = [...SETTLED_TESTS]
+  // An advancement export is a full history, in which a blank Approved cell means no.
+  if (hasColumn(/^advancementtype$/)) {
+    tests.push([/^approved$/, isBlank])
+  }
+  // Beside these columns, Received means that the pack has the award, not the scout.
+  if (!hasColumn(/order|purchase|bought|awarded|given|presented/)) {
+    tests.push([/^(date)?received(date)?$/, isSet])
+  }
+  return createRowTest(table, tests)
 }
 
 function readAwardCells(

@@ -41,6 +41,7 @@ describe('file forms', () => {
     ['a total row', `${CLEAN_CSV}Total,2,`],
     ['a space before a quoted cell', 'Den, Name\nWolf, "Rookwood, Ava"\nBear, "de Ávila, José"'],
     ['scouts as columns', 'Name,Ava Rookwood,José Dávila\nDen,Wolf,Bear'],
+    ['two lists side by side', 'Name,Den,,Name,Den\nAva R,Wolf,,José D,Bear'],
     ['dens as columns', 'Wolf,Bear\nAva Rookwood,\n,José Dávila'],
   ])
 })
@@ -98,6 +99,10 @@ describe("a parent's name beside the scout's", () => {
       '"Name of Cub Scout"',
       'Name,Name of Cub Scout,Den\nDana Wren,Ava R,Wolf\nLee Park,José D,Bear',
     ],
+    [
+      '"Your son or daughter"',
+      'Name,Your son or daughter,Den\nDana W,Ava R,Wolf\nLee P,José D,Bear',
+    ],
     ['a family name', 'Family,Parents,Scout,Den\nRookwood,Dana,Ava,Wolf\nDávila,Lee,José,Bear'],
   ])
 
@@ -122,6 +127,7 @@ describe('adults and former members', () => {
     formatSheet('Age', '8', '21+'),
     formatSheet('Position', 'Denner', 'Asst. Cubmaster'),
     formatSheet('Adult/Youth', 'Y', 'A'),
+    formatSheet('Relationship', 'Scout', 'Mother'),
     formatSheet('Status', 'Active', 'Moved away'),
     formatSheet('Date left', '', '5/31/2026'),
     formatSheet('Active', 'TRUE', 'FALSE'),
@@ -133,6 +139,12 @@ describe('adults and former members', () => {
     ["a den's leader under its heading", 'Wolf\nDana Wren (Den Leader)\nAva R\nBear\nJosé D'],
     ['a den named Adults', `${CLEAN_CSV}Dana,Wren,Adults`],
   ])
+
+  test("a contact's relationship does not omit the scout", () => {
+    expect(listScouts('Name,Emergency contact,Relationship\nAva R,Dana Wren,Mother')).toEqual([
+      'Ava|R|',
+    ])
+  })
 
   test("a parent's role does not omit the scout", () => {
     expect(listScouts('Parent name,Role,Scout\nDana Wren,Den Leader,Ava R')).toEqual(['Ava|R|'])
@@ -148,6 +160,7 @@ describe('dens', () => {
     ],
     ['grades as headings', 'Name\n2nd Grade\nAva R\nThird grade\nJosé D'],
     ['a grade column', 'Name,Grade\nAva R,Second\nJosé D,3rd grade'],
+    ['grades with ranks', 'Name,Grade (2027-28)\nAva R,2nd/Wolf\nJosé D,Bear 3rd grade'],
     ['a rank column', 'Name,Rank\nAva R,Wolf\nJosé D,Bear'],
     ['ranks with grades', 'Name,Den\nAva R,Wolf (2nd grade)\nJosé D,3rd grade - Bear'],
     ['ranks beside den numbers', 'Name,Den,Rank\nAva R,3,Wolf\nJosé D,4,Bear'],
@@ -157,6 +170,7 @@ describe('dens', () => {
 
   test.each([
     ['"Unassigned"', 'Name,Den\nAva R,Unassigned'],
+    ['Bobcat as a rank', 'Name,Rank\nAva R,Bobcat'],
     ['a grade outside Cub Scouts', 'Name,Grade\nAva R,7'],
     ["the Rank of Scouting's own export", 'Name,BSA Number,Rank\nAva R,101,Tiger'],
   ])('%s is no den', (_description, text) => {
@@ -178,6 +192,15 @@ test.each([
   expect(listScouts(text)).toEqual(['Ava|R|Wolf', 'Ben|R|Lion'])
 })
 
+test('reads a comma as a list in a column of first names', () => {
+  expect(listScouts('Kids,Den\n"Ava, Ben",\nIsla,\nNoah,')).toEqual([
+    'Ava||',
+    'Ben||',
+    'Isla||',
+    'Noah||',
+  ])
+})
+
 describe('text without a header', () => {
   testLayouts([
     ['a den after each name', 'Ava R, Wolf\nJosé de Ávila (Bear)'],
@@ -190,6 +213,14 @@ describe('text without a header', () => {
     ],
     ['quoted cells', '"Rookwood, Ava",Wolf\n"Dávila, José",Bear'],
   ])
+
+  test('reads one line of whole names as a list', () => {
+    expect(listScouts('Ava Rookwood, Ben Kettleby, Isla Marsh')).toEqual([
+      'Ava|R|',
+      'Ben|K|',
+      'Isla|M|',
+    ])
+  })
 
   test('reads a K after a first name as an initial, and after a whole name as a grade', () => {
     expect(listScouts('Ben, K\nAva R, K')).toEqual(['Ben|K|', 'Ava|R|Lion'])

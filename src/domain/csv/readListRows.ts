@@ -21,6 +21,12 @@ export function readListRows(text: string, knownDens: readonly string[]): SheetR
     .split(/\r\n?|\n/)
     .map((line, index) => readLine(line.replace(LIST_MARKER, ''), index + 1, knownDens))
     .filter(({ den, nameParts }) => den !== '' || nameParts.length > 0)
+  const [firstLine, ...otherLines] = lines
+  if (firstLine && otherLines.length === 0 && listsWholeNames(firstLine)) {
+    return [
+      { cells: [firstLine.nameParts.join('; '), firstLine.den], rowNumber: firstLine.rowNumber },
+    ]
+  }
   const splitLines = lines.filter(({ nameParts }) => nameParts.length > 1)
   if (splitLines.some(({ nameParts }) => nameParts.length > 2 || !nameParts.every(canBeName))) {
     return undefined
@@ -33,6 +39,10 @@ export function readListRows(text: string, knownDens: readonly string[]): SheetR
     const nameCells = splitLines.length > 0 ? [firstPart, secondPart ?? firstPart] : [firstPart]
     return { cells: [...nameCells, den], rowNumber }
   })
+}
+
+function listsWholeNames({ nameParts }: ListLine): boolean {
+  return nameParts.length > 2 && nameParts.every((part) => part.includes(' ') && canBeName(part))
 }
 
 function readLine(line: string, rowNumber: number, knownDens: readonly string[]): ListLine {
@@ -62,8 +72,8 @@ function joinCertainParts(parts: string[], line: string): string[] {
   if (parts.length === 2 && line.includes(`(${secondPart})`)) {
     return [`${firstPart} (${secondPart})`]
   }
-  const areShortNames = parts.every(
+  const areWholeNames = parts.every(
     (part) => part.includes(' ') && isInitial(part.split(' ').at(-1)!),
   )
-  return parts.length > 1 && areShortNames ? [parts.join('; ')] : parts
+  return parts.length > 1 && areWholeNames ? [parts.join('; ')] : parts
 }

@@ -53,7 +53,7 @@ export function createScoutReader(
   const readers = scoutColumns.map((columns) => ({
     nameColumn: columns.name,
     readDens: createDenReader(table, columns, rows),
-    readNames: createNameReader(table, columns),
+    readNames: createNameReader({ ...table, rows: [...rows] }, columns),
   }))
   return (row) => {
     const names = readers.flatMap(({ nameColumn, readDens, readNames }) => {
@@ -157,15 +157,16 @@ function createDenReader(
   rows: readonly DataRow[],
 ): (row: DataRow, scoutCount: number) => string[] {
   const hasGrades = isGradeColumn(table, columns.den)
+  const hasRanks = table.headers[columns.den ?? -1]?.role === 'rank'
+  const readDen = (text: string): string =>
+    hasRanks ? (findDenName(text, table.knownDens) ?? '') : readDenCell(text, hasGrades)
   const columnDen = findColumnDen(table, columns)
   const appendNumber = createNumberAppender(table, columns, rows)
   return (row, scoutCount) => {
     const cell = checkCell(getCell(row, columns.den), MAX_CELL_LENGTH, row.rowNumber)
     const parts = cell.split(/ ?[,;&+/] ?| and /i)
     const texts = parts.length === scoutCount ? parts : Array<string>(scoutCount).fill(cell)
-    return texts.map(
-      (text) => appendNumber(readDenCell(text, hasGrades), row) || row.heading || (columnDen ?? ''),
-    )
+    return texts.map((text) => appendNumber(readDen(text), row) || row.heading || (columnDen ?? ''))
   }
 }
 

@@ -94,12 +94,14 @@ export function findColumn({ headers }: Table, role: ColumnRole): number | undef
 
 /** A column that says "Scout" takes precedence, unless it holds counts or checkmarks. */
 function findNameHeader(table: Table, scoutIndex: number): Header | undefined {
+  // A second plain "Name" is a parent's, unless it has its own den, as in two lists side by side.
+  const isScoutExpected = scoutIndex === 0 || findDenColumn(table, scoutIndex) !== undefined
   const isFlag = (value: string): boolean => isYes(value) || isNo(value) || /^\d+$/.test(value)
   const headers = table.headers.filter(
     (header) =>
       isNameHeader(header) &&
       header.scoutIndex === scoutIndex &&
-      (header.namesScout || scoutIndex === 0) &&
+      (header.namesScout || isScoutExpected) &&
       !isMajority(listSampleValues(table, header.index), isFlag),
   )
   return sortBy(

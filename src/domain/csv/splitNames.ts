@@ -11,10 +11,10 @@ export function detectCommaStyle(values: readonly string[]): CommaStyle {
   if (isMajority(values, (value) => /^[^ ,]+ ?,[^,]+$/.test(value))) {
     return 'lastFirst'
   }
-  const listsFirstNames = values
-    .map(splitAtCommas)
-    .some((parts) => parts.length > 2 && !parts.some(hasSeveralWords))
-  return listsFirstNames ? 'list' : 'unknown'
+  const hasFirstNames =
+    isMajority(values, (value) => !/[ ,]/.test(value)) ||
+    values.map(splitAtCommas).some((parts) => parts.length > 2 && !parts.some(hasSeveralWords))
+  return hasFirstNames ? 'list' : 'unknown'
 }
 
 /** Returns the text of each scout in a cell. */
