@@ -7,7 +7,7 @@ import pytest
 
 from denlight.accounts.models import User
 from denlight.chat.tests.support import create_announcements
-from denlight.events.models import Campout, GearItem
+from denlight.events.models import Campout, GearItem, SignupSheet
 from denlight.library.tests.support import put_item
 from denlight.meetings.models import AwardItem, Block, Scout
 from denlight.packs.models import Household, Member
@@ -130,6 +130,24 @@ def test_rejects_gear_item_501(leader, pack):
 
     values = {"campoutEventId": event.id, "name": "Tarp"}
     assert_only_one_more_fits(leader, "gearItem", values, 500)
+
+
+def test_rejects_sheet_101(leader, pack):
+    event = EventFactory(pack=pack)
+    values = {"item": "Snacks", "cap": 2}
+    insert_records(SignupSheet, 99, pack=pack, event=event, **values)
+
+    assert_only_one_more_fits(leader, "signupSheet", {**values, "eventId": event.id}, 100)
+
+
+def test_rejects_100000_drivers_without_validating_each(leader, pack):
+    event = EventFactory(pack=pack)
+    values = {"eventId": event.id, "drivers": [None] * 100_000}
+
+    response = post_batch(leader, [build_change("create", "campout", event.id, values=values)])
+
+    [rejection] = response.json()["rejections"]
+    assert "no more than 100 elements" in rejection["message"]
 
 
 def test_scout_of_a_full_roster_can_be_edited(leader, pack):

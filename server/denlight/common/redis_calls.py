@@ -54,7 +54,7 @@ async def _log_outage(call: Coroutine[Any, Any, ResultT]) -> ResultT | None:
     try:
         return await call
     except (BrokerError, RedisError) as error:
-        logger.warning("Redis call %s failed: %s", call.__qualname__, error)
+        logger.warning("A Redis call failed: %s", error)
         return None
 
 

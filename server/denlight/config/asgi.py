@@ -12,7 +12,9 @@ from denlight.config.admission import AdmissionMiddleware  # noqa: E402
 # Every view is synchronous, and Django's ASGI handler would start one thread for each request.
 # With an unbounded send queue, a client that reads its response slowly holds no thread.
 thread_pool = WSGIMiddleware(
-    wsgi_application, workers=settings.HTTP_THREAD_COUNT, send_queue_size=0
+    wsgi_application,  # type: ignore[arg-type]
+    send_queue_size=0,
+    workers=settings.HTTP_THREAD_COUNT,
 )
 
 application = ProtocolTypeRouter(
