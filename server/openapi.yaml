@@ -273,7 +273,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/RsvpReminderResult'
+                $ref: '#/components/schemas/ReminderResult'
           description: ''
         4XX:
           description: Refused
@@ -1069,6 +1069,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /packs/{packId}/checklist-columns/{columnId}/reminders:
+    post:
+      operationId: remindUncheckedHouseholds
+      parameters:
+      - in: path
+        name: columnId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReminderResult'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /packs/{packId}/code:
     post:
       operationId: rotateInviteCode
@@ -1311,6 +1344,177 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/Contact'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/households/{householdId}:
+    put:
+      operationId: saveUnregisteredHousehold
+      parameters:
+      - in: path
+        name: householdId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HouseholdInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HouseholdProfile'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteUnregisteredHousehold
+      parameters:
+      - in: path
+        name: householdId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/households/{householdId}/member:
+    put:
+      operationId: linkUnregisteredHousehold
+      parameters:
+      - in: path
+        name: householdId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberIdInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/households/{householdId}/page:
+    post:
+      operationId: replaceHouseholdPage
+      parameters:
+      - in: path
+        name: householdId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HouseholdProfile'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: revokeHouseholdPage
+      parameters:
+      - in: path
+        name: householdId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HouseholdProfile'
           description: ''
         4XX:
           description: Refused
@@ -1795,6 +1999,39 @@ paths:
         required: true
       tags:
       - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/membership/phone-number:
+    put:
+      operationId: updateOwnPhoneNumber
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhoneNumberInputRequest'
+        required: true
       security:
       - jwtAuth: []
       responses:
@@ -2399,6 +2636,64 @@ components:
       required:
       - displayName
       - id
+    Checklist:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+          maxLength: 60
+      required:
+      - eventId
+      - id
+      - title
+    ChecklistColumn:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        checklistId:
+          type: string
+          format: uuid
+        order:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+        name:
+          type: string
+          maxLength: 16
+        isForFamilies:
+          type: boolean
+        familyLabel:
+          type: string
+          maxLength: 60
+        checkedHouseholdIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 3000
+      required:
+      - checkedHouseholdIds
+      - checklistId
+      - familyLabel
+      - id
+      - isForFamilies
+      - name
+      - order
     Contact:
       type: object
       description: A member of the pack. `id` is the user id.
@@ -2605,6 +2900,44 @@ components:
       - derby
       - other
       type: string
+    FamilyChecklist:
+      type: object
+      description: The caller's own row of a checklist, in the columns that are for
+        families.
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+          description: Empty for an event's checklist.
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/FamilyChecklistItem'
+      required:
+      - eventId
+      - id
+      - items
+      - title
+    FamilyChecklistItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        isChecked:
+          type: boolean
+      required:
+      - id
+      - isChecked
+      - name
     FamilyCodeInputRequest:
       type: object
       properties:
@@ -2718,6 +3051,9 @@ components:
           type: integer
           maximum: 20
           minimum: 0
+        questionAnswer:
+          type: string
+          maxLength: 200
         eventId:
           type: string
           format: uuid
@@ -2725,6 +3061,7 @@ components:
       - adults
       - answer
       - eventId
+      - questionAnswer
       - scouts
       - siblingCount
     FamilySheet:
@@ -2771,12 +3108,17 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/FamilySheet'
+        checklists:
+          type: array
+          items:
+            $ref: '#/components/schemas/FamilyChecklist'
         rsvps:
           type: array
           items:
             $ref: '#/components/schemas/FamilyRsvp'
           description: The answers of the caller's household, oldest first.
       required:
+      - checklists
       - dens
       - events
       - meetings
@@ -2859,6 +3201,55 @@ components:
       required:
       - denId
       - scoutCount
+    HouseholdInputRequest:
+      type: object
+      description: Reads each camelCase name in Meta.fields from the snake_case model
+        attribute.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        language:
+          $ref: '#/components/schemas/Language'
+        phoneNumber:
+          type: string
+          maxLength: 25
+        dens:
+          type: array
+          items:
+            $ref: '#/components/schemas/HouseholdDenRequest'
+          maxItems: 50
+      required:
+      - dens
+      - language
+      - name
+      - phoneNumber
+    HouseholdProfile:
+      type: object
+      description: For leaders and coleaders only.
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        language:
+          $ref: '#/components/schemas/Language'
+        phoneNumber:
+          type: string
+          maxLength: 25
+        familyCode:
+          type: string
+        pageUrl:
+          type: string
+          nullable: true
+          description: Null while the page is revoked.
+          readOnly: true
+      required:
+      - familyCode
+      - language
+      - name
+      - pageUrl
+      - phoneNumber
     HouseholdRsvp:
       type: object
       properties:
@@ -2876,6 +3267,9 @@ components:
           type: integer
           maximum: 20
           minimum: 0
+        questionAnswer:
+          type: string
+          maxLength: 200
         eventId:
           type: string
           format: uuid
@@ -2887,6 +3281,7 @@ components:
       - answer
       - eventId
       - householdId
+      - questionAnswer
       - scouts
       - siblingCount
     ImportedValues:
@@ -3008,8 +3403,16 @@ components:
         familyCode:
           type: string
           maxLength: 40
+        phoneNumber:
+          type: string
+          maxLength: 25
       required:
       - code
+    Language:
+      enum:
+      - en
+      - es
+      type: string
     LibraryAuthor:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model
@@ -3284,6 +3687,17 @@ components:
             type: string
             format: uuid
           readOnly: true
+        phoneNumber:
+          type: string
+          maxLength: 25
+        joinedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        rejoinedAt:
+          type: string
+          format: date-time
+          nullable: true
         mutedAt:
           type: string
           format: date-time
@@ -3292,17 +3706,34 @@ components:
           type: string
           format: date-time
           nullable: true
+        hasLeft:
+          type: boolean
+        isBanned:
+          type: boolean
       required:
       - dens
       - displayName
+      - hasLeft
       - householdId
       - id
+      - isBanned
+      - joinedAt
       - ledDenIds
       - mutedAt
+      - phoneNumber
+      - rejoinedAt
       - removedAt
       - role
       - title
       - userId
+    MemberIdInputRequest:
+      type: object
+      properties:
+        memberId:
+          type: string
+          format: uuid
+      required:
+      - memberId
     MemberMuteInputRequest:
       type: object
       properties:
@@ -3325,6 +3756,9 @@ components:
         title:
           type: string
           maxLength: 40
+        phoneNumber:
+          type: string
+          maxLength: 25
         dens:
           type: array
           items:
@@ -3356,6 +3790,7 @@ components:
       - invite
       - ledDenIds
       - pack
+      - phoneNumber
       - relativeNames
       - role
       - title
@@ -3540,6 +3975,7 @@ components:
       - event_canceled
       - event_changed
       - rsvp_request
+      - checklist_reminder
       type: string
     NullEnum:
       enum:
@@ -3729,6 +4165,14 @@ components:
       - households
       - ownHouseholdId
       - rsvps
+    PhoneNumberInputRequest:
+      type: object
+      properties:
+        phoneNumber:
+          type: string
+          maxLength: 25
+      required:
+      - phoneNumber
     PlanBlock:
       type: object
       description: The fields of a block that are independent of a particular meeting.
@@ -3975,6 +4419,14 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SignupSheet'
+        checklist:
+          type: array
+          items:
+            $ref: '#/components/schemas/Checklist'
+        checklistColumn:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistColumn'
         campout:
           type: array
           items:
@@ -4025,6 +4477,8 @@ components:
       - block
       - calendarSource
       - campout
+      - checklist
+      - checklistColumn
       - den
       - denAdventure
       - event
@@ -4043,6 +4497,8 @@ components:
       - event
       - noMeetingDate
       - signupSheet
+      - checklist
+      - checklistColumn
       - campout
       - gearItem
       - scout
@@ -4093,6 +4549,13 @@ components:
           format: uuid
       required:
       - relativeId
+    ReminderResult:
+      type: object
+      properties:
+        householdCount:
+          type: integer
+      required:
+      - householdCount
     RespondingHousehold:
       type: object
       properties:
@@ -4103,6 +4566,11 @@ components:
           type: array
           items:
             type: string
+        profile:
+          allOf:
+          - $ref: '#/components/schemas/HouseholdProfile'
+          nullable: true
+          description: Set for a family without the app, which has no memberNames.
         dens:
           type: array
           items:
@@ -4119,6 +4587,7 @@ components:
       - id
       - memberNames
       - mergedIds
+      - profile
     Role:
       enum:
       - leader
@@ -4155,6 +4624,9 @@ components:
           type: integer
           maximum: 20
           minimum: 0
+        questionAnswer:
+          type: string
+          maxLength: 200
         ageMs:
           type: integer
           maximum: 31622400000
@@ -4166,13 +4638,6 @@ components:
       - answer
       - scouts
       - siblingCount
-    RsvpReminderResult:
-      type: object
-      properties:
-        householdCount:
-          type: integer
-      required:
-      - householdCount
     RunBlock:
       type: object
       description: A block as it was planned when the meeting ran, and the time that

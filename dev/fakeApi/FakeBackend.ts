@@ -1,7 +1,15 @@
 import { ApiError } from '../../src/api/ApiError'
 import type { ServerEvent } from '../../src/api/socketEvents'
 import type { Tables } from '../../src/domain/records/tables'
-import type { HouseholdDen, Invite, Pack, PackChanged, Role, User } from '../../src/generated/api'
+import type {
+  HouseholdDen,
+  HouseholdProfile,
+  Invite,
+  Pack,
+  PackChanged,
+  Role,
+  User,
+} from '../../src/generated/api'
 import type { SocketHandlers } from '../../src/global/services/Services'
 
 export type FakePack = {
@@ -22,8 +30,15 @@ export type FakeMember = {
   dens: HouseholdDen[] | null
   ledDenIds: string[]
   title: string
+  phoneNumber: string
+  joinedAt: string
+  rejoinedAt: string | null
   mutedAt: string | null
   removedAt: string | null
+  hasLeft: boolean
+}
+export type FakeUnregisteredHousehold = Pick<FakeMember, 'dens' | 'householdId' | 'pack'> & {
+  profile: HouseholdProfile
 }
 export type FakeSocket = { token: string; user: User; handlers: SocketHandlers }
 
@@ -37,6 +52,9 @@ export class FakeBackend {
   readonly removedMembers = new Set<FakeMember>()
   /** Those who left or were removed, and the members of deleted packs. */
   readonly formerMembers = new Set<FakeMember>()
+  readonly unregisteredHouseholds = new Map<string, FakeUnregisteredHousehold>()
+  /** The ids that were merged into each household. */
+  readonly mergedIdsByHouseholdId = new Map<string, string[]>()
   readonly sockets = new Set<FakeSocket>()
 
   getUser(token: string): User {
@@ -64,6 +82,16 @@ export class FakeBackend {
 
   listMembers(packId: string): FakeMember[] {
     return [...this.members].filter(({ pack }) => pack.profile.id === packId)
+  }
+
+  listUnregisteredHouseholds(packId: string): FakeUnregisteredHousehold[] {
+    return [...this.unregisteredHouseholds.values()].filter(
+      ({ pack }) => pack.profile.id === packId,
+    )
+  }
+
+  listMergedIds(householdId: string): string[] {
+    return this.mergedIdsByHouseholdId.get(householdId) ?? []
   }
 
   endMembership(member: FakeMember): void {

@@ -9,6 +9,7 @@ import { createFakeSocketFactory } from './createFakeSocketFactory'
 import { FakeBackend } from './FakeBackend'
 import { createAccountRoutes } from './routes/accountRoutes'
 import { createFeedRoutes } from './routes/feedRoutes'
+import { createHouseholdRoutes } from './routes/householdRoutes'
 import { createLibraryRoutes } from './routes/libraryRoutes'
 import { createMemberRoutes } from './routes/memberRoutes'
 import { createNotificationRoutes } from './routes/notificationRoutes'
@@ -22,6 +23,7 @@ const ROUTE_FACTORIES = [
   createAccountRoutes,
   createChannelRoutes,
   createFeedRoutes,
+  createHouseholdRoutes,
   createLibraryRoutes,
   createMemberRoutes,
   createMessageRoutes,

@@ -13,7 +13,6 @@ import {
   getCurrentTables,
   refuseRequest,
 } from './FakeBackend'
-import { listRelatives } from './fakeMemberships'
 import { getFakeResponses } from './fakeResponses'
 
 export function listFakeDens(pack: FakePack): Den[] {
@@ -54,18 +53,20 @@ export function moveMergedDenMembers(backend: FakeBackend, pack: FakePack): void
 export function isEventForHousehold(
   backend: FakeBackend,
   event: Event,
-  member: FakeMember,
+  household: Pick<FakeMember, 'dens' | 'householdId' | 'pack'>,
 ): boolean {
-  const adults = [member, ...listRelatives(backend, member)]
+  const adults = [...backend.members].filter(
+    ({ householdId }) => householdId === household.householdId,
+  )
   const denIds = [
-    ...listHouseholdDenIds(member.dens),
+    ...listHouseholdDenIds(household.dens),
     ...adults.flatMap((adult) => adult.ledDenIds),
   ]
-  const { claims, rsvps } = getFakeResponses(member.pack)
-  const tables = getCurrentTables(member.pack)
+  const { claims, rsvps } = getFakeResponses(household.pack)
+  const tables = getCurrentTables(household.pack)
   const respondedEventIds = [
     ...rsvps
-      .filter(({ answer, householdId }) => householdId === member.householdId && answer !== 'no')
+      .filter(({ answer, householdId }) => householdId === household.householdId && answer !== 'no')
       .map(({ eventId }) => eventId),
     ...claims
       .filter((claim) => adults.includes(claim.member))
@@ -73,7 +74,7 @@ export function isEventForHousehold(
   ]
   return (
     event.denIds.length === 0 ||
-    member.dens === null ||
+    household.dens === null ||
     event.denIds.some((denId) => denIds.includes(denId)) ||
     respondedEventIds.includes(event.id)
   )

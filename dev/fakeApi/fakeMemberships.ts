@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid'
 
 import { sortBy } from '../../src/domain/collections'
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from '../../src/domain/packs/inviteCode'
-import type { Membership } from '../../src/generated/api'
+import type { Member, Membership } from '../../src/generated/api'
 import { type FakeBackend, type FakeMember, refuseRequest } from './FakeBackend'
 
 export type FakeHousehold = Pick<FakeMember, 'familyCode' | 'householdId'>
@@ -23,8 +23,12 @@ export function getHouseholdByCode(
   packId: string,
   code: string,
 ): FakeHousehold {
+  const households = [
+    ...backend.listMembers(packId),
+    ...backend.listUnregisteredHouseholds(packId).map((entry) => ({ ...entry, ...entry.profile })),
+  ]
   const { familyCode, householdId } =
-    backend.listMembers(packId).find((member) => member.familyCode === normalizeInviteCode(code)) ??
+    households.find((household) => household.familyCode === normalizeInviteCode(code)) ??
     refuseRequest(404, 'family_code_unknown')
   return { familyCode, householdId }
 }
@@ -35,11 +39,17 @@ export function listRelatives(backend: FakeBackend, member: FakeMember): FakeMem
   )
 }
 
-/** Gives every adult of the member's household the larger of their scout counts for each den. */
-export function mergeHouseholdDens(backend: FakeBackend, member: FakeMember): void {
+/**
+ * Gives every adult of the member's household the larger of their scout counts for each den.
+ * An unregistered household contributes its dens and phone number, and loses its profile.
+ */
+export function mergeHouseholdDetails(backend: FakeBackend, member: FakeMember): void {
   const adults = [...listRelatives(backend, member), member]
+  const unregistered = backend.unregisteredHouseholds.get(member.householdId)
+  backend.unregisteredHouseholds.delete(member.householdId)
+  member.phoneNumber ||= unregistered?.profile.phoneNumber ?? ''
   const allDens = sortBy(
-    adults.flatMap((adult) => adult.dens ?? []),
+    [...adults, unregistered].flatMap((entry) => entry?.dens ?? []),
     (den) => den.scoutCount,
   )
   const largestDens = [...new Map(allDens.map((den) => [den.denId, den])).values()]
@@ -48,16 +58,39 @@ export function mergeHouseholdDens(backend: FakeBackend, member: FakeMember): vo
 }
 
 export function serializeMembership(backend: FakeBackend, member: FakeMember): Membership {
-  const { dens, familyCode, id, ledDenIds, pack, role, title } = member
+  const { dens, familyCode, id, ledDenIds, pack, phoneNumber, role, title } = member
   return {
     id,
     pack: pack.profile,
     role,
     title,
+    phoneNumber,
     dens,
     ledDenIds,
     invite: role === 'parent' ? null : pack.invite,
     familyCode,
     relativeNames: listRelatives(backend, member).map(({ user }) => user.displayName),
+  }
+}
+
+export function serializeMember(backend: FakeBackend, member: FakeMember): Member {
+  const { dens, householdId, id, ledDenIds, phoneNumber, role, title, user } = member
+  const { hasLeft, joinedAt, mutedAt, rejoinedAt, removedAt } = member
+  return {
+    id,
+    userId: user.id,
+    displayName: user.displayName,
+    householdId,
+    role,
+    title,
+    dens,
+    ledDenIds,
+    phoneNumber,
+    joinedAt,
+    rejoinedAt,
+    mutedAt,
+    removedAt,
+    hasLeft,
+    isBanned: backend.removedMembers.has(member),
   }
 }

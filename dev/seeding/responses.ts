@@ -7,7 +7,7 @@ import { buildEvent } from './records'
 import { pushRecords, type TestMember } from './TestApi'
 
 export function buildRsvpValues(values: Partial<RsvpValues> = {}): RsvpValues {
-  return { answer: 'yes', adults: 2, scouts: 2, siblingCount: 1, ...values }
+  return { answer: 'yes', adults: 2, scouts: 2, siblingCount: 1, questionAnswer: '', ...values }
 }
 
 export function buildSheet(values: Partial<SignupSheet> = {}): SignupSheet {

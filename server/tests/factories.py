@@ -6,11 +6,12 @@ from django.utils import timezone
 from factory.django import DjangoModelFactory
 
 from denlight.accounts.models import User
+from denlight.checklists.models import Checklist, ChecklistColumn
 from denlight.events.models import Event, Rsvp, SignupClaim, SignupSheet
 from denlight.meetings.models import Block, Meeting
 from denlight.packs.codes import generate_code
 from denlight.packs.household_dens import save_scout_counts
-from denlight.packs.models import Den, Household, Member, Pack
+from denlight.packs.models import Den, Household, HouseholdProfile, Member, Pack
 from denlight.packs.program_year import get_program_year
 
 
@@ -38,6 +39,20 @@ class HouseholdFactory(DjangoModelFactory):
         model = Household
 
     pack = factory.SubFactory(PackFactory)
+
+
+class HouseholdProfileFactory(DjangoModelFactory):
+    class Meta:
+        model = HouseholdProfile
+        skip_postgeneration_save = True
+
+    household = factory.SubFactory(HouseholdFactory)
+    name = "Rosa Ibarra"
+    language = "en"
+
+    @factory.post_generation
+    def dens(self, _create, dens):
+        save_scout_counts(self.household, Counter(den.id for den in dens or []))
 
 
 class MemberFactory(DjangoModelFactory):
@@ -112,6 +127,23 @@ class RsvpFactory(DjangoModelFactory):
     scouts = 1
     sibling_count = 0
     answered_at = factory.LazyFunction(timezone.now)
+
+
+class ChecklistFactory(RecordFactory):
+    class Meta:
+        model = Checklist
+
+    event = None
+    title = factory.LazyAttribute(lambda checklist: "" if checklist.event else "Dues")
+
+
+class ChecklistColumnFactory(RecordFactory):
+    class Meta:
+        model = ChecklistColumn
+
+    checklist = factory.SubFactory(ChecklistFactory, pack=factory.SelfAttribute("..pack"))
+    name = "Fee"
+    is_for_families = True
 
 
 class MeetingFactory(RecordFactory):

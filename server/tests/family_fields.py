@@ -17,6 +17,16 @@ FAMILY_FIELDS = {
         "cancel_reason",
     ],
     "signupSheet": ["event", "item", "cap"],
+    "checklist": ["event", "title"],
+    # test_privacy.py covers the columns that are not for families, and other households' checks.
+    "checklistColumn": [
+        "checklist",
+        "order",
+        "name",
+        "is_for_families",
+        "family_label",
+        "checked_household_ids",
+    ],
     "meeting": ["event", "title", "start_offset_minutes", "published_at"],
     "block": ["meeting", "order", "type", "title", "minutes"],
 }

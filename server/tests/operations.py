@@ -16,6 +16,7 @@ from denlight.library.tests.support import CONTENT
 from denlight.packs.models import Den
 from tests.clients import VERSION_HEADERS, build_change, create_token
 from tests.images import encode_image
+from tests.scenario import UNREGISTERED_HOUSEHOLD_ID
 
 SCHEMA = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")
 APPLICATION = get_wsgi_application()
@@ -61,6 +62,11 @@ def build_dens_body(scenario):
     return {"dens": [{"denId": str(den.id), "scoutCount": 1}]}
 
 
+def build_household_body(scenario):
+    return {"name": "Rosa Ibarra", "language": "es", "phoneNumber": "", **build_dens_body(scenario)}
+
+
+UNREGISTERED_PATH = {"householdId": UNREGISTERED_HOUSEHOLD_ID}
 PACK_BODY = {"name": "Riverside", "number": "42", "timeZone": "America/Denver"}
 RSVP_BODY = {"answer": "yes", "adults": 1, "scouts": 1, "siblingCount": 0}
 
@@ -88,6 +94,7 @@ OPERATIONS = {
     "deletePack": Row(LEADER),
     # Members
     "updateOwnDens": Row(MEMBER, build_dens_body),
+    "updateOwnPhoneNumber": Row(MEMBER, {"phoneNumber": "(612) 555-0142"}),
     "updateHouseholdDens": Row(LEADING, build_dens_body),
     "updateMemberPosition": Row(LEADING, {"title": "Treasurer", "ledDenIds": []}),
     "linkOwnHousehold": Row(
@@ -102,6 +109,18 @@ OPERATIONS = {
     "linkHouseholds": Row(LEADING, lambda scenario: {"relativeId": str(scenario.parent.id)}),
     "unlinkHousehold": Row(LEADING),
     "changeMemberRole": Row(LEADER, {"role": "coleader"}),
+    # Families without the app
+    "saveUnregisteredHousehold": Row(
+        LEADING, build_household_body, path_overrides=UNREGISTERED_PATH
+    ),
+    "deleteUnregisteredHousehold": Row(LEADING, path_overrides=UNREGISTERED_PATH),
+    "linkUnregisteredHousehold": Row(
+        LEADING,
+        lambda scenario: {"memberId": str(scenario.other_parent.id)},
+        path_overrides=UNREGISTERED_PATH,
+    ),
+    "replaceHouseholdPage": Row(LEADING, path_overrides=UNREGISTERED_PATH),
+    "revokeHouseholdPage": Row(LEADING, path_overrides=UNREGISTERED_PATH),
     # Planning and the family feed
     "pullChanges": Row(LEADING, query={"since": 0}),
     "pushChanges": Row(LEADING, build_batch),
@@ -116,6 +135,7 @@ OPERATIONS = {
     "releaseClaim": Row(LEADING),
     "getPackResponses": Row(LEADING),
     "remindHouseholds": Row(LEADING),
+    "remindUncheckedHouseholds": Row(LEADING),
     # Chat
     "blockUser": Row(ADULT),
     "unblockUser": Row(ADULT),
@@ -195,6 +215,7 @@ def _get_path_ids(scenario):
         "authorId": scenario.library_item.author_id,
         "channelId": scenario.group_message.channel_id,
         "claimId": scenario.claim.id,
+        "columnId": scenario.checklist_column.id,
         "eventId": scenario.event.id,
         "householdId": scenario.other_parent.household_id,
         "itemId": scenario.library_item.id,

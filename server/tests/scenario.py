@@ -14,6 +14,7 @@ from denlight.chat.tests.support import (
     create_group,
     post_message,
 )
+from denlight.checklists.models import ChecklistColumn
 from denlight.events.models import (
     CalendarSource,
     Campout,
@@ -34,12 +35,14 @@ from denlight.meetings.models import (
     Template,
 )
 from denlight.notifications.tasks import deliver_broadcasts
-from denlight.packs.models import Member, Pack, Role
+from denlight.packs.models import HouseholdProfile, Member, Pack, Role
 from denlight.sync.models import Tombstone
 from tests.factories import (
     BlockFactory,
+    ChecklistColumnFactory,
     DenFactory,
     EventFactory,
+    HouseholdProfileFactory,
     MeetingFactory,
     MemberFactory,
     PackFactory,
@@ -47,6 +50,8 @@ from tests.factories import (
     SignupClaimFactory,
     SignupSheetFactory,
 )
+
+UNREGISTERED_HOUSEHOLD_ID = uuid4()
 
 
 @dataclass
@@ -56,9 +61,11 @@ class Scenario:
     parent: Member
     # Shares no household and no channel with `parent`.
     other_parent: Member
+    household_profile: HouseholdProfile
     users_by_caller: dict[str, User | None]
     event: Event
     claim: SignupClaim
+    checklist_column: ChecklistColumn
     announcements: Channel
     group_message: Message
     library_item: LibraryItem
@@ -72,7 +79,7 @@ def create_scenario(identity_token):
     parent, other_parent = MemberFactory.create_batch(2, pack=pack)
     # Both have the highest role and are in the group, so only the tested condition rejects them.
     unconfirmed = MemberFactory(pack=pack, role=Role.LEADER, user__adult_confirmed_at=None)
-    removed = MemberFactory(pack=pack, role=Role.LEADER, removed_at=timezone.now())
+    removed = MemberFactory(pack=pack, role=Role.LEADER, removed_at=timezone.now(), is_banned=True)
     other_pack_leader, _ = MemberFactory.create_batch(2, pack=PackFactory(), role=Role.LEADER)
     group = create_group(leader, coleader, parent, unconfirmed)
     group.users.add(removed.user)
@@ -82,6 +89,9 @@ def create_scenario(identity_token):
         leader=leader,
         parent=parent,
         other_parent=other_parent,
+        household_profile=HouseholdProfileFactory(
+            household__id=UNREGISTERED_HOUSEHOLD_ID, household__pack=pack
+        ),
         users_by_caller={
             "anonymous": None,
             "unconfirmed": unconfirmed.user,
@@ -93,6 +103,7 @@ def create_scenario(identity_token):
         },
         event=claim.sheet.event,
         claim=claim,
+        checklist_column=ChecklistColumnFactory(pack=pack),
         announcements=create_announcements(pack),
         group_message=post_message(leader, group),
         library_item=create_item(),
@@ -112,6 +123,7 @@ def add_rows(scenario):
     for respondent in (member, scenario.leader, scenario.parent, scenario.other_parent):
         RsvpFactory(event=event, household=respondent.household, user=respondent.user)
         SignupClaimFactory(sheet=sheet, user=respondent.user)
+    _add_household_rows(scenario, event)
     _add_chat_rows(scenario, member)
     _add_library_rows(scenario.leader.user)
 
@@ -160,6 +172,16 @@ def _add_planning_records(pack):
     )
     Tombstone.objects.create(record_type="scout", record_id=uuid4(), **fields)
     return event
+
+
+def _add_household_rows(scenario, event):
+    pack = scenario.pack
+    for profile in (scenario.household_profile, HouseholdProfileFactory(household__pack=pack)):
+        RsvpFactory(event=event, household=profile.household)
+    checks = {"checked_household_ids": list(pack.households.values_list("id", flat=True))}
+    column = ChecklistColumnFactory(pack=pack, checklist__event=event, **checks)
+    ChecklistColumnFactory(pack=pack, checklist=column.checklist, is_for_families=False, **checks)
+    ChecklistColumnFactory(pack=pack, is_for_families=False, **checks)
 
 
 def _add_chat_rows(scenario, member):

@@ -11,13 +11,14 @@ from django.utils import timezone
 from denlight.accounts.models import User
 from denlight.chat.models import Message
 from denlight.chat.tests.support import create_direct_channel, post_message
+from denlight.checklists.models import Checklist, ChecklistColumn
 from denlight.event_notifications.tasks import notify_event_edits
-from denlight.events.models import Event
+from denlight.events.models import Event, Rsvp
 from denlight.meetings.models import Block, Meeting, Scout, Template
 from denlight.notifications.models import NotificationKind
 from denlight.notifications.tasks import deliver_broadcasts
 from denlight.notifications.tests.support import fetch_notifications
-from denlight.packs.models import Household, Pack
+from denlight.packs.models import Household, HouseholdProfile, Member, Pack
 from denlight.sync.record_types import RECORD_TYPES
 from tests.clients import build_change, create_client, open_user_socket, pull_changes, push_changes
 from tests.factories import BlockFactory, MeetingFactory
@@ -57,6 +58,14 @@ def mark_planning_records():
     )
     Meeting.objects.filter(published_at=None).update(title=MARKER)
     Block.objects.filter(meeting__published_at=None).update(title=MARKER)
+    Checklist.objects.exclude(columns__is_for_families=True).update(title=MARKER)
+    ChecklistColumn.objects.filter(is_for_families=False).update(name=MARKER, family_label=MARKER)
+
+
+def mark_other_households(parent):
+    Member.objects.exclude(id=parent.id).update(phone_number=MARKER)
+    HouseholdProfile.objects.update(name=MARKER, phone_number=MARKER)
+    Rsvp.objects.exclude(household=parent.household).update(question_answer=MARKER)
 
 
 def mark_family(member):
@@ -70,6 +79,7 @@ def mark_family(member):
 def mark_private_fields(scenario):
     mark_planning_records()
     mark_family(scenario.other_parent)
+    mark_other_households(scenario.parent)
 
 
 def find_private_values(scenario, text):
@@ -79,6 +89,8 @@ def find_private_values(scenario, text):
         MARKER,
         *Pack.objects.values_list("invite_code", flat=True),
         *other_households.values_list("join_code", flat=True),
+        *other_households.values_list("id", flat=True),
+        *HouseholdProfile.objects.values_list("page_token", flat=True),
         *Meeting.objects.filter(published_at=None).values_list("id", flat=True),
         *Scout.objects.values_list("id", flat=True),
         scenario.other_parent.user_id,
@@ -100,7 +112,7 @@ def run_leader_actions(scenario):
         build_change("update", "meeting", meeting.id, values={"publishedAt": timezone.now()}),
         build_change("update", "event", scenario.event.id, values={"canceledAt": timezone.now()}),
     )
-    for operation_id in ("rotateInviteCode", "deleteMessage"):
+    for operation_id in ("remindUncheckedHouseholds", "rotateInviteCode", "deleteMessage"):
         send_case(build_case(scenario, operation_id), leader.user)
     post_message(leader, create_direct_channel(leader, scenario.other_parent), MARKER)
     post_message(leader, create_direct_channel(leader, scenario.parent))
@@ -173,6 +185,26 @@ def test_invite_page_contains_only_the_code_of_its_url(client, scenario):
     page = client.get(f"/join/{scenario.pack.invite_code}")
 
     assert find_private_values(scenario, page.text) == [scenario.pack.invite_code]
+
+
+def test_household_page_contains_only_the_token_of_its_url(client, scenario):
+    User.objects.update(display_name=MARKER)
+    ChecklistColumn.objects.update(name=MARKER)
+    token = scenario.household_profile.page_token
+
+    page = client.get(f"/families/{token}")
+
+    assert scenario.event.title in page.text
+    assert find_private_values(scenario, page.text) == [token]
+
+
+def test_household_calendar_holds_nothing_private(client, scenario):
+    response = client.get(f"/families/{scenario.household_profile.page_token}/events.ics")
+
+    unfolded_text = response.text.replace("\r\n ", "")
+
+    assert scenario.event.title in unfolded_text
+    assert find_private_values(scenario, unfolded_text) == []
 
 
 def test_invite_preview_holds_nothing_private(scenario):

@@ -12,6 +12,7 @@ const ENUM_FALLBACKS: { [Name in EnumName]: (typeof ENUM_VALUES)[Name][number] |
     ChannelKind: 'group',
     EventType: 'other',
     ItemKind: 'activity',
+    Language: 'en',
     NotificationKind: 'other',
     PostingRestrictionEnum: 'channel_read_only',
     RecordType: null,

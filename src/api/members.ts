@@ -4,7 +4,7 @@ import { sendRequest } from './sendRequest'
 
 export type MemberKey = { packId: string; memberId: string }
 
-/** For leaders and co-leaders only. The list includes removed members, who have `removedAt`. */
+/** For leaders and co-leaders only. The list includes former members, who have `removedAt`. */
 export function listMembers(http: HttpClient, packId: string): Promise<Member[]> {
   return sendRequest(http, 'get', '/packs/{packId}/members', { path: { packId } })
 }

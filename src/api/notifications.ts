@@ -1,4 +1,4 @@
-import type { Notification, RsvpReminderResult } from '../generated/api'
+import type { Notification, ReminderResult } from '../generated/api'
 import type { HttpClient } from './httpClient'
 import { sendRequest } from './sendRequest'
 
@@ -19,6 +19,16 @@ export function markNotificationsRead(http: HttpClient, ids: string[]): Promise<
   return sendRequest(http, 'post', '/notifications/read', { body: { ids } })
 }
 
-export function remindHouseholds(http: HttpClient, eventId: string): Promise<RsvpReminderResult> {
+export function remindHouseholds(http: HttpClient, eventId: string): Promise<ReminderResult> {
   return sendRequest(http, 'post', '/events/{eventId}/rsvp-reminders', { path: { eventId } })
+}
+
+export function remindUncheckedHouseholds(
+  http: HttpClient,
+  packId: string,
+  columnId: string,
+): Promise<ReminderResult> {
+  return sendRequest(http, 'post', '/packs/{packId}/checklist-columns/{columnId}/reminders', {
+    path: { columnId, packId },
+  })
 }

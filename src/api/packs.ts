@@ -73,6 +73,17 @@ export function updateOwnDens(
   })
 }
 
+export function updateOwnPhoneNumber(
+  http: HttpClient,
+  packId: string,
+  phoneNumber: string,
+): Promise<Membership> {
+  return sendRequest(http, 'put', '/packs/{packId}/membership/phone-number', {
+    path: { packId },
+    body: { phoneNumber },
+  })
+}
+
 export function linkOwnHousehold(
   http: HttpClient,
   packId: string,

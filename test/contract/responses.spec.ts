@@ -39,6 +39,7 @@ test("a leader reads a household's latest answer, with its names", async ({ api 
   expect(households).toContainEqual({
     id: rsvp.householdId,
     memberNames: ['Jordan Tate'],
+    profile: null,
     dens: null,
     mergedIds: [],
   })

@@ -89,7 +89,10 @@ test('the last leader leaves after choosing a successor', async ({ api, page }) 
   await submitSheet(page, 'Leave')
 
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
-  expect(await listMembers(parent.http, parent.packId)).toMatchObject([{ role: 'leader' }])
+  expect(await listMembers(parent.http, parent.packId)).toMatchObject([
+    { role: 'leader' },
+    { hasLeft: true },
+  ])
 })
 
 test('the last leader deletes the pack instead', async ({ api, page }) => {

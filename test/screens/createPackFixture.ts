@@ -1,5 +1,7 @@
 import { createFakeCredential } from '../../dev/fakeApi/createFakeApi'
 import { createPackWithGroup, postMessages } from '../../dev/seeding/chat'
+import { createChecklist } from '../../dev/seeding/checklists'
+import { createUnregisteredHousehold } from '../../dev/seeding/households'
 import {
   buildAwardItem,
   buildBlocks,
@@ -36,11 +38,13 @@ export async function createPackFixture() {
     buildCreate('awardItem', buildAwardItem({ meetingId: meeting.id, scoutId: scout.id })),
     ...buildTripChanges(trip),
   ])
+  const { checklist } = await createChecklist(leader, { title: 'Dues' }, [{ name: 'Pack dues' }])
+  await createUnregisteredHousehold(leader)
   await saveOwnRsvp(parent.http, event.id, buildRsvpValues())
   await claimSpot(parent.http, sheet.id)
   await postMessages(api, leader, channelId, 'Bring a flashlight')
   const invitePreview = await previewInvite((await api.createAdult()).http, leader.inviteCode)
-  return { api, channelId, event, invitePreview, leader, meeting, packId, parent, trip }
+  return { api, channelId, checklist, event, invitePreview, leader, meeting, packId, parent, trip }
 }
 
 /** Opens a store that is signed in as the pack's `role` and has synced. Requires fake timers. */

@@ -56,6 +56,7 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   EventDetail: { expectedText: /Pinewood Derby/, getParams: getEventParams },
   EventEditor: { expectedText: /Edit event/, getParams: getEventParams },
   EventReplies: { expectedText: /Jordan Tate/, getParams: getEventParams },
+  FamilyChecklists: { expectedText: /Pack dues/, getParams: () => ({}), role: 'parent' },
   FamilySignups: { expectedText: /Snacks/, role: 'parent' },
   GroupEditor: { expectedText: /Jordan Tate/, getParams: getPackParams },
   LeaderSignups: { expectedText: /Snacks/ },

@@ -14,6 +14,7 @@ import type { CalendarLink, FamilyEvent, PublishedMeeting } from '../../../src/g
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, type FakeMember, getCurrentTables } from '../FakeBackend'
 import { isEventForHousehold, listFakeDens } from '../fakeDens'
+import { serializeFamilyChecklists } from '../fakeHouseholds'
 import { getFakeResponses, serializeSheet } from '../fakeResponses'
 
 export function createFeedRoutes(backend: FakeBackend): Route[] {
@@ -44,6 +45,7 @@ export function createFeedRoutes(backend: FakeBackend): Route[] {
         })),
         meetings: meetings.map((meeting) => serializeMeeting(meeting, tables)),
         sheets: listRecords(tables, 'signupSheet').map((sheet) => serializeSheet(sheet, member)),
+        checklists: serializeFamilyChecklists(backend, member),
         rsvps: getFakeResponses(member.pack)
           .rsvps.filter(({ householdId }) => householdId === member.householdId)
           .map((rsvp) => ({ ...pickRsvpValues(rsvp), eventId: rsvp.eventId })),

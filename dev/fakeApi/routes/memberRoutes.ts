@@ -1,23 +1,24 @@
 import type { MemberKey } from '../../../src/api/members'
 import { listHouseholdDenIds } from '../../../src/domain/dens/householdDens'
-import type { HouseholdDen, Member } from '../../../src/generated/api'
+import type { HouseholdDen } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, type FakeMember, refuseRequest } from '../FakeBackend'
 import { ensureDens } from '../fakeDens'
+import { mergeHousehold } from '../fakeHouseholds'
 import {
   createHousehold,
-  type FakeHousehold,
   getHouseholdByCode,
   listRelatives,
-  mergeHouseholdDens,
+  serializeMember,
   serializeMembership,
 } from '../fakeMemberships'
 
-/** Household changes move members and dens only. The server also merges their RSVPs. */
 export function createMemberRoutes(backend: FakeBackend): Route[] {
   function listAllMembers(token: string, packId: string): FakeMember[] {
     const { pack } = backend.getLeadingMember(token, packId)
-    return [...backend.members, ...backend.removedMembers].filter((member) => member.pack === pack)
+    return [...new Set([...backend.members, ...backend.formerMembers])].filter(
+      (member) => member.pack === pack,
+    )
   }
 
   function getTarget(token: string, { memberId, packId }: MemberKey): FakeMember {
@@ -51,18 +52,17 @@ export function createMemberRoutes(backend: FakeBackend): Route[] {
     return Object.assign(member, fields)
   }
 
-  function endMembership(member: FakeMember): void {
+  function endMembership(member: FakeMember, hasLeft: boolean): void {
     requireOtherLeader(member)
     const removedAt = new Date().toISOString()
-    updateMember(member, { ...createHousehold(), role: 'parent', removedAt })
+    updateMember(member, {
+      ...createHousehold(),
+      role: 'parent',
+      phoneNumber: '',
+      removedAt,
+      hasLeft,
+    })
     backend.endMembership(member)
-  }
-
-  function mergeHousehold(member: FakeMember, { familyCode, householdId }: FakeHousehold): void {
-    for (const adult of [member, ...listRelatives(backend, member)]) {
-      updateMember(adult, { familyCode, householdId })
-    }
-    mergeHouseholdDens(backend, member)
   }
 
   function updateDens(member: FakeMember, dens: HouseholdDen[]): FakeMember {
@@ -73,7 +73,7 @@ export function createMemberRoutes(backend: FakeBackend): Route[] {
 
   return [
     defineRoute('get', '/packs/{packId}/members', ({ path, token }) =>
-      listAllMembers(token, path.packId).map(serializeMember),
+      listAllMembers(token, path.packId).map((member) => serializeMember(backend, member)),
     ),
 
     defineRoute('put', '/packs/{packId}/members/{memberId}/role', ({ body, path, token }) => {
@@ -84,58 +84,67 @@ export function createMemberRoutes(backend: FakeBackend): Route[] {
       if (body.role !== 'leader') {
         requireOtherLeader(member)
       }
-      return serializeMember(updateMember(member, body))
+      return serializeMember(backend, updateMember(member, body))
     }),
 
     defineRoute('put', '/packs/{packId}/members/{memberId}/dens', ({ body, path, token }) =>
-      serializeMember(updateDens(getTarget(token, path), body.dens)),
+      serializeMember(backend, updateDens(getTarget(token, path), body.dens)),
     ),
 
     defineRoute('put', '/packs/{packId}/members/{memberId}/position', ({ body, path, token }) => {
       const member = getTarget(token, path)
       ensureDens(backend, member.pack, body.ledDenIds)
-      return serializeMember(updateMember(member, body))
+      return serializeMember(backend, updateMember(member, body))
     }),
 
     defineRoute('put', '/packs/{packId}/members/{memberId}/mute', ({ body, path, token }) => {
       const mutedAt = body.isMuted ? new Date().toISOString() : null
-      return serializeMember(updateMember(getManagedMember(token, path), { mutedAt }))
+      return serializeMember(backend, updateMember(getManagedMember(token, path), { mutedAt }))
     }),
 
     defineRoute('delete', '/packs/{packId}/members/{memberId}', ({ path, token }) => {
       const member = getManagedMember(token, path)
-      endMembership(member)
+      if (!member.removedAt) {
+        endMembership(member, false)
+      }
       backend.removedMembers.add(member)
     }),
 
     defineRoute('post', '/packs/{packId}/members/{memberId}/readmission', ({ path, token }) => {
       const member = getTarget(token, path)
       backend.removedMembers.delete(member)
-      backend.members.add(member)
-      return serializeMember(updateMember(member, { removedAt: null }))
+      if (member.removedAt && !member.hasLeft) {
+        backend.members.add(member)
+        updateMember(member, { rejoinedAt: new Date().toISOString(), removedAt: null })
+      }
+      return serializeMember(backend, member)
     }),
 
     defineRoute('put', '/packs/{packId}/members/{memberId}/household', ({ body, path, token }) => {
       const member = getTarget(token, path)
-      mergeHousehold(member, getTarget(token, { ...path, memberId: body.relativeId }))
-      return serializeMember(member)
+      mergeHousehold(backend, member, getTarget(token, { ...path, memberId: body.relativeId }))
+      return serializeMember(backend, member)
     }),
 
     defineRoute('delete', '/packs/{packId}/members/{memberId}/household', ({ path, token }) =>
-      serializeMember(updateMember(getTarget(token, path), createHousehold())),
+      serializeMember(backend, updateMember(getTarget(token, path), createHousehold())),
     ),
 
     defineRoute('delete', '/packs/{packId}/membership', ({ path, token }) =>
-      endMembership(backend.getMember(token, path.packId)),
+      endMembership(backend.getMember(token, path.packId), true),
     ),
 
     defineRoute('put', '/packs/{packId}/membership/dens', ({ body, path, token }) =>
       serializeMembership(backend, updateDens(backend.getMember(token, path.packId), body.dens)),
     ),
 
+    defineRoute('put', '/packs/{packId}/membership/phone-number', ({ body, path, token }) =>
+      serializeMembership(backend, updateMember(backend.getMember(token, path.packId), body)),
+    ),
+
     defineRoute('put', '/packs/{packId}/membership/household', ({ body, path, token }) => {
       const member = backend.getMember(token, path.packId)
-      mergeHousehold(member, getHouseholdByCode(backend, path.packId, body.familyCode))
+      mergeHousehold(backend, member, getHouseholdByCode(backend, path.packId, body.familyCode))
       return serializeMembership(backend, member)
     }),
 
@@ -144,10 +153,4 @@ export function createMemberRoutes(backend: FakeBackend): Route[] {
       return serializeMembership(backend, updateMember(member, createHousehold()))
     }),
   ]
-}
-
-function serializeMember(member: FakeMember): Member {
-  const { dens, householdId, id, ledDenIds, mutedAt, removedAt, role, title, user } = member
-  const { displayName, id: userId } = user
-  return { id, userId, displayName, householdId, role, title, dens, ledDenIds, mutedAt, removedAt }
 }

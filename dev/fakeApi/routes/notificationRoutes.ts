@@ -1,9 +1,10 @@
 import { sortBy } from '../../../src/domain/collections'
 import { getRecord } from '../../../src/domain/records/tables'
 import { HOUR_MS } from '../../../src/domain/time/localTime'
-import type { Event, Notification, RsvpReminderResult } from '../../../src/generated/api'
+import type { Event, Notification, ReminderResult } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, type FakeMember, getCurrentTables, refuseRequest } from '../FakeBackend'
+import { isMemberChecked } from '../fakeHouseholds'
 import {
   createFakeNotifications,
   getFakeNotifications,
@@ -20,11 +21,38 @@ export function createNotificationRoutes(backend: FakeBackend): Route[] {
     return sortBy(members.flatMap(getFakeNotifications), ({ createdAt }) => -Date.parse(createdAt))
   }
 
-  function remindHouseholds(sender: FakeMember, event: Event): RsvpReminderResult {
-    if (Date.now() - (lastReminderTimes.get(event.id) ?? 0) < HOUR_MS) {
+  function recordReminder(subjectId: string): void {
+    if (Date.now() - (lastReminderTimes.get(subjectId) ?? 0) < HOUR_MS) {
       refuseRequest(409, 'recently_reminded')
     }
-    lastReminderTimes.set(event.id, Date.now())
+    lastReminderTimes.set(subjectId, Date.now())
+  }
+
+  function remindUncheckedHouseholds(sender: FakeMember, columnId: string): ReminderResult {
+    const tables = getCurrentTables(sender.pack)
+    const column = getRecord(tables, 'checklistColumn', columnId) ?? refuseRequest(404, 'not_found')
+    const { eventId, id, title } = getRecord(tables, 'checklist', column.checklistId)!
+    if (!column.isForFamilies) {
+      refuseRequest(409, 'column_private')
+    }
+    recordReminder(columnId)
+    const goingIds = getFakeResponses(sender.pack)
+      .rsvps.filter((rsvp) => rsvp.eventId === eventId && rsvp.answer === 'yes')
+      .map(({ householdId }) => householdId)
+    const recipients = listOtherMembers(backend, sender)
+      .filter(({ householdId }) => eventId === null || goingIds.includes(householdId))
+      .filter((member) => !isMemberChecked(backend, column, member))
+    createFakeNotifications(backend, recipients, {
+      kind: 'checklist_reminder',
+      title: `Still to hand in: ${column.familyLabel || column.name}`,
+      body: eventId ? getRecord(tables, 'event', eventId)!.title : title,
+      targetId: id,
+    })
+    return countHouseholds(recipients)
+  }
+
+  function remindHouseholds(sender: FakeMember, event: Event): ReminderResult {
+    recordReminder(event.id)
     const rsvps = getFakeResponses(sender.pack).rsvps.filter(({ eventId }) => eventId === event.id)
     const recipients = listOtherMembers(backend, sender).filter(({ householdId }) =>
       rsvps.every((rsvp) => rsvp.householdId !== householdId),
@@ -35,7 +63,7 @@ export function createNotificationRoutes(backend: FakeBackend): Route[] {
       body: event.location,
       targetId: event.id,
     })
-    return { householdCount: new Set(recipients.map(({ householdId }) => householdId)).size }
+    return countHouseholds(recipients)
   }
 
   return [
@@ -47,6 +75,13 @@ export function createNotificationRoutes(backend: FakeBackend): Route[] {
       }
     }),
 
+    defineRoute(
+      'post',
+      '/packs/{packId}/checklist-columns/{columnId}/reminders',
+      ({ path, token }) =>
+        remindUncheckedHouseholds(backend.getLeadingMember(token, path.packId), path.columnId),
+    ),
+
     defineRoute('post', '/events/{eventId}/rsvp-reminders', ({ path, token }) => {
       for (const pack of backend.packs) {
         const event = getRecord(getCurrentTables(pack), 'event', path.eventId)
@@ -57,4 +92,8 @@ export function createNotificationRoutes(backend: FakeBackend): Route[] {
       return refuseRequest(404, 'not_found')
     }),
   ]
+}
+
+function countHouseholds(members: readonly FakeMember[]): ReminderResult {
+  return { householdCount: new Set(members.map(({ householdId }) => householdId)).size }
 }

@@ -9,27 +9,37 @@ import { type FakeBackend, type FakeMember, type FakePack, refuseRequest } from 
 import { ensureDens, listFakeDens } from '../fakeDens'
 import {
   createHousehold,
+  type FakeHousehold,
   generateCode,
   getHouseholdByCode,
-  mergeHouseholdDens,
+  mergeHouseholdDetails,
   serializeMembership,
 } from '../fakeMemberships'
 
 export function createPackRoutes(backend: FakeBackend): Route[] {
   function addMember(
-    fields: Omit<FakeMember, 'id' | 'ledDenIds' | 'mutedAt' | 'removedAt' | 'title'>,
+    fields: FakeHousehold &
+      Pick<FakeMember, 'dens' | 'pack' | 'role' | 'user'> & { phoneNumber?: string },
   ): FakeMember {
-    const member = {
-      ...fields,
-      id: createUuid(),
-      ledDenIds: [],
-      mutedAt: null,
-      removedAt: null,
-      title: '',
-    }
+    const now = new Date().toISOString()
+    const formerMember = [...backend.formerMembers].find(
+      ({ pack, user }) => pack === fields.pack && user === fields.user,
+    )
+    const member = Object.assign(
+      formerMember ?? { id: createUuid(), joinedAt: now, mutedAt: null },
+      {
+        phoneNumber: '',
+        ...fields,
+        hasLeft: false,
+        ledDenIds: [],
+        rejoinedAt: formerMember ? now : null,
+        removedAt: null,
+        title: '',
+      },
+    )
     ensureDens(backend, member.pack, listHouseholdDenIds(member.dens))
     backend.members.add(member)
-    mergeHouseholdDens(backend, member)
+    mergeHouseholdDetails(backend, member)
     backend.publishPackChange(member.pack.profile.id, 'members')
     return member
   }
@@ -125,17 +135,21 @@ export function createPackRoutes(backend: FakeBackend): Route[] {
       return { pack: pack.profile, dens: listFakeDens(pack), isMember: member !== undefined }
     }),
 
-    defineRoute('post', '/join', ({ body: { code, dens = null, familyCode }, token }) => {
-      const user = backend.getAdult(token)
-      const { member, pack } = resolveInvite(user, code)
-      const household = familyCode
-        ? getHouseholdByCode(backend, pack.profile.id, familyCode)
-        : createHousehold()
-      return serializeMembership(
-        backend,
-        member ?? addMember({ ...household, pack, user, role: 'parent', dens }),
-      )
-    }),
+    defineRoute(
+      'post',
+      '/join',
+      ({ body: { code, dens = null, familyCode, phoneNumber = '' }, token }) => {
+        const user = backend.getAdult(token)
+        const { member, pack } = resolveInvite(user, code)
+        const household = familyCode
+          ? getHouseholdByCode(backend, pack.profile.id, familyCode)
+          : createHousehold()
+        return serializeMembership(
+          backend,
+          member ?? addMember({ ...household, pack, user, role: 'parent', dens, phoneNumber }),
+        )
+      },
+    ),
 
     defineRoute('post', '/packs/{packId}/code', ({ path, token }) => {
       const { pack } = backend.getLeadingMember(token, path.packId)

@@ -1,6 +1,5 @@
 import { v4 as createUuid } from 'uuid'
 
-import { groupBy } from '../../../src/domain/collections'
 import { getRecord, listRecords } from '../../../src/domain/records/tables'
 import type { RecordOf } from '../../../src/domain/records/types'
 import { findRsvpError, pickRsvpValues, upsertRsvp } from '../../../src/domain/responses/rsvp'
@@ -19,6 +18,7 @@ import {
   refuseRequest,
 } from '../FakeBackend'
 import { isEventForHousehold } from '../fakeDens'
+import { serializeHouseholds } from '../fakeHouseholds'
 import { getFakeResponses, serializeSheet } from '../fakeResponses'
 
 export function createResponseRoutes(backend: FakeBackend): Route[] {
@@ -37,11 +37,12 @@ function createRsvpRoutes(backend: FakeBackend): Route[] {
     key: Pick<HouseholdRsvp, 'eventId' | 'householdId'>,
     body: RsvpInputRequest,
   ): HouseholdRsvp {
-    if (findRsvpError(body)) {
+    const values = pickRsvpValues({ questionAnswer: '', ...body })
+    if (findRsvpError(values)) {
       refuseRequest(400, 'invalid')
     }
     checkEventIsOpen(pack, key.eventId)
-    const rsvp = { ...key, ...pickRsvpValues(body) }
+    const rsvp = { ...key, ...values }
     const responses = getFakeResponses(pack)
     responses.rsvps = upsertRsvp(responses.rsvps, rsvp)
     backend.publishPackChange(pack.profile.id, 'feed')
@@ -123,26 +124,24 @@ function checkEventIsOpen(pack: FakePack, eventId: string): void {
 }
 
 function serializeResponses(backend: FakeBackend, reader: FakeMember): PackResponses {
-  const members = backend.listMembers(reader.pack.profile.id)
+  const packId = reader.pack.profile.id
+  const candidates = [...backend.listMembers(packId), ...backend.listUnregisteredHouseholds(packId)]
   const { claims, rsvps } = getFakeResponses(reader.pack)
-  const membersByHouseholdId = groupBy(members, ({ householdId }) => householdId)
+  const households = serializeHouseholds(backend, packId)
   return {
     historyStart: new Date(0).toISOString(),
     ownHouseholdId: reader.householdId,
-    households: [...membersByHouseholdId].map(([id, householdMembers]) => ({
-      id,
-      memberNames: householdMembers.map(({ user }) => user.displayName),
-      dens: householdMembers[0]?.dens ?? null,
-      mergedIds: [],
-    })),
+    households,
     audiences: listRecords(getCurrentTables(reader.pack), 'event').map((event) => {
-      const audience = members.filter((member) => isEventForHousehold(backend, event, member))
+      const audience = candidates.filter((candidate) =>
+        isEventForHousehold(backend, event, candidate),
+      )
       return {
         eventIds: [event.id],
-        householdIds: [...new Set(audience.map((member) => member.householdId))],
+        householdIds: [...new Set(audience.map(({ householdId }) => householdId))],
       }
     }),
-    rsvps: rsvps.filter(({ householdId }) => membersByHouseholdId.has(householdId)),
+    rsvps: rsvps.filter(({ householdId }) => households.some(({ id }) => id === householdId)),
     claims: claims.map(({ id, member, sheetId }) => ({
       id,
       sheetId,

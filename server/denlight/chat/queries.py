@@ -7,7 +7,7 @@ from denlight.accounts.models import User
 from denlight.chat.access import PostingRestriction, get_posting_restriction, select_channels
 from denlight.chat.limits import MESSAGE_PAGE_SIZE
 from denlight.chat.models import Channel, ChannelKind, Message, ReadState
-from denlight.packs.models import LEADING_ROLES, Member
+from denlight.packs.models import LEADING_ROLES, Household, Member
 
 
 @dataclass
@@ -100,8 +100,10 @@ def _list_channels(member: Member, blocked_users: list[User]) -> list[MemberChan
 def _list_family_read_sequences(member: Member, channel: Channel) -> list[int]:
     """The highest sequence that each other household has read, sorted to identify none."""
     read_sequence = Max(
-        "user__read_states__read_sequence", filter=Q(user__read_states__channel=channel), default=0
+        "members__user__read_states__read_sequence",
+        filter=Q(members__user__read_states__channel=channel),
+        default=0,
     )
-    others = Member.active.filter(pack_id=member.pack_id).exclude(household_id=member.household_id)
-    households = others.values("household_id").annotate(read_sequence=read_sequence)
+    others = Household.active.filter(pack_id=member.pack_id).exclude(id=member.household_id)
+    households = others.values("id").annotate(read_sequence=read_sequence)
     return sorted(household["read_sequence"] for household in households)

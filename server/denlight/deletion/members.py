@@ -7,16 +7,23 @@ from denlight.chat.services import remove_member_from_chat
 from denlight.events.models import SignupClaim
 from denlight.feed.models import CalendarLink
 from denlight.households.services import detach_from_household
-from denlight.packs.access import get_managed_member, lock_membership
+from denlight.packs.access import get_managed_member, lock_membership, require_leader_or_coleader
 from denlight.packs.members import release_leadership
 from denlight.packs.models import Member, Role
-from denlight.packs.realtime import publish_membership_change
+from denlight.packs.realtime import PackTopic, publish_membership_change, publish_pack_change
 
 
 @transaction.atomic
 def remove_member(*, actor: Member, member_id: UUID) -> None:
-    member = get_managed_member(actor=lock_membership(actor), member_id=member_id)
-    _end_membership(member, has_left=member.id == actor.id)
+    """Ends a membership and bans the member. One who has already left is only banned."""
+    actor = lock_membership(actor)
+    require_leader_or_coleader(actor)
+    former_members = Member.objects.filter(pack_id=actor.pack_id, removed_at__isnull=False)
+    if former_members.filter(id=member_id).update(is_banned=True):
+        publish_pack_change(actor.pack_id, PackTopic.MEMBERS)
+    else:
+        member = get_managed_member(actor=actor, member_id=member_id)
+        _end_membership(member, has_left=member.id == actor.id)
 
 
 @transaction.atomic
@@ -30,8 +37,10 @@ def _end_membership(member: Member, *, has_left: bool) -> None:
     member.role = Role.PARENT
     member.removed_at = timezone.now()
     member.has_left = has_left
+    member.is_banned = not has_left
     member.title = ""
-    member.save(update_fields=["role", "removed_at", "has_left", "title"])
+    member.phone_number = ""
+    member.save()
     member.led_dens.clear()
     # Published first, so that the member's sockets unsubscribe before the events that follow.
     publish_membership_change(member)

@@ -1,19 +1,15 @@
-from datetime import timedelta
-
 from django.db import transaction
-from django.utils import timezone
 
 from denlight.common.errors import ApiError
+from denlight.event_notifications.reminder_interval import check_reminder_interval
 from denlight.events.audience import list_audience_member_ids
 from denlight.events.models import Event
 from denlight.events.schedule import format_event_summary, has_ended
 from denlight.meetings.schedule import resolve_events
-from denlight.notifications.models import Broadcast, NotificationKind
+from denlight.notifications.models import NotificationKind
 from denlight.notifications.services import create_notifications
 from denlight.packs.access import lock_pack
 from denlight.packs.models import Member, Pack
-
-MIN_REMINDER_INTERVAL = timedelta(hours=1)
 
 
 @transaction.atomic
@@ -41,11 +37,4 @@ def _check_reminder_is_allowed(event: Event, pack: Pack) -> None:
         raise ApiError(409, "event_canceled", "The event has canceledAt set.")
     if has_ended(event, pack):
         raise ApiError(409, "event_ended", "The event's end is in the past.")
-    recent_reminders = Broadcast.objects.filter(
-        subject_id=event.id,
-        kind=NotificationKind.RSVP_REQUEST,
-        created_at__gt=timezone.now() - MIN_REMINDER_INTERVAL,
-    )
-    if recent_reminders.exists():
-        message = f"The event's last reminder is newer than {MIN_REMINDER_INTERVAL}."
-        raise ApiError(409, "recently_reminded", message)
+    check_reminder_interval(kind=NotificationKind.RSVP_REQUEST, subject_id=event.id)

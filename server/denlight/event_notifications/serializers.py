@@ -3,5 +3,5 @@ from typing import Any
 from rest_framework import serializers
 
 
-class RsvpReminderResultSerializer(serializers.Serializer[Any]):
+class ReminderResultSerializer(serializers.Serializer[Any]):
     householdCount = serializers.IntegerField(source="household_count")

@@ -26,12 +26,10 @@ def get_sheet(*, user: User, sheet_id: UUID) -> CountedSheet:
 
 
 def get_managed_household(*, user: User, pack_id: UUID, household_id: UUID) -> Household:
-    """Only leaders and co-leaders answer for another household, which needs an active member."""
+    """Only leaders and co-leaders answer for another household."""
     get_leading_member(user=user, pack_id=pack_id)
-    household_ids = Member.active.filter(pack_id=pack_id).values("household_id")
     household = get_object_or_404(Household, id=household_id, pack_id=pack_id)
-    current_id = household.merged_into_id or household.id
-    return get_object_or_404(Household, id=current_id, id__in=household_ids)
+    return get_object_or_404(Household.active, id=household.merged_into_id or household.id)
 
 
 def get_managed_claim(*, user: User, claim_id: UUID) -> SignupClaim:

@@ -15,6 +15,7 @@ from denlight.packs.models import Household, HouseholdDen, Member
 @dataclass(frozen=True)
 class AudienceHousehold:
     id: UUID
+    # Empty for an unregistered household.
     member_ids: list[UUID]
     has_chosen_dens: bool
     # The dens of its scouts, and those that its adults lead.
@@ -55,14 +56,13 @@ def list_audience_member_ids(*, events: Sequence[Event]) -> dict[UUID, list[UUID
 
 
 def load_pack_households(*, pack_id: UUID, events: QuerySet[Event]) -> list[AudienceHousehold]:
-    """Loads the households that have an active member, with their responses to `events`."""
-    households = _load_households(Household.objects.filter(pack_id=pack_id), events)
-    return [household for household in households if household.member_ids]
+    """Loads the pack's active households, with their responses to `events`."""
+    return _load_households(Household.active.filter(pack_id=pack_id), events)
 
 
-def load_own_household(*, member: Member, events: QuerySet[Event]) -> AudienceHousehold:
-    """Loads the household of `member`, with its responses to `events`."""
-    households = _load_households(Household.objects.filter(members=member), events)
+def load_household(*, household_id: UUID, events: QuerySet[Event]) -> AudienceHousehold:
+    """Loads one household, with its responses to `events`."""
+    households = _load_households(Household.objects.filter(id=household_id), events)
     if not households:
         raise Http404
     return households[0]

@@ -8,6 +8,7 @@ from denlight.common.limits import (
     MAX_LOCATION_LENGTH,
     MAX_NAME_LENGTH,
     MAX_NOTES_LENGTH,
+    MAX_QUESTION_ANSWER_LENGTH,
     MAX_SHEET_CAP,
     MAX_TITLE_LENGTH,
     MAX_UID_LENGTH,
@@ -144,10 +145,14 @@ class Rsvp(UuidModel):
     event = models.ForeignKey(Event, models.CASCADE, related_name="rsvps")
     household = models.ForeignKey(Household, models.CASCADE, related_name="rsvps")
     user = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
+    # Identifies the phone that sent the answer.
+    session_id = models.UUIDField(null=True, blank=True)
     answer = models.CharField(max_length=5, choices=RsvpAnswer.choices)
     adults = models.PositiveSmallIntegerField()
     scouts = models.PositiveSmallIntegerField()
     sibling_count = models.PositiveSmallIntegerField()
+    # The reply to the event's question. Only the household and those who lead receive it.
+    question_answer = models.CharField(max_length=MAX_QUESTION_ANSWER_LENGTH, blank=True)
     answered_at = models.DateTimeField()
 
     class Meta:

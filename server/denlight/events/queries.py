@@ -2,7 +2,8 @@ from datetime import datetime, timedelta
 from typing import Any, TypedDict
 from uuid import UUID
 
-from django.db.models import Count, Q, QuerySet
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import Count, OuterRef, Q, QuerySet, Subquery
 from django.utils import timezone
 
 from denlight.events.audience import is_event_for_household, load_pack_households
@@ -30,7 +31,7 @@ def list_counted_sheets(*, user_id: UUID) -> QuerySet[Any, CountedSheet]:
 
 
 def load_responses(*, member: Member) -> dict[str, Any]:
-    """Returns the pack's RSVPs and claims. A household without an active member is left out."""
+    """Returns the pack's active households, with their RSVPs and claims."""
     # Truncating to the day keeps the body, and so its ETag, stable between requests.
     today = timezone.now().replace(hour=0, minute=0, second=0, microsecond=0)
     history_start = today - RESPONSE_HISTORY
@@ -38,7 +39,9 @@ def load_responses(*, member: Member) -> dict[str, Any]:
     rsvps = Rsvp.objects.filter(
         household_id__in=[household["id"] for household in households],
         event__end__gte=history_start,
-    ).values("event_id", "household_id", "answer", "adults", "scouts", "sibling_count")
+    ).values(
+        "event_id", "household_id", "answer", "adults", "scouts", "sibling_count", "question_answer"
+    )
     claims = SignupClaim.objects.filter(
         sheet__pack_id=member.pack_id, sheet__event__end__gte=history_start
     ).select_related("user")
@@ -53,22 +56,27 @@ def load_responses(*, member: Member) -> dict[str, Any]:
 
 
 def _list_households(pack_id: UUID) -> list[dict[str, Any]]:
-    members = (
-        Member.active.filter(pack_id=pack_id)
-        .select_related("household", "user")
-        .prefetch_related("household__dens", "household__merged_households")
+    members = Member.active.filter(household=OuterRef("id")).order_by("joined_at", "id")
+    merged_households = Household.objects.filter(merged_into=OuterRef("id")).order_by("id")
+    households = (
+        Household.active.filter(pack_id=pack_id)
+        .select_related("profile")
+        .prefetch_related("dens")
+        .annotate(
+            member_names=ArraySubquery(members.values("user__display_name")),
+            merged_ids=ArraySubquery(merged_households.values("id")),
+        )
+        .order_by(Subquery(members.values("joined_at")[:1]), "id")
     )
-    members_by_household: dict[Household, list[Member]] = {}
-    for member in members.order_by("joined_at", "id"):
-        members_by_household.setdefault(member.household, []).append(member)
     return [
         {
             "id": household.id,
             "household": household,
-            "member_names": [member.user.display_name for member in household_members],
-            "merged_ids": sorted(merged.id for merged in household.merged_households.all()),
+            "member_names": household.member_names,
+            "merged_ids": household.merged_ids,
+            "profile": getattr(household, "profile", None),
         }
-        for household, household_members in members_by_household.items()
+        for household in households
     ]
 
 

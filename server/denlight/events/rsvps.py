@@ -5,7 +5,7 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from denlight.accounts.models import User
+from denlight.accounts.models import Session
 from denlight.common.errors import ApiError
 from denlight.events.models import Event, Rsvp
 from denlight.packs.models import Household
@@ -15,19 +15,21 @@ from denlight.packs.realtime import PackTopic, publish_household_change
 @transaction.atomic
 def save_rsvp(
     *,
-    user: User,
+    session: Session,
     event_id: UUID,
     household_id: UUID,
     answer: str,
     adults: int,
     scouts: int,
     sibling_count: int,
+    question_answer: str = "",
     age_ms: int = 0,
 ) -> Rsvp:
     """Stores an answer given `age_ms` ago, and returns the household's current RSVP.
 
-    A later answer by another user takes precedence. The phone reports an age instead of a
-    timestamp, so that its clock error cannot reorder answers.
+    A later answer from another phone takes precedence. The phone reports an age instead of a
+    timestamp, so that its clock error cannot reorder answers. Each phone sends its own answers in
+    order, so their ages, which omit the time in transit, are not compared.
     """
     event = get_object_or_404(Event.objects.select_for_update(no_key=True), id=event_id)
     if event.canceled_at:
@@ -35,16 +37,18 @@ def save_rsvp(
     household_id = _lock_current_household(household_id)
     answered_at = timezone.now() - timedelta(milliseconds=age_ms)
     later_rsvps = event.rsvps.filter(household_id=household_id, answered_at__gt=answered_at)
-    if later_rsvp := later_rsvps.exclude(user=user).first():
+    if later_rsvp := later_rsvps.exclude(session_id=session.id).first():
         return later_rsvp
     rsvp, _ = event.rsvps.update_or_create(
         household_id=household_id,
         defaults={
-            "user": user,
+            "user": session.user,
+            "session_id": session.id,
             "answer": answer,
             "adults": adults,
             "scouts": scouts,
             "sibling_count": sibling_count,
+            "question_answer": question_answer,
             "answered_at": answered_at,
         },
     )

@@ -2,10 +2,10 @@ from typing import Any
 
 from rest_framework import serializers
 
-from denlight.common.limits import MAX_ANSWER_AGE_MS, MAX_PARTY_COUNT
+from denlight.common.limits import MAX_ANSWER_AGE_MS, MAX_PARTY_COUNT, MAX_QUESTION_ANSWER_LENGTH
 from denlight.common.serializers import TimestampField
 from denlight.events.models import RsvpAnswer
-from denlight.packs.serializers import HouseholdDensField
+from denlight.packs.serializers import HouseholdDensField, HouseholdProfileSerializer
 
 
 class RsvpValuesSerializer(serializers.Serializer[Any]):
@@ -14,6 +14,12 @@ class RsvpValuesSerializer(serializers.Serializer[Any]):
     scouts = serializers.IntegerField(min_value=0, max_value=MAX_PARTY_COUNT)
     siblingCount = serializers.IntegerField(
         source="sibling_count", min_value=0, max_value=MAX_PARTY_COUNT
+    )
+    questionAnswer = serializers.CharField(
+        source="question_answer",
+        max_length=MAX_QUESTION_ANSWER_LENGTH,
+        allow_blank=True,
+        required=False,
     )
 
 
@@ -52,6 +58,9 @@ class FamilySheetSerializer(serializers.Serializer[Any]):
 class RespondingHouseholdSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     memberNames = serializers.ListField(source="member_names", child=serializers.CharField())
+    profile = HouseholdProfileSerializer(
+        allow_null=True, help_text="Set for a family without the app, which has no memberNames."
+    )
     dens = HouseholdDensField(source="household", allow_null=True)
     mergedIds = serializers.ListField(
         source="merged_ids",

@@ -5,7 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from denlight.accounts.authentication import get_request_user
+from denlight.accounts.authentication import get_request_session, get_request_user
 from denlight.common.serializers import validate_input
 from denlight.events.access import get_event, get_managed_claim, get_managed_household, get_sheet
 from denlight.events.claims import claim_spot, release_spot
@@ -28,7 +28,12 @@ class OwnRsvpView(APIView):
         user = get_request_user(request)
         member = get_member(user=user, pack_id=get_event(user=user, event_id=event_id).pack_id)
         fields = validate_input(RsvpInputSerializer, request.data)
-        rsvp = save_rsvp(user=user, event_id=event_id, household_id=member.household_id, **fields)
+        rsvp = save_rsvp(
+            session=get_request_session(request),
+            event_id=event_id,
+            household_id=member.household_id,
+            **fields,
+        )
         return Response(HouseholdRsvpSerializer(rsvp).data)
 
 
@@ -43,7 +48,12 @@ class HouseholdRsvpView(APIView):
         pack_id = get_event(user=user, event_id=event_id).pack_id
         household = get_managed_household(user=user, pack_id=pack_id, household_id=household_id)
         fields = validate_input(RsvpInputSerializer, request.data)
-        rsvp = save_rsvp(user=user, event_id=event_id, household_id=household.id, **fields)
+        rsvp = save_rsvp(
+            session=get_request_session(request),
+            event_id=event_id,
+            household_id=household.id,
+            **fields,
+        )
         return Response(HouseholdRsvpSerializer(rsvp).data)
 
 

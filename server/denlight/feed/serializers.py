@@ -6,6 +6,7 @@ from django.conf import settings
 from django.urls import reverse
 from rest_framework import serializers
 
+from denlight.checklists.serializers import FamilyChecklistSerializer
 from denlight.common.serializers import CamelCaseModelSerializer, ClockTimeField
 from denlight.events.models import Event
 from denlight.events.serializers import FamilySheetSerializer, RsvpValuesSerializer
@@ -59,6 +60,7 @@ class FeedSerializer(serializers.Serializer[Any]):
     events = FamilyEventSerializer(many=True)
     meetings = PublishedMeetingSerializer(many=True)
     sheets = FamilySheetSerializer(many=True)
+    checklists = FamilyChecklistSerializer(many=True)
     rsvps = FamilyRsvpSerializer(
         many=True, help_text="The answers of the caller's household, oldest first."
     )

@@ -13,6 +13,7 @@ from denlight.feed.queries import get_subscriber, list_subscribed_events, load_f
 from denlight.feed.serializers import CalendarLinkSerializer, FeedSerializer
 from denlight.feed.services import ensure_calendar_link, replace_calendar_link
 from denlight.packs.access import get_member
+from denlight.packs.models import Pack
 
 # Building the nested fields costs a tenth of a request, and to_representation keeps no state.
 FEED_SERIALIZER = FeedSerializer()
@@ -50,11 +51,14 @@ def download_calendar(
 ) -> HttpResponse:
     """A plain Django view, because calendar apps send no bearer token and do not accept JSON."""
     member = get_subscriber(token=token)
-    events = list_subscribed_events(
-        member=member, is_filtered_by_household=is_filtered_by_household
-    )
+    household_id = member.household_id if is_filtered_by_household else None
+    return build_calendar_response(pack=member.pack, household_id=household_id)
+
+
+def build_calendar_response(*, pack: Pack, household_id: UUID | None) -> HttpResponse:
+    events = list_subscribed_events(pack_id=pack.id, household_id=household_id)
     return HttpResponse(
-        build_calendar_file(pack=member.pack, events=events),
+        build_calendar_file(pack=pack, events=events),
         content_type="text/calendar; charset=utf-8",
         headers={"X-Robots-Tag": "noindex"},
     )

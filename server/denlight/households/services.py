@@ -3,13 +3,12 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Exists, OuterRef, Q
 
 from denlight.common.errors import ApiError
-from denlight.events.models import Rsvp
+from denlight.households.merging import merge_household
 from denlight.packs.access import get_active_member, lock_membership, require_leader_or_coleader
 from denlight.packs.codes import generate_code
-from denlight.packs.household_dens import load_scout_counts, merge_scout_counts, save_scout_counts
+from denlight.packs.household_dens import load_scout_counts, save_scout_counts
 from denlight.packs.models import Household, Member
 from denlight.packs.queries import get_household_by_code
 from denlight.packs.realtime import PackTopic, publish_pack_change
@@ -21,7 +20,7 @@ def link_by_family_code(*, member: Member, family_code: str) -> Member:
     target = get_household_by_code(pack_id=member.pack_id, family_code=family_code)
     if target.id == member.household_id:
         raise ApiError(409, "own_family_code", "familyCode belongs to the caller's household.")
-    _merge_household(member, target)
+    merge_household(member, target)
     return member
 
 
@@ -32,7 +31,7 @@ def link_households(*, actor: Member, member_id: UUID, relative_id: UUID) -> Mem
     member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
     relative = get_active_member(pack_id=actor.pack_id, member_id=relative_id)
     if relative.household_id != member.household_id:
-        _merge_household(member, relative.household)
+        merge_household(member, relative.household)
     return member
 
 
@@ -61,26 +60,3 @@ def detach_from_household(member: Member) -> None:
     else:
         previous_household.delete()
     publish_pack_change(member.pack_id, PackTopic.MEMBERS, PackTopic.FEED)
-
-
-def _merge_household(member: Member, target: Household) -> None:
-    source = member.household
-    # The lock waits for an RSVP of either household that is being saved.
-    list(Household.objects.filter(id__in=[source.id, target.id]).select_for_update(no_key=True))
-    Household.objects.filter(Q(id=source.id) | Q(merged_into=source)).update(merged_into=target)
-    _merge_rsvps(source, target)
-    merge_scout_counts(target, load_scout_counts(source))
-    source.dens.all().delete()
-    source.members.update(household=target)
-    member.household = target
-    publish_pack_change(member.pack_id, PackTopic.MEMBERS, PackTopic.FEED)
-
-
-def _merge_rsvps(source: Household, target: Household) -> None:
-    """Moves the RSVPs of `source` to `target`. Where both answered, the later answer is kept."""
-    later_source_rsvps = Rsvp.objects.filter(
-        household=source, event=OuterRef("event"), answered_at__gt=OuterRef("answered_at")
-    )
-    target.rsvps.filter(Exists(later_source_rsvps)).delete()
-    source.rsvps.exclude(event__in=target.rsvps.values("event")).update(household=target)
-    source.rsvps.all().delete()

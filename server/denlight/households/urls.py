@@ -1,9 +1,15 @@
 from django.urls import path
 
-from denlight.households import views
+from denlight.households import unregistered_views, views
 from denlight.packs.urls import MEMBER_PATH
 
+HOUSEHOLD_PATH = "packs/<uuid:pack_id>/households/<uuid:household_id>"
+
 urlpatterns = [
+    path("join", views.JoinView.as_view()),
+    path(HOUSEHOLD_PATH, unregistered_views.UnregisteredHouseholdView.as_view()),
+    path(f"{HOUSEHOLD_PATH}/member", unregistered_views.HouseholdMemberView.as_view()),
+    path(f"{HOUSEHOLD_PATH}/page", unregistered_views.HouseholdPageLinkView.as_view()),
     path("packs/<uuid:pack_id>/membership/household", views.MembershipHouseholdView.as_view()),
     path(f"{MEMBER_PATH}/household", views.MemberHouseholdView.as_view()),
 ]

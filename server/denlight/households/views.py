@@ -7,14 +7,28 @@ from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_user
 from denlight.common.serializers import validate_input
+from denlight.households.joining import join_pack
 from denlight.households.services import link_by_family_code, link_households, unlink_household
 from denlight.packs.access import get_leading_member, get_member
 from denlight.packs.serializers import (
     FamilyCodeInputSerializer,
+    JoinInputSerializer,
     MemberSerializer,
     MembershipSerializer,
     RelativeInputSerializer,
 )
+
+
+class JoinView(APIView):
+    throttle_rate = "30/hour"
+
+    @extend_schema(
+        operation_id="joinPack", request=JoinInputSerializer, responses=MembershipSerializer
+    )
+    def post(self, request: Request) -> Response:
+        fields = validate_input(JoinInputSerializer, request.data)
+        member = join_pack(user=get_request_user(request), **fields)
+        return Response(MembershipSerializer(member).data)
 
 
 class MemberHouseholdView(APIView):

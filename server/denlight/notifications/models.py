@@ -15,6 +15,7 @@ class NotificationKind(models.TextChoices):
     EVENT_CANCELED = "event_canceled"
     EVENT_CHANGED = "event_changed"
     RSVP_REQUEST = "rsvp_request"
+    CHECKLIST_REMINDER = "checklist_reminder"
 
 
 class Broadcast(UuidModel):

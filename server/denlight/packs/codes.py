@@ -1,4 +1,5 @@
 import re
+import secrets
 
 from django.utils.crypto import get_random_string
 
@@ -12,3 +13,7 @@ def generate_code() -> str:
 
 def normalize_code(code: str) -> str:
     return re.sub(r"[\s-]", "", code).upper()
+
+
+def generate_page_token() -> str:
+    return secrets.token_urlsafe(24)

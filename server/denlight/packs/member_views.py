@@ -13,6 +13,7 @@ from denlight.packs.members import (
     readmit_member,
     set_muted,
     update_household_dens,
+    update_phone_number,
     update_position,
 )
 from denlight.packs.queries import list_members
@@ -21,6 +22,7 @@ from denlight.packs.serializers import (
     MemberMuteInputSerializer,
     MemberSerializer,
     MembershipSerializer,
+    PhoneNumberInputSerializer,
     PositionInputSerializer,
     RoleInputSerializer,
 )
@@ -71,6 +73,18 @@ class MembershipDensView(APIView):
         fields = validate_input(DensInputSerializer, request.data)
         member = update_household_dens(actor=member, member_id=member.id, **fields)
         return Response(MembershipSerializer(member).data)
+
+
+class MembershipPhoneNumberView(APIView):
+    @extend_schema(
+        operation_id="updateOwnPhoneNumber",
+        request=PhoneNumberInputSerializer,
+        responses=MembershipSerializer,
+    )
+    def put(self, request: Request, pack_id: UUID) -> Response:
+        member = get_member(user=get_request_user(request), pack_id=pack_id)
+        fields = validate_input(PhoneNumberInputSerializer, request.data)
+        return Response(MembershipSerializer(update_phone_number(member=member, **fields)).data)
 
 
 class MemberDensView(APIView):

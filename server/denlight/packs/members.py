@@ -19,7 +19,6 @@ from denlight.packs.access import (
 from denlight.packs.dens import resolve_den_ids
 from denlight.packs.household_dens import HouseholdDenInput, resolve_scout_counts, save_scout_counts
 from denlight.packs.models import Den, Member, Pack, Role
-from denlight.packs.queries import list_members
 from denlight.packs.realtime import (
     PackTopic,
     publish_household_change,
@@ -57,14 +56,25 @@ def set_muted(*, actor: Member, member_id: UUID, is_muted: bool) -> Member:
 
 @transaction.atomic
 def readmit_member(*, actor: Member, member_id: UUID) -> Member:
-    """Restores a removed member as a parent. A member who left must rejoin with the code."""
+    """Lifts a ban, and restores the member as a parent. One who left must rejoin with the code."""
     require_leader_or_coleader(lock_membership(actor))
-    member = get_object_or_404(list_members(pack_id=actor.pack_id), id=member_id)
-    if member.removed_at:
+    member = get_object_or_404(Member, pack_id=actor.pack_id, id=member_id)
+    if member.removed_at and not member.has_left:
         require_member_capacity(member.pack_id)
         member.removed_at = None
-        member.save(update_fields=["removed_at"])
-        publish_membership_change(member)
+        member.rejoined_at = timezone.now()
+    member.is_banned = False
+    member.save(update_fields=["is_banned", "rejoined_at", "removed_at"])
+    publish_membership_change(member)
+    return member
+
+
+@transaction.atomic
+def update_phone_number(*, member: Member, phone_number: str) -> Member:
+    member = lock_membership(member)
+    member.phone_number = phone_number
+    member.save(update_fields=["phone_number"])
+    publish_household_change(member.pack_id, member.household_id, PackTopic.MEMBERS)
     return member
 
 

@@ -12,7 +12,8 @@ from denlight.common.limits import (
     MAX_PACK_NUMBER_LENGTH,
 )
 from denlight.common.models import UuidModel
-from denlight.packs.codes import CODE_LENGTH, generate_code
+from denlight.packs.codes import CODE_LENGTH, generate_code, generate_page_token
+from denlight.packs.limits import MAX_PHONE_NUMBER_LENGTH
 
 
 class Role(models.TextChoices):
@@ -72,6 +73,14 @@ class ReplacedInviteCode(UuidModel):
     code = models.CharField(max_length=CODE_LENGTH, unique=True)
 
 
+class ActiveHouseholdManager(models.Manager["Household"]):
+    """The households that count: those with an active member, and the unregistered ones."""
+
+    def get_queryset(self) -> models.QuerySet["Household"]:
+        has_member = models.Exists(Member.active.filter(household=models.OuterRef("id")))
+        return super().get_queryset().filter(has_member | models.Q(profile__isnull=False))
+
+
 class Household(UuidModel):
     pack = models.ForeignKey(Pack, models.CASCADE, related_name="households")
     join_code = models.CharField(max_length=CODE_LENGTH, default=generate_code)
@@ -82,10 +91,34 @@ class Household(UuidModel):
         "self", models.CASCADE, null=True, blank=True, related_name="merged_households"
     )
 
+    objects: ClassVar[models.Manager["Household"]] = models.Manager()
+    active: ClassVar[ActiveHouseholdManager] = ActiveHouseholdManager()
+
     class Meta:
         constraints = [
             models.UniqueConstraint(fields=["pack", "join_code"], name="unique_household_code")
         ]
+
+
+class Language(models.TextChoices):
+    ENGLISH = "en"
+    SPANISH = "es"
+
+
+class HouseholdProfile(UuidModel):
+    """Describes an unregistered household: a family without the app, which a leader added.
+
+    The row is deleted when the household gets its first member.
+    """
+
+    household = models.OneToOneField(Household, models.CASCADE, related_name="profile")
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
+    language = models.CharField(max_length=2, choices=Language.choices)
+    phone_number = models.CharField(max_length=MAX_PHONE_NUMBER_LENGTH, blank=True)
+    # Authorizes the household's web page. Null while the page is revoked.
+    page_token = models.CharField(
+        max_length=32, unique=True, null=True, blank=True, default=generate_page_token
+    )
 
 
 class ActiveMemberManager(models.Manager["Member"]):
@@ -101,11 +134,16 @@ class Member(UuidModel):
     # Neither `led_dens` nor `title` grants access.
     led_dens = models.ManyToManyField("Den", blank=True, related_name="leaders")
     title = models.CharField(max_length=MAX_MEMBER_TITLE_LENGTH, blank=True)
+    # Only the member and those who lead receive it.
+    phone_number = models.CharField(max_length=MAX_PHONE_NUMBER_LENGTH, blank=True)
     joined_at = models.DateTimeField(auto_now_add=True)
+    rejoined_at = models.DateTimeField(null=True, blank=True)
     muted_at = models.DateTimeField(null=True, blank=True)
     removed_at = models.DateTimeField(null=True, blank=True)
-    # True if the member ended the membership and may rejoin. The row stays so that a mute persists.
+    # True if the member ended the membership. The row stays, so that a mute or a ban persists.
     has_left = models.BooleanField(default=False)
+    # True if a leader removed the member, before or after it left. It cannot rejoin.
+    is_banned = models.BooleanField(default=False)
 
     objects: ClassVar[models.Manager["Member"]] = models.Manager()
     active: ClassVar[ActiveMemberManager] = ActiveMemberManager()

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from django.db import models
+from django.db.models import QuerySet
 
 from denlight.common.realtime import (
     get_pack_group,
@@ -26,8 +27,7 @@ def publish_pack_change(pack_id: UUID, *topics: PackTopic) -> None:
 def publish_records_change(pack_id: UUID) -> None:
     """Addresses only those who lead, since no other phone holds planning records."""
     readers = Member.active.filter(pack_id=pack_id, role__in=LEADING_ROLES)
-    for user_id in readers.values_list("user_id", flat=True):
-        _publish_topics(get_user_group(user_id), pack_id, (PackTopic.RECORDS,))
+    publish_to_members(pack_id, readers, PackTopic.RECORDS)
 
 
 def publish_membership_change(member: Member) -> None:
@@ -43,6 +43,10 @@ def publish_household_change(pack_id: UUID, household_id: UUID, *topics: PackTop
     readers = Member.active.filter(
         models.Q(role__in=LEADING_ROLES) | models.Q(household_id=household_id), pack_id=pack_id
     )
+    publish_to_members(pack_id, readers, *topics)
+
+
+def publish_to_members(pack_id: UUID, readers: QuerySet[Member], *topics: PackTopic) -> None:
     for user_id in readers.values_list("user_id", flat=True):
         _publish_topics(get_user_group(user_id), pack_id, topics)
 

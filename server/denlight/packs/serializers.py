@@ -1,14 +1,18 @@
+import re
 from functools import cache
 from typing import Any
 from zoneinfo import available_timezones
 
+from django.conf import settings
+from django.urls import reverse
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from denlight.common.limits import MAX_DEN_COUNT, MAX_MEMBER_TITLE_LENGTH
 from denlight.common.schema import register_socket_payload
 from denlight.common.serializers import CamelCaseModelSerializer, DenIdListField
-from denlight.packs.models import Den, Household, HouseholdDen, Member, Pack, Role
+from denlight.packs.limits import MAX_PHONE_NUMBER_LENGTH, MIN_PHONE_DIGIT_COUNT
+from denlight.packs.models import Den, Household, HouseholdDen, HouseholdProfile, Member, Pack, Role
 from denlight.packs.realtime import PackTopic
 
 MAX_CODE_INPUT_LENGTH = 40
@@ -65,6 +69,50 @@ class HouseholdDensField(serializers.Field[Household, Any, Any, Any]):
         ]
 
 
+class PhoneNumberField(serializers.CharField):
+    """Digits and their usual punctuation, or nothing."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(
+            source="phone_number", allow_blank=True, max_length=MAX_PHONE_NUMBER_LENGTH, **kwargs
+        )
+
+    def to_internal_value(self, data: Any) -> str:
+        text = super().to_internal_value(data)
+        digit_count = len(re.findall(r"[0-9]", text))
+        if digit_count < MIN_PHONE_DIGIT_COUNT or not re.fullmatch(r"\+?[0-9 ().-]+", text):
+            raise serializers.ValidationError(
+                f"Must have at least {MIN_PHONE_DIGIT_COUNT} digits, and no letters."
+            )
+        return text
+
+
+class HouseholdProfileSerializer(CamelCaseModelSerializer[HouseholdProfile]):
+    """For leaders and coleaders only."""
+
+    familyCode = serializers.CharField(source="household.join_code")
+    pageUrl = serializers.SerializerMethodField("get_page_url")
+
+    class Meta:
+        model = HouseholdProfile
+        fields = ["name", "language", "phoneNumber", "familyCode", "pageUrl"]
+
+    def get_page_url(self, profile: HouseholdProfile) -> str | None:
+        """Null while the page is revoked."""
+        if profile.page_token is None:
+            return None
+        return settings.PUBLIC_ORIGIN + reverse("household-page", args=[profile.page_token])
+
+
+class HouseholdInputSerializer(CamelCaseModelSerializer[HouseholdProfile]):
+    phoneNumber = PhoneNumberField()
+    dens = serializers.ListField(child=HouseholdDenSerializer(), max_length=MAX_DEN_COUNT)
+
+    class Meta:
+        model = HouseholdProfile
+        fields = ["name", "language", "phoneNumber", "dens"]
+
+
 def create_led_den_ids_field() -> serializers.Field[Any, Any, Any, Any]:
     return serializers.PrimaryKeyRelatedField(
         source="led_dens", many=True, read_only=True, pk_field=serializers.UUIDField()
@@ -88,6 +136,7 @@ class MembershipSerializer(CamelCaseModelSerializer[Member]):
             "pack",
             "role",
             "title",
+            "phoneNumber",
             "dens",
             "ledDenIds",
             "invite",
@@ -125,8 +174,13 @@ class MemberSerializer(CamelCaseModelSerializer[Member]):
             "title",
             "dens",
             "ledDenIds",
+            "phoneNumber",
+            "joinedAt",
+            "rejoinedAt",
             "mutedAt",
             "removedAt",
+            "hasLeft",
+            "isBanned",
         ]
 
 
@@ -150,6 +204,11 @@ class JoinInputSerializer(InviteCodeInputSerializer):
     familyCode = serializers.CharField(
         source="family_code", required=False, allow_blank=True, max_length=MAX_CODE_INPUT_LENGTH
     )
+    phoneNumber = PhoneNumberField(required=False)
+
+
+class PhoneNumberInputSerializer(serializers.Serializer[Any]):
+    phoneNumber = PhoneNumberField()
 
 
 class DensInputSerializer(serializers.Serializer[Any]):
@@ -175,6 +234,10 @@ class FamilyCodeInputSerializer(serializers.Serializer[Any]):
 
 class RelativeInputSerializer(serializers.Serializer[Any]):
     relativeId = serializers.UUIDField(source="relative_id")
+
+
+class MemberIdInputSerializer(serializers.Serializer[Any]):
+    memberId = serializers.UUIDField(source="member_id")
 
 
 @register_socket_payload

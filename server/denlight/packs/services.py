@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from django.db import transaction
@@ -7,19 +6,10 @@ from denlight.accounts.models import User
 from denlight.common.errors import ApiError
 from denlight.common.limits import MAX_PACKS_PER_USER
 from denlight.packs.access import lock_pack
-from denlight.packs.household_dens import (
-    HouseholdDenInput,
-    merge_scout_counts,
-    resolve_scout_counts,
-    save_scout_counts,
-)
-from denlight.packs.invites import generate_invite_code, get_invited_pack
-from denlight.packs.members import require_member_capacity
+from denlight.packs.invites import generate_invite_code
 from denlight.packs.models import Household, Member, Pack, Role, YearStartMonth
-from denlight.packs.queries import get_household_by_code
 from denlight.packs.realtime import (
     PackTopic,
-    publish_household_change,
     publish_membership_change,
     publish_pack_change,
 )
@@ -40,7 +30,7 @@ def create_pack(
     existing_member = Member.active.filter(user=user, role=Role.LEADER, pack__number=number).first()
     if existing_member is not None:
         return existing_member
-    _require_pack_capacity(user)
+    require_pack_capacity(user)
     pack = Pack.objects.create(
         name=name,
         number=number,
@@ -74,44 +64,14 @@ def update_pack(
     return pack
 
 
-@transaction.atomic
-def join_pack(
-    *, user: User, code: str, dens: Sequence[HouseholdDenInput] | None = None, family_code: str = ""
-) -> Member:
-    """Adds `user` as a parent. Repeating the call returns the existing membership."""
-    pack = lock_pack(get_invited_pack(code).id)
-    member = find_joining_member(user=user, pack=pack)
-    if member and member.removed_at is None:
-        return member
-    require_member_capacity(pack.id)
-    _require_pack_capacity(user)
-    previous_household = member.household if member else None
-    member = member or Member(pack=pack, user=user)
-    scout_counts = None if dens is None else resolve_scout_counts(pack=pack, dens=dens)
-    if family_code:
-        member.household = get_household_by_code(pack_id=pack.id, family_code=family_code)
-        merge_scout_counts(member.household, scout_counts)
-        publish_household_change(pack.id, member.household_id, PackTopic.FEED)
-    else:
-        member.household = Household.objects.create(pack=pack)
-        save_scout_counts(member.household, scout_counts)
-    member.removed_at = None
-    member.has_left = False
-    member.save()
-    if previous_household:
-        previous_household.delete()
-    publish_membership_change(member)
-    return member
-
-
 def find_joining_member(*, user: User, pack: Pack) -> Member | None:
     """Returns the current or former membership of `user`. Rejects one that a leader removed."""
     member = Member.objects.filter(pack=pack, user=user).first()
-    if member and member.removed_at and not member.has_left:
+    if member and member.is_banned:
         raise ApiError(403, "member_removed", "The account was removed from this pack.")
     return member
 
 
-def _require_pack_capacity(user: User) -> None:
+def require_pack_capacity(user: User) -> None:
     if Member.active.filter(user=user).count() >= MAX_PACKS_PER_USER:
         raise ApiError(409, "pack_limit", f"An account is in at most {MAX_PACKS_PER_USER} packs.")

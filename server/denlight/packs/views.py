@@ -16,7 +16,6 @@ from denlight.packs.logos import LogoParser, remove_logo, replace_logo
 from denlight.packs.queries import list_memberships
 from denlight.packs.serializers import (
     InviteSerializer,
-    JoinInputSerializer,
     MembershipSerializer,
     PackSerializer,
 )
@@ -64,18 +63,6 @@ class PackLogoView(APIView):
     def delete(self, request: Request, pack_id: UUID) -> Response:
         member = get_leading_member(user=get_request_user(request), pack_id=pack_id)
         return Response(PackSerializer(remove_logo(pack_id=member.pack_id)).data)
-
-
-class JoinView(APIView):
-    throttle_rate = "30/hour"
-
-    @extend_schema(
-        operation_id="joinPack", request=JoinInputSerializer, responses=MembershipSerializer
-    )
-    def post(self, request: Request) -> Response:
-        fields = validate_input(JoinInputSerializer, request.data)
-        member = services.join_pack(user=get_request_user(request), **fields)
-        return Response(MembershipSerializer(member).data)
 
 
 class InviteCodeView(APIView):

@@ -9,7 +9,7 @@ from denlight.packs.access import lock_membership, require_leader_or_coleader
 from denlight.packs.models import Member
 from denlight.packs.realtime import PackTopic, publish_pack_change, publish_records_change
 from denlight.packs.revisions import is_revision_lost, save_allocated_revisions
-from denlight.sync.changes import Change
+from denlight.sync.changes import Change, Operation
 from denlight.sync.den_merges import apply_den_merges
 from denlight.sync.models import AppliedBatch
 from denlight.sync.record_types import RECORD_TYPES
@@ -51,13 +51,21 @@ def apply_batch(
     ):
         rejections = _serialize_rejections(RecordWriter(pack).apply_changes(changes))
         apply_den_merges(pack=pack, changes=changes)
-    if any(RECORD_TYPES[change.record_type].affects_feed for change in changes):
+    if any(_affects_every_feed(change) for change in changes):
         publish_pack_change(pack.id, PackTopic.RECORDS, PackTopic.FEED)
     else:
         publish_records_change(pack.id)
     return AppliedBatch.objects.create(
         pack=pack, batch_id=batch_id, session_id=session_id, rejections=rejections
     )
+
+
+def _affects_every_feed(change: Change) -> bool:
+    record_type = RECORD_TYPES[change.record_type]
+    is_household_update = change.operation == Operation.UPDATE and all(
+        name in record_type.household_fields for name in change.values
+    )
+    return record_type.affects_feed and not is_household_update
 
 
 def _list_record_ids(changes: list[Change], record_type: str) -> list[UUID]:

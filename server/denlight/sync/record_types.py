@@ -1,9 +1,11 @@
 """The planning record types, each after the types that it references."""
 
+from denlight.checklists.limits import MAX_CHECKLISTS_PER_PACK, MAX_COLUMNS_PER_CHECKLIST
 from denlight.common import limits
 from denlight.meetings.limits import MAX_ADVENTURES_PER_DEN, MAX_ADVENTURES_PER_SCOUT
 from denlight.sync.records import (
     campout_serializers,
+    checklist_serializers,
     den_serializers,
     event_hooks,
     event_serializers,
@@ -54,6 +56,19 @@ RECORD_TYPES = {
         count_limit=CountLimit(limits.MAX_SHEETS_PER_EVENT, per="eventId"),
         before_update=event_serializers.check_sheet_cap,
         affects_feed=True,
+    ),
+    "checklist": RecordType(
+        checklist_serializers.ChecklistSerializer,
+        count_limit=CountLimit(MAX_CHECKLISTS_PER_PACK),
+        affects_feed=True,
+    ),
+    "checklistColumn": RecordType(
+        checklist_serializers.ChecklistColumnSerializer,
+        count_limit=CountLimit(MAX_COLUMNS_PER_CHECKLIST, per="checklistId"),
+        last_write_fields=["order"],
+        affects_feed=True,
+        household_fields=["checkedHouseholdIds"],
+        before_update=checklist_serializers.publish_check_changes,
     ),
     "campout": RecordType(
         campout_serializers.CampoutSerializer,

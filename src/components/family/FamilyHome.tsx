@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { selectFeed } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import SectionAnnouncements from '../chat/SectionAnnouncements'
+import SectionDueItems from '../checklists/SectionDueItems'
 import HomeLayout from '../home/HomeLayout'
 import StateNotDownloaded from '../home/StateNotDownloaded'
 import Section from '../kit/Section'
@@ -40,6 +41,7 @@ export default function FamilyHome(props: Props): React.ReactElement {
         />
       )}
       <SectionAgenda items={agenda.slice(1, LEADING_EVENT_COUNT)} />
+      <SectionDueItems />
       <SectionsSignups agenda={agenda} />
       <SectionAnnouncements />
       <SectionAgenda

@@ -5,6 +5,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import CalendarX from 'lucide-react-native/icons/calendar-x'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import Megaphone from 'lucide-react-native/icons/megaphone'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 
@@ -14,6 +15,7 @@ import type { Tone } from '../../global/theme/colors'
 export const NOTIFICATION_STYLES: Record<LocalNotificationKind, { icon: LucideIcon; tone: Tone }> =
   {
     announcement: { icon: Megaphone, tone: 'orange' },
+    checklist_reminder: { icon: ListChecks, tone: 'warning' },
     direct_message: { icon: MessageCircle, tone: 'primary' },
     event_canceled: { icon: CalendarX, tone: 'danger' },
     event_changed: { icon: CalendarClock, tone: 'warning' },

@@ -11,6 +11,7 @@ const PLAN_ROUTE = { name: 'PublishedPlan', idParam: 'meetingId' }
 /** The screen that each kind opens, and the parameter that takes the notification's targetId. */
 export const TARGET_ROUTES: Record<Exclude<LocalNotificationKind, 'other'>, TargetRoute> = {
   announcement: CHANNEL_ROUTE,
+  checklist_reminder: { name: 'FamilyChecklists', idParam: 'checklistId' },
   direct_message: CHANNEL_ROUTE,
   event_canceled: EVENT_ROUTE,
   event_changed: EVENT_ROUTE,

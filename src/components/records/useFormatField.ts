@@ -124,7 +124,7 @@ export function useFormatField(tables: Tables, timeZone: string): FormatField {
     if (recordType === 'meetingRun' && value === null) {
       return t('records.values.stillRunning')
     }
-    if (name === 'readinessChecks') {
+    if (name === 'checkedHouseholdIds' || name === 'readinessChecks') {
       return t('records.values.checkedCount', { count: (value as string[]).length })
     }
     const reference = REFERENCES.find((entry) => entry.from === recordType && entry.field === name)

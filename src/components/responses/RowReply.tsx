@@ -32,7 +32,11 @@ export default function RowReply(props: Props): React.ReactElement {
     const party = selectHouseholdParty(store.getState(), eventId, household)
     const values = await showSheet<RsvpValues>((close) => (
       <ModalRsvp
-        initialValues={{ ...party, answer: rsvp?.answer ?? 'yes' }}
+        initialValues={{
+          ...party,
+          answer: rsvp?.answer ?? 'yes',
+          questionAnswer: rsvp?.questionAnswer ?? '',
+        }}
         message={t('responses.replies.answerMessage', { names: formatHousehold(household) })}
         onClose={close}
         title={t('responses.replies.answerTitle')}
@@ -49,7 +53,7 @@ export default function RowReply(props: Props): React.ReactElement {
         rsvp && rsvp.answer !== 'no' && formatParty(rsvp),
         formatDens(listHouseholdDenIds(household.dens)),
       )}
-      leading={<TileInitials name={household.memberNames.join(' ')} />}
+      leading={<TileInitials name={formatHousehold(household)} />}
       onPress={editRsvp}
       title={formatHousehold(household)}
       trailing={queued && <TagUnsentRsvp eventId={eventId} householdId={household.id} />}

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check'
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
 import X from 'lucide-react-native/icons/x'
 
+import { omitRepeatedLastName } from '../../domain/members/households'
 import { type Party, PARTY_FIELDS } from '../../domain/responses/rsvp'
 import type { RespondingHousehold, RsvpAnswer } from '../../generated/api'
 import type { Tone } from '../../global/theme/colors'
@@ -21,6 +22,7 @@ export function formatParty(party: Party): string {
     .join(', ')
 }
 
-export function formatHousehold({ memberNames }: RespondingHousehold): string {
-  return memberNames.join(' & ')
+/** "Chris & Ada Okafor", or the name that a leader gave to a family without the app. */
+export function formatHousehold({ memberNames, profile }: RespondingHousehold): string {
+  return profile?.name ?? omitRepeatedLastName(memberNames).join(' & ')
 }

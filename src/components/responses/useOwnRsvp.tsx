@@ -38,7 +38,8 @@ export function useOwnRsvp(eventId: string): OwnRsvp {
 
   function saveAnswer(answer: RsvpAnswer): void {
     const previousState = store.getState()
-    const values = { ...selectOwnParty(previousState, eventId), answer }
+    const questionAnswer = rsvp?.questionAnswer ?? ''
+    const values = { ...selectOwnParty(previousState, eventId), answer, questionAnswer }
     dispatch(saveRsvp(eventId, values))
     if (answer !== 'no' && !selectHasKnownParty(previousState)) {
       editRsvp(values)

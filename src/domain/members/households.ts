@@ -1,4 +1,4 @@
-import type { Member } from '../../generated/api'
+import type { Member, RespondingHousehold } from '../../generated/api'
 import { groupBy } from '../collections'
 import { collapseWhitespace, isInitial, splitFullName } from '../scouts/names'
 import { normalizeText } from '../text'
@@ -11,6 +11,25 @@ export function listRelatives(members: readonly Member[], member: Member): Membe
   return members.filter(
     ({ householdId, id }) => householdId === member.householdId && id !== member.id,
   )
+}
+
+/** If all `names` end with the same word, removes it from all but the last name in the list. */
+export function omitRepeatedLastName(names: readonly string[]): readonly string[] {
+  const suffix = / \S+$/.exec(names.at(-1) ?? '')?.[0]
+  if (!suffix || !names.every((name) => name.endsWith(suffix))) {
+    return names
+  }
+  return names.map((name, index) =>
+    index < names.length - 1 ? name.slice(0, -suffix.length) : name,
+  )
+}
+
+/** True if the household has an adult, other than the user, whom a notification can reach. */
+export function canNotifyHousehold(
+  household: RespondingHousehold,
+  ownHouseholdId?: string,
+): boolean {
+  return household.memberNames.length > (household.id === ownHouseholdId ? 1 : 0)
 }
 
 /** Returns the first two adults who share a last name but not a household. */

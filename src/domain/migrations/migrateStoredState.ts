@@ -1,4 +1,5 @@
 import { migrateCachedDens } from './migrateCachedDens'
+import { migrateCachedHouseholds } from './migrateCachedHouseholds'
 import { migrateFeedPlans } from './migrateFeedPlans'
 import { migrateCachedPlanBlocks } from './migratePlanBlocks'
 import { migratePlanning } from './migratePlanning'
@@ -11,6 +12,7 @@ const SLICE_STEPS: readonly SliceStep[] = [
   migrateTimer,
   migrateFeedPlans,
   migrateCachedDens,
+  migrateCachedHouseholds,
   migrateCachedPlanBlocks,
 ]
 

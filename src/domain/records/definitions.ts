@@ -129,6 +129,24 @@ export const RECORD_DEFINITIONS = {
       readinessChecks: defineList(TEXT),
     },
   },
+  checklist: {
+    labelField: 'title',
+    fields: { eventId: defineNullable(ID), title: OPTIONAL_USER_TEXT },
+    isConsistent: ({ eventId, title }) => eventId !== null || title !== '',
+    listIdParts: ({ eventId }) => (eventId ? ['checklist', eventId] : undefined),
+  },
+  checklistColumn: {
+    labelField: 'name',
+    fields: {
+      checklistId: defineInternal(ID),
+      order: defineInternal(INTEGER),
+      name: USER_TEXT,
+      isForFamilies: FLAG,
+      familyLabel: OPTIONAL_USER_TEXT,
+      checkedHouseholdIds: defineList(ID),
+    },
+    listIdParts: ({ checklistId, name }) => ['checklistColumn', checklistId, name],
+  },
   den: {
     labelField: 'label',
     fields: {

@@ -1,9 +1,9 @@
-import type { HouseholdRsvp, RsvpAnswer } from '../../generated/api'
+import type { HouseholdRsvp } from '../../generated/api'
 import { MAX_ANSWER_AGE_MS, MAX_PARTY_COUNT } from '../limits'
 
 /** How many people of a household an RSVP covers. */
 export type Party = Pick<HouseholdRsvp, 'adults' | 'scouts' | 'siblingCount'>
-export type RsvpValues = Party & { answer: RsvpAnswer }
+export type RsvpValues = Party & Pick<HouseholdRsvp, 'answer' | 'questionAnswer'>
 
 export const RSVP_ANSWERS = ['yes', 'maybe', 'no'] as const
 export const PARTY_FIELDS = ['adults', 'scouts', 'siblingCount'] as const
@@ -12,8 +12,9 @@ export function countPeople({ adults, scouts, siblingCount }: Party): number {
   return adults + scouts + siblingCount
 }
 
-export function pickRsvpValues({ adults, answer, scouts, siblingCount }: RsvpValues): RsvpValues {
-  return { answer, adults, scouts, siblingCount }
+export function pickRsvpValues(values: RsvpValues): RsvpValues {
+  const { adults, answer, questionAnswer, scouts, siblingCount } = values
+  return { answer, adults, scouts, siblingCount, questionAnswer }
 }
 
 export function findRsvpError(values: RsvpValues): 'emptyParty' | 'outOfRange' | undefined {

@@ -9,12 +9,14 @@ import calendar from './en/calendar.json'
 import calendarImport from './en/calendarImport.json'
 import campouts from './en/campouts.json'
 import chat from './en/chat.json'
+import checklists from './en/checklists.json'
 import common from './en/common.json'
 import dens from './en/dens.json'
 import drafts from './en/drafts.json'
 import errors from './en/errors.json'
 import family from './en/family.json'
 import home from './en/home.json'
+import households from './en/households.json'
 import library from './en/library.json'
 import live from './en/live.json'
 import meetings from './en/meetings.json'
@@ -40,6 +42,7 @@ const en = {
   calendarImport,
   campouts,
   chat,
+  checklists,
   common,
   dens,
   drafts,
@@ -47,13 +50,16 @@ const en = {
   errors: {
     ...errors,
     ...chat.apiErrors,
+    ...checklists.apiErrors,
     ...dens.apiErrors,
+    ...households.apiErrors,
     ...members.apiErrors,
     ...notifications.apiErrors,
     ...responses.apiErrors,
   },
   family,
   home,
+  households,
   library,
   live,
   meetings,

@@ -1,3 +1,4 @@
+import FamilyChecklists from '../../screens/checklists/FamilyChecklists'
 import FamilySignups from '../../screens/family/FamilySignups'
 import ParentPreview from '../../screens/family/ParentPreview'
 import PublishedPlan from '../../screens/family/PublishedPlan'
@@ -9,6 +10,7 @@ import { useCanPlan } from '../roleConditions'
 export const familyGroup = {
   screens: {
     EventReplies: deferScreen(() => EventReplies, { if: useCanPlan }),
+    FamilyChecklists: deferScreen(() => FamilyChecklists),
     FamilySignups: deferScreen(() => FamilySignups),
     LeaderSignups: deferScreen(() => LeaderSignups, { if: useCanPlan }),
     ParentPreview: deferScreen(() => ParentPreview, { if: useCanPlan }),

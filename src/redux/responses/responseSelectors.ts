@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { groupBy, sumBy } from '../../domain/collections'
+import { canNotifyHousehold } from '../../domain/members/households'
 import { getDefaultParty } from '../../domain/responses/defaultParty'
 import {
   calculateHeadcount,
@@ -150,7 +151,7 @@ export const selectEventHeadcount = createSelector(
 export function selectRemindableCount(state: RootState, eventId: string): number {
   const ownHouseholdId = selectPackResponses(state)?.ownHouseholdId
   return filterReplies(selectEventReplies(state, eventId) ?? [], 'noReply').filter(
-    ({ household }) => household.id !== ownHouseholdId || household.memberNames.length > 1,
+    ({ household }) => canNotifyHousehold(household, ownHouseholdId),
   ).length
 }
 

@@ -20,6 +20,7 @@ const SECTIONS = [
       'event_canceled',
       'event_changed',
       'rsvp_request',
+      'checklist_reminder',
       'meeting_published',
     ],
   },

@@ -6,8 +6,8 @@ from django.utils import timezone
 
 from denlight.event_notifications.models import EventEdit
 from denlight.event_notifications.tasks import notify_event_edits
+from denlight.households.joining import join_pack
 from denlight.notifications.tests.support import fetch_notifications
-from denlight.packs.services import join_pack
 from tests.clients import build_change, create_client, push_changes
 from tests.factories import BlockFactory, EventFactory, MeetingFactory, MemberFactory, UserFactory
 

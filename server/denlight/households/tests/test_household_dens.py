@@ -40,7 +40,7 @@ def test_rsvp_authorized_before_a_merge_is_saved_to_the_merged_household(leader,
     link_households(actor=leader, member_id=parent.id, relative_id=leader.id)
 
     rsvp = save_rsvp(
-        user=parent.user,
+        session=parent.user.sessions.create(),
         event_id=event.id,
         household_id=parent.household_id,
         answer="yes",

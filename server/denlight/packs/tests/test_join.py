@@ -17,7 +17,7 @@ def test_joining_again_keeps_the_role(leader):
 
 
 def test_removed_member_cannot_rejoin(pack):
-    member = MemberFactory(pack=pack, removed_at=timezone.now())
+    member = MemberFactory(pack=pack, removed_at=timezone.now(), is_banned=True)
 
     assert post_join(member.user, pack.invite_code).json()["code"] == "member_removed"
 

@@ -73,3 +73,27 @@ def test_query_count_is_constant(leader, path, django_assert_num_queries):
 
     with django_assert_num_queries(expected_count):
         client.get(url)
+
+
+def put_phone_number(member, phone_number):
+    path = f"/packs/{member.pack_id}/membership/phone-number"
+    return create_client(member.user).put(path, {"phoneNumber": phone_number})
+
+
+def test_leader_sees_an_adults_phone_number(leader, parent):
+    put_phone_number(parent, "+1 (612) 555-0142")
+
+    members = create_client(leader.user).get(f"/packs/{leader.pack_id}/members").json()
+
+    assert [member["phoneNumber"] for member in members] == ["", "+1 (612) 555-0142"]
+
+
+@pytest.mark.parametrize("phone_number", ["555-014", "call 6125550142", "6125550142?body=Hi"])
+def test_rejects_text_that_is_not_a_phone_number(parent, phone_number):
+    assert put_phone_number(parent, phone_number).status_code == 400
+
+
+def test_empty_text_removes_the_phone_number(parent):
+    put_phone_number(parent, "612-555-0142")
+
+    assert put_phone_number(parent, "").json()["phoneNumber"] == ""

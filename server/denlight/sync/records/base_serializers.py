@@ -20,6 +20,13 @@ class RecordReferenceField(serializers.PrimaryKeyRelatedField[Any]):
         raise ChangeRejectedError(RejectionReason.PARENT_DELETED, f"{self.field_name} has no row.")
 
 
+class OptionalParentField(RecordReferenceField):
+    """A reference that may be null. If it is set, the record is deleted with its target."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(allow_null=True, required=False, **kwargs)
+
+
 class SetField(serializers.ListField):
     """A list of strings whose concurrent additions and removals merge instead of conflicting."""
 

@@ -9,6 +9,7 @@ from django.db.models import Manager, TextField
 
 from denlight.packs.models import Pack, PlanningRecord
 from denlight.sync.records.base_serializers import (
+    OptionalParentField,
     RecordIdSetField,
     RecordReferenceField,
     RecordSerializer,
@@ -40,6 +41,9 @@ class RecordType:
     # Fields that never conflict: the later update takes precedence.
     last_write_fields: Sequence[str] = ()
     affects_feed: bool = False
+    # Fields of which each household sees only its own part. Updating only these invalidates no
+    # feed, and `before_update` addresses the households concerned.
+    household_fields: Sequence[str] = ()
     # Hooks that may raise ChangeRejectedError or save records of other types. They receive the
     # stored row, and for an update all of its new attributes, which they may change.
     before_update: Callable[[RecordSaver, Any, dict[str, Any]], None] | None = None
@@ -101,13 +105,14 @@ def list_references(record_types: dict[str, RecordType]) -> list[Reference]:
                 references.append(Reference(from_type, name, to_type, str(field.source), "remove"))
             elif isinstance(field, RecordReferenceField):
                 foreign_key = record_type.model._meta.get_field(field.source)
+                is_parent = isinstance(field, OptionalParentField) or not foreign_key.null
                 references.append(
                     Reference(
                         from_type,
                         name,
                         type_names[foreign_key.related_model],
                         foreign_key.attname,
-                        on_delete="clear" if foreign_key.null else "cascade",
+                        on_delete="cascade" if is_parent else "clear",
                         shares_id=foreign_key.one_to_one and not foreign_key.null,
                     )
                 )

@@ -1,5 +1,5 @@
 {% load static %}<!doctype html>
-<html lang="en">
+<html lang="{{ language|default:'en' }}">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -14,6 +14,7 @@
       Denlight
     </header>
     <main>{% block content %}{% endblock %}</main>
-    <footer>Denlight is not affiliated with Scouting America.</footer>
+    {% block sections %}{% endblock %}
+    <footer>{% block footer %}Denlight is not affiliated with Scouting America.{% endblock %}</footer>
   </body>
 </html>

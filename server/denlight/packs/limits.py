@@ -1,0 +1,5 @@
+MAX_UNREGISTERED_HOUSEHOLDS_PER_PACK = 500
+# Active members come first, then the most recent former ones.
+MAX_LISTED_MEMBERS = 2000
+MAX_PHONE_NUMBER_LENGTH = 25
+MIN_PHONE_DIGIT_COUNT = 7
