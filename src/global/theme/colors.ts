@@ -79,7 +79,7 @@ export const DARK_COLORS: Colors = {
 export type Tone =
   'danger' | 'neutral' | 'orange' | 'pink' | 'primary' | 'purple' | 'success' | 'teal' | 'warning'
 
-/** Colors of the logo and the campsite, the same in both schemes. */
+/** Colors of the logo and the illustrations, the same in both schemes. */
 export const ILLUSTRATION_COLORS = {
   star: '#FFFFFF',
   mountain: '#1B3561',
@@ -87,4 +87,6 @@ export const ILLUSTRATION_COLORS = {
   tentFront: '#EEF2FA',
   tentSide: '#9FB2D4',
   light: '#F8BE36',
+  pennant: '#4C74BD',
+  trail: '#2E5493',
 }

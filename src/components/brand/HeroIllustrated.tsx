@@ -1,0 +1,49 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { ILLUSTRATION_COLORS } from '../../global/theme/colors'
+import Column from '../kit/Column'
+import ScreenHero from '../layout/ScreenHero'
+import { CAMPSITE_ASPECT_RATIO } from './ImageCampsite'
+import ImageMedal from './ImageMedal'
+import ImageSignpost from './ImageSignpost'
+
+const DESIGN_WIDTH = 390
+
+/** The size of the area for text at DESIGN_WIDTH, which is clear of the image's bright parts. */
+const ILLUSTRATIONS = {
+  medal: { Image: ImageMedal, minHeight: 92, width: 208 },
+  signpost: { Image: ImageSignpost, minHeight: 76, width: 276 },
+}
+
+type Props = {
+  card?: React.ReactNode
+  children: React.ReactNode
+  illustration: keyof typeof ILLUSTRATIONS
+}
+
+/** A ScreenHero with its text beside an illustration. It grows upward to fit the text. */
+export default function HeroIllustrated(props: Props): React.ReactElement {
+  const { card, children, illustration } = props
+  const { Image, minHeight, width } = ILLUSTRATIONS[illustration]
+  const scale = useWindowDimensions().width / DESIGN_WIDTH
+  const backdrop = (
+    <View style={styles.backdrop}>
+      <View style={styles.image}>
+        <Image />
+      </View>
+    </View>
+  )
+  return (
+    <ScreenHero backdrop={backdrop} card={card} edgeColor={ILLUSTRATION_COLORS.ground}>
+      <Column gap={4} style={[styles.text, { minHeight: minHeight * scale, width: width * scale }]}>
+        {children}
+      </Column>
+    </ScreenHero>
+  )
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, overflow: 'hidden' },
+  image: { aspectRatio: CAMPSITE_ASPECT_RATIO, bottom: 0, position: 'absolute', width: '100%' },
+  text: { justifyContent: 'flex-end', paddingBottom: 6 },
+})
