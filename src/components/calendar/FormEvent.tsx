@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { type Control, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -5,11 +6,12 @@ import type { EventDraft } from '../../domain/calendar/eventDraft'
 import { isEndBeforeStart } from '../../domain/calendar/eventTimes'
 import type { ResolvedEvent } from '../../domain/calendar/planTimes'
 import {
+  createRepeatRule,
   findRepeatError,
   MAX_REPEAT_MONTHS,
-  type RepeatRule,
+  type RepeatChoices,
 } from '../../domain/calendar/repeatRule'
-import { MAX_LOCATION_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits'
+import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits'
 import { selectIsEndExtended } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import InputDens from '../dens/InputDens'
@@ -20,17 +22,21 @@ import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 import { EVENT_TYPE_STYLES, EVENT_TYPES } from './eventTypeStyles'
 import InputEventTimes from './InputEventTimes'
+import InputLocation from './InputLocation'
 import InputRepeat from './InputRepeat'
+import { useListDateWarnings } from './useListDateWarnings'
 
-export type EventFormValues = EventDraft & { repeat: RepeatRule }
+export type EventFormValues = EventDraft & { repeat: RepeatChoices }
 
 type Props = { canRepeat: boolean; control: Control<EventFormValues>; shownEvent?: ResolvedEvent }
 
 export default function FormEvent(props: Props): React.ReactElement {
   const { canRepeat, control, shownEvent } = props
   const { t } = useTranslation()
+  const listDateWarnings = useListDateWarnings()
   const type = useController({ control, name: 'type' }).field
   const denIds = useController({ control, name: 'denIds' }).field
+  const location = useController({ control, name: 'location' }).field
   const times = useController({
     control,
     name: 'times',
@@ -43,9 +49,15 @@ export default function FormEvent(props: Props): React.ReactElement {
   const isEndExtended = useAppSelector(
     (state) => shownEvent && selectIsEndExtended(state, shownEvent, times.field.value),
   )
+  const warnings = listDateWarnings({
+    ...times.field.value,
+    id: shownEvent?.id,
+    location: location.value,
+  })
 
-  function validateRepeat(rule: RepeatRule, values: EventFormValues): string | undefined {
-    const error = findRepeatError(values.times.startDate, rule)
+  function validateRepeat(choices: RepeatChoices, values: EventFormValues): string | undefined {
+    const { startDate } = values.times
+    const error = findRepeatError(startDate, createRepeatRule(startDate, choices))
     return error && t(`calendar.repeat.errors.${error}`, { limit: MAX_REPEAT_MONTHS })
   }
 
@@ -87,14 +99,10 @@ export default function FormEvent(props: Props): React.ReactElement {
           value={repeat.field.value}
         />
       )}
-      <FieldText
-        autoCapitalize="words"
-        control={control}
-        label={t('calendar.editor.location')}
-        maxLength={MAX_LOCATION_LENGTH}
-        name="location"
-        returnKeyType="done"
-      />
+      <InputLocation onChange={location.onChange} value={location.value} />
+      {warnings.map((warning) => (
+        <BannerNotice icon={TriangleAlert} key={warning} message={warning} />
+      ))}
       <InputDens
         date={times.field.value.startDate}
         onChange={denIds.onChange}

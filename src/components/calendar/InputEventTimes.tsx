@@ -1,3 +1,5 @@
+import Plus from 'lucide-react-native/icons/plus'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import {
@@ -5,12 +7,19 @@ import {
   type LocalEventTimes,
   shiftLocalTimes,
 } from '../../domain/calendar/eventTimes'
-import { countMinutesBetween, type LocalDateTime } from '../../domain/time/localTime'
+import {
+  countMinutesBetween,
+  type LocalDate,
+  type LocalDateTime,
+} from '../../domain/time/localTime'
 import { useServices } from '../../global/services/ServicesContext'
 import { useAppSelector } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 import InputDateTime from '../forms/InputDateTime'
 import AppText from '../kit/AppText'
+import ButtonLink from '../kit/ButtonLink'
+import Column from '../kit/Column'
+import Row from '../kit/Row'
 import RowCheckbox from '../kit/RowCheckbox'
 
 type Props = { error?: string; onChange: (times: LocalEventTimes) => void; value: LocalEventTimes }
@@ -21,52 +30,81 @@ export default function InputEventTimes(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const deviceTimeZone = useServices().locale.getTimeZone()
   const timeZone = useAppSelector(selectTimeZone)
+  // Once the user has opened or edited it, the end date stays visible even if it equals the start.
+  const [isEndDateRequested, setIsEndDateRequested] = useState(false)
+  const hasEndDate = isEndDateRequested || value.endDate !== value.startDate
 
   function changeStart(change: Partial<LocalDateTime>): void {
     const start = getLocalStart(value)
     onChange(shiftLocalTimes(value, countMinutesBetween(start, { ...start, ...change })))
   }
 
-  const startTimePart = {
-    label: t('calendar.editor.startTime'),
-    onChange: (time: string) => changeStart({ time }),
-    value: value.startTime,
+  function changeEndDate(endDate: LocalDate): void {
+    setIsEndDateRequested(true)
+    onChange({ ...value, endDate })
   }
-  const endTimePart = {
-    label: t('calendar.editor.endTime'),
-    onChange: (endTime: string) => onChange({ ...value, endTime }),
-    value: value.endTime,
-  }
+
+  const timeParts = value.isAllDay
+    ? undefined
+    : {
+        start: {
+          label: t('calendar.editor.startTime'),
+          onChange: (time: string) => changeStart({ time }),
+          value: value.startTime,
+        },
+        end: {
+          label: t('calendar.editor.endTime'),
+          onChange: (endTime: string) => onChange({ ...value, endTime }),
+          value: value.endTime,
+        },
+      }
   return (
     <>
       <InputDateTime
         date={{
-          label: t('calendar.editor.startDate'),
+          label: t(hasEndDate ? 'calendar.editor.startDate' : 'common.date'),
           onChange: (date) => changeStart({ date }),
           value: value.startDate,
         }}
-        time={value.isAllDay ? undefined : startTimePart}
+        endTime={hasEndDate ? undefined : timeParts?.end}
+        error={hasEndDate ? undefined : error}
+        time={timeParts?.start}
       />
-      <InputDateTime
-        date={{
-          label: t('calendar.editor.endDate'),
-          onChange: (endDate) => onChange({ ...value, endDate }),
-          value: value.endDate,
-        }}
-        error={error}
-        time={value.isAllDay ? undefined : endTimePart}
-      />
+      {hasEndDate && (
+        <InputDateTime
+          date={{
+            label: t('calendar.editor.endDate'),
+            onChange: changeEndDate,
+            value: value.endDate,
+          }}
+          error={error}
+          time={timeParts?.end}
+        />
+      )}
       {!value.isAllDay && timeZone !== deviceTimeZone && (
         <AppText color="textMuted" variant="detail">
           {t('calendar.editor.timeZoneHint', { timeZone: timeZone.replaceAll('_', ' ') })}
         </AppText>
       )}
-      <RowCheckbox
-        isChecked={value.isAllDay}
-        isOutlined
-        onChange={(isAllDay) => onChange({ ...value, isAllDay })}
-        title={t('calendar.allDay')}
-      />
+      <Row gap={12}>
+        <Column flexGrow>
+          <RowCheckbox
+            isChecked={value.isAllDay}
+            isOutlined
+            onChange={(isAllDay) => onChange({ ...value, isAllDay })}
+            title={t('calendar.allDay')}
+          />
+        </Column>
+        {!hasEndDate && (
+          <Column flexGrow>
+            <ButtonLink
+              icon={Plus}
+              label={t('calendar.editor.addEndDate')}
+              onPress={() => setIsEndDateRequested(true)}
+            />
+          </Column>
+        )}
+      </Row>
     </>
   )
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import {
   createRepeatRule,
   REPEAT_FREQUENCIES,
-  type RepeatRule,
+  type RepeatChoices,
   WEEK_ORDINALS,
 } from '../../domain/calendar/repeatRule'
 import { formatDate } from '../../domain/time/formatting'
@@ -16,16 +16,15 @@ import ChipRow from '../kit/ChipRow'
 
 type Props = {
   error?: string
-  onChange: (rule: RepeatRule) => void
+  onChange: (choices: RepeatChoices) => void
   startDate: LocalDate
-  value: RepeatRule
+  value: RepeatChoices
 }
 
 export default function InputRepeat(props: Props): React.ReactElement {
   const { error, onChange, startDate, value } = props
   const { t } = useTranslation()
-  // Until a frequency is chosen, the rule's defaults follow the start date.
-  const rule = value.frequency === 'never' ? createRepeatRule(startDate) : value
+  const rule = createRepeatRule(startDate, value)
   return (
     <>
       <FormField label={t('calendar.repeat.label')}>
@@ -35,7 +34,7 @@ export default function InputRepeat(props: Props): React.ReactElement {
               isSelected={frequency === rule.frequency}
               key={frequency}
               label={t(`calendar.repeat.frequencies.${frequency}`)}
-              onPress={() => onChange({ ...rule, frequency })}
+              onPress={() => onChange({ ...value, frequency })}
             />
           ))}
         </ChipRow>
@@ -52,7 +51,7 @@ export default function InputRepeat(props: Props): React.ReactElement {
                 key={ordinal}
                 label={t(`calendar.repeat.ordinals.${ordinal}`)}
                 onPress={() =>
-                  onChange({ ...rule, ordinals: toggleSelection(rule.ordinals, ordinal) })
+                  onChange({ ...value, ordinals: toggleSelection(rule.ordinals, ordinal) })
                 }
                 role="checkbox"
               />
@@ -64,7 +63,7 @@ export default function InputRepeat(props: Props): React.ReactElement {
         <InputDateTime
           date={{
             label: t('calendar.repeat.until'),
-            onChange: (untilDate) => onChange({ ...rule, untilDate }),
+            onChange: (untilDate) => onChange({ ...value, untilDate }),
             value: rule.untilDate,
           }}
           error={error}

@@ -6,7 +6,6 @@ import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useTranslation } from 'react-i18next'
 
 import type { ResolvedEvent } from '../../domain/calendar/planTimes'
-import type { Event } from '../../generated/api'
 import {
   cancelEvent,
   deleteEventsWithUndo,
@@ -49,7 +48,11 @@ export default function SectionEventActions(props: Props): React.ReactElement {
     dispatch(toastShown(t('calendar.cancel.restored')))
   }
 
-  async function deleteEvents(followingEvents: Event[]): Promise<void> {
+  async function deleteEvents(): Promise<void> {
+    const followingEvents = await chooseSeriesScope(event.record)
+    if (!followingEvents) {
+      return
+    }
     const events = [event.record, ...followingEvents]
     if (await confirmDeletion(events.map(({ id }) => id))) {
       navigation.goBack()
@@ -83,9 +86,7 @@ export default function SectionEventActions(props: Props): React.ReactElement {
         )}
         <RowItem
           leading={<TileIcon icon={Trash2} tone="danger" />}
-          onPress={() =>
-            chooseSeriesScope(event.record, t('calendar.series.deleteTitle'), deleteEvents)
-          }
+          onPress={deleteEvents}
           title={t('calendar.detail.delete')}
           titleColor="danger"
           trailing={null}

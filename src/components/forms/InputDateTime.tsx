@@ -15,53 +15,61 @@ const DATE_FIELD_WIDTH = 194
 const TIME_FIELD_WIDTH = 128
 
 type Part = { label: string; onChange: (value: string) => void; value: string }
+type PartName = 'date' | 'endTime' | 'time'
 
-type Props = { date: Part; error?: string; time?: Part }
+type Props = Partial<Record<PartName, Part>> & { error?: string }
 
-/** A LocalDate field, an optional ClockTime field beside it, and the platform's picker for both. */
+/**
+ * A LocalDate field, a ClockTime field beside it, and the platform's picker for both. With an
+ * `endTime`, the two times share a row below the date.
+ */
 export default function InputDateTime(props: Props): React.ReactElement {
-  const { date, error, time } = props
+  const { date, endTime, error } = props
   const { DateTimePicker } = useServices()
   const { formatTime } = useClockFormat()
-  const [openMode, setOpenMode] = useState<'date' | 'time' | null>(null)
-  const openPart = openMode && props[openMode]
+  const [openName, setOpenName] = useState<PartName | null>(null)
+  const openPart = openName && props[openName]
 
-  function togglePicker(mode: 'date' | 'time'): void {
+  function togglePicker(name: PartName): void {
     Keyboard.dismiss()
-    setOpenMode(mode === openMode ? null : mode)
+    setOpenName(name === openName ? null : name)
+  }
+
+  function renderField(name: PartName): React.ReactElement | undefined {
+    const part = props[name]
+    const isDate = name === 'date'
+    return (
+      part && (
+        <InputChoice
+          icon={isDate ? CalendarIcon : Clock}
+          isExpanded={openName === name}
+          isInvalid={error !== undefined && (!endTime || name === 'endTime')}
+          label={part.label}
+          onPress={() => togglePicker(name)}
+          preferredWidth={isDate ? DATE_FIELD_WIDTH : TIME_FIELD_WIDTH}
+          text={isDate ? formatDate(part.value, 'full') : formatTime(part.value)}
+        />
+      )
+    )
   }
 
   return (
     <Column gap={6}>
-      <Row flexWrap gap={12}>
-        <InputChoice
-          icon={CalendarIcon}
-          isExpanded={openMode === 'date'}
-          isInvalid={error !== undefined}
-          label={date.label}
-          onPress={() => togglePicker('date')}
-          preferredWidth={DATE_FIELD_WIDTH}
-          text={formatDate(date.value, 'full')}
-        />
-        {time && (
-          <InputChoice
-            icon={Clock}
-            isExpanded={openMode === 'time'}
-            isInvalid={error !== undefined}
-            label={time.label}
-            onPress={() => togglePicker('time')}
-            preferredWidth={TIME_FIELD_WIDTH}
-            text={formatTime(time.value)}
-          />
-        )}
-      </Row>
+      <Column gap={12}>
+        {date && endTime && <Row>{renderField('date')}</Row>}
+        <Row flexWrap gap={12}>
+          {!endTime && renderField('date')}
+          {renderField('time')}
+          {renderField('endTime')}
+        </Row>
+      </Column>
       <TextFieldError message={error} />
       {openPart && (
         <DateTimePicker
-          key={openMode}
+          key={openName}
           {...openPart}
-          mode={openMode}
-          onClose={() => setOpenMode(null)}
+          mode={openName === 'date' ? 'date' : 'time'}
+          onClose={() => setOpenName(null)}
         />
       )}
     </Column>

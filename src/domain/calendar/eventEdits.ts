@@ -4,19 +4,23 @@ import { v4 as createUuid } from 'uuid'
 import type { Event } from '../../generated/api'
 import { convertStoredEvents } from '../calendarImport/comparableEvents'
 import { listExclusionIds } from '../calendarImport/importIds'
+import { buildRecord } from '../records/buildRecord'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/changes'
-import { findRecords, listRecords, type Tables } from '../records/tables'
-import { addDays, countDaysBetween, countMinutesBetween, type LocalDate } from '../time/localTime'
+import { listRecords, type Tables } from '../records/tables'
+import { countMinutesBetween, type LocalDate } from '../time/localTime'
 import { convertToDraft, type EventDraft } from './eventDraft'
 import {
   convertToEventTimes,
   convertToLocalTimes,
+  type EventTimes,
   getLocalStart,
   type LocalEventTimes,
   moveToDate,
   shiftLocalTimes,
 } from './eventTimes'
 import type { ResolvedEvent } from './planTimes'
+import { describeSeries } from './series'
+import { movePatternDate } from './seriesPattern'
 
 export type EventEdit = {
   draft: EventDraft
@@ -26,19 +30,14 @@ export type EventEdit = {
   shownEvent: ResolvedEvent
 }
 
+type TimesEdit = Omit<EventEdit, 'draft'> & Pick<EventDraft, 'times'>
+
 export function createEventRecord({ times, ...details }: EventDraft, timeZone: string): Event {
-  return {
+  return buildRecord('event', {
     ...details,
     ...convertToEventTimes(times, timeZone),
     id: createUuid(),
-    seriesId: null,
-    canceledAt: null,
-    cancelReason: '',
-    sourceId: null,
-    sourceUid: '',
-    recurrenceId: '',
-    lastImportedValues: null,
-  }
+  })
 }
 
 /** Starts a series with `firstEvent`, and creates a copy of `draft` on each of `dates`. */
@@ -61,22 +60,42 @@ export function buildSeries(
   ]
 }
 
-export function listFollowingEvents(tables: Tables, event: Event): Event[] {
-  const series = event.seriesId ? findRecords(tables, 'event', 'seriesId', event.seriesId) : []
-  return series.filter(({ id, start }) => id !== event.id && start >= event.start)
-}
-
 /** Writes only what the edit changed, so each following event keeps its own other values. */
-export function buildEventUpdates(edit: EventEdit, timeZone: string): Change[] {
+export function buildEventUpdates(tables: Tables, edit: EventEdit, timeZone: string): Change[] {
   const { draft, followingEvents, shownEvent } = edit
   const { times, ...details } = draft
-  const update = buildUpdate('event', shownEvent.record, details)
-  const isMoved = !isEqual(times, convertToDraft(shownEvent, timeZone).times)
-  return [
-    update,
-    ...followingEvents.map((event) => buildUpdate('event', event, { ...update.values })),
-    ...(isMoved ? buildEventMoves(edit, timeZone) : []),
-  ]
+  const changedDetails = buildUpdate('event', shownEvent.record, details).values
+  const newTimes = calculateNewTimes(tables, { followingEvents, shownEvent, times }, timeZone)
+  return [shownEvent.record, ...followingEvents].map((event) =>
+    buildUpdate('event', event, { ...changedDetails, ...newTimes.get(event.id) }),
+  )
+}
+
+/**
+ * Maps the id of each event of `edit` to its new times, and is empty if the edit changed none.
+ * Following events keep the series' pattern, and take the clock times if those changed.
+ */
+export function calculateNewTimes(
+  tables: Tables,
+  edit: TimesEdit,
+  timeZone: string,
+): Map<string, EventTimes> {
+  const { followingEvents, shownEvent, times } = edit
+  const shownTimes = convertToDraft(shownEvent, timeZone).times
+  const newTimes = new Map<string, EventTimes>()
+  if (isEqual(times, shownTimes)) {
+    return newTimes
+  }
+  const { pattern } = describeSeries(tables, shownEvent.record, timeZone)
+  const move = { from: shownTimes.startDate, to: times.startDate }
+  const isDateOnlyEdit = isEqual(moveToDate(shownTimes, move.to), times)
+  for (const event of followingEvents) {
+    const ownTimes = convertToLocalTimes(event, timeZone)
+    const startDate = movePatternDate(ownTimes.startDate, pattern, move)
+    const movedTimes = moveToDate(isDateOnlyEdit ? ownTimes : times, startDate)
+    newTimes.set(event.id, convertToEventTimes(movedTimes, timeZone))
+  }
+  return newTimes.set(shownEvent.id, convertToEventTimes(getStoredTimes(edit, timeZone), timeZone))
 }
 
 /** Also excludes imported events from their source, so that the next import leaves them out. */
@@ -95,34 +114,11 @@ export function buildEventDeletes(tables: Tables, events: readonly Event[]): Cha
   return [...events.map((event) => buildDelete('event', event)), ...exclusions]
 }
 
-/** Following events shift by the same number of days, and take the clock times if those changed. */
-function buildEventMoves(edit: EventEdit, timeZone: string): Change[] {
-  const { draft, followingEvents, shownEvent } = edit
-  const shownTimes = convertToDraft(shownEvent, timeZone).times
-  const dayOffset = countDaysBetween(shownTimes.startDate, draft.times.startDate)
-  const isDateOnlyEdit = isEqual(moveToDate(shownTimes, draft.times.startDate), draft.times)
-
-  function buildMove(event: Event, localTimes: LocalEventTimes): Change {
-    return buildUpdate('event', event, convertToEventTimes(localTimes, timeZone))
-  }
-
-  function buildFollowingMove(event: Event): Change {
-    const ownTimes = convertToLocalTimes(event, timeZone)
-    const startDate = addDays(ownTimes.startDate, dayOffset)
-    return buildMove(event, moveToDate(isDateOnlyEdit ? ownTimes : draft.times, startDate))
-  }
-
-  return [
-    buildMove(shownEvent.record, getStoredTimes(edit, timeZone)),
-    ...followingEvents.map(buildFollowingMove),
-  ]
-}
-
 /** The shown end may be a plan's. It is stored only if the edit changed the event's duration. */
-function getStoredTimes({ draft, shownEvent }: EventEdit, timeZone: string): LocalEventTimes {
+function getStoredTimes({ shownEvent, times }: TimesEdit, timeZone: string): LocalEventTimes {
   const shownTimes = convertToDraft(shownEvent, timeZone).times
-  const minutes = countMinutesBetween(getLocalStart(shownTimes), getLocalStart(draft.times))
-  return isEqual(shiftLocalTimes(shownTimes, minutes), draft.times)
+  const minutes = countMinutesBetween(getLocalStart(shownTimes), getLocalStart(times))
+  return isEqual(shiftLocalTimes(shownTimes, minutes), times)
     ? shiftLocalTimes(convertToDraft(shownEvent.record, timeZone).times, minutes)
-    : draft.times
+    : times
 }

@@ -3,7 +3,7 @@ import { createRepeatRule, findRepeatError, listRepeatDates, type RepeatRule } f
 const FIRST_TUESDAY = '2027-01-05'
 
 function buildRule(values: Partial<RepeatRule>) {
-  return { ...createRepeatRule(FIRST_TUESDAY), ...values }
+  return createRepeatRule(FIRST_TUESDAY, values)
 }
 
 test('a weekly rule includes its until date', () => {

@@ -1,17 +1,11 @@
-import {
-  addDays,
-  addMonths,
-  getMonthStart,
-  type LocalDate,
-  parseLocalDate,
-} from '../time/localTime'
+import { addDays, addMonths, getMonthStart, type LocalDate } from '../time/localTime'
 
 export const REPEAT_FREQUENCIES = ['never', 'weekly', 'biweekly', 'monthly'] as const
 export const WEEK_ORDINALS = ['first', 'second', 'third', 'fourth', 'last'] as const
 export const MAX_REPEAT_MONTHS = 24
+export const WEEK_DAYS = 7
 
 const DEFAULT_REPEAT_MONTHS = 4
-const WEEK_DAYS = 7
 
 export type WeekOrdinal = (typeof WEEK_ORDINALS)[number]
 
@@ -25,11 +19,15 @@ export type RepeatRule = {
 
 export type RepeatError = 'noDates' | 'noOrdinals' | 'tooLong'
 
-export function createRepeatRule(startDate: LocalDate): RepeatRule {
+/** What the user has set of a rule. The other fields follow the event's start date. */
+export type RepeatChoices = Partial<RepeatRule>
+
+export function createRepeatRule(startDate: LocalDate, choices: RepeatChoices = {}): RepeatRule {
   return {
     frequency: 'never',
-    ordinals: WEEK_ORDINALS.filter((ordinal) => matchesOrdinal(startDate, ordinal)).slice(0, 1),
+    ordinals: [getOrdinal(startDate)],
     untilDate: addMonths(startDate, DEFAULT_REPEAT_MONTHS),
+    ...choices,
   }
 }
 
@@ -63,9 +61,13 @@ export function findRepeatError(startDate: LocalDate, rule: RepeatRule): RepeatE
 }
 
 export function matchesOrdinal(date: LocalDate, ordinal: WeekOrdinal): boolean {
-  if (ordinal === 'last') {
-    return getMonthStart(addDays(date, WEEK_DAYS)) !== getMonthStart(date)
-  }
-  const weekIndex = Math.floor((parseLocalDate(date).date() - 1) / WEEK_DAYS)
-  return WEEK_ORDINALS[weekIndex] === ordinal
+  return ordinal === 'last'
+    ? getMonthStart(addDays(date, WEEK_DAYS)) !== getMonthStart(date)
+    : getOrdinal(date) === ordinal
+}
+
+/** Returns 'last' only for the fifth occurrence of a weekday in its month. */
+export function getOrdinal(date: LocalDate): WeekOrdinal {
+  const dayOfMonth = Number(date.slice(8))
+  return WEEK_ORDINALS[Math.floor((dayOfMonth - 1) / WEEK_DAYS)] ?? 'last'
 }

@@ -33,7 +33,7 @@ export function createEvent(
 export function updateEvent(edit: EventEdit, repeatDates: readonly LocalDate[]): AppThunk {
   return (dispatch, getState) => {
     const timeZone = selectTimeZone(getState())
-    const updates = buildEventUpdates(edit, timeZone)
+    const updates = buildEventUpdates(selectTables(getState()), edit, timeZone)
     const seriesChanges = buildSeries(edit.shownEvent.record, edit.draft, repeatDates, timeZone)
     dispatch(saveChanges([...updates, ...seriesChanges]))
   }

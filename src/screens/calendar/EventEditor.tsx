@@ -45,7 +45,7 @@ export default function EventEditor(props: Props): React.ReactElement {
   const shownEvent = isCopy ? undefined : sourceEvent
   const initialDraft = getInitialDraft()
   const { control, formState, handleSubmit } = useForm<EventFormValues>({
-    defaultValues: { ...initialDraft, repeat: createRepeatRule(initialDraft.times.startDate) },
+    defaultValues: { ...initialDraft, repeat: { frequency: 'never' } },
     mode: 'onChange',
   })
   const isRepeating = useWatch({ control, name: 'repeat' }).frequency !== 'never'
@@ -59,13 +59,17 @@ export default function EventEditor(props: Props): React.ReactElement {
     return shownEvent || date < now.date ? draft : moveToFuture(draft, now)
   }
 
-  function saveEvent(draft: EventDraft, repeatDates: LocalDate[]): void {
+  async function saveEvent(draft: EventDraft, repeatDates: LocalDate[]): Promise<void> {
     if (shownEvent) {
-      chooseSeriesScope(shownEvent.record, t('calendar.series.editTitle'), (followingEvents) => {
+      const followingEvents = await chooseSeriesScope(shownEvent.record, {
+        shownEvent,
+        times: draft.times,
+      })
+      if (followingEvents) {
         dispatch(updateEvent({ draft, followingEvents, shownEvent }, repeatDates))
         disableDiscardGuard()
         navigation.goBack()
-      })
+      }
     } else {
       const createdEventId = dispatch(createEvent(draft, repeatDates))
       disableDiscardGuard()
@@ -75,14 +79,16 @@ export default function EventEditor(props: Props): React.ReactElement {
 
   const submitForm = handleSubmit(async ({ repeat, ...values }) => {
     const draft = { ...values, location: values.location.trim(), title: values.title.trim() }
+    const booking = { ...draft.times, id: shownEvent?.id, location: draft.location }
+    const rule = createRepeatRule(booking.startDate, repeat)
     const repeatDates = isRepeating
       ? await showSheet<LocalDate[]>((close) => (
-          <ModalRepeatDates onClose={close} rule={repeat} startDate={draft.times.startDate} />
+          <ModalRepeatDates booking={booking} onClose={close} rule={rule} />
         ))
       : []
     // The screen loses focus on saving, so a second tap during the transition saves nothing.
     if (repeatDates && navigation.isFocused()) {
-      saveEvent(draft, repeatDates)
+      await saveEvent(draft, repeatDates)
     }
   })
 

@@ -7,7 +7,7 @@ export async function startNewEvent(page: Page, title: string, date: string) {
   await tapTab(page, 'Calendar')
   await tapButton(page, 'New event')
   await getField(page, 'Title').fill(title)
-  await pickDateTime(page, 'Start date', date)
+  await pickDateTime(page, 'Date', date)
 }
 
 export async function toggleCheckbox(page: Page, name: RegExp | string) {
