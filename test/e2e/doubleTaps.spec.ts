@@ -1,6 +1,6 @@
 import { getButton, startWithoutAccount, tapButton } from './support/actions'
 import { expect, test } from './support/fixtures'
-import { createBlankMeeting } from './support/meetingActions'
+import { createBlankMeeting, startLive } from './support/meetingActions'
 
 // Each tap lasts 60 ms, as does the pause between them, so they begin 120 ms apart.
 const DOUBLE_TAP = { delay: 60 }
@@ -18,7 +18,7 @@ test('a double tap on Create meeting does not start the live timer', async ({ pa
 test('a double tap on Next advances one block', async ({ page }) => {
   await startWithoutAccount(page)
   await createBlankMeeting(page, { Gather: 10, Flags: 5, Relay: 30 })
-  await tapButton(page, 'Start live')
+  await startLive(page)
 
   await getButton(page, /^Next/).dblclick(DOUBLE_TAP)
 

@@ -125,6 +125,7 @@ test(
     await tapTab(page, 'Meetings')
     await tapButton(page, /Pack Night/)
     await tapButton(page, /^Color Guard Opening/)
+    await tapButton(page, 'Edit')
     await expect(getField(page, 'Notes')).toHaveValue(/CALLER: Color guard, halt/)
     await tapButton(page, 'Save')
     await tapButton(page, 'Back')
@@ -206,7 +207,6 @@ test('the summary takes a rating after sign-in and the age gate', async ({ api, 
   await createMeetingFromTemplate(page)
   await tapButton(page, 'More actions')
   await tapButton(page, 'Mark as done')
-  await tapButton(page, 'Summary')
   const stars = page.getByRole('radiogroup', { name: 'Snowball Relay' }).getByRole('radio')
 
   await stars.last().click()

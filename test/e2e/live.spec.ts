@@ -1,8 +1,19 @@
 import type { Page } from '@playwright/test'
 
-import { getButton, getText, restartApp, startWithoutAccount, tapButton } from './support/actions'
+import { buildBlocks, buildMeeting } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
+import { buildCreate } from '../../src/domain/records/changes'
+import { MINUTE_MS } from '../../src/domain/time/localTime'
+import {
+  getButton,
+  getText,
+  restartApp,
+  signInFromWelcome,
+  startWithoutAccount,
+  tapButton,
+} from './support/actions'
 import { expect, test } from './support/fixtures'
-import { createBlankMeeting } from './support/meetingActions'
+import { createBlankMeeting, createMeetingFromTemplate, startLive } from './support/meetingActions'
 
 const BLOCKS = { Gather: 10, Flags: 5, Relay: 30 }
 
@@ -10,15 +21,10 @@ function getTime(clockTime: string) {
   return new Date(`2027-01-19T${clockTime}-06:00`)
 }
 
-async function startLive(page: Page, blocks: Record<string, number>) {
+async function startNewMeeting(page: Page, blocks: Record<string, number>) {
   await startWithoutAccount(page)
   await createBlankMeeting(page, blocks)
-  await tapStartLive(page)
-}
-
-async function tapStartLive(page: Page) {
-  await tapButton(page, 'Start live')
-  await expect(page.getByRole('timer')).toBeVisible()
+  await startLive(page)
 }
 
 async function startLiveAt(page: Page, clockTime: string) {
@@ -26,12 +32,12 @@ async function startLiveAt(page: Page, clockTime: string) {
   await startWithoutAccount(page)
   await createBlankMeeting(page, BLOCKS)
   await page.clock.setFixedTime(getTime(clockTime))
-  await tapStartLive(page)
+  await startLive(page)
 }
 
 test('stays awake with the next block visible', { tag: '@acceptance-2' }, async ({ page }) => {
   await page.clock.install()
-  await startLive(page, BLOCKS)
+  await startNewMeeting(page, BLOCKS)
 
   await page.clock.fastForward('05:00')
 
@@ -42,7 +48,7 @@ test('stays awake with the next block visible', { tag: '@acceptance-2' }, async 
 
 test('fires a cue with one minute left', { tag: '@acceptance-3' }, async ({ page }) => {
   await page.clock.install()
-  await startLive(page, { Song: 2 })
+  await startNewMeeting(page, { Song: 2 })
   await expect(page.locator('body')).not.toHaveAttribute('data-played-cues')
 
   await page.clock.runFor('01:00')
@@ -85,12 +91,20 @@ test('the summary shows actual times and skipped blocks', async ({ page }) => {
   await expect(getText(page, /^(12 of 10|Skipped|33 of 30)$/)).toHaveCount(3)
 })
 
-test('a practice run leaves the meeting a draft', async ({ page }) => {
-  await startLiveAt(page, '09:00')
+/** Six taps from the first launch. */
+async function startFirstPractice(page: Page) {
+  await page.clock.setFixedTime(getTime('09:00'))
+  await startWithoutAccount(page)
+  await createMeetingFromTemplate(page)
+  await tapButton(page, 'Start live')
+  await tapButton(page, /^Practice/)
+}
+
+test('a practice leaves the meeting a draft', async ({ page }) => {
+  await startFirstPractice(page)
 
   await tapButton(page, 'All blocks')
-  await tapButton(page, 'Finish meeting')
-  await tapButton(page, 'It was practice')
+  await tapButton(page, 'Finish practice')
   await tapButton(page, 'Done')
 
   await expect(getText(page, 'Draft')).toBeVisible()
@@ -106,7 +120,7 @@ test('a double tap on the last Next does not finish the meeting', async ({ page 
 })
 
 test('a running timer stays reachable after its meeting is marked done', async ({ page }) => {
-  await startLive(page, BLOCKS)
+  await startNewMeeting(page, BLOCKS)
   await tapButton(page, 'Leave the live view')
 
   await tapButton(page, 'More actions')
@@ -114,3 +128,61 @@ test('a running timer stays reachable after its meeting is marked done', async (
 
   await expect(getButton(page, 'Back to live')).toBeVisible()
 })
+
+test(
+  'a co-leader follows, then takes over',
+  { tag: '@follow-live' },
+  async ({ api, openPhone, page }) => {
+    const leader = await api.createLeader()
+    const meeting = buildMeeting()
+    const blocks = buildBlocks(meeting, [
+      { title: 'Gather' },
+      { title: 'Flags' },
+      { minutes: 30, presenter: 'Dana', title: 'Relay' },
+      { title: 'Circle' },
+    ])
+    await pushRecords(leader, [
+      buildCreate('meeting', meeting),
+      ...blocks.map((block) => buildCreate('block', block)),
+    ])
+    const followerPage = await openPhone()
+    await followerPage.clock.setSystemTime(Date.now() + 20 * MINUTE_MS)
+    await signInFromWelcome(followerPage, await api.createColeader(leader, 'Dana Wu'))
+    await signInFromWelcome(page, leader)
+
+    await test.step("a follower with a fast clock sees the runner's countdown", async () => {
+      await startLive(page)
+      await tapButton(followerPage, 'Follow live')
+      await expect(followerPage.getByRole('timer')).toContainText(/^9:\d\d/)
+      await expect(getText(followerPage, /^Your part, Relay, starts at about/)).toBeVisible()
+    })
+
+    await test.step('the runner continues offline', async () => {
+      await page.context().setOffline(true)
+      await tapButton(page, 'Next')
+      await tapButton(page, 'Next')
+      await expect(getText(page, 'Block 3 of 4')).toBeVisible()
+      await expect(getText(followerPage, 'Block 1 of 4')).toBeVisible()
+    })
+
+    await test.step('the follower catches up when the runner reconnects', async () => {
+      await page.context().setOffline(false)
+      await expect(getText(followerPage, "You're on: Relay is your part.")).toBeVisible()
+      await expect(followerPage.getByRole('timer')).toContainText(/^29:\d\d/)
+    })
+
+    await test.step('taking over swaps the roles', async () => {
+      await tapButton(followerPage, 'Take over')
+      await tapButton(followerPage, 'Run it on this phone')
+      await tapButton(followerPage, 'Next')
+      await expect(getText(page, 'Block 4 of 4')).toBeVisible()
+      await expect(getText(page, /^Dana Wu.* has the timer/)).toBeVisible()
+    })
+
+    await test.step('both phones end on the summary', async () => {
+      await tapButton(followerPage, 'Finish')
+      await expect(getText(followerPage, /^Ended \d+ min early/)).toBeVisible()
+      await expect(getText(page, /^Ended \d+ min early/)).toBeVisible()
+    })
+  },
+)

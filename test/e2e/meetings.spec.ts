@@ -77,6 +77,7 @@ test('a saved template starts a meeting after a restart', async ({ page }) => {
   await createBlankMeeting(page, BLOCKS)
   await tapButton(page, 'More actions')
   await tapButton(page, 'Save as template')
+  await tapButton(page, 'Save template')
   await restartApp(page)
 
   await tapTab(page, 'Meetings')

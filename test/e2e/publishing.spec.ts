@@ -24,7 +24,7 @@ import {
 } from './support/actions'
 import { expect, test } from './support/fixtures'
 import { submitInviteCode } from './support/joinActions'
-import { createMeetingFromTemplate } from './support/meetingActions'
+import { createMeetingFromTemplate, startLive } from './support/meetingActions'
 
 const PRIVATE_MARKER = 'Zzprivate'
 
@@ -55,10 +55,10 @@ test('a leader goes from Welcome to a plan that a parent sees', async ({
   openPhone,
   page,
 }) => {
-  await test.step('five taps start a pack night', async () => {
+  await test.step('six taps start a pack night', async () => {
     await startWithoutAccount(page)
     await createMeetingFromTemplate(page)
-    await tapButton(page, 'Start live')
+    await startLive(page)
     await expect(page.getByRole('timer')).toBeVisible()
     await tapButton(page, 'Leave the live view')
   })

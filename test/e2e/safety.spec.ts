@@ -1,6 +1,6 @@
 import { getField, getText, startWithoutAccount, tapButton, tapTab } from './support/actions'
 import { expect, test } from './support/fixtures'
-import { createMeetingFromTemplate } from './support/meetingActions'
+import { createMeetingFromTemplate, startLive } from './support/meetingActions'
 
 test.beforeEach(({ page }) => startWithoutAccount(page))
 
@@ -18,7 +18,7 @@ test('search finds the lightning steps offline', async ({ context, page }) => {
 
 test('a section is two taps from the live view', async ({ page }) => {
   await createMeetingFromTemplate(page)
-  await tapButton(page, 'Start live')
+  await startLive(page)
 
   await tapButton(page, 'Safety')
   await tapButton(page, 'Choking')

@@ -76,7 +76,6 @@ test('in a meeting', async ({ page }) => {
   await tapButton(page, 'Back')
   await tapButton(page, 'More actions')
   await tapButton(page, 'Mark as done')
-  await tapButton(page, 'Summary')
   await captureScreen(page, 'library-summary-ratings')
 })
 

@@ -4,6 +4,7 @@ import {
   addBlock,
   createBlankMeeting,
   createMeetingFromTemplate,
+  startLive,
 } from '../e2e/support/meetingActions'
 import { captureScreen } from './captureScreen'
 
@@ -33,6 +34,7 @@ test('planning', async ({ page }) => {
   await captureScreen(page, 'publish-needs-pack')
   await tapButton(page, 'Not now')
   await tapButton(page, /^Paper Plane Runway/)
+  await tapButton(page, 'Edit')
   await captureScreen(page, 'block-sheet')
   await tapButton(page, 'Delete')
   await tapChip(page, 'Notes')
@@ -47,19 +49,17 @@ test('planning', async ({ page }) => {
 
 test('live', async ({ page }) => {
   const setTime = (time: string) => page.clock.setFixedTime(new Date(`2027-01-19T${time}-06:00`))
-  await setTime('18:30')
+  await setTime('09:00')
   await startWithoutAccount(page)
   await createMeetingFromTemplate(page)
-  await tapButton(page, 'Start live')
+  await setTime('18:30')
+  await startLive(page)
   for (const time of ['18:40', '18:45']) {
     await setTime(time)
     await tapButton(page, 'Next')
   }
   await setTime('18:51:43')
   await captureScreen(page, 'live')
-  await tapButton(page, 'Script')
-  await captureScreen(page, 'live-script')
-  await tapButton(page, 'Show the timer')
   await setTime('18:59:18')
   await captureScreen(page, 'live-last-minute')
   await tapButton(page, 'Pause')
@@ -89,6 +89,6 @@ test('very long text', async ({ page }) => {
   await tapChip(page, '30')
   await tapButton(page, 'Add block')
   await captureScreen(page, 'editor-long-text')
-  await tapButton(page, 'Start live')
+  await startLive(page)
   await captureScreen(page, 'live-long-text')
 })

@@ -1,6 +1,6 @@
 import { getButton, getField, startWithoutAccount, tapButton, tapTab } from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
-import { createMeetingFromTemplate } from '../e2e/support/meetingActions'
+import { createMeetingFromTemplate, startLive } from '../e2e/support/meetingActions'
 import { captureScreen } from './captureScreen'
 
 test.beforeEach(({ page }) => startWithoutAccount(page))
@@ -38,6 +38,6 @@ test('entry points', async ({ page }) => {
   await tapTab(page, 'Home')
   await captureScreen(page, 'safety-from-home')
   await createMeetingFromTemplate(page)
-  await tapButton(page, 'Start live')
+  await startLive(page)
   await captureScreen(page, 'safety-from-live')
 })

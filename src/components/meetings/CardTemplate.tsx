@@ -1,8 +1,6 @@
-import Trash2 from 'lucide-react-native/icons/trash-2'
+import Eye from 'lucide-react-native/icons/eye'
 import { useTranslation } from 'react-i18next'
 
-import { calculateTotalMinutes } from '../../domain/meetings/schedule'
-import { joinDetails } from '../../domain/text'
 import type { Template } from '../../generated/api'
 import ButtonIcon from '../kit/ButtonIcon'
 import Card from '../kit/Card'
@@ -11,20 +9,30 @@ import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import TextPair from '../kit/TextPair'
 import TouchArea from '../kit/TouchArea'
+import { useShowSheet } from '../sheets/useShowSheet'
 import BarTimeline from './BarTimeline'
+import { formatPlanSize } from './formatPlanSize'
+import ModalTemplatePreview from './ModalTemplatePreview'
 import { useCreateMeeting } from './useCreateMeeting'
 
-type Props = { eventId?: string; onDelete?: () => void; template: Template }
+type Props = { eventId?: string; template: Template }
 
 export default function CardTemplate(props: Props): React.ReactElement {
-  const { eventId, onDelete, template } = props
+  const { eventId, template } = props
   const { blocks, title } = template
   const { t } = useTranslation()
   const createMeeting = useCreateMeeting()
-  const detail = joinDetails(
-    t('common.minutes', { count: calculateTotalMinutes(blocks) }),
-    t('meetings.blockCount', { count: blocks.length }),
-  )
+  const showSheet = useShowSheet()
+
+  async function showPreview(): Promise<void> {
+    const chosen = await showSheet<Template>((close) => (
+      <ModalTemplatePreview onClose={close} template={template} />
+    ))
+    if (chosen) {
+      await createMeeting({ title: chosen.title, blocks: chosen.blocks, eventId })
+    }
+  }
+
   return (
     <Card>
       <Row>
@@ -33,19 +41,17 @@ export default function CardTemplate(props: Props): React.ReactElement {
           style={layoutStyles.grow}>
           <Column>
             <Row>
-              <TextPair detail={detail} title={title} />
+              <TextPair detail={formatPlanSize(blocks)} title={title} />
             </Row>
             <BarTimeline blocks={blocks} />
           </Column>
         </TouchArea>
-        {onDelete && (
-          <ButtonIcon
-            color="textMuted"
-            icon={Trash2}
-            label={t('meetings.templates.delete', { title })}
-            onPress={onDelete}
-          />
-        )}
+        <ButtonIcon
+          color="textMuted"
+          icon={Eye}
+          label={t('meetings.templates.preview', { title })}
+          onPress={showPreview}
+        />
       </Row>
     </Card>
   )

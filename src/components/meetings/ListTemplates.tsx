@@ -4,9 +4,8 @@ import { SectionList } from 'react-native'
 import { BUILT_IN_TEMPLATES } from '../../domain/library/builtInTemplates'
 import { matchesQuery } from '../../domain/text'
 import type { Template } from '../../generated/api'
-import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { useAppSelector } from '../../redux/hooks'
 import { selectTemplates } from '../../redux/meetings/meetingSelectors'
-import { deleteWithUndo } from '../../redux/planning/planningThunks'
 import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import { layoutStyles } from '../kit/layoutStyles'
 import ListGap from '../kit/ListGap'
@@ -24,17 +23,12 @@ type Props = {
 export default function ListTemplates(props: Props): React.ReactElement {
   const { eventId, header, query = '' } = props
   const { t } = useTranslation()
-  const dispatch = useAppDispatch()
   const savedTemplates = useAppSelector(selectTemplates)
   const isMatch = (template: Template): boolean => matchesQuery(template.title, query)
   const sections = [
     { key: 'saved' as const, data: savedTemplates.filter(isMatch) },
     { key: 'builtIn' as const, data: BUILT_IN_TEMPLATES.filter(isMatch) },
   ]
-
-  function deleteTemplate(template: Template): void {
-    dispatch(deleteWithUndo('template', [template], t('meetings.templates.deleted')))
-  }
 
   const listRef = useScrollToTopRef<SectionList<Template, (typeof sections)[number]>>()
   return (
@@ -45,13 +39,7 @@ export default function ListTemplates(props: Props): React.ReactElement {
       contentContainerStyle={layoutStyles.screenContent}
       keyboardShouldPersistTaps="handled"
       ref={listRef}
-      renderItem={({ item, section }) => (
-        <CardTemplate
-          eventId={eventId}
-          onDelete={section.key === 'saved' ? () => deleteTemplate(item) : undefined}
-          template={item}
-        />
-      )}
+      renderItem={({ item }) => <CardTemplate eventId={eventId} template={item} />}
       renderSectionHeader={({ section }) => (
         <SectionTitle title={t(`meetings.templates.${section.key}`)} variant="overline" />
       )}

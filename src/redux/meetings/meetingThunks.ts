@@ -100,13 +100,6 @@ export function moveBlock(meetingId: string, fromIndex: number, toIndex: number)
   }
 }
 
-export function saveAsTemplate(meetingId: string, title: string): AppThunk {
-  return (dispatch, getState) => {
-    const blocks = selectMeetingBlocks(getState(), meetingId).map(convertToTemplateBlock)
-    dispatch(saveChanges([buildCreate('template', { id: createUuid(), title, blocks })]))
-  }
-}
-
 function buildBlockCreates(
   meetingId: string,
   drafts: readonly BlockDraft[],

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 
-import { getField, pickDateTime, tapButton, tapTab } from './actions'
+import { getButton, getField, pickDateTime, tapButton, tapTab } from './actions'
 
 export async function createBlankMeeting(page: Page, minutesByTitle: Record<string, number> = {}) {
   await tapTab(page, 'Meetings')
@@ -25,4 +25,15 @@ export async function createMeetingFromTemplate(page: Page) {
   await tapButton(page, 'Plan a meeting')
   await tapButton(page, /^Pack Night/)
   await tapButton(page, 'Create meeting')
+}
+
+/** Starts a recorded run. Whether the app first offers practice depends on the time of day. */
+export async function startLive(page: Page) {
+  const startButton = getButton(page, /^Start the meeting now/)
+  await tapButton(page, 'Start live')
+  await startButton.or(page.getByRole('timer')).waitFor()
+  if (await startButton.isVisible()) {
+    await startButton.click()
+  }
+  await page.getByRole('timer').waitFor()
 }

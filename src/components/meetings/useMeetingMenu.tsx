@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Copy from 'lucide-react-native/icons/copy'
 import Globe from 'lucide-react-native/icons/globe'
@@ -10,12 +11,13 @@ import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { buildUpdate } from '../../domain/records/changes'
 import { addDays } from '../../domain/time/localTime'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
+import { selectLiveRole } from '../../redux/live/liveSelectors'
 import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
-import { saveAsTemplate } from '../../redux/meetings/meetingThunks'
 import { saveChanges } from '../../redux/planning/planningThunks'
-import { toastShown } from '../../redux/toast/toastSlice'
 import { useItemAuthoring } from '../library/useItemAuthoring'
 import { useShowActions } from '../sheets/useShowActions'
+import { useShowSheet } from '../sheets/useShowSheet'
+import ModalTemplateSave from './ModalTemplateSave'
 import { useCreateMeeting } from './useCreateMeeting'
 import { useDeleteMeeting } from './useDeleteMeeting'
 
@@ -24,14 +26,15 @@ export function useMeetingMenu(): (meeting: ResolvedMeeting) => void {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const store = useAppStore()
+  const navigation = useNavigation()
+  const showSheet = useShowSheet()
   const showActions = useShowActions()
   const createMeeting = useCreateMeeting()
   const deleteMeeting = useDeleteMeeting()
   const { shareMeeting } = useItemAuthoring()
 
-  function saveTemplate({ id, title }: ResolvedMeeting): void {
-    dispatch(saveAsTemplate(id, title))
-    dispatch(toastShown(t('meetings.templates.savedToast')))
+  function saveTemplate(meeting: ResolvedMeeting): void {
+    showSheet((close) => <ModalTemplateSave meeting={meeting} onClose={close} />)
   }
 
   /** Proposes the same day of the following week, unless that day has passed. */
@@ -43,6 +46,9 @@ export function useMeetingMenu(): (meeting: ResolvedMeeting) => void {
   function toggleCompletion(meeting: ResolvedMeeting): void {
     const completedAt = meeting.completedAt ? null : new Date().toISOString()
     dispatch(saveChanges([buildUpdate('meeting', meeting.record, { completedAt })]))
+    if (completedAt && selectLiveRole(store.getState(), meeting.id) !== 'runner') {
+      navigation.navigate('MeetingSummary', { meetingId: meeting.id })
+    }
   }
 
   return (meeting) =>

@@ -1,0 +1,11 @@
+import { calculateTotalMinutes } from '../../domain/meetings/schedule'
+import { joinDetails } from '../../domain/text'
+import { i18n } from '../../global/translations/i18n'
+
+/** "60 min · 6 blocks" */
+export function formatPlanSize(blocks: readonly { minutes: number }[]): string {
+  return joinDetails(
+    i18n.t('common.minutes', { count: calculateTotalMinutes(blocks) }),
+    i18n.t('meetings.blockCount', { count: blocks.length }),
+  )
+}
