@@ -8,6 +8,7 @@ import { buildDen } from '../seeding/dens'
 import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../seeding/records'
 import { buildFinishedRun } from '../seeding/runs'
 import type { DemoEvents, EventName } from './buildEvents'
+import { buildProgressChanges } from './buildProgressChanges'
 import { HOUSEHOLDS } from './households'
 
 type RankedScout = Scout & { rank: Rank }
@@ -120,7 +121,11 @@ export function buildMeetingChanges(events: DemoEvents, pack: Pack): Change[] {
       ...buildAwards(agenda, meeting, scouts).map((award) => buildCreate('awardItem', award)),
     ]
   })
-  return [...scouts.map((scout) => buildCreate('scout', scout)), ...meetingChanges]
+  return [
+    ...scouts.map((scout) => buildCreate('scout', scout)),
+    ...meetingChanges,
+    ...buildProgressChanges(scouts, pack),
+  ]
 }
 
 function buildScouts(pack: Pack): RankedScout[] {

@@ -9,6 +9,7 @@ import { calendarGroup } from './groups/calendarGroup'
 import { calendarImportGroup } from './groups/calendarImportGroup'
 import { campoutGroup } from './groups/campoutGroup'
 import { chatGroup } from './groups/chatGroup'
+import { denGroup } from './groups/denGroup'
 import { draftGroup } from './groups/draftGroup'
 import { familyGroup } from './groups/familyGroup'
 import { libraryGroup } from './groups/libraryGroup'
@@ -36,6 +37,7 @@ export const RootStack = createStackNavigator({
     calendarImportGroup,
     campoutGroup,
     chatGroup,
+    denGroup,
     draftGroup,
     familyGroup,
     libraryGroup,

@@ -1,6 +1,7 @@
 import { createFakeCredential } from '../../dev/fakeApi/createFakeApi'
 import { createPackWithGroup, postMessages } from '../../dev/seeding/chat'
 import { createChecklist } from '../../dev/seeding/checklists'
+import { buildDen } from '../../dev/seeding/dens'
 import { createUnregisteredHousehold } from '../../dev/seeding/households'
 import {
   buildAwardItem,
@@ -29,11 +30,13 @@ export async function createPackFixture() {
   const { event, sheet } = await createEventWithSheet(leader)
   const { changes, meeting } = buildPublishedMeeting()
   const blocks = buildBlocks(meeting, [{ title: 'Flag Ceremony' }, { title: 'Knot Relay' }])
-  const scout = buildScout()
+  const den = buildDen('Bear', leader.membership.pack)
+  const scout = buildScout({ denId: den.id })
   const trip = buildTrip(3)
   await pushRecords(leader, [
     ...changes,
     ...blocks.map((block) => buildCreate('block', block)),
+    buildCreate('den', den),
     buildCreate('scout', scout),
     buildCreate('awardItem', buildAwardItem({ meetingId: meeting.id, scoutId: scout.id })),
     ...buildTripChanges(trip),
@@ -44,7 +47,20 @@ export async function createPackFixture() {
   await claimSpot(parent.http, sheet.id)
   await postMessages(api, leader, channelId, 'Bring a flashlight')
   const invitePreview = await previewInvite((await api.createAdult()).http, leader.inviteCode)
-  return { api, channelId, checklist, event, invitePreview, leader, meeting, packId, parent, trip }
+  return {
+    api,
+    channelId,
+    den,
+    checklist,
+    event,
+    invitePreview,
+    leader,
+    meeting,
+    packId,
+    parent,
+    scout,
+    trip,
+  }
 }
 
 /** Opens a store that is signed in as the pack's `role` and has synced. Requires fake timers. */

@@ -19,6 +19,7 @@ const AWARD_SHEET = readSheet('Name,Den,Award\nLiam T,Bear,Bobcat')
 
 const getCampoutParams = ({ trip }: PackFixture) => ({ eventId: trip.event.id })
 const getChannelParams = ({ channelId }: PackFixture) => ({ channelId })
+const getDenParams = ({ den }: PackFixture) => ({ denId: den.id })
 const getEventParams = ({ event }: PackFixture) => ({ eventId: event.id })
 const getMeetingParams = ({ meeting }: PackFixture) => ({ meetingId: meeting.id })
 const getPackParams = ({ packId }: PackFixture) => ({ packId })
@@ -37,6 +38,10 @@ export const TAB_CASES: Record<string, ScreenCase> = {
 export const STACK_CASES: Record<string, ScreenCase> = {
   About: { expectedText: /Credits/ },
   AccountDelete: { expectedText: /What is deleted/ },
+  AdventureDetail: {
+    expectedText: /Official requirements/,
+    getParams: ({ den }) => ({ adventureId: 'bobcat-bear', denId: den.id }),
+  },
   AgendaPreview: { expectedText: /Print agenda/, getParams: getMeetingParams },
   AwardCreate: { expectedText: /Ava R/, getParams: getMeetingParams },
   AwardImport: {
@@ -51,6 +56,11 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   ChannelDetail: { expectedText: /Jordan Tate/, getParams: getChannelParams },
   Chat: { expectedText: /Wolf den/ },
   ContactPicker: { expectedText: /Jordan Tate/, getParams: getPackParams },
+  DenAwards: { expectedText: /Nothing to hand out/, getParams: getDenParams },
+  DenDetail: { expectedText: /0 of 8 adventures/, getParams: getDenParams },
+  DenMakeUps: { expectedText: /Everyone is caught up/, getParams: getDenParams },
+  DenMeetings: { expectedText: /No meetings/, getParams: getDenParams },
+  DenProgress: { expectedText: /Ava R/, getParams: getDenParams },
   DraftEditor: { expectedText: /reminder/i, getParams: () => ({ kind: 'reminder' }) },
   Drafts: { expectedText: /Drafts/ },
   EventDetail: { expectedText: /Pinewood Derby/, getParams: getEventParams },
@@ -97,6 +107,7 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   ParentPreview: { expectedText: /Pinewood Derby/ },
   PlanPicker: { expectedText: /Meeting plans/ },
   PosterPreview: { expectedText: /Print poster/ },
+  ProgressPreview: { expectedText: /Print progress/, getParams: getDenParams },
   PublishedPlan: { expectedText: /Knot Relay/, getParams: getMeetingParams, role: 'parent' },
   RosterImport: {
     expectedText: /Liam T/,
@@ -104,6 +115,11 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   },
   Safety: { expectedText: /Choking/ },
   SafetyDetail: { expectedText: /Choking/, getParams: () => ({ sectionId: 'choking' }) },
+  ScoutbookEntries: { expectedText: /All entered/, getParams: getDenParams },
+  ScoutDetail: {
+    expectedText: /Bear Habitat/,
+    getParams: ({ den, scout }) => ({ denId: den.id, scoutId: scout.id }),
+  },
   Scouts: { expectedText: /Ava R/ },
   Settings: { expectedText: /Maria Lopez/ },
   SyncFailures: { expectedText: /All sorted/ },

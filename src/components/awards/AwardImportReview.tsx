@@ -82,7 +82,6 @@ export default function AwardImportReview(props: Props): React.ReactElement {
       <RowImportedAward
         isChecked={preview.isChecked(item)}
         item={item}
-        meetingId={meeting.id}
         onChange={(isChecked) => preview.setChecked(item, isChecked)}
       />
     )

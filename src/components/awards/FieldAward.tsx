@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 
 import { suggestAwards } from '../../domain/awards/awardNames'
+import type { Rank } from '../../domain/dens/ranks'
 import { MAX_TITLE_LENGTH } from '../../domain/limits'
 import { listScoutDens, type RosterScout } from '../../domain/scouts/roster'
 import InputText from '../forms/InputText'
@@ -12,18 +13,24 @@ import Column from '../kit/Column'
 
 const MAX_SUGGESTION_COUNT = 40
 
-type Props = { control: Control<{ award: string }>; scouts: readonly RosterScout[] }
+type Props = {
+  control: Control<{ award: string }>
+  /** The ranks to suggest while none of `scouts` has one. */
+  defaultRanks?: readonly Rank[]
+  scouts: readonly RosterScout[]
+}
 
 /** Free text, with the adventures of the ranks of `scouts` as suggestions. */
 export default function FieldAward(props: Props): React.ReactElement {
-  const { control, scouts } = props
+  const { control, defaultRanks = [], scouts } = props
   const { t } = useTranslation()
   const { field, fieldState } = useController({
     control,
     name: 'award',
     rules: { validate: (text) => text.trim() !== '' || t('awards.field.required') },
   })
-  const ranks = listScoutDens(scouts).flatMap(({ rank }) => rank ?? [])
+  const scoutRanks = listScoutDens(scouts).flatMap(({ rank }) => rank ?? [])
+  const ranks = scoutRanks.length > 0 ? scoutRanks : defaultRanks
   const suggestions = suggestAwards(ranks, field.value).slice(0, MAX_SUGGESTION_COUNT)
 
   function selectSuggestion(name: string): void {

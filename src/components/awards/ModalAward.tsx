@@ -2,11 +2,11 @@ import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { buildUpdate } from '../../domain/records/changes'
 import { formatScoutName } from '../../domain/scouts/names'
 import type { AwardItem } from '../../generated/api'
+import { renameAward } from '../../redux/awards/awardThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
-import { deleteWithUndo, saveChanges } from '../../redux/planning/planningThunks'
+import { deleteWithUndo } from '../../redux/planning/planningThunks'
 import { selectMeetingRoster } from '../../redux/scouts/scoutSelectors'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
@@ -22,11 +22,16 @@ export default function ModalAward(props: Props): React.ReactElement {
   const scout = useAppSelector((state) =>
     selectMeetingRoster(state, item.meetingId).find(({ id }) => id === item.scoutId),
   )
-  const { control, formState, handleSubmit } = useForm({ defaultValues: { award: item.award } })
+  const { control, formState, handleSubmit, setError } = useForm({
+    defaultValues: { award: item.award },
+  })
 
   const submitForm = handleSubmit(({ award }) => {
-    dispatch(saveChanges([buildUpdate('awardItem', item, { award: award.trim() })]))
-    onClose()
+    if (dispatch(renameAward(item, award.trim()))) {
+      onClose()
+    } else {
+      setError('award', { message: t('awards.field.duplicate') })
+    }
   })
 
   function deleteAward(): void {

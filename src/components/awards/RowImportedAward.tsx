@@ -13,23 +13,23 @@ import Tag from '../kit/Tag'
 type Props = {
   isChecked: boolean
   item: ImportedAward
-  meetingId: string
   onChange: (isChecked: boolean) => void
 }
 
 export default function RowImportedAward(props: Props): React.ReactElement {
-  const { isChecked, item, meetingId, onChange } = props
+  const { isChecked, item, onChange } = props
   const { draft, match } = item.recipient
   const { t } = useTranslation()
   const existingMeeting = useAppSelector((state) => selectMeeting(state, item.existingMeetingId))
   const scout = typeof match === 'object' ? match : draft
   const title = joinDetails(formatScoutName(scout), scout.den && formatDen(scout.den))
-  if (item.existingMeetingId === meetingId) {
-    return <RowItem detail={item.award} title={title} titleColor="textMuted" />
+  const detail = joinDetails(item.award, existingMeeting?.title)
+  if (!item.isImportable) {
+    return <RowItem detail={detail} title={title} titleColor="textMuted" />
   }
   return (
     <RowCheckbox
-      detail={joinDetails(item.award, existingMeeting?.title)}
+      detail={detail}
       isChecked={isChecked}
       onChange={onChange}
       title={title}

@@ -8,10 +8,12 @@ import {
 } from '../../domain/awards/matchRecipients'
 import { type ImportedAward, planAwardImport } from '../../domain/awards/planAwardImport'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import { matchImportedAdventures } from '../../domain/progress/importedAdventures'
 import { type ImportedScout, resolveScoutRows } from '../../domain/scouts/roster'
 import { selectAwardsNearDate } from '../../redux/awards/awardSelectors'
 import { selectDenDirectory } from '../../redux/dens/denSelectors'
 import { useAppStore } from '../../redux/hooks'
+import { selectProgressSource } from '../../redux/progress/progressSelectors'
 import { selectRoster } from '../../redux/scouts/scoutSelectors'
 import { useToday } from '../hooks/useToday'
 
@@ -48,8 +50,13 @@ export function useAwardImport(meeting: ResolvedMeeting, rows: readonly AwardRow
   )
   const [checkedByKey, setCheckedByKey] = useState<Record<string, boolean>>({})
   const awards = useMemo(
-    () => planAwardImport(recipients, existingAwards, meeting.id),
-    [existingAwards, meeting.id, recipients],
+    () =>
+      matchImportedAdventures(
+        selectProgressSource(store.getState()),
+        planAwardImport(recipients, existingAwards, meeting.id),
+        meeting.date,
+      ),
+    [existingAwards, meeting.date, meeting.id, recipients, store],
   )
   return {
     ambiguousRecipients: recipients.filter(({ draft, match }) => !match || choices.has(draft)),

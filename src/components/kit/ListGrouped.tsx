@@ -13,7 +13,11 @@ type ListGroup<Item> = {
 
 type Props<Item> = Pick<
   SectionListProps<Item, ListGroup<Item>>,
-  'keyExtractor' | 'ListEmptyComponent' | 'ListHeaderComponent' | 'refreshControl'
+  | 'keyExtractor'
+  | 'ListEmptyComponent'
+  | 'ListFooterComponent'
+  | 'ListHeaderComponent'
+  | 'refreshControl'
 > & { groups: ListGroup<Item>[]; renderRow: (item: Item) => React.ReactElement }
 
 /** A virtualized list with a heading and a card for each group that has rows. */

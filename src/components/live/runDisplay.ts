@@ -21,9 +21,9 @@ export function formatPosition({ role, run }: LiveSession): string {
 }
 
 /** "Ended 4 min late" */
-export function formatPace(run: FinishedRun): string {
+export function formatPace(run: FinishedRun, style: 'pace' | 'shortPace' = 'pace'): string {
   const { minutesLate } = summarizeRun(run)
-  return i18n.t(`live.summary.pace.${getPace(minutesLate)}`, { count: Math.abs(minutesLate) })
+  return i18n.t(`live.summary.${style}.${getPace(minutesLate)}`, { count: Math.abs(minutesLate) })
 }
 
 /** "6:36–7:40 PM" */

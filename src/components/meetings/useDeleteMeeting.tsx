@@ -19,9 +19,10 @@ import { useConfirmEventDeletion } from '../calendar/useConfirmEventDeletion'
 import { useShareEvent } from '../calendar/useShareEvent'
 import { useShowActions } from '../sheets/useShowActions'
 import { useShowSheet } from '../sheets/useShowSheet'
+import { useConfirmProgressLoss } from './useConfirmProgressLoss'
 
-/** Returns a function that deletes a meeting. For an evening that families expect, it asks first. */
-export function useDeleteMeeting(): (meeting: ResolvedMeeting) => void {
+/** Returns a function that deletes a meeting. It asks if families expect it or it holds progress. */
+export function useDeleteMeeting(): (meeting: ResolvedMeeting) => Promise<void> {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const store = useAppStore()
@@ -29,6 +30,7 @@ export function useDeleteMeeting(): (meeting: ResolvedMeeting) => void {
   const showActions = useShowActions()
   const showSheet = useShowSheet()
   const confirmEventDeletion = useConfirmEventDeletion()
+  const confirmProgressLoss = useConfirmProgressLoss()
   const { shareCancellation } = useShareEvent()
 
   /** Returns the meeting's event if it is upcoming and consists of this published plan. */
@@ -63,7 +65,10 @@ export function useDeleteMeeting(): (meeting: ResolvedMeeting) => void {
     }
   }
 
-  return (meeting) => {
+  return async (meeting) => {
+    if (!(await confirmProgressLoss(meeting))) {
+      return
+    }
     const event = findExpectedEvent(meeting)
     if (!event) {
       deleteMeeting(meeting.id)

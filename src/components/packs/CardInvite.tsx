@@ -2,22 +2,21 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import Share from 'lucide-react-native/icons/share'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import QRCode from 'react-native-qrcode-svg'
 
-import { buildInviteLink, formatInviteCode } from '../../domain/packs/inviteCode'
+import { formatInviteCode } from '../../domain/packs/inviteCode'
 import type { Invite, Pack } from '../../generated/api'
-import { useServices } from '../../global/services/ServicesContext'
-import { useAppTheme } from '../../global/theme/theme'
 import { useAppSelector } from '../../redux/hooks'
 import { rotateInviteCode } from '../../redux/packs/packThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { useConfirmRequest } from '../account/useConfirmRequest'
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
+import ButtonLink from '../kit/ButtonLink'
 import Card from '../kit/Card'
-import Column from '../kit/Column'
-import Row from '../kit/Row'
+import TouchArea from '../kit/TouchArea'
+import { useShowSheet } from '../sheets/useShowSheet'
+import ImageInviteCode from './ImageInviteCode'
+import ModalInviteCode from './ModalInviteCode'
 import { useShareInvite } from './useShareInvite'
 
 type Props = { invite: Invite; pack: Pack }
@@ -25,11 +24,9 @@ type Props = { invite: Invite; pack: Pack }
 export default function CardInvite(props: Props): React.ReactElement {
   const { invite, pack } = props
   const { t } = useTranslation()
-  const { colors } = useAppTheme()
-  const { appLinkOrigin } = useServices()
   const confirmRequest = useConfirmRequest()
   const shareInvite = useShareInvite()
-  const isNarrowScreen = useIsNarrowScreen()
+  const showSheet = useShowSheet()
   const isOffline = useAppSelector(selectIsOffline)
 
   function confirmNewCode(): void {
@@ -41,53 +38,43 @@ export default function CardInvite(props: Props): React.ReactElement {
     })
   }
 
+  function enlargeCode(): void {
+    showSheet((close) => <ModalInviteCode onClose={close} />)
+  }
+
   return (
-    <Card isRaised>
-      <Row flexWrap gap={12}>
-        <View accessible aria-label={t('packs.invite.qrCode')} role="img" style={styles.qrCode}>
-          <QRCode
-            backgroundColor={colors.onHeader}
-            color={colors.header}
-            quietZone={8}
-            size={isNarrowScreen ? 92 : 104}
-            value={buildInviteLink(appLinkOrigin, invite.code)}
+    <Card style={styles.card}>
+      <TouchArea aria-label={t('packs.invite.enlarge')} onPress={enlargeCode}>
+        <ImageInviteCode code={invite.code} size={58} />
+      </TouchArea>
+      <View style={styles.code}>
+        <AppText selectable testID="invite-code" variant="title">
+          {formatInviteCode(invite.code)}
+        </AppText>
+        <View style={styles.newCode}>
+          <ButtonLink
+            isDisabled={isOffline}
+            label={t('packs.invite.newCode')}
+            onPress={confirmNewCode}
           />
         </View>
-        <Column gap={2} style={styles.code}>
-          <AppText color="textMuted" variant="overline">
-            {t('packs.invite.code')}
-          </AppText>
-          <AppText selectable testID="invite-code" variant={isNarrowScreen ? 'title' : 'headline'}>
-            {formatInviteCode(invite.code)}
-          </AppText>
-          <AppText color="textMuted" variant="detail">
-            {t('packs.invite.validity')}
-          </AppText>
-        </Column>
-      </Row>
-      <Row flexWrap>
-        <ButtonAction
-          flexGrow
-          icon={Share}
-          isCompact
-          label={t('packs.invite.shareLink')}
-          onPress={() => shareInvite(pack, invite)}
-        />
-        <ButtonAction
-          flexGrow
-          icon={RefreshCw}
-          isCompact
-          isDisabled={isOffline}
-          label={t('packs.invite.newCode')}
-          onPress={confirmNewCode}
-          variant="tonal"
-        />
-      </Row>
+      </View>
+      <ButtonAction
+        flexGrow
+        icon={Share}
+        isCompact
+        label={t('packs.invite.shareLink')}
+        onPress={() => shareInvite(pack, invite)}
+        variant="tonal"
+      />
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
-  code: { flexBasis: 130, flexGrow: 1 },
-  qrCode: { borderRadius: 8, overflow: 'hidden' },
+  card: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: 8, padding: 10 },
+  // The button grows only once it has wrapped onto its own line.
+  code: { alignItems: 'flex-start', flexGrow: 100 },
+  // The link's touch target is taller than its text.
+  newCode: { marginBottom: -10, marginTop: -12 },
 })

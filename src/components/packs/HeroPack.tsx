@@ -1,36 +1,28 @@
 import { useTranslation } from 'react-i18next'
 
+import { formatProgramYear, getProgramYear } from '../../domain/dens/programYear'
 import { joinDetails } from '../../domain/text'
-import type { Membership } from '../../generated/api'
-import { useAppSelector } from '../../redux/hooks'
-import { selectActiveMembers } from '../../redux/members/memberSelectors'
-import { selectRecords } from '../../redux/planning/planningSelectors'
+import type { Pack } from '../../generated/api'
+import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
 import ScreenHero from '../layout/ScreenHero'
-import CardInvite from './CardInvite'
+import CardPackShortcuts from './CardPackShortcuts'
 import TilePack from './TilePack'
 
-type Props = { membership: Membership }
+type Props = { pack: Pack }
 
 export default function HeroPack(props: Props): React.ReactElement {
-  const { invite, pack } = props.membership
+  const { pack } = props
   const { t } = useTranslation()
-  const adultCount = useAppSelector((state) => selectActiveMembers(state, pack.id).length)
-  const scoutCount = useAppSelector((state) => selectRecords(state, 'scout').length)
+  const year = getProgramYear(useToday(), pack.yearStartMonth)
   return (
-    <ScreenHero
-      card={invite && <CardInvite invite={invite} pack={pack} />}
-      offlineMessage={t('members.offline')}>
+    <ScreenHero card={<CardPackShortcuts />} offlineMessage={t('members.offline')}>
       <Column gap={8} style={layoutStyles.center}>
         {pack.logoPath !== null && <TilePack logoPath={pack.logoPath} size={56} />}
         <AppText align="center" color="onHeaderMuted" variant="detail">
-          {joinDetails(
-            pack.name,
-            adultCount > 0 && t('members.adultCount', { count: adultCount }),
-            scoutCount > 0 && t('scouts.scoutCount', { count: scoutCount }),
-          )}
+          {joinDetails(pack.name, formatProgramYear(year))}
         </AppText>
       </Column>
     </ScreenHero>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { Membership } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectLocalRecordCount } from '../../redux/planning/planningSelectors'
-import RowChat from '../chat/RowChat'
+import SectionDens from '../dens/SectionDens'
 import RowParentPreview from '../family/RowParentPreview'
 import ButtonLink from '../kit/ButtonLink'
 import CardRows from '../kit/CardRows'
@@ -12,18 +12,17 @@ import Column from '../kit/Column'
 import SectionTitle from '../kit/SectionTitle'
 import CardLinkSuggestion from '../members/CardLinkSuggestion'
 import ListMembers from '../members/ListMembers'
-import RowSignups from '../responses/RowSignups'
+import CardInvite from './CardInvite'
 import HeroPack from './HeroPack'
 import RowJoinPoster from './RowJoinPoster'
 import RowMoveRecords from './RowMoveRecords'
-import RowRoster from './RowRoster'
 
 type Props = { membership: Membership }
 
-/** The Pack tab of a leader or co-leader: the invite, the pack's tools and its members. */
+/** The Pack tab of a leader or co-leader: the pack's tools, dens, invite and members. */
 export default function PackOverview(props: Props): React.ReactElement {
   const { membership } = props
-  const { pack } = membership
+  const { invite, pack } = membership
   const { t } = useTranslation()
   const navigation = useNavigation()
   const hasLocalRecords = useAppSelector((state) => selectLocalRecordCount(state) > 0)
@@ -35,13 +34,16 @@ export default function PackOverview(props: Props): React.ReactElement {
     />
   )
   const header = (
-    <Column>
-      <HeroPack membership={membership} />
+    <Column gap={8}>
+      <HeroPack pack={pack} />
+      {hasLocalRecords && (
+        <CardRows>
+          <RowMoveRecords pack={pack} />
+        </CardRows>
+      )}
+      <SectionDens />
+      {invite && <CardInvite invite={invite} pack={pack} />}
       <CardRows>
-        {hasLocalRecords && <RowMoveRecords pack={pack} />}
-        <RowRoster />
-        <RowChat />
-        <RowSignups />
         <RowParentPreview />
         <RowJoinPoster />
       </CardRows>

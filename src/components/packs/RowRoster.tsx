@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
-import { selectScouts } from '../../redux/scouts/scoutSelectors'
+import { selectCurrentScouts } from '../../redux/scouts/scoutSelectors'
 import RowItem from '../kit/RowItem'
 import TileIcon from '../kit/TileIcon'
 
@@ -12,7 +12,7 @@ import TileIcon from '../kit/TileIcon'
 export default function RowRoster(): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const scouts = useAppSelector(selectScouts)
+  const scouts = useAppSelector(selectCurrentScouts)
   const denCount = new Set(scouts.flatMap(({ denId }) => denId ?? [])).size
   return (
     <RowItem

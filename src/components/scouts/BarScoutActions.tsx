@@ -1,3 +1,4 @@
+import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useTranslation } from 'react-i18next'
 
 import type { Scout } from '../../generated/api'
@@ -9,7 +10,10 @@ import { formatDenIds } from '../dens/denDisplay'
 import { useBackPress } from '../hooks/useBackPress'
 import { useToday } from '../hooks/useToday'
 import ButtonAction from '../kit/ButtonAction'
+import ButtonIcon from '../kit/ButtonIcon'
+import Row from '../kit/Row'
 import { useShowSheet } from '../sheets/useShowSheet'
+import ButtonArchive from './ButtonArchive'
 import ModalMoveScouts from './ModalMoveScouts'
 import { useDeleteScouts } from './useDeleteScouts'
 
@@ -46,12 +50,16 @@ export default function BarScoutActions(props: Props): React.ReactElement {
 
   return (
     <>
-      <ButtonAction
-        isDisabled={scouts.length === 0}
-        label={t('common.delete')}
-        onPress={deleteSelection}
-        variant="neutral"
-      />
+      <Row>
+        <ButtonIcon
+          color="danger"
+          icon={Trash2}
+          isDisabled={scouts.length === 0}
+          label={t('common.delete')}
+          onPress={deleteSelection}
+        />
+      </Row>
+      <ButtonArchive onDone={onClose} scouts={scouts} />
       <ButtonAction
         flexGrow
         isDisabled={scouts.length === 0}

@@ -1,7 +1,8 @@
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { formatScoutName } from '../../domain/scouts/names'
+import { sortBy } from '../../domain/collections'
+import { formatScoutName, getNameKey } from '../../domain/scouts/names'
 import { type DenGroup, groupScoutsByDen, type RosterScout } from '../../domain/scouts/roster'
 import { joinDetails } from '../../domain/text'
 import { formatDen } from '../dens/denDisplay'
@@ -14,6 +15,7 @@ import type { ScoutSelection } from './useScoutSelection'
 
 type Props = {
   emptyState: React.ReactElement
+  footer?: React.ReactElement
   header?: React.ReactElement
   /** Adds a Select link to each den while there is no `selection`. */
   onStartSelection?: () => void
@@ -23,9 +25,16 @@ type Props = {
 }
 
 export default function ListScouts(props: Props): React.ReactElement {
-  const { emptyState, header, onStartSelection, scouts, selection } = props
+  const { emptyState, footer, header, onStartSelection, scouts, selection } = props
   const { t } = useTranslation()
-  const denGroups = useMemo(() => groupScoutsByDen(scouts), [scouts])
+  const denGroups = useMemo(
+    () => groupScoutsByDen(scouts.filter(({ archivedOn }) => archivedOn === null)),
+    [scouts],
+  )
+  const archivedScouts = sortBy(
+    scouts.filter(({ archivedOn }) => archivedOn !== null),
+    getNameKey,
+  )
 
   function renderDenAction(group: DenGroup): React.ReactNode {
     if (!selection) {
@@ -47,13 +56,21 @@ export default function ListScouts(props: Props): React.ReactElement {
   return (
     <ListGrouped
       ListEmptyComponent={emptyState}
+      ListFooterComponent={footer}
       ListHeaderComponent={header}
-      groups={denGroups.map((group) => ({
-        action: renderDenAction(group),
-        data: group.scouts,
-        key: `den ${group.den?.id}`,
-        title: joinDetails(formatDen(group.den), String(group.scouts.length)),
-      }))}
+      groups={[
+        ...denGroups.map((group) => ({
+          action: renderDenAction(group),
+          data: group.scouts,
+          key: `den ${group.den?.id}`,
+          title: joinDetails(formatDen(group.den), String(group.scouts.length)),
+        })),
+        {
+          data: archivedScouts,
+          key: 'archived',
+          title: joinDetails(t('scouts.archive.archived'), String(archivedScouts.length)),
+        },
+      ]}
       keyExtractor={({ id }) => id}
       refreshControl={<PullToRefresh />}
       renderRow={(scout) =>

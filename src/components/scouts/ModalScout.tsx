@@ -1,3 +1,4 @@
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -8,15 +9,17 @@ import { useAppDispatch } from '../../redux/hooks'
 import { updateScouts } from '../../redux/scouts/scoutThunks'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
+import Row from '../kit/Row'
 import ModalForm from '../sheets/ModalForm'
+import ButtonArchive from './ButtonArchive'
 import FormScout from './FormScout'
 import { useConfirmFirstName } from './useConfirmFirstName'
 import { useDeleteScouts } from './useDeleteScouts'
 
-type Props = { onClose: () => void; scout: Scout }
+type Props = { onClose: () => void; onOpenProgress?: () => void; scout: Scout }
 
 export default function ModalScout(props: Props): React.ReactElement {
-  const { onClose, scout } = props
+  const { onClose, onOpenProgress, scout } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const confirmFirstName = useConfirmFirstName()
@@ -42,11 +45,27 @@ export default function ModalScout(props: Props): React.ReactElement {
       action={
         <ButtonLink color="danger" icon={Trash2} label={t('common.delete')} onPress={deleteScout} />
       }
-      footer={<ButtonAction label={t('common.save')} onPress={submitForm} />}
+      footer={
+        <Row flexWrap>
+          <ButtonArchive onDone={onClose} scouts={[scout]} />
+          <ButtonAction flexGrow label={t('common.save')} onPress={submitForm} />
+        </Row>
+      }
       isDirty={form.formState.isDirty}
       onDismiss={onClose}
       title={t('scouts.edit')}>
       <FormScout form={form} onSubmit={submitForm} />
+      {onOpenProgress && (
+        <ButtonLink
+          icon={Grid3x3}
+          isDisabled={form.formState.isDirty}
+          label={t('scouts.seeProgress')}
+          onPress={() => {
+            onClose()
+            onOpenProgress()
+          }}
+        />
+      )}
     </ModalForm>
   )
 }

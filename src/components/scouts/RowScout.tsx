@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -17,6 +18,7 @@ type Props = { scout: RosterScout }
 export default memo(function RowScout(props: Props): React.ReactElement {
   const { scout } = props
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const showSheet = useShowSheet()
   const isUnsent = useAppSelector(
     (state) => selectIsOffline(state) && selectHasUnsentChanges(state, [scout.id]),
@@ -25,7 +27,11 @@ export default memo(function RowScout(props: Props): React.ReactElement {
   const [firstWord] = scout.firstName.split(' ')
 
   function editScout(): void {
-    showSheet((close) => <ModalScout onClose={close} scout={scout} />)
+    const { den, id: scoutId } = scout
+    const openProgress = den?.kindergartenYear
+      ? () => navigation.navigate('ScoutDetail', { denId: den.id, scoutId })
+      : undefined
+    showSheet((close) => <ModalScout onClose={close} onOpenProgress={openProgress} scout={scout} />)
   }
 
   return (

@@ -57,6 +57,12 @@ export function listPlans(adventureId: string): AdventurePlan[] {
   return PLANNED_ADVENTURES.find((entry) => entry.adventureId === adventureId)?.plans ?? []
 }
 
+/** Returns how a family can do a requirement at home. Only adventures with plans have these. */
+export function findMakeUpText(adventureId: string, requirementNumber: number): string | undefined {
+  const entry = PLANNED_ADVENTURES.find((candidate) => candidate.adventureId === adventureId)
+  return entry?.makeUps[requirementNumber]
+}
+
 export function findPlanAdventure(planId: string): Adventure | undefined {
   const entry = PLANNED_ADVENTURES.find(({ plans }) => plans.some(({ id }) => id === planId))
   return entry && findAdventure(entry.adventureId)

@@ -6,6 +6,8 @@ import type { Recipient, RecipientAward } from './matchRecipients'
 export type ImportedAward = RecipientAward & {
   /** The meeting that already lists this award for this scout. */
   existingMeetingId: string | undefined
+  /** False for a duplicate that cannot be added a second time. */
+  isImportable: boolean
   key: string
   recipient: Recipient
 }
@@ -27,10 +29,20 @@ export function planAwardImport(
       continue
     }
     for (const { award, statedRank } of awards) {
-      const key = getAwardKey({ award, scoutId: match === 'new' ? `new-${index}` : match.id })
-      const meetingIds = existingByKey.get(key)?.map((existing) => existing.meetingId) ?? []
+      const nameKey = getAwardKey({ award, scoutId: match === 'new' ? `new-${index}` : match.id })
+      // A file can list last year's Bobcat beside this year's.
+      const hasSeveralRanks = awards.some(
+        (other) =>
+          other.award === award &&
+          other.statedRank &&
+          statedRank &&
+          other.statedRank !== statedRank,
+      )
+      const key = hasSeveralRanks ? `${nameKey} ${statedRank}` : nameKey
+      const meetingIds = existingByKey.get(nameKey)?.map((existing) => existing.meetingId) ?? []
       const existingMeetingId = meetingIds.includes(meetingId) ? meetingId : meetingIds[0]
-      importedByKey.set(key, { award, existingMeetingId, key, recipient, statedRank })
+      const isImportable = existingMeetingId !== meetingId
+      importedByKey.set(key, { award, existingMeetingId, isImportable, key, recipient, statedRank })
     }
   }
   return [...importedByKey.values()]

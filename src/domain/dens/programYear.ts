@@ -23,3 +23,8 @@ export function getKindergartenYear(
 export function getProgramYearStart(year: number, yearStartMonth: YearStartMonth): LocalDate {
   return `${year}-0${yearStartMonth}-01`
 }
+
+/** "2026–27" */
+export function formatProgramYear(year: number): string {
+  return `${year}–${String(year + 1).slice(-2)}`
+}

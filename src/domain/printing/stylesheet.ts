@@ -44,6 +44,7 @@ small { color: #333; font-size: 9pt }
 .row { border-bottom: 0.5pt solid #999; display: flex; gap: 7pt; padding: 2.5pt 0 }
 .label { flex: none; font-weight: bold; width: 30% }
 .value { flex: 1 }
+.cell { border-left: 0.5pt solid #999; flex: 0.75; font-size: 8pt; margin-left: -7pt; padding: 2pt 1pt; text-align: center }
 .figure { font-size: 17pt; font-weight: bold; min-height: 22pt }
 .time { flex: none; font-weight: bold; width: 54pt }
 .aside { max-width: 35%; text-align: right }

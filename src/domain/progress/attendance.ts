@@ -10,6 +10,10 @@ export function isWrappedUp({ expectedScoutIds, finishedRequirements }: WrapUp):
   return expectedScoutIds.length > 0 || finishedRequirements.length > 0
 }
 
+export function countAttendees({ absentScoutIds, expectedScoutIds }: WrapUp): number {
+  return expectedScoutIds.filter((scoutId) => !absentScoutIds.includes(scoutId)).length
+}
+
 export function needsWrapUp(meeting: ResolvedMeeting, today: LocalDate): boolean {
   const isOver = meeting.completedAt !== null || meeting.date < today
   return isOver && !isWrappedUp(meeting) && !meeting.event?.canceledAt

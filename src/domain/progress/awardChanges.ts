@@ -1,9 +1,10 @@
 import { v4 as createUuid } from 'uuid'
 
 import type { AwardItem } from '../../generated/api'
-import type { ResolvedMeeting } from '../meetings/meeting'
+import { getAwardKey } from '../awards/awardNames'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/changes'
 import { deriveId } from '../records/deriveId'
+import { findRecords } from '../records/tables'
 import type { Advancement } from './advancements'
 import {
   type AwardName,
@@ -12,7 +13,9 @@ import {
   identifyAward,
   indexScoutAwards,
 } from './awardIdentity'
-import { getScoutGrade, type ProgressSource } from './progressSource'
+import { findMeeting, getScoutGrade, type ProgressSource } from './progressSource'
+
+export type NamedAward = AwardName & Pick<AwardItem, 'meetingId' | 'scoutId'>
 
 type AwardValues = Partial<AwardItem> & Pick<AwardItem, 'meetingId' | 'scoutId'>
 
@@ -31,25 +34,29 @@ export function buildAdvancementAward(
 }
 
 /** Adds an award that a leader entered or imported, or confirms the one that the scout has. */
-export function buildNamedAward(
-  source: ProgressSource,
-  meeting: Pick<ResolvedMeeting, 'date' | 'id'>,
-  scoutId: string,
-  name: AwardName,
-): Change {
-  const values = { isConfirmed: true, meetingId: meeting.id, scoutId }
-  const advancement = identifyAward(name, getScoutGrade(source, scoutId, meeting.date))
-  if (!advancement) {
-    return buildCreate('awardItem', { ...values, award: name.award, id: createUuid() })
+export function buildNamedAward(source: ProgressSource, namedAward: NamedAward): Change {
+  const { award, meetingId, scoutId } = namedAward
+  const date = findMeeting(source, meetingId)?.date
+  const advancement = identifyAward(
+    namedAward,
+    date ? getScoutGrade(source, scoutId, date) : undefined,
+  )
+  const existingAward = advancement
+    ? indexScoutAwards(source, scoutId).get(advancement.id)
+    : findRecords(source.tables, 'awardItem', 'scoutId', scoutId).find(
+        (item) => item.meetingId === meetingId && getAwardKey(item) === getAwardKey(namedAward),
+      )
+  if (existingAward) {
+    return buildUpdate('awardItem', existingAward, { isConfirmed: true })
   }
-  const existingAward = indexScoutAwards(source, scoutId).get(advancement.id)
-  return existingAward
-    ? buildUpdate('awardItem', existingAward, { isConfirmed: true })
-    : buildAdvancementAward(source, advancement, values)
+  const values = { isConfirmed: true, meetingId, scoutId }
+  return advancement
+    ? buildAdvancementAward(source, advancement, values)
+    : buildCreate('awardItem', { ...values, award, id: createUuid() })
 }
 
 /**
- * An id stands for one adventure, so a name that denotes another replaces the record. Returns null
+ * An id is derived from one adventure, so a name that denotes another replaces the record. Returns null
  * if the scout already has that award.
  */
 export function buildAwardRename(
@@ -58,7 +65,7 @@ export function buildAwardRename(
   award: string,
 ): Change[] | null {
   const date = getAwardDate(source, item)
-  const grade = date === undefined ? undefined : getScoutGrade(source, item.scoutId, date)
+  const grade = date ? getScoutGrade(source, item.scoutId, date) : undefined
   const advancement = identifyAward({ award }, grade)
   if (award === item.award || advancement?.id === getAwardAdventureId(source, item)) {
     return [buildUpdate('awardItem', item, { award: item.adventureId ? item.award : award })]

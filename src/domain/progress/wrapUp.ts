@@ -93,8 +93,11 @@ export function previewWrapUp(
   }
 }
 
-/** A meeting with no event is for the ranks of its requirements, if it has any. */
-function listInvitedScouts(source: ProgressSource, { date, event, id }: ResolvedMeeting): Scout[] {
+/** Returns the scouts of the event's dens. A meeting with no event is for its requirements' ranks. */
+export function listInvitedScouts(
+  source: ProgressSource,
+  { date, event, id }: ResolvedMeeting,
+): Scout[] {
   const { directory, tables } = source
   if (event?.denIds.length) {
     return event.denIds

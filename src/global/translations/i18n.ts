@@ -24,6 +24,7 @@ import members from './en/members.json'
 import notifications from './en/notifications.json'
 import packs from './en/packs.json'
 import printing from './en/printing.json'
+import progress from './en/progress.json'
 import records from './en/records.json'
 import responses from './en/responses.json'
 import safety from './en/safety.json'
@@ -67,6 +68,7 @@ const en = {
   notifications,
   packs,
   printing,
+  progress,
   records,
   responses,
   safety,

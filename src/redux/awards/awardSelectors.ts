@@ -6,7 +6,7 @@ import { selectMeetings } from '../meetings/meetingSelectors'
 import { selectRecord, selectRecordsBy } from '../planning/planningSelectors'
 import type { RootState } from '../types'
 
-// Shorter than a program year, because Bobcat and several electives are earned again each year.
+// Shorter than a program year, because some recognitions are given again each year.
 const DUPLICATE_WINDOW_DAYS = 120
 
 export type AwardProgress = { givenCount: number; totalCount: number }

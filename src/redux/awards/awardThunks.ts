@@ -1,36 +1,47 @@
 import { v4 as createUuid } from 'uuid'
 
-import { getAwardKey } from '../../domain/awards/awardNames'
 import { type ImportedAward, listNewRecipients } from '../../domain/awards/planAwardImport'
 import { groupBy } from '../../domain/collections'
 import { MAX_AWARDS_PER_MEETING } from '../../domain/limits'
+import {
+  buildAwardRename,
+  buildNamedAward,
+  type NamedAward,
+} from '../../domain/progress/awardChanges'
+import { applyChanges } from '../../domain/records/applyChanges'
 import { buildCreate, buildUpdate, type Change } from '../../domain/records/changes'
 import { listScoutDens, normalizeScout } from '../../domain/scouts/roster'
+import type { AwardItem } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { saveDens } from '../dens/denThunks'
 import { selectRecord } from '../planning/planningSelectors'
 import { saveChanges } from '../planning/planningThunks'
+import { selectProgressSource } from '../progress/progressSelectors'
 import { checkScoutLimit } from '../scouts/scoutThunks'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
 import { selectMeetingAwards } from './awardSelectors'
 
-/** Skips scouts who already have `award` in the meeting. Returns false at the award limit. */
+/**
+ * Skips scouts who have `award` in this meeting or, for an adventure or badge, in any meeting.
+ * Returns false at the award limit.
+ */
 export function addAward(
   meetingId: string,
   award: string,
   scoutIds: readonly string[],
 ): AppThunk<boolean> {
   return (dispatch, getState) => {
-    const existingKeys = new Set(selectMeetingAwards(getState(), meetingId).map(getAwardKey))
-    const changes = scoutIds
-      .filter((scoutId) => !existingKeys.has(getAwardKey({ award, scoutId })))
-      .map((scoutId) => buildAwardCreate(meetingId, scoutId, award))
-    if (!dispatch(checkAwardLimit(meetingId, changes.length))) {
+    const source = selectProgressSource(getState())
+    const changes = scoutIds.map((scoutId) =>
+      buildNamedAward(source, { award, meetingId, scoutId }),
+    )
+    const count = countAddedAwards(changes)
+    if (!dispatch(checkAwardLimit(meetingId, count))) {
       return false
     }
     dispatch(saveChanges(changes))
-    dispatch(toastShown(i18n.t('awards.added', { count: changes.length })))
+    dispatch(toastShown(i18n.t('awards.added', { count })))
     return true
   }
 }
@@ -40,7 +51,7 @@ export function importAwards(
   meetingId: string,
   awards: readonly ImportedAward[],
 ): AppThunk<boolean> {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     if (
       !dispatch(checkAwardLimit(meetingId, awards.length)) ||
       !dispatch(checkScoutLimit(listNewRecipients(awards).length))
@@ -48,17 +59,30 @@ export function importAwards(
       return false
     }
     dispatch(saveDens(listScoutDens(listNewRecipients(awards).map(({ draft }) => draft))))
-    const changes: Change[] = []
+    const scoutChanges: Change[] = []
+    const namedAwards: NamedAward[] = []
     for (const [{ draft, match }, entries] of groupBy(awards, ({ recipient }) => recipient)) {
       const scoutId = typeof match === 'object' ? match.id : createUuid()
       if (match === 'new') {
-        changes.push(buildCreate('scout', { ...normalizeScout(draft), id: scoutId }))
+        scoutChanges.push(buildCreate('scout', { ...normalizeScout(draft), id: scoutId }))
       }
-      changes.push(...entries.map(({ award }) => buildAwardCreate(meetingId, scoutId, award)))
+      namedAwards.push(...entries.map((entry) => ({ ...entry, meetingId, scoutId })))
     }
-    dispatch(saveChanges(changes))
-    dispatch(toastShown(i18n.t('awards.added', { count: awards.length })))
+    const storedSource = selectProgressSource(getState())
+    const source = { ...storedSource, tables: applyChanges(storedSource.tables, scoutChanges) }
+    const awardChanges = namedAwards.map((entry) => buildNamedAward(source, entry))
+    dispatch(saveChanges([...scoutChanges, ...awardChanges]))
+    dispatch(toastShown(i18n.t('awards.added', { count: countAddedAwards(awardChanges) })))
     return true
+  }
+}
+
+/** Returns false, and saves nothing, if the scout already has that adventure or badge. */
+export function renameAward(item: AwardItem, award: string): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const changes = buildAwardRename(selectProgressSource(getState()), item, award)
+    dispatch(saveChanges(changes ?? []))
+    return changes !== null
   }
 }
 
@@ -80,13 +104,7 @@ export function checkAwardLimit(meetingId: string, addedCount: number): AppThunk
   }
 }
 
-function buildAwardCreate(meetingId: string, scoutId: string, award: string): Change {
-  return buildCreate('awardItem', {
-    id: createUuid(),
-    meetingId,
-    scoutId,
-    award,
-    given: false,
-    carriedFromDate: null,
-  })
+function countAddedAwards(changes: readonly Change[]): number {
+  const creates = changes.filter(({ operation }) => operation === 'create')
+  return new Set(creates.map(({ recordId }) => recordId)).size
 }

@@ -8,7 +8,7 @@ import { buildCreate } from '../../domain/records/changes'
 import { selectRecord } from '../planning/planningSelectors'
 import { saveChanges } from '../planning/planningThunks'
 import { selectDenDirectory } from './denSelectors'
-import { addDen, correctDenRank, endDen, mergeDens, renameDen } from './denThunks'
+import { addDen, editDen, endDen, mergeDens } from './denThunks'
 
 let store
 
@@ -41,7 +41,7 @@ test('adding a den twice makes one den', () => {
 test('renaming keeps the id', () => {
   const den = createDen('Wolf')
 
-  store.dispatch(renameDen(den, ' 3 '))
+  store.dispatch(editDen(den, { label: ' 3 ', rank: 'wolf' }, DEN_DATE))
 
   expect(listDens()).toMatchObject([{ id: den.id, label: '3' }])
 })
@@ -49,17 +49,21 @@ test('renaming keeps the id', () => {
 test("renaming rejects another den's name", () => {
   createDen('Wolf 3')
 
-  expect(store.dispatch(renameDen(createDen('Wolf 7'), '3'))).toBe('duplicate')
+  expect(store.dispatch(editDen(createDen('Wolf 7'), { label: '3', rank: 'wolf' }, DEN_DATE))).toBe(
+    'duplicate',
+  )
 })
 
 test('correcting the rank gives the den that rank on the date', () => {
-  store.dispatch(correctDenRank(createDen('Dragons'), 'bear', DEN_DATE))
+  store.dispatch(editDen(createDen('Dragons'), { label: 'Dragons', rank: 'bear' }, DEN_DATE))
 
   expect(listDens()).toMatchObject([{ label: 'Dragons', rank: 'bear' }])
 })
 
 test('a den without a label cannot lose its rank', () => {
-  expect(store.dispatch(correctDenRank(createDen('Wolf'), undefined, DEN_DATE))).toBe('unnamed')
+  expect(store.dispatch(editDen(createDen('Wolf'), { label: '', rank: undefined }, DEN_DATE))).toBe(
+    'unnamed',
+  )
 })
 
 test('the events of an ended den do not become whole-pack events', () => {

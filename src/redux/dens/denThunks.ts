@@ -2,7 +2,6 @@ import { areDuplicateDens, findOrBuildDen } from '../../domain/dens/denDirectory
 import { buildDenMerge } from '../../domain/dens/denMerges'
 import { type DenName, isEmptyDenName } from '../../domain/dens/denNames'
 import { getKindergartenYear } from '../../domain/dens/programYear'
-import type { Rank } from '../../domain/dens/ranks'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import { collapseWhitespace } from '../../domain/scouts/names'
 import type { LocalDate } from '../../domain/time/localTime'
@@ -42,20 +41,16 @@ export function addDen({ label, rank }: DenName, date: LocalDate): AppThunk<stri
   }
 }
 
-export function renameDen(den: Den, label: string): AppThunk<DenError | undefined> {
-  return updateDen(den, { label: collapseWhitespace(label) })
-}
-
-/** Gives the den `rank` on `date`. Its rank in every other year shifts with it. */
-export function correctDenRank(
+/** Renames the den, and gives it `rank` on `date`. Its rank in every other year shifts with it. */
+export function editDen(
   den: Den,
-  rank: Rank | undefined,
+  { label, rank }: DenName,
   date: LocalDate,
 ): AppThunk<DenError | undefined> {
   return (dispatch, getState) => {
     const { yearStartMonth } = selectPackProfile(getState())
     const kindergartenYear = getKindergartenYear(rank, date, yearStartMonth)
-    return dispatch(updateDen(den, { kindergartenYear }))
+    return dispatch(updateDen(den, { kindergartenYear, label: collapseWhitespace(label) }))
   }
 }
 

@@ -14,7 +14,12 @@ export function selectScouts(state: RootState): readonly Scout[] {
   return selectRecords(state, 'scout')
 }
 
-/** Takes `(state, date)`. Returns the scouts, each with its den on that date. */
+/** Returns the scouts who are not archived. */
+export const selectCurrentScouts = createSelector([selectScouts], (scouts) =>
+  scouts.filter(({ archivedOn }) => archivedOn === null),
+)
+
+/** Takes `(state, date)`. Returns the scouts, archived ones too, each with its den on that date. */
 export const selectRoster = createSelector(
   [selectScouts, selectDenDirectory, (_state: RootState, date: LocalDate) => date],
   buildRoster,

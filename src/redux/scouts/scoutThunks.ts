@@ -3,11 +3,13 @@ import { v4 as createUuid } from 'uuid'
 import { MAX_SCOUTS_PER_PACK } from '../../domain/limits'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import type { RosterImportPlan } from '../../domain/scouts/matchRoster'
+import { formatScoutName } from '../../domain/scouts/names'
 import { listScoutDens, normalizeScout, type ScoutDraft } from '../../domain/scouts/roster'
+import type { LocalDate } from '../../domain/time/localTime'
 import type { Scout } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { saveDens } from '../dens/denThunks'
-import { saveChanges } from '../planning/planningThunks'
+import { saveChanges, saveWithUndo } from '../planning/planningThunks'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
 import { selectScouts } from './scoutSelectors'
@@ -58,4 +60,16 @@ export function updateScouts(updates: readonly ScoutUpdate[]): AppThunk {
     )
     dispatch(saveChanges(changes))
   }
+}
+
+/** Archives the scouts from `archivedOn`, or with null restores them. Their records are unchanged. */
+export function setScoutsArchived(
+  scouts: readonly Scout[],
+  archivedOn: LocalDate | null,
+): AppThunk {
+  const values = { count: scouts.length, name: scouts[0] && formatScoutName(scouts[0]) }
+  return saveWithUndo(
+    scouts.map((scout) => buildUpdate('scout', scout, { archivedOn })),
+    i18n.t(archivedOn ? 'scouts.archive.archivedToast' : 'scouts.archive.restoredToast', values),
+  )
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { useTranslation } from 'react-i18next'
 
+import SectionDens from '../../components/dens/SectionDens'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import CardRows from '../../components/kit/CardRows'
 import ScreenLayout from '../../components/layout/ScreenLayout'
@@ -40,6 +41,7 @@ export default function Pack(): React.ReactElement {
             {canSwitchPack && <RowSwitchPack />}
             <RowRoster />
           </CardRows>
+          <SectionDens />
           <StateNoPack />
         </ScreenScroll>
       )}

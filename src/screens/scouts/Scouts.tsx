@@ -30,17 +30,23 @@ import { matchesQuery } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
 import { selectRoster } from '../../redux/scouts/scoutSelectors'
 
-/** RosterImport returns with the number of scouts imported since this screen opened. */
-type Props = StaticScreenProps<{ importedCount: number } | undefined>
+type Params = {
+  /** The den that the form starts with. */
+  denId?: string
+  /** RosterImport returns with the number of scouts imported since this screen opened. */
+  importedCount?: number
+}
+
+type Props = StaticScreenProps<Params | undefined>
 
 export default function Scouts(props: Props): React.ReactElement {
-  const importedCount = props.route.params?.importedCount ?? 0
+  const { denId = null, importedCount = 0 } = props.route.params ?? {}
   const { t } = useTranslation()
   const today = useToday()
   const scouts = useAppSelector((state) => selectRoster(state, today))
   const isLoading = useIsDownloadingPack()
   const form = useForm<ScoutDraft>({
-    defaultValues: { firstName: '', lastInitial: '', denId: null },
+    defaultValues: { firstName: '', lastInitial: '', denId },
   })
   const selection = useScoutSelection()
   const [isSelecting, setIsSelecting] = useState(false)

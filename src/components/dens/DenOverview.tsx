@@ -1,0 +1,103 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import GraduationCap from 'lucide-react-native/icons/graduation-cap'
+import Users from 'lucide-react-native/icons/users'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { listEarlierRanks } from '../../domain/dens/denYears'
+import { formatProgramYear, getProgramYear } from '../../domain/dens/programYear'
+import type { DenYear } from '../../domain/progress/denYear'
+import { joinDetails } from '../../domain/text'
+import { formatDate } from '../../domain/time/formatting'
+import { useAppSelector } from '../../redux/hooks'
+import { selectPackProfile } from '../../redux/packs/packSelectors'
+import HeroIllustrated from '../brand/HeroIllustrated'
+import ButtonChat from '../chat/ButtonChat'
+import { useToday } from '../hooks/useToday'
+import ButtonIcon from '../kit/ButtonIcon'
+import CardRows from '../kit/CardRows'
+import PullToRefresh from '../kit/PullToRefresh'
+import RowItem from '../kit/RowItem'
+import Section from '../kit/Section'
+import HeroDetail from '../layout/HeroDetail'
+import HeroTitle from '../layout/HeroTitle'
+import ScreenLayout from '../layout/ScreenLayout'
+import ScreenScroll from '../layout/ScreenScroll'
+import CardDenAdventures from '../progress/CardDenAdventures'
+import CardDenTasks from '../progress/CardDenTasks'
+import { formatDen } from './denDisplay'
+import SectionDenMeetings from './SectionDenMeetings'
+import TileGrade from './TileGrade'
+import { useDenMenu } from './useDenMenu'
+
+type Props = { denYear: DenYear }
+
+/** The den page of one program year. */
+export default function DenOverview(props: Props): React.ReactElement {
+  const { denYear } = props
+  const { den, rank, scoutCount, year } = denYear
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const showMenu = useDenMenu(denYear)
+  const { yearStartMonth } = useAppSelector(selectPackProfile)
+  const currentYear = getProgramYear(useToday(), yearStartMonth)
+  const earlierRanks = listEarlierRanks(den, year)
+  const name = formatDen(den)
+
+  function openYear(programYear: number): void {
+    navigation.dispatch(StackActions.push('DenDetail', { denId: den.id, year: programYear }))
+  }
+
+  return (
+    <ScreenLayout
+      actions={
+        <>
+          <ButtonChat />
+          <ButtonIcon icon={Ellipsis} label={t('common.moreActions')} onPress={showMenu} />
+        </>
+      }
+      hasHero>
+      <ScreenScroll contentContainerStyle={styles.content} refreshControl={<PullToRefresh />}>
+        <HeroIllustrated
+          card={rank && <CardDenAdventures denYear={denYear} />}
+          illustration="signpost">
+          <HeroTitle title={rank && !den.label ? t('progress.den.title', { rank: name }) : name} />
+          <HeroDetail
+            icon={Users}
+            text={joinDetails(
+              year !== currentYear && formatProgramYear(year),
+              rank && t(`dens.grades.${rank}`),
+              t('progress.scoutCount', { count: scoutCount }),
+            )}
+          />
+          {den.crossedOverOn !== null && (
+            <HeroDetail
+              icon={GraduationCap}
+              text={t('dens.end.ended', { date: formatDate(den.crossedOverOn, 'monthDayYear') })}
+            />
+          )}
+        </HeroIllustrated>
+        <SectionDenMeetings denYear={denYear} />
+        <CardDenTasks denYear={denYear} />
+        {earlierRanks.length > 0 && (
+          <Section title={t('progress.den.earlierYears')}>
+            <CardRows>
+              {earlierRanks.map((entry) => (
+                <RowItem
+                  detail={formatProgramYear(entry.year)}
+                  key={entry.rank}
+                  leading={<TileGrade rank={entry.rank} />}
+                  onPress={() => openYear(entry.year)}
+                  title={t(`dens.ranks.${entry.rank}`)}
+                />
+              ))}
+            </CardRows>
+          </Section>
+        )}
+      </ScreenScroll>
+    </ScreenLayout>
+  )
+}
+
+const styles = StyleSheet.create({ content: { gap: 10 } })

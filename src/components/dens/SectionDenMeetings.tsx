@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native'
+import CalendarIcon from 'lucide-react-native/icons/calendar'
+import { useTranslation } from 'react-i18next'
+
+import { isUpcomingMeeting } from '../../domain/meetings/meeting'
+import type { DenYear } from '../../domain/progress/denYear'
+import CardNextMeeting from '../home/CardNextMeeting'
+import { useToday } from '../hooks/useToday'
+import ButtonAction from '../kit/ButtonAction'
+import ButtonLink from '../kit/ButtonLink'
+import CardPrompt from '../kit/CardPrompt'
+import CardRows from '../kit/CardRows'
+import RowItem from '../kit/RowItem'
+import Section from '../kit/Section'
+import TileIcon from '../kit/TileIcon'
+
+type Props = { denYear: DenYear }
+
+/** The den's next meeting, or for a year that is over, a link to its meetings. */
+export default function SectionDenMeetings(props: Props): React.ReactElement {
+  const { den, lastDate, meetings, rank, year } = props.denYear
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const today = useToday()
+  const nextMeeting = meetings.find(
+    (meeting) => isUpcomingMeeting(meeting, today) && !meeting.event?.canceledAt,
+  )
+
+  function openMeetings(): void {
+    navigation.navigate('DenMeetings', { denId: den.id, year })
+  }
+
+  if (lastDate < today) {
+    return (
+      <CardRows>
+        <RowItem
+          leading={<TileIcon icon={CalendarIcon} tone="teal" />}
+          onPress={openMeetings}
+          title={t('progress.meetings.count', { count: meetings.length })}
+        />
+      </CardRows>
+    )
+  }
+  return (
+    <Section
+      action={
+        meetings.length > 0 && (
+          <ButtonLink label={t('progress.meetings.wholeYear')} onPress={openMeetings} />
+        )
+      }
+      title={t('progress.meetings.next')}>
+      {nextMeeting ? (
+        <CardNextMeeting meeting={nextMeeting} />
+      ) : (
+        <CardPrompt
+          icon={CalendarIcon}
+          message={t(rank ? 'progress.meetings.planMessage' : 'progress.meetings.emptyMessage')}
+          title={t('progress.meetings.nothingPlanned')}>
+          <ButtonAction
+            flexGrow
+            isCompact
+            label={t('progress.meetings.planOne')}
+            onPress={() => navigation.navigate('TemplatePicker')}
+            variant="tonal"
+          />
+        </CardPrompt>
+      )}
+    </Section>
+  )
+}

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native'
+
+import { RANK_ADVENTURE_COUNT } from '../../domain/progress/advancements'
+import type { ColorName } from '../../global/theme/colors'
+import { useAppTheme } from '../../global/theme/theme'
+import Row from '../kit/Row'
+
+type Props = { color: ColorName; doneCount: number }
+
+/** One segment for each adventure of a rank. Its parent states the count for screen readers. */
+export default function BarAdventures(props: Props): React.ReactElement {
+  const { color, doneCount } = props
+  const { colors } = useAppTheme()
+  return (
+    <Row aria-hidden gap={3}>
+      {Array.from({ length: RANK_ADVENTURE_COUNT }, (_value, index) => (
+        <View
+          key={index}
+          style={[
+            styles.segment,
+            { backgroundColor: colors[index < doneCount ? color : 'surfaceMuted'] },
+          ]}
+        />
+      ))}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({ segment: { borderRadius: 3, flex: 1, height: 5 } })

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native'
+import Plus from 'lucide-react-native/icons/plus'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { RANK_ADVENTURE_COUNT } from '../../domain/progress/advancements'
+import type { DenYear } from '../../domain/progress/denYear'
+import AppText from '../kit/AppText'
+import Card from '../kit/Card'
+import Row from '../kit/Row'
+import Tag from '../kit/Tag'
+import ButtonAdventure from './ButtonAdventure'
+import { getAdventureIcon } from './progressDisplay'
+import { useAddElective } from './useAddElective'
+
+type Props = { denYear: DenYear }
+
+/** The rank's eight adventures, each as done, planned or without a date. */
+export default function CardDenAdventures(props: Props): React.ReactElement {
+  const { adventures, den, doneCount } = props.denYear
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const addElective = useAddElective(props.denYear)
+  const unchosenCount = Math.max(RANK_ADVENTURE_COUNT - adventures.length, 0)
+  const undatedCount =
+    adventures.slice(0, RANK_ADVENTURE_COUNT).filter(({ status }) => status === 'undated').length +
+    unchosenCount
+
+  function openAdventure(adventureId: string): void {
+    navigation.navigate('AdventureDetail', { adventureId, denId: den.id })
+  }
+
+  return (
+    <Card isRaised>
+      <Row flexWrap justifyContent="space-between">
+        <AppText role="heading" variant="title">
+          {t('progress.adventureCount', { total: RANK_ADVENTURE_COUNT, value: doneCount })}
+        </AppText>
+        {undatedCount > 0 ? (
+          <Tag label={t('progress.den.undated', { count: undatedCount })} tone="warning" />
+        ) : (
+          <Tag
+            label={t(
+              doneCount === RANK_ADVENTURE_COUNT
+                ? 'progress.den.allDone'
+                : 'progress.den.allPlanned',
+            )}
+            tone="success"
+          />
+        )}
+      </Row>
+      <View style={styles.grid}>
+        {adventures.map(({ adventure, status }) => (
+          <ButtonAdventure
+            accessibilityLabel={`${adventure.name}, ${t(`progress.statuses.${status}`)}`}
+            icon={getAdventureIcon(adventure)}
+            key={adventure.id}
+            label={adventure.name}
+            onPress={() => openAdventure(adventure.id)}
+            status={status}
+          />
+        ))}
+        {Array.from({ length: unchosenCount }, (_value, index) => (
+          <ButtonAdventure
+            icon={Plus}
+            key={index}
+            label={t('progress.electives.pick')}
+            onPress={addElective}
+            status="undated"
+          />
+        ))}
+      </View>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -6, rowGap: 8 },
+})

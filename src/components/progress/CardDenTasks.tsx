@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native'
+import Award from 'lucide-react-native/icons/award'
+import BookCheck from 'lucide-react-native/icons/book-check'
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3'
+import History from 'lucide-react-native/icons/history'
+import UserPlus from 'lucide-react-native/icons/user-plus'
+import { useTranslation } from 'react-i18next'
+
+import { needsWrapUp } from '../../domain/progress/attendance'
+import { listCompletions } from '../../domain/progress/completions'
+import type { DenYear } from '../../domain/progress/denYear'
+import { listDenOpenWork } from '../../domain/progress/makeUps'
+import { formatDate } from '../../domain/time/formatting'
+import { useToday } from '../hooks/useToday'
+import CardRows from '../kit/CardRows'
+import RowItem from '../kit/RowItem'
+import TileIcon from '../kit/TileIcon'
+import { formatScouts } from './progressDisplay'
+import { useAwardSummary } from './useAwardSummary'
+
+type Props = { denYear: DenYear }
+
+/** The den page's links, each with what is waiting behind it. */
+export default function CardDenTasks(props: Props): React.ReactElement {
+  const { denYear } = props
+  const { den, formerScouts, meetings, scouts, year } = denYear
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const today = useToday()
+  const awardSummary = useAwardSummary(denYear)
+  const params = { denId: den.id, year }
+  const hasScouts = scouts.length > 0
+  const openMeeting = meetings.filter((meeting) => needsWrapUp(meeting, today)).at(-1)
+  const completions = listCompletions([...scouts, ...formerScouts])
+  const unenteredCount = completions.filter(({ isEntered }) => !isEntered).length
+
+  function formatOpenWork(): string {
+    const { atHome, makeUps } = listDenOpenWork(denYear)
+    if (makeUps.length > 0) {
+      const names = formatScouts(makeUps.map(({ scout }) => scout))
+      return t('progress.makeUps.missed', { count: makeUps.length, names })
+    }
+    return atHome.length > 0
+      ? t('progress.makeUps.atHomeCount', { count: atHome.length })
+      : t('progress.makeUps.none')
+  }
+
+  return (
+    <CardRows>
+      {openMeeting && (
+        <RowItem
+          detail={t('progress.den.wrapUpDetail', {
+            date: formatDate(openMeeting.date, 'monthDay'),
+          })}
+          leading={<TileIcon icon={ClipboardCheck} tone="warning" />}
+          onPress={() => navigation.navigate('MeetingSummary', { meetingId: openMeeting.id })}
+          title={t('progress.den.wrapUp', { title: openMeeting.title })}
+        />
+      )}
+      {hasScouts && (
+        <RowItem
+          detail={formatOpenWork()}
+          leading={<TileIcon icon={History} tone="orange" />}
+          onPress={() => navigation.navigate('DenMakeUps', params)}
+          title={t('progress.makeUps.title')}
+        />
+      )}
+      {awardSummary && (
+        <RowItem
+          {...awardSummary}
+          leading={<TileIcon icon={Award} tone="purple" />}
+          onPress={() => navigation.navigate('DenAwards', params)}
+        />
+      )}
+      {hasScouts ? (
+        <RowItem
+          leading={<TileIcon icon={Grid3x3} tone="teal" />}
+          onPress={() => navigation.navigate('DenProgress', params)}
+          title={t('progress.grid.open')}
+        />
+      ) : (
+        <RowItem
+          detail={t(den.rank ? 'progress.den.addScoutsDetail' : 'progress.den.noRank')}
+          leading={<TileIcon icon={UserPlus} tone="orange" />}
+          onPress={() => navigation.navigate('Scouts', { denId: den.id })}
+          title={t('progress.den.addScouts')}
+        />
+      )}
+      {completions.length > 0 && (
+        <RowItem
+          detail={t('progress.scoutbook.waiting', { count: unenteredCount })}
+          leading={<TileIcon icon={BookCheck} />}
+          onPress={() => navigation.navigate('ScoutbookEntries', params)}
+          title={t('progress.scoutbook.title')}
+        />
+      )}
+    </CardRows>
+  )
+}

@@ -1,0 +1,63 @@
+import { useCallback } from 'react'
+
+import { listDueAwards, listUnearnedAwards } from '../../domain/progress/completions'
+import type { AdventureRequirement } from '../../domain/progress/requirements'
+import { hasCompleted, type ScoutAdventure } from '../../domain/progress/scoutProgress'
+import { addEarnedAwards } from '../../redux/awards/earnedAwardThunks'
+import { useAppDispatch, useAppStore } from '../../redux/hooks'
+import { selectAwardMeetings, selectProgressOfScouts } from '../../redux/progress/progressSelectors'
+import { creditRequirements, removeCredits } from '../../redux/progress/progressThunks'
+import { useToday } from '../hooks/useToday'
+import { useReviewUnearnedAwards } from './useReviewUnearnedAwards'
+
+export type SetCredit = (
+  scoutIds: readonly string[],
+  requirement: AdventureRequirement,
+  isCredited: boolean,
+) => void
+
+/** Returns a function that checks or unchecks a requirement, and leaves awards as they are. */
+export function useSetCredit(): SetCredit {
+  const dispatch = useAppDispatch()
+  const today = useToday()
+  return useCallback(
+    (scoutIds, requirement, isCredited) =>
+      dispatch(
+        isCredited
+          ? creditRequirements(scoutIds, [requirement], today)
+          : removeCredits(scoutIds, [requirement]),
+      ),
+    [dispatch, today],
+  )
+}
+
+/**
+ * Like useSetCredit, but adds each award that the check earns to the next suitable meeting, and asks
+ * about each that unchecking leaves unearned.
+ */
+export function useSetCreditWithAwards(): SetCredit {
+  const dispatch = useAppDispatch()
+  const store = useAppStore()
+  const today = useToday()
+  const setCredit = useSetCredit()
+  const reviewUnearnedAwards = useReviewUnearnedAwards()
+  return (scoutIds, requirement, isCredited) => {
+    const { rank } = requirement.adventure
+    const previousScouts = selectProgressOfScouts(store.getState(), scoutIds, rank)
+    const wasCompleted = ({ adventure, scout }: ScoutAdventure): boolean =>
+      previousScouts.some(
+        (entry) => entry.scout.id === scout.id && hasCompleted(entry, adventure.id),
+      )
+
+    setCredit(scoutIds, requirement, isCredited)
+
+    const scouts = selectProgressOfScouts(store.getState(), scoutIds, rank)
+    const earnedAwards = listDueAwards(scouts).filter((entry) => !wasCompleted(entry))
+    const recipients = earnedAwards.map(({ scout }) => scout)
+    const [meeting] = selectAwardMeetings(store.getState(), recipients, today)
+    if (meeting) {
+      dispatch(addEarnedAwards(earnedAwards, { isGiven: false, meeting }))
+    }
+    reviewUnearnedAwards(listUnearnedAwards(scouts).filter(wasCompleted))
+  }
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native'
+import { useMemo, useState } from 'react'
+
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import type { WrapUp } from '../../domain/progress/attendance'
+import {
+  getInitialWrapUp,
+  previewWrapUp,
+  type WrapUpDraft,
+  type WrapUpPreview,
+} from '../../domain/progress/wrapUp'
+import { addEarnedAwards, type AwardTarget } from '../../redux/awards/earnedAwardThunks'
+import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
+import { selectBlocksThatRan } from '../../redux/live/liveSelectors'
+import { selectAwardMeetings, selectProgressSource } from '../../redux/progress/progressSelectors'
+import { saveWrapUp } from '../../redux/progress/progressThunks'
+import { useDiscardGuard } from '../forms/useDiscardGuard'
+import { useToday } from '../hooks/useToday'
+import { useReviewUnearnedAwards } from '../progress/useReviewUnearnedAwards'
+
+export type WrapUpForm = {
+  /** Null leaves the earned awards off every meeting's list. */
+  awardTarget: AwardTarget | null
+  preview: WrapUpPreview
+  setAwardTarget: (target: AwardTarget | null) => void
+  setValues: (values: Partial<WrapUp>) => void
+  /** Saves the wrap-up and its awards, and closes the screen. */
+  submitForm: () => Promise<void>
+  values: WrapUp
+}
+
+/** The state of a meeting's wrap-up. Until its first edit, it follows what other leaders save. */
+export function useWrapUp(meeting: ResolvedMeeting): WrapUpForm {
+  const dispatch = useAppDispatch()
+  const navigation = useNavigation()
+  const today = useToday()
+  const reviewUnearnedAwards = useReviewUnearnedAwards()
+  const source = useAppSelector(selectProgressSource)
+  const blocksThatRan = useShallowSelector((state) => selectBlocksThatRan(state, meeting.id))
+  const [editedDraft, setEditedDraft] = useState<WrapUpDraft>()
+  const [chosenTarget, setChosenTarget] = useState<AwardTarget | null>()
+  const disableGuard = useDiscardGuard(editedDraft !== undefined || chosenTarget !== undefined)
+
+  const draft = useMemo(
+    () =>
+      editedDraft ?? {
+        shownRecord: meeting.record,
+        values: getInitialWrapUp(source, meeting, blocksThatRan),
+      },
+    [blocksThatRan, editedDraft, meeting, source],
+  )
+  const preview = useMemo(() => previewWrapUp(source, meeting, draft), [draft, meeting, source])
+  const recipients = preview.dueAwards.map(({ scout }) => scout)
+  const nextMeeting = useAppSelector((state) =>
+    selectAwardMeetings(state, recipients, today).find(({ id }) => id !== meeting.id),
+  )
+  const defaultTarget = nextMeeting ? { isGiven: false, meeting: nextMeeting } : null
+  const awardTarget = chosenTarget === undefined ? defaultTarget : chosenTarget
+
+  async function submitForm(): Promise<void> {
+    // The screen loses focus on the first press, so a double tap saves once.
+    if (!navigation.isFocused()) {
+      return
+    }
+    dispatch(saveWrapUp(draft))
+    if (awardTarget) {
+      dispatch(addEarnedAwards(preview.dueAwards, awardTarget))
+    }
+    disableGuard()
+    navigation.goBack()
+    await reviewUnearnedAwards(preview.unearnedAwards)
+  }
+
+  return {
+    awardTarget,
+    preview,
+    setAwardTarget: setChosenTarget,
+    setValues: (values) => setEditedDraft({ ...draft, values: { ...draft.values, ...values } }),
+    submitForm,
+    values: draft.values,
+  }
+}

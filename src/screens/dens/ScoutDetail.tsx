@@ -1,0 +1,114 @@
+import type { StaticScreenProps } from '@react-navigation/native'
+import Medal from 'lucide-react-native/icons/medal'
+import PawPrint from 'lucide-react-native/icons/paw-print'
+import Plus from 'lucide-react-native/icons/plus'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { formatDen, getRankTone } from '../../components/dens/denDisplay'
+import AppText from '../../components/kit/AppText'
+import ButtonAction from '../../components/kit/ButtonAction'
+import Card from '../../components/kit/Card'
+import Row from '../../components/kit/Row'
+import Tag from '../../components/kit/Tag'
+import HeroDetail from '../../components/layout/HeroDetail'
+import HeroTitle from '../../components/layout/HeroTitle'
+import ScreenHero from '../../components/layout/ScreenHero'
+import ScreenLayout from '../../components/layout/ScreenLayout'
+import ScreenMissing from '../../components/layout/ScreenMissing'
+import ScreenScroll from '../../components/layout/ScreenScroll'
+import BarAdventures from '../../components/progress/BarAdventures'
+import CardScoutAdventure from '../../components/progress/CardScoutAdventure'
+import { type DenParams, useDenYear } from '../../components/progress/useDenYear'
+import { usePickElective } from '../../components/progress/usePickElective'
+import { useScheduleAwards } from '../../components/progress/useScheduleAwards'
+import { useSetCreditWithAwards } from '../../components/progress/useSetCredit'
+import { formatProgramYear } from '../../domain/dens/programYear'
+import {
+  type Advancement,
+  getBadge,
+  RANK_ADVENTURE_COUNT,
+} from '../../domain/progress/advancements'
+import { listTrackedAdventures } from '../../domain/progress/progressGrid'
+import { hasCompleted } from '../../domain/progress/scoutProgress'
+import { formatScoutName } from '../../domain/scouts/names'
+import { joinDetails } from '../../domain/text'
+
+type Props = StaticScreenProps<DenParams & { scoutId: string }>
+
+/** One scout's adventures and requirements in one program year. */
+export default function ScoutDetail(props: Props): React.ReactElement {
+  const { params } = props.route
+  const { t } = useTranslation()
+  const denYear = useDenYear(params)
+  const pickElective = usePickElective(denYear?.rank)
+  const scheduleAwards = useScheduleAwards()
+  const setCredit = useSetCreditWithAwards()
+  const [expandedAdventure, setExpandedAdventure] = useState<Advancement>()
+  const progress = denYear?.scouts
+    .concat(denYear.formerScouts)
+    .find(({ scout }) => scout.id === params.scoutId)
+  if (!denYear || !progress) {
+    return (
+      <ScreenMissing
+        message={t('progress.scout.missingMessage')}
+        title={t('progress.scout.missingTitle')}
+      />
+    )
+  }
+  const { doneCount, rank, scout } = progress
+  const trackedAdventures = listTrackedAdventures(denYear, [progress])
+  const adventures = [...new Set(trackedAdventures.concat(expandedAdventure ?? []))]
+  const summaryCard = (
+    <Card isRaised>
+      <Row flexWrap justifyContent="space-between">
+        <AppText variant="title">
+          {t('progress.adventureCount', { total: RANK_ADVENTURE_COUNT, value: doneCount })}
+        </AppText>
+        {hasCompleted(progress, getBadge(rank).id) && (
+          <Tag icon={Medal} label={t('progress.scout.rankEarned')} tone="success" />
+        )}
+      </Row>
+      <BarAdventures color={getRankTone(rank)} doneCount={doneCount} />
+    </Card>
+  )
+  return (
+    <ScreenLayout hasHero>
+      <ScreenScroll>
+        <ScreenHero card={summaryCard}>
+          <HeroTitle title={formatScoutName(scout)} />
+          <HeroDetail
+            icon={PawPrint}
+            text={joinDetails(
+              formatDen(denYear.den),
+              formatProgramYear(denYear.year),
+              scout.archivedOn && t('scouts.archive.archived'),
+            )}
+          />
+        </ScreenHero>
+        {adventures
+          .flatMap(({ id }) => progress.adventures.get(id) ?? [])
+          .map((entry) => {
+            const isExpanded = entry.adventure === expandedAdventure
+            return (
+              <CardScoutAdventure
+                entry={entry}
+                isExpanded={isExpanded}
+                key={entry.adventure.id}
+                onAddAward={() => scheduleAwards(denYear, [entry], { isConfirmed: true })}
+                onSetCredit={setCredit}
+                onToggle={() => setExpandedAdventure(isExpanded ? undefined : entry.adventure)}
+                progress={progress}
+              />
+            )
+          })}
+        <ButtonAction
+          icon={Plus}
+          label={t('progress.scout.otherElective')}
+          onPress={async () => setExpandedAdventure(await pickElective(adventures))}
+          variant="tonal"
+        />
+      </ScreenScroll>
+    </ScreenLayout>
+  )
+}
