@@ -19,6 +19,12 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
   return items.reduce((sum, item) => sum + getValue(item), 0)
 }
 
+/** Of equally frequent values, returns the one that occurs first. */
+export function findMostFrequent<Value>(values: readonly Value[]): Value | undefined {
+  const groups = [...groupBy(values, (value) => value).values()]
+  return sortBy(groups, ({ length }) => -length)[0]?.[0]
+}
+
 /** Like `lists.flat()`, but copies each list as a block instead of item by item. */
 export function concatenateLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
   return ([] as Item[]).concat(...lists)

@@ -80,6 +80,7 @@ export const STACK_CASES: Record<string, ScreenCase> = {
     prepareStore: (store, { meeting }) =>
       store.dispatch(startMeeting(selectMeeting(store.getState(), meeting.id)!)),
   },
+  MeetingCreate: { expectedText: /Pack Night/ },
   MeetingEditor: { expectedText: /Knot Relay/, getParams: getMeetingParams },
   MeetingSummary: { expectedText: /Paws on the Path/, getParams: getMeetingParams },
   PracticeSummary: {
@@ -124,6 +125,6 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   Settings: { expectedText: /Maria Lopez/ },
   SyncFailures: { expectedText: /All sorted/ },
   Tabs: { expectedText: /January Pack Night/ },
-  TemplatePicker: { expectedText: /Pack Night/ },
   Welcome: { expectedText: /Join a pack/ },
+  YearPlanner: { expectedText: /Pick your den/ },
 }

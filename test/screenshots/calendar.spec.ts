@@ -118,7 +118,7 @@ test('event detail', async ({ api, page }) => {
   await tapButton(page, /Pinewood Derby/)
   await captureScreen(page, 'event-leader')
   await tapButton(page, 'Plan this meeting')
-  await tapButton(page, 'Start blank instead')
+  await tapButton(page, 'Blank')
   await captureScreen(page, 'event-plan-meeting')
 })
 

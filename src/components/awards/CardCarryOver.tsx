@@ -68,7 +68,7 @@ export default function CardCarryOver(props: Props): React.ReactElement | null {
           <ButtonAction
             isCompact
             label={t('awards.carryOver.plan')}
-            onPress={() => navigation.navigate('TemplatePicker')}
+            onPress={() => navigation.navigate('MeetingCreate')}
             variant="tonal"
           />
         </>

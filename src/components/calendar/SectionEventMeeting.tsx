@@ -21,7 +21,7 @@ export default function SectionEventMeeting(props: Props): React.ReactElement | 
   if (canceledAt && meetings.length === 0) {
     return null
   }
-  const addPlan = () => navigation.navigate('TemplatePicker', { eventId })
+  const addPlan = () => navigation.navigate('MeetingCreate', { eventId })
   return (
     <Section
       action={

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import { useTranslation } from 'react-i18next'
 
-import { isUpcomingEvent } from '../../domain/calendar/calendarEntries'
+import { filterEntries, isUpcomingEvent } from '../../domain/calendar/calendarEntries'
 import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
-import { selectNextMeeting } from '../../redux/meetings/meetingSelectors'
 import { selectEventHeadcount } from '../../redux/responses/responseSelectors'
 import ButtonLink from '../kit/ButtonLink'
 import CardRows from '../kit/CardRows'
@@ -16,15 +15,21 @@ import { getDateCaption } from './getDateCaption'
 import RowEntry from './RowEntry'
 import { useLocalNow } from './useLocalNow'
 
-/** Skips the event of the next meeting, which Home shows directly above. */
-export default function SectionNextEvent(): React.ReactElement {
+type Props = {
+  /** The events of other dens are skipped, unless this is empty. */
+  denIds: readonly string[]
+  /** The events of the meetings that Home shows above, which are skipped. */
+  shownEventIds: readonly string[]
+}
+
+export default function SectionNextEvent(props: Props): React.ReactElement {
+  const { denIds, shownEventIds } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
   const now = useLocalNow()
   const entries = useAppSelector(selectCalendarEntries)
-  const meetingEventId = useAppSelector((state) => selectNextMeeting(state, now.date)?.eventId)
-  const nextEntry = entries.find(
-    (entry) => isUpcomingEvent(entry, now) && entry.id !== meetingEventId,
+  const nextEntry = filterEntries(entries, { denIds, types: [] }).find(
+    (entry) => isUpcomingEvent(entry, now) && !shownEventIds.includes(entry.id),
   )
   const count = useAppSelector(
     (state) => nextEntry && selectEventHeadcount(state, nextEntry.id)?.total,
@@ -50,7 +55,9 @@ export default function SectionNextEvent(): React.ReactElement {
             detail={t('calendar.next.emptyDetail')}
             leading={<TileIcon icon={CalendarDays} size={46} tone="teal" />}
             onPress={openCalendar}
-            title={t(meetingEventId ? 'calendar.next.noOtherEvents' : 'calendar.next.noEvents')}
+            title={t(
+              shownEventIds.length > 0 ? 'calendar.next.noOtherEvents' : 'calendar.next.noEvents',
+            )}
           />
         )}
       </CardRows>

@@ -34,9 +34,16 @@ export default function SectionNextMeeting(props: Props): React.ReactElement {
           <ButtonAction
             flexGrow
             isCompact
-            label={t('home.noMeeting.action')}
-            onPress={() => navigation.navigate('TemplatePicker')}
+            label={t('home.noMeeting.planYear')}
+            onPress={() => navigation.navigate('YearPlanner')}
             variant="accent"
+          />
+          <ButtonAction
+            flexGrow
+            isCompact
+            label={t('home.noMeeting.action')}
+            onPress={() => navigation.navigate('MeetingCreate')}
+            variant="tonal"
           />
         </CardPrompt>
       )}

@@ -7,12 +7,20 @@ import { preventTimeBreaks } from './preventTimeBreaks'
 
 const MAX_LINE_COUNT = 3
 
-type Props = { detail?: string; title: string; titleColor?: ColorName }
+type Props = {
+  detail?: string
+  /** Disables the truncation of long text. */
+  showsFullText?: boolean
+  title: string
+  titleColor?: ColorName
+}
 
 /** The title and detail line of a row or card. */
 export default function TextPair(props: Props): React.ReactElement {
-  const { detail = '', title, titleColor } = props
-  const lineCount = Math.ceil(MAX_LINE_COUNT * PixelRatio.getFontScale())
+  const { detail = '', showsFullText, title, titleColor } = props
+  const lineCount = showsFullText
+    ? undefined
+    : Math.ceil(MAX_LINE_COUNT * PixelRatio.getFontScale())
   return (
     <Column flexGrow gap={1}>
       <AppText color={titleColor} numberOfLines={lineCount} variant="itemTitle">

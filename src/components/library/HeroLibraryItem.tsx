@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
-import { listSupplies } from '../../domain/library/builtInItems'
 import { formatAverageRating, type LibraryItem } from '../../domain/library/items'
+import { listItemSupplies } from '../../domain/preparation/checklist'
 import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
 import { selectIsSharedByUser } from '../../redux/library/librarySelectors'
@@ -32,7 +32,7 @@ export default function HeroLibraryItem(props: Props): React.ReactElement {
       ? { label: t('library.item.prep'), value: t('common.minutes', { count: prepMinutes }) }
       : {
           label: t('library.item.supplyCount'),
-          value: String(listSupplies(props.item).length || t('library.item.none')),
+          value: String(listItemSupplies(props.item).length || t('library.item.none')),
         },
     {
       label: rating?.count

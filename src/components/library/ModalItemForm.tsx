@@ -1,4 +1,4 @@
-import { useController, useForm } from 'react-hook-form'
+import { useController, useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
@@ -19,6 +19,7 @@ import BannerNotice from '../kit/BannerNotice'
 import ButtonAction from '../kit/ButtonAction'
 import Column from '../kit/Column'
 import InputMinutes from '../meetings/InputMinutes'
+import InputBlockDetails from '../preparation/InputBlockDetails'
 import ModalForm from '../sheets/ModalForm'
 import type { CloseSheet } from '../sheets/useShowSheet'
 import InputTags from './InputTags'
@@ -31,9 +32,10 @@ export default function ModalItemForm(props: Props): React.ReactElement {
   const { item, onClose, submitLabel = t('common.save') } = props
   const { kind } = item
   const dispatch = useAppDispatch()
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: { ...item, supplies: item.supplies.join('\n') },
   })
+  const blocks = useWatch({ control, name: 'blocks' })
   const tags = useController({ control, name: 'tags' }).field
   const minutes = useController({
     control,
@@ -100,7 +102,7 @@ export default function ModalItemForm(props: Props): React.ReactElement {
         multiline
         name="supplies"
       />
-      {item.blocks.map((block, index) => (
+      {blocks.map((block, index) => (
         <Column gap={8} key={index} style={styles.block}>
           <FieldText
             autoCapitalize="words"
@@ -118,6 +120,12 @@ export default function ModalItemForm(props: Props): React.ReactElement {
             name={`blocks.${index}.notes`}
             scrollEnabled
             style={styles.instructions}
+          />
+          <InputBlockDetails
+            onChange={(field, items) =>
+              setValue(`blocks.${index}`, { ...block, [field]: items }, { shouldDirty: true })
+            }
+            value={block}
           />
         </Column>
       ))}

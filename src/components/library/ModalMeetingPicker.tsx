@@ -11,15 +11,22 @@ import TileDate from '../kit/TileDate'
 import ModalSheet from '../sheets/ModalSheet'
 import type { CloseSheet } from '../sheets/useShowSheet'
 
-type Props = {
-  meetings: readonly ResolvedMeeting[]
-  onClose: CloseSheet<ResolvedMeeting>
+export type MeetingChoice = Pick<ResolvedMeeting, 'date' | 'id' | 'startTime' | 'title'> & {
+  /** True for an event without a plan. */
+  isUnplanned?: boolean
+}
+
+type Props<Choice> = {
+  meetings: readonly Choice[]
+  onClose: CloseSheet<Choice>
   /** Adds a "New meeting" button, which closes the sheet without a result. */
   onCreate?: () => void
   title: string
 }
 
-export default function ModalMeetingPicker(props: Props): React.ReactElement {
+export default function ModalMeetingPicker<Choice extends MeetingChoice>(
+  props: Props<Choice>,
+): React.ReactElement {
   const { meetings, onClose, onCreate, title } = props
   const { t } = useTranslation()
   const { formatTime } = useClockFormat()
@@ -46,7 +53,11 @@ export default function ModalMeetingPicker(props: Props): React.ReactElement {
         data={meetings}
         renderItem={({ item: meeting }) => (
           <RowItem
-            detail={joinDetails(formatDay(meeting.date), formatTime(meeting.startTime))}
+            detail={joinDetails(
+              formatDay(meeting.date),
+              formatTime(meeting.startTime),
+              meeting.isUnplanned && t('yearPlan.picker.noPlan'),
+            )}
             leading={<TileDate date={meeting.date} />}
             onPress={() => onClose(meeting)}
             title={meeting.title}

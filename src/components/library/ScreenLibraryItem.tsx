@@ -4,7 +4,7 @@ import Globe from 'lucide-react-native/icons/globe'
 import Share from 'lucide-react-native/icons/share'
 import { useTranslation } from 'react-i18next'
 
-import { formatItemNotes, joinParagraphs } from '../../domain/library/copying'
+import { formatBulletList, formatItemNotes, joinParagraphs } from '../../domain/library/copying'
 import type { LibraryItem } from '../../domain/library/items'
 import { joinDetails } from '../../domain/text'
 import { useServices } from '../../global/services/ServicesContext'
@@ -23,6 +23,7 @@ import ButtonIcon from '../kit/ButtonIcon'
 import CardRows from '../kit/CardRows'
 import ScreenLayout from '../layout/ScreenLayout'
 import ScreenScroll from '../layout/ScreenScroll'
+import { formatSupply } from '../preparation/preparationDisplay'
 import HeroLibraryItem from './HeroLibraryItem'
 import RowRating from './RowRating'
 import SectionItemContent from './SectionItemContent'
@@ -30,11 +31,11 @@ import { useCopyToMeeting } from './useCopyToMeeting'
 import { useItemAuthoring } from './useItemAuthoring'
 import { useItemMenu } from './useItemMenu'
 
-/** With `startsMeeting`, the main action creates a meeting without offering the existing ones. */
-type Props = { item: LibraryItem; startsMeeting: boolean }
+/** With `startsMeeting`, the main action creates a meeting, for `eventId` if it is given. */
+type Props = { eventId?: string; item: LibraryItem; startsMeeting: boolean }
 
 export default function ScreenLibraryItem(props: Props): React.ReactElement {
-  const { item, startsMeeting } = props
+  const { eventId, item, startsMeeting } = props
   const { t } = useTranslation()
   const { share } = useServices()
   const showMenu = useItemMenu(item)
@@ -46,8 +47,9 @@ export default function ScreenLibraryItem(props: Props): React.ReactElement {
   const hasUnsharedEdits = useAppSelector((state) => selectHasUnsharedEdits(state, item.id))
 
   function sendText(): Promise<void> {
-    const blockTexts = item.blocks.flatMap(({ minutes, notes, title }) => [
+    const blockTexts = item.blocks.flatMap(({ minutes, notes, supplies, title }) => [
       joinDetails(title, t('common.minutes', { count: minutes })),
+      formatBulletList(supplies.map((supply) => formatSupply({ ...supply, needs: [supply] }))),
       notes,
     ])
     return share.shareText(joinParagraphs(item.title, formatItemNotes(item), ...blockTexts))
@@ -70,7 +72,7 @@ export default function ScreenLibraryItem(props: Props): React.ReactElement {
           flexGrow
           icon={CopyPlus}
           label={t(startsMeeting ? 'library.copy.usePlan' : 'library.copy.action')}
-          onPress={startsMeeting ? copyToNewMeeting : copyToChosenMeeting}
+          onPress={startsMeeting ? () => copyToNewMeeting(eventId) : copyToChosenMeeting}
         />
       }
       hasHero>

@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next'
 
-import { listSupplies } from '../../domain/library/builtInItems'
 import { formatBulletList } from '../../domain/library/copying'
 import type { ItemContent } from '../../domain/library/items'
 import { parseScript } from '../../domain/library/script'
+import { listItemSupplies, mergeSteps } from '../../domain/preparation/checklist'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import CardRows from '../kit/CardRows'
+import Column from '../kit/Column'
 import BarTimeline from '../meetings/BarTimeline'
+import { formatStepTiming, formatSupply } from '../preparation/preparationDisplay'
 import RowPlanBlock from './RowPlanBlock'
 import TextScript from './TextScript'
 
@@ -17,7 +19,8 @@ type Props = { content: ItemContent; startsExpanded?: boolean }
 export default function SectionItemContent(props: Props): React.ReactElement {
   const { content, startsExpanded = false } = props
   const { blocks, body, kind, summary } = content
-  const supplies = listSupplies(content)
+  const supplies = listItemSupplies(content).map((supply) => formatSupply(supply))
+  const steps = mergeSteps(blocks)
   const { t } = useTranslation()
   const hasOwnHeading = parseScript(body)[0]?.type === 'heading'
   return (
@@ -39,6 +42,21 @@ export default function SectionItemContent(props: Props): React.ReactElement {
             {t('library.item.supplies')}
           </AppText>
           <TextScript text={formatBulletList(supplies)} />
+        </Card>
+      )}
+      {steps.length > 0 && (
+        <Card>
+          <AppText role="heading" variant="itemTitle">
+            {t('preparation.doAhead')}
+          </AppText>
+          {steps.map((step) => (
+            <Column gap={0} key={step.text}>
+              <AppText color="textMuted" variant="label">
+                {formatStepTiming(step)}
+              </AppText>
+              <AppText>{step.text}</AppText>
+            </Column>
+          ))}
         </Card>
       )}
       {body !== '' && (

@@ -1,21 +1,23 @@
 import { useTranslation } from 'react-i18next'
 
+import { sortBy } from '../../domain/collections'
 import { buildMeetingCopy } from '../../domain/library/copying'
 import { isBlockKind, type LibraryItem } from '../../domain/library/items'
-import { isUpcomingMeeting, type ResolvedMeeting } from '../../domain/meetings/meeting'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import { selectUnplannedEntries } from '../../redux/calendar/calendarSelectors'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { copyItemToMeeting } from '../../redux/library/libraryThunks'
-import { selectMeetings } from '../../redux/meetings/meetingSelectors'
+import { selectUpcomingMeetings } from '../../redux/meetings/meetingSelectors'
 import { toastShown } from '../../redux/toast/toastSlice'
 import { useToday } from '../hooks/useToday'
 import { useCreateMeeting } from '../meetings/useCreateMeeting'
 import { useShowSheet } from '../sheets/useShowSheet'
-import ModalMeetingPicker from './ModalMeetingPicker'
+import ModalMeetingPicker, { type MeetingChoice } from './ModalMeetingPicker'
 import { useConfirmTruncation } from './useConfirmTruncation'
 
 type CopyActions = {
   copyToChosenMeeting: () => Promise<void>
-  copyToNewMeeting: () => Promise<void>
+  copyToNewMeeting: (eventId?: string) => Promise<void>
 }
 
 export function useCopyToMeeting(item: LibraryItem): CopyActions {
@@ -25,12 +27,19 @@ export function useCopyToMeeting(item: LibraryItem): CopyActions {
   const confirmTruncation = useConfirmTruncation()
   const createMeeting = useCreateMeeting()
   const today = useToday()
-  const allMeetings = useAppSelector(selectMeetings)
+  const meetings = useAppSelector((state) => selectUpcomingMeetings(state, today))
+  const unplannedEntries = useAppSelector((state) => selectUnplannedEntries(state, today))
 
-  async function copyToNewMeeting(): Promise<void> {
+  async function copyToNewMeeting(eventId?: string): Promise<void> {
     const { blocks, isTruncated, notes } = buildMeetingCopy(item)
     if (!isTruncated || (await confirmTruncation())) {
-      await createMeeting({ blocks, notes, title: isBlockKind(item.kind) ? '' : item.title })
+      await createMeeting({
+        blocks,
+        eventId,
+        keepsTitle: true,
+        notes,
+        title: isBlockKind(item.kind) ? '' : item.title,
+      })
     }
   }
 
@@ -43,20 +52,28 @@ export function useCopyToMeeting(item: LibraryItem): CopyActions {
   }
 
   async function copyToChosenMeeting(): Promise<void> {
-    const meetings = allMeetings.filter((meeting) => isUpcomingMeeting(meeting, today))
-    if (meetings.length === 0) {
+    const dates = unplannedEntries.map((entry) => ({
+      ...entry,
+      date: entry.startDate,
+      isUnplanned: true,
+    }))
+    const choices = sortBy<MeetingChoice | ResolvedMeeting>(
+      [...meetings, ...dates],
+      ({ date }) => date,
+    )
+    if (choices.length === 0) {
       return copyToNewMeeting()
     }
-    const meeting = await showSheet<ResolvedMeeting>((close) => (
+    const choice = await showSheet<MeetingChoice | ResolvedMeeting>((close) => (
       <ModalMeetingPicker
-        meetings={meetings}
+        meetings={choices}
         onClose={close}
         onCreate={copyToNewMeeting}
         title={t('library.copy.pickerTitle')}
       />
     ))
-    if (meeting) {
-      await copyToMeeting(meeting)
+    if (choice) {
+      await ('record' in choice ? copyToMeeting(choice) : copyToNewMeeting(choice.id))
     }
   }
 

@@ -1,8 +1,6 @@
 import Blocks from 'lucide-react-native/icons/blocks'
 import Plus from 'lucide-react-native/icons/plus'
-import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Gesture } from 'react-native-gesture-handler'
 import ReorderableList from 'react-native-reorderable-list'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
@@ -10,6 +8,7 @@ import { calculateEndTime } from '../../domain/meetings/schedule'
 import { useServices } from '../../global/services/ServicesContext'
 import { useAppDispatch } from '../../redux/hooks'
 import { moveBlock } from '../../redux/meetings/meetingThunks'
+import { useReorderGesture } from '../hooks/useReorderGesture'
 import ButtonAction from '../kit/ButtonAction'
 import { layoutStyles } from '../kit/layoutStyles'
 import StateMessage from '../kit/StateMessage'
@@ -17,8 +16,6 @@ import ButtonAddRow from './ButtonAddRow'
 import RowBlock from './RowBlock'
 import { useMeetingBlocks } from './useMeetingBlocks'
 import { useOpenBlock } from './useOpenBlock'
-
-const DRAG_ACTIVATION_DISTANCE = 8
 
 /** The props of each tab of the meeting editor. The header scrolls with the tab's content. */
 export type MeetingTabProps = {
@@ -33,11 +30,7 @@ export default function ListBlocks(props: MeetingTabProps): React.ReactElement {
   const { haptics } = useServices()
   const blocks = useMeetingBlocks(meeting.id)
   const { openBlock, openBlockForm } = useOpenBlock(meeting)
-  // The default gesture also claims horizontal pans, such as the swipe back.
-  const panGesture = useMemo(
-    () => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
-    [],
-  )
+  const panGesture = useReorderGesture()
 
   function dropBlock(fromIndex: number, toIndex: number): void {
     haptics.playHaptic('dragEnd')

@@ -1,9 +1,10 @@
 import { SectionList, StyleSheet } from 'react-native'
 
-import { groupBy } from '../../domain/collections'
+import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
+import { groupBy, sortBy } from '../../domain/collections'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { formatMonth } from '../../domain/time/formatting'
-import { getMonthStart } from '../../domain/time/localTime'
+import { getMonthStart, type LocalDate } from '../../domain/time/localTime'
 import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import { useToday } from '../hooks/useToday'
 import { layoutStyles } from '../kit/layoutStyles'
@@ -11,18 +12,25 @@ import ListGap from '../kit/ListGap'
 import PullToRefresh from '../kit/PullToRefresh'
 import SectionTitle from '../kit/SectionTitle'
 import CardMeeting from './CardMeeting'
+import CardUnplannedDate from './CardUnplannedDate'
+
+type Item = CalendarEntry | ResolvedMeeting
 
 type Props = {
   emptyState: React.ReactElement
   header: React.ReactElement
   meetings: ResolvedMeeting[]
+  /** They are sorted in among `meetings`, which must then be in ascending order. */
+  unplannedEntries: CalendarEntry[]
 }
 
 export default function ListMeetings(props: Props): React.ReactElement {
-  const { emptyState, header, meetings } = props
+  const { emptyState, header, meetings, unplannedEntries } = props
   const today = useToday()
-  const months = groupBy(meetings, ({ date }) => getMonthStart(date))
-  const listRef = useScrollToTopRef<SectionList<ResolvedMeeting, { key: string }>>()
+  const items: Item[] =
+    unplannedEntries.length > 0 ? sortBy([...meetings, ...unplannedEntries], getDate) : meetings
+  const months = groupBy(items, (item) => getMonthStart(getDate(item)))
+  const listRef = useScrollToTopRef<SectionList<Item, { key: string }>>()
   return (
     <SectionList
       ItemSeparatorComponent={ListGap}
@@ -36,7 +44,9 @@ export default function ListMeetings(props: Props): React.ReactElement {
       keyboardShouldPersistTaps="handled"
       ref={listRef}
       refreshControl={<PullToRefresh />}
-      renderItem={({ item }) => <CardMeeting meeting={item} />}
+      renderItem={({ item }) =>
+        'record' in item ? <CardMeeting meeting={item} /> : <CardUnplannedDate entry={item} />
+      }
       renderSectionHeader={({ section }) => (
         <SectionTitle title={formatMonth(section.key, today)} variant="overline" />
       )}
@@ -44,6 +54,10 @@ export default function ListMeetings(props: Props): React.ReactElement {
       stickySectionHeadersEnabled={false}
     />
   )
+}
+
+function getDate(item: Item): LocalDate {
+  return 'record' in item ? item.date : item.startDate
 }
 
 const styles = StyleSheet.create({ content: { paddingTop: 12 } })

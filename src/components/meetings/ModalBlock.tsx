@@ -4,7 +4,11 @@ import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits'
-import { type BlockDraft, isValidBlockMinutes } from '../../domain/meetings/blocks'
+import {
+  type BlockDraft,
+  isValidBlockMinutes,
+  NO_BLOCK_DETAILS,
+} from '../../domain/meetings/blocks'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { calculateEndTime } from '../../domain/meetings/schedule'
 import { buildUpdate } from '../../domain/records/changes'
@@ -19,6 +23,7 @@ import { useClockFormat } from '../hooks/useClockFormat'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import { usePickLibraryBlock } from '../library/usePickLibraryBlock'
+import InputBlockDetails from '../preparation/InputBlockDetails'
 import ModalForm from '../sheets/ModalForm'
 import InputBlockType from './InputBlockType'
 import InputMinutes from './InputMinutes'
@@ -32,9 +37,7 @@ const NEW_BLOCK: Required<BlockDraft> = {
   presenter: '',
   notes: '',
   libraryItemId: null,
-  requirements: [],
-  supplies: [],
-  preparation: [],
+  ...NO_BLOCK_DETAILS,
 }
 
 /** Without `block`, the sheet adds a block to the end of `meeting`. */
@@ -53,6 +56,11 @@ export default function ModalBlock(props: Props): React.ReactElement {
   })
   const type = useController({ control, name: 'type' }).field
   const presenter = useController({ control, name: 'presenter' }).field
+  const details = {
+    preparation: useController({ control, name: 'preparation' }).field,
+    requirements: useController({ control, name: 'requirements' }).field,
+    supplies: useController({ control, name: 'supplies' }).field,
+  }
   const minutes = useController({
     control,
     name: 'minutes',
@@ -145,6 +153,15 @@ export default function ModalBlock(props: Props): React.ReactElement {
         placeholder={t('meetings.block.presenterPlaceholder')}
         suggestions={presenters.slice(0, MAX_SUGGESTED_PRESENTERS)}
         value={presenter.value}
+      />
+      <InputBlockDetails
+        meeting={meeting}
+        onChange={(field, items) => details[field].onChange(items)}
+        value={{
+          preparation: details.preparation.value,
+          requirements: details.requirements.value,
+          supplies: details.supplies.value,
+        }}
       />
     </ModalForm>
   )

@@ -13,6 +13,7 @@ import Column from '../kit/Column'
 import Row from '../kit/Row'
 import TileIcon from '../kit/TileIcon'
 import TextScript from '../library/TextScript'
+import { formatSupply } from '../preparation/preparationDisplay'
 import ModalSheet from '../sheets/ModalSheet'
 import { BLOCK_TYPE_STYLES } from './blockTypeStyles'
 import RowBlockTags from './RowBlockTags'
@@ -59,6 +60,13 @@ export default function ModalBlockScript(props: Props): React.ReactElement | nul
         <ButtonIcon color="text" icon={X} label={t('meetings.block.close')} onPress={onClose} />
       </Row>
       <RowBlockTags block={block} />
+      {block.supplies.length > 0 && (
+        <AppText color="textMuted" variant="detail">
+          {joinDetails(
+            ...block.supplies.map((supply) => formatSupply({ ...supply, needs: [supply] })),
+          )}
+        </AppText>
+      )}
       {block.notes.trim() === '' ? (
         <AppText color="textMuted">{t('meetings.block.noScript')}</AppText>
       ) : (

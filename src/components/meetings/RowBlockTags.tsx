@@ -6,25 +6,27 @@ import { useAppSelector } from '../../redux/hooks'
 import { selectLibraryItem } from '../../redux/library/librarySelectors'
 import Row from '../kit/Row'
 import Tag from '../kit/Tag'
+import TagsRequirements from '../preparation/TagsRequirements'
 
 const MAX_ITEM_TAG_COUNT = 3
 
 type Props = { block: Block }
 
-/** Shows the tags and preparation time of the library item that a block came from. */
+/** Shows a block's requirements, and the tags and preparation time of its library item. */
 export default function RowBlockTags(props: Props): React.ReactElement | null {
-  const { libraryItemId } = props.block
+  const { libraryItemId, requirements } = props.block
   const { t } = useTranslation()
   const item = useAppSelector((state) => libraryItemId && selectLibraryItem(state, libraryItemId))
   const labels = item && isBlockKind(item.kind) ? item.tags.slice(0, MAX_ITEM_TAG_COUNT) : []
   if (item && isBlockKind(item.kind) && item.prepMinutes) {
     labels.push(t('meetings.block.prepMinutes', { count: item.prepMinutes }))
   }
-  if (labels.length === 0) {
+  if (labels.length === 0 && requirements.length === 0) {
     return null
   }
   return (
     <Row flexWrap>
+      <TagsRequirements requirementIds={requirements} />
       {labels.map((label) => (
         <Tag key={label} label={label} />
       ))}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import { useTranslation } from 'react-i18next'
 
@@ -8,13 +9,12 @@ import ButtonAction from '../kit/ButtonAction'
 import StateLoading from '../kit/StateLoading'
 import StateMessage from '../kit/StateMessage'
 import { useIsDownloadingPack } from '../sync/useIsDownloadingPack'
-import { useNewMeetingActions } from './useNewMeetingActions'
-
-const BUTTON_VARIANTS = ['primary', 'tonal', 'plain'] as const
+import { useCreateMeeting } from './useCreateMeeting'
 
 export default function StateNoMeetings(): React.ReactElement {
   const { t } = useTranslation()
-  const actions = useNewMeetingActions()
+  const navigation = useNavigation()
+  const createMeeting = useCreateMeeting()
   const hasPack = useAppSelector((state) => selectActivePackId(state) !== null)
   const hasMeetings = useAppSelector((state) => selectMeetings(state).length > 0)
   const isLoading = useIsDownloadingPack()
@@ -26,14 +26,20 @@ export default function StateNoMeetings(): React.ReactElement {
       icon={ClipboardList}
       message={t(hasPack ? 'meetings.empty.packMessage' : 'meetings.empty.localMessage')}
       title={t(hasMeetings ? 'meetings.empty.nextTitle' : 'meetings.empty.firstTitle')}>
-      {actions.map(({ label, onPress }, index) => (
-        <ButtonAction
-          key={label}
-          label={label}
-          onPress={onPress}
-          variant={BUTTON_VARIANTS[index]}
-        />
-      ))}
+      <ButtonAction
+        label={t('meetings.new.template')}
+        onPress={() => navigation.navigate('MeetingCreate')}
+      />
+      <ButtonAction
+        label={t('library.fromPlan')}
+        onPress={() => navigation.navigate('PlanPicker')}
+        variant="tonal"
+      />
+      <ButtonAction
+        label={t('meetings.new.blank')}
+        onPress={() => createMeeting()}
+        variant="plain"
+      />
     </StateMessage>
   )
 }

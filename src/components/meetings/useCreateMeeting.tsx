@@ -4,6 +4,7 @@ import { DEFAULT_START_TIME, getDefaultDate } from '../../domain/calendar/eventD
 import type { BlockDraft } from '../../domain/meetings/blocks'
 import { getMeetingDefaults, type MeetingDetails } from '../../domain/meetings/meetingDetails'
 import { convertToLocal } from '../../domain/time/localTime'
+import { selectNextUnplannedEntry } from '../../redux/calendar/calendarSelectors'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
 import { selectMeetings } from '../../redux/meetings/meetingSelectors'
 import { createMeeting } from '../../redux/meetings/meetingThunks'
@@ -13,7 +14,16 @@ import type { RootState } from '../../redux/types'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalMeetingDetails from './ModalMeetingDetails'
 
-type MeetingSeed = Partial<MeetingDetails> & { blocks?: readonly BlockDraft[]; notes?: string }
+/** Without `eventId`, a meeting for a den takes that den's next date that has no plan. */
+export type MeetingTarget = { denId?: string; eventId?: string | null }
+
+type MeetingSeed = MeetingTarget &
+  Partial<MeetingDetails> & {
+    blocks?: readonly BlockDraft[]
+    /** By default, the plan of an event has the event's title. */
+    keepsTitle?: boolean
+    notes?: string
+  }
 
 /** Returns a function that asks for a new meeting's details, creates it and opens its editor. */
 export function useCreateMeeting(): (seed?: MeetingSeed) => Promise<void> {
@@ -23,21 +33,28 @@ export function useCreateMeeting(): (seed?: MeetingSeed) => Promise<void> {
   const route = useRoute()
   const showSheet = useShowSheet()
 
-  return async ({ blocks = [], eventId, notes, ...seedDetails } = {}) => {
+  return async ({ blocks = [], denId, eventId, keepsTitle, notes, ...seedDetails } = {}) => {
     const state = store.getState()
     const timeZone = selectTimeZone(state)
-    const event = selectRecord(state, 'event', eventId)
+    const today = convertToLocal(Date.now(), timeZone).date
+    const event = selectRecord(
+      state,
+      'event',
+      eventId ?? selectNextUnplannedEntry(state, today, denId)?.id,
+    )
     const initialDetails = event
-      ? getMeetingDefaults(event, timeZone)
+      ? {
+          ...getMeetingDefaults(event, timeZone),
+          title: (keepsTitle && seedDetails.title) || event.title,
+        }
       : getDraftDefaults(state, seedDetails)
     const details = await showSheet<MeetingDetails>((close) => (
       <ModalMeetingDetails details={initialDetails} onClose={close} />
     ))
     if (details) {
       const meetingId = dispatch(createMeeting({ ...details, notes }, blocks))
-      // Back from the editor skips the template picker.
-      const createAction =
-        route.name === 'TemplatePicker' ? StackActions.replace : StackActions.push
+      // Back from the editor skips the picker.
+      const createAction = route.name === 'MeetingCreate' ? StackActions.replace : StackActions.push
       navigation.dispatch(createAction('MeetingEditor', { meetingId }))
     }
   }

@@ -1,9 +1,11 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { listDens } from '../../domain/dens/denDirectory'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { selectDenDirectory } from '../../redux/dens/denSelectors'
+import { selectOwnDenIds } from '../../redux/home/homeSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { formatDen } from '../dens/denDisplay'
 import { useToday } from '../hooks/useToday'
@@ -15,14 +17,20 @@ const WHOLE_PACK_KEY = 'wholePack'
 type MeetingDenFilter = {
   /** Null if no meeting belongs to a den. */
   chipRow: React.ReactElement | null
+  /** The unplanned dates of the chosen den or, without a choice, of the user's own dens. */
+  filteredEntries: CalendarEntry[]
   filteredMeetings: ResolvedMeeting[]
 }
 
-/** Filters meetings by their event's dens. Only choices that match a meeting are offered. */
-export function useMeetingDenFilter(meetings: ResolvedMeeting[]): MeetingDenFilter {
+/** Filters meetings by their event's dens. Only choices that match something are offered. */
+export function useMeetingDenFilter(
+  meetings: ResolvedMeeting[],
+  unplannedEntries: readonly CalendarEntry[],
+): MeetingDenFilter {
   const { t } = useTranslation()
   const today = useToday()
   const directory = useAppSelector(selectDenDirectory)
+  const ownDenIds = useAppSelector((state) => selectOwnDenIds(state, today))
   const [chosenKey, setChosenKey] = useState<string>()
 
   function listKeys({ event }: ResolvedMeeting): string[] {
@@ -30,16 +38,20 @@ export function useMeetingDenFilter(meetings: ResolvedMeeting[]): MeetingDenFilt
     return denIds.length > 0 ? denIds : [WHOLE_PACK_KEY]
   }
 
-  const usedKeys = new Set(meetings.flatMap(listKeys))
+  const usedKeys = new Set([
+    ...meetings.flatMap(listKeys),
+    ...unplannedEntries.flatMap(({ denIds }) => denIds),
+  ])
   const dens = listDens(directory, [...usedKeys], today)
   if (dens.length === 0) {
-    return { chipRow: null, filteredMeetings: meetings }
+    return { chipRow: null, filteredEntries: [], filteredMeetings: meetings }
   }
   const choices = [
     { key: WHOLE_PACK_KEY, label: t('calendar.wholePack') },
     ...dens.map((den) => ({ key: den.id, label: formatDen(den) })),
   ].filter(({ key }) => usedKeys.has(key))
   const selectedKey = choices.find(({ key }) => key === chosenKey)?.key
+  const shownDenIds = selectedKey ? [selectedKey] : ownDenIds
   return {
     chipRow: (
       <ChipRow>
@@ -57,6 +69,9 @@ export function useMeetingDenFilter(meetings: ResolvedMeeting[]): MeetingDenFilt
           />
         ))}
       </ChipRow>
+    ),
+    filteredEntries: unplannedEntries.filter(({ denIds }) =>
+      denIds.some((denId) => shownDenIds.includes(denId)),
     ),
     filteredMeetings: meetings.filter(
       (meeting) => !selectedKey || listKeys(meeting).includes(selectedKey),

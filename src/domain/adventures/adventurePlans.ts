@@ -63,6 +63,10 @@ export function findMakeUpText(adventureId: string, requirementNumber: number): 
   return entry?.makeUps[requirementNumber]
 }
 
+export function findPlan(planId: string | null): AdventurePlan | undefined {
+  return PLANNED_ADVENTURES.flatMap(({ plans }) => plans).find(({ id }) => id === planId)
+}
+
 export function findPlanAdventure(planId: string): Adventure | undefined {
   const entry = PLANNED_ADVENTURES.find(({ plans }) => plans.some(({ id }) => id === planId))
   return entry && findAdventure(entry.adventureId)

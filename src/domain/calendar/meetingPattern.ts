@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '../time/localTime'
+import { addDays, countDaysBetween, type LocalDate } from '../time/localTime'
 import { matchesOrdinal, type RepeatRule } from './repeatRule'
 
 const WEEK_DAYS = 7
@@ -20,14 +20,16 @@ export function findNextWeekday(date: LocalDate, weekday: number): LocalDate {
   return addDays(date, (weekday - getWeekday(date) + WEEK_DAYS) % WEEK_DAYS)
 }
 
-/** Both bounds are inclusive. A biweekly pattern counts from its first weekday in the range. */
+/** Both bounds are inclusive. A biweekly pattern is in step with the week of `anchorDate`. */
 export function listPatternDates(
   { frequency, ordinals, weekday }: MeetingPattern,
   startDate: LocalDate,
   endDate: LocalDate,
+  anchorDate = startDate,
 ): LocalDate[] {
   const stepDays = frequency === 'biweekly' ? 2 * WEEK_DAYS : WEEK_DAYS
-  const firstDate = findNextWeekday(startDate, weekday)
+  const offsetDays = countDaysBetween(startDate, findNextWeekday(anchorDate, weekday)) % stepDays
+  const firstDate = addDays(startDate, (offsetDays + stepDays) % stepDays)
   const dates: LocalDate[] = []
   for (let date = firstDate; date <= endDate; date = addDays(date, stepDays)) {
     dates.push(date)

@@ -12,7 +12,7 @@ import { NO_BLOCK_DETAILS } from '../meetings/blocks'
 import { calculateTotalMinutes } from '../meetings/schedule'
 import { listAdventurePlanItems } from './adventurePlanItems'
 import { convertToBlock } from './copying'
-import type { ItemContent, LibraryItem } from './items'
+import type { LibraryItem } from './items'
 
 /** A block as the content files write it: a reference to an item, or its own text. */
 export type BlockEntry =
@@ -34,14 +34,6 @@ export const BUILT_IN_ITEMS: readonly LibraryItem[] = [
 
 export function findBuiltInItem(id: string | null): LibraryItem | undefined {
   return BUILT_IN_ITEMS.find((item) => item.id === id)
-}
-
-/** Returns the item's own supplies, then those of the built-in items that its blocks came from. */
-export function listSupplies({ blocks, supplies }: ItemContent): string[] {
-  const blockSupplies = blocks.flatMap(
-    ({ libraryItemId }) => findBuiltInItem(libraryItemId)?.supplies ?? [],
-  )
-  return [...new Set([...supplies, ...blockSupplies])]
 }
 
 export function resolveBlock(block: BlockEntry): PlanBlock {

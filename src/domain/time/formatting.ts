@@ -5,6 +5,7 @@ const DATE_PATTERNS = {
   day: 'D',
   full: 'ddd, MMM D, YYYY',
   long: 'dddd, MMMM D',
+  longMonthDay: 'MMMM D',
   longWeekday: 'dddd',
   month: 'MMMM',
   monthDay: 'MMM D',
@@ -22,6 +23,11 @@ export function formatDate(date: LocalDate, style: keyof typeof DATE_PATTERNS = 
 /** "March", with the year added when it is not the year of `today`. */
 export function formatMonth(date: LocalDate, today: LocalDate): string {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'month' : 'monthYear')
+}
+
+/** 0 is Sunday. */
+export function formatWeekday(weekday: number, style: 'longWeekday' | 'weekday'): string {
+  return moment.utc(0).day(weekday).format(DATE_PATTERNS[style])
 }
 
 /** Starts with Sunday. */

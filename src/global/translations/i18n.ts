@@ -23,6 +23,7 @@ import meetings from './en/meetings.json'
 import members from './en/members.json'
 import notifications from './en/notifications.json'
 import packs from './en/packs.json'
+import preparation from './en/preparation.json'
 import printing from './en/printing.json'
 import progress from './en/progress.json'
 import records from './en/records.json'
@@ -33,6 +34,7 @@ import settings from './en/settings.json'
 import sharing from './en/sharing.json'
 import sync from './en/sync.json'
 import system from './en/system.json'
+import yearPlan from './en/yearPlan.json'
 
 const en = {
   account,
@@ -67,6 +69,7 @@ const en = {
   members,
   notifications,
   packs,
+  preparation,
   printing,
   progress,
   records,
@@ -77,6 +80,7 @@ const en = {
   sharing,
   sync,
   system,
+  yearPlan,
 }
 
 declare module 'i18next' {

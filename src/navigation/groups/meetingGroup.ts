@@ -1,8 +1,9 @@
 import LiveMeeting from '../../screens/live/LiveMeeting'
 import MeetingSummary from '../../screens/live/MeetingSummary'
 import PracticeSummary from '../../screens/live/PracticeSummary'
+import MeetingCreate from '../../screens/meetings/MeetingCreate'
 import MeetingEditor from '../../screens/meetings/MeetingEditor'
-import TemplatePicker from '../../screens/meetings/TemplatePicker'
+import YearPlanner from '../../screens/yearPlan/YearPlanner'
 import { deferScreen } from '../deferScreen'
 import { useCanPlan } from '../roleConditions'
 
@@ -12,9 +13,10 @@ export const meetingGroup = {
     LiveMeeting: deferScreen(() => LiveMeeting, {
       options: { animation: 'fade', gestureEnabled: false },
     }),
+    MeetingCreate: deferScreen(() => MeetingCreate),
     MeetingEditor: deferScreen(() => MeetingEditor),
     MeetingSummary: deferScreen(() => MeetingSummary),
     PracticeSummary: deferScreen(() => PracticeSummary),
-    TemplatePicker: deferScreen(() => TemplatePicker),
+    YearPlanner: deferScreen(() => YearPlanner),
   },
 }

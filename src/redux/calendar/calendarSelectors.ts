@@ -20,7 +20,7 @@ import {
   type ResolvedEvent,
   resolveEvent,
 } from '../../domain/calendar/planTimes'
-import { sortBy } from '../../domain/collections'
+import { findLowerBound, sortBy } from '../../domain/collections'
 import { listHouseholdDenIds } from '../../domain/dens/householdDens'
 import { resolveMeetings } from '../../domain/meetings/meeting'
 import { createSortedView } from '../../domain/records/createSortedView'
@@ -97,6 +97,30 @@ export function selectCalendarEvent(state: RootState, eventId: string): Calendar
 }
 
 export const selectKnownLocations = createSelector([selectLeaderEntries], listLocations)
+
+/** Takes `(state, today)`. Returns the coming den meetings and pack nights that have no plan. */
+export const selectUnplannedEntries = createSelector(
+  [
+    selectLeaderEntries,
+    (state: RootState) => selectRecords(state, 'meeting'),
+    (_state: RootState, today: LocalDate) => today,
+  ],
+  (entries, meetings, today) => {
+    const plannedIds = new Set(meetings.map(({ eventId }) => eventId))
+    return entries
+      .slice(findLowerBound(entries, ({ startDate }) => startDate < today))
+      .filter(({ type }) => type === 'den_meeting' || type === 'pack_night')
+      .filter(({ id, isCanceled }) => !isCanceled && !plannedIds.has(id))
+  },
+)
+
+export function selectNextUnplannedEntry(
+  state: RootState,
+  today: LocalDate,
+  denId: string | undefined,
+): CalendarEntry | undefined {
+  return selectUnplannedEntries(state, today).find(({ denIds }) => denId && denIds.includes(denId))
+}
 
 export const selectNoMeetingDates = createSelector(
   [(state: RootState) => selectRecords(state, 'noMeetingDate')],

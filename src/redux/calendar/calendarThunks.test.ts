@@ -5,7 +5,7 @@ import { resolveEvent } from '../../domain/calendar/planTimes'
 import { describeSeries } from '../../domain/calendar/series'
 import { sortBy } from '../../domain/collections'
 import type { Event } from '../../generated/api'
-import { selectMeetings, selectNextMeeting } from '../meetings/meetingSelectors'
+import { selectMeetings, selectUpcomingMeetings } from '../meetings/meetingSelectors'
 import { createMeeting, updateMeetingDetails } from '../meetings/meetingThunks'
 import { selectRecords, selectTables } from '../planning/planningSelectors'
 import { localProfileChanged } from '../settings/settingsSlice'
@@ -202,7 +202,7 @@ describe('the meeting of an event', () => {
   test('is not the next meeting while its event is canceled', () => {
     store.dispatch(cancelEvent(getEvent(), 'Snow'))
 
-    expect(selectNextMeeting(store.getState(), '2027-03-01')).toBeUndefined()
+    expect(selectUpcomingMeetings(store.getState(), '2027-03-01')).toEqual([])
   })
 })
 

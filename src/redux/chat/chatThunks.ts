@@ -25,6 +25,16 @@ export function sendDraft(channelId: string): AppThunk {
   }
 }
 
+/** Keeps what the composer holds, and adds `text` unless it is already there. */
+export function appendToDraft(channelId: string, text: string): AppThunk {
+  return (dispatch, getState) => {
+    const draft = getState().chat.drafts[channelId] ?? ''
+    if (!draft.includes(text)) {
+      dispatch(draftChanged({ channelId, text: [draft, text].filter(Boolean).join('\n') }))
+    }
+  }
+}
+
 /** Moves a failed message back to the composer, ahead of any text that is there. */
 export function editFailedMessage({ body, channelId, id }: MessageInputRequest): AppThunk {
   return (dispatch, getState) => {

@@ -1,8 +1,16 @@
-import { selectActivePackId } from '../packs/packSelectors'
+import { createSelector } from '@reduxjs/toolkit'
+
+import { listDens } from '../../domain/dens/denDirectory'
+import type { LocalDate } from '../../domain/time/localTime'
+import { selectDenDirectory } from '../dens/denSelectors'
+import { selectMeetings } from '../meetings/meetingSelectors'
+import { selectActiveMembership, selectActivePackId } from '../packs/packSelectors'
 import { selectIsFirstPullPending, selectRecords } from '../planning/planningSelectors'
 import { selectPackResponses } from '../responses/responseSelectors'
 import type { RootState } from '../types'
 
+// Someone who plans for more dens than this leads the pack, not a den.
+const MAX_INFERRED_DEN_COUNT = 2
 const SETUP_STEPS = ['calendar', 'scouts', 'families', 'library'] as const
 export type SetupStep = (typeof SETUP_STEPS)[number]
 
@@ -17,3 +25,23 @@ export function selectRemainingSetupSteps(state: RootState): SetupStep[] {
   }
   return selectIsFirstPullPending(state) ? [] : SETUP_STEPS.filter((step) => isRemaining[step])
 }
+
+/**
+ * Takes `(state, today)`. Returns the dens that the member leads or, without a pack, those that
+ * have meetings on this phone. Dens that have ended are omitted.
+ */
+export const selectOwnDenIds = createSelector(
+  [
+    selectActiveMembership,
+    selectMeetings,
+    selectDenDirectory,
+    (_state: RootState, today: LocalDate) => today,
+  ],
+  (membership, meetings, directory, today) => {
+    const denIds = membership?.ledDenIds ?? meetings.flatMap(({ event }) => event?.denIds ?? [])
+    const dens = listDens(directory, [...new Set(denIds)], today).filter(
+      ({ status }) => status !== 'ended',
+    )
+    return membership || dens.length <= MAX_INFERRED_DEN_COUNT ? dens.map(({ id }) => id) : []
+  },
+)

@@ -72,13 +72,14 @@ export function selectMeetings(state: RootState): ResolvedMeeting[] {
   return listMeetings(selectTables(state))
 }
 
-/** Skips meetings whose event is canceled. */
-export function selectNextMeeting(state: RootState, today: LocalDate): ResolvedMeeting | undefined {
-  const meetings = selectMeetings(state)
-  return meetings
-    .slice(findLowerBound(meetings, ({ date }) => date < today))
-    .find((meeting) => isUpcomingMeeting(meeting, today) && !meeting.event?.canceledAt)
-}
+/** Takes `(state, today)`. Omits meetings whose event is canceled. */
+export const selectUpcomingMeetings = createSelector(
+  [selectMeetings, (_state: RootState, today: LocalDate) => today],
+  (meetings, today) =>
+    meetings
+      .slice(findLowerBound(meetings, ({ date }) => date < today))
+      .filter((meeting) => isUpcomingMeeting(meeting, today) && !meeting.event?.canceledAt),
+)
 
 export const selectTemplates = createSelector(
   [(state: RootState) => selectRecords(state, 'template')],

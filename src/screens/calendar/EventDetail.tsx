@@ -22,6 +22,7 @@ import FooterRsvp from '../../components/responses/FooterRsvp'
 import SectionFamilySheets from '../../components/responses/SectionFamilySheets'
 import SectionLeaderSheets from '../../components/responses/SectionLeaderSheets'
 import { useIsEventOpen } from '../../components/responses/useIsEventOpen'
+import BannerPlanShift from '../../components/yearPlan/BannerPlanShift'
 import { selectCalendarEvent, selectEvent } from '../../redux/calendar/calendarSelectors'
 import { selectFeedEvent } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
@@ -75,6 +76,7 @@ export default function EventDetail(props: Props): React.ReactElement {
           event={event}
         />
         <BannerCanceled event={event} />
+        {leaderEvent && <BannerPlanShift event={leaderEvent.record} />}
         {leaderEvent && <SectionLeaderSheets eventId={eventId} isOpen={isOpen} />}
         <SectionEventText
           text={event.familyDetails}

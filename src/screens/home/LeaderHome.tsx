@@ -5,20 +5,37 @@ import SectionUnread from '../../components/chat/SectionUnread'
 import HomeLayout from '../../components/home/HomeLayout'
 import RowHomeCounts from '../../components/home/RowHomeCounts'
 import SectionNextMeeting from '../../components/home/SectionNextMeeting'
+import SectionOwnDen from '../../components/home/SectionOwnDen'
 import SectionSetup from '../../components/home/SectionSetup'
 import StateNotDownloaded from '../../components/home/StateNotDownloaded'
 import { useHomeCounts } from '../../components/home/useHomeCounts'
-import { useHomeMeeting } from '../../components/home/useHomeMeeting'
+import { useHomeMeetings } from '../../components/home/useHomeMeetings'
 import ButtonNotifications from '../../components/notifications/ButtonNotifications'
 import ButtonSafety from '../../components/safety/ButtonSafety'
 import { useAppSelector } from '../../redux/hooks'
 import { selectIsFirstPullPending, selectRecords } from '../../redux/planning/planningSelectors'
 
 export default function LeaderHome(): React.ReactElement {
-  const { isRunning, meeting } = useHomeMeeting()
+  const { isRunning, meeting, ownDens } = useHomeMeetings()
   const counts = useHomeCounts(meeting?.id)
   const isFirstPullPending = useAppSelector(selectIsFirstPullPending)
   const hasEvents = useAppSelector((state) => selectRecords(state, 'event').length > 0)
+  const shownEventIds = [meeting, ...ownDens.map((den) => den.meeting)].flatMap(
+    (shown) => shown?.eventId ?? [],
+  )
+  const meetingSections = (
+    <>
+      {isRunning && <SectionNextMeeting isRunning meeting={meeting} />}
+      {ownDens
+        .filter((den) => !isRunning || den.meeting !== meeting)
+        .map((den) => (
+          <SectionOwnDen key={den.denId} {...den} />
+        ))}
+      {!isRunning && (meeting !== undefined || ownDens.length === 0) && (
+        <SectionNextMeeting isRunning={false} meeting={meeting} />
+      )}
+    </>
+  )
   const actions = (
     <>
       <ButtonSafety />
@@ -28,12 +45,13 @@ export default function LeaderHome(): React.ReactElement {
   )
   return (
     <HomeLayout actions={actions} card={counts.length > 0 && <RowHomeCounts counts={counts} />}>
-      {isFirstPullPending && !meeting ? (
-        <StateNotDownloaded />
-      ) : (
-        <SectionNextMeeting isRunning={isRunning} meeting={meeting} />
+      {isFirstPullPending && !meeting ? <StateNotDownloaded /> : meetingSections}
+      {hasEvents && (
+        <SectionNextEvent
+          denIds={ownDens.map(({ denId }) => denId)}
+          shownEventIds={shownEventIds}
+        />
       )}
-      {hasEvents && <SectionNextEvent />}
       <BannerImportReview />
       <SectionUnread />
       <SectionSetup />

@@ -12,14 +12,14 @@ import ScreenScroll from '../../components/layout/ScreenScroll'
 import ScreenLibraryItem from '../../components/library/ScreenLibraryItem'
 import { useLibraryItem } from '../../components/library/useLibraryItem'
 
-type Props = StaticScreenProps<{ itemId: string; startsMeeting?: boolean }>
+type Props = StaticScreenProps<{ itemId: string; eventId?: string; startsMeeting?: boolean }>
 
 export default function LibraryItemDetail(props: Props): React.ReactElement {
-  const { itemId, startsMeeting = false } = props.route.params
+  const { eventId, itemId, startsMeeting = false } = props.route.params
   const { t } = useTranslation()
   const { error, item, reloadItem } = useLibraryItem(itemId)
   if (item) {
-    return <ScreenLibraryItem item={item} startsMeeting={startsMeeting} />
+    return <ScreenLibraryItem eventId={eventId} item={item} startsMeeting={startsMeeting} />
   }
   if (hasStatus(error, 404)) {
     return (

@@ -1,10 +1,13 @@
-import { useNavigation } from '@react-navigation/native'
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ListLibraryItems from '../../components/library/ListLibraryItems'
 
-export default function PlanPicker(): React.ReactElement {
+type Props = StaticScreenProps<{ eventId?: string } | undefined>
+
+export default function PlanPicker(props: Props): React.ReactElement {
+  const eventId = props.route.params?.eventId
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
@@ -12,7 +15,7 @@ export default function PlanPicker(): React.ReactElement {
       <ListLibraryItems
         kind="plan"
         onSelect={(itemId) =>
-          navigation.navigate('LibraryItemDetail', { itemId, startsMeeting: true })
+          navigation.navigate('LibraryItemDetail', { eventId, itemId, startsMeeting: true })
         }
       />
     </ScreenLayout>

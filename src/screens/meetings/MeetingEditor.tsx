@@ -21,7 +21,10 @@ import ListBlocks from '../../components/meetings/ListBlocks'
 import MeetingNotes from '../../components/meetings/MeetingNotes'
 import ScreenMeetingMissing from '../../components/meetings/ScreenMeetingMissing'
 import { useMeetingMenu } from '../../components/meetings/useMeetingMenu'
+import ChipGetReady from '../../components/preparation/ChipGetReady'
+import MeetingChecklist from '../../components/preparation/MeetingChecklist'
 import { useShareMeeting } from '../../components/sharing/useShareMeeting'
+import BannerPlanShift from '../../components/yearPlan/BannerPlanShift'
 import { joinDetails } from '../../domain/text'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
@@ -29,7 +32,12 @@ import { useAppSelector } from '../../redux/hooks'
 import { selectActiveRun } from '../../redux/live/liveSelectors'
 import { selectCurrentMeetingId, selectMeeting } from '../../redux/meetings/meetingSelectors'
 
-const TAB_CONTENT = { awards: MeetingAwards, blocks: ListBlocks, notes: MeetingNotes }
+const TAB_CONTENT = {
+  awards: MeetingAwards,
+  blocks: ListBlocks,
+  getReady: MeetingChecklist,
+  notes: MeetingNotes,
+}
 type Tab = keyof typeof TAB_CONTENT
 
 type Props = StaticScreenProps<{ meetingId: string; initialTab?: Tab }>
@@ -55,6 +63,7 @@ export default function MeetingEditor(props: Props): React.ReactElement {
   const renderHeader = (action: React.ReactNode): React.ReactElement => (
     <Column gap={8} style={styles.header}>
       <HeroMeeting meeting={meeting} />
+      {meeting.event && <BannerPlanShift event={meeting.event} />}
       <Row gap={0}>
         <View style={styles.tabs}>
           <ChipRow>
@@ -62,6 +71,11 @@ export default function MeetingEditor(props: Props): React.ReactElement {
               isSelected={tab === 'blocks'}
               label={t('meetings.editor.blocks')}
               onPress={() => setTab('blocks')}
+            />
+            <ChipGetReady
+              isSelected={tab === 'getReady'}
+              meeting={meeting}
+              onPress={() => setTab('getReady')}
             />
             <Chip
               isSelected={tab === 'awards'}

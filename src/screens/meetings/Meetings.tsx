@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import History from 'lucide-react-native/icons/history'
 import Plus from 'lucide-react-native/icons/plus'
 import Search from 'lucide-react-native/icons/search'
@@ -18,10 +19,9 @@ import ListMeetings from '../../components/meetings/ListMeetings'
 import ListTemplates from '../../components/meetings/ListTemplates'
 import StateNoMeetings from '../../components/meetings/StateNoMeetings'
 import { useMeetingDenFilter } from '../../components/meetings/useMeetingDenFilter'
-import { useNewMeetingActions } from '../../components/meetings/useNewMeetingActions'
-import { useShowActions } from '../../components/sheets/useShowActions'
 import { isUpcomingMeeting } from '../../domain/meetings/meeting'
 import { matchesQuery } from '../../domain/text'
+import { selectUnplannedEntries } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectMeetings } from '../../redux/meetings/meetingSelectors'
 
@@ -30,19 +30,20 @@ const TABS = ['upcoming', 'past', 'templates'] as const
 export default function Meetings(): React.ReactElement {
   const { t } = useTranslation()
   const today = useToday()
-  const showActions = useShowActions()
-  const newMeetingActions = useNewMeetingActions()
+  const navigation = useNavigation()
+  const unplannedEntries = useAppSelector((state) => selectUnplannedEntries(state, today))
   const allMeetings = useAppSelector(selectMeetings)
   const [tab, setTab] = useState<(typeof TABS)[number]>('upcoming')
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null)
 
-  const { chipRow, filteredMeetings } = useMeetingDenFilter(
+  const { chipRow, filteredEntries, filteredMeetings } = useMeetingDenFilter(
     allMeetings.filter((meeting) => isUpcomingMeeting(meeting, today) === (tab === 'upcoming')),
+    tab === 'upcoming' ? unplannedEntries : [],
   )
-  const meetings = filteredMeetings.filter(
-    (meeting) => !query || matchesQuery(meeting.title, query),
-  )
+  const isMatch = ({ title }: { title: string }): boolean => !query || matchesQuery(title, query)
+  const meetings = filteredMeetings.filter(isMatch)
+  const entries = filteredEntries.filter(isMatch)
   const header = (
     <Column gap={8}>
       {query !== null && <InputSearch autoFocus onChange={setQuery} value={query} />}
@@ -89,13 +90,14 @@ export default function Meetings(): React.ReactElement {
           emptyState={renderEmptyState()}
           header={header}
           meetings={tab === 'past' ? meetings.reverse() : meetings}
+          unplannedEntries={entries}
         />
       )}
-      {tab !== 'templates' && meetings.length > 0 && (
+      {tab !== 'templates' && meetings.length + entries.length > 0 && (
         <ButtonFloating
           icon={Plus}
           label={t('common.new')}
-          onPress={() => showActions(t('meetings.newMeeting'), newMeetingActions)}
+          onPress={() => navigation.navigate('MeetingCreate')}
         />
       )}
     </ScreenLayout>

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next'
+
+import type { MeetingPattern } from '../../domain/calendar/meetingPattern'
+import { WEEK_ORDINALS } from '../../domain/calendar/repeatRule'
+import { formatWeekday } from '../../domain/time/formatting'
+import FormField from '../forms/FormField'
+import { toggleSelection } from '../forms/toggleSelection'
+import Chip from '../kit/Chip'
+import ChipRow from '../kit/ChipRow'
+
+const FREQUENCIES = ['monthly', 'biweekly', 'weekly'] as const
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0]
+
+type Props = { error?: string; onChange: (pattern: MeetingPattern) => void; value: MeetingPattern }
+
+export default function InputPattern(props: Props): React.ReactElement {
+  const { error, onChange, value } = props
+  const { t } = useTranslation()
+  const ordinalsLabel = t('calendar.repeat.ordinalsLabel', {
+    weekday: formatWeekday(value.weekday, 'longWeekday'),
+  })
+  return (
+    <>
+      <FormField label={t('yearPlan.form.weekday')}>
+        <ChipRow flexWrap>
+          {WEEKDAYS.map((weekday) => (
+            <Chip
+              isSelected={weekday === value.weekday}
+              key={weekday}
+              label={formatWeekday(weekday, 'weekday')}
+              onPress={() => onChange({ ...value, weekday })}
+            />
+          ))}
+        </ChipRow>
+      </FormField>
+      <FormField label={t('yearPlan.form.frequency')}>
+        <ChipRow flexWrap>
+          {FREQUENCIES.map((frequency) => (
+            <Chip
+              isSelected={frequency === value.frequency}
+              key={frequency}
+              label={t(`yearPlan.form.frequencies.${frequency}`)}
+              onPress={() => onChange({ ...value, frequency })}
+            />
+          ))}
+        </ChipRow>
+      </FormField>
+      {value.frequency === 'monthly' && (
+        <FormField error={error} label={ordinalsLabel}>
+          <ChipRow flexWrap>
+            {WEEK_ORDINALS.map((ordinal) => (
+              <Chip
+                isSelected={value.ordinals.includes(ordinal)}
+                key={ordinal}
+                label={t(`calendar.repeat.ordinals.${ordinal}`)}
+                onPress={() =>
+                  onChange({ ...value, ordinals: toggleSelection(value.ordinals, ordinal) })
+                }
+                role="checkbox"
+              />
+            ))}
+          </ChipRow>
+        </FormField>
+      )}
+    </>
+  )
+}

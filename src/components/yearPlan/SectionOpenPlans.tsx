@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native'
+import PawPrint from 'lucide-react-native/icons/paw-print'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { DatedDen } from '../../domain/dens/denDirectory'
+import { useAppSelector } from '../../redux/hooks'
+import { selectYearContext } from '../../redux/yearPlan/yearPlanSelectors'
+import { formatDen, getRankTone } from '../dens/denDisplay'
+import ButtonLink from '../kit/ButtonLink'
+import CardRows from '../kit/CardRows'
+import RowItem from '../kit/RowItem'
+import Section from '../kit/Section'
+import TileIcon from '../kit/TileIcon'
+import { useCreatePlanMeeting } from './useCreatePlanMeeting'
+import { formatPart } from './yearPlanDisplay'
+
+const COLLAPSED_ROW_COUNT = 3
+
+type Props = { den: DatedDen; eventId: string | undefined; year: number }
+
+/** The built-in plans of the adventures that a den has neither finished nor planned. */
+export default function SectionOpenPlans(props: Props): React.ReactElement | null {
+  const { den, eventId, year } = props
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const createPlanMeeting = useCreatePlanMeeting()
+  const parts = useAppSelector((state) => selectYearContext(state, den.id, year)?.openParts)
+  const [isExpanded, setIsExpanded] = useState(false)
+  if (!parts?.length) {
+    return null
+  }
+  const shownParts = isExpanded ? parts : parts.slice(0, COLLAPSED_ROW_COUNT)
+  return (
+    <Section
+      action={
+        <ButtonLink
+          label={t('yearPlan.picker.planYear')}
+          onPress={() => navigation.navigate('YearPlanner', { denId: den.id })}
+        />
+      }
+      title={t('yearPlan.picker.openPlans', { den: formatDen(den) })}
+      variant="overline">
+      <CardRows>
+        {shownParts.map((part) => (
+          <RowItem
+            detail={formatPart(part)}
+            key={part.plan.id}
+            leading={<TileIcon icon={PawPrint} tone={getRankTone(den.rank)} />}
+            onPress={() => createPlanMeeting(part.plan.id, { denId: den.id, eventId })}
+            title={part.plan.title}
+          />
+        ))}
+        {shownParts.length < parts.length && (
+          <RowItem
+            onPress={() => setIsExpanded(true)}
+            title={t('yearPlan.picker.showMore', { count: parts.length - shownParts.length })}
+            titleColor="primary"
+            trailing={null}
+          />
+        )}
+      </CardRows>
+    </Section>
+  )
+}

@@ -1,0 +1,18 @@
+import { getWeekday, type MeetingPattern } from '../calendar/meetingPattern'
+import { inferPattern } from '../calendar/seriesPattern'
+import { findMostFrequent } from '../collections'
+import type { LocalDate } from '../time/localTime'
+
+const TUESDAY = 2
+// Fewer dates than this match several patterns equally well.
+const MIN_DATE_COUNT = 3
+
+/** Returns the pattern of a den's meeting dates, or else the 1st and 3rd weeks of each month. */
+export function inferDenPattern(dates: readonly LocalDate[]): MeetingPattern {
+  const weekday = findMostFrequent(dates.map(getWeekday)) ?? TUESDAY
+  if (dates.length < MIN_DATE_COUNT) {
+    return { frequency: 'monthly', ordinals: ['first', 'third'], weekday }
+  }
+  const { frequency, ordinals } = inferPattern(dates, weekday)
+  return { frequency, ordinals, weekday }
+}

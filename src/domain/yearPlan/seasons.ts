@@ -1,0 +1,16 @@
+import type { AdventurePlan } from '../adventures/adventurePlans'
+import type { LocalDate } from '../time/localTime'
+
+/** The 'derby' season depends on the pack's calendar and not on the date, so it always matches. */
+export function isInSeason(season: AdventurePlan['season'], date: LocalDate): boolean {
+  const monthDay = date.slice(5)
+  switch (season) {
+    case 'mild':
+      return monthDay >= '03-01' && monthDay < '12-01'
+    case 'dark':
+      // Daylight saving time ends by November 7.
+      return monthDay > '11-07' || monthDay < '03-01'
+    default:
+      return true
+  }
+}

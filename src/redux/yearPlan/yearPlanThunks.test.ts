@@ -1,0 +1,199 @@
+import { openSyncedPack } from '../../../test/support/sync/openSyncedPack'
+import { openTestStore } from '../../../test/support/testStore'
+import { createDenPlanner, PLANNED_YEAR, PLANNING_DATE } from '../../../test/support/yearPlans'
+import { buildDelete, buildUpdate } from '../../domain/records/changes'
+import { collapseMoves } from '../../domain/yearPlan/planShift'
+import { selectUnplannedEntries } from '../calendar/calendarSelectors'
+import { cancelEvent } from '../calendar/calendarThunks'
+import { selectOwnDenIds } from '../home/homeSelectors'
+import { selectRecords } from '../planning/planningSelectors'
+import { editUndone } from '../planning/planningSlice'
+import { saveChanges } from '../planning/planningThunks'
+import { selectDenYear } from '../progress/progressSelectors'
+import { selectPlanMoves } from './yearPlanSelectors'
+import { movePlansWithUndo } from './yearPlanThunks'
+
+const WOLF_PLAN_COUNT = 11
+
+let store
+let planner
+
+beforeEach(async () => {
+  store = await openTestStore()
+  planner = createDenPlanner(store)
+})
+
+describe('saveYear', () => {
+  function listStatuses() {
+    return selectDenYear(store.getState(), planner.denId, PLANNED_YEAR).adventures.map(
+      ({ status }) => status,
+    )
+  }
+
+  test("creates each plan's meeting on an event of the den", () => {
+    planner.saveDraft(planner.buildDraft({ location: 'Room 12 ', startTime: '18:00' }))
+
+    expect(planner.listMeetings()[0]).toMatchObject({
+      date: '2027-09-02',
+      event: { denIds: [planner.denId], location: 'Room 12', type: 'den_meeting' },
+      publishedAt: null,
+      startTime: '18:00',
+      title: 'Bobcat: Meet the Den',
+    })
+  })
+
+  test('leaves all eight adventures planned', () => {
+    planner.saveDraft()
+
+    expect(listStatuses()).toEqual(Array(8).fill('planned'))
+  })
+
+  test('records an adventure that was already finished', () => {
+    planner.saveDraft(planner.buildDraft({ finishedAdventureIds: ['bobcat-wolf'] }))
+
+    expect(listStatuses()[0]).toBe('done')
+  })
+
+  test('a second call with the same draft adds nothing', () => {
+    const draft = planner.buildDraft()
+
+    planner.saveDraft(draft)
+    planner.saveDraft(draft)
+
+    expect(planner.listMeetings()).toHaveLength(WOLF_PLAN_COUNT)
+  })
+
+  test('a plan without requirements is not planned twice', () => {
+    const arrowPlanner = createDenPlanner(store, 'arrow_of_light')
+
+    arrowPlanner.saveDraft()
+
+    expect(arrowPlanner.buildDraft().schedule.plans).toEqual([])
+  })
+
+  test('planning again restores a deleted plan on its empty date', () => {
+    planner.saveDraft()
+    const meetings = planner.listMeetings()
+    store.dispatch(saveChanges([buildDelete('meeting', meetings[4])]))
+
+    planner.saveDraft()
+
+    expect(planner.listMeetings()).toEqual(meetings)
+  })
+
+  test("without a pack, the planned den becomes the user's own", () => {
+    createDenPlanner(store, 'bear')
+
+    planner.saveDraft()
+
+    expect(selectOwnDenIds(store.getState(), PLANNING_DATE)).toEqual([planner.denId])
+  })
+
+  test('an event stops being listed as unplanned', () => {
+    const event = planner.createEvent('2027-09-02')
+    expect(selectUnplannedEntries(store.getState(), PLANNING_DATE)).toMatchObject([
+      { id: event.id },
+    ])
+
+    planner.saveDraft()
+
+    expect(selectUnplannedEntries(store.getState(), PLANNING_DATE)).toEqual([])
+  })
+})
+
+describe('two leaders who plan offline', () => {
+  async function planOnTwoDevices(secondChoices) {
+    const { device, leader, openDevice } = await openSyncedPack([])
+    const secondDevice = await openDevice(leader)
+    const secondPlanner = createDenPlanner(secondDevice.store)
+    createDenPlanner(device.store).saveDraft()
+    secondPlanner.saveDraft(secondPlanner.buildDraft(secondChoices))
+    await device.syncChanges()
+    await secondDevice.syncChanges()
+    return secondDevice
+  }
+
+  test('make one year without a conflict', async () => {
+    const device = await planOnTwoDevices({})
+
+    expect(device.listRecords('meeting')).toHaveLength(WOLF_PLAN_COUNT)
+    expect(device.failures).toEqual([])
+  })
+
+  test('make one year with different times, between which the second leader chooses', async () => {
+    const device = await planOnTwoDevices({ startTime: '17:00' })
+
+    expect(device.listRecords('event')).toHaveLength(WOLF_PLAN_COUNT)
+    expect(device.failures.map(({ reason }) => reason)).toEqual(
+      Array(WOLF_PLAN_COUNT).fill('field_conflict'),
+    )
+  })
+})
+
+describe('after a cancellation', () => {
+  let meetings
+
+  function cancelMeeting(index) {
+    const { event } = meetings[index]
+    store.dispatch(cancelEvent(event, 'Snow'))
+    return selectPlanMoves(store.getState(), event, PLANNING_DATE)
+  }
+
+  /** Returns the current dates of the last three meetings that were planned. */
+  function listLastDates() {
+    return meetings
+      .slice(-3)
+      .map(({ id }) => planner.listMeetings().find((meeting) => meeting.id === id).date)
+  }
+
+  beforeEach(() => {
+    planner.saveDraft()
+    meetings = planner.listMeetings()
+  })
+
+  test('each later plan moves back one date, and the last gets a new one', () => {
+    store.dispatch(movePlansWithUndo(cancelMeeting(8)))
+
+    expect(listLastDates()).toEqual(['2028-01-20', '2028-02-03', '2028-02-17'])
+  })
+
+  test('the shift stops at a date without a plan', () => {
+    planner.createEvent('2028-01-27')
+
+    store.dispatch(movePlansWithUndo(cancelMeeting(8)))
+
+    expect(listLastDates()).toEqual(['2028-01-20', '2028-01-27', '2028-02-03'])
+  })
+
+  test('a meeting in another place keeps its plan', () => {
+    store.dispatch(saveChanges([buildUpdate('event', meetings[9].event, { location: 'The bank' })]))
+
+    store.dispatch(movePlansWithUndo(cancelMeeting(8)))
+
+    expect(listLastDates()).toEqual(['2028-02-03', '2028-01-20', '2028-02-17'])
+  })
+
+  test('the canceled plan can move alone', () => {
+    store.dispatch(movePlansWithUndo(collapseMoves(cancelMeeting(8))))
+
+    expect(listLastDates()).toEqual(['2028-02-17', '2028-01-20', '2028-02-03'])
+  })
+
+  test('a second call moves nothing further', () => {
+    const moves = cancelMeeting(8)
+
+    store.dispatch(movePlansWithUndo(moves))
+    store.dispatch(movePlansWithUndo(moves))
+
+    expect(listLastDates()).toEqual(['2028-01-20', '2028-02-03', '2028-02-17'])
+  })
+
+  test('Undo restores the dates and removes the new event', () => {
+    store.dispatch(movePlansWithUndo(cancelMeeting(8)))
+
+    store.dispatch(editUndone())
+
+    expect(listLastDates()).toEqual(['2028-01-06', '2028-01-20', '2028-02-03'])
+    expect(selectRecords(store.getState(), 'event')).toHaveLength(WOLF_PLAN_COUNT)
+  })
+})

@@ -1,0 +1,97 @@
+import {
+  getButton,
+  getField,
+  getText,
+  pickDateTime,
+  tapButton,
+  tapChip,
+  tapTab,
+} from '../e2e/support/actions'
+import { toggleCheckbox } from '../e2e/support/calendarActions'
+import { expect, test } from '../e2e/support/fixtures'
+import { fillWolfYear } from '../e2e/support/yearPlanActions'
+import { captureScreen } from './captureScreen'
+
+async function planWolfYear(page) {
+  await fillWolfYear(page)
+  await tapButton(page, 'See the year')
+  await tapButton(page, 'Add 11 meetings')
+  await tapButton(page, 'Back')
+}
+
+test('plan the year', async ({ page }) => {
+  await fillWolfYear(page)
+  await getText(page, /^Pick your den/).scrollIntoViewIfNeeded()
+  await captureScreen(page, 'year-form')
+  await pickDateTime(page, 'Finish by', '2027-12-31')
+  await getText(page, 'A rank takes any two electives.').scrollIntoViewIfNeeded()
+  await captureScreen(page, 'year-form-electives')
+  await tapButton(page, 'See the year')
+  await captureScreen(page, 'year-shortfall')
+  await tapButton(page, 'Change dates or electives')
+  await pickDateTime(page, 'Finish by', '2028-05-31')
+  await tapButton(page, 'See the year')
+  await tapButton(page, /Rainbow Taste Test/)
+  await captureScreen(page, 'year-plan-menu')
+  await tapButton(page, "Don't meet on Nov 4")
+  await getText(page, /^Rank finished by/).scrollIntoViewIfNeeded()
+  await captureScreen(page, 'year-preview')
+})
+
+test('get ready', async ({ page }) => {
+  await planWolfYear(page)
+  await captureScreen(page, 'home-den-leader')
+  await tapTab(page, 'Meetings')
+  await tapButton(page, /Wildlife Walk/)
+  await tapChip(page, /^Get ready/)
+  await toggleCheckbox(page, /^First-aid kit/)
+  await captureScreen(page, 'get-ready')
+  await getButton(page, 'Send').scrollIntoViewIfNeeded()
+  await captureScreen(page, 'get-ready-steps')
+  await tapButton(page, 'Share list')
+  await tapChip(page, 'Next 4')
+  await captureScreen(page, 'get-ready-share')
+})
+
+test("a block's requirements and supplies", async ({ page }) => {
+  await planWolfYear(page)
+  await tapButton(page, /Bobcat: Meet the Den/)
+  await tapButton(page, 'Add a block')
+  await tapButton(page, 'Add a requirement')
+  await tapButton(page, /^Council Fire/)
+  await toggleCheckbox(page, /^3\./)
+  await captureScreen(page, 'block-requirements')
+  await tapButton(page, 'Done')
+  await tapButton(page, 'Add a supply')
+  await getField(page, 'What to bring').fill('Shoeboxes')
+  await tapChip(page, 'Per scout')
+  await captureScreen(page, 'block-supply')
+  await tapButton(page, 'Done')
+  await getButton(page, 'Add a supply').scrollIntoViewIfNeeded()
+  await captureScreen(page, 'block-details')
+  await tapButton(page, 'Add block')
+  await tapChip(page, /^Get ready/)
+  await expect(page.getByRole('checkbox', { name: /^Shoeboxes.*1 per scout/ })).toBeVisible()
+})
+
+test('a canceled meeting and an unplanned date', async ({ page }) => {
+  await planWolfYear(page)
+  await tapButton(page, /Wolf Den Meeting/)
+  await tapButton(page, 'Cancel event')
+  await tapButton(page.getByRole('dialog'), 'Cancel event')
+  await expect(getButton(page, 'Copy')).toBeVisible()
+  await tapButton(page, 'Close')
+  await getButton(page, 'Move it').scrollIntoViewIfNeeded()
+  await captureScreen(page, 'plan-shift-offer')
+  await tapButton(page, 'Move it')
+  await captureScreen(page, 'plan-shift')
+  await tapButton(page, 'Move 10 plans')
+  await tapButton(page, 'RESTORE')
+  await tapButton(page, 'Back')
+  await tapTab(page, 'Meetings')
+  await captureScreen(page, 'meetings-unplanned')
+  await tapButton(page, /Pack Your Six/)
+  await tapButton(page, 'More actions')
+  await tapButton(page, /^Delete meeting/)
+  await tapButton(page, /Sep|No plan/)
+})
