@@ -60,7 +60,7 @@ export default function SectionDenMeetings(props: Props): React.ReactElement {
             flexGrow
             isCompact
             label={t('progress.meetings.planOne')}
-            onPress={() => navigation.navigate('TemplatePicker')}
+            onPress={() => navigation.navigate('MeetingCreate', { denId: den.id })}
             variant="tonal"
           />
         </CardPrompt>

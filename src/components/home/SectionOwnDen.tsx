@@ -23,7 +23,7 @@ export default function SectionOwnDen(props: Props): React.ReactElement {
       action={
         <ButtonLink
           label={t('home.ownDen.open')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Meetings' })}
+          onPress={() => navigation.navigate('DenDetail', { denId })}
         />
       }
       title={t('home.ownDen.title', { den: formatDens([denId]) })}>

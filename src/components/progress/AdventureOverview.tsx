@@ -44,7 +44,7 @@ export default function AdventureOverview(props: Props): React.ReactElement {
       flexGrow
       icon={CalendarPlus}
       label={t('progress.adventure.plan')}
-      onPress={() => navigation.navigate('TemplatePicker')}
+      onPress={() => navigation.navigate('MeetingCreate', { denId: den.id })}
       variant="accent"
     />
   )

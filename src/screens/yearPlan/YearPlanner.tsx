@@ -21,7 +21,11 @@ import FieldsYearSettings from '../../components/yearPlan/FieldsYearSettings'
 import ListYearSchedule from '../../components/yearPlan/ListYearSchedule'
 import { useYearDraft } from '../../components/yearPlan/useYearDraft'
 import { findDen } from '../../domain/dens/denDirectory'
-import { getProgramYear, getProgramYearStart } from '../../domain/dens/programYear'
+import {
+  formatProgramYear,
+  getProgramYear,
+  getProgramYearStart,
+} from '../../domain/dens/programYear'
 import {
   findSettingsErrors,
   getYearToPlan,
@@ -78,7 +82,7 @@ export default function YearPlanner(props: Props): React.ReactElement {
       dispatch(toastShown(t('yearPlan.added', { count })))
     }
     disableGuard()
-    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Meetings' }))
+    navigation.dispatch(StackActions.popTo('DenDetail', { denId, year }))
   }
 
   if (draft && isPreviewing) {
@@ -120,7 +124,7 @@ export default function YearPlanner(props: Props): React.ReactElement {
         <InputDens
           date={yearStart > today ? yearStart : today}
           isSingle
-          label={t('yearPlan.form.den', { firstYear: year, lastYear: year + 1 })}
+          label={t('yearPlan.form.den', { year: formatProgramYear(year) })}
           onChange={changeDen}
           value={denId ? [denId] : null}
         />
