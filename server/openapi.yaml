@@ -1351,6 +1351,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /packs/{packId}/household-removals:
+    post:
+      operationId: removeHouseholds
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HouseholdRemovalInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /packs/{packId}/households/{householdId}:
     put:
       operationId: saveUnregisteredHousehold
@@ -3250,6 +3279,17 @@ components:
       - name
       - pageUrl
       - phoneNumber
+    HouseholdRemovalInputRequest:
+      type: object
+      properties:
+        householdIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 25
+      required:
+      - householdIds
     HouseholdRsvp:
       type: object
       properties:

@@ -105,6 +105,9 @@ OPERATIONS = {
     "listMembers": Row(LEADING),
     "setMemberMuted": Row(LEADING, {"isMuted": True}),
     "removeMember": Row(LEADING),
+    "removeHouseholds": Row(
+        LEADING, lambda scenario: {"householdIds": [str(scenario.other_parent.household_id)]}
+    ),
     "readmitMember": Row(LEADING),
     "linkHouseholds": Row(LEADING, lambda scenario: {"relativeId": str(scenario.parent.id)}),
     "unlinkHousehold": Row(LEADING),

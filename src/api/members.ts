@@ -71,3 +71,15 @@ export function linkHouseholds(
 export function unlinkHousehold(http: HttpClient, key: MemberKey): Promise<Member> {
   return sendRequest(http, 'delete', '/packs/{packId}/members/{memberId}/household', { path: key })
 }
+
+/** Removes whole households without a ban. The server skips any that has a volunteer. */
+export function removeHouseholds(
+  http: HttpClient,
+  packId: string,
+  householdIds: string[],
+): Promise<void> {
+  return sendRequest(http, 'post', '/packs/{packId}/household-removals', {
+    path: { packId },
+    body: { householdIds },
+  })
+}

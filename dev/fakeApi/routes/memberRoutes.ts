@@ -1,5 +1,6 @@
 import type { MemberKey } from '../../../src/api/members'
 import { listHouseholdDenIds } from '../../../src/domain/dens/householdDens'
+import { isVolunteer } from '../../../src/domain/members/permissions'
 import type { HouseholdDen } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, type FakeMember, refuseRequest } from '../FakeBackend'
@@ -108,6 +109,20 @@ export function createMemberRoutes(backend: FakeBackend): Route[] {
         endMembership(member, false)
       }
       backend.removedMembers.add(member)
+    }),
+
+    defineRoute('post', '/packs/{packId}/household-removals', ({ body, path, token }) => {
+      backend.getLeadingMember(token, path.packId)
+      for (const id of body.householdIds) {
+        const adults = backend
+          .listMembers(path.packId)
+          .filter(({ householdId }) => householdId === id)
+        if (!adults.some(isVolunteer)) {
+          adults.forEach((adult) => endMembership(adult, false))
+          backend.unregisteredHouseholds.delete(id)
+        }
+      }
+      backend.publishPackChange(path.packId, 'feed')
     }),
 
     defineRoute('post', '/packs/{packId}/members/{memberId}/readmission', ({ path, token }) => {

@@ -23,21 +23,23 @@ def remove_member(*, actor: Member, member_id: UUID) -> None:
         publish_pack_change(actor.pack_id, PackTopic.MEMBERS)
     else:
         member = get_managed_member(actor=actor, member_id=member_id)
-        _end_membership(member, has_left=member.id == actor.id)
+        has_left = member.id == actor.id
+        end_membership(member, has_left=has_left, is_banned=not has_left)
 
 
 @transaction.atomic
 def leave_pack(*, member: Member) -> None:
     """Ends an active membership. Raises ApiError `last_leader` for the pack's only leader."""
-    _end_membership(lock_membership(member), has_left=True)
+    end_membership(lock_membership(member), has_left=True, is_banned=False)
 
 
-def _end_membership(member: Member, *, has_left: bool) -> None:
+def end_membership(member: Member, *, has_left: bool, is_banned: bool) -> None:
+    """The caller holds the pack lock."""
     release_leadership(member)
     member.role = Role.PARENT
     member.removed_at = timezone.now()
     member.has_left = has_left
-    member.is_banned = not has_left
+    member.is_banned = is_banned
     member.title = ""
     member.phone_number = ""
     member.save()

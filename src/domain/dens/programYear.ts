@@ -1,9 +1,10 @@
 import type { YearStartMonth } from '../../generated/api'
-import type { LocalDate } from '../time/localTime'
+import { addMonths, type LocalDate } from '../time/localTime'
 import { type Rank, RANKS } from './ranks'
 
 export const YEAR_START_MONTHS: readonly YearStartMonth[] = [6, 7, 8]
 export const DEFAULT_YEAR_START_MONTH: YearStartMonth = 6
+const PLANNING_LEAD_MONTHS = 2
 
 /** Returns the calendar year in which the program year of `date` starts. */
 export function getProgramYear(date: LocalDate, yearStartMonth: YearStartMonth): number {
@@ -27,4 +28,9 @@ export function getProgramYearStart(year: number, yearStartMonth: YearStartMonth
 /** "2026–27" */
 export function formatProgramYear(year: number): string {
   return `${year}–${String(year + 1).slice(-2)}`
+}
+
+/** Returns the year that leaders plan on `date`: the next one, during a year's last two months. */
+export function getPlanningYear(date: LocalDate, yearStartMonth: YearStartMonth): number {
+  return getProgramYear(addMonths(date, PLANNING_LEAD_MONTHS), yearStartMonth)
 }

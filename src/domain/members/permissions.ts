@@ -24,3 +24,8 @@ export function isLastLeader(member: RoleHolder, members: readonly RoleHolder[])
     !members.some(({ id, role }) => role === 'leader' && id !== member.id)
   )
 }
+
+/** True for a leader, a co-leader, and a parent who has a title or leads a den. */
+export function isVolunteer(member: Pick<Member, 'ledDenIds' | 'role' | 'title'>): boolean {
+  return member.role !== 'parent' || member.title !== '' || member.ledDenIds.length > 0
+}
