@@ -18,7 +18,7 @@ test(
     await pushRecords(leader, buildWolfYear(leader.membership.pack).changes)
     await signInFromWelcome(page, leader)
     await tapTab(page, 'Pack')
-    await tapButton(page, /^Wolf, 6 scouts/)
+    await tapButton(page, /^Wolf 6 scouts/)
 
     await test.step('three taps from the den page', async () => {
       await tapButton(page, /^Wrap up Good Neighbors/)

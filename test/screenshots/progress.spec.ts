@@ -47,7 +47,7 @@ async function openPackTab(api: TestApi, page: Page) {
   ])
   await signInFromWelcome(page, leader)
   await tapTab(page, 'Pack')
-  await getButton(page, /^Wolf, 6 scouts/).waitFor()
+  await getButton(page, /^Wolf 6 scouts/).waitFor()
 }
 
 async function captureSheet(page: Page, button: RegExp | string, name: string) {
@@ -66,7 +66,7 @@ test('a wrap-up and what follows from it', async ({ api, page }) => {
   await openPackTab(api, page)
   await captureScreen(page, 'pack-dens')
   await captureSheet(page, 'Enlarge the QR code', 'pack-qr-code')
-  await tapButton(page, /^Wolf, 6 scouts/)
+  await tapButton(page, /^Wolf 6 scouts/)
   await tapButton(page, /^Wrap up Good Neighbors/)
   await page.getByRole('checkbox', { name: 'Leo B.' }).click()
   await captureScreen(page, 'wrap-up')
@@ -80,7 +80,7 @@ test('a wrap-up and what follows from it', async ({ api, page }) => {
 
 test("a den's page", async ({ api, page }) => {
   await openPackTab(api, page)
-  await tapButton(page, /^Wolf, 6 scouts/)
+  await tapButton(page, /^Wolf 6 scouts/)
   await captureScreen(page, 'den')
   await captureAndReturn(page, 'Whole year', 'den-meetings')
   await captureAndReturn(page, /^To enter in Scoutbook/, 'den-scoutbook')
@@ -96,7 +96,7 @@ test("each scout's progress", async ({ api, page }) => {
   await tapButton(page, 'Scouts')
   await captureSheet(page, /Ava R\./, 'scout-archive')
   await tapButton(page, 'Back')
-  await tapButton(page, /^Wolf, 6 scouts/)
+  await tapButton(page, /^Wolf 6 scouts/)
   await tapButton(page, "Each scout's progress")
   await captureScreen(page, 'den-grid')
   await captureAndReturn(page, 'Print', 'den-print')
@@ -112,7 +112,7 @@ test('a first den, with no account', async ({ page }) => {
   await tapButton(page, 'Add a den')
   await tapChip(page, /^Arrow of Light/)
   await tapButton(page, 'Add den')
-  await tapButton(page, /^Arrow of Light, No scouts/)
+  await tapButton(page, /^Arrow of Light No scouts/)
   await captureScreen(page, 'den-empty')
   await tapButton(page, 'More actions')
   await captureSheet(page, 'Add an elective', 'den-electives')

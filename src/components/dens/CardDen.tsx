@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 
-import { RANK_ADVENTURE_COUNT } from '../../domain/progress/advancements'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
@@ -27,13 +26,8 @@ export default function CardDen(props: Props): React.ReactElement | null {
     return null
   }
   const { den, doneCount, rank, scoutCount } = denYear
-  const size = t('progress.scoutCount', { count: scoutCount })
-  const progress = t('progress.adventureCount', { total: RANK_ADVENTURE_COUNT, value: doneCount })
   return (
-    <TouchArea
-      aria-label={[formatDen(den), size, ...(rank ? [progress] : [])].join(', ')}
-      onPress={() => navigation.navigate('DenDetail', { denId })}
-      style={style}>
+    <TouchArea onPress={() => navigation.navigate('DenDetail', { denId })} style={style}>
       <Card style={styles.card}>
         <Row gap={8}>
           <TileGrade rank={rank} size={isNarrowScreen ? 30 : 34} />
@@ -42,7 +36,7 @@ export default function CardDen(props: Props): React.ReactElement | null {
               {formatDen(den)}
             </AppText>
             <AppText color="textMuted" variant="label">
-              {size}
+              {t('progress.scoutCount', { count: scoutCount })}
             </AppText>
           </Column>
         </Row>
@@ -55,5 +49,5 @@ export default function CardDen(props: Props): React.ReactElement | null {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 9, justifyContent: 'space-between', padding: 12 },
   // Keeps "Arrow of Light" on one line in half of a 390-point screen.
-  name: { marginRight: -10 },
+  name: { fontSize: 14, marginRight: -10 },
 })

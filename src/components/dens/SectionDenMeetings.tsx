@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 
 import { isUpcomingMeeting } from '../../domain/meetings/meeting'
 import type { DenYear } from '../../domain/progress/denYear'
-import CardNextMeeting from '../home/CardNextMeeting'
 import { useToday } from '../hooks/useToday'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
@@ -13,6 +12,8 @@ import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
 import TileIcon from '../kit/TileIcon'
+import CardDenMeeting from '../preparation/CardDenMeeting'
+import ButtonPlanYear from './ButtonPlanYear'
 
 type Props = { denYear: DenYear }
 
@@ -50,12 +51,13 @@ export default function SectionDenMeetings(props: Props): React.ReactElement {
       }
       title={t('progress.meetings.next')}>
       {nextMeeting ? (
-        <CardNextMeeting meeting={nextMeeting} />
+        <CardDenMeeting meeting={nextMeeting} />
       ) : (
         <CardPrompt
           icon={CalendarIcon}
           message={t(rank ? 'progress.meetings.planMessage' : 'progress.meetings.emptyMessage')}
           title={t('progress.meetings.nothingPlanned')}>
+          {rank && <ButtonPlanYear denId={den.id} isCompact />}
           <ButtonAction
             flexGrow
             isCompact

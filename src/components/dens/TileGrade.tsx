@@ -1,5 +1,6 @@
 import PawPrint from 'lucide-react-native/icons/paw-print'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { type Rank, RANKS } from '../../domain/dens/ranks'
 import TileIcon from '../kit/TileIcon'
@@ -16,5 +17,9 @@ export default function TileGrade(props: Props): React.ReactElement {
     return <TileIcon icon={PawPrint} size={size} />
   }
   const text = rank === 'lion' ? t('dens.kindergartenInitial') : String(RANKS.indexOf(rank))
-  return <TileText size={size} text={text} tone={getRankTone(rank)} />
+  return (
+    <View aria-hidden>
+      <TileText size={size} text={text} tone={getRankTone(rank)} />
+    </View>
+  )
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import GraduationCap from 'lucide-react-native/icons/graduation-cap'
 import Merge from 'lucide-react-native/icons/merge'
 import PawPrint from 'lucide-react-native/icons/paw-print'
@@ -28,7 +29,7 @@ import ModalDenEnd from './ModalDenEnd'
 
 /** Returns a function that opens the den page's More menu. */
 export function useDenMenu(denYear: DenYear): () => void {
-  const { den, rank, year } = denYear
+  const { den, lastDate: yearEnd, rank, year } = denYear
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
@@ -89,6 +90,12 @@ export function useDenMenu(denYear: DenYear): () => void {
 
   return () =>
     showActions(denName, [
+      rank !== undefined &&
+        yearEnd >= today && {
+          icon: CalendarPlus,
+          label: t('progress.meetings.planYear'),
+          onPress: () => navigation.navigate('YearPlanner', { denId: den.id }),
+        },
       {
         icon: UserPlus,
         label: t('progress.den.addScouts'),

@@ -8,8 +8,8 @@ import { sumBy } from '../../domain/collections'
 import { countOpenSpots } from '../../domain/responses/sheets'
 import { selectAwardProgress } from '../../redux/awards/awardSelectors'
 import { useAppSelector } from '../../redux/hooks'
-import { selectRecords } from '../../redux/planning/planningSelectors'
 import { selectSheetsByEventId } from '../../redux/responses/responseSelectors'
+import { selectCurrentScouts } from '../../redux/scouts/scoutSelectors'
 import { useUpcomingEvents } from '../responses/useUpcomingEvents'
 import type { HomeCount } from './CardCount'
 
@@ -64,7 +64,7 @@ function useOpenSpotCount(): HomeCount | null {
 function useScoutCount(): HomeCount | null {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const count = useAppSelector((state) => selectRecords(state, 'scout').length)
+  const count = useAppSelector((state) => selectCurrentScouts(state).length)
   if (count === 0) {
     return null
   }

@@ -11,6 +11,7 @@ type Props = {
   isDisabled?: boolean
   leading?: React.ReactNode
   onPress?: () => void
+  showsFullText?: boolean
   title: string
   titleColor?: ColorName
   /** Replaces the chevron of a pressable row. It must not be a control if the row is pressable. */
@@ -23,7 +24,12 @@ export default function RowItem(props: Props): React.ReactElement {
   const content = (
     <>
       {leading}
-      <TextPair detail={detail} title={title} titleColor={isDisabled ? 'textMuted' : titleColor} />
+      <TextPair
+        detail={detail}
+        showsFullText={props.showsFullText}
+        title={title}
+        titleColor={isDisabled ? 'textMuted' : titleColor}
+      />
       {trailing === undefined && onPress ? (
         <ChevronRight color={colors.textMuted} size={20} />
       ) : (

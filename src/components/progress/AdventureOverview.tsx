@@ -3,6 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import PawPrint from 'lucide-react-native/icons/paw-print'
 import { useTranslation } from 'react-i18next'
 
+import { listPlanRequirementIds, listPlans } from '../../domain/adventures/adventurePlans'
 import { findAdventure } from '../../domain/adventures/adventures'
 import type { Advancement } from '../../domain/progress/advancements'
 import type { DenYear } from '../../domain/progress/denYear'
@@ -21,6 +22,7 @@ import HeroDetail from '../layout/HeroDetail'
 import HeroTitle from '../layout/HeroTitle'
 import ScreenLayout from '../layout/ScreenLayout'
 import ScreenScroll from '../layout/ScreenScroll'
+import { useCreatePlanMeeting } from '../yearPlan/useCreatePlanMeeting'
 import CardAdventureStatus from './CardAdventureStatus'
 import RowDenRequirement from './RowDenRequirement'
 import SectionsAdventurePlans from './SectionsAdventurePlans'
@@ -34,17 +36,33 @@ export default function AdventureOverview(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const today = useToday()
+  const createPlanMeeting = useCreatePlanMeeting()
   const setCredit = useSetCreditWithAwards()
   const entry = adventures.find((candidate) => candidate.adventure === adventure)
   const status = entry?.status ?? 'undated'
   // Range electives are not in the content.
   const content = findAdventure(adventure.id)
+
+  /** Starts from the first built-in plan that has a requirement without a date, if there is one. */
+  function planMeeting(): void {
+    const plan = listPlans(adventure.id).find((candidate) =>
+      listPlanRequirementIds(candidate).some(
+        (id) => entry?.openRequirementIds.includes(id) ?? true,
+      ),
+    )
+    if (plan) {
+      createPlanMeeting(plan.id, { denId: den.id })
+    } else {
+      navigation.navigate('MeetingCreate', { denId: den.id })
+    }
+  }
+
   const planButton = (
     <ButtonAction
       flexGrow
       icon={CalendarPlus}
       label={t('progress.adventure.plan')}
-      onPress={() => navigation.navigate('MeetingCreate', { denId: den.id })}
+      onPress={planMeeting}
       variant="accent"
     />
   )

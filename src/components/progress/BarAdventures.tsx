@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { RANK_ADVENTURE_COUNT } from '../../domain/progress/advancements'
@@ -7,12 +8,16 @@ import Row from '../kit/Row'
 
 type Props = { color: ColorName; doneCount: number }
 
-/** One segment for each adventure of a rank. Its parent states the count for screen readers. */
+/** One segment for each adventure of a rank. */
 export default function BarAdventures(props: Props): React.ReactElement {
   const { color, doneCount } = props
+  const { t } = useTranslation()
   const { colors } = useAppTheme()
   return (
-    <Row aria-hidden gap={3}>
+    <Row
+      aria-label={t('progress.adventureCount', { total: RANK_ADVENTURE_COUNT, value: doneCount })}
+      gap={3}
+      role="img">
       {Array.from({ length: RANK_ADVENTURE_COUNT }, (_value, index) => (
         <View
           key={index}

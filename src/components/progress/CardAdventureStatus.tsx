@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { Advancement } from '../../domain/progress/advancements'
 import type { AdventureStatus, DenYear } from '../../domain/progress/denYear'
+import { listOpenWork } from '../../domain/progress/makeUps'
 import { listRequirements } from '../../domain/progress/requirements'
 import { hasCompleted, hasRequirement } from '../../domain/progress/scoutProgress'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
@@ -37,7 +38,6 @@ export default function CardAdventureStatus(props: Props): React.ReactElement {
     ),
   )
   const denRequirements = listRequirements(adventure).filter(({ isAtHome }) => !isAtHome)
-  const isDoneAtHome = status === 'planned' && denRequirements.length === 0
   // Scouts who were added after the den finished the adventure have no credit for it.
   const isUncredited =
     scouts.length > 0 &&
@@ -48,6 +48,15 @@ export default function CardAdventureStatus(props: Props): React.ReactElement {
   const counts = {
     total: scouts.length,
     value: scouts.filter((progress) => hasCompleted(progress, adventure.id)).length,
+  }
+
+  function formatStatus(): string {
+    if (status === 'planned' && denRequirements.length === 0) {
+      return t('adventures.atHome')
+    }
+    return status === 'done' && listOpenWork(scouts, [], [adventure]).atHome.length > 0
+      ? t('progress.adventure.doneExceptAtHome')
+      : t(`progress.statuses.${status}`)
   }
 
   async function confirmFinished(): Promise<void> {
@@ -87,7 +96,7 @@ export default function CardAdventureStatus(props: Props): React.ReactElement {
         <TileAdventure icon={getAdventureIcon(adventure)} size={46} status={status} />
         <TextPair
           detail={scouts.length > 0 ? t('progress.adventure.earnedCount', counts) : undefined}
-          title={isDoneAtHome ? t('adventures.atHome') : t(`progress.statuses.${status}`)}
+          title={formatStatus()}
         />
       </Row>
       {canFinish && (

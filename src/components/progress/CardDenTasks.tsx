@@ -7,11 +7,13 @@ import History from 'lucide-react-native/icons/history'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useTranslation } from 'react-i18next'
 
-import { needsWrapUp } from '../../domain/progress/attendance'
 import { listCompletions } from '../../domain/progress/completions'
 import type { DenYear } from '../../domain/progress/denYear'
 import { listDenOpenWork } from '../../domain/progress/makeUps'
+import { needsWrapUp } from '../../domain/progress/wrapUp'
 import { formatDate } from '../../domain/time/formatting'
+import { useAppSelector } from '../../redux/hooks'
+import { selectProgressSource } from '../../redux/progress/progressSelectors'
 import { useToday } from '../hooks/useToday'
 import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
@@ -28,10 +30,11 @@ export default function CardDenTasks(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const today = useToday()
+  const source = useAppSelector(selectProgressSource)
   const awardSummary = useAwardSummary(denYear)
   const params = { denId: den.id, year }
   const hasScouts = scouts.length > 0
-  const openMeeting = meetings.filter((meeting) => needsWrapUp(meeting, today)).at(-1)
+  const openMeeting = meetings.filter((meeting) => needsWrapUp(source, meeting, today)).at(-1)
   const completions = listCompletions([...scouts, ...formerScouts])
   const unenteredCount = completions.filter(({ isEntered }) => !isEntered).length
 

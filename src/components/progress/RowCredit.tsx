@@ -35,18 +35,27 @@ export default function RowCredit(props: Props): React.ReactElement {
         detail={joinDetails(detail, t('progress.scout.doneAt', values))}
         leading={checkIcon}
         onPress={onOpenMeeting && (() => onOpenMeeting(meeting.id))}
+        showsFullText
         title={title}
       />
     )
   }
   if (!credit && hasRequirement(progress, requirement)) {
-    return <RowItem detail={t('progress.scout.byAward')} leading={checkIcon} title={title} />
+    return (
+      <RowItem
+        detail={t('progress.scout.byAward')}
+        leading={checkIcon}
+        showsFullText
+        title={title}
+      />
+    )
   }
   return (
     <RowCheckbox
       detail={detail}
       isChecked={credit !== undefined}
       onChange={(isChecked) => onSetCredit([progress.scout.id], requirement, isChecked)}
+      showsFullText
       title={title}
     />
   )

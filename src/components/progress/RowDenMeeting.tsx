@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
-import { countAttendees, isWrappedUp, needsWrapUp } from '../../domain/progress/attendance'
+import { countAttendees, isWrappedUp } from '../../domain/progress/attendance'
 import { listMeetingAdventures } from '../../domain/progress/denMeetings'
+import { needsWrapUp } from '../../domain/progress/wrapUp'
 import { joinDetails } from '../../domain/text'
 import type { LocalDate } from '../../domain/time/localTime'
-import { useShallowSelector } from '../../redux/hooks'
+import { useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectTables } from '../../redux/planning/planningSelectors'
+import { selectProgressSource } from '../../redux/progress/progressSelectors'
 import RowItem from '../kit/RowItem'
 import Tag from '../kit/Tag'
 import TileDate from '../kit/TileDate'
@@ -23,7 +25,7 @@ export default function RowDenMeeting(props: Props): React.ReactElement {
   const adventures = useShallowSelector((state) =>
     listMeetingAdventures(selectTables(state), meeting),
   )
-  const isOpen = needsWrapUp(meeting, today)
+  const isOpen = useAppSelector((state) => needsWrapUp(selectProgressSource(state), meeting, today))
   const total = expectedScoutIds.length
   const value = countAttendees(meeting)
   const routeName = isOpen || isWrappedUp(meeting) ? 'MeetingSummary' : 'MeetingEditor'

@@ -43,6 +43,7 @@ export default function RowDenRequirement(props: Props): React.ReactElement {
       detail={joinDetails(detail, total > 0 && t('progress.doneCount', { total, value }))}
       leading={leading}
       onPress={total > 0 ? showScouts : undefined}
+      showsFullText
       title={requirement.label}
     />
   )

@@ -11,6 +11,7 @@ import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import TouchArea from '../kit/TouchArea'
+import { formatScoutStatus } from './progressDisplay'
 
 type Props = { adventures: readonly Advancement[]; onPress: () => void; progress: ScoutProgress }
 
@@ -23,15 +24,14 @@ export default function RowScoutGrid(props: Props): React.ReactElement {
   const name = formatScoutName(progress.scout)
   const counts = { total: RANK_ADVENTURE_COUNT, value: progress.doneCount }
 
-  function renderCell({
-    adventure,
-    completedOn,
-    finishedCount,
-  }: ScoutAdventure): React.ReactElement {
+  function renderCell(entry: ScoutAdventure): React.ReactElement {
+    const { adventure, completedOn, finishedCount } = entry
     const isBegun = !completedOn && finishedCount > 0
     return (
       <View
+        aria-label={`${adventure.name}, ${formatScoutStatus(entry)}`}
         key={adventure.id}
+        role="img"
         style={[
           gridStyles.cell,
           styles.empty,
@@ -49,10 +49,7 @@ export default function RowScoutGrid(props: Props): React.ReactElement {
   }
 
   return (
-    <TouchArea
-      aria-label={`${name}, ${t('progress.adventureCount', counts)}`}
-      onPress={() => onPress()}
-      style={gridStyles.row}>
+    <TouchArea onPress={() => onPress()} style={gridStyles.row}>
       <Row gap={4}>
         <AppText style={layoutStyles.grow} variant="itemTitle">
           {name}
@@ -62,7 +59,7 @@ export default function RowScoutGrid(props: Props): React.ReactElement {
         </AppText>
         <ChevronRight color={colors.textMuted} size={18} />
       </Row>
-      <View aria-hidden style={gridStyles.cells}>
+      <View style={gridStyles.cells}>
         {adventures.flatMap(({ id }) => progress.adventures.get(id) ?? []).map(renderCell)}
       </View>
     </TouchArea>

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
-import Plus from 'lucide-react-native/icons/plus'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import { Fragment, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
-import { isOnRoster } from '../../domain/progress/attendance'
+import { countAttendees } from '../../domain/progress/attendance'
 import { formatScoutName } from '../../domain/scouts/names'
 import { groupScoutsByDen } from '../../domain/scouts/roster'
 import { useAppSelector } from '../../redux/hooks'
@@ -15,10 +14,8 @@ import { formatDen } from '../dens/denDisplay'
 import { toggleSelection } from '../forms/toggleSelection'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
-import ButtonLink from '../kit/ButtonLink'
 import Card from '../kit/Card'
 import Row from '../kit/Row'
-import { usePickScout } from '../scouts/usePickScout'
 import ButtonAttendee, { ATTENDEE_PADDING } from './ButtonAttendee'
 import type { WrapUpForm } from './useWrapUp'
 
@@ -32,40 +29,20 @@ export default function CardAttendance(props: Props): React.ReactElement {
   const { absentScoutIds, expectedScoutIds } = form.values
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const pickScout = usePickScout()
   const roster = useAppSelector((state) => selectRoster(state, meeting.date))
   const scouts = roster.filter(({ id }) => expectedScoutIds.includes(id))
   const [isCollapsed, setIsCollapsed] = useState(scouts.length > MAX_INITIALLY_LISTED_SCOUTS)
-  const otherScouts = roster.filter(
-    (scout) => !scouts.includes(scout) && isOnRoster(scout, meeting.date),
-  )
   const groups = isCollapsed ? [] : groupScoutsByDen(scouts)
-  const presentCount = scouts.filter(({ id }) => !absentScoutIds.includes(id)).length
-
-  async function addVisitor(): Promise<void> {
-    const scout = await pickScout(t('progress.wrapUp.visitorTitle'), otherScouts)
-    if (scout) {
-      form.setValues({
-        absentScoutIds: absentScoutIds.filter((id) => id !== scout.id),
-        expectedScoutIds: [...expectedScoutIds, scout.id],
-      })
-    }
-  }
 
   function formatHint(): string {
     if (scouts.length === 0) {
       return t('progress.wrapUp.noScouts')
     }
     return isCollapsed
-      ? t('progress.wrapUp.cameCount', { total: scouts.length, value: presentCount })
+      ? t('progress.wrapUp.cameCount', { total: scouts.length, value: countAttendees(form.values) })
       : t('progress.wrapUp.hint')
   }
 
-  const visitorLink = otherScouts.length > 0 && (
-    <View style={styles.visitorCell}>
-      <ButtonLink icon={Plus} label={t('common.someoneElse')} onPress={addVisitor} />
-    </View>
-  )
   return (
     <Card isRaised>
       <Row flexWrap justifyContent="space-between" style={styles.heading}>
@@ -76,7 +53,7 @@ export default function CardAttendance(props: Props): React.ReactElement {
           {formatHint()}
         </AppText>
       </Row>
-      {groups.map((group, index) => (
+      {groups.map((group) => (
         <Fragment key={group.den?.id ?? ''}>
           {groups.length > 1 && (
             <AppText color="textMuted" variant="overline">
@@ -94,7 +71,6 @@ export default function CardAttendance(props: Props): React.ReactElement {
                 }
               />
             ))}
-            {index === groups.length - 1 && visitorLink}
           </View>
         </Fragment>
       ))}
@@ -107,17 +83,13 @@ export default function CardAttendance(props: Props): React.ReactElement {
         />
       )}
       {scouts.length === 0 && (
-        <Row flexWrap>
-          <ButtonAction
-            flexGrow
-            icon={UserPlus}
-            isCompact
-            label={t('progress.den.addScouts')}
-            onPress={() => navigation.navigate('Scouts', { denId: meeting.event?.denIds[0] })}
-            variant="tonal"
-          />
-          {visitorLink}
-        </Row>
+        <ButtonAction
+          icon={UserPlus}
+          isCompact
+          label={t('progress.den.addScouts')}
+          onPress={() => navigation.navigate('Scouts', { denId: meeting.event?.denIds[0] })}
+          variant="tonal"
+        />
       )}
     </Card>
   )
@@ -127,5 +99,4 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -ATTENDEE_PADDING },
   heading: { rowGap: 0 },
   hint: { flexShrink: 1 },
-  visitorCell: { alignItems: 'center', justifyContent: 'center', minWidth: '50%' },
 })

@@ -17,6 +17,7 @@ import CardActualTimes from '../live/CardActualTimes'
 import CardMeetingStats from '../live/CardMeetingStats'
 import { formatPace } from '../live/runDisplay'
 import { useShareMeeting } from '../sharing/useShareMeeting'
+import ButtonAddVisitor from './ButtonAddVisitor'
 import HeroWrapUp from './HeroWrapUp'
 import SectionsWrapUp from './SectionsWrapUp'
 import { useWrapUp } from './useWrapUp'
@@ -33,7 +34,12 @@ export default function ScreenWrapUp(props: Props): React.ReactElement {
   const { previewSummary } = useShareMeeting()
   return (
     <ScreenLayout
-      actions={run && <ButtonResumeRun run={run} />}
+      actions={
+        <>
+          {run && <ButtonResumeRun run={run} />}
+          <ButtonAddVisitor date={meeting.date} form={form} />
+        </>
+      }
       footer={
         <>
           <ButtonAction

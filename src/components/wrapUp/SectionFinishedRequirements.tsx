@@ -58,6 +58,7 @@ export default function SectionFinishedRequirements(props: Props): React.ReactEl
           <RowItem
             detail={formatDetail(choice)}
             onPress={() => close(choice)}
+            showsFullText
             title={choice.label}
             trailing={null}
           />
@@ -92,6 +93,7 @@ export default function SectionFinishedRequirements(props: Props): React.ReactEl
               isChecked={finishedRequirements.includes(requirement.id)}
               key={requirement.id}
               onChange={() => toggleRequirement(requirement)}
+              showsFullText
               title={formatTitle(requirement)}
             />
           ))}

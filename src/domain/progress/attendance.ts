@@ -14,11 +14,6 @@ export function countAttendees({ absentScoutIds, expectedScoutIds }: WrapUp): nu
   return expectedScoutIds.filter((scoutId) => !absentScoutIds.includes(scoutId)).length
 }
 
-export function needsWrapUp(meeting: ResolvedMeeting, today: LocalDate): boolean {
-  const isOver = meeting.completedAt !== null || meeting.date < today
-  return isOver && !isWrappedUp(meeting) && !meeting.event?.canceledAt
-}
-
 /** True unless the scout was archived on or before `date`. */
 export function isOnRoster({ archivedOn }: Scout, date: LocalDate): boolean {
   return archivedOn === null || archivedOn > date

@@ -5,6 +5,7 @@ import type { ResolvedMeeting } from '../meetings/meeting'
 import { applyChanges } from '../records/applyChanges'
 import { buildUpdate } from '../records/changes'
 import { findRecords, getRecord, listRecords } from '../records/tables'
+import type { LocalDate } from '../time/localTime'
 import { isBadge } from './advancements'
 import { isOnRoster, isRankCredited, isWrappedUp, type WrapUp } from './attendance'
 import { type AwardedAdventure, listDueAwards, listUnearnedAwards } from './completions'
@@ -31,6 +32,22 @@ export type WrapUpPreview = OpenWork & {
   /** One entry for each expected scout and each rank that the meeting credits to that scout. */
   scouts: ScoutProgress[]
   unearnedAwards: AwardedAdventure[]
+}
+
+/** True for a meeting that is over, has scouts or requirements to record, and has no wrap-up. */
+export function needsWrapUp(
+  source: ProgressSource,
+  meeting: ResolvedMeeting,
+  today: LocalDate,
+): boolean {
+  const isOver = meeting.completedAt !== null || meeting.date < today
+  if (!isOver || isWrappedUp(meeting) || meeting.event?.canceledAt) {
+    return false
+  }
+  return (
+    listInvitedScouts(source, meeting).length > 0 ||
+    listPlannedRequirementIds(source.tables, meeting.id).length > 0
+  )
 }
 
 /** Returns what is stored, or else that everyone came and finished the blocks that ran. */

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native'
 import CalendarIcon from 'lucide-react-native/icons/calendar'
 import { useTranslation } from 'react-i18next'
 
+import ButtonPlanYear from '../../components/dens/ButtonPlanYear'
 import { formatDen } from '../../components/dens/denDisplay'
 import { useToday } from '../../components/hooks/useToday'
 import ListGrouped from '../../components/kit/ListGrouped'
@@ -24,14 +25,16 @@ export default function DenMeetings(props: Props): React.ReactElement {
   if (!denYear) {
     return <ScreenDenMissing />
   }
-  const { den, meetings, year } = denYear
+  const { den, lastDate, meetings, rank, year } = denYear
   const groups = (['upcoming', 'past'] as const).map((key) => ({
     data: meetings.filter((meeting) => isUpcomingMeeting(meeting, today) === (key === 'upcoming')),
     key,
     title: t(`progress.meetings.${key}`),
   }))
   return (
-    <ScreenLayout title={joinDetails(formatDen(den), formatProgramYear(year))}>
+    <ScreenLayout
+      footer={rank && lastDate >= today && <ButtonPlanYear denId={den.id} />}
+      title={joinDetails(formatDen(den), formatProgramYear(year))}>
       <ListGrouped
         ListEmptyComponent={
           <StateMessage

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native'
 import Medal from 'lucide-react-native/icons/medal'
-import PawPrint from 'lucide-react-native/icons/paw-print'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -11,8 +10,6 @@ import ButtonAction from '../../components/kit/ButtonAction'
 import Card from '../../components/kit/Card'
 import Row from '../../components/kit/Row'
 import Tag from '../../components/kit/Tag'
-import HeroDetail from '../../components/layout/HeroDetail'
-import HeroTitle from '../../components/layout/HeroTitle'
 import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
@@ -73,18 +70,16 @@ export default function ScoutDetail(props: Props): React.ReactElement {
     </Card>
   )
   return (
-    <ScreenLayout hasHero>
+    <ScreenLayout hasHero title={formatScoutName(scout)}>
       <ScreenScroll>
         <ScreenHero card={summaryCard}>
-          <HeroTitle title={formatScoutName(scout)} />
-          <HeroDetail
-            icon={PawPrint}
-            text={joinDetails(
+          <AppText align="center" color="onHeaderMuted" variant="detail">
+            {joinDetails(
               formatDen(denYear.den),
               formatProgramYear(denYear.year),
               scout.archivedOn && t('scouts.archive.archived'),
             )}
-          />
+          </AppText>
         </ScreenHero>
         {adventures
           .flatMap(({ id }) => progress.adventures.get(id) ?? [])

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native'
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
+import { useTranslation } from 'react-i18next'
+
+import ButtonAction from '../kit/ButtonAction'
+
+type Props = { denId: string; isCompact?: boolean }
+
+export default function ButtonPlanYear(props: Props): React.ReactElement {
+  const { denId, isCompact } = props
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <ButtonAction
+      flexGrow
+      icon={CalendarPlus}
+      isCompact={isCompact}
+      label={t('progress.meetings.planYear')}
+      onPress={() => navigation.navigate('YearPlanner', { denId })}
+      variant="accent"
+    />
+  )
+}
