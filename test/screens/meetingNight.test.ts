@@ -94,6 +94,17 @@ describe('the live view', () => {
   })
 })
 
+test('Start live offers the real start while a practice is still running', async () => {
+  startMeetingAt(store, '17:00', { isPractice: true })
+  enterNextBlockAt(store, '17:05')
+  setClock('18:30')
+  await openScreen('MeetingEditor')
+
+  await tapButtons('Start live', /^Start the meeting now/)
+
+  expect(screen.getByText('Block 1 of 6')).toBeOnTheScreen()
+})
+
 describe('a timer that is left until morning', () => {
   beforeEach(async () => {
     startMeetingAt(store, '18:36')

@@ -15,7 +15,7 @@ DEN LEADER: Wolves, come on up.
 CUBMASTER: Families, when you hear your Scout's name, let's hear you.`
 
 function setTime(page: Page, time: string, date = '2027-01-19') {
-  return page.clock.setFixedTime(new Date(`${date}T${time}-06:00`))
+  return page.clock.setSystemTime(new Date(`${date}T${time}-06:00`))
 }
 
 async function dismissSheet(page: Page) {
@@ -100,6 +100,10 @@ test('running and following', async ({ api, openPhone, page }) => {
   await tapChip(page, /^Tiger/)
   await page.getByRole('checkbox', { name: /^Ava/ }).click()
   await captureScreen(page, 'night-awards')
+  // A step after the clock's jumps gives the run the current clock offset.
+  await tapTab(page, 'Timer')
+  await tapButton(page, 'Pause')
+  await tapButton(page, 'Resume')
 
   const followerPage = await openPhone()
   await setTime(followerPage, '18:52')

@@ -1,13 +1,14 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import { memo, useContext } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { listAwardIds, type ScoutAwards } from '../../domain/awards/awardList'
 import { formatScoutName } from '../../domain/scouts/names'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
 import { useServices } from '../../global/services/ServicesContext'
+import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { markScoutAway } from '../../redux/awards/awardMoves'
 import { selectIsScoutAway } from '../../redux/awards/awardSelectors'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
@@ -82,13 +83,15 @@ export default memo(function RowScoutAwards(props: Props): React.ReactElement {
           )}
         </Column>
       </TouchArea>
-      {!areAllGiven && !isPractice && (
-        <ButtonLink
-          accessibilityLabel={t('awards.away.label', { name })}
-          label={t('awards.away.action')}
-          onPress={() => dispatch(markScoutAway(meetingId, scout))}
-        />
-      )}
+      <View style={styles.away}>
+        {!areAllGiven && !isPractice && (
+          <ButtonLink
+            accessibilityLabel={t('awards.away.label', { name })}
+            label={t('awards.away.action')}
+            onPress={() => dispatch(markScoutAway(meetingId, scout))}
+          />
+        )}
+      </View>
       {onShowDetails && (
         <ButtonIcon
           color="textMuted"
@@ -102,6 +105,8 @@ export default memo(function RowScoutAwards(props: Props): React.ReactElement {
 })
 
 const styles = StyleSheet.create({
+  // Reserved when empty, so that checking a row does not move the rows below it.
+  away: { minWidth: MIN_TOUCH_TARGET },
   checkbox: { flex: 1, paddingRight: 8 },
   rowWithoutMenu: { paddingRight: 6 },
   status: { paddingTop: 3 },

@@ -20,6 +20,7 @@ export default function ButtonStartLive(props: Props): React.ReactElement {
   const startLive = useStartLive(meeting)
   const blocks = useMeetingBlocks(meeting.id)
   const role = useAppSelector((state) => selectLiveRole(state, meeting.id))
+  const isLive = role === 'follower' || role === 'runner'
 
   function openLiveView(): void {
     navigation.navigate('LiveMeeting', { meetingId: meeting.id })
@@ -30,9 +31,9 @@ export default function ButtonStartLive(props: Props): React.ReactElement {
       flexGrow
       icon={role === 'follower' ? Radio : Play}
       isCompact={isCompact}
-      isDisabled={!role && blocks.length === 0}
-      label={role ? t(`live.open.${role}`) : t('live.start.action')}
-      onPress={role ? openLiveView : startLive}
+      isDisabled={!isLive && blocks.length === 0}
+      label={isLive ? t(`live.open.${role}`) : t('live.start.action')}
+      onPress={isLive ? openLiveView : startLive}
       variant="accent"
     />
   )

@@ -10,7 +10,7 @@ import { isOffSchedule } from '../../domain/live/timing'
 import { getPlannedStart, type ResolvedMeeting } from '../../domain/meetings/meeting'
 import { formatDate } from '../../domain/time/formatting'
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
-import { selectFinishedRun } from '../../redux/live/liveSelectors'
+import { selectFinishedRun, selectLiveRole } from '../../redux/live/liveSelectors'
 import { startMeeting } from '../../redux/live/liveThunks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 import { useClockFormat } from '../hooks/useClockFormat'
@@ -29,17 +29,22 @@ export function useStartLive(meeting: ResolvedMeeting): () => void {
   const showActions = useShowActions()
   const finishOtherRun = useFinishOtherRun()
   const timeZone = useAppSelector(selectTimeZone)
+  const isPracticing = useAppSelector((state) => selectLiveRole(state, meetingId) === 'practice')
   const practiceAction = {
     detail: t('live.practice.detail'),
     icon: Timer,
-    label: t('live.practice.title'),
-    onPress: () => startSession({ isPractice: true }),
+    label: t(isPracticing ? 'live.practice.continue' : 'live.practice.title'),
+    onPress: isPracticing ? openLiveView : () => startSession({ isPractice: true }),
+  }
+
+  function openLiveView(): void {
+    navigation.navigate('LiveMeeting', { meetingId })
   }
 
   async function startSession(options: { isPractice: boolean }): Promise<void> {
     if (await finishOtherRun()) {
       dispatch(startMeeting(meeting, options))
-      navigation.navigate('LiveMeeting', { meetingId })
+      openLiveView()
     }
   }
 
@@ -80,7 +85,7 @@ export function useStartLive(meeting: ResolvedMeeting): () => void {
     const finishedRun = selectFinishedRun(store.getState(), meetingId)
     if (finishedRun) {
       offerRerun(finishedRun)
-    } else if (isOffSchedule(getPlannedStart(meeting, timeZone), Date.now())) {
+    } else if (isPracticing || isOffSchedule(getPlannedStart(meeting, timeZone), Date.now())) {
       offerPractice()
     } else {
       startSession({ isPractice: false })

@@ -121,11 +121,9 @@ export function calculateClockSkewMs(run: MeetingRun, viewer: Runner): number {
 
 /** Continues a run, finished or not, on the phone of `runner`, whose clock shows `now`. */
 export function transferRun(run: MeetingRun, runner: Runner, now: number): MeetingRun {
-  const skewMs = calculateClockSkewMs(run, runner)
   return {
-    ...advanceRun(run, now + skewMs),
+    ...advanceRun(run, now + calculateClockSkewMs(run, runner)),
     ...runner,
-    startedAt: new Date(Date.parse(run.startedAt) - skewMs).toISOString(),
     updatedAt: new Date(now).toISOString(),
     endedAt: null,
   }
