@@ -2150,6 +2150,11 @@ paths:
         required: true
       tags:
       - sheets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClaimInputRequest'
       security:
       - jwtAuth: []
       responses:
@@ -2185,6 +2190,35 @@ paths:
               schema:
                 $ref: '#/components/schemas/FamilySheet'
           description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sheets/{sheetId}/write-ins:
+    post:
+      operationId: writeInHelper
+      parameters:
+      - in: path
+        name: sheetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sheets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WriteInInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: Refused
           content:
@@ -2723,6 +2757,12 @@ components:
       - isForFamilies
       - name
       - order
+    ClaimInputRequest:
+      type: object
+      properties:
+        contribution:
+          type: string
+          maxLength: 60
     Contact:
       type: object
       description: A member of the pack. `id` is the user id.
@@ -2875,6 +2915,20 @@ components:
         familyDetails:
           type: string
           maxLength: 10000
+        replyByDays:
+          type: integer
+          maximum: 365
+          minimum: 0
+          nullable: true
+        question:
+          type: string
+          maxLength: 120
+        packingList:
+          type: array
+          items:
+            type: string
+            maxLength: 120
+          maxItems: 100
         notes:
           type: string
           maxLength: 10000
@@ -2914,7 +2968,10 @@ components:
       - lastImportedValues
       - location
       - notes
+      - packingList
+      - question
       - recurrenceId
+      - replyByDays
       - seriesId
       - sourceId
       - sourceUid
@@ -3043,6 +3100,18 @@ components:
         familyDetails:
           type: string
           maxLength: 10000
+        replyByDays:
+          type: integer
+          maximum: 365
+          minimum: 0
+          nullable: true
+        question:
+          type: string
+          maxLength: 120
+        packingList:
+          type: array
+          items:
+            type: string
         canceledAt:
           type: string
           format: date-time
@@ -3060,6 +3129,9 @@ components:
       - isAllDay
       - isForHousehold
       - location
+      - packingList
+      - question
+      - replyByDays
       - start
       - title
       - type
@@ -3107,17 +3179,35 @@ components:
           type: string
         cap:
           type: integer
+        startOffsetMinutes:
+          type: integer
+          nullable: true
+        minutes:
+          type: integer
+        asksContribution:
+          type: boolean
         claimCount:
           type: integer
         hasOwnClaim:
           type: boolean
+        contributions:
+          type: array
+          items:
+            type: string
+        ownContribution:
+          type: string
       required:
+      - asksContribution
       - cap
       - claimCount
+      - contributions
       - eventId
       - hasOwnClaim
       - id
       - item
+      - minutes
+      - ownContribution
+      - startOffsetMinutes
     Feed:
       type: object
       properties:
@@ -3934,9 +4024,21 @@ components:
           format: uuid
         displayName:
           type: string
+        contribution:
+          type: string
+        isWriteIn:
+          type: boolean
+        householdId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set for a family without the app.
       required:
+      - contribution
       - displayName
+      - householdId
       - id
+      - isWriteIn
       - sheetId
     NoMeetingDate:
       type: object
@@ -4016,6 +4118,7 @@ components:
       - event_changed
       - rsvp_request
       - checklist_reminder
+      - spot_released
       type: string
     NullEnum:
       enum:
@@ -4920,11 +5023,25 @@ components:
           type: integer
           maximum: 99
           minimum: 1
+        startOffsetMinutes:
+          type: integer
+          maximum: 527040
+          minimum: -527040
+          nullable: true
+        minutes:
+          type: integer
+          maximum: 1440
+          minimum: 1
+        asksContribution:
+          type: boolean
       required:
+      - asksContribution
       - cap
       - eventId
       - id
       - item
+      - minutes
+      - startOffsetMinutes
     SocketError:
       type: object
       properties:
@@ -5096,6 +5213,26 @@ components:
           maxLength: 60
       required:
       - displayName
+    WriteInInputRequest:
+      type: object
+      description: Requires either `helperName` or the `householdId` of a family without
+        the app.
+      properties:
+        contribution:
+          type: string
+          maxLength: 60
+        id:
+          type: string
+          format: uuid
+        helperName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        householdId:
+          type: string
+          format: uuid
+      required:
+      - id
     YearStartMonth:
       enum:
       - 6

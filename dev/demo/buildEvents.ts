@@ -1,3 +1,4 @@
+import starterLists from '../../content/packingLists.json'
 import { convertToEventTimes } from '../../src/domain/calendar/eventTimes'
 import { formatDate } from '../../src/domain/time/formatting'
 import {
@@ -36,6 +37,7 @@ const EVENT_VALUES = {
     title: 'Pinewood Derby',
     location: GYM,
     familyDetails: 'Weigh-in closes at 9:30. Cars may weigh up to 5 ounces. Pizza at noon.',
+    replyByDays: 3,
     notes: 'Order the pizza by Thursday. The track is in the storage shed.',
   },
   wolfMeeting: {
@@ -53,7 +55,11 @@ const EVENT_VALUES = {
     type: 'campout',
     title: 'Cabin Weekend',
     location: 'Camp Alder',
-    familyDetails: 'Bring a sleeping bag, a flashlight and a water bottle. Meals are provided.',
+    familyDetails:
+      'Meals are provided. The cabins are heated, and every family gets its own bunks.',
+    replyByDays: 7,
+    question: 'Any meal preferences?',
+    packingList: starterLists.cabin,
   },
   banquet: { type: 'pack_night', title: 'Blue and Gold', location: HALL },
   foodDrive: { type: 'other', title: 'Food Drive', location: 'Maple Grove Pantry' },

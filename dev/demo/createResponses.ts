@@ -1,6 +1,6 @@
 import { claimSpot, saveOwnRsvp } from '../../src/api/responses'
 import { buildCreate } from '../../src/domain/records/changes'
-import type { RsvpAnswer } from '../../src/generated/api'
+import type { RsvpAnswer, SignupSheet } from '../../src/generated/api'
 import type { Login } from '../logins/testAccounts'
 import { buildSheet } from '../seeding/responses'
 import { pushRecords } from '../seeding/TestApi'
@@ -23,11 +23,37 @@ const ANSWER_CYCLE: readonly (RsvpAnswer | null)[] = [
   'no',
 ]
 
-const SHEETS: readonly { eventName: EventName; item: string; cap: number; claimants: Login[] }[] = [
+type DemoSheet = Partial<SignupSheet> & {
+  eventName: EventName
+  claimants: Login[]
+  /** In the order of `claimants`. */
+  contributions?: string[]
+}
+
+const PIT_CREW = { eventName: 'derby', item: 'Pit crew', cap: 2 } as const
+
+const SHEETS: readonly DemoSheet[] = [
   { eventName: 'derby', item: 'Track setup', cap: 4, claimants: [CHRIS, PRIYA] },
   { eventName: 'derby', item: 'Check-in table', cap: 2, claimants: [DANA, JORDAN] },
-  { eventName: 'derby', item: 'Snacks', cap: 3, claimants: [OMAR] },
-  { eventName: 'campout', item: 'Breakfast crew', cap: 3, claimants: [DANA, OMAR] },
+  {
+    eventName: 'derby',
+    item: 'Snacks',
+    cap: 3,
+    asksContribution: true,
+    claimants: [OMAR],
+    contributions: ['Orange slices'],
+  },
+  { ...PIT_CREW, startOffsetMinutes: -30, claimants: [CHRIS, OMAR] },
+  { ...PIT_CREW, startOffsetMinutes: 30, claimants: [DANA] },
+  { ...PIT_CREW, startOffsetMinutes: 90, claimants: [] },
+  {
+    eventName: 'campout',
+    item: 'Breakfast crew',
+    cap: 3,
+    startOffsetMinutes: 21 * 60,
+    minutes: 90,
+    claimants: [DANA, OMAR],
+  },
 ]
 
 /** Each parent login keeps an unanswered event, so that Parent home shows the RSVP buttons. */
@@ -54,6 +80,7 @@ async function createRsvps(
         adults: listAdults(household).length,
         scouts: dens.length > 0 ? 1 : Object.keys(household.densByScout).length,
         siblingCount: index % 4 === 3 ? 1 : 0,
+        questionAnswer: events[eventName].question && index % 5 === 1 ? 'Vegetarian' : '',
       })
     }
   })
@@ -61,11 +88,11 @@ async function createRsvps(
 }
 
 async function createSheets({ getMember }: DemoPack, events: DemoEvents): Promise<void> {
-  for (const { cap, claimants, eventName, item } of SHEETS) {
-    const sheet = buildSheet({ cap, eventId: events[eventName].id, item })
+  for (const { claimants, contributions, eventName, ...values } of SHEETS) {
+    const sheet = buildSheet({ ...values, eventId: events[eventName].id })
     await pushRecords(getMember(MARIA), [buildCreate('signupSheet', sheet)])
-    for (const login of claimants) {
-      await claimSpot(getMember(login).http, sheet.id)
+    for (const [index, login] of claimants.entries()) {
+      await claimSpot(getMember(login).http, sheet.id, contributions?.[index])
     }
   }
 }

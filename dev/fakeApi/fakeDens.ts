@@ -69,7 +69,7 @@ export function isEventForHousehold(
       .filter(({ answer, householdId }) => householdId === household.householdId && answer !== 'no')
       .map(({ eventId }) => eventId),
     ...claims
-      .filter((claim) => adults.includes(claim.member))
+      .filter((claim) => (claim.member ?? claim).householdId === household.householdId)
       .map(({ sheetId }) => getRecord(tables, 'signupSheet', sheetId)?.eventId),
   ]
   return (

@@ -4,6 +4,7 @@ import { sortBy } from '../../src/domain/collections'
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from '../../src/domain/packs/inviteCode'
 import type { Member, Membership } from '../../src/generated/api'
 import { type FakeBackend, type FakeMember, refuseRequest } from './FakeBackend'
+import { transferHouseholdClaims } from './fakeResponses'
 
 export type FakeHousehold = Pick<FakeMember, 'familyCode' | 'householdId'>
 
@@ -47,6 +48,7 @@ export function mergeHouseholdDetails(backend: FakeBackend, member: FakeMember):
   const adults = [...listRelatives(backend, member), member]
   const unregistered = backend.unregisteredHouseholds.get(member.householdId)
   backend.unregisteredHouseholds.delete(member.householdId)
+  transferHouseholdClaims(member)
   member.phoneNumber ||= unregistered?.profile.phoneNumber ?? ''
   const allDens = sortBy(
     [...adults, unregistered].flatMap((entry) => entry?.dens ?? []),

@@ -1,8 +1,9 @@
 import { v4 as createUuid } from 'uuid'
 
+import { buildRecord } from '../../src/domain/records/buildRecord'
 import { buildCreate } from '../../src/domain/records/changes'
 import type { RsvpValues } from '../../src/domain/responses/rsvp'
-import type { Event, SignupSheet } from '../../src/generated/api'
+import type { Event, FamilySheet, SignupSheet } from '../../src/generated/api'
 import { buildEvent } from './records'
 import { pushRecords, type TestMember } from './TestApi'
 
@@ -11,7 +12,18 @@ export function buildRsvpValues(values: Partial<RsvpValues> = {}): RsvpValues {
 }
 
 export function buildSheet(values: Partial<SignupSheet> = {}): SignupSheet {
-  return { id: createUuid(), eventId: createUuid(), item: 'Snacks', cap: 2, ...values }
+  return buildRecord('signupSheet', {
+    id: createUuid(),
+    eventId: createUuid(),
+    item: 'Snacks',
+    cap: 2,
+    ...values,
+  })
+}
+
+export function buildFamilySheet(values: Partial<FamilySheet> = {}): FamilySheet {
+  const claims = { claimCount: 0, hasOwnClaim: false, contributions: [], ownContribution: '' }
+  return { ...buildSheet(), ...claims, ...values }
 }
 
 /** Creates next week's Pinewood Derby, with a Snacks sheet of `cap` spots. */

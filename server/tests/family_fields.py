@@ -13,10 +13,13 @@ FAMILY_FIELDS = {
         "location",
         "den_ids",
         "family_details",
+        "reply_by_days",
+        "question",
+        "packing_list",
         "canceled_at",
         "cancel_reason",
     ],
-    "signupSheet": ["event", "item", "cap"],
+    "signupSheet": ["event", "item", "cap", "start_offset_minutes", "minutes", "asks_contribution"],
     "checklist": ["event", "title"],
     # test_privacy.py covers the columns that are not for families, and other households' checks.
     "checklistColumn": [

@@ -132,9 +132,10 @@ OPERATIONS = {
     "replaceCalendarLink": Row(MEMBER),
     # RSVPs and sign-ups
     "saveOwnRsvp": Row(MEMBER, RSVP_BODY),
-    "claimSpot": Row(MEMBER),
+    "claimSpot": Row(MEMBER, {"contribution": "Chili"}),
     "releaseOwnClaim": Row(MEMBER),
     "saveHouseholdRsvp": Row(LEADING, RSVP_BODY),
+    "writeInHelper": Row(LEADING, {"id": str(uuid4()), "helperName": "Grandpa Joe"}),
     "releaseClaim": Row(LEADING),
     "getPackResponses": Row(LEADING),
     "remindHouseholds": Row(LEADING),

@@ -119,7 +119,9 @@ def add_rows(scenario):
     member = MemberFactory(pack=scenario.pack, dens=[den])
     member.led_dens.add(den)
     event = _add_planning_records(scenario.pack)
-    sheet = SignupSheetFactory(pack=scenario.pack, event=event, cap=4)
+    sheet = SignupSheetFactory(pack=scenario.pack, event=event, cap=6, asks_contribution=True)
+    for helper in ({"helper_name": "Joe"}, {"household": scenario.household_profile.household}):
+        SignupClaimFactory(sheet=sheet, user=None, contribution="Chili", **helper)
     for respondent in (member, scenario.leader, scenario.parent, scenario.other_parent):
         RsvpFactory(event=event, household=respondent.household, user=respondent.user)
         SignupClaimFactory(sheet=sheet, user=respondent.user)

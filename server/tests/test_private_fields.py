@@ -83,6 +83,7 @@ def test_private_fields_do_not_affect_what_a_parent_reads(scenario):
 
 
 def test_detects_a_number_that_is_not_a_family_field(monkeypatch, scenario):
-    monkeypatch.setitem(FAMILY_FIELDS, "signupSheet", ["event", "item"])
+    fields = [name for name in FAMILY_FIELDS["signupSheet"] if name != "cap"]
+    monkeypatch.setitem(FAMILY_FIELDS, "signupSheet", fields)
 
     assert list_leaking_record_types(scenario) == ["signupSheet"]

@@ -1,4 +1,10 @@
-import type { FamilySheet, HouseholdRsvp, PackResponses, RsvpInputRequest } from '../generated/api'
+import type {
+  FamilySheet,
+  HouseholdRsvp,
+  PackResponses,
+  RsvpInputRequest,
+  WriteInInputRequest,
+} from '../generated/api'
 import type { HttpClient } from './httpClient'
 import { getIfModified, sendRequest } from './sendRequest'
 
@@ -35,8 +41,23 @@ export function saveHouseholdRsvp(
   })
 }
 
-export function claimSpot(http: HttpClient, sheetId: string): Promise<FamilySheet> {
-  return sendRequest(http, 'post', '/sheets/{sheetId}/claim', { path: { sheetId } })
+export function claimSpot(
+  http: HttpClient,
+  sheetId: string,
+  contribution?: string,
+): Promise<FamilySheet> {
+  return sendRequest(http, 'post', '/sheets/{sheetId}/claim', {
+    path: { sheetId },
+    body: { contribution },
+  })
+}
+
+export function writeInHelper(
+  http: HttpClient,
+  sheetId: string,
+  body: WriteInInputRequest,
+): Promise<void> {
+  return sendRequest(http, 'post', '/sheets/{sheetId}/write-ins', { path: { sheetId }, body })
 }
 
 export function releaseOwnClaim(http: HttpClient, sheetId: string): Promise<FamilySheet> {

@@ -7,6 +7,7 @@ import { librarySlice } from './library/librarySlice'
 import { liveSlice } from './live/liveSlice'
 import { membersSlice } from './members/membersSlice'
 import { notificationsSlice } from './notifications/notificationsSlice'
+import { packingSlice } from './packing/packingSlice'
 import { packsSlice } from './packs/packsSlice'
 import { planningSlice } from './planning/planningSlice'
 import { responsesSlice } from './responses/responsesSlice'
@@ -23,6 +24,7 @@ export const rootReducer = combineSlices(
   liveSlice,
   membersSlice,
   notificationsSlice,
+  packingSlice,
   packsSlice,
   planningSlice,
   responsesSlice,

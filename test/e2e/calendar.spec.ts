@@ -114,7 +114,7 @@ test.describe('without an account', () => {
 
   test('an event is shared as a calendar file', async ({ page }) => {
     await tapButton(page, 'Save')
-    await tapButton(page, 'Share this event')
+    await tapButton(page, 'Add to a calendar app')
     const downloadPromise = page.waitForEvent('download')
     await tapButton(page, 'Share calendar file')
 

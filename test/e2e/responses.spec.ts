@@ -198,7 +198,8 @@ test('a leader adds a sheet and takes a spot on it', async ({ api, page }) => {
   await signInFromWelcome(page, leader)
   await tapButton(page, /Pinewood Derby/)
 
-  await tapButton(page, 'Add sheet')
+  await tapButton(page, 'Add to this event…')
+  await tapButton(page, /^Sign-up sheet/)
   await getField(page, 'What do you need?').fill('Drivers')
   await tapButton(page, 'Save')
   await tapButton(page, /^Drivers/)

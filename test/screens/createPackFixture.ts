@@ -27,7 +27,7 @@ export type Role = 'leader' | 'parent'
 export async function createPackFixture() {
   const api = new TestApi()
   const { channelId, leader, packId, parent } = await createPackWithGroup(api)
-  const { event, sheet } = await createEventWithSheet(leader)
+  const { event, sheet } = await createEventWithSheet(leader, 2, { packingList: ['Derby car'] })
   const { changes, meeting } = buildPublishedMeeting()
   const blocks = buildBlocks(meeting, [{ title: 'Flag Ceremony' }, { title: 'Knot Relay' }])
   const den = buildDen('Bear', leader.membership.pack)

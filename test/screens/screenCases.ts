@@ -100,6 +100,7 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   PackCreate: { expectedText: /Create a pack/ },
   PackEditor: { expectedText: /Delete the pack/, getParams: getPackParams },
   PacketPreview: { expectedText: /Print packet/, getParams: getCampoutParams },
+  PackingList: { expectedText: /Derby car/, getParams: getEventParams, role: 'parent' },
   PackJoin: { expectedText: /Join a pack/ },
   PackJoinDetails: {
     expectedText: /214/,
@@ -123,6 +124,7 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   },
   Scouts: { expectedText: /Ava R/ },
   Settings: { expectedText: /Maria Lopez/ },
+  SignupsPreview: { expectedText: /Print sign-up sheets/, getParams: getEventParams },
   SyncFailures: { expectedText: /All sorted/ },
   Tabs: { expectedText: /January Pack Night/ },
   Welcome: { expectedText: /Join a pack/ },

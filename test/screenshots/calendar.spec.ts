@@ -128,7 +128,7 @@ test('parent', async ({ api, page }) => {
   await tapTab(page, 'Calendar')
   await tapButton(page, /Car Workshop/)
   await captureScreen(page, 'event-parent')
-  await tapButton(page, 'Share this event')
+  await tapButton(page, 'Add to a calendar app')
   await captureScreen(page, 'event-share')
   await tapButton(page, 'Cancel')
   await tapButton(page, 'Back')

@@ -74,30 +74,20 @@ function serializeMeeting(
 }
 
 function serializeEvent(event: ResolvedEvent): Omit<FamilyEvent, 'isForHousehold'> {
-  const {
-    canceledAt,
-    cancelReason,
-    denIds,
-    end,
-    familyDetails,
-    id,
-    isAllDay,
-    location,
-    start,
-    title,
-    type,
-  } = event
   return {
-    id,
-    type,
-    title,
-    start,
-    end,
-    isAllDay,
-    location,
-    denIds,
-    familyDetails,
-    canceledAt,
-    cancelReason,
+    id: event.id,
+    type: event.type,
+    title: event.title,
+    start: event.start,
+    end: event.end,
+    isAllDay: event.isAllDay,
+    location: event.location,
+    denIds: event.denIds,
+    familyDetails: event.familyDetails,
+    replyByDays: event.replyByDays,
+    question: event.question,
+    packingList: event.packingList,
+    canceledAt: event.canceledAt,
+    cancelReason: event.cancelReason,
   }
 }

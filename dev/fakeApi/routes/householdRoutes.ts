@@ -8,6 +8,7 @@ import { type FakeBackend, type FakeUnregisteredHousehold, refuseRequest } from 
 import { ensureDens } from '../fakeDens'
 import { mergeHousehold } from '../fakeHouseholds'
 import { generateCode, serializeMember } from '../fakeMemberships'
+import { deleteClaims } from '../fakeResponses'
 
 /** The fake serves no web page, so a household's `pageUrl` resolves to nothing. */
 export function createHouseholdRoutes(backend: FakeBackend): Route[] {
@@ -58,7 +59,9 @@ export function createHouseholdRoutes(backend: FakeBackend): Route[] {
     }),
 
     defineRoute('delete', '/packs/{packId}/households/{householdId}', ({ path, token }) => {
-      backend.unregisteredHouseholds.delete(getHousehold(token, path).householdId)
+      const { householdId, pack } = getHousehold(token, path)
+      backend.unregisteredHouseholds.delete(householdId)
+      deleteClaims(pack, (claim) => claim.householdId === householdId)
       backend.publishPackChange(path.packId, 'feed')
     }),
 

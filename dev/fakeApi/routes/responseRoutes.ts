@@ -8,6 +8,7 @@ import type {
   PackResponses,
   RecordType,
   RsvpInputRequest,
+  SignupSheet,
 } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import {
@@ -19,7 +20,13 @@ import {
 } from '../FakeBackend'
 import { isEventForHousehold } from '../fakeDens'
 import { serializeHouseholds } from '../fakeHouseholds'
-import { getFakeResponses, serializeSheet } from '../fakeResponses'
+import {
+  deleteClaims,
+  type FakeClaim,
+  getFakeResponses,
+  serializeClaim,
+  serializeSheet,
+} from '../fakeResponses'
 
 export function createResponseRoutes(backend: FakeBackend): Route[] {
   return [
@@ -63,40 +70,59 @@ function createRsvpRoutes(backend: FakeBackend): Route[] {
 }
 
 function createClaimRoutes(backend: FakeBackend): Route[] {
-  function releaseSpot(claimant: FakeMember, sheetId: string): void {
-    const responses = getFakeResponses(claimant.pack)
-    responses.claims = responses.claims.filter(
-      (claim) => claim.member !== claimant || claim.sheetId !== sheetId,
-    )
-    backend.publishPackChange(claimant.pack.profile.id, 'feed')
+  /** Updates the claim for which `isMatch` is true, or else takes a spot. */
+  function saveClaim(
+    { member, record: sheet }: { member: FakeMember; record: SignupSheet },
+    values: Partial<FakeClaim>,
+    isMatch: (claim: FakeClaim) => boolean,
+  ): void {
+    const { claims } = getFakeResponses(member.pack)
+    const sheetClaims = claims.filter(({ sheetId }) => sheetId === sheet.id)
+    const storedClaim = sheetClaims.find(isMatch)
+    if (storedClaim) {
+      Object.assign(storedClaim, values)
+    } else if (sheetClaims.length >= sheet.cap) {
+      refuseRequest(409, 'sheet_full')
+    } else {
+      checkEventIsOpen(member.pack, sheet.eventId)
+      claims.push({ id: createUuid(), sheetId: sheet.id, ...values })
+    }
+    backend.publishPackChange(member.pack.profile.id, 'feed')
+  }
+
+  function releaseClaims(pack: FakePack, isMatch: (claim: FakeClaim) => boolean): void {
+    deleteClaims(pack, isMatch)
+    backend.publishPackChange(pack.profile.id, 'feed')
   }
 
   return [
-    defineRoute('post', '/sheets/{sheetId}/claim', ({ path: { sheetId }, token }) => {
+    defineRoute('post', '/sheets/{sheetId}/claim', ({ body, path: { sheetId }, token }) => {
       const { member, record } = getMemberRecord(backend, token, 'signupSheet', sheetId)
-      const { cap, claimCount, eventId, hasOwnClaim } = serializeSheet(record, member)
-      if (!hasOwnClaim) {
-        if (claimCount >= cap) {
-          refuseRequest(409, 'sheet_full')
-        }
-        checkEventIsOpen(member.pack, eventId)
-        getFakeResponses(member.pack).claims.push({ id: createUuid(), member, sheetId })
-        backend.publishPackChange(member.pack.profile.id, 'feed')
-      }
+      saveClaim({ member, record }, { ...body, member }, (claim) => claim.member === member)
       return serializeSheet(record, member)
+    }),
+
+    defineRoute('post', '/sheets/{sheetId}/write-ins', ({ body, path: { sheetId }, token }) => {
+      const { member, record } = getMemberRecord(backend, token, 'signupSheet', sheetId)
+      backend.getLeadingMember(token, member.pack.profile.id)
+      saveClaim({ member, record }, body, ({ householdId, id }) =>
+        body.householdId ? householdId === body.householdId : id === body.id,
+      )
     }),
 
     defineRoute('delete', '/sheets/{sheetId}/claim', ({ path: { sheetId }, token }) => {
       const { member, record } = getMemberRecord(backend, token, 'signupSheet', sheetId)
-      releaseSpot(member, sheetId)
+      releaseClaims(member.pack, (claim) => claim.member === member && claim.sheetId === sheetId)
       return serializeSheet(record, member)
     }),
 
     defineRoute('delete', '/claims/{claimId}', ({ path, token }) => {
-      const claims = [...backend.packs].flatMap((pack) => getFakeResponses(pack).claims)
-      const claim = claims.find(({ id }) => id === path.claimId) ?? refuseRequest(404, 'not_found')
-      backend.getLeadingMember(token, claim.member.pack.profile.id)
-      releaseSpot(claim.member, claim.sheetId)
+      const isMatch = ({ id }: FakeClaim): boolean => id === path.claimId
+      const pack =
+        [...backend.packs].find((entry) => getFakeResponses(entry).claims.some(isMatch)) ??
+        refuseRequest(404, 'not_found')
+      backend.getLeadingMember(token, pack.profile.id)
+      releaseClaims(pack, isMatch)
     }),
   ]
 }
@@ -142,10 +168,6 @@ function serializeResponses(backend: FakeBackend, reader: FakeMember): PackRespo
       }
     }),
     rsvps: rsvps.filter(({ householdId }) => households.some(({ id }) => id === householdId)),
-    claims: claims.map(({ id, member, sheetId }) => ({
-      id,
-      sheetId,
-      displayName: member.user.displayName,
-    })),
+    claims: claims.map((claim) => serializeClaim(backend, claim)),
   }
 }

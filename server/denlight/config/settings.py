@@ -166,6 +166,14 @@ CELERY_BEAT_SCHEDULE = {
         "schedule": timedelta(seconds=10),
         "options": {"expires": 10},
     },
+    "send-reply-by-reminders": {
+        "task": "denlight.event_notifications.tasks.send_reply_by_reminders",
+        "schedule": timedelta(minutes=15),
+    },
+    "erase-expired-question-answers": {
+        "task": "denlight.events.tasks.erase_expired_question_answers",
+        "schedule": timedelta(hours=1),
+    },
     "delete-expired-broadcasts": {
         "task": "denlight.notifications.tasks.delete_expired_broadcasts",
         "schedule": timedelta(hours=1),

@@ -4,7 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from denlight.chat.services import remove_member_from_chat
-from denlight.events.models import SignupClaim
+from denlight.events.claims import release_former_member_claims
 from denlight.feed.models import CalendarLink
 from denlight.households.services import detach_from_household
 from denlight.packs.access import get_managed_member, lock_membership, require_leader_or_coleader
@@ -46,7 +46,7 @@ def end_membership(member: Member, *, has_left: bool, is_banned: bool) -> None:
     member.led_dens.clear()
     # Published first, so that the member's sockets unsubscribe before the events that follow.
     publish_membership_change(member)
-    SignupClaim.objects.filter(user_id=member.user_id, sheet__pack_id=member.pack_id).delete()
+    release_former_member_claims(member=member)
     CalendarLink.objects.filter(member=member).delete()
     member.notifications.all().delete()
     remove_member_from_chat(member=member)

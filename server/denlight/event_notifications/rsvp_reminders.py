@@ -1,4 +1,5 @@
 from django.db import transaction
+from django.db.models import QuerySet
 
 from denlight.common.errors import ApiError
 from denlight.event_notifications.reminder_interval import check_reminder_interval
@@ -18,8 +19,7 @@ def remind_households(*, sender: Member, event: Event) -> int:
     pack = lock_pack(event.pack_id)
     [event] = resolve_events(pack=pack, events=[event])
     _check_reminder_is_allowed(event, pack)
-    members = Member.active.filter(id__in=list_audience_member_ids(events=[event])[event.id])
-    recipients = members.exclude(household__rsvps__event=event).exclude(id=sender.id)
+    recipients = list_members_without_rsvp(event=event).exclude(id=sender.id)
     create_notifications(
         sender=sender,
         recipient_ids=[member.id for member in recipients],
@@ -30,6 +30,11 @@ def remind_households(*, sender: Member, event: Event) -> int:
         target_id=event.id,
     )
     return len({member.household_id for member in recipients})
+
+
+def list_members_without_rsvp(*, event: Event) -> QuerySet[Member]:
+    members = Member.active.filter(id__in=list_audience_member_ids(events=[event])[event.id])
+    return members.exclude(household__rsvps__event=event)
 
 
 def _check_reminder_is_allowed(event: Event, pack: Pack) -> None:

@@ -77,6 +77,7 @@ def _load_households(
     claims = SignupClaim.objects.filter(
         user__memberships__household=OuterRef("id"), sheet__event__in=events
     )
+    write_ins = SignupClaim.objects.filter(household=OuterRef("id"), sheet__event__in=events)
     rows = households.order_by("id").values(
         "id",
         "has_chosen_dens",
@@ -85,6 +86,7 @@ def _load_households(
         led_den_ids=ArraySubquery(members.filter(led_dens__isnull=False).values("led_dens")),
         answered_event_ids=ArraySubquery(rsvps.exclude(answer=RsvpAnswer.NO).values("event_id")),
         claimed_event_ids=ArraySubquery(claims.values("sheet__event_id")),
+        write_in_event_ids=ArraySubquery(write_ins.values("sheet__event_id")),
     )
     return [
         AudienceHousehold(
@@ -92,7 +94,9 @@ def _load_households(
             member_ids=row["member_ids"],
             has_chosen_dens=row["has_chosen_dens"],
             den_ids=frozenset(row["scout_den_ids"] + row["led_den_ids"]),
-            responded_event_ids=frozenset(row["answered_event_ids"] + row["claimed_event_ids"]),
+            responded_event_ids=frozenset(
+                row["answered_event_ids"] + row["claimed_event_ids"] + row["write_in_event_ids"]
+            ),
         )
         for row in rows
     ]

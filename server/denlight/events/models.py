@@ -10,12 +10,20 @@ from denlight.common.limits import (
     MAX_NOTES_LENGTH,
     MAX_QUESTION_ANSWER_LENGTH,
     MAX_SHEET_CAP,
+    MAX_START_OFFSET_MINUTES,
     MAX_TITLE_LENGTH,
     MAX_UID_LENGTH,
     MAX_URL_LENGTH,
     MIN_SHEET_CAP,
 )
 from denlight.common.models import UuidModel
+from denlight.events.limits import (
+    MAX_CONTRIBUTION_LENGTH,
+    MAX_QUESTION_LENGTH,
+    MAX_REPLY_BY_DAYS,
+    MAX_SHIFT_MINUTES,
+    MIN_SHIFT_MINUTES,
+)
 from denlight.packs.models import Household, PlanningRecord
 
 
@@ -49,6 +57,14 @@ class Event(PlanningRecord):
     # Empty for the whole pack.
     den_ids = ArrayField(models.UUIDField(), default=list, blank=True)
     family_details = models.TextField(max_length=MAX_NOTES_LENGTH, blank=True)
+    # Days before the start date, so that the reply-by date follows the event.
+    reply_by_days = models.PositiveSmallIntegerField(
+        null=True, blank=True, validators=[MaxValueValidator(MAX_REPLY_BY_DAYS)]
+    )
+    question = models.CharField(max_length=MAX_QUESTION_LENGTH, blank=True)
+    packing_list = ArrayField(
+        models.CharField(max_length=MAX_TITLE_LENGTH), default=list, blank=True
+    )
     notes = models.TextField(max_length=MAX_NOTES_LENGTH, blank=True)
     series_id = models.UUIDField(null=True, blank=True)
     canceled_at = models.DateTimeField(null=True, blank=True)
@@ -65,6 +81,14 @@ class Event(PlanningRecord):
             models.CheckConstraint(
                 condition=models.Q(end__gte=models.F("start")), name="event_end_not_before_start"
             )
+        ]
+        indexes = [
+            *PlanningRecord.Meta.indexes,
+            models.Index(
+                fields=["start"],
+                condition=models.Q(reply_by_days__isnull=False),
+                name="event_with_reply_by_date",
+            ),
         ]
 
 
@@ -91,6 +115,21 @@ class SignupSheet(PlanningRecord):
     cap = models.PositiveSmallIntegerField(
         validators=[MinValueValidator(MIN_SHEET_CAP), MaxValueValidator(MAX_SHEET_CAP)]
     )
+    # Counted from the event's start like a meeting's. Null for a sheet that is not a shift.
+    start_offset_minutes = models.IntegerField(
+        null=True,
+        blank=True,
+        validators=[
+            MinValueValidator(-MAX_START_OFFSET_MINUTES),
+            MaxValueValidator(MAX_START_OFFSET_MINUTES),
+        ],
+    )
+    # The length of the shift. It is ignored while `start_offset_minutes` is null.
+    minutes = models.PositiveSmallIntegerField(
+        default=60,
+        validators=[MinValueValidator(MIN_SHIFT_MINUTES), MaxValueValidator(MAX_SHIFT_MINUTES)],
+    )
+    asks_contribution = models.BooleanField(default=False)
 
     class Meta(PlanningRecord.Meta):
         constraints = [
@@ -162,9 +201,36 @@ class Rsvp(UuidModel):
 
 
 class SignupClaim(UuidModel):
+    """A spot that a user took, or that a leader gave to an unregistered household or a name."""
+
     sheet = models.ForeignKey(SignupSheet, models.CASCADE, related_name="claims")
-    user = models.ForeignKey(User, models.CASCADE, related_name="claims")
+    user = models.ForeignKey(User, models.CASCADE, null=True, blank=True, related_name="claims")
+    household = models.ForeignKey(
+        Household, models.CASCADE, null=True, blank=True, related_name="claims"
+    )
+    helper_name = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
+    # What the helper brings. Every member reads it, without the helper's name.
+    contribution = models.CharField(max_length=MAX_CONTRIBUTION_LENGTH, blank=True)
     claimed_at = models.DateTimeField(auto_now_add=True)
 
     class Meta:
-        constraints = [models.UniqueConstraint(fields=["sheet", "user"], name="one_claim_per_user")]
+        constraints = [
+            models.UniqueConstraint(fields=["sheet", "user"], name="one_claim_per_user"),
+            models.UniqueConstraint(fields=["sheet", "household"], name="one_claim_per_household"),
+            models.CheckConstraint(
+                condition=models.Q(user__isnull=False, household__isnull=True, helper_name="")
+                | models.Q(user__isnull=True, household__isnull=False, helper_name="")
+                | models.Q(user__isnull=True, household__isnull=True) & ~models.Q(helper_name=""),
+                name="claim_has_one_helper",
+            ),
+        ]
+
+    @property
+    def display_name(self) -> str:
+        if self.user:
+            return self.user.display_name
+        return self.household.profile.name if self.household else self.helper_name
+
+    @property
+    def is_write_in(self) -> bool:
+        return self.user_id is None

@@ -2,8 +2,9 @@ from datetime import datetime, timedelta
 from typing import Any, TypedDict
 from uuid import UUID
 
+from django.contrib.postgres.aggregates import ArrayAgg
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Count, OuterRef, Q, QuerySet, Subquery
+from django.db.models import Count, Max, OuterRef, Q, QuerySet, Subquery
 from django.utils import timezone
 
 from denlight.events.audience import is_event_for_household, load_pack_households
@@ -19,14 +20,35 @@ class CountedSheet(TypedDict):
     event_id: UUID
     item: str
     cap: int
+    start_offset_minutes: int | None
+    minutes: int
+    asks_contribution: bool
     claim_count: int
     own_claim_count: int
+    contributions: list[str]
+    own_contribution: str
 
 
 def list_counted_sheets(*, user_id: UUID) -> QuerySet[Any, CountedSheet]:
-    return SignupSheet.objects.values("id", "pack_id", "event_id", "item", "cap").annotate(
+    is_own = Q(claims__user_id=user_id)
+    is_listed = Q(asks_contribution=True, claims__contribution__gt="")
+    sheets = SignupSheet.objects.values(
+        "id",
+        "pack_id",
+        "event_id",
+        "item",
+        "cap",
+        "start_offset_minutes",
+        "minutes",
+        "asks_contribution",
+    )
+    return sheets.annotate(
         claim_count=Count("claims"),
-        own_claim_count=Count("claims", filter=Q(claims__user_id=user_id)),
+        own_claim_count=Count("claims", filter=is_own),
+        contributions=ArrayAgg(
+            "claims__contribution", filter=is_listed, order_by="claims__claimed_at", default=[]
+        ),
+        own_contribution=Max("claims__contribution", filter=is_listed & is_own, default=""),
     )
 
 
@@ -44,7 +66,7 @@ def load_responses(*, member: Member) -> dict[str, Any]:
     )
     claims = SignupClaim.objects.filter(
         sheet__pack_id=member.pack_id, sheet__event__end__gte=history_start
-    ).select_related("user")
+    ).select_related("user", "household__profile")
     return {
         "history_start": history_start,
         "own_household_id": member.household_id,

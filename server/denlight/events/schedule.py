@@ -1,6 +1,7 @@
-"""An event's time in its pack's zone, for notification text."""
+"""An event's times in its pack's zone. src/domain/calendar/planTimes.ts has the same offsets."""
 
-from datetime import date, time
+from datetime import UTC, date, datetime, time, timedelta
+from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from django.utils import dateformat, timezone
@@ -8,6 +9,32 @@ from django.utils import dateformat, timezone
 from denlight.events.models import Event
 from denlight.packs.models import Pack
 from denlight.packs.program_year import get_pack_date
+
+# Results are clamped to these, so that a conversion to another zone cannot overflow.
+MIN_LOCAL_TIME = datetime.min + timedelta(days=2)  # noqa: DTZ901
+MAX_LOCAL_TIME = datetime.max - timedelta(days=2)  # noqa: DTZ901
+
+
+class EventTimes(NamedTuple):
+    start: datetime
+    end: datetime
+    is_all_day: bool
+
+
+def calculate_plan_time(event: Event | EventTimes, offset_minutes: int, pack: Pack) -> datetime:
+    """Returns the naive local time `offset_minutes` of wall-clock time after the event's start.
+
+    An all-day event starts at midnight.
+    """
+    zone = UTC if event.is_all_day else ZoneInfo(pack.time_zone)
+    start = event.start.astimezone(zone).replace(second=0, microsecond=0, tzinfo=None)
+    offset = timedelta(minutes=offset_minutes)
+    return start + min(max(offset, MIN_LOCAL_TIME - start), MAX_LOCAL_TIME - start)
+
+
+def get_pack_time(pack: Pack) -> datetime:
+    """Returns the current naive local time, for comparison with `calculate_plan_time`."""
+    return timezone.localtime(timezone=ZoneInfo(pack.time_zone)).replace(tzinfo=None)
 
 
 def has_ended(event: Event, pack: Pack) -> bool:

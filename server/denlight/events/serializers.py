@@ -2,8 +2,14 @@ from typing import Any
 
 from rest_framework import serializers
 
-from denlight.common.limits import MAX_ANSWER_AGE_MS, MAX_PARTY_COUNT, MAX_QUESTION_ANSWER_LENGTH
+from denlight.common.limits import (
+    MAX_ANSWER_AGE_MS,
+    MAX_NAME_LENGTH,
+    MAX_PARTY_COUNT,
+    MAX_QUESTION_ANSWER_LENGTH,
+)
 from denlight.common.serializers import TimestampField
+from denlight.events.limits import MAX_CONTRIBUTION_LENGTH
 from denlight.events.models import RsvpAnswer
 from denlight.packs.serializers import HouseholdDensField, HouseholdProfileSerializer
 
@@ -51,8 +57,34 @@ class FamilySheetSerializer(serializers.Serializer[Any]):
     eventId = serializers.UUIDField(source="event_id")
     item = serializers.CharField()
     cap = serializers.IntegerField()
+    startOffsetMinutes = serializers.IntegerField(source="start_offset_minutes", allow_null=True)
+    minutes = serializers.IntegerField()
+    asksContribution = serializers.BooleanField(source="asks_contribution")
     claimCount = serializers.IntegerField(source="claim_count")
     hasOwnClaim = serializers.BooleanField(source="own_claim_count")
+    contributions = serializers.ListField(child=serializers.CharField())
+    ownContribution = serializers.CharField(source="own_contribution")
+
+
+class ClaimInputSerializer(serializers.Serializer[Any]):
+    contribution = serializers.CharField(
+        max_length=MAX_CONTRIBUTION_LENGTH, allow_blank=True, required=False
+    )
+
+
+class WriteInInputSerializer(ClaimInputSerializer):
+    """Requires either `helperName` or the `householdId` of a family without the app."""
+
+    id = serializers.UUIDField(source="claim_id")
+    helperName = serializers.CharField(
+        source="helper_name", max_length=MAX_NAME_LENGTH, required=False
+    )
+    householdId = serializers.UUIDField(source="household_id", required=False)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if ("helper_name" in attrs) == ("household_id" in attrs):
+            raise serializers.ValidationError("Send exactly one of helperName and householdId.")
+        return attrs
 
 
 class RespondingHouseholdSerializer(serializers.Serializer[Any]):
@@ -79,7 +111,12 @@ class AudienceSerializer(serializers.Serializer[Any]):
 class NamedClaimSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     sheetId = serializers.UUIDField(source="sheet_id")
-    displayName = serializers.CharField(source="user.display_name")
+    displayName = serializers.CharField(source="display_name")
+    contribution = serializers.CharField()
+    isWriteIn = serializers.BooleanField(source="is_write_in")
+    householdId = serializers.UUIDField(
+        source="household_id", allow_null=True, help_text="Set for a family without the app."
+    )
 
 
 class PackResponsesSerializer(serializers.Serializer[Any]):

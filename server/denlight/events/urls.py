@@ -9,4 +9,5 @@ urlpatterns = [
     path("events/<uuid:event_id>/rsvps/<uuid:household_id>", views.HouseholdRsvpView.as_view()),
     path("packs/<uuid:pack_id>/responses", conditional_page(views.PackResponsesView.as_view())),
     path("sheets/<uuid:sheet_id>/claim", views.OwnClaimView.as_view()),
+    path("sheets/<uuid:sheet_id>/write-ins", views.WriteInsView.as_view()),
 ]

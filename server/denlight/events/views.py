@@ -8,14 +8,16 @@ from rest_framework.views import APIView
 from denlight.accounts.authentication import get_request_session, get_request_user
 from denlight.common.serializers import validate_input
 from denlight.events.access import get_event, get_managed_claim, get_managed_household, get_sheet
-from denlight.events.claims import claim_spot, release_spot
+from denlight.events.claims import claim_spot, release_claim, release_own_claim, write_in_helper
 from denlight.events.queries import load_responses
 from denlight.events.rsvps import save_rsvp
 from denlight.events.serializers import (
+    ClaimInputSerializer,
     FamilySheetSerializer,
     HouseholdRsvpSerializer,
     PackResponsesSerializer,
     RsvpInputSerializer,
+    WriteInInputSerializer,
 )
 from denlight.packs.access import get_leading_member, get_member
 
@@ -58,25 +60,41 @@ class HouseholdRsvpView(APIView):
 
 
 class OwnClaimView(APIView):
-    @extend_schema(operation_id="claimSpot", request=None, responses=FamilySheetSerializer)
+    @extend_schema(
+        operation_id="claimSpot", request=ClaimInputSerializer, responses=FamilySheetSerializer
+    )
     def post(self, request: Request, sheet_id: UUID) -> Response:
         user = get_request_user(request)
-        claim_spot(sheet=get_sheet(user=user, sheet_id=sheet_id), user_id=user.id)
+        sheet = get_sheet(user=user, sheet_id=sheet_id)
+        fields = validate_input(ClaimInputSerializer, request.data)
+        claim_spot(sheet=sheet, user_id=user.id, **fields)
         return Response(FamilySheetSerializer(get_sheet(user=user, sheet_id=sheet_id)).data)
 
     @extend_schema(operation_id="releaseOwnClaim", responses={200: FamilySheetSerializer})
     def delete(self, request: Request, sheet_id: UUID) -> Response:
         user = get_request_user(request)
         pack_id = get_sheet(user=user, sheet_id=sheet_id)["pack_id"]
-        release_spot(pack_id=pack_id, sheet_id=sheet_id, user_id=user.id)
+        release_own_claim(member=get_member(user=user, pack_id=pack_id), sheet_id=sheet_id)
         return Response(FamilySheetSerializer(get_sheet(user=user, sheet_id=sheet_id)).data)
+
+
+class WriteInsView(APIView):
+    @extend_schema(
+        operation_id="writeInHelper", request=WriteInInputSerializer, responses={204: None}
+    )
+    def post(self, request: Request, sheet_id: UUID) -> Response:
+        user = get_request_user(request)
+        pack_id = get_sheet(user=user, sheet_id=sheet_id)["pack_id"]
+        actor = get_leading_member(user=user, pack_id=pack_id)
+        fields = validate_input(WriteInInputSerializer, request.data)
+        write_in_helper(actor=actor, sheet_id=sheet_id, **fields)
+        return Response(status=204)
 
 
 class ClaimView(APIView):
     @extend_schema(operation_id="releaseClaim", responses={204: None})
     def delete(self, request: Request, claim_id: UUID) -> Response:
-        claim = get_managed_claim(user=get_request_user(request), claim_id=claim_id)
-        release_spot(pack_id=claim.sheet.pack_id, sheet_id=claim.sheet_id, user_id=claim.user_id)
+        release_claim(claim=get_managed_claim(user=get_request_user(request), claim_id=claim_id))
         return Response(status=204)
 
 

@@ -10,8 +10,9 @@ from django.db.models import OuterRef, QuerySet
 from django.db.models.functions import JSONObject
 
 from denlight.events.models import Event
+from denlight.events.schedule import EventTimes, calculate_plan_time
 from denlight.meetings.models import Block, Meeting
-from denlight.meetings.schedule import EventTimes, calculate_event_end, calculate_plan_time
+from denlight.meetings.schedule import calculate_event_end
 from denlight.packs.models import Pack
 
 Row = dict[str, Any]
@@ -26,6 +27,9 @@ FAMILY_EVENT_FIELDS = [
     "location",
     "den_ids",
     "family_details",
+    "reply_by_days",
+    "question",
+    "packing_list",
     "canceled_at",
     "cancel_reason",
 ]

@@ -32,6 +32,7 @@ class PublishedMeetingSerializer(serializers.Serializer[Any]):
 
 class FamilyEventSerializer(CamelCaseModelSerializer[Event]):
     isForHousehold = serializers.BooleanField(source="is_for_household")
+    packingList = serializers.ListField(source="packing_list", child=serializers.CharField())
 
     class Meta:
         model = Event
@@ -46,6 +47,9 @@ class FamilyEventSerializer(CamelCaseModelSerializer[Event]):
             "denIds",
             "isForHousehold",
             "familyDetails",
+            "replyByDays",
+            "question",
+            "packingList",
             "canceledAt",
             "cancelReason",
         ]

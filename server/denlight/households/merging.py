@@ -5,6 +5,7 @@ Checks are not moved: a household is checked if its id is, or that of one merged
 
 from django.db.models import Exists, OuterRef, Q
 
+from denlight.events.claims import transfer_household_claims
 from denlight.events.models import Rsvp
 from denlight.packs.household_dens import load_scout_counts, merge_scout_counts
 from denlight.packs.models import Household, HouseholdProfile, Member
@@ -33,6 +34,7 @@ def register_household(member: Member) -> None:
         return
     member.phone_number = member.phone_number or profile.phone_number
     member.save(update_fields=["phone_number"])
+    transfer_household_claims(member=member)
     profile.delete()
 
 

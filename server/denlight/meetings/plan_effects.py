@@ -1,11 +1,11 @@
-"""What a change to an event does to its meetings. Each function returns unsaved meetings.
+"""What a change to an event does to its meetings and shifts. The returned records are unsaved.
 
 src/domain/calendar/planEffects.ts shows the same results until the server has responded.
 """
 
-from denlight.events.models import Event
+from denlight.events.models import Event, SignupSheet
+from denlight.events.schedule import EventTimes, calculate_plan_time
 from denlight.meetings.models import Meeting
-from denlight.meetings.schedule import EventTimes, calculate_plan_time
 from denlight.packs.models import Pack
 
 
@@ -23,13 +23,18 @@ def detach_meetings(*, event: Event, pack: Pack) -> list[Meeting]:
     return meetings
 
 
-def preserve_clock_times(*, event: Event, new_times: EventTimes, pack: Pack) -> list[Meeting]:
-    """Adjusts each offset, so that the plan keeps its day of the event and its clock time."""
+def preserve_clock_times(
+    *, event: Event, new_times: EventTimes, pack: Pack
+) -> list[Meeting | SignupSheet]:
+    """Adjusts each offset, so that a plan or shift keeps its day of the event and clock time."""
     minutes = _get_start_minute_of_day(event, pack) - _get_start_minute_of_day(new_times, pack)
-    meetings = list(event.meetings.all())
-    for meeting in meetings:
-        meeting.start_offset_minutes += minutes
-    return meetings
+    records: list[Meeting | SignupSheet] = [*event.meetings.all(), *event.sheets.all()]
+    adjusted_records = []
+    for record in records:
+        if record.start_offset_minutes is not None:
+            record.start_offset_minutes += minutes
+            adjusted_records.append(record)
+    return adjusted_records
 
 
 def _get_start_minute_of_day(event: Event | EventTimes, pack: Pack) -> int:

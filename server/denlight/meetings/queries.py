@@ -4,8 +4,8 @@ from typing import NamedTuple
 from uuid import UUID
 
 from denlight.events.models import Event
+from denlight.events.schedule import calculate_plan_time
 from denlight.meetings.models import Meeting
-from denlight.meetings.schedule import calculate_plan_time
 from denlight.packs.models import Pack
 
 

@@ -1,39 +1,18 @@
-"""Derives a plan's start and an event's end. src/domain/calendar/planTimes.ts does the same."""
+"""Derives an event's end. src/domain/calendar/planTimes.ts does the same."""
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable
 from copy import copy
 from datetime import UTC, datetime, time, timedelta
-from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.db.models import F, Sum
 
 from denlight.events.models import Event
+from denlight.events.schedule import EventTimes, calculate_plan_time
 from denlight.meetings.models import Meeting
 from denlight.packs.models import Pack
-
-# Results are clamped to these, so that a conversion to another zone cannot overflow.
-MIN_LOCAL_TIME = datetime.min + timedelta(days=2)  # noqa: DTZ901
-MAX_LOCAL_TIME = datetime.max - timedelta(days=2)  # noqa: DTZ901
-
-
-class EventTimes(NamedTuple):
-    start: datetime
-    end: datetime
-    is_all_day: bool
-
-
-def calculate_plan_time(event: Event | EventTimes, offset_minutes: int, pack: Pack) -> datetime:
-    """Returns the naive local time `offset_minutes` of wall-clock time after the event's start.
-
-    An all-day event starts at midnight.
-    """
-    zone = UTC if event.is_all_day else ZoneInfo(pack.time_zone)
-    start = event.start.astimezone(zone).replace(second=0, microsecond=0, tzinfo=None)
-    offset = timedelta(minutes=offset_minutes)
-    return start + min(max(offset, MIN_LOCAL_TIME - start), MAX_LOCAL_TIME - start)
 
 
 def calculate_event_end(

@@ -16,6 +16,7 @@ class NotificationKind(models.TextChoices):
     EVENT_CHANGED = "event_changed"
     RSVP_REQUEST = "rsvp_request"
     CHECKLIST_REMINDER = "checklist_reminder"
+    SPOT_RELEASED = "spot_released"
 
 
 class Broadcast(UuidModel):

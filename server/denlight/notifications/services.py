@@ -34,12 +34,33 @@ def create_notifications(
     `subject_id` is the message, meeting or event that `withdraw_notifications` matches.
     `target_id` is the channel, meeting or event that a tap opens.
     """
-    member_ids = list(set(recipient_ids) - {sender.id})
-    if not member_ids:
+    create_broadcast(
+        pack_id=sender.pack_id,
+        recipient_ids=set(recipient_ids) - {sender.id},
+        kind=kind,
+        title=title,
+        body=body,
+        subject_id=subject_id,
+        target_id=target_id,
+    )
+
+
+def create_broadcast(
+    *,
+    pack_id: UUID,
+    recipient_ids: set[UUID],
+    kind: NotificationKind,
+    title: str,
+    body: str,
+    subject_id: UUID | None,
+    target_id: UUID | None,
+) -> None:
+    """Like `create_notifications`, for a notification that no member sends."""
+    if not recipient_ids:
         return
     Broadcast.objects.create(
-        pack_id=sender.pack_id,
-        recipient_ids=member_ids,
+        pack_id=pack_id,
+        recipient_ids=list(recipient_ids),
         kind=kind,
         title=_truncate_text(title, MAX_NOTIFICATION_TITLE_LENGTH),
         body=_truncate_text(body, MAX_NOTIFICATION_BODY_LENGTH),

@@ -54,6 +54,7 @@ RECORD_TYPES = {
     "signupSheet": RecordType(
         event_serializers.SignupSheetSerializer,
         count_limit=CountLimit(limits.MAX_SHEETS_PER_EVENT, per="eventId"),
+        field_groups=[["startOffsetMinutes", "minutes"]],
         before_update=event_serializers.check_sheet_cap,
         affects_feed=True,
     ),

@@ -3,7 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { ILLUSTRATION_COLORS } from '../../global/theme/colors'
 import Column from '../kit/Column'
 import ScreenHero from '../layout/ScreenHero'
-import { CAMPSITE_ASPECT_RATIO } from './ImageCampsite'
+import ImageCampsite, { CAMPSITE_ASPECT_RATIO } from './ImageCampsite'
+import ImageDerby from './ImageDerby'
 import ImageMedal from './ImageMedal'
 import ImageSignpost from './ImageSignpost'
 
@@ -11,6 +12,8 @@ const DESIGN_WIDTH = 390
 
 /** The size of the area for text at DESIGN_WIDTH, which is clear of the image's bright parts. */
 const ILLUSTRATIONS = {
+  campsite: { Image: ImageCampsite, minHeight: 54, width: 244 },
+  derby: { Image: ImageDerby, minHeight: 66, width: 216 },
   medal: { Image: ImageMedal, minHeight: 92, width: 208 },
   signpost: { Image: ImageSignpost, minHeight: 76, width: 276 },
 }
@@ -18,12 +21,15 @@ const ILLUSTRATIONS = {
 type Props = {
   card?: React.ReactNode
   children: React.ReactNode
+  /** Spans the screen's width, above the image's bright parts. */
+  heading?: React.ReactNode
   illustration: keyof typeof ILLUSTRATIONS
+  offlineMessage?: string
 }
 
 /** A ScreenHero with its text beside an illustration. It grows upward to fit the text. */
 export default function HeroIllustrated(props: Props): React.ReactElement {
-  const { card, children, illustration } = props
+  const { children, heading, illustration, ...heroProps } = props
   const { Image, minHeight, width } = ILLUSTRATIONS[illustration]
   const scale = useWindowDimensions().width / DESIGN_WIDTH
   const backdrop = (
@@ -34,7 +40,8 @@ export default function HeroIllustrated(props: Props): React.ReactElement {
     </View>
   )
   return (
-    <ScreenHero backdrop={backdrop} card={card} edgeColor={ILLUSTRATION_COLORS.ground}>
+    <ScreenHero {...heroProps} backdrop={backdrop} edgeColor={ILLUSTRATION_COLORS.ground}>
+      {heading}
       <Column gap={4} style={[styles.text, { minHeight: minHeight * scale, width: width * scale }]}>
         {children}
       </Column>

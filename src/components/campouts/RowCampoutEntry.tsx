@@ -1,7 +1,9 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useTranslation } from 'react-i18next'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { joinDetails } from '../../domain/text'
+import { useAppTheme } from '../../global/theme/theme'
 import { getEntryTone } from '../calendar/eventTypeStyles'
 import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
@@ -15,11 +17,16 @@ import { formatDateRange } from './formatDateRange'
 import { useCampoutStatus } from './useCampoutStatus'
 import { useOpenCampout } from './useOpenCampout'
 
-type Props = { entry: CalendarEntry }
+type Props = {
+  entry: CalendarEntry
+  /** Replaces the line that sums up the campout's progress. */
+  progress?: React.ReactNode
+}
 
 export default function RowCampoutEntry(props: Props): React.ReactElement {
   const { id, isCanceled, lastDate, location, startDate, title } = props.entry
   const { t } = useTranslation()
+  const { colors } = useAppTheme()
   const openCampout = useOpenCampout()
   const status = useCampoutStatus(id)
   const year = startDate.slice(0, 4)
@@ -39,11 +46,14 @@ export default function RowCampoutEntry(props: Props): React.ReactElement {
             <Tag label={t('calendar.canceled')} tone="danger" />
           </Row>
         ) : (
-          <AppText color={status ? 'textMuted' : 'primary'} variant="label">
-            {status ?? t('campouts.create.submit')}
-          </AppText>
+          (props.progress ?? (
+            <AppText color={status ? 'textMuted' : 'primary'} variant="label">
+              {status ?? t('campouts.create.submit')}
+            </AppText>
+          ))
         )}
       </Column>
+      <ChevronRight color={colors.textMuted} size={20} />
     </TouchArea>
   )
 }

@@ -10,6 +10,7 @@ import Row from '../kit/Row'
 import BarTimeline from '../meetings/BarTimeline'
 import ButtonRsvpSummary from '../responses/ButtonRsvpSummary'
 import InputAnswer from '../responses/InputAnswer'
+import TagReplyBy from '../responses/TagReplyBy'
 import { useOwnRsvp } from '../responses/useOwnRsvp'
 import RowAgendaEntry from './RowAgendaEntry'
 
@@ -37,7 +38,12 @@ export default function CardAgendaEntry(props: Props): React.ReactElement {
     <Card isRaised={isRaised}>
       <RowAgendaEntry entry={entry} />
       {firstPlan && <BarTimeline blocks={plans.flatMap(({ blocks }) => blocks)} />}
-      {!entry.isCanceled && !rsvp && <InputAnswer onChange={saveAnswer} value={undefined} />}
+      {!entry.isCanceled && !rsvp && (
+        <>
+          <TagReplyBy eventId={entry.id} />
+          <InputAnswer onChange={saveAnswer} value={undefined} />
+        </>
+      )}
       {(summary || planLink) && (
         <Row flexWrap gap={0} style={styles.links}>
           {summary}

@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
-import { countOpenSpots } from '../../domain/responses/sheets'
-import type { FamilySheet } from '../../generated/api'
+import { countOpenSpots, type ResolvedFamilySheet } from '../../domain/responses/sheets'
+import { hasShiftEnded } from '../../domain/responses/shifts'
 import { selectFeedEntries } from '../../redux/calendar/calendarSelectors'
 import { selectFeedSheetsByEventId } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
+import { useLocalNow } from '../calendar/useLocalNow'
 import ButtonLink from '../kit/ButtonLink'
 import CardRows from '../kit/CardRows'
 import Section from '../kit/Section'
-import RowFamilySheet from '../responses/RowFamilySheet'
 import { useUpcomingEvents } from '../responses/useUpcomingEvents'
+import RowFamilySheet from '../signups/RowFamilySheet'
 import type { AgendaItem } from './useFamilyAgenda'
 
 const MAX_OPEN_SHEET_COUNT = 3
@@ -22,11 +23,14 @@ type Props = { agenda: readonly AgendaItem[] }
 export default function SectionsSignups(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const now = useLocalNow()
   const events = useUpcomingEvents(selectFeedEntries)
   const sheetsByEventId = useAppSelector(selectFeedSheetsByEventId)
   const agendaEntryIds = new Set(props.agenda.map(({ entry }) => entry.id))
   const signups = events.flatMap((event) =>
-    (sheetsByEventId.get(event.id) ?? []).map((sheet) => ({ event, sheet })),
+    (sheetsByEventId.get(event.id) ?? [])
+      .filter(({ shift }) => !hasShiftEnded(shift, now))
+      .map((sheet) => ({ event, sheet })),
   )
   const ownSignups = signups.filter(({ sheet }) => sheet.hasOwnClaim)
   const openSignups = signups
@@ -52,6 +56,9 @@ export default function SectionsSignups(props: Props): React.ReactElement {
   )
 }
 
-function renderSignup(signup: { event: CalendarEntry; sheet: FamilySheet }): React.ReactElement {
+function renderSignup(signup: {
+  event: CalendarEntry
+  sheet: ResolvedFamilySheet
+}): React.ReactElement {
   return <RowFamilySheet key={signup.sheet.id} {...signup} />
 }

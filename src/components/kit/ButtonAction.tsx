@@ -9,7 +9,16 @@ import { layoutStyles } from './layoutStyles'
 import TouchArea from './TouchArea'
 
 type Variant =
-  'accent' | 'danger' | 'header' | 'light' | 'neutral' | 'plain' | 'primary' | 'success' | 'tonal'
+  | 'accent'
+  | 'danger'
+  | 'header'
+  | 'light'
+  | 'neutral'
+  | 'plain'
+  | 'primary'
+  | 'success'
+  | 'successTonal'
+  | 'tonal'
 
 const VARIANTS: Record<Variant, { background?: ColorName; foreground: ColorName }> = {
   accent: { background: 'accent', foreground: 'onAccent' },
@@ -20,6 +29,7 @@ const VARIANTS: Record<Variant, { background?: ColorName; foreground: ColorName 
   plain: { foreground: 'primary' },
   primary: { background: 'primary', foreground: 'onPrimary' },
   success: { background: 'success', foreground: 'onPrimary' },
+  successTonal: { background: 'successTint', foreground: 'success' },
   tonal: { background: 'primaryTint', foreground: 'primary' },
 }
 

@@ -5,6 +5,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import CalendarX from 'lucide-react-native/icons/calendar-x'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import HandHelping from 'lucide-react-native/icons/hand-helping'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import Megaphone from 'lucide-react-native/icons/megaphone'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
@@ -23,4 +24,5 @@ export const NOTIFICATION_STYLES: Record<LocalNotificationKind, { icon: LucideIc
     meeting_published: { icon: ClipboardList, tone: 'purple' },
     other: { icon: Bell, tone: 'neutral' },
     rsvp_request: { icon: CalendarCheck, tone: 'success' },
+    spot_released: { icon: HandHelping, tone: 'orange' },
   }

@@ -18,6 +18,7 @@ export const TARGET_ROUTES: Record<Exclude<LocalNotificationKind, 'other'>, Targ
   event_reminder: EVENT_ROUTE,
   meeting_published: PLAN_ROUTE,
   rsvp_request: EVENT_ROUTE,
+  spot_released: EVENT_ROUTE,
 }
 
 /** Returns the id of the meeting, channel or event that the top screen shows, or null. */

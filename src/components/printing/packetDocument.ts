@@ -53,7 +53,7 @@ export function createPacketDocument(source: PacketSource): PrintDocument {
     renderTourPlan(source),
     renderPhoneNumbers(campout.emergencyContactRole),
     renderHeadcount(headcount),
-    renderSignups(sheets),
+    renderSignups(sheets, source.clock),
     renderReadiness(campout),
     renderGear(gear),
     renderEmergencySteps(),

@@ -2,8 +2,10 @@ import { type Html, html } from '../../domain/printing/html'
 import { renderField, renderFootnote, renderSection } from '../../domain/printing/layout'
 import type { Headcount } from '../../domain/responses/headcount'
 import { joinDetails } from '../../domain/text'
+import type { ClockFormat } from '../../domain/time/formatting'
 import { i18n } from '../../global/translations/i18n'
 import type { SheetWithClaims } from '../../redux/responses/responseSelectors'
+import { formatSheetTitle } from '../signups/formatShift'
 
 const HEADCOUNT_FIELDS = ['total', 'scouts', 'adults', 'siblingCount'] as const
 
@@ -24,12 +26,17 @@ export function renderHeadcount(headcount: Headcount | undefined): Html {
   ])
 }
 
-export function renderSignups(sheets: readonly SheetWithClaims[]): Html {
-  const rows = sheets.map(({ cap, claims, item }) => {
-    const names = claims.map(({ displayName }) => displayName).join(', ')
+export function renderSignups(sheets: readonly SheetWithClaims[], clock: ClockFormat): Html {
+  const rows = sheets.map((sheet) => {
+    const { cap, claims } = sheet
+    const names = claims
+      .map(({ contribution, displayName }) =>
+        contribution ? `${displayName} (${contribution})` : displayName,
+      )
+      .join(', ')
     const openCount = cap - claims.length
     const openSpots = openCount > 0 && i18n.t('printing.packet.openSpots', { count: openCount })
-    return renderField(item, joinDetails(names, openSpots))
+    return renderField(formatSheetTitle(sheet, clock), joinDetails(names, openSpots))
   })
   return renderSection(i18n.t('printing.packet.signups'), rows)
 }

@@ -108,7 +108,7 @@ export function useFormatField(tables: Tables, timeZone: string): FormatField {
     }
     const event = values.eventId ? getRecord(tables, 'event', String(values.eventId)) : undefined
     if (name === 'startOffsetMinutes') {
-      return event
+      return event && value !== null
         ? formatDateTime(calculatePlanStart(event, Number(value), timeZone))
         : t('records.values.empty')
     }

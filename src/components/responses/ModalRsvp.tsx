@@ -1,13 +1,14 @@
 import { Controller, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { MAX_PARTY_COUNT } from '../../domain/limits'
+import { MAX_PARTY_COUNT, MAX_QUESTION_ANSWER_LENGTH } from '../../domain/limits'
 import {
   findRsvpError,
   PARTY_FIELDS,
   pickRsvpValues,
   type RsvpValues,
 } from '../../domain/responses/rsvp'
+import FieldText from '../forms/FieldText'
 import InputStepper from '../forms/InputStepper'
 import AppText from '../kit/AppText'
 import BannerError from '../kit/BannerError'
@@ -22,11 +23,13 @@ type Props = {
   initialValues: RsvpValues
   message: string
   onClose: CloseSheet<RsvpValues>
+  /** The event's question. Empty if it has none. */
+  question?: string
   title: string
 }
 
 export default function ModalRsvp(props: Props): React.ReactElement {
-  const { initialValues, message, onClose, title } = props
+  const { initialValues, message, onClose, question, title } = props
   const { t } = useTranslation()
   const { control, formState, handleSubmit } = useForm({
     defaultValues: pickRsvpValues(initialValues),
@@ -37,12 +40,16 @@ export default function ModalRsvp(props: Props): React.ReactElement {
     return error && t(`responses.party.errors.${error}`, { limit: MAX_PARTY_COUNT })
   }
 
+  function saveValues(values: RsvpValues): void {
+    onClose({ ...values, questionAnswer: values.questionAnswer.trim() })
+  }
+
   return (
     <ModalForm
       footer={
         <>
           <BannerError message={formState.errors.answer?.message} />
-          <ButtonAction label={t('common.save')} onPress={handleSubmit(onClose)} />
+          <ButtonAction label={t('common.save')} onPress={handleSubmit(saveValues)} />
         </>
       }
       isDirty={formState.isDirty}
@@ -76,6 +83,16 @@ export default function ModalRsvp(props: Props): React.ReactElement {
           />
         </Row>
       ))}
+      {question ? (
+        <FieldText
+          control={control}
+          hint={t('events.question.answerHint')}
+          label={question}
+          maxLength={MAX_QUESTION_ANSWER_LENGTH}
+          name="questionAnswer"
+          returnKeyType="done"
+        />
+      ) : null}
     </ModalForm>
   )
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { RsvpValues } from '../../domain/responses/rsvp'
 import type { FamilyRsvp, RsvpAnswer } from '../../generated/api'
+import { selectCalendarEvent } from '../../redux/calendar/calendarSelectors'
 import { selectHasKnownParty, selectOwnParty, selectOwnRsvp } from '../../redux/feeds/feedSelectors'
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
 import { saveRsvp } from '../../redux/responses/rsvpThunks'
@@ -11,7 +12,7 @@ import ModalRsvp from './ModalRsvp'
 type OwnRsvp = {
   rsvp: FamilyRsvp | undefined
   editRsvp: (initialValues: RsvpValues) => void
-  /** Saves at once. A household's first "yes" or "maybe" then offers to correct the counts. */
+  /** Saves at once. A "yes" or "maybe" then opens the form for a question, or for unknown counts. */
   saveAnswer: (answer: RsvpAnswer) => void
 }
 
@@ -21,6 +22,7 @@ export function useOwnRsvp(eventId: string): OwnRsvp {
   const store = useAppStore()
   const showSheet = useShowSheet()
   const rsvp = useAppSelector((state) => selectOwnRsvp(state, eventId))
+  const question = useAppSelector((state) => selectCalendarEvent(state, eventId)?.question ?? '')
 
   async function editRsvp(initialValues: RsvpValues): Promise<void> {
     const values = await showSheet<RsvpValues>((close) => (
@@ -28,6 +30,7 @@ export function useOwnRsvp(eventId: string): OwnRsvp {
         initialValues={initialValues}
         message={t('responses.rsvp.hint')}
         onClose={close}
+        question={question}
         title={t('responses.rsvp.title')}
       />
     ))
@@ -41,7 +44,8 @@ export function useOwnRsvp(eventId: string): OwnRsvp {
     const questionAnswer = rsvp?.questionAnswer ?? ''
     const values = { ...selectOwnParty(previousState, eventId), answer, questionAnswer }
     dispatch(saveRsvp(eventId, values))
-    if (answer !== 'no' && !selectHasKnownParty(previousState)) {
+    const isQuestionOpen = question !== '' && questionAnswer === ''
+    if (answer !== 'no' && (isQuestionOpen || !selectHasKnownParty(previousState))) {
       editRsvp(values)
     }
   }

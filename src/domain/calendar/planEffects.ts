@@ -1,4 +1,4 @@
-import type { Event, Meeting } from '../../generated/api'
+import type { Event, Meeting, SignupSheet } from '../../generated/api'
 import { buildUpdate, type Change } from '../records/changes'
 import { findRecords, getRecord, type Tables } from '../records/tables'
 import { countMinutesBetween } from '../time/localTime'
@@ -6,29 +6,45 @@ import type { EventTimes } from './eventTimes'
 import { calculatePlanStart } from './planTimes'
 
 /**
- * Adds what an event's deletion, or a change of its `isAllDay`, does to its meetings. The server
- * does the same in server/denlight/meetings/plan_effects.py, if it accepts `change`.
+ * Adds what an event's deletion, or a change of its `isAllDay`, does to its meetings and shifts.
+ * The server does the same in server/denlight/meetings/plan_effects.py, if it accepts `change`.
  */
 export function addPlanEffects(tables: Tables, change: Change, timeZone: string): Change {
   const event = change.recordType === 'event' && getRecord(tables, 'event', change.recordId)
   if (!event) {
     return change
   }
-  const addEffects = (getValues: (meeting: Meeting) => Partial<Meeting>): Change => {
-    const effects = findRecords(tables, 'meeting', 'eventId', event.id).map((meeting) =>
-      buildUpdate('meeting', meeting, getValues(meeting)),
-    )
-    return effects.length > 0 ? { ...change, effects } : change
-  }
+  const meetings = findRecords(tables, 'meeting', 'eventId', event.id)
+  const addEffects = (effects: Change[]): Change =>
+    effects.length > 0 ? { ...change, effects } : change
   if (change.operation === 'delete') {
-    return addEffects((meeting) => getDetachedValues(meeting, event, timeZone))
+    return addEffects(
+      meetings.map((meeting) =>
+        buildUpdate('meeting', meeting, getDetachedValues(meeting, event, timeZone)),
+      ),
+    )
   }
   const newEvent = { ...event, ...change.values }
   if (change.operation === 'update' && newEvent.isAllDay !== event.isAllDay) {
     const minutes = getStartMinuteOfDay(event, timeZone) - getStartMinuteOfDay(newEvent, timeZone)
-    return addEffects((meeting) => ({ startOffsetMinutes: meeting.startOffsetMinutes + minutes }))
+    const sheets = findRecords(tables, 'signupSheet', 'eventId', event.id)
+    return addEffects([
+      ...meetings.flatMap((meeting) => buildOffsetUpdate('meeting', meeting, minutes)),
+      ...sheets.flatMap((sheet) => buildOffsetUpdate('signupSheet', sheet, minutes)),
+    ])
   }
   return change
+}
+
+/** Returns no change for a sheet that has no time. */
+function buildOffsetUpdate(
+  recordType: 'meeting' | 'signupSheet',
+  record: Meeting | SignupSheet,
+  minutes: number,
+): Change[] {
+  return record.startOffsetMinutes === null
+    ? []
+    : [buildUpdate(recordType, record, { startOffsetMinutes: record.startOffsetMinutes + minutes })]
 }
 
 /** The values that make `meeting` a draft with the title, date and time that `event` gave it. */

@@ -82,21 +82,16 @@ function listExcludedIds(plan: ImportPlan, { checkedIds }: ImportChoices): strin
 function buildAddition(addition: Addition, sourceId: string, choices: ImportChoices): Change {
   const { id, incoming } = addition
   const importedValues = pickImportedValues(incoming)
-  const event: Event = {
+  return buildCreate('event', {
     ...importedValues,
     id,
     type: getChosenType(addition, choices),
     denIds: choices.denIds,
-    familyDetails: '',
-    seriesId: null,
-    canceledAt: null,
-    cancelReason: '',
     sourceId,
     sourceUid: incoming.uid,
     recurrenceId: incoming.recurrenceId,
     lastImportedValues: importedValues,
-  }
-  return buildCreate('event', event)
+  })
 }
 
 /** An event that a new source also carries gains its dens, unless a leader overrode its source's. */

@@ -1,4 +1,5 @@
 import { migrateCachedDens } from './migrateCachedDens'
+import { migrateCachedEvents } from './migrateCachedEvents'
 import { migrateCachedHouseholds } from './migrateCachedHouseholds'
 import { migrateFeedPlans } from './migrateFeedPlans'
 import { migrateCachedPlanBlocks } from './migratePlanBlocks'
@@ -12,6 +13,7 @@ const SLICE_STEPS: readonly SliceStep[] = [
   migrateTimer,
   migrateFeedPlans,
   migrateCachedDens,
+  migrateCachedEvents,
   migrateCachedHouseholds,
   migrateCachedPlanBlocks,
 ]

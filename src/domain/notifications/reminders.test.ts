@@ -1,5 +1,6 @@
 import { buildEvent } from '../../../dev/seeding/records'
-import type { FamilyEvent, RsvpAnswer } from '../../generated/api'
+import { buildFamilySheet } from '../../../dev/seeding/responses'
+import type { FamilyEvent, FamilySheet, RsvpAnswer } from '../../generated/api'
 import { DAY_MS } from '../time/localTime'
 import { listReminders, MAX_REMINDER_COUNT, type PackFeed } from './reminders'
 
@@ -15,7 +16,7 @@ function buildPackFeed(valueList: Partial<FamilyEvent>[], answer?: RsvpAnswer): 
   const party = { adults: 1, scouts: 1, siblingCount: 0 }
   const rsvps = answer ? events.map(({ id }) => ({ ...party, answer, eventId: id })) : []
   return {
-    feed: { events, rsvps },
+    feed: { events, rsvps, sheets: [] },
     membership: { pack: { id: 'pack', timeZone: 'America/Chicago' } },
   }
 }
@@ -68,4 +69,42 @@ test('only the nearest reminders of all packs are kept', () => {
 
   expect(dueTimes).toHaveLength(MAX_REMINDER_COUNT)
   expect(dueTimes[0]).toBe('2027-03-05T15:00')
+})
+
+describe('own spots', () => {
+  /** The household declined the event, so only its spots have reminders. */
+  function buildClaimFeed(valueList: Partial<FamilySheet>[], eventValues = {}): PackFeed {
+    const { feed, membership } = buildPackFeed([eventValues], 'no')
+    const eventId = feed.events[0]!.id
+    const sheets = valueList.map((values) =>
+      buildFamilySheet({ eventId, hasOwnClaim: true, ...values }),
+    )
+    return { feed: { ...feed, sheets }, membership }
+  }
+
+  test('a shift reminds the day before and an hour before', () => {
+    expect(listDueTimes([buildClaimFeed([{ startOffsetMinutes: 30 }])])).toEqual([
+      '2027-03-05T15:30',
+      '2027-03-06T14:30',
+    ])
+  })
+
+  test('a spot without a time reminds the day before', () => {
+    expect(listDueTimes([buildClaimFeed([{}])])).toEqual(['2027-03-05T15:00'])
+  })
+
+  test.each([
+    ["another user's shift", buildClaimFeed([{ hasOwnClaim: false, startOffsetMinutes: 0 }])],
+    ["a canceled event's shift", buildClaimFeed([{ startOffsetMinutes: 0 }], { canceledAt: NOW })],
+  ])('%s has no reminders', (_name, packFeed) => {
+    expect(listDueTimes([packFeed])).toEqual([])
+  })
+
+  test('shifts share the limit of scheduled reminders', () => {
+    const shifts = Array.from({ length: 100 }, (_value, index) => ({ startOffsetMinutes: index }))
+
+    expect(listDueTimes([buildClaimFeed(shifts), buildPackFeed([{}])])).toHaveLength(
+      MAX_REMINDER_COUNT,
+    )
+  })
 })

@@ -47,6 +47,8 @@ small { color: #333; font-size: 9pt }
 .cell { border-left: 0.5pt solid #999; flex: 0.75; font-size: 8pt; margin-left: -7pt; padding: 2pt 1pt; text-align: center }
 .figure { font-size: 17pt; font-weight: bold; min-height: 22pt }
 .time { flex: none; font-weight: bold; width: 54pt }
+.spot { align-items: center; min-height: 26pt }
+.number { flex: none; width: 16pt }
 .aside { max-width: 35%; text-align: right }
 .nowrap { white-space: nowrap }
 .blank { border-bottom: 0.75pt solid; padding: 5pt 0 17pt }

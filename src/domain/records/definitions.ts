@@ -5,12 +5,15 @@ import {
   MAX_ADDED_MINUTES,
   MAX_BLOCK_MINUTES,
   MAX_DURATION_MS,
+  MAX_REPLY_BY_DAYS,
   MAX_SHEET_CAP,
+  MAX_SHIFT_MINUTES,
   MAX_START_OFFSET_MINUTES,
   MAX_STEP_DAYS_AHEAD,
   MAX_SUPPLY_QUANTITY,
   MIN_BLOCK_MINUTES,
   MIN_SHEET_CAP,
+  MIN_SHIFT_MINUTES,
 } from '../limits'
 import { BLOCK_TYPES } from '../meetings/blocks'
 import type { IdPart } from './deriveId'
@@ -41,6 +44,12 @@ type RecordDefinition<Value, Fields = FieldsOf<Omit<Value, 'id'>>> = {
   /** For a type whose ids are derived: the parts for deriveId. A move into a pack uses them. */
   listIdParts?: (record: Value) => IdPart[] | undefined
 }
+
+const START_OFFSET = {
+  kind: 'integer',
+  min: -MAX_START_OFFSET_MINUTES,
+  max: MAX_START_OFFSET_MINUTES,
+} as const
 
 export const PLAN_BLOCK_FIELDS = {
   type: { kind: 'enum', choices: BLOCK_TYPES },
@@ -174,6 +183,9 @@ export const RECORD_DEFINITIONS = {
       location: OPTIONAL_USER_TEXT,
       denIds: defineList(ID),
       familyDetails: OPTIONAL_USER_TEXT,
+      replyByDays: defineNullable({ kind: 'integer', min: 0, max: MAX_REPLY_BY_DAYS }),
+      question: OPTIONAL_USER_TEXT,
+      packingList: defineList(USER_TEXT),
       notes: OPTIONAL_USER_TEXT,
       seriesId: defineInternal(defineNullable(ID)),
       canceledAt: defineNullable(TIMESTAMP),
@@ -232,12 +244,7 @@ export const RECORD_DEFINITIONS = {
       title: OPTIONAL_USER_TEXT,
       date: defineNullable(DATE),
       startTime: defineNullable(TIME),
-      startOffsetMinutes: {
-        kind: 'integer',
-        min: -MAX_START_OFFSET_MINUTES,
-        max: MAX_START_OFFSET_MINUTES,
-        default: 0,
-      },
+      startOffsetMinutes: { ...START_OFFSET, default: 0 },
       notes: OPTIONAL_USER_TEXT,
       publishedAt: defineNullable(TIMESTAMP),
       completedAt: defineNullable(TIMESTAMP),
@@ -298,6 +305,9 @@ export const RECORD_DEFINITIONS = {
       eventId: ID,
       item: USER_TEXT,
       cap: { kind: 'integer', min: MIN_SHEET_CAP, max: MAX_SHEET_CAP },
+      startOffsetMinutes: defineNullable(START_OFFSET),
+      minutes: { kind: 'integer', min: MIN_SHIFT_MINUTES, max: MAX_SHIFT_MINUTES, default: 60 },
+      asksContribution: FLAG,
     },
   },
   template: {

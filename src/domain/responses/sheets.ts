@@ -1,16 +1,66 @@
 import type { FamilySheet, SignupSheet } from '../../generated/api'
-import { sortBy } from '../collections'
+import type { EventTimes } from '../calendar/eventTimes'
+import { groupBy, sortBy } from '../collections'
 import { MAX_SHEET_CAP, MIN_SHEET_CAP } from '../limits'
+import {
+  areShiftsOverlapping,
+  calculateShift,
+  getShiftOffsets,
+  type SheetTimes,
+  type Shift,
+} from './shifts'
+
+type SheetFields = SheetTimes & Pick<SignupSheet, 'eventId' | 'id' | 'item'>
+
+export type ResolvedSheet<Sheet = SheetFields> = Sheet & { shift: Shift | null }
+export type ResolvedFamilySheet = ResolvedSheet<FamilySheet>
+
+/** `item` is the job whose shifts `sheets` are, or null for the event's remaining sheets. */
+export type SheetGroup<Sheet> = { item: string | null; sheets: Sheet[] }
 
 export function countOpenSpots(sheet: Pick<FamilySheet, 'cap' | 'claimCount'>): number {
   return Math.max(sheet.cap - sheet.claimCount, 0)
 }
 
-export function sortSheets<Sheet extends SignupSheet>(sheets: readonly Sheet[]): Sheet[] {
-  return sortBy(
+/** Derives each sheet's shift. Within an event, shifts sort by time, before the other sheets. */
+export function resolveSheets<Sheet extends SheetFields>(
+  sheets: readonly Sheet[],
+  findEvent: (eventId: string) => EventTimes | undefined,
+  timeZone: string,
+): ResolvedSheet<Sheet>[] {
+  const sortedSheets = sortBy(
     sheets,
-    ({ item }) => item.toLowerCase(),
+    ({ eventId }) => eventId,
+    ({ startOffsetMinutes }) => startOffsetMinutes ?? Infinity,
+    ({ item }) => padNumbers(item.toLowerCase()),
     ({ id }) => id,
+  )
+  return sortedSheets.map((sheet) => {
+    const offsets = getShiftOffsets(sheet)
+    const event = findEvent(sheet.eventId)
+    return { ...sheet, shift: offsets && event ? calculateShift(offsets, event, timeZone) : null }
+  })
+}
+
+/** Groups one event's sheets: each job that has several shifts, then the remaining sheets. */
+export function groupSheets<Sheet extends ResolvedSheet>(
+  sheets: readonly Sheet[],
+): SheetGroup<Sheet>[] {
+  const shifts = sheets.filter(({ shift }) => shift !== null)
+  const jobs = [...groupBy(shifts, ({ item }) => item)]
+    .map(([item, jobSheets]) => ({ item, sheets: jobSheets }))
+    .filter((job) => job.sheets.length > 1)
+  const otherSheets = sheets.filter((sheet) => !jobs.some((job) => job.sheets.includes(sheet)))
+  return otherSheets.length > 0 ? [...jobs, { item: null, sheets: otherSheets }] : jobs
+}
+
+/** Returns the first of `otherSheets` whose shift overlaps that of `sheet`. */
+export function findOverlappingSheet<Sheet extends ResolvedSheet>(
+  { id, shift }: ResolvedSheet,
+  otherSheets: readonly Sheet[],
+): Sheet | undefined {
+  return otherSheets.find(
+    (other) => other.id !== id && shift && other.shift && areShiftsOverlapping(shift, other.shift),
   )
 }
 
@@ -27,4 +77,9 @@ export function findCapError(
     return 'outOfRange'
   }
   return cap < claimCount ? 'belowClaims' : undefined
+}
+
+/** Makes "8:30" sort before "10:00", and "Lane 2" before "Lane 10". */
+function padNumbers(text: string): string {
+  return text.replace(/\d+/g, (digits) => digits.padStart(6, '0'))
 }

@@ -87,6 +87,7 @@ export const ILLUSTRATION_COLORS = {
   tentFront: '#EEF2FA',
   tentSide: '#9FB2D4',
   light: '#F8BE36',
+  wheel: '#0B1220',
   pennant: '#4C74BD',
   trail: '#2E5493',
 }

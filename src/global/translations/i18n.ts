@@ -14,6 +14,7 @@ import common from './en/common.json'
 import dens from './en/dens.json'
 import drafts from './en/drafts.json'
 import errors from './en/errors.json'
+import events from './en/events.json'
 import family from './en/family.json'
 import home from './en/home.json'
 import households from './en/households.json'
@@ -32,6 +33,7 @@ import safety from './en/safety.json'
 import scouts from './en/scouts.json'
 import settings from './en/settings.json'
 import sharing from './en/sharing.json'
+import signups from './en/signups.json'
 import sync from './en/sync.json'
 import system from './en/system.json'
 import yearPlan from './en/yearPlan.json'
@@ -59,7 +61,9 @@ const en = {
     ...members.apiErrors,
     ...notifications.apiErrors,
     ...responses.apiErrors,
+    ...signups.apiErrors,
   },
+  events,
   family,
   home,
   households,
@@ -78,6 +82,7 @@ const en = {
   scouts,
   settings,
   sharing,
+  signups,
   sync,
   system,
   yearPlan,

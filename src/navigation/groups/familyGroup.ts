@@ -1,7 +1,9 @@
 import FamilyChecklists from '../../screens/checklists/FamilyChecklists'
 import FamilySignups from '../../screens/family/FamilySignups'
+import PackingList from '../../screens/family/PackingList'
 import ParentPreview from '../../screens/family/ParentPreview'
 import PublishedPlan from '../../screens/family/PublishedPlan'
+import SignupsPreview from '../../screens/printing/SignupsPreview'
 import EventReplies from '../../screens/responses/EventReplies'
 import LeaderSignups from '../../screens/responses/LeaderSignups'
 import { deferScreen } from '../deferScreen'
@@ -13,7 +15,9 @@ export const familyGroup = {
     FamilyChecklists: deferScreen(() => FamilyChecklists),
     FamilySignups: deferScreen(() => FamilySignups),
     LeaderSignups: deferScreen(() => LeaderSignups, { if: useCanPlan }),
+    PackingList: deferScreen(() => PackingList),
     ParentPreview: deferScreen(() => ParentPreview, { if: useCanPlan }),
     PublishedPlan: deferScreen(() => PublishedPlan),
+    SignupsPreview: deferScreen(() => SignupsPreview, { if: useCanPlan }),
   },
 }

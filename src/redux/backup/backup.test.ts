@@ -1,4 +1,5 @@
 import { buildBlock, buildEvent, buildMeeting } from '../../../dev/seeding/records'
+import { buildRsvpValues } from '../../../dev/seeding/responses'
 import exportV1 from '../../../test/fixtures/export-v1.json'
 import { buildTestChanges, planTestImport } from '../../../test/support/calendarImports'
 import { flushStore } from '../../../test/support/flushStore'
@@ -14,6 +15,7 @@ import { saveOwnItem } from '../library/libraryThunks'
 import { backupRestored } from '../planning/backupActions'
 import { selectLocalRecordCount, selectRecords } from '../planning/planningSelectors'
 import { saveChanges } from '../planning/planningThunks'
+import { saveRsvp } from '../responses/rsvpThunks'
 import { appearanceChanged, localProfileChanged } from '../settings/settingsSlice'
 import type { AppStore } from '../store'
 import { syncPack } from '../sync/syncPack'
@@ -184,6 +186,20 @@ describe('export', () => {
 
     expect(getExportedText()).not.toContain(await services.tokenStorage.readToken())
     expect(getExportedText()).not.toContain(store.getState().packs.memberships[0]!.invite!.code)
+  })
+
+  test("contains no answer to an event's question", async () => {
+    const { getExportedText, services } = createExportServices()
+    const { packId, store } = await openLeaderStore(services)
+    const event = buildEvent({ question: 'Which meal?' })
+    store.dispatch(saveChanges([buildCreate('event', event)]))
+    await store.dispatch(syncPack(packId))
+    store.dispatch(saveRsvp(event.id, buildRsvpValues({ questionAnswer: 'Vegetarian' })))
+
+    await store.dispatch(exportBackup([packId]))
+
+    expect(getExportedText()).toContain('Which meal?')
+    expect(getExportedText()).not.toContain('Vegetarian')
   })
 
   test('writes the records of a calendar import in a form that restores', async () => {

@@ -4,7 +4,11 @@ import { groupBy } from '../../domain/collections'
 import { getShownPlanEnd } from '../../domain/family/planEnd'
 import { getDefaultParty } from '../../domain/responses/defaultParty'
 import { type Party, upsertRsvp } from '../../domain/responses/rsvp'
-import { sortSheets } from '../../domain/responses/sheets'
+import {
+  findOverlappingSheet,
+  type ResolvedFamilySheet,
+  resolveSheets,
+} from '../../domain/responses/sheets'
 import type { ClockTime } from '../../domain/time/localTime'
 import type { FamilyEvent, FamilyRsvp, Feed, PublishedMeeting } from '../../generated/api'
 import { selectDenDirectory } from '../dens/denSelectors'
@@ -38,9 +42,32 @@ export function selectPlanEnd(state: RootState, plan: PublishedMeeting): ClockTi
   return getShownPlanEnd(plan, { events, meetings }, selectTimeZone(state))
 }
 
-export const selectFeedSheetsByEventId = createSelector([selectFeed], (feed) =>
-  groupBy(sortSheets(feed?.sheets ?? []), ({ eventId }) => eventId),
+const selectFeedEventsById = createSelector(
+  [selectFeed],
+  (feed) => new Map(feed?.events.map((event) => [event.id, event])),
 )
+
+const selectFeedSheets = createSelector(
+  [selectFeed, selectFeedEventsById, selectTimeZone],
+  (feed, eventsById, timeZone) =>
+    resolveSheets(feed?.sheets ?? [], (id) => eventsById.get(id), timeZone),
+)
+
+export const selectFeedSheetsByEventId = createSelector([selectFeedSheets], (sheets) =>
+  groupBy(sheets, ({ eventId }) => eventId),
+)
+
+/** A shift of the user's, at any event that is not canceled, that overlaps that of `sheet`. */
+export function selectOverlappingSheet(
+  state: RootState,
+  sheet: ResolvedFamilySheet,
+): ResolvedFamilySheet | undefined {
+  const eventsById = selectFeedEventsById(state)
+  const ownSheets = selectFeedSheets(state).filter(
+    ({ eventId, hasOwnClaim }) => hasOwnClaim && !eventsById.get(eventId)?.canceledAt,
+  )
+  return findOverlappingSheet(sheet, ownSheets)
+}
 
 /** The answers of the user's household, oldest first, with its queued answers applied. */
 const selectOwnRsvps = createSelector([selectFeed, selectQueuedRsvps], (feed, queuedRsvps) =>

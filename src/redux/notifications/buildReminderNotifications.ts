@@ -1,7 +1,6 @@
 import { listReminders, type Reminder } from '../../domain/notifications/reminders'
 import { joinDetails } from '../../domain/text'
 import { type ClockFormat, createClockFormat } from '../../domain/time/formatting'
-import { convertToLocal } from '../../domain/time/localTime'
 import type { ScheduledNotification } from '../../global/services/LocalNotifications'
 import type { Services } from '../../global/services/Services'
 import { i18n } from '../../global/translations/i18n'
@@ -27,19 +26,21 @@ export function buildReminderNotifications(
 }
 
 function formatReminder(
-  { dueAt, event, pack, timing }: Reminder,
+  { dueAt, event, pack, sheet, startTime, timing }: Reminder,
   { formatTime }: ClockFormat,
 ): ScheduledNotification {
-  const time = formatTime(convertToLocal(event.start, pack.timeZone).time)
-  const startText = event.isAllDay
-    ? i18n.t(`notifications.reminders.allDay.${timing}`)
-    : i18n.t(`notifications.reminders.timed.${timing}`, { time })
+  const startText =
+    startTime === null
+      ? i18n.t(`notifications.reminders.allDay.${timing}`)
+      : i18n.t(`notifications.reminders.timed.${timing}`, { time: formatTime(startTime) })
   return {
-    id: `${event.id}/${dueAt}`,
+    id: `${(sheet ?? event).id}/${dueAt}`,
     kind: 'event_reminder',
     packId: pack.id,
     targetId: event.id,
-    title: event.title,
+    title: sheet
+      ? i18n.t('signups.reminderTitle', { event: event.title, item: sheet.item })
+      : event.title,
     body: joinDetails(startText, event.location),
     dueAt,
   }

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit'
 
 import { groupBy, sumBy } from '../../domain/collections'
 import { canNotifyHousehold } from '../../domain/members/households'
+import { getRecord } from '../../domain/records/tables'
 import { getDefaultParty } from '../../domain/responses/defaultParty'
 import {
   calculateHeadcount,
@@ -11,7 +12,7 @@ import {
   listReplies,
 } from '../../domain/responses/headcount'
 import { type Party, upsertRsvp } from '../../domain/responses/rsvp'
-import { sortSheets } from '../../domain/responses/sheets'
+import { type ResolvedSheet, resolveSheets } from '../../domain/responses/sheets'
 import type {
   NamedClaim,
   PackResponses,
@@ -20,13 +21,13 @@ import type {
 } from '../../generated/api'
 import { selectDenDirectory } from '../dens/denSelectors'
 import { selectActivePackId, selectTimeZone } from '../packs/packSelectors'
-import { selectRecord, selectRecords } from '../planning/planningSelectors'
+import { selectRecord, selectRecords, selectTables } from '../planning/planningSelectors'
 import type { RootState } from '../types'
 import type { QueuedRsvp } from './responsesSlice'
 
 // These selectors read what only leaders receive. A member's own answers are in feedSelectors.ts.
 
-export type SheetWithClaims = SignupSheet & { claims: NamedClaim[] }
+export type SheetWithClaims = ResolvedSheet<SignupSheet> & { claims: NamedClaim[] }
 export type ResponseCounts = { claimCount: number; rsvpCount: number }
 
 const NO_SHEETS: SheetWithClaims[] = []
@@ -156,10 +157,20 @@ export function selectRemindableCount(state: RootState, eventId: string): number
 }
 
 export const selectSheetsByEventId = createSelector(
-  [(state: RootState) => selectRecords(state, 'signupSheet'), selectPackResponses],
-  (sheets, responses) => {
+  [
+    (state: RootState) => selectRecords(state, 'signupSheet'),
+    (state: RootState) => selectTables(state).event,
+    selectPackResponses,
+    selectTimeZone,
+  ],
+  (sheets, eventTable, responses, timeZone) => {
+    const resolvedSheets = resolveSheets(
+      sheets,
+      (id) => getRecord({ event: eventTable }, 'event', id),
+      timeZone,
+    )
     const claimsBySheetId = groupBy(responses?.claims ?? [], ({ sheetId }) => sheetId)
-    const sheetsWithClaims = sortSheets(sheets).map((sheet): SheetWithClaims => ({
+    const sheetsWithClaims = resolvedSheets.map((sheet): SheetWithClaims => ({
       ...sheet,
       claims: claimsBySheetId.get(sheet.id) ?? [],
     }))

@@ -1,30 +1,25 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Share from 'lucide-react-native/icons/share'
 import { useTranslation } from 'react-i18next'
 
 import BannerCanceled from '../../components/calendar/BannerCanceled'
 import HeroEvent from '../../components/calendar/HeroEvent'
-import SectionEventActions from '../../components/calendar/SectionEventActions'
-import SectionEventMeeting from '../../components/calendar/SectionEventMeeting'
-import SectionEventQuestions from '../../components/calendar/SectionEventQuestions'
-import SectionEventText from '../../components/calendar/SectionEventText'
-import SectionPublishedPlan from '../../components/calendar/SectionPublishedPlan'
 import { useShareEvent } from '../../components/calendar/useShareEvent'
-import SectionEventCampout from '../../components/campouts/SectionEventCampout'
+import SectionsFamilyEvent from '../../components/events/SectionsFamilyEvent'
+import SectionsLeaderEvent from '../../components/events/SectionsLeaderEvent'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import PullToRefresh from '../../components/kit/PullToRefresh'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import CardHeadcount from '../../components/responses/CardHeadcount'
-import FooterRsvp from '../../components/responses/FooterRsvp'
-import SectionFamilySheets from '../../components/responses/SectionFamilySheets'
-import SectionLeaderSheets from '../../components/responses/SectionLeaderSheets'
+import CardRsvp from '../../components/responses/CardRsvp'
 import { useIsEventOpen } from '../../components/responses/useIsEventOpen'
 import BannerPlanShift from '../../components/yearPlan/BannerPlanShift'
 import { selectCalendarEvent, selectEvent } from '../../redux/calendar/calendarSelectors'
-import { selectFeedEvent } from '../../redux/feeds/feedSelectors'
+import { selectFeedEvent, selectFeedSheetsByEventId } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectEventHeadcount } from '../../redux/responses/responseSelectors'
 
@@ -35,7 +30,7 @@ export default function EventDetail(props: Props): React.ReactElement {
   const { eventId, isFamilyView } = props.route.params
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { shareEventFile } = useShareEvent()
+  const { shareEventFile, shareEventText } = useShareEvent()
   const event = useAppSelector((state) =>
     isFamilyView ? selectFeedEvent(state, eventId) : selectCalendarEvent(state, eventId),
   )
@@ -44,6 +39,7 @@ export default function EventDetail(props: Props): React.ReactElement {
     isFamilyView ? undefined : selectEvent(state, eventId),
   )
   const headcount = useAppSelector((state) => leaderEvent && selectEventHeadcount(state, eventId))
+  const hasSheets = useAppSelector((state) => selectFeedSheetsByEventId(state).has(eventId))
   const isOpen = useIsEventOpen(eventId)
   if (!event) {
     return (
@@ -53,9 +49,14 @@ export default function EventDetail(props: Props): React.ReactElement {
   const actions = (
     <>
       <ButtonIcon
+        icon={CalendarPlus}
+        label={t('events.share.fileTitle')}
+        onPress={() => shareEventFile(event)}
+      />
+      <ButtonIcon
         icon={Share}
         label={t('calendar.share.title')}
-        onPress={() => shareEventFile(event)}
+        onPress={() => shareEventText(event)}
       />
       {leaderEvent && (
         <ButtonIcon
@@ -66,35 +67,23 @@ export default function EventDetail(props: Props): React.ReactElement {
       )}
     </>
   )
+  const card = leaderEvent
+    ? headcount && <CardHeadcount eventId={eventId} headcount={headcount} isOpen={isOpen} />
+    : isOpen && <CardRsvp event={event} isRaised />
   return (
-    <ScreenLayout actions={actions} footer={isOpen && <FooterRsvp eventId={eventId} />} hasHero>
+    <ScreenLayout actions={actions} hasHero>
       <ScreenScroll refreshControl={<PullToRefresh />}>
         <HeroEvent
-          card={
-            headcount && <CardHeadcount eventId={eventId} headcount={headcount} isOpen={isOpen} />
-          }
+          card={card}
           event={event}
+          offlineMessage={isOpen && hasSheets ? t('responses.claim.offline') : undefined}
         />
         <BannerCanceled event={event} />
         {leaderEvent && <BannerPlanShift event={leaderEvent.record} />}
-        {leaderEvent && <SectionLeaderSheets eventId={eventId} isOpen={isOpen} />}
-        <SectionEventText
-          text={event.familyDetails}
-          title={t(leaderEvent ? 'calendar.familyDetails' : 'calendar.detail.details')}
-        />
         {leaderEvent ? (
-          <>
-            <SectionEventCampout eventId={eventId} />
-            <SectionEventMeeting event={leaderEvent} />
-            <SectionEventText text={leaderEvent.notes} title={t('calendar.detail.leaderNotes')} />
-            <SectionEventActions event={leaderEvent} />
-          </>
+          <SectionsLeaderEvent event={leaderEvent} isOpen={isOpen} />
         ) : (
-          <>
-            <SectionFamilySheets eventId={eventId} isOpen={isOpen} />
-            <SectionPublishedPlan eventId={eventId} />
-            <SectionEventQuestions />
-          </>
+          <SectionsFamilyEvent event={event} isOpen={isOpen} />
         )}
       </ScreenScroll>
     </ScreenLayout>

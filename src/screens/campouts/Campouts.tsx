@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import Tent from 'lucide-react-native/icons/tent'
 import { useTranslation } from 'react-i18next'
 
+import HeroNextCampout from '../../components/campouts/HeroNextCampout'
 import RowCampoutEntry from '../../components/campouts/RowCampoutEntry'
 import { useNewCampout } from '../../components/campouts/useNewCampout'
 import { useToday } from '../../components/hooks/useToday'
@@ -27,12 +28,16 @@ export default function Campouts(): React.ReactElement {
     label: t('campouts.create.title'),
     onPress: useNewCampout(unplannedEntries),
   }
+  const upcomingEntries = plannedEntries.filter(({ lastDate }) => lastDate >= today)
+  const nextEntry = upcomingEntries.find(({ isCanceled }) => !isCanceled)
   const groups = [
-    { key: 'upcoming', data: plannedEntries.filter(({ lastDate }) => lastDate >= today) },
+    { key: 'upcoming', data: upcomingEntries.filter((entry) => entry !== nextEntry) },
     { key: 'unplanned', data: unplannedEntries.filter(({ type }) => type === 'campout') },
     { key: 'past', data: plannedEntries.filter(({ lastDate }) => lastDate < today).reverse() },
   ] as const
-  const emptyState = (
+  const emptyState = isLoading ? (
+    <StateLoading />
+  ) : (
     <StateMessage
       icon={Tent}
       message={t('campouts.empty.message')}
@@ -42,9 +47,13 @@ export default function Campouts(): React.ReactElement {
     </StateMessage>
   )
   return (
-    <ScreenLayout actions={<ButtonIcon {...newAction} />} title={t('campouts.title')}>
+    <ScreenLayout
+      actions={<ButtonIcon {...newAction} />}
+      hasHero={nextEntry !== undefined}
+      title={t('campouts.title')}>
       <ListGrouped
-        ListEmptyComponent={isLoading ? <StateLoading /> : emptyState}
+        ListEmptyComponent={nextEntry ? undefined : emptyState}
+        ListHeaderComponent={nextEntry && <HeroNextCampout entry={nextEntry} />}
         groups={groups.map((group) => ({ ...group, title: t(`campouts.groups.${group.key}`) }))}
         keyExtractor={({ id }) => id}
         refreshControl={<PullToRefresh />}

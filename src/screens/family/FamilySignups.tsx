@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
 import ScreenLayout from '../../components/layout/ScreenLayout'
-import ListSignups from '../../components/responses/ListSignups'
-import RowFamilySheet from '../../components/responses/RowFamilySheet'
 import { useUpcomingEvents } from '../../components/responses/useUpcomingEvents'
+import ListSignups from '../../components/signups/ListSignups'
+import RowFamilySheet from '../../components/signups/RowFamilySheet'
 import { selectFeedEntries } from '../../redux/calendar/calendarSelectors'
 import { selectFeedSheetsByEventId } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'

@@ -11,6 +11,7 @@ import CardNotificationPermission from '../../components/notifications/CardNotif
 import { NOTIFICATION_STYLES } from '../../components/notifications/notificationStyles'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { notificationKindToggled } from '../../redux/notifications/notificationsSlice'
+import { selectIsParent } from '../../redux/packs/packSelectors'
 
 const SECTIONS = [
   {
@@ -22,6 +23,7 @@ const SECTIONS = [
       'rsvp_request',
       'checklist_reminder',
       'meeting_published',
+      'spot_released',
     ],
   },
   { name: 'chat', kinds: ['announcement', 'direct_message'] },
@@ -30,6 +32,7 @@ const SECTIONS = [
 export default function NotificationSettings(): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const isParent = useAppSelector(selectIsParent)
   const disabledKinds = useAppSelector((state) => state.notifications.disabledKinds)
   return (
     <ScreenLayout title={t('notifications.settings.title')}>
@@ -38,16 +41,18 @@ export default function NotificationSettings(): React.ReactElement {
         {SECTIONS.map(({ kinds, name }) => (
           <Section key={name} title={t(`notifications.settings.sections.${name}`)}>
             <CardRows>
-              {kinds.map((kind) => (
-                <RowSwitch
-                  detail={t(`notifications.kinds.${kind}.detail`)}
-                  isOn={!disabledKinds.includes(kind)}
-                  key={kind}
-                  leading={<TileIcon {...NOTIFICATION_STYLES[kind]} />}
-                  onChange={() => dispatch(notificationKindToggled(kind))}
-                  title={t(`notifications.kinds.${kind}.title`)}
-                />
-              ))}
+              {kinds
+                .filter((kind) => !isParent || kind !== 'spot_released')
+                .map((kind) => (
+                  <RowSwitch
+                    detail={t(`notifications.kinds.${kind}.detail`)}
+                    isOn={!disabledKinds.includes(kind)}
+                    key={kind}
+                    leading={<TileIcon {...NOTIFICATION_STYLES[kind]} />}
+                    onChange={() => dispatch(notificationKindToggled(kind))}
+                    title={t(`notifications.kinds.${kind}.title`)}
+                  />
+                ))}
             </CardRows>
           </Section>
         ))}

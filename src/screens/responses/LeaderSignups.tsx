@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next'
 
 import ButtonAction from '../../components/kit/ButtonAction'
 import ScreenLayout from '../../components/layout/ScreenLayout'
-import ListSignups from '../../components/responses/ListSignups'
-import RowLeaderSheet from '../../components/responses/RowLeaderSheet'
 import { useUpcomingEvents } from '../../components/responses/useUpcomingEvents'
+import ListSignups from '../../components/signups/ListSignups'
+import RowLeaderSheet from '../../components/signups/RowLeaderSheet'
 import { useAppSelector } from '../../redux/hooks'
 import { selectSheetsByEventId } from '../../redux/responses/responseSelectors'
 

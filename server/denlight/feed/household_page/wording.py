@@ -16,6 +16,7 @@ class Wording:
     all_day: str
     canceled: str
     plan: str
+    packing_list: str
     privacy_note: str
     disclaimer: str
     month_names: str
@@ -53,6 +54,7 @@ WORDINGS: dict[str, Wording] = {
         all_day="All day",
         canceled="Canceled",
         plan="The plan",
+        packing_list="What to pack",
         privacy_note="This page is just for your family. Please keep its link private.",
         disclaimer="Denlight is not affiliated with Scouting America.",
         month_names=(
@@ -72,6 +74,7 @@ WORDINGS: dict[str, Wording] = {
         all_day="Todo el día",
         canceled="Cancelado",
         plan="El programa",
+        packing_list="Qué llevar",
         privacy_note="Esta página es solo para su familia. Por favor, no comparta el enlace.",
         disclaimer="Denlight no está afiliado a Scouting America.",
         month_names=(

@@ -132,3 +132,9 @@ def test_example_proxy_logs_no_token(page_path, settings):
     match = re.match(pattern.replace("(?<", "(?P<"), page_path)
 
     assert match["first_segment"] == "/families"
+
+
+def test_lists_a_packing_list_as_text(client, pack, page_path):
+    EventFactory(pack=pack, packing_list=[MARKUP])
+
+    assert "<li>&lt;marquee&gt;</li>" in client.get(page_path).text

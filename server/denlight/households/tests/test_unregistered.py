@@ -12,6 +12,7 @@ from tests.factories import (
     HouseholdProfileFactory,
     MemberFactory,
     RsvpFactory,
+    SignupClaimFactory,
     UserFactory,
 )
 
@@ -126,6 +127,23 @@ def test_adult_keeps_the_households_answer(add_adult, pack, profile):
     [rsvp] = get_feed(add_adult())["rsvps"]
 
     assert rsvp["answer"] == "maybe"
+
+
+def test_adult_keeps_the_households_spot(add_adult, pack, profile):
+    SignupClaimFactory(sheet__pack=pack, user=None, household=profile.household)
+
+    [sheet] = get_feed(add_adult())["sheets"]
+
+    assert (sheet["claimCount"], sheet["hasOwnClaim"]) == (1, True)
+
+
+def test_linked_adult_who_already_signed_up_holds_one_spot(leader, parent, profile):
+    claim = SignupClaimFactory(sheet__pack=leader.pack, user=parent.user)
+    SignupClaimFactory(sheet=claim.sheet, user=None, household=profile.household)
+
+    link_member(actor=leader, household_id=profile.household_id, member_id=parent.id)
+
+    assert list(claim.sheet.claims.all()) == [claim]
 
 
 def test_adult_keeps_the_households_checks(add_adult, pack, profile):

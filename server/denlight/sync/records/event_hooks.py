@@ -1,10 +1,10 @@
-"""Updates an event's meetings with it, including those that the sending phone has not seen."""
+"""Updates what depends on an event, including rows that the sending phone has not seen."""
 
 from typing import Any
 
 from denlight.events.models import Event
+from denlight.events.schedule import EventTimes
 from denlight.meetings.plan_effects import detach_meetings, preserve_clock_times
-from denlight.meetings.schedule import EventTimes
 from denlight.sync.records.definition import RecordSaver
 
 
@@ -16,5 +16,7 @@ def prepare_event_delete(writer: RecordSaver, event: Event) -> None:
 def prepare_event_update(writer: RecordSaver, event: Event, attributes: dict[str, Any]) -> None:
     new_times = EventTimes(attributes["start"], attributes["end"], attributes["is_all_day"])
     if new_times.is_all_day != event.is_all_day:
-        for meeting in preserve_clock_times(event=event, new_times=new_times, pack=writer.pack):
-            writer.save_record(meeting)
+        for record in preserve_clock_times(event=event, new_times=new_times, pack=writer.pack):
+            writer.save_record(record)
+    if event.question and attributes.get("question") == "":
+        event.rsvps.update(question_answer="")

@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from denlight.common import limits
 from denlight.events.claims import lock_sheet
+from denlight.events.limits import MAX_PACKING_ITEM_COUNT
 from denlight.events.models import CalendarSource, Event, NoMeetingDate, SignupSheet
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
 from denlight.sync.records.base_serializers import RecordReferenceField, RecordSerializer, SetField
@@ -40,6 +41,12 @@ class EventSerializer(RecordSerializer):
     sourceId = RecordReferenceField(
         source="source", queryset=CalendarSource.objects, allow_null=True, required=False
     )
+    packingList = serializers.ListField(
+        source="packing_list",
+        child=serializers.CharField(max_length=limits.MAX_TITLE_LENGTH),
+        max_length=MAX_PACKING_ITEM_COUNT,
+        required=False,
+    )
     lastImportedValues = ImportedValuesSerializer(
         source="last_imported_values", allow_null=True, required=False
     )
@@ -56,6 +63,9 @@ class EventSerializer(RecordSerializer):
             "location",
             "denIds",
             "familyDetails",
+            "replyByDays",
+            "question",
+            "packingList",
             "notes",
             "seriesId",
             "canceledAt",
@@ -88,7 +98,15 @@ class SignupSheetSerializer(RecordSerializer):
 
     class Meta:
         model = SignupSheet
-        fields = ["id", "eventId", "item", "cap"]
+        fields = [
+            "id",
+            "eventId",
+            "item",
+            "cap",
+            "startOffsetMinutes",
+            "minutes",
+            "asksContribution",
+        ]
 
 
 def check_sheet_cap(writer: RecordSaver, sheet: SignupSheet, attributes: dict[str, Any]) -> None:

@@ -4,7 +4,7 @@ import pytest
 
 from denlight.meetings.models import Meeting
 from tests.clients import build_change, push_changes
-from tests.factories import EventFactory, MeetingFactory
+from tests.factories import EventFactory, MeetingFactory, SignupSheetFactory
 
 # 6:30 PM on January 19 in Chicago.
 START = datetime(2100, 1, 20, 0, 30, tzinfo=UTC)
@@ -52,6 +52,15 @@ def test_turning_on_all_day_keeps_the_clock_time_of_a_meeting(leader, event, mee
     push_changes(leader, build_change("update", "event", event.id, values=ALL_DAY))
 
     assert Meeting.objects.get(id=meeting.id).start_offset_minutes == 18 * 60 + 45
+
+
+@pytest.mark.parametrize(("offset", "expected_offset"), [(15, 18 * 60 + 45), (None, None)])
+def test_turning_on_all_day_keeps_the_clock_time_of_a_sheet(leader, event, offset, expected_offset):
+    SignupSheetFactory(pack=event.pack, event=event, start_offset_minutes=offset)
+
+    push_changes(leader, build_change("update", "event", event.id, values=ALL_DAY))
+
+    assert event.sheets.get().start_offset_minutes == expected_offset
 
 
 def test_moving_an_event_does_not_write_its_meeting(leader, event, meeting):

@@ -36,6 +36,12 @@
     <p class="notice"><strong>{{ wording.canceled }}.</strong> {{ entry.cancel_reason }}</p>
     {% else %}
     {% if entry.family_details %}<p class="details">{{ entry.family_details }}</p>{% endif %}
+    {% if entry.packing_list %}
+    <details>
+      <summary>{{ wording.packing_list }}</summary>
+      <ul>{% for item in entry.packing_list %}<li>{{ item }}</li>{% endfor %}</ul>
+    </details>
+    {% endif %}
     {% for plan in entry.plans %}{% if plan.blocks %}
     <details>
       <summary>{% if plan.title == entry.title %}{{ wording.plan }}{% else %}{{ plan.title }}{% endif %}</summary>

@@ -2,8 +2,11 @@ import Check from 'lucide-react-native/icons/check'
 import { useTranslation } from 'react-i18next'
 
 import { countOpenSpots } from '../../domain/responses/sheets'
+import { hasShiftEnded } from '../../domain/responses/shifts'
 import { joinDetails } from '../../domain/text'
 import type { SheetWithClaims } from '../../redux/responses/responseSelectors'
+import { useLocalNow } from '../calendar/useLocalNow'
+import { useClockFormat } from '../hooks/useClockFormat'
 import BarProgress from '../kit/BarProgress'
 import Column from '../kit/Column'
 import Row from '../kit/Row'
@@ -13,19 +16,31 @@ import TextPair from '../kit/TextPair'
 import TouchArea from '../kit/TouchArea'
 import { useShowSheet } from '../sheets/useShowSheet'
 import TagUnsent from '../sync/TagUnsent'
+import { formatShift } from './formatShift'
 import ModalClaims from './ModalClaims'
 
-type Props = { isClosed?: boolean; sheet: SheetWithClaims }
+type Props = {
+  isEventClosed?: boolean
+  /** Set it under a heading that names the job, so that the shift's time is the title. */
+  isGrouped?: boolean
+  sheet: SheetWithClaims
+}
 
 export default function RowLeaderSheet(props: Props): React.ReactElement {
-  const { isClosed = false, sheet } = props
-  const { cap, claims, id, item } = sheet
+  const { isEventClosed = false, isGrouped, sheet } = props
+  const { cap, claims, id, item, shift } = sheet
   const { t } = useTranslation()
   const showSheet = useShowSheet()
+  const clock = useClockFormat()
+  const isClosed = hasShiftEnded(shift, useLocalNow()) || isEventClosed
+  const shiftText = shift && formatShift(shift, clock)
   const openSpotCount = countOpenSpots({ cap, claimCount: claims.length })
   const detail = joinDetails(
+    !isGrouped && shiftText,
     t('common.countOf', { value: claims.length, total: cap }),
-    claims.map(({ displayName }) => displayName.split(' ')[0]).join(', '),
+    claims
+      .map(({ displayName, isWriteIn }) => (isWriteIn ? displayName : displayName.split(' ')[0]))
+      .join(', '),
   )
   const spotsTag =
     openSpotCount > 0 ? (
@@ -42,7 +57,7 @@ export default function RowLeaderSheet(props: Props): React.ReactElement {
     <TouchArea onPress={showClaims} style={rowStyles.row}>
       <Column flexGrow gap={6}>
         <Row>
-          <TextPair detail={detail} title={item} />
+          <TextPair detail={detail} title={(isGrouped && shiftText) || item} />
           {isClosed ? <Tag label={t('responses.sheet.closed')} /> : spotsTag}
         </Row>
         <BarProgress fraction={claims.length / cap} />

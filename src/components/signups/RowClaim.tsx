@@ -1,6 +1,7 @@
 import UserMinus from 'lucide-react-native/icons/user-minus'
 import { useTranslation } from 'react-i18next'
 
+import { joinDetails } from '../../domain/text'
 import type { NamedClaim } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { releaseClaim } from '../../redux/responses/claimThunks'
@@ -14,7 +15,7 @@ import { useConfirm } from '../sheets/useConfirm'
 type Props = { claim: NamedClaim }
 
 export default function RowClaim(props: Props): React.ReactElement {
-  const { displayName: name, id } = props.claim
+  const { contribution, displayName: name, id, isWriteIn } = props.claim
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const confirm = useConfirm()
@@ -34,7 +35,10 @@ export default function RowClaim(props: Props): React.ReactElement {
   return (
     <Row gap={12}>
       <TileInitials name={name} />
-      <TextPair title={name} />
+      <TextPair
+        detail={joinDetails(contribution, isWriteIn && t('signups.writeIn.tag'))}
+        title={name}
+      />
       <ButtonLink
         accessibilityLabel={t('responses.sheet.removeLabel', { name })}
         color="danger"

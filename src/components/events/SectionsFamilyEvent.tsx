@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next'
+
+import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
+import SectionEventQuestions from '../calendar/SectionEventQuestions'
+import SectionEventText from '../calendar/SectionEventText'
+import SectionPublishedPlan from '../calendar/SectionPublishedPlan'
+import SectionHandIn from '../checklists/SectionHandIn'
+import SectionPackingList from '../packing/SectionPackingList'
+import SectionsFamilySheets from '../signups/SectionsFamilySheets'
+
+type Props = { event: CalendarEvent; isOpen: boolean }
+
+/** The content of a family's event page. A section with nothing in it renders nothing. */
+export default function SectionsFamilyEvent(props: Props): React.ReactElement {
+  const { event, isOpen } = props
+  const { t } = useTranslation()
+  return (
+    <>
+      <SectionHandIn eventId={event.id} />
+      {isOpen && <SectionPackingList event={event} />}
+      <SectionsFamilySheets eventId={event.id} isOpen={isOpen} />
+      <SectionPublishedPlan eventId={event.id} />
+      <SectionEventText text={event.familyDetails} title={t('calendar.detail.details')} />
+      <SectionEventQuestions />
+    </>
+  )
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next'
+
+import type { ResolvedEvent } from '../../domain/calendar/planTimes'
+import SectionEventActions from '../calendar/SectionEventActions'
+import SectionEventMeeting from '../calendar/SectionEventMeeting'
+import SectionEventText from '../calendar/SectionEventText'
+import SectionEventCampout from '../campouts/SectionEventCampout'
+import CardRsvp from '../responses/CardRsvp'
+import SectionsLeaderSheets from '../signups/SectionsLeaderSheets'
+import ButtonAddToEvent from './ButtonAddToEvent'
+import SectionEventOptions from './SectionEventOptions'
+
+type Props = { event: ResolvedEvent; isOpen: boolean }
+
+/** The content of a leader's event page. */
+export default function SectionsLeaderEvent(props: Props): React.ReactElement {
+  const { event, isOpen } = props
+  const { t } = useTranslation()
+  return (
+    <>
+      {isOpen && <CardRsvp event={event} />}
+      <ButtonAddToEvent event={event} />
+      <SectionEventCampout eventId={event.id} />
+      <SectionEventOptions event={event.record} />
+      <SectionsLeaderSheets eventId={event.id} isOpen={isOpen} />
+      <SectionEventMeeting event={event} />
+      <SectionEventText text={event.familyDetails} title={t('calendar.familyDetails')} />
+      <SectionEventText text={event.notes} title={t('calendar.detail.leaderNotes')} />
+      <SectionEventActions event={event} />
+    </>
+  )
+}
