@@ -6,6 +6,7 @@ import { PACK_INPUT, pushRecords, type TestAccount, type TestApi } from '../seed
 import { buildCampoutChanges } from './buildCampoutChanges'
 import { buildEvents } from './buildEvents'
 import { buildMeetingChanges } from './buildMeetingChanges'
+import { createChecklists } from './createChecklists'
 import { createConversations } from './createConversations'
 import { createLibraryActivity } from './createLibraryActivity'
 import { createMembers } from './createMembers'
@@ -38,6 +39,7 @@ async function createDemoPack(
     ...buildCampoutChanges(events.campout),
   ])
   await createResponses(pack, events)
+  await createChecklists(pack, events)
   await createConversations(pack)
   await createLibraryActivity(pack)
   return membership

@@ -2,7 +2,11 @@ import { v4 as createUuid } from 'uuid'
 
 import { type HouseholdKey, saveUnregisteredHousehold } from '../../src/api/households'
 import { listMembers } from '../../src/api/members'
-import type { HouseholdInputRequest, HouseholdProfile } from '../../src/generated/api'
+import type {
+  HouseholdInputRequest,
+  HouseholdProfile,
+  RespondingHousehold,
+} from '../../src/generated/api'
 import { buildHouseholdDens } from './dens'
 import type { TestMember } from './TestApi'
 
@@ -28,4 +32,15 @@ export async function createUnregisteredHousehold(
 export async function fetchHouseholdId(leader: TestMember, member: TestMember): Promise<string> {
   const members = await listMembers(leader.http, leader.packId)
   return members.find(({ id }) => id === member.membership.id)!.householdId
+}
+
+export function buildHousehold(values: Partial<RespondingHousehold> = {}): RespondingHousehold {
+  return {
+    id: createUuid(),
+    dens: [],
+    memberNames: ['Jordan Tate'],
+    mergedIds: [],
+    profile: null,
+    ...values,
+  }
 }

@@ -9,6 +9,7 @@ import { calendarGroup } from './groups/calendarGroup'
 import { calendarImportGroup } from './groups/calendarImportGroup'
 import { campoutGroup } from './groups/campoutGroup'
 import { chatGroup } from './groups/chatGroup'
+import { checklistGroup } from './groups/checklistGroup'
 import { denGroup } from './groups/denGroup'
 import { draftGroup } from './groups/draftGroup'
 import { familyGroup } from './groups/familyGroup'
@@ -37,6 +38,7 @@ export const RootStack = createStackNavigator({
     calendarImportGroup,
     campoutGroup,
     chatGroup,
+    checklistGroup,
     denGroup,
     draftGroup,
     familyGroup,

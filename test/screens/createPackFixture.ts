@@ -42,7 +42,7 @@ export async function createPackFixture() {
     ...buildTripChanges(trip),
   ])
   const { checklist } = await createChecklist(leader, { title: 'Dues' }, [{ name: 'Pack dues' }])
-  await createUnregisteredHousehold(leader)
+  const household = await createUnregisteredHousehold(leader, { phoneNumber: '(612) 555-0143' })
   await saveOwnRsvp(parent.http, event.id, buildRsvpValues())
   await claimSpot(parent.http, sheet.id)
   await postMessages(api, leader, channelId, 'Bring a flashlight')
@@ -50,9 +50,10 @@ export async function createPackFixture() {
   return {
     api,
     channelId,
-    den,
     checklist,
+    den,
     event,
+    household,
     invitePreview,
     leader,
     meeting,

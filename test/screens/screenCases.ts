@@ -20,6 +20,7 @@ const AWARD_SHEET = readSheet('Name,Den,Award\nLiam T,Bear,Bobcat')
 const getCampoutParams = ({ trip }: PackFixture) => ({ eventId: trip.event.id })
 const getChannelParams = ({ channelId }: PackFixture) => ({ channelId })
 const getDenParams = ({ den }: PackFixture) => ({ denId: den.id })
+const getChecklistParams = ({ checklist }: PackFixture) => ({ checklistId: checklist.id })
 const getEventParams = ({ event }: PackFixture) => ({ eventId: event.id })
 const getMeetingParams = ({ meeting }: PackFixture) => ({ meetingId: meeting.id })
 const getPackParams = ({ packId }: PackFixture) => ({ packId })
@@ -55,6 +56,8 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   Channel: { expectedText: /Bring a flashlight/, getParams: getChannelParams },
   ChannelDetail: { expectedText: /Jordan Tate/, getParams: getChannelParams },
   Chat: { expectedText: /Wolf den/ },
+  ChecklistPreview: { expectedText: /Print list/, getParams: getChecklistParams },
+  Checklists: { expectedText: /Pack dues/ },
   ContactPicker: { expectedText: /Jordan Tate/, getParams: getPackParams },
   DenAwards: { expectedText: /Nothing to hand out/, getParams: getDenParams },
   DenDetail: { expectedText: /0 of 8 adventures/, getParams: getDenParams },
@@ -69,6 +72,10 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   FamilyChecklists: { expectedText: /Pack dues/, getParams: () => ({}), role: 'parent' },
   FamilySignups: { expectedText: /Snacks/, role: 'parent' },
   GroupEditor: { expectedText: /Jordan Tate/, getParams: getPackParams },
+  HouseholdDetail: {
+    expectedText: /Their web page/,
+    getParams: ({ household }) => ({ householdId: household.householdId }),
+  },
   LeaderSignups: { expectedText: /Snacks/ },
   LegalDocument: { expectedText: /Privacy policy/, getParams: () => ({ documentId: 'privacy' }) },
   LibraryItemDetail: {
@@ -89,6 +96,7 @@ export const STACK_CASES: Record<string, ScreenCase> = {
       run: buildFinishedRun(buildBlocks(meeting, [{}]), new Date().toISOString()),
     }),
   },
+  MemberActivity: { expectedText: /Jordan Tate/, getParams: getPackParams },
   MemberSearch: { expectedText: /Jordan Tate/, getParams: getPackParams },
   MembershipEnded: {
     expectedText: /no longer in Pack 214/,
@@ -97,6 +105,7 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   MyFamily: { expectedText: /Leave the pack/, getParams: getPackParams, role: 'parent' },
   Notifications: { expectedText: /January Pack Night/, role: 'parent' },
   NotificationSettings: { expectedText: /Announcements/ },
+  PackChecklist: { expectedText: /Rosa Ibarra/, getParams: getChecklistParams },
   PackCreate: { expectedText: /Create a pack/ },
   PackEditor: { expectedText: /Delete the pack/, getParams: getPackParams },
   PacketPreview: { expectedText: /Print packet/, getParams: getCampoutParams },
@@ -115,6 +124,7 @@ export const STACK_CASES: Record<string, ScreenCase> = {
     expectedText: /Liam T/,
     getParams: () => ({ importedCount: 0, sheet: AWARD_SHEET }),
   },
+  RepliesPreview: { expectedText: /Print list/, getParams: getEventParams },
   Safety: { expectedText: /Choking/ },
   SafetyDetail: { expectedText: /Choking/, getParams: () => ({ sectionId: 'choking' }) },
   ScoutbookEntries: { expectedText: /All entered/, getParams: getDenParams },
@@ -127,6 +137,7 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   SignupsPreview: { expectedText: /Print sign-up sheets/, getParams: getEventParams },
   SyncFailures: { expectedText: /All sorted/ },
   Tabs: { expectedText: /January Pack Night/ },
+  UnregisteredHouseholds: { expectedText: /Rosa Ibarra/ },
   Welcome: { expectedText: /Join a pack/ },
   YearPlanner: { expectedText: /Pick your den/ },
 }

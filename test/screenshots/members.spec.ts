@@ -109,7 +109,7 @@ test('join details', async ({ api, page }) => {
   await captureScreen(page, 'join-details-no-den')
   await page.getByRole('checkbox', { name: 'Wolf' }).click()
   await captureScreen(page, 'join-details')
-  await page.getByRole('checkbox', { name: /Another adult/ }).click()
+  await page.getByRole('checkbox', { name: /I have a family code/ }).click()
   await getField(page, 'Family code').fill('K7MX4QPA')
   await submitJoinDetails(page, 'Wolf')
   await page.getByRole('alert').waitFor()

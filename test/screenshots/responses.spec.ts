@@ -99,6 +99,7 @@ test('leader headcount', async ({ api, page }) => {
   await tapButton(page, 'Keep event')
   await tapButton(page, /^10 coming/)
   await captureScreen(page, 'event-replies')
+  await tapTab(page, 'Maybe')
   await tapButton(page, /Dana Wu/)
   await captureScreen(page, 'rsvp-for-household')
 })

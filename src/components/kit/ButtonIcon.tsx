@@ -17,6 +17,8 @@ type Props = {
   isRepeatable?: boolean
   label: string
   onPress: () => void
+  /** The icon's size. The touch target does not change. */
+  size?: number
 }
 
 export default function ButtonIcon(props: Props): React.ReactElement {
@@ -29,7 +31,7 @@ export default function ButtonIcon(props: Props): React.ReactElement {
       isRepeatable={props.isRepeatable}
       onPress={() => onPress()}
       style={[layoutStyles.center, styles.button, isDisabled && styles.disabled]}>
-      <Glyph color={colors[color]} size={24} />
+      <Glyph color={colors[color]} size={props.size ?? 24} />
       <View style={styles.badge}>
         <BadgeCount count={badgeCount} />
       </View>

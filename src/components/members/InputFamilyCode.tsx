@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { normalizeFamilyCode } from '../../domain/packs/inviteCode'
 import FormField from '../forms/FormField'
 import InputInviteCode from '../packs/InputInviteCode'
 
@@ -15,6 +16,7 @@ export default function InputFamilyCode(props: Props): React.ReactElement {
         autoFocus
         isInvalid={error !== undefined}
         label={label}
+        normalizeCode={normalizeFamilyCode}
         onChange={onChange}
         value={value}
       />

@@ -2,7 +2,9 @@ import Link from 'lucide-react-native/icons/link'
 import Unlink from 'lucide-react-native/icons/unlink'
 import { useTranslation } from 'react-i18next'
 
+import { formatInviteCode } from '../../domain/packs/inviteCode'
 import type { Membership } from '../../generated/api'
+import { useServices } from '../../global/services/ServicesContext'
 import { useAppSelector } from '../../redux/hooks'
 import { unlinkOwnHousehold } from '../../redux/packs/packThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
@@ -19,12 +21,17 @@ import ModalFamilyCode from './ModalFamilyCode'
 type Props = { membership: Membership }
 
 export default function SectionHousehold(props: Props): React.ReactElement {
-  const { membership } = props
-  const { pack, relativeNames } = membership
+  const { familyCode, pack, relativeNames } = props.membership
   const { t } = useTranslation()
+  const { share } = useServices()
   const confirmRequest = useConfirmRequest()
   const showSheet = useShowSheet()
   const isOffline = useAppSelector(selectIsOffline)
+
+  function shareFamilyCode(): void {
+    const code = formatInviteCode(familyCode)
+    share.shareText(t('members.familyCode.message', { code, number: pack.number }))
+  }
 
   function askFamilyCode(): void {
     showSheet<boolean>((close) => <ModalFamilyCode onClose={close} packId={pack.id} />)
@@ -39,7 +46,13 @@ export default function SectionHousehold(props: Props): React.ReactElement {
 
   return (
     <Section title={t('members.myFamily.household')}>
-      <CardFamilyCode membership={membership} />
+      <CardFamilyCode
+        code={familyCode}
+        label={t('members.familyCode.own')}
+        message={t('members.familyCode.purpose')}
+        onShare={shareFamilyCode}
+        shareLabel={t('members.familyCode.share')}
+      />
       <CardRows>
         {relativeNames.map((name, index) => (
           <RowItem

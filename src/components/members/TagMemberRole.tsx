@@ -9,6 +9,7 @@ type Props = { role: ListedRole }
 const ROLE_TONES: Record<ListedRole, Tone> = {
   coleader: 'teal',
   leader: 'primary',
+  left: 'warning',
   parent: 'neutral',
   removed: 'danger',
 }

@@ -12,6 +12,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus'
 
 /** Each key also names an entry of the `members.questions` translations. */
 export const MEMBER_ACTION_ICONS = {
+  ban: UserMinus,
   coleader: ShieldCheck,
   leader: Crown,
   leave: LogOut,
@@ -21,8 +22,10 @@ export const MEMBER_ACTION_ICONS = {
   parent: User,
   readmit: UserPlus,
   remove: UserMinus,
+  removeLastAdult: UserMinus,
   stepDownToColeader: ShieldCheck,
   stepDownToParent: User,
+  unban: UserPlus,
   unlink: Unlink,
   unmute: MessageCircle,
 }

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
 import type { MemberKey } from '../../api/members'
+import { listRelatives } from '../../domain/members/households'
 import type { Member, Role } from '../../generated/api'
+import { useAppStore } from '../../redux/hooks'
+import { selectActiveMembers } from '../../redux/members/memberSelectors'
 import {
   changeMemberRole,
   linkHouseholds,
@@ -14,6 +17,8 @@ import { rotateInviteCode } from '../../redux/packs/packThunks'
 import type { AppThunk } from '../../redux/types'
 import { useConfirmRequest } from '../account/useConfirmRequest'
 import { MEMBER_ACTION_ICONS, type MemberAction } from './memberActionIcons'
+
+const DESTRUCTIVE_ACTIONS: readonly MemberAction[] = ['ban', 'remove', 'removeLastAdult']
 
 type Confirmation = Promise<boolean | undefined>
 
@@ -32,9 +37,18 @@ type MemberRequests = {
 export function useMemberRequests(packId: string): MemberRequests {
   const { t } = useTranslation()
   const confirmRequest = useConfirmRequest()
+  const store = useAppStore()
 
   function getKey(member: Member): MemberKey {
     return { packId, memberId: member.id }
+  }
+
+  function getRemovalAction(member: Member): MemberAction {
+    if (member.hasLeft) {
+      return 'ban'
+    }
+    const relatives = listRelatives(selectActiveMembers(store.getState(), packId), member)
+    return relatives.length > 0 ? 'remove' : 'removeLastAdult'
   }
 
   function confirmAction(
@@ -47,7 +61,7 @@ export function useMemberRequests(packId: string): MemberRequests {
     return confirmRequest(request, {
       ...t(`members.questions.${action}`, { ...names, returnObjects: true }),
       icon: MEMBER_ACTION_ICONS[action],
-      isDestructive: action === 'remove',
+      isDestructive: DESTRUCTIVE_ACTIONS.includes(action),
     })
   }
 
@@ -57,8 +71,10 @@ export function useMemberRequests(packId: string): MemberRequests {
     confirmMuted: (member, isMuted) =>
       confirmAction(isMuted ? 'mute' : 'unmute', setMemberMuted(getKey(member), isMuted), member),
     confirmNewCode: (member) => confirmAction('newCode', rotateInviteCode(packId), member),
-    confirmReadmission: (member) => confirmAction('readmit', readmitMember(getKey(member)), member),
-    confirmRemoval: (member) => confirmAction('remove', removeMember(getKey(member)), member),
+    confirmReadmission: (member) =>
+      confirmAction(member.hasLeft ? 'unban' : 'readmit', readmitMember(getKey(member)), member),
+    confirmRemoval: (member) =>
+      confirmAction(getRemovalAction(member), removeMember(getKey(member)), member),
     confirmRole: (member, role, action = role) =>
       confirmAction(action, changeMemberRole(getKey(member), role), member),
     confirmUnlink: (member) => confirmAction('unlink', unlinkHousehold(getKey(member)), member),

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
 import { listRelatives } from '../../domain/members/households'
-import { isActiveMember } from '../../domain/members/memberList'
 import { canModerateMember, listAssignableRoles } from '../../domain/members/permissions'
 import type { Member, Membership, Role } from '../../generated/api'
 import { useAppSelector, useAppStore } from '../../redux/hooks'
@@ -16,7 +15,9 @@ import { useLastLeaderGate } from './useLastLeaderGate'
 import { useLeavePack } from './useLeavePack'
 import { useMemberDetailActions } from './useMemberDetailActions'
 import { useMemberRequests } from './useMemberRequests'
+import { usePhoneActions } from './usePhoneActions'
 
+type MenuAction = Exclude<MemberAction, 'ban' | 'newCode' | 'removeLastAdult' | 'unban'>
 type MenuEntry = SheetAction | false
 
 /** Returns a function that opens the menu of what `actor` may do with a member. */
@@ -27,13 +28,14 @@ export function useShowMemberActions(actor: Membership): (member: Member) => voi
   const showActions = useShowActions()
   const chooseMember = useChooseMember(pack.id)
   const listDetailActions = useMemberDetailActions(actor)
+  const listPhoneActions = usePhoneActions()
   const requests = useMemberRequests(pack.id)
   const requireOtherLeader = useLastLeaderGate()
   const confirmLeaving = useLeavePack()
   const members = useAppSelector((state) => selectActiveMembers(state, pack.id))
   const isOffline = useAppSelector(selectIsOffline)
 
-  function buildEntry(action: Exclude<MemberAction, 'newCode'>, onPress: () => void): SheetAction {
+  function buildEntry(action: MenuAction, onPress: () => void): SheetAction {
     return {
       icon: MEMBER_ACTION_ICONS[action],
       isDisabled: isOffline,
@@ -82,12 +84,16 @@ export function useShowMemberActions(actor: Membership): (member: Member) => voi
   }
 
   function buildEntries(member: Member): MenuEntry[] {
-    if (!isActiveMember(member)) {
+    if (member.isBanned) {
       return [buildEntry('readmit', () => requests.confirmReadmission(member))]
+    }
+    if (member.hasLeft) {
+      return [buildEntry('remove', () => confirmRemoval(member))]
     }
     const canModerate = canModerateMember(actor, member)
     return [
       ...listDetailActions(member),
+      ...listPhoneActions(member.id === actor.id ? '' : member.phoneNumber),
       ...buildHouseholdEntries(member),
       canModerate && buildMuteEntry(member),
       ...listAssignableRoles(actor, member).map((role) => buildRoleEntry(member, role)),

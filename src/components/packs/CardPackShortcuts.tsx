@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import HandHelping from 'lucide-react-native/icons/hand-helping'
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import PawPrint from 'lucide-react-native/icons/paw-print'
 import { useTranslation } from 'react-i18next'
@@ -30,6 +31,11 @@ export default function CardPackShortcuts(): React.ReactElement {
         icon={HandHelping}
         label={t('responses.signups.title')}
         onPress={() => navigation.navigate('LeaderSignups')}
+      />
+      <ButtonShortcut
+        icon={ListChecks}
+        label={t('checklists.title')}
+        onPress={() => navigation.navigate('Checklists')}
       />
       <ButtonShortcut
         icon={PawPrint}

@@ -17,6 +17,8 @@ type Props = {
   autoFocus?: boolean
   isInvalid: boolean
   label: string
+  /** Extracts the code from entered or pasted text. Defaults to normalizeInviteCode. */
+  normalizeCode?: (text: string) => string
   onChange: (code: string) => void
   onSubmit?: () => void
   value: string
@@ -25,6 +27,7 @@ type Props = {
 /** Draws one cell per character, under a transparent input that also accepts a pasted link. */
 export default function InputInviteCode(props: Props): React.ReactElement {
   const { autoFocus, isInvalid, label, onChange, onSubmit, value } = props
+  const { normalizeCode = normalizeInviteCode } = props
   const inputStyles = useThemedStyles(createInputStyles)
   const [isFocused, setIsFocused] = useState(false)
   return (
@@ -56,7 +59,7 @@ export default function InputInviteCode(props: Props): React.ReactElement {
         caretHidden
         keyboardType={KEYBOARD_TYPE}
         onBlur={() => setIsFocused(false)}
-        onChangeText={(text) => onChange(normalizeInviteCode(text))}
+        onChangeText={(text) => onChange(normalizeCode(text))}
         onFocus={() => setIsFocused(true)}
         onSubmitEditing={onSubmit}
         returnKeyType={onSubmit ? 'go' : 'done'}

@@ -6,12 +6,14 @@ import { useAppSelector } from '../../redux/hooks'
 import { selectLocalRecordCount } from '../../redux/planning/planningSelectors'
 import SectionDens from '../dens/SectionDens'
 import RowParentPreview from '../family/RowParentPreview'
+import RowUnregisteredHouseholds from '../households/RowUnregisteredHouseholds'
 import ButtonLink from '../kit/ButtonLink'
 import CardRows from '../kit/CardRows'
 import Column from '../kit/Column'
 import SectionTitle from '../kit/SectionTitle'
 import CardLinkSuggestion from '../members/CardLinkSuggestion'
 import ListMembers from '../members/ListMembers'
+import RowMemberActivity from '../members/RowMemberActivity'
 import CardInvite from './CardInvite'
 import HeroPack from './HeroPack'
 import RowJoinPoster from './RowJoinPoster'
@@ -44,6 +46,8 @@ export default function PackOverview(props: Props): React.ReactElement {
       <SectionDens />
       {invite && <CardInvite invite={invite} pack={pack} />}
       <CardRows>
+        <RowUnregisteredHouseholds />
+        <RowMemberActivity pack={pack} />
         <RowParentPreview />
         <RowJoinPoster />
       </CardRows>

@@ -1,4 +1,7 @@
+import { buildChecklistColumn } from '../../../dev/seeding/checklists'
+import { buildHousehold } from '../../../dev/seeding/households'
 import { buildAwardItem, buildBlocks, buildMeeting } from '../../../dev/seeding/records'
+import { buildRsvpValues } from '../../../dev/seeding/responses'
 import { buildTrip } from '../../../test/support/campouts'
 import { buildRosterScout } from '../../../test/support/dens'
 import { createClockFormat } from '../../domain/time/formatting'
@@ -10,11 +13,20 @@ const MARKUP = '<marquee>'
 const ESCAPED_MARKUP = '&lt;marquee&gt;'
 const clock = createClockFormat(false)
 
+function buildFamilies(replies, columns = []) {
+  return { columns, formatDens: () => 'Wolf', replies }
+}
+
+function buildReply(householdValues, rsvpValues = {}) {
+  return { household: buildHousehold(householdValues), rsvp: buildRsvpValues(rsvpValues) }
+}
+
 function renderPacket(values: Partial<PacketSource>) {
   return createPacketDocument({
     ...buildTrip(0),
     clock,
     eventTimesText: '',
+    families: buildFamilies([]),
     headcount: undefined,
     packName: '',
     sheets: [],
@@ -39,6 +51,10 @@ test('the packet escapes markup in every field', () => {
     campout: { ...campout, destination: MARKUP, drivers: [MARKUP], emergencyContactRole: MARKUP },
     event: { canceledAt: event.start, cancelReason: MARKUP, title: MARKUP },
     eventTrip: { depart: event.start, destination: `Camp ${MARKUP}`, return: event.end },
+    families: buildFamilies(
+      [buildReply({ memberNames: [MARKUP] })],
+      [buildChecklistColumn({ name: MARKUP })],
+    ),
     gear: [{ ...gear[0], assignee: MARKUP, name: MARKUP }],
     packName: MARKUP,
     sheets: [{ cap: 2, claims: [{ displayName: MARKUP }], item: MARKUP }],
@@ -99,4 +115,37 @@ test('the packet warns of a destination that the event has changed since', () =>
   const campout = { ...buildTrip(0).campout, baseDestination: 'Camp Oak', destination: 'Oak gate' }
 
   expect(renderPacket({ campout })).toMatch(/Check the destination.*410 Ridge Road/)
+})
+
+test('the packet lists the families that are going, with their counts', () => {
+  const families = buildFamilies([
+    buildReply({ memberNames: ['Chris Okafor', 'Ada Okafor'] }),
+    buildReply({ memberNames: ['Dana Wu'] }, { answer: 'no' }),
+  ])
+
+  const markup = renderPacket({ families })
+
+  expect(markup).toMatch(/Chris &amp; Ada Okafor.*2 adults, 2 scouts, 1 sibling · Wolf/s)
+  expect(markup).not.toContain('Dana Wu')
+})
+
+test("the packet prints a family's checks", () => {
+  const columns = [['paid'], []].map((checkedHouseholdIds) =>
+    buildChecklistColumn({ checkedHouseholdIds }),
+  )
+
+  const markup = renderPacket({ families: buildFamilies([buildReply({ id: 'paid' })], columns) })
+
+  const cells = markup.match(/<div class="cell">.*?<\/div>/gs)
+  expect(cells.map((cell) => cell.includes('<path'))).toEqual([true, false])
+})
+
+test("the packet prints neither a family's phone number nor its answer to the question", () => {
+  const profile = { name: 'Rosa Ibarra', phoneNumber: 'Private' }
+  const families = buildFamilies([buildReply({ profile }, { questionAnswer: 'Private' })])
+
+  const markup = renderPacket({ families })
+
+  expect(markup).toContain('Rosa Ibarra')
+  expect(markup).not.toContain('Private')
 })

@@ -26,6 +26,7 @@ import { i18n } from '../../global/translations/i18n'
 import type { SheetWithClaims } from '../../redux/responses/responseSelectors'
 import { formatTrip, listTourFields } from '../campouts/tourFields'
 import { renderEmergencySteps, renderPhoneNumbers } from './emergencySections'
+import { type FamilyTable, renderReplySections } from './familySections'
 import { renderChecklist } from './renderChecklist'
 import { renderHeadcount, renderSignups } from './responseSections'
 
@@ -35,6 +36,7 @@ export type PacketSource = {
   event: Pick<Event, 'canceledAt' | 'cancelReason' | 'title'>
   eventTimesText: string
   eventTrip: Trip
+  families: FamilyTable
   gear: readonly GearItem[]
   headcount: Headcount | undefined
   packName: string
@@ -53,6 +55,7 @@ export function createPacketDocument(source: PacketSource): PrintDocument {
     renderTourPlan(source),
     renderPhoneNumbers(campout.emergencyContactRole),
     renderHeadcount(headcount),
+    renderReplySections(source.families, ['yes', 'maybe']),
     renderSignups(sheets, source.clock),
     renderReadiness(campout),
     renderGear(gear),

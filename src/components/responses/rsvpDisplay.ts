@@ -3,8 +3,10 @@ import Check from 'lucide-react-native/icons/check'
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
 import X from 'lucide-react-native/icons/x'
 
+import { sortBy } from '../../domain/collections'
 import { omitRepeatedLastName } from '../../domain/members/households'
 import { type Party, PARTY_FIELDS } from '../../domain/responses/rsvp'
+import { normalizeText } from '../../domain/text'
 import type { RespondingHousehold, RsvpAnswer } from '../../generated/api'
 import type { Tone } from '../../global/theme/colors'
 import { i18n } from '../../global/translations/i18n'
@@ -25,4 +27,11 @@ export function formatParty(party: Party): string {
 /** "Chris & Ada Okafor", or the name that a leader gave to a family without the app. */
 export function formatHousehold({ memberNames, profile }: RespondingHousehold): string {
   return profile?.name ?? omitRepeatedLastName(memberNames).join(' & ')
+}
+
+export function sortByHouseholdName<Row extends { household: RespondingHousehold }>(
+  rows: readonly Row[],
+): Row[] {
+  const entries = rows.map((row) => ({ name: normalizeText(formatHousehold(row.household)), row }))
+  return sortBy(entries, ({ name }) => name).map(({ row }) => row)
 }

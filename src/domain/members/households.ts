@@ -1,10 +1,18 @@
-import type { Member, RespondingHousehold } from '../../generated/api'
+import type { HouseholdProfile, Member, RespondingHousehold } from '../../generated/api'
 import { groupBy } from '../collections'
 import { collapseWhitespace, isInitial, splitFullName } from '../scouts/names'
 import { normalizeText } from '../text'
 
 /** `key` identifies the pair of households, in either order. */
 export type LinkSuggestion = { key: string; member: Member; relative: Member }
+export type ProfileSuggestion = { household: UnregisteredHousehold; key: string; member: Member }
+
+/** A family without the app. */
+export type UnregisteredHousehold = RespondingHousehold & { profile: HouseholdProfile }
+
+export function isUnregistered(household: RespondingHousehold): household is UnregisteredHousehold {
+  return household.profile !== null
+}
 
 /** The other adults of `member`'s household. */
 export function listRelatives(members: readonly Member[], member: Member): Member[] {
@@ -37,9 +45,7 @@ export function findLinkSuggestion(
   members: readonly Member[],
   dismissedKeys: readonly string[],
 ): LinkSuggestion | undefined {
-  const membersByLastName = groupBy(members, getLastNameKey)
-  membersByLastName.delete('')
-  for (const group of membersByLastName.values()) {
+  for (const group of groupByLastName(members).values()) {
     for (const relative of group) {
       const member = group.find(
         (candidate) =>
@@ -54,9 +60,33 @@ export function findLinkSuggestion(
   return undefined
 }
 
+/** Returns the first adult who shares a last name with a family without the app. */
+export function findProfileSuggestion(
+  members: readonly Member[],
+  households: readonly UnregisteredHousehold[],
+  dismissedKeys: readonly string[],
+): ProfileSuggestion | undefined {
+  const membersByLastName = groupByLastName(members)
+  return households
+    .flatMap((household) =>
+      (membersByLastName.get(getLastNameKey(household.profile.name)) ?? []).map((member) => ({
+        household,
+        key: `${household.id}/${member.householdId}`,
+        member,
+      })),
+    )
+    .find(({ key }) => !dismissedKeys.includes(key))
+}
+
+function groupByLastName(members: readonly Member[]): Map<string, Member[]> {
+  const groups = groupBy(members, ({ displayName }) => getLastNameKey(displayName))
+  groups.delete('')
+  return groups
+}
+
 /** Returns '' for a name that has no last name, or only its initial. */
-function getLastNameKey({ displayName }: Member): string {
-  const { lastName } = splitFullName(collapseWhitespace(displayName))
+function getLastNameKey(name: string): string {
+  const { lastName } = splitFullName(collapseWhitespace(name))
   const lastWord = lastName.split(' ').at(-1) ?? ''
   return isInitial(lastWord) ? '' : normalizeText(lastWord)
 }

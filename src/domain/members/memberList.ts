@@ -2,7 +2,7 @@ import type { Member, Role } from '../../generated/api'
 import { sortBy } from '../collections'
 import { matchesQuery, normalizeText } from '../text'
 
-export type ListedRole = Role | 'removed'
+export type ListedRole = Role | 'left' | 'removed'
 
 /** From the most rights to the fewest. */
 export const ROLES: readonly Role[] = ['leader', 'coleader', 'parent']
@@ -12,7 +12,10 @@ export function isActiveMember({ removedAt }: Member): boolean {
 }
 
 export function getListedRole(member: Member): ListedRole {
-  return isActiveMember(member) ? member.role : 'removed'
+  if (isActiveMember(member)) {
+    return member.role
+  }
+  return member.isBanned ? 'removed' : 'left'
 }
 
 /** Matches `query` against each member's name and the result of `listTerms`. */
@@ -30,7 +33,7 @@ export function searchMembers(
   })
 }
 
-/** Sorts by role and then by name, with removed members last. */
+/** Sorts by role and then by name, with former members last. */
 export function sortMembers(members: readonly Member[]): Member[] {
   const entries = members.map((member) => ({
     member,

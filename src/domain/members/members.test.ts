@@ -1,7 +1,9 @@
 import type { Member, Role } from '../../generated/api'
-import { findLinkSuggestion } from './households'
+import { findLinkSuggestion, findProfileSuggestion, omitRepeatedLastName } from './households'
+import { listMemberActivity } from './memberActivity'
 import { searchMembers, sortMembers } from './memberList'
 import { listAssignableRoles } from './permissions'
+import { buildPhoneUrl, isPhoneNumberValid, normalizePhoneNumber } from './phoneNumber'
 
 function buildMember(displayName: string, fields: Partial<Member> = {}): Member {
   return {
@@ -68,4 +70,53 @@ test('does not repeat a dismissed suggestion', () => {
   const members = [buildMember('Ana Lee'), buildMember('Bo Lee')]
 
   expect(findLinkSuggestion(members, [findLinkSuggestion(members, [])!.key])).toBeUndefined()
+})
+
+test('suggests linking an adult to a family without the app that has their last name', () => {
+  const household = { id: 'ibarra', profile: { name: 'Rosa Ibarra' } }
+  const members = [buildMember('Dana Wu'), buildMember('Luis Ibarra')]
+
+  expect(findProfileSuggestion(members, [household], [])).toMatchObject({ member: members[1] })
+})
+
+test.each([
+  [
+    ['Chris Okafor', 'Ada Okafor'],
+    ['Chris', 'Ada Okafor'],
+  ],
+  [
+    ['Chris Okafor', 'Dana Wu'],
+    ['Chris Okafor', 'Dana Wu'],
+  ],
+  [
+    ['Okafor', 'Ada Okafor'],
+    ['Okafor', 'Ada Okafor'],
+  ],
+])('the names %j are shown as %j', (names, expectedNames) => {
+  expect(omitRepeatedLastName(names)).toEqual(expectedNames)
+})
+
+test('lists joins, returns and departures, newest first', () => {
+  const members = [
+    buildMember('Al', { joinedAt: '2027-01-01', rejoinedAt: '2027-01-04' }),
+    buildMember('Bo', { hasLeft: true, joinedAt: '2027-01-02', removedAt: '2027-01-03' }),
+  ]
+
+  const entries = listMemberActivity(members).map(({ kind, member }) => `${member.id} ${kind}`)
+
+  expect(entries).toEqual(['Al rejoined', 'Bo left', 'Bo joined', 'Al joined'])
+})
+
+test.each([
+  ['', true],
+  ['+1 (612) 555-0142', true],
+  ['\u202d(612)\u00a0555\u20110142\u202c', true],
+  ['555-014', false],
+  ['call 6125550142', false],
+])('the entered phone number %j is valid: %s', (text, isValid) => {
+  expect(isPhoneNumberValid(normalizePhoneNumber(text))).toBe(isValid)
+})
+
+test('a phone URL holds only the digits and the plus sign', () => {
+  expect(buildPhoneUrl('sms', '+1 (612) 555-0142')).toBe('sms:+16125550142')
 })

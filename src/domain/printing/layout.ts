@@ -69,10 +69,14 @@ export function renderFootnote(text: string): Html {
 
 export function renderCheckRow(isChecked: boolean, content: Html | string): Html {
   return html`<div class="row">
-    <svg class="checkbox" viewBox="0 0 16 16">
-      <rect x="1" y="1" width="14" height="14" rx="2" />
-      ${isChecked && html`<path d="m4 8 3 3 5-6" stroke-width="2" />`}
-    </svg>
+    ${renderCheckbox(isChecked)}
     <p class="value">${content}</p>
   </div>`
+}
+
+export function renderCheckbox(isChecked: boolean): Html {
+  return html`<svg class="checkbox" viewBox="0 0 16 16">
+    <rect x="1" y="1" width="14" height="14" rx="2" />
+    ${isChecked && html`<path d="m4 8 3 3 5-6" stroke-width="2" />`}
+  </svg>`
 }

@@ -1,4 +1,3 @@
-import FamilyChecklists from '../../screens/checklists/FamilyChecklists'
 import FamilySignups from '../../screens/family/FamilySignups'
 import PackingList from '../../screens/family/PackingList'
 import ParentPreview from '../../screens/family/ParentPreview'
@@ -12,7 +11,6 @@ import { useCanPlan } from '../roleConditions'
 export const familyGroup = {
   screens: {
     EventReplies: deferScreen(() => EventReplies, { if: useCanPlan }),
-    FamilyChecklists: deferScreen(() => FamilyChecklists),
     FamilySignups: deferScreen(() => FamilySignups),
     LeaderSignups: deferScreen(() => LeaderSignups, { if: useCanPlan }),
     PackingList: deferScreen(() => PackingList),

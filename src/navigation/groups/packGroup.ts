@@ -1,3 +1,6 @@
+import HouseholdDetail from '../../screens/households/HouseholdDetail'
+import UnregisteredHouseholds from '../../screens/households/UnregisteredHouseholds'
+import MemberActivity from '../../screens/members/MemberActivity'
 import MemberSearch from '../../screens/members/MemberSearch'
 import MembershipEnded from '../../screens/members/MembershipEnded'
 import MyFamily from '../../screens/members/MyFamily'
@@ -10,6 +13,8 @@ import { useCanPlan } from '../roleConditions'
 
 export const packGroup = {
   screens: {
+    HouseholdDetail: deferScreen(() => HouseholdDetail, { if: useCanPlan }),
+    MemberActivity: deferScreen(() => MemberActivity, { if: useCanPlan }),
     MemberSearch: deferScreen(() => MemberSearch, { if: useCanPlan }),
     MembershipEnded: deferScreen(() => MembershipEnded),
     MyFamily: deferScreen(() => MyFamily),
@@ -17,5 +22,6 @@ export const packGroup = {
     PackEditor: deferScreen(() => PackEditor, { if: useCanPlan }),
     PackJoin: deferScreen(() => PackJoin),
     PackJoinDetails: deferScreen(() => PackJoinDetails),
+    UnregisteredHouseholds: deferScreen(() => UnregisteredHouseholds, { if: useCanPlan }),
   },
 }

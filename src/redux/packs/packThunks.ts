@@ -112,6 +112,10 @@ export function updateOwnDens(packId: string, dens: HouseholdDen[]): AppThunk<Pr
   return changeMembership((http) => packsApi.updateOwnDens(http, packId, dens))
 }
 
+export function updateOwnPhoneNumber(packId: string, phoneNumber: string): AppThunk<Promise<void>> {
+  return changeMembership((http) => packsApi.updateOwnPhoneNumber(http, packId, phoneNumber))
+}
+
 export function linkOwnHousehold(packId: string, familyCode: string): AppThunk<Promise<void>> {
   return changeMembership((http) => packsApi.linkOwnHousehold(http, packId, familyCode))
 }

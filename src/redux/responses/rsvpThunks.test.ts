@@ -1,7 +1,10 @@
 import { buildEvent } from '../../../dev/seeding/records'
 import { buildRsvpValues } from '../../../dev/seeding/responses'
+import { interceptRequests, rejectWithTimeout } from '../../../test/support/interceptRequests'
+import { createTestServices } from '../../../test/support/testServices'
 import { openLeaderStore } from '../../../test/support/testStore'
 import { buildCreate } from '../../domain/records/changes'
+import { HOUR_MS } from '../../domain/time/localTime'
 import type { Event } from '../../generated/api'
 import { selectOwnRsvp } from '../feeds/feedSelectors'
 import { selectActiveMembership } from '../packs/packSelectors'
@@ -75,4 +78,26 @@ test('a queued answer follows its household into a merged one', async () => {
   store.dispatch(responsesResource.received({ packId, value: { responses } }))
 
   expect(selectEventHeadcount(store.getState(), eventId)?.householdCounts.yes).toBe(1)
+})
+
+test("a queued answer reports its age, whatever the phone's clock says", async () => {
+  const services = createTestServices()
+  const { httpAdapter, interceptor } = interceptRequests(services)
+  const { store } = await openLeaderStore({ ...services, httpAdapter })
+  const bodies: string[] = []
+  interceptor.handleRequest = (config) => {
+    if (config.url.endsWith('/rsvp')) {
+      bodies.push(config.data)
+    }
+    return rejectWithTimeout(config)
+  }
+  const wrongTimeMs = Date.parse('2001-01-01T00:00:00Z')
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(wrongTimeMs)
+  store.dispatch(saveRsvp(buildEvent().id, buildRsvpValues()))
+
+  clock.mockReturnValue(wrongTimeMs + HOUR_MS)
+  await store.dispatch(sendQueuedRsvps())
+  clock.mockRestore()
+
+  expect(JSON.parse(bodies.at(-1))).toMatchObject({ ageMs: HOUR_MS })
 })

@@ -2,11 +2,13 @@ import type { StaticScreenProps } from '@react-navigation/native'
 import LogOut from 'lucide-react-native/icons/log-out'
 import { useTranslation } from 'react-i18next'
 
+import RowFamilyChecklists from '../../components/checklists/RowFamilyChecklists'
 import CardRows from '../../components/kit/CardRows'
 import RowItem from '../../components/kit/RowItem'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import RowOwnDens from '../../components/members/RowOwnDens'
+import RowOwnPhoneNumber from '../../components/members/RowOwnPhoneNumber'
 import SectionHousehold from '../../components/members/SectionHousehold'
 import TagMemberRole from '../../components/members/TagMemberRole'
 import { useLeavePack } from '../../components/members/useLeavePack'
@@ -14,16 +16,18 @@ import CardExitAction from '../../components/packs/CardExitAction'
 import { formatPackNumber } from '../../components/packs/formatPackName'
 import ScreenPackMissing from '../../components/packs/ScreenPackMissing'
 import TilePack from '../../components/packs/TilePack'
+import { selectFamilyChecklists } from '../../redux/checklists/familyChecklistSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectMembership } from '../../redux/packs/packSelectors'
 
 type Props = StaticScreenProps<{ packId: string }>
 
-/** The user's own membership: dens, household and leaving. */
+/** The user's own membership: dens, phone number, household and leaving. */
 export default function MyFamily(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const confirmLeaving = useLeavePack()
   const membership = useAppSelector((state) => selectMembership(state, props.route.params.packId))
+  const hasChecklists = useAppSelector((state) => selectFamilyChecklists(state).length > 0)
   if (!membership) {
     return <ScreenPackMissing />
   }
@@ -39,6 +43,8 @@ export default function MyFamily(props: Props): React.ReactElement {
             trailing={<TagMemberRole role={role} />}
           />
           <RowOwnDens membership={membership} />
+          <RowOwnPhoneNumber membership={membership} />
+          {hasChecklists && <RowFamilyChecklists />}
         </CardRows>
         <SectionHousehold membership={membership} />
         <CardExitAction

@@ -16,6 +16,7 @@ import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import FieldDisplayName from '../../components/members/FieldDisplayName'
 import FieldsPackProfile from '../../components/packs/FieldsPackProfile'
+import { normalizePackProfile } from '../../domain/packs/packProfile'
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
 import { selectMembership } from '../../redux/packs/packSelectors'
 import { createPack } from '../../redux/packs/packThunks'
@@ -51,7 +52,7 @@ export default function PackCreate(): React.ReactElement {
       await dispatch(saveDisplayName(displayName.trim()))
     }
     const previousState = store.getState()
-    const { pack } = await dispatch(createPack(profile))
+    const { pack } = await dispatch(createPack(normalizePackProfile(profile)))
     if (uploadsLocalRecords) {
       await dispatch(moveLocalRecords(pack.id, withheldEventIds))
     }

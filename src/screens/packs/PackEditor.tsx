@@ -20,6 +20,7 @@ import InputYearStart from '../../components/packs/InputYearStart'
 import ModalDeletePack from '../../components/packs/ModalDeletePack'
 import ScreenPackMissing from '../../components/packs/ScreenPackMissing'
 import { useShowSheet } from '../../components/sheets/useShowSheet'
+import { normalizePackProfile } from '../../domain/packs/packProfile'
 import type { Pack, PackRequest } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectMembership } from '../../redux/packs/packSelectors'
@@ -48,7 +49,7 @@ export default function PackEditor(props: Props): React.ReactElement {
   const disableGuard = useDiscardGuard(form.formState.isDirty)
 
   async function saveProfile(values: Required<PackRequest>): Promise<void> {
-    const profile = { ...values, name: values.name.trim(), number: values.number.trim() }
+    const profile = normalizePackProfile(values)
     if (packId === null) {
       dispatch(localProfileChanged(profile))
     } else if (await requireAdult()) {

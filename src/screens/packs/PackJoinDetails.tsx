@@ -16,10 +16,12 @@ import ScreenScroll from '../../components/layout/ScreenScroll'
 import FieldDisplayName from '../../components/members/FieldDisplayName'
 import FieldFamilyCode from '../../components/members/FieldFamilyCode'
 import InputHouseholdDens from '../../components/members/InputHouseholdDens'
+import InputPhoneNumber from '../../components/members/InputPhoneNumber'
 import { formatPackNumber } from '../../components/packs/formatPackName'
 import TilePack from '../../components/packs/TilePack'
 import { isScoutCountValid } from '../../domain/dens/householdDens'
 import { MAX_HOUSEHOLD_SCOUTS_PER_DEN } from '../../domain/limits'
+import { isPhoneNumberValid } from '../../domain/members/phoneNumber'
 import type { HouseholdDen, InvitePreview } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { joinPack } from '../../redux/packs/packThunks'
@@ -28,7 +30,12 @@ import { saveDisplayName } from '../../redux/session/sessionThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 
 type Props = StaticScreenProps<{ code: string; preview: InvitePreview }>
-type Values = { dens: HouseholdDen[] | null; displayName: string; familyCode: string }
+type Values = {
+  dens: HouseholdDen[] | null
+  displayName: string
+  familyCode: string
+  phoneNumber: string
+}
 
 /** The second step of joining, reached only with a valid invite code. */
 export default function PackJoinDetails(props: Props): React.ReactElement {
@@ -41,7 +48,7 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
   const isOffline = useAppSelector(selectIsOffline)
   const savedName = useAppSelector((state) => selectUser(state)?.displayName ?? '')
   const form = useForm<Values>({
-    defaultValues: { dens: null, displayName: savedName, familyCode: '' },
+    defaultValues: { dens: null, displayName: savedName, familyCode: '', phoneNumber: '' },
   })
   const densController = useController({
     control: form.control,
@@ -55,13 +62,19 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
           : familyCode !== '' || t('members.dens.required'),
     },
   })
+  const phoneController = useController({
+    control: form.control,
+    name: 'phoneNumber',
+    rules: { validate: (text) => isPhoneNumberValid(text) || t('members.phone.invalid') },
+  })
+  const fieldError = densController.fieldState.error ?? phoneController.fieldState.error
   const { id: packId, yearStartMonth } = preview.pack
   const disableGuard = useDiscardGuard(form.formState.isDirty)
 
-  async function submitDetails({ dens, displayName, familyCode }: Values): Promise<void> {
+  async function submitDetails({ dens, displayName, ...details }: Values): Promise<void> {
     if (await requireAdult()) {
       await dispatch(saveDisplayName(displayName.trim()))
-      await dispatch(joinPack({ code, dens: dens ?? undefined, familyCode }))
+      await dispatch(joinPack({ code, dens: dens ?? undefined, ...details }))
       disableGuard()
       openHome()
     }
@@ -71,7 +84,7 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
     <ScreenLayout
       footer={
         <Column flexGrow gap={8}>
-          <BannerError message={densController.fieldState.error?.message ?? errorMessage} />
+          <BannerError message={fieldError?.message ?? errorMessage} />
           <ButtonAction
             isDisabled={isOffline}
             isLoading={isPending}
@@ -97,6 +110,11 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
             isOwnHousehold
             onChange={densController.field.onChange}
             value={densController.field.value}
+          />
+          <InputPhoneNumber
+            isOwnNumber
+            onChange={phoneController.field.onChange}
+            value={phoneController.field.value}
           />
           <FieldFamilyCode />
         </FormProvider>

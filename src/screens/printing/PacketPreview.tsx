@@ -8,6 +8,7 @@ import ScreenMissing from '../../components/layout/ScreenMissing'
 import { formatPackName } from '../../components/packs/formatPackName'
 import { createPacketDocument } from '../../components/printing/packetDocument'
 import ScreenPrintPreview from '../../components/printing/ScreenPrintPreview'
+import { useEventFamilyTable } from '../../components/printing/useEventFamilyTable'
 import { getEventTrip } from '../../domain/campouts/trip'
 import { selectEvent } from '../../redux/calendar/calendarSelectors'
 import { selectGear } from '../../redux/campouts/campoutSelectors'
@@ -29,6 +30,7 @@ export default function PacketPreview(props: Props): React.ReactElement {
   const profile = useAppSelector(selectPackProfile)
   const headcount = useAppSelector((state) => selectEventHeadcount(state, eventId))
   const sheets = useAppSelector((state) => selectEventSheets(state, eventId))
+  const families = useEventFamilyTable(eventId)
   if (!event || !campout) {
     return (
       <ScreenMissing message={t('campouts.missing.message')} title={t('campouts.missing.title')} />
@@ -40,6 +42,7 @@ export default function PacketPreview(props: Props): React.ReactElement {
     event,
     eventTimesText: formatEventTimes(event),
     eventTrip: getEventTrip(event, profile.timeZone),
+    families,
     gear,
     headcount,
     packName: formatPackName(profile),

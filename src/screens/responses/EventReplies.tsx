@@ -1,105 +1,104 @@
-import type { StaticScreenProps } from '@react-navigation/native'
-import Users from 'lucide-react-native/icons/users'
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import Printer from 'lucide-react-native/icons/printer'
+import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { type FormatDens, useFormatDens } from '../../components/dens/useFormatDens'
-import InputSearch from '../../components/forms/InputSearch'
-import AppText from '../../components/kit/AppText'
+import { useReminderButton } from '../../components/checklists/useReminderButton'
+import { useHouseholdForm } from '../../components/households/useHouseholdForm'
+import ButtonIcon from '../../components/kit/ButtonIcon'
 import Column from '../../components/kit/Column'
-import ListGrouped from '../../components/kit/ListGrouped'
-import PullToRefresh from '../../components/kit/PullToRefresh'
-import StateMessage from '../../components/kit/StateMessage'
-import StateNoResults from '../../components/kit/StateNoResults'
+import Segments from '../../components/kit/Segments'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
-import RowReply from '../../components/responses/RowReply'
-import { formatHousehold } from '../../components/responses/rsvpDisplay'
-import { sortBy } from '../../domain/collections'
-import { listHouseholdDenIds } from '../../domain/dens/householdDens'
+import ButtonRemindFamilies from '../../components/notifications/ButtonRemindFamilies'
+import ListReplies from '../../components/responses/ListReplies'
+import { useIsEventOpen } from '../../components/responses/useIsEventOpen'
 import {
   filterReplies,
   type HouseholdReply,
-  REPLY_STATUSES,
   type ReplyStatus,
-  sumParties,
 } from '../../domain/responses/headcount'
-import { countPeople } from '../../domain/responses/rsvp'
-import { joinDetails, matchesQuery } from '../../domain/text'
-import { i18n } from '../../global/translations/i18n'
-import { useAppSelector } from '../../redux/hooks'
-import { selectEventReplies, selectIsAudienceKnown } from '../../redux/responses/responseSelectors'
+import { selectEventColumns } from '../../redux/checklists/checklistSelectors'
+import { useAppSelector, useShallowSelector } from '../../redux/hooks'
+import { selectRecord } from '../../redux/planning/planningSelectors'
+import { selectEventReplies, selectRemindableCount } from '../../redux/responses/responseSelectors'
 
-type Props = StaticScreenProps<{ eventId: string }>
+const SEGMENT_STATUSES = ['yes', 'noReply', 'maybe', 'no'] as const
 
+/** `status` is the first segment shown. It defaults to the first that has a family. */
+type Props = StaticScreenProps<{ eventId: string; status?: ReplyStatus }>
+
+/** Who answered what, with the event's checklist. */
 export default function EventReplies(props: Props): React.ReactElement {
-  const { eventId } = props.route.params
+  const { eventId, status: initialStatus } = props.route.params
   const { t } = useTranslation()
-  const formatDens = useFormatDens()
-  const [query, setQuery] = useState('')
+  const navigation = useNavigation()
+  const { addHousehold } = useHouseholdForm()
+  const isOpen = useIsEventOpen(eventId)
+  const event = useAppSelector((state) => selectRecord(state, 'event', eventId))
   const replies = useAppSelector((state) => selectEventReplies(state, eventId))
-  const isAudienceKnown = useAppSelector((state) => selectIsAudienceKnown(state, eventId))
-  if (!replies) {
-    return (
-      <ScreenMissing message={t('calendar.missing.message')} title={t('calendar.missing.title')} />
-    )
+  const columns = useShallowSelector((state) => selectEventColumns(state, eventId))
+  const remindableCount = useAppSelector((state) => selectRemindableCount(state, eventId))
+  const [status, setStatus] = useState(() => initialStatus ?? findFirstStatus(replies ?? []))
+  const goingHouseholds = filterReplies(replies ?? [], 'yes').map(({ household }) => household)
+  const reminderButton = useReminderButton(columns, goingHouseholds)
+  if (!event || !replies) {
+    const textKey = event ? 'responses.replies.unavailable' : 'calendar.missing'
+    return <ScreenMissing message={t(`${textKey}.message`)} title={t(`${textKey}.title`)} />
   }
-  const matchingReplies = searchReplies(replies, query, formatDens)
-  const groups = REPLY_STATUSES.map((status) => ({
-    data: filterReplies(matchingReplies, status),
-    key: status,
-    title: formatGroupTitle(status, filterReplies(replies, status)),
-  }))
-  const header = (
-    <Column gap={8}>
-      <InputSearch label={t('responses.replies.search')} onChange={setQuery} value={query} />
-      <AppText color="textMuted" variant="detail">
-        {t('responses.replies.hint')}
-      </AppText>
-    </Column>
-  )
+  const isCanceled = event.canceledAt !== null
 
+  async function addFamily(): Promise<void> {
+    if (await addHousehold()) {
+      setStatus('noReply')
+    }
+  }
+
+  function renderFooter(): React.ReactNode {
+    if (status === 'noReply' && isOpen && remindableCount > 0) {
+      return (
+        <Column flexGrow>
+          <ButtonRemindFamilies eventId={eventId} householdCount={remindableCount} />
+        </Column>
+      )
+    }
+    return status === 'yes' && !isCanceled && reminderButton
+  }
+
+  const options = SEGMENT_STATUSES.map((value) => ({
+    label: t(`responses.replies.segments.${value}`, {
+      total: filterReplies(replies, value).length,
+    }),
+    value,
+  }))
   return (
-    <ScreenLayout title={t('responses.replies.title')}>
-      {replies.length === 0 ? (
-        <StateMessage
-          icon={Users}
-          message={t(`responses.replies.${isAudienceKnown ? 'emptyMessage' : 'unsentMessage'}`)}
-          title={t('responses.replies.emptyTitle')}
-        />
-      ) : (
-        <ListGrouped
-          ListEmptyComponent={<StateNoResults query={query} />}
-          ListHeaderComponent={header}
-          groups={groups}
-          keyExtractor={({ household }) => household.id}
-          refreshControl={<PullToRefresh />}
-          renderRow={(reply) => <RowReply eventId={eventId} reply={reply} />}
-        />
-      )}
+    <ScreenLayout
+      actions={
+        <>
+          <ButtonIcon
+            icon={Printer}
+            label={t('printing.families.action')}
+            onPress={() => navigation.navigate('RepliesPreview', { eventId })}
+          />
+          <ButtonIcon icon={UserPlus} label={t('households.addLabel')} onPress={addFamily} />
+        </>
+      }
+      footer={renderFooter()}
+      segments={<Segments onChange={setStatus} options={options} value={status} />}
+      title={event.title}>
+      <ListReplies
+        columns={columns}
+        eventId={eventId}
+        isCanceled={isCanceled}
+        key={status}
+        replies={replies}
+        status={status}
+      />
     </ScreenLayout>
   )
 }
 
-function searchReplies(
-  replies: readonly HouseholdReply[],
-  query: string,
-  formatDens: FormatDens,
-): HouseholdReply[] {
-  const matchingReplies = replies.filter(
-    ({ household: { dens, memberNames } }) =>
-      query === '' ||
-      matchesQuery([...memberNames, formatDens(listHouseholdDenIds(dens))].join(' '), query),
-  )
-  return sortBy(matchingReplies, ({ household }) => formatHousehold(household).toLowerCase())
-}
-
-function formatGroupTitle(status: ReplyStatus, replies: readonly HouseholdReply[]): string {
-  const hasPeople = status === 'yes' || status === 'maybe'
-  return joinDetails(
-    i18n.t(`responses.statuses.${status}`),
-    i18n.t('responses.replies.familyCount', { count: replies.length }),
-    hasPeople &&
-      i18n.t('responses.replies.personCount', { count: countPeople(sumParties(replies)) }),
-  )
+function findFirstStatus(replies: readonly HouseholdReply[]): ReplyStatus {
+  return SEGMENT_STATUSES.find((status) => filterReplies(replies, status).length > 0) ?? 'yes'
 }

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next'
+
+import type { HouseholdReply } from '../../domain/responses/headcount'
+import type { RsvpValues } from '../../domain/responses/rsvp'
+import { useAppDispatch, useAppStore } from '../../redux/hooks'
+import { selectHouseholdParty } from '../../redux/responses/responseSelectors'
+import { saveRsvp } from '../../redux/responses/rsvpThunks'
+import { useShowSheet } from '../sheets/useShowSheet'
+import ModalRsvp from './ModalRsvp'
+import { formatHousehold } from './rsvpDisplay'
+
+/** Returns a function that opens the form in which a leader answers for a household. */
+export function useAnswerForHousehold(eventId: string): (reply: HouseholdReply) => Promise<void> {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const store = useAppStore()
+  const showSheet = useShowSheet()
+  return async ({ household, rsvp }) => {
+    const party = selectHouseholdParty(store.getState(), eventId, household)
+    const messageKey = household.profile ? 'unregisteredMessage' : 'answerMessage'
+    const values = await showSheet<RsvpValues>((close) => (
+      <ModalRsvp
+        initialValues={rsvp ?? { ...party, answer: 'yes', questionAnswer: '' }}
+        message={t(`responses.replies.${messageKey}`, { names: formatHousehold(household) })}
+        onClose={close}
+        title={t('responses.replies.answerTitle')}
+      />
+    ))
+    if (values) {
+      dispatch(saveRsvp(eventId, values, household.id))
+    }
+  }
+}

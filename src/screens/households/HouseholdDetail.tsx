@@ -1,0 +1,104 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import Pencil from 'lucide-react-native/icons/pencil'
+import UserMinus from 'lucide-react-native/icons/user-minus'
+import { useTranslation } from 'react-i18next'
+
+import { useFormatDens } from '../../components/dens/useFormatDens'
+import SectionHouseholdInvitation from '../../components/households/SectionHouseholdInvitation'
+import SectionHouseholdPage from '../../components/households/SectionHouseholdPage'
+import { useHouseholdForm } from '../../components/households/useHouseholdForm'
+import { useHouseholdRequests } from '../../components/households/useHouseholdRequests'
+import ButtonAction from '../../components/kit/ButtonAction'
+import ButtonIcon from '../../components/kit/ButtonIcon'
+import Card from '../../components/kit/Card'
+import Row from '../../components/kit/Row'
+import TextPair from '../../components/kit/TextPair'
+import TileInitials from '../../components/kit/TileInitials'
+import ScreenLayout from '../../components/layout/ScreenLayout'
+import ScreenMissing from '../../components/layout/ScreenMissing'
+import ScreenScroll from '../../components/layout/ScreenScroll'
+import { formatHouseholdDens } from '../../components/members/memberDisplay'
+import { usePhoneActions } from '../../components/members/usePhoneActions'
+import CardExitAction from '../../components/packs/CardExitAction'
+import { joinDetails } from '../../domain/text'
+import { useAppSelector } from '../../redux/hooks'
+import { selectUnregisteredHouseholds } from '../../redux/households/householdSelectors'
+import { selectActiveMembership, selectPackProfile } from '../../redux/packs/packSelectors'
+
+type Props = StaticScreenProps<{ householdId: string }>
+
+/** A family without the app: its details, its web page, and how it joins. */
+export default function HouseholdDetail(props: Props): React.ReactElement {
+  const { householdId } = props.route.params
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const formatDens = useFormatDens()
+  const listPhoneActions = usePhoneActions()
+  const { editHousehold } = useHouseholdForm()
+  const { confirmRemoval } = useHouseholdRequests(useAppSelector(selectPackProfile).id)
+  const membership = useAppSelector(selectActiveMembership)
+  const household = useAppSelector(selectUnregisteredHouseholds).find(
+    ({ id }) => id === householdId,
+  )
+  if (!household || !membership) {
+    return (
+      <ScreenMissing
+        message={t('households.missing.message')}
+        title={t('households.missing.title')}
+      />
+    )
+  }
+  const { language, name, phoneNumber } = household.profile
+  const detail = joinDetails(
+    formatHouseholdDens(household.dens, formatDens),
+    t(`households.languages.${language}`),
+    phoneNumber,
+  )
+  return (
+    <ScreenLayout
+      actions={
+        <ButtonIcon
+          icon={Pencil}
+          label={t('households.edit')}
+          onPress={() => editHousehold(household)}
+        />
+      }
+      offlineMessage={t('members.offline')}
+      title={t('households.notOnApp')}>
+      <ScreenScroll>
+        <Card>
+          <Row gap={12}>
+            <TileInitials name={name} size={46} />
+            <TextPair detail={detail} title={name} />
+          </Row>
+          {phoneNumber !== '' && (
+            <Row flexWrap>
+              {listPhoneActions(phoneNumber).map(({ icon, label, onPress }) => (
+                <ButtonAction
+                  flexGrow
+                  icon={icon}
+                  isCompact
+                  key={label}
+                  label={label}
+                  onPress={onPress}
+                  variant="tonal"
+                />
+              ))}
+            </Row>
+          )}
+        </Card>
+        <SectionHouseholdPage household={household} membership={membership} />
+        <SectionHouseholdInvitation
+          household={household}
+          membership={membership}
+          onLinked={navigation.goBack}
+        />
+        <CardExitAction
+          icon={UserMinus}
+          onPress={async () => (await confirmRemoval(household)) && navigation.goBack()}
+          title={t('members.actions.remove')}
+        />
+      </ScreenScroll>
+    </ScreenLayout>
+  )
+}
