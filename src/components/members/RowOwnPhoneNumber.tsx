@@ -13,13 +13,16 @@ export default function RowOwnPhoneNumber(props: Props): React.ReactElement {
   const { membership } = props
   const { t } = useTranslation()
   const showSheet = useShowSheet()
+
+  function editPhoneNumber(): void {
+    showSheet<boolean>((close) => <ModalPhoneNumber membership={membership} onClose={close} />)
+  }
+
   return (
     <RowItem
       detail={membership.phoneNumber || t('members.phone.none')}
       leading={<TileIcon icon={Phone} tone="success" />}
-      onPress={() =>
-        showSheet<boolean>((close) => <ModalPhoneNumber membership={membership} onClose={close} />)
-      }
+      onPress={editPhoneNumber}
       title={t('members.phone.title')}
     />
   )

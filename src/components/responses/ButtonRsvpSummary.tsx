@@ -10,7 +10,8 @@ import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import Tag from '../kit/Tag'
 import TouchArea from '../kit/TouchArea'
-import { ANSWER_STYLES, formatParty } from './rsvpDisplay'
+import { ANSWER_STYLES } from './answerStyles'
+import { formatParty } from './rsvpDisplay'
 import TagUnsentRsvp from './TagUnsentRsvp'
 
 type Props = { onPress: (rsvp: FamilyRsvp) => void; rsvp: FamilyRsvp }

@@ -9,7 +9,7 @@ import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import TouchArea from '../kit/TouchArea'
-import { ANSWER_STYLES } from './rsvpDisplay'
+import { ANSWER_STYLES } from './answerStyles'
 
 // At 100% text size. With larger text, the options wrap instead of clipping.
 const MIN_OPTION_WIDTH = 76

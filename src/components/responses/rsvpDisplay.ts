@@ -1,21 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native'
-import Check from 'lucide-react-native/icons/check'
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
-import X from 'lucide-react-native/icons/x'
-
 import { sortBy } from '../../domain/collections'
 import { omitRepeatedLastName } from '../../domain/members/households'
 import { type Party, PARTY_FIELDS } from '../../domain/responses/rsvp'
 import { normalizeText } from '../../domain/text'
-import type { RespondingHousehold, RsvpAnswer } from '../../generated/api'
-import type { Tone } from '../../global/theme/colors'
+import type { RespondingHousehold } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
-
-export const ANSWER_STYLES: Record<RsvpAnswer, { icon: LucideIcon; tone: Tone }> = {
-  yes: { icon: Check, tone: 'success' },
-  maybe: { icon: CircleQuestionMark, tone: 'warning' },
-  no: { icon: X, tone: 'danger' },
-}
 
 /** "1 adult, 2 scouts". Counts of zero are left out. */
 export function formatParty(party: Party): string {
