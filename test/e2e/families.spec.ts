@@ -1,6 +1,8 @@
+import { v4 as createUuid } from 'uuid'
+
 import { createChecklist } from '../../dev/seeding/checklists'
 import { createEventWithSheet } from '../../dev/seeding/responses'
-import { getPackResponses } from '../../src/api/responses'
+import { getPackResponses, writeInHelper } from '../../src/api/responses'
 import { isUnregistered } from '../../src/domain/members/households'
 import {
   getButton,
@@ -19,7 +21,7 @@ test(
   { tag: '@family-without-app' },
   async ({ api, openPhone, page }) => {
     const leader = await api.createLeader()
-    const { event } = await createEventWithSheet(leader)
+    const { event, sheet } = await createEventWithSheet(leader)
     await createChecklist(leader, { eventId: event.id }, [{ familyLabel: 'Race fee' }])
     const segments = page.getByRole('tab', { name: /^(Going|No reply)/ })
     await signInFromWelcome(page, leader)
@@ -38,6 +40,7 @@ test(
 
     const { households } = (await getPackResponses(leader.http, leader.packId))!.responses
     const household = households.find(isUnregistered)!
+    await writeInHelper(leader.http, sheet.id, { householdId: household.id, id: createUuid() })
     const parentPage = await openPhone()
     await enterInviteCode(
       parentPage,
@@ -55,5 +58,6 @@ test(
       .first()
       .click()
     await expect(getText(parentPage, 'Received')).toBeVisible()
+    await expect(getButton(parentPage, 'Signed up for Snacks')).toBeVisible()
   },
 )

@@ -109,10 +109,23 @@ test('checklists for a leader', async ({ api, page }) => {
   await captureScreen(page, 'replies-print')
 })
 
+test('packet with campers', async ({ api, page }) => {
+  await signInFromWelcome(page, (await createCampout(api)).leader)
+  await tapButton(page, /Cabin Weekend/)
+  await getButton(page, /^Family checklist/).waitFor()
+  await captureScreen(page, 'event-checklist')
+  await tapButton(page, /^Campout planner/)
+  await tapButton(page, 'Print packet')
+  await captureScreen(page, 'packet-campers')
+})
+
 test('checklists for a family', async ({ api, page }) => {
   await signInFromWelcome(page, (await createCampout(api)).parent)
   await getText(page, 'Hand in to a leader').waitFor()
   await captureScreen(page, 'home-hand-in')
+  await tapButton(page, /Cabin Weekend/)
+  await captureScreen(page, 'event-hand-in')
+  await tapButton(page, 'Back')
   await openMyFamily(page)
   await tapButton(page, /^My phone number/)
   await captureScreen(page, 'my-phone-number')

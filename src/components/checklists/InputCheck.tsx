@@ -56,6 +56,13 @@ export default function InputCheck(props: Props): React.ReactElement {
 }
 
 const styles = StyleSheet.create({
-  labeled: { flexDirection: 'row', flexShrink: 1, gap: 6, paddingRight: 16 },
+  labeled: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    gap: 8,
+    justifyContent: 'flex-start',
+    minWidth: '50%',
+    paddingRight: 4,
+  },
   target: { minHeight: MIN_TOUCH_TARGET },
 })

@@ -1,8 +1,12 @@
 import HandHelping from 'lucide-react-native/icons/hand-helping'
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
 
 import type { ResolvedEvent } from '../../domain/calendar/planTimes'
+import { selectEventChecklist } from '../../redux/checklists/checklistSelectors'
+import { useAppSelector } from '../../redux/hooks'
+import { useNewChecklist } from '../checklists/useNewChecklist'
 import ButtonAction from '../kit/ButtonAction'
 import { useIsEventOpen } from '../responses/useIsEventOpen'
 import { useUpcomingEvents } from '../responses/useUpcomingEvents'
@@ -20,6 +24,10 @@ export default function ButtonAddToEvent(props: Props): React.ReactElement | nul
   const { t } = useTranslation()
   const showActions = useShowActions()
   const showSheet = useShowSheet()
+  const openNewChecklist = useNewChecklist()
+  const hasChecklist = useAppSelector(
+    (state) => selectEventChecklist(state, event.id) !== undefined,
+  )
   const isUpcoming = useUpcomingEvents().some(({ id }) => id === event.id)
   const isOpen = useIsEventOpen(event.id)
   const unusedOptions = useEventOptions(event.record).filter(({ summary }) => summary === null)
@@ -30,7 +38,15 @@ export default function ButtonAddToEvent(props: Props): React.ReactElement | nul
     onPress: () => showSheet((close) => <ModalSignupEditor event={event} onClose={close} />),
     tone: 'orange',
   }
-  const actions = isOpen ? [sheetAction, ...unusedOptions] : unusedOptions
+  const checklistAction: SheetAction = {
+    detail: t('checklists.create.scopes.event.detail'),
+    icon: ListChecks,
+    label: t('checklists.eventTitle'),
+    onPress: () => openNewChecklist(event.id),
+    tone: 'success',
+  }
+  const packActions = hasChecklist ? [sheetAction] : [sheetAction, checklistAction]
+  const actions = isOpen ? [...packActions, ...unusedOptions] : unusedOptions
   return isUpcoming && actions.length > 0 ? (
     <ButtonAction
       icon={Plus}

@@ -5,6 +5,7 @@ import SectionEventActions from '../calendar/SectionEventActions'
 import SectionEventMeeting from '../calendar/SectionEventMeeting'
 import SectionEventText from '../calendar/SectionEventText'
 import SectionEventCampout from '../campouts/SectionEventCampout'
+import SectionEventChecklist from '../checklists/SectionEventChecklist'
 import CardRsvp from '../responses/CardRsvp'
 import SectionsLeaderSheets from '../signups/SectionsLeaderSheets'
 import ButtonAddToEvent from './ButtonAddToEvent'
@@ -20,6 +21,7 @@ export default function SectionsLeaderEvent(props: Props): React.ReactElement {
     <>
       {isOpen && <CardRsvp event={event} />}
       <ButtonAddToEvent event={event} />
+      <SectionEventChecklist eventId={event.id} />
       <SectionEventCampout eventId={event.id} />
       <SectionEventOptions event={event.record} />
       <SectionsLeaderSheets eventId={event.id} isOpen={isOpen} />

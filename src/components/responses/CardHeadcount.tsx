@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { type Headcount, REPLY_STATUSES } from '../../domain/responses/headcount'
+import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
 import { useAppSelector } from '../../redux/hooks'
 import { selectRemindableCount } from '../../redux/responses/responseSelectors'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
-import Column from '../kit/Column'
 import Row from '../kit/Row'
 import TouchArea from '../kit/TouchArea'
 import ButtonRemindFamilies from '../notifications/ButtonRemindFamilies'
@@ -44,19 +44,22 @@ export default function CardHeadcount(props: Props): React.ReactElement {
           <ChevronRight color={colors.textMuted} size={20} />
         </Row>
         <BarReplies householdCounts={householdCounts} />
-        <Row gap={0} style={styles.statuses}>
-          {REPLY_STATUSES.map((status) => (
-            <Column flexGrow gap={0} key={status}>
-              <AppText align="center" variant="title">
-                {householdCounts[status]}
-              </AppText>
-              <AppText align="center" color="textMuted" variant="label">
-                {t(`responses.statuses.${status}`)}
-              </AppText>
-            </Column>
-          ))}
-        </Row>
       </TouchArea>
+      <Row gap={0} style={styles.statuses}>
+        {REPLY_STATUSES.map((status) => (
+          <TouchArea
+            key={status}
+            onPress={() => navigation.navigate('EventReplies', { eventId, status })}
+            style={styles.status}>
+            <AppText align="center" variant="title">
+              {householdCounts[status]}
+            </AppText>
+            <AppText align="center" color="textMuted" variant="label">
+              {t(`responses.statuses.${status}`)}
+            </AppText>
+          </TouchArea>
+        ))}
+      </Row>
       {isOpen && remindableCount > 0 && (
         <ButtonRemindFamilies eventId={eventId} householdCount={remindableCount} />
       )}
@@ -65,7 +68,8 @@ export default function CardHeadcount(props: Props): React.ReactElement {
 }
 
 const styles = StyleSheet.create({
-  statuses: { alignItems: 'flex-start' },
+  status: { flex: 1, minHeight: MIN_TOUCH_TARGET },
+  statuses: { alignItems: 'flex-start', marginVertical: -2 },
   summary: { gap: 10 },
   totals: { alignItems: 'baseline', columnGap: 8, flex: 1 },
 })

@@ -52,7 +52,6 @@ export default function HouseholdDetail(props: Props): React.ReactElement {
   const detail = joinDetails(
     formatHouseholdDens(household.dens, formatDens),
     t(`households.languages.${language}`),
-    phoneNumber,
   )
   return (
     <ScreenLayout
@@ -64,12 +63,12 @@ export default function HouseholdDetail(props: Props): React.ReactElement {
         />
       }
       offlineMessage={t('members.offline')}
-      title={t('households.notOnApp')}>
+      title={name}>
       <ScreenScroll>
         <Card>
           <Row gap={12}>
             <TileInitials name={name} size={46} />
-            <TextPair detail={detail} title={name} />
+            <TextPair detail={phoneNumber ? `${detail}\n${phoneNumber}` : detail} title={name} />
           </Row>
           {phoneNumber !== '' && (
             <Row flexWrap>

@@ -46,7 +46,7 @@ export default function UnregisteredHouseholds(): React.ReactElement {
         />
       }
       offlineMessage={t('members.offline')}
-      title={t('households.title')}>
+      title={t('households.notOnApp')}>
       <ListGrouped
         ListEmptyComponent={
           isDownloaded ? (

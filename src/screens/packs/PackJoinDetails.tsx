@@ -111,12 +111,12 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
             onChange={densController.field.onChange}
             value={densController.field.value}
           />
+          <FieldFamilyCode />
           <InputPhoneNumber
             isOwnNumber
             onChange={phoneController.field.onChange}
             value={phoneController.field.value}
           />
-          <FieldFamilyCode />
         </FormProvider>
       </ScreenScroll>
     </ScreenLayout>

@@ -1,6 +1,13 @@
+from importlib import import_module
+
+import pytest
+from django.apps import apps
+from django.utils import timezone
+
 from denlight.deletion.members import leave_pack
 from denlight.packs.members import readmit_member, update_phone_number
 from tests.clients import create_client
+from tests.factories import MemberFactory
 
 
 def get_listed_member(leader, member):
@@ -58,3 +65,13 @@ def test_leaving_erases_the_phone_number(leader, parent):
     leave_pack(member=parent)
 
     assert get_listed_member(leader, parent)["phoneNumber"] == ""
+
+
+@pytest.mark.parametrize(("has_left", "expected_status"), [(False, 403), (True, 200)])
+def test_upgrade_bans_only_members_whom_a_leader_removed(pack, has_left, expected_status):
+    member = MemberFactory(pack=pack, removed_at=timezone.now(), has_left=has_left)
+    migration = import_module("denlight.packs.migrations.0006_household_profiles")
+
+    migration.ban_removed_members(apps, None)
+
+    assert post_join(member).status_code == expected_status
