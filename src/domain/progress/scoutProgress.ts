@@ -1,4 +1,4 @@
-import type { AdventureProgress, AwardItem, Scout } from '../../generated/api'
+import type { AdventureProgress, AwardItem, Meeting, Scout } from '../../generated/api'
 import type { Rank } from '../dens/ranks'
 import { type ResolvedMeeting, resolveMeetings, sortMeetings } from '../meetings/meeting'
 import { findRecords } from '../records/tables'
@@ -45,6 +45,8 @@ export type ScoutProgress = {
   rank: Rank
   scout: Scout
 }
+
+const finishedRanksCache = new WeakMap<Meeting, Set<Rank | undefined>>()
 
 /** Reads only records indexed by the scout, so its cost does not grow with the pack's history. */
 export function deriveScoutProgress(
@@ -115,13 +117,19 @@ export function listScoutAdventures(scouts: readonly ScoutProgress[]): ScoutAdve
 function listCreditedMeetings(source: ProgressSource, scout: Scout, rank: Rank): ResolvedMeeting[] {
   const { tables, timeZone } = source
   const records = findRecords(tables, 'meeting', 'expectedScoutIds', scout.id).filter(
-    ({ absentScoutIds, finishedRequirements }) =>
-      !absentScoutIds.includes(scout.id) &&
-      finishedRequirements.some((id) => findRequirementAdventure(id)?.rank === rank),
+    (record) => getFinishedRanks(record).has(rank) && !record.absentScoutIds.includes(scout.id),
   )
   return resolveMeetings(tables, records, timeZone).filter((meeting) =>
     isRankCredited(source, meeting, getDenGrade(source, scout.denId, meeting.date), rank),
   )
+}
+
+function getFinishedRanks(meeting: Meeting): ReadonlySet<Rank | undefined> {
+  const ranks =
+    finishedRanksCache.get(meeting) ??
+    new Set(meeting.finishedRequirements.map((id) => findRequirementAdventure(id)?.rank))
+  finishedRanksCache.set(meeting, ranks)
+  return ranks
 }
 
 /** The earliest meeting that finished a requirement takes precedence. */

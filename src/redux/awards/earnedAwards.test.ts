@@ -6,7 +6,16 @@ import { identifyAward } from '../../domain/progress/awardIdentity'
 import { listDueAwards, listUnearnedAwards } from '../../domain/progress/completions'
 import { hasCompleted } from '../../domain/progress/scoutProgress'
 import { buildCreate } from '../../domain/records/changes'
-import { addAward, renameAward } from './awardThunks'
+import { matchRecipients } from '../../domain/awards/matchRecipients'
+import { planAwardImport } from '../../domain/awards/planAwardImport'
+import { parseAwardCsv } from '../../domain/csv/parseAwardCsv'
+import { matchImportedAdventures } from '../../domain/progress/importedAdventures'
+import { resolveScoutRows } from '../../domain/scouts/roster'
+import { selectProgressSource } from '../progress/progressSelectors'
+import { selectRoster } from '../scouts/scoutSelectors'
+import { addAward, importAwards, renameAward } from './awardThunks'
+import { selectMeeting } from '../meetings/meetingSelectors'
+import { moveAwards } from './awardMoves'
 import { confirmAwards } from './earnedAwardThunks'
 
 const REQUIRED_NAMES = [
@@ -17,11 +26,22 @@ const REQUIRED_NAMES = [
   'Safety in Numbers',
   'Footsteps',
 ]
+const TODAY = '2027-01-22'
 const WOLF_GRADE = 2
 let wolves
 
 function addLeoAwards(names, meetingId = wolves.packNight.id) {
   names.forEach((name) => wolves.store.dispatch(addAward(meetingId, name, [wolves.leo.id])))
+}
+
+function previewLeoImport(names) {
+  const state = wolves.store.getState()
+  const source = selectProgressSource(state)
+  const text = ['Name,Award', ...names.map((name) => `Leo B,${name}`)].join('\n')
+  const rows = resolveScoutRows(parseAwardCsv(text), source.directory, TODAY)
+  const recipients = matchRecipients(rows, selectRoster(state, TODAY), [])
+  const awards = planAwardImport(recipients, wolves.listAwards(), wolves.packNight.id)
+  return matchImportedAdventures(source, awards, TODAY)
 }
 
 /** Wraps up with everyone present, then corrects Leo to absent. */
@@ -31,7 +51,7 @@ function correctAttendance({ isGiven }) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: Date.parse('2027-01-22T18:00:00Z') })
+  jest.useFakeTimers({ now: Date.parse(`${TODAY}T18:00:00Z`) })
   wolves = await openWolfStore()
 })
 
@@ -79,6 +99,37 @@ test('Bobcat is earned again in the next year', () => {
 
   addLeoAwards(['Bobcat'])
   addLeoAwards(['Bobcat'], next.meeting.id)
+
+  expect(wolves.listAwards()).toHaveLength(2)
+})
+
+test('an import keeps the Bobcats of two ranks apart', () => {
+  const awards = previewLeoImport(['Bobcat (Tiger)', 'Bobcat (Wolf)'])
+
+  wolves.store.dispatch(importAwards(wolves.packNight.id, awards))
+
+  expect(wolves.listAwards().map(({ adventureId }) => adventureId).sort()).toEqual(['bobcat-tiger', 'bobcat-wolf'])
+})
+
+test("an import does not take last year's Bobcat for a duplicate", () => {
+  addLeoAwards(['Bobcat (Tiger)'], wolves.firstMeeting.id)
+
+  expect(previewLeoImport(['Bobcat'])).toMatchObject([{ existingMeetingId: undefined }])
+})
+
+test('an import cannot add an adventure that another meeting lists', () => {
+  addLeoAwards(['Bobcat'], wolves.firstMeeting.id)
+
+  expect(previewLeoImport(['Bobcat (Wolf)'])).toMatchObject([{ isImportable: false }])
+})
+
+test("moving last year's Bobcat beside this year's keeps both", () => {
+  addLeoAwards(['Bobcat (Tiger)'], wolves.firstMeeting.id)
+  const movedAwards = wolves.listAwards()
+  addLeoAwards(['Bobcat'])
+  const [source, target] = [wolves.firstMeeting, wolves.packNight].map(({ id }) => selectMeeting(wolves.store.getState(), id))
+
+  wolves.store.dispatch(moveAwards(movedAwards, source, target))
 
   expect(wolves.listAwards()).toHaveLength(2)
 })
