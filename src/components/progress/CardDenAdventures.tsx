@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { RANK_ADVENTURE_COUNT } from '../../domain/progress/advancements'
 import type { DenYear } from '../../domain/progress/denYear'
+import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import Row from '../kit/Row'
@@ -17,9 +18,10 @@ type Props = { denYear: DenYear }
 
 /** The rank's eight adventures, each as done, planned or without a date. */
 export default function CardDenAdventures(props: Props): React.ReactElement {
-  const { adventures, den, doneCount } = props.denYear
+  const { adventures, den, doneCount, lastDate } = props.denYear
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const today = useToday()
   const addElective = useAddElective(props.denYear)
   const unchosenCount = Math.max(RANK_ADVENTURE_COUNT - adventures.length, 0)
   const undatedCount =
@@ -30,24 +32,27 @@ export default function CardDenAdventures(props: Props): React.ReactElement {
     navigation.navigate('AdventureDetail', { adventureId, denId: den.id })
   }
 
+  function renderTag(): React.ReactElement | null {
+    if (doneCount === RANK_ADVENTURE_COUNT) {
+      return <Tag label={t('progress.den.allDone')} tone="success" />
+    }
+    if (lastDate < today) {
+      return null
+    }
+    return undatedCount > 0 ? (
+      <Tag label={t('progress.den.undated', { count: undatedCount })} tone="warning" />
+    ) : (
+      <Tag label={t('progress.den.allPlanned')} tone="success" />
+    )
+  }
+
   return (
     <Card isRaised>
       <Row flexWrap justifyContent="space-between">
         <AppText role="heading" variant="title">
           {t('progress.adventureCount', { total: RANK_ADVENTURE_COUNT, value: doneCount })}
         </AppText>
-        {undatedCount > 0 ? (
-          <Tag label={t('progress.den.undated', { count: undatedCount })} tone="warning" />
-        ) : (
-          <Tag
-            label={t(
-              doneCount === RANK_ADVENTURE_COUNT
-                ? 'progress.den.allDone'
-                : 'progress.den.allPlanned',
-            )}
-            tone="success"
-          />
-        )}
+        {renderTag()}
       </Row>
       <View style={styles.grid}>
         {adventures.map(({ adventure, status }) => (

@@ -1,5 +1,5 @@
 import type { AwardItem } from '../../generated/api'
-import { findStatedRank } from '../awards/awardNames'
+import { findStatedRank, getAwardKey } from '../awards/awardNames'
 import { type Rank, RANKS } from '../dens/ranks'
 import { findRecords } from '../records/tables'
 import type { LocalDate } from '../time/localTime'
@@ -38,6 +38,12 @@ export function getAwardAdventureId(source: ProgressSource, item: AwardItem): st
   }
   const date = getAwardDate(source, item)
   return date && identifyAward(item, getScoutGrade(source, item.scoutId, date))?.id
+}
+
+/** Like getAwardKey, but different for the same name in two ranks. */
+export function getDuplicateKey(source: ProgressSource, item: AwardItem): string {
+  const adventureId = getAwardAdventureId(source, item)
+  return adventureId ? `${item.scoutId}:${adventureId}` : getAwardKey(item)
 }
 
 /** False for an award that progress added and nobody has handed out, which attendance can revoke. */

@@ -1,5 +1,5 @@
-import { getAwardKey } from '../../domain/awards/awardNames'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import { getDuplicateKey } from '../../domain/progress/awardIdentity'
 import { buildDelete, buildUpdate, type Change } from '../../domain/records/changes'
 import { formatScoutName } from '../../domain/scouts/names'
 import { formatDate } from '../../domain/time/formatting'
@@ -9,6 +9,7 @@ import { i18n } from '../../global/translations/i18n'
 import { selectMeeting } from '../meetings/meetingSelectors'
 import { selectTimeZone } from '../packs/packSelectors'
 import { saveWithUndo } from '../planning/planningThunks'
+import { selectProgressSource } from '../progress/progressSelectors'
 import type { AppThunk } from '../types'
 import {
   selectDefaultAwardTarget,
@@ -28,9 +29,11 @@ export function moveAwards(
   otherChanges: readonly Change[] = [],
 ): AppThunk {
   return (dispatch, getState) => {
-    const targetKeys = new Set(selectMeetingAwards(getState(), target.id).map(getAwardKey))
+    const progressSource = selectProgressSource(getState())
+    const getKey = (award: AwardItem): string => getDuplicateKey(progressSource, award)
+    const targetKeys = new Set(selectMeetingAwards(getState(), target.id).map(getKey))
     const changes = awards.map((award) =>
-      targetKeys.has(getAwardKey(award))
+      targetKeys.has(getKey(award))
         ? buildDelete('awardItem', award)
         : buildUpdate('awardItem', award, {
             carriedFromDate: award.carriedFromDate ?? source.date,

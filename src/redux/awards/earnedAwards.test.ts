@@ -2,20 +2,20 @@ import { buildPlanMeeting } from '../../../dev/seeding/progress'
 import { buildAwardItem } from '../../../dev/seeding/records'
 import { openWolfStore, wrapUpMeeting } from '../../../test/support/progress'
 import { listPlans } from '../../domain/adventures/adventurePlans'
-import { identifyAward } from '../../domain/progress/awardIdentity'
-import { listDueAwards, listUnearnedAwards } from '../../domain/progress/completions'
-import { hasCompleted } from '../../domain/progress/scoutProgress'
-import { buildCreate } from '../../domain/records/changes'
 import { matchRecipients } from '../../domain/awards/matchRecipients'
 import { planAwardImport } from '../../domain/awards/planAwardImport'
 import { parseAwardCsv } from '../../domain/csv/parseAwardCsv'
+import { identifyAward } from '../../domain/progress/awardIdentity'
+import { listDueAwards, listUnearnedAwards } from '../../domain/progress/completions'
 import { matchImportedAdventures } from '../../domain/progress/importedAdventures'
+import { hasCompleted } from '../../domain/progress/scoutProgress'
+import { buildCreate } from '../../domain/records/changes'
 import { resolveScoutRows } from '../../domain/scouts/roster'
+import { selectMeeting } from '../meetings/meetingSelectors'
 import { selectProgressSource } from '../progress/progressSelectors'
 import { selectRoster } from '../scouts/scoutSelectors'
-import { addAward, importAwards, renameAward } from './awardThunks'
-import { selectMeeting } from '../meetings/meetingSelectors'
 import { moveAwards } from './awardMoves'
+import { addAward, importAwards, renameAward } from './awardThunks'
 import { confirmAwards } from './earnedAwardThunks'
 
 const REQUIRED_NAMES = [
@@ -108,7 +108,12 @@ test('an import keeps the Bobcats of two ranks apart', () => {
 
   wolves.store.dispatch(importAwards(wolves.packNight.id, awards))
 
-  expect(wolves.listAwards().map(({ adventureId }) => adventureId).sort()).toEqual(['bobcat-tiger', 'bobcat-wolf'])
+  expect(
+    wolves
+      .listAwards()
+      .map(({ adventureId }) => adventureId)
+      .sort(),
+  ).toEqual(['bobcat-tiger', 'bobcat-wolf'])
 })
 
 test("an import does not take last year's Bobcat for a duplicate", () => {
@@ -127,7 +132,9 @@ test("moving last year's Bobcat beside this year's keeps both", () => {
   addLeoAwards(['Bobcat (Tiger)'], wolves.firstMeeting.id)
   const movedAwards = wolves.listAwards()
   addLeoAwards(['Bobcat'])
-  const [source, target] = [wolves.firstMeeting, wolves.packNight].map(({ id }) => selectMeeting(wolves.store.getState(), id))
+  const [source, target] = [wolves.firstMeeting, wolves.packNight].map(({ id }) =>
+    selectMeeting(wolves.store.getState(), id),
+  )
 
   wolves.store.dispatch(moveAwards(movedAwards, source, target))
 
