@@ -114,7 +114,7 @@ test('packet with campers', async ({ api, page }) => {
   await tapButton(page, /Cabin Weekend/)
   await getButton(page, /^Family checklist/).waitFor()
   await captureScreen(page, 'event-checklist')
-  await tapButton(page, /^Campout planner/)
+  await tapButton(page, /^Open the planner/)
   await tapButton(page, 'Print packet')
   await captureScreen(page, 'packet-campers')
 })

@@ -4,6 +4,9 @@ import { getRules, listFieldGroups } from '../../../src/domain/records/rules'
 import type { Values } from '../../../src/domain/records/values'
 import type { RecordType } from '../../../src/generated/api'
 
+// The server drops an id that is not a household of the pack, and no generated id is one.
+const HOUSEHOLD_FIELDS = ['checkedHouseholdIds']
+
 /** Returns a key for each word of user text, item of a set and other non-empty value. */
 export function listValueKeys(recordType: RecordType, id: string, values: Values = {}): string[] {
   const exemptFields = listExemptFields(recordType)
@@ -30,5 +33,6 @@ function listExemptFields(recordType: RecordType): string[] {
     recordType,
     references.map(({ field }) => field),
   )
-  return ['id', ...getRules(recordType).lastWriteFields, ...referenceGroups.flat()]
+  const { lastWriteFields } = getRules(recordType)
+  return ['id', ...HOUSEHOLD_FIELDS, ...lastWriteFields, ...referenceGroups.flat()]
 }

@@ -6,7 +6,6 @@ from django.utils import timezone
 
 from denlight.event_notifications.models import EventEdit
 from denlight.event_notifications.tasks import notify_event_edits
-from denlight.households.joining import join_pack
 from denlight.notifications.tests.support import fetch_notifications
 from tests.clients import build_change, create_client, push_changes
 from tests.factories import BlockFactory, EventFactory, MeetingFactory, MemberFactory, UserFactory
@@ -248,7 +247,9 @@ def test_adult_who_joins_a_household_without_choosing_dens_is_neither_asked_nor_
     leader, pack, wolf_den, bear_den
 ):
     household = MemberFactory(pack=pack, dens=[wolf_den]).household
-    adult = join_pack(user=UserFactory(), code=pack.invite_code, family_code=household.join_code)
+    user = UserFactory()
+    create_client(user).post("/join", {"code": pack.invite_code, "familyCode": household.join_code})
+    adult = user.memberships.get()
     event = EventFactory(pack=pack, den_ids=[bear_den.id])
 
     request_reminder(leader, event)
