@@ -4,6 +4,7 @@ import { buildCreate } from '../../src/domain/records/changes'
 import type { Membership } from '../../src/generated/api'
 import { PACK_INPUT, pushRecords, type TestAccount, type TestApi } from '../seeding/TestApi'
 import { buildCampoutChanges } from './buildCampoutChanges'
+import { buildDenPlanChanges } from './buildDenPlanChanges'
 import { buildEvents } from './buildEvents'
 import { buildMeetingChanges } from './buildMeetingChanges'
 import { createChecklists } from './createChecklists'
@@ -36,6 +37,7 @@ async function createDemoPack(
   await pushRecords(leader, [
     ...Object.values(events).map((event) => buildCreate('event', event)),
     ...buildMeetingChanges(events, membership.pack),
+    ...buildDenPlanChanges(events.wolfMeeting, membership.pack),
     ...buildCampoutChanges(events.campout),
   ])
   await createResponses(pack, events)

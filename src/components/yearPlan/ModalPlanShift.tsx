@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
 import { formatDate } from '../../domain/time/formatting'
-import { collapseMoves, type PlanMove } from '../../domain/yearPlan/planShift'
+import { collapseMoves, findMoveWarning, type PlanMove } from '../../domain/yearPlan/planShift'
 import { useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectEventMeetings } from '../../redux/meetings/meetingSelectors'
-import { selectRecord } from '../../redux/planning/planningSelectors'
+import { selectRecord, selectTables } from '../../redux/planning/planningSelectors'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
 import Row from '../kit/Row'
@@ -25,6 +25,18 @@ export default function ModalPlanShift(props: Props): React.ReactElement {
   const titles = useShallowSelector((state) =>
     moves.map(({ source }) => selectEventMeetings(state, source.id)[0]?.title),
   )
+  const tables = useAppSelector(selectTables)
+
+  function renderTag(move: PlanMove): React.ReactNode {
+    const warning = findMoveWarning(tables, move)
+    if (warning) {
+      return <Tag label={t(`yearPlan.warnings.${warning}.tag`)} tone="warning" />
+    }
+    return (
+      addsEvent && move === lastMove && <Tag label={t('yearPlan.shift.newDate')} tone="primary" />
+    )
+  }
+
   return (
     <ModalSheet
       footer={
@@ -51,9 +63,7 @@ export default function ModalPlanShift(props: Props): React.ReactElement {
         <Row gap={12} key={move.target.id}>
           <TileDate caption="shortMonth" date={move.date} tone="teal" />
           <TextPair title={titles[index] ?? move.source.title} />
-          {addsEvent && move === lastMove && (
-            <Tag label={t('yearPlan.shift.newDate')} tone="primary" />
-          )}
+          {renderTag(move)}
         </Row>
       ))}
     </ModalSheet>

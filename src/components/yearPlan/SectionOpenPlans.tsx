@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { DatedDen } from '../../domain/dens/denDirectory'
+import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
 import { selectYearContext } from '../../redux/yearPlan/yearPlanSelectors'
 import { formatDen, getRankTone } from '../dens/denDisplay'
@@ -44,7 +45,10 @@ export default function SectionOpenPlans(props: Props): React.ReactElement | nul
       <CardRows>
         {shownParts.map((part) => (
           <RowItem
-            detail={formatPart(part)}
+            detail={joinDetails(
+              formatPart(part),
+              !part.adventure.isRequired && t('preparation.requirements.elective'),
+            )}
             key={part.plan.id}
             leading={<TileIcon icon={PawPrint} tone={getRankTone(den.rank)} />}
             onPress={() => createPlanMeeting(part.plan.id, { denId: den.id, eventId })}

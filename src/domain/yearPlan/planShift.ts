@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal'
 
 import type { Event, Meeting, NoMeetingDate } from '../../generated/api'
-import { findPlan } from '../adventures/adventurePlans'
+import { type AdventurePlan, findPlan } from '../adventures/adventurePlans'
 import type { CalendarEntry } from '../calendar/calendarEntries'
 import { convertToEventTimes, moveToDate } from '../calendar/eventTimes'
 import { getWeekday, listPatternDates } from '../calendar/meetingPattern'
@@ -12,6 +12,7 @@ import { deriveAvailableId } from '../records/deriveId'
 import { findRecords, getRecord, type Tables } from '../records/tables'
 import { addMonths, type LocalDate } from '../time/localTime'
 import { inferDenPattern } from './denPattern'
+import { findSeasonWarning, type SeasonWarning } from './seasons'
 import { findSkipReason } from './skipReasons'
 import { listAttendedEntries } from './yearContext'
 
@@ -66,6 +67,13 @@ export function collapseMoves(moves: readonly PlanMove[]): PlanMove[] {
   return firstMove && lastMove ? [{ ...lastMove, source: firstMove.source }] : []
 }
 
+export function findMoveWarning(
+  tables: Tables,
+  { date, source }: PlanMove,
+): SeasonWarning | undefined {
+  return findSeasonWarning(findSeason(tables, source), date)
+}
+
 /** An event's title often names its plan, so it moves too. Dates and RSVPs stay. */
 export function buildMoveChanges(tables: Tables, moves: readonly PlanMove[]): Change[] {
   const changes = moves.flatMap(({ source, target }) => [
@@ -95,14 +103,19 @@ function listUsualEntries(
 }
 
 function isMovable(tables: Tables, event: Event): boolean {
-  const isForDerby = ({ id }: Meeting): boolean =>
-    findRecords(tables, 'block', 'meetingId', id).some(
-      ({ libraryItemId }) => findPlan(libraryItemId)?.season === 'derby',
-    )
   return (
     !event.canceledAt &&
-    !listMeetings(tables, event).some((meeting) => meeting.completedAt || isForDerby(meeting))
+    !listMeetings(tables, event).some(({ completedAt }) => completedAt) &&
+    findSeason(tables, event) !== 'derby'
   )
+}
+
+/** Returns the season of the built-in plan that the event's blocks came from. */
+function findSeason(tables: Tables, event: Event): AdventurePlan['season'] {
+  return listMeetings(tables, event)
+    .flatMap(({ id }) => findRecords(tables, 'block', 'meetingId', id))
+    .map(({ libraryItemId }) => findPlan(libraryItemId)?.season)
+    .find(Boolean)
 }
 
 function buildAddedEvent(

@@ -2,12 +2,12 @@ import { findLocationConflicts } from '../calendar/locations'
 import { countDaysBetween, type LocalDate } from '../time/localTime'
 import { getLeadDays, isEarlierPart } from './adventureParts'
 import { calculatePlanTimes, type ScheduledPlan, type YearSchedule } from './scheduleYear'
-import { isInSeason } from './seasons'
+import { findSeasonWarning, type SeasonWarning } from './seasons'
 import type { YearContext } from './yearContext'
 
 /** `title` is that of the other plan or event that the warning is about. */
 export type PlanWarning = {
-  kind: 'locationInUse' | 'needsDark' | 'needsDerby' | 'needsMild' | 'outOfOrder' | 'shortNotice'
+  kind: 'locationInUse' | 'needsDerby' | 'outOfOrder' | 'shortNotice' | SeasonWarning
   title?: string
 }
 
@@ -33,8 +33,9 @@ export function findPlanWarning(
   if (conflict) {
     return { kind: 'locationInUse', title: conflict.title }
   }
-  if (!isInSeason(season, slot.date)) {
-    return { kind: season === 'dark' ? 'needsDark' : 'needsMild' }
+  const seasonWarning = findSeasonWarning(season, slot.date)
+  if (seasonWarning) {
+    return { kind: seasonWarning }
   }
   if (season === 'derby' && setting === 'outing' && isMeetingNight) {
     return { kind: 'needsDerby' }

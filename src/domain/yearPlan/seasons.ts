@@ -1,6 +1,8 @@
 import type { AdventurePlan } from '../adventures/adventurePlans'
 import type { LocalDate } from '../time/localTime'
 
+export type SeasonWarning = 'needsDark' | 'needsMild'
+
 /** The 'derby' season depends on the pack's calendar and not on the date, so it always matches. */
 export function isInSeason(season: AdventurePlan['season'], date: LocalDate): boolean {
   const monthDay = date.slice(5)
@@ -13,4 +15,14 @@ export function isInSeason(season: AdventurePlan['season'], date: LocalDate): bo
     default:
       return true
   }
+}
+
+export function findSeasonWarning(
+  season: AdventurePlan['season'],
+  date: LocalDate,
+): SeasonWarning | undefined {
+  if (isInSeason(season, date)) {
+    return undefined
+  }
+  return season === 'dark' ? 'needsDark' : 'needsMild'
 }

@@ -2,11 +2,11 @@ import { openSyncedPack } from '../../../test/support/sync/openSyncedPack'
 import { openTestStore } from '../../../test/support/testStore'
 import { createDenPlanner, PLANNED_YEAR, PLANNING_DATE } from '../../../test/support/yearPlans'
 import { buildDelete, buildUpdate } from '../../domain/records/changes'
-import { collapseMoves } from '../../domain/yearPlan/planShift'
+import { collapseMoves, findMoveWarning } from '../../domain/yearPlan/planShift'
 import { selectUnplannedEntries } from '../calendar/calendarSelectors'
 import { cancelEvent } from '../calendar/calendarThunks'
 import { selectOwnDenIds } from '../home/homeSelectors'
-import { selectRecords } from '../planning/planningSelectors'
+import { selectRecords, selectTables } from '../planning/planningSelectors'
 import { editUndone } from '../planning/planningSlice'
 import { saveChanges } from '../planning/planningThunks'
 import { selectDenYear } from '../progress/progressSelectors'
@@ -177,6 +177,12 @@ describe('after a cancellation', () => {
     store.dispatch(movePlansWithUndo(collapseMoves(cancelMeeting(8))))
 
     expect(listLastDates()).toEqual(['2028-02-17', '2028-01-20', '2028-02-03'])
+  })
+
+  test('an outing that would move into winter has a warning', () => {
+    const [move] = collapseMoves(cancelMeeting(2))
+
+    expect(findMoveWarning(selectTables(store.getState()), move)).toBe('needsMild')
   })
 
   test('a second call moves nothing further', () => {
