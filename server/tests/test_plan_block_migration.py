@@ -20,7 +20,7 @@ def test_template_blocks_get_empty_details(pack):
     assert Template.objects.get().blocks == EXPECTED_BLOCKS
 
 
-def test_shared_plan_blocks_get_empty_details():
+def test_shared_plan_blocks_get_empty_details(db):
     items = LibraryItem.objects.filter(id=create_item().id)
     items.update(blocks=BLOCKS)
 
