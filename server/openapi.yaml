@@ -140,9 +140,9 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /channels/{channelId}/mute:
+  /channels/{channelId}/notification-level:
     put:
-      operationId: setChannelMuted
+      operationId: setNotificationLevel
       parameters:
       - in: path
         name: channelId
@@ -156,7 +156,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ChannelMuteInputRequest'
+              $ref: '#/components/schemas/NotificationLevelInputRequest'
         required: true
       security:
       - jwtAuth: []
@@ -750,6 +750,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /messages:
+    post:
+      operationId: postMessage
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /messages/{messageId}:
     delete:
       operationId: deleteMessage
@@ -762,6 +788,93 @@ paths:
         required: true
       tags:
       - messages
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages/{messageId}/pin:
+    put:
+      operationId: setMessagePinned
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PinInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages/{messageId}/poll/ballot:
+    put:
+      operationId: castBallot
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BallotInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages/{messageId}/poll/closing:
+    put:
+      operationId: setPollClosed
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PollClosingInputRequest'
+        required: true
       security:
       - jwtAuth: []
       responses:
@@ -1158,6 +1271,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /packs/{packId}/den-admissions:
+    post:
+      operationId: admitHouseholds
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdmissionInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /packs/{packId}/direct-channels:
     post:
       operationId: openDirectChannel
@@ -1259,6 +1401,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateGroup
+      parameters:
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGroupUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteGroup
       parameters:
@@ -1345,6 +1520,35 @@ paths:
                 items:
                   $ref: '#/components/schemas/Contact'
           description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/groups/{channelId}/takeover:
+    post:
+      operationId: takeOverGroup
+      parameters:
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: Refused
           content:
@@ -2076,6 +2280,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /packs/{packId}/notice-board:
+    get:
+      operationId: getNoticeBoard
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NoticeBoard'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /packs/{packId}/profile:
     put:
       operationId: updatePack
@@ -2227,6 +2458,17 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AdmissionInputRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 2000
+      required:
+      - ids
     AdventureProgress:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model
@@ -2316,6 +2558,17 @@ components:
       - isConfirmed
       - meetingId
       - scoutId
+    BallotInputRequest:
+      type: object
+      properties:
+        optionIndexes:
+          type: array
+          items:
+            type: integer
+            minimum: 0
+          maxItems: 10
+      required:
+      - optionIndexes
     BatchRequest:
       type: object
       properties:
@@ -2609,12 +2862,16 @@ components:
           $ref: '#/components/schemas/ChannelKind'
         name:
           type: string
+        denId:
+          type: string
+          format: uuid
+          nullable: true
         revision:
           type: integer
         readSequence:
           type: integer
-        isMuted:
-          type: boolean
+        notificationLevel:
+          $ref: '#/components/schemas/NotificationLevel'
         peer:
           allOf:
           - $ref: '#/components/schemas/ChatUser'
@@ -2625,10 +2882,11 @@ components:
           - $ref: '#/components/schemas/PostingRestrictionEnum'
           - $ref: '#/components/schemas/NullEnum'
       required:
+      - denId
       - id
-      - isMuted
       - kind
       - name
+      - notificationLevel
       - packId
       - peer
       - postingRestriction
@@ -2637,16 +2895,10 @@ components:
     ChannelKind:
       enum:
       - announcements
+      - den
       - group
       - direct
       type: string
-    ChannelMuteInputRequest:
-      type: object
-      properties:
-        isMuted:
-          type: boolean
-      required:
-      - isMuted
     ChannelReadInputRequest:
       type: object
       properties:
@@ -2669,8 +2921,9 @@ components:
       - packId
     ChatOverview:
       type: object
-      description: '`familyReadSequences` has one entry per other household, and is
-        empty for parents.'
+      description: |-
+        `familyReadSequences` has one entry per other household. It is empty for parents, as are
+        `pendingAdmissions` and `leaderlessGroups`.
       properties:
         channels:
           type: array
@@ -2680,6 +2933,18 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ChatUser'
+        senders:
+          type: array
+          items:
+            $ref: '#/components/schemas/SenderProfile'
+        pendingAdmissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingAdmission'
+        leaderlessGroups:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaderlessGroup'
         familyReadSequences:
           type: array
           items:
@@ -2688,6 +2953,9 @@ components:
       - blockedUsers
       - channels
       - familyReadSequences
+      - leaderlessGroups
+      - pendingAdmissions
+      - senders
     ChatUser:
       type: object
       properties:
@@ -3543,6 +3811,17 @@ components:
       - en
       - es
       type: string
+    LeaderlessGroup:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
     LibraryAuthor:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model
@@ -3944,6 +4223,10 @@ components:
         body:
           type: string
           maxLength: 2000
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
         sequence:
           type: integer
           maximum: 2147483647
@@ -3959,6 +4242,7 @@ components:
       required:
       - body
       - channelId
+      - eventId
       - id
       - revision
       - sender
@@ -3967,6 +4251,7 @@ components:
       - sequence
     MessageInputRequest:
       type: object
+      description: Only an announcement takes `eventId`, `poll` and `isPinned`.
       properties:
         id:
           type: string
@@ -3978,6 +4263,13 @@ components:
           type: string
           minLength: 1
           maxLength: 2000
+        eventId:
+          type: string
+          format: uuid
+        poll:
+          $ref: '#/components/schemas/PollInputRequest'
+        isPinned:
+          type: boolean
       required:
       - body
       - channelId
@@ -4063,6 +4355,20 @@ components:
       - id
       - label
       - startDate
+    NoticeBoard:
+      type: object
+      properties:
+        pinnedMessages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        polls:
+          type: array
+          items:
+            $ref: '#/components/schemas/Poll'
+      required:
+      - pinnedMessages
+      - polls
     Notification:
       type: object
       properties:
@@ -4114,12 +4420,26 @@ components:
       - meeting_published
       - announcement
       - direct_message
+      - group_message
       - event_canceled
       - event_changed
       - rsvp_request
       - checklist_reminder
       - spot_released
       type: string
+    NotificationLevel:
+      enum:
+      - all
+      - leaders
+      - none
+      type: string
+    NotificationLevelInputRequest:
+      type: object
+      properties:
+        level:
+          $ref: '#/components/schemas/NotificationLevel'
+      required:
+      - level
     NullEnum:
       enum:
       - null
@@ -4308,6 +4628,46 @@ components:
       - households
       - ownHouseholdId
       - rsvps
+    PatchedGroupUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        addedUserIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+        removedUserIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+    PendingAdmission:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        denId:
+          type: string
+          format: uuid
+        householdId:
+          type: string
+          format: uuid
+        memberNames:
+          type: array
+          items:
+            type: string
+      required:
+      - denId
+      - householdId
+      - id
+      - memberNames
     PhoneNumberInputRequest:
       type: object
       properties:
@@ -4316,6 +4676,13 @@ components:
           maxLength: 25
       required:
       - phoneNumber
+    PinInputRequest:
+      type: object
+      properties:
+        isPinned:
+          type: boolean
+      required:
+      - isPinned
     PlanBlock:
       type: object
       description: The fields of a block that are independent of a particular meeting.
@@ -4408,6 +4775,83 @@ components:
       - supplies
       - title
       - type
+    Poll:
+      type: object
+      description: '`voteCounts` has one entry per option, and `ballotCount` counts
+        households.'
+      properties:
+        messageId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/PollKind'
+        options:
+          type: array
+          items:
+            type: string
+        eventTitle:
+          type: string
+        closesOn:
+          type: string
+          format: date
+        isClosedEarly:
+          type: boolean
+        voteCounts:
+          type: array
+          items:
+            type: integer
+        ballotCount:
+          type: integer
+        ownOptionIndexes:
+          type: array
+          items:
+            type: integer
+      required:
+      - ballotCount
+      - closesOn
+      - eventTitle
+      - isClosedEarly
+      - kind
+      - messageId
+      - options
+      - ownOptionIndexes
+      - voteCounts
+    PollClosingInputRequest:
+      type: object
+      properties:
+        isClosedEarly:
+          type: boolean
+      required:
+      - isClosedEarly
+    PollInputRequest:
+      type: object
+      description: A date poll has ISO dates as `options`, and requires `eventTitle`.
+      properties:
+        kind:
+          $ref: '#/components/schemas/PollKind'
+        options:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 80
+          maxItems: 10
+          minItems: 2
+        eventTitle:
+          type: string
+          maxLength: 120
+        closesOn:
+          type: string
+          format: date
+      required:
+      - closesOn
+      - kind
+      - options
+    PollKind:
+      enum:
+      - text
+      - date
+      type: string
     PositionInputRequest:
       type: object
       properties:
@@ -4430,6 +4874,9 @@ components:
       - recipient_left
       - recipient_blocked
       - channel_read_only
+      - group_leaderless
+      - den_ended
+      - den_merged
       type: string
     PreparationStep:
       type: object
@@ -4850,6 +5297,24 @@ components:
       - firstName
       - id
       - lastInitial
+    SenderProfile:
+      type: object
+      description: The current name of someone whose messages a phone may have cached.
+        `id` is the user id.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        title:
+          type: string
+          description: Empty for a parent.
+          readOnly: true
+      required:
+      - displayName
+      - id
+      - title
     Session:
       type: object
       properties:
@@ -5177,6 +5642,8 @@ components:
       - records
       - feed
       - members
+      - channels
+      - notice_board
       type: string
     User:
       type: object

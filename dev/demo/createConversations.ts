@@ -1,20 +1,38 @@
-import { markChannelRead, openDirectChannel } from '../../src/api/chat'
+import {
+  admitHouseholds,
+  getChatOverview,
+  markChannelRead,
+  openDirectChannel,
+} from '../../src/api/chat'
+import { castBallot } from '../../src/api/noticeBoard'
 import type { Login } from '../logins/testAccounts'
-import { createGroup, getAnnouncementsId, postMessages } from '../seeding/chat'
+import {
+  buildDatePoll,
+  createGroup,
+  getDenChannelId,
+  postAnnouncement,
+  postMessages,
+} from '../seeding/chat'
+import { buildDen } from '../seeding/dens'
+import type { TestMember } from '../seeding/TestApi'
+import type { DemoEvents } from './buildEvents'
 import type { DemoPack } from './DemoPack'
-import { CHRIS, DANA, filterHouseholds, JORDAN, listAdults, MARIA, OMAR, PRIYA } from './households'
+import { CHRIS, DANA, HOUSEHOLDS, JORDAN, MARIA, OMAR, PRIYA } from './households'
 
 type Transcript = readonly [sender: Login, body: string][]
 
-const ANNOUNCEMENTS: Transcript = [
-  [MARIA, 'Welcome, families! The calendar, sign-ups and meeting plans are all here.'],
-  [CHRIS, 'Please answer for the Pinewood Derby this week, so we order enough pizza.'],
-  [MARIA, 'The front lot is closed for pack night. Park behind the school and use door 4.'],
-]
+const WELCOME_TEXT = [
+  'New to the pack? Start here',
+  'Uniforms, dues and who to ask',
+  'Wear the uniform to pack nights. Dana Wu collects dues, and any leader is happy to help.',
+].join('\n\n')
+// These households stay in the leaders' admission prompt.
+const WAITING_ADULTS = ['Paul Kowalski', 'Mei Lin']
+const BALLOTS = [[0], [0, 2], [1, 2], [0, 1, 2], [0]]
 const WOLF_DEN: Transcript = [
   [CHRIS, 'Need a hand with your derby car? Bring the kit to pack night.'],
   [JORDAN, "We'll be there. Does the block need to be cut first?"],
-  [MARIA, 'No, just draw the shape on it. Adults will do the cutting.'],
+  [CHRIS, 'No, just draw the shape on it. Adults will do the cutting.'],
   [PRIYA, 'We already lost an axle.'],
   [DANA, 'I have spare axles'],
 ]
@@ -32,24 +50,46 @@ const CHRIS_AND_PRIYA: Transcript = [
   [CHRIS, "It's in my car. I'll bring it to pack night."],
 ]
 
-export async function createConversations(pack: DemoPack): Promise<void> {
+export async function createConversations(pack: DemoPack, events: DemoEvents): Promise<void> {
   const leader = pack.getMember(MARIA)
-  const wolfAdults = filterHouseholds(['Wolf']).flatMap(listAdults).map(pack.getMember)
+  const wolfDenId = buildDen('Wolf', leader.membership.pack).id
   const derbyCrew = [CHRIS, JORDAN, OMAR].map(pack.getMember)
   await postTranscript(pack, await createGroup(leader, derbyCrew, 'Derby crew'), DERBY_CREW)
-  await postTranscript(pack, await createGroup(leader, wolfAdults, 'Wolf den'), WOLF_DEN)
+  await admitReturningHouseholds(leader)
+  await postTranscript(pack, await getDenChannelId(pack.getMember(CHRIS), wolfDenId), WOLF_DEN)
   await postTranscript(pack, await createDirectChannel(pack, CHRIS, PRIYA), CHRIS_AND_PRIYA)
   await postTranscript(pack, await createDirectChannel(pack, MARIA, JORDAN), MARIA_AND_JORDAN)
-  await postAnnouncements(pack)
+  await postAnnouncements(pack, events)
 }
 
-/** Leaves only the last announcement unread for the parent logins. */
-async function postAnnouncements(pack: DemoPack): Promise<void> {
-  const channelId = await getAnnouncementsId(pack.getMember(MARIA))
-  await postTranscript(pack, channelId, ANNOUNCEMENTS)
-  for (const login of [JORDAN, PRIYA]) {
-    await markChannelRead(pack.getMember(login).http, channelId, ANNOUNCEMENTS.length - 1)
+async function admitReturningHouseholds({ http, packId }: TestMember): Promise<void> {
+  const { pendingAdmissions } = await getChatOverview(http, packId)
+  const ids = pendingAdmissions
+    .filter(({ memberNames }) => !memberNames.some((name) => WAITING_ADULTS.includes(name)))
+    .map(({ id }) => id)
+  await admitHouseholds(http, packId, ids)
+}
+
+/** Leaves the last announcement unread, and the poll unanswered, for the parent logins. */
+async function postAnnouncements({ getMember }: DemoPack, events: DemoEvents): Promise<void> {
+  await postAnnouncement(getMember(MARIA), WELCOME_TEXT, { isPinned: true })
+  const { channelId, id, sequence } = await postAnnouncement(
+    getMember(CHRIS),
+    'Which days work for the next pack hike?',
+    { poll: buildDatePoll() },
+  )
+  const voters = HOUSEHOLDS.filter(({ adult }) => adult !== JORDAN && adult !== PRIYA)
+  for (const [index, { adult }] of voters.entries()) {
+    await castBallot(getMember(adult).http, id, BALLOTS[index % BALLOTS.length]!)
   }
+  await Promise.all(
+    HOUSEHOLDS.map(({ adult }) => markChannelRead(getMember(adult).http, channelId, sequence)),
+  )
+  await postAnnouncement(
+    getMember(MARIA),
+    'The front lot is closed for the derby. Park behind the school and use door 4.',
+    { eventId: events.derby.id },
+  )
 }
 
 async function createDirectChannel(pack: DemoPack, login: Login, peer: Login): Promise<string> {

@@ -42,7 +42,7 @@ async function createDemoPack(
   ])
   await createResponses(pack, events)
   await createChecklists(pack, events)
-  await createConversations(pack)
+  await createConversations(pack, events)
   await createLibraryActivity(pack)
   return membership
 }

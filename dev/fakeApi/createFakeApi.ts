@@ -3,7 +3,9 @@ import type { Services } from '../../src/global/services/Services'
 import { getLoginName, type Login } from '../logins/testAccounts'
 import { createChannelRoutes } from './chat/channelRoutes'
 import { FakeChat } from './chat/FakeChat'
+import { createGroupRoutes } from './chat/groupRoutes'
 import { createMessageRoutes } from './chat/messageRoutes'
+import { createNoticeBoardRoutes } from './chat/noticeBoardRoutes'
 import { createFakeAdapter } from './createFakeAdapter'
 import { createFakeSocketFactory } from './createFakeSocketFactory'
 import { FakeBackend } from './FakeBackend'
@@ -23,10 +25,12 @@ const ROUTE_FACTORIES = [
   createAccountRoutes,
   createChannelRoutes,
   createFeedRoutes,
+  createGroupRoutes,
   createHouseholdRoutes,
   createLibraryRoutes,
   createMemberRoutes,
   createMessageRoutes,
+  createNoticeBoardRoutes,
   createNotificationRoutes,
   createPackRoutes,
   createResponseRoutes,

@@ -42,12 +42,20 @@ export function withdrawFakeNotifications(
   subjectId: string,
 ): void {
   for (const member of backend.listMembers(packId)) {
-    const remaining = getFakeNotifications(member).filter(
-      (entry) => subjectIds.get(entry) !== subjectId,
-    )
-    notificationsByMember.set(member, remaining)
-    backend.publishEvent([member.user], { event: 'notification:update', payload: {} })
+    withdrawMemberNotifications(backend, member, subjectId)
   }
+}
+
+export function withdrawMemberNotifications(
+  backend: FakeBackend,
+  member: FakeMember,
+  subjectId: string,
+): void {
+  const remaining = getFakeNotifications(member).filter(
+    (entry) => subjectIds.get(entry) !== subjectId,
+  )
+  notificationsByMember.set(member, remaining)
+  backend.publishEvent([member.user], { event: 'notification:update', payload: {} })
 }
 
 export function listOtherMembers(backend: FakeBackend, sender: FakeMember): FakeMember[] {

@@ -1,8 +1,9 @@
 import { v4 as createUuid } from 'uuid'
 
-import { getChatOverview, saveGroup } from '../../src/api/chat'
+import { admitHouseholds, getChatOverview, postMessage, saveGroup } from '../../src/api/chat'
 import type { ServerEvent } from '../../src/api/socketEvents'
-import type { Message, MessageInputRequest } from '../../src/generated/api'
+import type { Message, MessageInputRequest, PollInputRequest } from '../../src/generated/api'
+import { getDateFromToday } from './records'
 import type { TestApi, TestMember } from './TestApi'
 
 export function buildMessage(sequence: number, fields: Partial<Message> = {}): Message {
@@ -12,6 +13,7 @@ export function buildMessage(sequence: number, fields: Partial<Message> = {}): M
     sender: { id: 'dana', displayName: 'Dana Wu' },
     senderRole: 'parent',
     body: `Message ${sequence}`,
+    eventId: null,
     sequence,
     revision: sequence,
     sentAt: '2027-01-19T18:00:00.000Z',
@@ -26,6 +28,36 @@ export function buildBodies(count: number) {
 export async function getAnnouncementsId({ http, packId }: TestMember) {
   const { channels } = await getChatOverview(http, packId)
   return channels.find(({ kind }) => kind === 'announcements')!.id
+}
+
+/** `member` must lead the den's channel, or have been admitted to it. */
+export async function getDenChannelId({ http, packId }: TestMember, denId: string) {
+  const { channels } = await getChatOverview(http, packId)
+  return channels.find((channel) => channel.denId === denId)!.id
+}
+
+export async function admitAllHouseholds({ http, packId }: TestMember) {
+  const { pendingAdmissions } = await getChatOverview(http, packId)
+  const ids = pendingAdmissions.map(({ id }) => id)
+  await admitHouseholds(http, packId, ids)
+}
+
+export async function postAnnouncement(
+  leader: TestMember,
+  body: string,
+  fields: Partial<MessageInputRequest> = {},
+) {
+  const channelId = await getAnnouncementsId(leader)
+  return postMessage(leader.http, { id: createUuid(), channelId, body, ...fields })
+}
+
+export function buildDatePoll(): PollInputRequest {
+  return {
+    kind: 'date',
+    options: [35, 36, 42].map(getDateFromToday),
+    eventTitle: 'Pack hike',
+    closesOn: getDateFromToday(5),
+  }
 }
 
 export async function createGroup(

@@ -16,7 +16,7 @@ from denlight.library.tests.support import CONTENT
 from denlight.packs.models import Den
 from tests.clients import VERSION_HEADERS, build_change, create_token
 from tests.images import encode_image
-from tests.scenario import UNREGISTERED_HOUSEHOLD_ID
+from tests.scenario import POLL_MESSAGE_ID, UNREGISTERED_HOUSEHOLD_ID
 
 SCHEMA = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")
 APPLICATION = get_wsgi_application()
@@ -67,6 +67,13 @@ def build_household_body(scenario):
 
 
 UNREGISTERED_PATH = {"householdId": UNREGISTERED_HOUSEHOLD_ID}
+
+
+def build_message_body(scenario):
+    return {"id": str(uuid4()), "channelId": str(scenario.group_message.channel_id), "body": "Hi"}
+
+
+POLL_PATH = {"messageId": POLL_MESSAGE_ID}
 PACK_BODY = {"name": "Riverside", "number": "42", "timeZone": "America/Denver"}
 RSVP_BODY = {"answer": "yes", "adults": 1, "scouts": 1, "siblingCount": 0}
 
@@ -149,14 +156,23 @@ OPERATIONS = {
     "leaveGroup": Row(MEMBER),
     "listMessages": Row(MEMBER, query={"since": 0}),
     "markChannelRead": Row(MEMBER, {"sequence": 1}),
-    "setChannelMuted": Row(MEMBER, {"isMuted": True}),
+    "setNotificationLevel": Row(MEMBER, {"level": "all"}),
+    "postMessage": Row(MEMBER._replace(removed=403), build_message_body),
     "reportMessage": Row(MEMBER, {"reason": "spam"}),
     "openDirectChannel": Row(
         LEADING, lambda scenario: {"userId": str(scenario.other_parent.user_id)}
     ),
     "saveGroup": Row(LEADING, {"name": "Bear den", "userIds": []}),
+    "updateGroup": Row(LEADING, {"name": "Derby crew"}),
+    "takeOverGroup": Row(LEADING),
     "deleteGroup": Row(LEADING),
+    "admitHouseholds": Row(LEADING, {"ids": [str(uuid4())]}),
     "deleteMessage": Row(LEADING),
+    # Pins and polls
+    "getNoticeBoard": Row(MEMBER),
+    "castBallot": Row(MEMBER, {"optionIndexes": [0]}, path_overrides=POLL_PATH),
+    "setPollClosed": Row(LEADING, {"isClosedEarly": True}, path_overrides=POLL_PATH),
+    "setMessagePinned": Row(LEADING, {"isPinned": True}, path_overrides=POLL_PATH),
     # Notifications
     "listNotifications": Row(ADULT),
     "markNotificationsRead": Row(ADULT, {"ids": [str(uuid4())]}),

@@ -7,9 +7,12 @@ from django.utils import timezone
 
 from denlight.accounts.models import User
 from denlight.chat.models import Channel, Message
+from denlight.chat.polls import cast_ballot
 from denlight.chat.services import block_user
 from denlight.chat.tests.support import (
+    build_poll,
     create_announcements,
+    create_den_channel,
     create_direct_channel,
     create_group,
     post_message,
@@ -53,13 +56,15 @@ from tests.factories import (
 
 UNREGISTERED_HOUSEHOLD_ID = uuid4()
 
+POLL_MESSAGE_ID = uuid4()
+
 
 @dataclass
 class Scenario:
     pack: Pack
     leader: Member
     parent: Member
-    # Shares no household and no channel with `parent`.
+    # Shares only a den's channel with `parent`, and has not posted in it.
     other_parent: Member
     household_profile: HouseholdProfile
     users_by_caller: dict[str, User | None]
@@ -109,6 +114,8 @@ def create_scenario(identity_token):
         library_item=create_item(),
         identity_token=identity_token,
     )
+    post_message(leader, scenario.announcements, message_id=POLL_MESSAGE_ID, poll=build_poll(pack))
+    _add_den_channel(scenario)
     add_rows(scenario)
     return scenario
 
@@ -186,13 +193,22 @@ def _add_household_rows(scenario, event):
     ChecklistColumnFactory(pack=pack, is_for_families=False, **checks)
 
 
+def _add_den_channel(scenario):
+    den = DenFactory(pack=scenario.pack)
+    for member in (scenario.parent, scenario.other_parent):
+        member.household.dens.create(den=den, scout_count=1, is_admitted=True)
+    post_message(scenario.leader, create_den_channel(den))
+
+
 def _add_chat_rows(scenario, member):
     leader = scenario.leader
     coleader = MemberFactory(pack=scenario.pack, role=Role.COLEADER)
     group = scenario.group_message.channel
     group.users.add(member.user)
     post_message(member, group)
-    post_message(coleader, scenario.announcements)
+    poll = build_poll(scenario.pack)
+    announcement = post_message(coleader, scenario.announcements, poll=poll, is_pinned=True)
+    cast_ballot(user=scenario.other_parent.user, message_id=announcement.id, option_indexes=[0])
     post_message(scenario.parent, create_direct_channel(scenario.parent, coleader))
     post_message(leader, create_group(leader, scenario.parent))
     post_message(leader, create_group(leader, scenario.other_parent))

@@ -9,12 +9,12 @@ from django.db import models
 from django.utils import timezone
 
 from denlight.accounts.models import User
-from denlight.chat.models import Message
+from denlight.chat.models import Channel, Message
 from denlight.chat.tests.support import create_direct_channel, post_message
 from denlight.checklists.models import Checklist, ChecklistColumn
 from denlight.event_notifications.tasks import notify_event_edits
 from denlight.events.models import Event, Rsvp, SignupClaim
-from denlight.meetings.models import Block, Meeting, Scout, Template
+from denlight.meetings.models import Block, Meeting, MeetingRun, Scout, Template
 from denlight.notifications.models import NotificationKind
 from denlight.notifications.tasks import deliver_broadcasts
 from denlight.notifications.tests.support import fetch_notifications
@@ -55,6 +55,10 @@ def mark_planning_records():
     Block.objects.update(**block_details)
     Template.objects.update(
         blocks=[{"type": "other", "title": MARKER, "minutes": 5, "notes": MARKER, **block_details}]
+    )
+    run_block = {"id": None, "type": "other", "title": MARKER, "presenter": MARKER, "minutes": 5}
+    MeetingRun.objects.update(
+        blocks=[{**run_block, "addedMinutes": 0, "elapsedMs": 0, "isSkipped": False}]
     )
     Meeting.objects.filter(published_at=None).update(title=MARKER)
     Block.objects.filter(meeting__published_at=None).update(title=MARKER)
@@ -126,6 +130,7 @@ def run_leader_actions(scenario):
     post_message(leader, create_direct_channel(leader, scenario.other_parent), MARKER)
     post_message(leader, create_direct_channel(leader, scenario.parent))
     release_spot_late(scenario.other_parent)
+    post_message(leader, Channel.objects.get(pack=scenario.pack, kind="den"))
     notify_event_edits()
     deliver_broadcasts()
     post_message(leader, scenario.announcements, LAST_MESSAGE_BODY)
@@ -178,7 +183,13 @@ async def test_socket_events_contain_nothing_private(scenario):
     await socket.disconnect()
 
     events = {json.loads(frame)["event"] for frame in frames}
-    assert events == {"channel:update", "message:new", "notification:new", "pack:changed"}
+    assert events == {
+        "channel:update",
+        "message:new",
+        "notification:new",
+        "notification:update",
+        "pack:changed",
+    }
     assert await database_sync_to_async(find_private_values)(scenario, str(frames)) == []
 
 

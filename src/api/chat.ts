@@ -3,9 +3,13 @@ import type {
   ChatOverview,
   Contact,
   GroupInputRequest,
+  Message,
+  MessageInputRequest,
   MessagePage,
   MessageReportInputRequest,
+  NotificationLevel,
   operations,
+  PatchedGroupUpdateRequest,
 } from '../generated/api'
 import type { HttpClient } from './httpClient'
 import { sendRequest } from './sendRequest'
@@ -29,12 +33,31 @@ export function openDirectChannel(
   })
 }
 
+export function admitHouseholds(http: HttpClient, packId: string, ids: string[]): Promise<void> {
+  return sendRequest(http, 'post', '/packs/{packId}/den-admissions', {
+    path: { packId },
+    body: { ids },
+  })
+}
+
 export function saveGroup(
   http: HttpClient,
   group: ChannelReference,
   body: GroupInputRequest,
 ): Promise<ChannelReference> {
   return sendRequest(http, 'put', '/packs/{packId}/groups/{channelId}', { path: group, body })
+}
+
+export function updateGroup(
+  http: HttpClient,
+  group: ChannelReference,
+  body: PatchedGroupUpdateRequest,
+): Promise<void> {
+  return sendRequest(http, 'patch', '/packs/{packId}/groups/{channelId}', { path: group, body })
+}
+
+export function takeOverGroup(http: HttpClient, group: ChannelReference): Promise<void> {
+  return sendRequest(http, 'post', '/packs/{packId}/groups/{channelId}/takeover', { path: group })
 }
 
 export function deleteGroup(http: HttpClient, group: ChannelReference): Promise<void> {
@@ -68,15 +91,19 @@ export function markChannelRead(
   })
 }
 
-export function setChannelMuted(
+export function setNotificationLevel(
   http: HttpClient,
   channelId: string,
-  isMuted: boolean,
+  level: NotificationLevel,
 ): Promise<void> {
-  return sendRequest(http, 'put', '/channels/{channelId}/mute', {
+  return sendRequest(http, 'put', '/channels/{channelId}/notification-level', {
     path: { channelId },
-    body: { isMuted },
+    body: { level },
   })
+}
+
+export function postMessage(http: HttpClient, body: MessageInputRequest): Promise<Message> {
+  return sendRequest(http, 'post', '/messages', { body })
 }
 
 export function deleteMessage(http: HttpClient, messageId: string): Promise<void> {

@@ -14,6 +14,8 @@ const ENUM_FALLBACKS: { [Name in EnumName]: (typeof ENUM_VALUES)[Name][number] |
     ItemKind: 'activity',
     Language: 'en',
     NotificationKind: 'other',
+    NotificationLevel: 'leaders',
+    PollKind: 'text',
     PostingRestrictionEnum: 'channel_read_only',
     RecordType: null,
     RejectionReason: 'invalid',

@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit'
 
 import { calendarImportSlice } from './calendarImport/calendarImportSlice'
 import { chatSlice } from './chat/chatSlice'
+import { noticeBoardsSlice } from './chat/noticeBoardsSlice'
 import { feedsSlice } from './feeds/feedsSlice'
 import { librarySlice } from './library/librarySlice'
 import { liveSlice } from './live/liveSlice'
@@ -23,6 +24,7 @@ export const rootReducer = combineSlices(
   librarySlice,
   liveSlice,
   membersSlice,
+  noticeBoardsSlice,
   notificationsSlice,
   packingSlice,
   packsSlice,

@@ -1,14 +1,19 @@
 import { v4 as createUuid } from 'uuid'
 
 import {
+  admitAllHouseholds,
+  buildDatePoll,
   createGroup,
   createPackWithGroup,
   getAnnouncementsId,
+  getDenChannelId,
+  postAnnouncement,
   postMessages,
   sendFrame,
 } from '../../dev/seeding/chat'
 import * as chatApi from '../../src/api/chat'
 import { setMemberMuted } from '../../src/api/members'
+import { castBallot, getNoticeBoard } from '../../src/api/noticeBoard'
 import { expect, test } from './fixtures'
 
 test('a parent is offered only leaders as contacts', async ({ api }) => {
@@ -116,4 +121,26 @@ test('the only leader of a group cannot leave it', async ({ api }) => {
     status: 409,
     code: 'last_group_leader',
   })
+})
+
+test("a household reads its den's channel only after admission", async ({ api }) => {
+  const leader = await api.createLeader()
+  const parent = await api.createParent(leader, 'Dana Wu', { dens: ['Wolf'] })
+  const channelId = await getDenChannelId(leader, parent.membership.dens![0]!.denId)
+  await expect(chatApi.listMessages(parent.http, channelId)).rejects.toMatchObject({ status: 404 })
+
+  await admitAllHouseholds(leader)
+
+  expect(await chatApi.listMessages(parent.http, channelId)).toMatchObject({ messages: [] })
+})
+
+test('simultaneous ballots total correctly', async ({ api }) => {
+  const leader = await api.createLeader()
+  const parents = await Promise.all(Array.from({ length: 6 }, () => api.createParent(leader)))
+  const { id } = await postAnnouncement(leader, 'Which day?', { poll: buildDatePoll() })
+
+  await Promise.all(parents.map(({ http }, index) => castBallot(http, id, [0, 1 + (index % 2)])))
+
+  const { polls } = await getNoticeBoard(leader.http, leader.packId)
+  expect(polls).toMatchObject([{ ballotCount: 6, ownOptionIndexes: [], voteCounts: [6, 3, 3] }])
 })

@@ -6,6 +6,7 @@ import {
 } from '../../dev/seeding/chat'
 import { deleteMessage, openDirectChannel } from '../../src/api/chat'
 import { removeMember, setMemberMuted } from '../../src/api/members'
+import { updateOwnDens } from '../../src/api/packs'
 import {
   getButton,
   getField,
@@ -34,6 +35,44 @@ test('a parent can start a direct message only with a leader @acceptance-8', asy
   await expect(page.getByText('Dana Wu')).toHaveCount(0)
   await expect(openDirectChannel(parent.http, packId, otherParent.user.id)).rejects.toMatchObject({
     status: 403,
+  })
+})
+
+test("a den's chat follows its families @den-chat", async ({ api, openPhone }) => {
+  const leader = await api.createLeader()
+  const leaderPage = await openPhone(leader)
+  const parent = await api.createParent(leader, 'Jordan Tate', { dens: ['Wolf'] })
+  await api.createParent(leader, 'Dana Wu', { dens: ['Wolf'] })
+  const parentPage = await openPhone(parent)
+
+  await test.step('a new family waits until a leader admits it', async () => {
+    await tapTab(parentPage, 'Chat')
+    await expect(getText(parentPage, 'Waiting for a leader to let you in')).toBeVisible()
+    await tapButton(leaderPage, 'Let all 2 in')
+    await expect(getButton(parentPage, /^Wolf den/)).toBeVisible()
+  })
+
+  await test.step("a leader's message notifies the family", async () => {
+    await tapButton(leaderPage, 'Chat')
+    await tapButton(leaderPage, /^Wolf den No messages/)
+    await submitMessage(leaderPage, 'Bring a shoebox tonight')
+    await tapTab(parentPage, 'Home')
+    await tapButton(parentPage, 'Notifications, 1 unread')
+    await tapButton(parentPage, /Maria Lopez in Wolf den/)
+    await expect(getMessages(parentPage)).toHaveText(['Bring a shoebox tonight'])
+  })
+
+  await test.step('a parent sees the leaders and no other family', async () => {
+    await tapButton(parentPage, 'Details')
+    await expect(getText(parentPage, 'Maria Lopez')).toBeVisible()
+    await expect(parentPage.getByText('Dana Wu')).toHaveCount(0)
+  })
+
+  await test.step('leaving the den closes its chat', async () => {
+    await updateOwnDens(parent.http, parent.packId, [])
+    await expect(
+      parentPage.getByRole('heading', { name: 'This conversation is gone' }),
+    ).toBeVisible()
   })
 })
 
@@ -151,5 +190,5 @@ test('deleting a group returns to the chat list', async ({ api, page }) => {
   await tapButton(page, 'Delete group')
   await tapButton(page.getByRole('dialog'), 'Delete group')
 
-  await expect(getText(page, /^Start a group for a den/)).toBeVisible()
+  await expect(getText(page, /^Each den gets its own chat/)).toBeVisible()
 })

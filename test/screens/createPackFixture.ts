@@ -1,5 +1,5 @@
 import { createFakeCredential } from '../../dev/fakeApi/createFakeApi'
-import { createPackWithGroup, postMessages } from '../../dev/seeding/chat'
+import { createPackWithGroup, postAnnouncement, postMessages } from '../../dev/seeding/chat'
 import { createChecklist } from '../../dev/seeding/checklists'
 import { buildDen } from '../../dev/seeding/dens'
 import { createUnregisteredHousehold } from '../../dev/seeding/households'
@@ -46,8 +46,10 @@ export async function createPackFixture() {
   await saveOwnRsvp(parent.http, event.id, buildRsvpValues())
   await claimSpot(parent.http, sheet.id)
   await postMessages(api, leader, channelId, 'Bring a flashlight')
+  const announcement = await postAnnouncement(leader, 'Start here', { isPinned: true })
   const invitePreview = await previewInvite((await api.createAdult()).http, leader.inviteCode)
   return {
+    announcement,
     api,
     channelId,
     checklist,

@@ -44,6 +44,10 @@ export const STACK_CASES: Record<string, ScreenCase> = {
     getParams: ({ den }) => ({ adventureId: 'bobcat-bear', denId: den.id }),
   },
   AgendaPreview: { expectedText: /Print agenda/, getParams: getMeetingParams },
+  AnnouncementEditor: {
+    expectedText: /Find a date/,
+    getParams: ({ announcement }) => ({ channelId: announcement.channelId }),
+  },
   AwardCreate: { expectedText: /Ava R/, getParams: getMeetingParams },
   AwardImport: {
     expectedText: /Liam T/,
@@ -59,6 +63,7 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   ChecklistPreview: { expectedText: /Print list/, getParams: getChecklistParams },
   Checklists: { expectedText: /Pack dues/ },
   ContactPicker: { expectedText: /Jordan Tate/, getParams: getPackParams },
+  DenAdmissions: { expectedText: /No one is waiting/ },
   DenAwards: { expectedText: /Nothing to hand out/, getParams: getDenParams },
   DenDetail: { expectedText: /0 of 8 adventures/, getParams: getDenParams },
   DenMakeUps: { expectedText: /Everyone is caught up/, getParams: getDenParams },
@@ -116,6 +121,10 @@ export const STACK_CASES: Record<string, ScreenCase> = {
     getParams: ({ invitePreview, leader }) => ({ code: leader.inviteCode, preview: invitePreview }),
   },
   ParentPreview: { expectedText: /Pinewood Derby/ },
+  PinnedAnnouncement: {
+    expectedText: /Start here/,
+    getParams: ({ announcement }) => ({ messageId: announcement.id }),
+  },
   PlanPicker: { expectedText: /Meeting plans/ },
   PosterPreview: { expectedText: /Print poster/ },
   ProgressPreview: { expectedText: /Print progress/, getParams: getDenParams },

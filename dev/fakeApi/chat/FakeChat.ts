@@ -5,19 +5,35 @@ import type {
   ChatUser,
   Message,
   MessageInputRequest,
+  NotificationLevel,
+  Poll,
   User,
 } from '../../../src/generated/api'
 import { type FakeBackend, type FakeMember, type FakeSocket, refuseRequest } from '../FakeBackend'
 import { createFakeNotifications } from '../fakeNotifications'
+import { FakeDenAccess, getDenRestriction } from './FakeDenAccess'
 
-type ChannelFields = Pick<Channel, 'id' | 'kind' | 'packId'> & { userIds: string[] }
+const NOTIFICATION_KINDS = {
+  announcements: 'announcement',
+  den: 'group_message',
+  direct: 'direct_message',
+  group: 'group_message',
+} as const
+
+type ChannelFields = Pick<Channel, 'id' | 'kind' | 'packId'> & { denId?: string; userIds: string[] }
+
+export type FakePoll = Omit<Poll, 'ballotCount' | 'ownOptionIndexes' | 'voteCounts'> & {
+  packId: string
+  /** The option indexes of each household. */
+  ballots: Map<string, number[]>
+}
 
 export type FakeChannel = ChannelFields & {
   name: string
   revision: number
   messages: Message[]
   readSequences: Map<User, number>
-  muteSettings: Map<User, boolean>
+  notificationLevels: Map<User, NotificationLevel>
 }
 
 /** The chat state and access rules that the fake's routes and sockets share. */
@@ -25,10 +41,14 @@ export class FakeChat {
   readonly channels = new Map<string, FakeChannel>()
   /** Each entry is "<blocking user id>/<blocked user id>". */
   readonly blocks = new Set<string>()
+  readonly pinnedMessageIds = new Set<string>()
+  readonly pollsByMessageId = new Map<string, FakePoll>()
+  readonly denAccess: FakeDenAccess
   private readonly backend: FakeBackend
 
   constructor(backend: FakeBackend) {
     this.backend = backend
+    this.denAccess = new FakeDenAccess(backend)
   }
 
   addChannelIfMissing(fields: ChannelFields): FakeChannel {
@@ -38,7 +58,7 @@ export class FakeChat {
       revision: 0,
       messages: [],
       readSequences: new Map(),
-      muteSettings: new Map(),
+      notificationLevels: new Map(),
     }
     this.channels.set(channel.id, channel)
     return channel
@@ -55,7 +75,21 @@ export class FakeChat {
     )
   }
 
-  listMembers({ kind, packId, userIds }: FakeChannel): FakeMember[] {
+  getMessage(token: string, messageId: string): Message {
+    const messages = this.listChannels(token).flatMap((channel) => channel.messages)
+    return messages.find(({ id }) => id === messageId) ?? refuseRequest(404, 'not_found')
+  }
+
+  isLeaderlessGroup(channel: FakeChannel): boolean {
+    return (
+      channel.kind === 'group' && this.listMembers(channel).every(({ role }) => role === 'parent')
+    )
+  }
+
+  listMembers({ denId, kind, packId, userIds }: FakeChannel): FakeMember[] {
+    if (denId) {
+      return this.denAccess.listMembers(packId, denId)
+    }
     return this.backend
       .listMembers(packId)
       .filter(({ user }) => kind === 'announcements' || userIds.includes(user.id))
@@ -69,6 +103,12 @@ export class FakeChat {
   getPostingRestriction(channel: FakeChannel, member: FakeMember): Channel['postingRestriction'] {
     if (member.mutedAt) {
       return 'member_muted'
+    }
+    if (channel.denId) {
+      return getDenRestriction(member.pack, channel.denId)
+    }
+    if (this.isLeaderlessGroup(channel)) {
+      return 'group_leaderless'
     }
     if (channel.kind !== 'direct') {
       return channel.kind === 'announcements' && member.role === 'parent' ? 'leader_required' : null
@@ -96,13 +136,13 @@ export class FakeChat {
     }
   }
 
-  private sendMessage(token: string, input: MessageInputRequest): void {
+  sendMessage(token: string, { eventId, isPinned, poll, ...input }: MessageInputRequest): Message {
     const channel = this.getChannel(token, input.channelId)
     const member = this.backend.getMember(token, channel.packId)
     const storedMessage = channel.messages.find(({ id }) => id === input.id)
     if (storedMessage) {
       this.backend.publishEvent([member.user], { event: 'message:new', payload: storedMessage })
-      return
+      return storedMessage
     }
     const restriction = this.getPostingRestriction(channel, member)
     if (restriction) {
@@ -111,6 +151,7 @@ export class FakeChat {
     channel.revision += 1
     const payload = {
       ...input,
+      eventId: eventId ?? null,
       sender: serializeChatUser(member.user),
       senderRole: member.role,
       sequence: channel.revision,
@@ -119,22 +160,36 @@ export class FakeChat {
     }
     channel.messages.push(payload)
     this.backend.publishEvent(this.listUsers(channel), { event: 'message:new', payload })
-    if (channel.kind !== 'group') {
-      this.notifyRecipients(channel, member.user, payload)
+    const { packId } = channel
+    if (poll) {
+      const fields = { messageId: input.id, packId, isClosedEarly: false, ballots: new Map() }
+      this.pollsByMessageId.set(input.id, { eventTitle: '', ...poll, ...fields })
     }
+    if (isPinned) {
+      this.pinnedMessageIds.add(input.id)
+    }
+    if (poll || isPinned) {
+      this.backend.publishPackChange(packId, 'notice_board')
+    }
+    this.notifyRecipients(channel, member.user, payload)
+    return payload
   }
 
+  /** Unlike the server, it leaves the name of a group or den out of the title. */
   private notifyRecipients(channel: FakeChannel, sender: User, message: Message): void {
-    const isDirect = channel.kind === 'direct'
+    const isAnnouncement = channel.kind === 'announcements'
+    const levels =
+      channel.kind === 'direct' || message.senderRole !== 'parent' ? ['all', 'leaders'] : ['all']
     const recipients = this.listMembers(channel)
-      .filter(({ user }) => user !== sender && !channel.muteSettings.get(user))
-      .filter(({ user }) => !isDirect || !this.blocks.has(`${user.id}/${sender.id}`))
+      .filter(({ user }) => user !== sender)
+      .filter(({ user }) => levels.includes(channel.notificationLevels.get(user) ?? 'leaders'))
+      .filter(({ user }) => isAnnouncement || !this.blocks.has(`${user.id}/${sender.id}`))
     const content = {
-      kind: isDirect ? 'direct_message' : 'announcement',
-      title: isDirect ? sender.displayName : `Announcement from ${sender.displayName}`,
+      kind: NOTIFICATION_KINDS[channel.kind],
+      title: isAnnouncement ? `Announcement from ${sender.displayName}` : sender.displayName,
       body: message.body,
       targetId: channel.id,
-    } as const
+    }
     createFakeNotifications(this.backend, recipients, content, message.id)
   }
 

@@ -1,13 +1,13 @@
 import { v5 as createNamedUuid } from 'uuid'
 
 import { groupBy, sortBy } from '../../../src/domain/collections'
-import { listHouseholdDenIds } from '../../../src/domain/dens/householdDens'
 import type { Channel, ChatUser, Contact } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, type FakeMember, refuseRequest } from '../FakeBackend'
+import { listFakeDens } from '../fakeDens'
+import { withdrawMemberNotifications } from '../fakeNotifications'
 import { type FakeChannel, type FakeChat, serializeChatUser } from './FakeChat'
-
-const GROUP_PATH = '/packs/{packId}/groups/{channelId}'
+import { serializeContacts } from './serializeContacts'
 
 export function createChannelRoutes(backend: FakeBackend, chat: FakeChat): Route[] {
   function listUsers(): ChatUser[] {
@@ -33,7 +33,8 @@ export function createChannelRoutes(backend: FakeBackend, chat: FakeChat): Route
       packId,
       revision,
       readSequence: channel.readSequences.get(member.user) ?? 0,
-      isMuted: channel.muteSettings.get(member.user) ?? false,
+      denId: channel.denId ?? null,
+      notificationLevel: channel.notificationLevels.get(member.user) ?? 'leaders',
       peer: listUsers().find((user) => user.id === peerId) ?? null,
       postingRestriction: chat.getPostingRestriction(channel, member),
     }
@@ -57,15 +58,42 @@ export function createChannelRoutes(backend: FakeBackend, chat: FakeChat): Route
         packId,
         userIds: [],
       })
-      return {
-        channels: chat
-          .listChannels(token)
-          .filter((channel) => channel.packId === packId)
-          .map((channel) => serializeChannel(channel, member)),
-        blockedUsers: listUsers().filter(({ id }) => chat.blocks.has(`${member.user.id}/${id}`)),
-        familyReadSequences:
-          member.role === 'parent' ? [] : listFamilyReadSequences(announcements, member),
+      for (const { id: denId } of listFakeDens(member.pack)) {
+        chat.addChannelIfMissing({
+          id: createNamedUuid(denId, packId),
+          denId,
+          kind: 'den',
+          packId,
+          userIds: [],
+        })
       }
+      const channels = chat.listChannels(token).filter((channel) => channel.packId === packId)
+      const senderIds = channels.flatMap(({ messages }) => messages.map(({ sender }) => sender?.id))
+      const isLeading = member.role !== 'parent'
+      return {
+        channels: channels.map((channel) => serializeChannel(channel, member)),
+        blockedUsers: listUsers().filter(({ id }) => chat.blocks.has(`${member.user.id}/${id}`)),
+        senders: backend
+          .listMembers(packId)
+          .filter(({ role, user }) => role !== 'parent' || senderIds.includes(user.id))
+          .map(({ role, title, user }) => ({
+            ...serializeChatUser(user),
+            title: role === 'parent' ? '' : title,
+          })),
+        pendingAdmissions: isLeading ? chat.denAccess.listPendingAdmissions(member.pack) : [],
+        leaderlessGroups: [...chat.channels.values()]
+          .filter(
+            (channel) => isLeading && channel.packId === packId && chat.isLeaderlessGroup(channel),
+          )
+          .map(({ id, name }) => ({ id, name })),
+        familyReadSequences: isLeading ? listFamilyReadSequences(announcements, member) : [],
+      }
+    }),
+
+    defineRoute('post', '/packs/{packId}/den-admissions', ({ body, path, token }) => {
+      backend.getLeadingMember(token, path.packId)
+      body.ids.forEach((id) => chat.denAccess.admissionIds.add(id))
+      backend.publishPackChange(path.packId, 'channels')
     }),
 
     defineRoute('get', '/packs/{packId}/contacts', ({ path, token }) =>
@@ -82,60 +110,24 @@ export function createChannelRoutes(backend: FakeBackend, chat: FakeChat): Route
       return { channelId, packId }
     }),
 
-    defineRoute('put', GROUP_PATH, ({ body, path, token }) => {
-      const userIds = [backend.getLeadingMember(token, path.packId).user.id, ...body.userIds]
-      chat.addChannelIfMissing({ id: path.channelId, kind: 'group', packId: path.packId, userIds })
-      const channel = chat.getChannel(token, path.channelId)
-      chat.publishUpdate({ ...channel, userIds: [...channel.userIds, ...userIds] })
-      Object.assign(channel, { name: body.name.trim(), userIds })
-      return path
-    }),
-
-    defineRoute('delete', GROUP_PATH, ({ path, token }) => {
-      backend.getLeadingMember(token, path.packId)
-      chat.publishUpdate(chat.getChannel(token, path.channelId))
-      chat.channels.delete(path.channelId)
-    }),
-
-    defineRoute('get', `${GROUP_PATH}/members`, ({ path, token }) =>
-      serializeContacts(
-        backend.getMember(token, path.packId),
-        chat.listMembers(chat.getChannel(token, path.channelId)),
-      ),
-    ),
-
-    defineRoute('post', `${GROUP_PATH}/leave`, ({ path, token }) => {
-      const member = backend.getMember(token, path.packId)
-      const channel = chat.getChannel(token, path.channelId)
-      const leaders = chat.listMembers(channel).filter(({ role }) => role !== 'parent')
-      if (leaders.length === 1 && leaders.includes(member)) {
-        refuseRequest(409, 'last_group_leader')
-      }
-      chat.publishUpdate(channel)
-      channel.userIds = channel.userIds.filter((id) => id !== member.user.id)
-    }),
-
-    defineRoute('put', '/channels/{channelId}/mute', ({ body, path, token }) => {
-      chat.getChannel(token, path.channelId).muteSettings.set(backend.getUser(token), body.isMuted)
+    defineRoute('put', '/channels/{channelId}/notification-level', ({ body, path, token }) => {
+      chat
+        .getChannel(token, path.channelId)
+        .notificationLevels.set(backend.getUser(token), body.level)
     }),
 
     defineRoute('put', '/blocked-users/{userId}', ({ path, token }) => {
       chat.blocks.add(`${backend.getAdult(token).id}/${path.userId}`)
+      const channels = chat.listChannels(token).filter(({ kind }) => kind !== 'announcements')
+      for (const { messages, packId } of channels) {
+        for (const { id } of messages.filter(({ sender }) => sender?.id === path.userId)) {
+          withdrawMemberNotifications(backend, backend.getMember(token, packId), id)
+        }
+      }
     }),
 
     defineRoute('delete', '/blocked-users/{userId}', ({ path, token }) => {
       chat.blocks.delete(`${backend.getAdult(token).id}/${path.userId}`)
     }),
   ]
-}
-
-function serializeContacts(caller: FakeMember, members: FakeMember[]): Contact[] {
-  const contacts = members.map(({ dens, ledDenIds, role, title, user }) => ({
-    ...serializeChatUser(user),
-    role,
-    title,
-    ledDenIds,
-    denIds: caller.role === 'parent' ? [] : listHouseholdDenIds(dens),
-  }))
-  return sortBy(contacts, ({ displayName }) => displayName)
 }

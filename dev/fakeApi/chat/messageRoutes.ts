@@ -1,17 +1,13 @@
 import { MESSAGE_PAGE_SIZE } from '../../../src/domain/limits'
-import type { Message } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, refuseRequest } from '../FakeBackend'
 import { getFakeNotifications, withdrawFakeNotifications } from '../fakeNotifications'
 import type { FakeChat } from './FakeChat'
 
 export function createMessageRoutes(backend: FakeBackend, chat: FakeChat): Route[] {
-  function getMessage(token: string, messageId: string): Message {
-    const messages = chat.listChannels(token).flatMap((channel) => channel.messages)
-    return messages.find(({ id }) => id === messageId) ?? refuseRequest(404, 'not_found')
-  }
-
   return [
+    defineRoute('post', '/messages', ({ body, token }) => chat.sendMessage(token, body)),
+
     defineRoute('get', '/channels/{channelId}/messages', ({ path, query, token }) => {
       const { before = Infinity, since = Infinity } = query
       const { messages, revision } = chat.getChannel(token, path.channelId)
@@ -34,7 +30,7 @@ export function createMessageRoutes(backend: FakeBackend, chat: FakeChat): Route
     }),
 
     defineRoute('delete', '/messages/{messageId}', ({ path, token }) => {
-      const message = getMessage(token, path.messageId)
+      const message = chat.getMessage(token, path.messageId)
       const channel = chat.getChannel(token, message.channelId)
       if (message.sender && message.sender.id !== backend.getUser(token).id) {
         if (channel.kind === 'direct') {
@@ -43,14 +39,17 @@ export function createMessageRoutes(backend: FakeBackend, chat: FakeChat): Route
         backend.getLeadingMember(token, channel.packId)
       }
       channel.revision += 1
-      Object.assign(message, { sender: null, body: '', revision: channel.revision })
+      Object.assign(message, { sender: null, body: '', eventId: null, revision: channel.revision })
+      chat.pinnedMessageIds.delete(message.id)
+      chat.pollsByMessageId.delete(message.id)
+      backend.publishPackChange(channel.packId, 'notice_board')
       chat.publishUpdate(channel)
       withdrawFakeNotifications(backend, channel.packId, message.id)
     }),
 
     // The fake has no moderators, so it only checks access.
     defineRoute('put', '/messages/{messageId}/report', ({ path, token }) => {
-      getMessage(token, path.messageId)
+      chat.getMessage(token, path.messageId)
     }),
   ]
 }

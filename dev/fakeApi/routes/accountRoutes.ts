@@ -74,7 +74,13 @@ export function createAccountRoutes(backend: FakeBackend): Route[] {
 
     defineRoute('get', '/me', ({ token }) => backend.getUser(token)),
 
-    defineRoute('put', '/me', ({ body, token }) => Object.assign(backend.getUser(token), body)),
+    defineRoute('put', '/me', ({ body, token }) => {
+      const user = Object.assign(backend.getUser(token), body)
+      for (const { pack } of [...backend.members].filter((member) => member.user === user)) {
+        backend.publishPackChange(pack.profile.id, 'members')
+      }
+      return user
+    }),
 
     defineRoute('post', '/me/adult-confirmation', ({ token }) => {
       const user = backend.getUser(token)

@@ -44,6 +44,9 @@ export function createSyncRoutes(backend: FakeBackend): Route[] {
     pack.history.push(writer.tables)
     moveMergedDenMembers(backend, pack)
     backend.publishPackChange(pack.profile.id, 'records', 'feed')
+    if (batch.changes.some(({ recordType }) => recordType === 'den')) {
+      backend.publishPackChange(pack.profile.id, 'channels')
+    }
     notifyRecordChanges(backend, sender)
     return rejections
   }

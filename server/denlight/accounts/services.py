@@ -86,11 +86,6 @@ def confirm_adult(*, user: User) -> None:
         user.save(update_fields=["adult_confirmed_at"])
 
 
-def rename_user(*, user: User, display_name: str) -> None:
-    user.display_name = display_name
-    user.save(update_fields=["display_name"])
-
-
 def _verify_identity_token(provider: str, identity_token: str, nonce: str) -> Identity:
     try:
         if provider == Provider.APPLE:

@@ -10,7 +10,6 @@ from denlight.accounts.authentication import get_request_session, get_request_us
 from denlight.accounts.serializers import (
     SessionInputSerializer,
     SessionSerializer,
-    UserInputSerializer,
     UserSerializer,
 )
 from denlight.common.serializers import validate_input
@@ -47,22 +46,6 @@ class OtherSessionsView(APIView):
     def delete(self, request: Request) -> Response:
         services.revoke_other_sessions(session=get_request_session(request))
         return Response(status=204)
-
-
-class ProfileView(APIView):
-    permission_classes = [IsAuthenticated]
-
-    @extend_schema(operation_id="getProfile", responses=UserSerializer)
-    def get(self, request: Request) -> Response:
-        return Response(UserSerializer(get_request_user(request)).data)
-
-    @extend_schema(
-        operation_id="updateProfile", request=UserInputSerializer, responses=UserSerializer
-    )
-    def put(self, request: Request) -> Response:
-        user = get_request_user(request)
-        services.rename_user(user=user, **validate_input(UserInputSerializer, request.data))
-        return Response(UserSerializer(user).data)
 
 
 class AdultConfirmationView(APIView):

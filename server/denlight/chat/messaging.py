@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import F, OuterRef, QuerySet, Subquery
+from django.http import Http404
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -16,39 +17,63 @@ from denlight.chat.access import (
     select_channels,
 )
 from denlight.chat.limits import MAX_MESSAGES_PER_MINUTE
-from denlight.chat.models import Channel, ChannelKind, Message, MessageReport, UserBlock
+from denlight.chat.models import Channel, ChannelKind, Message, MessageReport, Poll, UserBlock
+from denlight.chat.notice_board import set_message_pinned
 from denlight.chat.notifications import notify_recipients
-from denlight.chat.realtime import list_recipient_ids, publish_channel_updates, publish_message
+from denlight.chat.polls import PollInput, create_poll
+from denlight.chat.realtime import publish_channel_updates, publish_message
 from denlight.common.errors import ApiError
 from denlight.common.word_filter import check_words
 from denlight.notifications.services import withdraw_notifications
 from denlight.packs.access import get_leading_member
-from denlight.packs.models import Member
+from denlight.packs.models import LEADING_ROLES, Member
+from denlight.packs.realtime import PackTopic, publish_pack_change
+
+# The members of one channel.
+RolesByUserId = dict[UUID, str]
 
 
 @transaction.atomic
-def send_message(*, user: User, channel_id: UUID, message_id: UUID, body: str) -> Message:
+def send_message(
+    *,
+    user: User,
+    channel_id: UUID,
+    message_id: UUID,
+    body: str,
+    event_id: UUID | None = None,
+    poll: PollInput | None = None,
+    is_pinned: bool = False,
+) -> Message:
     """Repeating a `message_id` stores nothing, and confirms the stored message to the sender."""
     channel = lock_channel(channel_id)
-    member = _get_sending_member(user, channel)
+    roles = dict(select_channel_members(channel).values_list("user_id", "role"))
+    member = _get_sending_member(user, channel, roles)
     if stored_message := Message.objects.filter(id=message_id).first():
-        if stored_message.channel_id != channel.id or stored_message.sender not in (user, None):
-            raise ApiError(409, "message_id_conflict", f"Message id {message_id} is in use.")
+        _check_repetition(stored_message, user, channel, body)
         publish_message(stored_message, [user.id])
         return stored_message
-    _check_posting_restriction(member, channel)
+    _check_posting_restriction(member, channel, roles)
     _check_message_rate(user)
-    check_words(body)
+    if channel.kind != ChannelKind.ANNOUNCEMENTS and (event_id or poll or is_pinned):
+        raise ApiError(400, "invalid", "Only an announcement takes eventId, poll and isPinned.")
+    # A direct message may quote abuse in order to report it to a leader.
+    if channel.kind != ChannelKind.DIRECT:
+        check_words(body)
     sequence = _increment_revision(channel)
     message = channel.messages.create(
         id=message_id,
         sender=user,
         sender_role=member.role,
         body=body,
+        event_id=event_id,
         sequence=sequence,
         revision=sequence,
     )
-    publish_message(message, list_recipient_ids(channel))
+    publish_message(message, roles.keys())
+    if poll:
+        create_poll(message=message, values=poll)
+    if is_pinned:
+        set_message_pinned(user=user, message_id=message.id, is_pinned=True)
     notify_recipients(message=message, sender=member)
     return message
 
@@ -75,8 +100,16 @@ def erase_messages(*, messages: QuerySet[Message]) -> None:
         revision=F("revision") + 1, updated_at=timezone.now()
     )
     revision = Subquery(Channel.objects.filter(id=OuterRef("channel_id")).values("revision"))
-    messages.filter(channel__in=locked_channels).update(sender=None, body="", revision=revision)
+    erased_messages = messages.filter(channel__in=locked_channels)
+    polls = Poll.objects.filter(message__in=erased_messages)
+    # The lock waits for a ballot that is being cast, so that the delete includes it.
+    list(polls.select_for_update())
+    polls.delete()
+    erased_messages.update(sender=None, body="", event_id=None, pinned_at=None, revision=revision)
     publish_channel_updates(locked_channels)
+    for channel in locked_channels:
+        if channel.kind == ChannelKind.ANNOUNCEMENTS:
+            publish_pack_change(channel.pack_id, PackTopic.NOTICE_BOARD)
 
 
 def report_message(*, user: User, message_id: UUID, reason: str) -> None:
@@ -110,22 +143,32 @@ def _get_message(user: User, message_id: UUID) -> Message:
     return get_object_or_404(Message, id=message_id, channel__in=select_channels(user))
 
 
-def _get_sending_member(user: User, channel: Channel) -> Member:
-    if user.memberships.filter(pack_id=channel.pack_id, removed_at__isnull=False).exists():
+def _get_sending_member(user: User, channel: Channel, roles: RolesByUserId) -> Member:
+    member = get_object_or_404(user.memberships, pack_id=channel.pack_id)
+    if member.removed_at:
         raise ApiError(403, "member_removed", "The account was removed from this pack.")
-    return get_object_or_404(select_channel_members(channel), user=user)
+    if user.id not in roles:
+        raise Http404
+    return member
 
 
-def _check_posting_restriction(member: Member, channel: Channel) -> None:
-    peer = None
-    if channel.kind == ChannelKind.DIRECT:
-        peer = select_channel_members(channel).exclude(id=member.id).first()
+def _check_repetition(stored_message: Message, user: User, channel: Channel, body: str) -> None:
+    is_deleted = stored_message.sender_id is None
+    is_equal = stored_message.sender_id == user.id and stored_message.body == body
+    if stored_message.channel_id != channel.id or not (is_deleted or is_equal):
+        raise ApiError(409, "message_id_conflict", f"Message id {stored_message.id} is in use.")
+
+
+def _check_posting_restriction(member: Member, channel: Channel, roles: RolesByUserId) -> None:
     blocks = UserBlock.objects.filter(user_id=member.user_id)
     restriction = get_posting_restriction(
         channel=channel,
         member=member,
-        peer=peer,
-        is_peer_blocked=peer is not None and blocks.filter(blocked_user_id=peer.user_id).exists(),
+        has_leader=any(role in LEADING_ROLES for role in roles.values()),
+        has_peer=len(roles) > 1,
+        is_peer_blocked=(
+            channel.kind == ChannelKind.DIRECT and blocks.filter(blocked_user_id__in=roles).exists()
+        ),
     )
     if restriction:
         raise ApiError(403, restriction.value, restriction.label)

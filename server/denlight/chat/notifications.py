@@ -1,30 +1,72 @@
+from uuid import UUID
+
 from denlight.accounts.models import User
 from denlight.chat.access import select_channel_members
-from denlight.chat.models import Channel, ChannelKind, Message
-from denlight.notifications.models import Notification, NotificationKind
-from denlight.notifications.services import create_notifications, mark_notifications_read
+from denlight.chat.models import Channel, ChannelKind, Message, NotificationLevel
+from denlight.notifications.models import Broadcast, Notification, NotificationKind
+from denlight.notifications.services import (
+    create_notifications,
+    mark_notifications_read,
+    withdraw_user_notifications,
+)
 from denlight.packs.models import Member
+from denlight.packs.ranks import format_den_name
+
+NOTIFICATION_KINDS: dict[str, NotificationKind] = {
+    ChannelKind.ANNOUNCEMENTS: NotificationKind.ANNOUNCEMENT,
+    ChannelKind.DEN: NotificationKind.GROUP_MESSAGE,
+    ChannelKind.GROUP: NotificationKind.GROUP_MESSAGE,
+    ChannelKind.DIRECT: NotificationKind.DIRECT_MESSAGE,
+}
 
 
 def notify_recipients(*, message: Message, sender: Member) -> None:
-    """Group messages notify nobody. A block silences direct messages, but not announcements."""
+    """Follows each member's NotificationLevel. A block silences everything but announcements."""
     channel = message.channel
-    if channel.kind == ChannelKind.GROUP:
-        return
-    is_direct = channel.kind == ChannelKind.DIRECT
-    muting_user_ids = channel.read_states.filter(is_muted=True).values("user_id")
-    recipients = select_channel_members(channel).exclude(user_id__in=muting_user_ids)
-    if is_direct:
+    recipients = select_channel_members(channel)
+    if sender.is_leading or channel.kind == ChannelKind.DIRECT:
+        opt_outs = channel.read_states.filter(notification_level=NotificationLevel.NONE)
+        recipients = recipients.exclude(user_id__in=opt_outs.values("user_id"))
+    else:
+        opt_ins = channel.read_states.filter(notification_level=NotificationLevel.ALL)
+        # Most channels have none, and this query costs less than the one for the recipients.
+        if not opt_ins.exists():
+            return
+        recipients = recipients.filter(user_id__in=opt_ins.values("user_id"))
+    if channel.kind != ChannelKind.ANNOUNCEMENTS:
         recipients = recipients.exclude(user_id__in=sender.user.blocked_by.values("user_id"))
-    name = sender.user.display_name
     create_notifications(
         sender=sender,
         recipient_ids=recipients.values_list("id", flat=True),
-        kind=NotificationKind.DIRECT_MESSAGE if is_direct else NotificationKind.ANNOUNCEMENT,
-        title=name if is_direct else f"Announcement from {name}",
+        kind=NOTIFICATION_KINDS[channel.kind],
+        title=_format_title(channel, sender.user),
         body=message.body,
         subject_id=message.id,
         target_id=channel.id,
+    )
+
+
+def update_notification_titles(*, sender: User) -> None:
+    """Gives the notifications of the messages of `sender` that user's current name."""
+    messages = Message.objects.filter(sender=sender)
+    broadcasts = list(
+        Broadcast.objects.filter(subject_id__in=messages.values("id")).only("target_id")
+    )
+    channels = Channel.objects.filter(id__in=[broadcast.target_id for broadcast in broadcasts])
+    titles: dict[UUID | None, str] = {
+        channel.id: _format_title(channel, sender)
+        for channel in channels.select_related("den", "pack")
+    }
+    for broadcast in broadcasts:
+        broadcast.title = titles.get(broadcast.target_id, sender.display_name)
+    Broadcast.objects.bulk_update(broadcasts, ["title"])
+
+
+def withdraw_blocked_notifications(*, user: User, blocked_user: User) -> None:
+    messages = Message.objects.filter(sender=blocked_user)
+    broadcasts = Broadcast.objects.filter(subject_id__in=messages.values("id"))
+    withdraw_user_notifications(
+        user=user, broadcasts=broadcasts.exclude(kind=NotificationKind.ANNOUNCEMENT)
     )
 
 
@@ -33,3 +75,12 @@ def mark_channel_notifications_read(*, user: User, channel: Channel) -> None:
         member__user=user, broadcast__target_id=channel.id, is_read=False
     )
     mark_notifications_read(user=user, ids=list(unread_notifications.values_list("id", flat=True)))
+
+
+def _format_title(channel: Channel, sender: User) -> str:
+    if channel.kind == ChannelKind.ANNOUNCEMENTS:
+        return f"Announcement from {sender.display_name}"
+    if channel.kind == ChannelKind.DIRECT:
+        return sender.display_name
+    channel_name = format_den_name(channel.den, channel.pack) if channel.den else channel.name
+    return f"{sender.display_name} in {channel_name}"

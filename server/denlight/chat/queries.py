@@ -1,13 +1,24 @@
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from uuid import UUID
 
-from django.db.models import Max, Q, QuerySet
+from django.db.models import Exists, Max, OuterRef, Q, QuerySet
+from django.shortcuts import get_object_or_404
 
 from denlight.accounts.models import User
-from denlight.chat.access import PostingRestriction, get_posting_restriction, select_channels
+from denlight.chat.access import (
+    PostingRestriction,
+    get_den_restriction,
+    get_posting_restriction,
+    select_channel_members,
+    select_channels,
+    select_leaderless_groups,
+)
+from denlight.chat.admissions import PendingAdmission, list_pending_admissions
+from denlight.chat.den_access import select_den_leaders
 from denlight.chat.limits import MESSAGE_PAGE_SIZE
 from denlight.chat.models import Channel, ChannelKind, Message, ReadState
-from denlight.packs.models import LEADING_ROLES, Household, Member
+from denlight.packs.models import LEADING_ROLES, Den, Household, Member
 
 
 @dataclass
@@ -24,7 +35,11 @@ class MemberChannel:
 class ChatOverview:
     channels: list[MemberChannel]
     blocked_users: list[User]
-    family_read_sequences: list[int]
+    senders: Iterable[Member]
+    # Only leaders and coleaders receive these.
+    pending_admissions: list[PendingAdmission] = field(default_factory=list)
+    leaderless_groups: list[Channel] = field(default_factory=list)
+    family_read_sequences: list[int] = field(default_factory=list)
 
 
 @dataclass
@@ -35,18 +50,20 @@ class MessagePage:
 
 
 def load_overview(*, member: Member) -> ChatOverview:
-    """Creates the pack's announcements channel on first use."""
+    """Creates the announcements channel and each den's channel on first use."""
     announcements, _ = Channel.objects.get_or_create(
         pack_id=member.pack_id, kind=ChannelKind.ANNOUNCEMENTS
     )
+    _create_den_channels(member.pack_id)
     blocked_users = list(User.objects.filter(blocked_by__user=member.user).order_by("display_name"))
-    return ChatOverview(
-        channels=_list_channels(member, blocked_users),
-        blocked_users=blocked_users,
-        family_read_sequences=(
-            _list_family_read_sequences(member, announcements) if member.is_leading else []
-        ),
-    )
+    leaderless_groups = list(select_leaderless_groups(member.pack_id).order_by("name"))
+    channels = _list_channels(member, blocked_users, leaderless_groups)
+    overview = ChatOverview(channels, blocked_users, _select_senders(member, channels))
+    if member.is_leading:
+        overview.pending_admissions = list_pending_admissions(leader=member)
+        overview.leaderless_groups = leaderless_groups
+        overview.family_read_sequences = _list_family_read_sequences(member, announcements)
+    return overview
 
 
 def load_messages(
@@ -73,8 +90,42 @@ def select_contacts(*, member: Member) -> QuerySet[Member]:
     return others if member.is_leading else others.filter(role__in=LEADING_ROLES)
 
 
-def _list_channels(member: Member, blocked_users: list[User]) -> list[MemberChannel]:
-    channels = select_channels(member.user).filter(pack_id=member.pack_id).order_by("-updated_at")
+def select_visible_members(*, member: Member, channel_id: UUID) -> QuerySet[Member]:
+    """The members of a group or a den's channel. In a den's, a parent sees only its leaders."""
+    channels = select_channels(member.user).filter(kind__in=[ChannelKind.DEN, ChannelKind.GROUP])
+    channel = get_object_or_404(channels, id=channel_id, pack_id=member.pack_id)
+    if channel.den and not member.is_leading:
+        return select_den_leaders(channel.den)
+    return select_channel_members(channel)
+
+
+def _create_den_channels(pack_id: UUID) -> None:
+    dens = Den.objects.filter(pack_id=pack_id, channel=None)
+    channels = [
+        Channel(pack_id=pack_id, kind=ChannelKind.DEN, den=den) for den in dens.order_by("id")
+    ]
+    Channel.objects.bulk_create(channels, ignore_conflicts=True)
+
+
+def _select_senders(member: Member, channels: list[MemberChannel]) -> QuerySet[Member]:
+    """Those who lead the pack, and anyone with a message in `channels`."""
+    messages = Message.objects.filter(
+        sender=OuterRef("user"), channel__in=[entry.channel for entry in channels]
+    )
+    members = Member.objects.filter(pack_id=member.pack_id).select_related("user").order_by("id")
+    return members.filter(Q(role__in=LEADING_ROLES) | Exists(messages))
+
+
+def _list_channels(
+    member: Member, blocked_users: list[User], leaderless_groups: list[Channel]
+) -> list[MemberChannel]:
+    """Leaves out the channel of an ended or merged den if it has no messages."""
+    readable_channels = select_channels(member.user).filter(pack_id=member.pack_id)
+    channels = [
+        channel
+        for channel in readable_channels.select_related("den").order_by("-updated_at")
+        if channel.revision or not (channel.den and get_den_restriction(channel.den, member.pack))
+    ]
     direct_ids = [channel.id for channel in channels if channel.kind == ChannelKind.DIRECT]
     peer_links = Channel.users.through.objects.filter(channel_id__in=direct_ids).exclude(
         user=member.user
@@ -86,10 +137,16 @@ def _list_channels(member: Member, blocked_users: list[User]) -> list[MemberChan
 
     def build_member_channel(channel: Channel) -> MemberChannel:
         peer = peers.get(channel.id)
+        peer_member = peer_members.get(peer.id) if peer else None
+        if peer_member:
+            has_leader = member.is_leading or peer_member.is_leading
+        else:
+            has_leader = channel not in leaderless_groups
         restriction = get_posting_restriction(
             channel=channel,
             member=member,
-            peer=peer_members.get(peer.id) if peer else None,
+            has_leader=has_leader,
+            has_peer=peer_member is not None,
             is_peer_blocked=peer in blocked_users,
         )
         return MemberChannel(channel, read_states.get(channel.id) or ReadState(), peer, restriction)

@@ -4,8 +4,9 @@ from uuid import UUID
 from rest_framework import serializers
 
 from denlight.chat.access import PostingRestriction
-from denlight.chat.limits import MAX_MESSAGE_LENGTH
-from denlight.chat.models import ChannelKind, Message, MessageReportReason
+from denlight.chat.limits import MAX_ADMISSIONS_PER_REQUEST, MAX_MESSAGE_LENGTH
+from denlight.chat.models import ChannelKind, Message, MessageReportReason, NotificationLevel
+from denlight.chat.poll_serializers import PollInputSerializer, PollSerializer
 from denlight.common.limits import MAX_MEMBERS_PER_PACK, MAX_NAME_LENGTH
 from denlight.common.schema import register_socket_payload
 from denlight.common.serializers import CamelCaseModelSerializer
@@ -16,6 +17,18 @@ from denlight.packs.serializers import create_led_den_ids_field
 class ChatUserSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     displayName = serializers.CharField(source="display_name")
+
+
+class SenderProfileSerializer(serializers.Serializer[Any]):
+    """The current name of someone whose messages a phone may have cached. `id` is the user id."""
+
+    id = serializers.UUIDField(source="user_id")
+    displayName = serializers.CharField(source="user.display_name")
+    title = serializers.SerializerMethodField()
+
+    def get_title(self, member: Member) -> str:
+        """Empty for a parent."""
+        return member.title if member.is_leading else ""
 
 
 class ContactSerializer(serializers.Serializer[Any]):
@@ -40,20 +53,39 @@ class ChannelSerializer(serializers.Serializer[Any]):
     packId = serializers.UUIDField(source="channel.pack_id")
     kind = serializers.ChoiceField(ChannelKind.choices, source="channel.kind")
     name = serializers.CharField(source="channel.name")
+    denId = serializers.UUIDField(source="channel.den_id", allow_null=True)
     revision = serializers.IntegerField(source="channel.revision")
     readSequence = serializers.IntegerField(source="read_state.read_sequence")
-    isMuted = serializers.BooleanField(source="read_state.is_muted")
+    notificationLevel = serializers.ChoiceField(
+        NotificationLevel.choices, source="read_state.notification_level"
+    )
     peer = ChatUserSerializer(allow_null=True)
     postingRestriction = serializers.ChoiceField(
         PostingRestriction.choices, source="posting_restriction", allow_null=True
     )
 
 
+class PendingAdmissionSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    denId = serializers.UUIDField(source="den_id")
+    householdId = serializers.UUIDField(source="household_id")
+    memberNames = serializers.ListField(source="member_names", child=serializers.CharField())
+
+
+class LeaderlessGroupSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+
+
 class ChatOverviewSerializer(serializers.Serializer[Any]):
-    """`familyReadSequences` has one entry per other household, and is empty for parents."""
+    """`familyReadSequences` has one entry per other household. It is empty for parents, as are
+    `pendingAdmissions` and `leaderlessGroups`."""
 
     channels = ChannelSerializer(many=True)
     blockedUsers = ChatUserSerializer(source="blocked_users", many=True)
+    senders = SenderProfileSerializer(many=True)
+    pendingAdmissions = PendingAdmissionSerializer(source="pending_admissions", many=True)
+    leaderlessGroups = LeaderlessGroupSerializer(source="leaderless_groups", many=True)
     familyReadSequences = serializers.ListField(
         source="family_read_sequences", child=serializers.IntegerField()
     )
@@ -80,6 +112,7 @@ class MessageSerializer(CamelCaseModelSerializer[Message]):
             "sender",
             "senderRole",
             "body",
+            "eventId",
             "sequence",
             "revision",
             "sentAt",
@@ -92,6 +125,11 @@ class MessagePageSerializer(serializers.Serializer[Any]):
     messages = MessageSerializer(many=True)
     revision = serializers.IntegerField()
     isDelta = serializers.BooleanField(source="is_delta")
+
+
+class NoticeBoardSerializer(serializers.Serializer[Any]):
+    pinnedMessages = MessageSerializer(source="pinned_messages", many=True)
+    polls = PollSerializer(many=True)
 
 
 @register_socket_payload
@@ -112,8 +150,17 @@ class MessageIdSerializer(serializers.Serializer[Any]):
 
 @register_socket_payload
 class MessageInputSerializer(MessageIdSerializer):
+    """Only an announcement takes `eventId`, `poll` and `isPinned`."""
+
     channelId = serializers.UUIDField(source="channel_id")
     body = serializers.CharField(max_length=MAX_MESSAGE_LENGTH)
+    eventId = serializers.UUIDField(source="event_id", required=False)
+    poll = PollInputSerializer(required=False)
+    isPinned = serializers.BooleanField(source="is_pinned", required=False)
+
+
+class PinInputSerializer(serializers.Serializer[Any]):
+    isPinned = serializers.BooleanField(source="is_pinned")
 
 
 class MessageQuerySerializer(serializers.Serializer[Any]):
@@ -121,10 +168,27 @@ class MessageQuerySerializer(serializers.Serializer[Any]):
     before = serializers.IntegerField(required=False, min_value=0)
 
 
+class UserIdListField(serializers.ListField):
+    child = serializers.UUIDField()
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=MAX_MEMBERS_PER_PACK, **kwargs)
+
+
 class GroupInputSerializer(serializers.Serializer[Any]):
     name = serializers.CharField(max_length=MAX_NAME_LENGTH)
-    userIds = serializers.ListField(
-        source="user_ids", child=serializers.UUIDField(), max_length=MAX_MEMBERS_PER_PACK
+    userIds = UserIdListField(source="user_ids")
+
+
+class GroupUpdateSerializer(serializers.Serializer[Any]):
+    name = serializers.CharField(max_length=MAX_NAME_LENGTH, required=False)
+    addedUserIds = UserIdListField(source="added_user_ids", required=False)
+    removedUserIds = UserIdListField(source="removed_user_ids", required=False)
+
+
+class AdmissionInputSerializer(serializers.Serializer[Any]):
+    ids = serializers.ListField(
+        source="admission_ids", child=serializers.UUIDField(), max_length=MAX_ADMISSIONS_PER_REQUEST
     )
 
 
@@ -136,8 +200,8 @@ class ChannelReadInputSerializer(serializers.Serializer[Any]):
     sequence = serializers.IntegerField(min_value=0)
 
 
-class ChannelMuteInputSerializer(serializers.Serializer[Any]):
-    isMuted = serializers.BooleanField(source="is_muted")
+class NotificationLevelInputSerializer(serializers.Serializer[Any]):
+    level = serializers.ChoiceField(NotificationLevel.choices)
 
 
 class MessageReportInputSerializer(serializers.Serializer[Any]):

@@ -1,26 +1,29 @@
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_user
-from denlight.chat import messaging, queries, services
-from denlight.chat.access import get_channel, select_channel_members, select_groups
+from denlight.chat import admissions, groups, messaging, queries, services
+from denlight.chat.access import get_channel
 from denlight.chat.serializers import (
-    ChannelMuteInputSerializer,
+    AdmissionInputSerializer,
     ChannelReadInputSerializer,
     ChannelReferenceSerializer,
     ChatOverviewSerializer,
     ContactSerializer,
     DirectChannelInputSerializer,
     GroupInputSerializer,
+    GroupUpdateSerializer,
+    MessageInputSerializer,
     MessagePageSerializer,
     MessageQuerySerializer,
     MessageReportInputSerializer,
+    MessageSerializer,
+    NotificationLevelInputSerializer,
 )
 from denlight.common.serializers import validate_input
 from denlight.packs.access import get_member
@@ -54,6 +57,17 @@ class DirectChannelView(APIView):
         return Response(ChannelReferenceSerializer(channel).data)
 
 
+class AdmissionView(APIView):
+    @extend_schema(
+        operation_id="admitHouseholds", request=AdmissionInputSerializer, responses={204: None}
+    )
+    def post(self, request: Request, pack_id: UUID) -> Response:
+        actor = get_member(user=get_request_user(request), pack_id=pack_id)
+        fields = validate_input(AdmissionInputSerializer, request.data)
+        admissions.admit_households(actor=actor, **fields)
+        return Response(status=204)
+
+
 class GroupView(APIView):
     throttle_rate = "120/hour"
 
@@ -63,30 +77,54 @@ class GroupView(APIView):
     def put(self, request: Request, pack_id: UUID, channel_id: UUID) -> Response:
         user = get_request_user(request)
         fields = validate_input(GroupInputSerializer, request.data)
-        channel = services.save_group(user=user, pack_id=pack_id, channel_id=channel_id, **fields)
+        channel = groups.save_group(user=user, pack_id=pack_id, channel_id=channel_id, **fields)
         return Response(ChannelReferenceSerializer(channel).data)
+
+    @extend_schema(operation_id="updateGroup", request=GroupUpdateSerializer, responses={204: None})
+    def patch(self, request: Request, pack_id: UUID, channel_id: UUID) -> Response:
+        user = get_request_user(request)
+        fields = validate_input(GroupUpdateSerializer, request.data)
+        groups.update_group(user=user, pack_id=pack_id, channel_id=channel_id, **fields)
+        return Response(status=204)
 
     @extend_schema(operation_id="deleteGroup", responses={204: None})
     def delete(self, request: Request, pack_id: UUID, channel_id: UUID) -> Response:
         user = get_request_user(request)
-        services.delete_group(user=user, pack_id=pack_id, channel_id=channel_id)
+        groups.delete_group(user=user, pack_id=pack_id, channel_id=channel_id)
         return Response(status=204)
 
 
 class GroupMemberListView(APIView):
     @extend_schema(operation_id="listGroupMembers", responses=ContactSerializer(many=True))
     def get(self, request: Request, pack_id: UUID, channel_id: UUID) -> Response:
-        user = get_request_user(request)
-        member = get_member(user=user, pack_id=pack_id)
-        group = get_object_or_404(select_groups(user, pack_id), id=channel_id)
-        return _render_contacts(select_channel_members(group), caller=member)
+        member = get_member(user=get_request_user(request), pack_id=pack_id)
+        members = queries.select_visible_members(member=member, channel_id=channel_id)
+        return _render_contacts(members, caller=member)
 
 
 class GroupLeaveView(APIView):
     @extend_schema(operation_id="leaveGroup", request=None, responses={204: None})
     def post(self, request: Request, pack_id: UUID, channel_id: UUID) -> Response:
-        services.leave_group(user=get_request_user(request), pack_id=pack_id, channel_id=channel_id)
+        groups.leave_group(user=get_request_user(request), pack_id=pack_id, channel_id=channel_id)
         return Response(status=204)
+
+
+class GroupTakeoverView(APIView):
+    @extend_schema(operation_id="takeOverGroup", request=None, responses={204: None})
+    def post(self, request: Request, pack_id: UUID, channel_id: UUID) -> Response:
+        user = get_request_user(request)
+        groups.take_over_group(user=user, pack_id=pack_id, channel_id=channel_id)
+        return Response(status=204)
+
+
+class MessageCreationView(APIView):
+    @extend_schema(
+        operation_id="postMessage", request=MessageInputSerializer, responses=MessageSerializer
+    )
+    def post(self, request: Request) -> Response:
+        fields = validate_input(MessageInputSerializer, request.data)
+        message = messaging.send_message(user=get_request_user(request), **fields)
+        return Response(MessageSerializer(message).data)
 
 
 class MessageListView(APIView):
@@ -111,13 +149,16 @@ class ChannelReadView(APIView):
         return Response(status=204)
 
 
-class ChannelMuteView(APIView):
+class NotificationLevelView(APIView):
     @extend_schema(
-        operation_id="setChannelMuted", request=ChannelMuteInputSerializer, responses={204: None}
+        operation_id="setNotificationLevel",
+        request=NotificationLevelInputSerializer,
+        responses={204: None},
     )
     def put(self, request: Request, channel_id: UUID) -> Response:
-        fields = validate_input(ChannelMuteInputSerializer, request.data)
-        services.set_channel_muted(user=get_request_user(request), channel_id=channel_id, **fields)
+        user = get_request_user(request)
+        fields = validate_input(NotificationLevelInputSerializer, request.data)
+        services.set_notification_level(user=user, channel_id=channel_id, **fields)
         return Response(status=204)
 
 

@@ -243,6 +243,8 @@ SPECTACULAR_SETTINGS = {
         "ItemReportReason": "denlight.library.models.ReportReason",
         "Language": "denlight.packs.models.Language",
         "NotificationKind": "denlight.notifications.models.NotificationKind",
+        "NotificationLevel": "denlight.chat.models.NotificationLevel",
+        "PollKind": "denlight.chat.models.PollKind",
         "Provider": "denlight.accounts.models.Provider",
         "RecordType": "denlight.sync.record_types.RECORD_TYPE_NAMES",
         "RejectionReason": "denlight.sync.errors.RejectionReason",

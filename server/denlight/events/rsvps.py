@@ -8,7 +8,7 @@ from django.utils import timezone
 from denlight.accounts.models import Session
 from denlight.common.errors import ApiError
 from denlight.events.models import Event, Rsvp
-from denlight.packs.models import Household
+from denlight.packs.access import lock_current_household
 from denlight.packs.realtime import PackTopic, publish_household_change
 
 
@@ -34,7 +34,7 @@ def save_rsvp(
     event = get_object_or_404(Event.objects.select_for_update(no_key=True), id=event_id)
     if event.canceled_at:
         raise ApiError(409, "event_canceled", "The event has canceledAt set.")
-    household_id = _lock_current_household(household_id)
+    household_id = lock_current_household(household_id)
     answered_at = timezone.now() - timedelta(milliseconds=age_ms)
     later_rsvps = event.rsvps.filter(household_id=household_id, answered_at__gt=answered_at)
     if later_rsvp := later_rsvps.exclude(session_id=session.id).first():
@@ -54,9 +54,3 @@ def save_rsvp(
     )
     publish_household_change(event.pack_id, household_id, PackTopic.FEED)
     return rsvp
-
-
-def _lock_current_household(household_id: UUID) -> UUID:
-    """Returns the id of the household, or of the one that a concurrent merge moved it into."""
-    household = get_object_or_404(Household.objects.select_for_update(no_key=True), id=household_id)
-    return household.merged_into_id or household.id

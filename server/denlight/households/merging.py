@@ -5,9 +5,10 @@ Checks are not moved: a household is checked if its id is, or that of one merged
 
 from django.db.models import Exists, OuterRef, Q
 
+from denlight.chat.polls import merge_ballots
 from denlight.events.claims import transfer_household_claims
 from denlight.events.models import Rsvp
-from denlight.packs.household_dens import load_scout_counts, merge_scout_counts
+from denlight.packs.household_dens import move_household_dens
 from denlight.packs.models import Household, HouseholdProfile, Member
 from denlight.packs.realtime import PackTopic, publish_pack_change
 
@@ -15,12 +16,12 @@ from denlight.packs.realtime import PackTopic, publish_pack_change
 def merge_household(member: Member, target: Household) -> None:
     """Merges the household of `member` into `target`, which keeps its id and family code."""
     source = member.household
-    # The lock waits for an RSVP of either household that is being saved.
+    # The lock waits for an RSVP or ballot of either household that is being saved.
     list(Household.objects.filter(id__in=[source.id, target.id]).select_for_update(no_key=True))
     Household.objects.filter(Q(id=source.id) | Q(merged_into=source)).update(merged_into=target)
     _merge_rsvps(source, target)
-    merge_scout_counts(target, load_scout_counts(source))
-    source.dens.all().delete()
+    merge_ballots(source=source, target=target)
+    move_household_dens(source=source, target=target)
     source.members.update(household=target)
     member.household = target
     register_household(member)

@@ -12,6 +12,7 @@ class NotificationKind(models.TextChoices):
     MEETING_PUBLISHED = "meeting_published"
     ANNOUNCEMENT = "announcement"
     DIRECT_MESSAGE = "direct_message"
+    GROUP_MESSAGE = "group_message"
     EVENT_CANCELED = "event_canceled"
     EVENT_CHANGED = "event_changed"
     RSVP_REQUEST = "rsvp_request"

@@ -2,6 +2,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import F, Func, QuerySet, Value
 from django.utils.text import Truncator
 
 from denlight.accounts.models import User
@@ -78,6 +79,18 @@ def withdraw_notifications(*, pack_id: UUID, subject_id: UUID) -> None:
     if list(broadcasts.select_for_update(of=["self"]).only("id")):
         broadcasts.delete()
         publish_event(get_pack_group(pack_id), "notification:update", {})
+
+
+@transaction.atomic
+def withdraw_user_notifications(*, user: User, broadcasts: QuerySet[Broadcast]) -> None:
+    """Like `withdraw_notifications`, for one recipient of `broadcasts`."""
+    for member_id in user.memberships.values_list("id", flat=True):
+        # The update waits for a running fan-out, so that the delete includes its rows.
+        broadcasts.filter(delivered_at=None).update(
+            recipient_ids=Func(F("recipient_ids"), Value(member_id), function="array_remove")
+        )
+    Notification.objects.filter(member__user=user, broadcast__in=broadcasts).delete()
+    publish_event(get_user_group(user.id), "notification:update", {})
 
 
 def mark_notifications_read(*, user: User, ids: list[UUID]) -> None:

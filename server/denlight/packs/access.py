@@ -6,7 +6,7 @@ from django.shortcuts import get_object_or_404
 
 from denlight.accounts.models import User
 from denlight.common.errors import ApiError
-from denlight.packs.models import Member, Pack, Role
+from denlight.packs.models import Household, Member, Pack, Role
 
 
 def get_member(*, user: User, pack_id: UUID) -> Member:
@@ -38,6 +38,12 @@ def lock_membership(member: Member) -> Member:
     """Locks the pack and reloads `member`, whose role a concurrent request may have changed."""
     lock_pack(member.pack_id)
     return get_active_member(pack_id=member.pack_id, member_id=member.id)
+
+
+def lock_current_household(household_id: UUID) -> UUID:
+    """Returns the id of the household, or of the one that a concurrent merge moved it into."""
+    household = get_object_or_404(Household.objects.select_for_update(no_key=True), id=household_id)
+    return household.merged_into_id or household.id
 
 
 def get_active_member(*, pack_id: UUID, member_id: UUID) -> Member:

@@ -8,10 +8,9 @@ from denlight.common.errors import ApiError
 from denlight.common.limits import MAX_DENS_PER_PACK
 from denlight.packs.models import Den, Pack
 from denlight.packs.program_year import get_program_year
+from denlight.packs.ranks import RANK_NAMES
 from denlight.packs.realtime import PackTopic, publish_pack_change
 from denlight.packs.revisions import save_allocated_revisions
-
-RANK_COUNT = 6
 
 
 def _load_current_den_ids(pack_id: UUID) -> dict[UUID, UUID]:
@@ -42,7 +41,7 @@ def _derive_new_den_ids(pack: Pack, *, used_ids: Collection[UUID]) -> dict[UUID,
         derive_available_id(
             pack.id, ["den", year, ""], is_taken=lambda den_id: den_id in used_ids
         ): year
-        for year in range(program_year - RANK_COUNT, program_year + 2)
+        for year in range(program_year - len(RANK_NAMES), program_year + 2)
     }
 
 

@@ -131,7 +131,7 @@ class Member(UuidModel):
     user = models.ForeignKey(User, models.CASCADE, related_name="memberships")
     household = models.ForeignKey(Household, models.RESTRICT, related_name="members")
     role = models.CharField(max_length=10, choices=Role.choices, default=Role.PARENT)
-    # Neither `led_dens` nor `title` grants access.
+    # Neither `led_dens` nor `title` grants a parent access.
     led_dens = models.ManyToManyField("Den", blank=True, related_name="leaders")
     title = models.CharField(max_length=MAX_MEMBER_TITLE_LENGTH, blank=True)
     # Only the member and those who lead receive it.
@@ -197,6 +197,8 @@ class HouseholdDen(UuidModel):
     scout_count = models.PositiveSmallIntegerField(
         validators=[MinValueValidator(1), MaxValueValidator(MAX_HOUSEHOLD_SCOUTS_PER_DEN)]
     )
+    # True once a leader has admitted the household to the den's channel.
+    is_admitted = models.BooleanField(default=False)
 
     class Meta:
         ordering = ["den_id"]

@@ -18,6 +18,8 @@ class PackTopic(models.TextChoices):
     RECORDS = "records"
     FEED = "feed"
     MEMBERS = "members"
+    CHANNELS = "channels"
+    NOTICE_BOARD = "notice_board"
 
 
 def publish_pack_change(pack_id: UUID, *topics: PackTopic) -> None:

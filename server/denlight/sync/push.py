@@ -55,6 +55,8 @@ def apply_batch(
         publish_pack_change(pack.id, PackTopic.RECORDS, PackTopic.FEED)
     else:
         publish_records_change(pack.id)
+    if _list_record_ids(changes, "den"):
+        publish_pack_change(pack.id, PackTopic.CHANNELS)
     return AppliedBatch.objects.create(
         pack=pack, batch_id=batch_id, session_id=session_id, rejections=rejections
     )

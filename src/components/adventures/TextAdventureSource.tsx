@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next'
 
 import { type Adventure, ADVENTURE_SOURCE_DATE } from '../../domain/adventures/adventures'
 import { formatDate } from '../../domain/time/formatting'
+import { useOpenUrl } from '../hooks/useOpenUrl'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
-import { useOpenUrl } from '../safety/useOpenUrl'
 
 type Props = { adventure: Adventure }
 

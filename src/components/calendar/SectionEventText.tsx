@@ -1,6 +1,6 @@
-import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import Section from '../kit/Section'
+import TextLinked from '../kit/TextLinked'
 
 type Props = { text: string; title: string }
 
@@ -9,7 +9,7 @@ export default function SectionEventText(props: Props): React.ReactElement | nul
   return text ? (
     <Section title={props.title}>
       <Card>
-        <AppText selectable>{text}</AppText>
+        <TextLinked selectable text={text} />
       </Card>
     </Section>
   ) : null

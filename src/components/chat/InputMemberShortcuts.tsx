@@ -1,5 +1,12 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import {
+  isShortcutSelected,
+  type Shortcut,
+  type ShortcutSelection,
+  toggleShortcut,
+} from '../../domain/chat/memberShortcuts'
 import { listActiveDens } from '../../domain/dens/denDirectory'
 import type { Contact } from '../../generated/api'
 import { selectDenDirectory } from '../../redux/dens/denSelectors'
@@ -18,25 +25,30 @@ export default function InputMemberShortcuts(props: Props): React.ReactElement |
   const { t } = useTranslation()
   const today = useToday()
   const directory = useAppSelector(selectDenDirectory)
-  const selectedIds = new Set(value)
-  const denShortcuts = listActiveDens(directory, today).map((den) => ({
-    label: formatDen(den),
-    members: contacts.filter(({ denIds, ledDenIds }) => [...denIds, ...ledDenIds].includes(den.id)),
-  }))
-  const leaders = contacts.filter(({ role }) => role !== 'parent')
+  const [history, setHistory] = useState<Omit<ShortcutSelection, 'userIds'>>({
+    addedUserIds: [],
+    shortcuts: [],
+  })
+  const selection = { ...history, userIds: value }
+  const listUserIds = (predicate: (contact: Contact) => boolean): string[] =>
+    contacts.filter(predicate).map(({ id }) => id)
   const shortcuts = [
-    ...denShortcuts,
-    { label: t('chat.contacts.leaders'), members: leaders },
-  ].filter(({ members }) => members.length > 0)
+    ...listActiveDens(directory, today).map((den) => ({
+      key: den.id,
+      label: formatDen(den),
+      userIds: listUserIds(({ denIds, ledDenIds }) => [...denIds, ...ledDenIds].includes(den.id)),
+    })),
+    {
+      key: 'leaders',
+      label: t('chat.contacts.leaders'),
+      userIds: listUserIds(({ role }) => role !== 'parent'),
+    },
+  ].filter(({ userIds }) => userIds.length > 0)
 
-  function areSelected(members: Contact[]): boolean {
-    return members.every(({ id }) => selectedIds.has(id))
-  }
-
-  function toggleMembers(members: Contact[]): void {
-    const memberIds = new Set(members.map(({ id }) => id))
-    const otherIds = value.filter((id) => !memberIds.has(id))
-    onChange(areSelected(members) ? otherIds : [...otherIds, ...memberIds])
+  function pressShortcut(shortcut: Shortcut): void {
+    const { userIds, ...nextHistory } = toggleShortcut(selection, shortcut)
+    setHistory(nextHistory)
+    onChange(userIds)
   }
 
   if (shortcuts.length === 0) {
@@ -45,12 +57,12 @@ export default function InputMemberShortcuts(props: Props): React.ReactElement |
   return (
     <FormField label={t('chat.group.shortcuts')}>
       <ChipRow>
-        {shortcuts.map(({ label, members }, index) => (
+        {shortcuts.map((shortcut) => (
           <Chip
-            isSelected={areSelected(members)}
-            key={index}
-            label={label}
-            onPress={() => toggleMembers(members)}
+            isSelected={isShortcutSelected(selection, shortcut)}
+            key={shortcut.key}
+            label={shortcut.label}
+            onPress={() => pressShortcut(shortcut)}
             role="checkbox"
           />
         ))}

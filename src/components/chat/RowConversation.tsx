@@ -13,8 +13,9 @@ import Column from '../kit/Column'
 import Row from '../kit/Row'
 import { rowStyles } from '../kit/RowItem'
 import TouchArea from '../kit/TouchArea'
-import { formatChannelName, formatUserName } from './chatDisplay'
+import { formatUserName } from './chatDisplay'
 import TileChannel from './TileChannel'
+import { useFormatChannelName } from './useFormatChannelName'
 import { useFormatMessageTime } from './useFormatMessageTime'
 
 type Props = {
@@ -31,6 +32,7 @@ export default function RowConversation(props: Props): React.ReactElement {
   const { colors } = useAppTheme()
   const navigation = useNavigation()
   const { formatRecency } = useFormatMessageTime()
+  const formatChannelName = useFormatChannelName()
   const preview = usePreview(conversation)
   const hasFailure = useAppSelector((state) =>
     state.chat.outgoingMessages.some(
@@ -56,7 +58,7 @@ export default function RowConversation(props: Props): React.ReactElement {
             </AppText>
           )}
           <Row gap={4}>
-            {channel.isMuted && <BellOff color={colors.textMuted} size={15} />}
+            {channel.notificationLevel === 'none' && <BellOff color={colors.textMuted} size={15} />}
             <BadgeCount count={unreadCount} />
           </Row>
         </Column>

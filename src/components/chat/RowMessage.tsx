@@ -20,10 +20,10 @@ import { useMessageMenu } from './useMessageMenu'
 const AVATAR_SIZE = 36
 const AVATAR_GAP = 8
 
-type Props = { hasHeader: boolean; message: Message; status: string | undefined }
+type Props = { hasHeader: boolean; isLast: boolean; message: Message }
 
 function RowMessage(props: Props): React.ReactElement {
-  const { hasHeader, message, status } = props
+  const { hasHeader, isLast, message } = props
   const { body, sender, senderRole, sentAt } = message
   const { t } = useTranslation()
   const { formatTime } = useClockFormat()
@@ -57,9 +57,9 @@ function RowMessage(props: Props): React.ReactElement {
           <TextMessageBody body={body} isOwn={isOwn} onOpenMenu={openMenu} />
         </Column>
       </Row>
-      {status !== undefined && (
+      {isOwn && isLast && (
         <AppText align={align} color="textMuted" style={styles.caption} variant="label">
-          {status}
+          {t('chat.message.sent')}
         </AppText>
       )}
     </Column>

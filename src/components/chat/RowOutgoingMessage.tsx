@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { ApiError, getErrorMessage } from '../../api/ApiError'
-import type { OutgoingMessage } from '../../domain/chat/conversation'
+import { isUnconfirmed, type OutgoingMessage } from '../../domain/chat/conversation'
 import { selectCanSend } from '../../redux/chat/chatSelectors'
 import { messageDiscarded, messageSubmitted } from '../../redux/chat/chatSlice'
 import { editFailedMessage } from '../../redux/chat/chatThunks'
@@ -29,20 +29,27 @@ export default function RowOutgoingMessage(props: Props): React.ReactElement {
   const canSend = useAppSelector(selectCanSend)
   const hasFailed = errorCode !== undefined
   const needsEdit = errorCode === 'word_blocked'
-  const failureText = hasFailed
-    ? t('chat.message.failed', {
-        reason: getErrorMessage(new ApiError(errorCode, 'Message was not confirmed.')),
-      })
-    : undefined
+  const failureText = formatFailure()
   useAnnouncement(failureText)
+
+  function formatFailure(): string | undefined {
+    if (!hasFailed) {
+      return undefined
+    }
+    const reason = getErrorMessage(new ApiError(errorCode, 'Message was not confirmed.'))
+    return isUnconfirmed(props.message)
+      ? t('chat.message.unconfirmed')
+      : t('chat.message.failed', { reason })
+  }
 
   function openMenu(): void {
     showActions(t('chat.message.menu'), [
       copyAction,
       hasFailed && {
+        detail: isUnconfirmed(props.message) ? t('chat.message.discardDetail') : undefined,
         icon: Trash,
         label: t('chat.message.discard'),
-        onPress: () => dispatch(messageDiscarded(input.id)),
+        onPress: () => dispatch(messageDiscarded(input)),
         tone: 'danger',
       },
     ])

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import Info from 'lucide-react-native/icons/info'
-import Megaphone from 'lucide-react-native/icons/megaphone'
-import MessageCircle from 'lucide-react-native/icons/message-circle'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -10,17 +8,18 @@ import { selectHistory } from '../../redux/chat/chatSelectors'
 import { channelClosed } from '../../redux/chat/chatSlice'
 import { syncHistory } from '../../redux/chat/chatSync'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import ListAnnouncements from '../announcements/ListAnnouncements'
 import StateNotDownloaded from '../home/StateNotDownloaded'
 import AppText from '../kit/AppText'
 import ButtonIcon from '../kit/ButtonIcon'
 import Column from '../kit/Column'
-import StateMessage from '../kit/StateMessage'
 import ScreenLayout from '../layout/ScreenLayout'
 import ScreenScroll from '../layout/ScreenScroll'
 import ButtonMessageLeader from './ButtonMessageLeader'
-import { formatChannelName } from './chatDisplay'
 import FormMessage from './FormMessage'
 import ListMessages from './ListMessages'
+import StateNoMessages from './StateNoMessages'
+import { useFormatChannelName } from './useFormatChannelName'
 
 type Props = { conversation: Conversation }
 
@@ -31,11 +30,12 @@ export default function ScreenConversation(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
-  const hasMessages = useAppSelector(
-    (state) =>
-      selectHistory(state, channelId).revision > 0 ||
-      state.chat.outgoingMessages.some((message) => message.channelId === channelId),
+  const formatChannelName = useFormatChannelName()
+  const isDownloaded = useAppSelector((state) => selectHistory(state, channelId).revision > 0)
+  const hasOutgoingMessages = useAppSelector((state) =>
+    state.chat.outgoingMessages.some((message) => message.channelId === channelId),
   )
+  const List = kind === 'announcements' ? ListAnnouncements : ListMessages
 
   useEffect(() => {
     dispatch(syncHistory(channelId))
@@ -69,19 +69,11 @@ export default function ScreenConversation(props: Props): React.ReactElement {
       footer={footer}
       offlineMessage={t('chat.offline')}
       title={formatChannelName(channel)}>
-      {hasMessages ? (
-        <ListMessages conversation={conversation} />
+      {isDownloaded || hasOutgoingMessages ? (
+        <List conversation={conversation} />
       ) : (
         <ScreenScroll>
-          {channel.revision > 0 ? (
-            <StateNotDownloaded />
-          ) : (
-            <StateMessage
-              icon={kind === 'announcements' ? Megaphone : MessageCircle}
-              message={t(`chat.audience.${kind}`)}
-              title={t('chat.list.noMessages')}
-            />
-          )}
+          {channel.revision > 0 ? <StateNotDownloaded /> : <StateNoMessages kind={kind} />}
         </ScreenScroll>
       )}
     </ScreenLayout>

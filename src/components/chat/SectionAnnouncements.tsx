@@ -5,7 +5,7 @@ import { selectConversations } from '../../redux/chat/chatSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import ButtonLink from '../kit/ButtonLink'
 import Section from '../kit/Section'
-import CardAnnouncements from './CardAnnouncements'
+import CardLatestAnnouncement from './CardLatestAnnouncement'
 
 export default function SectionAnnouncements(): React.ReactElement | null {
   const { t } = useTranslation()
@@ -22,7 +22,7 @@ export default function SectionAnnouncements(): React.ReactElement | null {
         <ButtonLink label={t('common.tabs.chat')} onPress={() => navigation.navigate('Chat')} />
       }
       title={t('chat.fromLeaders')}>
-      <CardAnnouncements conversation={announcements} />
+      <CardLatestAnnouncement conversation={announcements} />
     </Section>
   )
 }

@@ -2,9 +2,10 @@ import Ban from 'lucide-react-native/icons/ban'
 import BellOff from 'lucide-react-native/icons/bell-off'
 import { useTranslation } from 'react-i18next'
 
-import type { Channel } from '../../generated/api'
+import { isArchivedChannel } from '../../domain/chat/conversation'
+import type { Channel, NotificationLevel } from '../../generated/api'
 import { selectBlockedUsers } from '../../redux/chat/chatSelectors'
-import { setChannelMuted, setUserBlocked } from '../../redux/chat/chatThunks'
+import { setNotificationLevel, setUserBlocked } from '../../redux/chat/chatThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { useRequest } from '../hooks/useRequest'
@@ -13,22 +14,29 @@ import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
 import RowSwitch from '../kit/RowSwitch'
 import TileIcon from '../kit/TileIcon'
-import { formatChannelName } from './chatDisplay'
+import InputNotificationLevel from './InputNotificationLevel'
 import TileChannel from './TileChannel'
 import { useConfirmBlock } from './useConfirmBlock'
+import { useFormatChannelName } from './useFormatChannelName'
 
 type Props = { channel: Channel }
 
 export default function SectionChannelSettings(props: Props): React.ReactElement {
   const { channel } = props
-  const { id, isMuted, kind, peer } = channel
+  const { id, kind, notificationLevel, peer } = channel
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const confirmBlock = useConfirmBlock()
   const { errorMessage, isPending, runRequest } = useRequest()
   const isDisabled = useAppSelector(selectIsOffline) || isPending
   const isBlocked = useAppSelector(selectBlockedUsers).some((user) => user.id === peer?.id)
+  const formatChannelName = useFormatChannelName()
   const name = formatChannelName(channel)
+
+  function saveLevel(level: NotificationLevel): void {
+    runRequest(() => dispatch(setNotificationLevel(id, level)))
+  }
+
   return (
     <>
       <CardRows>
@@ -37,14 +45,16 @@ export default function SectionChannelSettings(props: Props): React.ReactElement
           leading={<TileChannel channel={channel} />}
           title={name}
         />
-        <RowSwitch
-          detail={t('chat.details.muteDetail')}
-          isDisabled={isDisabled}
-          isOn={isMuted}
-          leading={<TileIcon icon={BellOff} tone="neutral" />}
-          onChange={(isOn) => runRequest(() => dispatch(setChannelMuted(id, isOn)))}
-          title={t('chat.details.mute')}
-        />
+        {(kind === 'announcements' || kind === 'direct') && (
+          <RowSwitch
+            detail={t('chat.details.muteDetail')}
+            isDisabled={isDisabled}
+            isOn={notificationLevel === 'none'}
+            leading={<TileIcon icon={BellOff} tone="neutral" />}
+            onChange={(isOn) => saveLevel(isOn ? 'none' : 'all')}
+            title={t('chat.details.mute')}
+          />
+        )}
         {peer && (
           <RowItem
             isDisabled={isDisabled}
@@ -59,6 +69,13 @@ export default function SectionChannelSettings(props: Props): React.ReactElement
           />
         )}
       </CardRows>
+      {(kind === 'den' || kind === 'group') && !isArchivedChannel(channel) && (
+        <InputNotificationLevel
+          isDisabled={isDisabled}
+          onChange={saveLevel}
+          value={notificationLevel}
+        />
+      )}
       <BannerError message={errorMessage} />
     </>
   )

@@ -1,6 +1,8 @@
+import type { DatedDen } from '../../domain/dens/denDirectory'
 import { joinDetails } from '../../domain/text'
-import type { Channel, ChatUser, Contact, Role } from '../../generated/api'
+import type { ChatUser, Contact, PendingAdmission, Role } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
+import { formatDen } from '../dens/denDisplay'
 import type { FormatDens } from '../dens/useFormatDens'
 import { formatPosition } from '../members/memberDisplay'
 
@@ -19,9 +21,12 @@ export function formatContactDetail(contact: Contact, formatDens: FormatDens): s
   )
 }
 
-export function formatChannelName({ kind, name, peer }: Channel): string {
-  if (kind === 'announcements') {
-    return i18n.t('chat.announcements')
-  }
-  return kind === 'direct' ? formatUserName(peer) : name
+/** "Wolf den". A den with a label, or one that has ended, keeps its usual name. */
+export function formatDenChannelName(den: DatedDen): string {
+  const name = formatDen(den)
+  return den.rank && !den.label ? i18n.t('chat.den.name', { name }) : name
+}
+
+export function formatAdmissionNames({ memberNames }: PendingAdmission): string {
+  return memberNames.map((name) => name || i18n.t('chat.unnamedMember')).join(' & ')
 }

@@ -12,6 +12,7 @@ import {
 import { deleteMessage, reportMessage } from '../../redux/chat/chatThunks'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
+import type { SheetAction } from '../sheets/ModalActions'
 import ModalReport from '../sheets/ModalReport'
 import { useConfirm } from '../sheets/useConfirm'
 import { useShowActions } from '../sheets/useShowActions'
@@ -28,7 +29,7 @@ const REPORT_REASONS: MessageReportInputReasonEnum[] = [
 ]
 
 /** Returns a function that opens the actions of a sent message. */
-export function useMessageMenu(message: Message): () => void {
+export function useMessageMenu(message: Message, leadingActions: SheetAction[] = []): () => void {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const store = useAppStore()
@@ -67,6 +68,7 @@ export function useMessageMenu(message: Message): () => void {
     const isReceived = sender !== null && sender.id !== selectUserId(state)
     const isBlocked = selectBlockedUsers(state).some(({ id }) => id === sender?.id)
     showActions(t('chat.message.menu'), [
+      ...leadingActions,
       copyAction,
       isReceived && { icon: Flag, isDisabled, label: t('chat.report.action'), onPress: openReport },
       isReceived &&

@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 
 import type { Conversation } from '../../domain/chat/conversation'
 import { buildTimeline, type TimelineEntry } from '../../domain/chat/timeline'
 import { selectHistory, selectUserId } from '../../redux/chat/chatSelectors'
-import { channelRead } from '../../redux/chat/chatSlice'
-import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
+import { useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
+import { useMarkRead } from './useMarkRead'
 
 /**
  * Returns a conversation's rows, newest first, and marks them read while they are on screen. The
@@ -14,9 +13,6 @@ import { selectTimeZone } from '../../redux/packs/packSelectors'
  */
 export function useTimeline({ channel, messages }: Conversation): TimelineEntry[] {
   const channelId = channel.id
-  const dispatch = useAppDispatch()
-  const isFocused = useIsFocused()
-  const isForeground = useAppSelector((state) => state.status.isForeground)
   const revision = useAppSelector((state) => selectHistory(state, channelId).revision)
   const timeZone = useAppSelector(selectTimeZone)
   const userId = useAppSelector(selectUserId)
@@ -24,12 +20,7 @@ export function useTimeline({ channel, messages }: Conversation): TimelineEntry[
     state.chat.outgoingMessages.filter((message) => message.channelId === channelId),
   )
   const [initialReadSequence] = useState(channel.readSequence)
-
-  useEffect(() => {
-    if (isFocused && isForeground && revision > channel.readSequence) {
-      dispatch(channelRead({ channelId, sequence: revision }))
-    }
-  }, [channel.readSequence, channelId, dispatch, isFocused, isForeground, revision])
+  useMarkRead(channel, revision)
 
   return useMemo(() => {
     const lastOwnMessage = messages.filter(({ sender }) => sender?.id === userId).at(-1)

@@ -13,7 +13,7 @@ import { formatDate } from '../../domain/time/formatting'
 import { useAppSelector } from '../../redux/hooks'
 import { selectPackProfile } from '../../redux/packs/packSelectors'
 import HeroIllustrated from '../brand/HeroIllustrated'
-import ButtonChat from '../chat/ButtonChat'
+import ButtonDenChat from '../chat/ButtonDenChat'
 import { useToday } from '../hooks/useToday'
 import ButtonIcon from '../kit/ButtonIcon'
 import CardRows from '../kit/CardRows'
@@ -53,7 +53,7 @@ export default function DenOverview(props: Props): React.ReactElement {
     <ScreenLayout
       actions={
         <>
-          <ButtonChat />
+          <ButtonDenChat denId={den.id} />
           <ButtonIcon icon={Ellipsis} label={t('common.moreActions')} onPress={showMenu} />
         </>
       }

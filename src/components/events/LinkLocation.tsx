@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet } from 'react-native'
 
 import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
+import { useOpenUrl } from '../hooks/useOpenUrl'
 import TouchArea from '../kit/TouchArea'
 import HeroDetail from '../layout/HeroDetail'
-import { useOpenUrl } from '../safety/useOpenUrl'
 
 const SEARCH_URL = Platform.OS === 'android' ? 'geo:0,0' : 'https://maps.apple.com/'
 

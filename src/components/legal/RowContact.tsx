@@ -2,9 +2,9 @@ import Mail from 'lucide-react-native/icons/mail'
 import { useTranslation } from 'react-i18next'
 
 import { useServices } from '../../global/services/ServicesContext'
+import { useOpenUrl } from '../hooks/useOpenUrl'
 import RowItem from '../kit/RowItem'
 import TileIcon from '../kit/TileIcon'
-import { useOpenUrl } from '../safety/useOpenUrl'
 
 /** The operator's name and address are server settings, so they are read from the server's page. */
 export default function RowContact(): React.ReactElement {

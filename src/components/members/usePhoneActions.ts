@@ -3,7 +3,7 @@ import Phone from 'lucide-react-native/icons/phone'
 import { useTranslation } from 'react-i18next'
 
 import { buildPhoneUrl } from '../../domain/members/phoneNumber'
-import { useOpenUrl } from '../safety/useOpenUrl'
+import { useOpenUrl } from '../hooks/useOpenUrl'
 import type { SheetAction } from '../sheets/ModalActions'
 
 /** Returns a function that lists Text and Call for one number, or nothing for an empty one. */

@@ -9,6 +9,7 @@ import HandHelping from 'lucide-react-native/icons/hand-helping'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import Megaphone from 'lucide-react-native/icons/megaphone'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
+import Users from 'lucide-react-native/icons/users'
 
 import type { LocalNotificationKind } from '../../domain/notifications/notificationKinds'
 import type { Tone } from '../../global/theme/colors'
@@ -21,6 +22,7 @@ export const NOTIFICATION_STYLES: Record<LocalNotificationKind, { icon: LucideIc
     event_canceled: { icon: CalendarX, tone: 'danger' },
     event_changed: { icon: CalendarClock, tone: 'warning' },
     event_reminder: { icon: AlarmClock, tone: 'teal' },
+    group_message: { icon: Users, tone: 'teal' },
     meeting_published: { icon: ClipboardList, tone: 'purple' },
     other: { icon: Bell, tone: 'neutral' },
     rsvp_request: { icon: CalendarCheck, tone: 'success' },

@@ -16,6 +16,7 @@ export const TARGET_ROUTES: Record<Exclude<LocalNotificationKind, 'other'>, Targ
   event_canceled: EVENT_ROUTE,
   event_changed: EVENT_ROUTE,
   event_reminder: EVENT_ROUTE,
+  group_message: CHANNEL_ROUTE,
   meeting_published: PLAN_ROUTE,
   rsvp_request: EVENT_ROUTE,
   spot_released: EVENT_ROUTE,

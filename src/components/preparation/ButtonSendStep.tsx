@@ -9,7 +9,7 @@ import { selectConversations } from '../../redux/chat/chatSelectors'
 import { appendToDraft } from '../../redux/chat/chatThunks'
 import { useAppDispatch, useShallowSelector } from '../../redux/hooks'
 import { selectActivePackId } from '../../redux/packs/packSelectors'
-import { formatChannelName } from '../chat/chatDisplay'
+import { useFormatChannelName } from '../chat/useFormatChannelName'
 import ButtonLink from '../kit/ButtonLink'
 import ModalSharePreview from '../sharing/ModalSharePreview'
 import { useShowActions } from '../sheets/useShowActions'
@@ -25,6 +25,7 @@ export default function ButtonSendStep(props: Props): React.ReactElement {
   const navigation = useNavigation()
   const showActions = useShowActions()
   const showSheet = useShowSheet()
+  const formatChannelName = useFormatChannelName()
   const channels = useShallowSelector((state) =>
     selectConversations(state)
       .map(({ channel }) => channel)

@@ -2,10 +2,10 @@ import ExternalLink from 'lucide-react-native/icons/external-link'
 import { useTranslation } from 'react-i18next'
 
 import { SAFETY_REFERENCE } from '../../domain/safety/safetyReference'
+import { useOpenUrl } from '../hooks/useOpenUrl'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
 import Column from '../kit/Column'
-import { useOpenUrl } from './useOpenUrl'
 
 export default function TextDisclaimer(): React.ReactElement {
   const { t } = useTranslation()

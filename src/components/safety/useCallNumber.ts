@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { useOpenUrl } from './useOpenUrl'
+import { useOpenUrl } from '../hooks/useOpenUrl'
 
 export function useCallNumber(): (number: string) => void {
   const { t } = useTranslation()

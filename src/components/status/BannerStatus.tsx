@@ -13,9 +13,9 @@ import { selectUnsentCount } from '../../redux/planning/planningSelectors'
 import { selectUser } from '../../redux/session/sessionSlice'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { useAccountGate } from '../account/useAccountGate'
+import { useOpenUrl } from '../hooks/useOpenUrl'
 import BannerNotice from '../kit/BannerNotice'
 import type { StatusBannerProps } from '../layout/StatusBannerContext'
-import { useOpenUrl } from '../safety/useOpenUrl'
 
 type Notice = React.ComponentProps<typeof BannerNotice>
 

@@ -33,3 +33,19 @@ export function applyPage(history: History, page: MessagePage): History {
     revision: Math.max(history.revision, page.revision),
   }
 }
+
+/** Gives each sender the name in `namesByUserId`. Returns `history` itself if no name differs. */
+export function renameSenders(
+  history: History,
+  namesByUserId: ReadonlyMap<string, string>,
+): History {
+  const messages = history.messages.map((message) => {
+    const { sender } = message
+    const displayName = sender && namesByUserId.get(sender.id)
+    return sender && displayName && displayName !== sender.displayName
+      ? { ...message, sender: { ...sender, displayName } }
+      : message
+  })
+  const isChanged = messages.some((message, index) => message !== history.messages[index])
+  return isChanged ? { ...history, messages } : history
+}

@@ -1,6 +1,7 @@
 import { migrateCachedDens } from './migrateCachedDens'
 import { migrateCachedEvents } from './migrateCachedEvents'
 import { migrateCachedHouseholds } from './migrateCachedHouseholds'
+import { migrateChat } from './migrateChat'
 import { migrateFeedPlans } from './migrateFeedPlans'
 import { migrateCachedPlanBlocks } from './migratePlanBlocks'
 import { migratePlanning } from './migratePlanning'
@@ -10,6 +11,7 @@ import type { SliceStep, StoredState } from './StoredState'
 
 /** From version 1 to 2, in order. A slice or top-level field that starts empty has none. */
 const SLICE_STEPS: readonly SliceStep[] = [
+  migrateChat,
   migrateTimer,
   migrateFeedPlans,
   migrateCachedDens,

@@ -13,5 +13,5 @@ export type NotificationLink = {
 }
 
 export function isChatKind(kind: LocalNotificationKind): boolean {
-  return kind === 'announcement' || kind === 'direct_message'
+  return kind === 'announcement' || kind === 'direct_message' || kind === 'group_message'
 }

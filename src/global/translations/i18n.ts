@@ -3,6 +3,7 @@ import { initReactI18next } from 'react-i18next'
 
 import account from './en/account.json'
 import adventures from './en/adventures.json'
+import announcements from './en/announcements.json'
 import awards from './en/awards.json'
 import backup from './en/backup.json'
 import calendar from './en/calendar.json'
@@ -41,6 +42,7 @@ import yearPlan from './en/yearPlan.json'
 const en = {
   account,
   adventures,
+  announcements,
   awards,
   backup,
   calendar,

@@ -8,12 +8,16 @@ import {
   postMessages,
 } from '../../../dev/seeding/chat'
 import { TestApi } from '../../../dev/seeding/TestApi'
+import { createTestLocalNotifications } from '../../../test/support/services/localNotifications'
+import { createTestPushGateway } from '../../../test/support/services/pushGateway'
 import { createTestServices } from '../../../test/support/testServices'
 import { openTestStore } from '../../../test/support/testStore'
-import { deleteMessage } from '../../api/chat'
+import { updateProfile } from '../../api/accounts'
+import { deleteMessage, listMessages } from '../../api/chat'
 import { REQUEST_TIMEOUT_MS } from '../../api/httpClient'
 import { removeMember } from '../../api/members'
 import { CACHED_MESSAGE_COUNT } from '../../domain/chat/history'
+import { selectUnreadNotificationCount } from '../notifications/notificationsSlice'
 import { signIn } from '../session/sessionThunks'
 import { selectConversation, selectUnreadMessageCount } from './chatSelectors'
 import {
@@ -21,10 +25,11 @@ import {
   channelRead,
   chatResource,
   draftChanged,
+  messageDiscarded,
   messageSubmitted,
 } from './chatSlice'
 import { loadOlderMessages } from './chatSync'
-import { sendDraft, setChannelMuted, setUserBlocked } from './chatThunks'
+import { sendDraft, setNotificationLevel, setUserBlocked } from './chatThunks'
 
 /** Opens the store of a parent in a group. `network.dropsFrames` discards incoming frames. */
 async function openParentStore(...bodies: string[]) {
@@ -32,10 +37,13 @@ async function openParentStore(...bodies: string[]) {
   const pack = await createPackWithGroup(api)
   const lastMessageId = await postMessages(api, pack.leader, pack.channelId, ...bodies)
   const network = { dropsFrames: false }
+  const localNotifications = createTestLocalNotifications()
   const store = await openTestStore(
     createTestServices({
       ...api.connection,
       identity: { requestCredential: () => createFakeCredential('google', pack.parent.login) },
+      localNotifications,
+      pushGateway: createTestPushGateway(api.connection),
       openSocket: (url, token, handlers) =>
         api.connection.openSocket(url, token, {
           ...handlers,
@@ -47,7 +55,7 @@ async function openParentStore(...bodies: string[]) {
     selectConversation(store.getState(), channelId)?.messages.map(({ body }) => body)
   await store.dispatch(signIn('google'))
   await waitFor(() => expect(listBodies()).toContain(bodies.at(-1)))
-  return { ...pack, api, lastMessageId, listBodies, network, store }
+  return { ...pack, api, lastMessageId, listBodies, network, store, tray: localNotifications.tray }
 }
 
 afterEach(() => jest.useRealTimers())
@@ -131,7 +139,7 @@ test('a block hides group messages but not announcements', async () => {
 test('a muted channel does not count toward the badge', async () => {
   const { channelId, store } = await openParentStore('First')
 
-  await store.dispatch(setChannelMuted(channelId, true))
+  await store.dispatch(setNotificationLevel(channelId, 'none'))
 
   expect(selectUnreadMessageCount(store.getState())).toBe(0)
 })
@@ -154,4 +162,46 @@ test('older messages stay cached until the channel closes', async () => {
 
   store.dispatch(channelClosed(channelId))
   expect(listBodies()).toEqual(bodies.slice(20))
+})
+
+test('discarding a message whose confirmation was lost deletes it for everyone', async () => {
+  const { channelId, leader, listBodies, network, packId, store } = await openParentStore('First')
+  const input = { id: 'reply', channelId, body: 'Reply' }
+  network.dropsFrames = true
+  await store.dispatch(messageSubmitted(input))
+  network.dropsFrames = false
+
+  store.dispatch(messageDiscarded(input))
+  await store.dispatch(chatResource.refresh(packId))
+
+  await waitFor(async () =>
+    expect((await listMessages(leader.http, channelId)).messages).toMatchObject([
+      { body: 'First' },
+      { id: 'reply', sender: null },
+    ]),
+  )
+  expect(listBodies()).toEqual(['First'])
+})
+
+test('blocking the sender of an unread message clears the tray and the bell', async () => {
+  const { api, channelId, leader, store, tray } = await openParentStore('First')
+  await postMessages(api, leader, channelId, 'Second')
+  await waitFor(() => expect(tray.shown).toHaveLength(1))
+
+  await store.dispatch(setUserBlocked(leader.user.id, true))
+
+  await waitFor(() => expect(tray.shown).toEqual([]))
+  expect(selectUnreadNotificationCount(store.getState())).toBe(0)
+})
+
+test('a changed name replaces the name on cached messages', async () => {
+  const { channelId, leader, store } = await openParentStore('First')
+
+  await updateProfile(leader.http, { displayName: 'Maria Reyes' })
+
+  await waitFor(() =>
+    expect(selectConversation(store.getState(), channelId)?.lastMessage?.sender?.displayName).toBe(
+      'Maria Reyes',
+    ),
+  )
 })

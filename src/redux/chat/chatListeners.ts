@@ -1,11 +1,25 @@
 import { REQUEST_TIMEOUT_MS } from '../../api/httpClient'
 import { socketEventReceived } from '../appActions'
 import type { RootState, StartListening } from '../types'
-import { channelRead, chatResource, messageFailed, messageSubmitted } from './chatSlice'
-import { receiveMessage, syncChannels, syncReadSequence } from './chatSync'
+import {
+  channelRead,
+  chatResource,
+  messageDiscarded,
+  messageFailed,
+  messageSubmitted,
+  pageReceived,
+} from './chatSlice'
+import {
+  receiveMessage,
+  syncChannels,
+  syncReadSequence,
+  withdrawDiscardedMessages,
+} from './chatSync'
+import { noticeBoardResource } from './noticeBoardsSlice'
 
 export function addChatListeners(startListening: StartListening): void {
   chatResource.addListeners(startListening)
+  noticeBoardResource.addListeners(startListening)
 
   startListening({
     actionCreator: chatResource.received,
@@ -28,6 +42,16 @@ export function addChatListeners(startListening: StartListening): void {
   startListening({
     actionCreator: channelRead,
     effect: ({ payload }, { dispatch }) => dispatch(syncReadSequence(payload.channelId)),
+  })
+
+  startListening({
+    actionCreator: messageDiscarded,
+    effect: ({ payload }, { dispatch }) => dispatch(withdrawDiscardedMessages(payload.channelId)),
+  })
+
+  startListening({
+    actionCreator: pageReceived,
+    effect: ({ payload }, { dispatch }) => dispatch(withdrawDiscardedMessages(payload.channelId)),
   })
 
   startListening({

@@ -1,13 +1,18 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 
-import { buildConversation, type Conversation } from '../../domain/chat/conversation'
+import {
+  buildConversation,
+  type Conversation,
+  isArchivedChannel,
+} from '../../domain/chat/conversation'
 import { EMPTY_HISTORY, type History } from '../../domain/chat/history'
 import { sortBy, sumBy } from '../../domain/collections'
-import type { ChatUser, Message } from '../../generated/api'
+import type { Channel, ChatUser, Message } from '../../generated/api'
 import { selectActivePackId, selectLeadsPack } from '../packs/packSelectors'
 import { selectUser } from '../session/sessionSlice'
 import { selectIsOffline } from '../status/statusSlice'
 import type { RootState } from '../types'
+import { EMPTY_OVERVIEW, type PackOverview } from './chatSlice'
 
 const getConversation = weakMapMemoize(buildConversation)
 
@@ -19,6 +24,11 @@ export function selectBlockedUsers(state: RootState): ChatUser[] {
   return state.chat.blockedUsers
 }
 
+/** The active pack's overview. */
+export function selectChatOverview(state: RootState): PackOverview {
+  return state.chat.overviews[selectActivePackId(state) ?? ''] ?? EMPTY_OVERVIEW
+}
+
 export function selectHistory(state: RootState, channelId: string): History {
   return state.chat.histories[channelId] ?? EMPTY_HISTORY
 }
@@ -27,7 +37,14 @@ export function selectConversation(state: RootState, channelId: string): Convers
   const channel = state.chat.channels[channelId]
   const history = selectHistory(state, channelId)
   return (
-    channel && getConversation(channel, history, selectBlockedUsers(state), selectUserId(state))
+    channel &&
+    getConversation(
+      channel,
+      history,
+      selectBlockedUsers(state),
+      state.chat.discardedMessageIds,
+      selectUserId(state),
+    )
   )
 }
 
@@ -37,22 +54,47 @@ export const selectConversations = createSelector(
     (state: RootState) => state.chat.channels,
     (state: RootState) => state.chat.histories,
     selectBlockedUsers,
+    (state: RootState) => state.chat.discardedMessageIds,
     selectUserId,
     selectActivePackId,
   ],
-  (channels, histories, blockedUsers, userId, packId) => {
+  (channels, histories, blockedUsers, discardedIds, userId, packId) => {
     const conversations = Object.values(channels)
       .filter((channel) => channel.packId === packId)
       .map((channel) =>
-        getConversation(channel, histories[channel.id] ?? EMPTY_HISTORY, blockedUsers, userId),
+        getConversation(
+          channel,
+          histories[channel.id] ?? EMPTY_HISTORY,
+          blockedUsers,
+          discardedIds,
+          userId,
+        ),
       )
     return sortBy(conversations, ({ lastMessage }) => lastMessage?.sentAt ?? '').reverse()
   },
 )
 
+export function selectAnnouncementsChannel(state: RootState): Channel | undefined {
+  return selectConversations(state).find(({ channel }) => channel.kind === 'announcements')?.channel
+}
+
+/** Undefined unless the user leads the den's channel or was admitted to it. */
+export function selectDenChannel(state: RootState, denId: string): Channel | undefined {
+  return selectConversations(state).find(({ channel }) => channel.denId === denId)?.channel
+}
+
+/** The user's den channels, without those of ended and merged dens. */
+export const selectOpenDenChannels = createSelector([selectConversations], (conversations) =>
+  conversations
+    .map(({ channel }) => channel)
+    .filter((channel) => channel.kind === 'den' && !isArchivedChannel(channel)),
+)
+
 /** Muted channels keep their own count, but do not contribute to the badges. */
 export const selectUnreadConversations = createSelector([selectConversations], (conversations) =>
-  conversations.filter(({ channel, unreadCount }) => unreadCount > 0 && !channel.isMuted),
+  conversations.filter(
+    ({ channel, unreadCount }) => unreadCount > 0 && channel.notificationLevel !== 'none',
+  ),
 )
 
 export function selectUnreadMessageCount(state: RootState): number {

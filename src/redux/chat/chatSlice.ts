@@ -7,6 +7,7 @@ import {
   CACHED_MESSAGE_COUNT,
   EMPTY_HISTORY,
   type History,
+  renameSenders,
 } from '../../domain/chat/history'
 import type {
   Channel,
@@ -20,16 +21,29 @@ import { membershipsReceived } from '../packs/packsSlice'
 import { createPackResource, type PackResource } from '../resources/createPackResource'
 import { socketConnectionChanged } from '../status/statusSlice'
 
-/** The records are keyed by channel id, except `familyReadSequences`, which is keyed by pack id. */
+const MAX_DISCARDED_ID_COUNT = 100
+
+export type PackOverview = Omit<ChatOverview, 'blockedUsers' | 'channels'>
+
+export const EMPTY_OVERVIEW: PackOverview = {
+  familyReadSequences: [],
+  leaderlessGroups: [],
+  pendingAdmissions: [],
+  senders: [],
+}
+
+/** The records are keyed by channel id, except `overviews`, which is keyed by pack id. */
 type ChatState = {
   channels: Record<string, Channel>
   histories: Record<string, History>
   drafts: Record<string, string>
   /** Read positions that no overview has confirmed yet. */
   localReadSequences: Record<string, number>
-  familyReadSequences: Record<string, number[]>
+  overviews: Record<string, PackOverview>
   blockedUsers: ChatUser[]
   outgoingMessages: OutgoingMessage[]
+  /** If the server turns out to have stored one of these, it is hidden and deleted. */
+  discardedMessageIds: string[]
 }
 
 type ChannelAction<Payload> = PayloadAction<Payload & { channelId: string }>
@@ -38,8 +52,8 @@ type ChannelAction<Payload> = PayloadAction<Payload & { channelId: string }>
 export const chatResource: PackResource<ChatOverview> = createPackResource({
   name: 'chat',
   audience: 'members',
-  // A role change, mute or removal changes who may post.
-  topics: ['members'],
+  // A member's role, dens or name changes who may read and post, and how messages are labeled.
+  topics: ['channels', 'members'],
   fetchValue: getChatOverview,
 })
 
@@ -48,9 +62,10 @@ const initialState: ChatState = {
   histories: {},
   drafts: {},
   localReadSequences: {},
-  familyReadSequences: {},
+  overviews: {},
   blockedUsers: [],
   outgoingMessages: [],
+  discardedMessageIds: [],
 }
 
 export const chatSlice = createSlice({
@@ -90,8 +105,9 @@ export const chatSlice = createSlice({
         message.errorCode = payload.code
       }
     },
-    messageDiscarded(state, { payload: messageId }: PayloadAction<string>) {
-      removeOutgoingMessage(state, messageId)
+    messageDiscarded(state, { payload: { id } }: ChannelAction<{ id: string }>) {
+      removeOutgoingMessage(state, id)
+      state.discardedMessageIds = [...state.discardedMessageIds, id].slice(-MAX_DISCARDED_ID_COUNT)
     },
   },
   extraReducers: (builder) => {
@@ -100,10 +116,13 @@ export const chatSlice = createSlice({
     })
     builder.addCase(signedOut, () => initialState)
     builder.addCase(membershipsReceived, (state, { payload: memberships }) => {
-      for (const packId of Object.keys(state.familyReadSequences)) {
-        if (!memberships.some(({ pack }) => pack.id === packId)) {
-          delete state.familyReadSequences[packId]
+      for (const [packId, { senders }] of Object.entries(state.overviews)) {
+        const role = memberships.find(({ pack }) => pack.id === packId)?.role
+        if (role === undefined) {
+          delete state.overviews[packId]
           removeChannels(state, (channel) => channel.packId === packId)
+        } else if (role === 'parent') {
+          state.overviews[packId] = { ...EMPTY_OVERVIEW, senders }
         }
       }
     })
@@ -127,17 +146,23 @@ export const {
 } = chatSlice.actions
 
 function applyOverview(state: ChatState, packId: string, overview: ChatOverview): void {
-  const channelIds = new Set(overview.channels.map(({ id }) => id))
+  const { blockedUsers, channels, ...packOverview } = overview
+  const namesByUserId = new Map(overview.senders.map(({ displayName, id }) => [id, displayName]))
+  const channelIds = new Set(channels.map(({ id }) => id))
   removeChannels(state, (channel) => channel.packId === packId && !channelIds.has(channel.id))
-  for (const channel of overview.channels) {
+  for (const channel of channels) {
+    const history = original(state)?.histories[channel.id]
+    if (history) {
+      state.histories[channel.id] = renameSenders(history, namesByUserId)
+    }
     const readSequence = Math.max(channel.readSequence, state.localReadSequences[channel.id] ?? 0)
     state.channels[channel.id] = { ...channel, readSequence }
     if (readSequence === channel.readSequence) {
       delete state.localReadSequences[channel.id]
     }
   }
-  state.familyReadSequences[packId] = overview.familyReadSequences
-  state.blockedUsers = overview.blockedUsers
+  state.overviews[packId] = packOverview
+  state.blockedUsers = blockedUsers
 }
 
 function removeChannels(state: ChatState, predicate: (channel: Channel) => boolean): void {

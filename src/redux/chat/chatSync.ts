@@ -35,6 +35,17 @@ export function syncReadSequence(channelId: string): AppThunk<Promise<void>> {
     })
 }
 
+/** Deletes each discarded message that did reach the server. */
+export function withdrawDiscardedMessages(channelId: string): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { http, tasks }) => {
+    for (const { id, sender } of selectHistory(getState(), channelId).messages) {
+      if (sender && getState().chat.discardedMessageIds.includes(id)) {
+        await tasks.runTask(`chat/withdrawal/${id}`, () => chatApi.deleteMessage(http, id))
+      }
+    }
+  }
+}
+
 /** Applies a socket message if no revision precedes it that is missing, and catches up otherwise. */
 export function receiveMessage(message: Message): AppThunk {
   return (dispatch, getState) => {
@@ -74,6 +85,7 @@ export function syncChannels(): AppThunk<Promise<void>> {
           await dispatch(syncHistory(id))
         }
         await dispatch(syncReadSequence(id))
+        await dispatch(withdrawDiscardedMessages(id))
       }
     })
 }

@@ -10,10 +10,14 @@ import type {
   Message,
   MessageInputRequest,
   MessageReportInputRequest,
+  NotificationLevel,
+  PatchedGroupUpdateRequest,
+  PendingAdmission,
 } from '../../generated/api'
+import { syncNotifications } from '../notifications/notificationThunks'
 import type { AppThunk } from '../types'
 import { draftChanged, messageDiscarded, messageSubmitted } from './chatSlice'
-import { refreshAllChats, syncHistory } from './chatSync'
+import { receiveMessage, refreshAllChats, syncHistory } from './chatSync'
 
 export function sendDraft(channelId: string): AppThunk {
   return (dispatch, getState) => {
@@ -35,12 +39,19 @@ export function appendToDraft(channelId: string, text: string): AppThunk {
   }
 }
 
+/** Sends over HTTP, for a form that waits for the result. Repeating `input.id` posts once. */
+export function postMessage(input: MessageInputRequest): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http }) => {
+    dispatch(receiveMessage(await chatApi.postMessage(http, input)))
+  }
+}
+
 /** Moves a failed message back to the composer, ahead of any text that is there. */
 export function editFailedMessage({ body, channelId, id }: MessageInputRequest): AppThunk {
   return (dispatch, getState) => {
     const text = [body, getState().chat.drafts[channelId]].filter(Boolean).join('\n')
     dispatch(draftChanged({ channelId, text }))
-    dispatch(messageDiscarded(id))
+    dispatch(messageDiscarded({ channelId, id }))
   }
 }
 
@@ -80,6 +91,17 @@ export function saveGroup(
   return changeChannels((http) => chatApi.saveGroup(http, group, input))
 }
 
+export function updateGroup(
+  group: ChannelReference,
+  update: PatchedGroupUpdateRequest,
+): AppThunk<Promise<void>> {
+  return changeChannels((http) => chatApi.updateGroup(http, group, update))
+}
+
+export function takeOverGroup(group: ChannelReference): AppThunk<Promise<void>> {
+  return changeChannels((http) => chatApi.takeOverGroup(http, group))
+}
+
 export function deleteGroup({ id, packId }: Channel): AppThunk<Promise<void>> {
   return changeChannels((http) => chatApi.deleteGroup(http, { channelId: id, packId }))
 }
@@ -88,12 +110,26 @@ export function leaveGroup({ id, packId }: Channel): AppThunk<Promise<void>> {
   return changeChannels((http) => chatApi.leaveGroup(http, { channelId: id, packId }))
 }
 
-export function setChannelMuted(channelId: string, isMuted: boolean): AppThunk<Promise<void>> {
-  return changeChannels((http) => chatApi.setChannelMuted(http, channelId, isMuted))
+export function admitHouseholds(
+  packId: string,
+  admissions: readonly PendingAdmission[],
+): AppThunk<Promise<void>> {
+  const ids = admissions.map(({ id }) => id)
+  return changeChannels((http) => chatApi.admitHouseholds(http, packId, ids))
+}
+
+export function setNotificationLevel(
+  channelId: string,
+  level: NotificationLevel,
+): AppThunk<Promise<void>> {
+  return changeChannels((http) => chatApi.setNotificationLevel(http, channelId, level))
 }
 
 export function setUserBlocked(userId: string, isBlocked: boolean): AppThunk<Promise<void>> {
-  return changeChannels((http) => chatApi.setUserBlocked(http, userId, isBlocked))
+  return async (dispatch) => {
+    await dispatch(changeChannels((http) => chatApi.setUserBlocked(http, userId, isBlocked)))
+    await dispatch(syncNotifications())
+  }
 }
 
 /** Resolves to the result of `sendRequest`, after the channels have been fetched again. */

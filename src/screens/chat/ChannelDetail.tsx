@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
+import ListDenDetails from '../../components/chat/ListDenDetails'
 import ListGroupDetails from '../../components/chat/ListGroupDetails'
 import SectionChannelSettings from '../../components/chat/SectionChannelSettings'
 import ScreenLayout from '../../components/layout/ScreenLayout'
@@ -19,9 +20,9 @@ export default function ChannelDetail(props: Props): React.ReactElement {
   }
   return (
     <ScreenLayout title={t('chat.details.title')}>
-      {channel.kind === 'group' ? (
-        <ListGroupDetails channel={channel} />
-      ) : (
+      {channel.kind === 'den' && <ListDenDetails channel={channel} />}
+      {channel.kind === 'group' && <ListGroupDetails channel={channel} />}
+      {(channel.kind === 'announcements' || channel.kind === 'direct') && (
         <ScreenScroll>
           <SectionChannelSettings channel={channel} />
         </ScreenScroll>

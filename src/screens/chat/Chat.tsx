@@ -3,7 +3,9 @@ import Ban from 'lucide-react-native/icons/ban'
 import SquarePen from 'lucide-react-native/icons/square-pen'
 import { useTranslation } from 'react-i18next'
 
-import CardAnnouncements from '../../components/chat/CardAnnouncements'
+import CardAdmissions from '../../components/chat/CardAdmissions'
+import CardLatestAnnouncement from '../../components/chat/CardLatestAnnouncement'
+import CardLeaderlessGroup from '../../components/chat/CardLeaderlessGroup'
 import ListConversations from '../../components/chat/ListConversations'
 import ModalBlockedUsers from '../../components/chat/ModalBlockedUsers'
 import StateNotDownloaded from '../../components/home/StateNotDownloaded'
@@ -14,7 +16,11 @@ import Column from '../../components/kit/Column'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import { useShowSheet } from '../../components/sheets/useShowSheet'
-import { selectBlockedUsers, selectListedConversations } from '../../redux/chat/chatSelectors'
+import {
+  selectBlockedUsers,
+  selectChatOverview,
+  selectListedConversations,
+} from '../../redux/chat/chatSelectors'
 import { useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectActivePackId, selectIsParent } from '../../redux/packs/packSelectors'
 import { selectIsOffline } from '../../redux/status/statusSlice'
@@ -28,6 +34,7 @@ export default function Chat(): React.ReactElement {
   const isOffline = useAppSelector(selectIsOffline)
   const hasBlockedUsers = useAppSelector(selectBlockedUsers).length > 0
   const conversations = useShallowSelector(selectListedConversations)
+  const { leaderlessGroups } = useAppSelector(selectChatOverview)
 
   function openBlockedUsers(): void {
     showSheet((close) => <ModalBlockedUsers onClose={close} />)
@@ -38,8 +45,12 @@ export default function Chat(): React.ReactElement {
   }
   const announcements = conversations.find(({ channel }) => channel.kind === 'announcements')
   const header = announcements ? (
-    <Column gap={20}>
-      <CardAnnouncements conversation={announcements} />
+    <Column>
+      <CardLatestAnnouncement conversation={announcements} />
+      <CardAdmissions />
+      {leaderlessGroups.map((group) => (
+        <CardLeaderlessGroup group={group} key={group.id} packId={packId} />
+      ))}
       {conversations.length === 1 && (
         <AppText align="center" color="textMuted">
           {t(isParent ? 'chat.list.parentHint' : 'chat.list.leaderHint')}

@@ -20,9 +20,10 @@ import ButtonAction from '../../components/kit/ButtonAction'
 import Column from '../../components/kit/Column'
 import RowCheckbox from '../../components/kit/RowCheckbox'
 import ScreenLayout from '../../components/layout/ScreenLayout'
+import { buildGroupUpdate } from '../../domain/chat/groups'
 import { MAX_NAME_LENGTH } from '../../domain/limits'
 import type { GroupInputRequest } from '../../generated/api'
-import { saveGroup } from '../../redux/chat/chatThunks'
+import { saveGroup, updateGroup } from '../../redux/chat/chatThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 
@@ -51,7 +52,13 @@ export default function GroupEditor(props: Props): React.ReactElement {
 
   async function submitGroup({ name, userIds }: GroupInputRequest): Promise<void> {
     if (await requireAdult()) {
-      await dispatch(saveGroup({ channelId, packId }, { name, userIds }))
+      if (group) {
+        await dispatch(
+          updateGroup({ channelId, packId }, buildGroupUpdate(group, { name, userIds })),
+        )
+      } else {
+        await dispatch(saveGroup({ channelId, packId }, { name, userIds }))
+      }
       disableDiscardGuard()
       if (navigation.isFocused()) {
         navigation.dispatch(

@@ -26,7 +26,7 @@ const SECTIONS = [
       'spot_released',
     ],
   },
-  { name: 'chat', kinds: ['announcement', 'direct_message'] },
+  { name: 'chat', kinds: ['announcement', 'group_message', 'direct_message'] },
 ] as const
 
 export default function NotificationSettings(): React.ReactElement {

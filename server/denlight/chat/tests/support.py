@@ -1,10 +1,17 @@
+from datetime import timedelta
 from uuid import uuid4
 
+import pytest
+
+from denlight.chat.groups import save_group
 from denlight.chat.messaging import send_message
 from denlight.chat.models import Channel, ChannelKind, Message
-from denlight.chat.services import open_direct_channel, save_group
+from denlight.chat.services import open_direct_channel
+from denlight.common.errors import ApiError
 from denlight.packs.models import Member
+from denlight.packs.program_year import get_pack_date
 from tests.clients import create_client
+from tests.factories import MemberFactory
 
 
 def create_announcements(pack):
@@ -25,8 +32,35 @@ def create_direct_channel(member, peer):
     return open_direct_channel(user=member.user, pack_id=member.pack_id, peer_id=peer.user_id)
 
 
-def post_message(member, channel, body="Hello"):
-    return send_message(user=member.user, channel_id=channel.id, message_id=uuid4(), body=body)
+def create_den_channel(den):
+    return Channel.objects.create(pack=den.pack, kind=ChannelKind.DEN, den=den)
+
+
+def create_admitted_parent(den):
+    member = MemberFactory(pack=den.pack, dens=[den])
+    member.household.dens.update(is_admitted=True)
+    return member
+
+
+def post_message(member, channel, body="Hello", **fields):
+    fields = {"message_id": uuid4(), **fields}
+    return send_message(user=member.user, channel_id=channel.id, body=body, **fields)
+
+
+def build_poll(pack, **values):
+    closes_on = get_pack_date(pack) + timedelta(days=7)
+    return {
+        "kind": "text",
+        "options": ["Pizza", "Tacos", "Chili"],
+        "closes_on": closes_on,
+        **values,
+    }
+
+
+def get_rejection_code(member, channel, **fields):
+    with pytest.raises(ApiError) as error_info:
+        post_message(member, channel, **fields)
+    return error_info.value.code
 
 
 def fill_channel(member, channel, message_count):
@@ -43,6 +77,10 @@ def update_member(member, **fields):
 
 def get_overview(member):
     return create_client(member.user).get(f"/packs/{member.pack_id}/chat").json()
+
+
+def get_notice_board(member):
+    return create_client(member.user).get(f"/packs/{member.pack_id}/notice-board").json()
 
 
 def get_messages(member, channel, **query):

@@ -10,18 +10,12 @@ from denlight.chat.tests.support import (
     get_group_url,
     get_messages,
     get_overview,
+    get_rejection_code,
     post_message,
     update_member,
 )
-from denlight.common.errors import ApiError
 from tests.clients import create_client
 from tests.factories import MemberFactory
-
-
-def get_rejection_code(member, channel):
-    with pytest.raises(ApiError) as error_info:
-        post_message(member, channel)
-    return error_info.value.code
 
 
 def test_coleader_cannot_read_the_direct_channel_of_others(coleader, direct_channel):
@@ -127,3 +121,11 @@ def test_parent_receives_no_dens_of_group_members(leader, parent, wolf_den):
 
     assert str(wolf_den.id) in create_client(leader.user).get(path).text
     assert str(wolf_den.id) not in create_client(parent.user).get(path).text
+
+
+def test_overview_has_the_current_name_of_a_sender(leader, parent, group):
+    post_message(parent, group)
+
+    create_client(parent.user).put("/me", {"displayName": "Dana Park"})
+
+    assert "Dana Park" in [sender["displayName"] for sender in get_overview(leader)["senders"]]

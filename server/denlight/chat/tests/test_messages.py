@@ -101,3 +101,14 @@ def test_message_with_a_blocked_word_is_rejected(parent, group):
         post_message(parent, group, "This is bullshit")
 
     assert error.value.code == "word_blocked"
+
+
+def test_direct_message_may_quote_a_blocked_word(parent, direct_channel):
+    assert post_message(parent, direct_channel, 'He said "bullshit"').sequence == 1
+
+
+def test_repeated_id_with_another_body_is_rejected(leader, group):
+    message = post_message(leader, group, "Door 4")
+
+    with pytest.raises(ApiError, match="is in use"):
+        post_message(leader, group, "Door 5", message_id=message.id)

@@ -1,7 +1,15 @@
+import pytest
+
 from denlight.chat.messaging import delete_message
-from denlight.chat.services import block_user, mark_channel_read, set_channel_muted
-from denlight.chat.tests.support import post_message
+from denlight.chat.services import (
+    block_user,
+    mark_channel_read,
+    rename_user,
+    set_notification_level,
+)
+from denlight.chat.tests.support import create_group, post_message
 from denlight.notifications.tasks import deliver_broadcasts
+from denlight.notifications.tests.support import fetch_notifications
 
 
 def list_unread_kinds(member):
@@ -17,17 +25,18 @@ def test_direct_message_notifies_only_the_recipient(leader, parent, coleader, di
 
 
 def test_muted_channel_does_not_notify(leader, parent, announcements):
-    set_channel_muted(user=parent.user, channel_id=announcements.id, is_muted=True)
+    set_notification_level(user=parent.user, channel_id=announcements.id, level="none")
 
     post_message(leader, announcements)
 
     assert list_unread_kinds(parent) == []
 
 
-def test_block_silences_direct_messages_only(leader, parent, announcements, direct_channel):
+def test_block_silences_all_but_announcements(leader, parent, announcements, direct_channel, group):
     block_user(user=parent.user, blocked_user_id=leader.user_id)
 
     post_message(leader, direct_channel)
+    post_message(leader, group)
     post_message(leader, announcements)
 
     assert list_unread_kinds(parent) == ["announcement"]
@@ -49,3 +58,46 @@ def test_reading_a_channel_marks_its_notifications_read(leader, parent, announce
     mark_channel_read(user=parent.user, channel_id=announcements.id, sequence=message.sequence)
 
     assert parent.notifications.get().is_read
+
+
+@pytest.mark.parametrize(
+    ("level", "expected_bodies"),
+    [(None, {"Leader"}), ("leaders", {"Leader"}), ("all", {"Leader", "Parent"}), ("none", set())],
+)
+def test_group_notifies_by_level(leader, parent, other_parent, level, expected_bodies):
+    group = create_group(leader, parent, other_parent)
+    if level:
+        set_notification_level(user=parent.user, channel_id=group.id, level=level)
+
+    post_message(leader, group, "Leader")
+    post_message(other_parent, group, "Parent")
+
+    assert {entry["body"] for entry in fetch_notifications(parent)} == expected_bodies
+
+
+@pytest.mark.parametrize("is_delivered", [True, False])
+def test_block_withdraws_notifications(leader, parent, announcements, direct_channel, is_delivered):
+    post_message(leader, direct_channel)
+    post_message(leader, announcements)
+    if is_delivered:
+        deliver_broadcasts()
+
+    block_user(user=parent.user, blocked_user_id=leader.user_id)
+
+    assert list_unread_kinds(parent) == ["announcement"]
+
+
+def test_block_keeps_the_notifications_of_other_members(leader, parent, other_parent):
+    post_message(leader, create_group(leader, parent, other_parent))
+
+    block_user(user=parent.user, blocked_user_id=leader.user_id)
+
+    assert list_unread_kinds(other_parent) == ["group_message"]
+
+
+def test_rename_updates_notification_titles(leader, parent, group):
+    post_message(leader, group)
+
+    rename_user(user=leader.user, display_name="Maria Reyes")
+
+    assert fetch_notifications(parent)[0]["title"] == "Maria Reyes in Wolf den"

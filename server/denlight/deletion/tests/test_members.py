@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 from channels.db import database_sync_to_async
 
-from denlight.chat.services import save_group
+from denlight.chat.groups import save_group
 from denlight.deletion.members import leave_pack, remove_member
 from denlight.events.models import Rsvp, SignupClaim, SignupSheet
 from denlight.feed.services import ensure_calendar_link

@@ -9,7 +9,7 @@ import RowConversation from './RowConversation'
 
 type Props = { conversation: Conversation }
 
-export default function CardAnnouncements(props: Props): React.ReactElement {
+export default function CardLatestAnnouncement(props: Props): React.ReactElement {
   const { conversation } = props
   const { lastMessage } = conversation
   const detail =

@@ -1,0 +1,71 @@
+import type { Poll } from '../../../src/generated/api'
+import { defineRoute, type Route } from '../defineRoute'
+import { type FakeBackend, type FakeMember, refuseRequest } from '../FakeBackend'
+import type { FakeChat, FakePoll } from './FakeChat'
+
+export function createNoticeBoardRoutes(backend: FakeBackend, chat: FakeChat): Route[] {
+  function getPoll(messageId: string): FakePoll {
+    return chat.pollsByMessageId.get(messageId) ?? refuseRequest(404, 'not_found')
+  }
+
+  return [
+    defineRoute('get', '/packs/{packId}/notice-board', ({ path, token }) => {
+      const member = backend.getMember(token, path.packId)
+      return {
+        pinnedMessages: chat
+          .listChannels(token)
+          .filter(({ packId }) => packId === path.packId)
+          .flatMap(({ messages }) => messages.filter(({ id }) => chat.pinnedMessageIds.has(id))),
+        polls: [...chat.pollsByMessageId.values()]
+          .filter(({ packId }) => packId === path.packId)
+          .map((poll) => serializePoll(poll, member)),
+      }
+    }),
+
+    defineRoute('put', '/messages/{messageId}/pin', ({ body, path, token }) => {
+      const { packId } = chat.getChannel(token, chat.getMessage(token, path.messageId).channelId)
+      backend.getLeadingMember(token, packId)
+      if (body.isPinned) {
+        chat.pinnedMessageIds.add(path.messageId)
+      } else {
+        chat.pinnedMessageIds.delete(path.messageId)
+      }
+      backend.publishPackChange(packId, 'notice_board')
+    }),
+
+    defineRoute('put', '/messages/{messageId}/poll/ballot', ({ body, path, token }) => {
+      const { ballots, isClosedEarly, packId } = getPoll(path.messageId)
+      const { householdId } = backend.getMember(token, packId)
+      if (isClosedEarly) {
+        refuseRequest(409, 'poll_closed')
+      }
+      ballots.set(householdId, body.optionIndexes)
+      backend.publishPackChange(packId, 'notice_board')
+    }),
+
+    defineRoute('put', '/messages/{messageId}/poll/closing', ({ body, path, token }) => {
+      const poll = getPoll(path.messageId)
+      backend.getLeadingMember(token, poll.packId)
+      poll.isClosedEarly = body.isClosedEarly
+      backend.publishPackChange(poll.packId, 'notice_board')
+    }),
+  ]
+}
+
+function serializePoll(poll: FakePoll, { householdId }: FakeMember): Poll {
+  const { ballots, closesOn, eventTitle, isClosedEarly, kind, messageId, options } = poll
+  const selections = [...ballots.values()].filter((indexes) => indexes.length > 0)
+  return {
+    closesOn,
+    eventTitle,
+    isClosedEarly,
+    kind,
+    messageId,
+    options,
+    ballotCount: selections.length,
+    ownOptionIndexes: ballots.get(householdId) ?? [],
+    voteCounts: options.map(
+      (_option, index) => selections.filter((indexes) => indexes.includes(index)).length,
+    ),
+  }
+}

@@ -1,0 +1,28 @@
+"""The profile is served here because a rename updates chat data, which `accounts` cannot import."""
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.permissions import IsAuthenticated
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from denlight.accounts.authentication import get_request_user
+from denlight.accounts.serializers import UserInputSerializer, UserSerializer
+from denlight.chat.services import rename_user
+from denlight.common.serializers import validate_input
+
+
+class ProfileView(APIView):
+    permission_classes = [IsAuthenticated]
+
+    @extend_schema(operation_id="getProfile", responses=UserSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(UserSerializer(get_request_user(request)).data)
+
+    @extend_schema(
+        operation_id="updateProfile", request=UserInputSerializer, responses=UserSerializer
+    )
+    def put(self, request: Request) -> Response:
+        user = get_request_user(request)
+        rename_user(user=user, **validate_input(UserInputSerializer, request.data))
+        return Response(UserSerializer(user).data)

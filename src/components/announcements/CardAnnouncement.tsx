@@ -1,0 +1,69 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { joinDetails } from '../../domain/text'
+import type { Message } from '../../generated/api'
+import { selectChatOverview, selectUserId } from '../../redux/chat/chatSelectors'
+import { selectPoll } from '../../redux/chat/noticeBoardsSlice'
+import { useAppSelector } from '../../redux/hooks'
+import { formatRole, formatUserName } from '../chat/chatDisplay'
+import { useMessageMenu } from '../chat/useMessageMenu'
+import ButtonIcon from '../kit/ButtonIcon'
+import Card from '../kit/Card'
+import Row from '../kit/Row'
+import Tag from '../kit/Tag'
+import TextLinked from '../kit/TextLinked'
+import TextPair from '../kit/TextPair'
+import TileInitials from '../kit/TileInitials'
+import ButtonSeenBy from './ButtonSeenBy'
+import CardAttachedEvent from './CardAttachedEvent'
+import SectionPoll from './SectionPoll'
+import { useLeaderActions } from './useLeaderActions'
+import { useMessageAge } from './useMessageAge'
+
+type Props = { isUnread?: boolean; message: Message }
+
+function CardAnnouncement(props: Props): React.ReactElement {
+  const { isUnread, message } = props
+  const { body, eventId, id, sender, senderRole, sentAt } = message
+  const { t } = useTranslation()
+  const age = useMessageAge(sentAt)
+  const poll = useAppSelector((state) => selectPoll(state, id))
+  const isOwn = useAppSelector(selectUserId) === sender?.id
+  const senderTitle = useAppSelector(
+    (state) => selectChatOverview(state).senders.find((entry) => entry.id === sender?.id)?.title,
+  )
+  const openMenu = useMessageMenu(message, useLeaderActions(id))
+  const name = formatUserName(sender)
+  return (
+    <Card style={styles.card}>
+      <Row gap={12}>
+        <TileInitials name={name} />
+        <TextPair detail={joinDetails(senderTitle || formatRole(senderRole), age)} title={name} />
+        <Row gap={0} style={styles.actions}>
+          {isUnread && !isOwn && <Tag label={t('notifications.unread')} tone="warning" />}
+          <ButtonIcon
+            color="textMuted"
+            icon={Ellipsis}
+            label={t('common.moreActions')}
+            onPress={openMenu}
+          />
+        </Row>
+      </Row>
+      <TextLinked role="article" text={body} variant={poll ? 'itemTitle' : 'body'} />
+      {eventId !== null && <CardAttachedEvent eventId={eventId} />}
+      {poll && <SectionPoll poll={poll} />}
+      <ButtonSeenBy message={message} />
+    </Card>
+  )
+}
+
+export default memo(CardAnnouncement)
+
+const styles = StyleSheet.create({
+  // The menu's touch target overlaps the card's padding.
+  actions: { marginRight: -10 },
+  card: { gap: 10 },
+})

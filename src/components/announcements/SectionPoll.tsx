@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next'
+
+import { isPollOpen, listWinningOptions } from '../../domain/chat/polls'
+import { joinDetails } from '../../domain/text'
+import { formatDate } from '../../domain/time/formatting'
+import { countDaysBetween } from '../../domain/time/localTime'
+import type { Poll } from '../../generated/api'
+import { useAppSelector } from '../../redux/hooks'
+import { selectIsOffline } from '../../redux/status/statusSlice'
+import { useToday } from '../hooks/useToday'
+import AppText from '../kit/AppText'
+import BannerError from '../kit/BannerError'
+import Column from '../kit/Column'
+import RowPollOption from './RowPollOption'
+import SectionPollEvent from './SectionPollEvent'
+import { useBallot } from './useBallot'
+
+const WEEK_DAY_COUNT = 7
+
+type Props = { poll: Poll }
+
+export default function SectionPoll(props: Props): React.ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  const isOffline = useAppSelector(selectIsOffline)
+  const { errorMessage, poll, toggleOption } = useBallot(props.poll)
+  const { ballotCount, closesOn, kind, options, ownOptionIndexes, voteCounts } = poll
+  const isOpen = isPollOpen(poll, today)
+  const winningOptions = isOpen ? [] : listWinningOptions(poll)
+
+  function formatStatus(): string {
+    if (!isOpen) {
+      return t('announcements.poll.closed')
+    }
+    if (isOffline) {
+      return t('announcements.poll.offline')
+    }
+    const style = countDaysBetween(today, closesOn) < WEEK_DAY_COUNT ? 'longWeekday' : 'monthDay'
+    return closesOn === today
+      ? t('announcements.poll.closesToday')
+      : t('announcements.poll.closesOn', { day: formatDate(closesOn, style) })
+  }
+
+  return (
+    <Column gap={8}>
+      {options.map((option, index) => (
+        <RowPollOption
+          ballotCount={ballotCount}
+          isChecked={ownOptionIndexes.includes(index)}
+          isDisabled={!isOpen || isOffline}
+          isWinner={winningOptions.includes(option)}
+          key={option}
+          label={kind === 'date' ? formatDate(option) : option}
+          onPress={() => toggleOption(index)}
+          voteCount={voteCounts[index] ?? 0}
+        />
+      ))}
+      <BannerError message={errorMessage} />
+      <AppText color="textMuted" variant="detail">
+        {joinDetails(t('announcements.poll.ballotCount', { count: ballotCount }), formatStatus())}
+      </AppText>
+      {kind === 'date' && <SectionPollEvent isOpen={isOpen} poll={props.poll} />}
+    </Column>
+  )
+}

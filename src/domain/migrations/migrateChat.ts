@@ -1,0 +1,40 @@
+import type { Values } from './MigrationSet'
+import type { StoredState } from './StoredState'
+
+type StoredChat = {
+  channels: Record<string, Values & { isMuted: boolean }>
+  familyReadSequences: Record<string, number[]>
+  histories: Record<string, Values & { messages: Values[] }>
+}
+
+export function migrateChat(state: StoredState): StoredState {
+  const { channels, familyReadSequences, histories, ...chat } = state.chat as StoredChat
+  return {
+    ...state,
+    chat: {
+      ...chat,
+      channels: mapValues(channels, ({ isMuted, ...channel }) => ({
+        ...channel,
+        denId: null,
+        notificationLevel: isMuted ? 'none' : 'leaders',
+      })),
+      histories: mapValues(histories, (history) => ({
+        ...history,
+        messages: history.messages.map((message) => ({ ...message, eventId: null })),
+      })),
+      overviews: mapValues(familyReadSequences, (sequences) => ({
+        familyReadSequences: sequences,
+        leaderlessGroups: [],
+        pendingAdmissions: [],
+        senders: [],
+      })),
+    },
+  }
+}
+
+function mapValues<Value>(
+  values: Record<string, Value>,
+  convert: (value: Value) => Values,
+): Values {
+  return Object.fromEntries(Object.entries(values).map(([key, value]) => [key, convert(value)]))
+}
