@@ -1,5 +1,7 @@
+import { v4 as createUuid } from 'uuid'
+
 import { buildRsvpValues, createEventWithSheet } from '../../dev/seeding/responses'
-import type { TestApi, TestMember } from '../../dev/seeding/TestApi'
+import { pushRecords, type TestApi, type TestMember } from '../../dev/seeding/TestApi'
 import { getFeed } from '../../src/api/feed'
 import {
   claimSpot,
@@ -8,7 +10,9 @@ import {
   releaseOwnClaim,
   saveHouseholdRsvp,
   saveOwnRsvp,
+  writeInHelper,
 } from '../../src/api/responses'
+import { buildUpdate } from '../../src/domain/records/changes'
 import { expect, test } from './fixtures'
 
 const RSVP_VALUES = buildRsvpValues()
@@ -94,6 +98,28 @@ test('repeating a claim on the last spot succeeds', async ({ api }) => {
   await claimSpot(parent.http, sheet.id)
 
   expect(await claimSpot(parent.http, sheet.id)).toMatchObject({ claimCount: 1, hasOwnClaim: true })
+})
+
+test('a claim lists its contribution', async ({ api }) => {
+  const { leader, parent, sheet } = await setUpPack(api)
+  await pushRecords(leader, [buildUpdate('signupSheet', sheet, { asksContribution: true })])
+
+  expect(await claimSpot(parent.http, sheet.id, 'Chili')).toMatchObject({
+    contributions: ['Chili'],
+    ownContribution: 'Chili',
+  })
+})
+
+test('a repeated write-in takes one spot', async ({ api }) => {
+  const { leader, sheet } = await setUpPack(api)
+  const input = { id: createUuid(), helperName: 'Grandpa Joe' }
+
+  await writeInHelper(leader.http, sheet.id, input)
+  await writeInHelper(leader.http, sheet.id, input)
+
+  expect((await readResponses(leader)).claims).toMatchObject([
+    { displayName: 'Grandpa Joe', isWriteIn: true },
+  ])
 })
 
 test('releasing a claim frees its spot', async ({ api }) => {

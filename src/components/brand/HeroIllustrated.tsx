@@ -12,8 +12,8 @@ const DESIGN_WIDTH = 390
 
 /** The size of the area for text at DESIGN_WIDTH, which is clear of the image's bright parts. */
 const ILLUSTRATIONS = {
-  campsite: { Image: ImageCampsite, minHeight: 54, width: 244 },
-  derby: { Image: ImageDerby, minHeight: 66, width: 216 },
+  campsite: { Image: ImageCampsite, minHeight: 44, width: 244 },
+  derby: { Image: ImageDerby, minHeight: 60, width: 216 },
   medal: { Image: ImageMedal, minHeight: 92, width: 208 },
   signpost: { Image: ImageSignpost, minHeight: 76, width: 276 },
 }
@@ -42,7 +42,13 @@ export default function HeroIllustrated(props: Props): React.ReactElement {
   return (
     <ScreenHero {...heroProps} backdrop={backdrop} edgeColor={ILLUSTRATION_COLORS.ground}>
       {heading}
-      <Column gap={4} style={[styles.text, { minHeight: minHeight * scale, width: width * scale }]}>
+      <Column
+        gap={4}
+        style={[
+          styles.text,
+          !heading && styles.bottomAligned,
+          { minHeight: minHeight * scale, width: width * scale },
+        ]}>
         {children}
       </Column>
     </ScreenHero>
@@ -51,6 +57,7 @@ export default function HeroIllustrated(props: Props): React.ReactElement {
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, overflow: 'hidden' },
+  bottomAligned: { justifyContent: 'flex-end' },
   image: { aspectRatio: CAMPSITE_ASPECT_RATIO, bottom: 0, position: 'absolute', width: '100%' },
-  text: { justifyContent: 'flex-end', paddingBottom: 6 },
+  text: { paddingBottom: 6 },
 })

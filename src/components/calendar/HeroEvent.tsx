@@ -30,11 +30,16 @@ export default function HeroEvent(props: Props): React.ReactElement {
   const formatEventTimes = useFormatEventTimes()
   const { startDate } = convertToLocalTimes(event, useAppSelector(selectTimeZone))
   const heading = (
-    <HeroTitle style={event.canceledAt !== null && entryStyles.canceledTitle} title={event.title} />
+    <>
+      <HeroTitle
+        style={event.canceledAt !== null && entryStyles.canceledTitle}
+        title={event.title}
+      />
+      <HeroDetail icon={Clock} text={formatEventTimes(event)} />
+    </>
   )
   return (
     <HeroIllustrated {...heroProps} heading={heading} illustration={ILLUSTRATIONS[event.type]}>
-      <HeroDetail icon={Clock} text={formatEventTimes(event)} />
       {event.denIds.length > 0 && (
         <HeroDetail icon={Users} text={formatDens(event.denIds, startDate)} />
       )}

@@ -5,6 +5,7 @@ import {
   renderHeader,
   renderSection,
 } from '../../domain/printing/layout'
+import { groupSheets } from '../../domain/responses/sheets'
 import type { ClockFormat } from '../../domain/time/formatting'
 import { i18n } from '../../global/translations/i18n'
 import type { SheetWithClaims } from '../../redux/responses/responseSelectors'
@@ -21,9 +22,9 @@ type SignupsSource = {
 /** Prints one line for each spot. An open one is left blank, to be filled in by hand. */
 export function createSignupsDocument(source: SignupsSource): PrintDocument {
   const { clock, hasNames, header, sheets } = source
-  const sections = sheets.map((sheet) =>
-    renderSection(formatSheetTitle(sheet, clock), renderSpots(sheet, hasNames)),
-  )
+  const sections = groupSheets(sheets)
+    .flatMap((group) => group.sheets)
+    .map((sheet) => renderSection(formatSheetTitle(sheet, clock), renderSpots(sheet, hasNames)))
   return createDocument({
     body: html`${[renderHeader(header), ...sections]}`,
     fileName: 'sign-up-sheets',

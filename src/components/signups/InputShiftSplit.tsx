@@ -35,7 +35,7 @@ export default function InputShiftSplit(props: Props): React.ReactElement | null
   const preview = t('signups.shift.preview', { count, times: timeRanges.join(', ') })
   return (
     <FormField hint={count > 1 ? preview : undefined} label={t('signups.shift.split')}>
-      <ChipRow>
+      <ChipRow flexWrap>
         <Chip
           isSelected={count === 1}
           label={t('signups.shift.single')}

@@ -51,8 +51,9 @@ export default function RowFamilySheet(props: Props): React.ReactElement {
     if (isClosed || (event && hasOwnClaim)) {
       return null
     }
+    const isAbbreviated = event !== undefined || (shift !== null && !isGrouped)
     return count > 0
-      ? t(event ? 'responses.sheet.spotsLeftShort' : 'responses.sheet.spotsLeft', { count })
+      ? t(isAbbreviated ? 'responses.sheet.spotsLeftShort' : 'responses.sheet.spotsLeft', { count })
       : t('signups.helperCount', { count: sheet.claimCount })
   }
 
