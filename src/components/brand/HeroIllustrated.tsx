@@ -12,10 +12,10 @@ const DESIGN_WIDTH = 390
 
 /** The size of the area for text at DESIGN_WIDTH, which is clear of the image's bright parts. */
 const ILLUSTRATIONS = {
-  campsite: { Image: ImageCampsite, minHeight: 44, width: 244 },
-  derby: { Image: ImageDerby, minHeight: 60, width: 216 },
-  medal: { Image: ImageMedal, minHeight: 92, width: 208 },
-  signpost: { Image: ImageSignpost, minHeight: 76, width: 276 },
+  campsite: { image: <ImageCampsite stars="none" />, minHeight: 44, width: 244 },
+  derby: { image: <ImageDerby />, minHeight: 60, width: 216 },
+  medal: { image: <ImageMedal />, minHeight: 92, width: 208 },
+  signpost: { image: <ImageSignpost />, minHeight: 76, width: 276 },
 }
 
 type Props = {
@@ -30,13 +30,11 @@ type Props = {
 /** A ScreenHero with its text beside an illustration. It grows upward to fit the text. */
 export default function HeroIllustrated(props: Props): React.ReactElement {
   const { children, heading, illustration, ...heroProps } = props
-  const { Image, minHeight, width } = ILLUSTRATIONS[illustration]
+  const { image, minHeight, width } = ILLUSTRATIONS[illustration]
   const scale = useWindowDimensions().width / DESIGN_WIDTH
   const backdrop = (
     <View style={styles.backdrop}>
-      <View style={styles.image}>
-        <Image />
-      </View>
+      <View style={styles.image}>{image}</View>
     </View>
   )
   return (

@@ -30,15 +30,17 @@ const TREES = [
 /** The illustration's width divided by its height. */
 export const CAMPSITE_ASPECT_RATIO = 390 / 166
 
+const STARS = { all: [...HORIZON_STARS, ...UPPER_STARS], horizon: HORIZON_STARS, none: [] }
+
 type Props = {
-  /** Adds stars to the upper half. Leave it unset where text is drawn over the sky. */
-  hasUpperStars?: boolean
+  /** Defaults to 'horizon'. A star behind text looks like punctuation. */
+  stars?: keyof typeof STARS
 }
 
 /** Fills its parent from the bottom right. Its lower edge has the `ground` color. */
 export default function ImageCampsite(props: Props): React.ReactElement {
   const { ground, light, mountain, star, tentFront, tentSide } = ILLUSTRATION_COLORS
-  const stars = props.hasUpperStars ? [...HORIZON_STARS, ...UPPER_STARS] : HORIZON_STARS
+  const stars = STARS[props.stars ?? 'horizon']
   return (
     <Svg
       aria-hidden

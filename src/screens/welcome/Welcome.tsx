@@ -46,7 +46,7 @@ export default function Welcome(): React.ReactElement {
         </AppText>
       </Column>
       <View style={styles.illustration}>
-        <ImageCampsite hasUpperStars={!isShortScreen} />
+        <ImageCampsite stars={isShortScreen ? 'horizon' : 'all'} />
       </View>
       <Column style={[styles.actions, { paddingBottom: insets.bottom + 16 }]}>
         <ButtonAction
