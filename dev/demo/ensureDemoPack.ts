@@ -8,6 +8,7 @@ import { buildDenPlanChanges } from './buildDenPlanChanges'
 import { buildEvents } from './buildEvents'
 import { buildMeetingChanges } from './buildMeetingChanges'
 import { createChecklists } from './createChecklists'
+import { buildYearChanges } from './buildYearChanges'
 import { createConversations } from './createConversations'
 import { createLibraryActivity } from './createLibraryActivity'
 import { createMembers } from './createMembers'
@@ -39,6 +40,7 @@ async function createDemoPack(
     ...buildMeetingChanges(events, membership.pack),
     ...buildDenPlanChanges(events.wolfMeeting, membership.pack),
     ...buildCampoutChanges(events.campout),
+    ...buildYearChanges(events, membership.pack),
   ])
   await createResponses(pack, events)
   await createChecklists(pack, events)

@@ -1,7 +1,7 @@
 import { groupBy } from '../../src/domain/collections'
 import { findOrBuildDen } from '../../src/domain/dens/denDirectory'
 import { parseDenName } from '../../src/domain/dens/denNames'
-import { DEFAULT_YEAR_START_MONTH } from '../../src/domain/dens/programYear'
+import { DEFAULT_YEAR_START_MONTH, getProgramYear } from '../../src/domain/dens/programYear'
 import { buildRecord } from '../../src/domain/records/buildRecord'
 import { buildCreate, type Change } from '../../src/domain/records/changes'
 import { convertToLocal } from '../../src/domain/time/localTime'
@@ -17,6 +17,11 @@ export function buildDen(name: string, pack = LOCAL_PACK): Den {
   const directory = { dens: [], packId: pack.id, yearStartMonth: DEFAULT_YEAR_START_MONTH }
   const today = convertToLocal(Date.now(), pack.timeZone).date
   return buildRecord('den', findOrBuildDen(directory, parseDenName(name), today))
+}
+
+/** Returns today's program year. */
+export function getCurrentYear(pack = LOCAL_PACK): number {
+  return getProgramYear(convertToLocal(Date.now(), pack.timeZone).date, DEFAULT_YEAR_START_MONTH)
 }
 
 export function buildDenCreates(names: readonly string[], pack?: DenPack): Change[] {

@@ -139,7 +139,7 @@ test('a parent filters the calendar by den', async ({ api, page }) => {
   await tapTab(page, 'Calendar')
   await expect(getButton(page, /Hike/)).toHaveCount(2)
 
-  await tapButton(page, 'Filter by den, All dens')
+  await tapButton(page, 'Filter events')
   await toggleCheckbox(page, 'Wolf · 2nd grade')
   await tapButton(page, 'Done')
 
@@ -237,7 +237,9 @@ test('the list filters past events by type', async ({ api, page }) => {
   await tapTab(page, 'List')
   await tapButton(page, 'Past events')
 
+  await tapButton(page, 'Filter events')
   await toggleCheckbox(page, 'Campout')
+  await tapButton(page, 'Done')
 
   await expect(getButton(page, /Fall/)).toHaveText([/Fall Camp/])
 })

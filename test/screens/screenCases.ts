@@ -1,3 +1,4 @@
+import { getCurrentYear } from '../../dev/seeding/dens'
 import { buildBlocks } from '../../dev/seeding/records'
 import { buildFinishedRun } from '../../dev/seeding/runs'
 import { readSheet } from '../../src/domain/csv/readSheet'
@@ -108,6 +109,7 @@ export const STACK_CASES: Record<string, ScreenCase> = {
     getParams: ({ parent }) => ({ pack: parent.membership.pack }),
   },
   MyFamily: { expectedText: /Leave the pack/, getParams: getPackParams, role: 'parent' },
+  NoMeetingDates: { expectedText: /Holidays and school breaks/ },
   Notifications: { expectedText: /January Pack Night/, role: 'parent' },
   NotificationSettings: { expectedText: /Announcements/ },
   PackChecklist: { expectedText: /Rosa Ibarra/, getParams: getChecklistParams },
@@ -144,9 +146,15 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   Scouts: { expectedText: /Ava R/ },
   Settings: { expectedText: /Maria Lopez/ },
   SignupsPreview: { expectedText: /Print sign-up sheets/, getParams: getEventParams },
+  StarterYear: { expectedText: /Blue and Gold/, getParams: () => ({ year: getCurrentYear() + 1 }) },
   SyncFailures: { expectedText: /All sorted/ },
   Tabs: { expectedText: /January Pack Night/ },
   UnregisteredHouseholds: { expectedText: /Rosa Ibarra/ },
   Welcome: { expectedText: /Join a pack/ },
   YearPlanner: { expectedText: /Pick your den/ },
+  YearPreview: { expectedText: /Print the year/, getParams: () => ({ year: getCurrentYear() }) },
+  YearSetup: {
+    expectedText: /Add a new Lion den/,
+    getParams: () => ({ year: getCurrentYear() + 1 }),
+  },
 }

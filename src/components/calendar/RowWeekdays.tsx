@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native'
+
 import { listWeekdayInitials } from '../../domain/time/formatting'
 import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
@@ -6,7 +8,7 @@ import Row from '../kit/Row'
 /** Hidden from screen readers, because each day's label names its weekday. */
 export default function RowWeekdays(): React.ReactElement {
   return (
-    <Row aria-hidden gap={0}>
+    <Row aria-hidden gap={0} style={styles.row}>
       {listWeekdayInitials().map((initial, index) => (
         <AppText
           align="center"
@@ -20,3 +22,5 @@ export default function RowWeekdays(): React.ReactElement {
     </Row>
   )
 }
+
+const styles = StyleSheet.create({ row: { paddingBottom: 5 } })

@@ -5,14 +5,17 @@ import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { getPlanningYear } from '../../domain/dens/programYear'
 import { selectIsCalendarPending } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
-import { selectIsParent } from '../../redux/packs/packSelectors'
+import { selectIsParent, selectPackProfile } from '../../redux/packs/packSelectors'
 import { selectIsOffline } from '../../redux/status/statusSlice'
+import { useToday } from '../hooks/useToday'
 import ButtonAction from '../kit/ButtonAction'
 import CardPrompt from '../kit/CardPrompt'
 import StateLoading from '../kit/StateLoading'
 import StateMessage from '../kit/StateMessage'
+import { useShowYear } from '../packYear/useShowYear'
 
 type Props = {
   /** Draws a card, which fits below the month grid. */
@@ -26,6 +29,9 @@ export default function StateNoEvents(props: Props): React.ReactElement {
   const { isCompact, isFiltered, onClearFilter } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const showYear = useShowYear()
+  const today = useToday()
+  const { yearStartMonth } = useAppSelector(selectPackProfile)
   const isParent = useAppSelector(selectIsParent)
   const isPending = useAppSelector(selectIsCalendarPending)
   const isOffline = useAppSelector(selectIsOffline)
@@ -81,6 +87,12 @@ export default function StateNoEvents(props: Props): React.ReactElement {
           flexGrow
           label={t('calendar.empty.import')}
           onPress={() => navigation.navigate('CalendarImport')}
+          variant="tonal"
+        />
+        <ButtonAction
+          flexGrow
+          label={t('calendar.empty.planYear')}
+          onPress={() => showYear(getPlanningYear(today, yearStartMonth))}
           variant="tonal"
         />
       </Message>

@@ -30,6 +30,13 @@ export function formatDen(den: DatedDen | undefined): string {
   return i18n.t(`dens.${den.status}Name`, { name: formatDenName({ label: den.label, rank }), year })
 }
 
+/** Like formatDen, with "AOL" for Arrow of Light. */
+export function formatShortDen(den: DatedDen): string {
+  return den.rank === 'arrow_of_light'
+    ? appendLabel(i18n.t('dens.shortArrowOfLight'), den.label)
+    : formatDen(den)
+}
+
 /** "Wolf, Bear", as the dens are named on `date`. Returns '' for no dens. */
 export function formatDenIds(
   directory: DenDirectory,
@@ -40,9 +47,9 @@ export function formatDenIds(
 }
 
 function formatDenName({ label, rank }: DenName): string {
-  if (!rank) {
-    return label
-  }
-  const rankName = i18n.t(`dens.ranks.${rank}`)
+  return rank ? appendLabel(i18n.t(`dens.ranks.${rank}`), label) : label
+}
+
+function appendLabel(rankName: string, label: string): string {
   return label ? i18n.t('dens.labeledName', { label, rank: rankName }) : rankName
 }

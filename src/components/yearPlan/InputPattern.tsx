@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next'
 import type { MeetingPattern } from '../../domain/calendar/meetingPattern'
 import { WEEK_ORDINALS } from '../../domain/calendar/repeatRule'
 import { formatWeekday } from '../../domain/time/formatting'
+import InputWeekday from '../calendar/InputWeekday'
 import FormField from '../forms/FormField'
 import { toggleSelection } from '../forms/toggleSelection'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 
 const FREQUENCIES = ['monthly', 'biweekly', 'weekly'] as const
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0]
 
 type Props = { error?: string; onChange: (pattern: MeetingPattern) => void; value: MeetingPattern }
 
@@ -21,18 +21,11 @@ export default function InputPattern(props: Props): React.ReactElement {
   })
   return (
     <>
-      <FormField label={t('yearPlan.form.weekday')}>
-        <ChipRow flexWrap>
-          {WEEKDAYS.map((weekday) => (
-            <Chip
-              isSelected={weekday === value.weekday}
-              key={weekday}
-              label={formatWeekday(weekday, 'weekday')}
-              onPress={() => onChange({ ...value, weekday })}
-            />
-          ))}
-        </ChipRow>
-      </FormField>
+      <InputWeekday
+        label={t('yearPlan.form.weekday')}
+        onChange={(weekday) => onChange({ ...value, weekday })}
+        value={value.weekday}
+      />
       <FormField label={t('yearPlan.form.frequency')}>
         <ChipRow flexWrap>
           {FREQUENCIES.map((frequency) => (

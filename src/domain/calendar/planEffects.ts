@@ -1,9 +1,7 @@
 import type { Event, Meeting, SignupSheet } from '../../generated/api'
 import { buildUpdate, type Change } from '../records/changes'
 import { findRecords, getRecord, type Tables } from '../records/tables'
-import { countMinutesBetween } from '../time/localTime'
-import type { EventTimes } from './eventTimes'
-import { calculatePlanStart } from './planTimes'
+import { calculateOffsetChange, calculatePlanStart } from './planTimes'
 
 /**
  * Adds what an event's deletion, or a change of its `isAllDay`, does to its meetings and shifts.
@@ -26,7 +24,7 @@ export function addPlanEffects(tables: Tables, change: Change, timeZone: string)
   }
   const newEvent = { ...event, ...change.values }
   if (change.operation === 'update' && newEvent.isAllDay !== event.isAllDay) {
-    const minutes = getStartMinuteOfDay(event, timeZone) - getStartMinuteOfDay(newEvent, timeZone)
+    const minutes = calculateOffsetChange(event, newEvent, timeZone)
     const sheets = findRecords(tables, 'signupSheet', 'eventId', event.id)
     return addEffects([
       ...meetings.flatMap((meeting) => buildOffsetUpdate('meeting', meeting, minutes)),
@@ -58,9 +56,4 @@ function getDetachedValues(meeting: Meeting, event: Event, timeZone: string): Pa
     startOffsetMinutes: 0,
     publishedAt: null,
   }
-}
-
-function getStartMinuteOfDay(event: EventTimes, timeZone: string): number {
-  const start = calculatePlanStart(event, 0, timeZone)
-  return countMinutesBetween({ date: start.date, time: '00:00' }, start)
 }

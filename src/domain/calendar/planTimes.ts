@@ -36,6 +36,17 @@ export function calculateStartOffset(
   return countMinutesBetween(calculatePlanStart(event, 0, timeZone), planStart)
 }
 
+/** Returns what an offset gains to keep its clock time, if only one of the two is all-day. */
+export function calculateOffsetChange(
+  times: EventTimes,
+  newTimes: EventTimes,
+  timeZone: string,
+): number {
+  return times.isAllDay === newTimes.isAllDay
+    ? 0
+    : getStartMinuteOfDay(times, timeZone) - getStartMinuteOfDay(newTimes, timeZone)
+}
+
 export function listPublishedPlans(tables: Tables, eventId: string): Meeting[] {
   return findRecords(tables, 'meeting', 'eventId', eventId).filter(({ publishedAt }) => publishedAt)
 }
@@ -79,4 +90,9 @@ function calculatePlanEnd(
   return event.isAllDay
     ? convertToTimestamp(shiftLocalDateTime(end, DAY_MINUTES - 1).date, '00:00', 'UTC')
     : convertToTimestamp(end.date, end.time, timeZone)
+}
+
+function getStartMinuteOfDay(event: EventTimes, timeZone: string): number {
+  const start = calculatePlanStart(event, 0, timeZone)
+  return countMinutesBetween({ date: start.date, time: '00:00' }, start)
 }

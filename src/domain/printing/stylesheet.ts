@@ -74,5 +74,15 @@ small { color: #333; font-size: 9pt }
 .poster ol { line-height: 1.6; margin: 14pt 0; padding-left: 22pt; text-align: left }
 .poster small { font-size: 11pt }
 .code { font: bold 38pt/1.2 Menlo, monospace; letter-spacing: 0.08em }
+.year-header { align-items: center; display: flex; gap: 12pt; justify-content: space-between }
+.year-header header { min-width: 0 }
+.year-header header *, .year-columns p { overflow: hidden; text-overflow: ellipsis; white-space: nowrap }
+.year-invite { flex: none; font-size: 8.5pt; font-weight: bold; text-align: center }
+.year-invite svg { display: block; height: 84pt; margin: auto; width: 84pt }
+.year-columns { display: flex; gap: 16pt; padding-top: 6pt }
+.year-columns > div { flex: 1; min-width: 0 }
+.year-columns h2 { border-bottom-width: 0.75pt; font-size: 1.1em; padding: 0.35em 0 0 }
+.year-columns b { margin-right: 0.4em }
+.year-date { display: inline-block; width: 4.2em }
 </style>`,
 }

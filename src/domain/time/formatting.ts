@@ -14,6 +14,7 @@ const DATE_PATTERNS = {
   short: 'ddd, MMM D',
   shortMonth: 'MMM',
   weekday: 'ddd',
+  weekdayDay: 'ddd D',
 }
 
 export function formatDate(date: LocalDate, style: keyof typeof DATE_PATTERNS = 'short'): string {

@@ -25,6 +25,7 @@ import meetings from './en/meetings.json'
 import members from './en/members.json'
 import notifications from './en/notifications.json'
 import packs from './en/packs.json'
+import packYear from './en/packYear.json'
 import preparation from './en/preparation.json'
 import printing from './en/printing.json'
 import progress from './en/progress.json'
@@ -75,6 +76,7 @@ const en = {
   members,
   notifications,
   packs,
+  packYear,
   preparation,
   printing,
   progress,

@@ -1,4 +1,7 @@
+import { v4 as createUuid } from 'uuid'
+
 import { ensureCalendarLink, replaceCalendarLink } from '../../api/calendarLink'
+import { buildEventCopy } from '../../domain/calendar/eventCopy'
 import type { EventDraft } from '../../domain/calendar/eventDraft'
 import {
   buildEventDeletes,
@@ -7,11 +10,12 @@ import {
   createEventRecord,
   type EventEdit,
 } from '../../domain/calendar/eventEdits'
+import { moveToDate } from '../../domain/calendar/eventTimes'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import type { LocalDate } from '../../domain/time/localTime'
 import type { CalendarLink, Event } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
-import { selectTimeZone } from '../packs/packSelectors'
+import { selectPackProfile, selectTimeZone } from '../packs/packSelectors'
 import { selectTables } from '../planning/planningSelectors'
 import { saveChanges, saveWithUndo } from '../planning/planningThunks'
 import type { AppThunk } from '../types'
@@ -27,6 +31,35 @@ export function createEvent(
     const seriesChanges = buildSeries(event, draft, repeatDates, timeZone)
     dispatch(saveChanges([buildCreate('event', event), ...seriesChanges]))
     return event.id
+  }
+}
+
+/** Like createEvent, but each new event is a copy of `source` with its plans, sheets and lists. */
+export function duplicateEvent(
+  source: Event,
+  draft: EventDraft,
+  repeatDates: readonly LocalDate[],
+): AppThunk<string> {
+  return (dispatch, getState) => {
+    const tables = selectTables(getState())
+    const pack = selectPackProfile(getState())
+    const firstCopy = {
+      id: createUuid(),
+      seriesId: repeatDates.length > 0 ? createUuid() : null,
+      draft,
+      source,
+    }
+    const laterCopies = repeatDates.map((date) => ({
+      ...firstCopy,
+      id: createUuid(),
+      draft: { ...draft, times: moveToDate(draft.times, date) },
+    }))
+    dispatch(
+      saveChanges(
+        [firstCopy, ...laterCopies].flatMap((copy) => buildEventCopy(tables, copy, pack)),
+      ),
+    )
+    return firstCopy.id
   }
 }
 

@@ -1,7 +1,9 @@
-import { useNavigation } from '@react-navigation/native'
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import CalendarSync from 'lucide-react-native/icons/calendar-sync'
+import ListFilter from 'lucide-react-native/icons/list-filter'
 import Plus from 'lucide-react-native/icons/plus'
+import Printer from 'lucide-react-native/icons/printer'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -15,16 +17,21 @@ import { useToday } from '../../components/hooks/useToday'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import Segments from '../../components/kit/Segments'
 import ScreenLayout from '../../components/layout/ScreenLayout'
+import ListYearMonths from '../../components/packYear/ListYearMonths'
 import { filterEntries } from '../../domain/calendar/calendarEntries'
-import type { LocalDate } from '../../domain/time/localTime'
+import { getProgramYear, getProgramYearStart } from '../../domain/dens/programYear'
+import { getMonthStart, type LocalDate } from '../../domain/time/localTime'
 import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
-import { selectIsParent } from '../../redux/packs/packSelectors'
+import { selectIsParent, selectPackProfile } from '../../redux/packs/packSelectors'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 
-const VIEWS = ['month', 'list'] as const
+const VIEWS = ['month', 'list', 'year'] as const
 
-export default function Calendar(): React.ReactElement {
+/** `year` is the program year of the year view. It defaults to the current one. */
+type Params = { view?: (typeof VIEWS)[number]; year?: number }
+
+export default function Calendar(props: StaticScreenProps<Params | undefined>): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const today = useToday()
@@ -32,67 +39,102 @@ export default function Calendar(): React.ReactElement {
   const isParent = useAppSelector(selectIsParent)
   const isOffline = useAppSelector(selectIsOffline)
   const allEntries = useAppSelector(selectCalendarEntries)
-  const [filter, setFilter] = useCalendarFilter()
-  const [view, setView] = useState<(typeof VIEWS)[number]>('month')
+  const { yearStartMonth } = useAppSelector(selectPackProfile)
+  const { chooseFilter, clearFilter, filter } = useCalendarFilter()
   // Null while today is selected, so that the selection advances at midnight.
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null)
+  const { view = 'month', year = getProgramYear(today, yearStartMonth) } = props.route.params ?? {}
 
   const selectedDate = (view === 'month' && chosenDate) || today
-  const entries = filterEntries(allEntries, filter)
   const listProps = {
     emptyState: (
       <StateNoEvents
-        isCompact={view === 'month'}
-        isFiltered={allEntries.some(({ lastDate }) => lastDate >= today)}
-        onClearFilter={() => setFilter({ denIds: [], types: [] })}
+        isCompact={view !== 'list'}
+        isFiltered={allEntries.some(({ lastDate }) => view === 'year' || lastDate >= today)}
+        onClearFilter={clearFilter}
       />
     ),
-    entries,
-    header: <BarCalendarFilter entries={allEntries} filter={filter} onChange={setFilter} />,
+    entries: filterEntries(allEntries, filter),
+    header: (
+      <BarCalendarFilter
+        date={view === 'year' ? getProgramYearStart(year, yearStartMonth) : selectedDate}
+        filter={filter}
+        onClear={clearFilter}
+      />
+    ),
   }
 
-  const parentActions = (
-    <ButtonIcon
-      icon={CalendarPlus}
-      isDisabled={isOffline}
-      label={t('calendar.subscription.title')}
-      onPress={showSubscription}
-    />
-  )
-  const leaderActions = (
+  function setParams(params: Params): void {
+    navigation.dispatch(CommonActions.setParams(params))
+  }
+
+  function showMonth(monthStart: LocalDate): void {
+    setChosenDate(monthStart === getMonthStart(today) ? null : monthStart)
+    setParams({ view: 'month' })
+  }
+
+  function openPrintPreview(): void {
+    const denId = filter.denIds.length === 1 ? filter.denIds[0] : undefined
+    navigation.navigate('YearPreview', { denId, year })
+  }
+
+  const actions = (
     <>
-      <ButtonIcon
-        icon={CalendarSync}
-        label={t('calendar.import')}
-        onPress={() => navigation.navigate('CalendarImport')}
-      />
-      <ButtonIcon
-        icon={Plus}
-        label={t('calendar.editor.newTitle')}
-        onPress={() => navigation.navigate('EventEditor', { date: selectedDate })}
-      />
+      {!isParent && view !== 'year' && (
+        <ButtonIcon
+          icon={CalendarSync}
+          label={t('calendar.import')}
+          onPress={() => navigation.navigate('CalendarImport')}
+        />
+      )}
+      {view === 'year' ? (
+        <ButtonIcon icon={Printer} label={t('packYear.print.action')} onPress={openPrintPreview} />
+      ) : (
+        <ButtonIcon icon={ListFilter} label={t('calendar.filter.title')} onPress={chooseFilter} />
+      )}
+      {isParent ? (
+        <ButtonIcon
+          icon={CalendarPlus}
+          isDisabled={isOffline}
+          label={t('calendar.subscription.title')}
+          onPress={showSubscription}
+        />
+      ) : (
+        <ButtonIcon
+          icon={Plus}
+          label={t('calendar.editor.newTitle')}
+          onPress={() => navigation.navigate('EventEditor', { date: selectedDate })}
+        />
+      )}
     </>
   )
 
   return (
     <ScreenLayout
-      actions={isParent ? parentActions : leaderActions}
+      actions={actions}
       segments={
         <Segments
-          onChange={setView}
+          onChange={(value) => setParams({ view: value })}
           options={VIEWS.map((value) => ({ label: t(`calendar.views.${value}`), value }))}
           value={view}
         />
       }
       title={t('common.tabs.calendar')}>
-      {view === 'month' ? (
+      {view === 'month' && (
         <ListMonthAgenda
           {...listProps}
           onSelectDate={(date) => setChosenDate(date === today ? null : date)}
           selectedDate={selectedDate}
         />
-      ) : (
-        <ListSchedule {...listProps} />
+      )}
+      {view === 'list' && <ListSchedule {...listProps} />}
+      {view === 'year' && (
+        <ListYearMonths
+          {...listProps}
+          onChangeYear={(value) => setParams({ year: value })}
+          onSelectMonth={showMonth}
+          year={year}
+        />
       )}
     </ScreenLayout>
   )

@@ -1,4 +1,5 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import Copy from 'lucide-react-native/icons/copy'
 import { useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -9,6 +10,7 @@ import { useChooseSeriesScope } from '../../components/calendar/useChooseSeriesS
 import { useLocalNow } from '../../components/calendar/useLocalNow'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
 import BannerError from '../../components/kit/BannerError'
+import BannerNotice from '../../components/kit/BannerNotice'
 import ButtonAction from '../../components/kit/ButtonAction'
 import Column from '../../components/kit/Column'
 import ScreenLayout from '../../components/layout/ScreenLayout'
@@ -23,7 +25,7 @@ import {
 import { createRepeatRule } from '../../domain/calendar/repeatRule'
 import type { LocalDate } from '../../domain/time/localTime'
 import { selectEvent } from '../../redux/calendar/calendarSelectors'
-import { createEvent, updateEvent } from '../../redux/calendar/calendarThunks'
+import { createEvent, duplicateEvent, updateEvent } from '../../redux/calendar/calendarThunks'
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 
@@ -71,7 +73,11 @@ export default function EventEditor(props: Props): React.ReactElement {
         navigation.goBack()
       }
     } else {
-      const createdEventId = dispatch(createEvent(draft, repeatDates))
+      const createdEventId = dispatch(
+        sourceEvent
+          ? duplicateEvent(sourceEvent.record, draft, repeatDates)
+          : createEvent(draft, repeatDates),
+      )
       disableDiscardGuard()
       navigation.dispatch(StackActions.replace('EventDetail', { eventId: createdEventId }))
     }
@@ -104,8 +110,15 @@ export default function EventEditor(props: Props): React.ReactElement {
         </Column>
       }
       leading="close"
-      title={t(shownEvent ? 'calendar.editor.editTitle' : 'calendar.editor.newTitle')}>
+      title={t(
+        sourceEvent
+          ? `calendar.editor.${isCopy ? 'copy' : 'edit'}Title`
+          : 'calendar.editor.newTitle',
+      )}>
       <ScreenScroll>
+        {isCopy && (
+          <BannerNotice icon={Copy} message={t('calendar.editor.copyNotice')} tone="primary" />
+        )}
         <FormEvent
           canRepeat={!shownEvent?.seriesId && !shownEvent?.sourceId}
           control={control}

@@ -12,6 +12,7 @@ import StateNotDownloaded from '../../components/home/StateNotDownloaded'
 import { useHomeCounts } from '../../components/home/useHomeCounts'
 import { useHomeMeetings } from '../../components/home/useHomeMeetings'
 import ButtonNotifications from '../../components/notifications/ButtonNotifications'
+import SectionNextYear from '../../components/packYear/SectionNextYear'
 import ButtonSafety from '../../components/safety/ButtonSafety'
 import { useAppSelector } from '../../redux/hooks'
 import { selectIsFirstPullPending, selectRecords } from '../../redux/planning/planningSelectors'
@@ -56,6 +57,7 @@ export default function LeaderHome(): React.ReactElement {
       <BannerImportReview />
       <CardAdmissions />
       <SectionUnread />
+      <SectionNextYear />
       <SectionSetup />
     </HomeLayout>
   )

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native'
+import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up'
+import Copy from 'lucide-react-native/icons/copy'
+import Sparkles from 'lucide-react-native/icons/sparkles'
+import { useTranslation } from 'react-i18next'
+
+import { getProgramYear } from '../../domain/dens/programYear'
+import { listDefaultIds } from '../../domain/packYear/proposals'
+import { useAppSelector } from '../../redux/hooks'
+import { selectPackProfile } from '../../redux/packs/packSelectors'
+import { selectCopyProposals } from '../../redux/packYear/packYearSelectors'
+import { useToday } from '../hooks/useToday'
+import CardRows from '../kit/CardRows'
+import RowItem from '../kit/RowItem'
+import TileIcon from '../kit/TileIcon'
+
+type Props = { year: number }
+
+/** The ways to fill `year`, or the year after it. A past year has none. */
+export default function CardYearActions(props: Props): React.ReactElement | null {
+  const { year } = props
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const today = useToday()
+  const currentYear = getProgramYear(today, useAppSelector(selectPackProfile).yearStartMonth)
+  const copies = useAppSelector((state) => selectCopyProposals(state, year, today))
+  const copyCount = listDefaultIds(copies).length
+  return year < currentYear ? null : (
+    <CardRows>
+      {copyCount > 0 && (
+        <RowItem
+          detail={t('packYear.next.copyDetail', { count: copyCount })}
+          leading={<TileIcon icon={Copy} tone="success" />}
+          onPress={() => navigation.navigate('YearSetup', { year })}
+          title={t('packYear.next.currentYear.copy')}
+        />
+      )}
+      <RowItem
+        detail={t('packYear.starter.summary')}
+        leading={<TileIcon icon={Sparkles} tone="purple" />}
+        onPress={() => navigation.navigate('StarterYear', { year })}
+        title={t('packYear.starter.open')}
+      />
+      {year === currentYear && (
+        <RowItem
+          detail={t('packYear.next.summary')}
+          leading={<TileIcon icon={CalendarArrowUp} />}
+          onPress={() => navigation.navigate('YearSetup', { year: year + 1 })}
+          title={t('packYear.next.open')}
+        />
+      )}
+    </CardRows>
+  )
+}

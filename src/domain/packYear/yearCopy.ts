@@ -1,0 +1,127 @@
+import type { Event } from '../../generated/api'
+import { buildEventCopy } from '../calendar/eventCopy'
+import { convertToDraft } from '../calendar/eventDraft'
+import { convertToLocalTimes, moveToDate } from '../calendar/eventTimes'
+import { getWeekday } from '../calendar/meetingPattern'
+import { resolveEvent } from '../calendar/planTimes'
+import { WEEK_DAYS } from '../calendar/repeatRule'
+import { findOrdinalDate, findPatternOrdinal, inferPattern } from '../calendar/seriesPattern'
+import { groupBy, sortBy } from '../collections'
+import { listDenChoices, listDens } from '../dens/denDirectory'
+import { getProgramYearStart } from '../dens/programYear'
+import { buildCreate, type Change } from '../records/changes'
+import { deriveId } from '../records/deriveId'
+import { getRecord } from '../records/tables'
+import { addDays, addMonths, type LocalDate } from '../time/localTime'
+import {
+  type EventProposal,
+  isOpenProposal,
+  isSimilarEvent,
+  type ProposalContext,
+} from './proposals'
+import { isPackEvent, listYearEvents } from './yearMonths'
+
+const YEAR_WEEKS = 52
+
+export type CopyProposal = EventProposal & { source: Event }
+
+/** Proposes a copy of each event of the previous program year, except its den meetings. */
+export function proposeCopies(context: ProposalContext): CopyProposal[] {
+  const { directory, entries, tables, timeZone, year } = context
+  const sources = listYearEvents(entries, year - 1, directory.yearStartMonth)
+    .filter(isPackEvent)
+    .flatMap(({ id }) => getRecord(tables, 'event', id) ?? [])
+  const proposals = [...groupBy(sources, (source) => getPatternKey(source, timeZone)).values()]
+    .flatMap((group) => proposeGroupCopies(group, context))
+    .filter((proposal) => isOpenProposal(proposal, context))
+  return sortBy(
+    proposals,
+    ({ draft }) => draft.times.startDate,
+    ({ source }) => source.start,
+  )
+}
+
+/** True if an event of the previous program year has been copied into `context.year`. */
+export function hasCopiedEvents(context: ProposalContext): boolean {
+  const { directory, entries, tables, year } = context
+  return listYearEvents(entries, year - 1, directory.yearStartMonth)
+    .filter(isPackEvent)
+    .some(({ id }) => getRecord(tables, 'event', deriveCopyId(id, context)))
+}
+
+/** Creates the copies, the dens that they are for, and the year's Lion den if `addsLionDen`. */
+export function buildYearSetup(
+  { addsLionDen, copies }: { addsLionDen: boolean; copies: readonly CopyProposal[] },
+  { directory, tables, timeZone, year }: ProposalContext,
+): Change[] {
+  const denIds = new Set(copies.flatMap(({ draft }) => draft.denIds))
+  const newDens = listDenChoices(directory, getProgramYearStart(year, directory.yearStartMonth))
+    .filter(({ id, rank }) => denIds.has(id) || (addsLionDen && rank === 'lion'))
+    .filter(({ id }) => !getRecord(tables, 'den', id))
+  return [
+    ...newDens.map((den) => buildCreate('den', den)),
+    ...copies.flatMap((copy) => buildEventCopy(tables, copy, { id: directory.packId, timeZone })),
+  ]
+}
+
+/** Groups a series by weekday. Pack nights that were added one by one count as a series. */
+function getPatternKey(event: Event, timeZone: string): string {
+  const seriesKey = event.seriesId ?? (event.type === 'pack_night' ? event.type : event.id)
+  return `${seriesKey}/${getWeekday(convertToLocalTimes(event, timeZone).startDate)}`
+}
+
+/** `sources` share a pattern key. A monthly pattern keeps its week of the month. */
+function proposeGroupCopies(sources: readonly Event[], context: ProposalContext): CopyProposal[] {
+  const { directory, entries, tables, timeZone, year } = context
+  const yearStart = getProgramYearStart(year, directory.yearStartMonth)
+  const packEvents = listYearEvents(entries, year, directory.yearStartMonth).filter(isPackEvent)
+  const dates = sources.map((source) => convertToLocalTimes(source, timeZone).startDate)
+  const pattern = inferPattern(dates, getWeekday(dates[0] ?? yearStart))
+
+  function getNewDate(date: LocalDate): LocalDate {
+    if (pattern.frequency === 'monthly') {
+      return findOrdinalDate(
+        addMonths(date, 12),
+        findPatternOrdinal(date, pattern),
+        pattern.weekday,
+      )
+    }
+    const newDate = addDays(date, YEAR_WEEKS * WEEK_DAYS)
+    return newDate < yearStart ? addDays(newDate, WEEK_DAYS) : newDate
+  }
+
+  return sources.map((source) => {
+    // The copy's plans are unpublished, so it stores the end that they gave the source.
+    const { times, ...details } = convertToDraft(resolveEvent(tables, source, timeZone), timeZone)
+    const draft = {
+      ...details,
+      denIds: mapDenIds(source.denIds, context),
+      times: moveToDate(times, getNewDate(times.startDate)),
+    }
+    return {
+      id: deriveCopyId(source.id, context),
+      seriesId: source.seriesId && deriveCopyId(source.seriesId, context),
+      draft,
+      hasSimilarEvent: packEvents.some((entry) => isSimilarEvent(entry, draft)),
+      source,
+    }
+  })
+}
+
+/** An event stays with its ranks: a Webelos hike is for the new Webelos. Other dens keep theirs. */
+function mapDenIds(denIds: readonly string[], { directory, year }: ProposalContext): string[] {
+  const { yearStartMonth } = directory
+  const dens = listDens(directory, denIds, getProgramYearStart(year - 1, yearStartMonth))
+  const newDens = dens.flatMap((den) =>
+    den.rank
+      ? listDenChoices(directory, getProgramYearStart(year, yearStartMonth)).filter(
+          ({ rank }) => rank === den.rank,
+        )
+      : den,
+  )
+  return [...new Set(newDens.map(({ id }) => id))]
+}
+
+function deriveCopyId(sourceId: string, { directory, year }: ProposalContext): string {
+  return deriveId(directory.packId, 'yearCopy', year, sourceId)
+}
