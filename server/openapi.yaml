@@ -1755,6 +1755,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /packs/{packId}/households/{householdId}/told-marks:
+    put:
+      operationId: setToldMarks
+      parameters:
+      - in: path
+        name: householdId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ToldMarksInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /packs/{packId}/logo:
     put:
       operationId: replacePackLogo
@@ -2301,6 +2336,62 @@ paths:
               schema:
                 $ref: '#/components/schemas/NoticeBoard'
           description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/notices:
+    get:
+      operationId: getNotices
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PackNotices'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{packId}/notices/receipts:
+    post:
+      operationId: recordReceipts
+      parameters:
+      - in: path
+        name: packId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptsInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: Refused
           content:
@@ -3246,6 +3337,35 @@ components:
       - start
       - title
       - type
+    EventNotice:
+      type: object
+      description: The latest change of an event. A newer change has another id.
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/NoticeKind'
+        createdAt:
+          type: string
+          format: date-time
+        event:
+          $ref: '#/components/schemas/NoticeValues'
+        seenHouseholdIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - createdAt
+      - event
+      - eventId
+      - id
+      - kind
+      - seenHouseholdIds
     EventType:
       enum:
       - den_meeting
@@ -3403,6 +3523,26 @@ components:
       - start
       - title
       - type
+    FamilyNotice:
+      type: object
+      description: The latest change of an event. A newer change has another id.
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/NoticeKind'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - eventId
+      - id
+      - kind
     FamilyRsvp:
       type: object
       properties:
@@ -3487,6 +3627,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/FamilyEvent'
+        notices:
+          type: array
+          items:
+            $ref: '#/components/schemas/FamilyNotice'
         meetings:
           type: array
           items:
@@ -3509,6 +3653,7 @@ components:
       - dens
       - events
       - meetings
+      - notices
       - rsvps
       - sheets
     GearItem:
@@ -3637,6 +3782,18 @@ components:
       - name
       - pageUrl
       - phoneNumber
+    HouseholdReadPosition:
+      type: object
+      description: The newest announcement that an adult of the household has read.
+      properties:
+        householdId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+      required:
+      - householdId
+      - sequence
     HouseholdRemovalInputRequest:
       type: object
       properties:
@@ -4369,6 +4526,34 @@ components:
       required:
       - pinnedMessages
       - polls
+    NoticeKind:
+      enum:
+      - canceled
+      - restored
+      - new_time
+      - new_end_time
+      - new_location
+      - new_time_and_location
+      type: string
+    NoticeValues:
+      type: object
+      description: The stored event's values. A phone whose event differs holds another
+        change.
+      properties:
+        start:
+          type: string
+          format: date-time
+        location:
+          type: string
+          maxLength: 500
+        canceledAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - canceledAt
+      - location
+      - start
     Notification:
       type: object
       properties:
@@ -4568,6 +4753,26 @@ components:
       required:
       - packId
       - topics
+    PackNotices:
+      type: object
+      description: For leaders and coleaders only.
+      properties:
+        eventNotices:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventNotice'
+        readPositions:
+          type: array
+          items:
+            $ref: '#/components/schemas/HouseholdReadPosition'
+        marks:
+          type: array
+          items:
+            $ref: '#/components/schemas/ToldMark'
+      required:
+      - eventNotices
+      - marks
+      - readPositions
     PackRequest:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model
@@ -4975,6 +5180,18 @@ components:
           minimum: 1
       required:
       - stars
+    ReceiptsInputRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The notices and notifications that were on the caller's screen.
+          maxItems: 200
+      required:
+      - ids
     RecordKey:
       type: object
       properties:
@@ -5637,6 +5854,37 @@ components:
       - supplies
       - title
       - type
+    ToldMark:
+      type: object
+      properties:
+        noticeId:
+          type: string
+          format: uuid
+        householdId:
+          type: string
+          format: uuid
+        leaderName:
+          type: string
+          nullable: true
+      required:
+      - householdId
+      - leaderName
+      - noticeId
+    ToldMarksInputRequest:
+      type: object
+      properties:
+        noticeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The notice of an announcement has the id of its message.
+          maxItems: 200
+        isTold:
+          type: boolean
+      required:
+      - isTold
+      - noticeIds
     TopicsEnum:
       enum:
       - records
@@ -5644,6 +5892,7 @@ components:
       - members
       - channels
       - notice_board
+      - notices
       type: string
     User:
       type: object

@@ -123,10 +123,7 @@ export function buildEvents(pack: Pack): DemoEvents {
     derby: scheduleEvent('derby', offsetFromDerby(0, '09:00', 3)),
     bearMeeting: scheduleEvent('bearMeeting', offsetFromDerby(3, '18:00', 1)),
     wolfMeeting: scheduleEvent('wolfMeeting', offsetFromDerby(5, '18:00', 1)),
-    hike: scheduleEvent('hike', offsetFromDerby(8, '13:00', 3), {
-      canceledAt: new Date().toISOString(),
-      cancelReason: 'The trail is closed for repairs.',
-    }),
+    hike: scheduleEvent('hike', offsetFromDerby(8, '13:00', 3)),
     campout: scheduleEvent('campout', offsetFromDerby(14, '10:00', 25)),
     banquet: scheduleEvent('banquet', offsetFromDerby(28, '17:00', 2)),
     foodDrive: scheduleEvent('foodDrive', offsetFromDerby(42, '09:00', 3)),

@@ -1,6 +1,6 @@
 import { confirmAdult } from '../../src/api/accounts'
 import { createPack, listMemberships } from '../../src/api/packs'
-import { buildCreate } from '../../src/domain/records/changes'
+import { buildCreate, buildUpdate } from '../../src/domain/records/changes'
 import type { Membership } from '../../src/generated/api'
 import { PACK_INPUT, pushRecords, type TestAccount, type TestApi } from '../seeding/TestApi'
 import { buildCampoutChanges } from './buildCampoutChanges'
@@ -42,6 +42,11 @@ async function createDemoPack(
     ...buildCampoutChanges(events.campout),
     ...buildYearChanges(events, membership.pack),
   ])
+  const cancellation = {
+    canceledAt: new Date().toISOString(),
+    cancelReason: 'The trail is closed for repairs.',
+  }
+  await pushRecords(leader, [buildUpdate('event', events.hike, cancellation)])
   await createResponses(pack, events)
   await createChecklists(pack, events)
   await createConversations(pack, events)

@@ -14,6 +14,7 @@ import { createFeedRoutes } from './routes/feedRoutes'
 import { createHouseholdRoutes } from './routes/householdRoutes'
 import { createLibraryRoutes } from './routes/libraryRoutes'
 import { createMemberRoutes } from './routes/memberRoutes'
+import { createNoticeRoutes } from './routes/noticeRoutes'
 import { createNotificationRoutes } from './routes/notificationRoutes'
 import { createPackRoutes } from './routes/packRoutes'
 import { createResponseRoutes } from './routes/responseRoutes'
@@ -31,6 +32,7 @@ const ROUTE_FACTORIES = [
   createMemberRoutes,
   createMessageRoutes,
   createNoticeBoardRoutes,
+  createNoticeRoutes,
   createNotificationRoutes,
   createPackRoutes,
   createResponseRoutes,

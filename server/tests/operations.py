@@ -176,6 +176,12 @@ OPERATIONS = {
     # Notifications
     "listNotifications": Row(ADULT),
     "markNotificationsRead": Row(ADULT, {"ids": [str(uuid4())]}),
+    # Notices
+    "getNotices": Row(LEADING),
+    "recordReceipts": Row(MEMBER, lambda scenario: {"ids": [str(scenario.notice.id)]}),
+    "setToldMarks": Row(
+        LEADING, lambda scenario: {"noticeIds": [str(scenario.notice.id)], "isTold": True}
+    ),
     # Library
     "getLibraryOverview": Row(PUBLIC),
     "searchLibrary": Row(PUBLIC, query={"kinds": ["activity"], "sort": "rating"}),

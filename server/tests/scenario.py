@@ -37,6 +37,7 @@ from denlight.meetings.models import (
     Scout,
     Template,
 )
+from denlight.notices.models import Notice, NoticeKind, SeenReceipt, ToldMark
 from denlight.notifications.tasks import deliver_broadcasts
 from denlight.packs.models import HouseholdProfile, Member, Pack, Role
 from denlight.sync.models import Tombstone
@@ -69,6 +70,7 @@ class Scenario:
     household_profile: HouseholdProfile
     users_by_caller: dict[str, User | None]
     event: Event
+    notice: Notice
     claim: SignupClaim
     checklist_column: ChecklistColumn
     announcements: Channel
@@ -107,6 +109,7 @@ def create_scenario(identity_token):
             "leader": leader.user,
         },
         event=claim.sheet.event,
+        notice=Notice.objects.create(pack=pack, event=claim.sheet.event, kind=NoticeKind.NEW_TIME),
         claim=claim,
         checklist_column=ChecklistColumnFactory(pack=pack),
         announcements=create_announcements(pack),
@@ -133,6 +136,7 @@ def add_rows(scenario):
         RsvpFactory(event=event, household=respondent.household, user=respondent.user)
         SignupClaimFactory(sheet=sheet, user=respondent.user)
     _add_household_rows(scenario, event)
+    _add_notice_rows(scenario, event)
     _add_chat_rows(scenario, member)
     _add_library_rows(scenario.leader.user)
 
@@ -215,6 +219,14 @@ def _add_chat_rows(scenario, member):
     post_message(leader, create_direct_channel(leader, member))
     block_user(user=leader.user, blocked_user_id=member.user_id)
     deliver_broadcasts()
+
+
+def _add_notice_rows(scenario, event):
+    notice = Notice.objects.create(pack=scenario.pack, event=event, kind=NoticeKind.NEW_TIME)
+    SeenReceipt.objects.create(notice=notice, member=scenario.other_parent)
+    ToldMark.objects.create(
+        notice=notice, household=scenario.other_parent.household, leader=scenario.leader
+    )
 
 
 def _add_library_rows(user):

@@ -17,6 +17,8 @@ export type GatewayConnection = Pick<Services, 'apiBaseUrl' | 'httpAdapter'>
 export type BackgroundScheduler = {
   startTask: (task: () => Promise<void>) => Promise<void>
   stopTask: () => Promise<void>
+  /** Runs the task once more at `timeMs`. Omitted where the system cannot. */
+  scheduleRun?: (timeMs: number) => Promise<void>
 }
 
 type Options = {
@@ -28,6 +30,7 @@ type Options = {
 
 export function createPushGateway({ connection, scheduler, storage }: Options): PushGateway {
   const listeners = new Set<PushListener>()
+  const fetchListeners = new Set<() => Promise<void>>()
   const storageMutex = new Mutex()
   let registeredToken: string | null = null
 
@@ -47,6 +50,7 @@ export function createPushGateway({ connection, scheduler, storage }: Options): 
     const notifications = await listNotifications(createSessionClient(connection, token))
     if (token === registeredToken) {
       await receiveNotifications(notifications)
+      await Promise.all([...fetchListeners].map((listener) => listener()))
     }
   }
 
@@ -66,6 +70,11 @@ export function createPushGateway({ connection, scheduler, storage }: Options): 
       listeners.add(listener)
       return () => listeners.delete(listener)
     },
+    onBackgroundFetch(listener) {
+      fetchListeners.add(listener)
+      return () => fetchListeners.delete(listener)
+    },
+    requestFetch: async (timeMs) => scheduler.scheduleRun?.(timeMs),
     receiveNotifications,
   }
 }

@@ -13,6 +13,7 @@ const ENUM_FALLBACKS: { [Name in EnumName]: (typeof ENUM_VALUES)[Name][number] |
     EventType: 'other',
     ItemKind: 'activity',
     Language: 'en',
+    NoticeKind: 'other',
     NotificationKind: 'other',
     NotificationLevel: 'leaders',
     PollKind: 'text',

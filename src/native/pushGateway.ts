@@ -1,3 +1,4 @@
+import { Platform } from 'react-native'
 import BackgroundFetch from 'react-native-background-fetch'
 
 import {
@@ -11,16 +12,20 @@ import { notificationStorage } from './notificationStorage'
 // The shortest interval that either platform accepts.
 const FETCH_INTERVAL_MINUTES = 15
 
+// The Android module reads `delay` as a 32-bit integer.
+const MAX_DELAY_MS = 2 ** 31 - 1
+
+const TASK_OPTIONS = {
+  enableHeadless: true,
+  requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
+  startOnBoot: true,
+  stopOnTerminate: false,
+}
+
 const scheduler: BackgroundScheduler = {
   async startTask(task) {
     const configuration = BackgroundFetch.configure(
-      {
-        enableHeadless: true,
-        minimumFetchInterval: FETCH_INTERVAL_MINUTES,
-        requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
-        startOnBoot: true,
-        stopOnTerminate: false,
-      },
+      { ...TASK_OPTIONS, minimumFetchInterval: FETCH_INTERVAL_MINUTES },
       (taskId) => runBackgroundTask(taskId, task),
       (taskId) => BackgroundFetch.finish(taskId),
     )
@@ -29,6 +34,14 @@ const scheduler: BackgroundScheduler = {
   },
   async stopTask() {
     await BackgroundFetch.stop()
+  },
+  async scheduleRun(timeMs) {
+    const delay = Math.max(timeMs - Date.now(), 0)
+    // iOS runs such a task only at a time of its own choosing, as it does the periodic one.
+    if (Platform.OS === 'android' && delay <= MAX_DELAY_MS) {
+      // A running task schedules the next one, which must not replace it.
+      await BackgroundFetch.scheduleTask({ ...TASK_OPTIONS, delay, taskId: `fetch.${timeMs}` })
+    }
   },
 }
 

@@ -15,6 +15,7 @@ import { draftGroup } from './groups/draftGroup'
 import { familyGroup } from './groups/familyGroup'
 import { libraryGroup } from './groups/libraryGroup'
 import { meetingGroup } from './groups/meetingGroup'
+import { noticeGroup } from './groups/noticeGroup'
 import { notificationGroup } from './groups/notificationGroup'
 import { packGroup } from './groups/packGroup'
 import { safetyGroup } from './groups/safetyGroup'
@@ -44,6 +45,7 @@ export const RootStack = createStackNavigator({
     familyGroup,
     libraryGroup,
     meetingGroup,
+    noticeGroup,
     notificationGroup,
     packGroup,
     safetyGroup,

@@ -4,6 +4,7 @@ import { feedResource } from './feeds/feedsSlice'
 import { addCueListeners } from './live/cueListeners'
 import { addRunListeners } from './live/runListeners'
 import { membersResource } from './members/membersSlice'
+import { addNoticeListeners } from './notices/noticeListeners'
 import { addNotificationListeners } from './notifications/notificationListeners'
 import { addPackListeners } from './packs/packListeners'
 import { addResponseListeners } from './responses/responseListeners'
@@ -17,6 +18,7 @@ export function addRootListeners(startListening: StartListening): void {
   addCalendarImportListeners(startListening)
   addChatListeners(startListening)
   addCueListeners(startListening)
+  addNoticeListeners(startListening)
   addNotificationListeners(startListening)
   addPackListeners(startListening)
   addResponseListeners(startListening)

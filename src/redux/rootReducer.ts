@@ -7,6 +7,7 @@ import { feedsSlice } from './feeds/feedsSlice'
 import { librarySlice } from './library/librarySlice'
 import { liveSlice } from './live/liveSlice'
 import { membersSlice } from './members/membersSlice'
+import { noticesSlice } from './notices/noticesSlice'
 import { notificationsSlice } from './notifications/notificationsSlice'
 import { packingSlice } from './packing/packingSlice'
 import { packsSlice } from './packs/packsSlice'
@@ -25,6 +26,7 @@ export const rootReducer = combineSlices(
   liveSlice,
   membersSlice,
   noticeBoardsSlice,
+  noticesSlice,
   notificationsSlice,
   packingSlice,
   packsSlice,

@@ -10,7 +10,7 @@ import { v4 as createUuid } from 'uuid'
 import type { Services } from '../global/services/Services'
 import { appStarted } from './appActions'
 import { createDependencies } from './createDependencies'
-import { showNotification } from './notifications/notificationThunks'
+import { refreshReminders, showNotification } from './notifications/notificationThunks'
 import { createStorageEngine } from './persistence/createStorageEngine'
 import { STATE_FORMAT_VERSION } from './persistence/migrations'
 import { reconcileState } from './persistence/reconcileState'
@@ -79,11 +79,15 @@ export async function openStore(services: Services, isForeground = true): Promis
   const stopReceivingPushes = services.pushGateway.onMessage((notification) =>
     store.dispatch(showNotification(notification)),
   )
+  const stopRefreshingReminders = services.pushGateway.onBackgroundFetch(() =>
+    store.dispatch(refreshReminders()),
+  )
   store.dispatch(startApp())
 
   function closeStore(): void {
     stopWatchingNetwork()
     stopReceivingPushes()
+    stopRefreshingReminders()
     listeners.clearListeners()
     dependencies.socket.disconnect()
     dependencies.tasks.stopTasks()

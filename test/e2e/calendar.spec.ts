@@ -162,12 +162,15 @@ test('a cancellation reaches the share sheet and a parent, until it is undone', 
   await tapButton(leaderPage, 'Cancel event')
   await getField(leaderPage, 'Reason for families').fill('The gym flooded.')
   await tapButton(leaderPage, 'Cancel event')
+  await expect(getText(leaderPage, 'Pinewood Derby is canceled')).toBeVisible()
+  await tapButton(leaderPage, 'Share')
   await tapButton(leaderPage, 'Share message')
 
   expect(await readShareSheet(leaderPage)).toMatch(
     /^Canceled: Pinewood Derby\n.+\nThe gym flooded\.$/,
   )
   await expect(page.getByRole('alert')).toContainText('The gym flooded.')
+  await tapButton(leaderPage, 'Back')
   await tapButton(leaderPage, 'Undo cancellation')
   await expect(page.getByRole('alert')).toBeHidden()
 })

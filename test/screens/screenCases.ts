@@ -3,6 +3,7 @@ import { buildBlocks } from '../../dev/seeding/records'
 import { buildFinishedRun } from '../../dev/seeding/runs'
 import { readSheet } from '../../src/domain/csv/readSheet'
 import { BUILT_IN_ITEMS } from '../../src/domain/library/builtInItems'
+import { cancelEvent } from '../../src/redux/calendar/calendarThunks'
 import { startMeeting } from '../../src/redux/live/liveThunks'
 import { selectMeeting } from '../../src/redux/meetings/meetingSelectors'
 import type { AppStore } from '../../src/redux/store'
@@ -58,6 +59,7 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   CalendarImport: { expectedText: /Import calendar/ },
   CampoutPlanner: { expectedText: /Winter Cabin Trip/, getParams: getCampoutParams },
   Campouts: { expectedText: /Winter Cabin Trip/ },
+  CancelDay: { expectedText: /Nothing left to cancel/ },
   Channel: { expectedText: /Bring a flashlight/, getParams: getChannelParams },
   ChannelDetail: { expectedText: /Jordan Tate/, getParams: getChannelParams },
   Chat: { expectedText: /Wolf den/ },
@@ -151,6 +153,11 @@ export const STACK_CASES: Record<string, ScreenCase> = {
   Tabs: { expectedText: /January Pack Night/ },
   UnregisteredHouseholds: { expectedText: /Rosa Ibarra/ },
   Welcome: { expectedText: /Join a pack/ },
+  WhoKnows: {
+    expectedText: /Jordan Tate/,
+    getParams: ({ event }) => ({ eventIds: [event.id] }),
+    prepareStore: (store, { event }) => store.dispatch(cancelEvent(event, 'Snow')),
+  },
   YearPlanner: { expectedText: /Pick your den/ },
   YearPreview: { expectedText: /Print the year/, getParams: () => ({ year: getCurrentYear() }) },
   YearSetup: {

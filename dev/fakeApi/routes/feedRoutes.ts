@@ -15,6 +15,7 @@ import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, type FakeMember, getCurrentTables } from '../FakeBackend'
 import { isEventForHousehold, listFakeDens } from '../fakeDens'
 import { serializeFamilyChecklists } from '../fakeHouseholds'
+import { listFakeNotices } from '../fakeNotices'
 import { getFakeResponses, serializeSheet } from '../fakeResponses'
 
 export function createFeedRoutes(backend: FakeBackend): Route[] {
@@ -45,6 +46,7 @@ export function createFeedRoutes(backend: FakeBackend): Route[] {
         })),
         meetings: meetings.map((meeting) => serializeMeeting(meeting, tables)),
         sheets: listRecords(tables, 'signupSheet').map((sheet) => serializeSheet(sheet, member)),
+        notices: listFakeNotices(member.pack).map(({ notice }) => notice),
         checklists: serializeFamilyChecklists(backend, member),
         rsvps: getFakeResponses(member.pack)
           .rsvps.filter(({ householdId }) => householdId === member.householdId)

@@ -12,6 +12,7 @@ import {
   refuseRequest,
 } from '../FakeBackend'
 import { moveMergedDenMembers } from '../fakeDens'
+import { replaceFakeNotices } from '../fakeNotices'
 import { notifyRecordChanges } from '../fakeNotifications'
 import { FakeRecordWriter } from '../FakeRecordWriter'
 
@@ -47,6 +48,7 @@ export function createSyncRoutes(backend: FakeBackend): Route[] {
     if (batch.changes.some(({ recordType }) => recordType === 'den')) {
       backend.publishPackChange(pack.profile.id, 'channels')
     }
+    replaceFakeNotices(backend, sender)
     notifyRecordChanges(backend, sender)
     return rejections
   }

@@ -45,6 +45,7 @@ INSTALLED_APPS = [
     "denlight.notifications",
     "denlight.event_notifications",
     "denlight.chat",
+    "denlight.notices",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
@@ -178,6 +179,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "denlight.notifications.tasks.delete_expired_broadcasts",
         "schedule": timedelta(hours=1),
     },
+    "delete-expired-notices": {
+        "task": "denlight.notices.tasks.delete_expired_notices",
+        "schedule": timedelta(hours=6),
+    },
     "delete-expired-sessions": {
         "task": "denlight.accounts.tasks.delete_expired_sessions",
         "schedule": timedelta(hours=1),
@@ -242,6 +247,7 @@ SPECTACULAR_SETTINGS = {
         "ItemKind": "denlight.library.models.ItemKind",
         "ItemReportReason": "denlight.library.models.ReportReason",
         "Language": "denlight.packs.models.Language",
+        "NoticeKind": "denlight.notices.models.NoticeKind",
         "NotificationKind": "denlight.notifications.models.NotificationKind",
         "NotificationLevel": "denlight.chat.models.NotificationLevel",
         "PollKind": "denlight.chat.models.PollKind",

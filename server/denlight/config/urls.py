@@ -14,6 +14,7 @@ urlpatterns = [
     path("", include("denlight.chat.urls")),
     path("", include("denlight.notifications.urls")),
     path("", include("denlight.event_notifications.urls")),
+    path("", include("denlight.notices.urls")),
     path("", include("denlight.households.urls")),
     path("", include("denlight.deletion.urls")),
     path("", include("denlight.feed.urls")),

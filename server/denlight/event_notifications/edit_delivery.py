@@ -11,9 +11,13 @@ from denlight.event_notifications.edits import EventChange
 from denlight.event_notifications.models import EventEdit
 from denlight.events.audience import list_audience_member_ids
 from denlight.events.models import Event
+from denlight.notices.services import link_broadcast
 from denlight.notifications.models import NotificationKind
 from denlight.notifications.services import create_notifications
 from denlight.packs.models import Member
+
+# Longer than this, the list of notifications truncates the joined titles.
+MAX_JOINED_TITLE_LENGTH = 70
 
 
 @transaction.atomic
@@ -64,16 +68,10 @@ def _group_recipients(edit: EventEdit) -> dict[tuple[int, ...], list[UUID]]:
 
 def _notify_members(sender: Member, member_ids: list[UUID], changes: list[EventChange]) -> None:
     is_canceled = all(change["is_canceled"] for change in changes)
-    if len(changes) == 1:
-        [change] = changes
-        event_id = UUID(change["event_id"])
-        title = f"{change['label']}: {change['title']}"
-        body = change["summary"]
-    else:
-        event_id = None
-        title = f"{len(changes)} events {'canceled' if is_canceled else 'changed'}"
-        body = " · ".join(dict.fromkeys(f"{item['label']}: {item['title']}" for item in changes))
-    create_notifications(
+    event_id = UUID(changes[0]["event_id"]) if len(changes) == 1 else None
+    complete_text = _format_complete_text(changes, is_canceled)
+    title, body = complete_text or _format_digest(changes, is_canceled)
+    broadcast = create_notifications(
         sender=sender,
         recipient_ids=member_ids,
         kind=NotificationKind.EVENT_CANCELED if is_canceled else NotificationKind.EVENT_CHANGED,
@@ -82,3 +80,30 @@ def _notify_members(sender: Member, member_ids: list[UUID], changes: list[EventC
         subject_id=event_id,
         target_id=event_id,
     )
+    if broadcast and complete_text:
+        notice_ids = [UUID(change["notice_id"]) for change in changes]
+        link_broadcast(broadcast=broadcast, notice_ids=notice_ids)
+
+
+def _format_complete_text(changes: list[EventChange], is_canceled: bool) -> tuple[str, str] | None:
+    """Returns a title and body that state all of `changes`, or None if they do not fit."""
+    first = changes[0]
+    titles = ", ".join(dict.fromkeys(change["title"] for change in changes))
+    title = f"{first['label']}: {titles}"
+    if len(changes) == 1:
+        return title, first["summary"]
+    if is_canceled and _share_day_summary(changes) and len(titles) <= MAX_JOINED_TITLE_LENGTH:
+        return title, first["day_summary"]
+    return None
+
+
+def _format_digest(changes: list[EventChange], is_canceled: bool) -> tuple[str, str]:
+    parts = [f"{change['label']}: {change['title']}" for change in changes]
+    if is_canceled and _share_day_summary(changes):
+        parts.insert(0, changes[0]["day_summary"])
+    title = f"{len(changes)} events {'canceled' if is_canceled else 'changed'}"
+    return title, " · ".join(dict.fromkeys(parts))
+
+
+def _share_day_summary(changes: list[EventChange]) -> bool:
+    return len({change["day_summary"] for change in changes}) == 1

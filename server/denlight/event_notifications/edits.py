@@ -1,5 +1,6 @@
 """Records, in the transaction of a push, the event changes that families are notified of."""
 
+from dataclasses import dataclass
 from datetime import timedelta
 from typing import TypedDict
 from uuid import UUID
@@ -8,7 +9,10 @@ from django.utils import timezone
 
 from denlight.event_notifications.models import EventEdit
 from denlight.event_notifications.snapshots import Snapshot
+from denlight.events.models import Event
 from denlight.events.schedule import format_event_summary, format_start, has_ended
+from denlight.notices.models import NoticeKind
+from denlight.notices.services import replace_event_notices
 from denlight.packs.models import Member, Pack
 
 NEXT_BATCH_TIMEOUT = timedelta(minutes=1)
@@ -18,11 +22,22 @@ class EventChange(TypedDict):
     """Holds only fields that families may read."""
 
     event_id: str
+    notice_id: str
     label: str
     title: str
     summary: str
+    # The summary without the time of day, which the cancellations of one day share.
+    day_summary: str
     den_ids: list[str]
     is_canceled: bool
+
+
+@dataclass(frozen=True)
+class EventDifference:
+    event: Event
+    kind: NoticeKind
+    title: str
+    summary: str
 
 
 def record_event_edit(
@@ -36,11 +51,11 @@ def record_event_edit(
     now = timezone.now()
     open_edits = EventEdit.objects.select_for_update().filter(sender=sender, due_at__gt=now)
     edit = open_edits.first() or EventEdit(sender=sender, changes=[])
-    changes = [
-        *edit.changes,
+    differences = [
         *_list_plan_moves(sender.pack, previous, current),
-        *_list_event_changes(sender.pack, previous, current),
+        *_list_event_differences(sender.pack, previous, current),
     ]
+    changes = [*edit.changes, *_record_notices(sender, differences)]
     if not changes:
         return False
     # An event's last change replaces its earlier ones.
@@ -50,16 +65,33 @@ def record_event_edit(
     return not has_more
 
 
-def _list_plan_moves(pack: Pack, previous: Snapshot, current: Snapshot) -> list[EventChange]:
-    """A published plan can move within an event that itself stays, as a campfire does."""
+def _record_notices(sender: Member, differences: list[EventDifference]) -> list[EventChange]:
+    notices = replace_event_notices(
+        sender=sender, kinds_by_event_id={item.event.id: item.kind for item in differences}
+    )
     return [
         EventChange(
-            event_id=str(plan.event.id),
-            label="New time",
+            event_id=str(item.event.id),
+            notice_id=str(notices[item.event.id].id),
+            label=item.kind.label,
+            title=item.title,
+            summary=item.summary,
+            day_summary=format_event_summary(item.event, sender.pack, has_time=False),
+            den_ids=[str(den_id) for den_id in item.event.den_ids],
+            is_canceled=item.kind == NoticeKind.CANCELED,
+        )
+        for item in differences
+    ]
+
+
+def _list_plan_moves(pack: Pack, previous: Snapshot, current: Snapshot) -> list[EventDifference]:
+    """A published plan can move within an event that itself stays, as a campfire does."""
+    return [
+        EventDifference(
+            event=plan.event,
+            kind=NoticeKind.NEW_TIME,
             title=plan.title,
             summary=format_start(plan.start.date(), plan.start.time()),
-            den_ids=[str(den_id) for den_id in plan.event.den_ids],
-            is_canceled=False,
         )
         for plan in current.plans.values()
         if plan.start != previous.plans.get(plan.id, plan).start
@@ -68,35 +100,30 @@ def _list_plan_moves(pack: Pack, previous: Snapshot, current: Snapshot) -> list[
     ]
 
 
-def _list_event_changes(pack: Pack, previous: Snapshot, current: Snapshot) -> list[EventChange]:
+def _list_event_differences(
+    pack: Pack, previous: Snapshot, current: Snapshot
+) -> list[EventDifference]:
     return [
-        EventChange(
-            event_id=str(event.id),
-            label=label,
-            title=event.title,
-            summary=format_event_summary(event, pack),
-            den_ids=[str(den_id) for den_id in event.den_ids],
-            is_canceled=event.canceled_at is not None,
-        )
+        EventDifference(event, kind, event.title, format_event_summary(event, pack))
         for event in current.events.values()
         if event.id in previous.events
-        and (label := _get_change_label(event.id, previous, current))
+        and (kind := _get_notice_kind(event.id, previous, current))
         and not has_ended(event, pack)
     ]
 
 
-def _get_change_label(event_id: UUID, previous: Snapshot, current: Snapshot) -> str | None:
+def _get_notice_kind(event_id: UUID, previous: Snapshot, current: Snapshot) -> NoticeKind | None:
     """Returns None for a change that sends no notification."""
     old_event, event = previous.events[event_id], current.events[event_id]
     if event.canceled_at:
-        return None if old_event.canceled_at else "Canceled"
+        return None if old_event.canceled_at else NoticeKind.CANCELED
     if old_event.canceled_at:
-        return "Back on"
+        return NoticeKind.RESTORED
     # A change in a plan's length is not announced, and neither is the end that Unpublish stores.
     is_end_edited = current.stored_ends[event_id] != previous.stored_ends[event_id]
     has_new_time = event.start != old_event.start or (is_end_edited and event.end != old_event.end)
     if event.location != old_event.location:
-        return "New time and location" if has_new_time else "New location"
+        return NoticeKind.NEW_TIME_AND_LOCATION if has_new_time else NoticeKind.NEW_LOCATION
     if has_new_time:
-        return "New end time" if event.start == old_event.start else "New time"
+        return NoticeKind.NEW_END_TIME if event.start == old_event.start else NoticeKind.NEW_TIME
     return None

@@ -51,12 +51,12 @@ def format_start(start_date: date, start_time: time | None = None) -> str:
     return f"{date_text} at {dateformat.time_format(start_time, 'g:i A')}"
 
 
-def format_event_summary(event: Event, pack: Pack) -> str:
+def format_event_summary(event: Event, pack: Pack, *, has_time: bool = True) -> str:
     """Returns the start, followed by the location or the reason for canceling."""
     if event.is_all_day:
         start_text = format_start(event.start.date())
     else:
         local_start = event.start.astimezone(ZoneInfo(pack.time_zone))
-        start_text = format_start(local_start.date(), local_start.time())
+        start_text = format_start(local_start.date(), local_start.time() if has_time else None)
     detail = event.cancel_reason if event.canceled_at else event.location
     return f"{start_text} · {detail}" if detail else start_text

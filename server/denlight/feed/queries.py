@@ -10,6 +10,7 @@ from denlight.events.audience import is_event_for_household, load_household
 from denlight.events.models import Event, Rsvp
 from denlight.events.queries import list_counted_sheets
 from denlight.feed.family_calendar import load_family_calendar
+from denlight.notices.queries import list_event_notices
 from denlight.packs.models import Den, Member
 
 FEED_HISTORY = timedelta(days=366)
@@ -23,6 +24,8 @@ def load_feed(*, member: Member) -> dict[str, Any]:
         pack_id=member.pack_id, event__end__gte=history_start
     )
     rsvps = Rsvp.objects.filter(household_id=member.household_id, event__end__gte=history_start)
+    # Read before the events, so that a notice is never newer than the event that shows it.
+    notices = list(list_event_notices(pack_id=member.pack_id))
     family_events, meetings = load_family_calendar(pack=member.pack, events=events)
     household = load_household(household_id=member.household_id, events=events)
     return {
@@ -36,6 +39,7 @@ def load_feed(*, member: Member) -> dict[str, Any]:
             }
             for event in family_events
         ],
+        "notices": notices,
         "meetings": meetings,
         "sheets": sheets.order_by("id"),
         "checklists": list_family_checklists(member=member, history_start=history_start),

@@ -12,6 +12,7 @@ from denlight.events.models import Event
 from denlight.events.serializers import FamilySheetSerializer, RsvpValuesSerializer
 from denlight.feed.models import CalendarLink
 from denlight.meetings.models import Block
+from denlight.notices.serializers import FamilyNoticeSerializer
 from denlight.packs.serializers import FamilyDenSerializer
 
 
@@ -62,6 +63,7 @@ class FamilyRsvpSerializer(RsvpValuesSerializer):
 class FeedSerializer(serializers.Serializer[Any]):
     dens = FamilyDenSerializer(many=True)
     events = FamilyEventSerializer(many=True)
+    notices = FamilyNoticeSerializer(many=True)
     meetings = PublishedMeetingSerializer(many=True)
     sheets = FamilySheetSerializer(many=True)
     checklists = FamilyChecklistSerializer(many=True)

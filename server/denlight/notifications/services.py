@@ -28,14 +28,14 @@ def create_notifications(
     body: str,
     subject_id: UUID | None,
     target_id: UUID | None,
-) -> None:
+) -> Broadcast | None:
     """Queues a notification for each Member id in `recipient_ids`, except for `sender`.
 
     Call it in the transaction of the write. `title` and `body` are shown as given, truncated.
     `subject_id` is the message, meeting or event that `withdraw_notifications` matches.
     `target_id` is the channel, meeting or event that a tap opens.
     """
-    create_broadcast(
+    return create_broadcast(
         pack_id=sender.pack_id,
         recipient_ids=set(recipient_ids) - {sender.id},
         kind=kind,
@@ -55,11 +55,11 @@ def create_broadcast(
     body: str,
     subject_id: UUID | None,
     target_id: UUID | None,
-) -> None:
+) -> Broadcast | None:
     """Like `create_notifications`, for a notification that no member sends."""
     if not recipient_ids:
-        return
-    Broadcast.objects.create(
+        return None
+    broadcast = Broadcast.objects.create(
         pack_id=pack_id,
         recipient_ids=list(recipient_ids),
         kind=kind,
@@ -69,6 +69,7 @@ def create_broadcast(
         target_id=target_id,
     )
     enqueue_on_commit(deliver_broadcasts)
+    return broadcast
 
 
 @transaction.atomic

@@ -20,6 +20,7 @@ class PackTopic(models.TextChoices):
     MEMBERS = "members"
     CHANNELS = "channels"
     NOTICE_BOARD = "notice_board"
+    NOTICES = "notices"
 
 
 def publish_pack_change(pack_id: UUID, *topics: PackTopic) -> None:

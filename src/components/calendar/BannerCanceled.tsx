@@ -3,20 +3,25 @@ import { useTranslation } from 'react-i18next'
 
 import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
 import BannerNotice from '../kit/BannerNotice'
-import { useShareEvent } from './useShareEvent'
+import { useFormatChanges } from '../notices/useFormatChanges'
+import { useShareNotice } from '../notices/useShareNotice'
 
 type Props = { event: CalendarEvent }
 
 export default function BannerCanceled(props: Props): React.ReactElement | null {
   const { event } = props
   const { t } = useTranslation()
-  const { shareCancellation } = useShareEvent()
+  const formatChanges = useFormatChanges()
+  const shareNotice = useShareNotice()
   if (!event.canceledAt) {
     return null
   }
   return (
     <BannerNotice
-      action={{ label: t('calendar.cancel.share'), onPress: () => shareCancellation(event) }}
+      action={{
+        label: t('calendar.cancel.share'),
+        onPress: () => shareNotice(formatChanges([event])),
+      }}
       icon={CalendarX}
       message={event.cancelReason}
       title={t('calendar.canceled')}

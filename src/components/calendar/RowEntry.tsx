@@ -12,6 +12,7 @@ import { rowStyles } from '../kit/RowItem'
 import Tag from '../kit/Tag'
 import TileDate from '../kit/TileDate'
 import TouchArea from '../kit/TouchArea'
+import TagEventNotice from '../notices/TagEventNotice'
 import TagUnsent from '../sync/TagUnsent'
 import { getEntryTone } from './eventTypeStyles'
 import { useFormatEntryDetail } from './useFormatEntryDetail'
@@ -65,6 +66,7 @@ export default memo(function RowEntry(props: Props): React.ReactElement {
           {detail}
         </AppText>
         {isNarrow && <Row>{tag}</Row>}
+        <TagEventNotice eventId={id} />
         <TagUnsent recordIds={[id]} />
       </Column>
       {!isNarrow && tag}

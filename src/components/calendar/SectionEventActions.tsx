@@ -17,11 +17,11 @@ import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
 import TileIcon from '../kit/TileIcon'
+import { useAnnounceCancellation } from '../notices/useAnnounceCancellation'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalCancelEvent from './ModalCancelEvent'
 import { useChooseSeriesScope } from './useChooseSeriesScope'
 import { useConfirmEventDeletion } from './useConfirmEventDeletion'
-import { useShareEvent } from './useShareEvent'
 
 type Props = { event: ResolvedEvent }
 
@@ -33,13 +33,13 @@ export default function SectionEventActions(props: Props): React.ReactElement {
   const showSheet = useShowSheet()
   const chooseSeriesScope = useChooseSeriesScope()
   const confirmDeletion = useConfirmEventDeletion()
-  const { shareCancellation } = useShareEvent()
+  const announceCancellation = useAnnounceCancellation()
 
   async function requestCancellation(): Promise<void> {
     const cancelReason = await showSheet<string>((close) => <ModalCancelEvent onClose={close} />)
     if (cancelReason !== undefined) {
       dispatch(cancelEvent(event.record, cancelReason))
-      shareCancellation({ ...event, cancelReason })
+      announceCancellation([event.id])
     }
   }
 

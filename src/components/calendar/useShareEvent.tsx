@@ -1,5 +1,4 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
-import Megaphone from 'lucide-react-native/icons/megaphone'
 import { useTranslation } from 'react-i18next'
 
 import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
@@ -9,7 +8,7 @@ import { useServices } from '../../global/services/ServicesContext'
 import { selectFeedSheetsByEventId } from '../../redux/feeds/feedSelectors'
 import { useAppStore } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
-import { buildCancellationText, buildEventText, joinLines } from '../events/eventText'
+import { buildEventText, joinLines } from '../events/eventText'
 import { useClockFormat } from '../hooks/useClockFormat'
 import ModalSharePreview from '../sharing/ModalSharePreview'
 import { useConfirm } from '../sheets/useConfirm'
@@ -18,7 +17,6 @@ import { useFormatEventTimes } from './useFormatEventTimes'
 
 /** Each function previews what it shares, then opens the share sheet. */
 type ShareEvent = {
-  shareCancellation: (event: CalendarEvent) => void
   shareEventFile: (event: CalendarEvent) => void
   shareEventText: (event: CalendarEvent) => void
 }
@@ -31,18 +29,6 @@ export function useShareEvent(): ShareEvent {
   const confirm = useConfirm()
   const showSheet = useShowSheet()
   const formatEventTimes = useFormatEventTimes()
-
-  function shareCancellation(event: CalendarEvent): void {
-    const text = buildCancellationText(event, formatEventTimes(event))
-    confirm({
-      cancelLabel: t('common.notNow'),
-      confirmLabel: t('calendar.cancel.shareMessage'),
-      icon: Megaphone,
-      message: text,
-      onConfirm: () => share.shareText(text),
-      title: t('calendar.cancel.shareTitle'),
-    })
-  }
 
   function shareEventFile(event: CalendarEvent): void {
     const { cancelReason, familyDetails, location, title } = event
@@ -71,5 +57,5 @@ export function useShareEvent(): ShareEvent {
     ))
   }
 
-  return { shareCancellation, shareEventFile, shareEventText }
+  return { shareEventFile, shareEventText }
 }

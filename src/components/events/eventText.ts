@@ -39,7 +39,7 @@ export function buildEventText(source: EventTextSource): string {
   return paragraphs.filter(Boolean).join('\n\n')
 }
 
-export function buildCancellationText(event: CalendarEvent, timesText: string): string {
+function buildCancellationText(event: CalendarEvent, timesText: string): string {
   const headline = i18n.t('calendar.cancel.headline', { title: event.title })
   return joinLines([headline, timesText, event.cancelReason])
 }

@@ -17,6 +17,7 @@ import Column from '../kit/Column'
 import Row from '../kit/Row'
 import TileDate from '../kit/TileDate'
 import TouchArea from '../kit/TouchArea'
+import TagEventNotice from '../notices/TagEventNotice'
 
 type Props = { entry: CalendarEntry }
 
@@ -56,6 +57,7 @@ export default function RowAgendaEntry(props: Props): React.ReactElement {
           <AppText color={isCanceled ? 'danger' : 'textMuted'} numberOfLines={2} variant="detail">
             {isCanceled ? t('calendar.canceled') : detail}
           </AppText>
+          <TagEventNotice eventId={id} />
         </Column>
         <ChevronRight color={colors.textMuted} size={20} />
       </Row>

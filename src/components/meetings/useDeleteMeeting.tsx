@@ -16,7 +16,7 @@ import { deleteMeetingWithUndo } from '../../redux/meetings/meetingThunks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 import ModalCancelEvent from '../calendar/ModalCancelEvent'
 import { useConfirmEventDeletion } from '../calendar/useConfirmEventDeletion'
-import { useShareEvent } from '../calendar/useShareEvent'
+import { useAnnounceCancellation } from '../notices/useAnnounceCancellation'
 import { useShowActions } from '../sheets/useShowActions'
 import { useShowSheet } from '../sheets/useShowSheet'
 import { useConfirmProgressLoss } from './useConfirmProgressLoss'
@@ -31,7 +31,7 @@ export function useDeleteMeeting(): (meeting: ResolvedMeeting) => Promise<void> 
   const showSheet = useShowSheet()
   const confirmEventDeletion = useConfirmEventDeletion()
   const confirmProgressLoss = useConfirmProgressLoss()
-  const { shareCancellation } = useShareEvent()
+  const announceCancellation = useAnnounceCancellation()
 
   /** Returns the meeting's event if it is upcoming and consists of this published plan. */
   function findExpectedEvent(meeting: ResolvedMeeting): ResolvedEvent | undefined {
@@ -55,7 +55,7 @@ export function useDeleteMeeting(): (meeting: ResolvedMeeting) => Promise<void> 
     if (cancelReason !== undefined) {
       dispatch(cancelEvent(event.record, cancelReason))
       deleteMeeting(meetingId)
-      shareCancellation({ ...event, cancelReason })
+      announceCancellation([event.id])
     }
   }
 

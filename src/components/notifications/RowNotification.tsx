@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
+import { isEventChangeKind } from '../../domain/notifications/notificationKinds'
 import { joinDetails } from '../../domain/text'
 import { convertToLocal } from '../../domain/time/localTime'
 import type { Notification } from '../../generated/api'
@@ -16,13 +17,14 @@ import { rowStyles } from '../kit/RowItem'
 import Tag from '../kit/Tag'
 import TileIcon from '../kit/TileIcon'
 import TouchArea from '../kit/TouchArea'
+import ObserverSeen from '../notices/ObserverSeen'
 import { formatPackNumber } from '../packs/formatPackName'
 import { NOTIFICATION_STYLES } from './notificationStyles'
 
 type Props = { notification: Notification; onPress: () => void }
 
 export default function RowNotification(props: Props): React.ReactElement {
-  const { body, createdAt, isRead, kind, packId, title } = props.notification
+  const { body, createdAt, id, isRead, kind, packId, title } = props.notification
   const { t } = useTranslation()
   const { formatTime } = useClockFormat()
   const formatDay = useFormatDay()
@@ -47,6 +49,7 @@ export default function RowNotification(props: Props): React.ReactElement {
           {!isRead && <Tag label={t('notifications.unread')} tone="primary" />}
         </Row>
       </Column>
+      {isEventChangeKind(kind) && <ObserverSeen id={id} packId={packId} />}
     </TouchArea>
   )
 }

@@ -3,9 +3,13 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import { useContext } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { NotificationLink } from '../../domain/notifications/notificationKinds'
+import {
+  isEventChangeKind,
+  type NotificationLink,
+} from '../../domain/notifications/notificationKinds'
 import type { Pack } from '../../generated/api'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
+import { noticeSeen } from '../../redux/notices/noticesSlice'
 import { notificationRead } from '../../redux/notifications/notificationsSlice'
 import { loadLinkTarget } from '../../redux/notifications/notificationThunks'
 import { selectActivePackId, selectMembership } from '../../redux/packs/packSelectors'
@@ -64,6 +68,9 @@ export function useOpenNotification(): (link: NotificationLink) => Promise<void>
   }
 
   return async (link) => {
+    if (isEventChangeKind(link.kind)) {
+      dispatch(noticeSeen({ id: link.id, packId: link.packId }))
+    }
     await dispatch(loadLinkTarget(link))
     const membership = selectMembership(store.getState(), link.packId)
     if (membership && (await switchPack(membership.pack))) {

@@ -13,11 +13,11 @@ import BannerNotice from '../kit/BannerNotice'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalPlanShift from './ModalPlanShift'
 
-type Props = { event: Event }
+type Props = { event: Event; title?: string }
 
 /** Offers to move the plan of a canceled den meeting, whoever or whatever canceled it. */
 export default function BannerPlanShift(props: Props): React.ReactElement | null {
-  const { event } = props
+  const { event, title } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const store = useAppStore()
@@ -50,6 +50,7 @@ export default function BannerPlanShift(props: Props): React.ReactElement | null
       action={{ label: t('yearPlan.shift.action'), onPress: previewMoves }}
       icon={CalendarClock}
       message={t('yearPlan.shift.offer')}
+      title={title}
       tone="primary"
     />
   )

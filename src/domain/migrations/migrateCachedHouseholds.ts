@@ -13,7 +13,7 @@ type Caches = {
 // An empty `joinedAt` shows no date until the next fetch.
 const MEMBER_DEFAULTS = { hasLeft: false, joinedAt: '', phoneNumber: '', rejoinedAt: null }
 
-/** Adds the phone numbers, membership dates, profiles, checklists and answers to a question. */
+/** Adds the phone numbers, membership dates, profiles, checklists, notices and question answers. */
 export function migrateCachedHouseholds(state: StoredState): StoredState {
   const { feeds, members, packs, responses } = state as StoredState & Caches
   return {
@@ -24,7 +24,12 @@ export function migrateCachedHouseholds(state: StoredState): StoredState {
     },
     feeds: mapValues(feeds, (cached) => ({
       ...cached,
-      feed: { ...cached.feed, checklists: [], rsvps: cached.feed.rsvps.map(convertRsvp) },
+      feed: {
+        ...cached.feed,
+        checklists: [],
+        notices: [],
+        rsvps: cached.feed.rsvps.map(convertRsvp),
+      },
     })),
     members: {
       ...members,

@@ -12,6 +12,10 @@ export type NotificationLink = {
   targetId: string | null
 }
 
+export function isEventChangeKind(kind: LocalNotificationKind): boolean {
+  return kind === 'event_canceled' || kind === 'event_changed'
+}
+
 export function isChatKind(kind: LocalNotificationKind): boolean {
   return kind === 'announcement' || kind === 'direct_message' || kind === 'group_message'
 }

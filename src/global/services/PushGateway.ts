@@ -10,6 +10,10 @@ export type PushGateway = {
   unregister: () => Promise<void>
   /** Returns the function that unsubscribes. A background task awaits `listener`. */
   onMessage: (listener: PushListener) => () => void
+  /** Returns the function that unsubscribes. Each background fetch awaits `listener`. */
+  onBackgroundFetch: (listener: () => Promise<void>) => () => void
+  /** Asks for an additional background fetch at `timeMs`, which the system may delay or skip. */
+  requestFetch: (timeMs: number) => Promise<void>
   /**
    * Takes the account's whole list, newest first, after a socket event or a fetch, and emits its
    * new unread entries. The first list after a sign-in is history, and emits nothing.

@@ -23,6 +23,7 @@ import library from './en/library.json'
 import live from './en/live.json'
 import meetings from './en/meetings.json'
 import members from './en/members.json'
+import notices from './en/notices.json'
 import notifications from './en/notifications.json'
 import packs from './en/packs.json'
 import packYear from './en/packYear.json'
@@ -74,6 +75,7 @@ const en = {
   live,
   meetings,
   members,
+  notices,
   notifications,
   packs,
   packYear,

@@ -81,8 +81,13 @@ export function deleteEventsWithUndo(events: readonly Event[]): AppThunk {
 }
 
 export function cancelEvent(event: Event, cancelReason: string): AppThunk {
-  const canceledAt = new Date().toISOString()
-  return saveChanges([buildUpdate('event', event, { canceledAt, cancelReason })])
+  return cancelEvents([event], cancelReason)
+}
+
+/** The changes are pushed together, so each person gets one notification. */
+export function cancelEvents(events: readonly Event[], cancelReason: string): AppThunk {
+  const values = { canceledAt: new Date().toISOString(), cancelReason }
+  return saveChanges(events.map((event) => buildUpdate('event', event, values)))
 }
 
 export function restoreEvent(event: Event): AppThunk {

@@ -11,6 +11,7 @@ export type ReminderState = Pick<RootState, 'feeds' | 'notifications' | 'packs'>
 export function buildReminderNotifications(
   { feeds, notifications, packs }: ReminderState,
   locale: Services['locale'],
+  sinceMs = Date.now(),
 ): ScheduledNotification[] {
   if (notifications.disabledKinds.includes('event_reminder')) {
     return []
@@ -20,9 +21,7 @@ export function buildReminderNotifications(
     return feed ? [{ feed, membership }] : []
   })
   const clockFormat = createClockFormat(locale.uses24HourClock())
-  return listReminders(packFeeds, Date.now()).map((reminder) =>
-    formatReminder(reminder, clockFormat),
-  )
+  return listReminders(packFeeds, sinceMs).map((reminder) => formatReminder(reminder, clockFormat))
 }
 
 function formatReminder(
@@ -41,7 +40,8 @@ function formatReminder(
     title: sheet
       ? i18n.t('signups.reminderTitle', { event: event.title, item: sheet.item })
       : event.title,
-    body: joinDetails(startText, event.location),
+    // This phone may not have heard of a cancellation.
+    body: joinDetails(startText, event.location, i18n.t('notifications.reminders.caveat')),
     dueAt,
   }
 }

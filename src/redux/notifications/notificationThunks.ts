@@ -5,18 +5,18 @@ import type { Notification } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { feedResource } from '../feeds/feedsSlice'
 import { fetchLatest } from '../fetchLatest'
-import { selectMembership } from '../packs/packSelectors'
+import { selectMembership, selectMemberships } from '../packs/packSelectors'
 import { selectHasSession, selectIsConfirmedAdult } from '../session/sessionSlice'
 import { selectIsOffline } from '../status/statusSlice'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
-import { buildReminderNotifications } from './buildReminderNotifications'
 import {
   notificationReceived,
   notificationsFetched,
   permissionChanged,
   readsAcknowledged,
 } from './notificationsSlice'
+import { updateReminders } from './updateReminders'
 
 /** Sends the reads that the server lacks, then replaces the list. */
 export function syncNotifications(): AppThunk<Promise<void>> {
@@ -63,19 +63,21 @@ export function showNotification(notification: Notification): AppThunk<Promise<v
     if (!getState().notifications.disabledKinds.includes(kind)) {
       await services.localNotifications.showNotification(notification)
     }
-    if (!isChatKind(kind) && !getState().status.isForeground) {
-      // No socket refreshes the feed in the background, and a canceled event must not remind.
-      await dispatch(feedResource.refresh(packId))
-      await dispatch(scheduleReminders())
-    }
+  }
+}
+
+/** Runs with each background fetch, when no socket keeps the feeds current. */
+export function refreshReminders(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const memberships = selectMemberships(getState())
+    await Promise.all(memberships.map(({ pack }) => dispatch(feedResource.refresh(pack.id))))
+    await dispatch(scheduleReminders())
   }
 }
 
 export function scheduleReminders(): AppThunk<Promise<void>> {
-  return (_dispatch, getState, { services: { locale, localNotifications }, tasks }) =>
-    tasks.runTask('reminders', () =>
-      localNotifications.scheduleReminders(buildReminderNotifications(getState(), locale)),
-    )
+  return (_dispatch, getState, { services, tasks }) =>
+    tasks.runTask('reminders', () => updateReminders(getState(), services))
 }
 
 /** Fetches the feed if it lacks the meeting or event of `link`, as after a cold start. */

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native'
 
 import { createFakeCredential } from '../../../dev/fakeApi/createFakeApi'
-import { TestApi } from '../../../dev/seeding/TestApi'
+import { pushRecords, TestApi } from '../../../dev/seeding/TestApi'
 import { cancelEvent, publishMeeting, pushEvent } from '../../../test/support/notifications'
 import { createTestLocalNotifications } from '../../../test/support/services/localNotifications'
 import { createTestPushGateway } from '../../../test/support/services/pushGateway'
@@ -9,6 +9,7 @@ import { createTestServices } from '../../../test/support/testServices'
 import { openLeaderStore, openTestStore } from '../../../test/support/testStore'
 import { MAX_BURST_SIZE } from '../../api/createPushGateway'
 import { listNotifications } from '../../api/notifications'
+import { buildDelete } from '../../domain/records/changes'
 import type { Notification } from '../../generated/api'
 import type { NotificationPermission } from '../../global/services/Services'
 import { socketEventReceived } from '../appActions'
@@ -20,8 +21,9 @@ import {
   selectUnreadNotificationCount,
   visibleTargetChanged,
 } from './notificationsSlice'
-import { syncNotifications } from './notificationThunks'
+import { scheduleReminders, syncNotifications } from './notificationThunks'
 import { runHeadlessFetch } from './runHeadlessFetch'
+import { REFRESH_LEAD_MS } from './updateReminders'
 
 async function openParentPhone() {
   const api = new TestApi()
@@ -95,6 +97,49 @@ test('a headless fetch shows a cancellation and removes its reminders', async ()
   await runHeadlessFetch({ ...services, pushGateway })
 
   expect(tray).toMatchObject({ shown: [{ kind: 'event_canceled' }], reminders: [] })
+})
+
+test('a background fetch removes the reminders of a deleted event', async () => {
+  const { event, leader, pushGateway, store, tray } = await openParentPhone()
+  await store.dispatch(setForeground(false))
+  await pushRecords(leader, [buildDelete('event', event)])
+
+  await pushGateway.runBackgroundFetch()
+
+  expect(tray.reminders).toEqual([])
+})
+
+test('a background fetch is requested shortly before the next reminder', async () => {
+  const { pushGateway, tray } = await openParentPhone()
+
+  expect(pushGateway.requestedFetchTimes).toContain(tray.reminders[0]!.dueAt - REFRESH_LEAD_MS)
+})
+
+test('a reminder does not promise that the event is still on', async () => {
+  const { tray } = await openParentPhone()
+
+  expect(tray.reminders[1]!.body).toMatch(/^Planned for .+ · Gym · Tap to check for changes$/)
+})
+
+test('a shown reminder is dismissed when its event is canceled', async () => {
+  const { event, leader, tray } = await openParentPhone()
+  tray.shown.push(tray.reminders[0]!)
+
+  await cancelEvent(leader, event)
+
+  await waitFor(() => expect(tray.shown).toMatchObject([{ kind: 'event_canceled' }]))
+})
+
+test('a shown reminder persists while its event is unchanged', async () => {
+  const { store, tray } = await openParentPhone()
+  const reminder = tray.reminders[0]!
+  tray.shown.push(reminder)
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(reminder.dueAt + 1)
+
+  await store.dispatch(scheduleReminders())
+  clock.mockRestore()
+
+  expect(tray.shown).toEqual([reminder])
 })
 
 test('a backlog shows only its newest notifications', async () => {

@@ -5,7 +5,8 @@ import { listNotifications } from '../../api/notifications'
 import { listMemberships } from '../../api/packs'
 import type { Services } from '../../global/services/Services'
 import { readStateSnapshot } from '../persistence/readStateSnapshot'
-import { buildReminderNotifications, type ReminderState } from './buildReminderNotifications'
+import type { ReminderState } from './buildReminderNotifications'
+import { updateReminders } from './updateReminders'
 
 /**
  * Shows new notifications and updates the reminders while the app is not mounted. It only reads
@@ -17,7 +18,7 @@ export async function runHeadlessFetch(services: Services): Promise<void> {
   if (token && state?.session.user) {
     const http = createSessionClient(services, token)
     await showNewNotifications(services, http, state)
-    await updateReminders(services, http, state)
+    await updateReminders(await fetchCurrentState(http, state), services)
   }
 }
 
@@ -35,11 +36,7 @@ async function showNewNotifications(
   await pushGateway.receiveNotifications(notifications).finally(unsubscribe)
 }
 
-async function updateReminders(
-  { locale, localNotifications }: Services,
-  http: HttpClient,
-  state: ReminderState,
-): Promise<void> {
+async function fetchCurrentState(http: HttpClient, state: ReminderState): Promise<ReminderState> {
   const memberships = await listMemberships(http)
   const feeds = { ...state.feeds }
   for (const { pack } of memberships) {
@@ -48,6 +45,5 @@ async function updateReminders(
       feeds[pack.id] = changedFeed
     }
   }
-  const currentState = { ...state, feeds, packs: { ...state.packs, memberships } }
-  await localNotifications.scheduleReminders(buildReminderNotifications(currentState, locale))
+  return { ...state, feeds, packs: { ...state.packs, memberships } }
 }

@@ -4,7 +4,6 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Share from 'lucide-react-native/icons/share'
 import { useTranslation } from 'react-i18next'
 
-import BannerCanceled from '../../components/calendar/BannerCanceled'
 import HeroEvent from '../../components/calendar/HeroEvent'
 import { useShareEvent } from '../../components/calendar/useShareEvent'
 import SectionsFamilyEvent from '../../components/events/SectionsFamilyEvent'
@@ -14,6 +13,7 @@ import PullToRefresh from '../../components/kit/PullToRefresh'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import ScreenScroll from '../../components/layout/ScreenScroll'
+import SectionEventNotice from '../../components/notices/SectionEventNotice'
 import CardHeadcount from '../../components/responses/CardHeadcount'
 import CardRsvp from '../../components/responses/CardRsvp'
 import { useIsEventOpen } from '../../components/responses/useIsEventOpen'
@@ -78,7 +78,7 @@ export default function EventDetail(props: Props): React.ReactElement {
           event={event}
           offlineMessage={isOpen && hasSheets ? t('responses.claim.offline') : undefined}
         />
-        <BannerCanceled event={event} />
+        <SectionEventNotice event={event} isLeaderView={leaderEvent !== undefined} />
         {leaderEvent && <BannerPlanShift event={leaderEvent.record} />}
         {leaderEvent ? (
           <SectionsLeaderEvent event={leaderEvent} isOpen={isOpen} />

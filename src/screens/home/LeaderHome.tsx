@@ -11,6 +11,8 @@ import SectionSetup from '../../components/home/SectionSetup'
 import StateNotDownloaded from '../../components/home/StateNotDownloaded'
 import { useHomeCounts } from '../../components/home/useHomeCounts'
 import { useHomeMeetings } from '../../components/home/useHomeMeetings'
+import SectionReachFamilies from '../../components/notices/SectionReachFamilies'
+import SectionWhoKnows from '../../components/notices/SectionWhoKnows'
 import ButtonNotifications from '../../components/notifications/ButtonNotifications'
 import SectionNextYear from '../../components/packYear/SectionNextYear'
 import ButtonSafety from '../../components/safety/ButtonSafety'
@@ -47,6 +49,7 @@ export default function LeaderHome(): React.ReactElement {
   )
   return (
     <HomeLayout actions={actions} card={counts.length > 0 && <RowHomeCounts counts={counts} />}>
+      <SectionWhoKnows />
       {isFirstPullPending && !meeting ? <StateNotDownloaded /> : meetingSections}
       {hasEvents && (
         <SectionNextEvent
@@ -58,6 +61,7 @@ export default function LeaderHome(): React.ReactElement {
       <CardAdmissions />
       <SectionUnread />
       <SectionNextYear />
+      {hasEvents && <SectionReachFamilies />}
       <SectionSetup />
     </HomeLayout>
   )

@@ -117,11 +117,11 @@ async function expectFamilyToSee(family: FamilyDevice, entries: CalendarEntry[])
   }))
   const reminders = family
     .listReminders()
-    .filter(({ body }) => !body.startsWith('Tomorrow'))
+    .filter(({ body }) => !body.startsWith('Planned for tomorrow'))
     .map(({ body, dueAt, title }) => `${title} | ${convertToLocal(dueAt, timeZone).date} | ${body}`)
   const expectedReminders = entries.map(
     ({ isAllDay, startDate, startTime, title }) =>
-      `${title} | ${startDate} | ${isAllDay ? 'Today' : `Starts at ${formatTime(startTime)}`}`,
+      `${title} | ${startDate} | Planned for ${isAllDay ? 'today' : formatTime(startTime)} · Tap to check for changes`,
   )
 
   expect(family.listHomeEntries()).toEqual(entries)

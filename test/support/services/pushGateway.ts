@@ -4,6 +4,7 @@ import { createPushGateway, type GatewayConnection } from '../../../src/api/crea
 /** The phone's gateway, with a background fetch that the test triggers. */
 export function createTestPushGateway(connection: GatewayConnection) {
   let backgroundTask: (() => Promise<void>) | undefined
+  const requestedFetchTimes: number[] = []
   const gateway = createPushGateway({
     connection,
     scheduler: {
@@ -13,8 +14,11 @@ export function createTestPushGateway(connection: GatewayConnection) {
       async stopTask() {
         backgroundTask = undefined
       },
+      async scheduleRun(timeMs) {
+        requestedFetchTimes.push(timeMs)
+      },
     },
     storage: createMemoryStorage(),
   })
-  return { ...gateway, runBackgroundFetch: async () => backgroundTask?.() }
+  return { ...gateway, requestedFetchTimes, runBackgroundFetch: async () => backgroundTask?.() }
 }

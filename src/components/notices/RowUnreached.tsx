@@ -1,0 +1,57 @@
+import Check from 'lucide-react-native/icons/check'
+import MessageSquare from 'lucide-react-native/icons/message-square'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { listHouseholdDenIds } from '../../domain/dens/householdDens'
+import type { HouseholdReach } from '../../domain/notices/reach'
+import { joinDetails } from '../../domain/text'
+import { useFormatDens } from '../dens/useFormatDens'
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
+import ButtonAction from '../kit/ButtonAction'
+import { layoutStyles } from '../kit/layoutStyles'
+import Row from '../kit/Row'
+import { rowStyles } from '../kit/RowItem'
+import TextPair from '../kit/TextPair'
+import TileInitials from '../kit/TileInitials'
+import TouchArea from '../kit/TouchArea'
+import { formatHousehold } from '../responses/rsvpDisplay'
+import type { NoticeContent } from './useNoticeContent'
+import { useReachHousehold } from './useReachHousehold'
+
+type Props = { content: NoticeContent; row: HouseholdReach }
+
+export default function RowUnreached(props: Props): React.ReactElement {
+  const { content, row } = props
+  const { dens, profile } = row.household
+  const { t } = useTranslation()
+  const formatDens = useFormatDens()
+  const isNarrowScreen = useIsNarrowScreen()
+  const { hasPhoneNumber, markTold, showMenu, startText } = useReachHousehold(row, content.text)
+  const name = formatHousehold(row.household)
+  const detail = joinDetails(
+    content.events.length > 0 && t(`notices.replies.${row.replyStatus}`),
+    profile ? t('households.notOnApp') : formatDens(listHouseholdDenIds(dens)),
+    profile?.language === 'es' && t('households.languages.es'),
+    !hasPhoneNumber && t('notices.noNumber'),
+  )
+  const action = hasPhoneNumber ? 'text' : 'told'
+  return (
+    <Row gap={0} style={styles.row}>
+      <TouchArea onPress={showMenu} style={[rowStyles.row, layoutStyles.grow]}>
+        {!isNarrowScreen && <TileInitials name={name} />}
+        <TextPair detail={detail} title={name} />
+      </TouchArea>
+      <ButtonAction
+        accessibilityLabel={t(`notices.contact.${action}`, { name })}
+        icon={hasPhoneNumber ? MessageSquare : Check}
+        isCompact
+        label={t(`notices.buttons.${action}`)}
+        onPress={hasPhoneNumber ? startText : markTold}
+        variant={hasPhoneNumber ? 'tonal' : 'neutral'}
+      />
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({ row: { paddingRight: 14 } })

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native'
+import CloudSnow from 'lucide-react-native/icons/cloud-snow'
+import Mail from 'lucide-react-native/icons/mail'
+import { useTranslation } from 'react-i18next'
+
+import { filterEntries } from '../../domain/calendar/calendarEntries'
+import { findCancelDay } from '../../domain/notices/cancelDay'
+import {
+  selectCalendarEntries,
+  selectDefaultCalendarFilter,
+} from '../../redux/calendar/calendarSelectors'
+import { useAppSelector } from '../../redux/hooks'
+import { useLocalNow } from '../calendar/useLocalNow'
+import CardRows from '../kit/CardRows'
+import RowItem from '../kit/RowItem'
+import Section from '../kit/Section'
+import TileIcon from '../kit/TileIcon'
+
+/** Home's way to the drafts and, on a day with events, to canceling them. */
+export default function SectionReachFamilies(): React.ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const entries = useAppSelector(selectCalendarEntries)
+  const filter = useAppSelector(selectDefaultCalendarFilter)
+  const day = findCancelDay(filterEntries(entries, filter), useLocalNow())
+  return (
+    <Section title={t('notices.home.title')}>
+      <CardRows>
+        <RowItem
+          detail={t('notices.home.messageDetail')}
+          leading={<TileIcon icon={Mail} tone="purple" />}
+          onPress={() => navigation.navigate('Drafts')}
+          title={t('notices.home.message')}
+        />
+        {day && (
+          <RowItem
+            detail={t('notices.home.cancelDetail')}
+            leading={<TileIcon icon={CloudSnow} />}
+            onPress={() => navigation.navigate('CancelDay')}
+            title={t(`notices.cancelDay.titles.${day}`)}
+          />
+        )}
+      </CardRows>
+    </Section>
+  )
+}

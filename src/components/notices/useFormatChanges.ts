@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next'
+
+import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
+import { groupBy } from '../../domain/collections'
+import { useFormatEventTimes } from '../calendar/useFormatEventTimes'
+import { joinLines, joinParagraphs } from '../sharing/messageParts'
+
+/** Returns a function that writes canceled or changed events as a message, with each reason once. */
+export function useFormatChanges(): (events: readonly CalendarEvent[]) => string {
+  const { t } = useTranslation()
+  const formatEventTimes = useFormatEventTimes()
+
+  function formatChange(event: CalendarEvent): string {
+    const { canceledAt, location, title } = event
+    const headline = t(canceledAt ? 'calendar.cancel.headline' : 'notices.text.changed', { title })
+    return joinLines(headline, formatEventTimes(event), !canceledAt && location)
+  }
+
+  return (events) => {
+    const groups = [...groupBy(events, ({ cancelReason }) => cancelReason)]
+    return joinParagraphs(
+      ...groups.map(([reason, group]) => joinLines(...group.map(formatChange), reason)),
+    )
+  }
+}
