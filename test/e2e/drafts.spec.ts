@@ -5,6 +5,7 @@ import {
   readShareSheet,
   startWithoutAccount,
   tapButton,
+  tapChip,
   tapTab,
 } from './support/actions'
 import { getMessageField, openDrafts, openPackDrafts } from './support/draftActions'
@@ -17,7 +18,7 @@ test('a reminder shares the family fields of the next event and the invite link'
   const leader = await openPackDrafts(api, page)
 
   await tapButton(page, /^Reminder/)
-  await tapButton(page, 'Preview message')
+  await tapChip(page, 'Text or email')
   await tapButton(page, 'Share')
 
   const text = await readShareSheet(page)
@@ -32,7 +33,8 @@ test('choosing another event replaces entered details after a confirmation', asy
 }) => {
   await openPackDrafts(api, page)
   await tapButton(page, /^Reminder/)
-  await getField(page, 'Where').fill('Cafeteria')
+  await tapTab(page, 'Details')
+  await getField(page, /^Where/).fill('Cafeteria')
 
   await tapButton(page, /Choose a different event/)
   await tapButton(page, /Winter Cabin Trip/)
@@ -52,12 +54,11 @@ test.describe('without an account', () => {
 
   test('a missing value blocks the message', async ({ page }) => {
     await getField(page, /^Event/).fill('Join Night')
-    await getField(page, /^When/).fill('Tuesday at 6')
 
     await tapTab(page, 'Message')
 
     await expect(getText(page, 'Fill this in to finish your message.')).toBeVisible()
-    await expect(getField(page, 'Where')).toBeFocused()
+    await expect(getField(page, 'When')).toBeFocused()
     await expect(getButton(page, 'Share')).toBeHidden()
   })
 

@@ -1,4 +1,5 @@
-import { getField, startWithoutAccount, tapButton } from '../e2e/support/actions'
+import { pushDens } from '../../dev/seeding/dens'
+import { getField, startWithoutAccount, tapButton, tapTab } from '../e2e/support/actions'
 import {
   buildEventInDays,
   getMessageField,
@@ -17,12 +18,16 @@ test('drafts in a pack', async ({ api, page }) => {
       'Blue and Gold Banquet, Arrow of Light Crossover and Family Cake Auction with Troop 1214',
     type: 'other',
   })
-  await openPackDrafts(api, page, [banquet, ...denMeetings])
+  const leader = await openPackDrafts(api, page, [banquet, ...denMeetings])
+  await pushDens(leader, ['Tiger', 'Wolf', 'Bear'])
   await captureScreen(page, 'drafts')
+  await tapButton(page, /^This week/)
+  await captureScreen(page, 'draft-this-week')
+  await tapButton(page, 'Back')
   await tapButton(page, /^Campout notice/)
-  await captureScreen(page, 'draft-details')
-  await tapButton(page, 'Preview message')
   await captureScreen(page, 'draft-message')
+  await tapTab(page, 'Details')
+  await captureScreen(page, 'draft-details')
   await tapButton(page, 'Back')
   await tapButton(page, /^Cancellation/)
   await tapButton(page, /Choose a different event/)

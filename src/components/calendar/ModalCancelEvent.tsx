@@ -8,13 +8,13 @@ import ButtonAction from '../kit/ButtonAction'
 import ModalForm from '../sheets/ModalForm'
 import type { CloseSheet } from '../sheets/useShowSheet'
 
-type Props = { onClose: CloseSheet<string> }
+type Props = { initialReason?: string; onClose: CloseSheet<string> }
 
 /** Its result is the reason, which may be empty. */
 export default function ModalCancelEvent(props: Props): React.ReactElement {
-  const { onClose } = props
+  const { initialReason = '', onClose } = props
   const { t } = useTranslation()
-  const { control, formState, handleSubmit } = useForm({ defaultValues: { reason: '' } })
+  const { control, formState, handleSubmit } = useForm({ defaultValues: { reason: initialReason } })
   const submitForm = handleSubmit(({ reason }) => onClose(reason.trim()))
   return (
     <ModalForm

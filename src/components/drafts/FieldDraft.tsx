@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, type TextInputProps } from 'react-native'
 
 import type { DraftField, DraftValues } from '../../domain/drafts/draftTemplates'
-import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_PACK_NUMBER_LENGTH } from '../../domain/limits'
+import {
+  MAX_CANCEL_REASON_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  MAX_PACK_NUMBER_LENGTH,
+} from '../../domain/limits'
 import FieldText from '../forms/FieldText'
 
 type Props = { control: Control<DraftValues>; isRequired: boolean; name: DraftField }
@@ -26,7 +31,11 @@ export default function FieldDraft(props: Props): React.ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ list: { minHeight: 140 }, wrapped: { minHeight: 72 } })
+const styles = StyleSheet.create({
+  agenda: { minHeight: 320 },
+  list: { minHeight: 140 },
+  wrapped: { minHeight: 72 },
+})
 
 /** One line of text that wraps. The return key closes the keyboard. */
 const WRAPPED_LINE_PROPS: TextInputProps = {
@@ -36,7 +45,8 @@ const WRAPPED_LINE_PROPS: TextInputProps = {
   submitBehavior: 'blurAndSubmit',
 }
 
-const INPUT_PROPS: Record<DraftField, TextInputProps> = {
+const INPUT_PROPS: Partial<Record<DraftField, TextInputProps>> = {
+  agenda: { multiline: true, style: styles.agenda },
   date: WRAPPED_LINE_PROPS,
   details: { multiline: true },
   eventName: { autoCapitalize: 'words' },
@@ -45,7 +55,7 @@ const INPUT_PROPS: Record<DraftField, TextInputProps> = {
   location: { autoCapitalize: 'words' },
   packingList: { multiline: true, style: styles.list },
   packNumber: { inputMode: 'numeric', maxLength: MAX_PACK_NUMBER_LENGTH },
-  reason: { multiline: true },
+  reason: { maxLength: MAX_CANCEL_REASON_LENGTH, multiline: true },
   senderName: { autoCapitalize: 'words', autoComplete: 'name', maxLength: MAX_NAME_LENGTH },
   tasks: { multiline: true },
 }

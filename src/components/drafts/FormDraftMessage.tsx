@@ -3,18 +3,24 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import InputText from '../forms/InputText'
+import BannerNotice from '../kit/BannerNotice'
 import ButtonLink from '../kit/ButtonLink'
 import Row from '../kit/Row'
-import ScreenScroll from '../layout/ScreenScroll'
 import type { EditableMessage } from './useEditableMessage'
 
 type Props = { message: EditableMessage }
 
 export default function FormDraftMessage(props: Props): React.ReactElement {
-  const { confirmReset, isEdited, setText, text } = props.message
+  const { confirmReset, isEdited, isStale, setText, text } = props.message
   const { t } = useTranslation()
   return (
-    <ScreenScroll>
+    <>
+      {isStale && (
+        <BannerNotice
+          action={{ label: t('drafts.stale.action'), onPress: confirmReset }}
+          message={t('drafts.stale.message')}
+        />
+      )}
       <InputText
         label={t('drafts.messageLabel')}
         multiline
@@ -27,7 +33,7 @@ export default function FormDraftMessage(props: Props): React.ReactElement {
           <ButtonLink icon={RotateCcw} label={t('drafts.reset')} onPress={confirmReset} />
         </Row>
       )}
-    </ScreenScroll>
+    </>
   )
 }
 

@@ -7,12 +7,16 @@ import {
   type DraftValues,
   isFieldRequired,
 } from '../../domain/drafts/draftTemplates'
+import { MAX_DEN_LENGTH, MAX_MESSAGE_LENGTH, MAX_NAME_LENGTH } from '../../domain/limits'
 import { createClockFormat } from '../../domain/time/formatting'
 import { formatDraft } from './draftText'
 import { buildEventValues } from './eventValues'
+import { formatWeekAgenda } from './weekText'
 
 const VALUES: DraftValues = {
+  agenda: 'A hike on Sunday',
   date: 'Saturday, January 23',
+  denName: '',
   details: 'Bring your car.',
   eventName: 'Pinewood Derby',
   highlight: 'We raced 40 cars.',
@@ -34,10 +38,14 @@ const BLANK_OPTIONAL_VALUES = {
 }
 const BLANK_EVENT = { date: '', eventName: '', location: '' }
 
-function buildValues(eventFields: Parameters<typeof buildEvent>[0], dens = []) {
+function buildSource(eventFields: Parameters<typeof buildEvent>[0], dens = []) {
   const event = buildEvent(eventFields)
   const [entry] = buildEntries([event], [], 'America/Chicago')
-  return buildEventValues({ dens, entry, event, tasks: [] }, createClockFormat(false))
+  return { dens, entry, event, openJobs: [] }
+}
+
+function buildValues(...parameters: Parameters<typeof buildSource>) {
+  return buildEventValues(buildSource(...parameters), createClockFormat(false))
 }
 
 describe.each(DRAFT_KINDS)('the %s draft', (kind) => {
@@ -49,6 +57,10 @@ describe.each(DRAFT_KINDS)('the %s draft', (kind) => {
     expect(formatDraft(kind, VALUES).includes(VALUES.inviteLink)).toBe(
       DRAFT_TEMPLATES[kind].hasInviteLink,
     )
+  })
+
+  test('omits the invite link from a post', () => {
+    expect(formatDraft(kind, VALUES, { isPost: true })).not.toContain(VALUES.inviteLink)
   })
 
   test('omits the paragraphs of blank optional values', () => {
@@ -103,4 +115,44 @@ test.each([
 
 test("reads no value from the leaders' notes", () => {
   expect(JSON.stringify(buildValues({ notes: 'Door code 4411' }))).not.toContain('4411')
+})
+
+describe('"This week"', () => {
+  const times = { start: '2027-01-23T15:00:00.000Z', end: '2027-01-23T18:00:00.000Z' }
+  const source = {
+    ...buildSource({ ...times, location: 'Gym', title: 'Derby' }),
+    openJobs: [{ openCount: 2 }, { openCount: 1 }],
+  }
+
+  function formatAgenda(eventCount: number) {
+    const deadlines = Array(eventCount).fill({ date: '2027-01-20', source })
+    return formatWeekAgenda(
+      { deadlines, sources: Array(eventCount).fill(source) },
+      createClockFormat(false),
+    )
+  }
+
+  test('lists the events, deadlines and open spots', () => {
+    expect(formatAgenda(1).match(/^• .*/gm)).toEqual([
+      '• Sat, Jan 23, 9:00 AM: Derby · Gym',
+      '• Derby: reply by Wed, Jan 20',
+      '• Derby: 3 spots open',
+    ])
+  })
+
+  test('fits in one post however many events there are', () => {
+    const names = {
+      denName: `Arrow of Light ${'x'.repeat(MAX_DEN_LENGTH)}`,
+      senderName: 'x'.repeat(MAX_NAME_LENGTH),
+    }
+
+    const text = formatDraft(
+      'week',
+      { ...VALUES, ...names, agenda: formatAgenda(500) },
+      { isPost: true },
+    )
+
+    expect(text.length).toBeLessThanOrEqual(MAX_MESSAGE_LENGTH)
+    expect(text).toMatch(/and \d+ more in the calendar/)
+  })
 })

@@ -2,7 +2,12 @@ import type { DraftKind, DraftValues } from '../../domain/drafts/draftTemplates'
 import { i18n } from '../../global/translations/i18n'
 import { joinLines, joinParagraphs } from '../sharing/messageParts'
 
-const PARAGRAPH_BUILDERS: Record<DraftKind, (values: DraftValues) => string[]> = {
+const PARAGRAPH_BUILDERS: Record<DraftKind, (values: DraftValues, isPost: boolean) => string[]> = {
+  week: (values) => [
+    i18n.t(values.denName ? 'drafts.text.week.denGreeting' : 'drafts.text.greeting', values),
+    values.agenda,
+    values.inviteLink && i18n.t('drafts.text.rsvpInvite', values),
+  ],
   reminder: (values) => [
     i18n.t('drafts.text.greeting', values),
     i18n.t('drafts.text.reminder.opening', values),
@@ -28,14 +33,14 @@ const PARAGRAPH_BUILDERS: Record<DraftKind, (values: DraftValues) => string[]> =
     i18n.t('drafts.text.campout.request'),
     values.inviteLink && i18n.t('drafts.text.rsvpInvite', values),
   ],
-  volunteers: (values) => [
+  volunteers: (values, isPost) => [
     i18n.t('drafts.text.greeting', values),
     i18n.t('drafts.text.volunteers.opening', values),
     formatDateAndLocation(values),
     formatList(i18n.t('drafts.text.volunteers.tasks'), values.tasks),
     values.inviteLink
       ? i18n.t('drafts.text.volunteers.invite', values)
-      : i18n.t('drafts.text.volunteers.request'),
+      : i18n.t(`drafts.text.volunteers.${isPost ? 'signUp' : 'request'}`),
   ],
   cancellation: (values) => [
     i18n.t('drafts.text.greeting', values),
@@ -51,11 +56,14 @@ const PARAGRAPH_BUILDERS: Record<DraftKind, (values: DraftValues) => string[]> =
   ],
 }
 
-/** Builds the message. A blank optional value omits its paragraph. */
-export function formatDraft(kind: DraftKind, values: DraftValues): string {
-  const trimmedValues = trimValues(values)
+/**
+ * Builds the message. A blank optional value omits its paragraph. A post omits the invite link,
+ * because parents' phones must not receive the invite code.
+ */
+export function formatDraft(kind: DraftKind, values: DraftValues, { isPost = false } = {}): string {
+  const trimmedValues = trimValues(isPost ? { ...values, inviteLink: '' } : values)
   return joinParagraphs(
-    ...PARAGRAPH_BUILDERS[kind](trimmedValues),
+    ...PARAGRAPH_BUILDERS[kind](trimmedValues, isPost),
     joinLines(i18n.t(`drafts.text.${kind}.closing`), trimmedValues.senderName),
   )
 }
@@ -66,7 +74,10 @@ function trimValues(values: DraftValues): DraftValues {
 }
 
 function formatDateAndLocation(values: DraftValues): string {
-  return joinLines(i18n.t('drafts.text.date', values), i18n.t('drafts.text.location', values))
+  return joinLines(
+    i18n.t('drafts.text.date', values),
+    values.location && i18n.t('drafts.text.location', values),
+  )
 }
 
 /** Gives each line of `text` one bullet. Returns '' if `text` is empty. */

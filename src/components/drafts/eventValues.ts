@@ -5,21 +5,27 @@ import { type ClockFormat, formatDate } from '../../domain/time/formatting'
 import { i18n } from '../../global/translations/i18n'
 import type { DraftSource } from '../../redux/drafts/draftSelectors'
 import { formatDen } from '../dens/denDisplay'
+import { formatSheetTitle } from '../signups/formatShift'
 
-export function buildEventValues(source: DraftSource, clock: ClockFormat): EventValues {
-  const { dens, entry, event, tasks } = source
+export function buildEventValues(source: DraftSource | undefined, clock: ClockFormat): EventValues {
+  const { entry, event, openJobs = [] } = source ?? {}
+  const tasks = openJobs.map(({ openCount, sheet }) =>
+    i18n.t('drafts.text.openSpots', { count: openCount, name: formatSheetTitle(sheet, clock) }),
+  )
   return {
-    eventName: entry ? formatEventName(entry.title, dens.map(formatDen)) : '',
+    eventName: source ? formatEventName(source) : '',
     date: entry ? formatEventDate(entry, clock) : '',
     location: entry?.location ?? '',
     details: event?.familyDetails ?? '',
+    packingList: event?.packingList.join('\n') || i18n.t('drafts.text.campout.defaultPackingList'),
     reason: event?.cancelReason ?? '',
     tasks: tasks.join('\n'),
   }
 }
 
 /** The greeting addresses the whole pack, so the name of a den's event includes its dens. */
-function formatEventName(title: string, denNames: string[]): string {
+export function formatEventName({ dens, entry: { title } }: DraftSource): string {
+  const denNames = dens.map(formatDen)
   return denNames.every((name) => matchesQuery(title, name))
     ? title
     : `${title} (${denNames.join(', ')})`

@@ -3,30 +3,44 @@ import { useMemo, useState } from 'react'
 import { useForm, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
+import { type CalendarEntry, filterEntries } from '../../domain/calendar/calendarEntries'
+import { type DatedDen, listActiveDens } from '../../domain/dens/denDirectory'
 import { findDefaultEntry, listDraftEntries } from '../../domain/drafts/draftEntries'
 import {
   type DraftKind,
   type DraftValues,
   EVENT_FIELDS,
-  type EventValues,
+  WEEK_FIELDS,
+  type WeekValues,
 } from '../../domain/drafts/draftTemplates'
 import { buildInviteLink } from '../../domain/packs/inviteCode'
 import { convertToLocal } from '../../domain/time/localTime'
 import { useServices } from '../../global/services/ServicesContext'
 import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
-import { selectDraftSource } from '../../redux/drafts/draftSelectors'
-import { useAppSelector, useAppStore } from '../../redux/hooks'
+import { selectDenDirectory } from '../../redux/dens/denSelectors'
+import {
+  selectDraftSource,
+  selectOpenJobs,
+  selectWeekSource,
+} from '../../redux/drafts/draftSelectors'
+import { useAppSelector, useAppStore, useShallowSelector } from '../../redux/hooks'
 import { selectActiveMembership, selectPackProfile } from '../../redux/packs/packSelectors'
 import { selectUser } from '../../redux/session/sessionSlice'
+import { formatDen } from '../dens/denDisplay'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useConfirm } from '../sheets/useConfirm'
 import { useShowSheet } from '../sheets/useShowSheet'
 import { buildEventValues } from './eventValues'
 import ModalDraftEventPicker, { type EntrySelection } from './ModalDraftEventPicker'
+import { formatWeekAgenda } from './weekText'
 
 export type DraftForm = {
+  chooseDen: (denId: string | undefined) => Promise<void>
   chooseEntry: () => Promise<void>
+  /** The dens that the draft is about. Empty for the whole pack. */
+  denIds: readonly string[]
+  /** The choices for `chooseDen`. */
+  dens: DatedDen[]
   /** The calendar entry that filled in the form. */
   entry: CalendarEntry | undefined
   form: UseFormReturn<DraftValues>
@@ -34,7 +48,7 @@ export type DraftForm = {
   hasInvite: boolean
 }
 
-/** A draft's form, filled in from the pack, the user and the most likely calendar entry. */
+/** A draft's form, filled in from the pack and its calendar. A field follows them until edited. */
 export function useDraftForm(kind: DraftKind): DraftForm {
   const { t } = useTranslation()
   const store = useAppStore()
@@ -43,44 +57,77 @@ export function useDraftForm(kind: DraftKind): DraftForm {
   const showSheet = useShowSheet()
   const { appLinkOrigin } = useServices()
   const entries = useAppSelector(selectCalendarEntries)
-  const invite = useAppSelector(selectActiveMembership)?.invite
+  const { invite, ledDenIds = [] } = useAppSelector(selectActiveMembership) ?? {}
   const profile = useAppSelector(selectPackProfile)
   const user = useAppSelector(selectUser)
   const [now] = useState(() => convertToLocal(Date.now(), profile.timeZone))
-  const [entryId, setEntryId] = useState(() => findDefaultEntry(kind, entries, now)?.id)
+  const dens = listActiveDens(useAppSelector(selectDenDirectory), now.date)
+  const [denId, setDenId] = useState(ledDenIds.length === 1 ? ledDenIds[0] : undefined)
+  const [entryId, setEntryId] = useState(findDefaultEntryId)
   const candidates = useMemo(() => listDraftEntries(kind, entries, now), [entries, kind, now])
-  const entry = candidates.find(({ id }) => id === entryId)
+  const isWeek = kind === 'week'
+  const den = dens.find(({ id }) => isWeek && id === denId)
+  const entry = candidates.find(({ id }) => !isWeek && id === entryId)
+  const eventValues = useShallowSelector((state) =>
+    buildEventValues(entry && selectDraftSource(state, entry), clock),
+  )
+  const weekValues = useShallowSelector((state): WeekValues => ({
+    agenda: isWeek ? formatWeekAgenda(selectWeekSource(state, den?.id, now), clock) : '',
+    denName: den ? formatDen(den) : '',
+  }))
   const form = useForm<DraftValues>({
-    defaultValues: {
-      ...readEventValues(entry),
+    resetOptions: { keepDirty: true, keepDirtyValues: true },
+    values: {
+      ...eventValues,
+      ...weekValues,
       highlight: '',
       inviteLink: invite ? buildInviteLink(appLinkOrigin, invite.code) : '',
-      packingList: t('drafts.text.campout.defaultPackingList'),
       packNumber: profile.number,
       senderName: user?.displayName ?? '',
     },
   })
   const { dirtyFields } = form.formState
 
-  function readEventValues(sourceEntry: CalendarEntry | undefined): EventValues {
-    return buildEventValues(selectDraftSource(store.getState(), sourceEntry), clock)
+  function findDefaultEntryId(): string | undefined {
+    const ownEntries = filterEntries(entries, { denIds: ledDenIds, types: [] })
+    const hasOpenJobs = (id: string): boolean => selectOpenJobs(store.getState(), id).length > 0
+    return findDefaultEntry(kind, ownEntries, now, hasOpenJobs)?.id
   }
 
-  async function confirmReplacement(): Promise<boolean | undefined> {
-    const hasEdits = EVENT_FIELDS.some((field) => dirtyFields[field])
-    return !hasEdits || confirm({ ...t('drafts.replace', { returnObjects: true }), icon: Replace })
+  /** Resolves to false if the user keeps what they entered about the event or den. */
+  async function discardEdits(): Promise<boolean> {
+    const editedFields = [...EVENT_FIELDS, ...WEEK_FIELDS].filter((field) => dirtyFields[field])
+    const question = { ...t('drafts.replace', { returnObjects: true }), icon: Replace }
+    if (editedFields.length > 0 && !(await confirm(question))) {
+      return false
+    }
+    editedFields.forEach((field) => form.resetField(field))
+    return true
+  }
+
+  async function chooseDen(chosenDenId: string | undefined): Promise<void> {
+    if (chosenDenId !== den?.id && (await discardEdits())) {
+      setDenId(chosenDenId)
+    }
   }
 
   async function chooseEntry(): Promise<void> {
     const selection = await showSheet<EntrySelection>((close) => (
       <ModalDraftEventPicker entries={candidates} onClose={close} selectedId={entryId} />
     ))
-    if (selection && (await confirmReplacement())) {
-      const values = readEventValues(selection.entry)
-      EVENT_FIELDS.forEach((field) => form.resetField(field, { defaultValue: values[field] }))
+    if (selection && (await discardEdits())) {
       setEntryId(selection.entry?.id)
     }
   }
 
-  return { chooseEntry, entry, form, hasEntries: candidates.length > 0, hasInvite: Boolean(invite) }
+  return {
+    chooseDen,
+    chooseEntry,
+    denIds: den ? [den.id] : (entry?.denIds ?? []),
+    dens,
+    entry,
+    form,
+    hasEntries: candidates.length > 0,
+    hasInvite: Boolean(invite),
+  }
 }

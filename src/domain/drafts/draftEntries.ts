@@ -8,7 +8,10 @@ export function listDraftEntries(
   entries: readonly CalendarEntry[],
   now: LocalDateTime,
 ): CalendarEntry[] {
-  const candidates = entries.filter(({ isCanceled }) => kind === 'cancellation' || !isCanceled)
+  // A meeting without an event is private to the leaders.
+  const candidates = entries
+    .filter(({ type }) => type !== 'meeting')
+    .filter(({ isCanceled }) => kind === 'cancellation' || !isCanceled)
   return kind === 'thanks'
     ? candidates.filter((entry) => hasStarted(entry, now)).reverse()
     : candidates.filter(({ lastDate }) => lastDate >= now.date)
@@ -19,6 +22,7 @@ export function findDefaultEntry(
   kind: DraftKind,
   entries: readonly CalendarEntry[],
   now: LocalDateTime,
+  hasOpenJobs: (eventId: string) => boolean,
 ): CalendarEntry | undefined {
   const candidates = listDraftEntries(kind, entries, now)
   const futureEntries = candidates.filter((entry) => !hasStarted(entry, now))
@@ -29,6 +33,8 @@ export function findDefaultEntry(
       return candidates.find(({ isCanceled }) => isCanceled) ?? futureEntries[0]
     case 'thanks':
       return candidates[0]
+    case 'volunteers':
+      return futureEntries.find(({ id }) => hasOpenJobs(id)) ?? futureEntries[0]
     case 'welcome':
       return futureEntries.find(({ denIds }) => denIds.length === 0)
     default:

@@ -1,6 +1,7 @@
 import { buildEvent } from '../../../dev/seeding/records'
 import { buildEntries } from '../calendar/calendarEntries'
 import { findDefaultEntry, listDraftEntries } from './draftEntries'
+import { buildWeekAgenda } from './weekAgenda'
 
 const NOW = { date: '2027-01-10', time: '20:00' }
 
@@ -15,9 +16,9 @@ const entries = buildEntries(
     buildEventOn('2027-01-11', { title: 'Skating', canceledAt: '2027-01-09T00:00:00.000Z' }),
     buildEventOn('2027-01-12', { title: 'Den Meeting', denIds: ['Wolf'] }),
     buildEventOn('2027-01-19', { title: 'Pack Night' }),
-    buildEventOn('2027-01-23', { title: 'Cabin Trip', type: 'campout' }),
+    buildEventOn('2027-01-23', { id: 'trip', title: 'Cabin Trip', type: 'campout' }),
   ],
-  [],
+  [{ id: 'draft', title: 'Surprise party', date: '2027-01-11', startTime: '18:00' }],
   'UTC',
 )
 
@@ -25,14 +26,15 @@ test.each([
   ['reminder', 'Den Meeting'],
   ['welcome', 'Pack Night'],
   ['campout', 'Cabin Trip'],
+  ['volunteers', 'Cabin Trip'],
   ['cancellation', 'Skating'],
   ['thanks', 'Hike'],
 ] as const)('the %s draft defaults to %s', (kind, expectedTitle) => {
-  expect(findDefaultEntry(kind, entries, NOW)?.title).toBe(expectedTitle)
+  expect(findDefaultEntry(kind, entries, NOW, (id) => id === 'trip')?.title).toBe(expectedTitle)
 })
 
 test('a campout notice has no default without a campout', () => {
-  expect(findDefaultEntry('campout', entries.slice(0, -1), NOW)).toBeUndefined()
+  expect(findDefaultEntry('campout', entries.slice(0, -1), NOW, () => false)).toBeUndefined()
 })
 
 test('a thank-you lists the events that have started, latest first', () => {
@@ -40,4 +42,34 @@ test('a thank-you lists the events that have started, latest first', () => {
     { title: 'Hike' },
     { title: 'Food Drive' },
   ])
+})
+
+test.each(['reminder', 'welcome'] as const)(
+  'a %s cannot be about an unpublished meeting',
+  (kind) => {
+    expect(listDraftEntries(kind, entries, NOW).map(({ id }) => id)).not.toContain('draft')
+  },
+)
+
+describe('buildWeekAgenda', () => {
+  const options = { denId: undefined, findReplyByDate: () => null, now: NOW }
+
+  test.each([
+    [undefined, ['Skating', 'Den Meeting', 'Pack Night', 'Cabin Trip']],
+    ['Bear', ['Skating', 'Pack Night', 'Cabin Trip']],
+  ])('for den %s, lists %j', (denId, expectedTitles) => {
+    const agenda = buildWeekAgenda(entries, { ...options, denId })
+
+    expect(agenda.entries.map(({ title }) => title)).toEqual(expectedTitles)
+  })
+
+  test('lists only the deadline of an event that is 15 days away', () => {
+    const agenda = buildWeekAgenda(entries.slice(-1), {
+      ...options,
+      findReplyByDate: () => '2027-01-16',
+      now: { ...NOW, date: '2027-01-08' },
+    })
+
+    expect(agenda).toMatchObject({ deadlines: [{ date: '2027-01-16' }], entries: [] })
+  })
 })

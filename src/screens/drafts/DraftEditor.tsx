@@ -1,13 +1,17 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import Check from 'lucide-react-native/icons/check'
 import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import BarMessageActions from '../../components/drafts/BarMessageActions'
+import BarPostAction from '../../components/drafts/BarPostAction'
 import { formatDraft } from '../../components/drafts/draftText'
 import FormDraft from '../../components/drafts/FormDraft'
 import FormDraftMessage from '../../components/drafts/FormDraftMessage'
+import InputDestination from '../../components/drafts/InputDestination'
+import InputDraftSubject from '../../components/drafts/InputDraftSubject'
+import { useDraftDestination } from '../../components/drafts/useDraftDestination'
 import { useDraftForm } from '../../components/drafts/useDraftForm'
 import { useEditableMessage } from '../../components/drafts/useEditableMessage'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
@@ -15,11 +19,16 @@ import ButtonAction from '../../components/kit/ButtonAction'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import Segments from '../../components/kit/Segments'
 import ScreenLayout from '../../components/layout/ScreenLayout'
-import type { DraftKind, DraftValues } from '../../domain/drafts/draftTemplates'
+import ScreenScroll from '../../components/layout/ScreenScroll'
+import {
+  type DraftKind,
+  type DraftValues,
+  isDraftComplete,
+} from '../../domain/drafts/draftTemplates'
 import { useAppDispatch } from '../../redux/hooks'
 import { localProfileChanged } from '../../redux/settings/settingsSlice'
 
-const STEPS = ['details', 'message'] as const
+const STEPS = ['message', 'details'] as const
 
 type Props = StaticScreenProps<{ kind: DraftKind }>
 
@@ -28,14 +37,21 @@ export default function DraftEditor(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
-  const [step, setStep] = useState<(typeof STEPS)[number]>('details')
+  const [step, setStep] = useState<(typeof STEPS)[number]>('message')
   const [exportedText, setExportedText] = useState<string>()
   const draft = useDraftForm(kind)
   const { control, formState, handleSubmit } = draft.form
   const values = useWatch({ control }) as DraftValues
-  const message = useEditableMessage(formatDraft(kind, values))
+  const destination = useDraftDestination(kind, draft.denIds)
+  const { channel } = destination
+  const isPost = channel !== null
+  const message = useEditableMessage(formatDraft(kind, values, { isPost }))
   // A canceled share looks like a completed one, so sharing does not disable the guard.
   const disableGuard = useDiscardGuard(formState.isDirty || message.isEdited)
+
+  if (step === 'message' && !isDraftComplete(kind, values)) {
+    setStep('details')
+  }
 
   const showMessage = handleSubmit(async ({ packNumber }) => {
     // Only the local profile can lack a number. Storing it fills in the next draft.
@@ -53,6 +69,25 @@ export default function DraftEditor(props: Props): React.ReactElement {
     navigation.goBack()
   }
 
+  function openChannel(channelId: string): void {
+    disableGuard()
+    // The user may have left while the request was pending.
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace('Channel', { channelId }))
+    }
+  }
+
+  const sendActions = channel ? (
+    <BarPostAction
+      channel={channel}
+      eventId={kind === 'thanks' ? undefined : draft.entry?.id}
+      onPosted={() => openChannel(channel.id)}
+      text={message.text}
+    />
+  ) : (
+    <BarMessageActions onExport={() => setExportedText(message.text)} text={message.text} />
+  )
+
   return (
     <ScreenLayout
       actions={
@@ -64,9 +99,10 @@ export default function DraftEditor(props: Props): React.ReactElement {
         step === 'details' ? (
           <ButtonAction flexGrow label={t('drafts.preview')} onPress={showMessage} />
         ) : (
-          <BarMessageActions onExport={() => setExportedText(message.text)} text={message.text} />
+          sendActions
         )
       }
+      offlineMessage={isPost ? t('drafts.post.offline') : undefined}
       segments={
         <Segments
           onChange={(nextStep) => (nextStep === 'message' ? showMessage() : setStep(nextStep))}
@@ -75,11 +111,17 @@ export default function DraftEditor(props: Props): React.ReactElement {
         />
       }
       title={t(`drafts.kinds.${kind}.title`)}>
-      {step === 'details' ? (
-        <FormDraft draft={draft} kind={kind} values={values} />
-      ) : (
-        <FormDraftMessage message={message} />
-      )}
+      <ScreenScroll key={step}>
+        <InputDraftSubject draft={draft} kind={kind} />
+        {step === 'details' ? (
+          <FormDraft draft={draft} isPost={isPost} kind={kind} values={values} />
+        ) : (
+          <>
+            <InputDestination destination={destination} />
+            <FormDraftMessage message={message} />
+          </>
+        )}
+      </ScreenScroll>
     </ScreenLayout>
   )
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { LucideIcon } from 'lucide-react-native'
 import BellRing from 'lucide-react-native/icons/bell-ring'
+import CalendarRange from 'lucide-react-native/icons/calendar-range'
 import CalendarX from 'lucide-react-native/icons/calendar-x'
 import HandHelping from 'lucide-react-native/icons/hand-helping'
 import Heart from 'lucide-react-native/icons/heart'
@@ -19,6 +20,7 @@ import { DRAFT_KINDS, type DraftKind } from '../../domain/drafts/draftTemplates'
 import type { Tone } from '../../global/theme/colors'
 
 const KIND_STYLES: Record<DraftKind, { icon: LucideIcon; tone: Tone }> = {
+  week: { icon: CalendarRange, tone: 'warning' },
   reminder: { icon: BellRing, tone: 'primary' },
   welcome: { icon: PartyPopper, tone: 'orange' },
   campout: { icon: Tent, tone: 'success' },
