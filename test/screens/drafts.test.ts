@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
-import { pushDens } from '../../dev/seeding/dens'
 import { buildSheet, createEventWithSheet } from '../../dev/seeding/responses'
-import { pushRecords, TestApi } from '../../dev/seeding/TestApi'
+import { pushDens, pushRecords, TestApi } from '../../dev/seeding/TestApi'
 import { claimSpot } from '../../src/api/responses'
 import { MAX_MESSAGE_LENGTH } from '../../src/domain/limits'
 import { buildCreate, buildUpdate } from '../../src/domain/records/changes'

@@ -1,4 +1,4 @@
-import { pushDens } from '../../dev/seeding/dens'
+import { pushDens } from '../../dev/seeding/TestApi'
 import { getField, startWithoutAccount, tapButton, tapTab } from '../e2e/support/actions'
 import {
   buildEventInDays,
