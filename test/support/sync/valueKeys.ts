@@ -4,8 +4,12 @@ import { getRules, listFieldGroups } from '../../../src/domain/records/rules'
 import type { Values } from '../../../src/domain/records/values'
 import type { RecordType } from '../../../src/generated/api'
 
-// The server drops an id that is not a household of the pack, and no generated id is one.
-const HOUSEHOLD_FIELDS = ['checkedHouseholdIds']
+const SERVER_ADJUSTED_FIELDS = [
+  // An id that is not a household of the pack is dropped, and no generated id is one.
+  'checkedHouseholdIds',
+  // Changing an event's isAllDay shifts this, so that a plan or a sheet keeps its clock time.
+  'startOffsetMinutes',
+]
 
 /** Returns a key for each word of user text, item of a set and other non-empty value. */
 export function listValueKeys(recordType: RecordType, id: string, values: Values = {}): string[] {
@@ -34,5 +38,5 @@ function listExemptFields(recordType: RecordType): string[] {
     references.map(({ field }) => field),
   )
   const { lastWriteFields } = getRules(recordType)
-  return ['id', ...HOUSEHOLD_FIELDS, ...lastWriteFields, ...referenceGroups.flat()]
+  return ['id', ...SERVER_ADJUSTED_FIELDS, ...lastWriteFields, ...referenceGroups.flat()]
 }
