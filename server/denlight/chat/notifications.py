@@ -49,10 +49,8 @@ def notify_recipients(*, message: Message, sender: Member) -> None:
 def update_notification_titles(*, sender: User) -> None:
     """Gives the notifications of the messages of `sender` that user's current name."""
     messages = Message.objects.filter(sender=sender)
-    broadcasts = list(
-        Broadcast.objects.filter(subject_id__in=messages.values("id")).only("target_id")
-    )
-    channels = Channel.objects.filter(id__in=[broadcast.target_id for broadcast in broadcasts])
+    broadcasts = Broadcast.objects.filter(subject_id__in=messages.values("id")).only("target_id")
+    channels = Channel.objects.filter(id__in=broadcasts.values("target_id"))
     titles: dict[UUID | None, str] = {
         channel.id: _format_title(channel, sender)
         for channel in channels.select_related("den", "pack")
