@@ -48,7 +48,7 @@ test("a den's chat follows its families @den-chat", async ({ api, openPhone }) =
   await test.step('a new family waits until a leader admits it', async () => {
     await tapTab(parentPage, 'Chat')
     await expect(getText(parentPage, 'Waiting for a leader to let you in')).toBeVisible()
-    await tapButton(leaderPage, 'Let all 2 in')
+    await tapButton(leaderPage, 'Let them all in')
     await expect(getButton(parentPage, /^Wolf den/)).toBeVisible()
   })
 

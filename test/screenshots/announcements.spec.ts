@@ -85,7 +85,7 @@ test('announcements and den chat as a parent', async ({ api, page }) => {
   await tapButton(page, 'Reply')
   await getText(page, /reconnect to vote/).scrollIntoViewIfNeeded()
   await captureScreen(page, 'announcements-offline')
-  await tapButton(page, /^Pinned/)
+  await tapButton(page, /^New to the pack/)
   await captureScreen(page, 'announcements-pinned')
 })
 
@@ -98,7 +98,7 @@ test('announcements and den chat as a leader', async ({ api, page }) => {
   await captureScreen(page, 'den-chat-home-prompt')
   await tapButton(page, 'Review')
   await captureScreen(page, 'den-chat-admissions')
-  await tapButton(page, 'Let all 2 in')
+  await tapButton(page, 'Let them all in')
   await getText(page, 'No one is waiting').waitFor()
   await captureScreen(page, 'den-chat-admissions-empty')
   await tapButton(page, 'Back')

@@ -5,11 +5,12 @@ import { StyleSheet } from 'react-native'
 
 import { joinDetails } from '../../domain/text'
 import type { Message } from '../../generated/api'
-import { selectChatOverview, selectUserId } from '../../redux/chat/chatSelectors'
+import { selectUserId } from '../../redux/chat/chatSelectors'
 import { selectPoll } from '../../redux/chat/noticeBoardsSlice'
 import { useAppSelector } from '../../redux/hooks'
-import { formatRole, formatUserName } from '../chat/chatDisplay'
+import { formatUserName } from '../chat/chatDisplay'
 import { useMessageMenu } from '../chat/useMessageMenu'
+import { useSenderTitle } from '../chat/useSenderTitle'
 import ButtonIcon from '../kit/ButtonIcon'
 import Card from '../kit/Card'
 import Row from '../kit/Row'
@@ -27,21 +28,19 @@ type Props = { isUnread?: boolean; message: Message }
 
 function CardAnnouncement(props: Props): React.ReactElement {
   const { isUnread, message } = props
-  const { body, eventId, id, sender, senderRole, sentAt } = message
+  const { body, eventId, id, sender, sentAt } = message
   const { t } = useTranslation()
   const age = useMessageAge(sentAt)
   const poll = useAppSelector((state) => selectPoll(state, id))
   const isOwn = useAppSelector(selectUserId) === sender?.id
-  const senderTitle = useAppSelector(
-    (state) => selectChatOverview(state).senders.find((entry) => entry.id === sender?.id)?.title,
-  )
+  const senderTitle = useSenderTitle(message)
   const openMenu = useMessageMenu(message, useLeaderActions(id))
   const name = formatUserName(sender)
   return (
     <Card style={styles.card}>
       <Row gap={12}>
         <TileInitials name={name} />
-        <TextPair detail={joinDetails(senderTitle || formatRole(senderRole), age)} title={name} />
+        <TextPair detail={joinDetails(senderTitle, age)} title={name} />
         <Row gap={0} style={styles.actions}>
           {isUnread && !isOwn && <Tag label={t('notifications.unread')} tone="warning" />}
           <ButtonIcon

@@ -31,8 +31,9 @@ export default function CardAttachedEvent(props: Props): React.ReactElement {
   const isOpen = useIsEventOpen(eventId)
   const { editRsvp, rsvp, saveAnswer } = useOwnRsvp(eventId)
   const [isReplying, setIsReplying] = useState(false)
+  const isNarrowScreen = useIsNarrowScreen()
   // A narrow screen has no room for Reply beside the title.
-  const showsAnswers = useIsNarrowScreen() || isReplying
+  const showsAnswers = isNarrowScreen || isReplying
   const needsAnswer = isOpen && !rsvp
 
   if (!entry) {
@@ -43,7 +44,7 @@ export default function CardAttachedEvent(props: Props): React.ReactElement {
     )
   }
   return (
-    <View style={styles.card}>
+    <View style={isNarrowScreen ? styles.borderlessCard : styles.card}>
       <Row>
         <RowAttachedEvent entry={entry} />
         {needsAnswer && !showsAnswers && (
@@ -67,6 +68,8 @@ export default function CardAttachedEvent(props: Props): React.ReactElement {
 
 function createStyles({ colors }: AppTheme) {
   return StyleSheet.create({
+    // Leaves room for the three answers in one row.
+    borderlessCard: { borderTopColor: colors.divider, borderTopWidth: 1, gap: 10, paddingTop: 10 },
     card: {
       borderColor: colors.divider,
       borderRadius: RADIUS.control,

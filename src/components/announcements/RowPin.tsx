@@ -22,7 +22,7 @@ export default function RowPin(props: Props): React.ReactElement {
   const [title, detail] = body.split('\n').filter((line) => line.trim() !== '')
   return (
     <TouchArea
-      aria-label={t('announcements.pin.label', { title })}
+      accessibilityHint={t('announcements.pin.title')}
       onPress={() => navigation.navigate('PinnedAnnouncement', { messageId })}
       style={rowStyles.row}>
       <TileIcon icon={Pin} tone="warning" />

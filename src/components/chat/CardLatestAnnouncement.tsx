@@ -4,17 +4,17 @@ import type { Conversation } from '../../domain/chat/conversation'
 import { joinDetails } from '../../domain/text'
 import AppText from '../kit/AppText'
 import CardRows from '../kit/CardRows'
-import { formatRole, formatUserName } from './chatDisplay'
+import { formatUserName } from './chatDisplay'
 import RowConversation from './RowConversation'
+import { useSenderTitle } from './useSenderTitle'
 
 type Props = { conversation: Conversation }
 
 export default function CardLatestAnnouncement(props: Props): React.ReactElement {
   const { conversation } = props
   const { lastMessage } = conversation
-  const detail =
-    lastMessage &&
-    joinDetails(formatUserName(lastMessage.sender), formatRole(lastMessage.senderRole))
+  const senderTitle = useSenderTitle(lastMessage)
+  const detail = lastMessage && joinDetails(formatUserName(lastMessage.sender), senderTitle)
   return (
     <CardRows>
       <RowConversation conversation={conversation} detail={detail}>

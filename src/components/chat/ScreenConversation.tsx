@@ -45,13 +45,14 @@ export default function ScreenConversation(props: Props): React.ReactElement {
   }, [channelId, dispatch])
 
   const footer = postingRestriction ? (
-    <Column flexGrow gap={10}>
-      <AppText align="center" color="textMuted" variant="detail">
-        {postingRestriction === 'leader_required'
-          ? t('chat.channel.leadersOnly')
-          : t(`errors.${postingRestriction}`)}
-      </AppText>
-      {postingRestriction === 'leader_required' && <ButtonMessageLeader />}
+    <Column flexGrow>
+      {postingRestriction === 'leader_required' ? (
+        <ButtonMessageLeader />
+      ) : (
+        <AppText align="center" color="textMuted" variant="detail">
+          {t(`errors.${postingRestriction}`)}
+        </AppText>
+      )}
     </Column>
   ) : (
     <FormMessage channel={channel} />

@@ -1,7 +1,7 @@
 import SectionNextEvent from '../../components/calendar/SectionNextEvent'
 import BannerImportReview from '../../components/calendarImport/BannerImportReview'
 import ButtonChat from '../../components/chat/ButtonChat'
-import CardAdmissions from '../../components/chat/CardAdmissions'
+import SectionAdmissions from '../../components/chat/SectionAdmissions'
 import SectionUnread from '../../components/chat/SectionUnread'
 import HomeLayout from '../../components/home/HomeLayout'
 import RowHomeCounts from '../../components/home/RowHomeCounts'
@@ -58,7 +58,7 @@ export default function LeaderHome(): React.ReactElement {
         />
       )}
       <BannerImportReview />
-      <CardAdmissions />
+      <SectionAdmissions />
       <SectionUnread />
       <SectionNextYear />
       {hasEvents && <SectionReachFamilies />}
