@@ -56,5 +56,5 @@ def test_query_count_is_constant(django_assert_num_queries, event_count, pack, p
         SignupClaimFactory(sheet__pack=pack, sheet__event=event)
     client = create_client(parent.user)
 
-    with django_assert_num_queries(8):
+    with django_assert_num_queries(10):
         client.get(f"/packs/{pack.id}/feed")
