@@ -3,10 +3,12 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import type { EventTimes } from '../../domain/calendar/eventTimes'
+import { convertToLocalTimes, type EventTimes } from '../../domain/calendar/eventTimes'
 import type { FollowingEvent } from '../../domain/calendar/series'
 import { joinDetails } from '../../domain/text'
 import type { Event } from '../../generated/api'
+import { useAppSelector } from '../../redux/hooks'
+import { selectTimeZone } from '../../redux/packs/packSelectors'
 import { toggleSelection } from '../forms/toggleSelection'
 import ButtonAction from '../kit/ButtonAction'
 import RowCheckbox from '../kit/RowCheckbox'
@@ -16,6 +18,7 @@ import { sheetStyles } from '../sheets/ModalActions'
 import ModalSheet from '../sheets/ModalSheet'
 import type { CloseSheet } from '../sheets/useShowSheet'
 import { useFormatEventTimes } from './useFormatEventTimes'
+import { useListDateWarnings } from './useListDateWarnings'
 
 export type SeriesAction =
   | { kind: 'delete' }
@@ -34,6 +37,8 @@ export default function ModalSeriesScope(props: Props): React.ReactElement {
   const { action, event: firstEvent, following, onClose } = props
   const { t } = useTranslation()
   const formatEventTimes = useFormatEventTimes()
+  const listDateWarnings = useListDateWarnings()
+  const timeZone = useAppSelector(selectTimeZone)
   const [checkedEvents, setCheckedEvents] = useState(() =>
     following.filter(({ exception }) => !exception).map(({ event }) => event),
   )
@@ -41,9 +46,15 @@ export default function ModalSeriesScope(props: Props): React.ReactElement {
   function describeTimes(event: Event, isChecked: boolean): { change: string; title: string } {
     const newTimes = isChecked && action.kind === 'edit' && action.newTimes.get(event.id)
     const times = formatEventTimes(event)
-    return newTimes
-      ? { change: t('calendar.series.previousTimes', { times }), title: formatEventTimes(newTimes) }
-      : { change: '', title: times }
+    if (!newTimes) {
+      return { change: '', title: times }
+    }
+    // Without a location, because the series' own events still occupy their previous dates.
+    const [warning] = listDateWarnings({ ...convertToLocalTimes(newTimes, timeZone), location: '' })
+    return {
+      change: joinDetails(warning, t('calendar.series.previousTimes', { times })),
+      title: formatEventTimes(newTimes),
+    }
   }
 
   function renderRow({ event, exception }: FollowingEvent): React.ReactElement {

@@ -14,7 +14,7 @@ import Tag from '../kit/Tag'
 import TouchArea from '../kit/TouchArea'
 
 const MAX_TAG_COUNT = 6
-const MONTH_WIDTH = 40
+const MONTH_WIDTH = 36
 
 type Props = { month: YearMonth; onPress: () => void }
 
@@ -23,8 +23,13 @@ export default function RowYearMonth(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const hiddenCount = packEvents.length - MAX_TAG_COUNT
 
-  function formatEvent({ isCanceled, startDate, title }: CalendarEntry): string {
+  /** The row names the month, so "May Pack Night" is shortened to "Pack Night". */
+  function formatEvent(event: CalendarEntry): string {
+    const { isCanceled, startDate } = event
     const day = formatDate(startDate, 'day')
+    const monthPrefix = `${formatDate(startDate, 'month')} `
+    const hasMonthPrefix = event.type === 'pack_night' && event.title.startsWith(monthPrefix)
+    const title = hasMonthPrefix ? event.title.slice(monthPrefix.length) : event.title
     return t(isCanceled ? 'packYear.view.canceledEvent' : 'packYear.view.event', { day, title })
   }
 
@@ -35,7 +40,7 @@ export default function RowYearMonth(props: Props): React.ReactElement {
         variant="itemTitle">
         {formatDate(monthStart, 'shortMonth')}
       </AppText>
-      <Row flexWrap gap={5} style={layoutStyles.grow}>
+      <Row flexWrap gap={4} style={layoutStyles.grow}>
         {packEvents.slice(0, MAX_TAG_COUNT).map((event) => (
           <Tag
             icon={event.isCanceled ? CalendarX : ENTRY_TYPE_STYLES[event.type].icon}
@@ -67,7 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: 6,
     minHeight: MIN_TOUCH_TARGET,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     paddingVertical: 10,
   },
 })
