@@ -32,7 +32,7 @@ def replace_event_notices(
 
 def link_broadcast(*, broadcast: Broadcast, notice_ids: Collection[UUID]) -> None:
     """Makes a receipt for a notification of `broadcast` count for each of `notice_ids`."""
-    broadcast.notices.add(*notice_ids)
+    broadcast.notices.add(*Notice.objects.filter(id__in=notice_ids))
 
 
 def record_receipts(*, member: Member, ids: Collection[UUID]) -> None:

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { DraftKind } from '../../domain/drafts/draftTemplates'
 import { getEntryTone } from '../calendar/eventTypeStyles'
 import { formatDen, getRankTone } from '../dens/denDisplay'
+import FormField from '../forms/FormField'
 import CardRows from '../kit/CardRows'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
@@ -22,23 +23,25 @@ export default function InputDraftSubject(props: Props): React.ReactElement | nu
   const { t } = useTranslation()
   if (kind === 'week') {
     return dens.length > 0 ? (
-      <ChipRow>
-        <Chip
-          isSelected={denIds.length === 0}
-          label={t('drafts.wholePack')}
-          onPress={() => chooseDen(undefined)}
-          tone="primary"
-        />
-        {dens.map((den) => (
+      <FormField label={t('drafts.audience')}>
+        <ChipRow>
           <Chip
-            isSelected={denIds.includes(den.id)}
-            key={den.id}
-            label={formatDen(den)}
-            onPress={() => chooseDen(den.id)}
-            tone={getRankTone(den.rank)}
+            isSelected={denIds.length === 0}
+            label={t('drafts.wholePack')}
+            onPress={() => chooseDen(undefined)}
+            tone="primary"
           />
-        ))}
-      </ChipRow>
+          {dens.map((den) => (
+            <Chip
+              isSelected={denIds.includes(den.id)}
+              key={den.id}
+              label={formatDen(den)}
+              onPress={() => chooseDen(den.id)}
+              tone={getRankTone(den.rank)}
+            />
+          ))}
+        </ChipRow>
+      </FormField>
     ) : null
   }
   return hasEntries ? (

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check'
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -29,8 +28,9 @@ export default function RowUnreached(props: Props): React.ReactElement {
   const isNarrowScreen = useIsNarrowScreen()
   const { hasPhoneNumber, markTold, showMenu, startText } = useReachHousehold(row, content.text)
   const name = formatHousehold(row.household)
+  const hasReplyText = row.replyStatus !== 'noReply' || (content.events.length > 0 && !profile)
   const detail = joinDetails(
-    content.events.length > 0 && t(`notices.replies.${row.replyStatus}`),
+    hasReplyText && t(`notices.replies.${row.replyStatus}`),
     profile ? t('households.notOnApp') : formatDens(listHouseholdDenIds(dens)),
     profile?.language === 'es' && t('households.languages.es'),
     !hasPhoneNumber && t('notices.noNumber'),
@@ -44,7 +44,7 @@ export default function RowUnreached(props: Props): React.ReactElement {
       </TouchArea>
       <ButtonAction
         accessibilityLabel={t(`notices.contact.${action}`, { name })}
-        icon={hasPhoneNumber ? MessageSquare : Check}
+        icon={hasPhoneNumber ? MessageSquare : undefined}
         isCompact
         label={t(`notices.buttons.${action}`)}
         onPress={hasPhoneNumber ? startText : markTold}

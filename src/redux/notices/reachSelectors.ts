@@ -9,6 +9,7 @@ import {
 } from '../../domain/notices/reach'
 import type { Message, ToldMark } from '../../generated/api'
 import { selectHistory } from '../chat/chatSelectors'
+import { selectNoticeBoard } from '../chat/noticeBoardsSlice'
 import { selectRecord } from '../planning/planningSelectors'
 import { selectEventReplies, selectPackResponses } from '../responses/responseSelectors'
 import { selectUser } from '../session/sessionSlice'
@@ -37,11 +38,13 @@ export function selectHouseholdReach(
 
 /** Undefined if `subject` is not an announcement, or the announcement was deleted. */
 export function selectAnnouncement(state: RootState, subject: NoticeSubject): Message | undefined {
-  return 'messageId' in subject
-    ? selectHistory(state, subject.channelId).messages.find(
-        ({ id, sender }) => id === subject.messageId && sender,
-      )
-    : undefined
+  if ('eventIds' in subject) {
+    return undefined
+  }
+  // A pinned announcement can be older than the cached history.
+  const { pinnedMessages } = selectNoticeBoard(state)
+  const messages = [...selectHistory(state, subject.channelId).messages, ...pinnedMessages]
+  return messages.find(({ id, sender }) => id === subject.messageId && sender !== null)
 }
 
 const listOtherHouseholds = weakMapMemoize(

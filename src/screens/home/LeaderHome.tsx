@@ -57,11 +57,11 @@ export default function LeaderHome(): React.ReactElement {
           shownEventIds={shownEventIds}
         />
       )}
+      {hasEvents && <SectionReachFamilies />}
       <BannerImportReview />
       <SectionAdmissions />
       <SectionUnread />
       <SectionNextYear />
-      {hasEvents && <SectionReachFamilies />}
       <SectionSetup />
     </HomeLayout>
   )
