@@ -4,10 +4,15 @@ import { createFakeCredential } from '../../dev/fakeApi/createFakeApi'
 import { getMemberKey } from '../../dev/seeding/TestApi'
 import { changeMemberRole, removeMember } from '../../src/api/members'
 import { createPack } from '../../src/api/packs'
+import { listRecords } from '../../src/domain/records/tables'
 import { selectActivePackId } from '../../src/redux/packs/packSelectors'
 import { packActivated } from '../../src/redux/packs/packsSlice'
 import { selectRecords } from '../../src/redux/planning/planningSelectors'
+import { signIn } from '../../src/redux/session/sessionThunks'
+import { welcomeCompleted } from '../../src/redux/settings/settingsSlice'
 import { createTestLocalNotifications } from '../support/services/localNotifications'
+import { createTestServices } from '../support/testServices'
+import { openTestStore } from '../support/testStore'
 import { createPackFixture, openMemberStore } from './createPackFixture'
 import { renderRoutes } from './renderRoutes'
 
@@ -104,4 +109,39 @@ test('returning to a screen activates its pack again', async () => {
   await runAndSettle(() => navigation.goBack())
 
   expect(selectActivePackId(store.getState())).toBe(packId)
+})
+
+describe.each(['leader', 'parent'] as const)("a form opened before a %s's sign-in", (role) => {
+  async function openFormAndSignIn() {
+    const pack = await createPackFixture()
+    const identity = { requestCredential: () => createFakeCredential('google', pack[role].login) }
+    const store = await openTestStore(createTestServices({ ...pack.api.connection, identity }))
+    store.dispatch(welcomeCompleted())
+    const navigation = await renderRoutes(
+      store,
+      { name: 'Tabs' },
+      { name: 'EventEditor', params: {} },
+    )
+    await runAndSettle(() => store.dispatch(signIn('google')))
+    return { navigation, packId: pack.packId, store }
+  }
+
+  test("saves to this phone's own records", async () => {
+    const { store } = await openFormAndSignIn()
+
+    await fireEvent.changeText(screen.getByLabelText('Title'), 'Fall Hike')
+    await fireEvent.press(screen.getByRole('button', { name: /^(Save|Add event|Create event)/ }))
+    await runAndSettle(() => {})
+
+    const events = listRecords(store.getState().planning.localTables, 'event')
+    expect(events).toMatchObject([{ title: 'Fall Hike' }])
+  })
+
+  test('activates the pack when it closes', async () => {
+    const { navigation, packId, store } = await openFormAndSignIn()
+
+    await runAndSettle(() => navigation.goBack())
+
+    expect(selectActivePackId(store.getState())).toBe(packId)
+  })
 })
