@@ -83,7 +83,8 @@ export function createPackRoutes(backend: FakeBackend): Route[] {
           (member) =>
             member.user === user &&
             member.role === 'leader' &&
-            member.pack.profile.number === body.number,
+            member.pack.profile.number === body.number &&
+            areNamesMatching(member.pack.profile.name, body.name ?? ''),
         )
         if (existingLeader) {
           return serializeMembership(backend, existingLeader)
@@ -159,4 +160,9 @@ export function createPackRoutes(backend: FakeBackend): Route[] {
       return pack.invite
     }),
   ]
+}
+
+function areNamesMatching(firstName: string, secondName: string): boolean {
+  const [first, second] = [firstName.toLowerCase(), secondName.toLowerCase()]
+  return first.includes(second) || second.includes(first)
 }

@@ -24,12 +24,13 @@ def create_pack(
     name: str = "",
     year_start_month: int = YearStartMonth.JUNE,
 ) -> Member:
-    """Returns the existing membership if `user` is already the leader of a pack with `number`."""
+    """Returns the existing membership if `user` leads a pack with `number` and a matching name."""
     # Locking the user serializes a retry with the request that it repeats.
     User.objects.select_for_update(no_key=True).get(id=user.id)
-    existing_member = Member.active.filter(user=user, role=Role.LEADER, pack__number=number).first()
-    if existing_member is not None:
-        return existing_member
+    leaders = Member.active.filter(user=user, role=Role.LEADER, pack__number=number)
+    for leader in leaders.select_related("pack"):
+        if _are_names_matching(leader.pack.name, name):
+            return leader
     require_pack_capacity(user)
     pack = Pack.objects.create(
         name=name,
@@ -75,3 +76,9 @@ def find_joining_member(*, user: User, pack: Pack) -> Member | None:
 def require_pack_capacity(user: User) -> None:
     if Member.active.filter(user=user).count() >= MAX_PACKS_PER_USER:
         raise ApiError(409, "pack_limit", f"An account is in at most {MAX_PACKS_PER_USER} packs.")
+
+
+def _are_names_matching(first_name: str, second_name: str) -> bool:
+    """Two councils can share a pack number. An omitted or shortened name is no difference."""
+    shorter_name, longer_name = sorted([first_name.casefold(), second_name.casefold()], key=len)
+    return shorter_name in longer_name
