@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test'
 import { getDateFromToday } from '../../dev/seeding/records'
 import { buildRsvpValues } from '../../dev/seeding/responses'
 import { saveOwnRsvp } from '../../src/api/responses'
+import { buildUpdate } from '../../src/domain/records/changes'
 import { formatDate } from '../../src/domain/time/formatting'
 import { deleteEventsWithUndo } from '../../src/redux/calendar/calendarThunks'
 import { selectMeeting } from '../../src/redux/meetings/meetingSelectors'
@@ -58,6 +59,77 @@ test('moving a draft that another leader has published conflicts', async () => {
   await pack.syncDevices()
 
   expect(pack.second.failures).toMatchObject([{ change: { values: { date: LATER_DATE } } }])
+})
+
+for (const details of [{ date: LATER_DATE }, { title: 'Ropes' }]) {
+  test(`keeping the ${Object.keys(details)} of a draft that was published meanwhile edits its event`, async () => {
+    pack.first.store.dispatch(publishMeeting(meetingId))
+    editHeader(pack.second, meetingId, details)
+    await pack.syncDevices()
+
+    pack.second.resolveFailures('own')
+    await pack.syncDevices()
+
+    const { date, title } = { ...DETAILS, ...details }
+    expect(listHomeEntries()).toMatchObject([{ endTime: '18:50', startDate: date, title }])
+  })
+}
+
+test('publishing a draft that another leader has deleted adds no event', async () => {
+  pack.first.store.dispatch(deleteMeetingWithUndo(meetingId, { deletesEvent: false }))
+  pack.second.store.dispatch(publishMeeting(meetingId))
+
+  await pack.syncDevices()
+
+  expect(listHomeEntries()).toEqual([])
+})
+
+test.describe('publishing a draft that another leader has moved', () => {
+  test.beforeEach(async () => {
+    editHeader(pack.first, meetingId, { date: LATER_DATE })
+    pack.second.store.dispatch(publishMeeting(meetingId))
+  })
+
+  test('shows families nothing', async () => {
+    await pack.syncDevices()
+
+    expect(listHomeEntries()).toEqual([])
+  })
+
+  test('is one conflict', async () => {
+    await pack.syncDevices()
+
+    expect(pack.second.failures).toMatchObject([{ label: 'Knots', reason: 'field_conflict' }])
+  })
+
+  test('does not reject the notes that were written next', async () => {
+    pack.second.saveChanges(
+      buildUpdate('meeting', getMeeting(pack.second).record, { notes: 'Rope' }),
+    )
+
+    await pack.syncDevices()
+
+    expect(getMeeting(pack.first).notes).toBe('Rope')
+  })
+
+  test("can be repeated with the publisher's date", async () => {
+    await pack.syncDevices()
+
+    pack.second.resolveFailures('own')
+    await pack.syncDevices()
+
+    expect(listHomeEntries()).toMatchObject([{ endTime: '18:50', startDate: DATE }])
+  })
+
+  test('can be repeated with the new date', async () => {
+    await pack.syncDevices()
+
+    pack.second.resolveFailures('current')
+    pack.second.store.dispatch(publishMeeting(meetingId))
+    await pack.syncDevices()
+
+    expect(listHomeEntries()).toMatchObject([{ endTime: '18:50', startDate: LATER_DATE }])
+  })
 })
 
 test.describe('a published meeting', () => {

@@ -14,7 +14,7 @@ class RejectionReason(models.TextChoices):
 
 
 class ChangeRejectedError(Exception):
-    """Rejects one change, or for a field conflict only its `fields`. The batch still applies."""
+    """Rejects one change, or for a field conflict with `fields` only those. The batch applies."""
 
     def __init__(self, reason: RejectionReason, message: str, fields: Sequence[str] = ()) -> None:
         super().__init__(message)

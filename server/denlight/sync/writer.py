@@ -1,5 +1,5 @@
 from collections.abc import Iterable
-from itertools import chain, groupby
+from itertools import chain
 from typing import Any
 from uuid import UUID
 
@@ -12,10 +12,9 @@ from denlight.sync.merge import merge_change
 from denlight.sync.models import Tombstone
 from denlight.sync.record_types import RECORD_TYPES
 from denlight.sync.referrers import detach_referrers, load_with_descendants
+from denlight.sync.runs import Run, is_draft_publish, split_into_runs
 from denlight.sync.validation import RecordValidator
 
-# Consecutive changes of one operation and record type, each with its index in the batch.
-Run = list[tuple[int, Change]]
 Rejections = dict[int, ChangeRejectedError]
 RecordKey = tuple[type[PlanningRecord], UUID]
 
@@ -35,10 +34,11 @@ class RecordWriter:
 
     def apply_changes(self, changes: list[Change]) -> Rejections:
         """Applies `changes` in order, and returns the rejections by index."""
-        runs = groupby(enumerate(changes), lambda item: (item[1].operation, item[1].record_type))
         rejections: Rejections = {}
-        for _, run in runs:
-            rejections |= self._apply_run(list(run))
+        for run in split_into_runs(changes):
+            rejections |= (
+                self._publish_draft(run) if is_draft_publish(run) else self._apply_run(run)
+            )
         return rejections
 
     def save_record(self, record: PlanningRecord) -> None:
@@ -46,6 +46,19 @@ class RecordWriter:
         self.prior_revisions[_get_key(record)] = self._get_prior_revision(record)
         record.revision = self.pack.allocate_revision()
         record.save(force_update=True)
+
+    def _publish_draft(self, run: Run) -> Rejections:
+        """Rolls the new event back if the meeting's update fails, as its details may be stale."""
+        create_entry, (index, update) = run
+        with transaction.atomic():
+            rejections = self._apply_run([create_entry]) | self._apply_run([(index, update)])
+            if index not in rejections:
+                return rejections
+            transaction.set_rollback(True)
+        if (RECORD_TYPES["meeting"].model, update.record_id) in self.hidden_keys:
+            message = "The stored draft differs from baseValues."
+            rejections[index] = ChangeRejectedError(RejectionReason.FIELD_CONFLICT, message)
+        return rejections
 
     def _apply_run(self, run: Run) -> Rejections:
         """Writes a run with shared queries. If a change fails, rolls back and retries each half."""

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { type Conflict, isRecordEntry } from '../../domain/backup/planRestore'
-import { getRecordLabel } from '../../domain/records/labels'
+import { findRecordLabel } from '../../domain/records/labels'
 import type { Tables } from '../../domain/records/tables'
 import { joinDetails } from '../../domain/text'
 import AppText from '../kit/AppText'
@@ -20,7 +20,7 @@ export default function RowConflict(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const differences = useFieldDifferences(conflict, tables)
   const kindName = formatEntryKind(entry.kind, 1)
-  const entryLabel = isRecordEntry(entry) ? getRecordLabel(entry.kind, entry.value) : ''
+  const entryLabel = isRecordEntry(entry) ? findRecordLabel(tables, entry.kind, entry.value) : ''
   // Text that is about to be replaced is shown in full.
   const lineLimit = isReplaced ? undefined : 3
   return (

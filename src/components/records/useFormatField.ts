@@ -5,7 +5,7 @@ import { TRIP_FIELDS } from '../../domain/campouts/trip'
 import { describeDen } from '../../domain/dens/denDirectory'
 import { getDefinition } from '../../domain/records/definitions'
 import type { AnyField } from '../../domain/records/fields'
-import { getRecordLabel } from '../../domain/records/labels'
+import { findRecordLabel } from '../../domain/records/labels'
 import { REFERENCES } from '../../domain/records/references'
 import { getRules } from '../../domain/records/rules'
 import { getRecord, type Tables } from '../../domain/records/tables'
@@ -60,7 +60,7 @@ export function useFormatField(tables: Tables, timeZone: string): FormatField {
     const den = recordType === 'den' ? getRecord(tables, 'den', id) : undefined
     return den
       ? formatDen(describeDen(den, today, yearStartMonth))
-      : getRecordLabel(recordType, getRecord(tables, recordType, id))
+      : findRecordLabel(tables, recordType, getRecord(tables, recordType, id))
   }
 
   function formatValue(field: AnyField, value: unknown, referencedType?: RecordType): string {

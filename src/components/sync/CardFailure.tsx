@@ -1,7 +1,7 @@
-import { selectOwnerTimeZone } from '../../redux/packs/packSelectors'
 import Copy from 'lucide-react-native/icons/copy'
 import { useTranslation } from 'react-i18next'
 
+import { isDraftPublish } from '../../domain/records/changes'
 import { listUserText, listVisibleFields } from '../../domain/records/labels'
 import { getRecord } from '../../domain/records/tables'
 import { listDifferingFields, pickValues, type Values } from '../../domain/records/values'
@@ -13,6 +13,7 @@ import {
 } from '../../domain/sync/resolution'
 import { joinDetails } from '../../domain/text'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { selectOwnerTimeZone } from '../../redux/packs/packSelectors'
 import { selectEditableTables } from '../../redux/planning/planningSelectors'
 import { resolveFailures } from '../../redux/planning/planningThunks'
 import { useCopyText } from '../hooks/useCopyText'
@@ -30,7 +31,11 @@ type Props = { failure: Failure }
 export default function CardFailure(props: Props): React.ReactElement {
   const { failure } = props
   const { change, label, packId, reason } = failure
-  const { operation, recordId, recordType, values = {} } = change
+  const { operation, recordId, recordType } = change
+  // Publishing clears the draft's details, so the user's version of them is the base.
+  const values = isDraftPublish(change)
+    ? pickValues(change.baseValues, ['title', 'date', 'startTime'])
+    : (change.values ?? {})
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const copyText = useCopyText()
@@ -56,9 +61,12 @@ export default function CardFailure(props: Props): React.ReactElement {
     return lines.join('\n')
   }
 
-  function getChoiceKey(): 'conflict' | 'delete' | 'edit' | 'restore' {
+  function getChoiceKey(): 'conflict' | 'delete' | 'edit' | 'publish' | 'restore' {
     if (operation === 'delete') {
       return 'delete'
+    }
+    if (record && isDraftPublish(change)) {
+      return 'publish'
     }
     if (listMissingPrerequisites(tables, failure).length > 0) {
       return 'restore'

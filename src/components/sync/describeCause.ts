@@ -1,3 +1,4 @@
+import { isDraftPublish } from '../../domain/records/changes'
 import { listVisibleFields } from '../../domain/records/labels'
 import { getRules } from '../../domain/records/rules'
 import { pickValues } from '../../domain/records/values'
@@ -12,6 +13,9 @@ export function describeCause({ change, invalidFields = [], reason }: FailedChan
   }
   if (reason === 'field_conflict' && recordType === 'meetingRun') {
     return i18n.t('live.conflict')
+  }
+  if (reason === 'field_conflict' && isDraftPublish(change)) {
+    return i18n.t('sync.reasons.publish_conflict')
   }
   const [invalidField] = listVisibleFields(recordType, pickValues(values, invalidFields))
   if (invalidField) {

@@ -2,14 +2,16 @@ import type { Event, Meeting } from '../../generated/api'
 import { convertToDraft } from '../calendar/eventDraft'
 import { convertToLocalTimes, isWithinOneDay, shiftEventTimes } from '../calendar/eventTimes'
 import { calculateStartOffset } from '../calendar/planTimes'
-import { buildUpdate, type Change } from '../records/changes'
+import { buildUpdate, type Change, isEmptyUpdate } from '../records/changes'
 import { findRecords, getRecord, type Tables } from '../records/tables'
 import { countMinutesBetween, type LocalDateTime } from '../time/localTime'
-import type { ResolvedMeeting } from './meeting'
+import { type ResolvedMeeting, resolveMeeting } from './meeting'
 
 /** What the editor's header shows and edits. */
 export type MeetingDetails = Pick<ResolvedMeeting, 'date' | 'eventId' | 'startTime' | 'title'>
 type StoredDetails = Pick<Meeting, 'startOffsetMinutes' | keyof MeetingDetails>
+
+const START_FIELDS = ['eventId', 'date', 'startTime', 'startOffsetMinutes']
 
 /** The details of a new meeting that is planned for `event`. */
 export function getMeetingDefaults(event: Event, timeZone: string): MeetingDetails {
@@ -68,6 +70,30 @@ export function buildDetailsChanges(
     }),
     buildUpdate('meeting', record, isRenamed ? { title: '' } : {}),
   ]
+}
+
+/**
+ * Repeats an edit of a draft's title or start after another leader gave the meeting an event, which
+ * now owns them. Returns null for any other change.
+ */
+export function redirectDraftEdit(
+  tables: Tables,
+  change: Change,
+  timeZone: string,
+): Change[] | null {
+  const { baseValues = {}, recordId, recordType, values = {} } = change
+  const record = recordType === 'meeting' && getRecord(tables, 'meeting', recordId)
+  const meeting = record ? resolveMeeting(tables, record, timeZone) : undefined
+  const isMove = baseValues.eventId === null && values.eventId === null
+  const isRename = Boolean(baseValues.title && values.title) && meeting?.record.title === ''
+  const fields = [...(isMove ? START_FIELDS : []), ...(isRename ? ['title'] : [])]
+  if (!meeting?.event || fields.length === 0 || fields.length !== Object.keys(values).length) {
+    return null
+  }
+  const details = { ...meeting, ...values, eventId: meeting.eventId }
+  return buildDetailsChanges(tables, meeting, details, timeZone).filter(
+    (update) => !isEmptyUpdate(update),
+  )
 }
 
 function getStart(details: Pick<MeetingDetails, 'date' | 'startTime'>): LocalDateTime {

@@ -44,6 +44,16 @@ export function isEmptyUpdate(change: Change): boolean {
   return change.operation === 'update' && Object.keys(change.values ?? {}).length === 0
 }
 
+/** True for the update that gives a draft an event and publishes it. */
+export function isDraftPublish({ baseValues, recordType, values = {} }: Change): boolean {
+  return (
+    recordType === 'meeting' &&
+    baseValues?.eventId === null &&
+    Boolean(values.eventId) &&
+    'publishedAt' in values
+  )
+}
+
 export function isSameRecord(left: Change, right: Change): boolean {
   return left.recordType === right.recordType && left.recordId === right.recordId
 }

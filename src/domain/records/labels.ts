@@ -1,6 +1,8 @@
 import type { RecordType } from '../../generated/api'
 import { getDefinition, type RECORD_DEFINITIONS } from './definitions'
 import type { AnyField } from './fields'
+import { REFERENCES } from './references'
+import { getRecord, type Tables } from './tables'
 import type { Values } from './values'
 
 type VisibleNames<Fields> = {
@@ -16,6 +18,22 @@ export type VisibleField = {
 export function getRecordLabel(recordType: RecordType, values: Values = {}): string {
   const { labelField } = getDefinition(recordType)
   return labelField === null ? '' : String(values[labelField] ?? '')
+}
+
+/** Like getRecordLabel, but a record without a label takes that of the record it belongs to. */
+export function findRecordLabel(
+  tables: Tables,
+  recordType: RecordType,
+  values: Values = {},
+): string {
+  const label = getRecordLabel(recordType, values)
+  const parent = REFERENCES.find(
+    ({ field, from, to }) =>
+      from === recordType && to !== from && typeof values[field] === 'string',
+  )
+  return label === '' && parent
+    ? findRecordLabel(tables, parent.to, getRecord(tables, parent.to, String(values[parent.field])))
+    : label
 }
 
 /** Returns the fields of `values` that users see, in the definition's order. */

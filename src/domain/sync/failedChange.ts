@@ -1,7 +1,7 @@
 import type { Event, Meeting, Rejection, RejectionReason } from '../../generated/api'
-import { buildCreate, type Change } from '../records/changes'
+import { buildCreate, type Change, isDraftPublish } from '../records/changes'
 import { getDefinition } from '../records/definitions'
-import { getRecordLabel } from '../records/labels'
+import { findRecordLabel } from '../records/labels'
 import { listReferencedFirst } from '../records/recordGraph'
 import { getRules, listFieldGroups } from '../records/rules'
 import { getRecord, type Tables } from '../records/tables'
@@ -32,7 +32,7 @@ export function buildFailedChange(
   reason: FailureReason,
 ): FailedChange {
   const target = getTarget(knownTables, change)
-  const label = getRecordLabel(change.recordType, target.record)
+  const label = findRecordLabel(knownTables, change.recordType, target.record)
   return { change, label, reason, parent: findParent(knownTables, target) }
 }
 
@@ -50,7 +50,7 @@ export function describeRejection(
       change: restrictToFields(change, fields),
     }))
   }
-  if (reason === 'record_deleted' || reason === 'parent_deleted') {
+  if (reason === 'record_deleted' || reason === 'parent_deleted' || isDraftPublish(change)) {
     return [
       { ...failedChange, prerequisites: listPrerequisites(knownTables, pulledTables, change) },
     ]

@@ -1,5 +1,11 @@
 import { MAX_BATCH_SIZE } from '../limits'
-import { type Change, combineEdits, continuesEdit, isSameRecord } from '../records/changes'
+import {
+  type Change,
+  combineEdits,
+  continuesEdit,
+  isDraftPublish,
+  isSameRecord,
+} from '../records/changes'
 
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, which keeps a batch under 1 MB.
 const MAX_BATCH_LENGTH = 330_000
@@ -16,7 +22,7 @@ export function appendChanges(
       unbatched = unbatched.map((queued) => cancelPublish(queued, change))
     }
     const last = unbatched.at(-1)
-    if (last?.operation === 'update' && !change.effects && continuesEdit(last, change)) {
+    if (last && canCombine(last, change)) {
       unbatched[unbatched.length - 1] = combineEdits(last, change)
     } else {
       unbatched.push(change)
@@ -35,6 +41,16 @@ export function calculateBatchSize(outbox: readonly Change[]): number {
     }
   }
   return outbox.length
+}
+
+/** The server rejects the publishing of a draft as a whole, so no other edit may join it. */
+function canCombine(last: Change, change: Change): boolean {
+  return (
+    last.operation === 'update' &&
+    !isDraftPublish(last) &&
+    !change.effects &&
+    continuesEdit(last, change)
+  )
 }
 
 function isUnpublish(change: Change): boolean {

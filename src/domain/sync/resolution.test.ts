@@ -31,7 +31,7 @@ test('a bulk retry creates a meeting before its block', () => {
     { change: buildCreate('meeting', meeting) },
   ]
 
-  const { changes } = buildResolutions({}, failures, 'own')
+  const { changes } = buildResolutions({}, failures, 'own', 'UTC')
 
   expect(changes.map(({ recordType }) => recordType)).toEqual(['meeting', 'block'])
 })

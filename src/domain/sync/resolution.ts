@@ -1,4 +1,5 @@
 import { sortBy } from '../collections'
+import { redirectDraftEdit } from '../meetings/meetingDetails'
 import { applyChanges, writeChange } from '../records/applyChanges'
 import { buildDelete, buildUpdate, type Change, isEmptyUpdate } from '../records/changes'
 import { getDefinition } from '../records/definitions'
@@ -44,12 +45,15 @@ export function buildResolutions<Entry extends FailedChange>(
   tables: Tables,
   failures: readonly Entry[],
   resolution: Resolution,
+  timeZone: string,
 ): { changes: Change[]; resolvedFailures: Entry[] } {
   const writer = new TableWriter(tables)
   const allChanges: Change[] = []
   const resolvedFailures: Entry[] = []
   for (const failure of sortBy(failures, ({ change }) => RECORD_TYPES.indexOf(change.recordType))) {
-    const changes = buildResolution(writer.tables, failure, resolution)
+    const eventChanges =
+      resolution === 'own' ? redirectDraftEdit(writer.tables, failure.change, timeZone) : null
+    const changes = eventChanges ?? buildResolution(writer.tables, failure, resolution)
     if (changes) {
       changes.forEach((change) => writeChange(writer, change))
       allChanges.push(...changes)

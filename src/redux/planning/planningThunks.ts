@@ -1,4 +1,3 @@
-import type { Edit } from './planningState'
 import { addPlanEffects } from '../../domain/calendar/planEffects'
 import { buildDelete, type Change, isEmptyUpdate } from '../../domain/records/changes'
 import { findOrphanReason } from '../../domain/records/orphans'
@@ -17,6 +16,7 @@ import { toastShown } from '../toast/toastSlice'
 import type { AppThunk, RootState } from '../types'
 import { selectEditableTables, selectTables } from './planningSelectors'
 import { editFailed, editMade, undoableEditMade, undoExpired } from './planningSlice'
+import type { Edit } from './planningState'
 
 /**
  * Saves changes to the active pack or to this phone, in one storage transaction. Text for a record
@@ -87,13 +87,21 @@ export function resolveFailures(failures: readonly Failure[], resolution: Resolu
     if (tables === null && resolution !== 'current') {
       return
     }
-    const { changes, resolvedFailures } = buildResolutions(tables ?? {}, openFailures, resolution)
+    const timeZone = selectOwnerTimeZone(state, ownerId)
+    const { changes, resolvedFailures } = buildResolutions(
+      tables ?? {},
+      openFailures,
+      resolution,
+      timeZone,
+    )
     const limit = changes.map(findExceededTextLimit).find(Boolean)
     if (resolution === 'both' && limit !== undefined) {
       dispatch(toastShown(i18n.t('sync.tooLongToKeepBoth', { limit })))
     } else if (resolvedFailures.length > 0) {
       const message = i18n.t(`sync.resolutions.${resolution}`, { count: resolvedFailures.length })
-      dispatch(undoableEditMade({ ...buildEdit(state, ownerId, changes), message, resolvedFailures }))
+      dispatch(
+        undoableEditMade({ ...buildEdit(state, ownerId, changes), message, resolvedFailures }),
+      )
     }
   }
 }
