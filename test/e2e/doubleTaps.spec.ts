@@ -1,4 +1,13 @@
-import { getButton, startWithoutAccount, tapButton } from './support/actions'
+import { buildAwardItem, buildMeeting, buildScout } from '../../dev/seeding/records'
+import { pushRecords } from '../../dev/seeding/TestApi'
+import { buildCreate } from '../../src/domain/records/changes'
+import {
+  getButton,
+  signInFromWelcome,
+  startWithoutAccount,
+  tapButton,
+  tapChip,
+} from './support/actions'
 import { expect, test } from './support/fixtures'
 import { createBlankMeeting, startLive } from './support/meetingActions'
 
@@ -23,4 +32,37 @@ test('a double tap on Next advances one block', async ({ page }) => {
   await getButton(page, /^Next/).dblclick(DOUBLE_TAP)
 
   await expect(page.getByRole('timer')).toContainText(/^(5:00|4:\d\d)/)
+})
+
+test('a double tap on Check all leaves the awards checked', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  const meeting = buildMeeting()
+  const scout = buildScout()
+  await pushRecords(leader, [
+    buildCreate('meeting', meeting),
+    buildCreate('scout', scout),
+    buildCreate(
+      'awardItem',
+      buildAwardItem({ award: 'Bobcat', meetingId: meeting.id, scoutId: scout.id }),
+    ),
+  ])
+  await signInFromWelcome(page, leader)
+  await tapButton(page, /January Pack Night/)
+  await tapChip(page, /^Awards/)
+
+  await getButton(page, /^Check all/).dblclick(DOUBLE_TAP)
+
+  await expect(page.getByRole('checkbox', { name: 'Ava R. Bobcat' })).toBeChecked()
+})
+
+test('a later tap on the same point is accepted while the date is fixed', async ({ page }) => {
+  await page.clock.setFixedTime('2027-01-19T12:00-06:00')
+  await startWithoutAccount(page)
+  await createBlankMeeting(page, { Gather: 10, Flags: 5, Relay: 30 })
+  await startLive(page)
+
+  await tapButton(page, /^Next/)
+  await tapButton(page, /^Next/)
+
+  await expect(page.getByRole('timer')).toContainText('30:00')
 })

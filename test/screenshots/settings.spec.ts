@@ -27,6 +27,8 @@ test('more and about without an account', async ({ page }) => {
   await tapButton(page, 'Back')
   await tapButton(page, /^About Denlight/)
   await captureScreen(page, 'about')
+  await page.getByText('Share error log').scrollIntoViewIfNeeded()
+  await captureScreen(page, 'about-log')
   await tapButton(page, 'Privacy policy')
   await captureScreen(page, 'privacy')
 })

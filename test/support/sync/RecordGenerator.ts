@@ -79,6 +79,9 @@ export class RecordGenerator {
       const values: Values = Object.fromEntries(
         names.map((name) => [name, this.generateField(tables, recordType, name, record)]),
       )
+      if (recordType === 'meeting' && values.eventId) {
+        Object.assign(values, { date: null, startTime: null })
+      }
       if (!Object.values(values).includes(undefined) && isConsistent({ ...record, ...values })) {
         return values
       }

@@ -10,6 +10,10 @@ const SERVER_ADJUSTED_FIELDS = [
   // Changing an event's isAllDay shifts this, so that a plan or a sheet keeps its clock time.
   'startOffsetMinutes',
 ]
+// The server adjusts it when All day is toggled, to preserve the clock time.
+const OFFSET_FIELD = 'startOffsetMinutes'
+// They share a group with `eventId`, but are set only while it is null.
+const DRAFT_FIELDS = ['date', 'startTime']
 
 /** Returns a key for each word of user text, item of a set and other non-empty value. */
 export function listValueKeys(recordType: RecordType, id: string, values: Values = {}): string[] {
@@ -26,17 +30,19 @@ export function listValueKeys(recordType: RecordType, id: string, values: Values
 }
 
 /**
- * The fields that change without a choice by design: last-write fields, and optional references
- * with their groups, which follow the record that they reference.
+ * The fields that change without a choice by design: last-write fields, and the references, with
+ * their groups, that follow a deleted record or a merged den.
  */
 function listExemptFields(recordType: RecordType): string[] {
   const references = REFERENCES.filter(
-    ({ from, onDelete }) => from === recordType && onDelete !== 'cascade',
+    ({ from, onDelete, to }) => from === recordType && (onDelete !== 'cascade' || to === 'den'),
   )
-  const referenceGroups = listFieldGroups(
+  const referenceFields = listFieldGroups(
     recordType,
     references.map(({ field }) => field),
   )
+    .flat()
+    .filter((field) => !DRAFT_FIELDS.includes(field))
   const { lastWriteFields } = getRules(recordType)
-  return ['id', ...SERVER_ADJUSTED_FIELDS, ...lastWriteFields, ...referenceGroups.flat()]
+  return ['id', OFFSET_FIELD, ...HOUSEHOLD_FIELDS, ...lastWriteFields, ...referenceFields]
 }
