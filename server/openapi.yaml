@@ -14,7 +14,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -38,7 +38,7 @@ paths:
                 $ref: '#/components/schemas/Session'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -53,7 +53,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -76,7 +76,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -98,7 +98,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -135,7 +135,7 @@ paths:
                 $ref: '#/components/schemas/MessagePage'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -164,7 +164,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -193,7 +193,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -216,7 +216,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -249,7 +249,7 @@ paths:
                 $ref: '#/components/schemas/HouseholdRsvp'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -276,7 +276,7 @@ paths:
                 $ref: '#/components/schemas/ReminderResult'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -315,7 +315,7 @@ paths:
                 $ref: '#/components/schemas/HouseholdRsvp'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -329,7 +329,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -355,7 +355,7 @@ paths:
                 $ref: '#/components/schemas/InvitePreview'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -381,7 +381,7 @@ paths:
                 $ref: '#/components/schemas/Membership'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -403,7 +403,7 @@ paths:
                 $ref: '#/components/schemas/LibraryOverview'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -426,7 +426,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -448,7 +448,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -515,7 +515,7 @@ paths:
                 $ref: '#/components/schemas/LibraryPage'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -544,7 +544,7 @@ paths:
                 $ref: '#/components/schemas/SharedItem'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -577,7 +577,7 @@ paths:
                 $ref: '#/components/schemas/SharedItem'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -600,7 +600,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -633,7 +633,7 @@ paths:
                 $ref: '#/components/schemas/ItemRating'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -662,7 +662,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -682,7 +682,7 @@ paths:
                 $ref: '#/components/schemas/User'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -707,7 +707,7 @@ paths:
                 $ref: '#/components/schemas/User'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -725,7 +725,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -745,7 +745,7 @@ paths:
                 $ref: '#/components/schemas/User'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -771,7 +771,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -794,7 +794,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -823,7 +823,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -852,7 +852,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -881,7 +881,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -910,7 +910,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -932,7 +932,7 @@ paths:
                   $ref: '#/components/schemas/Notification'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -954,7 +954,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -976,7 +976,7 @@ paths:
                   $ref: '#/components/schemas/Membership'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1001,7 +1001,7 @@ paths:
                 $ref: '#/components/schemas/Membership'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1024,7 +1024,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1051,7 +1051,7 @@ paths:
                 $ref: '#/components/schemas/CalendarLink'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1078,7 +1078,7 @@ paths:
                 $ref: '#/components/schemas/CalendarLink'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1118,7 +1118,7 @@ paths:
                 $ref: '#/components/schemas/ChangePage'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1150,7 +1150,7 @@ paths:
                 $ref: '#/components/schemas/BatchResult'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1177,7 +1177,7 @@ paths:
                 $ref: '#/components/schemas/ChatOverview'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1210,7 +1210,7 @@ paths:
                 $ref: '#/components/schemas/ReminderResult'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1237,7 +1237,7 @@ paths:
                 $ref: '#/components/schemas/Invite'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1266,7 +1266,7 @@ paths:
                   $ref: '#/components/schemas/Contact'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1295,7 +1295,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1328,7 +1328,7 @@ paths:
                 $ref: '#/components/schemas/ChannelReference'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1357,7 +1357,7 @@ paths:
         '304':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1396,7 +1396,7 @@ paths:
                 $ref: '#/components/schemas/ChannelReference'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1429,7 +1429,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1457,7 +1457,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1486,7 +1486,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1521,7 +1521,7 @@ paths:
                   $ref: '#/components/schemas/Contact'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1550,7 +1550,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1579,7 +1579,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1618,7 +1618,7 @@ paths:
                 $ref: '#/components/schemas/HouseholdProfile'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1646,7 +1646,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1685,7 +1685,7 @@ paths:
                 $ref: '#/components/schemas/Member'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1718,7 +1718,7 @@ paths:
                 $ref: '#/components/schemas/HouseholdProfile'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1750,7 +1750,7 @@ paths:
                 $ref: '#/components/schemas/HouseholdProfile'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1785,7 +1785,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1818,7 +1818,7 @@ paths:
                 $ref: '#/components/schemas/Pack'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1844,7 +1844,7 @@ paths:
                 $ref: '#/components/schemas/Pack'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1873,7 +1873,7 @@ paths:
                   $ref: '#/components/schemas/Member'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1902,7 +1902,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1941,7 +1941,7 @@ paths:
                 $ref: '#/components/schemas/Member'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -1980,7 +1980,7 @@ paths:
                 $ref: '#/components/schemas/Member'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2012,7 +2012,7 @@ paths:
                 $ref: '#/components/schemas/Member'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2051,7 +2051,7 @@ paths:
                 $ref: '#/components/schemas/Member'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2090,7 +2090,7 @@ paths:
                 $ref: '#/components/schemas/Member'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2123,7 +2123,7 @@ paths:
                 $ref: '#/components/schemas/Member'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2162,7 +2162,7 @@ paths:
                 $ref: '#/components/schemas/Member'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2185,7 +2185,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2218,7 +2218,7 @@ paths:
                 $ref: '#/components/schemas/Membership'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2251,7 +2251,7 @@ paths:
                 $ref: '#/components/schemas/Membership'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2277,7 +2277,7 @@ paths:
                 $ref: '#/components/schemas/Membership'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2310,7 +2310,7 @@ paths:
                 $ref: '#/components/schemas/Membership'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2337,7 +2337,7 @@ paths:
                 $ref: '#/components/schemas/NoticeBoard'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2364,7 +2364,7 @@ paths:
                 $ref: '#/components/schemas/PackNotices'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2393,7 +2393,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2426,7 +2426,7 @@ paths:
                 $ref: '#/components/schemas/Pack'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2455,7 +2455,7 @@ paths:
         '304':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2487,7 +2487,7 @@ paths:
                 $ref: '#/components/schemas/FamilySheet'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2513,7 +2513,7 @@ paths:
                 $ref: '#/components/schemas/FamilySheet'
           description: ''
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:
@@ -2542,7 +2542,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: Refused
+          description: Rejected
           content:
             application/json:
               schema:

@@ -59,25 +59,25 @@ export class FakeBackend {
 
   getUser(token: string): User {
     const code = this.deletedAccountTokens.has(token) ? 'account_deleted' : 'session_expired'
-    return this.usersByToken.get(token) ?? refuseRequest(401, code)
+    return this.usersByToken.get(token) ?? rejectRequest(401, code)
   }
 
   getAdult(token: string): User {
     const user = this.getUser(token)
-    return user.adultConfirmedAt ? user : refuseRequest(403, 'adult_confirmation_required')
+    return user.adultConfirmedAt ? user : rejectRequest(403, 'adult_confirmation_required')
   }
 
   getMember(token: string, packId: string): FakeMember {
     const user = this.getAdult(token)
     return (
       this.listMembers(packId).find((member) => member.user === user) ??
-      refuseRequest(404, 'not_found')
+      rejectRequest(404, 'not_found')
     )
   }
 
   getLeadingMember(token: string, packId: string): FakeMember {
     const member = this.getMember(token, packId)
-    return member.role === 'parent' ? refuseRequest(403, 'leader_required') : member
+    return member.role === 'parent' ? rejectRequest(403, 'leader_required') : member
   }
 
   listMembers(packId: string): FakeMember[] {
@@ -117,6 +117,6 @@ export function getCurrentTables(pack: FakePack): Tables {
   return pack.history.at(-1) ?? {}
 }
 
-export function refuseRequest(status: number, code: string): never {
+export function rejectRequest(status: number, code: string): never {
   throw new ApiError(code, `The fake API rejected the request with code ${code}.`, status)
 }

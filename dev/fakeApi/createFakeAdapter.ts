@@ -2,7 +2,7 @@ import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from '
 
 import { ApiError } from '../../src/api/ApiError'
 import type { Route } from './defineRoute'
-import { refuseRequest } from './FakeBackend'
+import { rejectRequest } from './FakeBackend'
 
 export function createFakeAdapter(routes: readonly Route[]): AxiosAdapter {
   return async (config) => {
@@ -22,7 +22,7 @@ function handleRequest(
   try {
     const route =
       routes.find((entry) => entry.method === method && entry.pattern.test(url)) ??
-      refuseRequest(404, 'not_found')
+      rejectRequest(404, 'not_found')
     const request = {
       body: typeof data === 'string' ? JSON.parse(data) : data,
       path: route.pattern.exec(url)?.groups,

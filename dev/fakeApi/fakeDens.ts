@@ -11,7 +11,7 @@ import {
   type FakeMember,
   type FakePack,
   getCurrentTables,
-  refuseRequest,
+  rejectRequest,
 } from './FakeBackend'
 import { getFakeResponses } from './fakeResponses'
 
@@ -25,7 +25,7 @@ export function ensureDens(backend: FakeBackend, pack: FakePack, denIds: readonl
   const today = convertToLocal(Date.now(), timeZone).date
   const choices = listDenChoices({ dens: listFakeDens(pack), packId, yearStartMonth }, today)
   for (const denId of denIds.filter((id) => !getRecord(getCurrentTables(pack), 'den', id))) {
-    const den = choices.find(({ id }) => id === denId) ?? refuseRequest(404, 'den_unknown')
+    const den = choices.find(({ id }) => id === denId) ?? rejectRequest(404, 'den_unknown')
     pack.history.push(applyChanges(getCurrentTables(pack), [buildCreate('den', den)]))
     backend.publishPackChange(packId, 'records', 'feed')
   }

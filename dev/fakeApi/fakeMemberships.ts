@@ -1,9 +1,10 @@
 import { v4 as createUuid } from 'uuid'
 
 import { sortBy } from '../../src/domain/collections'
-import { INVITE_CODE_LENGTH, normalizeInviteCode } from '../../src/domain/packs/inviteCode'
+import { INVITE_CODE_LENGTH } from '../../src/domain/limits'
+import { normalizeInviteCode } from '../../src/domain/packs/inviteCode'
 import type { Member, Membership } from '../../src/generated/api'
-import { type FakeBackend, type FakeMember, refuseRequest } from './FakeBackend'
+import { type FakeBackend, type FakeMember, rejectRequest } from './FakeBackend'
 import { transferHouseholdClaims } from './fakeResponses'
 
 export type FakeHousehold = Pick<FakeMember, 'familyCode' | 'householdId'>
@@ -30,7 +31,7 @@ export function getHouseholdByCode(
   ]
   const { familyCode, householdId } =
     households.find((household) => household.familyCode === normalizeInviteCode(code)) ??
-    refuseRequest(404, 'family_code_unknown')
+    rejectRequest(404, 'family_code_unknown')
   return { familyCode, householdId }
 }
 

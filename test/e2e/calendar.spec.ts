@@ -34,7 +34,7 @@ test.describe('without an account', () => {
     await expect(getText(page, "The event can't end before it starts.").last()).toBeInViewport()
   })
 
-  test('closing the editor asks before discarding typed text', async ({ page }) => {
+  test('closing the editor asks before discarding user text', async ({ page }) => {
     await tapButton(page, 'Close')
     await tapButton(page, 'Keep editing')
 

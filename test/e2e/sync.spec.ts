@@ -14,7 +14,7 @@ import {
 } from './support/actions'
 import { expect, test } from './support/fixtures'
 
-async function typeNotesOffline(api: TestApi, page: Page, notes: string) {
+async function enterNotesOffline(api: TestApi, page: Page, notes: string) {
   const leader = await api.createLeader()
   const meeting = buildMeeting()
   await pushRecords(leader, [buildCreate('meeting', meeting)])
@@ -106,7 +106,7 @@ test(
 )
 
 test('an offline edit is marked, then sent on reconnect', async ({ api, page }) => {
-  const { leader } = await typeNotesOffline(api, page, 'Bring rope')
+  const { leader } = await enterNotesOffline(api, page, 'Bring rope')
   await expect(getText(page, 'Offline')).toBeVisible()
   await expect(getText(page, 'Not sent yet')).toBeVisible()
 
@@ -116,7 +116,7 @@ test('an offline edit is marked, then sent on reconnect', async ({ api, page }) 
 })
 
 test('conflicting notes can both be kept', async ({ api, page }) => {
-  const { leader, meeting } = await typeNotesOffline(api, page, 'Bring rope')
+  const { leader, meeting } = await enterNotesOffline(api, page, 'Bring rope')
   await pushRecords(leader, [buildUpdate('meeting', meeting, { notes: 'Door code 12' })])
 
   await page.context().setOffline(false)

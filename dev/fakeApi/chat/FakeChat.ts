@@ -9,7 +9,7 @@ import type {
   Poll,
   User,
 } from '../../../src/generated/api'
-import { type FakeBackend, type FakeMember, type FakeSocket, refuseRequest } from '../FakeBackend'
+import { type FakeBackend, type FakeMember, type FakeSocket, rejectRequest } from '../FakeBackend'
 import { createFakeNotifications } from '../fakeNotifications'
 import { FakeDenAccess, getDenRestriction } from './FakeDenAccess'
 
@@ -71,13 +71,13 @@ export class FakeChat {
 
   getChannel(token: string, channelId: string): FakeChannel {
     return (
-      this.listChannels(token).find(({ id }) => id === channelId) ?? refuseRequest(404, 'not_found')
+      this.listChannels(token).find(({ id }) => id === channelId) ?? rejectRequest(404, 'not_found')
     )
   }
 
   getMessage(token: string, messageId: string): Message {
     const messages = this.listChannels(token).flatMap((channel) => channel.messages)
-    return messages.find(({ id }) => id === messageId) ?? refuseRequest(404, 'not_found')
+    return messages.find(({ id }) => id === messageId) ?? rejectRequest(404, 'not_found')
   }
 
   isLeaderlessGroup(channel: FakeChannel): boolean {
@@ -146,7 +146,7 @@ export class FakeChat {
     }
     const restriction = this.getPostingRestriction(channel, member)
     if (restriction) {
-      refuseRequest(403, restriction)
+      rejectRequest(403, restriction)
     }
     channel.revision += 1
     const payload = {

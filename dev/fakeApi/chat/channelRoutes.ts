@@ -3,7 +3,7 @@ import { v5 as createNamedUuid } from 'uuid'
 import { groupBy, sortBy } from '../../../src/domain/collections'
 import type { Channel, ChatUser, Contact } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
-import { type FakeBackend, type FakeMember, refuseRequest } from '../FakeBackend'
+import { type FakeBackend, type FakeMember, rejectRequest } from '../FakeBackend'
 import { listFakeDens } from '../fakeDens'
 import { withdrawMemberNotifications } from '../fakeNotifications'
 import { type FakeChannel, type FakeChat, serializeChatUser } from './FakeChat'
@@ -102,7 +102,7 @@ export function createChannelRoutes(backend: FakeBackend, chat: FakeChat): Route
 
     defineRoute('post', '/packs/{packId}/direct-channels', ({ body, path: { packId }, token }) => {
       if (!listContacts(token, packId).some(({ id }) => id === body.userId)) {
-        refuseRequest(403, 'recipient_not_allowed')
+        rejectRequest(403, 'recipient_not_allowed')
       }
       const userIds = [backend.getUser(token).id, body.userId].sort()
       const channelId = createNamedUuid(userIds.join(), packId)

@@ -1,5 +1,5 @@
 import { defineRoute, type Route } from '../defineRoute'
-import { type FakeBackend, refuseRequest } from '../FakeBackend'
+import { type FakeBackend, rejectRequest } from '../FakeBackend'
 import type { FakeChat } from './FakeChat'
 import { serializeContacts } from './serializeContacts'
 
@@ -48,7 +48,7 @@ export function createGroupRoutes(backend: FakeBackend, chat: FakeChat): Route[]
       const channel = chat.getChannel(token, path.channelId)
       const leaders = chat.listMembers(channel).filter(({ role }) => role !== 'parent')
       if (leaders.length === 1 && leaders.includes(member)) {
-        refuseRequest(409, 'last_group_leader')
+        rejectRequest(409, 'last_group_leader')
       }
       chat.publishUpdate(channel)
       channel.userIds = channel.userIds.filter((id) => id !== member.user.id)
@@ -56,9 +56,9 @@ export function createGroupRoutes(backend: FakeBackend, chat: FakeChat): Route[]
 
     defineRoute('post', `${GROUP_PATH}/takeover`, ({ path, token }) => {
       const { user } = backend.getLeadingMember(token, path.packId)
-      const channel = chat.channels.get(path.channelId) ?? refuseRequest(404, 'not_found')
+      const channel = chat.channels.get(path.channelId) ?? rejectRequest(404, 'not_found')
       if (!chat.isLeaderlessGroup(channel) && !channel.userIds.includes(user.id)) {
-        refuseRequest(409, 'group_has_leader')
+        rejectRequest(409, 'group_has_leader')
       }
       channel.userIds.push(user.id)
       backend.publishPackChange(path.packId, 'channels')

@@ -1,6 +1,6 @@
 import { MESSAGE_PAGE_SIZE } from '../../../src/domain/limits'
 import { defineRoute, type Route } from '../defineRoute'
-import { type FakeBackend, refuseRequest } from '../FakeBackend'
+import { type FakeBackend, rejectRequest } from '../FakeBackend'
 import { getFakeNotifications, withdrawFakeNotifications } from '../fakeNotifications'
 import type { FakeChat } from './FakeChat'
 
@@ -38,7 +38,7 @@ export function createMessageRoutes(backend: FakeBackend, chat: FakeChat): Route
       const channel = chat.getChannel(token, message.channelId)
       if (message.sender && message.sender.id !== backend.getUser(token).id) {
         if (channel.kind === 'direct') {
-          refuseRequest(403, 'sender_required')
+          rejectRequest(403, 'sender_required')
         }
         backend.getLeadingMember(token, channel.packId)
       }

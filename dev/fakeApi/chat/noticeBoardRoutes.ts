@@ -1,11 +1,11 @@
 import type { Poll } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
-import { type FakeBackend, type FakeMember, refuseRequest } from '../FakeBackend'
+import { type FakeBackend, type FakeMember, rejectRequest } from '../FakeBackend'
 import type { FakeChat, FakePoll } from './FakeChat'
 
 export function createNoticeBoardRoutes(backend: FakeBackend, chat: FakeChat): Route[] {
   function getPoll(messageId: string): FakePoll {
-    return chat.pollsByMessageId.get(messageId) ?? refuseRequest(404, 'not_found')
+    return chat.pollsByMessageId.get(messageId) ?? rejectRequest(404, 'not_found')
   }
 
   return [
@@ -37,7 +37,7 @@ export function createNoticeBoardRoutes(backend: FakeBackend, chat: FakeChat): R
       const { ballots, isClosedEarly, packId } = getPoll(path.messageId)
       const { householdId } = backend.getMember(token, packId)
       if (isClosedEarly) {
-        refuseRequest(409, 'poll_closed')
+        rejectRequest(409, 'poll_closed')
       }
       ballots.set(householdId, body.optionIndexes)
       backend.publishPackChange(packId, 'notice_board')

@@ -4,7 +4,7 @@ import { SESSION_EXPIRED_CLOSE_CODE } from '../../../src/api/SocketClient'
 import { hashIdParts } from '../../../src/domain/records/deriveId'
 import type { User } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
-import { type FakeBackend, type FakeMember, refuseRequest } from '../FakeBackend'
+import { type FakeBackend, type FakeMember, rejectRequest } from '../FakeBackend'
 
 export function createAccountRoutes(backend: FakeBackend): Route[] {
   function revokeSessions(user: User, keptToken?: string): void {
@@ -56,7 +56,7 @@ export function createAccountRoutes(backend: FakeBackend): Route[] {
       const user = backend.getUser(token)
       const memberships = [...backend.members].filter((member) => member.user === user)
       if (memberships.some(isLastLeader)) {
-        refuseRequest(409, 'last_leader')
+        rejectRequest(409, 'last_leader')
       }
       memberships.forEach((member) => backend.members.delete(member))
       for (const [userToken, tokenUser] of backend.usersByToken) {

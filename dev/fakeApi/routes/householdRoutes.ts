@@ -4,7 +4,7 @@ import type { HouseholdKey } from '../../../src/api/households'
 import { listHouseholdDenIds } from '../../../src/domain/dens/householdDens'
 import type { HouseholdProfile } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
-import { type FakeBackend, type FakeUnregisteredHousehold, refuseRequest } from '../FakeBackend'
+import { type FakeBackend, type FakeUnregisteredHousehold, rejectRequest } from '../FakeBackend'
 import { ensureDens } from '../fakeDens'
 import { mergeHousehold } from '../fakeHouseholds'
 import { generateCode, serializeMember } from '../fakeMemberships'
@@ -17,7 +17,7 @@ export function createHouseholdRoutes(backend: FakeBackend): Route[] {
     if (
       backend.listMembers(key.packId).some(({ householdId }) => householdId === key.householdId)
     ) {
-      refuseRequest(409, 'household_registered')
+      rejectRequest(409, 'household_registered')
     }
     return backend
       .listUnregisteredHouseholds(key.packId)
@@ -25,7 +25,7 @@ export function createHouseholdRoutes(backend: FakeBackend): Route[] {
   }
 
   function getHousehold(token: string, key: HouseholdKey): FakeUnregisteredHousehold {
-    return findHousehold(token, key) ?? refuseRequest(404, 'not_found')
+    return findHousehold(token, key) ?? rejectRequest(404, 'not_found')
   }
 
   function saveHousehold(household: FakeUnregisteredHousehold): HouseholdProfile {
@@ -80,7 +80,7 @@ export function createHouseholdRoutes(backend: FakeBackend): Route[] {
         const { householdId, profile } = getHousehold(token, path)
         const member =
           backend.listMembers(path.packId).find(({ id }) => id === body.memberId) ??
-          refuseRequest(404, 'not_found')
+          rejectRequest(404, 'not_found')
         mergeHousehold(backend, member, { familyCode: profile.familyCode, householdId })
         return serializeMember(backend, member)
       },

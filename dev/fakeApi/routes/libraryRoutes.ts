@@ -4,7 +4,7 @@ import type { LibraryItem } from '../../../src/domain/library/items'
 import { filterItems, sortListings } from '../../../src/domain/library/search'
 import type { SharedItem, User } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
-import { type FakeBackend, refuseRequest } from '../FakeBackend'
+import { type FakeBackend, rejectRequest } from '../FakeBackend'
 
 /** Responds to a search in one page, and has no moderators. */
 export function createLibraryRoutes(backend: FakeBackend): Route[] {
@@ -13,7 +13,7 @@ export function createLibraryRoutes(backend: FakeBackend): Route[] {
   const hiddenAuthorKeys = new Set<string>()
 
   function getItem(itemId: string): LibraryItem {
-    return items.get(itemId) ?? refuseRequest(404, 'not_found')
+    return items.get(itemId) ?? rejectRequest(404, 'not_found')
   }
 
   function serializeItem(item: LibraryItem, user: User | undefined): SharedItem {
@@ -61,7 +61,7 @@ export function createLibraryRoutes(backend: FakeBackend): Route[] {
       const user = backend.getAdult(token)
       const storedItem = items.get(path.itemId)
       if (storedItem && storedItem.author?.id !== user.id) {
-        refuseRequest(403, 'author_required')
+        rejectRequest(403, 'author_required')
       }
       const item = {
         ...body,
@@ -84,7 +84,7 @@ export function createLibraryRoutes(backend: FakeBackend): Route[] {
       const user = backend.getAdult(token)
       const item = getItem(path.itemId)
       if (item.author?.id === user.id) {
-        refuseRequest(403, 'own_item')
+        rejectRequest(403, 'own_item')
       }
       ratings.set(`${user.id}/${item.id}`, { itemId: item.id, user, stars: body.stars })
       return serializeItem(item, user).rating

@@ -3,7 +3,7 @@ import { listHouseholdDenIds } from '../../../src/domain/dens/householdDens'
 import { isVolunteer } from '../../../src/domain/members/permissions'
 import type { HouseholdDen } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
-import { type FakeBackend, type FakeMember, refuseRequest } from '../FakeBackend'
+import { type FakeBackend, type FakeMember, rejectRequest } from '../FakeBackend'
 import { ensureDens } from '../fakeDens'
 import { mergeHousehold } from '../fakeHouseholds'
 import {
@@ -24,7 +24,7 @@ export function createMemberRoutes(backend: FakeBackend): Route[] {
 
   function getTarget(token: string, { memberId, packId }: MemberKey): FakeMember {
     const member = listAllMembers(token, packId).find(({ id }) => id === memberId)
-    return member ?? refuseRequest(404, 'not_found')
+    return member ?? rejectRequest(404, 'not_found')
   }
 
   function getManagedMember(token: string, key: MemberKey): FakeMember {
@@ -37,14 +37,14 @@ export function createMemberRoutes(backend: FakeBackend): Route[] {
 
   function requireLeaderRole(token: string, packId: string): void {
     if (backend.getMember(token, packId).role !== 'leader') {
-      refuseRequest(403, 'leader_role_required')
+      rejectRequest(403, 'leader_role_required')
     }
   }
 
   function requireOtherLeader(member: FakeMember): void {
     const members = backend.listMembers(member.pack.profile.id)
     if (!members.some((other) => other !== member && other.role === 'leader')) {
-      refuseRequest(409, 'last_leader')
+      rejectRequest(409, 'last_leader')
     }
   }
 

@@ -3,7 +3,7 @@ import { getRecord } from '../../../src/domain/records/tables'
 import { HOUR_MS } from '../../../src/domain/time/localTime'
 import type { Event, Notification, ReminderResult } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
-import { type FakeBackend, type FakeMember, getCurrentTables, refuseRequest } from '../FakeBackend'
+import { type FakeBackend, type FakeMember, getCurrentTables, rejectRequest } from '../FakeBackend'
 import { isMemberChecked } from '../fakeHouseholds'
 import {
   createFakeNotifications,
@@ -23,17 +23,17 @@ export function createNotificationRoutes(backend: FakeBackend): Route[] {
 
   function recordReminder(subjectId: string): void {
     if (Date.now() - (lastReminderTimes.get(subjectId) ?? 0) < HOUR_MS) {
-      refuseRequest(409, 'recently_reminded')
+      rejectRequest(409, 'recently_reminded')
     }
     lastReminderTimes.set(subjectId, Date.now())
   }
 
   function remindUncheckedHouseholds(sender: FakeMember, columnId: string): ReminderResult {
     const tables = getCurrentTables(sender.pack)
-    const column = getRecord(tables, 'checklistColumn', columnId) ?? refuseRequest(404, 'not_found')
+    const column = getRecord(tables, 'checklistColumn', columnId) ?? rejectRequest(404, 'not_found')
     const { eventId, id, title } = getRecord(tables, 'checklist', column.checklistId)!
     if (!column.isForFamilies) {
-      refuseRequest(409, 'column_private')
+      rejectRequest(409, 'column_private')
     }
     recordReminder(columnId)
     const goingIds = getFakeResponses(sender.pack)
@@ -89,7 +89,7 @@ export function createNotificationRoutes(backend: FakeBackend): Route[] {
           return remindHouseholds(backend.getLeadingMember(token, pack.profile.id), event)
         }
       }
-      return refuseRequest(404, 'not_found')
+      return rejectRequest(404, 'not_found')
     }),
   ]
 }

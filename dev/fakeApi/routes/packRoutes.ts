@@ -5,7 +5,7 @@ import { DEFAULT_YEAR_START_MONTH } from '../../../src/domain/dens/programYear'
 import { normalizeInviteCode } from '../../../src/domain/packs/inviteCode'
 import type { Pack, User } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
-import { type FakeBackend, type FakeMember, type FakePack, refuseRequest } from '../FakeBackend'
+import { type FakeBackend, type FakeMember, type FakePack, rejectRequest } from '../FakeBackend'
 import { ensureDens, listFakeDens } from '../fakeDens'
 import {
   createHousehold,
@@ -48,13 +48,13 @@ export function createPackRoutes(backend: FakeBackend): Route[] {
     const code = normalizeInviteCode(enteredCode)
     const packs = [...backend.packs]
     if (packs.some(({ replacedCodes }) => replacedCodes.includes(code))) {
-      refuseRequest(410, 'invite_replaced')
+      rejectRequest(410, 'invite_replaced')
     }
     const pack =
-      packs.find(({ invite }) => invite.code === code) ?? refuseRequest(404, 'invite_unknown')
+      packs.find(({ invite }) => invite.code === code) ?? rejectRequest(404, 'invite_unknown')
     const isCaller = (member: FakeMember): boolean => member.pack === pack && member.user === user
     if ([...backend.removedMembers].some(isCaller)) {
-      refuseRequest(403, 'member_removed')
+      rejectRequest(403, 'member_removed')
     }
     return { pack, member: [...backend.members].find(isCaller) }
   }
@@ -124,7 +124,7 @@ export function createPackRoutes(backend: FakeBackend): Route[] {
     defineRoute('delete', '/packs/{packId}', ({ path, token }) => {
       const { pack, role } = backend.getMember(token, path.packId)
       if (role !== 'leader') {
-        refuseRequest(403, 'leader_role_required')
+        rejectRequest(403, 'leader_role_required')
       }
       backend.publishPackChange(path.packId, 'members')
       backend.listMembers(path.packId).forEach((member) => backend.endMembership(member))

@@ -16,7 +16,7 @@ import {
   type FakeMember,
   type FakePack,
   getCurrentTables,
-  refuseRequest,
+  rejectRequest,
 } from '../FakeBackend'
 import { isEventForHousehold } from '../fakeDens'
 import { serializeHouseholds } from '../fakeHouseholds'
@@ -46,7 +46,7 @@ function createRsvpRoutes(backend: FakeBackend): Route[] {
   ): HouseholdRsvp {
     const values = pickRsvpValues({ questionAnswer: '', ...body })
     if (findRsvpError(values)) {
-      refuseRequest(400, 'invalid')
+      rejectRequest(400, 'invalid')
     }
     checkEventIsOpen(pack, key.eventId)
     const rsvp = { ...key, ...values }
@@ -82,7 +82,7 @@ function createClaimRoutes(backend: FakeBackend): Route[] {
     if (storedClaim) {
       Object.assign(storedClaim, values)
     } else if (sheetClaims.length >= sheet.cap) {
-      refuseRequest(409, 'sheet_full')
+      rejectRequest(409, 'sheet_full')
     } else {
       checkEventIsOpen(member.pack, sheet.eventId)
       claims.push({ id: createUuid(), sheetId: sheet.id, ...values })
@@ -120,7 +120,7 @@ function createClaimRoutes(backend: FakeBackend): Route[] {
       const isMatch = ({ id }: FakeClaim): boolean => id === path.claimId
       const pack =
         [...backend.packs].find((entry) => getFakeResponses(entry).claims.some(isMatch)) ??
-        refuseRequest(404, 'not_found')
+        rejectRequest(404, 'not_found')
       backend.getLeadingMember(token, pack.profile.id)
       releaseClaims(pack, isMatch)
     }),
@@ -140,12 +140,12 @@ function getMemberRecord<Type extends RecordType>(
       return { member: backend.getMember(token, pack.profile.id), record }
     }
   }
-  return refuseRequest(404, 'not_found')
+  return rejectRequest(404, 'not_found')
 }
 
 function checkEventIsOpen(pack: FakePack, eventId: string): void {
   if (getRecord(getCurrentTables(pack), 'event', eventId)?.canceledAt) {
-    refuseRequest(409, 'event_canceled')
+    rejectRequest(409, 'event_canceled')
   }
 }
 

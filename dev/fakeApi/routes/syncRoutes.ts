@@ -9,7 +9,7 @@ import {
   type FakeMember,
   type FakePack,
   getCurrentTables,
-  refuseRequest,
+  rejectRequest,
 } from '../FakeBackend'
 import { moveMergedDenMembers } from '../fakeDens'
 import { replaceFakeNotices } from '../fakeNotices'
@@ -81,7 +81,7 @@ function getSyncingMember(backend: FakeBackend, token: string, packId: string): 
   const user = backend.getAdult(token)
   const isOwn = (member: FakeMember) => member.user === user && member.pack.profile.id === packId
   if (![...backend.members].some(isOwn) && [...backend.formerMembers].some(isOwn)) {
-    refuseRequest(404, 'membership_ended')
+    rejectRequest(404, 'membership_ended')
   }
   return backend.getLeadingMember(token, packId)
 }

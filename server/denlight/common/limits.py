@@ -1,5 +1,6 @@
 """`npm run generate:api` copies the constants of each app's `limits` module to the phone app."""
 
+INVITE_CODE_LENGTH = 8
 MAX_TITLE_LENGTH = 120
 MAX_NOTES_LENGTH = 10_000
 MAX_NAME_LENGTH = 60

@@ -28,7 +28,7 @@ class ApiSchema(AutoSchema):
         if operation is not None:
             error_component = self.resolve_serializer(ErrorSerializer(), "response")
             operation["responses"]["4XX"] = {
-                "description": "Refused",
+                "description": "Rejected",
                 "content": {"application/json": {"schema": error_component.ref}},
             }
         return operation

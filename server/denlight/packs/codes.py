@@ -3,8 +3,10 @@ import secrets
 
 from django.utils.crypto import get_random_string
 
+from denlight.common.limits import INVITE_CODE_LENGTH
+
 CODE_ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789"
-CODE_LENGTH = 8
+CODE_LENGTH = INVITE_CODE_LENGTH
 
 
 def generate_code() -> str:

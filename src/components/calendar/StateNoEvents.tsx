@@ -15,7 +15,7 @@ import ButtonAction from '../kit/ButtonAction'
 import CardPrompt from '../kit/CardPrompt'
 import StateLoading from '../kit/StateLoading'
 import StateMessage from '../kit/StateMessage'
-import { useShowYear } from '../packYear/useShowYear'
+import { useShowYear } from './useShowYear'
 
 type Props = {
   /** Draws a card, which fits below the month grid. */

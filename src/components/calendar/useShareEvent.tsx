@@ -8,11 +8,11 @@ import { useServices } from '../../global/services/ServicesContext'
 import { selectFeedSheetsByEventId } from '../../redux/feeds/feedSelectors'
 import { useAppStore } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
-import { buildEventText, joinLines } from '../events/eventText'
 import { useClockFormat } from '../hooks/useClockFormat'
 import ModalSharePreview from '../sharing/ModalSharePreview'
 import { useConfirm } from '../sheets/useConfirm'
 import { useShowSheet } from '../sheets/useShowSheet'
+import { buildEventText, joinLines } from './eventText'
 import { useFormatEventTimes } from './useFormatEventTimes'
 
 /** Each function previews what it shares, then opens the share sheet. */

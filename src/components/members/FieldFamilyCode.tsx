@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { INVITE_CODE_LENGTH } from '../../domain/packs/inviteCode'
+import { INVITE_CODE_LENGTH } from '../../domain/limits'
 import RowCheckbox from '../kit/RowCheckbox'
 import InputFamilyCode from './InputFamilyCode'
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { normalizeFamilyCode } from '../../domain/packs/inviteCode'
 import FormField from '../forms/FormField'
-import InputInviteCode from '../packs/InputInviteCode'
+import InputInviteCode from '../forms/InputInviteCode'
 
 type Props = { error?: string; onChange: (code: string) => void; value: string }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { INVITE_CODE_LENGTH } from '../../domain/packs/inviteCode'
+import { INVITE_CODE_LENGTH } from '../../domain/limits'
 import { linkOwnHousehold } from '../../redux/packs/packThunks'
 import ModalRequestForm from '../account/ModalRequestForm'
 import AppText from '../kit/AppText'

@@ -5,9 +5,9 @@ import { useAppStore } from '../../redux/hooks'
 import { selectMembership } from '../../redux/packs/packSelectors'
 import { leavePack } from '../../redux/packs/packThunks'
 import { useConfirmRequest } from '../account/useConfirmRequest'
-import { useOpenHome } from '../home/useOpenHome'
+import { useOpenHome } from '../hooks/useOpenHome'
+import { useLastLeaderGate } from '../packs/useLastLeaderGate'
 import { MEMBER_ACTION_ICONS } from './memberActionIcons'
-import { useLastLeaderGate } from './useLastLeaderGate'
 
 /** Returns a function that applies the last-leader rule, asks, leaves the pack and opens Home. */
 export function useLeavePack(): (pack: Pack) => Promise<void> {

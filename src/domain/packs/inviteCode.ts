@@ -1,14 +1,17 @@
-export const INVITE_CODE_LENGTH = 8
+import { INVITE_CODE_LENGTH } from '../limits'
 
+const GROUP_LENGTH = INVITE_CODE_LENGTH / 2
+const GROUP_PATTERN = `[A-HJ-NP-Z2-9]{${GROUP_LENGTH}}`
+const LINK_PATTERN = new RegExp(`/join/([a-z0-9]{${INVITE_CODE_LENGTH}})\\b`, 'i')
 // The result of formatInviteCode. Its case and alphabet tell it from the words around it.
-const FORMATTED_CODE_PATTERN = /\b[A-HJ-NP-Z2-9]{4}\s[A-HJ-NP-Z2-9]{4}\b/
+const FORMATTED_CODE_PATTERN = new RegExp(`\\b${GROUP_PATTERN}\\s${GROUP_PATTERN}\\b`)
 
 /** Returns the code in an invite link, or in a pasted message that contains one. */
 export function parseInviteLink(text: string): string | null {
-  return /\/join\/([a-z0-9]{8})\b/i.exec(text)?.[1]?.toUpperCase() ?? null
+  return LINK_PATTERN.exec(text)?.[1]?.toUpperCase() ?? null
 }
 
-/** Reduces entered or pasted text to at most 8 uppercase code characters. */
+/** Reduces entered or pasted text to the uppercase characters of one code. */
 export function normalizeInviteCode(text: string): string {
   return parseInviteLink(text) ?? normalizeFamilyCode(text)
 }
@@ -23,7 +26,7 @@ export function normalizeFamilyCode(text: string): string {
 }
 
 export function formatInviteCode(code: string): string {
-  return `${code.slice(0, 4)} ${code.slice(4)}`
+  return `${code.slice(0, GROUP_LENGTH)} ${code.slice(GROUP_LENGTH)}`
 }
 
 export function buildInviteLink(appLinkOrigin: string, code: string): string {

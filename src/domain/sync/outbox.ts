@@ -37,7 +37,8 @@ export function calculateBatchSize(outbox: readonly Change[]): number {
   for (const [index, change] of outbox.entries()) {
     length += JSON.stringify(change).length
     if (index === MAX_BATCH_SIZE || (index > 0 && length > MAX_BATCH_LENGTH)) {
-      return index
+      // The event that a publish creates precedes it, and must be in the same batch.
+      return index > 1 && isDraftPublish(change) ? index - 1 : index
     }
   }
   return outbox.length

@@ -48,7 +48,7 @@ test('an answer stays queued and counted while the session is expired', async ()
   expect(selectEventHeadcount(store.getState(), eventId)?.total).toBe(5)
 })
 
-test('a refused answer is withdrawn, and the reason is shown', async () => {
+test('a rejected answer is withdrawn, and the reason is shown', async () => {
   const canceledAt = new Date().toISOString()
   const { eventId, packId, store } = await openStoreWithEvent({ canceledAt })
   await store.dispatch(syncPack(packId))

@@ -21,7 +21,7 @@ type Props = StaticScreenProps<{ sourceId?: string } | undefined>
 export default function CalendarImport({ route }: Props): React.ReactElement {
   const { t } = useTranslation()
   const { chooseSource, loadCalendar, pickFile, resetLoader, state } = useCalendarLoader()
-  // Held here, so that the typed link outlasts a canceled or failed download.
+  // Held here, so that the entered link persists after a canceled or failed download.
   const [linkText, setLinkText] = useState('')
   const initialUrl = useAppSelector(
     (rootState) => selectRecord(rootState, 'calendarSource', route.params?.sourceId)?.url,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useAccountGate } from '../../components/account/useAccountGate'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
-import { useOpenHome } from '../../components/home/useOpenHome'
+import { useOpenHome } from '../../components/hooks/useOpenHome'
 import { useRequest } from '../../components/hooks/useRequest'
 import AppText from '../../components/kit/AppText'
 import BannerError from '../../components/kit/BannerError'

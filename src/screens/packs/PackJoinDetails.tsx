@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useAccountGate } from '../../components/account/useAccountGate'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
-import { useOpenHome } from '../../components/home/useOpenHome'
+import { useOpenHome } from '../../components/hooks/useOpenHome'
 import { useRequest } from '../../components/hooks/useRequest'
 import BannerError from '../../components/kit/BannerError'
 import ButtonAction from '../../components/kit/ButtonAction'

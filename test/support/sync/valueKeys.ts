@@ -10,8 +10,6 @@ const SERVER_ADJUSTED_FIELDS = [
   // Changing an event's isAllDay shifts this, so that a plan or a sheet keeps its clock time.
   'startOffsetMinutes',
 ]
-// The server adjusts it when All day is toggled, to preserve the clock time.
-const OFFSET_FIELD = 'startOffsetMinutes'
 // They share a group with `eventId`, but are set only while it is null.
 const DRAFT_FIELDS = ['date', 'startTime']
 
@@ -44,5 +42,11 @@ function listExemptFields(recordType: RecordType): string[] {
     .flat()
     .filter((field) => !DRAFT_FIELDS.includes(field))
   const { lastWriteFields } = getRules(recordType)
-  return ['id', OFFSET_FIELD, ...HOUSEHOLD_FIELDS, ...lastWriteFields, ...referenceFields]
+  return [
+    'id',
+    ...SERVER_ADJUSTED_FIELDS,
+    ...HOUSEHOLD_FIELDS,
+    ...lastWriteFields,
+    ...referenceFields,
+  ]
 }

@@ -47,10 +47,10 @@ def apple_user(identity_provider):
 
 @pytest.fixture
 def apple_outage(identity_provider, settings):
-    # A bound socket that never listens refuses every connection.
-    with socket.socket() as refusing_socket:
-        refusing_socket.bind(("127.0.0.1", 0))
-        settings.APPLE_AUTH_URL = f"http://127.0.0.1:{refusing_socket.getsockname()[1]}"
+    # A bound socket that never listens rejects every connection.
+    with socket.socket() as rejecting_socket:
+        rejecting_socket.bind(("127.0.0.1", 0))
+        settings.APPLE_AUTH_URL = f"http://127.0.0.1:{rejecting_socket.getsockname()[1]}"
         yield
 
 
@@ -161,7 +161,7 @@ def test_keeps_the_packs_planning_records(leader):
     assert Meeting.objects.get() == meeting
 
 
-def test_last_leader_is_refused_and_keeps_every_membership(leader):
+def test_last_leader_is_rejected_and_keeps_every_membership(leader):
     MemberFactory.create_batch(3, user=leader.user)
 
     response = request_deletion(leader.user)
@@ -217,6 +217,6 @@ def test_command_deletes_the_account(parent):
     assert not User.objects.exists()
 
 
-def test_command_refuses_the_last_leader(leader):
+def test_command_rejects_the_last_leader(leader):
     with pytest.raises(CommandError, match="leader"):
         call_command("delete_account", leader.user_id)

@@ -6,13 +6,13 @@ import { convertToLocalTimes } from '../../domain/calendar/eventTimes'
 import { useAppSelector } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 import HeroIllustrated from '../brand/HeroIllustrated'
+import { entryStyles } from '../calendar/RowEntry'
+import { useFormatEventTimes } from '../calendar/useFormatEventTimes'
 import { useFormatDens } from '../dens/useFormatDens'
-import LinkLocation from '../events/LinkLocation'
 import HeroDetail from '../layout/HeroDetail'
 import HeroTitle from '../layout/HeroTitle'
 import TagUnsent from '../sync/TagUnsent'
-import { entryStyles } from './RowEntry'
-import { useFormatEventTimes } from './useFormatEventTimes'
+import LinkLocation from './LinkLocation'
 
 const ILLUSTRATIONS = {
   campout: 'campsite',

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next'
 
 import { MAX_BLOCK_MINUTES, MIN_BLOCK_MINUTES } from '../../domain/limits'
 import { isValidBlockMinutes } from '../../domain/meetings/blocks'
-import FormField from '../forms/FormField'
-import InputStepper from '../forms/InputStepper'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 import Row from '../kit/Row'
+import FormField from './FormField'
+import InputStepper from './InputStepper'
 
 const PRESET_MINUTES = [5, 10, 15, 30]
 

@@ -6,10 +6,10 @@ import { selectProfileSuggestion } from '../../redux/households/householdSelecto
 import { selectLinkSuggestion } from '../../redux/members/memberSelectors'
 import { linkSuggestionDismissed } from '../../redux/members/membersSlice'
 import { selectIsOffline } from '../../redux/status/statusSlice'
-import { useHouseholdRequests } from '../households/useHouseholdRequests'
 import ButtonAction from '../kit/ButtonAction'
 import CardPrompt from '../kit/CardPrompt'
-import { useMemberRequests } from './useMemberRequests'
+import { useMemberRequests } from '../members/useMemberRequests'
+import { useHouseholdRequests } from './useHouseholdRequests'
 
 type Props = { packId: string }
 type Suggestion = { key: string; message: string; onAccept: () => void }

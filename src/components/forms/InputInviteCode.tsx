@@ -1,12 +1,13 @@
 import { useState } from 'react'
 import { Platform, StyleSheet, TextInput, View } from 'react-native'
 
-import { INVITE_CODE_LENGTH, normalizeInviteCode } from '../../domain/packs/inviteCode'
+import { INVITE_CODE_LENGTH } from '../../domain/limits'
+import { normalizeInviteCode } from '../../domain/packs/inviteCode'
 import { useThemedStyles } from '../../global/theme/theme'
-import { createInputStyles } from '../forms/FormField'
 import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
+import { createInputStyles } from './FormField'
 
 // Android's predictive keyboards repeat text that onChangeText rewrites. This type turns them off.
 const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable'
