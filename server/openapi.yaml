@@ -4128,6 +4128,8 @@ components:
             type: string
             maxLength: 40
           maxItems: 4000
+        isWrappedUp:
+          type: boolean
         expectedScoutIds:
           type: array
           items:
@@ -4154,6 +4156,7 @@ components:
       - expectedScoutIds
       - finishedRequirements
       - id
+      - isWrappedUp
       - notes
       - publishedAt
       - readinessChecks

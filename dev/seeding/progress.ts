@@ -62,6 +62,7 @@ export function buildPlanMeeting(input: PlanMeetingInput): PlanMeeting {
       completedAt: event.end,
       expectedScoutIds: attendance.scouts.map(({ id }) => id),
       finishedRequirements: listPlanRequirementIds(plan),
+      isWrappedUp: true,
     }),
   })
   const blocks = buildBlocks(

@@ -138,6 +138,7 @@ test('unpublishing removes the plan from an open parent screen', async ({
 
   const leaderPage = await openPhone(leader)
   await tapButton(leaderPage, /January Pack Night/)
+  await tapButton(leaderPage, 'More actions')
   await tapButton(leaderPage, 'Unpublish')
 
   await expect(getText(page, "This plan isn't available")).toBeVisible()

@@ -1,17 +1,27 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
-import { buildBlock } from '../../dev/seeding/records'
+import { buildBlock, buildScout } from '../../dev/seeding/records'
 import { BUILT_IN_ITEMS } from '../../src/domain/library/builtInItems'
+import { listDenOpenWork } from '../../src/domain/progress/makeUps'
 import { buildCreate } from '../../src/domain/records/changes'
 import { cancelEvent } from '../../src/redux/calendar/calendarThunks'
+import { selectActiveMembership } from '../../src/redux/packs/packSelectors'
 import { saveChanges } from '../../src/redux/planning/planningThunks'
+import { selectDenYear } from '../../src/redux/progress/progressSelectors'
 import { welcomeCompleted } from '../../src/redux/settings/settingsSlice'
+import { wrapUpMeeting } from '../support/progress'
 import { openTestStore } from '../support/testStore'
-import { createDenPlanner, PLANNING_DATE } from '../support/yearPlans'
+import { createDenPlanner, PLANNED_YEAR, PLANNING_DATE } from '../support/yearPlans'
 import { createPackFixture, openMemberStore } from './createPackFixture'
 import { renderRoutes } from './renderRoutes'
 
-jest.useFakeTimers({ doNotFake: ['queueMicrotask'], now: new Date(`${PLANNING_DATE}T17:00Z`) })
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] })
+
+beforeEach(() => setDate(PLANNING_DATE))
+
+function setDate(date) {
+  jest.setSystemTime(new Date(`${date}T17:00Z`))
+}
 
 async function pressButton(name) {
   await fireEvent.press(screen.getByRole('button', { name }))
@@ -37,6 +47,95 @@ test("Home puts the leader's den above an earlier pack night, and omits other de
     .getAllByText(/Meet the Den|Bear Picnic|Kickoff/)
     .map(({ props }) => props.children)
   expect(titles).toEqual(['Bobcat: Meet the Den', 'Kickoff'])
+})
+
+test("Home's next event is not the den's following meeting", async () => {
+  const { planner, store } = await openPlannedStore()
+  planner.createEvent('2027-10-09', { denIds: [], title: 'Fall Campout', type: 'campout' })
+
+  await renderRoutes(store, { name: 'Tabs' })
+
+  expect(screen.getByText('Fall Campout')).toBeOnTheScreen()
+})
+
+test("Home reminds the leader of last night's wrap-up", async () => {
+  setDate('2027-09-03')
+  const { store } = await openPlannedStore()
+
+  await renderRoutes(store, { name: 'Tabs' })
+
+  expect(screen.getByText('Wrap up Bobcat: Meet the Den')).toBeOnTheScreen()
+})
+
+test('a wrap-up with no scouts and no requirements ends the reminder', async () => {
+  setDate('2027-09-03')
+  const { planner, store } = await openPlannedStore()
+  wrapUpMeeting(store, planner.listMeetings()[0].id, { finishedRequirements: [] })
+
+  await renderRoutes(store, { name: 'Tabs' })
+
+  expect(screen.queryByText(/^Wrap up/)).toBeNull()
+})
+
+test("from May on, Home plans the den's next rank", async () => {
+  setDate('2028-05-10')
+  const { store } = await openPlannedStore()
+  await renderRoutes(store, { name: 'Tabs' })
+
+  await pressButton("Plan my den's year")
+
+  expect(screen.getByText('Plan the Bear year')).toBeOnTheScreen()
+})
+
+test('an edited wrap-up lists a scout who is added to the roster', async () => {
+  const { planner, store } = await openPlannedStore()
+  const meetingId = planner.listMeetings()[0].id
+  await renderRoutes(store, { name: 'MeetingSummary', params: { meetingId } })
+  await fireEvent.press(screen.getAllByRole('checkbox')[0])
+  const scout = buildScout({ denId: planner.denId, firstName: 'Leo', lastInitial: 'B' })
+
+  await act(() => store.dispatch(saveChanges([buildCreate('scout', scout)])))
+
+  expect(screen.getByRole('checkbox', { name: 'Leo B.' })).toBeChecked()
+})
+
+test('the den page credits a roster that was entered after a wrap-up', async () => {
+  const { planner, store } = await openPlannedStore()
+  const { denId } = planner
+  wrapUpMeeting(store, planner.listMeetings()[0].id)
+  store.dispatch(saveChanges([buildCreate('scout', buildScout({ denId }))]))
+  await renderRoutes(store, { name: 'DenDetail', params: { denId } })
+
+  await pressButton('Give credit')
+  await pressButton('Credit the whole den')
+
+  expect(listDenOpenWork(selectDenYear(store.getState(), denId, PLANNED_YEAR)).makeUps).toEqual([])
+})
+
+test("the den page publishes all of the den's plans", async () => {
+  const store = await openMemberStore(await createPackFixture(), 'leader')
+  const planner = createDenPlanner(store, 'tiger')
+  planner.saveDraft(planner.buildDraft({ finishDate: '2027-09-30' }))
+  await renderRoutes(store, { name: 'DenDetail', params: { denId: planner.denId } })
+
+  await pressButton(/^Publish 2 plans/)
+  await pressButton('Publish to families')
+
+  expect(
+    planner.listMeetings().filter(({ event }) => event?.denIds.includes(planner.denId)),
+  ).toMatchObject(Array(2).fill({ publishedAt: expect.any(String) }))
+})
+
+test('"Plan my den\'s year" makes a member who leads no den its leader', async () => {
+  const store = await openMemberStore(await createPackFixture(), 'leader')
+  const { denId } = createDenPlanner(store, 'tiger')
+  await renderRoutes(store, { name: 'YearPlanner' })
+  await fireEvent.press(screen.getByRole('radio', { name: /^Tiger/ }))
+
+  await pressButton('See the year')
+  await pressButton(/^Add \d+ meetings/)
+
+  expect(selectActiveMembership(store.getState()).ledDenIds).toEqual([denId])
 })
 
 test("the library's picker offers an unplanned date and omits a canceled meeting", async () => {

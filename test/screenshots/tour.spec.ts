@@ -25,7 +25,7 @@ test.describe('at double resolution', () => {
   test.use({ deviceScaleFactor: 2 })
 
   test('the README strip', async ({ openPhone, page }) => {
-    await page.clock.setFixedTime(getPackNightInstant('18:30'))
+    await page.clock.setSystemTime(getPackNightInstant('18:30'))
     await signInFromWelcome(page, TEST_ACCOUNTS.leader)
     await getButton(page, /people coming/).waitFor()
     await getButton(page, /I have spare axles/).waitFor()
@@ -37,10 +37,10 @@ test.describe('at double resolution', () => {
     await captureScreen(page, 'tour-editor')
     await tapButton(page, 'Start live')
     for (const blockEndTime of ['18:40', '18:45']) {
-      await page.clock.setFixedTime(getPackNightInstant(blockEndTime))
+      await page.clock.setSystemTime(getPackNightInstant(blockEndTime))
       await tapButton(page, 'Next')
     }
-    await page.clock.setFixedTime(getPackNightInstant('18:50:18'))
+    await page.clock.setSystemTime(getPackNightInstant('18:50:18'))
     await captureScreen(page, 'tour-live')
 
     const parentPage = await openPhone(TEST_ACCOUNTS.parent)

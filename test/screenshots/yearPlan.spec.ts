@@ -76,7 +76,11 @@ test("a block's requirements and supplies", async ({ page }) => {
 
 test('moving a canceled plan', async ({ page }) => {
   await planWolfYear(page)
-  await tapButton(page, /Wolf Den Meeting/)
+  await tapTab(page, 'Calendar')
+  await tapTab(page, 'List')
+  await getButton(page, /Wolf Den Meeting/)
+    .nth(1)
+    .click()
   await tapButton(page, 'Cancel event')
   await getField(page, 'Reason for families').fill('School is closed.')
   await tapButton(page, 'Cancel event')

@@ -1,3 +1,8 @@
+from collections import defaultdict
+from itertools import chain
+from operator import attrgetter
+from uuid import UUID
+
 from denlight.event_notifications.snapshots import Snapshot
 from denlight.events.audience import list_audience_member_ids
 from denlight.events.schedule import format_start
@@ -12,18 +17,25 @@ def notify_publication_changes(*, sender: Member, previous: Snapshot, current: S
     """Announces newly published meetings, and withdraws unpublished or deleted ones."""
     for meeting_id in previous.plans.keys() - current.plans.keys():
         withdraw_notifications(pack_id=sender.pack_id, subject_id=meeting_id)
+    new_plans_by_dens: dict[frozenset[UUID], list[PublishedPlan]] = defaultdict(list)
     for plan in current.plans.values():
         if plan.id not in previous.plans and plan.start.date() >= get_pack_date(sender.pack):
-            _announce_plan(sender, plan)
+            new_plans_by_dens[frozenset(plan.event.den_ids)].append(plan)
+    for plans in new_plans_by_dens.values():
+        _announce_plans(sender, plans)
 
 
-def _announce_plan(sender: Member, plan: PublishedPlan) -> None:
+def _announce_plans(sender: Member, plans: list[PublishedPlan]) -> None:
+    """Sends one notification, which opens the earliest of `plans`."""
+    plan = min(plans, key=attrgetter("start"))
+    start_text = format_start(plan.start.date(), plan.start.time())
+    audiences = list_audience_member_ids(events=[other.event for other in plans])
     create_notifications(
         sender=sender,
-        recipient_ids=list_audience_member_ids(events=[plan.event])[plan.event.id],
+        recipient_ids=chain.from_iterable(audiences.values()),
         kind=NotificationKind.MEETING_PUBLISHED,
-        title=f"New plan: {plan.title}",
-        body=format_start(plan.start.date(), plan.start.time()),
+        title=f"New plan: {plan.title}" if len(plans) == 1 else f"{len(plans)} new plans",
+        body=start_text if len(plans) == 1 else f"First is {plan.title}, on {start_text}",
         subject_id=plan.id,
         target_id=plan.id,
     )

@@ -48,6 +48,8 @@ class Meeting(PlanningRecord):
     completed_at = models.DateTimeField(null=True, blank=True)
     # The keys of the supplies and preparation steps that a leader has checked.
     readiness_checks = ArrayField(models.CharField(max_length=40), default=list, blank=True)
+    # The three sets below can all be empty after a wrap-up.
+    is_wrapped_up = models.BooleanField(default=False)
     # A scout attended if expected and not absent. With two sets, an absence survives a merge.
     expected_scout_ids = ArrayField(models.UUIDField(), default=list, blank=True)
     absent_scout_ids = ArrayField(models.UUIDField(), default=list, blank=True)

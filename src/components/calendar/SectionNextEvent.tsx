@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import { useTranslation } from 'react-i18next'
 
-import { filterEntries, isUpcomingEvent } from '../../domain/calendar/calendarEntries'
+import {
+  type CalendarEntry,
+  filterEntries,
+  isUpcomingEvent,
+} from '../../domain/calendar/calendarEntries'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectEventHeadcount } from '../../redux/responses/responseSelectors'
@@ -18,22 +23,26 @@ import { useLocalNow } from './useLocalNow'
 type Props = {
   /** The events of other dens are skipped, unless this is empty. */
   denIds: readonly string[]
-  /** The events of the meetings that Home shows above, which are skipped. */
-  shownEventIds: readonly string[]
+  /** The meetings that Home shows above. Their events and their dens' later meetings are skipped. */
+  shownMeetings: readonly ResolvedMeeting[]
 }
 
-export default function SectionNextEvent(props: Props): React.ReactElement {
-  const { denIds, shownEventIds } = props
+export default function SectionNextEvent(props: Props): React.ReactElement | null {
+  const { denIds, shownMeetings } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
   const now = useLocalNow()
   const entries = useAppSelector(selectCalendarEntries)
   const nextEntry = filterEntries(entries, { denIds, types: [] }).find(
-    (entry) => isUpcomingEvent(entry, now) && !shownEventIds.includes(entry.id),
+    (entry) =>
+      isUpcomingEvent(entry, now) && !shownMeetings.some((meeting) => isRedundant(entry, meeting)),
   )
   const count = useAppSelector(
     (state) => nextEntry && selectEventHeadcount(state, nextEntry.id)?.total,
   )
+  if (!nextEntry && shownMeetings.length > 0) {
+    return null
+  }
 
   function openCalendar(): void {
     navigation.navigate('Tabs', { screen: 'Calendar' })
@@ -55,12 +64,18 @@ export default function SectionNextEvent(props: Props): React.ReactElement {
             detail={t('calendar.next.emptyDetail')}
             leading={<TileIcon icon={CalendarDays} size={46} tone="teal" />}
             onPress={openCalendar}
-            title={t(
-              shownEventIds.length > 0 ? 'calendar.next.noOtherEvents' : 'calendar.next.noEvents',
-            )}
+            title={t('calendar.next.noEvents')}
           />
         )}
       </CardRows>
     </Section>
   )
+}
+
+function isRedundant(entry: CalendarEntry, { date, event }: ResolvedMeeting): boolean {
+  const isLaterDenMeeting =
+    entry.type === 'den_meeting' &&
+    entry.startDate > date &&
+    entry.denIds.some((denId) => event?.denIds.includes(denId))
+  return entry.id === event?.id || isLaterDenMeeting
 }

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next'
 
 import ButtonAction from '../kit/ButtonAction'
 
-type Props = { denId: string; isCompact?: boolean }
+type Props = { denId: string; isCompact?: boolean; year: number }
 
 export default function ButtonPlanYear(props: Props): React.ReactElement {
-  const { denId, isCompact } = props
+  const { denId, isCompact, year } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
@@ -16,7 +16,7 @@ export default function ButtonPlanYear(props: Props): React.ReactElement {
       icon={CalendarPlus}
       isCompact={isCompact}
       label={t('progress.meetings.planYear')}
-      onPress={() => navigation.navigate('YearPlanner', { denId })}
+      onPress={() => navigation.navigate('YearPlanner', { denId, year })}
       variant="accent"
     />
   )

@@ -24,8 +24,10 @@ import HeroDetail from '../layout/HeroDetail'
 import HeroTitle from '../layout/HeroTitle'
 import ScreenLayout from '../layout/ScreenLayout'
 import ScreenScroll from '../layout/ScreenScroll'
+import BannerUncredited from '../progress/BannerUncredited'
 import CardDenAdventures from '../progress/CardDenAdventures'
 import CardDenTasks from '../progress/CardDenTasks'
+import CardPublishPlans from './CardPublishPlans'
 import { formatDen } from './denDisplay'
 import SectionDenMeetings from './SectionDenMeetings'
 import TileGrade from './TileGrade'
@@ -79,7 +81,9 @@ export default function DenOverview(props: Props): React.ReactElement {
           )}
         </HeroIllustrated>
         <SectionDenMeetings denYear={denYear} />
+        <BannerUncredited denYear={denYear} />
         <CardDenTasks denYear={denYear} />
+        <CardPublishPlans denYear={denYear} />
         {earlierRanks.length > 0 && (
           <Section title={t('progress.den.earlierYears')}>
             <CardRows>

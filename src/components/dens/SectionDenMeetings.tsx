@@ -4,6 +4,11 @@ import { useTranslation } from 'react-i18next'
 
 import { isUpcomingMeeting } from '../../domain/meetings/meeting'
 import type { DenYear } from '../../domain/progress/denYear'
+import { joinDetails } from '../../domain/text'
+import { formatDate } from '../../domain/time/formatting'
+import { listDisplacedMeetings } from '../../domain/yearPlan/planShift'
+import { useAppSelector } from '../../redux/hooks'
+import { selectTables } from '../../redux/planning/planningSelectors'
 import { useToday } from '../hooks/useToday'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
@@ -13,6 +18,7 @@ import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
 import TileIcon from '../kit/TileIcon'
 import CardDenMeeting from '../preparation/CardDenMeeting'
+import BannerPlanShift from '../yearPlan/BannerPlanShift'
 import ButtonPlanYear from './ButtonPlanYear'
 
 type Props = { denYear: DenYear }
@@ -25,6 +31,10 @@ export default function SectionDenMeetings(props: Props): React.ReactElement {
   const today = useToday()
   const nextMeeting = meetings.find(
     (meeting) => isUpcomingMeeting(meeting, today) && !meeting.event?.canceledAt,
+  )
+  const tables = useAppSelector(selectTables)
+  const displacedMeeting = meetings.find(
+    ({ date, event }) => date >= today && event && listDisplacedMeetings(tables, event).length > 0,
   )
 
   function openMeetings(): void {
@@ -57,7 +67,7 @@ export default function SectionDenMeetings(props: Props): React.ReactElement {
           icon={CalendarIcon}
           message={t(rank ? 'progress.meetings.planMessage' : 'progress.meetings.emptyMessage')}
           title={t('progress.meetings.nothingPlanned')}>
-          {rank && <ButtonPlanYear denId={den.id} isCompact />}
+          {rank && <ButtonPlanYear denId={den.id} isCompact year={year} />}
           <ButtonAction
             flexGrow
             isCompact
@@ -66,6 +76,15 @@ export default function SectionDenMeetings(props: Props): React.ReactElement {
             variant="tonal"
           />
         </CardPrompt>
+      )}
+      {displacedMeeting?.event && (
+        <BannerPlanShift
+          event={displacedMeeting.event}
+          title={joinDetails(
+            formatDate(displacedMeeting.date, 'monthDay'),
+            displacedMeeting.event.canceledAt && t('calendar.canceled'),
+          )}
+        />
       )}
     </Section>
   )

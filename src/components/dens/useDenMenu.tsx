@@ -94,7 +94,7 @@ export function useDenMenu(denYear: DenYear): () => void {
         yearEnd >= today && {
           icon: CalendarPlus,
           label: t('progress.meetings.planYear'),
-          onPress: () => navigation.navigate('YearPlanner', { denId: den.id }),
+          onPress: () => navigation.navigate('YearPlanner', { denId: den.id, year }),
         },
       {
         icon: UserPlus,

@@ -3,12 +3,17 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range'
 import { useTranslation } from 'react-i18next'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import { selectMeetingToWrapUp } from '../../redux/home/homeSelectors'
+import { useAppSelector } from '../../redux/hooks'
 import { useFormatDens } from '../dens/useFormatDens'
+import { useToday } from '../hooks/useToday'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import CardPrompt from '../kit/CardPrompt'
+import CardRows from '../kit/CardRows'
 import Section from '../kit/Section'
 import CardDenMeeting from '../preparation/CardDenMeeting'
+import RowWrapUp from '../progress/RowWrapUp'
 
 type Props = { denId: string; meeting: ResolvedMeeting | undefined }
 
@@ -18,6 +23,8 @@ export default function SectionOwnDen(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const formatDens = useFormatDens()
+  const today = useToday()
+  const heldMeeting = useAppSelector((state) => selectMeetingToWrapUp(state, denId, today))
   return (
     <Section
       action={
@@ -27,6 +34,11 @@ export default function SectionOwnDen(props: Props): React.ReactElement {
         />
       }
       title={t('home.ownDen.title', { den: formatDens([denId]) })}>
+      {heldMeeting && (
+        <CardRows>
+          <RowWrapUp meeting={heldMeeting} />
+        </CardRows>
+      )}
       {meeting ? (
         <CardDenMeeting meeting={meeting} />
       ) : (

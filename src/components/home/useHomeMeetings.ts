@@ -7,7 +7,10 @@ import { useToday } from '../hooks/useToday'
 
 type HomeMeetings = {
   isRunning: boolean
-  /** The meeting that is running, else the next one. For a den leader, the next that has no den. */
+  /**
+   * The meeting that is running, else the next one. For a den leader, that is a meeting without a
+   * den, and only if no meeting of their own is on an earlier date.
+   */
   meeting: ResolvedMeeting | undefined
   /** The dens that the user leads, each with its next meeting. */
   ownDens: { denId: string; meeting: ResolvedMeeting | undefined }[]
@@ -23,7 +26,9 @@ export function useHomeMeetings(): HomeMeetings {
     denId,
     meeting: meetings.find(({ event }) => event?.denIds.includes(denId)),
   }))
-  const nextMeeting = meetings.find(({ event }) => ownDens.length === 0 || !event?.denIds.length)
+  const nextMeeting = meetings.find(({ date, event }) =>
+    ownDens.every(({ meeting }) => !event?.denIds.length && (!meeting || date <= meeting.date)),
+  )
   return {
     isRunning: runningMeeting !== undefined,
     meeting: runningMeeting ?? nextMeeting,

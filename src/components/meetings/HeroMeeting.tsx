@@ -7,9 +7,10 @@ import type { MeetingDetails } from '../../domain/meetings/meetingDetails'
 import { calculateEndTime, calculateTotalMinutes } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
-import { useAppDispatch, useShallowSelector } from '../../redux/hooks'
+import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { updateMeetingDetails } from '../../redux/meetings/meetingThunks'
 import { selectRecordsBy } from '../../redux/planning/planningSelectors'
+import { selectEventHeadcount } from '../../redux/responses/responseSelectors'
 import { useFormatDens } from '../dens/useFormatDens'
 import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
@@ -41,6 +42,9 @@ export default function HeroMeeting(props: Props): React.ReactElement {
     selectRecordsBy(state, 'awardItem', 'meetingId', meeting.id).map(({ id }) => id),
   )
   const { event } = meeting
+  const comingCount = useAppSelector(
+    (state) => (event && selectEventHeadcount(state, event.id)?.scouts) ?? 0,
+  )
 
   async function editDetails(): Promise<void> {
     const details = await showSheet<MeetingDetails>((close) => (
@@ -80,6 +84,8 @@ export default function HeroMeeting(props: Props): React.ReactElement {
             formatDate(meeting.date),
             formatTime(meeting.startTime),
             event && (formatDens(event.denIds, meeting.date) || t('calendar.wholePack')),
+            event?.location,
+            comingCount > 0 && t('meetings.editor.scoutsComing', { count: comingCount }),
           )}
           trailingIcon={Pencil}
         />

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
 import Blocks from 'lucide-react-native/icons/blocks'
 import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
@@ -6,7 +7,8 @@ import ReorderableList from 'react-native-reorderable-list'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { calculateEndTime } from '../../domain/meetings/schedule'
 import { useServices } from '../../global/services/ServicesContext'
-import { useAppDispatch } from '../../redux/hooks'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { selectIsWholeEvent } from '../../redux/meetings/meetingSelectors'
 import { moveBlock } from '../../redux/meetings/meetingThunks'
 import { useReorderGesture } from '../hooks/useReorderGesture'
 import ButtonAction from '../kit/ButtonAction'
@@ -27,10 +29,17 @@ export default function ListBlocks(props: MeetingTabProps): React.ReactElement {
   const { meeting, renderHeader } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const navigation = useNavigation()
   const { haptics } = useServices()
   const blocks = useMeetingBlocks(meeting.id)
   const { openBlock, openBlockForm } = useOpenBlock(meeting)
   const panGesture = useReorderGesture()
+  const isWholeEvent = useAppSelector((state) => selectIsWholeEvent(state, meeting))
+
+  /** The picker fills this meeting, and opens its editor again. */
+  function openPicker(): void {
+    navigation.dispatch(StackActions.replace('MeetingCreate', { eventId: meeting.eventId }))
+  }
 
   function dropBlock(fromIndex: number, toIndex: number): void {
     haptics.playHaptic('dragEnd')
@@ -50,6 +59,13 @@ export default function ListBlocks(props: MeetingTabProps): React.ReactElement {
             label={t('meetings.editor.addFirstBlock')}
             onPress={openBlockForm}
           />
+          {isWholeEvent && (
+            <ButtonAction
+              label={t('meetings.editor.useReadyPlan')}
+              onPress={openPicker}
+              variant="tonal"
+            />
+          )}
         </StateMessage>
       }
       ListHeaderComponent={renderHeader(

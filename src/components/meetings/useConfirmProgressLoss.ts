@@ -2,7 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useTranslation } from 'react-i18next'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
-import { countAttendees, isWrappedUp } from '../../domain/progress/attendance'
+import { countAttendees } from '../../domain/progress/attendance'
 import { getAwardAdventureId, isAwardFinal } from '../../domain/progress/awardIdentity'
 import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
 import { useAppStore } from '../../redux/hooks'
@@ -21,9 +21,6 @@ export function useConfirmProgressLoss(): (
     const awardCount = selectMeetingAwards(store.getState(), meeting.id).filter(
       (award) => isAwardFinal(award) && getAwardAdventureId(source, award),
     ).length
-    if (!isWrappedUp(meeting) && awardCount === 0) {
-      return true
-    }
     const counts = {
       attendance: countAttendees(meeting),
       requirements: meeting.finishedRequirements.length,
@@ -32,6 +29,9 @@ export function useConfirmProgressLoss(): (
     const losses = (['attendance', 'requirements', 'awards'] as const)
       .filter((key) => counts[key] > 0)
       .map((key) => t(`progress.deleteMeeting.${key}`, { count: counts[key] }))
+    if (losses.length === 0) {
+      return true
+    }
     return confirm({
       confirmLabel: t('meetings.menu.delete'),
       icon: Trash2,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Copy from 'lucide-react-native/icons/copy'
+import EyeOff from 'lucide-react-native/icons/eye-off'
 import Globe from 'lucide-react-native/icons/globe'
 import LayoutTemplate from 'lucide-react-native/icons/layout-template'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
@@ -13,7 +14,9 @@ import { addDays } from '../../domain/time/localTime'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
 import { selectLiveRole } from '../../redux/live/liveSelectors'
 import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
+import { unpublishMeeting } from '../../redux/meetings/publishThunks'
 import { saveChanges } from '../../redux/planning/planningThunks'
+import { toastShown } from '../../redux/toast/toastSlice'
 import { useItemAuthoring } from '../library/useItemAuthoring'
 import { useShowActions } from '../sheets/useShowActions'
 import { useShowSheet } from '../sheets/useShowSheet'
@@ -51,8 +54,18 @@ export function useMeetingMenu(): (meeting: ResolvedMeeting) => void {
     }
   }
 
+  function hidePlan({ id }: ResolvedMeeting): void {
+    dispatch(unpublishMeeting(id))
+    dispatch(toastShown(t('meetings.publish.unpublished')))
+  }
+
   return (meeting) =>
     showActions(meeting.title, [
+      meeting.publishedAt !== null && {
+        icon: EyeOff,
+        label: t('meetings.publish.unpublish'),
+        onPress: () => hidePlan(meeting),
+      },
       {
         icon: LayoutTemplate,
         label: t('meetings.menu.saveTemplate'),

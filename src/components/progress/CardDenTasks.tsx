@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import Award from 'lucide-react-native/icons/award'
 import BookCheck from 'lucide-react-native/icons/book-check'
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3'
 import History from 'lucide-react-native/icons/history'
 import UserPlus from 'lucide-react-native/icons/user-plus'
@@ -11,7 +10,6 @@ import { listCompletions } from '../../domain/progress/completions'
 import type { DenYear } from '../../domain/progress/denYear'
 import { listDenOpenWork } from '../../domain/progress/makeUps'
 import { needsWrapUp } from '../../domain/progress/wrapUp'
-import { formatDate } from '../../domain/time/formatting'
 import { useAppSelector } from '../../redux/hooks'
 import { selectProgressSource } from '../../redux/progress/progressSelectors'
 import { useToday } from '../hooks/useToday'
@@ -19,6 +17,7 @@ import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
 import TileIcon from '../kit/TileIcon'
 import { formatScouts } from './progressDisplay'
+import RowWrapUp from './RowWrapUp'
 import { useAwardSummary } from './useAwardSummary'
 
 type Props = { denYear: DenYear }
@@ -51,16 +50,7 @@ export default function CardDenTasks(props: Props): React.ReactElement {
 
   return (
     <CardRows>
-      {openMeeting && (
-        <RowItem
-          detail={t('progress.den.wrapUpDetail', {
-            date: formatDate(openMeeting.date, 'monthDay'),
-          })}
-          leading={<TileIcon icon={ClipboardCheck} tone="warning" />}
-          onPress={() => navigation.navigate('MeetingSummary', { meetingId: openMeeting.id })}
-          title={t('progress.den.wrapUp', { title: openMeeting.title })}
-        />
-      )}
+      {openMeeting && <RowWrapUp meeting={openMeeting} />}
       {hasScouts && (
         <RowItem
           detail={formatOpenWork()}

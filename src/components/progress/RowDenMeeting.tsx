@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
-import { countAttendees, isWrappedUp } from '../../domain/progress/attendance'
+import { countAttendees } from '../../domain/progress/attendance'
 import { listMeetingAdventures } from '../../domain/progress/denMeetings'
 import { needsWrapUp } from '../../domain/progress/wrapUp'
 import { joinDetails } from '../../domain/text'
@@ -28,7 +28,7 @@ export default function RowDenMeeting(props: Props): React.ReactElement {
   const isOpen = useAppSelector((state) => needsWrapUp(selectProgressSource(state), meeting, today))
   const total = expectedScoutIds.length
   const value = countAttendees(meeting)
-  const routeName = isOpen || isWrappedUp(meeting) ? 'MeetingSummary' : 'MeetingEditor'
+  const routeName = isOpen || meeting.isWrappedUp ? 'MeetingSummary' : 'MeetingEditor'
   return (
     <RowItem
       detail={joinDetails(

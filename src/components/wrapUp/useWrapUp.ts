@@ -3,16 +3,12 @@ import { useMemo, useState } from 'react'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import type { WrapUp } from '../../domain/progress/attendance'
-import {
-  getInitialWrapUp,
-  previewWrapUp,
-  type WrapUpDraft,
-  type WrapUpPreview,
-} from '../../domain/progress/wrapUp'
+import { getInitialWrapUp, previewWrapUp, type WrapUpPreview } from '../../domain/progress/wrapUp'
+import { selectAwardMeetings } from '../../redux/awards/awardTargets'
 import { addEarnedAwards, type AwardTarget } from '../../redux/awards/earnedAwardThunks'
 import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectBlocksThatRan } from '../../redux/live/liveSelectors'
-import { selectAwardMeetings, selectProgressSource } from '../../redux/progress/progressSelectors'
+import { selectProgressSource } from '../../redux/progress/progressSelectors'
 import { saveWrapUp } from '../../redux/progress/progressThunks'
 import { useDiscardGuard } from '../forms/useDiscardGuard'
 import { useToday } from '../hooks/useToday'
@@ -37,17 +33,18 @@ export function useWrapUp(meeting: ResolvedMeeting): WrapUpForm {
   const reviewUnearnedAwards = useReviewUnearnedAwards()
   const source = useAppSelector(selectProgressSource)
   const blocksThatRan = useShallowSelector((state) => selectBlocksThatRan(state, meeting.id))
-  const [editedDraft, setEditedDraft] = useState<WrapUpDraft>()
+  const [edit, setEdit] = useState<{ shownMeeting: ResolvedMeeting; values: Partial<WrapUp> }>()
   const [chosenTarget, setChosenTarget] = useState<AwardTarget | null>()
-  const disableGuard = useDiscardGuard(editedDraft !== undefined || chosenTarget !== undefined)
+  const disableGuard = useDiscardGuard(edit !== undefined || chosenTarget !== undefined)
 
+  const shownMeeting = edit?.shownMeeting ?? meeting
+  // Only edited values are held, so scouts who are added to the roster meanwhile are listed.
   const draft = useMemo(
-    () =>
-      editedDraft ?? {
-        shownRecord: meeting.record,
-        values: getInitialWrapUp(source, meeting, blocksThatRan),
-      },
-    [blocksThatRan, editedDraft, meeting, source],
+    () => ({
+      shownRecord: shownMeeting.record,
+      values: { ...getInitialWrapUp(source, shownMeeting, blocksThatRan), ...edit?.values },
+    }),
+    [blocksThatRan, edit, shownMeeting, source],
   )
   const preview = useMemo(() => previewWrapUp(source, meeting, draft), [draft, meeting, source])
   const recipients = preview.dueAwards.map(({ scout }) => scout)
@@ -75,7 +72,7 @@ export function useWrapUp(meeting: ResolvedMeeting): WrapUpForm {
     awardTarget,
     preview,
     setAwardTarget: setChosenTarget,
-    setValues: (values) => setEditedDraft({ ...draft, values: { ...draft.values, ...values } }),
+    setValues: (values) => setEdit({ shownMeeting, values: { ...edit?.values, ...values } }),
     submitForm,
     values: draft.values,
   }

@@ -1,10 +1,10 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import { useTranslation } from 'react-i18next'
 
-import type { PlanMove } from '../../domain/yearPlan/planShift'
+import { listDisplacedMeetings, type PlanMove } from '../../domain/yearPlan/planShift'
 import type { Event } from '../../generated/api'
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
-import { selectEventMeetings } from '../../redux/meetings/meetingSelectors'
+import { selectTables } from '../../redux/planning/planningSelectors'
 import { toastShown } from '../../redux/toast/toastSlice'
 import { selectPlanMoves } from '../../redux/yearPlan/yearPlanSelectors'
 import { movePlansWithUndo } from '../../redux/yearPlan/yearPlanThunks'
@@ -15,7 +15,7 @@ import ModalPlanShift from './ModalPlanShift'
 
 type Props = { event: Event; title?: string }
 
-/** Offers to move the plan of a canceled den meeting, whoever or whatever canceled it. */
+/** Offers to move the plan of a canceled den meeting, or one of two plans at the same time. */
 export default function BannerPlanShift(props: Props): React.ReactElement | null {
   const { event, title } = props
   const { t } = useTranslation()
@@ -23,11 +23,10 @@ export default function BannerPlanShift(props: Props): React.ReactElement | null
   const store = useAppStore()
   const showSheet = useShowSheet()
   const today = useToday()
-  const hasOpenPlan = useAppSelector((state) => {
-    const meetings = selectEventMeetings(state, event.id)
-    return meetings.length > 0 && meetings.every(({ completedAt }) => !completedAt)
-  })
-  if (!event.canceledAt || event.type !== 'den_meeting' || event.isAllDay || !hasOpenPlan) {
+  const hasDisplacedPlan = useAppSelector(
+    (state) => listDisplacedMeetings(selectTables(state), event).length > 0,
+  )
+  if (!hasDisplacedPlan) {
     return null
   }
 
@@ -49,7 +48,7 @@ export default function BannerPlanShift(props: Props): React.ReactElement | null
     <BannerNotice
       action={{ label: t('yearPlan.shift.action'), onPress: previewMoves }}
       icon={CalendarClock}
-      message={t('yearPlan.shift.offer')}
+      message={t(event.canceledAt ? 'yearPlan.shift.offer' : 'yearPlan.shift.overlapOffer')}
       title={title}
       tone="primary"
     />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { formatDate } from '../../domain/time/formatting'
 import { collapseMoves, findMoveWarning, type PlanMove } from '../../domain/yearPlan/planShift'
 import { useAppSelector, useShallowSelector } from '../../redux/hooks'
-import { selectEventMeetings } from '../../redux/meetings/meetingSelectors'
+import { selectMeeting } from '../../redux/meetings/meetingSelectors'
 import { selectRecord, selectTables } from '../../redux/planning/planningSelectors'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
@@ -23,7 +23,7 @@ export default function ModalPlanShift(props: Props): React.ReactElement {
   const lastMove = moves.at(-1)
   const addsEvent = useAppSelector((state) => !selectRecord(state, 'event', lastMove?.target.id))
   const titles = useShallowSelector((state) =>
-    moves.map(({ source }) => selectEventMeetings(state, source.id)[0]?.title),
+    moves.map(({ meetings }) => selectMeeting(state, meetings[0]?.id)?.title),
   )
   const tables = useAppSelector(selectTables)
 

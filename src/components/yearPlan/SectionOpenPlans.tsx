@@ -37,7 +37,7 @@ export default function SectionOpenPlans(props: Props): React.ReactElement | nul
       action={
         <ButtonLink
           label={t('yearPlan.picker.planYear')}
-          onPress={() => navigation.navigate('YearPlanner', { denId: den.id })}
+          onPress={() => navigation.navigate('YearPlanner', { denId: den.id, year })}
         />
       }
       title={t('yearPlan.picker.openPlans', { den: formatDen(den) })}

@@ -105,6 +105,7 @@ const COPY_RULES: {
     publishedAt: 'reset',
     completedAt: 'reset',
     readinessChecks: 'reset',
+    isWrappedUp: 'reset',
     expectedScoutIds: 'reset',
     absentScoutIds: 'reset',
     finishedRequirements: 'reset',

@@ -6,10 +6,6 @@ import { getDenGrade, getScoutGrade, type ProgressSource } from './progressSourc
 
 export type WrapUp = Pick<Meeting, 'absentScoutIds' | 'expectedScoutIds' | 'finishedRequirements'>
 
-export function isWrappedUp({ expectedScoutIds, finishedRequirements }: WrapUp): boolean {
-  return expectedScoutIds.length > 0 || finishedRequirements.length > 0
-}
-
 export function countAttendees({ absentScoutIds, expectedScoutIds }: WrapUp): number {
   return expectedScoutIds.filter((scoutId) => !absentScoutIds.includes(scoutId)).length
 }

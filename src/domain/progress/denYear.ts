@@ -8,7 +8,7 @@ import { findRecords } from '../records/tables'
 import { getNameKey } from '../scouts/names'
 import { addDays, type LocalDate } from '../time/localTime'
 import { type Advancement, listRankAdventures, RANK_ELECTIVE_COUNT } from './advancements'
-import { isOnRoster, isRankCredited, isWrappedUp } from './attendance'
+import { isOnRoster, isRankCredited } from './attendance'
 import { listDenMeetings, listPlannedRequirementIds } from './denMeetings'
 import { getDenGrade, type ProgressSource } from './progressSource'
 import { listRequirements } from './requirements'
@@ -113,7 +113,7 @@ function listDenAdventures(
     ),
     plannedRequirementIds: new Set(
       meetings
-        .filter((meeting) => !isWrappedUp(meeting) && !meeting.event?.canceledAt)
+        .filter((meeting) => !meeting.isWrappedUp && !meeting.event?.canceledAt)
         .flatMap(({ id }) => listPlannedRequirementIds(source.tables, id)),
     ),
     scouts,

@@ -50,6 +50,16 @@ export function listDenOpenWork({ adventures, scouts }: DenYear): OpenWork {
   )
 }
 
+/** Returns what the den finished and no scout has, as when the roster was entered afterward. */
+export function listUncreditedRequirements(denYear: DenYear): AdventureRequirement[] {
+  const { adventures, formerScouts, scouts } = denYear
+  const finishedIds = adventures.flatMap(({ finishedRequirementIds }) => finishedRequirementIds)
+  return resolveRequirements(scouts.length > 0 ? finishedIds : []).filter(
+    (requirement) =>
+      ![...scouts, ...formerScouts].some((progress) => hasRequirement(progress, requirement)),
+  )
+}
+
 function listLackedRequirements(
   progress: ScoutProgress,
   requirements: readonly AdventureRequirement[],

@@ -7,7 +7,7 @@ import { buildUpdate } from '../records/changes'
 import { findRecords, getRecord, listRecords } from '../records/tables'
 import type { LocalDate } from '../time/localTime'
 import { isBadge } from './advancements'
-import { isOnRoster, isRankCredited, isWrappedUp, type WrapUp } from './attendance'
+import { isOnRoster, isRankCredited, type WrapUp } from './attendance'
 import { type AwardedAdventure, listDueAwards, listUnearnedAwards } from './completions'
 import { listPlannedRequirementIds } from './denMeetings'
 import { listOpenWork, type OpenWork } from './makeUps'
@@ -41,7 +41,7 @@ export function needsWrapUp(
   today: LocalDate,
 ): boolean {
   const isOver = meeting.completedAt !== null || meeting.date < today
-  if (!isOver || isWrappedUp(meeting) || meeting.event?.canceledAt) {
+  if (!isOver || meeting.isWrappedUp || meeting.event?.canceledAt) {
     return false
   }
   return (
@@ -63,7 +63,7 @@ export function getInitialWrapUp(
       expectedScoutIds.length > 0
         ? expectedScoutIds
         : listInvitedScouts(source, meeting).map(({ id }) => id),
-    finishedRequirements: isWrappedUp(meeting)
+    finishedRequirements: meeting.isWrappedUp
       ? finishedRequirements
       : resolveDenRequirements(blocksThatRan.flatMap(({ requirements }) => requirements)).map(
           ({ id }) => id,

@@ -249,6 +249,7 @@ export const RECORD_DEFINITIONS = {
       publishedAt: defineNullable(TIMESTAMP),
       completedAt: defineNullable(TIMESTAMP),
       readinessChecks: defineList(TEXT),
+      isWrappedUp: FLAG,
       expectedScoutIds: defineList(ID),
       absentScoutIds: defineList(ID),
       finishedRequirements: defineList(TEXT),

@@ -133,7 +133,7 @@ function listBucket(bucket: Bucket): AnyRecord[] {
 function getBucketIndex(bucket: Bucket, field: string): Map<unknown, AnyRecord[]> {
   const indexes = bucketIndexCache.get(bucket) ?? {}
   bucketIndexCache.set(bucket, indexes)
-  indexes[field] ??= buildIndex(Object.values(bucket), field)
+  indexes[field] ??= buildIndex(listBucket(bucket), field)
   return indexes[field]
 }
 

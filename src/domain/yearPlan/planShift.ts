@@ -5,7 +5,7 @@ import { type AdventurePlan, findPlan } from '../adventures/adventurePlans'
 import type { CalendarEntry } from '../calendar/calendarEntries'
 import { convertToEventTimes, moveToDate } from '../calendar/eventTimes'
 import { getWeekday, listPatternDates } from '../calendar/meetingPattern'
-import { findMostFrequent } from '../collections'
+import { findMostFrequent, groupBy, sortBy } from '../collections'
 import { buildRecord } from '../records/buildRecord'
 import { buildCreate, buildUpdate, type Change, isEmptyUpdate } from '../records/changes'
 import { deriveAvailableId } from '../records/deriveId'
@@ -19,7 +19,7 @@ import { listAttendedEntries } from './yearContext'
 const SEARCH_MONTHS = 12
 
 export type ShiftSource = {
-  /** The calendar of the canceled event's program year, in date order. */
+  /** The calendar of the event's program year, in date order. */
   entries: readonly CalendarEntry[]
   noMeetingDates: readonly NoMeetingDate[]
   packId: string
@@ -28,61 +28,81 @@ export type ShiftSource = {
   today: LocalDate
 }
 
-/** The plans of `source` move to `target`, which is on `date` and may not be saved yet. */
-export type PlanMove = { date: LocalDate; source: Event; target: Event }
+/** `meetings` move from `source` to `target`, which is on `date` and may not be saved yet. */
+export type PlanMove = { date: LocalDate; meetings: Meeting[]; source: Event; target: Event }
 
 /**
- * Moves a canceled den meeting's plans to the den's next date, and each displaced plan to the one
- * after it, as far as the first date without a plan. If there is none, one is added. An event on
- * another weekday or in another place keeps its plan, as does one that prepares for the derby.
+ * Returns the plans that need another date: all of a canceled den meeting, or one of two that a den
+ * has at the same time.
  */
-export function listPlanMoves(shiftSource: ShiftSource, canceledEvent: Event): PlanMove[] {
+export function listDisplacedMeetings(tables: Tables, event: Event): Meeting[] {
+  const meetings = sortBy(
+    listMeetings(tables, event),
+    ({ title }) => title,
+    ({ id }) => id,
+  )
+  if (
+    event.type !== 'den_meeting' ||
+    event.isAllDay ||
+    meetings.some(({ completedAt }) => completedAt)
+  ) {
+    return []
+  }
+  if (event.canceledAt) {
+    return meetings
+  }
+  const groups = groupBy(meetings, ({ startOffsetMinutes }) => startOffsetMinutes)
+  const overlappingMeetings = [...groups.values()].find((group) => group.length > 1) ?? []
+  return event.denIds.length === 1 ? overlappingMeetings.slice(-1) : []
+}
+
+/**
+ * Moves the event's displaced plans to the den's next date, and each later plan to the one after it,
+ * as far as the first date without a plan. If there is none, one is added. An event on another
+ * weekday or in another place keeps its plan, as does one that prepares for the derby.
+ */
+export function listPlanMoves(shiftSource: ShiftSource, event: Event): PlanMove[] {
   const { tables, today } = shiftSource
-  const usualEntries = listUsualEntries(shiftSource.entries, canceledEvent)
+  const usualEntries = listUsualEntries(shiftSource.entries, event)
   const moves: PlanMove[] = []
-  let source = canceledEvent
+  let origin = { meetings: listDisplacedMeetings(tables, event), source: event }
   for (const { id, startDate: date } of usualEntries) {
     const target = getRecord(tables, 'event', id)
-    if (
-      target &&
-      target.start > canceledEvent.start &&
-      date >= today &&
-      isMovable(tables, target)
-    ) {
-      moves.push({ date, source, target })
-      source = target
-      if (listMeetings(tables, target).length === 0) {
+    if (target && target.start > event.start && date >= today && isMovable(tables, target)) {
+      moves.push({ ...origin, date, target })
+      origin = { meetings: listMeetings(tables, target), source: target }
+      if (origin.meetings.length === 0) {
         return moves
       }
     }
   }
-  const added = buildAddedEvent(shiftSource, usualEntries, canceledEvent)
-  return added ? [...moves, { ...added, source }] : []
+  const added = buildAddedEvent(shiftSource, usualEntries, event)
+  return added ? [...moves, { ...origin, ...added }] : []
 }
 
 /** Returns the single move from the first source to the last target, which displaces nothing. */
 export function collapseMoves(moves: readonly PlanMove[]): PlanMove[] {
   const [firstMove] = moves
   const lastMove = moves.at(-1)
-  return firstMove && lastMove ? [{ ...lastMove, source: firstMove.source }] : []
+  return firstMove && lastMove
+    ? [{ ...firstMove, date: lastMove.date, target: lastMove.target }]
+    : []
 }
 
 export function findMoveWarning(
   tables: Tables,
-  { date, source }: PlanMove,
+  { date, meetings }: PlanMove,
 ): SeasonWarning | undefined {
-  return findSeasonWarning(findSeason(tables, source), date)
+  return findSeasonWarning(findSeason(tables, meetings), date)
 }
 
 /** An event's title often names its plan, so it moves too. Dates and RSVPs stay. */
 export function buildMoveChanges(tables: Tables, moves: readonly PlanMove[]): Change[] {
-  const changes = moves.flatMap(({ source, target }) => [
+  const changes = moves.flatMap(({ meetings, source, target }) => [
     getRecord(tables, 'event', target.id)
       ? buildUpdate('event', target, { title: source.title })
       : buildCreate('event', { ...target, title: source.title }),
-    ...listMeetings(tables, source).map((meeting) =>
-      buildUpdate('meeting', meeting, { eventId: target.id }),
-    ),
+    ...meetings.map((meeting) => buildUpdate('meeting', meeting, { eventId: target.id })),
   ])
   return changes.filter((change) => !isEmptyUpdate(change))
 }
@@ -103,16 +123,17 @@ function listUsualEntries(
 }
 
 function isMovable(tables: Tables, event: Event): boolean {
+  const meetings = listMeetings(tables, event)
   return (
     !event.canceledAt &&
-    !listMeetings(tables, event).some(({ completedAt }) => completedAt) &&
-    findSeason(tables, event) !== 'derby'
+    !meetings.some(({ completedAt }) => completedAt) &&
+    findSeason(tables, meetings) !== 'derby'
   )
 }
 
-/** Returns the season of the built-in plan that the event's blocks came from. */
-function findSeason(tables: Tables, event: Event): AdventurePlan['season'] {
-  return listMeetings(tables, event)
+/** Returns the season of the built-in plan that the blocks of `meetings` came from. */
+function findSeason(tables: Tables, meetings: readonly Meeting[]): AdventurePlan['season'] {
+  return meetings
     .flatMap(({ id }) => findRecords(tables, 'block', 'meetingId', id))
     .map(({ libraryItemId }) => findPlan(libraryItemId)?.season)
     .find(Boolean)
@@ -121,8 +142,8 @@ function findSeason(tables: Tables, event: Event): AdventurePlan['season'] {
 function buildAddedEvent(
   { entries, noMeetingDates, packId, tables, timeZone, today }: ShiftSource,
   usualEntries: readonly CalendarEntry[],
-  { denIds, id: canceledId, seriesId, title, type }: Event,
-): Omit<PlanMove, 'source'> | undefined {
+  { denIds, id: sourceId, seriesId, title, type }: Event,
+): Pick<PlanMove, 'date' | 'target'> | undefined {
   const lastEntry = usualEntries.at(-1)
   const pattern = inferDenPattern(usualEntries.map(({ startDate }) => startDate))
   if (!lastEntry) {
@@ -136,7 +157,7 @@ function buildAddedEvent(
   if (!date) {
     return undefined
   }
-  const id = deriveAvailableId(packId, ['replacementEvent', canceledId], (eventId) =>
+  const id = deriveAvailableId(packId, ['replacementEvent', sourceId], (eventId) =>
     Boolean(getRecord(tables, 'event', eventId)),
   )
   const times = convertToEventTimes(moveToDate(lastEntry, date), timeZone)

@@ -3,7 +3,6 @@ import { convertToEventTimes } from '../calendar/eventTimes'
 import { convertPlanToItem } from '../library/adventurePlanItems'
 import { buildMeetingCopy } from '../library/copying'
 import { convertToStoredDetails } from '../meetings/meetingDetails'
-import { deriveMeetingEventId } from '../meetings/publishing'
 import { buildRecord } from '../records/buildRecord'
 import { buildCreate, type Change } from '../records/changes'
 import { deriveAvailableId, deriveId } from '../records/deriveId'
@@ -22,22 +21,42 @@ type YearTarget = {
 }
 
 /**
- * Creates the plan's meeting and blocks, and its event if the slot has none. Every id derives from
- * the den and the plan, so two leaders create one year even if they chose different dates.
+ * Creates each plan's meeting and blocks, and its event if the slot has none. A meeting's id derives
+ * from its plan, and an event's from its index in the year. Two leaders who are offline therefore
+ * create one set of events, even with different dates or electives.
  */
-export function buildPlanChanges(scheduledPlan: ScheduledPlan, target: YearTarget): Change[] {
-  const { part, slot } = scheduledPlan
+export function buildYearChanges(plans: readonly ScheduledPlan[], target: YearTarget): Change[] {
+  const { denId, packId, tables, year } = target
+  const newEventIds = new Set<string>()
+  return plans.flatMap((plan) => {
+    const existingEvent = plan.slot.eventId && getRecord(tables, 'event', plan.slot.eventId)
+    if (existingEvent) {
+      return buildMeetingChanges(plan, existingEvent, target)
+    }
+    const id = deriveAvailableId(
+      packId,
+      ['denYearEvent', denId, year, plan.isMeetingNight ? null : plan.part.plan.id],
+      (eventId) => newEventIds.has(eventId) || Boolean(getRecord(tables, 'event', eventId)),
+    )
+    newEventIds.add(id)
+    const event = buildPlanEvent(plan, id, target)
+    return [buildCreate('event', event), ...buildMeetingChanges(plan, event, target)]
+  })
+}
+
+function buildMeetingChanges(
+  { part, slot }: ScheduledPlan,
+  event: Event,
+  target: YearTarget,
+): Change[] {
   const { denId, packId, tables, timeZone } = target
   const item = convertPlanToItem(part.adventure, part.plan)
   const { blocks, notes } = buildMeetingCopy(item)
   const meetingId = deriveAvailableId(packId, ['denPlan', denId, item.id], (id) =>
     Boolean(getRecord(tables, 'meeting', id)),
   )
-  const existingEvent = slot.eventId ? getRecord(tables, 'event', slot.eventId) : undefined
-  const event = existingEvent ?? buildPlanEvent(scheduledPlan, meetingId, target)
   const details = convertToStoredDetails({ ...slot, title: item.title }, event, timeZone)
   return [
-    ...(existingEvent ? [] : [buildCreate('event', event)]),
     buildCreate('meeting', { ...details, id: meetingId, notes }),
     ...blocks.map((block, order) => {
       const id = deriveId(packId, 'planBlock', meetingId, order)
@@ -46,18 +65,14 @@ export function buildPlanChanges(scheduledPlan: ScheduledPlan, target: YearTarge
   ]
 }
 
-function buildPlanEvent(
-  scheduledPlan: ScheduledPlan,
-  meetingId: string,
-  target: YearTarget,
-): Event {
-  const { denId, eventTitle, packId, tables, timeZone, year } = target
+function buildPlanEvent(scheduledPlan: ScheduledPlan, id: string, target: YearTarget): Event {
+  const { denId, eventTitle, packId, timeZone, year } = target
   const { plan } = scheduledPlan.part
   const values = {
     ...convertToEventTimes(calculatePlanTimes(scheduledPlan), timeZone),
     denIds: [denId],
     location: scheduledPlan.slot.location.trim(),
-    id: deriveMeetingEventId(packId, meetingId, (id) => Boolean(getRecord(tables, 'event', id))),
+    id,
   }
   if (!scheduledPlan.isMeetingNight) {
     const type = isOvernight(plan) ? 'campout' : 'other'

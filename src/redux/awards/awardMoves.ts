@@ -11,11 +11,8 @@ import { selectTimeZone } from '../packs/packSelectors'
 import { saveWithUndo } from '../planning/planningThunks'
 import { selectProgressSource } from '../progress/progressSelectors'
 import type { AppThunk } from '../types'
-import {
-  selectDefaultAwardTarget,
-  selectMeetingAwards,
-  selectPendingAwards,
-} from './awardSelectors'
+import { selectMeetingAwards, selectPendingAwards } from './awardSelectors'
+import { buildTargetCreates, selectDefaultAwardTarget } from './awardTargets'
 import { checkAwardLimit } from './awardThunks'
 
 /**
@@ -47,7 +44,8 @@ export function moveAwards(
         date: formatDate(target.date, 'monthDay'),
         title: target.title,
       })
-      dispatch(saveWithUndo([...changes, ...otherChanges], message))
+      const targetCreates = buildTargetCreates(progressSource.tables, target)
+      dispatch(saveWithUndo([...targetCreates, ...changes, ...otherChanges], message))
     }
   }
 }

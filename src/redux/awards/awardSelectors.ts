@@ -1,5 +1,4 @@
 import type { ScoutAwards } from '../../domain/awards/awardList'
-import { isUpcomingMeeting, type ResolvedMeeting } from '../../domain/meetings/meeting'
 import { addDays, type LocalDate } from '../../domain/time/localTime'
 import type { AwardItem } from '../../generated/api'
 import { selectMeetings } from '../meetings/meetingSelectors'
@@ -75,46 +74,4 @@ export function selectAwardsNearDate(state: RootState, date: LocalDate): AwardIt
   return selectMeetings(state)
     .filter((meeting) => meeting.date >= firstDate && meeting.date <= lastDate)
     .flatMap(({ id }) => selectMeetingAwards(state, id))
-}
-
-/** Returns the meetings to which `awards` can move: the default first, then in date order. */
-export function selectCarryOverTargets(
-  state: RootState,
-  source: ResolvedMeeting,
-  today: LocalDate,
-  awards: readonly AwardItem[] = selectPendingAwards(state, source.id),
-): ResolvedMeeting[] {
-  const meetings = selectLaterMeetings(state, source, today)
-  const preferred = selectDefaultAwardTarget(state, source, today, awards)
-  return preferred ? [preferred, ...meetings.filter((meeting) => meeting !== preferred)] : meetings
-}
-
-/** Returns the earliest later meeting that includes the den of every recipient of `awards`. */
-export function selectDefaultAwardTarget(
-  state: RootState,
-  source: ResolvedMeeting,
-  today: LocalDate,
-  awards: readonly AwardItem[],
-): ResolvedMeeting | undefined {
-  const recipientDenIds = awards.map(
-    ({ scoutId }) => selectRecord(state, 'scout', scoutId)?.denId ?? '',
-  )
-  return selectLaterMeetings(state, source, today).find(({ event }) => {
-    const denIds = event?.denIds ?? []
-    return denIds.length === 0 || recipientDenIds.every((denId) => denIds.includes(denId))
-  })
-}
-
-function selectLaterMeetings(
-  state: RootState,
-  source: ResolvedMeeting,
-  today: LocalDate,
-): ResolvedMeeting[] {
-  return selectMeetings(state).filter(
-    (meeting) =>
-      meeting.id !== source.id &&
-      meeting.date >= source.date &&
-      isUpcomingMeeting(meeting, today) &&
-      !meeting.event?.canceledAt,
-  )
 }

@@ -20,12 +20,8 @@ import { saveChanges } from '../planning/planningThunks'
 import { selectRoster, selectScouts } from '../scouts/scoutSelectors'
 import { addScouts } from '../scouts/scoutThunks'
 import { moveAwards } from './awardMoves'
-import {
-  selectAwardsNearDate,
-  selectCarryOverTargets,
-  selectMeetingAwards,
-  selectPendingAwards,
-} from './awardSelectors'
+import { selectAwardsNearDate, selectMeetingAwards, selectPendingAwards } from './awardSelectors'
+import { selectCarryOverTargets } from './awardTargets'
 import { addAward, importAwards, setAwardsGiven } from './awardThunks'
 
 const meeting = buildMeeting()

@@ -8,6 +8,7 @@ import { saveChanges } from '../planning/planningThunks'
 import { selectProgressSource } from '../progress/progressSelectors'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
+import { buildTargetCreates } from './awardTargets'
 import { checkAwardLimit } from './awardThunks'
 
 /** The meeting whose list gets the awards, and whether they were already handed out there. */
@@ -28,7 +29,7 @@ export function addEarnedAwards(
     const changes = entries.map(({ adventure, scout }) =>
       buildAdvancementAward(source, adventure, { ...values, scoutId: scout.id }),
     )
-    dispatch(saveChanges(changes))
+    dispatch(saveChanges([...buildTargetCreates(source.tables, meeting), ...changes]))
     const key = isGiven ? 'progress.awards.givenToast' : 'progress.awards.addedToast'
     dispatch(toastShown(i18n.t(key, { count: entries.length, title: meeting.title })))
   }

@@ -1,16 +1,22 @@
 import { createSelector } from '@reduxjs/toolkit'
 
+import { findLowerBound } from '../../domain/collections'
 import { listDens } from '../../domain/dens/denDirectory'
-import type { LocalDate } from '../../domain/time/localTime'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import { needsWrapUp } from '../../domain/progress/wrapUp'
+import { addDays, type LocalDate } from '../../domain/time/localTime'
 import { selectDenDirectory } from '../dens/denSelectors'
 import { selectMeetings } from '../meetings/meetingSelectors'
 import { selectActiveMembership, selectActivePackId } from '../packs/packSelectors'
 import { selectIsFirstPullPending, selectRecords } from '../planning/planningSelectors'
+import { selectProgressSource } from '../progress/progressSelectors'
 import { selectPackResponses } from '../responses/responseSelectors'
 import type { RootState } from '../types'
 
 // Someone who plans for more dens than this leads the pack, not a den.
 const MAX_INFERRED_DEN_COUNT = 2
+// After this, only the den's page has the reminder.
+const WRAP_UP_REMINDER_DAYS = 14
 const SETUP_STEPS = ['calendar', 'scouts', 'families', 'library'] as const
 export type SetupStep = (typeof SETUP_STEPS)[number]
 
@@ -45,3 +51,24 @@ export const selectOwnDenIds = createSelector(
     return membership || dens.length <= MAX_INFERRED_DEN_COUNT ? dens.map(({ id }) => id) : []
   },
 )
+
+/** Returns the dens with chosen adventures, if they are few enough to be one leader's own. */
+export function selectPlannedDenIds(state: RootState): string[] {
+  const denIds = new Set(selectRecords(state, 'denAdventure').map(({ denId }) => denId))
+  return denIds.size <= MAX_INFERRED_DEN_COUNT ? [...denIds] : []
+}
+
+/** Returns the den's latest recent meeting that needs a wrap-up. */
+export function selectMeetingToWrapUp(
+  state: RootState,
+  denId: string,
+  today: LocalDate,
+): ResolvedMeeting | undefined {
+  const meetings = selectMeetings(state)
+  const firstDate = addDays(today, -WRAP_UP_REMINDER_DAYS)
+  return meetings
+    .slice(findLowerBound(meetings, ({ date }) => date < firstDate))
+    .filter(({ event }) => event?.denIds.includes(denId))
+    .filter((meeting) => needsWrapUp(selectProgressSource(state), meeting, today))
+    .at(-1)
+}

@@ -58,6 +58,14 @@ export function selectIsWholeEvent(state: RootState, { event }: ResolvedMeeting)
   )
 }
 
+/** Returns the event's meeting if it is all of the event and has no blocks. */
+export function selectEmptyMeeting(state: RootState, eventId: string): ResolvedMeeting | undefined {
+  return selectEventMeetings(state, eventId).find(
+    (meeting) =>
+      selectIsWholeEvent(state, meeting) && selectMeetingBlocks(state, meeting.id).length === 0,
+  )
+}
+
 /** Follows one of this phone's own meetings into the active pack, where it has another id. */
 export function selectCurrentMeetingId(state: RootState, meetingId: string): string {
   const packId = selectActivePackId(state)

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid'
 
 import { buildEventDeletes } from '../../domain/calendar/eventEdits'
+import { joinParagraphs, truncateNotes } from '../../domain/library/copying'
 import { MAX_BLOCKS_PER_MEETING } from '../../domain/limits'
 import { type BlockDraft, convertToTemplateBlock } from '../../domain/meetings/blocks'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
@@ -10,7 +11,6 @@ import {
   type MeetingDetails,
 } from '../../domain/meetings/meetingDetails'
 import { buildEndRetention } from '../../domain/meetings/publishing'
-import { buildRecord } from '../../domain/records/buildRecord'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../../domain/records/changes'
 import { i18n } from '../../global/translations/i18n'
 import { selectTimeZone } from '../packs/packSelectors'
@@ -18,24 +18,27 @@ import { selectRecord, selectTables } from '../planning/planningSelectors'
 import { saveChanges, saveWithUndo } from '../planning/planningThunks'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
-import { selectMeeting, selectMeetingBlocks } from './meetingSelectors'
+import { selectEmptyMeeting, selectMeeting, selectMeetingBlocks } from './meetingSelectors'
 
-/** Returns the new meeting's id. */
+/**
+ * Returns the meeting's id. If the event consists of one meeting without blocks, such as one that
+ * only holds awards, that meeting is filled instead.
+ */
 export function createMeeting(
   details: MeetingDetails & { notes?: string },
   blocks: readonly BlockDraft[],
 ): AppThunk<string> {
   return (dispatch, getState) => {
     const event = selectRecord(getState(), 'event', details.eventId)
-    const meeting = buildRecord('meeting', {
-      ...convertToStoredDetails(details, event, selectTimeZone(getState())),
-      id: createUuid(),
-      notes: details.notes,
-    })
-    dispatch(
-      saveChanges([buildCreate('meeting', meeting), ...buildBlockCreates(meeting.id, blocks, 0)]),
-    )
-    return meeting.id
+    const storedDetails = convertToStoredDetails(details, event, selectTimeZone(getState()))
+    const emptyMeeting = event && selectEmptyMeeting(getState(), event.id)
+    const id = emptyMeeting?.id ?? createUuid()
+    const notes = truncateNotes(joinParagraphs(emptyMeeting?.notes ?? '', details.notes ?? ''))
+    const change = emptyMeeting
+      ? buildUpdate('meeting', emptyMeeting.record, { ...storedDetails, notes })
+      : buildCreate('meeting', { ...storedDetails, id, notes })
+    dispatch(saveChanges([change, ...buildBlockCreates(id, blocks, 0)]))
+    return id
   }
 }
 

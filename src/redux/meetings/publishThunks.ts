@@ -32,11 +32,19 @@ export function publishMeeting(meetingId: string, choice: EventChoice = {}): App
       ...(!meeting.event && convertToStoredDetails(meeting, event, timeZone)),
       publishedAt: new Date().toISOString(),
     })
-    dispatch(
-      saveChanges(
-        existingEvent ? [update] : [buildCreate('event', event), update],
-      ),
-    )
+    dispatch(saveChanges(existingEvent ? [update] : [buildCreate('event', event), update]))
+  }
+}
+
+/** Publishes meetings that have an event in one edit, so that families get one notification. */
+export function publishMeetings(meetingIds: readonly string[]): AppThunk {
+  return (dispatch, getState) => {
+    const publishedAt = new Date().toISOString()
+    const changes = meetingIds
+      .flatMap((id) => selectRecord(getState(), 'meeting', id) ?? [])
+      .filter((meeting) => meeting.eventId && !meeting.publishedAt)
+      .map((meeting) => buildUpdate('meeting', meeting, { publishedAt }))
+    dispatch(saveChanges(changes))
   }
 }
 

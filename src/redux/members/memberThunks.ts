@@ -2,6 +2,7 @@ import type { HttpClient } from '../../api/httpClient'
 import type { MemberKey } from '../../api/members'
 import * as membersApi from '../../api/members'
 import type { HouseholdDen, PositionInputRequest, Role } from '../../generated/api'
+import { selectActiveMembership } from '../packs/packSelectors'
 import { refreshMemberships } from '../packs/packThunks'
 import { syncPack } from '../sync/syncPack'
 import type { AppThunk } from '../types'
@@ -19,6 +20,18 @@ export function updateHouseholdDens(key: MemberKey, dens: HouseholdDen[]): Membe
 
 export function updateMemberPosition(key: MemberKey, position: PositionInputRequest): MemberThunk {
   return sendMemberChange(key, (http) => membersApi.updateMemberPosition(http, key, position))
+}
+
+/** Makes a user who leads no den the leader of `ledDenIds`, in the background. */
+export function setInitialLedDens(ledDenIds: string[]): MemberThunk {
+  return async (dispatch, getState, { tasks }) => {
+    const membership = selectActiveMembership(getState())
+    if (membership?.ledDenIds.length === 0 && ledDenIds.length > 0) {
+      const { id: memberId, pack, title } = membership
+      const request = updateMemberPosition({ memberId, packId: pack.id }, { ledDenIds, title })
+      await tasks.runTask('ledDens', () => dispatch(sendAfterSync(pack.id, request)))
+    }
+  }
 }
 
 /** Sends the pack's outbox before `request`, which may refer to a den that was just added. */

@@ -1,25 +1,12 @@
 import { findLowerBound } from '../../domain/collections'
-import { findDen } from '../../domain/dens/denDirectory'
 import { compareMeetings, type ResolvedMeeting } from '../../domain/meetings/meeting'
-import { isOnRoster } from '../../domain/progress/attendance'
-import { selectDenDirectory } from '../dens/denSelectors'
+import { listInvitedScouts } from '../../domain/progress/wrapUp'
 import { selectMeetings } from '../meetings/meetingSelectors'
-import { selectRecords } from '../planning/planningSelectors'
+import { selectProgressSource } from '../progress/progressSelectors'
 import type { RootState } from '../types'
 
-/** Counts the scouts of the meeting's dens, or of the pack if it has none. */
-export function selectMeetingScoutCount(
-  state: RootState,
-  { date, event }: ResolvedMeeting,
-): number {
-  const directory = selectDenDirectory(state)
-  const isInvited = (denId: string | null): boolean =>
-    event?.denIds.length
-      ? denId !== null && event.denIds.includes(denId)
-      : findDen(directory, denId, date)?.status !== 'ended'
-  return selectRecords(state, 'scout').filter(
-    (scout) => isOnRoster(scout, date) && isInvited(scout.denId),
-  ).length
+export function selectMeetingScoutCount(state: RootState, meeting: ResolvedMeeting): number {
+  return listInvitedScouts(selectProgressSource(state), meeting).length
 }
 
 /** Returns the later meetings for the same dens that are neither done nor canceled. */

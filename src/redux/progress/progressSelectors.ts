@@ -1,14 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import { findLowerBound } from '../../domain/collections'
 import type { Rank } from '../../domain/dens/ranks'
-import { isUpcomingMeeting, type ResolvedMeeting } from '../../domain/meetings/meeting'
 import { type DenYear, deriveDenYear } from '../../domain/progress/denYear'
 import type { ProgressSource } from '../../domain/progress/progressSource'
 import { deriveScoutProgress, type ScoutProgress } from '../../domain/progress/scoutProgress'
 import { getRecord } from '../../domain/records/tables'
-import type { LocalDate } from '../../domain/time/localTime'
-import type { Scout } from '../../generated/api'
 import { selectDenDirectory } from '../dens/denSelectors'
 import { selectMeetings } from '../meetings/meetingSelectors'
 import { selectTimeZone } from '../packs/packSelectors'
@@ -55,25 +51,4 @@ export function selectProgressOfScouts(
   rank: Rank,
 ): ScoutProgress[] {
   return scoutIds.flatMap((scoutId) => selectScoutProgress(state, scoutId, rank) ?? [])
-}
-
-/**
- * Returns the upcoming meetings that all of `scouts` attend: the next pack night, then the others in
- * date order. It returns a new array on each call, so use it with useShallowSelector.
- */
-export function selectAwardMeetings(
-  state: RootState,
-  scouts: readonly Scout[],
-  today: LocalDate,
-): ResolvedMeeting[] {
-  const allMeetings = selectMeetings(state)
-  const meetings = allMeetings
-    .slice(findLowerBound(allMeetings, ({ date }) => date < today))
-    .filter((meeting) => isUpcomingMeeting(meeting, today) && !meeting.event?.canceledAt)
-    .filter(
-      ({ event }) =>
-        !event?.denIds.length || scouts.every(({ denId }) => denId && event.denIds.includes(denId)),
-    )
-  const packNight = meetings.find(({ event }) => event?.type === 'pack_night')
-  return packNight ? [packNight, ...meetings.filter((meeting) => meeting !== packNight)] : meetings
 }

@@ -18,7 +18,9 @@ import { selectProgressSource, selectScoutProgress } from './progressSelectors'
 /** Stores who came and what they finished, and marks the meeting as done. */
 export function saveWrapUp({ shownRecord, values }: WrapUpDraft): AppThunk {
   const completedAt = shownRecord.completedAt ?? new Date().toISOString()
-  return saveChanges([buildUpdate('meeting', shownRecord, { ...values, completedAt })])
+  return saveChanges([
+    buildUpdate('meeting', shownRecord, { ...values, completedAt, isWrappedUp: true }),
+  ])
 }
 
 /** Credits work done outside meetings to those of the scouts who lack it. */

@@ -20,18 +20,11 @@ export const selectYearContext = createSelector(
 )
 
 /** It is not memoized, so call it from an event handler. */
-export function selectPlanMoves(
-  state: RootState,
-  canceledEvent: Event,
-  today: LocalDate,
-): PlanMove[] {
+export function selectPlanMoves(state: RootState, event: Event, today: LocalDate): PlanMove[] {
   const { id: packId, timeZone, yearStartMonth } = selectPackProfile(state)
-  const year = getProgramYear(
-    convertToLocalTimes(canceledEvent, timeZone).startDate,
-    yearStartMonth,
-  )
+  const year = getProgramYear(convertToLocalTimes(event, timeZone).startDate, yearStartMonth)
   const entries = listYearEntries(selectCalendarEntries(state), year, yearStartMonth)
   const noMeetingDates = selectNoMeetingDates(state)
   const tables = selectTables(state)
-  return listPlanMoves({ entries, noMeetingDates, packId, tables, timeZone, today }, canceledEvent)
+  return listPlanMoves({ entries, noMeetingDates, packId, tables, timeZone, today }, event)
 }

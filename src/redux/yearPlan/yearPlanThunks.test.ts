@@ -2,10 +2,16 @@ import { openSyncedPack } from '../../../test/support/sync/openSyncedPack'
 import { openTestStore } from '../../../test/support/testStore'
 import { createDenPlanner, PLANNED_YEAR, PLANNING_DATE } from '../../../test/support/yearPlans'
 import { buildDelete, buildUpdate } from '../../domain/records/changes'
-import { collapseMoves, findMoveWarning } from '../../domain/yearPlan/planShift'
+import {
+  collapseMoves,
+  findMoveWarning,
+  listDisplacedMeetings,
+} from '../../domain/yearPlan/planShift'
+import { listElectiveChoices } from '../../domain/yearPlan/yearSettings'
 import { selectUnplannedEntries } from '../calendar/calendarSelectors'
 import { cancelEvent } from '../calendar/calendarThunks'
 import { selectOwnDenIds } from '../home/homeSelectors'
+import { selectMeetings } from '../meetings/meetingSelectors'
 import { selectRecords, selectTables } from '../planning/planningSelectors'
 import { editUndone } from '../planning/planningSlice'
 import { saveChanges } from '../planning/planningThunks'
@@ -128,6 +134,41 @@ describe('two leaders who plan offline', () => {
       Array(WOLF_PLAN_COUNT).fill('field_conflict'),
     )
   })
+
+  describe('with different electives', () => {
+    let device
+
+    function listDates() {
+      return selectMeetings(device.store.getState()).map(({ date }) => date)
+    }
+
+    function findOverbookedEvent() {
+      const state = device.store.getState()
+      return selectMeetings(state)
+        .map(({ event }) => event)
+        .find((event) => listDisplacedMeetings(selectTables(state), event).length > 0)
+    }
+
+    beforeEach(async () => {
+      const { context, settings } = planner.buildDraft()
+      const otherElectives = listElectiveChoices(context, settings.electiveIds)
+      device = await planOnTwoDevices({ electiveIds: otherElectives.map(({ id }) => id) })
+    })
+
+    test('make one event for each date', () => {
+      expect(device.listRecords('event')).toHaveLength(new Set(listDates()).size)
+    })
+
+    test('can give each plan a date of its own', () => {
+      for (let event = findOverbookedEvent(); event; event = findOverbookedEvent()) {
+        const moves = selectPlanMoves(device.store.getState(), event, PLANNING_DATE)
+        expect(moves).not.toEqual([])
+        device.store.dispatch(movePlansWithUndo(moves))
+      }
+
+      expect(listDates()).toEqual([...new Set(listDates())])
+    })
+  })
 })
 
 describe('after a cancellation', () => {
@@ -136,7 +177,7 @@ describe('after a cancellation', () => {
   function cancelMeeting(index) {
     const { event } = meetings[index]
     store.dispatch(cancelEvent(event, 'Snow'))
-    return selectPlanMoves(store.getState(), event, PLANNING_DATE)
+    return selectPlanMoves(store.getState(), planner.listMeetings()[index].event, PLANNING_DATE)
   }
 
   /** Returns the current dates of the last three meetings that were planned. */

@@ -1,12 +1,12 @@
 import type { LocalDate } from '../../domain/time/localTime'
 import { buildMoveChanges, type PlanMove } from '../../domain/yearPlan/planShift'
 import type { YearSchedule } from '../../domain/yearPlan/scheduleYear'
-import { buildPlanChanges } from '../../domain/yearPlan/yearChanges'
+import { buildYearChanges } from '../../domain/yearPlan/yearChanges'
 import type { YearContext } from '../../domain/yearPlan/yearContext'
 import type { YearSettings } from '../../domain/yearPlan/yearSettings'
 import { i18n } from '../../global/translations/i18n'
 import { selectPackProfile } from '../packs/packSelectors'
-import { selectRecordsBy, selectTables } from '../planning/planningSelectors'
+import { selectRecord, selectTables } from '../planning/planningSelectors'
 import { saveChanges, saveWithUndo } from '../planning/planningThunks'
 import { chooseElectives, markAdventuresFinished } from '../progress/progressThunks'
 import type { AppThunk } from '../types'
@@ -29,20 +29,19 @@ export function saveYear(draft: YearDraft, eventTitle: string): AppThunk {
     const { id: packId, timeZone } = selectPackProfile(state)
     const target = { denId, eventTitle, packId, tables: selectTables(state), timeZone, year }
     const openPlans = selectYearContext(state, denId, year)?.openParts.map(({ plan }) => plan)
-    const changes = schedule.plans
-      .filter(({ part }) => openPlans?.includes(part.plan))
-      .flatMap((plan) => buildPlanChanges(plan, target))
-    dispatch(saveChanges(changes))
+    const plans = schedule.plans.filter(({ part }) => openPlans?.includes(part.plan))
+    dispatch(saveChanges(buildYearChanges(plans, target)))
     dispatch(chooseElectives(denId, settings.electiveIds))
     dispatch(markAdventuresFinished(denId, settings.finishedAdventureIds, today))
   }
 }
 
-/** Does nothing if the canceled event's plans have been moved since `moves` was listed. */
+/** Does nothing if the first plan has been moved since `moves` was listed. */
 export function movePlansWithUndo(moves: readonly PlanMove[]): AppThunk {
   return (dispatch, getState) => {
-    const canceledId = moves[0]?.source.id
-    if (canceledId && selectRecordsBy(getState(), 'meeting', 'eventId', canceledId).length > 0) {
+    const [move] = moves
+    const meeting = selectRecord(getState(), 'meeting', move?.meetings[0]?.id)
+    if (meeting && meeting.eventId === move?.source.id) {
       const changes = buildMoveChanges(selectTables(getState()), moves)
       dispatch(saveWithUndo(changes, i18n.t('yearPlan.shift.moved', { count: moves.length })))
     }

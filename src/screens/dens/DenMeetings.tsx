@@ -33,7 +33,7 @@ export default function DenMeetings(props: Props): React.ReactElement {
   }))
   return (
     <ScreenLayout
-      footer={rank && lastDate >= today && <ButtonPlanYear denId={den.id} />}
+      footer={rank && lastDate >= today && <ButtonPlanYear denId={den.id} year={year} />}
       title={joinDetails(formatDen(den), formatProgramYear(year))}>
       <ListGrouped
         ListEmptyComponent={

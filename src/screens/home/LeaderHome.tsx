@@ -17,16 +17,19 @@ import ButtonNotifications from '../../components/notifications/ButtonNotificati
 import SectionNextYear from '../../components/packYear/SectionNextYear'
 import ButtonSafety from '../../components/safety/ButtonSafety'
 import { useAppSelector } from '../../redux/hooks'
+import { selectActiveMembership } from '../../redux/packs/packSelectors'
 import { selectIsFirstPullPending, selectRecords } from '../../redux/planning/planningSelectors'
 
 export default function LeaderHome(): React.ReactElement {
   const { isRunning, meeting, ownDens } = useHomeMeetings()
-  const counts = useHomeCounts(meeting?.id)
+  const shownMeetings = [meeting, ...ownDens.map((den) => den.meeting)].flatMap(
+    (shown) => shown ?? [],
+  )
+  const counts = useHomeCounts(shownMeetings[0]?.id)
   const isFirstPullPending = useAppSelector(selectIsFirstPullPending)
   const hasEvents = useAppSelector((state) => selectRecords(state, 'event').length > 0)
-  const shownEventIds = [meeting, ...ownDens.map((den) => den.meeting)].flatMap(
-    (shown) => shown?.eventId ?? [],
-  )
+  const role = useAppSelector((state) => selectActiveMembership(state)?.role)
+  const plansForPack = ownDens.length === 0 || role === 'leader'
   const meetingSections = (
     <>
       {isRunning && <SectionNextMeeting isRunning meeting={meeting} />}
@@ -51,17 +54,17 @@ export default function LeaderHome(): React.ReactElement {
     <HomeLayout actions={actions} card={counts.length > 0 && <RowHomeCounts counts={counts} />}>
       <SectionWhoKnows />
       {isFirstPullPending && !meeting ? <StateNotDownloaded /> : meetingSections}
+      <SectionAdmissions />
+      <BannerImportReview />
       {hasEvents && (
         <SectionNextEvent
           denIds={ownDens.map(({ denId }) => denId)}
-          shownEventIds={shownEventIds}
+          shownMeetings={shownMeetings}
         />
       )}
       {hasEvents && <SectionReachFamilies />}
-      <BannerImportReview />
-      <SectionAdmissions />
       <SectionUnread />
-      <SectionNextYear />
+      {plansForPack && <SectionNextYear />}
       <SectionSetup />
     </HomeLayout>
   )

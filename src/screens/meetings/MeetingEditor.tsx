@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import Printer from 'lucide-react-native/icons/printer'
 import Share from 'lucide-react-native/icons/share'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -112,7 +113,18 @@ export default function MeetingEditor(props: Props): React.ReactElement {
       }
       footer={
         <>
-          <ButtonPublish meeting={meeting} />
+          {meeting.publishedAt ? (
+            <ButtonAction
+              flexGrow
+              icon={Printer}
+              isCompact
+              label={t('printing.agenda.action')}
+              onPress={() => navigation.navigate('AgendaPreview', { meetingId })}
+              variant="tonal"
+            />
+          ) : (
+            <ButtonPublish meeting={meeting} />
+          )}
           {meeting.completedAt && !isRunning ? (
             <ButtonAction
               flexGrow

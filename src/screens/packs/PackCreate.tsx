@@ -17,7 +17,9 @@ import ScreenScroll from '../../components/layout/ScreenScroll'
 import FieldDisplayName from '../../components/members/FieldDisplayName'
 import FieldsPackProfile from '../../components/packs/FieldsPackProfile'
 import { normalizePackProfile } from '../../domain/packs/packProfile'
+import { selectPlannedDenIds } from '../../redux/home/homeSelectors'
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
+import { setInitialLedDens } from '../../redux/members/memberThunks'
 import { selectMembership } from '../../redux/packs/packSelectors'
 import { createPack } from '../../redux/packs/packThunks'
 import { selectLocalRecordCount } from '../../redux/planning/planningSelectors'
@@ -57,6 +59,9 @@ export default function PackCreate(): React.ReactElement {
       await dispatch(moveLocalRecords(pack.id, withheldEventIds))
     }
     const outcome = selectMembership(previousState, pack.id) ? 'existing' : 'created'
+    if (outcome === 'created') {
+      dispatch(setInitialLedDens(selectPlannedDenIds(store.getState())))
+    }
     dispatch(toastShown(t(`packs.create.${outcome}`, { number: pack.number })))
     disableGuard()
     navigation.goBack()

@@ -35,13 +35,14 @@ import {
 import { selectDenDirectory } from '../../redux/dens/denSelectors'
 import { selectOwnDenIds } from '../../redux/home/homeSelectors'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { setInitialLedDens } from '../../redux/members/memberThunks'
 import { toastShown } from '../../redux/toast/toastSlice'
 import { saveYear, type YearDraft } from '../../redux/yearPlan/yearPlanThunks'
 
-type Props = StaticScreenProps<{ denId?: string } | undefined>
+type Props = StaticScreenProps<{ denId?: string; year?: number } | undefined>
 
 export default function YearPlanner(props: Props): React.ReactElement {
-  const initialDenId = props.route.params?.denId
+  const { denId: initialDenId, year: initialYear } = props.route.params ?? {}
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
@@ -52,7 +53,7 @@ export default function YearPlanner(props: Props): React.ReactElement {
   const [choices, setChoices] = useState<Partial<YearSettings>>({})
   const [isPreviewing, setIsPreviewing] = useState(false)
   const { yearStartMonth } = directory
-  const defaultYear = (initialDenId ? getProgramYear : getYearToPlan)(today, yearStartMonth)
+  const defaultYear = initialYear ?? getYearToPlan(today, yearStartMonth)
   const year = choices.startDate ? getProgramYear(choices.startDate, yearStartMonth) : defaultYear
   const yearStart = getProgramYearStart(year, yearStartMonth)
   const denName = formatDen(findDen(directory, denId ?? null, yearStart))
@@ -80,6 +81,10 @@ export default function YearPlanner(props: Props): React.ReactElement {
     dispatch(saveYear(shownDraft, t('yearPlan.eventTitle', { den: denName })))
     if (count > 0) {
       dispatch(toastShown(t('yearPlan.added', { count })))
+    }
+    // Only "Plan my den's year" opens this screen without a den.
+    if (!initialDenId) {
+      dispatch(setInitialLedDens([shownDraft.context.denId]))
     }
     disableGuard()
     navigation.dispatch(StackActions.popTo('DenDetail', { denId, year }))

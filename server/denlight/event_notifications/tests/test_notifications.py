@@ -52,6 +52,15 @@ def test_publishing_notifies_families(leader, parent, meeting):
     assert fetch_texts(parent) == [("New plan: Derby", "Sat, Jan 30 at 9:00 AM")]
 
 
+def test_plans_that_are_published_together_notify_once(leader, pack, parent, meeting):
+    later_event = EventFactory(pack=pack, start=START + timedelta(days=7))
+    meetings = [MeetingFactory(pack=pack, event=later_event), meeting]
+
+    push_changes(leader, *(build_update(draft, publishedAt=TIMESTAMP) for draft in meetings))
+
+    assert fetch_texts(parent) == [("2 new plans", "First is Derby, on Sat, Jan 30 at 9:00 AM")]
+
+
 def test_editing_a_published_meeting_does_not_notify_again(leader, parent, meeting):
     push_changes(leader, build_update(meeting, publishedAt=TIMESTAMP))
 

@@ -65,6 +65,7 @@ class MeetingSerializer(RecordSerializer):
             "publishedAt",
             "completedAt",
             "readinessChecks",
+            "isWrappedUp",
             "expectedScoutIds",
             "absentScoutIds",
             "finishedRequirements",
