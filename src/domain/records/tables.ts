@@ -139,13 +139,23 @@ function getBucketIndex(bucket: Bucket, field: string): Map<unknown, AnyRecord[]
 
 function buildIndex(records: readonly AnyRecord[], field: string): Map<unknown, AnyRecord[]> {
   const index = new Map<unknown, AnyRecord[]>()
-  for (const record of records) {
-    const value = record[field]
-    for (const key of Array.isArray(value) ? value : [value]) {
-      const matches = index.get(key) ?? []
+
+  function addEntry(key: unknown, record: AnyRecord): void {
+    const matches = index.get(key)
+    if (matches) {
       matches.push(record)
-      index.set(key, matches)
+    } else {
+      index.set(key, [record])
     }
   }
+
+  records.forEach((record) => {
+    const value = record[field]
+    if (Array.isArray(value)) {
+      value.forEach((key) => addEntry(key, record))
+    } else {
+      addEntry(value, record)
+    }
+  })
   return index
 }
