@@ -1,4 +1,5 @@
 import type { Event } from '../../generated/api'
+import type { CalendarEntry } from '../calendar/calendarEntries'
 import { buildEventCopy } from '../calendar/eventCopy'
 import { convertToDraft } from '../calendar/eventDraft'
 import { convertToLocalTimes, moveToDate } from '../calendar/eventTimes'
@@ -31,8 +32,9 @@ export function proposeCopies(context: ProposalContext): CopyProposal[] {
   const sources = listYearEvents(entries, year - 1, directory.yearStartMonth)
     .filter(isPackEvent)
     .flatMap(({ id }) => getRecord(tables, 'event', id) ?? [])
+  const packEvents = listYearEvents(entries, year, directory.yearStartMonth).filter(isPackEvent)
   const proposals = [...groupBy(sources, (source) => getPatternKey(source, timeZone)).values()]
-    .flatMap((group) => proposeGroupCopies(group, context))
+    .flatMap((group) => proposeGroupCopies(group, packEvents, context))
     .filter((proposal) => isOpenProposal(proposal, context))
   return sortBy(
     proposals,
@@ -71,10 +73,13 @@ function getPatternKey(event: Event, timeZone: string): string {
 }
 
 /** `sources` share a pattern key. A monthly pattern keeps its week of the month. */
-function proposeGroupCopies(sources: readonly Event[], context: ProposalContext): CopyProposal[] {
-  const { directory, entries, tables, timeZone, year } = context
+function proposeGroupCopies(
+  sources: readonly Event[],
+  packEvents: readonly CalendarEntry[],
+  context: ProposalContext,
+): CopyProposal[] {
+  const { directory, tables, timeZone, year } = context
   const yearStart = getProgramYearStart(year, directory.yearStartMonth)
-  const packEvents = listYearEvents(entries, year, directory.yearStartMonth).filter(isPackEvent)
   const dates = sources.map((source) => convertToLocalTimes(source, timeZone).startDate)
   const pattern = inferPattern(dates, getWeekday(dates[0] ?? yearStart))
 
