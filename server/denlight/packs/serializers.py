@@ -16,6 +16,8 @@ from denlight.packs.models import Den, Household, HouseholdDen, HouseholdProfile
 from denlight.packs.realtime import PackTopic
 
 MAX_CODE_INPUT_LENGTH = 40
+# What precedes the number in "Pack #42". src/domain/packs/packProfile.ts has the same pattern.
+NUMBER_PREFIX_PATTERN = re.compile(r"^(pack\s*)*(#|no\.?)?\s*(?=\d)|^pack\s+", re.IGNORECASE)
 
 get_time_zone_names = cache(available_timezones)
 
@@ -29,6 +31,9 @@ class PackSerializer(CamelCaseModelSerializer[Pack]):
 
     def get_logo_path(self, pack: Pack) -> str | None:
         return f"/{pack.logo.name}" if pack.logo else None
+
+    def validate_number(self, number: str) -> str:
+        return NUMBER_PREFIX_PATTERN.sub("", number)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs["time_zone"] not in get_time_zone_names():

@@ -2,7 +2,7 @@ import type { Tables } from '../records/tables'
 import type { AnyRecord } from '../records/types'
 import type { MigrationSet, StoredChange, StoredFailure, Values } from './MigrationSet'
 
-type Owner = { id: string; timeZone: string }
+type Owner = { id: string; number: string; timeZone: string }
 
 export type StoredReplica = Pick<MigrationSet, 'batch' | 'outbox'> & {
   tables: Tables

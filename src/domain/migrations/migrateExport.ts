@@ -16,6 +16,7 @@ import { INTEGER } from '../records/fields'
 import type { AnyRecord } from '../records/types'
 import { convertToLocal } from '../time/localTime'
 import { addLibraryItems } from './addLibraryItems'
+import { convertPackNumber } from './migratePackNumbers'
 import { migrateSet } from './migrateSet'
 import { type MigrationSet, NO_UNSENT_CHANGES, type Values } from './MigrationSet'
 
@@ -79,7 +80,10 @@ export function migrateExport(content: Values, ownerId: string): Values {
       records: parseRecordLists(records, 'records'),
     }
     return {
-      profile: { ...(profile as Values), yearStartMonth: DEFAULT_YEAR_START_MONTH },
+      profile: {
+        ...convertPackNumber(profile as Values),
+        yearStartMonth: DEFAULT_YEAR_START_MONTH,
+      },
       records: migrateSet(addLibraryItems(set, libraryItems)).records,
     }
   }

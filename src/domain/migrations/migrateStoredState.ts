@@ -3,6 +3,7 @@ import { migrateCachedEvents } from './migrateCachedEvents'
 import { migrateCachedHouseholds } from './migrateCachedHouseholds'
 import { migrateChat } from './migrateChat'
 import { migrateFeedPlans } from './migrateFeedPlans'
+import { migratePackNumbers } from './migratePackNumbers'
 import { migrateCachedPlanBlocks } from './migratePlanBlocks'
 import { migratePlanning } from './migratePlanning'
 import { migrateTimer } from './migrateTimer'
@@ -18,6 +19,7 @@ const SLICE_STEPS: readonly SliceStep[] = [
   migrateCachedEvents,
   migrateCachedHouseholds,
   migrateCachedPlanBlocks,
+  migratePackNumbers,
 ]
 
 export function migrateStoredState(state: StoredState, nowMs: number): Values {
