@@ -81,7 +81,7 @@ test('joining saves the name, dens and family', async ({ api, page }) => {
   await enterInviteCode(page, leader.inviteCode, account.login)
 
   await getField(page, 'Your name').fill('Casey Tate')
-  await page.getByRole('checkbox', { name: /Another adult/ }).click()
+  await page.getByRole('checkbox', { name: /I have a family code/ }).click()
   await getField(page, 'Family code').fill(relative.membership.familyCode)
   await submitJoinDetails(page, 'Wolf')
 
@@ -98,11 +98,11 @@ test('an adult without the family code can uncheck the box and join', async ({ a
     (await api.createLeader()).inviteCode,
     (await api.createAdult()).login,
   )
-  await page.getByRole('checkbox', { name: /Another adult/ }).click()
+  await page.getByRole('checkbox', { name: /I have a family code/ }).click()
   await submitJoinDetails(page)
   await expect(page.getByRole('alert')).toContainText('Enter all 8 characters')
 
-  await page.getByRole('checkbox', { name: /Another adult/ }).click()
+  await page.getByRole('checkbox', { name: /I have a family code/ }).click()
   await submitJoinDetails(page)
 
   await expect(getText(page, PACK_NAME)).toBeVisible()

@@ -1,4 +1,4 @@
-import type { PackChanged } from '../../generated/api'
+import type { Membership, PackChanged } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { socketEventReceived } from '../appActions'
 import { toastShown } from '../toast/toastSlice'
@@ -30,12 +30,23 @@ export function addPackListeners(startListening: StartListening): void {
     actionCreator: membershipsReceived,
     effect: ({ payload: memberships }, { dispatch, getOriginalState }) => {
       const previousState = getOriginalState()
-      for (const { pack, role } of memberships) {
-        const previousRole = selectMembership(previousState, pack.id)?.role
-        if (previousRole !== undefined && previousRole !== role) {
-          dispatch(toastShown(i18n.t(`members.roleChanged.${role}`, { number: pack.number })))
+      for (const membership of memberships) {
+        const previous = selectMembership(previousState, membership.pack.id)
+        const message = previous && describeMembershipChange(previous, membership)
+        if (message) {
+          dispatch(toastShown(message))
         }
       }
     },
   })
+}
+
+function describeMembershipChange(previous: Membership, current: Membership): string | null {
+  const { familyCode, pack, phoneNumber, role } = current
+  if (role !== previous.role) {
+    return i18n.t(`members.roleChanged.${role}`, { number: pack.number })
+  }
+  // A member who is linked to an unregistered household inherits its phone number.
+  const isInherited = familyCode !== previous.familyCode && !previous.phoneNumber && phoneNumber
+  return isInherited ? i18n.t('members.phone.inherited', { phoneNumber }) : null
 }

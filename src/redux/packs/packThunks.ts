@@ -69,8 +69,13 @@ export function previewInvite(code: string): AppThunk<Promise<InvitePreview>> {
 
 export function joinPack(input: JoinInputRequest): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { http }) => {
-    dispatch(activateMembership(await packsApi.joinPack(http, input)))
+    const membership = await packsApi.joinPack(http, input)
+    dispatch(activateMembership(membership))
     dispatch(pendingInviteCodeChanged(''))
+    const { phoneNumber } = membership
+    if (input.familyCode && !input.phoneNumber && phoneNumber) {
+      dispatch(toastShown(i18n.t('members.phone.inherited', { phoneNumber })))
+    }
   }
 }
 
