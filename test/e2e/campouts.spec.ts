@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test'
 import { getDateFromToday } from '../../dev/seeding/records'
 import { PACK_INPUT, pushRecords, type TestLeader } from '../../dev/seeding/TestApi'
 import { pullChanges } from '../../src/api/sync'
+import { PAGE } from '../../src/domain/printing/stylesheet'
 import { buildUpdate } from '../../src/domain/records/changes'
 import { convertToTimestamp } from '../../src/domain/time/localTime'
 import { buildTrip } from '../support/campouts'
@@ -26,6 +27,7 @@ import {
 import { expect, test } from './support/fixtures'
 
 const MARKUP = '<img src="/pixel.png"><script>document.body.remove()</script>'
+const PIXELS_PER_POINT = 96 / 72
 
 async function createLocalCampout(page: Page) {
   await startWithoutAccount(page)
@@ -81,6 +83,15 @@ test('a campout planned without an account prints on US Letter @campout-packet',
     await expect(packet).toContainText(text)
   }
   expect((await renderPreviewPdf(page)).includes('/MediaBox [0 0 612 792]')).toBe(true)
+})
+
+test('the emergency steps fit on one page @campout-packet', async ({ page }) => {
+  await createLocalCampout(page)
+
+  const steps = (await openPacket(page)).locator('.unbroken:has(.steps)')
+
+  const heightPixels = await steps.evaluate((element) => element.scrollHeight)
+  expect(heightPixels / PIXELS_PER_POINT).toBeLessThan(PAGE.height - 2 * PAGE.margin)
 })
 
 test('the packet lists the headcount and sign-ups @campout-packet', async ({ api, page }) => {

@@ -136,7 +136,7 @@ test("the packet prints a family's checks", () => {
 
   const markup = renderPacket({ families: buildFamilies([buildReply({ id: 'paid' })], columns) })
 
-  const cells = markup.match(/<div class="cell">.*?<\/div>/gs)
+  const cells = markup.match(/<div class="check-cell">.*?<\/div>/gs)
   expect(cells.map((cell) => cell.includes('<path'))).toEqual([true, false])
 })
 

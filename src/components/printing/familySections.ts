@@ -41,7 +41,7 @@ export function renderFamilySection(title: string, table: FamilyTable): Html {
     columns.length > 0 &&
     html`<div class="row">
       <p class="value"></p>
-      ${columns.map(({ name }) => html`<b class="cell">${name}</b>`)}
+      ${columns.map(({ name }) => html`<b class="check-cell">${name}</b>`)}
     </div>`
   const rows = sortByHouseholdName(replies).map((reply) => renderFamilyRow(reply, table))
   return renderSection(
@@ -57,7 +57,7 @@ function renderFamilyRow({ household, rsvp }: HouseholdReply, table: FamilyTable
   )
   const cells = table.columns.map(
     (column) =>
-      html`<div class="cell">${renderCheckbox(isHouseholdChecked(column, household))}</div>`,
+      html`<div class="check-cell">${renderCheckbox(isHouseholdChecked(column, household))}</div>`,
   )
   return html`<div class="row">
     <p class="value"><b>${formatHousehold(household)}</b> <small>${detail}</small></p>

@@ -55,7 +55,7 @@ small { color: #333; font-size: 9pt }
 .columns { display: flex; justify-content: space-between }
 .columns > * { width: 48% }
 .checkbox { fill: none; flex: none; height: 13pt; stroke: black; width: 13pt }
-.cell { align-items: center; display: flex; flex: none; font-size: 8pt; justify-content: center; text-align: center; width: 44pt }
+.check-cell { align-items: center; display: flex; flex: none; font-size: 8pt; justify-content: center; text-align: center; width: 44pt }
 .steps { font-size: 9.5pt }
 .poster {
   align-items: center;
