@@ -44,6 +44,18 @@ async function saveSeries() {
   return selectCalendarEntries(store.getState()).map(({ startDate }) => startDate)
 }
 
+test('a new start time says where the shifts move', async () => {
+  const sheet = buildSheet({ eventId: GYM_EVENT.id, item: 'Pit crew', startOffsetMinutes: 30 })
+  await openEditor([buildCreate('event', GYM_EVENT), buildCreate('signupSheet', sheet)], {
+    eventId: GYM_EVENT.id,
+  })
+
+  await userEvent.press(screen.getAllByText(/^\d+:\d+\s[AP]M$/)[0])
+  await fireEvent.changeText(screen.getByLabelText('Picker'), '08:00')
+
+  expect(screen.getByText(/becomes Pit crew, 8:30/)).toBeOnTheScreen()
+})
+
 test('Monthly repeats on the week of a date that is chosen afterward', async () => {
   await openEditor()
 

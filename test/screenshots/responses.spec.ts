@@ -154,6 +154,7 @@ test('parent answers', async ({ api, page }) => {
   await captureScreen(page, 'event-parent-signed-up')
   await page.context().setOffline(true)
   await tapChip(page, 'Maybe')
+  await tapButton(page, 'Save')
   await captureScreen(page, 'event-parent-offline')
   await tapButton(page, 'Back')
   await getText(page, 'My sign-ups').scrollIntoViewIfNeeded()

@@ -20,6 +20,7 @@ import FormField from '../forms/FormField'
 import BannerNotice from '../kit/BannerNotice'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
+import BannerShiftsMove from '../signups/BannerShiftsMove'
 import { EVENT_TYPE_STYLES, EVENT_TYPES } from './eventTypeStyles'
 import InputEventTimes from './InputEventTimes'
 import InputLocation from './InputLocation'
@@ -91,6 +92,7 @@ export default function FormEvent(props: Props): React.ReactElement {
         value={times.field.value}
       />
       {isEndExtended && <BannerNotice message={t('calendar.editor.endExtended')} />}
+      {shownEvent && <BannerShiftsMove event={shownEvent.record} newTimes={times.field.value} />}
       {canRepeat && (
         <InputRepeat
           error={repeat.fieldState.error?.message}

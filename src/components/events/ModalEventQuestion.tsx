@@ -8,15 +8,16 @@ import type { Event } from '../../generated/api'
 import { useAppDispatch } from '../../redux/hooks'
 import { saveChanges } from '../../redux/planning/planningThunks'
 import FieldText from '../forms/FieldText'
+import BannerNotice from '../kit/BannerNotice'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import ModalForm from '../sheets/ModalForm'
 import { useConfirm } from '../sheets/useConfirm'
 
-type Props = { event: Event; onClose: () => void }
+type Props = { event: Event; hasAnswers: boolean; onClose: () => void }
 
 export default function ModalEventQuestion(props: Props): React.ReactElement {
-  const { event, onClose } = props
+  const { event, hasAnswers, onClose } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const confirm = useConfirm()
@@ -63,6 +64,7 @@ export default function ModalEventQuestion(props: Props): React.ReactElement {
         requiredMessage={t('events.question.required')}
         returnKeyType="done"
       />
+      {hasAnswers && <BannerNotice message={t('events.question.keepsAnswers')} tone="warning" />}
     </ModalForm>
   )
 }

@@ -18,7 +18,7 @@ export default function SectionsFamilyEvent(props: Props): React.ReactElement {
     <>
       <SectionHandIn eventId={event.id} />
       {isOpen && <SectionPackingList event={event} />}
-      <SectionsFamilySheets eventId={event.id} isOpen={isOpen} />
+      <SectionsFamilySheets eventId={event.id} />
       <SectionPublishedPlan eventId={event.id} />
       <SectionEventText text={event.familyDetails} title={t('calendar.detail.details')} />
       <SectionEventQuestions />

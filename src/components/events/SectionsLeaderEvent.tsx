@@ -24,7 +24,7 @@ export default function SectionsLeaderEvent(props: Props): React.ReactElement {
       <SectionEventChecklist eventId={event.id} />
       <SectionEventCampout eventId={event.id} />
       <SectionEventOptions event={event.record} />
-      <SectionsLeaderSheets eventId={event.id} isOpen={isOpen} />
+      <SectionsLeaderSheets eventId={event.id} />
       <SectionEventMeeting event={event} />
       <SectionEventText text={event.familyDetails} title={t('calendar.familyDetails')} />
       <SectionEventText text={event.notes} title={t('calendar.detail.leaderNotes')} />

@@ -57,7 +57,10 @@ export function useEventOptions(event: Event): EventOption[] {
     detail: t('events.add.question'),
     icon: MessageCircleQuestionMark,
     label: t('events.question.title'),
-    onPress: () => showSheet((close) => <ModalEventQuestion event={event} onClose={close} />),
+    onPress: () =>
+      showSheet((close) => (
+        <ModalEventQuestion event={event} hasAnswers={answerCount > 0} onClose={close} />
+      )),
     summary: question
       ? { detail: t('events.question.answerCount', { count: answerCount }), title: question }
       : null,

@@ -15,10 +15,8 @@ import SectionAgenda from './SectionAgenda'
 import SectionsSignups from './SectionsSignups'
 import { useFamilyAgenda } from './useFamilyAgenda'
 
-// Only two events precede the sign-ups and announcements, so that those start on the first screen.
-const LEADING_EVENT_COUNT = 2
+// Later events fill Home up to this number of cards.
 const EVENT_CARD_COUNT = 5
-const MAX_LATER_PLAN_COUNT = 3
 
 type Props = Pick<React.ComponentProps<typeof HomeLayout>, 'actions' | 'isBelowScreenBar'>
 
@@ -26,9 +24,11 @@ type Props = Pick<React.ComponentProps<typeof HomeLayout>, 'actions' | 'isBelowS
 export default function FamilyHome(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const hasFeed = useAppSelector((state) => selectFeed(state) !== undefined)
-  const agenda = useFamilyAgenda()
-  const [nextItem] = agenda
-  const laterPlans = agenda.slice(EVENT_CARD_COUNT).flatMap(({ plans }) => plans)
+  const { currentItems, laterItems } = useFamilyAgenda()
+  const [nextItem, ...otherCurrentItems] = currentItems
+  const shownLaterItems = laterItems.slice(0, Math.max(EVENT_CARD_COUNT - currentItems.length, 0))
+  const isPlanShown = [...currentItems, ...shownLaterItems].some(({ plans }) => plans.length > 0)
+  const [laterPlan] = isPlanShown ? [] : laterItems.flatMap(({ plans }) => plans)
 
   return (
     <HomeLayout {...props} card={nextItem && <CardAgendaEntry {...nextItem} isRaised />}>
@@ -40,19 +40,14 @@ export default function FamilyHome(props: Props): React.ReactElement {
           title={t('family.empty.title')}
         />
       )}
-      <SectionAgenda items={agenda.slice(1, LEADING_EVENT_COUNT)} />
+      <SectionAgenda items={otherCurrentItems} />
       <SectionDueItems />
-      <SectionsSignups agenda={agenda} />
+      <SectionsSignups />
       <SectionAnnouncements />
-      <SectionAgenda
-        items={agenda.slice(LEADING_EVENT_COUNT, EVENT_CARD_COUNT)}
-        title={t('family.furtherAhead')}
-      />
-      {laterPlans.length > 0 && (
-        <Section title={t('family.plans')}>
-          {laterPlans.slice(0, MAX_LATER_PLAN_COUNT).map((plan) => (
-            <CardPublishedMeeting key={plan.id} meeting={plan} />
-          ))}
+      <SectionAgenda items={shownLaterItems} title={t('family.alsoComingUp')} />
+      {laterPlan && (
+        <Section title={t('family.nextPlan')}>
+          <CardPublishedMeeting meeting={laterPlan} />
         </Section>
       )}
     </HomeLayout>

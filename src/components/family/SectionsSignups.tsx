@@ -1,64 +1,77 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
-import { countOpenSpots, type ResolvedFamilySheet } from '../../domain/responses/sheets'
-import { hasShiftEnded } from '../../domain/responses/shifts'
+import { listSuggestedSheets } from '../../domain/family/suggestedSheets'
+import {
+  type EventSheet,
+  listOpenSheets,
+  type ResolvedFamilySheet,
+} from '../../domain/responses/sheets'
+import { addDays } from '../../domain/time/localTime'
 import { selectFeedEntries } from '../../redux/calendar/calendarSelectors'
-import { selectFeedSheetsByEventId } from '../../redux/feeds/feedSelectors'
+import {
+  selectFeed,
+  selectFeedSheetsByEventId,
+  selectOwnRsvps,
+} from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { useLocalNow } from '../calendar/useLocalNow'
 import ButtonLink from '../kit/ButtonLink'
 import CardRows from '../kit/CardRows'
 import Section from '../kit/Section'
-import { useUpcomingEvents } from '../responses/useUpcomingEvents'
 import RowFamilySheet from '../signups/RowFamilySheet'
-import type { AgendaItem } from './useFamilyAgenda'
 
-const MAX_OPEN_SHEET_COUNT = 3
+const MAX_ROW_COUNT = 3
 
-type Props = { agenda: readonly AgendaItem[] }
-
-/** The open sheets of the family's own events, then the user's claims on any event. */
-export default function SectionsSignups(props: Props): React.ReactElement {
+/** The jobs that need help, and the user's own. Those come first from the day before one is due. */
+export default function SectionsSignups(): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const now = useLocalNow()
-  const events = useUpcomingEvents(selectFeedEntries)
-  const sheetsByEventId = useAppSelector(selectFeedSheetsByEventId)
-  const agendaEntryIds = new Set(props.agenda.map(({ entry }) => entry.id))
-  const signups = events.flatMap((event) =>
-    (sheetsByEventId.get(event.id) ?? [])
-      .filter(({ shift }) => !hasShiftEnded(shift, now))
-      .map((sheet) => ({ event, sheet })),
-  )
-  const ownSignups = signups.filter(({ sheet }) => sheet.hasOwnClaim)
-  const openSignups = signups
-    .filter(({ sheet }) => !sheet.hasOwnClaim && countOpenSpots(sheet) > 0)
-    .filter(({ event }) => agendaEntryIds.has(event.id))
-  const allSignupsLink = (
-    <ButtonLink label={t('family.seeAll')} onPress={() => navigation.navigate('FamilySignups')} />
+  const entries = useAppSelector(selectFeedEntries)
+  const events = useAppSelector(selectFeed)?.events ?? []
+  const rsvps = useAppSelector(selectOwnRsvps)
+  const openSheets = listOpenSheets(entries, useAppSelector(selectFeedSheetsByEventId), now)
+  const suggestedSheets = listSuggestedSheets(openSheets, events, rsvps)
+  const ownSheets = openSheets.filter(({ sheet }) => sheet.hasOwnClaim)
+  const isOwnSheetImminent = ownSheets.some(
+    ({ event, sheet }) => (sheet.shift?.start.date ?? event.startDate) <= addDays(now.date, 1),
   )
 
+  function renderLink(accessibilityLabel?: string): React.ReactElement {
+    return (
+      <ButtonLink
+        accessibilityLabel={accessibilityLabel}
+        label={t('family.seeAll')}
+        onPress={() => navigation.navigate('FamilySignups')}
+      />
+    )
+  }
+
+  const ownSection = ownSheets.length > 0 && (
+    <Section action={renderLink(t('family.seeAllSignups'))} title={t('family.ownSignups')}>
+      {renderRows(ownSheets)}
+    </Section>
+  )
   return (
     <>
-      {openSignups.length > 0 && (
-        <Section action={allSignupsLink} title={t('family.helpNeeded')}>
-          <CardRows>{openSignups.slice(0, MAX_OPEN_SHEET_COUNT).map(renderSignup)}</CardRows>
+      {isOwnSheetImminent && ownSection}
+      {suggestedSheets.length > 0 && (
+        <Section action={renderLink()} title={t('family.helpNeeded')}>
+          {renderRows(suggestedSheets)}
         </Section>
       )}
-      {ownSignups.length > 0 && (
-        <Section title={t('family.ownSignups')}>
-          <CardRows>{ownSignups.map(renderSignup)}</CardRows>
-        </Section>
-      )}
+      {!isOwnSheetImminent && ownSection}
     </>
   )
 }
 
-function renderSignup(signup: {
-  event: CalendarEntry
-  sheet: ResolvedFamilySheet
-}): React.ReactElement {
-  return <RowFamilySheet key={signup.sheet.id} {...signup} />
+function renderRows(rows: readonly EventSheet<ResolvedFamilySheet>[]): React.ReactElement {
+  return (
+    <CardRows>
+      {rows.slice(0, MAX_ROW_COUNT).map((row) => (
+        <RowFamilySheet key={row.sheet.id} {...row} />
+      ))}
+    </CardRows>
+  )
 }

@@ -5,12 +5,13 @@ import PawPrint from 'lucide-react-native/icons/paw-print'
 import { useTranslation } from 'react-i18next'
 
 import { sumBy } from '../../domain/collections'
-import { countOpenSpots } from '../../domain/responses/sheets'
+import { countOpenSpots, listOpenSheets } from '../../domain/responses/sheets'
 import { selectAwardProgress } from '../../redux/awards/awardSelectors'
+import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectSheetsByEventId } from '../../redux/responses/responseSelectors'
 import { selectCurrentScouts } from '../../redux/scouts/scoutSelectors'
-import { useUpcomingEvents } from '../responses/useUpcomingEvents'
+import { useLocalNow } from '../calendar/useLocalNow'
 import type { HomeCount } from './CardCount'
 
 const MAX_CARD_COUNT = 2
@@ -45,7 +46,8 @@ function useOpenSpotCount(): HomeCount | null {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const sheetsByEventId = useAppSelector(selectSheetsByEventId)
-  const sheets = useUpcomingEvents().flatMap(({ id }) => sheetsByEventId.get(id) ?? [])
+  const events = useAppSelector(selectCalendarEntries)
+  const sheets = listOpenSheets(events, sheetsByEventId, useLocalNow()).map(({ sheet }) => sheet)
   if (sheets.length === 0) {
     return null
   }

@@ -45,7 +45,7 @@ export function useOwnRsvp(eventId: string): OwnRsvp {
     const values = { ...selectOwnParty(previousState, eventId), answer, questionAnswer }
     dispatch(saveRsvp(eventId, values))
     const isQuestionOpen = question !== '' && questionAnswer === ''
-    if (answer !== 'no' && (isQuestionOpen || !selectHasKnownParty(previousState))) {
+    if (answer !== 'no' && (isQuestionOpen || !selectHasKnownParty(previousState, eventId))) {
       editRsvp(values)
     }
   }

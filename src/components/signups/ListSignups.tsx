@@ -2,8 +2,10 @@ import HandHelping from 'lucide-react-native/icons/hand-helping'
 import { useTranslation } from 'react-i18next'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
+import { isSheetOpen, type ResolvedSheet } from '../../domain/responses/sheets'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
+import { useLocalNow } from '../calendar/useLocalNow'
 import ListGrouped from '../kit/ListGrouped'
 import PullToRefresh from '../kit/PullToRefresh'
 import StateMessage from '../kit/StateMessage'
@@ -16,14 +18,20 @@ type Props<Sheet> = {
   sheetsByEventId: ReadonlyMap<string, Sheet[]>
 }
 
-export default function ListSignups<Sheet>(props: Props<Sheet>): React.ReactElement {
+/** The open sheets, grouped by event. */
+export default function ListSignups<Sheet extends ResolvedSheet>(
+  props: Props<Sheet>,
+): React.ReactElement {
   const { emptyAction, emptyMessage, events, renderRow, sheetsByEventId } = props
   const { t } = useTranslation()
-  const groups = events.map(({ id, startDate, title }) => ({
-    data: sheetsByEventId.get(id) ?? [],
-    key: id,
-    title: joinDetails(formatDate(startDate), title),
-  }))
+  const now = useLocalNow()
+  const groups = events.flatMap((event) => {
+    const { id, startDate, title } = event
+    const data = (sheetsByEventId.get(id) ?? []).filter((sheet) => isSheetOpen(sheet, event, now))
+    return data.length > 0
+      ? { data, key: id, title: joinDetails(formatDate(startDate), title) }
+      : []
+  })
   const emptyState = (
     <StateMessage
       icon={HandHelping}

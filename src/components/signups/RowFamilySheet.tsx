@@ -11,10 +11,9 @@ import {
   countOpenSpots,
   type ResolvedFamilySheet,
 } from '../../domain/responses/sheets'
-import { hasShiftEnded } from '../../domain/responses/shifts'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
-import { useLocalNow } from '../calendar/useLocalNow'
+import { selectFeedEntries } from '../../redux/calendar/calendarSelectors'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import RowItem from '../kit/RowItem'
@@ -24,23 +23,23 @@ import TileIcon from '../kit/TileIcon'
 import ButtonClaim from './ButtonClaim'
 import { formatShift } from './formatShift'
 import TagsContributions from './TagsContributions'
+import { useIsSheetOpen } from './useIsSheetOpen'
 
 type Props = {
   /** Set it where the row is shown apart from its event. */
   event?: CalendarEntry
-  isEventClosed?: boolean
   /** Set it under a heading that names the job, so that the shift's time is the title. */
   isGrouped?: boolean
   sheet: ResolvedFamilySheet
 }
 
 export default function RowFamilySheet(props: Props): React.ReactElement {
-  const { event, isEventClosed, isGrouped, sheet } = props
+  const { event, isGrouped, sheet } = props
   const { contributions, hasOwnClaim, item, ownContribution, shift } = sheet
   const { t } = useTranslation()
   const clock = useClockFormat()
   const hasTile = !useIsNarrowScreen() && !isGrouped
-  const isClosed = hasShiftEnded(shift, useLocalNow()) || isEventClosed
+  const isClosed = !useIsSheetOpen(sheet, selectFeedEntries)
   const shiftText = shift && formatShift(shift, clock)
 
   function formatSpots(): string | null {

@@ -2,10 +2,8 @@ import Check from 'lucide-react-native/icons/check'
 import { useTranslation } from 'react-i18next'
 
 import { countOpenSpots } from '../../domain/responses/sheets'
-import { hasShiftEnded } from '../../domain/responses/shifts'
 import { joinDetails } from '../../domain/text'
 import type { SheetWithClaims } from '../../redux/responses/responseSelectors'
-import { useLocalNow } from '../calendar/useLocalNow'
 import { useClockFormat } from '../hooks/useClockFormat'
 import BarProgress from '../kit/BarProgress'
 import Column from '../kit/Column'
@@ -18,21 +16,21 @@ import { useShowSheet } from '../sheets/useShowSheet'
 import TagUnsent from '../sync/TagUnsent'
 import { formatShift } from './formatShift'
 import ModalClaims from './ModalClaims'
+import { useIsSheetOpen } from './useIsSheetOpen'
 
 type Props = {
-  isEventClosed?: boolean
   /** Set it under a heading that names the job, so that the shift's time is the title. */
   isGrouped?: boolean
   sheet: SheetWithClaims
 }
 
 export default function RowLeaderSheet(props: Props): React.ReactElement {
-  const { isEventClosed = false, isGrouped, sheet } = props
+  const { isGrouped, sheet } = props
   const { cap, claims, id, item, shift } = sheet
   const { t } = useTranslation()
   const showSheet = useShowSheet()
   const clock = useClockFormat()
-  const isClosed = hasShiftEnded(shift, useLocalNow()) || isEventClosed
+  const isClosed = !useIsSheetOpen(sheet)
   const shiftText = shift && formatShift(shift, clock)
   const openSpotCount = countOpenSpots({ cap, claimCount: claims.length })
   const detail = joinDetails(

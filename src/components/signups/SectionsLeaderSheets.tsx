@@ -10,10 +10,10 @@ import CardRows from '../kit/CardRows'
 import Section from '../kit/Section'
 import RowLeaderSheet from './RowLeaderSheet'
 
-type Props = { eventId: string; isOpen: boolean }
+type Props = { eventId: string }
 
 export default function SectionsLeaderSheets(props: Props): React.ReactElement[] {
-  const { eventId, isOpen } = props
+  const { eventId } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
   const eventSheets = useAppSelector((state) => selectEventSheets(state, eventId))
@@ -32,12 +32,7 @@ export default function SectionsLeaderSheets(props: Props): React.ReactElement[]
       title={item ?? t('responses.signups.title')}>
       <CardRows>
         {sheets.map((sheet) => (
-          <RowLeaderSheet
-            isEventClosed={!isOpen}
-            isGrouped={item !== null}
-            key={sheet.id}
-            sheet={sheet}
-          />
+          <RowLeaderSheet isGrouped={item !== null} key={sheet.id} sheet={sheet} />
         ))}
       </CardRows>
     </Section>

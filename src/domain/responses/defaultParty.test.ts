@@ -1,6 +1,6 @@
 import { buildEvent } from '../../../dev/seeding/records'
 import { buildDatedDen, buildDirectory, DEN_DATE } from '../../../test/support/dens'
-import { getDefaultParty } from './defaultParty'
+import { findLastParty, getDefaultParty } from './defaultParty'
 
 const [wolf, webelos] = ['Wolf', 'Webelos'].map(buildDatedDen)
 const TIMES = { start: `${DEN_DATE}T18:00:00.000Z`, end: `${DEN_DATE}T19:00:00.000Z` }
@@ -56,4 +56,8 @@ test('has one adult where it would have nobody', () => {
     scouts: 0,
     siblingCount: 0,
   })
+})
+
+test('the party is unknown for a type of event that the household has not answered', () => {
+  expect(findLastParty('wolfMeeting', { events: EVENTS, rsvps: [LAST_RSVP] })).toBeUndefined()
 })

@@ -24,17 +24,23 @@ const FIRST_PARTY: Party = { adults: 1, scouts: 1, siblingCount: 0 }
  * household's scouts in the event's dens, with its last adults and siblings for the event's type.
  */
 export function getDefaultParty(eventId: string, source: PartySource): Party {
-  const eventsById = new Map(source.events.map((event) => [event.id, event]))
-  const event = eventsById.get(eventId)
-  const rsvps = source.rsvps.filter(({ answer }) => answer !== 'no')
-  const ownRsvp = rsvps.find((rsvp) => rsvp.eventId === eventId)
+  const event = source.events.find(({ id }) => id === eventId)
+  const ownRsvp = source.rsvps.find((rsvp) => rsvp.eventId === eventId && rsvp.answer !== 'no')
   if (ownRsvp || !event) {
     return ownRsvp ?? FIRST_PARTY
   }
-  const { adults, scouts, siblingCount } =
-    rsvps.filter((rsvp) => eventsById.get(rsvp.eventId)?.type === event.type).at(-1) ?? FIRST_PARTY
+  const { adults, scouts, siblingCount } = findLastParty(eventId, source) ?? FIRST_PARTY
   const party = { adults, scouts: countEventScouts(event, source) ?? scouts, siblingCount }
   return countPeople(party) > 0 ? party : { ...party, adults: 1 }
+}
+
+/** The counts of the household's latest "yes" or "maybe" to an event of the same type. */
+export function findLastParty(eventId: string, { events, rsvps }: PartySource): Party | undefined {
+  const typesByEventId = new Map(events.map(({ id, type }) => [id, type]))
+  return rsvps
+    .filter(({ answer }) => answer !== 'no')
+    .filter((rsvp) => typesByEventId.get(rsvp.eventId) === typesByEventId.get(eventId))
+    .at(-1)
 }
 
 /** Undefined if the household has not chosen its dens. */

@@ -1,12 +1,13 @@
 import { buildEvent } from '../../../dev/seeding/records'
 import { buildSheet } from '../../../dev/seeding/responses'
 import type { Event, SignupSheet } from '../../generated/api'
+import { buildEntries } from '../calendar/calendarEntries'
 import { addPlanEffects } from '../calendar/planEffects'
 import { applyChanges } from '../records/applyChanges'
 import { buildCreate, buildUpdate } from '../records/changes'
 import { listRecords } from '../records/tables'
 import { buildSheetCreates, createSheetDraft } from './sheetDraft'
-import { findOverlappingSheet, groupSheets, resolveSheets } from './sheets'
+import { findOverlappingSheet, groupSheets, isSheetOpen, resolveSheets } from './sheets'
 import { countMinutesUntil } from './shifts'
 
 const TIME_ZONE = 'America/Chicago'
@@ -95,4 +96,15 @@ test('the last shift of a split takes the remainder', () => {
 
 test('an end time before the start time is on the next day', () => {
   expect(countMinutesUntil({ date: '2027-03-06', time: '22:00' }, '02:00')).toBe(240)
+})
+
+test.each([
+  ['a shift that starts later', 210, true],
+  ['a shift that has ended', 120, false],
+  ['a sheet without a time', null, false],
+])("after the event's end, %s (offset %s) is open: %s", (_name, startOffsetMinutes, expected) => {
+  const [sheet] = buildResolvedSheets([{ startOffsetMinutes }])
+  const [entry] = buildEntries([EVENT], [], TIME_ZONE)
+
+  expect(isSheetOpen(sheet, entry, { date: '2027-03-06', time: '12:15' })).toBe(expected)
 })

@@ -1,11 +1,14 @@
 import type { FamilySheet, SignupSheet } from '../../generated/api'
+import { type CalendarEntry, isUpcomingEvent } from '../calendar/calendarEntries'
 import type { EventTimes } from '../calendar/eventTimes'
 import { groupBy, sortBy } from '../collections'
 import { MAX_SHEET_CAP, MIN_SHEET_CAP } from '../limits'
+import type { LocalDateTime } from '../time/localTime'
 import {
   areShiftsOverlapping,
   calculateShift,
   getShiftOffsets,
+  hasShiftEnded,
   type SheetTimes,
   type Shift,
 } from './shifts'
@@ -14,6 +17,7 @@ type SheetFields = SheetTimes & Pick<SignupSheet, 'eventId' | 'id' | 'item'>
 
 export type ResolvedSheet<Sheet = SheetFields> = Sheet & { shift: Shift | null }
 export type ResolvedFamilySheet = ResolvedSheet<FamilySheet>
+export type EventSheet<Sheet> = { event: CalendarEntry; sheet: Sheet }
 
 /** `item` is the job whose shifts `sheets` are, or null for the event's remaining sheets. */
 export type SheetGroup<Sheet> = { item: string | null; sheets: Sheet[] }
@@ -40,6 +44,28 @@ export function resolveSheets<Sheet extends SheetFields>(
     const event = findEvent(sheet.eventId)
     return { ...sheet, shift: offsets && event ? calculateShift(offsets, event, timeZone) : null }
   })
+}
+
+/** A shift closes at its own end, which for a cleanup crew is after that of `event`. */
+export function isSheetOpen(
+  { shift }: ResolvedSheet,
+  event: CalendarEntry,
+  now: LocalDateTime,
+): boolean {
+  return shift ? !event.isCanceled && !hasShiftEnded(shift, now) : isUpcomingEvent(event, now)
+}
+
+/** Returns the open sheets of `events`, in order. A full sheet is included. */
+export function listOpenSheets<Sheet extends ResolvedSheet>(
+  events: readonly CalendarEntry[],
+  sheetsByEventId: ReadonlyMap<string, Sheet[]>,
+  now: LocalDateTime,
+): EventSheet<Sheet>[] {
+  return events.flatMap((event) =>
+    (sheetsByEventId.get(event.id) ?? [])
+      .filter((sheet) => isSheetOpen(sheet, event, now))
+      .map((sheet) => ({ event, sheet })),
+  )
 }
 
 /** Groups one event's sheets: each job that has several shifts, then the remaining sheets. */

@@ -86,6 +86,6 @@ export function areShiftsOverlapping(left: Shift, right: Shift): boolean {
   return !hasShiftEnded(left, right.start) && !hasShiftEnded(right, left.start)
 }
 
-export function hasShiftEnded(shift: Shift | null, now: LocalDateTime): boolean {
-  return shift !== null && countMinutesBetween(now, shift.end) <= 0
+export function hasShiftEnded({ end }: Shift, now: LocalDateTime): boolean {
+  return end.date === now.date ? end.time <= now.time : end.date < now.date
 }

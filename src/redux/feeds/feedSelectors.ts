@@ -2,7 +2,11 @@ import { createSelector } from '@reduxjs/toolkit'
 
 import { groupBy } from '../../domain/collections'
 import { getShownPlanEnd } from '../../domain/family/planEnd'
-import { getDefaultParty } from '../../domain/responses/defaultParty'
+import {
+  findLastParty,
+  getDefaultParty,
+  type PartySource,
+} from '../../domain/responses/defaultParty'
 import { type Party, upsertRsvp } from '../../domain/responses/rsvp'
 import {
   findOverlappingSheet,
@@ -70,7 +74,7 @@ export function selectOverlappingSheet(
 }
 
 /** The answers of the user's household, oldest first, with its queued answers applied. */
-const selectOwnRsvps = createSelector([selectFeed, selectQueuedRsvps], (feed, queuedRsvps) =>
+export const selectOwnRsvps = createSelector([selectFeed, selectQueuedRsvps], (feed, queuedRsvps) =>
   queuedRsvps
     .filter(({ householdId }) => householdId === undefined)
     .map(({ eventId, values }): FamilyRsvp => ({ ...values, eventId }))
@@ -81,13 +85,16 @@ export function selectOwnRsvp(state: RootState, eventId: string): FamilyRsvp | u
   return selectOwnRsvps(state).find((rsvp) => rsvp.eventId === eventId)
 }
 
-/** False until the household has answered "yes" or "maybe", so its counts are still an estimate. */
-export function selectHasKnownParty(state: RootState): boolean {
-  return selectOwnRsvps(state).some(({ answer }) => answer !== 'no')
+export function selectHasKnownParty(state: RootState, eventId: string): boolean {
+  return findLastParty(eventId, selectPartySource(state)) !== undefined
 }
 
 export function selectOwnParty(state: RootState, eventId: string): Party {
-  return getDefaultParty(eventId, {
+  return getDefaultParty(eventId, selectPartySource(state))
+}
+
+function selectPartySource(state: RootState): PartySource {
+  return {
     dens: selectActiveMembership(state)?.dens ?? null,
     directory: selectDenDirectory(state),
     events: selectIsParent(state)
@@ -95,5 +102,5 @@ export function selectOwnParty(state: RootState, eventId: string): Party {
       : selectRecords(state, 'event'),
     rsvps: selectOwnRsvps(state),
     timeZone: selectTimeZone(state),
-  })
+  }
 }

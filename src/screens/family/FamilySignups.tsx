@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
 import ScreenLayout from '../../components/layout/ScreenLayout'
-import { useUpcomingEvents } from '../../components/responses/useUpcomingEvents'
 import ListSignups from '../../components/signups/ListSignups'
 import RowFamilySheet from '../../components/signups/RowFamilySheet'
 import { selectFeedEntries } from '../../redux/calendar/calendarSelectors'
@@ -10,7 +9,7 @@ import { useAppSelector } from '../../redux/hooks'
 
 export default function FamilySignups(): React.ReactElement {
   const { t } = useTranslation()
-  const events = useUpcomingEvents(selectFeedEntries)
+  const events = useAppSelector(selectFeedEntries)
   const sheetsByEventId = useAppSelector(selectFeedSheetsByEventId)
   return (
     <ScreenLayout

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next'
 
 import ButtonAction from '../../components/kit/ButtonAction'
 import ScreenLayout from '../../components/layout/ScreenLayout'
-import { useUpcomingEvents } from '../../components/responses/useUpcomingEvents'
 import ListSignups from '../../components/signups/ListSignups'
 import RowLeaderSheet from '../../components/signups/RowLeaderSheet'
+import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectSheetsByEventId } from '../../redux/responses/responseSelectors'
 
 export default function LeaderSignups(): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const events = useUpcomingEvents()
+  const events = useAppSelector(selectCalendarEntries)
   const sheetsByEventId = useAppSelector(selectSheetsByEventId)
   return (
     <ScreenLayout title={t('responses.signups.title')}>
