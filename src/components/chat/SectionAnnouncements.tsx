@@ -1,28 +1,23 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { selectConversations } from '../../redux/chat/chatSelectors'
-import { useAppSelector } from '../../redux/hooks'
+import type { Conversation } from '../../domain/chat/conversation'
 import ButtonLink from '../kit/ButtonLink'
 import Section from '../kit/Section'
 import CardLatestAnnouncement from './CardLatestAnnouncement'
 
-export default function SectionAnnouncements(): React.ReactElement | null {
+type Props = { conversation: Conversation }
+
+export default function SectionAnnouncements(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const announcements = useAppSelector((state) =>
-    selectConversations(state).find(({ channel }) => channel.kind === 'announcements'),
-  )
-  if (!announcements?.lastMessage) {
-    return null
-  }
   return (
     <Section
       action={
         <ButtonLink label={t('common.tabs.chat')} onPress={() => navigation.navigate('Chat')} />
       }
       title={t('chat.fromLeaders')}>
-      <CardLatestAnnouncement conversation={announcements} />
+      <CardLatestAnnouncement conversation={props.conversation} />
     </Section>
   )
 }

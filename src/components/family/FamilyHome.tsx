@@ -1,6 +1,7 @@
 import Tent from 'lucide-react-native/icons/tent'
 import { useTranslation } from 'react-i18next'
 
+import { selectConversations } from '../../redux/chat/chatSelectors'
 import { selectFeed } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import SectionAnnouncements from '../chat/SectionAnnouncements'
@@ -29,6 +30,13 @@ export default function FamilyHome(props: Props): React.ReactElement {
   const shownLaterItems = laterItems.slice(0, Math.max(EVENT_CARD_COUNT - currentItems.length, 0))
   const isPlanShown = [...currentItems, ...shownLaterItems].some(({ plans }) => plans.length > 0)
   const [laterPlan] = isPlanShown ? [] : laterItems.flatMap(({ plans }) => plans)
+  const announcements = useAppSelector((state) =>
+    selectConversations(state).find(({ channel }) => channel.kind === 'announcements'),
+  )
+  const hasUnreadAnnouncement = (announcements?.unreadCount ?? 0) > 0
+  const announcementSection = announcements?.lastMessage && (
+    <SectionAnnouncements conversation={announcements} />
+  )
 
   return (
     <HomeLayout {...props} card={nextItem && <CardAgendaEntry {...nextItem} isRaised />}>
@@ -41,9 +49,10 @@ export default function FamilyHome(props: Props): React.ReactElement {
         />
       )}
       <SectionAgenda items={otherCurrentItems} />
+      {hasUnreadAnnouncement && announcementSection}
       <SectionDueItems />
       <SectionsSignups />
-      <SectionAnnouncements />
+      {!hasUnreadAnnouncement && announcementSection}
       <SectionAgenda items={shownLaterItems} title={t('family.alsoComingUp')} />
       {laterPlan && (
         <Section title={t('family.nextPlan')}>

@@ -15,11 +15,12 @@ export function useFamilyAgenda(): FamilyAgenda {
   const now = useLocalNow()
   const entries = useAppSelector(selectFeedEntries)
   const plansByEventId = useAppSelector(selectPlansByEventId)
-  const events = useAppSelector(selectFeed)?.events ?? []
+  const { events = [], notices = [] } = useAppSelector(selectFeed) ?? {}
   const rsvps = useAppSelector(selectOwnRsvps)
   const timeZone = useAppSelector(selectTimeZone)
   const agenda = listAgendaEntries(entries, events, now)
-  const currentEntries = listCurrentEntries(agenda, { events, rsvps, timeZone, today: now.date })
+  const source = { events, notices, rsvps, timeZone, today: now.date }
+  const currentEntries = listCurrentEntries(agenda, source)
 
   function buildItem(entry: CalendarEntry): AgendaItem {
     return { entry, plans: entry.isCanceled ? [] : (plansByEventId.get(entry.id) ?? []) }

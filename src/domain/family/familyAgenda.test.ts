@@ -11,14 +11,14 @@ function buildEventIn(dayCount, values) {
 }
 
 /** Two den meetings precede the campout. */
-function isCampoutCurrent(dayCount, values = {}, answeredEventIds = []) {
+function isCampoutCurrent(dayCount, values = {}, { answeredEventIds = [], notices = [] } = {}) {
   const events = [
     buildEventIn(0),
     buildEventIn(0),
     buildEventIn(dayCount, { ...values, id: 'campout' }),
   ]
   const rsvps = answeredEventIds.map((eventId) => ({ eventId }))
-  const source = { events, rsvps, timeZone: 'UTC', today: TODAY }
+  const source = { events, notices, rsvps, timeZone: 'UTC', today: TODAY }
   return listCurrentEntries(buildEntries(events, [], 'UTC'), source).some(
     ({ id }) => id === 'campout',
   )
@@ -40,15 +40,26 @@ test.each([
 })
 
 test('a due event stays current right after its answer', () => {
-  expect(isCampoutCurrent(40, { replyByDays: 39 }, ['other', 'campout'])).toBe(true)
+  expect(
+    isCampoutCurrent(40, { replyByDays: 39 }, { answeredEventIds: ['other', 'campout'] }),
+  ).toBe(true)
 })
 
 test('an answered event stops being current with the next answer', () => {
-  expect(isCampoutCurrent(40, { replyByDays: 39 }, ['campout', 'other'])).toBe(false)
+  expect(
+    isCampoutCurrent(40, { replyByDays: 39 }, { answeredEventIds: ['campout', 'other'] }),
+  ).toBe(false)
 })
 
 test('a canceled event needs no answer', () => {
   expect(isCampoutCurrent(40, { canceledAt: `${TODAY}T00:00:00.000Z`, replyByDays: 39 })).toBe(
     false,
   )
+})
+
+test.each([
+  [7, true],
+  [8, false],
+])('a changed event in %d days is current: %s', (dayCount, expected) => {
+  expect(isCampoutCurrent(dayCount, {}, { notices: [{ eventId: 'campout' }] })).toBe(expected)
 })

@@ -1,13 +1,15 @@
-import type { FamilyEvent, FamilyRsvp } from '../../generated/api'
+import type { FamilyEvent, FamilyNotice, FamilyRsvp } from '../../generated/api'
 import { type CalendarEntry, isUpcomingEvent } from '../calendar/calendarEntries'
 import { calculateReplyByDate } from '../events/replyByDate'
 import { addDays, type LocalDate, type LocalDateTime } from '../time/localTime'
 
 const MIN_CURRENT_EVENT_COUNT = 2
+const NOTICE_LEAD_DAYS = 7
 const REPLY_BY_LEAD_DAYS = 14
 
 export type AgendaSource = {
   events: readonly FamilyEvent[]
+  notices: readonly Pick<FamilyNotice, 'eventId'>[]
   /** The household's answers, oldest first. */
   rsvps: readonly Pick<FamilyRsvp, 'eventId'>[]
   timeZone: string
@@ -26,16 +28,23 @@ export function listAgendaEntries(
     .filter((entry) => isUpcomingEvent({ ...entry, isCanceled: false }, now))
 }
 
-/** The entries of `agenda` that lead Home: the next two, all until tomorrow, and those to answer. */
+/**
+ * The entries of `agenda` that lead Home: the next two, all until tomorrow, those of the coming week
+ * that were moved or canceled, and those whose answer is due.
+ */
 export function listCurrentEntries(
   agenda: readonly CalendarEntry[],
   source: AgendaSource,
 ): CalendarEntry[] {
   const tomorrow = addDays(source.today, 1)
+  const lastNoticeDate = addDays(source.today, NOTICE_LEAD_DAYS)
+  const changedEventIds = new Set(source.notices.map(({ eventId }) => eventId))
   const dueEventIds = listDueEventIds(source)
   return agenda.filter(
     ({ id, startDate }, index) =>
-      index < MIN_CURRENT_EVENT_COUNT || startDate <= tomorrow || dueEventIds.includes(id),
+      index < MIN_CURRENT_EVENT_COUNT ||
+      startDate <= (changedEventIds.has(id) ? lastNoticeDate : tomorrow) ||
+      dueEventIds.includes(id),
   )
 }
 
