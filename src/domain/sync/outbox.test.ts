@@ -1,4 +1,5 @@
-import { buildMeeting } from '../../../dev/seeding/records'
+import { buildEvent, buildMeeting } from '../../../dev/seeding/records'
+import { MAX_BATCH_SIZE } from '../limits'
 import { buildCreate, buildUpdate } from '../records/changes'
 import { calculateBatchSize } from './outbox'
 import { EMPTY_REPLICA, enqueueChanges } from './replica'
@@ -47,4 +48,14 @@ test('a batch is limited to 1 MB', () => {
   const batch = outbox.slice(0, calculateBatchSize(outbox))
 
   expect(new TextEncoder().encode(JSON.stringify(batch)).length).toBeLessThan(1_000_000)
+})
+
+test("a batch does not end between a new event and its draft's publish", () => {
+  const event = buildEvent()
+  const publish = buildUpdate('meeting', meeting, { eventId: event.id, publishedAt: event.start })
+  const earlierChanges = Array(MAX_BATCH_SIZE - 1).fill(firstEdit)
+
+  const size = calculateBatchSize([...earlierChanges, buildCreate('event', event), publish])
+
+  expect(size).toBe(earlierChanges.length)
 })
