@@ -207,7 +207,7 @@ test("the packet's preview offers to replace an outdated destination", async ({ 
   await expect(getPreviewFrame(page)).not.toHaveAttribute('srcdoc', /Oak gate/)
 })
 
-test('a return before the departure is refused', async ({ page }) => {
+test('a return before the departure is rejected', async ({ page }) => {
   await createLocalCampout(page)
   await tapTab(page, 'Tour plan')
   await tapButton(page, /^Return/)

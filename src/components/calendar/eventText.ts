@@ -4,7 +4,7 @@ import { joinDetails } from '../../domain/text'
 import { type ClockFormat, formatDate } from '../../domain/time/formatting'
 import type { LocalDate } from '../../domain/time/localTime'
 import { i18n } from '../../global/translations/i18n'
-import { formatSheetTitle } from '../signups/formatShift'
+import { formatSheetTitle } from './formatShift'
 
 /** Holds only what families may read. */
 type EventTextSource = {

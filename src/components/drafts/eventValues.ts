@@ -4,8 +4,8 @@ import { matchesQuery } from '../../domain/text'
 import { type ClockFormat, formatDate } from '../../domain/time/formatting'
 import { i18n } from '../../global/translations/i18n'
 import type { DraftSource } from '../../redux/drafts/draftSelectors'
+import { formatSheetTitle } from '../calendar/formatShift'
 import { formatDen } from '../dens/denDisplay'
-import { formatSheetTitle } from '../signups/formatShift'
 
 export function buildEventValues(source: DraftSource | undefined, clock: ClockFormat): EventValues {
   const { entry, event, openJobs = [] } = source ?? {}

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next'
 import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
 import SectionEventQuestions from '../calendar/SectionEventQuestions'
 import SectionEventText from '../calendar/SectionEventText'
-import SectionPublishedPlan from '../calendar/SectionPublishedPlan'
 import SectionHandIn from '../checklists/SectionHandIn'
 import SectionPackingList from '../packing/SectionPackingList'
 import SectionsFamilySheets from '../signups/SectionsFamilySheets'
+import SectionPublishedPlan from './SectionPublishedPlan'
 
 type Props = { event: CalendarEvent; isOpen: boolean }
 

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next'
 
 import type { ResolvedEvent } from '../../domain/calendar/planTimes'
 import SectionEventActions from '../calendar/SectionEventActions'
-import SectionEventMeeting from '../calendar/SectionEventMeeting'
 import SectionEventText from '../calendar/SectionEventText'
 import SectionEventCampout from '../campouts/SectionEventCampout'
 import SectionEventChecklist from '../checklists/SectionEventChecklist'
 import CardRsvp from '../responses/CardRsvp'
 import SectionsLeaderSheets from '../signups/SectionsLeaderSheets'
 import ButtonAddToEvent from './ButtonAddToEvent'
+import SectionEventMeeting from './SectionEventMeeting'
 import SectionEventOptions from './SectionEventOptions'
 
 type Props = { event: ResolvedEvent; isOpen: boolean }

@@ -5,7 +5,7 @@ import { joinDetails } from '../../domain/text'
 import type { ClockFormat } from '../../domain/time/formatting'
 import { i18n } from '../../global/translations/i18n'
 import type { SheetWithClaims } from '../../redux/responses/responseSelectors'
-import { formatSheetTitle } from '../signups/formatShift'
+import { formatSheetTitle } from '../calendar/formatShift'
 
 const HEADCOUNT_FIELDS = ['total', 'scouts', 'adults', 'siblingCount'] as const
 

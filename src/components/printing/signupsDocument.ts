@@ -9,7 +9,7 @@ import { groupSheets } from '../../domain/responses/sheets'
 import type { ClockFormat } from '../../domain/time/formatting'
 import { i18n } from '../../global/translations/i18n'
 import type { SheetWithClaims } from '../../redux/responses/responseSelectors'
-import { formatSheetTitle } from '../signups/formatShift'
+import { formatSheetTitle } from '../calendar/formatShift'
 
 type SignupsSource = {
   clock: ClockFormat

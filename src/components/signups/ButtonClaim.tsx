@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import type { ResolvedFamilySheet } from '../../domain/responses/sheets'
 import { useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
+import { formatSheetTitle } from '../calendar/formatShift'
 import { useClockFormat } from '../hooks/useClockFormat'
 import ButtonAction from '../kit/ButtonAction'
-import { formatSheetTitle } from './formatShift'
 import { useOwnClaim } from './useOwnClaim'
 
 type Props = { sheet: ResolvedFamilySheet }

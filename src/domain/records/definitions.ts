@@ -15,7 +15,6 @@ import {
   MIN_SHEET_CAP,
   MIN_SHIFT_MINUTES,
 } from '../limits'
-import { BLOCK_TYPES } from '../meetings/blocks'
 import type { IdPart } from './deriveId'
 import {
   type AnyField,
@@ -52,7 +51,7 @@ const START_OFFSET = {
 } as const
 
 export const PLAN_BLOCK_FIELDS = {
-  type: { kind: 'enum', choices: BLOCK_TYPES },
+  type: { kind: 'enum', choices: ENUM_VALUES.BlockType },
   title: USER_TEXT,
   minutes: { kind: 'integer', min: MIN_BLOCK_MINUTES, max: MAX_BLOCK_MINUTES },
   notes: OPTIONAL_USER_TEXT,
@@ -175,7 +174,7 @@ export const RECORD_DEFINITIONS = {
   event: {
     labelField: 'title',
     fields: {
-      type: { kind: 'enum', choices: ['den_meeting', 'pack_night', 'campout', 'derby', 'other'] },
+      type: { kind: 'enum', choices: ENUM_VALUES.EventType },
       title: USER_TEXT,
       start: TIMESTAMP,
       end: TIMESTAMP,

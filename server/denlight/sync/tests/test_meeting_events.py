@@ -1,7 +1,9 @@
 from datetime import UTC, date, datetime, time
+from uuid import uuid4
 
 import pytest
 
+from denlight.events.models import Event
 from denlight.meetings.models import Meeting
 from tests.clients import build_change, push_changes
 from tests.factories import EventFactory, MeetingFactory, SignupSheetFactory
@@ -84,3 +86,30 @@ def test_rejects_a_meeting_with_neither_an_event_nor_a_date(leader):
     change = build_change("create", "meeting", values={"title": "Pack night"})
 
     assert push_changes(leader, change) == {0: "invalid"}
+
+
+def publish_draft(leader, draft, shown_date):
+    event_id = uuid4()
+    start = START.isoformat()
+    event_values = {"type": "derby", "title": draft.title, "start": start, "end": start}
+    values = {"eventId": event_id, "title": "", "date": None, "publishedAt": start}
+    base_values = {"eventId": None, "title": draft.title, "date": shown_date, "publishedAt": None}
+    return push_changes(
+        leader,
+        build_change("create", "event", event_id, values=event_values),
+        build_change("update", "meeting", draft.id, values=values, baseValues=base_values),
+    )
+
+
+def test_publishing_a_draft_creates_its_event(leader, pack):
+    draft = MeetingFactory(pack=pack, date=date(2100, 1, 19))
+
+    assert publish_draft(leader, draft, shown_date="2100-01-19") == {}
+    assert Event.objects.get(pack=pack).meetings.get() == draft
+
+
+def test_publishing_a_moved_draft_creates_no_event(leader, pack):
+    draft = MeetingFactory(pack=pack, date=date(2100, 1, 26))
+
+    assert publish_draft(leader, draft, shown_date="2100-01-19") == {1: "field_conflict"}
+    assert not Event.objects.filter(pack=pack).exists()
