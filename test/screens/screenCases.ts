@@ -1,7 +1,7 @@
 import { getCurrentYear } from '../../dev/seeding/dens'
 import { buildBlocks } from '../../dev/seeding/records'
 import { buildFinishedRun } from '../../dev/seeding/runs'
-import { readSheet } from '../../src/domain/csv/readSheet'
+import { readAwardSheet } from '../../src/domain/csv/readSheet'
 import { BUILT_IN_ITEMS } from '../../src/domain/library/builtInItems'
 import { cancelEvent } from '../../src/redux/calendar/calendarThunks'
 import { startMeeting } from '../../src/redux/live/liveThunks'
@@ -17,7 +17,7 @@ export type ScreenCase = {
   role?: Role
 }
 
-const AWARD_SHEET = readSheet('Name,Den,Award\nLiam T,Bear,Bobcat')
+const AWARD_SHEET = readAwardSheet('Name,Den,Award\nLiam T,Bear,Bobcat')
 
 const getCampoutParams = ({ trip }: PackFixture) => ({ eventId: trip.event.id })
 const getChannelParams = ({ channelId }: PackFixture) => ({ channelId })

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { CsvError } from '../../domain/csv/CsvError'
 import { decodeCsv } from '../../domain/csv/decodeCsv'
-import { readRosterSheet, readSheet, type Sheet } from '../../domain/csv/readSheet'
+import { readAwardSheet, readRosterSheet, type Sheet } from '../../domain/csv/readSheet'
 import { listActiveDens } from '../../domain/dens/denDirectory'
 import { MAX_IMPORT_BYTES } from '../../domain/limits'
 import { useServices } from '../../global/services/ServicesContext'
@@ -40,7 +40,7 @@ export function useLoadSheet(kind: SheetKind, onLoad: (loaded: LoadedSheet) => v
 
   function loadText(text: string, fileName?: string): void {
     const knownDens = listActiveDens(selectDenDirectory(store.getState()), today).map(formatDen)
-    const readText = kind === 'scouts' ? readRosterSheet : readSheet
+    const readText = kind === 'scouts' ? readRosterSheet : readAwardSheet
     onLoad({ fileName, sheet: readText(text, knownDens) })
   }
 

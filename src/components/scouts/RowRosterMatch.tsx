@@ -54,7 +54,11 @@ export default function RowRosterMatch(props: Props): React.ReactElement {
     if (!isOmitted) {
       return t('common.undo')
     }
-    return t(reason === 'singleName' ? 'common.add' : 'scouts.import.differentScout')
+    return t(
+      reason === 'singleName' || reason === 'extraLine'
+        ? 'common.add'
+        : 'scouts.import.differentScout',
+    )
   }
 
   function showChoices(): void {

@@ -22,6 +22,11 @@ export function isCatalogAward(name: string): boolean {
   return name.length <= MAX_TITLE_LENGTH && findCatalogName(collapseWhitespace(name)) !== undefined
 }
 
+/** Like isCatalogAward, but false for "Wolf", which is a badge and more often a den. */
+export function isAdventure(name: string): boolean {
+  return isCatalogAward(name) && !findRank(name)
+}
+
 /** Returns the rank in a name such as "Bobcat (Wolf)", which normalizeAwardName removes. */
 export function findStatedRank(name: string): Rank | undefined {
   return findRank(/\(([^()]*)\)/.exec(name)?.[1] ?? '')

@@ -60,6 +60,16 @@ test('an initial that fits two new scouts is ambiguous', () => {
   expect(listMatches(lines, [])).toEqual(['new', 'new', undefined])
 })
 
+test('a lone name among whole names is not added without a choice', () => {
+  expect(listMatches(['Ivy Lane,,Bobcat', 'Kettleby,,Bobcat'], [])).toEqual(['new', undefined])
+})
+
+test('names that may be "Last, First" match the roster, but are not added without a choice', () => {
+  const rows = resolveRows(parseAwardCsv('Award,Scouts\nBobcat,"Tarn, Liam"'), [liam])
+
+  expect(matchRecipients(rows, [liam], []).map(({ match }) => match)).toEqual([undefined, liam])
+})
+
 test('the den selects between two scouts with the same name', () => {
   const bear = buildRosterScout({ firstName: 'Liam', lastInitial: 'T', den: 'Bear' })
 

@@ -6,6 +6,7 @@ import { NameIndex } from '../scouts/NameIndex'
 import {
   type ImportedScout,
   listImportedNames,
+  needsConfirmation,
   type RosterScout,
   type SheetScout,
 } from '../scouts/roster'
@@ -89,7 +90,7 @@ function matchGroup(group: Recipient[], existingKeys: Set<string>): Recipient[] 
   })
   return matchedGroup.map((recipient) =>
     !recipient.match &&
-    recipient.draft.ambiguity !== 'repeat' &&
+    !needsConfirmation(recipient.draft) &&
     recipient.candidates.every((scout) => matchedScouts.has(scout))
       ? { ...recipient, match: 'new' }
       : recipient,

@@ -1,6 +1,5 @@
-import { isCatalogAward } from '../awards/awardNames'
+import { isAdventure, isCatalogAward } from '../awards/awardNames'
 import { sortBy } from '../collections'
-import { findRank } from '../dens/denNames'
 import { isMajority, isMark, isNo } from './cellValues'
 import type { Header } from './headers'
 import { detectRosterLayout, type RosterLayout } from './scoutColumns'
@@ -67,11 +66,6 @@ function findAwardHeaders(table: Table): Header[] {
   const candidates = headers.filter(({ index }) => table.shape !== 'transposed' || index > 0)
   const [best] = sortBy(candidates, ({ priority }) => priority)
   return candidates.filter(({ priority }) => priority === best?.priority)
-}
-
-/** "Wolf" is in the catalog as a badge, but is more often a den. */
-function isAdventure(text: string): boolean {
-  return isCatalogAward(text) && !findRank(text)
 }
 
 function isFlag(text: string): boolean {

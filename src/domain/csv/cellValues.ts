@@ -7,6 +7,8 @@ export type SheetRow = {
   rowNumber: number
 }
 
+export const MAX_CELL_LENGTH = 5000
+
 const BLANK_PATTERN = /^(#?n\/a|none|null|tb[ad]|unknown|[-–—?.]*)$/i
 const NO_PATTERN = /^(0|n|no|false|pending|not\b.*|☐)$/i
 const YES_PATTERN =
@@ -23,6 +25,10 @@ const LETTER_PATTERN = /\p{L}/u
 /** Returns '' for an undefined `columnIndex`. */
 export function getCell({ cells }: SheetRow, columnIndex: number | undefined): string {
   return collapseWhitespace(cells[columnIndex ?? -1] ?? '')
+}
+
+export function getLeadingText({ cells }: SheetRow): string {
+  return collapseWhitespace(cells.find((cell) => cell.trim() !== '') ?? '')
 }
 
 export function countFilledCells({ cells }: SheetRow): number {

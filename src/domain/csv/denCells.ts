@@ -1,5 +1,6 @@
 import { findRank } from '../dens/denNames'
 import { ENGLISH_RANK_NAMES, RANKS } from '../dens/ranks'
+import { collapseWhitespace } from '../scouts/names'
 import { normalizeText } from '../text'
 import { isBlank } from './cellValues'
 
@@ -34,6 +35,14 @@ export function readDenCell(text: string, isGradeColumn: boolean): string {
     return parts.find(findRank) ?? rankName
   }
   return isGradeColumn ? '' : text
+}
+
+/** Returns the dens of a cell that has one for each sibling, such as "Wolf / Lion". */
+export function splitDens(cell: string): string[] {
+  return cell
+    .trim()
+    .split(/[\n,;&+/]| and /i)
+    .map(collapseWhitespace)
 }
 
 /** Returns the den that a heading such as "Tigers - Mrs. Wren" names, or undefined if it is none. */

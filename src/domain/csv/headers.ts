@@ -1,20 +1,25 @@
+import { normalizeText } from '../text'
+
 /** What a column holds, by what remains of its label without the scout words. Earlier entries take precedence. */
 const ROLE_PATTERNS = [
-  ['firstName', /^(first(names?)?|givenname|fname|namefirst)$/],
-  ['fullName', /^((full)?names?|(name)?(first(name)?last|last(name)?first)(names?)?)$/],
-  ['fullName', /^(member(name)?|who|(awarded|presented)to|earnedby)$/],
-  ['lastName', /^(last(names?|initial)?|surname|family(name)?|lname|namelast|initial)$/],
+  ['firstName', /^(first(names?)?|givenname|fname|namefirst|nombres?)$/],
+  [
+    'fullName',
+    /^((full)?names?(age|attending|den|grade|rank)*|(name)?(first(name)?last|last(name)?first)(names?)?)$/,
+  ],
+  ['fullName', /^(member(name)?|who|(awarded|presented)to|earnedby|nombre(completo|yapellidos?))$/],
+  ['lastName', /^(last(names?|initial)?|surname|family(name)?|lname|namelast|initial|apellidos?)$/],
   ['nickname', /^(nickname|preferred(first)?name|goesby)$/],
   ['den', /^(current|assigned|new)?dens?$/],
   ['den', /^(den(type|level|rank|grade)|(rank|grade)den)$/],
   ['den', /^(den(assignment|patrol)?|patrol(den)?|subunit)(name)?$/],
   ['denNumber', /^den(number|no|num)$/],
   ['rank', /^(current)?(rank|level)$/],
-  ['grade', /^(school|current|fall)?grade(level|school|fall)?(year)?$/],
+  ['grade', /^(school|current|fall)?grade(level|school|fall)?(year)?$|^grado$/],
   ['award', /^(itemname|advancements?)$/],
   [
     'award',
-    /^(other)?(award|adventure|achievement|badge|(belt)?loop|pin|recognition|elective)s?(name|earned|due|completed)?$|^rankearned$/,
+    /^(additional|elective|other|required|special)?(award|adventure|achievement|badge|(belt)?loop|pin|recognition|elective)s?(name|earned|due|completed)?$|^rankearned$|^(premio|reconocimiento|aventura|insignia)s?$/,
   ],
   ['item', /^items?$/],
   ['memberId', /^((bsa|scouting)?memberid|bsa(id|number))$/],
@@ -42,15 +47,17 @@ export type Header = {
 
 const MAX_LABEL_LENGTH = 200
 const FILLER_WORDS = new Set(
-  'and be enter for in is legal of or please the this what which will'.split(' '),
+  'and be de del enter for in is la legal of or please su the this what which will'.split(' '),
 )
 const SCOUT_WORD =
-  '(cubscout|scout|cub|child(ren)?|youth|student|kid|son|daughter|attendee|participant|recipient|sibling)'
+  '(cubscout|scout|cub|child(ren)?|youth|student|kid|son|daughter|attendee|participant|recipient|sibling|(nin|hij)(oa?|a))'
 // The lookahead keeps the first letter of "surname" and "school".
 const SCOUT_PATTERN = new RegExp(`(^first|^1st)?(your)?${SCOUT_WORD}(s(?!ur|ch))?`, 'g')
 const MEANINGFUL_NOTE_PATTERN = new RegExp(
   `^\\((first|last|parent|guardian|adult|${SCOUT_WORD})\\)$`,
 )
+const PLURAL_LABEL_PATTERN =
+  /\b(scout|cub|kid|name|recipient|student)(s\b(?!( \w+)? name$)|\(s\))|child\(?ren|earned by|^who\b/i
 const ORDINAL_PATTERNS = [/1/, /2nd|2|second|additional|another/, /3rd|3|third/, /4th|4|fourth/]
 
 export const MAX_SCOUTS_PER_ROW = ORDINAL_PATTERNS.length
@@ -71,11 +78,13 @@ export function isNameHeader({ role }: Header): boolean {
   return role === 'firstName' || role === 'fullName'
 }
 
+/** True for a label such as "Scouts" or "Name(s)", whose cells may each have several scouts. */
+export function isPluralHeader(header: Header | undefined): boolean {
+  return PLURAL_LABEL_PATTERN.test(header?.label ?? '')
+}
+
 export function getHeaderKey(label: string): string {
-  return label
-    .slice(0, MAX_LABEL_LENGTH)
-    .normalize('NFKC')
-    .toLowerCase()
+  return normalizeText(label.slice(0, MAX_LABEL_LENGTH).normalize('NFKC'))
     .replace(/['’\ufffd]s\b|\bif (any|applicable|known).*/g, '')
     .replace(/\([^()]*\)/g, (note) => (MEANINGFUL_NOTE_PATTERN.test(note) ? note : ''))
     .replace(/#\s*$/, 'number')

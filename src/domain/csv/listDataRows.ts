@@ -1,10 +1,9 @@
 import { isCatalogAward } from '../awards/awardNames'
 import { removeSuffix, startsWithParticle } from '../scouts/names'
-import { canBeName, countFilledCells, getCell, type SheetRow } from './cellValues'
+import { canBeName, countFilledCells, getCell, getLeadingText, type SheetRow } from './cellValues'
 import { CsvError } from './CsvError'
 import { findDenName } from './denCells'
 import { isOmittedGroup } from './memberFilter'
-import { getLeadingText } from './readSheet'
 import type { ScoutColumns } from './scoutColumns'
 import type { Table } from './table'
 
@@ -12,6 +11,7 @@ import type { Table } from './table'
 export type DataRow = SheetRow & { heading: string }
 
 const TOTAL_LABEL = /^(grand |sub)?totals?\b/i
+const DITTO_PATTERN = /^(same( as above)?|ditto|["“”〃^]|'')$/i
 const SCOUTS_HEADING =
   /^(cub |active |current |new )?(scouts|cubs|youth):?$|^(unassigned|no den):?$/i
 
@@ -41,6 +41,7 @@ export function listDataRows(table: Table, columns: ScoutColumns, awardColumn?: 
   const rows: DataRow[] = []
   let heading =
     (table.titleRow && countFilledCells(table.titleRow) === 1 && readHeading(table.titleRow)) || ''
+  let scoutHeading = heading
   for (const row of table.rows) {
     if (row.hasInvalidQuotes) {
       throw new CsvError('invalidQuotes', { rowNumber: row.rowNumber })
@@ -48,7 +49,11 @@ export function listDataRows(table: Table, columns: ScoutColumns, awardColumn?: 
     const rowHeading = readHeading(row)
     if (rowHeading !== undefined) {
       heading = rowHeading
-    } else if (!repeatsHeader(row) && !TOTAL_LABEL.test(getLeadingText(row))) {
+      scoutHeading = isOmittedGroup(heading) ? scoutHeading : heading
+    } else if (repeatsHeader(row)) {
+      // "Scout name" ends a table that began with a header such as "Leader name".
+      heading = nameHeader.namesScout && /name/i.test(heading) ? scoutHeading : heading
+    } else if (!TOTAL_LABEL.test(getLeadingText(row))) {
       const cells =
         table.shape === 'header'
           ? alignCells(table, row, columns, awardColumn)
@@ -60,13 +65,17 @@ export function listDataRows(table: Table, columns: ScoutColumns, awardColumn?: 
 }
 
 /**
- * Copies each value of `columnIndexes` into the blank rows directly below it, as merged cells
+ * Copies each value of `columnIndexes` into the blank rows that continue its row, as merged cells
  * need. A sheet that repeats a value in consecutive rows does not rely on that, and is unchanged.
  */
-export function fillDown(rows: DataRow[], columnIndexes: (number | undefined)[]): DataRow[] {
+export function fillDown(
+  rows: DataRow[],
+  columnIndexes: (number | undefined)[],
+  continuesRow = isDirectlyBelow,
+): DataRow[] {
   const indexes = columnIndexes.filter((index) => index !== undefined)
   const getKey = (row: DataRow): string =>
-    indexes.map((index) => row.cells[index]?.trim() ?? '').join('')
+    indexes.map((index) => row.cells[index]?.trim().replace(DITTO_PATTERN, '') ?? '').join('')
   if (
     rows.some(
       (row, index) => index > 0 && getKey(row) !== '' && getKey(row) === getKey(rows[index - 1]!),
@@ -78,12 +87,16 @@ export function fillDown(rows: DataRow[], columnIndexes: (number | undefined)[])
   for (const row of rows) {
     const previous = filledRows.at(-1)
     const cells = [...row.cells]
-    if (getKey(row) === '' && previous?.rowNumber === row.rowNumber - 1) {
+    if (getKey(row) === '' && previous?.heading === row.heading && continuesRow(row, previous)) {
       indexes.forEach((index) => (cells[index] = previous.cells[index] ?? ''))
     }
     filledRows.push({ ...row, cells })
   }
   return filledRows
+}
+
+export function isDirectlyBelow(row: DataRow, previous: DataRow): boolean {
+  return row.rowNumber === previous.rowNumber + 1
 }
 
 function parseHeading(text: string, { knownDens }: Table): string | undefined {

@@ -1,6 +1,6 @@
 import { detectAwardLayout } from './awardColumns'
 import { parseAwardCsv, readAwards } from './parseAwardCsv'
-import { readSheet } from './readSheet'
+import { readAwardSheet } from './readSheet'
 import { buildTable } from './table'
 
 function listAwards(text: string) {
@@ -10,7 +10,7 @@ function listAwards(text: string) {
 }
 
 function readText(text: string) {
-  return readAwards(detectAwardLayout(buildTable(readSheet(text))))
+  return readAwards(detectAwardLayout(buildTable(readAwardSheet(text))))
 }
 
 test.each([
@@ -50,8 +50,50 @@ test.each([
     'an unquoted "Last, First"',
     'Name,Award\nRookwood, Ava,Bobcat\nRookwood, Ava,Footsteps\nKettleby, Ben,Bobcat',
   ],
+  ['blank rows below a name', 'Scout,Award\nAva R,\n\n,Bobcat\n\n,Footsteps\n\nBen K,\n\n,Bobcat'],
+  ['the award first and a name once', 'Award,Scout\nBobcat,Ava R\nFootsteps,\n\nBobcat,Ben K'],
+  [
+    'columns for kinds of award',
+    'Scout,Required adventures,Other awards\nAva R,Bobcat,Footsteps\nBen K,Bobcat,',
+  ],
+  ['a ditto mark', 'Scout,Award\nAva R,Bobcat\nsame,Footsteps\nBen K,Bobcat'],
+  ['scouts as headings', 'January awards\nAva Rookwood\nBobcat\nFootsteps\n\nBen Kettleby\nBobcat'],
+  [
+    'bullets below each scout',
+    'Wolves\nAva R:\n- Bobcat\n- Footsteps\nBears\nBen K:\n- Bobcat\nThanks!',
+  ],
+  ['a colon after each scout', 'Ava Rookwood: Bobcat, Footsteps\nBen Kettleby: Bobcat'],
+  [
+    'adults',
+    'Name,Den,Award\nAva R,,Bobcat\nAva R,,Footsteps\nBen K,,Bobcat\nMrs. Wren,,Thanks\nLee Park,Leaders,Knot',
+  ],
 ])('reads a sheet with %s', (_description, text) => {
   expect(listAwards(text)).toEqual(['Ava|R|Bobcat', 'Ava|R|Footsteps', 'Ben|K|Bobcat'])
+})
+
+test.each([
+  ['in one column', 'Bobcat (2)\nAva Rookwood\nBen Kettleby\n\nPopcorn patch\nAva Rookwood'],
+  ['below a header', 'Name,Den\nBobcat,\nAva R,Wolf\nBen K,Bear\nPopcorn patch,\nAva R,Wolf'],
+  ['with indented names', 'Bobcat,\n,Ava R\n,Ben K\nPopcorn patch,\n,Ava R'],
+  ['above a line of names', 'Bobcat:\nAva Rookwood, Ben Kettleby\nPopcorn patch:\nAva Rookwood'],
+  ['before a line of names', 'Bobcat: Ava Rookwood, Ben Kettleby\nPopcorn patch - Ava Rookwood'],
+])('reads awards as headings %s', (_description, text) => {
+  expect(listAwards(text)).toEqual(['Ava|R|Bobcat', 'Ben|K|Bobcat', 'Ava|R|Popcorn patch'])
+})
+
+test('reads a column of scouts below each award', () => {
+  expect(listAwards('Bobcat,Footsteps\nAva Rookwood,Ava Rookwood\nBen Kettleby,')).toEqual([
+    'Ava|R|Bobcat',
+    'Ava|R|Footsteps',
+    'Ben|K|Bobcat',
+  ])
+})
+
+test.each([
+  ['Scouts', ['Ava||Bobcat', 'Ben||Bobcat']],
+  ['Scout', ['Ben|A|Bobcat']],
+])('a lone "Ava, Ben" under %s is %j', (label, expected) => {
+  expect(listAwards(`Award,${label}\nBobcat,"Ava, Ben"`)).toEqual(expected)
 })
 
 test.each([
@@ -121,7 +163,13 @@ test('an advancement export gives only approved awards that are not yet awarded'
 })
 
 test.each([
-  ['a missing scout or award', 'Name,Award\nLiam T,Bobcat\n\n,Footsteps\nAva R,', [4, 5]],
+  ['a missing scout or award', 'Name,Award\nLiam T,Bobcat\n\n,Buy more cards\nAva R,', [4, 5]],
+  ['an award that nobody earned', 'Award,Scouts\nBobcat,Liam T\nFootsteps,', [3]],
+  [
+    'a group in place of a scout',
+    'Name,Award\nLiam T,Bobcat\nAll Wolves,Bobcat\nEveryone,Bobcat',
+    [3, 4],
+  ],
   [
     "a purchase order's supplies",
     'First Name,Last Name,Item Name\nLiam,T,Bobcat\n,,Award cards',
@@ -148,7 +196,8 @@ test.each([
 
 test.each([
   ['noAwardColumn', 'Name,Den\nLiam T,Wolf'],
-  ['noAwardColumn', 'Bobcat\nAva R\nBen K'],
+  ['noAwardColumn', 'Ava R\nBobcat\nBen K'],
+  ['noAwardColumn', 'Bobcat\nAva R\n\nGolden Skillet\nBen K'],
   ['encoding', 'Name,Award\nLiam T,Lion\ufffds Roar'],
   ['tooManyAwards', `Name,Award\n${'Ava R & Ben K,Bobcat\n'.repeat(251)}`],
 ])('rejects a file with code %s', (code, text) => {

@@ -1,14 +1,16 @@
+import { isCatalogAward } from '../awards/awardNames'
 import type { AwardRow } from '../awards/matchRecipients'
 import { MAX_AWARDS_PER_MEETING, MAX_TITLE_LENGTH } from '../limits'
 import { type AwardColumns, type AwardLayout, detectAwardLayout } from './awardColumns'
-import { getCell, isBlank, isMark, isNo, isSet } from './cellValues'
+import { getCell, isBlank, isMark, isNo, isSet, MAX_CELL_LENGTH } from './cellValues'
 import { checkCell, CsvError } from './CsvError'
 import { findDenName } from './denCells'
+import { isPluralHeader } from './headers'
 import { identifyScouts } from './identifyScouts'
-import { type DataRow, fillDown, listDataRows } from './listDataRows'
-import { type ColumnTest, createRowTest } from './memberFilter'
-import { createScoutReader, fillDens, MAX_CELL_LENGTH, type ScoutEntry } from './readScouts'
-import { readSheet } from './readSheet'
+import { type DataRow, fillDown, isDirectlyBelow, listDataRows } from './listDataRows'
+import { type ColumnTest, createRowTest, isNonScoutDen } from './memberFilter'
+import { createScoutReader, fillDens, markSingleNames, type ScoutEntry } from './readScouts'
+import { readAwardSheet } from './readSheet'
 import { findColumn, type ScoutColumns } from './scoutColumns'
 import { splitAwards } from './splitAwards'
 import { buildTable, type Table } from './table'
@@ -35,7 +37,7 @@ const SETTLED_TESTS: ColumnTest[] = [
 
 /** Returns the awards to give in file order, as the file spells them. Throws CsvError. */
 export function parseAwardCsv(text: string): AwardRow[] {
-  return readAwards(detectAwardLayout(buildTable(readSheet(text)))).rows
+  return readAwards(detectAwardLayout(buildTable(readAwardSheet(text)))).rows
 }
 
 /** Like parseAwardCsv, with chosen columns, and with what a leader should review. */
@@ -53,7 +55,8 @@ export function readAwards({
   for (const row of pendingRows) {
     // A den's name in place of a scout does not say which scouts earned the award.
     const scouts = readScouts(row).filter(
-      ({ fullName }) =>
+      ({ fullName, scout }) =>
+        !isNonScoutDen(scout.den) &&
         !findDenName(`${fullName.firstName} ${fullName.lastName}`.trim(), table.knownDens),
     )
     const { awards, isComplete } = readAwardCells(table, row, awardColumns)
@@ -68,8 +71,9 @@ export function readAwards({
   if (entries.length === 0) {
     throw new CsvError('noAwards')
   }
+  const markedEntries = markSingleNames(entries)
   const rows = identifyScouts(entries).map(({ index, isAmbiguous }, entryIndex): AwardRow => {
-    const { award, scout } = entries[entryIndex]!
+    const { award, scout } = markedEntries[entryIndex]!
     return {
       ...scout,
       ambiguity: isAmbiguous ? 'repeat' : scout.ambiguity,
@@ -80,7 +84,7 @@ export function readAwards({
   return { incompleteRowNumbers, rows, settledRowCount: allRows.length - pendingRows.length }
 }
 
-/** Of the scout and the award, whichever is further left may be written on its first row only. */
+/** A scout or an award may be written on the first of its rows only. */
 function listAwardRows(
   table: Table,
   columns: ScoutColumns,
@@ -95,9 +99,25 @@ function listAwardRows(
   if (isGrid || table.headers.some(({ key }) => key === 'sku' || key === 'itemname')) {
     return rows
   }
-  return awardColumn < columns.name!
-    ? fillDown(rows, indexes)
-    : fillDown(rows, [columns.name, columns.lastName, findColumn(table, 'memberId')])
+  const nameIndexes = [columns.name, columns.lastName, findColumn(table, 'memberId')]
+  const lacksAward = (row: DataRow): boolean => getCell(row, awardColumn) === ''
+  const hasCatalogAward = (row: DataRow): boolean => isCatalogAward(getCell(row, awardColumn))
+  if (columns.name! < awardColumn) {
+    // Other text below a blank row may be a note.
+    return fillDown(
+      rows,
+      nameIndexes,
+      (row, previous) =>
+        isDirectlyBelow(row, previous) || lacksAward(previous) || hasCatalogAward(row),
+    )
+  }
+  if (rows.some(lacksAward)) {
+    return fillDown(rows, indexes, () => true)
+  }
+  // Under "Scouts", a blank cell means that nobody earned the award.
+  return isPluralHeader(table.headers[columns.name!])
+    ? rows
+    : fillDown(rows, nameIndexes, hasCatalogAward)
 }
 
 function createSettledTest(table: Table): (row: DataRow) => boolean {

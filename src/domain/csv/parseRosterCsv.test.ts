@@ -54,6 +54,24 @@ describe('names', () => {
       'last names in both columns',
       'First,Last,Den\nAva Rookwood,R,Wolf\nJosé de Ávila,de Ávila,Bear',
     ],
+    [
+      'a label with the last name first',
+      'Name (Last First),Den\nRookwood Ava J,Wolf\nde Ávila José,Bear',
+    ],
+    ['a label with a slash', 'Last/First,Den\nRookwood/Ava,Wolf\nde Ávila / José,Bear'],
+    ['last names in uppercase', 'Name,Den\nROOKWOOD Ava,Wolf\nDE ÁVILA José,Bear'],
+    [
+      'Spanish labels',
+      'Nombre del padre,Nombre del niño,Apellido,Grado\nDana,Ava,Rookwood,2\nLee,José,Dávila,3',
+    ],
+    [
+      'a note on a second line',
+      'Name,Den\n"Ava Rookwood\npeanut allergy",Wolf\n"José D\nMom: Lee",Bear',
+    ],
+    [
+      'notes below the table',
+      `Name,Den\nAva R,Wolf\nJosé D,Bear\nPack Total,\nPlease send corrections to Dana,`,
+    ],
     ['middle initials', 'Name,Den\nAva J. Rookwood,Wolf\n"Dávila, José M",Bear'],
     ['footnote marks', 'Name,Den\n*Ava Rookwood,Wolf\n"Dávila, José**",Bear'],
     ['nicknames', 'Name,Den\nAva (Avie) Rookwood,Wolf\n"Dávila, José “Pepe”",Bear'],
@@ -71,6 +89,7 @@ describe('names', () => {
     ['two last names with one initial', 'Ivy Lane\nIvy Lowe', [undefined, undefined]],
     ['one initial twice', 'Ivy L\nIvy L', [undefined, undefined]],
     ['three words', 'Mary Kate Olsen\nAna de Ávila', ['wordCount', undefined]],
+    ['a second line in a cell', '"Ivy Lane\nDana Lane"', [undefined, 'extraLine']],
     ['a lone word among full names', 'Kettleby\nIvy Lane', ['singleName', undefined]],
   ])('reports the ambiguity of %s', (_description, lines, expected) => {
     expect(readText(`Name\n${lines}`).scouts.map(({ ambiguity }) => ambiguity)).toEqual(expected)
@@ -103,7 +122,14 @@ describe("a parent's name beside the scout's", () => {
       '"Your son or daughter"',
       'Name,Your son or daughter,Den\nDana W,Ava R,Wolf\nLee P,José D,Bear',
     ],
-    ['a family name', 'Family,Parents,Scout,Den\nRookwood,Dana,Ava,Wolf\nDávila,Lee,José,Bear'],
+    [
+      'a den in the name cell',
+      'Name,Scout name and den\nDana W,"Ava Rookwood, Wolf"\nLee P,José D - Bear',
+    ],
+    [
+      'a family name',
+      'Family,Parents,Scout,Den\nThe Rookwoods,Dana,Ava,Wolf\nDávila,Lee,José,Bear',
+    ],
   ])
 
   test("does not take the parent's initial", () => {
@@ -131,6 +157,17 @@ describe('adults and former members', () => {
     formatSheet('Status', 'Active', 'Moved away'),
     formatSheet('Date left', '', '5/31/2026'),
     formatSheet('Active', 'TRUE', 'FALSE'),
+    formatSheet('Notes', 'Mom is den leader', 'Den Leader'),
+    formatSheet('Notes', 'Dropped off by Sam', 'dropped'),
+    formatSheet('DOB', '3/4/2019', '5/6/1984'),
+    ['notes about parents', 'Name,Den\nAva R (mom is den leader),Wolf\nJosé D (dad: Lee),Bear'],
+    ['honorifics', 'Name,Den\nMrs. Wren,Wolf\nAva R,Wolf\nMr Lee Park,Bear\nJosé D,Bear'],
+    ['rows for parents', 'Name,Den\nAva R,Wolf\nMom - Dana Wren,\nJosé D,Bear\nLee Park (father),'],
+    ['a title in the den column', `${CLEAN_CSV}Dana,Wren,Wolf Den Leader\nLee,Park,Cubmaster`],
+    [
+      'a table of leaders',
+      'Scout,Den\nAva R,Wolf\nLeader name,Den\nDana Wren,Wolf\nScout,Den\nJosé D,Bear',
+    ],
     ['an adult section', `,ADULT MEMBERS\nName\nDana Wren\n,YOUTH MEMBERS\n${CLEAN_CSV}`],
     [
       'a heading for leaders',
@@ -187,6 +224,7 @@ test.each([
   ['repeated questions', "Scout's name,Grade,Scout's name,Grade\nAva Rookwood,2,Ben Rookwood,K"],
   ['a sibling column', 'Scout,Grade,Sibling\nAva Rookwood,2nd,Ben (K)\nN/A,,none'],
   ['one cell', 'Scouts,Dens\nAva and Ben Rookwood,Wolf / Lion'],
+  ['the lines of one cell', 'Scout,Den\n"Ava Rookwood\nBen Rookwood","Wolf\nLion"'],
   ['one first-name cell', 'Last,First,Den\nRookwood,"Ava, Ben","Wolf, Lion"'],
 ])('reads siblings in %s', (_description, text) => {
   expect(listScouts(text)).toEqual(['Ava|R|Wolf', 'Ben|R|Lion'])

@@ -5,7 +5,7 @@ import { CsvError } from './CsvError'
 import { haveCompatibleDens, identifyScouts } from './identifyScouts'
 import { listDataRows } from './listDataRows'
 import { createNonScoutTest, isOmittedGroup } from './memberFilter'
-import { createScoutReader, fillDens, type ScoutEntry } from './readScouts'
+import { createScoutReader, fillDens, markSingleNames, type ScoutEntry } from './readScouts'
 import { readRosterSheet } from './readSheet'
 import { detectRosterLayout, type RosterLayout } from './scoutColumns'
 import { buildTable } from './table'
@@ -22,7 +22,7 @@ export type ParsedRoster = {
 export function parseRosterCsv(text: string): ScoutRow[] {
   const { scouts } = readRoster(detectRosterLayout(buildTable(readRosterSheet(text))))
   return scouts
-    .filter(({ ambiguity }) => ambiguity !== 'repeat')
+    .filter(({ ambiguity }) => ambiguity !== 'repeat' && ambiguity !== 'extraLine')
     .map(({ den, firstName, lastInitial }) => ({ firstName, lastInitial, den }))
 }
 
@@ -53,16 +53,14 @@ export function readRoster({ scouts: scoutColumns, table }: RosterLayout): Parse
   }
   return {
     nonScoutCount: allRows.length - rows.length,
-    scouts: markAmbiguities(entries),
+    scouts: markRepeats(markSingleNames(entries)),
     unreadableRowNumbers,
   }
 }
 
 /** Two rows with one first name and initial are two scouts, unless a last name shows otherwise. */
-function markAmbiguities(entries: ScoutEntry[]): SheetScout[] {
+function markRepeats(entries: ScoutEntry[]): SheetScout[] {
   const identities = identifyScouts(entries)
-  const expectsInitials =
-    entries.filter(({ scout }) => scout.lastInitial).length >= entries.length / 2
   const firstEntries = new Map<number, ScoutEntry>()
   return entries.map((entry, entryIndex) => {
     const { hasLastName, index, isAmbiguous } = identities[entryIndex]!
@@ -74,8 +72,6 @@ function markAmbiguities(entries: ScoutEntry[]): SheetScout[] {
     ) {
       return { ...entry.scout, ambiguity: 'repeat' }
     }
-    return expectsInitials && entry.scout.lastInitial === ''
-      ? { ...entry.scout, ambiguity: 'singleName' }
-      : entry.scout
+    return entry.scout
   })
 }

@@ -1,40 +1,17 @@
 import { groupBy } from '../collections'
 import { MAX_DEN_LENGTH, MAX_FIRST_NAME_LENGTH } from '../limits'
-import {
-  collapseWhitespace,
-  combineNameCells,
-  type FullName,
-  getInitial,
-  isInitial,
-  listOtherReadings,
-  type ScoutName,
-  splitFullName,
-} from '../scouts/names'
+import { type FullName, getInitial, type ScoutName } from '../scouts/names'
 import type { SheetScout } from '../scouts/roster'
-import { canBeName, getCell, isBlank } from './cellValues'
+import { canBeName, getCell, MAX_CELL_LENGTH } from './cellValues'
 import { checkCell } from './CsvError'
-import { findDenName, readDenCell } from './denCells'
+import { findDenName, readDenCell, splitDens } from './denCells'
 import { type DataRow, fillDown } from './listDataRows'
+import { createNameReader, type ParsedName } from './readNames'
 import { findColumn, isGradeColumn, type ScoutColumns } from './scoutColumns'
-import { detectCommaStyle, splitNames } from './splitNames'
-import { listSampleValues, type Table } from './table'
+import type { Table } from './table'
 
 /** A scout of one row. `fullName` and `memberId` tell scouts apart, and are never returned. */
 export type ScoutEntry = { fullName: FullName; memberId: string; scout: SheetScout }
-
-type ParsedName = FullName & {
-  den: string | undefined
-  nickname: string | undefined
-  otherReadings: FullName[]
-}
-
-export const MAX_CELL_LENGTH = 5000
-
-const MAX_NAME_WORD_COUNT = 6
-// A list's number or bullet, or a footnote's asterisk.
-const MARKER_PATTERN = /^(\d+[.)]|[-–•]) |[*†]/g
-// A nickname or a den: in quotation marks, in parentheses, or after a dash.
-const NOTE_PATTERN = /["“(]([^"“”()]*)["”)]| [-–—] (.*)/g
 
 /** Fills in a den that is written once, to the left of its scouts. */
 export function fillDens(rows: DataRow[], { den, name = 0 }: ScoutColumns): DataRow[] {
@@ -81,15 +58,26 @@ export function createScoutReader(
   }
 }
 
+/** Marks each lone name in a sheet of whole names, since it may be a last name. */
+export function markSingleNames<Entry extends ScoutEntry>(entries: Entry[]): Entry[] {
+  const expectsInitials =
+    entries.filter(({ scout }) => scout.lastInitial).length >= entries.length / 2
+  return entries.map((entry) =>
+    expectsInitials && entry.scout.lastInitial === '' && !entry.scout.ambiguity
+      ? { ...entry, scout: { ...entry.scout, ambiguity: 'singleName' } }
+      : entry,
+  )
+}
+
 /** Reduces an imported name to what the roster may store. */
 function reduceName(name: ParsedName, rowNumber: number): SheetScout {
-  const { den = '', firstName, lastName, nickname, otherReadings } = name
+  const { ambiguity, den = '', firstName, lastName, nickname, otherReadings } = name
   const nicknames = nickname && canBeName(nickname) ? [{ firstName: nickname, lastName }] : []
   return {
     firstName: checkCell(firstName, MAX_FIRST_NAME_LENGTH, rowNumber),
     lastInitial: getInitial(lastName),
     den: checkCell(den, MAX_DEN_LENGTH, rowNumber),
-    ambiguity: otherReadings.length > 0 ? 'wordCount' : undefined,
+    ambiguity: ambiguity ?? (otherReadings.length > 0 ? 'wordCount' : undefined),
     otherNames: [...otherReadings, ...nicknames]
       .filter((other) => other.firstName.length <= MAX_FIRST_NAME_LENGTH)
       .map((other): ScoutName => ({
@@ -97,49 +85,6 @@ function reduceName(name: ParsedName, rowNumber: number): SheetScout {
         lastInitial: getInitial(other.lastName),
       })),
   }
-}
-
-function createNameReader(table: Table, columns: ScoutColumns): (row: DataRow) => ParsedName[] {
-  const { lastName: lastNameColumn, name: nameColumn = -1 } = columns
-  const commaStyle = detectCommaStyle(listSampleValues(table, nameColumn))
-  return (row) => {
-    const cell = checkCell(row.cells[nameColumn] ?? '', MAX_CELL_LENGTH, row.rowNumber)
-    const lastNameCell = checkCell(getCell(row, lastNameColumn), MAX_CELL_LENGTH, row.rowNumber)
-    const text = collapseWhitespace(cell)
-    if (isBlank(text) || /^no$/i.test(text)) {
-      return []
-    }
-    const lastName = text === lastNameCell ? '' : lastNameCell
-    const names = splitNames(cell, lastName ? 'list' : commaStyle).flatMap(
-      (nameText) => parseName(nameText, lastName, table) ?? [],
-    )
-    return /&| and /i.test(text) ? shareLastName(names) : names
-  }
-}
-
-/** Returns undefined for text that is not a name, such as a note below the table. */
-function parseName(text: string, lastName: string, { knownDens }: Table): ParsedName | undefined {
-  const notes = [...text.matchAll(NOTE_PATTERN)].map(
-    ([, enclosed, trailing]) => enclosed ?? trailing ?? '',
-  )
-  const name = collapseWhitespace(text.replace(MARKER_PATTERN, '').replace(NOTE_PATTERN, ' '))
-  if (!canBeName(name) || name.split(' ').length > MAX_NAME_WORD_COUNT) {
-    return undefined
-  }
-  return {
-    ...(lastName ? combineNameCells(name, lastName) : splitFullName(name)),
-    den: notes.map((note) => findDenName(note, knownDens)).find(Boolean),
-    nickname: notes.find((note) => !findDenName(note, knownDens)),
-    otherReadings: lastName ? [] : listOtherReadings(name),
-  }
-}
-
-/** "Tobin and Milo Farrow" have one last name. */
-function shareLastName(names: ParsedName[]): ParsedName[] {
-  const [lastName, ...otherLastNames] = names.map((name) => name.lastName).filter(Boolean)
-  return lastName && !isInitial(lastName) && otherLastNames.length === 0
-    ? names.map((name) => ({ ...name, lastName }))
-    : names
 }
 
 /** Returns the den that labels a name column. */
@@ -164,7 +109,7 @@ function createDenReader(
   const appendNumber = createNumberAppender(table, columns, rows)
   return (row, scoutCount) => {
     const cell = checkCell(getCell(row, columns.den), MAX_CELL_LENGTH, row.rowNumber)
-    const parts = cell.split(/ ?[,;&+/] ?| and /i)
+    const parts = splitDens(row.cells[columns.den ?? -1] ?? '')
     const texts = parts.length === scoutCount ? parts : Array<string>(scoutCount).fill(cell)
     return texts.map((text) => appendNumber(readDen(text), row) || row.heading || (columnDen ?? ''))
   }

@@ -2,10 +2,10 @@
 import { parse } from 'papaparse'
 
 import { sortBy } from '../collections'
-import { collapseWhitespace } from '../scouts/names'
-import type { SheetRow } from './cellValues'
+import { getLeadingText, type SheetRow } from './cellValues'
 import { CsvError } from './CsvError'
 import { findNamedHeader, findOtherHeaderIndex } from './findHeader'
+import { readAwardLists } from './readAwardLists'
 import { readListRows } from './readListRows'
 
 export const MAX_COLUMN_COUNT = 1000
@@ -26,7 +26,7 @@ export type Sheet = {
 }
 
 /** Throws CsvError if `text` is not delimited text. */
-export function readSheet(text: string, knownDens: readonly string[] = []): Sheet {
+function readSheet(text: string, knownDens: readonly string[] = []): Sheet {
   if (text.includes('\0')) {
     throw new CsvError('encoding')
   }
@@ -46,6 +46,12 @@ export function readRosterSheet(text: string, knownDens: readonly string[] = [])
   const sheet = readSheet(text, knownDens)
   const hasHeader = findNamedHeader(sheet.rows) || findOtherHeaderIndex(sheet.rows) !== undefined
   return hasHeader ? sheet : { ...sheet, rows: readListRows(text, knownDens) ?? sheet.rows }
+}
+
+/** Like readSheet, but awards or scouts may also be headings, each with a list of the other. */
+export function readAwardSheet(text: string, knownDens: readonly string[] = []): Sheet {
+  const sheet = readSheet(text, knownDens)
+  return { ...sheet, rows: readAwardLists(sheet.rows, knownDens) ?? sheet.rows }
 }
 
 /**
@@ -100,8 +106,4 @@ function findYouthSection(rows: SheetRow[]): SheetRow[] | undefined {
   const startIndex = markers.indexOf('youth') + 1
   const endIndex = markers.findIndex((marker, index) => index >= startIndex && marker)
   return rows.slice(startIndex, endIndex === -1 ? undefined : endIndex)
-}
-
-export function getLeadingText({ cells }: SheetRow): string {
-  return collapseWhitespace(cells.find((cell) => cell.trim() !== '') ?? '')
 }

@@ -85,7 +85,7 @@ export function hasSingleWords(table: Table, columnIndex: number): boolean {
 }
 
 export function isGradeColumn({ headers }: Table, index: number | undefined): boolean {
-  return headers[index ?? -1]?.key.includes('grade') ?? false
+  return /grad[eo]/.test(headers[index ?? -1]?.key ?? '')
 }
 
 export function findColumn({ headers }: Table, role: ColumnRole): number | undefined {

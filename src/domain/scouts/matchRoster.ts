@@ -2,7 +2,7 @@ import type { DatedDen } from '../dens/denDirectory'
 import { areDenNamesCompatible } from '../dens/denNames'
 import { NameIndex } from './NameIndex'
 import type { ScoutName } from './names'
-import type { ImportedScout, RosterScout } from './roster'
+import { type ImportedScout, needsConfirmation, type RosterScout } from './roster'
 
 export type RosterMatch = {
   draft: ImportedScout
@@ -69,10 +69,8 @@ export function matchRoster(
   })
 }
 
-/** A row that may repeat a scout, or may hold only a last name, is omitted until a leader adds it. */
 export function getRosterChoice(match: RosterMatch, choices: RosterChoices): RosterChoice {
-  const { ambiguity } = match.draft
-  const isAdded = match.status === 'new' && ambiguity !== 'repeat' && ambiguity !== 'singleName'
+  const isAdded = match.status === 'new' && !needsConfirmation(match.draft)
   return choices.get(match) ?? { action: isAdded ? 'add' : 'omit' }
 }
 

@@ -12,8 +12,11 @@ export type RosterScout = Scout & { den: DatedDen | undefined }
 export type ScoutRow = Pick<Scout, 'firstName' | 'lastInitial'> & { den: string }
 /** What an imported file leaves open about a scout. */
 type ImportHints = {
-  /** The row may repeat another, has one name where others have two, or has three or more words. */
-  ambiguity?: 'repeat' | 'singleName' | 'wordCount'
+  /**
+   * The name is on a later line of its cell, may repeat another, is one word where others have two,
+   * or has three or more words.
+   */
+  ambiguity?: 'extraLine' | 'repeat' | 'singleName' | 'wordCount'
   /** Other readings of the name, and its nickname. The roster may have the scout under any. */
   otherNames?: ScoutName[]
 }
@@ -26,6 +29,11 @@ export type DenGroup = { den: DatedDen | undefined; scouts: RosterScout[] }
 /** Trims the name and uppercases the initial. */
 export function normalizeScout({ denId, firstName, lastInitial }: ScoutDraft): ScoutDraft {
   return { firstName: collapseWhitespace(firstName), lastInitial: getInitial(lastInitial), denId }
+}
+
+/** True if the name may be a repeat, a last name or an adult's, so that only a leader adds it. */
+export function needsConfirmation({ ambiguity }: ImportHints): boolean {
+  return ambiguity !== undefined && ambiguity !== 'wordCount'
 }
 
 export function listImportedNames(scout: ImportedScout): ScoutName[] {
