@@ -48,7 +48,7 @@ test('planning', async ({ page }) => {
 })
 
 test('live', async ({ page }) => {
-  const setTime = (time: string) => page.clock.setFixedTime(new Date(`2027-01-19T${time}-06:00`))
+  const setTime = (time: string) => page.clock.setSystemTime(new Date(`2027-01-19T${time}-06:00`))
   await setTime('09:00')
   await startWithoutAccount(page)
   await createMeetingFromTemplate(page)

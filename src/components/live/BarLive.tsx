@@ -15,7 +15,6 @@ import ButtonIcon from '../kit/ButtonIcon'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import BarTimeline from '../meetings/BarTimeline'
-import ButtonSafety from '../safety/ButtonSafety'
 import { formatPosition } from './runDisplay'
 
 type Props = { onShowBlocks: () => void; session: LiveSession }
@@ -32,7 +31,6 @@ export default function BarLive(props: Props): React.ReactElement {
       <Row gap={0} style={styles.bar}>
         <Row gap={0} style={styles.buttons}>
           <ButtonIcon icon={ChevronDown} label={t('live.minimize')} onPress={navigation.goBack} />
-          <ButtonSafety />
         </Row>
         <AppText align="center" color="textMuted" style={layoutStyles.grow} variant="detail">
           {formatPosition(session)}

@@ -7,7 +7,9 @@ import { listLaterBlocks, type LiveSession } from '../../domain/live/liveRun'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { useBackPress } from '../hooks/useBackPress'
 import { layoutStyles } from '../kit/layoutStyles'
+import Row from '../kit/Row'
 import ScreenFooter from '../layout/ScreenFooter'
+import ButtonSafety from '../safety/ButtonSafety'
 import { useShowSheet } from '../sheets/useShowSheet'
 import BarLive from './BarLive'
 import BarLiveCompact from './BarLiveCompact'
@@ -25,7 +27,7 @@ const MODE_CONTENT = { awards: LiveAwards, script: LiveScript, timer: LiveTimer 
 
 type Props = { session: LiveSession }
 
-/** Every mode shows the countdown and the next block. */
+/** Every mode shows the countdown, the next block and the safety button. */
 export default function LiveRunView(props: Props): React.ReactElement {
   const { session } = props
   const { role, run } = session
@@ -58,9 +60,12 @@ export default function LiveRunView(props: Props): React.ReactElement {
       ) : (
         <BarLiveCompact session={session} />
       )}
-      <View style={styles.modes}>
-        <SegmentsLiveMode onChange={setMode} session={session} value={mode} />
-      </View>
+      <Row gap={0} style={styles.modes}>
+        <View style={layoutStyles.grow}>
+          <SegmentsLiveMode onChange={setMode} session={session} value={mode} />
+        </View>
+        <ButtonSafety />
+      </Row>
       <View style={layoutStyles.grow}>
         <ModeContent session={session} />
       </View>
@@ -78,5 +83,5 @@ export default function LiveRunView(props: Props): React.ReactElement {
 
 const styles = StyleSheet.create({
   footer: { gap: 12, paddingHorizontal: SCREEN_GUTTER, paddingTop: 8 },
-  modes: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 12 },
+  modes: { paddingLeft: SCREEN_GUTTER, paddingRight: 10, paddingTop: 12 },
 })

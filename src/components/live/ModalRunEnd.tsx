@@ -2,7 +2,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { estimateEnd } from '../../domain/live/ending'
+import { estimateEnd, findEndError } from '../../domain/live/ending'
 import type { MeetingRun } from '../../generated/api'
 import ButtonAction from '../kit/ButtonAction'
 import ModalPrompt from '../sheets/ModalPrompt'
@@ -17,14 +17,7 @@ export default function ModalRunEnd(props: Props): React.ReactElement {
   const { onClose, run } = props
   const { t } = useTranslation()
   const [endedAt, setEndedAt] = useState(() => new Date(estimateEnd(run)).toISOString())
-  const error = findError()
-
-  function findError(): string | undefined {
-    if (endedAt < run.startedAt) {
-      return t('live.times.endBeforeStart')
-    }
-    return Date.parse(endedAt) > Date.now() ? t('live.times.endInFuture') : undefined
-  }
+  const error = findEndError({ endedAt, startedAt: run.startedAt }, Date.now())
 
   return (
     <ModalPrompt
@@ -45,7 +38,7 @@ export default function ModalRunEnd(props: Props): React.ReactElement {
       tone="warning">
       <InputTimestamp
         dateLabel={t('live.times.endDate')}
-        error={error}
+        error={error && t(`live.times.${error}`)}
         onChange={setEndedAt}
         timeLabel={t('live.times.endTime')}
         value={endedAt}

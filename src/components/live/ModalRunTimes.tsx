@@ -1,7 +1,7 @@
 import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { correctRun, type RunCorrection } from '../../domain/live/ending'
+import { correctRun, findEndError, type RunCorrection } from '../../domain/live/ending'
 import { type FinishedRun, getActualMinutes } from '../../domain/live/summary'
 import { buildUpdate } from '../../domain/records/changes'
 import { useAppDispatch } from '../../redux/hooks'
@@ -28,7 +28,9 @@ export default function ModalRunTimes(props: Props): React.ReactElement {
   })
   const start = useController({ control, name: 'startedAt' }).field
   const end = useController({ control, name: 'endedAt' }).field
-  const isReversed = end.value < start.value
+  // The saved end is valid even if the runner's clock was ahead of this phone's.
+  const latestEnd = Math.max(Date.now(), Date.parse(run.endedAt))
+  const error = findEndError({ endedAt: end.value, startedAt: start.value }, latestEnd)
 
   const submitForm = handleSubmit((correction) => {
     dispatch(saveChanges([buildUpdate('meetingRun', run, correctRun(run, correction))]))
@@ -38,7 +40,11 @@ export default function ModalRunTimes(props: Props): React.ReactElement {
   return (
     <ModalForm
       footer={
-        <ButtonAction isDisabled={isReversed} label={t('common.save')} onPress={submitForm} />
+        <ButtonAction
+          isDisabled={error !== undefined}
+          label={t('common.save')}
+          onPress={submitForm}
+        />
       }
       isDirty={formState.isDirty}
       onDismiss={onClose}
@@ -51,7 +57,7 @@ export default function ModalRunTimes(props: Props): React.ReactElement {
       />
       <InputTimestamp
         dateLabel={t('live.times.endDate')}
-        error={isReversed ? t('live.times.endBeforeStart') : undefined}
+        error={error && t(`live.times.${error}`)}
         onChange={end.onChange}
         timeLabel={t('live.times.endTime')}
         value={end.value}

@@ -11,7 +11,7 @@ import { formatDen } from '../dens/denDisplay'
 
 /** The published fields. A families version takes this type, so it cannot read any other field. */
 export type FamilySource = {
-  blocks: readonly Pick<Block, 'minutes' | 'title'>[]
+  blocks: readonly Pick<Block, 'id' | 'minutes' | 'title'>[]
   clock: ClockFormat
   meeting: Pick<ResolvedMeeting, 'date' | 'startTime' | 'title'>
 }

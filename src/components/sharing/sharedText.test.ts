@@ -1,7 +1,7 @@
 import { buildAwardItem, buildBlocks, buildMeeting } from '../../../dev/seeding/records'
-import { buildFinishedRun } from '../../../dev/seeding/runs'
+import { buildFinishedRun, buildRun } from '../../../dev/seeding/runs'
 import { buildRosterScout } from '../../../test/support/dens'
-import { updateProgress } from '../../domain/live/liveRun'
+import { enterNextBlock, skipBlock, updateProgress } from '../../domain/live/liveRun'
 import { createClockFormat } from '../../domain/time/formatting'
 import { formatFamilyAgenda, formatLeaderAgenda, formatPresenterSheet } from './agendaText'
 import { formatFamilySummary, formatLeaderSummary } from './summaryText'
@@ -76,6 +76,14 @@ test('the families summary omits a block that did not run', () => {
   expect(text).toContain('• Flags\n• Closing')
 })
 
+test('the families summary omits the passed and skipped blocks of an unfinished run', () => {
+  const run = enterNextBlock(buildRun(source.blocks, '2027-01-19T18:30:00.000Z'))
+
+  const text = formatFamilySummary(source, skipBlock(run, run.blocks[2].id))
+
+  expect(text).toContain('did:\n• Relay\n\n')
+})
+
 test('the leaders summary has the actual times of the run', () => {
   const run = buildFinishedRun(source.blocks, '2027-01-19T18:36:00.000Z')
 
@@ -97,9 +105,12 @@ describe("a presenter's sheet", () => {
     return formatPresenterSheet({ ...source, blocks: buildBlocks(meeting, blockValues) }, presenter)
   }
 
-  test('lists the recipients for an awards block', () => {
-    expect(formatSheet([ceremony, awardBlock], 'Maria')).toContain(RECIPIENT)
-  })
+  test.each(['Winter Awards', 'Entrega de premios', 'Reconocimientos'])(
+    'lists the recipients for the block %s',
+    (title) => {
+      expect(formatSheet([ceremony, { ...awardBlock, title }], 'Maria')).toContain(RECIPIENT)
+    },
+  )
 
   test('omits the recipients for another ceremony', () => {
     expect(formatSheet([ceremony, awardBlock], 'Dave')).not.toContain(RECIPIENT)

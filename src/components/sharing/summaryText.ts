@@ -1,7 +1,13 @@
-import { didBlockRun, type FinishedRun, getActualMinutes } from '../../domain/live/summary'
+import {
+  didBlockRun,
+  type FinishedRun,
+  getActualMinutes,
+  isFinished,
+  listBlocksThatRan,
+} from '../../domain/live/summary'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
-import type { Block, RunBlock } from '../../generated/api'
+import type { Block, MeetingRun, RunBlock } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { formatPace, formatRunTimes } from '../live/runDisplay'
 import {
@@ -13,9 +19,11 @@ import {
   type LeaderSource,
 } from './messageParts'
 
-/** Lists the titles of the blocks that ran, or of all blocks if the meeting has no run. */
-export function formatFamilySummary({ blocks, meeting }: FamilySource, run?: FinishedRun): string {
-  const lines = (run?.blocks.filter(didBlockRun) ?? blocks).map(({ title }) => `• ${title}`)
+/** Lists the blocks that ran. A finished run has their titles as they were that night. */
+export function formatFamilySummary({ blocks, meeting }: FamilySource, run?: MeetingRun): string {
+  const lines = listBlocksThatRan(run, isFinished(run) ? run.blocks : blocks).map(
+    ({ title }) => `• ${title}`,
+  )
   return joinParagraphs(
     joinLines(meeting.title, formatDate(meeting.date, 'long')),
     lines.length > 0 && joinLines(i18n.t('sharing.text.recap'), ...lines),

@@ -12,6 +12,7 @@ import { useAppStore } from '../../redux/hooks'
 import { selectFinishedRun } from '../../redux/live/liveSelectors'
 import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
+import { selectRecord } from '../../redux/planning/planningSelectors'
 import { selectRoster } from '../../redux/scouts/scoutSelectors'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useShowActions } from '../sheets/useShowActions'
@@ -61,10 +62,11 @@ export function useShareMeeting(): MeetingSharing {
   function previewSummary(meeting: ResolvedMeeting): void {
     const source = readSource(meeting)
     const state = store.getState()
-    const run = selectFinishedRun(state, meeting.id)
+    const run = selectRecord(state, 'meetingRun', meeting.id)
+    const finishedRun = selectFinishedRun(state, meeting.id)
     showPreview(t('sharing.summary.title'), [
       createVersion('families', formatFamilySummary(source, run)),
-      createVersion('leaders', formatLeaderSummary(source, run, selectTimeZone(state))),
+      createVersion('leaders', formatLeaderSummary(source, finishedRun, selectTimeZone(state))),
     ])
   }
 

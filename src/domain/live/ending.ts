@@ -22,6 +22,17 @@ export function estimateEnd(run: MeetingRun): number {
   return isOverdue(run, projectedEnd) ? calculatePlannedEnd(run) : projectedEnd
 }
 
+/** Returns why a run cannot have ended at `endedAt`, or undefined if it can. */
+export function findEndError(
+  { endedAt, startedAt }: Pick<FinishedRun, 'endedAt' | 'startedAt'>,
+  now: number,
+): 'endBeforeStart' | 'endInFuture' | undefined {
+  if (Date.parse(endedAt) < Date.parse(startedAt)) {
+    return 'endBeforeStart'
+  }
+  return Date.parse(endedAt) > now ? 'endInFuture' : undefined
+}
+
 /** A block whose minutes are unchanged keeps its exact time. */
 export function correctRun(run: FinishedRun, correction: RunCorrection): FinishedRun {
   const { blockMinutes, endedAt, startedAt } = correction

@@ -2,7 +2,7 @@ import { buildBlocks, buildMeeting } from '../../../dev/seeding/records'
 import { MINUTE_MS } from '../time/localTime'
 import { applyCuts, proposeCuts } from './catchUp'
 import { listPendingCues } from './cues'
-import { correctRun, estimateEnd, finishRun } from './ending'
+import { correctRun, estimateEnd, findEndError, finishRun } from './ending'
 import {
   addBlockMinutes,
   advanceRun,
@@ -162,6 +162,16 @@ describe('a finished run', () => {
     const run = finishRun(startRunAt('18:30'), parseTime('18:00'))
 
     expect(run.endedAt).toBe(run.startedAt)
+  })
+
+  test.each([
+    ['18:29', 'endBeforeStart'],
+    ['19:30', undefined],
+    ['20:01', 'endInFuture'],
+  ])('at 20:00, an end of %s has the error %s', (clockTime, expected) => {
+    const times = { ...startRunAt('18:30'), endedAt: `2027-01-19T${clockTime}Z` }
+
+    expect(findEndError(times, parseTime('20:00'))).toBe(expected)
   })
 
   test('a correction changes which blocks ran', () => {

@@ -12,7 +12,7 @@ import { sortBlocks } from '../../domain/meetings/blocks'
 import { findRecords } from '../../domain/records/tables'
 import type { Block, MeetingRun } from '../../generated/api'
 import { selectMeetingBlocks } from '../meetings/meetingSelectors'
-import { selectRecord, selectRecords, selectTables } from '../planning/planningSelectors'
+import { selectRecord, selectTables } from '../planning/planningSelectors'
 import { selectUser } from '../session/sessionSlice'
 import type { RootState } from '../types'
 
@@ -33,10 +33,13 @@ export const selectOwnRunner = createSelector(
 /** The unfinished run that this phone records. */
 export const selectOwnRun = createSelector(
   [
-    (state: RootState) => selectRecords(state, 'meetingRun'),
+    (state: RootState) => selectTables(state).meetingRun,
     (state: RootState) => state.settings.localProfile.id,
   ],
-  (runs, deviceId) => runs.find((run) => run.endedAt === null && run.runnerDeviceId === deviceId),
+  (meetingRun, deviceId) =>
+    findRecords({ meetingRun }, 'meetingRun', 'endedAt', null).find(
+      ({ runnerDeviceId }) => runnerDeviceId === deviceId,
+    ),
 )
 
 /** The run or practice that this phone controls. */
