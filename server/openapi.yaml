@@ -857,6 +857,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /messages/{messageId}/poll/ballots/{householdId}:
+    put:
+      operationId: castHouseholdBallot
+      parameters:
+      - in: path
+        name: householdId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BallotInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Rejected
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /messages/{messageId}/poll/closing:
     put:
       operationId: setPollClosed
@@ -3012,9 +3047,7 @@ components:
       - packId
     ChatOverview:
       type: object
-      description: |-
-        `familyReadSequences` has one entry per other household. It is empty for parents, as are
-        `pendingAdmissions` and `leaderlessGroups`.
+      description: '`pendingAdmissions` and `leaderlessGroups` are empty for parents.'
       properties:
         channels:
           type: array
@@ -3036,14 +3069,9 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/LeaderlessGroup'
-        familyReadSequences:
-          type: array
-          items:
-            type: integer
       required:
       - blockedUsers
       - channels
-      - familyReadSequences
       - leaderlessGroups
       - pendingAdmissions
       - senders
@@ -3703,6 +3731,19 @@ components:
       required:
       - name
       - userIds
+    HouseholdBallot:
+      type: object
+      properties:
+        householdId:
+          type: string
+          format: uuid
+        optionIndexes:
+          type: array
+          items:
+            type: integer
+      required:
+      - householdId
+      - optionIndexes
     HouseholdDen:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model
@@ -3782,18 +3823,6 @@ components:
       - name
       - pageUrl
       - phoneNumber
-    HouseholdReadPosition:
-      type: object
-      description: The newest announcement that an adult of the household has read.
-      properties:
-        householdId:
-          type: string
-          format: uuid
-        sequence:
-          type: integer
-      required:
-      - householdId
-      - sequence
     HouseholdRemovalInputRequest:
       type: object
       properties:
@@ -4764,10 +4793,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/EventNotice'
-        readPositions:
+        seenAnnouncements:
           type: array
           items:
-            $ref: '#/components/schemas/HouseholdReadPosition'
+            $ref: '#/components/schemas/SeenAnnouncements'
         marks:
           type: array
           items:
@@ -4775,7 +4804,7 @@ components:
       required:
       - eventNotices
       - marks
-      - readPositions
+      - seenAnnouncements
     PackRequest:
       type: object
       description: Reads each camelCase name in Meta.fields from the snake_case model
@@ -4985,8 +5014,9 @@ components:
       - type
     Poll:
       type: object
-      description: '`voteCounts` has one entry per option, and `ballotCount` counts
-        households.'
+      description: |-
+        `voteCounts` has one entry per option, and `ballotCount` counts households.
+        `unregisteredBallots` is empty for parents.
       properties:
         messageId:
           type: string
@@ -5014,6 +5044,10 @@ components:
           type: array
           items:
             type: integer
+        unregisteredBallots:
+          type: array
+          items:
+            $ref: '#/components/schemas/HouseholdBallot'
       required:
       - ballotCount
       - closesOn
@@ -5023,6 +5057,7 @@ components:
       - messageId
       - options
       - ownOptionIndexes
+      - unregisteredBallots
       - voteCounts
     PollClosingInputRequest:
       type: object
@@ -5191,7 +5226,8 @@ components:
           items:
             type: string
             format: uuid
-          description: The notices and notifications that were on the caller's screen.
+          description: The notices, announcements and notifications that were on the
+            caller's screen.
           maxItems: 200
       required:
       - ids
@@ -5517,6 +5553,21 @@ components:
       - firstName
       - id
       - lastInitial
+    SeenAnnouncements:
+      type: object
+      description: The `sequence` of each announcement that was on the screen of an
+        adult of the household.
+      properties:
+        householdId:
+          type: string
+          format: uuid
+        sequences:
+          type: array
+          items:
+            type: integer
+      required:
+      - householdId
+      - sequences
     SenderProfile:
       type: object
       description: The current name of someone whose messages a phone may have cached.

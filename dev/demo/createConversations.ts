@@ -5,6 +5,7 @@ import {
   openDirectChannel,
 } from '../../src/api/chat'
 import { castBallot } from '../../src/api/noticeBoard'
+import { recordReceipts } from '../../src/api/notices'
 import type { Login } from '../logins/testAccounts'
 import {
   buildDatePoll,
@@ -72,7 +73,7 @@ async function admitReturningHouseholds({ http, packId }: TestMember): Promise<v
 
 /** Leaves the last announcement unread, and the poll unanswered, for the parent logins. */
 async function postAnnouncements({ getMember }: DemoPack, events: DemoEvents): Promise<void> {
-  await postAnnouncement(getMember(MARIA), WELCOME_TEXT, { isPinned: true })
+  const welcome = await postAnnouncement(getMember(MARIA), WELCOME_TEXT, { isPinned: true })
   const { channelId, id, sequence } = await postAnnouncement(
     getMember(CHRIS),
     'Which days work for the next pack hike?',
@@ -82,9 +83,12 @@ async function postAnnouncements({ getMember }: DemoPack, events: DemoEvents): P
   for (const [index, { adult }] of voters.entries()) {
     await castBallot(getMember(adult).http, id, BALLOTS[index % BALLOTS.length]!)
   }
-  await Promise.all(
-    HOUSEHOLDS.map(({ adult }) => markChannelRead(getMember(adult).http, channelId, sequence)),
-  )
+  for (const { http, packId } of HOUSEHOLDS.map(({ adult }) => getMember(adult))) {
+    await Promise.all([
+      markChannelRead(http, channelId, sequence),
+      recordReceipts(http, packId, [welcome.id, id]),
+    ])
+  }
   await postAnnouncement(
     getMember(MARIA),
     'The front lot is closed for the derby. Park behind the school and use door 4.',

@@ -171,6 +171,9 @@ OPERATIONS = {
     # Pins and polls
     "getNoticeBoard": Row(MEMBER),
     "castBallot": Row(MEMBER, {"optionIndexes": [0]}, path_overrides=POLL_PATH),
+    "castHouseholdBallot": Row(
+        LEADING, {"optionIndexes": [0]}, path_overrides=POLL_PATH | UNREGISTERED_PATH
+    ),
     "setPollClosed": Row(LEADING, {"isClosedEarly": True}, path_overrides=POLL_PATH),
     "setMessagePinned": Row(LEADING, {"isPinned": True}, path_overrides=POLL_PATH),
     # Notifications

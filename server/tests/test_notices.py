@@ -6,7 +6,7 @@ from channels.db import database_sync_to_async
 from django.apps import apps
 from django.utils import timezone
 
-from denlight.chat.models import ReadState
+from denlight.chat.services import mark_channel_read
 from denlight.chat.tests.support import create_announcements, post_message
 from denlight.event_notifications.tasks import notify_event_edits
 from denlight.events.models import Event
@@ -31,6 +31,12 @@ def notice_id(leader, event):
     return fetch_notices(leader)["eventNotices"][0]["id"]
 
 
+@pytest.fixture
+def announcements(leader, pack):
+    channel = create_announcements(pack)
+    return [post_message(leader, channel), post_message(leader, channel)]
+
+
 def update_events(leader, events, **values):
     push_changes(
         leader, *(build_change("update", "event", event.id, values=values) for event in events)
@@ -44,6 +50,10 @@ def fetch_notices(leader):
 def list_seen_states(leader, member):
     notices = fetch_notices(leader)["eventNotices"]
     return [str(member.household_id) in notice["seenHouseholdIds"] for notice in notices]
+
+
+def list_seen_sequences(leader):
+    return [entry["sequences"] for entry in fetch_notices(leader)["seenAnnouncements"]]
 
 
 def list_told_household_ids(leader):
@@ -192,17 +202,43 @@ def test_announcement_is_marked_by_its_message_id(leader, parent, pack):
     assert [mark["noticeId"] for mark in fetch_notices(leader)["marks"]] == [str(message.id)]
 
 
-def test_read_position_is_the_highest_in_this_packs_announcements(leader, parent, pack):
-    spouse = MemberFactory(pack=pack, household=parent.household)
-    channel = create_announcements(pack)
-    other_channel = create_announcements(MemberFactory(user=parent.user).pack)
-    ReadState.objects.create(channel=channel, user=parent.user, read_sequence=1)
-    ReadState.objects.create(channel=channel, user=spouse.user, read_sequence=2)
-    ReadState.objects.create(channel=other_channel, user=parent.user, read_sequence=9)
+def test_receipt_counts_only_for_its_announcement(leader, parent, announcements):
+    send_receipt(parent, announcements[1].id)
 
-    assert fetch_notices(leader)["readPositions"] == [
-        {"householdId": str(parent.household_id), "sequence": 2}
+    assert fetch_notices(leader)["seenAnnouncements"] == [
+        {"householdId": str(parent.household_id), "sequences": [2]}
     ]
+
+
+def test_household_has_seen_the_announcements_of_either_adult(leader, parent, announcements):
+    spouse = MemberFactory(pack=parent.pack, household=parent.household)
+
+    send_receipt(parent, announcements[0].id)
+    send_receipt(spouse, announcements[0].id)
+    send_receipt(spouse, announcements[1].id)
+
+    assert list_seen_sequences(leader) == [[1, 2]]
+
+
+def test_read_position_does_not_count_as_seen(leader, parent, announcements):
+    mark_channel_read(user=parent.user, channel_id=announcements[0].channel_id, sequence=2)
+
+    assert list_seen_sequences(leader) == []
+
+
+def test_receipt_for_another_packs_announcement_is_ignored(leader, announcements):
+    send_receipt(MemberFactory(), announcements[0].id)
+
+    assert list_seen_sequences(leader) == []
+
+
+def test_migration_converts_a_read_position_to_receipts(leader, parent, announcements):
+    mark_channel_read(user=parent.user, channel_id=announcements[0].channel_id, sequence=1)
+    migration = import_module("denlight.notices.migrations.0003_announcement_receipts")
+
+    migration.convert_read_positions(apps, None)
+
+    assert list_seen_sequences(leader) == [[1]]
 
 
 @pytest.mark.parametrize(("days_ago", "expected_count"), [(6, 1), (8, 0)])

@@ -1,4 +1,4 @@
-import type { NoticeBoard } from '../generated/api'
+import type { HouseholdBallot, NoticeBoard } from '../generated/api'
 import type { HttpClient } from './httpClient'
 import { sendRequest } from './sendRequest'
 
@@ -24,6 +24,17 @@ export function castBallot(
 ): Promise<void> {
   return sendRequest(http, 'put', '/messages/{messageId}/poll/ballot', {
     path: { messageId },
+    body: { optionIndexes },
+  })
+}
+
+export function castHouseholdBallot(
+  http: HttpClient,
+  messageId: string,
+  { householdId, optionIndexes }: HouseholdBallot,
+): Promise<void> {
+  return sendRequest(http, 'put', '/messages/{messageId}/poll/ballots/{householdId}', {
+    path: { householdId, messageId },
     body: { optionIndexes },
   })
 }

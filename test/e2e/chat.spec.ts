@@ -2,6 +2,7 @@ import {
   buildBodies,
   createPackWithGroup,
   getAnnouncementsId,
+  postAnnouncement,
   postMessages,
 } from '../../dev/seeding/chat'
 import { deleteMessage, openDirectChannel } from '../../src/api/chat'
@@ -125,6 +126,26 @@ test('a leader sees how many families read an announcement', async ({ api, openP
 
   await tapButton(leaderPage, 'Seen by 1 of 2 families')
   await expect(getText(leaderPage, '1 saw it in the app')).toBeVisible()
+})
+
+test('an announcement is seen only once it scrolls into view', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  await postAnnouncement(leader, 'Use door 4.')
+  await postAnnouncement(leader, 'Packing list\n'.repeat(30))
+  async function listSeenSequences() {
+    const { seenAnnouncements } = await getNotices(leader.http, leader.packId)
+    return seenAnnouncements.flatMap(({ sequences }) => sequences)
+  }
+
+  await signInFromWelcome(page, await api.createParent(leader))
+  await tapButton(page, /^Announcements/)
+  await expect.poll(listSeenSequences).toEqual([2])
+
+  await getText(page, 'Use door 4.').evaluate((element) =>
+    element.scrollIntoView({ block: 'center' }),
+  )
+
+  await expect.poll(listSeenSequences).toEqual([1, 2])
 })
 
 test('a draft survives a restart', async ({ api, page }) => {

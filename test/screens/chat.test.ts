@@ -74,6 +74,29 @@ test('declining a household takes it off the list of those who wait', async () =
   expect(screen.getByText('No one is waiting')).toBeOnTheScreen()
 })
 
+test('before a household is declined, the leader is told that it leaves the den', async () => {
+  const pack = await createPackFixture()
+  await pack.api.createParent(pack.leader, 'Dana Wu', { dens: ['Bear'] })
+  await renderRoutes(await openMemberStore(pack, 'leader'), { name: 'DenAdmissions' })
+
+  await fireEvent.press(screen.getByLabelText('Take Dana Wu out of Bear'))
+
+  expect(screen.getByText(/stop getting this den's events and reminders/)).toBeOnTheScreen()
+})
+
+test('a leader enters the ballot of a family without the app', async () => {
+  const { pack, route } = await createPackWithPoll()
+  await renderRoutes(await openMemberStore(pack, 'leader'), route)
+  await pressText("Enter a family's vote")
+  await pressText('Rosa Ibarra')
+
+  await fireEvent.press(screen.getAllByRole('checkbox').at(-1)!)
+  await pressText('Save vote')
+
+  const { polls } = await getNoticeBoard(pack.leader.http, pack.packId)
+  expect(polls).toMatchObject([{ ownOptionIndexes: [], voteCounts: [0, 0, 1] }])
+})
+
 test('checking two options stores one ballot with both', async () => {
   const { pack, route } = await createPackWithPoll()
   await renderRoutes(await openMemberStore(pack, 'parent'), route)

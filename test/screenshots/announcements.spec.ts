@@ -7,11 +7,12 @@ import {
   postMessages,
 } from '../../dev/seeding/chat'
 import { buildHouseholdDens } from '../../dev/seeding/dens'
+import { createUnregisteredHousehold } from '../../dev/seeding/households'
 import { createEventWithSheet } from '../../dev/seeding/responses'
 import { getMemberKey, type TestApi } from '../../dev/seeding/TestApi'
-import { markChannelRead } from '../../src/api/chat'
 import { changeMemberRole, updateMemberPosition } from '../../src/api/members'
 import { castBallot } from '../../src/api/noticeBoard'
+import { recordReceipts } from '../../src/api/notices'
 import { updateOwnDens } from '../../src/api/packs'
 import {
   getButton,
@@ -60,7 +61,7 @@ async function createNoticeBoard(api: TestApi) {
   await castBallot(otherParent.http, poll.id, [0, 2])
   await castBallot(coleader.http, poll.id, [0])
   await castBallot(leader.http, poll.id, [1])
-  await markChannelRead(parent.http, poll.channelId, poll.sequence)
+  await recordReceipts(parent.http, parent.packId, [poll.id])
   await postAnnouncement(
     leader,
     'The front lot is closed on Saturday. Park behind the school and use door 4.',
@@ -91,6 +92,7 @@ test('announcements and den chat as a parent', async ({ api, page }) => {
 
 test('announcements and den chat as a leader', async ({ api, page }) => {
   const { coleader, leader, parent } = await createNoticeBoard(api)
+  await createUnregisteredHousehold(leader)
   await createGroup(coleader, [parent], 'Derby crew')
   await changeMemberRole(leader.http, getMemberKey(coleader), 'parent')
   await signInFromWelcome(page, leader)
@@ -107,6 +109,13 @@ test('announcements and den chat as a leader', async ({ api, page }) => {
   await tapButton(page, /^Announcements/)
   await getButton(page, /^End voting and pick/).scrollIntoViewIfNeeded()
   await captureScreen(page, 'announcements-leader')
+  await tapButton(page, "Enter a family's vote")
+  await captureScreen(page, 'announcements-ballot-families')
+  await tapButton(page, /^Rosa Ibarra/)
+  await page.getByRole('dialog').getByRole('checkbox').first().click()
+  await captureScreen(page, 'announcements-family-ballot')
+  await tapButton(page, 'Save vote')
+  await getText(page, /^5 families voted/).waitFor()
   await tapButton(page, /^End voting and pick/)
   await getText(page, 'Pack hike').scrollIntoViewIfNeeded()
   await captureScreen(page, 'announcements-poll-closed')

@@ -1,7 +1,7 @@
 import { createUnregisteredHousehold } from '../../dev/seeding/households'
 import { pushRecords } from '../../dev/seeding/TestApi'
 import { buildUpdate } from '../../src/domain/records/changes'
-import { getField, getText, tapButton } from '../e2e/support/actions'
+import { getField, getText, tapButton, tapTab } from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
 import { openSnowDay, SNOW_REASON } from '../e2e/support/snowDay'
 import { captureScreen } from './captureScreen'
@@ -18,7 +18,9 @@ test('a snow day', async ({ api, openPhone, page }) => {
   await captureScreen(parentPage, 'parent-home-moved-event')
   await getText(page, 'Pack Night has changed').waitFor()
   await captureScreen(page, 'home-who-knows')
-  await tapButton(page, /^Cancel today/)
+  await tapTab(page, 'Calendar')
+  await captureScreen(page, 'calendar-cancel-today')
+  await tapButton(page, 'Cancel today')
   await getField(page, 'Reason for families').fill(SNOW_REASON)
   await captureScreen(page, 'cancel-today')
   await page.context().setOffline(true)

@@ -22,7 +22,10 @@ const NOTIFICATION_KINDS = {
 
 type ChannelFields = Pick<Channel, 'id' | 'kind' | 'packId'> & { denId?: string; userIds: string[] }
 
-export type FakePoll = Omit<Poll, 'ballotCount' | 'ownOptionIndexes' | 'voteCounts'> & {
+export type FakePoll = Omit<
+  Poll,
+  'ballotCount' | 'ownOptionIndexes' | 'unregisteredBallots' | 'voteCounts'
+> & {
   packId: string
   /** The option indexes of each household. */
   ballots: Map<string, number[]>

@@ -1,6 +1,5 @@
 import { v5 as createNamedUuid } from 'uuid'
 
-import { groupBy, sortBy } from '../../../src/domain/collections'
 import type { Channel, ChatUser, Contact } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, type FakeMember, rejectRequest } from '../FakeBackend'
@@ -40,19 +39,10 @@ export function createChannelRoutes(backend: FakeBackend, chat: FakeChat): Route
     }
   }
 
-  function listFamilyReadSequences(channel: FakeChannel, member: FakeMember): number[] {
-    const households = groupBy(chat.listMembers(channel), ({ householdId }) => householdId)
-    households.delete(member.householdId)
-    const sequences = [...households.values()].map((adults) =>
-      Math.max(...adults.map(({ user }) => channel.readSequences.get(user) ?? 0)),
-    )
-    return sortBy(sequences, Number)
-  }
-
   return [
     defineRoute('get', '/packs/{packId}/chat', ({ path: { packId }, token }) => {
       const member = backend.getMember(token, packId)
-      const announcements = chat.addChannelIfMissing({
+      chat.addChannelIfMissing({
         id: createNamedUuid('announcements', packId),
         kind: 'announcements',
         packId,
@@ -86,7 +76,6 @@ export function createChannelRoutes(backend: FakeBackend, chat: FakeChat): Route
             (channel) => isLeading && channel.packId === packId && chat.isLeaderlessGroup(channel),
           )
           .map(({ id, name }) => ({ id, name })),
-        familyReadSequences: isLeading ? listFamilyReadSequences(announcements, member) : [],
       }
     }),
 

@@ -19,12 +19,8 @@ export function createMessageRoutes(backend: FakeBackend, chat: FakeChat): Route
 
     defineRoute('put', '/channels/{channelId}/read', ({ body, path, token }) => {
       const user = backend.getUser(token)
-      const channel = chat.getChannel(token, path.channelId)
-      const { kind, packId, readSequences } = channel
+      const { packId, readSequences } = chat.getChannel(token, path.channelId)
       readSequences.set(user, Math.max(body.sequence, readSequences.get(user) ?? 0))
-      if (kind === 'announcements') {
-        chat.publishUpdate(channel)
-      }
       for (const notification of getFakeNotifications(backend.getMember(token, packId))) {
         if (notification.targetId === path.channelId && !notification.isRead) {
           notification.isRead = true

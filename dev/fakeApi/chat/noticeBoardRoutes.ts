@@ -8,9 +8,22 @@ export function createNoticeBoardRoutes(backend: FakeBackend, chat: FakeChat): R
     return chat.pollsByMessageId.get(messageId) ?? rejectRequest(404, 'not_found')
   }
 
+  function listUnregisteredIds(packId: string): string[] {
+    return backend.listUnregisteredHouseholds(packId).map(({ householdId }) => householdId)
+  }
+
+  function saveBallot(poll: FakePoll, householdId: string, optionIndexes: number[]): void {
+    if (poll.isClosedEarly) {
+      rejectRequest(409, 'poll_closed')
+    }
+    poll.ballots.set(householdId, optionIndexes)
+    backend.publishPackChange(poll.packId, 'notice_board')
+  }
+
   return [
     defineRoute('get', '/packs/{packId}/notice-board', ({ path, token }) => {
       const member = backend.getMember(token, path.packId)
+      const managedIds = member.role === 'parent' ? [] : listUnregisteredIds(path.packId)
       return {
         pinnedMessages: chat
           .listChannels(token)
@@ -18,7 +31,7 @@ export function createNoticeBoardRoutes(backend: FakeBackend, chat: FakeChat): R
           .flatMap(({ messages }) => messages.filter(({ id }) => chat.pinnedMessageIds.has(id))),
         polls: [...chat.pollsByMessageId.values()]
           .filter(({ packId }) => packId === path.packId)
-          .map((poll) => serializePoll(poll, member)),
+          .map((poll) => serializePoll(poll, member, managedIds)),
       }
     }),
 
@@ -34,14 +47,22 @@ export function createNoticeBoardRoutes(backend: FakeBackend, chat: FakeChat): R
     }),
 
     defineRoute('put', '/messages/{messageId}/poll/ballot', ({ body, path, token }) => {
-      const { ballots, isClosedEarly, packId } = getPoll(path.messageId)
-      const { householdId } = backend.getMember(token, packId)
-      if (isClosedEarly) {
-        rejectRequest(409, 'poll_closed')
-      }
-      ballots.set(householdId, body.optionIndexes)
-      backend.publishPackChange(packId, 'notice_board')
+      const poll = getPoll(path.messageId)
+      saveBallot(poll, backend.getMember(token, poll.packId).householdId, body.optionIndexes)
     }),
+
+    defineRoute(
+      'put',
+      '/messages/{messageId}/poll/ballots/{householdId}',
+      ({ body, path, token }) => {
+        const poll = getPoll(path.messageId)
+        backend.getLeadingMember(token, poll.packId)
+        if (!listUnregisteredIds(poll.packId).includes(path.householdId)) {
+          rejectRequest(409, 'household_registered')
+        }
+        saveBallot(poll, path.householdId, body.optionIndexes)
+      },
+    ),
 
     defineRoute('put', '/messages/{messageId}/poll/closing', ({ body, path, token }) => {
       const poll = getPoll(path.messageId)
@@ -52,7 +73,7 @@ export function createNoticeBoardRoutes(backend: FakeBackend, chat: FakeChat): R
   ]
 }
 
-function serializePoll(poll: FakePoll, { householdId }: FakeMember): Poll {
+function serializePoll(poll: FakePoll, member: FakeMember, managedIds: string[]): Poll {
   const { ballots, closesOn, eventTitle, isClosedEarly, kind, messageId, options } = poll
   const selections = [...ballots.values()].filter((indexes) => indexes.length > 0)
   return {
@@ -63,7 +84,10 @@ function serializePoll(poll: FakePoll, { householdId }: FakeMember): Poll {
     messageId,
     options,
     ballotCount: selections.length,
-    ownOptionIndexes: ballots.get(householdId) ?? [],
+    ownOptionIndexes: ballots.get(member.householdId) ?? [],
+    unregisteredBallots: managedIds
+      .map((householdId) => ({ householdId, optionIndexes: ballots.get(householdId) ?? [] }))
+      .filter(({ optionIndexes }) => optionIndexes.length > 0),
     voteCounts: options.map(
       (_option, index) => selections.filter((indexes) => indexes.includes(index)).length,
     ),

@@ -1,21 +1,26 @@
-import type { HouseholdReadPosition, ToldMark } from '../../../src/generated/api'
+import { groupBy } from '../../../src/domain/collections'
+import type { SeenAnnouncements, ToldMark } from '../../../src/generated/api'
 import type { FakeChat } from '../chat/FakeChat'
 import { defineRoute, type Route } from '../defineRoute'
-import type { FakeBackend } from '../FakeBackend'
+import type { FakeBackend, FakeMember } from '../FakeBackend'
 import { listFakeNotices } from '../fakeNotices'
 import { getFakeNotifications } from '../fakeNotifications'
 
 export function createNoticeRoutes(backend: FakeBackend, chat: FakeChat): Route[] {
   const marksByPackId = new Map<string, ToldMark[]>()
+  const receiptIdsByMember = new Map<FakeMember, string[]>()
 
-  function listReadPositions(packId: string): HouseholdReadPosition[] {
-    const channel = [...chat.channels.values()].find(
-      (candidate) => candidate.packId === packId && candidate.kind === 'announcements',
-    )
-    return backend.listMembers(packId).flatMap(({ householdId, user }) => {
-      const sequence = channel?.readSequences.get(user)
-      return sequence === undefined ? [] : [{ householdId, sequence }]
-    })
+  function listSeenAnnouncements(packId: string): SeenAnnouncements[] {
+    const messages = [...chat.channels.values()]
+      .filter((channel) => channel.packId === packId && channel.kind === 'announcements')
+      .flatMap((channel) => channel.messages)
+    return [...groupBy(backend.listMembers(packId), ({ householdId }) => householdId)]
+      .map(([householdId, adults]) => {
+        const receiptIds = adults.flatMap((adult) => receiptIdsByMember.get(adult) ?? [])
+        const seenMessages = messages.filter(({ id }) => receiptIds.includes(id))
+        return { householdId, sequences: seenMessages.map(({ sequence }) => sequence) }
+      })
+      .filter(({ sequences }) => sequences.length > 0)
   }
 
   return [
@@ -27,12 +32,13 @@ export function createNoticeRoutes(backend: FakeBackend, chat: FakeChat): Route[
           seenHouseholdIds: [...new Set([...readers].map(({ householdId }) => householdId))],
         }),
       ),
-      readPositions: listReadPositions(packId),
+      seenAnnouncements: listSeenAnnouncements(packId),
       marks: marksByPackId.get(packId) ?? [],
     })),
 
     defineRoute('post', '/packs/{packId}/notices/receipts', ({ body, path, token }) => {
       const member = backend.getMember(token, path.packId)
+      receiptIdsByMember.set(member, [...(receiptIdsByMember.get(member) ?? []), ...body.ids])
       const notifications = getFakeNotifications(member).filter(({ id }) => body.ids.includes(id))
       for (const { notice, readers } of listFakeNotices(member.pack)) {
         const isStated = notifications.some(

@@ -15,18 +15,19 @@ from denlight.chat.limits import MAX_PINS_PER_PACK
 from denlight.chat.models import Ballot, Channel, ChannelKind, Message, Poll
 from denlight.common.errors import ApiError
 from denlight.packs.access import get_leading_member
-from denlight.packs.models import Member
+from denlight.packs.models import HouseholdProfile, Member
 from denlight.packs.realtime import PackTopic, publish_pack_change
 
 
 @dataclass
 class MemberPoll:
-    """A poll as one member sees it: the totals, and no other household's ballot."""
+    """A poll as one member sees it: the totals, and no other member's ballot."""
 
     poll: Poll
     vote_counts: list[int]
     ballot_count: int
     own_option_indexes: list[int]
+    unregistered_ballots: list[Ballot]
 
 
 @dataclass
@@ -44,9 +45,10 @@ def load_notice_board(*, member: Member) -> NoticeBoard:
         "poll", "household", "option_indexes"
     ):
         selections[poll_id][household_id] = indexes
+    managed_ids = _list_managed_household_ids(member)
     return NoticeBoard(
         pinned_messages=pins.select_related("sender").order_by("-pinned_at"),
-        polls=[_count_votes(poll, selections[poll.id], member) for poll in polls],
+        polls=[_count_votes(poll, selections[poll.id], member, managed_ids) for poll in polls],
     )
 
 
@@ -64,7 +66,17 @@ def set_message_pinned(*, user: User, message_id: UUID, is_pinned: bool) -> None
     publish_pack_change(channel.pack_id, PackTopic.NOTICE_BOARD)
 
 
-def _count_votes(poll: Poll, selections: dict[UUID, list[int]], member: Member) -> MemberPoll:
+def _list_managed_household_ids(member: Member) -> list[UUID]:
+    """The households whose ballots `member` may read and cast, besides their own."""
+    if not member.is_leading:
+        return []
+    profiles = HouseholdProfile.objects.filter(household__pack_id=member.pack_id)
+    return list(profiles.order_by("household_id").values_list("household_id", flat=True))
+
+
+def _count_votes(
+    poll: Poll, selections: dict[UUID, list[int]], member: Member, managed_ids: list[UUID]
+) -> MemberPoll:
     """`selections` maps each household id to its option indexes."""
     counts = Counter(index for indexes in selections.values() for index in indexes)
     return MemberPoll(
@@ -72,4 +84,9 @@ def _count_votes(poll: Poll, selections: dict[UUID, list[int]], member: Member) 
         vote_counts=[counts[index] for index in range(len(poll.options))],
         ballot_count=len(selections),
         own_option_indexes=selections.get(member.household_id, []),
+        unregistered_ballots=[
+            Ballot(household_id=household_id, option_indexes=selections[household_id])
+            for household_id in managed_ids
+            if household_id in selections
+        ],
     )

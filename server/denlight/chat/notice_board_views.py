@@ -8,7 +8,7 @@ from rest_framework.views import APIView
 from denlight.accounts.authentication import get_request_user
 from denlight.chat.notice_board import load_notice_board, set_message_pinned
 from denlight.chat.poll_serializers import BallotInputSerializer, PollClosingInputSerializer
-from denlight.chat.polls import cast_ballot, set_poll_closed
+from denlight.chat.polls import cast_ballot, cast_household_ballot, set_poll_closed
 from denlight.chat.serializers import NoticeBoardSerializer, PinInputSerializer
 from denlight.common.serializers import validate_input
 from denlight.packs.access import get_member
@@ -39,6 +39,19 @@ class BallotView(APIView):
     def put(self, request: Request, message_id: UUID) -> Response:
         fields = validate_input(BallotInputSerializer, request.data)
         cast_ballot(user=get_request_user(request), message_id=message_id, **fields)
+        return Response(status=204)
+
+
+class HouseholdBallotView(APIView):
+    throttle_rate = BallotView.throttle_rate
+
+    @extend_schema(
+        operation_id="castHouseholdBallot", request=BallotInputSerializer, responses={204: None}
+    )
+    def put(self, request: Request, message_id: UUID, household_id: UUID) -> Response:
+        user = get_request_user(request)
+        fields = validate_input(BallotInputSerializer, request.data)
+        cast_household_ballot(user=user, message_id=message_id, household_id=household_id, **fields)
         return Response(status=204)
 
 

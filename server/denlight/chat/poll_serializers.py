@@ -7,8 +7,14 @@ from denlight.chat.models import PollKind
 from denlight.common.limits import MAX_TITLE_LENGTH
 
 
+class HouseholdBallotSerializer(serializers.Serializer[Any]):
+    householdId = serializers.UUIDField(source="household_id")
+    optionIndexes = serializers.ListField(source="option_indexes", child=serializers.IntegerField())
+
+
 class PollSerializer(serializers.Serializer[Any]):
-    """`voteCounts` has one entry per option, and `ballotCount` counts households."""
+    """`voteCounts` has one entry per option, and `ballotCount` counts households.
+    `unregisteredBallots` is empty for parents."""
 
     messageId = serializers.UUIDField(source="poll.message_id")
     kind = serializers.ChoiceField(PollKind.choices, source="poll.kind")
@@ -21,6 +27,7 @@ class PollSerializer(serializers.Serializer[Any]):
     ownOptionIndexes = serializers.ListField(
         source="own_option_indexes", child=serializers.IntegerField()
     )
+    unregisteredBallots = HouseholdBallotSerializer(source="unregistered_ballots", many=True)
 
 
 class PollInputSerializer(serializers.Serializer[Any]):

@@ -14,8 +14,9 @@ from denlight.chat.limits import MAX_POLLS_PER_PACK
 from denlight.chat.models import Message, Poll
 from denlight.common.errors import ApiError
 from denlight.common.word_filter import check_words
+from denlight.events.access import get_managed_household
 from denlight.packs.access import get_leading_member, get_member, lock_current_household
-from denlight.packs.models import Household, Member
+from denlight.packs.models import Household, HouseholdProfile, Member
 from denlight.packs.program_year import get_pack_date
 from denlight.packs.realtime import PackTopic, publish_pack_change
 
@@ -44,15 +45,20 @@ def cast_ballot(*, user: User, message_id: UUID, option_indexes: Sequence[int]) 
     """Replaces the ballot of the user's household."""
     poll = _lock_poll(user, message_id)
     member = get_member(user=user, pack_id=poll.message.channel.pack_id)
-    if poll.is_closed_early or poll.closes_on < get_pack_date(member.pack):
-        raise ApiError(409, "poll_closed", "The poll has isClosedEarly, or closesOn has passed.")
-    if any(index >= len(poll.options) for index in option_indexes):
-        raise ApiError(400, "invalid", f"optionIndexes must be below {len(poll.options)}.")
-    poll.ballots.update_or_create(
-        household_id=lock_current_household(member.household_id),
-        defaults={"option_indexes": sorted(set(option_indexes))},
-    )
-    publish_pack_change(member.pack_id, PackTopic.NOTICE_BOARD)
+    _save_ballot(poll, member.household, option_indexes)
+
+
+@transaction.atomic
+def cast_household_ballot(
+    *, user: User, message_id: UUID, household_id: UUID, option_indexes: Sequence[int]
+) -> None:
+    """A leader votes only for an unregistered household. Every other ballot is secret."""
+    poll = _lock_poll(user, message_id)
+    pack_id = poll.message.channel.pack_id
+    household = get_managed_household(user=user, pack_id=pack_id, household_id=household_id)
+    if not HouseholdProfile.objects.filter(household=household).exists():
+        raise ApiError(409, "household_registered", "The household has a member.")
+    _save_ballot(poll, household, option_indexes)
 
 
 @transaction.atomic
@@ -70,6 +76,18 @@ def merge_ballots(*, source: Household, target: Household) -> None:
     target.ballots.filter(Exists(later_ballots)).delete()
     source.ballots.exclude(poll__in=target.ballots.values("poll")).update(household=target)
     source.ballots.all().delete()
+
+
+def _save_ballot(poll: Poll, household: Household, option_indexes: Sequence[int]) -> None:
+    if poll.is_closed_early or poll.closes_on < get_pack_date(household.pack):
+        raise ApiError(409, "poll_closed", "The poll has isClosedEarly, or closesOn has passed.")
+    if any(index >= len(poll.options) for index in option_indexes):
+        raise ApiError(400, "invalid", f"optionIndexes must be below {len(poll.options)}.")
+    poll.ballots.update_or_create(
+        household_id=lock_current_household(household.id),
+        defaults={"option_indexes": sorted(set(option_indexes))},
+    )
+    publish_pack_change(household.pack_id, PackTopic.NOTICE_BOARD)
 
 
 def _lock_poll(user: User, message_id: UUID) -> Poll:

@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from django.db.models import Exists, Max, OuterRef, Q, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from denlight.accounts.models import User
@@ -18,7 +18,7 @@ from denlight.chat.admissions import PendingAdmission, list_pending_admissions
 from denlight.chat.den_access import select_den_leaders
 from denlight.chat.limits import MESSAGE_PAGE_SIZE
 from denlight.chat.models import Channel, ChannelKind, Message, ReadState
-from denlight.packs.models import LEADING_ROLES, Den, Household, Member
+from denlight.packs.models import LEADING_ROLES, Den, Member
 
 
 @dataclass
@@ -39,7 +39,6 @@ class ChatOverview:
     # Only leaders and coleaders receive these.
     pending_admissions: list[PendingAdmission] = field(default_factory=list)
     leaderless_groups: list[Channel] = field(default_factory=list)
-    family_read_sequences: list[int] = field(default_factory=list)
 
 
 @dataclass
@@ -51,9 +50,7 @@ class MessagePage:
 
 def load_overview(*, member: Member) -> ChatOverview:
     """Creates the announcements channel and each den's channel on first use."""
-    announcements, _ = Channel.objects.get_or_create(
-        pack_id=member.pack_id, kind=ChannelKind.ANNOUNCEMENTS
-    )
+    Channel.objects.get_or_create(pack_id=member.pack_id, kind=ChannelKind.ANNOUNCEMENTS)
     _create_den_channels(member.pack_id)
     blocked_users = list(User.objects.filter(blocked_by__user=member.user).order_by("display_name"))
     leaderless_groups = list(select_leaderless_groups(member.pack_id).order_by("name"))
@@ -62,7 +59,6 @@ def load_overview(*, member: Member) -> ChatOverview:
     if member.is_leading:
         overview.pending_admissions = list_pending_admissions(leader=member)
         overview.leaderless_groups = leaderless_groups
-        overview.family_read_sequences = _list_family_read_sequences(member, announcements)
     return overview
 
 
@@ -152,15 +148,3 @@ def _list_channels(
         return MemberChannel(channel, read_states.get(channel.id) or ReadState(), peer, restriction)
 
     return [build_member_channel(channel) for channel in channels]
-
-
-def _list_family_read_sequences(member: Member, channel: Channel) -> list[int]:
-    """The highest sequence that each other household has read, sorted to identify none."""
-    read_sequence = Max(
-        "members__user__read_states__read_sequence",
-        filter=Q(members__user__read_states__channel=channel),
-        default=0,
-    )
-    others = Household.active.filter(pack_id=member.pack_id).exclude(id=member.household_id)
-    households = others.values("id").annotate(read_sequence=read_sequence)
-    return sorted(household["read_sequence"] for household in households)

@@ -47,6 +47,13 @@ class ContactSerializer(serializers.Serializer[Any]):
             return []
         return [den.den_id for den in member.household.dens.all()]
 
+    def to_representation(self, member: Member) -> dict[str, Any]:
+        """A parent receives no title or led dens of another parent."""
+        contact: dict[str, Any] = super().to_representation(member)
+        if member.is_leading or self.context["caller"].is_leading:
+            return contact
+        return {**contact, "title": "", "ledDenIds": []}
+
 
 class ChannelSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(source="channel.id")
@@ -78,17 +85,13 @@ class LeaderlessGroupSerializer(serializers.Serializer[Any]):
 
 
 class ChatOverviewSerializer(serializers.Serializer[Any]):
-    """`familyReadSequences` has one entry per other household. It is empty for parents, as are
-    `pendingAdmissions` and `leaderlessGroups`."""
+    """`pendingAdmissions` and `leaderlessGroups` are empty for parents."""
 
     channels = ChannelSerializer(many=True)
     blockedUsers = ChatUserSerializer(source="blocked_users", many=True)
     senders = SenderProfileSerializer(many=True)
     pendingAdmissions = PendingAdmissionSerializer(source="pending_admissions", many=True)
     leaderlessGroups = LeaderlessGroupSerializer(source="leaderless_groups", many=True)
-    familyReadSequences = serializers.ListField(
-        source="family_read_sequences", child=serializers.IntegerField()
-    )
 
 
 @register_socket_payload

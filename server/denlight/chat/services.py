@@ -1,4 +1,4 @@
-"""A user's own chat state: direct channels, read positions, blocks and the name on messages."""
+"""A user's own chat state: direct channels, read positions and blocks."""
 
 from uuid import UUID
 
@@ -6,22 +6,19 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 
 from denlight.accounts.models import User
-from denlight.chat.access import get_channel, list_leader_ids
+from denlight.chat.access import get_channel
 from denlight.chat.messaging import erase_messages
 from denlight.chat.models import Channel, ChannelKind, Message, UserBlock
 from denlight.chat.notifications import (
     mark_channel_notifications_read,
-    update_notification_titles,
     withdraw_blocked_notifications,
 )
 from denlight.chat.queries import select_contacts
 from denlight.chat.realtime import publish_channel_update, publish_channel_updates
 from denlight.common.errors import ApiError
-from denlight.common.realtime import get_pack_group, publish_event
 from denlight.notifications.models import Broadcast
 from denlight.packs.access import get_member
 from denlight.packs.models import Member
-from denlight.packs.realtime import PackTopic, publish_pack_change
 
 
 @transaction.atomic
@@ -46,27 +43,14 @@ def mark_channel_read(*, user: User, channel_id: UUID, sequence: int) -> None:
     read_sequence = min(sequence, channel.revision)
     channel.read_states.get_or_create(user=user)
     outdated_states = channel.read_states.filter(user=user, read_sequence__lt=read_sequence)
-    has_advanced = outdated_states.update(read_sequence=read_sequence) > 0
+    outdated_states.update(read_sequence=read_sequence)
     mark_channel_notifications_read(user=user, channel=channel)
-    if has_advanced and channel.kind == ChannelKind.ANNOUNCEMENTS:
-        publish_channel_update(channel, list_leader_ids(channel))
 
 
 def set_notification_level(*, user: User, channel_id: UUID, level: str) -> None:
     channel = get_channel(user=user, channel_id=channel_id)
     channel.read_states.update_or_create(user=user, defaults={"notification_level": level})
     publish_channel_update(channel, [user.id])
-
-
-@transaction.atomic
-def rename_user(*, user: User, display_name: str) -> None:
-    """Makes the phones of the user's packs replace the name in what they have cached."""
-    user.display_name = display_name
-    user.save(update_fields=["display_name"])
-    update_notification_titles(sender=user)
-    for pack_id in Member.active.filter(user=user).values_list("pack_id", flat=True):
-        publish_pack_change(pack_id, PackTopic.MEMBERS)
-        publish_event(get_pack_group(pack_id), "notification:update", {})
 
 
 @transaction.atomic

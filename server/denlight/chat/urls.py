@@ -1,12 +1,10 @@
 from django.urls import path
 
 from denlight.chat import notice_board_views, views
-from denlight.chat.profile_views import ProfileView
 
 GROUP_PATH = "packs/<uuid:pack_id>/groups/<uuid:channel_id>"
 
 urlpatterns = [
-    path("me", ProfileView.as_view()),
     path("packs/<uuid:pack_id>/chat", views.ChatOverviewView.as_view()),
     path("packs/<uuid:pack_id>/contacts", views.ContactListView.as_view()),
     path("packs/<uuid:pack_id>/den-admissions", views.AdmissionView.as_view()),
@@ -24,6 +22,10 @@ urlpatterns = [
     path("messages/<uuid:message_id>/report", views.MessageReportView.as_view()),
     path("messages/<uuid:message_id>/pin", notice_board_views.PinView.as_view()),
     path("messages/<uuid:message_id>/poll/ballot", notice_board_views.BallotView.as_view()),
+    path(
+        "messages/<uuid:message_id>/poll/ballots/<uuid:household_id>",
+        notice_board_views.HouseholdBallotView.as_view(),
+    ),
     path("messages/<uuid:message_id>/poll/closing", notice_board_views.PollClosingView.as_view()),
     path("blocked-users/<uuid:user_id>", views.BlockedUserView.as_view()),
 ]

@@ -46,6 +46,7 @@ INSTALLED_APPS = [
     "denlight.event_notifications",
     "denlight.chat",
     "denlight.notices",
+    "denlight.profiles",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",

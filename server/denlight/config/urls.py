@@ -16,6 +16,7 @@ urlpatterns = [
     path("", include("denlight.event_notifications.urls")),
     path("", include("denlight.notices.urls")),
     path("", include("denlight.households.urls")),
+    path("", include("denlight.profiles.urls")),
     path("", include("denlight.deletion.urls")),
     path("", include("denlight.feed.urls")),
     path("", include("denlight.sync.urls")),

@@ -23,7 +23,7 @@ class Notice(UuidModel):
 
     A newer change replaces the row, and so its receipts and marks. References to it have no
     database constraint, so that one inserted at that moment cannot fail the leader's push.
-    An announcement gets a row with its first mark, under the id of its message.
+    An announcement gets a row with its first receipt or mark, under the id of its message.
     """
 
     pack = models.ForeignKey(Pack, models.CASCADE, related_name="+")
@@ -45,7 +45,7 @@ class Notice(UuidModel):
 
 
 class SeenReceipt(UuidModel):
-    """An event's notice was on the member's screen. Announcements use ReadState instead."""
+    """The notice was on the member's screen."""
 
     notice = models.ForeignKey(
         Notice, models.CASCADE, related_name="+", db_constraint=False, db_index=False

@@ -1,13 +1,12 @@
 from typing import Any
 from uuid import UUID
 
+from django.contrib.postgres.aggregates import ArrayAgg
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import F, Max, OuterRef, QuerySet
+from django.db.models import F, OuterRef, QuerySet
 from django.db.models.functions import Coalesce
 
-from denlight.chat.models import ChannelKind
 from denlight.notices.models import Notice, SeenReceipt, ToldMark
-from denlight.packs.models import Member
 
 
 def list_event_notices(*, pack_id: UUID) -> QuerySet[Notice]:
@@ -23,14 +22,12 @@ def load_notices(*, pack_id: UUID) -> dict[str, Any]:
         .select_related("event")
         .annotate(seen_household_ids=ArraySubquery(household_ids.distinct()))
     )
-    read_positions = (
-        Member.active.filter(
-            pack_id=pack_id,
-            user__read_states__channel__pack_id=pack_id,
-            user__read_states__channel__kind=ChannelKind.ANNOUNCEMENTS,
+    seen_announcements = (
+        SeenReceipt.objects.filter(
+            notice__pack_id=pack_id, notice__event=None, member__removed_at=None
         )
-        .values("household_id")
-        .annotate(sequence=Max("user__read_states__read_sequence"))
+        .values(household_id=F("member__household_id"))
+        .annotate(sequences=ArrayAgg("notice__message__sequence", distinct=True))
     )
     marks = ToldMark.objects.filter(notice__pack_id=pack_id).values(
         "notice_id",
@@ -39,6 +36,6 @@ def load_notices(*, pack_id: UUID) -> dict[str, Any]:
     )
     return {
         "event_notices": event_notices,
-        "read_positions": read_positions.order_by("household_id"),
+        "seen_announcements": seen_announcements.order_by("household_id"),
         "marks": marks.order_by("id"),
     }

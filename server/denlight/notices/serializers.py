@@ -32,11 +32,11 @@ class EventNoticeSerializer(FamilyNoticeSerializer):
     )
 
 
-class HouseholdReadPositionSerializer(serializers.Serializer[Any]):
-    """The newest announcement that an adult of the household has read."""
+class SeenAnnouncementsSerializer(serializers.Serializer[Any]):
+    """The `sequence` of each announcement that was on the screen of an adult of the household."""
 
     householdId = serializers.UUIDField(source="household_id")
-    sequence = serializers.IntegerField()
+    sequences = serializers.ListField(child=serializers.IntegerField())
 
 
 class ToldMarkSerializer(serializers.Serializer[Any]):
@@ -49,7 +49,7 @@ class PackNoticesSerializer(serializers.Serializer[Any]):
     """For leaders and coleaders only."""
 
     eventNotices = EventNoticeSerializer(source="event_notices", many=True)
-    readPositions = HouseholdReadPositionSerializer(source="read_positions", many=True)
+    seenAnnouncements = SeenAnnouncementsSerializer(source="seen_announcements", many=True)
     marks = ToldMarkSerializer(many=True)
 
 
@@ -57,7 +57,7 @@ class ReceiptsInputSerializer(serializers.Serializer[Any]):
     ids = serializers.ListField(
         child=serializers.UUIDField(),
         max_length=MAX_NOTICES_PER_REQUEST,
-        help_text="The notices and notifications that were on the caller's screen.",
+        help_text="The notices, announcements and notifications that were on the caller's screen.",
     )
 
 

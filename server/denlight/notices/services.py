@@ -36,10 +36,11 @@ def link_broadcast(*, broadcast: Broadcast, notice_ids: Collection[UUID]) -> Non
 
 
 def record_receipts(*, member: Member, ids: Collection[UUID]) -> None:
-    """Each of `ids` is a notice or one of the member's notifications. Others are ignored."""
+    """Each of `ids` is a notice, an announcement or a notification. Others are ignored."""
+    _ensure_announcement_notices(member.pack_id, ids)
     broadcast_ids = member.notifications.filter(id__in=ids).values("broadcast_id")
     notices = (
-        Notice.objects.filter(pack_id=member.pack_id, message=None)
+        Notice.objects.filter(pack_id=member.pack_id)
         .filter(Q(id__in=ids) | Q(broadcasts__in=broadcast_ids))
         .exclude(id__in=SeenReceipt.objects.filter(member=member).values("notice_id"))
     )

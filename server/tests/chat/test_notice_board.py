@@ -7,7 +7,7 @@ from denlight.chat.limits import MAX_PINS_PER_PACK, MAX_POLL_OPTIONS, MAX_POLLS_
 from denlight.chat.messaging import delete_message
 from denlight.chat.models import Poll
 from denlight.chat.notice_board import set_message_pinned
-from denlight.chat.polls import cast_ballot, set_poll_closed
+from denlight.chat.polls import cast_ballot, cast_household_ballot, set_poll_closed
 from denlight.chat.tests.support import (
     build_poll,
     fill_channel,
@@ -21,12 +21,26 @@ from denlight.households.services import link_households
 from denlight.packs.program_year import get_pack_date
 from tests.clients import create_client
 from tests.concurrency import run_interleaved
-from tests.factories import MemberFactory
+from tests.factories import HouseholdProfileFactory, MemberFactory
 
 
 @pytest.fixture
 def poll_message(leader, announcements):
     return post_message(leader, announcements, poll=build_poll(leader.pack), is_pinned=True)
+
+
+@pytest.fixture
+def unregistered_household(pack):
+    return HouseholdProfileFactory(household__pack=pack).household
+
+
+def cast_household_votes(leader, message, household, *option_indexes):
+    cast_household_ballot(
+        user=leader.user,
+        message_id=message.id,
+        household_id=household.id,
+        option_indexes=option_indexes,
+    )
 
 
 def cast_votes(member, message, *option_indexes):
@@ -57,6 +71,32 @@ def test_member_receives_only_the_ballot_of_their_household(parent, other_parent
     cast_votes(other_parent, poll_message, 1)
 
     assert get_notice_board(parent)["polls"][0]["ownOptionIndexes"] == [0]
+
+
+def test_ballot_of_an_unregistered_household_counts(leader, poll_message, unregistered_household):
+    cast_votes(leader, poll_message, 0)
+
+    cast_household_votes(leader, poll_message, unregistered_household, 0, 1)
+
+    assert get_totals(leader) == ([2, 1, 0], 2)
+
+
+def test_only_leaders_receive_the_ballot_of_an_unregistered_household(
+    leader, parent, poll_message, unregistered_household
+):
+    cast_votes(parent, poll_message, 0)
+
+    cast_household_votes(leader, poll_message, unregistered_household, 1)
+
+    assert get_notice_board(parent)["polls"][0]["unregisteredBallots"] == []
+    assert get_notice_board(leader)["polls"][0]["unregisteredBallots"] == [
+        {"householdId": str(unregistered_household.id), "optionIndexes": [1]}
+    ]
+
+
+def test_leader_cannot_vote_for_a_household_with_a_member(leader, parent, poll_message):
+    with pytest.raises(ApiError, match="has a member"):
+        cast_household_votes(leader, poll_message, parent.household, 0)
 
 
 def test_empty_ballot_is_not_counted(parent, poll_message):

@@ -1,13 +1,14 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { joinDetails } from '../../domain/text'
 import type { Message } from '../../generated/api'
 import { selectUserId } from '../../redux/chat/chatSelectors'
 import { selectPoll } from '../../redux/chat/noticeBoardsSlice'
 import { useAppSelector } from '../../redux/hooks'
+import { selectPackProfile } from '../../redux/packs/packSelectors'
 import { formatUserName } from '../chat/chatDisplay'
 import { useMessageMenu } from '../chat/useMessageMenu'
 import { useSenderTitle } from '../chat/useSenderTitle'
@@ -18,6 +19,7 @@ import Tag from '../kit/Tag'
 import TextLinked from '../kit/TextLinked'
 import TextPair from '../kit/TextPair'
 import TileInitials from '../kit/TileInitials'
+import ObserverSeen from '../notices/ObserverSeen'
 import ButtonSeenBy from './ButtonSeenBy'
 import CardAttachedEvent from './CardAttachedEvent'
 import SectionPoll from './SectionPoll'
@@ -32,6 +34,7 @@ function CardAnnouncement(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const age = useMessageAge(sentAt)
   const poll = useAppSelector((state) => selectPoll(state, id))
+  const packId = useAppSelector(selectPackProfile).id
   const isOwn = useAppSelector(selectUserId) === sender?.id
   const senderTitle = useSenderTitle(message)
   const openMenu = useMessageMenu(message, useLeaderActions(id))
@@ -51,7 +54,10 @@ function CardAnnouncement(props: Props): React.ReactElement {
           />
         </Row>
       </Row>
-      <TextLinked role="article" text={body} variant={poll ? 'itemTitle' : 'body'} />
+      <View>
+        <TextLinked role="article" text={body} variant={poll ? 'itemTitle' : 'body'} />
+        <ObserverSeen id={id} packId={packId} />
+      </View>
       {eventId !== null && <CardAttachedEvent eventId={eventId} />}
       {poll && <SectionPoll poll={poll} />}
       <ButtonSeenBy message={message} />

@@ -11,6 +11,8 @@ import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
 import BannerError from '../kit/BannerError'
 import Column from '../kit/Column'
+import ButtonHouseholdBallots from './ButtonHouseholdBallots'
+import { formatPollOptions } from './formatPollOptions'
 import RowPollOption from './RowPollOption'
 import SectionPollEvent from './SectionPollEvent'
 import { useBallot } from './useBallot'
@@ -26,6 +28,7 @@ export default function SectionPoll(props: Props): React.ReactElement {
   const { errorMessage, poll, toggleOption } = useBallot(props.poll)
   const { ballotCount, closesOn, kind, options, ownOptionIndexes, voteCounts } = poll
   const isOpen = isPollOpen(poll, today)
+  const labels = formatPollOptions(poll)
   const winningOptions = isOpen ? [] : listWinningOptions(poll)
 
   function formatStatus(): string {
@@ -50,7 +53,7 @@ export default function SectionPoll(props: Props): React.ReactElement {
           isDisabled={!isOpen || isOffline}
           isWinner={winningOptions.includes(option)}
           key={option}
-          label={kind === 'date' ? formatDate(option) : option}
+          label={labels[index] ?? option}
           onPress={() => toggleOption(index)}
           voteCount={voteCounts[index] ?? 0}
         />
@@ -59,6 +62,7 @@ export default function SectionPoll(props: Props): React.ReactElement {
       <AppText color="textMuted" variant="detail">
         {joinDetails(t('announcements.poll.ballotCount', { count: ballotCount }), formatStatus())}
       </AppText>
+      {isOpen && <ButtonHouseholdBallots poll={poll} />}
       {kind === 'date' && <SectionPollEvent isOpen={isOpen} poll={props.poll} />}
     </Column>
   )

@@ -5,6 +5,7 @@ import { formatDate } from '../../domain/time/formatting'
 import { addMonths, getMonthStart, type LocalDate } from '../../domain/time/localTime'
 import { useToday } from '../hooks/useToday'
 import ButtonLink from '../kit/ButtonLink'
+import ButtonCancelDay from '../notices/ButtonCancelDay'
 import { buildMonthSections } from './buildMonthSections'
 import CardMonth from './CardMonth'
 import ListEntries, { type EntrySection } from './ListEntries'
@@ -33,6 +34,7 @@ export default function ListMonthAgenda(props: Props): React.ReactElement {
     {
       key: 'day',
       title: t('calendar.month.todayAndNext'),
+      action: <ButtonCancelDay />,
       data: [...dayEntries, ...sameMonthEntries],
     },
   ]

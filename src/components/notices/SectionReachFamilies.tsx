@@ -3,26 +3,17 @@ import CloudSnow from 'lucide-react-native/icons/cloud-snow'
 import Mail from 'lucide-react-native/icons/mail'
 import { useTranslation } from 'react-i18next'
 
-import { filterEntries } from '../../domain/calendar/calendarEntries'
-import { findCancelDay } from '../../domain/notices/cancelDay'
-import {
-  selectCalendarEntries,
-  selectDefaultCalendarFilter,
-} from '../../redux/calendar/calendarSelectors'
-import { useAppSelector } from '../../redux/hooks'
-import { useLocalNow } from '../calendar/useLocalNow'
 import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
 import TileIcon from '../kit/TileIcon'
+import { useCancelDay } from './useCancelDay'
 
 /** Home's way to the drafts and, on a day with events, to canceling them. */
 export default function SectionReachFamilies(): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const entries = useAppSelector(selectCalendarEntries)
-  const filter = useAppSelector(selectDefaultCalendarFilter)
-  const day = findCancelDay(filterEntries(entries, filter), useLocalNow())
+  const day = useCancelDay()
   return (
     <Section title={t('notices.home.title')}>
       <CardRows>

@@ -13,6 +13,7 @@ const POLL: Poll = {
   voteCounts: [2, 1, 2],
   ballotCount: 3,
   ownOptionIndexes: [0],
+  unregisteredBallots: [],
 }
 
 test('a poll is open through its closing date', () => {

@@ -23,6 +23,12 @@ export function applyBallot(poll: Poll, optionIndexes: number[]): Poll {
   }
 }
 
+/** Empty if the unregistered household has not voted. */
+export function getHouseholdOptionIndexes(poll: Poll, householdId: string): number[] {
+  const ballot = poll.unregisteredBallots.find((entry) => entry.householdId === householdId)
+  return ballot?.optionIndexes ?? []
+}
+
 /** Returns several options after a tie, and none if nobody has voted. */
 export function listWinningOptions({ options, voteCounts }: Poll): string[] {
   const maxCount = Math.max(1, ...voteCounts)

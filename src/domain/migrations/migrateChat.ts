@@ -22,8 +22,7 @@ export function migrateChat(state: StoredState): StoredState {
         ...history,
         messages: history.messages.map((message) => ({ ...message, eventId: null })),
       })),
-      overviews: mapValues(familyReadSequences, (sequences) => ({
-        familyReadSequences: sequences,
+      overviews: mapValues(familyReadSequences, () => ({
         leaderlessGroups: [],
         pendingAdmissions: [],
         senders: [],

@@ -16,7 +16,7 @@ export function listCancelableEntries(
   return entries.filter((entry) => isOnDate(entry, date) && isUpcomingEvent(entry, now))
 }
 
-/** Returns the day that Home offers to cancel. */
+/** Returns the day that Home and the calendar offer to cancel. */
 export function findCancelDay(
   entries: readonly CalendarEntry[],
   now: LocalDateTime,

@@ -26,7 +26,6 @@ const MAX_DISCARDED_ID_COUNT = 100
 export type PackOverview = Omit<ChatOverview, 'blockedUsers' | 'channels'>
 
 export const EMPTY_OVERVIEW: PackOverview = {
-  familyReadSequences: [],
   leaderlessGroups: [],
   pendingAdmissions: [],
   senders: [],

@@ -3,6 +3,7 @@ import * as noticeBoardApi from '../../api/noticeBoard'
 import { buildPollEvent } from '../../domain/chat/polls'
 import { buildCreate } from '../../domain/records/changes'
 import type { LocalDate } from '../../domain/time/localTime'
+import type { HouseholdBallot } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { selectPackProfile } from '../packs/packSelectors'
 import { selectRecord } from '../planning/planningSelectors'
@@ -17,6 +18,13 @@ export function setMessagePinned(messageId: string, isPinned: boolean): AppThunk
 
 export function castBallot(messageId: string, optionIndexes: number[]): AppThunk<Promise<void>> {
   return changeNoticeBoard((http) => noticeBoardApi.castBallot(http, messageId, optionIndexes))
+}
+
+export function castHouseholdBallot(
+  messageId: string,
+  ballot: HouseholdBallot,
+): AppThunk<Promise<void>> {
+  return changeNoticeBoard((http) => noticeBoardApi.castHouseholdBallot(http, messageId, ballot))
 }
 
 export function setPollClosed(messageId: string, isClosedEarly: boolean): AppThunk<Promise<void>> {

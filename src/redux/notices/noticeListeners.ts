@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit'
 
-import { refreshRequested, socketEventReceived } from '../appActions'
+import { refreshRequested } from '../appActions'
 import { membershipsReceived } from '../packs/packsSlice'
 import { pullCompleted } from '../planning/planningSlice'
 import type { StartListening } from '../types'
@@ -15,19 +15,6 @@ import { sendNextMark, sendReceipts } from './noticeThunks'
 
 export function addNoticeListeners(startListening: StartListening): void {
   noticesResource.addListeners(startListening)
-
-  startListening({
-    actionCreator: socketEventReceived,
-    effect: ({ payload: { event, payload } }, { dispatch, getState }) => {
-      // Leaders receive this event when a member has read an announcement.
-      if (
-        event === 'channel:update' &&
-        getState().chat.channels[payload.channelId]?.kind === 'announcements'
-      ) {
-        dispatch(noticesResource.refresh(payload.packId))
-      }
-    },
-  })
 
   startListening({
     matcher: isAnyOf(membershipsReceived, noticeSeen, receiptsSettled, refreshRequested),

@@ -1,7 +1,6 @@
-import { getAnnouncementsId, postMessages } from '../../../dev/seeding/chat'
+import { postAnnouncement } from '../../../dev/seeding/chat'
 import { createPackFixture, openMemberStore } from '../../../test/screens/createPackFixture'
 import { interceptRequests, rejectWithTimeout } from '../../../test/support/interceptRequests'
-import { markChannelRead } from '../../api/chat'
 import { getNotices } from '../../api/notices'
 import { cancelEvent, restoreEvent } from '../calendar/calendarThunks'
 import { selectRecord } from '../planning/planningSelectors'
@@ -126,17 +125,19 @@ test('a stored mark can be undone', async () => {
   expect(listRows()[0].status).toBe('unreached')
 })
 
-test('a household that read an announcement has seen it', async () => {
+test('seeing an announcement does not count for an older one', async () => {
   const pack = await createPackFixture()
-  const channelId = await getAnnouncementsId(pack.leader)
-  const messageId = await postMessages(pack.api, pack.leader, channelId, 'Use door 4.')
+  const olderMessage = await postAnnouncement(pack.leader, 'Use door 4.')
+  const newerMessage = await postAnnouncement(pack.leader, 'Dues are due.')
   const leader = await openPhone(pack, 'leader')
+  const parent = await openPhone(pack, 'parent')
 
-  await markChannelRead(pack.parent.http, channelId, 1000)
+  parent.dispatch(noticeSeen({ id: newerMessage.id, packId: pack.packId }))
   await waitForRetries()
 
-  expect(selectHouseholdReach(leader.getState(), { channelId, messageId })).toMatchObject([
-    { status: 'seen' },
-    { status: 'unreached' },
-  ])
+  const statuses = [olderMessage, newerMessage].map(
+    ({ channelId, id }) =>
+      selectHouseholdReach(leader.getState(), { channelId, messageId: id })[0].status,
+  )
+  expect(statuses).toEqual(['unreached', 'seen'])
 })

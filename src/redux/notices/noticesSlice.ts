@@ -10,7 +10,7 @@ import { createPackResource, type PackResource } from '../resources/createPackRe
 // An evicted id is only reported once more.
 const MAX_SEEN_ID_COUNT = 500
 
-/** `id` is that of a notice or a notification. */
+/** `id` is that of a notice, an announcement or a notification. */
 export type Receipt = { id: string; packId: string }
 /** `noticeIds` may hold change keys. */
 export type QueuedMark = HouseholdKey & ToldMarksInputRequest & { id: string }

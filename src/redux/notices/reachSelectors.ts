@@ -88,11 +88,13 @@ const selectAnnouncementAudience = createSelector(
     if (!message || !responses || !notices) {
       return undefined
     }
-    const positions = notices.readPositions.filter(({ sequence }) => sequence >= message.sequence)
+    const readers = notices.seenAnnouncements.filter(({ sequences }) =>
+      sequences.includes(message.sequence),
+    )
     return {
       noticeId: message.id,
       replies: responses.households.map((household) => ({ household, rsvp: undefined })),
-      seenHouseholdIds: new Set(positions.map(({ householdId }) => householdId)),
+      seenHouseholdIds: new Set(readers.map(({ householdId }) => householdId)),
     }
   },
 )

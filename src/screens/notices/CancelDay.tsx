@@ -15,19 +15,15 @@ import StateMessage from '../../components/kit/StateMessage'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import { useAnnounceCancellation } from '../../components/notices/useAnnounceCancellation'
-import { filterEntries } from '../../domain/calendar/calendarEntries'
+import { useCancelDay } from '../../components/notices/useCancelDay'
 import { MAX_CANCEL_REASON_LENGTH } from '../../domain/limits'
 import {
   CANCEL_DAYS,
-  findCancelDay,
   isCheckedByDefault,
   listCancelableEntries,
 } from '../../domain/notices/cancelDay'
 import { joinDetails } from '../../domain/text'
-import {
-  selectCalendarEntries,
-  selectDefaultCalendarFilter,
-} from '../../redux/calendar/calendarSelectors'
+import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
 import { cancelEvents } from '../../redux/calendar/calendarThunks'
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
 import { selectActiveMembership } from '../../redux/packs/packSelectors'
@@ -42,11 +38,8 @@ export default function CancelDay(): React.ReactElement {
   const formatEntryDetail = useFormatEntryDetail()
   const now = useLocalNow()
   const allEntries = useAppSelector(selectCalendarEntries)
-  const filter = useAppSelector(selectDefaultCalendarFilter)
   const membership = useAppSelector(selectActiveMembership)
-  const [day, setDay] = useState(
-    () => findCancelDay(filterEntries(allEntries, filter), now) ?? 'today',
-  )
+  const [day, setDay] = useState(useCancelDay() ?? 'today')
   const [choices, setChoices] = useState<Record<string, boolean>>({})
   const [reason, setReason] = useState('')
   const disableDiscardGuard = useDiscardGuard(reason !== '')

@@ -4,7 +4,6 @@ from denlight.chat.messaging import delete_message
 from denlight.chat.services import (
     block_user,
     mark_channel_read,
-    rename_user,
     set_notification_level,
 )
 from denlight.chat.tests.support import create_group, post_message
@@ -93,11 +92,3 @@ def test_block_keeps_the_notifications_of_other_members(leader, parent, other_pa
     block_user(user=parent.user, blocked_user_id=leader.user_id)
 
     assert list_unread_kinds(other_parent) == ["group_message"]
-
-
-def test_rename_updates_notification_titles(leader, parent, group):
-    post_message(leader, group)
-
-    rename_user(user=leader.user, display_name="Maria Reyes")
-
-    assert fetch_notifications(parent)[0]["title"] == "Maria Reyes in Wolf den"

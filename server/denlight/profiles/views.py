@@ -1,5 +1,3 @@
-"""The profile is served here because a rename updates chat data, which `accounts` cannot import."""
-
 from drf_spectacular.utils import extend_schema
 from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
@@ -8,8 +6,8 @@ from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_user
 from denlight.accounts.serializers import UserInputSerializer, UserSerializer
-from denlight.chat.services import rename_user
 from denlight.common.serializers import validate_input
+from denlight.profiles.services import rename_user
 
 
 class ProfileView(APIView):
