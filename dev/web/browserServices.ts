@@ -1,3 +1,4 @@
+import { findSupportedLanguage } from '../../src/domain/languages/languages'
 import type { Services } from '../../src/global/services/Services'
 import BrowserDateTimePicker from './BrowserDateTimePicker'
 import { calendarDownload } from './calendarDownload'
@@ -23,6 +24,7 @@ export const browserServices = {
   imagePicker,
   keepAwake,
   locale: {
+    getLanguage: () => findSupportedLanguage(navigator.languages),
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     uses24HourClock: () => !hour12,
   },

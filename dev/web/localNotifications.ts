@@ -34,6 +34,7 @@ export const localNotifications: LocalNotifications = {
   async dismissNotifications(predicate) {
     Array.from(banners.keys()).filter(predicate).forEach(removeBanner)
   },
+  async renameChannels() {},
   async setBadgeCount(count) {
     document.title = count > 0 ? `(${count}) ${baseTitle}` : baseTitle
   },

@@ -15,6 +15,10 @@ export function matchesQuery(text: string, query: string): boolean {
     .every((word) => normalizedText.includes(word))
 }
 
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1)
+}
+
 /** Joins the non-empty parts with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ')

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react'
 import { uses24HourClock } from 'react-native-localize'
 
 import type { DateTimePickerProps } from '../global/services/Services'
+import { i18n } from '../global/translations/i18n'
 import { formatPickerValue, parsePickerValue } from './pickerValues'
 
 /**
@@ -23,6 +24,9 @@ export default function AndroidDateTimePicker(props: DateTimePickerProps): null 
     DateTimePickerAndroid.open({
       is24Hour: uses24HourClock(),
       mode,
+      // The dialog has no locale option. Its month and weekday names follow the system.
+      negativeButton: { label: i18n.t('common.cancel') },
+      positiveButton: { label: i18n.t('common.done') },
       onDismiss: () => handleClose(),
       onValueChange: (_event, date) => handleClose(date),
       value: getInitialDate(),

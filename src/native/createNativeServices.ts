@@ -1,7 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
 import Clipboard from '@react-native-clipboard/clipboard'
 import { Platform } from 'react-native'
-import { getTimeZone, uses24HourClock } from 'react-native-localize'
 
 import { createLogger } from '../global/services/Logger'
 import type { Services } from '../global/services/Services'
@@ -15,6 +14,7 @@ import { identity } from './identity'
 import { imagePicker } from './imagePicker'
 import IosDateTimePicker from './IosDateTimePicker'
 import { keepAwake } from './keepAwake'
+import { locale } from './locale'
 import { createLocalNotifications } from './localNotifications'
 import { network } from './network'
 import { notificationPermission } from './notificationPermission'
@@ -41,7 +41,7 @@ export function createNativeServices(
     identity,
     imagePicker,
     keepAwake,
-    locale: { getTimeZone, uses24HourClock },
+    locale,
     localNotifications: createLocalNotifications(),
     logger: createLogger(createAsyncStorage('denlight-log')),
     network,

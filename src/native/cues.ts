@@ -36,6 +36,13 @@ export const cues: CueService = {
     scheduleMutex.runExclusively(() => replaceNotifications(notifications, options)),
 }
 
+export function listCueChannels(): NotificationChannel[] {
+  const allOptions = [true, false].flatMap((hasSound) =>
+    [true, false].map((hasVibration) => ({ hasSound, hasVibration })),
+  )
+  return CUE_KINDS.flatMap((kind) => allOptions.map((options) => buildCueChannel(kind, options)))
+}
+
 function buildCueChannel(kind: CueKind, options: CueOptions): NotificationChannel {
   const mode = getCueMode(options)
   return {

@@ -1,10 +1,12 @@
 import notifee, { type Event, EventType, type Notification } from 'react-native-notify-kit'
 
 import type { NotificationLink } from '../domain/notifications/notificationKinds'
+import { ENUM_VALUES } from '../generated/responseEnums'
 import type { LocalNotification, LocalNotifications } from '../global/services/LocalNotifications'
 import { i18n } from '../global/translations/i18n'
+import { listCueChannels } from './cues'
 import { notificationPermission } from './notificationPermission'
-import { postNotification } from './postNotification'
+import { type NotificationChannel, postNotification, saveChannel } from './postNotification'
 
 /** Call it as the bundle loads, because a press can arrive before the app is mounted. */
 export function createLocalNotifications(): LocalNotifications {
@@ -21,6 +23,7 @@ export function createLocalNotifications(): LocalNotifications {
       const shownLinks = listLinks(await notifee.getDisplayedNotifications())
       await notifee.cancelDisplayedNotifications(shownLinks.filter(predicate).map(({ id }) => id))
     },
+    renameChannels,
     async setBadgeCount(count) {
       if ((await notificationPermission.getPermission()) === 'granted') {
         await notifee.setBadgeCount(count)
@@ -37,14 +40,22 @@ function postLinkedNotification(
   const link: NotificationLink = { id, kind, packId, targetId }
   return postNotification({
     ...notification,
-    channel: {
-      id: kind,
-      name: i18n.t(`notifications.kinds.${kind}.title`),
-      hasVibration: true,
-      sound: 'default',
-    },
+    channel: buildKindChannel(kind),
     data: { link: JSON.stringify(link) },
   })
+}
+
+function buildKindChannel(kind: NotificationLink['kind']): NotificationChannel {
+  const name = i18n.t(`notifications.kinds.${kind}.title`)
+  return { id: kind, name, hasVibration: true, sound: 'default' }
+}
+
+/** Only the channels that have been used exist, and iOS has none. */
+async function renameChannels(): Promise<void> {
+  const existingIds = (await notifee.getChannels()).map(({ id }) => id)
+  const kinds = [...ENUM_VALUES.NotificationKind, 'event_reminder', 'other'] as const
+  const channels = [...kinds.map(buildKindChannel), ...listCueChannels()]
+  await Promise.all(channels.filter(({ id }) => existingIds.includes(id)).map(saveChannel))
 }
 
 /** Starts recording presses, and holds the latest until a listener subscribes. */

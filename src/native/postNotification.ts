@@ -37,14 +37,7 @@ export async function postNotification(options: Options): Promise<void> {
     return
   }
   const { channel, dueAt } = options
-  await notifee.createChannel({
-    id: channel.id,
-    name: channel.name,
-    importance: AndroidImportance.HIGH,
-    // Android names a raw resource without its extension.
-    sound: channel.sound?.replace('.wav', ''),
-    vibration: channel.hasVibration,
-  })
+  await saveChannel(channel)
   const notification = buildNotification(options)
   if (dueAt === undefined) {
     await notifee.displayNotification(notification)
@@ -54,6 +47,18 @@ export async function postNotification(options: Options): Promise<void> {
       timestamp: dueAt,
     })
   }
+}
+
+/** Creates the channel, or updates its name. */
+export async function saveChannel(channel: NotificationChannel): Promise<void> {
+  await notifee.createChannel({
+    id: channel.id,
+    name: channel.name,
+    importance: AndroidImportance.HIGH,
+    // Android names a raw resource without its extension.
+    sound: channel.sound?.replace('.wav', ''),
+    vibration: channel.hasVibration,
+  })
 }
 
 function buildNotification(options: Options): Notification {

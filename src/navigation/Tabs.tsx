@@ -10,7 +10,9 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import House from 'lucide-react-native/icons/house'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Users from 'lucide-react-native/icons/users'
+import { useTranslation } from 'react-i18next'
 
+import type common from '../global/translations/en/common.json'
 import { i18n } from '../global/translations/i18n'
 import Calendar from '../screens/calendar/Calendar'
 import Chat from '../screens/chat/Chat'
@@ -36,37 +38,44 @@ export const Tabs = createBottomTabNavigator({
   screens: {
     LeaderHome: deferScreen(() => LeaderHome, {
       if: useCanPlan,
-      options: createTabOptions(i18n.t('common.tabs.home'), House),
+      options: createTabOptions('home', House),
     }),
     ParentHome: deferScreen(() => ParentHome, {
       if: useIsParent,
-      options: createTabOptions(i18n.t('common.tabs.home'), House),
+      options: createTabOptions('home', House),
     }),
     Meetings: deferScreen(() => Meetings, {
       if: useCanPlan,
-      options: createTabOptions(i18n.t('common.tabs.meetings'), ClipboardList),
+      options: createTabOptions('meetings', ClipboardList),
     }),
     Calendar: deferScreen(() => Calendar, {
-      options: createTabOptions(i18n.t('common.tabs.calendar'), CalendarDays),
+      options: createTabOptions('calendar', CalendarDays),
     }),
     Chat: deferScreen(() => Chat, {
       if: useIsParent,
-      options: createTabOptions(i18n.t('common.tabs.chat'), MessageCircle),
+      options: createTabOptions('chat', MessageCircle),
     }),
     Library: deferScreen(() => Library, {
       if: useCanPlan,
-      options: createTabOptions(i18n.t('common.tabs.library'), BookOpen),
+      options: createTabOptions('library', BookOpen),
     }),
     Pack: deferScreen(() => Pack, {
       if: useCanPlan,
-      options: createTabOptions(i18n.t('common.tabs.pack'), Users),
+      options: createTabOptions('pack', Users),
     }),
     More: deferScreen(() => More, {
-      options: createTabOptions(i18n.t('common.tabs.more'), Ellipsis),
+      options: createTabOptions('more', Ellipsis),
     }),
   },
+}).with(function TabNavigator({ Navigator }): React.ReactElement {
+  // Subscribes to the language, so that the titles are computed again when it changes.
+  useTranslation()
+  return <Navigator />
 })
 
-function createTabOptions(title: string, Glyph: LucideIcon): BottomTabNavigationOptions {
-  return { title, tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} /> }
+function createTabOptions(titleKey: keyof typeof common.tabs, Glyph: LucideIcon) {
+  return (): BottomTabNavigationOptions => ({
+    title: i18n.t(`common.tabs.${titleKey}`),
+    tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} />,
+  })
 }

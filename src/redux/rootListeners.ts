@@ -9,6 +9,7 @@ import { addNotificationListeners } from './notifications/notificationListeners'
 import { addPackListeners } from './packs/packListeners'
 import { addResponseListeners } from './responses/responseListeners'
 import { addSessionListeners } from './session/sessionListeners'
+import { addLanguageListeners } from './settings/languageListeners'
 import { addStatusListeners } from './status/statusListeners'
 import { addSyncListeners } from './sync/syncListeners'
 import { addToastListeners } from './toast/toastListeners'
@@ -18,6 +19,7 @@ export function addRootListeners(startListening: StartListening): void {
   addCalendarImportListeners(startListening)
   addChatListeners(startListening)
   addCueListeners(startListening)
+  addLanguageListeners(startListening)
   addNoticeListeners(startListening)
   addNotificationListeners(startListening)
   addPackListeners(startListening)

@@ -8,6 +8,7 @@ import { type PersistConfig, persistReducer, persistStore } from 'redux-persist'
 import { v4 as createUuid } from 'uuid'
 
 import type { Services } from '../global/services/Services'
+import { setAppLanguage } from '../global/translations/i18n'
 import { appStarted } from './appActions'
 import { createDependencies } from './createDependencies'
 import { refreshReminders, showNotification } from './notifications/notificationThunks'
@@ -17,7 +18,7 @@ import { reconcileState } from './persistence/reconcileState'
 import { undoExpired } from './planning/planningSlice'
 import { addRootListeners } from './rootListeners'
 import { rootReducer, UNPERSISTED_SLICES } from './rootReducer'
-import { localProfileChanged } from './settings/settingsSlice'
+import { localProfileChanged, phoneLanguageDetected } from './settings/settingsSlice'
 import { foregroundChanged, networkChanged, storageWriteSettled } from './status/statusSlice'
 import type { AppDispatch, AppThunk, Dependencies, RootState } from './types'
 
@@ -68,6 +69,7 @@ export async function openStore(services: Services, isForeground = true): Promis
   const persistor = persistStore(store, null, rehydration.resolve)
   await rehydration.promise
   if (store.getState().status.storageRead === 'failed') {
+    setAppLanguage(services.locale.getLanguage())
     throw new Error('The stored state could not be read.')
   }
 
@@ -109,6 +111,8 @@ export function setForeground(isForeground: boolean): AppThunk<Promise<void>> {
 
 function startApp(): AppThunk {
   return (dispatch, getState, { services }) => {
+    // When the phone's language changes, iOS restarts the app and Android mounts it again.
+    dispatch(phoneLanguageDetected(services.locale.getLanguage()))
     if (!getState().settings.localProfile.id) {
       dispatch(localProfileChanged({ id: createUuid(), timeZone: services.locale.getTimeZone() }))
     }

@@ -22,7 +22,11 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     identity: { requestCredential: (provider) => createFakeCredential(provider, 'Maria Lopez') },
     imagePicker: createTestImagePicker(),
     keepAwake: { setKeepAwake() {} },
-    locale: { getTimeZone: () => 'America/Chicago', uses24HourClock: () => false },
+    locale: {
+      getLanguage: () => 'en',
+      getTimeZone: () => 'America/Chicago',
+      uses24HourClock: () => false,
+    },
     localNotifications: createTestLocalNotifications(),
     logger: createTestLogger(),
     network: { watchConnection: () => () => {} },

@@ -1,39 +1,33 @@
+import { getActiveLanguage } from '../languages/activeLanguage'
+import { capitalizeText } from '../text'
+import { DATE_PATTERNS, type DateStyle } from './datePatterns'
 import { type ClockTime, type LocalDate, parseClockTime, parseLocalDate } from './localTime'
 import { moment } from './moment'
 
-const DATE_PATTERNS = {
-  day: 'D',
-  full: 'ddd, MMM D, YYYY',
-  long: 'dddd, MMMM D',
-  longMonthDay: 'MMMM D',
-  longWeekday: 'dddd',
-  month: 'MMMM',
-  monthDay: 'MMM D',
-  monthDayYear: 'MMMM D, YYYY',
-  monthYear: 'MMMM YYYY',
-  short: 'ddd, MMM D',
-  shortMonth: 'MMM',
-  weekday: 'ddd',
-  weekdayDay: 'ddd D',
+/** For a date after other text, where Spanish months and weekdays are lowercase. */
+export function formatDate(date: LocalDate, style: DateStyle = 'short'): string {
+  return formatMoment(parseLocalDate(date), style)
 }
 
-export function formatDate(date: LocalDate, style: keyof typeof DATE_PATTERNS = 'short'): string {
-  return parseLocalDate(date).format(DATE_PATTERNS[style])
+/** For a date that starts a heading or a line. */
+export function formatStandaloneDate(date: LocalDate, style: DateStyle = 'short'): string {
+  return capitalizeText(formatDate(date, style))
 }
 
-/** "March", with the year added when it is not the year of `today`. */
+/** The heading "March", with the year added when it is not the year of `today`. */
 export function formatMonth(date: LocalDate, today: LocalDate): string {
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'month' : 'monthYear')
+  return formatStandaloneDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'month' : 'monthYear')
 }
 
 /** 0 is Sunday. */
 export function formatWeekday(weekday: number, style: 'longWeekday' | 'weekday'): string {
-  return moment.utc(0).day(weekday).format(DATE_PATTERNS[style])
+  return formatMoment(moment.utc(0).day(weekday), style)
 }
 
 /** Starts with Sunday. */
 export function listWeekdayInitials(): string[] {
-  return moment.weekdays().map((weekday) => weekday.charAt(0))
+  const weekdays = moment.localeData(getActiveLanguage()).weekdays()
+  return weekdays.map((weekday) => weekday.charAt(0).toUpperCase())
 }
 
 export type ClockFormat = {
@@ -47,7 +41,9 @@ export type ClockFormat = {
 
 export function createClockFormat(uses24HourClock: boolean): ClockFormat {
   function formatTime(time: ClockTime): string {
-    return uses24HourClock ? time : parseClockTime(time).format('h:mm A')
+    return uses24HourClock
+      ? time
+      : parseClockTime(time).locale(getActiveLanguage()).format('h:mm A')
   }
   function formatShortTime(time: ClockTime): string {
     return uses24HourClock ? time : parseClockTime(time).format('h:mm')
@@ -60,6 +56,11 @@ export function createClockFormat(uses24HourClock: boolean): ClockFormat {
     return `${formatStart(start)}–${formatTime(end)}`
   }
   return { formatShortTime, formatTime, formatTimeRange }
+}
+
+function formatMoment(value: moment.Moment, style: DateStyle): string {
+  const language = getActiveLanguage()
+  return value.locale(language).format(DATE_PATTERNS[language][style])
 }
 
 function isMorning(time: ClockTime): boolean {

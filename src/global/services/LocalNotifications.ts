@@ -10,6 +10,8 @@ export type LocalNotifications = {
   scheduleReminders: (reminders: ScheduledNotification[]) => Promise<void>
   /** Removes the shown notifications that match `predicate`. */
   dismissNotifications: (predicate: (link: NotificationLink) => boolean) => Promise<void>
+  /** Translates the channels that Android lists in its settings into the app's language. */
+  renameChannels: () => Promise<void>
   setBadgeCount: (count: number) => Promise<void>
   /** Also reports the press that launched the app. Returns the function that unsubscribes. */
   onPress: (listener: (link: NotificationLink) => void) => () => void

@@ -2,7 +2,7 @@ import type { CreateAxiosDefaults } from 'axios'
 import type { ComponentType } from 'react'
 
 import type { CueKind } from '../../domain/live/cues'
-import type { Provider, SessionInputRequest } from '../../generated/api'
+import type { Language, Provider, SessionInputRequest } from '../../generated/api'
 import type { ImagePicker } from './ImagePicker'
 import type { LocalNotifications } from './LocalNotifications'
 import type { Logger } from './Logger'
@@ -130,7 +130,7 @@ export type Services = {
   identity: IdentityService
   imagePicker: ImagePicker
   keepAwake: { setKeepAwake: (isActive: boolean) => void }
-  locale: { getTimeZone: () => string; uses24HourClock: () => boolean }
+  locale: { getLanguage: () => Language; getTimeZone: () => string; uses24HourClock: () => boolean }
   localNotifications: LocalNotifications
   logger: Logger
   network: NetworkService

@@ -1,111 +1,75 @@
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 
-import account from './en/account.json'
-import adventures from './en/adventures.json'
-import announcements from './en/announcements.json'
-import awards from './en/awards.json'
-import backup from './en/backup.json'
-import calendar from './en/calendar.json'
-import calendarImport from './en/calendarImport.json'
-import campouts from './en/campouts.json'
-import chat from './en/chat.json'
-import checklists from './en/checklists.json'
-import common from './en/common.json'
-import dens from './en/dens.json'
-import drafts from './en/drafts.json'
-import errors from './en/errors.json'
-import events from './en/events.json'
-import family from './en/family.json'
-import home from './en/home.json'
-import households from './en/households.json'
-import library from './en/library.json'
-import live from './en/live.json'
-import meetings from './en/meetings.json'
-import members from './en/members.json'
-import notices from './en/notices.json'
-import notifications from './en/notifications.json'
-import packs from './en/packs.json'
-import packYear from './en/packYear.json'
-import preparation from './en/preparation.json'
-import printing from './en/printing.json'
-import progress from './en/progress.json'
-import records from './en/records.json'
-import responses from './en/responses.json'
-import safety from './en/safety.json'
-import scouts from './en/scouts.json'
-import settings from './en/settings.json'
-import sharing from './en/sharing.json'
-import signups from './en/signups.json'
-import sync from './en/sync.json'
-import system from './en/system.json'
-import yearPlan from './en/yearPlan.json'
+import { getActiveLanguage, setActiveLanguage } from '../../domain/languages/activeLanguage'
+import { LOCALES } from '../../domain/languages/languages'
+import type { Language } from '../../generated/api'
+import { ENGLISH_FILES } from './en'
+import { SPANISH_FILES } from './es'
+import { SPANISH_FORMATS } from './es/formats'
+import { mergeApiErrors } from './mergeApiErrors'
 
-const en = {
-  account,
-  adventures,
-  announcements,
-  awards,
-  backup,
-  calendar,
-  calendarImport,
-  campouts,
-  chat,
-  checklists,
-  common,
-  dens,
-  drafts,
-  // The wording of each API error code.
-  errors: {
-    ...errors,
-    ...chat.apiErrors,
-    ...checklists.apiErrors,
-    ...dens.apiErrors,
-    ...households.apiErrors,
-    ...members.apiErrors,
-    ...notifications.apiErrors,
-    ...responses.apiErrors,
-    ...signups.apiErrors,
-  },
-  events,
-  family,
-  home,
-  households,
-  library,
-  live,
-  meetings,
-  members,
-  notices,
-  notifications,
-  packs,
-  packYear,
-  preparation,
-  printing,
-  progress,
-  records,
-  responses,
-  safety,
-  scouts,
-  settings,
-  sharing,
-  signups,
-  sync,
-  system,
-  yearPlan,
-}
+// Components render again on this event. i18next's own also fires within `runInLanguage`.
+const APP_LANGUAGE_EVENT = 'appLanguageChanged'
+
+const englishResources = { translation: mergeApiErrors(ENGLISH_FILES) }
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en }
+    resources: typeof englishResources
   }
 }
 
 export const i18n = createInstance()
 
+// Hermes lacks Intl.PluralRules. i18next then selects `_one` for 1 and `_other` otherwise, which is
+// correct for both languages. It caches that fallback only for a locale with a region.
 i18n.use(initReactI18next).init({
+  fallbackLng: LOCALES.en,
   initAsync: false,
   // React Native renders text verbatim. Code that builds HTML escapes its own values.
   interpolation: { escapeValue: false },
-  lng: 'en',
-  resources: { en: { translation: en } },
+  lng: LOCALES.en,
+  load: 'currentOnly',
+  react: { bindI18n: APP_LANGUAGE_EVENT },
+  resources: { [LOCALES.en]: englishResources },
 })
+
+/** Sets the language of all text, dates and times. The store calls it for `selectLanguage`. */
+export function setAppLanguage(language: Language): void {
+  if (language !== getActiveLanguage()) {
+    activateLanguage(language)
+    i18n.emit(APP_LANGUAGE_EVENT)
+  }
+}
+
+/**
+ * Calls the synchronous `format` with `i18n.t`, dates and times in `language`, without a render.
+ * The `t` of `useTranslation` is bound to the app's language, and is not affected.
+ */
+export function runInLanguage<Result>(language: Language, format: () => Result): Result {
+  const previousLanguage = getActiveLanguage()
+  activateLanguage(language)
+  try {
+    return format()
+  } finally {
+    activateLanguage(previousLanguage)
+  }
+}
+
+function activateLanguage(language: Language): void {
+  if (language === 'es' && !i18n.hasResourceBundle(LOCALES.es, 'translation')) {
+    loadSpanish()
+  }
+  setActiveLanguage(language)
+  // With bundled resources, this takes effect before it returns.
+  i18n.changeLanguage(LOCALES[language])
+}
+
+/** Metro evaluates a named import on first use, so no Spanish file is evaluated before this call. */
+function loadSpanish(): void {
+  i18n.addResourceBundle(LOCALES.es, 'translation', mergeApiErrors(SPANISH_FILES))
+  for (const [name, format] of Object.entries(SPANISH_FORMATS)) {
+    i18n.services.formatter?.add(name, format)
+  }
+}

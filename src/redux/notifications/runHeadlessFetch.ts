@@ -3,7 +3,9 @@ import { getFeed } from '../../api/feed'
 import type { HttpClient } from '../../api/httpClient'
 import { listNotifications } from '../../api/notifications'
 import { listMemberships } from '../../api/packs'
+import { resolveLanguage } from '../../domain/languages/languages'
 import type { Services } from '../../global/services/Services'
+import { setAppLanguage } from '../../global/translations/i18n'
 import { readStateSnapshot } from '../persistence/readStateSnapshot'
 import type { ReminderState } from './buildReminderNotifications'
 import { updateReminders } from './updateReminders'
@@ -16,6 +18,9 @@ export async function runHeadlessFetch(services: Services): Promise<void> {
   const token = await services.tokenStorage.readToken()
   const state = token ? await readStateSnapshot(services) : undefined
   if (token && state?.session.user) {
+    setAppLanguage(
+      resolveLanguage(state.settings.languagePreference, services.locale.getLanguage()),
+    )
     const http = createSessionClient(services, token)
     await showNewNotifications(services, http, state)
     await updateReminders(await fetchCurrentState(http, state), services)

@@ -1,8 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 import { DEFAULT_YEAR_START_MONTH } from '../../domain/dens/programYear'
+import { type LanguagePreference, resolveLanguage } from '../../domain/languages/languages'
 import { DEFAULT_PREFERENCES, type Preferences } from '../../domain/settings/preferences'
-import type { Pack } from '../../generated/api'
+import type { Language, Pack } from '../../generated/api'
 import { backupRestored } from '../planning/backupActions'
 
 export type PackProfile = Pick<Pack, 'id' | 'name' | 'number' | 'timeZone' | 'yearStartMonth'>
@@ -10,13 +11,17 @@ export type PackProfile = Pick<Pack, 'id' | 'name' | 'number' | 'timeZone' | 'ye
 /** What belongs to this phone, and so survives a sign-out. */
 type SettingsState = Preferences & {
   hasCompletedWelcome: boolean
+  languagePreference: LanguagePreference
   /** Stands in for the pack while there is none. Its id and zone are set on first launch. */
   localProfile: PackProfile
+  /** Stored so that a change between two launches is detected. */
+  phoneLanguage: Language
 }
 
 const initialState: SettingsState = {
   ...DEFAULT_PREFERENCES,
   hasCompletedWelcome: false,
+  languagePreference: 'system',
   localProfile: {
     id: '',
     name: '',
@@ -24,6 +29,7 @@ const initialState: SettingsState = {
     timeZone: 'UTC',
     yearStartMonth: DEFAULT_YEAR_START_MONTH,
   },
+  phoneLanguage: 'en',
 }
 
 export const settingsSlice = createSlice({
@@ -39,8 +45,14 @@ export const settingsSlice = createSlice({
     cueVibrationToggled(state) {
       state.isCueVibrationEnabled = !state.isCueVibrationEnabled
     },
+    languagePreferenceChanged(state, action: PayloadAction<LanguagePreference>) {
+      state.languagePreference = action.payload
+    },
     localProfileChanged(state, action: PayloadAction<Partial<PackProfile>>) {
       Object.assign(state.localProfile, action.payload)
+    },
+    phoneLanguageDetected(state, action: PayloadAction<Language>) {
+      state.phoneLanguage = action.payload
     },
     welcomeCompleted(state) {
       state.hasCompletedWelcome = true
@@ -57,12 +69,18 @@ export const settingsSlice = createSlice({
       }
     })
   },
+  selectors: {
+    selectLanguage: (state) => resolveLanguage(state.languagePreference, state.phoneLanguage),
+  },
 })
 
 export const {
   appearanceChanged,
   cueSoundToggled,
   cueVibrationToggled,
+  languagePreferenceChanged,
   localProfileChanged,
+  phoneLanguageDetected,
   welcomeCompleted,
 } = settingsSlice.actions
+export const { selectLanguage } = settingsSlice.selectors

@@ -22,6 +22,7 @@ export function createTestLocalNotifications(): LocalNotifications & { tray: Tra
     async dismissNotifications(predicate) {
       tray.shown = tray.shown.filter((notification) => !predicate(notification))
     },
+    async renameChannels() {},
     async setBadgeCount(count) {
       tray.badgeCount = count
     },

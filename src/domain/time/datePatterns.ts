@@ -1,0 +1,57 @@
+import type { Language } from '../../generated/api'
+import { moment } from './moment'
+
+const ENGLISH_PATTERNS = {
+  day: 'D',
+  full: 'ddd, MMM D, YYYY',
+  long: 'dddd, MMMM D',
+  longMonthDay: 'MMMM D',
+  longWeekday: 'dddd',
+  month: 'MMMM',
+  monthDay: 'MMM D',
+  monthDayYear: 'MMMM D, YYYY',
+  monthYear: 'MMMM YYYY',
+  sameMonthRangeEnd: 'D',
+  sameMonthRangeStart: 'MMM D',
+  short: 'ddd, MMM D',
+  shortMonth: 'MMM',
+  weekday: 'ddd',
+  weekdayDay: 'ddd D',
+}
+
+export type DateStyle = keyof typeof ENGLISH_PATTERNS
+
+export const DATE_PATTERNS: Record<Language, Record<DateStyle, string>> = {
+  en: ENGLISH_PATTERNS,
+  es: {
+    day: 'D',
+    full: 'ddd D MMM YYYY',
+    long: 'dddd D [de] MMMM',
+    longMonthDay: 'D [de] MMMM',
+    longWeekday: 'dddd',
+    month: 'MMMM',
+    monthDay: 'D MMM',
+    monthDayYear: 'D [de] MMMM [de] YYYY',
+    monthYear: 'MMMM [de] YYYY',
+    sameMonthRangeEnd: 'D MMM',
+    sameMonthRangeStart: 'D',
+    short: 'ddd D MMM',
+    shortMonth: 'MMM',
+    weekday: 'ddd',
+    weekdayDay: 'ddd D',
+  },
+}
+
+// Moment's own Spanish locales write "PM", and end each abbreviation with a period.
+moment.defineLocale('es', {
+  meridiem: (hour) => (hour < 12 ? 'a.m.' : 'p.m.'),
+  months:
+    'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre'.split(
+      ' ',
+    ),
+  monthsShort: 'ene feb mar abr may jun jul ago sep oct nov dic'.split(' '),
+  weekdays: 'domingo lunes martes miércoles jueves viernes sábado'.split(' '),
+  weekdaysShort: 'dom lun mar mié jue vie sáb'.split(' '),
+})
+// defineLocale also makes its locale the default.
+moment.locale('en')
