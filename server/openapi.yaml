@@ -3323,10 +3323,14 @@ components:
           type: string
           format: uuid
           nullable: true
+        seriesFrequency:
+          $ref: '#/components/schemas/SeriesFrequency'
         canceledAt:
           type: string
           format: date-time
           nullable: true
+        isCanceledByImport:
+          type: boolean
         cancelReason:
           type: string
           maxLength: 500
@@ -3352,6 +3356,7 @@ components:
       - familyDetails
       - id
       - isAllDay
+      - isCanceledByImport
       - lastImportedValues
       - location
       - notes
@@ -3359,6 +3364,7 @@ components:
       - question
       - recurrenceId
       - replyByDays
+      - seriesFrequency
       - seriesId
       - sourceId
       - sourceUid
@@ -5586,6 +5592,13 @@ components:
       - displayName
       - id
       - title
+    SeriesFrequency:
+      enum:
+      - unspecified
+      - weekly
+      - biweekly
+      - monthly
+      type: string
     Session:
       type: object
       properties:

@@ -22,6 +22,7 @@ const ENUM_FALLBACKS: { [Name in EnumName]: (typeof ENUM_VALUES)[Name][number] |
     RejectionReason: 'invalid',
     Role: 'parent',
     RsvpAnswer: 'maybe',
+    SeriesFrequency: 'unspecified',
     SupplyBasis: 'meeting',
     TopicsEnum: null,
     YearStartMonth: null,

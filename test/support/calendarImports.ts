@@ -13,7 +13,6 @@ import { encodeCalendar, TEST_WINDOW } from './calendars'
 
 export const IMPORT_TIME = '2027-02-01T12:00:00.000Z'
 export const PLAN_OPTIONS = {
-  cancelReasons: ['Removed'],
   defaultTitle: 'Untitled',
   now: IMPORT_TIME,
   scopeId: 'pack',

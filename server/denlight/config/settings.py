@@ -257,6 +257,7 @@ SPECTACULAR_SETTINGS = {
         "RejectionReason": "denlight.sync.errors.RejectionReason",
         "Role": "denlight.packs.models.Role",
         "RsvpAnswer": "denlight.events.models.RsvpAnswer",
+        "SeriesFrequency": "denlight.events.models.SeriesFrequency",
         "SupplyBasis": "denlight.common.choices.SupplyBasis",
         "YearStartMonth": "denlight.packs.models.YearStartMonth",
     },

@@ -35,6 +35,14 @@ class EventType(models.TextChoices):
     OTHER = "other"
 
 
+class SeriesFrequency(models.TextChoices):
+    # An event outside a series, or in a series of version 1.
+    UNSPECIFIED = "unspecified"
+    WEEKLY = "weekly"
+    BIWEEKLY = "biweekly"
+    MONTHLY = "monthly"
+
+
 class CalendarSource(PlanningRecord):
     name = models.CharField(max_length=MAX_TITLE_LENGTH)
     # Empty for a source imported from a file.
@@ -67,7 +75,11 @@ class Event(PlanningRecord):
     )
     notes = models.TextField(max_length=MAX_NOTES_LENGTH, blank=True)
     series_id = models.UUIDField(null=True, blank=True)
+    series_frequency = models.CharField(
+        max_length=20, choices=SeriesFrequency.choices, default=SeriesFrequency.UNSPECIFIED
+    )
     canceled_at = models.DateTimeField(null=True, blank=True)
+    is_canceled_by_import = models.BooleanField(default=False)
     cancel_reason = models.CharField(max_length=MAX_CANCEL_REASON_LENGTH, blank=True)
     source = models.ForeignKey(
         CalendarSource, models.RESTRICT, null=True, blank=True, related_name="events"

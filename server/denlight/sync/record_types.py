@@ -36,7 +36,9 @@ RECORD_TYPES = {
         field_groups=[["start", "end", "isAllDay"]],
         last_write_fields=[
             "canceledAt",
+            "isCanceledByImport",
             "seriesId",
+            "seriesFrequency",
             "sourceId",
             "sourceUid",
             "recurrenceId",

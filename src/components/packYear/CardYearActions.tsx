@@ -5,7 +5,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useTranslation } from 'react-i18next'
 
 import { getProgramYear } from '../../domain/dens/programYear'
-import { listDefaultIds } from '../../domain/packYear/proposals'
 import { useAppSelector } from '../../redux/hooks'
 import { selectPackProfile } from '../../redux/packs/packSelectors'
 import { selectCopyProposals } from '../../redux/packYear/packYearSelectors'
@@ -24,7 +23,7 @@ export default function CardYearActions(props: Props): React.ReactElement | null
   const today = useToday()
   const currentYear = getProgramYear(today, useAppSelector(selectPackProfile).yearStartMonth)
   const copies = useAppSelector((state) => selectCopyProposals(state, year, today))
-  const copyCount = listDefaultIds(copies).length
+  const copyCount = copies.filter(({ duplicateRisk }) => duplicateRisk !== 'similarEvent').length
   return year < currentYear ? null : (
     <CardRows>
       {copyCount > 0 && (

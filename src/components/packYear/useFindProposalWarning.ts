@@ -7,8 +7,8 @@ import { useListDateWarnings } from '../calendar/useListDateWarnings'
 export function useFindProposalWarning(): (proposal: EventProposal) => string | undefined {
   const { t } = useTranslation()
   const listDateWarnings = useListDateWarnings()
-  return ({ draft, hasSimilarEvent }) =>
-    hasSimilarEvent
-      ? t('packYear.similarEvent')
+  return ({ draft, duplicateRisk }) =>
+    duplicateRisk
+      ? t(`packYear.${duplicateRisk}`)
       : listDateWarnings({ ...draft.times, location: draft.location })[0]
 }

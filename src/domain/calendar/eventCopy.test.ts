@@ -69,7 +69,11 @@ function copyEvent(times: Partial<LocalEventTimes> = {}) {
     ...sourceDraft,
     times: { ...moveToDate(sourceDraft.times, '2027-04-10'), ...times },
   }
-  return buildEventCopy(tables, { draft, id: COPY_ID, seriesId: null, source: event }, PACK)
+  return buildEventCopy(
+    tables,
+    { draft, id: COPY_ID, seriesFrequency: 'unspecified', seriesId: null, source: event },
+    PACK,
+  )
 }
 
 function getCopy(recordType: RecordType, changes = copyEvent()) {

@@ -17,9 +17,10 @@ import { type FieldRule, getCopyRules } from './copyRules'
 import type { EventDraft } from './eventDraft'
 import { convertToEventTimes } from './eventTimes'
 import { calculateOffsetChange, calculatePlanStart, calculateStartOffset } from './planTimes'
+import type { SeriesValues } from './series'
 
 /** The fields of `draft` take precedence over those of `source`. */
-export type EventCopy = Pick<Event, 'id' | 'seriesId'> & { draft: EventDraft; source: Event }
+export type EventCopy = SeriesValues & { draft: EventDraft; id: string; source: Event }
 
 type Shift = { offsetMinutes: number; timestampMinutes: number; timeZone: string }
 
@@ -32,7 +33,7 @@ export function buildEventCopy(
   copy: EventCopy,
   { id: packId, timeZone }: Pick<Pack, 'id' | 'timeZone'>,
 ): Change[] {
-  const { draft, id: eventId, seriesId, source } = copy
+  const { draft, id: eventId, seriesFrequency, seriesId, source } = copy
   const { times: localTimes, ...details } = draft
   const times = convertToEventTimes(localTimes, timeZone)
   const offsetMinutes = calculateOffsetChange(source, times, timeZone)
@@ -65,8 +66,8 @@ export function buildEventCopy(
     }
   }
 
-  const eventValues = { ...copyValues('event', source, shift), ...details, ...times, seriesId }
-  addCopy('event', source.id, { ...eventValues, id: eventId })
+  const eventValues = { ...copyValues('event', source, shift), ...details, ...times }
+  addCopy('event', source.id, { ...eventValues, id: eventId, seriesFrequency, seriesId })
   return changes
 }
 

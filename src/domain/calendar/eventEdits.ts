@@ -1,13 +1,13 @@
 import isEqual from 'fast-deep-equal'
 import { v4 as createUuid } from 'uuid'
 
-import type { Event } from '../../generated/api'
+import type { Event, SeriesFrequency } from '../../generated/api'
 import { convertStoredEvents } from '../calendarImport/comparableEvents'
 import { listExclusionIds } from '../calendarImport/importIds'
 import { buildRecord } from '../records/buildRecord'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/changes'
 import { listRecords, type Tables } from '../records/tables'
-import { countMinutesBetween, type LocalDate } from '../time/localTime'
+import { countMinutesBetween, type LocalDate, type LocalDateTime } from '../time/localTime'
 import { convertToDraft, type EventDraft } from './eventDraft'
 import {
   convertToEventTimes,
@@ -19,8 +19,7 @@ import {
   shiftLocalTimes,
 } from './eventTimes'
 import type { ResolvedEvent } from './planTimes'
-import { describeSeries } from './series'
-import { movePatternDate } from './seriesPattern'
+import { describeSeries, moveSeriesDate, type SeriesValues } from './series'
 
 export type EventEdit = {
   draft: EventDraft
@@ -29,6 +28,9 @@ export type EventEdit = {
   /** The event as it was when its editor opened. */
   shownEvent: ResolvedEvent
 }
+
+/** `dates` are those after the first event's. */
+export type Repeat = { dates: readonly LocalDate[]; frequency: SeriesFrequency }
 
 type TimesEdit = Omit<EventEdit, 'draft'> & Pick<EventDraft, 'times'>
 
@@ -40,24 +42,39 @@ export function createEventRecord({ times, ...details }: EventDraft, timeZone: s
   })
 }
 
-/** Starts a series with `firstEvent`, and creates a copy of `draft` on each of `dates`. */
+/** Returns the values of a new series, or those of a single event if `repeat` has no dates. */
+export function createSeriesValues(repeat: Repeat | undefined): SeriesValues {
+  return repeat && repeat.dates.length > 0
+    ? { seriesId: createUuid(), seriesFrequency: repeat.frequency }
+    : { seriesId: null, seriesFrequency: 'unspecified' }
+}
+
+/** Starts a series with `firstEvent`, and creates a copy of `draft` on each date of `repeat`. */
 export function buildSeries(
   firstEvent: Event,
   draft: EventDraft,
-  dates: readonly LocalDate[],
+  repeat: Repeat | undefined,
   timeZone: string,
 ): Change[] {
-  if (dates.length === 0) {
+  if (!repeat || repeat.dates.length === 0) {
     return []
   }
-  const seriesId = createUuid()
-  const copies = dates.map((date) =>
+  const seriesValues = createSeriesValues(repeat)
+  const copies = repeat.dates.map((date) =>
     createEventRecord({ ...draft, times: moveToDate(draft.times, date) }, timeZone),
   )
   return [
-    buildUpdate('event', firstEvent, { seriesId }),
-    ...copies.map((copy) => buildCreate('event', { ...copy, seriesId })),
+    buildUpdate('event', firstEvent, seriesValues),
+    ...copies.map((copy) => buildCreate('event', { ...copy, ...seriesValues })),
   ]
+}
+
+export function buildEventRestore(event: Event): Change {
+  return buildUpdate('event', event, {
+    canceledAt: null,
+    cancelReason: '',
+    isCanceledByImport: false,
+  })
 }
 
 /** Writes only what the edit changed, so each following event keeps its own other values. */
@@ -73,7 +90,7 @@ export function buildEventUpdates(tables: Tables, edit: EventEdit, timeZone: str
 
 /**
  * Maps the id of each event of `edit` to its new times, and is empty if the edit changed none.
- * Following events keep the series' pattern, and take the clock times if those changed.
+ * Following events keep the series' pattern, and their own duration unless the edit changed it.
  */
 export function calculateNewTimes(
   tables: Tables,
@@ -86,13 +103,16 @@ export function calculateNewTimes(
   if (isEqual(times, shownTimes)) {
     return newTimes
   }
-  const { pattern } = describeSeries(tables, shownEvent.record, timeZone)
+  const series = describeSeries(tables, shownEvent.record, timeZone)
   const move = { from: shownTimes.startDate, to: times.startDate }
-  const isDateOnlyEdit = isEqual(moveToDate(shownTimes, move.to), times)
+  const keepsDuration = hasSameDuration(shownTimes, times)
   for (const event of followingEvents) {
     const ownTimes = convertToLocalTimes(event, timeZone)
-    const startDate = movePatternDate(ownTimes.startDate, pattern, move)
-    const movedTimes = moveToDate(isDateOnlyEdit ? ownTimes : times, startDate)
+    const date = moveSeriesDate(ownTimes.startDate, series, move)
+    const time = times.startTime === shownTimes.startTime ? ownTimes.startTime : times.startTime
+    const movedTimes = keepsDuration
+      ? moveToStart(ownTimes, { date, time })
+      : moveToDate(times, date)
     newTimes.set(event.id, convertToEventTimes(movedTimes, timeZone))
   }
   return newTimes.set(shownEvent.id, convertToEventTimes(getStoredTimes(edit, timeZone), timeZone))
@@ -116,9 +136,16 @@ export function buildEventDeletes(tables: Tables, events: readonly Event[]): Cha
 
 /** The shown end may be a plan's. It is stored only if the edit changed the event's duration. */
 function getStoredTimes({ shownEvent, times }: TimesEdit, timeZone: string): LocalEventTimes {
-  const shownTimes = convertToDraft(shownEvent, timeZone).times
-  const minutes = countMinutesBetween(getLocalStart(shownTimes), getLocalStart(times))
-  return isEqual(shiftLocalTimes(shownTimes, minutes), times)
-    ? shiftLocalTimes(convertToDraft(shownEvent.record, timeZone).times, minutes)
+  return hasSameDuration(convertToDraft(shownEvent, timeZone).times, times)
+    ? moveToStart(convertToDraft(shownEvent.record, timeZone).times, getLocalStart(times))
     : times
+}
+
+/** False also if only one of the two is all-day. */
+function hasSameDuration(left: LocalEventTimes, right: LocalEventTimes): boolean {
+  return isEqual(moveToStart(left, getLocalStart(right)), right)
+}
+
+function moveToStart(times: LocalEventTimes, start: LocalDateTime): LocalEventTimes {
+  return shiftLocalTimes(times, countMinutesBetween(getLocalStart(times), start))
 }

@@ -1,7 +1,5 @@
 import { addDays, countDaysBetween, type LocalDate } from '../time/localTime'
-import { matchesOrdinal, type RepeatRule } from './repeatRule'
-
-const WEEK_DAYS = 7
+import { matchesOrdinal, type RepeatRule, WEEK_DAYS } from './repeatRule'
 
 /** Such as the 1st and 3rd Thursdays. Unlike a RepeatRule, it needs no first event. */
 export type MeetingPattern = Pick<RepeatRule, 'ordinals'> & {

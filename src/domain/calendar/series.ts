@@ -1,15 +1,25 @@
 import type { Event } from '../../generated/api'
 import { groupBy, sortBy } from '../collections'
 import { findRecords, type Tables } from '../records/tables'
+import { addDays, countDaysBetween, type LocalDate } from '../time/localTime'
 import { convertToLocalTimes, type LocalEventTimes } from './eventTimes'
-import { getWeekday } from './meetingPattern'
-import { inferPattern, type SeriesPattern } from './seriesPattern'
+import { getWeekday, listPatternDates } from './meetingPattern'
+import { inferPattern, movePatternDate, type SeriesPattern } from './seriesPattern'
+
+const MAX_INTERVAL_DAYS = 35
+
+export type SeriesValues = Pick<Event, 'seriesFrequency' | 'seriesId'>
 
 /** `exception` is set for an event that was moved or canceled by itself. */
 export type FollowingEvent = { event: Event; exception: 'canceled' | 'moved' | undefined }
 
 /** A series as seen from one of its events. `following` is in order of start. */
-export type Series = { following: FollowingEvent[]; pattern: SeriesPattern }
+export type Series = {
+  /** The start dates of all of its events, including the earlier ones, in ascending order. */
+  dates: LocalDate[]
+  following: FollowingEvent[]
+  pattern: SeriesPattern
+}
 
 /** An event without a `seriesId` is a series of one. */
 export function describeSeries(tables: Tables, event: Event, timeZone: string): Series {
@@ -28,6 +38,7 @@ export function describeSeries(tables: Tables, event: Event, timeZone: string): 
   const pattern = inferPattern(
     allTimes.filter(hasRegularSlot).map(({ startDate }) => startDate),
     getWeekday(regularTimes.startDate),
+    event.seriesFrequency,
   )
 
   function findException(member: Event): FollowingEvent['exception'] {
@@ -39,9 +50,37 @@ export function describeSeries(tables: Tables, event: Event, timeZone: string): 
   }
 
   return {
+    dates: allTimes.map(({ startDate }) => startDate).sort(),
     following: laterEvents.map((member) => ({ event: member, exception: findException(member) })),
     pattern,
   }
+}
+
+/** Returns the new date of the event on `date`, when another moves from `from` to `to`. */
+export function moveSeriesDate(
+  date: LocalDate,
+  series: Series,
+  { from, to }: { from: LocalDate; to: LocalDate },
+): LocalDate {
+  if (from === to) {
+    return date
+  }
+  const move = { from: findOriginalDate(from, series), to }
+  return movePatternDate(findOriginalDate(date, series), series.pattern, move)
+}
+
+/** For a `date` that is off the pattern, returns the nearest date on it that has no event. */
+function findOriginalDate(date: LocalDate, { dates, pattern }: Series): LocalDate {
+  if (pattern.dates.includes(date)) {
+    return date
+  }
+  const vacantDates = listPatternDates(
+    pattern,
+    addDays(date, -MAX_INTERVAL_DAYS),
+    addDays(date, MAX_INTERVAL_DAYS),
+    pattern.dates[0],
+  ).filter((candidate) => candidate === date || !dates.includes(candidate))
+  return sortBy(vacantDates, (candidate) => Math.abs(countDaysBetween(date, candidate)))[0] ?? date
 }
 
 /** Returns `ownTimes` if a later event shares their slot, and else times in the most frequent slot. */

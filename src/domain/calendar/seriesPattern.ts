@@ -1,3 +1,4 @@
+import type { SeriesFrequency } from '../../generated/api'
 import { sortBy } from '../collections'
 import {
   addDays,
@@ -29,10 +30,14 @@ const OFF_PATTERN_DATE_COST = 2
 export type SeriesPattern = MeetingPattern & { dates: readonly LocalDate[] }
 
 /**
- * Returns the pattern on `weekday` that best explains `dates`. A series stores no rule, so this
- * recovers it. Of equally good patterns, the one with the shorter interval takes precedence.
+ * Returns the pattern with `weekday` and `frequency` that best explains `dates`. Of equally good
+ * patterns, the one with the shorter interval takes precedence.
  */
-export function inferPattern(dates: readonly LocalDate[], weekday: number): SeriesPattern {
+export function inferPattern(
+  dates: readonly LocalDate[],
+  weekday: number,
+  frequency: SeriesFrequency,
+): SeriesPattern {
   const sortedDates = sortBy(dates, (date) => date)
   const weekly: MeetingPattern = { frequency: 'weekly', ordinals: [], weekday }
   const [firstDate, lastDate] = [sortedDates[0], sortedDates.at(-1)]
@@ -49,28 +54,27 @@ export function inferPattern(dates: readonly LocalDate[], weekday: number): Seri
     dates: weeklyDates.filter((date) => ordinals.some((ordinal) => matchesOrdinal(date, ordinal))),
   }))
   const dateSet = new Set(dates)
-  return [...biweeklyPatterns, ...monthlyPatterns].reduce(
-    (best, pattern) =>
+  return [{ ...weekly, dates: weeklyDates }, ...biweeklyPatterns, ...monthlyPatterns]
+    .filter((pattern) => frequency === 'unspecified' || pattern.frequency === frequency)
+    .reduce((best, pattern) =>
       calculateCost(pattern, dateSet) < calculateCost(best, dateSet) ? pattern : best,
-    { ...weekly, dates: weeklyDates },
-  )
+    )
 }
 
-/** Returns the new date of the event on `date`, when another moves from `from` to `to`. */
+/** Returns where `date` moves when `from` moves to `to`. `date` and `from` are on `pattern`. */
 export function movePatternDate(
   date: LocalDate,
   pattern: MeetingPattern,
   move: { from: LocalDate; to: LocalDate },
 ): LocalDate {
-  if (move.from === move.to) {
-    return date
-  }
-  // Either event may have been moved off the pattern's weekday.
-  const regularDate = findNearestWeekday(date, pattern.weekday)
-  const from = findNearestWeekday(move.from, pattern.weekday)
-  return pattern.frequency === 'monthly'
-    ? moveMonthlyDate(regularDate, pattern, { from, to: move.to })
-    : addDays(regularDate, countDaysBetween(from, move.to))
+  return keepsWeekOfMonth(pattern)
+    ? moveMonthlyDate(date, pattern, move)
+    : addDays(date, countDaysBetween(move.from, move.to))
+}
+
+/** False if the pattern has the fourth and the last week, which can resolve to one date. */
+export function keepsWeekOfMonth({ frequency, ordinals }: MeetingPattern): boolean {
+  return frequency === 'monthly' && !(ordinals.includes('fourth') && ordinals.includes('last'))
 }
 
 /** Returns a date such as the third Tuesday, in the month that contains `monthDate`. */
@@ -125,10 +129,6 @@ function listOrdinalCombinations(): WeekOrdinal[][] {
     combinations.push([ordinal], ...combinations.map((ordinals) => [...ordinals, ordinal]))
   }
   return combinations
-}
-
-function findNearestWeekday(date: LocalDate, weekday: number): LocalDate {
-  return findNextWeekday(addDays(date, -Math.floor(WEEK_DAYS / 2)), weekday)
 }
 
 function countMonthsBetween(from: LocalDate, to: LocalDate): number {

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal'
 
 import type { Event, EventType } from '../../generated/api'
+import { buildEventRestore } from '../calendar/eventEdits'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/changes'
 import { getRecord, type Tables } from '../records/tables'
 import type { Timestamp } from '../time/localTime'
@@ -42,9 +43,7 @@ export function buildImportChanges(
     ),
     ...plan.removed.filter(isChecked).map((event) => buildRemoval(event, options)),
     ...plan.canceled.filter(isChecked).map((event) => buildCancellation(event, options)),
-    ...plan.restorable
-      .filter(isChecked)
-      .map((event) => buildUpdate('event', event, { canceledAt: null, cancelReason: '' })),
+    ...plan.restorable.filter(isChecked).map(buildEventRestore),
   ]
 }
 
@@ -120,5 +119,5 @@ function buildRemoval(event: Event, options: ApplyOptions): Change {
 }
 
 function buildCancellation(event: Event, { cancelReason, now }: ApplyOptions): Change {
-  return buildUpdate('event', event, { canceledAt: now, cancelReason })
+  return buildUpdate('event', event, { canceledAt: now, cancelReason, isCanceledByImport: true })
 }

@@ -26,8 +26,6 @@ import { listNewProposals } from './proposals'
 import type { ImportPlan, IncomingEvent, LoadedCalendar, StoredEvent, Update } from './types'
 
 type PlanOptions = {
-  /** The `cancelReason` that an import writes, in every language. */
-  cancelReasons: readonly string[]
   /** A leader's choice among `possibleSources`, or null for a new source. */
   chosenSourceId?: string | null
   /** The title of an event that has none. */
@@ -44,7 +42,7 @@ export async function planImport(
   calendar: LoadedCalendar,
   options: PlanOptions,
 ): Promise<ImportPlan> {
-  const { cancelReasons, chosenSourceId, defaultTitle, now, onCheckpoint, scopeId } = options
+  const { chosenSourceId, defaultTitle, now, onCheckpoint, scopeId } = options
   const { timeZone } = calendar.window
   const events = convertParsedEvents(calendar.events, defaultTitle)
   const canceledEvents = convertParsedEvents(calendar.canceledEvents, defaultTitle)
@@ -91,8 +89,8 @@ export async function planImport(
   for (const pair of sortBy(matching.pairs, ({ incoming }) => incoming.start)) {
     const update = planUpdate(tables, source, pair)
     plan[update.changedFields.length > 0 ? 'changed' : 'unchanged'].push(update)
-    const { canceledAt, cancelReason } = update.event
-    if (canceledAt && cancelReasons.includes(cancelReason) && isUpcoming(pair.incoming)) {
+    const { canceledAt, isCanceledByImport } = update.event
+    if (canceledAt && isCanceledByImport && isUpcoming(pair.incoming)) {
       plan.restorable.push(update.event)
     }
     await onCheckpoint?.()

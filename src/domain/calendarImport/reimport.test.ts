@@ -7,6 +7,7 @@ import {
   planTestImport,
 } from '../../../test/support/calendarImports'
 import { formatEvent } from '../../../test/support/calendars'
+import { buildEventRestore } from '../calendar/eventEdits'
 import { applyChanges } from '../records/applyChanges'
 import { buildCreate, buildUpdate } from '../records/changes'
 import { countUnreviewedChanges } from './planImport'
@@ -229,6 +230,16 @@ describe('a canceled event that is in its source', () => {
     const [derby] = listEvents(await importEvents(tables, [DERBY, HIKE], { checkedIds }))
 
     expect(derby).toMatchObject({ canceledAt: null, cancelReason: '' })
+  })
+
+  test('is not offered if a leader restored it and then canceled it', async () => {
+    const { tables } = await removeAnsweredDerby()
+    const restored = applyChanges(tables, [buildEventRestore(listEvents(tables)[0])])
+    const canceled = applyChanges(restored, [
+      buildUpdate('event', listEvents(restored)[0], { canceledAt: IMPORT_TIME }),
+    ])
+
+    expect((await planTestImport(canceled, [DERBY, HIKE])).restorable).toEqual([])
   })
 
   test('is not offered if a leader canceled it', async () => {

@@ -1,5 +1,6 @@
 import { fillDefaults } from './fillDefaults'
 import { migrateDens } from './migrateDens'
+import { migrateImportCancellations } from './migrateImportCancellations'
 import { migrateMeetings } from './migrateMeetings'
 import { migratePlanBlocks } from './migratePlanBlocks'
 import { migrateRuns } from './migrateRuns'
@@ -13,6 +14,7 @@ const STEPS: readonly MigrationStep[] = [
   migrateTourPlans,
   migrateDens,
   migratePlanBlocks,
+  migrateImportCancellations,
 ]
 
 export function migrateSet(set: MigrationSet): MigrationSet {

@@ -71,13 +71,15 @@ export function proposeStarterEvents(
       times: { isAllDay: false, startDate, startTime, endDate: end.date, endTime: end.time },
       location: isOffsite ? '' : settings.location.trim(),
     }
+    const hasSimilarEvent = packEvents.some(
+      (entry) => hasSameTitle(entry, draft) || isSimilarEvent(entry, draft),
+    )
     return {
       id: deriveId(packId, 'starterEvent', year, key),
       seriesId: slot ? null : deriveId(packId, 'starterSeries', year),
+      seriesFrequency: slot ? 'unspecified' : 'monthly',
       draft,
-      hasSimilarEvent: packEvents.some(
-        (entry) => hasSameTitle(entry, draft) || isSimilarEvent(entry, draft),
-      ),
+      duplicateRisk: hasSimilarEvent ? 'similarEvent' : undefined,
     }
   }
 
@@ -91,8 +93,8 @@ export function buildStarterEvents(
   proposals: readonly EventProposal[],
   timeZone: string,
 ): Change[] {
-  return proposals.map(({ draft, id, seriesId }) =>
-    buildCreate('event', { ...createEventRecord(draft, timeZone), id, seriesId }),
+  return proposals.map(({ draft, id, seriesFrequency, seriesId }) =>
+    buildCreate('event', { ...createEventRecord(draft, timeZone), id, seriesFrequency, seriesId }),
   )
 }
 

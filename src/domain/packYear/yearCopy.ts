@@ -4,15 +4,21 @@ import { buildEventCopy } from '../calendar/eventCopy'
 import { convertToDraft } from '../calendar/eventDraft'
 import { convertToLocalTimes, moveToDate } from '../calendar/eventTimes'
 import { getWeekday } from '../calendar/meetingPattern'
+import type { Checkpoint } from '../calendar/parsing/types'
 import { resolveEvent } from '../calendar/planTimes'
 import { WEEK_DAYS } from '../calendar/repeatRule'
-import { findOrdinalDate, findPatternOrdinal, inferPattern } from '../calendar/seriesPattern'
+import {
+  findOrdinalDate,
+  findPatternOrdinal,
+  inferPattern,
+  keepsWeekOfMonth,
+} from '../calendar/seriesPattern'
 import { groupBy, sortBy } from '../collections'
 import { listDenChoices, listDens } from '../dens/denDirectory'
 import { getProgramYearStart } from '../dens/programYear'
 import { buildCreate, type Change } from '../records/changes'
 import { deriveId } from '../records/deriveId'
-import { getRecord } from '../records/tables'
+import { getRecord, type Tables } from '../records/tables'
 import { addDays, addMonths, type LocalDate } from '../time/localTime'
 import {
   type EventProposal,
@@ -52,23 +58,27 @@ export function hasCopiedEvents(context: ProposalContext): boolean {
 }
 
 /** Creates the copies, the dens that they are for, and the year's Lion den if `addsLionDen`. */
-export function buildYearSetup(
+export async function buildYearSetup(
   { addsLionDen, copies }: { addsLionDen: boolean; copies: readonly CopyProposal[] },
   { directory, tables, timeZone, year }: ProposalContext,
-): Change[] {
+  onCheckpoint?: Checkpoint,
+): Promise<Change[]> {
   const denIds = new Set(copies.flatMap(({ draft }) => draft.denIds))
   const newDens = listDenChoices(directory, getProgramYearStart(year, directory.yearStartMonth))
     .filter(({ id, rank }) => denIds.has(id) || (addsLionDen && rank === 'lion'))
     .filter(({ id }) => !getRecord(tables, 'den', id))
-  return [
-    ...newDens.map((den) => buildCreate('den', den)),
-    ...copies.flatMap((copy) => buildEventCopy(tables, copy, { id: directory.packId, timeZone })),
-  ]
+  const changes = newDens.map((den) => buildCreate('den', den))
+  for (const copy of copies) {
+    changes.push(...buildEventCopy(tables, copy, { id: directory.packId, timeZone }))
+    await onCheckpoint?.()
+  }
+  return changes
 }
 
-/** Groups a series by weekday. Pack nights that were added one by one count as a series. */
+/** Groups a series by weekday. Single pack nights count as one, and so does an imported series. */
 function getPatternKey(event: Event, timeZone: string): string {
-  const seriesKey = event.seriesId ?? (event.type === 'pack_night' ? event.type : event.id)
+  const importKey = (event.recurrenceId && event.sourceUid) || event.id
+  const seriesKey = event.seriesId ?? (event.type === 'pack_night' ? event.type : importKey)
   return `${seriesKey}/${getWeekday(convertToLocalTimes(event, timeZone).startDate)}`
 }
 
@@ -81,10 +91,14 @@ function proposeGroupCopies(
   const { directory, tables, timeZone, year } = context
   const yearStart = getProgramYearStart(year, directory.yearStartMonth)
   const dates = sources.map((source) => convertToLocalTimes(source, timeZone).startDate)
-  const pattern = inferPattern(dates, getWeekday(dates[0] ?? yearStart))
+  const pattern = inferPattern(
+    dates,
+    getWeekday(dates[0] ?? yearStart),
+    sources[0]?.seriesFrequency ?? 'unspecified',
+  )
 
   function getNewDate(date: LocalDate): LocalDate {
-    if (pattern.frequency === 'monthly') {
+    if (keepsWeekOfMonth(pattern)) {
       return findOrdinalDate(
         addMonths(date, 12),
         findPatternOrdinal(date, pattern),
@@ -106,11 +120,25 @@ function proposeGroupCopies(
     return {
       id: deriveCopyId(source.id, context),
       seriesId: source.seriesId && deriveCopyId(source.seriesId, context),
+      seriesFrequency: source.seriesFrequency,
       draft,
-      hasSimilarEvent: packEvents.some((entry) => isSimilarEvent(entry, draft)),
+      duplicateRisk: packEvents.some((entry) => isSimilarEvent(entry, draft))
+        ? 'similarEvent'
+        : findSourceRisk(source, tables),
       source,
     }
   })
+}
+
+/** A canceled event was often replaced by another, and a link goes on importing its own events. */
+function findSourceRisk(
+  { canceledAt, sourceId }: Event,
+  tables: Tables,
+): CopyProposal['duplicateRisk'] {
+  if (canceledAt) {
+    return 'canceledEvent'
+  }
+  return sourceId && getRecord(tables, 'calendarSource', sourceId)?.url ? 'linkedEvent' : undefined
 }
 
 /** An event stays with its ranks: a Webelos hike is for the new Webelos. Other dens keep theirs. */

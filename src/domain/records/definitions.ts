@@ -187,7 +187,13 @@ export const RECORD_DEFINITIONS = {
       packingList: defineList(USER_TEXT),
       notes: OPTIONAL_USER_TEXT,
       seriesId: defineInternal(defineNullable(ID)),
+      seriesFrequency: defineInternal({
+        kind: 'enum',
+        choices: ENUM_VALUES.SeriesFrequency,
+        default: 'unspecified',
+      }),
       canceledAt: defineNullable(TIMESTAMP),
+      isCanceledByImport: defineInternal(FLAG),
       cancelReason: OPTIONAL_USER_TEXT,
       sourceId: defineInternal(defineNullable(ID)),
       sourceUid: defineInternal({ ...TEXT, default: '' }),

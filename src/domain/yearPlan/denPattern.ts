@@ -1,3 +1,4 @@
+import type { SeriesFrequency } from '../../generated/api'
 import { getWeekday, type MeetingPattern } from '../calendar/meetingPattern'
 import { inferPattern } from '../calendar/seriesPattern'
 import { findMostFrequent } from '../collections'
@@ -8,11 +9,14 @@ const TUESDAY = 2
 const MIN_DATE_COUNT = 3
 
 /** Returns the pattern of a den's meeting dates, or else the 1st and 3rd weeks of each month. */
-export function inferDenPattern(dates: readonly LocalDate[]): MeetingPattern {
+export function inferDenPattern(
+  dates: readonly LocalDate[],
+  seriesFrequency: SeriesFrequency = 'unspecified',
+): MeetingPattern {
   const weekday = findMostFrequent(dates.map(getWeekday)) ?? TUESDAY
   if (dates.length < MIN_DATE_COUNT) {
     return { frequency: 'monthly', ordinals: ['first', 'third'], weekday }
   }
-  const { frequency, ordinals } = inferPattern(dates, weekday)
+  const { frequency, ordinals } = inferPattern(dates, weekday, seriesFrequency)
   return { frequency, ordinals, weekday }
 }

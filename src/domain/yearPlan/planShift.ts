@@ -142,10 +142,13 @@ function findSeason(tables: Tables, meetings: readonly Meeting[]): AdventurePlan
 function buildAddedEvent(
   { entries, noMeetingDates, packId, tables, timeZone, today }: ShiftSource,
   usualEntries: readonly CalendarEntry[],
-  { denIds, id: sourceId, seriesId, title, type }: Event,
+  { denIds, id: sourceId, seriesFrequency, seriesId, title, type }: Event,
 ): Pick<PlanMove, 'date' | 'target'> | undefined {
   const lastEntry = usualEntries.at(-1)
-  const pattern = inferDenPattern(usualEntries.map(({ startDate }) => startDate))
+  const pattern = inferDenPattern(
+    usualEntries.map(({ startDate }) => startDate),
+    seriesFrequency,
+  )
   if (!lastEntry) {
     return undefined
   }
@@ -161,7 +164,16 @@ function buildAddedEvent(
     Boolean(getRecord(tables, 'event', eventId)),
   )
   const times = convertToEventTimes(moveToDate(lastEntry, date), timeZone)
-  const target = buildRecord('event', { ...times, denIds, id, location, seriesId, title, type })
+  const target = buildRecord('event', {
+    ...times,
+    denIds,
+    id,
+    location,
+    seriesFrequency,
+    seriesId,
+    title,
+    type,
+  })
   return { date, target }
 }
 

@@ -1,4 +1,4 @@
-import type { Event } from '../../generated/api'
+import type { Event, SeriesFrequency } from '../../generated/api'
 import { convertToEventTimes } from '../calendar/eventTimes'
 import { convertPlanToItem } from '../library/adventurePlanItems'
 import { buildMeetingCopy } from '../library/copying'
@@ -15,6 +15,7 @@ type YearTarget = {
   /** The title of each new event on a meeting night. */
   eventTitle: string
   packId: string
+  seriesFrequency: SeriesFrequency
   tables: Tables
   timeZone: string
   year: number
@@ -66,7 +67,7 @@ function buildMeetingChanges(
 }
 
 function buildPlanEvent(scheduledPlan: ScheduledPlan, id: string, target: YearTarget): Event {
-  const { denId, eventTitle, packId, timeZone, year } = target
+  const { denId, eventTitle, packId, seriesFrequency, timeZone, year } = target
   const { plan } = scheduledPlan.part
   const values = {
     ...convertToEventTimes(calculatePlanTimes(scheduledPlan), timeZone),
@@ -79,5 +80,11 @@ function buildPlanEvent(scheduledPlan: ScheduledPlan, id: string, target: YearTa
     return buildRecord('event', { ...values, title: plan.title, type })
   }
   const seriesId = deriveId(packId, 'denYear', denId, year)
-  return buildRecord('event', { ...values, seriesId, title: eventTitle, type: 'den_meeting' })
+  return buildRecord('event', {
+    ...values,
+    seriesFrequency,
+    seriesId,
+    title: eventTitle,
+    type: 'den_meeting',
+  })
 }

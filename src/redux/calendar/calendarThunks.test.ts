@@ -49,7 +49,7 @@ function editEvent(event: Event, values: DraftValues, followingEvents: Event[] =
   const shownEvent = resolveEvent(selectTables(store.getState()), event, TIME_ZONE)
   const shownDraft = convertToDraft(shownEvent, TIME_ZONE)
   const draft = { ...shownDraft, ...values, times: { ...shownDraft.times, ...values.times } }
-  store.dispatch(updateEvent({ draft, followingEvents, shownEvent }, []))
+  store.dispatch(updateEvent({ draft, followingEvents, shownEvent }))
 }
 
 /** Includes the events that the preview checks by default. */
@@ -70,7 +70,7 @@ function planMeeting(eventId: string | null, date = '2027-03-09') {
 
 describe('a series', () => {
   beforeEach(() => {
-    store.dispatch(createEvent(DRAFT, REPEAT_DATES))
+    store.dispatch(createEvent(DRAFT, { dates: REPEAT_DATES, frequency: 'weekly' }))
   })
 
   test('keeps its local time across daylight saving', () => {
@@ -107,6 +107,20 @@ describe('a series', () => {
     expect(listLocalTimes().slice(1)).toEqual(['2027-03-18 18:30-19:30', '2027-03-25 18:30-20:30'])
   })
 
+  test("keeps a following event's own duration when only the start changes", () => {
+    editEvent(getEvent(2), { times: { endTime: '20:30' } })
+
+    editWithFollowing(getEvent(1), { times: { startTime: '18:00', endTime: '19:00' } })
+
+    expect(listLocalTimes().slice(1)).toEqual(['2027-03-16 18:00-19:00', '2027-03-23 18:00-20:00'])
+  })
+
+  test('stores its frequency on each event', () => {
+    expect(listEvents().map(({ seriesFrequency }) => seriesFrequency)).toEqual(
+      Array(3).fill('weekly'),
+    )
+  })
+
   test('moves the meeting of a following event', () => {
     planMeeting(getEvent(2).id, '2027-03-23')
 
@@ -117,7 +131,9 @@ describe('a series', () => {
 })
 
 test('"This and following" leaves a moved and a canceled event unchanged', () => {
-  store.dispatch(createEvent(DRAFT, [...REPEAT_DATES, '2027-03-30']))
+  store.dispatch(
+    createEvent(DRAFT, { dates: [...REPEAT_DATES, '2027-03-30'], frequency: 'weekly' }),
+  )
   editEvent(getEvent(1), {
     times: { ...buildDates('2027-03-18'), startTime: '17:00', endTime: '18:00' },
   })
@@ -135,7 +151,12 @@ test('"This and following" leaves a moved and a canceled event unchanged', () =>
 
 test('a series on first Tuesdays moves to first Thursdays', () => {
   const laterDates = ['2027-04-06', '2027-05-04', '2027-06-01', '2027-07-06']
-  store.dispatch(createEvent({ ...createEventDraft('2027-03-02'), title: 'Committee' }, laterDates))
+  store.dispatch(
+    createEvent(
+      { ...createEventDraft('2027-03-02'), title: 'Committee' },
+      { dates: laterDates, frequency: 'monthly' },
+    ),
+  )
 
   editWithFollowing(getEvent(0), { times: buildDates('2027-03-04') })
 
@@ -149,7 +170,7 @@ test('a series on first Tuesdays moves to first Thursdays', () => {
 })
 
 describe('the meeting of an event', () => {
-  beforeEach(() => planMeeting(store.dispatch(createEvent(DRAFT, []))))
+  beforeEach(() => planMeeting(store.dispatch(createEvent(DRAFT))))
 
   test('keeps its offset when its event moves across daylight saving', () => {
     editEvent(getEvent(), {
@@ -207,7 +228,7 @@ describe('the meeting of an event', () => {
 })
 
 test('an edit keeps a move that arrived while the editor was open', () => {
-  store.dispatch(createEvent(DRAFT, []))
+  store.dispatch(createEvent(DRAFT))
   const shownEvent = getEvent()
   editEvent(shownEvent, { times: { startTime: '17:00' } })
 

@@ -5,14 +5,16 @@ import { buildEventCopy } from '../../domain/calendar/eventCopy'
 import type { EventDraft } from '../../domain/calendar/eventDraft'
 import {
   buildEventDeletes,
+  buildEventRestore,
   buildEventUpdates,
   buildSeries,
   createEventRecord,
+  createSeriesValues,
   type EventEdit,
+  type Repeat,
 } from '../../domain/calendar/eventEdits'
 import { moveToDate } from '../../domain/calendar/eventTimes'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
-import type { LocalDate } from '../../domain/time/localTime'
 import type { CalendarLink, Event } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { selectPackProfile, selectTimeZone } from '../packs/packSelectors'
@@ -20,15 +22,12 @@ import { selectTables } from '../planning/planningSelectors'
 import { saveChanges, saveWithUndo } from '../planning/planningThunks'
 import type { AppThunk } from '../types'
 
-/** Creates an event, and a copy on each of `repeatDates`. Returns the first event's id. */
-export function createEvent(
-  draft: EventDraft,
-  repeatDates: readonly LocalDate[],
-): AppThunk<string> {
+/** Creates an event, and a copy on each date of `repeat`. Returns the first event's id. */
+export function createEvent(draft: EventDraft, repeat?: Repeat): AppThunk<string> {
   return (dispatch, getState) => {
     const timeZone = selectTimeZone(getState())
     const event = createEventRecord(draft, timeZone)
-    const seriesChanges = buildSeries(event, draft, repeatDates, timeZone)
+    const seriesChanges = buildSeries(event, draft, repeat, timeZone)
     dispatch(saveChanges([buildCreate('event', event), ...seriesChanges]))
     return event.id
   }
@@ -38,18 +37,18 @@ export function createEvent(
 export function duplicateEvent(
   source: Event,
   draft: EventDraft,
-  repeatDates: readonly LocalDate[],
+  repeat?: Repeat,
 ): AppThunk<string> {
   return (dispatch, getState) => {
     const tables = selectTables(getState())
     const pack = selectPackProfile(getState())
     const firstCopy = {
       id: createUuid(),
-      seriesId: repeatDates.length > 0 ? createUuid() : null,
+      ...createSeriesValues(repeat),
       draft,
       source,
     }
-    const laterCopies = repeatDates.map((date) => ({
+    const laterCopies = (repeat?.dates ?? []).map((date) => ({
       ...firstCopy,
       id: createUuid(),
       draft: { ...draft, times: moveToDate(draft.times, date) },
@@ -63,11 +62,11 @@ export function duplicateEvent(
   }
 }
 
-export function updateEvent(edit: EventEdit, repeatDates: readonly LocalDate[]): AppThunk {
+export function updateEvent(edit: EventEdit, repeat?: Repeat): AppThunk {
   return (dispatch, getState) => {
     const timeZone = selectTimeZone(getState())
     const updates = buildEventUpdates(selectTables(getState()), edit, timeZone)
-    const seriesChanges = buildSeries(edit.shownEvent.record, edit.draft, repeatDates, timeZone)
+    const seriesChanges = buildSeries(edit.shownEvent.record, edit.draft, repeat, timeZone)
     dispatch(saveChanges([...updates, ...seriesChanges]))
   }
 }
@@ -91,7 +90,7 @@ export function cancelEvents(events: readonly Event[], cancelReason: string): Ap
 }
 
 export function restoreEvent(event: Event): AppThunk {
-  return saveChanges([buildUpdate('event', event, { canceledAt: null, cancelReason: '' })])
+  return saveChanges([buildEventRestore(event)])
 }
 
 export function loadSubscriptionLink(packId: string): AppThunk<Promise<CalendarLink>> {

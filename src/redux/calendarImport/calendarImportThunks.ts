@@ -7,13 +7,13 @@ import type { ImportChoices, ImportPlan, LoadedCalendar } from '../../domain/cal
 import type { Tables } from '../../domain/records/tables'
 import type { DownloadOptions } from '../../global/services/Services'
 import { i18n } from '../../global/translations/i18n'
+import { createCheckpoint } from '../createCheckpoint'
 import { selectPackProfile, selectTimeZone } from '../packs/packSelectors'
 import { selectTables } from '../planning/planningSelectors'
 import { saveChanges } from '../planning/planningThunks'
 import { selectEventIdsWithResponses } from '../responses/responseSelectors'
 import { responsesResource } from '../responses/responsesSlice'
 import type { AppThunk, RootState } from '../types'
-import { createCheckpoint } from './createCheckpoint'
 
 export type CalendarInput = { url: string } | { name: string; bytes: Uint8Array }
 
@@ -94,9 +94,6 @@ async function buildPreview(
   const scopeId = selectPackProfile(state).id
   const tables = selectTables(state)
   const plan = await planImport(tables, calendar, {
-    cancelReasons: Object.keys(i18n.store.data).map((lng) =>
-      i18n.t('calendarImport.cancelReason', { lng }),
-    ),
     chosenSourceId,
     defaultTitle: i18n.t('calendarImport.defaultTitle'),
     now: new Date().toISOString(),

@@ -39,7 +39,7 @@ function setPlanMinutes(minutes) {
 function addEvent(times) {
   const draft = createEventDraft(DETAILS.date)
   return store.dispatch(
-    createEvent({ ...draft, times: { ...draft.times, ...times }, title: 'Camp' }, []),
+    createEvent({ ...draft, times: { ...draft.times, ...times }, title: 'Camp' }),
   )
 }
 
@@ -47,7 +47,7 @@ function editEventTimes(times) {
   const shownEvent = selectEvent(store.getState(), getMeeting().eventId)
   const shownDraft = convertToDraft(shownEvent, TIME_ZONE)
   const draft = { ...shownDraft, times: { ...shownDraft.times, ...times } }
-  store.dispatch(updateEvent({ draft, followingEvents: [], shownEvent }, []))
+  store.dispatch(updateEvent({ draft, followingEvents: [], shownEvent }))
 }
 
 describe('a meeting published without an event', () => {

@@ -1,3 +1,5 @@
+import { v4 as createUuid } from 'uuid'
+
 import { buildEventOn, buildNoMeetingDate } from '../../../dev/seeding/packYear'
 import { buildBlock, buildMeeting } from '../../../dev/seeding/records'
 import { buildSheet } from '../../../dev/seeding/responses'
@@ -37,9 +39,9 @@ function addEvents(dates: string[], values?: Partial<Event>) {
   saveRecords(...dates.map((date) => buildCreate('event', buildEventOn(date, values))))
 }
 
-function startNextYear({ addsLionDen = false, target = store, today = TODAY } = {}) {
+async function startNextYear({ addsLionDen = false, target = store, today = TODAY } = {}) {
   const copyIds = listDefaultIds(selectCopyProposals(target.getState(), NEXT_YEAR, today))
-  target.dispatch(setUpYear({ addsLionDen, copyIds, today, year: NEXT_YEAR }))
+  await target.dispatch(setUpYear({ addsLionDen, copyIds, today, year: NEXT_YEAR }))
   target.dispatch(undoExpired())
 }
 
@@ -64,74 +66,114 @@ function findStarterEvent(key: string, options?: Parameters<typeof proposeStarte
 }
 
 /** Runs `editStore` on two leaders' phones before either syncs, and returns the second phone. */
-async function editOnTwoDevices(changes: Change[], editStore: (target: AppStore) => void) {
+async function editOnTwoDevices(changes: Change[], editStore: (target: AppStore) => unknown) {
   const { device, leader, openDevice } = await openSyncedPack(changes)
   const otherDevice = await openDevice(leader)
-  editStore(device.store)
-  editStore(otherDevice.store)
+  await editStore(device.store)
+  await editStore(otherDevice.store)
   await device.syncChanges()
   await otherDevice.syncChanges()
   return otherDevice
 }
 
 describe('Start next year', () => {
-  test('keeps weekdays and the order of consecutive days', () => {
+  test('keeps weekdays and the order of consecutive days', async () => {
     addEvents(['2027-01-15', '2027-01-16'])
 
-    startNextYear()
+    await startNextYear()
 
     expect(listNewDates()).toEqual(['2028-01-14', '2028-01-15'])
   })
 
-  test('keeps pack nights on third Tuesdays', () => {
+  test('keeps pack nights on third Tuesdays', async () => {
     addEvents(['2026-09-15', '2026-10-20', '2026-11-17'], { type: 'pack_night' })
 
-    startNextYear()
+    await startNextYear()
 
     expect(listNewDates()).toEqual(['2027-09-21', '2027-10-19', '2027-11-16'])
   })
 
-  test("keeps an event of the year's first day within the new year", () => {
+  test("keeps an event of the year's first day within the new year", async () => {
     addEvents(['2026-06-01'])
 
-    startNextYear()
+    await startNextYear()
 
     expect(listNewDates()).toEqual(['2027-06-07'])
   })
 
-  test('copies no den meeting', () => {
+  test('copies no den meeting', async () => {
     addEvents(['2026-10-06'], { type: 'den_meeting' })
 
-    startNextYear()
+    await startNextYear()
 
     expect(listNewDates()).toEqual([])
   })
 
-  test('copies no event into the past', () => {
+  test('copies no event into the past', async () => {
     addEvents(['2026-07-11', '2026-10-10'])
 
-    startNextYear({ today: '2027-08-15' })
+    await startNextYear({ today: '2027-08-15' })
 
     expect(listNewDates()).toEqual(['2027-10-09'])
   })
 
-  test('by default omits an event that a leader has already added', () => {
+  test('by default omits an event that a leader has already added', async () => {
     addEvents(['2026-11-07', '2027-11-13'])
 
-    startNextYear()
+    await startNextYear()
 
     expect(listNewDates()).toEqual(['2027-11-13'])
   })
 
-  test('does not offer an event that has been copied', () => {
+  test('by default omits an event that a leader has added early in the next month', async () => {
+    addEvents(['2027-01-30', '2028-02-05'])
+
+    await startNextYear()
+
+    expect(listNewDates()).toEqual(['2028-02-05'])
+  })
+
+  test('by default copies only the replacement of a canceled event', async () => {
+    addEvents(['2027-01-16'], { canceledAt: '2027-01-15T12:00:00.000Z' })
+    addEvents(['2027-01-30'])
+
+    await startNextYear()
+
+    expect(listNewDates()).toEqual(['2028-01-29'])
+  })
+
+  test.each([
+    ['omits an event of a link', 'https://example.org/pack.ics', []],
+    ['copies an event of a file', '', ['2027-11-06']],
+  ])('by default %s', async (_title, url, expectedDates) => {
+    const source = { id: createUuid(), lastImportedAt: new Date().toISOString(), name: 'Pack', url }
+    saveRecords(buildCreate('calendarSource', source))
+    addEvents(['2026-11-07'], { sourceId: source.id })
+
+    await startNextYear()
+
+    expect(listNewDates()).toEqual(expectedDates)
+  })
+
+  test('keeps an imported series on first Mondays', async () => {
+    for (const date of ['2027-01-04', '2027-02-01', '2027-03-01']) {
+      addEvents([date], { recurrenceId: date, sourceUid: 'committee' })
+    }
+
+    await startNextYear()
+
+    expect(listNewDates()).toEqual(['2028-01-03', '2028-02-07', '2028-03-06'])
+  })
+
+  test('does not offer an event that has been copied', async () => {
     addEvents(['2026-11-07'])
 
-    startNextYear()
+    await startNextYear()
 
     expect(selectCopyProposals(store.getState(), NEXT_YEAR, TODAY)).toEqual([])
   })
 
-  test('keeps the end that a published plan gave the event', () => {
+  test('keeps the end that a published plan gave the event', async () => {
     const event = buildEventOn('2026-11-07')
     const meeting = buildMeeting({ eventId: event.id, publishedAt: event.start })
     const block = buildBlock({ meetingId: meeting.id, minutes: 90 })
@@ -141,7 +183,7 @@ describe('Start next year', () => {
       buildCreate('block', block),
     )
 
-    startNextYear()
+    await startNextYear()
 
     expect(listNewEntries()).toMatchObject([{ endTime: '20:00' }])
   })
@@ -149,22 +191,25 @@ describe('Start next year', () => {
   test.each([
     ['Lion', 'lion'],
     ['Arrow of Light', 'arrow_of_light'],
-  ])('gives an event of the %s den to the den that then has that rank', (name, expectedRank) => {
-    const den = buildDatedDen(name)
-    saveRecords(buildCreate('den', den))
-    addEvents(['2027-02-27'], { denIds: [den.id] })
+  ])(
+    'gives an event of the %s den to the den that then has that rank',
+    async (name, expectedRank) => {
+      const den = buildDatedDen(name)
+      saveRecords(buildCreate('den', den))
+      addEvents(['2027-02-27'], { denIds: [den.id] })
 
-    startNextYear()
+      await startNextYear()
 
-    const { denIds, startDate } = listNewEntries()[0]!
-    expect(listDens(selectDenDirectory(store.getState()), denIds, startDate)).toMatchObject([
-      { rank: expectedRank },
-    ])
-  })
+      const { denIds, startDate } = listNewEntries()[0]!
+      expect(listDens(selectDenDirectory(store.getState()), denIds, startDate)).toMatchObject([
+        { rank: expectedRank },
+      ])
+    },
+  )
 
-  test('adds one Lion den, however often it runs', () => {
-    startNextYear({ addsLionDen: true })
-    startNextYear({ addsLionDen: true })
+  test('adds one Lion den, however often it runs', async () => {
+    await startNextYear({ addsLionDen: true })
+    await startNextYear({ addsLionDen: true })
 
     expect(listActiveDens(selectDenDirectory(store.getState()), NEXT_YEAR_START)).toMatchObject([
       { rank: 'lion' },
@@ -201,10 +246,10 @@ describe("Home's offer", () => {
     expect(selectYearToStart(store.getState(), today)).toBe(expectedYear)
   })
 
-  test('ends once the year is set up', () => {
+  test('ends once the year is set up', async () => {
     addEvents(['2026-11-07'])
 
-    startNextYear()
+    await startNextYear()
 
     expect(selectYearToStart(store.getState(), TODAY)).toBeUndefined()
   })
@@ -238,6 +283,10 @@ describe('the starter year', () => {
     expect(findStarterEvent('summerOuting')?.draft.times.startDate).toBe('2028-06-10')
   })
 
+  test('makes its pack nights a monthly series', () => {
+    expect(findStarterEvent('octoberPackNight')?.seriesFrequency).toBe('monthly')
+  })
+
   test('omits past events', () => {
     expect(proposeStarterYear({ today: '2028-05-01' }).map(({ draft }) => draft.title)).toEqual([
       'springCampout',
@@ -248,7 +297,7 @@ describe('the starter year', () => {
   test('marks a pack night in a month that has one', () => {
     addEvents(['2027-10-05'], { type: 'pack_night' })
 
-    expect(findStarterEvent('octoberPackNight')?.hasSimilarEvent).toBe(true)
+    expect(findStarterEvent('octoberPackNight')?.duplicateRisk).toBe('similarEvent')
   })
 
   test("merges two leaders' events", async () => {

@@ -10,8 +10,9 @@ import { buildCreate } from '../../domain/records/changes'
 import type { LocalDate } from '../../domain/time/localTime'
 import type { NoMeetingDate } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
+import { createCheckpoint } from '../createCheckpoint'
 import { membersResource } from '../members/membersSlice'
-import { selectTimeZone } from '../packs/packSelectors'
+import { selectPackProfile, selectTimeZone } from '../packs/packSelectors'
 import { selectRecord, selectRecords } from '../planning/planningSelectors'
 import { saveChanges, saveWithUndo } from '../planning/planningThunks'
 import { responsesResource } from '../responses/responsesSlice'
@@ -28,16 +29,20 @@ type YearSetup = {
 }
 
 /** Skips the copies that have been made since they were chosen, on this phone or another. */
-export function setUpYear({ addsLionDen, copyIds, today, year }: YearSetup): AppThunk {
-  return (dispatch, getState) => {
+export function setUpYear({
+  addsLionDen,
+  copyIds,
+  today,
+  year,
+}: YearSetup): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
     const copies = selectCopyProposals(getState(), year, today).filter(({ id }) =>
       copyIds.includes(id),
     )
-    const changes = buildYearSetup(
-      { addsLionDen, copies },
-      selectProposalContext(getState(), year, today),
-    )
-    if (changes.length > 0) {
+    const context = selectProposalContext(getState(), year, today)
+    const changes = await buildYearSetup({ addsLionDen, copies }, context, createCheckpoint())
+    const isSamePack = selectPackProfile(getState()).id === context.directory.packId
+    if (changes.length > 0 && isSamePack) {
       const message =
         copies.length > 0
           ? i18n.t('packYear.next.copied', { count: copies.length })

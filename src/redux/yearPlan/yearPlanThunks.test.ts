@@ -1,6 +1,7 @@
 import { openSyncedPack } from '../../../test/support/sync/openSyncedPack'
 import { openTestStore } from '../../../test/support/testStore'
 import { createDenPlanner, PLANNED_YEAR, PLANNING_DATE } from '../../../test/support/yearPlans'
+import { describeSeries } from '../../domain/calendar/series'
 import { buildDelete, buildUpdate } from '../../domain/records/changes'
 import {
   collapseMoves,
@@ -12,6 +13,7 @@ import { selectUnplannedEntries } from '../calendar/calendarSelectors'
 import { cancelEvent } from '../calendar/calendarThunks'
 import { selectOwnDenIds } from '../home/homeSelectors'
 import { selectMeetings } from '../meetings/meetingSelectors'
+import { selectTimeZone } from '../packs/packSelectors'
 import { selectRecords, selectTables } from '../planning/planningSelectors'
 import { editUndone } from '../planning/planningSlice'
 import { saveChanges } from '../planning/planningThunks'
@@ -46,6 +48,19 @@ describe('saveYear', () => {
       startTime: '18:00',
       title: 'Bobcat: Meet the Den',
     })
+  })
+
+  test('creates a series on the chosen weeks of the month', () => {
+    planner.saveDraft()
+    const state = store.getState()
+
+    const { pattern } = describeSeries(
+      selectTables(state),
+      planner.listMeetings()[0].event,
+      selectTimeZone(state),
+    )
+
+    expect(pattern).toMatchObject({ frequency: 'monthly', ordinals: ['first', 'third'] })
   })
 
   test('leaves all eight adventures planned', () => {

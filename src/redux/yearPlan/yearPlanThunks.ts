@@ -27,7 +27,15 @@ export function saveYear(draft: YearDraft, eventTitle: string): AppThunk {
     const { denId, year } = context
     const state = getState()
     const { id: packId, timeZone } = selectPackProfile(state)
-    const target = { denId, eventTitle, packId, tables: selectTables(state), timeZone, year }
+    const target = {
+      denId,
+      eventTitle,
+      packId,
+      seriesFrequency: settings.pattern.frequency,
+      tables: selectTables(state),
+      timeZone,
+      year,
+    }
     const openPlans = selectYearContext(state, denId, year)?.openParts.map(({ plan }) => plan)
     const plans = schedule.plans.filter(({ part }) => openPlans?.includes(part.plan))
     dispatch(saveChanges(buildYearChanges(plans, target)))

@@ -22,6 +22,7 @@ import {
   type EventDraft,
   moveToFuture,
 } from '../../domain/calendar/eventDraft'
+import type { Repeat } from '../../domain/calendar/eventEdits'
 import { createRepeatRule } from '../../domain/calendar/repeatRule'
 import type { LocalDate } from '../../domain/time/localTime'
 import { selectEvent } from '../../redux/calendar/calendarSelectors'
@@ -61,22 +62,22 @@ export default function EventEditor(props: Props): React.ReactElement {
     return shownEvent || date < now.date ? draft : moveToFuture(draft, now)
   }
 
-  async function saveEvent(draft: EventDraft, repeatDates: LocalDate[]): Promise<void> {
+  async function saveEvent(draft: EventDraft, repeat?: Repeat): Promise<void> {
     if (shownEvent) {
       const followingEvents = await chooseSeriesScope(shownEvent.record, {
         shownEvent,
         times: draft.times,
       })
       if (followingEvents) {
-        dispatch(updateEvent({ draft, followingEvents, shownEvent }, repeatDates))
+        dispatch(updateEvent({ draft, followingEvents, shownEvent }, repeat))
         disableDiscardGuard()
         navigation.goBack()
       }
     } else {
       const createdEventId = dispatch(
         sourceEvent
-          ? duplicateEvent(sourceEvent.record, draft, repeatDates)
-          : createEvent(draft, repeatDates),
+          ? duplicateEvent(sourceEvent.record, draft, repeat)
+          : createEvent(draft, repeat),
       )
       disableDiscardGuard()
       navigation.dispatch(StackActions.replace('EventDetail', { eventId: createdEventId }))
@@ -94,7 +95,8 @@ export default function EventEditor(props: Props): React.ReactElement {
       : []
     // The screen loses focus on saving, so a second tap during the transition saves nothing.
     if (repeatDates && navigation.isFocused()) {
-      await saveEvent(draft, repeatDates)
+      const { frequency } = rule
+      await saveEvent(draft, frequency === 'never' ? undefined : { dates: repeatDates, frequency })
     }
   })
 

@@ -55,8 +55,8 @@ export default function StarterYear(props: Props): React.ReactElement {
     return { ...proposal, draft: { ...draft, times } }
   }
 
-  function isChecked({ hasSimilarEvent, id }: EventProposal): boolean {
-    return adjustments[id]?.isChecked ?? !hasSimilarEvent
+  function isChecked({ duplicateRisk, id }: EventProposal): boolean {
+    return adjustments[id]?.isChecked ?? !duplicateRisk
   }
 
   function adjustProposal({ id }: EventProposal, adjustment: Adjustment): void {

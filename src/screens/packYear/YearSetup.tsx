@@ -85,7 +85,7 @@ export default function YearSetup(props: Props): React.ReactElement {
   async function submitSetup(): Promise<void> {
     if (householdIds.length === 0 || (await confirmRemoval())) {
       showYear(year)
-      dispatch(setUpYear({ addsLionDen, copyIds, today, year }))
+      await dispatch(setUpYear({ addsLionDen, copyIds, today, year }))
     }
   }
 

@@ -78,6 +78,6 @@ export function editEvent(
   if (shownEvent) {
     const shownDraft = convertToDraft(shownEvent, PACK_INPUT.timeZone)
     const draft = { ...shownDraft, ...getValues(shownDraft) }
-    store.dispatch(updateEvent({ draft, followingEvents: [], shownEvent }, []))
+    store.dispatch(updateEvent({ draft, followingEvents: [], shownEvent }))
   }
 }

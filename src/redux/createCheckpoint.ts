@@ -1,4 +1,4 @@
-import type { Checkpoint } from '../../domain/calendar/parsing/types'
+import type { Checkpoint } from '../domain/calendar/parsing/types'
 
 const TIME_SLICE_MS = 40
 
@@ -11,7 +11,7 @@ export function createCheckpoint(signal?: AbortSignal): Checkpoint {
       sliceStartMs = Date.now()
     }
     if (signal?.aborted) {
-      throw new Error('The import was canceled.')
+      throw new Error('signal was aborted.')
     }
   }
 }
