@@ -5956,6 +5956,7 @@ components:
       enum:
       - records
       - feed
+      - responses
       - members
       - channels
       - notice_board

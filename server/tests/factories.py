@@ -1,5 +1,6 @@
 from collections import Counter
 from datetime import time, timedelta
+from uuid import uuid4
 
 import factory
 from django.utils import timezone
@@ -78,7 +79,8 @@ class RecordFactory(DjangoModelFactory):
     def revision(self):
         self.pack.refresh_from_db(fields=["revision"])
         self.pack.revision += 1
-        self.pack.save(update_fields=["revision"])
+        self.pack.feed_revision = uuid4()
+        self.pack.save(update_fields=["feed_revision", "revision"])
         return self.pack.revision
 
 

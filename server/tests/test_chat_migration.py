@@ -28,3 +28,22 @@ def test_only_a_muted_channel_gets_the_level_none(previous_apps):
         "channel__name", "notification_level"
     )
     assert dict(levels) == {"Muted": "none", "Unmuted": "leaders"}
+
+
+def test_each_pack_and_den_gets_one_channel(previous_apps):
+    apps = apply_migrations(
+        [
+            ("chat", "0004_den_channels_and_polls"),
+            ("meetings", "0005_scout_den"),
+            ("events", "0004_den_ids"),
+        ]
+    )
+    packs = [apps.get_model("packs.Pack").objects.create(invite_code=code) for code in "AB"]
+    apps.get_model("chat.Channel").objects.create(pack=packs[0], kind="announcements")
+    apps.get_model("packs.Den").objects.create(pack=packs[0], revision=1, label="Siblings")
+    connection.check_constraints()
+
+    apps = apply_migrations([("chat", "0005_create_pack_channels")])
+
+    channels = apps.get_model("chat.Channel").objects.values_list("pack__invite_code", "kind")
+    assert sorted(channels) == [("A", "announcements"), ("A", "den"), ("B", "announcements")]

@@ -6,6 +6,7 @@ from uuid import uuid4
 from django.contrib.postgres.fields import ArrayField
 from django.db import connection, transaction
 
+from denlight.events.shared_parts import PART_CACHE
 from denlight.sync.record_types import RECORD_TYPES
 from tests.clients import create_client
 from tests.family_fields import FAMILY_FIELDS, list_private_fields
@@ -52,6 +53,7 @@ def change_private_fields(record_type):
 
 
 def read_as_parent(scenario):
+    PART_CACHE.clear()
     client = create_client(scenario.parent.user)
     link = client.put(f"/packs/{scenario.pack.id}/calendar-link").json()
     calendar_lines = client.get(link["packUrl"]).text.splitlines()

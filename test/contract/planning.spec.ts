@@ -89,11 +89,11 @@ test('an event in the feed ends with its published plan', async ({ api }) => {
   expect((await getFeed(leader.http, leader.packId))?.feed.events).toMatchObject([{ end }])
 })
 
-test('a push reaches members as pack:changed', async ({ api }) => {
+test('a new event reaches members as pack:changed', async ({ api }) => {
   const leader = await api.createLeader()
   const { events } = await api.openSocket(await api.createParent(leader))
 
-  await pushRecords(leader, [buildCreate('meeting', buildMeeting())])
+  await pushRecords(leader, [buildCreate('event', buildEvent())])
 
   await expect
     .poll(() => events)

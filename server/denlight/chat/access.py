@@ -1,5 +1,6 @@
 """Who reads and writes a channel. A channel is indistinguishable from missing to non-members."""
 
+from typing import Any
 from uuid import UUID
 
 from django.db import models
@@ -10,7 +11,7 @@ from django.shortcuts import get_object_or_404
 from denlight.accounts.models import User
 from denlight.chat.den_access import select_den_members, select_user_dens
 from denlight.chat.models import Channel, ChannelKind
-from denlight.packs.models import LEADING_ROLES, Den, Member, Pack
+from denlight.packs.models import LEADING_ROLES, Den, HouseholdDen, Member, Pack
 from denlight.packs.ranks import has_den_ended
 
 
@@ -29,11 +30,26 @@ class PostingRestriction(models.TextChoices):
 
 def select_channels(user: User) -> QuerySet[Channel]:
     """Leading a pack grants no access to its groups or direct channels."""
+    channels = _select_joined_channels(user, select_user_dens(user).values("id"))
+    return channels.filter(pack_id__in=Member.active.filter(user=user).values("pack_id"))
+
+
+def select_member_channels(member: Member) -> QuerySet[Channel]:
+    """Like `select_channels` for one pack, with a much smaller query for a parent."""
+    admissions = HouseholdDen.objects.filter(household_id=member.household_id, is_admitted=True)
+    den_ids = (
+        select_user_dens(member.user).values("id")
+        if member.is_leading
+        else admissions.values("den_id")
+    )
+    return _select_joined_channels(member.user, den_ids).filter(pack_id=member.pack_id)
+
+
+def _select_joined_channels(user: User, den_ids: QuerySet[Any, Any]) -> QuerySet[Channel]:
     return Channel.objects.alias(current_den_id=Coalesce("den__merged_into_id", "den_id")).filter(
         Q(kind=ChannelKind.ANNOUNCEMENTS)
-        | Q(current_den_id__in=select_user_dens(user).values("id"))
-        | Q(id__in=user.channels.values("id")),
-        pack_id__in=Member.active.filter(user=user).values("pack_id"),
+        | Q(current_den_id__in=den_ids)
+        | Q(id__in=user.channels.values("id"))
     )
 
 

@@ -10,7 +10,7 @@ from denlight.chat.notice_board import load_notice_board, set_message_pinned
 from denlight.chat.poll_serializers import BallotInputSerializer, PollClosingInputSerializer
 from denlight.chat.polls import cast_ballot, cast_household_ballot, set_poll_closed
 from denlight.chat.serializers import NoticeBoardSerializer, PinInputSerializer
-from denlight.common.serializers import validate_input
+from denlight.common.serializers import serialize_output, validate_input
 from denlight.packs.access import get_member
 
 
@@ -18,7 +18,7 @@ class NoticeBoardView(APIView):
     @extend_schema(operation_id="getNoticeBoard", responses=NoticeBoardSerializer)
     def get(self, request: Request, pack_id: UUID) -> Response:
         member = get_member(user=get_request_user(request), pack_id=pack_id)
-        return Response(NoticeBoardSerializer(load_notice_board(member=member)).data)
+        return Response(serialize_output(NoticeBoardSerializer, load_notice_board(member=member)))
 
 
 class PinView(APIView):

@@ -73,9 +73,17 @@ def set_poll_closed(*, user: User, message_id: UUID, is_closed_early: bool) -> N
 def merge_ballots(*, source: Household, target: Household) -> None:
     """Moves the ballots of `source` to `target`. Where both voted, the later ballot is kept."""
     later_ballots = source.ballots.filter(poll=OuterRef("poll"), cast_at__gt=OuterRef("cast_at"))
+    if source.ballots.filter(poll__in=target.ballots.values("poll")).exists():
+        publish_pack_change(source.pack_id, PackTopic.NOTICE_BOARD)
     target.ballots.filter(Exists(later_ballots)).delete()
     source.ballots.exclude(poll__in=target.ballots.values("poll")).update(household=target)
     source.ballots.all().delete()
+
+
+def delete_ballots(*, household: Household) -> None:
+    deleted_count, _ = household.ballots.all().delete()
+    if deleted_count:
+        publish_pack_change(household.pack_id, PackTopic.NOTICE_BOARD)
 
 
 def _save_ballot(poll: Poll, household: Household, option_indexes: Sequence[int]) -> None:

@@ -13,12 +13,13 @@ from denlight.chat.access import (
     select_channel_members,
     select_channels,
     select_leaderless_groups,
+    select_member_channels,
 )
 from denlight.chat.admissions import PendingAdmission, list_pending_admissions
 from denlight.chat.den_access import select_den_leaders
 from denlight.chat.limits import MESSAGE_PAGE_SIZE
 from denlight.chat.models import Channel, ChannelKind, Message, ReadState
-from denlight.packs.models import LEADING_ROLES, Den, Member
+from denlight.packs.models import LEADING_ROLES, Member
 
 
 @dataclass
@@ -49,9 +50,6 @@ class MessagePage:
 
 
 def load_overview(*, member: Member) -> ChatOverview:
-    """Creates the announcements channel and each den's channel on first use."""
-    Channel.objects.get_or_create(pack_id=member.pack_id, kind=ChannelKind.ANNOUNCEMENTS)
-    _create_den_channels(member.pack_id)
     blocked_users = list(User.objects.filter(blocked_by__user=member.user).order_by("display_name"))
     leaderless_groups = list(select_leaderless_groups(member.pack_id).order_by("name"))
     channels = _list_channels(member, blocked_users, leaderless_groups)
@@ -95,14 +93,6 @@ def select_visible_members(*, member: Member, channel_id: UUID) -> QuerySet[Memb
     return select_channel_members(channel)
 
 
-def _create_den_channels(pack_id: UUID) -> None:
-    dens = Den.objects.filter(pack_id=pack_id, channel=None)
-    channels = [
-        Channel(pack_id=pack_id, kind=ChannelKind.DEN, den=den) for den in dens.order_by("id")
-    ]
-    Channel.objects.bulk_create(channels, ignore_conflicts=True)
-
-
 def _select_senders(member: Member, channels: list[MemberChannel]) -> QuerySet[Member]:
     """Those who lead the pack, and anyone with a message in `channels`."""
     messages = Message.objects.filter(
@@ -116,19 +106,13 @@ def _list_channels(
     member: Member, blocked_users: list[User], leaderless_groups: list[Channel]
 ) -> list[MemberChannel]:
     """Leaves out the channel of an ended or merged den if it has no messages."""
-    readable_channels = select_channels(member.user).filter(pack_id=member.pack_id)
+    readable_channels = select_member_channels(member)
     channels = [
         channel
         for channel in readable_channels.select_related("den").order_by("-updated_at")
         if channel.revision or not (channel.den and get_den_restriction(channel.den, member.pack))
     ]
-    direct_ids = [channel.id for channel in channels if channel.kind == ChannelKind.DIRECT]
-    peer_links = Channel.users.through.objects.filter(channel_id__in=direct_ids).exclude(
-        user=member.user
-    )
-    peers = {link.channel_id: link.user for link in peer_links.select_related("user")}
-    active_peers = Member.active.filter(pack_id=member.pack_id, user__in=peers.values())
-    peer_members = {peer.user_id: peer for peer in active_peers}
+    peers, peer_members = _load_peers(member, channels)
     read_states = {state.channel_id: state for state in member.user.read_states.all()}
 
     def build_member_channel(channel: Channel) -> MemberChannel:
@@ -148,3 +132,16 @@ def _list_channels(
         return MemberChannel(channel, read_states.get(channel.id) or ReadState(), peer, restriction)
 
     return [build_member_channel(channel) for channel in channels]
+
+
+def _load_peers(
+    member: Member, channels: list[Channel]
+) -> tuple[dict[UUID, User], dict[UUID, Member]]:
+    """Returns the other users of direct channels by channel id, and their members by user id."""
+    direct_ids = [channel.id for channel in channels if channel.kind == ChannelKind.DIRECT]
+    if not direct_ids:
+        return {}, {}
+    links = Channel.users.through.objects.filter(channel_id__in=direct_ids).select_related("user")
+    peers = {link.channel_id: link.user for link in links.exclude(user=member.user)}
+    active_peers = Member.active.filter(pack_id=member.pack_id, user__in=peers.values())
+    return peers, {peer.user_id: peer for peer in active_peers}

@@ -25,7 +25,7 @@ from denlight.chat.serializers import (
     MessageSerializer,
     NotificationLevelInputSerializer,
 )
-from denlight.common.serializers import validate_input
+from denlight.common.serializers import serialize_output, validate_input
 from denlight.packs.access import get_member
 from denlight.packs.models import Member
 
@@ -34,7 +34,8 @@ class ChatOverviewView(APIView):
     @extend_schema(operation_id="getChatOverview", responses=ChatOverviewSerializer)
     def get(self, request: Request, pack_id: UUID) -> Response:
         member = get_member(user=get_request_user(request), pack_id=pack_id)
-        return Response(ChatOverviewSerializer(queries.load_overview(member=member)).data)
+        overview = queries.load_overview(member=member)
+        return Response(serialize_output(ChatOverviewSerializer, overview))
 
 
 class ContactListView(APIView):

@@ -16,6 +16,10 @@ def get_pack_group(pack_id: UUID) -> str:
     return f"pack.{pack_id}"
 
 
+def get_leader_group(pack_id: UUID) -> str:
+    return f"leaders.{pack_id}"
+
+
 def get_user_group(user_id: UUID) -> str:
     return f"user.{user_id}"
 

@@ -1,5 +1,6 @@
 import re
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from typing import Any, TypeVar
 
 from django.db import models
@@ -55,6 +56,13 @@ class DenIdListField(serializers.ListField):
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_length=MAX_DEN_COUNT, **kwargs)
+
+
+class PassThroughListSerializer(serializers.ListSerializer[Any]):
+    """For rows that already have exactly the keys of `child`, which only documents them."""
+
+    def to_representation(self, data: Any) -> list[Any]:
+        return list(data)
 
 
 class CamelCaseModelSerializer(serializers.ModelSerializer[ModelT]):
@@ -143,3 +151,13 @@ def validate_input(serializer_class: type[serializers.Serializer[Any]], data: An
     serializer = serializer_class(data=data)
     serializer.is_valid(raise_exception=True)
     return serializer.validated_data
+
+
+def serialize_output(serializer_class: type[serializers.Serializer[Any]], instance: Any) -> Any:
+    """Equals `serializer_class(instance).data`, without building the fields on every request."""
+    return _create_shared_serializer(serializer_class).to_representation(instance)
+
+
+@cache
+def _create_shared_serializer(serializer_class: Any) -> Any:
+    return serializer_class()

@@ -1,6 +1,7 @@
 """Settings read from the environment. Every default is safe for production."""
 
 from datetime import timedelta
+from hashlib import sha256
 from pathlib import Path
 from urllib.parse import urlsplit
 
@@ -8,6 +9,10 @@ import environ
 
 env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parents[2]
+# Part of every ETag, because another version of the server can render the same rows differently.
+SOURCE_DIGEST = sha256(
+    b"".join(path.read_bytes() for path in sorted(BASE_DIR.glob("denlight/**/*.py")))
+).hexdigest()
 
 SECRET_KEY: str = env.str("SECRET_KEY")
 DEBUG = False

@@ -2,12 +2,12 @@
 
 from uuid import UUID
 
-from django.http import Http404
 from django.shortcuts import get_object_or_404
 
 from denlight.accounts.models import User
-from denlight.events.models import Event, SignupClaim, SignupSheet
-from denlight.events.queries import CountedSheet, list_counted_sheets
+from denlight.common.rows import Row
+from denlight.events.models import Event, SignupClaim
+from denlight.events.sheets import CLAIM_ROWS, FAMILY_SHEETS, count_claims
 from denlight.packs.access import get_leading_member
 from denlight.packs.models import Household, Member
 
@@ -17,12 +17,11 @@ def get_event(*, user: User, event_id: UUID) -> Event:
     return get_object_or_404(Event, id=event_id, pack_id__in=pack_ids)
 
 
-def get_sheet(*, user: User, sheet_id: UUID) -> CountedSheet:
+def get_sheet(*, user: User, sheet_id: UUID) -> Row:
     pack_ids = Member.active.filter(user=user).values("pack_id")
-    try:
-        return list_counted_sheets(user_id=user.id).get(id=sheet_id, pack_id__in=pack_ids)
-    except SignupSheet.DoesNotExist as error:
-        raise Http404 from error
+    sheet = get_object_or_404(FAMILY_SHEETS, id=sheet_id, pack_id__in=pack_ids)
+    claims = list(CLAIM_ROWS.filter(sheet_id=sheet_id))
+    return count_claims(sheet=sheet, claims=claims, user_id=user.id)
 
 
 def get_managed_household(*, user: User, pack_id: UUID, household_id: UUID) -> Household:

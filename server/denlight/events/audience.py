@@ -1,22 +1,31 @@
 """Decides whom an event is for. The app has no copy of the rule: responses carry its result."""
 
-from collections.abc import Collection, Sequence
+from collections import defaultdict
+from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, QuerySet
+from django.db.models import F, QuerySet
 from django.http import Http404
 
-from denlight.events.models import Event, Rsvp, RsvpAnswer, SignupClaim
-from denlight.packs.models import Household, HouseholdDen, Member
+from denlight.common.rows import Row, group_rows
+from denlight.events.models import Event, Rsvp
+from denlight.events.sheets import CLAIM_ROWS
+from denlight.packs.models import Household
+
+ANSWER_ROWS: QuerySet[Any, Any] = Rsvp.objects.values(
+    "answer", eventId=F("event_id"), householdId=F("household_id")
+)
 
 
 @dataclass(frozen=True)
 class AudienceHousehold:
     id: UUID
     # Empty for an unregistered household.
-    member_ids: list[UUID]
+    member_ids: frozenset[UUID]
+    # The households that were merged into it.
+    merged_ids: frozenset[UUID]
     has_chosen_dens: bool
     # The dens of its scouts, and those that its adults lead.
     den_ids: frozenset[UUID]
@@ -40,9 +49,10 @@ def list_audience_member_ids(*, events: Sequence[Event]) -> dict[UUID, list[UUID
     """Maps the id of each of `events`, which share a pack, to the members whom it is for."""
     if not events:
         return {}
-    households = load_pack_households(
-        pack_id=events[0].pack_id,
-        events=Event.objects.filter(id__in=[event.id for event in events]),
+    households = load_households(
+        Household.active.filter(pack_id=events[0].pack_id),
+        rsvps=ANSWER_ROWS.filter(event__in=events),
+        claims=CLAIM_ROWS.filter(sheet__event__in=events),
     )
     return {
         event.id: [
@@ -55,48 +65,77 @@ def list_audience_member_ids(*, events: Sequence[Event]) -> dict[UUID, list[UUID
     }
 
 
-def load_pack_households(*, pack_id: UUID, events: QuerySet[Event]) -> list[AudienceHousehold]:
-    """Loads the pack's active households, with their responses to `events`."""
-    return _load_households(Household.active.filter(pack_id=pack_id), events)
-
-
-def load_household(*, household_id: UUID, events: QuerySet[Event]) -> AudienceHousehold:
-    """Loads one household, with its responses to `events`."""
-    households = _load_households(Household.objects.filter(id=household_id), events)
-    if not households:
-        raise Http404
-    return households[0]
-
-
-def _load_households(
-    households: QuerySet[Household], events: QuerySet[Event]
+def load_households(
+    households: QuerySet[Household], *, rsvps: Iterable[Row], claims: Iterable[Row]
 ) -> list[AudienceHousehold]:
-    members = Member.active.filter(household=OuterRef("id"))
-    scout_dens = HouseholdDen.objects.filter(household=OuterRef("id"))
-    rsvps = Rsvp.objects.filter(household=OuterRef("id"), event__in=events)
-    claims = SignupClaim.objects.filter(
-        user__memberships__household=OuterRef("id"), sheet__event__in=events
+    """`rsvps` have the keys of ANSWER_ROWS, and `claims` those of CLAIM_ROWS."""
+    rsvps_by_household_id = group_rows(rsvps, "householdId")
+    claimed_event_ids = _index_claims(claims)
+    return [
+        _build_household(rows, rsvps_by_household_id[household_id], claimed_event_ids)
+        for household_id, rows in group_rows(_join_relations(households), "id").items()
+    ]
+
+
+def load_household(
+    household_id: UUID, *, rsvps: Iterable[Row], claims: Iterable[Row]
+) -> AudienceHousehold:
+    """Like `load_households`, but `rsvps` holds only the household's own."""
+    rows = list(_join_relations(Household.objects.filter(id=household_id)))
+    if not rows:
+        raise Http404
+    return _build_household(rows, rsvps, _index_claims(claims))
+
+
+def load_household_with_responses(
+    household_id: UUID, *, events: QuerySet[Event]
+) -> AudienceHousehold:
+    return load_household(
+        household_id,
+        rsvps=ANSWER_ROWS.filter(household_id=household_id, event__in=events),
+        claims=CLAIM_ROWS.filter(sheet__event__in=events),
     )
-    write_ins = SignupClaim.objects.filter(household=OuterRef("id"), sheet__event__in=events)
-    rows = households.order_by("id").values(
+
+
+def _join_relations(households: QuerySet[Household]) -> QuerySet[Any, Any]:
+    """Selects a row for each combination of a household's few dens, members and merged ids."""
+    return households.order_by("id").values(
         "id",
         "has_chosen_dens",
-        member_ids=ArraySubquery(members.values("id")),
-        scout_den_ids=ArraySubquery(scout_dens.values("den_id")),
-        led_den_ids=ArraySubquery(members.filter(led_dens__isnull=False).values("led_dens")),
-        answered_event_ids=ArraySubquery(rsvps.exclude(answer=RsvpAnswer.NO).values("event_id")),
-        claimed_event_ids=ArraySubquery(claims.values("sheet__event_id")),
-        write_in_event_ids=ArraySubquery(write_ins.values("sheet__event_id")),
+        "dens__den_id",
+        "members__id",
+        "members__led_dens",
+        "members__removed_at",
+        "members__user_id",
+        "merged_households__id",
     )
-    return [
-        AudienceHousehold(
-            id=row["id"],
-            member_ids=row["member_ids"],
-            has_chosen_dens=row["has_chosen_dens"],
-            den_ids=frozenset(row["scout_den_ids"] + row["led_den_ids"]),
-            responded_event_ids=frozenset(
-                row["answered_event_ids"] + row["claimed_event_ids"] + row["write_in_event_ids"]
-            ),
-        )
-        for row in rows
-    ]
+
+
+def _index_claims(claims: Iterable[Row]) -> defaultdict[UUID, list[UUID]]:
+    """Maps the id of each user or unregistered household to the events at which it has a spot."""
+    event_ids = defaultdict(list)
+    for claim in claims:
+        event_ids[claim["user_id"] or claim["household_id"]].append(claim["event_id"])
+    return event_ids
+
+
+def _build_household(
+    rows: list[Row], rsvps: Iterable[Row], claimed_event_ids: defaultdict[UUID, list[UUID]]
+) -> AudienceHousehold:
+    member_rows = [row for row in rows if row["members__removed_at"] is None]
+    helper_ids = [rows[0]["id"], *_collect_ids(member_rows, "members__user_id")]
+    answered_event_ids = frozenset(rsvp["eventId"] for rsvp in rsvps if rsvp["answer"] != "no")
+    return AudienceHousehold(
+        id=rows[0]["id"],
+        member_ids=_collect_ids(member_rows, "members__id"),
+        merged_ids=_collect_ids(rows, "merged_households__id"),
+        has_chosen_dens=rows[0]["has_chosen_dens"],
+        den_ids=_collect_ids(rows, "dens__den_id") | _collect_ids(member_rows, "members__led_dens"),
+        responded_event_ids=answered_event_ids.union(
+            *(claimed_event_ids[helper_id] for helper_id in helper_ids)
+        ),
+    )
+
+
+def _collect_ids(rows: list[Row], key: str) -> frozenset[UUID]:
+    return frozenset(row[key] for row in rows if row[key])

@@ -4,9 +4,9 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 
 from denlight.common.errors import ApiError
+from denlight.common.rows import Row
 from denlight.common.word_filter import check_words
 from denlight.events.models import SignupClaim, SignupSheet
-from denlight.events.queries import CountedSheet
 from denlight.events.release_notices import notify_late_release
 from denlight.notifications.services import withdraw_notifications
 from denlight.packs.access import lock_membership, require_leader_or_coleader
@@ -14,14 +14,14 @@ from denlight.packs.models import Household, Member
 from denlight.packs.realtime import PackTopic, publish_pack_change
 
 
-def claim_spot(*, sheet: CountedSheet, user_id: UUID, contribution: str | None = None) -> None:
+def claim_spot(*, sheet: Row, user_id: UUID, contribution: str | None = None) -> None:
     """Gives `user_id` a spot on `sheet`. Repeating one's own claim succeeds, even when full.
 
     `contribution` replaces the claim's stored one, unless it is None.
     """
-    if sheet["own_claim_count"] and contribution is None:
+    if sheet["has_own_claim"] and contribution is None:
         return
-    if not sheet["own_claim_count"]:
+    if not sheet["has_own_claim"]:
         # Requests for a sheet that is already full are rejected without waiting for its lock.
         _check_capacity(sheet["claim_count"], sheet["cap"])
     if contribution:
@@ -85,7 +85,9 @@ def release_former_member_claims(*, member: Member) -> None:
     if member.has_left:
         for claim in claims.select_related("sheet__event"):
             notify_late_release(member=member, sheet=claim.sheet)
-    claims.delete()
+    released_count, _ = claims.delete()
+    if released_count:
+        publish_pack_change(member.pack_id, PackTopic.FEED)
 
 
 def transfer_household_claims(*, member: Member) -> None:
@@ -96,7 +98,8 @@ def transfer_household_claims(*, member: Member) -> None:
     claims = SignupClaim.objects.filter(household=member.household)
     adult_claims = SignupClaim.objects.filter(user__memberships__household=member.household)
     released_count, _ = claims.filter(sheet__in=adult_claims.values("sheet")).delete()
-    if claims.update(user=member.user, household=None) or released_count:
+    claims.update(user=member.user, household=None)
+    if released_count:
         publish_pack_change(member.pack_id, PackTopic.FEED)
 
 

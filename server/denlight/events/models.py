@@ -236,13 +236,3 @@ class SignupClaim(UuidModel):
                 name="claim_has_one_helper",
             ),
         ]
-
-    @property
-    def display_name(self) -> str:
-        if self.user:
-            return self.user.display_name
-        return self.household.profile.name if self.household else self.helper_name
-
-    @property
-    def is_write_in(self) -> bool:
-        return self.user_id is None

@@ -9,7 +9,12 @@ from denlight.accounts.models import Session
 from denlight.common.errors import ApiError
 from denlight.events.models import Event, Rsvp
 from denlight.packs.access import lock_current_household
-from denlight.packs.realtime import PackTopic, publish_household_change
+from denlight.packs.models import Member
+from denlight.packs.realtime import (
+    PackTopic,
+    publish_leader_change,
+    publish_to_members,
+)
 
 
 @transaction.atomic
@@ -52,5 +57,10 @@ def save_rsvp(
             "answered_at": answered_at,
         },
     )
-    publish_household_change(event.pack_id, household_id, PackTopic.FEED)
+    publish_rsvp_change(pack_id=event.pack_id, household_id=household_id)
     return rsvp
+
+
+def publish_rsvp_change(*, pack_id: UUID, household_id: UUID) -> None:
+    publish_leader_change(pack_id, PackTopic.RESPONSES)
+    publish_to_members(pack_id, Member.active.filter(household_id=household_id), PackTopic.FEED)

@@ -8,10 +8,10 @@ from denlight.common.limits import (
     MAX_PARTY_COUNT,
     MAX_QUESTION_ANSWER_LENGTH,
 )
-from denlight.common.serializers import TimestampField
+from denlight.common.serializers import PassThroughListSerializer, TimestampField
 from denlight.events.limits import MAX_CONTRIBUTION_LENGTH
 from denlight.events.models import RsvpAnswer
-from denlight.packs.serializers import HouseholdDensField, HouseholdProfileSerializer
+from denlight.packs.serializers import HouseholdDenSerializer, HouseholdProfileSerializer
 
 
 class RsvpValuesSerializer(serializers.Serializer[Any]):
@@ -61,7 +61,7 @@ class FamilySheetSerializer(serializers.Serializer[Any]):
     minutes = serializers.IntegerField()
     asksContribution = serializers.BooleanField(source="asks_contribution")
     claimCount = serializers.IntegerField(source="claim_count")
-    hasOwnClaim = serializers.BooleanField(source="own_claim_count")
+    hasOwnClaim = serializers.BooleanField(source="has_own_claim")
     contributions = serializers.ListField(child=serializers.CharField())
     ownContribution = serializers.CharField(source="own_contribution")
 
@@ -93,7 +93,7 @@ class RespondingHouseholdSerializer(serializers.Serializer[Any]):
     profile = HouseholdProfileSerializer(
         allow_null=True, help_text="Set for a family without the app, which has no memberNames."
     )
-    dens = HouseholdDensField(source="household", allow_null=True)
+    dens = HouseholdDenSerializer(many=True, allow_null=True)
     mergedIds = serializers.ListField(
         source="merged_ids",
         child=serializers.UUIDField(),
@@ -104,12 +104,12 @@ class RespondingHouseholdSerializer(serializers.Serializer[Any]):
 class AudienceSerializer(serializers.Serializer[Any]):
     """Each of `eventIds` is for exactly the households of `householdIds`."""
 
-    eventIds = serializers.ListField(source="event_ids", child=serializers.UUIDField())
-    householdIds = serializers.ListField(source="household_ids", child=serializers.UUIDField())
+    eventIds = serializers.ListField(child=serializers.UUIDField())
+    householdIds = serializers.ListField(child=serializers.UUIDField())
 
 
 class NamedClaimSerializer(serializers.Serializer[Any]):
-    id = serializers.UUIDField()
+    id = serializers.UUIDField(source="claim_id")
     sheetId = serializers.UUIDField(source="sheet_id")
     displayName = serializers.CharField(source="display_name")
     contribution = serializers.CharField()
@@ -122,11 +122,11 @@ class NamedClaimSerializer(serializers.Serializer[Any]):
 class PackResponsesSerializer(serializers.Serializer[Any]):
     """For leaders only, because it names who answered and who signed up."""
 
-    historyStart = TimestampField(
-        source="history_start", help_text="Events that ended earlier are not covered."
-    )
-    ownHouseholdId = serializers.UUIDField(source="own_household_id")
+    historyStart = TimestampField(help_text="Events that ended earlier are not covered.")
+    ownHouseholdId = serializers.UUIDField()
     households = RespondingHouseholdSerializer(many=True)
-    audiences = AudienceSerializer(many=True)
-    rsvps = HouseholdRsvpSerializer(many=True, help_text="Oldest answer first.")
+    audiences = PassThroughListSerializer(child=AudienceSerializer())
+    rsvps = PassThroughListSerializer(
+        child=HouseholdRsvpSerializer(), help_text="Oldest answer first."
+    )
     claims = NamedClaimSerializer(many=True)

@@ -1,5 +1,4 @@
 from django.urls import path
-from django.views.decorators.http import conditional_page
 
 from denlight.events import views
 
@@ -7,7 +6,7 @@ urlpatterns = [
     path("claims/<uuid:claim_id>", views.ClaimView.as_view()),
     path("events/<uuid:event_id>/rsvp", views.OwnRsvpView.as_view()),
     path("events/<uuid:event_id>/rsvps/<uuid:household_id>", views.HouseholdRsvpView.as_view()),
-    path("packs/<uuid:pack_id>/responses", conditional_page(views.PackResponsesView.as_view())),
+    path("packs/<uuid:pack_id>/responses", views.PackResponsesView.as_view()),
     path("sheets/<uuid:sheet_id>/claim", views.OwnClaimView.as_view()),
     path("sheets/<uuid:sheet_id>/write-ins", views.WriteInsView.as_view()),
 ]

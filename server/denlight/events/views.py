@@ -1,15 +1,19 @@
+from functools import partial
 from uuid import UUID
 
+from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_session, get_request_user
+from denlight.common.etags import build_conditional_response
 from denlight.common.serializers import validate_input
 from denlight.events.access import get_event, get_managed_claim, get_managed_household, get_sheet
 from denlight.events.claims import claim_spot, release_claim, release_own_claim, write_in_helper
-from denlight.events.queries import load_responses
+from denlight.events.responses import SHARED_RESPONSES, render_responses
+from denlight.events.revisions import RESPONSE_ROWS, load_member_revision
 from denlight.events.rsvps import save_rsvp
 from denlight.events.serializers import (
     ClaimInputSerializer,
@@ -102,7 +106,11 @@ class PackResponsesView(APIView):
     @extend_schema(
         operation_id="getPackResponses", responses={200: PackResponsesSerializer, 304: None}
     )
-    def get(self, request: Request, pack_id: UUID) -> Response:
+    def get(self, request: Request, pack_id: UUID) -> HttpResponse:
         member = get_leading_member(user=get_request_user(request), pack_id=pack_id)
-        body = PackResponsesSerializer(load_responses(member=member)).data
-        return Response(body)
+        return build_conditional_response(
+            request,
+            load_revision=partial(load_member_revision, RESPONSE_ROWS, member),
+            render_body=partial(render_responses, member),
+            discard_body=partial(SHARED_RESPONSES.discard_value, member.pack),
+        )

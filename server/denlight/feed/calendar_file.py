@@ -2,8 +2,12 @@
 
 from collections.abc import Collection
 from datetime import datetime, timedelta
+from threading import Lock
+from typing import NamedTuple
+from uuid import UUID
 
 import icalendar
+from cachetools import LRUCache, cached
 from django.utils import timezone
 
 from denlight.events.models import Event
@@ -12,6 +16,23 @@ from denlight.packs.models import Pack
 
 REFRESH_HOURS = 1
 REFRESH_INTERVAL = timedelta(hours=REFRESH_HOURS)
+MAX_CACHE_BYTES = 10 * 1024 * 1024
+LAST_LINE = b"END:VCALENDAR\r\n"
+
+
+class CalendarEntry(NamedTuple):
+    """The attributes of an event that the file states."""
+
+    id: UUID
+    revision: int
+    title: str
+    start: datetime
+    end: datetime
+    is_all_day: bool
+    location: str
+    family_details: str
+    canceled_at: datetime | None
+    cancel_reason: str
 
 
 def build_calendar_file(*, pack: Pack, events: Collection[Event]) -> bytes:
@@ -21,15 +42,19 @@ def build_calendar_file(*, pack: Pack, events: Collection[Event]) -> bytes:
     calendar.add("x-wr-calname", icalendar.vText(f"Pack {pack.number}"))
     calendar.add("refresh-interval", REFRESH_INTERVAL, parameters={"VALUE": "DURATION"})
     calendar.add("x-published-ttl", f"PT{REFRESH_HOURS}H")
-    for event in resolve_events(pack=pack, events=events):
-        calendar.add_component(build_event_component(event))
     if not events:
         # RFC 5545 requires at least one component.
         calendar.add_component(_build_utc_component())
-    return bytes(calendar.to_ical())
+    components = (
+        _render_event(CalendarEntry(*(getattr(event, name) for name in CalendarEntry._fields)))
+        for event in resolve_events(pack=pack, events=events)
+    )
+    return b"".join([calendar.to_ical().removesuffix(LAST_LINE), *components, LAST_LINE])
 
 
-def build_event_component(event: Event) -> icalendar.Event:
+# Rendering is most of a request's time, and few events change between two polls.
+@cached(LRUCache(MAX_CACHE_BYTES, getsizeof=len), lock=Lock())
+def _render_event(event: CalendarEntry) -> bytes:
     component = icalendar.Event()
     component.add("uid", str(event.id))
     component.add("dtstamp", timezone.now())
@@ -46,7 +71,7 @@ def build_event_component(event: Event) -> icalendar.Event:
     component.add("location", event.location)
     paragraphs = [event.cancel_reason, event.family_details]
     component.add("description", "\n\n".join(filter(None, paragraphs)))
-    return component
+    return bytes(component.to_ical())
 
 
 def _build_utc_component() -> icalendar.Timezone:

@@ -1,5 +1,4 @@
 from django.urls import path
-from django.views.decorators.http import conditional_page
 
 from denlight.feed.household_page.views import download_household_calendar, render_household_page
 from denlight.feed.invite_preview import InvitePreviewView
@@ -12,8 +11,7 @@ from denlight.feed.views import (
 
 urlpatterns = [
     path("invite-preview", InvitePreviewView.as_view()),
-    # conditional_page sets an ETag that hashes the body, and responds with 304 if it matches.
-    path("packs/<uuid:pack_id>/feed", conditional_page(FeedView.as_view())),
+    path("packs/<uuid:pack_id>/feed", FeedView.as_view()),
     path("packs/<uuid:pack_id>/calendar-link", CalendarLinkView.as_view()),
     path("packs/<uuid:pack_id>/calendar-link/replace", CalendarLinkReplacementView.as_view()),
     path("families/<slug:token>", render_household_page, name="household-page"),

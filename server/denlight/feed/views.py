@@ -1,3 +1,4 @@
+from functools import partial
 from uuid import UUID
 
 from django.http import HttpRequest, HttpResponse
@@ -8,23 +9,33 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_user
+from denlight.common.etags import build_conditional_response
+from denlight.events.revisions import (
+    HOUSEHOLD_ROWS,
+    BodyRevision,
+    load_body_revision,
+    load_member_revision,
+)
 from denlight.feed.calendar_file import build_calendar_file
-from denlight.feed.queries import get_subscriber, list_subscribed_events, load_feed
+from denlight.feed.member_feed import FEED_ROWS, render_feed
+from denlight.feed.queries import get_subscriber, list_subscribed_events
 from denlight.feed.serializers import CalendarLinkSerializer, FeedSerializer
 from denlight.feed.services import ensure_calendar_link, replace_calendar_link
+from denlight.feed.shared_feed import SHARED_FEED
 from denlight.packs.access import get_member
 from denlight.packs.models import Pack
-
-# Building the nested fields costs a tenth of a request, and to_representation keeps no state.
-FEED_SERIALIZER = FeedSerializer()
 
 
 class FeedView(APIView):
     @extend_schema(operation_id="getFeed", responses={200: FeedSerializer, 304: None})
-    def get(self, request: Request, pack_id: UUID) -> Response:
+    def get(self, request: Request, pack_id: UUID) -> HttpResponse:
         member = get_member(user=get_request_user(request), pack_id=pack_id)
-        body = FEED_SERIALIZER.to_representation(load_feed(member=member))
-        return Response(body)
+        return build_conditional_response(
+            request,
+            load_revision=partial(load_member_revision, FEED_ROWS, member),
+            render_body=partial(render_feed, member),
+            discard_body=partial(SHARED_FEED.discard_value, member.pack),
+        )
 
 
 class CalendarLinkView(APIView):
@@ -52,13 +63,24 @@ def download_calendar(
     """A plain Django view, because calendar apps send no bearer token and do not accept JSON."""
     member = get_subscriber(token=token)
     household_id = member.household_id if is_filtered_by_household else None
-    return build_calendar_response(pack=member.pack, household_id=household_id)
+    return build_calendar_response(request, pack=member.pack, household_id=household_id)
 
 
-def build_calendar_response(*, pack: Pack, household_id: UUID | None) -> HttpResponse:
-    events = list_subscribed_events(pack_id=pack.id, household_id=household_id)
-    return HttpResponse(
-        build_calendar_file(pack=pack, events=events),
+def build_calendar_response(
+    request: HttpRequest, *, pack: Pack, household_id: UUID | None
+) -> HttpResponse:
+    def render_calendar(revision: BodyRevision) -> bytes:
+        events = list_subscribed_events(
+            pack_id=pack.id, household_id=household_id, history_start=revision.history_start
+        )
+        return build_calendar_file(pack=pack, events=events)
+
+    rows = HOUSEHOLD_ROWS if household_id else {}
+    response = build_conditional_response(
+        request,
+        load_revision=partial(load_body_revision, rows, pack=pack, household_id=household_id),
+        render_body=render_calendar,
         content_type="text/calendar; charset=utf-8",
-        headers={"X-Robots-Tag": "noindex"},
     )
+    response["X-Robots-Tag"] = "noindex"
+    return response

@@ -10,7 +10,7 @@ from denlight.events.claims import transfer_household_claims
 from denlight.events.models import Rsvp
 from denlight.packs.household_dens import move_household_dens
 from denlight.packs.models import Household, HouseholdProfile, Member
-from denlight.packs.realtime import PackTopic, publish_pack_change
+from denlight.packs.realtime import publish_household_change
 
 
 def merge_household(member: Member, target: Household) -> None:
@@ -25,7 +25,7 @@ def merge_household(member: Member, target: Household) -> None:
     source.members.update(household=target)
     member.household = target
     register_household(member)
-    publish_pack_change(member.pack_id, PackTopic.MEMBERS, PackTopic.FEED)
+    publish_household_change(member.pack_id, target.id)
 
 
 def register_household(member: Member) -> None:

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from denlight.chat.polls import delete_ballots
 from denlight.common.errors import ApiError
 from denlight.households.merging import merge_household
 from denlight.packs.access import get_active_member, lock_membership, require_leader_or_coleader
@@ -11,7 +12,7 @@ from denlight.packs.codes import generate_code
 from denlight.packs.household_dens import load_scout_counts, save_scout_counts
 from denlight.packs.models import Household, Member
 from denlight.packs.queries import get_household_by_code
-from denlight.packs.realtime import PackTopic, publish_pack_change
+from denlight.packs.realtime import publish_household_change
 
 
 @transaction.atomic
@@ -57,6 +58,8 @@ def detach_from_household(member: Member) -> None:
         # The detached member knows the previous code and could use it to link again.
         previous_household.join_code = generate_code()
         previous_household.save(update_fields=["join_code"])
+        publish_household_change(member.pack_id, previous_household.id)
     else:
+        delete_ballots(household=previous_household)
         previous_household.delete()
-    publish_pack_change(member.pack_id, PackTopic.MEMBERS, PackTopic.FEED)
+    publish_household_change(member.pack_id, member.household_id)

@@ -6,14 +6,20 @@ from uuid import UUID
 from django.db import transaction
 from django.shortcuts import get_object_or_404
 
+from denlight.chat.polls import delete_ballots
 from denlight.common.errors import ApiError
+from denlight.households.den_ids import HouseholdDenInput, resolve_scout_counts
 from denlight.households.merging import merge_household
 from denlight.packs.access import get_active_member, lock_membership, require_leader_or_coleader
 from denlight.packs.codes import generate_page_token
-from denlight.packs.household_dens import HouseholdDenInput, resolve_scout_counts, save_scout_counts
+from denlight.packs.household_dens import save_scout_counts
 from denlight.packs.limits import MAX_UNREGISTERED_HOUSEHOLDS_PER_PACK
 from denlight.packs.models import Household, HouseholdProfile, Member
-from denlight.packs.realtime import PackTopic, publish_household_change, publish_pack_change
+from denlight.packs.realtime import (
+    PackTopic,
+    publish_leader_change,
+    publish_pack_change,
+)
 
 
 @transaction.atomic
@@ -40,15 +46,19 @@ def save_household(
     profile.phone_number = phone_number
     profile.save()
     save_scout_counts(profile.household, resolve_scout_counts(pack=actor.pack, dens=dens))
-    publish_household_change(actor.pack_id, household_id, PackTopic.MEMBERS)
+    publish_leader_change(actor.pack_id, PackTopic.MEMBERS)
     return profile
 
 
 @transaction.atomic
 def delete_household(*, actor: Member, household_id: UUID) -> None:
     """Deletes the household with its RSVPs and spots."""
-    _lock_profile(actor, household_id).household.delete()
-    publish_pack_change(actor.pack_id, PackTopic.FEED)
+    household = _lock_profile(actor, household_id).household
+    if household.claims.exists():
+        publish_pack_change(actor.pack_id, PackTopic.FEED)
+    delete_ballots(household=household)
+    household.delete()
+    publish_leader_change(actor.pack_id, PackTopic.MEMBERS)
 
 
 @transaction.atomic
@@ -86,7 +96,7 @@ def _get_profile(pack_id: UUID, household_id: UUID) -> HouseholdProfile:
 def _save_page_token(profile: HouseholdProfile, token: str | None) -> HouseholdProfile:
     profile.page_token = token
     profile.save(update_fields=["page_token"])
-    publish_household_change(profile.household.pack_id, profile.household_id, PackTopic.MEMBERS)
+    publish_leader_change(profile.household.pack_id, PackTopic.RESPONSES)
     return profile
 
 

@@ -6,17 +6,34 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_user
-from denlight.common.serializers import validate_input
-from denlight.households.joining import join_pack
+from denlight.common.serializers import serialize_output, validate_input
+from denlight.households.joining import create_pack, join_pack
 from denlight.households.services import link_by_family_code, link_households, unlink_household
 from denlight.packs.access import get_leading_member, get_member
+from denlight.packs.queries import list_memberships
 from denlight.packs.serializers import (
     FamilyCodeInputSerializer,
     JoinInputSerializer,
     MemberSerializer,
     MembershipSerializer,
+    PackSerializer,
     RelativeInputSerializer,
 )
+
+
+class PackListView(APIView):
+    @extend_schema(operation_id="listMemberships", responses=MembershipSerializer(many=True))
+    def get(self, request: Request) -> Response:
+        memberships = list_memberships(user=get_request_user(request))
+        return Response([serialize_output(MembershipSerializer, member) for member in memberships])
+
+    @extend_schema(
+        operation_id="createPack", request=PackSerializer, responses={201: MembershipSerializer}
+    )
+    def post(self, request: Request) -> Response:
+        fields = validate_input(PackSerializer, request.data)
+        member = create_pack(user=get_request_user(request), **fields)
+        return Response(MembershipSerializer(member).data, status=201)
 
 
 class JoinView(APIView):

@@ -7,8 +7,8 @@ from django.db.models import Q
 from denlight.chat.models import ChannelKind, Message
 from denlight.notices.models import Notice, NoticeKind, SeenReceipt, ToldMark
 from denlight.notifications.models import Broadcast
-from denlight.packs.models import LEADING_ROLES, Household, Member
-from denlight.packs.realtime import PackTopic, publish_to_members
+from denlight.packs.models import Household, Member
+from denlight.packs.realtime import PackTopic, publish_leader_change
 
 
 def replace_event_notices(
@@ -26,7 +26,7 @@ def replace_event_notices(
     SeenReceipt.objects.bulk_create(
         SeenReceipt(notice=notice, member=sender) for notice in notices.values()
     )
-    _publish_notices_change(sender.pack_id)
+    publish_leader_change(sender.pack_id, PackTopic.NOTICES)
     return notices
 
 
@@ -47,7 +47,7 @@ def record_receipts(*, member: Member, ids: Collection[UUID]) -> None:
     receipts = [SeenReceipt(notice=notice, member=member) for notice in notices.distinct()]
     if receipts:
         SeenReceipt.objects.bulk_create(receipts, ignore_conflicts=True)
-        _publish_notices_change(member.pack_id)
+        publish_leader_change(member.pack_id, PackTopic.NOTICES)
 
 
 @transaction.atomic
@@ -65,7 +65,7 @@ def set_told_marks(
     else:
         matches_household = Q(household=household) | Q(household__merged_into=household)
         ToldMark.objects.filter(matches_household, notice_id__in=notice_ids).delete()
-    _publish_notices_change(leader.pack_id)
+    publish_leader_change(leader.pack_id, PackTopic.NOTICES)
 
 
 def _ensure_announcement_notices(pack_id: UUID, message_ids: Collection[UUID]) -> None:
@@ -76,9 +76,3 @@ def _ensure_announcement_notices(pack_id: UUID, message_ids: Collection[UUID]) -
         (Notice(id=message.id, pack_id=pack_id, message=message) for message in messages),
         ignore_conflicts=True,
     )
-
-
-def _publish_notices_change(pack_id: UUID) -> None:
-    """Addresses only those who lead, so that a receipt causes no request from a parent's phone."""
-    readers = Member.active.filter(pack_id=pack_id, role__in=LEADING_ROLES)
-    publish_to_members(pack_id, readers, PackTopic.NOTICES)

@@ -10,7 +10,10 @@ from denlight.packs.models import Household, Member, Pack, Role
 
 
 def get_member(*, user: User, pack_id: UUID) -> Member:
-    return get_object_or_404(Member.active.select_related("pack"), user=user, pack_id=pack_id)
+    member = get_object_or_404(Member.active.select_related("pack"), user=user, pack_id=pack_id)
+    # Avoids a query when the caller reads it.
+    member.user = user
+    return member
 
 
 def get_leading_member(*, user: User, pack_id: UUID) -> Member:

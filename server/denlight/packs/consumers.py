@@ -17,9 +17,9 @@ from rest_framework.exceptions import AuthenticationFailed
 from denlight.accounts.authentication import BearerAuthentication
 from denlight.accounts.models import Session
 from denlight.common.api_versions import API_VERSION_HEADER, is_version_supported
-from denlight.common.realtime import get_pack_group, get_user_group
+from denlight.common.realtime import get_user_group
 from denlight.common.redis_calls import start_redis_call
-from denlight.packs.models import Member
+from denlight.packs.realtime import load_socket_groups
 
 TRY_AGAIN_CLOSE_CODE = 1013
 SESSION_EXPIRED_CLOSE_CODE = 4401
@@ -117,7 +117,7 @@ class DeviceConsumer(AsyncWebsocketConsumer):
             await self.close(SESSION_EXPIRED_CLOSE_CODE)
 
     async def update_groups(self, message: dict[str, Any] | None = None) -> None:
-        expected_groups = await run_in_thread(self._load_groups)
+        expected_groups = await run_in_thread(load_socket_groups, self.session.user_id)
         for group in expected_groups - set(self.groups):
             await self.channel_layer.group_add(group, self.channel_name)
         for group in set(self.groups) - expected_groups:
@@ -144,11 +144,6 @@ class DeviceConsumer(AsyncWebsocketConsumer):
     def _get_header(self, name: str) -> bytes:
         headers: dict[bytes, bytes] = dict(self.scope["headers"])
         return headers.get(name.lower().encode(), b"")
-
-    def _load_groups(self) -> set[str]:
-        user_id = self.session.user_id
-        pack_ids = Member.active.filter(user_id=user_id).values_list("pack_id", flat=True)
-        return {get_user_group(user_id), *map(get_pack_group, pack_ids)}
 
 
 def _close_all_sockets() -> None:

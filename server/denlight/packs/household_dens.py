@@ -1,30 +1,14 @@
 """Reads and writes a household's scout count for each den. Writers hold the pack lock."""
 
 from collections import Counter
-from collections.abc import Sequence
-from typing import TypedDict
 from uuid import UUID
 
 from denlight.common.limits import MAX_HOUSEHOLD_SCOUTS_PER_DEN
-from denlight.packs.dens import resolve_den_ids
-from denlight.packs.models import Den, Household, HouseholdDen, Pack
+from denlight.packs.models import Den, Household, HouseholdDen
 from denlight.packs.realtime import PackTopic, publish_pack_change
 
 # Den id -> scout count. None if the household has not chosen its dens.
 ScoutCounts = Counter[UUID] | None
-
-
-class HouseholdDenInput(TypedDict):
-    den_id: UUID
-    scout_count: int
-
-
-def resolve_scout_counts(*, pack: Pack, dens: Sequence[HouseholdDenInput]) -> Counter[UUID]:
-    current_ids = resolve_den_ids(pack=pack, den_ids=[den["den_id"] for den in dens])
-    counts: Counter[UUID] = Counter()
-    for den in dens:
-        counts[current_ids[den["den_id"]]] += den["scout_count"]
-    return counts
 
 
 def load_scout_counts(household: Household) -> ScoutCounts:

@@ -6,7 +6,7 @@ from denlight.common.errors import ApiError
 from denlight.packs.access import lock_pack
 from denlight.packs.codes import generate_code, normalize_code
 from denlight.packs.models import Pack, ReplacedInviteCode
-from denlight.packs.realtime import PackTopic, publish_pack_change
+from denlight.packs.realtime import PackTopic, publish_leader_change
 
 REPLACED_INVITE_MESSAGE = "This invite was replaced. Ask your leader for the current link."
 
@@ -37,5 +37,5 @@ def rotate_invite_code(*, pack_id: UUID) -> Pack:
     pack.invite_code = generate_invite_code()
     pack.code_version += 1
     pack.save(update_fields=["invite_code", "code_version"])
-    publish_pack_change(pack.id, PackTopic.MEMBERS)
+    publish_leader_change(pack.id, PackTopic.MEMBERS)
     return pack

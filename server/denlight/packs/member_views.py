@@ -12,18 +12,14 @@ from denlight.packs.members import (
     change_role,
     readmit_member,
     set_muted,
-    update_household_dens,
     update_phone_number,
-    update_position,
 )
 from denlight.packs.queries import list_members
 from denlight.packs.serializers import (
-    DensInputSerializer,
     MemberMuteInputSerializer,
     MemberSerializer,
     MembershipSerializer,
     PhoneNumberInputSerializer,
-    PositionInputSerializer,
     RoleInputSerializer,
 )
 
@@ -64,17 +60,6 @@ class MemberReadmissionView(APIView):
         return Response(MemberSerializer(readmit_member(actor=actor, member_id=member_id)).data)
 
 
-class MembershipDensView(APIView):
-    @extend_schema(
-        operation_id="updateOwnDens", request=DensInputSerializer, responses=MembershipSerializer
-    )
-    def put(self, request: Request, pack_id: UUID) -> Response:
-        member = get_member(user=get_request_user(request), pack_id=pack_id)
-        fields = validate_input(DensInputSerializer, request.data)
-        member = update_household_dens(actor=member, member_id=member.id, **fields)
-        return Response(MembershipSerializer(member).data)
-
-
 class MembershipPhoneNumberView(APIView):
     @extend_schema(
         operation_id="updateOwnPhoneNumber",
@@ -85,27 +70,3 @@ class MembershipPhoneNumberView(APIView):
         member = get_member(user=get_request_user(request), pack_id=pack_id)
         fields = validate_input(PhoneNumberInputSerializer, request.data)
         return Response(MembershipSerializer(update_phone_number(member=member, **fields)).data)
-
-
-class MemberDensView(APIView):
-    @extend_schema(
-        operation_id="updateHouseholdDens", request=DensInputSerializer, responses=MemberSerializer
-    )
-    def put(self, request: Request, pack_id: UUID, member_id: UUID) -> Response:
-        actor = get_leading_member(user=get_request_user(request), pack_id=pack_id)
-        fields = validate_input(DensInputSerializer, request.data)
-        member = update_household_dens(actor=actor, member_id=member_id, **fields)
-        return Response(MemberSerializer(member).data)
-
-
-class MemberPositionView(APIView):
-    @extend_schema(
-        operation_id="updateMemberPosition",
-        request=PositionInputSerializer,
-        responses=MemberSerializer,
-    )
-    def put(self, request: Request, pack_id: UUID, member_id: UUID) -> Response:
-        actor = get_leading_member(user=get_request_user(request), pack_id=pack_id)
-        fields = validate_input(PositionInputSerializer, request.data)
-        member = update_position(actor=actor, member_id=member_id, **fields)
-        return Response(MemberSerializer(member).data)

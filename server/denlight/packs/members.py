@@ -1,6 +1,5 @@
 """Changes to one member. Each locks the pack and then authorizes `actor` by its current role."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
 from django.db import transaction
@@ -10,15 +9,12 @@ from django.utils import timezone
 from denlight.common.errors import ApiError
 from denlight.common.limits import MAX_MEMBERS_PER_PACK
 from denlight.packs.access import (
-    get_active_member,
     get_managed_member,
     lock_membership,
     require_leader_or_coleader,
     require_leader_role,
 )
-from denlight.packs.dens import resolve_den_ids
-from denlight.packs.household_dens import HouseholdDenInput, resolve_scout_counts, save_scout_counts
-from denlight.packs.models import Den, Member, Pack, Role
+from denlight.packs.models import Member, Pack, Role
 from denlight.packs.realtime import (
     PackTopic,
     publish_household_change,
@@ -39,6 +35,8 @@ def change_role(*, actor: Member, member_id: UUID, role: str) -> Member:
     member.role = role
     member.save(update_fields=["role"])
     publish_membership_change(member)
+    # Every member's chat shows who leads.
+    publish_pack_change(member.pack_id, PackTopic.MEMBERS)
     return member
 
 
@@ -50,7 +48,7 @@ def set_muted(*, actor: Member, member_id: UUID, is_muted: bool) -> Member:
         raise ApiError(403, "own_membership", "A member cannot mute or unmute itself.")
     member.muted_at = timezone.now() if is_muted else None
     member.save(update_fields=["muted_at"])
-    publish_pack_change(member.pack_id, PackTopic.MEMBERS)
+    publish_household_change(member.pack_id, member.household_id)
     return member
 
 
@@ -66,6 +64,7 @@ def readmit_member(*, actor: Member, member_id: UUID) -> Member:
     member.is_banned = False
     member.save(update_fields=["is_banned", "rejoined_at", "removed_at"])
     publish_membership_change(member)
+    publish_household_change(member.pack_id, member.household_id)
     return member
 
 
@@ -74,35 +73,7 @@ def update_phone_number(*, member: Member, phone_number: str) -> Member:
     member = lock_membership(member)
     member.phone_number = phone_number
     member.save(update_fields=["phone_number"])
-    publish_household_change(member.pack_id, member.household_id, PackTopic.MEMBERS)
-    return member
-
-
-@transaction.atomic
-def update_household_dens(
-    *, actor: Member, member_id: UUID, dens: Sequence[HouseholdDenInput]
-) -> Member:
-    """Replaces the dens of the member's household. A parent may change only its own."""
-    actor = lock_membership(actor)
-    if member_id != actor.id:
-        require_leader_or_coleader(actor)
-    member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
-    save_scout_counts(member.household, resolve_scout_counts(pack=member.pack, dens=dens))
-    publish_household_change(member.pack_id, member.household_id, PackTopic.MEMBERS, PackTopic.FEED)
-    return member
-
-
-@transaction.atomic
-def update_position(
-    *, actor: Member, member_id: UUID, title: str, led_den_ids: Sequence[UUID]
-) -> Member:
-    require_leader_or_coleader(lock_membership(actor))
-    member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
-    current_ids = resolve_den_ids(pack=member.pack, den_ids=led_den_ids)
-    member.led_dens.set(Den.objects.filter(id__in=[current_ids[den_id] for den_id in led_den_ids]))
-    member.title = title
-    member.save(update_fields=["title"])
-    publish_household_change(member.pack_id, member.household_id, PackTopic.MEMBERS, PackTopic.FEED)
+    publish_household_change(member.pack_id, member.household_id)
     return member
 
 

@@ -1,4 +1,5 @@
 from typing import ClassVar
+from uuid import uuid4
 
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
@@ -43,6 +44,9 @@ class Pack(UuidModel):
     code_version = models.PositiveIntegerField(default=1)
     owner = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     revision = models.PositiveBigIntegerField(default=0)
+    # Identifies what families see of the planning records. It is random, so that a restored
+    # database does not reuse one.
+    feed_revision = models.UUIDField(default=uuid4)
     created_at = models.DateTimeField(auto_now_add=True)
 
     def __str__(self) -> str:

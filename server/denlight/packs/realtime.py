@@ -1,52 +1,62 @@
+"""Sends `pack:changed`, which makes a phone fetch again, to the members whose data changed."""
+
 from uuid import UUID
 
 from django.db import models
 from django.db.models import QuerySet
 
 from denlight.common.realtime import (
+    get_leader_group,
     get_pack_group,
     get_user_group,
     publish_event,
     publish_on_commit,
 )
-from denlight.packs.models import LEADING_ROLES, Member
+from denlight.packs.models import LEADING_ROLES, Member, Role
 
 
 class PackTopic(models.TextChoices):
-    """What a client fetches again after `pack:changed`."""
+    """What a client fetches again. FEED includes RESPONSES, and MEMBERS all but RECORDS."""
 
     RECORDS = "records"
     FEED = "feed"
+    RESPONSES = "responses"
     MEMBERS = "members"
     CHANNELS = "channels"
     NOTICE_BOARD = "notice_board"
     NOTICES = "notices"
 
 
+def load_socket_groups(user_id: UUID) -> set[str]:
+    memberships = Member.active.filter(user_id=user_id).values_list("pack_id", "role")
+    return {
+        get_user_group(user_id),
+        *(get_pack_group(pack_id) for pack_id, _ in memberships),
+        *(get_leader_group(pack_id) for pack_id, role in memberships if role in LEADING_ROLES),
+    }
+
+
 def publish_pack_change(pack_id: UUID, *topics: PackTopic) -> None:
     _publish_topics(get_pack_group(pack_id), pack_id, topics)
 
 
-def publish_records_change(pack_id: UUID) -> None:
-    """Addresses only those who lead, since no other phone holds planning records."""
-    readers = Member.active.filter(pack_id=pack_id, role__in=LEADING_ROLES)
-    publish_to_members(pack_id, readers, PackTopic.RECORDS)
+def publish_leader_change(pack_id: UUID, *topics: PackTopic) -> None:
+    """Addresses the leaders and coleaders."""
+    _publish_topics(get_leader_group(pack_id), pack_id, topics)
+
+
+def publish_household_change(pack_id: UUID, household_id: UUID) -> None:
+    """Sends MEMBERS to the household and to those who lead."""
+    publish_leader_change(pack_id, PackTopic.MEMBERS)
+    parents = Member.active.filter(household_id=household_id, role=Role.PARENT)
+    publish_to_members(pack_id, parents, PackTopic.MEMBERS)
 
 
 def publish_membership_change(member: Member) -> None:
-    """Announces a join, role change or removal, and updates that user's socket groups."""
+    """Tells the member's own phones of a join, role change or removal, and updates their groups."""
     user_group = get_user_group(member.user_id)
     publish_on_commit(user_group, {"type": "update.groups"})
     _publish_topics(user_group, member.pack_id, (PackTopic.MEMBERS,))
-    publish_pack_change(member.pack_id, PackTopic.MEMBERS)
-
-
-def publish_household_change(pack_id: UUID, household_id: UUID, *topics: PackTopic) -> None:
-    """Addresses only the household and those who lead, so other families do not fetch again."""
-    readers = Member.active.filter(
-        models.Q(role__in=LEADING_ROLES) | models.Q(household_id=household_id), pack_id=pack_id
-    )
-    publish_to_members(pack_id, readers, *topics)
 
 
 def publish_to_members(pack_id: UUID, readers: QuerySet[Member], *topics: PackTopic) -> None:

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from denlight.packs.models import Pack, RevisionToken
 
@@ -13,7 +13,8 @@ def save_allocated_revisions(pack: Pack) -> Iterator[None]:
     first_revision = pack.revision + 1
     yield
     if pack.revision >= first_revision:
-        pack.save(update_fields=["revision"])
+        pack.feed_revision = uuid4()
+        pack.save(update_fields=["feed_revision", "revision"])
         RevisionToken.objects.create(pack=pack, first_revision=first_revision)
 
 

@@ -5,18 +5,14 @@ from denlight.packs import member_views, public_views, views
 MEMBER_PATH = "packs/<uuid:pack_id>/members/<uuid:member_id>"
 
 urlpatterns = [
-    path("packs", views.PackListView.as_view()),
     path("packs/<uuid:pack_id>/code", views.InviteCodeView.as_view()),
     path("packs/<uuid:pack_id>/logo", views.PackLogoView.as_view()),
     path("packs/<uuid:pack_id>/profile", views.PackProfileView.as_view()),
     path("packs/<uuid:pack_id>/members", member_views.MemberListView.as_view()),
-    path("packs/<uuid:pack_id>/membership/dens", member_views.MembershipDensView.as_view()),
     path(
         "packs/<uuid:pack_id>/membership/phone-number",
         member_views.MembershipPhoneNumberView.as_view(),
     ),
-    path(f"{MEMBER_PATH}/dens", member_views.MemberDensView.as_view()),
-    path(f"{MEMBER_PATH}/position", member_views.MemberPositionView.as_view()),
     path(f"{MEMBER_PATH}/mute", member_views.MemberMuteView.as_view()),
     path(f"{MEMBER_PATH}/readmission", member_views.MemberReadmissionView.as_view()),
     path(f"{MEMBER_PATH}/role", member_views.MemberRoleView.as_view()),

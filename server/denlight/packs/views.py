@@ -13,27 +13,10 @@ from denlight.packs import services
 from denlight.packs.access import get_leading_member
 from denlight.packs.invites import rotate_invite_code
 from denlight.packs.logos import LogoParser, remove_logo, replace_logo
-from denlight.packs.queries import list_memberships
 from denlight.packs.serializers import (
     InviteSerializer,
-    MembershipSerializer,
     PackSerializer,
 )
-
-
-class PackListView(APIView):
-    @extend_schema(operation_id="listMemberships", responses=MembershipSerializer(many=True))
-    def get(self, request: Request) -> Response:
-        memberships = list_memberships(user=get_request_user(request))
-        return Response(MembershipSerializer(memberships, many=True).data)
-
-    @extend_schema(
-        operation_id="createPack", request=PackSerializer, responses={201: MembershipSerializer}
-    )
-    def post(self, request: Request) -> Response:
-        fields = validate_input(PackSerializer, request.data)
-        member = services.create_pack(user=get_request_user(request), **fields)
-        return Response(MembershipSerializer(member).data, status=201)
 
 
 class PackProfileView(APIView):

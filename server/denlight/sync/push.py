@@ -4,12 +4,16 @@ from uuid import UUID
 
 from django.db import transaction
 
+from denlight.chat.pack_channels import create_den_channels
 from denlight.event_notifications.services import notify_families
+from denlight.events.models import Event
+from denlight.feed.invalidation import invalidate_changed_records
+from denlight.meetings.models import Meeting
 from denlight.packs.access import lock_membership, require_leader_or_coleader
-from denlight.packs.models import Member
-from denlight.packs.realtime import PackTopic, publish_pack_change, publish_records_change
+from denlight.packs.models import Den, Member
+from denlight.packs.realtime import PackTopic, publish_pack_change
 from denlight.packs.revisions import is_revision_lost, save_allocated_revisions
-from denlight.sync.changes import Change, Operation
+from denlight.sync.changes import Change
 from denlight.sync.den_merges import apply_den_merges
 from denlight.sync.models import AppliedBatch
 from denlight.sync.record_types import RECORD_TYPES
@@ -40,34 +44,28 @@ def apply_batch(
     if is_revision_lost(pack=pack, revision=since, token=revision_token):
         # The restored database reuses revision numbers, so the phone's prove nothing.
         changes = [replace(change, base_revision=0) for change in changes]
+    record_ids = {
+        record_type.model: _list_record_ids(changes, name)
+        for name, record_type in RECORD_TYPES.items()
+    }
     with (
+        invalidate_changed_records(pack=pack, record_ids=record_ids),
         save_allocated_revisions(pack),
         notify_families(
             sender=sender,
-            event_ids=_list_record_ids(changes, "event"),
-            meeting_ids=_list_record_ids(changes, "meeting"),
+            event_ids=record_ids[Event],
+            meeting_ids=record_ids[Meeting],
             has_more=has_more,
         ),
     ):
         rejections = _serialize_rejections(RecordWriter(pack).apply_changes(changes))
         apply_den_merges(pack=pack, changes=changes)
-    if any(_affects_every_feed(change) for change in changes):
-        publish_pack_change(pack.id, PackTopic.RECORDS, PackTopic.FEED)
-    else:
-        publish_records_change(pack.id)
-    if _list_record_ids(changes, "den"):
+    if record_ids[Den]:
+        create_den_channels(pack_id=pack.id)
         publish_pack_change(pack.id, PackTopic.CHANNELS)
     return AppliedBatch.objects.create(
         pack=pack, batch_id=batch_id, session_id=session_id, rejections=rejections
     )
-
-
-def _affects_every_feed(change: Change) -> bool:
-    record_type = RECORD_TYPES[change.record_type]
-    is_household_update = change.operation == Operation.UPDATE and all(
-        name in record_type.household_fields for name in change.values
-    )
-    return record_type.affects_feed and not is_household_update
 
 
 def _list_record_ids(changes: list[Change], record_type: str) -> list[UUID]:

@@ -23,7 +23,6 @@ RECORD_TYPES = {
         last_write_fields=["kindergartenYear", "crossedOverOn"],
         before_update=den_serializers.prevent_merge_cycle,
         before_delete=den_serializers.reject_den_delete,
-        affects_feed=True,
     ),
     "calendarSource": RecordType(
         event_serializers.CalendarSourceSerializer,
@@ -44,7 +43,6 @@ RECORD_TYPES = {
             "recurrenceId",
             "lastImportedValues",
         ],
-        affects_feed=True,
         before_delete=event_hooks.prepare_event_delete,
         before_update=event_hooks.prepare_event_update,
     ),
@@ -58,20 +56,15 @@ RECORD_TYPES = {
         count_limit=CountLimit(limits.MAX_SHEETS_PER_EVENT, per="eventId"),
         field_groups=[["startOffsetMinutes", "minutes"]],
         before_update=event_serializers.check_sheet_cap,
-        affects_feed=True,
     ),
     "checklist": RecordType(
         checklist_serializers.ChecklistSerializer,
         count_limit=CountLimit(MAX_CHECKLISTS_PER_PACK),
-        affects_feed=True,
     ),
     "checklistColumn": RecordType(
         checklist_serializers.ChecklistColumnSerializer,
         count_limit=CountLimit(MAX_COLUMNS_PER_CHECKLIST, per="checklistId"),
         last_write_fields=["order"],
-        affects_feed=True,
-        household_fields=["checkedHouseholdIds"],
-        before_update=checklist_serializers.publish_check_changes,
     ),
     "campout": RecordType(
         campout_serializers.CampoutSerializer,
@@ -103,13 +96,11 @@ RECORD_TYPES = {
         count_limit=CountLimit(limits.MAX_MEETINGS_PER_PACK),
         field_groups=[["eventId", "date", "startTime", "startOffsetMinutes"]],
         last_write_fields=["publishedAt", "completedAt"],
-        affects_feed=True,
     ),
     "block": RecordType(
         meeting_serializers.BlockSerializer,
         count_limit=CountLimit(limits.MAX_BLOCKS_PER_MEETING, per="meetingId"),
         last_write_fields=["order", "libraryItemId"],
-        affects_feed=True,
     ),
     "meetingRun": RecordType(
         run_serializers.MeetingRunSerializer,

@@ -6,7 +6,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_session, get_request_user
-from denlight.common.serializers import validate_input
+from denlight.common.serializers import serialize_output, validate_input
 from denlight.sync.access import get_syncing_member
 from denlight.sync.pull import load_change_page
 from denlight.sync.push import apply_batch, find_applied_batch
@@ -26,7 +26,8 @@ class ChangesView(APIView):
     def get(self, request: Request, pack_id: UUID) -> Response:
         member = get_syncing_member(user=get_request_user(request), pack_id=pack_id)
         query = validate_input(PullQuerySerializer, request.query_params)
-        return Response(ChangePageSerializer(load_change_page(pack=member.pack, **query)).data)
+        page = load_change_page(pack=member.pack, **query)
+        return Response(serialize_output(ChangePageSerializer, page))
 
     @extend_schema(
         operation_id="pushChanges", request=BatchSerializer, responses=BatchResultSerializer

@@ -27,7 +27,7 @@ type ResponsesState = {
 export const responsesResource: PackResource<CachedResponses> = createPackResource({
   name: 'responses',
   audience: 'leaders',
-  topics: ['feed', 'members'],
+  topics: ['feed', 'members', 'responses'],
   fetchValue: (http, packId, cached) => getPackResponses(http, packId, cached?.etag),
   selectCached: (state, packId) => state.responses.cachedByPackId[packId],
 })

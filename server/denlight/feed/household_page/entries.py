@@ -7,9 +7,10 @@ from zoneinfo import ZoneInfo
 
 from django.utils import timezone
 
-from denlight.events.audience import is_event_for_household, load_household
+from denlight.common.rows import Row
+from denlight.events.audience import is_event_for_household, load_household_with_responses
 from denlight.events.models import Event
-from denlight.feed.family_calendar import Row, load_family_calendar
+from denlight.feed.family_calendar import load_family_calendar
 from denlight.feed.household_page.wording import Wording
 from denlight.packs.models import Household, Pack
 from denlight.packs.program_year import get_pack_date
@@ -24,7 +25,7 @@ def list_entries(*, household: Household, wording: Wording) -> list[Row]:
     """Returns the household's events that end today or later, in start order."""
     pack, now = household.pack, timezone.now()
     events = Event.objects.filter(pack=pack, end__gte=now - LOOKBACK, start__lte=now + LOOKAHEAD)
-    audience_household = load_household(household_id=household.id, events=events)
+    audience_household = load_household_with_responses(household.id, events=events)
     event_rows, plans = load_family_calendar(pack=pack, events=events)
     plans_by_event_id: defaultdict[UUID, list[Row]] = defaultdict(list)
     for plan in plans:

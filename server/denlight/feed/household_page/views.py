@@ -37,7 +37,7 @@ def render_household_page(request: HttpRequest, token: str) -> HttpResponse:
 def download_household_calendar(request: HttpRequest, token: str) -> HttpResponse:
     profiles = HouseholdProfile.objects.select_related("household__pack")
     household = get_object_or_404(profiles, page_token=token).household
-    return build_calendar_response(pack=household.pack, household_id=household.id)
+    return build_calendar_response(request, pack=household.pack, household_id=household.id)
 
 
 def _build_context(profile: HouseholdProfile) -> dict[str, object]:

@@ -49,12 +49,15 @@ def test_unchanged_feed_responds_with_304(parent):
 
 
 @pytest.mark.parametrize("event_count", [1, 10])
-def test_query_count_is_constant(django_assert_num_queries, event_count, pack, parent):
+def test_second_member_reuses_the_shared_part(
+    django_assert_num_queries, event_count, leader, pack, parent
+):
     for event in EventFactory.create_batch(event_count, pack=pack):
         BlockFactory(meeting=MeetingFactory(pack=pack, event=event, published_at=timezone.now()))
         RsvpFactory(event=event, household=parent.household)
         SignupClaimFactory(sheet__pack=pack, sheet__event=event)
     client = create_client(parent.user)
+    get_feed(leader)
 
-    with django_assert_num_queries(10):
+    with django_assert_num_queries(6):
         client.get(f"/packs/{pack.id}/feed")

@@ -4,7 +4,7 @@ from redis import Redis
 
 from denlight.accounts.models import Session
 from denlight.accounts.services import revoke_session
-from denlight.packs.invites import rotate_invite_code
+from denlight.packs.logos import remove_logo
 from tests.clients import open_socket, open_user_socket
 from tests.factories import PackFactory
 
@@ -21,7 +21,7 @@ async def test_invalid_token_closes_with_4401():
 async def test_member_receives_pack_changes(parent):
     socket = await open_user_socket(parent.user)
 
-    await database_sync_to_async(rotate_invite_code)(pack_id=parent.pack_id)
+    await database_sync_to_async(remove_logo)(pack_id=parent.pack_id)
 
     assert await socket.receive_json_from(5) == {
         "event": "pack:changed",
@@ -34,7 +34,7 @@ async def test_member_receives_no_changes_of_other_packs(parent):
     other_pack = await database_sync_to_async(PackFactory)()
     socket = await open_user_socket(parent.user)
 
-    await database_sync_to_async(rotate_invite_code)(pack_id=other_pack.id)
+    await database_sync_to_async(remove_logo)(pack_id=other_pack.id)
 
     assert await socket.receive_nothing(0.3)
     await socket.disconnect()

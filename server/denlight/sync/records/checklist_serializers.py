@@ -1,20 +1,17 @@
 from typing import Any
 
-from django.db.models import Q
 from rest_framework import serializers
 
 from denlight.checklists.limits import MAX_CHECKS_PER_COLUMN
 from denlight.checklists.models import Checklist, ChecklistColumn
 from denlight.events.models import Event
-from denlight.packs.models import Household, Member
-from denlight.packs.realtime import PackTopic, publish_to_members
+from denlight.packs.models import Household
 from denlight.sync.records.base_serializers import (
     OptionalParentField,
     RecordReferenceField,
     RecordSerializer,
     SetField,
 )
-from denlight.sync.records.definition import RecordSaver
 
 
 class HouseholdIdSetField(SetField):
@@ -54,15 +51,3 @@ class ChecklistColumnSerializer(RecordSerializer):
             "familyLabel",
             "checkedHouseholdIds",
         ]
-
-
-def publish_check_changes(
-    writer: RecordSaver, column: ChecklistColumn, attributes: dict[str, Any]
-) -> None:
-    """Invalidates the feed of each household whose check changes."""
-    ids = set(column.checked_household_ids) ^ set(attributes["checked_household_ids"])
-    if ids and column.is_for_families:
-        readers = Member.active.filter(
-            Q(household__in=ids) | Q(household__merged_households__in=ids)
-        )
-        publish_to_members(writer.pack.id, readers.distinct(), PackTopic.FEED)

@@ -40,10 +40,6 @@ class RecordType:
     field_groups: Sequence[Sequence[str]] = ()
     # Fields that never conflict: the later update takes precedence.
     last_write_fields: Sequence[str] = ()
-    affects_feed: bool = False
-    # Fields of which each household sees only its own part. Updating only these invalidates no
-    # feed, and `before_update` addresses the households concerned.
-    household_fields: Sequence[str] = ()
     # Hooks that may raise ChangeRejectedError or save records of other types. They receive the
     # stored row, and for an update all of its new attributes, which they may change.
     before_update: Callable[[RecordSaver, Any, dict[str, Any]], None] | None = None

@@ -1,8 +1,11 @@
 """Resolves the den ids of a request. The caller holds the pack lock."""
 
-from collections.abc import Collection, Iterable
+from collections import Counter
+from collections.abc import Collection, Iterable, Sequence
+from typing import TypedDict
 from uuid import UUID
 
+from denlight.chat.pack_channels import create_den_channels
 from denlight.common.derived_ids import derive_available_id
 from denlight.common.errors import ApiError
 from denlight.common.limits import MAX_DENS_PER_PACK
@@ -11,6 +14,19 @@ from denlight.packs.program_year import get_program_year
 from denlight.packs.ranks import RANK_NAMES
 from denlight.packs.realtime import PackTopic, publish_pack_change
 from denlight.packs.revisions import save_allocated_revisions
+
+
+class HouseholdDenInput(TypedDict):
+    den_id: UUID
+    scout_count: int
+
+
+def resolve_scout_counts(*, pack: Pack, dens: Sequence[HouseholdDenInput]) -> Counter[UUID]:
+    current_ids = resolve_den_ids(pack=pack, den_ids=[den["den_id"] for den in dens])
+    counts: Counter[UUID] = Counter()
+    for den in dens:
+        counts[current_ids[den["den_id"]]] += den["scout_count"]
+    return counts
 
 
 def _load_current_den_ids(pack_id: UUID) -> dict[UUID, UUID]:
@@ -56,5 +72,6 @@ def _find_or_create_den(pack: Pack, den_id: UUID, kindergarten_year: int) -> UUI
     with save_allocated_revisions(pack):
         revision = pack.allocate_revision()
     Den.objects.create(id=den_id, pack=pack, revision=revision, kindergarten_year=kindergarten_year)
+    create_den_channels(pack_id=pack.id)
     publish_pack_change(pack.id, PackTopic.RECORDS, PackTopic.FEED)
     return den_id

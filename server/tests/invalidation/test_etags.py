@@ -1,0 +1,145 @@
+import re
+from datetime import timedelta
+
+import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+from django.utils import timezone
+
+from denlight.events.revisions import (
+    HISTORY_PERIOD,
+    HOUSEHOLD_ROWS,
+    RESPONSE_ROWS,
+    load_member_revision,
+)
+from denlight.feed.family_records import FAMILY_RECORDS
+from denlight.feed.member_feed import FEED_ROWS
+from denlight.feed.services import ensure_calendar_link
+from denlight.feed.shared_feed import SHARED_FEED
+from tests.clients import build_change, create_client, push_changes
+from tests.factories import SignupClaimFactory
+from tests.operations import roll_back_writes
+
+ROWS_BY_RESOURCE = {
+    "feed": FEED_ROWS,
+    "responses": RESPONSE_ROWS,
+    "pack.ics": {},
+    "dens.ics": HOUSEHOLD_ROWS,
+    "events.ics": HOUSEHOLD_ROWS,
+}
+
+
+@pytest.fixture
+def get_resource(scenario):
+    client = create_client(scenario.leader.user)
+    calendar_directory = f"/calendars/{ensure_calendar_link(member=scenario.leader).token}"
+    directories = {
+        "pack.ics": calendar_directory,
+        "dens.ics": calendar_directory,
+        "events.ics": f"/families/{scenario.household_profile.page_token}",
+    }
+
+    def get_resource(name, etag=""):
+        directory = directories.get(name, f"/packs/{scenario.pack.id}")
+        return client.get(f"{directory}/{name}", headers={"If-None-Match": etag})
+
+    return get_resource
+
+
+def get_etags(get_resource):
+    return {name: get_resource(name)["ETag"] for name in ROWS_BY_RESOURCE}
+
+
+def get_statuses(get_resource, etags):
+    return {get_resource(name, etag).status_code for name, etag in etags.items()}
+
+
+def rename_event(scenario, title):
+    change = build_change("update", "event", scenario.event.id, values={"title": title})
+    push_changes(scenario.leader, change)
+
+
+def list_unversioned_tables(get_resource, name):
+    """Returns the tables that the body reads and its revision does not cover."""
+    with CaptureQueriesContext(connection) as queries:
+        get_resource(name)
+    # The first query of a calendar file, and the first two of the others, authorize the request.
+    return list_other_tables(queries[1 if name.endswith(".ics") else 2 :], ROWS_BY_RESOURCE[name])
+
+
+def list_other_tables(queries, models):
+    """Returns the tables that `queries` read, other than those of `models` and FAMILY_RECORDS."""
+    sql = " ".join(query["sql"] for query in queries)
+    known_tables = {model._meta.db_table for model in [*FAMILY_RECORDS, *models]}
+    return set(re.findall(r'(?:FROM|JOIN) "(\w+)"', sql)) - known_tables
+
+
+def test_304_takes_at_most_three_queries(django_assert_max_num_queries, get_resource):
+    for name, etag in get_etags(get_resource).items():
+        with django_assert_max_num_queries(3):
+            assert get_resource(name, etag).status_code == 304
+
+
+def test_revision_covers_every_table_that_its_body_reads(get_resource):
+    tables = {name: list_unversioned_tables(get_resource, name) for name in ROWS_BY_RESOURCE}
+
+    assert tables == {name: set() for name in ROWS_BY_RESOURCE}
+
+
+def test_cache_key_covers_every_table_that_the_shared_feed_reads(scenario):
+    revision = load_member_revision(FEED_ROWS, scenario.parent)
+
+    with CaptureQueriesContext(connection) as queries:
+        SHARED_FEED.build_value(scenario.pack, revision)
+
+    assert list_other_tables(queries, SHARED_FEED.models) == set()
+
+
+def test_etag_changes_when_events_leave_the_history(get_resource, monkeypatch):
+    etags = get_etags(get_resource)
+
+    later_time = timezone.now() + HISTORY_PERIOD + timedelta(days=10)
+    monkeypatch.setattr(timezone, "now", lambda: later_time)
+
+    assert get_statuses(get_resource, etags) == {200}
+    assert get_resource("feed").json()["events"] == []
+
+
+def test_etag_changes_with_the_server_version(get_resource, settings):
+    etags = get_etags(get_resource)
+
+    settings.SOURCE_DIGEST = "another version"
+
+    assert get_statuses(get_resource, etags) == {200}
+
+
+def test_restored_database_does_not_reuse_an_etag(get_resource, scenario):
+    with roll_back_writes():
+        rename_event(scenario, "Lost in the restore")
+        lost_etags = get_etags(get_resource)
+
+    rename_event(scenario, "Saved after the restore")
+
+    assert get_statuses(get_resource, lost_etags) == {200}
+
+
+def test_another_members_etag_does_not_match(get_resource, scenario):
+    etag = create_client(scenario.parent.user).get(f"/packs/{scenario.pack.id}/feed")["ETag"]
+
+    assert get_resource("feed", etag).status_code == 200
+
+
+def test_spot_that_is_held_only_during_a_request_is_not_cached(get_resource, scenario):
+    claims = []
+
+    def claim_during_read(execute, sql, *arguments):
+        if sql.startswith('SELECT "notices_notice"') and not claims:
+            claims.append(SignupClaimFactory(sheet=scenario.claim.sheet, user=scenario.parent.user))
+        return execute(sql, *arguments)
+
+    with connection.execute_wrapper(claim_during_read):
+        etag = get_resource("feed").get("ETag", "")
+    claims[0].delete()
+
+    sheets = {sheet["id"]: sheet for sheet in get_resource("feed", etag).json()["sheets"]}
+    assert sheets[str(scenario.claim.sheet_id)]["claimCount"] == 1
