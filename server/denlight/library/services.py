@@ -35,6 +35,9 @@ def share_item(*, user: User, item_id: UUID, content: Mapping[str, Any]) -> None
         raise ApiError(
             409, "item_limit", f"An account shares at most {MAX_SHARED_ITEMS_PER_USER} items."
         )
+    if not item:
+        # Removing an item has no effect while it is withdrawn, so its reports return with it.
+        ItemReport.objects.filter(item_id=item_id).update(resolved_at=None)
     save_item(item_id=item_id, author=user, content=content)
 
 

@@ -56,6 +56,16 @@ def test_report_removes_an_item_that_was_withdrawn_and_shared_again(moderator_cl
     assert search_titles() == []
 
 
+def test_sharing_again_reopens_a_report_that_was_resolved_meanwhile(moderator_client, report):
+    item = report.item
+    create_client(item.author).delete(f"/library/items/{item.id}")
+    remove_items(item_ids=[item.id])
+
+    put_item(item.author, item.id)
+
+    assert item.title in moderator_client.get(QUEUE_URL).text
+
+
 def test_removed_item_cannot_be_shared_again(db):
     item = create_item()
     remove_items(item_ids=[item.id])
