@@ -1,3 +1,4 @@
+import { postAnnouncement } from '../../dev/seeding/chat'
 import { fetchHouseholdId } from '../../dev/seeding/households'
 import type { TestApi } from '../../dev/seeding/TestApi'
 import { getFeed } from '../../src/api/feed'
@@ -26,6 +27,19 @@ test("a receipt for the feed's notice lists the household", async ({ api }) => {
 
   expect((await getNotices(leader.http, packId)).eventNotices).toMatchObject([
     { id: noticeId, kind: 'canceled', seenHouseholdIds: expect.arrayContaining([householdId]) },
+  ])
+})
+
+test('a receipt for an announcement lists only its sequence', async ({ api }) => {
+  const leader = await api.createLeader()
+  const parent = await api.createParent(leader)
+  await postAnnouncement(leader, 'Use door 4.')
+  const { id, sequence } = await postAnnouncement(leader, 'Dues are due.')
+
+  await recordReceipts(parent.http, parent.packId, [id])
+
+  expect((await getNotices(leader.http, leader.packId)).seenAnnouncements).toEqual([
+    { householdId: await fetchHouseholdId(leader, parent), sequences: [sequence] },
   ])
 })
 

@@ -1,15 +1,21 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
-import { buildDatePoll, createGroup, postAnnouncement } from '../../dev/seeding/chat'
+import {
+  buildDatePoll,
+  createGroup,
+  getAnnouncementsId,
+  postAnnouncement,
+} from '../../dev/seeding/chat'
 import { createEventWithSheet } from '../../dev/seeding/responses'
 import { getMemberKey } from '../../dev/seeding/TestApi'
-import { leaveGroup, listGroupMembers } from '../../src/api/chat'
+import { leaveGroup, listGroupMembers, listMessages } from '../../src/api/chat'
 import { changeMemberRole } from '../../src/api/members'
 import { castBallot, getNoticeBoard } from '../../src/api/noticeBoard'
 import { selectCalendarEntries } from '../../src/redux/calendar/calendarSelectors'
 import { createPollEvent } from '../../src/redux/chat/noticeBoardThunks'
 import { selectOwnRsvp } from '../../src/redux/feeds/feedSelectors'
 import type { AppStore } from '../../src/redux/store'
+import { interceptRequests, rejectWithTimeout } from '../support/interceptRequests'
 import { createPackFixture, openMemberStore } from './createPackFixture'
 import { renderRoutes } from './renderRoutes'
 
@@ -95,6 +101,32 @@ test('a leader enters the ballot of a family without the app', async () => {
 
   const { polls } = await getNoticeBoard(pack.leader.http, pack.packId)
   expect(polls).toMatchObject([{ ownOptionIndexes: [], voteCounts: [0, 0, 1] }])
+})
+
+test.each([
+  ['Park in lot A.', ['Park in lot A.']],
+  ['Park in lot B.', ['Park in lot A.', 'Park in lot B.']],
+])('posting "%s" after a lost response stores %j', async (body, expectedBodies) => {
+  const pack = await createPackFixture()
+  const channelId = await getAnnouncementsId(pack.leader)
+  const { httpAdapter, interceptor } = interceptRequests(pack.api.connection)
+  const store = await openMemberStore(pack, 'leader', { httpAdapter })
+  await renderRoutes(store, { name: 'Chat' }, { name: 'AnnouncementEditor', params: { channelId } })
+  interceptor.handleRequest = async (config) => {
+    interceptor.handleRequest = interceptor.forwardRequest
+    await interceptor.forwardRequest(config)
+    return rejectWithTimeout(config)
+  }
+  await fireEvent.changeText(screen.getByLabelText('Announcement'), 'Park in lot A.')
+  await pressText('Post to the pack')
+  await act(() => jest.advanceTimersByTimeAsync(60_000))
+
+  await fireEvent.changeText(screen.getByLabelText('Announcement'), body)
+  await pressText('Post to the pack')
+
+  const since = pack.announcement.revision
+  const { messages } = await listMessages(pack.parent.http, channelId, { since })
+  expect(messages.map((message) => message.body)).toEqual(expectedBodies)
 })
 
 test('checking two options stores one ballot with both', async () => {

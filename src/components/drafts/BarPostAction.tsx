@@ -1,16 +1,14 @@
 import Send from 'lucide-react-native/icons/send'
-import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { v4 as createUuid } from 'uuid'
 
 import { MAX_MESSAGE_LENGTH } from '../../domain/limits'
 import type { Channel } from '../../generated/api'
-import { postMessage } from '../../redux/chat/chatThunks'
 import { selectFeedEvent } from '../../redux/feeds/feedSelectors'
-import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { useAppSelector } from '../../redux/hooks'
 import { selectActiveMembership } from '../../redux/packs/packSelectors'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { useFormatChannelName } from '../chat/useFormatChannelName'
+import { usePostMessage } from '../chat/usePostMessage'
 import { useRequest } from '../hooks/useRequest'
 import BannerError from '../kit/BannerError'
 import ButtonAction from '../kit/ButtonAction'
@@ -28,14 +26,12 @@ export default function BarPostAction(props: Props): React.ReactElement {
   const { channel, onPosted } = props
   const body = props.text.trim()
   const { t } = useTranslation()
-  const dispatch = useAppDispatch()
+  const postMessage = usePostMessage()
   const formatChannelName = useFormatChannelName()
   const { errorMessage, isPending, runRequest } = useRequest()
   const isOffline = useAppSelector(selectIsOffline)
   const inviteCode = useAppSelector(selectActiveMembership)?.invite?.code
   const feedEvent = useAppSelector((state) => selectFeedEvent(state, props.eventId ?? ''))
-  // A retry of the same post reuses its id, so that a lost response cannot post it twice.
-  const messageIdsRef = useRef<Record<string, string>>({})
   const textError = findTextError()
 
   function findTextError(): string | undefined {
@@ -47,9 +43,8 @@ export default function BarPostAction(props: Props): React.ReactElement {
   }
 
   async function postDraft(): Promise<void> {
-    const id = (messageIdsRef.current[`${channel.id}/${body}`] ??= createUuid())
     const eventId = channel.kind === 'announcements' ? feedEvent?.id : undefined
-    await dispatch(postMessage({ id, channelId: channel.id, body, eventId }))
+    await postMessage({ channelId: channel.id, body, eventId })
     onPosted()
   }
 

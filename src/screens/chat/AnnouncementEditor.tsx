@@ -4,10 +4,10 @@ import ListChecks from 'lucide-react-native/icons/list-checks'
 import Pin from 'lucide-react-native/icons/pin'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { v4 as createUuid } from 'uuid'
 
 import FieldAttachedEvent from '../../components/announcements/FieldAttachedEvent'
 import FormPoll from '../../components/announcements/FormPoll'
+import { usePostMessage } from '../../components/chat/usePostMessage'
 import InputText from '../../components/forms/InputText'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
 import { useRequest } from '../../components/hooks/useRequest'
@@ -32,7 +32,6 @@ import {
 } from '../../domain/chat/pollDraft'
 import { MAX_MESSAGE_LENGTH } from '../../domain/limits'
 import { draftChanged } from '../../redux/chat/chatSlice'
-import { postMessage } from '../../redux/chat/chatThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 
@@ -52,7 +51,7 @@ export default function AnnouncementEditor(props: Props): React.ReactElement {
   const today = useToday()
   const isOffline = useAppSelector(selectIsOffline)
   const draft = useAppSelector((state) => state.chat.drafts[channelId] ?? '')
-  const [id] = useState(() => createUuid())
+  const postMessage = usePostMessage()
   const [event, setEvent] = useState<CalendarEntry>()
   const [poll, setPoll] = useState<PollDraft>()
   const [isPinned, setIsPinned] = useState(false)
@@ -77,7 +76,7 @@ export default function AnnouncementEditor(props: Props): React.ReactElement {
       return
     }
     const attachments = { eventId: event?.id, isPinned, poll: poll && normalizePollDraft(poll) }
-    await dispatch(postMessage({ id, channelId, body, ...attachments }))
+    await postMessage({ channelId, body, ...attachments })
     setIsSubmitted(false)
     dispatch(draftChanged({ channelId, text: '' }))
     disableDiscardGuard()
