@@ -17,6 +17,17 @@ from denlight.packs.models import Household
 ANSWER_ROWS: QuerySet[Any, Any] = Rsvp.objects.values(
     "answer", eventId=F("event_id"), householdId=F("household_id")
 )
+# One row for each combination of a household's few dens, members and merged households.
+RELATION_ROWS: QuerySet[Any, Any] = Household.objects.order_by("id").values(
+    "id",
+    "has_chosen_dens",
+    "dens__den_id",
+    "members__id",
+    "members__led_dens",
+    "members__removed_at",
+    "members__user_id",
+    "merged_households__id",
+)
 
 
 @dataclass(frozen=True)
@@ -73,7 +84,7 @@ def load_households(
     claimed_event_ids = _index_claims(claims)
     return [
         _build_household(rows, rsvps_by_household_id[household_id], claimed_event_ids)
-        for household_id, rows in group_rows(_join_relations(households), "id").items()
+        for household_id, rows in group_rows(RELATION_ROWS.filter(id__in=households), "id").items()
     ]
 
 
@@ -81,7 +92,7 @@ def load_household(
     household_id: UUID, *, rsvps: Iterable[Row], claims: Iterable[Row]
 ) -> AudienceHousehold:
     """Like `load_households`, but `rsvps` holds only the household's own."""
-    rows = list(_join_relations(Household.objects.filter(id=household_id)))
+    rows = list(RELATION_ROWS.filter(id=household_id))
     if not rows:
         raise Http404
     return _build_household(rows, rsvps, _index_claims(claims))
@@ -94,20 +105,6 @@ def load_household_with_responses(
         household_id,
         rsvps=ANSWER_ROWS.filter(household_id=household_id, event__in=events),
         claims=CLAIM_ROWS.filter(sheet__event__in=events),
-    )
-
-
-def _join_relations(households: QuerySet[Household]) -> QuerySet[Any, Any]:
-    """Selects a row for each combination of a household's few dens, members and merged ids."""
-    return households.order_by("id").values(
-        "id",
-        "has_chosen_dens",
-        "dens__den_id",
-        "members__id",
-        "members__led_dens",
-        "members__removed_at",
-        "members__user_id",
-        "merged_households__id",
     )
 
 
