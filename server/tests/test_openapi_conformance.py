@@ -9,6 +9,7 @@ from schemathesis import GenerationMode, checks
 
 from tests.clients import build_change, pull_changes, push_changes
 from tests.operations import OPERATIONS, build_case, roll_back_writes, send_case
+from tests.scenario import create_scenario
 
 EXAMPLES_PER_OPERATION = 40
 RESPONSE_CHECKS = [
@@ -32,6 +33,13 @@ BOUNDARY_VALUES = {
     "long item": ["x" * 3000],
     "object": {"title": {}},
 }
+
+
+@pytest.fixture(scope="module")
+def stored_scenario(django_db_setup, django_db_blocker):
+    """Creating it takes as long as a test does, so the tests share one and roll back to it."""
+    with django_db_blocker.unblock(), roll_back_writes():
+        yield create_scenario(identity_token="")
 
 
 def validate_case(case, user):
