@@ -59,7 +59,7 @@ const EVENT_VALUES = {
       'Meals are provided. The cabins are heated, and every family gets its own bunks.',
     replyByDays: 7,
     question: 'Any meal preferences?',
-    packingList: starterLists.cabin,
+    packingList: starterLists.en.cabin,
   },
   banquet: { type: 'pack_night', title: 'Blue and Gold', location: HALL },
   foodDrive: { type: 'other', title: 'Food Drive', location: 'Maple Grove Pantry' },

@@ -77,6 +77,7 @@ function createStyles({ colors }: AppTheme) {
     label: { fontSize: 11 },
     pill: { backgroundColor: colors.surface, borderRadius: RADIUS.pill, height: 30, width: 48 },
     selectedPill: { backgroundColor: colors.primaryTint },
-    tab: { alignItems: 'center', flex: 1, paddingTop: 6 },
+    // A long label, such as "Calendario", takes width from the short ones.
+    tab: { alignItems: 'center', flexGrow: 1, flexShrink: 1, paddingTop: 6 },
   })
 }

@@ -6,7 +6,11 @@ import { DAY_MS, MINUTE_MS } from '../../src/domain/time/localTime'
 import { i18n } from '../../src/global/translations/i18n'
 import { startMeeting } from '../../src/redux/live/liveThunks'
 import { selectMeeting } from '../../src/redux/meetings/meetingSelectors'
-import { cueSoundToggled, cueVibrationToggled } from '../../src/redux/settings/settingsSlice'
+import {
+  cueSoundToggled,
+  cueVibrationToggled,
+  languagePreferenceChanged,
+} from '../../src/redux/settings/settingsSlice'
 import { createPackFixture } from '../screens/createPackFixture'
 import { launchMemberApp, prepareInstallation } from './launchMemberApp'
 import { AppDriver } from './support/AppDriver'
@@ -191,4 +195,17 @@ test("Android's headless fetch schedules the reminders of a new event", async ()
   )
   expect(titles).toContain('Bike Rodeo')
   expect(app.nativeModules.listCalls('RNBackgroundFetch.finish')).toEqual([['fetch']])
+})
+
+test("a language change renames Android's existing channels", async () => {
+  const app = await launchMemberApp(BUNDLES.android, pack, 'leader')
+  startPackMeeting(app)
+  await app.setAppState('background')
+
+  app.store.dispatch(languagePreferenceChanged('es'))
+  await app.setAppState('active')
+
+  expect(app.nativeModules.listCalls('NotifeeApiModule.createChannel').flat()).toContainEqual(
+    expect.objectContaining({ name: 'Cronómetro: Se acabó el tiempo' }),
+  )
 })

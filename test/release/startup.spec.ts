@@ -20,6 +20,12 @@ describe.each(PLATFORMS)('%s', (platform) => {
     expect(listEvaluatedScreensAndContent(app)).toEqual(['src/screens/welcome/Welcome.tsx'])
   })
 
+  test('a launch in English evaluates no Spanish file', async () => {
+    const app = await launchApp(bundle)
+
+    expect(app.runtime.evaluatedPaths.join()).not.toContain('translations/es/')
+  })
+
   test.each([
     ['leader', 'src/screens/home/LeaderHome.tsx'],
     ['parent', 'src/screens/family/ParentHome.tsx'],

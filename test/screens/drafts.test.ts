@@ -102,3 +102,28 @@ test('a message with the invite code cannot be posted', async () => {
 
   expect(screen.getByRole('button', { name: 'Post to Announcements' })).toBeDisabled()
 })
+
+describe('a draft in both languages', () => {
+  test('translates what it fills in', async () => {
+    await openDraft('volunteers')
+
+    await tapText('Both')
+
+    expect(getMessageField().props.value.match(/^• .*/gm)).toEqual([
+      '• Cleanup: 2 spots open',
+      '• Cleanup: 2 cupos libres',
+    ])
+  })
+
+  test('has an entered detail in each', async () => {
+    await openDraft('reminder')
+    await tapText('Details')
+    await fireEvent.changeText(screen.getByLabelText(/^Where/), 'Cafeteria')
+    await tapText('Preview message')
+
+    await tapText('Español')
+    await tapText('Both')
+
+    expect(getMessageField()).toHaveDisplayValue(/Where: Cafeteria.*Dónde: Cafeteria/s)
+  })
+})

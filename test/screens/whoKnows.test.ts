@@ -9,9 +9,10 @@ import { renderRoutes } from './renderRoutes'
 
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] })
 
-async function renderCancellation({ isOffline = false } = {}) {
+async function renderCancellation({ isOffline = false, language = 'en' } = {}) {
   const pack = await createPackFixture()
   await createUnregisteredHousehold(pack.leader, {
+    language,
     name: 'Lucy Park',
     phoneNumber: '(612) 555-0142',
   })
@@ -52,4 +53,15 @@ describe('texting a family', () => {
 
     expect(screen.getByText('1 was told by Maria Lopez')).toBeOnTheScreen()
   })
+})
+
+test('a text to a family without the app is in its language', async () => {
+  jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined)
+  await renderCancellation({ language: 'es' })
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Text Lucy Park' }))
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    expect.stringMatching(/Del%20Pack.+Se%20cancela/),
+  )
 })

@@ -42,7 +42,7 @@ async function createPackWithEvents(api: TestApi) {
     end: getTimestamp(13, '11:00'),
     location: 'Camp Alder',
     question: 'Any meal preferences?',
-    packingList: starterLists.cabin,
+    packingList: starterLists.en.cabin,
   })
   const shifts = [-30, 30, 90].map((startOffsetMinutes) =>
     buildSheet({ eventId: derby.id, item: 'Pit crew', startOffsetMinutes }),

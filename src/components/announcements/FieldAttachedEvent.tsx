@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { joinDetails } from '../../domain/text'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import { getEntryTone } from '../calendar/eventTypeStyles'
 import { useFormatEntryDetail } from '../calendar/useFormatEntryDetail'
 import ModalSearchList from '../forms/ModalSearchList'
@@ -29,7 +29,10 @@ export default function FieldAttachedEvent(props: Props): React.ReactElement {
 
   function getRowProps(entry: CalendarEntry): React.ComponentProps<typeof RowItem> {
     return {
-      detail: joinDetails(formatDate(entry.startDate, 'longWeekday'), formatEntryDetail(entry)),
+      detail: joinDetails(
+        formatStandaloneDate(entry.startDate, 'longWeekday'),
+        formatEntryDetail(entry),
+      ),
       leading: <TileDate caption="shortMonth" date={entry.startDate} tone={getEntryTone(entry)} />,
       title: entry.title,
     }

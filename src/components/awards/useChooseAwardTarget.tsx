@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import type { AwardItem } from '../../generated/api'
 import { moveAwards } from '../../redux/awards/awardMoves'
 import { selectCarryOverTargets } from '../../redux/awards/awardTargets'
@@ -39,7 +39,7 @@ export function useChooseAwardTarget(
         onDismiss={close}
         renderRow={(meeting) => (
           <RowItem
-            detail={formatDate(meeting.date, 'long')}
+            detail={formatStandaloneDate(meeting.date, 'long')}
             leading={<TileDate date={meeting.date} />}
             onPress={() => close(meeting)}
             title={meeting.title}

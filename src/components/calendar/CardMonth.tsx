@@ -6,7 +6,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 
 import { type CalendarEntry, groupEntriesByDate } from '../../domain/calendar/calendarEntries'
 import { findNoMeetingDate } from '../../domain/calendar/noMeetingDates'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import {
   addMonths,
   getMonthStart,
@@ -79,7 +79,7 @@ export default function CardMonth(props: Props): React.ReactElement {
     <Card style={styles.card}>
       <Row gap={0} style={styles.header}>
         <AppText aria-live="polite" role="heading" style={layoutStyles.grow} variant="title">
-          {formatDate(monthStart, 'monthYear')}
+          {formatStandaloneDate(monthStart, 'monthYear')}
         </AppText>
         <ButtonIcon
           color="primary"

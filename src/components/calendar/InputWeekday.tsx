@@ -1,3 +1,4 @@
+import { capitalizeText } from '../../domain/text'
 import { formatWeekday } from '../../domain/time/formatting'
 import FormField from '../forms/FormField'
 import Chip from '../kit/Chip'
@@ -17,7 +18,7 @@ export default function InputWeekday(props: Props): React.ReactElement {
           <Chip
             isSelected={weekday === value}
             key={weekday}
-            label={formatWeekday(weekday, 'weekday')}
+            label={capitalizeText(formatWeekday(weekday, 'weekday'))}
             onPress={() => onChange(weekday)}
           />
         ))}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { type CalendarEntry, isOnDate } from '../../domain/calendar/calendarEntries'
-import { formatDate } from '../../domain/time/formatting'
+import { formatDate, formatStandaloneDate } from '../../domain/time/formatting'
 import { addMonths, getMonthStart, type LocalDate } from '../../domain/time/localTime'
 import { useToday } from '../hooks/useToday'
 import ButtonLink from '../kit/ButtonLink'
@@ -41,7 +41,7 @@ export default function ListMonthAgenda(props: Props): React.ReactElement {
   const otherDaySections: EntrySection[] = [
     {
       key: 'day',
-      title: formatDate(selectedDate, 'long'),
+      title: formatStandaloneDate(selectedDate, 'long'),
       action: <ButtonLink label={t('common.today')} onPress={() => onSelectDate(today)} />,
       data: dayEntries,
       emptyText: t('calendar.month.emptyDay'),

@@ -7,7 +7,7 @@ import { moveToDate } from '../../domain/calendar/eventTimes'
 import type { Booking } from '../../domain/calendar/locations'
 import { findNoMeetingDate } from '../../domain/calendar/noMeetingDates'
 import { listRepeatDates, type RepeatRule } from '../../domain/calendar/repeatRule'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import type { LocalDate } from '../../domain/time/localTime'
 import { selectNoMeetingDates } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
@@ -56,7 +56,7 @@ export default function ModalRepeatDates(props: Props): React.ReactElement {
         <RowItem
           detail={findWarning(startDate)}
           leading={<TileIcon icon={CalendarIcon} size={24} />}
-          title={formatDate(startDate, 'full')}
+          title={formatStandaloneDate(startDate, 'full')}
           trailing={<Tag label={t('calendar.repeat.firstEvent')} />}
         />
         {dates.map((date) => (
@@ -65,7 +65,7 @@ export default function ModalRepeatDates(props: Props): React.ReactElement {
             isChecked={checkedDates.includes(date)}
             key={date}
             onChange={() => setCheckedDates(toggleSelection(checkedDates, date))}
-            title={formatDate(date, 'full')}
+            title={formatStandaloneDate(date, 'full')}
           />
         ))}
       </View>

@@ -15,11 +15,11 @@ export function useConfirmEventDeletion(): (eventIds: string[]) => Promise<boole
     if (claimCount + rsvpCount === 0) {
       return true
     }
-    const countTexts = [
+    const [first, second] = [
       rsvpCount > 0 && t('responses.rsvpCount', { count: rsvpCount }),
       claimCount > 0 && t('responses.claimCount', { count: claimCount }),
-    ]
-    const responses = countTexts.filter(Boolean).join(t('responses.deleteEvent.separator'))
+    ].filter(Boolean)
+    const responses = second ? t('responses.deleteEvent.both', { first, second }) : first
     return confirm({
       cancelLabel: t('calendar.cancel.keep'),
       confirmLabel: t('common.delete'),

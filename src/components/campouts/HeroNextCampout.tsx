@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import { countDaysBetween } from '../../domain/time/localTime'
 import { useAppSelector } from '../../redux/hooks'
 import { selectEventHeadcount } from '../../redux/responses/responseSelectors'
@@ -34,7 +34,7 @@ export default function HeroNextCampout(props: Props): React.ReactElement {
       card={card}
       heading={<HeroTitle title={t('campouts.countdown', { count: dayCount })} />}
       illustration="campsite">
-      <HeroDetail icon={CalendarIcon} text={formatDate(entry.startDate, 'long')} />
+      <HeroDetail icon={CalendarIcon} text={formatStandaloneDate(entry.startDate, 'long')} />
       {attendeeCount > 0 && (
         <HeroDetail
           icon={Users}

@@ -2,7 +2,7 @@ import { FlatList, StyleSheet } from 'react-native'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { joinDetails } from '../../domain/text'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import { ENTRY_TYPE_STYLES } from '../calendar/eventTypeStyles'
 import RowItem from '../kit/RowItem'
 import TileIcon from '../kit/TileIcon'
@@ -27,7 +27,7 @@ export default function ModalEntryPicker(props: Props): React.ReactElement {
         data={entries}
         renderItem={({ item: entry }) => (
           <RowItem
-            detail={joinDetails(formatDate(entry.startDate, 'full'), entry.location)}
+            detail={joinDetails(formatStandaloneDate(entry.startDate, 'full'), entry.location)}
             leading={<TileIcon {...ENTRY_TYPE_STYLES[entry.type]} />}
             onPress={() => onClose(entry.id)}
             title={entry.title}

@@ -3,10 +3,10 @@ import { getMonthStart, type LocalDate } from '../../domain/time/localTime'
 
 /** "Jan 23", "Jan 23–24" or "Jan 31–Feb 1" */
 export function formatDateRange(firstDate: LocalDate, lastDate: LocalDate): string {
-  const firstText = formatDate(firstDate, 'monthDay')
   if (firstDate === lastDate) {
-    return firstText
+    return formatDate(firstDate, 'monthDay')
   }
-  const isSameMonth = getMonthStart(firstDate) === getMonthStart(lastDate)
-  return `${firstText}–${formatDate(lastDate, isSameMonth ? 'day' : 'monthDay')}`
+  return getMonthStart(firstDate) === getMonthStart(lastDate)
+    ? `${formatDate(firstDate, 'sameMonthRangeStart')}–${formatDate(lastDate, 'sameMonthRangeEnd')}`
+    : `${formatDate(firstDate, 'monthDay')}–${formatDate(lastDate, 'monthDay')}`
 }

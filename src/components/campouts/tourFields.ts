@@ -1,6 +1,6 @@
 import { resolveTrip, type Trip, type TripField } from '../../domain/campouts/trip'
 import { joinDetails } from '../../domain/text'
-import { type ClockFormat, formatDate } from '../../domain/time/formatting'
+import { type ClockFormat, formatStandaloneDate } from '../../domain/time/formatting'
 import { convertToLocal, type Timestamp } from '../../domain/time/localTime'
 import type { Campout } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
@@ -15,7 +15,7 @@ export function formatTrip(
 ): Record<TripField, string> {
   function formatTimestamp(timestamp: Timestamp): string {
     const { date, time } = convertToLocal(timestamp, timeZone)
-    return joinDetails(formatDate(date, 'full'), clock.formatTime(time))
+    return joinDetails(formatStandaloneDate(date, 'full'), clock.formatTime(time))
   }
 
   return { ...trip, depart: formatTimestamp(trip.depart), return: formatTimestamp(trip.return) }

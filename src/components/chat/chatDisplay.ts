@@ -4,6 +4,7 @@ import type { ChatUser, Contact, PendingAdmission, Role } from '../../generated/
 import { i18n } from '../../global/translations/i18n'
 import { formatDen } from '../dens/denDisplay'
 import type { FormatDens } from '../dens/useFormatDens'
+import { joinNames } from '../members/joinNames'
 import { formatPosition } from '../members/memberDisplay'
 
 export function formatUserName(user: ChatUser | null): string {
@@ -28,5 +29,5 @@ export function formatDenChannelName(den: DatedDen): string {
 }
 
 export function formatAdmissionNames({ memberNames }: PendingAdmission): string {
-  return memberNames.map((name) => name || i18n.t('chat.unnamedMember')).join(' & ')
+  return joinNames(memberNames.map((name) => name || i18n.t('chat.unnamedMember')))
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import {
   convertToLocal,
   countDaysBetween,
@@ -34,7 +34,7 @@ export function useFormatMessageTime(): MessageTimeFormat {
     if (countDaysBetween(date, today) === 1) {
       return t('chat.yesterday')
     }
-    return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'long' : 'full')
+    return formatStandaloneDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'long' : 'full')
   }
 
   function formatRecency(sentAt: Timestamp): string {
@@ -42,7 +42,10 @@ export function useFormatMessageTime(): MessageTimeFormat {
     if (date === today) {
       return formatTime(time)
     }
-    return formatDate(date, countDaysBetween(date, today) < WEEK_DAY_COUNT ? 'weekday' : 'monthDay')
+    return formatStandaloneDate(
+      date,
+      countDaysBetween(date, today) < WEEK_DAY_COUNT ? 'weekday' : 'monthDay',
+    )
   }
 
   return { formatRecency, formatSeparator }

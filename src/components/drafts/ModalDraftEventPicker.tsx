@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { joinDetails, matchesQuery } from '../../domain/text'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
 import { getEntryTone } from '../calendar/eventTypeStyles'
@@ -67,7 +67,7 @@ export default function ModalDraftEventPicker(props: Props): React.ReactElement 
           <RowItem
             detail={joinDetails(
               entry.isCanceled && t('calendar.canceled'),
-              formatDate(entry.startDate, 'longWeekday'),
+              formatStandaloneDate(entry.startDate, 'longWeekday'),
               entry.isAllDay ? t('calendar.allDay') : formatTime(entry.startTime),
               formatDens(entry.denIds, entry.startDate),
             )}

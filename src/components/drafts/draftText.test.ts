@@ -9,7 +9,8 @@ import {
 } from '../../domain/drafts/draftTemplates'
 import { MAX_DEN_LENGTH, MAX_MESSAGE_LENGTH, MAX_NAME_LENGTH } from '../../domain/limits'
 import { createClockFormat } from '../../domain/time/formatting'
-import { formatDraft } from './draftText'
+import { runInLanguage } from '../../global/translations/i18n'
+import { formatDraft, formatDraftVersions } from './draftText'
 import { buildEventValues } from './eventValues'
 import { formatWeekAgenda } from './weekText'
 
@@ -124,11 +125,12 @@ describe('"This week"', () => {
     openJobs: [{ openCount: 2 }, { openCount: 1 }],
   }
 
-  function formatAgenda(eventCount: number) {
+  function formatAgenda(eventCount: number, languageCount = 1) {
     const deadlines = Array(eventCount).fill({ date: '2027-01-20', source })
     return formatWeekAgenda(
       { deadlines, sources: Array(eventCount).fill(source) },
       createClockFormat(false),
+      languageCount,
     )
   }
 
@@ -140,19 +142,19 @@ describe('"This week"', () => {
     ])
   })
 
-  test('fits in one post however many events there are', () => {
+  test.each([[['en']], [['es']], [['en', 'es']]])('fits in one post in %j', (languages) => {
     const names = {
       denName: `Arrow of Light ${'x'.repeat(MAX_DEN_LENGTH)}`,
       senderName: 'x'.repeat(MAX_NAME_LENGTH),
     }
+    const versions = languages.map((language) => {
+      const agenda = runInLanguage(language, () => formatAgenda(500, languages.length))
+      return { language, values: { ...VALUES, ...names, agenda } }
+    })
 
-    const text = formatDraft(
-      'week',
-      { ...VALUES, ...names, agenda: formatAgenda(500) },
-      { isPost: true },
-    )
+    const text = formatDraftVersions('week', versions, { isPost: true })
 
     expect(text.length).toBeLessThanOrEqual(MAX_MESSAGE_LENGTH)
-    expect(text).toMatch(/and \d+ more in the calendar/)
+    expect(text).toMatch(/and \d+ more|y \d+ más/)
   })
 })

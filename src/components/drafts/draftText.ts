@@ -1,6 +1,11 @@
 import type { DraftKind, DraftValues } from '../../domain/drafts/draftTemplates'
-import { i18n } from '../../global/translations/i18n'
+import type { Language } from '../../generated/api'
+import { i18n, runInLanguage } from '../../global/translations/i18n'
 import { joinLines, joinParagraphs } from '../sharing/messageParts'
+
+const LANGUAGE_SEPARATOR = '\n\n———\n\n'
+
+export type DraftVersion = { language: Language; values: DraftValues }
 
 const PARAGRAPH_BUILDERS: Record<DraftKind, (values: DraftValues, isPost: boolean) => string[]> = {
   week: (values) => [
@@ -56,8 +61,21 @@ const PARAGRAPH_BUILDERS: Record<DraftKind, (values: DraftValues, isPost: boolea
   ],
 }
 
+/** Builds one message that has each of `versions` in turn. */
+export function formatDraftVersions(
+  kind: DraftKind,
+  versions: readonly DraftVersion[],
+  options: { isPost: boolean },
+): string {
+  return versions
+    .map(({ language, values }) =>
+      runInLanguage(language, () => formatDraft(kind, values, options)),
+    )
+    .join(LANGUAGE_SEPARATOR)
+}
+
 /**
- * Builds the message. A blank optional value omits its paragraph. A post omits the invite link,
+ * Builds one version. A blank optional value omits its paragraph. A post omits the invite link,
  * because parents' phones must not receive the invite code.
  */
 export function formatDraft(kind: DraftKind, values: DraftValues, { isPost = false } = {}): string {

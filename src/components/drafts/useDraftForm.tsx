@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal'
 import Replace from 'lucide-react-native/icons/replace'
 import { useMemo, useState } from 'react'
 import { useForm, type UseFormReturn } from 'react-hook-form'
@@ -11,11 +12,12 @@ import {
   type DraftValues,
   EVENT_FIELDS,
   WEEK_FIELDS,
-  type WeekValues,
 } from '../../domain/drafts/draftTemplates'
+import type { DocumentLanguages } from '../../domain/languages/languages'
 import { buildInviteLink } from '../../domain/packs/inviteCode'
 import { convertToLocal } from '../../domain/time/localTime'
 import { useServices } from '../../global/services/ServicesContext'
+import { runInLanguage } from '../../global/translations/i18n'
 import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
 import { selectDenDirectory } from '../../redux/dens/denSelectors'
 import {
@@ -23,13 +25,15 @@ import {
   selectOpenJobs,
   selectWeekSource,
 } from '../../redux/drafts/draftSelectors'
-import { useAppSelector, useAppStore, useShallowSelector } from '../../redux/hooks'
+import { useAppSelector, useAppStore } from '../../redux/hooks'
 import { selectActiveMembership, selectPackProfile } from '../../redux/packs/packSelectors'
 import { selectUser } from '../../redux/session/sessionSlice'
+import type { RootState } from '../../redux/types'
 import { formatDen } from '../dens/denDisplay'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useConfirm } from '../sheets/useConfirm'
 import { useShowSheet } from '../sheets/useShowSheet'
+import type { DraftVersion } from './draftText'
 import { buildEventValues } from './eventValues'
 import ModalDraftEventPicker, { type EntrySelection } from './ModalDraftEventPicker'
 import { formatWeekAgenda } from './weekText'
@@ -46,10 +50,12 @@ export type DraftForm = {
   form: UseFormReturn<DraftValues>
   hasEntries: boolean
   hasInvite: boolean
+  /** The form shows the first language. A field that the user edited is used in every language. */
+  listVersions: (formValues: DraftValues) => DraftVersion[]
 }
 
 /** A draft's form, filled in from the pack and its calendar. A field follows them until edited. */
-export function useDraftForm(kind: DraftKind): DraftForm {
+export function useDraftForm(kind: DraftKind, languages: DocumentLanguages): DraftForm {
   const { t } = useTranslation()
   const store = useAppStore()
   const clock = useClockFormat()
@@ -68,25 +74,46 @@ export function useDraftForm(kind: DraftKind): DraftForm {
   const isWeek = kind === 'week'
   const den = dens.find(({ id }) => isWeek && id === denId)
   const entry = candidates.find(({ id }) => !isWeek && id === entryId)
-  const eventValues = useShallowSelector((state) =>
-    buildEventValues(entry && selectDraftSource(state, entry), clock),
+  const packValues = {
+    highlight: '',
+    inviteLink: invite ? buildInviteLink(appLinkOrigin, invite.code) : '',
+    packNumber: profile.number,
+    senderName: user?.displayName ?? '',
+  }
+  const defaultVersions = useAppSelector(
+    (state) =>
+      languages.map((language) => ({
+        language,
+        values: runInLanguage(language, () => buildValues(state)),
+      })),
+    isDeepEqual,
   )
-  const weekValues = useShallowSelector((state): WeekValues => ({
-    agenda: isWeek ? formatWeekAgenda(selectWeekSource(state, den?.id, now), clock) : '',
-    denName: den ? formatDen(den) : '',
-  }))
   const form = useForm<DraftValues>({
     resetOptions: { keepDirty: true, keepDirtyValues: true },
-    values: {
-      ...eventValues,
-      ...weekValues,
-      highlight: '',
-      inviteLink: invite ? buildInviteLink(appLinkOrigin, invite.code) : '',
-      packNumber: profile.number,
-      senderName: user?.displayName ?? '',
-    },
+    values: defaultVersions[0]?.values,
   })
   const { dirtyFields } = form.formState
+
+  function buildValues(state: RootState): DraftValues {
+    return {
+      ...packValues,
+      ...buildEventValues(entry && selectDraftSource(state, entry), clock),
+      agenda: isWeek
+        ? formatWeekAgenda(selectWeekSource(state, den?.id, now), clock, languages.length)
+        : '',
+      denName: den ? formatDen(den) : '',
+    }
+  }
+
+  function listVersions(formValues: DraftValues): DraftVersion[] {
+    const edits = Object.entries(formValues).filter(
+      ([field]) => dirtyFields[field as keyof DraftValues],
+    )
+    return defaultVersions.map(({ language, values }) => ({
+      language,
+      values: { ...values, ...Object.fromEntries(edits) },
+    }))
+  }
 
   function findDefaultEntryId(): string | undefined {
     const ownEntries = filterEntries(entries, { denIds: ledDenIds, types: [] })
@@ -129,5 +156,6 @@ export function useDraftForm(kind: DraftKind): DraftForm {
     form,
     hasEntries: candidates.length > 0,
     hasInvite: Boolean(invite),
+    listVersions,
   }
 }

@@ -1,33 +1,34 @@
 import { sumBy } from '../../domain/collections'
 import { MAX_MESSAGE_LENGTH } from '../../domain/limits'
 import { joinDetails } from '../../domain/text'
-import { type ClockFormat, formatDate } from '../../domain/time/formatting'
+import { type ClockFormat, formatDate, formatStandaloneDate } from '../../domain/time/formatting'
 import { i18n } from '../../global/translations/i18n'
 import type { DraftSource, WeekSource } from '../../redux/drafts/draftSelectors'
 import { joinLines, joinParagraphs } from '../sharing/messageParts'
 import { formatEventName } from './eventValues'
 
-// The rest of a chat message is reserved for the greeting, the closing and the sender's name.
-const MAX_AGENDA_LENGTH = MAX_MESSAGE_LENGTH - 300
+// For the greeting, the closing and the sender's name.
+const RESERVED_LENGTH = 300
 const MAX_SECONDARY_LIST_LENGTH = 400
 
 /** Lists the events, deadlines and open spots, shortened so that the draft fits in one post. */
-export function formatWeekAgenda({ deadlines, sources }: WeekSource, clock: ClockFormat): string {
+export function formatWeekAgenda(
+  { deadlines, sources }: WeekSource,
+  clock: ClockFormat,
+  languageCount: number,
+): string {
+  const maxSecondaryLength = MAX_SECONDARY_LIST_LENGTH / languageCount
   const deadlineLines = deadlines.map(({ date, source }) =>
     i18n.t('drafts.text.week.deadline', { date: formatDate(date), name: formatEventName(source) }),
   )
   const secondaryLists = joinParagraphs(
-    fitList(i18n.t('drafts.text.week.deadlines'), deadlineLines, MAX_SECONDARY_LIST_LENGTH),
-    fitList(
-      i18n.t('drafts.text.week.jobs'),
-      sources.flatMap(formatOpenSpots),
-      MAX_SECONDARY_LIST_LENGTH,
-    ),
+    fitList(i18n.t('drafts.text.week.deadlines'), deadlineLines, maxSecondaryLength),
+    fitList(i18n.t('drafts.text.week.jobs'), sources.flatMap(formatOpenSpots), maxSecondaryLength),
   )
   const eventList = fitList(
     i18n.t('drafts.text.week.events'),
     sources.map((source) => formatEventLine(source, clock)),
-    MAX_AGENDA_LENGTH - secondaryLists.length,
+    MAX_MESSAGE_LENGTH / languageCount - RESERVED_LENGTH - secondaryLists.length,
   )
   return joinParagraphs(eventList || i18n.t('drafts.text.week.noEvents'), secondaryLists)
 }
@@ -35,8 +36,8 @@ export function formatWeekAgenda({ deadlines, sources }: WeekSource, clock: Cloc
 function formatEventLine(source: DraftSource, clock: ClockFormat): string {
   const { isAllDay, isCanceled, lastDate, location, startDate, startTime } = source.entry
   const start = isAllDay
-    ? formatDate(startDate)
-    : `${formatDate(startDate)}, ${clock.formatTime(startTime)}`
+    ? formatStandaloneDate(startDate)
+    : `${formatStandaloneDate(startDate)}, ${clock.formatTime(startTime)}`
   const date =
     lastDate === startDate
       ? start

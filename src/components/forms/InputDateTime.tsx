@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
 
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import { useServices } from '../../global/services/ServicesContext'
 import { useClockFormat } from '../hooks/useClockFormat'
 import Column from '../kit/Column'
@@ -47,7 +47,7 @@ export default function InputDateTime(props: Props): React.ReactElement {
           label={part.label}
           onPress={() => togglePicker(name)}
           preferredWidth={isDate ? DATE_FIELD_WIDTH : TIME_FIELD_WIDTH}
-          text={isDate ? formatDate(part.value, 'full') : formatTime(part.value)}
+          text={isDate ? formatStandaloneDate(part.value, 'full') : formatTime(part.value)}
         />
       )
     )

@@ -82,7 +82,7 @@ export default function ModalHousehold(props: Props): React.ReactElement {
             <Chip
               isSelected={language === values.language}
               key={language}
-              label={t(`households.languages.${language}`)}
+              label={t(`languages.names.${language}`)}
               onPress={() => updateValues({ language })}
             />
           ))}

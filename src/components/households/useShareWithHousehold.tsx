@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
+import { LANGUAGES } from '../../domain/languages/languages'
 import { buildInviteLink, formatInviteCode } from '../../domain/packs/inviteCode'
 import type { HouseholdProfile, Membership } from '../../generated/api'
-import { ENUM_VALUES } from '../../generated/responseEnums'
 import { useServices } from '../../global/services/ServicesContext'
+import { i18n, runInLanguage } from '../../global/translations/i18n'
 import ModalSharePreview from '../sharing/ModalSharePreview'
 import { useShowSheet } from '../sheets/useShowSheet'
 
@@ -21,10 +22,10 @@ export function useShareWithHousehold({ invite, pack }: Membership): ShareWithHo
       number: pack.number,
       pageUrl: profile.pageUrl,
     }
-    const versions = [...new Set([profile.language, ...ENUM_VALUES.Language])].map((language) => ({
+    const versions = [...new Set([profile.language, ...LANGUAGES])].map((language) => ({
       description: t('households.shareHint', { name: profile.name }),
-      label: t(`households.languages.${language}`),
-      text: t(`households.${kind}.messages.${language}`, values),
+      label: t(`languages.names.${language}`),
+      text: runInLanguage(language, () => i18n.t(`households.${kind}.message`, values)),
     }))
     showSheet((close) => (
       <ModalSharePreview

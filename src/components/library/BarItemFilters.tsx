@@ -12,6 +12,7 @@ import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 import Column from '../kit/Column'
 import Row from '../kit/Row'
+import { formatTag } from './formatTag'
 
 type Props = {
   /** Shown after the last chip. */
@@ -58,7 +59,7 @@ export default function BarItemFilters(props: Props): React.ReactElement {
           <Chip
             isSelected={tag === filter.tag}
             key={tag}
-            label={tag}
+            label={formatTag(tag)}
             onPress={() => updateFilter({ tag })}
           />
         ))}

@@ -12,6 +12,7 @@ import Row from '../kit/Row'
 import Tag from '../kit/Tag'
 import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
+import { formatTag } from './formatTag'
 import IconStar from './IconStar'
 import { formatAuthorName, getItemStyle } from './itemDisplay'
 
@@ -36,7 +37,7 @@ export default function CardListing(props: Props): React.ReactElement {
           {minutes !== null && <Tag label={t('common.minutes', { count: minutes })} />}
           {isOwn && <Tag label={t(`library.list.owners.${owner}.tag`)} tone="primary" />}
           {!isOwn && author && <Tag label={formatAuthorName(author)} tone="teal" />}
-          {author === null && tags[0] !== undefined && <Tag label={tags[0]} />}
+          {author === null && tags[0] !== undefined && <Tag label={formatTag(tags[0])} />}
           {rating && average ? (
             <Row
               aria-label={t('library.rating.summary', { average, count: rating.count })}

@@ -11,6 +11,7 @@ import CardStats, { type Stat } from '../kit/CardStats'
 import HeroTitle from '../layout/HeroTitle'
 import ScreenHero from '../layout/ScreenHero'
 import { formatPackNumber } from '../packs/formatPackName'
+import { formatTag } from './formatTag'
 import IconStar from './IconStar'
 import { formatAuthorName } from './itemDisplay'
 
@@ -59,7 +60,7 @@ export default function HeroLibraryItem(props: Props): React.ReactElement {
     <ScreenHero card={<CardStats stats={stats.filter((stat) => stat !== false)} />}>
       <HeroTitle title={title} />
       <AppText color="onHeaderMuted" numberOfLines={3} variant="detail">
-        {joinDetails(t(`library.kinds.${kind}`), ...tags, formatSource())}
+        {joinDetails(t(`library.kinds.${kind}`), ...tags.map(formatTag), formatSource())}
       </AppText>
     </ScreenHero>
   )

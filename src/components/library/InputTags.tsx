@@ -7,6 +7,7 @@ import FormField from '../forms/FormField'
 import { toggleSelection } from '../forms/toggleSelection'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
+import { formatTag } from './formatTag'
 
 type Props = { kind: ItemKind; onChange: (tags: string[]) => void; value: string[] }
 
@@ -23,7 +24,7 @@ export default function InputTags(props: Props): React.ReactElement {
           <Chip
             isSelected={value.includes(tag)}
             key={tag}
-            label={tag}
+            label={formatTag(tag)}
             onPress={() => onChange(toggleSelection(value, tag))}
             role="checkbox"
           />

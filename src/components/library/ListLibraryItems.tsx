@@ -11,10 +11,12 @@ import { refreshLibraryOverview } from '../../redux/library/libraryThunks'
 import { useRequest } from '../hooks/useRequest'
 import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import ButtonAction from '../kit/ButtonAction'
+import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
 import ListGap from '../kit/ListGap'
 import StateMessage from '../kit/StateMessage'
 import StateNoResults from '../kit/StateNoResults'
+import BannerEnglishOnly from '../languages/BannerEnglishOnly'
 import BarItemFilters from './BarItemFilters'
 import ButtonHiddenAuthors from './ButtonHiddenAuthors'
 import CardListing from './CardListing'
@@ -74,12 +76,15 @@ export default function ListLibraryItems(props: Props): React.ReactElement {
       ListEmptyComponent={pages.isLoading || pages.errorMessage ? undefined : emptyState}
       ListFooterComponent={<FooterListings pages={pages} />}
       ListHeaderComponent={
-        <BarItemFilters
-          action={<ButtonHiddenAuthors onUnhide={pages.reloadPages} />}
-          filter={filter}
-          kind={kind}
-          onChange={setChosenFilter}
-        />
+        <Column>
+          <BannerEnglishOnly content="library" />
+          <BarItemFilters
+            action={<ButtonHiddenAuthors onUnhide={pages.reloadPages} />}
+            filter={filter}
+            kind={kind}
+            onChange={setChosenFilter}
+          />
+        </Column>
       }
       contentContainerStyle={layoutStyles.screenContent}
       data={listings}

@@ -27,6 +27,7 @@ import Column from '../kit/Column'
 import RowCheckbox from '../kit/RowCheckbox'
 import ModalSheet from '../sheets/ModalSheet'
 import { useShowSheet } from '../sheets/useShowSheet'
+import { formatTag } from './formatTag'
 import { formatAuthorName } from './itemDisplay'
 import ModalItemForm from './ModalItemForm'
 import SectionItemContent from './SectionItemContent'
@@ -115,7 +116,7 @@ export default function ModalItemPreview(props: Props): React.ReactElement {
         <Column gap={2}>
           <AppText variant="title">{item.title}</AppText>
           <AppText color="textMuted" variant="detail">
-            {joinDetails(t(`library.kinds.${item.kind}`), ...item.tags, byline)}
+            {joinDetails(t(`library.kinds.${item.kind}`), ...item.tags.map(formatTag), byline)}
           </AppText>
         </Column>
         <SectionItemContent content={item} startsExpanded />

@@ -6,7 +6,7 @@ import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import type { MeetingDetails } from '../../domain/meetings/meetingDetails'
 import { calculateEndTime, calculateTotalMinutes } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { updateMeetingDetails } from '../../redux/meetings/meetingThunks'
 import { selectRecordsBy } from '../../redux/planning/planningSelectors'
@@ -81,7 +81,7 @@ export default function HeroMeeting(props: Props): React.ReactElement {
         <HeroDetail
           icon={CalendarIcon}
           text={joinDetails(
-            formatDate(meeting.date),
+            formatStandaloneDate(meeting.date),
             formatTime(meeting.startTime),
             event && (formatDens(event.denIds, meeting.date) || t('calendar.wholePack')),
             event?.location,

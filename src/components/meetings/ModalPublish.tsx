@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { joinDetails } from '../../domain/text'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import { selectEventChoices } from '../../redux/calendar/calendarSelectors'
 import { useAppDispatch, useShallowSelector } from '../../redux/hooks'
 import { publishMeeting } from '../../redux/meetings/publishThunks'
@@ -68,7 +68,7 @@ export default function ModalPublish(props: Props): React.ReactElement {
       <BannerNotice icon={Lock} message={t('meetings.publish.privacy')} tone="primary" />
       <Row gap={12}>
         <TileDate date={meeting.date} />
-        <TextPair detail={formatDate(meeting.date, 'long')} title={meeting.title} />
+        <TextPair detail={formatStandaloneDate(meeting.date, 'long')} title={meeting.title} />
       </Row>
       <PlanTimeline blocks={blocks} startTime={meeting.startTime} />
       <InputPlanEvent

@@ -6,6 +6,7 @@ import { useAppSelector } from '../../redux/hooks'
 import { selectLibraryItem } from '../../redux/library/librarySelectors'
 import Row from '../kit/Row'
 import Tag from '../kit/Tag'
+import { formatTag } from '../library/formatTag'
 import TagsRequirements from '../preparation/TagsRequirements'
 
 const MAX_ITEM_TAG_COUNT = 3
@@ -17,7 +18,8 @@ export default function RowBlockTags(props: Props): React.ReactElement | null {
   const { libraryItemId, requirements } = props.block
   const { t } = useTranslation()
   const item = useAppSelector((state) => libraryItemId && selectLibraryItem(state, libraryItemId))
-  const labels = item && isBlockKind(item.kind) ? item.tags.slice(0, MAX_ITEM_TAG_COUNT) : []
+  const labels =
+    item && isBlockKind(item.kind) ? item.tags.slice(0, MAX_ITEM_TAG_COUNT).map(formatTag) : []
   if (item && isBlockKind(item.kind) && item.prepMinutes) {
     labels.push(t('meetings.block.prepMinutes', { count: item.prepMinutes }))
   }

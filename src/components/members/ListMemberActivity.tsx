@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { groupBy } from '../../domain/collections'
 import { getListedRole } from '../../domain/members/memberList'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import { convertToLocal } from '../../domain/time/localTime'
 import type { Membership } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
@@ -30,7 +30,7 @@ export default function ListMemberActivity(props: Props): React.ReactElement {
   const groups = [...groupBy(entries, ({ date }) => date)].map(([date, data]) => ({
     data,
     key: date,
-    title: formatDate(date, 'full'),
+    title: formatStandaloneDate(date, 'full'),
   }))
   return (
     <ListGrouped

@@ -26,13 +26,16 @@ export default function RowUnreached(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const formatDens = useFormatDens()
   const isNarrowScreen = useIsNarrowScreen()
-  const { hasPhoneNumber, markTold, showMenu, startText } = useReachHousehold(row, content.text)
+  const { hasPhoneNumber, markTold, showMenu, startText } = useReachHousehold(
+    row,
+    content.formatText,
+  )
   const name = formatHousehold(row.household)
   const hasReplyText = row.replyStatus !== 'noReply' || (content.events.length > 0 && !profile)
   const detail = joinDetails(
     hasReplyText && t(`notices.replies.${row.replyStatus}`),
     profile ? t('households.notOnApp') : formatDens(listHouseholdDenIds(dens)),
-    profile?.language === 'es' && t('households.languages.es'),
+    profile?.language === 'es' && t('languages.names.es'),
     !hasPhoneNumber && t('notices.noNumber'),
   )
   const action = hasPhoneNumber ? 'text' : 'told'

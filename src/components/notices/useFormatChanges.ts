@@ -1,18 +1,18 @@
-import { useTranslation } from 'react-i18next'
-
 import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
 import { groupBy } from '../../domain/collections'
+import { i18n } from '../../global/translations/i18n'
 import { useFormatEventTimes } from '../calendar/useFormatEventTimes'
 import { joinLines, joinParagraphs } from '../sharing/messageParts'
 
 /** Returns a function that writes canceled or changed events as a message, with each reason once. */
 export function useFormatChanges(): (events: readonly CalendarEvent[]) => string {
-  const { t } = useTranslation()
   const formatEventTimes = useFormatEventTimes()
 
   function formatChange(event: CalendarEvent): string {
     const { canceledAt, location, title } = event
-    const headline = t(canceledAt ? 'calendar.cancel.headline' : 'notices.text.changed', { title })
+    const headline = i18n.t(canceledAt ? 'calendar.cancel.headline' : 'notices.text.changed', {
+      title,
+    })
     return joinLines(headline, formatEventTimes(event), !canceledAt && location)
   }
 

@@ -17,8 +17,8 @@ export type NoticeContent = {
   headline: string
   /** The reason, the new time and location, or the announcement. It may be empty. */
   excerpt: string
-  /** The whole message, for a text or the share sheet. */
-  text: string
+  /** Writes the whole message in the active language, for a text or the share sheet. */
+  formatText: () => string
   isUnsent: boolean
 }
 
@@ -46,7 +46,7 @@ export function useNoticeContent(subject: NoticeSubject): NoticeContent | undefi
   if (message) {
     const headline = t('notices.headlines.announcement', { name: formatUserName(message.sender) })
     const excerpt = t('notices.quote', { text: message.body.replace(/\s+/g, ' ') })
-    return { events, excerpt, headline, isUnsent, text: message.body }
+    return { events, excerpt, headline, isUnsent, formatText: () => message.body }
   }
   const [firstEvent] = events
   if (!firstEvent) {
@@ -58,6 +58,6 @@ export function useNoticeContent(subject: NoticeSubject): NoticeContent | undefi
     excerpt: new Set(events.map(formatExcerpt)).size === 1 ? formatExcerpt(firstEvent) : '',
     headline: t(`notices.headlines.${kind}`, { count: events.length, title: firstEvent.title }),
     isUnsent,
-    text: formatChanges(events),
+    formatText: () => formatChanges(events),
   }
 }

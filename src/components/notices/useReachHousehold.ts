@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next'
 
 import { buildPhoneUrl } from '../../domain/members/phoneNumber'
 import type { HouseholdReach } from '../../domain/notices/reach'
+import { i18n, runInLanguage } from '../../global/translations/i18n'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectActiveMembers } from '../../redux/members/memberSelectors'
 import { setHouseholdTold } from '../../redux/notices/noticeThunks'
 import { selectPackProfile } from '../../redux/packs/packSelectors'
-import { formatHousehold } from '../responses/rsvpDisplay'
+import { selectLanguage } from '../../redux/settings/settingsSlice'
 import { useOpenUrl } from '../hooks/useOpenUrl'
+import { formatHousehold } from '../responses/rsvpDisplay'
 import { useConfirm } from '../sheets/useConfirm'
 import { useShowActions } from '../sheets/useShowActions'
 import { buildTextUrl } from './buildTextUrl'
@@ -25,7 +27,7 @@ type ReachHousehold = {
   startText: () => void
 }
 
-export function useReachHousehold(row: HouseholdReach, text: string): ReachHousehold {
+export function useReachHousehold(row: HouseholdReach, formatText: () => string): ReachHousehold {
   const { household } = row
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
@@ -39,7 +41,7 @@ export function useReachHousehold(row: HouseholdReach, text: string): ReachHouse
   const contacts = (household.profile ? [household.profile] : adults).filter(
     ({ phoneNumber }) => phoneNumber !== '',
   )
-  const body = t('notices.text.fromPack', { packNumber: pack.number, text })
+  const appLanguage = useAppSelector(selectLanguage)
 
   function markTold(): void {
     dispatch(setHouseholdTold(row, true))
@@ -61,6 +63,9 @@ export function useReachHousehold(row: HouseholdReach, text: string): ReachHouse
   }
 
   function textContact(contact: Contact): void {
+    const body = runInLanguage(household.profile?.language ?? appLanguage, () =>
+      i18n.t('notices.text.fromPack', { packNumber: pack.number, text: formatText() }),
+    )
     openContactUrl(contact, buildTextUrl(contact.phoneNumber, body))
   }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { listDefaultIds } from '../../domain/packYear/proposals'
 import type { CopyProposal } from '../../domain/packYear/yearCopy'
 import { joinDetails } from '../../domain/text'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import { useFormatDens } from '../dens/useFormatDens'
 import type { SelectionItem } from './ModalSelection'
 import RowSelection from './RowSelection'
@@ -27,7 +27,7 @@ export default function RowCopyEvents(props: Props): React.ReactElement {
 
   function buildItem(proposal: CopyProposal): SelectionItem {
     const { denIds, times } = proposal.draft
-    const date = formatDate(times.startDate, 'full')
+    const date = formatStandaloneDate(times.startDate, 'full')
     const detail = joinDetails(date, formatDens(denIds, times.startDate), findWarning(proposal))
     return { detail, id: proposal.id, title: proposal.draft.title }
   }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { EventProposal } from '../../domain/packYear/proposals'
 import { joinDetails } from '../../domain/text'
-import { formatDate } from '../../domain/time/formatting'
+import { formatDate, formatStandaloneDate } from '../../domain/time/formatting'
 import type { LocalDate } from '../../domain/time/localTime'
 import { useServices } from '../../global/services/ServicesContext'
 import { useClockFormat } from '../hooks/useClockFormat'
@@ -30,7 +30,7 @@ export default function RowStarterEvent(props: Props): React.ReactElement {
   const findWarning = useFindProposalWarning()
   const dateLabel = t('packYear.starter.dateLabel', { title })
   const detail = joinDetails(
-    `${formatDate(times.startDate, 'weekday')} ${formatTime(times.startTime)}`,
+    `${formatStandaloneDate(times.startDate, 'weekday')} ${formatTime(times.startTime)}`,
     times.endDate !== times.startDate && t('packYear.starter.overnight'),
     findWarning(proposal),
   )

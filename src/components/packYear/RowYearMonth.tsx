@@ -4,7 +4,7 @@ import { PixelRatio, StyleSheet } from 'react-native'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import type { YearMonth } from '../../domain/packYear/yearMonths'
-import { formatDate } from '../../domain/time/formatting'
+import { formatDate, formatStandaloneDate } from '../../domain/time/formatting'
 import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { ENTRY_TYPE_STYLES, getEntryTone } from '../calendar/eventTypeStyles'
 import AppText from '../kit/AppText'
@@ -27,9 +27,9 @@ export default function RowYearMonth(props: Props): React.ReactElement {
   function formatEvent(event: CalendarEntry): string {
     const { isCanceled, startDate } = event
     const day = formatDate(startDate, 'day')
-    const monthPrefix = `${formatDate(startDate, 'month')} `
-    const hasMonthPrefix = event.type === 'pack_night' && event.title.startsWith(monthPrefix)
-    const title = hasMonthPrefix ? event.title.slice(monthPrefix.length) : event.title
+    const monthText = t('calendar.month.inTitle', { month: formatDate(startDate, 'month') })
+    const monthPattern = new RegExp(`^${monthText} | ${monthText}$`)
+    const title = event.type === 'pack_night' ? event.title.replace(monthPattern, '') : event.title
     return t(isCanceled ? 'packYear.view.canceledEvent' : 'packYear.view.event', { day, title })
   }
 
@@ -38,7 +38,7 @@ export default function RowYearMonth(props: Props): React.ReactElement {
       <AppText
         style={[styles.month, { width: MONTH_WIDTH * PixelRatio.getFontScale() }]}
         variant="itemTitle">
-        {formatDate(monthStart, 'shortMonth')}
+        {formatStandaloneDate(monthStart, 'shortMonth')}
       </AppText>
       <Row flexWrap gap={4} style={layoutStyles.grow}>
         {packEvents.slice(0, MAX_TAG_COUNT).map((event) => (

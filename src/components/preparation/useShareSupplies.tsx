@@ -5,7 +5,7 @@ import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { listSupplySources } from '../../domain/preparation/checklist'
 import { mergeSupplies } from '../../domain/preparation/supplies'
 import { joinDetails } from '../../domain/text'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import { useAppStore } from '../../redux/hooks'
 import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
 import {
@@ -30,7 +30,7 @@ export function useShareSupplies(): (meeting: ResolvedMeeting) => void {
     )
     const headingLines = [
       t('preparation.share.heading', { count: scoutCount }),
-      ...meetings.map(({ date, title }) => joinDetails(formatDate(date), title)),
+      ...meetings.map(({ date, title }) => joinDetails(formatStandaloneDate(date), title)),
     ]
     const supplyLines = mergeSupplies(sources).map((supply) => formatSupply(supply, scoutCount))
     return {

@@ -10,7 +10,7 @@ import {
 } from '../../domain/printing/layout'
 import { formatScoutName } from '../../domain/scouts/names'
 import { joinDetails } from '../../domain/text'
-import { type ClockFormat, formatDate } from '../../domain/time/formatting'
+import { type ClockFormat, formatStandaloneDate } from '../../domain/time/formatting'
 import type { ClockTime } from '../../domain/time/localTime'
 import { i18n } from '../../global/translations/i18n'
 import { formatDen } from '../dens/denDisplay'
@@ -60,7 +60,11 @@ export function createLeaderAgendaDocument(source: LeaderSource, packName: strin
 function renderMeetingHeader({ blocks, clock, meeting }: FamilySource, overline: string): Html {
   const { date, startTime, title } = meeting
   const times = clock.formatTimeRange(startTime, calculateEndTime(startTime, blocks))
-  return renderHeader({ overline, subtitle: joinDetails(formatDate(date, 'full'), times), title })
+  return renderHeader({
+    overline,
+    subtitle: joinDetails(formatStandaloneDate(date, 'full'), times),
+    title,
+  })
 }
 
 function renderBlockRow(block: BlockRow, clock: ClockFormat, presenter = ''): Html {

@@ -71,12 +71,24 @@ test('the agenda escapes markup in every field', () => {
   expect(markup).not.toContain(MARKUP)
 })
 
+const POSTER_SOURCE = {
+  appLinkOrigin: 'https://denlight.example',
+  inviteCode: 'K7MX4QPA',
+  pack: { name: MARKUP, number: MARKUP },
+}
+
+test('a poster in both languages has both sets of steps and one QR code', () => {
+  const { markup } = createPosterDocument(POSTER_SOURCE, ['en', 'es'])
+
+  expect(markup.match(/<svg|Join a pack|Unirse a un pack/g)).toEqual([
+    '<svg',
+    'Join a pack',
+    'Unirse a un pack',
+  ])
+})
+
 test('the poster escapes markup in every field', () => {
-  const { markup } = createPosterDocument({
-    appLinkOrigin: 'https://denlight.example',
-    inviteCode: 'K7MX4QPA',
-    pack: { name: MARKUP, number: MARKUP },
-  })
+  const { markup } = createPosterDocument(POSTER_SOURCE, ['en', 'es'])
 
   expect(markup).toContain(ESCAPED_MARKUP)
   expect(markup).not.toContain(MARKUP)

@@ -1,9 +1,10 @@
+import type { DocumentLanguages } from '../../domain/languages/languages'
 import { buildInviteLink, formatInviteCode } from '../../domain/packs/inviteCode'
-import { html } from '../../domain/printing/html'
+import { type Html, html } from '../../domain/printing/html'
 import { createDocument, type PrintDocument } from '../../domain/printing/layout'
 import { renderQrCode } from '../../domain/printing/qrCode'
 import type { Pack } from '../../generated/api'
-import { i18n } from '../../global/translations/i18n'
+import { i18n, runInLanguage } from '../../global/translations/i18n'
 import { formatPackNumber } from '../packs/formatPackName'
 
 type PosterSource = {
@@ -12,24 +13,43 @@ type PosterSource = {
   pack: Pick<Pack, 'name' | 'number'>
 }
 
-export function createPosterDocument(source: PosterSource): PrintDocument {
+/** All of `languages` share one page and one QR code. */
+export function createPosterDocument(
+  source: PosterSource,
+  languages: DocumentLanguages,
+): PrintDocument {
   const { appLinkOrigin, inviteCode, pack } = source
   const link = buildInviteLink(appLinkOrigin, inviteCode)
-  const title = i18n.t('printing.poster.heading', { pack: formatPackNumber(pack) })
-  const body = html`<div class="poster">
+
+  function formatHeading(): string {
+    return i18n.t('printing.poster.heading', { pack: formatPackNumber(pack) })
+  }
+
+  function mapLanguages<Result>(format: () => Result): Result[] {
+    return languages.map((language) => runInLanguage(language, format))
+  }
+
+  const codeLabel = mapLanguages(() => i18n.t('packs.invite.code')).join(' · ')
+  const body = html`<div class="poster ${languages.length > 1 && 'bilingual'}">
     <p class="overline">${pack.name}</p>
-    <h1>${title}</h1>
-    <p>${i18n.t('printing.poster.message')}</p>
+    ${mapLanguages(() => html`<h1>${formatHeading()}</h1>`)}
+    ${mapLanguages(() => html`<p>${i18n.t('printing.poster.message')}</p>`)}
     ${renderQrCode(link, i18n.t('packs.invite.qrCode'))}
-    <p class="overline"><small>${i18n.t('packs.invite.code')}</small></p>
+    <p class="overline"><small>${codeLabel}</small></p>
     <p class="code">${formatInviteCode(inviteCode)}</p>
-    <ol>
-      <li>${i18n.t('printing.poster.scanStep')}</li>
-      <li>${i18n.t('printing.poster.installStep')}</li>
-      <li>${i18n.t('printing.poster.joinStep')}</li>
-    </ol>
+    <div class="poster-steps">${mapLanguages(renderSteps)}</div>
     <p><small>${link}</small></p>
-    <p><small>${i18n.t('printing.poster.adultsOnly')}</small></p>
+    ${mapLanguages(() => html`<p><small>${i18n.t('printing.poster.adultsOnly')}</small></p>`)}
   </div>`
-  return createDocument({ body, fileName: 'join-poster', title })
+  return runInLanguage(languages[0], () =>
+    createDocument({ body, fileName: 'join-poster', title: formatHeading() }),
+  )
+}
+
+function renderSteps(): Html {
+  return html`<ol>
+    <li>${i18n.t('printing.poster.scanStep')}</li>
+    <li>${i18n.t('printing.poster.installStep')}</li>
+    <li>${i18n.t('printing.poster.joinStep')}</li>
+  </ol>`
 }

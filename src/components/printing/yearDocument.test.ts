@@ -14,8 +14,8 @@ const EVENTS = [
   buildEventOn('2026-10-10', { canceledAt: '2026-10-01T00:00:00.000Z', title: 'Hayride' }),
 ]
 
-function renderYear(values: Partial<YearSource> = {}, events = EVENTS) {
-  return createYearDocument({
+function renderYear(values: Partial<YearSource> = {}, events = EVENTS, languages = ['en']) {
+  const source = {
     clock: createClockFormat(false),
     den: undefined,
     directory: buildDirectory([WOLF, BEAR]),
@@ -26,7 +26,8 @@ function renderYear(values: Partial<YearSource> = {}, events = EVENTS) {
     today: DEN_DATE,
     year: 2026,
     ...values,
-  }).markup
+  }
+  return createYearDocument(source, languages).markup
 }
 
 function listTitles(markup: string) {
@@ -39,6 +40,12 @@ test("the pack's calendar omits den meetings, canceled events and other years", 
 
 test("a den's calendar has its own events and the whole pack's", () => {
   expect(listTitles(renderYear({ den: WOLF }))).toEqual(['Join Night', 'Knots'])
+})
+
+test('both languages get a page, each with its own month names', () => {
+  const markup = renderYear({}, EVENTS, ['en', 'es'])
+
+  expect(markup.match(/(?<=<h2>)Sep.*?(?=<)/g)).toEqual(['September 2026', 'Septiembre de 2026'])
 })
 
 test('a month that does not fit states how many events it omits', () => {

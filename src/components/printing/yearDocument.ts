@@ -2,6 +2,7 @@ import { type CalendarEntry, filterEntries } from '../../domain/calendar/calenda
 import { groupBy, sortBy } from '../../domain/collections'
 import type { DatedDen, DenDirectory } from '../../domain/dens/denDirectory'
 import { formatProgramYear, getProgramYear } from '../../domain/dens/programYear'
+import type { DocumentLanguages } from '../../domain/languages/languages'
 import { formatInviteCode } from '../../domain/packs/inviteCode'
 import { isPackEvent, listYearEvents } from '../../domain/packYear/yearMonths'
 import { fitOnOnePage, type FittedGroup } from '../../domain/printing/fitOnOnePage'
@@ -9,10 +10,10 @@ import { type Html, html } from '../../domain/printing/html'
 import { createDocument, type PrintDocument, renderHeader } from '../../domain/printing/layout'
 import { renderQrCode } from '../../domain/printing/qrCode'
 import { joinDetails } from '../../domain/text'
-import { type ClockFormat, formatDate } from '../../domain/time/formatting'
+import { type ClockFormat, formatDate, formatStandaloneDate } from '../../domain/time/formatting'
 import { getMonthStart, type LocalDate } from '../../domain/time/localTime'
 import type { NoMeetingDate } from '../../generated/api'
-import { i18n } from '../../global/translations/i18n'
+import { i18n, runInLanguage } from '../../global/translations/i18n'
 import { formatDen, formatDenIds } from '../dens/denDisplay'
 
 export type YearSource = {
@@ -30,12 +31,32 @@ export type YearSource = {
 
 type Line = { content: Html; startDate: LocalDate }
 
-export function createYearDocument(source: YearSource): PrintDocument {
-  const { den, invite, packName, today } = source
+/** Each of `languages` gets its own page. */
+export function createYearDocument(
+  source: YearSource,
+  languages: DocumentLanguages,
+): PrintDocument {
+  const pages = languages.map((language) => {
+    const content = runInLanguage(language, () => renderYear(source))
+    return html`<div class="year" lang="${language}">${content}</div>`
+  })
+  const fileName = `calendar-${source.year}`
+  return runInLanguage(languages[0], () =>
+    createDocument({ body: html`${pages}`, fileName, title: formatTitle(source) }),
+  )
+}
+
+function formatTitle(source: YearSource): string {
   const year = formatProgramYear(source.year)
-  const title = den
-    ? i18n.t('packYear.print.denTitle', { den: formatDen(den), year })
+  return source.den
+    ? i18n.t('packYear.print.denTitle', { den: formatDen(source.den), year })
     : i18n.t('packYear.print.packTitle', { year })
+}
+
+function renderYear(source: YearSource): Html {
+  const { invite, packName, today } = source
+  const year = formatProgramYear(source.year)
+  const title = formatTitle(source)
   const subtitle = i18n.t('packYear.print.subtitle', { date: formatDate(today, 'monthDayYear') })
   const lines = sortBy(
     [...listEventLines(source), ...listNoMeetingLines(source)],
@@ -44,7 +65,7 @@ export function createYearDocument(source: YearSource): PrintDocument {
   const { columns, fontSize, lineHeight } = fitOnOnePage(
     groupBy(lines, ({ startDate }) => getMonthStart(startDate)),
   )
-  const body = html`<div class="year-header">
+  return html`<div class="year-header">
       ${renderHeader({ overline: packName, subtitle, title })}
       ${
         invite &&
@@ -58,15 +79,16 @@ export function createYearDocument(source: YearSource): PrintDocument {
       ${columns.map((months) => html`<div>${months.map(renderMonth)}</div>`)}
     </div>
     ${lines.length === 0 && html`<p class="paragraph">${i18n.t('packYear.view.emptyTitle', { year })}</p>`}`
-  return createDocument({ body, fileName: `calendar-${source.year}`, title })
 }
 
 function renderMonth({ hiddenCount, key, lines }: FittedGroup<LocalDate, Line>): Html {
   const rows = lines.map(
     ({ content, startDate }) =>
-      html`<p><span class="year-date">${formatDate(startDate, 'weekdayDay')}</span>${content}</p>`,
+      html`<p>
+        <span class="year-date">${formatStandaloneDate(startDate, 'weekdayDay')}</span>${content}
+      </p>`,
   )
-  return html`<h2>${formatDate(key, 'monthYear')}</h2>
+  return html`<h2>${formatStandaloneDate(key, 'monthYear')}</h2>
     ${rows}
     ${hiddenCount > 0 && html`<p><i>${i18n.t('packYear.moreCount', { count: hiddenCount })}</i></p>`}`
 }

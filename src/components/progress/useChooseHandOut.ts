@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import type { ScoutAdventure } from '../../domain/progress/scoutProgress'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import { selectAwardMeetings } from '../../redux/awards/awardTargets'
 import type { AwardTarget } from '../../redux/awards/earnedAwardThunks'
 import { useAppStore } from '../../redux/hooks'
@@ -42,7 +42,7 @@ export function useChooseHandOut(): (request: Request) => void {
         tone: 'success',
       },
       ...meetings.map((meeting) => ({
-        detail: formatDate(meeting.date),
+        detail: formatStandaloneDate(meeting.date),
         icon: CalendarIcon,
         label: meeting.title,
         onPress: () => onChoose({ isGiven: false, meeting }),

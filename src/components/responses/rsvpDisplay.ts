@@ -4,6 +4,7 @@ import { type Party, PARTY_FIELDS } from '../../domain/responses/rsvp'
 import { normalizeText } from '../../domain/text'
 import type { RespondingHousehold } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
+import { joinNames } from '../members/joinNames'
 
 /** "1 adult, 2 scouts". Counts of zero are left out. */
 export function formatParty(party: Party): string {
@@ -14,7 +15,7 @@ export function formatParty(party: Party): string {
 
 /** "Chris & Ada Okafor", or the name that a leader gave to a family without the app. */
 export function formatHousehold({ memberNames, profile }: RespondingHousehold): string {
-  return profile?.name ?? omitRepeatedLastName(memberNames).join(' & ')
+  return profile?.name ?? joinNames(omitRepeatedLastName(memberNames))
 }
 
 export function sortByHouseholdName<Row extends { household: RespondingHousehold }>(

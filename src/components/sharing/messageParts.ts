@@ -4,7 +4,7 @@ import { calculateEndTime } from '../../domain/meetings/schedule'
 import { formatScoutName } from '../../domain/scouts/names'
 import type { RosterScout } from '../../domain/scouts/roster'
 import { joinDetails } from '../../domain/text'
-import { type ClockFormat, formatDate } from '../../domain/time/formatting'
+import { type ClockFormat, formatStandaloneDate } from '../../domain/time/formatting'
 import type { AwardItem, Block } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { formatDen } from '../dens/denDisplay'
@@ -36,7 +36,7 @@ export function joinParagraphs(...paragraphs: (string | false)[]): string {
 export function formatHeading({ blocks, clock, meeting }: FamilySource): string {
   const { date, startTime, title } = meeting
   const times = clock.formatTimeRange(startTime, calculateEndTime(startTime, blocks))
-  return joinLines(title, joinDetails(formatDate(date, 'long'), times))
+  return joinLines(title, joinDetails(formatStandaloneDate(date, 'long'), times))
 }
 
 /** Returns '' if the meeting has no notes. */

@@ -6,7 +6,7 @@ import {
   listBlocksThatRan,
 } from '../../domain/live/summary'
 import { joinDetails } from '../../domain/text'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import type { Block, MeetingRun, RunBlock } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { formatPace, formatRunTimes } from '../live/runDisplay'
@@ -25,7 +25,7 @@ export function formatFamilySummary({ blocks, meeting }: FamilySource, run?: Mee
     ({ title }) => `• ${title}`,
   )
   return joinParagraphs(
-    joinLines(meeting.title, formatDate(meeting.date, 'long')),
+    joinLines(meeting.title, formatStandaloneDate(meeting.date, 'long')),
     lines.length > 0 && joinLines(i18n.t('sharing.text.recap'), ...lines),
     i18n.t('sharing.text.thanks'),
   )
@@ -45,7 +45,10 @@ export function formatLeaderSummary(
   return joinParagraphs(
     joinLines(
       meeting.title,
-      joinDetails(formatDate(meeting.date, 'long'), run && formatRunTimes(run, clock, timeZone)),
+      joinDetails(
+        formatStandaloneDate(meeting.date, 'long'),
+        run && formatRunTimes(run, clock, timeZone),
+      ),
       run !== undefined && formatPace(run),
     ),
     joinLines(...blockLines),

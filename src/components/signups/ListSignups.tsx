@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { isSheetOpen, type ResolvedSheet } from '../../domain/responses/sheets'
 import { joinDetails } from '../../domain/text'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import { useLocalNow } from '../calendar/useLocalNow'
 import ListGrouped from '../kit/ListGrouped'
 import PullToRefresh from '../kit/PullToRefresh'
@@ -29,7 +29,7 @@ export default function ListSignups<Sheet extends ResolvedSheet>(
     const { id, startDate, title } = event
     const data = (sheetsByEventId.get(id) ?? []).filter((sheet) => isSheetOpen(sheet, event, now))
     return data.length > 0
-      ? { data, key: id, title: joinDetails(formatDate(startDate), title) }
+      ? { data, key: id, title: joinDetails(formatStandaloneDate(startDate), title) }
       : []
   })
   const emptyState = (

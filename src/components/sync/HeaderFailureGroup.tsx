@@ -1,12 +1,12 @@
-import { selectOwnerTimeZone } from '../../redux/packs/packSelectors'
-import { useAppSelector } from '../../redux/hooks'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import type { FailureParent } from '../../domain/sync/failedChange'
 import type { FailureGroup } from '../../domain/sync/failures'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import { convertToLocal, type LocalDate } from '../../domain/time/localTime'
+import { useAppSelector } from '../../redux/hooks'
+import { selectOwnerTimeZone } from '../../redux/packs/packSelectors'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import RowBulkChoices from './RowBulkChoices'
@@ -26,7 +26,7 @@ export default function HeaderFailureGroup(props: Props): React.ReactElement {
       </AppText>
       {date && (
         <AppText color="textMuted" variant="detail">
-          {formatDate(date, 'full')}
+          {formatStandaloneDate(date, 'full')}
         </AppText>
       )}
       {failures.length > 1 && <RowBulkChoices failures={failures} />}

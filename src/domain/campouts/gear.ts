@@ -3,17 +3,18 @@ import { v4 as createUuid } from 'uuid'
 import starterLists from '../../../content/gearLists.json'
 import type { GearItem } from '../../generated/api'
 import { groupBy, sortBy } from '../collections'
+import { getActiveLanguage } from '../languages/activeLanguage'
 import { normalizeText } from '../text'
 
 export type GearDraft = Pick<GearItem, 'assignee' | 'name'>
 export type GearProgress = { packedCount: number; totalCount: number; unassignedCount: number }
-export type StarterListId = keyof typeof starterLists
+export type StarterListId = keyof typeof starterLists.en
 
 /** `assignee` is '' for unassigned gear. `key` is equal for all capitalizations of a name. */
 export type GearGroup = { assignee: string; items: GearItem[]; key: string }
 
 export function listStarterGear(listId: StarterListId): GearDraft[] {
-  return starterLists[listId].map((name) => ({ assignee: '', name }))
+  return starterLists[getActiveLanguage()][listId].map((name) => ({ assignee: '', name }))
 }
 
 export function trimGearDraft({ assignee, name }: GearDraft): GearDraft {

@@ -1,4 +1,5 @@
 import starterLists from '../../../content/packingLists.json'
+import { getActiveLanguage } from '../languages/activeLanguage'
 import { MAX_PACKING_ITEM_COUNT, MAX_TITLE_LENGTH } from '../limits'
 import { normalizeText } from '../text'
 
@@ -19,7 +20,9 @@ export function parsePackingList(text: string): string[] {
 
 /** Appends the starter items that `text` lacks. */
 export function addStarterItems(text: string, listId: (typeof STARTER_LIST_IDS)[number]): string {
-  return parsePackingList([text, ...starterLists[listId]].join('\n')).join('\n')
+  return parsePackingList([text, ...starterLists[getActiveLanguage()][listId]].join('\n')).join(
+    '\n',
+  )
 }
 
 export function findPackingListError(

@@ -1,11 +1,14 @@
 import type { Language } from '../../generated/api'
 
-export const LANGUAGES: readonly Language[] = ['en', 'es']
+export const LANGUAGES = ['en', 'es'] as const satisfies Language[]
 
 /** The region selects US number formats, such as 10,000. */
 export const LOCALES = { en: 'en-US', es: 'es-US' } as const satisfies Record<Language, string>
 
 export type LanguagePreference = Language | 'system'
+
+/** The languages in which a message or a print-out is written, in order. */
+export type DocumentLanguages = readonly [Language, ...Language[]]
 
 /** Returns the first supported language among a phone's `languageTags`, or else English. */
 export function findSupportedLanguage(languageTags: readonly string[]): Language {

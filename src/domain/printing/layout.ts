@@ -1,3 +1,4 @@
+import { getActiveLanguage } from '../languages/activeLanguage'
 import { type Html, html } from './html'
 import { splitIntoChunks } from './splitIntoChunks'
 import { PREVIEW_WIDTH, STYLESHEET } from './stylesheet'
@@ -15,7 +16,7 @@ export function createDocument(content: {
 }): PrintDocument {
   const { body, fileName, title } = content
   const { markup } = html`<!doctype html>
-    <html lang="en">
+    <html lang="${getActiveLanguage()}">
       <head>
         <meta charset="utf-8" />
         <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}" />

@@ -73,7 +73,14 @@ small { color: #333; font-size: 9pt }
 .poster svg { height: 270pt; width: 270pt }
 .poster ol { line-height: 1.6; margin: 14pt 0; padding-left: 22pt; text-align: left }
 .poster small { font-size: 11pt }
+.poster-steps { display: flex; gap: 16pt }
+.bilingual { font-size: 13pt }
+.bilingual h1 { font-size: 32pt; margin: 0 0 4pt }
+.bilingual svg { height: 230pt; width: 230pt }
+.bilingual ol { flex: 1; line-height: 1.35 }
 .code { font: bold 38pt/1.2 Menlo, monospace; letter-spacing: 0.08em }
+.year + .year { break-before: page }
+@media screen { .year + .year { border-top: 1pt dashed; margin-top: ${PAGE.margin}pt; padding-top: ${PAGE.margin}pt } }
 .year-header { align-items: center; display: flex; gap: 12pt; justify-content: space-between }
 .year-header header { min-width: 0 }
 .year-header header *, .year-columns p { overflow: hidden; text-overflow: ellipsis; white-space: nowrap }

@@ -14,6 +14,7 @@ import type { Notification } from '../../generated/api'
 import type { NotificationPermission } from '../../global/services/Services'
 import { socketEventReceived } from '../appActions'
 import { signIn, signOut } from '../session/sessionThunks'
+import { languagePreferenceChanged } from '../settings/settingsSlice'
 import { setForeground } from '../store'
 import {
   allNotificationsRead,
@@ -245,4 +246,21 @@ test('permission is requested after creating a pack', async () => {
   await openLeaderStore(createTestServices({ notificationPermission }))
 
   await waitFor(() => expect(notificationPermission.requestPermission).toHaveBeenCalledTimes(1))
+})
+
+test('a language change rewrites the scheduled reminders', async () => {
+  const { store, tray } = await openParentPhone()
+
+  store.dispatch(languagePreferenceChanged('es'))
+
+  await waitFor(() => expect(tray.reminders[0]!.body).toMatch(/^Programado para mañana/))
+})
+
+test("a headless fetch writes reminders in the phone's current language", async () => {
+  const { services, store, tray } = await openParentPhone()
+  await store.dispatch(setForeground(false))
+
+  await runHeadlessFetch({ ...services, locale: { ...services.locale, getLanguage: () => 'es' } })
+
+  expect(tray.reminders[0]!.body).toMatch(/^Programado para mañana/)
 })

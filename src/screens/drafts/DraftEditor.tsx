@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 
 import BarMessageActions from '../../components/drafts/BarMessageActions'
 import BarPostAction from '../../components/drafts/BarPostAction'
-import { formatDraft } from '../../components/drafts/draftText'
+import { formatDraftVersions } from '../../components/drafts/draftText'
 import FormDraft from '../../components/drafts/FormDraft'
 import FormDraftMessage from '../../components/drafts/FormDraftMessage'
 import InputDestination from '../../components/drafts/InputDestination'
@@ -18,6 +18,8 @@ import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
 import ButtonAction from '../../components/kit/ButtonAction'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import Segments from '../../components/kit/Segments'
+import InputLanguageChoice from '../../components/languages/InputLanguageChoice'
+import { useLanguageChoice } from '../../components/languages/useLanguageChoice'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import {
@@ -39,13 +41,16 @@ export default function DraftEditor(props: Props): React.ReactElement {
   const navigation = useNavigation()
   const [step, setStep] = useState<(typeof STEPS)[number]>('message')
   const [exportedText, setExportedText] = useState<string>()
-  const draft = useDraftForm(kind)
+  const languageChoice = useLanguageChoice()
+  const draft = useDraftForm(kind, languageChoice.languages)
   const { control, formState, handleSubmit } = draft.form
   const values = useWatch({ control }) as DraftValues
   const destination = useDraftDestination(kind, draft.denIds)
   const { channel } = destination
   const isPost = channel !== null
-  const message = useEditableMessage(formatDraft(kind, values, { isPost }))
+  const message = useEditableMessage(
+    formatDraftVersions(kind, draft.listVersions(values), { isPost }),
+  )
   // A canceled share looks like a completed one, so sharing does not disable the guard.
   const disableGuard = useDiscardGuard(formState.isDirty || message.isEdited)
 
@@ -118,6 +123,7 @@ export default function DraftEditor(props: Props): React.ReactElement {
         ) : (
           <>
             <InputDestination destination={destination} />
+            <InputLanguageChoice {...languageChoice.inputProps} />
             <FormDraftMessage message={message} />
           </>
         )}

@@ -20,7 +20,7 @@ import PlanTimeline from '../../components/meetings/PlanTimeline'
 import FooterRsvp from '../../components/responses/FooterRsvp'
 import { useIsEventOpen } from '../../components/responses/useIsEventOpen'
 import { joinDetails } from '../../domain/text'
-import { formatDate } from '../../domain/time/formatting'
+import { formatStandaloneDate } from '../../domain/time/formatting'
 import { selectFeed, selectFeedEvent, selectPlanEnd } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
 
@@ -51,7 +51,7 @@ export default function PublishedPlan(props: Props): React.ReactElement {
       <ScreenScroll>
         <ScreenHero>
           <HeroTitle title={title} />
-          <HeroDetail icon={Clock} text={joinDetails(formatDate(date), timeRange)} />
+          <HeroDetail icon={Clock} text={joinDetails(formatStandaloneDate(date), timeRange)} />
           {event.title !== title && (
             <HeroDetail icon={CalendarIcon} text={t('family.partOf', { title: event.title })} />
           )}

@@ -51,7 +51,7 @@ export default function HouseholdDetail(props: Props): React.ReactElement {
   const { language, name, phoneNumber } = household.profile
   const detail = joinDetails(
     formatHouseholdDens(household.dens, formatDens),
-    t(`households.languages.${language}`),
+    t(`languages.names.${language}`),
   )
   return (
     <ScreenLayout

@@ -73,7 +73,7 @@ export default function WhoKnows(props: Props): React.ReactElement {
         <ButtonIcon
           icon={Share}
           label={t('sharing.share')}
-          onPress={() => shareNotice(content.text)}
+          onPress={() => shareNotice(content.formatText())}
         />
       }
       hasHero

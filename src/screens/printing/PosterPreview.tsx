@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
 import AppText from '../../components/kit/AppText'
+import Segments from '../../components/kit/Segments'
+import { useLanguageChoice } from '../../components/languages/useLanguageChoice'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import { createPosterDocument } from '../../components/printing/posterDocument'
 import ScreenPrintPreview from '../../components/printing/ScreenPrintPreview'
@@ -11,6 +13,7 @@ import { selectActiveMembership } from '../../redux/packs/packSelectors'
 export default function PosterPreview(): React.ReactElement {
   const { t } = useTranslation()
   const { appLinkOrigin } = useServices()
+  const { inputProps, languages } = useLanguageChoice()
   const membership = useAppSelector(selectActiveMembership)
   if (!membership?.invite) {
     return (
@@ -23,12 +26,13 @@ export default function PosterPreview(): React.ReactElement {
   const { invite, pack } = membership
   return (
     <ScreenPrintPreview
-      document={createPosterDocument({ appLinkOrigin, inviteCode: invite.code, pack })}
+      document={createPosterDocument({ appLinkOrigin, inviteCode: invite.code, pack }, languages)}
       notice={
         <AppText align="center" color="textMuted" variant="detail">
           {t('printing.poster.notice')}
         </AppText>
       }
+      segments={<Segments {...inputProps} />}
       title={t('printing.poster.action')}
     />
   )

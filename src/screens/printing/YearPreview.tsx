@@ -8,6 +8,8 @@ import { useToday } from '../../components/hooks/useToday'
 import Chip from '../../components/kit/Chip'
 import ChipRow from '../../components/kit/ChipRow'
 import RowCheckbox from '../../components/kit/RowCheckbox'
+import Segments from '../../components/kit/Segments'
+import { useLanguageChoice } from '../../components/languages/useLanguageChoice'
 import { formatPackName } from '../../components/packs/formatPackName'
 import ScreenPrintPreview from '../../components/printing/ScreenPrintPreview'
 import { createYearDocument } from '../../components/printing/yearDocument'
@@ -27,6 +29,7 @@ export default function YearPreview(props: Props): React.ReactElement {
   const { year } = props.route.params
   const { t } = useTranslation()
   const { appLinkOrigin } = useServices()
+  const { inputProps, languages } = useLanguageChoice()
   const clock = useClockFormat()
   const today = useToday()
   const directory = useAppSelector(selectDenDirectory)
@@ -41,6 +44,7 @@ export default function YearPreview(props: Props): React.ReactElement {
   const den = dens.find(({ id }) => id === denId)
   const invite =
     hasQrCode && code ? { code, link: buildInviteLink(appLinkOrigin, code) } : undefined
+  const source = { clock, den, directory, entries, invite, noMeetingDates, packName, today, year }
   const options = (
     <>
       {dens.length > 0 && (
@@ -68,18 +72,9 @@ export default function YearPreview(props: Props): React.ReactElement {
   )
   return (
     <ScreenPrintPreview
-      document={createYearDocument({
-        clock,
-        den,
-        directory,
-        entries,
-        invite,
-        noMeetingDates,
-        packName,
-        today,
-        year,
-      })}
+      document={createYearDocument(source, languages)}
       notice={options}
+      segments={<Segments {...inputProps} />}
       title={t('packYear.print.action')}
     />
   )

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native'
 import InputSearch from '../../components/forms/InputSearch'
 import AppText from '../../components/kit/AppText'
 import Card from '../../components/kit/Card'
+import BannerEnglishOnly from '../../components/languages/BannerEnglishOnly'
 import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
@@ -37,6 +38,7 @@ export default function Safety(): React.ReactElement {
             {t('safety.priority')}
           </AppText>
         </ScreenHero>
+        <BannerEnglishOnly content="safety" />
         {!hasQuery && (
           <>
             <ListSafetyCategories />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import AppText from '../../components/kit/AppText'
 import CardRows from '../../components/kit/CardRows'
 import Section from '../../components/kit/Section'
+import BannerEnglishOnly from '../../components/languages/BannerEnglishOnly'
 import HeroTitle from '../../components/layout/HeroTitle'
 import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
@@ -28,6 +29,7 @@ export default function SafetyDetail(props: Props): React.ReactElement {
           <HeroTitle title={title} />
           <AppText color="onHeader">{summary}</AppText>
         </ScreenHero>
+        <BannerEnglishOnly content="safety" />
         {lists.map((list) => (
           <Section key={list.title} title={list.title}>
             <CardRows>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import SectionAccount from '../../components/account/SectionAccount'
 import SectionBackup from '../../components/backup/SectionBackup'
+import SectionLanguage from '../../components/languages/SectionLanguage'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import SectionAppearance from '../../components/settings/SectionAppearance'
@@ -18,6 +19,7 @@ export default function Settings(): React.ReactElement {
     <ScreenLayout title={t('settings.title')}>
       <ScreenScroll>
         {user && <SectionAccount user={user} />}
+        <SectionLanguage />
         <SectionAppearance />
         {!isParent && <SectionCues />}
         <SectionBackup />

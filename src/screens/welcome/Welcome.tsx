@@ -13,6 +13,7 @@ import AppText from '../../components/kit/AppText'
 import ButtonAction from '../../components/kit/ButtonAction'
 import Column from '../../components/kit/Column'
 import { layoutStyles } from '../../components/kit/layoutStyles'
+import ButtonOtherLanguage from '../../components/languages/ButtonOtherLanguage'
 import { ILLUSTRATION_COLORS } from '../../global/theme/colors'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
@@ -36,6 +37,9 @@ export default function Welcome(): React.ReactElement {
     <ScrollView
       bounces={false}
       contentContainerStyle={[styles.content, { paddingTop: insets.top }]}>
+      <View style={[styles.language, { top: insets.top }]}>
+        <ButtonOtherLanguage />
+      </View>
       <Column gap={8} style={[layoutStyles.center, styles.brand]}>
         <ImageLogo />
         <AppText color="onHeader" role="heading" variant="brand">
@@ -80,6 +84,7 @@ function createStyles({ colors }: AppTheme) {
     brand: { flexGrow: 1, paddingHorizontal: SCREEN_GUTTER, paddingTop: 24 },
     content: { backgroundColor: colors.header, flexGrow: 1 },
     illustration: { aspectRatio: CAMPSITE_ASPECT_RATIO, marginTop: -40, width: '100%' },
+    language: { position: 'absolute', right: SCREEN_GUTTER, zIndex: 1 },
     tagline: { maxWidth: 280 },
   })
 }

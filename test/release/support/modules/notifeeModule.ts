@@ -14,6 +14,8 @@ const GRANTED_SETTINGS = { android: { alarm: 1 }, authorizationStatus: 1, ios: {
 const ANDROID_DISPLAYED_TYPE = 1
 
 export function createNotifeeModule(pending: PendingNotifications): NativeModule {
+  const channels = new Map<string, object>()
+
   async function cancelPending(ids: string[]): Promise<void> {
     ids.forEach((id) => pending.delete(id))
   }
@@ -23,10 +25,14 @@ export function createNotifeeModule(pending: PendingNotifications): NativeModule
       cancelAllNotificationsWithIds: (ids: string[], type: number) =>
         cancelPending(type === ANDROID_DISPLAYED_TYPE ? [] : ids),
       cancelTriggerNotificationsWithIds: cancelPending,
+      async createChannel(channel: { id: string }) {
+        channels.set(channel.id, channel)
+      },
       async createTriggerNotification(notification: NativeNotification, trigger: Trigger) {
         pending.set(notification.id, { notification, trigger })
         checkPendingCount(pending.size)
       },
+      getChannels: async () => [...channels.values()],
       getDisplayedNotifications: async () => [],
       getNotificationSettings: async () => GRANTED_SETTINGS,
       getTriggerNotifications: async () => [...pending.values()],
