@@ -1,7 +1,13 @@
 import { existsSync } from 'node:fs'
 import path from 'node:path'
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+// The headless shell takes precedence: the full browser also renders its own UI for each context.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+]
 
 /** Returns CHROMIUM_PATH, or a Chromium on PATH, or undefined for Playwright's own. */
 export function findChromium() {
