@@ -42,11 +42,5 @@ function listExemptFields(recordType: RecordType): string[] {
     .flat()
     .filter((field) => !DRAFT_FIELDS.includes(field))
   const { lastWriteFields } = getRules(recordType)
-  return [
-    'id',
-    ...SERVER_ADJUSTED_FIELDS,
-    ...HOUSEHOLD_FIELDS,
-    ...lastWriteFields,
-    ...referenceFields,
-  ]
+  return ['id', ...SERVER_ADJUSTED_FIELDS, ...lastWriteFields, ...referenceFields]
 }
