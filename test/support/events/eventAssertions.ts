@@ -4,8 +4,8 @@ import isEqual from 'fast-deep-equal'
 import { PACK_INPUT } from '../../../dev/seeding/TestApi'
 import type { CalendarEntry } from '../../../src/domain/calendar/calendarEntries'
 import { convertToLocalTimes } from '../../../src/domain/calendar/eventTimes'
-import { sortBy } from '../../../src/domain/collections'
-import type { ResolvedMeeting } from '../../../src/domain/meetings/meeting'
+import { groupBy, sortBy } from '../../../src/domain/collections'
+import { type ResolvedMeeting, sortMeetings } from '../../../src/domain/meetings/meeting'
 import { calculateEndTime, calculateTotalMinutes } from '../../../src/domain/meetings/schedule'
 import { createClockFormat, formatDate } from '../../../src/domain/time/formatting'
 import {
@@ -131,12 +131,8 @@ async function expectFamilyToSee(family: FamilyDevice, entries: CalendarEntry[])
 
 function listExpectedNotifications(state: RootState, previousState: RootState) {
   const plans = selectMeetings(state).filter(({ publishedAt }) => publishedAt)
-  const newPlans = plans
-    .filter(({ id }) => !selectMeeting(previousState, id)?.publishedAt)
-    .map(({ date, event, startTime, title }) => ({
-      denIds: event!.denIds,
-      text: `New plan: ${title} | ${formatStart(date, startTime)}`,
-    }))
+  const newPlans = plans.filter(({ id }) => !selectMeeting(previousState, id)?.publishedAt)
+  const newPlansByDens = groupBy(newPlans, ({ event }) => [...event!.denIds].sort().join())
   const changedEntries = listEventEntries(state).filter(
     ({ id }) =>
       !isEqual(readEventWithMeetings(state, id), readEventWithMeetings(previousState, id)),
@@ -151,7 +147,20 @@ function listExpectedNotifications(state: RootState, previousState: RootState) {
       denIds,
       text: `New time: ${title} | ${isAllDay ? formatDate(startDate) : formatStart(startDate, startTime)}`,
     }))
-  return [...newPlans, ...moves]
+  return [...[...newPlansByDens.values()].map(describePublication), ...moves]
+}
+
+/** Plans that are published together for the same dens are announced once. */
+function describePublication(plans: ResolvedMeeting[]) {
+  const [{ date, event, startTime, title }] = sortMeetings(plans)
+  const start = formatStart(date, startTime)
+  return {
+    denIds: event!.denIds,
+    text:
+      plans.length === 1
+        ? `New plan: ${title} | ${start}`
+        : `${plans.length} new plans | First is ${title}, on ${start}`,
+  }
 }
 
 function readEventWithMeetings(state: RootState, eventId: string) {
