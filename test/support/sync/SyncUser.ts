@@ -1,9 +1,11 @@
 import { buildCreate, buildUpdate } from '../../../src/domain/records/changes'
+import { findOrphanReason } from '../../../src/domain/records/orphans'
 import { listAllRecords } from '../../../src/domain/records/recordGraph'
 import { REFERENCES } from '../../../src/domain/records/references'
 import { getRecord } from '../../../src/domain/records/tables'
 import type { RecordOf, TypedRecord } from '../../../src/domain/records/types'
 import type { Values } from '../../../src/domain/records/values'
+import { hasEnteredValue } from '../../../src/domain/sync/failures'
 import type { Resolution } from '../../../src/domain/sync/resolution'
 import type { RecordType } from '../../../src/generated/api'
 import { selectTables } from '../../../src/redux/planning/planningSelectors'
@@ -97,6 +99,10 @@ export class SyncUser {
       record as RecordOf<RecordType>,
       this.generator.generateEdit(this.tables, recordType, record),
     )
+    // An edit of a deleted record is kept only if it has a value that users see.
+    if (findOrphanReason(this.tables, change) && !hasEnteredValue(change)) {
+      return
+    }
     const shownKeys = listValueKeys(recordType, record.id, change.baseValues)
     const newKeys = listValueKeys(recordType, record.id, change.values)
     this.enteredKeys.push(...subtractKeys(newKeys, shownKeys))
