@@ -1,11 +1,9 @@
-import { StackActions, useNavigation } from '@react-navigation/native'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import GraduationCap from 'lucide-react-native/icons/graduation-cap'
 import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { listEarlierRanks } from '../../domain/dens/denYears'
 import { formatProgramYear, getProgramYear } from '../../domain/dens/programYear'
 import type { DenYear } from '../../domain/progress/denYear'
 import { joinDetails } from '../../domain/text'
@@ -16,10 +14,7 @@ import HeroIllustrated from '../brand/HeroIllustrated'
 import ButtonDenChat from '../chat/ButtonDenChat'
 import { useToday } from '../hooks/useToday'
 import ButtonIcon from '../kit/ButtonIcon'
-import CardRows from '../kit/CardRows'
 import PullToRefresh from '../kit/PullToRefresh'
-import RowItem from '../kit/RowItem'
-import Section from '../kit/Section'
 import HeroDetail from '../layout/HeroDetail'
 import HeroTitle from '../layout/HeroTitle'
 import ScreenLayout from '../layout/ScreenLayout'
@@ -30,7 +25,7 @@ import CardDenTasks from '../progress/CardDenTasks'
 import CardPublishPlans from './CardPublishPlans'
 import { formatDen } from './denDisplay'
 import SectionDenMeetings from './SectionDenMeetings'
-import TileGrade from './TileGrade'
+import SectionEarlierYears from './SectionEarlierYears'
 import { useDenMenu } from './useDenMenu'
 
 type Props = { denYear: DenYear }
@@ -40,17 +35,10 @@ export default function DenOverview(props: Props): React.ReactElement {
   const { denYear } = props
   const { den, rank, scoutCount, year } = denYear
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const showMenu = useDenMenu(denYear)
   const { yearStartMonth } = useAppSelector(selectPackProfile)
   const currentYear = getProgramYear(useToday(), yearStartMonth)
-  const earlierRanks = listEarlierRanks(den, year)
   const name = formatDen(den)
-
-  function openYear(programYear: number): void {
-    navigation.dispatch(StackActions.push('DenDetail', { denId: den.id, year: programYear }))
-  }
-
   return (
     <ScreenLayout
       actions={
@@ -84,21 +72,7 @@ export default function DenOverview(props: Props): React.ReactElement {
         <BannerUncredited denYear={denYear} />
         <CardDenTasks denYear={denYear} />
         <CardPublishPlans denYear={denYear} />
-        {earlierRanks.length > 0 && (
-          <Section title={t('progress.den.earlierYears')}>
-            <CardRows>
-              {earlierRanks.map((entry) => (
-                <RowItem
-                  detail={formatProgramYear(entry.year)}
-                  key={entry.rank}
-                  leading={<TileGrade rank={entry.rank} />}
-                  onPress={() => openYear(entry.year)}
-                  title={t(`dens.ranks.${entry.rank}`)}
-                />
-              ))}
-            </CardRows>
-          </Section>
-        )}
+        <SectionEarlierYears denYear={denYear} />
       </ScreenScroll>
     </ScreenLayout>
   )

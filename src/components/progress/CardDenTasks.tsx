@@ -6,7 +6,7 @@ import History from 'lucide-react-native/icons/history'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useTranslation } from 'react-i18next'
 
-import { listCompletions } from '../../domain/progress/completions'
+import { countUnenteredCompletions, listCompletions } from '../../domain/progress/completions'
 import type { DenYear } from '../../domain/progress/denYear'
 import { listDenOpenWork } from '../../domain/progress/makeUps'
 import { needsWrapUp } from '../../domain/progress/wrapUp'
@@ -30,12 +30,12 @@ export default function CardDenTasks(props: Props): React.ReactElement {
   const navigation = useNavigation()
   const today = useToday()
   const source = useAppSelector(selectProgressSource)
-  const awardSummary = useAwardSummary(denYear)
+  const awardSummary = useAwardSummary(scouts)
   const params = { denId: den.id, year }
   const hasScouts = scouts.length > 0
   const openMeeting = meetings.filter((meeting) => needsWrapUp(source, meeting, today)).at(-1)
   const completions = listCompletions([...scouts, ...formerScouts])
-  const unenteredCount = completions.filter(({ isEntered }) => !isEntered).length
+  const unenteredCount = countUnenteredCompletions(denYear)
 
   function formatOpenWork(): string {
     const { atHome, makeUps } = listDenOpenWork(denYear)

@@ -6,15 +6,14 @@ import {
   listPendingAwards,
   listUnearnedAwards,
 } from '../../domain/progress/completions'
-import type { DenYear } from '../../domain/progress/denYear'
-import type { ScoutAdventure } from '../../domain/progress/scoutProgress'
+import type { ScoutAdventure, ScoutProgress } from '../../domain/progress/scoutProgress'
 import { useAppSelector } from '../../redux/hooks'
 import { selectMeeting } from '../../redux/meetings/meetingSelectors'
 
 /** Describes the den's awards that are not handed out. Returns undefined if there are none. */
-export function useAwardSummary({
-  scouts,
-}: DenYear): { detail: string; title: string } | undefined {
+export function useAwardSummary(
+  scouts: readonly ScoutProgress[],
+): { detail: string; title: string } | undefined {
   const { t } = useTranslation()
   const dueAwards = listDueAwards(scouts)
   const pendingAwards = listPendingAwards(scouts)

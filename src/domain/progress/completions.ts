@@ -1,6 +1,7 @@
 import type { AwardItem } from '../../generated/api'
 import { groupBy, sortBy } from '../collections'
 import { type Advancement, isBadge } from './advancements'
+import type { DenYear } from './denYear'
 import { listScoutAdventures, type ScoutAdventure, type ScoutProgress } from './scoutProgress'
 
 export type AwardedAdventure = ScoutAdventure & { award: AwardItem }
@@ -25,6 +26,11 @@ export function listUnearnedAwards(scouts: readonly ScoutProgress[]): AwardedAdv
 
 export function listCompletions(scouts: readonly ScoutProgress[]): ScoutAdventure[] {
   return listScoutAdventures(scouts).filter(({ completedOn }) => completedOn)
+}
+
+/** Counts what is still to enter in Scoutbook, archived scouts included. */
+export function countUnenteredCompletions({ formerScouts, scouts }: DenYear): number {
+  return listCompletions([...scouts, ...formerScouts]).filter(({ isEntered }) => !isEntered).length
 }
 
 /** Orders the groups by name, with badges last. */

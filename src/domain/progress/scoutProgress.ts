@@ -54,7 +54,10 @@ export function deriveScoutProgress(
   scout: Scout,
   rank: Rank,
 ): ScoutProgress {
-  const records = findRecords(source.tables, 'adventureProgress', 'scoutId', scout.id)
+  const rankIds = new Set([...listRankAdventures(rank), getBadge(rank)].map(({ id }) => id))
+  const records = findRecords(source.tables, 'adventureProgress', 'scoutId', scout.id).filter(
+    ({ adventureId }) => rankIds.has(adventureId),
+  )
   const awards = indexScoutAwards(source, scout.id)
   const credits = indexCredits(records, listCreditedMeetings(source, scout, rank))
   const enteredIds = new Set(

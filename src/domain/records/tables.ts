@@ -69,8 +69,8 @@ export function findRecords<Type extends RecordType>(
   value: unknown,
 ): RecordOf<Type>[] {
   const buckets = Object.values(tables[recordType] ?? EMPTY_TABLE)
-  const records = buckets.flatMap((bucket) => getBucketIndex(bucket, field).get(value) ?? [])
-  return records as RecordOf<Type>[]
+  const matches = buckets.map((bucket) => getBucketIndex(bucket, field).get(value) ?? [])
+  return concatenateLists(matches) as RecordOf<Type>[]
 }
 
 /** Returns `tables` with the writes of `writeRecords`. Each touched bucket is copied once. */
