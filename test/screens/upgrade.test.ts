@@ -18,7 +18,7 @@ test.each([
   ['parent', 'Tabs', { screen: 'ParentHome' }, /Pinewood Derby/],
   ['parent', 'EventDetail', { eventId }, /Camp Alder/],
   ['parent', 'PublishedPlan', { meetingId }, /Wolves: Bridges/],
-  ['leader', 'Tabs', { screen: 'LeaderHome' }, /Back to live/],
+  ['leader', 'Tabs', { screen: 'LeaderHome' }, /January Pack Night/],
   ['leader', 'Tabs', { screen: 'Pack' }, /Maple Grove/],
   ['leader', 'EventReplies', { eventId }, /Andre Dubois/],
   ['leader', 'LiveMeeting', { meetingId }, /Guess the jar/],

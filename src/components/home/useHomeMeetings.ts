@@ -1,7 +1,7 @@
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { selectOwnDenIds } from '../../redux/home/homeSelectors'
 import { useAppSelector } from '../../redux/hooks'
-import { selectActiveRun } from '../../redux/live/liveSelectors'
+import { selectOwnRun } from '../../redux/live/liveSelectors'
 import { selectMeeting, selectUpcomingMeetings } from '../../redux/meetings/meetingSelectors'
 import { useToday } from '../hooks/useToday'
 
@@ -19,7 +19,7 @@ type HomeMeetings = {
 export function useHomeMeetings(): HomeMeetings {
   const today = useToday()
   const runningMeeting = useAppSelector((state) =>
-    selectMeeting(state, selectActiveRun(state)?.meetingId),
+    selectMeeting(state, selectOwnRun(state)?.meetingId),
   )
   const meetings = useAppSelector((state) => selectUpcomingMeetings(state, today))
   const ownDens = useAppSelector((state) => selectOwnDenIds(state, today)).map((denId) => ({
