@@ -112,6 +112,31 @@ test('the den page credits a roster that was entered after a wrap-up', async () 
   expect(listDenOpenWork(selectDenYear(store.getState(), denId, PLANNED_YEAR)).makeUps).toEqual([])
 })
 
+describe('after every meeting of the year', () => {
+  async function openDenPage() {
+    const { planner, store } = await openPlannedStore()
+    const { denId } = planner
+    planner.saveDraft()
+    store.dispatch(saveChanges([buildCreate('scout', buildScout({ denId }))]))
+    planner.listMeetings().forEach(({ id }) => wrapUpMeeting(store, id))
+    await renderRoutes(store, { name: 'DenDetail', params: { denId } })
+  }
+
+  test('the rank is not finished while at-home requirements are open', async () => {
+    await openDenPage()
+
+    expect(screen.getByText('At-home work left')).toBeOnTheScreen()
+  })
+
+  test("the next year's page counts what is not entered in Scoutbook", async () => {
+    setDate('2028-06-02')
+
+    await openDenPage()
+
+    expect(screen.getByText(/4 to enter in Scoutbook/)).toBeOnTheScreen()
+  })
+})
+
 test("the den page publishes all of the den's plans", async () => {
   const store = await openMemberStore(await createPackFixture(), 'leader')
   const planner = createDenPlanner(store, 'tiger')

@@ -3,6 +3,7 @@ import {
   getField,
   getText,
   pickDateTime,
+  restartApp,
   tapButton,
   tapChip,
   tapTab,
@@ -51,6 +52,14 @@ test('get ready', async ({ page }) => {
   await tapButton(page, 'Share list')
   await tapChip(page, 'Next 4')
   await captureScreen(page, 'get-ready-share')
+})
+
+test('a wrap-up that is due', async ({ page }) => {
+  await planWolfYear(page)
+  await page.clock.setSystemTime(new Date('2027-09-03T12:00-05:00'))
+  await restartApp(page)
+  await getButton(page, /^Wrap up/).waitFor()
+  await captureScreen(page, 'home-wrap-up')
 })
 
 test("a block's requirements and supplies", async ({ page }) => {

@@ -7,10 +7,13 @@ import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { AwardItem } from '../../generated/api'
+import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
+import { useAppSelector } from '../../redux/hooks'
 import { useLoadSheet } from '../csv/useLoadSheet'
 import ButtonAction from '../kit/ButtonAction'
+import ButtonLink from '../kit/ButtonLink'
+import SectionTitle from '../kit/SectionTitle'
 import StateMessage from '../kit/StateMessage'
-import ButtonAddRow from '../meetings/ButtonAddRow'
 import type { MeetingTabProps } from '../meetings/ListBlocks'
 import { useShowActions } from '../sheets/useShowActions'
 import { useShowSheet } from '../sheets/useShowSheet'
@@ -24,6 +27,7 @@ export default function MeetingAwards(props: MeetingTabProps): React.ReactElemen
   const navigation = useNavigation()
   const showActions = useShowActions()
   const showSheet = useShowSheet()
+  const count = useAppSelector((state) => selectMeetingAwards(state, meeting.id).length)
   const { pasteCells, pickFile } = useLoadSheet('awards', ({ sheet }) =>
     navigation.navigate('AwardImport', { meetingId: meeting.id, sheet }),
   )
@@ -63,7 +67,18 @@ export default function MeetingAwards(props: MeetingTabProps): React.ReactElemen
         </StateMessage>
       }
       header={renderHeader(
-        <ButtonAddRow accessibilityLabel={t('awards.addAwards')} onPress={showAddMenu} />,
+        <SectionTitle
+          action={
+            <ButtonLink
+              accessibilityLabel={t('awards.addAwards')}
+              icon={Plus}
+              label={t('common.add')}
+              onPress={showAddMenu}
+            />
+          }
+          title={t('awards.count', { count })}
+          variant="overline"
+        />,
       )}
       meetingId={meeting.id}
       onEdit={editAward}

@@ -3,6 +3,7 @@ import CalendarIcon from 'lucide-react-native/icons/calendar'
 import { useTranslation } from 'react-i18next'
 
 import { isUpcomingMeeting } from '../../domain/meetings/meeting'
+import { RANK_ADVENTURE_COUNT } from '../../domain/progress/advancements'
 import type { DenYear } from '../../domain/progress/denYear'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
@@ -25,7 +26,7 @@ type Props = { denYear: DenYear }
 
 /** The den's next meeting, or for a year that is over, a link to its meetings. */
 export default function SectionDenMeetings(props: Props): React.ReactElement {
-  const { den, lastDate, meetings, rank, year } = props.denYear
+  const { den, doneCount, lastDate, meetings, rank, year } = props.denYear
   const { t } = useTranslation()
   const navigation = useNavigation()
   const today = useToday()
@@ -39,6 +40,13 @@ export default function SectionDenMeetings(props: Props): React.ReactElement {
 
   function openMeetings(): void {
     navigation.navigate('DenMeetings', { denId: den.id, year })
+  }
+
+  function formatPrompt(): string {
+    if (doneCount === RANK_ADVENTURE_COUNT) {
+      return t('progress.meetings.electivesMessage')
+    }
+    return t(rank ? 'progress.meetings.planMessage' : 'progress.meetings.emptyMessage')
   }
 
   if (lastDate < today) {
@@ -65,8 +73,12 @@ export default function SectionDenMeetings(props: Props): React.ReactElement {
       ) : (
         <CardPrompt
           icon={CalendarIcon}
-          message={t(rank ? 'progress.meetings.planMessage' : 'progress.meetings.emptyMessage')}
-          title={t('progress.meetings.nothingPlanned')}>
+          message={formatPrompt()}
+          title={t(
+            meetings.length > 0
+              ? 'progress.meetings.noMorePlanned'
+              : 'progress.meetings.nothingPlanned',
+          )}>
           {rank && <ButtonPlanYear denId={den.id} isCompact year={year} />}
           <ButtonAction
             flexGrow

@@ -12,9 +12,10 @@ import { selectIsWholeEvent } from '../../redux/meetings/meetingSelectors'
 import { moveBlock } from '../../redux/meetings/meetingThunks'
 import { useReorderGesture } from '../hooks/useReorderGesture'
 import ButtonAction from '../kit/ButtonAction'
+import ButtonLink from '../kit/ButtonLink'
 import { layoutStyles } from '../kit/layoutStyles'
+import SectionTitle from '../kit/SectionTitle'
 import StateMessage from '../kit/StateMessage'
-import ButtonAddRow from './ButtonAddRow'
 import RowBlock from './RowBlock'
 import { useMeetingBlocks } from './useMeetingBlocks'
 import { useOpenBlock } from './useOpenBlock'
@@ -22,7 +23,7 @@ import { useOpenBlock } from './useOpenBlock'
 /** The props of each tab of the meeting editor. The header scrolls with the tab's content. */
 export type MeetingTabProps = {
   meeting: ResolvedMeeting
-  renderHeader: (action?: React.ReactNode) => React.ReactElement
+  renderHeader: (listTitle?: React.ReactNode) => React.ReactElement
 }
 
 export default function ListBlocks(props: MeetingTabProps): React.ReactElement {
@@ -69,7 +70,18 @@ export default function ListBlocks(props: MeetingTabProps): React.ReactElement {
         </StateMessage>
       }
       ListHeaderComponent={renderHeader(
-        <ButtonAddRow accessibilityLabel={t('meetings.block.addTitle')} onPress={openBlockForm} />,
+        <SectionTitle
+          action={
+            <ButtonLink
+              accessibilityLabel={t('meetings.block.addTitle')}
+              icon={Plus}
+              label={t('common.add')}
+              onPress={openBlockForm}
+            />
+          }
+          title={t('meetings.blockCount', { count: blocks.length })}
+          variant="overline"
+        />,
       )}
       contentContainerStyle={layoutStyles.screenContent}
       data={blocks}

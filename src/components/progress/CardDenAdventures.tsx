@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { RANK_ADVENTURE_COUNT } from '../../domain/progress/advancements'
 import type { DenYear } from '../../domain/progress/denYear'
+import { listDenOpenWork } from '../../domain/progress/makeUps'
 import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
@@ -34,7 +35,11 @@ export default function CardDenAdventures(props: Props): React.ReactElement {
 
   function renderTag(): React.ReactElement | null {
     if (doneCount === RANK_ADVENTURE_COUNT) {
-      return <Tag label={t('progress.den.allDone')} tone="success" />
+      return listDenOpenWork(props.denYear).atHome.length > 0 ? (
+        <Tag label={t('progress.den.atHomeLeft')} tone="warning" />
+      ) : (
+        <Tag label={t('progress.den.allDone')} tone="success" />
+      )
     }
     if (lastDate < today) {
       return null

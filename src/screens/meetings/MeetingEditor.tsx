@@ -13,7 +13,6 @@ import ButtonIcon from '../../components/kit/ButtonIcon'
 import Chip from '../../components/kit/Chip'
 import ChipRow from '../../components/kit/ChipRow'
 import Column from '../../components/kit/Column'
-import Row from '../../components/kit/Row'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ButtonStartLive from '../../components/live/ButtonStartLive'
 import ButtonPublish from '../../components/meetings/ButtonPublish'
@@ -27,7 +26,6 @@ import MeetingChecklist from '../../components/preparation/MeetingChecklist'
 import { useShareMeeting } from '../../components/sharing/useShareMeeting'
 import BannerPlanShift from '../../components/yearPlan/BannerPlanShift'
 import { joinDetails } from '../../domain/text'
-import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectActiveRun } from '../../redux/live/liveSelectors'
@@ -61,37 +59,35 @@ export default function MeetingEditor(props: Props): React.ReactElement {
   }
   const TabContent = TAB_CONTENT[tab]
 
-  const renderHeader = (action: React.ReactNode): React.ReactElement => (
-    <Column gap={8} style={styles.header}>
+  const renderHeader = (listTitle: React.ReactNode): React.ReactElement => (
+    <Column gap={8} style={!listTitle && styles.spacing}>
       <HeroMeeting meeting={meeting} />
       {meeting.event && <BannerPlanShift event={meeting.event} />}
-      <Row gap={0}>
-        <View style={styles.tabs}>
-          <ChipRow>
-            <Chip
-              isSelected={tab === 'blocks'}
-              label={t('meetings.editor.blocks')}
-              onPress={() => setTab('blocks')}
-            />
-            <ChipGetReady
-              isSelected={tab === 'getReady'}
-              meeting={meeting}
-              onPress={() => setTab('getReady')}
-            />
-            <Chip
-              isSelected={tab === 'awards'}
-              label={joinDetails(t('awards.title'), awardCount > 0 && String(awardCount))}
-              onPress={() => setTab('awards')}
-            />
-            <Chip
-              isSelected={tab === 'notes'}
-              label={t('common.notes')}
-              onPress={() => setTab('notes')}
-            />
-          </ChipRow>
-        </View>
-        {action}
-      </Row>
+      <View>
+        <ChipRow>
+          <Chip
+            isSelected={tab === 'blocks'}
+            label={t('meetings.editor.blocks')}
+            onPress={() => setTab('blocks')}
+          />
+          <ChipGetReady
+            isSelected={tab === 'getReady'}
+            meeting={meeting}
+            onPress={() => setTab('getReady')}
+          />
+          <Chip
+            isSelected={tab === 'awards'}
+            label={joinDetails(t('awards.title'), awardCount > 0 && String(awardCount))}
+            onPress={() => setTab('awards')}
+          />
+          <Chip
+            isSelected={tab === 'notes'}
+            label={t('common.notes')}
+            onPress={() => setTab('notes')}
+          />
+        </ChipRow>
+        {listTitle}
+      </View>
     </Column>
   )
 
@@ -143,8 +139,4 @@ export default function MeetingEditor(props: Props): React.ReactElement {
   )
 }
 
-const styles = StyleSheet.create({
-  header: { marginBottom: 4 },
-  // Offsets ChipRow's negative margin, so that the chips scroll beside the action.
-  tabs: { flex: 1, marginRight: SCREEN_GUTTER },
-})
+const styles = StyleSheet.create({ spacing: { marginBottom: 4 } })
