@@ -93,6 +93,7 @@ test.describe('a shared plan', { tag: '@shared-plan' }, () => {
 
     await expect(getButton(readerPage, /^(Flags|Launch)/)).toContainText(['Flags', 'Launch'])
     await tapButton(readerPage, /^Launch/)
+    await tapButton(readerPage, 'Edit')
     await expect(getField(readerPage, 'Notes')).toHaveValue('Count down from ten.')
   })
 })
