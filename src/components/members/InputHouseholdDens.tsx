@@ -16,6 +16,7 @@ import type { HouseholdDen } from '../../generated/api'
 import { formatDen } from '../dens/denDisplay'
 import InputDens from '../dens/InputDens'
 import InputStepper from '../forms/InputStepper'
+import TextFieldError from '../forms/TextFieldError'
 import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
@@ -79,9 +80,9 @@ export default function InputHouseholdDens(props: Props): React.ReactElement {
           )
         })}
       {!householdDens.every(isScoutCountValid) && (
-        <AppText color="danger" role="alert" variant="detail">
-          {t('members.dens.scoutCountRange', { limit: MAX_HOUSEHOLD_SCOUTS_PER_DEN })}
-        </AppText>
+        <TextFieldError
+          message={t('members.dens.scoutCountRange', { limit: MAX_HOUSEHOLD_SCOUTS_PER_DEN })}
+        />
       )}
     </Column>
   )
