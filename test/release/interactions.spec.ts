@@ -84,6 +84,34 @@ describe.each(PLATFORMS)('%s', (platform) => {
 
     expect(hasBottomInset(app)).toBe(false)
   })
+
+  test.each([
+    [300, true],
+    [900, false],
+  ])('an announcement at y = %d counts as seen: %s', async (y, isSeen) => {
+    const app = await launchMemberApp(bundle, pack, 'parent', { viewFrame: [0, y, 393, 100] })
+
+    await app.openScreen('Channel', { channelId: pack.announcement.channelId })
+    await app.settleApp()
+
+    expect(app.store.getState().notices.seenIds.includes(pack.announcement.id)).toBe(isSeen)
+  })
+})
+
+test("Android's back button closes a sheet, and leaves its screen open", async () => {
+  const app = await launchMemberApp(readReleaseBundle('android'), pack, 'leader')
+  await app.openScreen('DenProgress', { denId: pack.den.id })
+  const screenText = app.viewTree.getText()
+  await app.pressControl(i18n.t('progress.csv.open'))
+  expect(app.viewTree.getText()).toContain(i18n.t('progress.csv.title'))
+
+  app.emitEvent('hardwareBackPress', undefined)
+  await app.settleApp()
+
+  expect(app.viewTree.getText()).toBe(screenText)
+  expect(app.nativeModules.listCalls('DeviceEventManager.invokeDefaultBackPressHandler')).toEqual(
+    [],
+  )
 })
 
 test("VoiceOver hears a sheet's title, and then its error", async () => {

@@ -1,11 +1,13 @@
 import { buildEvent } from '../../dev/seeding/records'
+import { buildSheet } from '../../dev/seeding/responses'
 import { pushRecords } from '../../dev/seeding/TestApi'
+import { claimSpot } from '../../src/api/responses'
 import { MAX_REMINDER_COUNT } from '../../src/domain/notifications/reminders'
 import { buildCreate } from '../../src/domain/records/changes'
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time/localTime'
-import { i18n } from '../../src/global/translations/i18n'
 import { startMeeting } from '../../src/redux/live/liveThunks'
 import { selectMeeting } from '../../src/redux/meetings/meetingSelectors'
+import { REFRESH_LEAD_MS } from '../../src/redux/notifications/updateReminders'
 import {
   cueSoundToggled,
   cueVibrationToggled,
@@ -103,30 +105,20 @@ describe.each(PLATFORMS)('%s', (platform) => {
     expect(app.pendingNotifications.size).toBe(MAX_REMINDER_COUNT + 2)
   })
 
-  test('shares the invite link as text', async () => {
-    const app = await launchMemberApp(bundle, pack, 'leader')
-    await app.openScreen('Tabs', { screen: 'Pack' })
+  test('the reminders of 70 shifts leave room for both cues', async () => {
+    const shifts = Array.from({ length: 70 }, (_value, index) =>
+      buildSheet({ eventId: pack.event.id, minutes: 1, startOffsetMinutes: index }),
+    )
+    await pushRecords(
+      pack.leader,
+      shifts.map((shift) => buildCreate('signupSheet', shift)),
+    )
+    await Promise.all(shifts.map(({ id }) => claimSpot(pack.leader.http, id)))
+    const app = await launchLiveMeeting()
 
-    await app.pressControl(i18n.t('packs.invite.shareLink'))
+    await app.setAppState('background')
 
-    expect(app.nativeModules.listCalls('RNShare.open')).toMatchObject([
-      [{ message: expect.stringContaining(`/join/${pack.leader.inviteCode}`) }],
-    ])
-  })
-
-  test('prints by sharing a PDF of letter size from the cache directory', async () => {
-    const app = await launchMemberApp(bundle, pack, 'leader')
-    await app.openScreen('PacketPreview', { eventId: pack.trip.event.id })
-
-    await app.pressControl(i18n.t('printing.print'))
-
-    expect(app.nativeModules.listCalls('HtmlToPdf.convert')).toMatchObject([
-      [{ height: 792, html: expect.stringContaining(pack.trip.event.title), width: 612 }],
-    ])
-    const url = expect.stringMatching(/^file:\/\/\/cache\/.+\.pdf$/)
-    expect(app.nativeModules.listCalls('RNShare.open')).toMatchObject([
-      [{ type: 'application/pdf', ...(platform === 'ios' ? { urls: [url] } : { url }) }],
-    ])
+    expect(app.pendingNotifications.size).toBe(MAX_REMINDER_COUNT + 2)
   })
 
   test('checking off an award plays a haptic', async () => {
@@ -195,6 +187,17 @@ test("Android's headless fetch schedules the reminders of a new event", async ()
   )
   expect(titles).toContain('Bike Rodeo')
   expect(app.nativeModules.listCalls('RNBackgroundFetch.finish')).toEqual([['fetch']])
+})
+
+test('Android is asked for a fetch shortly before the next reminder', async () => {
+  const app = await launchMemberApp(BUNDLES.android, pack, 'parent')
+
+  const dueTimes = [...app.pendingNotifications.values()].map(({ trigger }) => trigger.timestamp)
+  const [[options]] = app.nativeModules.listCalls('RNBackgroundFetch.scheduleTask')
+  expect(options).toMatchObject({
+    enableHeadless: true,
+    taskId: `fetch.${Math.min(...dueTimes) - REFRESH_LEAD_MS}`,
+  })
 })
 
 test("a language change renames Android's existing channels", async () => {

@@ -1,4 +1,5 @@
 import { i18n } from '../../src/global/translations/i18n'
+import { languagePreferenceChanged } from '../../src/redux/settings/settingsSlice'
 import { createPackFixture } from '../screens/createPackFixture'
 import { STACK_CASES, TAB_CASES } from '../screens/screenCases'
 import { launchMemberApp } from './launchMemberApp'
@@ -61,6 +62,17 @@ describe.each(PLATFORMS)('%s', (platform) => {
         name,
       })
     }
+  })
+
+  test('formats Spanish dates and plurals', async () => {
+    const pack = await createPackFixture()
+    const app = await launchMemberApp(bundle, pack, 'leader')
+    app.store.dispatch(languagePreferenceChanged('es'))
+
+    await app.openScreen('MeetingEditor', { meetingId: pack.meeting.id })
+
+    expect(app.viewTree.getText()).toMatch(/\d (de )?ene/)
+    expect(app.viewTree.getText()).toContain('2 bloques')
   })
 
   test('becomes idle after each tab without an account', async () => {

@@ -1,3 +1,7 @@
+import { buildPlanMeeting, buildWolfYear, getProgramYearDate } from '../../dev/seeding/progress'
+import { getMemberKey, pushRecords } from '../../dev/seeding/TestApi'
+import { updateMemberPosition } from '../../src/api/members'
+import { listPlans } from '../../src/domain/adventures/adventurePlans'
 import { createPackFixture } from '../screens/createPackFixture'
 import { prepareInstallation } from './launchMemberApp'
 import { launchApp } from './support/AppDriver'
@@ -35,6 +39,24 @@ describe.each(PLATFORMS)('%s', (platform) => {
     const app = await launchApp(bundle, installation)
 
     expect(listEvaluatedScreensAndContent(app)).toEqual([homePath])
+  })
+
+  test("a den leader's launch evaluates no content for a planned year", async () => {
+    const pack = await createPackFixture()
+    const { leader } = pack
+    const { changes, den } = buildWolfYear(leader.membership.pack)
+    const [plan] = listPlans('bobcat-wolf')
+    const nextMeeting = buildPlanMeeting({ date: getProgramYearDate(1), dens: [den], plan })
+    await pushRecords(leader, [...changes, ...nextMeeting.changes])
+    await updateMemberPosition(leader.http, getMemberKey(leader), {
+      ledDenIds: [den.id],
+      title: '',
+    })
+
+    const app = await launchApp(bundle, await prepareInstallation(bundle, pack, 'leader'))
+
+    expect(app.viewTree.getText()).toContain(plan.title)
+    expect(listEvaluatedScreensAndContent(app)).toEqual(['src/screens/home/LeaderHome.tsx'])
   })
 
   test('a launch in the background opens the socket only when the app becomes active', async () => {

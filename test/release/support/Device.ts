@@ -5,6 +5,7 @@ import {
   type AppStateName,
   createCoreModules,
   createCxxModules,
+  type ViewFrame,
   WINDOW_SIZE,
 } from './modules/coreModules'
 import {
@@ -33,6 +34,8 @@ export type DeviceOptions = NetworkOptions & {
   googleLogin?: string
   /** Another device's storage, to simulate a restart. */
   storage?: DeviceStorage
+  /** The result of measureInWindow for every view. */
+  viewFrame?: ViewFrame
 }
 
 export const SAFE_AREA_INSETS = { bottom: 34, left: 0, right: 0, top: 59 }
@@ -63,7 +66,7 @@ export class Device {
         }
       },
       nativeModuleProxy: {
-        ...createCxxModules(),
+        ...createCxxModules(options.viewFrame),
         ...this.nativeModules.createProxy(this.createModules(bundle.platform, options)),
       },
     })

@@ -2,6 +2,7 @@ import { type NativeModule, withConstants, withFallbackMethod } from '../NativeM
 import type { Platform } from '../ReleaseBundle'
 
 export type AppStateName = 'active' | 'background' | 'inactive'
+export type ViewFrame = [x: number, y: number, width: number, height: number]
 
 const ANIMATION_DURATION_MS = 200
 export const WINDOW_SIZE = { fontScale: 1, height: 852, scale: 3, width: 393 }
@@ -57,11 +58,15 @@ export function createCoreModules(
 }
 
 /** React Native's synchronous C++ modules, whose calls are too many to record. */
-export function createCxxModules(): Record<string, NativeModule> {
+export function createCxxModules(
+  viewFrame: ViewFrame = [0, 0, 0, 0],
+): Record<string, NativeModule> {
   return {
     NativeDOMCxx: withFallbackMethod(() => undefined, {
       getChildNodes: () => [],
       linkRootNode: () => ({}),
+      measureInWindow: (_view: object, onMeasure: (...frame: ViewFrame) => void) =>
+        onMeasure(...viewFrame),
     }),
     NativeMicrotasksCxx: { queueMicrotask: (callback: () => void) => queueMicrotask(callback) },
     NativePerformanceCxx: withFallbackMethod(() => undefined, {
