@@ -750,6 +750,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/language:
+    put:
+      operationId: updateLanguage
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LanguageInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: Rejected
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /messages:
     post:
       operationId: postMessage
@@ -4003,6 +4029,13 @@ components:
       - en
       - es
       type: string
+    LanguageInputRequest:
+      type: object
+      properties:
+        language:
+          $ref: '#/components/schemas/Language'
+      required:
+      - language
     LeaderlessGroup:
       type: object
       properties:
@@ -4605,8 +4638,10 @@ components:
           $ref: '#/components/schemas/NotificationKind'
         title:
           type: string
+          readOnly: true
         body:
           type: string
+          readOnly: true
         targetId:
           type: string
           format: uuid
@@ -5974,6 +6009,8 @@ components:
         displayName:
           type: string
           maxLength: 60
+        language:
+          $ref: '#/components/schemas/Language'
         adultConfirmedAt:
           type: string
           format: date-time
@@ -5988,6 +6025,7 @@ components:
       - displayName
       - id
       - identityHash
+      - language
     UserInputRequest:
       type: object
       properties:

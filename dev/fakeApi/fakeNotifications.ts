@@ -16,6 +16,7 @@ export function getFakeNotifications(member: FakeMember): Notification[] {
   return notificationsByMember.get(member) ?? []
 }
 
+/** Unlike the server, it gives every recipient the same text, whatever their language. */
 export function createFakeNotifications(
   backend: FakeBackend,
   recipients: readonly FakeMember[],

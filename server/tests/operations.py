@@ -87,6 +87,7 @@ OPERATIONS = {
     "deleteOtherSessions": Row(SIGNED_IN),
     "getProfile": Row(SIGNED_IN),
     "updateProfile": Row(SIGNED_IN, {"displayName": "Dana Wu"}),
+    "updateLanguage": Row(SIGNED_IN, {"language": "es"}),
     "confirmAdult": Row(SIGNED_IN),
     "deleteAccount": Row(SIGNED_IN),
     # Packs

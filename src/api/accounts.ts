@@ -1,4 +1,10 @@
-import type { Session, SessionInputRequest, User, UserInputRequest } from '../generated/api'
+import type {
+  Language,
+  Session,
+  SessionInputRequest,
+  User,
+  UserInputRequest,
+} from '../generated/api'
 import type { HttpClient } from './httpClient'
 import { sendRequest } from './sendRequest'
 
@@ -25,6 +31,10 @@ export function getProfile(http: HttpClient): Promise<User> {
 
 export function updateProfile(http: HttpClient, body: UserInputRequest): Promise<User> {
   return sendRequest(http, 'put', '/me', { body })
+}
+
+export function updateLanguage(http: HttpClient, language: Language): Promise<User> {
+  return sendRequest(http, 'put', '/me/language', { body: { language } })
 }
 
 export function confirmAdult(http: HttpClient): Promise<User> {

@@ -8,6 +8,7 @@ import { addNoticeListeners } from './notices/noticeListeners'
 import { addNotificationListeners } from './notifications/notificationListeners'
 import { addPackListeners } from './packs/packListeners'
 import { addResponseListeners } from './responses/responseListeners'
+import { addAccountLanguageListeners } from './session/accountLanguageListeners'
 import { addSessionListeners } from './session/sessionListeners'
 import { addLanguageListeners } from './settings/languageListeners'
 import { addStatusListeners } from './status/statusListeners'
@@ -16,6 +17,7 @@ import { addToastListeners } from './toast/toastListeners'
 import type { StartListening } from './types'
 
 export function addRootListeners(startListening: StartListening): void {
+  addAccountLanguageListeners(startListening)
   addCalendarImportListeners(startListening)
   addChatListeners(startListening)
   addCueListeners(startListening)

@@ -3,6 +3,7 @@ import {
   deleteOtherSessions,
   deleteSession,
   getProfile,
+  updateLanguage,
   updateProfile,
 } from '../../src/api/accounts'
 import { SESSION_EXPIRED_CLOSE_CODE } from '../../src/api/SocketClient'
@@ -24,6 +25,14 @@ test('the display name can be changed', async ({ api }) => {
   await updateProfile(http, { displayName: 'Sam R.' })
 
   expect((await getProfile(http)).displayName).toBe('Sam R.')
+})
+
+test('the language can be changed', async ({ api }) => {
+  const { http } = await api.createAccount()
+
+  await updateLanguage(http, 'es')
+
+  expect((await getProfile(http)).language).toBe('es')
 })
 
 test('signing out revokes the token', async ({ api }) => {

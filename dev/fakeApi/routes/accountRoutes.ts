@@ -31,9 +31,10 @@ export function createAccountRoutes(backend: FakeBackend): Route[] {
 
     defineRoute('post', '/auth/session', ({ body }) => {
       const login = `${body.provider}:${body.identityToken}`
-      const user = backend.usersByLogin.get(login) ?? {
+      const user: User = backend.usersByLogin.get(login) ?? {
         id: createUuid(),
         displayName: body.displayName ?? '',
+        language: 'en',
         adultConfirmedAt: null,
         identityHash: hashIdParts([body.provider, body.identityToken]),
       }
@@ -79,6 +80,12 @@ export function createAccountRoutes(backend: FakeBackend): Route[] {
       for (const { pack } of [...backend.members].filter((member) => member.user === user)) {
         backend.publishPackChange(pack.profile.id, 'members')
       }
+      return user
+    }),
+
+    defineRoute('put', '/me/language', ({ body, token }) => {
+      const user = Object.assign(backend.getUser(token), body)
+      backend.publishEvent([user], { event: 'notification:update', payload: {} })
       return user
     }),
 

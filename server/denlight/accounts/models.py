@@ -7,6 +7,7 @@ from django.contrib.auth.password_validation import validate_password
 from django.db import models
 from django.utils import timezone
 
+from denlight.common.choices import Language
 from denlight.common.limits import MAX_NAME_LENGTH
 from denlight.common.models import UuidModel
 
@@ -29,6 +30,7 @@ class User(UuidModel, AbstractBaseUser, PermissionsMixin):
     # "<provider>:<subject>" for app accounts, and a chosen name for moderators.
     username = models.CharField(max_length=300, unique=True)
     display_name = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
+    language = models.CharField(max_length=2, choices=Language.choices, default=Language.ENGLISH)
     adult_confirmed_at = models.DateTimeField(null=True, blank=True)
     is_active = models.BooleanField(default=True)
     is_staff = models.BooleanField(default=False)

@@ -4,6 +4,7 @@ from typing import Any
 from rest_framework import serializers
 
 from denlight.accounts.models import Provider, User
+from denlight.common.choices import Language
 from denlight.common.limits import MAX_NAME_LENGTH
 from denlight.common.serializers import CamelCaseModelSerializer
 
@@ -13,7 +14,7 @@ class UserSerializer(CamelCaseModelSerializer[User]):
 
     class Meta:
         model = User
-        fields = ["id", "displayName", "adultConfirmedAt", "identityHash"]
+        fields = ["id", "displayName", "language", "adultConfirmedAt", "identityHash"]
 
     def get_identity_hash(self, user: User) -> str:
         """Identifies the person, also when a database restore gives them a new account id."""
@@ -22,6 +23,10 @@ class UserSerializer(CamelCaseModelSerializer[User]):
 
 class UserInputSerializer(serializers.Serializer[Any]):
     displayName = serializers.CharField(source="display_name", max_length=MAX_NAME_LENGTH)
+
+
+class LanguageInputSerializer(serializers.Serializer[Any]):
+    language = serializers.ChoiceField(Language.choices)
 
 
 class SessionInputSerializer(serializers.Serializer[Any]):

@@ -3,6 +3,7 @@ from uuid import UUID
 from denlight.accounts.models import User
 from denlight.chat.access import select_channel_members
 from denlight.chat.models import Channel, ChannelKind, Message, NotificationLevel
+from denlight.common.translations.localized_text import LocalizedText, localize_text
 from denlight.notifications.models import Broadcast, Notification, NotificationKind
 from denlight.notifications.services import (
     create_notifications,
@@ -51,7 +52,7 @@ def update_notification_titles(*, sender: User) -> None:
     messages = Message.objects.filter(sender=sender)
     broadcasts = Broadcast.objects.filter(subject_id__in=messages.values("id")).only("target_id")
     channels = Channel.objects.filter(id__in=broadcasts.values("target_id"))
-    titles: dict[UUID | None, str] = {
+    titles: dict[UUID | None, LocalizedText] = {
         channel.id: _format_title(channel, sender)
         for channel in channels.select_related("den", "pack")
     }
@@ -75,10 +76,12 @@ def mark_channel_notifications_read(*, user: User, channel: Channel) -> None:
     mark_notifications_read(user=user, ids=list(unread_notifications.values_list("id", flat=True)))
 
 
-def _format_title(channel: Channel, sender: User) -> str:
+def _format_title(channel: Channel, sender: User) -> LocalizedText:
     if channel.kind == ChannelKind.ANNOUNCEMENTS:
-        return f"Announcement from {sender.display_name}"
+        return localize_text("notifications.announcement", name=sender.display_name)
     if channel.kind == ChannelKind.DIRECT:
         return sender.display_name
     channel_name = format_den_name(channel.den, channel.pack) if channel.den else channel.name
-    return f"{sender.display_name} in {channel_name}"
+    return localize_text(
+        "notifications.group_message", name=sender.display_name, channel=channel_name
+    )

@@ -11,6 +11,11 @@ class BlockType(models.TextChoices):
     OTHER = "other"
 
 
+class Language(models.TextChoices):
+    ENGLISH = "en"
+    SPANISH = "es"
+
+
 class SupplyBasis(models.TextChoices):
     MEETING = "meeting"
     PAIR = "pair"

@@ -16,13 +16,15 @@ def build_conditional_response(
     render_body: Callable[[RevisionT], bytes],
     discard_body: Callable[[RevisionT], None] | None = None,
     content_type: str = "application/json",
+    language: str | None = None,
 ) -> HttpResponse:
     """Responds with 304, and renders nothing, if the request has the ETag of the revision.
 
     `discard_body` evicts what `render_body` cached. It is called if a write overlapped the render.
+    `language` is that of a body with translated text, and is part of its ETag.
     """
     revision = load_revision()
-    etag = _format_etag(revision)
+    etag = _format_etag((revision, language))
     if unrendered_response := get_conditional_response(request, etag):
         unrendered_response["ETag"] = etag
         return unrendered_response

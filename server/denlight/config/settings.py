@@ -9,10 +9,9 @@ import environ
 
 env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parents[2]
+SOURCE_PATHS = [*BASE_DIR.glob("denlight/**/*.py"), *BASE_DIR.glob("denlight/**/*.json")]
 # Part of every ETag, because another version of the server can render the same rows differently.
-SOURCE_DIGEST = sha256(
-    b"".join(path.read_bytes() for path in sorted(BASE_DIR.glob("denlight/**/*.py")))
-).hexdigest()
+SOURCE_DIGEST = sha256(b"".join(path.read_bytes() for path in sorted(SOURCE_PATHS))).hexdigest()
 
 SECRET_KEY: str = env.str("SECRET_KEY")
 DEBUG = False
@@ -252,7 +251,7 @@ SPECTACULAR_SETTINGS = {
         "EventType": "denlight.events.models.EventType",
         "ItemKind": "denlight.library.models.ItemKind",
         "ItemReportReason": "denlight.library.models.ReportReason",
-        "Language": "denlight.packs.models.Language",
+        "Language": "denlight.common.choices.Language",
         "NoticeKind": "denlight.notices.models.NoticeKind",
         "NotificationKind": "denlight.notifications.models.NotificationKind",
         "NotificationLevel": "denlight.chat.models.NotificationLevel",

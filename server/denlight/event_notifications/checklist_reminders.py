@@ -6,6 +6,7 @@ from django.shortcuts import get_object_or_404
 from denlight.checklists.models import ChecklistColumn
 from denlight.checklists.queries import list_unchecked_households
 from denlight.common.errors import ApiError
+from denlight.common.translations.localized_text import localize_text
 from denlight.event_notifications.reminder_interval import check_reminder_interval
 from denlight.notifications.models import NotificationKind
 from denlight.notifications.services import create_notifications
@@ -31,7 +32,9 @@ def remind_unchecked_households(*, sender: Member, column_id: UUID) -> int:
         sender=sender,
         recipient_ids=[member.id for member in recipients],
         kind=NotificationKind.CHECKLIST_REMINDER,
-        title=f"Still to hand in: {column.family_label or column.name}",
+        title=localize_text(
+            "notifications.checklist_reminder", item=column.family_label or column.name
+        ),
         body=event.title if event else column.checklist.title,
         subject_id=column.id,
         target_id=column.checklist_id,

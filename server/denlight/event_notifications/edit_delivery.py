@@ -7,6 +7,13 @@ from django.db import transaction
 from django.utils import timezone
 
 from denlight.accounts.models import User
+from denlight.common.choices import Language
+from denlight.common.translations.localized_text import (
+    LocalizedText,
+    join_texts,
+    localize_text,
+    resolve_text,
+)
 from denlight.event_notifications.edits import EventChange
 from denlight.event_notifications.models import EventEdit
 from denlight.events.audience import list_audience_member_ids
@@ -85,11 +92,13 @@ def _notify_members(sender: Member, member_ids: list[UUID], changes: list[EventC
         link_broadcast(broadcast=broadcast, notice_ids=notice_ids)
 
 
-def _format_complete_text(changes: list[EventChange], is_canceled: bool) -> tuple[str, str] | None:
+def _format_complete_text(
+    changes: list[EventChange], is_canceled: bool
+) -> tuple[LocalizedText, LocalizedText] | None:
     """Returns a title and body that state all of `changes`, or None if they do not fit."""
     first = changes[0]
     titles = ", ".join(dict.fromkeys(change["title"] for change in changes))
-    title = f"{first['label']}: {titles}"
+    title = join_texts(": ", [first["label"], titles])
     if len(changes) == 1:
         return title, first["summary"]
     if is_canceled and _share_day_summary(changes) and len(titles) <= MAX_JOINED_TITLE_LENGTH:
@@ -97,13 +106,17 @@ def _format_complete_text(changes: list[EventChange], is_canceled: bool) -> tupl
     return None
 
 
-def _format_digest(changes: list[EventChange], is_canceled: bool) -> tuple[str, str]:
-    parts = [f"{change['label']}: {change['title']}" for change in changes]
+def _format_digest(
+    changes: list[EventChange], is_canceled: bool
+) -> tuple[LocalizedText, LocalizedText]:
+    parts = [join_texts(": ", [change["label"], change["title"]]) for change in changes]
     if is_canceled and _share_day_summary(changes):
         parts.insert(0, changes[0]["day_summary"])
-    title = f"{len(changes)} events {'canceled' if is_canceled else 'changed'}"
-    return title, " · ".join(dict.fromkeys(parts))
+    distinct_parts = {resolve_text(part, Language.ENGLISH): part for part in parts}
+    key = "notifications.events_canceled" if is_canceled else "notifications.events_changed"
+    title = localize_text(key, count=str(len(changes)))
+    return title, join_texts(" · ", list(distinct_parts.values()))
 
 
 def _share_day_summary(changes: list[EventChange]) -> bool:
-    return len({change["day_summary"] for change in changes}) == 1
+    return all(change["day_summary"] == changes[0]["day_summary"] for change in changes)

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from django.utils import timezone
 
+from denlight.common.translations.localized_text import LocalizedText, localize_text
 from denlight.event_notifications.models import EventEdit
 from denlight.event_notifications.snapshots import Snapshot
 from denlight.events.models import Event
@@ -23,11 +24,11 @@ class EventChange(TypedDict):
 
     event_id: str
     notice_id: str
-    label: str
+    label: LocalizedText
     title: str
-    summary: str
+    summary: LocalizedText
     # The summary without the time of day, which the cancellations of one day share.
-    day_summary: str
+    day_summary: LocalizedText
     den_ids: list[str]
     is_canceled: bool
 
@@ -37,7 +38,7 @@ class EventDifference:
     event: Event
     kind: NoticeKind
     title: str
-    summary: str
+    summary: LocalizedText
 
 
 def record_event_edit(
@@ -73,7 +74,7 @@ def _record_notices(sender: Member, differences: list[EventDifference]) -> list[
         EventChange(
             event_id=str(item.event.id),
             notice_id=str(notices[item.event.id].id),
-            label=item.kind.label,
+            label=localize_text(f"event_changes.{item.kind}"),
             title=item.title,
             summary=item.summary,
             day_summary=format_event_summary(item.event, sender.pack, has_time=False),

@@ -3,9 +3,14 @@ from itertools import chain
 from operator import attrgetter
 from uuid import UUID
 
+from denlight.common.translations.dates import localize_start
+from denlight.common.translations.localized_text import (
+    LocalizedText,
+    capitalize_text,
+    localize_text,
+)
 from denlight.event_notifications.snapshots import Snapshot
 from denlight.events.audience import list_audience_member_ids
-from denlight.events.schedule import format_start
 from denlight.meetings.queries import PublishedPlan
 from denlight.notifications.models import NotificationKind
 from denlight.notifications.services import create_notifications, withdraw_notifications
@@ -28,14 +33,25 @@ def notify_publication_changes(*, sender: Member, previous: Snapshot, current: S
 def _announce_plans(sender: Member, plans: list[PublishedPlan]) -> None:
     """Sends one notification, which opens the earliest of `plans`."""
     plan = min(plans, key=attrgetter("start"))
-    start_text = format_start(plan.start.date(), plan.start.time())
+    title, body = _format_announcement(plan, len(plans))
     audiences = list_audience_member_ids(events=[other.event for other in plans])
     create_notifications(
         sender=sender,
         recipient_ids=chain.from_iterable(audiences.values()),
         kind=NotificationKind.MEETING_PUBLISHED,
-        title=f"New plan: {plan.title}" if len(plans) == 1 else f"{len(plans)} new plans",
-        body=start_text if len(plans) == 1 else f"First is {plan.title}, on {start_text}",
+        title=title,
+        body=body,
         subject_id=plan.id,
         target_id=plan.id,
     )
+
+
+def _format_announcement(
+    first_plan: PublishedPlan, plan_count: int
+) -> tuple[LocalizedText, LocalizedText]:
+    start = localize_start(first_plan.start.date(), first_plan.start.time())
+    if plan_count == 1:
+        title = localize_text("notifications.new_plan", title=first_plan.title)
+        return title, capitalize_text(start)
+    title = localize_text("notifications.new_plans", count=str(plan_count))
+    return title, localize_text("notifications.first_plan", title=first_plan.title, start=start)

@@ -7,16 +7,13 @@ from zoneinfo import ZoneInfo
 from django.db import transaction
 from django.db.models import DateTimeField, ExpressionWrapper, F, QuerySet
 
+from denlight.common.translations.dates import localize_start
+from denlight.common.translations.localized_text import localize_text
 from denlight.event_notifications.models import ReplyByReminder
 from denlight.event_notifications.reminder_interval import has_recent_reminder
 from denlight.event_notifications.rsvp_reminders import list_members_without_rsvp
 from denlight.events.models import Event
-from denlight.events.schedule import (
-    calculate_plan_time,
-    format_event_summary,
-    format_start,
-    has_ended,
-)
+from denlight.events.schedule import calculate_plan_time, format_event_summary, has_ended
 from denlight.notifications.models import NotificationKind
 from denlight.notifications.services import create_broadcast
 
@@ -67,7 +64,9 @@ def _send_reminder_if_due(event_id: UUID, now: datetime) -> None:
             pack_id=event.pack_id,
             recipient_ids=set(list_members_without_rsvp(event=event).values_list("id", flat=True)),
             kind=NotificationKind.RSVP_REQUEST,
-            title=f"Please reply by {format_start(reply_by_date)}: {event.title}",
+            title=localize_text(
+                "notifications.reply_by", date=localize_start(reply_by_date), title=event.title
+            ),
             body=format_event_summary(event, event.pack),
             subject_id=event.id,
             target_id=event.id,

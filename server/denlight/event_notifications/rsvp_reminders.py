@@ -2,6 +2,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 
 from denlight.common.errors import ApiError
+from denlight.common.translations.localized_text import localize_text
 from denlight.event_notifications.reminder_interval import check_reminder_interval
 from denlight.events.audience import list_audience_member_ids
 from denlight.events.models import Event
@@ -24,7 +25,7 @@ def remind_households(*, sender: Member, event: Event) -> int:
         sender=sender,
         recipient_ids=[member.id for member in recipients],
         kind=NotificationKind.RSVP_REQUEST,
-        title=f"Are you coming? {event.title}",
+        title=localize_text("notifications.rsvp_request", title=event.title),
         body=format_event_summary(event, pack),
         subject_id=event.id,
         target_id=event.id,

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from denlight.common.translations.localized_text import join_texts, localize_text
 from denlight.events.models import SignupSheet
 from denlight.events.schedule import calculate_plan_time, format_start, get_pack_time, has_ended
 from denlight.notifications.models import NotificationKind
@@ -24,17 +25,17 @@ def notify_late_release(*, member: Member, sheet: SignupSheet) -> None:
     start_text = format_start(start.date(), start.time() if has_time else None)
     # A former member is not named, because the account may be in the course of deletion.
     reason = (
-        "A helper left the pack"
+        localize_text("notifications.helper_left")
         if member.removed_at
-        else f"{member.user.display_name} can no longer help"
+        else localize_text("notifications.helper_released", name=member.user.display_name)
     )
     leaders = Member.active.filter(pack_id=member.pack_id, role__in=LEADING_ROLES)
     create_notifications(
         sender=member,
         recipient_ids=leaders.values_list("id", flat=True),
         kind=NotificationKind.SPOT_RELEASED,
-        title=f"A spot opened: {sheet.item}",
-        body=f"{reason} · {event.title} · {start_text}",
+        title=localize_text("notifications.spot_released", item=sheet.item),
+        body=join_texts(" · ", [reason, event.title, start_text]),
         subject_id=member.id,
         target_id=event.id,
     )

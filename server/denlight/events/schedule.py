@@ -4,8 +4,10 @@ from datetime import UTC, date, datetime, time, timedelta
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
-from django.utils import dateformat, timezone
+from django.utils import timezone
 
+from denlight.common.translations.dates import localize_start
+from denlight.common.translations.localized_text import LocalizedText, capitalize_text, join_texts
 from denlight.events.models import Event
 from denlight.packs.models import Pack
 from denlight.packs.program_year import get_pack_date
@@ -43,15 +45,12 @@ def has_ended(event: Event, pack: Pack) -> bool:
     return event.end <= timezone.now()
 
 
-def format_start(start_date: date, start_time: time | None = None) -> str:
-    """Returns "Sat, Jan 30" or "Sat, Jan 30 at 9:00 AM"."""
-    date_text = dateformat.format(start_date, "D, M j")
-    if start_time is None:
-        return date_text
-    return f"{date_text} at {dateformat.time_format(start_time, 'g:i A')}"
+def format_start(start_date: date, start_time: time | None = None) -> LocalizedText:
+    """Returns a start that stands alone. Within a sentence, use `localize_start`."""
+    return capitalize_text(localize_start(start_date, start_time))
 
 
-def format_event_summary(event: Event, pack: Pack, *, has_time: bool = True) -> str:
+def format_event_summary(event: Event, pack: Pack, *, has_time: bool = True) -> LocalizedText:
     """Returns the start, followed by the location or the reason for canceling."""
     if event.is_all_day:
         start_text = format_start(event.start.date())
@@ -59,4 +58,4 @@ def format_event_summary(event: Event, pack: Pack, *, has_time: bool = True) -> 
         local_start = event.start.astimezone(ZoneInfo(pack.time_zone))
         start_text = format_start(local_start.date(), local_start.time() if has_time else None)
     detail = event.cancel_reason if event.canceled_at else event.location
-    return f"{start_text} · {detail}" if detail else start_text
+    return join_texts(" · ", [start_text, detail]) if detail else start_text

@@ -10,6 +10,7 @@ import icalendar
 from cachetools import LRUCache, cached
 from django.utils import timezone
 
+from denlight.common.translations.catalogs import format_text
 from denlight.events.models import Event
 from denlight.meetings.schedule import resolve_events
 from denlight.packs.models import Pack
@@ -35,18 +36,21 @@ class CalendarEntry(NamedTuple):
     cancel_reason: str
 
 
-def build_calendar_file(*, pack: Pack, events: Collection[Event]) -> bytes:
+def build_calendar_file(*, pack: Pack, events: Collection[Event], language: str) -> bytes:
     calendar = icalendar.Calendar()
     calendar.add("prodid", "-//Denlight//Pack calendar//EN")
     calendar.add("version", "2.0")
-    calendar.add("x-wr-calname", icalendar.vText(f"Pack {pack.number}"))
+    calendar_name = format_text("calendar.name", language, number=pack.number)
+    calendar.add("x-wr-calname", icalendar.vText(calendar_name))
     calendar.add("refresh-interval", REFRESH_INTERVAL, parameters={"VALUE": "DURATION"})
     calendar.add("x-published-ttl", f"PT{REFRESH_HOURS}H")
     if not events:
         # RFC 5545 requires at least one component.
         calendar.add_component(_build_utc_component())
     components = (
-        _render_event(CalendarEntry(*(getattr(event, name) for name in CalendarEntry._fields)))
+        _render_event(
+            CalendarEntry(*(getattr(event, name) for name in CalendarEntry._fields)), language
+        )
         for event in resolve_events(pack=pack, events=events)
     )
     return b"".join([calendar.to_ical().removesuffix(LAST_LINE), *components, LAST_LINE])
@@ -54,13 +58,13 @@ def build_calendar_file(*, pack: Pack, events: Collection[Event]) -> bytes:
 
 # Rendering is most of a request's time, and few events change between two polls.
 @cached(LRUCache(MAX_CACHE_BYTES, getsizeof=len), lock=Lock())
-def _render_event(event: CalendarEntry) -> bytes:
+def _render_event(event: CalendarEntry, language: str) -> bytes:
     component = icalendar.Event()
     component.add("uid", str(event.id))
     component.add("dtstamp", timezone.now())
     component.add("sequence", event.revision)
-    title = f"Canceled: {event.title}" if event.canceled_at else event.title
-    component.add("summary", title)
+    canceled_title = format_text("calendar.canceled", language, title=event.title)
+    component.add("summary", canceled_title if event.canceled_at else event.title)
     # Google Calendar is reported to hide a subscribed event that has STATUS:CANCELLED.
     component.add("status", "CONFIRMED")
     component.add("transp", "TRANSPARENT" if event.canceled_at else "OPAQUE")

@@ -9,7 +9,8 @@ from denlight.packs.models import Member
 
 
 def get_subscriber(*, token: str) -> Member:
-    return get_object_or_404(Member.active.select_related("pack"), calendar_link__token=token)
+    members = Member.active.select_related("pack", "user")
+    return get_object_or_404(members, calendar_link__token=token)
 
 
 def list_subscribed_events(

@@ -63,17 +63,19 @@ def download_calendar(
     """A plain Django view, because calendar apps send no bearer token and do not accept JSON."""
     member = get_subscriber(token=token)
     household_id = member.household_id if is_filtered_by_household else None
-    return build_calendar_response(request, pack=member.pack, household_id=household_id)
+    return build_calendar_response(
+        request, pack=member.pack, household_id=household_id, language=member.user.language
+    )
 
 
 def build_calendar_response(
-    request: HttpRequest, *, pack: Pack, household_id: UUID | None
+    request: HttpRequest, *, pack: Pack, household_id: UUID | None, language: str
 ) -> HttpResponse:
     def render_calendar(revision: BodyRevision) -> bytes:
         events = list_subscribed_events(
             pack_id=pack.id, household_id=household_id, history_start=revision.history_start
         )
-        return build_calendar_file(pack=pack, events=events)
+        return build_calendar_file(pack=pack, events=events, language=language)
 
     rows = HOUSEHOLD_ROWS if household_id else {}
     response = build_conditional_response(
@@ -81,6 +83,7 @@ def build_calendar_response(
         load_revision=partial(load_body_revision, rows, pack=pack, household_id=household_id),
         render_body=render_calendar,
         content_type="text/calendar; charset=utf-8",
+        language=language,
     )
     response["X-Robots-Tag"] = "noindex"
     return response

@@ -8,14 +8,14 @@ from denlight.packs.models import Household, Member, Pack
 
 
 class NoticeKind(models.TextChoices):
-    """Each label starts the title of the notification."""
+    """Each has an `event_changes` catalog entry, which starts the title of the notification."""
 
-    CANCELED = "canceled", "Canceled"
-    RESTORED = "restored", "Back on"
-    NEW_TIME = "new_time", "New time"
-    NEW_END_TIME = "new_end_time", "New end time"
-    NEW_LOCATION = "new_location", "New location"
-    NEW_TIME_AND_LOCATION = "new_time_and_location", "New time and location"
+    CANCELED = "canceled"
+    RESTORED = "restored"
+    NEW_TIME = "new_time"
+    NEW_END_TIME = "new_end_time"
+    NEW_LOCATION = "new_location"
+    NEW_TIME_AND_LOCATION = "new_time_and_location"
 
 
 class Notice(UuidModel):

@@ -19,8 +19,9 @@ def deliver_next_broadcast() -> bool:
     if broadcast is None:
         return False
     members = Member.active.filter(id__in=broadcast.recipient_ids).order_by("joined_at")
+    recipients = members.select_related("user").only("pack", "user__language")
     notifications = Notification.objects.bulk_create(
-        Notification(broadcast=broadcast, member=member) for member in members.only("pack", "user")
+        Notification(broadcast=broadcast, member=member) for member in recipients
     )
     broadcast.delivered_at = timezone.now()
     broadcast.save(update_fields=["delivered_at"])

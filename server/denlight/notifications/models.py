@@ -28,8 +28,9 @@ class Broadcast(UuidModel):
 
     pack = models.ForeignKey(Pack, models.CASCADE, related_name="+")
     kind = models.CharField(max_length=20, choices=NotificationKind.choices)
-    title = models.CharField(max_length=MAX_NOTIFICATION_TITLE_LENGTH)
-    body = models.CharField(max_length=MAX_NOTIFICATION_BODY_LENGTH, blank=True)
+    # Each holds a LocalizedText.
+    title = models.JSONField()
+    body = models.JSONField()
     subject_id = models.UUIDField(null=True, db_index=True)
     target_id = models.UUIDField(null=True)
     recipient_ids = ArrayField(models.UUIDField())

@@ -8,6 +8,7 @@ from django.utils.text import Truncator
 from denlight.accounts.models import User
 from denlight.common.realtime import get_pack_group, get_user_group, publish_event
 from denlight.common.redis_calls import enqueue_on_commit
+from denlight.common.translations.localized_text import LocalizedText
 from denlight.notifications.models import (
     MAX_NOTIFICATION_BODY_LENGTH,
     MAX_NOTIFICATION_TITLE_LENGTH,
@@ -24,8 +25,8 @@ def create_notifications(
     sender: Member,
     recipient_ids: Iterable[UUID],
     kind: NotificationKind,
-    title: str,
-    body: str,
+    title: LocalizedText,
+    body: LocalizedText,
     subject_id: UUID | None,
     target_id: UUID | None,
 ) -> Broadcast | None:
@@ -51,8 +52,8 @@ def create_broadcast(
     pack_id: UUID,
     recipient_ids: set[UUID],
     kind: NotificationKind,
-    title: str,
-    body: str,
+    title: LocalizedText,
+    body: LocalizedText,
     subject_id: UUID | None,
     target_id: UUID | None,
 ) -> Broadcast | None:
@@ -100,6 +101,12 @@ def mark_notifications_read(*, user: User, ids: list[UUID]) -> None:
         publish_event(get_user_group(user.id), "notification:update", {})
 
 
-def _truncate_text(text: str, max_length: int) -> str:
+def _truncate_text(text: LocalizedText, max_length: int) -> LocalizedText:
+    if isinstance(text, str):
+        return _truncate_string(text, max_length)
+    return {language: _truncate_string(value, max_length) for language, value in text.items()}
+
+
+def _truncate_string(text: str, max_length: int) -> str:
     # Truncator does not count combining characters, and PostgreSQL does.
     return Truncator(text).chars(max_length)[:max_length]

@@ -5,6 +5,7 @@ from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 
 from denlight.accounts.models import User
+from denlight.common.choices import Language
 from denlight.common.limits import (
     MAX_DEN_LENGTH,
     MAX_HOUSEHOLD_SCOUTS_PER_DEN,
@@ -102,11 +103,6 @@ class Household(UuidModel):
         constraints = [
             models.UniqueConstraint(fields=["pack", "join_code"], name="unique_household_code")
         ]
-
-
-class Language(models.TextChoices):
-    ENGLISH = "en"
-    SPANISH = "es"
 
 
 class HouseholdProfile(UuidModel):

@@ -10,10 +10,10 @@ from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
 from rest_framework.renderers import TemplateHTMLRenderer
 from rest_framework.request import Request
-from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from denlight.common.errors import ApiError
+from denlight.common.pages import render_page
 from denlight.packs.invites import get_invited_pack
 
 LOGO_MAX_AGE_SECONDS = 365 * 24 * 60 * 60
@@ -30,19 +30,19 @@ class InvitePageView(APIView):
     # Counted per IP address, which all families at one meeting can share.
     throttle_rate = "1000/hour"
 
-    def get(self, request: Request, code: str) -> Response:
+    def get(self, request: Request, code: str) -> HttpResponse:
         try:
             pack = get_invited_pack(code)
         except ApiError as error:
-            return Response(
-                {"error": error}, error.status_code, template_name="packs/invalid_invite.html"
+            return render_page(
+                request, "packs/invalid_invite.html", {"error": error}, status=error.status_code
             )
         context = {
             "pack": pack,
             "app_store_url": settings.APP_STORE_URL,
             "play_store_url": settings.PLAY_STORE_URL,
         }
-        return Response(context, template_name="packs/invite.html")
+        return render_page(request, "packs/invite.html", context)
 
 
 @require_safe

@@ -1,5 +1,6 @@
 """Derives a den's status and name for today, as src/domain/dens/denDirectory.ts does."""
 
+from denlight.common.translations.localized_text import LocalizedText, localize_text
 from denlight.packs.models import Den, Pack
 from denlight.packs.program_year import get_pack_date, get_program_year
 
@@ -14,12 +15,13 @@ def has_den_ended(den: Den, pack: Pack) -> bool:
     return grade is not None and grade >= len(RANK_NAMES)
 
 
-def format_den_name(den: Den, pack: Pack) -> str:
+def format_den_name(den: Den, pack: Pack) -> LocalizedText:
     """Returns "Wolf den", "Wolf 3", or the label of a den that has no rank today."""
     grade = _get_grade(den, pack)
     if grade is None or not 0 <= grade < len(RANK_NAMES):
-        return den.label or "your den"
-    return f"{RANK_NAMES[grade]} {den.label or 'den'}"
+        return den.label or localize_text("dens.unnamed")
+    rank = RANK_NAMES[grade]
+    return f"{rank} {den.label}" if den.label else localize_text("dens.name", rank=rank)
 
 
 def _get_grade(den: Den, pack: Pack) -> int | None:

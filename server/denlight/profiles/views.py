@@ -5,9 +5,13 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_user
-from denlight.accounts.serializers import UserInputSerializer, UserSerializer
+from denlight.accounts.serializers import (
+    LanguageInputSerializer,
+    UserInputSerializer,
+    UserSerializer,
+)
 from denlight.common.serializers import validate_input
-from denlight.profiles.services import rename_user
+from denlight.profiles.services import change_language, rename_user
 
 
 class ProfileView(APIView):
@@ -23,4 +27,16 @@ class ProfileView(APIView):
     def put(self, request: Request) -> Response:
         user = get_request_user(request)
         rename_user(user=user, **validate_input(UserInputSerializer, request.data))
+        return Response(UserSerializer(user).data)
+
+
+class LanguageView(APIView):
+    permission_classes = [IsAuthenticated]
+
+    @extend_schema(
+        operation_id="updateLanguage", request=LanguageInputSerializer, responses=UserSerializer
+    )
+    def put(self, request: Request) -> Response:
+        user = get_request_user(request)
+        change_language(user=user, **validate_input(LanguageInputSerializer, request.data))
         return Response(UserSerializer(user).data)

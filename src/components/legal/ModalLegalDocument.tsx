@@ -12,13 +12,18 @@ type Props = { documentId: LegalDocumentId; onClose: () => void }
 export default function ModalLegalDocument(props: Props): React.ReactElement {
   const { documentId, onClose } = props
   const { t } = useTranslation()
-  const { sections, summary, title } = getLegalDocument(documentId)
+  const { sections, summary, title, translationNote } = getLegalDocument(documentId)
   return (
     <ModalSheet
       footer={<ButtonAction label={t('common.done')} onPress={onClose} variant="tonal" />}
       onDismiss={onClose}
       title={title}>
       <AppText color="textMuted">{summary}</AppText>
+      {translationNote && (
+        <AppText color="textMuted" variant="detail">
+          {translationNote}
+        </AppText>
+      )}
       {sections.map((section) => (
         <TextLegalSection key={section.title} section={section} />
       ))}

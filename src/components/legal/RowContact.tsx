@@ -2,6 +2,8 @@ import Mail from 'lucide-react-native/icons/mail'
 import { useTranslation } from 'react-i18next'
 
 import { useServices } from '../../global/services/ServicesContext'
+import { useAppSelector } from '../../redux/hooks'
+import { selectLanguage } from '../../redux/settings/settingsSlice'
 import { useOpenUrl } from '../hooks/useOpenUrl'
 import RowItem from '../kit/RowItem'
 import TileIcon from '../kit/TileIcon'
@@ -11,7 +13,8 @@ export default function RowContact(): React.ReactElement {
   const { t } = useTranslation()
   const { apiBaseUrl } = useServices()
   const openUrl = useOpenUrl()
-  const url = `${apiBaseUrl}/privacy#contact`
+  const language = useAppSelector(selectLanguage)
+  const url = `${apiBaseUrl}/privacy?lang=${language}#contact`
   return (
     <RowItem
       detail={t('settings.about.contactDetail')}

@@ -6,6 +6,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { getActiveLanguage } from '../../domain/languages/activeLanguage'
 import { useServices } from '../../global/services/ServicesContext'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { useAppSelector } from '../../redux/hooks'
@@ -68,7 +69,7 @@ function useConnectionNotice(offlineMessage: string | undefined): Notice | undef
   const hasUnsentChanges = useAppSelector((state) => isOffline && selectUnsentCount(state) > 0)
 
   if (isUpdateRequired) {
-    const url = `${appLinkOrigin}/update`
+    const url = `${appLinkOrigin}/update?lang=${getActiveLanguage()}`
     return {
       action: {
         label: t('system.update.action'),

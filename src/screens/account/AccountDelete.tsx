@@ -29,7 +29,7 @@ export default function AccountDelete(): React.ReactElement {
   const { requireSignIn } = useAccountGate()
   const requireOtherLeader = useLastLeaderGate()
   const isOffline = useAppSelector(selectIsOffline)
-  const { sections, summary, title } = getLegalDocument('delete-account')
+  const { sections, summary, title, translationNote } = getLegalDocument('delete-account')
 
   async function requireOtherLeaders(): Promise<boolean> {
     for (const { pack, role } of selectMemberships(store.getState())) {
@@ -84,6 +84,11 @@ export default function AccountDelete(): React.ReactElement {
             <TextLegalSection section={section} />
           </Card>
         ))}
+        {translationNote && (
+          <AppText color="textMuted" variant="detail">
+            {translationNote}
+          </AppText>
+        )}
       </ScreenScroll>
     </ScreenLayout>
   )

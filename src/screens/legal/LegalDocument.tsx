@@ -16,7 +16,9 @@ type Props = StaticScreenProps<{ documentId: LegalDocumentId }>
 
 export default function LegalDocument(props: Props): React.ReactElement {
   const { t } = useTranslation()
-  const { sections, summary, title, updatedOn } = getLegalDocument(props.route.params.documentId)
+  const { sections, summary, title, translationNote, updatedOn } = getLegalDocument(
+    props.route.params.documentId,
+  )
   return (
     <ScreenLayout hasHero title={title}>
       <ScreenScroll>
@@ -25,6 +27,11 @@ export default function LegalDocument(props: Props): React.ReactElement {
           <AppText color="onHeaderMuted" variant="detail">
             {t('settings.about.updatedOn', { date: formatDate(updatedOn, 'full') })}
           </AppText>
+          {translationNote && (
+            <AppText color="onHeaderMuted" variant="detail">
+              {translationNote}
+            </AppText>
+          )}
         </ScreenHero>
         {sections.map((section) => (
           <Card key={section.title}>

@@ -109,7 +109,7 @@ def test_keeps_the_notifications_of_the_users_event_changes(coleader, parent, is
     request_deletion(coleader.user)
     deliver_broadcasts()
 
-    assert [row.broadcast.title for row in parent.notifications.all()] == ["Canceled: Hike"]
+    assert [row.broadcast.title["en"] for row in parent.notifications.all()] == ["Canceled: Hike"]
 
 
 def test_leaves_no_empty_household(parent):

@@ -6,12 +6,14 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.utils import timezone
+from django.utils.text import capfirst
 
 from denlight.common.rows import Row
+from denlight.common.translations.catalogs import format_text
+from denlight.common.translations.dates import format_date, format_time
 from denlight.events.audience import is_event_for_household, load_household_with_responses
 from denlight.events.models import Event
 from denlight.feed.family_calendar import load_family_calendar
-from denlight.feed.household_page.wording import Wording
 from denlight.packs.models import Household, Pack
 from denlight.packs.program_year import get_pack_date
 
@@ -21,7 +23,7 @@ LOOKBACK = timedelta(days=3)
 LOOKAHEAD = timedelta(days=366)
 
 
-def list_entries(*, household: Household, wording: Wording) -> list[Row]:
+def list_entries(*, household: Household, language: str) -> list[Row]:
     """Returns the household's events that end today or later, in start order."""
     pack, now = household.pack, timezone.now()
     events = Event.objects.filter(pack=pack, end__gte=now - LOOKBACK, start__lte=now + LOOKAHEAD)
@@ -29,9 +31,9 @@ def list_entries(*, household: Household, wording: Wording) -> list[Row]:
     event_rows, plans = load_family_calendar(pack=pack, events=events)
     plans_by_event_id: defaultdict[UUID, list[Row]] = defaultdict(list)
     for plan in plans:
-        plans_by_event_id[plan["event_id"]].append(_build_plan(plan, wording))
+        plans_by_event_id[plan["event_id"]].append(_build_plan(plan, language))
     entries = [
-        {**event, **_build_schedule(event, pack, wording), "plans": plans_by_event_id[event["id"]]}
+        {**event, **_build_schedule(event, pack, language), "plans": plans_by_event_id[event["id"]]}
         for event in event_rows
         if is_event_for_household(
             event_id=event["id"], den_ids=event["den_ids"], household=audience_household
@@ -41,7 +43,7 @@ def list_entries(*, household: Household, wording: Wording) -> list[Row]:
     return [entry for entry in entries if entry["last_date"] >= today][:MAX_ENTRY_COUNT]
 
 
-def _build_schedule(event: Row, pack: Pack, wording: Wording) -> Row:
+def _build_schedule(event: Row, pack: Pack, language: str) -> Row:
     is_all_day = event["is_all_day"]
     # An all-day event stores UTC midnights with an exclusive end.
     zone = UTC if is_all_day else ZoneInfo(pack.time_zone)
@@ -49,28 +51,32 @@ def _build_schedule(event: Row, pack: Pack, wording: Wording) -> Row:
     if is_all_day:
         end = max(start, end - timedelta(days=1))
     return {
-        "month": wording.format_month(start),
-        "weekday": wording.format_weekday(start),
+        "month": capfirst(format_date(start, "month_year", language)),
+        "weekday": format_date(start, "weekday", language),
         "day": start.day,
         "last_date": end.date(),
-        "times": " \N{EN DASH} ".join(_format_bounds(start, end, is_all_day, wording)),
+        "times": " \N{EN DASH} ".join(_format_bounds(start, end, is_all_day, language)),
     }
 
 
-def _format_bounds(start: datetime, end: datetime, is_all_day: bool, wording: Wording) -> list[str]:
+def _format_bounds(start: datetime, end: datetime, is_all_day: bool, language: str) -> list[str]:
     bounds = sorted({start, end})
+    times = [_format_unbroken_time(bound, language) for bound in bounds]
     if start.date() == end.date():
-        times = [wording.format_time(bound.time()) for bound in bounds]
-        return [wording.all_day] if is_all_day else times
-    if is_all_day:
-        return [wording.format_day(bound) for bound in bounds]
-    return [f"{wording.format_day(bound)}, {wording.format_time(bound.time())}" for bound in bounds]
+        return [format_text("household_page.all_day", language)] if is_all_day else times
+    dates = [capfirst(format_date(bound, "short", language)) for bound in bounds]
+    return dates if is_all_day else [", ".join(pair) for pair in zip(dates, times, strict=True)]
 
 
-def _build_plan(plan: Row, wording: Wording) -> Row:
+def _format_unbroken_time(value: datetime, language: str) -> str:
+    return format_time(value.time(), language).replace(" ", "\N{NO-BREAK SPACE}")
+
+
+def _build_plan(plan: Row, language: str) -> Row:
     block_start = datetime.combine(plan["date"], plan["start_time"])
     blocks = []
     for block in plan["published_blocks"]:
-        blocks.append({"time": wording.format_time(block_start.time()), "title": block["title"]})
+        time_text = _format_unbroken_time(block_start, language)
+        blocks.append({"time": time_text, "title": block["title"]})
         block_start += timedelta(minutes=block["minutes"])
     return {"title": plan["title"], "blocks": blocks}

@@ -30,7 +30,7 @@ def create_event(pack, values):
 def test_writes_event(pack, case):
     event = create_event(pack, TABLE["defaults"] | case["event"])
 
-    text = build_calendar_file(pack=pack, events=[event]).decode()
+    text = build_calendar_file(pack=pack, events=[event], language="en").decode()
 
     [component] = icalendar.Calendar.from_ical(text).events
     assert set(case["expectedLines"]) <= set(text.split("\r\n"))
@@ -38,12 +38,14 @@ def test_writes_event(pack, case):
 
 
 def test_states_the_refresh_interval_in_both_forms(pack):
-    lines = build_calendar_file(pack=pack, events=[]).decode().split("\r\n")
+    lines = build_calendar_file(pack=pack, events=[], language="en").decode().split("\r\n")
 
     assert {"REFRESH-INTERVAL;VALUE=DURATION:PT1H", "X-PUBLISHED-TTL:PT1H"} <= set(lines)
 
 
 def test_calendar_without_events_has_one_component(pack):
-    calendar = icalendar.Calendar.from_ical(build_calendar_file(pack=pack, events=[]))
+    calendar = icalendar.Calendar.from_ical(
+        build_calendar_file(pack=pack, events=[], language="en")
+    )
 
     assert [component.name for component in calendar.subcomponents] == ["VTIMEZONE"]

@@ -1,24 +1,23 @@
 {% extends "common/base.html" %}
+{% load translations %}
 
 {% block title %}{{ document.title }}{% endblock %}
 
 {% block content %}
   <h1>{{ document.title }}</h1>
   <p>{{ document.summary }}</p>
+  {% if document.translationNote %}<p class="muted">{{ document.translationNote }}</p>{% endif %}
 
   {% if document_id == "delete-account" %}
-    <h2>In the app</h2>
+    <h2>{% render_text "legal.in_app_title" %}</h2>
     <ol>
-      <li>Sign in, then open <strong>More</strong> and <strong>Settings</strong>.</li>
-      <li>Tap <strong>Delete account</strong>.</li>
-      <li>If you are a pack's only leader, make another member a leader or delete the pack.</li>
-      <li>Tap <strong>Delete my account</strong> and confirm.</li>
+      <li>{% render_text "legal.step_settings" %}</li>
+      <li>{% render_text "legal.step_delete" %}</li>
+      <li>{% render_text "legal.step_last_leader" %}</li>
+      <li>{% render_text "legal.step_confirm" %}</li>
     </ol>
-    <h2>Without the app</h2>
-    <p>
-      Write to <a href="mailto:{{ operator_email }}">{{ operator_email }}</a> with your display name
-      and pack number. We will check that the account is yours, then delete it.
-    </p>
+    <h2>{% render_text "legal.without_app_title" %}</h2>
+    <p>{% render_text "legal.without_app" email=operator_email %}</p>
   {% endif %}
 
   {% for section in document.sections %}
@@ -35,14 +34,13 @@
     {% endif %}
   {% endfor %}
 
-  <h2 id="contact">Contact</h2>
-  <p>
-    This service is run by {{ operator_name }}. For questions, concerns or a copy of your
-    information, write to <a href="mailto:{{ operator_email }}">{{ operator_email }}</a>.
-  </p>
-  <p>Updated {{ updated_on|date:"F j, Y" }}</p>
+  <h2 id="contact">{% render_text "legal.contact_title" %}</h2>
+  <p>{% render_text "legal.contact" name=operator_name email=operator_email %}</p>
+  <p>{% render_text "legal.updated_on" date=updated_on %}</p>
   <nav>
-    <a href="privacy">Privacy policy</a> · <a href="terms">Terms of use</a> ·
-    <a href="delete-account">Delete your account</a>
+    {% for path, linked_document in documents.items %}
+      <a href="{{ path }}?lang={{ language }}">{{ linked_document.title }}</a>
+      {% if not forloop.last %}·{% endif %}
+    {% endfor %}
   </nav>
 {% endblock %}

@@ -53,10 +53,21 @@ header {
   background: var(--header);
   color: var(--on-header);
   display: flex;
+  flex-wrap: wrap;
   font-size: 1.25rem;
   gap: 10px;
-  justify-content: center;
-  padding: 24px 20px 68px;
+  padding: 24px max(20px, 50% - 20rem) 68px;
+}
+
+header a {
+  border: 1px solid;
+  border-radius: 22px;
+  color: inherit;
+  font-size: 0.875rem;
+  line-height: 42px;
+  margin-left: auto;
+  padding: 0 16px;
+  text-decoration: none;
 }
 
 main {
@@ -126,7 +137,8 @@ a {
   color: var(--primary);
 }
 
-.button:active {
+.button:active,
+header a:active {
   opacity: 0.7;
 }
 

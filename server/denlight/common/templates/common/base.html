@@ -1,4 +1,4 @@
-{% load static %}<!doctype html>
+{% load static translations %}<!doctype html>
 <html lang="{{ language|default:'en' }}">
   <head>
     <meta charset="utf-8" />
@@ -12,9 +12,12 @@
     <header>
       <img alt="" height="40" src="{% static 'common/logo.svg' %}" width="40" />
       Denlight
+      {% for code, name in other_languages.items %}
+      <a href="?lang={{ code }}" hreflang="{{ code }}" lang="{{ code }}">{{ name }}</a>
+      {% endfor %}
     </header>
     <main>{% block content %}{% endblock %}</main>
     {% block sections %}{% endblock %}
-    <footer>{% block footer %}Denlight is not affiliated with Scouting America.{% endblock %}</footer>
+    <footer>{% block footer %}{% render_text "page.disclaimer" %}{% endblock %}</footer>
   </body>
 </html>

@@ -1,5 +1,5 @@
 {% extends "common/base.html" %}
-{% load static %}
+{% load static translations %}
 
 {% block title %}{{ pack }}{% endblock %}
 
@@ -13,10 +13,10 @@
 <div class="centered">
   {% if pack.logo %}<img alt="" class="pack-logo" src="/{{ pack.logo.name }}" />{% endif %}
   <p class="overline">{{ pack }}{% if pack.name %} · {{ pack.name }}{% endif %}</p>
-  <h1>{{ wording.heading }}</h1>
-  <p class="muted">{{ wording.introduction }}</p>
+  <h1>{% render_text "household_page.title" %}</h1>
+  <p class="muted">{% render_text "household_page.introduction" %}</p>
 </div>
-<a class="button tonal" href="{{ calendar_url }}">{{ wording.subscribe }}</a>
+<a class="button tonal" href="{{ calendar_url }}">{% render_text "household_page.subscribe" %}</a>
 {% endblock %}
 
 {% block sections %}
@@ -33,18 +33,18 @@
       {% if entry.location %}<p class="muted">{{ entry.location }}</p>{% endif %}
     </div>
     {% if entry.canceled_at %}
-    <p class="notice"><strong>{{ wording.canceled }}.</strong> {{ entry.cancel_reason }}</p>
+    <p class="notice"><strong>{% render_text "event_changes.canceled" %}.</strong> {{ entry.cancel_reason }}</p>
     {% else %}
     {% if entry.family_details %}<p class="details">{{ entry.family_details }}</p>{% endif %}
     {% if entry.packing_list %}
     <details>
-      <summary>{{ wording.packing_list }}</summary>
+      <summary>{% render_text "household_page.packing_list" %}</summary>
       <ul>{% for item in entry.packing_list %}<li>{{ item }}</li>{% endfor %}</ul>
     </details>
     {% endif %}
     {% for plan in entry.plans %}{% if plan.blocks %}
     <details>
-      <summary>{% if plan.title == entry.title %}{{ wording.plan }}{% else %}{{ plan.title }}{% endif %}</summary>
+      <summary>{% if plan.title == entry.title %}{% render_text "household_page.plan" %}{% else %}{{ plan.title }}{% endif %}</summary>
       <dl>
         {% for item in plan.blocks %}<dt>{{ item.time }}</dt><dd>{{ item.title }}</dd>{% endfor %}
       </dl>
@@ -55,14 +55,14 @@
   {% endfor %}
 </section>
 {% empty %}
-<section aria-label="{{ wording.empty_title }}" class="centered">
-  <h2>{{ wording.empty_title }}</h2>
-  <p class="muted">{{ wording.empty_message }}</p>
+<section aria-label="{% render_text 'household_page.empty_title' %}" class="centered">
+  <h2>{% render_text "household_page.empty_title" %}</h2>
+  <p class="muted">{% render_text "household_page.empty_message" %}</p>
 </section>
 {% endfor %}
 {% endblock %}
 
 {% block footer %}
-<p>{{ wording.privacy_note }}</p>
-<p>{{ wording.disclaimer }}</p>
+<p>{% render_text "household_page.privacy_note" %}</p>
+<p>{% render_text "page.disclaimer" %}</p>
 {% endblock %}

@@ -1,15 +1,16 @@
 {% extends "common/base.html" %}
+{% load translations %}
 
-{% block title %}This invite doesn't work{% endblock %}
+{% block title %}{% render_text "invalid_invite.title" %}{% endblock %}
 
 {% block content %}
 <div class="centered">
-  <h1>This invite doesn't work</h1>
+  <h1>{% render_text "invalid_invite.title" %}</h1>
   <p class="muted">
     {% if error.code == "invite_replaced" %}
-    {{ error.message }}
+    {% render_text "invalid_invite.replaced" %}
     {% else %}
-    No pack has that code. Check it with your leader.
+    {% render_text "invalid_invite.unknown" %}
     {% endif %}
   </p>
 </div>
