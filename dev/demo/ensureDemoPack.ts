@@ -1,5 +1,7 @@
 import { confirmAdult } from '../../src/api/accounts'
 import { createPack, listMemberships } from '../../src/api/packs'
+import { MAX_BATCH_SIZE } from '../../src/domain/limits'
+import { splitIntoChunks } from '../../src/domain/printing/splitIntoChunks'
 import { buildCreate, buildUpdate } from '../../src/domain/records/changes'
 import type { Membership } from '../../src/generated/api'
 import { PACK_INPUT, pushRecords, type TestAccount, type TestApi } from '../seeding/TestApi'
@@ -35,13 +37,16 @@ async function createDemoPack(
   const leader = { ...account, membership, packId: membership.pack.id }
   const pack = await createMembers(api, leader)
   const events = buildEvents(membership.pack)
-  await pushRecords(leader, [
+  const changes = [
     ...Object.values(events).map((event) => buildCreate('event', event)),
     ...buildMeetingChanges(events, membership.pack),
     ...buildDenPlanChanges(events.wolfMeeting, membership.pack),
     ...buildCampoutChanges(events.campout),
     ...buildYearChanges(events, membership.pack),
-  ])
+  ]
+  for (const batch of splitIntoChunks(changes, MAX_BATCH_SIZE)) {
+    await pushRecords(leader, batch)
+  }
   const cancellation = {
     canceledAt: new Date().toISOString(),
     cancelReason: 'The trail is closed for repairs.',
