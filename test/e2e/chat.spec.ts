@@ -7,6 +7,7 @@ import {
 } from '../../dev/seeding/chat'
 import { deleteMessage, openDirectChannel } from '../../src/api/chat'
 import { removeMember, setMemberMuted } from '../../src/api/members'
+import { getNotices } from '../../src/api/notices'
 import { updateOwnDens } from '../../src/api/packs'
 import {
   getButton,

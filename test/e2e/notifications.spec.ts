@@ -93,7 +93,7 @@ test('the preview emits a test notification', async ({ api, page }) => {
   await openEmptyNotificationList(page, await api.createLeader())
 
   // The server does not list a test notification, so any fetch would withdraw it.
-  await page.context().setOffline(true)
+  await page.route('**/notifications', (route) => route.abort())
   await tapButton(page, 'Emit test notification')
 
   await expect(getSystemNotification(page, /Test notification/)).toBeVisible()

@@ -51,8 +51,10 @@ test('a cancellation is seen only once it scrolls into view @snow-day', async ({
       return pushEvent(leader, { end: start, start, title: `Hike ${dayCount}` })
     }),
   )
-  await cancelEvent(leader, events[0]!)
-  await cancelEvent(leader, events[4]!)
+  for (const event of events) {
+    await cancelEvent(leader, event)
+  }
+  await page.setViewportSize({ width: 390, height: 480 })
   async function listSeenEventIds() {
     const { eventNotices } = await getNotices(leader.http, leader.packId)
     // The leader's own household is always listed.
@@ -62,9 +64,11 @@ test('a cancellation is seen only once it scrolls into view @snow-day', async ({
   }
 
   await signInFromWelcome(page, parent)
-  await expect.poll(listSeenEventIds).toEqual([events[0]!.id])
+  await expect.poll(listSeenEventIds).toContain(events[0]!.id)
+  await expect(getText(page, 'Hike 6')).not.toBeInViewport()
+  expect(await listSeenEventIds()).not.toContain(events[4]!.id)
 
   await getText(page, 'Hike 6').evaluate((element) => element.scrollIntoView({ block: 'center' }))
 
-  await expect.poll(listSeenEventIds).toHaveLength(2)
+  await expect.poll(listSeenEventIds).toContain(events[4]!.id)
 })

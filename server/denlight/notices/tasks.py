@@ -5,11 +5,12 @@ from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
+from denlight.notices.limits import MAX_ANNOUNCEMENT_NOTICE_DAYS
 from denlight.notices.models import Notice
 from denlight.packs.realtime import PackTopic, publish_leader_change, publish_pack_change
 
 EVENT_RETENTION_PERIOD = timedelta(days=7)
-ANNOUNCEMENT_RETENTION_PERIOD = timedelta(days=60)
+ANNOUNCEMENT_RETENTION_PERIOD = timedelta(days=MAX_ANNOUNCEMENT_NOTICE_DAYS)
 
 
 @shared_task
