@@ -2721,6 +2721,25 @@ components:
           maxItems: 10
       required:
       - optionIndexes
+    BaseEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        isAllDay:
+          type: boolean
+      required:
+      - end
+      - id
+      - isAllDay
+      - start
     BatchRequest:
       type: object
       properties:
@@ -2997,6 +3016,11 @@ components:
           format: int64
           description: The last revision seen before a create or delete. Omit it to
             skip the check.
+        baseEvent:
+          allOf:
+          - $ref: '#/components/schemas/BaseEventRequest'
+          description: The event that startOffsetMinutes counts from, as the form
+            showed it.
       required:
       - operation
       - recordId

@@ -179,6 +179,16 @@ test.describe('a published meeting', () => {
     expect(getMeeting(pack.second)).toMatchObject({ date: LATER_DATE, startTime: '18:30' })
   })
 
+  test("keeps a second plan's time if another leader turned on All day first", async () => {
+    const { eventId } = getMeeting(pack.first)
+    editEvent(pack.first, eventId, ({ times }) => ({ times: { ...times, isAllDay: true } }))
+    const planId = planMeeting(pack.second, { ...DETAILS, eventId, startTime: '19:15' })
+
+    await pack.syncDevices()
+
+    expect(getMeeting(pack.first, planId)).toMatchObject({ date: DATE, startTime: '19:15' })
+  })
+
   test('leaves the Home of a family that said Yes when it is deleted with its event', async () => {
     await saveOwnRsvp(
       pack.families[0].member.http,

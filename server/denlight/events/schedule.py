@@ -34,6 +34,16 @@ def calculate_plan_time(event: Event | EventTimes, offset_minutes: int, pack: Pa
     return start + min(max(offset, MIN_LOCAL_TIME - start), MAX_LOCAL_TIME - start)
 
 
+def calculate_offset_change(
+    times: Event | EventTimes, new_times: Event | EventTimes, pack: Pack
+) -> int:
+    """Returns what an offset gains to keep its clock time, if only one of the two is all-day."""
+    if times.is_all_day == new_times.is_all_day:
+        return 0
+    start, new_start = calculate_plan_time(times, 0, pack), calculate_plan_time(new_times, 0, pack)
+    return (start.hour - new_start.hour) * 60 + start.minute - new_start.minute
+
+
 def get_pack_time(pack: Pack) -> datetime:
     """Returns the current naive local time, for comparison with `calculate_plan_time`."""
     return timezone.localtime(timezone=ZoneInfo(pack.time_zone)).replace(tzinfo=None)

@@ -4,7 +4,7 @@ src/domain/calendar/planEffects.ts shows the same results until the server has r
 """
 
 from denlight.events.models import Event, SignupSheet
-from denlight.events.schedule import EventTimes, calculate_plan_time
+from denlight.events.schedule import EventTimes, calculate_offset_change, calculate_plan_time
 from denlight.meetings.models import Meeting
 from denlight.packs.models import Pack
 
@@ -27,7 +27,7 @@ def preserve_clock_times(
     *, event: Event, new_times: EventTimes, pack: Pack
 ) -> list[Meeting | SignupSheet]:
     """Adjusts each offset, so that a plan or shift keeps its day of the event and clock time."""
-    minutes = _get_start_minute_of_day(event, pack) - _get_start_minute_of_day(new_times, pack)
+    minutes = calculate_offset_change(event, new_times, pack)
     records: list[Meeting | SignupSheet] = [*event.meetings.all(), *event.sheets.all()]
     adjusted_records = []
     for record in records:
@@ -35,8 +35,3 @@ def preserve_clock_times(
             record.start_offset_minutes += minutes
             adjusted_records.append(record)
     return adjusted_records
-
-
-def _get_start_minute_of_day(event: Event | EventTimes, pack: Pack) -> int:
-    start = calculate_plan_time(event, 0, pack)
-    return start.hour * 60 + start.minute

@@ -4,6 +4,8 @@ from uuid import UUID
 
 from django.db import models
 
+from denlight.events.schedule import EventTimes
+
 # A record's fields in their JSON form, by the serializer's names.
 Values = dict[str, Any]
 
@@ -15,6 +17,12 @@ class Operation(models.TextChoices):
 
 
 @dataclass(frozen=True)
+class BaseEvent:
+    id: UUID
+    times: EventTimes
+
+
+@dataclass(frozen=True)
 class Change:
     operation: str
     record_type: str
@@ -22,6 +30,7 @@ class Change:
     values: Values = field(default_factory=dict)
     base_values: Values = field(default_factory=dict)
     base_revision: int | None = None
+    base_event: BaseEvent | None = None
 
     def has_seen(self, revision: int) -> bool:
         return self.base_revision is None or revision <= self.base_revision

@@ -4,7 +4,8 @@ from rest_framework import serializers
 
 from denlight.common.limits import MAX_BATCH_SIZE
 from denlight.common.serializers import TimestampField
-from denlight.sync.changes import Change, Operation
+from denlight.events.schedule import EventTimes
+from denlight.sync.changes import BaseEvent, Change, Operation
 from denlight.sync.errors import RejectionReason
 from denlight.sync.record_types import RECORD_TYPE_NAMES, RECORD_TYPES
 
@@ -19,6 +20,16 @@ class RecordKeySerializer(serializers.Serializer[Any]):
     recordId = serializers.UUIDField(source="record_id")
 
 
+class BaseEventSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    start = TimestampField()
+    end = TimestampField()
+    isAllDay = serializers.BooleanField(source="is_all_day")
+
+    def validate(self, attrs: dict[str, Any]) -> BaseEvent:
+        return BaseEvent(attrs["id"], EventTimes(attrs["start"], attrs["end"], attrs["is_all_day"]))
+
+
 class ChangeSerializer(RecordKeySerializer):
     operation = serializers.ChoiceField(Operation.choices)
     values = serializers.DictField(required=False)
@@ -31,6 +42,11 @@ class ChangeSerializer(RecordKeySerializer):
         source="base_revision",
         required=False,
         help_text="The last revision seen before a create or delete. Omit it to skip the check.",
+    )
+    baseEvent = BaseEventSerializer(
+        source="base_event",
+        required=False,
+        help_text="The event that startOffsetMinutes counts from, as the form showed it.",
     )
 
     def validate(self, attrs: dict[str, Any]) -> Change:

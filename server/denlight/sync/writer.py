@@ -10,6 +10,7 @@ from denlight.sync.changes import Change, Operation
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
 from denlight.sync.merge import merge_change
 from denlight.sync.models import Tombstone
+from denlight.sync.offsets import rebase_offsets
 from denlight.sync.record_types import RECORD_TYPES
 from denlight.sync.referrers import detach_referrers, load_with_descendants
 from denlight.sync.runs import Run, is_draft_publish, split_into_runs
@@ -77,7 +78,7 @@ class RecordWriter:
 
     def _write_run(self, run: Run) -> Rejections:
         """Returns the field conflicts, and raises any other rejection."""
-        changes = [change for _, change in run]
+        changes = rebase_offsets([change for _, change in run], self.pack)
         records = self._load_records(changes)
         if changes[0].operation == Operation.DELETE:
             for change in changes:
@@ -88,7 +89,7 @@ class RecordWriter:
         validator.load_references([*stored_values, *(change.values for change in changes)])
         conflicts = {
             index: conflict
-            for index, change in run
+            for (index, _), change in zip(run, changes, strict=True)
             if change.record_id in records
             and (conflict := self._merge_record(validator, records[change.record_id], change))
         }

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
+import { addBaseEvent } from '../../domain/calendar/offsetOrigins'
 import { MAX_SHEETS_PER_EVENT } from '../../domain/limits'
 import {
   buildSheetCreates,
@@ -46,7 +47,7 @@ export default function ModalSignupEditor(props: Props): React.ReactElement {
       setError('root', { message: t('signups.editor.limit', { limit: MAX_SHEETS_PER_EVENT }) })
       return
     }
-    dispatch(saveChanges(changes))
+    dispatch(saveChanges(changes.map((change) => addBaseEvent(change, event))))
     if (isLast) {
       onClose()
       return

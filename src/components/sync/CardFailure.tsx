@@ -1,6 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy'
 import { useTranslation } from 'react-i18next'
 
+import { rebaseOffset } from '../../domain/calendar/offsetOrigins'
 import { isDraftPublish } from '../../domain/records/changes'
 import { listUserText, listVisibleFields } from '../../domain/records/labels'
 import { getRecord } from '../../domain/records/tables'
@@ -32,10 +33,6 @@ export default function CardFailure(props: Props): React.ReactElement {
   const { failure } = props
   const { change, label, packId, reason } = failure
   const { operation, recordId, recordType } = change
-  // Publishing clears the draft's details, so the user's version of them is the base.
-  const values = isDraftPublish(change)
-    ? pickValues(change.baseValues, ['title', 'date', 'startTime'])
-    : (change.values ?? {})
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const copyText = useCopyText()
@@ -43,6 +40,10 @@ export default function CardFailure(props: Props): React.ReactElement {
   const tables = editableTables ?? {}
   const timeZone = useAppSelector((state) => selectOwnerTimeZone(state, packId))
   const formatField = useFormatField(tables, timeZone)
+  // Publishing clears the draft's details, so the user's version of them is the base.
+  const values = isDraftPublish(change)
+    ? pickValues(change.baseValues, ['title', 'date', 'startTime'])
+    : (rebaseOffset(tables, change, timeZone).values ?? {})
   const record = getRecord(tables, recordType, recordId)
   const changedValues = pickValues(values, listDifferingFields(record ?? {}, values))
   const fields = listVisibleFields(recordType, changedValues)

@@ -1,6 +1,7 @@
 import type { Event, Meeting } from '../../generated/api'
 import { convertToDraft } from '../calendar/eventDraft'
 import { convertToLocalTimes, isWithinOneDay, shiftEventTimes } from '../calendar/eventTimes'
+import { addBaseEvent } from '../calendar/offsetOrigins'
 import { calculateStartOffset } from '../calendar/planTimes'
 import { buildUpdate, type Change, isEmptyUpdate } from '../records/changes'
 import { findRecords, getRecord, type Tables } from '../records/tables'
@@ -59,7 +60,8 @@ export function buildDetailsChanges(
     return [buildUpdate('meeting', record, convertToStoredDetails(details, event, timeZone))]
   }
   if (!isSingleMeetingEvent(tables, shownEvent, timeZone)) {
-    return [buildUpdate('meeting', record, convertToStoredDetails(details, shownEvent, timeZone))]
+    const values = convertToStoredDetails(details, shownEvent, timeZone)
+    return [addBaseEvent(buildUpdate('meeting', record, values), shownEvent)]
   }
   const isRenamed = details.title !== shownMeeting.title
   const minutes = countMinutesBetween(getStart(shownMeeting), getStart(details))

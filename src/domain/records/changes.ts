@@ -77,6 +77,7 @@ export function combineEdits(earlier: Change, later: Change): Change {
   )
   return {
     ...earlier,
+    baseEvent: later.baseEvent ?? earlier.baseEvent,
     values: { ...earlier.values, ...later.values },
     baseValues: { ...earlier.baseValues, ...pickValues(later.baseValues, addedFields) },
   }

@@ -59,10 +59,10 @@ export function describeRejection(
 }
 
 function restrictToFields(change: Change, fields: readonly string[]): Change {
-  const { localId, recordId, recordType } = change
+  const { baseEvent, localId, recordId, recordType } = change
   const values = pickValues(change.values, fields)
   const baseValues = pickValues(change.baseValues, fields)
-  return { operation: 'update', recordType, recordId, values, baseValues, localId }
+  return { operation: 'update', recordType, recordId, values, baseValues, baseEvent, localId }
 }
 
 function getTarget(tables: Tables, { recordId, recordType, values }: Change): TypedRecord {

@@ -1,3 +1,4 @@
+import { rebaseOffset } from '../calendar/offsetOrigins'
 import { sortBy } from '../collections'
 import { redirectDraftEdit } from '../meetings/meetingDetails'
 import { applyChanges, writeChange } from '../records/applyChanges'
@@ -51,11 +52,13 @@ export function buildResolutions<Entry extends FailedChange>(
   const allChanges: Change[] = []
   const resolvedFailures: Entry[] = []
   for (const failure of sortBy(failures, ({ change }) => RECORD_TYPES.indexOf(change.recordType))) {
+    const change = rebaseOffset(writer.tables, failure.change, timeZone)
     const eventChanges =
-      resolution === 'own' ? redirectDraftEdit(writer.tables, failure.change, timeZone) : null
-    const changes = eventChanges ?? buildResolution(writer.tables, failure, resolution)
+      resolution === 'own' ? redirectDraftEdit(writer.tables, change, timeZone) : null
+    const changes =
+      eventChanges ?? buildResolution(writer.tables, { ...failure, change }, resolution)
     if (changes) {
-      changes.forEach((change) => writeChange(writer, change))
+      changes.forEach((entry) => writeChange(writer, entry))
       allChanges.push(...changes)
       resolvedFailures.push(failure)
     }

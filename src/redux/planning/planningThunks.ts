@@ -1,3 +1,4 @@
+import { rebaseOffsets } from '../../domain/calendar/offsetOrigins'
 import { addPlanEffects } from '../../domain/calendar/planEffects'
 import { buildDelete, type Change, isEmptyUpdate } from '../../domain/records/changes'
 import { findOrphanReason } from '../../domain/records/orphans'
@@ -112,6 +113,8 @@ function buildEdit(state: RootState, ownerId: string, changes: readonly Change[]
   const timeZone = selectOwnerTimeZone(state, ownerId)
   return {
     packId: ownerId === state.settings.localProfile.id ? null : ownerId,
-    changes: changes.map((change) => addPlanEffects(tables, change, timeZone)),
+    changes: rebaseOffsets(tables, changes, timeZone).map((change) =>
+      addPlanEffects(tables, change, timeZone),
+    ),
   }
 }
