@@ -107,6 +107,7 @@ export class TableWriter {
     this.tables = this.copyOnce(this.tables)
     this.tables[recordType] = table
     bucketIndexCache.delete(bucket)
+    bucketListCache.delete(bucket)
     return bucket
   }
 
