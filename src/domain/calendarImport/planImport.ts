@@ -90,8 +90,9 @@ export async function planImport(
     const update = planUpdate(tables, source, pair)
     plan[update.changedFields.length > 0 ? 'changed' : 'unchanged'].push(update)
     const { canceledAt, isCanceledByImport } = update.event
-    if (canceledAt && isCanceledByImport && isUpcoming(pair.incoming)) {
-      plan.restorable.push(update.event)
+    const isRescheduled = update.changedFields.includes('time')
+    if (canceledAt && (isCanceledByImport || isRescheduled) && isUpcoming(pair.incoming)) {
+      plan.restorable.push({ ...update.event, ...update.values })
     }
     await onCheckpoint?.()
   }

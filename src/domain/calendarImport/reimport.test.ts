@@ -242,6 +242,17 @@ describe('a canceled event that is in its source', () => {
     expect((await planTestImport(canceled, [DERBY, HIKE])).restorable).toEqual([])
   })
 
+  test('is offered if a leader canceled it and the source rescheduled it', async () => {
+    const formatDerby = (date: string) =>
+      formatEvent('UID:derby', 'SUMMARY:Derby', `DTSTART:${date}T160000Z`)
+    const imported = await importEvents({}, [formatDerby('20270306')])
+    const tables = applyChanges(imported, [
+      buildUpdate('event', listEvents(imported)[0], { canceledAt: IMPORT_TIME }),
+    ])
+
+    expect((await planTestImport(tables, [formatDerby('20270320')])).restorable).toHaveLength(1)
+  })
+
   test('is not offered if a leader canceled it', async () => {
     const imported = await importEvents({}, [DERBY])
     const cancellation = { canceledAt: IMPORT_TIME, cancelReason: 'Snow' }

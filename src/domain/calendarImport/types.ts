@@ -44,7 +44,7 @@ export type ImportPlan = {
   removed: Event[]
   /** The future events that the calendar marks as canceled. */
   canceled: Event[]
-  /** The future events that an import canceled, and that the calendar has again. */
+  /** The canceled future events that the calendar has again, or at a new time. */
   restorable: Event[]
 }
 
