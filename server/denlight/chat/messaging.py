@@ -113,7 +113,7 @@ def erase_messages(*, messages: QuerySet[Message]) -> None:
 
 
 def report_message(*, user: User, message_id: UUID, reason: str) -> None:
-    """A repeated report replaces the user's earlier one and reopens it."""
+    """A repeated report reopens the user's earlier one, and replaces only its reason."""
     message = _get_message(user, message_id)
     if message.sender is None:
         raise ApiError(404, "not_found", f"Message {message_id} was deleted.")
@@ -122,9 +122,10 @@ def report_message(*, user: User, message_id: UUID, reason: str) -> None:
         "author_label": message.sender.format_report_label(),
         "body": message.body,
         "reason": reason,
-        "resolved_at": None,
     }
-    message.reports.update_or_create(reporter=user, defaults=values)
+    message.reports.update_or_create(
+        reporter=user, create_defaults=values, defaults={"reason": reason, "resolved_at": None}
+    )
 
 
 def remove_reported_messages(*, reports: QuerySet[MessageReport]) -> None:

@@ -126,11 +126,6 @@ class ItemReport(Report):
     title = models.CharField(max_length=limits.MAX_TITLE_LENGTH)
     reason = models.CharField(max_length=30, choices=ReportReason.choices)
 
-    class Meta:
-        constraints = [
-            models.UniqueConstraint(fields=["item", "reporter"], name="one_item_report_per_user")
-        ]
-
     def __str__(self) -> str:
         return f"{self.get_reason_display()}: {self.title}"
 

@@ -64,17 +64,16 @@ def rate_item(*, user: User, item_id: UUID, stars: int) -> None:
 
 @transaction.atomic
 def report_item(*, user: User, item_id: UUID, reason: str) -> None:
-    """A repeated report replaces the user's earlier one and reopens it."""
+    """Reopens the user's report of the same text. An edited item gets a separate report."""
     item = _lock_item(item_id)
-    values = {
-        "author_id": item.author_id,
-        "author_label": item.author.format_report_label() if item.author else "",
-        "title": item.title,
-        "body": "\n\n".join(_list_texts(model_to_dict(item))),
-        "reason": reason,
-        "resolved_at": None,
-    }
-    item.reports.update_or_create(reporter=user, defaults=values)
+    author_label = item.author.format_report_label() if item.author else ""
+    item.reports.update_or_create(
+        author_id=item.author_id,
+        body="\n\n".join(_list_texts(model_to_dict(item))),
+        reporter=user,
+        create_defaults={"author_label": author_label, "reason": reason, "title": item.title},
+        defaults={"reason": reason, "resolved_at": None},
+    )
 
 
 @transaction.atomic

@@ -8,10 +8,14 @@ from tests.factories import UserFactory
 QUEUE_URL = "/admin/library/itemreport/"
 
 
+def put_report(user, item_id):
+    create_client(user).put(f"/library/items/{item_id}/report", {"reason": "spam"})
+
+
 @pytest.fixture
 def report(db):
     item = create_item(body="<b>Buy now</b>")
-    create_client(UserFactory()).put(f"/library/items/{item.id}/report", {"reason": "spam"})
+    put_report(UserFactory(), item.id)
     return item.reports.get()
 
 
@@ -45,6 +49,24 @@ def test_report_keeps_the_text_that_the_author_replaces(moderator_client, report
     put_item(report.item.author, report.item_id, body="Harmless")
 
     assert "Buy now" in moderator_client.get(f"{QUEUE_URL}{report.id}/change/").text
+
+
+def test_reporting_an_edited_item_again_keeps_both_texts(report):
+    put_item(report.item.author, report.item_id, body="Harmless")
+
+    put_report(report.reporter, report.item_id)
+
+    first_report, second_report = report.item.reports.order_by("created_at")
+    assert "Buy now" in first_report.body
+    assert "Harmless" in second_report.body
+
+
+def test_reporting_the_same_text_again_reopens_the_report(moderator_client, report):
+    moderator_client.post(QUEUE_URL, {"action": "dismiss_reports", "_selected_action": report.id})
+
+    put_report(report.reporter, report.item_id)
+
+    assert report.item.reports.get().resolved_at is None
 
 
 def test_report_removes_an_item_that_was_withdrawn_and_shared_again(moderator_client, report):
