@@ -1,7 +1,12 @@
+import gc
+
 from a2wsgi import WSGIMiddleware
 from channels.routing import ProtocolTypeRouter
 from django.conf import settings
 from django.core.wsgi import get_wsgi_application
+
+# At the default threshold, the rows of one large request trigger collections of the whole heap.
+gc.set_threshold(50_000)
 
 wsgi_application = get_wsgi_application()
 

@@ -15,6 +15,12 @@ class RevisionField(serializers.IntegerField):
         super().__init__(min_value=0, max_value=2**53, **kwargs)
 
 
+class RecordValuesField(serializers.DictField):
+    def run_child_validation(self, data: dict[str, Any]) -> dict[str, Any]:
+        """The serializer of the record type validates each value."""
+        return data
+
+
 class RecordKeySerializer(serializers.Serializer[Any]):
     recordType = serializers.ChoiceField(RECORD_TYPE_NAMES, source="record_type")
     recordId = serializers.UUIDField(source="record_id")
@@ -32,8 +38,8 @@ class BaseEventSerializer(serializers.Serializer[Any]):
 
 class ChangeSerializer(RecordKeySerializer):
     operation = serializers.ChoiceField(Operation.choices)
-    values = serializers.DictField(required=False)
-    baseValues = serializers.DictField(
+    values = RecordValuesField(required=False)
+    baseValues = RecordValuesField(
         source="base_values",
         required=False,
         help_text="What the form showed before an update. A field with no base value overwrites.",

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.db import IntegrityError, transaction
 
+from denlight.common.bulk_insert import insert_instances
 from denlight.packs.models import Pack, PlanningRecord
 from denlight.sync.changes import Change, Operation
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
@@ -118,7 +119,7 @@ class RecordWriter:
             )
             for change in changes
         ]
-        record_type.objects.bulk_create(records)
+        insert_instances(record_type.model, records)
         validator.check_count_limit(records)
 
     def _remove_tombstones(self, creates: list[Change]) -> None:

@@ -10,11 +10,13 @@ from denlight.sync.errors import ChangeRejectedError, RejectionReason
 class RecordReferenceField(serializers.PrimaryKeyRelatedField[Any]):
     """The id of another planning record of the same pack."""
 
+    pk_field: serializers.UUIDField
+
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(pk_field=serializers.UUIDField(), **kwargs)
 
     def to_internal_value(self, data: Any) -> Any:
-        record_id = serializers.UUIDField().to_internal_value(data)
+        record_id = self.pk_field.to_internal_value(data)
         if record := self.context["referenced_records"][self.field_name].get(record_id):
             return record
         raise ChangeRejectedError(RejectionReason.PARENT_DELETED, f"{self.field_name} has no row.")
