@@ -11,9 +11,15 @@ from rest_framework_simplejwt.tokens import AccessToken
 
 from denlight.accounts.models import DeletedAccount, Session, User
 from denlight.common.errors import AccountDeletedError
+from denlight.common.joined_query import JoinedQuery
 
 SESSION_ID_CLAIM = "sid"
 RENEWAL_INTERVAL = timedelta(days=1)
+SESSION_QUERY = JoinedQuery(
+    Session,
+    "user",
+    "accounts_session.id = %(session_id)s AND renewed_at > %(idle_cutoff)s AND is_active",
+)
 
 
 def issue_token(session: Session) -> str:
@@ -36,15 +42,13 @@ class BearerAuthentication(JWTAuthentication):
             return None
         token = self.get_validated_token(raw_token)
         now = timezone.now()
-        sessions = Session.objects.filter(
-            renewed_at__gt=now - settings.SESSION_IDLE_LIFETIME, user__is_active=True
+        session = SESSION_QUERY.find_instance(
+            idle_cutoff=now - settings.SESSION_IDLE_LIFETIME, session_id=token.get(SESSION_ID_CLAIM)
         )
-        try:
-            session = sessions.select_related("user").get(id=token.get(SESSION_ID_CLAIM))
-        except Session.DoesNotExist as error:
+        if session is None:
             if DeletedAccount.objects.filter(id=token.get("user_id")).exists():
-                raise AccountDeletedError from error
-            raise AuthenticationFailed from error
+                raise AccountDeletedError
+            raise AuthenticationFailed
         if session.renewed_at < now - RENEWAL_INTERVAL:
             Session.objects.filter(id=session.id).update(renewed_at=now)
         return session

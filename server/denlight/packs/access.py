@@ -2,15 +2,23 @@
 
 from uuid import UUID
 
+from django.http import Http404
 from django.shortcuts import get_object_or_404
 
 from denlight.accounts.models import User
 from denlight.common.errors import ApiError
+from denlight.common.joined_query import JoinedQuery
 from denlight.packs.models import Household, Member, Pack, Role
+
+ACTIVE_MEMBER_QUERY = JoinedQuery(
+    Member, "pack", "pack_id = %(pack_id)s AND user_id = %(user_id)s AND removed_at IS NULL"
+)
 
 
 def get_member(*, user: User, pack_id: UUID) -> Member:
-    member = get_object_or_404(Member.active.select_related("pack"), user=user, pack_id=pack_id)
+    member = ACTIVE_MEMBER_QUERY.find_instance(pack_id=pack_id, user_id=user.id)
+    if member is None:
+        raise Http404
     # Avoids a query when the caller reads it.
     member.user = user
     return member
