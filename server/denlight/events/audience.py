@@ -2,20 +2,20 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, QuerySet
+from django.db.models import QuerySet
 from django.http import Http404
 
-from denlight.common.rows import Row, group_rows
+from denlight.common.rows import Row, group_rows, select_as_text
 from denlight.events.models import Event, Rsvp
 from denlight.events.sheets import CLAIM_ROWS
 from denlight.packs.models import Household
 
 ANSWER_ROWS: QuerySet[Any, Any] = Rsvp.objects.values(
-    "answer", eventId=F("event_id"), householdId=F("household_id")
+    "answer", eventId=select_as_text("event_id"), householdId=select_as_text("household_id")
 )
 # One row for each combination of a household's few dens, members and merged households.
 RELATION_ROWS: QuerySet[Any, Any] = Household.objects.order_by("id").values(
@@ -41,18 +41,18 @@ class AudienceHousehold:
     # The dens of its scouts, and those that its adults lead.
     den_ids: frozenset[UUID]
     # The events that it answered with yes or maybe, or at which it holds a spot.
-    responded_event_ids: frozenset[UUID]
+    responded_event_ids: frozenset[str]
 
 
 def is_event_for_household(
-    *, event_id: UUID, den_ids: Collection[UUID], household: AudienceHousehold
+    *, event_id: UUID | str, den_ids: Collection[UUID], household: AudienceHousehold
 ) -> bool:
     """`den_ids` holds the event's dens, and is empty for a whole-pack event."""
     return (
         not den_ids
         or not household.has_chosen_dens
         or not household.den_ids.isdisjoint(den_ids)
-        or event_id in household.responded_event_ids
+        or str(event_id) in household.responded_event_ids
     )
 
 
@@ -83,7 +83,9 @@ def load_households(
     rsvps_by_household_id = group_rows(rsvps, "householdId")
     claimed_event_ids = _index_claims(claims)
     return [
-        _build_household(rows, rsvps_by_household_id[household_id], claimed_event_ids)
+        add_answers(
+            _build_household(rows, claimed_event_ids), rsvps_by_household_id[str(household_id)]
+        )
         for household_id, rows in group_rows(RELATION_ROWS.filter(id__in=households), "id").items()
     ]
 
@@ -95,7 +97,7 @@ def load_household(
     rows = list(RELATION_ROWS.filter(id=household_id))
     if not rows:
         raise Http404
-    return _build_household(rows, rsvps, _index_claims(claims))
+    return add_answers(_build_household(rows, _index_claims(claims)), rsvps)
 
 
 def load_household_with_responses(
@@ -108,28 +110,33 @@ def load_household_with_responses(
     )
 
 
-def _index_claims(claims: Iterable[Row]) -> defaultdict[UUID, list[UUID]]:
+def add_answers(household: AudienceHousehold, rsvps: Iterable[Row]) -> AudienceHousehold:
+    """Returns a copy of `household` that also counts `rsvps`, which are its own."""
+    event_ids = {rsvp["eventId"] for rsvp in rsvps if rsvp["answer"] != "no"}
+    return replace(household, responded_event_ids=household.responded_event_ids | event_ids)
+
+
+def _index_claims(claims: Iterable[Row]) -> defaultdict[UUID, list[str]]:
     """Maps the id of each user or unregistered household to the events at which it has a spot."""
     event_ids = defaultdict(list)
     for claim in claims:
-        event_ids[claim["user_id"] or claim["household_id"]].append(claim["event_id"])
+        event_ids[claim["user_id"] or claim["household_id"]].append(str(claim["event_id"]))
     return event_ids
 
 
 def _build_household(
-    rows: list[Row], rsvps: Iterable[Row], claimed_event_ids: defaultdict[UUID, list[UUID]]
+    rows: list[Row], claimed_event_ids: defaultdict[UUID, list[str]]
 ) -> AudienceHousehold:
     member_rows = [row for row in rows if row["members__removed_at"] is None]
     helper_ids = [rows[0]["id"], *_collect_ids(member_rows, "members__user_id")]
-    answered_event_ids = frozenset(rsvp["eventId"] for rsvp in rsvps if rsvp["answer"] != "no")
     return AudienceHousehold(
         id=rows[0]["id"],
         member_ids=_collect_ids(member_rows, "members__id"),
         merged_ids=_collect_ids(rows, "merged_households__id"),
         has_chosen_dens=rows[0]["has_chosen_dens"],
         den_ids=_collect_ids(rows, "dens__den_id") | _collect_ids(member_rows, "members__led_dens"),
-        responded_event_ids=answered_event_ids.union(
-            *(claimed_event_ids[helper_id] for helper_id in helper_ids)
+        responded_event_ids=frozenset(
+            event_id for helper_id in helper_ids for event_id in claimed_event_ids[helper_id]
         ),
     )
 

@@ -1,16 +1,15 @@
 from collections import defaultdict
-from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from django.db.models import BooleanField, ExpressionWrapper, F, Q, QuerySet
 from django.db.models.functions import Coalesce
 
-from denlight.common.rows import Row
-from denlight.events.audience import AudienceHousehold, is_event_for_household, load_households
-from denlight.events.models import Event, Rsvp
+from denlight.common.rows import Row, select_as_text
+from denlight.events.audience import AudienceHousehold
+from denlight.events.models import Rsvp
 from denlight.events.sheets import CLAIM_ROWS
-from denlight.packs.models import Household, HouseholdDen, HouseholdProfile, Member
+from denlight.packs.models import HouseholdDen, HouseholdProfile, Member
 
 # The keys are those of the response, since a serializer would cost more than the query.
 RSVP_ROWS: QuerySet[Any, Any] = Rsvp.objects.order_by("answered_at", "id").values(
@@ -19,9 +18,9 @@ RSVP_ROWS: QuerySet[Any, Any] = Rsvp.objects.order_by("answered_at", "id").value
     "scouts",
     siblingCount=F("sibling_count"),
     questionAnswer=F("question_answer"),
-    eventId=F("event_id"),
+    eventId=select_as_text("event_id"),
 )
-HOUSEHOLD_RSVP_ROWS = RSVP_ROWS.annotate(householdId=F("household_id"))
+HOUSEHOLD_RSVP_ROWS = RSVP_ROWS.annotate(householdId=select_as_text("household_id"))
 NAMED_CLAIM_ROWS = CLAIM_ROWS.annotate(
     claim_id=F("id"),
     display_name=Coalesce("user__display_name", "household__profile__name", "helper_name"),
@@ -29,25 +28,7 @@ NAMED_CLAIM_ROWS = CLAIM_ROWS.annotate(
 )
 
 
-def load_responses(*, pack_id: UUID, history_start: datetime) -> Row:
-    """Returns the pack's active households, with their RSVPs and claims."""
-    events = Event.objects.filter(pack_id=pack_id, end__gte=history_start)
-    active_households = Household.active.filter(pack_id=pack_id)
-    rsvps = HOUSEHOLD_RSVP_ROWS.filter(
-        household__in=active_households, event__pack_id=pack_id, event__end__gte=history_start
-    )
-    claims = NAMED_CLAIM_ROWS.filter(sheet__pack_id=pack_id, sheet__event__end__gte=history_start)
-    households = load_households(active_households, rsvps=rsvps, claims=claims)
-    return {
-        "historyStart": history_start,
-        "households": _describe_households(pack_id, households),
-        "audiences": _list_audiences(events, households),
-        "rsvps": rsvps,
-        "claims": claims,
-    }
-
-
-def _describe_households(pack_id: UUID, households: list[AudienceHousehold]) -> list[Row]:
+def describe_households(pack_id: UUID, households: list[AudienceHousehold]) -> list[Row]:
     """Lists them in the order in which they joined, followed by the unregistered ones."""
     members = Member.active.filter(pack_id=pack_id).order_by("joined_at", "id")
     member_names = defaultdict(list)
@@ -71,20 +52,4 @@ def _describe_households(pack_id: UUID, households: list[AudienceHousehold]) -> 
         for household in sorted(
             households, key=lambda household: join_indexes.get(household.id, len(join_indexes))
         )
-    ]
-
-
-def _list_audiences(events: QuerySet[Event], households: list[AudienceHousehold]) -> list[Row]:
-    """Groups the events by the households that they are for, since most share them with others."""
-    event_ids_by_audience = defaultdict(list)
-    for event_id, den_ids in events.order_by("id").values_list("id", "den_ids"):
-        household_ids = tuple(
-            household.id
-            for household in households
-            if is_event_for_household(event_id=event_id, den_ids=den_ids, household=household)
-        )
-        event_ids_by_audience[household_ids].append(event_id)
-    return [
-        {"eventIds": event_ids, "householdIds": household_ids}
-        for household_ids, event_ids in event_ids_by_audience.items()
     ]

@@ -21,10 +21,8 @@ PartT = TypeVar("PartT")
 MAX_CACHE_BYTES = 30 * 1024 * 1024
 
 PART_CACHE: LRUCache[Hashable, Any] = LRUCache(
-    MAX_CACHE_BYTES, getsizeof=lambda part: len(orjson.dumps(part))
+    MAX_CACHE_BYTES, getsizeof=lambda part: len(orjson.dumps(part, default=list))
 )
-# Makes the phones that one change invalidates wait for a single build.
-_cache_condition = Condition()
 
 
 @dataclass(frozen=True)
@@ -38,10 +36,6 @@ class SharedPart(Generic[PartT]):
         value: PartT = _build_once(self, pack, revision)
         return value
 
-    def discard_value(self, pack: Pack, revision: BodyRevision) -> None:
-        with _cache_condition:
-            PART_CACHE.pop(_get_cache_key(self, pack, revision), None)
-
 
 def _get_cache_key(part: SharedPart[Any], pack: Pack, revision: BodyRevision) -> Hashable:
     return (
@@ -54,6 +48,7 @@ def _get_cache_key(part: SharedPart[Any], pack: Pack, revision: BodyRevision) ->
     )
 
 
-@cached(PART_CACHE, key=_get_cache_key, condition=_cache_condition)
+# The condition makes the phones that one change invalidates wait for a single build.
+@cached(PART_CACHE, key=_get_cache_key, condition=Condition())
 def _build_once(part: SharedPart[Any], pack: Pack, revision: BodyRevision) -> Any:
     return part.build_value(pack, revision)

@@ -12,7 +12,7 @@ from denlight.common.etags import build_conditional_response
 from denlight.common.serializers import validate_input
 from denlight.events.access import get_event, get_managed_claim, get_managed_household, get_sheet
 from denlight.events.claims import claim_spot, release_claim, release_own_claim, write_in_helper
-from denlight.events.responses import SHARED_RESPONSES, render_responses
+from denlight.events.responses import render_responses
 from denlight.events.revisions import RESPONSE_ROWS, load_member_revision
 from denlight.events.rsvps import save_rsvp
 from denlight.events.serializers import (
@@ -112,5 +112,4 @@ class PackResponsesView(APIView):
             request,
             load_revision=partial(load_member_revision, RESPONSE_ROWS, member),
             render_body=partial(render_responses, member),
-            discard_body=partial(SHARED_RESPONSES.discard_value, member.pack),
         )

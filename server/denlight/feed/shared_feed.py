@@ -25,8 +25,8 @@ FEED_FIELDS = FeedSerializer().fields
 
 @dataclass(frozen=True)
 class SharedEvent:
-    id: UUID
-    den_ids: list[UUID]
+    id: str
+    den_ids: frozenset[UUID]
     body: Row
 
 
@@ -66,7 +66,7 @@ def _build_shared_feed(pack: Pack, revision: BodyRevision) -> SharedFeed:
             "notices": _render_list("notices", notices),
         },
         events=[
-            SharedEvent(row["id"], row["den_ids"], body)
+            SharedEvent(body["id"], frozenset(row["den_ids"]), body)
             for row, body in zip(events, event_bodies, strict=True)
         ],
         sheets=_load_sheets(pack, revision),

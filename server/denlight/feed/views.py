@@ -21,7 +21,6 @@ from denlight.feed.member_feed import FEED_ROWS, render_feed
 from denlight.feed.queries import get_subscriber, list_subscribed_events
 from denlight.feed.serializers import CalendarLinkSerializer, FeedSerializer
 from denlight.feed.services import ensure_calendar_link, replace_calendar_link
-from denlight.feed.shared_feed import SHARED_FEED
 from denlight.packs.access import get_member
 from denlight.packs.models import Pack
 
@@ -34,7 +33,6 @@ class FeedView(APIView):
             request,
             load_revision=partial(load_member_revision, FEED_ROWS, member),
             render_body=partial(render_feed, member),
-            discard_body=partial(SHARED_FEED.discard_value, member.pack),
         )
 
 

@@ -1,4 +1,6 @@
 import re
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing
 from datetime import timedelta
 
 import pytest
@@ -6,6 +8,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
+from denlight.events.responses import RESPONSE_CONTEXT
 from denlight.events.revisions import (
     HISTORY_PERIOD,
     HOUSEHOLD_ROWS,
@@ -17,7 +20,13 @@ from denlight.feed.member_feed import FEED_ROWS
 from denlight.feed.services import ensure_calendar_link
 from denlight.feed.shared_feed import SHARED_FEED
 from tests.clients import build_change, create_client, push_changes
-from tests.factories import SignupClaimFactory
+from tests.factories import (
+    EventFactory,
+    MemberFactory,
+    RsvpFactory,
+    SignupClaimFactory,
+    SignupSheetFactory,
+)
 from tests.operations import roll_back_writes
 
 ROWS_BY_RESOURCE = {
@@ -86,13 +95,28 @@ def test_revision_covers_every_table_that_its_body_reads(get_resource):
     assert tables == {name: set() for name in ROWS_BY_RESOURCE}
 
 
-def test_cache_key_covers_every_table_that_the_shared_feed_reads(scenario):
-    revision = load_member_revision(FEED_ROWS, scenario.parent)
+@pytest.mark.parametrize(
+    ("part", "rows"), [(SHARED_FEED, FEED_ROWS), (RESPONSE_CONTEXT, RESPONSE_ROWS)]
+)
+def test_cache_key_covers_every_table_that_its_part_reads(part, rows, scenario):
+    revision = load_member_revision(rows, scenario.leader)
 
     with CaptureQueriesContext(connection) as queries:
-        SHARED_FEED.build_value(scenario.pack, revision)
+        part.build_value(scenario.pack, revision)
 
-    assert list_other_tables(queries, SHARED_FEED.models) == set()
+    assert list_other_tables(queries, part.models) == set()
+
+
+def test_rsvp_adds_a_cached_household_to_an_audience(bear_den, leader, wolf_den):
+    household = MemberFactory(pack=leader.pack, dens=[wolf_den]).household
+    event = EventFactory(pack=leader.pack, den_ids=[bear_den.id])
+    client = create_client(leader.user)
+    path = f"/packs/{leader.pack_id}/responses"
+    client.get(path)
+
+    RsvpFactory(event=event, household=household)
+
+    assert str(household.id) in client.get(path).json()["audiences"][0]["householdIds"]
 
 
 def test_etag_changes_when_events_leave_the_history(get_resource, monkeypatch):
@@ -129,17 +153,29 @@ def test_another_members_etag_does_not_match(get_resource, scenario):
     assert get_resource("feed", etag).status_code == 200
 
 
-def test_spot_that_is_held_only_during_a_request_is_not_cached(get_resource, scenario):
-    claims = []
+def commit_concurrently(write):
+    def run_write():
+        with closing(connection):
+            return write()
 
-    def claim_during_read(execute, sql, *arguments):
-        if sql.startswith('SELECT "notices_notice"') and not claims:
-            claims.append(SignupClaimFactory(sheet=scenario.claim.sheet, user=scenario.parent.user))
-        return execute(sql, *arguments)
+    with ThreadPoolExecutor() as executor:
+        return executor.submit(run_write).result()
 
-    with connection.execute_wrapper(claim_during_read):
-        etag = get_resource("feed").get("ETag", "")
-    claims[0].delete()
 
-    sheets = {sheet["id"]: sheet for sheet in get_resource("feed", etag).json()["sheets"]}
-    assert sheets[str(scenario.claim.sheet_id)]["claimCount"] == 1
+def test_spot_that_is_held_only_during_a_request_is_not_cached(parent, transactional_db):
+    sheet = SignupSheetFactory(pack=parent.pack)
+    client = create_client(parent.user)
+    path = f"/packs/{parent.pack_id}/feed"
+
+    def hold_spot_during_query(execute, sql, *arguments):
+        if 'FROM "events_signupclaim"' not in sql:
+            return execute(sql, *arguments)
+        claim = commit_concurrently(lambda: SignupClaimFactory(sheet=sheet, user=parent.user))
+        result = execute(sql, *arguments)
+        commit_concurrently(claim.delete)
+        return result
+
+    with connection.execute_wrapper(hold_spot_during_query):
+        client.get(path)
+
+    assert client.get(path).json()["sheets"][0]["claimCount"] == 0
