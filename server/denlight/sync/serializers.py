@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from typing import Any
 
 from rest_framework import serializers
@@ -16,9 +17,9 @@ class RevisionField(serializers.IntegerField):
 
 
 class RecordValuesField(serializers.DictField):
-    def run_child_validation(self, data: dict[str, Any]) -> dict[str, Any]:
+    def run_child_validation(self, data: Mapping[str, Any]) -> dict[str, Any]:
         """The serializer of the record type validates each value."""
-        return data
+        return dict(data)
 
 
 class RecordKeySerializer(serializers.Serializer[Any]):

@@ -18,6 +18,17 @@ def count_queries(leader, changes):
     return len(queries)
 
 
+@pytest.mark.parametrize("text", ["NULL", "\\N", 'a\tb\r\n\\.\n{"é", 🐺} 100%s'])
+def test_created_text_is_stored_unchanged(block, leader, text):
+    step = {"text": text, "daysAhead": 1, "isForFamilies": False}
+    values = {"notes": text, "preparation": [step], "requirements": [text]}
+    change = build_block_create(block.meeting, **values)
+
+    push_changes(leader, change)
+
+    assert Block.objects.values(*values).get(id=change["recordId"]) == values
+
+
 def test_resent_batch_is_applied_once(leader, block):
     batch_id = uuid4()
     push_changes(leader, build_update(block, order=-1), batch_id=batch_id)
