@@ -1,6 +1,5 @@
-import { findNextWeekday } from '../../src/domain/calendar/meetingPattern'
 import { buildCreate, type Change } from '../../src/domain/records/changes'
-import { addDays } from '../../src/domain/time/localTime'
+import { addDays, findNextWeekday } from '../../src/domain/time/localTime'
 import type { Pack } from '../../src/generated/api'
 import { getCurrentYear } from '../seeding/dens'
 import { buildNoMeetingDate, buildSchoolYearEvents } from '../seeding/packYear'

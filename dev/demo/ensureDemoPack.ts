@@ -1,7 +1,7 @@
 import { confirmAdult } from '../../src/api/accounts'
 import { createPack, listMemberships } from '../../src/api/packs'
+import { splitIntoBatches } from '../../src/domain/collections'
 import { MAX_BATCH_SIZE } from '../../src/domain/limits'
-import { splitIntoChunks } from '../../src/domain/printing/splitIntoChunks'
 import { buildCreate, buildUpdate } from '../../src/domain/records/changes'
 import type { Membership } from '../../src/generated/api'
 import { PACK_INPUT, pushRecords, type TestAccount, type TestApi } from '../seeding/TestApi'
@@ -44,7 +44,7 @@ async function createDemoPack(
     ...buildCampoutChanges(events.campout),
     ...buildYearChanges(events, membership.pack),
   ]
-  for (const batch of splitIntoChunks(changes, MAX_BATCH_SIZE)) {
+  for (const batch of splitIntoBatches(changes, MAX_BATCH_SIZE)) {
     await pushRecords(leader, batch)
   }
   const cancellation = {

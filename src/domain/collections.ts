@@ -76,3 +76,10 @@ export function splitIntoBatches<Item>(items: readonly Item[], size: number): It
     items.slice(index * size, (index + 1) * size),
   )
 }
+
+export function mapObjectValues<Value, Result>(
+  values: Record<string, Value>,
+  convert: (value: Value) => Result,
+): Record<string, Result> {
+  return Object.fromEntries(Object.entries(values).map(([key, value]) => [key, convert(value)]))
+}

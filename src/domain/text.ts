@@ -1,3 +1,5 @@
+type OptionalText = string | false | null | undefined
+
 /** Removes letter case, accents and surrounding whitespace, for matching and searching. */
 export function normalizeText(text: string): string {
   return text
@@ -20,6 +22,34 @@ export function capitalizeText(text: string): string {
 }
 
 /** Joins the non-empty parts with a middle dot. */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+export function joinDetails(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ')
+}
+
+export function joinLines(...lines: OptionalText[]): string {
+  return lines.filter(Boolean).join('\n')
+}
+
+export function joinParagraphs(...paragraphs: OptionalText[]): string {
+  return paragraphs.filter(Boolean).join('\n\n')
+}
+
+export function formatBulletList(lines: readonly string[]): string {
+  return lines.map((line) => `• ${line}`).join('\n')
+}
+
+/** Returns the trimmed lines that are not blank. */
+export function splitLines(text: string): string[] {
+  return text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean)
+}
+
+/** Trims `text`, reduces each run of whitespace to one space and composes accents. */
+export function collapseWhitespace(text: string): string {
+  return text
+    .replace(/[\s\u200b]+/g, ' ')
+    .trim()
+    .normalize('NFC')
 }

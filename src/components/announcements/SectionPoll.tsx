@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { isPollOpen, listWinningOptions } from '../../domain/chat/polls'
 import { joinDetails } from '../../domain/text'
 import { formatDate } from '../../domain/time/formatting'
-import { countDaysBetween } from '../../domain/time/localTime'
+import { countDaysBetween, WEEK_DAYS } from '../../domain/time/localTime'
 import type { Poll } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
@@ -16,8 +16,6 @@ import { formatPollOptions } from './formatPollOptions'
 import RowPollOption from './RowPollOption'
 import SectionPollEvent from './SectionPollEvent'
 import { useBallot } from './useBallot'
-
-const WEEK_DAY_COUNT = 7
 
 type Props = { poll: Poll }
 
@@ -38,7 +36,7 @@ export default function SectionPoll(props: Props): React.ReactElement {
     if (isOffline) {
       return t('announcements.poll.offline')
     }
-    const style = countDaysBetween(today, closesOn) < WEEK_DAY_COUNT ? 'longWeekday' : 'monthDay'
+    const style = countDaysBetween(today, closesOn) < WEEK_DAYS ? 'longWeekday' : 'monthDay'
     return closesOn === today
       ? t('announcements.poll.closesToday')
       : t('announcements.poll.closesOn', { day: formatDate(closesOn, style) })

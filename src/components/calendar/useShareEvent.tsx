@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
 import { buildEventFile } from '../../domain/calendar/eventFile'
 import { calculateReplyByDate } from '../../domain/events/replyByDate'
+import { joinLines } from '../../domain/text'
 import { useServices } from '../../global/services/ServicesContext'
 import { selectFeedSheetsByEventId } from '../../redux/feeds/feedSelectors'
 import { useAppStore } from '../../redux/hooks'
@@ -12,7 +13,7 @@ import { useClockFormat } from '../hooks/useClockFormat'
 import ModalSharePreview from '../sharing/ModalSharePreview'
 import { useConfirm } from '../sheets/useConfirm'
 import { useShowSheet } from '../sheets/useShowSheet'
-import { buildEventText, joinLines } from './eventText'
+import { buildEventText } from './eventText'
 import { useFormatEventTimes } from './useFormatEventTimes'
 
 /** Each function previews what it shares, then opens the share sheet. */
@@ -35,7 +36,7 @@ export function useShareEvent(): ShareEvent {
     confirm({
       confirmLabel: t('calendar.share.confirm'),
       icon: CalendarPlus,
-      message: joinLines([title, formatEventTimes(event), location, cancelReason, familyDetails]),
+      message: joinLines(title, formatEventTimes(event), location, cancelReason, familyDetails),
       onConfirm: () => share.shareFile(buildEventFile(event, new Date().toISOString())),
       title: t('events.share.fileTitle'),
     })

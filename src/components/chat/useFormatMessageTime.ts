@@ -6,13 +6,12 @@ import {
   countDaysBetween,
   type LocalDate,
   type Timestamp,
+  WEEK_DAYS,
 } from '../../domain/time/localTime'
 import { useAppSelector } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useToday } from '../hooks/useToday'
-
-const WEEK_DAY_COUNT = 7
 
 type MessageTimeFormat = {
   /** "Today", "Yesterday" or "Monday, January 4" */
@@ -44,7 +43,7 @@ export function useFormatMessageTime(): MessageTimeFormat {
     }
     return formatStandaloneDate(
       date,
-      countDaysBetween(date, today) < WEEK_DAY_COUNT ? 'weekday' : 'monthDay',
+      countDaysBetween(date, today) < WEEK_DAYS ? 'weekday' : 'monthDay',
     )
   }
 

@@ -1,7 +1,7 @@
 import type { DraftKind, DraftValues } from '../../domain/drafts/draftTemplates'
+import { joinLines, joinParagraphs } from '../../domain/text'
 import type { Language } from '../../generated/api'
 import { i18n, runInLanguage } from '../../global/translations/i18n'
-import { joinLines, joinParagraphs } from '../sharing/messageParts'
 
 const LANGUAGE_SEPARATOR = '\n\n———\n\n'
 

@@ -1,10 +1,9 @@
 import { sumBy } from '../../domain/collections'
 import { MAX_MESSAGE_LENGTH } from '../../domain/limits'
-import { joinDetails } from '../../domain/text'
+import { joinDetails, joinLines, joinParagraphs } from '../../domain/text'
 import { type ClockFormat, formatDate, formatStandaloneDate } from '../../domain/time/formatting'
 import { i18n } from '../../global/translations/i18n'
 import type { DraftSource, WeekSource } from '../../redux/drafts/draftSelectors'
-import { joinLines, joinParagraphs } from '../sharing/messageParts'
 import { formatEventName } from './eventValues'
 
 // For the greeting, the closing and the sender's name.

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { inferBlockType, isBlockKind, type LibraryItem } from '../../domain/library/items'
-import { splitLines } from '../../domain/library/script'
 import {
   MAX_LIBRARY_BODY_LENGTH,
   MAX_NOTES_LENGTH,
@@ -12,6 +11,7 @@ import {
   MAX_TITLE_LENGTH,
 } from '../../domain/limits'
 import { isValidBlockMinutes } from '../../domain/meetings/blocks'
+import { splitLines } from '../../domain/text'
 import { useAppDispatch } from '../../redux/hooks'
 import { saveOwnItem } from '../../redux/library/libraryThunks'
 import FieldText from '../forms/FieldText'

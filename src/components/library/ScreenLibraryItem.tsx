@@ -4,9 +4,9 @@ import Globe from 'lucide-react-native/icons/globe'
 import Share from 'lucide-react-native/icons/share'
 import { useTranslation } from 'react-i18next'
 
-import { formatBulletList, formatItemNotes, joinParagraphs } from '../../domain/library/copying'
+import { formatItemNotes } from '../../domain/library/copying'
 import type { LibraryItem } from '../../domain/library/items'
-import { joinDetails } from '../../domain/text'
+import { formatBulletList, joinDetails, joinParagraphs } from '../../domain/text'
 import { useServices } from '../../global/services/ServicesContext'
 import { useAppSelector } from '../../redux/hooks'
 import {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
-import { formatBulletList } from '../../domain/library/copying'
 import type { ItemContent } from '../../domain/library/items'
 import { parseScript } from '../../domain/library/script'
 import { listItemSupplies, mergeSteps } from '../../domain/preparation/checklist'
+import { formatBulletList } from '../../domain/text'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import CardRows from '../kit/CardRows'

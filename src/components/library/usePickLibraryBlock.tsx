@@ -1,11 +1,7 @@
-import {
-  convertToBlock,
-  formatItemNotes,
-  joinParagraphs,
-  truncateNotes,
-} from '../../domain/library/copying'
+import { convertToBlock, formatItemNotes, truncateNotes } from '../../domain/library/copying'
 import type { LibraryItem } from '../../domain/library/items'
 import { MAX_NOTES_LENGTH } from '../../domain/limits'
+import { joinParagraphs } from '../../domain/text'
 import type { BlockType, PlanBlock } from '../../generated/api'
 import { useAppStore } from '../../redux/hooks'
 import { selectLibraryItem } from '../../redux/library/librarySelectors'

@@ -1,21 +1,17 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet } from 'react-native'
-import { useReorderableDrag } from 'react-native-reorderable-list'
+import { StyleSheet } from 'react-native'
 
 import { joinDetails } from '../../domain/text'
 import type { ClockTime } from '../../domain/time/localTime'
 import type { Block } from '../../generated/api'
-import { useServices } from '../../global/services/ServicesContext'
-import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
-import { useAppTheme } from '../../global/theme/theme'
 import { useAppDispatch } from '../../redux/hooks'
 import { moveBlock } from '../../redux/meetings/meetingThunks'
 import { useClockFormat } from '../hooks/useClockFormat'
+import { useStartDrag } from '../hooks/useStartDrag'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
-import { layoutStyles } from '../kit/layoutStyles'
+import DragHandle from '../kit/DragHandle'
 import Row from '../kit/Row'
 import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
@@ -33,15 +29,8 @@ export default memo(function RowBlock(props: Props): React.ReactElement {
   const { block, index, onPress, startTime } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const { colors } = useAppTheme()
   const { formatShortTime } = useClockFormat()
-  const { haptics } = useServices()
-  const dragRow = useReorderableDrag()
-
-  function startDrag(): void {
-    haptics.playHaptic('dragStart')
-    dragRow()
-  }
+  const startDrag = useStartDrag()
 
   return (
     <Row gap={4} style={styles.row}>
@@ -67,14 +56,7 @@ export default memo(function RowBlock(props: Props): React.ReactElement {
             title={block.title}
           />
         </TouchArea>
-        <Pressable
-          accessible={false}
-          focusable={false}
-          onPressIn={startDrag}
-          style={[layoutStyles.center, styles.handle]}
-          testID="drag-handle">
-          <GripVertical color={colors.outline} size={20} />
-        </Pressable>
+        <DragHandle onPressIn={startDrag} />
       </Card>
     </Row>
   )
@@ -90,7 +72,6 @@ const styles = StyleSheet.create({
     paddingLeft: 10,
     paddingVertical: 9,
   },
-  handle: { width: MIN_TOUCH_TARGET },
   row: { paddingVertical: 4 },
   time: { minWidth: 34 },
 })

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { buildUpdate } from '../../domain/records/changes'
-import { addDays } from '../../domain/time/localTime'
+import { addDays, WEEK_DAYS } from '../../domain/time/localTime'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
 import { selectLiveRole } from '../../redux/live/liveSelectors'
 import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'
@@ -43,7 +43,7 @@ export function useMeetingMenu(): (meeting: ResolvedMeeting) => void {
   /** Proposes the same day of the following week, unless that day has passed. */
   function duplicateMeeting({ date, id, notes, startTime, title }: ResolvedMeeting): void {
     const blocks = selectMeetingBlocks(store.getState(), id)
-    createMeeting({ blocks, date: addDays(date, 7), notes, startTime, title })
+    createMeeting({ blocks, date: addDays(date, WEEK_DAYS), notes, startTime, title })
   }
 
   function toggleCompletion(meeting: ResolvedMeeting): void {

@@ -1,8 +1,8 @@
 import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
 import { groupBy } from '../../domain/collections'
+import { joinLines, joinParagraphs } from '../../domain/text'
 import { i18n } from '../../global/translations/i18n'
 import { useFormatEventTimes } from '../calendar/useFormatEventTimes'
-import { joinLines, joinParagraphs } from '../sharing/messageParts'
 
 /** Returns a function that writes canceled or changed events as a message, with each reason once. */
 export function useFormatChanges(): (events: readonly CalendarEvent[]) => string {

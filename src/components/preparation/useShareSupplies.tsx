@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
-import { formatBulletList, joinParagraphs } from '../../domain/library/copying'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { listSupplySources } from '../../domain/preparation/checklist'
 import { mergeSupplies } from '../../domain/preparation/supplies'
-import { joinDetails } from '../../domain/text'
+import { formatBulletList, joinDetails, joinParagraphs } from '../../domain/text'
 import { formatStandaloneDate } from '../../domain/time/formatting'
 import { useAppStore } from '../../redux/hooks'
 import { selectMeetingBlocks } from '../../redux/meetings/meetingSelectors'

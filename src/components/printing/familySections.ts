@@ -1,8 +1,8 @@
 import { isHouseholdChecked } from '../../domain/checklists/checks'
+import { splitIntoBatches } from '../../domain/collections'
 import { listHouseholdDenIds } from '../../domain/dens/householdDens'
 import { type Html, html } from '../../domain/printing/html'
 import { renderCheckbox, renderSection } from '../../domain/printing/layout'
-import { splitIntoChunks } from '../../domain/printing/splitIntoChunks'
 import {
   filterReplies,
   type HouseholdReply,
@@ -46,7 +46,7 @@ export function renderFamilySection(title: string, table: FamilyTable): Html {
   const rows = sortByHouseholdName(replies).map((reply) => renderFamilyRow(reply, table))
   return renderSection(
     joinDetails(title, i18n.t('responses.replies.familyCount', { count: replies.length })),
-    splitIntoChunks(rows, ROWS_PER_BLOCK).map((chunk) => html`${headings}${chunk}`),
+    splitIntoBatches(rows, ROWS_PER_BLOCK).map((chunk) => html`${headings}${chunk}`),
   )
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { calculateReplyByDate } from '../../domain/events/replyByDate'
 import { formatDate } from '../../domain/time/formatting'
-import { countDaysBetween } from '../../domain/time/localTime'
+import { countDaysBetween, WEEK_DAYS } from '../../domain/time/localTime'
 import { selectCalendarEvent } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
@@ -23,7 +23,7 @@ export default function TagReplyBy(props: Props): React.ReactElement | null {
     return null
   }
   const dayCount = countDaysBetween(today, replyByDate)
-  const date = formatDate(replyByDate, Math.abs(dayCount) < 7 ? 'weekday' : 'monthDay')
+  const date = formatDate(replyByDate, Math.abs(dayCount) < WEEK_DAYS ? 'weekday' : 'monthDay')
   const dateLabel = t(dayCount < 0 ? 'events.replyBy.overdue' : 'events.replyBy.tag', { date })
   return (
     <Row>

@@ -1,7 +1,7 @@
 import { listAwardBlocks } from '../../domain/awards/awardBlocks'
 import { getPresenterKey } from '../../domain/meetings/blocks'
 import { scheduleBlocks } from '../../domain/meetings/schedule'
-import { joinDetails } from '../../domain/text'
+import { joinDetails, joinLines, joinParagraphs } from '../../domain/text'
 import { addMinutes } from '../../domain/time/localTime'
 import type { Block } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
@@ -10,8 +10,6 @@ import {
   formatAwards,
   formatHeading,
   formatMeetingNotes,
-  joinLines,
-  joinParagraphs,
   type LeaderSource,
 } from './messageParts'
 

@@ -3,7 +3,7 @@ import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { calculateEndTime } from '../../domain/meetings/schedule'
 import { formatScoutName } from '../../domain/scouts/names'
 import type { RosterScout } from '../../domain/scouts/roster'
-import { joinDetails } from '../../domain/text'
+import { joinDetails, joinLines } from '../../domain/text'
 import { type ClockFormat, formatStandaloneDate } from '../../domain/time/formatting'
 import type { AwardItem, Block } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
@@ -22,14 +22,6 @@ export type LeaderSource = {
   clock: ClockFormat
   meeting: ResolvedMeeting
   scouts: readonly RosterScout[]
-}
-
-export function joinLines(...lines: (string | false)[]): string {
-  return lines.filter(Boolean).join('\n')
-}
-
-export function joinParagraphs(...paragraphs: (string | false)[]): string {
-  return paragraphs.filter(Boolean).join('\n\n')
 }
 
 /** The title, then the date and the planned times. */

@@ -5,7 +5,7 @@ import {
   isFinished,
   listBlocksThatRan,
 } from '../../domain/live/summary'
-import { joinDetails } from '../../domain/text'
+import { joinDetails, joinLines, joinParagraphs } from '../../domain/text'
 import { formatStandaloneDate } from '../../domain/time/formatting'
 import type { Block, MeetingRun, RunBlock } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
@@ -14,8 +14,6 @@ import {
   type FamilySource,
   formatAwards,
   formatMeetingNotes,
-  joinLines,
-  joinParagraphs,
   type LeaderSource,
 } from './messageParts'
 

@@ -1,19 +1,16 @@
 import Flag from 'lucide-react-native/icons/flag'
-import GripVertical from 'lucide-react-native/icons/grip-vertical'
 import Tent from 'lucide-react-native/icons/tent'
 import Trees from 'lucide-react-native/icons/trees'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet } from 'react-native'
-import { useReorderableDrag } from 'react-native-reorderable-list'
+import { StyleSheet } from 'react-native'
 
 import type { PlanWarning } from '../../domain/yearPlan/planWarnings'
 import type { ScheduledPlan } from '../../domain/yearPlan/scheduleYear'
-import { useServices } from '../../global/services/ServicesContext'
-import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
-import { useAppTheme } from '../../global/theme/theme'
 import { useHasLargeText } from '../hooks/useHasLargeText'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
+import { useStartDrag } from '../hooks/useStartDrag'
 import Column from '../kit/Column'
+import DragHandle from '../kit/DragHandle'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import { rowStyles } from '../kit/RowItem'
@@ -34,9 +31,7 @@ export default function RowScheduledPlan(props: Props): React.ReactElement {
   const { onMove, onPress, warning } = props
   const { isMeetingNight, part, slot } = props.plan
   const { t } = useTranslation()
-  const { colors } = useAppTheme()
-  const { haptics } = useServices()
-  const dragRow = useReorderableDrag()
+  const startDrag = useStartDrag()
   const isNarrowScreen = useIsNarrowScreen()
   const isTagBelow = useHasLargeText() || isNarrowScreen
   const tag = renderTag()
@@ -45,11 +40,6 @@ export default function RowScheduledPlan(props: Props): React.ReactElement {
     { name: 'moveUp', label: t('common.moveUp') },
     { name: 'moveDown', label: t('common.moveDown') },
   ]
-
-  function startDrag(): void {
-    haptics.playHaptic('dragStart')
-    dragRow()
-  }
 
   function renderTag(): React.ReactElement | null {
     if (warning) {
@@ -85,21 +75,11 @@ export default function RowScheduledPlan(props: Props): React.ReactElement {
         </Column>
         {!isTagBelow && tag}
       </TouchArea>
-      {hasHandle && (
-        <Pressable
-          accessible={false}
-          focusable={false}
-          onPressIn={startDrag}
-          style={[layoutStyles.center, styles.handle]}
-          testID="drag-handle">
-          <GripVertical color={colors.outline} size={20} />
-        </Pressable>
-      )}
+      {hasHandle && <DragHandle onPressIn={startDrag} />}
     </Row>
   )
 }
 
 const styles = StyleSheet.create({
   besideHandle: { paddingRight: 0 },
-  handle: { alignSelf: 'stretch', width: MIN_TOUCH_TARGET },
 })

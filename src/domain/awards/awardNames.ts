@@ -3,8 +3,7 @@ import { listAdventures } from '../adventures/adventures'
 import { findRank } from '../dens/denNames'
 import { ENGLISH_RANK_NAMES, type Rank, RANKS } from '../dens/ranks'
 import { MAX_TITLE_LENGTH } from '../limits'
-import { collapseWhitespace } from '../scouts/names'
-import { matchesQuery, normalizeText } from '../text'
+import { collapseWhitespace, matchesQuery, normalizeText } from '../text'
 
 const RANGE_ELECTIVES_BY_RANK: Record<string, string[]> = catalog.rangeElectivesByRank
 const BADGE_BY_RANK: Record<string, string> = catalog.badgeByRank

@@ -1,6 +1,6 @@
 import ICAL from 'ical.js'
 
-import { normalizeText } from '../text'
+import { joinParagraphs, normalizeText } from '../text'
 import { SECOND_MS, type Timestamp } from '../time/localTime'
 import type { CalendarEvent } from './calendarEntries'
 
@@ -24,7 +24,7 @@ export function buildEventFile(event: CalendarEvent, createdAt: Timestamp): Even
 function buildEventComponent(event: CalendarEvent, createdAt: Timestamp): ICAL.Component {
   const convertTime = event.isAllDay ? convertToDate : convertToDateTime
   const title = event.canceledAt ? CANCELED_PREFIX + event.title : event.title
-  const description = [event.cancelReason, event.familyDetails].filter(Boolean).join('\n\n')
+  const description = joinParagraphs(event.cancelReason, event.familyDetails)
   const component = new ICAL.Component('vevent')
   component.addPropertyWithValue('uid', event.id)
   component.addPropertyWithValue('dtstamp', convertToDateTime(createdAt))

@@ -1,6 +1,6 @@
 import type { ImportedValues } from '../../generated/api'
 import { groupBy } from '../collections'
-import { DAY_MS, HOUR_MS } from '../time/localTime'
+import { DAY_MS, HOUR_MS, WEEK_MS } from '../time/localTime'
 import { joinKey, type MatchRule } from './matchEvents'
 
 export type ComparableEvent = ImportedValues & { uid: string; recurrenceId: string }
@@ -83,7 +83,7 @@ function createSeriesRules(getSeriesKey: Rule['getKey']): Rule[] {
 }
 
 function getWeekIndex({ recurrenceId }: ComparableEvent): number {
-  return Math.floor((Date.parse(recurrenceId) - FIRST_SUNDAY_MS) / (7 * DAY_MS))
+  return Math.floor((Date.parse(recurrenceId) - FIRST_SUNDAY_MS) / WEEK_MS)
 }
 
 function restrictToUniqueKeys(rule: Rule, calendars: (readonly ComparableEvent[])[]): Rule {

@@ -1,21 +1,17 @@
-import { addDays, countDaysBetween, type LocalDate } from '../time/localTime'
-import { matchesOrdinal, type RepeatRule, WEEK_DAYS } from './repeatRule'
+import {
+  addDays,
+  countDaysBetween,
+  findNextWeekday,
+  type LocalDate,
+  WEEK_DAYS,
+} from '../time/localTime'
+import { matchesOrdinal, type RepeatRule } from './repeatRule'
 
 /** Such as the 1st and 3rd Thursdays. Unlike a RepeatRule, it needs no first event. */
 export type MeetingPattern = Pick<RepeatRule, 'ordinals'> & {
   frequency: Exclude<RepeatRule['frequency'], 'never'>
   /** 0 is Sunday. */
   weekday: number
-}
-
-/** 0 is Sunday. */
-export function getWeekday(date: LocalDate): number {
-  return new Date(date).getUTCDay()
-}
-
-/** Returns the first date on or after `date` that falls on `weekday`. */
-export function findNextWeekday(date: LocalDate, weekday: number): LocalDate {
-  return addDays(date, (weekday - getWeekday(date) + WEEK_DAYS) % WEEK_DAYS)
 }
 
 /** Both bounds are inclusive. A biweekly pattern is in step with the week of `anchorDate`. */

@@ -1,9 +1,8 @@
-import { addDays, addMonths, getMonthStart, type LocalDate } from '../time/localTime'
+import { addDays, addMonths, getMonthStart, type LocalDate, WEEK_DAYS } from '../time/localTime'
 
 export const REPEAT_FREQUENCIES = ['never', 'weekly', 'biweekly', 'monthly'] as const
 export const WEEK_ORDINALS = ['first', 'second', 'third', 'fourth', 'last'] as const
 export const MAX_REPEAT_MONTHS = 24
-export const WEEK_DAYS = 7
 
 const DEFAULT_REPEAT_MONTHS = 4
 

@@ -1,9 +1,9 @@
 import type { Event } from '../../generated/api'
 import { groupBy, sortBy } from '../collections'
 import { findRecords, type Tables } from '../records/tables'
-import { addDays, countDaysBetween, type LocalDate } from '../time/localTime'
+import { addDays, countDaysBetween, getWeekday, type LocalDate } from '../time/localTime'
 import { convertToLocalTimes, type LocalEventTimes } from './eventTimes'
-import { getWeekday, listPatternDates } from './meetingPattern'
+import { listPatternDates } from './meetingPattern'
 import { inferPattern, movePatternDate, type SeriesPattern } from './seriesPattern'
 
 const MAX_INTERVAL_DAYS = 35

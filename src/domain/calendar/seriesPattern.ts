@@ -4,23 +4,15 @@ import {
   addDays,
   addMonths,
   countDaysBetween,
+  findNextWeekday,
   getMonthStart,
+  getWeekday,
   type LocalDate,
   parseLocalDate,
-} from '../time/localTime'
-import {
-  findNextWeekday,
-  getWeekday,
-  listPatternDates,
-  type MeetingPattern,
-} from './meetingPattern'
-import {
-  getOrdinal,
-  matchesOrdinal,
   WEEK_DAYS,
-  WEEK_ORDINALS,
-  type WeekOrdinal,
-} from './repeatRule'
+} from '../time/localTime'
+import { listPatternDates, type MeetingPattern } from './meetingPattern'
+import { getOrdinal, matchesOrdinal, WEEK_ORDINALS, type WeekOrdinal } from './repeatRule'
 
 // Leaders skip a date more often than they move an event to another week.
 const SKIPPED_DATE_COST = 1

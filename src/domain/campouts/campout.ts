@@ -1,7 +1,8 @@
 import type { Campout } from '../../generated/api'
 import { createEventDraft, type EventDraft } from '../calendar/eventDraft'
 import { buildRecord } from '../records/buildRecord'
-import { addDays, type LocalDate, parseLocalDate } from '../time/localTime'
+import { splitLines } from '../text'
+import { addDays, findNextWeekday, type LocalDate } from '../time/localTime'
 
 const SATURDAY = 6
 const OVERNIGHT_TIMES = { startTime: '10:00', endTime: '11:00' }
@@ -13,7 +14,7 @@ export function createCampoutRecord(eventId: string): Campout {
 
 /** Describes an overnight event that starts on the first Saturday after `today`. */
 export function createCampoutEventDraft(today: LocalDate): EventDraft {
-  const startDate = addDays(today, SATURDAY - parseLocalDate(today).day() || 7)
+  const startDate = findNextWeekday(addDays(today, 1), SATURDAY)
   return {
     ...createEventDraft(startDate),
     type: 'campout',
@@ -23,8 +24,5 @@ export function createCampoutEventDraft(today: LocalDate): EventDraft {
 
 /** Returns one driver for each line of `text` that is not blank. */
 export function parseDrivers(text: string): string[] {
-  return text
-    .split('\n')
-    .map((line) => line.trim())
-    .filter(Boolean)
+  return splitLines(text)
 }

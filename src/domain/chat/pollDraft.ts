@@ -1,8 +1,6 @@
 import type { PollInputRequest, PollKind } from '../../generated/api'
 import { MIN_POLL_OPTIONS } from '../limits'
-import { addDays, type LocalDate } from '../time/localTime'
-
-const WEEK_DAY_COUNT = 7
+import { addDays, type LocalDate, WEEK_DAYS } from '../time/localTime'
 
 export type PollDraft = Required<PollInputRequest>
 
@@ -13,14 +11,14 @@ export type PollErrors = {
 }
 
 export function createPollDraft(kind: PollKind, today: LocalDate): PollDraft {
-  const closesOn = addDays(today, WEEK_DAY_COUNT)
+  const closesOn = addDays(today, WEEK_DAYS)
   return addPollOption(addPollOption({ kind, options: [], eventTitle: '', closesOn }))
 }
 
 /** Appends an empty option, or in a date poll the date a week after the last. */
 export function addPollOption(draft: PollDraft): PollDraft {
   const { closesOn, kind, options } = draft
-  const option = kind === 'date' ? addDays(options.at(-1) ?? closesOn, WEEK_DAY_COUNT) : ''
+  const option = kind === 'date' ? addDays(options.at(-1) ?? closesOn, WEEK_DAYS) : ''
   return { ...draft, options: [...options, option] }
 }
 

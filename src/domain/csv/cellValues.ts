@@ -1,4 +1,4 @@
-import { collapseWhitespace } from '../scouts/names'
+import { collapseWhitespace } from '../text'
 
 export type SheetRow = {
   cells: string[]
@@ -8,6 +8,7 @@ export type SheetRow = {
 }
 
 export const MAX_CELL_LENGTH = 5000
+export const COMMA_OUTSIDE_PARENTHESES = /,(?![^()]{0,100}\))/
 
 const BLANK_PATTERN = /^(#?n\/a|none|null|tb[ad]|unknown|[-–—?.]*)$/i
 const NO_PATTERN = /^(0|n|no|false|pending|not\b.*|☐)$/i

@@ -1,7 +1,6 @@
 import { findRank } from '../dens/denNames'
 import { ENGLISH_RANK_NAMES, RANKS } from '../dens/ranks'
-import { collapseWhitespace } from '../scouts/names'
-import { normalizeText } from '../text'
+import { collapseWhitespace, normalizeText } from '../text'
 import { isBlank } from './cellValues'
 
 /** Indexed like RANKS. */

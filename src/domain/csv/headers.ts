@@ -83,7 +83,7 @@ export function isPluralHeader(header: Header | undefined): boolean {
   return PLURAL_LABEL_PATTERN.test(header?.label ?? '')
 }
 
-export function getHeaderKey(label: string): string {
+function getHeaderKey(label: string): string {
   return normalizeText(label.slice(0, MAX_LABEL_LENGTH).normalize('NFKC'))
     .replace(/['’\ufffd]s\b|\bif (any|applicable|known).*/g, '')
     .replace(/\([^()]*\)/g, (note) => (MEANINGFUL_NOTE_PATTERN.test(note) ? note : ''))

@@ -1,5 +1,5 @@
 import { isAdventure, isCatalogAward } from '../awards/awardNames'
-import { collapseWhitespace } from '../scouts/names'
+import { collapseWhitespace } from '../text'
 import { getCell, getLeadingText, type SheetRow } from './cellValues'
 import { findDenName } from './denCells'
 import { findFirstTableIndex, findNamedHeader, isStatusValue } from './findHeader'

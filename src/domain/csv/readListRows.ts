@@ -1,4 +1,5 @@
-import { collapseWhitespace, isInitial } from '../scouts/names'
+import { isInitial } from '../scouts/names'
+import { collapseWhitespace } from '../text'
 import { canBeName, type SheetRow } from './cellValues'
 import { findDenName } from './denCells'
 

@@ -1,5 +1,4 @@
 import {
-  collapseWhitespace,
   combineNameCells,
   type FullName,
   isInitial,
@@ -8,6 +7,7 @@ import {
   startsWithParticle,
 } from '../scouts/names'
 import type { SheetScout } from '../scouts/roster'
+import { collapseWhitespace } from '../text'
 import { canBeName, getCell, isBlank, MAX_CELL_LENGTH, type SheetRow } from './cellValues'
 import { checkCell } from './CsvError'
 import { findDenName, splitDens } from './denCells'

@@ -1,9 +1,9 @@
 import { isCatalogAward } from '../awards/awardNames'
-import { collapseWhitespace } from '../scouts/names'
+import { collapseWhitespace } from '../text'
+import { COMMA_OUTSIDE_PARENTHESES } from './cellValues'
 
 // "Curiosity, Intrigue, and Magical Mysteries" has the most parts of any catalog name.
 const MAX_PART_COUNT = 3
-const COMMA_OUTSIDE_PARENTHESES = /,(?![^()]{0,100}\))/
 
 /** Returns the awards in a cell. Commas separate awards only if one of those is in the catalog. */
 export function splitAwards(cell: string): string[] {

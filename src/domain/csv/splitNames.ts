@@ -1,5 +1,6 @@
-import { collapseWhitespace, isInitial, removeSuffix, startsWithParticle } from '../scouts/names'
-import { canBeName, isMajority } from './cellValues'
+import { isInitial, removeSuffix, startsWithParticle } from '../scouts/names'
+import { collapseWhitespace } from '../text'
+import { canBeName, COMMA_OUTSIDE_PARENTHESES, isMajority } from './cellValues'
 import { isPluralHeader } from './headers'
 import { listSampleValues, type Table } from './table'
 
@@ -10,7 +11,6 @@ import { listSampleValues, type Table } from './table'
 export type CommaStyle = 'lastFirst' | 'likelyList' | 'list' | 'unknown'
 
 const SEPARATOR = /(?:[;&+/]| and )(?![^()]{0,100}\))/i
-const COMMA_OUTSIDE_PARENTHESES = /,(?![^()]{0,100}\))/
 const LAST_FIRST_LABEL = /last(?: name)?( ?\/ ?| )first/i
 const UPPERCASE_LAST_NAME = /^((?:[\p{Lu}'’-]{2,} )*[\p{Lu}'’-]{3,}) (\p{Lu}\p{Ll}[^,]*)$/u
 

@@ -1,6 +1,6 @@
 import { isCatalogAward } from '../awards/awardNames'
 import { findRank } from '../dens/denNames'
-import { collapseWhitespace } from '../scouts/names'
+import { collapseWhitespace } from '../text'
 import { countFilledCells, getCell, isBlank, isMajority, type SheetRow } from './cellValues'
 import {
   countHeaderMatches,
@@ -36,7 +36,7 @@ export function listShapes({ rows }: Sheet): SheetShape[] {
     : ['header', 'noHeader', 'transposed']
 }
 
-export function detectShape(sheet: Sheet): SheetShape {
+function detectShape(sheet: Sheet): SheetShape {
   const matchCount = findNamedHeader(sheet.rows)?.matchCount ?? 0
   if (matchCount < 2 && listShapes(sheet).includes('transposed') && hasLabelColumn(sheet.rows)) {
     return 'transposed'

@@ -1,6 +1,5 @@
 import { MAX_DEN_LENGTH } from '../limits'
-import { collapseWhitespace } from '../scouts/names'
-import { normalizeText } from '../text'
+import { collapseWhitespace, normalizeText } from '../text'
 import { type Rank, RANKS } from './ranks'
 
 /** The parts of a den's name on one date. "Wolf 3" has the rank `wolf` and the label "3". */

@@ -1,6 +1,7 @@
 import type { PlanBlock } from '../../generated/api'
 import { MAX_NOTES_LENGTH, MIN_BLOCK_MINUTES } from '../limits'
 import { NO_BLOCK_DETAILS } from '../meetings/blocks'
+import { formatBulletList, joinParagraphs } from '../text'
 import { isBlockKind, type ItemContent, type LibraryItem } from './items'
 
 export const SUPPLIES_HEADING = 'Supplies:'
@@ -10,14 +11,6 @@ export function formatItemNotes({ blocks, body, supplies }: ItemContent): string
   const blockSupplies = blocks.flatMap((block) => block.supplies.map(({ name }) => name))
   const list = formatBulletList(supplies.filter((name) => !blockSupplies.includes(name)))
   return joinParagraphs(body, list && `${SUPPLIES_HEADING}\n${list}`)
-}
-
-export function formatBulletList(lines: readonly string[]): string {
-  return lines.map((line) => `• ${line}`).join('\n')
-}
-
-export function joinParagraphs(...paragraphs: string[]): string {
-  return paragraphs.filter(Boolean).join('\n\n')
 }
 
 /** Cuts `notes` to their length limit, without splitting a surrogate pair. */

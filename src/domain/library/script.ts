@@ -1,3 +1,5 @@
+import { splitLines } from '../text'
+
 export type ScriptLine = {
   type: 'diagram' | 'direction' | 'heading' | 'listItem' | 'paragraph' | 'speech'
   /** The speaker of a speech, or the number or bullet of a list item. */
@@ -17,14 +19,6 @@ const LINE_PATTERNS: [ScriptLine['type'], RegExp][] = [
 /** Classifies each non-blank line of plain text. It interprets no inline markup. */
 export function parseScript(script: string): ScriptLine[] {
   return splitLines(script).map(parseLine)
-}
-
-/** Returns the trimmed lines that are not blank. */
-export function splitLines(text: string): string[] {
-  return text
-    .split('\n')
-    .map((line) => line.trim())
-    .filter(Boolean)
 }
 
 function parseLine(line: string): ScriptLine {

@@ -2,10 +2,10 @@ import type { Block, PlanBlock, Scout } from '../../generated/api'
 import { convertToTemplateBlock } from '../meetings/blocks'
 import type { ResolvedMeeting } from '../meetings/meeting'
 import { calculateTotalMinutes } from '../meetings/schedule'
+import { splitLines } from '../text'
 import { findBuiltInItem } from './builtInItems'
 import { convertToBlock } from './copying'
 import { buildEmptyContent, type ItemContent } from './items'
-import { splitLines } from './script'
 import { splitWords } from './search'
 
 export type NameMatch = { name: string; sentence: string }

@@ -14,7 +14,7 @@ export type LiveSession = {
   clockSkewMs: number
 }
 
-export const NO_RUNNER: Runner = { clockOffsetMs: 0, runnerDeviceId: null, runnerUserId: null }
+const NO_RUNNER: Runner = { clockOffsetMs: 0, runnerDeviceId: null, runnerUserId: null }
 const NO_PROGRESS: BlockProgress = { addedMinutes: 0, elapsedMs: 0, isSkipped: false }
 
 export function createRun(

@@ -1,7 +1,7 @@
 import type { HouseholdProfile, Member, RespondingHousehold } from '../../generated/api'
 import { groupBy } from '../collections'
-import { collapseWhitespace, isInitial, splitFullName } from '../scouts/names'
-import { normalizeText } from '../text'
+import { isInitial, splitFullName } from '../scouts/names'
+import { collapseWhitespace, normalizeText } from '../text'
 
 /** `key` identifies the pair of households, in either order. */
 export type LinkSuggestion = { key: string; member: Member; relative: Member }

@@ -1,3 +1,4 @@
+import { mapObjectValues } from '../collections'
 import type { Values } from './MigrationSet'
 import type { StoredState } from './StoredState'
 
@@ -21,7 +22,7 @@ export function migrateCachedEvents(state: StoredState): StoredState {
   const { feeds, responses } = state as Caches
   return {
     ...state,
-    feeds: mapByPack(feeds, ({ feed, ...cached }) => ({
+    feeds: mapObjectValues(feeds ?? {}, ({ feed, ...cached }) => ({
       ...cached,
       feed: {
         ...feed,
@@ -31,20 +32,12 @@ export function migrateCachedEvents(state: StoredState): StoredState {
     })),
     responses: {
       ...responses,
-      cachedByPackId: mapByPack(responses?.cachedByPackId, (cached) => {
+      cachedByPackId: mapObjectValues(responses?.cachedByPackId ?? {}, (cached) => {
         const claims = addDefaults(cached.responses.claims, CLAIM_DEFAULTS)
         return { ...cached, responses: { ...cached.responses, claims } }
       }),
     },
   }
-}
-
-function mapByPack<Cached>(
-  cachedByPackId: Record<string, Cached> | undefined,
-  convert: (cached: Cached) => Values,
-): Values {
-  const entries = Object.entries(cachedByPackId ?? {})
-  return Object.fromEntries(entries.map(([packId, cached]) => [packId, convert(cached)]))
 }
 
 function addDefaults(rows: readonly Values[], defaults: Values): Values[] {

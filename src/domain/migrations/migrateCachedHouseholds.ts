@@ -1,3 +1,4 @@
+import { mapObjectValues } from '../collections'
 import type { Values } from './MigrationSet'
 import type { StoredState } from './StoredState'
 
@@ -22,7 +23,7 @@ export function migrateCachedHouseholds(state: StoredState): StoredState {
       ...packs,
       memberships: packs.memberships.map((membership) => ({ ...membership, phoneNumber: '' })),
     },
-    feeds: mapValues(feeds, (cached) => ({
+    feeds: mapObjectValues(feeds, (cached) => ({
       ...cached,
       feed: {
         ...cached.feed,
@@ -33,7 +34,7 @@ export function migrateCachedHouseholds(state: StoredState): StoredState {
     })),
     members: {
       ...members,
-      listsByPackId: mapValues(members.listsByPackId, (list) =>
+      listsByPackId: mapObjectValues(members.listsByPackId, (list) =>
         list.map((member) => ({
           ...member,
           ...MEMBER_DEFAULTS,
@@ -42,7 +43,7 @@ export function migrateCachedHouseholds(state: StoredState): StoredState {
       ),
     },
     responses: {
-      cachedByPackId: mapValues(responses.cachedByPackId, (cached) => ({
+      cachedByPackId: mapObjectValues(responses.cachedByPackId, (cached) => ({
         ...cached,
         responses: {
           ...cached.responses,
@@ -63,11 +64,4 @@ export function migrateCachedHouseholds(state: StoredState): StoredState {
 
 function convertRsvp(rsvp: Values): Values {
   return { ...rsvp, questionAnswer: '' }
-}
-
-function mapValues<Value>(
-  values: Record<string, Value>,
-  convert: (value: Value) => unknown,
-): Values {
-  return Object.fromEntries(Object.entries(values).map(([key, value]) => [key, convert(value)]))
 }

@@ -1,3 +1,4 @@
+import { mapObjectValues } from '../collections'
 import type { Values } from './MigrationSet'
 import type { StoredState } from './StoredState'
 
@@ -13,27 +14,20 @@ export function migrateChat(state: StoredState): StoredState {
     ...state,
     chat: {
       ...chat,
-      channels: mapValues(channels, ({ isMuted, ...channel }) => ({
+      channels: mapObjectValues(channels, ({ isMuted, ...channel }) => ({
         ...channel,
         denId: null,
         notificationLevel: isMuted ? 'none' : 'leaders',
       })),
-      histories: mapValues(histories, (history) => ({
+      histories: mapObjectValues(histories, (history) => ({
         ...history,
         messages: history.messages.map((message) => ({ ...message, eventId: null })),
       })),
-      overviews: mapValues(familyReadSequences, () => ({
+      overviews: mapObjectValues(familyReadSequences, () => ({
         leaderlessGroups: [],
         pendingAdmissions: [],
         senders: [],
       })),
     },
   }
-}
-
-function mapValues<Value>(
-  values: Record<string, Value>,
-  convert: (value: Value) => Values,
-): Values {
-  return Object.fromEntries(Object.entries(values).map(([key, value]) => [key, convert(value)]))
 }

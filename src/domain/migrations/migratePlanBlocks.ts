@@ -1,3 +1,4 @@
+import { mapObjectValues } from '../collections'
 import { NO_BLOCK_DETAILS } from '../meetings/blocks'
 import { mapValues, type MigrationSet, type Values } from './MigrationSet'
 import type { StoredState } from './StoredState'
@@ -9,12 +10,7 @@ export function migratePlanBlocks(set: MigrationSet): MigrationSet {
 
 /** Does the same for the shared items that were kept for reading offline. */
 export function migrateCachedPlanBlocks(state: StoredState): StoredState {
-  const cachedItems = Object.fromEntries(
-    Object.entries(state.library.cachedItems ?? {}).map(([id, item]) => [
-      id,
-      addBlockDetails(item),
-    ]),
-  )
+  const cachedItems = mapObjectValues(state.library.cachedItems ?? {}, addBlockDetails)
   return { ...state, library: { ...state.library, cachedItems } }
 }
 

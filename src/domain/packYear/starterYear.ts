@@ -2,7 +2,6 @@ import type { NoMeetingDate } from '../../generated/api'
 import { createEventDraft, DEFAULT_START_TIME } from '../calendar/eventDraft'
 import { createEventRecord } from '../calendar/eventEdits'
 import { findNoMeetingDate } from '../calendar/noMeetingDates'
-import { WEEK_DAYS } from '../calendar/repeatRule'
 import { findOrdinalDate } from '../calendar/seriesPattern'
 import { sortBy } from '../collections'
 import { getProgramYearStart } from '../dens/programYear'
@@ -15,6 +14,7 @@ import {
   getMonthStart,
   type LocalDate,
   shiftLocalDateTime,
+  WEEK_DAYS,
 } from '../time/localTime'
 import {
   type EventProposal,

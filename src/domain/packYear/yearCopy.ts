@@ -3,10 +3,8 @@ import type { CalendarEntry } from '../calendar/calendarEntries'
 import { buildEventCopy } from '../calendar/eventCopy'
 import { convertToDraft } from '../calendar/eventDraft'
 import { convertToLocalTimes, moveToDate } from '../calendar/eventTimes'
-import { getWeekday } from '../calendar/meetingPattern'
 import type { Checkpoint } from '../calendar/parsing/types'
 import { resolveEvent } from '../calendar/planTimes'
-import { WEEK_DAYS } from '../calendar/repeatRule'
 import {
   findOrdinalDate,
   findPatternOrdinal,
@@ -19,7 +17,7 @@ import { getProgramYearStart } from '../dens/programYear'
 import { buildCreate, type Change } from '../records/changes'
 import { deriveId } from '../records/deriveId'
 import { getRecord, type Tables } from '../records/tables'
-import { addDays, addMonths, type LocalDate } from '../time/localTime'
+import { addDays, addMonths, getWeekday, type LocalDate, WEEK_DAYS } from '../time/localTime'
 import {
   type EventProposal,
   isOpenProposal,

@@ -1,7 +1,7 @@
 import type { PlanBlock, Supply, SupplyBasis } from '../../generated/api'
 import { groupBy, sumBy } from '../collections'
 import { SUPPLIES_HEADING } from '../library/copying'
-import { normalizeText } from '../text'
+import { capitalizeText, normalizeText } from '../text'
 
 const BULLET = '• '
 // Such as "3 lima beans per Scout". A second number or an "and" would make the count ambiguous.
@@ -71,7 +71,7 @@ function parseMention(text: string): Mention {
   if (!quantity || !noun || !basis) {
     return { name: text }
   }
-  const name = noun.charAt(0).toUpperCase() + noun.slice(1)
+  const name = capitalizeText(noun)
   const per = basis.toLowerCase() === 'pair' ? 'pair' : 'scout'
   return { name, need: { isConsumable: true, name, per, quantity: Number(quantity) } }
 }

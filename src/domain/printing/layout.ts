@@ -1,6 +1,6 @@
+import { splitIntoBatches } from '../collections'
 import { getActiveLanguage } from '../languages/activeLanguage'
 import { type Html, html } from './html'
-import { splitIntoChunks } from './splitIntoChunks'
 import { PREVIEW_WIDTH, STYLESHEET } from './stylesheet'
 
 // The PDF converter enables JavaScript on both platforms, so the document itself disables it.
@@ -53,7 +53,7 @@ export function renderSection(title: string, blocks: readonly Html[]): Html {
 
 /** Lays out each pair of cells as a row, because WebKit does not print CSS columns. */
 export function renderTwoColumns(cells: readonly Html[]): Html {
-  const rows = splitIntoChunks(cells, 2).map((pair) => html`<div class="columns">${pair}</div>`)
+  const rows = splitIntoBatches(cells, 2).map((pair) => html`<div class="columns">${pair}</div>`)
   return html`${rows}`
 }
 

@@ -50,7 +50,7 @@ const START_OFFSET = {
   max: MAX_START_OFFSET_MINUTES,
 } as const
 
-export const PLAN_BLOCK_FIELDS = {
+const PLAN_BLOCK_FIELDS = {
   type: { kind: 'enum', choices: ENUM_VALUES.BlockType },
   title: USER_TEXT,
   minutes: { kind: 'integer', min: MIN_BLOCK_MINUTES, max: MAX_BLOCK_MINUTES },

@@ -10,14 +10,6 @@ const NAME_SUFFIX = /[, ]{1,3}(jr|sr|ii|iii|iv)\.?(?=,|$)/gi
 export type FullName = { firstName: string; lastName: string }
 export type ScoutName = Pick<Scout, 'firstName' | 'lastInitial'>
 
-/** Trims `text`, reduces each run of whitespace to one space and composes accents. */
-export function collapseWhitespace(text: string): string {
-  return text
-    .replace(/[\s\u200b]+/g, ' ')
-    .trim()
-    .normalize('NFC')
-}
-
 /** Returns the first letter of `lastName` as one uppercase code point, or '' if it has none. */
 export function getInitial(lastName: string): string {
   const letter = LETTER.exec(lastName.normalize('NFC'))?.[0] ?? ''

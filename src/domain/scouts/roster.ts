@@ -2,8 +2,9 @@ import type { Scout } from '../../generated/api'
 import { groupBy, sortBy } from '../collections'
 import { type DatedDen, type DenDirectory, findDen, sortDens } from '../dens/denDirectory'
 import { resolveDenNames } from '../dens/resolveDenNames'
+import { collapseWhitespace } from '../text'
 import type { LocalDate } from '../time/localTime'
-import { collapseWhitespace, getInitial, getNameKey, type ScoutName } from './names'
+import { getInitial, getNameKey, type ScoutName } from './names'
 
 export type ScoutDraft = Pick<Scout, 'denId' | 'firstName' | 'lastInitial'>
 /** A scout with its den on one date. */

@@ -15,6 +15,8 @@ export const MINUTE_MS = 60 * SECOND_MS
 export const HOUR_MS = 60 * MINUTE_MS
 export const DAY_MS = 24 * HOUR_MS
 export const DAY_MINUTES = DAY_MS / MINUTE_MS
+export const WEEK_DAYS = 7
+export const WEEK_MS = WEEK_DAYS * DAY_MS
 
 export function addMinutes(time: ClockTime, minutes: number): ClockTime {
   return parseClockTime(time).add(minutes, 'minutes').format(TIME_FORMAT)
@@ -32,12 +34,24 @@ export function getMonthStart(date: LocalDate): LocalDate {
   return `${date.slice(0, 7)}-01`
 }
 
+/** 0 is Sunday. */
+export function getWeekday(date: LocalDate): number {
+  return new Date(date).getUTCDay()
+}
+
+/** Returns the first date on or after `date` that falls on `weekday`. */
+export function findNextWeekday(date: LocalDate, weekday: number): LocalDate {
+  return addDays(date, (weekday - getWeekday(date) + WEEK_DAYS) % WEEK_DAYS)
+}
+
 /** The weeks, from Sunday to Saturday, that contain a day of the month. */
 export function listMonthWeeks(monthStart: LocalDate): LocalDate[][] {
-  const firstSunday = addDays(monthStart, -parseLocalDate(monthStart).day())
-  const weekCount = Math.ceil(countDaysBetween(firstSunday, addMonths(monthStart, 1)) / 7)
+  const firstSunday = addDays(monthStart, -getWeekday(monthStart))
+  const weekCount = Math.ceil(countDaysBetween(firstSunday, addMonths(monthStart, 1)) / WEEK_DAYS)
   return Array.from({ length: weekCount }, (_week, weekIndex) =>
-    Array.from({ length: 7 }, (_day, dayIndex) => addDays(firstSunday, weekIndex * 7 + dayIndex)),
+    Array.from({ length: WEEK_DAYS }, (_day, dayIndex) =>
+      addDays(firstSunday, weekIndex * WEEK_DAYS + dayIndex),
+    ),
   )
 }
 

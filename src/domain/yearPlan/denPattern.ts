@@ -1,8 +1,8 @@
 import type { SeriesFrequency } from '../../generated/api'
-import { getWeekday, type MeetingPattern } from '../calendar/meetingPattern'
+import type { MeetingPattern } from '../calendar/meetingPattern'
 import { inferPattern } from '../calendar/seriesPattern'
 import { findMostFrequent } from '../collections'
-import type { LocalDate } from '../time/localTime'
+import { getWeekday, type LocalDate } from '../time/localTime'
 
 const TUESDAY = 2
 // Fewer dates than this match several patterns equally well.

@@ -1,8 +1,7 @@
 import type { NoMeetingDate } from '../../generated/api'
 import { type CalendarEntry, type EntryType, isOnDate } from '../calendar/calendarEntries'
-import { findNextWeekday } from '../calendar/meetingPattern'
 import { findNoMeetingDate } from '../calendar/noMeetingDates'
-import { addDays, type LocalDate } from '../time/localTime'
+import { addDays, findNextWeekday, type LocalDate } from '../time/localTime'
 
 const MONDAY = 1
 const THURSDAY = 4

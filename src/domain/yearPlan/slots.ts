@@ -1,11 +1,12 @@
 import type { CalendarEntry } from '../calendar/calendarEntries'
-import { getWeekday, listPatternDates } from '../calendar/meetingPattern'
+import { listPatternDates } from '../calendar/meetingPattern'
 import { findNoMeetingDate } from '../calendar/noMeetingDates'
 import { sortBy } from '../collections'
 import {
   type ClockTime,
   countDaysBetween,
   countMinutesBetween,
+  getWeekday,
   type LocalDate,
   type LocalDateTime,
 } from '../time/localTime'

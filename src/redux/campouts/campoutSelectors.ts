@@ -20,7 +20,7 @@ export const selectCampoutEntries = createSelector(
 )
 
 /** The events that a campout can be started for, in order of their start. */
-export const selectUnplannedEntries = createSelector(
+export const selectCampoutCandidates = createSelector(
   [selectCalendarEntries, selectCampoutIds, (_state: RootState, today: LocalDate) => today],
   (entries, campoutIds, today) =>
     entries.filter(

@@ -78,11 +78,6 @@ export function selectAnnouncementsChannel(state: RootState): Channel | undefine
   return selectConversations(state).find(({ channel }) => channel.kind === 'announcements')?.channel
 }
 
-/** Undefined unless the user leads the den's channel or was admitted to it. */
-export function selectDenChannel(state: RootState, denId: string): Channel | undefined {
-  return selectConversations(state).find(({ channel }) => channel.denId === denId)?.channel
-}
-
 /** The user's den channels, without those of ended and merged dens. */
 export const selectOpenDenChannels = createSelector([selectConversations], (conversations) =>
   conversations

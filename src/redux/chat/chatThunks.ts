@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid'
 
 import * as chatApi from '../../api/chat'
 import type { HttpClient } from '../../api/httpClient'
+import { joinLines } from '../../domain/text'
 import type {
   Channel,
   ChannelReference,
@@ -34,7 +35,7 @@ export function appendToDraft(channelId: string, text: string): AppThunk {
   return (dispatch, getState) => {
     const draft = getState().chat.drafts[channelId] ?? ''
     if (!draft.includes(text)) {
-      dispatch(draftChanged({ channelId, text: [draft, text].filter(Boolean).join('\n') }))
+      dispatch(draftChanged({ channelId, text: joinLines(draft, text) }))
     }
   }
 }
@@ -49,7 +50,7 @@ export function postMessage(input: MessageInputRequest): AppThunk<Promise<void>>
 /** Moves a failed message back to the composer, ahead of any text that is there. */
 export function editFailedMessage({ body, channelId, id }: MessageInputRequest): AppThunk {
   return (dispatch, getState) => {
-    const text = [body, getState().chat.drafts[channelId]].filter(Boolean).join('\n')
+    const text = joinLines(body, getState().chat.drafts[channelId])
     dispatch(draftChanged({ channelId, text }))
     dispatch(messageDiscarded({ channelId, id }))
   }

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid'
 
 import { buildEventDeletes } from '../../domain/calendar/eventEdits'
-import { joinParagraphs, truncateNotes } from '../../domain/library/copying'
+import { truncateNotes } from '../../domain/library/copying'
 import { MAX_BLOCKS_PER_MEETING } from '../../domain/limits'
 import { type BlockDraft, convertToTemplateBlock } from '../../domain/meetings/blocks'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
@@ -12,6 +12,7 @@ import {
 } from '../../domain/meetings/meetingDetails'
 import { buildEndRetention } from '../../domain/meetings/publishing'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../../domain/records/changes'
+import { joinParagraphs } from '../../domain/text'
 import { i18n } from '../../global/translations/i18n'
 import { selectTimeZone } from '../packs/packSelectors'
 import { selectRecord, selectTables } from '../planning/planningSelectors'

@@ -12,7 +12,7 @@ import { checkAccountDeletion } from './sessionThunks'
 const SOCKET_OPEN_TIMEOUT_MS = 2000
 
 /** Fetches the profile and memberships, then has every feature refresh. Retries on failure. */
-export function refreshAccount(): AppThunk<Promise<void>> {
+function refreshAccount(): AppThunk<Promise<void>> {
   return (dispatch, getState, { http, tasks }) =>
     tasks.runTask('account', async () => {
       if (selectHasSession(getState())) {

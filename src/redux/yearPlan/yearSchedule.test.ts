@@ -7,8 +7,9 @@ import {
   PLANNING_DATE,
   TWICE_MONTHLY,
 } from '../../../test/support/yearPlans'
-import { getWeekday, listPatternDates } from '../../domain/calendar/meetingPattern'
+import { listPatternDates } from '../../domain/calendar/meetingPattern'
 import { buildCreate } from '../../domain/records/changes'
+import { getWeekday } from '../../domain/time/localTime'
 import { movePlan, swapPlans } from '../../domain/yearPlan/planOrder'
 import { findPlanWarning } from '../../domain/yearPlan/planWarnings'
 import {

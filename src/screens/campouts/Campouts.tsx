@@ -14,25 +14,28 @@ import StateLoading from '../../components/kit/StateLoading'
 import StateMessage from '../../components/kit/StateMessage'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import { useIsDownloadingPack } from '../../components/sync/useIsDownloadingPack'
-import { selectCampoutEntries, selectUnplannedEntries } from '../../redux/campouts/campoutSelectors'
+import {
+  selectCampoutCandidates,
+  selectCampoutEntries,
+} from '../../redux/campouts/campoutSelectors'
 import { useAppSelector } from '../../redux/hooks'
 
 export default function Campouts(): React.ReactElement {
   const { t } = useTranslation()
   const today = useToday()
   const plannedEntries = useAppSelector(selectCampoutEntries)
-  const unplannedEntries = useAppSelector((state) => selectUnplannedEntries(state, today))
+  const candidates = useAppSelector((state) => selectCampoutCandidates(state, today))
   const isLoading = useIsDownloadingPack()
   const newAction = {
     icon: Plus,
     label: t('campouts.create.title'),
-    onPress: useNewCampout(unplannedEntries),
+    onPress: useNewCampout(candidates),
   }
   const upcomingEntries = plannedEntries.filter(({ lastDate }) => lastDate >= today)
   const nextEntry = upcomingEntries.find(({ isCanceled }) => !isCanceled)
   const groups = [
     { key: 'upcoming', data: upcomingEntries.filter((entry) => entry !== nextEntry) },
-    { key: 'unplanned', data: unplannedEntries.filter(({ type }) => type === 'campout') },
+    { key: 'unplanned', data: candidates.filter(({ type }) => type === 'campout') },
     { key: 'past', data: plannedEntries.filter(({ lastDate }) => lastDate < today).reverse() },
   ] as const
   const emptyState = isLoading ? (

@@ -7,7 +7,7 @@ import CardRows from '../../components/kit/CardRows'
 import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
-import RowContact from '../../components/legal/RowContact'
+import RowOperatorContact from '../../components/legal/RowOperatorContact'
 import TextLegalSection from '../../components/legal/TextLegalSection'
 import { getLegalDocument, type LegalDocumentId } from '../../domain/legal/legalDocuments'
 import { formatDate } from '../../domain/time/formatting'
@@ -39,7 +39,7 @@ export default function LegalDocument(props: Props): React.ReactElement {
           </Card>
         ))}
         <CardRows>
-          <RowContact />
+          <RowOperatorContact />
         </CardRows>
       </ScreenScroll>
     </ScreenLayout>

@@ -3,7 +3,6 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useClockFormat } from '../../components/hooks/useClockFormat'
-import AppText from '../../components/kit/AppText'
 import Segments from '../../components/kit/Segments'
 import ScreenMeetingMissing from '../../components/meetings/ScreenMeetingMissing'
 import { useMeetingBlocks } from '../../components/meetings/useMeetingBlocks'
@@ -42,11 +41,7 @@ export default function AgendaPreview(props: Props): React.ReactElement {
   return (
     <ScreenPrintPreview
       document={createAgenda({ awards, blocks, clock, meeting, scouts }, packName)}
-      notice={
-        <AppText align="center" color="textMuted" variant="detail">
-          {t(`sharing.${audience}.description`)}
-        </AppText>
-      }
+      hint={t(`sharing.${audience}.description`)}
       segments={<Segments onChange={setAudience} options={options} value={audience} />}
       title={t('printing.agenda.action')}
     />

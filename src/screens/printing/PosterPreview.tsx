@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 
-import AppText from '../../components/kit/AppText'
 import Segments from '../../components/kit/Segments'
 import { useLanguageChoice } from '../../components/languages/useLanguageChoice'
 import ScreenMissing from '../../components/layout/ScreenMissing'
@@ -27,11 +26,7 @@ export default function PosterPreview(): React.ReactElement {
   return (
     <ScreenPrintPreview
       document={createPosterDocument({ appLinkOrigin, inviteCode: invite.code, pack }, languages)}
-      notice={
-        <AppText align="center" color="textMuted" variant="detail">
-          {t('printing.poster.notice')}
-        </AppText>
-      }
+      hint={t('printing.poster.notice')}
       segments={<Segments {...inputProps} />}
       title={t('printing.poster.action')}
     />

@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import AppText from '../../components/kit/AppText'
 import { formatPackName } from '../../components/packs/formatPackName'
 import ScreenPrintPreview from '../../components/printing/ScreenPrintPreview'
 import { createProgressDocument } from '../../components/progress/progressExports'
@@ -22,11 +21,7 @@ export default function ProgressPreview(props: Props): React.ReactElement {
   return (
     <ScreenPrintPreview
       document={createProgressDocument(denYear, packName)}
-      notice={
-        <AppText align="center" color="textMuted" variant="detail">
-          {t('progress.grid.printNotice')}
-        </AppText>
-      }
+      hint={t('progress.grid.printNotice')}
       title={t('progress.grid.printTitle')}
     />
   )

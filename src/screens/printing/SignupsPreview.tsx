@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 
 import { useFormatEventTimes } from '../../components/calendar/useFormatEventTimes'
 import { useClockFormat } from '../../components/hooks/useClockFormat'
-import AppText from '../../components/kit/AppText'
 import Segments from '../../components/kit/Segments'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import { formatPackName } from '../../components/packs/formatPackName'
@@ -45,11 +44,7 @@ export default function SignupsPreview(props: Props): React.ReactElement {
   return (
     <ScreenPrintPreview
       document={createSignupsDocument({ clock, hasNames: audience === 'leaders', header, sheets })}
-      notice={
-        <AppText align="center" color="textMuted" variant="detail">
-          {t(`signups.print.descriptions.${audience}`)}
-        </AppText>
-      }
+      hint={t(`signups.print.descriptions.${audience}`)}
       segments={<Segments onChange={setAudience} options={options} value={audience} />}
       title={t('signups.print.title')}
     />

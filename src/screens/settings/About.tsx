@@ -16,7 +16,7 @@ import TileIcon from '../../components/kit/TileIcon'
 import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
-import RowContact from '../../components/legal/RowContact'
+import RowOperatorContact from '../../components/legal/RowOperatorContact'
 import RowErrorLog from '../../components/settings/RowErrorLog'
 import { getLegalDocument } from '../../domain/legal/legalDocuments'
 
@@ -56,7 +56,7 @@ export default function About(): React.ReactElement {
             onPress={() => navigation.navigate('LegalDocument', { documentId: 'terms' })}
             title={getLegalDocument('terms').title}
           />
-          <RowContact />
+          <RowOperatorContact />
           <RowErrorLog />
         </CardRows>
         <Section title={t('settings.about.creditsTitle')} variant="overline">

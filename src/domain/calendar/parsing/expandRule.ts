@@ -1,6 +1,6 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time/localTime'
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, WEEK_MS } from '../../time/localTime'
 import { getDayStart, type LocalMs } from './dateValues'
-import { includesPosition, matchesDay, type RecurrenceRule, WEEK_MS } from './recurrenceRule'
+import { includesPosition, matchesDay, type RecurrenceRule } from './recurrenceRule'
 import type { StepBudget } from './StepBudget'
 
 /** Both bounds are inclusive. */

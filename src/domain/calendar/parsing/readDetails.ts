@@ -1,5 +1,6 @@
 import { decode as decodeEntities } from 'html-entities'
 
+import { splitLines } from '../../text'
 import { type Component, readText } from './properties'
 import type { ParsedEvent } from './types'
 
@@ -17,7 +18,7 @@ const TAG_PATTERN = /<[!/]?[a-z][a-z\d-]*(:[a-z]+)?(\s[^<>]*)?\/?>/gi
 const MAX_DESCRIPTION_LENGTH = 100_000
 
 export function readDetails(component: Component): EventDetails {
-  const location = joinLines(readText(component, 'LOCATION'), ', ')
+  const location = convertToSingleLine(readText(component, 'LOCATION'))
   const description = readText(component, 'DESCRIPTION').slice(0, MAX_DESCRIPTION_LENGTH)
   const isHtml = description.includes('<') && HTML_PATTERN.test(description)
   return {
@@ -28,15 +29,8 @@ export function readDetails(component: Component): EventDetails {
   }
 }
 
-function joinLines(text: string, separator: string): string {
-  if (!text.includes('\n')) {
-    return text
-  }
-  return text
-    .split('\n')
-    .map((line) => line.trim())
-    .filter(Boolean)
-    .join(separator)
+function convertToSingleLine(text: string): string {
+  return text.includes('\n') ? splitLines(text).join(', ') : text
 }
 
 /** WordPress leaves HTML entities in titles and locations as well as in descriptions. */

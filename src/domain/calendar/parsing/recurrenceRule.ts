@@ -1,6 +1,6 @@
 import ICAL from 'ical.js'
 
-import { DAY_MS } from '../../time/localTime'
+import { DAY_MS, WEEK_MS } from '../../time/localTime'
 import { PropertyError } from './CalendarError'
 import { type DateValue, parseDateValue } from './dateValues'
 import { type Component, parseValue } from './properties'
@@ -19,7 +19,6 @@ export type RecurrenceRule = {
   parts: ICAL.Recur['parts']
 }
 
-export const WEEK_MS = 7 * DAY_MS
 const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA']
 const UNTIL_PATTERN = /UNTIL=([^;]+)/i
 const EMPTY_PART_PATTERN = /\b[A-Z]+=(;|$)/g

@@ -9,7 +9,7 @@ import RowItem from '../kit/RowItem'
 import TileIcon from '../kit/TileIcon'
 
 /** The operator's name and address are server settings, so they are read from the server's page. */
-export default function RowContact(): React.ReactElement {
+export default function RowOperatorContact(): React.ReactElement {
   const { t } = useTranslation()
   const { apiBaseUrl } = useServices()
   const openUrl = useOpenUrl()
