@@ -49,7 +49,7 @@ export function moveMergedDenMembers(backend: FakeBackend, pack: FakePack): void
   }
 }
 
-/** Stands in for the server's is_event_for_household. */
+/** Implements the server's is_event_for_household. */
 export function isEventForHousehold(
   backend: FakeBackend,
   event: Event,

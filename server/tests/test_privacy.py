@@ -194,7 +194,7 @@ async def test_socket_events_contain_nothing_private(scenario):
 
 
 @pytest.mark.parametrize("url_name", ["packUrl", "densUrl"])
-def test_calendar_subscription_holds_nothing_private(client, scenario, url_name):
+def test_calendar_subscription_omits_private_data(client, scenario, url_name):
     link = create_client(scenario.parent.user).put(f"/packs/{scenario.pack.id}/calendar-link")
 
     unfolded_text = client.get(link.json()[url_name]).text.replace("\r\n ", "")
@@ -220,7 +220,7 @@ def test_household_page_contains_only_the_token_of_its_url(client, scenario):
     assert find_private_values(scenario, page.text) == [token]
 
 
-def test_household_calendar_holds_nothing_private(client, scenario):
+def test_household_calendar_omits_private_data(client, scenario):
     response = client.get(f"/families/{scenario.household_profile.page_token}/events.ics")
 
     unfolded_text = response.text.replace("\r\n ", "")
@@ -229,7 +229,7 @@ def test_household_calendar_holds_nothing_private(client, scenario):
     assert find_private_values(scenario, unfolded_text) == []
 
 
-def test_invite_preview_holds_nothing_private(scenario):
+def test_invite_preview_omits_private_data(scenario):
     preview = call_operation(scenario, "previewInvite", "other_pack_leader")
 
     assert scenario.pack.name in preview.text

@@ -85,7 +85,7 @@ const stepArbitrary = fc.record({
   ),
   deviceName: fc.constantFrom('first', 'second'),
   meetingIndex: fc.nat(2),
-  // Index 2 is past the pack's dens, and so stands for the whole pack.
+  // Index 2 is past the pack's dens, and so means the whole pack.
   denIndex: fc.nat(2),
   date: fc.integer({ min: 5, max: 12 }).map(getDateFromToday),
   flag: fc.boolean(),

@@ -19,7 +19,7 @@ import {
 import { addBaseRevisions } from '../../src/domain/sync/replica'
 import { expect, test } from './fixtures'
 
-/** Each push stands for a phone that last pulled when the pack had only these records. */
+/** Each push simulates a phone that last pulled when the pack had only these records. */
 async function createPack(api: TestApi) {
   const leader = await api.createLeader()
   const event = buildEvent({ start: '2100-01-10T15:00:00.000Z', end: '2100-01-10T18:00:00.000Z' })
@@ -131,7 +131,10 @@ test.describe('a delete', () => {
     await pushBatch(buildUpdate('block', block, { notes: 'Unseen' }))
     const { revision: baseRevision } = await pullPage()
 
-    await pushBatch(buildDelete('block', block), { ...buildDelete('meeting', meeting), baseRevision })
+    await pushBatch(buildDelete('block', block), {
+      ...buildDelete('meeting', meeting),
+      baseRevision,
+    })
 
     expect((await pullPage()).records.block).toMatchObject([{ notes: 'Unseen' }])
   })

@@ -105,7 +105,7 @@ test('the packet lists the headcount and sign-ups @campout-packet', async ({ api
   await expect(packet).toContainText('Jordan Tate · 2 spots open')
 })
 
-test('typed markup is previewed as text @campout-packet', async ({ page }) => {
+test('markup in user text is previewed as text @campout-packet', async ({ page }) => {
   await createLocalCampout(page)
   await addGearItem(page, MARKUP, 'Chris')
 

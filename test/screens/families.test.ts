@@ -145,7 +145,7 @@ describe('checklists', () => {
   })
 })
 
-test("an export holds the checklists, and no family's name, link or phone number", async () => {
+test("an export has the checklists, and no family's name, link or phone number", async () => {
   const pack = await createPackFixture()
   await updateOwnPhoneNumber(pack.leader.http, pack.packId, '(612) 555-0141')
   await updateOwnPhoneNumber(pack.parent.http, pack.packId, '(612) 555-0142')

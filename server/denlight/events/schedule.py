@@ -56,7 +56,7 @@ def has_ended(event: Event, pack: Pack) -> bool:
 
 
 def format_start(start_date: date, start_time: time | None = None) -> LocalizedText:
-    """Returns a start that stands alone. Within a sentence, use `localize_start`."""
+    """Returns a start as standalone text. Within a sentence, use `localize_start`."""
     return capitalize_text(localize_start(start_date, start_time))
 
 

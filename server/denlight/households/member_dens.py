@@ -6,7 +6,12 @@ from uuid import UUID
 from django.db import transaction
 
 from denlight.households.den_ids import HouseholdDenInput, resolve_den_ids, resolve_scout_counts
-from denlight.packs.access import get_active_member, lock_membership, require_leader_or_coleader
+from denlight.packs.access import (
+    get_active_member,
+    get_editable_member,
+    lock_membership,
+    require_leader_or_coleader,
+)
 from denlight.packs.household_dens import save_scout_counts
 from denlight.packs.models import Den, Member
 from denlight.packs.realtime import publish_household_change
@@ -17,10 +22,7 @@ def update_household_dens(
     *, actor: Member, member_id: UUID, dens: Sequence[HouseholdDenInput]
 ) -> Member:
     """Replaces the dens of the member's household. A parent may change only its own."""
-    actor = lock_membership(actor)
-    if member_id != actor.id:
-        require_leader_or_coleader(actor)
-    member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
+    member = get_editable_member(actor=lock_membership(actor), member_id=member_id)
     save_scout_counts(member.household, resolve_scout_counts(pack=member.pack, dens=dens))
     publish_household_change(member.pack_id, member.household_id)
     return member

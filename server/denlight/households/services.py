@@ -7,7 +7,12 @@ from django.db import transaction
 from denlight.chat.polls import delete_ballots
 from denlight.common.errors import ApiError
 from denlight.households.merging import merge_household
-from denlight.packs.access import get_active_member, lock_membership, require_leader_or_coleader
+from denlight.packs.access import (
+    get_active_member,
+    get_editable_member,
+    lock_membership,
+    require_leader_or_coleader,
+)
 from denlight.packs.codes import generate_code
 from denlight.packs.household_dens import load_scout_counts, save_scout_counts
 from denlight.packs.models import Household, Member
@@ -39,10 +44,7 @@ def link_households(*, actor: Member, member_id: UUID, relative_id: UUID) -> Mem
 @transaction.atomic
 def unlink_household(*, actor: Member, member_id: UUID) -> Member:
     """Any member may unlink itself. The RSVPs stay with the remaining adults."""
-    actor = lock_membership(actor)
-    if member_id != actor.id:
-        require_leader_or_coleader(actor)
-    member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
+    member = get_editable_member(actor=lock_membership(actor), member_id=member_id)
     if member.household.members.count() > 1:
         detach_from_household(member)
     return member

@@ -62,6 +62,13 @@ def get_active_member(*, pack_id: UUID, member_id: UUID) -> Member:
     return get_object_or_404(members, pack_id=pack_id, id=member_id)
 
 
+def get_editable_member(*, actor: Member, member_id: UUID) -> Member:
+    """Returns a member whose household `actor` may change. A parent may change only its own."""
+    if member_id != actor.id:
+        require_leader_or_coleader(actor)
+    return get_active_member(pack_id=actor.pack_id, member_id=member_id)
+
+
 def get_managed_member(*, actor: Member, member_id: UUID) -> Member:
     """Returns a member whom `actor` may mute, demote or remove. Only a leader manages a leader."""
     require_leader_or_coleader(actor)

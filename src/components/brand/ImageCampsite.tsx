@@ -1,6 +1,7 @@
-import Svg, { Circle, Ellipse, Path } from 'react-native-svg'
+import { Circle, Ellipse, Path } from 'react-native-svg'
 
 import { ILLUSTRATION_COLORS } from '../../global/theme/colors'
+import ImageFrame from './ImageFrame'
 
 // Each star is [x, y, radius].
 const HORIZON_STARS = [
@@ -42,12 +43,7 @@ export default function ImageCampsite(props: Props): React.ReactElement {
   const { ground, light, mountain, star, tentFront, tentSide } = ILLUSTRATION_COLORS
   const stars = STARS[props.stars ?? 'horizon']
   return (
-    <Svg
-      aria-hidden
-      height="100%"
-      preserveAspectRatio="xMaxYMax slice"
-      viewBox="0 0 390 166"
-      width="100%">
+    <ImageFrame>
       {stars.map(([x, y, radius]) => (
         <Circle cx={x} cy={y} fill={star} key={x} opacity={0.5} r={radius} />
       ))}
@@ -60,6 +56,6 @@ export default function ImageCampsite(props: Props): React.ReactElement {
       <Path d="m300 108 30 3 24 39-24 2Z" fill={tentSide} />
       <Path d="m300 108 30 44h-60Z" fill={tentFront} />
       <Path d="M300 120c2 12 7 23 14 32h-28c7-9 12-20 14-32Z" fill={light} />
-    </Svg>
+    </ImageFrame>
   )
 }

@@ -1,6 +1,7 @@
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg'
+import { Circle, G, Path, Rect } from 'react-native-svg'
 
 import { ILLUSTRATION_COLORS } from '../../global/theme/colors'
+import ImageFrame from './ImageFrame'
 
 const FLAG_COLUMN_COUNT = 4
 const FLAG_ROW_COUNT = 3
@@ -10,12 +11,7 @@ const FLAG_CELL_SIZE = 7
 export default function ImageDerby(): React.ReactElement {
   const { ground, light, mountain, pennant, tentFront, tentSide } = ILLUSTRATION_COLORS
   return (
-    <Svg
-      aria-hidden
-      height="100%"
-      preserveAspectRatio="xMaxYMax slice"
-      viewBox="0 0 390 166"
-      width="100%">
+    <ImageFrame>
       <Path d="M0 70c110 0 150 80 280 80h110v50H0Z" fill={mountain} />
       <Path d="M0 156h390v44H0Z" fill={ground} />
       <Path
@@ -31,7 +27,7 @@ export default function ImageDerby(): React.ReactElement {
       )}
       {renderCar(tentFront, 'translate(262 148) rotate(3)')}
       {renderCar(light, 'translate(319 148.5)')}
-    </Svg>
+    </ImageFrame>
   )
 }
 

@@ -1,6 +1,7 @@
-import Svg, { Circle, Ellipse, Path } from 'react-native-svg'
+import { Circle, Ellipse, Path } from 'react-native-svg'
 
 import { ILLUSTRATION_COLORS } from '../../global/theme/colors'
+import ImageFrame from './ImageFrame'
 
 const PENNANTS = [
   'M236 75.2L249.2 78.4 239.5 89.4Z',
@@ -18,12 +19,7 @@ export default function ImageMedal(): React.ReactElement {
   const { ground, light, mountain, pennant, tentFront, tentSide } = ILLUSTRATION_COLORS
   const pennantColors = [light, tentFront, pennant]
   return (
-    <Svg
-      aria-hidden
-      height="100%"
-      preserveAspectRatio="xMaxYMax slice"
-      viewBox="0 0 390 166"
-      width="100%">
+    <ImageFrame>
       <Path d="M190 156 290 40h40l60 70v46Z" fill={mountain} />
       <Path d="M0 156h390v44H0Z" fill={ground} />
       <Path d="M232 74Q313 98 394 62" fill="none" opacity={0.6} stroke={tentSide} />
@@ -37,6 +33,6 @@ export default function ImageMedal(): React.ReactElement {
         d="m316 110 3.5 8 8.5.8-6.5 5.7 2 8.5-7.5-4.5-7.5 4.5 2-8.5-6.5-5.7 8.5-.8Z"
         fill={mountain}
       />
-    </Svg>
+    </ImageFrame>
   )
 }

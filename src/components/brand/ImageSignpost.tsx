@@ -1,6 +1,7 @@
-import Svg, { Path } from 'react-native-svg'
+import { Path } from 'react-native-svg'
 
 import { ILLUSTRATION_COLORS } from '../../global/theme/colors'
+import ImageFrame from './ImageFrame'
 
 const TREE = 'M0-40l8.4 14.4h-3.7l7.6 12h-4.4l8.1 13.6h-32l8.1-13.6h-4.4l7.6-12h-3.7Z'
 
@@ -8,12 +9,7 @@ const TREE = 'M0-40l8.4 14.4h-3.7l7.6 12h-4.4l8.1 13.6h-32l8.1-13.6h-4.4l7.6-12h
 export default function ImageSignpost(): React.ReactElement {
   const { ground, light, mountain, tentFront, tentSide, trail } = ILLUSTRATION_COLORS
   return (
-    <Svg
-      aria-hidden
-      height="100%"
-      preserveAspectRatio="xMaxYMax slice"
-      viewBox="0 0 390 166"
-      width="100%">
+    <ImageFrame>
       <Path d="M0 138 58 108l44 20 70-38 62 36 62-46 94 54v66H0Z" fill={mountain} />
       <Path d={TREE} fill={ground} transform="translate(250 156) scale(1.2)" />
       <Path d={TREE} fill={ground} transform="translate(372 152) scale(1.8)" />
@@ -22,6 +18,6 @@ export default function ImageSignpost(): React.ReactElement {
       <Path d="M330 96v56" stroke={tentSide} strokeLinecap="round" strokeWidth={5} />
       <Path d="M310 101h38l9 8-9 8h-38Z" fill={light} />
       <Path d="M348 122h-36l-9 7 9 7h36Z" fill={tentFront} />
-    </Svg>
+    </ImageFrame>
   )
 }

@@ -20,7 +20,7 @@ import type { CloseSheet } from '../sheets/useShowSheet'
 import { useFormatEventTimes } from './useFormatEventTimes'
 import { useListDateWarnings } from './useListDateWarnings'
 
-export type SeriesAction =
+type SeriesAction =
   | { kind: 'delete' }
   /** `newTimes` has an entry for the id of each event that the edit moves. */
   | { kind: 'edit'; newTimes: ReadonlyMap<string, EventTimes> }

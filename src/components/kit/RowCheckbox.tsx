@@ -11,7 +11,7 @@ import TouchArea from './TouchArea'
 type Props = {
   detail?: string
   isChecked: boolean
-  /** Draws a field's border, for a checkbox that stands alone in a form. */
+  /** Draws a field's border, for a standalone checkbox in a form. */
   isOutlined?: boolean
   onChange: (isChecked: boolean) => void
   showsFullText?: boolean

@@ -5,7 +5,7 @@ import { type AppTheme, useAppTheme } from '../../global/theme/theme'
 /** Closes a sheet. A dismissed sheet passes no result. */
 export type CloseSheet<Result = void> = (result?: Result) => void
 export type RenderSheet<Result> = (close: CloseSheet<Result>) => React.ReactElement
-export type SheetOptions = {
+type SheetOptions = {
   /**
    * By default a sheet closes when the active pack changes or the user stops leading it. Set this
    * for a sheet that saves nothing to the active pack and can itself cause such a change.

@@ -7,7 +7,7 @@ import wolf from '../../../content/adventurePlans/wolf.json'
 import type { BlockType, PreparationStep, Supply } from '../../generated/api'
 import { type Adventure, findAdventure } from './adventures'
 
-export type AdventureBlock = {
+type AdventureBlock = {
   type: BlockType
   title: string
   minutes: number
@@ -34,7 +34,7 @@ export type AdventurePlan = {
   blocks: AdventureBlock[]
 }
 
-export type PlannedAdventure = {
+type PlannedAdventure = {
   adventureId: string
   /** The at-home version of each requirement, by its number. */
   makeUps: Partial<Record<string, string>>

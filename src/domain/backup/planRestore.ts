@@ -17,7 +17,7 @@ export type RestoreEntry =
 
 export type Conflict = { key: string; entry: RestoreEntry; phoneValue: Record<string, unknown> }
 
-export type RestorePlan = {
+type RestorePlan = {
   /** Entries that the phone lacks. */
   additions: RestoreEntry[]
   /** Records have no timestamps, so only the user can tell which version is newer. */

@@ -11,7 +11,7 @@ import {
   UID_RULES,
 } from './matchRules'
 
-/** `time` stands for start, end and the all-day flag, which are only valid together. */
+/** `time` covers start, end and the all-day flag, which are only valid together. */
 export type ChangedField = 'location' | 'notes' | 'time' | 'title'
 
 type CalendarDiff<Previous, Incoming> = {

@@ -20,7 +20,7 @@ import { calculateOffsetChange, calculatePlanStart, calculateStartOffset } from 
 import type { SeriesValues } from './series'
 
 /** The fields of `draft` take precedence over those of `source`. */
-export type EventCopy = SeriesValues & { draft: EventDraft; id: string; source: Event }
+type EventCopy = SeriesValues & { draft: EventDraft; id: string; source: Event }
 
 type Shift = { offsetMinutes: number; timestampMinutes: number; timeZone: string }
 

@@ -16,7 +16,7 @@ export type RepeatRule = {
   untilDate: LocalDate
 }
 
-export type RepeatError = 'noDates' | 'noOrdinals' | 'tooLong'
+type RepeatError = 'noDates' | 'noOrdinals' | 'tooLong'
 
 /** What the user has set of a rule. The other fields follow the event's start date. */
 export type RepeatChoices = Partial<RepeatRule>

@@ -142,7 +142,7 @@ function planUpdate(
   return { event, values, changedFields: listChangedFields(event, { ...event, ...values }) }
 }
 
-/** Stands in for the last import of an entered event, which takes a new start and any missing text. */
+/** The import baseline of an entered event, which takes a new start and any missing text. */
 function buildBaseline(event: Event, incoming: ImportedValues): ImportedValues {
   return {
     ...pickImportedValues(event.start === incoming.start ? incoming : event),

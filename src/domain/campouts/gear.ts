@@ -8,7 +8,7 @@ import { normalizeText } from '../text'
 
 export type GearDraft = Pick<GearItem, 'assignee' | 'name'>
 export type GearProgress = { packedCount: number; totalCount: number; unassignedCount: number }
-export type StarterListId = keyof typeof starterLists.en
+type StarterListId = keyof typeof starterLists.en
 
 /** `assignee` is '' for unassigned gear. `key` is equal for all capitalizations of a name. */
 export type GearGroup = { assignee: string; items: GearItem[]; key: string }

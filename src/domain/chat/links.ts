@@ -1,4 +1,4 @@
-export type TextSegment = { text: string; url?: string }
+type TextSegment = { text: string; url?: string }
 
 // A link may contain balanced parentheses, and does not end in a sentence's punctuation.
 const LINK_PATTERN =

@@ -1,4 +1,4 @@
-export type CsvErrorCode =
+type CsvErrorCode =
   | 'cellTooLong'
   | 'empty'
   | 'encoding'

@@ -4,7 +4,7 @@ import { isInitial } from '../scouts/names'
 import { normalizeText } from '../text'
 import type { ScoutEntry } from './readScouts'
 
-export type Identity = {
+type Identity = {
   /** Equal for the entries of one scout, and counted from 0 in file order. */
   index: number
   /** True for an "Ivy L." in a file that has both Ivy Lane and Ivy Lowe. */

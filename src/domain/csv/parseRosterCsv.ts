@@ -10,7 +10,7 @@ import { readRosterSheet } from './readSheet'
 import { detectRosterLayout, type RosterLayout } from './scoutColumns'
 import { buildTable } from './table'
 
-export type ParsedRoster = {
+type ParsedRoster = {
   /** Adults, den chiefs and former members. */
   nonScoutCount: number
   scouts: SheetScout[]

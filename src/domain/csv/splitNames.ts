@@ -8,7 +8,7 @@ import { listSampleValues, type Table } from './table'
  * What one comma means in a column: "Last, First", two scouts, or whichever each cell suggests.
  * With `likelyList`, the cells could also be "Last, First".
  */
-export type CommaStyle = 'lastFirst' | 'likelyList' | 'list' | 'unknown'
+type CommaStyle = 'lastFirst' | 'likelyList' | 'list' | 'unknown'
 
 const SEPARATOR = /(?:[;&+/]| and )(?![^()]{0,100}\))/i
 const LAST_FIRST_LABEL = /last(?: name)?( ?\/ ?| )first/i

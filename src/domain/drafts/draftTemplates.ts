@@ -23,7 +23,7 @@ export const WEEK_FIELDS = ['agenda', 'denName'] as const
 
 export type DraftKind = (typeof DRAFT_KINDS)[number]
 export type EventValues = Record<(typeof EVENT_FIELDS)[number], string>
-export type WeekValues = Record<(typeof WEEK_FIELDS)[number], string>
+type WeekValues = Record<(typeof WEEK_FIELDS)[number], string>
 export type DraftValues = EventValues &
   WeekValues &
   Record<'highlight' | 'inviteLink' | 'packNumber' | 'senderName', string>

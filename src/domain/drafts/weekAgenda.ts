@@ -4,8 +4,8 @@ import { addDays, type LocalDate, type LocalDateTime } from '../time/localTime'
 
 const AGENDA_DAY_COUNT = 14
 
-export type ReplyDeadline = { date: LocalDate; entry: CalendarEntry }
-export type WeekAgenda = { deadlines: ReplyDeadline[]; entries: CalendarEntry[] }
+type ReplyDeadline = { date: LocalDate; entry: CalendarEntry }
+type WeekAgenda = { deadlines: ReplyDeadline[]; entries: CalendarEntry[] }
 
 type Options = {
   /** Undefined for the whole pack. */

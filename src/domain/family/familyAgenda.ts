@@ -7,7 +7,7 @@ const MIN_CURRENT_EVENT_COUNT = 2
 const NOTICE_LEAD_DAYS = 7
 const REPLY_BY_LEAD_DAYS = 14
 
-export type AgendaSource = {
+type AgendaSource = {
   events: readonly FamilyEvent[]
   notices: readonly Pick<FamilyNotice, 'eventId'>[]
   /** The household's answers, oldest first. */

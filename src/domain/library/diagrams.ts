@@ -3,7 +3,7 @@ import content from '../../../content/diagrams.json'
 /** The width of every diagram's coordinate system. */
 export const DIAGRAM_WIDTH = 300
 
-export type DiagramColor = 'blue' | 'gold' | 'gray' | 'paper' | 'red'
+type DiagramColor = 'blue' | 'gold' | 'gray' | 'paper' | 'red'
 
 export type Rope = {
   color: DiagramColor

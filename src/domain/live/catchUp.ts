@@ -9,7 +9,7 @@ import {
   getRemainingMs,
 } from './timing'
 
-export type BlockCut = { block: RunBlock; minutes: number }
+type BlockCut = { block: RunBlock; minutes: number }
 
 /** Proposes cuts to later blocks: activities first, longest first, none below half its minutes. */
 export function proposeCuts(run: MeetingRun, now: number): BlockCut[] {

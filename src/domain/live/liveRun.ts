@@ -3,7 +3,7 @@ import { MAX_ADDED_MINUTES } from '../limits'
 import type { Timestamp } from '../time/localTime'
 
 export type Runner = Pick<MeetingRun, 'clockOffsetMs' | 'runnerDeviceId' | 'runnerUserId'>
-export type BlockProgress = Pick<RunBlock, 'addedMinutes' | 'elapsedMs' | 'isSkipped'>
+type BlockProgress = Pick<RunBlock, 'addedMinutes' | 'elapsedMs' | 'isSkipped'>
 
 /** An unfinished run as one phone sees it. */
 export type LiveSession = {

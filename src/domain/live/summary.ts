@@ -6,7 +6,7 @@ import { calculateMinutesBehind } from './timing'
 
 export type FinishedRun = MeetingRun & { endedAt: Timestamp }
 
-export type RunSummary = {
+type RunSummary = {
   plannedMinutes: number
   actualMinutes: number
   /** Negative if the meeting ended early. */

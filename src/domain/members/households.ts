@@ -4,8 +4,8 @@ import { isInitial, splitFullName } from '../scouts/names'
 import { collapseWhitespace, normalizeText } from '../text'
 
 /** `key` identifies the pair of households, in either order. */
-export type LinkSuggestion = { key: string; member: Member; relative: Member }
-export type ProfileSuggestion = { household: UnregisteredHousehold; key: string; member: Member }
+type LinkSuggestion = { key: string; member: Member; relative: Member }
+type ProfileSuggestion = { household: UnregisteredHousehold; key: string; member: Member }
 
 /** A family without the app. */
 export type UnregisteredHousehold = RespondingHousehold & { profile: HouseholdProfile }

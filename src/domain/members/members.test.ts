@@ -117,6 +117,6 @@ test.each([
   expect(isPhoneNumberValid(normalizePhoneNumber(text))).toBe(isValid)
 })
 
-test('a phone URL holds only the digits and the plus sign', () => {
+test('a phone URL contains only the digits and the plus sign', () => {
   expect(buildPhoneUrl('sms', '+1 (612) 555-0142')).toBe('sms:+16125550142')
 })

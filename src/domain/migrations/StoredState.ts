@@ -4,7 +4,7 @@ import type { MigrationSet, StoredChange, StoredFailure, Values } from './Migrat
 
 type Owner = { id: string; number: string; timeZone: string }
 
-export type StoredReplica = Pick<MigrationSet, 'batch' | 'outbox'> & {
+type StoredReplica = Pick<MigrationSet, 'batch' | 'outbox'> & {
   tables: Tables
   revision: number
   syncEpoch: string | null

@@ -1,7 +1,7 @@
 import type { EventNotice, NoticeValues } from '../../generated/api'
 
 /**
- * Identifies what families need to know of an event. It also stands in for the id of a notice
+ * Identifies what families need to know of an event. It also substitutes for the id of a notice
  * that the server has not created yet, so that a leader can mark families offline.
  */
 export function buildChangeKey(

@@ -9,7 +9,7 @@ import { type MergedSupply, mergeSupplies, type SupplySource } from './supplies'
 /** `key` is what `Meeting.readinessChecks` stores. It depends only on the item's text. */
 type Checkable = { isChecked: boolean; key: string }
 
-export type ChecklistSupply = Checkable & MergedSupply
+type ChecklistSupply = Checkable & MergedSupply
 export type ChecklistStep = Checkable & PreparationStep
 export type Checklist = { steps: ChecklistStep[]; supplies: ChecklistSupply[] }
 

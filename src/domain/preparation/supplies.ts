@@ -8,7 +8,7 @@ const BULLET = '• '
 const RATE_PATTERN = /^(\d{1,3}) ((?:(?! and )\D)+) per (scout|pair)$/i
 
 export type SupplySource = Pick<PlanBlock, 'notes' | 'supplies' | 'title'>
-export type SupplyRate = Pick<Supply, 'per' | 'quantity'>
+type SupplyRate = Pick<Supply, 'per' | 'quantity'>
 
 /** One line of a shopping list. `needs` is empty if only free text mentions the supply. */
 export type MergedSupply = { blockTitles: string[]; name: string; needs: Supply[] }

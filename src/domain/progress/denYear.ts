@@ -24,7 +24,7 @@ const STATUS_ORDER = ['done', 'planned', 'undated'] as const
 export type AdventureStatus = (typeof STATUS_ORDER)[number]
 
 /** A den's progress in one adventure. Its lists omit the at-home requirements. */
-export type DenYearAdventure = {
+type DenYearAdventure = {
   adventure: Advancement
   finishedRequirementIds: string[]
   /** Neither finished nor on a meeting that is still to be wrapped up. */

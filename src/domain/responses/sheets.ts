@@ -20,7 +20,7 @@ export type ResolvedFamilySheet = ResolvedSheet<FamilySheet>
 export type EventSheet<Sheet> = { event: CalendarEntry; sheet: Sheet }
 
 /** `item` is the job whose shifts `sheets` are, or null for the event's remaining sheets. */
-export type SheetGroup<Sheet> = { item: string | null; sheets: Sheet[] }
+type SheetGroup<Sheet> = { item: string | null; sheets: Sheet[] }
 
 export function countOpenSpots(sheet: Pick<FamilySheet, 'cap' | 'claimCount'>): number {
   return Math.max(sheet.cap - sheet.claimCount, 0)

@@ -18,7 +18,7 @@ import { listAttendedEntries } from './yearContext'
 
 const SEARCH_MONTHS = 12
 
-export type ShiftSource = {
+type ShiftSource = {
   /** The calendar of the event's program year, in date order. */
   entries: readonly CalendarEntry[]
   noMeetingDates: readonly NoMeetingDate[]

@@ -9,7 +9,7 @@ import type { Logger } from './Logger'
 import type { Printer } from './Printer'
 import type { PushGateway } from './PushGateway'
 
-export type Unsubscribe = () => void
+type Unsubscribe = () => void
 
 export type KeyValueStorage = {
   getAllKeys: () => Promise<string[]>

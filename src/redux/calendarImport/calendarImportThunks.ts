@@ -19,7 +19,7 @@ export type CalendarInput = { url: string } | { name: string; bytes: Uint8Array 
 
 export type ImportPreview = {
   calendar: LoadedCalendar
-  /** Undefined unless a leader was asked. Null stands for a new source. */
+  /** Undefined unless a leader was asked. Null means a new source. */
   chosenSourceId?: string | null
   plan: ImportPlan
   /** The pack or local profile, and its records, that `plan` was made for. */

@@ -11,7 +11,7 @@ import { selectRecord } from '../planning/planningSelectors'
 import { selectEventSheets } from '../responses/responseSelectors'
 import type { RootState } from '../types'
 
-export type OpenJob = { openCount: number; sheet: ResolvedSheet }
+type OpenJob = { openCount: number; sheet: ResolvedSheet }
 
 /** What a draft may read about an entry. The type omits the notes, which are for leaders. */
 export type DraftSource = {

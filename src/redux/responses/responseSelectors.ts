@@ -28,7 +28,7 @@ import type { QueuedRsvp } from './responsesSlice'
 // These selectors read what only leaders receive. A member's own answers are in feedSelectors.ts.
 
 export type SheetWithClaims = ResolvedSheet<SignupSheet> & { claims: NamedClaim[] }
-export type ResponseCounts = { claimCount: number; rsvpCount: number }
+type ResponseCounts = { claimCount: number; rsvpCount: number }
 
 const NO_SHEETS: SheetWithClaims[] = []
 

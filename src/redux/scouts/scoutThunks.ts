@@ -14,7 +14,7 @@ import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
 import { selectScouts } from './scoutSelectors'
 
-export type ScoutUpdate = { scout: Scout; values: Partial<ScoutDraft> }
+type ScoutUpdate = { scout: Scout; values: Partial<ScoutDraft> }
 
 /** Returns false, and tells the user, if `addedCount` more scouts would exceed the limit. */
 export function checkScoutLimit(addedCount: number): AppThunk<boolean> {

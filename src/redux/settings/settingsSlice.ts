@@ -12,7 +12,7 @@ export type PackProfile = Pick<Pack, 'id' | 'name' | 'number' | 'timeZone' | 'ye
 type SettingsState = Preferences & {
   hasCompletedWelcome: boolean
   languagePreference: LanguagePreference
-  /** Stands in for the pack while there is none. Its id and zone are set on first launch. */
+  /** Substitutes for the pack while there is none. Its id and zone are set on first launch. */
   localProfile: PackProfile
   /** Stored so that a change between two launches is detected. */
   phoneLanguage: Language

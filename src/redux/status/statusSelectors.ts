@@ -2,7 +2,7 @@ import { selectActivePackId } from '../packs/packSelectors'
 import type { RootState } from '../types'
 import { selectIsOffline } from './statusSlice'
 
-export type DownloadStatus = 'failed' | 'loading' | 'offline' | 'signedOut'
+type DownloadStatus = 'failed' | 'loading' | 'offline' | 'signedOut'
 
 /** Says why the active pack's data, or the account's, is not on the phone yet. */
 export function selectDownloadStatus(state: RootState): DownloadStatus {

@@ -8,7 +8,7 @@ const RAW_TEXT_NAME = 'RCTRawText'
 const TEXT_NAMES = ['RCTSelectableText', 'RCTText', 'RCTVirtualText']
 const DEFAULT_EVENT_PRIORITY = 0
 
-/** Stands in for Fabric: it holds the views that React commits. It computes no layout. */
+/** Replaces Fabric: it stores the views that React commits. It computes no layout. */
 export class ViewTree {
   /** The imperative calls on views, such as scrollTo. */
   readonly commands: { args: unknown[]; name: string }[] = []

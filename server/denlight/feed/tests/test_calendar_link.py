@@ -82,7 +82,7 @@ def test_replacing_disables_the_previous_link(parent):
     assert download_calendar(new_url).status_code == 200
 
 
-def test_link_of_a_removed_member_answers_404(parent):
+def test_link_of_a_removed_member_responds_with_404(parent):
     url = ensure_link(parent)["packUrl"]
     parent.removed_at = timezone.now()
     parent.save()

@@ -9,7 +9,7 @@ def build_block_create(meeting, record_id=None, base_revision=0, **values):
 
 
 def build_update(record, **values):
-    """The base values are those of `record`, which stands for what the phone showed."""
+    """The base values are those of `record`, which represents what the phone showed."""
     base_values = {name: getattr(record, name) for name in values}
     type_name = record._meta.model_name
     return build_change("update", type_name, record.id, values=values, baseValues=base_values)

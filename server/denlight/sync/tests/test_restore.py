@@ -1,4 +1,4 @@
-"""A rolled-back savepoint stands in for restoring a backup."""
+"""A rolled-back savepoint simulates restoring a backup."""
 
 import pytest
 from django.db import transaction

@@ -17,7 +17,7 @@ import type { StepBudget } from './StepBudget'
 /** `originalMs` is the start that the series gave the occurrence. A single event has none. */
 export type Occurrence = Period & { schedule: Schedule; originalMs: LocalMs | undefined }
 
-export type ExpansionContext = { budget: StepBudget; producerZone: Zone; range: LocalRange }
+type ExpansionContext = { budget: StepBudget; producerZone: Zone; range: LocalRange }
 
 type Override = Schedule & { originalStart: DateValue }
 

@@ -15,7 +15,7 @@ import { readRules, type RecurrenceRule } from './recurrenceRule'
 import type { ZoneResolver } from './ZoneResolver'
 
 /** Calendar days, which daylight saving can lengthen or shorten, plus an exact time. */
-export type Duration = { dayCount: number; exactMs: number }
+type Duration = { dayCount: number; exactMs: number }
 export type Period = { start: DateValue; duration: Duration }
 
 /** When one VEVENT occurs. Its text is read later, and only if it occurs in the window. */
