@@ -74,8 +74,14 @@ function createStyles({ colors }: AppTheme) {
       flexDirection: 'row',
       paddingHorizontal: 4,
     },
-    label: { fontSize: 11 },
-    pill: { backgroundColor: colors.surface, borderRadius: RADIUS.pill, height: 30, width: 48 },
+    label: { fontSize: 11, paddingHorizontal: 3 },
+    pill: {
+      backgroundColor: colors.surface,
+      borderRadius: RADIUS.pill,
+      height: 30,
+      marginHorizontal: -3,
+      width: 48,
+    },
     selectedPill: { backgroundColor: colors.primaryTint },
     // A long label, such as "Calendario", takes width from the short ones.
     tab: { alignItems: 'center', flexGrow: 1, flexShrink: 1, paddingTop: 6 },

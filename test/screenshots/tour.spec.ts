@@ -6,6 +6,7 @@ import { convertToTimestamp } from '../../src/domain/time/localTime'
 import { getButton, getText, signInFromWelcome, tapButton, tapTab } from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
 import { captureScreen } from './captureScreen'
+import { defineSpanishTour } from './defineSpanishTour'
 import { saveScreenStrip } from './saveScreenStrip'
 
 const TIME_ZONE = 'America/Chicago'
@@ -20,6 +21,8 @@ test.describe.configure({ mode: 'default' })
 test.beforeAll(async () => {
   await ensureDemoPack(createServerApi(), TIME_ZONE)
 })
+
+test.describe('in Spanish', () => defineSpanishTour(TIME_ZONE))
 
 test.describe('at double resolution', () => {
   test.use({ deviceScaleFactor: 2 })

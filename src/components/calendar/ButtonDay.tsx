@@ -43,7 +43,7 @@ export default function ButtonDay(props: Props): React.ReactElement {
   const overflowText = entries.length > pills.length && `+${entries.length - pills.length}`
   const otherDayColor = isSelected ? 'onPrimary' : 'text'
   const labelParts = [
-    formatDate(date, 'long'),
+    formatDate(date, 'dayCell'),
     ...pills.map(({ label }) => label),
     overflowText,
     noMeetingLabel,

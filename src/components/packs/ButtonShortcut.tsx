@@ -26,21 +26,19 @@ export default function ButtonShortcut(props: Props): React.ReactElement {
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
       style={[styles.button, hasLargeText && styles.wideButton]}>
-      <View>
-        <Glyph color={colors.primary} size={22} />
-        <View style={styles.badge}>
-          <BadgeCount count={badgeCount} />
-        </View>
-      </View>
+      <Glyph color={colors.primary} size={22} />
       <AppText align="center" color="primary" variant={isNarrowScreen ? 'label' : 'control'}>
         {label}
       </AppText>
+      <View style={styles.badge}>
+        <BadgeCount count={badgeCount} />
+      </View>
     </TouchArea>
   )
 }
 
 const styles = StyleSheet.create({
-  badge: { alignItems: 'flex-start', left: 14, position: 'absolute', top: -8, width: 60 },
+  badge: { left: '50%', marginLeft: 3, position: 'absolute', top: 6 },
   button: { alignItems: 'center', flexBasis: '25%', flexGrow: 1, gap: 4, paddingVertical: 14 },
   wideButton: { flexBasis: '50%' },
 })

@@ -3,6 +3,8 @@ import { moment } from './moment'
 
 const ENGLISH_PATTERNS = {
   day: 'D',
+  /** Ends with the day, so that a calendar cell's accessible name contains its visible text. */
+  dayCell: 'dddd, MMMM D',
   full: 'ddd, MMM D, YYYY',
   long: 'dddd, MMMM D',
   longMonthDay: 'MMMM D',
@@ -25,6 +27,7 @@ export const DATE_PATTERNS: Record<Language, Record<DateStyle, string>> = {
   en: ENGLISH_PATTERNS,
   es: {
     day: 'D',
+    dayCell: 'MMMM, dddd D',
     full: 'ddd D MMM YYYY',
     long: 'dddd D [de] MMMM',
     longMonthDay: 'D [de] MMMM',
