@@ -11,9 +11,9 @@ import BannerError from '../kit/BannerError'
 import ButtonLink from '../kit/ButtonLink'
 import RowItem from '../kit/RowItem'
 import TileInitials from '../kit/TileInitials'
+import { formatUserName } from '../members/memberDisplay'
 import { sheetStyles } from '../sheets/ModalActions'
 import ModalSheet from '../sheets/ModalSheet'
-import { formatUserName } from './chatDisplay'
 
 type Props = { onClose: () => void }
 

@@ -2,7 +2,8 @@ import type { Contact } from '../../generated/api'
 import { useFormatDens } from '../dens/useFormatDens'
 import RowItem from '../kit/RowItem'
 import TileInitials from '../kit/TileInitials'
-import { formatContactDetail, formatUserName } from './chatDisplay'
+import { formatUserName } from '../members/memberDisplay'
+import { formatContactDetail } from './chatDisplay'
 
 type Props = { contact: Contact; isDisabled?: boolean; onPress?: () => void }
 

@@ -6,7 +6,7 @@ import type { Channel } from '../../generated/api'
 import { getRankTone } from '../dens/denDisplay'
 import TileIcon from '../kit/TileIcon'
 import TileInitials, { getNameTone } from '../kit/TileInitials'
-import { formatUserName } from './chatDisplay'
+import { formatUserName } from '../members/memberDisplay'
 import { useFindChannelDen } from './useFindChannelDen'
 
 type Props = { channel: Channel }

@@ -1,15 +1,11 @@
 import type { DatedDen } from '../../domain/dens/denDirectory'
 import { joinDetails } from '../../domain/text'
-import type { ChatUser, Contact, PendingAdmission, Role } from '../../generated/api'
+import type { Contact, PendingAdmission, Role } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { formatDen } from '../dens/denDisplay'
 import type { FormatDens } from '../dens/useFormatDens'
 import { joinNames } from '../members/joinNames'
 import { formatPosition } from '../members/memberDisplay'
-
-export function formatUserName(user: ChatUser | null): string {
-  return user?.displayName || i18n.t('chat.unnamedMember')
-}
 
 export function formatRole(role: Role): string {
   return i18n.t(`members.roles.${role}`)

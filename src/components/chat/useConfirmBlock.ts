@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import type { ChatUser } from '../../generated/api'
 import { setUserBlocked } from '../../redux/chat/chatThunks'
 import { useAppDispatch } from '../../redux/hooks'
+import { formatUserName } from '../members/memberDisplay'
 import { useConfirm } from '../sheets/useConfirm'
-import { formatUserName } from './chatDisplay'
 
 export function useConfirmBlock(): (user: ChatUser) => void {
   const { t } = useTranslation()

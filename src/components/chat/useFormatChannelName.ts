@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
 import type { Channel } from '../../generated/api'
-import { formatDenChannelName, formatUserName } from './chatDisplay'
+import { formatUserName } from '../members/memberDisplay'
+import { formatDenChannelName } from './chatDisplay'
 import { useFindChannelDen } from './useFindChannelDen'
 
 export function useFormatChannelName(): (channel: Channel) => string {

@@ -12,12 +12,12 @@ import {
 import { deleteMessage, reportMessage } from '../../redux/chat/chatThunks'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
+import { formatUserName } from '../members/memberDisplay'
 import type { SheetAction } from '../sheets/ModalActions'
 import ModalReport from '../sheets/ModalReport'
 import { useConfirm } from '../sheets/useConfirm'
 import { useShowActions } from '../sheets/useShowActions'
 import { useShowSheet } from '../sheets/useShowSheet'
-import { formatUserName } from './chatDisplay'
 import { useConfirmBlock } from './useConfirmBlock'
 import { useCopyAction } from './useCopyAction'
 

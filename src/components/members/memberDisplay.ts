@@ -1,6 +1,6 @@
 import { type HouseholdDens, listHouseholdDenIds } from '../../domain/dens/householdDens'
 import { joinDetails } from '../../domain/text'
-import type { Member } from '../../generated/api'
+import type { ChatUser, Member } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import type { FormatDens } from '../dens/useFormatDens'
 
@@ -18,4 +18,8 @@ export function formatHouseholdDens(dens: HouseholdDens, formatDens: FormatDens)
     return i18n.t('members.dens.notChosen')
   }
   return dens.length === 0 ? i18n.t('members.dens.none') : formatDens(listHouseholdDenIds(dens))
+}
+
+export function formatUserName(user: ChatUser | null): string {
+  return user?.displayName || i18n.t('chat.unnamedMember')
 }

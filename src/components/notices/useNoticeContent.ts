@@ -8,7 +8,7 @@ import { useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectHasChange, selectIsChangeUnsent } from '../../redux/notices/noticeSelectors'
 import { selectAnnouncement } from '../../redux/notices/reachSelectors'
 import { useFormatEventTimes } from '../calendar/useFormatEventTimes'
-import { formatUserName } from '../chat/chatDisplay'
+import { formatUserName } from '../members/memberDisplay'
 import { useFormatChanges } from './useFormatChanges'
 
 export type NoticeContent = {

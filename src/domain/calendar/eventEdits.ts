@@ -2,11 +2,9 @@ import isEqual from 'fast-deep-equal'
 import { v4 as createUuid } from 'uuid'
 
 import type { Event, SeriesFrequency } from '../../generated/api'
-import { convertStoredEvents } from '../calendarImport/comparableEvents'
-import { listExclusionIds } from '../calendarImport/importIds'
 import { buildRecord } from '../records/buildRecord'
-import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/changes'
-import { listRecords, type Tables } from '../records/tables'
+import { buildCreate, buildUpdate, type Change } from '../records/changes'
+import type { Tables } from '../records/tables'
 import { countMinutesBetween, type LocalDate, type LocalDateTime } from '../time/localTime'
 import { convertToDraft, type EventDraft } from './eventDraft'
 import {
@@ -116,22 +114,6 @@ export function calculateNewTimes(
     newTimes.set(event.id, convertToEventTimes(movedTimes, timeZone))
   }
   return newTimes.set(shownEvent.id, convertToEventTimes(getStoredTimes(edit, timeZone), timeZone))
-}
-
-/** Also excludes imported events from their source, so that the next import leaves them out. */
-export function buildEventDeletes(tables: Tables, events: readonly Event[]): Change[] {
-  const exclusions = listRecords(tables, 'calendarSource').flatMap((source) => {
-    const sourceEvents = events.filter(({ sourceId }) => sourceId === source.id)
-    // A stored event does not record whether its UID was unique, so only its content identifies it.
-    const exclusionIds = convertStoredEvents(sourceEvents).flatMap((event) =>
-      listExclusionIds({ ...event, hasUniqueUid: false }),
-    )
-    const excludedEventIds = [...source.excludedEventIds, ...exclusionIds]
-    return exclusionIds.length > 0
-      ? [buildUpdate('calendarSource', source, { excludedEventIds })]
-      : []
-  })
-  return [...events.map((event) => buildDelete('event', event)), ...exclusions]
 }
 
 /** The shown end may be a plan's. It is stored only if the edit changed the event's duration. */

@@ -1,6 +1,7 @@
 import type { Den, YearStartMonth } from '../../generated/api'
 import { sortBy } from '../collections'
-import { deriveAvailableId, type IdPart } from '../records/deriveId'
+import { listDenIdParts } from '../records/denIdParts'
+import { deriveAvailableId } from '../records/deriveId'
 import { normalizeText } from '../text'
 import type { LocalDate } from '../time/localTime'
 import { type DenName, hasLabel } from './denNames'
@@ -97,10 +98,6 @@ export function findOrBuildDen(directory: DenDirectory, name: DenName, date: Loc
   const isTaken = (id: string): boolean => dens.some((den) => den.id === id)
   const id = deriveAvailableId(packId, listDenIdParts(values), isTaken)
   return { ...values, id, crossedOverOn: null, mergedIntoId: null, rank, status: 'active' }
-}
-
-export function listDenIdParts(den: Pick<Den, 'kindergartenYear' | 'label'>): IdPart[] {
-  return ['den', den.kindergartenYear, normalizeText(den.label)]
 }
 
 /** Returns the distinct dens from youngest to oldest, then those without a rank, then by label. */

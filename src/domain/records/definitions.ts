@@ -1,6 +1,5 @@
 import type { RecordType } from '../../generated/api'
 import { ENUM_VALUES } from '../../generated/responseEnums'
-import { listDenIdParts } from '../dens/denDirectory'
 import {
   MAX_ADDED_MINUTES,
   MAX_BLOCK_MINUTES,
@@ -15,6 +14,7 @@ import {
   MIN_SHEET_CAP,
   MIN_SHIFT_MINUTES,
 } from '../limits'
+import { listDenIdParts } from './denIdParts'
 import type { IdPart } from './deriveId'
 import {
   type AnyField,

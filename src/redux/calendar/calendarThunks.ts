@@ -4,7 +4,6 @@ import { ensureCalendarLink, replaceCalendarLink } from '../../api/calendarLink'
 import { buildEventCopy } from '../../domain/calendar/eventCopy'
 import type { EventDraft } from '../../domain/calendar/eventDraft'
 import {
-  buildEventDeletes,
   buildEventRestore,
   buildEventUpdates,
   buildSeries,
@@ -14,6 +13,7 @@ import {
   type Repeat,
 } from '../../domain/calendar/eventEdits'
 import { moveToDate } from '../../domain/calendar/eventTimes'
+import { buildEventDeletes } from '../../domain/calendarImport/buildEventDeletes'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import type { CalendarLink, Event } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'

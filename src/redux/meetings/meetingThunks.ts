@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid'
 
-import { buildEventDeletes } from '../../domain/calendar/eventEdits'
+import { buildEventDeletes } from '../../domain/calendarImport/buildEventDeletes'
 import { truncateNotes } from '../../domain/library/copying'
 import { MAX_BLOCKS_PER_MEETING } from '../../domain/limits'
 import { type BlockDraft, convertToTemplateBlock } from '../../domain/meetings/blocks'

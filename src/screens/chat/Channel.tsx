@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import ScreenConversation from '../../components/chat/ScreenConversation'
 import StateNotDownloaded from '../../components/home/StateNotDownloaded'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
@@ -11,6 +10,7 @@ import { selectConversation } from '../../redux/chat/chatSelectors'
 import { refreshAllChats } from '../../redux/chat/chatSync'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
+import ScreenConversation from './ScreenConversation'
 
 type Props = StaticScreenProps<{ channelId: string }>
 

@@ -7,9 +7,9 @@ import type { Event } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 import { selectEventSheets } from '../../redux/responses/responseSelectors'
-import { formatSheetTitle } from '../calendar/formatShift'
 import { useClockFormat } from '../hooks/useClockFormat'
 import BannerNotice from '../kit/BannerNotice'
+import { formatSheetTitle } from './formatShift'
 
 type Props = { event: Event; newTimes: LocalEventTimes }
 

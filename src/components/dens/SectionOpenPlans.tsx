@@ -7,14 +7,14 @@ import type { DatedDen } from '../../domain/dens/denDirectory'
 import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
 import { selectYearContext } from '../../redux/yearPlan/yearPlanSelectors'
-import { formatDen, getRankTone } from '../dens/denDisplay'
 import ButtonLink from '../kit/ButtonLink'
 import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
 import TileIcon from '../kit/TileIcon'
-import { useCreatePlanMeeting } from './useCreatePlanMeeting'
-import { formatPart } from './yearPlanDisplay'
+import { useCreatePlanMeeting } from '../yearPlan/useCreatePlanMeeting'
+import { formatPart } from '../yearPlan/yearPlanDisplay'
+import { formatDen, getRankTone } from './denDisplay'
 
 const COLLAPSED_ROW_COUNT = 3
 

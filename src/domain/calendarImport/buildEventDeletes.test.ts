@@ -1,7 +1,7 @@
 import { importEvents, listEvents } from '../../../test/support/calendarImports'
 import { formatEvent } from '../../../test/support/calendars'
 import { applyChanges } from '../records/applyChanges'
-import { buildEventDeletes } from './eventEdits'
+import { buildEventDeletes } from './buildEventDeletes'
 
 test.each(['20270309T183000', '20270309'])(
   'a re-import does not restore a deleted event that starts at %s',
