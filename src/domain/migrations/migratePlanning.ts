@@ -1,3 +1,4 @@
+import { rebaseOffsets } from '../calendar/offsetOrigins'
 import { sortBy } from '../collections'
 import { listRecords, type Tables, updateTables } from '../records/tables'
 import { RECORD_TYPES } from '../records/types'
@@ -71,9 +72,12 @@ function getShownPackId({ packs: { activePackId }, planning }: StoredState): str
 
 /** The null token makes the next pull start from zero and replace `tables`. */
 function buildReplica(set: MigrationSet, revision: number): Replica {
+  const { batches, outbox } = convertOutbox(set, revision)
+  const tables = buildTables(set)
   return {
-    ...convertOutbox(set, revision),
-    tables: buildTables(set),
+    tables,
+    outbox: rebaseOffsets(tables, outbox, set.timeZone),
+    batches,
     revision,
     revisionToken: null,
   }

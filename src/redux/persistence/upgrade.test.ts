@@ -7,6 +7,7 @@ import { interruptWrites } from '../../../test/support/interruptWrites'
 import { omitConvertedFields } from '../../../test/support/migrations'
 import { createStoredStateServices } from '../../../test/support/storedState'
 import { openTestStore } from '../../../test/support/testStore'
+import { getDefinition } from '../../domain/records/definitions'
 import {
   selectIsFirstPullPending,
   selectRecord,
@@ -106,6 +107,29 @@ test('the pending batch keeps its id, length and order, after the dens that it n
     { recordType: 'den' },
     ...pendingChanges.map(({ operation, recordId }) => ({ operation, recordId })),
   ])
+})
+
+test.each([leaderPhone, coleaderPhone])(
+  'no queued change names a removed field (%#)',
+  async (phone) => {
+    const { outbox } = (await openPhone(phone)).planning.replicas[PACK_ID]
+
+    const removedFields = outbox.flatMap(({ recordType, values = {} }) =>
+      Object.keys(values).filter((field) => !(field in getDefinition(recordType).fields)),
+    )
+
+    expect(removedFields).toEqual([])
+  },
+)
+
+test('a queued start names the event that its offset counts from', async () => {
+  const { outbox } = (await openPhone(leaderPhone)).planning.replicas[PACK_ID]
+
+  const change = outbox.find(
+    ({ recordType, values }) => recordType === 'meeting' && values?.eventId,
+  )!
+
+  expect(change.baseEvent?.id).toBe(change.values!.eventId)
 })
 
 test.each(['state/chat/drafts', `state/feeds/${PACK_ID}`, 'state/members', 'state/packs'])(
