@@ -16,6 +16,6 @@ def add_block_details(apps: Any, schema_editor: Any) -> None:
 
 
 class Migration(migrations.Migration):
-    dependencies = [("library", "0003_report_copies_item")]
+    dependencies = [("library", "0003_report_copies_item"), ("meetings", "0001_initial")]
 
     operations = [migrations.RunPython(add_block_details, migrations.RunPython.noop)]
