@@ -11,6 +11,7 @@ import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectEventHeadcount } from '../../redux/responses/responseSelectors'
+import { useLocalNow } from '../hooks/useLocalNow'
 import ButtonLink from '../kit/ButtonLink'
 import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
@@ -18,7 +19,6 @@ import Section from '../kit/Section'
 import TileIcon from '../kit/TileIcon'
 import { getDateCaption } from './getDateCaption'
 import RowEntry from './RowEntry'
-import { useLocalNow } from './useLocalNow'
 
 type Props = {
   /** The events of other dens are skipped, unless this is empty. */

@@ -10,11 +10,11 @@ import { selectFeedSheetsByEventId } from '../../redux/feeds/feedSelectors'
 import { useAppStore } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 import { useClockFormat } from '../hooks/useClockFormat'
+import { useFormatEventTimes } from '../hooks/useFormatEventTimes'
 import ModalSharePreview from '../sharing/ModalSharePreview'
 import { useConfirm } from '../sheets/useConfirm'
 import { useShowSheet } from '../sheets/useShowSheet'
 import { buildEventText } from './eventText'
-import { useFormatEventTimes } from './useFormatEventTimes'
 
 /** Each function previews what it shares, then opens the share sheet. */
 type ShareEvent = {

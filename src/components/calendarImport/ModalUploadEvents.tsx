@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet } from 'react-native'
 
 import type { Event } from '../../generated/api'
-import { useFormatEventTimes } from '../calendar/useFormatEventTimes'
+import { useFormatEventTimes } from '../hooks/useFormatEventTimes'
 import ButtonAction from '../kit/ButtonAction'
 import RowCheckbox from '../kit/RowCheckbox'
 import ModalSheet from '../sheets/ModalSheet'

@@ -8,7 +8,7 @@ import {
   selectEventIdsWithResponses,
   selectResponseCounts,
 } from '../../redux/responses/responseSelectors'
-import { useFormatEventTimes } from '../calendar/useFormatEventTimes'
+import { useFormatEventTimes } from '../hooks/useFormatEventTimes'
 import RowCheckbox from '../kit/RowCheckbox'
 import RowItem from '../kit/RowItem'
 import TileEventStart from './TileEventStart'

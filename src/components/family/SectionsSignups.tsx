@@ -15,7 +15,7 @@ import {
   selectOwnRsvps,
 } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
-import { useLocalNow } from '../calendar/useLocalNow'
+import { useLocalNow } from '../hooks/useLocalNow'
 import ButtonLink from '../kit/ButtonLink'
 import CardRows from '../kit/CardRows'
 import Section from '../kit/Section'

@@ -5,7 +5,7 @@ import { selectFeedEntries } from '../../redux/calendar/calendarSelectors'
 import { selectFeed, selectOwnRsvps, selectPlansByEventId } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
-import { useLocalNow } from '../calendar/useLocalNow'
+import { useLocalNow } from '../hooks/useLocalNow'
 
 export type AgendaItem = { entry: CalendarEntry; plans: PublishedMeeting[] }
 type FamilyAgenda = { currentItems: AgendaItem[]; laterItems: AgendaItem[] }

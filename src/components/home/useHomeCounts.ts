@@ -11,7 +11,7 @@ import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectSheetsByEventId } from '../../redux/responses/responseSelectors'
 import { selectCurrentScouts } from '../../redux/scouts/scoutSelectors'
-import { useLocalNow } from '../calendar/useLocalNow'
+import { useLocalNow } from '../hooks/useLocalNow'
 import type { HomeCount } from './CardCount'
 
 const MAX_CARD_COUNT = 2

@@ -5,8 +5,8 @@ import type { ClockTime, LocalDate } from '../../domain/time/localTime'
 import { i18n } from '../../global/translations/i18n'
 import { useAppSelector } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
-import { useClockFormat } from '../hooks/useClockFormat'
-import { useToday } from '../hooks/useToday'
+import { useClockFormat } from './useClockFormat'
+import { useToday } from './useToday'
 
 /**
  * Returns a function that formats an event's times in the pack's zone, such as

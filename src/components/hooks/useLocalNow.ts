@@ -1,7 +1,7 @@
 import { convertToLocal, type LocalDateTime, MINUTE_MS } from '../../domain/time/localTime'
 import { useAppSelector } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
-import { useClockValue } from '../hooks/useClockValue'
+import { useClockValue } from './useClockValue'
 
 /** The current minute in the pack's time zone. */
 export function useLocalNow(): LocalDateTime {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 
 import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
 import BannerNotice from '../kit/BannerNotice'
-import { useFormatChanges } from '../notices/useFormatChanges'
-import { useShareNotice } from '../notices/useShareNotice'
+import { useFormatChanges } from './useFormatChanges'
+import { useShareNotice } from './useShareNotice'
 
 type Props = { event: CalendarEvent }
 

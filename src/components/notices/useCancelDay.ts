@@ -6,7 +6,7 @@ import {
 } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectIsParent } from '../../redux/packs/packSelectors'
-import { useLocalNow } from '../calendar/useLocalNow'
+import { useLocalNow } from '../hooks/useLocalNow'
 
 /** Returns the day whose events the user is offered to cancel. Undefined for a parent. */
 export function useCancelDay(): CancelDay | undefined {

@@ -2,7 +2,7 @@ import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
 import { groupBy } from '../../domain/collections'
 import { joinLines, joinParagraphs } from '../../domain/text'
 import { i18n } from '../../global/translations/i18n'
-import { useFormatEventTimes } from '../calendar/useFormatEventTimes'
+import { useFormatEventTimes } from '../hooks/useFormatEventTimes'
 
 /** Returns a function that writes canceled or changed events as a message, with each reason once. */
 export function useFormatChanges(): (events: readonly CalendarEvent[]) => string {

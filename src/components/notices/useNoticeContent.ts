@@ -7,7 +7,7 @@ import { selectEvent } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectHasChange, selectIsChangeUnsent } from '../../redux/notices/noticeSelectors'
 import { selectAnnouncement } from '../../redux/notices/reachSelectors'
-import { useFormatEventTimes } from '../calendar/useFormatEventTimes'
+import { useFormatEventTimes } from '../hooks/useFormatEventTimes'
 import { formatUserName } from '../members/memberDisplay'
 import { useFormatChanges } from './useFormatChanges'
 

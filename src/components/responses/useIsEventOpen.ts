@@ -2,7 +2,7 @@ import { isUpcomingEvent } from '../../domain/calendar/calendarEntries'
 import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectActivePackId } from '../../redux/packs/packSelectors'
-import { useLocalNow } from '../calendar/useLocalNow'
+import { useLocalNow } from '../hooks/useLocalNow'
 
 /** True for a pack's event that takes RSVPs and claims: it is neither canceled nor over. */
 export function useIsEventOpen(eventId: string | undefined): boolean {

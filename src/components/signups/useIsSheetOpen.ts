@@ -1,7 +1,7 @@
 import { isSheetOpen, type ResolvedSheet } from '../../domain/responses/sheets'
 import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
-import { useLocalNow } from '../calendar/useLocalNow'
+import { useLocalNow } from '../hooks/useLocalNow'
 
 export function useIsSheetOpen(
   sheet: ResolvedSheet,

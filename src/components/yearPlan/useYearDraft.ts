@@ -5,7 +5,7 @@ import { resolveSettings, type YearSettings } from '../../domain/yearPlan/yearSe
 import { useAppSelector } from '../../redux/hooks'
 import { selectYearContext } from '../../redux/yearPlan/yearPlanSelectors'
 import type { YearDraft } from '../../redux/yearPlan/yearPlanThunks'
-import { useLocalNow } from '../calendar/useLocalNow'
+import { useLocalNow } from '../hooks/useLocalNow'
 
 export type ChangeSettings = (choices: Partial<YearSettings>) => void
 

@@ -1,9 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { useFormatEventTimes } from '../../components/calendar/useFormatEventTimes'
 import BannerTripOverrides from '../../components/campouts/BannerTripOverrides'
 import { useClockFormat } from '../../components/hooks/useClockFormat'
+import { useFormatEventTimes } from '../../components/hooks/useFormatEventTimes'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import { formatPackName } from '../../components/packs/formatPackName'
 import { createPacketDocument } from '../../components/printing/packetDocument'

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { useFormatEventTimes } from '../../components/calendar/useFormatEventTimes'
+import { useFormatEventTimes } from '../../components/hooks/useFormatEventTimes'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import { formatPackName } from '../../components/packs/formatPackName'
 import { renderReplySections } from '../../components/printing/familySections'
