@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native'
 import { screen } from '@testing-library/react-native'
 
 import { buildBlock, buildMeeting } from '../../dev/seeding/records'
@@ -87,7 +88,12 @@ test.each([
   const channel = { id: 'channel', kind: 'group' } as Channel
   store.dispatch(draftChanged({ channelId: channel.id, text: 'x'.repeat(length) }))
 
-  await renderWithProviders(<FormMessage channel={channel} />, store)
+  await renderWithProviders(
+    <NavigationContainer>
+      <FormMessage channel={channel} />
+    </NavigationContainer>,
+    store,
+  )
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { buildMeeting } from '../../dev/seeding/records'
 import { buildFinishedRun, buildRun } from '../../dev/seeding/runs'
+import { TAB_ROLE } from '../../src/components/kit/tabRoles'
 import { buildCreate, buildUpdate } from '../../src/domain/records/changes'
 import { MINUTE_MS } from '../../src/domain/time/localTime'
 import { selectAwardProgress, selectMeetingAwards } from '../../src/redux/awards/awardSelectors'
@@ -50,6 +51,10 @@ async function tapElement(element) {
   await act(() => jest.advanceTimersByTimeAsync(0))
 }
 
+async function tapTab(name) {
+  await tapElement(screen.getByRole(TAB_ROLE, { name }))
+}
+
 async function tapButtons(...names) {
   for (const name of names) {
     await tapElement(screen.getByRole('button', { name }))
@@ -64,7 +69,7 @@ describe('the live view', () => {
       startMeetingAt(store, '18:30')
       await openScreen('LiveMeeting')
 
-      await tapButtons(mode)
+      await tapTab(mode)
 
       expect(screen.getByRole('timer')).toHaveTextContent(/9:59/)
       expect(screen.getByText('Flags')).toBeOnTheScreen()
@@ -219,7 +224,7 @@ describe('80 awards for 30 scouts', () => {
   async function openLiveAwards(options = {}) {
     startMeetingAt(store, '18:30', options)
     await openScreen('LiveMeeting')
-    await tapButtons(/^Awards/)
+    await tapTab(/^Awards/)
   }
 
   function listMovedAwards() {
@@ -346,7 +351,8 @@ describe('a template', () => {
     store.dispatch(saveAsTemplate(MEETING.id, 'Winter Night'))
     await renderRoutes(store, { name: 'Tabs', params: { screen: 'Meetings' } })
 
-    await tapButtons('Templates', 'Preview Winter Night', 'Rename')
+    await tapTab('Templates')
+    await tapButtons('Preview Winter Night', 'Rename')
     await fireEvent.changeText(screen.getByLabelText('Template name'), 'Snow Night')
     await tapButtons('Save')
 

@@ -43,8 +43,14 @@ async function enterBackground({ store }: Phone) {
 }
 
 describe('a return to the foreground fetches each resource once', () => {
-  const FAMILY_RESOURCES = ['chat', 'feed', 'me', 'notifications', 'packs']
-  const LEADER_RESOURCES = [...FAMILY_RESOURCES, 'changes', 'members', 'responses'].sort()
+  const FAMILY_RESOURCES = ['chat', 'feed', 'me', 'notice-board', 'notifications', 'packs']
+  const LEADER_RESOURCES = [
+    ...FAMILY_RESOURCES,
+    'changes',
+    'members',
+    'notices',
+    'responses',
+  ].sort()
 
   test('with a socket', async () => {
     const phone = await openColeaderStore()
