@@ -4,9 +4,10 @@ import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper'
 import type { AppTheme } from './theme'
 import { FONTS } from './typography'
 
-export function createPaperTheme({ colors, isDark }: AppTheme): MD3Theme {
+export function createPaperTheme({ colors, isDark }: AppTheme, isMotionReduced: boolean): MD3Theme {
   return {
     ...DefaultTheme,
+    animation: { scale: isMotionReduced ? 0 : 1 },
     dark: isDark,
     colors: {
       ...DefaultTheme.colors,
