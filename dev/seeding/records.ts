@@ -2,13 +2,15 @@ import { v4 as createUuid } from 'uuid'
 
 import { buildRecord } from '../../src/domain/records/buildRecord'
 import { buildCreate, type Change } from '../../src/domain/records/changes'
-import { addDays, convertToTimestamp } from '../../src/domain/time/localTime'
+import { addDays, convertToLocal, convertToTimestamp } from '../../src/domain/time/localTime'
 import type { AwardItem, Block, Event, Meeting, Scout } from '../../src/generated/api'
 
 const MEETING_TITLE = 'January Pack Night'
+const TIME_ZONE = 'America/Chicago'
 
+/** Counts from today in the test pack's time zone, as the app does. */
 export function getDateFromToday(days: number): string {
-  return addDays(new Date().toISOString().slice(0, 10), days)
+  return addDays(convertToLocal(Date.now(), TIME_ZONE).date, days)
 }
 
 /** With an `eventId`, the meeting has its event's title, date and start. */
@@ -30,7 +32,7 @@ export function buildPublishedMeeting({
   event: Event
   meeting: Meeting
 } {
-  const start = convertToTimestamp(getDateFromToday(7), '18:30', 'America/Chicago')
+  const start = convertToTimestamp(getDateFromToday(7), '18:30', TIME_ZONE)
   const event = buildEvent({ end: start, start, title, type: 'pack_night' })
   const meeting = buildMeeting({
     eventId: event.id,
