@@ -81,6 +81,7 @@ test('announcements and den chat as a parent', async ({ api, page }) => {
   await tapButton(page, 'Back')
   await tapButton(page, 'Back')
   await tapButton(page, /^Announcements/)
+  await getText(page, /^4 families voted/).waitFor()
   await captureScreen(page, 'announcements')
   await page.context().setOffline(true)
   await tapButton(page, 'Reply')

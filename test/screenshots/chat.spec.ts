@@ -66,6 +66,7 @@ test('chat as a parent', async ({ api, page }) => {
   await captureScreen(page, 'chat-announcements')
   await tapButton(page, 'Back')
   await tapButton(page, /^Wolf den/)
+  await getMessages(page).filter({ hasText: 'Car workshop' }).waitFor()
   await page.context().setOffline(true)
   await captureScreen(page, 'chat-channel-offline')
   await page.context().setOffline(false)

@@ -74,8 +74,10 @@ test('first checklist', async ({ api, page }) => {
   await getField(page, 'Title').fill('Dues and forms')
   await captureScreen(page, 'checklist-create')
   await tapButton(page, 'Create checklist')
+  const duesCheckbox = page.getByRole('checkbox', { name: 'Dues for Maria Lopez' })
+  await duesCheckbox.waitFor()
   await page.context().setOffline(true)
-  await page.getByRole('checkbox', { name: 'Dues for Maria Lopez' }).click()
+  await duesCheckbox.click()
   await captureScreen(page, 'checklist-offline')
 })
 

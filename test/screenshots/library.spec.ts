@@ -6,6 +6,7 @@ import { buildCreate } from '../../src/domain/records/changes'
 import {
   getButton,
   getField,
+  getText,
   signInFromWelcome,
   startWithoutAccount,
   tapButton,
@@ -112,10 +113,12 @@ test('loading, errors and offline', async ({ api, context, page }) => {
   await getListing(page, title).waitFor()
   await page.route('**/library/items**', (route) => route.fulfill({ status: 500 }))
   await getListing(page, title).click()
+  await getText(page, "Couldn't open this item").waitFor()
   await captureScreen(page, 'library-item-error')
   await page.unrouteAll()
   await withdrawLibraryItem(author.http, id)
   await tapButton(page, 'Try again')
+  await getText(page, 'This item is no longer shared').waitFor()
   await captureScreen(page, 'library-item-missing')
   await tapButton(page, 'Go back')
 
@@ -124,6 +127,7 @@ test('loading, errors and offline', async ({ api, context, page }) => {
   await tapTab(page, 'Meeting plans')
   await captureScreen(page, 'library-loading')
   response.resolve({ status: 500 })
+  await getText(page, /^Couldn't load shared items/).waitFor()
   await captureScreen(page, 'library-error')
   await context.setOffline(true)
   await tapButton(page, 'Clear')
