@@ -34,6 +34,8 @@ export default defineConfig(({ command }) => ({
     rolldownOptions: { plugins: [createReactNativePlugin()], resolve: { extensions } },
   },
   build: { minify: false, reportCompressedSize: false },
+  // Otherwise the server compresses the 7 MB bundle again for each browser context.
+  preview: { headers: { 'Content-Encoding': 'identity' } },
   server: {
     host: '127.0.0.1',
     strictPort: true,
