@@ -1,5 +1,7 @@
 import { defineConfig } from '@playwright/test'
 
+import { WORKER_COUNT } from '../support/workerCount'
+
 export default defineConfig({
   fullyParallel: true,
   globalSetup: '../support/setUpBackend.ts',
@@ -11,5 +13,5 @@ export default defineConfig({
   ],
   reporter: 'dot',
   timeout: 60_000,
-  workers: 2,
+  workers: WORKER_COUNT,
 })

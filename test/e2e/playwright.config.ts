@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test'
 
 import { findChromium } from '../support/findChromium'
+import { WORKER_COUNT } from '../support/workerCount'
 
 export default defineConfig({
   expect: { timeout: 15_000 },
@@ -20,5 +21,5 @@ export default defineConfig({
     timezoneId: 'America/Chicago',
     viewport: { width: 390, height: 844 },
   },
-  workers: 2,
+  workers: WORKER_COUNT,
 })
