@@ -31,7 +31,7 @@ test.describe('at double resolution', () => {
     await page.clock.setSystemTime(getPackNightInstant('18:30'))
     await signInFromWelcome(page, TEST_ACCOUNTS.leader)
     await getButton(page, /people coming/).waitFor()
-    await getButton(page, /I have spare axles/).waitFor()
+    await getButton(page, /Can we weigh in a little late/).waitFor()
     await captureScreen(page, 'tour-leader-home')
     await tapButton(page, /Pinewood Derby/)
     await captureScreen(page, 'tour-headcount')
