@@ -51,10 +51,17 @@ export function isAwardFinal({ adventureId, given, isConfirmed }: AwardItem): bo
   return given || isConfirmed || adventureId === ''
 }
 
-/** Maps each adventure's or badge's id to the scout's award. Of two, a given one takes precedence. */
 export function indexScoutAwards(source: ProgressSource, scoutId: string): Map<string, AwardItem> {
+  return indexAwards(source, findRecords(source.tables, 'awardItem', 'scoutId', scoutId))
+}
+
+/** Maps each adventure's or badge's id to one scout's award. Of two, a given one takes precedence. */
+export function indexAwards(
+  source: ProgressSource,
+  items: readonly AwardItem[],
+): Map<string, AwardItem> {
   const awards = new Map<string, AwardItem>()
-  for (const item of findRecords(source.tables, 'awardItem', 'scoutId', scoutId)) {
+  for (const item of items) {
     const adventureId = getAwardAdventureId(source, item)
     if (adventureId && !awards.get(adventureId)?.given) {
       awards.set(adventureId, item)

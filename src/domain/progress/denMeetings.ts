@@ -4,8 +4,8 @@ import { getProgramYearStart } from '../dens/programYear'
 import type { Rank } from '../dens/ranks'
 import type { ResolvedMeeting } from '../meetings/meeting'
 import { findRecords, getRecord, type Tables } from '../records/tables'
-import type { ProgressSource } from './progressSource'
 import type { Advancement } from './advancements'
+import type { ProgressSource } from './progressSource'
 import { findRequirementAdventure } from './requirements'
 
 /** Returns the requirements of the meeting's blocks. */
@@ -24,19 +24,29 @@ export function listMeetingAdventures(
   return [...new Set(requirementIds.flatMap((entry) => findRequirementAdventure(entry) ?? []))]
 }
 
-/**
- * Returns the den's meetings of one program year, by a binary search of `sortedMeetings`. A meeting
- * for the whole pack, or with no event, is the den's if it works on `rank` with the den's scouts.
- */
-export function listDenMeetings(
-  { directory, tables }: ProgressSource,
+/** Returns the meetings of one program year, by a binary search of `sortedMeetings`. */
+export function listYearMeetings(
+  { directory }: ProgressSource,
   sortedMeetings: readonly ResolvedMeeting[],
-  { den, rank, year }: { den: Den; rank: Rank | undefined; year: number },
+  year: number,
 ): ResolvedMeeting[] {
   function findYearIndex(programYear: number): number {
     const firstDate = getProgramYearStart(programYear, directory.yearStartMonth)
     return findLowerBound(sortedMeetings, ({ date }) => date < firstDate)
   }
+  return sortedMeetings.slice(findYearIndex(year), findYearIndex(year + 1))
+}
+
+/**
+ * Returns the den's meetings of one program year. A meeting for the whole pack, or with no event,
+ * is the den's if it works on `rank` with the den's scouts.
+ */
+export function listDenMeetings(
+  source: ProgressSource,
+  sortedMeetings: readonly ResolvedMeeting[],
+  { den, rank, year }: { den: Den; rank: Rank | undefined; year: number },
+): ResolvedMeeting[] {
+  const { tables } = source
 
   function includesDenScouts({ expectedScoutIds }: ResolvedMeeting): boolean {
     return (
@@ -49,11 +59,9 @@ export function listDenMeetings(
     return listMeetingAdventures(tables, meeting).some((adventure) => adventure.rank === rank)
   }
 
-  return sortedMeetings
-    .slice(findYearIndex(year), findYearIndex(year + 1))
-    .filter((meeting) =>
-      meeting.event?.denIds.length
-        ? meeting.event.denIds.includes(den.id)
-        : hasRankRequirement(meeting) && includesDenScouts(meeting),
-    )
+  return listYearMeetings(source, sortedMeetings, year).filter((meeting) =>
+    meeting.event?.denIds.length
+      ? meeting.event.denIds.includes(den.id)
+      : hasRankRequirement(meeting) && includesDenScouts(meeting),
+  )
 }

@@ -9,15 +9,16 @@ import { getNameKey } from '../scouts/names'
 import { addDays, type LocalDate } from '../time/localTime'
 import { type Advancement, listRankAdventures, RANK_ELECTIVE_COUNT } from './advancements'
 import { isOnRoster, isRankCredited } from './attendance'
-import { listDenMeetings, listPlannedRequirementIds } from './denMeetings'
+import { listDenMeetings, listPlannedRequirementIds, listYearMeetings } from './denMeetings'
 import { getDenGrade, type ProgressSource } from './progressSource'
 import { listRequirements } from './requirements'
 import {
-  deriveScoutProgress,
+  deriveProgressFromRecords,
   hasCompleted,
   hasRequirement,
   type ScoutProgress,
 } from './scoutProgress'
+import { listRosterRecords } from './scoutRecords'
 
 const STATUS_ORDER = ['done', 'planned', 'undated'] as const
 
@@ -73,7 +74,15 @@ export function deriveDenYear(
   const { rank } = den
   const lastDate = addDays(getProgramYearStart(year + 1, yearStartMonth), -1)
   const roster = sortBy(findRecords(tables, 'scout', 'denId', den.id), getNameKey, ({ id }) => id)
-  const progress = rank ? roster.map((scout) => deriveScoutProgress(source, scout, rank)) : []
+  // isRankCredited accepts only the meetings of the rank's year and of the next.
+  const creditableMeetings = [year, year + 1]
+    .flatMap((programYear) => listYearMeetings(source, sortedMeetings, programYear))
+    .map((meeting) => meeting.record)
+  const progress = rank
+    ? listRosterRecords(tables, roster, creditableMeetings).map((scoutRecords) =>
+        deriveProgressFromRecords(source, scoutRecords, rank),
+      )
+    : []
   const values = {
     den,
     formerScouts: progress.filter(({ scout }) => !isOnRoster(scout, lastDate)),

@@ -1,7 +1,6 @@
 import type { AdventureProgress, AwardItem, Meeting, Scout } from '../../generated/api'
 import type { Rank } from '../dens/ranks'
 import { type ResolvedMeeting, resolveMeetings, sortMeetings } from '../meetings/meeting'
-import { findRecords } from '../records/tables'
 import type { LocalDate } from '../time/localTime'
 import {
   type Advancement,
@@ -11,13 +10,14 @@ import {
   RANK_ELECTIVE_COUNT,
 } from './advancements'
 import { isRankCredited } from './attendance'
-import { getAwardDate, indexScoutAwards, isAwardFinal } from './awardIdentity'
+import { getAwardDate, indexAwards, isAwardFinal } from './awardIdentity'
 import { getDenGrade, type ProgressSource } from './progressSource'
 import {
   type AdventureRequirement,
   findRequirementAdventure,
   listRequirements,
 } from './requirements'
+import { findScoutRecords, type ScoutRecords } from './scoutRecords'
 
 /** `meeting` is undefined for a requirement that a leader checked. */
 export type Credit = { date: LocalDate; meeting: ResolvedMeeting | undefined }
@@ -54,12 +54,19 @@ export function deriveScoutProgress(
   scout: Scout,
   rank: Rank,
 ): ScoutProgress {
+  return deriveProgressFromRecords(source, findScoutRecords(source.tables, scout), rank)
+}
+
+export function deriveProgressFromRecords(
+  source: ProgressSource,
+  scoutRecords: ScoutRecords,
+  rank: Rank,
+): ScoutProgress {
+  const { awardItems, progressRecords, scout } = scoutRecords
   const rankIds = new Set([...listRankAdventures(rank), getBadge(rank)].map(({ id }) => id))
-  const records = findRecords(source.tables, 'adventureProgress', 'scoutId', scout.id).filter(
-    ({ adventureId }) => rankIds.has(adventureId),
-  )
-  const awards = indexScoutAwards(source, scout.id)
-  const credits = indexCredits(records, listCreditedMeetings(source, scout, rank))
+  const records = progressRecords.filter(({ adventureId }) => rankIds.has(adventureId))
+  const awards = indexAwards(source, awardItems)
+  const credits = indexCredits(records, listCreditedMeetings(source, scoutRecords, rank))
   const enteredIds = new Set(
     records.filter(({ isEntered }) => isEntered).map(({ adventureId }) => adventureId),
   )
@@ -117,9 +124,13 @@ export function listScoutAdventures(scouts: readonly ScoutProgress[]): ScoutAdve
   return scouts.flatMap(({ adventures }) => [...adventures.values()])
 }
 
-function listCreditedMeetings(source: ProgressSource, scout: Scout, rank: Rank): ResolvedMeeting[] {
+function listCreditedMeetings(
+  source: ProgressSource,
+  { meetings, scout }: ScoutRecords,
+  rank: Rank,
+): ResolvedMeeting[] {
   const { tables, timeZone } = source
-  const records = findRecords(tables, 'meeting', 'expectedScoutIds', scout.id).filter(
+  const records = meetings.filter(
     (record) => getFinishedRanks(record).has(rank) && !record.absentScoutIds.includes(scout.id),
   )
   return resolveMeetings(tables, records, timeZone).filter((meeting) =>

@@ -109,6 +109,12 @@ test("a meeting after the den has moved up credits last year's rank", () => {
   expect(hasCompleted(wolves.getProgress(), 'finding-your-way')).toBe(true)
 })
 
+test("the den's year has the scout's own progress, next year's meetings included", () => {
+  addWrappedMeeting('finding-your-way', { date: '2027-06-10' })
+
+  expect(wolves.getDenYear().scouts).toContainEqual(wolves.getProgress())
+})
+
 test('progress follows a scout to another den', () => {
   const den = buildDen('Wolf 7')
 
