@@ -1,17 +1,14 @@
 const PRESET = 'module:@react-native/babel-preset'
 
-// Metro defers the evaluation of named imports only, and these modules have default exports.
-function isLazyImport(specifier) {
-  return /^(\.\.\/)+(content|screens)\//.test(specifier)
-}
-
 module.exports = {
   presets: [PRESET],
   plugins: ['react-native-worklets/plugin'],
-  env: {
-    production: {
-      presets: [[PRESET, { lazyImportExportTransform: isLazyImport }]],
-      plugins: ['react-native-paper/babel'],
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+  overrides: [
+    {
+      // Metro's import transform evaluates every re-export of a library's index. Babel's does not.
+      test: (filePath) => filePath?.includes('node_modules'),
+      presets: [[PRESET, { disableImportExportTransform: false }]],
     },
-  },
+  ],
 }

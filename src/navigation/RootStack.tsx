@@ -1,6 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack'
-import { useReducedMotion } from 'react-native-reanimated'
 
+import { useIsMotionReduced } from '../components/hooks/useIsMotionReduced'
 import { layoutStyles } from '../components/kit/layoutStyles'
 import SyncFailures from '../screens/sync/SyncFailures'
 import Welcome from '../screens/welcome/Welcome'
@@ -53,7 +53,7 @@ export const RootStack = createStackNavigator({
     settingsGroup,
   },
 }).with(function RootNavigator({ Navigator }): React.ReactElement {
-  const isMotionReduced = useReducedMotion()
+  const isMotionReduced = useIsMotionReduced()
   return <Navigator screenOptions={isMotionReduced ? { animation: 'none' } : {}} />
 })
 

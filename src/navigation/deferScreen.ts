@@ -1,6 +1,6 @@
 /**
  * Registers a screen whose module is evaluated when it is first shown. React Navigation reads a
- * `screen` getter only then, and babel.config.js makes each import from screens/ lazy.
+ * `screen` getter only then, and metro.config.js makes each import lazy.
  */
 export function deferScreen<Screen, const Config extends object = {}>(
   getScreen: () => Screen,

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native'
 import { Switch } from 'react-native-paper'
 
 import { useAppTheme } from '../../global/theme/theme'
+import PaperThemeScope from './PaperThemeScope'
 import RowItem from './RowItem'
 
 type Props = {
@@ -21,15 +22,17 @@ export default function RowSwitch(props: Props): React.ReactElement {
     <RowItem
       {...rowProps}
       trailing={
-        <Switch
-          aria-label={title}
-          disabled={isDisabled}
-          onValueChange={onChange}
-          style={isDisabled && styles.disabled}
-          thumbColor={isOn ? colors.primary : colors.onHeader}
-          trackColor={{ false: colors.outline, true: colors.switchTrack }}
-          value={isOn}
-        />
+        <PaperThemeScope>
+          <Switch
+            aria-label={title}
+            disabled={isDisabled}
+            onValueChange={onChange}
+            style={isDisabled && styles.disabled}
+            thumbColor={isOn ? colors.primary : colors.onHeader}
+            trackColor={{ false: colors.outline, true: colors.switchTrack }}
+            value={isOn}
+          />
+        </PaperThemeScope>
       }
     />
   )

@@ -11,6 +11,7 @@ import { editUndone } from '../../redux/planning/planningSlice'
 import { toastDismissed } from '../../redux/toast/toastSlice'
 import { useAnnouncement } from '../hooks/useAnnouncement'
 import { useAcceptTap } from '../kit/DoubleTapGuard'
+import PaperThemeScope from '../kit/PaperThemeScope'
 
 const TAB_BAR_CLEARANCE = 64
 
@@ -39,18 +40,20 @@ export default function ToastHost(props: Props): React.ReactElement | null {
   // Snackbar adds the bottom inset itself.
   const bottom = footerOffset === undefined ? TAB_BAR_CLEARANCE : footerOffset - insets.bottom
   return (
-    <Snackbar
-      action={toastMessage === null ? undoAction : undefined}
-      duration={Infinity}
-      onDismiss={() => dispatch(toastDismissed())}
-      style={[styles.toast, { borderColor: colors.headerControl }]}
-      visible
-      wrapperStyle={[
-        isAboveSheet ? [styles.top, { top: insets.top }] : { bottom },
-        toastMessage !== null && styles.passive,
-      ]}>
-      {message}
-    </Snackbar>
+    <PaperThemeScope>
+      <Snackbar
+        action={toastMessage === null ? undoAction : undefined}
+        duration={Infinity}
+        onDismiss={() => dispatch(toastDismissed())}
+        style={[styles.toast, { borderColor: colors.headerControl }]}
+        visible
+        wrapperStyle={[
+          isAboveSheet ? [styles.top, { top: insets.top }] : { bottom },
+          toastMessage !== null && styles.passive,
+        ]}>
+        {message}
+      </Snackbar>
+    </PaperThemeScope>
   )
 }
 

@@ -66,7 +66,7 @@ function activateLanguage(language: Language): void {
   i18n.changeLanguage(LOCALES[language])
 }
 
-/** Metro evaluates a named import on first use, so no Spanish file is evaluated before this call. */
+/** Metro evaluates an import on first use, so no Spanish file is evaluated before this call. */
 function loadSpanish(): void {
   i18n.addResourceBundle(LOCALES.es, 'translation', mergeApiErrors(SPANISH_FILES))
   for (const [name, format] of Object.entries(SPANISH_FORMATS)) {
