@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 
+import { getProgramYearDate } from '../../dev/seeding/progress'
 import { buildBlock, buildMeeting, getDateFromToday } from '../../dev/seeding/records'
 import { pushRecords, type TestApi } from '../../dev/seeding/TestApi'
 import { pullChanges } from '../../src/api/sync'
@@ -20,7 +21,8 @@ import { createMeetingFromTemplate, startLive } from './support/meetingActions'
 
 async function importAwards(api: TestApi, page: Page) {
   const leader = await api.createLeader()
-  const meeting = buildMeeting()
+  // Awards are grouped by the rank on the meeting's date.
+  const meeting = buildMeeting({ date: getProgramYearDate(7) })
   const nextMeeting = buildMeeting({ date: getDateFromToday(35), title: 'Blue and Gold' })
   await pushRecords(leader, [
     buildCreate('meeting', meeting),
@@ -78,7 +80,10 @@ test.describe('a purchase order of 80 awards', { tag: '@award-import' }, () => {
 })
 
 test.describe('without an account', () => {
-  test.beforeEach(({ page }) => startWithoutAccount(page))
+  test.beforeEach(async ({ page }) => {
+    await page.clock.setSystemTime('2027-01-19T12:00-06:00')
+    await startWithoutAccount(page)
+  })
 
   test('adds a suggested award to a whole den', async ({ page }) => {
     await createRoster(page, 'Ava R, Wolf\nBen K, Wolf\nIsla M, Bear')

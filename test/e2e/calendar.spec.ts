@@ -4,6 +4,7 @@ import { buildEvent, buildMeeting, getDateFromToday } from '../../dev/seeding/re
 import { pushDens, pushRecords } from '../../dev/seeding/TestApi'
 import { buildCreate } from '../../src/domain/records/changes'
 import { formatDate } from '../../src/domain/time/formatting'
+import { addDays } from '../../src/domain/time/localTime'
 import {
   getButton,
   getField,
@@ -46,9 +47,9 @@ test.describe('without an account', () => {
 
     await test.step('an unchecked date is not created', async () => {
       await tapChip(page, 'Weekly')
-      await pickDateTime(page, 'Repeat until', getDateFromToday(28))
+      await pickDateTime(page, 'Repeat until', addDays(EVENT_DATE, 21))
       await tapButton(page, 'Review dates')
-      await toggleCheckbox(page, formatDate(getDateFromToday(14), 'full'))
+      await toggleCheckbox(page, formatDate(addDays(EVENT_DATE, 7), 'full'))
       await tapButton(page, 'Save 3 events')
       await tapButton(page, 'Back')
       await expect(rows).toHaveCount(3)

@@ -1,16 +1,15 @@
 import { randomUUID } from 'node:crypto'
 
-import type { Page } from '@playwright/test'
+import type { Page, Route } from '@playwright/test'
 
 import { listDenIds } from '../../dev/seeding/dens'
-import { getDateFromToday } from '../../dev/seeding/records'
 import { buildRsvpValues, buildSheet } from '../../dev/seeding/responses'
-import { PACK_INPUT, pushRecords, type TestLeader } from '../../dev/seeding/TestApi'
+import { pushRecords, type TestLeader } from '../../dev/seeding/TestApi'
 import { claimSpot, saveOwnRsvp } from '../../src/api/responses'
 import { pullChanges } from '../../src/api/sync'
 import { sortBy } from '../../src/domain/collections'
 import { buildCreate } from '../../src/domain/records/changes'
-import { convertToTimestamp, HOUR_MS } from '../../src/domain/time/localTime'
+import { HOUR_MS } from '../../src/domain/time/localTime'
 import {
   completeAgeGate,
   completeSignIn,
@@ -78,7 +77,7 @@ test('a re-import changes one event in place', { tag: '@acceptance-9' }, async (
   await expect(getText(page, '0New1Changed0Removed')).toBeVisible()
   await tapButton(page, 'Apply 1 change')
 
-  const start = convertToTimestamp(getDateFromToday(10), '09:00', PACK_INPUT.timeZone)
+  const start = new Date(Date.parse(derby.start) - HOUR_MS).toISOString()
   await expect.poll(() => getServerEvents(leader)).toMatchObject([{ id: derby.id, start }, hike])
   await previewFile(page, EDITED_CALENDAR)
   await expect(getText(page, "You're up to date")).toBeVisible()
@@ -119,15 +118,19 @@ test('two leaders importing one feed make no duplicates', async ({ api, openPhon
   await signInFromWelcome(page, leader)
   const phones = [page, await openPhone(leader)]
   await Promise.all(phones.map((phone) => previewLink(phone, CALENDAR)))
+  const heldRoutes: Route[] = []
+  for (const phone of phones) {
+    await phone.route('**/changes', (route) => heldRoutes.push(route))
+    await tapButton(phone, 'Apply 2 changes')
+  }
+  await expect.poll(() => heldRoutes.length).toBe(2)
 
-  await Promise.all(
-    phones.map(async (phone) => {
-      const push = phone.waitForResponse((response) => response.url().endsWith('/changes'))
-      await tapButton(phone, 'Apply 2 changes')
-      expect((await (await push).json()).rejections).toEqual([])
-    }),
-  )
+  await Promise.all(heldRoutes.map((route) => route.continue()))
 
+  for (const route of heldRoutes) {
+    const response = await route.request().response()
+    expect((await response!.json()).rejections).toEqual([])
+  }
   expect(await getServerEvents(leader)).toHaveLength(2)
 })
 
@@ -194,6 +197,7 @@ test('a link is checked once a day, and its changes wait for review', async ({ p
   await startWithoutAccount(page)
   await previewLink(page, CALENDAR)
   await tapButton(page, 'Apply 2 changes')
+  await expect(getButton(page, /Derby 10:00/)).toBeVisible()
   const requestHeaders = await serveFeed(page, EDITED_CALENDAR)
 
   await restartApp(page)

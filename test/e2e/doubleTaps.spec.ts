@@ -1,6 +1,9 @@
+import type { Locator } from '@playwright/test'
+
 import { buildAwardItem, buildMeeting, buildScout } from '../../dev/seeding/records'
 import { pushRecords } from '../../dev/seeding/TestApi'
 import { buildCreate } from '../../src/domain/records/changes'
+import { SECOND_MS } from '../../src/domain/time/localTime'
 import {
   getButton,
   signInFromWelcome,
@@ -11,15 +14,30 @@ import {
 import { expect, test } from './support/fixtures'
 import { createBlankMeeting, startLive } from './support/meetingActions'
 
-// Each tap lasts 60 ms, as does the pause between them, so they begin 120 ms apart.
-const DOUBLE_TAP = { delay: 60 }
+const TAP_INTERVAL_MS = 120
+
+/** Pauses the page's clock, so that the interval between the taps is the same under any CPU load. */
+async function doubleTapButton(button: Locator, position?: { x: number; y: number }) {
+  const { clock, mouse } = button.page()
+  await button.hover({ position })
+  // pauseAt rejects a time that the page's clock has passed.
+  await clock.pauseAt(Date.now() + 10 * SECOND_MS)
+  await mouse.down()
+  await mouse.up()
+  await clock.runFor(TAP_INTERVAL_MS)
+  await mouse.down()
+  await mouse.up()
+  await clock.resume()
+}
+
+test.beforeEach(({ page }) => page.clock.install())
 
 test('a double tap on Create meeting does not start the live timer', async ({ page }) => {
   await startWithoutAccount(page)
   await tapButton(page, 'Plan a meeting')
   await tapButton(page, /^Pack Night/)
 
-  await getButton(page, 'Create meeting').dblclick({ ...DOUBLE_TAP, position: { x: 300, y: 25 } })
+  await doubleTapButton(getButton(page, 'Create meeting'), { x: 300, y: 25 })
 
   await expect(getButton(page, 'Start live')).toBeVisible()
 })
@@ -29,7 +47,7 @@ test('a double tap on Next advances one block', async ({ page }) => {
   await createBlankMeeting(page, { Gather: 10, Flags: 5, Relay: 30 })
   await startLive(page)
 
-  await getButton(page, /^Next/).dblclick(DOUBLE_TAP)
+  await doubleTapButton(getButton(page, /^Next/))
 
   await expect(page.getByRole('timer')).toContainText(/^(5:00|4:\d\d)/)
 })
@@ -50,7 +68,7 @@ test('a double tap on Check all leaves the awards checked', async ({ api, page }
   await tapButton(page, /January Pack Night/)
   await tapChip(page, /^Awards/)
 
-  await getButton(page, /^Check all/).dblclick(DOUBLE_TAP)
+  await doubleTapButton(getButton(page, /^Check all/))
 
   await expect(page.getByRole('checkbox', { name: 'Ava R. Bobcat' })).toBeChecked()
 })

@@ -68,7 +68,9 @@ test.describe('without an account', () => {
 
     await tapButton(page, 'Copy')
 
-    expect(await page.evaluate('navigator.clipboard.readText()')).toBe('Welcome, Tate family!')
+    await expect
+      .poll(() => page.evaluate('navigator.clipboard.readText()'))
+      .toBe('Welcome, Tate family!')
   })
 
   test('the next draft has the pack number', async ({ page }) => {

@@ -39,6 +39,8 @@ test('minutes out of range get a message beside the field', async ({ page }) => 
 
 test('dragging reorders blocks', async ({ page }) => {
   await createBlankMeeting(page, BLOCKS)
+  await expect(getBlockRows(page)).toHaveCount(3)
+  await waitForStableLayout(page)
   const { x, y } = (await page.getByTestId('drag-handle').first().boundingBox())!
 
   await page.mouse.move(x + 20, y + 30)

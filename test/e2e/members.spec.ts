@@ -55,6 +55,7 @@ test('a removed member is told once', async ({ api, page }) => {
   const parent = await api.createParent(leader)
   const notice = getText(page, "You're no longer in Pack 214")
   await signInFromWelcome(page, parent)
+  await expect(getText(page, 'Pack 214 · Maple Grove')).toBeVisible()
 
   await removeMember(leader.http, getMemberKey(parent))
 

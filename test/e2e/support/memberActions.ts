@@ -1,14 +1,17 @@
 import { expect, type Page } from '@playwright/test'
 
 import type { TestAccount } from '../../../dev/seeding/TestApi'
-import { completeSignIn, startWithoutAccount, tapButton, tapTab } from './actions'
+import { completeSignIn, getButton, startWithoutAccount, tapButton, tapTab } from './actions'
 import { createBlankMeeting } from './meetingActions'
 
 export const LOGO_PATH = 'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png'
 
 /** Taps a button of the top sheet, and waits until that sheet has closed. */
 export async function submitSheet(page: Page, name: RegExp | string) {
-  const title = await page.getByRole('dialog').getAttribute('aria-label')
+  const title = await page
+    .getByRole('dialog')
+    .filter({ has: getButton(page, name) })
+    .getAttribute('aria-label')
   const sheet = page.getByRole('dialog', { name: title!, exact: true })
   await tapButton(sheet, name)
   await expect(sheet).toBeHidden()
