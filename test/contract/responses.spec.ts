@@ -66,7 +66,9 @@ test("a parent's feed has claim counts, and nothing else about other families", 
   const { rsvps, sheets } = await readFeed(parent)
 
   expect(rsvps).toEqual([])
-  expect(sheets).toEqual([{ ...sheet, claimCount: 1, hasOwnClaim: false }])
+  expect(sheets).toEqual([
+    { ...sheet, claimCount: 1, contributions: [], hasOwnClaim: false, ownContribution: '' },
+  ])
 })
 
 test('a parent cannot read who answered', async ({ api }) => {
