@@ -9,9 +9,9 @@ type Options = {
 }
 
 /** Starts a backend on free ports, with its own database, which stopBackend drops. */
-export async function startTemporaryBackend(
-  { initialSql, redisUrl }: Options = {},
-): Promise<Backend & { databaseName: string }> {
+export async function startTemporaryBackend({ initialSql, redisUrl }: Options = {}): Promise<
+  Backend & { databaseName: string }
+> {
   const ports = { api: await findFreePort(), issuer: await findFreePort() }
   const databaseName = `denlight_temporary_${process.pid}_${ports.api}`
   if (initialSql) {

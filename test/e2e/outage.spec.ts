@@ -46,7 +46,9 @@ const test = baseTest.extend<object, { stack: Stack }>({
       const redisPort = await findFreePort()
       const redis = createRedisService(redisPort)
       await redis.startService()
-      const backend = await startTemporaryBackend({ redisUrl: `redis://${LOOPBACK_HOST}:${redisPort}` })
+      const backend = await startTemporaryBackend({
+        redisUrl: `redis://${LOOPBACK_HOST}:${redisPort}`,
+      })
       await provide({ api: createServerApi(backend.apiUrl, backend.issuerUrl), backend, redis })
       await backend.stopBackend()
       await redis.stopService()

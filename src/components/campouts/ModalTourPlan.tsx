@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next'
 
 import { parseDrivers } from '../../domain/campouts/campout'
 import { convertToOverrides, resolveTrip, type Trip, TRIP_FIELDS } from '../../domain/campouts/trip'
-import { MAX_DRIVER_COUNT, MAX_LOCATION_LENGTH, MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits'
+import {
+  MAX_DRIVER_COUNT,
+  MAX_LOCATION_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '../../domain/limits'
 import { buildUpdate } from '../../domain/records/changes'
 import type { Campout } from '../../generated/api'
 import { useAppDispatch } from '../../redux/hooks'

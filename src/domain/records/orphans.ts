@@ -1,4 +1,3 @@
-import type { RecordType } from '../../generated/api'
 import type { Change } from './changes'
 import { type Reference, REFERENCES } from './references'
 import { getRecord, type Tables } from './tables'

@@ -30,15 +30,14 @@ export function listReferencedFirst(tables: Tables, roots: readonly TypedRecord[
 
 /** Returns the records that directly belong to a record, and are deleted with it. */
 export function listChildren(tables: Tables, recordType: RecordType, id: string): TypedRecord[] {
-  return REFERENCES.filter(({ onDelete, to }) => to === recordType && onDelete === 'cascade').flatMap(
-    ({ field, from }) => findRecords(tables, from, field, id).map((record) => ({ recordType: from, record })),
+  return REFERENCES.filter(
+    ({ onDelete, to }) => to === recordType && onDelete === 'cascade',
+  ).flatMap(({ field, from }) =>
+    findRecords(tables, from, field, id).map((record) => ({ recordType: from, record })),
   )
 }
 
-function listReferencedRecords(
-  tables: Tables,
-  { record, recordType }: TypedRecord,
-): TypedRecord[] {
+function listReferencedRecords(tables: Tables, { record, recordType }: TypedRecord): TypedRecord[] {
   return REFERENCES.filter(({ from }) => from === recordType).flatMap(({ field, to }) =>
     listReferencedIds(record[field]).flatMap((id) => {
       const target = getRecord(tables, to, id)

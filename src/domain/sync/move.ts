@@ -1,5 +1,5 @@
-import { addPlanEffects } from '../calendar/planEffects'
 import type { Pack } from '../../generated/api'
+import { addPlanEffects } from '../calendar/planEffects'
 import { convertStoredEvents, markUniqueUids } from '../calendarImport/comparableEvents'
 import { listExclusionIds } from '../calendarImport/importIds'
 import { applyChanges } from '../records/applyChanges'
@@ -36,7 +36,9 @@ export function buildMove(
   const newIds = mapIdsToPack(localTables, packTables, pack.id)
   const movedTables = applyChanges(localTables, [
     ...buildExclusionUpdates(localTables, withheldEventIds),
-    ...withheldEvents.map((event) => addPlanEffects(localTables, buildDelete('event', event), pack.timeZone)),
+    ...withheldEvents.map((event) =>
+      addPlanEffects(localTables, buildDelete('event', event), pack.timeZone),
+    ),
   ])
   const retainedIds = listAllRecords(localTables)
     .filter(({ record, recordType }) => !getRecord(movedTables, recordType, record.id))

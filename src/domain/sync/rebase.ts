@@ -1,9 +1,9 @@
-import { listChildren } from '../records/recordGraph'
 import isEqual from 'fast-deep-equal'
 
 import type { ChangePage, RecordType } from '../../generated/api'
 import { applyChanges, writeChange } from '../records/applyChanges'
 import type { Change } from '../records/changes'
+import { listChildren } from '../records/recordGraph'
 import { getRecord, type Tables, TableWriter } from '../records/tables'
 import type { Replica } from './replica'
 
@@ -39,7 +39,9 @@ export function rebaseChanges(queuedChanges: readonly Change[], pull: Pull): Cha
     if (record && !isEqual(record, getRecord(expectedTables, recordType, id))) {
       return true
     }
-    return listChildren(writer.tables, recordType, id).some((child) => hasUnexpectedChange(child.recordType, child.record.id))
+    return listChildren(writer.tables, recordType, id).some((child) =>
+      hasUnexpectedChange(child.recordType, child.record.id),
+    )
   }
 
   function rebaseChange(change: Change): Change {

@@ -111,11 +111,15 @@ export class SyncUser {
   }
 
   private listRecordKeys() {
-    return listAllRecords(this.tables).flatMap(({ record, recordType }) => listValueKeys(recordType, record.id, record))
+    return listAllRecords(this.tables).flatMap(({ record, recordType }) =>
+      listValueKeys(recordType, record.id, record),
+    )
   }
 
   private listFailureKeys() {
-    return this.device.failures.flatMap(({ change }) => listValueKeys(change.recordType, change.recordId, change.values))
+    return this.device.failures.flatMap(({ change }) =>
+      listValueKeys(change.recordType, change.recordId, change.values),
+    )
   }
 
   private trackRemovals(makeEdit: () => void) {
