@@ -68,9 +68,14 @@ export function findRecords<Type extends RecordType>(
   field: string,
   value: unknown,
 ): RecordOf<Type>[] {
-  const buckets = Object.values(tables[recordType] ?? EMPTY_TABLE)
-  const matches = buckets.map((bucket) => getBucketIndex(bucket, field).get(value) ?? [])
-  return concatenateLists(matches) as RecordOf<Type>[]
+  const matches: AnyRecord[] = []
+  for (const bucket of Object.values(tables[recordType] ?? EMPTY_TABLE)) {
+    const bucketMatches = getBucketIndex(bucket, field).get(value)
+    if (bucketMatches) {
+      matches.push(...bucketMatches)
+    }
+  }
+  return matches as RecordOf<Type>[]
 }
 
 /** Returns `tables` with the writes of `writeRecords`. Each touched bucket is copied once. */

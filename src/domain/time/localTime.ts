@@ -69,7 +69,9 @@ export function shiftLocalDateTime(dateTime: LocalDateTime, minutes: number): Lo
 }
 
 export function convertToTimestamp(date: LocalDate, time: ClockTime, timeZone: string): Timestamp {
-  return moment.tz(`${date}T${time}`, timeZone).toISOString()
+  const wallClockMs = getWallClockMs({ date, time })
+  const offsetMinutes = moment.tz.zone(timeZone)?.parse(wallClockMs) ?? 0
+  return new Date(wallClockMs + offsetMinutes * MINUTE_MS).toJSON()
 }
 
 export function convertToLocal(instant: Timestamp | number, timeZone: string): LocalDateTime {
