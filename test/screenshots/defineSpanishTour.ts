@@ -102,7 +102,7 @@ export function defineSpanishTour(timeZone: string) {
     await captureTarget(page, /Pinewood Derby/, 'parent-event')
     await tapButton(page, 'Atrás')
     await captureTabs(page, { 'parent-home': 'Inicio' })
-    await getText(page, 'Donde me anoté').evaluate((heading) => heading.scrollIntoView())
+    await getText(page, 'En qué me anoté').evaluate((heading) => heading.scrollIntoView())
     await captureScreen(page, 'spanish-parent-signups')
   })
 }

@@ -78,7 +78,7 @@ def test_published_plans(leader, pack, spanish_parent, event, later_event):
 def test_rsvp_reminder(leader, spanish_parent, event):
     remind_households(sender=leader, event=event)
 
-    assert fetch_titles(spanish_parent) == ["¿Vas a ir? Derby"]
+    assert fetch_titles(spanish_parent) == ["¿Van a ir? Derby"]
 
 
 def test_reply_by_reminder(spanish_parent, event):
@@ -126,7 +126,7 @@ def test_delivered_notification_follows_a_change_of_language(leader, parent, eve
 
     create_client(parent.user).put("/me/language", {"language": "es"})
 
-    assert fetch_titles(parent) == ["¿Vas a ir? Derby"]
+    assert fetch_titles(parent) == ["¿Van a ir? Derby"]
 
 
 def test_unsupported_language_is_rejected(parent):
