@@ -1,6 +1,6 @@
 import { i18n } from '../../src/global/translations/i18n'
+import { signOut } from '../../src/redux/account/sessionThunks'
 import { selectHasSession } from '../../src/redux/session/sessionSlice'
-import { signOut } from '../../src/redux/session/sessionThunks'
 import { createPackFixture } from '../screens/createPackFixture'
 import { launchMemberApp, prepareInstallation } from './launchMemberApp'
 import { launchApp } from './support/AppDriver'

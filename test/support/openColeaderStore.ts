@@ -1,7 +1,7 @@
 import { createFakeCredential } from '../../dev/fakeApi/createFakeApi'
 import { TestApi } from '../../dev/seeding/TestApi'
 import type { Services } from '../../src/global/services/Services'
-import { signIn } from '../../src/redux/session/sessionThunks'
+import { signIn } from '../../src/redux/account/sessionThunks'
 import { interceptRequests } from './interceptRequests'
 import { createTestServices } from './testServices'
 import { openTestStore } from './testStore'

@@ -1,6 +1,6 @@
 import { PACK_INPUT } from '../../dev/seeding/TestApi'
-import { createPack } from '../../src/redux/packs/packThunks'
-import { confirmAdult, signIn } from '../../src/redux/session/sessionThunks'
+import { confirmAdult, signIn } from '../../src/redux/account/sessionThunks'
+import { createPack } from '../../src/redux/memberships/packThunks'
 import { openStore } from '../../src/redux/store'
 import { createTestServices } from './testServices'
 

@@ -2,7 +2,7 @@ import { i18n } from '../../global/translations/i18n'
 import {
   selectUnsavedChangeCount,
   selectUnsentMessageCount,
-} from '../../redux/session/sessionSelectors'
+} from '../../redux/account/sessionSelectors'
 import type { RootState } from '../../redux/types'
 
 /** Describes what ending the session would discard. Returns an empty string if nothing. */

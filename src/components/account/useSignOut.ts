@@ -1,8 +1,8 @@
 import LogOut from 'lucide-react-native/icons/log-out'
 import { useTranslation } from 'react-i18next'
 
+import { signOut } from '../../redux/account/sessionThunks'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
-import { signOut } from '../../redux/session/sessionThunks'
 import { useConfirm } from '../sheets/useConfirm'
 import { formatUnsavedWarning } from './formatUnsavedWarning'
 

@@ -7,12 +7,12 @@ import { joinDetails } from '../../domain/text'
 import { formatStandaloneDate } from '../../domain/time/formatting'
 import { getEntryTone } from '../calendar/eventTypeStyles'
 import { useFormatEntryDetail } from '../calendar/useFormatEntryDetail'
+import { useUpcomingEvents } from '../calendar/useUpcomingEvents'
 import ModalSearchList from '../forms/ModalSearchList'
 import ButtonIcon from '../kit/ButtonIcon'
 import RowItem from '../kit/RowItem'
 import TileDate from '../kit/TileDate'
 import TileIcon from '../kit/TileIcon'
-import { useUpcomingEvents } from '../responses/useUpcomingEvents'
 import { useShowSheet } from '../sheets/useShowSheet'
 
 type Props = {

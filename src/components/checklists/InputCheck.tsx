@@ -7,11 +7,11 @@ import { useServices } from '../../global/services/ServicesContext'
 import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { toggleCheck } from '../../redux/checklists/checklistThunks'
 import { useAppDispatch } from '../../redux/hooks'
+import { formatHousehold } from '../households/householdDisplay'
 import AppText from '../kit/AppText'
 import IconCheckbox from '../kit/IconCheckbox'
 import { layoutStyles } from '../kit/layoutStyles'
 import TouchArea from '../kit/TouchArea'
-import { formatHousehold } from '../responses/rsvpDisplay'
 import type { TableLayout } from './useTableLayout'
 
 type Props = { column: ChecklistColumn; household: RespondingHousehold; layout: TableLayout }

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native'
 
 import type { ChecklistColumn, RespondingHousehold } from '../../generated/api'
 import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
+import { formatHousehold } from '../households/householdDisplay'
 import Row from '../kit/Row'
 import RowItem, { rowStyles } from '../kit/RowItem'
 import TextPair from '../kit/TextPair'
 import TouchArea from '../kit/TouchArea'
-import { formatHousehold } from '../responses/rsvpDisplay'
 import InputCheck from './InputCheck'
 import { TABLE_END_PADDING, type TableLayout } from './useTableLayout'
 

@@ -1,7 +1,7 @@
 import { sortBy } from '../../domain/collections'
 import type { FamilyChecklist } from '../../generated/api'
 import { selectFeedEntries } from '../../redux/calendar/calendarSelectors'
-import { useUpcomingEvents } from '../responses/useUpcomingEvents'
+import { useUpcomingEvents } from '../calendar/useUpcomingEvents'
 
 /** Returns those of upcoming events, in order and with their event's title, and then the pack's. */
 export function useCurrentChecklists(checklists: readonly FamilyChecklist[]): FamilyChecklist[] {

@@ -5,6 +5,7 @@ import { joinDetails } from '../../domain/text'
 import type { PublishedMeeting } from '../../generated/api'
 import { selectPlanEnd } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
+import BarTimeline from '../blocks/BarTimeline'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useFormatDay } from '../hooks/useFormatDay'
 import AppText from '../kit/AppText'
@@ -12,7 +13,6 @@ import Card from '../kit/Card'
 import Row from '../kit/Row'
 import TextPair from '../kit/TextPair'
 import TileDate from '../kit/TileDate'
-import BarTimeline from '../meetings/BarTimeline'
 
 type Props = { meeting: PublishedMeeting }
 

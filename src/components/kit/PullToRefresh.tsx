@@ -2,8 +2,8 @@ import { useState } from 'react'
 import { Platform, RefreshControl, type RefreshControlProps, StyleSheet } from 'react-native'
 
 import { useAppTheme } from '../../global/theme/theme'
+import { refreshAllResources } from '../../redux/account/sessionListeners'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
-import { refreshAllResources } from '../../redux/session/sessionListeners'
 import { selectHasSession } from '../../redux/session/sessionSlice'
 
 /** Android wraps a scroll view in its refresh control, to which it passes these props. */

@@ -7,11 +7,11 @@ import { StyleSheet, View } from 'react-native'
 import { joinDetails } from '../../domain/text'
 import type { PlanBlock } from '../../generated/api'
 import { useAppTheme } from '../../global/theme/theme'
+import { BLOCK_TYPE_STYLES } from '../blocks/blockTypeStyles'
 import { rowStyles } from '../kit/RowItem'
 import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
 import TouchArea from '../kit/TouchArea'
-import { BLOCK_TYPE_STYLES } from '../meetings/blockTypeStyles'
 import TextScript from './TextScript'
 
 type Props = { block: PlanBlock; startsExpanded: boolean }

@@ -6,7 +6,7 @@ import type { Listing } from '../../domain/library/items'
 import type { LibraryAuthor } from '../../generated/api'
 import type { Tone } from '../../global/theme/colors'
 import { i18n } from '../../global/translations/i18n'
-import { BLOCK_TYPE_STYLES } from '../meetings/blockTypeStyles'
+import { BLOCK_TYPE_STYLES } from '../blocks/blockTypeStyles'
 
 type ItemStyle = { icon: LucideIcon; tone: Tone }
 

@@ -10,11 +10,11 @@ import { findCurrentIndex, type LiveSession } from '../../domain/live/liveRun'
 import { MIN_TOUCH_TARGET, SCREEN_GUTTER } from '../../global/theme/metrics'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { cueSoundToggled } from '../../redux/settings/settingsSlice'
+import BarTimeline from '../blocks/BarTimeline'
 import AppText from '../kit/AppText'
 import ButtonIcon from '../kit/ButtonIcon'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
-import BarTimeline from '../meetings/BarTimeline'
 import { formatPosition } from './runDisplay'
 
 type Props = { onShowBlocks: () => void; session: LiveSession }

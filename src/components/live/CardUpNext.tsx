@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { getAllottedMinutes } from '../../domain/live/timing'
 import { joinDetails } from '../../domain/text'
 import type { RunBlock } from '../../generated/api'
+import { BLOCK_TYPE_STYLES } from '../blocks/blockTypeStyles'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import Column from '../kit/Column'
 import Row from '../kit/Row'
 import TileIcon from '../kit/TileIcon'
-import { BLOCK_TYPE_STYLES } from '../meetings/blockTypeStyles'
 
 // The card is pinned, so larger text would take the timer's space.
 const MAX_FONT_SCALE = 1.4

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next'
 
 import { BLOCK_TYPES } from '../../domain/meetings/blocks'
 import type { BlockType } from '../../generated/api'
+import { BLOCK_TYPE_STYLES } from '../blocks/blockTypeStyles'
 import InputChoice from '../forms/InputChoice'
 import { useShowActions } from '../sheets/useShowActions'
-import { BLOCK_TYPE_STYLES } from './blockTypeStyles'
 
 type Props = { onChange: (type: BlockType) => void; value: BlockType }
 

@@ -1,4 +1,5 @@
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import BarTimeline from '../blocks/BarTimeline'
 import { EVENT_TYPE_STYLES } from '../calendar/eventTypeStyles'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import Column from '../kit/Column'
@@ -6,7 +7,6 @@ import Row from '../kit/Row'
 import TextPair from '../kit/TextPair'
 import TileDate from '../kit/TileDate'
 import TagUnsent from '../sync/TagUnsent'
-import BarTimeline from './BarTimeline'
 import TagMeetingStatus from './TagMeetingStatus'
 import { useMeetingBlocks } from './useMeetingBlocks'
 

@@ -5,11 +5,11 @@ import { scheduleBlocks } from '../../domain/meetings/schedule'
 import type { ClockTime } from '../../domain/time/localTime'
 import type { PublishedBlock } from '../../generated/api'
 import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
+import { BLOCK_TYPE_STYLES } from '../blocks/blockTypeStyles'
 import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
 import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
-import { BLOCK_TYPE_STYLES } from './blockTypeStyles'
 
 type Props = { blocks: readonly PublishedBlock[]; startTime: ClockTime }
 

@@ -7,6 +7,7 @@ import type { ClockTime } from '../../domain/time/localTime'
 import type { Block } from '../../generated/api'
 import { useAppDispatch } from '../../redux/hooks'
 import { moveBlock } from '../../redux/meetings/meetingThunks'
+import { BLOCK_TYPE_STYLES } from '../blocks/blockTypeStyles'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useStartDrag } from '../hooks/useStartDrag'
 import AppText from '../kit/AppText'
@@ -16,7 +17,6 @@ import Row from '../kit/Row'
 import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
 import TouchArea from '../kit/TouchArea'
-import { BLOCK_TYPE_STYLES } from './blockTypeStyles'
 
 type Props = {
   block: Block

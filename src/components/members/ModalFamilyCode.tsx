@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { INVITE_CODE_LENGTH } from '../../domain/limits'
-import { linkOwnHousehold } from '../../redux/packs/packThunks'
+import { linkOwnHousehold } from '../../redux/memberships/packThunks'
 import ModalRequestForm from '../account/ModalRequestForm'
 import AppText from '../kit/AppText'
 import type { CloseSheet } from '../sheets/useShowSheet'

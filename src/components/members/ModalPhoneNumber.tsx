@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { isPhoneNumberValid } from '../../domain/members/phoneNumber'
 import type { Membership } from '../../generated/api'
-import { updateOwnPhoneNumber } from '../../redux/packs/packThunks'
+import { updateOwnPhoneNumber } from '../../redux/memberships/packThunks'
 import ModalRequestForm from '../account/ModalRequestForm'
 import type { CloseSheet } from '../sheets/useShowSheet'
 import InputPhoneNumber from './InputPhoneNumber'

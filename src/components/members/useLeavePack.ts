@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next'
 
 import type { Pack } from '../../generated/api'
 import { useAppStore } from '../../redux/hooks'
+import { leavePack } from '../../redux/memberships/packThunks'
 import { selectMembership } from '../../redux/packs/packSelectors'
-import { leavePack } from '../../redux/packs/packThunks'
 import { useConfirmRequest } from '../account/useConfirmRequest'
 import { useOpenHome } from '../hooks/useOpenHome'
-import { useLastLeaderGate } from '../packs/useLastLeaderGate'
 import { MEMBER_ACTION_ICONS } from './memberActionIcons'
+import { useLastLeaderGate } from './useLastLeaderGate'
 
 /** Returns a function that applies the last-leader rule, asks, leaves the pack and opens Home. */
 export function useLeavePack(): (pack: Pack) => Promise<void> {

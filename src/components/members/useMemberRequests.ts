@@ -13,7 +13,7 @@ import {
   setMemberMuted,
   unlinkHousehold,
 } from '../../redux/members/memberThunks'
-import { rotateInviteCode } from '../../redux/packs/packThunks'
+import { rotateInviteCode } from '../../redux/memberships/packThunks'
 import type { AppThunk } from '../../redux/types'
 import { useConfirmRequest } from '../account/useConfirmRequest'
 import { MEMBER_ACTION_ICONS, type MemberAction } from './memberActionIcons'

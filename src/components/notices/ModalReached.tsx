@@ -5,10 +5,10 @@ import { filterReach, type HouseholdReach, type NoticeSubject } from '../../doma
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { setHouseholdTold } from '../../redux/notices/noticeThunks'
 import { selectHouseholdReach } from '../../redux/notices/reachSelectors'
+import { formatHousehold } from '../households/householdDisplay'
 import ButtonLink from '../kit/ButtonLink'
 import RowItem from '../kit/RowItem'
 import TileInitials from '../kit/TileInitials'
-import { formatHousehold } from '../responses/rsvpDisplay'
 import ModalSheet from '../sheets/ModalSheet'
 
 type Props = { onClose: () => void; subject: NoticeSubject }

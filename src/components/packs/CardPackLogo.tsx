@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { Pack } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
-import { pickPackLogo, removePackLogo } from '../../redux/packs/packThunks'
+import { pickPackLogo, removePackLogo } from '../../redux/memberships/packThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { useAccountGate } from '../account/useAccountGate'
 import { useConfirmRequest } from '../account/useConfirmRequest'

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Pack } from '../../generated/api'
-import { deletePack } from '../../redux/packs/packThunks'
+import { deletePack } from '../../redux/memberships/packThunks'
 import ModalRequestForm from '../account/ModalRequestForm'
 import InputText from '../forms/InputText'
 import AppText from '../kit/AppText'

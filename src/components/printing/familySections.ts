@@ -12,7 +12,8 @@ import { joinDetails } from '../../domain/text'
 import type { ChecklistColumn } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import type { FormatDens } from '../dens/useFormatDens'
-import { formatHousehold, formatParty, sortByHouseholdName } from '../responses/rsvpDisplay'
+import { formatHousehold, sortByHouseholdName } from '../households/householdDisplay'
+import { formatParty } from '../responses/rsvpDisplay'
 
 // Each block repeats the column names, so no page starts with unlabeled boxes.
 const ROWS_PER_BLOCK = 10

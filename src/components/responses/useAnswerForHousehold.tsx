@@ -6,9 +6,9 @@ import { useAppDispatch, useAppStore } from '../../redux/hooks'
 import { selectRecord } from '../../redux/planning/planningSelectors'
 import { selectHouseholdParty } from '../../redux/responses/responseSelectors'
 import { saveRsvp } from '../../redux/responses/rsvpThunks'
+import { formatHousehold } from '../households/householdDisplay'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalRsvp from './ModalRsvp'
-import { formatHousehold } from './rsvpDisplay'
 
 /** Returns a function that opens the form in which a leader answers for a household. */
 export function useAnswerForHousehold(eventId: string): (reply: HouseholdReply) => Promise<void> {

@@ -4,7 +4,7 @@ import type { FailureGroup } from '../../domain/sync/failures'
 import { buildResolution } from '../../domain/sync/resolution'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectEditableTables } from '../../redux/planning/planningSelectors'
-import { resolveFailures } from '../../redux/planning/planningThunks'
+import { resolveFailures } from '../../redux/sync/resolveFailures'
 import ButtonLink from '../kit/ButtonLink'
 import Row from '../kit/Row'
 

@@ -17,8 +17,8 @@ import { deleteMessage, listMessages } from '../../api/chat'
 import { REQUEST_TIMEOUT_MS } from '../../api/httpClient'
 import { removeMember } from '../../api/members'
 import { CACHED_MESSAGE_COUNT } from '../../domain/chat/history'
+import { signIn } from '../account/sessionThunks'
 import { selectUnreadNotificationCount } from '../notifications/notificationsSlice'
-import { signIn } from '../session/sessionThunks'
 import { selectConversation, selectUnreadMessageCount } from './chatSelectors'
 import {
   channelClosed,

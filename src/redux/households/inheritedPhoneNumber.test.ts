@@ -2,8 +2,8 @@ import { createUnregisteredHousehold } from '../../../dev/seeding/households'
 import { TestApi } from '../../../dev/seeding/TestApi'
 import { createTestServices } from '../../../test/support/testServices'
 import { openTestStore } from '../../../test/support/testStore'
-import { joinPack, linkOwnHousehold, updateOwnPhoneNumber } from '../packs/packThunks'
-import { confirmAdult, signIn } from '../session/sessionThunks'
+import { confirmAdult, signIn } from '../account/sessionThunks'
+import { joinPack, linkOwnHousehold, updateOwnPhoneNumber } from '../memberships/packThunks'
 
 const PHONE_NUMBER = '612-555-0142'
 

@@ -1,7 +1,7 @@
 import { openLeaderStore } from '../../../test/support/testStore'
+import { deletePack } from '../memberships/packThunks'
 import { selectMemberships } from '../packs/packSelectors'
 import { membershipsReceived } from '../packs/packsSlice'
-import { deletePack } from '../packs/packThunks'
 import { selectMembers } from './memberSelectors'
 import { membersResource } from './membersSlice'
 

@@ -16,10 +16,11 @@ import { selectActiveSession } from '../live/liveSelectors'
 import { selectUnreadNotificationCount } from '../notifications/notificationsSlice'
 import { selectActiveMembership, selectActivePackId } from '../packs/packSelectors'
 import { selectPackTables, selectRecords } from '../planning/planningSelectors'
-import { resolveFailures, saveChanges } from '../planning/planningThunks'
+import { saveChanges } from '../planning/planningThunks'
 import { selectEventHeadcount } from '../responses/responseSelectors'
 import { rootReducer } from '../rootReducer'
 import { selectUser } from '../session/sessionSlice'
+import { resolveFailures } from '../sync/resolveFailures'
 
 // Phones hold this format. When a test here fails, add a migration: never edit the fixture.
 

@@ -7,13 +7,14 @@ import { openLeaderStore, openTestStore } from '../../../test/support/testStore'
 import { buildRecord } from '../../domain/records/buildRecord'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import { listUserText } from '../../domain/records/labels'
+import { signIn, signOut } from '../account/sessionThunks'
 import { selectActiveMembership } from '../packs/packSelectors'
 import { membershipsReceived } from '../packs/packsSlice'
-import { signIn, signOut } from '../session/sessionThunks'
+import { resolveFailures } from '../sync/resolveFailures'
 import { syncPack } from '../sync/syncPack'
 import { selectHasUnsentChanges, selectRecords, selectUnsentCount } from './planningSelectors'
 import { editMade, pullCompleted } from './planningSlice'
-import { deleteWithUndo, resolveFailures, saveChanges } from './planningThunks'
+import { deleteWithUndo, saveChanges } from './planningThunks'
 
 const meeting = buildMeeting({ notes: 'Synced note' })
 

@@ -4,19 +4,12 @@ import { buildDelete, type Change, isEmptyUpdate } from '../../domain/records/ch
 import { findOrphanReason } from '../../domain/records/orphans'
 import type { RecordOf } from '../../domain/records/types'
 import { buildFailedChange, type FailedChange } from '../../domain/sync/failedChange'
-import { type Failure, hasEnteredValue } from '../../domain/sync/failures'
-import {
-  buildResolutions,
-  findExceededTextLimit,
-  type Resolution,
-} from '../../domain/sync/resolution'
+import { hasEnteredValue } from '../../domain/sync/failures'
 import type { RecordType } from '../../generated/api'
-import { i18n } from '../../global/translations/i18n'
 import { selectOwnerTimeZone, selectPackProfile } from '../packs/packSelectors'
-import { toastShown } from '../toast/toastSlice'
 import type { AppThunk, RootState } from '../types'
 import { selectEditableTables, selectTables } from './planningSelectors'
-import { editFailed, editMade, undoableEditMade, undoExpired } from './planningSlice'
+import { editFailed, editMade, undoableEditMade } from './planningSlice'
 import type { Edit } from './planningState'
 
 /**
@@ -72,43 +65,8 @@ export function deleteWithUndo<Type extends RecordType>(
   )
 }
 
-/** Applies one choice, with Undo, to those of one pack's `failures` that offer it. */
-export function resolveFailures(failures: readonly Failure[], resolution: Resolution): AppThunk {
-  return (dispatch, getState) => {
-    // A second tap can arrive before the card unmounts.
-    const listedFailures = new Set(getState().planning.failures)
-    const openFailures = failures.filter((failure) => listedFailures.has(failure))
-    const ownerId = openFailures[0]?.packId
-    if (ownerId === undefined) {
-      return
-    }
-    dispatch(undoExpired())
-    const state = getState()
-    const tables = selectEditableTables(state, ownerId)
-    if (tables === null && resolution !== 'current') {
-      return
-    }
-    const timeZone = selectOwnerTimeZone(state, ownerId)
-    const { changes, resolvedFailures } = buildResolutions(
-      tables ?? {},
-      openFailures,
-      resolution,
-      timeZone,
-    )
-    const limit = changes.map(findExceededTextLimit).find(Boolean)
-    if (resolution === 'both' && limit !== undefined) {
-      dispatch(toastShown(i18n.t('sync.tooLongToKeepBoth', { limit })))
-    } else if (resolvedFailures.length > 0) {
-      const message = i18n.t(`sync.resolutions.${resolution}`, { count: resolvedFailures.length })
-      dispatch(
-        undoableEditMade({ ...buildEdit(state, ownerId, changes), message, resolvedFailures }),
-      )
-    }
-  }
-}
-
 /** `ownerId` is the id of a pack or of the local profile. */
-function buildEdit(state: RootState, ownerId: string, changes: readonly Change[]): Edit {
+export function buildEdit(state: RootState, ownerId: string, changes: readonly Change[]): Edit {
   const tables = selectEditableTables(state, ownerId) ?? {}
   const timeZone = selectOwnerTimeZone(state, ownerId)
   return {

@@ -1,8 +1,8 @@
 import { getMemberKey } from '../../../dev/seeding/TestApi'
 import { openColeaderStore } from '../../../test/support/openColeaderStore'
 import { changeMemberRole } from '../../api/members'
+import { signOut } from '../account/sessionThunks'
 import { membersResource } from '../members/membersSlice'
-import { signOut } from '../session/sessionThunks'
 import { setForeground } from '../store'
 
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] })

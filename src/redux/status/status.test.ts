@@ -2,7 +2,7 @@ import type { AxiosAdapter } from 'axios'
 
 import { rejectWithStatus, rejectWithTimeout } from '../../../test/support/interceptRequests'
 import { openColeaderStore } from '../../../test/support/openColeaderStore'
-import { refreshAllResources } from '../session/sessionListeners'
+import { refreshAllResources } from '../account/sessionListeners'
 import { selectDownloadStatus } from './statusSelectors'
 import { selectIsOffline } from './statusSlice'
 

@@ -4,7 +4,8 @@ import { openSyncedPack } from '../../../test/support/sync/openSyncedPack'
 import { buildRecord } from '../../domain/records/buildRecord'
 import { buildCreate, buildDelete, buildUpdate } from '../../domain/records/changes'
 import { editUndone, undoExpired } from '../planning/planningSlice'
-import { deleteWithUndo, resolveFailures } from '../planning/planningThunks'
+import { deleteWithUndo } from '../planning/planningThunks'
+import { resolveFailures } from './resolveFailures'
 
 const event = buildEvent({ start: '2100-01-10T15:00:00.000Z', end: '2100-01-10T18:00:00.000Z' })
 const campout = buildRecord('campout', {

@@ -8,9 +8,9 @@ import { openLeaderStore } from '../../../test/support/testStore'
 import { removeMember } from '../../api/members'
 import { deletePack } from '../../api/packs'
 import { buildCreate } from '../../domain/records/changes'
+import { signIn } from '../account/sessionThunks'
 import { selectLocalRecordCount } from '../planning/planningSelectors'
 import { saveChanges } from '../planning/planningThunks'
-import { signIn } from '../session/sessionThunks'
 import { syncPack } from './syncPack'
 
 const meeting = buildMeeting()

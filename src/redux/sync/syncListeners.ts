@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit'
 
 import { i18n } from '../../global/translations/i18n'
 import { refreshRequested } from '../appActions'
-import { listenToPackTopic } from '../packs/packListeners'
+import { listenToPackTopic } from '../memberships/packListeners'
 import { selectMembership } from '../packs/packSelectors'
 import { membershipsReceived } from '../packs/packsSlice'
 import {

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native'
 
-import DenOverview from '../../components/dens/DenOverview'
+import DenOverview from '../../components/denOverview/DenOverview'
 import ScreenDenMissing from '../../components/progress/ScreenDenMissing'
 import { type DenParams, useDenYear } from '../../components/progress/useDenYear'
 

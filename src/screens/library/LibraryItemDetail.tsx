@@ -9,8 +9,8 @@ import StateMessage from '../../components/kit/StateMessage'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import ScreenScroll from '../../components/layout/ScreenScroll'
-import ScreenLibraryItem from '../../components/library/ScreenLibraryItem'
 import { useLibraryItem } from '../../components/library/useLibraryItem'
+import ScreenLibraryItem from '../../components/libraryItem/ScreenLibraryItem'
 
 type Props = StaticScreenProps<{ itemId: string; eventId?: string; startsMeeting?: boolean }>
 

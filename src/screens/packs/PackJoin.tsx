@@ -14,8 +14,8 @@ import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import { INVITE_CODE_LENGTH } from '../../domain/limits'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { joinPack, previewInvite } from '../../redux/memberships/packThunks'
 import { pendingInviteCodeChanged } from '../../redux/packs/packsSlice'
-import { joinPack, previewInvite } from '../../redux/packs/packThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 
 export default function PackJoin(): React.ReactElement {

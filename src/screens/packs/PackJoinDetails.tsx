@@ -23,10 +23,10 @@ import { isScoutCountValid } from '../../domain/dens/householdDens'
 import { MAX_HOUSEHOLD_SCOUTS_PER_DEN } from '../../domain/limits'
 import { isPhoneNumberValid } from '../../domain/members/phoneNumber'
 import type { HouseholdDen, InvitePreview } from '../../generated/api'
+import { saveDisplayName } from '../../redux/account/sessionThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
-import { joinPack } from '../../redux/packs/packThunks'
+import { joinPack } from '../../redux/memberships/packThunks'
 import { selectUser } from '../../redux/session/sessionSlice'
-import { saveDisplayName } from '../../redux/session/sessionThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 
 type Props = StaticScreenProps<{ code: string; preview: InvitePreview }>

@@ -7,6 +7,8 @@ import { StyleSheet, View } from 'react-native'
 import { listDens } from '../../domain/dens/denDirectory'
 import { selectDenDirectory } from '../../redux/dens/denSelectors'
 import { useAppSelector } from '../../redux/hooks'
+import { formatDen } from '../dens/denDisplay'
+import ModalDenCreate from '../dens/ModalDenCreate'
 import { useHasLargeText } from '../hooks/useHasLargeText'
 import { useToday } from '../hooks/useToday'
 import ButtonLink from '../kit/ButtonLink'
@@ -18,8 +20,6 @@ import { useShowActions } from '../sheets/useShowActions'
 import { useShowSheet } from '../sheets/useShowSheet'
 import { useIsDownloadingPack } from '../sync/useIsDownloadingPack'
 import CardDen from './CardDen'
-import { formatDen } from './denDisplay'
-import ModalDenCreate from './ModalDenCreate'
 
 const CELL_PADDING = 4
 

@@ -10,6 +10,7 @@ import { formatDate } from '../../domain/time/formatting'
 import { listDisplacedMeetings } from '../../domain/yearPlan/planShift'
 import { useAppSelector } from '../../redux/hooks'
 import { selectTables } from '../../redux/planning/planningSelectors'
+import ButtonPlanYear from '../dens/ButtonPlanYear'
 import { useToday } from '../hooks/useToday'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
@@ -20,7 +21,6 @@ import Section from '../kit/Section'
 import TileIcon from '../kit/TileIcon'
 import CardDenMeeting from '../preparation/CardDenMeeting'
 import BannerPlanShift from '../yearPlan/BannerPlanShift'
-import ButtonPlanYear from './ButtonPlanYear'
 
 type Props = { denYear: DenYear }
 

@@ -13,18 +13,18 @@ import type {
 } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { fetchLatest } from '../fetchLatest'
-import { selectIsConfirmedAdult } from '../session/sessionSlice'
-import { toastShown } from '../toast/toastSlice'
-import type { AppThunk } from '../types'
-import { fetchMissingPacks, keepMissingPacks, selectLedPacks } from './missingPacks'
-import { selectMemberships } from './packSelectors'
+import { selectMemberships } from '../packs/packSelectors'
 import {
   exitingPackChanged,
   membershipsReceived,
   membershipUpdated,
   packActivated,
   pendingInviteCodeChanged,
-} from './packsSlice'
+} from '../packs/packsSlice'
+import { selectIsConfirmedAdult } from '../session/sessionSlice'
+import { toastShown } from '../toast/toastSlice'
+import type { AppThunk } from '../types'
+import { fetchMissingPacks, keepMissingPacks, selectLedPacks } from './missingPacks'
 
 /** `onUnchanged` is called in place of dispatching `membershipsReceived` with an equal list. */
 export function fetchMemberships(onUnchanged?: () => void): AppThunk<Promise<void>> {

@@ -8,8 +8,8 @@ import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
 import ScreenHero from '../layout/ScreenHero'
-import CardPackShortcuts from './CardPackShortcuts'
-import TilePack from './TilePack'
+import CardPackShortcuts from '../packs/CardPackShortcuts'
+import TilePack from '../packs/TilePack'
 
 type Props = { pack: Pack }
 

@@ -3,15 +3,15 @@ import { isAnyOf } from '@reduxjs/toolkit'
 import { updateLanguage } from '../../api/accounts'
 import { refreshRequested } from '../appActions'
 import { membershipsReceived } from '../packs/packsSlice'
-import { selectLanguage } from '../settings/settingsSlice'
-import type { AppThunk, StartListening } from '../types'
 import {
   languageQueued,
   languageSent,
   selectHasSession,
   selectUser,
   signedIn,
-} from './sessionSlice'
+} from '../session/sessionSlice'
+import { selectLanguage } from '../settings/settingsSlice'
+import type { AppThunk, StartListening } from '../types'
 
 /**
  * Sends the app's language after a sign-in or a change. A fetched profile in another language

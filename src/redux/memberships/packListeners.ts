@@ -1,10 +1,10 @@
 import type { Membership, PackChanged } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { socketEventReceived } from '../appActions'
+import { selectMembership } from '../packs/packSelectors'
+import { membershipsReceived } from '../packs/packsSlice'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk, StartListening } from '../types'
-import { selectMembership } from './packSelectors'
-import { membershipsReceived } from './packsSlice'
 import { refreshMemberships } from './packThunks'
 
 /** Dispatches `createThunk(packId)` on each `pack:changed` event that lists `topic`. */

@@ -6,12 +6,12 @@ import { formatProgramYear } from '../../domain/dens/programYear'
 import { countUnenteredCompletions } from '../../domain/progress/completions'
 import type { DenYear } from '../../domain/progress/denYear'
 import { joinDetails } from '../../domain/text'
+import TileGrade from '../dens/TileGrade'
 import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
 import { useAwardSummary } from '../progress/useAwardSummary'
 import { useDenYear } from '../progress/useDenYear'
-import TileGrade from './TileGrade'
 
 type Props = { denYear: DenYear }
 

@@ -2,11 +2,11 @@ import { isAnyOf } from '@reduxjs/toolkit'
 
 import { getProfile } from '../../api/accounts'
 import { appStarted, refreshRequested, signedOut } from '../appActions'
-import { fetchMemberships } from '../packs/packThunks'
+import { fetchMemberships } from '../memberships/packThunks'
+import { profileReceived, selectHasSession, signedIn } from '../session/sessionSlice'
 import { socketConnectionChanged } from '../status/statusSlice'
 import type { AppThunk, RootState, StartListening } from '../types'
 import { revokeSignedOutTokens } from './revocation'
-import { profileReceived, selectHasSession, signedIn } from './sessionSlice'
 import { checkAccountDeletion } from './sessionThunks'
 
 const SOCKET_OPEN_TIMEOUT_MS = 2000

@@ -10,10 +10,10 @@ import { copyItemToMeeting } from '../../redux/library/libraryThunks'
 import { selectUpcomingMeetings } from '../../redux/meetings/meetingSelectors'
 import { toastShown } from '../../redux/toast/toastSlice'
 import { useToday } from '../hooks/useToday'
+import ModalMeetingPicker, { type MeetingChoice } from '../library/ModalMeetingPicker'
+import { useConfirmTruncation } from '../library/useConfirmTruncation'
 import { useCreateMeeting } from '../meetings/useCreateMeeting'
 import { useShowSheet } from '../sheets/useShowSheet'
-import ModalMeetingPicker, { type MeetingChoice } from './ModalMeetingPicker'
-import { useConfirmTruncation } from './useConfirmTruncation'
 
 type CopyActions = {
   copyToChosenMeeting: () => Promise<void>

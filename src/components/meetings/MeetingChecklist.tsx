@@ -14,12 +14,12 @@ import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
 import StateMessage from '../kit/StateMessage'
 import ScreenScroll from '../layout/ScreenScroll'
-import type { MeetingTabProps } from '../meetings/ListBlocks'
-import { formatQuantity } from './preparationDisplay'
-import RowStep from './RowStep'
-import { useAddChecklistItem } from './useAddChecklistItem'
-import { useChecklist } from './useChecklist'
-import { useShareSupplies } from './useShareSupplies'
+import { formatQuantity } from '../preparation/preparationDisplay'
+import RowStep from '../preparation/RowStep'
+import { useAddChecklistItem } from '../preparation/useAddChecklistItem'
+import { useChecklist } from '../preparation/useChecklist'
+import { useShareSupplies } from '../preparation/useShareSupplies'
+import type { MeetingTabProps } from './ListBlocks'
 
 /** The editor's "Get ready" tab. */
 export default function MeetingChecklist(props: MeetingTabProps): React.ReactElement {

@@ -18,14 +18,14 @@ import { selectDenDirectory } from '../../redux/dens/denSelectors'
 import { endDen, mergeDens } from '../../redux/dens/denThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { toastShown } from '../../redux/toast/toastSlice'
+import { formatDen, getRankTone } from '../dens/denDisplay'
+import ModalDenEdit from '../dens/ModalDenEdit'
+import ModalDenEnd from '../dens/ModalDenEnd'
 import { useToday } from '../hooks/useToday'
 import { useAddElective } from '../progress/useAddElective'
 import { useConfirm } from '../sheets/useConfirm'
 import { useShowActions } from '../sheets/useShowActions'
 import { useShowSheet } from '../sheets/useShowSheet'
-import { formatDen, getRankTone } from './denDisplay'
-import ModalDenEdit from './ModalDenEdit'
-import ModalDenEnd from './ModalDenEnd'
 
 /** Returns a function that opens the den page's More menu. */
 export function useDenMenu(denYear: DenYear): () => void {

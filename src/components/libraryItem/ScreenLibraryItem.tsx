@@ -23,13 +23,13 @@ import ButtonIcon from '../kit/ButtonIcon'
 import CardRows from '../kit/CardRows'
 import ScreenLayout from '../layout/ScreenLayout'
 import ScreenScroll from '../layout/ScreenScroll'
+import RowRating from '../library/RowRating'
+import SectionItemContent from '../library/SectionItemContent'
+import { useItemAuthoring } from '../library/useItemAuthoring'
+import { useItemMenu } from '../library/useItemMenu'
 import { formatSupply } from '../preparation/preparationDisplay'
 import HeroLibraryItem from './HeroLibraryItem'
-import RowRating from './RowRating'
-import SectionItemContent from './SectionItemContent'
 import { useCopyToMeeting } from './useCopyToMeeting'
-import { useItemAuthoring } from './useItemAuthoring'
-import { useItemMenu } from './useItemMenu'
 
 /** With `startsMeeting`, the main action creates a meeting, for `eventId` if it is given. */
 type Props = { eventId?: string; item: LibraryItem; startsMeeting: boolean }

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 
+import { formatDen, getRankTone } from '../dens/denDisplay'
+import TileGrade from '../dens/TileGrade'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
@@ -10,8 +12,6 @@ import Row from '../kit/Row'
 import TouchArea from '../kit/TouchArea'
 import BarAdventures from '../progress/BarAdventures'
 import { useDenYear } from '../progress/useDenYear'
-import { formatDen, getRankTone } from './denDisplay'
-import TileGrade from './TileGrade'
 
 type Props = { denId: string; style?: StyleProp<ViewStyle> }
 

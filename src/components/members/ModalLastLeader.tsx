@@ -5,11 +5,11 @@ import type { Pack } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectActiveMembers } from '../../redux/members/memberSelectors'
 import ButtonAction from '../kit/ButtonAction'
-import { useChooseMember } from '../members/useChooseMember'
-import { useMemberRequests } from '../members/useMemberRequests'
+import ModalDeletePack from '../packs/ModalDeletePack'
 import ModalPrompt from '../sheets/ModalPrompt'
 import { type CloseSheet, useShowSheet } from '../sheets/useShowSheet'
-import ModalDeletePack from './ModalDeletePack'
+import { useChooseMember } from './useChooseMember'
+import { useMemberRequests } from './useMemberRequests'
 
 type Props = { onClose: CloseSheet<boolean>; pack: Pack }
 

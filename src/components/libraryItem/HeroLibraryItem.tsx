@@ -10,10 +10,10 @@ import AppText from '../kit/AppText'
 import CardStats, { type Stat } from '../kit/CardStats'
 import HeroTitle from '../layout/HeroTitle'
 import ScreenHero from '../layout/ScreenHero'
+import { formatTag } from '../library/formatTag'
+import IconStar from '../library/IconStar'
+import { formatAuthorName } from '../library/itemDisplay'
 import { formatPackNumber } from '../packs/formatPackName'
-import { formatTag } from './formatTag'
-import IconStar from './IconStar'
-import { formatAuthorName } from './itemDisplay'
 
 type Props = { item: LibraryItem }
 

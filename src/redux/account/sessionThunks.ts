@@ -3,12 +3,12 @@ import { hasStatus } from '../../api/ApiError'
 import type { Provider } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { signedOut } from '../appActions'
-import { keepMissingPacks, selectLedPacks } from '../packs/missingPacks'
-import { fetchMemberships } from '../packs/packThunks'
+import { keepMissingPacks, selectLedPacks } from '../memberships/missingPacks'
+import { fetchMemberships } from '../memberships/packThunks'
+import { profileReceived, selectUser, signedIn } from '../session/sessionSlice'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
 import { queueRevocation } from './revocation'
-import { profileReceived, selectUser, signedIn } from './sessionSlice'
 
 /** Resolves to false if the user cancels the provider's dialog. */
 export function signIn(provider: Provider): AppThunk<Promise<boolean>> {

@@ -2,11 +2,11 @@ import { hasStatus } from '../../api/ApiError'
 import type { HttpClient } from '../../api/httpClient'
 import { pullChanges } from '../../api/sync'
 import type { Membership, Pack } from '../../generated/api'
+import { selectMemberships } from '../packs/packSelectors'
+import { packFoundMissing } from '../packs/packsSlice'
 import { selectLocalRecordCount } from '../planning/planningSelectors'
 import { localProfileChanged } from '../settings/settingsSlice'
 import type { AppThunk, RootState } from '../types'
-import { selectMemberships } from './packSelectors'
-import { packFoundMissing } from './packsSlice'
 
 export function selectLedPacks(state: RootState): Pack[] {
   return selectMemberships(state)
