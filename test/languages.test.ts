@@ -85,6 +85,13 @@ describe('in Spanish', () => {
     expect(formatPattern(pattern)).toBe('1.er y último jueves del mes')
   })
 
+  test.each([
+    [1, 'dijo que sí'],
+    [2, 'dijeron que sí'],
+  ])('the verb agrees with a headcount of %i', (count, expected) => {
+    expect(i18n.t('responses.headcount.saidYes', { count })).toBe(expected)
+  })
+
   test('thousands are separated with a comma, as in the US', () => {
     expect(i18n.t('library.rating.count', { count: 12000 })).toBe('12,000 calificaciones')
   })

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { sortBy } from '../../domain/collections'
+import { normalizeText } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
 import { selectRecords } from '../../redux/planning/planningSelectors'
 import CardRows from '../kit/CardRows'
@@ -19,7 +20,7 @@ export default function SectionSavedSources(props: Props): React.ReactElement | 
   return (
     <Section title={t('calendarImport.sources.title')}>
       <CardRows>
-        {sortBy(sources, ({ name }) => name.toLowerCase()).map((source) => (
+        {sortBy(sources, ({ name }) => normalizeText(name)).map((source) => (
           <RowSavedSource
             key={source.id}
             onRefresh={source.url ? () => onLoadLink(source.url) : onPickFile}

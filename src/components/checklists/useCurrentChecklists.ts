@@ -1,4 +1,5 @@
 import { sortBy } from '../../domain/collections'
+import { normalizeText } from '../../domain/text'
 import type { FamilyChecklist } from '../../generated/api'
 import { selectFeedEntries } from '../../redux/calendar/calendarSelectors'
 import { useUpcomingEvents } from '../calendar/useUpcomingEvents'
@@ -11,5 +12,5 @@ export function useCurrentChecklists(checklists: readonly FamilyChecklist[]): Fa
     return checklist ? [{ ...checklist, title }] : []
   })
   const packChecklists = checklists.filter(({ eventId }) => eventId === null)
-  return [...eventChecklists, ...sortBy(packChecklists, ({ title }) => title.toLowerCase())]
+  return [...eventChecklists, ...sortBy(packChecklists, ({ title }) => normalizeText(title))]
 }

@@ -29,7 +29,7 @@ export default function TagMeetingStatus(props: Props): React.ReactElement {
     return <Tag icon={Radio} label={t('meetings.status.live')} tone="danger" />
   }
   if (meeting.event?.canceledAt) {
-    return <Tag label={t('calendar.canceled')} tone="danger" />
+    return <Tag label={t('meetings.status.canceled')} tone="danger" />
   }
   const status = getMeetingStatus(meeting)
   return <Tag label={t(`meetings.status.${status}`)} tone={STATUS_TONES[status]} />

@@ -35,7 +35,9 @@ export default function CardHeadcount(props: Props): React.ReactElement {
           <Row flexWrap gap={0} justifyContent="space-between" style={styles.totals}>
             <AppText variant="itemTitle">
               <AppText variant="display">{`${total} `}</AppText>
-              {t(isOpen ? 'responses.headcount.coming' : 'responses.headcount.saidYes')}
+              {t(isOpen ? 'responses.headcount.coming' : 'responses.headcount.saidYes', {
+                count: total,
+              })}
             </AppText>
             <AppText color="textMuted" variant="detail">
               {formatParty(headcount)}

@@ -11,9 +11,9 @@ export const MAX_CELL_LENGTH = 5000
 export const COMMA_OUTSIDE_PARENTHESES = /,(?![^()]{0,100}\))/
 
 const BLANK_PATTERN = /^(#?n\/a|none|null|tb[ad]|unknown|[-–—?.]*)$/i
-const NO_PATTERN = /^(0|n|no|false|pending|not\b.*|☐)$/i
+const NO_PATTERN = /^(0|n|no|false|pending|pendiente|not\b.*|☐)$/i
 const YES_PATTERN =
-  /^(1|x+|y|yes|true|ok|done|earned|completed?|approved|100 ?%|[✓✔☑✅√•*]\ufe0f?)$/i
+  /^(1|x+|y|yes|s[ií]|true|ok|done|earned|completed?|approved|100 ?%|[✓✔☑✅√•*]\ufe0f?)$/i
 const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*'
 // The second form is a spreadsheet's serial number, or YYYYMMDD.
 const DATE_PATTERN = new RegExp(

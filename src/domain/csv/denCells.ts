@@ -3,14 +3,14 @@ import { ENGLISH_RANK_NAMES, RANKS } from '../dens/ranks'
 import { collapseWhitespace, normalizeText } from '../text'
 import { isBlank } from './cellValues'
 
-/** Indexed like RANKS. */
+/** Indexed like RANKS. Spanish ordinal words are omitted, because "Segundo" is also a name. */
 const GRADE_PATTERNS = [
-  /^(kg?|kinder(gar[dt]en)?)$/,
-  /^(1st|first)$/,
-  /^(2nd|second)$/,
-  /^(3rd|third)$/,
-  /^(4th|fourth)$/,
-  /^(5th|fifth)$/,
+  /^(kg?|k[ií]nder(gar[dt]en)?)$/,
+  /^(1st|first|1(er|ro|[º°]))$/,
+  /^(2nd|second|2(do|[º°]))$/,
+  /^(3rd|third|3(er|ro|[º°]))$/,
+  /^(4th|fourth|4(to|[º°]))$/,
+  /^(5th|fifth|5(to|[º°]))$/,
 ]
 const GRADE_PHRASE_PATTERN =
   /[ (/,:–—-]{0,3}\b(k|kindergarten|1st|2nd|3rd|[45]th|grade [k1-5])\b( grade)?[ )/,:–—-]{0,3}/i
@@ -60,8 +60,8 @@ export function findDenName(text: string, knownDens: readonly string[]): string 
 
 /** A bare number is a grade only in a grade column. Elsewhere it is a den's number. */
 function findGradeRankName(text: string, isGradeColumn: boolean): string | undefined {
-  const key = text.toLowerCase().replace(/grader?|\.0$|[ .]/g, '')
-  const isNumber = /^0?\d$/.test(key) && (isGradeColumn || /grade/i.test(text))
+  const key = text.toLowerCase().replace(/grader?|grado|\.0$|[ .]/g, '')
+  const isNumber = /^0?\d$/.test(key) && (isGradeColumn || /grad[eo]/i.test(text))
   const rank =
     RANKS[isNumber ? Number(key) : GRADE_PATTERNS.findIndex((pattern) => pattern.test(key))]
   return rank && ENGLISH_RANK_NAMES[rank]

@@ -8,13 +8,16 @@ const ROLE_PATTERNS = [
     /^((full)?names?(age|attending|den|grade|rank)*|(name)?(first(name)?last|last(name)?first)(names?)?)$/,
   ],
   ['fullName', /^(member(name)?|who|(awarded|presented)to|earnedby|nombre(completo|yapellidos?))$/],
-  ['lastName', /^(last(names?|initial)?|surname|family(name)?|lname|namelast|initial|apellidos?)$/],
+  [
+    'lastName',
+    /^(last(names?|initial)?|surname|family(name)?|lname|namelast|initial|apellidos?|inicial(apellido)?)$/,
+  ],
   ['nickname', /^(nickname|preferred(first)?name|goesby)$/],
   ['den', /^(current|assigned|new)?dens?$/],
   ['den', /^(den(type|level|rank|grade)|(rank|grade)den)$/],
   ['den', /^(den(assignment|patrol)?|patrol(den)?|subunit)(name)?$/],
   ['denNumber', /^den(number|no|num)$/],
-  ['rank', /^(current)?(rank|level)$/],
+  ['rank', /^(current)?(rank|level)$|^rango$/],
   ['grade', /^(school|current|fall)?grade(level|school|fall)?(year)?$|^grado$/],
   ['award', /^(itemname|advancements?)$/],
   [

@@ -203,3 +203,9 @@ test.each([
 ])('rejects a file with code %s', (code, text) => {
   expect(() => parseAwardCsv(text)).toThrow(`code ${code}`)
 })
+
+test('"Sí" is a mark in a grid of awards', () => {
+  const awards = listAwards('Scout,Bobcat,Footsteps\nAna R,Sí,Pendiente\nLuis M,No,Sí')
+
+  expect(awards).toEqual(['Ana|R|Bobcat', 'Luis|M|Footsteps'])
+})

@@ -308,3 +308,10 @@ test('ignores a corrupt byte in a label, an unused column or an omitted row', ()
 
   expect(listScouts(decodeCsv(Buffer.from(text, 'latin1')))).toEqual(['Ava|R|'])
 })
+
+describe('Spanish sheets', () => {
+  testLayouts([
+    ['an initial and a rank', 'Rango,Inicial del apellido,Nombre\nWolf,R,Ava\nBear,D,José'],
+    ['ordinal grades', 'Nombre,Apellido,Grado\nAva,Ruiz,2.º grado\nJosé,Díaz,3.er grado'],
+  ])
+})

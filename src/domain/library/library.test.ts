@@ -111,6 +111,7 @@ describe('sharing', () => {
 test.each([
   ['For Lions:', { type: 'heading', label: '', text: 'For Lions' }],
   ['SCOUT 1: Be kind.', { type: 'speech', label: 'SCOUT 1', text: 'Be kind.' }],
+  ['LÍDER: ¡Hola!', { type: 'speech', label: 'LÍDER', text: '¡Hola!' }],
   ['(Lights down.)', { type: 'direction', label: '', text: 'Lights down.' }],
   ['2. Fold it:\r', { type: 'listItem', label: '2.', text: 'Fold it:' }],
   ['• Rope', { type: 'listItem', label: '•', text: 'Rope' }],

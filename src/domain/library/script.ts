@@ -12,7 +12,7 @@ const LINE_PATTERNS: [ScriptLine['type'], RegExp][] = [
   ['diagram', /^(Diagram:) (.+)$/],
   ['listItem', /^(\d{1,3}[.)]|[•*-])\s+(.+)$/],
   ['direction', /^()\((.+)\)$/],
-  ['speech', /^([A-Z][A-Z\d '’&,-]{1,39}):\s+(.+)$/],
+  ['speech', /^([A-ZÁÉÍÑÓÚÜ][A-ZÁÉÍÑÓÚÜ\d '’&,-]{1,39}):\s+(.+)$/],
   ['heading', /^()(.{1,60}):$/],
 ]
 

@@ -218,3 +218,12 @@ test.each([
 
   expect(findOwnPart(run, 'Dana Wu') !== undefined).toBe(expected)
 })
+
+test.each([
+  ['Luis y Ana', 'Ana Soto'],
+  ['Luis e Isabel', 'Isabel Soto'],
+])('a block presented by %j is the part of %s', (presenter, displayName) => {
+  const run = startRunAt('18:30', [{ ...blocks[0], presenter }])
+
+  expect(findOwnPart(run, displayName)).toBeDefined()
+})

@@ -2,7 +2,7 @@ import type { MeetingRun, RunBlock } from '../../generated/api'
 import { getPresenterKey } from '../meetings/blocks'
 import { findCurrentIndex } from './liveRun'
 
-const NAME_SEPARATOR = /[,&/+]|\s(?:and|y)\s/
+const NAME_SEPARATOR = /[,&/+]|\s(?:and|y|e(?= H?[IÍií]))\s/
 
 /** Returns the current or next block that lists `displayName` as a presenter. */
 export function findOwnPart(run: MeetingRun, displayName: string): RunBlock | undefined {

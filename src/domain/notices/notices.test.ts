@@ -4,7 +4,7 @@ import { findCancelDay, isCheckedByDefault } from './cancelDay'
 import { listHouseholdReach } from './reach'
 
 const households = Object.fromEntries(
-  ['Al', 'Bo', 'Cy', 'Di'].map((id) => [id, { id, memberNames: [id], profile: null }]),
+  ['Al', 'Ángel', 'Bo', 'Cy', 'Di'].map((id) => [id, { id, memberNames: [id], profile: null }]),
 )
 
 function buildAudience(noticeId: string, answers: Record<string, string | null>, seenIds = []) {
@@ -22,6 +22,12 @@ describe('listHouseholdReach', () => {
     const rows = listHouseholdReach([audience], [])
 
     expect(rows.map(({ household }) => household.id)).toEqual(['Di', 'Cy', 'Bo', 'Al'])
+  })
+
+  test('sorts a name by its letters without accents', () => {
+    const rows = listHouseholdReach([buildAudience('hike', { Bo: null, Ángel: null })], [])
+
+    expect(rows.map(({ household }) => household.id)).toEqual(['Ángel', 'Bo'])
   })
 
   test('lists a household of several events once, with its most positive reply', () => {

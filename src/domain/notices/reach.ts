@@ -1,6 +1,7 @@
 import type { RespondingHousehold, ToldMark } from '../../generated/api'
 import { groupBy, sortBy } from '../collections'
 import type { HouseholdReply, ReplyStatus } from '../responses/headcount'
+import { normalizeText } from '../text'
 
 /** The families who are most likely to come are contacted first. */
 const CONTACT_ORDER: readonly ReplyStatus[] = ['yes', 'maybe', 'noReply', 'no']
@@ -42,11 +43,15 @@ export function listHouseholdReach(
     ([household, ownDeliveries]) =>
       buildHouseholdReach(household, ownDeliveries, marksByHouseholdId.get(household.id) ?? []),
   )
+  const entries = rows.map((row) => ({
+    nameKey: normalizeText(row.household.profile?.name ?? row.household.memberNames.join()),
+    row,
+  }))
   return sortBy(
-    rows,
-    ({ replyStatus }) => CONTACT_ORDER.indexOf(replyStatus),
-    ({ household }) => (household.profile?.name ?? household.memberNames.join()).toLowerCase(),
-  )
+    entries,
+    ({ row }) => CONTACT_ORDER.indexOf(row.replyStatus),
+    ({ nameKey }) => nameKey,
+  ).map(({ row }) => row)
 }
 
 export function filterReach(

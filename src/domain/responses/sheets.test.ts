@@ -35,6 +35,12 @@ test('a name that starts with 8:30 sorts before one that starts with 10:00', () 
   expect(sheets[0]?.item).toBe('8:30 crew')
 })
 
+test('a name sorts by its letters without accents', () => {
+  const sheets = buildResolvedSheets([{ item: 'Bebidas' }, { item: 'Árbitros' }])
+
+  expect(sheets.map(({ item }) => item)).toEqual(['Árbitros', 'Bebidas'])
+})
+
 test('a shift follows its event across a daylight saving change', () => {
   const event = { ...EVENT, start: '2027-03-20T14:00:00.000Z', end: '2027-03-20T17:00:00.000Z' }
 

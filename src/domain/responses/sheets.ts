@@ -3,6 +3,7 @@ import { type CalendarEntry, isUpcomingEvent } from '../calendar/calendarEntries
 import type { EventTimes } from '../calendar/eventTimes'
 import { groupBy, sortBy } from '../collections'
 import { MAX_SHEET_CAP, MIN_SHEET_CAP } from '../limits'
+import { normalizeText } from '../text'
 import type { LocalDateTime } from '../time/localTime'
 import {
   areShiftsOverlapping,
@@ -36,7 +37,7 @@ export function resolveSheets<Sheet extends SheetFields>(
     sheets,
     ({ eventId }) => eventId,
     ({ startOffsetMinutes }) => startOffsetMinutes ?? Infinity,
-    ({ item }) => padNumbers(item.toLowerCase()),
+    ({ item }) => padNumbers(normalizeText(item)),
     ({ id }) => id,
   )
   return sortedSheets.map((sheet) => {

@@ -14,6 +14,7 @@ import { isSingleMeetingEvent } from '../../domain/meetings/meetingDetails'
 import { createSortedView } from '../../domain/records/createSortedView'
 import { findRecords } from '../../domain/records/tables'
 import { deriveMovedId } from '../../domain/sync/moveIds'
+import { normalizeText } from '../../domain/text'
 import type { LocalDate } from '../../domain/time/localTime'
 import type { Block } from '../../generated/api'
 import { selectActivePackId, selectTimeZone } from '../packs/packSelectors'
@@ -91,7 +92,7 @@ export const selectUpcomingMeetings = createSelector(
 
 export const selectTemplates = createSelector(
   [(state: RootState) => selectRecords(state, 'template')],
-  (templates) => sortBy(templates, ({ title }) => title.toLowerCase()),
+  (templates) => sortBy(templates, ({ title }) => normalizeText(title)),
 )
 
 export const selectKnownPresenters = createSelector(
