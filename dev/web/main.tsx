@@ -9,6 +9,7 @@ import { TestApi } from '../seeding/TestApi'
 import { enforceStorageLimits } from '../standIns/enforceStorageLimits'
 import { createMemoryStorage, createTokenStorage } from '../standIns/memoryStorage'
 import { browserServices } from './browserServices'
+import { displaySettings } from './displaySettings'
 import { openBrowserSocket } from './openBrowserSocket'
 import { createBrowserPushGateway } from './pushGateway'
 import { trackPendingWrites } from './trackPendingWrites'
@@ -49,5 +50,6 @@ async function createFakeProps(): Promise<AppProps> {
   }
 }
 
+Object.assign(window, { displaySettings })
 const appProps = import.meta.env.MODE === 'fake' ? await createFakeProps() : createServerProps()
 createRoot(document.getElementById('root')!).render(<AppWithTestLogins {...appProps} />)

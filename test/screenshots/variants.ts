@@ -1,0 +1,78 @@
+import type { Page } from '@playwright/test'
+
+import type { displaySettings } from '../../dev/web/displaySettings'
+import type { Language } from '../../src/generated/api'
+import { waitForStableLayout } from '../e2e/support/actions'
+import { scaleText } from './scaleText'
+
+declare const window: { displaySettings: typeof displaySettings }
+
+type Variant = {
+  name: string
+  colorScheme: 'dark' | 'light'
+  fontScale: number
+  height: number
+  insets: { top: number; bottom: number }
+  language?: Language
+  width: number
+}
+
+export const DEFAULT_VARIANT: Variant = {
+  name: 'light-390',
+  colorScheme: 'light',
+  fontScale: 1,
+  height: 844,
+  insets: { top: 47, bottom: 34 },
+  width: 390,
+}
+const SMALL_PHONE = { ...DEFAULT_VARIANT, width: 320, height: 568, insets: { top: 20, bottom: 0 } }
+// Taller than any phone, to show the content that a user scrolls to.
+const FULL_PAGE_HEIGHT = 1600
+
+// The full-page variants come last, because they reset the scroll offset.
+const VARIANTS: Variant[] = [
+  DEFAULT_VARIANT,
+  { ...SMALL_PHONE, name: 'light-320' },
+  { ...DEFAULT_VARIANT, name: 'dark-430', colorScheme: 'dark', width: 430, height: 932 },
+  { ...DEFAULT_VARIANT, name: 'large-text', fontScale: 2 },
+  { ...DEFAULT_VARIANT, name: 'large-text-page', fontScale: 2, height: FULL_PAGE_HEIGHT },
+  { ...SMALL_PHONE, name: 'spanish', language: 'es', height: FULL_PAGE_HEIGHT },
+]
+
+/** All variants, or those that the comma-separated SCREENSHOT_VARIANTS names. */
+export function listVariants() {
+  const names = process.env.SCREENSHOT_VARIANTS?.split(',')
+  return VARIANTS.filter(({ name }) => !names || names.includes(name))
+}
+
+const variantsByPage = new WeakMap<Page, Variant>()
+
+export async function applyVariant(page: Page, variant: Variant) {
+  const previousVariant = variantsByPage.get(page)
+  variantsByPage.set(page, variant)
+  if (variant !== previousVariant) {
+    await emulatePhone(page, variant, previousVariant?.fontScale ?? 1)
+  }
+  await waitForStableLayout(page)
+}
+
+async function emulatePhone(page: Page, variant: Variant, previousFontScale: number) {
+  const { colorScheme, fontScale, height, insets, width } = variant
+  const session = await page.context().newCDPSession(page)
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets })
+  await page.evaluate((settings) => {
+    window.displaySettings.setFontScale(settings.fontScale)
+    window.displaySettings.overrideLanguage(settings.language)
+  }, variant)
+  if (fontScale !== previousFontScale) {
+    // Only a resize delivers the new fontScale to components.
+    await page.setViewportSize({ width, height: height - 1 })
+    await waitForStableLayout(page)
+  }
+  await page.setViewportSize({ width, height })
+  await page.emulateMedia({ colorScheme })
+  if (fontScale !== 1 || previousFontScale !== 1) {
+    await waitForStableLayout(page)
+    await page.evaluate(scaleText, fontScale)
+  }
+}
