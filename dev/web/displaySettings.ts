@@ -1,11 +1,12 @@
 import { Dimensions } from 'react-native'
 
-import { getActiveLanguage } from '../../src/domain/languages/activeLanguage'
+import { setActiveLanguage } from '../../src/domain/languages/activeLanguage'
+import { LOCALES } from '../../src/domain/languages/languages'
 import type { Language } from '../../src/generated/api'
-import { setAppLanguage } from '../../src/global/translations/i18n'
+import { i18n, runInLanguage } from '../../src/global/translations/i18n'
 
+const englishCatalog = getCatalog('en')
 let currentFontScale = 1
-let originalLanguage: Language | undefined
 
 /** Lets a screenshot run change the open screen's language and font scale without leaving it. */
 export const displaySettings = {
@@ -13,12 +14,23 @@ export const displaySettings = {
   setFontScale(fontScale: number): void {
     currentFontScale = fontScale
   },
-  /** `undefined` restores the app's own language. The account's language is not changed. */
-  overrideLanguage(language: Language | undefined): void {
-    const appLanguage = originalLanguage ?? getActiveLanguage()
-    originalLanguage = language && appLanguage
-    setAppLanguage(language ?? appLanguage)
+
+  /**
+   * Replaces the English catalog with that of `language`, because a real change of language
+   * remounts each screen and discards its state. Text that is already stored in state is unchanged.
+   */
+  replaceEnglish(language: Language): void {
+    if (i18n.language === LOCALES.en) {
+      const catalog = language === 'en' ? englishCatalog : getCatalog(language)
+      i18n.addResourceBundle(LOCALES.en, 'translation', catalog)
+      setActiveLanguage(language)
+      i18n.emit(String(i18n.options.react?.bindI18n))
+    }
   },
+}
+
+function getCatalog(language: Language): object {
+  return runInLanguage(language, () => i18n.getResourceBundle(LOCALES[language], 'translation'))
 }
 
 // react-native-web always reports a fontScale of 1. This listener runs before those of components.

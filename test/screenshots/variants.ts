@@ -13,7 +13,7 @@ type Variant = {
   fontScale: number
   height: number
   insets: { top: number; bottom: number }
-  language?: Language
+  language: Language
   width: number
 }
 
@@ -23,20 +23,28 @@ export const DEFAULT_VARIANT: Variant = {
   fontScale: 1,
   height: 844,
   insets: { top: 47, bottom: 34 },
+  language: 'en',
   width: 390,
 }
 const SMALL_PHONE = { ...DEFAULT_VARIANT, width: 320, height: 568, insets: { top: 20, bottom: 0 } }
 // Taller than any phone, to show the content that a user scrolls to.
 const FULL_PAGE_HEIGHT = 1600
 
-// The full-page variants come last, because they reset the scroll offset.
+// Each variant has its own size, because only a resize delivers fontScale to components. The
+// full-page variants come last, because they reset the scroll offset.
 const VARIANTS: Variant[] = [
   DEFAULT_VARIANT,
   { ...SMALL_PHONE, name: 'light-320' },
   { ...DEFAULT_VARIANT, name: 'dark-430', colorScheme: 'dark', width: 430, height: 932 },
-  { ...DEFAULT_VARIANT, name: 'large-text', fontScale: 2 },
+  { ...DEFAULT_VARIANT, name: 'large-text', fontScale: 2, height: 852 },
   { ...DEFAULT_VARIANT, name: 'large-text-page', fontScale: 2, height: FULL_PAGE_HEIGHT },
-  { ...SMALL_PHONE, name: 'spanish', language: 'es', height: FULL_PAGE_HEIGHT },
+  {
+    ...SMALL_PHONE,
+    name: 'spanish',
+    colorScheme: 'dark',
+    language: 'es',
+    height: FULL_PAGE_HEIGHT,
+  },
 ]
 
 /** All variants, or those that the comma-separated SCREENSHOT_VARIANTS names. */
@@ -51,27 +59,24 @@ export async function applyVariant(page: Page, variant: Variant) {
   const previousVariant = variantsByPage.get(page)
   variantsByPage.set(page, variant)
   if (variant !== previousVariant) {
-    await emulatePhone(page, variant, previousVariant?.fontScale ?? 1)
+    await emulatePhone(page, variant, previousVariant ?? DEFAULT_VARIANT)
   }
   await waitForStableLayout(page)
 }
 
-async function emulatePhone(page: Page, variant: Variant, previousFontScale: number) {
-  const { colorScheme, fontScale, height, insets, width } = variant
+async function emulatePhone(page: Page, variant: Variant, previousVariant: Variant) {
+  const { colorScheme, fontScale, height, insets, language, width } = variant
   const session = await page.context().newCDPSession(page)
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets })
-  await page.evaluate((settings) => {
-    window.displaySettings.setFontScale(settings.fontScale)
-    window.displaySettings.overrideLanguage(settings.language)
-  }, variant)
-  if (fontScale !== previousFontScale) {
-    // Only a resize delivers the new fontScale to components.
-    await page.setViewportSize({ width, height: height - 1 })
-    await waitForStableLayout(page)
+  if (language !== previousVariant.language) {
+    await page.evaluate((value) => window.displaySettings.replaceEnglish(value), language)
+  }
+  if (fontScale !== previousVariant.fontScale) {
+    await page.evaluate((value) => window.displaySettings.setFontScale(value), fontScale)
   }
   await page.setViewportSize({ width, height })
   await page.emulateMedia({ colorScheme })
-  if (fontScale !== 1 || previousFontScale !== 1) {
+  if (fontScale !== 1 || previousVariant.fontScale !== 1) {
     await waitForStableLayout(page)
     await page.evaluate(scaleText, fontScale)
   }
