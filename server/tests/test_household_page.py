@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 import pytest
 from django.utils import timezone
 
+from denlight.common.translations.dates import format_date
 from denlight.households.unregistered import replace_page, revoke_page
 from denlight.packs.models import Pack
 from denlight.packs.program_year import get_pack_date
@@ -65,6 +66,28 @@ def test_shows_why_an_event_was_canceled(client, pack, page_path):
     EventFactory(pack=pack, canceled_at=timezone.now(), cancel_reason="Icy roads")
 
     assert "<strong>Canceled.</strong> Icy roads" in client.get(page_path).text
+
+
+@pytest.mark.parametrize(
+    ("language", "reply_by_days", "expected_text"),
+    [
+        ("en", 0, "Reply by {}"),
+        ("en", 7, "Reply by {}"),
+        ("en", 8, "Replies were due {}."),
+        ("es", 3, "Responde a más tardar el {}"),
+    ],
+)
+def test_shows_the_reply_by_date(client, pack, page_path, language, reply_by_days, expected_text):
+    event = create_evening_event(pack, reply_by_days=reply_by_days)
+    date_text = format_date(event.start - timedelta(days=reply_by_days), "short", language)
+
+    assert expected_text.format(date_text) in client.get(page_path, {"lang": language}).text
+
+
+def test_canceled_event_has_no_reply_by_date(client, pack, page_path):
+    create_evening_event(pack, canceled_at=timezone.now(), reply_by_days=3)
+
+    assert "Reply by" not in client.get(page_path).text
 
 
 def test_uses_the_households_language(client, pack):

@@ -1,6 +1,6 @@
 """Sends the one automatic reminder of each reply-by date."""
 
-from datetime import date, datetime, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -13,7 +13,7 @@ from denlight.event_notifications.models import ReplyByReminder
 from denlight.event_notifications.reminder_interval import has_recent_reminder
 from denlight.event_notifications.rsvp_reminders import list_members_without_rsvp
 from denlight.events.models import Event
-from denlight.events.schedule import calculate_plan_time, format_event_summary, has_ended
+from denlight.events.schedule import calculate_reply_by_date, format_event_summary, has_ended
 from denlight.notifications.models import NotificationKind
 from denlight.notifications.services import create_broadcast
 
@@ -49,7 +49,7 @@ def _send_reminder_if_due(event_id: UUID, now: datetime) -> None:
     if event is None:
         return
     local_now = now.astimezone(ZoneInfo(event.pack.time_zone))
-    reply_by_date = _calculate_reply_by_date(event)
+    reply_by_date = calculate_reply_by_date(event, event.reply_by_days or 0, event.pack)
     is_due = (
         (reply_by_date - local_now.date()).days in (0, 1)
         and local_now.hour in SENDING_HOURS
@@ -71,8 +71,3 @@ def _send_reminder_if_due(event_id: UUID, now: datetime) -> None:
             subject_id=event.id,
             target_id=event.id,
         )
-
-
-def _calculate_reply_by_date(event: Event) -> date:
-    start_date = calculate_plan_time(event, 0, event.pack).date()
-    return start_date - timedelta(days=event.reply_by_days or 0)

@@ -44,6 +44,10 @@ def calculate_offset_change(
     return (start.hour - new_start.hour) * 60 + start.minute - new_start.minute
 
 
+def calculate_reply_by_date(event: Event | EventTimes, reply_by_days: int, pack: Pack) -> date:
+    return calculate_plan_time(event, -reply_by_days * 24 * 60, pack).date()
+
+
 def get_pack_time(pack: Pack) -> datetime:
     """Returns the current naive local time, for comparison with `calculate_plan_time`."""
     return timezone.localtime(timezone=ZoneInfo(pack.time_zone)).replace(tzinfo=None)

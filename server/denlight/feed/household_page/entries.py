@@ -13,6 +13,7 @@ from denlight.common.translations.catalogs import format_text
 from denlight.common.translations.dates import format_date, format_time
 from denlight.events.audience import is_event_for_household, load_household_with_responses
 from denlight.events.models import Event
+from denlight.events.schedule import EventTimes, calculate_reply_by_date
 from denlight.feed.family_calendar import load_family_calendar
 from denlight.packs.models import Household, Pack
 from denlight.packs.program_year import get_pack_date
@@ -56,7 +57,18 @@ def _build_schedule(event: Row, pack: Pack, language: str) -> Row:
         "day": start.day,
         "last_date": end.date(),
         "times": " \N{EN DASH} ".join(_format_bounds(start, end, is_all_day, language)),
+        "reply_by": _format_reply_by(event, pack, language),
     }
+
+
+def _format_reply_by(event: Row, pack: Pack, language: str) -> str:
+    if event["reply_by_days"] is None:
+        return ""
+    times = EventTimes(event["start"], event["end"], event["is_all_day"])
+    reply_by_date = calculate_reply_by_date(times, event["reply_by_days"], pack)
+    is_overdue = reply_by_date < get_pack_date(pack)
+    key = "household_page.reply_overdue" if is_overdue else "household_page.reply_by"
+    return format_text(key, language, date=format_date(reply_by_date, "short", language))
 
 
 def _format_bounds(start: datetime, end: datetime, is_all_day: bool, language: str) -> list[str]:

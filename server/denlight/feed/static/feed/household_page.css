@@ -148,6 +148,11 @@ details {
   padding: 10px 14px;
 }
 
+.reply-by {
+  background: var(--orange-tint);
+  color: var(--orange);
+}
+
 details {
   border-top: 1px solid var(--divider);
   margin-bottom: -12px;

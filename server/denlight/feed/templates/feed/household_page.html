@@ -35,6 +35,7 @@
     {% if entry.canceled_at %}
     <p class="notice"><strong>{% render_text "event_changes.canceled" %}.</strong> {{ entry.cancel_reason }}</p>
     {% else %}
+    {% if entry.reply_by %}<p class="notice reply-by">{{ entry.reply_by }}</p>{% endif %}
     {% if entry.family_details %}<p class="details">{{ entry.family_details }}</p>{% endif %}
     {% if entry.packing_list %}
     <details>
