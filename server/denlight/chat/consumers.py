@@ -30,10 +30,6 @@ class ChatConsumer(DeviceConsumer):
         if error_frame := await run_in_thread(self._handle_frame, frame):
             await self.send(text_data=error_frame)
 
-    async def send_addressed_frame(self, message: dict[str, Any]) -> None:
-        if str(self.session.user_id) in message["user_ids"]:
-            await self.send_frame(message)
-
     def _handle_frame(self, frame: bytes) -> str | None:
         """Returns the `error` frame if the message is rejected."""
         message_id = None

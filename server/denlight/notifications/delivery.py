@@ -1,7 +1,10 @@
+from uuid import UUID
+
 from django.db import transaction
 from django.utils import timezone
 
-from denlight.common.realtime import get_user_group, publish_event
+from denlight.common.bulk_insert import insert_instances
+from denlight.common.realtime import encode_frame, publish_user_frames
 from denlight.notifications.models import Broadcast, Notification
 from denlight.notifications.serializers import NotificationSerializer
 from denlight.packs.models import Member
@@ -18,14 +21,25 @@ def deliver_next_broadcast() -> bool:
     )
     if broadcast is None:
         return False
-    members = Member.active.filter(id__in=broadcast.recipient_ids).order_by("joined_at")
+    members = Member.active.filter(id__in=broadcast.recipient_ids)
     recipients = members.select_related("user").only("pack", "user__language")
-    notifications = Notification.objects.bulk_create(
-        Notification(broadcast=broadcast, member=member) for member in recipients
-    )
+    notifications = [Notification(broadcast=broadcast, member=member) for member in recipients]
+    insert_instances(Notification, notifications)
     broadcast.delivered_at = timezone.now()
     broadcast.save(update_fields=["delivered_at"])
-    payloads = NotificationSerializer(notifications, many=True).data
-    for notification, payload in zip(notifications, payloads, strict=True):
-        publish_event(get_user_group(notification.member.user_id), "notification:new", payload)
+    publish_user_frames(broadcast.pack_id, _build_frames(notifications))
     return True
+
+
+def _build_frames(notifications: list[Notification]) -> dict[str, list[UUID]]:
+    """Returns the user ids by frame. Within one language, the payloads differ only in `id`."""
+    samples = {notification.member.user.language: notification for notification in notifications}
+    payloads = {
+        language: NotificationSerializer(sample).data for language, sample in samples.items()
+    }
+    user_ids_by_frame = {}
+    for notification in notifications:
+        user = notification.member.user
+        payload = {**payloads[user.language], "id": str(notification.id)}
+        user_ids_by_frame[encode_frame("notification:new", payload)] = [user.id]
+    return user_ids_by_frame

@@ -8,7 +8,6 @@ from dataclasses import dataclass
 from channels.layers import get_channel_layer
 from django.test import TestCase
 
-from denlight.common.realtime import get_user_group
 from denlight.events.shared_parts import PART_CACHE
 from denlight.feed.services import ensure_calendar_link
 from denlight.packs.realtime import load_socket_groups
@@ -34,13 +33,13 @@ class RecordingChannelLayer:
     def __init__(self):
         self.triggers_by_group = defaultdict(set)
 
-    async def group_send(self, group, message):
-        if "frame" in message:
-            frame = json.loads(message["frame"])
-            triggers = frame["payload"].get("topics", [frame["event"]])
-            # A message with `user_ids` reaches only those users of its group.
-            for recipient in [*map(get_user_group, message.get("user_ids", []))] or [group]:
-                self.triggers_by_group[recipient].update(triggers)
+    async def group_send(self, group, batch):
+        for delivery in batch["deliveries"]:
+            if "frame" in delivery["message"]:
+                frame = json.loads(delivery["message"]["frame"])
+                triggers = frame["payload"].get("topics", [frame["event"]])
+                for recipient_group in delivery["groups"]:
+                    self.triggers_by_group[recipient_group].update(triggers)
 
 
 @dataclass

@@ -6,8 +6,8 @@ from django.utils import timezone
 
 from denlight.accounts.models import Session
 from denlight.chat.limits import MAX_FRAME_BYTES
-from denlight.chat.realtime import MAX_USER_GROUP_SENDS
 from denlight.chat.tests.support import create_group, update_member
+from denlight.common.realtime import MAX_USER_GROUP_SENDS
 from tests.clients import open_user_socket
 from tests.factories import MemberFactory
 

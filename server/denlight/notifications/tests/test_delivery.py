@@ -5,6 +5,7 @@ import pytest
 from channels.db import database_sync_to_async
 from django.utils import timezone
 
+from denlight.common.realtime import MAX_USER_GROUP_SENDS
 from denlight.notifications.models import MAX_NOTIFICATION_BODY_LENGTH, Broadcast
 from denlight.notifications.services import withdraw_notifications
 from denlight.notifications.tasks import delete_expired_broadcasts, deliver_broadcasts
@@ -95,3 +96,36 @@ async def test_only_the_recipient_receives_the_socket_event(leader, coleader, pa
     assert await other_socket.receive_nothing(0.3)
     await recipient_socket.disconnect()
     await other_socket.disconnect()
+
+
+@pytest.fixture
+def recipients(leader):
+    """More than MAX_USER_GROUP_SENDS members, in two languages, with a queued notification."""
+    members = [
+        MemberFactory(pack=leader.pack, user__language=language)
+        for language in ["es", *["en"] * MAX_USER_GROUP_SENDS]
+    ]
+    queue_announcement(leader, *members, title={"en": "News", "es": "Noticias"})
+    return members
+
+
+@pytest.mark.django_db(transaction=True)
+async def test_each_of_many_recipients_receives_their_own_notification(recipients):
+    sockets = [await open_user_socket(member.user) for member in recipients]
+
+    for member, socket in zip(recipients, sockets, strict=True):
+        [notification] = await database_sync_to_async(fetch_notifications)(member)
+
+        assert (await socket.receive_json_from(5))["payload"] == notification
+        await socket.disconnect()
+
+
+@pytest.mark.django_db(transaction=True)
+@pytest.mark.usefixtures("recipients")
+async def test_notification_for_many_reaches_no_other_member(parent):
+    socket = await open_user_socket(parent.user)
+
+    await database_sync_to_async(deliver_broadcasts)()
+
+    assert await socket.receive_nothing(0.3)
+    await socket.disconnect()
