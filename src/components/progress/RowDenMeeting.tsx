@@ -32,7 +32,7 @@ export default function RowDenMeeting(props: Props): React.ReactElement {
   return (
     <RowItem
       detail={joinDetails(
-        event?.canceledAt && t('progress.meetings.canceled'),
+        event?.canceledAt && t('meetings.status.canceled'),
         adventures.map(({ name }) => name).join(', '),
         total > 0 && t('progress.wrapUp.cameCount', { total, value }),
       )}
