@@ -1,8 +1,6 @@
 """The planning record types, each after the types that it references."""
 
-from denlight.checklists.limits import MAX_CHECKLISTS_PER_PACK, MAX_COLUMNS_PER_CHECKLIST
 from denlight.common import limits
-from denlight.meetings.limits import MAX_ADVENTURES_PER_DEN, MAX_ADVENTURES_PER_SCOUT
 from denlight.sync.records import (
     campout_serializers,
     checklist_serializers,
@@ -26,12 +24,12 @@ RECORD_TYPES = {
     ),
     "calendarSource": RecordType(
         event_serializers.CalendarSourceSerializer,
-        count_limit=CountLimit(limits.MAX_CALENDAR_SOURCES_PER_PACK),
+        count_limit=CountLimit(200),
         last_write_fields=["lastImportedAt"],
     ),
     "event": RecordType(
         event_serializers.EventSerializer,
-        count_limit=CountLimit(limits.MAX_EVENTS_PER_PACK),
+        count_limit=CountLimit(50_000),
         field_groups=[["start", "end", "isAllDay"]],
         last_write_fields=[
             "canceledAt",
@@ -48,22 +46,22 @@ RECORD_TYPES = {
     ),
     "noMeetingDate": RecordType(
         event_serializers.NoMeetingDateSerializer,
-        count_limit=CountLimit(limits.MAX_NO_MEETING_DATES_PER_PACK),
+        count_limit=CountLimit(2000),
         field_groups=[["startDate", "endDate"]],
     ),
     "signupSheet": RecordType(
         event_serializers.SignupSheetSerializer,
-        count_limit=CountLimit(limits.MAX_SHEETS_PER_EVENT, per="eventId"),
+        count_limit=CountLimit(100, per="eventId"),
         field_groups=[["startOffsetMinutes", "minutes"]],
         before_update=event_serializers.check_sheet_cap,
     ),
     "checklist": RecordType(
         checklist_serializers.ChecklistSerializer,
-        count_limit=CountLimit(MAX_CHECKLISTS_PER_PACK),
+        count_limit=CountLimit(5000),
     ),
     "checklistColumn": RecordType(
         checklist_serializers.ChecklistColumnSerializer,
-        count_limit=CountLimit(MAX_COLUMNS_PER_CHECKLIST, per="checklistId"),
+        count_limit=CountLimit(6, per="checklistId"),
         last_write_fields=["order"],
     ),
     "campout": RecordType(
@@ -74,7 +72,7 @@ RECORD_TYPES = {
     ),
     "gearItem": RecordType(
         campout_serializers.GearItemSerializer,
-        count_limit=CountLimit(limits.MAX_GEAR_PER_CAMPOUT, per="campoutEventId"),
+        count_limit=CountLimit(500, per="campoutEventId"),
         last_write_fields=["order"],
     ),
     "scout": RecordType(
@@ -84,16 +82,16 @@ RECORD_TYPES = {
     ),
     "adventureProgress": RecordType(
         progress_serializers.AdventureProgressSerializer,
-        count_limit=CountLimit(MAX_ADVENTURES_PER_SCOUT, per="scoutId"),
+        count_limit=CountLimit(300, per="scoutId"),
         last_write_fields=["creditedOn"],
     ),
     "denAdventure": RecordType(
         progress_serializers.DenAdventureSerializer,
-        count_limit=CountLimit(MAX_ADVENTURES_PER_DEN, per="denId"),
+        count_limit=CountLimit(300, per="denId"),
     ),
     "meeting": RecordType(
         meeting_serializers.MeetingSerializer,
-        count_limit=CountLimit(limits.MAX_MEETINGS_PER_PACK),
+        count_limit=CountLimit(20_000),
         field_groups=[["eventId", "date", "startTime", "startOffsetMinutes"]],
         last_write_fields=["publishedAt", "completedAt"],
     ),
@@ -109,16 +107,16 @@ RECORD_TYPES = {
     ),
     "awardItem": RecordType(
         meeting_serializers.AwardItemSerializer,
-        count_limit=CountLimit(limits.MAX_AWARDS_PER_MEETING, per="meetingId"),
+        count_limit=CountLimit(500, per="meetingId"),
         last_write_fields=["carriedFromDate"],
     ),
     "template": RecordType(
         meeting_serializers.TemplateSerializer,
-        count_limit=CountLimit(limits.MAX_TEMPLATES_PER_PACK),
+        count_limit=CountLimit(1000),
     ),
     "libraryItem": RecordType(
         library_serializers.OwnItemSerializer,
-        count_limit=CountLimit(limits.MAX_LIBRARY_ITEMS_PER_PACK),
+        count_limit=CountLimit(1000),
         last_write_fields=["blockType", "createdAt"],
     ),
 }

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { MAX_COLUMNS_PER_CHECKLIST } from '../../domain/limits'
+import { getMaxCount } from '../../domain/records/rules'
 import type { ChecklistColumn } from '../../generated/api'
 import ButtonLink from '../kit/ButtonLink'
 import Row from '../kit/Row'
@@ -18,7 +18,7 @@ export default function FooterColumns(props: Props): React.ReactElement {
   const { openNewColumn } = useColumnForm(columns)
   return (
     <Row flexWrap justifyContent="space-between" style={styles.footer}>
-      {columns.length < MAX_COLUMNS_PER_CHECKLIST && (
+      {columns.length < getMaxCount('checklistColumn') && (
         <ButtonLink
           icon={Plus}
           label={t('checklists.column.add')}

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useTranslation } from 'react-i18next'
 
-import { MAX_COLUMNS_PER_CHECKLIST } from '../../domain/limits'
+import { getMaxCount } from '../../domain/records/rules'
 import type { ChecklistColumn } from '../../generated/api'
 import { deleteColumn, moveColumnLeft } from '../../redux/checklists/checklistThunks'
 import { useAppDispatch } from '../../redux/hooks'
@@ -19,7 +19,8 @@ export function useColumnMenu(
   const dispatch = useAppDispatch()
   const showActions = useShowActions()
   const { editColumn, openNewColumn } = useColumnForm(columns)
-  const isFull = columns.length >= MAX_COLUMNS_PER_CHECKLIST
+  const limit = getMaxCount('checklistColumn')
+  const isFull = columns.length >= limit
   return (column) =>
     showActions(column.name, [
       {
@@ -36,9 +37,7 @@ export function useColumnMenu(
         onPress: () => dispatch(moveColumnLeft(column)),
       },
       {
-        detail: isFull
-          ? t('checklists.column.limit', { limit: MAX_COLUMNS_PER_CHECKLIST })
-          : undefined,
+        detail: isFull ? t('checklists.column.limit', { limit }) : undefined,
         icon: Plus,
         isDisabled: isFull,
         label: t('checklists.column.add'),

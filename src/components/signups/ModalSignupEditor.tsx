@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
 import { addBaseEvent } from '../../domain/calendar/offsetOrigins'
-import { MAX_SHEETS_PER_EVENT } from '../../domain/limits'
+import { getMaxCount } from '../../domain/records/rules'
 import {
   buildSheetCreates,
   buildSheetUpdate,
@@ -43,8 +43,9 @@ export default function ModalSignupEditor(props: Props): React.ReactElement {
 
   function saveDraft(draft: SheetDraft, { isLast }: { isLast: boolean }): void {
     const changes = sheet ? [buildSheetUpdate(sheet, draft)] : buildSheetCreates(event.id, draft)
-    if (!sheet && sheetCount + changes.length > MAX_SHEETS_PER_EVENT) {
-      setError('root', { message: t('signups.editor.limit', { limit: MAX_SHEETS_PER_EVENT }) })
+    const limit = getMaxCount('signupSheet')
+    if (!sheet && sheetCount + changes.length > limit) {
+      setError('root', { message: t('signups.editor.limit', { limit }) })
       return
     }
     dispatch(saveChanges(changes.map((change) => addBaseEvent(change, event))))

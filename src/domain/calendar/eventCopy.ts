@@ -1,7 +1,7 @@
 import type { Event, Pack, RecordType } from '../../generated/api'
 import { sortBy } from '../collections'
 import type { Change } from '../records/changes'
-import { getDefinition } from '../records/definitions'
+import { type CopyRule, getDefinition } from '../records/definitions'
 import { deriveAvailableId } from '../records/deriveId'
 import { type Reference, REFERENCES } from '../records/references'
 import { findRecords, type Tables } from '../records/tables'
@@ -13,7 +13,7 @@ import {
   shiftLocalDateTime,
   type Timestamp,
 } from '../time/localTime'
-import { type FieldRule, getCopyRules } from './copyRules'
+import { getCopyRules } from './copyRules'
 import type { EventDraft } from './eventDraft'
 import { convertToEventTimes } from './eventTimes'
 import { calculateOffsetChange, calculatePlanStart, calculateStartOffset } from './planTimes'
@@ -25,7 +25,7 @@ type EventCopy = SeriesValues & { draft: EventDraft; id: string; source: Event }
 type Shift = { offsetMinutes: number; timestampMinutes: number; timeZone: string }
 
 /**
- * Creates an event and its descendants from `copy.source`, as copyRules.ts declares. The ids of the
+ * Creates an event and its descendants from `copy.source`, following their copyRules. The ids of the
  * descendants derive from `copy.id`, so two leaders who make the same copy create one.
  */
 export function buildEventCopy(
@@ -87,7 +87,7 @@ function copyValues(recordType: RecordType, record: AnyRecord, shift: Shift): Va
   )
 }
 
-function shiftValue(value: unknown, rule: FieldRule, shift: Shift): unknown {
+function shiftValue(value: unknown, rule: CopyRule, shift: Shift): unknown {
   if (rule === 'offset' && typeof value === 'number') {
     return value + shift.offsetMinutes
   }

@@ -1,6 +1,7 @@
 import { isCatalogAward } from '../awards/awardNames'
 import type { AwardRow } from '../awards/matchRecipients'
-import { MAX_AWARDS_PER_MEETING, MAX_TITLE_LENGTH } from '../limits'
+import { MAX_TITLE_LENGTH } from '../limits'
+import { getMaxCount } from '../records/rules'
 import { type AwardColumns, type AwardLayout, detectAwardLayout } from './awardColumns'
 import { getCell, isBlank, isMark, isNo, isSet, MAX_CELL_LENGTH } from './cellValues'
 import { checkCell, CsvError } from './CsvError'
@@ -63,8 +64,9 @@ export function readAwards({
     if (!isComplete || (scouts.length === 0 && awards.length > 0)) {
       incompleteRowNumbers.push(row.rowNumber)
     }
-    if (entries.length + scouts.length * awards.length > MAX_AWARDS_PER_MEETING) {
-      throw new CsvError('tooManyAwards', { limit: MAX_AWARDS_PER_MEETING })
+    const limit = getMaxCount('awardItem')
+    if (entries.length + scouts.length * awards.length > limit) {
+      throw new CsvError('tooManyAwards', { limit })
     }
     entries.push(...scouts.flatMap((entry) => awards.map((award) => ({ ...entry, award }))))
   }

@@ -34,6 +34,15 @@ import {
 } from './fields'
 import type { AnyRecord, RecordOf } from './types'
 
+/**
+ * - copy: the source's value.
+ * - offset: minutes from the event's start, adjusted if only one of the two events is all-day.
+ * - parent: the reference through which the record is copied with its target.
+ * - reset: the field's default.
+ * - shift: a timestamp, moved as far as the event.
+ */
+export type CopyRule = 'copy' | 'offset' | 'parent' | 'reset' | 'shift'
+
 type RecordDefinition<Value, Fields = FieldsOf<Omit<Value, 'id'>>> = {
   fields: Fields
   /** The field that identifies a record to its user, or null if its parent's label does. */
@@ -42,6 +51,11 @@ type RecordDefinition<Value, Fields = FieldsOf<Omit<Value, 'id'>>> = {
   isConsistent?: (record: Value) => boolean
   /** For a type whose ids are derived: the parts for deriveId. A move into a pack uses them. */
   listIdParts?: (record: Value) => IdPart[] | undefined
+  /**
+   * What a copy of an event holds, or null for a type that is never copied. Reset anything that
+   * names a person, or that records an answer, a checkmark, attendance or publication.
+   */
+  copyRules: Record<keyof Fields, CopyRule> | null
 }
 
 const START_OFFSET = {
@@ -88,6 +102,7 @@ export const RECORD_DEFINITIONS = {
       isEntered: FLAG,
     },
     listIdParts: ({ adventureId, scoutId }) => ['adventureProgress', scoutId, adventureId],
+    copyRules: null,
   },
   awardItem: {
     labelField: 'award',
@@ -102,6 +117,7 @@ export const RECORD_DEFINITIONS = {
     },
     listIdParts: ({ adventureId, scoutId }) =>
       adventureId ? ['awardItem', scoutId, adventureId] : undefined,
+    copyRules: null,
   },
   block: {
     labelField: 'title',
@@ -110,6 +126,19 @@ export const RECORD_DEFINITIONS = {
       meetingId: ID,
       order: defineInternal(INTEGER),
       presenter: OPTIONAL_USER_TEXT,
+    },
+    copyRules: {
+      meetingId: 'parent',
+      order: 'copy',
+      type: 'copy',
+      title: 'copy',
+      minutes: 'copy',
+      notes: 'copy',
+      libraryItemId: 'copy',
+      requirements: 'copy',
+      supplies: 'copy',
+      preparation: 'copy',
+      presenter: 'reset',
     },
   },
   calendarSource: {
@@ -121,6 +150,7 @@ export const RECORD_DEFINITIONS = {
       excludedEventIds: defineInternal(defineList(ID)),
       lastImportedAt: defineInternal(TIMESTAMP),
     },
+    copyRules: null,
   },
   campout: {
     labelField: null,
@@ -136,12 +166,25 @@ export const RECORD_DEFINITIONS = {
       emergencyContactRole: OPTIONAL_USER_TEXT,
       readinessChecks: defineList(TEXT),
     },
+    copyRules: {
+      eventId: 'parent',
+      destination: 'copy',
+      baseDestination: 'copy',
+      emergencyContactRole: 'copy',
+      depart: 'shift',
+      baseDepart: 'shift',
+      return: 'shift',
+      baseReturn: 'shift',
+      drivers: 'reset',
+      readinessChecks: 'reset',
+    },
   },
   checklist: {
     labelField: 'title',
     fields: { eventId: defineNullable(ID), title: OPTIONAL_USER_TEXT },
     isConsistent: ({ eventId, title }) => eventId !== null || title !== '',
     listIdParts: ({ eventId }) => (eventId ? ['checklist', eventId] : undefined),
+    copyRules: { eventId: 'parent', title: 'copy' },
   },
   checklistColumn: {
     labelField: 'name',
@@ -154,6 +197,14 @@ export const RECORD_DEFINITIONS = {
       checkedHouseholdIds: defineList(ID),
     },
     listIdParts: ({ checklistId, name }) => ['checklistColumn', checklistId, name],
+    copyRules: {
+      checklistId: 'parent',
+      order: 'copy',
+      name: 'copy',
+      isForFamilies: 'copy',
+      familyLabel: 'copy',
+      checkedHouseholdIds: 'reset',
+    },
   },
   den: {
     labelField: 'label',
@@ -165,11 +216,13 @@ export const RECORD_DEFINITIONS = {
     },
     isConsistent: ({ kindergartenYear, label }) => kindergartenYear !== null || label !== '',
     listIdParts: listDenIdParts,
+    copyRules: null,
   },
   denAdventure: {
     labelField: null,
     fields: { denId: ID, adventureId: defineInternal(TEXT), isFinished: FLAG },
     listIdParts: ({ adventureId, denId }) => ['denAdventure', denId, adventureId],
+    copyRules: null,
   },
   event: {
     labelField: 'title',
@@ -212,6 +265,29 @@ export const RECORD_DEFINITIONS = {
       }),
     },
     isConsistent: ({ end, start }) => start <= end,
+    copyRules: {
+      type: 'copy',
+      title: 'copy',
+      isAllDay: 'copy',
+      location: 'copy',
+      denIds: 'copy',
+      familyDetails: 'copy',
+      replyByDays: 'copy',
+      question: 'copy',
+      packingList: 'copy',
+      notes: 'copy',
+      start: 'shift',
+      end: 'shift',
+      seriesId: 'reset',
+      seriesFrequency: 'reset',
+      canceledAt: 'reset',
+      isCanceledByImport: 'reset',
+      cancelReason: 'reset',
+      sourceId: 'reset',
+      sourceUid: 'reset',
+      recurrenceId: 'reset',
+      lastImportedValues: 'reset',
+    },
   },
   gearItem: {
     labelField: 'name',
@@ -221,6 +297,13 @@ export const RECORD_DEFINITIONS = {
       name: USER_TEXT,
       assignee: OPTIONAL_USER_TEXT,
       packed: FLAG,
+    },
+    copyRules: {
+      campoutEventId: 'parent',
+      order: 'copy',
+      name: 'copy',
+      assignee: 'reset',
+      packed: 'reset',
     },
   },
   libraryItem: {
@@ -241,6 +324,7 @@ export const RECORD_DEFINITIONS = {
       blocks: defineList({ kind: 'object', fields: PLAN_BLOCK_FIELDS }),
     },
     listIdParts: ({ itemId }) => ['libraryItem', itemId],
+    copyRules: null,
   },
   meeting: {
     labelField: 'title',
@@ -261,6 +345,21 @@ export const RECORD_DEFINITIONS = {
     },
     isConsistent: ({ date, eventId, startTime, title }) =>
       Boolean(eventId ?? (title && date && startTime)),
+    copyRules: {
+      eventId: 'parent',
+      title: 'copy',
+      notes: 'copy',
+      startOffsetMinutes: 'offset',
+      date: 'reset',
+      startTime: 'reset',
+      publishedAt: 'reset',
+      completedAt: 'reset',
+      readinessChecks: 'reset',
+      isWrappedUp: 'reset',
+      expectedScoutIds: 'reset',
+      absentScoutIds: 'reset',
+      finishedRequirements: 'reset',
+    },
   },
   meetingRun: {
     labelField: null,
@@ -290,11 +389,13 @@ export const RECORD_DEFINITIONS = {
       }),
     },
     isConsistent: ({ endedAt, startedAt }) => endedAt === null || startedAt <= endedAt,
+    copyRules: null,
   },
   noMeetingDate: {
     labelField: 'label',
     fields: { label: USER_TEXT, startDate: DATE, endDate: DATE },
     isConsistent: ({ endDate, startDate }) => startDate <= endDate,
+    copyRules: null,
   },
   scout: {
     labelField: 'firstName',
@@ -304,6 +405,7 @@ export const RECORD_DEFINITIONS = {
       denId: defineNullable(ID),
       archivedOn: defineNullable(DATE),
     },
+    copyRules: null,
   },
   signupSheet: {
     labelField: 'item',
@@ -315,10 +417,19 @@ export const RECORD_DEFINITIONS = {
       minutes: { kind: 'integer', min: MIN_SHIFT_MINUTES, max: MAX_SHIFT_MINUTES, default: 60 },
       asksContribution: FLAG,
     },
+    copyRules: {
+      eventId: 'parent',
+      item: 'copy',
+      cap: 'copy',
+      minutes: 'copy',
+      asksContribution: 'copy',
+      startOffsetMinutes: 'offset',
+    },
   },
   template: {
     labelField: 'title',
     fields: { title: USER_TEXT, blocks: defineList({ kind: 'object', fields: PLAN_BLOCK_FIELDS }) },
+    copyRules: null,
   },
 } satisfies { [Type in RecordType]: RecordDefinition<RecordOf<Type>> }
 

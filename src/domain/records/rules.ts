@@ -17,6 +17,11 @@ export function getRules(recordType: RecordType): RecordRules {
   return RECORD_RULES[recordType]
 }
 
+/** Returns how many records of `recordType` their parent record, or else the pack, may have. */
+export function getMaxCount(recordType: RecordType): number {
+  return getRules(recordType).countLimit.maxCount
+}
+
 /** Returns the whole group of each of `fields`, once. An ungrouped field is a group of one. */
 export function listFieldGroups(
   recordType: RecordType,

@@ -2,7 +2,6 @@ import { v4 as createUuid } from 'uuid'
 
 import { type ImportedAward, listNewRecipients } from '../../domain/awards/planAwardImport'
 import { groupBy } from '../../domain/collections'
-import { MAX_AWARDS_PER_MEETING } from '../../domain/limits'
 import {
   buildAwardRename,
   buildNamedAward,
@@ -10,6 +9,7 @@ import {
 } from '../../domain/progress/awardChanges'
 import { applyChanges } from '../../domain/records/applyChanges'
 import { buildCreate, buildUpdate, type Change } from '../../domain/records/changes'
+import { getMaxCount } from '../../domain/records/rules'
 import { listScoutDens, normalizeScout } from '../../domain/scouts/roster'
 import type { AwardItem } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
@@ -97,10 +97,11 @@ export function setAwardsGiven(awardIds: readonly string[], given: boolean): App
 export function checkAwardLimit(meetingId: string, addedCount: number): AppThunk<boolean> {
   return (dispatch, getState) => {
     const total = selectMeetingAwards(getState(), meetingId).length + addedCount
-    if (total > MAX_AWARDS_PER_MEETING) {
-      dispatch(toastShown(i18n.t('awards.limit', { limit: MAX_AWARDS_PER_MEETING, total })))
+    const limit = getMaxCount('awardItem')
+    if (total > limit) {
+      dispatch(toastShown(i18n.t('awards.limit', { limit, total })))
     }
-    return total <= MAX_AWARDS_PER_MEETING
+    return total <= limit
   }
 }
 

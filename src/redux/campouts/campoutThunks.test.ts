@@ -1,7 +1,7 @@
 import { buildTrip, buildTripChanges } from '../../../test/support/campouts'
 import { openTestStore } from '../../../test/support/testStore'
 import { sortGear } from '../../domain/campouts/gear'
-import { MAX_GEAR_PER_CAMPOUT } from '../../domain/limits'
+import { getMaxCount } from '../../domain/records/rules'
 import { saveChanges } from '../planning/planningThunks'
 import type { AppStore } from '../store'
 import { selectGear } from './campoutSelectors'
@@ -50,10 +50,10 @@ test.each([
 
 test('rejects gear past the limit and names the limit', async () => {
   const store = await openTestStore()
-  const campoutId = saveTrip(store, MAX_GEAR_PER_CAMPOUT)
+  const campoutId = saveTrip(store, getMaxCount('gearItem'))
 
   store.dispatch(addGear(campoutId, [{ assignee: '', name: 'Axe' }]))
 
-  expect(selectGear(store.getState(), campoutId)).toHaveLength(MAX_GEAR_PER_CAMPOUT)
+  expect(selectGear(store.getState(), campoutId)).toHaveLength(getMaxCount('gearItem'))
   expect(store.getState().toast).toBe('A campout can hold up to 500 gear items.')
 })

@@ -7,8 +7,8 @@ import {
   type GearDraft,
   sortGear,
 } from '../../domain/campouts/gear'
-import { MAX_GEAR_PER_CAMPOUT } from '../../domain/limits'
 import { buildCreate } from '../../domain/records/changes'
+import { getMaxCount } from '../../domain/records/rules'
 import { i18n } from '../../global/translations/i18n'
 import { selectTimeZone } from '../packs/packSelectors'
 import { selectRecord } from '../planning/planningSelectors'
@@ -43,8 +43,9 @@ export function createCampoutEvent(draft: EventDraft): AppThunk<string> {
 export function addGear(campoutId: string, drafts: readonly GearDraft[]): AppThunk<boolean> {
   return (dispatch, getState) => {
     const existingItems = selectGear(getState(), campoutId)
-    if (existingItems.length + drafts.length > MAX_GEAR_PER_CAMPOUT) {
-      dispatch(toastShown(i18n.t('campouts.gear.limit', { limit: MAX_GEAR_PER_CAMPOUT })))
+    const limit = getMaxCount('gearItem')
+    if (existingItems.length + drafts.length > limit) {
+      dispatch(toastShown(i18n.t('campouts.gear.limit', { limit })))
       return false
     }
     const items = createGearRecords(campoutId, drafts, existingItems)

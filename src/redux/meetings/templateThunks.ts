@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid'
 
-import { MAX_TEMPLATES_PER_PACK } from '../../domain/limits'
 import { convertToTemplateBlock } from '../../domain/meetings/blocks'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
+import { getMaxCount } from '../../domain/records/rules'
 import type { Template } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { saveChanges, saveWithUndo } from '../planning/planningThunks'
@@ -13,8 +13,9 @@ import { selectMeetingBlocks, selectTemplates } from './meetingSelectors'
 /** Returns false, and tells the user, at the template limit. */
 export function saveAsTemplate(meetingId: string, title: string): AppThunk<boolean> {
   return (dispatch, getState) => {
-    if (selectTemplates(getState()).length >= MAX_TEMPLATES_PER_PACK) {
-      dispatch(toastShown(i18n.t('meetings.templates.limit', { limit: MAX_TEMPLATES_PER_PACK })))
+    const limit = getMaxCount('template')
+    if (selectTemplates(getState()).length >= limit) {
+      dispatch(toastShown(i18n.t('meetings.templates.limit', { limit })))
       return false
     }
     const blocks = selectMeetingBlocks(getState(), meetingId).map(convertToTemplateBlock)

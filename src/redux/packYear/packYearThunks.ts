@@ -2,11 +2,12 @@ import { v4 as createUuid } from 'uuid'
 
 import * as membersApi from '../../api/members'
 import { splitIntoBatches } from '../../domain/collections'
-import { MAX_HOUSEHOLDS_PER_REMOVAL, MAX_NO_MEETING_DATES_PER_PACK } from '../../domain/limits'
+import { MAX_HOUSEHOLDS_PER_REMOVAL } from '../../domain/limits'
 import type { EventProposal } from '../../domain/packYear/proposals'
 import { buildStarterEvents } from '../../domain/packYear/starterYear'
 import { buildYearSetup } from '../../domain/packYear/yearCopy'
 import { buildCreate } from '../../domain/records/changes'
+import { getMaxCount } from '../../domain/records/rules'
 import type { LocalDate } from '../../domain/time/localTime'
 import type { NoMeetingDate } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
@@ -80,7 +81,7 @@ export function removeHouseholds(
 /** Returns false, adds nothing and tells the user if the pack is at its limit. */
 export function addNoMeetingDate(values: Omit<NoMeetingDate, 'id'>): AppThunk<boolean> {
   return (dispatch, getState) => {
-    const limit = MAX_NO_MEETING_DATES_PER_PACK
+    const limit = getMaxCount('noMeetingDate')
     if (selectRecords(getState(), 'noMeetingDate').length >= limit) {
       dispatch(toastShown(i18n.t('packYear.noMeetingDates.limit', { limit })))
       return false
