@@ -9,13 +9,17 @@ import type { AnyRecord, RecordOf } from './types'
 export type Table = Record<string, Bucket>
 export type Tables = Partial<Record<RecordType, Table>>
 type Bucket = Record<string, AnyRecord>
+/** One bucket's records by the value of one field. */
+type BucketIndex = Map<unknown, AnyRecord[]>
 
 // Part of the stored format: changing it requires a migration.
 export const BUCKET_COUNT = 64
 
-const bucketIndexCache = new WeakMap<Bucket, Record<string, Map<unknown, AnyRecord[]>>>()
+const bucketIndexCache = new WeakMap<Bucket, Record<string, BucketIndex>>()
 const bucketListCache = new WeakMap<Bucket, AnyRecord[]>()
 const recordListCache = new WeakMap<Table, AnyRecord[]>()
+const tableIndexCache = new WeakMap<Table, Record<string, BucketIndex[]>>()
+const EMPTY_BUCKET: Bucket = {}
 const EMPTY_TABLE: Table = {}
 
 export function getRecord<Type extends RecordType>(
@@ -69,12 +73,12 @@ export function findRecords<Type extends RecordType>(
   value: unknown,
 ): RecordOf<Type>[] {
   const matches: AnyRecord[] = []
-  for (const bucket of Object.values(tables[recordType] ?? EMPTY_TABLE)) {
-    const bucketMatches = getBucketIndex(bucket, field).get(value)
+  listBucketIndexes(tables[recordType] ?? EMPTY_TABLE, field).forEach((index) => {
+    const bucketMatches = index.get(value)
     if (bucketMatches) {
       matches.push(...bucketMatches)
     }
-  }
+  })
   return matches as RecordOf<Type>[]
 }
 
@@ -107,12 +111,13 @@ export class TableWriter {
   private getWritableBucket(recordType: RecordType, id: string): Bucket {
     const key = getBucketKey(id)
     const table = this.copyOnce(this.tables[recordType] ?? EMPTY_TABLE)
-    const bucket = this.copyOnce(table[key] ?? {})
+    const bucket = this.copyOnce(table[key] ?? EMPTY_BUCKET)
     table[key] = bucket
     this.tables = this.copyOnce(this.tables)
     this.tables[recordType] = table
     bucketIndexCache.delete(bucket)
     bucketListCache.delete(bucket)
+    tableIndexCache.delete(table)
     return bucket
   }
 
@@ -136,14 +141,21 @@ function listBucket(bucket: Bucket): AnyRecord[] {
   return records
 }
 
-function getBucketIndex(bucket: Bucket, field: string): Map<unknown, AnyRecord[]> {
+function listBucketIndexes(table: Table, field: string): BucketIndex[] {
+  const indexes = tableIndexCache.get(table) ?? {}
+  tableIndexCache.set(table, indexes)
+  indexes[field] ??= Object.values(table).map((bucket) => getBucketIndex(bucket, field))
+  return indexes[field]
+}
+
+function getBucketIndex(bucket: Bucket, field: string): BucketIndex {
   const indexes = bucketIndexCache.get(bucket) ?? {}
   bucketIndexCache.set(bucket, indexes)
   indexes[field] ??= buildIndex(listBucket(bucket), field)
   return indexes[field]
 }
 
-function buildIndex(records: readonly AnyRecord[], field: string): Map<unknown, AnyRecord[]> {
+function buildIndex(records: readonly AnyRecord[], field: string): BucketIndex {
   const index = new Map<unknown, AnyRecord[]>()
 
   function addEntry(key: unknown, record: AnyRecord): void {
