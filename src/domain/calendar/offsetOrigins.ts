@@ -33,8 +33,8 @@ export function rebaseOffset(tables: Tables, change: Change, timeZone: string): 
   const isSameEvent = baseValues?.eventId === values.eventId
   return {
     ...addBaseEvent(change, event),
-    values: addMinutes(values, minutes),
-    baseValues: addMinutes(baseValues, isSameEvent ? minutes : 0),
+    values: shiftOffset(values, minutes),
+    baseValues: shiftOffset(baseValues, isSameEvent ? minutes : 0),
   }
 }
 
@@ -57,7 +57,7 @@ function hasOffset(values: Values | undefined): values is Values & { startOffset
   return typeof values?.startOffsetMinutes === 'number'
 }
 
-function addMinutes(values: Values | undefined, minutes: number): Values | undefined {
+function shiftOffset(values: Values | undefined, minutes: number): Values | undefined {
   return hasOffset(values)
     ? { ...values, startOffsetMinutes: values.startOffsetMinutes + minutes }
     : values

@@ -83,14 +83,8 @@ function pullAndCommit(
   replica: Replica,
   rejections: Rejection[] | null,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { http }) => {
-    const requestedAt = Date.now()
-    const pages = await pullPages(http, packId, replica)
-    for (const { serverTime } of pages) {
-      dispatch(
-        clockSampled({ requestedAt, respondedAt: Date.now(), serverTime: Date.parse(serverTime) }),
-      )
-    }
+  return async (dispatch, getState) => {
+    const pages = await dispatch(pullPages(packId, replica))
     // A sign-out or demotion during the requests replaces the replica that they describe.
     const latest = getState().planning.replicas[packId]
     if (latest?.revision === replica.revision && latest.batches[0] === replica.batches[0]) {
@@ -136,18 +130,33 @@ function buildBatchRequest(
   }
 }
 
-async function pullPages(
-  http: HttpClient,
-  packId: string,
-  replica: Replica,
-): Promise<ChangePage[]> {
-  let page = await (replica.revisionToken === null
-    ? pullChanges(http, packId, 0)
-    : pullChanges(http, packId, replica.revision, replica.revisionToken))
-  let pages = [page]
-  while (page.hasMore) {
-    page = await pullChanges(http, packId, page.revision, page.revisionToken)
-    pages = page.isRestored ? [page] : [...pages, page]
+function pullPages(packId: string, replica: Replica): AppThunk<Promise<ChangePage[]>> {
+  return async (dispatch) => {
+    let page = await dispatch(
+      replica.revisionToken === null
+        ? pullPage(packId, 0)
+        : pullPage(packId, replica.revision, replica.revisionToken),
+    )
+    let pages = [page]
+    while (page.hasMore) {
+      page = await dispatch(pullPage(packId, page.revision, page.revisionToken))
+      pages = page.isRestored ? [page] : [...pages, page]
+    }
+    return pages
   }
-  return pages
+}
+
+/** Also samples the server's clock, within the times of this one request. */
+function pullPage(
+  packId: string,
+  revision: number,
+  revisionToken?: string,
+): AppThunk<Promise<ChangePage>> {
+  return async (dispatch, _getState, { http }) => {
+    const requestedAt = Date.now()
+    const page = await pullChanges(http, packId, revision, revisionToken)
+    const serverTime = Date.parse(page.serverTime)
+    dispatch(clockSampled({ requestedAt, respondedAt: Date.now(), serverTime }))
+    return page
+  }
 }
