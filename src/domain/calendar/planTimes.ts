@@ -2,6 +2,7 @@ import type { Event, Meeting } from '../../generated/api'
 import { sumBy } from '../collections'
 import { findRecords, type Tables } from '../records/tables'
 import {
+  convertToLocal,
   convertToTimestamp,
   countMinutesBetween,
   DAY_MINUTES,
@@ -9,7 +10,7 @@ import {
   shiftLocalDateTime,
   type Timestamp,
 } from '../time/localTime'
-import { convertToLocalTimes, type EventTimes, getLocalStart } from './eventTimes'
+import type { EventTimes } from './eventTimes'
 
 // server/denlight/meetings/schedule.py has the same rules.
 
@@ -24,7 +25,8 @@ export function calculatePlanStart(
   startOffsetMinutes: number,
   timeZone: string,
 ): LocalDateTime {
-  return shiftLocalDateTime(getLocalStart(convertToLocalTimes(event, timeZone)), startOffsetMinutes)
+  const start = convertToLocal(event.start, event.isAllDay ? 'UTC' : timeZone)
+  return shiftLocalDateTime(start, startOffsetMinutes)
 }
 
 /** The inverse of calculatePlanStart. */

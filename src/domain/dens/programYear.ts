@@ -1,5 +1,5 @@
 import type { YearStartMonth } from '../../generated/api'
-import { addMonths, type LocalDate } from '../time/localTime'
+import type { LocalDate } from '../time/localTime'
 import { type Rank, RANKS } from './ranks'
 
 export const YEAR_START_MONTHS: readonly YearStartMonth[] = [6, 7, 8]
@@ -8,8 +8,7 @@ const PLANNING_LEAD_MONTHS = 2
 
 /** Returns the calendar year in which the program year of `date` starts. */
 export function getProgramYear(date: LocalDate, yearStartMonth: YearStartMonth): number {
-  const year = Number(date.slice(0, 4))
-  return Number(date.slice(5, 7)) >= yearStartMonth ? year : year - 1
+  return getLatestYearOfMonth(date, yearStartMonth)
 }
 
 /** Returns the `kindergartenYear` of a den that has `rank` on `date`. */
@@ -32,5 +31,11 @@ export function formatProgramYear(year: number): string {
 
 /** Returns the year that leaders plan on `date`: the next one, during a year's last two months. */
 export function getPlanningYear(date: LocalDate, yearStartMonth: YearStartMonth): number {
-  return getProgramYear(addMonths(date, PLANNING_LEAD_MONTHS), yearStartMonth)
+  return getLatestYearOfMonth(date, yearStartMonth - PLANNING_LEAD_MONTHS)
+}
+
+/** Returns the year in which `month` last began, as of `date`. January is 1. */
+function getLatestYearOfMonth(date: LocalDate, month: number): number {
+  const year = Number(date.slice(0, 4))
+  return Number(date.slice(5, 7)) >= month ? year : year - 1
 }

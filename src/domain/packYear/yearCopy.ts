@@ -48,7 +48,7 @@ export function proposeCopies(context: ProposalContext): CopyProposal[] {
 }
 
 /** True if an event of the previous program year has been copied into `context.year`. */
-export function hasCopiedEvents(context: ProposalContext): boolean {
+export function hasCopiedEvents(context: Omit<ProposalContext, 'timeZone' | 'today'>): boolean {
   const { directory, entries, tables, year } = context
   return listYearEvents(entries, year - 1, directory.yearStartMonth)
     .filter(isPackEvent)
@@ -153,6 +153,9 @@ function mapDenIds(denIds: readonly string[], { directory, year }: ProposalConte
   return [...new Set(newDens.map(({ id }) => id))]
 }
 
-function deriveCopyId(sourceId: string, { directory, year }: ProposalContext): string {
+function deriveCopyId(
+  sourceId: string,
+  { directory, year }: Pick<ProposalContext, 'directory' | 'year'>,
+): string {
   return deriveId(directory.packId, 'yearCopy', year, sourceId)
 }

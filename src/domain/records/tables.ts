@@ -1,6 +1,6 @@
 import type { RecordType } from '../../generated/api'
 import { concatenateLists, sumBy } from '../collections'
-import type { AnyRecord, RecordOf } from './types'
+import { type AnyRecord, RECORD_TYPES, type RecordOf } from './types'
 
 /**
  * An immutable table is split into buckets by id, so that an edit copies, re-indexes and stores
@@ -9,16 +9,19 @@ import type { AnyRecord, RecordOf } from './types'
 export type Table = Record<string, Bucket>
 export type Tables = Partial<Record<RecordType, Table>>
 type Bucket = Record<string, AnyRecord>
-/** One bucket's records by the value of one field. */
-type BucketIndex = Map<unknown, AnyRecord[]>
+/** Records by the value of one field. */
+type FieldIndex = Map<unknown, AnyRecord[]>
+/** `lookups` has the values that were looked up, each with its records from all buckets. */
+type TableIndex = { bucketIndexes: FieldIndex[]; lookups: FieldIndex }
 
 // Part of the stored format: changing it requires a migration.
 export const BUCKET_COUNT = 64
 
-const bucketIndexCache = new WeakMap<Bucket, Record<string, BucketIndex>>()
+const bucketIndexCache = new WeakMap<Bucket, Record<string, FieldIndex>>()
 const bucketListCache = new WeakMap<Bucket, AnyRecord[]>()
+const differenceCache = new WeakMap<Table, WeakMap<Table, AnyRecord[]>>()
 const recordListCache = new WeakMap<Table, AnyRecord[]>()
-const tableIndexCache = new WeakMap<Table, Record<string, BucketIndex[]>>()
+const tableIndexCache = new WeakMap<Table, Record<string, TableIndex>>()
 const EMPTY_BUCKET: Bucket = {}
 const EMPTY_TABLE: Table = {}
 
@@ -51,18 +54,34 @@ export function listDifferingRecords<Type extends RecordType>(
   tables: Tables,
   otherTables: Tables,
   recordType: Type,
-): RecordOf<Type>[] {
+): readonly RecordOf<Type>[] {
   const table = tables[recordType] ?? EMPTY_TABLE
   const otherTable = otherTables[recordType] ?? EMPTY_TABLE
   if (table === otherTable) {
     return []
   }
-  const records = Object.entries(table)
-    .filter(([key, bucket]) => bucket !== otherTable[key])
-    .flatMap(([key, bucket]) =>
-      listBucket(bucket).filter((record) => record !== otherTable[key]?.[record.id]),
-    )
+  const differences = differenceCache.get(table) ?? new WeakMap<Table, AnyRecord[]>()
+  const records = differences.get(otherTable) ?? subtractTable(table, otherTable)
+  differenceCache.set(table, differences.set(otherTable, records))
   return records as RecordOf<Type>[]
+}
+
+/** Returns true if a record of any type with one of `ids` differs between the two. */
+export function hasDifferingRecord(
+  tables: Tables,
+  otherTables: Tables,
+  ids: readonly string[],
+): boolean {
+  const recordTypes = RECORD_TYPES.filter((type) => tables[type] !== otherTables[type])
+  return (
+    recordTypes.length > 0 &&
+    ids.some((id) => {
+      const key = getBucketKey(id)
+      return recordTypes.some(
+        (type) => tables[type]?.[key]?.[id] !== otherTables[type]?.[key]?.[id],
+      )
+    })
+  )
 }
 
 /** Returns the records whose `field` equals or, as a list, contains `value`, in any order. */
@@ -72,14 +91,10 @@ export function findRecords<Type extends RecordType>(
   field: string,
   value: unknown,
 ): RecordOf<Type>[] {
-  const matches: AnyRecord[] = []
-  listBucketIndexes(tables[recordType] ?? EMPTY_TABLE, field).forEach((index) => {
-    const bucketMatches = index.get(value)
-    if (bucketMatches) {
-      matches.push(...bucketMatches)
-    }
-  })
-  return matches as RecordOf<Type>[]
+  const { bucketIndexes, lookups } = getTableIndex(tables[recordType] ?? EMPTY_TABLE, field)
+  const matches = lookups.get(value) ?? searchBuckets(bucketIndexes, value)
+  lookups.set(value, matches)
+  return matches.slice() as RecordOf<Type>[]
 }
 
 /** Returns `tables` with the writes of `writeRecords`. Each touched bucket is copied once. */
@@ -141,21 +156,43 @@ function listBucket(bucket: Bucket): AnyRecord[] {
   return records
 }
 
-function listBucketIndexes(table: Table, field: string): BucketIndex[] {
+function subtractTable(table: Table, otherTable: Table): AnyRecord[] {
+  const changedKeys = Object.keys(table).filter((key) => table[key] !== otherTable[key])
+  return changedKeys.flatMap((key) => {
+    const otherBucket = otherTable[key] ?? EMPTY_BUCKET
+    return listBucket(table[key]!).filter((record) => record !== otherBucket[record.id])
+  })
+}
+
+function getTableIndex(table: Table, field: string): TableIndex {
   const indexes = tableIndexCache.get(table) ?? {}
   tableIndexCache.set(table, indexes)
-  indexes[field] ??= Object.values(table).map((bucket) => getBucketIndex(bucket, field))
+  indexes[field] ??= {
+    bucketIndexes: Object.values(table).map((bucket) => getBucketIndex(bucket, field)),
+    lookups: new Map(),
+  }
   return indexes[field]
 }
 
-function getBucketIndex(bucket: Bucket, field: string): BucketIndex {
+function searchBuckets(bucketIndexes: readonly FieldIndex[], value: unknown): AnyRecord[] {
+  const matches: AnyRecord[] = []
+  bucketIndexes.forEach((index) => {
+    const bucketMatches = index.get(value)
+    if (bucketMatches) {
+      matches.push(...bucketMatches)
+    }
+  })
+  return matches
+}
+
+function getBucketIndex(bucket: Bucket, field: string): FieldIndex {
   const indexes = bucketIndexCache.get(bucket) ?? {}
   bucketIndexCache.set(bucket, indexes)
   indexes[field] ??= buildIndex(listBucket(bucket), field)
   return indexes[field]
 }
 
-function buildIndex(records: readonly AnyRecord[], field: string): BucketIndex {
+function buildIndex(records: readonly AnyRecord[], field: string): FieldIndex {
   const index = new Map<unknown, AnyRecord[]>()
 
   function addEntry(key: unknown, record: AnyRecord): void {

@@ -1,7 +1,7 @@
 import type { FamilySheet, SignupSheet } from '../../generated/api'
 import { type CalendarEntry, isUpcomingEvent } from '../calendar/calendarEntries'
 import type { EventTimes } from '../calendar/eventTimes'
-import { groupBy, sortBy } from '../collections'
+import { createComparator, groupBy } from '../collections'
 import { MAX_SHEET_CAP, MIN_SHEET_CAP } from '../limits'
 import { normalizeText } from '../text'
 import type { LocalDateTime } from '../time/localTime'
@@ -27,20 +27,21 @@ export function countOpenSpots(sheet: Pick<FamilySheet, 'cap' | 'claimCount'>): 
   return Math.max(sheet.cap - sheet.claimCount, 0)
 }
 
-/** Derives each sheet's shift. Within an event, shifts sort by time, before the other sheets. */
+/** Within an event, shifts sort by time, before the other sheets. */
+export const compareSheets = createComparator<SheetFields>(
+  ({ eventId }) => eventId,
+  ({ startOffsetMinutes }) => startOffsetMinutes ?? Infinity,
+  ({ item }) => padNumbers(normalizeText(item)),
+  ({ id }) => id,
+)
+
+/** Derives each sheet's shift, and sorts the sheets. */
 export function resolveSheets<Sheet extends SheetFields>(
   sheets: readonly Sheet[],
   findEvent: (eventId: string) => EventTimes | undefined,
   timeZone: string,
 ): ResolvedSheet<Sheet>[] {
-  const sortedSheets = sortBy(
-    sheets,
-    ({ eventId }) => eventId,
-    ({ startOffsetMinutes }) => startOffsetMinutes ?? Infinity,
-    ({ item }) => padNumbers(normalizeText(item)),
-    ({ id }) => id,
-  )
-  return sortedSheets.map((sheet) => {
+  return [...sheets].sort(compareSheets).map((sheet) => {
     const offsets = getShiftOffsets(sheet)
     const event = findEvent(sheet.eventId)
     return { ...sheet, shift: offsets && event ? calculateShift(offsets, event, timeZone) : null }

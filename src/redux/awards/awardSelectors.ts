@@ -32,19 +32,28 @@ export function selectAwardProgress(
   meetingId: string,
   scope: CheckScope = {},
 ): AwardProgress {
-  const awardIds = selectMeetingAwards(state, meetingId).map(({ id }) => id)
-  return { givenCount: selectGivenCount(state, awardIds, scope), totalCount: awardIds.length }
+  const awards = selectMeetingAwards(state, meetingId)
+  const practiceChecks = selectPracticeChecks(state, scope)
+  const givenAwards = awards.filter(({ given, id }) => practiceChecks?.[id] ?? given)
+  return { givenCount: givenAwards.length, totalCount: awards.length }
 }
 
 export function selectGivenCount(
   state: RootState,
   awardIds: readonly string[],
-  { isPractice }: CheckScope,
+  scope: CheckScope,
 ): number {
-  const practiceChecks = isPractice ? state.live.practice?.givenByAwardId : undefined
+  const practiceChecks = selectPracticeChecks(state, scope)
   return awardIds.filter(
     (id) => practiceChecks?.[id] ?? selectRecord(state, 'awardItem', id)?.given,
   ).length
+}
+
+function selectPracticeChecks(
+  state: RootState,
+  { isPractice }: CheckScope,
+): Record<string, boolean> | undefined {
+  return isPractice ? state.live.practice?.givenByAwardId : undefined
 }
 
 export function selectAreAwardsGiven(

@@ -1,10 +1,14 @@
 import { buildEvent, buildMeeting, getDateFromToday } from '../../../dev/seeding/records'
 import { PACK_INPUT } from '../../../dev/seeding/TestApi'
-import { buildCreate } from '../../domain/records/changes'
+import { buildCreate, buildDelete, buildUpdate, type Change } from '../../domain/records/changes'
 import type { Role } from '../../generated/api'
 import { editMade } from '../planning/planningSlice'
 import { rootReducer } from '../rootReducer'
-import { selectDefaultCalendarFilter, selectEventChoices } from './calendarSelectors'
+import {
+  selectDefaultCalendarFilter,
+  selectEventChoices,
+  selectUnplannedEntries,
+} from './calendarSelectors'
 
 const PACK = { ...PACK_INPUT, id: 'pack' }
 const INITIAL_STATE = rootReducer(undefined, { type: 'initialized' })
@@ -43,4 +47,30 @@ test('an event that is canceled or has a meeting is not offered for a plan', () 
   const state = rootReducer(INITIAL_STATE, editMade({ packId: null, changes }))
 
   expect(selectEventChoices(state, getDateFromToday(7), null)).toMatchObject([{ id: freeEvent.id }])
+})
+
+describe('the unplanned entries', () => {
+  const freeEvent = buildEvent({ type: 'den_meeting' })
+  const plannedEvent = buildEvent({ type: 'pack_night' })
+  const meeting = buildMeeting({ eventId: plannedEvent.id })
+  const creates = [
+    buildCreate('event', freeEvent),
+    buildCreate('event', plannedEvent),
+    buildCreate('meeting', meeting),
+  ]
+
+  test.each<[string, Change, string[]]>([
+    ['a new plan', buildCreate('meeting', buildMeeting({ eventId: freeEvent.id })), []],
+    ['a deleted plan', buildDelete('meeting', meeting), [freeEvent.id, plannedEvent.id]],
+    ['a moved plan', buildUpdate('meeting', meeting, { eventId: freeEvent.id }), [plannedEvent.id]],
+    ['a cancellation', buildUpdate('event', freeEvent, { canceledAt: freeEvent.start }), []],
+  ])('follow %s', (_name, change, expectedIds) => {
+    const state = rootReducer(INITIAL_STATE, editMade({ packId: null, changes: creates }))
+    selectUnplannedEntries(state, getDateFromToday(0))
+
+    const editedState = rootReducer(state, editMade({ packId: null, changes: [change] }))
+
+    const ids = selectUnplannedEntries(editedState, getDateFromToday(0)).map(({ id }) => id)
+    expect(new Set(ids)).toEqual(new Set(expectedIds))
+  })
 })

@@ -24,7 +24,7 @@ import { findLowerBound, sortBy } from '../../domain/collections'
 import { listHouseholdDenIds } from '../../domain/dens/householdDens'
 import { resolveMeetings } from '../../domain/meetings/meeting'
 import { createSortedView } from '../../domain/records/createSortedView'
-import { getRecord } from '../../domain/records/tables'
+import { findRecords, getRecord } from '../../domain/records/tables'
 import type { LocalDate } from '../../domain/time/localTime'
 import { selectFeed, selectFeedEvent } from '../feeds/feedSelectors'
 import { selectActiveMembership, selectIsParent, selectTimeZone } from '../packs/packSelectors'
@@ -98,20 +98,31 @@ export function selectCalendarEvent(state: RootState, eventId: string): Calendar
 
 export const selectKnownLocations = createSelector([selectLeaderEntries], listLocations)
 
+const getUnplannedEntryView = lruMemoize((timeZone: string) =>
+  createSortedView(
+    (readRecords, tables) => {
+      const events = readRecords('event')
+        .filter(
+          ({ canceledAt, type }) =>
+            !canceledAt && (type === 'den_meeting' || type === 'pack_night'),
+        )
+        .filter(({ id }) => findRecords(tables, 'meeting', 'eventId', id).length === 0)
+      return buildEntries(events, [], timeZone)
+    },
+    compareEntries,
+    (readRecords) => readRecords('meeting').flatMap(({ eventId }) => eventId ?? []),
+  ),
+)
+
+function selectAllUnplannedEntries(state: RootState): CalendarEntry[] {
+  const listEntries = getUnplannedEntryView(selectTimeZone(state))
+  return listEntries(selectTables(state))
+}
+
 /** Takes `(state, today)`. Returns the coming den meetings and pack nights that have no plan. */
 export const selectUnplannedEntries = createSelector(
-  [
-    selectLeaderEntries,
-    (state: RootState) => selectRecords(state, 'meeting'),
-    (_state: RootState, today: LocalDate) => today,
-  ],
-  (entries, meetings, today) => {
-    const plannedIds = new Set(meetings.map(({ eventId }) => eventId))
-    return entries
-      .slice(findLowerBound(entries, ({ startDate }) => startDate < today))
-      .filter(({ type }) => type === 'den_meeting' || type === 'pack_night')
-      .filter(({ id, isCanceled }) => !isCanceled && !plannedIds.has(id))
-  },
+  [selectAllUnplannedEntries, (_state: RootState, today: LocalDate) => today],
+  (entries, today) => entries.slice(findLowerBound(entries, ({ startDate }) => startDate < today)),
 )
 
 export function selectNextUnplannedEntry(

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { findLowerBound } from '../../domain/collections'
-import { listDens } from '../../domain/dens/denDirectory'
+import { findDen, listDens } from '../../domain/dens/denDirectory'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { needsWrapUp } from '../../domain/progress/wrapUp'
 import { addDays, type LocalDate } from '../../domain/time/localTime'
@@ -44,10 +44,11 @@ export const selectOwnDenIds = createSelector(
     (_state: RootState, today: LocalDate) => today,
   ],
   (membership, meetings, directory, today) => {
-    const denIds = membership?.ledDenIds ?? meetings.flatMap(({ event }) => event?.denIds ?? [])
-    const dens = listDens(directory, [...new Set(denIds)], today).filter(
-      ({ status }) => status !== 'ended',
-    )
+    const latestMeetings = membership ? [] : [...meetings].reverse()
+    const denIds = (membership?.ledDenIds ?? directory.dens.map(({ id }) => id))
+      .filter((id) => findDen(directory, id, today)?.status !== 'ended')
+      .filter((id) => membership ?? latestMeetings.some(({ event }) => event?.denIds.includes(id)))
+    const dens = listDens(directory, denIds, today)
     return membership || dens.length <= MAX_INFERRED_DEN_COUNT ? dens.map(({ id }) => id) : []
   },
 )
@@ -64,11 +65,28 @@ export function selectMeetingToWrapUp(
   denId: string,
   today: LocalDate,
 ): ResolvedMeeting | undefined {
-  const meetings = selectMeetings(state)
-  const firstDate = addDays(today, -WRAP_UP_REMINDER_DAYS)
-  return meetings
-    .slice(findLowerBound(meetings, ({ date }) => date < firstDate))
-    .filter(({ event }) => event?.denIds.includes(denId))
-    .filter((meeting) => needsWrapUp(selectProgressSource(state), meeting, today))
-    .at(-1)
+  const source = selectProgressSource(state)
+  return selectRecentMeetings(state, denId, today).find((meeting) =>
+    needsWrapUp(source, meeting, today),
+  )
 }
+
+/** Takes `(state, denId, today)`. Latest first. A meeting can be completed before its date. */
+const selectRecentMeetings = createSelector(
+  [
+    selectMeetings,
+    (_state: RootState, denId: string) => denId,
+    (_state: RootState, _denId: string, today: LocalDate) => today,
+  ],
+  (meetings, denId, today) => {
+    const firstDate = addDays(today, -WRAP_UP_REMINDER_DAYS)
+    const lastDate = addDays(today, WRAP_UP_REMINDER_DAYS)
+    return meetings
+      .slice(
+        findLowerBound(meetings, ({ date }) => date < firstDate),
+        findLowerBound(meetings, ({ date }) => date <= lastDate),
+      )
+      .filter(({ event }) => event?.denIds.includes(denId))
+      .reverse()
+  },
+)

@@ -1,10 +1,9 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit'
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
 
 import { findLowerBound, sortBy } from '../../domain/collections'
 import { listPresenters, sortBlocks } from '../../domain/meetings/blocks'
 import {
   compareMeetings,
-  isUpcomingMeeting,
   type ResolvedMeeting,
   resolveMeeting,
   resolveMeetings,
@@ -12,7 +11,7 @@ import {
 } from '../../domain/meetings/meeting'
 import { isSingleMeetingEvent } from '../../domain/meetings/meetingDetails'
 import { createSortedView } from '../../domain/records/createSortedView'
-import { findRecords } from '../../domain/records/tables'
+import { findRecords, type Table } from '../../domain/records/tables'
 import { deriveMovedId } from '../../domain/sync/moveIds'
 import { normalizeText } from '../../domain/text'
 import type { LocalDate } from '../../domain/time/localTime'
@@ -87,7 +86,7 @@ export const selectUpcomingMeetings = createSelector(
   (meetings, today) =>
     meetings
       .slice(findLowerBound(meetings, ({ date }) => date < today))
-      .filter((meeting) => isUpcomingMeeting(meeting, today) && !meeting.event?.canceledAt),
+      .filter(({ completedAt, event }) => !completedAt && !event?.canceledAt),
 )
 
 export const selectTemplates = createSelector(
@@ -102,5 +101,9 @@ export const selectKnownPresenters = createSelector(
 
 /** Returns a new array on each call, so use it with useShallowSelector. */
 export function selectMeetingBlocks(state: RootState, meetingId: string): Block[] {
-  return sortBlocks(selectRecordsBy(state, 'block', 'meetingId', meetingId))
+  return listMeetingBlocks(selectTables(state).block, meetingId).slice()
 }
+
+const listMeetingBlocks = weakMapMemoize((block: Table | undefined, meetingId: string) =>
+  sortBlocks(findRecords({ block }, 'block', 'meetingId', meetingId)),
+)

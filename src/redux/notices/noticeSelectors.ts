@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { filterEntries, isUpcomingEvent } from '../../domain/calendar/calendarEntries'
+import { findLowerBound } from '../../domain/collections'
 import { buildChangeKey, findNoticeByKey } from '../../domain/notices/noticeIds'
-import { getRecord } from '../../domain/records/tables'
+import { getRecord, listDifferingRecords } from '../../domain/records/tables'
 import { addDays, type LocalDateTime } from '../../domain/time/localTime'
 import type { EventNotice, FamilyNotice, PackNotices } from '../../generated/api'
 import {
@@ -12,7 +13,7 @@ import {
 } from '../calendar/calendarSelectors'
 import { selectFeed, selectFeedEvent } from '../feeds/feedSelectors'
 import { selectPackProfile } from '../packs/packSelectors'
-import { selectRecord } from '../planning/planningSelectors'
+import { selectRecord, selectTables } from '../planning/planningSelectors'
 import type { RootState } from '../types'
 
 const IMMINENT_DAY_COUNT = 2
@@ -44,16 +45,23 @@ export function selectStoredNotice(state: RootState, eventId: string): EventNoti
   return event && findNoticeByKey(notices, buildChangeKey(eventId, event))
 }
 
+const selectUnsentChangeEventIds = createSelector(
+  [
+    (state: RootState) => state.planning.replicas[selectPackProfile(state).id]?.tables.event,
+    (state: RootState) => selectTables(state).event,
+  ],
+  (storedTable, table) =>
+    listDifferingRecords({ event: storedTable }, { event: table }, 'event')
+      .filter((storedEvent) => {
+        const event = getRecord({ event: table }, 'event', storedEvent.id)
+        return event && buildChangeKey(event.id, event) !== buildChangeKey(event.id, storedEvent)
+      })
+      .map(({ id }) => id),
+)
+
 /** True while a cancellation or a move has not reached the server. */
 export function selectIsChangeUnsent(state: RootState, eventId: string): boolean {
-  const event = selectRecord(state, 'event', eventId)
-  const replica = state.planning.replicas[selectPackProfile(state).id]
-  const storedEvent = replica && getRecord(replica.tables, 'event', eventId)
-  return (
-    event !== undefined &&
-    storedEvent !== undefined &&
-    buildChangeKey(eventId, event) !== buildChangeKey(eventId, storedEvent)
-  )
+  return selectUnsentChangeEventIds(state).includes(eventId)
 }
 
 export function selectHasChange(state: RootState, eventId: string): boolean {
@@ -62,6 +70,10 @@ export function selectHasChange(state: RootState, eventId: string): boolean {
 
 /** The changed events of the next days that concern this leader. Use it with useShallowSelector. */
 export function selectImminentChangedEventIds(state: RootState, now: LocalDateTime): string[] {
+  const notices = selectPackNotices(state)?.eventNotices ?? []
+  if (notices.length === 0 && selectUnsentChangeEventIds(state).length === 0) {
+    return []
+  }
   return selectImminentEventIds(state, now.date, now.time).filter((id) =>
     selectHasChange(state, id),
   )
@@ -76,9 +88,12 @@ const selectImminentEventIds = createSelector(
   ],
   (entries, filter, date, time) => {
     const lastDate = addDays(date, IMMINENT_DAY_COUNT)
-    const nearEntries = entries.filter(
-      (entry) => entry.lastDate >= date && entry.startDate <= lastDate,
-    )
+    const nearEntries = entries
+      .slice(
+        0,
+        findLowerBound(entries, ({ startDate }) => startDate <= lastDate),
+      )
+      .filter((entry) => entry.lastDate >= date)
     return filterEntries(nearEntries, filter)
       .filter((entry) => isUpcomingEvent({ ...entry, isCanceled: false }, { date, time }))
       .map(({ id }) => id)

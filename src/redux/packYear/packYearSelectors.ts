@@ -57,12 +57,21 @@ export function selectYearToStart(state: RootState, today: LocalDate): number | 
   if (year === getProgramYear(today, directory.yearStartMonth)) {
     return undefined
   }
-  const isStarted = hasLionDen(directory, year) || selectHasCopiedEvents(state, year, today)
+  const isStarted = hasLionDen(directory, year) || selectHasCopiedEvents(state, year)
   const hasContent = directory.dens.length > 0 || selectCopyProposals(state, year, today).length > 0
   return hasContent && !isStarted ? year : undefined
 }
 
-const selectHasCopiedEvents = createSelector([selectProposalContext], hasCopiedEvents)
+const selectHasCopiedEvents = createSelector(
+  [
+    selectDenDirectory,
+    selectCalendarEntries,
+    (state: RootState) => selectTables(state).event,
+    (_state: RootState, year: number) => year,
+  ],
+  (directory, entries, event, year) =>
+    hasCopiedEvents({ directory, entries, tables: { event }, year }),
+)
 
 function selectLoadedMembers(state: RootState): Member[] | undefined {
   const packId = selectActivePackId(state)

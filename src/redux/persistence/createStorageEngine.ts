@@ -9,6 +9,7 @@ const RETRY_DELAY_MS = 5000
 
 type Options = {
   canWrite: () => boolean
+  /** Called after each failed write, and after the first write that then succeeds. */
   onWriteSettled: (result: { hasFailed: boolean }) => void
 }
 
@@ -58,8 +59,10 @@ export function createStorageEngine(
     }
     storedState = state
     removals = []
-    retryTimer = undefined
-    onWriteSettled({ hasFailed: false })
+    if (retryTimer !== undefined) {
+      retryTimer = undefined
+      onWriteSettled({ hasFailed: false })
+    }
   }
 
   function enqueueWrite(state: object | undefined): Promise<void> {

@@ -2,7 +2,13 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 
 import { sumBy } from '../../domain/collections'
 import { applyChanges } from '../../domain/records/applyChanges'
-import { findRecords, getRecord, listRecords, type Tables } from '../../domain/records/tables'
+import {
+  findRecords,
+  getRecord,
+  hasDifferingRecord,
+  listRecords,
+  type Tables,
+} from '../../domain/records/tables'
 import { RECORD_TYPES, type RecordOf } from '../../domain/records/types'
 import {
   EMPTY_REPLICA,
@@ -30,7 +36,7 @@ export const selectTables = createSelector(
   ],
   (tables, undoableEdit, packId): Tables =>
     applyChanges(tables, undoableEdit?.packId === packId ? undoableEdit.changes : []),
-  { memoize: lruMemoize },
+  { argsMemoize: lruMemoize, memoize: lruMemoize },
 )
 
 export function selectRecord<Type extends RecordType>(
@@ -71,12 +77,7 @@ export function selectUnsentCount(state: RootState): number {
 /** Compares the records with the server's rows, so the cost does not grow with the outbox. */
 export function selectHasUnsentChanges(state: RootState, recordIds: readonly string[]): boolean {
   const replica = selectActiveReplica(state) ?? EMPTY_REPLICA
-  const visibleTables = getVisibleTables(replica)
-  return RECORD_TYPES.filter((type) => visibleTables[type] !== replica.tables[type]).some((type) =>
-    recordIds.some(
-      (id) => getRecord(visibleTables, type, id) !== getRecord(replica.tables, type, id),
-    ),
-  )
+  return hasDifferingRecord(getVisibleTables(replica), replica.tables, recordIds)
 }
 
 /** True until a led pack's records have been downloaded for the first time. */

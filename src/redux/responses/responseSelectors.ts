@@ -1,8 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit'
+import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 
 import { groupBy, sumBy } from '../../domain/collections'
 import { canNotifyHousehold } from '../../domain/members/households'
-import { getRecord } from '../../domain/records/tables'
+import { createSortedView } from '../../domain/records/createSortedView'
+import { findRecords, getRecord } from '../../domain/records/tables'
 import { getDefaultParty } from '../../domain/responses/defaultParty'
 import {
   calculateHeadcount,
@@ -12,7 +13,7 @@ import {
   listReplies,
 } from '../../domain/responses/headcount'
 import { type Party, upsertRsvp } from '../../domain/responses/rsvp'
-import { type ResolvedSheet, resolveSheets } from '../../domain/responses/sheets'
+import { compareSheets, type ResolvedSheet, resolveSheets } from '../../domain/responses/sheets'
 import type {
   NamedClaim,
   PackResponses,
@@ -156,21 +157,28 @@ export function selectRemindableCount(state: RootState, eventId: string): number
   ).length
 }
 
+const getSheetView = lruMemoize((timeZone: string) =>
+  createSortedView<ResolvedSheet<SignupSheet>>(
+    (readRecords, tables) =>
+      resolveSheets(readRecords('signupSheet'), (id) => getRecord(tables, 'event', id), timeZone),
+    compareSheets,
+    (readRecords, tables) =>
+      readRecords('event')
+        .flatMap(({ id }) => findRecords(tables, 'signupSheet', 'eventId', id))
+        .map(({ id }) => id),
+  ),
+)
+
+function selectSheets(state: RootState): ResolvedSheet<SignupSheet>[] {
+  const listSheets = getSheetView(selectTimeZone(state))
+  return listSheets(selectTables(state))
+}
+
 export const selectSheetsByEventId = createSelector(
-  [
-    (state: RootState) => selectRecords(state, 'signupSheet'),
-    (state: RootState) => selectTables(state).event,
-    selectPackResponses,
-    selectTimeZone,
-  ],
-  (sheets, eventTable, responses, timeZone) => {
-    const resolvedSheets = resolveSheets(
-      sheets,
-      (id) => getRecord({ event: eventTable }, 'event', id),
-      timeZone,
-    )
+  [selectSheets, selectPackResponses],
+  (sheets, responses) => {
     const claimsBySheetId = groupBy(responses?.claims ?? [], ({ sheetId }) => sheetId)
-    const sheetsWithClaims = resolvedSheets.map((sheet): SheetWithClaims => ({
+    const sheetsWithClaims = sheets.map((sheet): SheetWithClaims => ({
       ...sheet,
       claims: claimsBySheetId.get(sheet.id) ?? [],
     }))
