@@ -59,6 +59,21 @@ describe('a parent', () => {
     expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('?q=Elm%20%26%204th'))
   })
 
+  test("reads a meeting's plan on its event", async () => {
+    const pack = await createPackFixture()
+    const params = { eventId: pack.meeting.eventId }
+
+    await renderRoutes(await openMemberStore(pack, 'parent'), { name: 'EventDetail', params })
+
+    expect(screen.getByText('Knot Relay')).toBeOnTheScreen()
+  })
+
+  test('is not asked to help at a canceled event', async () => {
+    await openEventPage('parent', { canceledAt: new Date().toISOString() }, [{}])
+
+    expect(screen.queryByText('Help needed')).toBeNull()
+  })
+
   test('is asked the question after a Yes', async () => {
     const { readResponses } = await openEventPage('parent', { question: 'Which meal?' })
 

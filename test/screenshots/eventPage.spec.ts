@@ -89,7 +89,7 @@ test("a parent's event page", async ({ api, page }) => {
   await captureScreen(page, 'event-contribution')
   await tapButton(page, 'Sign up')
   await getButton(page, 'Signed up for Main dish').waitFor()
-  await getText(page, 'Questions?').scrollIntoViewIfNeeded()
+  await getButton(page, 'Message a leader').scrollIntoViewIfNeeded()
   await captureScreen(page, 'event-potluck')
   await tapButton(page, 'Back')
   await tapButton(page, /Cabin Weekend/)

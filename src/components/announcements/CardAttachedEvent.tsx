@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -11,8 +10,6 @@ import {
 import { useAppSelector } from '../../redux/hooks'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from '../kit/AppText'
-import ButtonAction from '../kit/ButtonAction'
-import Row from '../kit/Row'
 import ButtonRsvpSummary from '../responses/ButtonRsvpSummary'
 import InputAnswer from '../responses/InputAnswer'
 import { useIsEventOpen } from '../responses/useIsEventOpen'
@@ -30,11 +27,7 @@ export default function CardAttachedEvent(props: Props): React.ReactElement {
   const isCalendarPending = useAppSelector(selectIsCalendarPending)
   const isOpen = useIsEventOpen(eventId)
   const { editRsvp, rsvp, saveAnswer } = useOwnRsvp(eventId)
-  const [isReplying, setIsReplying] = useState(false)
   const isNarrowScreen = useIsNarrowScreen()
-  // A narrow screen has no room for Reply beside the title.
-  const showsAnswers = isNarrowScreen || isReplying
-  const needsAnswer = isOpen && !rsvp
 
   if (!entry) {
     return (
@@ -45,18 +38,8 @@ export default function CardAttachedEvent(props: Props): React.ReactElement {
   }
   return (
     <View style={isNarrowScreen ? styles.borderlessCard : styles.card}>
-      <Row>
-        <RowAttachedEvent entry={entry} />
-        {needsAnswer && !showsAnswers && (
-          <ButtonAction
-            isCompact
-            label={t('announcements.event.reply')}
-            onPress={() => setIsReplying(true)}
-            variant="tonal"
-          />
-        )}
-      </Row>
-      {needsAnswer && showsAnswers && <InputAnswer onChange={saveAnswer} value={undefined} />}
+      <RowAttachedEvent entry={entry} />
+      {isOpen && !rsvp && <InputAnswer onChange={saveAnswer} value={undefined} />}
       {isOpen && rsvp && (
         <View style={styles.summary}>
           <ButtonRsvpSummary onPress={editRsvp} rsvp={rsvp} />

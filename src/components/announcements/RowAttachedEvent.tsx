@@ -7,7 +7,6 @@ import { getEntryTone } from '../calendar/eventTypeStyles'
 import { getDateCaption } from '../calendar/getDateCaption'
 import { useFormatEntryDetail } from '../calendar/useFormatEntryDetail'
 import { useToday } from '../hooks/useToday'
-import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import Tag from '../kit/Tag'
 import TextPair from '../kit/TextPair'
@@ -26,8 +25,7 @@ export default function RowAttachedEvent(props: Props): React.ReactElement {
   const caption = startDate < today ? 'shortMonth' : getDateCaption(startDate, today)
   return (
     <TouchArea
-      onPress={() => navigation.navigate('EventDetail', { eventId })}
-      style={layoutStyles.grow}>
+      onPress={() => navigation.navigate('EventDetail', { eventId })}>
       <Row gap={12}>
         <TileDate caption={caption} date={startDate} tone={getEntryTone(entry)} />
         <TextPair

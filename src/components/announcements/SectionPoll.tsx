@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { isPollOpen, listWinningOptions } from '../../domain/chat/polls'
 import { joinDetails } from '../../domain/text'
-import { formatDate } from '../../domain/time/formatting'
-import { countDaysBetween, WEEK_DAYS } from '../../domain/time/localTime'
+import { formatPollClosing } from './formatPollClosing'
 import type { Poll } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
@@ -24,7 +23,7 @@ export default function SectionPoll(props: Props): React.ReactElement {
   const today = useToday()
   const isOffline = useAppSelector(selectIsOffline)
   const { errorMessage, poll, toggleOption } = useBallot(props.poll)
-  const { ballotCount, closesOn, kind, options, ownOptionIndexes, voteCounts } = poll
+  const { ballotCount, kind, options, ownOptionIndexes, voteCounts } = poll
   const isOpen = isPollOpen(poll, today)
   const labels = formatPollOptions(poll)
   const winningOptions = isOpen ? [] : listWinningOptions(poll)
@@ -33,13 +32,7 @@ export default function SectionPoll(props: Props): React.ReactElement {
     if (!isOpen) {
       return t('announcements.poll.closed')
     }
-    if (isOffline) {
-      return t('announcements.poll.offline')
-    }
-    const style = countDaysBetween(today, closesOn) < WEEK_DAYS ? 'longWeekday' : 'monthDay'
-    return closesOn === today
-      ? t('announcements.poll.closesToday')
-      : t('announcements.poll.closesOn', { day: formatDate(closesOn, style) })
+    return isOffline ? t('announcements.poll.offline') : formatPollClosing(poll, today)
   }
 
   return (

@@ -1,20 +1,34 @@
 import { useTranslation } from 'react-i18next'
 
+import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
+import { convertToLocalTimes, isWithinOneDay } from '../../domain/calendar/eventTimes'
 import { selectPlansByEventId } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
+import { selectTimeZone } from '../../redux/packs/packSelectors'
 import CardPublishedMeeting from '../family/CardPublishedMeeting'
+import SectionPlanTimeline from '../family/SectionPlanTimeline'
 import Section from '../kit/Section'
 
-type Props = { eventId: string }
+type Props = { event: CalendarEvent }
 
+/** Shows the plan in full where the event's title and date describe it, and otherwise links to it. */
 export default function SectionPublishedPlan(props: Props): React.ReactElement | null {
+  const { event } = props
   const { t } = useTranslation()
-  const plans = useAppSelector((state) => selectPlansByEventId(state).get(props.eventId))
-  return plans ? (
+  const plans = useAppSelector((state) => selectPlansByEventId(state).get(event.id))
+  const times = convertToLocalTimes(event, useAppSelector(selectTimeZone))
+  if (!plans) {
+    return null
+  }
+  const [firstPlan] = plans
+  if (plans.length === 1 && firstPlan?.title === event.title && isWithinOneDay(times)) {
+    return <SectionPlanTimeline plan={firstPlan} />
+  }
+  return (
     <Section title={t('calendar.plan.title', { count: plans.length })}>
       {plans.map((plan) => (
         <CardPublishedMeeting key={plan.id} meeting={plan} />
       ))}
     </Section>
-  ) : null
+  )
 }

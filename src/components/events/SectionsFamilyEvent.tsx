@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
-import SectionEventQuestions from '../calendar/SectionEventQuestions'
+import ButtonMessageLeader from '../chat/ButtonMessageLeader'
 import SectionEventText from '../calendar/SectionEventText'
 import SectionHandIn from '../checklists/SectionHandIn'
 import SectionPackingList from '../packing/SectionPackingList'
@@ -18,10 +18,10 @@ export default function SectionsFamilyEvent(props: Props): React.ReactElement {
     <>
       <SectionHandIn eventId={event.id} />
       {isOpen && <SectionPackingList event={event} />}
-      <SectionsFamilySheets eventId={event.id} />
-      <SectionPublishedPlan eventId={event.id} />
+      {!event.canceledAt && <SectionsFamilySheets eventId={event.id} />}
       <SectionEventText text={event.familyDetails} title={t('calendar.detail.details')} />
-      <SectionEventQuestions />
+      {!event.canceledAt && <SectionPublishedPlan event={event} />}
+<ButtonMessageLeader />
     </>
   )
 }

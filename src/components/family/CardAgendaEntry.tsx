@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
-import type { PublishedMeeting } from '../../generated/api'
+import { selectPlansByEventId } from '../../redux/feeds/feedSelectors'
+import { useAppSelector } from '../../redux/hooks'
+import ButtonPackingList from '../packing/ButtonPackingList'
 import BarTimeline from '../blocks/BarTimeline'
 import ButtonLink from '../kit/ButtonLink'
 import Card from '../kit/Card'
@@ -14,15 +16,22 @@ import TagReplyBy from '../responses/TagReplyBy'
 import { useOwnRsvp } from '../responses/useOwnRsvp'
 import RowAgendaEntry from './RowAgendaEntry'
 
-type Props = { entry: CalendarEntry; isRaised?: boolean; plans: readonly PublishedMeeting[] }
+type Props = { entry: CalendarEntry; isRaised?: boolean }
 
 /** An event on Parent home, with its RSVP buttons until the household has answered. */
 export default function CardAgendaEntry(props: Props): React.ReactElement {
-  const { entry, isRaised, plans } = props
+  const { entry, isRaised } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { editRsvp, rsvp, saveAnswer } = useOwnRsvp(entry.id)
-  const summary = !entry.isCanceled && rsvp && <ButtonRsvpSummary onPress={editRsvp} rsvp={rsvp} />
+  const plans = useAppSelector((state) => selectPlansByEventId(state).get(entry.id)) ?? []
+  if (entry.isCanceled) {
+    return (
+      <Card isRaised={isRaised}>
+        <RowAgendaEntry entry={entry} />
+      </Card>
+    )
+  }
   const [firstPlan] = plans
   const planLink = firstPlan && (
     <ButtonLink
@@ -38,16 +47,15 @@ export default function CardAgendaEntry(props: Props): React.ReactElement {
     <Card isRaised={isRaised}>
       <RowAgendaEntry entry={entry} />
       {firstPlan && <BarTimeline blocks={plans.flatMap(({ blocks }) => blocks)} />}
-      {!entry.isCanceled && !rsvp && (
-        <>
-          <TagReplyBy eventId={entry.id} />
-          <InputAnswer onChange={saveAnswer} value={undefined} />
-        </>
-      )}
-      {(summary || planLink) && (
-        <Row flexWrap gap={0} style={styles.links}>
-          {summary}
-          <View style={styles.planLink}>{planLink}</View>
+      {!rsvp && <TagReplyBy eventId={entry.id} />}
+      {!rsvp && <InputAnswer onChange={saveAnswer} value={undefined} />}
+      {(rsvp || planLink) && (
+        <Row flexWrap gap={0} style={styles.footer}>
+          {rsvp && <ButtonRsvpSummary onPress={editRsvp} rsvp={rsvp} />}
+          <Row flexWrap gap={0} justifyContent="flex-end" style={styles.links}>
+            {rsvp?.answer === 'yes' && <ButtonPackingList eventId={entry.id} />}
+            {planLink}
+          </Row>
         </Row>
       )}
     </Card>
@@ -56,6 +64,6 @@ export default function CardAgendaEntry(props: Props): React.ReactElement {
 
 const styles = StyleSheet.create({
   // The links' touch targets overlap the card's gap and padding.
-  links: { marginBottom: -8, marginTop: -10 },
-  planLink: { marginLeft: 'auto' },
+  footer: { marginBottom: -8, marginTop: -10 },
+  links: { columnGap: 16, flexGrow: 1, flexShrink: 1 },
 })

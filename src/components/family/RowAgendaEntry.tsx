@@ -1,3 +1,7 @@
+import { StyleSheet } from 'react-native'
+import { selectFeedEvent } from '../../redux/feeds/feedSelectors'
+import { useAppSelector } from '../../redux/hooks'
+import { preventTimeBreaks } from '../kit/preventTimeBreaks'
 import { useNavigation } from '@react-navigation/native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useTranslation } from 'react-i18next'
@@ -19,11 +23,15 @@ import TileDate from '../kit/TileDate'
 import TouchArea from '../kit/TouchArea'
 import TagEventNotice from '../notices/TagEventNotice'
 
-type Props = { entry: CalendarEntry }
+type Props = {
+  entry: CalendarEntry
+  /** Set it in a CardRows, which has no padding of its own. */
+  isPadded?: boolean
+}
 
-/** The heading of a CardAgendaEntry. It opens the event as families see it. */
+/** An event on Parent home. It opens the event as families see it. */
 export default function RowAgendaEntry(props: Props): React.ReactElement {
-  const { entry } = props
+  const { entry, isPadded } = props
   const { id, isCanceled, startDate, startTime, title } = entry
   const { t } = useTranslation()
   const { colors } = useAppTheme()
@@ -31,6 +39,7 @@ export default function RowAgendaEntry(props: Props): React.ReactElement {
   const today = useToday()
   const formatDay = useFormatDay()
   const formatEntryDetail = useFormatEntryDetail()
+  const cancelReason = useAppSelector((state) => selectFeedEvent(state, id)?.cancelReason)
   const isImminent = startDate <= addDays(today, 1)
   const detail = joinDetails(
     isImminent && formatDay(startDate, startTime),
@@ -40,7 +49,8 @@ export default function RowAgendaEntry(props: Props): React.ReactElement {
 
   return (
     <TouchArea
-      onPress={() => navigation.navigate('EventDetail', { eventId: id, isFamilyView: true })}>
+      onPress={() => navigation.navigate('EventDetail', { eventId: id, isFamilyView: true })}
+ style={isPadded && styles.padded}>
       <Row gap={12}>
         <TileDate
           caption={getDateCaption(startDate, today)}
@@ -54,8 +64,8 @@ export default function RowAgendaEntry(props: Props): React.ReactElement {
             variant="itemTitle">
             {title}
           </AppText>
-          <AppText color={isCanceled ? 'danger' : 'textMuted'} numberOfLines={2} variant="detail">
-            {isCanceled ? t('calendar.canceled') : detail}
+          <AppText color={isCanceled ? 'danger' : 'textMuted'} numberOfLines={3} variant="detail">
+            {isCanceled ? joinDetails(t('calendar.canceled'), cancelReason) : preventTimeBreaks(detail)}
           </AppText>
           <TagEventNotice eventId={id} />
         </Column>
@@ -64,3 +74,5 @@ export default function RowAgendaEntry(props: Props): React.ReactElement {
     </TouchArea>
   )
 }
+
+const styles = StyleSheet.create({ padded: { paddingHorizontal: 14, paddingVertical: 11 } })

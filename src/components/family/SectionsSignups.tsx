@@ -8,9 +8,8 @@ import {
   type ResolvedFamilySheet,
 } from '../../domain/responses/sheets'
 import { addDays } from '../../domain/time/localTime'
-import { selectFeedEntries } from '../../redux/calendar/calendarSelectors'
+import { selectHouseholdEntries } from '../../redux/calendar/calendarSelectors'
 import {
-  selectFeed,
   selectFeedSheetsByEventId,
   selectOwnRsvps,
 } from '../../redux/feeds/feedSelectors'
@@ -21,18 +20,17 @@ import CardRows from '../kit/CardRows'
 import Section from '../kit/Section'
 import RowFamilySheet from '../signups/RowFamilySheet'
 
-const MAX_ROW_COUNT = 3
+const MAX_ROW_COUNT = 2
 
 /** The jobs that need help, and the user's own. Those come first from the day before one is due. */
 export default function SectionsSignups(): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const now = useLocalNow()
-  const entries = useAppSelector(selectFeedEntries)
-  const events = useAppSelector(selectFeed)?.events ?? []
+  const entries = useAppSelector(selectHouseholdEntries)
   const rsvps = useAppSelector(selectOwnRsvps)
   const openSheets = listOpenSheets(entries, useAppSelector(selectFeedSheetsByEventId), now)
-  const suggestedSheets = listSuggestedSheets(openSheets, events, rsvps)
+  const suggestedSheets = listSuggestedSheets(openSheets, rsvps)
   const ownSheets = openSheets.filter(({ sheet }) => sheet.hasOwnClaim)
   const isOwnSheetImminent = ownSheets.some(
     ({ event, sheet }) => (sheet.shift?.start.date ?? event.startDate) <= addDays(now.date, 1),

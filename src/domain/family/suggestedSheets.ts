@@ -1,25 +1,30 @@
-import type { FamilyEvent, FamilyRsvp } from '../../generated/api'
+import type { FamilyRsvp } from '../../generated/api'
 import { groupBy } from '../collections'
 import { countOpenSpots, type EventSheet, type ResolvedFamilySheet } from '../responses/sheets'
 
+type OpenSheet = EventSheet<ResolvedFamilySheet>
+
 /**
  * Returns the first sheet with a spot of each job that the user has not taken. Omits the events
- * that are not for the household, and those that it declined.
+ * that the household declined.
  */
 export function listSuggestedSheets(
-  openSheets: readonly EventSheet<ResolvedFamilySheet>[],
-  events: readonly Pick<FamilyEvent, 'id' | 'isForHousehold'>[],
+  openSheets: readonly OpenSheet[],
   rsvps: readonly Pick<FamilyRsvp, 'answer' | 'eventId'>[],
-): EventSheet<ResolvedFamilySheet>[] {
-  const excludedEventIds = new Set([
-    ...events.filter(({ isForHousehold }) => !isForHousehold).map(({ id }) => id),
-    ...rsvps.filter(({ answer }) => answer === 'no').map(({ eventId }) => eventId),
-  ])
-  const jobs = groupBy(
-    openSheets.filter(({ event }) => !excludedEventIds.has(event.id)),
-    ({ sheet }) => `${sheet.eventId}/${sheet.item}`,
+): OpenSheet[] {
+  const declinedEventIds = new Set(
+    rsvps.filter(({ answer }) => answer === 'no').map(({ eventId }) => eventId),
   )
-  return [...jobs.values()]
-    .filter((job) => !job.some(({ sheet }) => sheet.hasOwnClaim))
-    .flatMap((job) => job.find(({ sheet }) => countOpenSpots(sheet) > 0) ?? [])
+  const candidates = openSheets.filter(({ event }) => !declinedEventIds.has(event.id))
+  const suggestions = new Set(
+    [...groupBy(candidates, getJobKey).values()]
+      .filter((job) => !job.some(({ sheet }) => sheet.hasOwnClaim))
+      .map((job) => job.find(({ sheet }) => countOpenSpots(sheet) > 0)),
+  )
+  return candidates.filter((candidate) => suggestions.has(candidate))
+}
+
+/** A job is one item at one event, or at all of a den's meetings, such as its snack rotation. */
+function getJobKey({ event, sheet }: OpenSheet): string {
+  return `${event.type === 'den_meeting' ? event.denIds.join() : event.id}/${sheet.item}`
 }

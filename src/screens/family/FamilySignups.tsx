@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ListSignups from '../../components/signups/ListSignups'
 import RowFamilySheet from '../../components/signups/RowFamilySheet'
-import { selectFeedEntries } from '../../redux/calendar/calendarSelectors'
+import { selectHouseholdEntries } from '../../redux/calendar/calendarSelectors'
 import { selectFeedSheetsByEventId } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
 
 export default function FamilySignups(): React.ReactElement {
   const { t } = useTranslation()
-  const events = useAppSelector(selectFeedEntries)
+  const events = useAppSelector(selectHouseholdEntries)
   const sheetsByEventId = useAppSelector(selectFeedSheetsByEventId)
   return (
     <ScreenLayout

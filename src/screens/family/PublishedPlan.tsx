@@ -7,15 +7,13 @@ import { useTranslation } from 'react-i18next'
 import SectionEventText from '../../components/calendar/SectionEventText'
 import ButtonMessageLeader from '../../components/chat/ButtonMessageLeader'
 import { useClockFormat } from '../../components/hooks/useClockFormat'
-import Card from '../../components/kit/Card'
-import Section from '../../components/kit/Section'
+import SectionPlanTimeline from '../../components/family/SectionPlanTimeline'
 import HeroDetail from '../../components/layout/HeroDetail'
 import HeroTitle from '../../components/layout/HeroTitle'
 import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import ScreenScroll from '../../components/layout/ScreenScroll'
-import PlanTimeline from '../../components/meetings/PlanTimeline'
 import BannerCanceled from '../../components/notices/BannerCanceled'
 import FooterRsvp from '../../components/responses/FooterRsvp'
 import { useIsEventOpen } from '../../components/responses/useIsEventOpen'
@@ -44,7 +42,7 @@ export default function PublishedPlan(props: Props): React.ReactElement {
       />
     )
   }
-  const { blocks, date, startTime, title } = meeting
+  const { date, startTime, title } = meeting
   const timeRange = formatTimeRange(startTime, endTime)
   return (
     <ScreenLayout footer={isOpen && <FooterRsvp eventId={event.id} />} hasHero>
@@ -58,11 +56,7 @@ export default function PublishedPlan(props: Props): React.ReactElement {
           {event.location !== '' && <HeroDetail icon={MapPin} text={event.location} />}
         </ScreenHero>
         <BannerCanceled event={event} />
-        <Section title={t('family.thePlan')}>
-          <Card>
-            <PlanTimeline blocks={blocks} startTime={startTime} />
-          </Card>
-        </Section>
+        <SectionPlanTimeline plan={meeting} />
         <SectionEventText text={event.familyDetails} title={t('calendar.detail.details')} />
         <ButtonMessageLeader />
       </ScreenScroll>

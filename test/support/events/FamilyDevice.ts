@@ -5,7 +5,7 @@ import { ensureCalendarLink } from '../../../src/api/calendarLink'
 import { listNotifications } from '../../../src/api/notifications'
 import { listAgendaEntries } from '../../../src/domain/family/familyAgenda'
 import { convertToLocal } from '../../../src/domain/time/localTime'
-import { selectFeedEntries } from '../../../src/redux/calendar/calendarSelectors'
+import { selectHouseholdEntries } from '../../../src/redux/calendar/calendarSelectors'
 import { selectFeed } from '../../../src/redux/feeds/feedSelectors'
 import { feedResource } from '../../../src/redux/feeds/feedsSlice'
 import { buildReminderNotifications } from '../../../src/redux/notifications/buildReminderNotifications'
@@ -47,7 +47,7 @@ export class FamilyDevice {
 
   listHomeEntries() {
     const now = convertToLocal(Date.now(), this.member.membership.pack.timeZone)
-    return listAgendaEntries(selectFeedEntries(this.state), selectFeed(this.state)!.events, now)
+    return listAgendaEntries(selectHouseholdEntries(this.state), now)
   }
 
   listPlans() {

@@ -1,0 +1,73 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+
+import { buildEvent, getDateFromToday } from '../../dev/seeding/records'
+import { buildRsvpValues, createEventWithSheet } from '../../dev/seeding/responses'
+import { pushDens, pushRecords, TestApi } from '../../dev/seeding/TestApi'
+import { saveOwnRsvp } from '../../src/api/responses'
+import { buildCreate } from '../../src/domain/records/changes'
+import { openMemberStore } from './createPackFixture'
+import { renderRoutes } from './renderRoutes'
+
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] })
+
+function buildEventIn(dayCount, values?) {
+  const date = getDateFromToday(dayCount)
+  return buildEvent({ start: `${date}T15:00:00.000Z`, end: `${date}T16:00:00.000Z`, ...values })
+}
+
+async function createPack(...events) {
+  const api = new TestApi()
+  const leader = await api.createLeader()
+  const parent = await api.createParent(leader, 'Jordan Tate', { dens: ['Wolf'] })
+  await pushRecords(leader, events.map((event) => buildCreate('event', event)))
+  return { api, leader, parent }
+}
+
+async function openScreen(pack, name = 'Tabs') {
+  await renderRoutes(await openMemberStore(pack, 'parent'), { name })
+}
+
+test('a canceled event is listed with its reason, apart from the RSVP question', async () => {
+  const cancellation = { canceledAt: new Date().toISOString(), cancelReason: 'Snow' }
+  await openScreen(
+    await createPack(buildEventIn(2), buildEventIn(3, cancellation), buildEventIn(4, { title: 'Hike' })),
+  )
+
+  const texts = screen.getAllByText(/Change of plans|Snow|Are you coming|Hike/)
+
+  expect(texts.map(({ props }) => props.children)).toEqual([
+    'Change of plans',
+    'Canceled · Snow',
+    'Are you coming?',
+    'Hike',
+  ])
+})
+
+test('an event that the household attends links to its packing list', async () => {
+  const campout = buildEventIn(2, { packingList: ['Tent'] })
+  const pack = await createPack(campout)
+  await saveOwnRsvp(pack.parent.http, campout.id, buildRsvpValues())
+  await openScreen(pack)
+
+  await fireEvent.press(screen.getByText('What to pack'))
+  await act(() => jest.advanceTimersByTimeAsync(1000))
+
+  expect(screen.getByText('Tent')).toBeOnTheScreen()
+})
+
+test('a pack whose events are over shows that nothing is coming up', async () => {
+  await openScreen(await createPack(buildEventIn(-2)))
+
+  expect(screen.getByText('Nothing coming up')).toBeOnTheScreen()
+})
+
+test("the list of sign-ups omits another den's event", async () => {
+  const pack = await createPack(buildEventIn(2))
+  const denIds = await pushDens(pack.leader, ['Bear'])
+  await createEventWithSheet(pack.leader, 2, { denIds, title: 'Bear hike' })
+  await createEventWithSheet(pack.leader, 2, { title: 'Pack hike' })
+
+  await openScreen(pack, 'FamilySignups')
+
+  expect(screen.getByText(/hike/)).toHaveTextContent(/Pack hike/)
+})
