@@ -10,7 +10,7 @@ import { cues } from './cues'
 import { exactAlarms } from './exactAlarms'
 import { filePicker } from './filePicker'
 import { haptics } from './haptics'
-import { identity } from './identity'
+import { createIdentityService } from './identity'
 import { imagePicker } from './imagePicker'
 import IosDateTimePicker from './IosDateTimePicker'
 import { keepAwake } from './keepAwake'
@@ -28,6 +28,7 @@ export function createNativeServices(
   origins: Pick<Services, 'apiBaseUrl' | 'appLinkOrigin'>,
 ): Services {
   const httpAdapter = 'xhr'
+  const logger = createLogger(createAsyncStorage('denlight-log'))
   return {
     ...origins,
     calendarDownload,
@@ -38,12 +39,12 @@ export function createNativeServices(
     filePicker,
     haptics,
     httpAdapter,
-    identity,
+    identity: createIdentityService(logger),
     imagePicker,
     keepAwake,
     locale,
     localNotifications: createLocalNotifications(),
-    logger: createLogger(createAsyncStorage('denlight-log')),
+    logger,
     network,
     notificationPermission,
     openSocket,

@@ -6,6 +6,7 @@ import { v4 as createUuid } from 'uuid'
 import appConfig from '../../app.json'
 import { ApiError } from '../api/ApiError'
 import type { SessionInputRequest } from '../generated/api'
+import type { Logger } from '../global/services/Logger'
 import type { IdentityService } from '../global/services/Services'
 import IosAppleButton from './IosAppleButton'
 
@@ -18,10 +19,12 @@ type AppleResponse = {
 // Apple sends the name only on the first authorization, so it is kept for a retried sign-in.
 let appleDisplayName = ''
 
-export const identity: IdentityService = {
-  AppleButton: Platform.OS === 'ios' ? IosAppleButton : undefined,
-  requestCredential: (provider) =>
-    provider === 'google' ? requestGoogleCredential() : requestAppleCredential(),
+export function createIdentityService(logger: Logger): IdentityService {
+  return {
+    AppleButton: Platform.OS === 'ios' ? IosAppleButton : undefined,
+    requestCredential: (provider) =>
+      provider === 'google' ? requestGoogleCredential(logger) : requestAppleCredential(),
+  }
 }
 
 /** Google's iOS SDK crashes a release build when a client id is empty. */
@@ -34,21 +37,28 @@ function requireClientId(
   return appConfig[key]
 }
 
-async function requestGoogleCredential(): Promise<SessionInputRequest | null> {
+async function requestGoogleCredential(logger: Logger): Promise<SessionInputRequest | null> {
   GoogleSignin.configure({
     iosClientId: Platform.OS === 'ios' ? requireClientId('googleIosClientId') : undefined,
     webClientId: requireClientId('googleWebClientId'),
   })
   await GoogleSignin.hasPlayServices()
   const { data } = await GoogleSignin.signIn()
-  // Only the token is needed. A signed-in SDK keeps the profile, and offers no choice of account.
-  await GoogleSignin.signOut()
   if (!data?.idToken) {
     return null
   }
-  // The server accepts a token once, so Android must not serve this one from its cache again.
-  await GoogleSignin.clearCachedAccessToken(data.idToken)
+  // The token is valid even if Play services fails to clear it.
+  await clearGoogleSession(data.idToken).catch((error: unknown) =>
+    logger.logWarning('clearGoogleSession', error),
+  )
   return { provider: 'google', identityToken: data.idToken }
+}
+
+async function clearGoogleSession(idToken: string): Promise<void> {
+  // Only the token is needed. A signed-in SDK keeps the profile, and offers no choice of account.
+  await GoogleSignin.signOut()
+  // The server accepts a token once, so Android must not serve this one from its cache again.
+  await GoogleSignin.clearCachedAccessToken(idToken)
 }
 
 async function requestAppleCredential(): Promise<SessionInputRequest | null> {

@@ -45,6 +45,16 @@ describe.each(PLATFORMS)('%s', (platform) => {
     expect(app.googleSdk.isSignedIn).toBe(false)
   })
 
+  test("signs in although Google's SDK fails to clear its token cache", async () => {
+    const { api, leader } = await createPackFixture()
+    const app = await launchApp(bundle, { connection: api.connection, googleLogin: leader.login })
+    app.googleSdk.cacheError = new Error('GoogleAuthUtil.clearToken failed.')
+
+    await app.signInWithGoogle()
+
+    expect(selectHasSession(app.store.getState())).toBe(true)
+  })
+
   test('stores the token in the keychain, for this device only', async () => {
     const app = await launchLeaderApp()
 

@@ -12,6 +12,7 @@ import {
   createGoogleModule,
   createLibraryGlobals,
   createLibraryModules,
+  type GoogleSdkState,
 } from './modules/libraryModules'
 import {
   createNetworkingModule,
@@ -46,7 +47,7 @@ const WARNING_LOG_LEVEL = 2
 export class Device {
   /** Exceptions, console warnings and errors, and text outside a Text. */
   readonly errors: string[] = []
-  readonly googleSdk = { isSignedIn: false }
+  readonly googleSdk: GoogleSdkState = { isSignedIn: false }
   readonly nativeModules = new NativeModules()
   readonly openSockets = new Map<number, SocketConnection>()
   readonly pendingNotifications: PendingNotifications = new Map()

@@ -43,13 +43,17 @@ export function createLibraryModules(): Record<string, NativeModule> {
   }
 }
 
+/** `cacheError` makes clearCachedAccessToken reject. */
+export type GoogleSdkState = { cacheError?: Error; isSignedIn: boolean }
+
 /** The fake API takes a login as its identity token. */
-export function createGoogleModule(
-  sdk: { isSignedIn: boolean },
-  login: string | undefined,
-): NativeModule {
+export function createGoogleModule(sdk: GoogleSdkState, login: string | undefined): NativeModule {
   return {
-    async clearCachedAccessToken() {},
+    async clearCachedAccessToken() {
+      if (sdk.cacheError) {
+        throw sdk.cacheError
+      }
+    },
     async signIn() {
       sdk.isSignedIn = true
       return { idToken: login }
