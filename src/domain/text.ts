@@ -38,6 +38,18 @@ export function formatBulletList(lines: readonly string[]): string {
   return lines.map((line) => `• ${line}`).join('\n')
 }
 
+/** Returns '' if `items` is empty. */
+export function formatTitledList(heading: string, items: readonly string[]): string {
+  return items.length > 0 ? joinLines(heading, formatBulletList(items)) : ''
+}
+
+/** Returns one item for each line that is not blank, without its bullet. */
+export function parseBulletList(text: string): string[] {
+  return splitLines(text)
+    .map((line) => line.replace(/^[-*•](\s+|$)/, ''))
+    .filter(Boolean)
+}
+
 /** Returns the trimmed lines that are not blank. */
 export function splitLines(text: string): string[] {
   return text

@@ -1,6 +1,6 @@
 import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
 import { countOpenSpots, type ResolvedFamilySheet } from '../../domain/responses/sheets'
-import { formatBulletList, joinDetails, joinLines, joinParagraphs } from '../../domain/text'
+import { formatTitledList, joinDetails, joinLines, joinParagraphs } from '../../domain/text'
 import { type ClockFormat, formatDate } from '../../domain/time/formatting'
 import type { LocalDate } from '../../domain/time/localTime'
 import { i18n } from '../../global/translations/i18n'
@@ -33,8 +33,8 @@ export function buildEventText(source: EventTextSource): string {
     joinLines(event.title, timesText, event.location),
     event.familyDetails.trim(),
     joinLines(replyByText, event.question),
-    formatList(i18n.t('events.packing.sectionTitle'), event.packingList),
-    formatList(i18n.t('family.helpNeeded'), sheetLines),
+    formatSection(i18n.t('events.packing.sectionTitle'), event.packingList),
+    formatSection(i18n.t('family.helpNeeded'), sheetLines),
   )
 }
 
@@ -43,7 +43,6 @@ function buildCancellationText(event: CalendarEvent, timesText: string): string 
   return joinLines(headline, timesText, event.cancelReason)
 }
 
-function formatList(title: string, items: readonly string[]): string {
-  const heading = i18n.t('events.share.listHeading', { title })
-  return items.length > 0 ? joinLines(heading, formatBulletList(items)) : ''
+function formatSection(title: string, items: readonly string[]): string {
+  return formatTitledList(i18n.t('events.share.listHeading', { title }), items)
 }

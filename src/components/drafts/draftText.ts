@@ -1,5 +1,5 @@
 import type { DraftKind, DraftValues } from '../../domain/drafts/draftTemplates'
-import { joinLines, joinParagraphs } from '../../domain/text'
+import { formatTitledList, joinLines, joinParagraphs, parseBulletList } from '../../domain/text'
 import type { Language } from '../../generated/api'
 import { i18n, runInLanguage } from '../../global/translations/i18n'
 
@@ -34,7 +34,10 @@ const PARAGRAPH_BUILDERS: Record<DraftKind, (values: DraftValues, isPost: boolea
     i18n.t('drafts.text.campout.opening', values),
     formatDateAndLocation(values),
     values.details,
-    formatList(i18n.t('drafts.text.campout.packingList'), values.packingList),
+    formatTitledList(
+      i18n.t('drafts.text.campout.packingList'),
+      parseBulletList(values.packingList),
+    ),
     i18n.t('drafts.text.campout.request'),
     values.inviteLink && i18n.t('drafts.text.rsvpInvite', values),
   ],
@@ -42,7 +45,7 @@ const PARAGRAPH_BUILDERS: Record<DraftKind, (values: DraftValues, isPost: boolea
     i18n.t('drafts.text.greeting', values),
     i18n.t('drafts.text.volunteers.opening', values),
     formatDateAndLocation(values),
-    formatList(i18n.t('drafts.text.volunteers.tasks'), values.tasks),
+    formatTitledList(i18n.t('drafts.text.volunteers.tasks'), parseBulletList(values.tasks)),
     values.inviteLink
       ? i18n.t('drafts.text.volunteers.invite', values)
       : i18n.t(`drafts.text.volunteers.${isPost ? 'signUp' : 'request'}`),
@@ -96,10 +99,4 @@ function formatDateAndLocation(values: DraftValues): string {
     i18n.t('drafts.text.date', values),
     values.location && i18n.t('drafts.text.location', values),
   )
-}
-
-/** Gives each line of `text` one bullet. Returns '' if `text` is empty. */
-function formatList(heading: string, text: string): string {
-  const items = text.split('\n').map((line) => line.trim().replace(/^[-*•]\s+/, ''))
-  return text && joinLines(heading, ...items.map((item) => item && `• ${item}`))
 }

@@ -1,15 +1,14 @@
 import starterLists from '../../../content/packingLists.json'
 import { getActiveLanguage } from '../languages/activeLanguage'
 import { MAX_PACKING_ITEM_COUNT, MAX_TITLE_LENGTH } from '../limits'
-import { normalizeText } from '../text'
+import { normalizeText, parseBulletList } from '../text'
 
 export const STARTER_LIST_IDS = ['tent', 'cabin', 'dayTrip'] as const
 
 /** Returns one item for each line, without bullets, blank lines and duplicates. */
 export function parsePackingList(text: string): string[] {
   const itemsByKey = new Map<string, string>()
-  for (const line of text.split('\n')) {
-    const item = line.replace(/^\s*[-*•]\s/, '').trim()
+  for (const item of parseBulletList(text)) {
     const key = normalizeText(item)
     if (key !== '' && !itemsByKey.has(key)) {
       itemsByKey.set(key, item)
