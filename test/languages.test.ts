@@ -53,6 +53,10 @@ describe('in Spanish', () => {
     expect(formatDate('2027-01-23', 'long')).toBe('sábado 23 de enero')
   })
 
+  test('Tuesday and March have different abbreviations', () => {
+    expect(formatDate('2027-03-02', 'weekday')).not.toBe(formatDate('2027-03-02', 'shortMonth'))
+  })
+
   test('a month heading is capitalized', () => {
     expect(formatMonth('2028-01-01', '2027-01-23')).toBe('Enero de 2028')
   })

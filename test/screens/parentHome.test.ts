@@ -1,10 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
-import { buildEvent, getDateFromToday } from '../../dev/seeding/records'
+import { buildEvent, buildMeeting, getDateFromToday } from '../../dev/seeding/records'
 import { buildRsvpValues, createEventWithSheet } from '../../dev/seeding/responses'
 import { pushDens, pushRecords, TestApi } from '../../dev/seeding/TestApi'
 import { saveOwnRsvp } from '../../src/api/responses'
 import { buildCreate } from '../../src/domain/records/changes'
+import { packActivated } from '../../src/redux/packs/packsSlice'
+import { saveChanges } from '../../src/redux/planning/planningThunks'
 import { openMemberStore } from './createPackFixture'
 import { renderRoutes } from './renderRoutes'
 
@@ -19,7 +21,10 @@ async function createPack(...events) {
   const api = new TestApi()
   const leader = await api.createLeader()
   const parent = await api.createParent(leader, 'Jordan Tate', { dens: ['Wolf'] })
-  await pushRecords(leader, events.map((event) => buildCreate('event', event)))
+  await pushRecords(
+    leader,
+    events.map((event) => buildCreate('event', event)),
+  )
   return { api, leader, parent }
 }
 
@@ -30,7 +35,11 @@ async function openScreen(pack, name = 'Tabs') {
 test('a canceled event is listed with its reason, apart from the RSVP question', async () => {
   const cancellation = { canceledAt: new Date().toISOString(), cancelReason: 'Snow' }
   await openScreen(
-    await createPack(buildEventIn(2), buildEventIn(3, cancellation), buildEventIn(4, { title: 'Hike' })),
+    await createPack(
+      buildEventIn(2),
+      buildEventIn(3, cancellation),
+      buildEventIn(4, { title: 'Hike' }),
+    ),
   )
 
   const texts = screen.getAllByText(/Change of plans|Snow|Are you coming|Hike/)
@@ -70,4 +79,16 @@ test("the list of sign-ups omits another den's event", async () => {
   await openScreen(pack, 'FamilySignups')
 
   expect(screen.getByText(/hike/)).toHaveTextContent(/Pack hike/)
+})
+
+test('a parent with meetings of their own is told where those are', async () => {
+  const pack = await createPack(buildEventIn(2))
+  const store = await openMemberStore(pack, 'parent')
+  store.dispatch(packActivated(null))
+  store.dispatch(saveChanges([buildCreate('meeting', buildMeeting())]))
+  store.dispatch(packActivated(pack.parent.packId))
+
+  await renderRoutes(store, { name: 'Tabs' })
+
+  expect(screen.getByText(/Your own plans are still on this phone/)).toBeOnTheScreen()
 })

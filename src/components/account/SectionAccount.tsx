@@ -1,22 +1,14 @@
-import { useNavigation } from '@react-navigation/native'
-import Copy from 'lucide-react-native/icons/copy'
 import LogOut from 'lucide-react-native/icons/log-out'
-import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone'
 import UserRound from 'lucide-react-native/icons/user-round'
-import UserRoundX from 'lucide-react-native/icons/user-round-x'
 import { useTranslation } from 'react-i18next'
 
 import type { User } from '../../generated/api'
-import { signOutOtherDevices } from '../../redux/account/sessionThunks'
-import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
-import { toastShown } from '../../redux/toast/toastSlice'
-import { useCopyText } from '../hooks/useCopyText'
 import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
 import TileIcon from '../kit/TileIcon'
-import { useConfirm } from '../sheets/useConfirm'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalDisplayName from './ModalDisplayName'
 import { useAccountGate } from './useAccountGate'
@@ -26,10 +18,6 @@ type Props = { user: User }
 
 export default function SectionAccount(props: Props): React.ReactElement {
   const { t } = useTranslation()
-  const copyText = useCopyText()
-  const dispatch = useAppDispatch()
-  const navigation = useNavigation()
-  const confirm = useConfirm()
   const showSheet = useShowSheet()
   const signOut = useSignOut()
   const { requireSignIn } = useAccountGate()
@@ -38,22 +26,6 @@ export default function SectionAccount(props: Props): React.ReactElement {
   async function editDisplayName(): Promise<void> {
     if (await requireSignIn()) {
       showSheet((close) => <ModalDisplayName onClose={close} />)
-    }
-  }
-
-  async function confirmSignOutOthers(): Promise<void> {
-    if (!(await requireSignIn())) {
-      return
-    }
-    const isConfirmed = await confirm({
-      confirmLabel: t('account.otherDevices.confirm'),
-      icon: TabletSmartphone,
-      message: t('account.otherDevices.message'),
-      onConfirm: () => dispatch(signOutOtherDevices()),
-      title: t('account.otherDevices.question'),
-    })
-    if (isConfirmed) {
-      dispatch(toastShown(t('account.otherDevices.done')))
     }
   }
 
@@ -68,30 +40,10 @@ export default function SectionAccount(props: Props): React.ReactElement {
           title={t('account.displayName.title')}
         />
         <RowItem
-          detail={props.user.id}
-          leading={<TileIcon icon={Copy} tone="neutral" />}
-          onPress={() => copyText(props.user.id)}
-          title={t('settings.copyAccountId')}
-          trailing={null}
-        />
-        <RowItem
           leading={<TileIcon icon={LogOut} tone="neutral" />}
           onPress={signOut}
           title={t('account.signOut')}
           trailing={null}
-        />
-        <RowItem
-          isDisabled={isOffline}
-          leading={<TileIcon icon={TabletSmartphone} tone="neutral" />}
-          onPress={confirmSignOutOthers}
-          title={t('account.otherDevices.title')}
-          trailing={null}
-        />
-        <RowItem
-          leading={<TileIcon icon={UserRoundX} tone="danger" />}
-          onPress={() => navigation.navigate('AccountDelete')}
-          title={t('account.delete.title')}
-          titleColor="danger"
         />
       </CardRows>
     </Section>

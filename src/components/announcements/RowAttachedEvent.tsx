@@ -24,8 +24,7 @@ export default function RowAttachedEvent(props: Props): React.ReactElement {
   const formatEntryDetail = useFormatEntryDetail()
   const caption = startDate < today ? 'shortMonth' : getDateCaption(startDate, today)
   return (
-    <TouchArea
-      onPress={() => navigation.navigate('EventDetail', { eventId })}>
+    <TouchArea onPress={() => navigation.navigate('EventDetail', { eventId })}>
       <Row gap={12}>
         <TileDate caption={caption} date={startDate} tone={getEntryTone(entry)} />
         <TextPair

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next'
 
 import { matchesQuery } from '../../domain/text'
 import type { Contact } from '../../generated/api'
+import { useAppSelector } from '../../redux/hooks'
+import { selectActiveMembership } from '../../redux/packs/packSelectors'
 import { useFormatDens } from '../dens/useFormatDens'
 import InputSearch from '../forms/InputSearch'
 import type { Query } from '../hooks/useQuery'
@@ -17,6 +19,7 @@ import StateNoResults from '../kit/StateNoResults'
 import { formatContactDetail } from './chatDisplay'
 
 const MIN_SEARCHABLE_COUNT = 8
+const GROUP_KEYS = ['ownDenLeaders', 'leaders', 'parents'] as const
 
 type Props = {
   header: React.ReactNode
@@ -29,10 +32,18 @@ export default function ListContacts(props: Props): React.ReactElement {
   const { data: contacts = [], errorMessage, reload } = request
   const { t } = useTranslation()
   const formatDens = useFormatDens()
+  const ownDens = useAppSelector(selectActiveMembership)?.dens ?? []
   const [query, setQuery] = useState('')
   const matches = contacts.filter((contact) =>
     matchesQuery(`${contact.displayName} ${formatContactDetail(contact, formatDens)}`, query),
   )
+
+  function getGroupKey({ ledDenIds, role }: Contact): (typeof GROUP_KEYS)[number] {
+    if (role === 'parent') {
+      return 'parents'
+    }
+    return ownDens.some(({ denId }) => ledDenIds.includes(denId)) ? 'ownDenLeaders' : 'leaders'
+  }
 
   function renderEmptyState(): React.ReactElement {
     if (contacts.length > 0) {
@@ -67,18 +78,11 @@ export default function ListContacts(props: Props): React.ReactElement {
           {matches.length === 0 && renderEmptyState()}
         </Column>
       }
-      groups={[
-        {
-          data: matches.filter(({ role }) => role !== 'parent'),
-          key: 'leaders',
-          title: t('chat.contacts.leaders'),
-        },
-        {
-          data: matches.filter(({ role }) => role === 'parent'),
-          key: 'parents',
-          title: t('chat.contacts.parents'),
-        },
-      ]}
+      groups={GROUP_KEYS.map((key) => ({
+        data: matches.filter((contact) => getGroupKey(contact) === key),
+        key,
+        title: t(`chat.contacts.${key}`),
+      }))}
       keyExtractor={({ id }) => id}
       renderRow={renderRow}
     />

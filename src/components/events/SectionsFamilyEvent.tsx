@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
 import type { CalendarEvent } from '../../domain/calendar/calendarEntries'
-import ButtonMessageLeader from '../chat/ButtonMessageLeader'
 import SectionEventText from '../calendar/SectionEventText'
+import ButtonMessageLeader from '../chat/ButtonMessageLeader'
 import SectionHandIn from '../checklists/SectionHandIn'
 import SectionPackingList from '../packing/SectionPackingList'
 import SectionsFamilySheets from '../signups/SectionsFamilySheets'
@@ -21,7 +21,7 @@ export default function SectionsFamilyEvent(props: Props): React.ReactElement {
       {!event.canceledAt && <SectionsFamilySheets eventId={event.id} />}
       <SectionEventText text={event.familyDetails} title={t('calendar.detail.details')} />
       {!event.canceledAt && <SectionPublishedPlan event={event} />}
-<ButtonMessageLeader />
+      <ButtonMessageLeader />
     </>
   )
 }

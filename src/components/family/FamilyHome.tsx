@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import SectionDueItems from '../checklists/SectionDueItems'
 import HomeLayout from '../home/HomeLayout'
 import Section from '../kit/Section'
+import BannerLocalPlans from './BannerLocalPlans'
 import CardAgendaEntry from './CardAgendaEntry'
 import CardPublishedMeeting from './CardPublishedMeeting'
 import SectionAgenda from './SectionAgenda'
@@ -21,6 +22,7 @@ export default function FamilyHome(props: Props): React.ReactElement {
   const [nextEntry, ...otherEntries] = currentEntries
   return (
     <HomeLayout {...props} card={nextEntry && <CardAgendaEntry entry={nextEntry} isRaised />}>
+      <BannerLocalPlans />
       {!nextEntry && <StateNoAgenda />}
       <SectionAgendaRows
         entries={otherEntries.filter(({ isCanceled }) => isCanceled)}

@@ -1,15 +1,14 @@
-import { StyleSheet } from 'react-native'
-import { selectFeedEvent } from '../../redux/feeds/feedSelectors'
-import { useAppSelector } from '../../redux/hooks'
-import { preventTimeBreaks } from '../kit/preventTimeBreaks'
 import { useNavigation } from '@react-navigation/native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { joinDetails } from '../../domain/text'
 import { addDays } from '../../domain/time/localTime'
 import { useAppTheme } from '../../global/theme/theme'
+import { selectFeedEvent } from '../../redux/feeds/feedSelectors'
+import { useAppSelector } from '../../redux/hooks'
 import { getEntryTone } from '../calendar/eventTypeStyles'
 import { getDateCaption } from '../calendar/getDateCaption'
 import { entryStyles } from '../calendar/RowEntry'
@@ -18,6 +17,7 @@ import { useFormatDay } from '../hooks/useFormatDay'
 import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
+import { preventTimeBreaks } from '../kit/preventTimeBreaks'
 import Row from '../kit/Row'
 import TileDate from '../kit/TileDate'
 import TouchArea from '../kit/TouchArea'
@@ -50,7 +50,7 @@ export default function RowAgendaEntry(props: Props): React.ReactElement {
   return (
     <TouchArea
       onPress={() => navigation.navigate('EventDetail', { eventId: id, isFamilyView: true })}
- style={isPadded && styles.padded}>
+      style={isPadded && styles.padded}>
       <Row gap={12}>
         <TileDate
           caption={getDateCaption(startDate, today)}
@@ -65,7 +65,9 @@ export default function RowAgendaEntry(props: Props): React.ReactElement {
             {title}
           </AppText>
           <AppText color={isCanceled ? 'danger' : 'textMuted'} numberOfLines={3} variant="detail">
-            {isCanceled ? joinDetails(t('calendar.canceled'), cancelReason) : preventTimeBreaks(detail)}
+            {isCanceled
+              ? joinDetails(t('calendar.canceled'), cancelReason)
+              : preventTimeBreaks(detail)}
           </AppText>
           <TagEventNotice eventId={id} />
         </Column>

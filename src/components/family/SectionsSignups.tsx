@@ -9,10 +9,7 @@ import {
 } from '../../domain/responses/sheets'
 import { addDays } from '../../domain/time/localTime'
 import { selectHouseholdEntries } from '../../redux/calendar/calendarSelectors'
-import {
-  selectFeedSheetsByEventId,
-  selectOwnRsvps,
-} from '../../redux/feeds/feedSelectors'
+import { selectFeedSheetsByEventId, selectOwnRsvps } from '../../redux/feeds/feedSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { useLocalNow } from '../hooks/useLocalNow'
 import ButtonLink from '../kit/ButtonLink'

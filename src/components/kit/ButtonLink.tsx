@@ -27,7 +27,7 @@ export default function ButtonLink(props: Props): React.ReactElement {
       onPress={() => onPress()}
       style={styles.link}>
       {Glyph && <Glyph color={colors[textColor]} size={18} />}
-      <AppText color={textColor} variant="control">
+      <AppText color={textColor} style={!Glyph && styles.bareLabel} variant="control">
         {label}
       </AppText>
     </TouchArea>
@@ -35,6 +35,8 @@ export default function ButtonLink(props: Props): React.ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // A label shorter than the touch target ends at the trailing edge of its row.
+  bareLabel: { minWidth: MIN_TOUCH_TARGET, textAlign: 'right' },
   link: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { isEventChangeKind } from '../../domain/notifications/notificationKinds'
-import { joinDetails } from '../../domain/text'
+import { joinDetails, splitLines } from '../../domain/text'
 import { convertToLocal } from '../../domain/time/localTime'
 import type { Notification } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectMemberships, selectTimeZone } from '../../redux/packs/packSelectors'
 import { useClockFormat } from '../hooks/useClockFormat'
-import { useFormatDay } from '../hooks/useFormatDay'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
@@ -27,9 +26,8 @@ export default function RowNotification(props: Props): React.ReactElement {
   const { body, createdAt, id, isRead, kind, packId, title } = props.notification
   const { t } = useTranslation()
   const { formatTime } = useClockFormat()
-  const formatDay = useFormatDay()
   const memberships = useAppSelector(selectMemberships)
-  const { date, time } = convertToLocal(createdAt, useAppSelector(selectTimeZone))
+  const { time } = convertToLocal(createdAt, useAppSelector(selectTimeZone))
   const pack = memberships.find((membership) => membership.pack.id === packId)?.pack
   const packLabel = pack && memberships.length > 1 ? formatPackNumber(pack) : ''
   return (
@@ -40,11 +38,11 @@ export default function RowNotification(props: Props): React.ReactElement {
           {title}
         </AppText>
         <AppText color={isRead ? 'textMuted' : 'text'} numberOfLines={3} variant="detail">
-          {body}
+          {splitLines(body).join('\n')}
         </AppText>
         <Row justifyContent="space-between" style={styles.footer}>
           <AppText color="textMuted" style={layoutStyles.shrink} variant="label">
-            {joinDetails(`${formatDay(date)}, ${formatTime(time)}`, packLabel)}
+            {joinDetails(formatTime(time), packLabel)}
           </AppText>
           {!isRead && <Tag label={t('notifications.unread')} tone="primary" />}
         </Row>

@@ -23,7 +23,10 @@ export default function TagReplyBy(props: Props): React.ReactElement | null {
     return null
   }
   const dayCount = countDaysBetween(today, replyByDate)
-  const date = formatDate(replyByDate, Math.abs(dayCount) < WEEK_DAYS ? 'weekday' : 'monthDay')
+  const date = formatDate(
+    replyByDate,
+    Math.abs(dayCount) < WEEK_DAYS ? 'inlineWeekday' : 'monthDay',
+  )
   const dateLabel = t(dayCount < 0 ? 'events.replyBy.overdue' : 'events.replyBy.tag', { date })
   return (
     <Row>

@@ -6,7 +6,10 @@ const SENT_ON = '2027-01-19'
 const LEADER_MESSAGE = buildMessage(1, { senderRole: 'leader', sentAt: `${SENT_ON}T18:00:00.000Z` })
 const POLL = { closesOn: SENT_ON, messageId: LEADER_MESSAGE.id, ownOptionIndexes: [] }
 
-function summarizeChannel(values, { messages = [LEADER_MESSAGE], polls = [], today = SENT_ON } = {}) {
+function summarizeChannel(
+  values,
+  { messages = [LEADER_MESSAGE], polls = [], today = SENT_ON } = {},
+) {
   const channel = { kind: 'announcements', readSequence: 0, ...values }
   const conversations = [buildConversation(channel, { messages }, [], [], 'user')]
   return summarizeLeaderMessages({ conversations, polls, timeZone: 'UTC', today })
@@ -40,9 +43,12 @@ describe('openPolls', () => {
     ])
   })
 
-  test.each([{ ownOptionIndexes: [0] }, { isClosedEarly: true }])('omits a poll with %j', (values) => {
-    expect(summarizeChannel({}, { polls: [{ ...POLL, ...values }] }).openPolls).toEqual([])
-  })
+  test.each([{ ownOptionIndexes: [0] }, { isClosedEarly: true }])(
+    'omits a poll with %j',
+    (values) => {
+      expect(summarizeChannel({}, { polls: [{ ...POLL, ...values }] }).openPolls).toEqual([])
+    },
+  )
 })
 
 describe('unreadConversations', () => {
@@ -54,7 +60,12 @@ describe('unreadConversations', () => {
     expect(conversation.lastMessage).toBe(LEADER_MESSAGE)
   })
 
-  test.each([{ readSequence: 1 }, { notificationLevel: 'none' }])('omits a channel with %j', (values) => {
-    expect(summarizeChannel({ kind: 'den', ...values }, { messages }).unreadConversations).toEqual([])
-  })
+  test.each([{ readSequence: 1 }, { notificationLevel: 'none' }])(
+    'omits a channel with %j',
+    (values) => {
+      expect(
+        summarizeChannel({ kind: 'den', ...values }, { messages }).unreadConversations,
+      ).toEqual([])
+    },
+  )
 })

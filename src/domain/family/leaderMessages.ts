@@ -60,7 +60,9 @@ function isUnreadOrRecent(
 
 function listUnreadConversations({ conversations }: MessageSource): Conversation[] {
   return conversations
-    .filter(({ channel }) => channel.kind !== 'announcements' && channel.notificationLevel !== 'none')
+    .filter(
+      ({ channel }) => channel.kind !== 'announcements' && channel.notificationLevel !== 'none',
+    )
     .flatMap((conversation) => {
       const lastMessage = conversation.messages
         .filter(({ sequence }) => sequence > conversation.channel.readSequence)

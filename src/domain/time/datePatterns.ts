@@ -6,6 +6,8 @@ const ENGLISH_PATTERNS = {
   /** Ends with the day, so that a calendar cell's accessible name contains its visible text. */
   dayCell: 'dddd, MMMM D',
   full: 'ddd, MMM D, YYYY',
+  /** Inside a short sentence, such as that of a tag. */
+  inlineWeekday: 'ddd',
   long: 'dddd, MMMM D',
   longMonthDay: 'MMMM D',
   longWeekday: 'dddd',
@@ -29,6 +31,7 @@ export const DATE_PATTERNS: Record<Language, Record<DateStyle, string>> = {
     day: 'D',
     dayCell: 'MMMM, dddd D',
     full: 'ddd D MMM YYYY',
+    inlineWeekday: 'dddd',
     long: 'dddd D [de] MMMM',
     longMonthDay: 'D [de] MMMM',
     longWeekday: 'dddd',
@@ -40,7 +43,7 @@ export const DATE_PATTERNS: Record<Language, Record<DateStyle, string>> = {
     sameMonthRangeStart: 'D',
     short: 'ddd D MMM',
     shortMonth: 'MMM',
-    weekday: 'ddd',
+    weekday: 'dd',
     weekdayDay: 'ddd D',
   },
 }
@@ -54,6 +57,8 @@ moment.defineLocale('es', {
     ),
   monthsShort: 'ene feb mar abr may jun jul ago sep oct nov dic'.split(' '),
   weekdays: 'domingo lunes martes miércoles jueves viernes sábado'.split(' '),
+  // Without a month beside it, "mar" would also mean March.
+  weekdaysMin: 'dom lun mart mié jue vie sáb'.split(' '),
   weekdaysShort: 'dom lun mar mié jue vie sáb'.split(' '),
 })
 // defineLocale also makes its locale the default.

@@ -64,8 +64,10 @@ export const selectFeedEntries = createSelector([selectFeed, selectTimeZone], (f
 )
 
 /** The feed's entries that are for the user's household. */
-export const selectHouseholdEntries = createSelector([selectFeed, selectTimeZone], (feed, timeZone) =>
-  buildEntries(feed?.events.filter(({ isForHousehold }) => isForHousehold) ?? [], [], timeZone),
+export const selectHouseholdEntries = createSelector(
+  [selectFeed, selectTimeZone],
+  (feed, timeZone) =>
+    buildEntries(feed?.events.filter(({ isForHousehold }) => isForHousehold) ?? [], [], timeZone),
 )
 
 /** A leader's event, with the end that families see. */

@@ -33,7 +33,7 @@ export default function MyFamily(props: Props): React.ReactElement {
   }
   const { pack, role } = membership
   return (
-    <ScreenLayout offlineMessage={t('members.offline')} title={t('packs.myPack')}>
+    <ScreenLayout offlineMessage={t('members.offline')} title={t('members.myFamily.title')}>
       <ScreenScroll>
         <CardRows>
           <RowItem

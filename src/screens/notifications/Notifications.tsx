@@ -2,31 +2,38 @@ import { useNavigation } from '@react-navigation/native'
 import CheckCheck from 'lucide-react-native/icons/check-check'
 import Settings from 'lucide-react-native/icons/settings'
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet } from 'react-native'
 
+import { useFormatMessageTime } from '../../components/chat/useFormatMessageTime'
 import ButtonIcon from '../../components/kit/ButtonIcon'
-import CardSegment from '../../components/kit/CardSegment'
-import { layoutStyles } from '../../components/kit/layoutStyles'
+import ListGrouped from '../../components/kit/ListGrouped'
 import PullToRefresh from '../../components/kit/PullToRefresh'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import CardNotificationPermission from '../../components/notifications/CardNotificationPermission'
 import RowNotification from '../../components/notifications/RowNotification'
 import StateNoNotifications from '../../components/notifications/StateNoNotifications'
 import { useOpenNotification } from '../../components/notifications/useOpenNotification'
+import { groupBy } from '../../domain/collections'
+import { convertToLocal } from '../../domain/time/localTime'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import {
   allNotificationsRead,
   selectUnreadNotificationCount,
 } from '../../redux/notifications/notificationsSlice'
+import { selectTimeZone } from '../../redux/packs/packSelectors'
 
 export default function Notifications(): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const openNotification = useOpenNotification()
+  const { formatSeparator } = useFormatMessageTime()
   const notifications = useAppSelector((state) => state.notifications.items) ?? []
-  const isGranted = useAppSelector((state) => state.notifications.permission === 'granted')
+  const timeZone = useAppSelector(selectTimeZone)
   const unreadCount = useAppSelector(selectUnreadNotificationCount)
+  const notificationsByDate = groupBy(
+    notifications,
+    ({ createdAt }) => convertToLocal(createdAt, timeZone).date,
+  )
   const actions = (
     <>
       {unreadCount > 0 && (
@@ -48,21 +55,22 @@ export default function Notifications(): React.ReactElement {
       actions={actions}
       offlineMessage={t('notifications.offline.banner')}
       title={t('notifications.title')}>
-      <FlatList
+      <ListGrouped
         ListEmptyComponent={StateNoNotifications}
-        ListHeaderComponent={isGranted ? undefined : CardNotificationPermission}
-        ListHeaderComponentStyle={styles.header}
-        contentContainerStyle={layoutStyles.screenContent}
-        data={notifications}
+        ListHeaderComponent={CardNotificationPermission}
+        groups={[...notificationsByDate].map(([date, data]) => ({
+          data,
+          key: date,
+          title: formatSeparator(date),
+        }))}
         refreshControl={<PullToRefresh />}
-        renderItem={({ index, item }) => (
-          <CardSegment isFirst={index === 0} isLast={index === notifications.length - 1}>
-            <RowNotification notification={item} onPress={() => openNotification(item)} />
-          </CardSegment>
+        renderRow={(notification) => (
+          <RowNotification
+            notification={notification}
+            onPress={() => openNotification(notification)}
+          />
         )}
       />
     </ScreenLayout>
   )
 }
-
-const styles = StyleSheet.create({ header: { marginBottom: 12 } })

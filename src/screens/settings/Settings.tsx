@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import SectionAccount from '../../components/account/SectionAccount'
+import SectionAccountAccess from '../../components/account/SectionAccountAccess'
 import SectionBackup from '../../components/backup/SectionBackup'
 import SectionLanguage from '../../components/languages/SectionLanguage'
 import ScreenLayout from '../../components/layout/ScreenLayout'
@@ -23,6 +24,7 @@ export default function Settings(): React.ReactElement {
         <SectionAppearance />
         {!isParent && <SectionCues />}
         <SectionBackup />
+        {user && <SectionAccountAccess user={user} />}
       </ScreenScroll>
     </ScreenLayout>
   )

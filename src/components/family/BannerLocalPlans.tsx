@@ -1,0 +1,26 @@
+import Smartphone from 'lucide-react-native/icons/smartphone'
+import { useTranslation } from 'react-i18next'
+
+import { listRecords } from '../../domain/records/tables'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { selectIsParent } from '../../redux/packs/packSelectors'
+import { packActivated } from '../../redux/packs/packsSlice'
+import BannerNotice from '../kit/BannerNotice'
+
+/** For a den leader who planned without a pack, and then joined one as a parent. */
+export default function BannerLocalPlans(): React.ReactElement | null {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const isShown = useAppSelector(
+    (state) =>
+      selectIsParent(state) && listRecords(state.planning.localTables, 'meeting').length > 0,
+  )
+  return isShown ? (
+    <BannerNotice
+      action={{ label: t('family.localPlans.open'), onPress: () => dispatch(packActivated(null)) }}
+      icon={Smartphone}
+      message={t('family.localPlans.message')}
+      tone="primary"
+    />
+  ) : null
+}
