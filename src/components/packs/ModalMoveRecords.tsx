@@ -3,7 +3,9 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Pack } from '../../generated/api'
-import { useAppDispatch } from '../../redux/hooks'
+import { selectPlannedDenIds } from '../../redux/home/homeSelectors'
+import { useAppDispatch, useAppStore } from '../../redux/hooks'
+import { setInitialLedDens } from '../../redux/members/memberThunks'
 import { moveLocalRecords } from '../../redux/sync/moveLocalRecords'
 import { toastShown } from '../../redux/toast/toastSlice'
 import RowUploadEvents from '../calendarImport/RowUploadEvents'
@@ -16,12 +18,14 @@ export default function ModalMoveRecords(props: Props): React.ReactElement {
   const { onClose, pack } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const store = useAppStore()
   const [withheldEventIds, setWithheldEventIds] = useState<ReadonlySet<string>>(new Set())
 
-  function moveRecords(): void {
-    dispatch(moveLocalRecords(pack.id, withheldEventIds))
+  async function moveRecords(): Promise<void> {
     dispatch(toastShown(t('packs.move.moving', { number: pack.number })))
     onClose()
+    await dispatch(moveLocalRecords(pack.id, withheldEventIds))
+    dispatch(setInitialLedDens(selectPlannedDenIds(store.getState())))
   }
 
   return (

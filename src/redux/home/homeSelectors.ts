@@ -1,14 +1,19 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { findLowerBound } from '../../domain/collections'
-import { findDen, listDens } from '../../domain/dens/denDirectory'
+import { areDuplicateDens, findDen, listDens } from '../../domain/dens/denDirectory'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { needsWrapUp } from '../../domain/progress/wrapUp'
+import { findRecords, listRecords } from '../../domain/records/tables'
 import { addDays, type LocalDate } from '../../domain/time/localTime'
 import { selectDenDirectory } from '../dens/denSelectors'
 import { selectMeetings } from '../meetings/meetingSelectors'
 import { selectActiveMembership, selectActivePackId } from '../packs/packSelectors'
-import { selectIsFirstPullPending, selectRecords } from '../planning/planningSelectors'
+import {
+  selectIsFirstPullPending,
+  selectPackTables,
+  selectRecords,
+} from '../planning/planningSelectors'
 import { selectProgressSource } from '../progress/progressSelectors'
 import { selectPackResponses } from '../responses/responseSelectors'
 import type { RootState } from '../types'
@@ -53,10 +58,19 @@ export const selectOwnDenIds = createSelector(
   },
 )
 
-/** Returns the dens with chosen adventures, if they are few enough to be one leader's own. */
+/**
+ * Returns the active pack's dens for which this phone's own records have a planned year, if they
+ * are few enough to be one leader's own.
+ */
 export function selectPlannedDenIds(state: RootState): string[] {
-  const denIds = new Set(selectRecords(state, 'denAdventure').map(({ denId }) => denId))
-  return denIds.size <= MAX_INFERRED_DEN_COUNT ? [...denIds] : []
+  const localTables = selectPackTables(state, null)
+  const plannedDens = listRecords(localTables, 'den').filter(
+    ({ id }) => findRecords(localTables, 'denAdventure', 'denId', id).length > 0,
+  )
+  const packDens = selectRecords(state, 'den').filter((den) =>
+    plannedDens.some((plannedDen) => areDuplicateDens(plannedDen, den)),
+  )
+  return packDens.length <= MAX_INFERRED_DEN_COUNT ? packDens.map(({ id }) => id) : []
 }
 
 /** Returns the den's latest recent meeting that needs a wrap-up. */

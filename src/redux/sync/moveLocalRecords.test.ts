@@ -1,5 +1,7 @@
-import { buildBlock, buildMeeting } from '../../../dev/seeding/records'
+import { buildDen } from '../../../dev/seeding/dens'
+import { buildBlock, buildMeeting, buildScout } from '../../../dev/seeding/records'
 import { buildRun } from '../../../dev/seeding/runs'
+import { pushRecords } from '../../../dev/seeding/TestApi'
 import { flushStore } from '../../../test/support/flushStore'
 import { openSyncedPack } from '../../../test/support/sync/openSyncedPack'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
@@ -100,5 +102,31 @@ test('a run in progress continues under the new ids', async () => {
   expect(selectActiveSession(device.store.getState())).toMatchObject({
     currentBlock: { id: device.listRecords('block')[0].id },
     role: 'runner',
+  })
+})
+
+describe("a pack whose roster has the phone's scout", () => {
+  async function moveNamesakes(localScoutCount: number) {
+    const { device, leader } = await openSyncedPack([])
+    const packDen = buildDen('Wolf', leader.membership.pack)
+    const localDen = buildDen('Wolf')
+    const buildScoutCreate = ({ id }) =>
+      buildCreate('scout', buildScout({ denId: id, firstName: 'Ava', lastInitial: 'R' }))
+    await pushRecords(leader, [buildCreate('den', packDen), buildScoutCreate(packDen)])
+    await device.syncChanges()
+    await startMove(device, [
+      buildCreate('den', localDen),
+      ...Array.from({ length: localScoutCount }, () => buildScoutCreate(localDen)),
+    ])
+    await device.syncChanges()
+    return device.listRecords('scout')
+  }
+
+  test('lists that scout once after the move', async () => {
+    expect(await moveNamesakes(1)).toHaveLength(1)
+  })
+
+  test('merges neither of two scouts with that name', async () => {
+    expect(await moveNamesakes(2)).toHaveLength(3)
   })
 })
