@@ -1,11 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { v4 as createUuid } from 'uuid'
 
+import { buildDen } from '../../dev/seeding/dens'
 import { buildBlock, buildScout } from '../../dev/seeding/records'
 import { BUILT_IN_ITEMS } from '../../src/domain/library/builtInItems'
 import { listDenOpenWork } from '../../src/domain/progress/makeUps'
+import { buildRecord } from '../../src/domain/records/buildRecord'
 import { buildCreate } from '../../src/domain/records/changes'
 import { cancelEvent } from '../../src/redux/calendar/calendarThunks'
 import { selectActiveMembership } from '../../src/redux/packs/packSelectors'
+import { editMade } from '../../src/redux/planning/planningSlice'
 import { saveChanges } from '../../src/redux/planning/planningThunks'
 import { selectDenYear } from '../../src/redux/progress/progressSelectors'
 import { welcomeCompleted } from '../../src/redux/settings/settingsSlice'
@@ -75,6 +79,90 @@ test('a wrap-up with no scouts and no requirements ends the reminder', async () 
   await renderRoutes(store, { name: 'Tabs' })
 
   expect(screen.queryByText(/^Wrap up/)).toBeNull()
+})
+
+describe('after a canceled first meeting', () => {
+  async function openHome(date) {
+    const { planner, store } = await openPlannedStore()
+    store.dispatch(cancelEvent(planner.listMeetings()[0].event, ''))
+    setDate(date)
+    await renderRoutes(store, { name: 'Tabs' })
+  }
+
+  test('Home offers to move its plan the next day', async () => {
+    await openHome('2027-09-03')
+
+    await pressButton('Move it')
+    await pressButton('Move 2 plans')
+
+    expect(screen.getByText('Bobcat: Meet the Den')).toBeOnTheScreen()
+  })
+
+  test('the offer ends once the den has met again', async () => {
+    await openHome('2027-09-30')
+
+    expect(screen.queryByText('Move it')).toBeNull()
+  })
+})
+
+test.each([
+  ['2027-08-31', 0],
+  ['2027-09-01', 1],
+])('on %s, Home has %i reminder of a step due on September 1', async (date, expectedCount) => {
+  const { store } = await openPlannedStore()
+  setDate(date)
+
+  await renderRoutes(store, { name: 'Tabs' })
+
+  expect(screen.queryAllByText('1 thing to do now')).toHaveLength(expectedCount)
+})
+
+describe('the page of a new den with a partly planned year', () => {
+  beforeEach(async () => {
+    const { planner, store } = await openPlannedStore()
+    await renderRoutes(store, { name: 'DenDetail', params: { denId: planner.denId } })
+  })
+
+  test('opens the year planner', async () => {
+    await pressButton(/^Plan the rest of the year/)
+
+    expect(screen.getByText('Plan the Wolf year')).toBeOnTheScreen()
+  })
+
+  test('has earlier years only in its menu', async () => {
+    expect(screen.queryByText(/Tiger/)).toBeNull()
+
+    await pressButton('More actions')
+    await pressButton('Earlier years')
+    await pressButton(/^Tiger/)
+
+    expect(screen.getByText('Tiger den')).toBeOnTheScreen()
+  })
+})
+
+test('moving a planned year into a pack makes the member the leader of its den', async () => {
+  const pack = await createPackFixture()
+  const store = await openMemberStore(pack, 'leader')
+  const den = buildDen('Tiger')
+  const choice = buildRecord('denAdventure', {
+    adventureId: 'tiger-tag',
+    denId: den.id,
+    id: createUuid(),
+  })
+  store.dispatch(
+    editMade({
+      packId: null,
+      changes: [buildCreate('den', den), buildCreate('denAdventure', choice)],
+    }),
+  )
+  await renderRoutes(store, { name: 'Tabs', params: { screen: 'Pack' } })
+
+  await pressButton(/^Move my plans into the pack/)
+  await pressButton('Move my plans')
+
+  expect(selectActiveMembership(store.getState()).ledDenIds).toEqual([
+    buildDen('Tiger', pack.leader.membership.pack).id,
+  ])
 })
 
 test("from May on, Home plans the den's next rank", async () => {

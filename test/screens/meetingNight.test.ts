@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { buildMeeting } from '../../dev/seeding/records'
 import { buildFinishedRun, buildRun } from '../../dev/seeding/runs'
+import { pushRecords } from '../../dev/seeding/TestApi'
 import { TAB_ROLE } from '../../src/components/kit/tabRoles'
 import { buildCreate, buildUpdate } from '../../src/domain/records/changes'
 import { MINUTE_MS } from '../../src/domain/time/localTime'
@@ -24,6 +25,7 @@ import {
 } from '../support/meetingNight'
 import { createTestServices } from '../support/testServices'
 import { openTestStore } from '../support/testStore'
+import { createPackFixture, openMemberStore } from './createPackFixture'
 import { renderRoutes } from './renderRoutes'
 
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] })
@@ -358,4 +360,15 @@ describe('a template', () => {
 
     expect(selectRecords(store.getState(), 'template')).toMatchObject([{ title: 'Snow Night' }])
   })
+})
+
+test('a follower sees that nobody has the timer after its runner is demoted', async () => {
+  const pack = await createPackFixture()
+  const run = { ...buildRun(BLOCKS, new Date().toISOString()), runnerUserId: pack.parent.user.id }
+  await pushRecords(pack.leader, [...PLAN_CHANGES, buildCreate('meetingRun', run)])
+  store = await openMemberStore(pack, 'leader')
+
+  await openScreen('LiveMeeting')
+
+  expect(screen.getByText('Nobody has the timer')).toBeOnTheScreen()
 })

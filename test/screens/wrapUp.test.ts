@@ -1,5 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
+import { addAward } from '../../src/redux/awards/awardThunks'
+import { selectOwnRun } from '../../src/redux/live/liveSelectors'
+import { startMeeting } from '../../src/redux/live/liveThunks'
 import { selectMeeting } from '../../src/redux/meetings/meetingSelectors'
 import { openWolfStore, wrapUpMeeting } from '../support/progress'
 import { renderRoutes } from './renderRoutes'
@@ -89,4 +92,53 @@ test('adding an award in a Wolf meeting suggests Wolf awards', async () => {
 
   expect(screen.getByText('Paws on the Path')).toBeOnTheScreen()
   expect(screen.queryByText('Mountain Lion')).toBeNull()
+})
+
+test('the wrap-up marks the awards of those who came as given', async () => {
+  const scoutIds = wolves.scouts.map(({ id }) => id)
+  wolves.store.dispatch(addAward(wolves.meeting.id, 'Bobcat', scoutIds))
+  await openScreen('MeetingSummary')
+
+  await pressControl('checkbox', 'Leo B.')
+  await pressControl('button', 'Mark 5 as given')
+
+  expect(wolves.listAwards().filter(({ given }) => !given)).toMatchObject([
+    { scoutId: wolves.leo.id },
+  ])
+})
+
+test('Done stops a timer that was left running', async () => {
+  wolves.store.dispatch(
+    startMeeting(selectMeeting(wolves.store.getState(), wolves.meeting.id)!, {}),
+  )
+  jest.setSystemTime(Date.parse('2027-01-23T18:00:00Z'))
+  await openScreen('MeetingSummary')
+
+  await pressControl('button', 'Done')
+  await pressControl('button', 'Finish meeting')
+
+  expect(selectOwnRun(wolves.store.getState())).toBeUndefined()
+  expect(wolves.listAwards()).toHaveLength(6)
+})
+
+describe('a make-up of a whole adventure', () => {
+  beforeEach(async () => {
+    for (const { id } of [wolves.firstMeeting, wolves.meeting]) {
+      wrapUpMeeting(wolves.store, id, { absentScoutIds: [wolves.leo.id] })
+    }
+    await openScreen('DenMakeUps', { denId: wolves.den.id })
+  })
+
+  test('takes one check', async () => {
+    await pressControl('checkbox', /^Council Fire/)
+
+    expect(wolves.listAwards()).toMatchObject([{ award: 'Council Fire', scoutId: wolves.leo.id }])
+  })
+
+  test('expands to single requirements', async () => {
+    await pressControl('button', 'Show the requirements of Council Fire')
+    await pressControl('checkbox', /Council Fire 1$/)
+
+    expect(screen.getByText('1 of 6 requirements made up')).toBeOnTheScreen()
+  })
 })

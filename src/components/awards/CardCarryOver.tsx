@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import Award from 'lucide-react-native/icons/award'
+import Check from 'lucide-react-native/icons/check'
 import { useTranslation } from 'react-i18next'
 
 import { groupAwards } from '../../domain/awards/awardList'
@@ -10,6 +11,7 @@ import { formatDate } from '../../domain/time/formatting'
 import { moveAwards } from '../../redux/awards/awardMoves'
 import { selectPendingAwards } from '../../redux/awards/awardSelectors'
 import { selectCarryOverTargets } from '../../redux/awards/awardTargets'
+import { setAwardsGiven } from '../../redux/awards/awardThunks'
 import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectMeetingRoster } from '../../redux/scouts/scoutSelectors'
 import { useToday } from '../hooks/useToday'
@@ -21,11 +23,11 @@ import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
 import { useChooseAwardTarget } from './useChooseAwardTarget'
 
-type Props = { meeting: ResolvedMeeting }
+type Props = { absentScoutIds: readonly string[]; meeting: ResolvedMeeting }
 
-/** Offers to move the awards that were not given to a later meeting. */
+/** Offers to check off the meeting's pending awards, or to move them to a later meeting. */
 export default function CardCarryOver(props: Props): React.ReactElement | null {
-  const { meeting } = props
+  const { absentScoutIds, meeting } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
@@ -41,6 +43,9 @@ export default function CardCarryOver(props: Props): React.ReactElement | null {
   const names = groupAwards(awards, scouts).flatMap(({ recipients }) =>
     recipients.map(({ scout }) => formatScoutName(scout)),
   )
+  const presentAwardIds = awards
+    .filter(({ scoutId }) => !absentScoutIds.includes(scoutId))
+    .map(({ id }) => id)
 
   return (
     <Card>
@@ -51,6 +56,15 @@ export default function CardCarryOver(props: Props): React.ReactElement | null {
           title={t('awards.carryOver.title', { count: awards.length })}
         />
       </Row>
+      {presentAwardIds.length > 0 && (
+        <ButtonAction
+          icon={Check}
+          isCompact
+          label={t('awards.carryOver.markGiven', { count: presentAwardIds.length })}
+          onPress={() => dispatch(setAwardsGiven(presentAwardIds, true))}
+          variant="successTonal"
+        />
+      )}
       {preferredTarget ? (
         <ButtonAction
           isCompact

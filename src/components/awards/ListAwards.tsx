@@ -12,7 +12,7 @@ import ListGrouped from '../kit/ListGrouped'
 import { useShowSheet } from '../sheets/useShowSheet'
 import BarAwardProgress from './BarAwardProgress'
 import ButtonCheckAll from './ButtonCheckAll'
-import ChipDenAwards from './ChipDenAwards'
+import ChipsDenAwards from './ChipsDenAwards'
 import ModalScoutAwards from './ModalScoutAwards'
 import RowScoutAwards from './RowScoutAwards'
 import { useDenAwards } from './useDenAwards'
@@ -47,15 +47,12 @@ export default function ListAwards(props: Props): React.ReactElement {
         label={t('awards.allDens')}
         onPress={() => setSelectedKey(undefined)}
       />
-      {groups.map((group) => (
-        <ChipDenAwards
-          group={group}
-          isSelected={group === selectedGroup}
-          key={group.key}
-          meetingId={meetingId}
-          onPress={() => setSelectedKey(group.key)}
-        />
-      ))}
+      <ChipsDenAwards
+        groups={groups}
+        meetingId={meetingId}
+        onSelect={setSelectedKey}
+        selectedKey={selectedGroup?.key}
+      />
     </ChipRow>
   )
 

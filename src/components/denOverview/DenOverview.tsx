@@ -25,7 +25,7 @@ import CardDenTasks from '../progress/CardDenTasks'
 import ButtonDenChat from './ButtonDenChat'
 import CardPublishPlans from './CardPublishPlans'
 import SectionDenMeetings from './SectionDenMeetings'
-import SectionEarlierYears from './SectionEarlierYears'
+import SectionLastYear from './SectionLastYear'
 import { useDenMenu } from './useDenMenu'
 
 type Props = { denYear: DenYear }
@@ -72,7 +72,7 @@ export default function DenOverview(props: Props): React.ReactElement {
         <CardPublishPlans denYear={denYear} />
         <BannerUncredited denYear={denYear} />
         <CardDenTasks denYear={denYear} />
-        <SectionEarlierYears denYear={denYear} />
+        <SectionLastYear denYear={denYear} />
       </ScreenScroll>
     </ScreenLayout>
   )

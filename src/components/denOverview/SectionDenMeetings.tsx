@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import CalendarIcon from 'lucide-react-native/icons/calendar'
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import { useTranslation } from 'react-i18next'
 
 import { isUpcomingMeeting } from '../../domain/meetings/meeting'
 import { RANK_ADVENTURE_COUNT } from '../../domain/progress/advancements'
-import type { DenYear } from '../../domain/progress/denYear'
-import { joinDetails } from '../../domain/text'
-import { formatDate } from '../../domain/time/formatting'
-import { listDisplacedMeetings } from '../../domain/yearPlan/planShift'
+import { countUndatedAdventures, type DenYear } from '../../domain/progress/denYear'
 import { useAppSelector } from '../../redux/hooks'
-import { selectTables } from '../../redux/planning/planningSelectors'
+import { selectDisplacedMeeting } from '../../redux/yearPlan/displacedMeetingSelectors'
 import ButtonPlanYear from '../dens/ButtonPlanYear'
 import { useToday } from '../hooks/useToday'
 import ButtonAction from '../kit/ButtonAction'
@@ -20,7 +18,7 @@ import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
 import TileIcon from '../kit/TileIcon'
 import CardDenMeeting from '../preparation/CardDenMeeting'
-import BannerPlanShift from '../yearPlan/BannerPlanShift'
+import BannerDisplacedPlan from '../yearPlan/BannerDisplacedPlan'
 
 type Props = { denYear: DenYear }
 
@@ -33,9 +31,9 @@ export default function SectionDenMeetings(props: Props): React.ReactElement {
   const nextMeeting = meetings.find(
     (meeting) => isUpcomingMeeting(meeting, today) && !meeting.event?.canceledAt,
   )
-  const tables = useAppSelector(selectTables)
-  const displacedMeeting = meetings.find(
-    ({ date, event }) => date >= today && event && listDisplacedMeetings(tables, event).length > 0,
+  const undatedCount = countUndatedAdventures(props.denYear)
+  const hasDisplacedPlan = useAppSelector(
+    (state) => selectDisplacedMeeting(state, den.id, today) !== undefined,
   )
 
   function openMeetings(): void {
@@ -68,6 +66,7 @@ export default function SectionDenMeetings(props: Props): React.ReactElement {
         )
       }
       title={t('progress.meetings.next')}>
+      <BannerDisplacedPlan denId={den.id} />
       {nextMeeting ? (
         <CardDenMeeting meeting={nextMeeting} />
       ) : (
@@ -89,14 +88,15 @@ export default function SectionDenMeetings(props: Props): React.ReactElement {
           />
         </CardPrompt>
       )}
-      {displacedMeeting?.event && (
-        <BannerPlanShift
-          event={displacedMeeting.event}
-          title={joinDetails(
-            formatDate(displacedMeeting.date, 'monthDay'),
-            displacedMeeting.event.canceledAt && t('calendar.canceled'),
-          )}
-        />
+      {nextMeeting && undatedCount > 0 && !hasDisplacedPlan && (
+        <CardRows>
+          <RowItem
+            detail={t('progress.meetings.undated', { count: undatedCount })}
+            leading={<TileIcon icon={CalendarPlus} tone="warning" />}
+            onPress={() => navigation.navigate('YearPlanner', { denId: den.id, year })}
+            title={t('progress.meetings.planRest')}
+          />
+        </CardRows>
       )}
     </Section>
   )

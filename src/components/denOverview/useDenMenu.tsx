@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native'
+import { StackActions, useNavigation } from '@react-navigation/native'
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import GraduationCap from 'lucide-react-native/icons/graduation-cap'
+import History from 'lucide-react-native/icons/history'
 import Merge from 'lucide-react-native/icons/merge'
 import PawPrint from 'lucide-react-native/icons/paw-print'
 import Pencil from 'lucide-react-native/icons/pencil'
@@ -10,7 +11,8 @@ import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useTranslation } from 'react-i18next'
 
 import { type DatedDen, listActiveDens } from '../../domain/dens/denDirectory'
-import { getProgramYearStart } from '../../domain/dens/programYear'
+import { listEarlierRanks } from '../../domain/dens/denYears'
+import { formatProgramYear, getProgramYearStart } from '../../domain/dens/programYear'
 import type { DenYear } from '../../domain/progress/denYear'
 import { formatDate } from '../../domain/time/formatting'
 import type { LocalDate } from '../../domain/time/localTime'
@@ -42,6 +44,7 @@ export function useDenMenu(denYear: DenYear): () => void {
   const yearStart = getProgramYearStart(year, directory.yearStartMonth)
   const denName = formatDen(den)
   const mergeTargets = listActiveDens(directory, today).filter(({ id }) => id !== den.id)
+  const earlierRanks = listEarlierRanks(den, year)
 
   function editDen(): void {
     showSheet((close) => <ModalDenEdit date={yearStart} den={den} onClose={close} />)
@@ -88,6 +91,18 @@ export function useDenMenu(denYear: DenYear): () => void {
     showActions(t('dens.merge.chooseTitle', { den: denName }), actions)
   }
 
+  function showEarlierYears(): void {
+    const actions = earlierRanks.map((entry) => ({
+      detail: formatProgramYear(entry.year),
+      icon: PawPrint,
+      label: t(`dens.ranks.${entry.rank}`),
+      onPress: () =>
+        navigation.dispatch(StackActions.push('DenDetail', { denId: den.id, year: entry.year })),
+      tone: getRankTone(entry.rank),
+    }))
+    showActions(t('progress.den.earlierYears'), actions)
+  }
+
   return () =>
     showActions(denName, [
       rank !== undefined &&
@@ -105,6 +120,11 @@ export function useDenMenu(denYear: DenYear): () => void {
         icon: Plus,
         label: t('progress.electives.add'),
         onPress: addElective,
+      },
+      earlierRanks.length > 0 && {
+        icon: History,
+        label: t('progress.den.earlierYears'),
+        onPress: showEarlierYears,
       },
       {
         detail: t('dens.edit.detail'),

@@ -14,6 +14,7 @@ import CardRows from '../kit/CardRows'
 import Section from '../kit/Section'
 import CardDenMeeting from '../preparation/CardDenMeeting'
 import RowWrapUp from '../progress/RowWrapUp'
+import BannerDisplacedPlan from '../yearPlan/BannerDisplacedPlan'
 
 type Props = { denId: string; meeting: ResolvedMeeting | undefined }
 
@@ -39,6 +40,7 @@ export default function SectionOwnDen(props: Props): React.ReactElement {
           <RowWrapUp meeting={heldMeeting} />
         </CardRows>
       )}
+      <BannerDisplacedPlan denId={denId} />
       {meeting ? (
         <CardDenMeeting meeting={meeting} />
       ) : (

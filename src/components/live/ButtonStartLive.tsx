@@ -10,11 +10,11 @@ import ButtonAction from '../kit/ButtonAction'
 import { useMeetingBlocks } from '../meetings/useMeetingBlocks'
 import { useStartLive } from './useStartLive'
 
-type Props = { isCompact?: boolean; meeting: ResolvedMeeting }
+type Props = { isCompact?: boolean; meeting: ResolvedMeeting; variant?: 'accent' | 'tonal' }
 
 /** Starts the meeting, or opens it if it is already live on this or another phone. */
 export default function ButtonStartLive(props: Props): React.ReactElement {
-  const { isCompact, meeting } = props
+  const { isCompact, meeting, variant = 'accent' } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
   const startLive = useStartLive(meeting)
@@ -34,7 +34,7 @@ export default function ButtonStartLive(props: Props): React.ReactElement {
       isDisabled={!isLive && blocks.length === 0}
       label={isLive ? t(`live.open.${role}`) : t('live.start.action')}
       onPress={isLive ? openLiveView : startLive}
-      variant="accent"
+      variant={variant}
     />
   )
 }

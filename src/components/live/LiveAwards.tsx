@@ -9,7 +9,7 @@ import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { selectAreAwardsGiven } from '../../redux/awards/awardSelectors'
 import { useAppStore } from '../../redux/hooks'
 import ButtonCheckAll from '../awards/ButtonCheckAll'
-import ChipDenAwards from '../awards/ChipDenAwards'
+import ChipsDenAwards from '../awards/ChipsDenAwards'
 import RowScoutAwards from '../awards/RowScoutAwards'
 import { IsPracticeContext } from '../awards/useAwardChecks'
 import { useDenAwards } from '../awards/useDenAwards'
@@ -50,15 +50,12 @@ export default function LiveAwards(props: Props): React.ReactElement {
     <IsPracticeContext value={isPractice}>
       <View style={styles.dens}>
         <ChipRow>
-          {groups.map((group) => (
-            <ChipDenAwards
-              group={group}
-              isSelected={group === selectedGroup}
-              key={group.key}
-              meetingId={meetingId}
-              onPress={() => setSelectedKey(group.key)}
-            />
-          ))}
+          <ChipsDenAwards
+            groups={groups}
+            meetingId={meetingId}
+            onSelect={setSelectedKey}
+            selectedKey={selectedGroup.key}
+          />
         </ChipRow>
       </View>
       <FlatList

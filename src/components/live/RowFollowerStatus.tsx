@@ -6,7 +6,7 @@ import type { LiveSession } from '../../domain/live/liveRun'
 import { joinDetails } from '../../domain/text'
 import { HOUR_MS, MINUTE_MS } from '../../domain/time/localTime'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
-import { selectRunnerName } from '../../redux/live/liveSelectors'
+import { selectHasRunnerLostAccess, selectRunnerName } from '../../redux/live/liveSelectors'
 import { takeOverRun } from '../../redux/live/liveThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import AppText from '../kit/AppText'
@@ -30,6 +30,7 @@ export default function RowFollowerStatus(props: Props): React.ReactElement {
   const isOffline = useAppSelector(selectIsOffline)
   const name =
     useAppSelector((state) => selectRunnerName(state, runnerUserId)) || t('live.anotherLeader')
+  const isAbandoned = useAppSelector((state) => selectHasRunnerLostAccess(state, runnerUserId))
   const age = useRunClock(session, (now) => formatAge(now - Date.parse(updatedAt)))
 
   function formatAge(ageMs: number): string {
@@ -38,14 +39,17 @@ export default function RowFollowerStatus(props: Props): React.ReactElement {
       : t('live.follow.hoursAgo', { count: Math.floor(ageMs / HOUR_MS) })
   }
 
-  async function confirmTakeover(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmTakeover(): Promise<boolean | undefined> {
+    return confirm({
       confirmLabel: t('live.takeOver.confirm'),
       icon: Hand,
       message: t(isOffline ? 'live.takeOver.offlineMessage' : 'live.takeOver.message', { name }),
       title: t('live.takeOver.title'),
     })
-    if (isConfirmed && (await finishOtherRun())) {
+  }
+
+  async function requestTakeover(): Promise<void> {
+    if ((isAbandoned || (await confirmTakeover())) && (await finishOtherRun())) {
       dispatch(takeOverRun(meetingId))
     }
   }
@@ -54,13 +58,17 @@ export default function RowFollowerStatus(props: Props): React.ReactElement {
     <Row gap={12} style={styles.row}>
       <Column accessible flexGrow gap={0}>
         <AppText numberOfLines={2} variant="control">
-          {t('live.follow.runner', { name })}
+          {isAbandoned ? t('live.follow.noRunner') : t('live.follow.runner', { name })}
         </AppText>
         <AppText color={isOffline ? 'warning' : 'textMuted'} numberOfLines={2} variant="detail">
           {joinDetails(isOffline && t('sync.offline'), age)}
         </AppText>
       </Column>
-      <ButtonAction label={t('live.takeOver.action')} onPress={confirmTakeover} variant="tonal" />
+      <ButtonAction
+        label={t('live.takeOver.action')}
+        onPress={requestTakeover}
+        variant={isAbandoned ? 'accent' : 'tonal'}
+      />
     </Row>
   )
 }

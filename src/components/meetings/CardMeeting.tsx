@@ -7,6 +7,7 @@ import { calculateTotalMinutes } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
 import { selectRecordsBy } from '../../redux/planning/planningSelectors'
+import { useFormatDens } from '../dens/useFormatDens'
 import { useClockFormat } from '../hooks/useClockFormat'
 import Card from '../kit/Card'
 import MeetingOverview from './MeetingOverview'
@@ -19,6 +20,7 @@ export default memo(function CardMeeting(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { formatTime } = useClockFormat()
+  const formatDens = useFormatDens()
   const blocks = useMeetingBlocks(meeting.id)
   const awardCount = useAppSelector(
     (state) => selectRecordsBy(state, 'awardItem', 'meetingId', meeting.id).length,
@@ -26,6 +28,7 @@ export default memo(function CardMeeting(props: Props): React.ReactElement {
   const detail = joinDetails(
     formatTime(meeting.startTime),
     t('common.minutes', { count: calculateTotalMinutes(blocks) }),
+    meeting.event && formatDens(meeting.event.denIds, meeting.date),
     awardCount > 0 && t('meetings.awardCount', { count: awardCount }),
   )
   return (

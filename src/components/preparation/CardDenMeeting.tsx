@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import ListTodo from 'lucide-react-native/icons/list-todo'
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket'
 import { useTranslation } from 'react-i18next'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { countUnchecked } from '../../domain/preparation/checklist'
 import { joinDetails } from '../../domain/text'
+import { addDays } from '../../domain/time/localTime'
 import { useAppTheme } from '../../global/theme/theme'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useFormatDay } from '../hooks/useFormatDay'
+import { useToday } from '../hooks/useToday'
 import ButtonAction from '../kit/ButtonAction'
 import Card from '../kit/Card'
 import Row from '../kit/Row'
+import Tag from '../kit/Tag'
 import TextPair from '../kit/TextPair'
 import TileDate from '../kit/TileDate'
 import TouchArea from '../kit/TouchArea'
@@ -20,6 +24,7 @@ import { useChecklist } from './useChecklist'
 
 type Props = { meeting: ResolvedMeeting }
 
+/** The gold action is Get ready until the day of the meeting, and then Start live. */
 export default function CardDenMeeting(props: Props): React.ReactElement {
   const { meeting } = props
   const { date, id: meetingId, startTime, title } = meeting
@@ -28,7 +33,12 @@ export default function CardDenMeeting(props: Props): React.ReactElement {
   const navigation = useNavigation()
   const formatDay = useFormatDay()
   const { formatTime } = useClockFormat()
-  const { supplies } = useChecklist(meeting)
+  const today = useToday()
+  const { steps, supplies } = useChecklist(meeting)
+  const isBeforeMeetingDay = today < date
+  const dueStepCount = countUnchecked(
+    steps.filter(({ daysAhead }) => addDays(date, -daysAhead) <= today),
+  )
   const detail = joinDetails(
     formatDay(date, startTime),
     formatTime(startTime),
@@ -43,6 +53,15 @@ export default function CardDenMeeting(props: Props): React.ReactElement {
           <ChevronRight color={colors.textMuted} size={20} />
         </Row>
       </TouchArea>
+      {isBeforeMeetingDay && dueStepCount > 0 && (
+        <Row>
+          <Tag
+            icon={ListTodo}
+            label={t('preparation.dueSteps', { count: dueStepCount })}
+            tone="warning"
+          />
+        </Row>
+      )}
       <Row flexWrap>
         <ButtonAction
           flexGrow
@@ -52,9 +71,13 @@ export default function CardDenMeeting(props: Props): React.ReactElement {
           onPress={() =>
             navigation.navigate('MeetingEditor', { initialTab: 'getReady', meetingId })
           }
-          variant="tonal"
+          variant={isBeforeMeetingDay ? 'accent' : 'tonal'}
         />
-        <ButtonStartLive isCompact meeting={meeting} />
+        <ButtonStartLive
+          isCompact
+          meeting={meeting}
+          variant={isBeforeMeetingDay ? 'tonal' : 'accent'}
+        />
       </Row>
     </Card>
   )

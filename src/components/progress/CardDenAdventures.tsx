@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { RANK_ADVENTURE_COUNT } from '../../domain/progress/advancements'
-import type { DenYear } from '../../domain/progress/denYear'
+import { countUndatedAdventures, type DenYear } from '../../domain/progress/denYear'
 import { listDenOpenWork } from '../../domain/progress/makeUps'
 import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
@@ -25,9 +25,7 @@ export default function CardDenAdventures(props: Props): React.ReactElement {
   const today = useToday()
   const addElective = useAddElective(props.denYear)
   const unchosenCount = Math.max(RANK_ADVENTURE_COUNT - adventures.length, 0)
-  const undatedCount =
-    adventures.slice(0, RANK_ADVENTURE_COUNT).filter(({ status }) => status === 'undated').length +
-    unchosenCount
+  const undatedCount = countUndatedAdventures(props.denYear)
 
   function openAdventure(adventureId: string): void {
     navigation.navigate('AdventureDetail', { adventureId, denId: den.id })

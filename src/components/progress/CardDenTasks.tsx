@@ -10,6 +10,7 @@ import { countUnenteredCompletions, listCompletions } from '../../domain/progres
 import type { DenYear } from '../../domain/progress/denYear'
 import { listDenOpenWork } from '../../domain/progress/makeUps'
 import { needsWrapUp } from '../../domain/progress/wrapUp'
+import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
 import { selectProgressSource } from '../../redux/progress/progressSelectors'
 import { useToday } from '../hooks/useToday'
@@ -39,13 +40,12 @@ export default function CardDenTasks(props: Props): React.ReactElement {
 
   function formatOpenWork(): string {
     const { atHome, makeUps } = listDenOpenWork(denYear)
-    if (makeUps.length > 0) {
-      const names = formatScouts(makeUps.map(({ scout }) => scout))
-      return t('progress.makeUps.missed', { count: makeUps.length, names })
-    }
-    return atHome.length > 0
-      ? t('progress.makeUps.atHomeCount', { count: atHome.length })
-      : t('progress.makeUps.none')
+    const names = formatScouts(makeUps.map(({ scout }) => scout))
+    const openWork = joinDetails(
+      makeUps.length > 0 && t('progress.makeUps.missed', { count: makeUps.length, names }),
+      atHome.length > 0 && t('progress.makeUps.atHomeCount', { count: atHome.length }),
+    )
+    return openWork || t('progress.makeUps.none')
   }
 
   return (

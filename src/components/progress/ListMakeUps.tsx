@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
 
+import { groupBy } from '../../domain/collections'
 import type { DenYear } from '../../domain/progress/denYear'
 import { listDenOpenWork, type MakeUp } from '../../domain/progress/makeUps'
 import { formatScoutName } from '../../domain/scouts/names'
@@ -12,8 +13,7 @@ import Section from '../kit/Section'
 import StateMessage from '../kit/StateMessage'
 import Tag from '../kit/Tag'
 import ButtonSendHome from './ButtonSendHome'
-import { formatRequirementName } from './progressDisplay'
-import RowCredit from './RowCredit'
+import RowMissedAdventure from './RowMissedAdventure'
 import SectionAtHome from './SectionAtHome'
 import { useSetCreditWithAwards } from './useSetCredit'
 
@@ -41,14 +41,13 @@ export default function ListMakeUps(props: Props): React.ReactElement {
     return (
       <Section action={action} title={formatScoutName(scout)}>
         <CardRows>
-          {missed.map((requirement) => (
-            <RowCredit
-              detail={formatRequirementName(requirement)}
-              key={requirement.id}
+          {[...groupBy(missed, ({ adventure }) => adventure)].map(([adventure, requirements]) => (
+            <RowMissedAdventure
+              adventure={adventure}
+              key={adventure.id}
               onSetCredit={setCredit}
               progress={progress}
-              requirement={requirement}
-              title={requirement.label}
+              requirements={requirements}
             />
           ))}
         </CardRows>

@@ -38,7 +38,7 @@ export default function ModalRequirementScouts(props: Props): React.ReactElement
       <View style={sheetStyles.rows}>
         <RowCheckbox
           isChecked={scouts.every((progress) => hasRequirement(progress, requirement))}
-          onChange={(isChecked) => onSetCredit(scoutIds, requirement, isChecked)}
+          onChange={(isChecked) => onSetCredit(scoutIds, [requirement], isChecked)}
           title={t('progress.wholeDen')}
         />
         {scouts.map((progress) => (

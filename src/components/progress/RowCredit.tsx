@@ -54,7 +54,7 @@ export default function RowCredit(props: Props): React.ReactElement {
     <RowCheckbox
       detail={detail}
       isChecked={credit !== undefined}
-      onChange={(isChecked) => onSetCredit([progress.scout.id], requirement, isChecked)}
+      onChange={(isChecked) => onSetCredit([progress.scout.id], [requirement], isChecked)}
       showsFullText
       title={title}
     />

@@ -29,11 +29,14 @@ export default function RowDenMeeting(props: Props): React.ReactElement {
   const total = expectedScoutIds.length
   const value = countAttendees(meeting)
   const routeName = isOpen || meeting.isWrappedUp ? 'MeetingSummary' : 'MeetingEditor'
+  const adventureNames = adventures.map(({ name }) => name).join(', ')
+  // A built-in plan's title starts with its adventure, which the detail line already names.
+  const title = adventureNames ? meeting.title.replace(`${adventureNames}: `, '') : meeting.title
   return (
     <RowItem
       detail={joinDetails(
         event?.canceledAt && t('meetings.status.canceled'),
-        adventures.map(({ name }) => name).join(', '),
+        adventureNames,
         total > 0 && t('progress.wrapUp.cameCount', { total, value }),
       )}
       leading={
@@ -44,7 +47,7 @@ export default function RowDenMeeting(props: Props): React.ReactElement {
         />
       }
       onPress={() => navigation.navigate(routeName, { meetingId: meeting.id })}
-      title={meeting.title}
+      title={title}
       trailing={isOpen ? <Tag label={t('progress.meetings.wrapUp')} tone="warning" /> : undefined}
     />
   )

@@ -1,17 +1,29 @@
 import type { LucideIcon } from 'lucide-react-native'
+import Blocks from 'lucide-react-native/icons/blocks'
+import Calculator from 'lucide-react-native/icons/calculator'
+import Coins from 'lucide-react-native/icons/coins'
 import Compass from 'lucide-react-native/icons/compass'
 import Flag from 'lucide-react-native/icons/flag'
+import FlaskConical from 'lucide-react-native/icons/flask-conical'
 import Handshake from 'lucide-react-native/icons/handshake'
 import HeartPulse from 'lucide-react-native/icons/heart-pulse'
 import HouseHeart from 'lucide-react-native/icons/house-heart'
 import Landmark from 'lucide-react-native/icons/landmark'
 import Leaf from 'lucide-react-native/icons/leaf'
 import Medal from 'lucide-react-native/icons/medal'
+import Palette from 'lucide-react-native/icons/palette'
+import PocketKnife from 'lucide-react-native/icons/pocket-knife'
 import Shield from 'lucide-react-native/icons/shield'
+import Smile from 'lucide-react-native/icons/smile'
+import Sparkles from 'lucide-react-native/icons/sparkles'
 import Sun from 'lucide-react-native/icons/sun'
 import Target from 'lucide-react-native/icons/target'
+import Telescope from 'lucide-react-native/icons/telescope'
 import Tent from 'lucide-react-native/icons/tent'
+import TreePine from 'lucide-react-native/icons/tree-pine'
 import Trees from 'lucide-react-native/icons/trees'
+import Wind from 'lucide-react-native/icons/wind'
+import Wrench from 'lucide-react-native/icons/wrench'
 
 import type { AdventureArea } from '../../domain/adventures/adventures'
 import type { Advancement } from '../../domain/progress/advancements'
@@ -31,7 +43,7 @@ const AREA_ICONS: Record<AdventureArea, LucideIcon> = {
   safety: Shield,
 }
 
-/** For the ids of what recurs in every rank. */
+/** By id, for what recurs in every rank and for the electives that have built-in plans. */
 const ID_ICONS: [RegExp, LucideIcon][] = [
   [/^(archery|bb|slingshot)-/, Target],
   [/^badge-/, Medal],
@@ -39,6 +51,18 @@ const ID_ICONS: [RegExp, LucideIcon][] = [
   [/^lets-camp-/, Tent],
   [/^race-time-/, Flag],
   [/^summertime-fun-/, Sun],
+  [/^(build-it|modular-design)/, Blocks],
+  [/^(count-on-me|estimations|math-)/, Calculator],
+  [/^adventures-in-coins/, Coins],
+  [/^super-science/, FlaskConical],
+  [/^art-explosion/, Palette],
+  [/^(chefs-knife|knife-safety|whittling)/, PocketKnife],
+  [/^roaring-laughter/, Smile],
+  [/^curiosity-/, Sparkles],
+  [/^sky-is-the-limit/, Telescope],
+  [/^into-the-woods/, TreePine],
+  [/^air-of-the-wolf/, Wind],
+  [/^(designed-by-tiger|engineer|gizmos-)/, Wrench],
 ]
 
 export function getAdventureIcon({ area, id }: Advancement): LucideIcon {

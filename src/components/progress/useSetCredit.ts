@@ -11,22 +11,23 @@ import { creditRequirements, removeCredits } from '../../redux/progress/progress
 import { useToday } from '../hooks/useToday'
 import { useReviewUnearnedAwards } from './useReviewUnearnedAwards'
 
+/** `requirements` must belong to one rank. */
 export type SetCredit = (
   scoutIds: readonly string[],
-  requirement: AdventureRequirement,
+  requirements: readonly AdventureRequirement[],
   isCredited: boolean,
 ) => void
 
-/** Returns a function that checks or unchecks a requirement, and leaves awards as they are. */
+/** Returns a function that checks or unchecks requirements, and leaves awards as they are. */
 export function useSetCredit(): SetCredit {
   const dispatch = useAppDispatch()
   const today = useToday()
   return useCallback(
-    (scoutIds, requirement, isCredited) =>
+    (scoutIds, requirements, isCredited) =>
       dispatch(
         isCredited
-          ? creditRequirements(scoutIds, [requirement], today)
-          : removeCredits(scoutIds, [requirement]),
+          ? creditRequirements(scoutIds, requirements, today)
+          : removeCredits(scoutIds, requirements),
       ),
     [dispatch, today],
   )
@@ -42,15 +43,18 @@ export function useSetCreditWithAwards(): SetCredit {
   const today = useToday()
   const setCredit = useSetCredit()
   const reviewUnearnedAwards = useReviewUnearnedAwards()
-  return (scoutIds, requirement, isCredited) => {
-    const { rank } = requirement.adventure
+  return (scoutIds, requirements, isCredited) => {
+    const rank = requirements[0]?.adventure.rank
+    if (!rank) {
+      return
+    }
     const previousScouts = selectProgressOfScouts(store.getState(), scoutIds, rank)
     const wasCompleted = ({ adventure, scout }: ScoutAdventure): boolean =>
       previousScouts.some(
         (entry) => entry.scout.id === scout.id && hasCompleted(entry, adventure.id),
       )
 
-    setCredit(scoutIds, requirement, isCredited)
+    setCredit(scoutIds, requirements, isCredited)
 
     const scouts = selectProgressOfScouts(store.getState(), scoutIds, rank)
     const earnedAwards = listDueAwards(scouts).filter((entry) => !wasCompleted(entry))

@@ -36,6 +36,7 @@ export default function CardAddScout(props: Props): React.ReactElement {
     <Card>
       <FormScout
         button={<ButtonAction label={t('common.add')} onPress={submitForm} />}
+        collapsesDen
         form={form}
         onSubmit={submitForm}
       />

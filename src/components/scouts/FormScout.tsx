@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useController, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
@@ -7,8 +8,12 @@ import { getInitial } from '../../domain/scouts/names'
 import type { ScoutDraft } from '../../domain/scouts/roster'
 import { TYPOGRAPHY } from '../../global/theme/typography'
 import InputDens from '../dens/InputDens'
+import { useFormatDens } from '../dens/useFormatDens'
 import FieldText from '../forms/FieldText'
 import InputText from '../forms/InputText'
+import AppText from '../kit/AppText'
+import ButtonLink from '../kit/ButtonLink'
+import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 
 const INITIAL_WIDTH = 64
@@ -18,17 +23,21 @@ const LABEL_GAP = 4
 type Props = {
   /** Shown at the end of the row of name fields. */
   button?: React.ReactElement
+  /** Shows an initial den as one line, until the user asks to change it. */
+  collapsesDen?: boolean
   form: UseFormReturn<ScoutDraft>
   onSubmit: () => void
 }
 
 /** The return key moves from the first name to the initial, then submits with the keyboard open. */
 export default function FormScout(props: Props): React.ReactElement {
-  const { button, form, onSubmit } = props
+  const { button, collapsesDen, form, onSubmit } = props
   const { control, setFocus } = form
   const { t } = useTranslation()
   const { fontScale } = useWindowDimensions()
   const denId = useController({ control, name: 'denId' }).field
+  const formatDens = useFormatDens()
+  const [collapsedDenId, setCollapsedDenId] = useState(collapsesDen ? denId.value : null)
   const initial = useController({
     control,
     name: 'lastInitial',
@@ -72,12 +81,21 @@ export default function FormScout(props: Props): React.ReactElement {
         </View>
         {button && <View style={{ marginTop: labelHeight }}>{button}</View>}
       </Row>
-      <InputDens
-        isSingle
-        label={t('scouts.form.den')}
-        onChange={([chosenId = null]) => denId.onChange(chosenId)}
-        value={denId.value ? [denId.value] : []}
-      />
+      {collapsedDenId ? (
+        <Row justifyContent="space-between">
+          <AppText color="textMuted" style={layoutStyles.shrink} variant="detail">
+            {t('scouts.form.addingTo', { den: formatDens([collapsedDenId]) })}
+          </AppText>
+          <ButtonLink label={t('scouts.form.changeDen')} onPress={() => setCollapsedDenId(null)} />
+        </Row>
+      ) : (
+        <InputDens
+          isSingle
+          label={t('scouts.form.den')}
+          onChange={([chosenId = null]) => denId.onChange(chosenId)}
+          value={denId.value ? [denId.value] : []}
+        />
+      )}
     </>
   )
 }

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { useAppSelector } from '../../redux/hooks'
 import { selectFinishedRun } from '../../redux/live/liveSelectors'
-import CardCarryOver from '../awards/CardCarryOver'
 import { useAwardProgress } from '../awards/useAwardProgress'
 import ButtonAction from '../kit/ButtonAction'
 import Section from '../kit/Section'
@@ -24,7 +23,7 @@ import { useWrapUp } from './useWrapUp'
 
 type Props = { meeting: ResolvedMeeting }
 
-/** A meeting's summary: its wrap-up, then its times, remaining awards and ratings. */
+/** A meeting's summary: its wrap-up, then its times and ratings. */
 export default function ScreenWrapUp(props: Props): React.ReactElement {
   const { meeting } = props
   const { t } = useTranslation()
@@ -60,7 +59,6 @@ export default function ScreenWrapUp(props: Props): React.ReactElement {
         <Section title={run ? formatPace(run) : t('live.summary.untimed')}>
           <CardMeetingStats awards={awards} meetingId={meeting.id} run={run} />
           {run && <CardActualTimes isEditable run={run} />}
-          <CardCarryOver meeting={meeting} />
           <CardRateItems meetingId={meeting.id} />
         </Section>
       </ScreenScroll>

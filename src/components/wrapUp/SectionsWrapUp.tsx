@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { formatScoutName } from '../../domain/scouts/names'
+import CardCarryOver from '../awards/CardCarryOver'
 import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
 import TileIcon from '../kit/TileIcon'
@@ -25,13 +26,15 @@ export default function SectionsWrapUp(props: Props): React.ReactElement {
     <>
       <SectionFinishedRequirements form={form} meetingId={meeting.id} />
       <CardEarnedAwards form={form} meeting={meeting} />
+      <CardCarryOver absentScoutIds={form.values.absentScoutIds} meeting={meeting} />
       {makeUps.length > 0 && (
         <CardRows>
           {makeUps.map((makeUp) => (
             <RowItem
+              detail={t('progress.wrapUp.needsMakeUp')}
               key={`${makeUp.scout.id} ${makeUp.missed[0]?.id}`}
               leading={<TileIcon icon={History} tone="orange" />}
-              title={t('progress.wrapUp.needsMakeUp', { name: formatScoutName(makeUp.scout) })}
+              title={formatScoutName(makeUp.scout)}
               trailing={<ButtonSendHome makeUp={makeUp} />}
             />
           ))}

@@ -7,11 +7,12 @@ import { getInitialWrapUp, previewWrapUp, type WrapUpPreview } from '../../domai
 import { selectAwardMeetings } from '../../redux/awards/awardTargets'
 import { addEarnedAwards, type AwardTarget } from '../../redux/awards/earnedAwardThunks'
 import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
-import { selectBlocksThatRan } from '../../redux/live/liveSelectors'
+import { selectBlocksThatRan, selectLiveRole } from '../../redux/live/liveSelectors'
 import { selectProgressSource } from '../../redux/progress/progressSelectors'
 import { saveWrapUp } from '../../redux/progress/progressThunks'
 import { useDiscardGuard } from '../forms/useDiscardGuard'
 import { useToday } from '../hooks/useToday'
+import { useFinishOwnRun } from '../live/useFinishOwnRun'
 import { useReviewUnearnedAwards } from '../progress/useReviewUnearnedAwards'
 
 export type WrapUpForm = {
@@ -20,7 +21,7 @@ export type WrapUpForm = {
   preview: WrapUpPreview
   setAwardTarget: (target: AwardTarget | null) => void
   setValues: (values: Partial<WrapUp>) => void
-  /** Saves the wrap-up and its awards, and closes the screen. */
+  /** Stops a timer that was left running, saves the wrap-up and its awards, and closes the screen. */
   submitForm: () => Promise<void>
   values: WrapUp
 }
@@ -31,6 +32,8 @@ export function useWrapUp(meeting: ResolvedMeeting): WrapUpForm {
   const navigation = useNavigation()
   const today = useToday()
   const reviewUnearnedAwards = useReviewUnearnedAwards()
+  const finishOwnRun = useFinishOwnRun()
+  const isRunning = useAppSelector((state) => selectLiveRole(state, meeting.id) === 'runner')
   const source = useAppSelector(selectProgressSource)
   const blocksThatRan = useShallowSelector((state) => selectBlocksThatRan(state, meeting.id))
   const [edit, setEdit] = useState<{ shownMeeting: ResolvedMeeting; values: Partial<WrapUp> }>()
@@ -57,6 +60,9 @@ export function useWrapUp(meeting: ResolvedMeeting): WrapUpForm {
   async function submitForm(): Promise<void> {
     // The screen loses focus on the first press, so a double tap saves once.
     if (!navigation.isFocused()) {
+      return
+    }
+    if (isRunning && !(await finishOwnRun())) {
       return
     }
     dispatch(saveWrapUp(draft))

@@ -7,7 +7,12 @@ import type { ResolvedMeeting } from '../meetings/meeting'
 import { findRecords } from '../records/tables'
 import { getNameKey } from '../scouts/names'
 import { addDays, type LocalDate } from '../time/localTime'
-import { type Advancement, listRankAdventures, RANK_ELECTIVE_COUNT } from './advancements'
+import {
+  type Advancement,
+  listRankAdventures,
+  RANK_ADVENTURE_COUNT,
+  RANK_ELECTIVE_COUNT,
+} from './advancements'
 import { isOnRoster, isRankCredited } from './attendance'
 import { listDenMeetings, listPlannedRequirementIds, listYearMeetings } from './denMeetings'
 import { getDenGrade, type ProgressSource } from './progressSource'
@@ -95,6 +100,14 @@ export function deriveDenYear(
   }
   const adventures = listDenAdventures(source, sortedMeetings, values)
   return { ...values, adventures, doneCount: countDoneAdventures(adventures) }
+}
+
+/** Counts those of the rank's adventures that need a date, unchosen electives included. */
+export function countUndatedAdventures({ adventures, rank }: DenYear): number {
+  const datedAdventures = adventures
+    .slice(0, RANK_ADVENTURE_COUNT)
+    .filter(({ status }) => status !== 'undated')
+  return rank ? RANK_ADVENTURE_COUNT - datedAdventures.length : 0
 }
 
 function listDenAdventures(

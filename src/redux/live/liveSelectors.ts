@@ -9,9 +9,12 @@ import {
 } from '../../domain/live/liveRun'
 import { type FinishedRun, isFinished, listBlocksThatRan } from '../../domain/live/summary'
 import { sortBlocks } from '../../domain/meetings/blocks'
+import { isActiveMember } from '../../domain/members/memberList'
 import { findRecords } from '../../domain/records/tables'
 import type { Block, MeetingRun } from '../../generated/api'
 import { selectMeetingBlocks } from '../meetings/meetingSelectors'
+import { selectMembers } from '../members/memberSelectors'
+import { selectActivePackId } from '../packs/packSelectors'
 import { selectRecord, selectTables } from '../planning/planningSelectors'
 import { selectUser } from '../session/sessionSlice'
 import type { RootState } from '../types'
@@ -102,6 +105,18 @@ export function selectRunnerName(state: RootState, userId: string | null): strin
   }
   const members = Object.values(state.members.listsByPackId).flat()
   return members.find((member) => member.userId === userId)?.displayName
+}
+
+/** True if the active pack lists `userId` as a parent or a former member. */
+export function selectHasRunnerLostAccess(state: RootState, userId: string | null): boolean {
+  const packId = selectActivePackId(state)
+  const members = packId
+    ? selectMembers(state, packId).filter((member) => member.userId === userId)
+    : []
+  return (
+    members.length > 0 &&
+    !members.some((member) => isActiveMember(member) && member.role !== 'parent')
+  )
 }
 
 function selectLiveRun(state: RootState, meetingId: string | undefined): MeetingRun | undefined {

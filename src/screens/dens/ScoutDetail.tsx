@@ -6,16 +6,19 @@ import { useTranslation } from 'react-i18next'
 
 import { formatDen, getRankTone } from '../../components/dens/denDisplay'
 import AppText from '../../components/kit/AppText'
-import ButtonAction from '../../components/kit/ButtonAction'
 import Card from '../../components/kit/Card'
+import CardRows from '../../components/kit/CardRows'
 import Row from '../../components/kit/Row'
+import RowItem from '../../components/kit/RowItem'
+import Section from '../../components/kit/Section'
 import Tag from '../../components/kit/Tag'
+import TileIcon from '../../components/kit/TileIcon'
 import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import BarAdventures from '../../components/progress/BarAdventures'
-import CardScoutAdventure from '../../components/progress/CardScoutAdventure'
+import RowScoutAdventure from '../../components/progress/RowScoutAdventure'
 import { type DenParams, useDenYear } from '../../components/progress/useDenYear'
 import { usePickElective } from '../../components/progress/usePickElective'
 import { useScheduleAwards } from '../../components/progress/useScheduleAwards'
@@ -27,7 +30,7 @@ import {
   RANK_ADVENTURE_COUNT,
 } from '../../domain/progress/advancements'
 import { listTrackedAdventures } from '../../domain/progress/progressGrid'
-import { hasCompleted } from '../../domain/progress/scoutProgress'
+import { hasCompleted, type ScoutAdventure } from '../../domain/progress/scoutProgress'
 import { formatScoutName } from '../../domain/scouts/names'
 import { joinDetails } from '../../domain/text'
 
@@ -56,6 +59,21 @@ export default function ScoutDetail(props: Props): React.ReactElement {
   const { doneCount, rank, scout } = progress
   const trackedAdventures = listTrackedAdventures(denYear, [progress])
   const adventures = [...new Set(trackedAdventures.concat(expandedAdventure ?? []))]
+  const entries = adventures.flatMap(({ id }) => progress.adventures.get(id) ?? [])
+  const renderRow = (entry: ScoutAdventure): React.ReactElement => {
+    const isExpanded = entry.adventure === expandedAdventure
+    return (
+      <RowScoutAdventure
+        entry={entry}
+        isExpanded={isExpanded}
+        key={entry.adventure.id}
+        onAddAward={() => scheduleAwards(denYear, [entry], { isConfirmed: true })}
+        onSetCredit={setCredit}
+        onToggle={() => setExpandedAdventure(isExpanded ? undefined : entry.adventure)}
+        progress={progress}
+      />
+    )
+  }
   const summaryCard = (
     <Card isRaised>
       <Row flexWrap justifyContent="space-between">
@@ -81,28 +99,23 @@ export default function ScoutDetail(props: Props): React.ReactElement {
             )}
           </AppText>
         </ScreenHero>
-        {adventures
-          .flatMap(({ id }) => progress.adventures.get(id) ?? [])
-          .map((entry) => {
-            const isExpanded = entry.adventure === expandedAdventure
-            return (
-              <CardScoutAdventure
-                entry={entry}
-                isExpanded={isExpanded}
-                key={entry.adventure.id}
-                onAddAward={() => scheduleAwards(denYear, [entry], { isConfirmed: true })}
-                onSetCredit={setCredit}
-                onToggle={() => setExpandedAdventure(isExpanded ? undefined : entry.adventure)}
-                progress={progress}
-              />
-            )
-          })}
-        <ButtonAction
-          icon={Plus}
-          label={t('progress.scout.otherElective')}
-          onPress={async () => setExpandedAdventure(await pickElective(adventures))}
-          variant="tonal"
-        />
+        <Section title={t('progress.scout.required')} variant="overline">
+          <CardRows>
+            {entries.filter(({ adventure }) => adventure.isRequired).map(renderRow)}
+          </CardRows>
+        </Section>
+        <Section title={t('yearPlan.form.electives')} variant="overline">
+          <CardRows>
+            {entries.filter(({ adventure }) => !adventure.isRequired).map(renderRow)}
+            <RowItem
+              leading={<TileIcon icon={Plus} />}
+              onPress={async () => setExpandedAdventure(await pickElective(adventures))}
+              title={t('progress.scout.otherElective')}
+              titleColor="primary"
+              trailing={null}
+            />
+          </CardRows>
+        </Section>
       </ScreenScroll>
     </ScreenLayout>
   )

@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { listEarlierRanks } from '../../domain/dens/denYears'
 import { formatProgramYear } from '../../domain/dens/programYear'
 import { countUnenteredCompletions } from '../../domain/progress/completions'
 import type { DenYear } from '../../domain/progress/denYear'
@@ -15,39 +14,30 @@ import { useDenYear } from '../progress/useDenYear'
 
 type Props = { denYear: DenYear }
 
-/** Links to the den's earlier ranks. Last year's row says what is still open. */
-export default function SectionEarlierYears(props: Props): React.ReactElement | null {
-  const { den, year } = props.denYear
+/** Links to the den's previous rank while it has awards to hand out or Scoutbook entries to make. */
+export default function SectionLastYear(props: Props): React.ReactElement | null {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const lastYear = useDenYear({ denId: den.id, year: year - 1 })
+  const params = { denId: props.denYear.den.id, year: props.denYear.year - 1 }
+  const lastYear = useDenYear(params)
   const awardSummary = useAwardSummary(lastYear?.scouts ?? [])
   const unenteredCount = lastYear ? countUnenteredCompletions(lastYear) : 0
-  const earlierRanks = listEarlierRanks(den, year)
-  if (earlierRanks.length === 0) {
-    return null
-  }
   const openWork = joinDetails(
     awardSummary?.title,
     unenteredCount > 0 && t('progress.den.unentered', { count: unenteredCount }),
   )
-
-  function openYear(programYear: number): void {
-    navigation.dispatch(StackActions.push('DenDetail', { denId: den.id, year: programYear }))
+  if (!lastYear?.rank || openWork === '') {
+    return null
   }
-
   return (
-    <Section title={t('progress.den.earlierYears')}>
+    <Section title={t('progress.den.lastYear')}>
       <CardRows>
-        {earlierRanks.map((entry) => (
-          <RowItem
-            detail={joinDetails(formatProgramYear(entry.year), entry.year === year - 1 && openWork)}
-            key={entry.rank}
-            leading={<TileGrade rank={entry.rank} />}
-            onPress={() => openYear(entry.year)}
-            title={t(`dens.ranks.${entry.rank}`)}
-          />
-        ))}
+        <RowItem
+          detail={openWork}
+          leading={<TileGrade rank={lastYear.rank} />}
+          onPress={() => navigation.dispatch(StackActions.push('DenDetail', params))}
+          title={joinDetails(t(`dens.ranks.${lastYear.rank}`), formatProgramYear(params.year))}
+        />
       </CardRows>
     </Section>
   )

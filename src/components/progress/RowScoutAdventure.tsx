@@ -8,7 +8,6 @@ import type { AdventureStatus } from '../../domain/progress/denYear'
 import { listRequirements } from '../../domain/progress/requirements'
 import type { ScoutAdventure, ScoutProgress } from '../../domain/progress/scoutProgress'
 import { useAppTheme } from '../../global/theme/theme'
-import CardRows from '../kit/CardRows'
 import RowItem, { rowStyles } from '../kit/RowItem'
 import TextPair from '../kit/TextPair'
 import TouchArea from '../kit/TouchArea'
@@ -28,7 +27,7 @@ type Props = {
 }
 
 /** One scout's adventure, which expands to its requirements. */
-export default function CardScoutAdventure(props: Props): React.ReactElement {
+export default function RowScoutAdventure(props: Props): React.ReactElement {
   const { entry, isExpanded, onAddAward, onSetCredit, onToggle, progress } = props
   const { adventure, award, completedOn } = entry
   const { t } = useTranslation()
@@ -37,7 +36,7 @@ export default function CardScoutAdventure(props: Props): React.ReactElement {
   const Chevron = isExpanded ? ChevronUp : ChevronDown
   const hasOtherWay = adventure.alternative !== undefined || adventure.requirements.length === 0
   return (
-    <CardRows>
+    <>
       <TouchArea aria-expanded={isExpanded} onPress={() => onToggle()} style={rowStyles.row}>
         <TileAdventure icon={getAdventureIcon(adventure)} status={getTileStatus(entry)} />
         <TextPair detail={formatScoutStatus(entry)} title={adventure.name} />
@@ -64,7 +63,7 @@ export default function CardScoutAdventure(props: Props): React.ReactElement {
           titleColor="primary"
         />
       )}
-    </CardRows>
+    </>
   )
 }
 

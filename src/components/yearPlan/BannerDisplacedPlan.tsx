@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next'
+
+import { joinDetails } from '../../domain/text'
+import { formatDate } from '../../domain/time/formatting'
+import { useAppSelector } from '../../redux/hooks'
+import { selectDisplacedMeeting } from '../../redux/yearPlan/displacedMeetingSelectors'
+import { useToday } from '../hooks/useToday'
+import BannerPlanShift from './BannerPlanShift'
+
+type Props = { denId: string }
+
+/** Shows BannerPlanShift for the den's first plan that needs another date. */
+export default function BannerDisplacedPlan(props: Props): React.ReactElement | null {
+  const { t } = useTranslation()
+  const today = useToday()
+  const meeting = useAppSelector((state) => selectDisplacedMeeting(state, props.denId, today))
+  if (!meeting?.event) {
+    return null
+  }
+  const { date, event } = meeting
+  const title = joinDetails(
+    formatDate(date, 'monthDay'),
+    event.canceledAt && t('calendar.canceled'),
+  )
+  return <BannerPlanShift event={event} title={title} />
+}
