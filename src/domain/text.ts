@@ -60,6 +60,10 @@ export function splitLines(text: string): string[] {
 
 /** Trims `text`, reduces each run of whitespace to one space and composes accents. */
 export function collapseWhitespace(text: string): string {
+  // Most text is printable ASCII with single spaces, and testing for that is much cheaper.
+  if (!/[^ -~]| {2}/.test(text)) {
+    return text.trim()
+  }
   return text
     .replace(/[\s\u200b]+/g, ' ')
     .trim()

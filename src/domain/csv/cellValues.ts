@@ -1,3 +1,4 @@
+import { memoizeFunction } from '../memoizeFunction'
 import { collapseWhitespace } from '../text'
 
 export type SheetRow = {
@@ -65,5 +66,5 @@ export function canBeName(text: string): boolean {
 }
 
 export function isMajority(texts: readonly string[], matches: (text: string) => unknown): boolean {
-  return texts.filter((text) => matches(text)).length > texts.length / 2
+  return texts.filter(memoizeFunction(matches)).length > texts.length / 2
 }

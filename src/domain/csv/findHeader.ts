@@ -1,21 +1,34 @@
 import { isCatalogAward } from '../awards/awardNames'
 import { sortBy } from '../collections'
 import { findRank } from '../dens/denNames'
+import { memoizeFunction } from '../memoizeFunction'
 import { canBeName, countFilledCells, getCell, isMajority, type SheetRow } from './cellValues'
 import { findDenName } from './denCells'
-import { isNameHeader, parseHeaders } from './headers'
+import { type Header, isNameHeader, parseHeader, parseHeaders } from './headers'
 
 const HEADER_SEARCH_ROW_COUNT = 50
 const STATUS_PATTERN = /^(x|y|yes|true|false|done|completed?|approved|awarded)$/i
 
+type NamedHeader = { index: number; matchCount: number }
+
+// Several steps of an import search the same rows.
+const namedHeaderCache = new WeakMap<readonly SheetRow[], NamedHeader | undefined>()
+
 /** Finds the row with a name column and the most known columns. */
-export function findNamedHeader(
-  rows: readonly SheetRow[],
-): { index: number; matchCount: number } | undefined {
+export function findNamedHeader(rows: readonly SheetRow[]): NamedHeader | undefined {
+  if (!namedHeaderCache.has(rows)) {
+    namedHeaderCache.set(rows, searchNamedHeader(rows))
+  }
+  return namedHeaderCache.get(rows)
+}
+
+function searchNamedHeader(rows: readonly SheetRow[]): NamedHeader | undefined {
+  // The data rows below a header repeat most of their values.
+  const parseLabel = memoizeFunction(parseHeader)
   const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row, index) => ({
     index,
     isTitle: countFilledCells(row) === 1,
-    matchCount: countHeaderMatches(row.cells),
+    matchCount: countHeaderMatches(row.cells.map(parseLabel)),
   }))
   return sortBy(
     candidates.filter(({ matchCount }) => matchCount > 0),
@@ -24,10 +37,10 @@ export function findNamedHeader(
   )[0]
 }
 
-/** Returns 0 unless `labels` have a name column. "Den 3" is not counted, since data also has it. */
-export function countHeaderMatches(labels: readonly string[]): number {
-  const headers = parseHeaders(labels).filter(({ key, role }) => role && !/^den\d/.test(key))
-  return headers.some(isNameHeader) ? headers.length : 0
+/** Returns 0 unless `headers` have a name column. "Den 3" is not counted, since data also has it. */
+export function countHeaderMatches(headers: readonly Header[]): number {
+  const matches = headers.filter(({ key, role }) => role && !/^den\d/.test(key))
+  return matches.some(isNameHeader) ? matches.length : 0
 }
 
 /** Returns the index of the first row below the titles, which have one cell. */

@@ -96,7 +96,7 @@ function getHeaderKey(label: string): string {
     .join('')
 }
 
-function parseHeader(label: string, index: number): Header {
+export function parseHeader(label: string, index = 0): Header {
   const key = getHeaderKey(label)
   const unownedKey = key.replace(SCOUT_PATTERN, '')
   const namesScout = unownedKey !== key

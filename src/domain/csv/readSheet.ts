@@ -82,8 +82,11 @@ function splitRows(text: string, delimiter: string): SheetRow[] {
     `(^|[${delimiter}]) +(?="([^"\\n]|""){0,1000}" *([${delimiter}]|$))`,
     'gm',
   )
-  const normalizedText = text.replace(/\r\n?/g, '\n').replace(paddedQuotePattern, '$1')
-  const { data, errors } = parse<string[]>(normalizedText, { delimiter, newline: '\n' })
+  const normalizedText = text.replace(/\r\n?/g, '\n')
+  const unpaddedText = text.includes(' "')
+    ? normalizedText.replace(paddedQuotePattern, '$1')
+    : normalizedText
+  const { data, errors } = parse<string[]>(unpaddedText, { delimiter, newline: '\n' })
   const invalidIndexes = new Set(errors.map(({ row }) => row))
   return data
     .map((cells, index) => ({

@@ -74,7 +74,7 @@ function hasLabelColumn(rows: readonly SheetRow[]): boolean {
     .filter((row) => isCatalogAward(getCell(row, 0)) && !findRank(getCell(row, 0)))
     .flatMap(({ cells }) => cells.slice(1).map(collapseWhitespace).filter(Boolean))
   const labels = new Set(wideRows.map((row) => getCell(row, 0)))
-  return countHeaderMatches([...labels]) > 1 || isMajority(marks, isStatusValue)
+  return countHeaderMatches(parseHeaders([...labels])) > 1 || isMajority(marks, isStatusValue)
 }
 
 function transposeRows(rows: readonly SheetRow[]): SheetRow[] {
