@@ -1,4 +1,4 @@
-import type { Checkpoint } from '../domain/calendar/parsing/types'
+import type { Checkpoint } from '../domain/checkpoints'
 
 const TIME_SLICE_MS = 40
 

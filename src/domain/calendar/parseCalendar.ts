@@ -1,3 +1,4 @@
+import { type Checkpoint, forEachInBatches } from '../checkpoints'
 import { groupBy } from '../collections'
 import { MAX_IMPORT_BYTES } from '../limits'
 import { DAY_MS } from '../time/localTime'
@@ -5,18 +6,11 @@ import { CalendarError, PropertyError } from './parsing/CalendarError'
 import { decodeLines } from './parsing/decodeLines'
 import { EventCollector } from './parsing/EventCollector'
 import { expandSeries } from './parsing/expandSeries'
-import { forEachInBatches } from './parsing/forEachInBatches'
 import { type Component, readText } from './parsing/properties'
 import { readComponents } from './parsing/readComponents'
 import { isCanceled, readSchedule, type Schedule } from './parsing/readSchedule'
 import { StepBudget } from './parsing/StepBudget'
-import type {
-  CalendarWarning,
-  Checkpoint,
-  ImportWindow,
-  ParsedCalendar,
-  ParsedEvent,
-} from './parsing/types'
+import type { CalendarWarning, ImportWindow, ParsedCalendar, ParsedEvent } from './parsing/types'
 import { ZoneResolver } from './parsing/ZoneResolver'
 
 type ParseOptions = ImportWindow & { onCheckpoint?: Checkpoint }

@@ -3,7 +3,6 @@ import type { CalendarEntry } from '../calendar/calendarEntries'
 import { buildEventCopy } from '../calendar/eventCopy'
 import { convertToDraft } from '../calendar/eventDraft'
 import { convertToLocalTimes, moveToDate } from '../calendar/eventTimes'
-import type { Checkpoint } from '../calendar/parsing/types'
 import { resolveEvent } from '../calendar/planTimes'
 import {
   findOrdinalDate,
@@ -11,6 +10,7 @@ import {
   inferPattern,
   keepsWeekOfMonth,
 } from '../calendar/seriesPattern'
+import type { Checkpoint } from '../checkpoints'
 import { groupBy, sortBy } from '../collections'
 import { listDenChoices, listDens } from '../dens/denDirectory'
 import { getProgramYearStart } from '../dens/programYear'

@@ -19,8 +19,9 @@ export function buildRecord<Type extends RecordType>(
 ): RecordOf<Type> {
   const values: Record<string, unknown> = newRecord
   const record: Record<string, unknown> = { id: values.id }
-  for (const [name, field] of Object.entries(getDefinition(recordType).fields)) {
-    record[name] = values[name] === undefined ? field.default : values[name]
+  const { fields } = getDefinition(recordType)
+  for (const name in fields) {
+    record[name] = values[name] === undefined ? fields[name]!.default : values[name]
   }
   return record as RecordOf<Type>
 }

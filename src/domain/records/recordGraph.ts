@@ -1,25 +1,32 @@
 import type { RecordType } from '../../generated/api'
-import { listReferencedIds, REFERENCES } from './references'
+import { listReferencedIds, type Reference, REFERENCES } from './references'
 import { findRecords, getRecord, listRecords, type Tables } from './tables'
 import { type AnyRecord, RECORD_TYPES, type TypedRecord } from './types'
+
+const SELF_REFERENCES = REFERENCES.filter(({ from, to }) => from === to)
 
 /** Returns every record, each after the records that it references. */
 export function listAllRecords(tables: Tables): TypedRecord[] {
   const records = RECORD_TYPES.flatMap((recordType) =>
     listRecords(tables, recordType).map((record) => ({ recordType, record })),
   )
-  return listReferencedFirst(tables, records)
+  // The order of RECORD_TYPES covers the references between types.
+  return listReferencedFirst(tables, records, SELF_REFERENCES)
 }
 
 /** Returns `roots` and all that they reference, each after the records that it references. */
-export function listReferencedFirst(tables: Tables, roots: readonly TypedRecord[]): TypedRecord[] {
+export function listReferencedFirst(
+  tables: Tables,
+  roots: readonly TypedRecord[],
+  references = REFERENCES,
+): TypedRecord[] {
   const visitedRecords = new Set<AnyRecord>()
   const result: TypedRecord[] = []
 
   function visitRecord(entry: TypedRecord): void {
     if (!visitedRecords.has(entry.record)) {
       visitedRecords.add(entry.record)
-      listReferencedRecords(tables, entry).forEach(visitRecord)
+      listReferencedRecords(tables, entry, references).forEach(visitRecord)
       result.push(entry)
     }
   }
@@ -37,11 +44,17 @@ export function listChildren(tables: Tables, recordType: RecordType, id: string)
   )
 }
 
-function listReferencedRecords(tables: Tables, { record, recordType }: TypedRecord): TypedRecord[] {
-  return REFERENCES.filter(({ from }) => from === recordType).flatMap(({ field, to }) =>
-    listReferencedIds(record[field]).flatMap((id) => {
-      const target = getRecord(tables, to, id)
-      return target ? [{ recordType: to, record: target }] : []
-    }),
-  )
+function listReferencedRecords(
+  tables: Tables,
+  { record, recordType }: TypedRecord,
+  references: readonly Reference[],
+): TypedRecord[] {
+  return references
+    .filter(({ from }) => from === recordType)
+    .flatMap(({ field, to }) =>
+      listReferencedIds(record[field]).flatMap((id) => {
+        const target = getRecord(tables, to, id)
+        return target ? [{ recordType: to, record: target }] : []
+      }),
+    )
 }

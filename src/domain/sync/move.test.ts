@@ -19,9 +19,9 @@ async function buildLocalCampout() {
   return { eventId, tables }
 }
 
-function moveTables(tables, withheldIds: string[] = [], packTables = {}) {
+async function moveTables(tables, withheldIds: string[] = [], packTables = {}) {
   const pack = { id: 'pack', timeZone: 'America/Chicago' }
-  const move = buildMove(tables, packTables, pack, new Set(withheldIds))
+  const move = await buildMove(tables, packTables, pack, new Set(withheldIds))
   return {
     packTables: applyChanges(packTables, move.packChanges),
     remainingTables: removeMovedRecords(applyChanges(tables, move.localChanges), move.pendingMove),
@@ -29,13 +29,13 @@ function moveTables(tables, withheldIds: string[] = [], packTables = {}) {
 }
 
 test('an imported event gets the ids that an import into the pack derives', async () => {
-  const { packTables } = moveTables((await buildLocalCampout()).tables)
+  const { packTables } = await moveTables((await buildLocalCampout()).tables)
 
   expect(listEvents(packTables)).toEqual(listEvents(await importEvents({}, [CAMPOUT])))
 })
 
 test('references follow the new id of an imported event', async () => {
-  const { packTables } = moveTables((await buildLocalCampout()).tables)
+  const { packTables } = await moveTables((await buildLocalCampout()).tables)
   const eventId = listEvents(packTables)[0].id
 
   expect(listRecords(packTables, 'campout')).toMatchObject([{ id: eventId, eventId }])
@@ -43,20 +43,20 @@ test('references follow the new id of an imported event', async () => {
   expect(listRecords(packTables, 'meeting')).toMatchObject([{ eventId }])
 })
 
-test('a record gets a new id, because another pack may hold the old one', () => {
+test('a record gets a new id, because another pack may hold the old one', async () => {
   const event = buildEvent()
 
   const [movedEvent] = listEvents(
-    moveTables(applyChanges({}, [buildCreate('event', event)])).packTables,
+    (await moveTables(applyChanges({}, [buildCreate('event', event)]))).packTables,
   )
 
   expect(movedEvent).toEqual({ ...event, id: expect.not.stringMatching(event.id) })
 })
 
-test('moving a record twice creates it once', () => {
+test('moving a record twice creates it once', async () => {
   const tables = applyChanges({}, [buildCreate('event', buildEvent())])
 
-  const { packTables } = moveTables(tables, [], moveTables(tables).packTables)
+  const { packTables } = await moveTables(tables, [], (await moveTables(tables)).packTables)
 
   expect(listEvents(packTables)).toHaveLength(1)
 })
@@ -64,7 +64,7 @@ test('moving a record twice creates it once', () => {
 test('a withheld event stays on the phone with its descendants', async () => {
   const { eventId, tables } = await buildLocalCampout()
 
-  const { packTables, remainingTables } = moveTables(tables, [eventId])
+  const { packTables, remainingTables } = await moveTables(tables, [eventId])
 
   expect(Object.keys(packTables)).toEqual(['calendarSource', 'meeting'])
   expect(Object.keys(remainingTables)).toEqual(['event', 'campout', 'gearItem'])
@@ -73,7 +73,7 @@ test('a withheld event stays on the phone with its descendants', async () => {
 test('a withheld event stays unchecked on a re-import into the pack', async () => {
   const { eventId, tables } = await buildLocalCampout()
 
-  const plan = await planTestImport(moveTables(tables, [eventId]).packTables, [CAMPOUT])
+  const plan = await planTestImport((await moveTables(tables, [eventId])).packTables, [CAMPOUT])
 
   expect(plan).toMatchObject({ added: [], excluded: [{ incoming: { title: 'Campout' } }] })
 })

@@ -2,12 +2,20 @@ import type { Pack } from '../../generated/api'
 import { addPlanEffects } from '../calendar/planEffects'
 import { convertStoredEvents, markUniqueUids } from '../calendarImport/comparableEvents'
 import { listExclusionIds } from '../calendarImport/importIds'
+import { type Checkpoint, forEachInBatches } from '../checkpoints'
 import { applyChanges } from '../records/applyChanges'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../records/changes'
 import { listAllRecords, listReferencedFirst } from '../records/recordGraph'
-import { findRecords, getRecord, listRecords, type Tables, updateTables } from '../records/tables'
-import type { RecordOf } from '../records/types'
-import { type IdMap, mapIdsToPack, replaceIds } from './moveIds'
+import {
+  findRecords,
+  getRecord,
+  listDifferingRecords,
+  listRecords,
+  type Tables,
+  updateTables,
+} from '../records/tables'
+import { RECORD_TYPES, type RecordOf } from '../records/types'
+import { type IdMap, mapIdsToPack, MOVE_BATCH_SIZE, replaceIds } from './moveIds'
 
 /** A move whose creates are in the pack's outbox. The phone keeps its own records until it ends. */
 export type PendingMove = {
@@ -24,27 +32,30 @@ export type Move = {
 }
 
 /** Plans to move this phone's own records, except the withheld events and their descendants. */
-export function buildMove(
+export async function buildMove(
   localTables: Tables,
   packTables: Tables,
   pack: Pick<Pack, 'id' | 'timeZone'>,
   withheldEventIds: ReadonlySet<string>,
-): Move {
+  onCheckpoint?: Checkpoint,
+): Promise<Move> {
   const withheldEvents = listRecords(localTables, 'event').filter(({ id }) =>
     withheldEventIds.has(id),
   )
-  const newIds = mapIdsToPack(localTables, packTables, pack.id)
+  const newIds = await mapIdsToPack(localTables, packTables, pack.id, onCheckpoint)
   const movedTables = applyChanges(localTables, [
     ...buildExclusionUpdates(localTables, withheldEventIds),
     ...withheldEvents.map((event) =>
       addPlanEffects(localTables, buildDelete('event', event), pack.timeZone),
     ),
   ])
-  const retainedIds = listAllRecords(localTables)
-    .filter(({ record, recordType }) => !getRecord(movedTables, recordType, record.id))
-    .map(({ record }) => record.id)
+  const retainedIds = RECORD_TYPES.flatMap((recordType) =>
+    listDifferingRecords(localTables, movedTables, recordType)
+      .map(({ id }) => id)
+      .filter((id) => !getRecord(movedTables, recordType, id)),
+  )
   return {
-    packChanges: buildCreates(movedTables, newIds),
+    packChanges: await buildCreates(movedTables, newIds, onCheckpoint),
     // The calendar that a withheld event came from moves into the pack.
     localChanges: withheldEvents.map((event) => buildUpdate('event', event, { sourceId: null })),
     pendingMove: { packId: pack.id, retainedIds },
@@ -62,14 +73,18 @@ export function removeMovedRecords(localTables: Tables, { retainedIds }: Pending
   })
 }
 
-function buildCreates(tables: Tables, newIds: IdMap): Change[] {
-  return listAllRecords(tables).map((entry) => ({
-    ...buildCreate(
-      entry.recordType,
-      replaceIds(entry, newIds) as RecordOf<typeof entry.recordType>,
-    ),
-    localId: entry.record.id,
-  }))
+async function buildCreates(
+  tables: Tables,
+  newIds: IdMap,
+  onCheckpoint?: Checkpoint,
+): Promise<Change[]> {
+  const creates: Change[] = []
+  const options = { batchSize: MOVE_BATCH_SIZE, onCheckpoint }
+  await forEachInBatches(listAllRecords(tables), options, (entry) => {
+    const record = replaceIds(entry, newIds) as RecordOf<typeof entry.recordType>
+    creates.push({ ...buildCreate(entry.recordType, record), localId: entry.record.id })
+  })
+  return creates
 }
 
 /** Keeps withheld events unchecked when their source is imported again in the pack. */

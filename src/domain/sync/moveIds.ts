@@ -1,6 +1,7 @@
 import type { Scout } from '../../generated/api'
 import { convertStoredEvents } from '../calendarImport/comparableEvents'
 import { ImportIdAllocator } from '../calendarImport/importIds'
+import { type Checkpoint, forEachInBatches } from '../checkpoints'
 import { getDefinition } from '../records/definitions'
 import { deriveAvailableId, deriveId } from '../records/deriveId'
 import type { AnyField } from '../records/fields'
@@ -11,12 +12,20 @@ import type { Values } from '../records/values'
 
 export type IdMap = ReadonlyMap<string, string>
 
+/** The records between two checkpoints. */
+export const MOVE_BATCH_SIZE = 25
+
 /**
  * Maps the id of each of this phone's own records to its id in the pack. The ids are derived, so
  * moving a record twice creates it once.
  */
-export function mapIdsToPack(localTables: Tables, packTables: Tables, packId: string): IdMap {
-  const importIds = deriveImportIds(localTables, packId)
+export async function mapIdsToPack(
+  localTables: Tables,
+  packTables: Tables,
+  packId: string,
+  onCheckpoint?: Checkpoint,
+): Promise<IdMap> {
+  const importIds = await deriveImportIds(localTables, packId, onCheckpoint)
   const packIdsByKey = indexByIdParts(packTables)
   const newIds = new Map<string, string>()
 
@@ -50,12 +59,13 @@ export function mapIdsToPack(localTables: Tables, packTables: Tables, packId: st
     )
   }
 
-  for (const entry of listAllRecords(localTables)) {
+  const options = { batchSize: MOVE_BATCH_SIZE, onCheckpoint }
+  await forEachInBatches(listAllRecords(localTables), options, (entry) => {
     // A record that shares its parent's id has been mapped with the parent.
     if (!newIds.has(entry.record.id)) {
       newIds.set(entry.record.id, deriveNewId(entry))
     }
-  }
+  })
   return newIds
 }
 
@@ -71,12 +81,11 @@ export function replaceIds({ record, recordType }: TypedRecord, newIds: IdMap): 
 }
 
 function replaceValueIds(fields: Record<string, AnyField>, values: Values, newIds: IdMap): Values {
-  return Object.fromEntries(
-    Object.entries(fields).map(([name, field]) => [
-      name,
-      replaceFieldIds(field, values[name], newIds),
-    ]),
-  )
+  const result: Values = {}
+  for (const name in fields) {
+    result[name] = replaceFieldIds(fields[name]!, values[name], newIds)
+  }
+  return result
 }
 
 function replaceFieldIds(field: AnyField, value: unknown, newIds: IdMap): unknown {
@@ -114,15 +123,20 @@ function indexByIdParts(tables: Tables): Map<string, string> {
 }
 
 /** Maps the id of each imported record to the id that an import into the pack derives. */
-function deriveImportIds(tables: Tables, packId: string): IdMap {
+async function deriveImportIds(
+  tables: Tables,
+  packId: string,
+  onCheckpoint?: Checkpoint,
+): Promise<IdMap> {
   const ids = new ImportIdAllocator(packId)
   const newIds = new Map<string, string>()
   for (const source of listRecords(tables, 'calendarSource')) {
     newIds.set(source.id, ids.allocateSourceId(source))
   }
   const events = listRecords(tables, 'event').filter((event) => event.lastImportedValues !== null)
-  for (const stored of convertStoredEvents(events)) {
+  const options = { batchSize: MOVE_BATCH_SIZE, onCheckpoint }
+  await forEachInBatches(convertStoredEvents(events), options, (stored) => {
     newIds.set(stored.event.id, ids.allocateEventId(stored))
-  }
+  })
   return newIds
 }

@@ -6,6 +6,7 @@ import { flushStore } from '../../../test/support/flushStore'
 import { openSyncedPack } from '../../../test/support/sync/openSyncedPack'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import { listRecords } from '../../domain/records/tables'
+import { signedOut } from '../appActions'
 import { selectActiveSession } from '../live/liveSelectors'
 import { selectLocalRecordCount } from '../planning/planningSelectors'
 import { editMade } from '../planning/planningSlice'
@@ -77,6 +78,27 @@ test('rejected records stay on the phone', async () => {
   await device.syncChanges(400)
 
   expect(selectLocalRecordCount(device.store.getState())).toBe(2)
+})
+
+test('an edit made while the move is being built reaches the pack', async () => {
+  const { device } = await openSyncedPack([])
+
+  const move = startMove(device)
+  device.store.dispatch(editMade({ packId: null, changes: [notesEdit] }))
+  await move
+  await device.syncChanges()
+
+  expect(device.listRecords('meeting')).toMatchObject([{ notes: 'Edited copy' }])
+})
+
+test('a sign-out while the move is being built cancels it', async () => {
+  const { device } = await openSyncedPack([])
+
+  const move = startMove(device)
+  device.store.dispatch(signedOut())
+  await move
+
+  expect(device.store.getState().planning).toMatchObject({ failures: [], pendingMove: null })
 })
 
 test('a record edited during the move stays on the phone', async () => {

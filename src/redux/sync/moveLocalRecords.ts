@@ -1,9 +1,15 @@
+import { shallowEqual } from 'react-redux'
+
+import type { Tables } from '../../domain/records/tables'
 import { buildMove } from '../../domain/sync/move'
+import { createCheckpoint } from '../createCheckpoint'
 import { selectMembership } from '../packs/packSelectors'
 import { selectHasPulled, selectPackTables } from '../planning/planningSelectors'
 import { moveStarted, undoExpired } from '../planning/planningSlice'
-import type { AppThunk } from '../types'
+import type { AppThunk, RootState } from '../types'
 import { syncPack } from './syncPack'
+
+type MoveSource = { localTables: Tables; packTables: Tables; timeZone: string }
 
 /** Queues this phone's own records, except the withheld events, for a pack that the user leads. */
 export function moveLocalRecords(
@@ -16,19 +22,38 @@ export function moveLocalRecords(
       await dispatch(syncPack(packId))
     }
     dispatch(undoExpired())
-    const pack = selectMembership(getState(), packId)?.pack
-    if (!pack || !getState().planning.replicas[packId]) {
+    const source = selectMoveSource(getState(), packId)
+    if (!source) {
       return
     }
-    const localTables = selectPackTables(getState(), null)
-    const move = buildMove(
+    const { localTables, packTables, timeZone } = source
+    const pack = { id: packId, timeZone }
+    const move = await buildMove(
       localTables,
-      selectPackTables(getState(), packId),
+      packTables,
       pack,
       withheldEventIds,
+      createCheckpoint(),
     )
-    if (move.packChanges.length > 0) {
+    // buildMove yields to the UI, so an edit, a pull or a demotion can make its result stale.
+    dispatch(undoExpired())
+    if (!shallowEqual(selectMoveSource(getState(), packId), source)) {
+      await dispatch(moveLocalRecords(packId, withheldEventIds))
+    } else if (move.packChanges.length > 0) {
       dispatch(moveStarted(move))
     }
+  }
+}
+
+/** Undefined if the user no longer leads the pack. */
+function selectMoveSource(state: RootState, packId: string): MoveSource | undefined {
+  const pack = selectMembership(state, packId)?.pack
+  if (!pack || !state.planning.replicas[packId]) {
+    return undefined
+  }
+  return {
+    localTables: selectPackTables(state, null),
+    packTables: selectPackTables(state, packId),
+    timeZone: pack.timeZone,
   }
 }

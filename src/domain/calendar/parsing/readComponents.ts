@@ -1,8 +1,7 @@
+import { type Checkpoint, forEachInBatches } from '../../checkpoints'
 import { CalendarError, type CalendarErrorReason } from './CalendarError'
-import { forEachInBatches } from './forEachInBatches'
 import { type Header, parseHeader } from './parseHeader'
 import type { Component, Property, PropertyName } from './properties'
-import type { Checkpoint } from './types'
 
 const COMPONENT_NAME_PATTERN = /^(V[A-Z]+|STANDARD|DAYLIGHT|PARTICIPANT|X-[\w-]+)$/
 const TOP_LEVEL_NAMES = ['VEVENT', 'VTIMEZONE', 'VTODO', 'VJOURNAL']

@@ -29,6 +29,3 @@ export type ParsedCalendar = {
 
 /** Selects the occurrences that start in [windowStart, windowEnd), as dates in `timeZone`. */
 export type ImportWindow = { timeZone: string; windowStart: LocalDate; windowEnd: LocalDate }
-
-/** Awaited between small units of work, so the caller can yield to the UI or throw to cancel. */
-export type Checkpoint = () => Promise<void>

@@ -1,4 +1,5 @@
-import type { Checkpoint } from './types'
+/** Awaited between small units of work, so the caller can yield to the UI or throw to cancel. */
+export type Checkpoint = () => Promise<void>
 
 /** Calls `visit` on each item, and awaits `onCheckpoint` after every `batchSize` items. */
 export async function forEachInBatches<Item>(
