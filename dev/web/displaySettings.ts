@@ -7,6 +7,7 @@ import { i18n, runInLanguage } from '../../src/global/translations/i18n'
 
 const englishCatalog = getCatalog('en')
 let currentFontScale = 1
+let replacementLanguage: Language = 'en'
 
 /** Lets a screenshot run change the open screen's language and font scale without leaving it. */
 export const displaySettings = {
@@ -20,9 +21,12 @@ export const displaySettings = {
    * remounts each screen and discards its state. Text that is already stored in state is unchanged.
    */
   replaceEnglish(language: Language): void {
-    if (i18n.language === LOCALES.en) {
+    // False if the app's own language is not English.
+    if (getActiveLanguage() === replacementLanguage) {
       const catalog = language === 'en' ? englishCatalog : getCatalog(language)
+      replacementLanguage = language
       i18n.addResourceBundle(LOCALES.en, 'translation', catalog)
+      i18n.changeLanguage(LOCALES.en)
       setActiveLanguage(language)
       i18n.emit(String(i18n.options.react?.bindI18n))
     }

@@ -5,7 +5,8 @@ import type { Language } from '../../src/generated/api'
 import { waitForStableLayout } from '../e2e/support/actions'
 import { scaleText } from './scaleText'
 
-declare const window: { displaySettings: typeof displaySettings }
+// The server's web pages have no displaySettings.
+declare const window: { displaySettings?: typeof displaySettings }
 
 type Variant = {
   name: string
@@ -69,10 +70,10 @@ async function emulatePhone(page: Page, variant: Variant, previousVariant: Varia
   const session = await page.context().newCDPSession(page)
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets })
   if (language !== previousVariant.language) {
-    await page.evaluate((value) => window.displaySettings.replaceEnglish(value), language)
+    await page.evaluate((value) => window.displaySettings?.replaceEnglish(value), language)
   }
   if (fontScale !== previousVariant.fontScale) {
-    await page.evaluate((value) => window.displaySettings.setFontScale(value), fontScale)
+    await page.evaluate((value) => window.displaySettings?.setFontScale(value), fontScale)
   }
   await page.setViewportSize({ width, height })
   await page.emulateMedia({ colorScheme })
