@@ -158,3 +158,18 @@ test("an export has the checklists, and no family's name, link or phone number",
   expect(text).toContain('Pack dues')
   expect(text).not.toMatch(/Ibarra|\/families\/|\(612\)/)
 })
+
+test('giving a parent a den to lead offers to make them a co-leader', async () => {
+  const pack = await createPackFixture()
+  const store = await openMemberStore(pack, 'leader')
+  await renderRoutes(store, { name: 'MemberSearch', params: { packId: pack.packId } })
+
+  for (const text of ['Jordan Tate', 'Title and dens led', '3rd grade', 'Save', 'Make co-leader']) {
+    await fireEvent.press(screen.getByText(text))
+    await act(() => jest.advanceTimersByTimeAsync(1000))
+  }
+
+  expect(await listMemberships(pack.parent.http)).toMatchObject([
+    { ledDenIds: [pack.den.id], role: 'coleader' },
+  ])
+})

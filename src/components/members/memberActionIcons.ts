@@ -14,6 +14,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus'
 export const MEMBER_ACTION_ICONS = {
   ban: UserMinus,
   coleader: ShieldCheck,
+  denLeader: ShieldCheck,
   leader: Crown,
   leave: LogOut,
   link: Link,

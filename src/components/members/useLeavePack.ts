@@ -4,6 +4,7 @@ import type { Pack } from '../../generated/api'
 import { useAppStore } from '../../redux/hooks'
 import { leavePack } from '../../redux/memberships/packThunks'
 import { selectMembership } from '../../redux/packs/packSelectors'
+import { sendAfterSync } from '../../redux/sync/sendAfterSync'
 import { useConfirmRequest } from '../account/useConfirmRequest'
 import { useOpenHome } from '../hooks/useOpenHome'
 import { MEMBER_ACTION_ICONS } from './memberActionIcons'
@@ -18,7 +19,7 @@ export function useLeavePack(): (pack: Pack) => Promise<void> {
   const requireOtherLeader = useLastLeaderGate()
 
   function confirmLeaving({ id, number }: Pack): Promise<boolean | undefined> {
-    return confirmRequest(leavePack(id), {
+    return confirmRequest(sendAfterSync(id, leavePack(id)), {
       ...t('members.questions.leave', { number, returnObjects: true }),
       icon: MEMBER_ACTION_ICONS.leave,
       isDestructive: true,

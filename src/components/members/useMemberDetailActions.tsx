@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next'
 import { getErrorMessage } from '../../api/ApiError'
 import type { Member, Membership } from '../../generated/api'
 import { openDirectChannel } from '../../redux/chat/chatThunks'
-import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
+import { selectActiveMembers } from '../../redux/members/memberSelectors'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { toastShown } from '../../redux/toast/toastSlice'
 import { useFormatDens } from '../dens/useFormatDens'
@@ -16,6 +17,7 @@ import { useShowSheet } from '../sheets/useShowSheet'
 import { formatHouseholdDens, formatPosition } from './memberDisplay'
 import ModalHouseholdDens from './ModalHouseholdDens'
 import ModalMemberPosition from './ModalMemberPosition'
+import { useMemberRequests } from './useMemberRequests'
 
 /** Returns a function that lists the first rows of a member's sheet: Message, dens and title. */
 export function useMemberDetailActions(
@@ -25,6 +27,8 @@ export function useMemberDetailActions(
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
+  const store = useAppStore()
+  const { confirmRole } = useMemberRequests(packId)
   const showSheet = useShowSheet()
   const formatDens = useFormatDens(packId)
   const isOffline = useAppSelector(selectIsOffline)
@@ -45,10 +49,18 @@ export function useMemberDetailActions(
     ))
   }
 
-  function editPosition(member: Member): void {
-    showSheet<boolean>((close) => (
+  /** A parent cannot plan meetings, so giving one a first den also offers a promotion. */
+  async function editPosition(member: Member): Promise<void> {
+    await showSheet<boolean>((close) => (
       <ModalMemberPosition member={member} onClose={close} packId={packId} />
     ))
+    const savedMember = selectActiveMembers(store.getState(), packId).find(
+      ({ id }) => id === member.id,
+    )
+    const isNewDenLeader = member.ledDenIds.length === 0 && savedMember?.ledDenIds.length
+    if (isNewDenLeader && savedMember.role === 'parent' && actor.role === 'leader') {
+      await confirmRole(member, 'coleader', 'denLeader')
+    }
   }
 
   return (member) => [

@@ -17,7 +17,10 @@ import { useMemberDetailActions } from './useMemberDetailActions'
 import { useMemberRequests } from './useMemberRequests'
 import { usePhoneActions } from './usePhoneActions'
 
-type MenuAction = Exclude<MemberAction, 'ban' | 'newCode' | 'removeLastAdult' | 'unban'>
+type MenuAction = Exclude<
+  MemberAction,
+  'ban' | 'denLeader' | 'newCode' | 'removeLastAdult' | 'unban'
+>
 type MenuEntry = SheetAction | false
 
 /** Returns a function that opens the menu of what `actor` may do with a member. */

@@ -4,14 +4,16 @@ import * as membersApi from '../../api/members'
 import type { HouseholdDen, PositionInputRequest, Role } from '../../generated/api'
 import { refreshMemberships } from '../memberships/packThunks'
 import { selectActiveMembership } from '../packs/packSelectors'
-import { syncPack } from '../sync/syncPack'
+import { sendAfterSync } from '../sync/sendAfterSync'
 import type { AppThunk } from '../types'
 import { membersResource } from './membersSlice'
 
 type MemberThunk = AppThunk<Promise<void>>
 
+/** Syncs first, because a user who steps down to parent can no longer push. */
 export function changeMemberRole(key: MemberKey, role: Role): MemberThunk {
-  return sendMemberChange(key, (http) => membersApi.changeMemberRole(http, key, role))
+  const request = sendMemberChange(key, (http) => membersApi.changeMemberRole(http, key, role))
+  return sendAfterSync(key.packId, request)
 }
 
 export function updateHouseholdDens(key: MemberKey, dens: HouseholdDen[]): MemberThunk {
@@ -31,14 +33,6 @@ export function setInitialLedDens(ledDenIds: string[]): MemberThunk {
       const request = updateMemberPosition({ memberId, packId: pack.id }, { ledDenIds, title })
       await tasks.runTask('ledDens', () => dispatch(sendAfterSync(pack.id, request)))
     }
-  }
-}
-
-/** Sends the pack's outbox before `request`, which may refer to a den that was just added. */
-export function sendAfterSync(packId: string, request: MemberThunk): MemberThunk {
-  return async (dispatch) => {
-    await dispatch(syncPack(packId))
-    await dispatch(request)
   }
 }
 
