@@ -86,6 +86,7 @@ test.describe('without an account', () => {
   })
 
   test('moving a planned meeting moves its event', async ({ page }) => {
+    await tapChip(page, 'Den meeting')
     await tapButton(page, 'Save')
     await tapButton(page, 'Plan this meeting')
     await tapButton(page, /^Pack Night/)

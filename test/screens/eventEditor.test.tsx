@@ -1,7 +1,9 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native'
 import { TextInput } from 'react-native'
 
+import { buildDen } from '../../dev/seeding/dens'
 import { buildEventOn, buildNoMeetingDate } from '../../dev/seeding/packYear'
+import { buildMeeting } from '../../dev/seeding/records'
 import { buildSheet } from '../../dev/seeding/responses'
 import { buildCreate, type Change } from '../../src/domain/records/changes'
 import type { DateTimePickerProps } from '../../src/global/services/Services'
@@ -116,4 +118,44 @@ test("a duplicate has its source's sheets", async () => {
 
   const eventIds = selectRecords(store.getState(), 'signupSheet').map(({ eventId }) => eventId)
   expect(new Set(eventIds).size).toBe(2)
+})
+
+describe('a new event', () => {
+  const den = buildDen('Wolf')
+  const denEvent = buildEventOn('2027-01-07', { denIds: [den.id], type: 'den_meeting' })
+  const denLeaderChanges = [
+    buildCreate('den', den),
+    buildCreate('event', denEvent),
+    buildCreate('meeting', buildMeeting({ eventId: denEvent.id })),
+  ]
+
+  async function saveEvent() {
+    await fireEvent.changeText(screen.getByLabelText('Title'), 'Knots')
+    await pressText('Save')
+    return selectCalendarEntries(store.getState()).at(-1)
+  }
+
+  test('is not a den meeting for someone who leads no den', async () => {
+    await openEditor()
+
+    expect(await saveEvent()).toMatchObject({ denIds: [], type: 'other' })
+  })
+
+  test("is a meeting of a den leader's own den", async () => {
+    await openEditor(denLeaderChanges)
+
+    expect(await saveEvent()).toMatchObject({
+      denIds: [den.id],
+      title: 'Knots',
+      type: 'den_meeting',
+    })
+  })
+
+  test('is for the whole pack once a den leader chooses another type', async () => {
+    await openEditor(denLeaderChanges)
+
+    await pressText('Pack night')
+
+    expect(await saveEvent()).toMatchObject({ denIds: [], type: 'pack_night' })
+  })
 })

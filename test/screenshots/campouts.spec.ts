@@ -52,6 +52,7 @@ test('first campout', async ({ page }) => {
   await getField(page, 'Title').fill('Spring Campout')
   await tapButton(page, 'Start planning')
   await captureScreen(page, 'campout-gear-empty')
+  await tapButton(page, 'More actions')
   await tapButton(page, 'Use a starter list')
   await captureScreen(page, 'campout-starter-lists')
 })
@@ -96,7 +97,7 @@ test('several campouts', async ({ api, page }) => {
   await tapButton(page, /^Spring Campout/)
   await tapButton(page, 'More actions')
   await tapButton(page, 'Open the event')
-  await page.getByText('Open the planner').scrollIntoViewIfNeeded()
+  await page.getByText('Campout plan').scrollIntoViewIfNeeded()
   await captureScreen(page, 'campout-event')
 })
 

@@ -116,7 +116,7 @@ test('packet with campers', async ({ api, page }) => {
   await tapButton(page, /Cabin Weekend/)
   await getButton(page, /^Family checklist/).waitFor()
   await captureScreen(page, 'event-checklist')
-  await tapButton(page, /^Open the planner/)
+  await tapButton(page, /^Campout plan/)
   await tapButton(page, 'Print packet')
   await captureScreen(page, 'packet-campers')
 })

@@ -5,11 +5,11 @@ import type { CalendarFilter } from '../../domain/calendar/calendarEntries'
 import { joinDetails } from '../../domain/text'
 import type { LocalDate } from '../../domain/time/localTime'
 import { useAppTheme } from '../../global/theme/theme'
-import { useFormatDens } from '../dens/useFormatDens'
 import AppText from '../kit/AppText'
 import ButtonLink from '../kit/ButtonLink'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
+import { useFormatDenFilter } from './useFormatDenFilter'
 
 /** The dens are named as on `date`. */
 type Props = { date: LocalDate; filter: CalendarFilter; onClear: () => void }
@@ -19,9 +19,9 @@ export default function BarCalendarFilter(props: Props): React.ReactElement | nu
   const { date, filter, onClear } = props
   const { t } = useTranslation()
   const { colors } = useAppTheme()
-  const dens = useFormatDens()(filter.denIds, date)
+  const formatDenFilter = useFormatDenFilter()
   const text = joinDetails(
-    dens && t('calendar.filter.dens', { dens }),
+    filter.denIds.length > 0 && formatDenFilter(filter.denIds, date),
     ...filter.types.map((type) => t(`calendar.eventTypes.${type}`)),
   )
   return text === '' ? null : (

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { type Control, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -12,6 +13,7 @@ import {
   type RepeatChoices,
 } from '../../domain/calendar/repeatRule'
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits'
+import type { EventType } from '../../generated/api'
 import { selectIsEndExtended } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import InputDens from '../dens/InputDens'
@@ -29,10 +31,16 @@ import { useListDateWarnings } from './useListDateWarnings'
 
 export type EventFormValues = EventDraft & { repeat: RepeatChoices }
 
-type Props = { canRepeat: boolean; control: Control<EventFormValues>; shownEvent?: ResolvedEvent }
+type Props = {
+  canRepeat: boolean
+  control: Control<EventFormValues>
+  /** The default dens of a den meeting. Other types default to the whole pack. */
+  meetingDenIds: readonly string[]
+  shownEvent?: ResolvedEvent
+}
 
 export default function FormEvent(props: Props): React.ReactElement {
-  const { canRepeat, control, shownEvent } = props
+  const { canRepeat, control, meetingDenIds, shownEvent } = props
   const { t } = useTranslation()
   const listDateWarnings = useListDateWarnings()
   const type = useController({ control, name: 'type' }).field
@@ -56,6 +64,14 @@ export default function FormEvent(props: Props): React.ReactElement {
     location: location.value,
   })
 
+  function changeType(newType: EventType): void {
+    const getDefaultDenIds = (value: EventType) => (value === 'den_meeting' ? meetingDenIds : [])
+    if (isEqual(denIds.value, getDefaultDenIds(type.value))) {
+      denIds.onChange(getDefaultDenIds(newType))
+    }
+    type.onChange(newType)
+  }
+
   function validateRepeat(choices: RepeatChoices, values: EventFormValues): string | undefined {
     const { startDate } = values.times
     const error = findRepeatError(startDate, createRepeatRule(startDate, choices))
@@ -72,7 +88,7 @@ export default function FormEvent(props: Props): React.ReactElement {
               {...EVENT_TYPE_STYLES[eventType]}
               isSelected={eventType === type.value}
               label={t(`calendar.eventTypes.${eventType}`)}
-              onPress={() => type.onChange(eventType)}
+              onPress={() => changeType(eventType)}
             />
           ))}
         </ChipRow>

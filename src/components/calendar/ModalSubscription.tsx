@@ -7,8 +7,8 @@ import type { CalendarLink, Membership } from '../../generated/api'
 import { loadSubscriptionLink, replaceSubscriptionLink } from '../../redux/calendar/calendarThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
-import { useFormatDens } from '../dens/useFormatDens'
 import { useQuery } from '../hooks/useQuery'
+import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
 import BannerNotice from '../kit/BannerNotice'
 import ButtonLink from '../kit/ButtonLink'
@@ -17,13 +17,15 @@ import StateLoading from '../kit/StateLoading'
 import ModalSheet from '../sheets/ModalSheet'
 import { useConfirm } from '../sheets/useConfirm'
 import SectionSubscriptionUrl from './SectionSubscriptionUrl'
+import { useFormatDenFilter } from './useFormatDenFilter'
 
 type Props = { membership: Membership; onClose: () => void }
 
 export default function ModalSubscription(props: Props): React.ReactElement {
   const { dens, ledDenIds, pack, role } = props.membership
   const { t } = useTranslation()
-  const formatDens = useFormatDens(pack.id)
+  const formatDenFilter = useFormatDenFilter()
+  const today = useToday()
   const dispatch = useAppDispatch()
   const confirm = useConfirm()
   const isOffline = useAppSelector(selectIsOffline)
@@ -31,7 +33,6 @@ export default function ModalSubscription(props: Props): React.ReactElement {
   const [replacementLink, setReplacementLink] = useState<CalendarLink>()
   const link = replacementLink ?? data
   const [isFilteredByDen, setIsFilteredByDen] = useState(role === 'parent' && dens !== null)
-  const denText = formatDens([...listHouseholdDenIds(dens), ...ledDenIds])
 
   function requestReplacement(): void {
     confirm({
@@ -59,11 +60,7 @@ export default function ModalSubscription(props: Props): React.ReactElement {
         <>
           {dens !== null && (
             <RowCheckbox
-              detail={
-                denText
-                  ? t('calendar.subscription.ownDensDetail', { dens: denText })
-                  : t('calendar.wholePack')
-              }
+              detail={formatDenFilter([...listHouseholdDenIds(dens), ...ledDenIds], today)}
               isChecked={isFilteredByDen}
               isOutlined
               onChange={setIsFilteredByDen}

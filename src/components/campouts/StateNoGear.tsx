@@ -1,10 +1,12 @@
-import Backpack from 'lucide-react-native/icons/backpack'
 import { useTranslation } from 'react-i18next'
 
 import { selectGearSources } from '../../redux/campouts/campoutSelectors'
 import { useAppSelector } from '../../redux/hooks'
-import ButtonAction from '../kit/ButtonAction'
-import StateMessage from '../kit/StateMessage'
+import AppText from '../kit/AppText'
+import CardRows from '../kit/CardRows'
+import RowItem from '../kit/RowItem'
+import Section from '../kit/Section'
+import TileIcon from '../kit/TileIcon'
 import { useGearActions } from './useGearActions'
 
 type Props = { campoutId: string }
@@ -12,17 +14,24 @@ type Props = { campoutId: string }
 export default function StateNoGear(props: Props): React.ReactElement {
   const { campoutId } = props
   const { t } = useTranslation()
-  const { addAction, copyAction, starterAction } = useGearActions(campoutId)
+  const { addAction, copyAction, starterListActions } = useGearActions(campoutId)
   const canCopy = useAppSelector((state) => selectGearSources(state, campoutId).length > 0)
+  const actions = [...starterListActions, ...(canCopy ? [copyAction] : []), addAction]
   return (
-    <StateMessage
-      icon={Backpack}
-      message={t('campouts.gear.emptyMessage')}
-      title={t('campouts.gear.emptyTitle')}
-      tone="success">
-      <ButtonAction {...starterAction} variant="tonal" />
-      {canCopy && <ButtonAction {...copyAction} variant="tonal" />}
-      <ButtonAction {...addAction} variant="plain" />
-    </StateMessage>
+    <Section title={t('campouts.gear.emptyTitle')}>
+      <AppText color="textMuted">{t('campouts.gear.emptyMessage')}</AppText>
+      <CardRows>
+        {actions.map(({ detail, icon, label, onPress, tone }) => (
+          <RowItem
+            detail={detail}
+            key={label}
+            leading={<TileIcon icon={icon} tone={tone} />}
+            onPress={onPress}
+            title={label}
+            trailing={null}
+          />
+        ))}
+      </CardRows>
+    </Section>
   )
 }

@@ -21,7 +21,10 @@ const STARTER_LISTS = [
   { icon: Sun, listId: 'day', tone: 'teal' },
 ] as const
 
-type GearActions = Record<'addAction' | 'copyAction' | 'starterAction', SheetAction>
+type GearActions = Record<'addAction' | 'copyAction' | 'starterAction', SheetAction> & {
+  /** The menu that `starterAction` opens. */
+  starterListActions: SheetAction[]
+}
 
 /** The three ways to add gear, as props for a button or a menu. */
 export function useGearActions(campoutId: string): GearActions {
@@ -30,19 +33,16 @@ export function useGearActions(campoutId: string): GearActions {
   const showActions = useShowActions()
   const showSheet = useShowSheet()
 
-  function showStarterLists(): void {
-    const actions = STARTER_LISTS.map(({ icon, listId, tone }) => {
-      const drafts = listStarterGear(listId)
-      return {
-        detail: t('campouts.gear.itemCount', { count: drafts.length }),
-        icon,
-        label: t(`campouts.starter.${listId}`),
-        onPress: () => dispatch(mergeGear(campoutId, drafts)),
-        tone,
-      }
-    })
-    showActions(t('campouts.starter.title'), actions)
-  }
+  const starterListActions = STARTER_LISTS.map(({ icon, listId, tone }) => {
+    const drafts = listStarterGear(listId)
+    return {
+      detail: t('campouts.gear.itemCount', { count: drafts.length }),
+      icon,
+      label: t(`campouts.starter.${listId}`),
+      onPress: () => dispatch(mergeGear(campoutId, drafts)),
+      tone,
+    }
+  })
 
   return {
     addAction: {
@@ -59,7 +59,8 @@ export function useGearActions(campoutId: string): GearActions {
     starterAction: {
       icon: ListChecks,
       label: t('campouts.starter.title'),
-      onPress: showStarterLists,
+      onPress: () => showActions(t('campouts.starter.title'), starterListActions),
     },
+    starterListActions,
   }
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { groupBy } from '../../domain/collections'
 import { joinDetails } from '../../domain/text'
+import type { PendingAdmission } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { useFormatDens } from '../dens/useFormatDens'
@@ -13,12 +14,16 @@ import CardPrompt from '../kit/CardPrompt'
 import { formatAdmissionNames } from './chatDisplay'
 import { countHouseholds, useAdmissions } from './useAdmissions'
 
-export default function CardAdmissions(): React.ReactElement | null {
+/** `admissions` defaults to those of the whole pack. */
+type Props = { admissions?: PendingAdmission[] }
+
+export default function CardAdmissions(props: Props): React.ReactElement | null {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const formatDens = useFormatDens()
   const isOffline = useAppSelector(selectIsOffline)
-  const { admissions, errorMessage, isPending, submitAdmissions } = useAdmissions()
+  const { admissions: packAdmissions, errorMessage, isPending, submitAdmissions } = useAdmissions()
+  const { admissions = packAdmissions } = props
   const count = countHouseholds(admissions)
   if (count === 0) {
     return null

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import { useTranslation } from 'react-i18next'
 
+import { isMeetingType } from '../../domain/calendar/calendarEntries'
 import type { ResolvedEvent } from '../../domain/calendar/planTimes'
 import { useShallowSelector } from '../../redux/hooks'
 import { selectEventMeetings } from '../../redux/meetings/meetingSelectors'
@@ -14,11 +15,11 @@ import CardMeeting from '../meetings/CardMeeting'
 type Props = { event: ResolvedEvent }
 
 export default function SectionEventMeeting(props: Props): React.ReactElement | null {
-  const { canceledAt, id: eventId } = props.event
+  const { canceledAt, id: eventId, type } = props.event
   const { t } = useTranslation()
   const navigation = useNavigation()
   const meetings = useShallowSelector((state) => selectEventMeetings(state, eventId))
-  if (canceledAt && meetings.length === 0) {
+  if (meetings.length === 0 && (canceledAt || !isMeetingType(type))) {
     return null
   }
   const addPlan = () => navigation.navigate('MeetingCreate', { eventId })

@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import type { Tone } from '../../global/theme/colors'
+import { useAppTheme } from '../../global/theme/theme'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import Column from '../kit/Column'
@@ -18,8 +20,12 @@ export type HomeCount = {
   tone: Tone
 }
 
-export default function CardCount(props: HomeCount): React.ReactElement {
-  const { count, icon, label, onPress, tone } = props
+/** A card that `isAlone` in its row ends in a chevron. */
+type Props = HomeCount & { isAlone: boolean }
+
+export default function CardCount(props: Props): React.ReactElement {
+  const { count, icon, isAlone, label, onPress, tone } = props
+  const { colors } = useAppTheme()
   const flexBasis = MIN_CARD_WIDTH * useWindowDimensions().fontScale
   return (
     <Card isRaised onPress={onPress} style={[styles.card, { flexBasis }]}>
@@ -30,6 +36,7 @@ export default function CardCount(props: HomeCount): React.ReactElement {
           {label}
         </AppText>
       </Column>
+      {isAlone && <ChevronRight color={colors.textMuted} size={20} />}
     </Card>
   )
 }

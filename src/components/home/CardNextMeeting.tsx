@@ -5,13 +5,18 @@ import { useTranslation } from 'react-i18next'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { calculateEndTime } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
+import { useAppSelector } from '../../redux/hooks'
+import { selectLiveRole } from '../../redux/live/liveSelectors'
+import { selectActivePackId } from '../../redux/packs/packSelectors'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useFormatDay } from '../hooks/useFormatDay'
+import { useToday } from '../hooks/useToday'
 import ButtonAction from '../kit/ButtonAction'
 import Card from '../kit/Card'
 import Row from '../kit/Row'
 import TouchArea from '../kit/TouchArea'
 import ButtonStartLive from '../live/ButtonStartLive'
+import ButtonPublish from '../meetings/ButtonPublish'
 import MeetingOverview from '../meetings/MeetingOverview'
 import { useMeetingBlocks } from '../meetings/useMeetingBlocks'
 import { useShareMeeting } from '../sharing/useShareMeeting'
@@ -27,6 +32,15 @@ export default function CardNextMeeting(props: Props): React.ReactElement {
   const { previewAgenda } = useShareMeeting()
   const blocks = useMeetingBlocks(meeting.id)
   const { date, startTime } = meeting
+  const today = useToday()
+  const isPublishDue = useAppSelector(
+    (state) =>
+      selectActivePackId(state) !== null &&
+      !selectLiveRole(state, meeting.id) &&
+      !meeting.publishedAt &&
+      blocks.length > 0 &&
+      date > today,
+  )
   const detail = joinDetails(
     formatDay(date, startTime),
     formatTimeRange(startTime, calculateEndTime(startTime, blocks)),
@@ -37,7 +51,11 @@ export default function CardNextMeeting(props: Props): React.ReactElement {
         <MeetingOverview detail={detail} meeting={meeting} />
       </TouchArea>
       <Row flexWrap>
-        <ButtonStartLive isCompact meeting={meeting} />
+        {isPublishDue ? (
+          <ButtonPublish meeting={meeting} />
+        ) : (
+          <ButtonStartLive isCompact meeting={meeting} />
+        )}
         <ButtonAction
           flexGrow
           icon={Share}

@@ -2,17 +2,23 @@ import { useNavigation } from '@react-navigation/native'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import { useTranslation } from 'react-i18next'
 
+import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import CardPrompt from '../kit/CardPrompt'
 import Section from '../kit/Section'
 import CardNextMeeting from './CardNextMeeting'
+import CardUnplannedMeeting from './CardUnplannedMeeting'
 
-type Props = { isRunning: boolean; meeting: ResolvedMeeting | undefined }
+type Props = {
+  isRunning: boolean
+  meeting: ResolvedMeeting | undefined
+  unplannedEntry: CalendarEntry | undefined
+}
 
 export default function SectionNextMeeting(props: Props): React.ReactElement {
-  const { isRunning, meeting } = props
+  const { isRunning, meeting, unplannedEntry } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
@@ -24,9 +30,9 @@ export default function SectionNextMeeting(props: Props): React.ReactElement {
         />
       }
       title={t(isRunning ? 'home.liveNow' : 'home.nextMeeting')}>
-      {meeting ? (
-        <CardNextMeeting meeting={meeting} />
-      ) : (
+      {meeting && <CardNextMeeting meeting={meeting} />}
+      {unplannedEntry && <CardUnplannedMeeting entry={unplannedEntry} />}
+      {!meeting && !unplannedEntry && (
         <CardPrompt
           icon={ClipboardList}
           message={t('home.noMeeting.detail')}

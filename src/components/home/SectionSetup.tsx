@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
-import BookOpen from 'lucide-react-native/icons/book-open'
 import CalendarSync from 'lucide-react-native/icons/calendar-sync'
 import PawPrint from 'lucide-react-native/icons/paw-print'
+import Sparkles from 'lucide-react-native/icons/sparkles'
 import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
 
+import { getPlanningYear } from '../../domain/dens/programYear'
 import { selectRemainingSetupSteps, type SetupStep } from '../../redux/home/homeSelectors'
-import { useShallowSelector } from '../../redux/hooks'
+import { useAppSelector, useShallowSelector } from '../../redux/hooks'
+import { selectPackProfile } from '../../redux/packs/packSelectors'
+import { useToday } from '../hooks/useToday'
 import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
@@ -15,20 +18,26 @@ import TileIcon from '../kit/TileIcon'
 const STEP_TILES: Record<SetupStep, React.ComponentProps<typeof TileIcon>> = {
   calendar: { icon: CalendarSync, tone: 'orange' },
   families: { icon: Users, tone: 'success' },
-  library: { icon: BookOpen, tone: 'purple' },
   scouts: { icon: PawPrint, tone: 'teal' },
+  year: { icon: Sparkles, tone: 'purple' },
 }
 
+/** `denId` is the den to which new scouts are added. */
+type Props = { denId: string | undefined }
+
 /** Ways on for a new leader. Each row disappears once its step is done. */
-export default function SectionSetup(): React.ReactElement | null {
+export default function SectionSetup(props: Props): React.ReactElement | null {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const today = useToday()
+  const { yearStartMonth } = useAppSelector(selectPackProfile)
   const steps = useShallowSelector(selectRemainingSetupSteps)
   const pressHandlers: Record<SetupStep, () => void> = {
     calendar: () => navigation.navigate('CalendarImport'),
     families: () => navigation.navigate('Tabs', { screen: 'Pack' }),
-    library: () => navigation.navigate('Tabs', { screen: 'Library' }),
-    scouts: () => navigation.navigate('Scouts'),
+    scouts: () => navigation.navigate('Scouts', { denId: props.denId }),
+    year: () =>
+      navigation.navigate('StarterYear', { year: getPlanningYear(today, yearStartMonth) }),
   }
   return steps.length > 0 ? (
     <Section title={t('home.setup.title')}>

@@ -1,36 +1,47 @@
 import { useNavigation } from '@react-navigation/native'
 import Award from 'lucide-react-native/icons/award'
 import HandHelping from 'lucide-react-native/icons/hand-helping'
-import PawPrint from 'lucide-react-native/icons/paw-print'
 import { useTranslation } from 'react-i18next'
 
 import { sumBy } from '../../domain/collections'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { countOpenSpots, listOpenSheets } from '../../domain/responses/sheets'
+import { addDays, type LocalDate } from '../../domain/time/localTime'
 import { selectAwardProgress } from '../../redux/awards/awardSelectors'
 import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
-import { useAppSelector } from '../../redux/hooks'
+import { selectOwnDenIds, selectPlansForPack } from '../../redux/home/homeSelectors'
+import { useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectSheetsByEventId } from '../../redux/responses/responseSelectors'
-import { selectCurrentScouts } from '../../redux/scouts/scoutSelectors'
 import { useLocalNow } from '../hooks/useLocalNow'
+import { useToday } from '../hooks/useToday'
 import type { HomeCount } from './CardCount'
 
-const MAX_CARD_COUNT = 2
+// A later meeting or event does not need the leader yet.
+const LOOKAHEAD_DAYS = 14
 
-/** The first of awards to give, open spots and scouts that the pack has anything to count for. */
-export function useHomeCounts(meetingId: string | undefined): HomeCount[] {
-  return [useAwardCount(meetingId), useOpenSpotCount(), useScoutCount()]
-    .filter((homeCount) => homeCount !== null)
-    .slice(0, MAX_CARD_COUNT)
+/** The awards to give and the open spots of the next two weeks. A count of zero is omitted. */
+export function useHomeCounts(meetings: readonly ResolvedMeeting[]): HomeCount[] {
+  const lastDate = addDays(useToday(), LOOKAHEAD_DAYS)
+  return [
+    useAwardCount(meetings.filter(({ date }) => date <= lastDate)),
+    useOpenSpotCount(lastDate),
+  ].filter((homeCount) => homeCount !== null)
 }
 
-function useAwardCount(meetingId: string | undefined): HomeCount | null {
+/** Counts the awards of the first of `meetings` that has any to give. */
+function useAwardCount(meetings: readonly ResolvedMeeting[]): HomeCount | null {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const count = useAppSelector((state) => {
-    const progress = meetingId && selectAwardProgress(state, meetingId)
-    return progress ? progress.totalCount - progress.givenCount : 0
-  })
-  if (!meetingId || count === 0) {
+  const counts = useShallowSelector((state) =>
+    meetings.map(({ id }) => {
+      const { givenCount, totalCount } = selectAwardProgress(state, id)
+      return totalCount - givenCount
+    }),
+  )
+  const index = counts.findIndex((value) => value > 0)
+  const count = counts[index]
+  const meetingId = meetings[index]?.id
+  if (!meetingId || !count) {
     return null
   }
   return {
@@ -42,39 +53,27 @@ function useAwardCount(meetingId: string | undefined): HomeCount | null {
   }
 }
 
-function useOpenSpotCount(): HomeCount | null {
+function useOpenSpotCount(lastDate: LocalDate): HomeCount | null {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const sheetsByEventId = useAppSelector(selectSheetsByEventId)
+  const now = useLocalNow()
+  const plansForPack = useAppSelector((state) => selectPlansForPack(state, now.date))
+  const ownDenIds = useAppSelector((state) => selectOwnDenIds(state, now.date))
   const events = useAppSelector(selectCalendarEntries)
-  const sheets = listOpenSheets(events, sheetsByEventId, useLocalNow()).map(({ sheet }) => sheet)
-  if (sheets.length === 0) {
+    .filter(({ startDate }) => startDate <= lastDate)
+    .filter(({ denIds }) => plansForPack || denIds.some((denId) => ownDenIds.includes(denId)))
+  const sheets = listOpenSheets(events, useAppSelector(selectSheetsByEventId), now)
+  const count = sumBy(sheets, ({ sheet }) =>
+    countOpenSpots({ cap: sheet.cap, claimCount: sheet.claims.length }),
+  )
+  if (count === 0) {
     return null
   }
-  const count = sumBy(sheets, ({ cap, claims }) =>
-    countOpenSpots({ cap, claimCount: claims.length }),
-  )
   return {
     count,
     icon: HandHelping,
     label: t('home.counts.openSpots', { count }),
     onPress: () => navigation.navigate('LeaderSignups'),
     tone: 'orange',
-  }
-}
-
-function useScoutCount(): HomeCount | null {
-  const { t } = useTranslation()
-  const navigation = useNavigation()
-  const count = useAppSelector((state) => selectCurrentScouts(state).length)
-  if (count === 0) {
-    return null
-  }
-  return {
-    count,
-    icon: PawPrint,
-    label: t('home.counts.scouts'),
-    onPress: () => navigation.navigate('Scouts'),
-    tone: 'teal',
   }
 }

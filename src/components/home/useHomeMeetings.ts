@@ -1,37 +1,75 @@
+import { type CalendarEntry, isUpcomingEvent } from '../../domain/calendar/calendarEntries'
+import { isOverdue } from '../../domain/live/timing'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import { MINUTE_MS } from '../../domain/time/localTime'
+import { selectUnplannedEntries } from '../../redux/calendar/calendarSelectors'
 import { selectOwnDenIds } from '../../redux/home/homeSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectOwnRun } from '../../redux/live/liveSelectors'
 import { selectMeeting, selectUpcomingMeetings } from '../../redux/meetings/meetingSelectors'
+import { selectActiveMembership } from '../../redux/packs/packSelectors'
+import { useClockValue } from '../hooks/useClockValue'
+import { useLocalNow } from '../hooks/useLocalNow'
 import { useToday } from '../hooks/useToday'
 
-type HomeMeetings = {
-  isRunning: boolean
-  /**
-   * The meeting that is running, else the next one. For a den leader, that is a meeting without a
-   * den, and only if no meeting of their own is on an earlier date.
-   */
-  meeting: ResolvedMeeting | undefined
+export type HomeMeetings = {
+  /** The meeting whose timer this phone left running long after its end. */
+  overdueMeeting: ResolvedMeeting | undefined
   /** The dens that the user leads, each with its next meeting. */
   ownDens: { denId: string; meeting: ResolvedMeeting | undefined }[]
+  /** The next meeting apart from `ownDens`. Undefined if one of their meetings is earlier. */
+  packMeeting: ResolvedMeeting | undefined
+  runningMeeting: ResolvedMeeting | undefined
+  /** The meetings that have a card. */
+  shownMeetings: ResolvedMeeting[]
+  /** The next pack night if it has no plan. It takes the place of a later `packMeeting`. */
+  unplannedEntry: CalendarEntry | undefined
 }
 
 export function useHomeMeetings(): HomeMeetings {
   const today = useToday()
-  const runningMeeting = useAppSelector((state) =>
-    selectMeeting(state, selectOwnRun(state)?.meetingId),
+  const run = useAppSelector(selectOwnRun)
+  const runMeeting = useAppSelector((state) => selectMeeting(state, run?.meetingId))
+  const isRunOverdue = useClockValue((now) => run && isOverdue(run, now), MINUTE_MS)
+  const overdueMeeting = isRunOverdue ? runMeeting : undefined
+  const runningMeeting = isRunOverdue ? undefined : runMeeting
+  const meetings = useAppSelector((state) => selectUpcomingMeetings(state, today)).filter(
+    ({ id }) => id !== overdueMeeting?.id,
   )
-  const meetings = useAppSelector((state) => selectUpcomingMeetings(state, today))
   const ownDens = useAppSelector((state) => selectOwnDenIds(state, today)).map((denId) => ({
     denId,
     meeting: meetings.find(({ event }) => event?.denIds.includes(denId)),
   }))
-  const nextMeeting = meetings.find(({ date, event }) =>
-    ownDens.every(({ meeting }) => !event?.denIds.length && (!meeting || date <= meeting.date)),
-  )
+  const denMeetings = ownDens.flatMap(({ meeting }) => meeting ?? [])
+  const next = useNextPackMeeting(meetings, ownDens.length > 0)
+  const nextDate = next.meeting?.date ?? next.unplannedEntry?.startDate ?? today
+  const isNextShown = !runningMeeting && denMeetings.every(({ date }) => nextDate <= date)
+  const packMeeting = isNextShown ? next.meeting : undefined
   return {
-    isRunning: runningMeeting !== undefined,
-    meeting: runningMeeting ?? nextMeeting,
+    overdueMeeting,
     ownDens,
+    packMeeting,
+    runningMeeting,
+    shownMeetings: [runningMeeting ?? packMeeting ?? [], denMeetings].flat(),
+    unplannedEntry: isNextShown ? next.unplannedEntry : undefined,
   }
+}
+
+/** The pack's leader and the dens' leaders skip the meetings of dens that they do not lead. */
+function useNextPackMeeting(
+  meetings: readonly ResolvedMeeting[],
+  leadsDen: boolean,
+): { meeting?: ResolvedMeeting; unplannedEntry?: CalendarEntry } {
+  const now = useLocalNow()
+  const leadsPack = useAppSelector((state) => selectActiveMembership(state)?.role === 'leader')
+  const unplannedEntry = useAppSelector((state) => selectUnplannedEntries(state, now.date)).find(
+    (entry) => entry.type === 'pack_night' && isUpcomingEvent(entry, now),
+  )
+  const meeting =
+    leadsPack || leadsDen ? meetings.find(({ event }) => !event?.denIds.length) : meetings[0]
+  const isUnplannedFirst = unplannedEntry && (!meeting || unplannedEntry.startDate < meeting.date)
+  if (isUnplannedFirst && (leadsPack || !leadsDen)) {
+    return { unplannedEntry }
+  }
+  return { meeting: meeting ?? (leadsDen ? undefined : meetings[0]) }
 }

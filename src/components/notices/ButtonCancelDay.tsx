@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import CloudSnow from 'lucide-react-native/icons/cloud-snow'
 import { useTranslation } from 'react-i18next'
 
 import ButtonLink from '../kit/ButtonLink'
@@ -10,6 +11,7 @@ export default function ButtonCancelDay(): React.ReactElement | null {
   const day = useCancelDay()
   return day ? (
     <ButtonLink
+      icon={CloudSnow}
       label={t(`notices.cancelDay.titles.${day}`)}
       onPress={() => navigation.navigate('CancelDay')}
     />

@@ -5,9 +5,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useTranslation } from 'react-i18next'
 
 import { getProgramYear } from '../../domain/dens/programYear'
+import { isPackEvent, listYearEvents } from '../../domain/packYear/yearMonths'
+import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectPackProfile } from '../../redux/packs/packSelectors'
 import { selectCopyProposals } from '../../redux/packYear/packYearSelectors'
+import { selectRecords } from '../../redux/planning/planningSelectors'
 import { useToday } from '../hooks/useToday'
 import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
@@ -21,9 +24,15 @@ export default function CardYearActions(props: Props): React.ReactElement | null
   const { t } = useTranslation()
   const navigation = useNavigation()
   const today = useToday()
-  const currentYear = getProgramYear(today, useAppSelector(selectPackProfile).yearStartMonth)
+  const { yearStartMonth } = useAppSelector(selectPackProfile)
+  const currentYear = getProgramYear(today, yearStartMonth)
   const copies = useAppSelector((state) => selectCopyProposals(state, year, today))
   const copyCount = copies.filter(({ duplicateRisk }) => duplicateRisk !== 'similarEvent').length
+  const eventCount = useAppSelector(
+    (state) =>
+      listYearEvents(selectCalendarEntries(state), year, yearStartMonth).filter(isPackEvent).length,
+  )
+  const hasDens = useAppSelector((state) => selectRecords(state, 'den').length > 0)
   return year < currentYear ? null : (
     <CardRows>
       {copyCount > 0 && (
@@ -40,7 +49,7 @@ export default function CardYearActions(props: Props): React.ReactElement | null
         onPress={() => navigation.navigate('StarterYear', { year })}
         title={t('packYear.starter.open')}
       />
-      {year === currentYear && (
+      {year === currentYear && (eventCount > 0 || hasDens) && (
         <RowItem
           detail={t('packYear.next.summary')}
           leading={<TileIcon icon={CalendarArrowUp} />}

@@ -63,6 +63,11 @@ export function filterEntries(
     )
 }
 
+/** True for the types of event that usually have a plan. */
+export function isMeetingType(type: EntryType): boolean {
+  return type === 'den_meeting' || type === 'pack_night'
+}
+
 export function isOnDate(entry: CalendarEntry, date: LocalDate): boolean {
   return entry.startDate <= date && date <= entry.lastDate
 }

@@ -128,12 +128,15 @@ function proposeGroupCopies(
   })
 }
 
-/** A canceled event was often replaced by another, and a link goes on importing its own events. */
+/**
+ * A canceled event was often replaced by another, unless it is part of a series. A link goes on
+ * importing its own events.
+ */
 function findSourceRisk(
-  { canceledAt, sourceId }: Event,
+  { canceledAt, seriesId, sourceId }: Event,
   tables: Tables,
 ): CopyProposal['duplicateRisk'] {
-  if (canceledAt) {
+  if (canceledAt && !seriesId) {
     return 'canceledEvent'
   }
   return sourceId && getRecord(tables, 'calendarSource', sourceId)?.url ? 'linkedEvent' : undefined

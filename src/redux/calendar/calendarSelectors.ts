@@ -6,6 +6,7 @@ import {
   type CalendarEvent,
   type CalendarFilter,
   compareEntries,
+  isMeetingType,
   isOnDate,
 } from '../../domain/calendar/calendarEntries'
 import {
@@ -109,10 +110,7 @@ const getUnplannedEntryView = lruMemoize((timeZone: string) =>
   createSortedView(
     (readRecords, tables) => {
       const events = readRecords('event')
-        .filter(
-          ({ canceledAt, type }) =>
-            !canceledAt && (type === 'den_meeting' || type === 'pack_night'),
-        )
+        .filter(({ canceledAt, type }) => !canceledAt && isMeetingType(type))
         .filter(({ id }) => findRecords(tables, 'meeting', 'eventId', id).length === 0)
       return buildEntries(events, [], timeZone)
     },

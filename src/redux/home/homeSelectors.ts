@@ -6,11 +6,15 @@ import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { needsWrapUp } from '../../domain/progress/wrapUp'
 import { findRecords, listRecords } from '../../domain/records/tables'
 import { addDays, type LocalDate } from '../../domain/time/localTime'
+import type { Pack, PendingAdmission } from '../../generated/api'
+import { selectChatOverview } from '../chat/chatSelectors'
 import { selectDenDirectory } from '../dens/denSelectors'
+import { selectOwnRun } from '../live/liveSelectors'
 import { selectMeetings } from '../meetings/meetingSelectors'
 import { selectActiveMembership, selectActivePackId } from '../packs/packSelectors'
 import {
   selectIsFirstPullPending,
+  selectLocalRecordCount,
   selectPackTables,
   selectRecords,
 } from '../planning/planningSelectors'
@@ -22,17 +26,21 @@ import type { RootState } from '../types'
 const MAX_INFERRED_DEN_COUNT = 2
 // After this, only the den's page has the reminder.
 const WRAP_UP_REMINDER_DAYS = 14
-const SETUP_STEPS = ['calendar', 'scouts', 'families', 'library'] as const
+const SETUP_STEPS = ['year', 'calendar', 'scouts', 'families'] as const
 export type SetupStep = (typeof SETUP_STEPS)[number]
 
 /** Returns a new array on each call, so use it with useShallowSelector. */
 export function selectRemainingSetupSteps(state: RootState): SetupStep[] {
+  const hasEvents = selectRecords(state, 'event').length > 0
   const isRemaining: Record<SetupStep, boolean> = {
-    calendar: selectRecords(state, 'event').length === 0,
+    year: !hasEvents,
+    calendar: !hasEvents,
     scouts: selectRecords(state, 'scout').length === 0,
+    // Someone who has held a meeting without a pack is not asked again.
     families:
-      selectActivePackId(state) === null || selectPackResponses(state)?.households.length === 1,
-    library: selectRecords(state, 'meeting').length === 0,
+      selectActivePackId(state) === null
+        ? !selectRecords(state, 'meeting').some(({ completedAt }) => completedAt)
+        : selectPackResponses(state)?.households.length === 1,
   }
   return selectIsFirstPullPending(state) ? [] : SETUP_STEPS.filter((step) => isRemaining[step])
 }
@@ -58,6 +66,29 @@ export const selectOwnDenIds = createSelector(
   },
 )
 
+/** False for someone who leads a den but not the pack. Their Home omits the pack's tasks. */
+export function selectPlansForPack(state: RootState, today: LocalDate): boolean {
+  return (
+    selectActiveMembership(state)?.role === 'leader' || selectOwnDenIds(state, today).length === 0
+  )
+}
+
+/** Returns a new array on each call, so use it with useShallowSelector. */
+export function selectOwnAdmissions(state: RootState, today: LocalDate): PendingAdmission[] {
+  return selectChatOverview(state).pendingAdmissions.filter(
+    ({ denId }) =>
+      selectPlansForPack(state, today) || selectOwnDenIds(state, today).includes(denId),
+  )
+}
+
+/** The pack that is offered this phone's own records. Its creator was asked on creating it. */
+export function selectMoveTarget(state: RootState): Pack | undefined {
+  const membership = selectActiveMembership(state)
+  return membership?.role === 'coleader' && selectLocalRecordCount(state) > 0
+    ? membership.pack
+    : undefined
+}
+
 /**
  * Returns the active pack's dens for which this phone's own records have a planned year, if they
  * are few enough to be one leader's own.
@@ -73,15 +104,16 @@ export function selectPlannedDenIds(state: RootState): string[] {
   return packDens.length <= MAX_INFERRED_DEN_COUNT ? packDens.map(({ id }) => id) : []
 }
 
-/** Returns the den's latest recent meeting that needs a wrap-up. */
+/** Returns the den's latest recent meeting that needs a wrap-up, unless its timer is running. */
 export function selectMeetingToWrapUp(
   state: RootState,
   denId: string,
   today: LocalDate,
 ): ResolvedMeeting | undefined {
+  const runningMeetingId = selectOwnRun(state)?.meetingId
   const source = selectProgressSource(state)
-  return selectRecentMeetings(state, denId, today).find((meeting) =>
-    needsWrapUp(source, meeting, today),
+  return selectRecentMeetings(state, denId, today).find(
+    (meeting) => meeting.id !== runningMeetingId && needsWrapUp(source, meeting, today),
   )
 }
 

@@ -142,6 +142,14 @@ describe('Start next year', () => {
     expect(listNewDates()).toEqual(['2028-01-29'])
   })
 
+  test('by default copies a canceled event of a series', async () => {
+    addEvents(['2027-01-19'], { canceledAt: '2027-01-19T12:00:00.000Z', seriesId: createUuid() })
+
+    await startNextYear()
+
+    expect(listNewDates()).toEqual(['2028-01-18'])
+  })
+
   test.each([
     ['omits an event of a link', 'https://example.org/pack.ics', []],
     ['copies an event of a file', '', ['2027-11-06']],

@@ -27,6 +27,7 @@ import { createRepeatRule } from '../../domain/calendar/repeatRule'
 import type { LocalDate } from '../../domain/time/localTime'
 import { selectEvent } from '../../redux/calendar/calendarSelectors'
 import { createEvent, duplicateEvent, updateEvent } from '../../redux/calendar/calendarThunks'
+import { selectOwnDenIds } from '../../redux/home/homeSelectors'
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 
@@ -46,6 +47,7 @@ export default function EventEditor(props: Props): React.ReactElement {
   // A snapshot, so that saving writes only the fields that this leader changed.
   const [sourceEvent] = useState(() => selectEvent(store.getState(), eventId))
   const shownEvent = isCopy ? undefined : sourceEvent
+  const ownDenIds = useAppSelector((state) => selectOwnDenIds(state, now.date))
   const initialDraft = getInitialDraft()
   const { control, formState, handleSubmit } = useForm<EventFormValues>({
     defaultValues: { ...initialDraft, repeat: { frequency: 'never' } },
@@ -58,7 +60,10 @@ export default function EventEditor(props: Props): React.ReactElement {
 
   /** A past day that the leader selected on the calendar is kept. */
   function getInitialDraft(): EventDraft {
-    const draft = sourceEvent ? convertToDraft(sourceEvent, timeZone) : createEventDraft(date)
+    const type = ownDenIds.length > 0 ? 'den_meeting' : 'other'
+    const draft: EventDraft = sourceEvent
+      ? convertToDraft(sourceEvent, timeZone)
+      : { ...createEventDraft(date), denIds: ownDenIds, type }
     return shownEvent || date < now.date ? draft : moveToFuture(draft, now)
   }
 
@@ -124,6 +129,7 @@ export default function EventEditor(props: Props): React.ReactElement {
         <FormEvent
           canRepeat={!shownEvent?.seriesId && !shownEvent?.sourceId}
           control={control}
+          meetingDenIds={sourceEvent ? [] : ownDenIds}
           shownEvent={shownEvent}
         />
       </ScreenScroll>

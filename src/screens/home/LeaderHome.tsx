@@ -1,48 +1,30 @@
-import SectionNextEvent from '../../components/calendar/SectionNextEvent'
-import BannerImportReview from '../../components/calendarImport/BannerImportReview'
 import ButtonChat from '../../components/chat/ButtonChat'
-import SectionAdmissions from '../../components/chat/SectionAdmissions'
 import SectionUnread from '../../components/chat/SectionUnread'
 import HomeLayout from '../../components/home/HomeLayout'
 import RowHomeCounts from '../../components/home/RowHomeCounts'
-import SectionNextMeeting from '../../components/home/SectionNextMeeting'
-import SectionOwnDen from '../../components/home/SectionOwnDen'
+import RowReachFamilies from '../../components/home/RowReachFamilies'
+import SectionNextEvent from '../../components/home/SectionNextEvent'
 import SectionSetup from '../../components/home/SectionSetup'
+import SectionsMeetings from '../../components/home/SectionsMeetings'
+import SectionTasks from '../../components/home/SectionTasks'
 import StateNotDownloaded from '../../components/home/StateNotDownloaded'
 import { useHomeCounts } from '../../components/home/useHomeCounts'
 import { useHomeMeetings } from '../../components/home/useHomeMeetings'
-import SectionReachFamilies from '../../components/notices/SectionReachFamilies'
-import SectionWhoKnows from '../../components/notices/SectionWhoKnows'
+import { useToday } from '../../components/hooks/useToday'
 import ButtonNotifications from '../../components/notifications/ButtonNotifications'
-import SectionNextYear from '../../components/packYear/SectionNextYear'
 import ButtonSafety from '../../components/safety/ButtonSafety'
 import { useAppSelector } from '../../redux/hooks'
-import { selectActiveMembership } from '../../redux/packs/packSelectors'
 import { selectIsFirstPullPending, selectRecords } from '../../redux/planning/planningSelectors'
 
 export default function LeaderHome(): React.ReactElement {
-  const { isRunning, meeting, ownDens } = useHomeMeetings()
-  const shownMeetings = [meeting, ...ownDens.map((den) => den.meeting)].flatMap(
-    (shown) => shown ?? [],
-  )
-  const counts = useHomeCounts(shownMeetings[0]?.id)
+  const today = useToday()
+  const homeMeetings = useHomeMeetings()
+  const { overdueMeeting, ownDens, shownMeetings, unplannedEntry } = homeMeetings
+  const counts = useHomeCounts(shownMeetings)
   const isFirstPullPending = useAppSelector(selectIsFirstPullPending)
   const hasEvents = useAppSelector((state) => selectRecords(state, 'event').length > 0)
-  const role = useAppSelector((state) => selectActiveMembership(state)?.role)
-  const plansForPack = ownDens.length === 0 || role === 'leader'
-  const meetingSections = (
-    <>
-      {isRunning && <SectionNextMeeting isRunning meeting={meeting} />}
-      {ownDens
-        .filter((den) => !isRunning || den.meeting !== meeting)
-        .map((den) => (
-          <SectionOwnDen key={den.denId} {...den} />
-        ))}
-      {!isRunning && (meeting !== undefined || ownDens.length === 0) && (
-        <SectionNextMeeting isRunning={false} meeting={meeting} />
-      )}
-    </>
-  )
+  const hasMeetingToday = shownMeetings.some(({ date }) => date <= today)
+  const tasks = <SectionTasks overdueMeeting={overdueMeeting} />
   const actions = (
     <>
       <ButtonSafety />
@@ -52,20 +34,21 @@ export default function LeaderHome(): React.ReactElement {
   )
   return (
     <HomeLayout actions={actions} card={counts.length > 0 && <RowHomeCounts counts={counts} />}>
-      <SectionWhoKnows />
-      {isFirstPullPending && !meeting ? <StateNotDownloaded /> : meetingSections}
-      <SectionAdmissions />
-      <BannerImportReview />
-      {hasEvents && (
-        <SectionNextEvent
-          denIds={ownDens.map(({ denId }) => denId)}
-          shownMeetings={shownMeetings}
-        />
+      {!hasMeetingToday && tasks}
+      {isFirstPullPending && shownMeetings.length === 0 ? (
+        <StateNotDownloaded />
+      ) : (
+        <SectionsMeetings {...homeMeetings} />
       )}
-      {hasEvents && <SectionReachFamilies />}
+      {hasMeetingToday && tasks}
+      <SectionNextEvent
+        denIds={ownDens.map(({ denId }) => denId)}
+        shownEventId={unplannedEntry?.id}
+        shownMeetings={shownMeetings}
+      />
       <SectionUnread />
-      {plansForPack && <SectionNextYear />}
-      <SectionSetup />
+      <SectionSetup denId={ownDens[0]?.denId} />
+      {hasEvents && <RowReachFamilies />}
     </HomeLayout>
   )
 }

@@ -1,5 +1,6 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import CalendarOff from 'lucide-react-native/icons/calendar-off'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -8,6 +9,7 @@ import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
 import { useToday } from '../../components/hooks/useToday'
 import AppText from '../../components/kit/AppText'
 import ButtonAction from '../../components/kit/ButtonAction'
+import ButtonLink from '../../components/kit/ButtonLink'
 import CardRows from '../../components/kit/CardRows'
 import Section from '../../components/kit/Section'
 import StateMessage from '../../components/kit/StateMessage'
@@ -103,6 +105,11 @@ export default function StarterYear(props: Props): React.ReactElement {
       <ScreenScroll>
         <Section title={t('packYear.starter.packNights')}>
           <FieldsPackNight onChange={setSettings} value={settings} />
+          <ButtonLink
+            icon={CalendarOff}
+            label={t('packYear.noMeetingDates.title')}
+            onPress={() => navigation.navigate('NoMeetingDates')}
+          />
         </Section>
         <Section title={t('packYear.starter.events')}>
           <AppText color="textMuted" variant="detail">

@@ -1,33 +1,32 @@
+import { useNavigation } from '@react-navigation/native'
+import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import HandHelping from 'lucide-react-native/icons/hand-helping'
 import ListChecks from 'lucide-react-native/icons/list-checks'
-import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
 
+import { isMeetingType } from '../../domain/calendar/calendarEntries'
 import type { ResolvedEvent } from '../../domain/calendar/planTimes'
 import { selectEventChecklist } from '../../redux/checklists/checklistSelectors'
 import { useAppSelector } from '../../redux/hooks'
+import { selectEventMeetings } from '../../redux/meetings/meetingSelectors'
 import { useUpcomingEvents } from '../calendar/useUpcomingEvents'
 import { useNewChecklist } from '../checklists/useNewChecklist'
-import ButtonAction from '../kit/ButtonAction'
 import { useIsEventOpen } from '../responses/useIsEventOpen'
 import type { SheetAction } from '../sheets/ModalActions'
-import { useShowActions } from '../sheets/useShowActions'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalSignupEditor from '../signups/ModalSignupEditor'
 import { useEventOptions } from './useEventOptions'
 
-type Props = { event: ResolvedEvent }
-
-/** Opens a menu of what an upcoming event does not have yet. */
-export default function ButtonAddToEvent(props: Props): React.ReactElement | null {
-  const { event } = props
+/** The actions that add what an upcoming event does not have yet. */
+export function useEventAdditions(event: ResolvedEvent): SheetAction[] {
   const { t } = useTranslation()
-  const showActions = useShowActions()
+  const navigation = useNavigation()
   const showSheet = useShowSheet()
   const openNewChecklist = useNewChecklist()
   const hasChecklist = useAppSelector(
     (state) => selectEventChecklist(state, event.id) !== undefined,
   )
+  const hasPlan = useAppSelector((state) => selectEventMeetings(state, event.id).length > 0)
   const isUpcoming = useUpcomingEvents().some(({ id }) => id === event.id)
   const isOpen = useIsEventOpen(event.id)
   const unusedOptions = useEventOptions(event.record).filter(({ summary }) => summary === null)
@@ -45,14 +44,18 @@ export default function ButtonAddToEvent(props: Props): React.ReactElement | nul
     onPress: () => openNewChecklist(event.id),
     tone: 'success',
   }
-  const packActions = hasChecklist ? [sheetAction] : [sheetAction, checklistAction]
-  const actions = isOpen ? [...packActions, ...unusedOptions] : unusedOptions
-  return isUpcoming && actions.length > 0 ? (
-    <ButtonAction
-      icon={Plus}
-      label={t('events.add.button')}
-      onPress={() => showActions(t('events.add.label'), actions)}
-      variant="tonal"
-    />
-  ) : null
+  const planAction: SheetAction = {
+    detail: t('events.add.plan'),
+    icon: ClipboardList,
+    label: t('calendar.plan.title', { count: 1 }),
+    onPress: () => navigation.navigate('MeetingCreate', { eventId: event.id }),
+  }
+  const actions = [
+    isOpen && sheetAction,
+    isOpen && !hasChecklist && checklistAction,
+    ...unusedOptions,
+    // SectionEventMeeting offers a plan in the other cases.
+    !hasPlan && !isMeetingType(event.type) && planAction,
+  ]
+  return isUpcoming ? actions.filter((action) => action !== false) : []
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import { useTranslation } from 'react-i18next'
 
 import {
@@ -11,62 +10,53 @@ import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectEventHeadcount } from '../../redux/responses/responseSelectors'
+import { getDateCaption } from '../calendar/getDateCaption'
+import RowEntry from '../calendar/RowEntry'
 import { useLocalNow } from '../hooks/useLocalNow'
 import ButtonLink from '../kit/ButtonLink'
 import CardRows from '../kit/CardRows'
-import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
-import TileIcon from '../kit/TileIcon'
-import { getDateCaption } from './getDateCaption'
-import RowEntry from './RowEntry'
 
 type Props = {
-  /** The events of other dens are skipped, unless this is empty. */
+  /** Other dens' events are skipped. If empty, any other event takes precedence over den meetings. */
   denIds: readonly string[]
+  /** An event without a plan that Home shows above. It is skipped. */
+  shownEventId: string | undefined
   /** The meetings that Home shows above. Their events and their dens' later meetings are skipped. */
   shownMeetings: readonly ResolvedMeeting[]
 }
 
 export default function SectionNextEvent(props: Props): React.ReactElement | null {
-  const { denIds, shownMeetings } = props
+  const { denIds, shownEventId, shownMeetings } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
   const now = useLocalNow()
-  const entries = useAppSelector(selectCalendarEntries)
-  const nextEntry = filterEntries(entries, { denIds, types: [] }).find(
-    (entry) =>
-      isUpcomingEvent(entry, now) && !shownMeetings.some((meeting) => isRedundant(entry, meeting)),
-  )
+  const entries = filterEntries(useAppSelector(selectCalendarEntries), { denIds, types: [] })
+    .filter((entry) => isUpcomingEvent(entry, now) && entry.id !== shownEventId)
+    .filter((entry) => !shownMeetings.some((meeting) => isRedundant(entry, meeting)))
+  const nextEntry =
+    entries.find(({ type }) => denIds.length > 0 || type !== 'den_meeting') ?? entries[0]
   const count = useAppSelector(
     (state) => nextEntry && selectEventHeadcount(state, nextEntry.id)?.total,
   )
-  if (!nextEntry && shownMeetings.length > 0) {
+  if (!nextEntry) {
     return null
   }
-
-  function openCalendar(): void {
-    navigation.navigate('Tabs', { screen: 'Calendar' })
-  }
-
   return (
     <Section
-      action={<ButtonLink label={t('common.tabs.calendar')} onPress={openCalendar} />}
-      title={t('calendar.next.title')}>
+      action={
+        <ButtonLink
+          label={t('common.tabs.calendar')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Calendar' })}
+        />
+      }
+      title={t('home.nextEvent')}>
       <CardRows>
-        {nextEntry ? (
-          <RowEntry
-            dateCaption={getDateCaption(nextEntry.startDate, now.date)}
-            entry={nextEntry}
-            summary={count ? t('responses.headcount.peopleComing', { count }) : undefined}
-          />
-        ) : (
-          <RowItem
-            detail={t('calendar.next.emptyDetail')}
-            leading={<TileIcon icon={CalendarDays} size={46} tone="teal" />}
-            onPress={openCalendar}
-            title={t('calendar.next.noEvents')}
-          />
-        )}
+        <RowEntry
+          dateCaption={getDateCaption(nextEntry.startDate, now.date)}
+          entry={nextEntry}
+          summary={count ? t('responses.headcount.peopleComing', { count }) : undefined}
+        />
       </CardRows>
     </Section>
   )

@@ -1,0 +1,173 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+
+import { buildEventOn } from '../../dev/seeding/packYear'
+import { buildBlock, buildMeeting } from '../../dev/seeding/records'
+import { buildSheet } from '../../dev/seeding/responses'
+import {
+  getMemberKey,
+  pushDens,
+  pushRecords,
+  TestApi,
+  type TestLeader,
+} from '../../dev/seeding/TestApi'
+import { updateMemberPosition } from '../../src/api/members'
+import { buildCreate } from '../../src/domain/records/changes'
+import type { Event } from '../../src/generated/api'
+import { startMeeting } from '../../src/redux/live/liveThunks'
+import { selectMeeting } from '../../src/redux/meetings/meetingSelectors'
+import { openMemberStore } from './createPackFixture'
+import { renderRoutes } from './renderRoutes'
+
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] })
+
+const TODAY = '2027-01-12'
+const PACK_NIGHT = { title: 'Winter Pack Night', type: 'pack_night' } as const
+
+let api: TestApi
+let leader: TestLeader
+let wolfDenId: string
+
+beforeEach(async () => {
+  jest.setSystemTime(new Date(`${TODAY}T17:00Z`))
+  api = new TestApi()
+  leader = await api.createLeader()
+  ;[wolfDenId] = await pushDens(leader, ['Wolf'])
+})
+
+async function pushMeeting(date: string, values: Partial<Event>) {
+  const event = buildEventOn(date, values)
+  const meeting = buildMeeting({ eventId: event.id })
+  await pushRecords(leader, [
+    buildCreate('event', event),
+    buildCreate('meeting', meeting),
+    buildCreate('block', buildBlock({ meetingId: meeting.id })),
+  ])
+  return meeting
+}
+
+function pushWolfMeeting(date: string) {
+  return pushMeeting(date, { denIds: [wolfDenId], title: 'Wolf Knots', type: 'den_meeting' })
+}
+
+async function pushEventWithSheet(date: string, cap: number) {
+  const event = buildEventOn(date)
+  const sheet = buildSheet({ cap, eventId: event.id })
+  await pushRecords(leader, [buildCreate('event', event), buildCreate('signupSheet', sheet)])
+}
+
+async function createWolfLeader() {
+  const coleader = await api.createColeader(leader)
+  await updateMemberPosition(leader.http, getMemberKey(coleader), {
+    ledDenIds: [wolfDenId],
+    title: '',
+  })
+  return coleader
+}
+
+async function openHome(member = leader) {
+  return renderRoutes(await openMemberStore({ api, leader: member }, 'leader'), { name: 'Tabs' })
+}
+
+async function pressText(text: RegExp | string) {
+  await fireEvent.press(screen.getByText(text))
+  await act(() => jest.advanceTimersByTimeAsync(1000))
+}
+
+function listTitles() {
+  return screen
+    .getAllByText(/^(Winter Pack Night|Wolf Knots|Food Drive)$/)
+    .map(({ props }) => props.children)
+}
+
+describe("the pack's leader", () => {
+  test("sees the pack's next meeting and event, not an earlier den meeting", async () => {
+    await pushWolfMeeting('2027-01-14')
+    await pushMeeting('2027-01-19', PACK_NIGHT)
+    await pushEventWithSheet('2027-01-23', 1)
+
+    await openHome()
+
+    expect(listTitles()).toEqual(['Winter Pack Night', 'Food Drive'])
+  })
+
+  test('starts the plan of an unplanned pack night', async () => {
+    const event = buildEventOn('2027-01-19', PACK_NIGHT)
+    await pushRecords(leader, [buildCreate('event', event)])
+    const navigationRef = await openHome()
+
+    await pressText('Make a plan')
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'MeetingCreate',
+      params: { eventId: event.id },
+    })
+  })
+
+  test.each([
+    ['2027-01-19', 'Publish'],
+    [TODAY, 'Start live'],
+  ])('with a draft on %s is offered %s', async (date, expectedLabel) => {
+    await pushMeeting(date, PACK_NIGHT)
+
+    await openHome()
+
+    expect(screen.getByText(/^(Publish|Start live)$/)).toHaveTextContent(expectedLabel)
+  })
+
+  test('sees the open spots of the next two weeks only', async () => {
+    await pushEventWithSheet('2027-01-26', 3)
+    await pushEventWithSheet('2027-01-27', 5)
+
+    await openHome()
+
+    expect(screen.getByRole('button', { name: /Open spots/ })).toHaveTextContent(/^3Open/)
+  })
+})
+
+describe("a den's leader", () => {
+  test("sees today's pack night above the den's later meeting", async () => {
+    await pushMeeting(TODAY, PACK_NIGHT)
+    await pushWolfMeeting('2027-01-14')
+
+    await openHome(await createWolfLeader())
+
+    expect(listTitles()).toEqual(['Winter Pack Night', 'Wolf Knots'])
+  })
+
+  test("is asked to admit only that den's families", async () => {
+    await api.createParent(leader, 'Jordan Tate', { dens: ['Wolf'] })
+    await api.createParent(leader, 'Mei Lin', { dens: ['Bear'] })
+
+    await openHome(await createWolfLeader())
+
+    expect(screen.getByText(/Jordan Tate|Mei Lin/)).toHaveTextContent('Jordan Tate (Wolf)')
+  })
+
+  test("is not shown the open spots of the pack's events", async () => {
+    await pushEventWithSheet('2027-01-16', 3)
+
+    await openHome(await createWolfLeader())
+
+    expect(screen.queryByText('Open spots')).toBeNull()
+  })
+})
+
+describe('the morning after a timer was left running', () => {
+  beforeEach(async () => {
+    const { id } = await pushMeeting(TODAY, PACK_NIGHT)
+    const store = await openMemberStore({ api, leader }, 'leader')
+    store.dispatch(startMeeting(selectMeeting(store.getState(), id), { isPractice: false }))
+    jest.setSystemTime(new Date('2027-01-13T14:00Z'))
+    await renderRoutes(store, { name: 'Tabs' })
+  })
+
+  test('Home does not call the meeting live', () => {
+    expect(screen.queryByText(/Live now|Back to live/)).toBeNull()
+  })
+
+  test('its task asks when the meeting ended', async () => {
+    await pressText('Finish Winter Pack Night')
+
+    expect(screen.getByText('When did the meeting end?')).toBeOnTheScreen()
+  })
+})
