@@ -43,16 +43,19 @@ function CardAnnouncement(props: Props): React.ReactElement {
     <Card style={styles.card}>
       <Row gap={12}>
         <TileInitials name={name} />
-        <TextPair detail={joinDetails(senderTitle, age)} title={name} />
-        <Row gap={0} style={styles.actions}>
-          {isUnread && !isOwn && <Tag label={t('notifications.unread')} tone="warning" />}
+        <TextPair
+          detail={joinDetails(senderTitle, age)}
+          title={name}
+          trailing={isUnread && !isOwn && <Tag label={t('announcements.unread')} tone="warning" />}
+        />
+        <View style={styles.menu}>
           <ButtonIcon
             color="textMuted"
             icon={Ellipsis}
             label={t('common.moreActions')}
             onPress={openMenu}
           />
-        </Row>
+        </View>
       </Row>
       <View>
         <TextLinked role="article" text={body} variant={poll ? 'itemTitle' : 'body'} />
@@ -68,7 +71,7 @@ function CardAnnouncement(props: Props): React.ReactElement {
 export default memo(CardAnnouncement)
 
 const styles = StyleSheet.create({
-  // The menu's touch target overlaps the card's padding.
-  actions: { marginRight: -10 },
   card: { gap: 10 },
+  // The menu's touch target overlaps the row's gap and the card's padding.
+  menu: { marginLeft: -12, marginRight: -10 },
 })

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { Message } from '../../generated/api'
 import { useAppTheme } from '../../global/theme/theme'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import { rowStyles } from '../kit/RowItem'
@@ -19,6 +20,7 @@ export default function RowPin(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const navigation = useNavigation()
+  const lineCount = useHasLargeText() ? 4 : 2
   const [title, detail] = body.split('\n').filter((line) => line.trim() !== '')
   return (
     <TouchArea
@@ -27,11 +29,11 @@ export default function RowPin(props: Props): React.ReactElement {
       style={rowStyles.row}>
       <TileIcon icon={Pin} tone="warning" />
       <Column flexGrow gap={1}>
-        <AppText numberOfLines={2} variant="itemTitle">
+        <AppText numberOfLines={lineCount} variant="itemTitle">
           {title}
         </AppText>
         {detail !== undefined && (
-          <AppText color="textMuted" numberOfLines={1} variant="detail">
+          <AppText color="textMuted" numberOfLines={lineCount} variant="detail">
             {detail}
           </AppText>
         )}

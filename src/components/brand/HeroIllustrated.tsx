@@ -12,7 +12,7 @@ const DESIGN_WIDTH = 390
 
 /** The size of the area for text at DESIGN_WIDTH, which is clear of the image's bright parts. */
 const ILLUSTRATIONS = {
-  campsite: { image: <ImageCampsite stars="none" />, minHeight: 44, width: 244 },
+  campsite: { image: <ImageCampsite stars="none" />, minHeight: 54, width: 244 },
   derby: { image: <ImageDerby />, minHeight: 60, width: 216 },
   medal: { image: <ImageMedal />, minHeight: 92, width: 208 },
   signpost: { image: <ImageSignpost />, minHeight: 76, width: 276 },

@@ -38,6 +38,7 @@ export default function FormMessage(props: Props): React.ReactElement {
   const isTooLong = length > MAX_MESSAGE_LENGTH
   const isDisabled = !canSend || length === 0 || isTooLong
   const prompt = t(kind === 'announcements' ? 'chat.form.announce' : 'chat.form.label')
+  const placeholder = canSend ? prompt : t('chat.form.disconnected')
   return (
     <Column flexGrow gap={6}>
       {length >= MIN_COUNTED_LENGTH && (
@@ -59,14 +60,16 @@ export default function FormMessage(props: Props): React.ReactElement {
         )}
         <View style={styles.field}>
           {/* This hidden copy sizes the field, which then also shrinks when the draft is cleared. */}
-          <AppText aria-hidden style={[styles.text, styles.hidden]}>{`${draft} `}</AppText>
+          <AppText
+            aria-hidden
+            style={[styles.text, styles.hidden]}>{`${draft || placeholder} `}</AppText>
           <TextInput
             aria-label={t('chat.form.label')}
             autoFocus={kind === 'direct' && revision === 0}
             keyboardAppearance={isDark ? 'dark' : 'light'}
             multiline
             onChangeText={(text) => dispatch(draftChanged({ channelId, text }))}
-            placeholder={canSend ? prompt : t('chat.form.disconnected')}
+            placeholder={placeholder}
             placeholderTextColor={colors.textMuted}
             style={[StyleSheet.absoluteFill, styles.text]}
             value={draft}

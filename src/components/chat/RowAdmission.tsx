@@ -8,10 +8,12 @@ import { selectActiveMembers } from '../../redux/members/memberSelectors'
 import { updateHouseholdDens } from '../../redux/members/memberThunks'
 import { selectPackProfile } from '../../redux/packs/packSelectors'
 import { useFormatDens } from '../dens/useFormatDens'
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonIcon from '../kit/ButtonIcon'
 import Row from '../kit/Row'
 import RowItem from '../kit/RowItem'
+import TileInitials from '../kit/TileInitials'
 import { useConfirm } from '../sheets/useConfirm'
 import { formatAdmissionNames } from './chatDisplay'
 
@@ -24,6 +26,7 @@ export default function RowAdmission(props: Props): React.ReactElement {
   const dispatch = useAppDispatch()
   const confirm = useConfirm()
   const formatDens = useFormatDens()
+  const isNarrowScreen = useIsNarrowScreen()
   const packId = useAppSelector(selectPackProfile).id
   const member = useAppSelector((state) =>
     selectActiveMembers(state, packId).find(
@@ -46,6 +49,7 @@ export default function RowAdmission(props: Props): React.ReactElement {
 
   return (
     <RowItem
+      leading={!isNarrowScreen && <TileInitials name={admission.memberNames[0] ?? ''} />}
       title={labels.names}
       trailing={
         <Row gap={0}>

@@ -7,6 +7,7 @@ import type { Conversation } from '../../domain/chat/conversation'
 import { useAppTheme } from '../../global/theme/theme'
 import { selectHistory, selectUserId } from '../../redux/chat/chatSelectors'
 import { useAppSelector } from '../../redux/hooks'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from '../kit/AppText'
 import BadgeCount from '../kit/BadgeCount'
 import Column from '../kit/Column'
@@ -33,30 +34,37 @@ export default function RowConversation(props: Props): React.ReactElement {
   const navigation = useNavigation()
   const { formatRecency } = useFormatMessageTime()
   const formatChannelName = useFormatChannelName()
+  const hasLargeText = useHasLargeText()
   const preview = usePreview(conversation)
   const hasFailure = useAppSelector((state) =>
     state.chat.outgoingMessages.some(
       ({ channelId, errorCode }) => channelId === channel.id && errorCode,
     ),
   )
+  const lineCount = hasLargeText ? 2 : 1
+  const time = lastMessage && (
+    <AppText color="textMuted" variant="label">
+      {formatRecency(lastMessage.sentAt)}
+    </AppText>
+  )
   return (
     <TouchArea onPress={() => navigation.navigate('Channel', { channelId: channel.id })}>
       <View style={rowStyles.row}>
-        <TileChannel channel={channel} />
+        {!hasLargeText && <TileChannel channel={channel} />}
         <Column flexGrow gap={1}>
-          <AppText numberOfLines={1} variant="itemTitle">
+          <AppText numberOfLines={lineCount} variant="itemTitle">
             {formatChannelName(channel)}
           </AppText>
-          <AppText color={hasFailure ? 'danger' : 'textMuted'} numberOfLines={1} variant="detail">
+          <AppText
+            color={hasFailure ? 'danger' : 'textMuted'}
+            numberOfLines={lineCount}
+            variant="detail">
             {hasFailure ? t('chat.list.failed') : (detail ?? preview)}
           </AppText>
+          {hasLargeText && time}
         </Column>
         <Column gap={3} style={styles.status}>
-          {lastMessage && (
-            <AppText color="textMuted" variant="label">
-              {formatRecency(lastMessage.sentAt)}
-            </AppText>
-          )}
+          {!hasLargeText && time}
           <Row gap={4}>
             {channel.notificationLevel === 'none' && <BellOff color={colors.textMuted} size={15} />}
             <BadgeCount count={unreadCount} />

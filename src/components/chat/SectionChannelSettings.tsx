@@ -10,10 +10,14 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { useRequest } from '../hooks/useRequest'
 import BannerError from '../kit/BannerError'
+import Card from '../kit/Card'
 import CardRows from '../kit/CardRows'
+import Row from '../kit/Row'
 import RowItem from '../kit/RowItem'
 import RowSwitch from '../kit/RowSwitch'
+import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
+import ScreenHero from '../layout/ScreenHero'
 import InputNotificationLevel from './InputNotificationLevel'
 import TileChannel from './TileChannel'
 import { useConfirmBlock } from './useConfirmBlock'
@@ -37,15 +41,19 @@ export default function SectionChannelSettings(props: Props): React.ReactElement
     runRequest(() => dispatch(setNotificationLevel(id, level)))
   }
 
+  const card = (
+    <Card isRaised>
+      <Row gap={12}>
+        <TileChannel channel={channel} />
+        <TextPair detail={t(`chat.audience.${kind}`)} showsFullText title={name} />
+      </Row>
+    </Card>
+  )
   return (
     <>
-      <CardRows>
-        <RowItem
-          detail={t(`chat.audience.${kind}`)}
-          leading={<TileChannel channel={channel} />}
-          title={name}
-        />
-        {(kind === 'announcements' || kind === 'direct') && (
+      <ScreenHero card={card} />
+      {(kind === 'announcements' || kind === 'direct') && (
+        <CardRows>
           <RowSwitch
             detail={t('chat.details.muteDetail')}
             isDisabled={isDisabled}
@@ -54,21 +62,21 @@ export default function SectionChannelSettings(props: Props): React.ReactElement
             onChange={(isOn) => saveLevel(isOn ? 'none' : 'all')}
             title={t('chat.details.mute')}
           />
-        )}
-        {peer && (
-          <RowItem
-            isDisabled={isDisabled}
-            leading={<TileIcon icon={Ban} tone="danger" />}
-            onPress={() =>
-              isBlocked
-                ? runRequest(() => dispatch(setUserBlocked(peer.id, false)))
-                : confirmBlock(peer)
-            }
-            title={t(isBlocked ? 'chat.block.undoAction' : 'chat.block.action', { name })}
-            trailing={null}
-          />
-        )}
-      </CardRows>
+          {peer && (
+            <RowItem
+              isDisabled={isDisabled}
+              leading={<TileIcon icon={Ban} tone="danger" />}
+              onPress={() =>
+                isBlocked
+                  ? runRequest(() => dispatch(setUserBlocked(peer.id, false)))
+                  : confirmBlock(peer)
+              }
+              title={t(isBlocked ? 'chat.block.undoAction' : 'chat.block.action', { name })}
+              trailing={null}
+            />
+          )}
+        </CardRows>
+      )}
       {(kind === 'den' || kind === 'group') && !isArchivedChannel(channel) && (
         <InputNotificationLevel
           isDisabled={isDisabled}

@@ -23,7 +23,6 @@ export default function FamilyHome(props: Props): React.ReactElement {
   return (
     <HomeLayout {...props} card={nextEntry && <CardAgendaEntry entry={nextEntry} isRaised />}>
       <BannerLocalPlans />
-      {!nextEntry && <StateNoAgenda />}
       <SectionAgendaRows
         entries={otherEntries.filter(({ isCanceled }) => isCanceled)}
         title={t('family.changeOfPlans')}
@@ -38,6 +37,7 @@ export default function FamilyHome(props: Props): React.ReactElement {
           <CardPublishedMeeting meeting={laterPlan} />
         </Section>
       )}
+      {!nextEntry && <StateNoAgenda />}
     </HomeLayout>
   )
 }

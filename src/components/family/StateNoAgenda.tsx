@@ -15,7 +15,6 @@ export default function StateNoAgenda(): React.ReactElement {
   ) : (
     <StateMessage
       icon={Tent}
-      isCompact
       message={t('family.empty.message')}
       title={t(eventCount === 0 ? 'family.empty.title' : 'calendar.empty.title')}
     />

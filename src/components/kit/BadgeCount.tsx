@@ -4,6 +4,9 @@ import { RADIUS } from '../../global/theme/metrics'
 import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
 import AppText from './AppText'
 
+// A larger badge would cover its icon.
+const MAX_FONT_SCALE = 1.2
+
 type Props = { count: number }
 
 export default function BadgeCount(props: Props): React.ReactElement | null {
@@ -14,7 +17,11 @@ export default function BadgeCount(props: Props): React.ReactElement | null {
   }
   return (
     <View style={styles.badge}>
-      <AppText align="center" color="onAccent" variant="label">
+      <AppText
+        align="center"
+        color="onAccent"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        variant="label">
         {count > 99 ? '99+' : count}
       </AppText>
     </View>
@@ -27,7 +34,7 @@ function createStyles({ colors }: AppTheme) {
       backgroundColor: colors.accent,
       borderRadius: RADIUS.pill,
       minWidth: 20,
-      paddingHorizontal: 5,
+      paddingHorizontal: 6,
       paddingVertical: 2,
     },
   })

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native'
 import type { ColorName } from '../../global/theme/colors'
 import { MIN_TOUCH_TARGET, RADIUS } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from './AppText'
 import { layoutStyles } from './layoutStyles'
 import TouchArea from './TouchArea'
@@ -50,8 +51,10 @@ type Props = {
 
 export default function ButtonAction(props: Props): React.ReactElement {
   const { accessibilityLabel, flexGrow, isCompact, isDisabled, isLoading, label, onPress } = props
-  const { icon: LeadingIcon, trailingIcon: TrailingIcon, variant = 'primary' } = props
+  const { icon, trailingIcon: TrailingIcon, variant = 'primary' } = props
   const { colors } = useAppTheme()
+  // A large label needs the icon's width.
+  const LeadingIcon = useHasLargeText() ? undefined : icon
   const { background, foreground } = VARIANTS[variant]
   const textColor = isDisabled ? 'textMuted' : foreground
   const backgroundColor = background && colors[isDisabled ? 'surfaceMuted' : background]

@@ -22,6 +22,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     bottom: 16,
     boxShadow: SHADOWS.raised,
+    maxWidth: '88%',
     position: 'absolute',
     right: SCREEN_GUTTER,
   },

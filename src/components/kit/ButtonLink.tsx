@@ -5,6 +5,7 @@ import type { ColorName } from '../../global/theme/colors'
 import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
 import AppText from './AppText'
+import { layoutStyles } from './layoutStyles'
 import TouchArea from './TouchArea'
 
 type Props = {
@@ -27,7 +28,10 @@ export default function ButtonLink(props: Props): React.ReactElement {
       onPress={() => onPress()}
       style={styles.link}>
       {Glyph && <Glyph color={colors[textColor]} size={18} />}
-      <AppText color={textColor} style={!Glyph && styles.bareLabel} variant="control">
+      <AppText
+        color={textColor}
+        style={[layoutStyles.shrink, !Glyph && styles.bareLabel]}
+        variant="control">
         {label}
       </AppText>
     </TouchArea>
@@ -41,6 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: 5,
+    maxWidth: '100%',
     minHeight: MIN_TOUCH_TARGET,
     minWidth: MIN_TOUCH_TARGET,
   },

@@ -38,8 +38,7 @@ export default function RowCheckbox(props: Props): React.ReactElement {
       role="checkbox"
       style={[rowStyles.row, isOutlined && styles.outlined]}>
       <IconCheckbox isChecked={isChecked} />
-      <TextPair detail={detail} showsFullText={showsFullText} title={title} />
-      {trailing}
+      <TextPair detail={detail} showsFullText={showsFullText} title={title} trailing={trailing} />
     </TouchArea>
   )
 }

@@ -29,12 +29,9 @@ export default function RowItem(props: Props): React.ReactElement {
         showsFullText={props.showsFullText}
         title={title}
         titleColor={isDisabled ? 'textMuted' : titleColor}
+        trailing={trailing}
       />
-      {trailing === undefined && onPress ? (
-        <ChevronRight color={colors.textMuted} size={20} />
-      ) : (
-        trailing
-      )}
+      {trailing === undefined && onPress && <ChevronRight color={colors.textMuted} size={20} />}
     </>
   )
   return onPress ? (

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native'
 
 import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from './AppText'
 import Row from './Row'
 
@@ -15,8 +16,9 @@ type Props = {
 /** A heading that carries its own spacing: put its content directly below, with no gap. */
 export default function SectionTitle(props: Props): React.ReactElement {
   const { action, title, variant = 'title' } = props
+  const hasLargeText = useHasLargeText()
   return (
-    <Row justifyContent="space-between" style={styles.row}>
+    <Row flexWrap={hasLargeText} gap={0} justifyContent="space-between" style={styles.row}>
       <AppText
         color={variant === 'title' ? 'text' : 'textMuted'}
         role="heading"
@@ -30,6 +32,6 @@ export default function SectionTitle(props: Props): React.ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_TARGET },
+  row: { columnGap: 8, minHeight: MIN_TOUCH_TARGET },
   title: { flexShrink: 1, paddingVertical: 8 },
 })

@@ -1,11 +1,15 @@
-import { PixelRatio } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import type { ColorName } from '../../global/theme/colors'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from './AppText'
 import Column from './Column'
+import { layoutStyles } from './layoutStyles'
 import { preventTimeBreaks } from './preventTimeBreaks'
+import Row from './Row'
 
 const MAX_LINE_COUNT = 3
+const MAX_LARGE_TEXT_LINE_COUNT = 6
 
 type Props = {
   detail?: string
@@ -13,24 +17,38 @@ type Props = {
   showsFullText?: boolean
   title: string
   titleColor?: ColorName
+  /** Follows the text in its row. With large text, one wider than a switch moves below it. */
+  trailing?: React.ReactNode
 }
 
 /** The title and detail line of a row or card. */
 export default function TextPair(props: Props): React.ReactElement {
-  const { detail = '', showsFullText, title, titleColor } = props
-  const lineCount = showsFullText
-    ? undefined
-    : Math.ceil(MAX_LINE_COUNT * PixelRatio.getFontScale())
-  return (
-    <Column flexGrow gap={1}>
-      <AppText color={titleColor} numberOfLines={lineCount} variant="itemTitle">
-        {title}
-      </AppText>
-      {detail !== '' && (
-        <AppText color="textMuted" numberOfLines={lineCount} variant="detail">
-          {preventTimeBreaks(detail)}
+  const { detail = '', showsFullText, title, titleColor, trailing } = props
+  const hasLargeText = useHasLargeText()
+  const maxLineCount = hasLargeText ? MAX_LARGE_TEXT_LINE_COUNT : MAX_LINE_COUNT
+  const lineCount = showsFullText ? undefined : maxLineCount
+  const content = (
+    <>
+      <Column gap={1} style={hasLargeText ? styles.largeText : layoutStyles.grow}>
+        <AppText color={titleColor} numberOfLines={lineCount} variant="itemTitle">
+          {preventTimeBreaks(title)}
         </AppText>
-      )}
-    </Column>
+        {detail !== '' && (
+          <AppText color="textMuted" numberOfLines={lineCount} variant="detail">
+            {preventTimeBreaks(detail)}
+          </AppText>
+        )}
+      </Column>
+      {trailing}
+    </>
+  )
+  return hasLargeText ? (
+    <Row flexWrap style={layoutStyles.grow}>
+      {content}
+    </Row>
+  ) : (
+    content
   )
 }
+
+const styles = StyleSheet.create({ largeText: { flexBasis: '68%', flexGrow: 1, flexShrink: 1 } })

@@ -10,6 +10,7 @@ const NAME_TONES: Tone[] = ['primary', 'success', 'teal', 'pink', 'purple', 'ora
 
 type Props = { name: string; size?: number; tone?: Tone }
 
+/** Decorative, so it keeps its size at any text size: the name is beside it. */
 export default function TileInitials(props: Props): React.ReactElement {
   const { name, size = 40, tone = getNameTone(name) } = props
   const { colors } = useAppTheme()
@@ -22,12 +23,12 @@ export default function TileInitials(props: Props): React.ReactElement {
   const circleStyle = {
     backgroundColor: colors[`${tone}Tint`],
     borderRadius: size,
-    minHeight: size,
-    minWidth: size,
+    height: size,
+    width: size,
   }
   return (
     <View aria-hidden style={[layoutStyles.center, circleStyle]}>
-      <AppText color={tone} variant="itemTitle">
+      <AppText allowFontScaling={false} color={tone} variant="itemTitle">
         {initials.toUpperCase()}
       </AppText>
     </View>

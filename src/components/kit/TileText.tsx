@@ -2,6 +2,7 @@ import { View } from 'react-native'
 
 import type { Tone } from '../../global/theme/colors'
 import { useAppTheme } from '../../global/theme/theme'
+import { MAX_TILE_FONT_SCALE } from '../../global/theme/typography'
 import AppText from './AppText'
 import { layoutStyles } from './layoutStyles'
 
@@ -19,7 +20,7 @@ export default function TileText(props: Props): React.ReactElement {
   }
   return (
     <View style={[layoutStyles.center, tileStyle]}>
-      <AppText color={tone} variant="itemTitle">
+      <AppText color={tone} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} variant="itemTitle">
         {text}
       </AppText>
     </View>

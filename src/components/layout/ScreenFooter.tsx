@@ -6,7 +6,7 @@ import { View, type ViewProps } from 'react-native'
 /** Receives the distance from the window's bottom to the top of the focused screen's footer. */
 export const FooterOffsetContext = createContext<(offset: number | undefined) => void>(() => {})
 
-/** The controls pinned below a screen's content. The toast stays above them. */
+/** The controls, or the safe area, below a screen's content. The toast stays above it. */
 export default function ScreenFooter(props: ViewProps): React.ReactElement {
   const setFooterOffset = useContext(FooterOffsetContext)
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0

@@ -38,7 +38,7 @@ export default function ScreenLayout(props: Props): React.ReactElement {
   const isTab = useContext(BottomTabBarHeightContext) !== undefined
   const bottomInset = isTab ? 0 : insets.bottom
   return (
-    <View style={[styles.screen, !footer && { paddingBottom: bottomInset }]}>
+    <View style={styles.screen}>
       <ScreenBar actions={actions} leading={leading ?? (isTab ? 'none' : 'back')} title={title} />
       {segments ? <HeaderEdge overlap={23}>{segments}</HeaderEdge> : null}
       {!hasHero && <StatusBanner isFullWidth={!segments} offlineMessage={offlineMessage} />}
@@ -52,7 +52,9 @@ export default function ScreenLayout(props: Props): React.ReactElement {
           ]}>
           {footer}
         </ScreenFooter>
-      ) : null}
+      ) : (
+        !isTab && <ScreenFooter style={{ height: bottomInset }} />
+      )}
     </View>
   )
 }

@@ -43,11 +43,13 @@ export default function CardRsvp(props: Props): React.ReactElement {
         <TextPair
           detail={mayAttend ? joinDetails(formatParty(rsvp), rsvp.questionAnswer) : ''}
           title={headline}
-        />
-        <ButtonLink
-          accessibilityLabel={t('responses.rsvp.changeLabel', { summary: headline })}
-          label={t('events.rsvp.change')}
-          onPress={() => editRsvp(rsvp)}
+          trailing={
+            <ButtonLink
+              accessibilityLabel={t('responses.rsvp.changeLabel', { summary: headline })}
+              label={t('events.rsvp.change')}
+              onPress={() => editRsvp(rsvp)}
+            />
+          }
         />
       </Row>
       {mayAttend && event.question !== '' && !rsvp.questionAnswer && (

@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { RSVP_ANSWERS } from '../../domain/responses/rsvp'
 import type { RsvpAnswer } from '../../generated/api'
 import { MIN_TOUCH_TARGET, RADIUS } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import TouchArea from '../kit/TouchArea'
 import { ANSWER_STYLES } from './answerStyles'
-
-// At 100% text size. With larger text, the options wrap instead of clipping.
-const MIN_OPTION_WIDTH = 76
 
 type Props = { onChange: (answer: RsvpAnswer) => void; value: RsvpAnswer | undefined }
 
@@ -20,7 +18,8 @@ export default function InputAnswer(props: Props): React.ReactElement {
   const { onChange, value } = props
   const { t } = useTranslation()
   const { colors } = useAppTheme()
-  const flexBasis = MIN_OPTION_WIDTH * useWindowDimensions().fontScale
+  // Options of equal width would clip the longest label at a large text size.
+  const flexBasis = useHasLargeText() ? 'auto' : 0
   return (
     <Row aria-label={t('responses.rsvp.question')} flexWrap role="radiogroup">
       {RSVP_ANSWERS.map((answer) => {
@@ -52,5 +51,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: 5,
     minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: 4,
   },
 })

@@ -47,16 +47,18 @@ export default function ModalSharePreview(props: Props): React.ReactElement {
       onDismiss={onClose}
       title={title}>
       <Column gap={8} style={styles.content}>
-        <ChipRow>
-          {versions.map(({ label }, index) => (
-            <Chip
-              isSelected={index === selectedIndex}
-              key={label}
-              label={label}
-              onPress={() => setSelectedIndex(index)}
-            />
-          ))}
-        </ChipRow>
+        {versions.length > 1 && (
+          <ChipRow>
+            {versions.map(({ label }, index) => (
+              <Chip
+                isSelected={index === selectedIndex}
+                key={label}
+                label={label}
+                onPress={() => setSelectedIndex(index)}
+              />
+            ))}
+          </ChipRow>
+        )}
         <AppText color="textMuted" variant="detail">
           {description}
         </AppText>

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import type { Tone } from '../../global/theme/colors'
 import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
+import { preventTimeBreaks } from '../kit/preventTimeBreaks'
 import TileIcon from '../kit/TileIcon'
 import ModalSheet from './ModalSheet'
 
@@ -29,7 +30,7 @@ export default function ModalPrompt(props: Props): React.ReactElement {
         {title}
       </AppText>
       <AppText align="center" color="textMuted">
-        {message}
+        {preventTimeBreaks(message)}
       </AppText>
       {children}
     </ModalSheet>

@@ -38,13 +38,15 @@ export default function RowClaim(props: Props): React.ReactElement {
       <TextPair
         detail={joinDetails(contribution, isWriteIn && t('signups.writeIn.tag'))}
         title={name}
-      />
-      <ButtonLink
-        accessibilityLabel={t('responses.sheet.removeLabel', { name })}
-        color="danger"
-        isDisabled={isOffline}
-        label={t('responses.sheet.remove')}
-        onPress={confirmRelease}
+        trailing={
+          <ButtonLink
+            accessibilityLabel={t('responses.sheet.removeLabel', { name })}
+            color="danger"
+            isDisabled={isOffline}
+            label={t('responses.sheet.remove')}
+            onPress={confirmRelease}
+          />
+        }
       />
     </Row>
   )

@@ -55,8 +55,11 @@ export default function RowLeaderSheet(props: Props): React.ReactElement {
     <TouchArea onPress={showClaims} style={rowStyles.row}>
       <Column flexGrow gap={6}>
         <Row>
-          <TextPair detail={detail} title={(isGrouped && shiftText) || item} />
-          {isClosed ? <Tag label={t('responses.sheet.closed')} /> : spotsTag}
+          <TextPair
+            detail={detail}
+            title={(isGrouped && shiftText) || item}
+            trailing={isClosed ? <Tag label={t('responses.sheet.closed')} /> : spotsTag}
+          />
         </Row>
         <BarProgress fraction={claims.length / cap} />
         <TagUnsent recordIds={[id]} />

@@ -37,6 +37,9 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY
 
+/** A larger tile would take the width that the text beside it needs. */
+export const MAX_TILE_FONT_SCALE = 1.3
+
 /** Headings start large, so they follow the system's text size less than body text does. */
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   brand: 1.3,

@@ -19,7 +19,7 @@ export default function ChannelDetail(props: Props): React.ReactElement {
     return <ScreenMissing {...t('chat.missing', { returnObjects: true })} />
   }
   return (
-    <ScreenLayout title={t('chat.details.title')}>
+    <ScreenLayout hasHero title={t('chat.details.title')}>
       {channel.kind === 'den' && <ListDenDetails channel={channel} />}
       {channel.kind === 'group' && <ListGroupDetails channel={channel} />}
       {(channel.kind === 'announcements' || channel.kind === 'direct') && (
