@@ -1,6 +1,6 @@
 import { Dimensions } from 'react-native'
 
-import { setActiveLanguage } from '../../src/domain/languages/activeLanguage'
+import { getActiveLanguage, setActiveLanguage } from '../../src/domain/languages/activeLanguage'
 import { LOCALES } from '../../src/domain/languages/languages'
 import type { Language } from '../../src/generated/api'
 import { i18n, runInLanguage } from '../../src/global/translations/i18n'
