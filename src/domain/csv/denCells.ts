@@ -12,6 +12,15 @@ const GRADE_PATTERNS = [
   /^(4th|fourth|4(to|[º°]))$/,
   /^(5th|fifth|5(to|[º°]))$/,
 ]
+/** Indexed like RANKS. findRank omits these, because den ids of version 1 are derived with it. */
+const SPANISH_RANK_PATTERNS = [
+  /\ble[oó]n(es)?\b/i,
+  /\btigres?\b/i,
+  /\blobos?\b/i,
+  /\bosos?\b/i,
+  /\bwebelos\b/i,
+  /\bflechas? de luz\b/i,
+]
 const GRADE_PHRASE_PATTERN =
   /[ (/,:–—-]{0,3}\b(k|kindergarten|1st|2nd|3rd|[45]th|grade [k1-5])\b( grade)?[ )/,:–—-]{0,3}/i
 const NO_DEN_PATTERN = /^\W*(unassigned|not assigned|no (den|patrol))\b/i
@@ -56,6 +65,19 @@ export function findDenName(text: string, knownDens: readonly string[]): string 
       UNRANKED_DEN_PATTERN.test(candidate) ||
       knownDens.some((den) => normalizeText(den) === normalizeText(candidate)),
   )
+}
+
+/**
+ * Returns "Wolf 3" for "Lobos 3", and any other text unchanged. Use it only on a den column,
+ * because León and Lobos are also names.
+ */
+export function translateRank(text: string): string {
+  const index = SPANISH_RANK_PATTERNS.findIndex((pattern) => pattern.test(text))
+  const rank = RANKS[index]
+  const name =
+    rank &&
+    text.replace(SPANISH_RANK_PATTERNS[index]!, ENGLISH_RANK_NAMES[rank]).replace(/^den de /i, '')
+  return name && findRank(name) ? name : text
 }
 
 /** A bare number is a grade only in a grade column. Elsewhere it is a den's number. */

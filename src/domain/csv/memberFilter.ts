@@ -10,13 +10,13 @@ const ADULT_AGE = 18
 // 1900 is a spreadsheet's placeholder for a missing date.
 const ADULT_BIRTH_YEAR_PATTERN = /\b(19[3-9]\d|200\d)\b/
 const ADULT_ROLE_PATTERN =
-  /adult|leader|parent|guardian|master|committee|chair|treasurer|secretary|chief|charter|coordinator|volunteer|trainer|executive|scouter|^(a|a?dl|a?cm|cc|cor|mom|dad|mother|father|sibling)$/i
+  /adult|leader|parent|guardian|master|committee|chair|treasurer|secretary|chief|charter|coordinator|volunteer|trainer|executive|scouter|l[ií]der|tutor|voluntari|tesorer|secretari|comit[eé]|^([mp]adre|mam[aá]|pap[aá]|a|a?dl|a?cm|cc|cor|mom|dad|mother|father|sibling)$/i
 const FORMER_STATUS_PATTERN =
   /inactive|former|dropped|left|moved(?! up)|transferred(?! in)|crossed|alumn|quit|withdr|aged out|graduated|not returning/i
 const OMITTED_GROUP_PATTERN =
-  /^(pack |den |adult )?(adults?|leaders(hip)?|committee( members)?|parents|volunteers|chiefs|alumni|dropped|crossed over|(inactive|former)( scouts| members)?|(adult|leader|parent|volunteer) names?):?$/i
+  /^(pack |den |adult )?(adults?|leaders(hip)?|committee( members)?|parents|volunteers|chiefs|adultos|l[ií]deres|padres|alumni|dropped|crossed over|(inactive|former)( scouts| members)?|(adult|leader|parent|volunteer) names?):?$/i
 const ADULT_LABEL_PATTERN =
-  /\b(leader|cubmaster|den chief|committee|treasurer)\b|(^|\(| - )(adult|parent|guardian|mom|dad|mother|father|a?dl)(\)|:| -|$)|^(mrs?|ms|miss|dr|sra)\.? /i
+  /\b(leader|l[ií]der|cubmaster|den chief|committee|treasurer)\b|(^|\(| - )(adult|parent|guardian|mom|dad|mother|father|a?dl)(\)|:| -|$)|^(mrs?|ms|miss|dr|sra)\.? /i
 // As in "Ava R (mom: Dana)" and "Ava R - dad is Cubmaster".
 const PARENT_NOTE_PATTERN = /(\(| - )(parent|guardian|mom|dad|mother|father)[: ].*/i
 const ADULT_TITLE_PATTERN =
@@ -32,7 +32,7 @@ const ADULT_TESTS: ColumnTest[] = [
   [/^(dob|(date)?birth(date|day)?)$/, (value) => ADULT_BIRTH_YEAR_PATTERN.test(value)],
   [/^positionname$/, (value) => value !== '' && !/^youth/i.test(value)],
   [
-    /^(member|person|user|registration|pack|current)?(type|roles?|positions?|leadership|title|adultyouth|youthadult|scoutadult|adultscout)$/,
+    /^(member|person|user|registration|pack|current)?(type|rol(es?)?|cargo|tipo|positions?|leadership|title|adultyouth|youthadult|scoutadult|adultscout)$/,
     (value) => ADULT_ROLE_PATTERN.test(value) && !/^youth|patrol leader/i.test(value),
   ],
 ]

@@ -310,6 +310,27 @@ test('ignores a corrupt byte in a label, an unused column or an omitted row', ()
 })
 
 describe('Spanish sheets', () => {
+  test.each([
+    ['León', 'Lion'],
+    ['Tigres', 'Tiger'],
+    ['Lobos 3', 'Wolf 3'],
+    ['Den de Osos', 'Bear'],
+    ['Flecha de Luz', 'Arrow of Light'],
+    ['Osos Polares', 'Osos Polares'],
+  ])('reads the den %s as %s', (cell, expectedDen) => {
+    expect(listScouts(`Nombre,Apellido,Den\nAna,Ruiz,${cell}`)).toEqual([`Ana|R|${expectedDen}`])
+  })
+
+  test('omits an adult by role', () => {
+    expect(listScouts('Nombre,Apellido,Den,Rol\nAna,Ruiz,Lobo,Scout\nEva,Paz,Lobo,Líder')).toEqual([
+      'Ana|R|Wolf',
+    ])
+  })
+
+  test('reads Leon in a name column as a name', () => {
+    expect(listScouts('Nombre,Apellido\nLeon,Ruiz\nAna,León')).toEqual(['Leon|R|', 'Ana|L|'])
+  })
+
   testLayouts([
     ['an initial and a rank', 'Rango,Inicial del apellido,Nombre\nWolf,R,Ava\nBear,D,José'],
     ['ordinal grades', 'Nombre,Apellido,Grado\nAva,Ruiz,2.º grado\nJosé,Díaz,3.er grado'],

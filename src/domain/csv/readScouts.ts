@@ -4,7 +4,7 @@ import { type FullName, getInitial, type ScoutName } from '../scouts/names'
 import type { SheetScout } from '../scouts/roster'
 import { canBeName, getCell, MAX_CELL_LENGTH } from './cellValues'
 import { checkCell } from './CsvError'
-import { findDenName, readDenCell, splitDens } from './denCells'
+import { findDenName, readDenCell, splitDens, translateRank } from './denCells'
 import { type DataRow, fillDown } from './listDataRows'
 import { createNameReader, type ParsedName } from './readNames'
 import { findColumn, isGradeColumn, type ScoutColumns } from './scoutColumns'
@@ -111,7 +111,9 @@ function createDenReader(
     const cell = checkCell(getCell(row, columns.den), MAX_CELL_LENGTH, row.rowNumber)
     const parts = splitDens(row.cells[columns.den ?? -1] ?? '')
     const texts = parts.length === scoutCount ? parts : Array<string>(scoutCount).fill(cell)
-    return texts.map((text) => appendNumber(readDen(text), row) || row.heading || (columnDen ?? ''))
+    return texts
+      .map(translateRank)
+      .map((text) => appendNumber(readDen(text), row) || row.heading || (columnDen ?? ''))
   }
 }
 
