@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import AppText from '../kit/AppText'
 import BarProgress from '../kit/BarProgress'
@@ -13,15 +13,13 @@ export default function BarAwardProgress(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const { givenCount, totalCount } = useAwardProgress(props.meetingId)
   return (
-    <Row gap={12} style={styles.row}>
+    <Row gap={12} style={layoutStyles.grow}>
       <View style={layoutStyles.grow}>
         <BarProgress fraction={givenCount / totalCount} />
       </View>
-      <AppText aria-live="polite" color="textMuted" variant="label">
+      <AppText aria-live="polite" color="textMuted" style={layoutStyles.shrink} variant="label">
         {t('awards.progress', { givenCount, totalCount })}
       </AppText>
     </Row>
   )
 }
-
-const styles = StyleSheet.create({ row: { paddingTop: 6 } })

@@ -5,6 +5,7 @@ import { renderWithProviders } from '../../../test/support/renderWithProviders'
 import { openTestStore } from '../../../test/support/testStore'
 import { buildCreate } from '../../domain/records/changes'
 import { saveChanges } from '../../redux/planning/planningThunks'
+import BarAwardProgress from './BarAwardProgress'
 import ListAwards from './ListAwards'
 
 /** TouchArea creates a style array on each render, so a new array identifies a rendered row. */
@@ -24,7 +25,12 @@ test('checking one scout among 500 awards renders one row', async () => {
   ])
   store.dispatch(saveChanges([buildCreate('meeting', meeting), ...scoutCreates]))
   await renderWithProviders(
-    <ListAwards emptyState={<></>} meetingId={meetingId} onEdit={jest.fn()} />,
+    <ListAwards
+      emptyState={<></>}
+      header={<BarAwardProgress meetingId={meetingId} />}
+      meetingId={meetingId}
+      onEdit={jest.fn()}
+    />,
     store,
   )
   const stylesBefore = listRowStyles()

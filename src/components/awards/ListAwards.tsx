@@ -7,10 +7,8 @@ import type { AwardItem } from '../../generated/api'
 import { formatDen } from '../dens/denDisplay'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
-import Column from '../kit/Column'
 import ListGrouped from '../kit/ListGrouped'
 import { useShowSheet } from '../sheets/useShowSheet'
-import BarAwardProgress from './BarAwardProgress'
 import ButtonCheckAll from './ButtonCheckAll'
 import ChipsDenAwards from './ChipsDenAwards'
 import ModalScoutAwards from './ModalScoutAwards'
@@ -62,10 +60,7 @@ export default function ListAwards(props: Props): React.ReactElement {
       ListHeaderComponent={
         <>
           {header}
-          <Column gap={6}>
-            {groups.length > 0 && <BarAwardProgress meetingId={meetingId} />}
-            {groups.length > 1 && denSwitcher}
-          </Column>
+          {groups.length > 1 && denSwitcher}
         </>
       }
       groups={(selectedGroup ? [selectedGroup] : groups).map((group) => ({

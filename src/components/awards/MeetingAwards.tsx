@@ -12,11 +12,12 @@ import { useAppSelector } from '../../redux/hooks'
 import { useLoadSheet } from '../csv/useLoadSheet'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
-import SectionTitle from '../kit/SectionTitle'
+import Row from '../kit/Row'
 import StateMessage from '../kit/StateMessage'
 import type { MeetingTabProps } from '../meetings/ListBlocks'
 import { useShowActions } from '../sheets/useShowActions'
 import { useShowSheet } from '../sheets/useShowSheet'
+import BarAwardProgress from './BarAwardProgress'
 import ListAwards from './ListAwards'
 import ModalAward from './ModalAward'
 
@@ -67,18 +68,17 @@ export default function MeetingAwards(props: MeetingTabProps): React.ReactElemen
         </StateMessage>
       }
       header={renderHeader(
-        <SectionTitle
-          action={
+        count > 0 && (
+          <Row gap={16}>
+            <BarAwardProgress meetingId={meeting.id} />
             <ButtonLink
               accessibilityLabel={t('awards.addAwards')}
               icon={Plus}
               label={t('common.add')}
               onPress={showAddMenu}
             />
-          }
-          title={t('awards.count', { count })}
-          variant="overline"
-        />,
+          </Row>
+        ),
       )}
       meetingId={meeting.id}
       onEdit={editAward}

@@ -12,6 +12,7 @@ import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { markScoutAway } from '../../redux/awards/awardMoves'
 import { selectIsScoutAway } from '../../redux/awards/awardSelectors'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from '../kit/AppText'
 import ButtonIcon from '../kit/ButtonIcon'
 import ButtonLink from '../kit/ButtonLink'
@@ -38,6 +39,7 @@ export default memo(function RowScoutAwards(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const { haptics } = useServices()
+  const hasLargeText = useHasLargeText()
   const isPractice = useContext(IsPracticeContext)
   const isAway = useAppSelector((state) => selectIsScoutAway(state, meetingId, scout.id))
   const { areAllGiven, givenCount, toggleAll } = useAwardChecks(listAwardIds([recipient]))
@@ -46,8 +48,7 @@ export default memo(function RowScoutAwards(props: Props): React.ReactElement {
   const status = joinDetails(
     isAway && t('awards.away.status'),
     givenCount > 0 && t('awards.progress', { givenCount, totalCount: awards.length }),
-    carriedFromDate &&
-      t('awards.carriedFrom', { month: formatDate(carriedFromDate, 'shortMonth') }),
+    carriedFromDate && t('awards.carriedFrom', { month: formatDate(carriedFromDate, 'month') }),
   )
 
   function toggleChecked(): void {
@@ -58,12 +59,16 @@ export default memo(function RowScoutAwards(props: Props): React.ReactElement {
   }
 
   return (
-    <Row gap={0} style={!onShowDetails && styles.rowWithoutMenu}>
+    <Row
+      flexWrap={hasLargeText}
+      gap={0}
+      justifyContent="flex-end"
+      style={!onShowDetails && styles.rowWithoutMenu}>
       <TouchArea
         aria-checked={givenCount > 0 && (areAllGiven || 'mixed')}
         onPress={toggleChecked}
         role="checkbox"
-        style={[rowStyles.row, styles.checkbox]}>
+        style={[rowStyles.row, hasLargeText ? styles.wideCheckbox : styles.checkbox]}>
         <IconCheckbox isChecked={areAllGiven} />
         <Column flexGrow gap={1}>
           <AppText
@@ -106,8 +111,9 @@ export default memo(function RowScoutAwards(props: Props): React.ReactElement {
 
 const styles = StyleSheet.create({
   // Reserved when empty, so that checking a row does not move the rows below it.
-  away: { minWidth: MIN_TOUCH_TARGET },
+  away: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET },
   checkbox: { flex: 1, paddingRight: 8 },
   rowWithoutMenu: { paddingRight: 6 },
   status: { paddingTop: 3 },
+  wideCheckbox: { paddingBottom: 0, width: '100%' },
 })

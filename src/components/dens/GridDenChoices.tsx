@@ -63,7 +63,7 @@ export default function GridDenChoices(props: Props): React.ReactElement {
 
 function createStyles({ colors }: AppTheme) {
   return StyleSheet.create({
-    cell: { flexBasis: '33.33%', padding: CELL_PADDING },
+    cell: { flexBasis: '33.33%', flexGrow: 1, padding: CELL_PADDING },
     grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
     // The padding makes up for the wider border, so that selecting moves no text.
     selectedTile: { borderWidth: 2, paddingHorizontal: 0, paddingVertical: 5 },

@@ -68,6 +68,8 @@ export default function ButtonAction(props: Props): React.ReactElement {
         styles.button,
         isCompact && styles.compact,
         flexGrow && styles.grow,
+        // Only a label of several words can wrap.
+        flexGrow && label.includes(' ') && layoutStyles.shrink,
         { backgroundColor },
       ]}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[textColor]} />}
@@ -92,5 +94,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   compact: { gap: 6, minHeight: MIN_TOUCH_TARGET, paddingHorizontal: 12 },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1 },
 })

@@ -32,7 +32,7 @@ export default function ListScoutbookEntries(props: Props): React.ReactElement {
 
   function renderGroupAction({ adventure, entries }: AdventureGroup): React.ReactElement {
     const areEntered = entries.every(({ isEntered }) => isEntered)
-    const label = t(areEntered ? 'common.clear' : 'progress.scoutbook.markAll')
+    const label = t(areEntered ? 'common.clearSelection' : 'progress.scoutbook.markAll')
     return (
       <ButtonLink
         accessibilityLabel={`${label}, ${adventure.name}`}

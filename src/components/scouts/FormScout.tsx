@@ -11,17 +11,18 @@ import InputDens from '../dens/InputDens'
 import { useFormatDens } from '../dens/useFormatDens'
 import FieldText from '../forms/FieldText'
 import InputText from '../forms/InputText'
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from '../kit/AppText'
 import ButtonLink from '../kit/ButtonLink'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 
 const INITIAL_WIDTH = 64
-const MIN_NAME_WIDTH = 96
+const MIN_NAME_WIDTH = 88
 const LABEL_GAP = 4
 
 type Props = {
-  /** Shown at the end of the row of name fields. */
+  /** Shown at the end of the row of name fields, or below it on a narrow screen. */
   button?: React.ReactElement
   /** Shows an initial den as one line, until the user asks to change it. */
   collapsesDen?: boolean
@@ -35,6 +36,7 @@ export default function FormScout(props: Props): React.ReactElement {
   const { control, setFocus } = form
   const { t } = useTranslation()
   const { fontScale } = useWindowDimensions()
+  const isNarrowScreen = useIsNarrowScreen()
   const denId = useController({ control, name: 'denId' }).field
   const formatDens = useFormatDens()
   const [collapsedDenId, setCollapsedDenId] = useState(collapsesDen ? denId.value : null)
@@ -79,7 +81,11 @@ export default function FormScout(props: Props): React.ReactElement {
             value={initial.field.value}
           />
         </View>
-        {button && <View style={{ marginTop: labelHeight }}>{button}</View>}
+        {button && (
+          <View style={isNarrowScreen ? styles.wideButton : { marginTop: labelHeight }}>
+            {button}
+          </View>
+        )}
       </Row>
       {collapsedDenId ? (
         <Row justifyContent="space-between">
@@ -103,4 +109,5 @@ export default function FormScout(props: Props): React.ReactElement {
 const styles = StyleSheet.create({
   firstName: { flexGrow: 1, flexShrink: 1 },
   nameRow: { alignItems: 'flex-start' },
+  wideButton: { width: '100%' },
 })

@@ -43,7 +43,7 @@ export default function ListScouts(props: Props): React.ReactElement {
       )
     }
     const isDenSelected = group.scouts.every(({ id }) => selection.selectedIds.has(id))
-    const label = t(isDenSelected ? 'common.clear' : 'scouts.selectAll')
+    const label = t(isDenSelected ? 'common.clearSelection' : 'scouts.selectAll')
     return (
       <ButtonLink
         accessibilityLabel={`${label}, ${formatDen(group.den)}`}

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import MeetingAwards from '../../components/awards/MeetingAwards'
+import { useHasLargeText } from '../../components/hooks/useHasLargeText'
 import ButtonAction from '../../components/kit/ButtonAction'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import Chip from '../../components/kit/Chip'
@@ -53,6 +54,7 @@ export default function MeetingEditor(props: Props): React.ReactElement {
   const awardCount = useAppSelector((state) => selectMeetingAwards(state, meetingId).length)
   // Another leader can mark the meeting done while this phone's timer is running.
   const isRunning = useAppSelector((state) => selectActiveRun(state)?.meetingId === meetingId)
+  const hasLargeText = useHasLargeText()
   const [tab, setTab] = useState(initialTab)
   if (!meeting) {
     return <ScreenMeetingMissing />
@@ -64,7 +66,7 @@ export default function MeetingEditor(props: Props): React.ReactElement {
       <HeroMeeting meeting={meeting} />
       {meeting.event && <BannerPlanShift event={meeting.event} />}
       <View>
-        <ChipRow>
+        <ChipRow flexWrap={hasLargeText}>
           <Chip
             isSelected={tab === 'blocks'}
             label={t('meetings.editor.blocks')}
