@@ -28,6 +28,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  // Jest's default leaves one core idle, which is half of a CI machine.
+  maxWorkers: '100%',
   projects: [
     createProject('ios', ['**/*.test.ts?(x)']),
     createProject('android', ['**/test/screens/*.test.ts?(x)']),
