@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { FlatList } from 'react-native'
+import { FlatList, StyleSheet } from 'react-native'
 
 import { type Conversation, isArchivedChannel } from '../../domain/chat/conversation'
 import { sortBy } from '../../domain/collections'
@@ -31,6 +31,7 @@ export default function ListConversations(props: Props): React.ReactElement {
   return (
     <FlatList
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={rows.length === 0 && styles.fullHeader}
       contentContainerStyle={[layoutStyles.screenContent, layoutStyles.floatingButtonClearance]}
       data={rows}
       ref={listRef}
@@ -75,3 +76,5 @@ function useRows(conversations: Conversation[]): ListRow[] {
   })
   return sortBy([...channelRows, ...pendingRows], ({ section }) => SECTIONS.indexOf(section))
 }
+
+const styles = StyleSheet.create({ fullHeader: { flexGrow: 1 } })

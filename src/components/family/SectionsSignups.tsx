@@ -27,7 +27,7 @@ export default function SectionsSignups(): React.ReactElement {
   const entries = useAppSelector(selectHouseholdEntries)
   const rsvps = useAppSelector(selectOwnRsvps)
   const openSheets = listOpenSheets(entries, useAppSelector(selectFeedSheetsByEventId), now)
-  const suggestedSheets = listSuggestedSheets(openSheets, rsvps)
+  const suggestedSheets = listSuggestedSheets(openSheets, rsvps, now.date)
   const ownSheets = openSheets.filter(({ sheet }) => sheet.hasOwnClaim)
   const isOwnSheetImminent = ownSheets.some(
     ({ event, sheet }) => (sheet.shift?.start.date ?? event.startDate) <= addDays(now.date, 1),

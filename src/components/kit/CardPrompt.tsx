@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import Card from './Card'
 import Row from './Row'
 import TextPair from './TextPair'
@@ -10,10 +11,11 @@ type Props = { children?: React.ReactNode; icon: LucideIcon; message: string; ti
 /** The card-sized form of StateMessage. Its children are the buttons that lead on. */
 export default function CardPrompt(props: Props): React.ReactElement {
   const { children, icon, message, title } = props
+  const hasLargeText = useHasLargeText()
   return (
     <Card>
       <Row gap={12}>
-        <TileIcon icon={icon} size={46} />
+        {!hasLargeText && <TileIcon icon={icon} size={46} />}
         <TextPair detail={message} title={title} />
       </Row>
       {children ? <Row flexWrap>{children}</Row> : null}

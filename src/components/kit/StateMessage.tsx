@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import type { Tone } from '../../global/theme/colors'
 import { SHADOWS } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import { useIsShortScreen } from '../hooks/useIsShortScreen'
 import AppText from './AppText'
 import Column from './Column'
@@ -14,7 +15,7 @@ type Props = {
   /** The buttons that lead on. */
   children?: React.ReactNode
   icon: LucideIcon
-  /** Omits the icon on a short screen, for a message that shares the screen with other content. */
+  /** Omits the icon where space is limited, for a message that shares the screen with other content. */
   isCompact?: boolean
   message: string
   title: string
@@ -25,15 +26,16 @@ type Props = {
 export default function StateMessage(props: Props): React.ReactElement {
   const { children, icon: Glyph, isCompact, message, title, tone = 'primary' } = props
   const { colors } = useAppTheme()
-  const isShortScreen = useIsShortScreen()
+  const hasLargeText = useHasLargeText()
+  const isSpaceLimited = useIsShortScreen() || hasLargeText
   return (
     <Column style={styles.container}>
-      {isShortScreen && !isCompact && (
+      {isSpaceLimited && !isCompact && (
         <View style={layoutStyles.center}>
           <TileIcon icon={Glyph} size={56} tone={tone} />
         </View>
       )}
-      {!isShortScreen && (
+      {!isSpaceLimited && (
         <View
           aria-hidden
           style={[layoutStyles.center, styles.circle, { backgroundColor: colors[`${tone}Tint`] }]}>

@@ -11,6 +11,7 @@ import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
+import { preventTimeBreaks } from '../kit/preventTimeBreaks'
 import Row from '../kit/Row'
 import { rowStyles } from '../kit/RowItem'
 import Tag from '../kit/Tag'
@@ -38,7 +39,7 @@ export default function RowNotification(props: Props): React.ReactElement {
           {title}
         </AppText>
         <AppText color={isRead ? 'textMuted' : 'text'} numberOfLines={3} variant="detail">
-          {splitLines(body).join('\n')}
+          {preventTimeBreaks(splitLines(body).join('\n'))}
         </AppText>
         <Row justifyContent="space-between" style={styles.footer}>
           <AppText color="textMuted" style={layoutStyles.shrink} variant="label">

@@ -1,13 +1,15 @@
 import { buildFamilySheet } from '../../../dev/seeding/responses'
 import { listSuggestedSheets } from './suggestedSheets'
 
-function listSuggestedIds(valueList, { rsvps = [] } = {}) {
-  const event = { id: 'derby', type: 'derby' }
+const TODAY = '2027-03-01'
+
+function listSuggestedIds(valueList, { rsvps = [], startDate = TODAY } = {}) {
+  const event = { id: 'derby', startDate, type: 'derby' }
   const openSheets = valueList.map((values) => ({
     event,
     sheet: buildFamilySheet({ ...values, eventId: event.id }),
   }))
-  return listSuggestedSheets(openSheets, rsvps).map(({ sheet }) => sheet.id)
+  return listSuggestedSheets(openSheets, rsvps, TODAY).map(({ sheet }) => sheet.id)
 }
 
 test('suggests the first shift with a spot of each job', () => {
@@ -31,9 +33,15 @@ test('omits a declined event', () => {
 
 test("suggests one date of each den's snack rotation", () => {
   const openSheets = ['wolf', 'wolf', 'bear'].map((denId, index) => ({
-    event: { denIds: [denId], id: `meeting-${index}`, type: 'den_meeting' },
+    event: { denIds: [denId], id: `meeting-${index}`, startDate: TODAY, type: 'den_meeting' },
     sheet: buildFamilySheet(),
   }))
 
-  expect(listSuggestedSheets(openSheets, [])).toEqual([openSheets[0], openSheets[2]])
+  expect(listSuggestedSheets(openSheets, [], TODAY)).toEqual([openSheets[0], openSheets[2]])
+})
+
+test('suggests one job of an event that is more than four weeks away', () => {
+  const ids = listSuggestedIds([{ id: 'snacks' }, { item: 'Judge' }], { startDate: '2027-03-30' })
+
+  expect(ids).toEqual(['snacks'])
 })

@@ -24,8 +24,7 @@ export default function StartupFailure(props: Props): React.ReactElement {
         <StateMessage
           icon={HardDrive}
           message={t('backup.recovery.message')}
-          title={t('backup.recovery.title')}
-          tone="danger">
+          title={t('backup.recovery.title')}>
           <ButtonAction label={t('common.tryAgain')} onPress={props.onRetry} variant="accent" />
           <ButtonAction
             isLoading={isPending}
