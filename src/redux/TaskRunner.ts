@@ -19,10 +19,11 @@ type TaskQueue = {
  * one more run, and a task that fails for a temporary reason is retried with backoff.
  */
 export class TaskRunner {
+  /** A run that is in progress when this turns true must start nothing that lasts. */
+  isStopped = false
   private readonly queues = new Map<string, TaskQueue>()
   private readonly logger: Logger
   private readonly onStatusChange: OnStatusChange
-  private isStopped = false
 
   constructor(logger: Logger, onStatusChange: OnStatusChange) {
     this.logger = logger

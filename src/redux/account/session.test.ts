@@ -1,6 +1,8 @@
 import { openColeaderStore } from '../../../test/support/openColeaderStore'
+import { createTestServices } from '../../../test/support/testServices'
+import { openLeaderStore } from '../../../test/support/testStore'
 import { deleteAccount, deleteOtherSessions } from '../../api/accounts'
-import { setForeground } from '../store'
+import { openStore, setForeground } from '../store'
 
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] })
 
@@ -34,4 +36,20 @@ test('a revoked session keeps the pack data', async () => {
 
   expect(store.getState().session.isExpired).toBe(true)
   expect(store.getState().feeds).toHaveProperty(packId)
+})
+
+test('a store that is closed while it reads the token opens no socket', async () => {
+  const services = createTestServices()
+  await openLeaderStore(services)
+  const openSocket = jest.fn(services.openSocket)
+  const token = Promise.withResolvers<string>()
+  const tokenStorage = { ...services.tokenStorage, readToken: () => token.promise }
+  const { closeStore } = await openStore({ ...services, openSocket, tokenStorage })
+  await jest.advanceTimersByTimeAsync(0)
+
+  closeStore()
+  token.resolve('token')
+  await jest.advanceTimersByTimeAsync(0)
+
+  expect(openSocket).not.toHaveBeenCalled()
 })

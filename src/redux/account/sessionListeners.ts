@@ -78,7 +78,7 @@ function updateSocket(): AppThunk<Promise<void>> {
   return (_dispatch, getState, { services, socket, tasks }) =>
     tasks.runTask('socket', async () => {
       const token = await services.tokenStorage.readToken()
-      if (!shouldConnect(getState())) {
+      if (tasks.isStopped || !shouldConnect(getState())) {
         socket.disconnect()
       } else if (token) {
         socket.connect(token)
