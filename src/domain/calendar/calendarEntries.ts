@@ -104,11 +104,22 @@ function getEventEntry(event: CalendarEvent, timeZone: string): CalendarEntry {
   if (cached?.timeZone === timeZone) {
     return cached.entry
   }
-  const { canceledAt, denIds, id, location, title, type } = event
   const times = convertToLocalTimes(event, timeZone)
-  const isCanceled = canceledAt !== null
-  const lastDate = getLastDate(times)
-  const entry = { ...times, denIds, id, isCanceled, lastDate, location, title, type }
+  // Unlike a spread, a literal gives all entries one hidden class, which keeps lists fast to scan.
+  const entry: CalendarEntry = {
+    id: event.id,
+    type: event.type,
+    title: event.title,
+    denIds: event.denIds,
+    location: event.location,
+    isAllDay: times.isAllDay,
+    isCanceled: event.canceledAt !== null,
+    startDate: times.startDate,
+    startTime: times.startTime,
+    endDate: times.endDate,
+    endTime: times.endTime,
+    lastDate: getLastDate(times),
+  }
   entryCache.set(event, { entry, timeZone })
   return entry
 }

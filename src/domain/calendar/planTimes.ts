@@ -17,7 +17,8 @@ import type { EventTimes } from './eventTimes'
 /** An event as every screen shows it. Changes are built from `record`. */
 export type ResolvedEvent = Omit<Event, 'lastImportedValues'> & { record: Event }
 
-const resolvedEventCache = new WeakMap<Event, ResolvedEvent>()
+/** `endKey` holds what the event's end was derived from, apart from its record. */
+const resolvedEventCache = new WeakMap<Event, { endKey: string; event: ResolvedEvent }>()
 
 /** The offset is wall-clock time in `timeZone`, counted from midnight for an all-day event. */
 export function calculatePlanStart(
@@ -61,34 +62,36 @@ export function calculateEventEnd(
   timeZone: string,
 ): Timestamp {
   return plans
-    .map((plan) => calculatePlanEnd(tables, event, plan, timeZone))
+    .map((plan) => calculatePlanEnd(event, calculateEndOffset(tables, plan), timeZone))
     .reduce((latest, end) => (end > latest ? end : latest), event.end)
 }
 
 /** Returns the same object until the record or its derived end changes. */
 export function resolveEvent(tables: Tables, record: Event, timeZone: string): ResolvedEvent {
-  const end = calculateEventEnd(tables, record, listPublishedPlans(tables, record.id), timeZone)
+  const plans = listPublishedPlans(tables, record.id)
+  const endKey = `${timeZone} ${plans.map((plan) => calculateEndOffset(tables, plan))}`
   const cached = resolvedEventCache.get(record)
-  if (cached?.end === end) {
-    return cached
+  if (cached?.endKey === endKey) {
+    return cached.event
   }
-  const event = { ...record, end, record }
-  resolvedEventCache.set(record, event)
+  const end = calculateEventEnd(tables, record, plans, timeZone)
+  const event = cached?.event.end === end ? cached.event : { ...record, end, record }
+  resolvedEventCache.set(record, { endKey, event })
   return event
+}
+
+function calculateEndOffset(tables: Tables, { id, startOffsetMinutes }: Meeting): number {
+  const blocks = findRecords(tables, 'block', 'meetingId', id)
+  return startOffsetMinutes + sumBy(blocks, ({ minutes }) => minutes)
 }
 
 /** For an all-day event, the end is rounded up to a UTC midnight, like the event's own. */
 function calculatePlanEnd(
-  tables: Tables,
   event: EventTimes,
-  { id, startOffsetMinutes }: Meeting,
+  endOffsetMinutes: number,
   timeZone: string,
 ): Timestamp {
-  const totalMinutes = sumBy(
-    findRecords(tables, 'block', 'meetingId', id),
-    ({ minutes }) => minutes,
-  )
-  const end = calculatePlanStart(event, startOffsetMinutes + totalMinutes, timeZone)
+  const end = calculatePlanStart(event, endOffsetMinutes, timeZone)
   return event.isAllDay
     ? convertToTimestamp(shiftLocalDateTime(end, DAY_MINUTES - 1).date, '00:00', 'UTC')
     : convertToTimestamp(end.date, end.time, timeZone)

@@ -38,15 +38,30 @@ export function resolveMeeting(
   if (cached?.timeZone === timeZone && cached.meeting.event === event) {
     return cached.meeting
   }
-  const { startOffsetMinutes, ...values } = record
   const { date, time } = event
-    ? calculatePlanStart(event, startOffsetMinutes, timeZone)
+    ? calculatePlanStart(event, record.startOffsetMinutes, timeZone)
     : { date: record.date, time: record.startTime }
   if (date === null || time === null) {
     return undefined
   }
-  const title = record.title || (event?.title ?? '')
-  const meeting = { ...values, date, event, record, startTime: time, title }
+  // Unlike a spread, a literal gives all meetings one hidden class, which keeps lists fast to scan.
+  const meeting: ResolvedMeeting = {
+    absentScoutIds: record.absentScoutIds,
+    completedAt: record.completedAt,
+    date,
+    event,
+    eventId: record.eventId,
+    expectedScoutIds: record.expectedScoutIds,
+    finishedRequirements: record.finishedRequirements,
+    id: record.id,
+    isWrappedUp: record.isWrappedUp,
+    notes: record.notes,
+    publishedAt: record.publishedAt,
+    readinessChecks: record.readinessChecks,
+    record,
+    startTime: time,
+    title: record.title || (event?.title ?? ''),
+  }
   resolvedMeetingCache.set(record, { meeting, timeZone })
   return meeting
 }

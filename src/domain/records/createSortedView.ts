@@ -65,7 +65,8 @@ function createChangeReader(
   extraIds: readonly string[] = [],
 ): RecordReader {
   return (recordType) => {
+    const records = listDifferingRecords(tables, otherTables, recordType)
     const extraRecords = extraIds.flatMap((id) => getRecord(tables, recordType, id) ?? [])
-    return [...new Set([...listDifferingRecords(tables, otherTables, recordType), ...extraRecords])]
+    return extraRecords.length > 0 ? [...new Set([...records, ...extraRecords])] : records
   }
 }

@@ -72,16 +72,14 @@ export function hasDifferingRecord(
   otherTables: Tables,
   ids: readonly string[],
 ): boolean {
+  if (tables === otherTables) {
+    return false
+  }
   const recordTypes = RECORD_TYPES.filter((type) => tables[type] !== otherTables[type])
-  return (
-    recordTypes.length > 0 &&
-    ids.some((id) => {
-      const key = getBucketKey(id)
-      return recordTypes.some(
-        (type) => tables[type]?.[key]?.[id] !== otherTables[type]?.[key]?.[id],
-      )
-    })
-  )
+  return ids.some((id) => {
+    const key = getBucketKey(id)
+    return recordTypes.some((type) => tables[type]?.[key]?.[id] !== otherTables[type]?.[key]?.[id])
+  })
 }
 
 /** Returns the records whose `field` equals or, as a list, contains `value`, in any order. */

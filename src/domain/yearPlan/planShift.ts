@@ -6,7 +6,6 @@ import type { CalendarEntry } from '../calendar/calendarEntries'
 import { convertToEventTimes, moveToDate } from '../calendar/eventTimes'
 import { listPatternDates } from '../calendar/meetingPattern'
 import { findMostFrequent, groupBy, sortBy } from '../collections'
-import type { ResolvedMeeting } from '../meetings/meeting'
 import { buildRecord } from '../records/buildRecord'
 import { buildCreate, buildUpdate, type Change, isEmptyUpdate } from '../records/changes'
 import { deriveAvailableId } from '../records/deriveId'
@@ -37,41 +36,26 @@ export type PlanMove = { date: LocalDate; meetings: Meeting[]; source: Event; ta
  * has at the same time.
  */
 export function listDisplacedMeetings(tables: Tables, event: Event): Meeting[] {
-  const meetings = sortBy(
-    listMeetings(tables, event),
-    ({ title }) => title,
-    ({ id }) => id,
-  )
+  const records = listMeetings(tables, event)
   if (
     event.type !== 'den_meeting' ||
     event.isAllDay ||
-    meetings.some(({ completedAt }) => completedAt)
+    (records.length < 2 && !event.canceledAt) ||
+    records.some(({ completedAt }) => completedAt)
   ) {
     return []
   }
+  const meetings = sortBy(
+    records,
+    ({ title }) => title,
+    ({ id }) => id,
+  )
   if (event.canceledAt) {
     return meetings
   }
   const groups = groupBy(meetings, ({ startOffsetMinutes }) => startOffsetMinutes)
   const overlappingMeetings = [...groups.values()].find((group) => group.length > 1) ?? []
   return event.denIds.length === 1 ? overlappingMeetings.slice(-1) : []
-}
-
-/**
- * Returns the first of a den's meetings that needs another date. A past one counts until the den
- * has met again. `denMeetings` must be in date order.
- */
-export function findDisplacedMeeting(
-  tables: Tables,
-  denMeetings: readonly ResolvedMeeting[],
-  today: LocalDate,
-): ResolvedMeeting | undefined {
-  const lastHeldDate =
-    denMeetings.filter(({ date, event }) => date < today && !event?.canceledAt).at(-1)?.date ?? ''
-  return denMeetings.find(
-    ({ date, event }) =>
-      date > lastHeldDate && event && listDisplacedMeetings(tables, event).length > 0,
-  )
 }
 
 /**

@@ -29,6 +29,11 @@ const WRAP_UP_REMINDER_DAYS = 14
 const SETUP_STEPS = ['year', 'calendar', 'scouts', 'families'] as const
 export type SetupStep = (typeof SETUP_STEPS)[number]
 
+const selectHasHeldMeeting = createSelector(
+  [(state: RootState) => selectRecords(state, 'meeting')],
+  (meetings) => meetings.some(({ completedAt }) => completedAt),
+)
+
 /** Returns a new array on each call, so use it with useShallowSelector. */
 export function selectRemainingSetupSteps(state: RootState): SetupStep[] {
   const hasEvents = selectRecords(state, 'event').length > 0
@@ -39,7 +44,7 @@ export function selectRemainingSetupSteps(state: RootState): SetupStep[] {
     // Someone who has held a meeting without a pack is not asked again.
     families:
       selectActivePackId(state) === null
-        ? !selectRecords(state, 'meeting').some(({ completedAt }) => completedAt)
+        ? !selectHasHeldMeeting(state)
         : selectPackResponses(state)?.households.length === 1,
   }
   return selectIsFirstPullPending(state) ? [] : SETUP_STEPS.filter((step) => isRemaining[step])

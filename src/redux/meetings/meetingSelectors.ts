@@ -15,7 +15,7 @@ import { findRecords, type Table } from '../../domain/records/tables'
 import { deriveMovedId } from '../../domain/sync/moveIds'
 import { normalizeText } from '../../domain/text'
 import type { LocalDate } from '../../domain/time/localTime'
-import type { Block } from '../../generated/api'
+import type { Block, Event } from '../../generated/api'
 import { selectActivePackId, selectTimeZone } from '../packs/packSelectors'
 import {
   selectRecord,
@@ -54,9 +54,13 @@ export function selectEventMeetings(state: RootState, eventId: string): Resolved
 /** True if the meeting has an event and is all of it, so that the editor's header edits the event. */
 export function selectIsWholeEvent(state: RootState, { event }: ResolvedMeeting): boolean {
   return (
-    event !== undefined && isSingleMeetingEvent(selectTables(state), event, selectTimeZone(state))
+    event !== undefined && isWholeEvent(selectTables(state).meeting, event, selectTimeZone(state))
   )
 }
+
+const isWholeEvent = lruMemoize((meeting: Table | undefined, event: Event, timeZone: string) =>
+  isSingleMeetingEvent({ meeting }, event, timeZone),
+)
 
 /** Returns the event's meeting if it is all of the event and has no blocks. */
 export function selectEmptyMeeting(state: RootState, eventId: string): ResolvedMeeting | undefined {

@@ -1,24 +1,69 @@
+import { lruMemoize } from '@reduxjs/toolkit'
+
 import { findLowerBound } from '../../domain/collections'
-import { getProgramYear, getProgramYearStart } from '../../domain/dens/programYear'
-import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import { getProgramYear } from '../../domain/dens/programYear'
+import {
+  compareMeetings,
+  type ResolvedMeeting,
+  resolveMeetings,
+} from '../../domain/meetings/meeting'
+import { createSortedView } from '../../domain/records/createSortedView'
+import { findRecords } from '../../domain/records/tables'
 import type { LocalDate } from '../../domain/time/localTime'
-import { findDisplacedMeeting } from '../../domain/yearPlan/planShift'
+import { listDisplacedMeetings } from '../../domain/yearPlan/planShift'
 import { selectMeetings } from '../meetings/meetingSelectors'
 import { selectPackProfile } from '../packs/packSelectors'
 import { selectTables } from '../planning/planningSelectors'
 import type { RootState } from '../types'
 
-/** Considers the program year of `today` and later ones. It does not load the built-in content. */
+/** Lists the meetings of each event that has a displaced plan. */
+const getDisplacedMeetingView = lruMemoize((timeZone: string) =>
+  createSortedView(
+    (readRecords, tables) =>
+      resolveMeetings(tables, readRecords('meeting'), timeZone).filter(
+        ({ event }) => event && listDisplacedMeetings(tables, event).length > 0,
+      ),
+    compareMeetings,
+    (readRecords, tables) =>
+      readRecords('meeting')
+        .flatMap(({ eventId }) => eventId ?? [])
+        .concat(readRecords('event').map(({ id }) => id))
+        .flatMap((eventId) => findRecords(tables, 'meeting', 'eventId', eventId))
+        .map(({ id }) => id),
+  ),
+)
+
+/**
+ * Returns the den's first meeting that needs another date, in the program year of `today` or later.
+ * A past one counts until the den has met again. It does not load the built-in content.
+ */
 export function selectDisplacedMeeting(
   state: RootState,
   denId: string,
   today: LocalDate,
 ): ResolvedMeeting | undefined {
-  const { yearStartMonth } = selectPackProfile(state)
-  const yearStart = getProgramYearStart(getProgramYear(today, yearStartMonth), yearStartMonth)
-  const meetings = selectMeetings(state)
-  const denMeetings = meetings
-    .slice(findLowerBound(meetings, ({ date }) => date < yearStart))
+  const { timeZone, yearStartMonth } = selectPackProfile(state)
+  const listMeetings = getDisplacedMeetingView(timeZone)
+  return listMeetings(selectTables(state))
     .filter(({ event }) => event?.denIds.includes(denId))
-  return findDisplacedMeeting(selectTables(state), denMeetings, today)
+    .filter(
+      ({ date }) => getProgramYear(date, yearStartMonth) >= getProgramYear(today, yearStartMonth),
+    )
+    .find(({ date }) => !selectHasDenMet(state, denId, date, today))
+}
+
+/** True if the den had a meeting on or after `firstDate`, and before `today`. */
+function selectHasDenMet(
+  state: RootState,
+  denId: string,
+  firstDate: LocalDate,
+  today: LocalDate,
+): boolean {
+  const meetings = selectMeetings(state)
+  return meetings
+    .slice(
+      findLowerBound(meetings, ({ date }) => date < firstDate),
+      findLowerBound(meetings, ({ date }) => date < today),
+    )
+    .some(({ event }) => event?.denIds.includes(denId) && !event.canceledAt)
 }
