@@ -46,7 +46,7 @@ export default function BarTabs(props: BottomTabBarProps): React.ReactElement {
             key={key}
             onPress={() => selectTab(key, name)}
             role={TAB_ROLE}
-            style={styles.tab}>
+            style={[styles.tab, count > 0 && styles.badgedTab]}>
             <View style={[layoutStyles.center, styles.pill, isSelected && styles.selectedPill]}>
               {tabBarIcon?.({ color: colors[color], focused: isSelected, size: 22 })}
             </View>
@@ -72,6 +72,8 @@ export default function BarTabs(props: BottomTabBarProps): React.ReactElement {
 function createStyles({ colors }: AppTheme) {
   return StyleSheet.create({
     badge: { left: '50%', marginLeft: 6, position: 'absolute', top: 2 },
+    // On a narrow screen, the badge overlaps the next tab.
+    badgedTab: { zIndex: 1 },
     bar: {
       backgroundColor: colors.surface,
       borderTopColor: colors.divider,

@@ -174,7 +174,8 @@ test('canceling an event closes its sheets and its RSVP', async ({ api, page }) 
 
   await pushRecords(leader, [buildUpdate('event', event, { canceledAt: new Date().toISOString() })])
 
-  await expect(getText(page, 'Closed')).toBeVisible()
+  await expect(getText(page, 'Canceled')).toBeVisible()
+  await expect(getButton(page, 'Sign up for Snacks')).toBeHidden()
   await expect(page.getByRole('radiogroup')).toBeHidden()
 })
 

@@ -27,7 +27,7 @@ export default function CardBackupSource(props: Props): React.ReactElement {
   const recordSets = listNonEmptySets(backup)
 
   return (
-    <Card>
+    <Card isRaised>
       <Row gap={12}>
         <TileIcon icon={FileCheck} size={46} tone="success" />
         <TextPair

@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { backupRestored } from '../../redux/planning/backupActions'
 import ButtonAction from '../kit/ButtonAction'
 import CardPrompt from '../kit/CardPrompt'
+import ScreenHero from '../layout/ScreenHero'
 import ScreenLayout from '../layout/ScreenLayout'
 import CardBackupSource from './CardBackupSource'
 import ListConflicts from './ListConflicts'
@@ -60,13 +61,18 @@ export default function ScreenRestorePreview(props: Props): React.ReactElement {
           />
         )
       }
+      hasHero
       title={t('backup.restore.title')}>
       <ListConflicts
         conflicts={conflicts}
         onChange={setReplacedKeys}
         replacedKeys={replacedKeys}
         tables={tables}>
-        <CardBackupSource backup={backup} onChange={changeRecordSet} recordSet={recordSet} />
+        <ScreenHero
+          card={
+            <CardBackupSource backup={backup} onChange={changeRecordSet} recordSet={recordSet} />
+          }
+        />
         {additions.length > 0 && <SectionAdditions additions={additions} />}
         {isUpToDate && (
           <CardPrompt

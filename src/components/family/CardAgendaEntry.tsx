@@ -12,7 +12,6 @@ import Row from '../kit/Row'
 import ButtonPackingList from '../packing/ButtonPackingList'
 import ButtonRsvpSummary from '../responses/ButtonRsvpSummary'
 import InputAnswer from '../responses/InputAnswer'
-import TagReplyBy from '../responses/TagReplyBy'
 import { useOwnRsvp } from '../responses/useOwnRsvp'
 import RowAgendaEntry from './RowAgendaEntry'
 
@@ -45,9 +44,8 @@ export default function CardAgendaEntry(props: Props): React.ReactElement {
   )
   return (
     <Card isRaised={isRaised}>
-      <RowAgendaEntry entry={entry} />
+      <RowAgendaEntry entry={entry} showsReplyBy={!rsvp} />
       {firstPlan && <BarTimeline blocks={plans.flatMap(({ blocks }) => blocks)} />}
-      {!rsvp && <TagReplyBy eventId={entry.id} />}
       {!rsvp && <InputAnswer onChange={saveAnswer} value={undefined} />}
       {(rsvp || planLink) && (
         <Row flexWrap gap={0} style={styles.footer}>

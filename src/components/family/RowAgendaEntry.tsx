@@ -14,6 +14,7 @@ import { getDateCaption } from '../calendar/getDateCaption'
 import { entryStyles } from '../calendar/RowEntry'
 import { useFormatEntryDetail } from '../calendar/useFormatEntryDetail'
 import { useFormatDay } from '../hooks/useFormatDay'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
@@ -22,20 +23,24 @@ import Row from '../kit/Row'
 import TileDate from '../kit/TileDate'
 import TouchArea from '../kit/TouchArea'
 import TagEventNotice from '../notices/TagEventNotice'
+import TagReplyBy from '../responses/TagReplyBy'
 
 type Props = {
   entry: CalendarEntry
   /** Set it in a CardRows, which has no padding of its own. */
   isPadded?: boolean
+  showsReplyBy?: boolean
 }
 
 /** An event on Parent home. It opens the event as families see it. */
 export default function RowAgendaEntry(props: Props): React.ReactElement {
-  const { entry, isPadded } = props
+  const { entry, isPadded, showsReplyBy } = props
   const { id, isCanceled, startDate, startTime, title } = entry
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const navigation = useNavigation()
+  const hasLargeText = useHasLargeText()
+  const lineCount = hasLargeText ? 6 : 3
   const today = useToday()
   const formatDay = useFormatDay()
   const formatEntryDetail = useFormatEntryDetail()
@@ -57,21 +62,25 @@ export default function RowAgendaEntry(props: Props): React.ReactElement {
           date={startDate}
           tone={getEntryTone(entry)}
         />
-        <Column flexGrow gap={1}>
+        <Column flexGrow gap={2}>
           <AppText
-            numberOfLines={3}
+            numberOfLines={lineCount}
             style={isCanceled && entryStyles.canceledTitle}
             variant="itemTitle">
             {title}
           </AppText>
-          <AppText color={isCanceled ? 'danger' : 'textMuted'} numberOfLines={3} variant="detail">
+          <AppText
+            color={isCanceled ? 'danger' : 'textMuted'}
+            numberOfLines={lineCount}
+            variant="detail">
             {isCanceled
               ? joinDetails(t('calendar.canceled'), cancelReason)
               : preventTimeBreaks(detail)}
           </AppText>
           <TagEventNotice eventId={id} />
+          {showsReplyBy && <TagReplyBy eventId={id} />}
         </Column>
-        <ChevronRight color={colors.textMuted} size={20} />
+        {!hasLargeText && <ChevronRight color={colors.textMuted} size={20} />}
       </Row>
     </TouchArea>
   )

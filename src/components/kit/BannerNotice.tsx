@@ -6,6 +6,7 @@ import { RADIUS, SCREEN_GUTTER } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
 import { useAnnouncement } from '../hooks/useAnnouncement'
 import { useHasLargeText } from '../hooks/useHasLargeText'
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from './AppText'
 import ButtonLink from './ButtonLink'
 import Row from './Row'
@@ -24,17 +25,20 @@ export default function BannerNotice(props: Props): React.ReactElement {
   const { action, icon: Glyph, isFullWidth, message, title, tone = 'warning' } = props
   const { colors } = useAppTheme()
   const hasLargeText = useHasLargeText()
+  const isIconOmitted = useIsNarrowScreen() && action !== undefined
   useAnnouncement(tone === 'danger' ? message : undefined)
   return (
     <Row
       aria-live="polite"
       flexWrap={hasLargeText}
+      gap={0}
       role={tone === 'danger' ? 'alert' : undefined}
       style={[
+        styles.banner,
         isFullWidth ? styles.fullWidth : styles.inset,
         { backgroundColor: colors[`${tone}Tint`] },
       ]}>
-      {Glyph && <Glyph color={colors[tone]} size={18} />}
+      {Glyph && !isIconOmitted && <Glyph color={colors[tone]} size={18} />}
       <AppText color={tone} style={[styles.text, hasLargeText && styles.wideText]} variant="detail">
         {title !== undefined && <AppText color={tone} variant="control">{`${title}  `}</AppText>}
         {message}
@@ -45,6 +49,7 @@ export default function BannerNotice(props: Props): React.ReactElement {
 }
 
 const styles = StyleSheet.create({
+  banner: { columnGap: 8 },
   fullWidth: { paddingHorizontal: SCREEN_GUTTER },
   inset: { borderRadius: RADIUS.control, paddingHorizontal: 14 },
   text: { flexBasis: 0, flexGrow: 1, flexShrink: 1, paddingVertical: 10 },

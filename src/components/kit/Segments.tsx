@@ -7,6 +7,8 @@ import AppText from './AppText'
 import { TAB_LIST_PROPS, TAB_ROLE } from './tabRoles'
 import TouchArea from './TouchArea'
 
+// Three segments fit a phone's width up to this text size.
+const MAX_FONT_SCALE = 1.7
 const NEXT_SEGMENT_PREVIEW_WIDTH = 24
 
 type Props<Value> = {
@@ -57,6 +59,7 @@ export default function Segments<Value extends string>(props: Props<Value>): Rea
               <AppText
                 align="center"
                 color={value === selectedValue ? 'primary' : 'textMuted'}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 variant="control">
                 {label}
               </AppText>
@@ -77,7 +80,7 @@ function createStyles({ colors }: AppTheme) {
       paddingHorizontal: 4,
     },
     content: { flexGrow: 1 },
-    segment: { borderRadius: 9, flexGrow: 1, justifyContent: 'center', paddingHorizontal: 7 },
+    segment: { borderRadius: 9, flexGrow: 1, justifyContent: 'center', paddingHorizontal: 5 },
     selectedSegment: { backgroundColor: colors.primaryTint },
     target: { flexGrow: 1, minHeight: MIN_TOUCH_TARGET, paddingVertical: 4 },
   })

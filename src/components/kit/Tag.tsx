@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import type { Tone } from '../../global/theme/colors'
 import { RADIUS } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
-import { useHasLargeText } from '../hooks/useHasLargeText'
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from './AppText'
 import { layoutStyles } from './layoutStyles'
 import Row from './Row'
@@ -14,7 +14,7 @@ type Props = { icon?: LucideIcon; label: string; tone?: Tone }
 export default function Tag(props: Props): React.ReactElement {
   const { icon: Glyph, label, tone = 'neutral' } = props
   const { colors } = useAppTheme()
-  const lineCount = useHasLargeText() ? 2 : 1
+  const lineCount = useIsNarrowScreen() ? 2 : 1
   return (
     <Row gap={4} style={[styles.tag, { backgroundColor: colors[`${tone}Tint`] }]}>
       {Glyph && <Glyph color={colors[tone]} size={13} />}

@@ -2,10 +2,12 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
+import { countPeople } from '../../domain/responses/rsvp'
 import { joinDetails } from '../../domain/text'
 import type { FamilyRsvp } from '../../generated/api'
 import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import Tag from '../kit/Tag'
@@ -21,9 +23,12 @@ export default function ButtonRsvpSummary(props: Props): React.ReactElement {
   const { onPress, rsvp } = props
   const { t } = useTranslation()
   const { colors } = useAppTheme()
+  const party = useIsNarrowScreen()
+    ? t('responses.replies.personCount', { count: countPeople(rsvp) })
+    : formatParty(rsvp)
   const summary = joinDetails(
     t(`responses.rsvp.summaries.${rsvp.answer}`),
-    rsvp.answer !== 'no' && formatParty(rsvp),
+    rsvp.answer !== 'no' && party,
   )
   return (
     <Row flexWrap gap={0} style={layoutStyles.shrink}>
@@ -47,5 +52,6 @@ const styles = StyleSheet.create({
     gap: 5,
     minHeight: MIN_TOUCH_TARGET,
     paddingRight: 5,
+    paddingVertical: 10,
   },
 })

@@ -31,4 +31,4 @@ export default function TagUnsentRsvp(props: Props): React.ReactElement | null {
   ) : null
 }
 
-const styles = StyleSheet.create({ container: { paddingVertical: 6 } })
+const styles = StyleSheet.create({ container: { flexDirection: 'row', paddingVertical: 6 } })

@@ -32,6 +32,7 @@ export default function RowErrorLog(): React.ReactElement {
       detail={errorMessage ?? t('settings.about.logDetail')}
       leading={<TileIcon icon={Bug} tone="neutral" />}
       onPress={() => runRequest(shareLog)}
+      showsFullText
       title={t('settings.about.logTitle')}
     />
   )

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { isSheetOpen, type ResolvedSheet } from '../../domain/responses/sheets'
-import { joinDetails } from '../../domain/text'
 import { formatStandaloneDate } from '../../domain/time/formatting'
+import RowEntry from '../calendar/RowEntry'
 import { useLocalNow } from '../hooks/useLocalNow'
 import ListGrouped from '../kit/ListGrouped'
 import PullToRefresh from '../kit/PullToRefresh'
@@ -18,7 +18,9 @@ type Props<Sheet> = {
   sheetsByEventId: ReadonlyMap<string, Sheet[]>
 }
 
-/** The open sheets, grouped by event. */
+type ListRow<Sheet> = { event: CalendarEntry; key: string; sheet?: Sheet }
+
+/** The open sheets, each group below the row of its event. */
 export default function ListSignups<Sheet extends ResolvedSheet>(
   props: Props<Sheet>,
 ): React.ReactElement {
@@ -26,10 +28,15 @@ export default function ListSignups<Sheet extends ResolvedSheet>(
   const { t } = useTranslation()
   const now = useLocalNow()
   const groups = events.flatMap((event) => {
-    const { id, startDate, title } = event
-    const data = (sheetsByEventId.get(id) ?? []).filter((sheet) => isSheetOpen(sheet, event, now))
-    return data.length > 0
-      ? { data, key: id, title: joinDetails(formatStandaloneDate(startDate), title) }
+    const sheets = (sheetsByEventId.get(event.id) ?? []).filter((sheet) =>
+      isSheetOpen(sheet, event, now),
+    )
+    const data: ListRow<Sheet>[] = [
+      { event, key: event.id },
+      ...sheets.map((sheet) => ({ event, key: sheet.id, sheet })),
+    ]
+    return sheets.length > 0
+      ? { data, key: event.id, title: formatStandaloneDate(event.startDate, 'long') }
       : []
   })
   const emptyState = (
@@ -46,7 +53,7 @@ export default function ListSignups<Sheet extends ResolvedSheet>(
       ListEmptyComponent={emptyState}
       groups={groups}
       refreshControl={<PullToRefresh />}
-      renderRow={renderRow}
+      renderRow={({ event, sheet }) => (sheet ? renderRow(sheet) : <RowEntry entry={event} />)}
     />
   )
 }

@@ -64,6 +64,12 @@ test('a successful retry ends the failed download', async () => {
   expect(selectDownloadStatus(store.getState())).toBe('loading')
 })
 
+test('a 426 is reported as an outdated app, not as a lost connection', async () => {
+  const { store } = await refreshWithFailure((config) => rejectWithStatus(config, 426))
+
+  expect(selectDownloadStatus(store.getState())).toBe('outdated')
+})
+
 test('a 426 requires an update', async () => {
   const { store } = await refreshWithFailure((config) => rejectWithStatus(config, 426))
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import AppText from '../../components/kit/AppText'
 import Card from '../../components/kit/Card'
 import CardRows from '../../components/kit/CardRows'
+import Column from '../../components/kit/Column'
 import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
@@ -25,7 +26,7 @@ export default function LegalDocument(props: Props): React.ReactElement {
         <ScreenHero>
           <AppText color="onHeader">{summary}</AppText>
           <AppText color="onHeaderMuted" variant="detail">
-            {t('settings.about.updatedOn', { date: formatDate(updatedOn, 'full') })}
+            {t('settings.about.updatedOn', { date: formatDate(updatedOn, 'monthDayYear') })}
           </AppText>
           {translationNote && (
             <AppText color="onHeaderMuted" variant="detail">
@@ -33,11 +34,13 @@ export default function LegalDocument(props: Props): React.ReactElement {
             </AppText>
           )}
         </ScreenHero>
-        {sections.map((section) => (
-          <Card key={section.title}>
-            <TextLegalSection section={section} />
-          </Card>
-        ))}
+        <Card>
+          <Column gap={24}>
+            {sections.map((section) => (
+              <TextLegalSection key={section.title} section={section} />
+            ))}
+          </Column>
+        </Card>
         <CardRows>
           <RowOperatorContact />
         </CardRows>

@@ -3,8 +3,11 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import { useTranslation } from 'react-i18next'
 
 import RowFamilyChecklists from '../../components/checklists/RowFamilyChecklists'
+import Card from '../../components/kit/Card'
 import CardRows from '../../components/kit/CardRows'
-import RowItem from '../../components/kit/RowItem'
+import Row from '../../components/kit/Row'
+import TextPair from '../../components/kit/TextPair'
+import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import RowOwnDens from '../../components/members/RowOwnDens'
@@ -32,16 +35,23 @@ export default function MyFamily(props: Props): React.ReactElement {
     return <ScreenPackMissing />
   }
   const { pack, role } = membership
+  const packCard = (
+    <Card isRaised>
+      <Row gap={12}>
+        <TilePack logoPath={pack.logoPath} />
+        <TextPair
+          detail={pack.name}
+          title={formatPackNumber(pack)}
+          trailing={<TagMemberRole role={role} />}
+        />
+      </Row>
+    </Card>
+  )
   return (
-    <ScreenLayout offlineMessage={t('members.offline')} title={t('members.myFamily.title')}>
+    <ScreenLayout hasHero title={t('members.myFamily.title')}>
       <ScreenScroll>
+        <ScreenHero card={packCard} offlineMessage={t('members.offline')} />
         <CardRows>
-          <RowItem
-            detail={pack.name}
-            leading={<TilePack logoPath={pack.logoPath} />}
-            title={formatPackNumber(pack)}
-            trailing={<TagMemberRole role={role} />}
-          />
           <RowOwnDens membership={membership} />
           <RowOwnPhoneNumber membership={membership} />
           {hasChecklists && <RowFamilyChecklists />}

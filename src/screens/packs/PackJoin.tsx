@@ -62,6 +62,7 @@ export default function PackJoin(): React.ReactElement {
           </AppText>
         </Column>
         <InputInviteCode
+          autoFocus={code === ''}
           isInvalid={errorMessage !== undefined}
           label={t('packs.invite.code')}
           onChange={changeCode}
