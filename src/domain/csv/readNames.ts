@@ -92,7 +92,7 @@ function parseName(text: string, lastName: string, { knownDens }: Table): Parsed
 /** Rewrites "Ava Rookwood, Wolf" as "Ava Rookwood (Wolf)", so that it is not read as "Last, First". */
 function encloseDen(line: string, { knownDens }: Table): string {
   const [, name = '', den = ''] = TRAILING_PART_PATTERN.exec(line) ?? []
-  return findDenName(den, knownDens) && !startsWithParticle(name) ? `${name} (${den})` : line
+  return den && findDenName(den, knownDens) && !startsWithParticle(name) ? `${name} (${den})` : line
 }
 
 /** True for "All Wolves" and "Please send corrections to Dana". */

@@ -59,7 +59,12 @@ export function readAwardSheet(text: string, knownDens: readonly string[] = []):
  * Parse's own guess reads ten rows, which may all be title rows.
  */
 function findDelimiter(sample: string): string {
-  const candidates = DELIMITERS.map((delimiter) => {
+  // All delimiters that the sample lacks give the same rows, so only the first is tried.
+  const absentDelimiter = DELIMITERS.find((delimiter) => !sample.includes(delimiter))
+  const delimiters = DELIMITERS.filter(
+    (delimiter) => delimiter === absentDelimiter || sample.includes(delimiter),
+  )
+  const candidates = delimiters.map((delimiter) => {
     const rows = splitRows(sample, delimiter)
     const header = findNamedHeader(rows)
     const splitFraction = rows.filter(({ cells }) => cells.length > 1).length / rows.length

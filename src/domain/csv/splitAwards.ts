@@ -12,6 +12,9 @@ export function splitAwards(cell: string): string[] {
 }
 
 function splitAtCommas(text: string): string[] {
+  if (!/[,&/+]|\band /i.test(text)) {
+    return [text]
+  }
   const parts = text.split(COMMA_OUTSIDE_PARENTHESES)
   const awards: string[] = []
   for (let index = 0; index < parts.length;) {
