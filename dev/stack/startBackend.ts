@@ -59,7 +59,7 @@ export async function startBackend({
   const issuer = createIssuer().listen(ports.issuer, LOOPBACK_HOST)
   await once(issuer, 'listening')
   const processes = new ProcessGroup()
-  const apiCommand = `-m uvicorn denlight.config.asgi:application --host ${LOOPBACK_HOST} --port ${ports.api} --lifespan off --timeout-keep-alive ${KEEP_ALIVE_TIMEOUT_SECONDS} --ws-max-size 16384 --log-level warning`
+  const apiCommand = `-m uvicorn denlight.config.asgi:application --host ${LOOPBACK_HOST} --port ${ports.api} --lifespan off --timeout-keep-alive ${KEEP_ALIVE_TIMEOUT_SECONDS} --ws-max-size 16384 --ws-per-message-deflate false --log-level warning`
   const workerCommand = '-m celery --app denlight.config --quiet worker --pool solo'
   const schedulerCommand = '-m celery --app denlight.config --quiet beat'
   processes.startProcess('API', python, apiCommand.split(' '), options)
