@@ -1,4 +1,5 @@
-from uuid import UUID
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import Case, JSONField, Q, Value, When
 
 from denlight.accounts.models import User
 from denlight.chat.access import select_channel_members
@@ -6,7 +7,7 @@ from denlight.chat.models import Channel, ChannelKind, Message, NotificationLeve
 from denlight.common.translations.localized_text import LocalizedText, localize_text
 from denlight.notifications.models import Broadcast, Notification, NotificationKind
 from denlight.notifications.services import (
-    create_notifications,
+    create_broadcast,
     mark_notifications_read,
     withdraw_user_notifications,
 )
@@ -24,21 +25,21 @@ NOTIFICATION_KINDS: dict[str, NotificationKind] = {
 def notify_recipients(*, message: Message, sender: Member) -> None:
     """Follows each member's NotificationLevel. A block silences everything but announcements."""
     channel = message.channel
-    recipients = select_channel_members(channel)
     if sender.is_leading or channel.kind == ChannelKind.DIRECT:
         opt_outs = channel.read_states.filter(notification_level=NotificationLevel.NONE)
-        recipients = recipients.exclude(user_id__in=opt_outs.values("user_id"))
+        is_notified = ~Q(user_id__in=opt_outs.values("user_id"))
     else:
         opt_ins = channel.read_states.filter(notification_level=NotificationLevel.ALL)
-        # Most channels have none, and this query costs less than the one for the recipients.
         if not opt_ins.exists():
             return
-        recipients = recipients.filter(user_id__in=opt_ins.values("user_id"))
+        is_notified = Q(user_id__in=opt_ins.values("user_id"))
     if channel.kind != ChannelKind.ANNOUNCEMENTS:
-        recipients = recipients.exclude(user_id__in=sender.user.blocked_by.values("user_id"))
-    create_notifications(
-        sender=sender,
-        recipient_ids=recipients.values_list("id", flat=True),
+        is_notified &= ~Q(user_id__in=sender.user.blocked_by.values("user_id"))
+    recipients = select_channel_members(channel).filter(is_notified, ~Q(id=sender.id))
+    create_broadcast(
+        pack_id=channel.pack_id,
+        # The insert selects the ids, because the message is not published until the commit.
+        recipient_ids=ArraySubquery(recipients.values("id")),
         kind=NOTIFICATION_KINDS[channel.kind],
         title=_format_title(channel, sender.user),
         body=message.body,
@@ -50,15 +51,13 @@ def notify_recipients(*, message: Message, sender: Member) -> None:
 def update_notification_titles(*, sender: User) -> None:
     """Gives the notifications of the messages of `sender` that user's current name."""
     messages = Message.objects.filter(sender=sender)
-    broadcasts = Broadcast.objects.filter(subject_id__in=messages.values("id")).only("target_id")
+    broadcasts = Broadcast.objects.filter(subject_id__in=messages.values("id"))
     channels = Channel.objects.filter(id__in=broadcasts.values("target_id"))
-    titles: dict[UUID | None, LocalizedText] = {
-        channel.id: _format_title(channel, sender)
+    titles = [
+        When(target_id=channel.id, then=Value(_format_title(channel, sender), JSONField()))
         for channel in channels.select_related("den", "pack")
-    }
-    for broadcast in broadcasts:
-        broadcast.title = titles.get(broadcast.target_id, sender.display_name)
-    Broadcast.objects.bulk_update(broadcasts, ["title"])
+    ]
+    broadcasts.update(title=Case(*titles, default=Value(sender.display_name, JSONField())))
 
 
 def withdraw_blocked_notifications(*, user: User, blocked_user: User) -> None:

@@ -62,7 +62,7 @@ def _send_reminder_if_due(event_id: UUID, now: datetime) -> None:
     if is_new:
         create_broadcast(
             pack_id=event.pack_id,
-            recipient_ids=set(list_members_without_rsvp(event=event).values_list("id", flat=True)),
+            recipient_ids=list(list_members_without_rsvp(event=event).values_list("id", flat=True)),
             kind=NotificationKind.RSVP_REQUEST,
             title=localize_text(
                 "notifications.reply_by", date=localize_start(reply_by_date), title=event.title

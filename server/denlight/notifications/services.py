@@ -1,6 +1,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
+from django.contrib.postgres.expressions import ArraySubquery
 from django.db import transaction
 from django.db.models import F, Func, QuerySet, Value
 from django.utils.text import Truncator
@@ -38,7 +39,7 @@ def create_notifications(
     """
     return create_broadcast(
         pack_id=sender.pack_id,
-        recipient_ids=set(recipient_ids) - {sender.id},
+        recipient_ids=list(set(recipient_ids) - {sender.id}),
         kind=kind,
         title=title,
         body=body,
@@ -50,19 +51,19 @@ def create_notifications(
 def create_broadcast(
     *,
     pack_id: UUID,
-    recipient_ids: set[UUID],
+    recipient_ids: list[UUID] | ArraySubquery,
     kind: NotificationKind,
     title: LocalizedText,
     body: LocalizedText,
     subject_id: UUID | None,
     target_id: UUID | None,
 ) -> Broadcast | None:
-    """Like `create_notifications`, for a notification that no member sends."""
+    """Like `create_notifications`, but it notifies all of `recipient_ids`."""
     if not recipient_ids:
         return None
     broadcast = Broadcast.objects.create(
         pack_id=pack_id,
-        recipient_ids=list(recipient_ids),
+        recipient_ids=recipient_ids,
         kind=kind,
         title=_truncate_text(title, MAX_NOTIFICATION_TITLE_LENGTH),
         body=_truncate_text(body, MAX_NOTIFICATION_BODY_LENGTH),
