@@ -15,6 +15,7 @@ from denlight.chat.notifications import (
 )
 from denlight.chat.queries import select_contacts
 from denlight.chat.realtime import publish_channel_update, publish_channel_updates
+from denlight.common.bulk_delete import delete_rows
 from denlight.common.errors import ApiError
 from denlight.notifications.models import Broadcast
 from denlight.packs.access import get_member
@@ -78,14 +79,17 @@ def delete_chat_data(*, user: User) -> None:
     """Deletes the user's direct channels, and their messages in all other channels."""
     messages = Message.objects.filter(sender=user)
     # A message's notification holds its text and the sender's name.
-    Broadcast.objects.filter(subject_id__in=messages.values("id")).delete()
+    delete_rows(Broadcast.objects.filter(subject_id__in=messages.values("id")))
     erase_messages(messages=messages)
     delete_channels(list(user.channels.filter(kind=ChannelKind.DIRECT)))
 
 
 def delete_channels(channels: list[Channel]) -> None:
+    if not channels:
+        return
     publish_channel_updates(channels)
     channel_ids = [channel.id for channel in channels]
+    pack_ids = {channel.pack_id for channel in channels}
     # The notifications hold the text of both sides' messages.
-    Broadcast.objects.filter(target_id__in=channel_ids).delete()
-    Channel.objects.filter(id__in=channel_ids).delete()
+    delete_rows(Broadcast.objects.filter(pack_id__in=pack_ids, target_id__in=channel_ids))
+    delete_rows(Channel.objects.filter(id__in=channel_ids))

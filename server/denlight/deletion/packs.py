@@ -1,8 +1,9 @@
 from django.db import transaction
 
+from denlight.common.bulk_delete import delete_rows
 from denlight.packs.access import lock_membership, require_leader_role
 from denlight.packs.logos import delete_logo_on_commit
-from denlight.packs.models import Member
+from denlight.packs.models import Member, Pack
 from denlight.packs.realtime import PackTopic, publish_pack_change
 from denlight.sync.models import DeletedPackMember
 
@@ -18,4 +19,4 @@ def delete_pack(*, actor: Member) -> None:
         DeletedPackMember(user_id=user_id, pack_id=actor.pack_id)
         for user_id in actor.pack.members.values_list("user_id", flat=True)
     )
-    actor.pack.delete()
+    delete_rows(Pack.objects.filter(id=actor.pack_id))

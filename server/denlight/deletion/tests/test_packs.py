@@ -1,3 +1,6 @@
+from denlight.chat.messaging import report_message
+from denlight.chat.models import MessageReport
+from denlight.chat.tests.support import create_group, post_message
 from denlight.deletion.packs import delete_pack
 from denlight.events.models import Event
 from denlight.packs.models import Den, Member, Pack
@@ -24,3 +27,12 @@ def test_deletes_a_pack_with_merged_dens(leader, wolf_den):
     create_client(leader.user).delete(f"/packs/{leader.pack_id}")
 
     assert not Den.objects.exists()
+
+
+def test_report_persists_without_its_message(leader, parent):
+    message = post_message(leader, create_group(leader, parent))
+    report_message(user=parent.user, message_id=message.id, reason="spam")
+
+    delete_pack(actor=leader)
+
+    assert MessageReport.objects.get().message is None
