@@ -6,11 +6,13 @@ from django.db import models
 from django.db.models import QuerySet
 
 from denlight.common.realtime import (
+    encode_frame,
     get_leader_group,
     get_pack_group,
     get_user_group,
     publish_event,
     publish_on_commit,
+    publish_user_frames,
 )
 from denlight.packs.models import LEADING_ROLES, Member, Role
 
@@ -60,9 +62,13 @@ def publish_membership_change(member: Member) -> None:
 
 
 def publish_to_members(pack_id: UUID, readers: QuerySet[Member], *topics: PackTopic) -> None:
-    for user_id in readers.values_list("user_id", flat=True):
-        _publish_topics(get_user_group(user_id), pack_id, topics)
+    frame = encode_frame("pack:changed", _build_payload(pack_id, topics))
+    publish_user_frames(pack_id, {frame: list(readers.values_list("user_id", flat=True))})
 
 
 def _publish_topics(group: str, pack_id: UUID, topics: tuple[PackTopic, ...]) -> None:
-    publish_event(group, "pack:changed", {"packId": str(pack_id), "topics": topics})
+    publish_event(group, "pack:changed", _build_payload(pack_id, topics))
+
+
+def _build_payload(pack_id: UUID, topics: tuple[PackTopic, ...]) -> dict[str, object]:
+    return {"packId": str(pack_id), "topics": topics}
