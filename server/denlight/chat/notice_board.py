@@ -1,11 +1,12 @@
 """A pack's pins and polls. They change after their announcement is sent, without its revision."""
 
-from collections import Counter, defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
+from django.contrib.postgres.aggregates import ArrayAgg
 from django.db import transaction
+from django.db.models import Count, Q
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -14,6 +15,7 @@ from denlight.chat.access import lock_channel
 from denlight.chat.limits import MAX_PINS_PER_PACK
 from denlight.chat.models import Ballot, Channel, ChannelKind, Message, Poll
 from denlight.common.errors import ApiError
+from denlight.common.rows import Row, group_rows
 from denlight.packs.access import get_leading_member
 from denlight.packs.models import HouseholdProfile, Member
 from denlight.packs.realtime import PackTopic, publish_pack_change
@@ -27,7 +29,7 @@ class MemberPoll:
     vote_counts: list[int]
     ballot_count: int
     own_option_indexes: list[int]
-    unregistered_ballots: list[Ballot]
+    unregistered_ballots: list[Row]
 
 
 @dataclass
@@ -39,16 +41,20 @@ class NoticeBoard:
 def load_notice_board(*, member: Member) -> NoticeBoard:
     pins = Message.objects.filter(channel__pack_id=member.pack_id, pinned_at__isnull=False)
     polls = list(Poll.objects.filter(message__channel__pack_id=member.pack_id).order_by("id"))
-    ballots = Ballot.objects.filter(poll__in=polls).exclude(option_indexes=[])
-    selections: dict[UUID, dict[UUID, list[int]]] = defaultdict(dict)
-    for poll_id, household_id, indexes in ballots.values_list(
-        "poll", "household", "option_indexes"
-    ):
-        selections[poll_id][household_id] = indexes
-    managed_ids = _list_managed_household_ids(member)
+    is_readable = Q(household_id__in=[member.household_id, *_list_managed_household_ids(member)])
+    selections = group_rows(
+        Ballot.objects.filter(poll__in=polls)
+        .exclude(option_indexes=[])
+        .values("poll_id", "option_indexes")
+        .annotate(
+            ballot_count=Count("*"),
+            readable_household_ids=ArrayAgg("household_id", filter=is_readable, default=[]),
+        ),
+        "poll_id",
+    )
     return NoticeBoard(
         pinned_messages=pins.select_related("sender").order_by("-pinned_at"),
-        polls=[_count_votes(poll, selections[poll.id], member, managed_ids) for poll in polls],
+        polls=[_count_votes(poll, selections[poll.id], member) for poll in polls],
     )
 
 
@@ -71,22 +77,26 @@ def _list_managed_household_ids(member: Member) -> list[UUID]:
     if not member.is_leading:
         return []
     profiles = HouseholdProfile.objects.filter(household__pack_id=member.pack_id)
-    return list(profiles.order_by("household_id").values_list("household_id", flat=True))
+    return list(profiles.values_list("household_id", flat=True))
 
 
-def _count_votes(
-    poll: Poll, selections: dict[UUID, list[int]], member: Member, managed_ids: list[UUID]
-) -> MemberPoll:
-    """`selections` maps each household id to its option indexes."""
-    counts = Counter(index for indexes in selections.values() for index in indexes)
+def _count_votes(poll: Poll, selections: list[Row], member: Member) -> MemberPoll:
+    """`selections` has one row for each distinct list of option indexes."""
+    vote_counts = [0] * len(poll.options)
+    indexes_by_household_id: dict[UUID, list[int]] = {}
+    for selection in selections:
+        for index in selection["option_indexes"]:
+            vote_counts[index] += selection["ballot_count"]
+        for household_id in selection["readable_household_ids"]:
+            indexes_by_household_id[household_id] = selection["option_indexes"]
     return MemberPoll(
         poll=poll,
-        vote_counts=[counts[index] for index in range(len(poll.options))],
-        ballot_count=len(selections),
-        own_option_indexes=selections.get(member.household_id, []),
+        vote_counts=vote_counts,
+        ballot_count=sum(selection["ballot_count"] for selection in selections),
+        own_option_indexes=indexes_by_household_id.get(member.household_id, []),
         unregistered_ballots=[
-            Ballot(household_id=household_id, option_indexes=selections[household_id])
-            for household_id in managed_ids
-            if household_id in selections
+            {"household_id": household_id, "option_indexes": indexes}
+            for household_id, indexes in sorted(indexes_by_household_id.items())
+            if household_id != member.household_id
         ],
     )
