@@ -8,6 +8,7 @@ from django.db import transaction
 from django.db.models import Prefetch
 
 from denlight.chat.limits import MAX_ADMISSIONS_PER_REQUEST
+from denlight.common.text import fold_text
 from denlight.packs.access import lock_membership, require_leader_or_coleader
 from denlight.packs.models import LEADING_ROLES, HouseholdDen, Member
 from denlight.packs.ranks import has_den_ended
@@ -49,7 +50,7 @@ def list_pending_admissions(*, leader: Member) -> list[PendingAdmission]:
         for row in rows
         if has_waiting_adult(row) and not has_den_ended(row.den, leader.pack)
     ]
-    admissions.sort(key=lambda admission: admission.member_names)
+    admissions.sort(key=lambda admission: list(map(fold_text, admission.member_names)))
     return admissions[:MAX_ADMISSIONS_PER_REQUEST]
 
 

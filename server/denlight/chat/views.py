@@ -26,6 +26,7 @@ from denlight.chat.serializers import (
     NotificationLevelInputSerializer,
 )
 from denlight.common.serializers import serialize_output, validate_input
+from denlight.common.text import fold_text
 from denlight.packs.access import get_member
 from denlight.packs.models import Member
 
@@ -195,9 +196,8 @@ class BlockedUserView(APIView):
 
 
 def _render_contacts(members: QuerySet[Member], *, caller: Member) -> Response:
-    contacts = (
-        members.select_related("household", "user")
-        .prefetch_related("household__dens", "led_dens")
-        .order_by("user__display_name")
+    contacts = sorted(
+        members.select_related("household", "user").prefetch_related("household__dens", "led_dens"),
+        key=lambda member: fold_text(member.user.display_name),
     )
     return Response(ContactSerializer(contacts, many=True, context={"caller": caller}).data)

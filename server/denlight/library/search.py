@@ -1,18 +1,18 @@
 """Word-prefix search that ignores case and accents, by the same rule as the app's own search."""
 
 import re
-import unicodedata
 from collections.abc import Mapping
 from typing import Any
 
 from django.contrib.postgres.search import SearchQuery, SearchVector
 from django.db.models import Value
 
+from denlight.common.text import fold_text
+
 
 def split_words(text: str) -> list[str]:
     """Returns the distinct words of `text`, which contain only letters and digits."""
-    unaccented_text = re.sub("[\u0300-\u036f]", "", unicodedata.normalize("NFD", text))
-    return sorted(set(re.findall(r"[^\W_]+", unaccented_text.lower())))
+    return sorted(set(re.findall(r"[^\W_]+", fold_text(text))))
 
 
 def build_search_vector(content: Mapping[str, Any]) -> SearchVector:
