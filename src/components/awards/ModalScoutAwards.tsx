@@ -2,7 +2,7 @@ import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { sortBy } from '../../domain/collections'
 import { formatScoutName } from '../../domain/scouts/names'
@@ -11,6 +11,7 @@ import type { AwardItem, Scout } from '../../generated/api'
 import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
 import { setAwardsGiven } from '../../redux/awards/awardThunks'
 import { useAppDispatch, useShallowSelector } from '../../redux/hooks'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import ButtonIcon from '../kit/ButtonIcon'
 import ButtonLink from '../kit/ButtonLink'
 import { layoutStyles } from '../kit/layoutStyles'
@@ -31,6 +32,7 @@ type Props = {
 export default function ModalScoutAwards(props: Props): React.ReactElement {
   const { meetingId, onClose, onEdit, scout } = props
   const { t } = useTranslation()
+  const hasLargeText = useHasLargeText()
   const dispatch = useAppDispatch()
   const chooseTarget = useChooseAwardTarget(meetingId)
   const items = useShallowSelector((state) =>
@@ -51,8 +53,8 @@ export default function ModalScoutAwards(props: Props): React.ReactElement {
           const { award, carriedFromDate, given, id } = item
           const month = carriedFromDate && formatDate(carriedFromDate, 'month')
           return (
-            <Row gap={4} key={id}>
-              <View style={layoutStyles.grow}>
+            <Row flexWrap gap={4} justifyContent="flex-end" key={id}>
+              <View style={hasLargeText ? styles.fullWidth : layoutStyles.grow}>
                 <RowCheckbox
                   detail={month ? t('awards.carriedFrom', { month }) : undefined}
                   isChecked={given}
@@ -81,3 +83,5 @@ export default function ModalScoutAwards(props: Props): React.ReactElement {
     </ModalSheet>
   )
 }
+
+const styles = StyleSheet.create({ fullWidth: { width: '100%' } })

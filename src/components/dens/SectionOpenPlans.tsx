@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import PawPrint from 'lucide-react-native/icons/paw-print'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -12,6 +11,7 @@ import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
 import TileIcon from '../kit/TileIcon'
+import { getAdventureIcon } from '../progress/progressDisplay'
 import { useCreatePlanMeeting } from '../yearPlan/useCreatePlanMeeting'
 import { formatPart } from '../yearPlan/yearPlanDisplay'
 import { formatDen, getRankTone } from './denDisplay'
@@ -50,7 +50,9 @@ export default function SectionOpenPlans(props: Props): React.ReactElement | nul
               !part.adventure.isRequired && t('preparation.requirements.elective'),
             )}
             key={part.plan.id}
-            leading={<TileIcon icon={PawPrint} tone={getRankTone(den.rank)} />}
+            leading={
+              <TileIcon icon={getAdventureIcon(part.adventure)} tone={getRankTone(den.rank)} />
+            }
             onPress={() => createPlanMeeting(part.plan.id, { denId: den.id, eventId })}
             title={part.plan.title}
           />

@@ -5,6 +5,7 @@ import type { ColorName } from '../../global/theme/colors'
 import { MIN_TOUCH_TARGET, RADIUS } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
 import { useHasLargeText } from '../hooks/useHasLargeText'
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from './AppText'
 import { layoutStyles } from './layoutStyles'
 import TouchArea from './TouchArea'
@@ -55,6 +56,8 @@ export default function ButtonAction(props: Props): React.ReactElement {
   const { colors } = useAppTheme()
   // A large label needs the icon's width.
   const LeadingIcon = useHasLargeText() ? undefined : icon
+  // Buttons that share a narrow row need its width for their labels.
+  const hidesIcon = useIsNarrowScreen() && flexGrow && variant !== 'success'
   const { background, foreground } = VARIANTS[variant]
   const textColor = isDisabled ? 'textMuted' : foreground
   const backgroundColor = background && colors[isDisabled ? 'surfaceMuted' : background]
@@ -73,7 +76,9 @@ export default function ButtonAction(props: Props): React.ReactElement {
         { backgroundColor },
       ]}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[textColor]} />}
-      {LeadingIcon && !isLoading && <LeadingIcon color={colors[textColor]} size={20} />}
+      {LeadingIcon && !isLoading && !hidesIcon && (
+        <LeadingIcon color={colors[textColor]} size={20} />
+      )}
       <AppText align="center" color={textColor} style={layoutStyles.shrink} variant="itemTitle">
         {label}
       </AppText>

@@ -1,12 +1,14 @@
+import { useRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 
-type Props = { children: React.ReactNode; flexWrap?: boolean }
+type Props = { children: React.ReactNode; flexWrap?: boolean; startsAtEnd?: boolean }
 
 /** Scrolls its chips from edge to edge of the screen, or wraps them onto more lines. */
 export default function ChipRow(props: Props): React.ReactElement {
-  const { children, flexWrap } = props
+  const { children, flexWrap, startsAtEnd } = props
+  const scrollRef = useRef<React.ComponentRef<typeof ScrollView>>(null)
   if (flexWrap) {
     return <View style={styles.wrapped}>{children}</View>
   }
@@ -15,6 +17,8 @@ export default function ChipRow(props: Props): React.ReactElement {
       contentContainerStyle={styles.content}
       horizontal
       keyboardShouldPersistTaps="handled"
+      onLayout={startsAtEnd ? () => scrollRef.current?.scrollToEnd({ animated: false }) : undefined}
+      ref={scrollRef}
       showsHorizontalScrollIndicator={false}
       style={styles.scroll}>
       {children}

@@ -11,7 +11,7 @@ import { preventPhraseBreaks } from './preventPhraseBreaks'
 // The characters that fit beside an illustration on a 320-point screen, at the default text size.
 const MAX_PHRASE_LENGTH = 20
 
-type Props = { icon: LucideIcon; text: string; trailingIcon?: LucideIcon }
+type Props = { icon?: LucideIcon; text: string; trailingIcon?: LucideIcon }
 
 /** A line of detail under the title of a ScreenHero. */
 export default function HeroDetail(props: Props): React.ReactElement {
@@ -20,7 +20,7 @@ export default function HeroDetail(props: Props): React.ReactElement {
   const { fontScale } = useWindowDimensions()
   return (
     <Row gap={6}>
-      <LeadingIcon color={colors.onHeaderMuted} size={15} />
+      {LeadingIcon && <LeadingIcon color={colors.onHeaderMuted} size={15} />}
       <AppText color="onHeaderMuted" style={layoutStyles.shrink} variant="detail">
         {preventTimeBreaks(preventPhraseBreaks(text, MAX_PHRASE_LENGTH / fontScale))}
       </AppText>

@@ -6,7 +6,9 @@ import { TAGS_BY_KIND } from '../../domain/library/items'
 import type { ItemFilter } from '../../domain/library/search'
 import type { ItemKind } from '../../generated/api'
 import InputSearch from '../forms/InputSearch'
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from '../kit/AppText'
+import ButtonIcon from '../kit/ButtonIcon'
 import ButtonLink from '../kit/ButtonLink'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
@@ -28,18 +30,27 @@ export default function BarItemFilters(props: Props): React.ReactElement {
   const { noSupplies = false, query = '', sort } = filter
   const { t } = useTranslation()
   const updateFilter = (values: Partial<ItemFilter>): void => onChange({ ...filter, ...values })
+  const isNarrowScreen = useIsNarrowScreen()
+  const sortProps = {
+    icon: ArrowDownUp,
+    label: t(`library.sortLabels.${sort}`),
+    onPress: () => updateFilter({ sort: sort === 'rating' ? 'newest' : 'rating' }),
+  }
   return (
     <Column gap={8} style={styles.bar}>
       <Row flexWrap gap={12}>
         <View style={styles.search}>
           <InputSearch onChange={(text) => updateFilter({ query: text })} value={query} />
         </View>
-        <ButtonLink
-          accessibilityLabel={t(`library.sortLabels.${sort}`)}
-          icon={ArrowDownUp}
-          label={t(`library.sorts.${sort}`)}
-          onPress={() => updateFilter({ sort: sort === 'rating' ? 'newest' : 'rating' })}
-        />
+        {isNarrowScreen && query !== '' ? (
+          <ButtonIcon {...sortProps} color="primary" />
+        ) : (
+          <ButtonLink
+            {...sortProps}
+            accessibilityLabel={sortProps.label}
+            label={t(`library.sorts.${sort}`)}
+          />
+        )}
       </Row>
       <ChipRow key={kind}>
         <Chip

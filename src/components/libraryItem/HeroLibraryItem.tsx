@@ -6,8 +6,8 @@ import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
 import { selectIsSharedByUser } from '../../redux/library/librarySelectors'
 import { selectActiveMembership } from '../../redux/packs/packSelectors'
-import AppText from '../kit/AppText'
 import CardStats, { type Stat } from '../kit/CardStats'
+import HeroDetail from '../layout/HeroDetail'
 import HeroTitle from '../layout/HeroTitle'
 import ScreenHero from '../layout/ScreenHero'
 import { formatTag } from '../library/formatTag'
@@ -24,6 +24,8 @@ export default function HeroLibraryItem(props: Props): React.ReactElement {
   const isSharedByUser = useAppSelector((state) => selectIsSharedByUser(state, id))
   const pack = useAppSelector(selectActiveMembership)?.pack
   const average = formatAverageRating(rating)
+  const supplyCount = listItemSupplies(props.item).length
+  const isInLibrary = isSharedByUser || author !== undefined
   const stats: (Stat | false)[] = [
     minutes !== null && {
       label: t('library.item.length'),
@@ -32,10 +34,10 @@ export default function HeroLibraryItem(props: Props): React.ReactElement {
     prepMinutes
       ? { label: t('library.item.prep'), value: t('common.minutes', { count: prepMinutes }) }
       : {
-          label: t('library.item.supplyCount'),
-          value: String(listItemSupplies(props.item).length || t('library.item.none')),
+          label: t('library.item.supplyCount', { count: supplyCount }),
+          value: String(supplyCount || t('library.item.none')),
         },
-    {
+    isInLibrary && {
       label: rating?.count
         ? t('library.rating.count', { count: rating.count })
         : t('library.rating.none'),
@@ -59,9 +61,9 @@ export default function HeroLibraryItem(props: Props): React.ReactElement {
   return (
     <ScreenHero card={<CardStats stats={stats.filter((stat) => stat !== false)} />}>
       <HeroTitle title={title} />
-      <AppText color="onHeaderMuted" numberOfLines={3} variant="detail">
-        {joinDetails(t(`library.kinds.${kind}`), ...tags.map(formatTag), formatSource())}
-      </AppText>
+      <HeroDetail
+        text={joinDetails(t(`library.kinds.${kind}`), ...tags.map(formatTag), formatSource())}
+      />
     </ScreenHero>
   )
 }

@@ -21,6 +21,7 @@ import BannerNotice from '../kit/BannerNotice'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonIcon from '../kit/ButtonIcon'
 import CardRows from '../kit/CardRows'
+import BannerEnglishOnly from '../languages/BannerEnglishOnly'
 import ScreenLayout from '../layout/ScreenLayout'
 import ScreenScroll from '../layout/ScreenScroll'
 import RowRating from '../library/RowRating'
@@ -78,6 +79,7 @@ export default function ScreenLibraryItem(props: Props): React.ReactElement {
       hasHero>
       <ScreenScroll>
         <HeroLibraryItem item={item} />
+        {item.author === null && <BannerEnglishOnly content="library" />}
         <BannerError message={errorMessage} />
         {isOwn && (!isShared || hasUnsharedEdits) && (
           <BannerNotice

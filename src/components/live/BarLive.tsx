@@ -15,7 +15,7 @@ import AppText from '../kit/AppText'
 import ButtonIcon from '../kit/ButtonIcon'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
-import { formatPosition } from './runDisplay'
+import { formatPosition, MAX_PINNED_FONT_SCALE } from './runDisplay'
 
 type Props = { onShowBlocks: () => void; session: LiveSession }
 
@@ -32,7 +32,12 @@ export default function BarLive(props: Props): React.ReactElement {
         <Row gap={0} style={styles.buttons}>
           <ButtonIcon icon={ChevronDown} label={t('live.minimize')} onPress={navigation.goBack} />
         </Row>
-        <AppText align="center" color="textMuted" style={layoutStyles.grow} variant="detail">
+        <AppText
+          align="center"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={layoutStyles.grow}
+          variant="detail">
           {formatPosition(session)}
         </AppText>
         <Row gap={0} justifyContent="flex-end" style={styles.buttons}>

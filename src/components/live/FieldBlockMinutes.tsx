@@ -23,13 +23,15 @@ export default function FieldBlockMinutes(props: Props): React.ReactElement {
           field.value > 0 ? t('live.summary.planned', { count: block.minutes }) : t('live.skipped')
         }
         title={block.title}
-      />
-      <InputStepper
-        label={t('live.times.blockMinutes', { title: block.title })}
-        max={MAX_MINUTES}
-        min={0}
-        onChange={(minutes) => field.onChange(minutes > 0 ? minutes : 0)}
-        value={field.value}
+        trailing={
+          <InputStepper
+            label={t('live.times.blockMinutes', { title: block.title })}
+            max={MAX_MINUTES}
+            min={0}
+            onChange={(minutes) => field.onChange(minutes > 0 ? minutes : 0)}
+            value={field.value}
+          />
+        }
       />
     </Row>
   )

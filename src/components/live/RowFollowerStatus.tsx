@@ -14,6 +14,7 @@ import ButtonAction from '../kit/ButtonAction'
 import Column from '../kit/Column'
 import Row from '../kit/Row'
 import { useConfirm } from '../sheets/useConfirm'
+import { MAX_PINNED_FONT_SCALE } from './runDisplay'
 import { useFinishOtherRun } from './useFinishOtherRun'
 import { useRunClock } from './useRunClock'
 
@@ -57,10 +58,14 @@ export default function RowFollowerStatus(props: Props): React.ReactElement {
   return (
     <Row gap={12} style={styles.row}>
       <Column accessible flexGrow gap={0}>
-        <AppText numberOfLines={2} variant="control">
+        <AppText maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} numberOfLines={2} variant="control">
           {isAbandoned ? t('live.follow.noRunner') : t('live.follow.runner', { name })}
         </AppText>
-        <AppText color={isOffline ? 'warning' : 'textMuted'} numberOfLines={2} variant="detail">
+        <AppText
+          color={isOffline ? 'warning' : 'textMuted'}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          numberOfLines={2}
+          variant="detail">
           {joinDetails(isOffline && t('sync.offline'), age)}
         </AppText>
       </Column>

@@ -13,6 +13,8 @@ import {
 import type { MeetingRun } from '../../generated/api'
 import { useAppDispatch } from '../../redux/hooks'
 import { updateRun } from '../../redux/live/liveThunks'
+import { useHasLargeText } from '../hooks/useHasLargeText'
+import { useIsShortScreen } from '../hooks/useIsShortScreen'
 import ButtonAction from '../kit/ButtonAction'
 import Row from '../kit/Row'
 
@@ -21,12 +23,14 @@ type Props = { onFinish: () => void; run: MeetingRun }
 export default function RowRunnerControls(props: Props): React.ReactElement {
   const { onFinish, run } = props
   const { t } = useTranslation()
+  const hasLargeText = useHasLargeText()
+  const isShortScreen = useIsShortScreen()
   const dispatch = useAppDispatch()
   const previousId = findPreviousBlock(run)?.id
   return (
-    <Row style={styles.row}>
+    <Row style={[styles.row, !isShortScreen && styles.tallRow]}>
       <ButtonAction
-        icon={ChevronLeft}
+        icon={hasLargeText ? undefined : ChevronLeft}
         isDisabled={!previousId}
         label={t('common.back')}
         onPress={() =>
@@ -39,7 +43,7 @@ export default function RowRunnerControls(props: Props): React.ReactElement {
           flexGrow
           label={t('common.next')}
           onPress={() => dispatch(updateRun(enterNextBlock))}
-          trailingIcon={ChevronRight}
+          trailingIcon={hasLargeText ? undefined : ChevronRight}
           variant="accent"
         />
       ) : (
@@ -55,4 +59,4 @@ export default function RowRunnerControls(props: Props): React.ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'stretch', minHeight: 60 } })
+const styles = StyleSheet.create({ row: { alignItems: 'stretch' }, tallRow: { minHeight: 60 } })

@@ -7,6 +7,7 @@ import { RADIUS } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
 import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
+import { preventTimeBreaks } from '../kit/preventTimeBreaks'
 import { useProjection } from './useProjection'
 
 type Props = { session: LiveSession }
@@ -23,7 +24,7 @@ export default function TagProjection(props: Props): React.ReactElement {
       <AppText align="center" color={tone} variant="control">
         {t(`live.pace.${getPace(minutesBehind)}`, {
           count: Math.abs(minutesBehind),
-          time: formatTime(endTime),
+          time: preventTimeBreaks(formatTime(endTime)),
         })}
       </AppText>
     </View>

@@ -12,6 +12,9 @@ import { convertToLocal } from '../../domain/time/localTime'
 import type { RunBlock } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 
+/** For the live view's header and footer, where larger text would take the timer's space. */
+export const MAX_PINNED_FONT_SCALE = 1.4
+
 /** "Block 3 of 6", or "Practice · 3 of 6" */
 export function formatPosition({ role, run }: LiveSession): string {
   return i18n.t(role === 'practice' ? 'live.practice.position' : 'live.position', {

@@ -1,4 +1,10 @@
 import Eye from 'lucide-react-native/icons/eye'
+import Flag from 'lucide-react-native/icons/flag'
+import Flame from 'lucide-react-native/icons/flame'
+import Hourglass from 'lucide-react-native/icons/hourglass'
+import LayoutTemplate from 'lucide-react-native/icons/layout-template'
+import PawPrint from 'lucide-react-native/icons/paw-print'
+import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
 
 import type { Template } from '../../generated/api'
@@ -9,11 +15,21 @@ import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import TextPair from '../kit/TextPair'
+import TileIcon from '../kit/TileIcon'
 import TouchArea from '../kit/TouchArea'
 import { useShowSheet } from '../sheets/useShowSheet'
 import { formatPlanSize } from './formatPlanSize'
 import ModalTemplatePreview from './ModalTemplatePreview'
 import { useCreateMeeting } from './useCreateMeeting'
+
+const SAVED_TILE = { icon: LayoutTemplate, tone: 'purple' } as const
+const BUILT_IN_TILES: Record<string, React.ComponentProps<typeof TileIcon>> = {
+  'campfire-night': { icon: Flame, tone: 'orange' },
+  'den-meeting': { icon: Users, tone: 'teal' },
+  'lion-den': { icon: PawPrint, tone: 'warning' },
+  'no-supplies-meeting': { icon: Hourglass, tone: 'success' },
+  'pack-night': { icon: Flag, tone: 'primary' },
+}
 
 type Props = { eventId?: string; template: Template }
 
@@ -40,7 +56,8 @@ export default function CardTemplate(props: Props): React.ReactElement {
           onPress={() => createMeeting({ title, blocks, eventId })}
           style={layoutStyles.grow}>
           <Column>
-            <Row>
+            <Row gap={12}>
+              <TileIcon {...(BUILT_IN_TILES[template.id] ?? SAVED_TILE)} />
               <TextPair detail={formatPlanSize(blocks)} title={title} />
             </Row>
             <BarTimeline blocks={blocks} />

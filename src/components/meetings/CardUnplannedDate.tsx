@@ -24,8 +24,11 @@ export default function CardUnplannedDate(props: Props): React.ReactElement {
     <Card onPress={() => navigation.navigate('MeetingCreate', { eventId })}>
       <Row gap={12}>
         <TileDate date={startDate} tone="neutral" />
-        <TextPair detail={detail} title={title} />
-        <Tag label={t('yearPlan.picker.noPlan')} tone="warning" />
+        <TextPair
+          detail={detail}
+          title={title}
+          trailing={<Tag label={t('yearPlan.picker.noPlan')} tone="warning" />}
+        />
       </Row>
     </Card>
   )

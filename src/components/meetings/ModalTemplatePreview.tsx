@@ -1,6 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import type { Template } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
@@ -11,7 +12,6 @@ import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import Column from '../kit/Column'
-import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import RowPlanBlock from '../library/RowPlanBlock'
 import { sheetStyles } from '../sheets/ModalActions'
@@ -50,7 +50,7 @@ export default function ModalTemplatePreview(props: Props): React.ReactElement {
       onDismiss={onClose}
       title={template.title}>
       <Row flexWrap gap={16}>
-        <AppText color="textMuted" style={layoutStyles.grow} variant="detail">
+        <AppText color="textMuted" style={styles.size} variant="detail">
           {formatPlanSize(template.blocks)}
         </AppText>
         {savedTemplate && (
@@ -81,3 +81,5 @@ export default function ModalTemplatePreview(props: Props): React.ReactElement {
     </ModalSheet>
   )
 }
+
+const styles = StyleSheet.create({ size: { flexGrow: 1 } })

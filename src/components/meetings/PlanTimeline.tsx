@@ -55,6 +55,6 @@ function createStyles({ colors }: AppTheme) {
     row: { flexDirection: 'row', gap: 12 },
     spacedText: { paddingBottom: 12 },
     text: { flex: 1, flexDirection: 'row' },
-    time: { minWidth: 42, paddingTop: 10 },
+    time: { fontVariant: ['tabular-nums'], minWidth: 42, paddingTop: 10 },
   })
 }

@@ -9,6 +9,7 @@ import { useAppDispatch } from '../../redux/hooks'
 import { moveBlock } from '../../redux/meetings/meetingThunks'
 import { BLOCK_TYPE_STYLES } from '../blocks/blockTypeStyles'
 import { useClockFormat } from '../hooks/useClockFormat'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import { useStartDrag } from '../hooks/useStartDrag'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
@@ -28,6 +29,7 @@ type Props = {
 export default memo(function RowBlock(props: Props): React.ReactElement {
   const { block, index, onPress, startTime } = props
   const { t } = useTranslation()
+  const hasLargeText = useHasLargeText()
   const dispatch = useAppDispatch()
   const { formatShortTime } = useClockFormat()
   const startDrag = useStartDrag()
@@ -50,7 +52,7 @@ export default memo(function RowBlock(props: Props): React.ReactElement {
           onLongPress={startDrag}
           onPress={() => onPress(block, startTime)}
           style={styles.content}>
-          <TileIcon {...BLOCK_TYPE_STYLES[block.type]} />
+          {!hasLargeText && <TileIcon {...BLOCK_TYPE_STYLES[block.type]} />}
           <TextPair
             detail={joinDetails(t('common.minutes', { count: block.minutes }), block.presenter)}
             title={block.title}

@@ -3,7 +3,7 @@ import ListTodo from 'lucide-react-native/icons/list-todo'
 import Plus from 'lucide-react-native/icons/plus'
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { type Adventure, ADVENTURES } from '../../domain/adventures/adventures'
 import { sortBy } from '../../domain/collections'
@@ -18,7 +18,6 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { toastShown } from '../../redux/toast/toastSlice'
 import FormField from '../forms/FormField'
 import ButtonLink from '../kit/ButtonLink'
-import Row from '../kit/Row'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalAdventureSearch from './ModalAdventureSearch'
 import ModalRequirements from './ModalRequirements'
@@ -138,7 +137,7 @@ export default function InputBlockDetails(props: Props): React.ReactElement {
           tone="orange"
         />
       ))}
-      <Row flexWrap gap={0} style={styles.links}>
+      <View style={styles.links}>
         <ButtonLink
           accessibilityLabel={t('preparation.requirements.add')}
           icon={Plus}
@@ -157,7 +156,7 @@ export default function InputBlockDetails(props: Props): React.ReactElement {
           label={t('preparation.doAhead')}
           onPress={() => editStep(preparation.length)}
         />
-      </Row>
+      </View>
     </FormField>
   )
 }
@@ -166,4 +165,6 @@ function replaceItem<Item>(items: readonly Item[], index: number, replacements: 
   return [...items.slice(0, index), ...replacements, ...items.slice(index + 1)]
 }
 
-const styles = StyleSheet.create({ links: { columnGap: 16 } })
+const styles = StyleSheet.create({
+  links: { columnGap: 16, flexDirection: 'row', flexWrap: 'wrap' },
+})

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { MAX_REQUIREMENTS_PER_BLOCK } from '../../domain/limits'
 import type { Advancement } from '../../domain/progress/advancements'
@@ -9,6 +10,7 @@ import { toggleSelection } from '../forms/toggleSelection'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
 import RowCheckbox from '../kit/RowCheckbox'
+import { sheetStyles } from '../sheets/ModalActions'
 import ModalForm from '../sheets/ModalForm'
 import type { CloseSheet } from '../sheets/useShowSheet'
 
@@ -42,18 +44,19 @@ export default function ModalRequirements(props: Props): React.ReactElement {
       <AppText color="textMuted" variant="detail">
         {t('preparation.requirements.hint')}
       </AppText>
-      {requirements
-        .filter(({ isAtHome }) => !isAtHome)
-        .map(({ id, label, number }) => (
-          <RowCheckbox
-            isChecked={checkedIds.includes(id)}
-            isOutlined
-            key={id}
-            onChange={() => setCheckedIds(toggleSelection(checkedIds, id))}
-            showsFullText
-            title={`${number}. ${label}`}
-          />
-        ))}
+      <View style={sheetStyles.rows}>
+        {requirements
+          .filter(({ isAtHome }) => !isAtHome)
+          .map(({ id, label, number }) => (
+            <RowCheckbox
+              isChecked={checkedIds.includes(id)}
+              key={id}
+              onChange={() => setCheckedIds(toggleSelection(checkedIds, id))}
+              showsFullText
+              title={`${number}. ${label}`}
+            />
+          ))}
+      </View>
       {requirements.some(({ isAtHome }) => isAtHome) && (
         <AppText color="textMuted" variant="detail">
           {t('preparation.requirements.atHome')}

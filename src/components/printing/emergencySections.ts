@@ -12,6 +12,7 @@ import {
   type SafetyList,
 } from '../../domain/safety/safetyReference'
 import { joinDetails } from '../../domain/text'
+import { formatDate } from '../../domain/time/formatting'
 import { i18n } from '../../global/translations/i18n'
 
 const HELPLINE_IDS = ['emergency', 'poisonControl', 'scoutsFirst'] as const
@@ -39,7 +40,7 @@ export function renderPhoneNumbers(emergencyContactRole: string): Html {
 /** A single block, so that all of the steps are on one page. */
 export function renderEmergencySteps(): Html {
   const disclaimer = i18n.t('printing.packet.emergencyDisclaimer', {
-    date: SAFETY_REFERENCE.compiledOn,
+    date: formatDate(SAFETY_REFERENCE.compiledOn, 'monthDayYear'),
   })
   const columns = SAFETY_COLUMNS.map(
     (sectionIds) => html`<div class="steps">${sectionIds.map(renderSafetySection)}</div>`,

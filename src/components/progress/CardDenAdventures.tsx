@@ -9,6 +9,7 @@ import { listDenOpenWork } from '../../domain/progress/makeUps'
 import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
+import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import Tag from '../kit/Tag'
 import ButtonAdventure from './ButtonAdventure'
@@ -52,7 +53,7 @@ export default function CardDenAdventures(props: Props): React.ReactElement {
   return (
     <Card isRaised>
       <Row flexWrap justifyContent="space-between">
-        <AppText role="heading" variant="title">
+        <AppText role="heading" style={layoutStyles.shrink} variant="title">
           {t('progress.adventureCount', { total: RANK_ADVENTURE_COUNT, value: doneCount })}
         </AppText>
         {renderTag()}

@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check'
+import History from 'lucide-react-native/icons/history'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
@@ -7,6 +8,7 @@ import { groupBy } from '../../domain/collections'
 import type { DenYear } from '../../domain/progress/denYear'
 import { listDenOpenWork, type MakeUp } from '../../domain/progress/makeUps'
 import { formatScoutName } from '../../domain/scouts/names'
+import BannerNotice from '../kit/BannerNotice'
 import CardRows from '../kit/CardRows'
 import { layoutStyles } from '../kit/layoutStyles'
 import Section from '../kit/Section'
@@ -73,6 +75,11 @@ export default function ListMakeUps(props: Props): React.ReactElement {
           requirements={listedWork.atHome}
           scouts={denYear.scouts}
         />
+      }
+      ListHeaderComponent={
+        listedWork.makeUps.length > 0 ? (
+          <BannerNotice icon={History} message={t('progress.makeUps.help')} tone="primary" />
+        ) : undefined
       }
       contentContainerStyle={layoutStyles.screenContent}
       data={listedWork.makeUps}

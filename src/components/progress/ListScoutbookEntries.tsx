@@ -7,6 +7,7 @@ import type { ScoutAdventure } from '../../domain/progress/scoutProgress'
 import { formatScoutName } from '../../domain/scouts/names'
 import { useAppDispatch } from '../../redux/hooks'
 import { setEnteredInScoutbook } from '../../redux/progress/progressThunks'
+import BannerNotice from '../kit/BannerNotice'
 import ButtonLink from '../kit/ButtonLink'
 import ListGrouped from '../kit/ListGrouped'
 import RowCheckbox from '../kit/RowCheckbox'
@@ -50,6 +51,11 @@ export default function ListScoutbookEntries(props: Props): React.ReactElement {
           message={t(`progress.scoutbook.${filter}.emptyMessage`)}
           title={t(`progress.scoutbook.${filter}.emptyTitle`)}
         />
+      }
+      ListHeaderComponent={
+        filter === 'open' && listedEntries.length > 0 ? (
+          <BannerNotice icon={BookCheck} message={t('progress.scoutbook.help')} tone="primary" />
+        ) : undefined
       }
       groups={groupByAdventure(listedEntries).map((group) => ({
         action: renderGroupAction(group),

@@ -1,28 +1,34 @@
 import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import type { SafetySection } from '../../domain/safety/safetyReference'
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import Card from '../kit/Card'
 import Row from '../kit/Row'
 import TextPair from '../kit/TextPair'
 import TileSafetyIcon from './TileSafetyIcon'
 import { useOpenSection } from './useOpenSection'
 
-const MIN_CARD_WIDTH = 152
+const MIN_CARD_WIDTH = 136
 
 type Props = { sections: readonly SafetySection[] }
 
-/** Two columns, or one on a narrow screen or with large text. */
+/** Two columns, or one with large text. */
 export default function GridEmergencies(props: Props): React.ReactElement {
   const openSection = useOpenSection()
   const { fontScale } = useWindowDimensions()
+  const isNarrowScreen = useIsNarrowScreen()
   return (
     <Row flexWrap style={styles.grid}>
       {props.sections.map((section) => (
         <Card
           key={section.id}
           onPress={() => openSection(section.id)}
-          style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}>
-          <TileSafetyIcon section={section} size={36} />
+          style={[
+            styles.card,
+            isNarrowScreen && styles.narrowCard,
+            { flexBasis: MIN_CARD_WIDTH * fontScale },
+          ]}>
+          <TileSafetyIcon section={section} size={isNarrowScreen ? 30 : 36} />
           <TextPair title={section.title} />
         </Card>
       ))}
@@ -41,4 +47,5 @@ const styles = StyleSheet.create({
     padding: 10,
   },
   grid: { alignItems: 'stretch' },
+  narrowCard: { minHeight: 52, padding: 8 },
 })

@@ -2,6 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link'
 import { useTranslation } from 'react-i18next'
 
 import { SAFETY_REFERENCE } from '../../domain/safety/safetyReference'
+import { formatDate } from '../../domain/time/formatting'
 import { useOpenUrl } from '../hooks/useOpenUrl'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
@@ -14,7 +15,7 @@ export default function TextDisclaimer(): React.ReactElement {
   return (
     <Column>
       <AppText color="textMuted" variant="detail">
-        {t('safety.about', { date: compiledOn })}
+        {t('safety.about', { date: formatDate(compiledOn, 'monthDayYear') })}
       </AppText>
       <ButtonAction
         label={t('safety.openGuide')}

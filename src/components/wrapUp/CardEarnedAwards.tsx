@@ -1,10 +1,12 @@
 import Award from 'lucide-react-native/icons/award'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useTranslation } from 'react-i18next'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { groupByAdventure } from '../../domain/progress/completions'
 import { formatScoutName } from '../../domain/scouts/names'
 import { useAppTheme } from '../../global/theme/theme'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import Column from '../kit/Column'
@@ -19,6 +21,7 @@ export default function CardEarnedAwards(props: Props): React.ReactElement | nul
   const { form, meeting } = props
   const { awardTarget, preview, setAwardTarget } = form
   const { t } = useTranslation()
+  const hasLargeText = useHasLargeText()
   const { colors } = useAppTheme()
   const chooseHandOut = useChooseHandOut()
   if (preview.dueAwards.length === 0) {
@@ -60,9 +63,13 @@ export default function CardEarnedAwards(props: Props): React.ReactElement | nul
             {formatTarget()}
           </AppText>
         </Column>
-        <AppText color="purple" variant="itemTitle">
-          {t('progress.awards.change')}
-        </AppText>
+        {hasLargeText ? (
+          <ChevronRight color={colors.purple} size={20} />
+        ) : (
+          <AppText color="purple" variant="itemTitle">
+            {t('progress.awards.change')}
+          </AppText>
+        )}
       </Row>
     </Card>
   )

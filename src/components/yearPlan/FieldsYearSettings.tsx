@@ -48,6 +48,7 @@ export default function FieldsYearSettings(props: Props): React.ReactElement {
           value: settings.startTime,
         }}
       />
+      <InputLocation onChange={(location) => onChange({ location })} value={settings.location} />
       <InputDateTime
         date={{
           label: t('yearPlan.form.finishDate'),
@@ -56,7 +57,6 @@ export default function FieldsYearSettings(props: Props): React.ReactElement {
         }}
         error={formatError('finishDate')}
       />
-      <InputLocation onChange={(location) => onChange({ location })} value={settings.location} />
       <InputFinishedAdventures
         context={context}
         onChange={(finishedAdventureIds) => onChange({ finishedAdventureIds })}

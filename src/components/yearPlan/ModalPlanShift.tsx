@@ -62,8 +62,7 @@ export default function ModalPlanShift(props: Props): React.ReactElement {
       {moves.map((move, index) => (
         <Row gap={12} key={move.target.id}>
           <TileDate caption="shortMonth" date={move.date} tone="teal" />
-          <TextPair title={titles[index] ?? move.source.title} />
-          {renderTag(move)}
+          <TextPair title={titles[index] ?? move.source.title} trailing={renderTag(move)} />
         </Row>
       ))}
     </ModalSheet>

@@ -1,4 +1,5 @@
 import content from '../../../content/safety.json'
+import type { LocalDate } from '../time/localTime'
 
 export type SafetyCategory =
   | 'camping'
@@ -35,7 +36,7 @@ export type SafetySection = {
 }
 
 type SafetyReference = {
-  compiledOn: string
+  compiledOn: LocalDate
   guideUrl: string
   phoneNumbers: Record<PhoneId, string>
   /** In display order, emergencies first. */

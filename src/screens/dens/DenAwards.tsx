@@ -1,15 +1,21 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import Award from 'lucide-react-native/icons/award'
+import PawPrint from 'lucide-react-native/icons/paw-print'
 import { useTranslation } from 'react-i18next'
 
+import HeroIllustrated from '../../components/brand/HeroIllustrated'
+import { formatDen } from '../../components/dens/denDisplay'
 import ButtonAction from '../../components/kit/ButtonAction'
 import ButtonLink from '../../components/kit/ButtonLink'
 import Section from '../../components/kit/Section'
 import StateMessage from '../../components/kit/StateMessage'
+import HeroDetail from '../../components/layout/HeroDetail'
+import HeroTitle from '../../components/layout/HeroTitle'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
 import CardAdventureGroups from '../../components/progress/CardAdventureGroups'
 import ScreenDenMissing from '../../components/progress/ScreenDenMissing'
+import { useAwardSummary } from '../../components/progress/useAwardSummary'
 import { type DenParams, useDenYear } from '../../components/progress/useDenYear'
 import { useReviewUnearnedAwards } from '../../components/progress/useReviewUnearnedAwards'
 import { useScheduleAwards } from '../../components/progress/useScheduleAwards'
@@ -35,6 +41,7 @@ export default function DenAwards(props: Props): React.ReactElement {
   const scheduleAwards = useScheduleAwards()
   const denYear = useDenYear(props.route.params)
   const scouts = denYear?.scouts ?? []
+  const summary = useAwardSummary(scouts)
   const awardsByMeetingId = groupBy(listPendingAwards(scouts), ({ award }) => award.meetingId)
   const meetings = useShallowSelector((state) =>
     sortMeetings([...awardsByMeetingId.keys()].flatMap((id) => selectMeeting(state, id) ?? [])),
@@ -45,8 +52,12 @@ export default function DenAwards(props: Props): React.ReactElement {
   const dueAwards = listDueAwards(scouts)
   const unearnedAwards = listUnearnedAwards(scouts)
   return (
-    <ScreenLayout title={t('progress.awards.title')}>
+    <ScreenLayout hasHero>
       <ScreenScroll>
+        <HeroIllustrated illustration="medal">
+          <HeroTitle title={t('progress.awards.title')} />
+          <HeroDetail icon={PawPrint} text={joinDetails(formatDen(denYear.den), summary?.title)} />
+        </HeroIllustrated>
         {unearnedAwards.length > 0 && (
           <Section
             action={

@@ -13,6 +13,7 @@ import ScreenDenMissing from '../../components/progress/ScreenDenMissing'
 import { type DenParams, useDenYear } from '../../components/progress/useDenYear'
 import { formatProgramYear } from '../../domain/dens/programYear'
 import { isUpcomingMeeting } from '../../domain/meetings/meeting'
+import { countUndatedAdventures } from '../../domain/progress/denYear'
 import { joinDetails } from '../../domain/text'
 
 type Props = StaticScreenProps<DenParams>
@@ -25,7 +26,7 @@ export default function DenMeetings(props: Props): React.ReactElement {
   if (!denYear) {
     return <ScreenDenMissing />
   }
-  const { den, lastDate, meetings, rank, year } = denYear
+  const { den, lastDate, meetings, year } = denYear
   const groups = (['upcoming', 'past'] as const).map((key) => ({
     data: meetings.filter((meeting) => isUpcomingMeeting(meeting, today) === (key === 'upcoming')),
     key,
@@ -33,7 +34,10 @@ export default function DenMeetings(props: Props): React.ReactElement {
   }))
   return (
     <ScreenLayout
-      footer={rank && lastDate >= today && <ButtonPlanYear denId={den.id} year={year} />}
+      footer={
+        lastDate >= today &&
+        countUndatedAdventures(denYear) > 0 && <ButtonPlanYear denId={den.id} year={year} />
+      }
       title={joinDetails(formatDen(den), formatProgramYear(year))}>
       <ListGrouped
         ListEmptyComponent={

@@ -8,6 +8,7 @@ import { formatDen, getRankTone } from '../../components/dens/denDisplay'
 import AppText from '../../components/kit/AppText'
 import Card from '../../components/kit/Card'
 import CardRows from '../../components/kit/CardRows'
+import { layoutStyles } from '../../components/kit/layoutStyles'
 import Row from '../../components/kit/Row'
 import RowItem from '../../components/kit/RowItem'
 import Section from '../../components/kit/Section'
@@ -77,7 +78,7 @@ export default function ScoutDetail(props: Props): React.ReactElement {
   const summaryCard = (
     <Card isRaised>
       <Row flexWrap justifyContent="space-between">
-        <AppText variant="title">
+        <AppText style={layoutStyles.shrink} variant="title">
           {t('progress.adventureCount', { total: RANK_ADVENTURE_COUNT, value: doneCount })}
         </AppText>
         {hasCompleted(progress, getBadge(rank).id) && (

@@ -66,7 +66,7 @@ export default function MeetingEditor(props: Props): React.ReactElement {
       <HeroMeeting meeting={meeting} />
       {meeting.event && <BannerPlanShift event={meeting.event} />}
       <View>
-        <ChipRow flexWrap={hasLargeText}>
+        <ChipRow flexWrap={hasLargeText} startsAtEnd={tab === 'awards' || tab === 'notes'}>
           <Chip
             isSelected={tab === 'blocks'}
             label={t('meetings.editor.blocks')}

@@ -4,6 +4,7 @@ import {
   useIsFocused,
   useNavigation,
 } from '@react-navigation/native'
+import Signpost from 'lucide-react-native/icons/signpost'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -12,7 +13,6 @@ import InputDens from '../../components/dens/InputDens'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
 import { useBackPress } from '../../components/hooks/useBackPress'
 import { useToday } from '../../components/hooks/useToday'
-import AppText from '../../components/kit/AppText'
 import BannerNotice from '../../components/kit/BannerNotice'
 import ButtonAction from '../../components/kit/ButtonAction'
 import ScreenLayout from '../../components/layout/ScreenLayout'
@@ -125,7 +125,6 @@ export default function YearPlanner(props: Props): React.ReactElement {
       leading="close"
       title={title}>
       <ScreenScroll>
-        <AppText color="textMuted">{t('yearPlan.form.introduction')}</AppText>
         <InputDens
           date={yearStart > today ? yearStart : today}
           isSingle
@@ -133,6 +132,9 @@ export default function YearPlanner(props: Props): React.ReactElement {
           onChange={changeDen}
           value={denId ? [denId] : null}
         />
+        {denId === undefined && (
+          <BannerNotice icon={Signpost} message={t('yearPlan.form.introduction')} tone="primary" />
+        )}
         {draft && <FieldsYearSettings draft={draft} onChange={changeSettings} />}
         {denId !== undefined && !draft && (
           <BannerNotice
