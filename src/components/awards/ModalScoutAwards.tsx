@@ -54,7 +54,7 @@ export default function ModalScoutAwards(props: Props): React.ReactElement {
           const month = carriedFromDate && formatDate(carriedFromDate, 'month')
           return (
             <Row flexWrap gap={4} justifyContent="flex-end" key={id}>
-              <View style={hasLargeText ? styles.fullWidth : layoutStyles.grow}>
+              <View style={hasLargeText && !given ? styles.fullWidth : layoutStyles.grow}>
                 <RowCheckbox
                   detail={month ? t('awards.carriedFrom', { month }) : undefined}
                   isChecked={given}

@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   // Reserved when empty, so that checking a row does not move the rows below it.
   away: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET },
   checkbox: { flex: 1, paddingRight: 8 },
-  rowWithoutMenu: { paddingRight: 6 },
+  rowWithoutMenu: { paddingRight: 12 },
   status: { paddingTop: 3 },
   wideCheckbox: { paddingBottom: 0, width: '100%' },
 })

@@ -69,9 +69,9 @@ export default function DenOverview(props: Props): React.ReactElement {
           )}
         </HeroIllustrated>
         <SectionDenMeetings denYear={denYear} />
-        <CardPublishPlans denYear={denYear} />
         <BannerUncredited denYear={denYear} />
         <CardDenTasks denYear={denYear} />
+        <CardPublishPlans denYear={denYear} />
         <SectionLastYear denYear={denYear} />
       </ScreenScroll>
     </ScreenLayout>

@@ -49,12 +49,12 @@ export default function ModalTemplatePreview(props: Props): React.ReactElement {
       }
       onDismiss={onClose}
       title={template.title}>
-      <Row flexWrap gap={16}>
+      <Row flexWrap gap={4}>
         <AppText color="textMuted" style={styles.size} variant="detail">
           {formatPlanSize(template.blocks)}
         </AppText>
         {savedTemplate && (
-          <>
+          <Row flexWrap gap={16} style={styles.actions}>
             <ButtonLink
               icon={Pencil}
               label={t('meetings.templates.rename')}
@@ -66,7 +66,7 @@ export default function ModalTemplatePreview(props: Props): React.ReactElement {
               label={t('common.delete')}
               onPress={deleteTemplate}
             />
-          </>
+          </Row>
         )}
       </Row>
       <BarTimeline blocks={template.blocks} />
@@ -82,4 +82,4 @@ export default function ModalTemplatePreview(props: Props): React.ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ size: { flexGrow: 1 } })
+const styles = StyleSheet.create({ actions: { flexShrink: 1 }, size: { flexGrow: 1 } })

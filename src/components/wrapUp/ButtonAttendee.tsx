@@ -8,6 +8,7 @@ import { type AppTheme, useAppTheme, useThemedStyles } from '../../global/theme/
 import { useHasLargeText } from '../hooks/useHasLargeText'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from '../kit/AppText'
+import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import TouchArea from '../kit/TouchArea'
 
@@ -38,7 +39,10 @@ export default function ButtonAttendee(props: Props): React.ReactElement {
       <Row gap={7} style={[styles.tile, isPresent ? styles.present : styles.absent]}>
         <Glyph color={isPresent ? colors.success : colors.textMuted} size={20} />
         <View style={styles.text}>
-          <AppText color={isPresent ? 'text' : 'textMuted'} variant="itemTitle">
+          <AppText
+            color={isPresent ? 'text' : 'textMuted'}
+            style={layoutStyles.shrink}
+            variant="itemTitle">
             {name}
           </AppText>
           {!isPresent && (

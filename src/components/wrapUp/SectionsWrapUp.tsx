@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { formatScoutName } from '../../domain/scouts/names'
-import CardCarryOver from '../awards/CardCarryOver'
+import SectionPendingAwards from '../awards/SectionPendingAwards'
 import CardRows from '../kit/CardRows'
 import RowItem from '../kit/RowItem'
 import TileIcon from '../kit/TileIcon'
@@ -26,7 +26,6 @@ export default function SectionsWrapUp(props: Props): React.ReactElement {
     <>
       <SectionFinishedRequirements form={form} meetingId={meeting.id} />
       <CardEarnedAwards form={form} meeting={meeting} />
-      <CardCarryOver absentScoutIds={form.values.absentScoutIds} meeting={meeting} />
       {makeUps.length > 0 && (
         <CardRows>
           {makeUps.map((makeUp) => (
@@ -41,6 +40,7 @@ export default function SectionsWrapUp(props: Props): React.ReactElement {
         </CardRows>
       )}
       <SectionAtHome onSetCredit={setCredit} requirements={atHome} scouts={scouts} />
+      <SectionPendingAwards absentScoutIds={form.values.absentScoutIds} meeting={meeting} />
     </>
   )
 }

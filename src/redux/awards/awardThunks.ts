@@ -15,7 +15,7 @@ import type { AwardItem } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { saveDens } from '../dens/denThunks'
 import { selectRecord } from '../planning/planningSelectors'
-import { saveChanges } from '../planning/planningThunks'
+import { saveChanges, saveWithUndo } from '../planning/planningThunks'
 import { selectProgressSource } from '../progress/progressSelectors'
 import { checkScoutLimit } from '../scouts/scoutThunks'
 import { toastShown } from '../toast/toastSlice'
@@ -91,6 +91,13 @@ export function setAwardsGiven(awardIds: readonly string[], given: boolean): App
     const awards = awardIds.flatMap((id) => selectRecord(getState(), 'awardItem', id) ?? [])
     dispatch(saveChanges(awards.map((award) => buildUpdate('awardItem', award, { given }))))
   }
+}
+
+export function giveAwardsWithUndo(awards: readonly AwardItem[]): AppThunk {
+  return saveWithUndo(
+    awards.map((award) => buildUpdate('awardItem', award, { given: true })),
+    i18n.t('progress.awards.givenToast', { count: awards.length }),
+  )
 }
 
 /** Returns false, and tells the user, if `addedCount` more awards would exceed the limit. */

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native'
 
 import MeetingAwards from '../../components/awards/MeetingAwards'
 import { useHasLargeText } from '../../components/hooks/useHasLargeText'
+import { useIsNarrowScreen } from '../../components/hooks/useIsNarrowScreen'
 import ButtonAction from '../../components/kit/ButtonAction'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import Chip from '../../components/kit/Chip'
@@ -55,6 +56,7 @@ export default function MeetingEditor(props: Props): React.ReactElement {
   // Another leader can mark the meeting done while this phone's timer is running.
   const isRunning = useAppSelector((state) => selectActiveRun(state)?.meetingId === meetingId)
   const hasLargeText = useHasLargeText()
+  const isNarrowScreen = useIsNarrowScreen()
   const [tab, setTab] = useState(initialTab)
   if (!meeting) {
     return <ScreenMeetingMissing />
@@ -66,7 +68,9 @@ export default function MeetingEditor(props: Props): React.ReactElement {
       <HeroMeeting meeting={meeting} />
       {meeting.event && <BannerPlanShift event={meeting.event} />}
       <View>
-        <ChipRow flexWrap={hasLargeText} startsAtEnd={tab === 'awards' || tab === 'notes'}>
+        <ChipRow
+          flexWrap={hasLargeText}
+          startsAtEnd={isNarrowScreen && (tab === 'awards' || tab === 'notes')}>
           <Chip
             isSelected={tab === 'blocks'}
             label={t('meetings.editor.blocks')}
