@@ -139,6 +139,18 @@ test("a parent cannot release another member's claim", async ({ api }) => {
   await expect(releaseClaim(parent.http, claim!.id)).rejects.toMatchObject({ status: 403 })
 })
 
+test('an event without a question stores no answer to one', async ({ api }) => {
+  const { event, parent } = await setUpPack(api)
+
+  const rsvp = await saveOwnRsvp(
+    parent.http,
+    event.id,
+    buildRsvpValues({ questionAnswer: 'Cheese' }),
+  )
+
+  expect(rsvp).toMatchObject({ answer: 'yes', questionAnswer: '' })
+})
+
 test('a canceled event takes no RSVP and no claim', async ({ api }) => {
   const { event, parent, sheet } = await setUpPack(api, new Date().toISOString())
   const expectedError = { code: 'event_canceled', status: 409 }

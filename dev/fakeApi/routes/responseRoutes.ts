@@ -49,7 +49,8 @@ function createRsvpRoutes(backend: FakeBackend): Route[] {
       rejectRequest(400, 'invalid')
     }
     checkEventIsOpen(pack, key.eventId)
-    const rsvp = { ...key, ...values }
+    const question = getRecord(getCurrentTables(pack), 'event', key.eventId)?.question
+    const rsvp = { ...key, ...values, questionAnswer: question ? values.questionAnswer : '' }
     const responses = getFakeResponses(pack)
     responses.rsvps = upsertRsvp(responses.rsvps, rsvp)
     backend.publishPackChange(pack.profile.id, 'feed')

@@ -36,27 +36,27 @@ def save_rsvp(
     timestamp, so that its clock error cannot reorder answers. Each phone sends its own answers in
     order, so their ages, which omit the time in transit, are not compared.
     """
-    event = get_object_or_404(Event.objects.select_for_update(no_key=True), id=event_id)
+    events = Event.objects.select_for_update(no_key=True).only("canceled_at", "pack", "question")
+    event = get_object_or_404(events, id=event_id)
     if event.canceled_at:
         raise ApiError(409, "event_canceled", "The event has canceledAt set.")
     household_id = lock_current_household(household_id)
     answered_at = timezone.now() - timedelta(milliseconds=age_ms)
-    later_rsvps = event.rsvps.filter(household_id=household_id, answered_at__gt=answered_at)
-    if later_rsvp := later_rsvps.exclude(session_id=session.id).first():
-        return later_rsvp
-    rsvp, _ = event.rsvps.update_or_create(
-        household_id=household_id,
-        defaults={
-            "user": session.user,
-            "session_id": session.id,
-            "answer": answer,
-            "adults": adults,
-            "scouts": scouts,
-            "sibling_count": sibling_count,
-            "question_answer": question_answer,
-            "answered_at": answered_at,
-        },
-    )
+    key = {"event_id": event_id, "household_id": household_id}
+    rsvp = Rsvp.objects.select_for_update().filter(**key).first()
+    if rsvp and rsvp.session_id != session.id and rsvp.answered_at > answered_at:
+        return rsvp
+    rsvp = rsvp or Rsvp(**key)
+    rsvp.user = session.user
+    rsvp.session_id = session.id
+    rsvp.answer = answer
+    rsvp.adults = adults
+    rsvp.scouts = scouts
+    rsvp.sibling_count = sibling_count
+    # A phone can have queued the answer before a leader removed the question.
+    rsvp.question_answer = question_answer if event.question else ""
+    rsvp.answered_at = answered_at
+    rsvp.save()
     publish_rsvp_change(pack_id=event.pack_id, household_id=household_id)
     return rsvp
 

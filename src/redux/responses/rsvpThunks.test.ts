@@ -60,6 +60,20 @@ test('a rejected answer is withdrawn, and the reason is shown', async () => {
   expect(store.getState().toast).toBe("Your answer wasn't saved. This event was canceled.")
 })
 
+test('an answer to a removed question is dropped without a message', async () => {
+  const { eventId, packId, store } = await openStoreWithEvent({ question: '' })
+  await store.dispatch(syncPack(packId))
+
+  store.dispatch(saveRsvp(eventId, buildRsvpValues({ questionAnswer: 'Cheese' })))
+  await store.dispatch(sendQueuedRsvps())
+
+  expect(selectOwnRsvp(store.getState(), eventId)).toMatchObject({
+    answer: 'yes',
+    questionAnswer: '',
+  })
+  expect(store.getState().toast).toBeNull()
+})
+
 test("demotion clears other families' answers from the phone", async () => {
   const { store } = await openStoreWithEvent()
   const membership = selectActiveMembership(store.getState())!

@@ -63,7 +63,7 @@ function sendRsvp(queued: QueuedRsvp): AppThunk<Promise<void>> {
     try {
       const rsvp = await putRsvp(http, queued)
       dispatch(rsvpAcknowledged({ queued, rsvp }))
-      if (!shallowEqual(pickRsvpValues(rsvp), queued.values)) {
+      if (await dispatch(isSuperseded(queued, pickRsvpValues(rsvp)))) {
         dispatch(toastShown(i18n.t('responses.rsvp.superseded')))
       }
     } catch (error) {
@@ -73,6 +73,23 @@ function sendRsvp(queued: QueuedRsvp): AppThunk<Promise<void>> {
       dispatch(rsvpRejected(queued))
       dispatch(toastShown(i18n.t('responses.rsvp.rejected', { reason: getErrorMessage(error) })))
     }
+  }
+}
+
+/** `storedValues` also differs if the server dropped the answer to a question that was removed. */
+function isSuperseded(
+  { eventId, packId, values }: QueuedRsvp,
+  storedValues: RsvpValues,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    if (shallowEqual(storedValues, values)) {
+      return false
+    }
+    if (!shallowEqual(storedValues, { ...values, questionAnswer: '' })) {
+      return true
+    }
+    await dispatch(feedResource.refresh(packId))
+    return Boolean(getState().feeds[packId]?.feed.events.find(({ id }) => id === eventId)?.question)
   }
 }
 

@@ -19,4 +19,6 @@ def prepare_event_update(writer: RecordSaver, event: Event, attributes: dict[str
         for record in preserve_clock_times(event=event, new_times=new_times, pack=writer.pack):
             writer.save_record(record)
     if event.question and attributes.get("question") == "":
+        # The lock waits for an RSVP that is being saved, so that the update includes its answer.
+        Event.objects.select_for_update(no_key=True).get(id=event.id)
         event.rsvps.update(question_answer="")
