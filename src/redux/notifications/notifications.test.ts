@@ -9,6 +9,7 @@ import { createTestServices } from '../../../test/support/testServices'
 import { openLeaderStore, openTestStore } from '../../../test/support/testStore'
 import { MAX_BURST_SIZE } from '../../api/createPushGateway'
 import { listNotifications } from '../../api/notifications'
+import { leavePack } from '../../api/packs'
 import { buildDelete } from '../../domain/records/changes'
 import type { Notification } from '../../generated/api'
 import type { NotificationPermission } from '../../global/services/Services'
@@ -98,6 +99,25 @@ test('a headless fetch shows a cancellation and removes its reminders', async ()
   await runHeadlessFetch({ ...services, pushGateway })
 
   expect(tray).toMatchObject({ shown: [{ kind: 'event_canceled' }], reminders: [] })
+})
+
+test('a headless fetch removes the reminders of a pack that the user has left', async () => {
+  const { parent, services, store, tray } = await openParentPhone()
+  await store.dispatch(setForeground(false))
+  await leavePack(parent.http, parent.packId)
+
+  await runHeadlessFetch(services)
+
+  expect(tray.reminders).toEqual([])
+})
+
+test('a headless fetch keeps the reminders of an unchanged feed', async () => {
+  const { services, store, tray } = await openParentPhone()
+  await store.dispatch(setForeground(false))
+
+  await runHeadlessFetch(services)
+
+  expect(tray.reminders).toHaveLength(2)
 })
 
 test('a background fetch removes the reminders of a deleted event', async () => {

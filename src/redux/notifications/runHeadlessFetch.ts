@@ -1,8 +1,8 @@
+import { hasStatus } from '../../api/ApiError'
 import { createSessionClient } from '../../api/createPushGateway'
 import { getFeed } from '../../api/feed'
 import type { HttpClient } from '../../api/httpClient'
 import { listNotifications } from '../../api/notifications'
-import { listMemberships } from '../../api/packs'
 import { resolveLanguage } from '../../domain/languages/languages'
 import type { Services } from '../../global/services/Services'
 import { setAppLanguage } from '../../global/translations/i18n'
@@ -41,14 +41,18 @@ async function showNewNotifications(
   await pushGateway.receiveNotifications(notifications).finally(unsubscribe)
 }
 
+/** Leaves out the feed of a pack whose membership has ended, which removes its reminders. */
 async function fetchCurrentState(http: HttpClient, state: ReminderState): Promise<ReminderState> {
-  const memberships = await listMemberships(http)
-  const feeds = { ...state.feeds }
-  for (const { pack } of memberships) {
-    const changedFeed = await getFeed(http, pack.id, feeds[pack.id]?.etag)
-    if (changedFeed) {
-      feeds[pack.id] = changedFeed
+  const feeds: ReminderState['feeds'] = {}
+  for (const { pack } of state.packs.memberships) {
+    const storedFeed = state.feeds[pack.id]
+    try {
+      feeds[pack.id] = (await getFeed(http, pack.id, storedFeed?.etag)) ?? storedFeed!
+    } catch (error) {
+      if (!hasStatus(error, 404)) {
+        throw error
+      }
     }
   }
-  return { ...state, feeds, packs: { ...state.packs, memberships } }
+  return { ...state, feeds }
 }
