@@ -28,6 +28,17 @@ def test_the_etag_of_a_compressed_response_matches(scenario, resource):
     assert response.status_code == 304
 
 
+@pytest.mark.parametrize("resource", ["feed", "responses"])
+def test_compresses_a_conditional_response(scenario, resource):
+    client = create_client(scenario.leader.user)
+    path = f"/packs/{scenario.pack.id}/{resource}"
+
+    response = client.get(path, headers={"Accept-Encoding": "gzip"})
+
+    assert response["Content-Encoding"] == "gzip"
+    assert gzip.decompress(response.content) == client.get(path).content
+
+
 def test_compresses_a_pull(scenario):
     client = create_client(scenario.leader.user)
     path = f"/packs/{scenario.pack.id}/changes"

@@ -69,4 +69,5 @@ def test_no_get_operation_writes(scenario):
         }
 
     assert statuses == {200, 204}
-    assert {query["sql"].split()[0] for query in queries} == {"SELECT"}
+    # EXECUTE runs the SELECT of a PreparedQuery.
+    assert {query["sql"].split()[0] for query in queries} == {"EXECUTE", "SELECT"}

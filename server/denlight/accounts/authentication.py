@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import lru_cache
 from typing import Any, cast
 
 from django.conf import settings
@@ -7,7 +8,7 @@ from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 from rest_framework_simplejwt.authentication import JWTAuthentication
-from rest_framework_simplejwt.tokens import AccessToken
+from rest_framework_simplejwt.tokens import AccessToken, Token
 
 from denlight.accounts.models import DeletedAccount, Session, User
 from denlight.common.errors import AccountDeletedError
@@ -15,6 +16,7 @@ from denlight.common.joined_query import JoinedQuery
 
 SESSION_ID_CLAIM = "sid"
 RENEWAL_INTERVAL = timedelta(days=1)
+MAX_CACHED_TOKENS = 20_000
 SESSION_QUERY = JoinedQuery(
     Session,
     "user",
@@ -26,6 +28,12 @@ def issue_token(session: Session) -> str:
     token = AccessToken.for_user(session.user)
     token[SESSION_ID_CLAIM] = str(session.id)
     return str(token)
+
+
+@lru_cache(MAX_CACHED_TOKENS)
+def _verify_token(raw_token: bytes) -> Token:
+    """Checks a token's signature once. Its Session row, not the token, says if it has expired."""
+    return JWTAuthentication().get_validated_token(raw_token)
 
 
 class BearerAuthentication(JWTAuthentication):
@@ -40,7 +48,7 @@ class BearerAuthentication(JWTAuthentication):
         raw_token = self.get_raw_token(authorization_header)
         if raw_token is None:
             return None
-        token = self.get_validated_token(raw_token)
+        token = _verify_token(raw_token)
         now = timezone.now()
         session = SESSION_QUERY.find_instance(
             idle_cutoff=now - settings.SESSION_IDLE_LIFETIME, session_id=token.get(SESSION_ID_CLAIM)

@@ -21,6 +21,11 @@ from denlight.chat.limits import MESSAGE_PAGE_SIZE
 from denlight.chat.models import Channel, ChannelKind, Message, ReadState
 from denlight.packs.models import LEADING_ROLES, Member
 
+NAMED_USERS = User.objects.only("display_name").order_by("display_name")
+SENDERS = (
+    Member.objects.select_related("user").only("role", "title", "user__display_name").order_by("id")
+)
+
 
 @dataclass
 class MemberChannel:
@@ -50,9 +55,12 @@ class MessagePage:
 
 
 def load_overview(*, member: Member) -> ChatOverview:
-    blocked_users = list(User.objects.filter(blocked_by__user=member.user).order_by("display_name"))
-    leaderless_groups = list(select_leaderless_groups(member.pack_id).order_by("name"))
-    channels = _list_channels(member, blocked_users, leaderless_groups)
+    blocked_users = list(NAMED_USERS.filter(blocked_by__user=member.user))
+    readable_channels = _list_readable_channels(member)
+    leaderless_groups = []
+    if member.is_leading or any(channel.kind == ChannelKind.GROUP for channel in readable_channels):
+        leaderless_groups = list(select_leaderless_groups(member.pack_id).order_by("name"))
+    channels = _describe_channels(member, readable_channels, blocked_users, leaderless_groups)
     overview = ChatOverview(channels, blocked_users, _select_senders(member, channels))
     if member.is_leading:
         overview.pending_admissions = list_pending_admissions(leader=member)
@@ -98,20 +106,24 @@ def _select_senders(member: Member, channels: list[MemberChannel]) -> QuerySet[M
     messages = Message.objects.filter(
         sender=OuterRef("user"), channel__in=[entry.channel for entry in channels]
     )
-    members = Member.objects.filter(pack_id=member.pack_id).select_related("user").order_by("id")
-    return members.filter(Q(role__in=LEADING_ROLES) | Exists(messages))
+    return SENDERS.filter(Q(role__in=LEADING_ROLES) | Exists(messages), pack_id=member.pack_id)
 
 
-def _list_channels(
-    member: Member, blocked_users: list[User], leaderless_groups: list[Channel]
-) -> list[MemberChannel]:
+def _list_readable_channels(member: Member) -> list[Channel]:
     """Leaves out the channel of an ended or merged den if it has no messages."""
-    readable_channels = select_member_channels(member)
-    channels = [
+    return [
         channel
-        for channel in readable_channels.select_related("den").order_by("-updated_at")
+        for channel in select_member_channels(member).select_related("den").order_by("-updated_at")
         if channel.revision or not (channel.den and get_den_restriction(channel.den, member.pack))
     ]
+
+
+def _describe_channels(
+    member: Member,
+    channels: list[Channel],
+    blocked_users: list[User],
+    leaderless_groups: list[Channel],
+) -> list[MemberChannel]:
     peers, peer_members = _load_peers(member, channels)
     read_states = {state.channel_id: state for state in member.user.read_states.all()}
 

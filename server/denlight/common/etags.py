@@ -1,3 +1,4 @@
+import gzip
 from collections.abc import Callable
 from hashlib import sha256
 from typing import TypeVar
@@ -6,7 +7,10 @@ from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.utils.cache import get_conditional_response
 
-from denlight.common.transactions import use_read_snapshot
+from denlight.common.transactions import SnapshotRequiredError, use_read_snapshot
+
+# Half the CPU time of GZipMiddleware's fixed level 6, for about a tenth more bytes.
+GZIP_LEVEL = 2
 
 RevisionT = TypeVar("RevisionT")
 
@@ -21,19 +25,29 @@ def build_conditional_response(
 ) -> HttpResponse:
     """Responds with 304, and renders nothing, if the request has the ETag of the revision.
 
+    `render_body` must call `require_read_snapshot` before it uses a row that can be newer than
+    the revision, because deleting that row would restore the revision.
+
     `language` is that of a body with translated text, and is part of its ETag.
     """
-    etag = _format_etag(load_revision(), language)
+    revision = load_revision()
+    etag = _format_etag(revision, language)
     if unrendered_response := get_conditional_response(request, etag):
         unrendered_response["ETag"] = etag
         return unrendered_response
-    # Deleting a row restores the revision from before its insert, so a body must not contain a row
-    # that is newer than its revision.
-    with use_read_snapshot():
-        revision = load_revision()
-        response = HttpResponse(render_body(revision), content_type=content_type)
-    response["ETag"] = _format_etag(revision, language)
-    return response
+    try:
+        # Most bodies consist of cached parts, and need no snapshot.
+        body = render_body(revision)
+    except SnapshotRequiredError:
+        with use_read_snapshot():
+            revision = load_revision()
+            body = render_body(revision)
+        etag = _format_etag(revision, language)
+    headers = {"ETag": etag, "Vary": "Accept-Encoding"}
+    if "gzip" in request.headers.get("Accept-Encoding", ""):
+        body = gzip.compress(body, GZIP_LEVEL)
+        headers["Content-Encoding"] = "gzip"
+    return HttpResponse(body, content_type=content_type, headers=headers)
 
 
 def _format_etag(revision: object, language: str | None) -> str:

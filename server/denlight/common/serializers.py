@@ -58,13 +58,6 @@ class DenIdListField(serializers.ListField):
         super().__init__(max_length=MAX_DEN_COUNT, **kwargs)
 
 
-class PassThroughListSerializer(serializers.ListSerializer[Any]):
-    """For rows that already have exactly the keys of `child`, which only documents them."""
-
-    def to_representation(self, data: Any) -> list[Any]:
-        return list(data)
-
-
 class CamelCaseModelSerializer(serializers.ModelSerializer[ModelT]):
     """Reads each camelCase name in Meta.fields from the snake_case model attribute."""
 

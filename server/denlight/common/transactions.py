@@ -4,6 +4,15 @@ from contextlib import contextmanager
 from django.db import connection, transaction
 
 
+class SnapshotRequiredError(Exception):
+    """The caller must repeat the work inside `use_read_snapshot`."""
+
+
+def require_read_snapshot() -> None:
+    if not connection.in_atomic_block:
+        raise SnapshotRequiredError
+
+
 @contextmanager
 def use_read_snapshot() -> Iterator[None]:
     """Makes the enclosed queries read one snapshot of the database.

@@ -9,6 +9,18 @@ from denlight.event_notifications.snapshots import load_snapshot
 from denlight.event_notifications.tasks import notify_event_edits
 from denlight.packs.models import Member
 
+# Fields of events and meetings that leaders edit often, and on which no notification depends.
+UNANNOUNCED_FIELDS = {
+    "absentScoutIds",
+    "expectedScoutIds",
+    "familyDetails",
+    "finishedRequirements",
+    "isWrappedUp",
+    "notes",
+    "packingList",
+    "readinessChecks",
+}
+
 
 @contextmanager
 def notify_families(

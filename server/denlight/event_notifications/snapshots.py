@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.db.models import Q
 
+from denlight.common.lookups import match_ids
 from denlight.events.models import Event
 from denlight.meetings.models import Meeting
 from denlight.meetings.queries import PublishedPlan, list_published_plans
@@ -26,8 +27,10 @@ def load_snapshot(
     *, pack: Pack, event_ids: Collection[UUID], meeting_ids: Collection[UUID]
 ) -> Snapshot:
     """Loads the events of `event_ids` and those of `meeting_ids`, in order of their start."""
-    meeting_event_ids = Meeting.objects.filter(id__in=meeting_ids).values("event_id")
-    matches_id = Q(id__in=event_ids) | Q(id__in=meeting_event_ids)
+    if not (event_ids or meeting_ids):
+        return Snapshot(events={}, stored_ends={}, plans={})
+    meeting_event_ids = Meeting.objects.filter(match_ids("id", meeting_ids)).values("event_id")
+    matches_id = Q(match_ids("id", event_ids)) | Q(id__in=meeting_event_ids)
     stored_events = list(Event.objects.filter(matches_id, pack=pack).order_by("start"))
     events = resolve_events(pack=pack, events=stored_events)
     return Snapshot(

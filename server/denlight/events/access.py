@@ -8,13 +8,19 @@ from denlight.accounts.models import User
 from denlight.common.rows import Row
 from denlight.events.models import Event, SignupClaim
 from denlight.events.sheets import CLAIM_ROWS, FAMILY_SHEETS, count_claims
-from denlight.packs.access import get_leading_member
+from denlight.packs.access import get_leading_member, get_member
 from denlight.packs.models import Household, Member
 
 
 def get_event(*, user: User, event_id: UUID) -> Event:
     pack_ids = Member.active.filter(user=user).values("pack_id")
     return get_object_or_404(Event, id=event_id, pack_id__in=pack_ids)
+
+
+def get_event_member(*, user: User, event_id: UUID) -> Member:
+    """Returns the membership of `user` in the event's pack."""
+    event = get_object_or_404(Event.objects.only("pack"), id=event_id)
+    return get_member(user=user, pack_id=event.pack_id)
 
 
 def get_sheet(*, user: User, sheet_id: UUID) -> Row:

@@ -1,13 +1,13 @@
 """Decides whom an event is for. The app has no copy of the rule: responses carry its result."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable, Sequence
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass, replace
 from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django.http import Http404
+from django.shortcuts import get_list_or_404
 
 from denlight.common.rows import Row, group_rows, select_as_text
 from denlight.events.models import Event, Rsvp
@@ -48,12 +48,29 @@ def is_event_for_household(
     *, event_id: UUID | str, den_ids: Collection[UUID], household: AudienceHousehold
 ) -> bool:
     """`den_ids` holds the event's dens, and is empty for a whole-pack event."""
-    return (
-        not den_ids
-        or not household.has_chosen_dens
-        or not household.den_ids.isdisjoint(den_ids)
-        or str(event_id) in household.responded_event_ids
-    )
+    return _is_in_dens(household, den_ids) or str(event_id) in household.responded_event_ids
+
+
+def group_events_by_audience(
+    den_ids_by_event_id: Mapping[str, frozenset[UUID]], households: Mapping[str, AudienceHousehold]
+) -> dict[frozenset[str], list[str]]:
+    """Applies `is_event_for_household` to all pairs. Each key holds keys of `households`."""
+    den_audiences = {
+        den_ids: frozenset(key for key in households if _is_in_dens(households[key], den_ids))
+        for den_ids in set(den_ids_by_event_id.values())
+    }
+    responders = defaultdict(list)
+    for key, household in households.items():
+        for event_id in household.responded_event_ids:
+            responders[event_id].append(key)
+    event_ids_by_audience = defaultdict(list)
+    for event_id, den_ids in den_ids_by_event_id.items():
+        event_ids_by_audience[den_audiences[den_ids].union(responders[event_id])].append(event_id)
+    return event_ids_by_audience
+
+
+def _is_in_dens(household: AudienceHousehold, den_ids: Collection[UUID]) -> bool:
+    return not den_ids or not household.has_chosen_dens or not household.den_ids.isdisjoint(den_ids)
 
 
 def list_audience_member_ids(*, events: Sequence[Event]) -> dict[UUID, list[UUID]]:
@@ -81,52 +98,52 @@ def load_households(
 ) -> list[AudienceHousehold]:
     """`rsvps` have the keys of ANSWER_ROWS, and `claims` those of CLAIM_ROWS."""
     rsvps_by_household_id = group_rows(rsvps, "householdId")
-    claimed_event_ids = _index_claims(claims)
+    claimed_event_ids = index_claims(claims)
     return [
         add_answers(
-            _build_household(rows, claimed_event_ids), rsvps_by_household_id[str(household_id)]
+            build_household(rows, claimed_event_ids),
+            _list_answers(rsvps_by_household_id[str(household_id)]),
         )
         for household_id, rows in group_rows(RELATION_ROWS.filter(id__in=households), "id").items()
     ]
 
 
-def load_household(
-    household_id: UUID, *, rsvps: Iterable[Row], claims: Iterable[Row]
-) -> AudienceHousehold:
-    """Like `load_households`, but `rsvps` holds only the household's own."""
-    rows = list(RELATION_ROWS.filter(id=household_id))
-    if not rows:
-        raise Http404
-    return add_answers(_build_household(rows, _index_claims(claims)), rsvps)
+def load_relation_rows(household_id: UUID | None) -> list[Row]:
+    return get_list_or_404(RELATION_ROWS, id=household_id)
 
 
 def load_household_with_responses(
     household_id: UUID, *, events: QuerySet[Event]
 ) -> AudienceHousehold:
-    return load_household(
-        household_id,
-        rsvps=ANSWER_ROWS.filter(household_id=household_id, event__in=events),
-        claims=CLAIM_ROWS.filter(sheet__event__in=events),
+    claimed_event_ids = index_claims(CLAIM_ROWS.filter(sheet__event__in=events))
+    return add_answers(
+        build_household(load_relation_rows(household_id), claimed_event_ids),
+        _list_answers(ANSWER_ROWS.filter(household_id=household_id, event__in=events)),
     )
 
 
-def add_answers(household: AudienceHousehold, rsvps: Iterable[Row]) -> AudienceHousehold:
-    """Returns a copy of `household` that also counts `rsvps`, which are its own."""
-    event_ids = {rsvp["eventId"] for rsvp in rsvps if rsvp["answer"] != "no"}
+def add_answers(
+    household: AudienceHousehold, answers: Iterable[tuple[str, str]]
+) -> AudienceHousehold:
+    """Returns a copy of `household` that also counts its `answers`, each with its event's id."""
+    event_ids = {event_id for event_id, answer in answers if answer != "no"}
     return replace(household, responded_event_ids=household.responded_event_ids | event_ids)
 
 
-def _index_claims(claims: Iterable[Row]) -> defaultdict[UUID, list[str]]:
+def _list_answers(rsvps: Iterable[Row]) -> list[tuple[str, str]]:
+    return [(rsvp["eventId"], rsvp["answer"]) for rsvp in rsvps]
+
+
+def index_claims(claims: Iterable[Row]) -> dict[UUID, list[str]]:
     """Maps the id of each user or unregistered household to the events at which it has a spot."""
     event_ids = defaultdict(list)
     for claim in claims:
         event_ids[claim["user_id"] or claim["household_id"]].append(str(claim["event_id"]))
-    return event_ids
+    return dict(event_ids)
 
 
-def _build_household(
-    rows: list[Row], claimed_event_ids: defaultdict[UUID, list[str]]
-) -> AudienceHousehold:
+def build_household(rows: list[Row], claimed_event_ids: dict[UUID, list[str]]) -> AudienceHousehold:
+    """`rows` are its RELATION_ROWS, and `claimed_event_ids` is a result of `index_claims`."""
     member_rows = [row for row in rows if row["members__removed_at"] is None]
     helper_ids = [rows[0]["id"], *_collect_ids(member_rows, "members__user_id")]
     return AudienceHousehold(
@@ -136,7 +153,9 @@ def _build_household(
         has_chosen_dens=rows[0]["has_chosen_dens"],
         den_ids=_collect_ids(rows, "dens__den_id") | _collect_ids(member_rows, "members__led_dens"),
         responded_event_ids=frozenset(
-            event_id for helper_id in helper_ids for event_id in claimed_event_ids[helper_id]
+            event_id
+            for helper_id in helper_ids
+            for event_id in claimed_event_ids.get(helper_id, [])
         ),
     )
 

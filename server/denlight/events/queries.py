@@ -1,26 +1,14 @@
 from collections import defaultdict
-from typing import Any
 from uuid import UUID
 
-from django.db.models import BooleanField, ExpressionWrapper, F, Q, QuerySet
+from django.db.models import BooleanField, ExpressionWrapper, F, Q
 from django.db.models.functions import Coalesce
 
-from denlight.common.rows import Row, select_as_text
+from denlight.common.rows import Row
 from denlight.events.audience import AudienceHousehold
-from denlight.events.models import Rsvp
 from denlight.events.sheets import CLAIM_ROWS
 from denlight.packs.models import HouseholdDen, HouseholdProfile, Member
 
-# The keys are those of the response, since a serializer would cost more than the query.
-RSVP_ROWS: QuerySet[Any, Any] = Rsvp.objects.order_by("answered_at", "id").values(
-    "answer",
-    "adults",
-    "scouts",
-    siblingCount=F("sibling_count"),
-    questionAnswer=F("question_answer"),
-    eventId=select_as_text("event_id"),
-)
-HOUSEHOLD_RSVP_ROWS = RSVP_ROWS.annotate(householdId=select_as_text("household_id"))
 NAMED_CLAIM_ROWS = CLAIM_ROWS.annotate(
     claim_id=F("id"),
     display_name=Coalesce("user__display_name", "household__profile__name", "helper_name"),

@@ -1,24 +1,26 @@
 """Renders what leaders read about RSVPs and spots. An RSVP rebuilds only what depends on it."""
 
-from collections import defaultdict
 from dataclasses import dataclass
+from itertools import chain
+from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
 import orjson
 
-from denlight.common.rows import Row, group_rows, select_as_text
+from denlight.common.rows import Row, select_as_text
 from denlight.events.audience import (
     AudienceHousehold,
     add_answers,
-    is_event_for_household,
+    group_events_by_audience,
     load_households,
 )
 from denlight.events.models import Event, Rsvp
-from denlight.events.queries import HOUSEHOLD_RSVP_ROWS, NAMED_CLAIM_ROWS, describe_households
+from denlight.events.queries import NAMED_CLAIM_ROWS, describe_households
 from denlight.events.revisions import RESPONSE_ROWS, BodyRevision
+from denlight.events.rsvp_lists import RenderedRsvp, load_rsvp_lists
 from denlight.events.serializers import PackResponsesSerializer
-from denlight.events.shared_parts import SharedPart
+from denlight.events.shared_parts import SharedPart, render_fragment
 from denlight.packs.models import Household, Member, Pack
 
 RESPONSE_FIELDS = PackResponsesSerializer().fields
@@ -35,8 +37,18 @@ class ResponseContext:
 
 def render_responses(member: Member, revision: BodyRevision) -> bytes:
     """Renders the body that PackResponsesSerializer describes."""
-    shared_fields = SHARED_RESPONSES.load_value(member.pack, revision)
-    return orjson.dumps({**shared_fields, "ownHouseholdId": member.household_id})
+    context = RESPONSE_CONTEXT.load_value(member.pack, revision)
+    stored_lists = load_rsvp_lists(revision, event_ids=context.den_ids_by_event_id)
+    rsvp_lists = {id_: stored_lists.get(id_, []) for id_ in context.households_by_id}
+    rsvps = sorted(chain(*rsvp_lists.values()), key=attrgetter("answered_at_seconds"))
+    return orjson.dumps(
+        {
+            **context.rendered_fields,
+            "audiences": _list_audiences(context, rsvp_lists),
+            "ownHouseholdId": member.household_id,
+            "rsvps": [orjson.Fragment(rsvp.json_text) for rsvp in rsvps],
+        }
+    )
 
 
 def _build_context(pack: Pack, revision: BodyRevision) -> ResponseContext:
@@ -58,41 +70,23 @@ def _build_context(pack: Pack, revision: BodyRevision) -> ResponseContext:
     )
 
 
-def _render_shared_fields(pack: Pack, revision: BodyRevision) -> dict[str, orjson.Fragment]:
-    context = RESPONSE_CONTEXT.load_value(pack, revision)
-    rows = HOUSEHOLD_RSVP_ROWS.filter(event__pack=pack, event__end__gte=revision.history_start)
-    rsvps = [row for row in rows if row["householdId"] in context.households_by_id]
-    return {
-        **context.rendered_fields,
-        "audiences": _render_field("audiences", _list_audiences(context, rsvps)),
-        "rsvps": _render_field("rsvps", rsvps),
-    }
-
-
-def _list_audiences(context: ResponseContext, rsvps: list[Row]) -> list[Row]:
+def _list_audiences(
+    context: ResponseContext, rsvp_lists: dict[str, list[RenderedRsvp]]
+) -> list[Row]:
     """Groups the events by the households that they are for, since most share them with others."""
-    rsvps_by_household_id = group_rows(rsvps, "householdId")
     households_by_id = {
-        household_id: add_answers(household, rsvps_by_household_id[household_id])
-        for household_id, household in context.households_by_id.items()
+        id_: add_answers(household, [(rsvp.event_id, rsvp.answer) for rsvp in rsvp_lists[id_]])
+        for id_, household in context.households_by_id.items()
     }
-    event_ids_by_audience = defaultdict(list)
-    for event_id, den_ids in context.den_ids_by_event_id.items():
-        household_ids = tuple(
-            household_id
-            for household_id, household in households_by_id.items()
-            if is_event_for_household(event_id=event_id, den_ids=den_ids, household=household)
-        )
-        event_ids_by_audience[household_ids].append(event_id)
+    event_ids_by_audience = group_events_by_audience(context.den_ids_by_event_id, households_by_id)
     return [
-        {"eventIds": event_ids, "householdIds": household_ids}
+        {"eventIds": event_ids, "householdIds": sorted(household_ids)}
         for household_ids, event_ids in event_ids_by_audience.items()
     ]
 
 
 def _render_field(name: str, value: Any) -> orjson.Fragment:
-    return orjson.Fragment(orjson.dumps(RESPONSE_FIELDS[name].to_representation(value)))
+    return render_fragment(RESPONSE_FIELDS[name].to_representation(value))
 
 
 RESPONSE_CONTEXT = SharedPart(_build_context, tuple(RESPONSE_ROWS.keys() - {Rsvp}))
-SHARED_RESPONSES = SharedPart(_render_shared_fields, tuple(RESPONSE_ROWS))

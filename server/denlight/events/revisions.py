@@ -4,10 +4,17 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from django.http import Http404
 from django.utils import timezone
 
 from denlight.accounts.models import User
-from denlight.common.row_versions import RowConditions, RowVersions, load_row_versions
+from denlight.common.prepared_query import PreparedQuery
+from denlight.common.row_versions import (
+    DIGEST_SQL,
+    RowConditions,
+    RowVersions,
+    format_digest_subqueries,
+)
 from denlight.events.models import Rsvp, SignupClaim
 from denlight.packs.models import Household, HouseholdDen, HouseholdProfile, Member, Pack
 
@@ -50,27 +57,53 @@ class BodyRevision:
     time_zone: str
     # Covers the planning records.
     feed_revision: UUID
+    # The digest of each household's RSVPs, by its id. A household without any is omitted.
+    rsvp_versions: dict[str, str]
+    # Covers the other rows.
     row_versions: RowVersions
     # Events that ended earlier are left out. No body reads the clock in any other way.
     history_start: datetime
 
 
-def load_body_revision(
-    rows: RowConditions, *, pack: Pack, household_id: UUID | None, member_id: UUID | None = None
-) -> BodyRevision:
-    midnight = timezone.now().replace(hour=0, minute=0, second=0, microsecond=0)
-    return BodyRevision(
-        household_id=household_id,
-        member_id=member_id,
-        pack_number=pack.number,
-        time_zone=pack.time_zone,
-        feed_revision=pack.feed_revision,
-        row_versions=load_row_versions(rows, pack_id=pack.id, household_id=household_id),
-        history_start=midnight - HISTORY_PERIOD,
-    )
+class RevisionQuery:
+    """Loads the revision of a body that reads planning records and `rows`, in one query."""
+
+    def __init__(self, rows: RowConditions) -> None:
+        self.other_rows = {model: rows[model] for model in rows if model is not Rsvp}
+        rsvp_versions = (
+            f"ARRAY(SELECT ARRAY[household_id::text, {DIGEST_SQL}] FROM events_rsvp"
+            f" WHERE {rows.get(Rsvp, 'false')} GROUP BY household_id ORDER BY household_id)"
+        )
+        digests = format_digest_subqueries(self.other_rows)
+        columns = ", ".join(["feed_revision", rsvp_versions, *digests])
+        self.query = PreparedQuery(f"SELECT {columns} FROM packs_pack WHERE id = %(pack_id)s")
+
+    def load_revision(
+        self, *, pack: Pack, household_id: UUID | None, member_id: UUID | None = None
+    ) -> BodyRevision:
+        """Ignores `pack.feed_revision`, which can be older than the snapshot of the body."""
+        result_rows = self.query.fetch_rows(pack_id=pack.id, household_id=household_id)
+        if not result_rows:
+            raise Http404
+        feed_revision, rsvp_versions, *digests = result_rows[0]
+        midnight = timezone.now().replace(hour=0, minute=0, second=0, microsecond=0)
+        return BodyRevision(
+            household_id=household_id,
+            member_id=member_id,
+            pack_number=pack.number,
+            time_zone=pack.time_zone,
+            feed_revision=feed_revision,
+            rsvp_versions=dict(rsvp_versions),
+            row_versions=dict(zip(self.other_rows, digests, strict=True)),
+            history_start=midnight - HISTORY_PERIOD,
+        )
+
+    def load_member_revision(self, member: Member) -> BodyRevision:
+        return self.load_revision(
+            pack=member.pack, household_id=member.household_id, member_id=member.id
+        )
 
 
-def load_member_revision(rows: RowConditions, member: Member) -> BodyRevision:
-    return load_body_revision(
-        rows, pack=member.pack, household_id=member.household_id, member_id=member.id
-    )
+PACK_REVISION = RevisionQuery({})
+HOUSEHOLD_REVISION = RevisionQuery(HOUSEHOLD_ROWS)
+RESPONSE_REVISION = RevisionQuery(RESPONSE_ROWS)

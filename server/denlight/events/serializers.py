@@ -8,7 +8,7 @@ from denlight.common.limits import (
     MAX_PARTY_COUNT,
     MAX_QUESTION_ANSWER_LENGTH,
 )
-from denlight.common.serializers import PassThroughListSerializer, TimestampField
+from denlight.common.serializers import TimestampField
 from denlight.events.limits import MAX_CONTRIBUTION_LENGTH
 from denlight.events.models import RsvpAnswer
 from denlight.packs.serializers import HouseholdDenSerializer, HouseholdProfileSerializer
@@ -125,8 +125,6 @@ class PackResponsesSerializer(serializers.Serializer[Any]):
     historyStart = TimestampField(help_text="Events that ended earlier are not covered.")
     ownHouseholdId = serializers.UUIDField()
     households = RespondingHouseholdSerializer(many=True)
-    audiences = PassThroughListSerializer(child=AudienceSerializer())
-    rsvps = PassThroughListSerializer(
-        child=HouseholdRsvpSerializer(), help_text="Oldest answer first."
-    )
+    audiences = AudienceSerializer(many=True)
+    rsvps = HouseholdRsvpSerializer(many=True, help_text="Oldest answer first.")
     claims = NamedClaimSerializer(many=True)

@@ -9,11 +9,17 @@ from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_session, get_request_user
 from denlight.common.etags import build_conditional_response
-from denlight.common.serializers import validate_input
-from denlight.events.access import get_event, get_managed_claim, get_managed_household, get_sheet
+from denlight.common.serializers import serialize_output, validate_input
+from denlight.events.access import (
+    get_event,
+    get_event_member,
+    get_managed_claim,
+    get_managed_household,
+    get_sheet,
+)
 from denlight.events.claims import claim_spot, release_claim, release_own_claim, write_in_helper
 from denlight.events.responses import render_responses
-from denlight.events.revisions import RESPONSE_ROWS, load_member_revision
+from denlight.events.revisions import RESPONSE_REVISION
 from denlight.events.rsvps import save_rsvp
 from denlight.events.serializers import (
     ClaimInputSerializer,
@@ -31,8 +37,7 @@ class OwnRsvpView(APIView):
         operation_id="saveOwnRsvp", request=RsvpInputSerializer, responses=HouseholdRsvpSerializer
     )
     def put(self, request: Request, event_id: UUID) -> Response:
-        user = get_request_user(request)
-        member = get_member(user=user, pack_id=get_event(user=user, event_id=event_id).pack_id)
+        member = get_event_member(user=get_request_user(request), event_id=event_id)
         fields = validate_input(RsvpInputSerializer, request.data)
         rsvp = save_rsvp(
             session=get_request_session(request),
@@ -40,7 +45,7 @@ class OwnRsvpView(APIView):
             household_id=member.household_id,
             **fields,
         )
-        return Response(HouseholdRsvpSerializer(rsvp).data)
+        return Response(serialize_output(HouseholdRsvpSerializer, rsvp))
 
 
 class HouseholdRsvpView(APIView):
@@ -60,7 +65,7 @@ class HouseholdRsvpView(APIView):
             household_id=household.id,
             **fields,
         )
-        return Response(HouseholdRsvpSerializer(rsvp).data)
+        return Response(serialize_output(HouseholdRsvpSerializer, rsvp))
 
 
 class OwnClaimView(APIView):
@@ -110,6 +115,6 @@ class PackResponsesView(APIView):
         member = get_leading_member(user=get_request_user(request), pack_id=pack_id)
         return build_conditional_response(
             request,
-            load_revision=partial(load_member_revision, RESPONSE_ROWS, member),
+            load_revision=partial(RESPONSE_REVISION.load_member_revision, member),
             render_body=partial(render_responses, member),
         )

@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db.models import Q
 
 from denlight.checklists.models import ChecklistColumn
+from denlight.common.lookups import match_ids
 from denlight.common.rows import Row
 from denlight.feed.family_records import FAMILY_RECORDS
 from denlight.packs.models import Member, Pack, PlanningRecord
@@ -52,7 +53,7 @@ def invalidate_changed_records(*, pack: Pack, record_ids: RecordIds) -> Iterator
 
 def _load_family_view(pack: Pack, record_ids: RecordIds) -> FamilyView:
     rows = {
-        model: list(records.filter(pack=pack, id__in=record_ids[model]).order_by("id"))
+        model: list(records.filter(match_ids("id", record_ids[model]), pack=pack).order_by("id"))
         for model, records in FAMILY_RECORDS.items()
         if record_ids.get(model)
     }

@@ -6,9 +6,17 @@ import orjson
 
 from denlight.common.row_versions import RowConditions
 from denlight.common.rows import Row
-from denlight.events.audience import AudienceHousehold, is_event_for_household, load_household
-from denlight.events.queries import RSVP_ROWS
-from denlight.events.revisions import HOUSEHOLD_ROWS, IN_PACK, BodyRevision
+from denlight.events.audience import (
+    AudienceHousehold,
+    add_answers,
+    build_household,
+    is_event_for_household,
+    load_relation_rows,
+)
+from denlight.events.models import Rsvp, SignupClaim
+from denlight.events.revisions import HOUSEHOLD_ROWS, IN_PACK, BodyRevision, RevisionQuery
+from denlight.events.rsvp_lists import RenderedRsvp, load_rsvp_lists
+from denlight.events.shared_parts import SharedPart
 from denlight.feed.shared_feed import (
     SHARED_FEED,
     SharedEvent,
@@ -20,42 +28,57 @@ from denlight.notices.models import Notice
 from denlight.packs.models import Member
 
 FEED_ROWS: RowConditions = {**HOUSEHOLD_ROWS, Notice: f"{IN_PACK} AND message_id IS NULL"}
+FEED_REVISION = RevisionQuery(FEED_ROWS)
+HOUSEHOLD_RELATIONS = SharedPart(
+    lambda pack, revision: load_relation_rows(revision.household_id),
+    tuple(HOUSEHOLD_ROWS.keys() - {Rsvp, SignupClaim}),
+    revision_fields=("household_id",),
+)
 
 
 def render_feed(member: Member, revision: BodyRevision) -> bytes:
     """Renders the body that FeedSerializer describes."""
     shared_feed = SHARED_FEED.load_value(member.pack, revision)
-    rsvps = list(
-        RSVP_ROWS.filter(household_id=member.household_id, event__end__gte=revision.history_start)
-    )
-    household = load_household(
-        member.household_id,
-        rsvps=rsvps,
-        claims=[claim for sheet in shared_feed.sheets for claim in sheet.claims],
+    rsvp_lists = load_rsvp_lists(revision, event_ids=shared_feed.events_by_id)
+    rsvps = rsvp_lists.get(str(member.household_id), [])
+    relation_rows = HOUSEHOLD_RELATIONS.load_value(member.pack, revision)
+    household = add_answers(
+        build_household(relation_rows, shared_feed.claimed_event_ids),
+        [(rsvp.event_id, rsvp.answer) for rsvp in rsvps],
     )
     checklists = [_mark_checks(checklist, household) for checklist in shared_feed.checklists]
     return orjson.dumps(
         {
             **shared_feed.rendered_lists,
-            "events": [_build_event_body(event, household) for event in shared_feed.events],
+            "events": _list_event_bodies(shared_feed.events_by_id, household),
             "sheets": [_build_sheet_body(sheet, member.user_id) for sheet in shared_feed.sheets],
             "checklists": serialize_list("checklists", checklists),
-            "rsvps": rsvps,
+            "rsvps": [_build_rsvp_body(rsvp) for rsvp in rsvps],
         }
     )
 
 
-def _build_event_body(event: SharedEvent, household: AudienceHousehold) -> Row:
-    is_for_household = is_event_for_household(
-        event_id=event.id, den_ids=event.den_ids, household=household
-    )
-    return {**event.body, "isForHousehold": is_for_household}
+def _list_event_bodies(
+    events_by_id: dict[str, SharedEvent], household: AudienceHousehold
+) -> list[orjson.Fragment]:
+    return [
+        event.bodies[
+            is_event_for_household(event_id=id_, den_ids=event.den_ids, household=household)
+        ]
+        for id_, event in events_by_id.items()
+    ]
 
 
-def _build_sheet_body(sheet: SharedSheet, user_id: UUID) -> Row:
-    if any(claim["user_id"] == user_id for claim in sheet.claims):
+def _build_sheet_body(sheet: SharedSheet, user_id: UUID) -> Row | orjson.Fragment:
+    if user_id in sheet.claimant_ids:
         return serialize_sheet(sheet.row, sheet.claims, user_id=user_id)
     return sheet.body
+
+
+def _build_rsvp_body(rsvp: RenderedRsvp) -> Row:
+    body: Row = orjson.loads(rsvp.json_text)
+    del body["householdId"]
+    return body
 
 
 def _mark_checks(checklist: Row, household: AudienceHousehold) -> Row:

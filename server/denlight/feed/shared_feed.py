@@ -9,9 +9,10 @@ import orjson
 
 from denlight.checklists.models import Checklist, ChecklistColumn
 from denlight.common.rows import Row, group_rows
+from denlight.events.audience import index_claims
 from denlight.events.models import Event, SignupClaim, SignupSheet
 from denlight.events.revisions import BodyRevision
-from denlight.events.shared_parts import SharedPart
+from denlight.events.shared_parts import SharedPart, render_fragment
 from denlight.events.sheets import CLAIM_ROWS, count_claims
 from denlight.feed.family_calendar import load_family_calendar
 from denlight.feed.family_records import FAMILY_RECORDS
@@ -25,24 +26,26 @@ FEED_FIELDS = FeedSerializer().fields
 
 @dataclass(frozen=True)
 class SharedEvent:
-    id: str
     den_ids: frozenset[UUID]
-    body: Row
+    # By the value of isForHousehold.
+    bodies: dict[bool, orjson.Fragment]
 
 
 @dataclass(frozen=True)
 class SharedSheet:
     row: Row
     claims: list[Row]
+    claimant_ids: frozenset[UUID | None]
     # For a member without a claim on it.
-    body: Row
+    body: orjson.Fragment
 
 
 @dataclass(frozen=True)
 class SharedFeed:
     rendered_lists: dict[str, orjson.Fragment]
-    events: list[SharedEvent]
+    events_by_id: dict[str, SharedEvent]
     sheets: list[SharedSheet]
+    claimed_event_ids: dict[UUID, list[str]]
     checklists: list[Row]
 
 
@@ -59,23 +62,29 @@ def _build_shared_feed(pack: Pack, revision: BodyRevision) -> SharedFeed:
     events, meetings = load_family_calendar(pack=pack, events=recent_events)
     dens = FAMILY_RECORDS[Den].filter(pack=pack).order_by("id")
     event_bodies = serialize_list("events", ({**row, "is_for_household": True} for row in events))
+    sheets = _load_sheets(pack, revision)
     return SharedFeed(
         rendered_lists={
             "dens": _render_list("dens", dens),
             "meetings": _render_list("meetings", meetings),
             "notices": _render_list("notices", notices),
         },
-        events=[
-            SharedEvent(body["id"], frozenset(row["den_ids"]), body)
+        events_by_id={
+            body["id"]: SharedEvent(frozenset(row["den_ids"]), _render_event(body))
             for row, body in zip(events, event_bodies, strict=True)
-        ],
-        sheets=_load_sheets(pack, revision),
+        },
+        sheets=sheets,
+        claimed_event_ids=index_claims(claim for sheet in sheets for claim in sheet.claims),
         checklists=_load_checklists(pack, revision),
     )
 
 
 def _render_list(name: str, rows: Iterable[Any]) -> orjson.Fragment:
-    return orjson.Fragment(orjson.dumps(serialize_list(name, rows)))
+    return render_fragment(serialize_list(name, rows))
+
+
+def _render_event(body: Row) -> dict[bool, orjson.Fragment]:
+    return {value: render_fragment({**body, "isForHousehold": value}) for value in (False, True)}
 
 
 def _load_sheets(pack: Pack, revision: BodyRevision) -> list[SharedSheet]:
@@ -84,7 +93,9 @@ def _load_sheets(pack: Pack, revision: BodyRevision) -> list[SharedSheet]:
     sheets = []
     for row in rows.order_by("id"):
         claims = claims_by_sheet_id[row["id"]]
-        sheets.append(SharedSheet(row, claims, serialize_sheet(row, claims, user_id=None)))
+        claimant_ids = frozenset(claim["user_id"] for claim in claims)
+        body = render_fragment(serialize_sheet(row, claims, user_id=None))
+        sheets.append(SharedSheet(row, claims, claimant_ids, body))
     return sheets
 
 

@@ -10,14 +10,10 @@ from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_user
 from denlight.common.etags import build_conditional_response
-from denlight.events.revisions import (
-    HOUSEHOLD_ROWS,
-    BodyRevision,
-    load_body_revision,
-    load_member_revision,
-)
+from denlight.common.transactions import require_read_snapshot
+from denlight.events.revisions import HOUSEHOLD_REVISION, PACK_REVISION, BodyRevision
 from denlight.feed.calendar_file import build_calendar_file
-from denlight.feed.member_feed import FEED_ROWS, render_feed
+from denlight.feed.member_feed import FEED_REVISION, render_feed
 from denlight.feed.queries import get_subscriber, list_subscribed_events
 from denlight.feed.serializers import CalendarLinkSerializer, FeedSerializer
 from denlight.feed.services import ensure_calendar_link, replace_calendar_link
@@ -31,7 +27,7 @@ class FeedView(APIView):
         member = get_member(user=get_request_user(request), pack_id=pack_id)
         return build_conditional_response(
             request,
-            load_revision=partial(load_member_revision, FEED_ROWS, member),
+            load_revision=partial(FEED_REVISION.load_member_revision, member),
             render_body=partial(render_feed, member),
         )
 
@@ -70,15 +66,16 @@ def build_calendar_response(
     request: HttpRequest, *, pack: Pack, household_id: UUID | None, language: str
 ) -> HttpResponse:
     def render_calendar(revision: BodyRevision) -> bytes:
+        require_read_snapshot()
         events = list_subscribed_events(
             pack_id=pack.id, household_id=household_id, history_start=revision.history_start
         )
         return build_calendar_file(pack=pack, events=events, language=language)
 
-    rows = HOUSEHOLD_ROWS if household_id else {}
+    query = HOUSEHOLD_REVISION if household_id else PACK_REVISION
     response = build_conditional_response(
         request,
-        load_revision=partial(load_body_revision, rows, pack=pack, household_id=household_id),
+        load_revision=partial(query.load_revision, pack=pack, household_id=household_id),
         render_body=render_calendar,
         content_type="text/calendar; charset=utf-8",
         language=language,

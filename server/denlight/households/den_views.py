@@ -14,6 +14,7 @@ from denlight.packs.serializers import (
     MemberSerializer,
     MembershipSerializer,
     PositionInputSerializer,
+    serialize_membership,
 )
 
 
@@ -25,7 +26,7 @@ class MembershipDensView(APIView):
         member = get_member(user=get_request_user(request), pack_id=pack_id)
         fields = validate_input(DensInputSerializer, request.data)
         member = update_household_dens(actor=member, member_id=member.id, **fields)
-        return Response(MembershipSerializer(member).data)
+        return Response(serialize_membership(member))
 
 
 class MemberDensView(APIView):

@@ -18,6 +18,7 @@ from denlight.packs.serializers import (
     MembershipSerializer,
     PackSerializer,
     RelativeInputSerializer,
+    serialize_membership,
 )
 
 
@@ -33,7 +34,7 @@ class PackListView(APIView):
     def post(self, request: Request) -> Response:
         fields = validate_input(PackSerializer, request.data)
         member = create_pack(user=get_request_user(request), **fields)
-        return Response(MembershipSerializer(member).data, status=201)
+        return Response(serialize_membership(member), status=201)
 
 
 class JoinView(APIView):
@@ -45,7 +46,7 @@ class JoinView(APIView):
     def post(self, request: Request) -> Response:
         fields = validate_input(JoinInputSerializer, request.data)
         member = join_pack(user=get_request_user(request), **fields)
-        return Response(MembershipSerializer(member).data)
+        return Response(serialize_membership(member))
 
 
 class MemberHouseholdView(APIView):
@@ -75,10 +76,10 @@ class MembershipHouseholdView(APIView):
     def put(self, request: Request, pack_id: UUID) -> Response:
         member = get_member(user=get_request_user(request), pack_id=pack_id)
         fields = validate_input(FamilyCodeInputSerializer, request.data)
-        return Response(MembershipSerializer(link_by_family_code(member=member, **fields)).data)
+        return Response(serialize_membership(link_by_family_code(member=member, **fields)))
 
     @extend_schema(operation_id="unlinkOwnHousehold", responses={200: MembershipSerializer})
     def delete(self, request: Request, pack_id: UUID) -> Response:
         actor = get_member(user=get_request_user(request), pack_id=pack_id)
         member = unlink_household(actor=actor, member_id=actor.id)
-        return Response(MembershipSerializer(member).data)
+        return Response(serialize_membership(member))

@@ -3,6 +3,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
+from denlight.common.lookups import match_ids
 from denlight.events.models import Event
 from denlight.events.schedule import calculate_plan_time
 from denlight.meetings.models import Meeting
@@ -21,7 +22,7 @@ def list_published_plans(*, pack: Pack, events: Collection[Event]) -> list[Publi
     """Returns the published meetings of `events`, with the title and start that families see."""
     events_by_id = {event.id: event for event in events}
     rows = (
-        Meeting.objects.filter(event__in=list(events_by_id), published_at__isnull=False)
+        Meeting.objects.filter(match_ids("event", events_by_id), published_at__isnull=False)
         .order_by("start_offset_minutes", "id")
         .values_list("id", "event__id", "title", "start_offset_minutes")
     )

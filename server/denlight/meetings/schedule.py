@@ -9,6 +9,7 @@ from zoneinfo import ZoneInfo
 
 from django.db.models import F, Sum
 
+from denlight.common.lookups import match_ids
 from denlight.events.models import Event
 from denlight.events.schedule import EventTimes, calculate_plan_time
 from denlight.meetings.models import Meeting
@@ -24,7 +25,7 @@ def calculate_event_end(
 
 def resolve_events(*, pack: Pack, events: Collection[Event]) -> list[Event]:
     """Returns copies, which must not be saved, with the `end` that families see."""
-    plans = Meeting.objects.filter(event__in=[event.id for event in events]).exclude(
+    plans = Meeting.objects.filter(match_ids("event", (event.id for event in events))).exclude(
         published_at=None
     )
     end_offset = F("start_offset_minutes") + Sum("blocks__minutes", default=0)

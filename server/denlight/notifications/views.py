@@ -4,7 +4,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_user
-from denlight.common.serializers import validate_input
+from denlight.common.serializers import serialize_output, validate_input
 from denlight.notifications.queries import list_notifications
 from denlight.notifications.serializers import NotificationIdsSerializer, NotificationSerializer
 from denlight.notifications.services import mark_notifications_read
@@ -14,7 +14,7 @@ class NotificationsView(APIView):
     @extend_schema(operation_id="listNotifications", responses=NotificationSerializer(many=True))
     def get(self, request: Request) -> Response:
         notifications = list_notifications(user=get_request_user(request))
-        return Response(NotificationSerializer(notifications, many=True).data)
+        return Response([serialize_output(NotificationSerializer, row) for row in notifications])
 
 
 class ReadNotificationsView(APIView):

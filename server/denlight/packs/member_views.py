@@ -21,6 +21,7 @@ from denlight.packs.serializers import (
     MembershipSerializer,
     PhoneNumberInputSerializer,
     RoleInputSerializer,
+    serialize_membership,
 )
 
 
@@ -69,4 +70,4 @@ class MembershipPhoneNumberView(APIView):
     def put(self, request: Request, pack_id: UUID) -> Response:
         member = get_member(user=get_request_user(request), pack_id=pack_id)
         fields = validate_input(PhoneNumberInputSerializer, request.data)
-        return Response(MembershipSerializer(update_phone_number(member=member, **fields)).data)
+        return Response(serialize_membership(update_phone_number(member=member, **fields)))

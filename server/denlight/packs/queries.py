@@ -1,20 +1,40 @@
 from uuid import UUID
 
-from django.db.models import F, Prefetch, QuerySet
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import Case, F, OuterRef, QuerySet, When
+from django.db.models.functions import JSONObject
 
 from denlight.accounts.models import User
 from denlight.common.errors import ApiError
 from denlight.packs.codes import normalize_code
 from denlight.packs.limits import MAX_LISTED_MEMBERS
-from denlight.packs.models import Household, Member
+from denlight.packs.models import Household, HouseholdDen, Member
+
+OWN_DENS = HouseholdDen.objects.filter(household=OuterRef("household_id"))
+LED_DENS = Member.led_dens.through.objects.filter(member=OuterRef("id")).order_by("id")
+RELATIVES = Member.objects.filter(household=OuterRef("household_id")).exclude(id=OuterRef("id"))
+# What MembershipSerializer reads. It is one query, because every background fetch runs it.
+MEMBERSHIPS: QuerySet[Member] = (
+    Member.objects.select_related("pack")
+    .annotate(
+        family_code=F("household__join_code"),
+        household_dens=Case(
+            When(
+                household__has_chosen_dens=True,
+                then=ArraySubquery(
+                    OWN_DENS.values(row=JSONObject(den_id="den_id", scout_count="scout_count"))
+                ),
+            )
+        ),
+        led_den_ids=ArraySubquery(LED_DENS.values("den_id")),
+        relative_names=ArraySubquery(RELATIVES.values("user__display_name")),
+    )
+    .order_by("joined_at")
+)
 
 
 def list_memberships(*, user: User) -> QuerySet[Member]:
-    household_members = Prefetch("household__members", Member.objects.select_related("user"))
-    memberships = Member.active.filter(user=user).select_related("household", "pack")
-    return memberships.prefetch_related(household_members, "household__dens", "led_dens").order_by(
-        "joined_at"
-    )
+    return MEMBERSHIPS.filter(user=user, removed_at=None)
 
 
 def list_members(*, pack_id: UUID) -> QuerySet[Member]:

@@ -4,7 +4,13 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID, uuid4
 
+from denlight.common.prepared_query import PreparedQuery
 from denlight.packs.models import Pack, RevisionToken
+
+TOKEN_QUERY = PreparedQuery(
+    "SELECT id FROM packs_revisiontoken WHERE pack_id = %(pack_id)s"
+    " AND first_revision <= %(revision)s ORDER BY first_revision DESC LIMIT 1"
+)
 
 
 @contextmanager
@@ -19,8 +25,8 @@ def save_allocated_revisions(pack: Pack) -> Iterator[None]:
 
 
 def get_revision_token(*, pack: Pack, revision: int) -> UUID:
-    tokens = RevisionToken.objects.filter(pack=pack, first_revision__lte=revision)
-    return tokens.order_by("-first_revision").values_list("id", flat=True).first() or pack.id
+    rows = TOKEN_QUERY.fetch_rows(pack_id=pack.id, revision=revision)
+    return rows[0][0] if rows else pack.id
 
 
 def is_revision_lost(*, pack: Pack, revision: int, token: UUID | None) -> bool:

@@ -4,15 +4,17 @@ from typing import Any
 from zoneinfo import available_timezones
 
 from django.conf import settings
+from django.shortcuts import get_object_or_404
 from django.urls import reverse
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from denlight.common.limits import MAX_DEN_COUNT, MAX_MEMBER_TITLE_LENGTH
 from denlight.common.schema import register_socket_payload
-from denlight.common.serializers import CamelCaseModelSerializer, DenIdListField
+from denlight.common.serializers import CamelCaseModelSerializer, DenIdListField, serialize_output
 from denlight.packs.limits import MAX_PHONE_NUMBER_LENGTH, MIN_PHONE_DIGIT_COUNT
 from denlight.packs.models import Den, Household, HouseholdDen, HouseholdProfile, Member, Pack, Role
+from denlight.packs.queries import MEMBERSHIPS
 from denlight.packs.realtime import PackTopic
 
 MAX_CODE_INPUT_LENGTH = 40
@@ -128,10 +130,12 @@ class MembershipSerializer(CamelCaseModelSerializer[Member]):
     """The caller's own membership. `invite` is null for parents."""
 
     pack = PackSerializer()
-    dens = HouseholdDensField(source="household", allow_null=True)
-    ledDenIds = create_led_den_ids_field()
+    dens = HouseholdDenSerializer(source="household_dens", many=True, allow_null=True)
+    ledDenIds = serializers.ListField(
+        source="led_den_ids", child=serializers.UUIDField(), read_only=True
+    )
     invite = serializers.SerializerMethodField()
-    familyCode = serializers.CharField(source="household.join_code")
+    familyCode = serializers.CharField(source="family_code")
     relativeNames = serializers.SerializerMethodField("get_relative_names")
 
     class Meta:
@@ -151,12 +155,15 @@ class MembershipSerializer(CamelCaseModelSerializer[Member]):
 
     @extend_schema_field(InviteSerializer(allow_null=True))
     def get_invite(self, member: Member) -> dict[str, Any] | None:
-        return InviteSerializer(member.pack).data if member.is_leading else None
+        return serialize_output(InviteSerializer, member.pack) if member.is_leading else None
 
-    def get_relative_names(self, member: Member) -> list[str]:
+    def get_relative_names(self, member: Any) -> list[str]:
         """The display names of the household's other adults."""
-        adults = member.household.members.all()
-        return sorted(adult.user.display_name for adult in adults if adult.id != member.id)
+        return sorted(member.relative_names)
+
+
+def serialize_membership(member: Member) -> Any:
+    return serialize_output(MembershipSerializer, get_object_or_404(MEMBERSHIPS, id=member.id))
 
 
 class MemberSerializer(CamelCaseModelSerializer[Member]):

@@ -10,7 +10,7 @@ from denlight.accounts.serializers import (
     UserInputSerializer,
     UserSerializer,
 )
-from denlight.common.serializers import validate_input
+from denlight.common.serializers import serialize_output, validate_input
 from denlight.profiles.services import change_language, rename_user
 
 
@@ -19,7 +19,7 @@ class ProfileView(APIView):
 
     @extend_schema(operation_id="getProfile", responses=UserSerializer)
     def get(self, request: Request) -> Response:
-        return Response(UserSerializer(get_request_user(request)).data)
+        return Response(serialize_output(UserSerializer, get_request_user(request)))
 
     @extend_schema(
         operation_id="updateProfile", request=UserInputSerializer, responses=UserSerializer

@@ -3,10 +3,10 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from django.db import connection
 from django.db.models import Model
 from django.utils import timezone
 
+from denlight.common.prepared_query import PreparedQuery
 from denlight.packs.models import Pack, PlanningRecord
 from denlight.packs.revisions import get_revision_token, is_revision_lost
 from denlight.sync.models import Tombstone
@@ -21,6 +21,7 @@ PAGE_SCAN_SQL = " UNION ALL ".join(
     " WHERE pack_id = %(pack_id)s AND revision > %(since)s AND revision <= %(last_revision)s"
     for model_index, model in enumerate(PULLED_MODELS)
 )
+PAGE_SCAN_QUERY = PreparedQuery(f"{PAGE_SCAN_SQL} ORDER BY revision")
 
 
 @dataclass(frozen=True)
@@ -80,12 +81,7 @@ def _scan_page(pack: Pack, since: int, last_revision: int) -> tuple[int, set[typ
     """
     if since == last_revision:
         return last_revision, set()
-    with connection.cursor() as cursor:
-        cursor.execute(
-            f"{PAGE_SCAN_SQL} ORDER BY revision",
-            {"pack_id": pack.id, "since": since, "last_revision": last_revision},
-        )
-        entries = cursor.fetchall()
+    entries = PAGE_SCAN_QUERY.fetch_rows(pack_id=pack.id, since=since, last_revision=last_revision)
     changed_models = set()
     page_bytes = 0
     for revision, model_index, byte_count in entries:

@@ -5,15 +5,13 @@ from uuid import UUID
 from django.db import transaction
 
 from denlight.chat.pack_channels import create_den_channels
-from denlight.event_notifications.services import notify_families
-from denlight.events.models import Event
+from denlight.event_notifications.services import UNANNOUNCED_FIELDS, notify_families
 from denlight.feed.invalidation import invalidate_changed_records
-from denlight.meetings.models import Meeting
-from denlight.packs.access import lock_membership, require_leader_or_coleader
+from denlight.packs.access import get_leading_member, lock_pack
 from denlight.packs.models import Den, Member
 from denlight.packs.realtime import PackTopic, publish_pack_change
 from denlight.packs.revisions import is_revision_lost, save_allocated_revisions
-from denlight.sync.changes import Change
+from denlight.sync.changes import Change, Operation
 from denlight.sync.den_merges import apply_den_merges
 from denlight.sync.models import AppliedBatch
 from denlight.sync.record_types import RECORD_TYPES
@@ -36,8 +34,9 @@ def apply_batch(
     revision_token: UUID | None = None,
 ) -> AppliedBatch:
     """Applies `changes` in order and queues their notifications, once per `batch_id`."""
-    sender = lock_membership(sender)
-    require_leader_or_coleader(sender)
+    lock_pack(sender.pack_id)
+    # A concurrent request may have changed the role.
+    sender = get_leading_member(user=sender.user, pack_id=sender.pack_id)
     pack = sender.pack
     if applied_batch := find_applied_batch(pack_id=pack.id, batch_id=batch_id):
         return applied_batch
@@ -48,13 +47,18 @@ def apply_batch(
         record_type.model: _list_record_ids(changes, name)
         for name, record_type in RECORD_TYPES.items()
     }
+    announceable_changes = [
+        change
+        for change in changes
+        if change.operation != Operation.UPDATE or change.values.keys() - UNANNOUNCED_FIELDS
+    ]
     with (
         invalidate_changed_records(pack=pack, record_ids=record_ids),
         save_allocated_revisions(pack),
         notify_families(
             sender=sender,
-            event_ids=record_ids[Event],
-            meeting_ids=record_ids[Meeting],
+            event_ids=_list_record_ids(announceable_changes, "event"),
+            meeting_ids=_list_record_ids(announceable_changes, "meeting"),
             has_more=has_more,
         ),
     ):

@@ -7,6 +7,7 @@ from uuid import UUID
 from django.db.models import Count
 from rest_framework.exceptions import ValidationError
 
+from denlight.common.lookups import match_ids
 from denlight.packs.models import Pack, PlanningRecord
 from denlight.sync.changes import Values
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
@@ -35,8 +36,9 @@ class RecordValidator:
         for reference in self.references:
             name = reference.field_name
             ids = {id_ for values in value_list for id_ in _parse_ids(values.get(name))}
-            records = RECORD_TYPES[reference.to_type].objects.filter(pack=self.pack)
-            self.referenced_records[name] = records.in_bulk(ids)
+            self.referenced_records[name] = (
+                self._load_records(reference.to_type, ids) if ids else {}
+            )
 
     def validate_values(self, record_id: UUID, values: Values) -> dict[str, Any]:
         """Returns the model attributes for all the `values` of a record."""
@@ -57,11 +59,15 @@ class RecordValidator:
         columns = (entry.column for entry in self.references if entry.field_name == limit.per)
         column = next(columns, "pack_id")
         parent_ids = {getattr(record, column) for record in saved_records}
-        siblings = self.record_type.objects.filter(**{f"{column}__in": parent_ids})
+        siblings = self.record_type.objects.filter(match_ids(column, parent_ids - {None}))
         counts = siblings.values(column).annotate(row_count=Count("id"))
         if counts.filter(row_count__gt=limit.max_count).exists():
             message = f"{self.type_name} count would exceed the limit of {limit.max_count}."
             raise ChangeRejectedError(RejectionReason.LIMIT_EXCEEDED, message)
+
+    def _load_records(self, type_name: str, ids: set[UUID]) -> dict[UUID, PlanningRecord]:
+        records = RECORD_TYPES[type_name].objects.filter(match_ids("id", ids), pack=self.pack)
+        return {record.id: record for record in records}
 
 
 def _parse_ids(value: Any) -> Iterator[UUID]:

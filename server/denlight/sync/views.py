@@ -41,4 +41,4 @@ class ChangesView(APIView):
             session_id=get_request_session(request).id,
             **validate_input(BatchSerializer, request.data),
         )
-        return Response(BatchResultSerializer(applied_batch).data)
+        return Response(serialize_output(BatchResultSerializer, applied_batch))

@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db import IntegrityError, transaction
 
 from denlight.common.bulk_insert import insert_instances
+from denlight.common.lookups import match_ids
 from denlight.packs.models import Pack, PlanningRecord
 from denlight.sync.changes import Change, Operation
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
@@ -100,7 +101,8 @@ class RecordWriter:
 
     def _load_records(self, changes: list[Change]) -> dict[UUID, Any]:
         ids = {change.record_id for change in changes}
-        records = RECORD_TYPES[changes[0].record_type].objects.in_bulk(ids)
+        rows = RECORD_TYPES[changes[0].record_type].objects.filter(match_ids("id", ids))
+        records = {record.id: record for record in rows}
         if any(record.pack_id != self.pack.id for record in records.values()):
             raise ChangeRejectedError(RejectionReason.INVALID, "recordId is unavailable.")
         if changes[0].operation == Operation.UPDATE and len(records) < len(ids):
@@ -114,7 +116,7 @@ class RecordWriter:
             record_type.model(
                 **validator.validate_values(change.record_id, change.values),
                 id=change.record_id,
-                pack=self.pack,
+                pack_id=self.pack.id,
                 revision=self.pack.allocate_revision(),
             )
             for change in changes
@@ -126,7 +128,9 @@ class RecordWriter:
         """Frees each deleted id whose delete the phone had pulled, or made itself."""
         creates_by_id = {change.record_id: change for change in creates}
         tombstones = Tombstone.objects.filter(
-            pack=self.pack, record_type=creates[0].record_type, record_id__in=creates_by_id
+            match_ids("record_id", creates_by_id),
+            pack=self.pack,
+            record_type=creates[0].record_type,
         )
         for tombstone in tombstones:
             is_own_delete = (

@@ -2,6 +2,7 @@ import re
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from django.db import connection
@@ -12,11 +13,12 @@ from denlight.events.responses import RESPONSE_CONTEXT
 from denlight.events.revisions import (
     HISTORY_PERIOD,
     HOUSEHOLD_ROWS,
+    RESPONSE_REVISION,
     RESPONSE_ROWS,
-    load_member_revision,
 )
+from denlight.events.rsvp_lists import RSVP_LIST_QUERY
 from denlight.feed.family_records import FAMILY_RECORDS
-from denlight.feed.member_feed import FEED_ROWS
+from denlight.feed.member_feed import FEED_REVISION, FEED_ROWS, HOUSEHOLD_RELATIONS
 from denlight.feed.services import ensure_calendar_link
 from denlight.feed.shared_feed import SHARED_FEED
 from tests.clients import build_change, create_client, push_changes
@@ -89,6 +91,14 @@ def test_304_takes_at_most_three_queries(django_assert_max_num_queries, get_reso
             assert get_resource(name, etag).status_code == 304
 
 
+@pytest.mark.parametrize("name", ["feed", "responses"])
+def test_repeated_200_takes_three_queries(django_assert_num_queries, get_resource, name):
+    expected_body = get_resource(name).content
+
+    with django_assert_num_queries(3):
+        assert get_resource(name).content == expected_body
+
+
 def test_revision_covers_every_table_that_its_body_reads(get_resource):
     tables = {name: list_unversioned_tables(get_resource, name) for name in ROWS_BY_RESOURCE}
 
@@ -96,10 +106,15 @@ def test_revision_covers_every_table_that_its_body_reads(get_resource):
 
 
 @pytest.mark.parametrize(
-    ("part", "rows"), [(SHARED_FEED, FEED_ROWS), (RESPONSE_CONTEXT, RESPONSE_ROWS)]
+    ("part", "query"),
+    [
+        (HOUSEHOLD_RELATIONS, FEED_REVISION),
+        (RESPONSE_CONTEXT, RESPONSE_REVISION),
+        (SHARED_FEED, FEED_REVISION),
+    ],
 )
-def test_cache_key_covers_every_table_that_its_part_reads(part, rows, scenario):
-    revision = load_member_revision(rows, scenario.leader)
+def test_cache_key_covers_every_table_that_its_part_reads(part, query, scenario):
+    revision = query.load_member_revision(scenario.leader)
 
     with CaptureQueriesContext(connection) as queries:
         part.build_value(scenario.pack, revision)
@@ -117,6 +132,50 @@ def test_rsvp_adds_a_cached_household_to_an_audience(bear_den, leader, wolf_den)
     RsvpFactory(event=event, household=household)
 
     assert str(household.id) in client.get(path).json()["audiences"][0]["householdIds"]
+
+
+def test_changed_rsvp_moves_behind_the_cached_ones(coleader, leader):
+    event = EventFactory(pack=leader.pack)
+    RsvpFactory(event=event, household=leader.household)
+    RsvpFactory(event=event, household=coleader.household)
+    client = create_client(leader.user)
+    path = f"/packs/{leader.pack_id}/responses"
+    client.get(path)
+
+    client.put(
+        f"/events/{event.id}/rsvp", {"answer": "no", "adults": 0, "scouts": 0, "siblingCount": 0}
+    )
+
+    assert [(rsvp["householdId"], rsvp["answer"]) for rsvp in client.get(path).json()["rsvps"]] == [
+        (str(coleader.household_id), "yes"),
+        (str(leader.household_id), "no"),
+    ]
+
+
+def test_rsvp_reloads_only_its_households_list(leader, parent):
+    RsvpFactory(event__pack=leader.pack, household=leader.household)
+    client = create_client(leader.user)
+    path = f"/packs/{leader.pack_id}/responses"
+    client.get(path)
+    RsvpFactory(event__pack=leader.pack, household=parent.household)
+
+    with CaptureQueriesContext(connection) as queries:
+        client.get(path)
+
+    assert re.findall(r"\b\w{32}\b", queries[-1]["sql"]) == [parent.household_id.hex]
+
+
+def test_cached_rsvp_returns_with_its_event(leader):
+    event = EventFactory(pack=leader.pack, start=timezone.now() - 2 * HISTORY_PERIOD)
+    RsvpFactory(event=event, household=leader.household)
+    client = create_client(leader.user)
+    path = f"/packs/{leader.pack_id}/feed"
+    client.get(path)
+
+    values = {"start": timezone.now().isoformat(), "end": timezone.now().isoformat()}
+    push_changes(leader, build_change("update", "event", event.id, values=values))
+
+    assert [rsvp["eventId"] for rsvp in client.get(path).json()["rsvps"]] == [str(event.id)]
 
 
 def test_etag_changes_when_events_leave_the_history(get_resource, monkeypatch):
@@ -179,3 +238,44 @@ def test_spot_that_is_held_only_during_a_request_is_not_cached(parent, transacti
         client.get(path)
 
     assert client.get(path).json()["sheets"][0]["claimCount"] == 0
+
+
+def test_rsvp_that_exists_only_during_a_request_is_not_cached(parent, transactional_db):
+    create_rsvp = partial(RsvpFactory, event__pack=parent.pack, household=parent.household)
+    client = create_client(parent.user)
+    path = f"/packs/{parent.pack_id}/feed"
+    client.get(path)
+    create_rsvp()
+
+    def add_rsvp_during_query(execute, sql, *arguments):
+        if sql != RSVP_LIST_QUERY.execute_sql:
+            return execute(sql, *arguments)
+        rsvp = commit_concurrently(create_rsvp)
+        result = execute(sql, *arguments)
+        commit_concurrently(rsvp.delete)
+        return result
+
+    with connection.execute_wrapper(add_rsvp_during_query):
+        client.get(path)
+
+    assert len(client.get(path).json()["rsvps"]) == 1
+
+
+def test_push_during_a_request_is_not_cached_under_the_previous_revision(leader, transactional_db):
+    event = EventFactory(pack=leader.pack, title="In the backup")
+    client = create_client(leader.user)
+    path = f"/packs/{leader.pack_id}/feed"
+    change = build_change("update", "event", event.id, values={"title": "Lost in the restore"})
+
+    def push_before_the_snapshot(execute, sql, *arguments):
+        if sql.startswith("SET TRANSACTION"):
+            commit_concurrently(lambda: push_changes(leader, change))
+        return execute(sql, *arguments)
+
+    with connection.execute_wrapper(push_before_the_snapshot):
+        assert client.get(path).json()["events"][0]["title"] == "Lost in the restore"
+    # Both instances still have the values from before the push.
+    event.save()
+    leader.pack.save()
+
+    assert client.get(path).json()["events"][0]["title"] == "In the backup"

@@ -98,5 +98,5 @@ def test_query_count_is_independent_of_the_event_count(parent, pack, django_asse
     EventFactory.create_batch(5, pack=pack)
     url = ensure_link(parent)["packUrl"]
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(4):
         download_calendar(url)

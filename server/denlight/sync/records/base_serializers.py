@@ -1,10 +1,15 @@
+import re
 from typing import Any
 
 from rest_framework import serializers
+from rest_framework.validators import ProhibitSurrogateCharactersValidator
 
 from denlight.common.serializers import CamelCaseModelSerializer
 from denlight.packs.models import PlanningRecord
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
+
+SURROGATE_PATTERN = re.compile(r"[\ud800-\udfff]")
+SURROGATE_VALIDATOR = ProhibitSurrogateCharactersValidator()
 
 
 class RecordReferenceField(serializers.PrimaryKeyRelatedField[Any]):
@@ -54,16 +59,26 @@ class RecordSerializer(CamelCaseModelSerializer[Any]):
     def get_fields(self) -> dict[str, Any]:
         fields = super().get_fields()
         for field in fields.values():
-            _disable_trimming(field)
+            _configure_text_fields(field)
         return fields
 
 
-def _disable_trimming(field: Any) -> None:
-    """Conflict detection compares the stored text with the phone's, so none may be altered."""
+def _configure_text_fields(field: Any) -> None:
     if isinstance(field, serializers.CharField):
+        # Conflict detection compares the stored text with the phone's, so none may be altered.
         field.trim_whitespace = False
+        field.validators = [
+            _prohibit_surrogates if validator == SURROGATE_VALIDATOR else validator
+            for validator in field.validators
+        ]
     elif isinstance(field, serializers.ListField):
-        _disable_trimming(field.child)
+        _configure_text_fields(field.child)
     elif isinstance(field, serializers.Serializer):
         for nested_field in field.fields.values():
-            _disable_trimming(nested_field)
+            _configure_text_fields(nested_field)
+
+
+def _prohibit_surrogates(text: str) -> None:
+    """SURROGATE_VALIDATOR alone loops over each character in Python, and plans have long notes."""
+    if SURROGATE_PATTERN.search(text):
+        SURROGATE_VALIDATOR(text)

@@ -29,6 +29,12 @@ def test_created_text_is_stored_unchanged(block, leader, text):
     assert Block.objects.values(*values).get(id=change["recordId"]) == values
 
 
+def test_lone_surrogate_is_rejected(leader, meeting):
+    change = build_block_create(meeting, notes="Half a pair: \ud83d")
+
+    assert push_changes(leader, change) == {0: "invalid"}
+
+
 def test_resent_batch_is_applied_once(leader, block):
     batch_id = uuid4()
     push_changes(leader, build_update(block, order=-1), batch_id=batch_id)
