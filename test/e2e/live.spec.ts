@@ -151,6 +151,7 @@ test(
     await signInFromWelcome(page, leader)
 
     await test.step("a follower with a fast clock sees the runner's countdown", async () => {
+      await tapButton(page, /January Pack Night/)
       await startLive(page)
       await tapButton(followerPage, 'Follow live')
       await expect(followerPage.getByRole('timer')).toContainText(/^9:\d\d/)

@@ -38,6 +38,7 @@ test(
     })
 
     await test.step('completing the make-up yields the last award', async () => {
+      await tapButton(page, 'Show the requirements of Council Fire')
       await page.getByRole('checkbox', { name: /Council Fire 2/ }).click()
       await page.getByRole('checkbox', { name: /Council Fire 6/ }).click()
       await tapButton(page, 'Back')
