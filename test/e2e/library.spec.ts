@@ -84,7 +84,7 @@ test.describe('a shared plan', { tag: '@shared-plan' }, () => {
     const meeting = await previewPlan(api, page)
     await removeRosterName(page)
     await tapButton(page, 'Share to the library')
-    await getText(page, /Shared by you/).waitFor()
+    await getText(page, /Shared\sby\syou/).waitFor()
     const readerPage = await openPhone(await api.createLeader('Chris Okafor'))
     await openLibraryItem(readerPage, 'Meeting plans', meeting.title)
 
@@ -227,7 +227,7 @@ test('a roster name can be confirmed as not a scout', async ({ api, page }) => {
   await page.getByRole('checkbox', { name: '“Will” here is not a scout' }).click()
   await tapButton(page, 'Share to the library')
 
-  await expect(getText(page, /Shared by you/)).toBeVisible()
+  await expect(getText(page, /Shared\sby\syou/)).toBeVisible()
 })
 
 test('an author edits an item that was shared from another phone', async ({ api, page }) => {

@@ -4,6 +4,7 @@ import {
   getText,
   pickDateTime,
   restartApp,
+  startWithoutAccount,
   tapButton,
   tapChip,
   tapTab,
@@ -20,12 +21,18 @@ async function planWolfYear(page) {
   await tapButton(page, 'Back')
 }
 
+test('plan the year, before choosing a den', async ({ page }) => {
+  await startWithoutAccount(page)
+  await tapButton(page, "Plan my den's year")
+  await captureScreen(page, 'year-form-empty')
+})
+
 test('plan the year', async ({ page }) => {
   await fillWolfYear(page)
-  await getText(page, /^Pick your den/).scrollIntoViewIfNeeded()
+  await getText(page, /^Your den for/).scrollIntoViewIfNeeded()
   await captureScreen(page, 'year-form')
   await pickDateTime(page, 'Finish by', '2027-12-31')
-  await getText(page, 'A rank takes any two electives.').scrollIntoViewIfNeeded()
+  await getText(page, /^Six adventures are required/).scrollIntoViewIfNeeded()
   await captureScreen(page, 'year-form-electives')
   await tapButton(page, 'See the year')
   await captureScreen(page, 'year-shortfall')
