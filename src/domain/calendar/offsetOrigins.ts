@@ -44,6 +44,9 @@ export function rebaseOffsets(
   changes: readonly Change[],
   timeZone: string,
 ): Change[] {
+  if (!changes.some(({ values }) => hasOffset(values))) {
+    return [...changes]
+  }
   const writer = new TableWriter(tables)
   return changes.map((change) => {
     if (change.recordType === 'event') {
