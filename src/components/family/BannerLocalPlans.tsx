@@ -1,5 +1,6 @@
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { listRecords } from '../../domain/records/tables'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
@@ -16,11 +17,18 @@ export default function BannerLocalPlans(): React.ReactElement | null {
       selectIsParent(state) && listRecords(state.planning.localTables, 'meeting').length > 0,
   )
   return isShown ? (
-    <BannerNotice
-      action={{ label: t('family.localPlans.open'), onPress: () => dispatch(packActivated(null)) }}
-      icon={Smartphone}
-      message={t('family.localPlans.message')}
-      tone="primary"
-    />
+    <View style={styles.container}>
+      <BannerNotice
+        action={{
+          label: t('family.localPlans.open'),
+          onPress: () => dispatch(packActivated(null)),
+        }}
+        icon={Smartphone}
+        message={t('family.localPlans.message')}
+        tone="primary"
+      />
+    </View>
   ) : null
 }
+
+const styles = StyleSheet.create({ container: { paddingTop: 4 } })

@@ -50,7 +50,7 @@ export default function CardAgendaEntry(props: Props): React.ReactElement {
       {(rsvp || planLink) && (
         <Row flexWrap gap={0} style={styles.footer}>
           {rsvp && <ButtonRsvpSummary onPress={editRsvp} rsvp={rsvp} />}
-          <Row flexWrap gap={0} justifyContent="flex-end" style={styles.links}>
+          <Row flexWrap gap={16} justifyContent="flex-end" rowGap={0} style={styles.links}>
             {rsvp?.answer === 'yes' && <ButtonPackingList eventId={entry.id} />}
             {planLink}
           </Row>
@@ -63,5 +63,5 @@ export default function CardAgendaEntry(props: Props): React.ReactElement {
 const styles = StyleSheet.create({
   // The links' touch targets overlap the card's gap and padding.
   footer: { marginBottom: -8, marginTop: -10 },
-  links: { columnGap: 16, flexGrow: 1, flexShrink: 1 },
+  links: { flexGrow: 1, flexShrink: 1 },
 })

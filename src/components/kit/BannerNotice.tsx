@@ -31,10 +31,9 @@ export default function BannerNotice(props: Props): React.ReactElement {
     <Row
       aria-live="polite"
       flexWrap={hasLargeText}
-      gap={0}
       role={tone === 'danger' ? 'alert' : undefined}
+      rowGap={0}
       style={[
-        styles.banner,
         isFullWidth ? styles.fullWidth : styles.inset,
         { backgroundColor: colors[`${tone}Tint`] },
       ]}>
@@ -49,7 +48,6 @@ export default function BannerNotice(props: Props): React.ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banner: { columnGap: 8 },
   fullWidth: { paddingHorizontal: SCREEN_GUTTER },
   inset: { borderRadius: RADIUS.control, paddingHorizontal: 14 },
   text: { flexBasis: 0, flexGrow: 1, flexShrink: 1, paddingVertical: 10 },

@@ -19,7 +19,7 @@ export default function SectionTitle(props: Props): React.ReactElement {
   const { action, title, variant = 'title' } = props
   const hasLargeText = useHasLargeText()
   return (
-    <Row flexWrap={hasLargeText} gap={0} justifyContent="space-between" style={styles.row}>
+    <Row flexWrap={hasLargeText} justifyContent="space-between" rowGap={0} style={styles.row}>
       <AppText
         color={variant === 'title' ? 'text' : 'textMuted'}
         role="heading"
@@ -33,6 +33,6 @@ export default function SectionTitle(props: Props): React.ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: 8, minHeight: MIN_TOUCH_TARGET },
+  row: { minHeight: MIN_TOUCH_TARGET },
   title: { flexShrink: 1, paddingVertical: 8 },
 })
