@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import F, OuterRef, QuerySet, Subquery
+from django.db.models import F, OuterRef, Q, QuerySet, Subquery
 from django.http import Http404
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
@@ -48,12 +48,14 @@ def send_message(
     channel = lock_channel(channel_id)
     roles = dict(select_channel_members(channel).values_list("user_id", "role"))
     member = _get_sending_member(user, channel, roles)
-    if stored_message := Message.objects.filter(id=message_id).first():
+    earlier_ids = _list_recent_or_repeated_ids(user, message_id)
+    if message_id in earlier_ids:
+        stored_message = get_object_or_404(Message, id=message_id)
         _check_repetition(stored_message, user, channel, body)
         publish_message(stored_message, [user.id])
         return stored_message
     _check_posting_restriction(member, channel, roles)
-    _check_message_rate(user)
+    _check_message_rate(len(earlier_ids))
     if channel.kind != ChannelKind.ANNOUNCEMENTS and (event_id or poll or is_pinned):
         raise ApiError(400, "invalid", "Only an announcement takes eventId, poll and isPinned.")
     # A direct message may quote abuse in order to report it to a leader.
@@ -175,9 +177,13 @@ def _check_posting_restriction(member: Member, channel: Channel, roles: RolesByU
         raise ApiError(403, restriction.value, restriction.label)
 
 
-def _check_message_rate(user: User) -> None:
-    window_start = timezone.now() - timedelta(minutes=1)
-    recent_count = Message.objects.filter(sender=user, sent_at__gt=window_start).count()
+def _list_recent_or_repeated_ids(user: User, message_id: UUID) -> list[UUID]:
+    """The ids that `user` sent in the last minute, and `message_id` if it is already stored."""
+    is_recent = Q(sender=user, sent_at__gt=timezone.now() - timedelta(minutes=1))
+    return list(Message.objects.filter(is_recent | Q(id=message_id)).values_list("id", flat=True))
+
+
+def _check_message_rate(recent_count: int) -> None:
     if recent_count >= MAX_MESSAGES_PER_MINUTE:
         raise ApiError(
             429,
