@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
@@ -42,16 +43,16 @@ def load_notice_board(*, member: Member) -> NoticeBoard:
     pins = Message.objects.filter(channel__pack_id=member.pack_id, pinned_at__isnull=False)
     polls = list(Poll.objects.filter(message__channel__pack_id=member.pack_id).order_by("id"))
     is_readable = Q(household_id__in=[member.household_id, *_list_managed_household_ids(member)])
-    selections = group_rows(
+    rows: Iterable[Any] = (
         Ballot.objects.filter(poll__in=polls)
         .exclude(option_indexes=[])
         .values("poll_id", "option_indexes")
         .annotate(
             ballot_count=Count("*"),
             readable_household_ids=ArrayAgg("household_id", filter=is_readable, default=[]),
-        ),
-        "poll_id",
+        )
     )
+    selections = group_rows(rows, "poll_id")
     return NoticeBoard(
         pinned_messages=pins.select_related("sender").order_by("-pinned_at"),
         polls=[_count_votes(poll, selections[poll.id], member) for poll in polls],
