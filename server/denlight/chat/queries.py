@@ -19,9 +19,10 @@ from denlight.chat.admissions import PendingAdmission, list_pending_admissions
 from denlight.chat.den_access import select_den_leaders
 from denlight.chat.limits import MESSAGE_PAGE_SIZE
 from denlight.chat.models import Channel, ChannelKind, Message, ReadState
+from denlight.common.text import fold_text
 from denlight.packs.models import LEADING_ROLES, Member
 
-NAMED_USERS = User.objects.only("display_name").order_by("display_name")
+NAMED_USERS = User.objects.only("display_name")
 SENDERS = (
     Member.objects.select_related("user").only("role", "title", "user__display_name").order_by("id")
 )
@@ -56,10 +57,12 @@ class MessagePage:
 
 def load_overview(*, member: Member) -> ChatOverview:
     blocked_users = list(NAMED_USERS.filter(blocked_by__user=member.user))
+    blocked_users.sort(key=lambda user: fold_text(user.display_name))
     readable_channels = _list_readable_channels(member)
     leaderless_groups = []
     if member.is_leading or any(channel.kind == ChannelKind.GROUP for channel in readable_channels):
-        leaderless_groups = list(select_leaderless_groups(member.pack_id).order_by("name"))
+        leaderless_groups = list(select_leaderless_groups(member.pack_id))
+        leaderless_groups.sort(key=lambda group: fold_text(group.name))
     channels = _describe_channels(member, readable_channels, blocked_users, leaderless_groups)
     overview = ChatOverview(channels, blocked_users, _select_senders(member, channels))
     if member.is_leading:

@@ -12,6 +12,7 @@ from rest_framework import serializers
 from denlight.common.limits import MAX_DEN_COUNT, MAX_MEMBER_TITLE_LENGTH
 from denlight.common.schema import register_socket_payload
 from denlight.common.serializers import CamelCaseModelSerializer, DenIdListField, serialize_output
+from denlight.common.text import fold_text
 from denlight.packs.limits import MAX_PHONE_NUMBER_LENGTH, MIN_PHONE_DIGIT_COUNT
 from denlight.packs.models import Den, Household, HouseholdDen, HouseholdProfile, Member, Pack, Role
 from denlight.packs.queries import MEMBERSHIPS
@@ -159,7 +160,7 @@ class MembershipSerializer(CamelCaseModelSerializer[Member]):
 
     def get_relative_names(self, member: Any) -> list[str]:
         """The display names of the household's other adults."""
-        return sorted(member.relative_names)
+        return sorted(member.relative_names, key=fold_text)
 
 
 def serialize_membership(member: Member) -> Any:
