@@ -69,13 +69,17 @@ export async function signInFromWelcome(page: Page, { login }: TestAccount) {
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
 }
 
-/** Moves the app to the background, which flushes its state, then ends it and starts it again. */
-export async function restartApp(page: Page) {
+/** Resolves once the app has flushed its state. */
+export async function moveAppToBackground(page: Page) {
   await page.evaluate(() => {
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' })
     document.dispatchEvent(new Event('visibilitychange'))
   })
   await expect(page.locator('body')).toHaveAttribute('data-pending-write-count', '0')
+}
+
+export async function restartApp(page: Page) {
+  await moveAppToBackground(page)
   await page.goto('/')
 }
 
