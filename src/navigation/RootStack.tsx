@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack'
+import { useState } from 'react'
 
 import { useIsMotionReduced } from '../components/hooks/useIsMotionReduced'
 import { layoutStyles } from '../components/kit/layoutStyles'
@@ -21,6 +22,7 @@ import { packGroup } from './groups/packGroup'
 import { safetyGroup } from './groups/safetyGroup'
 import { scoutGroup } from './groups/scoutGroup'
 import { settingsGroup } from './groups/settingsGroup'
+import { IsSwipingBackContext } from './IsSwipingBackContext'
 import { renderStackScreen } from './renderStackScreen'
 import RootLayout from './RootLayout'
 import { Tabs } from './Tabs'
@@ -54,7 +56,20 @@ export const RootStack = createStackNavigator({
   },
 }).with(function RootNavigator({ Navigator }): React.ReactElement {
   const isMotionReduced = useIsMotionReduced()
-  return <Navigator screenOptions={isMotionReduced ? { animation: 'none' } : {}} />
+  const [isSwipingBack, setIsSwipingBack] = useState(false)
+  const screenListeners = {
+    gestureCancel: () => setIsSwipingBack(false),
+    gestureEnd: () => setIsSwipingBack(false),
+    gestureStart: () => setIsSwipingBack(true),
+  }
+  return (
+    <IsSwipingBackContext value={isSwipingBack}>
+      <Navigator
+        screenListeners={screenListeners}
+        screenOptions={isMotionReduced ? { animation: 'none' } : {}}
+      />
+    </IsSwipingBackContext>
+  )
 })
 
 type RootStackType = typeof RootStack

@@ -1,25 +1,25 @@
-import { useNavigationState } from '@react-navigation/native'
-import type { Store } from '@reduxjs/toolkit'
-import { useMemo } from 'react'
+import { useIsFocused, useNavigationState } from '@react-navigation/native'
+import { useContext, useLayoutEffect, useMemo } from 'react'
 import { Provider as StoreProvider } from 'react-redux'
 
+import { createPausableStore } from '../redux/createPausableStore'
 import { useAppStore } from '../redux/hooks'
+import { IsSwipingBackContext } from './IsSwipingBackContext'
 
 type Props = { children: React.ReactNode; routeKey: string }
 
 /**
- * Gives a hidden tab a snapshot of the store, so that it runs no selectors until it is selected.
+ * Pauses the store of a hidden or covered tab, so that it runs no selectors until it is visible.
  * The `freezeOnBlur` option is no substitute: it causes an endless render loop on a phone.
  */
 export default function TabStoreScope(props: Props): React.ReactElement {
   const { children, routeKey } = props
   const store = useAppStore()
   const isSelected = useNavigationState(({ index, routes }) => routes[index]?.key === routeKey)
-  const tabStore = useMemo(() => (isSelected ? store : createSnapshot(store)), [isSelected, store])
+  const isSwipingBack = useContext(IsSwipingBackContext)
+  const isVisible = useIsFocused() || (isSelected && isSwipingBack)
+  // A new store for the provider would render every component of the tab again.
+  const tabStore = useMemo(() => createPausableStore(store), [store])
+  useLayoutEffect(() => tabStore.setPaused(!isVisible), [isVisible, tabStore])
   return <StoreProvider store={tabStore}>{children}</StoreProvider>
-}
-
-function createSnapshot(store: Store): Store {
-  const state = store.getState()
-  return { ...store, getState: () => state, subscribe: () => () => {} }
 }
