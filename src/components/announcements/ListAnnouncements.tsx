@@ -14,6 +14,7 @@ import CardRows from '../kit/CardRows'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
 import ListGap from '../kit/ListGap'
+import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import PullToRefresh from '../kit/PullToRefresh'
 import CardAnnouncement from './CardAnnouncement'
 import RowPin from './RowPin'
@@ -76,7 +77,7 @@ export default function ListAnnouncements(props: Props): React.ReactElement {
         <CardAnnouncement isUnread={item.sequence > initialReadSequence} message={item} />
       )}
       viewabilityConfig={VIEWABILITY_CONFIG}
-      windowSize={7}
+      windowSize={LIST_WINDOW_SIZE}
     />
   )
 }

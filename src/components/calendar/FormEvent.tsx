@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { memo } from 'react'
 import { type Control, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -35,12 +36,12 @@ type Props = {
   canRepeat: boolean
   control: Control<EventFormValues>
   /** The default dens of a den meeting. Other types default to the whole pack. */
-  meetingDenIds: readonly string[]
+  meetingDenIds?: readonly string[]
   shownEvent?: ResolvedEvent
 }
 
-export default function FormEvent(props: Props): React.ReactElement {
-  const { canRepeat, control, meetingDenIds, shownEvent } = props
+export default memo(function FormEvent(props: Props): React.ReactElement {
+  const { canRepeat, control, meetingDenIds = [], shownEvent } = props
   const { t } = useTranslation()
   const listDateWarnings = useListDateWarnings()
   const type = useController({ control, name: 'type' }).field
@@ -144,4 +145,4 @@ export default function FormEvent(props: Props): React.ReactElement {
       />
     </>
   )
-}
+})

@@ -6,6 +6,7 @@ import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import CardSegment from '../kit/CardSegment'
 import { layoutStyles } from '../kit/layoutStyles'
+import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import PullToRefresh from '../kit/PullToRefresh'
 import SectionTitle from '../kit/SectionTitle'
 import CardSubscription from './CardSubscription'
@@ -23,11 +24,13 @@ export type EntrySection = {
 type Props = {
   emptyState: React.ReactElement
   header: React.ReactElement
+  /** The number of rows that fit below `header`. */
+  initialRowCount?: number
   sections: EntrySection[]
 }
 
 export default function ListEntries(props: Props): React.ReactElement {
-  const { emptyState, header, sections } = props
+  const { emptyState, header, initialRowCount = 10, sections } = props
   const listRef = useScrollToTopRef<SectionList<CalendarEntry, EntrySection>>()
   return (
     <SectionList
@@ -35,6 +38,7 @@ export default function ListEntries(props: Props): React.ReactElement {
       ListFooterComponent={CardSubscription}
       ListHeaderComponent={header}
       contentContainerStyle={[layoutStyles.screenContent, styles.content]}
+      initialNumToRender={initialRowCount}
       ref={listRef}
       refreshControl={<PullToRefresh />}
       renderItem={({ index, item, section }) => (
@@ -54,6 +58,7 @@ export default function ListEntries(props: Props): React.ReactElement {
       )}
       sections={sections}
       stickySectionHeadersEnabled={false}
+      windowSize={LIST_WINDOW_SIZE}
     />
   )
 }

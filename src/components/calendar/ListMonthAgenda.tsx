@@ -66,6 +66,7 @@ export default function ListMonthAgenda(props: Props): React.ReactElement {
           <CardMonth entries={entries} onSelectDate={onSelectDate} selectedDate={selectedDate} />
         </>
       }
+      initialRowCount={4}
       sections={sections.filter(({ data, emptyText }) => data.length > 0 || emptyText)}
     />
   )

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import isEqual from 'fast-deep-equal'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions } from 'react-native'
@@ -27,6 +28,7 @@ type Props = {
   summary?: string
 }
 
+/** Props are compared by value, because each new feed replaces all of a parent's entries. */
 export default memo(function RowEntry(props: Props): React.ReactElement {
   const { dateCaption, entry, summary = entry.location } = props
   const { id, isCanceled, startDate, type } = entry
@@ -72,7 +74,7 @@ export default memo(function RowEntry(props: Props): React.ReactElement {
       {!isNarrow && tag}
     </TouchArea>
   )
-})
+}, isEqual)
 
 export const entryStyles = StyleSheet.create({
   canceledTitle: { textDecorationLine: 'line-through' },

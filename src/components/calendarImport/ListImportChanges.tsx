@@ -10,6 +10,7 @@ import type { ImportPreview } from '../../redux/calendarImport/calendarImportThu
 import ButtonLink from '../kit/ButtonLink'
 import CardSegment from '../kit/CardSegment'
 import { layoutStyles } from '../kit/layoutStyles'
+import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import SectionTitle from '../kit/SectionTitle'
 import StateMessage from '../kit/StateMessage'
 import HeroImportReview from './HeroImportReview'
@@ -116,6 +117,7 @@ export default function ListImportChanges(props: Props): React.ReactElement {
       renderSectionHeader={({ section }) => renderSectionTitle(section)}
       sections={sections.filter(({ data }) => data.length > 0)}
       stickySectionHeadersEnabled={false}
+      windowSize={LIST_WINDOW_SIZE}
     />
   )
 }

@@ -13,6 +13,7 @@ import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
+import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import RowItem from '../kit/RowItem'
 import Tag from '../kit/Tag'
 import ScreenScroll from '../layout/ScreenScroll'
@@ -92,7 +93,7 @@ export default function TabGear(props: CampoutTabProps): React.ReactElement {
       data={activeFilter.items}
       initialNumToRender={14}
       renderItem={({ index, item }) => <RowGear isFirst={index === 0} item={item} />}
-      windowSize={7}
+      windowSize={LIST_WINDOW_SIZE}
     />
   )
 }

@@ -1,8 +1,8 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { isHouseholdChecked } from '../../domain/checklists/checks'
-import type { ChecklistColumn, RespondingHousehold } from '../../generated/api'
+import type { RespondingHousehold } from '../../generated/api'
 import { useServices } from '../../global/services/ServicesContext'
 import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { toggleCheck } from '../../redux/checklists/checklistThunks'
@@ -12,30 +12,35 @@ import AppText from '../kit/AppText'
 import IconCheckbox from '../kit/IconCheckbox'
 import { layoutStyles } from '../kit/layoutStyles'
 import TouchArea from '../kit/TouchArea'
-import type { TableLayout } from './useTableLayout'
 
-type Props = { column: ChecklistColumn; household: RespondingHousehold; layout: TableLayout }
+type Props = {
+  columnId: string
+  columnName: string
+  household: RespondingHousehold
+  isChecked: boolean
+  /** The column's width. Without it, the box shows `columnName`. */
+  width: number | undefined
+}
 
 /** One household's box in one column. */
-export default function InputCheck(props: Props): React.ReactElement {
-  const { column, household, layout } = props
+export default memo(function InputCheck(props: Props): React.ReactElement {
+  const { columnId, columnName, household, isChecked, width } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const { haptics } = useServices()
-  const isChecked = isHouseholdChecked(column, household)
 
   function toggleChecked(): void {
     if (!isChecked) {
       haptics.playHaptic('checkOff')
     }
-    dispatch(toggleCheck(column.id, household))
+    dispatch(toggleCheck(columnId, household))
   }
 
   return (
     <TouchArea
       aria-checked={isChecked}
       aria-label={t('checklists.checkLabel', {
-        column: column.name,
+        column: columnName,
         family: formatHousehold(household),
       })}
       onPress={toggleChecked}
@@ -43,17 +48,17 @@ export default function InputCheck(props: Props): React.ReactElement {
       style={[
         layoutStyles.center,
         styles.target,
-        layout.isStacked ? styles.labeled : { width: layout.getColumnWidth(column) },
+        width === undefined ? styles.labeled : { width },
       ]}>
       <IconCheckbox isChecked={isChecked} />
-      {layout.isStacked && (
+      {width === undefined && (
         <AppText style={layoutStyles.shrink} variant="control">
-          {column.name}
+          {columnName}
         </AppText>
       )}
     </TouchArea>
   )
-}
+})
 
 const styles = StyleSheet.create({
   labeled: {

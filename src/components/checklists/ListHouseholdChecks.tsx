@@ -16,6 +16,7 @@ import ButtonIcon from '../kit/ButtonIcon'
 import CardSegment from '../kit/CardSegment'
 import ChipRow from '../kit/ChipRow'
 import { layoutStyles } from '../kit/layoutStyles'
+import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import PullToRefresh from '../kit/PullToRefresh'
 import Row from '../kit/Row'
 import StateNoResults from '../kit/StateNoResults'
@@ -105,7 +106,7 @@ export default function ListHouseholdChecks(props: Props): React.ReactElement {
             <RowHouseholdChecks {...item} columns={columns} layout={layout} />
           </CardSegment>
         )}
-        windowSize={5}
+        windowSize={LIST_WINDOW_SIZE}
       />
     </>
   )

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import { isHouseholdChecked } from '../../domain/checklists/checks'
 import type { ChecklistColumn, RespondingHousehold } from '../../generated/api'
 import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { formatHousehold } from '../households/householdDisplay'
@@ -47,7 +48,14 @@ export default function RowHouseholdChecks(props: Props): React.ReactElement {
       )}
       <View style={[styles.checks, layout.isStacked && styles.stackedChecks]}>
         {columns.map((column) => (
-          <InputCheck column={column} household={household} key={column.id} layout={layout} />
+          <InputCheck
+            columnId={column.id}
+            columnName={column.name}
+            household={household}
+            isChecked={isHouseholdChecked(column, household)}
+            key={column.id}
+            width={layout.isStacked ? undefined : layout.getColumnWidth(column)}
+          />
         ))}
       </View>
     </View>

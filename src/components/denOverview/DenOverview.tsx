@@ -15,6 +15,7 @@ import { formatDen } from '../dens/denDisplay'
 import { useToday } from '../hooks/useToday'
 import ButtonIcon from '../kit/ButtonIcon'
 import PullToRefresh from '../kit/PullToRefresh'
+import DeferredContent from '../layout/DeferredContent'
 import HeroDetail from '../layout/HeroDetail'
 import HeroTitle from '../layout/HeroTitle'
 import ScreenLayout from '../layout/ScreenLayout'
@@ -69,10 +70,12 @@ export default function DenOverview(props: Props): React.ReactElement {
           )}
         </HeroIllustrated>
         <SectionDenMeetings denYear={denYear} />
-        <BannerUncredited denYear={denYear} />
-        <CardDenTasks denYear={denYear} />
-        <CardPublishPlans denYear={denYear} />
-        <SectionLastYear denYear={denYear} />
+        <DeferredContent>
+          <BannerUncredited denYear={denYear} />
+          <CardDenTasks denYear={denYear} />
+          <CardPublishPlans denYear={denYear} />
+          <SectionLastYear denYear={denYear} />
+        </DeferredContent>
       </ScreenScroll>
     </ScreenLayout>
   )

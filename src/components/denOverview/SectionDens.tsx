@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { listDens } from '../../domain/dens/denDirectory'
+import { getProgramYear } from '../../domain/dens/programYear'
 import { selectDenDirectory } from '../../redux/dens/denSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { formatDen } from '../dens/denDisplay'
@@ -75,8 +76,13 @@ export default function SectionDens(): React.ReactElement {
         emptyState
       ) : (
         <View style={styles.grid}>
-          {activeDens.map(({ id }) => (
-            <CardDen denId={id} key={id} style={[styles.cell, hasLargeText && styles.wideCell]} />
+          {activeDens.map((den) => (
+            <CardDen
+              den={den}
+              key={den.id}
+              style={[styles.cell, hasLargeText && styles.wideCell]}
+              year={getProgramYear(today, directory.yearStartMonth)}
+            />
           ))}
         </View>
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import SectionDueItems from '../checklists/SectionDueItems'
 import HomeLayout from '../home/HomeLayout'
 import Section from '../kit/Section'
+import DeferredContent from '../layout/DeferredContent'
 import BannerLocalPlans from './BannerLocalPlans'
 import CardAgendaEntry from './CardAgendaEntry'
 import CardPublishedMeeting from './CardPublishedMeeting'
@@ -30,14 +31,16 @@ export default function FamilyHome(props: Props): React.ReactElement {
       <SectionAgenda entries={otherEntries.filter(({ isCanceled }) => !isCanceled)} />
       <SectionLeaderMessages />
       <SectionDueItems />
-      <SectionsSignups />
-      <SectionAgendaRows entries={laterEntries} title={t('family.alsoComingUp')} />
-      {laterPlan && (
-        <Section title={t('family.nextPlan')}>
-          <CardPublishedMeeting meeting={laterPlan} />
-        </Section>
-      )}
-      {!nextEntry && <StateNoAgenda />}
+      <DeferredContent>
+        <SectionsSignups />
+        <SectionAgendaRows entries={laterEntries} title={t('family.alsoComingUp')} />
+        {laterPlan && (
+          <Section title={t('family.nextPlan')}>
+            <CardPublishedMeeting meeting={laterPlan} />
+          </Section>
+        )}
+        {!nextEntry && <StateNoAgenda />}
+      </DeferredContent>
     </HomeLayout>
   )
 }

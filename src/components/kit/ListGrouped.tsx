@@ -2,6 +2,7 @@ import { SectionList, type SectionListProps } from 'react-native'
 
 import CardSegment from './CardSegment'
 import { layoutStyles } from './layoutStyles'
+import { LIST_WINDOW_SIZE } from './listWindow'
 import SectionTitle from './SectionTitle'
 
 type ListGroup<Item> = {
@@ -27,7 +28,7 @@ export default function ListGrouped<Item>(props: Props<Item>): React.ReactElemen
     <SectionList<Item, ListGroup<Item>>
       {...listProps}
       contentContainerStyle={layoutStyles.screenContent}
-      initialNumToRender={16}
+      initialNumToRender={12}
       keyboardShouldPersistTaps="handled"
       renderItem={({ index, item, section }) => (
         <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
@@ -39,7 +40,7 @@ export default function ListGrouped<Item>(props: Props<Item>): React.ReactElemen
       )}
       sections={groups.filter(({ data }) => data.length > 0)}
       stickySectionHeadersEnabled={false}
-      windowSize={7}
+      windowSize={LIST_WINDOW_SIZE}
     />
   )
 }

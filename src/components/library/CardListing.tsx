@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
@@ -16,17 +18,17 @@ import { formatTag } from './formatTag'
 import IconStar from './IconStar'
 import { formatAuthorName, getItemStyle } from './itemDisplay'
 
-type Props = { listing: Listing; onPress: () => void; showsKind: boolean }
+type Props = { listing: Listing; onSelect: (itemId: string) => void; showsKind: boolean }
 
-export default function CardListing(props: Props): React.ReactElement {
-  const { listing, onPress, showsKind } = props
+export default memo(function CardListing(props: Props): React.ReactElement {
+  const { listing, onSelect, showsKind } = props
   const { author, id, minutes, rating, summary, tags, title } = listing
   const { t } = useTranslation()
   const isOwn = useAppSelector((state) => selectIsOwnItem(state, id))
   const owner = useAppSelector(selectActivePackId) === null ? 'phone' : 'pack'
   const average = formatAverageRating(rating)
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={() => onSelect(id)} style={styles.card}>
       <TileIcon {...getItemStyle(listing)} />
       <Column flexGrow gap={8}>
         <Row>
@@ -57,7 +59,7 @@ export default function CardListing(props: Props): React.ReactElement {
       </Column>
     </Card>
   )
-}
+}, isEqual)
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },

@@ -14,6 +14,7 @@ import ButtonAction from '../kit/ButtonAction'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
 import ListGap from '../kit/ListGap'
+import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import StateMessage from '../kit/StateMessage'
 import StateNoResults from '../kit/StateNoResults'
 import BannerEnglishOnly from '../languages/BannerEnglishOnly'
@@ -88,6 +89,7 @@ export default function ListLibraryItems(props: Props): React.ReactElement {
       }
       contentContainerStyle={layoutStyles.screenContent}
       data={listings}
+      initialNumToRender={6}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReached={pages.errorMessage ? undefined : pages.loadNextPage}
@@ -95,12 +97,9 @@ export default function ListLibraryItems(props: Props): React.ReactElement {
       ref={listRef}
       refreshing={isRefreshing}
       renderItem={({ item }) => (
-        <CardListing
-          listing={item}
-          onPress={() => onSelect(item.id)}
-          showsKind={filter.kinds.length > 1}
-        />
+        <CardListing listing={item} onSelect={onSelect} showsKind={filter.kinds.length > 1} />
       )}
+      windowSize={LIST_WINDOW_SIZE}
     />
   )
 }

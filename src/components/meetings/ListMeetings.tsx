@@ -9,6 +9,7 @@ import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import { useToday } from '../hooks/useToday'
 import { layoutStyles } from '../kit/layoutStyles'
 import ListGap from '../kit/ListGap'
+import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import PullToRefresh from '../kit/PullToRefresh'
 import SectionTitle from '../kit/SectionTitle'
 import CardMeeting from './CardMeeting'
@@ -41,6 +42,7 @@ export default function ListMeetings(props: Props): React.ReactElement {
         layoutStyles.floatingButtonClearance,
         styles.content,
       ]}
+      initialNumToRender={7}
       keyboardShouldPersistTaps="handled"
       ref={listRef}
       refreshControl={<PullToRefresh />}
@@ -52,6 +54,7 @@ export default function ListMeetings(props: Props): React.ReactElement {
       )}
       sections={[...months].map(([key, data]) => ({ key, data }))}
       stickySectionHeadersEnabled={false}
+      windowSize={LIST_WINDOW_SIZE}
     />
   )
 }

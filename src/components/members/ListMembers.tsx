@@ -13,6 +13,7 @@ import { useFormatDens } from '../dens/useFormatDens'
 import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import CardSegment from '../kit/CardSegment'
 import { layoutStyles } from '../kit/layoutStyles'
+import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import PullToRefresh from '../kit/PullToRefresh'
 import StateNoResults from '../kit/StateNoResults'
 import { formatPosition } from './memberDisplay'
@@ -20,10 +21,16 @@ import RowMember from './RowMember'
 import StateMembersPending from './StateMembersPending'
 import { useShowMemberActions } from './useShowMemberActions'
 
-type Props = { header: React.ReactElement; membership: Membership; query?: string }
+type Props = {
+  header: React.ReactElement
+  /** The number of rows that fit below `header`. */
+  initialRowCount?: number
+  membership: Membership
+  query?: string
+}
 
 export default function ListMembers(props: Props): React.ReactElement {
-  const { header, membership, query = '' } = props
+  const { header, initialRowCount = 10, membership, query = '' } = props
   const packId = membership.pack.id
   const { t } = useTranslation()
   const formatDens = useFormatDens(packId)
@@ -56,6 +63,7 @@ export default function ListMembers(props: Props): React.ReactElement {
       ListHeaderComponent={header}
       contentContainerStyle={layoutStyles.screenContent}
       data={matches}
+      initialNumToRender={initialRowCount}
       keyboardShouldPersistTaps="handled"
       ref={listRef}
       refreshControl={<PullToRefresh />}
@@ -64,7 +72,7 @@ export default function ListMembers(props: Props): React.ReactElement {
           <RowMember member={item} onPress={showMemberActions} packId={packId} />
         </CardSegment>
       )}
-      windowSize={7}
+      windowSize={LIST_WINDOW_SIZE}
     />
   )
 }

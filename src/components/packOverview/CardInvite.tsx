@@ -14,10 +14,13 @@ import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import Card from '../kit/Card'
 import TouchArea from '../kit/TouchArea'
+import DeferredContent from '../layout/DeferredContent'
 import ImageInviteCode from '../packs/ImageInviteCode'
 import ModalInviteCode from '../packs/ModalInviteCode'
 import { useShareInvite } from '../packs/useShareInvite'
 import { useShowSheet } from '../sheets/useShowSheet'
+
+const QR_CODE_SIZE = 58
 
 type Props = { invite: Invite; pack: Pack }
 
@@ -44,8 +47,10 @@ export default function CardInvite(props: Props): React.ReactElement {
 
   return (
     <Card style={styles.card}>
-      <TouchArea aria-label={t('packs.invite.enlarge')} onPress={enlargeCode}>
-        <ImageInviteCode code={invite.code} size={58} />
+      <TouchArea aria-label={t('packs.invite.enlarge')} onPress={enlargeCode} style={styles.qrCode}>
+        <DeferredContent>
+          <ImageInviteCode code={invite.code} size={QR_CODE_SIZE} />
+        </DeferredContent>
       </TouchArea>
       <View style={styles.code}>
         <AppText selectable testID="invite-code" variant="title">
@@ -77,4 +82,5 @@ const styles = StyleSheet.create({
   code: { alignItems: 'flex-start', flexGrow: 100 },
   // The link's touch target is taller than its text.
   newCode: { marginBottom: -10, marginTop: -12 },
+  qrCode: { height: QR_CODE_SIZE, width: QR_CODE_SIZE },
 })

@@ -55,5 +55,5 @@ export default function PackOverview(props: Props): React.ReactElement {
       <SectionTitle action={searchLink} title={t('members.title')} />
     </Column>
   )
-  return <ListMembers header={header} membership={membership} />
+  return <ListMembers header={header} initialRowCount={1} membership={membership} />
 }

@@ -6,6 +6,8 @@ import type { ColorName } from '../../global/theme/colors'
 import { useAppTheme } from '../../global/theme/theme'
 import Row from '../kit/Row'
 
+export const ADVENTURE_BAR_HEIGHT = 5
+
 type Props = { color: ColorName; doneCount: number }
 
 /** One segment for each adventure of a rank. */
@@ -31,4 +33,6 @@ export default function BarAdventures(props: Props): React.ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ segment: { borderRadius: 3, flex: 1, height: 5 } })
+const styles = StyleSheet.create({
+  segment: { borderRadius: 3, flex: 1, height: ADVENTURE_BAR_HEIGHT },
+})

@@ -21,8 +21,13 @@ export default function TagUnsent(props: Props): React.ReactElement | null {
   const [isOverdue, setIsOverdue] = useState(false)
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsOverdue(isUnsent), isUnsent ? ONLINE_DELAY_MS : 0)
-    return () => clearTimeout(timer)
+    if (isUnsent) {
+      const timer = setTimeout(() => setIsOverdue(true), ONLINE_DELAY_MS)
+      return () => {
+        clearTimeout(timer)
+        setIsOverdue(false)
+      }
+    }
   }, [isUnsent])
 
   if (!isUnsent || !(isOffline || isOverdue)) {

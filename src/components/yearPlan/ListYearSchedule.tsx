@@ -83,7 +83,6 @@ export default function ListYearSchedule(props: Props): React.ReactElement {
       ListHeaderComponent={<HeroYear draft={draft} onEdit={onEdit} />}
       contentContainerStyle={layoutStyles.screenContent}
       data={rows}
-      initialNumToRender={rows.length}
       keyExtractor={({ key }) => key}
       onReorder={({ from, to }) => dropRow(from, to)}
       // @ts-expect-error The list takes a gesture builder, whose type Gesture Handler 3 renamed.

@@ -1,5 +1,5 @@
 import type { YearStartMonth } from '../../generated/api'
-import type { LocalDate } from '../time/localTime'
+import { addDays, type LocalDate } from '../time/localTime'
 import { type Rank, RANKS } from './ranks'
 
 export const YEAR_START_MONTHS: readonly YearStartMonth[] = [6, 7, 8]
@@ -22,6 +22,10 @@ export function getKindergartenYear(
 
 export function getProgramYearStart(year: number, yearStartMonth: YearStartMonth): LocalDate {
   return `${year}-0${yearStartMonth}-01`
+}
+
+export function getProgramYearEnd(year: number, yearStartMonth: YearStartMonth): LocalDate {
+  return addDays(getProgramYearStart(year + 1, yearStartMonth), -1)
 }
 
 /** "2026–27" */

@@ -1,12 +1,12 @@
 import type { Den } from '../../generated/api'
 import { sortBy } from '../collections'
 import { type DatedDen, describeDen } from '../dens/denDirectory'
-import { getProgramYearStart } from '../dens/programYear'
+import { getProgramYearEnd, getProgramYearStart } from '../dens/programYear'
 import type { Rank } from '../dens/ranks'
 import type { ResolvedMeeting } from '../meetings/meeting'
 import { findRecords } from '../records/tables'
 import { getNameKey } from '../scouts/names'
-import { addDays, type LocalDate } from '../time/localTime'
+import type { LocalDate } from '../time/localTime'
 import {
   type Advancement,
   listRankAdventures,
@@ -77,7 +77,7 @@ export function deriveDenYear(
   const { yearStartMonth } = directory
   const den = describeDen(record, getProgramYearStart(year, yearStartMonth), yearStartMonth)
   const { rank } = den
-  const lastDate = addDays(getProgramYearStart(year + 1, yearStartMonth), -1)
+  const lastDate = getProgramYearEnd(year, yearStartMonth)
   const roster = sortBy(findRecords(tables, 'scout', 'denId', den.id), getNameKey, ({ id }) => id)
   // isRankCredited accepts only the meetings of the rank's year and of the next.
   const creditableMeetings = [year, year + 1]
@@ -94,12 +94,23 @@ export function deriveDenYear(
     lastDate,
     meetings: listDenMeetings(source, sortedMeetings, { den, rank, year }),
     rank,
-    scoutCount: roster.filter((scout) => isOnRoster(scout, lastDate)).length,
+    scoutCount: countDenScouts(source, den.id, year),
     scouts: progress.filter(({ scout }) => isOnRoster(scout, lastDate)),
     year,
   }
   const adventures = listDenAdventures(source, sortedMeetings, values)
   return { ...values, adventures, doneCount: countDoneAdventures(adventures) }
+}
+
+/** Counts the scouts who are on the den's roster at the end of the program `year`. */
+export function countDenScouts(
+  { directory, tables }: ProgressSource,
+  denId: string,
+  year: number,
+): number {
+  const lastDate = getProgramYearEnd(year, directory.yearStartMonth)
+  return findRecords(tables, 'scout', 'denId', denId).filter((scout) => isOnRoster(scout, lastDate))
+    .length
 }
 
 /** Counts those of the rank's adventures that need a date, unchosen electives included. */

@@ -1,13 +1,13 @@
 import type { NoMeetingDate, YearStartMonth } from '../../generated/api'
 import { type CalendarEntry, filterEntries } from '../calendar/calendarEntries'
 import { findLowerBound } from '../collections'
-import { getProgramYearStart } from '../dens/programYear'
+import { getProgramYearEnd, getProgramYearStart } from '../dens/programYear'
 import type { Rank } from '../dens/ranks'
 import { listPlannedRequirementIds } from '../progress/denMeetings'
 import type { DenYear } from '../progress/denYear'
 import { findRequirementAdventure } from '../progress/requirements'
 import { findRecords, type Tables } from '../records/tables'
-import { addDays, type LocalDate } from '../time/localTime'
+import type { LocalDate } from '../time/localTime'
 import { type AdventurePart, listOpenParts } from './adventureParts'
 
 /** What a den's calendar and progress contribute to planning one program year. */
@@ -58,7 +58,7 @@ export function buildYearContext(
     coveredElectiveIds: listElectiveIds(false),
     denId: den.id,
     entries,
-    lastDate: addDays(getProgramYearStart(year + 1, yearStartMonth), -1),
+    lastDate: getProgramYearEnd(year, yearStartMonth),
     lastPlannedDate: denYear.meetings
       .filter(
         ({ event, id }) => !event?.canceledAt && listPlannedRequirementIds(tables, id).length > 0,

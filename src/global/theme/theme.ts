@@ -1,4 +1,5 @@
-import { createContext, useContext, useMemo } from 'react'
+import { weakMapMemoize } from '@reduxjs/toolkit'
+import { createContext, useContext } from 'react'
 
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors'
 
@@ -13,7 +14,11 @@ export function useAppTheme(): AppTheme {
   return useContext(AppThemeContext)
 }
 
+const getStyles = weakMapMemoize(
+  <Styles>(createStyles: (theme: AppTheme) => Styles, theme: AppTheme) => createStyles(theme),
+)
+
+/** Calls `createStyles` once for each theme, and shares the result among all instances. */
 export function useThemedStyles<Styles>(createStyles: (theme: AppTheme) => Styles): Styles {
-  const theme = useAppTheme()
-  return useMemo(() => createStyles(theme), [createStyles, theme])
+  return getStyles(createStyles, useAppTheme())
 }

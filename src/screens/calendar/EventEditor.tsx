@@ -129,7 +129,7 @@ export default function EventEditor(props: Props): React.ReactElement {
         <FormEvent
           canRepeat={!shownEvent?.seriesId && !shownEvent?.sourceId}
           control={control}
-          meetingDenIds={sourceEvent ? [] : ownDenIds}
+          meetingDenIds={sourceEvent ? undefined : ownDenIds}
           shownEvent={shownEvent}
         />
       </ScreenScroll>

@@ -13,6 +13,7 @@ import CardPrompt from '../../components/kit/CardPrompt'
 import CardSegment from '../../components/kit/CardSegment'
 import Column from '../../components/kit/Column'
 import { layoutStyles } from '../../components/kit/layoutStyles'
+import { LIST_WINDOW_SIZE } from '../../components/kit/listWindow'
 import PullToRefresh from '../../components/kit/PullToRefresh'
 import SectionTitle from '../../components/kit/SectionTitle'
 import ScreenLayout from '../../components/layout/ScreenLayout'
@@ -90,6 +91,7 @@ export default function WhoKnows(props: Props): React.ReactElement {
             <RowUnreached content={content} row={item} />
           </CardSegment>
         )}
+        windowSize={LIST_WINDOW_SIZE}
       />
     </ScreenLayout>
   )

@@ -6,6 +6,7 @@ import InputSearch from '../../components/forms/InputSearch'
 import AppText from '../../components/kit/AppText'
 import Card from '../../components/kit/Card'
 import BannerEnglishOnly from '../../components/languages/BannerEnglishOnly'
+import DeferredContent from '../../components/layout/DeferredContent'
 import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
@@ -42,8 +43,10 @@ export default function Safety(): React.ReactElement {
         {!hasQuery && (
           <>
             <ListSafetyCategories />
-            <SectionHelplines />
-            <TextDisclaimer />
+            <DeferredContent>
+              <SectionHelplines />
+              <TextDisclaimer />
+            </DeferredContent>
           </>
         )}
         {hasQuery && results.length > 0 && <CardSafetySections sections={results} />}
