@@ -37,6 +37,7 @@ export default memo(function RowEntry(props: Props): React.ReactElement {
   const formatEntryDetail = useFormatEntryDetail()
   const { fontScale, width } = useWindowDimensions()
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_TAG
+  const lineCount = Math.ceil(2 * fontScale)
   const tone = getEntryTone(entry)
   const tag = (
     <Tag
@@ -59,12 +60,12 @@ export default memo(function RowEntry(props: Props): React.ReactElement {
       <TileDate caption={dateCaption} date={startDate} tone={tone} />
       <Column flexGrow gap={2}>
         <AppText
-          numberOfLines={2}
+          numberOfLines={lineCount}
           style={isCanceled && entryStyles.canceledTitle}
           variant="itemTitle">
           {entry.title}
         </AppText>
-        <AppText color="textMuted" numberOfLines={2} variant="detail">
+        <AppText color="textMuted" numberOfLines={lineCount} variant="detail">
           {detail}
         </AppText>
         {isNarrow && <Row>{tag}</Row>}

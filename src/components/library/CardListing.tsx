@@ -51,9 +51,12 @@ export default memo(function CardListing(props: Props): React.ReactElement {
               <AppText color="textMuted" variant="detail">{`(${rating.count})`}</AppText>
             </Row>
           ) : (
-            <AppText color="textMuted" style={styles.rating} variant="label">
-              {t(isOwn && !rating ? `library.list.owners.${owner}.detail` : 'library.rating.none')}
-            </AppText>
+            isOwn &&
+            !rating && (
+              <AppText color="textMuted" style={styles.rating} variant="label">
+                {t(`library.list.owners.${owner}.detail`)}
+              </AppText>
+            )
           )}
         </Row>
       </Column>

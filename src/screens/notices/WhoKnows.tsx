@@ -9,13 +9,13 @@ import { FlatList, StyleSheet } from 'react-native'
 import StateNotDownloaded from '../../components/home/StateNotDownloaded'
 import BannerNotice from '../../components/kit/BannerNotice'
 import ButtonIcon from '../../components/kit/ButtonIcon'
-import CardPrompt from '../../components/kit/CardPrompt'
 import CardSegment from '../../components/kit/CardSegment'
 import Column from '../../components/kit/Column'
 import { layoutStyles } from '../../components/kit/layoutStyles'
 import { LIST_WINDOW_SIZE } from '../../components/kit/listWindow'
 import PullToRefresh from '../../components/kit/PullToRefresh'
 import SectionTitle from '../../components/kit/SectionTitle'
+import StateMessage from '../../components/kit/StateMessage'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import CardReached from '../../components/notices/CardReached'
@@ -51,7 +51,7 @@ export default function WhoKnows(props: Props): React.ReactElement {
       {!rows && <StateNotDownloaded />}
       {unreachedRows.length > 0 && <SectionTitle title={t('notices.unreached')} />}
       {rows && unreachedRows.length === 0 && (
-        <CardPrompt
+        <StateMessage
           icon={rows.length > 0 ? PartyPopper : Users}
           {...t(rows.length > 0 ? 'notices.allReached' : 'notices.noFamilies', {
             returnObjects: true,
