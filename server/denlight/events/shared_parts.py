@@ -18,7 +18,7 @@ from denlight.packs.models import Pack
 
 PartT = TypeVar("PartT")
 
-# Counted as JSON. The parts of a pack with 150 events and 2,250 RSVPs have about 800 kB.
+# Counted as JSON. The parts of a pack with 150 events and 2,250 RSVPs have about 850 kB.
 MAX_CACHE_BYTES = 160 * 1024 * 1024
 
 

@@ -2,7 +2,6 @@ import re
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
 from datetime import timedelta
-from functools import partial
 
 import pytest
 from django.db import connection
@@ -241,16 +240,16 @@ def test_spot_that_is_held_only_during_a_request_is_not_cached(parent, transacti
 
 
 def test_rsvp_that_exists_only_during_a_request_is_not_cached(parent, transactional_db):
-    create_rsvp = partial(RsvpFactory, event__pack=parent.pack, household=parent.household)
+    event, other_event = EventFactory.create_batch(2, pack=parent.pack)
     client = create_client(parent.user)
     path = f"/packs/{parent.pack_id}/feed"
     client.get(path)
-    create_rsvp()
+    RsvpFactory(event=event, household=parent.household)
 
     def add_rsvp_during_query(execute, sql, *arguments):
         if sql != RSVP_LIST_QUERY.execute_sql:
             return execute(sql, *arguments)
-        rsvp = commit_concurrently(create_rsvp)
+        rsvp = commit_concurrently(lambda: RsvpFactory(event=other_event, household=parent.household))
         result = execute(sql, *arguments)
         commit_concurrently(rsvp.delete)
         return result
