@@ -249,7 +249,9 @@ def test_rsvp_that_exists_only_during_a_request_is_not_cached(parent, transactio
     def add_rsvp_during_query(execute, sql, *arguments):
         if sql != RSVP_LIST_QUERY.execute_sql:
             return execute(sql, *arguments)
-        rsvp = commit_concurrently(lambda: RsvpFactory(event=other_event, household=parent.household))
+        rsvp = commit_concurrently(
+            lambda: RsvpFactory(event=other_event, household=parent.household)
+        )
         result = execute(sql, *arguments)
         commit_concurrently(rsvp.delete)
         return result
