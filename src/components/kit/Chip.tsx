@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { Tone } from '../../global/theme/colors'
-import { MIN_TOUCH_TARGET, RADIUS } from '../../global/theme/metrics'
+import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { type AppTheme, useAppTheme, useThemedStyles } from '../../global/theme/theme'
 import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from './AppText'
@@ -42,6 +42,7 @@ export default function Chip(props: Props): React.ReactElement {
       <View style={[styles.chip, isSelected && selectedStyle]}>
         {Glyph && <Glyph color={colors[tone ?? textColor]} size={16} />}
         <AppText
+          align="center"
           color={textColor}
           numberOfLines={lineCount}
           style={layoutStyles.shrink}
@@ -59,7 +60,8 @@ function createStyles({ colors }: AppTheme) {
       alignItems: 'center',
       backgroundColor: colors.surface,
       borderColor: colors.divider,
-      borderRadius: RADIUS.pill,
+      // A pill's radius would cut into a label of two lines.
+      borderRadius: 24,
       borderWidth: 1,
       flexDirection: 'row',
       gap: 6,
