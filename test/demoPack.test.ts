@@ -3,6 +3,8 @@ import { TEST_ACCOUNTS } from '../dev/logins/testAccounts'
 import { TestApi } from '../dev/seeding/TestApi'
 import { getFeed } from '../src/api/feed'
 import { listMemberships } from '../src/api/packs'
+import { pullChanges } from '../src/api/sync'
+import { RECORD_TYPES } from '../src/domain/records/types'
 
 const api = new TestApi()
 
@@ -45,4 +47,13 @@ test('a parent has an upcoming event of every type', async () => {
   expect(new Set(upcomingEvents.map(({ type }) => type))).toEqual(
     new Set(['campout', 'den_meeting', 'derby', 'other', 'pack_night']),
   )
+})
+
+test('the pack has a record of every type', async () => {
+  const { pack } = await ensureDemoPack(api)
+  const { http } = await api.signIn(TEST_ACCOUNTS.leader.login)
+
+  const { records } = await pullChanges(http, pack.id, 0)
+
+  expect(RECORD_TYPES.filter((type) => !records[type]?.length)).toEqual([])
 })

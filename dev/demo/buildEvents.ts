@@ -1,3 +1,5 @@
+import { v4 as createUuid } from 'uuid'
+
 import starterLists from '../../content/packingLists.json'
 import { convertToEventTimes } from '../../src/domain/calendar/eventTimes'
 import { formatDate } from '../../src/domain/time/formatting'
@@ -6,6 +8,7 @@ import {
   addMonths,
   type ClockTime,
   convertToLocal,
+  findNextWeekday,
   HOUR_MS,
   type LocalDate,
   parseLocalDate,
@@ -15,17 +18,13 @@ import type { Event, Pack } from '../../src/generated/api'
 import { listDenIds } from '../seeding/dens'
 import { buildEvent } from '../seeding/records'
 
+const THURSDAY = 4
 const SATURDAY = 6
 const GYM = 'School gym'
 const HALL = 'Community hall'
 
 const EVENT_VALUES = {
   lastPackNight: { type: 'pack_night', location: GYM },
-  lastDenMeeting: {
-    type: 'den_meeting',
-    title: 'Wolves: Mapmakers',
-    location: HALL,
-  },
   packNight: {
     type: 'pack_night',
     location: GYM,
@@ -42,9 +41,11 @@ const EVENT_VALUES = {
   },
   wolfMeeting: {
     type: 'den_meeting',
-    title: 'Wolves: Bridges',
+    title: 'Wolf Den Meeting',
     location: HALL,
+    seriesFrequency: 'biweekly',
   },
+  tigerMeeting: { type: 'den_meeting', title: 'Tiger Den Meeting', location: 'Room 12' },
   bearMeeting: { type: 'den_meeting', title: 'Bears: Knots Night', location: HALL },
   hike: {
     type: 'other',
@@ -70,10 +71,10 @@ export type DemoEvents = Record<EventName, Event>
 
 /** The den names of each event that is not for the whole pack. */
 export const EVENT_DENS: Partial<Record<EventName, string[]>> = {
-  lastDenMeeting: ['Wolf'],
+  tigerMeeting: ['Tiger'],
   wolfMeeting: ['Wolf'],
   bearMeeting: ['Bear'],
-  hike: ['Webelos'],
+  hike: ['Tiger', 'Webelos'],
 }
 
 type Schedule = { date: LocalDate; time: ClockTime; hours: number }
@@ -118,11 +119,19 @@ export function buildEvents(pack: Pack): DemoEvents {
 
   return {
     lastPackNight: schedulePackNight('lastPackNight', lastMonthDate),
-    lastDenMeeting: scheduleEvent('lastDenMeeting', offsetFromDerby(-16, '18:00', 1)),
     packNight: schedulePackNight('packNight', date),
+    tigerMeeting: scheduleEvent('tigerMeeting', {
+      date: addDays(date, 2),
+      time: '18:00',
+      hours: 1,
+    }),
+    wolfMeeting: scheduleEvent(
+      'wolfMeeting',
+      { date: findNextWeekday(addDays(date, 1), THURSDAY), time: '18:00', hours: 1 },
+      { seriesId: createUuid() },
+    ),
     derby: scheduleEvent('derby', offsetFromDerby(0, '09:00', 3)),
     bearMeeting: scheduleEvent('bearMeeting', offsetFromDerby(3, '18:00', 1)),
-    wolfMeeting: scheduleEvent('wolfMeeting', offsetFromDerby(5, '18:00', 1)),
     hike: scheduleEvent('hike', offsetFromDerby(8, '13:00', 3)),
     campout: scheduleEvent('campout', offsetFromDerby(14, '10:00', 25)),
     banquet: scheduleEvent('banquet', offsetFromDerby(28, '17:00', 2)),

@@ -5,7 +5,13 @@ import { resolveBlock } from '../../src/domain/library/builtInItems'
 import { buildCreate, type Change } from '../../src/domain/records/changes'
 import type { AwardItem, Block, Event, Meeting, Pack, Scout } from '../../src/generated/api'
 import { buildDen } from '../seeding/dens'
-import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../seeding/records'
+import {
+  buildAwardItem,
+  buildBlocks,
+  buildMeeting,
+  buildScout,
+  getDateFromToday,
+} from '../seeding/records'
 import { buildFinishedRun } from '../seeding/runs'
 import type { DemoEvents, EventName } from './buildEvents'
 import { buildProgressChanges } from './buildProgressChanges'
@@ -21,7 +27,7 @@ type Agenda = {
   editsBySlug?: Record<string, Partial<Block>>
   /** The first `scoutCount` scouts receive the award at `catalogIndex` for their rank. */
   awards?: { catalogIndex: number; scoutCount: number }
-  notes?: string
+  values?: Partial<Meeting>
 }
 
 const AGENDAS: readonly Agenda[] = [
@@ -37,17 +43,6 @@ const AGENDAS: readonly Agenda[] = [
       'retiring-the-colors': 'Webelos den',
     },
     awards: { catalogIndex: 0, scoutCount: 20 },
-  },
-  {
-    eventName: 'lastDenMeeting',
-    isPublished: false,
-    presentersBySlug: {
-      'three-changes': 'Jordan',
-      'den-flag-opening': 'Chris',
-      'map-this-room': 'Chris',
-      'secret-leader': 'Priya',
-      'living-circle-closing': 'Chris',
-    },
   },
   {
     eventName: 'packNight',
@@ -66,7 +61,7 @@ const AGENDAS: readonly Agenda[] = [
       'living-circle-closing': { minutes: 5 },
     },
     awards: { catalogIndex: 1, scoutCount: 14 },
-    notes: 'The awards are in the blue bin. Hand out the last derby kits at the door.',
+    values: { notes: 'The awards are in the blue bin. Hand out the last derby kits at the door.' },
   },
   {
     eventName: 'bearMeeting',
@@ -80,16 +75,15 @@ const AGENDAS: readonly Agenda[] = [
     },
   },
   {
-    eventName: 'wolfMeeting',
+    eventName: 'campout',
     isPublished: true,
     presentersBySlug: {
-      'guessing-table': 'Jordan',
-      'den-flag-opening': 'Chris',
-      'one-sheet-bridge': 'Chris',
-      'owl-and-mice': 'Priya',
-      'living-circle-closing': 'Chris',
+      'one-stick-each': 'Maria',
+      'the-fish-story': 'Bear den',
+      'indoor-rainstorm': 'Chris',
+      'living-circle-closing': 'Maria',
     },
-    editsBySlug: { 'one-sheet-bridge': { minutes: 30 }, 'owl-and-mice': { minutes: 14 } },
+    values: { startOffsetMinutes: 9 * 60, title: 'Campfire' },
   },
   {
     eventName: 'banquet',
@@ -123,6 +117,7 @@ export function buildMeetingChanges(events: DemoEvents, pack: Pack): Change[] {
   })
   return [
     ...scouts.map((scout) => buildCreate('scout', scout)),
+    buildCreate('scout', buildArchivedScout(pack)),
     ...meetingChanges,
     ...buildProgressChanges(scouts, pack),
   ]
@@ -138,11 +133,20 @@ function buildScouts(pack: Pack): RankedScout[] {
   })
 }
 
+function buildArchivedScout(pack: Pack): Scout {
+  return buildScout({
+    archivedOn: getDateFromToday(0),
+    denId: buildDen('Bear', pack).id,
+    firstName: 'Eli',
+    lastInitial: 'H',
+  })
+}
+
 function buildAgendaMeeting(agenda: Agenda, event: Event): Meeting {
   const now = new Date().toISOString()
   return buildMeeting({
+    ...agenda.values,
     eventId: event.id,
-    notes: agenda.notes ?? '',
     publishedAt: agenda.isPublished ? now : null,
     completedAt: event.end < now ? event.end : null,
   })

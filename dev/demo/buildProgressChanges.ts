@@ -9,6 +9,7 @@ import { buildDen } from '../seeding/dens'
 import { buildPlanMeeting, getProgramYearDate } from '../seeding/progress'
 
 const DAYS_SINCE_LAST_MEETING = 35
+const DAYS_SINCE_OPEN_MEETING = 7
 const DAYS_BETWEEN_MEETINGS = 14
 
 const DONE_COUNTS: Record<Rank, number> = {
@@ -20,7 +21,10 @@ const DONE_COUNTS: Record<Rank, number> = {
   arrow_of_light: 5,
 }
 
-/** Returns each den's earlier meetings, wrapped up. The den's last scout missed the latest one. */
+/**
+ * Returns each den's earlier meetings, of which its last scout missed the second latest. Only the
+ * Wolves' latest meeting is not wrapped up.
+ */
 export function buildProgressChanges(allScouts: readonly Scout[], pack: Pack): Change[] {
   const { id: packId, timeZone, yearStartMonth } = pack
   const source = { directory: { dens: [], packId, yearStartMonth }, tables: {}, timeZone }
@@ -35,17 +39,20 @@ export function buildProgressChanges(allScouts: readonly Scout[], pack: Pack): C
     const scouts = allScouts.filter(({ denId }) => denId === den.id)
     const adventures = listAdventures(rank).slice(0, DONE_COUNTS[rank])
     const meetings = adventures
-      .flatMap(({ id }) => listPlans(id))
-      .reverse()
-      .map((plan, index) =>
-        buildPlanMeeting({
-          attendance: { absentScouts: index === 0 ? scouts.slice(-1) : [], scouts },
-          date: getDate(index),
-          dens: [den],
-          plan,
-          timeZone,
-        }),
+      .flatMap(({ id, name }) =>
+        listPlans(id).map((plan) => ({ ...plan, title: `${name}: ${plan.title}` })),
       )
+      .reverse()
+      .map((plan, index) => {
+        const input = { dens: [den], plan, timeZone }
+        const attendance = { absentScouts: index === 1 ? scouts.slice(-1) : [], scouts }
+        return rank === 'wolf' && index === 0
+          ? buildPlanMeeting({
+              ...input,
+              date: getProgramYearDate(-DAYS_SINCE_OPEN_MEETING, timeZone),
+            })
+          : buildPlanMeeting({ ...input, attendance, date: getDate(index) })
+      })
     const atHome = adventures.flatMap(listRequirements).filter(({ isAtHome }) => isAtHome)
     return [
       ...meetings.flatMap(({ changes }) => changes),

@@ -1,9 +1,10 @@
+import { convertToLocalTimes } from '../../src/domain/calendar/eventTimes'
 import { buildCreate, type Change } from '../../src/domain/records/changes'
-import { addDays, findNextWeekday } from '../../src/domain/time/localTime'
+import { findNextWeekday } from '../../src/domain/time/localTime'
 import type { Pack } from '../../src/generated/api'
 import { getCurrentYear } from '../seeding/dens'
 import { buildNoMeetingDate, buildSchoolYearEvents } from '../seeding/packYear'
-import { type DemoEvents, getPackNightDate } from './buildEvents'
+import type { DemoEvents } from './buildEvents'
 
 const MONDAY = 1
 
@@ -11,9 +12,12 @@ const MONDAY = 1
 export function buildYearChanges(events: DemoEvents, pack: Pack): Change[] {
   const titles = Object.values(events).map(({ title }) => title)
   const otherEvents = buildSchoolYearEvents(pack, getCurrentYear(pack))
-    .filter(({ start }) => start < events.lastPackNight.start || start > events.foodDrive.start)
+    .filter(({ start }) => start < events.lastPackNight.start || start > events.foodDrive.end)
     .filter(({ title }) => !titles.includes(title))
-  const holiday = findNextWeekday(addDays(getPackNightDate(pack.timeZone), 1), MONDAY)
+  const holiday = findNextWeekday(
+    convertToLocalTimes(events.derby, pack.timeZone).startDate,
+    MONDAY,
+  )
   return [
     ...otherEvents.map((event) => buildCreate('event', event)),
     buildCreate('noMeetingDate', buildNoMeetingDate(holiday)),

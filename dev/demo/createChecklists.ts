@@ -41,7 +41,7 @@ export async function createChecklists({ getMember }: DemoPack, events: DemoEven
     {
       name: 'Dues',
       familyLabel: 'Pack dues',
-      checkedHouseholdIds: listIdsExcept('Greg Novak', 'Priya Nair'),
+      checkedHouseholdIds: listIdsExcept('Greg Novak', 'Jordan Tate', 'Priya Nair'),
     },
     { name: 'Registered', isForFamilies: false, checkedHouseholdIds: listIdsExcept('Mei Lin') },
   ])

@@ -26,6 +26,7 @@ const WELCOME_TEXT = [
   'New to the pack? Start here',
   'Uniforms, dues and who to ask',
   'Wear the uniform to pack nights. Dana Wu collects dues, and any leader is happy to help.',
+  'Lleven el uniforme a las noches del pack. Dana Wu cobra las cuotas, y cualquier líder les ayuda con gusto.',
 ].join('\n\n')
 // These households stay in the leaders' admission prompt.
 const WAITING_ADULTS = ['Paul Kowalski', 'Mei Lin']
@@ -37,6 +38,10 @@ const WOLF_DEN: Transcript = [
   [PRIYA, 'We already lost an axle.'],
   [DANA, 'I have spare axles'],
 ]
+const TIGER_DEN: Transcript = [
+  [MARIA, 'The fire station can take us after all, so we meet there this time.'],
+  [OMAR, 'Zain will be thrilled.'],
+]
 const DERBY_CREW: Transcript = [
   [CHRIS, 'We set up the track at 7:30. Who has a kitchen scale?'],
   [JORDAN, 'I can bring the scale'],
@@ -46,6 +51,9 @@ const MARIA_AND_JORDAN: Transcript = [
   [MARIA, 'Thanks for taking the check-in table!'],
   [JORDAN, 'Can we weigh in a little late?'],
 ]
+const CHRIS_AND_JORDAN: Transcript = [
+  [CHRIS, 'Could you save a few small boxes for our next meeting?'],
+]
 const CHRIS_AND_PRIYA: Transcript = [
   [PRIYA, 'Did anyone find a red water bottle after the den meeting?'],
   [CHRIS, "It's in my car. I'll bring it to pack night."],
@@ -54,10 +62,13 @@ const CHRIS_AND_PRIYA: Transcript = [
 export async function createConversations(pack: DemoPack, events: DemoEvents): Promise<void> {
   const leader = pack.getMember(MARIA)
   const wolfDenId = buildDen('Wolf', leader.membership.pack).id
+  const tigerDenId = buildDen('Tiger', leader.membership.pack).id
   const derbyCrew = [CHRIS, JORDAN, OMAR].map(pack.getMember)
   await postTranscript(pack, await createGroup(leader, derbyCrew, 'Derby crew'), DERBY_CREW)
   await admitReturningHouseholds(leader)
   await postTranscript(pack, await getDenChannelId(pack.getMember(CHRIS), wolfDenId), WOLF_DEN)
+  await postTranscript(pack, await getDenChannelId(leader, tigerDenId), TIGER_DEN)
+  await postTranscript(pack, await createDirectChannel(pack, CHRIS, JORDAN), CHRIS_AND_JORDAN)
   await postTranscript(pack, await createDirectChannel(pack, CHRIS, PRIYA), CHRIS_AND_PRIYA)
   await postTranscript(pack, await createDirectChannel(pack, MARIA, JORDAN), MARIA_AND_JORDAN)
   await postAnnouncements(pack, events)

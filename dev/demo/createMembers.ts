@@ -1,12 +1,14 @@
 import { confirmAdult } from '../../src/api/accounts'
 import { changeMemberRole, updateMemberPosition } from '../../src/api/members'
-import { joinPack, updateOwnDens } from '../../src/api/packs'
+import { joinPack, leavePack, updateOwnDens } from '../../src/api/packs'
 import type { JoinInputRequest } from '../../src/generated/api'
 import type { Login } from '../logins/testAccounts'
 import { buildHouseholdDens, listDenIds } from '../seeding/dens'
 import { getMemberKey, type TestApi, type TestMember } from '../seeding/TestApi'
 import type { DemoPack } from './DemoPack'
-import { CHRIS, type Household, HOUSEHOLDS, listDens, POSITIONS } from './households'
+import { type Household, HOUSEHOLDS, listDens, POSITIONS } from './households'
+
+const FORMER_HOUSEHOLD: Household = { adult: 'Kim Hall', densByScout: { Eli: 'Bear' } }
 
 /** Joins every other household to the pack of `leader`, which creates its dens. */
 export async function createMembers(api: TestApi, leader: TestMember): Promise<DemoPack> {
@@ -29,24 +31,29 @@ export async function createMembers(api: TestApi, leader: TestMember): Promise<D
   }
 
   async function joinHousehold(household: Household): Promise<void> {
-    const { adult, secondAdult } = household
+    const { adult, phoneNumber, secondAdult } = household
     const input = {
       code: leader.membership.invite!.code,
       dens: buildHouseholdDens(listDens(household), pack),
     }
     await (adult === leader.login
       ? updateOwnDens(leader.http, pack.id, input.dens)
-      : joinAdult(adult, input))
+      : joinAdult(adult, { ...input, phoneNumber }))
     if (secondAdult) {
       await joinAdult(secondAdult, { ...input, familyCode: getMember(adult).membership.familyCode })
     }
   }
 
   await Promise.all(HOUSEHOLDS.map(joinHousehold))
-  await changeMemberRole(leader.http, getMemberKey(getMember(CHRIS)), 'coleader')
+  await joinHousehold(FORMER_HOUSEHOLD)
+  await leavePack(getMember(FORMER_HOUSEHOLD.adult).http, pack.id)
   for (const { ledDens, login, title } of POSITIONS) {
     const position = { ledDenIds: listDenIds(ledDens, pack), title }
-    await updateMemberPosition(leader.http, getMemberKey(getMember(login)), position)
+    const key = getMemberKey(getMember(login))
+    await updateMemberPosition(leader.http, key, position)
+    if (ledDens.length > 0) {
+      await changeMemberRole(leader.http, key, 'coleader')
+    }
   }
   return { api, getMember }
 }

@@ -1,4 +1,6 @@
-import { claimSpot, saveOwnRsvp } from '../../src/api/responses'
+import { v4 as createUuid } from 'uuid'
+
+import { claimSpot, saveOwnRsvp, writeInHelper } from '../../src/api/responses'
 import { buildCreate } from '../../src/domain/records/changes'
 import type { RsvpAnswer, SignupSheet } from '../../src/generated/api'
 import type { Login } from '../logins/testAccounts'
@@ -28,12 +30,21 @@ type DemoSheet = Partial<SignupSheet> & {
   claimants: Login[]
   /** In the order of `claimants`. */
   contributions?: string[]
+  /** A helper whom a leader writes in. */
+  helperName?: string
 }
 
 const PIT_CREW = { eventName: 'derby', item: 'Pit crew', cap: 2 } as const
 
 const SHEETS: readonly DemoSheet[] = [
-  { eventName: 'derby', item: 'Track setup', cap: 4, claimants: [CHRIS, PRIYA] },
+  { eventName: 'wolfMeeting', item: 'Den snack', cap: 1, claimants: [] },
+  {
+    eventName: 'derby',
+    item: 'Track setup',
+    cap: 4,
+    claimants: [CHRIS, PRIYA],
+    helperName: 'Walt Jensen',
+  },
   { eventName: 'derby', item: 'Check-in table', cap: 2, claimants: [DANA, JORDAN] },
   {
     eventName: 'derby',
@@ -61,6 +72,7 @@ export async function createResponses(pack: DemoPack, events: DemoEvents): Promi
   await createRsvps(pack, events, 'packNight', [])
   await createRsvps(pack, events, 'derby', [JORDAN])
   await createRsvps(pack, events, 'wolfMeeting', [PRIYA])
+  await createRsvps(pack, events, 'tigerMeeting', [])
   await createRsvps(pack, events, 'campout', [JORDAN, PRIYA])
   await createSheets(pack, events)
 }
@@ -88,11 +100,14 @@ async function createRsvps(
 }
 
 async function createSheets({ getMember }: DemoPack, events: DemoEvents): Promise<void> {
-  for (const { claimants, contributions, eventName, ...values } of SHEETS) {
+  for (const { claimants, contributions, eventName, helperName, ...values } of SHEETS) {
     const sheet = buildSheet({ ...values, eventId: events[eventName].id })
     await pushRecords(getMember(MARIA), [buildCreate('signupSheet', sheet)])
     for (const [index, login] of claimants.entries()) {
       await claimSpot(getMember(login).http, sheet.id, contributions?.[index])
+    }
+    if (helperName) {
+      await writeInHelper(getMember(MARIA).http, sheet.id, { helperName, id: createUuid() })
     }
   }
 }

@@ -2,13 +2,15 @@ import { confirmAdult } from '../../src/api/accounts'
 import { createPack, listMemberships } from '../../src/api/packs'
 import { splitIntoBatches } from '../../src/domain/collections'
 import { MAX_BATCH_SIZE } from '../../src/domain/limits'
-import { buildCreate, buildUpdate } from '../../src/domain/records/changes'
+import { buildCreate } from '../../src/domain/records/changes'
 import type { Membership } from '../../src/generated/api'
 import { PACK_INPUT, pushRecords, type TestAccount, type TestApi } from '../seeding/TestApi'
 import { buildCampoutChanges } from './buildCampoutChanges'
 import { buildDenPlanChanges } from './buildDenPlanChanges'
 import { buildEvents } from './buildEvents'
+import { buildLaterEventChanges } from './buildLaterEventChanges'
 import { buildMeetingChanges } from './buildMeetingChanges'
+import { buildPackLibraryChanges } from './buildPackLibraryChanges'
 import { buildYearChanges } from './buildYearChanges'
 import { createChecklists } from './createChecklists'
 import { createConversations } from './createConversations'
@@ -16,6 +18,7 @@ import { createLibraryActivity } from './createLibraryActivity'
 import { createMembers } from './createMembers'
 import { createResponses } from './createResponses'
 import { MARIA } from './households'
+import { recordNoticeReceipts } from './recordNoticeReceipts'
 
 /** Resolves to the leader login's membership, after creating the demo pack if there is none. */
 export async function ensureDemoPack(
@@ -42,19 +45,17 @@ async function createDemoPack(
     ...buildMeetingChanges(events, membership.pack),
     ...buildDenPlanChanges(events.wolfMeeting, membership.pack),
     ...buildCampoutChanges(events.campout),
+    ...buildPackLibraryChanges(membership.pack),
     ...buildYearChanges(events, membership.pack),
   ]
   for (const batch of splitIntoBatches(changes, MAX_BATCH_SIZE)) {
     await pushRecords(leader, batch)
   }
-  const cancellation = {
-    canceledAt: new Date().toISOString(),
-    cancelReason: 'The trail is closed for repairs.',
-  }
-  await pushRecords(leader, [buildUpdate('event', events.hike, cancellation)])
   await createResponses(pack, events)
+  await pushRecords(leader, buildLaterEventChanges(events))
   await createChecklists(pack, events)
   await createConversations(pack, events)
+  await recordNoticeReceipts(pack)
   await createLibraryActivity(pack)
   return membership
 }

@@ -12,12 +12,18 @@ export type Household = {
   /** Joins with the family code of `adult`. */
   secondAdult?: Login
   densByScout: Record<string, string>
+  phoneNumber?: string
 }
 
 export const HOUSEHOLDS: readonly Household[] = [
   { adult: MARIA, densByScout: { Sofia: 'Bear', Nico: 'Lion' } },
   { adult: CHRIS, secondAdult: 'Ada Okafor', densByScout: { Emeka: 'Wolf' } },
-  { adult: JORDAN, secondAdult: 'Casey Tate', densByScout: { Miles: 'Wolf', Ruby: 'Tiger' } },
+  {
+    adult: JORDAN,
+    secondAdult: 'Casey Tate',
+    densByScout: { Miles: 'Wolf', Ruby: 'Tiger' },
+    phoneNumber: '(612) 555-0117',
+  },
   { adult: PRIYA, densByScout: { Anika: 'Wolf', Rohan: 'Webelos' } },
   { adult: DANA, densByScout: { Ethan: 'Wolf' } },
   { adult: OMAR, densByScout: { Layla: 'Bear', Zain: 'Tiger' } },
@@ -26,7 +32,7 @@ export const HOUSEHOLDS: readonly Household[] = [
   { adult: 'Hannah Berg', densByScout: { Leo: 'Lion' } },
   { adult: 'Marcus Green', densByScout: { Jada: 'Arrow of Light', Isaiah: 'Bear' } },
   { adult: 'Yuki Mori', densByScout: { Kenji: 'Webelos' } },
-  { adult: 'Beth Collins', densByScout: { Owen: 'Tiger' } },
+  { adult: 'Beth Collins', densByScout: { Owen: 'Tiger' }, phoneNumber: '(612) 555-0163' },
   { adult: 'Andre Dubois', densByScout: { Chloe: 'Bear' } },
   { adult: 'Fatima Ali', densByScout: { Amir: 'Lion', Noor: 'Webelos' } },
   { adult: 'Greg Novak', densByScout: { Jack: 'Arrow of Light' } },
@@ -39,6 +45,8 @@ export const HOUSEHOLDS: readonly Household[] = [
   { adult: 'Imani Brooks', densByScout: { Zuri: 'Arrow of Light' } },
   { adult: 'Paul Kowalski', densByScout: { Theo: 'Lion' } },
   { adult: 'Mei Lin', densByScout: { Grace: 'Bear' } },
+  // Leaders are prompted to link him to Hannah Berg.
+  { adult: 'Erik Berg', densByScout: {} },
 ]
 
 export const POSITIONS: readonly { ledDens: string[]; login: Login; title: string }[] = [
