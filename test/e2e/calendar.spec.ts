@@ -19,6 +19,7 @@ import {
 } from './support/actions'
 import { startNewEvent, toggleCheckbox } from './support/calendarActions'
 import { expect, test } from './support/fixtures'
+import { submitSheet } from './support/memberActions'
 
 const EVENT_DATE = getDateFromToday(7)
 
@@ -90,7 +91,6 @@ test.describe('without an account', () => {
     await tapButton(page, 'Save')
     await tapButton(page, 'Plan this meeting')
     await tapButton(page, /^Pack Night/)
-    await tapButton(page, 'Create meeting')
 
     await tapButton(page, /^Knot Night.*Whole pack/)
     await pickDateTime(page, 'Start time', '19:15')
@@ -166,12 +166,13 @@ test('a cancellation reaches the share sheet and a parent, until it is undone', 
   await tapButton(leaderPage, 'Cancel event')
   await expect(getText(leaderPage, 'Pinewood Derby is canceled')).toBeVisible()
   await tapButton(leaderPage, 'Share')
-  await tapButton(leaderPage, 'Share message')
+  await tapButton(leaderPage.getByRole('dialog', { name: 'Get the word out' }), 'Share')
 
   expect(await readShareSheet(leaderPage)).toMatch(
     /^Canceled: Pinewood Derby\n.+\nThe gym flooded\.$/,
   )
   await expect(page.getByRole('alert')).toContainText('The gym flooded.')
+  await submitSheet(leaderPage, 'Close')
   await tapButton(leaderPage, 'Back')
   await tapButton(leaderPage, 'Undo cancellation')
   await expect(page.getByRole('alert')).toBeHidden()

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test'
+
 import { pushDens } from '../../dev/seeding/TestApi'
 import { getField, startWithoutAccount, tapButton, tapTab } from '../e2e/support/actions'
 import {
@@ -31,23 +33,40 @@ test('drafts in a pack', async ({ api, page }) => {
   await tapButton(page, 'Back')
   await tapButton(page, /^Cancellation/)
   await tapButton(page, /Choose a different event/)
-  await captureScreen(page, 'draft-event-picker')
   await tapButton(page, /Blue and Gold/)
   await captureScreen(page, 'draft-long-title')
+  await tapButton(page, /Choose a different event/)
+  await captureScreen(page, 'draft-event-picker')
 })
 
-test('drafts without an account', async ({ page }) => {
-  await startWithoutAccount(page)
-  await openDrafts(page)
-  await tapButton(page, /^Thank-you/)
-  await tapButton(page, 'Preview message')
-  await captureScreen(page, 'draft-missing-values')
-  await getField(page, 'Event').fill('the food drive')
-  await getField(page, 'Pack number').fill('77')
-  await tapButton(page, 'Preview message')
-  await getMessageField(page).fill(`${await getMessageField(page).inputValue()}\nDana`)
-  await tapButton(page, 'Copy')
-  await captureScreen(page, 'draft-edited')
-  await tapButton(page, 'Undo my edits')
-  await captureScreen(page, 'draft-rewrite')
+test.describe('a draft without an account', () => {
+  test.beforeEach(async ({ page }) => {
+    await startWithoutAccount(page)
+    await openDrafts(page)
+    await tapButton(page, /^Thank-you/)
+  })
+
+  async function editMessage(page: Page) {
+    await getField(page, 'Event').fill('the food drive')
+    await getField(page, 'Pack number').fill('77')
+    await tapButton(page, 'Preview message')
+    await getMessageField(page).fill(`${await getMessageField(page).inputValue()}\nDana`)
+  }
+
+  test('with missing values', async ({ page }) => {
+    await tapButton(page, 'Preview message')
+    await captureScreen(page, 'draft-missing-values')
+  })
+
+  test('edited', async ({ page }) => {
+    await editMessage(page)
+    await tapButton(page, 'Copy')
+    await captureScreen(page, 'draft-edited')
+  })
+
+  test('before its edits are undone', async ({ page }) => {
+    await editMessage(page)
+    await tapButton(page, 'Undo my edits')
+    await captureScreen(page, 'draft-rewrite')
+  })
 })

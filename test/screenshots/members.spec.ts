@@ -11,6 +11,7 @@ import {
   tapChip,
   tapTab,
 } from '../e2e/support/actions'
+import { toggleCheckbox } from '../e2e/support/calendarActions'
 import { test } from '../e2e/support/fixtures'
 import { enterInviteCode, submitJoinDetails } from '../e2e/support/joinActions'
 import {
@@ -69,6 +70,12 @@ test('dens of a member', async ({ api, page }) => {
   await submitSheet(page, 'Save')
   await getText(page, 'Assistant Cubmaster · Wolf 7 den leader').scrollIntoViewIfNeeded()
   await captureScreen(page, 'member-with-position')
+  await tapButton(page, /^Priya Nair/)
+  await tapButton(page, /^Title and dens led/)
+  await toggleCheckbox(page, /^Tiger/)
+  await tapButton(page, 'Save')
+  await getButton(page, 'Make co-leader').waitFor()
+  await captureScreen(page, 'member-promotion-offer')
 })
 
 test('last leader', async ({ api, page }) => {

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import {
   getLocalStart,
@@ -18,7 +19,6 @@ import { selectTimeZone } from '../../redux/packs/packSelectors'
 import InputDateTime from '../forms/InputDateTime'
 import AppText from '../kit/AppText'
 import ButtonLink from '../kit/ButtonLink'
-import Column from '../kit/Column'
 import Row from '../kit/Row'
 import RowCheckbox from '../kit/RowCheckbox'
 
@@ -86,25 +86,25 @@ export default function InputEventTimes(props: Props): React.ReactElement {
           {t('calendar.editor.timeZoneHint', { timeZone: timeZone.replaceAll('_', ' ') })}
         </AppText>
       )}
-      <Row gap={12}>
-        <Column flexGrow>
+      <Row flexWrap gap={12}>
+        <View style={styles.allDay}>
           <RowCheckbox
             isChecked={value.isAllDay}
             isOutlined
             onChange={(isAllDay) => onChange({ ...value, isAllDay })}
             title={t('calendar.allDay')}
           />
-        </Column>
+        </View>
         {!hasEndDate && (
-          <Column flexGrow>
-            <ButtonLink
-              icon={Plus}
-              label={t('calendar.editor.addEndDate')}
-              onPress={() => setIsEndDateRequested(true)}
-            />
-          </Column>
+          <ButtonLink
+            icon={Plus}
+            label={t('calendar.editor.addEndDate')}
+            onPress={() => setIsEndDateRequested(true)}
+          />
         )}
       </Row>
     </>
   )
 }
+
+const styles = StyleSheet.create({ allDay: { flexBasis: '50%', flexGrow: 1 } })

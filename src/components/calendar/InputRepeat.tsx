@@ -44,7 +44,7 @@ export default function InputRepeat(props: Props): React.ReactElement {
           label={t('calendar.repeat.ordinalsLabel', {
             weekday: formatDate(startDate, 'longWeekday'),
           })}>
-          <ChipRow>
+          <ChipRow flexWrap>
             {WEEK_ORDINALS.map((ordinal) => (
               <Chip
                 isSelected={rule.ordinals.includes(ordinal)}

@@ -35,10 +35,10 @@ export default function RowCampoutEntry(props: Props): React.ReactElement {
     <TouchArea onPress={() => openCampout(id)} style={rowStyles.row}>
       <TileDate caption="shortMonth" date={startDate} tone={getEntryTone(props.entry)} />
       <Column flexGrow gap={2}>
-        <AppText numberOfLines={2} variant="itemTitle">
+        <AppText numberOfLines={3} variant="itemTitle">
           {title}
         </AppText>
-        <AppText color="textMuted" numberOfLines={1} variant="detail">
+        <AppText color="textMuted" numberOfLines={3} variant="detail">
           {joinDetails(formatDateRange(startDate, lastDate), !isCurrentYear && year, location)}
         </AppText>
         {isCanceled ? (

@@ -1,6 +1,6 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { buildUpdate } from '../../domain/records/changes'
 import type { GearItem } from '../../generated/api'
@@ -9,9 +9,8 @@ import { useAppDispatch } from '../../redux/hooks'
 import { saveChanges } from '../../redux/planning/planningThunks'
 import AppText from '../kit/AppText'
 import CardSegment from '../kit/CardSegment'
-import { layoutStyles } from '../kit/layoutStyles'
-import Row from '../kit/Row'
 import RowCheckbox from '../kit/RowCheckbox'
+import RowWithAction from '../kit/RowWithAction'
 import Tag from '../kit/Tag'
 import { getNameTone } from '../kit/TileInitials'
 import TouchArea from '../kit/TouchArea'
@@ -31,35 +30,33 @@ export default memo(function RowGear(props: Props): React.ReactElement {
     showSheet((close) => <ModalGearEdit item={item} onClose={close} />)
   }
 
+  const assigneeButton = (
+    <TouchArea
+      aria-label={
+        assignee
+          ? t('campouts.gear.editLabel', { assignee, name })
+          : t('campouts.gear.assignLabel', { name })
+      }
+      onPress={editItem}
+      style={styles.assignee}>
+      {assignee ? (
+        <Tag label={assignee} tone={getNameTone(assignee)} />
+      ) : (
+        <AppText color="primary" variant="control">
+          {t('campouts.gear.assign')}
+        </AppText>
+      )}
+    </TouchArea>
+  )
   return (
     <CardSegment isFirst={isFirst} isLast={false}>
-      <Row gap={0}>
-        <View style={layoutStyles.grow}>
-          <RowCheckbox
-            isChecked={item.packed}
-            onChange={(packed) =>
-              dispatch(saveChanges([buildUpdate('gearItem', item, { packed })]))
-            }
-            title={name}
-          />
-        </View>
-        <TouchArea
-          aria-label={
-            assignee
-              ? t('campouts.gear.editLabel', { assignee, name })
-              : t('campouts.gear.assignLabel', { name })
-          }
-          onPress={editItem}
-          style={styles.assignee}>
-          {assignee ? (
-            <Tag label={assignee} tone={getNameTone(assignee)} />
-          ) : (
-            <AppText color="primary" variant="control">
-              {t('campouts.gear.assign')}
-            </AppText>
-          )}
-        </TouchArea>
-      </Row>
+      <RowWithAction action={assigneeButton}>
+        <RowCheckbox
+          isChecked={item.packed}
+          onChange={(packed) => dispatch(saveChanges([buildUpdate('gearItem', item, { packed })]))}
+          title={name}
+        />
+      </RowWithAction>
     </CardSegment>
   )
 })
@@ -71,6 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'flex-end',
     maxWidth: '36%',
+    minHeight: MIN_TOUCH_TARGET,
     minWidth: MIN_TOUCH_TARGET,
     paddingRight: 14,
   },

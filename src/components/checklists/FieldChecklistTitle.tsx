@@ -15,7 +15,6 @@ export default function FieldChecklistTitle<Values extends FieldValues>(
       {...props}
       label={t('common.title')}
       maxLength={MAX_NAME_LENGTH}
-      placeholder={t('checklists.titlePlaceholder')}
       requiredMessage={t('checklists.titleRequired')}
       returnKeyType="done"
     />

@@ -29,7 +29,7 @@ export default function ModalChecklistCreate(props: Props): React.ReactElement {
   const { onClose, scope } = props
   const { t } = useTranslation()
   const { control, formState, handleSubmit, setError } = useForm({
-    defaultValues: { otherName: '', title: '' },
+    defaultValues: { otherName: '', title: scope === 'pack' ? t('checklists.defaultTitle') : '' },
   })
   const [choices, setChoices] = useState({ fee: true, form: true, presence: false })
 

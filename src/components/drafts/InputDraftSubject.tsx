@@ -29,7 +29,6 @@ export default function InputDraftSubject(props: Props): React.ReactElement | nu
             isSelected={denIds.length === 0}
             label={t('drafts.wholePack')}
             onPress={() => chooseDen(undefined)}
-            tone="primary"
           />
           {dens.map((den) => (
             <Chip

@@ -56,7 +56,7 @@ export default function HomeLayout(props: Props): React.ReactElement {
               </View>
             ) : null}
             <Column flexGrow gap={0}>
-              <AppText color="onHeaderMuted" numberOfLines={1} variant="detail">
+              <AppText color="onHeaderMuted" numberOfLines={2} variant="detail">
                 {formatPackName(profile) || t('common.appName')}
               </AppText>
               <AppText

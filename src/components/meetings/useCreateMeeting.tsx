@@ -1,12 +1,15 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native'
 
+import { isMeetingType } from '../../domain/calendar/calendarEntries'
 import { DEFAULT_START_TIME, getDefaultDate } from '../../domain/calendar/eventDraft'
+import { convertToLocalTimes, isWithinOneDay } from '../../domain/calendar/eventTimes'
 import type { BlockDraft } from '../../domain/meetings/blocks'
 import { getMeetingDefaults, type MeetingDetails } from '../../domain/meetings/meetingDetails'
 import { convertToLocal } from '../../domain/time/localTime'
+import type { Event } from '../../generated/api'
 import { selectNextUnplannedEntry } from '../../redux/calendar/calendarSelectors'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
-import { selectMeetings } from '../../redux/meetings/meetingSelectors'
+import { selectEventMeetings, selectMeetings } from '../../redux/meetings/meetingSelectors'
 import { createMeeting } from '../../redux/meetings/meetingThunks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 import { selectRecord } from '../../redux/planning/planningSelectors'
@@ -48,9 +51,12 @@ export function useCreateMeeting(): (seed?: MeetingSeed) => Promise<void> {
           title: (keepsTitle && seedDetails.title) || event.title,
         }
       : getDraftDefaults(state, seedDetails)
-    const details = await showSheet<MeetingDetails>((close) => (
-      <ModalMeetingDetails details={initialDetails} onClose={close} />
-    ))
+    const details =
+      eventId && event && selectImpliesDetails(state, event)
+        ? initialDetails
+        : await showSheet<MeetingDetails>((close) => (
+            <ModalMeetingDetails details={initialDetails} onClose={close} />
+          ))
     if (details) {
       const meetingId = dispatch(createMeeting({ ...details, notes }, blocks))
       // Back from the editor skips the picker.
@@ -58,6 +64,15 @@ export function useCreateMeeting(): (seed?: MeetingSeed) => Promise<void> {
       navigation.dispatch(createAction('MeetingEditor', { meetingId }))
     }
   }
+}
+
+/** True if a new plan is all of `event`, so that there is nothing to ask. */
+function selectImpliesDetails(state: RootState, event: Event): boolean {
+  return (
+    isMeetingType(event.type) &&
+    isWithinOneDay(convertToLocalTimes(event, selectTimeZone(state))) &&
+    selectEventMeetings(state, event.id).length === 0
+  )
 }
 
 /** The proposed start is always in the future, so a seed's `date` that has passed is replaced. */

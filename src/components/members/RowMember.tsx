@@ -9,6 +9,7 @@ import { useAppSelector } from '../../redux/hooks'
 import { selectMembers } from '../../redux/members/memberSelectors'
 import { selectUser } from '../../redux/session/sessionSlice'
 import { useFormatDens } from '../dens/useFormatDens'
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import RowItem from '../kit/RowItem'
 import TileInitials from '../kit/TileInitials'
 import { formatPosition } from './memberDisplay'
@@ -24,6 +25,8 @@ export default function RowMember(props: Props): React.ReactElement {
   const members = useAppSelector((state) => selectMembers(state, packId))
   const isSelf = useAppSelector((state) => selectUser(state)?.id === userId)
   const relativeNames = listRelatives(members, member).map((relative) => relative.displayName)
+  const isNarrowScreen = useIsNarrowScreen()
+  const role = getListedRole(member)
   return (
     <RowItem
       detail={joinDetails(
@@ -34,7 +37,7 @@ export default function RowMember(props: Props): React.ReactElement {
       leading={<TileInitials name={displayName} />}
       onPress={() => onPress(member)}
       title={isSelf ? t('members.self', { name: displayName }) : displayName}
-      trailing={<TagMemberRole role={getListedRole(member)} />}
+      trailing={isNarrowScreen && role === 'parent' ? null : <TagMemberRole role={role} />}
     />
   )
 }

@@ -1,6 +1,6 @@
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { listHouseholdDenIds } from '../../domain/dens/householdDens'
 import type { HouseholdReach } from '../../domain/notices/reach'
@@ -9,9 +9,8 @@ import { useFormatDens } from '../dens/useFormatDens'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import { formatHousehold } from '../households/householdDisplay'
 import ButtonAction from '../kit/ButtonAction'
-import { layoutStyles } from '../kit/layoutStyles'
-import Row from '../kit/Row'
 import { rowStyles } from '../kit/RowItem'
+import RowWithAction from '../kit/RowWithAction'
 import TextPair from '../kit/TextPair'
 import TileInitials from '../kit/TileInitials'
 import TouchArea from '../kit/TouchArea'
@@ -39,12 +38,8 @@ export default function RowUnreached(props: Props): React.ReactElement {
     !hasPhoneNumber && t('notices.noNumber'),
   )
   const action = hasPhoneNumber ? 'text' : 'told'
-  return (
-    <Row gap={0} style={styles.row}>
-      <TouchArea onPress={showMenu} style={[rowStyles.row, layoutStyles.grow]}>
-        {!isNarrowScreen && <TileInitials name={name} />}
-        <TextPair detail={detail} title={name} />
-      </TouchArea>
+  const button = (
+    <View style={styles.button}>
       <ButtonAction
         accessibilityLabel={t(`notices.contact.${action}`, { name })}
         icon={hasPhoneNumber ? MessageSquare : undefined}
@@ -53,8 +48,16 @@ export default function RowUnreached(props: Props): React.ReactElement {
         onPress={hasPhoneNumber ? startText : markTold}
         variant={hasPhoneNumber ? 'tonal' : 'neutral'}
       />
-    </Row>
+    </View>
+  )
+  return (
+    <RowWithAction action={button}>
+      <TouchArea onPress={showMenu} style={rowStyles.row}>
+        {!isNarrowScreen && <TileInitials name={name} />}
+        <TextPair detail={detail} title={name} />
+      </TouchArea>
+    </RowWithAction>
   )
 }
 
-const styles = StyleSheet.create({ row: { paddingRight: 14 } })
+const styles = StyleSheet.create({ button: { marginRight: 14, marginVertical: 8 } })

@@ -6,6 +6,7 @@ import type { DatedDen } from '../../domain/dens/denDirectory'
 import type { DenTransition } from '../../domain/packYear/denTransitions'
 import { useAppTheme } from '../../global/theme/theme'
 import { formatDen, formatShortDen, getRankTone } from '../dens/denDisplay'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import CardRows from '../kit/CardRows'
@@ -18,6 +19,7 @@ type Props = { transitions: readonly DenTransition[] }
 export default function CardDenTransitions(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
+  const hasLargeText = useHasLargeText()
 
   function renderTag(den: DatedDen): React.ReactElement {
     return <Tag label={formatShortDen(den)} tone={getRankTone(den.rank)} />
@@ -35,8 +37,14 @@ export default function CardDenTransitions(props: Props): React.ReactElement {
       scouts,
     })
     return (
-      <Row accessible aria-label={label} key={den.id} role="group" style={styles.row}>
-        <Row style={styles.currentDen}>{renderTag(den)}</Row>
+      <Row
+        accessible
+        aria-label={label}
+        flexWrap={hasLargeText}
+        key={den.id}
+        role="group"
+        style={styles.row}>
+        <Row style={hasLargeText ? styles.largeTextDen : styles.currentDen}>{renderTag(den)}</Row>
         <ArrowRight color={colors.textMuted} size={16} />
         <Row style={layoutStyles.grow}>
           {isActive ? (
@@ -48,7 +56,7 @@ export default function CardDenTransitions(props: Props): React.ReactElement {
           )}
         </Row>
         {scoutCount > 0 && (
-          <AppText color="textMuted" variant="detail">
+          <AppText color="textMuted" style={hasLargeText && styles.largeTextCount} variant="detail">
             {scouts}
           </AppText>
         )}
@@ -66,5 +74,7 @@ export default function CardDenTransitions(props: Props): React.ReactElement {
 const styles = StyleSheet.create({
   card: { padding: 0 },
   currentDen: { width: '27%' },
+  largeTextCount: { width: '100%' },
+  largeTextDen: { width: '42%' },
   row: { paddingHorizontal: 14, paddingVertical: 10 },
 })

@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 
 import ButtonIcon from '../kit/ButtonIcon'
+import RowCheckbox from '../kit/RowCheckbox'
+import RowWithAction from '../kit/RowWithAction'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalSelection, { type SelectionItem } from './ModalSelection'
-import RowOption from './RowOption'
 
 type Props = {
   /** The ids that checking the row selects. */
@@ -39,7 +40,7 @@ export default function RowSelection(props: Props): React.ReactElement {
   }
 
   return (
-    <RowOption
+    <RowWithAction
       action={
         <ButtonIcon
           color="textMuted"
@@ -47,11 +48,13 @@ export default function RowSelection(props: Props): React.ReactElement {
           label={sheetTitle}
           onPress={chooseItems}
         />
-      }
-      detail={detail}
-      isChecked={value.length > 0}
-      onChange={changeChecked}
-      title={title}
-    />
+      }>
+      <RowCheckbox
+        detail={detail}
+        isChecked={value.length > 0}
+        onChange={changeChecked}
+        title={title}
+      />
+    </RowWithAction>
   )
 }

@@ -8,7 +8,8 @@ import type { LocalDate } from '../../domain/time/localTime'
 import { useServices } from '../../global/services/ServicesContext'
 import { useClockFormat } from '../hooks/useClockFormat'
 import ButtonAction from '../kit/ButtonAction'
-import RowOption from './RowOption'
+import RowCheckbox from '../kit/RowCheckbox'
+import RowWithAction from '../kit/RowWithAction'
 import { useFindProposalWarning } from './useFindProposalWarning'
 
 type Props = {
@@ -47,13 +48,14 @@ export default function RowStarterEvent(props: Props): React.ReactElement {
   )
   return (
     <View>
-      <RowOption
-        action={dateButton}
-        detail={detail}
-        isChecked={isChecked}
-        onChange={onChangeChecked}
-        title={title}
-      />
+      <RowWithAction action={dateButton}>
+        <RowCheckbox
+          detail={detail}
+          isChecked={isChecked}
+          onChange={onChangeChecked}
+          title={title}
+        />
+      </RowWithAction>
       {isPickerOpen && (
         <DateTimePicker
           label={dateLabel}
@@ -67,4 +69,4 @@ export default function RowStarterEvent(props: Props): React.ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ date: { marginRight: 8, minWidth: 84 } })
+const styles = StyleSheet.create({ date: { marginRight: 12, marginVertical: 8, minWidth: 84 } })

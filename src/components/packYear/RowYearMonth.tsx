@@ -7,6 +7,7 @@ import type { YearMonth } from '../../domain/packYear/yearMonths'
 import { formatDate, formatStandaloneDate } from '../../domain/time/formatting'
 import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { ENTRY_TYPE_STYLES, getEntryTone } from '../calendar/eventTypeStyles'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
@@ -21,6 +22,7 @@ type Props = { month: YearMonth; onPress: () => void }
 export default function RowYearMonth(props: Props): React.ReactElement {
   const { denMeetingCount, monthStart, packEvents } = props.month
   const { t } = useTranslation()
+  const hasLargeText = useHasLargeText()
   const hiddenCount = packEvents.length - MAX_TAG_COUNT
 
   /** The row names the month, so "May Pack Night" is shortened to "Pack Night". */
@@ -33,24 +35,27 @@ export default function RowYearMonth(props: Props): React.ReactElement {
     return t(isCanceled ? 'packYear.view.canceledEvent' : 'packYear.view.event', { day, title })
   }
 
+  const tags = (
+    <Row flexWrap gap={4} style={hasLargeText ? styles.largeTextTags : layoutStyles.grow}>
+      {packEvents.slice(0, MAX_TAG_COUNT).map((event) => (
+        <Tag
+          icon={event.isCanceled ? CalendarX : ENTRY_TYPE_STYLES[event.type].icon}
+          key={event.id}
+          label={formatEvent(event)}
+          tone={getEntryTone(event)}
+        />
+      ))}
+      {hiddenCount > 0 && <Tag label={t('packYear.moreCount', { count: hiddenCount })} />}
+    </Row>
+  )
   return (
-    <TouchArea onPress={props.onPress} style={styles.row}>
+    <TouchArea onPress={props.onPress} style={[styles.row, hasLargeText && styles.largeTextRow]}>
       <AppText
         style={[styles.month, { width: MONTH_WIDTH * PixelRatio.getFontScale() }]}
         variant="itemTitle">
         {formatStandaloneDate(monthStart, 'shortMonth')}
       </AppText>
-      <Row flexWrap gap={4} style={layoutStyles.grow}>
-        {packEvents.slice(0, MAX_TAG_COUNT).map((event) => (
-          <Tag
-            icon={event.isCanceled ? CalendarX : ENTRY_TYPE_STYLES[event.type].icon}
-            key={event.id}
-            label={formatEvent(event)}
-            tone={getEntryTone(event)}
-          />
-        ))}
-        {hiddenCount > 0 && <Tag label={t('packYear.moreCount', { count: hiddenCount })} />}
-      </Row>
+      {!hasLargeText && tags}
       {denMeetingCount > 0 && (
         <AppText
           aria-label={t('packYear.view.denMeetingCount', { count: denMeetingCount })}
@@ -60,12 +65,15 @@ export default function RowYearMonth(props: Props): React.ReactElement {
           {t('packYear.view.shortDenMeetingCount', { count: denMeetingCount })}
         </AppText>
       )}
+      {hasLargeText && tags}
     </TouchArea>
   )
 }
 
 const styles = StyleSheet.create({
   count: { paddingTop: 4 },
+  largeTextRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  largeTextTags: { width: '100%' },
   month: { paddingTop: 2 },
   row: {
     alignItems: 'flex-start',

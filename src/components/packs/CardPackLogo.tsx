@@ -44,7 +44,7 @@ export default function CardPackLogo(props: Props): React.ReactElement {
     <Card>
       <Row gap={12}>
         <TilePack logoPath={logoPath} size={64} />
-        <TextPair detail={t('packs.logo.hint')} title={t('packs.logo.label')} />
+        <TextPair detail={t('packs.logo.hint')} showsFullText title={t('packs.logo.label')} />
       </Row>
       <BannerError message={errorMessage} />
       <Row flexWrap>

@@ -8,8 +8,10 @@ import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
 import { useAppSelector } from '../../redux/hooks'
 import { selectRemindableCount } from '../../redux/responses/responseSelectors'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
+import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import TouchArea from '../kit/TouchArea'
 import ButtonRemindFamilies from '../notifications/ButtonRemindFamilies'
@@ -24,6 +26,7 @@ export default function CardHeadcount(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const navigation = useNavigation()
+  const hasLargeText = useHasLargeText()
   const remindableCount = useAppSelector((state) => selectRemindableCount(state, eventId))
   return (
     <Card isRaised>
@@ -39,7 +42,7 @@ export default function CardHeadcount(props: Props): React.ReactElement {
                 count: total,
               })}
             </AppText>
-            <AppText color="textMuted" variant="detail">
+            <AppText color="textMuted" style={layoutStyles.shrink} variant="detail">
               {formatParty(headcount)}
             </AppText>
           </Row>
@@ -47,12 +50,12 @@ export default function CardHeadcount(props: Props): React.ReactElement {
         </Row>
         <BarReplies householdCounts={householdCounts} />
       </TouchArea>
-      <Row gap={0} style={styles.statuses}>
+      <Row flexWrap={hasLargeText} gap={0} style={styles.statuses}>
         {REPLY_STATUSES.map((status) => (
           <TouchArea
             key={status}
             onPress={() => navigation.navigate('EventReplies', { eventId, status })}
-            style={styles.status}>
+            style={hasLargeText ? styles.largeTextStatus : styles.status}>
             <AppText align="center" variant="title">
               {householdCounts[status]}
             </AppText>
@@ -70,6 +73,7 @@ export default function CardHeadcount(props: Props): React.ReactElement {
 }
 
 const styles = StyleSheet.create({
+  largeTextStatus: { paddingVertical: 4, width: '50%' },
   status: { flex: 1, minHeight: MIN_TOUCH_TARGET },
   statuses: { alignItems: 'flex-start', marginVertical: -2 },
   summary: { gap: 10 },

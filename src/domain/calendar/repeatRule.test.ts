@@ -54,3 +54,11 @@ test.each<[string, Partial<RepeatRule>]>([
 ])('reports %s', (expectedError, values) => {
   expect(findRepeatError(FIRST_TUESDAY, buildRule(values))).toBe(expectedError)
 })
+
+test.each([
+  ['2026-08-25', '2027-05-31'],
+  ['2027-04-27', '2027-05-31'],
+  ['2027-05-04', '2027-08-31'],
+])('a series that starts on %s repeats until %s by default', (startDate, expectedDate) => {
+  expect(createRepeatRule(startDate).untilDate).toBe(expectedDate)
+})

@@ -4,7 +4,8 @@ export const REPEAT_FREQUENCIES = ['never', 'weekly', 'biweekly', 'monthly'] as 
 export const WEEK_ORDINALS = ['first', 'second', 'third', 'fourth', 'last'] as const
 export const MAX_REPEAT_MONTHS = 24
 
-const DEFAULT_REPEAT_MONTHS = 4
+const MAY = 5
+const AUGUST = 8
 
 export type WeekOrdinal = (typeof WEEK_ORDINALS)[number]
 
@@ -25,7 +26,7 @@ export function createRepeatRule(startDate: LocalDate, choices: RepeatChoices = 
   return {
     frequency: 'never',
     ordinals: [getOrdinal(startDate)],
-    untilDate: addMonths(startDate, DEFAULT_REPEAT_MONTHS),
+    untilDate: getDefaultUntilDate(startDate),
     ...choices,
   }
 }
@@ -69,4 +70,14 @@ export function matchesOrdinal(date: LocalDate, ordinal: WeekOrdinal): boolean {
 export function getOrdinal(date: LocalDate): WeekOrdinal {
   const dayOfMonth = Number(date.slice(8))
   return WEEK_ORDINALS[Math.floor((dayOfMonth - 1) / WEEK_DAYS)] ?? 'last'
+}
+
+/** A series lasts to the end of the school year or, if it starts in May to July, of the summer. */
+function getDefaultUntilDate(startDate: LocalDate): LocalDate {
+  const year = Number(startDate.slice(0, 4))
+  const month = Number(startDate.slice(5, 7))
+  if (month >= AUGUST) {
+    return `${year + 1}-05-31`
+  }
+  return month >= MAY ? `${year}-08-31` : `${year}-05-31`
 }

@@ -1,6 +1,8 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import Pencil from 'lucide-react-native/icons/pencil'
+import Phone from 'lucide-react-native/icons/phone'
 import UserMinus from 'lucide-react-native/icons/user-minus'
+import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
 
 import { useFormatDens } from '../../components/dens/useFormatDens'
@@ -12,8 +14,9 @@ import ButtonAction from '../../components/kit/ButtonAction'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import Card from '../../components/kit/Card'
 import Row from '../../components/kit/Row'
-import TextPair from '../../components/kit/TextPair'
-import TileInitials from '../../components/kit/TileInitials'
+import HeroDetail from '../../components/layout/HeroDetail'
+import HeroTitle from '../../components/layout/HeroTitle'
+import ScreenHero from '../../components/layout/ScreenHero'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import ScreenScroll from '../../components/layout/ScreenScroll'
@@ -53,6 +56,23 @@ export default function HouseholdDetail(props: Props): React.ReactElement {
     formatHouseholdDens(household.dens, formatDens),
     t(`languages.names.${language}`),
   )
+  const phoneCard = phoneNumber !== '' && (
+    <Card isRaised>
+      <Row flexWrap>
+        {listPhoneActions(phoneNumber).map(({ icon, label, onPress }) => (
+          <ButtonAction
+            flexGrow
+            icon={icon}
+            isCompact
+            key={label}
+            label={label}
+            onPress={onPress}
+            variant="tonal"
+          />
+        ))}
+      </Row>
+    </Card>
+  )
   return (
     <ScreenLayout
       actions={
@@ -62,30 +82,13 @@ export default function HouseholdDetail(props: Props): React.ReactElement {
           onPress={() => editHousehold(household)}
         />
       }
-      offlineMessage={t('members.offline')}
-      title={name}>
+      hasHero>
       <ScreenScroll>
-        <Card>
-          <Row gap={12}>
-            <TileInitials name={name} size={46} />
-            <TextPair detail={phoneNumber ? `${detail}\n${phoneNumber}` : detail} title={name} />
-          </Row>
-          {phoneNumber !== '' && (
-            <Row flexWrap>
-              {listPhoneActions(phoneNumber).map(({ icon, label, onPress }) => (
-                <ButtonAction
-                  flexGrow
-                  icon={icon}
-                  isCompact
-                  key={label}
-                  label={label}
-                  onPress={onPress}
-                  variant="tonal"
-                />
-              ))}
-            </Row>
-          )}
-        </Card>
+        <ScreenHero card={phoneCard} offlineMessage={t('members.offline')}>
+          <HeroTitle title={name} />
+          <HeroDetail icon={Users} text={detail} />
+          {phoneNumber !== '' && <HeroDetail icon={Phone} text={phoneNumber} />}
+        </ScreenHero>
         <SectionHouseholdPage household={household} membership={membership} />
         <SectionHouseholdInvitation
           household={household}
