@@ -1,23 +1,26 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { RADIUS, SCREEN_GUTTER, SHADOWS } from '../../global/theme/metrics'
 import { useAppSelector } from '../../redux/hooks'
 import ButtonAction from './ButtonAction'
 
+// At 100% text size. The toast grows with the text.
+const TOAST_CLEARANCE = 80
+
 type Props = { icon: LucideIcon; isDisabled?: boolean; label: string; onPress: () => void }
 
 export default function ButtonFloating(props: Props): React.ReactElement {
   const hasToast = useAppSelector((state) => Boolean(state.toast ?? state.planning.undoableEdit))
+  const { fontScale } = useWindowDimensions()
   return (
-    <View style={[styles.anchor, hasToast && styles.aboveToast]}>
+    <View style={[styles.anchor, hasToast && { bottom: TOAST_CLEARANCE * Math.max(fontScale, 1) }]}>
       <ButtonAction {...props} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  aboveToast: { bottom: 80 },
   anchor: {
     borderRadius: RADIUS.control,
     bottom: 16,
