@@ -170,3 +170,23 @@ describe('the morning after a timer was left running', () => {
     expect(screen.getByText('When did the meeting end?')).toBeOnTheScreen()
   })
 })
+
+test.each([
+  ['17:00', TODAY, 'Cancel today'],
+  ['19:00', '2027-01-13', 'Cancel tomorrow'],
+])(
+  "at %s, the calendar's list with an event on %s offers %s",
+  async (time, date, expectedLabel) => {
+    await pushMeeting(date, PACK_NIGHT)
+    jest.setSystemTime(new Date(`${TODAY}T${time}-06:00`))
+    const store = await openMemberStore({ api, leader }, 'leader')
+
+    await renderRoutes(store, {
+      name: 'Tabs',
+      params: { params: { view: 'list' }, screen: 'Calendar' },
+    })
+
+    expect(screen.queryByText('Today and next')).toBeNull()
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen()
+  },
+)
