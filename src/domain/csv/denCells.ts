@@ -1,5 +1,5 @@
 import { findRank } from '../dens/denNames'
-import { ENGLISH_RANK_NAMES, RANKS } from '../dens/ranks'
+import { ENGLISH_RANK_NAMES, type Rank, RANKS } from '../dens/ranks'
 import { collapseWhitespace, normalizeText } from '../text'
 import { isBlank } from './cellValues'
 
@@ -12,14 +12,13 @@ const GRADE_PATTERNS = [
   /^(4th|fourth|4(to|[º°]))$/,
   /^(5th|fifth|5(to|[º°]))$/,
 ]
-/** Indexed like RANKS. findRank omits these, because den ids of version 1 are derived with it. */
-const SPANISH_RANK_PATTERNS = [
-  /\ble[oó]n(es)?\b/i,
-  /\btigres?\b/i,
-  /\blobos?\b/i,
-  /\bosos?\b/i,
-  /\bwebelos\b/i,
-  /\bflechas? de luz\b/i,
+/** findRank omits these, because den ids of version 1 are derived with it. */
+const SPANISH_RANKS: { pattern: RegExp; rank: Rank }[] = [
+  { pattern: /\ble[oó]n(es)?\b/i, rank: 'lion' },
+  { pattern: /\btigres?\b/i, rank: 'tiger' },
+  { pattern: /\blobos?\b/i, rank: 'wolf' },
+  { pattern: /\bosos?\b/i, rank: 'bear' },
+  { pattern: /\bflechas? de luz\b/i, rank: 'arrow_of_light' },
 ]
 const GRADE_PHRASE_PATTERN =
   /[ (/,:–—-]{0,3}\b(k|kindergarten|1st|2nd|3rd|[45]th|grade [k1-5])\b( grade)?[ )/,:–—-]{0,3}/i
@@ -72,11 +71,9 @@ export function findDenName(text: string, knownDens: readonly string[]): string 
  * because León and Lobos are also names.
  */
 export function translateRank(text: string): string {
-  const index = SPANISH_RANK_PATTERNS.findIndex((pattern) => pattern.test(text))
-  const rank = RANKS[index]
+  const match = SPANISH_RANKS.find(({ pattern }) => pattern.test(text))
   const name =
-    rank &&
-    text.replace(SPANISH_RANK_PATTERNS[index]!, ENGLISH_RANK_NAMES[rank]).replace(/^den de /i, '')
+    match && text.replace(match.pattern, ENGLISH_RANK_NAMES[match.rank]).replace(/^den de /i, '')
   return name && findRank(name) ? name : text
 }
 

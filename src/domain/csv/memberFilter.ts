@@ -16,11 +16,13 @@ const FORMER_STATUS_PATTERN =
 const OMITTED_GROUP_PATTERN =
   /^(pack |den |adult )?(adults?|leaders(hip)?|committee( members)?|parents|volunteers|chiefs|adultos|l[ií]deres|padres|alumni|dropped|crossed over|(inactive|former)( scouts| members)?|(adult|leader|parent|volunteer) names?):?$/i
 const ADULT_LABEL_PATTERN =
-  /\b(leader|l[ií]der|cubmaster|den chief|committee|treasurer)\b|(^|\(| - )(adult|parent|guardian|mom|dad|mother|father|a?dl)(\)|:| -|$)|^(mrs?|ms|miss|dr|sra)\.? /i
+  /\b(leader|cubmaster|den chief|committee|treasurer)\b|(^|\(| - )(adult|parent|guardian|mom|dad|mother|father|a?dl)(\)|:| -|$)|^(mrs?|ms|miss|dr|sra)\.? /i
+// Líder is also a given name, so it counts only as a note or a prefix.
+const SPANISH_LEADER_LABEL_PATTERN = /(\(| - )l[ií]der\b|^l[ií]der( del? [^:]*)?:/i
 // As in "Ava R (mom: Dana)" and "Ava R - dad is Cubmaster".
 const PARENT_NOTE_PATTERN = /(\(| - )(parent|guardian|mom|dad|mother|father)[: ].*/i
 const ADULT_TITLE_PATTERN =
-  /^(?!.*\b(mom|dad|mother|father|parent|of|no|needs?)\b)([\w.]+ ){0,3}(leader|cubmaster|den chief|chair|treasurer|secretary|committee member)$/i
+  /^(?!.*\b(mom|dad|mother|father|parent|of|no|needs?)\b)([\w.]+ ){0,3}(leader|cubmaster|den chief|chair|treasurer|secretary|committee member)$|^l[ií]der( del? .*)?$/i
 const FORMER_NOTE_PATTERN =
   /^(dropped( out)?|inactive|moved( away)?|quit|not returning|crossed over)([ ,-]+\d.*|\.)?$/i
 const NOTES_KEY_PATTERN = /^(notes?|comments?)$/
@@ -84,7 +86,8 @@ export function createNonScoutTest(
 
 /** True for "Mrs. Wren", "Mom: Dana" and "Dana Wren (Den Leader)". */
 export function isAdultName(text: string): boolean {
-  return ADULT_LABEL_PATTERN.test(text.replace(PARENT_NOTE_PATTERN, ''))
+  const name = text.replace(PARENT_NOTE_PATTERN, '')
+  return ADULT_LABEL_PATTERN.test(name) || SPANISH_LEADER_LABEL_PATTERN.test(name)
 }
 
 /** True for a den cell such as "Leaders" and "Wolf Den Leader". */

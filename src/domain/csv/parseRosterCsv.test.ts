@@ -309,6 +309,12 @@ test('ignores a corrupt byte in a label, an unused column or an omitted row', ()
   expect(listScouts(decodeCsv(Buffer.from(text, 'latin1')))).toEqual(['Ava|R|'])
 })
 
+test('two spellings of a rank with two den numbers are two dens', () => {
+  const text = 'First,Last,Den,Den number\nAva,Ruiz,Wolves,3\nBen,Kim,Wolf,7'
+
+  expect(listScouts(text)).toEqual(['Ava|R|Wolves 3', 'Ben|K|Wolf 7'])
+})
+
 describe('Spanish sheets', () => {
   test.each([
     ['León', 'Lion'],
@@ -317,6 +323,7 @@ describe('Spanish sheets', () => {
     ['Den de Osos', 'Bear'],
     ['Flecha de Luz', 'Arrow of Light'],
     ['Osos Polares', 'Osos Polares'],
+    ['webelos', 'webelos'],
   ])('reads the den %s as %s', (cell, expectedDen) => {
     expect(listScouts(`Nombre,Apellido,Den\nAna,Ruiz,${cell}`)).toEqual([`Ana|R|${expectedDen}`])
   })
@@ -325,6 +332,17 @@ describe('Spanish sheets', () => {
     expect(listScouts('Nombre,Apellido,Den,Rol\nAna,Ruiz,Lobo,Scout\nEva,Paz,Lobo,Líder')).toEqual([
       'Ana|R|Wolf',
     ])
+  })
+
+  test.each(['Eva Paz (líder),Lobos', 'Líder: Eva Paz,Lobos', 'Eva Paz,Líder de Lobos'])(
+    'omits the adult in the row %s',
+    (row) => {
+      expect(listScouts(`Nombre completo,Den\nAna Ruiz,Lobos\n${row}`)).toEqual(['Ana|R|Wolf'])
+    },
+  )
+
+  test('reads Líder in a name column as a name', () => {
+    expect(listScouts('Nombre,Apellido\nLíder,Paz\nAna,Ruiz')).toEqual(['Líder|P|', 'Ana|R|'])
   })
 
   test('reads Leon in a name column as a name', () => {

@@ -1,5 +1,7 @@
 import { groupBy } from '../collections'
+import { findRank } from '../dens/denNames'
 import { MAX_DEN_LENGTH, MAX_FIRST_NAME_LENGTH } from '../limits'
+import { memoizeFunction } from '../memoizeFunction'
 import { type FullName, getInitial, type ScoutName } from '../scouts/names'
 import type { SheetScout } from '../scouts/roster'
 import { canBeName, getCell, MAX_CELL_LENGTH } from './cellValues'
@@ -129,9 +131,12 @@ function createNumberAppender(
       index !== denColumn &&
       scoutIndex === table.headers[denColumn ?? -1]?.scoutIndex,
   )?.index
+  const normalizeDen = memoizeFunction(
+    (cell: string) => findRank(translateRank(cell)) ?? cell.toLowerCase(),
+  )
   const getNumber = (row: DataRow): string =>
     /^#?(\d+)$/.exec(getCell(row, numberColumn))?.[1] ?? ''
-  const getDenKey = (row: DataRow): string => getCell(row, denColumn).toLowerCase()
+  const getDenKey = (row: DataRow): string => normalizeDen(getCell(row, denColumn))
   const ambiguousKeys = new Set(
     [...groupBy(rows.filter(getNumber), getDenKey)]
       .filter(([, denRows]) => new Set(denRows.map(getNumber)).size > 1)
