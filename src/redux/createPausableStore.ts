@@ -1,6 +1,9 @@
 import type { Store } from '@reduxjs/toolkit'
 
-type PausableStore<State> = Store<State> & { setPaused: (isPaused: boolean) => void }
+export type PausableStore<State> = Store<State> & {
+  setPaused: (isPaused: boolean) => void
+  sourceStore: Store<State>
+}
 
 /** Returns a view of `store` that, while paused, keeps its state and notifies no subscriber. */
 export function createPausableStore<State>(store: Store<State>): PausableStore<State> {
@@ -13,6 +16,7 @@ export function createPausableStore<State>(store: Store<State>): PausableStore<S
       pausedState = isPaused ? store.getState() : undefined
       listeners.forEach((listener) => listener())
     },
+    sourceStore: store,
     subscribe(listener) {
       listeners.add(listener)
       const unsubscribe = store.subscribe(() => {
