@@ -8,7 +8,8 @@ import { listDenOpenWork } from '../../src/domain/progress/makeUps'
 import { buildRecord } from '../../src/domain/records/buildRecord'
 import { buildCreate } from '../../src/domain/records/changes'
 import { cancelEvent } from '../../src/redux/calendar/calendarThunks'
-import { selectActiveMembership } from '../../src/redux/packs/packSelectors'
+import { selectActiveMembership, selectMembership } from '../../src/redux/packs/packSelectors'
+import { packActivated } from '../../src/redux/packs/packsSlice'
 import { editMade } from '../../src/redux/planning/planningSlice'
 import { saveChanges } from '../../src/redux/planning/planningThunks'
 import { selectDenYear } from '../../src/redux/progress/progressSelectors'
@@ -140,7 +141,8 @@ describe('the page of a new den with a partly planned year', () => {
   })
 })
 
-test('moving a planned year into a pack makes the member the leader of its den', async () => {
+/** Opens the prompt that moves this phone's planned Tiger year into a pack. */
+async function openMovePrompt() {
   const pack = await createPackFixture()
   const store = await openMemberStore(pack, 'leader')
   const den = buildDen('Tiger')
@@ -156,13 +158,34 @@ test('moving a planned year into a pack makes the member the leader of its den',
     }),
   )
   await renderRoutes(store, { name: 'Tabs', params: { screen: 'Pack' } })
-
   await pressButton(/^Move my plans into the pack/)
+  return {
+    expectedDenId: buildDen('Tiger', pack.leader.membership.pack).id,
+    getLedDenIds: () => selectMembership(store.getState(), pack.leader.packId).ledDenIds,
+    store,
+  }
+}
+
+test('moving a planned year into a pack makes the member the leader of its den', async () => {
+  const { expectedDenId, getLedDenIds } = await openMovePrompt()
+
   await pressButton('Move my plans')
 
-  expect(selectActiveMembership(store.getState()).ledDenIds).toEqual([
-    buildDen('Tiger', pack.leader.membership.pack).id,
-  ])
+  expect(getLedDenIds()).toEqual([expectedDenId])
+})
+
+test('the member leads the moved den after switching packs during the move', async () => {
+  const { expectedDenId, getLedDenIds, store } = await openMovePrompt()
+  const unsubscribe = store.subscribe(() => {
+    if (store.getState().planning.pendingMove) {
+      unsubscribe()
+      store.dispatch(packActivated(null))
+    }
+  })
+
+  await pressButton('Move my plans')
+
+  expect(getLedDenIds()).toEqual([expectedDenId])
 })
 
 test("from May on, Home plans the den's next rank", async () => {

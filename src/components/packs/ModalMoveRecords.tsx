@@ -25,7 +25,7 @@ export default function ModalMoveRecords(props: Props): React.ReactElement {
     dispatch(toastShown(t('packs.move.moving', { number: pack.number })))
     onClose()
     await dispatch(moveLocalRecords(pack.id, withheldEventIds))
-    dispatch(setInitialLedDens(selectPlannedDenIds(store.getState())))
+    dispatch(setInitialLedDens(pack.id, selectPlannedDenIds(store.getState(), pack.id)))
   }
 
   return (

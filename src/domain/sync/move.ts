@@ -16,6 +16,7 @@ import {
 } from '../records/tables'
 import { RECORD_TYPES, type RecordOf } from '../records/types'
 import { type IdMap, mapIdsToPack, MOVE_BATCH_SIZE, replaceIds } from './moveIds'
+import { matchPackRecords, type PackMatches } from './moveMatches'
 
 /** A move whose creates are in the pack's outbox. The phone keeps its own records until it ends. */
 export type PendingMove = {
@@ -42,7 +43,8 @@ export async function buildMove(
   const withheldEvents = listRecords(localTables, 'event').filter(({ id }) =>
     withheldEventIds.has(id),
   )
-  const newIds = await mapIdsToPack(localTables, packTables, pack.id, onCheckpoint)
+  const matches = matchPackRecords(localTables, packTables)
+  const newIds = await mapIdsToPack(localTables, packTables, pack.id, matches, onCheckpoint)
   const movedTables = applyChanges(localTables, [
     ...buildExclusionUpdates(localTables, withheldEventIds),
     ...withheldEvents.map((event) =>
@@ -55,7 +57,7 @@ export async function buildMove(
       .filter((id) => !getRecord(movedTables, recordType, id)),
   )
   return {
-    packChanges: await buildCreates(movedTables, newIds, onCheckpoint),
+    packChanges: await buildCreates(movedTables, newIds, matches, onCheckpoint),
     // The calendar that a withheld event came from moves into the pack.
     localChanges: withheldEvents.map((event) => buildUpdate('event', event, { sourceId: null })),
     pendingMove: { packId: pack.id, retainedIds },
@@ -76,13 +78,17 @@ export function removeMovedRecords(localTables: Tables, { retainedIds }: Pending
 async function buildCreates(
   tables: Tables,
   newIds: IdMap,
+  matches: PackMatches,
   onCheckpoint?: Checkpoint,
 ): Promise<Change[]> {
   const creates: Change[] = []
   const options = { batchSize: MOVE_BATCH_SIZE, onCheckpoint }
   await forEachInBatches(listAllRecords(tables), options, (entry) => {
-    const record = replaceIds(entry, newIds) as RecordOf<typeof entry.recordType>
-    creates.push({ ...buildCreate(entry.recordType, record), localId: entry.record.id })
+    const { record: localRecord, recordType } = entry
+    // A match keeps the pack's values, so that another spelling does not conflict.
+    const record = matches.get(localRecord.id) ?? replaceIds(entry, newIds)
+    const create = buildCreate(recordType, record as RecordOf<typeof recordType>)
+    creates.push({ ...create, localId: localRecord.id })
   })
   return creates
 }

@@ -1,4 +1,3 @@
-import type { Scout } from '../../generated/api'
 import { convertStoredEvents } from '../calendarImport/comparableEvents'
 import { ImportIdAllocator } from '../calendarImport/importIds'
 import { type Checkpoint, forEachInBatches } from '../checkpoints'
@@ -6,9 +5,10 @@ import { getDefinition } from '../records/definitions'
 import { deriveAvailableId, deriveId } from '../records/deriveId'
 import type { AnyField } from '../records/fields'
 import { listAllRecords } from '../records/recordGraph'
-import { findRecords, getRecord, listRecords, type Tables } from '../records/tables'
+import { getRecord, listRecords, type Tables } from '../records/tables'
 import { type AnyRecord, RECORD_TYPES, type TypedRecord } from '../records/types'
 import type { Values } from '../records/values'
+import type { PackMatches } from './moveMatches'
 
 export type IdMap = ReadonlyMap<string, string>
 
@@ -23,29 +23,18 @@ export async function mapIdsToPack(
   localTables: Tables,
   packTables: Tables,
   packId: string,
+  matches: PackMatches,
   onCheckpoint?: Checkpoint,
 ): Promise<IdMap> {
   const importIds = await deriveImportIds(localTables, packId, onCheckpoint)
   const packIdsByKey = indexByIdParts(packTables)
-  const newIds = new Map<string, string>()
-
-  /** Matches a scout by den and name, unless that name occurs twice in the den on either side. */
-  function findPackScoutId(scout: Scout): string | undefined {
-    const packDenId = scout.denId && (newIds.get(scout.denId) ?? null)
-    const matches = listNamesakes(packTables, { ...scout, denId: packDenId })
-    const isUnique = matches.length === 1 && listNamesakes(localTables, scout).length === 1
-    return isUnique ? matches[0]?.id : undefined
-  }
+  const newIds = new Map([...matches].map(([localId, { id }]) => [localId, id]))
 
   function deriveNewId({ record, recordType }: TypedRecord): string {
     const isInPack = (id: string): boolean => getRecord(packTables, recordType, id) !== undefined
     // A record restored from this pack's export is merged with its original.
     if (isInPack(record.id)) {
       return record.id
-    }
-    const packScoutId = recordType === 'scout' && findPackScoutId(record as Scout)
-    if (packScoutId) {
-      return packScoutId
     }
     const parts = getDefinition(recordType).listIdParts?.(
       replaceIds({ record, recordType }, newIds),
@@ -61,7 +50,7 @@ export async function mapIdsToPack(
 
   const options = { batchSize: MOVE_BATCH_SIZE, onCheckpoint }
   await forEachInBatches(listAllRecords(localTables), options, (entry) => {
-    // A record that shares its parent's id has been mapped with the parent.
+    // A match is already mapped, as is a record that shares its parent's id.
     if (!newIds.has(entry.record.id)) {
       newIds.set(entry.record.id, deriveNewId(entry))
     }
@@ -102,12 +91,6 @@ function replaceFieldIds(field: AnyField, value: unknown, newIds: IdMap): unknow
     default:
       return value
   }
-}
-
-function listNamesakes(tables: Tables, { denId, firstName, lastInitial }: Scout): Scout[] {
-  return findRecords(tables, 'scout', 'denId', denId).filter(
-    (scout) => scout.firstName === firstName && scout.lastInitial === lastInitial,
-  )
 }
 
 function indexByIdParts(tables: Tables): Map<string, string> {

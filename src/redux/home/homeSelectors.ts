@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { findLowerBound } from '../../domain/collections'
-import { areDuplicateDens, findDen, listDens } from '../../domain/dens/denDirectory'
+import { findDen, listDens } from '../../domain/dens/denDirectory'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { needsWrapUp } from '../../domain/progress/wrapUp'
 import { findRecords, listRecords } from '../../domain/records/tables'
+import { findPackDen } from '../../domain/sync/moveMatches'
 import { addDays, type LocalDate } from '../../domain/time/localTime'
 import type { Pack, PendingAdmission } from '../../generated/api'
 import { selectChatOverview } from '../chat/chatSelectors'
@@ -95,18 +96,17 @@ export function selectMoveTarget(state: RootState): Pack | undefined {
 }
 
 /**
- * Returns the active pack's dens for which this phone's own records have a planned year, if they
- * are few enough to be one leader's own.
+ * Returns the pack's dens for which this phone's own records have a planned year, if they are few
+ * enough to be one leader's own.
  */
-export function selectPlannedDenIds(state: RootState): string[] {
+export function selectPlannedDenIds(state: RootState, packId: string): string[] {
   const localTables = selectPackTables(state, null)
-  const plannedDens = listRecords(localTables, 'den').filter(
-    ({ id }) => findRecords(localTables, 'denAdventure', 'denId', id).length > 0,
-  )
-  const packDens = selectRecords(state, 'den').filter((den) =>
-    plannedDens.some((plannedDen) => areDuplicateDens(plannedDen, den)),
-  )
-  return packDens.length <= MAX_INFERRED_DEN_COUNT ? packDens.map(({ id }) => id) : []
+  const packDens = listRecords(localTables, 'den')
+    .filter(({ id }) => findRecords(localTables, 'denAdventure', 'denId', id).length > 0)
+    .flatMap((den) => findPackDen(localTables, selectPackTables(state, packId), den) ?? [])
+    .filter(({ crossedOverOn }) => crossedOverOn === null)
+  const denIds = [...new Set(packDens.map(({ id }) => id))]
+  return denIds.length <= MAX_INFERRED_DEN_COUNT ? denIds : []
 }
 
 /** Returns the den's latest recent meeting that needs a wrap-up, unless its timer is running. */

@@ -3,7 +3,7 @@ import type { MemberKey } from '../../api/members'
 import * as membersApi from '../../api/members'
 import type { HouseholdDen, PositionInputRequest, Role } from '../../generated/api'
 import { refreshMemberships } from '../memberships/packThunks'
-import { selectActiveMembership } from '../packs/packSelectors'
+import { selectMembership } from '../packs/packSelectors'
 import { sendAfterSync } from '../sync/sendAfterSync'
 import type { AppThunk } from '../types'
 import { membersResource } from './membersSlice'
@@ -24,14 +24,14 @@ export function updateMemberPosition(key: MemberKey, position: PositionInputRequ
   return sendMemberChange(key, (http) => membersApi.updateMemberPosition(http, key, position))
 }
 
-/** Makes a user who leads no den the leader of `ledDenIds`, in the background. */
-export function setInitialLedDens(ledDenIds: string[]): MemberThunk {
+/** Makes a user who leads no den of the pack the leader of `ledDenIds`, in the background. */
+export function setInitialLedDens(packId: string, ledDenIds: string[]): MemberThunk {
   return async (dispatch, getState, { tasks }) => {
-    const membership = selectActiveMembership(getState())
+    const membership = selectMembership(getState(), packId)
     if (membership?.ledDenIds.length === 0 && ledDenIds.length > 0) {
-      const { id: memberId, pack, title } = membership
-      const request = updateMemberPosition({ memberId, packId: pack.id }, { ledDenIds, title })
-      await tasks.runTask('ledDens', () => dispatch(sendAfterSync(pack.id, request)))
+      const { id: memberId, title } = membership
+      const request = updateMemberPosition({ memberId, packId }, { ledDenIds, title })
+      await tasks.runTask('ledDens', () => dispatch(sendAfterSync(packId, request)))
     }
   }
 }

@@ -1,14 +1,15 @@
-import { buildDen } from '../../../dev/seeding/dens'
+import { v4 as createUuid } from 'uuid'
+
+import { buildDen, buildDenCreates } from '../../../dev/seeding/dens'
 import { buildBlock, buildMeeting, buildScout } from '../../../dev/seeding/records'
 import { buildRun } from '../../../dev/seeding/runs'
-import { pushRecords } from '../../../dev/seeding/TestApi'
 import { flushStore } from '../../../test/support/flushStore'
 import { openSyncedPack } from '../../../test/support/sync/openSyncedPack'
 import { buildCreate, buildUpdate } from '../../domain/records/changes'
 import { listRecords } from '../../domain/records/tables'
 import { signedOut } from '../appActions'
 import { selectActiveSession } from '../live/liveSelectors'
-import { selectLocalRecordCount } from '../planning/planningSelectors'
+import { selectLocalRecordCount, selectUnsentCount } from '../planning/planningSelectors'
 import { editMade } from '../planning/planningSlice'
 import { moveLocalRecords } from './moveLocalRecords'
 
@@ -127,28 +128,71 @@ test('a run in progress continues under the new ids', async () => {
   })
 })
 
-describe("a pack whose roster has the phone's scout", () => {
-  async function moveNamesakes(localScoutCount: number) {
-    const { device, leader } = await openSyncedPack([])
-    const packDen = buildDen('Wolf', leader.membership.pack)
-    const localDen = buildDen('Wolf')
-    const buildScoutCreate = ({ id }) =>
-      buildCreate('scout', buildScout({ denId: id, firstName: 'Ava', lastInitial: 'R' }))
-    await pushRecords(leader, [buildCreate('den', packDen), buildScoutCreate(packDen)])
-    await device.syncChanges()
-    await startMove(device, [
-      buildCreate('den', localDen),
-      ...Array.from({ length: localScoutCount }, () => buildScoutCreate(localDen)),
-    ])
-    await device.syncChanges()
-    return device.listRecords('scout')
+test('a second move that starts while the first is being built queues nothing', async () => {
+  const { device } = await openSyncedPack([])
+
+  await Promise.all([startMove(device), startMove(device, [])])
+
+  expect(selectUnsentCount(device.store.getState())).toBe(CREATES.length)
+})
+
+describe('a roster that the pack also has', () => {
+  const AVA = { firstName: 'Ava', lastInitial: 'R' }
+
+  function buildRoster(den, scouts) {
+    const scoutCreates = scouts.map((scout) =>
+      buildCreate('scout', buildScout({ ...scout, denId: den.id })),
+    )
+    return [buildCreate('den', den), ...scoutCreates]
   }
 
-  test('lists that scout once after the move', async () => {
-    expect(await moveNamesakes(1)).toHaveLength(1)
+  /** Moves a den named "Wolf" with `localScouts`. */
+  async function moveRoster(packChanges, localScouts) {
+    const { device } = await openSyncedPack(packChanges)
+    const localDen = { ...buildDen('Wolf'), id: createUuid() }
+    await startMove(device, buildRoster(localDen, localScouts))
+    await device.syncChanges()
+    expect(device.failures).toEqual([])
+    return { dens: device.listRecords('den'), scouts: device.listRecords('scout') }
+  }
+
+  test("lists a scout once, in the pack's spelling", async () => {
+    const packChanges = buildRoster(buildDen('Wolf'), [{ firstName: 'José', lastInitial: 'Á' }])
+
+    const { scouts } = await moveRoster(packChanges, [{ firstName: 'Jose', lastInitial: 'A' }])
+
+    expect(scouts).toMatchObject([{ firstName: 'José' }])
   })
 
-  test('merges neither of two scouts with that name', async () => {
-    expect(await moveNamesakes(2)).toHaveLength(3)
+  test('merges neither of two scouts with one name', async () => {
+    const { scouts } = await moveRoster(buildRoster(buildDen('Wolf'), [AVA]), [AVA, AVA])
+
+    expect(scouts).toHaveLength(3)
+  })
+
+  test("joins the pack's only den of that rank", async () => {
+    const { dens, scouts } = await moveRoster(buildRoster(buildDen('Wolf 3'), [AVA]), [AVA])
+
+    expect(dens).toMatchObject([{ label: '3' }])
+    expect(scouts).toHaveLength(1)
+  })
+
+  test('joins neither of two dens of that rank', async () => {
+    const { dens } = await moveRoster(buildDenCreates(['Wolf 3', 'Wolf 7']), [AVA])
+
+    expect(dens).toHaveLength(3)
+  })
+
+  test('follows a den that the pack has merged', async () => {
+    const targetDen = buildDen('Wolf 3')
+    const packChanges = [
+      ...buildRoster(targetDen, [AVA]),
+      ...buildDenCreates(['Wolf 7']),
+      buildCreate('den', { ...buildDen('Wolf'), mergedIntoId: targetDen.id }),
+    ]
+
+    const { scouts } = await moveRoster(packChanges, [AVA])
+
+    expect(scouts).toMatchObject([{ denId: targetDen.id }])
   })
 })

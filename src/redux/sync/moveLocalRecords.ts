@@ -45,10 +45,11 @@ export function moveLocalRecords(
   }
 }
 
-/** Undefined if the user no longer leads the pack. */
+/** Undefined if the user no longer leads the pack, or if a move into it is already queued. */
 function selectMoveSource(state: RootState, packId: string): MoveSource | undefined {
   const pack = selectMembership(state, packId)?.pack
-  if (!pack || !state.planning.replicas[packId]) {
+  const { pendingMove, replicas } = state.planning
+  if (!pack || !replicas[packId] || pendingMove?.packId === packId) {
     return undefined
   }
   return {

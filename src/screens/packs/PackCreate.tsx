@@ -60,7 +60,7 @@ export default function PackCreate(): React.ReactElement {
     }
     const outcome = selectMembership(previousState, pack.id) ? 'existing' : 'created'
     if (outcome === 'created') {
-      dispatch(setInitialLedDens(selectPlannedDenIds(store.getState())))
+      dispatch(setInitialLedDens(pack.id, selectPlannedDenIds(store.getState(), pack.id)))
     }
     dispatch(toastShown(t(`packs.create.${outcome}`, { number: pack.number })))
     disableGuard()

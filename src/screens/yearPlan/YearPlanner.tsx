@@ -84,7 +84,7 @@ export default function YearPlanner(props: Props): React.ReactElement {
     }
     // Only "Plan my den's year" opens this screen without a den.
     if (!initialDenId) {
-      dispatch(setInitialLedDens([shownDraft.context.denId]))
+      dispatch(setInitialLedDens(directory.packId, [shownDraft.context.denId]))
     }
     disableGuard()
     navigation.dispatch(StackActions.popTo('DenDetail', { denId, year }))
