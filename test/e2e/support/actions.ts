@@ -91,6 +91,8 @@ export async function waitForStableLayout(page: Page) {
     observer.observe(document.body, { attributes: true, childList: true, subtree: true })
     while (stableFrameCount < 3) {
       await new Promise(requestAnimationFrame)
+      // A deferred render changes no DOM until it ends. A background task runs after it.
+      await scheduler.postTask(() => {}, { priority: 'background' })
       stableFrameCount += 1
     }
     observer.disconnect()
