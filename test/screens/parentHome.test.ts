@@ -52,6 +52,25 @@ test('a canceled event is listed with its reason, apart from the RSVP question',
   ])
 })
 
+test('an unanswered event precedes an earlier one that is answered', async () => {
+  const hike = buildEventIn(3, { title: 'Hike' })
+  const pack = await createPack(buildEventIn(2), hike, buildEventIn(4, { title: 'Picnic' }))
+  await saveOwnRsvp(pack.parent.http, hike.id, buildRsvpValues())
+
+  await openScreen(pack)
+
+  expect(screen.getAllByText(/Hike|Picnic/)[0]).toHaveTextContent('Picnic')
+})
+
+test('a card stays in its section after its answer', async () => {
+  await openScreen(await createPack(buildEventIn(2), buildEventIn(3)))
+
+  await fireEvent.press(screen.getAllByText('No')[1])
+  await act(() => jest.advanceTimersByTimeAsync(1000))
+
+  expect(screen.getByText('Are you coming?')).toBeOnTheScreen()
+})
+
 test('an event that the household attends links to its packing list', async () => {
   const campout = buildEventIn(2, { packingList: ['Tent'] })
   const pack = await createPack(campout)

@@ -12,6 +12,7 @@ import SectionAgendaRows from './SectionAgendaRows'
 import SectionLeaderMessages from './SectionLeaderMessages'
 import SectionsSignups from './SectionsSignups'
 import StateNoAgenda from './StateNoAgenda'
+import { useAgendaGroups } from './useAgendaGroups'
 import { useFamilyAgenda } from './useFamilyAgenda'
 
 type Props = Pick<React.ComponentProps<typeof HomeLayout>, 'actions' | 'isBelowScreenBar'>
@@ -21,17 +22,16 @@ export default function FamilyHome(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const { currentEntries, laterEntries, laterPlan } = useFamilyAgenda()
   const [nextEntry, ...otherEntries] = currentEntries
+  const { answered, asked, changed } = useAgendaGroups(otherEntries)
   return (
     <HomeLayout {...props} card={nextEntry && <CardAgendaEntry entry={nextEntry} isRaised />}>
       <BannerLocalPlans />
-      <SectionAgendaRows
-        entries={otherEntries.filter(({ isCanceled }) => isCanceled)}
-        title={t('family.changeOfPlans')}
-      />
-      <SectionAgenda entries={otherEntries.filter(({ isCanceled }) => !isCanceled)} />
+      <SectionAgendaRows entries={changed} title={t('family.changeOfPlans')} />
+      <SectionAgenda entries={asked} title={t('responses.rsvp.question')} />
       <SectionLeaderMessages />
       <SectionDueItems />
       <DeferredContent>
+        <SectionAgenda entries={answered} title={t('family.comingUp')} />
         <SectionsSignups />
         <SectionAgendaRows entries={laterEntries} title={t('family.alsoComingUp')} />
         {laterPlan && (

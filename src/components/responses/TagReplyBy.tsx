@@ -8,6 +8,7 @@ import { selectCalendarEvent } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 import { useToday } from '../hooks/useToday'
+import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import Tag from '../kit/Tag'
 
@@ -29,7 +30,7 @@ export default function TagReplyBy(props: Props): React.ReactElement | null {
   )
   const dateLabel = t(dayCount < 0 ? 'events.replyBy.overdue' : 'events.replyBy.tag', { date })
   return (
-    <Row>
+    <Row style={layoutStyles.shrink}>
       <Tag
         icon={Clock}
         label={dayCount === 0 ? t('events.replyBy.today') : dateLabel}
