@@ -43,7 +43,7 @@ export async function buildMove(
   const withheldEvents = listRecords(localTables, 'event').filter(({ id }) =>
     withheldEventIds.has(id),
   )
-  const matches = matchPackRecords(localTables, packTables)
+  const matches = matchPackRecords(localTables, packTables, pack)
   const newIds = await mapIdsToPack(localTables, packTables, pack.id, matches, onCheckpoint)
   const movedTables = applyChanges(localTables, [
     ...buildExclusionUpdates(localTables, withheldEventIds),

@@ -8,7 +8,6 @@ import { listAllRecords } from '../records/recordGraph'
 import { getRecord, listRecords, type Tables } from '../records/tables'
 import { type AnyRecord, RECORD_TYPES, type TypedRecord } from '../records/types'
 import type { Values } from '../records/values'
-import type { PackMatches } from './moveMatches'
 
 export type IdMap = ReadonlyMap<string, string>
 
@@ -23,7 +22,7 @@ export async function mapIdsToPack(
   localTables: Tables,
   packTables: Tables,
   packId: string,
-  matches: PackMatches,
+  matches: ReadonlyMap<string, { id: string }>,
   onCheckpoint?: Checkpoint,
 ): Promise<IdMap> {
   const importIds = await deriveImportIds(localTables, packId, onCheckpoint)
