@@ -3,10 +3,10 @@ import { isOverdue } from '../../domain/live/timing'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { MINUTE_MS } from '../../domain/time/localTime'
 import { selectUnplannedEntries } from '../../redux/calendar/calendarSelectors'
-import { selectOwnDenIds } from '../../redux/home/homeSelectors'
+import { selectNextMeetings, selectOwnDenIds } from '../../redux/home/homeSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectOwnRun } from '../../redux/live/liveSelectors'
-import { selectMeeting, selectUpcomingMeetings } from '../../redux/meetings/meetingSelectors'
+import { selectMeeting } from '../../redux/meetings/meetingSelectors'
 import { selectActiveMembership } from '../../redux/packs/packSelectors'
 import { useClockValue } from '../hooks/useClockValue'
 import { useLocalNow } from '../hooks/useLocalNow'
@@ -33,9 +33,7 @@ export function useHomeMeetings(): HomeMeetings {
   const isRunOverdue = useClockValue((now) => run && isOverdue(run, now), MINUTE_MS)
   const overdueMeeting = isRunOverdue ? runMeeting : undefined
   const runningMeeting = isRunOverdue ? undefined : runMeeting
-  const meetings = useAppSelector((state) => selectUpcomingMeetings(state, today)).filter(
-    ({ id }) => id !== overdueMeeting?.id,
-  )
+  const meetings = useAppSelector((state) => selectNextMeetings(state, today, overdueMeeting?.id))
   const ownDens = useAppSelector((state) => selectOwnDenIds(state, today)).map((denId) => ({
     denId,
     meeting: meetings.find(({ event }) => event?.denIds.includes(denId)),

@@ -89,6 +89,11 @@ export function isUpcomingMeeting(meeting: ResolvedMeeting, today: LocalDate): b
   return meeting.date >= today && !meeting.completedAt
 }
 
+/** True unless the meeting was completed or its event was canceled. */
+export function isPendingMeeting({ completedAt, event }: ResolvedMeeting): boolean {
+  return !completedAt && !event?.canceledAt
+}
+
 export const compareMeetings = createComparator<ResolvedMeeting>(
   (meeting) => meeting.date,
   (meeting) => meeting.startTime,

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit'
+import { shallowEqual } from 'react-redux'
 
 import { findLowerBound } from '../../domain/collections'
 import { findDen, listDens } from '../../domain/dens/denDirectory'
-import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import { isPendingMeeting, type ResolvedMeeting, sortMeetings } from '../../domain/meetings/meeting'
 import { needsWrapUp } from '../../domain/progress/wrapUp'
 import { findRecords, listRecords } from '../../domain/records/tables'
 import { findPackDen } from '../../domain/sync/moveMatches'
@@ -70,6 +71,34 @@ export const selectOwnDenIds = createSelector(
     const dens = listDens(directory, denIds, today)
     return membership || dens.length <= MAX_INFERRED_DEN_COUNT ? dens.map(({ id }) => id) : []
   },
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+)
+
+/**
+ * Takes `(state, today, skippedId)`. Returns the meetings that Home may show, in order: the next of
+ * all, of the whole pack and of each own den. The array is the same until one of them changes.
+ */
+export const selectNextMeetings = createSelector(
+  [
+    selectMeetings,
+    (state: RootState, today: LocalDate) => selectOwnDenIds(state, today),
+    (_state: RootState, today: LocalDate) => today,
+    (_state: RootState, _today: LocalDate, skippedId: string | undefined) => skippedId,
+  ],
+  (meetings, denIds, today, skippedId) => {
+    const laterMeetings = meetings.slice(findLowerBound(meetings, ({ date }) => date < today))
+    const isShown = (meeting: ResolvedMeeting): boolean =>
+      isPendingMeeting(meeting) && meeting.id !== skippedId
+    const nextMeetings = new Set([
+      laterMeetings.find(isShown),
+      laterMeetings.find((meeting) => !meeting.event?.denIds.length && isShown(meeting)),
+      ...denIds.map((denId) =>
+        laterMeetings.find((meeting) => meeting.event?.denIds.includes(denId) && isShown(meeting)),
+      ),
+    ])
+    return sortMeetings([...nextMeetings].filter((meeting) => meeting !== undefined))
+  },
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 )
 
 /** False for someone who leads a den but not the pack. Their Home omits the pack's tasks. */

@@ -4,6 +4,7 @@ import { findLowerBound, sortBy } from '../../domain/collections'
 import { listPresenters, sortBlocks } from '../../domain/meetings/blocks'
 import {
   compareMeetings,
+  isPendingMeeting,
   type ResolvedMeeting,
   resolveMeeting,
   resolveMeetings,
@@ -88,9 +89,7 @@ export function selectMeetings(state: RootState): ResolvedMeeting[] {
 export const selectUpcomingMeetings = createSelector(
   [selectMeetings, (_state: RootState, today: LocalDate) => today],
   (meetings, today) =>
-    meetings
-      .slice(findLowerBound(meetings, ({ date }) => date < today))
-      .filter(({ completedAt, event }) => !completedAt && !event?.canceledAt),
+    meetings.slice(findLowerBound(meetings, ({ date }) => date < today)).filter(isPendingMeeting),
 )
 
 export const selectTemplates = createSelector(
