@@ -33,6 +33,9 @@ def is_draft_publish(run: Run) -> bool:
 
 
 def _continues_run(run: Run, change: Change) -> bool:
+    # A den's update is validated against the stored merges, so the previous one must be saved.
+    if _get_kind(change) == (Operation.UPDATE, "den"):
+        return False
     return not is_draft_publish(run) and _get_kind(run[0][1]) == _get_kind(change)
 
 

@@ -1,3 +1,4 @@
+from collections import defaultdict
 from collections.abc import Iterable
 from itertools import chain
 from typing import Any
@@ -10,7 +11,7 @@ from denlight.common.lookups import match_ids
 from denlight.packs.models import Pack, PlanningRecord
 from denlight.sync.changes import Change, Operation
 from denlight.sync.errors import ChangeRejectedError, RejectionReason
-from denlight.sync.merge import merge_change
+from denlight.sync.merge import Merge, merge_change
 from denlight.sync.models import Tombstone
 from denlight.sync.offsets import rebase_offsets
 from denlight.sync.record_types import RECORD_TYPES
@@ -46,9 +47,19 @@ class RecordWriter:
 
     def save_record(self, record: PlanningRecord) -> None:
         """Saves a changed row under a new revision."""
-        self.prior_revisions[_get_key(record)] = self._get_prior_revision(record)
-        record.revision = self.pack.allocate_revision()
-        record.save(force_update=True)
+        self._save_records(type(record), [record])
+
+    def _save_records(self, model: type[PlanningRecord], records: list[PlanningRecord]) -> None:
+        for record in records:
+            self.prior_revisions[_get_key(record)] = self._get_prior_revision(record)
+            record.revision = self.pack.allocate_revision()
+        # Every row exists, so this only updates. `bulk_update` would compile a CASE for each value.
+        model._default_manager.bulk_create(
+            records,
+            unique_fields=["id"],
+            update_conflicts=True,
+            update_fields=[field.name for field in model._meta.fields if not field.primary_key],
+        )
 
     def _publish_draft(self, run: Run) -> Rejections:
         """Rolls the new event back if the meeting's update fails, as its details may be stale."""
@@ -89,12 +100,12 @@ class RecordWriter:
         validator = self._get_validator(changes[0].record_type)
         stored_values = [validator.serialize_record(record) for record in records.values()]
         validator.load_references([*stored_values, *(change.values for change in changes)])
-        conflicts = {
-            index: conflict
+        updates = [
+            (index, change)
             for (index, _), change in zip(run, changes, strict=True)
             if change.record_id in records
-            and (conflict := self._merge_record(validator, records[change.record_id], change))
-        }
+        ]
+        conflicts = self._update_records(validator, records, updates)
         if creates := [change for change in changes if change.record_id not in records]:
             self._create_records(validator, creates)
         return conflicts
@@ -145,10 +156,32 @@ class RecordWriter:
         if tombstones:
             tombstones.delete()
 
+    def _update_records(
+        self, validator: RecordValidator, records: dict[UUID, PlanningRecord], updates: Run
+    ) -> Rejections:
+        """Saves the fields of `updates` that do not conflict, and returns the conflicts."""
+        conflicts: Rejections = {}
+        changed_fields: dict[PlanningRecord, set[str]] = defaultdict(set)
+        for index, change in updates:
+            record = records[change.record_id]
+            merge = self._merge_record(validator, record, change)
+            if merge.values:
+                changed_fields[record].update(merge.values)
+            if merge.conflicting_fields:
+                message = "The stored values of fields differ from both values and baseValues."
+                conflicts[index] = ChangeRejectedError(
+                    RejectionReason.FIELD_CONFLICT, message, merge.conflicting_fields
+                )
+        self._save_records(validator.record_type.model, list(changed_fields))
+        parent_field = validator.record_type.count_limit.per
+        if moved_records := [row for row, names in changed_fields.items() if parent_field in names]:
+            validator.check_count_limit(moved_records)
+        return conflicts
+
     def _merge_record(
         self, validator: RecordValidator, record: PlanningRecord, change: Change
-    ) -> ChangeRejectedError | None:
-        """Saves the fields of `change` that do not conflict, and returns the conflict, if any."""
+    ) -> Merge:
+        """Sets the fields of `change` that do not conflict, without saving `record`."""
         record_type = validator.record_type
         stored_values = validator.serialize_record(record)
         merge = merge_change(record_type, stored_values, change)
@@ -161,15 +194,7 @@ class RecordWriter:
                 record_type.before_update(self, record, attributes)
             for name, value in attributes.items():
                 setattr(record, name, value)
-            self.save_record(record)
-            if record_type.count_limit.per in merge.values:
-                validator.check_count_limit([record])
-        if not merge.conflicting_fields:
-            return None
-        message = "The stored values of fields differ from both values and baseValues."
-        return ChangeRejectedError(
-            RejectionReason.FIELD_CONFLICT, message, merge.conflicting_fields
-        )
+        return merge
 
     def _delete_record(self, record: PlanningRecord | None, change: Change) -> None:
         if record is None:

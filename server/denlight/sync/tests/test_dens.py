@@ -52,6 +52,12 @@ def test_opposite_merges_leave_one_den(leader, coleader, wolf_den, bear_den):
     assert list(Den.objects.filter(merged_into=None)) == [bear_den]
 
 
+def test_opposite_merges_in_one_batch_leave_one_den(leader, wolf_den, bear_den):
+    push_changes(leader, build_merge(wolf_den, bear_den), build_merge(bear_den, wolf_den))
+
+    assert list(Den.objects.filter(merged_into=None)) == [bear_den]
+
+
 def test_chained_merges_end_at_the_last_den(leader, pack, wolf_den, bear_den):
     parent = MemberFactory(pack=pack, dens=[wolf_den])
     last_den = DenFactory(pack=pack)

@@ -101,11 +101,17 @@ def test_query_count_does_not_grow_with_the_creates(leader, meeting):
     assert count_queries(leader, changes) == expected_count
 
 
-def test_each_further_update_costs_one_query(leader, meeting):
+def test_query_count_does_not_grow_with_the_updates(leader, meeting):
     blocks = BlockFactory.create_batch(12, meeting=meeting)
     [first_change, *changes] = [build_update(block, minutes=5) for block in blocks]
 
-    assert count_queries(leader, changes) == count_queries(leader, [first_change]) + 10
+    assert count_queries(leader, changes) == count_queries(leader, [first_change])
+
+
+def test_one_batch_updates_a_record_twice(leader, block):
+    push_changes(leader, build_update(block, minutes=5), build_update(block, title="Knots"))
+
+    assert Block.objects.values_list("minutes", "title").get() == (5, "Knots")
 
 
 @pytest.mark.django_db(transaction=True)
