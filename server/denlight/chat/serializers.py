@@ -35,17 +35,17 @@ class ContactSerializer(serializers.Serializer[Any]):
     """A member of the pack. `id` is the user id."""
 
     id = serializers.UUIDField(source="user_id")
-    displayName = serializers.CharField(source="user.display_name")
+    displayName = serializers.CharField(source="display_name")
     role = serializers.ChoiceField(Role.choices)
     title = serializers.CharField()
     ledDenIds = create_led_den_ids_field()
     denIds = serializers.SerializerMethodField("get_den_ids")
 
-    def get_den_ids(self, member: Member) -> list[UUID]:
+    def get_den_ids(self, member: Any) -> list[UUID]:
         """The dens of the member's household. Empty unless the caller leads the pack."""
         if not self.context["caller"].is_leading:
             return []
-        return [den.den_id for den in member.household.dens.all()]
+        return [UUID(den["den_id"]) for den in member.household_dens or []]
 
     def to_representation(self, member: Member) -> dict[str, Any]:
         """A parent receives no title or led dens of another parent."""

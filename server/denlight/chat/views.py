@@ -29,6 +29,7 @@ from denlight.common.serializers import serialize_output, validate_input
 from denlight.common.text import fold_text
 from denlight.packs.access import get_member
 from denlight.packs.models import Member
+from denlight.packs.queries import NAMED_MEMBERS
 
 
 class ChatOverviewView(APIView):
@@ -197,7 +198,6 @@ class BlockedUserView(APIView):
 
 def _render_contacts(members: QuerySet[Member], *, caller: Member) -> Response:
     contacts = sorted(
-        members.select_related("household", "user").prefetch_related("household__dens", "led_dens"),
-        key=lambda member: fold_text(member.user.display_name),
+        NAMED_MEMBERS.filter(id__in=members), key=lambda member: fold_text(member.display_name)
     )
     return Response(ContactSerializer(contacts, many=True, context={"caller": caller}).data)

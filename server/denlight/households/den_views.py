@@ -14,6 +14,7 @@ from denlight.packs.serializers import (
     MemberSerializer,
     MembershipSerializer,
     PositionInputSerializer,
+    serialize_member,
     serialize_membership,
 )
 
@@ -37,7 +38,7 @@ class MemberDensView(APIView):
         actor = get_leading_member(user=get_request_user(request), pack_id=pack_id)
         fields = validate_input(DensInputSerializer, request.data)
         member = update_household_dens(actor=actor, member_id=member_id, **fields)
-        return Response(MemberSerializer(member).data)
+        return Response(serialize_member(member))
 
 
 class MemberPositionView(APIView):
@@ -50,4 +51,4 @@ class MemberPositionView(APIView):
         actor = get_leading_member(user=get_request_user(request), pack_id=pack_id)
         fields = validate_input(PositionInputSerializer, request.data)
         member = update_position(actor=actor, member_id=member_id, **fields)
-        return Response(MemberSerializer(member).data)
+        return Response(serialize_member(member))

@@ -14,6 +14,7 @@ from denlight.packs.serializers import (
     HouseholdProfileSerializer,
     MemberIdInputSerializer,
     MemberSerializer,
+    serialize_member,
 )
 
 
@@ -62,4 +63,4 @@ class HouseholdMemberView(APIView):
         actor = get_leading_member(user=get_request_user(request), pack_id=pack_id)
         fields = validate_input(MemberIdInputSerializer, request.data)
         member = unregistered.link_member(actor=actor, household_id=household_id, **fields)
-        return Response(MemberSerializer(member).data)
+        return Response(serialize_member(member))

@@ -18,6 +18,7 @@ from denlight.packs.serializers import (
     MembershipSerializer,
     PackSerializer,
     RelativeInputSerializer,
+    serialize_member,
     serialize_membership,
 )
 
@@ -57,12 +58,12 @@ class MemberHouseholdView(APIView):
         actor = get_leading_member(user=get_request_user(request), pack_id=pack_id)
         fields = validate_input(RelativeInputSerializer, request.data)
         member = link_households(actor=actor, member_id=member_id, **fields)
-        return Response(MemberSerializer(member).data)
+        return Response(serialize_member(member))
 
     @extend_schema(operation_id="unlinkHousehold", responses={200: MemberSerializer})
     def delete(self, request: Request, pack_id: UUID, member_id: UUID) -> Response:
         actor = get_leading_member(user=get_request_user(request), pack_id=pack_id)
-        return Response(MemberSerializer(unlink_household(actor=actor, member_id=member_id)).data)
+        return Response(serialize_member(unlink_household(actor=actor, member_id=member_id)))
 
 
 class MembershipHouseholdView(APIView):

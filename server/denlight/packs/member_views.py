@@ -21,6 +21,7 @@ from denlight.packs.serializers import (
     MembershipSerializer,
     PhoneNumberInputSerializer,
     RoleInputSerializer,
+    serialize_member,
     serialize_membership,
 )
 
@@ -40,7 +41,7 @@ class MemberRoleView(APIView):
         actor = get_leading_member(user=get_request_user(request), pack_id=pack_id)
         fields = validate_input(RoleInputSerializer, request.data)
         member = change_role(actor=actor, member_id=member_id, **fields)
-        return Response(MemberSerializer(member).data)
+        return Response(serialize_member(member))
 
 
 class MemberMuteView(APIView):
@@ -51,14 +52,14 @@ class MemberMuteView(APIView):
         actor = get_leading_member(user=get_request_user(request), pack_id=pack_id)
         fields = validate_input(MemberMuteInputSerializer, request.data)
         member = set_muted(actor=actor, member_id=member_id, **fields)
-        return Response(MemberSerializer(member).data)
+        return Response(serialize_member(member))
 
 
 class MemberReadmissionView(APIView):
     @extend_schema(operation_id="readmitMember", request=None, responses=MemberSerializer)
     def post(self, request: Request, pack_id: UUID, member_id: UUID) -> Response:
         actor = get_leading_member(user=get_request_user(request), pack_id=pack_id)
-        return Response(MemberSerializer(readmit_member(actor=actor, member_id=member_id)).data)
+        return Response(serialize_member(readmit_member(actor=actor, member_id=member_id)))
 
 
 class MembershipPhoneNumberView(APIView):

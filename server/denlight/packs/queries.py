@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
@@ -13,20 +14,24 @@ from denlight.packs.models import Household, HouseholdDen, Member
 OWN_DENS = HouseholdDen.objects.filter(household=OuterRef("household_id"))
 LED_DENS = Member.led_dens.through.objects.filter(member=OuterRef("id")).order_by("id")
 RELATIVES = Member.objects.filter(household=OuterRef("household_id")).exclude(id=OuterRef("id"))
+MEMBERS_WITH_DENS: QuerySet[Member] = Member.objects.annotate(
+    household_dens=Case(
+        When(
+            household__has_chosen_dens=True,
+            then=ArraySubquery(
+                OWN_DENS.values(row=JSONObject(den_id="den_id", scout_count="scout_count"))
+            ),
+        )
+    ),
+    led_den_ids=ArraySubquery(LED_DENS.values("den_id")),
+)
+# What MemberSerializer and ContactSerializer read.
+NAMED_MEMBERS: QuerySet[Any] = MEMBERS_WITH_DENS.annotate(display_name=F("user__display_name"))
 # What MembershipSerializer reads. It is one query, because every background fetch runs it.
 MEMBERSHIPS: QuerySet[Member] = (
-    Member.objects.select_related("pack")
+    MEMBERS_WITH_DENS.select_related("pack")
     .annotate(
         family_code=F("household__join_code"),
-        household_dens=Case(
-            When(
-                household__has_chosen_dens=True,
-                then=ArraySubquery(
-                    OWN_DENS.values(row=JSONObject(den_id="den_id", scout_count="scout_count"))
-                ),
-            )
-        ),
-        led_den_ids=ArraySubquery(LED_DENS.values("den_id")),
         relative_names=ArraySubquery(RELATIVES.values("user__display_name")),
     )
     .order_by("joined_at")
@@ -39,11 +44,8 @@ def list_memberships(*, user: User) -> QuerySet[Member]:
 
 def list_members(*, pack_id: UUID) -> QuerySet[Member]:
     """Returns the active members, followed by those who left or were removed."""
-    members = (
-        Member.objects.filter(pack_id=pack_id)
-        .select_related("household", "user")
-        .prefetch_related("household__dens", "led_dens")
-        .order_by(F("removed_at").desc(nulls_first=True), "joined_at")
+    members = NAMED_MEMBERS.filter(pack_id=pack_id).order_by(
+        F("removed_at").desc(nulls_first=True), "joined_at"
     )
     return members[:MAX_LISTED_MEMBERS]
 

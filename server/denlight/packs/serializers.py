@@ -14,8 +14,8 @@ from denlight.common.schema import register_socket_payload
 from denlight.common.serializers import CamelCaseModelSerializer, DenIdListField, serialize_output
 from denlight.common.text import fold_text
 from denlight.packs.limits import MAX_PHONE_NUMBER_LENGTH, MIN_PHONE_DIGIT_COUNT
-from denlight.packs.models import Den, Household, HouseholdDen, HouseholdProfile, Member, Pack, Role
-from denlight.packs.queries import MEMBERSHIPS
+from denlight.packs.models import Den, HouseholdDen, HouseholdProfile, Member, Pack, Role
+from denlight.packs.queries import MEMBERSHIPS, NAMED_MEMBERS
 from denlight.packs.realtime import PackTopic
 
 MAX_CODE_INPUT_LENGTH = 40
@@ -65,18 +65,6 @@ class HouseholdDenSerializer(CamelCaseModelSerializer[HouseholdDen]):
         fields = ["denId", "scoutCount"]
 
 
-@extend_schema_field(HouseholdDenSerializer(many=True, allow_null=True))
-class HouseholdDensField(serializers.Field[Household, Any, Any, Any]):
-    """A household's dens, or null until it has chosen them."""
-
-    def to_representation(self, value: Household) -> list[dict[str, Any]] | None:
-        if not value.has_chosen_dens:
-            return None
-        return [
-            {"denId": str(den.den_id), "scoutCount": den.scout_count} for den in value.dens.all()
-        ]
-
-
 class PhoneNumberField(serializers.CharField):
     """Digits and their usual punctuation, or nothing."""
 
@@ -121,9 +109,9 @@ class HouseholdInputSerializer(CamelCaseModelSerializer[HouseholdProfile]):
         fields = ["name", "language", "phoneNumber", "dens"]
 
 
-def create_led_den_ids_field() -> serializers.Field[Any, Any, Any, Any]:
-    return serializers.PrimaryKeyRelatedField(
-        source="led_dens", many=True, read_only=True, pk_field=serializers.UUIDField()
+def create_led_den_ids_field() -> serializers.ListField:
+    return serializers.ListField(
+        source="led_den_ids", child=serializers.UUIDField(), read_only=True
     )
 
 
@@ -132,9 +120,7 @@ class MembershipSerializer(CamelCaseModelSerializer[Member]):
 
     pack = PackSerializer()
     dens = HouseholdDenSerializer(source="household_dens", many=True, allow_null=True)
-    ledDenIds = serializers.ListField(
-        source="led_den_ids", child=serializers.UUIDField(), read_only=True
-    )
+    ledDenIds = create_led_den_ids_field()
     invite = serializers.SerializerMethodField()
     familyCode = serializers.CharField(source="family_code")
     relativeNames = serializers.SerializerMethodField("get_relative_names")
@@ -171,9 +157,9 @@ class MemberSerializer(CamelCaseModelSerializer[Member]):
     """An entry of the member list, which only leaders and coleaders receive."""
 
     userId = serializers.UUIDField(source="user_id")
-    displayName = serializers.CharField(source="user.display_name")
+    displayName = serializers.CharField(source="display_name")
     householdId = serializers.UUIDField(source="household_id")
-    dens = HouseholdDensField(source="household", allow_null=True)
+    dens = HouseholdDenSerializer(source="household_dens", many=True, allow_null=True)
     ledDenIds = create_led_den_ids_field()
 
     class Meta:
@@ -195,6 +181,10 @@ class MemberSerializer(CamelCaseModelSerializer[Member]):
             "hasLeft",
             "isBanned",
         ]
+
+
+def serialize_member(member: Member) -> Any:
+    return serialize_output(MemberSerializer, get_object_or_404(NAMED_MEMBERS, id=member.id))
 
 
 class InvitePreviewSerializer(serializers.Serializer[Any]):
