@@ -20,6 +20,7 @@ from denlight.common.errors import ApiError
 from denlight.notifications.models import Broadcast
 from denlight.packs.access import get_member
 from denlight.packs.models import Member
+from denlight.packs.realtime import PackTopic, publish_to_members
 
 
 @transaction.atomic
@@ -59,10 +60,12 @@ def block_user(*, user: User, blocked_user_id: UUID) -> None:
     blocked_user = get_object_or_404(User.objects.exclude(id=user.id), id=blocked_user_id)
     UserBlock.objects.get_or_create(user=user, blocked_user=blocked_user)
     withdraw_blocked_notifications(user=user, blocked_user=blocked_user)
+    _publish_block_change(user)
 
 
 def unblock_user(*, user: User, blocked_user_id: UUID) -> None:
     UserBlock.objects.filter(user=user, blocked_user_id=blocked_user_id).delete()
+    _publish_block_change(user)
 
 
 @transaction.atomic
@@ -93,3 +96,10 @@ def delete_channels(channels: list[Channel]) -> None:
     # The notifications hold the text of both sides' messages.
     delete_rows(Broadcast.objects.filter(pack_id__in=pack_ids, target_id__in=channel_ids))
     delete_rows(Channel.objects.filter(id__in=channel_ids))
+
+
+def _publish_block_change(user: User) -> None:
+    """Makes the other phones of `user` hide or show the blocked user's messages."""
+    memberships = Member.active.filter(user=user)
+    for pack_id in memberships.values_list("pack_id", flat=True):
+        publish_to_members(pack_id, memberships.filter(pack_id=pack_id), PackTopic.CHANNELS)

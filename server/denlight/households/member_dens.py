@@ -14,7 +14,7 @@ from denlight.packs.access import (
 )
 from denlight.packs.household_dens import save_scout_counts
 from denlight.packs.models import Den, Member
-from denlight.packs.realtime import publish_household_change
+from denlight.packs.realtime import PackTopic, publish_household_change, publish_pack_change
 
 
 @transaction.atomic
@@ -36,6 +36,9 @@ def update_position(
     member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
     current_ids = resolve_den_ids(pack=member.pack, den_ids=led_den_ids)
     member.led_dens.set(Den.objects.filter(id__in=[current_ids[den_id] for den_id in led_den_ids]))
+    if member.is_leading and member.title != title:
+        # Every member's chat shows the titles of those who lead.
+        publish_pack_change(member.pack_id, PackTopic.CHANNELS)
     member.title = title
     member.save(update_fields=["title"])
     publish_household_change(member.pack_id, member.household_id)

@@ -1,9 +1,12 @@
 from datetime import timedelta
 from functools import partial
 
+import pytest
 from django.utils import timezone
 from django.utils.module_loading import import_string
 
+from denlight.chat.services import block_user, unblock_user
+from denlight.households.member_dens import update_position
 from denlight.notices.models import Notice, NoticeKind
 from tests.factories import EventFactory, MemberFactory, RsvpFactory
 from tests.invalidation.phones import TRIGGERS, Phone, list_faults, observe_write
@@ -72,6 +75,25 @@ def test_rsvp_makes_a_leader_fetch_only_the_responses(scenario):
     _, [outcome] = observe_write(phones, partial(send_operation, scenario, "saveOwnRsvp"))
 
     assert outcome.triggers == {"responses"}
+
+
+def test_title_of_a_leader_reaches_the_chat_of_a_parent(leader, parent):
+    write = partial(
+        update_position, actor=leader, member_id=leader.id, title="Cubmaster", led_den_ids=[]
+    )
+
+    _, [outcome] = observe_write([Phone(parent, ["chat"])], write)
+
+    assert (outcome.changed_bodies, outcome.triggers) == ({"chat"}, {"channels"})
+
+
+@pytest.mark.parametrize("change_block", [block_user, unblock_user])
+def test_block_change_reaches_the_other_phones_of_its_user(change_block, leader, parent):
+    write = partial(change_block, user=parent.user, blocked_user_id=leader.user_id)
+
+    _, [outcome] = observe_write([Phone(parent, [])], write)
+
+    assert "channels" in outcome.triggers
 
 
 def test_every_periodic_task_invalidates_the_bodies_that_it_changes(scenario, settings):
