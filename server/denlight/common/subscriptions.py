@@ -40,9 +40,11 @@ class Subscription:
         return await self._messages.get()
 
     def queue_message(self, message: dict[str, Any]) -> None:
-        """Drops `message` if the client has stopped reading."""
+        """A full queue ends the messages, so that the phone reconnects and fetches again."""
         if self._messages.qsize() < MAX_QUEUED_MESSAGES:
             self._messages.put_nowait(message)
+        elif self._messages.qsize() == MAX_QUEUED_MESSAGES:
+            self.end_messages()
 
     def end_messages(self) -> None:
         self._messages.put_nowait(None)

@@ -83,6 +83,8 @@ class DeviceConsumer(AsyncWebsocketConsumer):
             await self._reject_connection(SESSION_EXPIRED_CLOSE_CODE)
             return
         self.session = session
+        # The user's group comes first, because it reports a membership that changes meanwhile.
+        await self.subscription.set_groups({get_user_group(session.user_id)})
         await self.update_groups()
         await self.accept()
         self.tasks.create_task(self._dispatch_messages())
@@ -125,7 +127,7 @@ class DeviceConsumer(AsyncWebsocketConsumer):
         await self.close(close_code)
 
     async def _dispatch_messages(self) -> None:
-        """The messages end when the client disconnects, or when Redis fails."""
+        """The messages end when the client disconnects or stops reading, or when Redis fails."""
         while message := await self.subscription.receive_message():
             await self.dispatch(message)
         await self._request_reconnect()

@@ -79,10 +79,12 @@ async def test_process_rejoins_a_group_that_it_left(group):
     assert await list_messages(subscription) == [MESSAGE]
 
 
-async def test_unread_messages_are_bounded():
+async def test_overflow_ends_the_messages():
     subscription = await create_subscription()
 
     for _ in range(MAX_QUEUED_MESSAGES + 1):
         subscription.queue_message(MESSAGE)
 
-    assert len(await list_messages(subscription)) == MAX_QUEUED_MESSAGES
+    async with asyncio.timeout(5):
+        messages = [await subscription.receive_message() for _ in range(MAX_QUEUED_MESSAGES + 1)]
+    assert messages == [*[MESSAGE] * MAX_QUEUED_MESSAGES, None]
