@@ -159,6 +159,8 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
 CELERY_TASK_PUBLISH_RETRY = False
 # The worker reconnects for as long as an outage lasts.
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# Otherwise the worker connects to PostgreSQL again for every task.
+CELERY_DB_REUSE_MAX = 1000
 CELERY_TASK_IGNORE_RESULT = True
 # This scheduler keeps its state in memory, so it writes no file.
 CELERY_BEAT_SCHEDULER = "celery.beat:Scheduler"

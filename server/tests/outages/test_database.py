@@ -3,8 +3,9 @@ from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
-from django.db import transaction
+from django.db import connection, transaction
 
+from denlight.notifications.tasks import deliver_broadcasts
 from denlight.packs.access import lock_pack
 from tests.clients import build_change
 from tests.outages.processes import TIMEOUT_SECONDS
@@ -31,6 +32,14 @@ def test_no_request_fails_after_a_restart(api, database_proxy, token):
         pass
 
     assert get_profile_statuses(api, token) == {200}
+
+
+@pytest.mark.django_db(transaction=True)
+def test_task_replaces_a_lost_connection():
+    connection.ensure_connection()
+    connection.connection.close()
+
+    assert deliver_broadcasts.apply().successful()
 
 
 @pytest.mark.parametrize("path", ["/health", "/me", "/calendars/token/pack.ics"])
