@@ -97,7 +97,7 @@ test.describe('without an account', () => {
     await tapButton(page, 'Save')
     await tapButton(page, 'Back')
 
-    await expect(getText(page, /7:15–8:15\sPM$/)).toBeVisible()
+    await expect(getText(page, /7:15–\u20608:15\sPM$/)).toBeVisible()
   })
 
   test("a meeting created on an event's date can be its plan", async ({ page }) => {

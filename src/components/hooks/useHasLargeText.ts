@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native'
 
-const MIN_LARGE_FONT_SCALE = 1.3
+export const MIN_LARGE_FONT_SCALE = 1.3
 
 export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE
