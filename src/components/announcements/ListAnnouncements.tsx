@@ -12,10 +12,10 @@ import { useOlderMessages } from '../chat/useOlderMessages'
 import { useScrollOnSubmit } from '../chat/useScrollOnSubmit'
 import CardRows from '../kit/CardRows'
 import Column from '../kit/Column'
-import { layoutStyles } from '../kit/layoutStyles'
 import ListGap from '../kit/ListGap'
 import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import PullToRefresh from '../kit/PullToRefresh'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import CardAnnouncement from './CardAnnouncement'
 import RowPin from './RowPin'
 
@@ -27,6 +27,7 @@ type Props = { conversation: Conversation }
 /** Pins, then cards from newest to oldest. It marks read only up to the newest card on screen. */
 export default function ListAnnouncements(props: Props): React.ReactElement {
   const { channel, messages } = props.conversation
+  const contentStyle = useScreenContentStyle()
   const { pinnedMessages } = useAppSelector(selectNoticeBoard)
   const outgoingMessages = useShallowSelector((state) =>
     state.chat.outgoingMessages.filter(({ channelId }) => channelId === channel.id),
@@ -65,7 +66,7 @@ export default function ListAnnouncements(props: Props): React.ReactElement {
       ItemSeparatorComponent={ListGap}
       ListEmptyComponent={hasHeader ? undefined : <StateNoMessages kind={channel.kind} />}
       ListHeaderComponent={hasHeader ? header : undefined}
-      contentContainerStyle={layoutStyles.screenContent}
+      contentContainerStyle={contentStyle}
       data={messages.filter(({ sender }) => sender !== null).reverse()}
       initialNumToRender={6}
       keyboardDismissMode="on-drag"

@@ -8,8 +8,8 @@ import AppText from '../kit/AppText'
 import ButtonLink from '../kit/ButtonLink'
 import CardSegment from '../kit/CardSegment'
 import Column from '../kit/Column'
-import { layoutStyles } from '../kit/layoutStyles'
 import Section from '../kit/Section'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import RowConflict from './RowConflict'
 
 type Props = {
@@ -26,6 +26,7 @@ type Props = {
 export default function ListConflicts(props: Props): React.ReactElement {
   const { children, conflicts, onChange, replacedKeys, tables } = props
   const { t } = useTranslation()
+  const contentStyle = useScreenContentStyle()
   const replacesAll = conflicts.every(({ key }) => replacedKeys.has(key))
   return (
     <FlatList
@@ -53,7 +54,7 @@ export default function ListConflicts(props: Props): React.ReactElement {
           )}
         </Column>
       }
-      contentContainerStyle={layoutStyles.screenContent}
+      contentContainerStyle={contentStyle}
       data={conflicts}
       renderItem={({ index, item: conflict }) => (
         <CardSegment isFirst={index === 0} isLast={index === conflicts.length - 1}>

@@ -5,10 +5,10 @@ import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import CardSegment from '../kit/CardSegment'
-import { layoutStyles } from '../kit/layoutStyles'
 import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import PullToRefresh from '../kit/PullToRefresh'
 import SectionTitle from '../kit/SectionTitle'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import CardSubscription from './CardSubscription'
 import RowEntry from './RowEntry'
 
@@ -31,13 +31,14 @@ type Props = {
 
 export default function ListEntries(props: Props): React.ReactElement {
   const { emptyState, header, initialRowCount = 10, sections } = props
+  const contentStyle = useScreenContentStyle()
   const listRef = useScrollToTopRef<SectionList<CalendarEntry, EntrySection>>()
   return (
     <SectionList
       ListEmptyComponent={emptyState}
       ListFooterComponent={CardSubscription}
       ListHeaderComponent={header}
-      contentContainerStyle={[layoutStyles.screenContent, styles.content]}
+      contentContainerStyle={[contentStyle, styles.content]}
       initialNumToRender={initialRowCount}
       ref={listRef}
       refreshControl={<PullToRefresh />}

@@ -9,10 +9,10 @@ import type { Event } from '../../generated/api'
 import type { ImportPreview } from '../../redux/calendarImport/calendarImportThunks'
 import ButtonLink from '../kit/ButtonLink'
 import CardSegment from '../kit/CardSegment'
-import { layoutStyles } from '../kit/layoutStyles'
 import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import SectionTitle from '../kit/SectionTitle'
 import StateMessage from '../kit/StateMessage'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import HeroImportReview from './HeroImportReview'
 import RowAddedEvent from './RowAddedEvent'
 import RowChangedEvent from './RowChangedEvent'
@@ -31,6 +31,7 @@ const SECTION_KEYS = ['canceled', 'restorable', 'added', 'changed', 'removed', '
 
 export default function ListImportChanges(props: Props): React.ReactElement {
   const { choices, onChange, preview } = props
+  const contentStyle = useScreenContentStyle()
   const { checkedIds, typesByTitle } = choices
   const { t } = useTranslation()
   const sections = SECTION_KEYS.map((key): ChangeSection => ({ key, data: preview.plan[key] }))
@@ -107,7 +108,7 @@ export default function ListImportChanges(props: Props): React.ReactElement {
           preview={preview}
         />
       }
-      contentContainerStyle={layoutStyles.screenContent}
+      contentContainerStyle={contentStyle}
       keyExtractor={getItemId}
       renderItem={({ index, item, section }) => (
         <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>

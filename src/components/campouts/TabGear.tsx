@@ -12,10 +12,10 @@ import CardSegment from '../kit/CardSegment'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 import Column from '../kit/Column'
-import { layoutStyles } from '../kit/layoutStyles'
 import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import RowItem from '../kit/RowItem'
 import Tag from '../kit/Tag'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import ScreenScroll from '../layout/ScreenScroll'
 import CardChecklistProgress from './CardChecklistProgress'
 import { listGearFilters } from './gearFilters'
@@ -27,6 +27,7 @@ import { useGearActions } from './useGearActions'
 export default function TabGear(props: CampoutTabProps): React.ReactElement {
   const { campout, header } = props
   const { t } = useTranslation()
+  const contentStyle = useScreenContentStyle()
   const { colors } = useAppTheme()
   const { addAction } = useGearActions(campout.id)
   const gear = useShallowSelector((state) => selectGear(state, campout.id))
@@ -89,7 +90,7 @@ export default function TabGear(props: CampoutTabProps): React.ReactElement {
     <FlatList
       ListFooterComponent={listFooter}
       ListHeaderComponent={listHeader}
-      contentContainerStyle={layoutStyles.screenContent}
+      contentContainerStyle={contentStyle}
       data={activeFilter.items}
       initialNumToRender={14}
       renderItem={({ index, item }) => <RowGear isFirst={index === 0} item={item} />}

@@ -10,9 +10,9 @@ import { selectActiveMembership } from '../../redux/packs/packSelectors'
 import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import { useToday } from '../hooks/useToday'
 import CardSegment from '../kit/CardSegment'
-import { layoutStyles } from '../kit/layoutStyles'
 import PullToRefresh from '../kit/PullToRefresh'
 import SectionTitle from '../kit/SectionTitle'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import RowConversation from './RowConversation'
 import RowPendingDen from './RowPendingDen'
 
@@ -26,13 +26,14 @@ type Props = { conversations: Conversation[]; header: React.ReactElement }
 export default function ListConversations(props: Props): React.ReactElement {
   const { conversations, header } = props
   const { t } = useTranslation()
+  const contentStyle = useScreenContentStyle({ hasFloatingButton: true })
   const rows = useRows(conversations)
   const listRef = useScrollToTopRef<FlatList<ListRow>>()
   return (
     <FlatList
       ListHeaderComponent={header}
       ListHeaderComponentStyle={rows.length === 0 && styles.fullHeader}
-      contentContainerStyle={[layoutStyles.screenContent, layoutStyles.floatingButtonClearance]}
+      contentContainerStyle={contentStyle}
       data={rows}
       ref={listRef}
       refreshControl={<PullToRefresh />}

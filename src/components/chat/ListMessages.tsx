@@ -7,7 +7,7 @@ import type { Conversation } from '../../domain/chat/conversation'
 import type { TimelineEntry } from '../../domain/chat/timeline'
 import AppText from '../kit/AppText'
 import ButtonFloating from '../kit/ButtonFloating'
-import { layoutStyles } from '../kit/layoutStyles'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import RowMessage from './RowMessage'
 import RowOutgoingMessage from './RowOutgoingMessage'
 import RowUnreadDivider from './RowUnreadDivider'
@@ -27,6 +27,7 @@ type Props = { conversation: Conversation }
 export default function ListMessages(props: Props): React.ReactElement {
   const { conversation } = props
   const { t } = useTranslation()
+  const contentStyle = useScreenContentStyle()
   const { formatSeparator } = useFormatMessageTime()
   const entries = useTimeline(conversation)
   const pagingProps = useOlderMessages(conversation.channel.id)
@@ -74,7 +75,7 @@ export default function ListMessages(props: Props): React.ReactElement {
     <>
       <FlatList
         {...pagingProps}
-        contentContainerStyle={layoutStyles.screenContent}
+        contentContainerStyle={contentStyle}
         data={entries}
         initialNumToRender={initialRowCount}
         inverted

@@ -20,6 +20,7 @@ import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import PullToRefresh from '../kit/PullToRefresh'
 import Row from '../kit/Row'
 import StateNoResults from '../kit/StateNoResults'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import HeaderColumns from './HeaderColumns'
 import RowHouseholdChecks, { type HouseholdRow } from './RowHouseholdChecks'
 import { useTableLayout } from './useTableLayout'
@@ -38,6 +39,7 @@ type Props = {
 export default function ListHouseholdChecks(props: Props): React.ReactElement {
   const { columns, emptyState, footer, rows, searchableRows = rows, summary } = props
   const { t } = useTranslation()
+  const contentStyle = useScreenContentStyle()
   const formatDens = useFormatDens()
   const layout = useTableLayout(columns)
   const [query, setQuery] = useState<string>()
@@ -96,7 +98,7 @@ export default function ListHouseholdChecks(props: Props): React.ReactElement {
       <FlatList
         ListEmptyComponent={query ? <StateNoResults query={query} /> : emptyState}
         ListFooterComponent={footer}
-        contentContainerStyle={[layoutStyles.screenContent, styles.list]}
+        contentContainerStyle={[contentStyle, styles.list]}
         data={shownRows}
         keyExtractor={({ household }) => household.id}
         keyboardShouldPersistTaps="handled"

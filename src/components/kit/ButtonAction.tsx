@@ -52,12 +52,11 @@ type Props = {
 
 export default function ButtonAction(props: Props): React.ReactElement {
   const { accessibilityLabel, flexGrow, isCompact, isDisabled, isLoading, label, onPress } = props
-  const { icon, trailingIcon: TrailingIcon, variant = 'primary' } = props
+  const { icon: LeadingIcon, trailingIcon: TrailingIcon, variant = 'primary' } = props
   const { colors } = useAppTheme()
-  // A large label needs the icon's width.
-  const LeadingIcon = useHasLargeText() ? undefined : icon
-  // Buttons that share a narrow row need its width for their labels.
-  const hidesIcon = useIsNarrowScreen() && flexGrow && variant !== 'success'
+  const sharesNarrowRow = useIsNarrowScreen() && flexGrow
+  // The label needs the icon's width.
+  const hidesIcon = useHasLargeText() || (sharesNarrowRow && variant !== 'success')
   const { background, foreground } = VARIANTS[variant]
   const textColor = isDisabled ? 'textMuted' : foreground
   const backgroundColor = background && colors[isDisabled ? 'surfaceMuted' : background]

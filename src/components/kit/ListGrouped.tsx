@@ -1,9 +1,9 @@
 import { SectionList, type SectionListProps } from 'react-native'
 
 import CardSegment from './CardSegment'
-import { layoutStyles } from './layoutStyles'
 import { LIST_WINDOW_SIZE } from './listWindow'
 import SectionTitle from './SectionTitle'
+import { useScreenContentStyle } from './useScreenContentStyle'
 
 type ListGroup<Item> = {
   action?: React.ReactNode
@@ -24,10 +24,11 @@ type Props<Item> = Pick<
 /** A virtualized list with a heading and a card for each group that has rows. */
 export default function ListGrouped<Item>(props: Props<Item>): React.ReactElement {
   const { groups, renderRow, ...listProps } = props
+  const contentStyle = useScreenContentStyle()
   return (
     <SectionList<Item, ListGroup<Item>>
       {...listProps}
-      contentContainerStyle={layoutStyles.screenContent}
+      contentContainerStyle={contentStyle}
       initialNumToRender={12}
       keyboardShouldPersistTaps="handled"
       renderItem={({ index, item, section }) => (

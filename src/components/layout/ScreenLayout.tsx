@@ -7,6 +7,7 @@ import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
 import { useHasLargeText } from '../hooks/useHasLargeText'
 import { layoutStyles } from '../kit/layoutStyles'
+import { ContentInsetContext } from '../kit/useScreenContentStyle'
 import HeaderEdge from './HeaderEdge'
 import ScreenBar from './ScreenBar'
 import ScreenFooter from './ScreenFooter'
@@ -42,7 +43,9 @@ export default function ScreenLayout(props: Props): React.ReactElement {
       <ScreenBar actions={actions} leading={leading ?? (isTab ? 'none' : 'back')} title={title} />
       {segments ? <HeaderEdge overlap={23}>{segments}</HeaderEdge> : null}
       {!hasHero && <StatusBanner isFullWidth={!segments} offlineMessage={offlineMessage} />}
-      <View style={layoutStyles.grow}>{children}</View>
+      <ContentInsetContext value={footer ? 0 : bottomInset}>
+        <View style={layoutStyles.grow}>{children}</View>
+      </ContentInsetContext>
       {footer ? (
         <ScreenFooter
           style={[
@@ -53,7 +56,7 @@ export default function ScreenLayout(props: Props): React.ReactElement {
           {footer}
         </ScreenFooter>
       ) : (
-        !isTab && <ScreenFooter style={{ height: bottomInset }} />
+        !isTab && <ScreenFooter style={[styles.homeBar, { height: bottomInset }]} />
       )}
     </View>
   )
@@ -70,6 +73,7 @@ function createStyles({ colors }: AppTheme) {
       paddingHorizontal: SCREEN_GUTTER,
       paddingTop: 12,
     },
+    homeBar: { bottom: 0, position: 'absolute' },
     screen: { backgroundColor: colors.background, flex: 1 },
     wrapped: { flexWrap: 'wrap' },
   })

@@ -12,11 +12,11 @@ import { useRequest } from '../hooks/useRequest'
 import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import ButtonAction from '../kit/ButtonAction'
 import Column from '../kit/Column'
-import { layoutStyles } from '../kit/layoutStyles'
 import ListGap from '../kit/ListGap'
 import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import StateMessage from '../kit/StateMessage'
 import StateNoResults from '../kit/StateNoResults'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import BannerEnglishOnly from '../languages/BannerEnglishOnly'
 import BarItemFilters from './BarItemFilters'
 import ButtonHiddenAuthors from './ButtonHiddenAuthors'
@@ -36,6 +36,7 @@ type Props = {
 export default function ListLibraryItems(props: Props): React.ReactElement {
   const { kind, onSelect, searchedKinds } = props
   const { t } = useTranslation()
+  const contentStyle = useScreenContentStyle()
   const dispatch = useAppDispatch()
   const listRef = useScrollToTopRef<FlatList<Listing>>()
   const [chosenFilter, setChosenFilter] = useState<ChosenFilter>({ sort: 'rating' })
@@ -87,7 +88,7 @@ export default function ListLibraryItems(props: Props): React.ReactElement {
           />
         </Column>
       }
-      contentContainerStyle={layoutStyles.screenContent}
+      contentContainerStyle={contentStyle}
       data={listings}
       initialNumToRender={6}
       keyboardDismissMode="on-drag"

@@ -13,9 +13,9 @@ import { moveBlock } from '../../redux/meetings/meetingThunks'
 import { useReorderGesture } from '../hooks/useReorderGesture'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
-import { layoutStyles } from '../kit/layoutStyles'
 import SectionTitle from '../kit/SectionTitle'
 import StateMessage from '../kit/StateMessage'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import RowBlock from './RowBlock'
 import { useMeetingBlocks } from './useMeetingBlocks'
 import { useOpenBlock } from './useOpenBlock'
@@ -29,6 +29,7 @@ export type MeetingTabProps = {
 export default function ListBlocks(props: MeetingTabProps): React.ReactElement {
   const { meeting, renderHeader } = props
   const { t } = useTranslation()
+  const contentStyle = useScreenContentStyle()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const { haptics } = useServices()
@@ -83,7 +84,7 @@ export default function ListBlocks(props: MeetingTabProps): React.ReactElement {
           variant="overline"
         />,
       )}
-      contentContainerStyle={layoutStyles.screenContent}
+      contentContainerStyle={contentStyle}
       data={blocks}
       keyExtractor={({ id }) => id}
       onReorder={({ from, to }) => dropBlock(from, to)}

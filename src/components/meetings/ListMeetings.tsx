@@ -7,11 +7,11 @@ import { formatMonth } from '../../domain/time/formatting'
 import { getMonthStart, type LocalDate } from '../../domain/time/localTime'
 import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import { useToday } from '../hooks/useToday'
-import { layoutStyles } from '../kit/layoutStyles'
 import ListGap from '../kit/ListGap'
 import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import PullToRefresh from '../kit/PullToRefresh'
 import SectionTitle from '../kit/SectionTitle'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import CardMeeting from './CardMeeting'
 import CardUnplannedDate from './CardUnplannedDate'
 
@@ -27,6 +27,7 @@ type Props = {
 
 export default function ListMeetings(props: Props): React.ReactElement {
   const { emptyState, header, meetings, unplannedEntries } = props
+  const contentStyle = useScreenContentStyle({ hasFloatingButton: true })
   const today = useToday()
   const items: Item[] =
     unplannedEntries.length > 0 ? sortBy([...meetings, ...unplannedEntries], getDate) : meetings
@@ -37,11 +38,7 @@ export default function ListMeetings(props: Props): React.ReactElement {
       ItemSeparatorComponent={ListGap}
       ListEmptyComponent={emptyState}
       ListHeaderComponent={header}
-      contentContainerStyle={[
-        layoutStyles.screenContent,
-        layoutStyles.floatingButtonClearance,
-        styles.content,
-      ]}
+      contentContainerStyle={[contentStyle, styles.content]}
       initialNumToRender={7}
       keyboardShouldPersistTaps="handled"
       ref={listRef}

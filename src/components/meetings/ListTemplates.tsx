@@ -7,10 +7,10 @@ import type { Template } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectTemplates } from '../../redux/meetings/meetingSelectors'
 import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
-import { layoutStyles } from '../kit/layoutStyles'
 import ListGap from '../kit/ListGap'
 import SectionTitle from '../kit/SectionTitle'
 import StateNoResults from '../kit/StateNoResults'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import CardTemplate from './CardTemplate'
 
 type Props = {
@@ -23,6 +23,7 @@ type Props = {
 export default function ListTemplates(props: Props): React.ReactElement {
   const { eventId, header, query = '' } = props
   const { t } = useTranslation()
+  const contentStyle = useScreenContentStyle()
   const savedTemplates = useAppSelector(selectTemplates)
   const isMatch = (template: Template): boolean => matchesQuery(template.title, query)
   const sections = [
@@ -36,7 +37,7 @@ export default function ListTemplates(props: Props): React.ReactElement {
       ItemSeparatorComponent={ListGap}
       ListEmptyComponent={<StateNoResults query={query} />}
       ListHeaderComponent={header}
-      contentContainerStyle={layoutStyles.screenContent}
+      contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
       ref={listRef}
       renderItem={({ item }) => <CardTemplate eventId={eventId} template={item} />}

@@ -12,10 +12,10 @@ import { membersResource } from '../../redux/members/membersSlice'
 import { useFormatDens } from '../dens/useFormatDens'
 import { useScrollToTopRef } from '../hooks/useScrollToTopRef'
 import CardSegment from '../kit/CardSegment'
-import { layoutStyles } from '../kit/layoutStyles'
 import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import PullToRefresh from '../kit/PullToRefresh'
 import StateNoResults from '../kit/StateNoResults'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import { formatPosition } from './memberDisplay'
 import RowMember from './RowMember'
 import StateMembersPending from './StateMembersPending'
@@ -31,6 +31,7 @@ type Props = {
 
 export default function ListMembers(props: Props): React.ReactElement {
   const { header, initialRowCount = 10, membership, query = '' } = props
+  const contentStyle = useScreenContentStyle()
   const packId = membership.pack.id
   const { t } = useTranslation()
   const formatDens = useFormatDens(packId)
@@ -61,7 +62,7 @@ export default function ListMembers(props: Props): React.ReactElement {
         )
       }
       ListHeaderComponent={header}
-      contentContainerStyle={layoutStyles.screenContent}
+      contentContainerStyle={contentStyle}
       data={matches}
       initialNumToRender={initialRowCount}
       keyboardShouldPersistTaps="handled"

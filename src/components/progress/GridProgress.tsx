@@ -9,10 +9,10 @@ import { hasCompleted } from '../../domain/progress/scoutProgress'
 import { useAppTheme } from '../../global/theme/theme'
 import CardRows from '../kit/CardRows'
 import CardSegment from '../kit/CardSegment'
-import { layoutStyles } from '../kit/layoutStyles'
 import RowItem from '../kit/RowItem'
 import Section from '../kit/Section'
 import TileIcon from '../kit/TileIcon'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import { getAdventureIcon } from './progressDisplay'
 import RowScoutGrid, { gridStyles } from './RowScoutGrid'
 
@@ -24,6 +24,7 @@ type Props = { denYear: DenYear }
 export default function GridProgress(props: Props): React.ReactElement {
   const { den, scouts, year } = props.denYear
   const { t } = useTranslation()
+  const contentStyle = useScreenContentStyle()
   const { colors } = useAppTheme()
   const navigation = useNavigation()
   const adventures = listTrackedAdventures(props.denYear)
@@ -66,7 +67,7 @@ export default function GridProgress(props: Props): React.ReactElement {
           </View>
         </CardSegment>
       }
-      contentContainerStyle={layoutStyles.screenContent}
+      contentContainerStyle={contentStyle}
       data={scouts}
       keyExtractor={({ scout }) => scout.id}
       renderItem={({ index, item }) => (

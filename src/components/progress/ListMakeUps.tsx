@@ -10,10 +10,10 @@ import { listDenOpenWork, type MakeUp } from '../../domain/progress/makeUps'
 import { formatScoutName } from '../../domain/scouts/names'
 import BannerNotice from '../kit/BannerNotice'
 import CardRows from '../kit/CardRows'
-import { layoutStyles } from '../kit/layoutStyles'
 import Section from '../kit/Section'
 import StateMessage from '../kit/StateMessage'
 import Tag from '../kit/Tag'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import ButtonSendHome from './ButtonSendHome'
 import RowMissedAdventure from './RowMissedAdventure'
 import SectionAtHome from './SectionAtHome'
@@ -24,6 +24,7 @@ type Props = { denYear: DenYear }
 export default function ListMakeUps(props: Props): React.ReactElement {
   const { denYear } = props
   const { t } = useTranslation()
+  const contentStyle = useScreenContentStyle()
   const setCredit = useSetCreditWithAwards()
   const openWork = listDenOpenWork(denYear)
   // A checked row stays until the screen closes, so that a wrong tap can be reverted.
@@ -81,7 +82,7 @@ export default function ListMakeUps(props: Props): React.ReactElement {
           <BannerNotice icon={History} message={t('progress.makeUps.help')} tone="primary" />
         ) : undefined
       }
-      contentContainerStyle={layoutStyles.screenContent}
+      contentContainerStyle={contentStyle}
       data={listedWork.makeUps}
       initialNumToRender={4}
       keyExtractor={({ scout }) => scout.id}

@@ -11,8 +11,8 @@ import type { YearDraft } from '../../redux/yearPlan/yearPlanThunks'
 import { useReorderGesture } from '../hooks/useReorderGesture'
 import AppText from '../kit/AppText'
 import CardSegment from '../kit/CardSegment'
-import { layoutStyles } from '../kit/layoutStyles'
 import SectionTitle from '../kit/SectionTitle'
+import { useScreenContentStyle } from '../kit/useScreenContentStyle'
 import HeroYear from './HeroYear'
 import RowScheduledPlan from './RowScheduledPlan'
 import RowSkippedDate from './RowSkippedDate'
@@ -24,6 +24,7 @@ type Props = { draft: YearDraft; onChange: ChangeSettings; onEdit: () => void }
 
 export default function ListYearSchedule(props: Props): React.ReactElement {
   const { draft, onChange, onEdit } = props
+  const contentStyle = useScreenContentStyle()
   const { schedule, settings } = draft
   const { t } = useTranslation()
   const { haptics } = useServices()
@@ -81,7 +82,7 @@ export default function ListYearSchedule(props: Props): React.ReactElement {
         </AppText>
       }
       ListHeaderComponent={<HeroYear draft={draft} onEdit={onEdit} />}
-      contentContainerStyle={layoutStyles.screenContent}
+      contentContainerStyle={contentStyle}
       data={rows}
       keyExtractor={({ key }) => key}
       onReorder={({ from, to }) => dropRow(from, to)}

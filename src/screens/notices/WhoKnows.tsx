@@ -11,11 +11,11 @@ import BannerNotice from '../../components/kit/BannerNotice'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import CardSegment from '../../components/kit/CardSegment'
 import Column from '../../components/kit/Column'
-import { layoutStyles } from '../../components/kit/layoutStyles'
 import { LIST_WINDOW_SIZE } from '../../components/kit/listWindow'
 import PullToRefresh from '../../components/kit/PullToRefresh'
 import SectionTitle from '../../components/kit/SectionTitle'
 import StateMessage from '../../components/kit/StateMessage'
+import { useScreenContentStyle } from '../../components/kit/useScreenContentStyle'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenMissing from '../../components/layout/ScreenMissing'
 import CardReached from '../../components/notices/CardReached'
@@ -34,6 +34,7 @@ type Props = StaticScreenProps<NoticeSubject>
 export default function WhoKnows(props: Props): React.ReactElement {
   const subject = props.route.params
   const { t } = useTranslation()
+  const contentStyle = useScreenContentStyle()
   const shareNotice = useShareNotice()
   const content = useNoticeContent(subject)
   const rows = useAppSelector((state) => selectHouseholdReach(state, subject))
@@ -82,7 +83,7 @@ export default function WhoKnows(props: Props): React.ReactElement {
       <FlatList
         ListFooterComponent={footer}
         ListHeaderComponent={header}
-        contentContainerStyle={layoutStyles.screenContent}
+        contentContainerStyle={contentStyle}
         data={unreachedRows}
         keyExtractor={({ household }) => household.id}
         refreshControl={<PullToRefresh />}

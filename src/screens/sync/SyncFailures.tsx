@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
 
 import ButtonAction from '../../components/kit/ButtonAction'
-import { layoutStyles } from '../../components/kit/layoutStyles'
 import ListGap from '../../components/kit/ListGap'
 import StateMessage from '../../components/kit/StateMessage'
+import { useScreenContentStyle } from '../../components/kit/useScreenContentStyle'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import CardFailure from '../../components/sync/CardFailure'
 import CardFailureSummary from '../../components/sync/CardFailureSummary'
@@ -18,6 +18,7 @@ import { undoExpired } from '../../redux/planning/planningSlice'
 
 export default function SyncFailures(): React.ReactElement {
   const { t } = useTranslation()
+  const contentStyle = useScreenContentStyle()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const failures = useAppSelector((state) => state.planning.failures)
@@ -42,7 +43,7 @@ export default function SyncFailures(): React.ReactElement {
             <ButtonAction label={t('common.done')} onPress={navigation.goBack} variant="tonal" />
           </StateMessage>
         }
-        contentContainerStyle={layoutStyles.screenContent}
+        contentContainerStyle={contentStyle}
         data={rows}
         renderItem={renderRow}
       />
