@@ -3,6 +3,7 @@ import { addSessionListeners } from './account/sessionListeners'
 import { addCalendarImportListeners } from './calendarImport/calendarImportListeners'
 import { addChatListeners } from './chat/chatListeners'
 import { feedResource } from './feeds/feedsSlice'
+import { addHomeListeners } from './home/homeListeners'
 import { addCueListeners } from './live/cueListeners'
 import { addRunListeners } from './live/runListeners'
 import { membersResource } from './members/membersSlice'
@@ -21,6 +22,7 @@ export function addRootListeners(startListening: StartListening): void {
   addCalendarImportListeners(startListening)
   addChatListeners(startListening)
   addCueListeners(startListening)
+  addHomeListeners(startListening)
   addLanguageListeners(startListening)
   addNoticeListeners(startListening)
   addNotificationListeners(startListening)

@@ -3,9 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Pack } from '../../generated/api'
-import { selectPlannedDenIds } from '../../redux/home/homeSelectors'
-import { useAppDispatch, useAppStore } from '../../redux/hooks'
-import { setInitialLedDens } from '../../redux/members/memberThunks'
+import { useAppDispatch } from '../../redux/hooks'
 import { moveLocalRecords } from '../../redux/sync/moveLocalRecords'
 import { toastShown } from '../../redux/toast/toastSlice'
 import RowUploadEvents from '../calendarImport/RowUploadEvents'
@@ -18,14 +16,12 @@ export default function ModalMoveRecords(props: Props): React.ReactElement {
   const { onClose, pack } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const store = useAppStore()
   const [withheldEventIds, setWithheldEventIds] = useState<ReadonlySet<string>>(new Set())
 
-  async function moveRecords(): Promise<void> {
+  function moveRecords(): void {
     dispatch(toastShown(t('packs.move.moving', { number: pack.number })))
     onClose()
-    await dispatch(moveLocalRecords(pack.id, withheldEventIds))
-    dispatch(setInitialLedDens(pack.id, selectPlannedDenIds(store.getState(), pack.id)))
+    dispatch(moveLocalRecords(pack.id, withheldEventIds))
   }
 
   return (

@@ -18,9 +18,7 @@ import FieldDisplayName from '../../components/members/FieldDisplayName'
 import FieldsPackProfile from '../../components/packs/FieldsPackProfile'
 import { normalizePackProfile } from '../../domain/packs/packProfile'
 import { saveDisplayName } from '../../redux/account/sessionThunks'
-import { selectPlannedDenIds } from '../../redux/home/homeSelectors'
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
-import { setInitialLedDens } from '../../redux/members/memberThunks'
 import { createPack } from '../../redux/memberships/packThunks'
 import { selectMembership } from '../../redux/packs/packSelectors'
 import { selectLocalRecordCount } from '../../redux/planning/planningSelectors'
@@ -59,9 +57,6 @@ export default function PackCreate(): React.ReactElement {
       await dispatch(moveLocalRecords(pack.id, withheldEventIds))
     }
     const outcome = selectMembership(previousState, pack.id) ? 'existing' : 'created'
-    if (outcome === 'created') {
-      dispatch(setInitialLedDens(pack.id, selectPlannedDenIds(store.getState(), pack.id)))
-    }
     dispatch(toastShown(t(`packs.create.${outcome}`, { number: pack.number })))
     disableGuard()
     navigation.goBack()
