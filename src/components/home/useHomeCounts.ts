@@ -28,7 +28,7 @@ export function useHomeCounts(meetings: readonly ResolvedMeeting[]): HomeCount[]
   ].filter((homeCount) => homeCount !== null)
 }
 
-/** Counts the awards of the first of `meetings` that has any to give. */
+/** Counts the pending awards of the first of `meetings` that has one. */
 function useAwardCount(meetings: readonly ResolvedMeeting[]): HomeCount | null {
   const { t } = useTranslation()
   const navigation = useNavigation()

@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { type ResolvedMeeting, resolveMeetings, sortMeetings } from '../../domain/meetings/meeting'
-import { acceptsAwardsWithoutPlan, derivePackNightMeetingId } from '../../domain/meetings/packNight'
 import { buildRecord } from '../../domain/records/buildRecord'
 import { buildCreate, type Change } from '../../domain/records/changes'
+import { deriveAvailableId } from '../../domain/records/deriveId'
 import { getRecord, type Tables } from '../../domain/records/tables'
 import type { LocalDate } from '../../domain/time/localTime'
 import type { AwardItem, Scout } from '../../generated/api'
@@ -16,17 +16,18 @@ import { selectPendingAwards } from './awardSelectors'
 
 /**
  * Takes `(state, today)`. Returns the upcoming meetings, and an unsaved one for each pack night that
- * has no plan.
+ * has no plan. Its id is derived, so the awards of two leaders who are offline share one meeting.
  */
 const selectTargetMeetings = createSelector(
   [selectUpcomingMeetings, selectUnplannedEntries, selectTables, selectPackProfile],
   (meetings, unplannedEntries, tables, { id: packId, timeZone }) => {
+    const isTaken = (id: string): boolean => Boolean(getRecord(tables, 'meeting', id))
     const unsavedRecords = unplannedEntries
-      .filter(acceptsAwardsWithoutPlan)
+      .filter(({ isAllDay, type }) => type === 'pack_night' && !isAllDay)
       .map(({ id: eventId }) =>
         buildRecord('meeting', {
           eventId,
-          id: derivePackNightMeetingId(tables, packId, eventId),
+          id: deriveAvailableId(packId, ['awardMeeting', eventId], isTaken),
         }),
       )
     return sortMeetings([...meetings, ...resolveMeetings(tables, unsavedRecords, timeZone)])

@@ -10,23 +10,16 @@ import {
   convertToStoredDetails,
   type MeetingDetails,
 } from '../../domain/meetings/meetingDetails'
-import { acceptsAwardsWithoutPlan, derivePackNightMeetingId } from '../../domain/meetings/packNight'
 import { buildEndRetention } from '../../domain/meetings/publishing'
 import { buildCreate, buildDelete, buildUpdate, type Change } from '../../domain/records/changes'
 import { joinParagraphs } from '../../domain/text'
-import type { Event } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
-import { selectPackProfile, selectTimeZone } from '../packs/packSelectors'
+import { selectTimeZone } from '../packs/packSelectors'
 import { selectRecord, selectTables } from '../planning/planningSelectors'
 import { saveChanges, saveWithUndo } from '../planning/planningThunks'
 import { toastShown } from '../toast/toastSlice'
-import type { AppThunk, RootState } from '../types'
-import {
-  selectEmptyMeeting,
-  selectEventMeetings,
-  selectMeeting,
-  selectMeetingBlocks,
-} from './meetingSelectors'
+import type { AppThunk } from '../types'
+import { selectEmptyMeeting, selectMeeting, selectMeetingBlocks } from './meetingSelectors'
 
 /**
  * Returns the meeting's id. If the event consists of one meeting without blocks, such as one that
@@ -40,7 +33,7 @@ export function createMeeting(
     const event = selectRecord(getState(), 'event', details.eventId)
     const storedDetails = convertToStoredDetails(details, event, selectTimeZone(getState()))
     const emptyMeeting = event && selectEmptyMeeting(getState(), event.id)
-    const id = emptyMeeting?.id ?? createMeetingId(getState(), event)
+    const id = emptyMeeting?.id ?? createUuid()
     const notes = truncateNotes(joinParagraphs(emptyMeeting?.notes ?? '', details.notes ?? ''))
     const change = emptyMeeting
       ? buildUpdate('meeting', emptyMeeting.record, { ...storedDetails, notes })
@@ -109,14 +102,6 @@ export function moveBlock(meetingId: string, fromIndex: number, toIndex: number)
       dispatch(saveChanges(blocks.map((block, order) => buildUpdate('block', block, { order }))))
     }
   }
-}
-
-function createMeetingId(state: RootState, event: Event | undefined): string {
-  return event &&
-    acceptsAwardsWithoutPlan(event) &&
-    selectEventMeetings(state, event.id).length === 0
-    ? derivePackNightMeetingId(selectTables(state), selectPackProfile(state).id, event.id)
-    : createUuid()
 }
 
 function buildBlockCreates(
