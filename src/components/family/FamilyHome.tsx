@@ -12,7 +12,6 @@ import SectionAgendaRows from './SectionAgendaRows'
 import SectionLeaderMessages from './SectionLeaderMessages'
 import SectionsSignups from './SectionsSignups'
 import StateNoAgenda from './StateNoAgenda'
-import { useAgendaGroups } from './useAgendaGroups'
 import { useFamilyAgenda } from './useFamilyAgenda'
 
 type Props = Pick<React.ComponentProps<typeof HomeLayout>, 'actions' | 'isBelowScreenBar'>
@@ -20,12 +19,12 @@ type Props = Pick<React.ComponentProps<typeof HomeLayout>, 'actions' | 'isBelowS
 /** Parent home. Its events come from the feed, so a leader's preview shows what parents receive. */
 export default function FamilyHome(props: Props): React.ReactElement {
   const { t } = useTranslation()
-  const { currentEntries, laterEntries, laterPlan } = useFamilyAgenda()
-  const [nextEntry, ...otherEntries] = currentEntries
-  const { answered, asked, changed } = useAgendaGroups(otherEntries)
+  const { answered, asked, changed, later, laterPlan, next, today } = useFamilyAgenda()
+  const [nextEntry] = next
   return (
     <HomeLayout {...props} card={nextEntry && <CardAgendaEntry entry={nextEntry} isRaised />}>
       <BannerLocalPlans />
+      <SectionAgenda entries={today} title={t('family.alsoToday')} />
       <SectionAgendaRows entries={changed} title={t('family.changeOfPlans')} />
       <SectionAgenda entries={asked} title={t('responses.rsvp.question')} />
       <SectionLeaderMessages />
@@ -33,7 +32,7 @@ export default function FamilyHome(props: Props): React.ReactElement {
       <DeferredContent>
         <SectionAgenda entries={answered} title={t('family.comingUp')} />
         <SectionsSignups />
-        <SectionAgendaRows entries={laterEntries} title={t('family.alsoComingUp')} />
+        <SectionAgendaRows entries={later} title={t('family.alsoComingUp')} />
         {laterPlan && (
           <Section title={t('family.nextPlan')}>
             <CardPublishedMeeting meeting={laterPlan} />

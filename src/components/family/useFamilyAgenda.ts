@@ -1,5 +1,6 @@
-import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
-import { listAgendaEntries, listCurrentEntries } from '../../domain/family/familyAgenda'
+import { useState } from 'react'
+
+import { type AgendaGroups, groupAgenda, listAgendaEntries } from '../../domain/family/familyAgenda'
 import type { PublishedMeeting } from '../../generated/api'
 import { selectHouseholdEntries } from '../../redux/calendar/calendarSelectors'
 import { selectFeed, selectOwnRsvps, selectPlansByEventId } from '../../redux/feeds/feedSelectors'
@@ -7,13 +8,11 @@ import { useAppSelector } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 import { useLocalNow } from '../hooks/useLocalNow'
 
-// Later entries fill Home up to this number of events.
+// Later entries fill Home up to this number of events, not counting changed ones.
 const TARGET_ENTRY_COUNT = 5
 
-type FamilyAgenda = {
-  currentEntries: CalendarEntry[]
-  laterEntries: CalendarEntry[]
-  /** The next published plan, unless a current entry has one. */
+type FamilyAgenda = AgendaGroups & {
+  /** The next published plan, if its event is a later one. */
   laterPlan: PublishedMeeting | undefined
 }
 
@@ -22,18 +21,25 @@ export function useFamilyAgenda(): FamilyAgenda {
   const now = useLocalNow()
   const agenda = listAgendaEntries(useAppSelector(selectHouseholdEntries), now)
   const plansByEventId = useAppSelector(selectPlansByEventId)
-  const events = useAppSelector(selectFeed)?.events ?? []
+  const { events = [], notices = [] } = useAppSelector(selectFeed) ?? {}
   const rsvps = useAppSelector(selectOwnRsvps)
   const timeZone = useAppSelector(selectTimeZone)
-  const currentEntries = listCurrentEntries(agenda, { events, rsvps, timeZone, today: now.date })
+  const [askedIds, setAskedIds] = useState<string[]>([])
+  const source = { askedIds, events, notices, rsvps, timeZone, today: now.date }
+  const groups = groupAgenda(agenda, source)
+  if (groups.asked.some(({ id }) => !askedIds.includes(id))) {
+    setAskedIds(groups.asked.map(({ id }) => id))
+  }
   const [nextPlan] = agenda
     .filter(({ isCanceled }) => !isCanceled)
     .flatMap(({ id }) => plansByEventId.get(id) ?? [])
+  const shownCount = agenda.length - groups.later.length - groups.changed.length
   return {
-    currentEntries,
-    laterEntries: agenda
-      .filter((entry) => !currentEntries.includes(entry) && entry.id !== nextPlan?.eventId)
-      .slice(0, Math.max(TARGET_ENTRY_COUNT - currentEntries.length, 0)),
-    laterPlan: currentEntries.some(({ id }) => id === nextPlan?.eventId) ? undefined : nextPlan,
+    ...groups,
+    // A plan's card replaces its event's row, unless the plan is only a part of the event.
+    later: groups.later
+      .filter(({ id, title }) => id !== nextPlan?.eventId || title !== nextPlan.title)
+      .slice(0, Math.max(TARGET_ENTRY_COUNT - shownCount, 0)),
+    laterPlan: groups.later.some(({ id }) => id === nextPlan?.eventId) ? nextPlan : undefined,
   }
 }

@@ -1,3 +1,4 @@
+import { RECENT_CHANGE_DAYS } from '../../domain/family/familyAgenda'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -9,7 +10,7 @@ import Row from '../kit/Row'
 import Tag from '../kit/Tag'
 import ObserverSeen from './ObserverSeen'
 
-const TAG_DURATION_MS = 14 * DAY_MS
+const TAG_DURATION_MS = RECENT_CHANGE_DAYS * DAY_MS
 
 type Props = { eventId: string }
 

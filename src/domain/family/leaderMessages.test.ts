@@ -32,6 +32,13 @@ describe('announcements', () => {
   test('an open poll is not repeated as the latest announcement', () => {
     expect(summarizeChannel({}, { polls: [POLL] }).announcements).toBeUndefined()
   })
+
+  test('an unread announcement is shown behind a newer poll', () => {
+    const messages = [LEADER_MESSAGE, buildMessage(2)]
+    const polls = [{ ...POLL, messageId: messages[1].id }]
+
+    expect(summarizeChannel({}, { messages, polls }).announcements.lastMessage).toBe(LEADER_MESSAGE)
+  })
 })
 
 describe('openPolls', () => {

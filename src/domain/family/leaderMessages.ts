@@ -16,7 +16,7 @@ type MessageSource = {
 }
 
 type LeaderMessages = {
-  /** Set while its last message is unread or at most a day old, and is not in `openPolls`. */
+  /** Its `lastMessage` is the latest outside `openPolls`. Set while that is unread or recent. */
   announcements: Conversation | undefined
   /** The polls in which the household has not voted. */
   openPolls: OpenPoll[]
@@ -28,12 +28,8 @@ type LeaderMessages = {
 export function summarizeLeaderMessages(source: MessageSource): LeaderMessages {
   const announcements = source.conversations.find(({ channel }) => channel.kind === 'announcements')
   const openPolls = listOpenPolls(announcements?.messages ?? [], source)
-  const isShown =
-    announcements !== undefined &&
-    isUnreadOrRecent(announcements, source) &&
-    !openPolls.some(({ message }) => message === announcements.lastMessage)
   return {
-    announcements: isShown ? announcements : undefined,
+    announcements: announcements && previewAnnouncements(announcements, openPolls, source),
     openPolls,
     unreadConversations: listUnreadConversations(source).slice(0, MAX_CONVERSATION_COUNT),
   }
@@ -48,14 +44,20 @@ function listOpenPolls(messages: readonly Message[], { polls, today }: MessageSo
     })
 }
 
-function isUnreadOrRecent(
-  { lastMessage, unreadCount }: Conversation,
+function previewAnnouncements(
+  conversation: Conversation,
+  openPolls: readonly OpenPoll[],
   { timeZone, today }: MessageSource,
-): boolean {
-  return (
-    lastMessage !== undefined &&
-    (unreadCount > 0 || convertToLocal(lastMessage.sentAt, timeZone).date >= addDays(today, -1))
-  )
+): Conversation | undefined {
+  const lastMessage = conversation.messages
+    .filter(({ id, sender }) => sender !== null && !openPolls.some(({ message }) => message.id === id))
+    .at(-1)
+  if (!lastMessage) {
+    return undefined
+  }
+  const isUnread = lastMessage.sequence > conversation.channel.readSequence
+  const isRecent = convertToLocal(lastMessage.sentAt, timeZone).date >= addDays(today, -1)
+  return isUnread || isRecent ? { ...conversation, lastMessage } : undefined
 }
 
 function listUnreadConversations({ conversations }: MessageSource): Conversation[] {
