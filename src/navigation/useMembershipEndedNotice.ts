@@ -1,7 +1,9 @@
+import { selectHasPackOrRecords } from '../redux/planning/planningSelectors'
+import { useOpenWelcome } from '../components/hooks/useOpenWelcome'
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 
-import { useAppDispatch, useAppSelector } from '../redux/hooks'
+import { useAppDispatch, useAppSelector, useAppStore } from '../redux/hooks'
 import { endedPackAnnounced } from '../redux/packs/packsSlice'
 
 /** Opens MembershipEnded once for each pack that removed the user or was deleted. */
@@ -9,15 +11,20 @@ export function useMembershipEndedNotice(): void {
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const pack = useAppSelector((state) => state.packs.endedPacks[0])
+  const store = useAppStore()
+  const openWelcome = useOpenWelcome()
 
   useEffect(() => {
     if (pack) {
       // On launch, the navigator accepts actions only after its own effects, which run after this.
       const timer = setTimeout(() => {
+        if (!selectHasPackOrRecords(store.getState())) {
+ openWelcome()
+}
         navigation.dispatch(StackActions.push('MembershipEnded', { pack }))
         dispatch(endedPackAnnounced(pack.id))
       })
       return () => clearTimeout(timer)
     }
-  }, [dispatch, navigation, pack])
+  }, [dispatch, navigation, openWelcome, pack, store])
 }

@@ -61,7 +61,7 @@ test('a removed member is told once', async ({ api, page }) => {
 
   await expect(notice).toBeVisible()
   await restartApp(page)
-  await tapTab(page, 'Meetings')
+  await tapButton(page, 'Use without a pack')
   await expect(notice).toBeHidden()
 })
 
@@ -89,7 +89,7 @@ test('the last leader leaves after choosing a successor', async ({ api, page }) 
   await submitSheet(page, 'Make leader')
   await submitSheet(page, 'Leave')
 
-  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
+  await expect(getButton(page, 'Use without a pack')).toBeVisible()
   expect(await listMembers(parent.http, parent.packId)).toMatchObject([
     { role: 'leader' },
     { hasLeft: true },
@@ -106,7 +106,7 @@ test('the last leader deletes the pack instead', async ({ api, page }) => {
   await getField(page, 'Type 214 to confirm').fill('214')
   await submitSheet(page, 'Delete for everyone')
 
-  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
+  await expect(getButton(page, 'Use without a pack')).toBeVisible()
   expect(await listMemberships(leader.http)).toEqual([])
 })
 

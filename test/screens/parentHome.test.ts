@@ -1,8 +1,10 @@
+import { removeMember } from '../../src/api/members'
+import { refreshAllResources } from '../../src/redux/account/sessionListeners'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { buildEvent, buildMeeting, getDateFromToday } from '../../dev/seeding/records'
 import { buildRsvpValues, createEventWithSheet } from '../../dev/seeding/responses'
-import { pushDens, pushRecords, TestApi } from '../../dev/seeding/TestApi'
+import { getMemberKey, pushDens, pushRecords, TestApi } from '../../dev/seeding/TestApi'
 import { saveOwnRsvp } from '../../src/api/responses'
 import { buildCreate } from '../../src/domain/records/changes'
 import { packActivated } from '../../src/redux/packs/packsSlice'
@@ -30,6 +32,11 @@ async function createPack(...events) {
 
 async function openScreen(pack, name = 'Tabs') {
   await renderRoutes(await openMemberStore(pack, 'parent'), { name })
+}
+
+async function pressText(text) {
+  await fireEvent.press(screen.getByText(text))
+  await act(() => jest.advanceTimersByTimeAsync(1000))
 }
 
 test('a canceled event is listed with its reason, apart from the RSVP question', async () => {
@@ -77,8 +84,7 @@ test('an event that the household attends links to its packing list', async () =
   await saveOwnRsvp(pack.parent.http, campout.id, buildRsvpValues())
   await openScreen(pack)
 
-  await fireEvent.press(screen.getByText('What to pack'))
-  await act(() => jest.advanceTimersByTimeAsync(1000))
+  await pressText('What to pack')
 
   expect(screen.getByText('Tent')).toBeOnTheScreen()
 })
@@ -110,4 +116,27 @@ test('a parent with meetings of their own is told where those are', async () => 
   await renderRoutes(store, { name: 'Tabs' })
 
   expect(screen.getByText(/Your own plans are still on this phone/)).toBeOnTheScreen()
+})
+
+test('a parent who leaves their only pack returns to Welcome', async () => {
+  const pack = await createPack(buildEventIn(2))
+  const route = { name: 'MyFamily', params: { packId: pack.parent.packId } }
+  await renderRoutes(await openMemberStore(pack, 'parent'), { name: 'Tabs' }, route)
+
+  await pressText('Leave the pack')
+  await pressText('Leave')
+
+  expect(screen.getByText('Use without a pack')).toBeOnTheScreen()
+})
+
+test('a parent who is removed from their only pack continues to Welcome', async () => {
+  const pack = await createPack(buildEventIn(2))
+  const store = await openMemberStore(pack, 'parent')
+  await removeMember(pack.leader.http, getMemberKey(pack.parent))
+  await store.dispatch(refreshAllResources())
+  await renderRoutes(store, { name: 'Tabs' })
+
+  await pressText('Continue')
+
+  expect(screen.getByText('Use without a pack')).toBeOnTheScreen()
 })

@@ -1,3 +1,5 @@
+import { selectHasPackOrRecords } from '../../redux/planning/planningSelectors'
+import { useOpenWelcome } from '../hooks/useOpenWelcome'
 import { useTranslation } from 'react-i18next'
 
 import type { Pack } from '../../generated/api'
@@ -10,11 +12,12 @@ import { useOpenHome } from '../hooks/useOpenHome'
 import { MEMBER_ACTION_ICONS } from './memberActionIcons'
 import { useLastLeaderGate } from './useLastLeaderGate'
 
-/** Returns a function that applies the last-leader rule, asks, leaves the pack and opens Home. */
+/** Returns a function that applies the last-leader rule, asks, and leaves the pack. */
 export function useLeavePack(): (pack: Pack) => Promise<void> {
   const { t } = useTranslation()
   const store = useAppStore()
   const openHome = useOpenHome()
+  const openWelcome = useOpenWelcome()
   const confirmRequest = useConfirmRequest()
   const requireOtherLeader = useLastLeaderGate()
 
@@ -31,8 +34,13 @@ export function useLeavePack(): (pack: Pack) => Promise<void> {
       return
     }
     const isPackDeleted = !selectMembership(store.getState(), pack.id)
-    if (isPackDeleted || (await confirmLeaving(pack))) {
+    if (!isPackDeleted && !(await confirmLeaving(pack))) {
+      return
+    }
+    if (selectHasPackOrRecords(store.getState())) {
       openHome()
+    } else {
+      openWelcome()
     }
   }
 }

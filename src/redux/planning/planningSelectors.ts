@@ -17,7 +17,7 @@ import {
   type Replica,
 } from '../../domain/sync/replica'
 import type { RecordType } from '../../generated/api'
-import { selectActivePackId } from '../packs/packSelectors'
+import { selectActivePackId, selectMemberships } from '../packs/packSelectors'
 import type { RootState } from '../types'
 
 /** A pack's records with its outbox applied, or this phone's own when `packId` is null. */
@@ -67,6 +67,10 @@ export function selectRecordsBy<Type extends RecordType>(
 
 export function selectLocalRecordCount(state: RootState): number {
   return sumBy(RECORD_TYPES, (type) => listRecords(state.planning.localTables, type).length)
+}
+
+export function selectHasPackOrRecords(state: RootState): boolean {
+  return selectMemberships(state).length > 0 || selectLocalRecordCount(state) > 0
 }
 
 /** Counts the unsent changes of all packs. */

@@ -57,6 +57,9 @@ export const settingsSlice = createSlice({
     welcomeCompleted(state) {
       state.hasCompletedWelcome = true
     },
+    welcomeReset(state) {
+      state.hasCompletedWelcome = false
+    },
   },
   extraReducers: (builder) => {
     builder.addCase(backupRestored, (state, { payload: entries }) => {
@@ -82,5 +85,6 @@ export const {
   localProfileChanged,
   phoneLanguageDetected,
   welcomeCompleted,
+  welcomeReset,
 } = settingsSlice.actions
 export const { selectLanguage } = settingsSlice.selectors

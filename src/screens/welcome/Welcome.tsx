@@ -1,3 +1,5 @@
+import { useAppSelector } from '../../redux/hooks'
+import { selectHasSession } from '../../redux/session/sessionSlice'
 import { useNavigation } from '@react-navigation/native'
 import Ticket from 'lucide-react-native/icons/ticket'
 import { useTranslation } from 'react-i18next'
@@ -26,6 +28,7 @@ export default function Welcome(): React.ReactElement {
   const { requireSignIn } = useAccountGate()
   const openHome = useOpenHome()
   const isShortScreen = useIsShortScreen()
+  const hasSession = useAppSelector(selectHasSession)
 
   async function signInAndOpenHome(): Promise<void> {
     if (await requireSignIn()) {
@@ -54,7 +57,7 @@ export default function Welcome(): React.ReactElement {
       </View>
       <Column style={[styles.actions, { paddingBottom: insets.bottom + 16 }]}>
         <ButtonAction
-          label={t('home.welcome.useWithoutAccount')}
+          label={t(hasSession ? 'home.welcome.useWithoutPack' : 'home.welcome.useWithoutAccount')}
           onPress={openHome}
           variant="accent"
         />
@@ -64,7 +67,7 @@ export default function Welcome(): React.ReactElement {
           onPress={() => navigation.navigate('PackJoin')}
           variant="light"
         />
-        <ButtonAction label={t('account.signIn')} onPress={signInAndOpenHome} variant="header" />
+        {!hasSession && <ButtonAction label={t('account.signIn')} onPress={signInAndOpenHome} variant="header" />}
         <AppText align="center" color="onHeaderMuted" variant="detail">
           {t('home.welcome.promise')}
         </AppText>
