@@ -5647,9 +5647,13 @@ components:
           type: string
           description: Empty for a parent.
           readOnly: true
+        isDenLeader:
+          type: boolean
+          description: False for a parent.
       required:
       - displayName
       - id
+      - isDenLeader
       - title
     SeriesFrequency:
       enum:

@@ -1,10 +1,10 @@
-import { selectHasPackOrRecords } from '../redux/planning/planningSelectors'
-import { useOpenWelcome } from '../components/hooks/useOpenWelcome'
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 
+import { useOpenWelcome } from '../components/hooks/useOpenWelcome'
 import { useAppDispatch, useAppSelector, useAppStore } from '../redux/hooks'
 import { endedPackAnnounced } from '../redux/packs/packsSlice'
+import { selectHasPackOrRecords } from '../redux/planning/planningSelectors'
 
 /** Opens MembershipEnded once for each pack that removed the user or was deleted. */
 export function useMembershipEndedNotice(): void {
@@ -19,8 +19,8 @@ export function useMembershipEndedNotice(): void {
       // On launch, the navigator accepts actions only after its own effects, which run after this.
       const timer = setTimeout(() => {
         if (!selectHasPackOrRecords(store.getState())) {
- openWelcome()
-}
+          openWelcome()
+        }
         navigation.dispatch(StackActions.push('MembershipEnded', { pack }))
         dispatch(endedPackAnnounced(pack.id))
       })

@@ -9,7 +9,7 @@ import {
 import { createEventWithSheet } from '../../dev/seeding/responses'
 import { getMemberKey } from '../../dev/seeding/TestApi'
 import { leaveGroup, listGroupMembers, listMessages } from '../../src/api/chat'
-import { changeMemberRole } from '../../src/api/members'
+import { changeMemberRole, updateMemberPosition } from '../../src/api/members'
 import { castBallot, getNoticeBoard } from '../../src/api/noticeBoard'
 import { selectCalendarEntries } from '../../src/redux/calendar/calendarSelectors'
 import { createPollEvent } from '../../src/redux/chat/noticeBoardThunks'
@@ -188,4 +188,20 @@ test("a web address in an event's details is a link", async () => {
   })
 
   expect(screen.getByRole('link', { name: 'https://example.org/derby' })).toBeOnTheScreen()
+})
+
+test.each([
+  ['', /Den leader/],
+  ['Treasurer', /Treasurer/],
+])("a den leader's message with the title %j is labeled %s", async (title, expected) => {
+  const pack = await createPackFixture()
+  const { channelId, den, leader } = pack
+  await updateMemberPosition(leader.http, getMemberKey(leader), { ledDenIds: [den.id], title })
+
+  await renderRoutes(await openMemberStore(pack, 'parent'), {
+    name: 'Channel',
+    params: { channelId },
+  })
+
+  expect(screen.getByText(expected)).toBeOnTheScreen()
 })

@@ -66,9 +66,10 @@ export function createChannelRoutes(backend: FakeBackend, chat: FakeChat): Route
         senders: backend
           .listMembers(packId)
           .filter(({ role, user }) => role !== 'parent' || senderIds.includes(user.id))
-          .map(({ role, title, user }) => ({
+          .map(({ ledDenIds, role, title, user }) => ({
             ...serializeChatUser(user),
             title: role === 'parent' ? '' : title,
+            isDenLeader: role !== 'parent' && ledDenIds.length > 0,
           })),
         pendingAdmissions: isLeading ? chat.denAccess.listPendingAdmissions(member.pack) : [],
         leaderlessGroups: [...chat.channels.values()]

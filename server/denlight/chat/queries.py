@@ -20,11 +20,18 @@ from denlight.chat.den_access import select_den_leaders
 from denlight.chat.limits import MESSAGE_PAGE_SIZE
 from denlight.chat.models import Channel, ChannelKind, Message, ReadState
 from denlight.common.text import fold_text
-from denlight.packs.models import LEADING_ROLES, Member
+from denlight.packs.models import LEADING_ROLES, Den, Member
 
 NAMED_USERS = User.objects.only("display_name")
 SENDERS = (
-    Member.objects.select_related("user").only("role", "title", "user__display_name").order_by("id")
+    Member.objects.select_related("user")
+    .only("role", "title", "user__display_name")
+    .annotate(
+        is_den_leader=Exists(
+            Den.objects.filter(leaders=OuterRef("id"), leaders__role__in=LEADING_ROLES)
+        )
+    )
+    .order_by("id")
 )
 
 

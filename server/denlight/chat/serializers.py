@@ -25,6 +25,7 @@ class SenderProfileSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(source="user_id")
     displayName = serializers.CharField(source="user.display_name")
     title = serializers.SerializerMethodField()
+    isDenLeader = serializers.BooleanField(source="is_den_leader", help_text="False for a parent.")
 
     def get_title(self, member: Member) -> str:
         """Empty for a parent."""

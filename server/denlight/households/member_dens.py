@@ -36,8 +36,8 @@ def update_position(
     member = get_active_member(pack_id=actor.pack_id, member_id=member_id)
     current_ids = resolve_den_ids(pack=member.pack, den_ids=led_den_ids)
     member.led_dens.set(Den.objects.filter(id__in=[current_ids[den_id] for den_id in led_den_ids]))
-    if member.is_leading and member.title != title:
-        # Every member's chat shows the titles of those who lead.
+    if member.is_leading:
+        # Every member's chat shows the positions of those who lead.
         publish_pack_change(member.pack_id, PackTopic.CHANNELS)
     member.title = title
     member.save(update_fields=["title"])

@@ -14,9 +14,9 @@ import Column from '../kit/Column'
 import Row from '../kit/Row'
 import TileInitials from '../kit/TileInitials'
 import { formatUserName } from '../members/memberDisplay'
-import { formatRole } from './chatDisplay'
 import TextMessageBody from './TextMessageBody'
 import { useMessageMenu } from './useMessageMenu'
+import { useSenderTitle } from './useSenderTitle'
 
 const AVATAR_SIZE = 36
 const AVATAR_GAP = 8
@@ -31,6 +31,7 @@ function RowMessage(props: Props): React.ReactElement {
   const timeZone = useAppSelector(selectTimeZone)
   const isOwn = useAppSelector(selectUserId) === sender?.id
   const openMenu = useMessageMenu(message)
+  const senderTitle = useSenderTitle(message)
   if (!sender) {
     return (
       <AppText align="center" color="textMuted" style={styles.separated} variant="detail">
@@ -45,9 +46,7 @@ function RowMessage(props: Props): React.ReactElement {
     <Column gap={3} style={hasHeader ? styles.separated : styles.continued}>
       {hasHeader && (
         <AppText align={align} color="textMuted" style={styles.caption} variant="label">
-          {isOwn
-            ? time
-            : joinDetails(name, senderRole !== 'parent' && formatRole(senderRole), time)}
+          {isOwn ? time : joinDetails(name, senderRole !== 'parent' && senderTitle, time)}
         </AppText>
       )}
       <Row gap={AVATAR_GAP} style={styles.content}>

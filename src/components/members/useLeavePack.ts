@@ -1,14 +1,14 @@
-import { selectHasPackOrRecords } from '../../redux/planning/planningSelectors'
-import { useOpenWelcome } from '../hooks/useOpenWelcome'
 import { useTranslation } from 'react-i18next'
 
 import type { Pack } from '../../generated/api'
 import { useAppStore } from '../../redux/hooks'
 import { leavePack } from '../../redux/memberships/packThunks'
 import { selectMembership } from '../../redux/packs/packSelectors'
+import { selectHasPackOrRecords } from '../../redux/planning/planningSelectors'
 import { sendAfterSync } from '../../redux/sync/sendAfterSync'
 import { useConfirmRequest } from '../account/useConfirmRequest'
 import { useOpenHome } from '../hooks/useOpenHome'
+import { useOpenWelcome } from '../hooks/useOpenWelcome'
 import { MEMBER_ACTION_ICONS } from './memberActionIcons'
 import { useLastLeaderGate } from './useLastLeaderGate'
 

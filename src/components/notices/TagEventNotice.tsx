@@ -1,7 +1,7 @@
-import { RECENT_CHANGE_DAYS } from '../../domain/family/familyAgenda'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { RECENT_CHANGE_DAYS } from '../../domain/family/familyAgenda'
 import { DAY_MS } from '../../domain/time/localTime'
 import { useAppSelector, useAppStore } from '../../redux/hooks'
 import { selectShownNotice } from '../../redux/notices/noticeSelectors'

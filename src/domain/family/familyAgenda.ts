@@ -39,7 +39,14 @@ export function listAgendaEntries(
 /** Assigns each entry of `agenda` to one section of Parent home. `next` has the first entry. */
 export function groupAgenda(agenda: readonly CalendarEntry[], source: AgendaSource): AgendaGroups {
   const { askedIds, rsvps, today } = source
-  const groups: AgendaGroups = { answered: [], asked: [], changed: [], later: [], next: [], today: [] }
+  const groups: AgendaGroups = {
+    answered: [],
+    asked: [],
+    changed: [],
+    later: [],
+    next: [],
+    today: [],
+  }
   const answersByEventId = new Map(rsvps.map(({ answer, eventId }) => [eventId, answer]))
   const changedIds = listChangedEventIds(source)
   const dueIds = listDueEventIds(source)

@@ -50,7 +50,9 @@ function previewAnnouncements(
   { timeZone, today }: MessageSource,
 ): Conversation | undefined {
   const lastMessage = conversation.messages
-    .filter(({ id, sender }) => sender !== null && !openPolls.some(({ message }) => message.id === id))
+    .filter(
+      ({ id, sender }) => sender !== null && !openPolls.some(({ message }) => message.id === id),
+    )
     .at(-1)
   if (!lastMessage) {
     return undefined

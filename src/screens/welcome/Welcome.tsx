@@ -1,5 +1,3 @@
-import { useAppSelector } from '../../redux/hooks'
-import { selectHasSession } from '../../redux/session/sessionSlice'
 import { useNavigation } from '@react-navigation/native'
 import Ticket from 'lucide-react-native/icons/ticket'
 import { useTranslation } from 'react-i18next'
@@ -19,6 +17,8 @@ import ButtonOtherLanguage from '../../components/languages/ButtonOtherLanguage'
 import { ILLUSTRATION_COLORS } from '../../global/theme/colors'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
+import { useAppSelector } from '../../redux/hooks'
+import { selectHasSession } from '../../redux/session/sessionSlice'
 
 export default function Welcome(): React.ReactElement {
   const { t } = useTranslation()
@@ -67,7 +67,9 @@ export default function Welcome(): React.ReactElement {
           onPress={() => navigation.navigate('PackJoin')}
           variant="light"
         />
-        {!hasSession && <ButtonAction label={t('account.signIn')} onPress={signInAndOpenHome} variant="header" />}
+        {!hasSession && (
+          <ButtonAction label={t('account.signIn')} onPress={signInAndOpenHome} variant="header" />
+        )}
         <AppText align="center" color="onHeaderMuted" variant="detail">
           {t('home.welcome.promise')}
         </AppText>

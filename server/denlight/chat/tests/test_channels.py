@@ -117,6 +117,15 @@ def test_parent_receives_no_led_dens_of_another_parent(leader, parent, other_par
     assert str(wolf_den.id) not in create_client(parent.user).get(path).text
 
 
+def test_overview_marks_a_den_leader_but_no_parent(leader, parent, group, wolf_den):
+    wolf_den.leaders.add(leader, parent)
+    post_message(parent, group)
+
+    senders = get_overview(parent)["senders"]
+
+    assert [sender["id"] for sender in senders if sender["isDenLeader"]] == [str(leader.user_id)]
+
+
 def test_overview_has_the_current_name_of_a_sender(leader, parent, group):
     post_message(parent, group)
 
