@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 
-import { useOpenWelcome } from '../components/hooks/useOpenWelcome'
+import { useOpenHomeOrWelcome } from '../components/hooks/useOpenHomeOrWelcome'
 import { useAppDispatch, useAppSelector, useAppStore } from '../redux/hooks'
 import { endedPackAnnounced } from '../redux/packs/packsSlice'
 import { selectHasPackOrRecords } from '../redux/planning/planningSelectors'
@@ -12,19 +12,20 @@ export function useMembershipEndedNotice(): void {
   const navigation = useNavigation()
   const pack = useAppSelector((state) => state.packs.endedPacks[0])
   const store = useAppStore()
-  const openWelcome = useOpenWelcome()
+  const openHomeOrWelcome = useOpenHomeOrWelcome()
 
   useEffect(() => {
     if (pack) {
       // On launch, the navigator accepts actions only after its own effects, which run after this.
       const timer = setTimeout(() => {
+        // With another pack or local records, the screens of those stay open.
         if (!selectHasPackOrRecords(store.getState())) {
-          openWelcome()
+          openHomeOrWelcome()
         }
         navigation.dispatch(StackActions.push('MembershipEnded', { pack }))
         dispatch(endedPackAnnounced(pack.id))
       })
       return () => clearTimeout(timer)
     }
-  }, [dispatch, navigation, openWelcome, pack, store])
+  }, [dispatch, navigation, openHomeOrWelcome, pack, store])
 }

@@ -48,6 +48,7 @@ test.describe('deleting an account', { tag: '@delete-account' }, () => {
     await startDeletion(page)
     await confirmDeletion(page)
 
+    await expect(getButton(page, 'Use without account')).toBeVisible()
     expect((await getPackResponses(leader.http, leader.packId))?.responses.rsvps).toEqual([])
   })
 

@@ -4,11 +4,9 @@ import type { Pack } from '../../generated/api'
 import { useAppStore } from '../../redux/hooks'
 import { leavePack } from '../../redux/memberships/packThunks'
 import { selectMembership } from '../../redux/packs/packSelectors'
-import { selectHasPackOrRecords } from '../../redux/planning/planningSelectors'
 import { sendAfterSync } from '../../redux/sync/sendAfterSync'
 import { useConfirmRequest } from '../account/useConfirmRequest'
-import { useOpenHome } from '../hooks/useOpenHome'
-import { useOpenWelcome } from '../hooks/useOpenWelcome'
+import { useOpenHomeOrWelcome } from '../hooks/useOpenHomeOrWelcome'
 import { MEMBER_ACTION_ICONS } from './memberActionIcons'
 import { useLastLeaderGate } from './useLastLeaderGate'
 
@@ -16,8 +14,7 @@ import { useLastLeaderGate } from './useLastLeaderGate'
 export function useLeavePack(): (pack: Pack) => Promise<void> {
   const { t } = useTranslation()
   const store = useAppStore()
-  const openHome = useOpenHome()
-  const openWelcome = useOpenWelcome()
+  const openHomeOrWelcome = useOpenHomeOrWelcome()
   const confirmRequest = useConfirmRequest()
   const requireOtherLeader = useLastLeaderGate()
 
@@ -34,13 +31,8 @@ export function useLeavePack(): (pack: Pack) => Promise<void> {
       return
     }
     const isPackDeleted = !selectMembership(store.getState(), pack.id)
-    if (!isPackDeleted && !(await confirmLeaving(pack))) {
-      return
-    }
-    if (selectHasPackOrRecords(store.getState())) {
-      openHome()
-    } else {
-      openWelcome()
+    if (isPackDeleted || (await confirmLeaving(pack))) {
+      openHomeOrWelcome()
     }
   }
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { formatUnsavedWarning } from '../../components/account/formatUnsavedWarning'
 import { useAccountGate } from '../../components/account/useAccountGate'
-import { useOpenHome } from '../../components/hooks/useOpenHome'
+import { useOpenHomeOrWelcome } from '../../components/hooks/useOpenHomeOrWelcome'
 import AppText from '../../components/kit/AppText'
 import ButtonAction from '../../components/kit/ButtonAction'
 import Card from '../../components/kit/Card'
@@ -25,7 +25,7 @@ export default function AccountDelete(): React.ReactElement {
   const dispatch = useAppDispatch()
   const store = useAppStore()
   const confirm = useConfirm()
-  const openHome = useOpenHome()
+  const openHomeOrWelcome = useOpenHomeOrWelcome()
   const { requireSignIn } = useAccountGate()
   const requireOtherLeader = useLastLeaderGate()
   const isOffline = useAppSelector(selectIsOffline)
@@ -56,7 +56,7 @@ export default function AccountDelete(): React.ReactElement {
     })
     if (isDeleted) {
       dispatch(toastShown(t('account.delete.done')))
-      openHome()
+      openHomeOrWelcome()
     }
   }
 

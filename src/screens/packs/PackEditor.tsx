@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useAccountGate } from '../../components/account/useAccountGate'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
-import { useOpenHome } from '../../components/hooks/useOpenHome'
+import { useOpenHomeOrWelcome } from '../../components/hooks/useOpenHomeOrWelcome'
 import { useRequest } from '../../components/hooks/useRequest'
 import AppText from '../../components/kit/AppText'
 import BannerError from '../../components/kit/BannerError'
@@ -36,7 +36,7 @@ export default function PackEditor(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
-  const openHome = useOpenHome()
+  const openHomeOrWelcome = useOpenHomeOrWelcome()
   const showSheet = useShowSheet()
   const { requireAdult } = useAccountGate()
   const { errorMessage, isPending, runRequest } = useRequest()
@@ -68,7 +68,7 @@ export default function PackEditor(props: Props): React.ReactElement {
       })
     ) {
       disableGuard()
-      openHome()
+      openHomeOrWelcome()
     }
   }
 

@@ -14,6 +14,7 @@ import ButtonAction from '../../components/kit/ButtonAction'
 import Column from '../../components/kit/Column'
 import { layoutStyles } from '../../components/kit/layoutStyles'
 import ButtonOtherLanguage from '../../components/languages/ButtonOtherLanguage'
+import ScreenFooter from '../../components/layout/ScreenFooter'
 import { ILLUSTRATION_COLORS } from '../../global/theme/colors'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
@@ -55,7 +56,7 @@ export default function Welcome(): React.ReactElement {
       <View style={styles.illustration}>
         <ImageCampsite stars={isShortScreen ? 'horizon' : 'all'} />
       </View>
-      <Column style={[styles.actions, { paddingBottom: insets.bottom + 16 }]}>
+      <ScreenFooter style={[styles.actions, { paddingBottom: insets.bottom + 16 }]}>
         <ButtonAction
           label={t(hasSession ? 'home.welcome.useWithoutPack' : 'home.welcome.useWithoutAccount')}
           onPress={openHome}
@@ -73,7 +74,7 @@ export default function Welcome(): React.ReactElement {
         <AppText align="center" color="onHeaderMuted" variant="detail">
           {t('home.welcome.promise')}
         </AppText>
-      </Column>
+      </ScreenFooter>
     </ScrollView>
   )
 }
@@ -82,6 +83,7 @@ function createStyles({ colors }: AppTheme) {
   return StyleSheet.create({
     actions: {
       backgroundColor: ILLUSTRATION_COLORS.ground,
+      gap: 12,
       marginTop: -1,
       paddingHorizontal: SCREEN_GUTTER,
       paddingTop: 16,
