@@ -1,14 +1,21 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
-import { buildEvent, buildMeeting, getDateFromToday } from '../../dev/seeding/records'
+import {
+  buildBlocks,
+  buildEvent,
+  buildMeeting,
+  buildPublishedMeeting,
+  getDateFromToday,
+} from '../../dev/seeding/records'
 import { buildRsvpValues, createEventWithSheet } from '../../dev/seeding/responses'
 import { getMemberKey, pushDens, pushRecords, TestApi } from '../../dev/seeding/TestApi'
 import { removeMember } from '../../src/api/members'
 import { saveOwnRsvp } from '../../src/api/responses'
-import { buildCreate } from '../../src/domain/records/changes'
+import { buildCreate, buildUpdate } from '../../src/domain/records/changes'
 import { refreshAllResources } from '../../src/redux/account/sessionListeners'
 import { packActivated } from '../../src/redux/packs/packsSlice'
 import { saveChanges } from '../../src/redux/planning/planningThunks'
+import { foregroundChanged } from '../../src/redux/status/statusSlice'
 import { openMemberStore } from './createPackFixture'
 import { renderRoutes } from './renderRoutes'
 
@@ -76,6 +83,31 @@ test('a card stays in its section after its answer', async () => {
   await act(() => jest.advanceTimersByTimeAsync(1000))
 
   expect(screen.getByText('Are you coming?')).toBeOnTheScreen()
+})
+
+test('an answered card changes its section when the app moves to the background', async () => {
+  const store = await openMemberStore(await createPack(buildEventIn(2), buildEventIn(3)), 'parent')
+  await renderRoutes(store, { name: 'Tabs' })
+  await fireEvent.press(screen.getAllByText('No')[1])
+  await act(() => jest.advanceTimersByTimeAsync(1000))
+
+  await act(() => store.dispatch(foregroundChanged(false)))
+
+  expect(screen.getByText('Coming up')).toBeOnTheScreen()
+})
+
+test("an event's page shows a plan that has its own title in full", async () => {
+  const pack = await createPack(buildEventIn(2))
+  const { changes, meeting } = buildPublishedMeeting()
+  const [block] = buildBlocks(meeting, [{ title: 'Knot Relay' }])
+  await pushRecords(pack.leader, [...changes, buildCreate('block', block)])
+  await pushRecords(pack.leader, [buildUpdate('meeting', meeting, { title: 'Box Town' })])
+  const route = { name: 'EventDetail', params: { eventId: meeting.eventId } }
+
+  await renderRoutes(await openMemberStore(pack, 'parent'), route)
+
+  expect(screen.getByText('The plan · Box Town')).toBeOnTheScreen()
+  expect(screen.getByText('Knot Relay')).toBeOnTheScreen()
 })
 
 test('an event that the household attends links to its packing list', async () => {

@@ -11,7 +11,7 @@ import Section from '../kit/Section'
 
 type Props = { event: CalendarEvent }
 
-/** Shows the plan in full where the event's title and date describe it, and otherwise links to it. */
+/** Shows a one-day event's only plan in full, and otherwise links to each plan. */
 export default function SectionPublishedPlan(props: Props): React.ReactElement | null {
   const { event } = props
   const { t } = useTranslation()
@@ -21,8 +21,8 @@ export default function SectionPublishedPlan(props: Props): React.ReactElement |
     return null
   }
   const [firstPlan] = plans
-  if (plans.length === 1 && firstPlan?.title === event.title && isWithinOneDay(times)) {
-    return <SectionPlanTimeline plan={firstPlan} />
+  if (firstPlan && plans.length === 1 && isWithinOneDay(times)) {
+    return <SectionPlanTimeline plan={firstPlan} showsTitle={firstPlan.title !== event.title} />
   }
   return (
     <Section title={t('calendar.plan.title', { count: plans.length })}>

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { shallowEqual } from 'react-redux'
 
 import { type AgendaGroups, groupAgenda, listAgendaEntries } from '../../domain/family/familyAgenda'
 import type { PublishedMeeting } from '../../generated/api'
@@ -24,11 +25,21 @@ export function useFamilyAgenda(): FamilyAgenda {
   const { events = [], notices = [] } = useAppSelector(selectFeed) ?? {}
   const rsvps = useAppSelector(selectOwnRsvps)
   const timeZone = useAppSelector(selectTimeZone)
-  const [askedIds, setAskedIds] = useState<string[]>([])
-  const source = { askedIds, events, notices, rsvps, timeZone, today: now.date }
-  const groups = groupAgenda(agenda, source)
-  if (groups.asked.some(({ id }) => !askedIds.includes(id))) {
-    setAskedIds(groups.asked.map(({ id }) => id))
+  const isForeground = useAppSelector((state) => state.status.isForeground)
+  const [previousAskedIds, setPreviousAskedIds] = useState<string[]>([])
+  // An answered card keeps its position until the app moves to the background.
+  const askedIds = isForeground ? previousAskedIds : []
+  const groups = groupAgenda(agenda, {
+    askedIds,
+    events,
+    notices,
+    rsvps,
+    timeZone,
+    today: now.date,
+  })
+  const nextAskedIds = groups.asked.map(({ id }) => id)
+  if (!shallowEqual(nextAskedIds, previousAskedIds)) {
+    setPreviousAskedIds(nextAskedIds)
   }
   const [nextPlan] = agenda
     .filter(({ isCanceled }) => !isCanceled)
