@@ -4,10 +4,10 @@ import logging
 from typing import Any
 
 from django.core.exceptions import RequestDataTooBig
-from django.db import OperationalError
+from django.db import IntegrityError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from django.utils.deprecation import MiddlewareMixin
-from psycopg.errors import DeadlockDetected, LockNotAvailable
+from psycopg.errors import DeadlockDetected, ForeignKeyViolation, LockNotAvailable
 from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
@@ -20,11 +20,15 @@ logger = logging.getLogger(__name__)
 
 
 class DatabaseErrorMiddleware(MiddlewareMixin):
-    """Responds with 503, not 500, to a lock timeout or a lost database connection."""
+    """Responds with 503, not 500, to a conflict between requests or a lost connection."""
 
     def process_exception(self, request: HttpRequest, error: Exception) -> JsonResponse | None:
         if isinstance(error, OperationalError):
             return render_error(convert_database_error(error))
+        # One request deleted a row while another referred to it, so the later commit failed.
+        if isinstance(error, IntegrityError) and isinstance(error.__cause__, ForeignKeyViolation):
+            logger.warning("A commit violated %s.", error.__cause__.diag.constraint_name)
+            return render_error(ServerBusyError())
         return None
 
 

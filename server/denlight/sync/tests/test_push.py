@@ -4,6 +4,8 @@ import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
+from denlight.accounts.models import Session
+from denlight.events.rsvps import save_rsvp
 from denlight.meetings.models import Block, Meeting
 from denlight.packs.members import change_role
 from denlight.sync.tests.support import build_block_create, build_update
@@ -122,3 +124,23 @@ def test_push_during_a_demotion_is_rejected(leader, coleader, meeting):
     )
 
     assert response.status_code == 403
+
+
+@pytest.mark.django_db(transaction=True)
+def test_event_delete_during_an_rsvp_gets_server_busy(leader, pack, parent):
+    event = EventFactory(pack=pack)
+
+    _, response = run_interleaved(
+        lambda: save_rsvp(
+            session=Session.objects.create(user=parent.user),
+            event_id=event.id,
+            household_id=parent.household_id,
+            answer="no",
+            adults=0,
+            scouts=0,
+            sibling_count=0,
+        ),
+        lambda: post_batch(leader, [build_change("delete", "event", event.id)]),
+    )
+
+    assert (response.status_code, response.json()["code"]) == (503, "server_busy")
