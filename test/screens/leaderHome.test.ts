@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { buildEventOn } from '../../dev/seeding/packYear'
-import { buildBlock, buildMeeting } from '../../dev/seeding/records'
+import { buildAwardItem, buildBlock, buildMeeting, buildScout } from '../../dev/seeding/records'
 import { buildSheet } from '../../dev/seeding/responses'
 import {
   getMemberKey,
@@ -55,10 +55,24 @@ async function pushEventWithSheet(date: string, cap: number) {
   await pushRecords(leader, [buildCreate('event', event), buildCreate('signupSheet', sheet)])
 }
 
-async function createWolfLeader() {
+/** Pushes a pack night whose meeting has an award and no blocks. */
+async function pushAwardMeeting(date: string, given = false) {
+  const event = buildEventOn(date, PACK_NIGHT)
+  const meeting = buildMeeting({ eventId: event.id })
+  const scout = buildScout({ denId: wolfDenId })
+  await pushRecords(leader, [
+    buildCreate('event', event),
+    buildCreate('meeting', meeting),
+    buildCreate('scout', scout),
+    buildCreate('awardItem', buildAwardItem({ given, meetingId: meeting.id, scoutId: scout.id })),
+  ])
+  return meeting
+}
+
+async function createWolfLeader(otherDenIds: string[] = []) {
   const coleader = await api.createColeader(leader)
   await updateMemberPosition(leader.http, getMemberKey(coleader), {
-    ledDenIds: [wolfDenId],
+    ledDenIds: [wolfDenId, ...otherDenIds],
     title: '',
   })
   return coleader
@@ -102,6 +116,53 @@ describe("the pack's leader", () => {
     expect(screen.getByText(event.title)).toBeOnTheScreen()
   })
 
+  test('plans a pack night that holds only awards in two taps', async () => {
+    const { id: meetingId } = await pushAwardMeeting('2027-01-19')
+    const navigationRef = await openHome()
+
+    await pressText('Make a plan')
+    await pressText('Pack Night')
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'MeetingEditor',
+      params: { meetingId },
+    })
+  })
+
+  test("sees today's event above a later meeting", async () => {
+    await pushMeeting('2027-01-19', PACK_NIGHT)
+    await pushEventWithSheet(TODAY, 1)
+
+    await openHome()
+
+    expect(listTitles()).toEqual(['Food Drive', 'Winter Pack Night'])
+  })
+
+  test('sees a campout beside the plan within it', async () => {
+    await pushMeeting('2027-01-16', { type: 'campout' })
+
+    await openHome()
+
+    expect(screen.getByText('Campout')).toBeOnTheScreen()
+  })
+
+  test("is reminded of a past pack night's unchecked awards", async () => {
+    await pushAwardMeeting('2027-01-11')
+    await openHome()
+
+    await pressText('Wrap up Winter Pack Night')
+
+    expect(screen.getByText('Mark 1 as given')).toBeOnTheScreen()
+  })
+
+  test('is not reminded of a past pack night whose awards were given', async () => {
+    await pushAwardMeeting('2027-01-11', true)
+
+    await openHome()
+
+    expect(screen.queryByText('Wrap up Winter Pack Night')).toBeNull()
+  })
+
   test.each([
     ['2027-01-19', 'Publish'],
     [TODAY, 'Start live'],
@@ -131,6 +192,29 @@ describe("a den's leader", () => {
     await openHome(await createWolfLeader())
 
     expect(listTitles()).toEqual(['Winter Pack Night', 'Wolf Knots'])
+  })
+
+  test('sees a meeting of two of their dens once', async () => {
+    const [bearDenId] = await pushDens(leader, ['Bear'])
+    const denIds = [wolfDenId, bearDenId]
+    await pushMeeting('2027-01-14', { denIds, title: 'Wolf Knots', type: 'den_meeting' })
+
+    await openHome(await createWolfLeader([bearDenId]))
+
+    expect(listTitles()).toEqual(['Wolf Knots'])
+  })
+
+  test.each([
+    ['2026-05-14', "Plan my den's year"],
+    ['2026-12-10', "See what's left"],
+  ])('whose last meeting was on %s is offered %s', async (date, expectedLabel) => {
+    await pushWolfMeeting(date)
+
+    await openHome(await createWolfLeader())
+
+    expect(screen.getByText(/^(Plan my den's year|See what's left)$/)).toHaveTextContent(
+      expectedLabel,
+    )
   })
 
   test("is asked to admit only that den's families", async () => {

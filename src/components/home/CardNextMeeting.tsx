@@ -7,6 +7,7 @@ import { calculateEndTime } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
 import { selectLiveRole } from '../../redux/live/liveSelectors'
+import { selectIsWholeEvent } from '../../redux/meetings/meetingSelectors'
 import { selectActivePackId } from '../../redux/packs/packSelectors'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useFormatDay } from '../hooks/useFormatDay'
@@ -33,6 +34,10 @@ export default function CardNextMeeting(props: Props): React.ReactElement {
   const blocks = useMeetingBlocks(meeting.id)
   const { date, startTime } = meeting
   const today = useToday()
+  // Such a meeting was created to hold the awards of a pack night without a plan.
+  const isEmpty = useAppSelector(
+    (state) => blocks.length === 0 && selectIsWholeEvent(state, meeting),
+  )
   const isPublishDue = useAppSelector(
     (state) =>
       selectActivePackId(state) !== null &&
@@ -50,21 +55,30 @@ export default function CardNextMeeting(props: Props): React.ReactElement {
       <TouchArea onPress={() => navigation.navigate('MeetingEditor', { meetingId: meeting.id })}>
         <MeetingOverview detail={detail} meeting={meeting} />
       </TouchArea>
-      <Row flexWrap>
-        {isPublishDue ? (
-          <ButtonPublish meeting={meeting} />
-        ) : (
-          <ButtonStartLive isCompact meeting={meeting} />
-        )}
+      {isEmpty ? (
         <ButtonAction
-          flexGrow
-          icon={Share}
           isCompact
-          label={t('sharing.agenda.title')}
-          onPress={() => previewAgenda(meeting)}
-          variant="tonal"
+          label={t('home.noMeeting.planEvent')}
+          onPress={() => navigation.navigate('MeetingCreate', { eventId: meeting.event?.id })}
+          variant="accent"
         />
-      </Row>
+      ) : (
+        <Row flexWrap>
+          {isPublishDue ? (
+            <ButtonPublish meeting={meeting} />
+          ) : (
+            <ButtonStartLive isCompact meeting={meeting} />
+          )}
+          <ButtonAction
+            flexGrow
+            icon={Share}
+            isCompact
+            label={t('sharing.agenda.title')}
+            onPress={() => previewAgenda(meeting)}
+            variant="tonal"
+          />
+        </Row>
+      )}
     </Card>
   )
 }

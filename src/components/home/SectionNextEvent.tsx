@@ -1,47 +1,24 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import {
-  type CalendarEntry,
-  filterEntries,
-  isUpcomingEvent,
-} from '../../domain/calendar/calendarEntries'
-import type { ResolvedMeeting } from '../../domain/meetings/meeting'
-import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
+import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { useAppSelector } from '../../redux/hooks'
 import { selectEventHeadcount } from '../../redux/responses/responseSelectors'
 import { getDateCaption } from '../calendar/getDateCaption'
 import RowEntry from '../calendar/RowEntry'
-import { useLocalNow } from '../hooks/useLocalNow'
+import { useToday } from '../hooks/useToday'
 import ButtonLink from '../kit/ButtonLink'
 import CardRows from '../kit/CardRows'
 import Section from '../kit/Section'
 
-type Props = {
-  /** Other dens' events are skipped. If empty, any other event takes precedence over den meetings. */
-  denIds: readonly string[]
-  /** An event without a plan that Home shows above. It is skipped. */
-  shownEventId: string | undefined
-  /** The meetings that Home shows above. Their events and their dens' later meetings are skipped. */
-  shownMeetings: readonly ResolvedMeeting[]
-}
+type Props = { entry: CalendarEntry }
 
-export default function SectionNextEvent(props: Props): React.ReactElement | null {
-  const { denIds, shownEventId, shownMeetings } = props
+export default function SectionNextEvent(props: Props): React.ReactElement {
+  const { entry } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const now = useLocalNow()
-  const entries = filterEntries(useAppSelector(selectCalendarEntries), { denIds, types: [] })
-    .filter((entry) => isUpcomingEvent(entry, now) && entry.id !== shownEventId)
-    .filter((entry) => !shownMeetings.some((meeting) => isRedundant(entry, meeting)))
-  const nextEntry =
-    entries.find(({ type }) => denIds.length > 0 || type !== 'den_meeting') ?? entries[0]
-  const count = useAppSelector(
-    (state) => nextEntry && selectEventHeadcount(state, nextEntry.id)?.total,
-  )
-  if (!nextEntry) {
-    return null
-  }
+  const today = useToday()
+  const count = useAppSelector((state) => selectEventHeadcount(state, entry.id)?.total)
   return (
     <Section
       action={
@@ -50,22 +27,14 @@ export default function SectionNextEvent(props: Props): React.ReactElement | nul
           onPress={() => navigation.navigate('Tabs', { screen: 'Calendar' })}
         />
       }
-      title={t('home.nextEvent')}>
+      title={t(entry.startDate <= today ? 'common.today' : 'home.nextEvent')}>
       <CardRows>
         <RowEntry
-          dateCaption={getDateCaption(nextEntry.startDate, now.date)}
-          entry={nextEntry}
+          dateCaption={getDateCaption(entry.startDate, today)}
+          entry={entry}
           summary={count ? t('responses.headcount.peopleComing', { count }) : undefined}
         />
       </CardRows>
     </Section>
   )
-}
-
-function isRedundant(entry: CalendarEntry, { date, event }: ResolvedMeeting): boolean {
-  const isLaterDenMeeting =
-    entry.type === 'den_meeting' &&
-    entry.startDate > date &&
-    entry.denIds.some((denId) => event?.denIds.includes(denId))
-  return entry.id === event?.id || isLaterDenMeeting
 }

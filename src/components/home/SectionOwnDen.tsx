@@ -1,31 +1,32 @@
 import { useNavigation } from '@react-navigation/native'
-import CalendarRange from 'lucide-react-native/icons/calendar-range'
 import { useTranslation } from 'react-i18next'
 
-import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { selectMeetingToWrapUp } from '../../redux/home/homeSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { useFormatDens } from '../dens/useFormatDens'
 import { useToday } from '../hooks/useToday'
-import ButtonAction from '../kit/ButtonAction'
+import AppText from '../kit/AppText'
 import ButtonLink from '../kit/ButtonLink'
-import CardPrompt from '../kit/CardPrompt'
 import CardRows from '../kit/CardRows'
 import Section from '../kit/Section'
 import CardDenMeeting from '../preparation/CardDenMeeting'
 import RowWrapUp from '../progress/RowWrapUp'
 import BannerDisplacedPlan from '../yearPlan/BannerDisplacedPlan'
+import CardNoDenMeeting from './CardNoDenMeeting'
+import type { OwnDen } from './useHomeMeetings'
 
-type Props = { denId: string; meeting: ResolvedMeeting | undefined }
+/** `partnerDenId` is a den whose section, above this one, shows the meetings that they share. */
+type Props = OwnDen & { partnerDenId: string | undefined }
 
 /** It shows no adventure, because Home must not load the built-in content. */
 export default function SectionOwnDen(props: Props): React.ReactElement {
-  const { denId, meeting } = props
+  const { denId, meeting, partnerDenId } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
   const formatDens = useFormatDens()
   const today = useToday()
   const heldMeeting = useAppSelector((state) => selectMeetingToWrapUp(state, denId, today))
+  const isHeldMeetingShared = heldMeeting?.event?.denIds.some((id) => id === partnerDenId)
   return (
     <Section
       action={
@@ -35,34 +36,20 @@ export default function SectionOwnDen(props: Props): React.ReactElement {
         />
       }
       title={t('home.ownDen.title', { den: formatDens([denId]) })}>
-      {heldMeeting && (
+      {heldMeeting && !isHeldMeetingShared && (
         <CardRows>
           <RowWrapUp meeting={heldMeeting} />
         </CardRows>
       )}
-      <BannerDisplacedPlan denId={denId} />
-      {meeting ? (
-        <CardDenMeeting meeting={meeting} />
+      {partnerDenId ? (
+        <AppText color="textMuted">
+          {t('home.ownDen.meetsWith', { den: formatDens([partnerDenId]) })}
+        </AppText>
       ) : (
-        <CardPrompt
-          icon={CalendarRange}
-          message={t('home.ownDen.emptyDetail')}
-          title={t('home.ownDen.emptyTitle')}>
-          <ButtonAction
-            flexGrow
-            isCompact
-            label={t('home.noMeeting.planYear')}
-            onPress={() => navigation.navigate('YearPlanner', { denId })}
-            variant="accent"
-          />
-          <ButtonAction
-            flexGrow
-            isCompact
-            label={t('home.noMeeting.action')}
-            onPress={() => navigation.navigate('MeetingCreate', { denId })}
-            variant="tonal"
-          />
-        </CardPrompt>
+        <>
+          <BannerDisplacedPlan denId={denId} />
+          {meeting ? <CardDenMeeting meeting={meeting} /> : <CardNoDenMeeting denId={denId} />}
+        </>
       )}
     </Section>
   )

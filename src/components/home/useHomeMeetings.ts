@@ -12,11 +12,13 @@ import { useClockValue } from '../hooks/useClockValue'
 import { useLocalNow } from '../hooks/useLocalNow'
 import { useToday } from '../hooks/useToday'
 
+export type OwnDen = { denId: string; meeting: ResolvedMeeting | undefined }
+
 export type HomeMeetings = {
   /** The meeting whose timer this phone left running long after its end. */
   overdueMeeting: ResolvedMeeting | undefined
   /** The dens that the user leads, each with its next meeting. */
-  ownDens: { denId: string; meeting: ResolvedMeeting | undefined }[]
+  ownDens: OwnDen[]
   /** The next meeting apart from `ownDens`. Undefined if one of their meetings is earlier. */
   packMeeting: ResolvedMeeting | undefined
   runningMeeting: ResolvedMeeting | undefined

@@ -1,28 +1,35 @@
 import { useNavigation } from '@react-navigation/native'
 import type { LucideIcon } from 'lucide-react-native'
+import Award from 'lucide-react-native/icons/award'
 import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up'
 import CalendarSync from 'lucide-react-native/icons/calendar-sync'
 import TimerOff from 'lucide-react-native/icons/timer-off'
 import { useTranslation } from 'react-i18next'
 
 import { sumBy } from '../../domain/collections'
+import { getProgramYear } from '../../domain/dens/programYear'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import type { Tone } from '../../global/theme/colors'
+import { selectPendingAwards } from '../../redux/awards/awardSelectors'
 import {
   selectPendingChangeCount,
   selectSourcesToReview,
 } from '../../redux/calendarImport/calendarImportSelectors'
-import { selectPlansForPack } from '../../redux/home/homeSelectors'
+import { selectMeetingWithLeftoverAwards, selectPlansForPack } from '../../redux/home/homeSelectors'
 import { useAppSelector, useShallowSelector } from '../../redux/hooks'
+import { selectPackProfile } from '../../redux/packs/packSelectors'
 import { selectYearToStart } from '../../redux/packYear/packYearSelectors'
 import { useToday } from '../hooks/useToday'
 
 type HomeTask = { detail: string; icon: LucideIcon; onPress: () => void; title: string; tone: Tone }
 
 export function useHomeTasks(overdueMeeting: ResolvedMeeting | undefined): HomeTask[] {
-  return [useFinishTask(overdueMeeting), useImportTask(), useNextYearTask()].filter(
-    (task) => task !== null,
-  )
+  return [
+    useFinishTask(overdueMeeting),
+    useAwardsTask(),
+    useImportTask(),
+    useNextYearTask(),
+  ].filter((task) => task !== null)
 }
 
 /** The live view asks when an overdue meeting ended. */
@@ -37,6 +44,28 @@ function useFinishTask(meeting: ResolvedMeeting | undefined): HomeTask | null {
     icon: TimerOff,
     onPress: () => navigation.navigate('LiveMeeting', { meetingId: meeting.id }),
     title: t('home.tasks.finish', { title: meeting.title }),
+    tone: 'warning',
+  }
+}
+
+function useAwardsTask(): HomeTask | null {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const today = useToday()
+  const meeting = useAppSelector((state) =>
+    selectPlansForPack(state, today) ? selectMeetingWithLeftoverAwards(state, today) : undefined,
+  )
+  const count = useAppSelector((state) =>
+    meeting ? selectPendingAwards(state, meeting.id).length : 0,
+  )
+  if (!meeting) {
+    return null
+  }
+  return {
+    detail: t('awards.carryOver.title', { count }),
+    icon: Award,
+    onPress: () => navigation.navigate('MeetingSummary', { meetingId: meeting.id }),
+    title: t('progress.den.wrapUp', { title: meeting.title }),
     tone: 'warning',
   }
 }
@@ -68,14 +97,16 @@ function useNextYearTask(): HomeTask | null {
   const year = useAppSelector((state) =>
     selectPlansForPack(state, today) ? selectYearToStart(state, today) : undefined,
   )
+  const { yearStartMonth } = useAppSelector(selectPackProfile)
   if (year === undefined) {
     return null
   }
+  const hasBegun = year === getProgramYear(today, yearStartMonth)
   return {
-    detail: t('packYear.next.summary'),
+    detail: t(hasBegun ? 'home.tasks.copyYearDetail' : 'packYear.next.summary'),
     icon: CalendarArrowUp,
     onPress: () => navigation.navigate('YearSetup', { year }),
-    title: t('packYear.next.open'),
+    title: t(hasBegun ? 'packYear.next.currentYear.copy' : 'packYear.next.open'),
     tone: 'primary',
   }
 }

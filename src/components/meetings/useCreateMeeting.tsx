@@ -9,7 +9,11 @@ import { convertToLocal } from '../../domain/time/localTime'
 import type { Event } from '../../generated/api'
 import { selectNextUnplannedEntry } from '../../redux/calendar/calendarSelectors'
 import { useAppDispatch, useAppStore } from '../../redux/hooks'
-import { selectEventMeetings, selectMeetings } from '../../redux/meetings/meetingSelectors'
+import {
+  selectEmptyMeeting,
+  selectEventMeetings,
+  selectMeetings,
+} from '../../redux/meetings/meetingSelectors'
 import { createMeeting } from '../../redux/meetings/meetingThunks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 import { selectRecord } from '../../redux/planning/planningSelectors'
@@ -71,7 +75,8 @@ function selectImpliesDetails(state: RootState, event: Event): boolean {
   return (
     isMeetingType(event.type) &&
     isWithinOneDay(convertToLocalTimes(event, selectTimeZone(state))) &&
-    selectEventMeetings(state, event.id).length === 0
+    (selectEventMeetings(state, event.id).length === 0 ||
+      selectEmptyMeeting(state, event.id) !== undefined)
   )
 }
 

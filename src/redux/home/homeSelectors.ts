@@ -3,12 +3,14 @@ import { shallowEqual } from 'react-redux'
 
 import { findLowerBound } from '../../domain/collections'
 import { findDen, listDens } from '../../domain/dens/denDirectory'
+import { getProgramYear, getProgramYearStart } from '../../domain/dens/programYear'
 import { isPendingMeeting, type ResolvedMeeting, sortMeetings } from '../../domain/meetings/meeting'
 import { needsWrapUp } from '../../domain/progress/wrapUp'
 import { findRecords, listRecords } from '../../domain/records/tables'
 import { findPackDen } from '../../domain/sync/moveMatches'
 import { addDays, type LocalDate } from '../../domain/time/localTime'
 import type { Pack, PendingAdmission } from '../../generated/api'
+import { selectPendingAwards } from '../awards/awardSelectors'
 import { selectChatOverview } from '../chat/chatSelectors'
 import { selectDenDirectory } from '../dens/denSelectors'
 import { selectOwnRun } from '../live/liveSelectors'
@@ -16,7 +18,6 @@ import { selectMeetings } from '../meetings/meetingSelectors'
 import { selectActiveMembership, selectActivePackId } from '../packs/packSelectors'
 import {
   selectIsFirstPullPending,
-  selectLocalRecordCount,
   selectPackTables,
   selectRecords,
 } from '../planning/planningSelectors'
@@ -116,12 +117,11 @@ export function selectOwnAdmissions(state: RootState, today: LocalDate): Pending
   )
 }
 
-/** The pack that is offered this phone's own records. Its creator was asked on creating it. */
+/** The pack that is offered this phone's own plans. Its creator was asked on creating it. */
 export function selectMoveTarget(state: RootState): Pack | undefined {
   const membership = selectActiveMembership(state)
-  return membership?.role === 'coleader' && selectLocalRecordCount(state) > 0
-    ? membership.pack
-    : undefined
+  const hasOwnPlans = listRecords(selectPackTables(state, null), 'meeting').length > 0
+  return membership?.role === 'coleader' && hasOwnPlans ? membership.pack : undefined
 }
 
 /**
@@ -144,19 +144,56 @@ export function selectMeetingToWrapUp(
   denId: string,
   today: LocalDate,
 ): ResolvedMeeting | undefined {
+  return selectMeetingsToWrapUp(state, denId, today)[0]
+}
+
+/** Returns the whole pack's latest recent meeting that has awards left and no wrap-up. */
+export function selectMeetingWithLeftoverAwards(
+  state: RootState,
+  today: LocalDate,
+): ResolvedMeeting | undefined {
+  return selectMeetingsToWrapUp(state, null, today).find(
+    ({ id }) => selectPendingAwards(state, id).length > 0,
+  )
+}
+
+/** Takes `(state, denId, today)`. True if the den has had a meeting in this program year. */
+export const selectHasDenMet = createSelector(
+  [
+    selectMeetings,
+    selectDenDirectory,
+    (_state: RootState, denId: string) => denId,
+    (_state: RootState, _denId: string, today: LocalDate) => today,
+  ],
+  (meetings, { yearStartMonth }, denId, today) => {
+    const yearStart = getProgramYearStart(getProgramYear(today, yearStartMonth), yearStartMonth)
+    return meetings.some(
+      ({ date, event }) => yearStart <= date && date <= today && event?.denIds.includes(denId),
+    )
+  },
+)
+
+function selectMeetingsToWrapUp(
+  state: RootState,
+  denId: string | null,
+  today: LocalDate,
+): ResolvedMeeting[] {
   const runningMeetingId = selectOwnRun(state)?.meetingId
   const source = selectProgressSource(state)
-  return selectRecentMeetings(state, denId, today).find(
+  return selectRecentMeetings(state, denId, today).filter(
     (meeting) => meeting.id !== runningMeetingId && needsWrapUp(source, meeting, today),
   )
 }
 
-/** Takes `(state, denId, today)`. Latest first. A meeting can be completed before its date. */
+/**
+ * Takes `(state, denId, today)`, with a null `denId` for the whole pack. Latest first. A meeting can
+ * be completed before its date.
+ */
 const selectRecentMeetings = createSelector(
   [
     selectMeetings,
-    (_state: RootState, denId: string) => denId,
-    (_state: RootState, _denId: string, today: LocalDate) => today,
+    (_state: RootState, denId: string | null) => denId,
+    (_state: RootState, _denId: string | null, today: LocalDate) => today,
   ],
   (meetings, denId, today) => {
     const firstDate = addDays(today, -WRAP_UP_REMINDER_DAYS)
@@ -166,7 +203,7 @@ const selectRecentMeetings = createSelector(
         findLowerBound(meetings, ({ date }) => date < firstDate),
         findLowerBound(meetings, ({ date }) => date <= lastDate),
       )
-      .filter(({ event }) => event?.denIds.includes(denId))
+      .filter(({ event }) => (denId ? event?.denIds.includes(denId) : !event?.denIds.length))
       .reverse()
   },
 )

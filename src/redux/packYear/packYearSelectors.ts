@@ -4,6 +4,7 @@ import { getPlanningYear, getProgramYear } from '../../domain/dens/programYear'
 import { hasLionDen, listDepartingHouseholds } from '../../domain/packYear/denTransitions'
 import type { ProposalContext } from '../../domain/packYear/proposals'
 import { hasCopiedEvents, proposeCopies } from '../../domain/packYear/yearCopy'
+import { isPackEvent } from '../../domain/packYear/yearMonths'
 import type { LocalDate } from '../../domain/time/localTime'
 import type { Member } from '../../generated/api'
 import { selectCalendarEntries } from '../calendar/calendarSelectors'
@@ -50,17 +51,30 @@ export const selectDepartingHouseholds = createSelector(
       : [],
 )
 
-/** The next program year, during the current one's last two months and until it is set up. */
+/**
+ * The next program year, during the current one's last two months and until it is set up. Once it
+ * has begun, it is returned while it has no pack events and the year before has some.
+ */
 export function selectYearToStart(state: RootState, today: LocalDate): number | undefined {
   const directory = selectDenDirectory(state)
   const year = getPlanningYear(today, directory.yearStartMonth)
   if (year === getProgramYear(today, directory.yearStartMonth)) {
-    return undefined
+    return !selectHasPackEvents(state, year) && selectHasPackEvents(state, year - 1)
+      ? year
+      : undefined
   }
   const isStarted = hasLionDen(directory, year) || selectHasCopiedEvents(state, year)
   const hasContent = directory.dens.length > 0 || selectCopyProposals(state, year, today).length > 0
   return hasContent && !isStarted ? year : undefined
 }
+
+const selectHasPackEvents = createSelector(
+  [selectDenDirectory, selectCalendarEntries, (_state: RootState, year: number) => year],
+  ({ yearStartMonth }, entries, year) =>
+    entries.some(
+      (entry) => isPackEvent(entry) && getProgramYear(entry.startDate, yearStartMonth) === year,
+    ),
+)
 
 const selectHasCopiedEvents = createSelector(
   [

@@ -10,6 +10,7 @@ import SectionTasks from '../../components/home/SectionTasks'
 import StateNotDownloaded from '../../components/home/StateNotDownloaded'
 import { useHomeCounts } from '../../components/home/useHomeCounts'
 import { useHomeMeetings } from '../../components/home/useHomeMeetings'
+import { useNextEntry } from '../../components/home/useNextEntry'
 import { useToday } from '../../components/hooks/useToday'
 import ButtonNotifications from '../../components/notifications/ButtonNotifications'
 import ButtonSafety from '../../components/safety/ButtonSafety'
@@ -20,10 +21,14 @@ export default function LeaderHome(): React.ReactElement {
   const today = useToday()
   const homeMeetings = useHomeMeetings()
   const { overdueMeeting, ownDens, shownMeetings, unplannedEntry } = homeMeetings
+  const nextEntry = useNextEntry(homeMeetings)
   const counts = useHomeCounts(shownMeetings)
   const isFirstPullPending = useAppSelector(selectIsFirstPullPending)
   const hasEvents = useAppSelector((state) => selectRecords(state, 'event').length > 0)
-  const hasMeetingToday = shownMeetings.some(({ date }) => date <= today)
+  const hasMeetingToday =
+    shownMeetings.some(({ date }) => date <= today) || unplannedEntry?.startDate === today
+  const hasEventToday = nextEntry !== undefined && nextEntry.startDate <= today
+  const nextEvent = nextEntry && <SectionNextEvent entry={nextEntry} />
   const tasks = <SectionTasks overdueMeeting={overdueMeeting} />
   const actions = (
     <>
@@ -34,6 +39,7 @@ export default function LeaderHome(): React.ReactElement {
   )
   return (
     <HomeLayout actions={actions} card={counts.length > 0 && <RowHomeCounts counts={counts} />}>
+      {hasEventToday && nextEvent}
       {!hasMeetingToday && tasks}
       {isFirstPullPending && shownMeetings.length === 0 ? (
         <StateNotDownloaded />
@@ -41,11 +47,7 @@ export default function LeaderHome(): React.ReactElement {
         <SectionsMeetings {...homeMeetings} />
       )}
       {hasMeetingToday && tasks}
-      <SectionNextEvent
-        denIds={ownDens.map(({ denId }) => denId)}
-        shownEventId={unplannedEntry?.id}
-        shownMeetings={shownMeetings}
-      />
+      {!hasEventToday && nextEvent}
       <SectionUnread />
       <SectionSetup denId={ownDens[0]?.denId} />
       {hasEvents && <RowReachFamilies />}

@@ -1,0 +1,17 @@
+import { buildEvent, buildMeeting } from '../../../dev/seeding/records'
+import { openSyncedPack } from '../../../test/support/sync/openSyncedPack'
+import { buildCreate } from '../../domain/records/changes'
+import { editMade } from '../planning/planningSlice'
+import { selectMoveTarget } from './homeSelectors'
+
+test.each([
+  ['a plan', true, buildCreate('meeting', buildMeeting())],
+  ['only a withheld event', false, buildCreate('event', buildEvent())],
+])('a co-leader whose phone has %s is asked to move it: %s', async (_name, isExpected, create) => {
+  const { api, device: leaderDevice, openDevice } = await openSyncedPack([])
+  const { store } = await openDevice(await api.createColeader(leaderDevice.member))
+
+  store.dispatch(editMade({ packId: null, changes: [create] }))
+
+  expect(selectMoveTarget(store.getState()) !== undefined).toBe(isExpected)
+})
