@@ -1,6 +1,7 @@
 import type { YearStartMonth } from '../../generated/api'
 import { listPlans } from '../adventures/adventurePlans'
 import { type Adventure, findAdventure } from '../adventures/adventures'
+import type { CalendarEntry } from '../calendar/calendarEntries'
 import { DEFAULT_START_TIME } from '../calendar/eventDraft'
 import { listLocations } from '../calendar/locations'
 import type { MeetingPattern } from '../calendar/meetingPattern'
@@ -9,7 +10,8 @@ import { getProgramYear } from '../dens/programYear'
 import { RANK_ELECTIVE_COUNT } from '../progress/advancements'
 import { addDays, type ClockTime, type LocalDate } from '../time/localTime'
 import { listPartAdventures } from './adventureParts'
-import { inferDenPattern } from './denPattern'
+import { inferDenPattern, MIN_PATTERN_DATE_COUNT } from './denPattern'
+import { listSlots } from './slots'
 import { findDerby, type YearContext } from './yearContext'
 
 export type YearSettings = {
@@ -45,10 +47,7 @@ export function resolveSettings(
   choices: Partial<YearSettings>,
   today: LocalDate,
 ): YearSettings {
-  const denMeetings = context.entries.filter(
-    ({ denIds, isAllDay, type }) =>
-      type === 'den_meeting' && !isAllDay && denIds.includes(context.denId),
-  )
+  const denMeetings = listTypicalMeetings(context, today)
   const startDate = choices.startDate ?? getDefaultStartDate(context, today)
   const settings = {
     dateOverrides: {},
@@ -62,7 +61,10 @@ export function resolveSettings(
     ...choices,
     startDate,
   }
-  return { ...settings, electiveIds: choices.electiveIds ?? suggestElectiveIds(context, settings) }
+  return {
+    ...settings,
+    electiveIds: choices.electiveIds ?? suggestElectiveIds(context, settings, today),
+  }
 }
 
 /** Keeps the choices that apply to any den and any year. */
@@ -111,6 +113,15 @@ export function countElectives(
   return new Set([...coveredElectiveIds, ...finishedIds, ...electiveIds]).size
 }
 
+/** The den's coming meetings if they form a pattern, since its night may have changed, or else all. */
+function listTypicalMeetings({ denId, entries }: YearContext, today: LocalDate): CalendarEntry[] {
+  const meetings = entries.filter(
+    ({ denIds, isAllDay, type }) => type === 'den_meeting' && !isAllDay && denIds.includes(denId),
+  )
+  const upcomingMeetings = meetings.filter(({ startDate }) => startDate >= today)
+  return upcomingMeetings.length >= MIN_PATTERN_DATE_COUNT ? upcomingMeetings : meetings
+}
+
 /** September 1, or an August date that the den already has, but not before tomorrow. */
 function getDefaultStartDate({ unplannedEntries, year }: YearContext, today: LocalDate): LocalDate {
   const tomorrow = addDays(today, 1)
@@ -131,17 +142,23 @@ function getDefaultFinishDate(
   return dates.find((date) => date >= startDate) ?? lastDate
 }
 
-/** Prefers what the den began, then the derby's elective if there is a derby, then short ones. */
+/** Prefers what the den began, then the derby's elective if there is time to build cars, then short ones. */
 function suggestElectiveIds(
   context: YearContext,
   settings: Omit<YearSettings, 'electiveIds'>,
+  today: LocalDate,
 ): string[] {
-  const hasDerby = findDerby(context, settings) !== undefined
+  const derby = findDerby(context, settings)
+  const meetsBeforeDerby =
+    derby !== undefined &&
+    listSlots(context, { ...settings, electiveIds: [] }, { date: today, time: '00:00' }).some(
+      ({ date, skipReason }) => !skipReason && date < derby.startDate,
+    )
   const ids = listElectiveChoices(context, settings.finishedAdventureIds).map(({ id }) => id)
   const begunIds = ids.filter((id) => context.begunElectiveIds.includes(id))
   const otherIds = sortBy(
     ids.filter((id) => !begunIds.includes(id)),
-    (id) => Number(listPlans(id).some(({ season }) => season === 'derby') !== hasDerby),
+    (id) => Number(listPlans(id).some(({ season }) => season === 'derby') !== meetsBeforeDerby),
     (id) => listPlans(id).length,
   )
   const count = countElectives(context, { ...settings, electiveIds: begunIds })

@@ -149,6 +149,16 @@ describe('existing events', () => {
     expect(settings).toMatchObject({ location: 'Room 12', pattern })
   })
 
+  test('the coming ones give the default weekday after the den has changed it', () => {
+    const mondays = ['2027-09-06', '2027-09-20', '2027-10-04', '2027-10-18']
+    const thursdays = ['2028-01-06', '2028-01-20', '2028-02-03']
+    ;[...mondays, ...thursdays].forEach((date) => planner.createEvent(date))
+
+    const { pattern } = resolveSettings(planner.getContext(), {}, '2028-01-03')
+
+    expect(pattern.weekday).toBe(4)
+  })
+
   test("a shared event with another rank's plan is still unplanned", () => {
     const bearPlanner = createDenPlanner(store, 'bear')
     const event = planner.createEvent('2027-09-02', { denIds: [planner.denId, bearPlanner.denId] })
@@ -193,6 +203,14 @@ describe('seasons', () => {
 
     expect(getPlanDate(draft, 'The Wolf Garage')).toBe('2028-01-20')
     expect(findScheduledPlan(draft, 'Wolves at the Derby').slot.eventId).toBe(derby.id)
+  })
+
+  test('the derby elective is not suggested if no meeting precedes the derby', () => {
+    planner.createEvent('2028-01-15', { denIds: [], type: 'derby' })
+
+    const { settings } = planner.buildDraft({}, '2028-01-10')
+
+    expect(settings.electiveIds).not.toContain('race-time-wolf')
   })
 
   test('a plan whose preparation would be overdue follows one that needs less', () => {
