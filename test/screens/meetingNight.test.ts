@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
+import { buildEventOn } from '../../dev/seeding/packYear'
 import { buildMeeting } from '../../dev/seeding/records'
 import { buildFinishedRun, buildRun } from '../../dev/seeding/runs'
 import { pushRecords } from '../../dev/seeding/TestApi'
@@ -214,6 +215,28 @@ test('the card for two runs shows the times and blocks of each', async () => {
 
   expect(screen.getByText(/6:30 PM.*6:39 PM.*1 of 1 run · Gather \(9 min\)/s)).toBeOnTheScreen()
   expect(screen.getByText(/6:36 PM.*7:40 PM.*6 of 6 run/s)).toBeOnTheScreen()
+})
+
+test('the card for a plan that two leaders moved shows the date of each event', async () => {
+  const [savedEvent, ownEvent] = [buildEventOn('2027-02-11'), buildEventOn('2027-04-22')]
+  const meeting = buildMeeting({ eventId: savedEvent.id })
+  store.dispatch(
+    saveChanges([
+      buildCreate('event', savedEvent),
+      buildCreate('event', ownEvent),
+      buildCreate('meeting', meeting),
+    ]),
+  )
+  const change = buildUpdate('meeting', meeting, { eventId: ownEvent.id })
+  const packId = store.getState().settings.localProfile.id
+  store.dispatch(
+    editFailed({ failedChanges: [{ change, label: '', reason: 'field_conflict' }], packId }),
+  )
+
+  await openScreen('SyncFailures')
+
+  expect(screen.getByText(/^Event: .*Feb.11/)).toBeOnTheScreen()
+  expect(screen.getByText(/^Event: .*Apr.22/)).toBeOnTheScreen()
 })
 
 describe('80 awards for 30 scouts', () => {

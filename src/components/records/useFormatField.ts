@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { convertToLocalTimes } from '../../domain/calendar/eventTimes'
 import { calculatePlanStart } from '../../domain/calendar/planTimes'
 import { TRIP_FIELDS } from '../../domain/campouts/trip'
 import { describeDen } from '../../domain/dens/denDirectory'
@@ -57,6 +58,11 @@ export function useFormatField(tables: Tables, timeZone: string): FormatField {
   }
 
   function formatReference(recordType: RecordType, id: string): string {
+    const event = recordType === 'event' ? getRecord(tables, 'event', id) : undefined
+    // The events of a series have one title.
+    if (event) {
+      return joinDetails(event.title, formatDate(convertToLocalTimes(event, timeZone).startDate))
+    }
     const den = recordType === 'den' ? getRecord(tables, 'den', id) : undefined
     return den
       ? formatDen(describeDen(den, today, yearStartMonth))
