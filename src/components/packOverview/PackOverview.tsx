@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import type { Membership } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectLocalRecordCount } from '../../redux/planning/planningSelectors'
 import SectionDens from '../denOverview/SectionDens'
-import RowParentPreview from '../family/RowParentPreview'
 import CardLinkSuggestion from '../households/CardLinkSuggestion'
 import RowUnregisteredHouseholds from '../households/RowUnregisteredHouseholds'
 import ButtonLink from '../kit/ButtonLink'
@@ -17,7 +17,7 @@ import RowMemberActivity from '../members/RowMemberActivity'
 import RowMoveRecords from '../packs/RowMoveRecords'
 import CardInvite from './CardInvite'
 import HeroPack from './HeroPack'
-import RowJoinPoster from './RowJoinPoster'
+import RowInviteLinks from './RowInviteLinks'
 
 type Props = { membership: Membership }
 
@@ -36,7 +36,7 @@ export default function PackOverview(props: Props): React.ReactElement {
     />
   )
   const header = (
-    <Column gap={8}>
+    <Column gap={8} style={styles.header}>
       <HeroPack pack={pack} />
       {hasLocalRecords && (
         <CardRows>
@@ -45,15 +45,16 @@ export default function PackOverview(props: Props): React.ReactElement {
       )}
       <SectionDens />
       {invite && <CardInvite invite={invite} pack={pack} />}
+      <RowInviteLinks />
+      <SectionTitle action={searchLink} title={t('members.title')} />
       <CardRows>
         <RowUnregisteredHouseholds />
         <RowMemberActivity pack={pack} />
-        <RowParentPreview />
-        <RowJoinPoster />
       </CardRows>
       <CardLinkSuggestion packId={pack.id} />
-      <SectionTitle action={searchLink} title={t('members.title')} />
     </Column>
   )
   return <ListMembers header={header} initialRowCount={1} membership={membership} />
 }
+
+const styles = StyleSheet.create({ header: { marginBottom: 8 } })
