@@ -56,8 +56,8 @@ async function pushEventWithSheet(date: string, cap: number) {
 }
 
 /** Pushes a pack night whose meeting has an award and no blocks. */
-async function pushAwardMeeting(date: string, given = false) {
-  const event = buildEventOn(date, PACK_NIGHT)
+async function pushAwardMeeting(date: string, { canceledAt = null, given = false } = {}) {
+  const event = buildEventOn(date, { ...PACK_NIGHT, canceledAt })
   const meeting = buildMeeting({ eventId: event.id })
   const scout = buildScout({ denId: wolfDenId })
   await pushRecords(leader, [
@@ -155,8 +155,19 @@ describe("the pack's leader", () => {
     expect(screen.getByText('Mark 1 as given')).toBeOnTheScreen()
   })
 
+  test("moves a canceled pack night's awards in two taps", async () => {
+    await pushAwardMeeting(TODAY, { canceledAt: `${TODAY}T15:00:00.000Z` })
+    await pushWolfMeeting('2027-01-14')
+    await openHome()
+
+    await pressText('Move the awards of Winter Pack Night')
+    await pressText(/January.14/)
+
+    expect(screen.getByRole('button', { name: /Award to give/ })).toHaveTextContent(/^1Award/)
+  })
+
   test('is not reminded of a past pack night whose awards were given', async () => {
-    await pushAwardMeeting('2027-01-11', true)
+    await pushAwardMeeting('2027-01-11', { given: true })
 
     await openHome()
 

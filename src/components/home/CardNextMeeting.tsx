@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { calculateEndTime } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
+import { selectPlansForPack } from '../../redux/home/homeSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectLiveRole } from '../../redux/live/liveSelectors'
 import { selectIsWholeEvent } from '../../redux/meetings/meetingSelectors'
@@ -38,6 +39,7 @@ export default function CardNextMeeting(props: Props): React.ReactElement {
   const isEmpty = useAppSelector(
     (state) => blocks.length === 0 && selectIsWholeEvent(state, meeting),
   )
+  const plansForPack = useAppSelector((state) => selectPlansForPack(state, today))
   const isPublishDue = useAppSelector(
     (state) =>
       selectActivePackId(state) !== null &&
@@ -55,14 +57,15 @@ export default function CardNextMeeting(props: Props): React.ReactElement {
       <TouchArea onPress={() => navigation.navigate('MeetingEditor', { meetingId: meeting.id })}>
         <MeetingOverview detail={detail} meeting={meeting} />
       </TouchArea>
-      {isEmpty ? (
+      {isEmpty && plansForPack && (
         <ButtonAction
           isCompact
           label={t('home.noMeeting.planEvent')}
           onPress={() => navigation.navigate('MeetingCreate', { eventId: meeting.event?.id })}
           variant="accent"
         />
-      ) : (
+      )}
+      {!isEmpty && (
         <Row flexWrap>
           {isPublishDue ? (
             <ButtonPublish meeting={meeting} />

@@ -19,6 +19,7 @@ import { selectMeetingWithLeftoverAwards, selectPlansForPack } from '../../redux
 import { useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectPackProfile } from '../../redux/packs/packSelectors'
 import { selectYearToStart } from '../../redux/packYear/packYearSelectors'
+import { useChooseAwardTarget } from '../awards/useChooseAwardTarget'
 import { useToday } from '../hooks/useToday'
 
 type HomeTask = { detail: string; icon: LucideIcon; onPress: () => void; title: string; tone: Tone }
@@ -55,17 +56,21 @@ function useAwardsTask(): HomeTask | null {
   const meeting = useAppSelector((state) =>
     selectPlansForPack(state, today) ? selectMeetingWithLeftoverAwards(state, today) : undefined,
   )
-  const count = useAppSelector((state) =>
-    meeting ? selectPendingAwards(state, meeting.id).length : 0,
-  )
+  const meetingId = meeting?.id ?? ''
+  const awards = useShallowSelector((state) => selectPendingAwards(state, meetingId))
+  const chooseTarget = useChooseAwardTarget(meetingId)
   if (!meeting) {
     return null
   }
+  const isCanceled = Boolean(meeting.event?.canceledAt)
   return {
-    detail: t('awards.carryOver.title', { count }),
+    detail: t('awards.carryOver.title', { count: awards.length }),
     icon: Award,
-    onPress: () => navigation.navigate('MeetingSummary', { meetingId: meeting.id }),
-    title: t('progress.den.wrapUp', { title: meeting.title }),
+    onPress: () =>
+      isCanceled ? chooseTarget(awards) : navigation.navigate('MeetingSummary', { meetingId }),
+    title: t(isCanceled ? 'home.tasks.moveAwards' : 'progress.den.wrapUp', {
+      title: meeting.title,
+    }),
     tone: 'warning',
   }
 }

@@ -147,12 +147,15 @@ export function selectMeetingToWrapUp(
   return selectMeetingsToWrapUp(state, denId, today)[0]
 }
 
-/** Returns the whole pack's latest recent meeting that has awards left and no wrap-up. */
+/** Returns a recent pack meeting that has awards left, and is canceled or needs a wrap-up. */
 export function selectMeetingWithLeftoverAwards(
   state: RootState,
   today: LocalDate,
 ): ResolvedMeeting | undefined {
-  return selectMeetingsToWrapUp(state, null, today).find(
+  const canceledMeetings = selectRecentMeetings(state, null, today).filter(
+    ({ event }) => event?.canceledAt,
+  )
+  return [...selectMeetingsToWrapUp(state, null, today), ...canceledMeetings].find(
     ({ id }) => selectPendingAwards(state, id).length > 0,
   )
 }

@@ -8,8 +8,7 @@ test.each([
   ['a plan', true, buildCreate('meeting', buildMeeting())],
   ['only a withheld event', false, buildCreate('event', buildEvent())],
 ])('a co-leader whose phone has %s is asked to move it: %s', async (_name, isExpected, create) => {
-  const { api, device: leaderDevice, openDevice } = await openSyncedPack([])
-  const { store } = await openDevice(await api.createColeader(leaderDevice.member))
+  const { store } = (await openSyncedPack([])).device
 
   store.dispatch(editMade({ packId: null, changes: [create] }))
 
