@@ -151,7 +151,15 @@ describe('a new event', () => {
     })
   })
 
-  test('is for the whole pack once a den leader chooses another type', async () => {
+  test("stays with a den leader's den as an outing", async () => {
+    await openEditor(denLeaderChanges)
+
+    await pressText('Other')
+
+    expect(await saveEvent()).toMatchObject({ denIds: [den.id], type: 'other' })
+  })
+
+  test('is for the whole pack once a den leader chooses a pack night', async () => {
     await openEditor(denLeaderChanges)
 
     await pressText('Pack night')

@@ -35,13 +35,14 @@ export type EventFormValues = EventDraft & { repeat: RepeatChoices }
 type Props = {
   canRepeat: boolean
   control: Control<EventFormValues>
-  /** The default dens of a den meeting. Other types default to the whole pack. */
-  meetingDenIds?: readonly string[]
+  /** The default dens of a den meeting and, unless `plansForPack`, of an outing. */
+  ownDenIds?: readonly string[]
+  plansForPack: boolean
   shownEvent?: ResolvedEvent
 }
 
 export default memo(function FormEvent(props: Props): React.ReactElement {
-  const { canRepeat, control, meetingDenIds = [], shownEvent } = props
+  const { canRepeat, control, ownDenIds = [], plansForPack, shownEvent } = props
   const { t } = useTranslation()
   const listDateWarnings = useListDateWarnings()
   const type = useController({ control, name: 'type' }).field
@@ -65,8 +66,12 @@ export default memo(function FormEvent(props: Props): React.ReactElement {
     location: location.value,
   })
 
+  function getDefaultDenIds(eventType: EventType): readonly string[] {
+    const isDenOuting = !plansForPack && (eventType === 'campout' || eventType === 'other')
+    return eventType === 'den_meeting' || isDenOuting ? ownDenIds : []
+  }
+
   function changeType(newType: EventType): void {
-    const getDefaultDenIds = (value: EventType) => (value === 'den_meeting' ? meetingDenIds : [])
     if (isEqual(denIds.value, getDefaultDenIds(type.value))) {
       denIds.onChange(getDefaultDenIds(newType))
     }

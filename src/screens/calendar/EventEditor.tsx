@@ -27,7 +27,7 @@ import { createRepeatRule } from '../../domain/calendar/repeatRule'
 import type { LocalDate } from '../../domain/time/localTime'
 import { selectEvent } from '../../redux/calendar/calendarSelectors'
 import { createEvent, duplicateEvent, updateEvent } from '../../redux/calendar/calendarThunks'
-import { selectOwnDenIds } from '../../redux/home/homeSelectors'
+import { selectOwnDenIds, selectPlansForPack } from '../../redux/home/homeSelectors'
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
 import { selectTimeZone } from '../../redux/packs/packSelectors'
 
@@ -48,6 +48,7 @@ export default function EventEditor(props: Props): React.ReactElement {
   const [sourceEvent] = useState(() => selectEvent(store.getState(), eventId))
   const shownEvent = isCopy ? undefined : sourceEvent
   const ownDenIds = useAppSelector((state) => selectOwnDenIds(state, now.date))
+  const plansForPack = useAppSelector((state) => selectPlansForPack(state, now.date))
   const initialDraft = getInitialDraft()
   const { control, formState, handleSubmit } = useForm<EventFormValues>({
     defaultValues: { ...initialDraft, repeat: { frequency: 'never' } },
@@ -129,7 +130,8 @@ export default function EventEditor(props: Props): React.ReactElement {
         <FormEvent
           canRepeat={!shownEvent?.seriesId && !shownEvent?.sourceId}
           control={control}
-          meetingDenIds={sourceEvent ? undefined : ownDenIds}
+          ownDenIds={sourceEvent ? undefined : ownDenIds}
+          plansForPack={plansForPack}
           shownEvent={shownEvent}
         />
       </ScreenScroll>
