@@ -38,6 +38,12 @@ export function getPlanningYear(date: LocalDate, yearStartMonth: YearStartMonth)
   return getLatestYearOfMonth(date, yearStartMonth - PLANNING_LEAD_MONTHS)
 }
 
+/** From May on, a den's leader plans the program year that starts that summer. */
+export function getYearToPlan(today: LocalDate, yearStartMonth: YearStartMonth): number {
+  const year = getProgramYear(today, yearStartMonth)
+  return today >= `${year + 1}-05-01` ? year + 1 : year
+}
+
 /** Returns the year in which `month` last began, as of `date`. January is 1. */
 function getLatestYearOfMonth(date: LocalDate, month: number): number {
   const year = Number(date.slice(0, 4))

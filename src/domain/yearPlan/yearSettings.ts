@@ -1,4 +1,3 @@
-import type { YearStartMonth } from '../../generated/api'
 import { listPlans } from '../adventures/adventurePlans'
 import { type Adventure, findAdventure } from '../adventures/adventures'
 import type { CalendarEntry } from '../calendar/calendarEntries'
@@ -6,7 +5,6 @@ import { DEFAULT_START_TIME } from '../calendar/eventDraft'
 import { listLocations } from '../calendar/locations'
 import type { MeetingPattern } from '../calendar/meetingPattern'
 import { findMostFrequent, sortBy } from '../collections'
-import { getProgramYear } from '../dens/programYear'
 import { RANK_ELECTIVE_COUNT } from '../progress/advancements'
 import { addDays, type ClockTime, type LocalDate } from '../time/localTime'
 import { listPartAdventures } from './adventureParts'
@@ -33,12 +31,6 @@ export type SettingsErrors = {
   finishDate?: 'finishAfterYear' | 'finishBeforeStart'
   pattern?: 'noOrdinals'
   startDate?: 'startInPast'
-}
-
-/** From May on, a leader plans the program year that starts that summer. */
-export function getYearToPlan(today: LocalDate, yearStartMonth: YearStartMonth): number {
-  const year = getProgramYear(today, yearStartMonth)
-  return today >= `${year + 1}-05-01` ? year + 1 : year
 }
 
 /** Gives each setting that the leader has not chosen a default that suits the den's calendar. */

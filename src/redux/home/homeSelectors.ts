@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux'
 
 import { findLowerBound } from '../../domain/collections'
 import { findDen, listDens } from '../../domain/dens/denDirectory'
-import { getProgramYear, getProgramYearStart } from '../../domain/dens/programYear'
+import { getProgramYearStart, getYearToPlan } from '../../domain/dens/programYear'
 import { isPendingMeeting, type ResolvedMeeting, sortMeetings } from '../../domain/meetings/meeting'
 import { needsWrapUp } from '../../domain/progress/wrapUp'
 import { findRecords, listRecords } from '../../domain/records/tables'
@@ -160,7 +160,7 @@ export function selectMeetingWithLeftoverAwards(
   )
 }
 
-/** Takes `(state, denId, today)`. True if the den has had a meeting in this program year. */
+/** Takes `(state, denId, today)`. True if the den has met in the year that Home would plan. */
 export const selectHasDenMet = createSelector(
   [
     selectMeetings,
@@ -169,7 +169,7 @@ export const selectHasDenMet = createSelector(
     (_state: RootState, _denId: string, today: LocalDate) => today,
   ],
   (meetings, { yearStartMonth }, denId, today) => {
-    const yearStart = getProgramYearStart(getProgramYear(today, yearStartMonth), yearStartMonth)
+    const yearStart = getProgramYearStart(getYearToPlan(today, yearStartMonth), yearStartMonth)
     return meetings.some(
       ({ date, event }) => yearStart <= date && date <= today && event?.denIds.includes(denId),
     )

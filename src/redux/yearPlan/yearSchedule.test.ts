@@ -8,15 +8,12 @@ import {
   TWICE_MONTHLY,
 } from '../../../test/support/yearPlans'
 import { listPatternDates } from '../../domain/calendar/meetingPattern'
+import { getYearToPlan } from '../../domain/dens/programYear'
 import { buildCreate } from '../../domain/records/changes'
 import { getWeekday } from '../../domain/time/localTime'
 import { movePlan, swapPlans } from '../../domain/yearPlan/planOrder'
 import { findPlanWarning } from '../../domain/yearPlan/planWarnings'
-import {
-  findSettingsErrors,
-  getYearToPlan,
-  resolveSettings,
-} from '../../domain/yearPlan/yearSettings'
+import { findSettingsErrors, resolveSettings } from '../../domain/yearPlan/yearSettings'
 import { saveChanges } from '../planning/planningThunks'
 
 let store

@@ -25,10 +25,10 @@ import {
   formatProgramYear,
   getProgramYear,
   getProgramYearStart,
+  getYearToPlan,
 } from '../../domain/dens/programYear'
 import {
   findSettingsErrors,
-  getYearToPlan,
   pickRoutine,
   type YearSettings,
 } from '../../domain/yearPlan/yearSettings'
