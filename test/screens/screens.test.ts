@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { RootStack } from '../../src/navigation/RootStack'
 import { Tabs } from '../../src/navigation/Tabs'
 import { createPackFixture, openMemberStore } from './createPackFixture'
+import { listUnwrappableRows } from './listUnwrappableRows'
 import { renderRoutes } from './renderRoutes'
 import { type ScreenCase, STACK_CASES, TAB_CASES } from './screenCases'
 
@@ -40,6 +41,7 @@ test.each(Object.entries(TAB_CASES))(
     await renderCase('Tabs', { ...tabCase, getParams: () => ({ screen: name }) })
 
     expect(logWarning.mock.calls).toEqual([])
+    expect(listUnwrappableRows()).toEqual([])
     expect(screen.getAllByText(tabCase.expectedText)).not.toHaveLength(0)
   },
 )
@@ -48,5 +50,6 @@ test.each(Object.entries(STACK_CASES))('renders %s without a warning', async (na
   await renderCase(name, screenCase)
 
   expect(logWarning.mock.calls).toEqual([])
+  expect(listUnwrappableRows()).toEqual([])
   expect(screen.getAllByText(screenCase.expectedText)).not.toHaveLength(0)
 })

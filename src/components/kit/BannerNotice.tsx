@@ -50,7 +50,7 @@ export default function BannerNotice(props: Props): React.ReactElement {
 const styles = StyleSheet.create({
   fullWidth: { paddingHorizontal: SCREEN_GUTTER },
   inset: { borderRadius: RADIUS.control, paddingHorizontal: 14 },
-  text: { flexBasis: 0, flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
+  text: { flexBasis: 0, flexGrow: 1, paddingVertical: 10 },
   // Moves the action to its own line.
   wideText: { flexBasis: '80%' },
 })

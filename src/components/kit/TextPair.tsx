@@ -51,4 +51,4 @@ export default function TextPair(props: Props): React.ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ largeText: { flexBasis: '68%', flexGrow: 1, flexShrink: 1 } })
+const styles = StyleSheet.create({ largeText: { flexBasis: '68%', flexGrow: 1 } })

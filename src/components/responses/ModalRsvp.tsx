@@ -14,7 +14,6 @@ import AppText from '../kit/AppText'
 import BannerError from '../kit/BannerError'
 import ButtonAction from '../kit/ButtonAction'
 import Row from '../kit/Row'
-import TextPair from '../kit/TextPair'
 import ModalForm from '../sheets/ModalForm'
 import type { CloseSheet } from '../sheets/useShowSheet'
 import InputAnswer from './InputAnswer'
@@ -65,8 +64,8 @@ export default function ModalRsvp(props: Props): React.ReactElement {
         rules={{ validate: validateValues }}
       />
       {PARTY_FIELDS.map((name) => (
-        <Row key={name}>
-          <TextPair title={t(`responses.party.labels.${name}`)} />
+        <Row flexWrap justifyContent="space-between" key={name}>
+          <AppText variant="itemTitle">{t(`responses.party.labels.${name}`)}</AppText>
           <Controller
             control={control}
             name={name}

@@ -107,7 +107,7 @@ export default function FormScout(props: Props): React.ReactElement {
 }
 
 const styles = StyleSheet.create({
-  firstName: { flexGrow: 1, flexShrink: 1 },
+  firstName: { flexGrow: 1, maxWidth: '100%' },
   nameRow: { alignItems: 'flex-start' },
   wideButton: { width: '100%' },
 })
