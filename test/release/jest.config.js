@@ -1,4 +1,4 @@
-const { projects, testTimeout } = require('../../jest.config')
+const { maxWorkers, projects, testTimeout } = require('../../jest.config')
 
 // The specs and the fake API are compiled like any other test. The bundles run outside Jest's
 // module system, so none of its mocks applies to them.
@@ -10,6 +10,7 @@ module.exports = {
     enableGlobally: true,
     now: Date.parse('2027-01-12T16:00:00Z'),
   },
+  maxWorkers,
   rootDir: '../..',
   testMatch: ['**/test/release/*.spec.ts'],
   testTimeout,
