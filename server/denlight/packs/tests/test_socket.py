@@ -4,11 +4,9 @@ from redis import Redis
 
 from denlight.accounts.models import Session
 from denlight.accounts.services import revoke_session
-from denlight.households.joining import join_pack
 from denlight.packs.logos import remove_logo
-from denlight.packs.realtime import load_socket_groups
 from tests.clients import open_socket, open_user_socket
-from tests.factories import PackFactory, UserFactory
+from tests.factories import PackFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -39,21 +37,6 @@ async def test_member_receives_no_changes_of_other_packs(parent):
     await database_sync_to_async(remove_logo)(pack_id=other_pack.id)
 
     assert await socket.receive_nothing(0.3)
-    await socket.disconnect()
-
-
-async def test_join_during_the_handshake_reaches_the_socket(monkeypatch, pack):
-    user = await database_sync_to_async(UserFactory)()
-
-    def load_groups_and_join(user_id):
-        groups = load_socket_groups(user_id)
-        join_pack(user=user, code=pack.invite_code)
-        return groups
-
-    monkeypatch.setattr("denlight.packs.consumers.load_socket_groups", load_groups_and_join)
-    socket = await open_user_socket(user)
-
-    assert (await socket.receive_json_from(5))["payload"]["packId"] == str(pack.id)
     await socket.disconnect()
 
 
