@@ -18,6 +18,7 @@ from denlight.chat.realtime import publish_channel_update, publish_channel_updat
 from denlight.common.bulk_delete import delete_rows
 from denlight.common.errors import ApiError
 from denlight.notifications.models import Broadcast
+from denlight.notifications.services import withdraw_broadcasts
 from denlight.packs.access import get_member
 from denlight.packs.models import Member
 from denlight.packs.realtime import PackTopic, publish_to_members
@@ -82,7 +83,7 @@ def delete_chat_data(*, user: User) -> None:
     """Deletes the user's direct channels, and their messages in all other channels."""
     messages = Message.objects.filter(sender=user)
     # A message's notification holds its text and the sender's name.
-    delete_rows(Broadcast.objects.filter(subject_id__in=messages.values("id")))
+    withdraw_broadcasts(Broadcast.objects.filter(subject_id__in=messages.values("id")))
     erase_messages(messages=messages)
     delete_channels(list(user.channels.filter(kind=ChannelKind.DIRECT)))
 
@@ -94,7 +95,7 @@ def delete_channels(channels: list[Channel]) -> None:
     channel_ids = [channel.id for channel in channels]
     pack_ids = {channel.pack_id for channel in channels}
     # The notifications hold the text of both sides' messages.
-    delete_rows(Broadcast.objects.filter(pack_id__in=pack_ids, target_id__in=channel_ids))
+    withdraw_broadcasts(Broadcast.objects.filter(pack_id__in=pack_ids, target_id__in=channel_ids))
     delete_rows(Channel.objects.filter(id__in=channel_ids))
 
 

@@ -7,6 +7,7 @@ from django.db.models import F, Func, QuerySet, Value
 from django.utils.text import Truncator
 
 from denlight.accounts.models import User
+from denlight.common.bulk_delete import delete_rows
 from denlight.common.realtime import get_pack_group, get_user_group, publish_event
 from denlight.common.redis_calls import enqueue_on_commit
 from denlight.common.translations.localized_text import LocalizedText
@@ -74,19 +75,23 @@ def create_broadcast(
     return broadcast
 
 
-@transaction.atomic
 def withdraw_notifications(*, pack_id: UUID, subject_id: UUID) -> None:
-    """Deletes the queued and delivered notifications of `subject_id`, also from devices."""
-    broadcasts = Broadcast.objects.filter(pack_id=pack_id, subject_id=subject_id)
+    withdraw_broadcasts(Broadcast.objects.filter(pack_id=pack_id, subject_id=subject_id))
+
+
+@transaction.atomic
+def withdraw_broadcasts(broadcasts: QuerySet[Broadcast]) -> None:
+    """Deletes the queued and delivered notifications of `broadcasts`, also from devices."""
     # The lock waits for a running fan-out, so that the delete includes its rows.
-    if list(broadcasts.select_for_update(of=["self"]).only("id")):
-        broadcasts.delete()
-        publish_event(get_pack_group(pack_id), "notification:update", {})
+    if pack_ids := set(broadcasts.select_for_update(of=["self"]).values_list("pack_id", flat=True)):
+        delete_rows(broadcasts)
+        for pack_id in pack_ids:
+            publish_event(get_pack_group(pack_id), "notification:update", {})
 
 
 @transaction.atomic
 def withdraw_user_notifications(*, user: User, broadcasts: QuerySet[Broadcast]) -> None:
-    """Like `withdraw_notifications`, for one recipient of `broadcasts`."""
+    """Like `withdraw_broadcasts`, for one recipient."""
     for member_id in user.memberships.values_list("id", flat=True):
         # The update waits for a running fan-out, so that the delete includes its rows.
         broadcasts.filter(delivered_at=None).update(

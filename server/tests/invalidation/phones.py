@@ -23,6 +23,7 @@ TRIGGERS = {
     "chat": {"channel:update", "channels", "members", "message:new"},
     "notice-board": {"members", "notice_board"},
     "notices": {"members", "notices"},
+    "notifications": {"notification:new", "notification:update"},
 }
 LEADER_RESOURCES = {"members", "notices", "responses"}
 # These lines of a calendar file change while the event that they belong to does not.
@@ -53,11 +54,14 @@ class Outcome:
     stale_etags: set[str]
 
     def list_faults(self):
-        uninvalidated = [
+        uninvalidated = {
             name
             for name in self.changed_bodies & TRIGGERS.keys()
             if self.triggers.isdisjoint(TRIGGERS[name])
-        ]
+        }
+        # The app also fetches the notifications when it receives changed memberships.
+        if "memberships" in self.changed_bodies:
+            uninvalidated.discard("notifications")
         return [
             *(f"{name} kept its ETag" for name in sorted(self.stale_etags)),
             *(f"{name} was not invalidated" for name in sorted(uninvalidated)),
@@ -67,7 +71,11 @@ class Outcome:
 class Phone:
     def __init__(self, member, resources):
         token = ensure_calendar_link(member=member).token
-        paths = {"calendar": f"/calendars/{token}/dens.ics", "memberships": "/packs"}
+        paths = {
+            "calendar": f"/calendars/{token}/dens.ics",
+            "memberships": "/packs",
+            "notifications": "/notifications",
+        }
         self.paths = {
             name: paths.get(name, f"/packs/{member.pack_id}/{name}")
             for name in resources

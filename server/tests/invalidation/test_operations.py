@@ -5,9 +5,13 @@ import pytest
 from django.utils import timezone
 from django.utils.module_loading import import_string
 
+from denlight.chat.groups import delete_group
 from denlight.chat.services import block_user, unblock_user
+from denlight.chat.tests.support import create_group, post_message
+from denlight.deletion.accounts import delete_account
 from denlight.households.member_dens import update_position
 from denlight.notices.models import Notice, NoticeKind
+from denlight.notifications.tasks import deliver_broadcasts
 from tests.factories import EventFactory, MemberFactory, RsvpFactory
 from tests.invalidation.phones import TRIGGERS, Phone, list_faults, observe_write
 from tests.operations import OK, OPERATIONS, SCHEMA, build_case, send_case
@@ -20,7 +24,13 @@ WRITING_OPERATION_IDS = [
 # The peer learns of a direct channel with its first message.
 EXPECTED_FAULTS = {"openDirectChannel": ["chat was not invalidated"]}
 # Rare operations that address the whole pack without working out who sees the change.
-BROADCASTING_OPERATION_IDS = {"removePackLogo", "takeOverGroup", "updateProfile"}
+BROADCASTING_OPERATION_IDS = {
+    "deleteGroup",
+    "deleteMessage",
+    "removePackLogo",
+    "takeOverGroup",
+    "updateProfile",
+}
 
 
 def send_operation(scenario, operation_id):
@@ -94,6 +104,29 @@ def test_block_change_reaches_the_other_phones_of_its_user(change_block, leader,
     _, [outcome] = observe_write([Phone(parent, [])], write)
 
     assert "channels" in outcome.triggers
+
+
+@pytest.fixture
+def group_with_notification(coleader, parent):
+    group = create_group(coleader, parent)
+    post_message(coleader, group)
+    deliver_broadcasts()
+    return group
+
+
+def test_group_deletion_invalidates_notifications(coleader, group_with_notification, parent):
+    group = group_with_notification
+    write = partial(delete_group, user=coleader.user, pack_id=group.pack_id, channel_id=group.id)
+
+    _, [outcome] = observe_write([Phone(parent, [])], write)
+
+    assert "notification:update" in outcome.triggers
+
+
+def test_account_deletion_invalidates_notifications(coleader, group_with_notification, parent):
+    _, [outcome] = observe_write([Phone(parent, [])], partial(delete_account, user=coleader.user))
+
+    assert "notification:update" in outcome.triggers
 
 
 def test_every_periodic_task_invalidates_the_bodies_that_it_changes(scenario, settings):
