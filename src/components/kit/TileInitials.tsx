@@ -7,6 +7,8 @@ import AppText from './AppText'
 import { layoutStyles } from './layoutStyles'
 
 const NAME_TONES: Tone[] = ['primary', 'success', 'teal', 'pink', 'purple', 'orange']
+// These join the names of a household's adults.
+const CONJUNCTIONS = ['&', 'e', 'y']
 
 type Props = { name: string; size?: number; tone?: Tone }
 
@@ -14,12 +16,6 @@ type Props = { name: string; size?: number; tone?: Tone }
 export default function TileInitials(props: Props): React.ReactElement {
   const { name, size = 40, tone = getNameTone(name) } = props
   const { colors } = useAppTheme()
-  const initials = name
-    .trim()
-    .split(/\s+/)
-    .slice(0, 2)
-    .map(([firstCharacter]) => firstCharacter)
-    .join('')
   const circleStyle = {
     backgroundColor: colors[`${tone}Tint`],
     borderRadius: size,
@@ -29,10 +25,21 @@ export default function TileInitials(props: Props): React.ReactElement {
   return (
     <View aria-hidden style={[layoutStyles.center, circleStyle]}>
       <AppText allowFontScaling={false} color={tone} variant="itemTitle">
-        {initials.toUpperCase()}
+        {getInitials(name)}
       </AppText>
     </View>
   )
+}
+
+export function getInitials(name: string): string {
+  return name
+    .trim()
+    .split(/\s+/)
+    .filter((word) => !CONJUNCTIONS.includes(word))
+    .slice(0, 2)
+    .map(([firstCharacter]) => firstCharacter)
+    .join('')
+    .toUpperCase()
 }
 
 /** Gives a name the same tone everywhere. */
