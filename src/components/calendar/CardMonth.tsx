@@ -48,19 +48,19 @@ export default function CardMonth(props: Props): React.ReactElement {
     onSelectDate(newMonthStart === getMonthStart(today) ? today : newMonthStart)
   }
 
-  function renderDay(date: LocalDate, weekday: number): React.ReactElement {
+  function renderDay(date: LocalDate): React.ReactElement {
     return getMonthStart(date) === monthStart ? (
       <ButtonDay
         date={date}
         entries={entriesByDate.get(date) ?? []}
         isSelected={date === selectedDate}
         isToday={date === today}
-        key={weekday}
+        key={date}
         noMeetingLabel={findNoMeetingDate(noMeetingDates, date)?.label}
         onPress={() => onSelectDate(date)}
       />
     ) : (
-      <View key={weekday} style={layoutStyles.grow} />
+      <View key={date} style={layoutStyles.grow} />
     )
   }
 
