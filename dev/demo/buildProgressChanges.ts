@@ -30,10 +30,8 @@ export function buildProgressChanges(allScouts: readonly Scout[], pack: Pack): C
   const source = { directory: { dens: [], packId, yearStartMonth }, tables: {}, timeZone }
   const getDate = (meetingsAgo: number): string =>
     getProgramYearDate(-DAYS_SINCE_LAST_MEETING - meetingsAgo * DAYS_BETWEEN_MEETINGS, timeZone)
-  // Early in a program year, no den has met yet.
-  if (getDate(0) === getDate(1)) {
-    return []
-  }
+  // Early in a program year, scouts have only the requirements that they do at home.
+  const haveDensMet = getDate(0) !== getDate(1)
   return RANKS.flatMap((rank) => {
     const den = buildDen(ENGLISH_RANK_NAMES[rank], pack)
     const scouts = allScouts.filter(({ denId }) => denId === den.id)
@@ -55,7 +53,7 @@ export function buildProgressChanges(allScouts: readonly Scout[], pack: Pack): C
       })
     const atHome = adventures.flatMap(listRequirements).filter(({ isAtHome }) => isAtHome)
     return [
-      ...meetings.flatMap(({ changes }) => changes),
+      ...(haveDensMet ? meetings.flatMap(({ changes }) => changes) : []),
       ...scouts.slice(1).flatMap(({ id }) => buildCreditChanges(source, id, atHome, getDate(0))),
     ]
   })
