@@ -98,7 +98,7 @@ test('moving a canceled plan', async ({ page }) => {
   await tapButton(page, 'Cancel event')
   await getField(page, 'Reason for families').fill('School is closed.')
   await tapButton(page, 'Cancel event')
-  await tapButton(page, 'Not now')
+  await getButton(page, 'Close').click({ position: { x: 5, y: 5 } })
   await getButton(page, 'Move it').scrollIntoViewIfNeeded()
   await captureScreen(page, 'plan-shift-offer')
   await tapButton(page, 'Back')
