@@ -186,6 +186,8 @@ test('a member reports a message and blocks its sender', async ({ api, page }) =
   await tapButton(page, 'Block Maria Lopez')
   await tapButton(page, 'Block')
 
+  await expect(getText(page, /Buy now/)).toHaveCount(0)
+  await tapButton(page, 'Back')
   await expect(page.getByText('Buy now')).toHaveCount(0)
 })
 
