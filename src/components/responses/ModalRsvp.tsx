@@ -1,5 +1,6 @@
 import { Controller, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import { MAX_PARTY_COUNT, MAX_QUESTION_ANSWER_LENGTH } from '../../domain/limits'
 import {
@@ -64,8 +65,10 @@ export default function ModalRsvp(props: Props): React.ReactElement {
         rules={{ validate: validateValues }}
       />
       {PARTY_FIELDS.map((name) => (
-        <Row flexWrap justifyContent="space-between" key={name}>
-          <AppText variant="itemTitle">{t(`responses.party.labels.${name}`)}</AppText>
+        <Row flexWrap justifyContent="flex-end" key={name}>
+          <AppText style={styles.label} variant="itemTitle">
+            {t(`responses.party.labels.${name}`)}
+          </AppText>
           <Controller
             control={control}
             name={name}
@@ -95,3 +98,5 @@ export default function ModalRsvp(props: Props): React.ReactElement {
     </ModalForm>
   )
 }
+
+const styles = StyleSheet.create({ label: { flexGrow: 1 } })
