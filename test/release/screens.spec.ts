@@ -71,7 +71,7 @@ describe.each(PLATFORMS)('%s', (platform) => {
 
     await app.openScreen('MeetingEditor', { meetingId: pack.meeting.id })
 
-    expect(app.viewTree.getText()).toMatch(/\d (de )?ene/)
+    expect(app.viewTree.getText()).toMatch(/\d\s(de\s)?ene/)
     expect(app.viewTree.getText()).toContain('2 bloques')
   })
 
