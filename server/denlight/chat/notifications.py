@@ -36,6 +36,8 @@ def notify_recipients(*, message: Message, sender: Member) -> None:
     if channel.kind != ChannelKind.ANNOUNCEMENTS:
         is_notified &= ~Q(user_id__in=sender.user.blocked_by.values("user_id"))
     recipients = select_channel_members(channel).filter(is_notified, ~Q(id=sender.id))
+    if channel.kind == ChannelKind.DIRECT and not recipients.exists():
+        return
     create_broadcast(
         pack_id=channel.pack_id,
         # The insert selects the ids, because the message is not published until the commit.

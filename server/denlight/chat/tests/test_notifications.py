@@ -7,6 +7,7 @@ from denlight.chat.services import (
     set_notification_level,
 )
 from denlight.chat.tests.support import create_group, post_message
+from denlight.notifications.models import Broadcast
 from denlight.notifications.tasks import deliver_broadcasts
 from denlight.notifications.tests.support import fetch_notifications
 
@@ -39,6 +40,14 @@ def test_block_silences_all_but_announcements(leader, parent, announcements, dir
     post_message(leader, announcements)
 
     assert list_unread_kinds(parent) == ["announcement"]
+
+
+def test_muted_direct_message_stores_no_broadcast(leader, parent, direct_channel):
+    set_notification_level(user=parent.user, channel_id=direct_channel.id, level="none")
+
+    post_message(leader, direct_channel)
+
+    assert not Broadcast.objects.exists()
 
 
 def test_deleting_a_message_withdraws_its_notification(leader, parent, announcements):
