@@ -55,10 +55,13 @@ async function requestGoogleCredential(logger: Logger): Promise<SessionInputRequ
 }
 
 async function clearGoogleSession(idToken: string): Promise<void> {
-  // Only the token is needed. A signed-in SDK keeps the profile, and offers no choice of account.
-  await GoogleSignin.signOut()
-  // The server accepts a token once, so Android must not serve this one from its cache again.
-  await GoogleSignin.clearCachedAccessToken(idToken)
+  try {
+    // Only the token is needed. A signed-in SDK keeps the profile, and offers no choice of account.
+    await GoogleSignin.signOut()
+  } finally {
+    // The server accepts a token once, so Android must not serve this one from its cache again.
+    await GoogleSignin.clearCachedAccessToken(idToken)
+  }
 }
 
 async function requestAppleCredential(): Promise<SessionInputRequest | null> {
