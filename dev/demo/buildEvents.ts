@@ -121,7 +121,7 @@ export function buildEvents(pack: Pack): DemoEvents {
     lastPackNight: schedulePackNight('lastPackNight', lastMonthDate),
     packNight: schedulePackNight('packNight', date),
     tigerMeeting: scheduleEvent('tigerMeeting', {
-      date: addDays(date, 2),
+      date: addDays(convertToLocal(Date.now(), timeZone).date, 2),
       time: '18:00',
       hours: 1,
     }),
