@@ -19,7 +19,7 @@ type TaskQueue = {
  * one more run, and a task that fails for a temporary reason is retried with backoff.
  */
 export class TaskRunner {
-  /** A run that is in progress when this turns true must start nothing that lasts. */
+  /** Once this is true, a running task must open no socket and start no timer. */
   isStopped = false
   private readonly queues = new Map<string, TaskQueue>()
   private readonly logger: Logger

@@ -22,6 +22,10 @@ jest.useFakeTimers({ doNotFake: ['queueMicrotask'] })
 
 const TODAY = '2027-01-12'
 const PACK_NIGHT = { title: 'Winter Pack Night', type: 'pack_night' } as const
+const CANCELED_DEN_MEETING = {
+  canceledAt: '2026-12-01T12:00:00.000Z',
+  type: 'den_meeting',
+} as const
 
 let api: TestApi
 let leader: TestLeader
@@ -213,6 +217,24 @@ describe("a den's leader", () => {
     await openHome(await createWolfLeader([bearDenId]))
 
     expect(listTitles()).toEqual(['Wolf Knots'])
+  })
+
+  test('sees the canceled plan of one den whose next meeting is shared', async () => {
+    const [bearDenId] = await pushDens(leader, ['Bear'])
+    await pushMeeting('2027-01-13', { ...CANCELED_DEN_MEETING, denIds: [bearDenId] })
+    await pushMeeting('2027-01-14', { denIds: [wolfDenId, bearDenId], type: 'den_meeting' })
+
+    await openHome(await createWolfLeader([bearDenId]))
+
+    expect(screen.getByText(/Jan\s13.*Canceled/)).toBeOnTheScreen()
+  })
+
+  test("whose only meeting was canceled is offered Plan my den's year", async () => {
+    await pushMeeting('2026-12-10', { ...CANCELED_DEN_MEETING, denIds: [wolfDenId] })
+
+    await openHome(await createWolfLeader())
+
+    expect(screen.getByText("Plan my den's year")).toBeOnTheScreen()
   })
 
   test.each([

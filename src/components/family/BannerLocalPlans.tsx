@@ -2,7 +2,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { listRecords } from '../../domain/records/tables'
+import { selectHasLocalMeetings } from '../../redux/home/homeSelectors'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectIsParent } from '../../redux/packs/packSelectors'
 import { packActivated } from '../../redux/packs/packsSlice'
@@ -12,10 +12,7 @@ import BannerNotice from '../kit/BannerNotice'
 export default function BannerLocalPlans(): React.ReactElement | null {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const isShown = useAppSelector(
-    (state) =>
-      selectIsParent(state) && listRecords(state.planning.localTables, 'meeting').length > 0,
-  )
+  const isShown = useAppSelector((state) => selectIsParent(state) && selectHasLocalMeetings(state))
   return isShown ? (
     <View style={styles.container}>
       <BannerNotice

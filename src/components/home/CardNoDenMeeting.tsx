@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import CalendarRange from 'lucide-react-native/icons/calendar-range'
 import { useTranslation } from 'react-i18next'
 
-import { selectHasDenMet } from '../../redux/home/homeSelectors'
+import { selectHasDenMetThisYear } from '../../redux/home/homeSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { useToday } from '../hooks/useToday'
 import ButtonAction from '../kit/ButtonAction'
@@ -16,7 +16,7 @@ export default function CardNoDenMeeting(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const today = useToday()
-  const hasMet = useAppSelector((state) => selectHasDenMet(state, denId, today))
+  const hasMet = useAppSelector((state) => selectHasDenMetThisYear(state, denId, today))
   return (
     <CardPrompt
       icon={CalendarRange}

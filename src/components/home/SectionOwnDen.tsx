@@ -41,16 +41,14 @@ export default function SectionOwnDen(props: Props): React.ReactElement {
           <RowWrapUp meeting={heldMeeting} />
         </CardRows>
       )}
-      {partnerDenId ? (
+      <BannerDisplacedPlan denId={denId} excludedDenId={partnerDenId} />
+      {partnerDenId && (
         <AppText color="textMuted">
           {t('home.ownDen.meetsWith', { den: formatDens([partnerDenId]) })}
         </AppText>
-      ) : (
-        <>
-          <BannerDisplacedPlan denId={denId} />
-          {meeting ? <CardDenMeeting meeting={meeting} /> : <CardNoDenMeeting denId={denId} />}
-        </>
       )}
+      {!partnerDenId &&
+        (meeting ? <CardDenMeeting meeting={meeting} /> : <CardNoDenMeeting denId={denId} />)}
     </Section>
   )
 }

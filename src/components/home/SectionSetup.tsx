@@ -25,7 +25,7 @@ const STEP_TILES: Record<SetupStep, React.ComponentProps<typeof TileIcon>> = {
 /** `denId` is the den to which new scouts are added. */
 type Props = { denId: string | undefined }
 
-/** Ways on for a new leader. Each row disappears once its step is done. */
+/** Lists a new leader's remaining setup steps. */
 export default function SectionSetup(props: Props): React.ReactElement | null {
   const { t } = useTranslation()
   const navigation = useNavigation()

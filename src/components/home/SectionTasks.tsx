@@ -18,7 +18,7 @@ import { useHomeTasks } from './useHomeTasks'
 
 type Props = { overdueMeeting: ResolvedMeeting | undefined }
 
-/** Everything that waits for this leader. Each row disappears once it is handled. */
+/** Lists this leader's pending tasks. */
 export default function SectionTasks(props: Props): React.ReactElement | null {
   const { t } = useTranslation()
   const now = useLocalNow()

@@ -16,7 +16,7 @@ import { useLocalNow } from '../hooks/useLocalNow'
 import { useToday } from '../hooks/useToday'
 import type { HomeCount } from './CardCount'
 
-// A later meeting or event does not need the leader yet.
+// Later meetings and events are not counted.
 const LOOKAHEAD_DAYS = 14
 
 /** The awards to give and the open spots of the next two weeks. A count of zero is omitted. */

@@ -15,7 +15,7 @@ import {
   selectPendingChangeCount,
   selectSourcesToReview,
 } from '../../redux/calendarImport/calendarImportSelectors'
-import { selectMeetingWithLeftoverAwards, selectPlansForPack } from '../../redux/home/homeSelectors'
+import { selectMeetingWithPendingAwards, selectPlansForPack } from '../../redux/home/homeSelectors'
 import { useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { selectPackProfile } from '../../redux/packs/packSelectors'
 import { selectYearToStart } from '../../redux/packYear/packYearSelectors'
@@ -54,7 +54,7 @@ function useAwardsTask(): HomeTask | null {
   const navigation = useNavigation()
   const today = useToday()
   const meeting = useAppSelector((state) =>
-    selectPlansForPack(state, today) ? selectMeetingWithLeftoverAwards(state, today) : undefined,
+    selectPlansForPack(state, today) ? selectMeetingWithPendingAwards(state, today) : undefined,
   )
   const meetingId = meeting?.id ?? ''
   const awards = useShallowSelector((state) => selectPendingAwards(state, meetingId))

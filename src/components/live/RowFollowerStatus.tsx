@@ -31,7 +31,9 @@ export default function RowFollowerStatus(props: Props): React.ReactElement {
   const isOffline = useAppSelector(selectIsOffline)
   const name =
     useAppSelector((state) => selectRunnerName(state, runnerUserId)) || t('live.anotherLeader')
-  const isAbandoned = useAppSelector((state) => selectHasRunnerLostAccess(state, runnerUserId))
+  const hasRunnerLostAccess = useAppSelector((state) =>
+    selectHasRunnerLostAccess(state, runnerUserId),
+  )
   const age = useRunClock(session, (now) => formatAge(now - Date.parse(updatedAt)))
 
   function formatAge(ageMs: number): string {
@@ -50,7 +52,7 @@ export default function RowFollowerStatus(props: Props): React.ReactElement {
   }
 
   async function requestTakeover(): Promise<void> {
-    if ((isAbandoned || (await confirmTakeover())) && (await finishOtherRun())) {
+    if ((hasRunnerLostAccess || (await confirmTakeover())) && (await finishOtherRun())) {
       dispatch(takeOverRun(meetingId))
     }
   }
@@ -59,7 +61,7 @@ export default function RowFollowerStatus(props: Props): React.ReactElement {
     <Row gap={12} style={styles.row}>
       <Column accessible flexGrow gap={0}>
         <AppText maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} numberOfLines={2} variant="control">
-          {isAbandoned ? t('live.follow.noRunner') : t('live.follow.runner', { name })}
+          {hasRunnerLostAccess ? t('live.follow.noRunner') : t('live.follow.runner', { name })}
         </AppText>
         <AppText
           color={isOffline ? 'warning' : 'textMuted'}
@@ -72,7 +74,7 @@ export default function RowFollowerStatus(props: Props): React.ReactElement {
       <ButtonAction
         label={t('live.takeOver.action')}
         onPress={requestTakeover}
-        variant={isAbandoned ? 'accent' : 'tonal'}
+        variant={hasRunnerLostAccess ? 'accent' : 'tonal'}
       />
     </Row>
   )

@@ -7,14 +7,15 @@ import { selectDisplacedMeeting } from '../../redux/yearPlan/displacedMeetingSel
 import { useToday } from '../hooks/useToday'
 import BannerPlanShift from './BannerPlanShift'
 
-type Props = { denId: string }
+/** A plan that is also for `excludedDenId` is not shown. */
+type Props = { denId: string; excludedDenId?: string }
 
 /** Shows BannerPlanShift for the den's first plan that needs another date. */
 export default function BannerDisplacedPlan(props: Props): React.ReactElement | null {
   const { t } = useTranslation()
   const today = useToday()
   const meeting = useAppSelector((state) => selectDisplacedMeeting(state, props.denId, today))
-  if (!meeting?.event) {
+  if (!meeting?.event || meeting.event.denIds.some((id) => id === props.excludedDenId)) {
     return null
   }
   const { date, event } = meeting

@@ -1,6 +1,6 @@
 import type { EventType } from '../../generated/api'
 
-// The first match wins. Each English pattern precedes its Spanish counterpart.
+// The first match takes precedence. Each English pattern precedes its Spanish counterpart.
 const TYPE_PATTERNS: [EventType, RegExp][] = [
   [
     'other',

@@ -5,6 +5,7 @@ import { type Rank, RANKS } from './ranks'
 export const YEAR_START_MONTHS: readonly YearStartMonth[] = [6, 7, 8]
 export const DEFAULT_YEAR_START_MONTH: YearStartMonth = 6
 const PLANNING_LEAD_MONTHS = 2
+const DEN_PLANNING_MONTH = 5
 
 /** Returns the calendar year in which the program year of `date` starts. */
 export function getProgramYear(date: LocalDate, yearStartMonth: YearStartMonth): number {
@@ -39,9 +40,8 @@ export function getPlanningYear(date: LocalDate, yearStartMonth: YearStartMonth)
 }
 
 /** From May on, a den's leader plans the program year that starts that summer. */
-export function getYearToPlan(today: LocalDate, yearStartMonth: YearStartMonth): number {
-  const year = getProgramYear(today, yearStartMonth)
-  return today >= `${year + 1}-05-01` ? year + 1 : year
+export function getYearToPlan(today: LocalDate): number {
+  return getLatestYearOfMonth(today, DEN_PLANNING_MONTH)
 }
 
 /** Returns the year in which `month` last began, as of `date`. January is 1. */

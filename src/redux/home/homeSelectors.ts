@@ -14,7 +14,7 @@ import { selectPendingAwards } from '../awards/awardSelectors'
 import { selectChatOverview } from '../chat/chatSelectors'
 import { selectDenDirectory } from '../dens/denSelectors'
 import { selectOwnRun } from '../live/liveSelectors'
-import { selectMeetings } from '../meetings/meetingSelectors'
+import { selectHasDenMet, selectMeetings } from '../meetings/meetingSelectors'
 import { selectActiveMembership, selectActivePackId } from '../packs/packSelectors'
 import {
   selectIsFirstPullPending,
@@ -117,11 +117,16 @@ export function selectOwnAdmissions(state: RootState, today: LocalDate): Pending
   )
 }
 
+export function selectHasLocalMeetings(state: RootState): boolean {
+  return listRecords(selectPackTables(state, null), 'meeting').length > 0
+}
+
 /** The pack that is offered this phone's own plans. Its creator was asked on creating it. */
 export function selectMoveTarget(state: RootState): Pack | undefined {
   const membership = selectActiveMembership(state)
-  const hasOwnPlans = listRecords(selectPackTables(state, null), 'meeting').length > 0
-  return membership?.role === 'coleader' && hasOwnPlans ? membership.pack : undefined
+  return membership?.role === 'coleader' && selectHasLocalMeetings(state)
+    ? membership.pack
+    : undefined
 }
 
 /**
@@ -148,7 +153,7 @@ export function selectMeetingToWrapUp(
 }
 
 /** Returns a recent pack meeting that has awards left, and is canceled or needs a wrap-up. */
-export function selectMeetingWithLeftoverAwards(
+export function selectMeetingWithPendingAwards(
   state: RootState,
   today: LocalDate,
 ): ResolvedMeeting | undefined {
@@ -160,21 +165,16 @@ export function selectMeetingWithLeftoverAwards(
   )
 }
 
-/** Takes `(state, denId, today)`. True if the den has met in the year that Home would plan. */
-export const selectHasDenMet = createSelector(
-  [
-    selectMeetings,
-    selectDenDirectory,
-    (_state: RootState, denId: string) => denId,
-    (_state: RootState, _denId: string, today: LocalDate) => today,
-  ],
-  (meetings, { yearStartMonth }, denId, today) => {
-    const yearStart = getProgramYearStart(getYearToPlan(today, yearStartMonth), yearStartMonth)
-    return meetings.some(
-      ({ date, event }) => yearStart <= date && date <= today && event?.denIds.includes(denId),
-    )
-  },
-)
+/** True if the den has met in the year that Home would plan. */
+export function selectHasDenMetThisYear(
+  state: RootState,
+  denId: string,
+  today: LocalDate,
+): boolean {
+  const { yearStartMonth } = selectDenDirectory(state)
+  const yearStart = getProgramYearStart(getYearToPlan(today), yearStartMonth)
+  return selectHasDenMet(state, denId, yearStart, addDays(today, 1))
+}
 
 function selectMeetingsToWrapUp(
   state: RootState,

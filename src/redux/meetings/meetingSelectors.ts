@@ -59,8 +59,8 @@ export function selectIsWholeEvent(state: RootState, { event }: ResolvedMeeting)
   )
 }
 
-const isWholeEvent = lruMemoize((meeting: Table | undefined, event: Event, timeZone: string) =>
-  isSingleMeetingEvent({ meeting }, event, timeZone),
+const isWholeEvent = lruMemoize((meetingTable: Table | undefined, event: Event, timeZone: string) =>
+  isSingleMeetingEvent({ meeting: meetingTable }, event, timeZone),
 )
 
 /** Returns the event's meeting if it is all of the event and has no blocks. */
@@ -92,6 +92,22 @@ export const selectUpcomingMeetings = createSelector(
     meetings.slice(findLowerBound(meetings, ({ date }) => date < today)).filter(isPendingMeeting),
 )
 
+/** True if the den had a meeting on or after `firstDate`, and before `endDate`. */
+export function selectHasDenMet(
+  state: RootState,
+  denId: string,
+  firstDate: LocalDate,
+  endDate: LocalDate,
+): boolean {
+  const meetings = selectMeetings(state)
+  return meetings
+    .slice(
+      findLowerBound(meetings, ({ date }) => date < firstDate),
+      findLowerBound(meetings, ({ date }) => date < endDate),
+    )
+    .some(({ event }) => event?.denIds.includes(denId) && !event.canceledAt)
+}
+
 export const selectTemplates = createSelector(
   [(state: RootState) => selectRecords(state, 'template')],
   (templates) => sortBy(templates, ({ title }) => normalizeText(title)),
@@ -107,6 +123,6 @@ export function selectMeetingBlocks(state: RootState, meetingId: string): Block[
   return listMeetingBlocks(selectTables(state).block, meetingId).slice()
 }
 
-const listMeetingBlocks = weakMapMemoize((block: Table | undefined, meetingId: string) =>
-  sortBlocks(findRecords({ block }, 'block', 'meetingId', meetingId)),
+const listMeetingBlocks = weakMapMemoize((blockTable: Table | undefined, meetingId: string) =>
+  sortBlocks(findRecords({ block: blockTable }, 'block', 'meetingId', meetingId)),
 )

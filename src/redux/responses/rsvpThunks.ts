@@ -63,7 +63,7 @@ function sendRsvp(queued: QueuedRsvp): AppThunk<Promise<void>> {
     try {
       const rsvp = await putRsvp(http, queued)
       dispatch(rsvpAcknowledged({ queued, rsvp }))
-      if (await dispatch(isSuperseded(queued, pickRsvpValues(rsvp)))) {
+      if (await dispatch(checkRsvpSuperseded(queued, pickRsvpValues(rsvp)))) {
         dispatch(toastShown(i18n.t('responses.rsvp.superseded')))
       }
     } catch (error) {
@@ -77,7 +77,7 @@ function sendRsvp(queued: QueuedRsvp): AppThunk<Promise<void>> {
 }
 
 /** `storedValues` also differs if the server dropped the answer to a question that was removed. */
-function isSuperseded(
+function checkRsvpSuperseded(
   { eventId, packId, values }: QueuedRsvp,
   storedValues: RsvpValues,
 ): AppThunk<Promise<boolean>> {

@@ -1,6 +1,5 @@
 import { lruMemoize } from '@reduxjs/toolkit'
 
-import { findLowerBound } from '../../domain/collections'
 import { getProgramYear } from '../../domain/dens/programYear'
 import {
   compareMeetings,
@@ -11,7 +10,7 @@ import { createSortedView } from '../../domain/records/createSortedView'
 import { findRecords } from '../../domain/records/tables'
 import type { LocalDate } from '../../domain/time/localTime'
 import { listDisplacedMeetings } from '../../domain/yearPlan/planShift'
-import { selectMeetings } from '../meetings/meetingSelectors'
+import { selectHasDenMet } from '../meetings/meetingSelectors'
 import { selectPackProfile } from '../packs/packSelectors'
 import { selectTables } from '../planning/planningSelectors'
 import type { RootState } from '../types'
@@ -50,20 +49,4 @@ export function selectDisplacedMeeting(
       ({ date }) => getProgramYear(date, yearStartMonth) >= getProgramYear(today, yearStartMonth),
     )
     .find(({ date }) => !selectHasDenMet(state, denId, date, today))
-}
-
-/** True if the den had a meeting on or after `firstDate`, and before `today`. */
-function selectHasDenMet(
-  state: RootState,
-  denId: string,
-  firstDate: LocalDate,
-  today: LocalDate,
-): boolean {
-  const meetings = selectMeetings(state)
-  return meetings
-    .slice(
-      findLowerBound(meetings, ({ date }) => date < firstDate),
-      findLowerBound(meetings, ({ date }) => date < today),
-    )
-    .some(({ event }) => event?.denIds.includes(denId) && !event.canceledAt)
 }

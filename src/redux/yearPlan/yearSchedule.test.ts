@@ -311,7 +311,7 @@ describe('settings', () => {
     ['2028-05-01', 2028],
     ['2028-07-01', 2028],
   ])('on %s the year to plan is %i', (today, expectedYear) => {
-    expect(getYearToPlan(today, 6)).toBe(expectedYear)
+    expect(getYearToPlan(today)).toBe(expectedYear)
   })
 
   test.each([

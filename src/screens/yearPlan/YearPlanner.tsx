@@ -53,7 +53,7 @@ export default function YearPlanner(props: Props): React.ReactElement {
   const [choices, setChoices] = useState<Partial<YearSettings>>({})
   const [isPreviewing, setIsPreviewing] = useState(false)
   const { yearStartMonth } = directory
-  const defaultYear = initialYear ?? getYearToPlan(today, yearStartMonth)
+  const defaultYear = initialYear ?? getYearToPlan(today)
   const year = choices.startDate ? getProgramYear(choices.startDate, yearStartMonth) : defaultYear
   const yearStart = getProgramYearStart(year, yearStartMonth)
   const denName = formatDen(findDen(directory, denId ?? null, yearStart))
