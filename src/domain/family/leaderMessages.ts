@@ -1,5 +1,5 @@
 import type { Message, Poll } from '../../generated/api'
-import type { Conversation } from '../chat/conversation'
+import { type Conversation, listUnreadMessages } from '../chat/conversation'
 import { isPollOpen } from '../chat/polls'
 import { addDays, convertToLocal, type LocalDate } from '../time/localTime'
 
@@ -68,9 +68,9 @@ function listUnreadConversations({ conversations }: MessageSource): Conversation
       ({ channel }) => channel.kind !== 'announcements' && channel.notificationLevel !== 'none',
     )
     .flatMap((conversation) => {
-      const lastMessage = conversation.messages
-        .filter(({ sequence }) => sequence > conversation.channel.readSequence)
-        .filter(({ sender, senderRole }) => sender !== null && senderRole !== 'parent')
+      const { channel, messages } = conversation
+      const lastMessage = listUnreadMessages(messages, channel.readSequence, undefined)
+        .filter(({ senderRole }) => senderRole !== 'parent')
         .at(-1)
       return lastMessage ? { ...conversation, lastMessage } : []
     })
