@@ -8,9 +8,8 @@ import type { Advancement } from '../../domain/progress/advancements'
 import type { AdventureRequirement } from '../../domain/progress/requirements'
 import { hasRequirement, type ScoutProgress } from '../../domain/progress/scoutProgress'
 import ButtonIcon from '../kit/ButtonIcon'
-import Column from '../kit/Column'
-import Row from '../kit/Row'
 import RowCheckbox from '../kit/RowCheckbox'
+import RowWithAction from '../kit/RowWithAction'
 import { formatRequirementName } from './progressDisplay'
 import RowCredit from './RowCredit'
 import type { SetCredit } from './useSetCredit'
@@ -42,33 +41,30 @@ export default function RowMissedAdventure(props: Props): React.ReactNode {
   if (total === 1) {
     return requirementRows
   }
+  const expandButton = (
+    <ButtonIcon
+      color="textMuted"
+      icon={isExpanded ? ChevronUp : ChevronDown}
+      label={t(isExpanded ? 'progress.makeUps.collapse' : 'progress.makeUps.expand', {
+        name: adventure.name,
+      })}
+      onPress={() => setIsExpanded(!isExpanded)}
+      size={20}
+    />
+  )
   return (
     <>
-      <Row gap={0} style={styles.summary}>
-        <Column flexGrow>
-          <RowCheckbox
-            detail={t('progress.makeUps.madeUpCount', { total, value })}
-            isChecked={value === total}
-            onChange={(isChecked) => onSetCredit([progress.scout.id], requirements, isChecked)}
-            title={adventure.name}
-          />
-        </Column>
-        <ButtonIcon
-          color="textMuted"
-          icon={isExpanded ? ChevronUp : ChevronDown}
-          label={t(isExpanded ? 'progress.makeUps.collapse' : 'progress.makeUps.expand', {
-            name: adventure.name,
-          })}
-          onPress={() => setIsExpanded(!isExpanded)}
-          size={20}
+      <RowWithAction action={expandButton}>
+        <RowCheckbox
+          detail={t('progress.makeUps.madeUpCount', { total, value })}
+          isChecked={value === total}
+          onChange={(isChecked) => onSetCredit([progress.scout.id], requirements, isChecked)}
+          title={adventure.name}
         />
-      </Row>
+      </RowWithAction>
       {isExpanded && <View style={styles.requirements}>{requirementRows}</View>}
     </>
   )
 }
 
-const styles = StyleSheet.create({
-  requirements: { paddingLeft: 20 },
-  summary: { paddingRight: 2 },
-})
+const styles = StyleSheet.create({ requirements: { paddingLeft: 20 } })
