@@ -1,5 +1,8 @@
 type OptionalText = string | false | null | undefined
 
+/** Its first space is non-breaking, so that a wrapped line never starts with the dot. */
+export const DETAIL_SEPARATOR = '\u00a0· '
+
 /** Removes letter case, accents and surrounding whitespace, for matching and searching. */
 export function normalizeText(text: string): string {
   return text
@@ -23,7 +26,7 @@ export function capitalizeText(text: string): string {
 
 /** Joins the non-empty parts with a middle dot. */
 export function joinDetails(...parts: OptionalText[]): string {
-  return parts.filter(Boolean).join(' · ')
+  return parts.filter(Boolean).join(DETAIL_SEPARATOR)
 }
 
 export function joinLines(...lines: OptionalText[]): string {

@@ -104,7 +104,7 @@ test('a re-import cancels a removed event that has RSVPs', async ({ api, page })
   await importAnsweredDerby(page, leader)
 
   await previewFile(page, formatPackCalendar(HIKE))
-  await expect(getText(page, /1 RSVP · 1 sign-up sheet$/)).toBeVisible()
+  await expect(getText(page, /1 RSVP\s· 1 sign-up sheet$/)).toBeVisible()
   await page.getByRole('checkbox', { name: /^Cancel it on our calendar too/ }).click()
   await tapButton(page, 'Apply 1 change')
 

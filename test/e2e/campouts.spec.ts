@@ -96,7 +96,7 @@ test('the emergency steps fit on one page @campout-packet', async ({ page }) => 
 
 test('the packet lists the headcount and sign-ups @campout-packet', async ({ api, page }) => {
   await openPackTrip(api, page, buildTrip(5))
-  await expect(getText(page, /Camp Alder · 4 coming/)).toBeVisible()
+  await expect(getText(page, /Camp Alder\s· 4 coming/)).toBeVisible()
 
   const packet = await openPacket(page)
 

@@ -60,7 +60,7 @@ test('a canceled event is listed with its reason, apart from the RSVP question',
 
   expect(texts.map(({ props }) => props.children)).toEqual([
     'Change of plans',
-    'Canceled · Snow',
+    'Canceled\u00a0· Snow',
     'Are you coming?',
     'Hike',
   ])

@@ -136,7 +136,7 @@ describe('"This week"', () => {
 
   test('lists the events, deadlines and open spots', () => {
     expect(formatAgenda(1).match(/^• .*/gm)).toEqual([
-      '• Sat, Jan 23, 9:00 AM: Derby · Gym',
+      '• Sat, Jan 23, 9:00 AM: Derby\u00a0· Gym',
       '• Derby: reply by Wed, Jan 20',
       '• Derby: 3 spots open',
     ])

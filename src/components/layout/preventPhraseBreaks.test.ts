@@ -1,7 +1,8 @@
+import { joinDetails } from '../../domain/text'
 import { preventPhraseBreaks } from './preventPhraseBreaks'
 
 test('a line can wrap only after a separator', () => {
-  const text = preventPhraseBreaks('Room 12 · 6 scouts coming', 20)
+  const text = preventPhraseBreaks(joinDetails('Room 12', '6 scouts coming'), 20)
 
   expect(text.split(' ')).toEqual(['Room\u00a012\u00a0·', '6\u00a0scouts\u00a0coming'])
 })

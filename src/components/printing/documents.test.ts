@@ -104,7 +104,7 @@ test('the families agenda has no notes, presenters or awards', () => {
 test('the packet shows the departure in the time zone of the pack', () => {
   const campout = { ...buildTrip(0).campout, depart: '2027-01-23T01:30:00.000Z' }
 
-  expect(renderPacket({ campout })).toContain('Fri, Jan 22, 2027 · 7:30 PM')
+  expect(renderPacket({ campout })).toContain('Fri, Jan 22, 2027\u00a0· 7:30 PM')
 })
 
 test('the packet omits the heading of an empty section', () => {
@@ -114,7 +114,7 @@ test('the packet omits the heading of an empty section', () => {
 test('a long gear list repeats its assignee', () => {
   const gear = buildTrip(40).gear.map((item) => ({ ...item, assignee: 'Maria' }))
 
-  expect(renderPacket({ gear })).toContain('Maria · 40 items (continued)')
+  expect(renderPacket({ gear })).toContain('Maria\u00a0· 40 items (continued)')
 })
 
 test("the packet prints the event's current location", () => {
@@ -137,7 +137,7 @@ test('the packet lists the families that are going, with their counts', () => {
 
   const markup = renderPacket({ families })
 
-  expect(markup).toMatch(/Chris &amp; Ada Okafor.*2 adults, 2 scouts, 1 sibling · Wolf/s)
+  expect(markup).toMatch(/Chris &amp; Ada Okafor.*2 adults, 2 scouts, 1 sibling\u00a0· Wolf/s)
   expect(markup).not.toContain('Dana Wu')
 })
 

@@ -3,6 +3,7 @@ import { buildInviteLink, formatInviteCode } from '../../domain/packs/inviteCode
 import { type Html, html } from '../../domain/printing/html'
 import { createDocument, type PrintDocument } from '../../domain/printing/layout'
 import { renderQrCode } from '../../domain/printing/qrCode'
+import { joinDetails } from '../../domain/text'
 import type { Pack } from '../../generated/api'
 import { i18n, runInLanguage } from '../../global/translations/i18n'
 import { formatPackNumber } from '../packs/formatPackName'
@@ -29,7 +30,7 @@ export function createPosterDocument(
     return languages.map((language) => runInLanguage(language, format))
   }
 
-  const codeLabel = mapLanguages(() => i18n.t('packs.invite.code')).join(' · ')
+  const codeLabel = joinDetails(...mapLanguages(() => i18n.t('packs.invite.code')))
   const body = html`<div class="poster ${languages.length > 1 && 'bilingual'}">
     <p class="overline">${pack.name}</p>
     ${mapLanguages(() => html`<h1>${formatHeading()}</h1>`)}

@@ -22,7 +22,7 @@ const source = {
 
 test('the families agenda has no notes, presenters or scouts', () => {
   expect(formatFamilyAgenda(source)).toBe(`January Pack Night
-Tuesday, January 19 · 6:30–7:00 PM
+Tuesday, January 19\u00a0· 6:30–7:00 PM
 
 6:30 Flags
 6:35 Relay
@@ -42,7 +42,7 @@ Thanks for coming!`)
 })
 
 test.each([
-  '6:35 Relay · 20 min · Maria\nBring rope',
+  '6:35 Relay\u00a0· 20 min\u00a0· Maria\nBring rope',
   '• Ava R. (Wolf): Paws on the Path',
   'Door code 4411',
 ])('the leaders agenda contains %j', (expected) => {
@@ -55,7 +55,7 @@ test('the leaders summary lists the pending awards', () => {
 
 test('a presenter sheet has only the blocks of that presenter, in any spelling', () => {
   expect(formatPresenterSheet(source, 'Dave')).toBe(`January Pack Night
-Tuesday, January 19 · 6:30–7:00 PM
+Tuesday, January 19\u00a0· 6:30–7:00 PM
 
 Dave, here are your 2 parts:
 
@@ -88,7 +88,7 @@ test('the leaders summary has the actual times of the run', () => {
   const run = buildFinishedRun(source.blocks, '2027-01-19T18:36:00.000Z')
 
   expect(formatLeaderSummary(source, run, 'UTC')).toContain(
-    '6:36–7:06 PM\nEnded right on time\n\n• Flags · 4 min (planned 5) · Dave',
+    '6:36–7:06 PM\nEnded right on time\n\n• Flags\u00a0· 4 min (planned 5 min)\u00a0· Dave',
   )
 })
 

@@ -139,7 +139,9 @@ test('a background fetch is requested shortly before the next reminder', async (
 test('a reminder does not promise that the event is still on', async () => {
   const { tray } = await openParentPhone()
 
-  expect(tray.reminders[1]!.body).toMatch(/^Planned for .+ · Gym · Tap to check for changes$/)
+  expect(tray.reminders[1]!.body).toMatch(
+    /^Planned for .+\u00a0· Gym\u00a0· Tap to check for changes$/,
+  )
 })
 
 test('a shown reminder is dismissed when its event is canceled', async () => {

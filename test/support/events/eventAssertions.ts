@@ -121,7 +121,7 @@ async function expectFamilyToSee(family: FamilyDevice, entries: CalendarEntry[])
     .map(({ body, dueAt, title }) => `${title} | ${convertToLocal(dueAt, timeZone).date} | ${body}`)
   const expectedReminders = entries.map(
     ({ isAllDay, startDate, startTime, title }) =>
-      `${title} | ${startDate} | Planned for ${isAllDay ? 'today' : formatTime(startTime)} · Tap to check for changes`,
+      `${title} | ${startDate} | Planned for ${isAllDay ? 'today' : formatTime(startTime)}\u00a0· Tap to check for changes`,
   )
 
   expect(family.listHomeEntries()).toEqual(entries)
