@@ -10,6 +10,7 @@ import { selectActivePackId } from '../../redux/packs/packSelectors'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import Column from '../kit/Column'
+import { formatDuration } from '../kit/formatDuration'
 import Row from '../kit/Row'
 import Tag from '../kit/Tag'
 import TextPair from '../kit/TextPair'
@@ -36,7 +37,7 @@ export default memo(function CardListing(props: Props): React.ReactElement {
         </Row>
         <Row flexWrap gap={6}>
           {showsKind && <Tag label={t(`library.kinds.${listing.kind}`)} />}
-          {minutes !== null && <Tag label={t('common.minutes', { count: minutes })} />}
+          {minutes !== null && <Tag label={formatDuration(minutes)} />}
           {isOwn && <Tag label={t(`library.list.owners.${owner}.tag`)} tone="primary" />}
           {!isOwn && author && <Tag label={formatAuthorName(author)} tone="teal" />}
           {author === null && tags[0] !== undefined && <Tag label={formatTag(tags[0])} />}

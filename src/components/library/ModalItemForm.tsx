@@ -11,7 +11,7 @@ import {
   MAX_TITLE_LENGTH,
 } from '../../domain/limits'
 import { isValidBlockMinutes } from '../../domain/meetings/blocks'
-import { splitLines } from '../../domain/text'
+import { joinDetails, splitLines } from '../../domain/text'
 import { useAppDispatch } from '../../redux/hooks'
 import { saveOwnItem } from '../../redux/library/libraryThunks'
 import FieldText from '../forms/FieldText'
@@ -19,6 +19,7 @@ import InputMinutes from '../forms/InputMinutes'
 import BannerNotice from '../kit/BannerNotice'
 import ButtonAction from '../kit/ButtonAction'
 import Column from '../kit/Column'
+import { formatDuration } from '../kit/formatDuration'
 import InputBlockDetails from '../preparation/InputBlockDetails'
 import ModalForm from '../sheets/ModalForm'
 import type { CloseSheet } from '../sheets/useShowSheet'
@@ -107,7 +108,10 @@ export default function ModalItemForm(props: Props): React.ReactElement {
           <FieldText
             autoCapitalize="words"
             control={control}
-            label={t('library.form.blockTitle', { minutes: block.minutes, number: index + 1 })}
+            label={joinDetails(
+              t('library.form.blockTitle', { number: index + 1 }),
+              formatDuration(block.minutes),
+            )}
             maxLength={MAX_TITLE_LENGTH}
             name={`blocks.${index}.title`}
             requiredMessage={t('library.form.titleRequired')}

@@ -8,6 +8,7 @@ import { joinDetails } from '../../domain/text'
 import type { PlanBlock } from '../../generated/api'
 import { useAppTheme } from '../../global/theme/theme'
 import { BLOCK_TYPE_STYLES } from '../blocks/blockTypeStyles'
+import { formatDuration } from '../kit/formatDuration'
 import { rowStyles } from '../kit/RowItem'
 import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
@@ -23,10 +24,7 @@ export default function RowPlanBlock(props: Props): React.ReactElement {
   const [isExpanded, setIsExpanded] = useState(props.startsExpanded)
   const hasNotes = notes !== ''
   const Chevron = isExpanded ? ChevronUp : ChevronDown
-  const detail = joinDetails(
-    t(`meetings.blockTypes.${type}`),
-    t('common.minutes', { count: minutes }),
-  )
+  const detail = joinDetails(t(`meetings.blockTypes.${type}`), formatDuration(minutes))
   return (
     <View>
       <TouchArea

@@ -7,6 +7,7 @@ import { useAppSelector } from '../../redux/hooks'
 import { selectIsSharedByUser } from '../../redux/library/librarySelectors'
 import { selectActiveMembership } from '../../redux/packs/packSelectors'
 import CardStats, { type Stat } from '../kit/CardStats'
+import { formatDuration } from '../kit/formatDuration'
 import HeroDetail from '../layout/HeroDetail'
 import HeroTitle from '../layout/HeroTitle'
 import ScreenHero from '../layout/ScreenHero'
@@ -29,10 +30,10 @@ export default function HeroLibraryItem(props: Props): React.ReactElement {
   const stats: (Stat | false)[] = [
     minutes !== null && {
       label: t('library.item.length'),
-      value: t('common.minutes', { count: minutes }),
+      value: formatDuration(minutes),
     },
     prepMinutes
-      ? { label: t('library.item.prep'), value: t('common.minutes', { count: prepMinutes }) }
+      ? { label: t('library.item.prep'), value: formatDuration(prepMinutes) }
       : {
           label: t('library.item.supplyCount', { count: supplyCount }),
           value: String(supplyCount || t('library.item.none')),

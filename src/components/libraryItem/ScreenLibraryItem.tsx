@@ -21,6 +21,7 @@ import BannerNotice from '../kit/BannerNotice'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonIcon from '../kit/ButtonIcon'
 import CardRows from '../kit/CardRows'
+import { formatDuration } from '../kit/formatDuration'
 import BannerEnglishOnly from '../languages/BannerEnglishOnly'
 import ScreenLayout from '../layout/ScreenLayout'
 import ScreenScroll from '../layout/ScreenScroll'
@@ -49,7 +50,7 @@ export default function ScreenLibraryItem(props: Props): React.ReactElement {
 
   function sendText(): Promise<void> {
     const blockTexts = item.blocks.flatMap(({ minutes, notes, supplies, title }) => [
-      joinDetails(title, t('common.minutes', { count: minutes })),
+      joinDetails(title, formatDuration(minutes)),
       formatBulletList(supplies.map((supply) => formatSupply({ ...supply, needs: [supply] }))),
       notes,
     ])

@@ -9,6 +9,7 @@ import { useAppDispatch } from '../../redux/hooks'
 import { updateRun } from '../../redux/live/liveThunks'
 import { useClockFormat } from '../hooks/useClockFormat'
 import BannerNotice from '../kit/BannerNotice'
+import { formatDuration } from '../kit/formatDuration'
 import { useConfirm } from '../sheets/useConfirm'
 import { useProjection } from './useProjection'
 
@@ -31,7 +32,7 @@ export default function BannerCatchUp(props: Props): React.ReactElement | null {
 
   function confirmCuts(): Promise<boolean | undefined> {
     const lines = cuts.map((cut) =>
-      t('live.catchUp.cut', { minutes: cut.minutes, title: cut.block.title }),
+      t('live.catchUp.cut', { duration: formatDuration(cut.minutes), title: cut.block.title }),
     )
     return confirm({
       confirmLabel: t('live.catchUp.confirm'),
@@ -53,7 +54,7 @@ export default function BannerCatchUp(props: Props): React.ReactElement | null {
       action={{ label: t('live.catchUp.action'), onPress: applyProposal }}
       message={t('live.catchUp.proposal', {
         count: cuts.length,
-        minutes,
+        duration: formatDuration(minutes),
         time,
         title: firstCut.block.title,
       })}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { LiveSession } from '../../domain/live/liveRun'
-import { getPace } from '../../domain/live/timing'
 import { joinDetails } from '../../domain/text'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { BLOCK_TYPE_STYLES } from '../blocks/blockTypeStyles'
@@ -14,7 +13,7 @@ import ButtonIcon from '../kit/ButtonIcon'
 import Column from '../kit/Column'
 import Row from '../kit/Row'
 import BarBlockProgress from './BarBlockProgress'
-import { formatPosition } from './runDisplay'
+import { formatLivePace, formatPosition } from './runDisplay'
 import TimerCompact from './TimerCompact'
 import { useProjection } from './useProjection'
 
@@ -30,8 +29,7 @@ export default function BarLiveCompact(props: Props): React.ReactElement {
   const { minutesBehind } = useProjection(session)
   const status = session.run.isPaused
     ? t('live.captions.paused')
-    : !isNarrowScreen &&
-      t(`live.shortPace.${getPace(minutesBehind)}`, { count: Math.abs(minutesBehind) })
+    : !isNarrowScreen && formatLivePace(minutesBehind)
   return (
     <View>
       <Row gap={4} style={styles.bar}>

@@ -4,6 +4,7 @@ import { didBlockRun, type FinishedRun, summarizeRun } from '../../domain/live/s
 import { calculateTotalMinutes } from '../../domain/meetings/schedule'
 import type { AwardProgress } from '../../redux/awards/awardSelectors'
 import CardStats, { type Stat } from '../kit/CardStats'
+import { formatDuration } from '../kit/formatDuration'
 import { useMeetingBlocks } from '../meetings/useMeetingBlocks'
 
 type Props = { awards?: AwardProgress; meetingId: string; run: FinishedRun | undefined }
@@ -25,8 +26,8 @@ export default function CardMeetingStats(props: Props): React.ReactElement {
     const { actualMinutes, plannedMinutes } = summarizeRun(finishedRun)
     return [
       {
-        label: t('live.summary.planned', { count: plannedMinutes }),
-        value: t('common.minutes', { count: actualMinutes }),
+        label: t('live.summary.planned', { duration: formatDuration(plannedMinutes) }),
+        value: formatDuration(actualMinutes),
       },
       {
         label: t('live.summary.blocksRun'),
@@ -42,7 +43,7 @@ export default function CardMeetingStats(props: Props): React.ReactElement {
     return [
       {
         label: t('live.summary.plannedLength'),
-        value: t('common.minutes', { count: calculateTotalMinutes(blocks) }),
+        value: formatDuration(calculateTotalMinutes(blocks)),
       },
       { label: t('meetings.editor.blocks'), value: String(blocks.length) },
     ]

@@ -11,6 +11,7 @@ import { useIsShortScreen } from '../hooks/useIsShortScreen'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import Column from '../kit/Column'
+import { formatDuration } from '../kit/formatDuration'
 import Row from '../kit/Row'
 import TileIcon from '../kit/TileIcon'
 import { MAX_PINNED_FONT_SCALE } from './runDisplay'
@@ -22,7 +23,7 @@ export default function CardUpNext(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const isShortScreen = useIsShortScreen()
   const isNarrowScreen = useIsNarrowScreen()
-  const duration = block && t('common.minutes', { count: getAllottedMinutes(block) })
+  const duration = block && formatDuration(getAllottedMinutes(block))
   return (
     <Card style={isShortScreen && styles.shortCard}>
       <Row accessible gap={12}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { RunCorrection } from '../../domain/live/ending'
 import type { RunBlock } from '../../generated/api'
 import InputStepper from '../forms/InputStepper'
+import { formatDuration } from '../kit/formatDuration'
 import Row from '../kit/Row'
 import TextPair from '../kit/TextPair'
 
@@ -20,7 +21,9 @@ export default function FieldBlockMinutes(props: Props): React.ReactElement {
     <Row>
       <TextPair
         detail={
-          field.value > 0 ? t('live.summary.planned', { count: block.minutes }) : t('live.skipped')
+          field.value > 0
+            ? t('live.summary.planned', { duration: formatDuration(block.minutes) })
+            : t('live.skipped')
         }
         title={block.title}
         trailing={

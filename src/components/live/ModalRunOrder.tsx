@@ -11,6 +11,7 @@ import { BLOCK_TYPE_STYLES } from '../blocks/blockTypeStyles'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
+import { formatDuration } from '../kit/formatDuration'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import RowItem from '../kit/RowItem'
@@ -77,7 +78,7 @@ export default function ModalRunOrder(props: Props): React.ReactElement {
       <View style={styles.rows}>
         {session?.run.blocks.map((block, index) => {
           const { id, isSkipped, presenter, title, type } = block
-          const length = t('common.minutes', { count: getAllottedMinutes(block) })
+          const length = formatDuration(getAllottedMinutes(block))
           const skipLabel = t(isSkipped ? 'live.unskip' : 'live.skip')
           return (
             <Row gap={0} key={id}>

@@ -12,6 +12,7 @@ import {
 } from '../../domain/live/liveRun'
 import { useAppDispatch } from '../../redux/hooks'
 import { updateRun } from '../../redux/live/liveThunks'
+import { formatDuration } from '../kit/formatDuration'
 import Row from '../kit/Row'
 import ButtonLiveControl from './ButtonLiveControl'
 
@@ -34,7 +35,7 @@ export default function RowTimerControls(props: Props): React.ReactElement {
         accessibilityLabel={t('live.addMinuteLabel')}
         icon={Plus}
         isRepeatable
-        label={t('common.minutes', { count: 1 })}
+        label={formatDuration(1)}
         onPress={() => dispatch(updateRun((run) => addBlockMinutes(run, currentBlock, 1)))}
       />
       {listLaterBlocks(session.run).length > 0 && (

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { LiveSession } from '../../domain/live/liveRun'
-import { getPace } from '../../domain/live/timing'
+import { joinDetails } from '../../domain/text'
 import { RADIUS } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
 import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
 import { preventTimeBreaks } from '../kit/preventTimeBreaks'
+import { formatLivePace } from './runDisplay'
 import { useProjection } from './useProjection'
 
 type Props = { session: LiveSession }
@@ -22,10 +23,10 @@ export default function TagProjection(props: Props): React.ReactElement {
   return (
     <View style={[styles.pill, { backgroundColor: colors[`${tone}Tint`] }]}>
       <AppText align="center" color={tone} variant="control">
-        {t(`live.pace.${getPace(minutesBehind)}`, {
-          count: Math.abs(minutesBehind),
-          time: preventTimeBreaks(formatTime(endTime)),
-        })}
+        {joinDetails(
+          formatLivePace(minutesBehind),
+          t('live.projectedEnd', { time: preventTimeBreaks(formatTime(endTime)) }),
+        )}
       </AppText>
     </View>
   )

@@ -11,6 +11,7 @@ import type { ClockFormat } from '../../domain/time/formatting'
 import { convertToLocal } from '../../domain/time/localTime'
 import type { RunBlock } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
+import { formatDuration } from '../kit/formatDuration'
 
 /** For the live view's header and footer, where larger text would take the timer's space. */
 export const MAX_PINNED_FONT_SCALE = 1.4
@@ -23,10 +24,19 @@ export function formatPosition({ role, run }: LiveSession): string {
   })
 }
 
+/** "9 min behind" or "On time" */
+export function formatLivePace(minutesBehind: number): string {
+  return i18n.t(`live.pace.${getPace(minutesBehind)}`, {
+    duration: formatDuration(Math.abs(minutesBehind)),
+  })
+}
+
 /** "Ended 4 min late" */
 export function formatPace(run: FinishedRun, style: 'pace' | 'shortPace' = 'pace'): string {
   const { minutesLate } = summarizeRun(run)
-  return i18n.t(`live.summary.${style}.${getPace(minutesLate)}`, { count: Math.abs(minutesLate) })
+  return i18n.t(`live.summary.${style}.${getPace(minutesLate)}`, {
+    duration: formatDuration(Math.abs(minutesLate)),
+  })
 }
 
 /** "6:36–7:40 PM" */
@@ -42,7 +52,10 @@ export function formatRunBlocks(blocks: readonly RunBlock[]): string {
   const times = blocks
     .filter(didBlockRun)
     .map((block) =>
-      i18n.t('live.blockTime', { count: getActualMinutes(block), title: block.title }),
+      i18n.t('live.blockTime', {
+        duration: formatDuration(getActualMinutes(block)),
+        title: block.title,
+      }),
     )
   return joinDetails(
     i18n.t('live.runCount', { count: times.length, total: blocks.length }),

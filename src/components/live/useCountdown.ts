@@ -5,6 +5,7 @@ import type { LiveSession } from '../../domain/live/liveRun'
 import { formatCountdown, getAllottedMinutes, getRemainingMs } from '../../domain/live/timing'
 import { MINUTE_MS } from '../../domain/time/localTime'
 import type { Tone } from '../../global/theme/colors'
+import { formatDuration } from '../kit/formatDuration'
 import { useRunClock } from './useRunClock'
 
 const POLL_INTERVAL_MS = 200
@@ -32,7 +33,7 @@ export function useCountdown(session: LiveSession): Countdown {
   const cue = findReachedCue(run, currentBlock, now)
   const runningCaption = cue
     ? t(`live.captions.${cue}`)
-    : t('live.captions.remaining', { count: allottedMinutes })
+    : t('live.captions.remaining', { duration: formatDuration(allottedMinutes) })
   return {
     caption: run.isPaused ? t('live.captions.paused') : runningCaption,
     remainingFraction: getRemainingMs(run, currentBlock, now) / (allottedMinutes * MINUTE_MS),

@@ -10,6 +10,7 @@ import { selectRecordsBy } from '../../redux/planning/planningSelectors'
 import { useFormatDens } from '../dens/useFormatDens'
 import { useClockFormat } from '../hooks/useClockFormat'
 import Card from '../kit/Card'
+import { formatDuration } from '../kit/formatDuration'
 import MeetingOverview from './MeetingOverview'
 import { useMeetingBlocks } from './useMeetingBlocks'
 
@@ -27,7 +28,7 @@ export default memo(function CardMeeting(props: Props): React.ReactElement {
   )
   const detail = joinDetails(
     formatTime(meeting.startTime),
-    t('common.minutes', { count: calculateTotalMinutes(blocks) }),
+    formatDuration(calculateTotalMinutes(blocks)),
     meeting.event && formatDens(meeting.event.denIds, meeting.date),
     awardCount > 0 && t('meetings.awardCount', { count: awardCount }),
   )

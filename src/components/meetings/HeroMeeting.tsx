@@ -16,6 +16,7 @@ import { useFormatDens } from '../dens/useFormatDens'
 import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
+import { formatDuration } from '../kit/formatDuration'
 import { layoutStyles } from '../kit/layoutStyles'
 import Row from '../kit/Row'
 import TouchArea from '../kit/TouchArea'
@@ -59,9 +60,7 @@ export default function HeroMeeting(props: Props): React.ReactElement {
     <Card isRaised>
       <Row>
         <Row flexWrap style={layoutStyles.grow}>
-          <AppText variant="title">
-            {t('common.minutes', { count: calculateTotalMinutes(blocks) })}
-          </AppText>
+          <AppText variant="title">{formatDuration(calculateTotalMinutes(blocks))}</AppText>
           <AppText color="textMuted" variant="detail">
             {t('meetings.editor.ends', {
               time: formatTime(calculateEndTime(meeting.startTime, blocks)),

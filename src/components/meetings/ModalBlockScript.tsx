@@ -11,6 +11,7 @@ import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
 import ButtonIcon from '../kit/ButtonIcon'
 import Column from '../kit/Column'
+import { formatDuration } from '../kit/formatDuration'
 import Row from '../kit/Row'
 import TileIcon from '../kit/TileIcon'
 import TextScript from '../library/TextScript'
@@ -52,7 +53,7 @@ export default function ModalBlockScript(props: Props): React.ReactElement | nul
           <AppText color="textMuted" variant="detail">
             {joinDetails(
               startTime && formatShortTime(startTime),
-              t('common.minutes', { count: block.minutes }),
+              formatDuration(block.minutes),
               block.presenter,
             )}
           </AppText>

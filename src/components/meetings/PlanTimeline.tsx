@@ -8,6 +8,7 @@ import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
 import { BLOCK_TYPE_STYLES } from '../blocks/blockTypeStyles'
 import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
+import { formatDuration } from '../kit/formatDuration'
 import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
 
@@ -34,7 +35,7 @@ export default function PlanTimeline(props: Props): React.ReactElement {
             {index < blocks.length - 1 && <View style={styles.connector} />}
           </View>
           <View style={[styles.text, index < blocks.length - 1 && styles.spacedText]}>
-            <TextPair detail={t('common.minutes', { count: block.minutes })} title={block.title} />
+            <TextPair detail={formatDuration(block.minutes)} title={block.title} />
           </View>
         </View>
       ))}

@@ -14,6 +14,7 @@ import { useStartDrag } from '../hooks/useStartDrag'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import DragHandle from '../kit/DragHandle'
+import { formatDuration } from '../kit/formatDuration'
 import Row from '../kit/Row'
 import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
@@ -54,7 +55,7 @@ export default memo(function RowBlock(props: Props): React.ReactElement {
           style={styles.content}>
           {!hasLargeText && <TileIcon {...BLOCK_TYPE_STYLES[block.type]} />}
           <TextPair
-            detail={joinDetails(t('common.minutes', { count: block.minutes }), block.presenter)}
+            detail={joinDetails(formatDuration(block.minutes), block.presenter)}
             title={block.title}
           />
         </TouchArea>

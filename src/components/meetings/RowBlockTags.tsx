@@ -4,6 +4,7 @@ import { isBlockKind } from '../../domain/library/items'
 import type { Block } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectLibraryItem } from '../../redux/library/librarySelectors'
+import { formatDuration } from '../kit/formatDuration'
 import Row from '../kit/Row'
 import Tag from '../kit/Tag'
 import { formatTag } from '../library/formatTag'
@@ -21,7 +22,7 @@ export default function RowBlockTags(props: Props): React.ReactElement | null {
   const labels =
     item && isBlockKind(item.kind) ? item.tags.slice(0, MAX_ITEM_TAG_COUNT).map(formatTag) : []
   if (item && isBlockKind(item.kind) && item.prepMinutes) {
-    labels.push(t('meetings.block.prepMinutes', { count: item.prepMinutes }))
+    labels.push(t('meetings.block.prepDuration', { duration: formatDuration(item.prepMinutes) }))
   }
   if (labels.length === 0 && requirements.length === 0) {
     return null

@@ -14,6 +14,7 @@ import { type ClockFormat, formatStandaloneDate } from '../../domain/time/format
 import type { ClockTime } from '../../domain/time/localTime'
 import { i18n } from '../../global/translations/i18n'
 import { formatDen } from '../dens/denDisplay'
+import { formatDuration } from '../kit/formatDuration'
 import type { FamilySource, LeaderSource } from '../sharing/messageParts'
 import { renderChecklist } from './renderChecklist'
 
@@ -68,7 +69,7 @@ function renderMeetingHeader({ blocks, clock, meeting }: FamilySource, overline:
 }
 
 function renderBlockRow(block: BlockRow, clock: ClockFormat, presenter = ''): Html {
-  const detail = joinDetails(presenter.trim(), i18n.t('common.minutes', { count: block.minutes }))
+  const detail = joinDetails(presenter.trim(), formatDuration(block.minutes))
   return html`<div class="row">
     <p class="time">${clock.formatTime(block.startTime)}</p>
     <p class="value"><b>${block.title}</b></p>

@@ -5,6 +5,7 @@ import { joinDetails, joinLines, joinParagraphs } from '../../domain/text'
 import { addMinutes } from '../../domain/time/localTime'
 import type { Block } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
+import { formatDuration } from '../kit/formatDuration'
 import {
   type FamilySource,
   formatAwards,
@@ -27,7 +28,7 @@ export function formatLeaderAgenda(source: LeaderSource): string {
     joinLines(
       joinDetails(
         `${clock.formatShortTime(block.startTime)} ${block.title}`,
-        i18n.t('common.minutes', { count: block.minutes }),
+        formatDuration(block.minutes),
         block.presenter.trim(),
       ),
       block.notes.trim(),

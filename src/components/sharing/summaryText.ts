@@ -9,6 +9,7 @@ import { joinDetails, joinLines, joinParagraphs } from '../../domain/text'
 import { formatStandaloneDate } from '../../domain/time/formatting'
 import type { Block, MeetingRun, RunBlock } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
+import { formatDuration } from '../kit/formatDuration'
 import { formatPace, formatRunTimes } from '../live/runDisplay'
 import {
   type FamilySource,
@@ -39,7 +40,7 @@ export function formatLeaderSummary(
   const pending = awards.filter((award) => !award.given)
   const blockLines = run
     ? run.blocks.map((block) => formatBlock(block, formatActualTime(block)))
-    : blocks.map((block) => formatBlock(block, i18n.t('common.minutes', { count: block.minutes })))
+    : blocks.map((block) => formatBlock(block, formatDuration(block.minutes)))
   return joinParagraphs(
     joinLines(
       meeting.title,
@@ -62,6 +63,9 @@ function formatBlock({ presenter, title }: Block | RunBlock, duration: string): 
 
 function formatActualTime(block: RunBlock): string {
   return didBlockRun(block)
-    ? i18n.t('sharing.text.duration', { actual: getActualMinutes(block), planned: block.minutes })
+    ? i18n.t('sharing.text.duration', {
+        actual: formatDuration(getActualMinutes(block)),
+        planned: formatDuration(block.minutes),
+      })
     : i18n.t('live.skipped')
 }

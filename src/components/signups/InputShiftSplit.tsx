@@ -9,6 +9,7 @@ import FormField from '../forms/FormField'
 import { useClockFormat } from '../hooks/useClockFormat'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
+import { formatDuration } from '../kit/formatDuration'
 import { preventTimeBreaks } from '../kit/preventTimeBreaks'
 
 type Props = {
@@ -45,11 +46,7 @@ export default function InputShiftSplit(props: Props): React.ReactElement | null
           <Chip
             isSelected={minutes === value}
             key={minutes}
-            label={
-              minutes % 60 === 0
-                ? t('signups.shift.hours', { count: minutes / 60 })
-                : t('common.minutes', { count: minutes })
-            }
+            label={formatDuration(minutes)}
             onPress={() => onChange(minutes)}
           />
         ))}

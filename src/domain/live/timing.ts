@@ -55,10 +55,14 @@ export function getPace(minutesBehind: number): 'ahead' | 'behind' | 'onTime' {
   return minutesBehind > 0 ? 'behind' : 'ahead'
 }
 
-/** Formats "8:17", or "+4:05" for an overrun. */
+/** Formats "8:17" or "2:05:00", or "+4:05" for an overrun. */
 export function formatCountdown(remainingMs: number): string {
   const signedSeconds = Math.ceil(remainingMs / SECOND_MS)
   const seconds = Math.abs(signedSeconds)
   const sign = signedSeconds < 0 ? '+' : ''
-  return `${sign}${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
+  const minutes = Math.floor(seconds / 60)
+  const padPart = (value: number): string => String(value % 60).padStart(2, '0')
+  return minutes < 60
+    ? `${sign}${minutes}:${padPart(seconds)}`
+    : `${sign}${Math.floor(minutes / 60)}:${padPart(minutes)}:${padPart(seconds)}`
 }
