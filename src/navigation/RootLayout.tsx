@@ -6,6 +6,7 @@ import KeyboardArea from './KeyboardArea'
 import PromptExactAlarms from './PromptExactAlarms'
 import { useInviteLinks } from './useInviteLinks'
 import { useMembershipEndedNotice } from './useMembershipEndedNotice'
+import { useWelcomeRedirect } from './useWelcomeRedirect'
 
 type Props = { children: React.ReactNode }
 
@@ -13,6 +14,7 @@ type Props = { children: React.ReactNode }
 export default function RootLayout(props: Props): React.ReactElement {
   useInviteLinks()
   useMembershipEndedNotice()
+  useWelcomeRedirect()
   return (
     <KeyboardArea>
       <SheetHost>

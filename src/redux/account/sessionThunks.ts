@@ -6,6 +6,7 @@ import { signedOut } from '../appActions'
 import { keepMissingPacks, selectLedPacks } from '../memberships/missingPacks'
 import { fetchMemberships } from '../memberships/packThunks'
 import { profileReceived, selectUser, signedIn } from '../session/sessionSlice'
+import { resetWelcomeIfEmpty } from '../settings/welcomeThunks'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
 import { queueRevocation } from './revocation'
@@ -97,5 +98,6 @@ function clearSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     await services.tokenStorage.deleteToken()
     dispatch(signedOut())
+    dispatch(resetWelcomeIfEmpty())
   }
 }
