@@ -15,6 +15,7 @@ test.each([
   ['coleader', 'coleader'],
   ['parent', 'parent'],
   ['secondParent', 'parent'],
+  ['spanishParent', 'parent'],
 ] as const)('the %s login has the role %s', async (accountName, expectedRole) => {
   const { http } = await api.signIn(TEST_ACCOUNTS[accountName].login)
 
@@ -27,6 +28,18 @@ test('the newcomer login has not passed the age gate', async () => {
   const { user } = await api.signIn(TEST_ACCOUNTS.newcomer.login)
 
   expect(user.adultConfirmedAt).toBeNull()
+})
+
+test('the spanishParent account is in Spanish', async () => {
+  const { user } = await api.signIn(TEST_ACCOUNTS.spanishParent.login)
+
+  expect(user.language).toBe('es')
+})
+
+test('the pack has a logo', async () => {
+  const { pack } = await ensureDemoPack(api)
+
+  expect(pack.logoPath).not.toBeNull()
 })
 
 test('a second call creates no second pack', async () => {

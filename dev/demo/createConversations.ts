@@ -18,7 +18,7 @@ import { buildDen } from '../seeding/dens'
 import type { TestMember } from '../seeding/TestApi'
 import type { DemoEvents } from './buildEvents'
 import type { DemoPack } from './DemoPack'
-import { CHRIS, DANA, HOUSEHOLDS, JORDAN, MARIA, OMAR, PRIYA } from './households'
+import { CHRIS, DANA, ELENA, HOUSEHOLDS, JORDAN, MARIA, OMAR, PRIYA } from './households'
 
 type Transcript = readonly [sender: Login, body: string][]
 
@@ -51,6 +51,10 @@ const MARIA_AND_JORDAN: Transcript = [
   [MARIA, 'Thanks for taking the check-in table!'],
   [JORDAN, 'Can we weigh in a little late?'],
 ]
+const MARIA_AND_ELENA: Transcript = [
+  [ELENA, 'Hola, Maria. ¿Mateo tiene que llevar el uniforme a la carrera?'],
+  [MARIA, 'Sí, con la camisa y la pañoleta basta. ¡Ahí nos vemos!'],
+]
 const CHRIS_AND_JORDAN: Transcript = [
   [CHRIS, 'Could you save a few small boxes for our next meeting?'],
 ]
@@ -70,6 +74,7 @@ export async function createConversations(pack: DemoPack, events: DemoEvents): P
   await postTranscript(pack, await getDenChannelId(leader, tigerDenId), TIGER_DEN)
   await postTranscript(pack, await createDirectChannel(pack, CHRIS, JORDAN), CHRIS_AND_JORDAN)
   await postTranscript(pack, await createDirectChannel(pack, CHRIS, PRIYA), CHRIS_AND_PRIYA)
+  await postTranscript(pack, await createDirectChannel(pack, MARIA, ELENA), MARIA_AND_ELENA)
   await postTranscript(pack, await createDirectChannel(pack, MARIA, JORDAN), MARIA_AND_JORDAN)
   await postAnnouncements(pack, events)
 }
@@ -90,7 +95,7 @@ async function postAnnouncements({ getMember }: DemoPack, events: DemoEvents): P
     'Which days work for the next pack hike?',
     { poll: buildDatePoll() },
   )
-  const voters = HOUSEHOLDS.filter(({ adult }) => adult !== JORDAN && adult !== PRIYA)
+  const voters = HOUSEHOLDS.filter(({ adult }) => ![JORDAN, PRIYA, ELENA].includes(adult))
   for (const [index, { adult }] of voters.entries()) {
     await castBallot(getMember(adult).http, id, BALLOTS[index % BALLOTS.length]!)
   }

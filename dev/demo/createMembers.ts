@@ -1,12 +1,12 @@
-import { confirmAdult } from '../../src/api/accounts'
+import { confirmAdult, updateLanguage } from '../../src/api/accounts'
 import { changeMemberRole, updateMemberPosition } from '../../src/api/members'
 import { joinPack, leavePack, updateOwnDens } from '../../src/api/packs'
 import type { JoinInputRequest } from '../../src/generated/api'
-import type { Login } from '../logins/testAccounts'
+import { type Login, TEST_ACCOUNTS } from '../logins/testAccounts'
 import { buildHouseholdDens, listDenIds } from '../seeding/dens'
 import { getMemberKey, type TestApi, type TestMember } from '../seeding/TestApi'
 import type { DemoPack } from './DemoPack'
-import { type Household, HOUSEHOLDS, listDens, POSITIONS } from './households'
+import { ELENA, type Household, HOUSEHOLDS, listDens, POSITIONS } from './households'
 
 const FORMER_HOUSEHOLD: Household = { adult: 'Kim Hall', densByScout: { Eli: 'Bear' } }
 
@@ -45,6 +45,7 @@ export async function createMembers(api: TestApi, leader: TestMember): Promise<D
   }
 
   await Promise.all(HOUSEHOLDS.map(joinHousehold))
+  await updateLanguage(getMember(ELENA).http, TEST_ACCOUNTS.spanishParent.language)
   await joinHousehold(FORMER_HOUSEHOLD)
   await leavePack(getMember(FORMER_HOUSEHOLD.adult).http, pack.id)
   for (const { ledDens, login, title } of POSITIONS) {

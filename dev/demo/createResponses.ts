@@ -8,7 +8,17 @@ import { buildSheet } from '../seeding/responses'
 import { pushRecords } from '../seeding/TestApi'
 import { type DemoEvents, EVENT_DENS, type EventName } from './buildEvents'
 import type { DemoPack } from './DemoPack'
-import { CHRIS, DANA, filterHouseholds, JORDAN, listAdults, MARIA, OMAR, PRIYA } from './households'
+import {
+  CHRIS,
+  DANA,
+  ELENA,
+  filterHouseholds,
+  JORDAN,
+  listAdults,
+  MARIA,
+  OMAR,
+  PRIYA,
+} from './households'
 
 /** Households answer in this repeating order. `null` is no reply. */
 const ANSWER_CYCLE: readonly (RsvpAnswer | null)[] = [
@@ -70,7 +80,7 @@ const SHEETS: readonly DemoSheet[] = [
 /** Each parent login keeps an unanswered event, so that Parent home shows the RSVP buttons. */
 export async function createResponses(pack: DemoPack, events: DemoEvents): Promise<void> {
   await createRsvps(pack, events, 'packNight', [])
-  await createRsvps(pack, events, 'derby', [JORDAN])
+  await createRsvps(pack, events, 'derby', [JORDAN, ELENA])
   await createRsvps(pack, events, 'wolfMeeting', [PRIYA])
   await createRsvps(pack, events, 'tigerMeeting', [])
   await createRsvps(pack, events, 'campout', [JORDAN, PRIYA])

@@ -1,5 +1,5 @@
 import { confirmAdult } from '../../src/api/accounts'
-import { createPack, listMemberships } from '../../src/api/packs'
+import { createPack, listMemberships, replacePackLogo } from '../../src/api/packs'
 import { splitIntoBatches } from '../../src/domain/collections'
 import { MAX_BATCH_SIZE } from '../../src/domain/limits'
 import { buildCreate } from '../../src/domain/records/changes'
@@ -18,6 +18,7 @@ import { createLibraryActivity } from './createLibraryActivity'
 import { createMembers } from './createMembers'
 import { createResponses } from './createResponses'
 import { MARIA } from './households'
+import { LOGO_BYTES } from './logo'
 import { recordNoticeReceipts } from './recordNoticeReceipts'
 
 /** Resolves to the leader login's membership, after creating the demo pack if there is none. */
@@ -57,5 +58,5 @@ async function createDemoPack(
   await createConversations(pack, events)
   await recordNoticeReceipts(pack)
   await createLibraryActivity(pack)
-  return membership
+  return { ...membership, pack: await replacePackLogo(leader.http, leader.packId, LOGO_BYTES) }
 }

@@ -4,6 +4,7 @@ export const MARIA = TEST_ACCOUNTS.leader.login
 export const CHRIS = TEST_ACCOUNTS.coleader.login
 export const JORDAN = TEST_ACCOUNTS.parent.login
 export const PRIYA = TEST_ACCOUNTS.secondParent.login
+export const ELENA = TEST_ACCOUNTS.spanishParent.login
 export const DANA = 'Dana Wu'
 export const OMAR = 'Omar Haddad'
 
@@ -27,7 +28,7 @@ export const HOUSEHOLDS: readonly Household[] = [
   { adult: PRIYA, densByScout: { Anika: 'Wolf', Rohan: 'Webelos' } },
   { adult: DANA, densByScout: { Ethan: 'Wolf' } },
   { adult: OMAR, densByScout: { Layla: 'Bear', Zain: 'Tiger' } },
-  { adult: 'Elena Santos', densByScout: { Mateo: 'Wolf' } },
+  { adult: ELENA, densByScout: { Mateo: 'Wolf' } },
   { adult: 'Tom Reyes', secondAdult: 'Gina Reyes', densByScout: { Ava: 'Wolf' } },
   { adult: 'Hannah Berg', densByScout: { Leo: 'Lion' } },
   { adult: 'Marcus Green', densByScout: { Jada: 'Arrow of Light', Isaiah: 'Bear' } },

@@ -43,7 +43,8 @@ const ROUTE_FACTORIES = [
 export function createFakeApi(backend = new FakeBackend()): ApiConnection {
   const chat = new FakeChat(backend)
   return {
-    apiBaseUrl: 'https://fake.invalid',
+    // Empty, so that a `logoPath`, which is a data URL here, is a whole address.
+    apiBaseUrl: '',
     httpAdapter: createFakeAdapter(
       ROUTE_FACTORIES.flatMap((createRoutes) => createRoutes(backend, chat)),
     ),

@@ -2,12 +2,15 @@ import type { paths } from '../../src/generated/api'
 
 type Method = 'delete' | 'get' | 'patch' | 'post' | 'put'
 type JsonOf<Message> = Message extends { content: { 'application/json': infer Body } } ? Body : void
+type BodyOf<Message> = Message extends { content: { 'application/octet-stream': unknown } }
+  ? ArrayBuffer
+  : JsonOf<Message>
 
 type RequestOf<Operation> = Operation extends {
   parameters: { path?: infer Path; query?: infer Query }
   requestBody?: infer Body
 }
-  ? { body: JsonOf<NonNullable<Body>>; path: Path; query: NonNullable<Query>; token: string }
+  ? { body: BodyOf<NonNullable<Body>>; path: Path; query: NonNullable<Query>; token: string }
   : never
 
 type ResponseOf<Operation> = Operation extends { responses: infer Responses }

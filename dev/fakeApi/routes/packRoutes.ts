@@ -112,9 +112,9 @@ export function createPackRoutes(backend: FakeBackend): Route[] {
       updateProfile(token, path.packId, body),
     ),
 
-    // The fake stores no image, so the path resolves to nothing.
-    defineRoute('put', '/packs/{packId}/logo', ({ path, token }) =>
-      updateProfile(token, path.packId, { logoPath: `/logos/${createUuid()}.png` }),
+    // Unlike the server, the fake neither validates nor shrinks the image.
+    defineRoute('put', '/packs/{packId}/logo', ({ body, path, token }) =>
+      updateProfile(token, path.packId, { logoPath: buildDataUrl(new Uint8Array(body)) }),
     ),
 
     defineRoute('delete', '/packs/{packId}/logo', ({ path, token }) =>
@@ -165,4 +165,9 @@ export function createPackRoutes(backend: FakeBackend): Route[] {
 function areNamesMatching(firstName: string, secondName: string): boolean {
   const [first, second] = [firstName.toLowerCase(), secondName.toLowerCase()]
   return first.includes(second) || second.includes(first)
+}
+
+function buildDataUrl(imageBytes: Uint8Array): string {
+  const binaryText = Array.from(imageBytes, (byte) => String.fromCharCode(byte)).join('')
+  return `data:image/png;base64,${btoa(binaryText)}`
 }
