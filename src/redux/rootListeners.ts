@@ -13,6 +13,7 @@ import { addNotificationListeners } from './notifications/notificationListeners'
 import { addResponseListeners } from './responses/responseListeners'
 import { addLanguageListeners } from './settings/languageListeners'
 import { addStatusListeners } from './status/statusListeners'
+import { addLostAccessListeners } from './sync/lostAccessListeners'
 import { addSyncListeners } from './sync/syncListeners'
 import { addToastListeners } from './toast/toastListeners'
 import type { StartListening } from './types'
@@ -24,6 +25,7 @@ export function addRootListeners(startListening: StartListening): void {
   addCueListeners(startListening)
   addHomeListeners(startListening)
   addLanguageListeners(startListening)
+  addLostAccessListeners(startListening)
   addNoticeListeners(startListening)
   addNotificationListeners(startListening)
   addPackListeners(startListening)

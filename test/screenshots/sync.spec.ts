@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test'
 
-import { buildBlock, buildMeeting, getDateFromToday } from '../../dev/seeding/records'
-import { pushRecords } from '../../dev/seeding/TestApi'
+import {
+  buildBlock,
+  buildMeeting,
+  buildPublishedMeeting,
+  getDateFromToday,
+} from '../../dev/seeding/records'
+import { getMemberKey, pushRecords } from '../../dev/seeding/TestApi'
+import { changeMemberRole } from '../../src/api/members'
 import { buildCreate, buildDelete, buildUpdate } from '../../src/domain/records/changes'
 import {
   completeSignIn,
@@ -128,6 +134,27 @@ test('draft moved while another leader published it', async ({ api, page }) => {
   await captureScreen(page, 'status-stacked-home')
   await tapButton(page, 'Review')
   await captureScreen(page, 'sync-publish-conflict')
+})
+
+test('demoted with an unsent publish', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  const coleader = await api.createColeader(leader)
+  const { changes, meeting } = buildPublishedMeeting({ publishedAt: null })
+  await pushRecords(leader, [
+    ...changes,
+    buildCreate('block', buildBlock({ meetingId: meeting.id })),
+  ])
+  await signInFromWelcome(page, coleader)
+  await tapTab(page, 'Meetings')
+  await tapButton(page, /January Pack Night/)
+  await page.context().setOffline(true)
+  await tapButton(page, 'Publish')
+  await tapButton(page, 'Publish to families')
+  await changeMemberRole(leader.http, getMemberKey(coleader), 'parent')
+  await page.context().setOffline(false)
+  await tapButton(page, 'Review')
+  await expect(getText(page, 'Publishing the plan')).toBeVisible()
+  await captureScreen(page, 'sync-lost-access')
 })
 
 test('plans moving into a pack', async ({ api, page }) => {

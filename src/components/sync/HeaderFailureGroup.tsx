@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import type { FailureParent } from '../../domain/sync/failedChange'
+import { getParentDate } from '../../domain/sync/failedChange'
 import type { FailureGroup } from '../../domain/sync/failures'
 import { formatStandaloneDate } from '../../domain/time/formatting'
-import { convertToLocal, type LocalDate } from '../../domain/time/localTime'
 import { useAppSelector } from '../../redux/hooks'
 import { selectOwnerTimeZone } from '../../redux/packs/packSelectors'
 import AppText from '../kit/AppText'
@@ -32,13 +31,6 @@ export default function HeaderFailureGroup(props: Props): React.ReactElement {
       {failures.length > 1 && <RowBulkChoices failures={failures} />}
     </Column>
   )
-}
-
-function getParentDate(parent: FailureParent, timeZone: string): LocalDate | null {
-  if ('date' in parent) {
-    return parent.date
-  }
-  return convertToLocal(parent.start, parent.isAllDay ? 'UTC' : timeZone).date
 }
 
 const styles = StyleSheet.create({ header: { paddingTop: 8 } })

@@ -10,7 +10,7 @@ type VisibleNames<Fields> = {
 }[keyof Fields]
 
 /** The name of any field that users see. */
-type VisibleField = {
+export type VisibleField = {
   [Type in RecordType]: VisibleNames<(typeof RECORD_DEFINITIONS)[Type]['fields']>
 }[RecordType]
 

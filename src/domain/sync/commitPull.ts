@@ -9,7 +9,7 @@ import { pickValues } from '../records/values'
 import { listDifferences } from './differences'
 import { buildFailedChange, describeRejection, type FailedChange } from './failedChange'
 import { rebaseChanges } from './rebase'
-import { countBatchedChanges, getVisibleTables, type Replica } from './replica'
+import { countBatchedChanges, getKnownTables, getVisibleTables, type Replica } from './replica'
 
 export type PullResult = {
   pages: ChangePage[]
@@ -74,20 +74,16 @@ function writePage(writer: TableWriter, page: ChangePage, visibleTables: Tables)
 }
 
 function listRejectedChanges(
-  { outbox, tables }: Replica,
+  replica: Replica,
   rejections: readonly Rejection[],
   pulledTables: Tables,
 ): FailedChange[] {
   if (rejections.length === 0) {
     return []
   }
-  // The deletes are left out, so that the record of a rejected delete can be described.
-  const knownTables = applyChanges(
-    tables,
-    outbox.filter(({ operation }) => operation !== 'delete'),
-  )
+  const knownTables = getKnownTables(replica)
   return rejections.flatMap((rejection) => {
-    const change = outbox[rejection.index]
+    const change = replica.outbox[rejection.index]
     return change ? describeRejection(knownTables, pulledTables, change, rejection) : []
   })
 }

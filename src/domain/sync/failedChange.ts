@@ -7,6 +7,8 @@ import { getRules, listFieldGroups } from '../records/rules'
 import { getRecord, type Tables } from '../records/tables'
 import type { RecordOf, TypedRecord } from '../records/types'
 import { pickValues } from '../records/values'
+import { convertToLocal, type LocalDate } from '../time/localTime'
+import type { ChangeSummary } from './changeSummary'
 
 export type FailureReason = RejectionReason | 'access_lost' | 'pack_missing' | 'server_restored'
 
@@ -23,6 +25,8 @@ export type FailedChange = {
   invalidFields?: string[]
   /** The creates that bring back the deleted records that `change` needs, referenced ones first. */
   prerequisites?: Change[]
+  /** Replaces the values of `change`, which were erased when the user lost access to the pack. */
+  summary?: ChangeSummary
 }
 
 /** `knownTables` holds the records as the user last saw them. */
@@ -34,6 +38,13 @@ export function buildFailedChange(
   const target = getTarget(knownTables, change)
   const label = findRecordLabel(knownTables, change.recordType, target.record)
   return { change, label, reason, parent: findParent(knownTables, target) }
+}
+
+export function getParentDate(parent: FailureParent, timeZone: string): LocalDate | null {
+  if ('date' in parent) {
+    return parent.date
+  }
+  return convertToLocal(parent.start, parent.isAllDay ? 'UTC' : timeZone).date
 }
 
 /** A conflict yields one failure per field group, so that the user chooses for each. */

@@ -1,9 +1,9 @@
 import { type Change, combineEdits, continuesEdit } from '../records/changes'
-import { getRecordLabel, listUserText, listVisibleFields } from '../records/labels'
+import { listVisibleFields } from '../records/labels'
 import { getRules } from '../records/rules'
 import { getRecord, type Tables } from '../records/tables'
 import { listDifferingFields } from '../records/values'
-import type { FailedChange, FailureReason } from './failedChange'
+import type { FailedChange } from './failedChange'
 
 /** For this phone's own records, `packId` is the local profile's id. */
 export type Failure = FailedChange & { id: number; packId: string }
@@ -38,24 +38,14 @@ export function removeStoredFailures(
   return remaining.length === failures.length ? failures : remaining
 }
 
-/** Keeps the changes that hold user text, without `baseValues`, which other leaders wrote. */
-export function retainUserText(changes: readonly Change[], reason: FailureReason): FailedChange[] {
-  return combineSuccessiveEdits(changes.map((change) => ({ change, reason })))
-    .filter(({ change }) => listUserText(change.recordType, change.values).length > 0)
-    .map(({ change: { operation, recordId, recordType, values } }) => ({
-      change: { operation, recordId, recordType, values },
-      label: getRecordLabel(recordType, values),
-      reason,
-    }))
-}
-
 /** False for a change that only reorders records or records an action, such as publishing. */
 export function hasEnteredValue({ recordType, values }: Change): boolean {
   const { lastWriteFields } = getRules(recordType)
   return listVisibleFields(recordType, values).some((field) => !lastWriteFields.includes(field))
 }
 
-function combineSuccessiveEdits<Entry extends Pick<FailedChange, 'change' | 'reason'>>(
+/** A failure with a `summary` has no values to combine, and stays as is. */
+export function combineSuccessiveEdits<Entry extends FailedChange>(
   entries: readonly Entry[],
 ): Entry[] {
   const result: Entry[] = []
@@ -64,7 +54,9 @@ function combineSuccessiveEdits<Entry extends Pick<FailedChange, 'change' | 'rea
     const key = getEditKey(entry)
     const index = lastIndexByKey.get(key) ?? -1
     const earlier = result[index]
-    if (earlier && continuesEdit(earlier.change, entry.change)) {
+    if (entry.summary) {
+      result.push(entry)
+    } else if (earlier && continuesEdit(earlier.change, entry.change)) {
       result[index] = { ...earlier, change: combineEdits(earlier.change, entry.change) }
     } else {
       lastIndexByKey.set(key, result.length)
@@ -75,7 +67,7 @@ function combineSuccessiveEdits<Entry extends Pick<FailedChange, 'change' | 'rea
 }
 
 /** Only failures with equal keys can be combined. */
-function getEditKey({ change, reason }: Pick<FailedChange, 'change' | 'reason'>): string {
+function getEditKey({ change, reason }: FailedChange): string {
   const recordKey = `${change.recordType}/${change.recordId}`
   switch (reason) {
     case 'field_conflict':

@@ -40,6 +40,14 @@ export function getVisibleTables({ outbox, tables }: Replica): Tables {
   return visibleTables
 }
 
+/** Like getVisibleTables, but without the deletes, so that a failed delete can be described. */
+export function getKnownTables({ outbox, tables }: Replica): Tables {
+  return applyChanges(
+    tables,
+    outbox.filter(({ operation }) => operation !== 'delete'),
+  )
+}
+
 export function enqueueChanges(replica: Replica, changes: readonly Change[]): Replica {
   const outbox = appendChanges(
     replica.outbox,

@@ -28,7 +28,10 @@ export function buildResolution(
   if (resolution === 'current') {
     return []
   }
-  const { change } = failedChange
+  const { change, summary } = failedChange
+  if (summary) {
+    return null
+  }
   if (change.operation === 'delete') {
     return resolution === 'own' ? [buildDelete(change.recordType, { id: change.recordId })] : null
   }

@@ -6,6 +6,7 @@ import { splitIntoBatches } from '../../domain/collections'
 import { MAX_NOTICES_PER_REQUEST } from '../../domain/limits'
 import { getChangeKeyEventId, resolveNoticeIds } from '../../domain/notices/noticeIds'
 import type { HouseholdReach } from '../../domain/notices/reach'
+import { fetchMemberships } from '../memberships/packThunks'
 import { selectPackProfile } from '../packs/packSelectors'
 import { selectHasSession } from '../session/sessionSlice'
 import type { AppThunk, RootState } from '../types'
@@ -46,7 +47,13 @@ export function sendNextMark(): AppThunk<Promise<void>> {
     tasks.runTask('toldMarks', async () => {
       const [mark] = getState().notices.queuedMarks
       if (mark && selectHasSession(getState()) && !isWaitingForPush(getState(), mark)) {
-        await dispatch(sendMark(mark)).catch(ignoreLostAccess)
+        try {
+          await dispatch(sendMark(mark))
+        } catch (error) {
+          ignoreLostAccess(error)
+          // If the cause is a demotion or removal, this lists the mark under "Couldn't save".
+          await dispatch(fetchMemberships())
+        }
         dispatch(markSettled(mark.id))
       }
     })

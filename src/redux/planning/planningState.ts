@@ -6,14 +6,16 @@ import type { Tables } from '../../domain/records/tables'
 import { commitPull, type PullResult } from '../../domain/sync/commitPull'
 import { listDifferences } from '../../domain/sync/differences'
 import { buildFailedChange, type FailedChange } from '../../domain/sync/failedChange'
-import {
-  appendFailures,
-  type Failure,
-  removeStoredFailures,
-  retainUserText,
-} from '../../domain/sync/failures'
+import { appendFailures, type Failure, removeStoredFailures } from '../../domain/sync/failures'
+import { redactFailedChanges } from '../../domain/sync/lostAccess'
 import { type PendingMove, removeMovedRecords } from '../../domain/sync/move'
-import { enqueueChanges, getVisibleTables, type Replica } from '../../domain/sync/replica'
+import {
+  EMPTY_REPLICA,
+  enqueueChanges,
+  getKnownTables,
+  getVisibleTables,
+  type Replica,
+} from '../../domain/sync/replica'
 
 /** Changes to one pack, or to this phone's own records when `packId` is null. */
 export type Edit = { packId: string | null; changes: Change[] }
@@ -47,7 +49,8 @@ export function commitEdit(state: PlanningState, { changes, packId }: Edit): voi
     // Immer skips a frozen object, where it would otherwise visit every queued change.
     state.replicas[packId] = Object.freeze(enqueueChanges(getSnapshot(replica), changes))
   } else {
-    addFailures(state, packId, retainUserText(changes, 'access_lost'))
+    const failedChanges = changes.map((change) => buildFailedChange({}, change, 'access_lost'))
+    addFailures(state, packId, redactFailedChanges(failedChanges))
   }
 }
 
@@ -89,20 +92,24 @@ export function applyPull(state: PlanningState, packId: string, result: PullResu
   }
 }
 
-/** Clears a pack's leader data after a demotion or removal, except this user's unsent text. */
+/** Clears a pack's leader data after a demotion or removal, and lists what this user had not sent. */
 export function removeReplica(state: PlanningState, packId: string): void {
   if (state.undoableEdit?.packId === packId) {
     commitUndoableEdit(state)
   }
   const { failures, pendingMove, replicas } = getSnapshot(state)
   // The failures of a restore are copies of the pack's rows, whoever wrote them.
-  const failedChanges = failures
-    .filter((failure) => failure.packId === packId && failure.reason !== 'server_restored')
-    .map(({ change }) => change)
+  const failedChanges = failures.filter(
+    (failure) => failure.packId === packId && failure.reason !== 'server_restored',
+  )
+  const replica = replicas[packId] ?? EMPTY_REPLICA
+  const knownTables = getKnownTables(replica)
   // The records of an unfinished move are still among this phone's own.
-  const unsentChanges = (replicas[packId]?.outbox ?? []).filter(({ localId }) => !localId)
+  const unsentChanges = replica.outbox
+    .filter(({ localId }) => !localId)
+    .map((change) => buildFailedChange(knownTables, change, 'access_lost'))
   state.failures = failures.filter((failure) => failure.packId !== packId)
-  addFailures(state, packId, retainUserText([...failedChanges, ...unsentChanges], 'access_lost'))
+  addFailures(state, packId, redactFailedChanges([...failedChanges, ...unsentChanges]))
   delete state.replicas[packId]
   if (pendingMove?.packId === packId) {
     state.pendingMove = null

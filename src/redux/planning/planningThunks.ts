@@ -21,7 +21,7 @@ export function saveChanges(allChanges: readonly Change[]): AppThunk {
     const state = getState()
     const tables = selectTables(state)
     const profileId = selectPackProfile(state).id
-    // After a demotion no record is visible, and editMade keeps the text as `access_lost`.
+    // After a demotion no record is visible, and editMade lists the changes as `access_lost`.
     const hasAccess = selectEditableTables(state, profileId) !== null
     const createdIds = new Set(
       allChanges.filter(({ operation }) => operation === 'create').map(({ recordId }) => recordId),

@@ -61,8 +61,12 @@ export const responsesSlice = createSlice({
   extraReducers: (builder) => {
     builder.addCase(signedOut, () => initialState)
     builder.addCase(membershipsReceived, (state, { payload: memberships }) => {
-      const packIds = memberships.map(({ pack }) => pack.id)
-      state.queuedRsvps = state.queuedRsvps.filter(({ packId }) => packIds.includes(packId))
+      // A parent answers only for their own household.
+      state.queuedRsvps = state.queuedRsvps.filter(({ householdId, packId }) =>
+        memberships.some(
+          ({ pack, role }) => pack.id === packId && (role !== 'parent' || !householdId),
+        ),
+      )
     })
     responsesResource.addReducers(builder, (state) => state.cachedByPackId)
   },

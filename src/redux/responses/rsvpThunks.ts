@@ -8,6 +8,7 @@ import { calculateAnswerAgeMs, pickRsvpValues, type RsvpValues } from '../../dom
 import type { HouseholdRsvp } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { feedResource } from '../feeds/feedsSlice'
+import { fetchMemberships } from '../memberships/packThunks'
 import { selectActivePackId } from '../packs/packSelectors'
 import { selectHasSession } from '../session/sessionSlice'
 import { toastShown } from '../toast/toastSlice'
@@ -69,6 +70,10 @@ function sendRsvp(queued: QueuedRsvp): AppThunk<Promise<void>> {
     } catch (error) {
       if (!hasStatus(error, 400, 403, 404, 409)) {
         throw error
+      }
+      // If the cause is a demotion or removal, this lists the RSVP under "Couldn't save".
+      if (queued.householdId && hasStatus(error, 403, 404)) {
+        await dispatch(fetchMemberships())
       }
       dispatch(rsvpRejected(queued))
       dispatch(toastShown(i18n.t('responses.rsvp.rejected', { reason: getErrorMessage(error) })))

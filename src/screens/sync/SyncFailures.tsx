@@ -11,6 +11,7 @@ import { useScreenContentStyle } from '../../components/kit/useScreenContentStyl
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import CardFailure from '../../components/sync/CardFailure'
 import CardFailureSummary from '../../components/sync/CardFailureSummary'
+import CardUnsentChanges from '../../components/sync/CardUnsentChanges'
 import HeaderFailureGroup from '../../components/sync/HeaderFailureGroup'
 import { type FailureRow, listFailureRows } from '../../domain/sync/failureRows'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
@@ -55,6 +56,8 @@ function renderRow({ item: { failures, kind } }: { item: FailureRow }): React.Re
   switch (kind) {
     case 'pack':
       return <CardFailureSummary failures={failures} />
+    case 'summaries':
+      return <CardUnsentChanges failures={failures} />
     case 'group':
       return <HeaderFailureGroup failures={failures} />
     case 'failure':
