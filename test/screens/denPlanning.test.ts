@@ -99,6 +99,15 @@ describe('after a canceled first meeting', () => {
     expect(screen.getByText('Bobcat: Meet the Den')).toBeOnTheScreen()
   })
 
+  test('the offer ends when the plan is skipped', async () => {
+    await openHome('2027-09-03')
+
+    await pressButton('Skip it')
+    await pressButton('Skip this plan')
+
+    expect(screen.queryByText('Move it')).toBeNull()
+  })
+
   test('the offer ends once the den has met again', async () => {
     await openHome('2027-09-30')
 

@@ -11,26 +11,41 @@ import AppText from './AppText'
 import ButtonLink from './ButtonLink'
 import Row from './Row'
 
+type BannerAction = { label: string; onPress: () => void }
+
 type Props = {
-  action?: { label: string; onPress: () => void }
+  action?: BannerAction
   icon?: LucideIcon
   /** Spans the screen with square corners, directly under the header. */
   isFullWidth?: boolean
   message: string
+  /** An alternative to `action`. The two share a line below the message. */
+  secondaryAction?: BannerAction
   title?: string
   tone?: Tone
 }
 
 export default function BannerNotice(props: Props): React.ReactElement {
-  const { action, icon: Glyph, isFullWidth, message, title, tone = 'warning' } = props
+  const {
+    action,
+    icon: Glyph,
+    isFullWidth,
+    message,
+    secondaryAction,
+    title,
+    tone = 'warning',
+  } = props
   const { colors } = useAppTheme()
-  const hasLargeText = useHasLargeText()
+  const isStacked = useHasLargeText() || secondaryAction !== undefined
   const isIconOmitted = useIsNarrowScreen() && action !== undefined
   useAnnouncement(tone === 'danger' ? message : undefined)
+  const actionLink = action && (
+    <ButtonLink color={tone} label={action.label} onPress={action.onPress} />
+  )
   return (
     <Row
       aria-live="polite"
-      flexWrap={hasLargeText}
+      flexWrap={isStacked}
       role={tone === 'danger' ? 'alert' : undefined}
       rowGap={0}
       style={[
@@ -38,16 +53,24 @@ export default function BannerNotice(props: Props): React.ReactElement {
         { backgroundColor: colors[`${tone}Tint`] },
       ]}>
       {Glyph && !isIconOmitted && <Glyph color={colors[tone]} size={18} />}
-      <AppText color={tone} style={[styles.text, hasLargeText && styles.wideText]} variant="detail">
+      <AppText color={tone} style={[styles.text, isStacked && styles.wideText]} variant="detail">
         {title !== undefined && <AppText color={tone} variant="control">{`${title}  `}</AppText>}
         {message}
       </AppText>
-      {action && <ButtonLink color={tone} label={action.label} onPress={action.onPress} />}
+      {secondaryAction ? (
+        <Row flexWrap gap={24} justifyContent="flex-end" rowGap={0} style={styles.actions}>
+          <ButtonLink {...secondaryAction} color={tone} />
+          {actionLink}
+        </Row>
+      ) : (
+        actionLink
+      )}
     </Row>
   )
 }
 
 const styles = StyleSheet.create({
+  actions: { marginTop: -10, width: '100%' },
   fullWidth: { paddingHorizontal: SCREEN_GUTTER },
   inset: { borderRadius: RADIUS.control, paddingHorizontal: 14 },
   text: { flexBasis: 0, flexGrow: 1, paddingVertical: 10 },

@@ -23,5 +23,5 @@ export default function BannerDisplacedPlan(props: Props): React.ReactElement | 
     formatDate(date, 'monthDay'),
     event.canceledAt && t('calendar.canceled'),
   )
-  return <BannerPlanShift event={event} title={title} />
+  return <BannerPlanShift canSkip event={event} title={title} />
 }

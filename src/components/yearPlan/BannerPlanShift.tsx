@@ -12,16 +12,23 @@ import { useToday } from '../hooks/useToday'
 import BannerNotice from '../kit/BannerNotice'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalPlanShift from './ModalPlanShift'
+import { useSkipPlans } from './useSkipPlans'
 
-type Props = { event: Event; title?: string }
+type Props = {
+  /** Also offers to delete the plan. */
+  canSkip?: boolean
+  event: Event
+  title?: string
+}
 
 /** Offers to move the plan of a canceled den meeting, or one of two plans at the same time. */
 export default function BannerPlanShift(props: Props): React.ReactElement | null {
-  const { event, title } = props
+  const { canSkip, event, title } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const store = useAppStore()
   const showSheet = useShowSheet()
+  const skipPlans = useSkipPlans()
   const today = useToday()
   const hasDisplacedPlan = useAppSelector(
     (state) => listDisplacedMeetings(selectTables(state), event).length > 0,
@@ -44,11 +51,13 @@ export default function BannerPlanShift(props: Props): React.ReactElement | null
     }
   }
 
+  const skipAction = { label: t('yearPlan.skipPlan.action'), onPress: () => skipPlans(event) }
   return (
     <BannerNotice
       action={{ label: t('yearPlan.shift.action'), onPress: previewMoves }}
       icon={CalendarClock}
       message={t(event.canceledAt ? 'yearPlan.shift.offer' : 'yearPlan.shift.overlapOffer')}
+      secondaryAction={canSkip ? skipAction : undefined}
       title={title}
       tone="primary"
     />

@@ -19,7 +19,7 @@ import { editUndone } from '../planning/planningSlice'
 import { saveChanges } from '../planning/planningThunks'
 import { selectDenYear } from '../progress/progressSelectors'
 import { selectPlanMoves } from './yearPlanSelectors'
-import { movePlansWithUndo } from './yearPlanThunks'
+import { movePlansWithUndo, skipPlansWithUndo } from './yearPlanThunks'
 
 const WOLF_PLAN_COUNT = 11
 
@@ -248,6 +248,31 @@ describe('after a cancellation', () => {
     store.dispatch(movePlansWithUndo(moves))
 
     expect(listLastDates()).toEqual(['2028-01-20', '2028-02-03', '2028-02-17'])
+  })
+
+  test('skipping deletes only the canceled plan', () => {
+    cancelMeeting(0)
+
+    store.dispatch(skipPlansWithUndo([meetings[0].record]))
+
+    expect(planner.listMeetings()).toEqual(meetings.slice(1))
+  })
+
+  test('Undo restores a skipped plan', () => {
+    cancelMeeting(0)
+    store.dispatch(skipPlansWithUndo([meetings[0].record]))
+
+    store.dispatch(editUndone())
+
+    expect(planner.listMeetings()[0].record).toEqual(meetings[0].record)
+  })
+
+  test('skipping leaves a plan that was moved during the confirmation', () => {
+    store.dispatch(movePlansWithUndo(cancelMeeting(8)))
+
+    store.dispatch(skipPlansWithUndo([meetings[8].record]))
+
+    expect(planner.listMeetings()).toHaveLength(WOLF_PLAN_COUNT)
   })
 
   test('Undo restores the dates and removes the new event', () => {

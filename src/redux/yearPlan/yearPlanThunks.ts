@@ -4,10 +4,11 @@ import type { YearSchedule } from '../../domain/yearPlan/scheduleYear'
 import { buildYearChanges } from '../../domain/yearPlan/yearChanges'
 import type { YearContext } from '../../domain/yearPlan/yearContext'
 import type { YearSettings } from '../../domain/yearPlan/yearSettings'
+import type { Meeting } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { selectPackProfile } from '../packs/packSelectors'
 import { selectRecord, selectTables } from '../planning/planningSelectors'
-import { saveChanges, saveWithUndo } from '../planning/planningThunks'
+import { deleteWithUndo, saveChanges, saveWithUndo } from '../planning/planningThunks'
 import { chooseElectives, markAdventuresFinished } from '../progress/progressThunks'
 import type { AppThunk } from '../types'
 import { selectYearContext } from './yearPlanSelectors'
@@ -52,6 +53,19 @@ export function movePlansWithUndo(moves: readonly PlanMove[]): AppThunk {
     if (meeting && meeting.eventId === move?.source.id) {
       const changes = buildMoveChanges(selectTables(getState()), moves)
       dispatch(saveWithUndo(changes, i18n.t('yearPlan.shift.moved', { count: moves.length })))
+    }
+  }
+}
+
+/** Deletes those of `meetings` that have not been moved to another event since they were read. */
+export function skipPlansWithUndo(meetings: readonly Meeting[]): AppThunk {
+  return (dispatch, getState) => {
+    const records = meetings.flatMap(({ eventId, id }) => {
+      const record = selectRecord(getState(), 'meeting', id)
+      return record?.eventId === eventId ? [record] : []
+    })
+    if (records.length > 0) {
+      dispatch(deleteWithUndo('meeting', records, i18n.t('yearPlan.skipPlan.done')))
     }
   }
 }
