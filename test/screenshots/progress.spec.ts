@@ -92,6 +92,18 @@ test("a den's page", async ({ api, page }) => {
   await captureSheet(page, /Parent's Guide abuse-prevention/, 'den-requirement')
 })
 
+test("the whole pack's Scoutbook entries", async ({ api, page }) => {
+  await openPackTab(api, page)
+  await tapButton(page, /^To enter in Scoutbook/)
+  await captureScreen(page, 'pack-scoutbook')
+  await captureSheet(page, 'Share', 'pack-scoutbook-share')
+  await getButton(page, /^Mark all entered/)
+    .first()
+    .click()
+  await tapTab(page, 'Entered')
+  await captureScreen(page, 'pack-scoutbook-entered')
+})
+
 test("each scout's progress", async ({ api, page }) => {
   await openPackTab(api, page)
   await tapButton(page, 'Scouts')

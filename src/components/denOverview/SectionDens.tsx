@@ -21,6 +21,7 @@ import { useShowActions } from '../sheets/useShowActions'
 import { useShowSheet } from '../sheets/useShowSheet'
 import { useIsDownloadingPack } from '../sync/useIsDownloadingPack'
 import CardDen from './CardDen'
+import CardPackScoutbook from './CardPackScoutbook'
 
 const CELL_PADDING = 4
 
@@ -86,6 +87,7 @@ export default function SectionDens(): React.ReactElement {
           ))}
         </View>
       )}
+      <CardPackScoutbook />
     </Section>
   )
 }

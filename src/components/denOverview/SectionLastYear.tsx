@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { formatProgramYear } from '../../domain/dens/programYear'
-import { countUnenteredCompletions } from '../../domain/progress/completions'
+import { listUnenteredCompletions } from '../../domain/progress/completions'
 import type { DenYear } from '../../domain/progress/denYear'
 import { joinDetails } from '../../domain/text'
 import TileGrade from '../dens/TileGrade'
@@ -21,7 +21,7 @@ export default function SectionLastYear(props: Props): React.ReactElement | null
   const params = { denId: props.denYear.den.id, year: props.denYear.year - 1 }
   const lastYear = useDenYear(params)
   const awardSummary = useAwardSummary(lastYear?.scouts ?? [])
-  const unenteredCount = lastYear ? countUnenteredCompletions(lastYear) : 0
+  const unenteredCount = lastYear ? listUnenteredCompletions(lastYear).length : 0
   const openWork = joinDetails(
     awardSummary?.title,
     unenteredCount > 0 && t('progress.den.unentered', { count: unenteredCount }),

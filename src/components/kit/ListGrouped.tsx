@@ -8,6 +8,8 @@ import { useScreenContentStyle } from './useScreenContentStyle'
 type ListGroup<Item> = {
   action?: React.ReactNode
   data: readonly Item[]
+  /** Shown above the title. */
+  header?: React.ReactNode
   key: string
   title: string
 }
@@ -37,7 +39,10 @@ export default function ListGrouped<Item>(props: Props<Item>): React.ReactElemen
         </CardSegment>
       )}
       renderSectionHeader={({ section }) => (
-        <SectionTitle action={section.action} title={section.title} variant="overline" />
+        <>
+          {section.header}
+          <SectionTitle action={section.action} title={section.title} variant="overline" />
+        </>
       )}
       sections={groups.filter(({ data }) => data.length > 0)}
       stickySectionHeadersEnabled={false}

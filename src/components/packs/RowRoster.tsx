@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { joinDetails } from '../../domain/text'
 import { useAppSelector } from '../../redux/hooks'
-import { selectCurrentScouts } from '../../redux/scouts/scoutSelectors'
+import { selectCurrentScouts, selectRosterDenCount } from '../../redux/scouts/scoutSelectors'
 import RowItem from '../kit/RowItem'
 import TileIcon from '../kit/TileIcon'
 
@@ -13,7 +13,7 @@ export default function RowRoster(): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const scouts = useAppSelector(selectCurrentScouts)
-  const denCount = new Set(scouts.flatMap(({ denId }) => denId ?? [])).size
+  const denCount = useAppSelector(selectRosterDenCount)
   return (
     <RowItem
       detail={joinDetails(

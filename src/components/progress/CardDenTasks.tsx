@@ -6,7 +6,7 @@ import History from 'lucide-react-native/icons/history'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useTranslation } from 'react-i18next'
 
-import { countUnenteredCompletions, listCompletions } from '../../domain/progress/completions'
+import { listDenCompletions, listUnenteredCompletions } from '../../domain/progress/completions'
 import type { DenYear } from '../../domain/progress/denYear'
 import { listDenOpenWork } from '../../domain/progress/makeUps'
 import { needsWrapUp } from '../../domain/progress/wrapUp'
@@ -26,7 +26,7 @@ type Props = { denYear: DenYear }
 /** The den page's links, each with what is waiting behind it. */
 export default function CardDenTasks(props: Props): React.ReactElement {
   const { denYear } = props
-  const { den, formerScouts, meetings, scouts, year } = denYear
+  const { den, meetings, scouts, year } = denYear
   const { t } = useTranslation()
   const navigation = useNavigation()
   const today = useToday()
@@ -35,8 +35,8 @@ export default function CardDenTasks(props: Props): React.ReactElement {
   const params = { denId: den.id, year }
   const hasScouts = scouts.length > 0
   const openMeeting = meetings.filter((meeting) => needsWrapUp(source, meeting, today)).at(-1)
-  const completions = listCompletions([...scouts, ...formerScouts])
-  const unenteredCount = countUnenteredCompletions(denYear)
+  const completions = listDenCompletions(denYear)
+  const unenteredCount = listUnenteredCompletions(denYear).length
 
   function formatOpenWork(): string {
     const { atHome, makeUps } = listDenOpenWork(denYear)

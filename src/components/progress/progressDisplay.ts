@@ -83,12 +83,12 @@ export function formatScouts(scouts: readonly Scout[]): string {
   return second === undefined ? first : i18n.t('progress.twoScouts', { first, second })
 }
 
-/** "Finished Jan 21" or "3 of 6 requirements" */
+/** "Finished Jan 21, 2027" or "3 of 6 requirements" */
 export function formatScoutStatus(entry: ScoutAdventure): string {
   const { adventure, completedOn, finishedCount, isCompletedByAward } = entry
   if (completedOn) {
     const key = isCompletedByAward ? 'progress.scout.awardedOn' : 'progress.scout.finishedOn'
-    return i18n.t(key, { date: formatDate(completedOn, 'monthDayYear') })
+    return i18n.t(key, { date: formatDate(completedOn, 'shortMonthDayYear') })
   }
   return finishedCount === 0
     ? i18n.t('progress.scout.notStarted')

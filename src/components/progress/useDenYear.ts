@@ -9,13 +9,17 @@ import { useToday } from '../hooks/useToday'
 /** The parameters of a den's screens. `year` is a program year, by default the den's latest. */
 export type DenParams = { denId: string; year?: number }
 
-export function useDenYear({ denId, year }: DenParams): DenYear | undefined {
+export function useDenYear(params: DenParams | undefined): DenYear | undefined {
   const today = useToday()
   const directory = useAppSelector(selectDenDirectory)
-  const den = findDen(directory, denId, today)
+  const den = findDen(directory, params?.denId ?? null, today)
   return useAppSelector(
     (state) =>
       den &&
-      selectDenYear(state, den.id, year ?? getLatestDenYear(den, today, directory.yearStartMonth)),
+      selectDenYear(
+        state,
+        den.id,
+        params?.year ?? getLatestDenYear(den, today, directory.yearStartMonth),
+      ),
   )
 }

@@ -28,9 +28,13 @@ export function listCompletions(scouts: readonly ScoutProgress[]): ScoutAdventur
   return listScoutAdventures(scouts).filter(({ completedOn }) => completedOn)
 }
 
-/** Counts what is still to enter in Scoutbook, archived scouts included. */
-export function countUnenteredCompletions({ formerScouts, scouts }: DenYear): number {
-  return listCompletions([...scouts, ...formerScouts]).filter(({ isEntered }) => !isEntered).length
+/** Includes archived scouts, whose work Scoutbook needs too. */
+export function listDenCompletions({ formerScouts, scouts }: DenYear): ScoutAdventure[] {
+  return listCompletions([...scouts, ...formerScouts])
+}
+
+export function listUnenteredCompletions(denYear: DenYear): ScoutAdventure[] {
+  return listDenCompletions(denYear).filter(({ isEntered }) => !isEntered)
 }
 
 /** Orders the groups by name, with badges last. */

@@ -19,6 +19,7 @@ const ENGLISH_PATTERNS = {
   sameMonthRangeStart: 'MMM D',
   short: 'ddd, MMM D',
   shortMonth: 'MMM',
+  shortMonthDayYear: 'MMM D, YYYY',
   weekday: 'ddd',
   weekdayDay: 'ddd D',
 }
@@ -43,6 +44,7 @@ export const DATE_PATTERNS: Record<Language, Record<DateStyle, string>> = {
     sameMonthRangeStart: 'D',
     short: 'ddd D MMM',
     shortMonth: 'MMM',
+    shortMonthDayYear: 'D MMM YYYY',
     weekday: 'dd',
     weekdayDay: 'ddd D',
   },

@@ -1,10 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit'
 
+import { listActiveDens } from '../../domain/dens/denDirectory'
+import { getProgramYear, getProgramYearStart } from '../../domain/dens/programYear'
 import type { Rank } from '../../domain/dens/ranks'
 import { type DenYear, deriveDenYear } from '../../domain/progress/denYear'
 import type { ProgressSource } from '../../domain/progress/progressSource'
 import { deriveScoutProgress, type ScoutProgress } from '../../domain/progress/scoutProgress'
 import { getRecord } from '../../domain/records/tables'
+import type { LocalDate } from '../../domain/time/localTime'
 import { selectDenDirectory } from '../dens/denSelectors'
 import { selectMeetings } from '../meetings/meetingSelectors'
 import { selectTimeZone } from '../packs/packSelectors'
@@ -30,6 +33,21 @@ export const selectDenYear = createSelector(
     return den && deriveDenYear(source, meetings, den, year)
   },
 )
+
+/**
+ * Returns each den's year that includes `today`, then each den's previous year, with the dens that
+ * ended during them. Returns a new array on each call, so use it with useShallowSelector.
+ */
+export function selectRecentDenYears(state: RootState, today: LocalDate): DenYear[] {
+  const directory = selectDenDirectory(state)
+  const { yearStartMonth } = directory
+  const currentYear = getProgramYear(today, yearStartMonth)
+  return [currentYear, currentYear - 1].flatMap((year) =>
+    listActiveDens(directory, getProgramYearStart(year, yearStartMonth)).flatMap(
+      ({ id }) => selectDenYear(state, id, year) ?? [],
+    ),
+  )
+}
 
 /** Takes `(state, scoutId, rank)`. */
 export const selectScoutProgress = createSelector(

@@ -30,3 +30,9 @@ export function selectMeetingRoster(state: RootState, meetingId: string): readon
   const meeting = selectMeeting(state, meetingId)
   return meeting ? selectRoster(state, meeting.date) : NO_SCOUTS
 }
+
+/** Counts the dens that have a current scout. */
+export const selectRosterDenCount = createSelector(
+  [selectCurrentScouts],
+  (scouts) => new Set(scouts.flatMap(({ denId }) => denId ?? [])).size,
+)
