@@ -48,7 +48,7 @@ def lock_pack(pack_id: UUID) -> Pack:
 def lock_membership(member: Member) -> Member:
     """Locks the pack and reloads `member`, whose role a concurrent request may have changed."""
     lock_pack(member.pack_id)
-    return get_active_member(pack_id=member.pack_id, member_id=member.id)
+    return get_member(user=member.user, pack_id=member.pack_id)
 
 
 def lock_current_household(household_id: UUID) -> UUID:

@@ -7,7 +7,7 @@ from django.db import transaction
 from denlight.chat.pack_channels import create_den_channels
 from denlight.event_notifications.services import UNANNOUNCED_FIELDS, notify_families
 from denlight.feed.invalidation import invalidate_changed_records
-from denlight.packs.access import get_leading_member, lock_pack
+from denlight.packs.access import lock_membership, require_leader_or_coleader
 from denlight.packs.models import Den, Member
 from denlight.packs.realtime import PackTopic, publish_pack_change
 from denlight.packs.revisions import is_revision_lost, save_allocated_revisions
@@ -34,9 +34,8 @@ def apply_batch(
     revision_token: UUID | None = None,
 ) -> AppliedBatch:
     """Applies `changes` in order and queues their notifications, once per `batch_id`."""
-    lock_pack(sender.pack_id)
-    # A concurrent request may have changed the role.
-    sender = get_leading_member(user=sender.user, pack_id=sender.pack_id)
+    sender = lock_membership(sender)
+    require_leader_or_coleader(sender)
     pack = sender.pack
     if applied_batch := find_applied_batch(pack_id=pack.id, batch_id=batch_id):
         return applied_batch
