@@ -10,7 +10,7 @@ from psycopg import Connection
 class PreparedQuery:
     """A SELECT with `%(name)s` parameters, which PostgreSQL plans once for each connection.
 
-    It is for the queries of almost every request, whose planning costs more than their execution.
+    It is for the most frequent queries, whose planning costs more than their execution.
     Django's `server_side_binding` could prepare all queries, but limits each to 65,535 parameters.
     """
 

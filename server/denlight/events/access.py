@@ -2,14 +2,28 @@
 
 from uuid import UUID
 
+from django.http import Http404
 from django.shortcuts import get_object_or_404
 
 from denlight.accounts.models import User
+from denlight.common.prepared_query import PreparedQuery
 from denlight.common.rows import Row
 from denlight.events.models import Event, SignupClaim
-from denlight.events.sheets import CLAIM_ROWS, FAMILY_SHEETS, count_claims
+from denlight.events.sheets import FAMILY_SHEET_COLUMNS, count_claims
 from denlight.packs.access import get_leading_member, get_member
 from denlight.packs.models import Household, Member
+
+FROM_SHEET_CLAIMS = "FROM events_signupclaim WHERE sheet_id = %(sheet_id)s ORDER BY claimed_at, id"
+# It is prepared because a whole pack can claim the spots of a new sheet at the same time.
+MEMBER_SHEET_QUERY = PreparedQuery(f"""
+    SELECT {", ".join(FAMILY_SHEET_COLUMNS)},
+        ARRAY(SELECT user_id {FROM_SHEET_CLAIMS}),
+        ARRAY(SELECT contribution {FROM_SHEET_CLAIMS})
+    FROM events_signupsheet
+    WHERE id = %(sheet_id)s AND pack_id IN (
+        SELECT pack_id FROM packs_member WHERE user_id = %(user_id)s AND removed_at IS NULL
+    )
+""")
 
 
 def get_event(*, user: User, event_id: UUID) -> Event:
@@ -24,9 +38,15 @@ def get_event_member(*, user: User, event_id: UUID) -> Member:
 
 
 def get_sheet(*, user: User, sheet_id: UUID) -> Row:
-    pack_ids = Member.active.filter(user=user).values("pack_id")
-    sheet = get_object_or_404(FAMILY_SHEETS, id=sheet_id, pack_id__in=pack_ids)
-    claims = list(CLAIM_ROWS.filter(sheet_id=sheet_id))
+    rows = MEMBER_SHEET_QUERY.fetch_rows(sheet_id=sheet_id, user_id=user.id)
+    if not rows:
+        raise Http404
+    *sheet_values, user_ids, contributions = rows[0]
+    sheet = dict(zip(FAMILY_SHEET_COLUMNS, sheet_values, strict=True))
+    claims = [
+        {"user_id": user_id, "contribution": contribution}
+        for user_id, contribution in zip(user_ids, contributions, strict=True)
+    ]
     return count_claims(sheet=sheet, claims=claims, user_id=user.id)
 
 

@@ -9,7 +9,7 @@ from django.db.models import F, QuerySet
 from denlight.common.rows import Row
 from denlight.events.models import SignupClaim, SignupSheet
 
-FAMILY_SHEETS: QuerySet[Any, Any] = SignupSheet.objects.values(
+FAMILY_SHEET_COLUMNS = (
     "id",
     "pack_id",
     "event_id",
@@ -19,13 +19,14 @@ FAMILY_SHEETS: QuerySet[Any, Any] = SignupSheet.objects.values(
     "minutes",
     "asks_contribution",
 )
+FAMILY_SHEETS: QuerySet[Any, Any] = SignupSheet.objects.values(*FAMILY_SHEET_COLUMNS)
 CLAIM_ROWS: QuerySet[Any, Any] = SignupClaim.objects.order_by("claimed_at", "id").values(
     "sheet_id", "user_id", "household_id", "contribution", event_id=F("sheet__event_id")
 )
 
 
 def count_claims(*, sheet: Row, claims: Sequence[Row], user_id: UUID | None) -> Row:
-    """Adds what FamilySheetSerializer needs to `sheet`, from its rows of CLAIM_ROWS."""
+    """Adds what FamilySheetSerializer needs to `sheet`. A claim has user_id and contribution."""
     own_claims = [claim for claim in claims if user_id and claim["user_id"] == user_id]
     return {
         **sheet,

@@ -77,14 +77,16 @@ class OwnClaimView(APIView):
         sheet = get_sheet(user=user, sheet_id=sheet_id)
         fields = validate_input(ClaimInputSerializer, request.data)
         claim_spot(sheet=sheet, user_id=user.id, **fields)
-        return Response(FamilySheetSerializer(get_sheet(user=user, sheet_id=sheet_id)).data)
+        updated_sheet = get_sheet(user=user, sheet_id=sheet_id)
+        return Response(serialize_output(FamilySheetSerializer, updated_sheet))
 
     @extend_schema(operation_id="releaseOwnClaim", responses={200: FamilySheetSerializer})
     def delete(self, request: Request, sheet_id: UUID) -> Response:
         user = get_request_user(request)
         pack_id = get_sheet(user=user, sheet_id=sheet_id)["pack_id"]
         release_own_claim(member=get_member(user=user, pack_id=pack_id), sheet_id=sheet_id)
-        return Response(FamilySheetSerializer(get_sheet(user=user, sheet_id=sheet_id)).data)
+        updated_sheet = get_sheet(user=user, sheet_id=sheet_id)
+        return Response(serialize_output(FamilySheetSerializer, updated_sheet))
 
 
 class WriteInsView(APIView):
