@@ -1,10 +1,10 @@
-"""Keeps a request that is only waiting out of the HTTP thread pool."""
+"""Keeps a request that is only waiting out of the HTTP thread pool, and times out /health."""
 
 import asyncio
 import re
 from weakref import WeakValueDictionary
 
-from a2wsgi.asgi_typing import ASGIApp, HTTPScope, Receive, ReceiveEvent, Send
+from a2wsgi.asgi_typing import ASGIApp, HTTPScope, Receive, ReceiveEvent, Send, SendEvent
 from django.conf import settings
 
 from denlight.common.error_responses import render_error
@@ -13,6 +13,7 @@ from denlight.common.errors import ApiError, ServerBusyError
 # Above the largest limit of any view, so that a view's own error names the limit that applies.
 MAX_BODY_BYTES = 6 * 1024 * 1024
 PUSH_PATH = re.compile(r"/packs/[^/]+/changes")
+HEALTH_TIMEOUT_SECONDS = 4
 
 
 class AdmissionMiddleware:
@@ -29,6 +30,8 @@ class AdmissionMiddleware:
                 return
             if scope["method"] == "POST" and PUSH_PATH.fullmatch(scope["path"]):
                 await self._forward_push(scope, body, send)
+            elif scope["path"] == "/health":
+                await self._forward_health_check(scope, body, send)
             else:
                 await self._forward_request(scope, body, send)
         except ApiError as error:
@@ -46,6 +49,27 @@ class AdmissionMiddleware:
             await self._forward_request(scope, body, send)
         finally:
             lock.release()
+
+    async def _forward_health_check(self, scope: HTTPScope, body: bytes, send: Send) -> None:
+        """A frozen PostgreSQL can block every HTTP thread, so the timeout runs outside them.
+
+        libpq has no read timeout, and tcp_user_timeout does not expire while the database's host
+        acknowledges packets.
+        """
+        # The timeout must not interrupt a response that the client has started to receive.
+        buffered_events: list[SendEvent] = []
+
+        async def buffer_event(event: SendEvent) -> None:
+            buffered_events.append(event)
+
+        try:
+            async with asyncio.timeout(HEALTH_TIMEOUT_SECONDS):
+                await self._forward_request(scope, body, buffer_event)
+        except TimeoutError as error:
+            message = f"The health check exceeded {HEALTH_TIMEOUT_SECONDS} s."
+            raise ApiError(503, "server_error", message) from error
+        for event in buffered_events:
+            await send(event)
 
     async def _forward_request(self, scope: HTTPScope, body: bytes, send: Send) -> None:
         async def receive_body() -> ReceiveEvent:

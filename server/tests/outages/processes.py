@@ -11,6 +11,7 @@ import time
 from configparser import ConfigParser
 from contextlib import contextmanager, suppress
 from socketserver import BaseRequestHandler, ThreadingTCPServer
+from threading import Event
 
 import requests
 from django.conf import settings
@@ -76,6 +77,8 @@ class DatabaseProxy(ThreadingTCPServer):
         self.target_address = target_address
         self.clients = []
         self.is_available = True
+        self.forwarding_enabled = Event()
+        self.forwarding_enabled.set()
 
     @contextmanager
     def interrupt_connections(self):
@@ -89,6 +92,15 @@ class DatabaseProxy(ThreadingTCPServer):
         finally:
             self.is_available = True
 
+    @contextmanager
+    def freeze_connections(self):
+        """Accepts connections and data but forwards nothing, as a frozen PostgreSQL's host does."""
+        self.forwarding_enabled.clear()
+        try:
+            yield
+        finally:
+            self.forwarding_enabled.set()
+
 
 class ForwardingHandler(BaseRequestHandler):
     def handle(self):
@@ -101,6 +113,7 @@ class ForwardingHandler(BaseRequestHandler):
                 [source, *_], _, _ = select.select(list(peers), [], [])
                 if not (data := source.recv(65536)):
                     return
+                self.server.forwarding_enabled.wait()
                 peers[source].sendall(data)
 
 

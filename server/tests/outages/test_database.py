@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
+from django.conf import settings
 from django.db import connection, transaction
 
 from denlight.notifications.tasks import deliver_broadcasts
@@ -48,6 +49,27 @@ def test_request_during_an_outage_gets_503(api, database_proxy, token, path):
         response = api.send_request("GET", path, token)
 
     assert describe_error(response) == (503, "server_error", "2")
+
+
+def test_health_checks_get_503_while_a_freeze_blocks_every_thread(api, database_proxy, token):
+    # Opens each thread's connection. A new one would fail by its connect_timeout.
+    get_profile_statuses(api, token)
+
+    with database_proxy.freeze_connections():
+        responses = call_concurrently(
+            lambda: api.send_request("GET", "/health"), settings.HTTP_THREAD_COUNT + 1
+        )
+
+    assert set(map(describe_error, responses)) == {(503, "server_error", "2")}
+
+
+def test_no_request_fails_after_a_freeze(api, database_proxy, token):
+    get_profile_statuses(api, token)
+
+    with database_proxy.freeze_connections():
+        call_concurrently(lambda: api.send_request("GET", "/health"), settings.HTTP_THREAD_COUNT)
+
+    assert get_profile_statuses(api, token) == {200}
 
 
 def test_message_during_an_outage_gets_an_error_event(api, database_proxy, token):
