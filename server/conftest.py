@@ -39,6 +39,11 @@ def bear_den(pack):
 
 
 @pytest.fixture
+def ended_den(pack):
+    return DenFactory(pack=pack, kindergarten_year=get_program_year(pack) - 6)
+
+
+@pytest.fixture
 def moderator_client(client, db):
     client.force_login(UserFactory(is_staff=True, is_superuser=True))
     return client

@@ -1,10 +1,10 @@
 import { groupBy, sumBy } from '../../src/domain/collections'
-import { listDenChoices } from '../../src/domain/dens/denDirectory'
+import { type DenDirectory, listDenChoices } from '../../src/domain/dens/denDirectory'
 import { listHouseholdDenIds } from '../../src/domain/dens/householdDens'
 import { applyChanges } from '../../src/domain/records/applyChanges'
 import { buildCreate } from '../../src/domain/records/changes'
 import { getRecord, listRecords } from '../../src/domain/records/tables'
-import { convertToLocal } from '../../src/domain/time/localTime'
+import { convertToLocal, type LocalDate } from '../../src/domain/time/localTime'
 import type { Den, Event } from '../../src/generated/api'
 import {
   type FakeBackend,
@@ -19,15 +19,22 @@ export function listFakeDens(pack: FakePack): Den[] {
   return [...listRecords(getCurrentTables(pack), 'den')]
 }
 
+export function getDenDirectory(pack: FakePack): DenDirectory {
+  const { id: packId, yearStartMonth } = pack.profile
+  return { dens: listFakeDens(pack), packId, yearStartMonth }
+}
+
+export function getPackDate(pack: FakePack): LocalDate {
+  return convertToLocal(Date.now(), pack.profile.timeZone).date
+}
+
 /** Creates those of `denIds` that a picker offers for a rank without a den. */
 export function ensureDens(backend: FakeBackend, pack: FakePack, denIds: readonly string[]): void {
-  const { id: packId, timeZone, yearStartMonth } = pack.profile
-  const today = convertToLocal(Date.now(), timeZone).date
-  const choices = listDenChoices({ dens: listFakeDens(pack), packId, yearStartMonth }, today)
+  const choices = listDenChoices(getDenDirectory(pack), getPackDate(pack))
   for (const denId of denIds.filter((id) => !getRecord(getCurrentTables(pack), 'den', id))) {
     const den = choices.find(({ id }) => id === denId) ?? rejectRequest(404, 'den_unknown')
     pack.history.push(applyChanges(getCurrentTables(pack), [buildCreate('den', den)]))
-    backend.publishPackChange(packId, 'records', 'feed')
+    backend.publishPackChange(pack.profile.id, 'records', 'feed')
   }
 }
 

@@ -1,9 +1,8 @@
 import { describeDen } from '../../../src/domain/dens/denDirectory'
 import { listHouseholdDenIds } from '../../../src/domain/dens/householdDens'
-import { convertToLocal } from '../../../src/domain/time/localTime'
 import type { Channel, PendingAdmission } from '../../../src/generated/api'
 import type { FakeBackend, FakeMember, FakePack } from '../FakeBackend'
-import { listFakeDens } from '../fakeDens'
+import { getPackDate, listFakeDens } from '../fakeDens'
 import { serializeHouseholds } from '../fakeHouseholds'
 
 /** Derives who is in a den's channel. Unlike the server, it moves no admission in a merge. */
@@ -48,11 +47,10 @@ export class FakeDenAccess {
 }
 
 export function getDenRestriction(pack: FakePack, denId: string): Channel['postingRestriction'] {
-  const { timeZone, yearStartMonth } = pack.profile
   const den = listFakeDens(pack).find(({ id }) => id === denId)
   if (!den || den.mergedIntoId) {
     return 'den_merged'
   }
-  const today = convertToLocal(Date.now(), timeZone).date
-  return describeDen(den, today, yearStartMonth).status === 'ended' ? 'den_ended' : null
+  const { status } = describeDen(den, getPackDate(pack), pack.profile.yearStartMonth)
+  return status === 'ended' ? 'den_ended' : null
 }

@@ -6,6 +6,7 @@ import { type FakeBackend, type FakeMember, rejectRequest } from '../FakeBackend
 import { listFakeDens } from '../fakeDens'
 import { withdrawMemberNotifications } from '../fakeNotifications'
 import { type FakeChannel, type FakeChat, serializeChatUser } from './FakeChat'
+import { getDenRestriction } from './FakeDenAccess'
 import { serializeContacts } from './serializeContacts'
 
 export function createChannelRoutes(backend: FakeBackend, chat: FakeChat): Route[] {
@@ -69,7 +70,9 @@ export function createChannelRoutes(backend: FakeBackend, chat: FakeChat): Route
           .map(({ ledDenIds, role, title, user }) => ({
             ...serializeChatUser(user),
             title: role === 'parent' ? '' : title,
-            isDenLeader: role !== 'parent' && ledDenIds.length > 0,
+            isDenLeader:
+              role !== 'parent' &&
+              ledDenIds.some((denId) => !getDenRestriction(member.pack, denId)),
           })),
         pendingAdmissions: isLeading ? chat.denAccess.listPendingAdmissions(member.pack) : [],
         leaderlessGroups: [...chat.channels.values()]

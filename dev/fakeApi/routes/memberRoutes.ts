@@ -4,7 +4,7 @@ import { isVolunteer } from '../../../src/domain/members/permissions'
 import type { HouseholdDen } from '../../../src/generated/api'
 import { defineRoute, type Route } from '../defineRoute'
 import { type FakeBackend, type FakeMember, rejectRequest } from '../FakeBackend'
-import { ensureDens } from '../fakeDens'
+import { ensureDens, getDenDirectory, getPackDate } from '../fakeDens'
 import { mergeHousehold } from '../fakeHouseholds'
 import {
   createHousehold,
@@ -112,12 +112,12 @@ export function createMemberRoutes(backend: FakeBackend): Route[] {
     }),
 
     defineRoute('post', '/packs/{packId}/household-removals', ({ body, path, token }) => {
-      backend.getLeadingMember(token, path.packId)
+      const { pack } = backend.getLeadingMember(token, path.packId)
       for (const id of body.householdIds) {
         const adults = backend
           .listMembers(path.packId)
           .filter(({ householdId }) => householdId === id)
-        if (!adults.some(isVolunteer)) {
+        if (!adults.some((adult) => isVolunteer(adult, getDenDirectory(pack), getPackDate(pack)))) {
           adults.forEach((adult) => endMembership(adult, false))
           backend.unregisteredHouseholds.delete(id)
         }

@@ -20,18 +20,12 @@ from denlight.chat.den_access import select_den_leaders
 from denlight.chat.limits import MESSAGE_PAGE_SIZE
 from denlight.chat.models import Channel, ChannelKind, Message, ReadState
 from denlight.common.text import fold_text
-from denlight.packs.models import LEADING_ROLES, Den, Member
+from denlight.packs.models import LEADING_ROLES, Member
+from denlight.packs.queries import list_den_leader_ids
 
 NAMED_USERS = User.objects.only("display_name")
 SENDERS = (
-    Member.objects.select_related("user")
-    .only("role", "title", "user__display_name")
-    .annotate(
-        is_den_leader=Exists(
-            Den.objects.filter(leaders=OuterRef("id"), leaders__role__in=LEADING_ROLES)
-        )
-    )
-    .order_by("id")
+    Member.objects.select_related("user").only("role", "title", "user__display_name").order_by("id")
 )
 
 
@@ -116,7 +110,9 @@ def _select_senders(member: Member, channels: list[MemberChannel]) -> QuerySet[M
     messages = Message.objects.filter(
         sender=OuterRef("user"), channel__in=[entry.channel for entry in channels]
     )
-    return SENDERS.filter(Q(role__in=LEADING_ROLES) | Exists(messages), pack_id=member.pack_id)
+    is_leading = Q(role__in=LEADING_ROLES)
+    senders = SENDERS.filter(is_leading | Exists(messages), pack_id=member.pack_id)
+    return senders.annotate(is_den_leader=is_leading & Q(id__in=list_den_leader_ids(member.pack)))
 
 
 def _list_readable_channels(member: Member) -> list[Channel]:

@@ -8,6 +8,7 @@ from denlight.deletion.members import end_membership
 from denlight.households.unregistered import delete_household
 from denlight.packs.access import lock_membership, require_leader_or_coleader
 from denlight.packs.models import Household, Member, Role
+from denlight.packs.queries import list_den_leader_ids
 
 
 def remove_households(*, actor: Member, household_ids: Collection[UUID]) -> None:
@@ -26,7 +27,7 @@ def _remove_household(actor: Member, household_id: UUID) -> None:
     if not Household.active.filter(pack_id=actor.pack_id, id=household_id).exists():
         return
     members = Member.active.filter(household_id=household_id)
-    is_volunteer = ~Q(role=Role.PARENT) | ~Q(title="") | Q(led_dens__isnull=False)
+    is_volunteer = ~Q(role=Role.PARENT) | ~Q(title="") | Q(id__in=list_den_leader_ids(actor.pack))
     if not members.exists():
         delete_household(actor=actor, household_id=household_id)
     elif not members.filter(is_volunteer).exists():

@@ -131,7 +131,8 @@ class Member(UuidModel):
     user = models.ForeignKey(User, models.CASCADE, related_name="memberships")
     household = models.ForeignKey(Household, models.RESTRICT, related_name="members")
     role = models.CharField(max_length=10, choices=Role.choices, default=Role.PARENT)
-    # Neither `led_dens` nor `title` grants a parent access.
+    # Neither `led_dens` nor `title` grants a parent access. An ended den stays in `led_dens`, so
+    # that its leaders can still read its channel.
     led_dens = models.ManyToManyField("Den", blank=True, related_name="leaders")
     title = models.CharField(max_length=MAX_MEMBER_TITLE_LENGTH, blank=True)
     # Only the member and those who lead receive it.

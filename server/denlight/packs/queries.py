@@ -9,7 +9,8 @@ from denlight.accounts.models import User
 from denlight.common.errors import ApiError
 from denlight.packs.codes import normalize_code
 from denlight.packs.limits import MAX_LISTED_MEMBERS
-from denlight.packs.models import Household, HouseholdDen, Member
+from denlight.packs.models import Household, HouseholdDen, Member, Pack
+from denlight.packs.ranks import has_den_ended
 
 OWN_DENS = HouseholdDen.objects.filter(household=OuterRef("household_id"))
 LED_DENS = Member.led_dens.through.objects.filter(member=OuterRef("id")).order_by("id")
@@ -48,6 +49,12 @@ def list_members(*, pack_id: UUID) -> QuerySet[Member]:
         F("removed_at").desc(nulls_first=True), "joined_at"
     )
     return members[:MAX_LISTED_MEMBERS]
+
+
+def list_den_leader_ids(pack: Pack) -> set[UUID]:
+    """The members of any role who lead a den that has not ended. A merged den has no leaders."""
+    links = Member.led_dens.through.objects.filter(den__pack=pack).select_related("den")
+    return {link.member_id for link in links if not has_den_ended(link.den, pack)}
 
 
 def get_household_by_code(*, pack_id: UUID, family_code: str) -> Household:

@@ -4,6 +4,7 @@ import type { CalendarFilter } from '../../domain/calendar/calendarEntries'
 import { selectDefaultCalendarFilter } from '../../redux/calendar/calendarSelectors'
 import { useAppSelector } from '../../redux/hooks'
 import { selectPackProfile } from '../../redux/packs/packSelectors'
+import { useToday } from '../hooks/useToday'
 import { useShowSheet } from '../sheets/useShowSheet'
 import ModalCalendarFilter from './ModalCalendarFilter'
 
@@ -13,7 +14,8 @@ type FilterControl = { chooseFilter: () => void; clearFilter: () => void; filter
 export function useCalendarFilter(): FilterControl {
   const showSheet = useShowSheet()
   const profileId = useAppSelector((state) => selectPackProfile(state).id)
-  const defaultFilter = useAppSelector(selectDefaultCalendarFilter)
+  const today = useToday()
+  const defaultFilter = useAppSelector((state) => selectDefaultCalendarFilter(state, today))
   const [filters, setFilters] = useState<Record<string, CalendarFilter>>({})
   const filter = filters[profileId] ?? defaultFilter
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { findDen } from '../../domain/dens/denDirectory'
+import { listCurrentDenIds } from '../../domain/dens/denDirectory'
 import type { LocalDate } from '../../domain/time/localTime'
 import { selectDenDirectory } from '../../redux/dens/denSelectors'
 import { useAppSelector } from '../../redux/hooks'
@@ -12,8 +12,7 @@ export function useFormatDenFilter(): (denIds: readonly string[], date: LocalDat
   const formatDens = useFormatDens()
   const directory = useAppSelector(selectDenDirectory)
   return (denIds, date) => {
-    const currentIds = denIds.filter((denId) => findDen(directory, denId, date)?.status !== 'ended')
-    const dens = formatDens(currentIds, date)
+    const dens = formatDens(listCurrentDenIds(directory, denIds, date), date)
     return dens ? t('calendar.filter.dens', { dens }) : t('calendar.filter.wholePack')
   }
 }

@@ -3,11 +3,12 @@ import Users from 'lucide-react-native/icons/users'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { listHouseholdDenIds } from '../../domain/dens/householdDens'
 import { matchesQuery } from '../../domain/text'
 import type { Contact } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectActiveMembership } from '../../redux/packs/packSelectors'
-import { useFormatDens } from '../dens/useFormatDens'
+import { useListCurrentDenIds } from '../dens/useListCurrentDenIds'
 import InputSearch from '../forms/InputSearch'
 import type { Query } from '../hooks/useQuery'
 import ButtonAction from '../kit/ButtonAction'
@@ -16,7 +17,7 @@ import ListGrouped from '../kit/ListGrouped'
 import StateLoading from '../kit/StateLoading'
 import StateMessage from '../kit/StateMessage'
 import StateNoResults from '../kit/StateNoResults'
-import { formatContactDetail } from './chatDisplay'
+import { useFormatContactDetail } from './useFormatContactDetail'
 
 const MIN_SEARCHABLE_COUNT = 8
 const GROUP_KEYS = ['ownDenLeaders', 'leaders', 'parents'] as const
@@ -31,18 +32,20 @@ export default function ListContacts(props: Props): React.ReactElement {
   const { header, renderRow, request } = props
   const { data: contacts = [], errorMessage, reload } = request
   const { t } = useTranslation()
-  const formatDens = useFormatDens()
+  const formatContactDetail = useFormatContactDetail()
+  const listCurrentDenIds = useListCurrentDenIds()
   const ownDens = useAppSelector(selectActiveMembership)?.dens ?? []
+  const ownDenIds = listCurrentDenIds(listHouseholdDenIds(ownDens))
   const [query, setQuery] = useState('')
   const matches = contacts.filter((contact) =>
-    matchesQuery(`${contact.displayName} ${formatContactDetail(contact, formatDens)}`, query),
+    matchesQuery(`${contact.displayName} ${formatContactDetail(contact)}`, query),
   )
 
   function getGroupKey({ ledDenIds, role }: Contact): (typeof GROUP_KEYS)[number] {
     if (role === 'parent') {
       return 'parents'
     }
-    return ownDens.some(({ denId }) => ledDenIds.includes(denId)) ? 'ownDenLeaders' : 'leaders'
+    return ownDenIds.some((denId) => ledDenIds.includes(denId)) ? 'ownDenLeaders' : 'leaders'
   }
 
   function renderEmptyState(): React.ReactElement {

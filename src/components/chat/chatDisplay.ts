@@ -1,21 +1,11 @@
 import type { DatedDen } from '../../domain/dens/denDirectory'
-import { joinDetails } from '../../domain/text'
-import type { Contact, PendingAdmission, Role } from '../../generated/api'
+import type { PendingAdmission, Role } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
 import { formatDen } from '../dens/denDisplay'
-import type { FormatDens } from '../dens/useFormatDens'
 import { joinNames } from '../members/joinNames'
-import { formatPosition } from '../members/memberDisplay'
 
 export function formatRole(role: Role): string {
   return i18n.t(`members.roles.${role}`)
-}
-
-export function formatContactDetail(contact: Contact, formatDens: FormatDens): string {
-  return joinDetails(
-    formatPosition(contact, formatDens) || formatRole(contact.role),
-    formatDens(contact.denIds),
-  )
 }
 
 /** "Wolf den". A den with a label, or one that has ended, keeps its usual name. */

@@ -19,7 +19,7 @@ import { convertToLocal } from '../../domain/time/localTime'
 import { useServices } from '../../global/services/ServicesContext'
 import { runInLanguage } from '../../global/translations/i18n'
 import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
-import { selectDenDirectory } from '../../redux/dens/denSelectors'
+import { selectDenDirectory, selectLedDenIds } from '../../redux/dens/denSelectors'
 import {
   selectDraftSource,
   selectOpenJobs,
@@ -63,11 +63,12 @@ export function useDraftForm(kind: DraftKind, languages: DocumentLanguages): Dra
   const showSheet = useShowSheet()
   const { appLinkOrigin } = useServices()
   const entries = useAppSelector(selectCalendarEntries)
-  const { invite, ledDenIds = [] } = useAppSelector(selectActiveMembership) ?? {}
+  const invite = useAppSelector(selectActiveMembership)?.invite
   const profile = useAppSelector(selectPackProfile)
   const user = useAppSelector(selectUser)
   const [now] = useState(() => convertToLocal(Date.now(), profile.timeZone))
   const dens = listActiveDens(useAppSelector(selectDenDirectory), now.date)
+  const ledDenIds = useAppSelector((state) => selectLedDenIds(state, now.date))
   const [denId, setDenId] = useState(ledDenIds.length === 1 ? ledDenIds[0] : undefined)
   const [entryId, setEntryId] = useState(findDefaultEntryId)
   const candidates = useMemo(() => listDraftEntries(kind, entries, now), [entries, kind, now])

@@ -16,9 +16,9 @@ import { LIST_WINDOW_SIZE } from '../kit/listWindow'
 import PullToRefresh from '../kit/PullToRefresh'
 import StateNoResults from '../kit/StateNoResults'
 import { useScreenContentStyle } from '../kit/useScreenContentStyle'
-import { formatPosition } from './memberDisplay'
 import RowMember from './RowMember'
 import StateMembersPending from './StateMembersPending'
+import { useFormatPosition } from './useFormatPosition'
 import { useShowMemberActions } from './useShowMemberActions'
 
 type Props = {
@@ -35,12 +35,13 @@ export default function ListMembers(props: Props): React.ReactElement {
   const packId = membership.pack.id
   const { t } = useTranslation()
   const formatDens = useFormatDens(packId)
+  const formatPosition = useFormatPosition(packId)
   const dispatch = useAppDispatch()
   const showMemberActions = useShowMemberActions(membership)
   const members = useAppSelector((state) => selectMembers(state, packId))
   const matches = searchMembers(members, query, (member) => [
     t(`members.roles.${getListedRole(member)}`),
-    formatPosition(member, formatDens),
+    formatPosition(member),
     formatDens(listHouseholdDenIds(member.dens)),
   ])
 

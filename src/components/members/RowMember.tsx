@@ -12,8 +12,8 @@ import { useFormatDens } from '../dens/useFormatDens'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import RowItem from '../kit/RowItem'
 import TileInitials from '../kit/TileInitials'
-import { formatPosition } from './memberDisplay'
 import TagMemberRole from './TagMemberRole'
+import { useFormatPosition } from './useFormatPosition'
 
 type Props = { member: Member; onPress: (member: Member) => void; packId: string }
 
@@ -22,6 +22,7 @@ export default function RowMember(props: Props): React.ReactElement {
   const { dens, displayName, mutedAt, userId } = member
   const { t } = useTranslation()
   const formatDens = useFormatDens(packId)
+  const formatPosition = useFormatPosition(packId)
   const members = useAppSelector((state) => selectMembers(state, packId))
   const isSelf = useAppSelector((state) => selectUser(state)?.id === userId)
   const relativeNames = listRelatives(members, member).map((relative) => relative.displayName)
@@ -31,7 +32,7 @@ export default function RowMember(props: Props): React.ReactElement {
     <RowItem
       detail={joinDetails(
         mutedAt !== null && t('members.muted'),
-        formatPosition(member, formatDens) || formatDens(listHouseholdDenIds(dens)),
+        formatPosition(member) || formatDens(listHouseholdDenIds(dens)),
         relativeNames.length > 0 && t('members.relatives', { names: relativeNames.join(', ') }),
       )}
       leading={<TileInitials name={displayName} />}

@@ -12,11 +12,13 @@ import { selectActiveMembers } from '../../redux/members/memberSelectors'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { toastShown } from '../../redux/toast/toastSlice'
 import { useFormatDens } from '../dens/useFormatDens'
+import { useListCurrentDenIds } from '../dens/useListCurrentDenIds'
 import type { SheetAction } from '../sheets/ModalActions'
 import { useShowSheet } from '../sheets/useShowSheet'
-import { formatHouseholdDens, formatPosition } from './memberDisplay'
+import { formatHouseholdDens } from './memberDisplay'
 import ModalHouseholdDens from './ModalHouseholdDens'
 import ModalMemberPosition from './ModalMemberPosition'
+import { useFormatPosition } from './useFormatPosition'
 import { useMemberRequests } from './useMemberRequests'
 
 /** Returns a function that lists the first rows of a member's sheet: Message, dens and title. */
@@ -31,6 +33,8 @@ export function useMemberDetailActions(
   const { confirmRole } = useMemberRequests(packId)
   const showSheet = useShowSheet()
   const formatDens = useFormatDens(packId)
+  const formatPosition = useFormatPosition(packId)
+  const listCurrentDenIds = useListCurrentDenIds(packId)
   const isOffline = useAppSelector(selectIsOffline)
 
   async function openConversation({ userId }: Member): Promise<void> {
@@ -57,7 +61,8 @@ export function useMemberDetailActions(
     const savedMember = selectActiveMembers(store.getState(), packId).find(
       ({ id }) => id === member.id,
     )
-    const isNewDenLeader = member.ledDenIds.length === 0 && savedMember?.ledDenIds.length
+    const leadsDen = ({ ledDenIds }: Member): boolean => listCurrentDenIds(ledDenIds).length > 0
+    const isNewDenLeader = savedMember && leadsDen(savedMember) && !leadsDen(member)
     if (isNewDenLeader && savedMember.role === 'parent' && actor.role === 'leader') {
       await confirmRole(member, 'coleader', 'denLeader')
     }
@@ -79,7 +84,7 @@ export function useMemberDetailActions(
       tone: 'orange',
     },
     {
-      detail: formatPosition(member, formatDens) || t('members.position.none'),
+      detail: formatPosition(member) || t('members.position.none'),
       icon: IdCard,
       isDisabled: isOffline,
       label: t('members.position.open'),

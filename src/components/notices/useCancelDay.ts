@@ -10,9 +10,9 @@ import { useLocalNow } from '../hooks/useLocalNow'
 
 /** Returns the day whose events the user is offered to cancel. Undefined for a parent. */
 export function useCancelDay(): CancelDay | undefined {
-  const entries = useAppSelector(selectCalendarEntries)
-  const filter = useAppSelector(selectDefaultCalendarFilter)
-  const isParent = useAppSelector(selectIsParent)
   const now = useLocalNow()
+  const entries = useAppSelector(selectCalendarEntries)
+  const filter = useAppSelector((state) => selectDefaultCalendarFilter(state, now.date))
+  const isParent = useAppSelector(selectIsParent)
   return isParent ? undefined : findCancelDay(filterEntries(entries, filter), now)
 }

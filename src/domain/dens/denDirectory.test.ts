@@ -1,5 +1,11 @@
 import { buildDatedDen, buildDirectory, DEN_DATE } from '../../../test/support/dens'
-import { describeDen, findDen, findOrBuildDen, listDenChoices } from './denDirectory'
+import {
+  describeDen,
+  findDen,
+  findOrBuildDen,
+  listCurrentDenIds,
+  listDenChoices,
+} from './denDirectory'
 import { RANKS } from './ranks'
 
 const wolf = buildDatedDen('Wolf')
@@ -62,4 +68,21 @@ test('the id of a merged den finds the den that it was merged into', () => {
   const mergedDen = { ...buildDatedDen('Wolf 7'), mergedIntoId: wolf.id }
 
   expect(findDen(buildDirectory([wolf, mergedDen]), mergedDen.id, DEN_DATE).id).toBe(wolf.id)
+})
+
+describe('the current den ids', () => {
+  test('omit an ended den', () => {
+    expect(listCurrentDenIds(buildDirectory([wolf]), [wolf.id], '2030-06-01')).toEqual([])
+  })
+
+  test('list a merged den and its target once', () => {
+    const mergedDen = { ...buildDatedDen('Wolf 3'), mergedIntoId: wolf.id }
+    const directory = buildDirectory([mergedDen, wolf])
+
+    expect(listCurrentDenIds(directory, [mergedDen.id, wolf.id], DEN_DATE)).toEqual([wolf.id])
+  })
+
+  test('keep a den that has not been downloaded', () => {
+    expect(listCurrentDenIds(buildDirectory(), [wolf.id], DEN_DATE)).toEqual([wolf.id])
+  })
 })

@@ -63,6 +63,19 @@ export function listDens(
   return sortDens(denIds.flatMap((denId) => findDen(directory, denId, date) ?? []))
 }
 
+/** Omits the dens that have ended by `date`, and replaces a merged den. An unknown id is kept. */
+export function listCurrentDenIds(
+  directory: DenDirectory,
+  denIds: readonly string[],
+  date: LocalDate,
+): string[] {
+  const currentIds = denIds.flatMap((denId) => {
+    const den = findDen(directory, denId, date)
+    return den?.status === 'ended' ? [] : [den?.id ?? denId]
+  })
+  return [...new Set(currentIds)]
+}
+
 export function listActiveDens(
   { dens, yearStartMonth }: DenDirectory,
   date: LocalDate,

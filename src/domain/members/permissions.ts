@@ -1,4 +1,6 @@
 import type { Member, Role } from '../../generated/api'
+import { type DenDirectory, listCurrentDenIds } from '../dens/denDirectory'
+import type { LocalDate } from '../time/localTime'
 import { ROLES } from './memberList'
 
 type RoleHolder = Pick<Member, 'id' | 'role'>
@@ -25,7 +27,13 @@ export function isLastLeader(member: RoleHolder, members: readonly RoleHolder[])
   )
 }
 
-/** True for a leader, a co-leader, and a parent who has a title or leads a den. */
-export function isVolunteer(member: Pick<Member, 'ledDenIds' | 'role' | 'title'>): boolean {
-  return member.role !== 'parent' || member.title !== '' || member.ledDenIds.length > 0
+/** True for a leader, a co-leader, and a parent who has a title or leads a den that has not ended. */
+export function isVolunteer(
+  { ledDenIds, role, title }: Pick<Member, 'ledDenIds' | 'role' | 'title'>,
+  directory: DenDirectory,
+  today: LocalDate,
+): boolean {
+  return (
+    role !== 'parent' || title !== '' || listCurrentDenIds(directory, ledDenIds, today).length > 0
+  )
 }

@@ -4,6 +4,7 @@ import type { Den, Member } from '../../generated/api'
 import { listDenTransitions, listDepartingHouseholds } from './denTransitions'
 
 const NEXT_YEAR = 2027
+const TODAY = '2027-05-01'
 const WOLF = buildDatedDen('Wolf')
 const ENDED_BEAR = { ...buildDatedDen('Bear'), crossedOverOn: '2027-02-27' }
 const ARROW_OF_LIGHT = buildDatedDen('Arrow of Light')
@@ -24,10 +25,8 @@ function isDeparting(dens: Den[] | null, position: Partial<Member> = {}) {
     title: '',
     ...position,
   } as Member
-  return (
-    listDepartingHouseholds({ households: [household], members: [member] }, DIRECTORY, NEXT_YEAR)
-      .length > 0
-  )
+  const pack = { households: [household], members: [member] }
+  return listDepartingHouseholds(pack, DIRECTORY, { today: TODAY, year: NEXT_YEAR }).length > 0
 }
 
 test("lists each den's next rank and its scout count", () => {
@@ -51,11 +50,17 @@ test.each([
   expect(isDeparting(dens)).toBe(false)
 })
 
-test.each<Partial<Member>>([
-  { role: 'leader' },
-  { role: 'coleader' },
-  { title: 'Treasurer' },
-  { ledDenIds: ['den'] },
-])('keeps the family of a member with %j', (position) => {
-  expect(isDeparting([ARROW_OF_LIGHT], position)).toBe(false)
+test.each<Partial<Member>>([{ role: 'leader' }, { role: 'coleader' }, { title: 'Treasurer' }])(
+  'keeps the family of a member with %j',
+  (position) => {
+    expect(isDeparting([ARROW_OF_LIGHT], position)).toBe(false)
+  },
+)
+
+test('keeps the family of a parent who leads a den until the year ends', () => {
+  expect(isDeparting([ARROW_OF_LIGHT], { ledDenIds: [ARROW_OF_LIGHT.id] })).toBe(false)
+})
+
+test('offers to remove the family of a parent whose led den has ended', () => {
+  expect(isDeparting([ARROW_OF_LIGHT], { ledDenIds: [ENDED_BEAR.id] })).toBe(true)
 })

@@ -47,18 +47,20 @@ export function hasCrossedOver(
   )
 }
 
-/** Lists the households that have crossed over by the start of `year` and have no volunteer. */
+/** Lists the households that cross over by the start of `year` and have no volunteer `today`. */
 export function listDepartingHouseholds(
   {
     households,
     members,
   }: { households: readonly RespondingHousehold[]; members: readonly Member[] },
   directory: DenDirectory,
-  year: number,
+  { today, year }: { today: LocalDate; year: number },
 ): RespondingHousehold[] {
   const yearStart = getProgramYearStart(year, directory.yearStartMonth)
   const volunteerHouseholdIds = new Set(
-    members.filter(isVolunteer).map(({ householdId }) => householdId),
+    members
+      .filter((member) => isVolunteer(member, directory, today))
+      .map(({ householdId }) => householdId),
   )
   return households.filter(
     (household) =>

@@ -27,6 +27,7 @@ import { resolveMeetings } from '../../domain/meetings/meeting'
 import { createSortedView } from '../../domain/records/createSortedView'
 import { findRecords, getRecord } from '../../domain/records/tables'
 import type { LocalDate } from '../../domain/time/localTime'
+import { selectLedDenIds } from '../dens/denSelectors'
 import { selectFeed, selectFeedEvent } from '../feeds/feedSelectors'
 import { selectActiveMembership, selectIsParent, selectTimeZone } from '../packs/packSelectors'
 import {
@@ -143,12 +144,12 @@ export const selectNoMeetingDates = createSelector(
   (noMeetingDates) => sortBy(noMeetingDates, ({ startDate }) => startDate),
 )
 
-/** Starts with the dens that the member leads and, for a parent, those of the household. */
+/** Takes `(state, today)`. Has the dens that the member leads and, for a parent, the household's. */
 export const selectDefaultCalendarFilter = createSelector(
-  [selectActiveMembership],
-  (membership): CalendarFilter => {
+  [selectActiveMembership, selectLedDenIds],
+  (membership, ledDenIds): CalendarFilter => {
     const scoutDenIds = membership?.role === 'parent' ? listHouseholdDenIds(membership.dens) : []
-    return { denIds: [...new Set([...scoutDenIds, ...(membership?.ledDenIds ?? [])])], types: [] }
+    return { denIds: [...new Set([...scoutDenIds, ...ledDenIds])], types: [] }
   },
 )
 

@@ -1,9 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import type { DenDirectory } from '../../domain/dens/denDirectory'
+import { type DenDirectory, listCurrentDenIds } from '../../domain/dens/denDirectory'
 import { listRecords } from '../../domain/records/tables'
+import type { LocalDate } from '../../domain/time/localTime'
 import type { Den } from '../../generated/api'
-import { selectActivePackId, selectLeadsPack, selectMembership } from '../packs/packSelectors'
+import {
+  selectActiveMembership,
+  selectActivePackId,
+  selectLeadsPack,
+  selectMembership,
+} from '../packs/packSelectors'
 import { selectPackTables } from '../planning/planningSelectors'
 import type { PackProfile } from '../settings/settingsSlice'
 import type { RootState } from '../types'
@@ -31,3 +37,10 @@ export const selectPackDenDirectory = createSelector(
 export function selectDenDirectory(state: RootState): DenDirectory {
   return selectPackDenDirectory(state, selectActivePackId(state))
 }
+
+/** Takes `(state, today)`. Unlike the membership's `ledDenIds`, it has no ended or merged den. */
+export const selectLedDenIds = createSelector(
+  [selectActiveMembership, selectDenDirectory, (_state: RootState, today: LocalDate) => today],
+  (membership, directory, today) =>
+    listCurrentDenIds(directory, membership?.ledDenIds ?? [], today),
+)

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
 
 import { findLowerBound } from '../../domain/collections'
-import { findDen, listDens } from '../../domain/dens/denDirectory'
+import { listCurrentDenIds, listDens } from '../../domain/dens/denDirectory'
 import { getProgramYearStart, getYearToPlan } from '../../domain/dens/programYear'
 import { isPendingMeeting, type ResolvedMeeting, sortMeetings } from '../../domain/meetings/meeting'
 import { needsWrapUp } from '../../domain/progress/wrapUp'
@@ -66,9 +66,10 @@ export const selectOwnDenIds = createSelector(
   ],
   (membership, meetings, directory, today) => {
     const latestMeetings = membership ? [] : [...meetings].reverse()
-    const denIds = (membership?.ledDenIds ?? directory.dens.map(({ id }) => id))
-      .filter((id) => findDen(directory, id, today)?.status !== 'ended')
-      .filter((id) => membership ?? latestMeetings.some(({ event }) => event?.denIds.includes(id)))
+    const candidateIds = membership?.ledDenIds ?? directory.dens.map(({ id }) => id)
+    const denIds = listCurrentDenIds(directory, candidateIds, today).filter(
+      (id) => membership ?? latestMeetings.some(({ event }) => event?.denIds.includes(id)),
+    )
     const dens = listDens(directory, denIds, today)
     return membership || dens.length <= MAX_INFERRED_DEN_COUNT ? dens.map(({ id }) => id) : []
   },

@@ -1,7 +1,10 @@
 import type { HttpClient } from '../../api/httpClient'
 import type { MemberKey } from '../../api/members'
 import * as membersApi from '../../api/members'
+import { listCurrentDenIds } from '../../domain/dens/denDirectory'
+import { convertToLocal } from '../../domain/time/localTime'
 import type { HouseholdDen, PositionInputRequest, Role } from '../../generated/api'
+import { selectPackDenDirectory } from '../dens/denSelectors'
 import { refreshMemberships } from '../memberships/packThunks'
 import { selectMembership } from '../packs/packSelectors'
 import { sendAfterSync } from '../sync/sendAfterSync'
@@ -24,13 +27,20 @@ export function updateMemberPosition(key: MemberKey, position: PositionInputRequ
   return sendMemberChange(key, (http) => membersApi.updateMemberPosition(http, key, position))
 }
 
-/** Makes a user who leads no den of the pack the leader of `ledDenIds`, in the background. */
-export function setInitialLedDens(packId: string, ledDenIds: string[]): MemberThunk {
+/** Makes a user who leads no current den of the pack the leader of `denIds`, in the background. */
+export function setInitialLedDens(packId: string, denIds: string[]): MemberThunk {
   return async (dispatch, getState, { tasks }) => {
     const membership = selectMembership(getState(), packId)
-    if (membership?.ledDenIds.length === 0 && ledDenIds.length > 0) {
-      const { id: memberId, title } = membership
-      const request = updateMemberPosition({ memberId, packId }, { ledDenIds, title })
+    if (!membership || denIds.length === 0) {
+      return
+    }
+    const { id: memberId, ledDenIds, pack, title } = membership
+    const directory = selectPackDenDirectory(getState(), packId)
+    const today = convertToLocal(Date.now(), pack.timeZone).date
+    if (listCurrentDenIds(directory, ledDenIds, today).length === 0) {
+      // The ended dens stay assigned, because that grants access to their channels.
+      const position = { ledDenIds: [...new Set([...ledDenIds, ...denIds])], title }
+      const request = updateMemberPosition({ memberId, packId }, position)
       await tasks.runTask('ledDens', () => dispatch(sendAfterSync(packId, request)))
     }
   }

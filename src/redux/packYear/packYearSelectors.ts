@@ -37,17 +37,21 @@ export const selectProposalContext = createSelector(
 /** Takes `(state, year, today)`. */
 export const selectCopyProposals = createSelector([selectProposalContext], proposeCopies)
 
-/** Takes `(state, year)`. Empty until both the households and the members have loaded. */
+/** Takes `(state, year, today)`. Empty until both the households and the members have loaded. */
 export const selectDepartingHouseholds = createSelector(
   [
     selectPackResponses,
     selectLoadedMembers,
     selectDenDirectory,
     (_state: RootState, year: number) => year,
+    (_state: RootState, _year: number, today: LocalDate) => today,
   ],
-  (responses, members, directory, year) =>
+  (responses, members, directory, year, today) =>
     responses && members
-      ? listDepartingHouseholds({ households: responses.households, members }, directory, year)
+      ? listDepartingHouseholds({ households: responses.households, members }, directory, {
+          today,
+          year,
+        })
       : [],
 )
 

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next'
 import { v4 as createUuid } from 'uuid'
 
 import { useAccountGate } from '../../components/account/useAccountGate'
-import { formatContactDetail } from '../../components/chat/chatDisplay'
 import InputMemberShortcuts from '../../components/chat/InputMemberShortcuts'
 import ListContacts from '../../components/chat/ListContacts'
 import { useContacts } from '../../components/chat/useContacts'
-import { useFormatDens } from '../../components/dens/useFormatDens'
+import { useFormatContactDetail } from '../../components/chat/useFormatContactDetail'
 import FieldText from '../../components/forms/FieldText'
 import { toggleSelection } from '../../components/forms/toggleSelection'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
@@ -37,7 +36,7 @@ type Props = StaticScreenProps<{
 export default function GroupEditor(props: Props): React.ReactElement {
   const { group, packId } = props.route.params
   const { t } = useTranslation()
-  const formatDens = useFormatDens()
+  const formatContactDetail = useFormatContactDetail()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const [channelId] = useState(() => group?.channelId ?? createUuid())
@@ -110,7 +109,7 @@ export default function GroupEditor(props: Props): React.ReactElement {
         header={header}
         renderRow={(contact) => (
           <RowCheckbox
-            detail={formatContactDetail(contact, formatDens)}
+            detail={formatContactDetail(contact)}
             isChecked={selection.value.includes(contact.id)}
             onChange={() => selection.onChange(toggleSelection(selection.value, contact.id))}
             title={formatUserName(contact)}

@@ -25,6 +25,7 @@ import {
 import { joinDetails } from '../../domain/text'
 import { selectCalendarEntries } from '../../redux/calendar/calendarSelectors'
 import { cancelEvents } from '../../redux/calendar/calendarThunks'
+import { selectLedDenIds } from '../../redux/dens/denSelectors'
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
 import { selectActiveMembership } from '../../redux/packs/packSelectors'
 import { selectRecord } from '../../redux/planning/planningSelectors'
@@ -39,13 +40,14 @@ export default function CancelDay(): React.ReactElement {
   const now = useLocalNow()
   const allEntries = useAppSelector(selectCalendarEntries)
   const membership = useAppSelector(selectActiveMembership)
+  const ledDenIds = useAppSelector((state) => selectLedDenIds(state, now.date))
   const [day, setDay] = useState(useCancelDay() ?? 'today')
   const [choices, setChoices] = useState<Record<string, boolean>>({})
   const [reason, setReason] = useState('')
   const disableDiscardGuard = useDiscardGuard(reason !== '')
   const entries = listCancelableEntries(allEntries, day, now)
   const checkedIds = entries
-    .filter((entry) => choices[entry.id] ?? isCheckedByDefault(entry, membership?.ledDenIds ?? []))
+    .filter((entry) => choices[entry.id] ?? isCheckedByDefault(entry, ledDenIds))
     .map(({ id }) => id)
 
   function cancelCheckedEvents(): void {

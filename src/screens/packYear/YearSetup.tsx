@@ -50,7 +50,7 @@ export default function YearSetup(props: Props): React.ReactElement {
   const directory = useAppSelector(selectDenDirectory)
   const transitions = listDenTransitions(directory, useAppSelector(selectCurrentScouts), year)
   const proposals = useAppSelector((state) => selectCopyProposals(state, year, today))
-  const households = useAppSelector((state) => selectDepartingHouseholds(state, year))
+  const households = useAppSelector((state) => selectDepartingHouseholds(state, year, today))
   const [chosenCopyIds, setChosenCopyIds] = useState<readonly string[]>()
   const [chosenHouseholdIds, setChosenHouseholdIds] = useState<readonly string[]>([])
   const [addsLionDen, setAddsLionDen] = useState(true)

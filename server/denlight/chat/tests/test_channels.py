@@ -126,6 +126,14 @@ def test_overview_marks_a_den_leader_but_no_parent(leader, parent, group, wolf_d
     assert [sender["id"] for sender in senders if sender["isDenLeader"]] == [str(leader.user_id)]
 
 
+def test_overview_does_not_mark_the_leader_of_an_ended_den(leader, parent, ended_den):
+    leader.led_dens.add(ended_den)
+
+    [sender] = get_overview(parent)["senders"]
+
+    assert sender["isDenLeader"] is False
+
+
 def test_overview_has_the_current_name_of_a_sender(leader, parent, group):
     post_message(parent, group)
 

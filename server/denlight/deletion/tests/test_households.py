@@ -52,6 +52,14 @@ def test_skips_a_parent_who_leads_a_den(leader, parent, wolf_den):
     assert is_active(parent)
 
 
+def test_removes_a_parent_whose_led_den_has_ended(leader, parent, ended_den):
+    parent.led_dens.add(ended_den)
+
+    post_removal(leader, parent.household_id)
+
+    assert not is_active(parent)
+
+
 def test_skips_a_household_of_another_pack(leader):
     other_parent = MemberFactory()
 
