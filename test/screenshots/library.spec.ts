@@ -26,6 +26,13 @@ import { captureScreen } from './captureScreen'
 
 const LONG_TEXT = 'The Very Long Annual Cardboard Castle Siege and Marshmallow Catapult Tournament '
 
+test('a plan that lasts many hours', async ({ page }) => {
+  await startWithoutAccount(page)
+  await openLibraryItem(page, 'Meeting plans', 'The Patrol Campout')
+  await getText(page, '20 hr 30 min').waitFor()
+  await captureScreen(page, 'library-long-plan')
+})
+
 test('browsing', async ({ api, page }) => {
   const leader = await api.createLeader()
   for (const { id } of BUILT_IN_ITEMS.filter(({ title }) => /^(Color|Snowball)/.test(title))) {

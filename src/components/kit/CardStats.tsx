@@ -23,7 +23,7 @@ export default function CardStats(props: Props): React.ReactElement {
           style={isStacked ? styles.stackedStat : [styles.stat, index > 0 && styles.divided]}>
           <Row flexWrap gap={4} style={styles.value}>
             {leading}
-            <AppText align="center" color={color} variant="title">
+            <AppText align="center" color={color} style={styles.valueText} variant="title">
               {value}
             </AppText>
           </Row>
@@ -43,5 +43,6 @@ function createStyles({ colors }: AppTheme) {
     stackedStat: { alignItems: 'center', columnGap: 12, flexDirection: 'row', flexWrap: 'wrap' },
     stat: { flex: 1, paddingHorizontal: 4 },
     value: { justifyContent: 'center' },
+    valueText: { maxWidth: '100%' },
   })
 }
