@@ -104,6 +104,19 @@ test("the whole pack's Scoutbook entries", async ({ api, page }) => {
   await captureScreen(page, 'pack-scoutbook-entered')
 })
 
+test('earned awards that are on no meeting', async ({ api, page }) => {
+  await openPackTab(api, page)
+  await tapButton(page, /^Wolf 6 scouts/)
+  await tapButton(page, 'Whole year')
+  await getButton(page, /Race Time/)
+    .first()
+    .click()
+  await tapChip(page, /^Awards/)
+  await captureScreen(page, 'awards-due')
+  await tapButton(page, /^Add \d+ earned awards/)
+  await getButton(page, 'Add awards').waitFor()
+})
+
 test("each scout's progress", async ({ api, page }) => {
   await openPackTab(api, page)
   await tapButton(page, 'Scouts')

@@ -8,23 +8,26 @@ import { useTranslation } from 'react-i18next'
 
 import type { AwardItem } from '../../generated/api'
 import { selectMeetingAwards } from '../../redux/awards/awardSelectors'
-import { useAppSelector } from '../../redux/hooks'
+import { addDueAwardsWithUndo } from '../../redux/awards/earnedAwardThunks'
+import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks'
+import { selectDueAwards } from '../../redux/progress/progressSelectors'
 import { useLoadSheet } from '../csv/useLoadSheet'
-import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import Row from '../kit/Row'
-import StateMessage from '../kit/StateMessage'
 import type { MeetingTabProps } from '../meetings/ListBlocks'
 import { useShowActions } from '../sheets/useShowActions'
 import { useShowSheet } from '../sheets/useShowSheet'
 import BarAwardProgress from './BarAwardProgress'
 import ListAwards from './ListAwards'
 import ModalAward from './ModalAward'
+import StateNoAwards from './StateNoAwards'
 
 /** The Awards tab of the meeting editor. */
 export default function MeetingAwards(props: MeetingTabProps): React.ReactElement {
   const { meeting, renderHeader } = props
   const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const store = useAppStore()
   const navigation = useNavigation()
   const showActions = useShowActions()
   const showSheet = useShowSheet()
@@ -46,7 +49,16 @@ export default function MeetingAwards(props: MeetingTabProps): React.ReactElemen
   }
 
   function showAddMenu(): void {
+    // Read on demand, so that checking an award does not derive every den's progress.
+    const dueCount = selectDueAwards(store.getState(), meeting).length
+    const dueAction = {
+      detail: t('awards.due.detail'),
+      icon: Award,
+      label: t('awards.due.action', { count: dueCount }),
+      onPress: () => dispatch(addDueAwardsWithUndo(meeting)),
+    }
     showActions(t('awards.addAwards'), [
+      ...(dueCount > 0 ? [dueAction] : []),
       { ...addAction, detail: t('awards.add.detail') },
       { ...importAction, detail: t('awards.import.detail') },
       { ...pasteAction, detail: t('awards.paste.detail') },
@@ -56,16 +68,12 @@ export default function MeetingAwards(props: MeetingTabProps): React.ReactElemen
   return (
     <ListAwards
       emptyState={
-        <StateMessage
-          icon={Award}
-          isCompact
-          message={t('awards.empty.message')}
-          title={t('awards.empty.title')}
-          tone="purple">
-          <ButtonAction {...importAction} />
-          <ButtonAction {...addAction} variant="tonal" />
-          <ButtonAction {...pasteAction} variant="plain" />
-        </StateMessage>
+        <StateNoAwards
+          addAction={addAction}
+          importAction={importAction}
+          meeting={meeting}
+          pasteAction={pasteAction}
+        />
       }
       header={renderHeader(
         count > 0 && (

@@ -4,8 +4,8 @@ import type { ScoutAdventure } from '../../domain/progress/scoutProgress'
 import { buildUpdate } from '../../domain/records/changes'
 import type { AwardItem } from '../../generated/api'
 import { i18n } from '../../global/translations/i18n'
-import { saveChanges } from '../planning/planningThunks'
-import { selectProgressSource } from '../progress/progressSelectors'
+import { saveChanges, saveWithUndo } from '../planning/planningThunks'
+import { selectDueAwards, selectProgressSource } from '../progress/progressSelectors'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
 import { buildTargetCreates } from './awardTargets'
@@ -32,6 +32,22 @@ export function addEarnedAwards(
     dispatch(saveChanges([...buildTargetCreates(source.tables, meeting), ...changes]))
     const key = isGiven ? 'progress.awards.givenToast' : 'progress.awards.addedToast'
     dispatch(toastShown(i18n.t(key, { count: entries.length, title: meeting.title })))
+  }
+}
+
+/** Adds what the meeting's dens have earned, and no meeting's list has. */
+export function addDueAwardsWithUndo(meeting: ResolvedMeeting): AppThunk {
+  return (dispatch, getState) => {
+    const source = selectProgressSource(getState())
+    const values = { given: false, isConfirmed: false, meetingId: meeting.id }
+    const changes = selectDueAwards(getState(), meeting).map(({ adventure, scout }) =>
+      buildAdvancementAward(source, adventure, { ...values, scoutId: scout.id }),
+    )
+    const count = changes.length
+    if (count > 0 && dispatch(checkAwardLimit(meeting.id, count))) {
+      const message = i18n.t('progress.awards.addedToast', { count, title: meeting.title })
+      dispatch(saveWithUndo(changes, message))
+    }
   }
 }
 

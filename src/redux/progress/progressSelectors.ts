@@ -3,9 +3,16 @@ import { createSelector } from '@reduxjs/toolkit'
 import { listActiveDens } from '../../domain/dens/denDirectory'
 import { getProgramYear, getProgramYearStart } from '../../domain/dens/programYear'
 import type { Rank } from '../../domain/dens/ranks'
+import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import { isOnRoster } from '../../domain/progress/attendance'
+import { listDueAwards } from '../../domain/progress/completions'
 import { type DenYear, deriveDenYear } from '../../domain/progress/denYear'
 import type { ProgressSource } from '../../domain/progress/progressSource'
-import { deriveScoutProgress, type ScoutProgress } from '../../domain/progress/scoutProgress'
+import {
+  deriveScoutProgress,
+  type ScoutAdventure,
+  type ScoutProgress,
+} from '../../domain/progress/scoutProgress'
 import { getRecord } from '../../domain/records/tables'
 import type { LocalDate } from '../../domain/time/localTime'
 import { selectDenDirectory } from '../dens/denSelectors'
@@ -47,6 +54,18 @@ export function selectRecentDenYears(state: RootState, today: LocalDate): DenYea
       ({ id }) => selectDenYear(state, id, year) ?? [],
     ),
   )
+}
+
+/** Returns what the scouts of the meeting's dens have earned, and no meeting's award list has. */
+export function selectDueAwards(
+  state: RootState,
+  { date, event }: ResolvedMeeting,
+): ScoutAdventure[] {
+  const denIds = event?.denIds ?? []
+  return selectRecentDenYears(state, date)
+    .filter(({ den }) => denIds.length === 0 || denIds.includes(den.id))
+    .flatMap(({ scouts }) => listDueAwards(scouts))
+    .filter(({ scout }) => isOnRoster(scout, date))
 }
 
 /** Takes `(state, scoutId, rank)`. */
