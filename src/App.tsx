@@ -1,6 +1,6 @@
 import './global/translations/i18n'
 
-import { useEffect, useState } from 'react'
+import { startTransition, useEffect, useState } from 'react'
 import { AppState, StatusBar, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
@@ -29,7 +29,7 @@ export default function App(props: Props): React.ReactElement {
     // iOS also mounts the app for a background fetch.
     const closing = openStore(services, AppState.currentState === 'active').then(
       (opened) => {
-        setStore(opened.store)
+        startTransition(() => setStore(opened.store))
         return opened.closeStore
       },
       (error: unknown) => {

@@ -48,19 +48,20 @@ export default function CardMonth(props: Props): React.ReactElement {
     onSelectDate(newMonthStart === getMonthStart(today) ? today : newMonthStart)
   }
 
-  function renderDay(date: LocalDate): React.ReactElement {
+  /** Keyed by `dayIndex`, so that another month updates the cells instead of mounting new ones. */
+  function renderDay(date: LocalDate, dayIndex: number): React.ReactElement {
     return getMonthStart(date) === monthStart ? (
       <ButtonDay
         date={date}
         entries={entriesByDate.get(date) ?? []}
         isSelected={date === selectedDate}
         isToday={date === today}
-        key={date}
+        key={dayIndex}
         noMeetingLabel={findNoMeetingDate(noMeetingDates, date)?.label}
         onPress={() => onSelectDate(date)}
       />
     ) : (
-      <View key={date} style={layoutStyles.grow} />
+      <View key={dayIndex} style={layoutStyles.grow} />
     )
   }
 

@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native'
 import { screen } from '@testing-library/react-native'
+import { useLayoutEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
 
@@ -28,4 +29,36 @@ test('the end of scrolling content clears the bottom inset', async () => {
 
 test('content above a footer ignores the bottom inset', async () => {
   expect(await getContentPadding(34, <View />)).toBe(await getContentPadding(0))
+})
+
+async function listMountEvents() {
+  const events = new Set()
+  function MountProbe({ name }) {
+    events.add(`render ${name}`)
+    useLayoutEffect(() => {
+      events.add(`commit ${name}`)
+    }, [name])
+    return null
+  }
+  await renderWithProviders(
+    <NavigationContainer>
+      <ScreenLayout actions={<MountProbe name="bar" />} footer={<MountProbe name="footer" />}>
+        <MountProbe name="content" />
+      </ScreenLayout>
+    </NavigationContainer>,
+    await openTestStore(),
+  )
+  return [...events]
+}
+
+test('the bar is committed before the content renders', async () => {
+  expect((await listMountEvents()).slice(0, 3)).toEqual([
+    'render bar',
+    'commit bar',
+    'render content',
+  ])
+})
+
+test('the footer is committed together with the content', async () => {
+  expect((await listMountEvents()).slice(-2)).toEqual(['commit content', 'commit footer'])
 })

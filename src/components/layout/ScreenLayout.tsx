@@ -8,6 +8,7 @@ import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
 import { useHasLargeText } from '../hooks/useHasLargeText'
 import { layoutStyles } from '../kit/layoutStyles'
 import { ContentInsetContext } from '../kit/useScreenContentStyle'
+import DeferredContent from './DeferredContent'
 import HeaderEdge from './HeaderEdge'
 import ScreenBar from './ScreenBar'
 import ScreenFooter from './ScreenFooter'
@@ -43,21 +44,24 @@ export default function ScreenLayout(props: Props): React.ReactElement {
       <ScreenBar actions={actions} leading={leading ?? (isTab ? 'none' : 'back')} title={title} />
       {segments ? <HeaderEdge overlap={23}>{segments}</HeaderEdge> : null}
       {!hasHero && <StatusBanner isFullWidth={!segments} offlineMessage={offlineMessage} />}
-      <ContentInsetContext value={footer ? 0 : bottomInset}>
-        <View style={layoutStyles.grow}>{children}</View>
-      </ContentInsetContext>
-      {footer ? (
-        <ScreenFooter
-          style={[
-            styles.footer,
-            hasLargeText && styles.wrapped,
-            { paddingBottom: Math.max(bottomInset, 12) },
-          ]}>
-          {footer}
-        </ScreenFooter>
-      ) : (
-        !isTab && <ScreenFooter style={[styles.homeBar, { height: bottomInset }]} />
-      )}
+      {/* The footer is deferred too, so that it cannot submit a form whose fields are not mounted. */}
+      <DeferredContent>
+        <ContentInsetContext value={footer ? 0 : bottomInset}>
+          <View style={layoutStyles.grow}>{children}</View>
+        </ContentInsetContext>
+        {footer ? (
+          <ScreenFooter
+            style={[
+              styles.footer,
+              hasLargeText && styles.wrapped,
+              { paddingBottom: Math.max(bottomInset, 12) },
+            ]}>
+            {footer}
+          </ScreenFooter>
+        ) : (
+          !isTab && <ScreenFooter style={[styles.homeBar, { height: bottomInset }]} />
+        )}
+      </DeferredContent>
     </View>
   )
 }
