@@ -20,18 +20,25 @@ export function createHousehold(): FakeHousehold {
   return { householdId: createUuid(), familyCode: generateCode() }
 }
 
+export function findHouseholdByCode(
+  backend: FakeBackend,
+  packId: string,
+  code: string,
+): FakeHousehold | undefined {
+  const households = [
+    ...backend.listMembers(packId),
+    ...backend.listUnregisteredHouseholds(packId).map((entry) => ({ ...entry, ...entry.profile })),
+  ]
+  return households.find((household) => household.familyCode === normalizeInviteCode(code))
+}
+
 export function getHouseholdByCode(
   backend: FakeBackend,
   packId: string,
   code: string,
 ): FakeHousehold {
-  const households = [
-    ...backend.listMembers(packId),
-    ...backend.listUnregisteredHouseholds(packId).map((entry) => ({ ...entry, ...entry.profile })),
-  ]
   const { familyCode, householdId } =
-    households.find((household) => household.familyCode === normalizeInviteCode(code)) ??
-    rejectRequest(404, 'family_code_unknown')
+    findHouseholdByCode(backend, packId, code) ?? rejectRequest(404, 'family_code_unknown')
   return { familyCode, householdId }
 }
 

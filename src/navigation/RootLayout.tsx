@@ -2,9 +2,9 @@ import { StatusBannerContext } from '../components/layout/StatusBannerContext'
 import NotificationRouter from '../components/notifications/NotificationRouter'
 import SheetHost from '../components/sheets/SheetHost'
 import BannerStatus from '../components/status/BannerStatus'
+import JoinLinkRouter from './JoinLinkRouter'
 import KeyboardArea from './KeyboardArea'
 import PromptExactAlarms from './PromptExactAlarms'
-import { useInviteLinks } from './useInviteLinks'
 import { useMembershipEndedNotice } from './useMembershipEndedNotice'
 import { useWelcomeRedirect } from './useWelcomeRedirect'
 
@@ -12,13 +12,13 @@ type Props = { children: React.ReactNode }
 
 /** Wraps all screens. The keyboard shortens it, which keeps every footer and sheet visible. */
 export default function RootLayout(props: Props): React.ReactElement {
-  useInviteLinks()
   useMembershipEndedNotice()
   useWelcomeRedirect()
   return (
     <KeyboardArea>
       <SheetHost>
         <StatusBannerContext value={BannerStatus}>{props.children}</StatusBannerContext>
+        <JoinLinkRouter />
         <NotificationRouter />
         <PromptExactAlarms />
       </SheetHost>

@@ -40,6 +40,15 @@ test('an unknown code responds with 404', async ({ api }) => {
   })
 })
 
+test('the preview of a family code responds with its own error code', async ({ api }) => {
+  const { familyCode } = (await api.createLeader()).membership
+
+  await expect(previewInvite((await api.createAdult()).http, familyCode)).rejects.toMatchObject({
+    status: 404,
+    code: 'invite_is_family_code',
+  })
+})
+
 test('a replaced code responds with 410', async ({ api }) => {
   const leader = await api.createLeader()
 

@@ -2,9 +2,11 @@ import { getMemberKey, PACK_INPUT, type TestApi } from '../../dev/seeding/TestAp
 import { changeMemberRole, removeMember, setMemberMuted } from '../../src/api/members'
 import { rotateInviteCode, updatePack } from '../../src/api/packs'
 import {
+  completeSignIn,
   getButton,
   getField,
   getText,
+  moveAppToBackground,
   restartApp,
   signInFromWelcome,
   tapButton,
@@ -121,6 +123,33 @@ test('join details', async ({ api, page }) => {
   await submitJoinDetails(page, 'Wolf')
   await page.getByRole('alert').waitFor()
   await captureScreen(page, 'join-details-error')
+})
+
+test('a family link, before joining', async ({ api, page }) => {
+  const { inviteCode, membership } = await api.createLeader()
+  await page.goto(`${api.connection.apiBaseUrl}/join/family`)
+  await captureScreen(page, 'family-link-page')
+  await page.goto(`/join/family#${membership.familyCode}`)
+  await getText(page, "Enter the pack's code").waitFor()
+  await captureScreen(page, 'family-link-invite-needed')
+  await getField(page, 'Invite code').fill(inviteCode)
+  await captureScreen(page, 'family-link-both-codes')
+  await tapButton(page, 'Join')
+  await completeSignIn(page, (await api.createAdult()).login)
+  await getButton(page, /^Join Pack /).waitFor()
+  await captureScreen(page, 'family-link-details')
+})
+
+test('a family link, after joining', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  await signInFromWelcome(page, await api.createParent(leader))
+  await moveAppToBackground(page)
+  await page.goto(`/join/family#${leader.membership.familyCode}`)
+  await getButton(page, 'Link as one family').waitFor()
+  await captureScreen(page, 'family-link-question')
+  await page.goto(`/join/${leader.inviteCode}#${leader.membership.familyCode}`)
+  await getButton(page, "I'm already in Pack 214").waitFor()
+  await captureScreen(page, 'family-link-member')
 })
 
 test('own membership', async ({ api, page }) => {

@@ -10,6 +10,7 @@ import { ensureDens, listFakeDens } from '../fakeDens'
 import {
   createHousehold,
   type FakeHousehold,
+  findHouseholdByCode,
   generateCode,
   getHouseholdByCode,
   mergeHouseholdDetails,
@@ -132,7 +133,15 @@ export function createPackRoutes(backend: FakeBackend): Route[] {
     }),
 
     defineRoute('post', '/invite-preview', ({ body, token }) => {
-      const { member, pack } = resolveInvite(backend.getAdult(token), body.code)
+      const user = backend.getAdult(token)
+      if (
+        [...backend.packs].some(({ profile }) =>
+          findHouseholdByCode(backend, profile.id, body.code),
+        )
+      ) {
+        rejectRequest(404, 'invite_is_family_code')
+      }
+      const { member, pack } = resolveInvite(user, body.code)
       return { pack: pack.profile, dens: listFakeDens(pack), isMember: member !== undefined }
     }),
 

@@ -1,5 +1,6 @@
 from collections.abc import Mapping
 
+from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.utils.cache import patch_vary_headers
@@ -18,6 +19,10 @@ def get_page_language(request: HttpRequest, *, preferred_language: str | None = 
         *(tag.partition("-")[0] for tag, quality in accepted_tags if quality > 0),
     ]
     return next((code for code in candidates if code in Language.values), Language.ENGLISH)
+
+
+def get_store_urls() -> dict[str, str]:
+    return {"app_store_url": settings.APP_STORE_URL, "play_store_url": settings.PLAY_STORE_URL}
 
 
 def render_page(

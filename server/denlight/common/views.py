@@ -1,4 +1,3 @@
-from django.conf import settings
 from django.db import connection
 from django.http import HttpRequest, HttpResponse
 from django.views.decorators.http import require_safe
@@ -7,7 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from denlight.common.pages import render_page
+from denlight.common.pages import get_store_urls, render_page
 
 
 class HealthView(APIView):
@@ -25,5 +24,4 @@ class HealthView(APIView):
 @require_safe
 def render_update_page(request: HttpRequest) -> HttpResponse:
     """The page that the app's "Update Denlight" banner opens."""
-    context = {"app_store_url": settings.APP_STORE_URL, "play_store_url": settings.PLAY_STORE_URL}
-    return render_page(request, "common/update.html", context)
+    return render_page(request, "common/update.html", get_store_urls())

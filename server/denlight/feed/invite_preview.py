@@ -9,9 +9,11 @@ from rest_framework.views import APIView
 
 from denlight.accounts.authentication import get_request_user
 from denlight.accounts.models import User
+from denlight.common.errors import ApiError
 from denlight.common.serializers import validate_input
+from denlight.packs.codes import normalize_code
 from denlight.packs.invites import get_invited_pack
-from denlight.packs.models import Den
+from denlight.packs.models import Den, Household
 from denlight.packs.serializers import InviteCodeInputSerializer, InvitePreviewSerializer
 from denlight.packs.services import find_joining_member
 
@@ -31,7 +33,13 @@ class InvitePreviewView(APIView):
 
 
 def load_invite_preview(*, user: User, code: str) -> dict[str, Any]:
-    pack = get_invited_pack(code)
+    try:
+        pack = get_invited_pack(code)
+    except ApiError as error:
+        # A family code admits nobody, so the response does not identify its pack.
+        if Household.active.filter(join_code=normalize_code(code)).exists():
+            raise ApiError(404, "invite_is_family_code", "code is a family code.") from error
+        raise
     member = find_joining_member(user=user, pack=pack)
     return {
         "pack": pack,

@@ -13,7 +13,7 @@ from rest_framework.request import Request
 from rest_framework.views import APIView
 
 from denlight.common.errors import ApiError
-from denlight.common.pages import render_page
+from denlight.common.pages import get_store_urls, render_page
 from denlight.packs.invites import get_invited_pack
 
 LOGO_MAX_AGE_SECONDS = 365 * 24 * 60 * 60
@@ -37,12 +37,13 @@ class InvitePageView(APIView):
             return render_page(
                 request, "packs/invalid_invite.html", {"error": error}, status=error.status_code
             )
-        context = {
-            "pack": pack,
-            "app_store_url": settings.APP_STORE_URL,
-            "play_store_url": settings.PLAY_STORE_URL,
-        }
-        return render_page(request, "packs/invite.html", context)
+        return render_page(request, "packs/invite.html", {"pack": pack, **get_store_urls()})
+
+
+@require_safe
+def render_family_link_page(request: HttpRequest) -> HttpResponse:
+    """The page that a parent's family link opens. Its code is a fragment, which is never sent."""
+    return render_page(request, "packs/family_link.html", get_store_urls())
 
 
 @require_safe

@@ -16,6 +16,7 @@ urlpatterns = [
     path(f"{MEMBER_PATH}/mute", member_views.MemberMuteView.as_view()),
     path(f"{MEMBER_PATH}/readmission", member_views.MemberReadmissionView.as_view()),
     path(f"{MEMBER_PATH}/role", member_views.MemberRoleView.as_view()),
+    path("join/family", public_views.render_family_link_page),
     path("join/<slug:code>", public_views.InvitePageView.as_view()),
     path("logos/<uuid:logo_id>.png", public_views.download_logo),
     path(".well-known/apple-app-site-association", public_views.get_apple_app_site_association),

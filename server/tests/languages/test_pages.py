@@ -7,6 +7,7 @@ from tests.factories import HouseholdProfileFactory
     params=[
         "/join/{code}",
         "/join/UNKNOWN",
+        "/join/family",
         "/families/{token}",
         "/families/unknown",
         "/update",

@@ -2,7 +2,6 @@ import { useState } from 'react'
 import { Platform, StyleSheet, TextInput, View } from 'react-native'
 
 import { INVITE_CODE_LENGTH } from '../../domain/limits'
-import { normalizeInviteCode } from '../../domain/packs/inviteCode'
 import { useThemedStyles } from '../../global/theme/theme'
 import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
@@ -18,17 +17,15 @@ type Props = {
   autoFocus?: boolean
   isInvalid: boolean
   label: string
-  /** Extracts the code from entered or pasted text. Defaults to normalizeInviteCode. */
-  normalizeCode?: (text: string) => string
-  onChange: (code: string) => void
+  /** Receives the entered or pasted text, from which the caller extracts the code. */
+  onChangeText: (text: string) => void
   onSubmit?: () => void
   value: string
 }
 
 /** Draws one cell per character, under a transparent input that also accepts a pasted link. */
 export default function InputInviteCode(props: Props): React.ReactElement {
-  const { autoFocus, isInvalid, label, onChange, onSubmit, value } = props
-  const { normalizeCode = normalizeInviteCode } = props
+  const { autoFocus, isInvalid, label, onChangeText, onSubmit, value } = props
   const inputStyles = useThemedStyles(createInputStyles)
   const [isFocused, setIsFocused] = useState(false)
   return (
@@ -60,7 +57,7 @@ export default function InputInviteCode(props: Props): React.ReactElement {
         caretHidden
         keyboardType={KEYBOARD_TYPE}
         onBlur={() => setIsFocused(false)}
-        onChangeText={(text) => onChange(normalizeCode(text))}
+        onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onSubmitEditing={onSubmit}
         returnKeyType={onSubmit ? 'go' : 'done'}

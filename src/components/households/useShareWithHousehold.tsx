@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { LANGUAGES } from '../../domain/languages/languages'
-import { buildInviteLink, formatInviteCode } from '../../domain/packs/inviteCode'
+import { buildFamilyLink, formatInviteCode } from '../../domain/packs/inviteCode'
 import type { HouseholdProfile, Membership } from '../../generated/api'
 import { useServices } from '../../global/services/ServicesContext'
 import { i18n, runInLanguage } from '../../global/translations/i18n'
@@ -18,7 +18,7 @@ export function useShareWithHousehold({ invite, pack }: Membership): ShareWithHo
   return (kind, profile) => {
     const values = {
       code: formatInviteCode(profile.familyCode),
-      inviteLink: invite && buildInviteLink(appLinkOrigin, invite.code),
+      inviteLink: buildFamilyLink(appLinkOrigin, profile.familyCode, invite?.code),
       number: pack.number,
       pageUrl: profile.pageUrl,
     }

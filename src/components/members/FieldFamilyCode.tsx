@@ -1,16 +1,19 @@
 import { useState } from 'react'
-import { useController } from 'react-hook-form'
+import { useController, useFormContext } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { INVITE_CODE_LENGTH } from '../../domain/limits'
 import RowCheckbox from '../kit/RowCheckbox'
 import InputFamilyCode from './InputFamilyCode'
 
+type Values = { familyCode: string }
+
 /** The `familyCode` field of the enclosing FormProvider, required once its box is checked. */
 export default function FieldFamilyCode(): React.ReactElement {
   const { t } = useTranslation()
-  const [hasRelative, setHasRelative] = useState(false)
-  const { field, fieldState } = useController<{ familyCode: string }>({
+  const { getValues } = useFormContext<Values>()
+  const [hasRelative, setHasRelative] = useState(getValues('familyCode') !== '')
+  const { field, fieldState } = useController<Values>({
     name: 'familyCode',
     rules: {
       validate: (code) =>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { INVITE_CODE_LENGTH } from '../../domain/limits'
 import { normalizeFamilyCode } from '../../domain/packs/inviteCode'
 import FormField from '../forms/FormField'
 import InputInviteCode from '../forms/InputInviteCode'
@@ -10,14 +11,17 @@ export default function InputFamilyCode(props: Props): React.ReactElement {
   const { error, onChange, value } = props
   const { t } = useTranslation()
   const label = t('members.familyCode.label')
+  const isComplete = value.length === INVITE_CODE_LENGTH
   return (
-    <FormField error={error} hint={t('members.familyCode.hint')} label={label}>
+    <FormField
+      error={error}
+      hint={t(isComplete ? 'members.familyCode.effect' : 'members.familyCode.hint')}
+      label={label}>
       <InputInviteCode
-        autoFocus
+        autoFocus={value === ''}
         isInvalid={error !== undefined}
         label={label}
-        normalizeCode={normalizeFamilyCode}
-        onChange={onChange}
+        onChangeText={(text) => onChange(normalizeFamilyCode(text))}
         value={value}
       />
     </FormField>

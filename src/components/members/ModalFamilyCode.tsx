@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { INVITE_CODE_LENGTH } from '../../domain/limits'
+import { useAppSelector } from '../../redux/hooks'
 import { linkOwnHousehold } from '../../redux/memberships/packThunks'
 import ModalRequestForm from '../account/ModalRequestForm'
 import AppText from '../kit/AppText'
@@ -13,11 +14,12 @@ type Props = { onClose: CloseSheet<boolean>; packId: string }
 export default function ModalFamilyCode(props: Props): React.ReactElement {
   const { onClose, packId } = props
   const { t } = useTranslation()
-  const [code, setCode] = useState('')
+  const pendingCode = useAppSelector((state) => state.packs.pendingFamilyCode)
+  const [code, setCode] = useState(pendingCode)
   return (
     <ModalRequestForm
       canSubmit={code.length === INVITE_CODE_LENGTH}
-      isDirty={code !== ''}
+      isDirty={code !== pendingCode}
       onClose={onClose}
       request={linkOwnHousehold(packId, code)}
       submitLabel={t('members.questions.link.confirmLabel')}

@@ -2,7 +2,7 @@ import Link from 'lucide-react-native/icons/link'
 import Unlink from 'lucide-react-native/icons/unlink'
 import { useTranslation } from 'react-i18next'
 
-import { formatInviteCode } from '../../domain/packs/inviteCode'
+import { buildFamilyLink, formatInviteCode } from '../../domain/packs/inviteCode'
 import type { Membership } from '../../generated/api'
 import { useServices } from '../../global/services/ServicesContext'
 import { useAppSelector } from '../../redux/hooks'
@@ -21,16 +21,21 @@ import ModalFamilyCode from './ModalFamilyCode'
 type Props = { membership: Membership }
 
 export default function SectionHousehold(props: Props): React.ReactElement {
-  const { familyCode, pack, relativeNames } = props.membership
+  const { familyCode, invite, pack, relativeNames } = props.membership
   const { t } = useTranslation()
-  const { share } = useServices()
+  const { appLinkOrigin, share } = useServices()
   const confirmRequest = useConfirmRequest()
   const showSheet = useShowSheet()
   const isOffline = useAppSelector(selectIsOffline)
 
   function shareFamilyCode(): void {
-    const code = formatInviteCode(familyCode)
-    share.shareText(t('members.familyCode.message', { code, number: pack.number }))
+    share.shareText(
+      t(invite ? 'members.familyCode.messageWithInvite' : 'members.familyCode.message', {
+        code: formatInviteCode(familyCode),
+        link: buildFamilyLink(appLinkOrigin, familyCode, invite?.code),
+        number: pack.number,
+      }),
+    )
   }
 
   function askFamilyCode(): void {

@@ -16,9 +16,11 @@ import { fetchLatest } from '../fetchLatest'
 import { selectMemberships } from '../packs/packSelectors'
 import {
   exitingPackChanged,
+  familyCodeRecognized,
   membershipsReceived,
   membershipUpdated,
   packActivated,
+  pendingFamilyCodeChanged,
   pendingInviteCodeChanged,
 } from '../packs/packsSlice'
 import { selectIsConfirmedAdult } from '../session/sessionSlice'
@@ -63,19 +65,32 @@ export function createPack(input: PackRequest): AppThunk<Promise<Membership>> {
   }
 }
 
-export function previewInvite(code: string): AppThunk<Promise<InvitePreview>> {
-  return (_dispatch, _getState, { http }) => packsApi.previewInvite(http, code)
+/** Resolves to null if `code` is a family code, which then becomes `pendingFamilyCode`. */
+export function previewInvite(code: string): AppThunk<Promise<InvitePreview | null>> {
+  return async (dispatch, _getState, { http }) => {
+    try {
+      return await packsApi.previewInvite(http, code)
+    } catch (error) {
+      if (error instanceof ApiError && error.code === 'invite_is_family_code') {
+        dispatch(familyCodeRecognized(code))
+        return null
+      }
+      throw error
+    }
+  }
 }
 
-export function joinPack(input: JoinInputRequest): AppThunk<Promise<void>> {
+export function joinPack(input: JoinInputRequest): AppThunk<Promise<Membership>> {
   return async (dispatch, _getState, { http }) => {
     const membership = await packsApi.joinPack(http, input)
     dispatch(activateMembership(membership))
     dispatch(pendingInviteCodeChanged(''))
+    dispatch(pendingFamilyCodeChanged(''))
     const { phoneNumber } = membership
     if (input.familyCode && !input.phoneNumber && phoneNumber) {
       dispatch(toastShown(i18n.t('members.phone.inherited', { phoneNumber })))
     }
+    return membership
   }
 }
 
@@ -122,7 +137,10 @@ export function updateOwnPhoneNumber(packId: string, phoneNumber: string): AppTh
 }
 
 export function linkOwnHousehold(packId: string, familyCode: string): AppThunk<Promise<void>> {
-  return changeMembership((http) => packsApi.linkOwnHousehold(http, packId, familyCode))
+  return async (dispatch) => {
+    await dispatch(changeMembership((http) => packsApi.linkOwnHousehold(http, packId, familyCode)))
+    dispatch(pendingFamilyCodeChanged(''))
+  }
 }
 
 export function unlinkOwnHousehold(packId: string): AppThunk<Promise<void>> {

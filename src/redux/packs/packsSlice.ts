@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
+import type { JoinCodes } from '../../domain/packs/inviteCode'
 import type { Membership, Pack } from '../../generated/api'
 import { signedOut } from '../appActions'
 
@@ -12,6 +13,8 @@ type PacksState = {
   activePackId: string | null
   /** The code being joined with, kept through sign-in, the age gate and a restart. */
   pendingInviteCode: string
+  /** A family code that was received, until a join or a link of households uses it. */
+  pendingFamilyCode: string
   /** Packs whose membership ended elsewhere, until the user has been told. */
   endedPacks: EndedPack[]
   /** The pack that this phone is leaving or deleting, which is never added to `endedPacks`. */
@@ -24,6 +27,7 @@ const initialState: PacksState = {
   memberships: [],
   activePackId: null,
   pendingInviteCode: '',
+  pendingFamilyCode: '',
   endedPacks: [],
   exitingPackId: null,
 }
@@ -66,6 +70,18 @@ export const packsSlice = createSlice({
     pendingInviteCodeChanged(state, action: PayloadAction<string>) {
       state.pendingInviteCode = action.payload
     },
+    pendingFamilyCodeChanged(state, action: PayloadAction<string>) {
+      state.pendingFamilyCode = action.payload
+    },
+    /** The two codes can come in separate links, in either order. */
+    joinLinkReceived(state, { payload: { familyCode, inviteCode } }: PayloadAction<JoinCodes>) {
+      state.pendingFamilyCode = familyCode || state.pendingFamilyCode
+      state.pendingInviteCode = inviteCode || state.pendingInviteCode
+    },
+    familyCodeRecognized(state, action: PayloadAction<string>) {
+      state.pendingFamilyCode = action.payload
+      state.pendingInviteCode = ''
+    },
     exitingPackChanged(state, action: PayloadAction<string | null>) {
       state.exitingPackId = action.payload
     },
@@ -74,9 +90,10 @@ export const packsSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(signedOut, ({ endedPacks, pendingInviteCode }) => ({
+    builder.addCase(signedOut, ({ endedPacks, pendingFamilyCode, pendingInviteCode }) => ({
       ...initialState,
       endedPacks: endedPacks.filter(({ isMissing }) => isMissing),
+      pendingFamilyCode,
       pendingInviteCode,
     }))
   },
@@ -85,9 +102,12 @@ export const packsSlice = createSlice({
 export const {
   endedPackAnnounced,
   exitingPackChanged,
+  familyCodeRecognized,
+  joinLinkReceived,
   membershipsReceived,
   membershipUpdated,
   packActivated,
   packFoundMissing,
+  pendingFamilyCodeChanged,
   pendingInviteCodeChanged,
 } = packsSlice.actions

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
@@ -8,14 +9,19 @@ import { useOpenHome } from '../../components/hooks/useOpenHome'
 import { useRequest } from '../../components/hooks/useRequest'
 import AppText from '../../components/kit/AppText'
 import BannerError from '../../components/kit/BannerError'
+import BannerNotice from '../../components/kit/BannerNotice'
 import ButtonAction from '../../components/kit/ButtonAction'
 import Column from '../../components/kit/Column'
 import ScreenLayout from '../../components/layout/ScreenLayout'
 import ScreenScroll from '../../components/layout/ScreenScroll'
+import { useOpenFamilyCode } from '../../components/members/useOpenFamilyCode'
 import { INVITE_CODE_LENGTH } from '../../domain/limits'
+import { normalizeInviteCode, parseJoinLink } from '../../domain/packs/inviteCode'
+import type { Membership } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { joinPack, previewInvite } from '../../redux/memberships/packThunks'
-import { pendingInviteCodeChanged } from '../../redux/packs/packsSlice'
+import { selectActiveMembership } from '../../redux/packs/packSelectors'
+import { joinLinkReceived, pendingInviteCodeChanged } from '../../redux/packs/packsSlice'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 
 export default function PackJoin(): React.ReactElement {
@@ -23,23 +29,36 @@ export default function PackJoin(): React.ReactElement {
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const openHome = useOpenHome()
+  const openFamilyCode = useOpenFamilyCode()
   const { requireAdult } = useAccountGate()
   const { clearError, errorMessage, isPending, runRequest } = useRequest()
   const code = useAppSelector((state) => state.packs.pendingInviteCode)
+  const familyCode = useAppSelector((state) => state.packs.pendingFamilyCode)
+  const activeMembership = useAppSelector(selectActiveMembership)
   const isOffline = useAppSelector(selectIsOffline)
-  const canJoin = code.length === INVITE_CODE_LENGTH && !isOffline
+  const isCodeComplete = code.length === INVITE_CODE_LENGTH
+  const canJoin = isCodeComplete && !isOffline
 
-  function changeCode(newCode: string): void {
+  function changeCode(text: string): void {
+    const linkCodes = parseJoinLink(text)
     clearError()
-    dispatch(pendingInviteCodeChanged(newCode))
+    dispatch(
+      linkCodes ? joinLinkReceived(linkCodes) : pendingInviteCodeChanged(normalizeInviteCode(text)),
+    )
+  }
+
+  function openOwnPack(membership: Membership): void {
+    openHome()
+    if (familyCode) {
+      openFamilyCode(membership, familyCode)
+    }
   }
 
   async function openInvite(): Promise<void> {
     const preview = await dispatch(previewInvite(code))
-    if (preview.isMember) {
-      await dispatch(joinPack({ code }))
-      openHome()
-    } else {
+    if (preview?.isMember) {
+      openOwnPack(await dispatch(joinPack({ code })))
+    } else if (preview) {
       navigation.navigate('PackJoinDetails', { code, preview })
     }
   }
@@ -55,17 +74,25 @@ export default function PackJoin(): React.ReactElement {
       <ScreenScroll contentContainerStyle={styles.content}>
         <Column gap={8}>
           <AppText align="center" role="heading" variant="display">
-            {t('packs.join.heading')}
+            {t(familyCode ? 'packs.join.headingAfterFamilyCode' : 'packs.join.heading')}
           </AppText>
-          <AppText align="center" color="textMuted">
-            {t('packs.join.hint')}
-          </AppText>
+          {familyCode ? (
+            <BannerNotice
+              icon={CircleCheck}
+              message={t(isCodeComplete ? 'packs.join.familyCodeSaved' : 'packs.join.inviteNeeded')}
+              tone="success"
+            />
+          ) : (
+            <AppText align="center" color="textMuted">
+              {t('packs.join.hint')}
+            </AppText>
+          )}
         </Column>
         <InputInviteCode
           autoFocus={code === ''}
           isInvalid={errorMessage !== undefined}
           label={t('packs.invite.code')}
-          onChange={changeCode}
+          onChangeText={changeCode}
           onSubmit={submitCode}
           value={code}
         />
@@ -76,6 +103,13 @@ export default function PackJoin(): React.ReactElement {
           label={t('packs.join.submit')}
           onPress={submitCode}
         />
+        {familyCode !== '' && activeMembership && (
+          <ButtonAction
+            label={t('packs.join.alreadyMember', { number: activeMembership.pack.number })}
+            onPress={() => openOwnPack(activeMembership)}
+            variant="tonal"
+          />
+        )}
       </ScreenScroll>
     </ScreenLayout>
   )

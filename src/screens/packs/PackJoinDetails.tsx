@@ -47,8 +47,14 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
   const { errorMessage, isPending, runRequest } = useRequest()
   const isOffline = useAppSelector(selectIsOffline)
   const savedName = useAppSelector((state) => selectUser(state)?.displayName ?? '')
+  const pendingFamilyCode = useAppSelector((state) => state.packs.pendingFamilyCode)
   const form = useForm<Values>({
-    defaultValues: { dens: null, displayName: savedName, familyCode: '', phoneNumber: '' },
+    defaultValues: {
+      dens: null,
+      displayName: savedName,
+      familyCode: pendingFamilyCode,
+      phoneNumber: '',
+    },
   })
   const densController = useController({
     control: form.control,
@@ -105,13 +111,13 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
         </CardRows>
         <FormProvider {...form}>
           <FieldDisplayName />
+          <FieldFamilyCode />
           <InputHouseholdDens
             directory={{ dens: preview.dens, packId, yearStartMonth }}
             isOwnHousehold
             onChange={densController.field.onChange}
             value={densController.field.value}
           />
-          <FieldFamilyCode />
           <InputPhoneNumber
             isOwnNumber
             onChange={phoneController.field.onChange}

@@ -22,6 +22,18 @@ def test_removed_member_cannot_rejoin(pack):
     assert post_join(member.user, pack.invite_code).json()["code"] == "member_removed"
 
 
+def test_family_code_admits_nobody(parent):
+    assert post_join(UserFactory(), parent.household.join_code).status_code == 404
+
+
+def test_preview_recognizes_a_family_code_without_identifying_its_pack(parent):
+    client = create_client(UserFactory())
+
+    response = client.post("/invite-preview", {"code": parent.household.join_code})
+
+    assert response.json() == {"code": "invite_is_family_code", "message": "code is a family code."}
+
+
 def test_repeated_attempts_are_rate_limited(pack):
     user = UserFactory()
 

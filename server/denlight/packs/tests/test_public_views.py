@@ -28,6 +28,12 @@ def test_unknown_code_shows_a_404_page(client, db):
     assertContains(client.get("/join/AAAAAAAA"), "No pack has that code.", status_code=404)
 
 
+def test_family_link_page_links_to_the_store(client, settings):
+    settings.APP_STORE_URL = "https://store.example/denlight"
+
+    assertContains(client.get("/join/family"), settings.APP_STORE_URL)
+
+
 def test_apple_association_covers_invite_links(client, settings):
     settings.APPLE_TEAM_ID = "TEAM"
 

@@ -27,6 +27,5 @@
   <li>{% render_text "invite.step_open" %}</li>
   <li>{% render_text "invite.step_code" %}</li>
 </ol>
-{% if app_store_url %}<a class="button tonal" href="{{ app_store_url }}">{% render_text "invite.get_iphone" %}</a>{% endif %}
-{% if play_store_url %}<a class="button tonal" href="{{ play_store_url }}">{% render_text "invite.get_android" %}</a>{% endif %}
+{% include "packs/store_links.html" %}
 {% endblock %}
