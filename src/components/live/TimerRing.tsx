@@ -14,6 +14,8 @@ const MIN_DIGITS_HEIGHT = 61
 const MIN_RING_SIZE = 140
 const MAX_RING_SIZE = 264
 const MAX_FONT_SIZE_WITHOUT_RING = 64
+// The characters that fit on a 320-point screen at that size.
+const MAX_FULL_SIZE_LENGTH = 7
 
 type Props = { session: LiveSession }
 
@@ -32,7 +34,8 @@ export default function TimerRing(props: Props): React.ReactElement {
   // The digits are sized to the ring, which is already far larger than any system text size.
   const fontSize = hasRing
     ? size * Math.min(0.28, 1.25 / text.length)
-    : Math.min(size * 0.65, MAX_FONT_SIZE_WITHOUT_RING)
+    : Math.min(size * 0.65, MAX_FONT_SIZE_WITHOUT_RING) *
+      Math.min(1, MAX_FULL_SIZE_LENGTH / text.length)
   return (
     <View
       accessible
