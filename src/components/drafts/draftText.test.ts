@@ -71,6 +71,17 @@ describe.each(DRAFT_KINDS)('the %s draft', (kind) => {
   })
 })
 
+test.each([
+  [['en'], 'Hi Pack 214 families,'],
+  [['en', 'es'], '(En español más abajo)'],
+] as const)('a draft in %j starts with "%s"', (languages, expectedLine) => {
+  const versions = languages.map((language) => ({ language, values: VALUES }))
+
+  const text = formatDraftVersions('reminder', versions, { isPost: true })
+
+  expect(text.split('\n')[0]).toBe(expectedLine)
+})
+
 test('a welcome without an event has no date or location line', () => {
   expect(formatDraft('welcome', { ...VALUES, ...BLANK_EVENT })).not.toMatch(/When:|Where:/)
 })

@@ -64,17 +64,22 @@ const PARAGRAPH_BUILDERS: Record<DraftKind, (values: DraftValues, isPost: boolea
   ],
 }
 
-/** Builds one message that has each of `versions` in turn. */
+/**
+ * Builds one message that has each of `versions` in turn. Its first line announces the later
+ * languages, because a notification shows only the start of a message.
+ */
 export function formatDraftVersions(
   kind: DraftKind,
   versions: readonly DraftVersion[],
   options: { isPost: boolean },
 ): string {
-  return versions
-    .map(({ language, values }) =>
-      runInLanguage(language, () => formatDraft(kind, values, options)),
-    )
-    .join(LANGUAGE_SEPARATOR)
+  const languageNotices = versions
+    .slice(1)
+    .map(({ language }) => runInLanguage(language, () => i18n.t('drafts.text.languageBelow')))
+  const texts = versions.map(({ language, values }) =>
+    runInLanguage(language, () => formatDraft(kind, values, options)),
+  )
+  return joinLines(...languageNotices, texts.join(LANGUAGE_SEPARATOR))
 }
 
 /**
