@@ -7,26 +7,19 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django.shortcuts import get_list_or_404
 
 from denlight.common.rows import Row, group_rows, select_as_text
+from denlight.events.household_relations import (
+    HouseholdRelations,
+    get_household_relations,
+    list_household_relations,
+)
 from denlight.events.models import Event, Rsvp
 from denlight.events.sheets import CLAIM_ROWS
 from denlight.packs.models import Household
 
 ANSWER_ROWS: QuerySet[Any, Any] = Rsvp.objects.values(
     "answer", eventId=select_as_text("event_id"), householdId=select_as_text("household_id")
-)
-# One row for each combination of a household's few dens, members and merged households.
-RELATION_ROWS: QuerySet[Any, Any] = Household.objects.order_by("id").values(
-    "id",
-    "has_chosen_dens",
-    "dens__den_id",
-    "members__id",
-    "members__led_dens",
-    "members__removed_at",
-    "members__user_id",
-    "merged_households__id",
 )
 
 
@@ -101,15 +94,11 @@ def load_households(
     claimed_event_ids = index_claims(claims)
     return [
         add_answers(
-            build_household(rows, claimed_event_ids),
-            _list_answers(rsvps_by_household_id[str(household_id)]),
+            build_household(relations, claimed_event_ids),
+            _list_answers(rsvps_by_household_id[str(relations.id)]),
         )
-        for household_id, rows in group_rows(RELATION_ROWS.filter(id__in=households), "id").items()
+        for relations in list_household_relations(list(households.values_list("id", flat=True)))
     ]
-
-
-def load_relation_rows(household_id: UUID | None) -> list[Row]:
-    return get_list_or_404(RELATION_ROWS, id=household_id)
 
 
 def load_household_with_responses(
@@ -117,7 +106,7 @@ def load_household_with_responses(
 ) -> AudienceHousehold:
     claimed_event_ids = index_claims(CLAIM_ROWS.filter(sheet__event__in=events))
     return add_answers(
-        build_household(load_relation_rows(household_id), claimed_event_ids),
+        build_household(get_household_relations(household_id), claimed_event_ids),
         _list_answers(ANSWER_ROWS.filter(household_id=household_id, event__in=events)),
     )
 
@@ -142,23 +131,19 @@ def index_claims(claims: Iterable[Row]) -> dict[UUID, list[str]]:
     return dict(event_ids)
 
 
-def build_household(rows: list[Row], claimed_event_ids: dict[UUID, list[str]]) -> AudienceHousehold:
-    """`rows` are its RELATION_ROWS, and `claimed_event_ids` is a result of `index_claims`."""
-    member_rows = [row for row in rows if row["members__removed_at"] is None]
-    helper_ids = [rows[0]["id"], *_collect_ids(member_rows, "members__user_id")]
+def build_household(
+    relations: HouseholdRelations, claimed_event_ids: dict[UUID, list[str]]
+) -> AudienceHousehold:
+    """`claimed_event_ids` is a result of `index_claims`."""
     return AudienceHousehold(
-        id=rows[0]["id"],
-        member_ids=_collect_ids(member_rows, "members__id"),
-        merged_ids=_collect_ids(rows, "merged_households__id"),
-        has_chosen_dens=rows[0]["has_chosen_dens"],
-        den_ids=_collect_ids(rows, "dens__den_id") | _collect_ids(member_rows, "members__led_dens"),
+        id=relations.id,
+        member_ids=frozenset(relations.member_ids),
+        merged_ids=frozenset(relations.merged_ids),
+        has_chosen_dens=relations.has_chosen_dens,
+        den_ids=frozenset([*relations.scout_den_ids, *relations.led_den_ids]),
         responded_event_ids=frozenset(
             event_id
-            for helper_id in helper_ids
+            for helper_id in [relations.id, *relations.user_ids]
             for event_id in claimed_event_ids.get(helper_id, [])
         ),
     )
-
-
-def _collect_ids(rows: list[Row], key: str) -> frozenset[UUID]:
-    return frozenset(row[key] for row in rows if row[key])

@@ -11,8 +11,8 @@ from denlight.events.audience import (
     add_answers,
     build_household,
     is_event_for_household,
-    load_relation_rows,
 )
+from denlight.events.household_relations import get_household_relations
 from denlight.events.models import Rsvp, SignupClaim
 from denlight.events.revisions import HOUSEHOLD_ROWS, IN_PACK, BodyRevision, RevisionQuery
 from denlight.events.rsvp_lists import RenderedRsvp, load_rsvp_lists
@@ -30,7 +30,7 @@ from denlight.packs.models import Member
 FEED_ROWS: RowConditions = {**HOUSEHOLD_ROWS, Notice: f"{IN_PACK} AND message_id IS NULL"}
 FEED_REVISION = RevisionQuery(FEED_ROWS)
 HOUSEHOLD_RELATIONS = SharedPart(
-    lambda pack, revision: load_relation_rows(revision.household_id),
+    lambda pack, revision: get_household_relations(revision.household_id),
     tuple(HOUSEHOLD_ROWS.keys() - {Rsvp, SignupClaim}),
     revision_fields=("household_id",),
 )
@@ -41,9 +41,9 @@ def render_feed(member: Member, revision: BodyRevision) -> bytes:
     shared_feed = SHARED_FEED.load_value(member.pack, revision)
     rsvp_lists = load_rsvp_lists(revision, event_ids=shared_feed.events_by_id)
     rsvps = rsvp_lists.get(str(member.household_id), [])
-    relation_rows = HOUSEHOLD_RELATIONS.load_value(member.pack, revision)
+    relations = HOUSEHOLD_RELATIONS.load_value(member.pack, revision)
     household = add_answers(
-        build_household(relation_rows, shared_feed.claimed_event_ids),
+        build_household(relations, shared_feed.claimed_event_ids),
         [(rsvp.event_id, rsvp.answer) for rsvp in rsvps],
     )
     checklists = [_mark_checks(checklist, household) for checklist in shared_feed.checklists]

@@ -114,7 +114,7 @@ def test_responses_query_count_is_constant(django_assert_num_queries, leader, pa
     SignupClaimFactory.create_batch(row_count, sheet__pack=pack)
     client = create_client(leader.user)
 
-    with django_assert_num_queries(10):
+    with django_assert_num_queries(11):
         client.get(f"/packs/{pack.id}/responses")
 
 
