@@ -4,6 +4,7 @@ import { Linking } from 'react-native'
 import type { TestAccount } from '../../dev/seeding/TestApi'
 import { listMemberships } from '../../src/api/packs'
 import { buildFamilyLink, parseJoinLink } from '../../src/domain/packs/inviteCode'
+import { signOut } from '../../src/redux/account/sessionThunks'
 import {
   createPackFixture,
   openMemberStore,
@@ -120,6 +121,14 @@ describe('a spouse outside the pack', () => {
 
     await pressText('Join')
     await pressText('Join Pack 214')
+
+    expect(store.getState().packs.pendingFamilyCode).toBe('')
+  })
+
+  test('leaves no family code on the phone after signing out', async () => {
+    const store = await launchWithFamilyLink(spouse)
+
+    await act(() => store.dispatch(signOut()))
 
     expect(store.getState().packs.pendingFamilyCode).toBe('')
   })

@@ -5,6 +5,7 @@ import { TEST_ACCOUNTS } from '../../dev/logins/testAccounts'
 import type { TestAccount } from '../../dev/seeding/TestApi'
 import { addDays, convertToTimestamp } from '../../src/domain/time/localTime'
 import {
+  completeSignIn,
   getButton,
   getText,
   signInFromWelcome,
@@ -40,6 +41,17 @@ export function defineSpanishTour(timeZone: string) {
     await page.goto('/')
     await captureTarget(page, 'Español', 'welcome')
     await captureTarget(page, 'Unirse a un pack', 'join')
+  })
+
+  test('the Spanish login switches an English app', async ({ page }) => {
+    await page.goto('/')
+    await tapButton(page, 'Sign in')
+    await completeSignIn(page, TEST_ACCOUNTS.spanishParent.login)
+    await getText(page, 'De tus líderes').waitFor()
+    await captureScreen(page, 'spanish-login-home')
+    await tapButton(page, /^Notificaciones/)
+    await getText(page, 'Anuncio de Chris Okafor').waitFor()
+    await captureScreen(page, 'spanish-login-notifications')
   })
 
   test("a leader's tabs", async ({ page }) => {

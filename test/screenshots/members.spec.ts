@@ -130,7 +130,7 @@ test('a family link, before joining', async ({ api, page }) => {
   await page.goto(`${api.connection.apiBaseUrl}/join/family`)
   await captureScreen(page, 'family-link-page')
   await page.goto(`/join/family#${membership.familyCode}`)
-  await getText(page, "Enter the pack's code").waitFor()
+  await getText(page, "The pack's code").waitFor()
   await captureScreen(page, 'family-link-invite-needed')
   await getField(page, 'Invite code').fill(inviteCode)
   await captureScreen(page, 'family-link-both-codes')

@@ -23,7 +23,7 @@ export default function ModalFamilyCode(props: Props): React.ReactElement {
       onClose={onClose}
       request={linkOwnHousehold(packId, code)}
       submitLabel={t('members.questions.link.confirmLabel')}
-      title={t('members.familyCode.enter')}>
+      title={t(pendingCode ? 'members.familyCode.question' : 'members.familyCode.enter')}>
       <AppText color="textMuted">{t('members.questions.link.message')}</AppText>
       <InputFamilyCode onChange={setCode} value={code} />
     </ModalRequestForm>

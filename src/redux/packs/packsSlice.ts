@@ -13,7 +13,7 @@ type PacksState = {
   activePackId: string | null
   /** The code being joined with, kept through sign-in, the age gate and a restart. */
   pendingInviteCode: string
-  /** A family code that was received, until a join or a link of households uses it. */
+  /** A family code that was received, until a join, a link of households or a sign-out. */
   pendingFamilyCode: string
   /** Packs whose membership ended elsewhere, until the user has been told. */
   endedPacks: EndedPack[]
@@ -90,10 +90,9 @@ export const packsSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(signedOut, ({ endedPacks, pendingFamilyCode, pendingInviteCode }) => ({
+    builder.addCase(signedOut, ({ endedPacks, pendingInviteCode }) => ({
       ...initialState,
       endedPacks: endedPacks.filter(({ isMissing }) => isMissing),
-      pendingFamilyCode,
       pendingInviteCode,
     }))
   },

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native'
 
 import { useAccountGate } from '../../components/account/useAccountGate'
 import InputInviteCode from '../../components/forms/InputInviteCode'
+import { useAnnouncement } from '../../components/hooks/useAnnouncement'
 import { useOpenHome } from '../../components/hooks/useOpenHome'
 import { useRequest } from '../../components/hooks/useRequest'
 import AppText from '../../components/kit/AppText'
@@ -38,6 +39,10 @@ export default function PackJoin(): React.ReactElement {
   const isOffline = useAppSelector(selectIsOffline)
   const isCodeComplete = code.length === INVITE_CODE_LENGTH
   const canJoin = isCodeComplete && !isOffline
+  const familyCodeNotice = t(
+    isCodeComplete ? 'packs.join.familyCodeSaved' : 'packs.join.inviteNeeded',
+  )
+  useAnnouncement(familyCode ? familyCodeNotice : undefined)
 
   function changeCode(text: string): void {
     const linkCodes = parseJoinLink(text)
@@ -77,11 +82,7 @@ export default function PackJoin(): React.ReactElement {
             {t(familyCode ? 'packs.join.headingAfterFamilyCode' : 'packs.join.heading')}
           </AppText>
           {familyCode ? (
-            <BannerNotice
-              icon={CircleCheck}
-              message={t(isCodeComplete ? 'packs.join.familyCodeSaved' : 'packs.join.inviteNeeded')}
-              tone="success"
-            />
+            <BannerNotice icon={CircleCheck} message={familyCodeNotice} tone="success" />
           ) : (
             <AppText align="center" color="textMuted">
               {t('packs.join.hint')}

@@ -75,6 +75,8 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
   })
   const fieldError = densController.fieldState.error ?? phoneController.fieldState.error
   const { id: packId, yearStartMonth } = preview.pack
+  // Without a prefilled family code, the dens are required and must show without scrolling.
+  const isFamilyCodeFirst = Boolean(form.formState.defaultValues?.familyCode)
   const disableGuard = useDiscardGuard(form.formState.isDirty)
 
   async function submitDetails({ dens, displayName, ...details }: Values): Promise<void> {
@@ -111,13 +113,14 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
         </CardRows>
         <FormProvider {...form}>
           <FieldDisplayName />
-          <FieldFamilyCode />
+          {isFamilyCodeFirst && <FieldFamilyCode />}
           <InputHouseholdDens
             directory={{ dens: preview.dens, packId, yearStartMonth }}
             isOwnHousehold
             onChange={densController.field.onChange}
             value={densController.field.value}
           />
+          {!isFamilyCodeFirst && <FieldFamilyCode />}
           <InputPhoneNumber
             isOwnNumber
             onChange={phoneController.field.onChange}
