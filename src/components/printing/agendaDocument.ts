@@ -1,4 +1,5 @@
 import { type DenAwards, groupAwards } from '../../domain/awards/awardList'
+import { listDiagrams, removeDiagramLines } from '../../domain/library/diagrams'
 import { calculateEndTime, scheduleBlocks } from '../../domain/meetings/schedule'
 import { type Html, html } from '../../domain/printing/html'
 import {
@@ -17,6 +18,7 @@ import { formatDen } from '../dens/denDisplay'
 import { formatDuration } from '../kit/formatDuration'
 import type { FamilySource, LeaderSource } from '../sharing/messageParts'
 import { renderChecklist } from './renderChecklist'
+import { renderDiagram } from './renderDiagram'
 
 type BlockRow = { minutes: number; startTime: ClockTime; title: string }
 
@@ -77,7 +79,7 @@ function renderBlockRow(block: BlockRow, clock: ClockFormat, presenter = ''): Ht
   </div>`
 }
 
-/** Returns a block for each paragraph of `notes`. The first one includes the heading. */
+/** Returns a block for each paragraph of `notes` and its diagrams. The first includes the heading. */
 function renderNotes(title: string, notes: string): Html[] {
   const heading = html`<h3>${title}</h3>`
   const paragraphs = notes
@@ -87,7 +89,8 @@ function renderNotes(title: string, notes: string): Html[] {
   return paragraphs.map(
     (text, index) =>
       html`${index === 0 && heading}
-        <p class="paragraph"><span class="multiline">${text}</span></p>`,
+        <p class="paragraph"><span class="multiline">${removeDiagramLines(text)}</span></p>
+        ${listDiagrams(text).map(renderDiagram)}`,
   )
 }
 

@@ -101,6 +101,16 @@ test('the families agenda has no notes, presenters or awards', () => {
   expect(markup).not.toContain('Private')
 })
 
+test('the leaders agenda draws a diagram in place of the line that names it', () => {
+  const { markup } = createLeaderAgendaDocument(
+    { ...buildAgendaSource('Knots', ''), meeting: buildMeeting({ notes: 'Diagram: square knot' }) },
+    '',
+  )
+
+  expect(markup).toContain('class="diagram"')
+  expect(markup).not.toContain('Diagram: square knot')
+})
+
 test('the packet shows the departure in the time zone of the pack', () => {
   const campout = { ...buildTrip(0).campout, depart: '2027-01-23T01:30:00.000Z' }
 

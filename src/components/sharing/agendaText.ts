@@ -1,4 +1,5 @@
 import { listAwardBlocks } from '../../domain/awards/awardBlocks'
+import { removeDiagramLines } from '../../domain/library/diagrams'
 import { getPresenterKey } from '../../domain/meetings/blocks'
 import { scheduleBlocks } from '../../domain/meetings/schedule'
 import { joinDetails, joinLines, joinParagraphs } from '../../domain/text'
@@ -31,7 +32,7 @@ export function formatLeaderAgenda(source: LeaderSource): string {
         formatDuration(block.minutes),
         block.presenter.trim(),
       ),
-      block.notes.trim(),
+      removeDiagramLines(block.notes).trim(),
     ),
   )
   return joinParagraphs(
@@ -52,7 +53,7 @@ export function formatPresenterSheet(source: LeaderSource, presenter: string): s
     .map(({ minutes, notes, startTime, title }) =>
       joinLines(
         `${clock.formatTimeRange(startTime, addMinutes(startTime, minutes))} ${title}`,
-        notes.trim(),
+        removeDiagramLines(notes).trim(),
       ),
     )
   return joinParagraphs(

@@ -49,6 +49,21 @@ test.each([
   expect(formatLeaderAgenda(source)).toContain(expected)
 })
 
+describe.each([formatLeaderAgenda, formatPresenterSheet])('%p', (formatText) => {
+  function formatWithNotes(notes: string) {
+    const blocks = buildBlocks(meeting, [{ notes, presenter: 'Dave' }])
+    return formatText({ ...source, blocks }, 'Dave')
+  }
+
+  test('omits the line that names a diagram', () => {
+    expect(formatWithNotes('Tie it:\nDiagram: square knot\nPull')).toContain('Tie it:\nPull')
+  })
+
+  test('keeps a diagram line with an unknown name', () => {
+    expect(formatWithNotes('Diagram: on the whiteboard')).toContain('Diagram: on the whiteboard')
+  })
+})
+
 test('the leaders summary lists the pending awards', () => {
   expect(formatLeaderSummary(source, undefined, 'UTC')).toContain('Still to give (1):\n• Ava R.')
 })

@@ -1,7 +1,9 @@
 import content from '../../../content/diagrams.json'
+import { parseScript } from './script'
 
 /** The width of every diagram's coordinate system. */
 export const DIAGRAM_WIDTH = 300
+export const DIAGRAM_FONT_SIZE = 12
 
 type DiagramColor = 'blue' | 'gold' | 'gray' | 'paper' | 'red'
 
@@ -27,4 +29,18 @@ export type Diagram = {
 
 export function findDiagram(name: string): Diagram | undefined {
   return (content as Diagram[]).find((diagram) => diagram.name === name)
+}
+
+export function listDiagrams(script: string): Diagram[] {
+  return parseScript(script)
+    .filter(({ type }) => type === 'diagram')
+    .flatMap(({ text }) => findDiagram(text) ?? [])
+}
+
+/** Removes each line of `script` that names a diagram. A line with an unknown name is user text. */
+export function removeDiagramLines(script: string): string {
+  return script
+    .split('\n')
+    .filter((line) => listDiagrams(line).length === 0)
+    .join('\n')
 }

@@ -41,6 +41,7 @@ small { color: #333; font-size: 9pt }
 .notice { border: 2pt solid; font-weight: bold; margin-top: 8pt; padding: 6pt 8pt }
 .paragraph { padding-top: 6pt }
 .multiline { white-space: pre-wrap }
+.diagram { display: block; margin-top: 6pt; width: 240pt }
 .row { border-bottom: 0.5pt solid #999; display: flex; gap: 7pt; padding: 2.5pt 0 }
 .label { flex: none; font-weight: bold; width: 30% }
 .value { flex: 1 }
