@@ -14,6 +14,7 @@ import { castBallot, getNoticeBoard } from '../../src/api/noticeBoard'
 import { selectCalendarEntries } from '../../src/redux/calendar/calendarSelectors'
 import { createPollEvent } from '../../src/redux/chat/noticeBoardThunks'
 import { selectOwnRsvp } from '../../src/redux/feeds/feedSelectors'
+import { networkChanged } from '../../src/redux/status/statusSlice'
 import type { AppStore } from '../../src/redux/store'
 import { interceptRequests, rejectWithTimeout } from '../support/interceptRequests'
 import { createPackFixture, openMemberStore } from './createPackFixture'
@@ -38,6 +39,21 @@ function listHikeDates(store: AppStore) {
     .filter(({ title }) => title === 'Pack hike')
     .map(({ startDate }) => startDate)
 }
+
+test('offline before the first download, the banner does not mention saved messages', async () => {
+  const pack = await createPackFixture()
+  const { httpAdapter, interceptor } = interceptRequests(pack.api.connection)
+  interceptor.handleRequest = (request) =>
+    request.url?.includes(`/packs/${pack.packId}/`)
+      ? rejectWithTimeout(request)
+      : interceptor.forwardRequest(request)
+  const store = await openMemberStore(pack, 'parent', { httpAdapter })
+  store.dispatch(networkChanged(false))
+
+  await renderRoutes(store, { name: 'Chat' })
+
+  expect(screen.getByText(/Reconnect to see your messages/)).toBeOnTheScreen()
+})
 
 test('a parent who leaves a group during a rename stays out', async () => {
   const pack = await createPackFixture()

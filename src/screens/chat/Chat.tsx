@@ -67,7 +67,7 @@ export default function Chat(): React.ReactElement {
           <ButtonIcon icon={Ban} label={t('chat.block.listTitle')} onPress={openBlockedUsers} />
         )
       }
-      offlineMessage={t('chat.offline')}
+      offlineMessage={t(announcements ? 'chat.offline' : 'chat.list.notSaved')}
       title={t('common.tabs.chat')}>
       <ListConversations conversations={conversations} header={header} />
       <ButtonFloating

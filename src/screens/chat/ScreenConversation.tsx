@@ -32,6 +32,7 @@ export default function ScreenConversation(props: Props): React.ReactElement {
   const navigation = useNavigation()
   const formatChannelName = useFormatChannelName()
   const isDownloaded = useAppSelector((state) => selectHistory(state, channelId).revision > 0)
+  const isAwaitingDownload = !isDownloaded && channel.revision > 0
   const hasOutgoingMessages = useAppSelector((state) =>
     state.chat.outgoingMessages.some((message) => message.channelId === channelId),
   )
@@ -68,13 +69,13 @@ export default function ScreenConversation(props: Props): React.ReactElement {
         />
       }
       footer={footer}
-      offlineMessage={t('chat.offline')}
+      offlineMessage={t(isAwaitingDownload ? 'chat.channel.notSaved' : 'chat.offline')}
       title={formatChannelName(channel)}>
       {isDownloaded || hasOutgoingMessages ? (
         <List conversation={conversation} />
       ) : (
         <ScreenScroll>
-          {channel.revision > 0 ? <StateNotDownloaded /> : <StateNoMessages kind={kind} />}
+          {isAwaitingDownload ? <StateNotDownloaded /> : <StateNoMessages kind={kind} />}
         </ScreenScroll>
       )}
     </ScreenLayout>
