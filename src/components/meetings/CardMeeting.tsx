@@ -28,7 +28,7 @@ export default memo(function CardMeeting(props: Props): React.ReactElement {
   )
   const detail = joinDetails(
     formatTime(meeting.startTime),
-    formatDuration(calculateTotalMinutes(blocks)),
+    blocks.length > 0 && formatDuration(calculateTotalMinutes(blocks)),
     meeting.event && formatDens(meeting.event.denIds, meeting.date),
     awardCount > 0 && t('meetings.awardCount', { count: awardCount }),
   )

@@ -42,7 +42,7 @@ export default function GridProgress(props: Props): React.ReactElement {
     const value = scouts.filter((progress) => hasCompleted(progress, adventure.id)).length
     return (
       <RowItem
-        detail={t('progress.doneCount', { total: scouts.length, value })}
+        detail={t('progress.adventure.earnedCount', { total: scouts.length, value })}
         key={adventure.id}
         leading={<TileIcon icon={getAdventureIcon(adventure)} />}
         onPress={() =>
