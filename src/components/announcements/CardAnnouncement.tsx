@@ -11,6 +11,7 @@ import { useAppSelector } from '../../redux/hooks'
 import { selectPackProfile } from '../../redux/packs/packSelectors'
 import { useMessageMenu } from '../chat/useMessageMenu'
 import { useSenderTitle } from '../chat/useSenderTitle'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import ButtonIcon from '../kit/ButtonIcon'
 import Card from '../kit/Card'
 import Row from '../kit/Row'
@@ -32,6 +33,7 @@ function CardAnnouncement(props: Props): React.ReactElement {
   const { isUnread, message } = props
   const { body, eventId, id, sender, sentAt } = message
   const { t } = useTranslation()
+  const hasLargeText = useHasLargeText()
   const age = useMessageAge(sentAt)
   const poll = useAppSelector((state) => selectPoll(state, id))
   const packId = useAppSelector(selectPackProfile).id
@@ -42,7 +44,7 @@ function CardAnnouncement(props: Props): React.ReactElement {
   return (
     <Card style={styles.card}>
       <Row gap={12}>
-        <TileInitials name={name} />
+        {!hasLargeText && <TileInitials name={name} />}
         <TextPair
           detail={joinDetails(senderTitle, age)}
           title={name}

@@ -7,6 +7,7 @@ import type { GearItem } from '../../generated/api'
 import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { useAppDispatch } from '../../redux/hooks'
 import { saveChanges } from '../../redux/planning/planningThunks'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from '../kit/AppText'
 import CardSegment from '../kit/CardSegment'
 import RowCheckbox from '../kit/RowCheckbox'
@@ -25,6 +26,7 @@ export default memo(function RowGear(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const showSheet = useShowSheet()
+  const hasLargeText = useHasLargeText()
 
   function editItem(): void {
     showSheet((close) => <ModalGearEdit item={item} onClose={close} />)
@@ -38,7 +40,7 @@ export default memo(function RowGear(props: Props): React.ReactElement {
           : t('campouts.gear.assignLabel', { name })
       }
       onPress={editItem}
-      style={styles.assignee}>
+      style={[styles.assignee, hasLargeText ? styles.belowName : styles.besideName]}>
       {assignee ? (
         <Tag label={assignee} tone={getNameTone(assignee)} />
       ) : (
@@ -67,9 +69,10 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexDirection: 'row',
     justifyContent: 'flex-end',
-    maxWidth: '36%',
     minHeight: MIN_TOUCH_TARGET,
     minWidth: MIN_TOUCH_TARGET,
     paddingRight: 14,
   },
+  belowName: { paddingBottom: 11, paddingLeft: 14, width: '100%' },
+  besideName: { maxWidth: '36%' },
 })

@@ -5,6 +5,7 @@ import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
 import AppText from './AppText'
 
 // A larger badge would cover its icon.
+const DIAMETER = 20
 const MAX_FONT_SCALE = 1.2
 
 type Props = { count: number }
@@ -33,9 +34,10 @@ function createStyles({ colors }: AppTheme) {
     badge: {
       backgroundColor: colors.accent,
       borderRadius: RADIUS.pill,
-      minWidth: 20,
-      paddingHorizontal: 6,
-      paddingVertical: 2,
+      height: DIAMETER,
+      justifyContent: 'center',
+      minWidth: DIAMETER,
+      paddingHorizontal: 5,
     },
   })
 }

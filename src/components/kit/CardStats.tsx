@@ -21,7 +21,7 @@ export default function CardStats(props: Props): React.ReactElement {
           accessible
           key={label}
           style={isStacked ? styles.stackedStat : [styles.stat, index > 0 && styles.divided]}>
-          <Row flexWrap gap={4} style={styles.value}>
+          <Row flexWrap gap={4} style={[styles.value, isStacked && styles.stackedValue]}>
             {leading}
             <AppText align="center" color={color} style={styles.valueText} variant="title">
               {value}
@@ -41,6 +41,8 @@ function createStyles({ colors }: AppTheme) {
     card: { flexDirection: 'row', gap: 0, paddingHorizontal: 0 },
     divided: { borderLeftColor: colors.divider, borderLeftWidth: 1 },
     stackedStat: { alignItems: 'center', columnGap: 12, flexDirection: 'row', flexWrap: 'wrap' },
+    // The width of two digits at 200% text size, which aligns the labels of counts
+    stackedValue: { minWidth: 48 },
     stat: { flex: 1, paddingHorizontal: 4 },
     value: { justifyContent: 'center' },
     valueText: { maxWidth: '100%' },
