@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { WEEK_ORDINALS } from '../../domain/calendar/repeatRule'
 import type { StarterSettings } from '../../domain/packYear/starterYear'
+import { formatWeekday } from '../../domain/time/formatting'
 import InputLocation from '../calendar/InputLocation'
 import InputWeekday from '../calendar/InputWeekday'
 import FormField from '../forms/FormField'
@@ -14,6 +15,7 @@ type Props = { onChange: (settings: StarterSettings) => void; value: StarterSett
 export default function FieldsPackNight(props: Props): React.ReactElement {
   const { onChange, value } = props
   const { t } = useTranslation()
+  const weekdayName = formatWeekday(value.weekday, 'longWeekday')
   return (
     <>
       <InputWeekday
@@ -21,7 +23,7 @@ export default function FieldsPackNight(props: Props): React.ReactElement {
         onChange={(weekday) => onChange({ ...value, weekday })}
         value={value.weekday}
       />
-      <FormField label={t('packYear.starter.ordinal')}>
+      <FormField label={t('packYear.starter.ordinal', { weekday: weekdayName })}>
         <ChipRow flexWrap>
           {WEEK_ORDINALS.map((ordinal) => (
             <Chip
