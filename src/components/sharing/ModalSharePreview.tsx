@@ -74,7 +74,7 @@ export default function ModalSharePreview(props: Props): React.ReactElement {
 function createStyles({ colors }: AppTheme) {
   return StyleSheet.create({
     // A constant height keeps the chips from moving when the versions differ in length.
-    content: { flexShrink: 1, height: 420, paddingHorizontal: SCREEN_GUTTER },
+    content: { flexShrink: 1, height: 432, paddingBottom: 12, paddingHorizontal: SCREEN_GUTTER },
     preview: { backgroundColor: colors.background, borderRadius: RADIUS.card },
     previewText: { padding: 14 },
   })

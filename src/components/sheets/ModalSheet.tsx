@@ -38,7 +38,7 @@ export default function ModalSheet(props: ModalSheetProps): React.ReactElement {
   const acceptTap = useAcceptTap()
   const [contentHeight, setContentHeight] = useState(0)
   const [viewportHeight, setViewportHeight] = useState(Infinity)
-  const isScrollable = Math.round(contentHeight - viewportHeight) > 0
+  const isScrollable = hasOwnScroll || Math.round(contentHeight - viewportHeight) > 0
   const offset = useSharedValue(ENTRY_OFFSET)
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
   const dragGesture = usePanGesture({
