@@ -15,7 +15,7 @@ export default function CardPrompt(props: Props): React.ReactElement {
   return (
     <Card>
       <Row gap={12}>
-        {!hasLargeText && <TileIcon icon={icon} size={46} />}
+        {!hasLargeText && <TileIcon icon={icon} />}
         <TextPair detail={message} title={title} />
       </Row>
       {children ? <Row flexWrap>{children}</Row> : null}
