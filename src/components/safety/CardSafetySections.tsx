@@ -16,6 +16,7 @@ export default function CardSafetySections(props: Props): React.ReactElement {
           key={section.id}
           leading={<TileSafetyIcon section={section} />}
           onPress={() => openSection(section.id)}
+          showsFullText
           title={section.title}
         />
       ))}
