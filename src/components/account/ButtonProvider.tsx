@@ -11,6 +11,9 @@ import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
 import TouchArea from '../kit/TouchArea'
 
+// The label fits one line of a phone up to this text size.
+const MAX_FONT_SCALE = 1.7
+
 type Props = { isLoading: boolean; onPress: () => void; provider: Provider }
 
 export default function ButtonProvider(props: Props): React.ReactElement {
@@ -40,7 +43,7 @@ export default function ButtonProvider(props: Props): React.ReactElement {
           ))}
         </Svg>
       )}
-      <AppText style={[styles.label, { color: foreground }]}>
+      <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.label, { color: foreground }]}>
         {t(`account.continueWith.${provider}`)}
       </AppText>
     </TouchArea>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import AppText from '../kit/AppText'
 import BarProgress from '../kit/BarProgress'
@@ -14,7 +14,7 @@ export default function BarAwardProgress(props: Props): React.ReactElement {
   const { givenCount, totalCount } = useAwardProgress(props.meetingId)
   return (
     <Row gap={12} style={layoutStyles.grow}>
-      <View style={layoutStyles.grow}>
+      <View style={[layoutStyles.grow, styles.bar]}>
         <BarProgress fraction={givenCount / totalCount} />
       </View>
       <AppText aria-live="polite" color="textMuted" style={layoutStyles.shrink} variant="label">
@@ -23,3 +23,5 @@ export default function BarAwardProgress(props: Props): React.ReactElement {
     </Row>
   )
 }
+
+const styles = StyleSheet.create({ bar: { minWidth: 40 } })

@@ -27,7 +27,7 @@ export default function BarCalendarFilter(props: Props): React.ReactElement | nu
   return text === '' ? null : (
     <Row>
       <ListFilter color={colors.textMuted} size={18} />
-      <AppText color="textMuted" numberOfLines={2} style={layoutStyles.grow} variant="detail">
+      <AppText color="textMuted" style={layoutStyles.grow} variant="detail">
         {text}
       </AppText>
       <ButtonLink label={t('calendar.filter.showAll')} onPress={onClear} />
