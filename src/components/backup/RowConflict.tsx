@@ -7,6 +7,7 @@ import type { Tables } from '../../domain/records/tables'
 import { joinDetails } from '../../domain/text'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
+import { preventTimeBreaks } from '../kit/preventTimeBreaks'
 import RowCheckbox from '../kit/RowCheckbox'
 import { formatEntryKind } from './formatEntryKind'
 import { useFieldDifferences } from './useFieldDifferences'
@@ -43,13 +44,13 @@ export default function RowConflict(props: Props): React.ReactElement {
             color={isReplaced ? 'textMuted' : 'text'}
             numberOfLines={lineLimit}
             variant="detail">
-            {t('backup.conflicts.phoneValue', { value: phoneText })}
+            {t('backup.conflicts.phoneValue', { value: preventTimeBreaks(phoneText) })}
           </AppText>
           <AppText
             color={isReplaced ? 'text' : 'textMuted'}
             numberOfLines={lineLimit}
             variant="detail">
-            {t('backup.conflicts.fileValue', { value: fileText })}
+            {t('backup.conflicts.fileValue', { value: preventTimeBreaks(fileText) })}
           </AppText>
         </Column>
       ))}

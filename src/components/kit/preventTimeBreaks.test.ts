@@ -1,12 +1,32 @@
 import { PixelRatio } from 'react-native'
 
+import { DATE_PATTERNS } from '../../domain/time/datePatterns'
+import { moment } from '../../domain/time/moment'
 import { preventTimeBreaks } from './preventTimeBreaks'
 
 test.each([
-  [1, '9:00\u00a0AM–\u206012:00\u00a0PM'],
-  [2, '9:00\u00a0AM–12:00\u00a0PM'],
-])('a time range can wrap only with large text: font scale %d', (fontScale, expected) => {
+  [1, '6:30–\u20607:30\u00a0PM'],
+  [2, '6:30–7:30\u00a0PM'],
+])('a short time range can wrap only with large text: font scale %d', (fontScale, expected) => {
   jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale)
 
-  expect(preventTimeBreaks('9:00 AM–12:00 PM')).toBe(expected)
+  expect(preventTimeBreaks('6:30–7:30 PM')).toBe(expected)
+})
+
+test('a time range across noon can wrap after its dash', () => {
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1)
+
+  expect(preventTimeBreaks('10:30 a.m.–12:00 p.m.')).toBe('10:30\u00a0a.m.–12:00\u00a0p.m.')
+})
+
+test.each(Object.entries(DATE_PATTERNS))('no short date can wrap in %s', (language, patterns) => {
+  const dates = Array.from({ length: 12 }, (_, monthIndex) =>
+    moment.utc([2027, monthIndex, 17]).locale(language).format(patterns.monthDay),
+  )
+
+  expect(dates.map(preventTimeBreaks).filter((date) => date.includes(' '))).toEqual([])
+})
+
+test('a number of minutes stays with its unit', () => {
+  expect(preventTimeBreaks('Take 4 min from Relay')).toBe('Take 4\u00a0min from Relay')
 })

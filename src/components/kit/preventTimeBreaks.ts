@@ -5,10 +5,24 @@ import { MIN_LARGE_FONT_SCALE } from '../hooks/useHasLargeText'
 const NO_BREAK_SPACE = '\u00a0'
 const WORD_JOINER = '\u2060'
 
-/** Keeps each time on one line, and each time range unless large text makes it wider than a line. */
+const UNBREAKABLE_PATTERN = new RegExp(
+  [
+    /\d (?:[AP]M\b|[ap]\.m\.|min\b)/,
+    /\b(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) (?=\d)/,
+    /\d (?:ene|feb|mar|abr|may|jun|jul|ago|sep|oct|nov|dic)\b/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'g',
+)
+
+/**
+ * Keeps each time, short date and number of minutes on one line. A time range can wrap after its
+ * dash only where it can be wider than a line: with large text, or with both AM and PM.
+ */
 export function preventTimeBreaks(text: string): string {
   const rangeJoiner = PixelRatio.getFontScale() < MIN_LARGE_FONT_SCALE ? WORD_JOINER : ''
   return text
-    .replace(/(\d) ([AP]M\b|[ap]\.m\.)/g, `$1${NO_BREAK_SPACE}$2`)
-    .replace(/–(?=\d+:\d\d)/g, `–${rangeJoiner}`)
+    .replace(UNBREAKABLE_PATTERN, (match) => match.replace(' ', NO_BREAK_SPACE))
+    .replace(/\d–(?=\d+:\d\d)/g, `$&${rangeJoiner}`)
 }
