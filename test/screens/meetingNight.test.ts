@@ -24,6 +24,7 @@ import {
   setClock,
   startMeetingAt,
 } from '../support/meetingNight'
+import { mockFontScale } from '../support/mockFontScale'
 import { createTestServices } from '../support/testServices'
 import { openTestStore } from '../support/testStore'
 import { createPackFixture, openMemberStore } from './createPackFixture'
@@ -35,6 +36,7 @@ const NEXT_MEETING = buildMeeting({ date: '2027-02-16', title: 'Blue and Gold' }
 let playSound, store, tapCount
 
 beforeEach(async () => {
+  mockFontScale(1)
   setClock('18:30')
   const services = createTestServices()
   playSound = jest.spyOn(services.cues, 'playSound')
@@ -305,6 +307,14 @@ describe('80 awards for 30 scouts', () => {
     await tapButtons('Away, Ben A.', 'Check all, Lion')
 
     expect(screen.getByText('Awards · 12 of 80')).toBeOnTheScreen()
+  })
+
+  test('their tab omits the count with large text', async () => {
+    mockFontScale(2)
+
+    await openLiveAwards()
+
+    expect(screen.getByRole(TAB_ROLE, { name: 'Awards' })).toBeOnTheScreen()
   })
 
   test('a single award can be moved in the editor', async () => {
