@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { ILLUSTRATION_COLORS } from '../../global/theme/colors'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import Column from '../kit/Column'
 import ScreenHero from '../layout/ScreenHero'
 import ImageCampsite, { CAMPSITE_ASPECT_RATIO } from './ImageCampsite'
@@ -9,6 +10,8 @@ import ImageMedal from './ImageMedal'
 import ImageSignpost from './ImageSignpost'
 
 const DESIGN_WIDTH = 390
+// Large text moves above an image that leaves it less than this width.
+const MIN_LARGE_TEXT_WIDTH = 240
 
 /** The size of the area for text at DESIGN_WIDTH, which is clear of the image's bright parts. */
 const ILLUSTRATIONS = {
@@ -32,6 +35,7 @@ export default function HeroIllustrated(props: Props): React.ReactElement {
   const { children, heading, illustration, ...heroProps } = props
   const { image, minHeight, width } = ILLUSTRATIONS[illustration]
   const scale = useWindowDimensions().width / DESIGN_WIDTH
+  const isTextAboveImage = useHasLargeText() && width < MIN_LARGE_TEXT_WIDTH
   const backdrop = (
     <View style={styles.backdrop}>
       <View style={styles.image}>{image}</View>
@@ -40,6 +44,7 @@ export default function HeroIllustrated(props: Props): React.ReactElement {
   return (
     <ScreenHero {...heroProps} backdrop={backdrop} edgeColor={ILLUSTRATION_COLORS.ground}>
       {heading}
+      {isTextAboveImage && children}
       <Column
         gap={4}
         style={[
@@ -47,7 +52,7 @@ export default function HeroIllustrated(props: Props): React.ReactElement {
           !heading && styles.bottomAligned,
           { minHeight: minHeight * scale, width: width * scale },
         ]}>
-        {children}
+        {!isTextAboveImage && children}
       </Column>
     </ScreenHero>
   )

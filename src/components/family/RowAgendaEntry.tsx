@@ -15,6 +15,7 @@ import { entryStyles } from '../calendar/RowEntry'
 import { useFormatEntryDetail } from '../calendar/useFormatEntryDetail'
 import { useFormatDay } from '../hooks/useFormatDay'
 import { useHasLargeText } from '../hooks/useHasLargeText'
+import { useMaxLineCount } from '../hooks/useMaxLineCount'
 import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
@@ -40,7 +41,7 @@ export default function RowAgendaEntry(props: Props): React.ReactElement {
   const { colors } = useAppTheme()
   const navigation = useNavigation()
   const hasLargeText = useHasLargeText()
-  const lineCount = hasLargeText ? 6 : 3
+  const lineCount = useMaxLineCount()
   const today = useToday()
   const formatDay = useFormatDay()
   const formatEntryDetail = useFormatEntryDetail()

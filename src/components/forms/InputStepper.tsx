@@ -30,40 +30,43 @@ export default function InputStepper(props: Props): React.ReactElement {
     onChange(Math.min(Math.max((value || 0) + step, min), max))
   }
 
+  // The outer Row keeps the box from stretching in a column.
   return (
-    <Row gap={0} style={[inputStyles.box, styles.box, isInvalid && inputStyles.invalid]}>
-      <ButtonIcon
-        color="primary"
-        icon={Minus}
-        isDisabled={value <= min}
-        isRepeatable
-        label={t('common.decrease', { label })}
-        onPress={() => stepValue(-1)}
-      />
-      <TextInput
-        aria-label={label}
-        inputMode="numeric"
-        maxLength={3}
-        onChangeText={(text) => onChange(parseInt(text, 10))}
-        returnKeyType="done"
-        selectTextOnFocus
-        style={[styles.input, { color: colors.text, width: 38 * fontScale }]}
-        value={Number.isNaN(value) ? '' : String(value)}
-      />
-      <ButtonIcon
-        color="primary"
-        icon={Plus}
-        isDisabled={value >= max}
-        isRepeatable
-        label={t('common.increase', { label })}
-        onPress={() => stepValue(1)}
-      />
+    <Row>
+      <Row gap={0} style={[inputStyles.box, styles.box, isInvalid && inputStyles.invalid]}>
+        <ButtonIcon
+          color="primary"
+          icon={Minus}
+          isDisabled={value <= min}
+          isRepeatable
+          label={t('common.decrease', { label })}
+          onPress={() => stepValue(-1)}
+        />
+        <TextInput
+          aria-label={label}
+          inputMode="numeric"
+          maxLength={3}
+          onChangeText={(text) => onChange(parseInt(text, 10))}
+          returnKeyType="done"
+          selectTextOnFocus
+          style={[styles.input, { color: colors.text, width: 38 * fontScale }]}
+          value={Number.isNaN(value) ? '' : String(value)}
+        />
+        <ButtonIcon
+          color="primary"
+          icon={Plus}
+          isDisabled={value >= max}
+          isRepeatable
+          label={t('common.increase', { label })}
+          onPress={() => stepValue(1)}
+        />
+      </Row>
     </Row>
   )
 }
 
 const styles = StyleSheet.create({
-  box: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+  box: { paddingHorizontal: 0 },
   input: {
     alignSelf: 'stretch',
     fontFamily: FONTS.heading,

@@ -2,14 +2,12 @@ import { StyleSheet } from 'react-native'
 
 import type { ColorName } from '../../global/theme/colors'
 import { useHasLargeText } from '../hooks/useHasLargeText'
+import { useMaxLineCount } from '../hooks/useMaxLineCount'
 import AppText from './AppText'
 import Column from './Column'
 import { layoutStyles } from './layoutStyles'
 import { preventTimeBreaks } from './preventTimeBreaks'
 import Row from './Row'
-
-const MAX_LINE_COUNT = 3
-const MAX_LARGE_TEXT_LINE_COUNT = 6
 
 type Props = {
   detail?: string
@@ -25,7 +23,7 @@ type Props = {
 export default function TextPair(props: Props): React.ReactElement {
   const { detail = '', showsFullText, title, titleColor, trailing } = props
   const hasLargeText = useHasLargeText()
-  const maxLineCount = hasLargeText ? MAX_LARGE_TEXT_LINE_COUNT : MAX_LINE_COUNT
+  const maxLineCount = useMaxLineCount()
   const lineCount = showsFullText ? undefined : maxLineCount
   const content = (
     <>

@@ -27,9 +27,11 @@ export default function PlanTimeline(props: Props): React.ReactElement {
     <View>
       {scheduleBlocks(startTime, blocks).map((block, index) => (
         <View accessible key={index} style={styles.row}>
-          <AppText style={styles.time} variant="itemTitle">
-            {formatShortTime(block.startTime)}
-          </AppText>
+          <View style={styles.timeCell}>
+            <AppText style={styles.time} variant="itemTitle">
+              {formatShortTime(block.startTime)}
+            </AppText>
+          </View>
           <View>
             <TileIcon {...BLOCK_TYPE_STYLES[block.type]} />
             {index < blocks.length - 1 && <View style={styles.connector} />}
@@ -56,6 +58,8 @@ function createStyles({ colors }: AppTheme) {
     row: { flexDirection: 'row', gap: 12 },
     spacedText: { paddingBottom: 12 },
     text: { flex: 1, flexDirection: 'row' },
-    time: { fontVariant: ['tabular-nums'], minWidth: 42, paddingTop: 10 },
+    time: { fontVariant: ['tabular-nums'] },
+    // As high as the tile, so that the time is centered beside it at any text size.
+    timeCell: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: 40, minWidth: 42 },
   })
 }

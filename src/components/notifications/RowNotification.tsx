@@ -8,6 +8,7 @@ import type { Notification } from '../../generated/api'
 import { useAppSelector } from '../../redux/hooks'
 import { selectMemberships, selectTimeZone } from '../../redux/packs/packSelectors'
 import { useClockFormat } from '../hooks/useClockFormat'
+import { useMaxLineCount } from '../hooks/useMaxLineCount'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
@@ -27,6 +28,7 @@ export default function RowNotification(props: Props): React.ReactElement {
   const { body, createdAt, id, isRead, kind, packId, title } = props.notification
   const { t } = useTranslation()
   const { formatTime } = useClockFormat()
+  const lineCount = useMaxLineCount()
   const memberships = useAppSelector(selectMemberships)
   const { time } = convertToLocal(createdAt, useAppSelector(selectTimeZone))
   const pack = memberships.find((membership) => membership.pack.id === packId)?.pack
@@ -35,10 +37,10 @@ export default function RowNotification(props: Props): React.ReactElement {
     <TouchArea onPress={props.onPress} style={[rowStyles.row, styles.row]}>
       <TileIcon {...NOTIFICATION_STYLES[kind]} />
       <Column flexGrow gap={2}>
-        <AppText numberOfLines={3} variant="itemTitle">
+        <AppText numberOfLines={lineCount} variant="itemTitle">
           {title}
         </AppText>
-        <AppText color={isRead ? 'textMuted' : 'text'} numberOfLines={3} variant="detail">
+        <AppText color={isRead ? 'textMuted' : 'text'} numberOfLines={lineCount} variant="detail">
           {preventTimeBreaks(splitLines(body).join('\n'))}
         </AppText>
         <Row justifyContent="space-between" style={styles.footer}>

@@ -9,6 +9,7 @@ import { useAppSelector } from '../../redux/hooks'
 import { rotateInviteCode } from '../../redux/memberships/packThunks'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 import { useConfirmRequest } from '../account/useConfirmRequest'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from '../kit/AppText'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
@@ -30,6 +31,7 @@ export default function CardInvite(props: Props): React.ReactElement {
   const confirmRequest = useConfirmRequest()
   const shareInvite = useShareInvite()
   const showSheet = useShowSheet()
+  const hasLargeText = useHasLargeText()
   const isOffline = useAppSelector(selectIsOffline)
 
   function confirmNewCode(): void {
@@ -56,7 +58,7 @@ export default function CardInvite(props: Props): React.ReactElement {
         <AppText selectable testID="invite-code" variant="title">
           {formatInviteCode(invite.code)}
         </AppText>
-        <View style={styles.newCode}>
+        <View style={!hasLargeText && styles.newCode}>
           <ButtonLink
             isDisabled={isOffline}
             label={t('packs.invite.newCode')}
@@ -80,7 +82,7 @@ const styles = StyleSheet.create({
   card: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: 8, padding: 10 },
   // The button grows only once it has wrapped onto its own line.
   code: { alignItems: 'flex-start', flexGrow: 100 },
-  // The link's touch target is taller than its text.
+  // The link's touch target is taller than its text, at the default text size.
   newCode: { marginBottom: -10, marginTop: -12 },
   qrCode: { height: QR_CODE_SIZE, width: QR_CODE_SIZE },
 })

@@ -21,7 +21,9 @@ export default function FooterRsvp(props: Props): React.ReactElement {
         {rsvp ? (
           <ButtonRsvpSummary onPress={editRsvp} rsvp={rsvp} />
         ) : (
-          <AppText variant="itemTitle">{t('responses.rsvp.question')}</AppText>
+          <AppText style={styles.question} variant="itemTitle">
+            {t('responses.rsvp.question')}
+          </AppText>
         )}
       </Row>
       <InputAnswer onChange={saveAnswer} value={rsvp?.answer} />
@@ -29,5 +31,8 @@ export default function FooterRsvp(props: Props): React.ReactElement {
   )
 }
 
-// The caption's touch target takes up the footer's top padding.
-const styles = StyleSheet.create({ caption: { marginTop: -12, minHeight: MIN_TOUCH_TARGET } })
+const styles = StyleSheet.create({
+  // The caption's touch target takes up the footer's top padding.
+  caption: { marginTop: -12, minHeight: MIN_TOUCH_TARGET },
+  question: { paddingVertical: 8 },
+})

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import type { Scout } from '../../generated/api'
 import { useAppDispatch } from '../../redux/hooks'
 import { setScoutsArchived } from '../../redux/scouts/scoutThunks'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import { useToday } from '../hooks/useToday'
 import ButtonAction from '../kit/ButtonAction'
@@ -17,6 +18,7 @@ export default function ButtonArchive(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const today = useToday()
+  const hasLargeText = useHasLargeText()
   const isNarrowScreen = useIsNarrowScreen()
   const currentScouts = scouts.filter(({ archivedOn }) => archivedOn === null)
   const isRestoring = scouts.length > 0 && currentScouts.length === 0
@@ -31,6 +33,7 @@ export default function ButtonArchive(props: Props): React.ReactElement {
 
   return (
     <ButtonAction
+      flexGrow={hasLargeText}
       icon={isNarrowScreen ? undefined : icon}
       isDisabled={scouts.length === 0}
       label={t(isRestoring ? 'scouts.archive.restore' : 'scouts.archive.action')}

@@ -10,6 +10,7 @@ import { formatScoutName } from '../../domain/scouts/names'
 import { listImportedNames } from '../../domain/scouts/roster'
 import { joinDetails } from '../../domain/text'
 import { formatDen } from '../dens/denDisplay'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from '../kit/AppText'
 import RowItem from '../kit/RowItem'
@@ -24,6 +25,7 @@ export default function RowRosterMatch(props: Props): React.ReactElement {
   const { draft, scout, status } = match
   const { t } = useTranslation()
   const showActions = useShowActions()
+  const hasLargeText = useHasLargeText()
   const isNarrowScreen = useIsNarrowScreen()
   const reason = status === 'new' ? (draft.ambiguity ?? 'singleName') : status
   const hasMenu = reason === 'otherDen' || reason === 'wordCount'
@@ -100,7 +102,10 @@ export default function RowRosterMatch(props: Props): React.ReactElement {
       onPress={hasMenu ? showChoices : () => onChange({ action: isOmitted ? 'add' : 'omit' })}
       title={joinDetails(formatScoutName(shownScout), shownScout.den && formatDen(shownScout.den))}
       trailing={
-        <AppText color="primary" style={styles.link} variant="control">
+        <AppText
+          color="primary"
+          style={hasLargeText ? styles.stackedLink : styles.link}
+          variant="control">
           {getLinkLabel()}
         </AppText>
       }
@@ -108,4 +113,4 @@ export default function RowRosterMatch(props: Props): React.ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ link: { maxWidth: '45%' } })
+const styles = StyleSheet.create({ link: { maxWidth: '45%' }, stackedLink: { width: '100%' } })
