@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test'
 
 import {
+  buildAwardItem,
   buildBlock,
   buildMeeting,
   buildPublishedMeeting,
+  buildScout,
   getDateFromToday,
 } from '../../dev/seeding/records'
 import { getMemberKey, pushRecords } from '../../dev/seeding/TestApi'
@@ -155,6 +157,23 @@ test('demoted with an unsent publish', async ({ api, page }) => {
   await tapButton(page, 'Review')
   await expect(getText(page, 'Publishing the plan')).toBeVisible()
   await captureScreen(page, 'sync-lost-access')
+})
+
+test('pack night with awards outside its plan', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  const { changes, event, meeting } = buildPublishedMeeting()
+  const awardMeeting = buildMeeting({ eventId: event.id })
+  const scout = buildScout()
+  await pushRecords(leader, [
+    ...changes,
+    buildCreate('block', buildBlock({ meetingId: meeting.id })),
+    buildCreate('meeting', awardMeeting),
+    buildCreate('scout', scout),
+    buildCreate('awardItem', buildAwardItem({ meetingId: awardMeeting.id, scoutId: scout.id })),
+  ])
+  await signInFromWelcome(page, leader)
+  await expect(getButton(page, 'Move it')).toBeVisible()
+  await captureScreen(page, 'home-stray-awards')
 })
 
 test('plans moving into a pack', async ({ api, page }) => {

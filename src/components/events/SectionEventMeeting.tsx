@@ -6,6 +6,7 @@ import { isMeetingType } from '../../domain/calendar/calendarEntries'
 import type { ResolvedEvent } from '../../domain/calendar/planTimes'
 import { useShallowSelector } from '../../redux/hooks'
 import { selectEventMeetings } from '../../redux/meetings/meetingSelectors'
+import BannerStrayAwards from '../awards/BannerStrayAwards'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import CardPrompt from '../kit/CardPrompt'
@@ -30,6 +31,7 @@ export default function SectionEventMeeting(props: Props): React.ReactElement | 
         !canceledAt && <ButtonLink label={t('calendar.plan.add')} onPress={addPlan} />
       }
       title={t('calendar.plan.title', { count: meetings.length || 1 })}>
+      <BannerStrayAwards event={props.event.record} />
       {meetings.map((meeting) => (
         <CardMeeting key={meeting.id} meeting={meeting} />
       ))}

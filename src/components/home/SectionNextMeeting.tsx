@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
+import BannerStrayAwards from '../awards/BannerStrayAwards'
 import ButtonAction from '../kit/ButtonAction'
 import ButtonLink from '../kit/ButtonLink'
 import CardPrompt from '../kit/CardPrompt'
@@ -30,6 +31,7 @@ export default function SectionNextMeeting(props: Props): React.ReactElement {
         />
       }
       title={t(isRunning ? 'home.liveNow' : 'home.nextMeeting')}>
+      {meeting?.event && <BannerStrayAwards event={meeting.event} />}
       {meeting && <CardNextMeeting meeting={meeting} />}
       {unplannedEntry && <CardUnplannedMeeting entry={unplannedEntry} />}
       {!meeting && !unplannedEntry && (

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 
+import { findStrayAwards } from '../../domain/awards/strayAwards'
 import { type ResolvedMeeting, resolveMeetings, sortMeetings } from '../../domain/meetings/meeting'
 import { buildRecord } from '../../domain/records/buildRecord'
 import { buildCreate, type Change } from '../../domain/records/changes'
@@ -17,6 +18,7 @@ import { selectPendingAwards } from './awardSelectors'
 /**
  * Takes `(state, today)`. Returns the upcoming meetings, and an unsaved one for each pack night that
  * has no plan. Its id is derived, so the awards of two leaders who are offline share one meeting.
+ * That meeting is omitted once the pack night also has a plan.
  */
 const selectTargetMeetings = createSelector(
   [selectUpcomingMeetings, selectUnplannedEntries, selectTables, selectPackProfile],
@@ -30,7 +32,10 @@ const selectTargetMeetings = createSelector(
           id: deriveAvailableId(packId, ['awardMeeting', eventId], isTaken),
         }),
       )
-    return sortMeetings([...meetings, ...resolveMeetings(tables, unsavedRecords, timeZone)])
+    const storedTargets = meetings.filter(
+      ({ event, id }) => !event || findStrayAwards(tables, event)?.source.id !== id,
+    )
+    return sortMeetings([...storedTargets, ...resolveMeetings(tables, unsavedRecords, timeZone)])
   },
 )
 

@@ -7,6 +7,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import BannerStrayAwards from '../../components/awards/BannerStrayAwards'
 import MeetingAwards from '../../components/awards/MeetingAwards'
 import { useHasLargeText } from '../../components/hooks/useHasLargeText'
 import { useIsNarrowScreen } from '../../components/hooks/useIsNarrowScreen'
@@ -67,6 +68,12 @@ export default function MeetingEditor(props: Props): React.ReactElement {
     <Column gap={8} style={!listTitle && styles.spacing}>
       <HeroMeeting meeting={meeting} />
       {meeting.event && <BannerPlanShift event={meeting.event} />}
+      {meeting.event && (
+        <BannerStrayAwards
+          event={meeting.event}
+          onMoved={(targetId) => navigation.setParams({ meetingId: targetId })}
+        />
+      )}
       <View>
         <ChipRow
           flexWrap={hasLargeText}
