@@ -1,7 +1,8 @@
 import { findRank } from '../dens/denNames'
 import { ENGLISH_RANK_NAMES, type Rank, RANKS } from '../dens/ranks'
 import { collapseWhitespace, normalizeText } from '../text'
-import { isBlank } from './cellValues'
+import { canBeName, isBlank, isMajority } from './cellValues'
+import { isAdultName } from './memberFilter'
 
 /** Indexed like RANKS. Spanish ordinal words are omitted, because "Segundo" is also a name. */
 const GRADE_PATTERNS = [
@@ -14,17 +15,23 @@ const GRADE_PATTERNS = [
 ]
 /** findRank omits these, because den ids of version 1 are derived with it. */
 const SPANISH_RANKS: { pattern: RegExp; rank: Rank }[] = [
-  { pattern: /\ble[oó]n(es)?\b/i, rank: 'lion' },
-  { pattern: /\btigres?\b/i, rank: 'tiger' },
-  { pattern: /\blobos?\b/i, rank: 'wolf' },
-  { pattern: /\bosos?\b/i, rank: 'bear' },
+  { pattern: /\ble[oó]n([ae]s)?\b/i, rank: 'lion' },
+  { pattern: /\btigre(s|sas)?\b/i, rank: 'tiger' },
+  { pattern: /\blob(os?|as)\b/i, rank: 'wolf' },
+  { pattern: /\bos(os?|as)\b/i, rank: 'bear' },
   { pattern: /\bflechas? de luz\b/i, rank: 'arrow_of_light' },
 ]
+const SPANISH_PREFIX_PATTERN = /^(den del? )?(l[ao]s )?/i
+// A list's number or bullet may precede a name.
+const FIRST_NAME_PATTERN = /^[^a-z]*le[oó]n\W*$/i
+const PERSON_NAME_PATTERN = /^[^a-z]*(le[oó]n|lobos?)\W*$/i
 const GRADE_PHRASE_PATTERN =
   /[ (/,:–—-]{0,3}\b(k|kindergarten|1st|2nd|3rd|[45]th|grade [k1-5])\b( grade)?[ )/,:–—-]{0,3}/i
-const NO_DEN_PATTERN = /^\W*(unassigned|not assigned|no (den|patrol))\b/i
+const NO_DEN_PATTERN = /^\W*(unassigned|not assigned|no (den|patrol)|sin (den|asignar))\b/i
 const UNRANKED_DEN_PATTERN = /^den ?#? ?(\d+|[a-z])$|^(\S+ ){1,2}(den|patrol)$/i
 const PART_SEPARATOR = / ?[():] ?| [-–—/] /
+// A bullet or an emoji before a heading, and a rule, a colon or a count after it.
+const DECORATION_PATTERN = /^[^\p{L}\d("“]+|([-*=: ]|\(\d+\))+$/gu
 const MAX_HEADING_LENGTH = 200
 
 /** Returns the den as the cell spells it, the rank of a school grade, or '' for no den. */
@@ -52,29 +59,75 @@ export function splitDens(cell: string): string[] {
     .map(collapseWhitespace)
 }
 
-/** Returns the den that a heading such as "Tigers - Mrs. Wren" names, or undefined if it is none. */
+/**
+ * Returns the den that a text such as "Tigers - Mrs. Wren" names, or undefined if it is none. León,
+ * Lobo and Lobos are also names, and need "Den" or a number.
+ */
 export function findDenName(text: string, knownDens: readonly string[]): string | undefined {
-  if (text.length > MAX_HEADING_LENGTH) {
-    return undefined
-  }
-  const name = readDenCell(text.replace(/^[-*=# ]+|([-*=: ]|\(\d+\))+$/g, ''), false)
-  return [name, name.split(PART_SEPARATOR)[0]!].find(
-    (candidate) =>
-      findRank(candidate) ||
-      UNRANKED_DEN_PATTERN.test(candidate) ||
-      knownDens.some((den) => normalizeText(den) === normalizeText(candidate)),
+  return searchDenName(text, knownDens, PERSON_NAME_PATTERN)
+}
+
+/** Like findDenName, for a text that cannot be a last name. "Lobos" and "León:" are dens. */
+export function findDenHeading(text: string, knownDens: readonly string[]): string | undefined {
+  return searchDenName(text, knownDens, text.endsWith(':') ? undefined : FIRST_NAME_PATTERN)
+}
+
+/** Like findDenName, for a text in the position of a den. "León" is a den. */
+export function findExpectedDen(text: string, knownDens: readonly string[]): string | undefined {
+  return searchDenName(text, knownDens, undefined)
+}
+
+/** True if most of `values` are dens. León counts neither for nor against that. */
+export function isDenColumn(values: readonly string[], knownDens: readonly string[]): boolean {
+  return isMajority(
+    values.filter((value) => !FIRST_NAME_PATTERN.test(value)),
+    (value) => findDenHeading(value, knownDens),
   )
 }
 
-/**
- * Returns "Wolf 3" for "Lobos 3", and any other text unchanged. Use it only on a den column,
- * because León and Lobos are also names.
- */
+/** Returns "Wolf 3" for "Lobos 3", and any other text unchanged. It also translates a name. */
 export function translateRank(text: string): string {
   const match = SPANISH_RANKS.find(({ pattern }) => pattern.test(text))
-  const name =
-    match && text.replace(match.pattern, ENGLISH_RANK_NAMES[match.rank]).replace(/^den de /i, '')
-  return name && findRank(name) ? name : text
+  const translatedText = match ? text.replace(match.pattern, ENGLISH_RANK_NAMES[match.rank]) : text
+  const name = translatedText.replace(SPANISH_PREFIX_PATTERN, '')
+  return name !== text && findRank(name) ? name : text
+}
+
+/** A Spanish rank that matches `namePattern` is a person's name. */
+function searchDenName(
+  text: string,
+  knownDens: readonly string[],
+  namePattern: RegExp | undefined,
+): string | undefined {
+  if (text.length > MAX_HEADING_LENGTH) {
+    return undefined
+  }
+  const isKnownDen = (candidate: string): boolean =>
+    knownDens.some((den) => normalizeText(den) === normalizeText(candidate))
+  const plainText = text.replace(DECORATION_PATTERN, '')
+  const [firstPart = ''] = plainText.split(PART_SEPARATOR)
+  const name = readDenCell(plainText, false)
+  // In "Ava (2nd grade)", the grade is a scout's.
+  const startsWithScout =
+    name !== plainText &&
+    firstPart !== plainText &&
+    canBeName(firstPart) &&
+    !/\bden\b/i.test(firstPart) &&
+    !isAdultName(firstPart) &&
+    !searchDenName(firstPart, knownDens, namePattern)
+  if (startsWithScout) {
+    return undefined
+  }
+  for (const candidate of new Set([name, name.split(PART_SEPARATOR)[0]!])) {
+    if (isKnownDen(candidate)) {
+      return candidate
+    }
+    const den = namePattern?.test(candidate) ? candidate : translateRank(candidate)
+    if (findRank(den) || UNRANKED_DEN_PATTERN.test(den)) {
+      return den
+    }
+  }
+  return undefined
 }
 
 /** A bare number is a grade only in a grade column. Elsewhere it is a den's number. */

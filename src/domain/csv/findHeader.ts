@@ -3,7 +3,7 @@ import { sortBy } from '../collections'
 import { findRank } from '../dens/denNames'
 import { memoizeFunction } from '../memoizeFunction'
 import { canBeName, countFilledCells, getCell, isMajority, type SheetRow } from './cellValues'
-import { findDenName } from './denCells'
+import { findDenHeading, findDenName, isDenColumn } from './denCells'
 import { type Header, isNameHeader, parseHeader, parseHeaders } from './headers'
 
 const HEADER_SEARCH_ROW_COUNT = 50
@@ -58,9 +58,9 @@ export function findOtherHeaderIndex(rows: readonly SheetRow[]): number | undefi
   const labels = firstRow?.cells.map((_cell, columnIndex) => getCell(firstRow, columnIndex)) ?? []
   const isHeader =
     (labels.length > 1 && labels.every(isCatalogAward)) ||
-    new Set(labels.flatMap((label) => findRank(label) ?? [])).size > 1 ||
+    hasColumnPerDen(labels, dataRows) ||
     parseHeaders(labels).some(({ index: columnIndex, label, role }) => {
-      const values = dataRows.map((row) => getCell(row, columnIndex)).filter(Boolean)
+      const values = listValues(dataRows, columnIndex)
       const isGridLabel =
         isCatalogAward(label) && !findRank(label) && isMajority(values, isStatusValue)
       return (
@@ -68,6 +68,20 @@ export function findOtherHeaderIndex(rows: readonly SheetRow[]): number | undefi
       )
     })
   return isHeader ? index : undefined
+}
+
+/** "Ana,Lobos,Osos" also names two ranks, but the rows below it have dens too. */
+function hasColumnPerDen(labels: readonly string[], dataRows: readonly SheetRow[]): boolean {
+  const ranks = new Set(labels.flatMap((label) => findRank(findDenHeading(label, []) ?? '') ?? []))
+  return (
+    ranks.size > 1 &&
+    dataRows.length > 0 &&
+    !labels.some((_label, index) => isDenColumn(listValues(dataRows, index), []))
+  )
+}
+
+function listValues(rows: readonly SheetRow[], columnIndex: number): string[] {
+  return rows.map((row) => getCell(row, columnIndex)).filter(Boolean)
 }
 
 /** Names and dens vary too much to tell a label from a value, but numbers and addresses do not. */

@@ -2,27 +2,30 @@ import { normalizeText } from '../text'
 
 /** What a column holds, by what remains of its label without the scout words. Earlier entries take precedence. */
 const ROLE_PATTERNS = [
-  ['firstName', /^(first(names?)?|givenname|fname|namefirst|nombres?)$/],
+  ['firstName', /^(first(names?)?|givenname|fname|namefirst|nombre(s|pila)?|primernombre)$/],
   [
     'fullName',
     /^((full)?names?(age|attending|den|grade|rank)*|(name)?(first(name)?last|last(name)?first)(names?)?)$/,
   ],
-  ['fullName', /^(member(name)?|who|(awarded|presented)to|earnedby|nombre(completo|yapellidos?))$/],
+  [
+    'fullName',
+    /^(member(name)?|who|(awarded|presented)to|earnedby|nombres?(completos?|y?apellidos?)|apellidos?y?nombres?)$/,
+  ],
   [
     'lastName',
-    /^(last(names?|initial)?|surname|family(name)?|lname|namelast|initial|apellidos?|inicial(apellido)?)$/,
+    /^(last(names?|initial)?|surname|family(name)?|lname|namelast|initial|apellido(s|paterno)?|primerapellido|inicial(apellido)?)$/,
   ],
-  ['nickname', /^(nickname|preferred(first)?name|goesby)$/],
+  ['nickname', /^(nickname|preferred(first)?name|goesby|apodo)$/],
   ['den', /^(current|assigned|new)?dens?$/],
   ['den', /^(den(type|level|rank|grade)|(rank|grade)den)$/],
-  ['den', /^(den(assignment|patrol)?|patrol(den)?|subunit)(name)?$/],
-  ['denNumber', /^den(number|no|num)$/],
-  ['rank', /^(current)?(rank|level)$|^rango$/],
-  ['grade', /^(school|current|fall)?grade(level|school|fall)?(year)?$|^grado$/],
+  ['den', /^(den(assignment|patrol)?|patrol(den)?|subunit)(name)?$|^(nombreden|guarida|patrulla)$/],
+  ['denNumber', /^den(number|no|num)$|^numeroden$/],
+  ['rank', /^(current)?(rank|level)$|^(rango|nivel)$/],
+  ['grade', /^(school|current|fall)?grade(level|school|fall)?(year)?$|^grado(escolar)?$/],
   ['award', /^(itemname|advancements?)$/],
   [
     'award',
-    /^(additional|elective|other|required|special)?(award|adventure|achievement|badge|(belt)?loop|pin|recognition|elective)s?(name|earned|due|completed)?$|^rankearned$|^(premio|reconocimiento|aventura|insignia)s?$/,
+    /^(additional|elective|other|required|special)?(award|adventure|achievement|badge|(belt)?loop|pin|recognition|elective)s?(name|earned|due|completed)?$|^rankearned$|^(nombre)?(premio|reconocimiento|aventura|insignia|presilla|avance|logro)s?$/,
   ],
   ['item', /^items?$/],
   ['memberId', /^((bsa|scouting)?memberid|bsa(id|number))$/],
@@ -53,7 +56,7 @@ const FILLER_WORDS = new Set(
   'and be de del enter for in is la legal of or please su the this what which will'.split(' '),
 )
 const SCOUT_WORD =
-  '(cubscout|scout|cub|child(ren)?|youth|student|kid|son|daughter|attendee|participant|recipient|sibling|(nin|hij)(oa?|a))'
+  '(cubscout|scout|cub|child(ren)?|youth|student|kid|son|daughter|attendee|participante?|alumn(oa?|a)|estudiante|recipient|sibling|(nin|hij)(oa?|a))'
 // The lookahead keeps the first letter of "surname" and "school".
 const SCOUT_PATTERN = new RegExp(`(^first|^1st)?(your)?${SCOUT_WORD}(s(?!ur|ch))?`, 'g')
 const MEANINGFUL_NOTE_PATTERN = new RegExp(

@@ -2,7 +2,7 @@ import { isCatalogAward } from '../awards/awardNames'
 import { removeSuffix, startsWithParticle } from '../scouts/names'
 import { canBeName, countFilledCells, getCell, getLeadingText, type SheetRow } from './cellValues'
 import { CsvError } from './CsvError'
-import { findDenName } from './denCells'
+import { findDenHeading, findDenName, findExpectedDen } from './denCells'
 import { isOmittedGroup } from './memberFilter'
 import type { ScoutColumns } from './scoutColumns'
 import type { Table } from './table'
@@ -12,8 +12,9 @@ export type DataRow = SheetRow & { heading: string }
 
 const TOTAL_LABEL = /^(grand |sub)?totals?\b/i
 const DITTO_PATTERN = /^(same( as above)?|ditto|["“”〃^]|'')$/i
+const SINGULAR_SPANISH_HEADING = /^(tigre|lobo|oso)$/i
 const SCOUTS_HEADING =
-  /^(cub |active |current |new )?(scouts|cubs|youth):?$|^(unassigned|no den):?$/i
+  /^(cub |active |current |new )?(scouts|cubs|youth):?$|^(unassigned|no den|sin den|sin asignar):?$/i
 
 /** Omits headings, repeated headers and totals. Throws CsvError for a row that may have shifted. */
 export function listDataRows(table: Table, columns: ScoutColumns, awardColumn?: number): DataRow[] {
@@ -35,7 +36,7 @@ export function listDataRows(table: Table, columns: ScoutColumns, awardColumn?: 
       index === columns.name ||
       index === columns.lastName ||
       (countFilledCells(row) === 1 && (index === 0 || index !== awardColumn))
-    return isHeadingColumn && !hasOtherData ? parseHeading(getCell(row, index), table) : undefined
+    return isHeadingColumn && !hasOtherData ? parseHeading(table, row, index, columns) : undefined
   }
 
   const rows: DataRow[] = []
@@ -99,11 +100,35 @@ export function isDirectlyBelow(row: DataRow, previous: DataRow): boolean {
   return row.rowNumber === previous.rowNumber + 1
 }
 
-function parseHeading(text: string, { knownDens }: Table): string | undefined {
+function parseHeading(
+  table: Table,
+  row: SheetRow,
+  index: number,
+  { den, lastName }: ScoutColumns,
+): string | undefined {
+  const text = getCell(row, index)
   if (SCOUTS_HEADING.test(text)) {
     return ''
   }
-  return isOmittedGroup(text) ? text : findDenName(text, knownDens)
+  if (isOmittedGroup(text)) {
+    return text
+  }
+  const isAlone = countFilledCells(row) === 1
+  const canBeLastName =
+    index === lastName ? index > 0 || !isAlone : !isAlone && getCell(row, den) !== ''
+  if (canBeLastName) {
+    return findDenName(text, table.knownDens)
+  }
+  return isAlone && isHeadingExpected(table, row)
+    ? findExpectedDen(text, table.knownDens)
+    : findDenHeading(text, table.knownDens)
+}
+
+/** "León" is a den above the header, or in the first row before scouts and a heading like "Tigre". */
+function isHeadingExpected({ rows, titleRow }: Table, row: SheetRow): boolean {
+  const isSingularHeading = (other: SheetRow): boolean =>
+    countFilledCells(other) === 1 && SINGULAR_SPANISH_HEADING.test(getLeadingText(other))
+  return row === titleRow || (row === rows[0] && rows.findIndex(isSingularHeading) > 1)
 }
 
 /** Joins the cells of an unquoted "Last, First", and of an unquoted award in the last column. */
@@ -159,7 +184,7 @@ function hasSplitName(
     return false
   }
   const isKnownValue = (value: string): boolean =>
-    isCatalogAward(value) || findDenName(value, table.knownDens) !== undefined
+    isCatalogAward(value) || findDenHeading(value, table.knownDens) !== undefined
   const nextText = getCell(row, name + 1)
   const followingText = getCell(row, name + 2)
   if (

@@ -5,7 +5,7 @@ import { getMaxCount } from '../records/rules'
 import { type AwardColumns, type AwardLayout, detectAwardLayout } from './awardColumns'
 import { getCell, isBlank, isMark, isNo, isSet, MAX_CELL_LENGTH } from './cellValues'
 import { checkCell, CsvError } from './CsvError'
-import { findDenName } from './denCells'
+import { findDenHeading } from './denCells'
 import { isPluralHeader } from './headers'
 import { identifyScouts } from './identifyScouts'
 import { type DataRow, fillDown, isDirectlyBelow, listDataRows } from './listDataRows'
@@ -29,6 +29,7 @@ const GIVEN_PATTERN = /^(already )?(awarded|given|presented|handed out)\b/i
 const SETTLED_TESTS: ColumnTest[] = [
   [/^(advancement|item|award)?type$/, (value) => /requirement/i.test(value)],
   [/^(date|already)?(awarded|given(out)?|presented|handedout|delivered)(date|on)?$/, isSet],
+  [/^(entregad[ao]|fechaentrega)$/, isSet],
   [
     /^(award)?status$/,
     (value) => GIVEN_PATTERN.test(value) || /progress|started|incomplete/i.test(value),
@@ -58,7 +59,7 @@ export function readAwards({
     const scouts = readScouts(row).filter(
       ({ fullName, scout }) =>
         !isNonScoutDen(scout.den) &&
-        !findDenName(`${fullName.firstName} ${fullName.lastName}`.trim(), table.knownDens),
+        !findDenHeading(`${fullName.firstName} ${fullName.lastName}`.trim(), table.knownDens),
     )
     const { awards, isComplete } = readAwardCells(table, row, awardColumns)
     if (!isComplete || (scouts.length === 0 && awards.length > 0)) {

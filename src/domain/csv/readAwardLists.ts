@@ -1,7 +1,7 @@
 import { isAdventure, isCatalogAward } from '../awards/awardNames'
 import { collapseWhitespace } from '../text'
 import { getCell, getLeadingText, type SheetRow } from './cellValues'
-import { findDenName } from './denCells'
+import { findDenHeading } from './denCells'
 import { findFirstTableIndex, findNamedHeader, isStatusValue } from './findHeader'
 import { parseHeaders } from './headers'
 import { splitAwards } from './splitAwards'
@@ -125,7 +125,7 @@ function hasUnknownHeading(lines: ListLine[], isHeading: (line: ListLine) => boo
 function joinSentence(row: SheetRow, knownDens: readonly string[]): SheetRow {
   const isSentence = row.cells
     .slice(1)
-    .every((cell) => cell.startsWith(' ') && !findDenName(cell.trim(), knownDens))
+    .every((cell) => cell.startsWith(' ') && !findDenHeading(cell.trim(), knownDens))
   return isSentence ? { ...row, cells: [row.cells.join()] } : row
 }
 
@@ -147,7 +147,7 @@ function splitLine(row: SheetRow, knownDens: readonly string[]): ListLine[] {
 
 function getLineKind(cells: string[], knownDens: readonly string[]): ListLine['kind'] {
   const [text = '', ...otherTexts] = cells.map(collapseWhitespace).filter(Boolean)
-  if (otherTexts.length === 0 && findDenName(text, knownDens)) {
+  if (otherTexts.length === 0 && findDenHeading(text, knownDens)) {
     return 'den'
   }
   if (otherTexts.length === 0 && splitAwards(text).every(isAward)) {

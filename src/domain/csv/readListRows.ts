@@ -1,7 +1,7 @@
 import { isInitial } from '../scouts/names'
 import { collapseWhitespace } from '../text'
 import { canBeName, type SheetRow } from './cellValues'
-import { findDenName } from './denCells'
+import { findDenHeading, findDenName, findExpectedDen, isDenColumn } from './denCells'
 
 const LIST_MARKER = /^\s*(\d+[.)]|[-–•*]+)/
 const PART_SEPARATOR = /[;\t]|,(?! ?(?:jr|sr|ii|iii|iv)\b)| [-–—] |\((?=[^()]*\)\s*$)|\)\s*$/i
@@ -9,6 +9,9 @@ const DEN_PREFIX = /^([^:]+):(.+)/
 const MAX_LIST_LENGTH = 100_000
 
 type ListLine = { den: string; nameParts: string[]; rowNumber: number }
+
+/** Where most lines have a den, a word such as León is a den and not a name. */
+type ListStyle = { hasDenParts: boolean; hasDenPrefixes: boolean }
 
 /**
  * Reads lines that each have a name and perhaps a den, in any mix of forms, as rows with equal
@@ -18,9 +21,10 @@ export function readListRows(text: string, knownDens: readonly string[]): SheetR
   if (text.length > MAX_LIST_LENGTH || /(^|[,;\t])"/m.test(text)) {
     return undefined
   }
-  const lines = text
-    .split(/\r\n?|\n/)
-    .map((line, index) => readLine(line.replace(LIST_MARKER, ''), index + 1, knownDens))
+  const texts = text.split(/\r\n?|\n/).map((line) => line.replace(LIST_MARKER, ''))
+  const style = detectListStyle(texts, knownDens)
+  const lines = texts
+    .map((line, index) => readLine(line, index + 1, knownDens, style))
     .filter(({ den, nameParts }) => den !== '' || nameParts.length > 0)
   const [firstLine, ...otherLines] = lines
   if (firstLine && otherLines.length === 0 && listsWholeNames(firstLine)) {
@@ -46,22 +50,64 @@ function listsWholeNames({ nameParts }: ListLine): boolean {
   return nameParts.length > 2 && nameParts.every((part) => part.includes(' ') && canBeName(part))
 }
 
-function readLine(line: string, rowNumber: number, knownDens: readonly string[]): ListLine {
+function splitParts(line: string): string[] {
+  return line.split(PART_SEPARATOR).map(collapseWhitespace).filter(Boolean)
+}
+
+function detectListStyle(lines: readonly string[], knownDens: readonly string[]): ListStyle {
+  const partLists = lines.map(splitParts).filter((parts) => parts.length > 1)
+  const firstParts = partLists.map((parts) => parts[0]!)
+  const lastParts = partLists.map((parts) => parts.at(-1)!)
+  const prefixes = lines.flatMap((line) => DEN_PREFIX.exec(collapseWhitespace(line))?.[1] ?? [])
+  return {
+    hasDenParts: isDenColumn(lastParts, knownDens) || isDenColumn(firstParts, knownDens),
+    hasDenPrefixes: isDenColumn(prefixes, knownDens),
+  }
+}
+
+function readLine(
+  line: string,
+  rowNumber: number,
+  knownDens: readonly string[],
+  { hasDenParts, hasDenPrefixes }: ListStyle,
+): ListLine {
   const [, prefix = '', names = ''] = DEN_PREFIX.exec(line.trim()) ?? []
-  const prefixDen = findDenName(prefix, knownDens)
+  const findPrefixDen = hasDenPrefixes ? findExpectedDen : findDenHeading
+  const prefixDen = findPrefixDen(collapseWhitespace(prefix), knownDens)
   if (prefixDen) {
     return { den: prefixDen, nameParts: [names.replaceAll(',', ';')], rowNumber }
   }
-  const lineDen = /[,;\t]/.test(line) ? undefined : findDenName(collapseWhitespace(line), knownDens)
-  const parts = lineDen
-    ? [lineDen]
-    : line.split(PART_SEPARATOR).map(collapseWhitespace).filter(Boolean)
-  // In "Ben, K", K is an initial and not kindergarten.
-  const isInitialAlone = parts.length === 2 && !parts[0]!.includes(' ') && isInitial(parts[1]!)
-  const dens = isInitialAlone ? [] : parts.map((part) => findDenName(part, knownDens))
-  const denIndex = [parts.length - 1, 0].find((index) => dens[index]) ?? -1
+  const text = collapseWhitespace(line)
+  if (!/[,;\t]/.test(line) && findDenHeading(text, knownDens)) {
+    return { den: text, nameParts: [], rowNumber }
+  }
+  const parts = splitParts(line)
+  const { den = '', index: denIndex } = findDenPart(parts, knownDens, hasDenParts) ?? {}
   const nameParts = parts.filter((_part, index) => index !== denIndex)
-  return { den: dens[denIndex] ?? '', nameParts: joinCertainParts(nameParts, line), rowNumber }
+  return { den, nameParts: joinCertainParts(nameParts, line), rowNumber }
+}
+
+/** Of the last and the first part, the one that is less likely a name takes precedence. */
+function findDenPart(
+  parts: readonly string[],
+  knownDens: readonly string[],
+  hasDenParts: boolean,
+): { den: string; index: number } | undefined {
+  // In "Ben, K", K is an initial and not kindergarten.
+  if (parts.length === 2 && !parts[0]!.includes(' ') && isInitial(parts[1]!)) {
+    return undefined
+  }
+  const finders =
+    hasDenParts && parts.length > 1 ? [findDenName, findDenHeading, findExpectedDen] : [findDenName]
+  for (const findDen of finders) {
+    for (const index of [parts.length - 1, 0]) {
+      const den = findDen(parts[index] ?? '', knownDens)
+      if (den) {
+        return { den, index }
+      }
+    }
+  }
+  return undefined
 }
 
 /** Leaves "Ava, Rookwood" as two parts, since either may be the first name. */

@@ -10,7 +10,7 @@ import type { SheetScout } from '../scouts/roster'
 import { collapseWhitespace } from '../text'
 import { canBeName, getCell, isBlank, MAX_CELL_LENGTH, type SheetRow } from './cellValues'
 import { checkCell } from './CsvError'
-import { findDenName, splitDens } from './denCells'
+import { findDenHeading, splitDens } from './denCells'
 import { isPluralHeader } from './headers'
 import { isAdultName } from './memberFilter'
 import type { ScoutColumns } from './scoutColumns'
@@ -32,7 +32,7 @@ const MARKER_PATTERN = /^(\d+[.)]|[-–•]) |[*†]/g
 const NOTE_PATTERN = /["“(]([^"“”()]*)["”)]| [-–—] (.*)/g
 const TRAILING_PART_PATTERN = /^([^ ,]+ [^,]+), ?([^,]{2,})$/
 const NON_NAME_WORD_PATTERN =
-  /(^| )(absent|all|average|(head)?count|ditto|entire|every(body|one)|present|roster|same|thanks?|totals?|whole)([ !]|$)/i
+  /(^| )(absent|all|average|(head)?count|ditto|entire|every(body|one)|lista|present|roster|same|thanks?|totals?|whole)([ !]|$)/i
 
 /** Returns a function that reads the names in one row's name cell. It throws CsvError. */
 export function createNameReader(
@@ -83,8 +83,8 @@ function parseName(text: string, lastName: string, { knownDens }: Table): Parsed
   }
   return {
     ...(lastName ? combineNameCells(name, lastName) : splitFullName(name)),
-    den: notes.map((note) => findDenName(note, knownDens)).find(Boolean),
-    nickname: notes.find((note) => !findDenName(note, knownDens)),
+    den: notes.map((note) => findDenHeading(note, knownDens)).find(Boolean),
+    nickname: notes.find((note) => !findDenHeading(note, knownDens)),
     otherReadings: lastName ? [] : listOtherReadings(name),
   }
 }
@@ -92,7 +92,9 @@ function parseName(text: string, lastName: string, { knownDens }: Table): Parsed
 /** Rewrites "Ava Rookwood, Wolf" as "Ava Rookwood (Wolf)", so that it is not read as "Last, First". */
 function encloseDen(line: string, { knownDens }: Table): string {
   const [, name = '', den = ''] = TRAILING_PART_PATTERN.exec(line) ?? []
-  return den && findDenName(den, knownDens) && !startsWithParticle(name) ? `${name} (${den})` : line
+  return den && findDenHeading(den, knownDens) && !startsWithParticle(name)
+    ? `${name} (${den})`
+    : line
 }
 
 /** True for "All Wolves" and "Please send corrections to Dana". */

@@ -6,7 +6,7 @@ import { type FullName, getInitial, type ScoutName } from '../scouts/names'
 import type { SheetScout } from '../scouts/roster'
 import { canBeName, getCell, MAX_CELL_LENGTH } from './cellValues'
 import { checkCell } from './CsvError'
-import { findDenName, readDenCell, splitDens, translateRank } from './denCells'
+import { findDenName, findExpectedDen, readDenCell, splitDens, translateRank } from './denCells'
 import { type DataRow, fillDown } from './listDataRows'
 import { createNameReader, type ParsedName } from './readNames'
 import { findColumn, isGradeColumn, type ScoutColumns } from './scoutColumns'
@@ -94,7 +94,7 @@ function findColumnDen(
   { headers, knownDens }: Table,
   { name = -1 }: ScoutColumns,
 ): string | undefined {
-  return findDenName(headers[name]?.label ?? '', knownDens)
+  return findExpectedDen(headers[name]?.label ?? '', knownDens)
 }
 
 /** The reader returns one den for each scout of a cell. */

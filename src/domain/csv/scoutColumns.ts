@@ -2,7 +2,7 @@ import { isCatalogAward } from '../awards/awardNames'
 import { sortBy } from '../collections'
 import { isInitial } from '../scouts/names'
 import { canBeName, isMajority, isNo, isYes } from './cellValues'
-import { findDenName } from './denCells'
+import { findDenHeading, findDenName, findExpectedDen, isDenColumn } from './denCells'
 import { isStatusValue } from './findHeader'
 import { type ColumnRole, type Header, isNameHeader, MAX_SCOUTS_PER_ROW } from './headers'
 import { splitAwards } from './splitAwards'
@@ -38,7 +38,7 @@ function detectScoutColumns(table: Table): ScoutColumns[] {
   const labeledHeaders = table.headers.filter(({ label }) => label !== '')
   if (
     labeledHeaders.length > 1 &&
-    labeledHeaders.every(({ label }) => findDenName(label, table.knownDens))
+    labeledHeaders.every(({ label }) => findExpectedDen(label, table.knownDens))
   ) {
     return labeledHeaders.map(({ index }) => ({ name: index }))
   }
@@ -62,13 +62,15 @@ export function chooseNameColumn(table: Table, name: number | undefined): ScoutC
 function listPossibleNameColumns(table: Table): number[] {
   const isName = (value: string): boolean =>
     isInitial(value) || !(isStatusValue(value) || splitAwards(value).some(isCatalogAward))
+  const denColumn = guessDenColumn(table)
   return table.headers
     .filter(({ index, label, role }) => {
       const values = listSampleValues(table, index)
-      const otherValues = values.filter((value) => !findDenName(value, table.knownDens))
+      const otherValues = values.filter((value) => !findDenHeading(value, table.knownDens))
       // A list of names may have a den heading above each of them.
       return (
         !role &&
+        index !== denColumn &&
         !isCatalogAward(label) &&
         otherValues.length >= values.length / 2 &&
         isMajority(otherValues, isName)
@@ -79,7 +81,7 @@ function listPossibleNameColumns(table: Table): number[] {
 
 export function hasSingleWords(table: Table, columnIndex: number): boolean {
   const names = listSampleValues(table, columnIndex).filter(
-    (value) => !findDenName(value, table.knownDens),
+    (value) => !findDenHeading(value, table.knownDens),
   )
   return !isMajority(names, (name) => /[ ,]/.test(name))
 }
@@ -162,11 +164,14 @@ function canBeDenName(value: string): boolean {
   return canBeName(value.replace(/\d/g, ''))
 }
 
+/** A column of "Lobos" may hold last names, so any other column of dens takes precedence. */
 function guessDenColumn(table: Table): number | undefined {
-  return table.headers.find(
-    ({ index, key, role }) =>
-      !role &&
-      !/rank|last|previous|earned/.test(key) &&
-      isMajority(listSampleValues(table, index), (value) => findDenName(value, table.knownDens)),
-  )?.index
+  const columns = table.headers
+    .filter(({ key, role }) => !role && !/rank|last|previous|earned|apellido/.test(key))
+    .map(({ index }) => ({ index, values: listSampleValues(table, index) }))
+    .filter(({ values }) => isDenColumn(values, table.knownDens))
+  const certainColumn = columns.find(({ values }) =>
+    isMajority(values, (value) => findDenName(value, table.knownDens)),
+  )
+  return (certainColumn ?? columns[0])?.index
 }

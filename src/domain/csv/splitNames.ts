@@ -11,7 +11,7 @@ import { listSampleValues, type Table } from './table'
 type CommaStyle = 'lastFirst' | 'likelyList' | 'list' | 'unknown'
 
 const SEPARATOR = /(?:[;&+/]| and )(?![^()]{0,100}\))/i
-const LAST_FIRST_LABEL = /last(?: name)?( ?\/ ?| )first/i
+const LAST_FIRST_LABEL = /(?:last(?: name)?|apellidos?(?: y)?)( ?\/ ?| )(?:first|nombre)/i
 const UPPERCASE_LAST_NAME = /^((?:[\p{Lu}'’-]{2,} )*[\p{Lu}'’-]{3,}) (\p{Lu}\p{Ll}[^,]*)$/u
 
 export function detectCommaStyle(table: Table, nameColumn: number): CommaStyle {
