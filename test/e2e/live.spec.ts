@@ -182,8 +182,8 @@ test(
 
     await test.step('both phones end on the summary', async () => {
       await tapButton(followerPage, 'Finish')
-      await expect(getText(followerPage, /^Ended \d+ min early/)).toBeVisible()
-      await expect(getText(page, /^Ended \d+ min early/)).toBeVisible()
+      await expect(getText(followerPage, /^Ended \d+\smin early/)).toBeVisible()
+      await expect(getText(page, /^Ended \d+\smin early/)).toBeVisible()
     })
   },
 )
