@@ -48,20 +48,19 @@ export default function CardMonth(props: Props): React.ReactElement {
     onSelectDate(newMonthStart === getMonthStart(today) ? today : newMonthStart)
   }
 
-  /** Keyed by `dayIndex`, so that another month updates the cells instead of mounting new ones. */
-  function renderDay(date: LocalDate, dayIndex: number): React.ReactElement {
+  function renderDay(date: LocalDate): React.ReactElement {
     return getMonthStart(date) === monthStart ? (
       <ButtonDay
         date={date}
         entries={entriesByDate.get(date) ?? []}
         isSelected={date === selectedDate}
         isToday={date === today}
-        key={dayIndex}
+        key={date}
         noMeetingLabel={findNoMeetingDate(noMeetingDates, date)?.label}
         onPress={() => onSelectDate(date)}
       />
     ) : (
-      <View key={dayIndex} style={layoutStyles.grow} />
+      <View key={date} style={layoutStyles.grow} />
     )
   }
 
