@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { Tone } from '../../global/theme/colors'
 import { useAppTheme } from '../../global/theme/theme'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
-import Column from '../kit/Column'
+import { layoutStyles } from '../kit/layoutStyles'
 import TileIcon from '../kit/TileIcon'
 
 // At 100% text size. With larger text, the cards stack instead of breaking words.
@@ -26,16 +27,17 @@ type Props = HomeCount & { isAlone: boolean }
 export default function CardCount(props: Props): React.ReactElement {
   const { count, icon, isAlone, label, onPress, tone } = props
   const { colors } = useAppTheme()
+  const hasLargeText = useHasLargeText()
   const flexBasis = MIN_CARD_WIDTH * useWindowDimensions().fontScale
   return (
     <Card isRaised onPress={onPress} style={[styles.card, { flexBasis }]}>
       <TileIcon icon={icon} tone={tone} />
-      <Column flexGrow gap={0}>
+      <View style={[layoutStyles.grow, hasLargeText && styles.singleLine]}>
         <AppText variant="title">{count}</AppText>
         <AppText color="textMuted" variant="label">
           {label}
         </AppText>
-      </Column>
+      </View>
       {isAlone && <ChevronRight color={colors.textMuted} size={20} />}
     </Card>
   )
@@ -50,4 +52,5 @@ const styles = StyleSheet.create({
     gap: 10,
     padding: 12,
   },
+  singleLine: { alignItems: 'center', columnGap: 10, flexDirection: 'row', flexWrap: 'wrap' },
 })

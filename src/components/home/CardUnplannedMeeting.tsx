@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useTranslation } from 'react-i18next'
 
 import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { joinDetails } from '../../domain/text'
-import { useAppTheme } from '../../global/theme/theme'
 import { useAppSelector } from '../../redux/hooks'
 import { selectMeetings } from '../../redux/meetings/meetingSelectors'
 import { useClockFormat } from '../hooks/useClockFormat'
@@ -12,9 +10,7 @@ import { useFormatDay } from '../hooks/useFormatDay'
 import ButtonAction from '../kit/ButtonAction'
 import Card from '../kit/Card'
 import Row from '../kit/Row'
-import TextPair from '../kit/TextPair'
-import TileDate from '../kit/TileDate'
-import TouchArea from '../kit/TouchArea'
+import RowMeetingLink from '../meetings/RowMeetingLink'
 
 type Props = { entry: CalendarEntry }
 
@@ -22,7 +18,6 @@ type Props = { entry: CalendarEntry }
 export default function CardUnplannedMeeting(props: Props): React.ReactElement {
   const { id: eventId, isAllDay, startDate, startTime, title } = props.entry
   const { t } = useTranslation()
-  const { colors } = useAppTheme()
   const navigation = useNavigation()
   const formatDay = useFormatDay()
   const { formatTime } = useClockFormat()
@@ -34,13 +29,12 @@ export default function CardUnplannedMeeting(props: Props): React.ReactElement {
   )
   return (
     <Card>
-      <TouchArea onPress={() => navigation.navigate('EventDetail', { eventId })}>
-        <Row gap={12}>
-          <TileDate date={startDate} />
-          <TextPair detail={detail} title={title} />
-          <ChevronRight color={colors.textMuted} size={20} />
-        </Row>
-      </TouchArea>
+      <RowMeetingLink
+        date={startDate}
+        detail={detail}
+        onPress={() => navigation.navigate('EventDetail', { eventId })}
+        title={title}
+      />
       <Row flexWrap>
         <ButtonAction
           flexGrow

@@ -8,6 +8,7 @@ import { useAppSelector } from '../../redux/hooks'
 import { selectActiveMembership, selectPackProfile } from '../../redux/packs/packSelectors'
 import { selectUser } from '../../redux/session/sessionSlice'
 import ImageCampsite, { CAMPSITE_ASPECT_RATIO } from '../brand/ImageCampsite'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
@@ -35,6 +36,7 @@ export default function HomeLayout(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const insets = useSafeAreaInsets()
+  const hasLargeText = useHasLargeText()
   const isNarrowScreen = useIsNarrowScreen()
   const profile = useAppSelector(selectPackProfile)
   const logoPath = useAppSelector((state) => selectActiveMembership(state)?.pack.logoPath)
@@ -44,32 +46,40 @@ export default function HomeLayout(props: Props): React.ReactElement {
       <ImageCampsite />
     </View>
   )
+  const packName = (
+    <AppText color="onHeaderMuted" numberOfLines={2} variant="detail">
+      {formatPackName(profile) || t('common.appName')}
+    </AppText>
+  )
   return (
     <View style={layoutStyles.grow}>
       {!isBelowScreenBar && <View style={{ backgroundColor: colors.header, height: insets.top }} />}
       <ScreenScroll contentContainerStyle={styles.content} refreshControl={<PullToRefresh />}>
         <ScreenHero backdrop={illustration} card={card} edgeColor={ILLUSTRATION_COLORS.ground}>
-          <Row gap={0} style={styles.greeting}>
-            {logoPath && !isNarrowScreen ? (
-              <View style={styles.logo}>
-                <TilePack logoPath={logoPath} size={44} />
-              </View>
-            ) : null}
-            <Column flexGrow gap={0}>
-              <AppText color="onHeaderMuted" numberOfLines={2} variant="detail">
-                {formatPackName(profile) || t('common.appName')}
-              </AppText>
-              <AppText
-                adjustsFontSizeToFit
-                color="onHeader"
-                numberOfLines={1}
-                role="heading"
-                variant="display">
-                {firstName ? t('home.greeting', { name: firstName }) : t('home.anonymousGreeting')}
-              </AppText>
-            </Column>
-            {actions}
-          </Row>
+          <View style={styles.header}>
+            {hasLargeText && packName}
+            <Row gap={0} style={styles.greeting}>
+              {logoPath && !isNarrowScreen ? (
+                <View style={styles.logo}>
+                  <TilePack logoPath={logoPath} size={44} />
+                </View>
+              ) : null}
+              <Column flexGrow gap={0}>
+                {!hasLargeText && packName}
+                <AppText
+                  adjustsFontSizeToFit
+                  color="onHeader"
+                  numberOfLines={1}
+                  role="heading"
+                  variant="display">
+                  {firstName
+                    ? t('home.greeting', { name: firstName })
+                    : t('home.anonymousGreeting')}
+                </AppText>
+              </Column>
+              {actions}
+            </Row>
+          </View>
         </ScreenHero>
         {children}
       </ScreenScroll>
@@ -79,7 +89,8 @@ export default function HomeLayout(props: Props): React.ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: 8 },
-  greeting: { marginRight: -10, paddingBottom: 62, paddingTop: 18 },
+  greeting: { marginRight: -10 },
+  header: { paddingBottom: 62, paddingTop: 18 },
   illustration: {
     aspectRatio: CAMPSITE_ASPECT_RATIO,
     bottom: 0,

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import ListTodo from 'lucide-react-native/icons/list-todo'
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket'
 import { useTranslation } from 'react-i18next'
@@ -8,7 +7,6 @@ import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import { countUnchecked } from '../../domain/preparation/checklist'
 import { joinDetails } from '../../domain/text'
 import { addDays } from '../../domain/time/localTime'
-import { useAppTheme } from '../../global/theme/theme'
 import { useClockFormat } from '../hooks/useClockFormat'
 import { useFormatDay } from '../hooks/useFormatDay'
 import { useToday } from '../hooks/useToday'
@@ -16,10 +14,8 @@ import ButtonAction from '../kit/ButtonAction'
 import Card from '../kit/Card'
 import Row from '../kit/Row'
 import Tag from '../kit/Tag'
-import TextPair from '../kit/TextPair'
-import TileDate from '../kit/TileDate'
-import TouchArea from '../kit/TouchArea'
 import ButtonStartLive from '../live/ButtonStartLive'
+import RowMeetingLink from '../meetings/RowMeetingLink'
 import { useChecklist } from './useChecklist'
 
 type Props = { meeting: ResolvedMeeting }
@@ -29,7 +25,6 @@ export default function CardDenMeeting(props: Props): React.ReactElement {
   const { meeting } = props
   const { date, id: meetingId, startTime, title } = meeting
   const { t } = useTranslation()
-  const { colors } = useAppTheme()
   const navigation = useNavigation()
   const formatDay = useFormatDay()
   const { formatTime } = useClockFormat()
@@ -46,13 +41,13 @@ export default function CardDenMeeting(props: Props): React.ReactElement {
   )
   return (
     <Card>
-      <TouchArea onPress={() => navigation.navigate('MeetingEditor', { meetingId })}>
-        <Row gap={12}>
-          <TileDate date={date} tone="teal" />
-          <TextPair detail={detail} title={title} />
-          <ChevronRight color={colors.textMuted} size={20} />
-        </Row>
-      </TouchArea>
+      <RowMeetingLink
+        date={date}
+        detail={detail}
+        onPress={() => navigation.navigate('MeetingEditor', { meetingId })}
+        title={title}
+        tone="teal"
+      />
       {isBeforeMeetingDay && dueStepCount > 0 && (
         <Row>
           <Tag
