@@ -10,6 +10,7 @@ import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
 import { EVENT_TYPE_STYLES, EVENT_TYPES } from '../calendar/eventTypeStyles'
 import { useFormatEventTimes } from '../hooks/useFormatEventTimes'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import IconCheckbox from '../kit/IconCheckbox'
 import Row from '../kit/Row'
 import { rowStyles } from '../kit/RowItem'
@@ -33,6 +34,7 @@ export default function RowAddedEvent(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const formatEventTimes = useFormatEventTimes()
+  const hasLargeText = useHasLargeText()
   const showActions = useShowActions()
   const typeLabel = t(`calendar.eventTypes.${type}`)
 
@@ -58,7 +60,7 @@ export default function RowAddedEvent(props: Props): React.ReactElement {
         <TextPair detail={joinDetails(formatEventTimes(event), event.location)} title={title} />
         <IconCheckbox isChecked={isChecked} />
       </TouchArea>
-      <Row flexWrap gap={8} style={styles.tags}>
+      <Row flexWrap gap={8} style={hasLargeText ? styles.largeTextTags : styles.tags}>
         <TouchArea
           aria-label={t('calendarImport.review.changeType', { title, type: typeLabel })}
           onPress={showTypes}
@@ -73,6 +75,7 @@ export default function RowAddedEvent(props: Props): React.ReactElement {
 }
 
 const styles = StyleSheet.create({
+  largeTextTags: { paddingBottom: 10, paddingHorizontal: 14, paddingTop: 4 },
   summary: { paddingBottom: 0 },
   tags: { paddingLeft: 72, paddingRight: 8 },
   typeButton: { alignItems: 'center', flexDirection: 'row', gap: 2, minHeight: MIN_TOUCH_TARGET },

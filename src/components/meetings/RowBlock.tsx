@@ -1,6 +1,6 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import { joinDetails } from '../../domain/text'
 import type { ClockTime } from '../../domain/time/localTime'
@@ -20,6 +20,9 @@ import TextPair from '../kit/TextPair'
 import TileIcon from '../kit/TileIcon'
 import TouchArea from '../kit/TouchArea'
 
+// Fits a two-digit hour at 100% text size, so that the cards align.
+const MIN_TIME_WIDTH = 32
+
 type Props = {
   block: Block
   index: number
@@ -31,13 +34,14 @@ export default memo(function RowBlock(props: Props): React.ReactElement {
   const { block, index, onPress, startTime } = props
   const { t } = useTranslation()
   const hasLargeText = useHasLargeText()
+  const { fontScale } = useWindowDimensions()
   const dispatch = useAppDispatch()
   const { formatShortTime } = useClockFormat()
   const startDrag = useStartDrag()
 
   return (
-    <Row gap={4} style={styles.row}>
-      <AppText color="textMuted" style={styles.time} variant="label">
+    <Row gap={6} style={styles.row}>
+      <AppText color="textMuted" style={{ minWidth: MIN_TIME_WIDTH * fontScale }} variant="label">
         {formatShortTime(startTime)}
       </AppText>
       <Card style={styles.card}>
@@ -76,5 +80,4 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   row: { paddingVertical: 4 },
-  time: { minWidth: 34 },
 })

@@ -1,6 +1,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { listHouseholdDenIds } from '../../domain/dens/householdDens'
 import {
@@ -88,11 +89,13 @@ export default function ListReplies(props: Props): React.ReactElement {
       {columns[0] ? (
         <FooterColumns checklistId={columns[0].checklistId} columns={columns} />
       ) : (
-        <ButtonLink
-          icon={ListChecks}
-          label={t('checklists.addToEvent')}
-          onPress={() => openNewChecklist(eventId)}
-        />
+        <View style={styles.checklistLink}>
+          <ButtonLink
+            icon={ListChecks}
+            label={t('checklists.addToEvent')}
+            onPress={() => openNewChecklist(eventId)}
+          />
+        </View>
       )}
       {(isCanceled || shownReplies.length > 0) && (
         <AppText color="textMuted" variant="detail">
@@ -116,3 +119,5 @@ export default function ListReplies(props: Props): React.ReactElement {
     />
   )
 }
+
+const styles = StyleSheet.create({ checklistLink: { paddingVertical: 8 } })
