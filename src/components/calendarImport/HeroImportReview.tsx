@@ -37,7 +37,7 @@ export default function HeroImportReview(props: Props): React.ReactElement {
   }
   const stats = STAT_COLORS.map(([kind, color]) => ({
     color,
-    label: t(`calendarImport.review.counts.${kind}`),
+    label: t(`calendarImport.review.counts.${kind}`, { count: counts[kind] }),
     value: String(counts[kind]),
   }))
   return (
