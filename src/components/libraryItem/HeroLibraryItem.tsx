@@ -36,7 +36,7 @@ export default function HeroLibraryItem(props: Props): React.ReactElement {
       ? { label: t('library.item.prep'), value: formatDuration(prepMinutes) }
       : {
           label: t('library.item.supplyCount', { count: supplyCount }),
-          value: String(supplyCount || t('library.item.none')),
+          value: String(supplyCount),
         },
     isInLibrary && {
       label: rating?.count
