@@ -10,9 +10,8 @@ import { getActiveLanguage } from '../../domain/languages/activeLanguage'
 import { useServices } from '../../global/services/ServicesContext'
 import { SCREEN_GUTTER } from '../../global/theme/metrics'
 import { useAppSelector } from '../../redux/hooks'
-import { selectUnsentCount } from '../../redux/planning/planningSelectors'
 import { selectUser } from '../../redux/session/sessionSlice'
-import { selectIsOffline } from '../../redux/status/statusSlice'
+import { selectOfflineStatus } from '../../redux/status/statusSelectors'
 import { useAccountGate } from '../account/useAccountGate'
 import { useOpenUrl } from '../hooks/useOpenUrl'
 import BannerNotice from '../kit/BannerNotice'
@@ -64,9 +63,8 @@ function useConnectionNotice(offlineMessage: string | undefined): Notice | undef
   const openUrl = useOpenUrl()
   const isUpdateRequired = useAppSelector((state) => state.status.isUpdateRequired)
   const isExpired = useAppSelector((state) => state.session.isExpired)
-  const isOffline = useAppSelector(selectIsOffline)
+  const offlineStatus = useAppSelector(selectOfflineStatus)
   const hasAccount = useAppSelector((state) => selectUser(state) !== null)
-  const hasUnsentChanges = useAppSelector((state) => isOffline && selectUnsentCount(state) > 0)
 
   if (isUpdateRequired) {
     const url = `${appLinkOrigin}/update?lang=${getActiveLanguage()}`
@@ -88,9 +86,8 @@ function useConnectionNotice(offlineMessage: string | undefined): Notice | undef
     }
   }
   // Without an account, only a screen that needs the network mentions being offline.
-  if (isOffline && (hasAccount || offlineMessage)) {
-    const message =
-      offlineMessage ?? t(hasUnsentChanges ? 'sync.offlineUnsent' : 'sync.offlineSaved')
+  if (offlineStatus && (hasAccount || offlineMessage)) {
+    const message = offlineMessage ?? t(`sync.offlineMessages.${offlineStatus}`)
     return { icon: WifiOff, message, title: t('sync.offline') }
   }
   return undefined

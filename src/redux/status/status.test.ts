@@ -1,9 +1,12 @@
 import type { AxiosAdapter } from 'axios'
 
+import { buildEvent } from '../../../dev/seeding/records'
 import { rejectWithStatus, rejectWithTimeout } from '../../../test/support/interceptRequests'
 import { openColeaderStore } from '../../../test/support/openColeaderStore'
+import { buildCreate } from '../../domain/records/changes'
 import { refreshAllResources } from '../account/sessionListeners'
-import { selectDownloadStatus } from './statusSelectors'
+import { saveChanges } from '../planning/planningThunks'
+import { selectDownloadStatus, selectOfflineStatus } from './statusSelectors'
 import { selectIsOffline } from './statusSlice'
 
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] })
@@ -74,4 +77,26 @@ test('a 426 requires an update', async () => {
   const { store } = await refreshWithFailure((config) => rejectWithStatus(config, 426))
 
   expect(store.getState().status.isUpdateRequired).toBe(true)
+})
+
+describe('selectOfflineStatus', () => {
+  test('is null online', async () => {
+    const { store } = await openColeaderStore()
+
+    expect(selectOfflineStatus(store.getState())).toBeNull()
+  })
+
+  test('reports saved data after the first download', async () => {
+    const { store } = await refreshWithFailure(rejectWithTimeout)
+
+    expect(selectOfflineStatus(store.getState())).toBe('saved')
+  })
+
+  test('reports an unsent change', async () => {
+    const { store } = await refreshWithFailure(rejectWithTimeout)
+
+    store.dispatch(saveChanges([buildCreate('event', buildEvent())]))
+
+    expect(selectOfflineStatus(store.getState())).toBe('unsent')
+  })
 })

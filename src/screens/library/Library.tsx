@@ -19,7 +19,7 @@ export default function Library(): React.ReactElement {
   return (
     <ScreenLayout
       actions={<ButtonIcon icon={Plus} label={t('library.new.title')} onPress={showNewItemMenu} />}
-      offlineMessage={t('library.list.offline')}
+      offlineMessage={t('sync.offlineMessages.saved')}
       segments={
         <Segments
           onChange={setKind}

@@ -11,7 +11,7 @@ export default function PlanPicker(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
-    <ScreenLayout offlineMessage={t('library.list.offline')} title={t('library.tabs.plan')}>
+    <ScreenLayout offlineMessage={t('sync.offlineMessages.saved')} title={t('library.tabs.plan')}>
       <ListLibraryItems
         kind="plan"
         onSelect={(itemId) =>
