@@ -9,7 +9,7 @@ import { transferHouseholdClaims } from './fakeResponses'
 
 export type FakeHousehold = Pick<FakeMember, 'familyCode' | 'householdId'>
 
-const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789'
+const CODE_ALPHABET = 'BCDFGHJKLMNPQRSTVWXYZ23456789'
 
 export function generateCode(): string {
   const pickCharacter = (): string => CODE_ALPHABET.charAt(Math.random() * CODE_ALPHABET.length)

@@ -5,7 +5,8 @@ from django.utils.crypto import get_random_string
 
 from denlight.common.limits import INVITE_CODE_LENGTH
 
-CODE_ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789"
+# Omits vowels, which let codes spell offensive words. A stored code can contain A, E or U.
+CODE_ALPHABET = "BCDFGHJKLMNPQRSTVWXYZ23456789"
 CODE_LENGTH = INVITE_CODE_LENGTH
 
 

@@ -2,7 +2,7 @@ from django.utils import timezone
 
 from denlight.packs.models import Member
 from tests.clients import create_client
-from tests.factories import MemberFactory, UserFactory
+from tests.factories import MemberFactory, PackFactory, UserFactory
 
 
 def post_join(user, code):
@@ -14,6 +14,14 @@ def test_joining_again_keeps_the_role(leader):
 
     assert response.json()["role"] == "leader"
     assert Member.objects.count() == 1
+
+
+def test_stored_code_with_vowels_is_accepted(db):
+    pack = PackFactory(invite_code="K7EU4QPA")
+
+    response = post_join(UserFactory(), pack.invite_code)
+
+    assert response.status_code == 200
 
 
 def test_removed_member_cannot_rejoin(pack):
