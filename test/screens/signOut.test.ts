@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { buildMeeting } from '../../dev/seeding/records'
+import type { TestAccount } from '../../dev/seeding/TestApi'
 import { deleteAccount } from '../../src/api/accounts'
 import { buildCreate } from '../../src/domain/records/changes'
 import { signIn } from '../../src/redux/account/sessionThunks'
@@ -22,6 +23,14 @@ async function signOutFromSettings(store: AppStore) {
   await fireEvent.press(screen.getByText('Sign out'))
   await act(() => jest.advanceTimersByTimeAsync(1000))
   return navigation.getRootState().routes.map(({ name }) => name)
+}
+
+async function deleteAccountElsewhere(store: AppStore, account: TestAccount) {
+  await act(async () => {
+    await deleteAccount(account.http)
+    await store.dispatch(refreshMemberships())
+    await jest.advanceTimersByTimeAsync(1000)
+  })
 }
 
 test('signing out returns a phone without plans to Welcome', async () => {
@@ -51,11 +60,20 @@ test('deleting the account on another phone returns this one to Welcome', async 
   const store = await openMemberStore(pack, 'parent')
   const navigation = await renderRoutes(store, { name: 'Tabs' })
 
-  await act(async () => {
-    await deleteAccount(pack.parent.http)
-    await store.dispatch(refreshMemberships())
-    await jest.advanceTimersByTimeAsync(1000)
-  })
+  await deleteAccountElsewhere(store, pack.parent)
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Welcome')
+})
+
+test('a form with unsaved input does not prevent the return to Welcome', async () => {
+  const pack = await createPackFixture()
+  const coleader = await pack.api.createColeader(pack.leader)
+  const store = await openMemberStore({ ...pack, leader: coleader }, 'leader')
+  const editorRoute = { name: 'EventEditor', params: { eventId: pack.event.id } }
+  const navigation = await renderRoutes(store, { name: 'Tabs' }, editorRoute)
+  await fireEvent.changeText(screen.getByDisplayValue(pack.event.title), 'Bike Rodeo')
+
+  await deleteAccountElsewhere(store, coleader)
 
   expect(navigation.getCurrentRoute()?.name).toBe('Welcome')
 })

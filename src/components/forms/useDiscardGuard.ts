@@ -1,7 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import { useRef } from 'react'
 
 import { useConfirmDiscard } from '../sheets/useConfirmDiscard'
+import { useExitGuard } from './useExitGuard'
 
 /**
  * Asks before a screen with unsaved input is closed. Returns a function that disables the guard,
@@ -12,9 +13,9 @@ export function useDiscardGuard(isDirty: boolean): () => void {
   const confirmDiscard = useConfirmDiscard()
   const isDisabledRef = useRef(false)
 
-  usePreventRemove(isDirty, async ({ data }) => {
+  useExitGuard(isDirty, async (action) => {
     if (isDisabledRef.current || (await confirmDiscard())) {
-      navigation.dispatch(data.action)
+      navigation.dispatch(action)
     }
   })
 

@@ -1,10 +1,11 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import Link from 'lucide-react-native/icons/link'
 import { useTranslation } from 'react-i18next'
 
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectActiveMembership } from '../../redux/packs/packSelectors'
 import { toastDismissed } from '../../redux/toast/toastSlice'
+import { useExitGuard } from '../forms/useExitGuard'
 import { useShareInvite } from '../packs/useShareInvite'
 import { useConfirm } from '../sheets/useConfirm'
 import { useConfirmDiscard } from '../sheets/useConfirmDiscard'
@@ -42,7 +43,7 @@ export function useRosterExitPrompt(addedCount: number, hasUnsavedName: boolean)
     }
   }
 
-  usePreventRemove(addedCount > 0 || hasUnsavedName, async ({ data }) => {
+  useExitGuard(addedCount > 0 || hasUnsavedName, async (action) => {
     // The toast for the last added scout would cover the prompt's button.
     dispatch(toastDismissed())
     if (hasUnsavedName && !(await confirmDiscard())) {
@@ -51,7 +52,7 @@ export function useRosterExitPrompt(addedCount: number, hasUnsavedName: boolean)
     const shouldShare = addedCount > 0 && (await confirmSharing())
     const isDismissed = shouldShare === undefined
     if (!isDismissed) {
-      navigation.dispatch(data.action)
+      navigation.dispatch(action)
     }
     if (shouldShare) {
       sharePackLink()
