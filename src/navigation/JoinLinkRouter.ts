@@ -5,12 +5,12 @@ import { Linking } from 'react-native'
 import { useOpenFamilyCode } from '../components/members/useOpenFamilyCode'
 import { parseJoinLink } from '../domain/packs/inviteCode'
 import { useAppStore } from '../redux/hooks'
-import { selectActiveMembership } from '../redux/packs/packSelectors'
+import { selectActiveMembership, selectMemberships } from '../redux/packs/packSelectors'
 import { joinLinkReceived } from '../redux/packs/packsSlice'
 
 /**
- * Opens Join with the codes filled in, when a join link starts or reaches the app. A member who
- * receives only a family code is asked to link households instead.
+ * Opens Join with the codes filled in, when a join link starts or reaches the app. A member of a
+ * single pack who receives only a family code is asked to link households instead.
  */
 export default function JoinLinkRouter(): null {
   const navigation = useNavigation()
@@ -22,11 +22,13 @@ export default function JoinLinkRouter(): null {
     if (!codes) {
       return
     }
-    const membership = selectActiveMembership(store.getState())
-    if (membership && !codes.inviteCode) {
+    store.dispatch(joinLinkReceived(codes))
+    const state = store.getState()
+    const membership = selectActiveMembership(state)
+    // A family code does not identify its pack.
+    if (membership && selectMemberships(state).length === 1 && !codes.inviteCode) {
       openFamilyCode(membership, codes.familyCode)
     } else {
-      store.dispatch(joinLinkReceived(codes))
       navigation.navigate('PackJoin', undefined, { pop: true })
     }
   })

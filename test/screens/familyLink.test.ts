@@ -2,9 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import type { TestAccount } from '../../dev/seeding/TestApi'
-import { listMemberships } from '../../src/api/packs'
-import { buildFamilyLink, parseJoinLink } from '../../src/domain/packs/inviteCode'
+import { createPack, listMemberships } from '../../src/api/packs'
+import { buildFamilyLink, buildInviteLink, parseJoinLink } from '../../src/domain/packs/inviteCode'
 import { signOut } from '../../src/redux/account/sessionThunks'
+import { packActivated } from '../../src/redux/packs/packsSlice'
 import {
   createPackFixture,
   openMemberStore,
@@ -15,10 +16,13 @@ import { renderRoutes } from './renderRoutes'
 
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] })
 
+const APP_LINK_ORIGIN = 'https://denlight.example'
+
 let pack: PackFixture
 let familyCode: string
 
 beforeEach(async () => {
+  jest.mocked(Linking.addEventListener).mockClear()
   pack = await createPackFixture()
   familyCode = pack.parent.membership.familyCode
 })
@@ -41,9 +45,15 @@ async function renderScreen(account: TestAccount, name: string) {
 }
 
 function launchWithFamilyLink(account: TestAccount, inviteCode?: string) {
-  const link = buildFamilyLink('https://denlight.example', familyCode, inviteCode)
+  const link = buildFamilyLink(APP_LINK_ORIGIN, familyCode, inviteCode)
   jest.mocked(Linking.getInitialURL).mockResolvedValue(link)
   return renderScreen(account, 'Welcome')
+}
+
+async function receiveLink(url = buildFamilyLink(APP_LINK_ORIGIN, familyCode, undefined)) {
+  const { calls } = jest.mocked(Linking.addEventListener).mock
+  await act(async () => calls.forEach(([, handleUrl]) => handleUrl({ url })))
+  await act(() => jest.advanceTimersByTimeAsync(1000))
 }
 
 async function shareFamilyMessage(role: Role): Promise<string> {
@@ -116,6 +126,16 @@ describe('a spouse outside the pack', () => {
     expect(await listRelativeNames()).toEqual(['Casey Tate'])
   })
 
+  test('is told how to join without a family code that has changed', async () => {
+    familyCode = 'ZZZZ2222'
+    await launchWithFamilyLink(spouse, pack.leader.inviteCode)
+
+    await pressText('Join')
+    await pressText('Join Pack 214')
+
+    expect(screen.getByText(/has that code.*uncheck the box/)).toBeOnTheScreen()
+  })
+
   test('has no pending family code after joining', async () => {
     const store = await launchWithFamilyLink(spouse, pack.leader.inviteCode)
 
@@ -158,6 +178,36 @@ describe('a spouse in the pack', () => {
     expect(await listRelativeNames()).toEqual(['Casey Tate'])
   })
 
+  test('has no pending family code after declining', async () => {
+    const store = await launchWithFamilyLink(spouse)
+
+    await fireEvent.press(screen.getByLabelText('Close'))
+    await act(() => jest.advanceTimersByTimeAsync(1000))
+
+    expect(store.getState().packs.pendingFamilyCode).toBe('')
+  })
+
+  test('is asked once after tapping the link twice', async () => {
+    await launchWithFamilyLink(spouse)
+    await receiveLink()
+
+    await pressText('Link as one family')
+
+    expect(screen.queryByText('Link as one family')).toBeNull()
+  })
+
+  test('links households while another pack is active', async () => {
+    const otherMembership = await createPack(spouse.http, { number: '88', timeZone: 'UTC' })
+    const store = await renderScreen(spouse, 'Tabs')
+    await act(async () => store.dispatch(packActivated(otherMembership.pack.id)))
+    await receiveLink()
+
+    await pressText("I'm already in Pack 214")
+    await pressText('Link as one family')
+
+    expect(await listRelativeNames()).toEqual(['Casey Tate'])
+  })
+
   test('needs no invite after entering the family code in the invite field', async () => {
     await renderScreen(spouse, 'PackJoin')
     await fillInviteField(familyCode)
@@ -168,6 +218,17 @@ describe('a spouse in the pack', () => {
 
     expect(await listRelativeNames()).toEqual(['Casey Tate'])
   })
+})
+
+test("a spouse in another pack joins with a parent's link and then the invite", async () => {
+  const spouse = await pack.api.createLeader('Casey Tate')
+  await launchWithFamilyLink(spouse)
+  await receiveLink(buildInviteLink(APP_LINK_ORIGIN, pack.leader.inviteCode))
+
+  await pressText('Join')
+  await pressText('Join Pack 214')
+
+  expect(await listRelativeNames()).toEqual(['Casey Tate'])
 })
 
 test("a household's own link opens its screen without a question", async () => {

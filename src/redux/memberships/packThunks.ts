@@ -137,10 +137,7 @@ export function updateOwnPhoneNumber(packId: string, phoneNumber: string): AppTh
 }
 
 export function linkOwnHousehold(packId: string, familyCode: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    await dispatch(changeMembership((http) => packsApi.linkOwnHousehold(http, packId, familyCode)))
-    dispatch(pendingFamilyCodeChanged(''))
-  }
+  return changeMembership((http) => packsApi.linkOwnHousehold(http, packId, familyCode))
 }
 
 export function unlinkOwnHousehold(packId: string): AppThunk<Promise<void>> {

@@ -13,7 +13,7 @@ type PacksState = {
   activePackId: string | null
   /** The code being joined with, kept through sign-in, the age gate and a restart. */
   pendingInviteCode: string
-  /** A family code that was received, until a join, a link of households or a sign-out. */
+  /** A family code that was received, until it is used or declined, or the user signs out. */
   pendingFamilyCode: string
   /** Packs whose membership ended elsewhere, until the user has been told. */
   endedPacks: EndedPack[]

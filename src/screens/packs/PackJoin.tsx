@@ -21,8 +21,12 @@ import { normalizeInviteCode, parseJoinLink } from '../../domain/packs/inviteCod
 import type { Membership } from '../../generated/api'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { joinPack, previewInvite } from '../../redux/memberships/packThunks'
-import { selectActiveMembership } from '../../redux/packs/packSelectors'
-import { joinLinkReceived, pendingInviteCodeChanged } from '../../redux/packs/packsSlice'
+import { selectMemberships } from '../../redux/packs/packSelectors'
+import {
+  joinLinkReceived,
+  packActivated,
+  pendingInviteCodeChanged,
+} from '../../redux/packs/packsSlice'
 import { selectIsOffline } from '../../redux/status/statusSlice'
 
 export default function PackJoin(): React.ReactElement {
@@ -35,8 +39,9 @@ export default function PackJoin(): React.ReactElement {
   const { clearError, errorMessage, isPending, runRequest } = useRequest()
   const code = useAppSelector((state) => state.packs.pendingInviteCode)
   const familyCode = useAppSelector((state) => state.packs.pendingFamilyCode)
-  const activeMembership = useAppSelector(selectActiveMembership)
+  const memberships = useAppSelector(selectMemberships)
   const isOffline = useAppSelector(selectIsOffline)
+  const linkableMemberships = familyCode ? memberships : []
   const isCodeComplete = code.length === INVITE_CODE_LENGTH
   const canJoin = isCodeComplete && !isOffline
   const familyCodeNotice = t(
@@ -53,6 +58,7 @@ export default function PackJoin(): React.ReactElement {
   }
 
   function openOwnPack(membership: Membership): void {
+    dispatch(packActivated(membership.pack.id))
     openHome()
     if (familyCode) {
       openFamilyCode(membership, familyCode)
@@ -90,7 +96,7 @@ export default function PackJoin(): React.ReactElement {
           )}
         </Column>
         <InputInviteCode
-          autoFocus={code === ''}
+          autoFocus={code === '' && linkableMemberships.length === 0}
           isInvalid={errorMessage !== undefined}
           label={t('packs.invite.code')}
           onChangeText={changeCode}
@@ -98,19 +104,22 @@ export default function PackJoin(): React.ReactElement {
           value={code}
         />
         <BannerError message={errorMessage} />
-        <ButtonAction
-          isDisabled={!canJoin}
-          isLoading={isPending}
-          label={t('packs.join.submit')}
-          onPress={submitCode}
-        />
-        {familyCode !== '' && activeMembership && (
+        <Column gap={12}>
           <ButtonAction
-            label={t('packs.join.alreadyMember', { number: activeMembership.pack.number })}
-            onPress={() => openOwnPack(activeMembership)}
-            variant="tonal"
+            isDisabled={!canJoin}
+            isLoading={isPending}
+            label={t('packs.join.submit')}
+            onPress={submitCode}
           />
-        )}
+          {linkableMemberships.map((membership) => (
+            <ButtonAction
+              key={membership.id}
+              label={t('packs.join.alreadyMember', { number: membership.pack.number })}
+              onPress={() => openOwnPack(membership)}
+              variant="tonal"
+            />
+          ))}
+        </Column>
       </ScreenScroll>
     </ScreenLayout>
   )

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native'
 import { FormProvider, useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import { ApiError } from '../../api/ApiError'
 import { useAccountGate } from '../../components/account/useAccountGate'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
 import { useOpenHome } from '../../components/hooks/useOpenHome'
@@ -73,26 +74,38 @@ export default function PackJoinDetails(props: Props): React.ReactElement {
     name: 'phoneNumber',
     rules: { validate: (text) => isPhoneNumberValid(text) || t('members.phone.invalid') },
   })
-  const fieldError = densController.fieldState.error ?? phoneController.fieldState.error
+  const formError =
+    densController.fieldState.error ??
+    phoneController.fieldState.error ??
+    form.formState.errors.root
   const { id: packId, yearStartMonth } = preview.pack
   // Without a prefilled family code, the dens are required and must show without scrolling.
   const isFamilyCodeFirst = Boolean(form.formState.defaultValues?.familyCode)
   const disableGuard = useDiscardGuard(form.formState.isDirty)
 
   async function submitDetails({ dens, displayName, ...details }: Values): Promise<void> {
-    if (await requireAdult()) {
-      await dispatch(saveDisplayName(displayName.trim()))
-      await dispatch(joinPack({ code, dens: dens ?? undefined, ...details }))
-      disableGuard()
-      openHome()
+    if (!(await requireAdult())) {
+      return
     }
+    await dispatch(saveDisplayName(displayName.trim()))
+    try {
+      await dispatch(joinPack({ code, dens: dens ?? undefined, ...details }))
+    } catch (error) {
+      if (error instanceof ApiError && error.code === 'family_code_unknown') {
+        form.setError('root', { message: t('members.familyCode.unknown') })
+        return
+      }
+      throw error
+    }
+    disableGuard()
+    openHome()
   }
 
   return (
     <ScreenLayout
       footer={
         <Column flexGrow gap={8}>
-          <BannerError message={fieldError?.message ?? errorMessage} />
+          <BannerError message={formError?.message ?? errorMessage} />
           <ButtonAction
             isDisabled={isOffline}
             isLoading={isPending}
