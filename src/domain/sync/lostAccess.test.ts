@@ -4,6 +4,7 @@ import { buildRecord } from '../records/buildRecord'
 import { buildCreate, buildDelete, buildUpdate } from '../records/changes'
 import { buildFailedChange } from './failedChange'
 import { redactFailedChanges } from './lostAccess'
+import { buildResolution } from './resolution'
 
 const NOW = '2027-01-09T12:00:00.000Z'
 const event = buildEvent({ notes: 'Private note' })
@@ -26,6 +27,7 @@ const tables = applyChanges({}, [
 function redactChanges(...changes) {
   return redactFailedChanges(
     changes.map((change) => buildFailedChange(tables, change, 'access_lost')),
+    tables,
   )
 }
 
@@ -62,6 +64,45 @@ test('removing a list item does not retain the other items', () => {
   expect(JSON.stringify(redactChanges(change))).not.toContain('Private')
 })
 
+test('adding a list item retains only that item', () => {
+  const change = buildUpdate('campout', campout, { drivers: [...campout.drivers, 'Lee'] })
+
+  expect(redactChanges(change)).toMatchObject([{ change: { values: { drivers: ['Lee'] } } }])
+})
+
+test('a redacted list cannot replace the stored one after access returns', () => {
+  const change = buildUpdate('campout', campout, { drivers: [...campout.drivers, 'Lee'] })
+
+  expect(buildResolution(tables, redactChanges(change)[0], 'own')).toBeNull()
+})
+
+test("a list item's removal beside the user's own text is summarized", () => {
+  const values = { destination: 'Lake', drivers: ['Private driver'] }
+
+  const [ownText, removal] = redactChanges(buildUpdate('campout', campout, values))
+
+  expect(ownText.change.values).toEqual({ destination: 'Lake' })
+  expect(removal.summary).toEqual({ actions: [], fields: ['drivers'] })
+})
+
+test('a copy of a stored record is summarized', () => {
+  const copy = buildCreate('block', { ...block, id: 'copy' })
+
+  expect(redactChanges(copy)).toMatchObject([{ summary: { actions: ['create'] } }])
+})
+
+test('a copy with a new title does not retain the copied notes', () => {
+  const [{ change }] = redactChanges(buildCreate('event', { ...event, id: 'copy', title: 'Hike' }))
+
+  expect(change.values).toMatchObject({ notes: '', title: 'Hike' })
+})
+
+test("the unsent event of a published draft does not retain the draft's title", () => {
+  const change = buildCreate('event', buildEvent({ title: draft.title }))
+
+  expect(JSON.stringify(redactChanges(change))).not.toContain('Private')
+})
+
 test('an edit that the user reverted is omitted', () => {
   const edit = buildUpdate('block', block, { minutes: 33 })
   const revert = buildUpdate('block', { ...block, minutes: 33 }, { minutes: block.minutes })
@@ -82,7 +123,7 @@ test('a second loss of access keeps the earlier summary of the same record', () 
   const earlier = redactChanges(buildUpdate('event', event, { canceledAt: NOW }))
   const later = buildFailedChange(tables, buildUpdate('event', event, { start: NOW }), 'invalid')
 
-  expect(redactFailedChanges([...earlier, later])).toMatchObject([
+  expect(redactFailedChanges([...earlier, later], tables)).toMatchObject([
     { summary: { actions: ['cancel'] } },
     { summary: { actions: ['reschedule'] } },
   ])

@@ -4,6 +4,7 @@ import { redirectDraftEdit } from '../meetings/meetingDetails'
 import { applyChanges, writeChange } from '../records/applyChanges'
 import { buildDelete, buildUpdate, type Change, isEmptyUpdate } from '../records/changes'
 import { getDefinition } from '../records/definitions'
+import { listUserText } from '../records/labels'
 import { mergeChange } from '../records/merge'
 import { findOrphanReason, listDanglingReferences } from '../records/orphans'
 import { getRules } from '../records/rules'
@@ -29,7 +30,7 @@ export function buildResolution(
     return []
   }
   const { change, summary } = failedChange
-  if (summary) {
+  if (summary || hasRedactedList(failedChange)) {
     return null
   }
   if (change.operation === 'delete') {
@@ -79,6 +80,19 @@ export function listMissingPrerequisites(tables: Tables, failedChange: FailedCha
 export function findExceededTextLimit({ recordType, values = {} }: Change): number | undefined {
   const limits = Object.entries(getRules(recordType).longTextLimits)
   return limits.find(([field, limit = 0]) => String(values[field] ?? '').length > limit)?.[1]
+}
+
+/** After lost access, an updated list holds only the user's own items, and must not be stored. */
+function hasRedactedList({
+  change: { operation, recordType, values = {} },
+  reason,
+}: FailedChange): boolean {
+  const listFields = Object.keys(values).filter((field) => Array.isArray(values[field]))
+  return (
+    reason === 'access_lost' &&
+    operation === 'update' &&
+    listUserText(recordType, pickValues(values, listFields)).length > 0
+  )
 }
 
 /** Returns the values of `change` joined to the stored ones. Only multi-line texts can be joined. */

@@ -50,7 +50,7 @@ export function commitEdit(state: PlanningState, { changes, packId }: Edit): voi
     state.replicas[packId] = Object.freeze(enqueueChanges(getSnapshot(replica), changes))
   } else {
     const failedChanges = changes.map((change) => buildFailedChange({}, change, 'access_lost'))
-    addFailures(state, packId, redactFailedChanges(failedChanges))
+    addFailures(state, packId, redactFailedChanges(failedChanges, {}))
   }
 }
 
@@ -109,7 +109,11 @@ export function removeReplica(state: PlanningState, packId: string): void {
     .filter(({ localId }) => !localId)
     .map((change) => buildFailedChange(knownTables, change, 'access_lost'))
   state.failures = failures.filter((failure) => failure.packId !== packId)
-  addFailures(state, packId, redactFailedChanges([...failedChanges, ...unsentChanges]))
+  addFailures(
+    state,
+    packId,
+    redactFailedChanges([...failedChanges, ...unsentChanges], replica.tables),
+  )
   delete state.replicas[packId]
   if (pendingMove?.packId === packId) {
     state.pendingMove = null
