@@ -1,5 +1,6 @@
 import { openCompletedDens } from '../../../test/support/completedDens'
 import { createDenPlanner } from '../../../test/support/yearPlans'
+import { cancelEvent } from '../calendar/calendarThunks'
 import { selectMeeting } from '../meetings/meetingSelectors'
 import { createMeeting } from '../meetings/meetingThunks'
 import { selectRecord, selectRecords } from '../planning/planningSelectors'
@@ -47,6 +48,21 @@ test('an award that another meeting has is not added again', () => {
   store.dispatch(addDueAwardsWithUndo(addMeeting([], '2027-10-19')))
 
   expect(listRecipientNames()).toEqual(['Ben', 'Wren'])
+})
+
+test('a meeting before the completion gets no award', () => {
+  store.dispatch(addDueAwardsWithUndo(addMeeting([], '2027-09-07')))
+
+  expect(listRecipientNames()).toEqual([])
+})
+
+test('a canceled meeting gets no award', () => {
+  const { event, id } = addMeeting([])
+  store.dispatch(cancelEvent(event, 'Snow'))
+
+  store.dispatch(addDueAwardsWithUndo(selectMeeting(store.getState(), id)))
+
+  expect(listRecipientNames()).toEqual([])
 })
 
 test('Undo removes the added awards', () => {

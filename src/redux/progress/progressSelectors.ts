@@ -56,16 +56,22 @@ export function selectRecentDenYears(state: RootState, today: LocalDate): DenYea
   )
 }
 
-/** Returns what the scouts of the meeting's dens have earned, and no meeting's award list has. */
+/**
+ * Returns what the scouts of the meeting's dens have earned by its date, and no meeting's award list
+ * has. Nothing is due at a canceled meeting.
+ */
 export function selectDueAwards(
   state: RootState,
   { date, event }: ResolvedMeeting,
 ): ScoutAdventure[] {
+  if (event?.canceledAt) {
+    return []
+  }
   const denIds = event?.denIds ?? []
   return selectRecentDenYears(state, date)
     .filter(({ den }) => denIds.length === 0 || denIds.includes(den.id))
     .flatMap(({ scouts }) => listDueAwards(scouts))
-    .filter(({ scout }) => isOnRoster(scout, date))
+    .filter(({ completedOn, scout }) => completedOn! <= date && isOnRoster(scout, date))
 }
 
 /** Takes `(state, scoutId, rank)`. */
