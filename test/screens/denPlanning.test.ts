@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { v4 as createUuid } from 'uuid'
 
 import { buildDen } from '../../dev/seeding/dens'
-import { buildBlock, buildScout } from '../../dev/seeding/records'
+import { buildAwardItem, buildBlock, buildScout } from '../../dev/seeding/records'
 import { BUILT_IN_ITEMS } from '../../src/domain/library/builtInItems'
 import { listDenOpenWork } from '../../src/domain/progress/makeUps'
 import { buildRecord } from '../../src/domain/records/buildRecord'
@@ -88,6 +88,7 @@ describe('after a canceled first meeting', () => {
     store.dispatch(cancelEvent(planner.listMeetings()[0].event, ''))
     setDate(date)
     await renderRoutes(store, { name: 'Tabs' })
+    return { meetingId: planner.listMeetings()[0].id, store }
   }
 
   test('Home offers to move its plan the next day', async () => {
@@ -106,6 +107,19 @@ describe('after a canceled first meeting', () => {
     await pressButton('Skip this plan')
 
     expect(screen.queryByText('Move it')).toBeNull()
+  })
+
+  test('the confirmation counts the awards that skipping deletes', async () => {
+    const { meetingId, store } = await openHome('2027-09-03')
+    const scout = buildScout()
+    const award = buildAwardItem({ meetingId, scoutId: scout.id })
+    await act(() =>
+      store.dispatch(saveChanges([buildCreate('scout', scout), buildCreate('awardItem', award)])),
+    )
+
+    await pressButton('Skip it')
+
+    expect(screen.getByText(/It also deletes the award/)).toBeOnTheScreen()
   })
 
   test('the offer ends once the den has met again', async () => {

@@ -275,6 +275,15 @@ describe('after a cancellation', () => {
     expect(planner.listMeetings()).toHaveLength(WOLF_PLAN_COUNT)
   })
 
+  test('skipping leaves a plan whose event was restored during the confirmation', () => {
+    const [{ source }] = cancelMeeting(0)
+    store.dispatch(saveChanges([buildUpdate('event', source, { canceledAt: null })]))
+
+    store.dispatch(skipPlansWithUndo([meetings[0].record]))
+
+    expect(planner.listMeetings()).toHaveLength(WOLF_PLAN_COUNT)
+  })
+
   test('Undo restores the dates and removes the new event', () => {
     store.dispatch(movePlansWithUndo(cancelMeeting(8)))
 

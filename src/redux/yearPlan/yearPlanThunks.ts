@@ -1,5 +1,9 @@
 import type { LocalDate } from '../../domain/time/localTime'
-import { buildMoveChanges, type PlanMove } from '../../domain/yearPlan/planShift'
+import {
+  buildMoveChanges,
+  listDisplacedMeetings,
+  type PlanMove,
+} from '../../domain/yearPlan/planShift'
 import type { YearSchedule } from '../../domain/yearPlan/scheduleYear'
 import { buildYearChanges } from '../../domain/yearPlan/yearChanges'
 import type { YearContext } from '../../domain/yearPlan/yearContext'
@@ -57,12 +61,13 @@ export function movePlansWithUndo(moves: readonly PlanMove[]): AppThunk {
   }
 }
 
-/** Deletes those of `meetings` that have not been moved to another event since they were read. */
+/** Deletes those of `meetings` that are still displaced. Another leader may have resolved that. */
 export function skipPlansWithUndo(meetings: readonly Meeting[]): AppThunk {
   return (dispatch, getState) => {
     const records = meetings.flatMap(({ eventId, id }) => {
-      const record = selectRecord(getState(), 'meeting', id)
-      return record?.eventId === eventId ? [record] : []
+      const event = selectRecord(getState(), 'event', eventId)
+      const displacedMeetings = event ? listDisplacedMeetings(selectTables(getState()), event) : []
+      return displacedMeetings.filter((meeting) => meeting.id === id)
     })
     if (records.length > 0) {
       dispatch(deleteWithUndo('meeting', records, i18n.t('yearPlan.skipPlan.done')))
