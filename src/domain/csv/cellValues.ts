@@ -23,6 +23,8 @@ const DATE_PATTERN = new RegExp(
 )
 const NON_NAME_PATTERN = /[\d@:=<>]/
 const LETTER_PATTERN = /\p{L}/u
+// In uppercase, or in a text without capitals, either letter may be an initial.
+const SPANISH_CONJUNCTION_PATTERN = / y (?=\p{Lu})| e (?=[IÍ]|H[IÍií])/gu
 
 /** Returns '' for an undefined `columnIndex`. */
 export function getCell({ cells }: SheetRow, columnIndex: number | undefined): string {
@@ -63,6 +65,11 @@ export function isMark(text: string): boolean {
 
 export function canBeName(text: string): boolean {
   return LETTER_PATTERN.test(text) && !NON_NAME_PATTERN.test(text)
+}
+
+/** Returns "Ana and Luis" for "Ana y Luis". */
+export function translateConjunctions(text: string): string {
+  return text.replace(SPANISH_CONJUNCTION_PATTERN, ' and ')
 }
 
 export function isMajority(texts: readonly string[], matches: (text: string) => unknown): boolean {

@@ -1,7 +1,7 @@
 import { findRank } from '../dens/denNames'
 import { ENGLISH_RANK_NAMES, type Rank, RANKS } from '../dens/ranks'
 import { collapseWhitespace, normalizeText } from '../text'
-import { canBeName, isBlank, isMajority } from './cellValues'
+import { canBeName, isBlank, isMajority, translateConjunctions } from './cellValues'
 import { isAdultName } from './memberFilter'
 
 /** Indexed like RANKS. Spanish ordinal words are omitted, because "Segundo" is also a name. */
@@ -30,8 +30,8 @@ const GRADE_PHRASE_PATTERN =
 const NO_DEN_PATTERN = /^\W*(unassigned|not assigned|no (den|patrol)|sin (den|asignar))\b/i
 const UNRANKED_DEN_PATTERN = /^den ?#? ?(\d+|[a-z])$|^(\S+ ){1,2}(den|patrol)$/i
 const PART_SEPARATOR = / ?[():] ?| [-–—/] /
-// A bullet or an emoji before a heading, and a rule, a colon or a count after it.
-const DECORATION_PATTERN = /^[^\p{L}\d("“]+|([-*=: ]|\(\d+\))+$/gu
+// A bullet or an emoji before a heading, and a rule, a colon, an emoji or a count after it.
+const DECORATION_PATTERN = /^[^\p{L}\d("“]+|([-*=: \p{So}]|\ufe0f|\(\d+\))+$/gu
 const MAX_HEADING_LENGTH = 200
 
 /** Returns the den as the cell spells it, the rank of a school grade, or '' for no den. */
@@ -53,7 +53,7 @@ export function readDenCell(text: string, isGradeColumn: boolean): string {
 
 /** Returns the dens of a cell that has one for each sibling, such as "Wolf / Lion". */
 export function splitDens(cell: string): string[] {
-  return cell
+  return translateConjunctions(cell)
     .trim()
     .split(/[\n,;&+/]| and /i)
     .map(collapseWhitespace)

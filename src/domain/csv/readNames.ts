@@ -8,7 +8,14 @@ import {
 } from '../scouts/names'
 import type { SheetScout } from '../scouts/roster'
 import { collapseWhitespace } from '../text'
-import { canBeName, getCell, isBlank, MAX_CELL_LENGTH, type SheetRow } from './cellValues'
+import {
+  canBeName,
+  getCell,
+  isBlank,
+  MAX_CELL_LENGTH,
+  type SheetRow,
+  translateConjunctions,
+} from './cellValues'
 import { checkCell } from './CsvError'
 import { findDenHeading, splitDens } from './denCells'
 import { isPluralHeader } from './headers'
@@ -32,7 +39,7 @@ const MARKER_PATTERN = /^(\d+[.)]|[-–•]) |[*†]/g
 const NOTE_PATTERN = /["“(]([^"“”()]*)["”)]| [-–—] (.*)/g
 const TRAILING_PART_PATTERN = /^([^ ,]+ [^,]+), ?([^,]{2,})$/
 const NON_NAME_WORD_PATTERN =
-  /(^| )(absent|all|average|(head)?count|ditto|entire|every(body|one)|lista|present|roster|same|thanks?|totals?|whole)([ !]|$)/i
+  /(^| )(absent|all|average|(head)?count|ditto|entire|every(body|one)|lista|present|roster|same|thanks?|tod[ao]s|totals?|whole)([ !]|$)/i
 
 /** Returns a function that reads the names in one row's name cell. It throws CsvError. */
 export function createNameReader(
@@ -52,7 +59,9 @@ export function createNameReader(
   }
 
   return (row) => {
-    const cell = checkCell(row.cells[nameColumn] ?? '', MAX_CELL_LENGTH, row.rowNumber)
+    const cell = translateConjunctions(
+      checkCell(row.cells[nameColumn] ?? '', MAX_CELL_LENGTH, row.rowNumber),
+    )
     const lastNameCell = checkCell(getCell(row, lastNameColumn), MAX_CELL_LENGTH, row.rowNumber)
     const text = collapseWhitespace(cell)
     if (isBlank(text) || /^no$/i.test(text)) {

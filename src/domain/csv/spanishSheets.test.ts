@@ -51,6 +51,7 @@ test.each([
   ['headings in the last name column', 'Apellido,Nombre\nLobos,\nRuiz,Ana\nOsos,\nPaz,Luis'],
   ['headings beside a note', 'Nombre,Notas\nLobos,Martes\nAna Ruiz,\nOsos,Jueves\nLuis Paz,'],
   ['a title and emoji', 'Lista de scouts\n🐺 Lobos\nAna Ruiz\n🐻 Osos\nLuis Paz'],
+  ['emoji after headings', '*Den de Lobos* 🐺\nAna Ruiz\nOsos ⚜️\nLuis Paz'],
   ['a den before a colon', 'Lobos: Ana Ruiz\nOsos: Luis Paz'],
   ['a den after a comma', 'Ana Ruiz, Lobos\nLuis Paz, Osos'],
   ['a den in parentheses', 'Nombre\nAna Ruiz (Lobo)\nLuis Paz (Oso)'],
@@ -65,6 +66,18 @@ test.each([
   ],
 ])('reads a roster with %s', (_description, text) => {
   expect(listScouts(text)).toEqual(['Ana|R|Wolf', 'Luis|P|Bear'])
+})
+
+test.each([
+  ['Lobos: Ana Ruiz, Luis Paz y Eva Gil', ['Ana|R|Wolf', 'Luis|P|Wolf', 'Eva|G|Wolf']],
+  ['Osos: Luis Paz e Isabel Gil', ['Luis|P|Bear', 'Isabel|G|Bear']],
+  ['Nombre completo,Den\nAna y Luis Paz,Lobos y Osos', ['Ana|P|Wolf', 'Luis|P|Bear']],
+])('the conjunction in %j separates scouts', (text, expectedScouts) => {
+  expect(listScouts(text)).toEqual(expectedScouts)
+})
+
+test.each(['Ana Y Ruiz', 'ana y ruiz'])('%j is one scout with a middle initial', (text) => {
+  expect(listScouts(text)).toHaveLength(1)
 })
 
 describe('León', () => {
@@ -141,6 +154,17 @@ describe('awards', () => {
     ],
   ])('are read with %s', (_description, text) => {
     expect(listAwards(text)).toEqual(['León|R|Wolf|Bobcat', 'Ana|L|Bear|Whittling'])
+  })
+
+  test('are separated by a conjunction', () => {
+    expect(listAwards('Nombre,Premio\nAna Ruiz,Bobcat y Whittling')).toEqual([
+      'Ana|R||Bobcat',
+      'Ana|R||Whittling',
+    ])
+  })
+
+  test('for "Todos los Lobos" create no scout', () => {
+    expect(listAwards('Nombre,Premio\nAna Ruiz,Bobcat\nTodos los Lobos,Bobcat')).toHaveLength(1)
   })
 
   test('below the heading León belong to that scout', () => {

@@ -1,6 +1,6 @@
 import { isCatalogAward } from '../awards/awardNames'
 import { collapseWhitespace } from '../text'
-import { COMMA_OUTSIDE_PARENTHESES } from './cellValues'
+import { COMMA_OUTSIDE_PARENTHESES, translateConjunctions } from './cellValues'
 
 // "Curiosity, Intrigue, and Magical Mysteries" has the most parts of any catalog name.
 const MAX_PART_COUNT = 3
@@ -12,7 +12,7 @@ export function splitAwards(cell: string): string[] {
 }
 
 function splitAtCommas(text: string): string[] {
-  if (!/[,&/+]|\band /i.test(text)) {
+  if (!/[,&/+]|\band /i.test(translateConjunctions(text))) {
     return [text]
   }
   const parts = text.split(COMMA_OUTSIDE_PARENTHESES)
@@ -34,6 +34,6 @@ function splitAtCommas(text: string): string[] {
 }
 
 function splitAtConjunctions(text: string): string[] {
-  const parts = text.split(/ and | ?[&/+] ?/i)
+  const parts = translateConjunctions(text).split(/ and | ?[&/+] ?/i)
   return parts.length > 1 && parts.every(isCatalogAward) ? parts : [text]
 }
