@@ -19,7 +19,11 @@ import { removeMember } from '../../api/members'
 import { CACHED_MESSAGE_COUNT } from '../../domain/chat/history'
 import { signIn } from '../account/sessionThunks'
 import { selectUnreadNotificationCount } from '../notifications/notificationsSlice'
-import { selectConversation, selectUnreadMessageCount } from './chatSelectors'
+import {
+  selectConversation,
+  selectUnreadConversations,
+  selectUnreadMessageCount,
+} from './chatSelectors'
 import {
   channelClosed,
   channelRead,
@@ -142,6 +146,17 @@ test('a muted channel does not count toward the badge', async () => {
   await store.dispatch(setNotificationLevel(channelId, 'none'))
 
   expect(selectUnreadMessageCount(store.getState())).toBe(0)
+})
+
+test("an unread conversation previews the unread message, not the user's later one", async () => {
+  const { api, channelId, listBodies, parent, store } = await openParentStore('First')
+
+  await postMessages(api, parent, channelId, 'Reply')
+  await waitFor(() => expect(listBodies()).toContain('Reply'))
+
+  expect(selectUnreadConversations(store.getState())).toMatchObject([
+    { lastMessage: { body: 'First' } },
+  ])
 })
 
 test('the read position survives a refresh', async () => {

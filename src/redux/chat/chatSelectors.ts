@@ -4,6 +4,7 @@ import {
   buildConversation,
   type Conversation,
   isArchivedChannel,
+  listUnreadMessages,
 } from '../../domain/chat/conversation'
 import { EMPTY_HISTORY, type History } from '../../domain/chat/history'
 import { sortBy, sumBy } from '../../domain/collections'
@@ -85,11 +86,20 @@ export const selectOpenDenChannels = createSelector([selectConversations], (conv
     .filter((channel) => channel.kind === 'den' && !isArchivedChannel(channel)),
 )
 
-/** Muted channels keep their own count, but do not contribute to the badges. */
-export const selectUnreadConversations = createSelector([selectConversations], (conversations) =>
-  conversations.filter(
-    ({ channel, unreadCount }) => unreadCount > 0 && channel.notificationLevel !== 'none',
-  ),
+/**
+ * The `lastMessage` of each is its latest unread message. Muted channels keep their own count, but
+ * do not contribute to the badges.
+ */
+export const selectUnreadConversations = createSelector(
+  [selectConversations, selectUserId],
+  (conversations, userId) =>
+    conversations
+      .filter(({ channel, unreadCount }) => unreadCount > 0 && channel.notificationLevel !== 'none')
+      .map((conversation) => {
+        const { channel, messages } = conversation
+        const lastMessage = listUnreadMessages(messages, channel.readSequence, userId).at(-1)
+        return { ...conversation, lastMessage }
+      }),
 )
 
 export function selectUnreadMessageCount(state: RootState): number {
