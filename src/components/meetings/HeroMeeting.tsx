@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next'
 
 import type { ResolvedMeeting } from '../../domain/meetings/meeting'
 import type { MeetingDetails } from '../../domain/meetings/meetingDetails'
-import { calculateEndTime, calculateTotalMinutes } from '../../domain/meetings/schedule'
+import { calculateTotalMinutes } from '../../domain/meetings/schedule'
 import { joinDetails } from '../../domain/text'
-import { formatStandaloneDate } from '../../domain/time/formatting'
+import { formatDate, formatStandaloneDate } from '../../domain/time/formatting'
+import { shiftLocalDateTime } from '../../domain/time/localTime'
 import { useAppDispatch, useAppSelector, useShallowSelector } from '../../redux/hooks'
 import { updateMeetingDetails } from '../../redux/meetings/meetingThunks'
 import { selectRecordsBy } from '../../redux/planning/planningSelectors'
@@ -39,6 +40,7 @@ export default function HeroMeeting(props: Props): React.ReactElement {
   const showSheet = useShowSheet()
   const { formatTime } = useClockFormat()
   const blocks = useMeetingBlocks(meeting.id)
+  const totalMinutes = calculateTotalMinutes(blocks)
   const awardIds = useShallowSelector((state) =>
     selectRecordsBy(state, 'awardItem', 'meetingId', meeting.id).map(({ id }) => id),
   )
@@ -56,16 +58,26 @@ export default function HeroMeeting(props: Props): React.ReactElement {
     }
   }
 
+  function formatEnd(): string {
+    const end = shiftLocalDateTime({ date: meeting.date, time: meeting.startTime }, totalMinutes)
+    const time = formatTime(end.time)
+    return end.date === meeting.date
+      ? t('meetings.editor.ends', { time })
+      : t('meetings.editor.endsOnDay', { time, weekday: formatDate(end.date, 'longWeekday') })
+  }
+
   const totalsCard = (
     <Card isRaised>
       <Row>
         <Row flexWrap style={layoutStyles.grow}>
-          <AppText variant="title">{formatDuration(calculateTotalMinutes(blocks))}</AppText>
-          <AppText color="textMuted" variant="detail">
-            {t('meetings.editor.ends', {
-              time: formatTime(calculateEndTime(meeting.startTime, blocks)),
-            })}
+          <AppText variant="title">
+            {blocks.length > 0 ? formatDuration(totalMinutes) : t('meetings.editor.noBlocks')}
           </AppText>
+          {blocks.length > 0 && (
+            <AppText color="textMuted" variant="detail">
+              {formatEnd()}
+            </AppText>
+          )}
         </Row>
         <TagMeetingStatus meeting={meeting} />
       </Row>
