@@ -19,6 +19,7 @@ import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import { formatDuration } from '../kit/formatDuration'
 import { layoutStyles } from '../kit/layoutStyles'
+import { preventTimeBreaks } from '../kit/preventTimeBreaks'
 import Row from '../kit/Row'
 import TouchArea from '../kit/TouchArea'
 import HeroDetail from '../layout/HeroDetail'
@@ -60,7 +61,7 @@ export default function HeroMeeting(props: Props): React.ReactElement {
 
   function formatEnd(): string {
     const end = shiftLocalDateTime({ date: meeting.date, time: meeting.startTime }, totalMinutes)
-    const time = formatTime(end.time)
+    const time = preventTimeBreaks(formatTime(end.time))
     return end.date === meeting.date
       ? t('meetings.editor.ends', { time })
       : t('meetings.editor.endsOnDay', { time, weekday: formatDate(end.date, 'longWeekday') })
@@ -70,11 +71,11 @@ export default function HeroMeeting(props: Props): React.ReactElement {
     <Card isRaised>
       <Row>
         <Row flexWrap style={layoutStyles.grow}>
-          <AppText variant="title">
+          <AppText style={layoutStyles.shrink} variant="title">
             {blocks.length > 0 ? formatDuration(totalMinutes) : t('meetings.editor.noBlocks')}
           </AppText>
           {blocks.length > 0 && (
-            <AppText color="textMuted" variant="detail">
+            <AppText color="textMuted" style={layoutStyles.shrink} variant="detail">
               {formatEnd()}
             </AppText>
           )}
