@@ -1,4 +1,5 @@
 import type { Checkpoint } from '../domain/checkpoints'
+import { yieldToUi } from './yieldToUi'
 
 const TIME_SLICE_MS = 40
 
@@ -7,7 +8,7 @@ export function createCheckpoint(signal?: AbortSignal): Checkpoint {
   let sliceStartMs = Date.now()
   return async () => {
     if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
-      await new Promise<void>((resolve) => setTimeout(resolve, 0))
+      await yieldToUi()
       sliceStartMs = Date.now()
     }
     if (signal?.aborted) {

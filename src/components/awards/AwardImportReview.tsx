@@ -12,6 +12,7 @@ import { useAppDispatch } from '../../redux/hooks'
 import { useChooseAwardColumn } from '../csv/useChooseAwardColumn'
 import { useChooseNameColumn } from '../csv/useChooseColumn'
 import { useSheetLayout } from '../csv/useSheetLayout'
+import { useSaveThenClose } from '../hooks/useSaveThenClose'
 import ButtonAction from '../kit/ButtonAction'
 import ListGrouped from '../kit/ListGrouped'
 import ScreenLayout from '../layout/ScreenLayout'
@@ -31,6 +32,7 @@ export default function AwardImportReview(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
+  const saveThenClose = useSaveThenClose()
   const layoutState = useSheetLayout(sheet, detectAwardLayout, readAwards)
   const { error, result } = layoutState
   const chooseNameColumn = useChooseNameColumn(layoutState)
@@ -48,14 +50,11 @@ export default function AwardImportReview(props: Props): React.ReactElement {
     thisMeeting: duplicates.filter(({ existingMeetingId }) => existingMeetingId === meeting.id),
   }
 
-  function applyImport(): void {
-    // The screen loses focus on the first press, so a double tap imports once.
-    if (!navigation.isFocused()) {
-      return
-    }
-    if (checkedAwards.length === 0 || dispatch(importAwards(meeting.id, checkedAwards))) {
-      navigation.goBack()
-    }
+  function applyImport(): Promise<void> {
+    return saveThenClose(
+      () => checkedAwards.length === 0 || dispatch(importAwards(meeting.id, checkedAwards)),
+      navigation.goBack,
+    )
   }
 
   function getNextStep(): { label: string; onPress: () => void } {

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react'
+import { useCallback, useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { listAwardIds, type ScoutAwards } from '../../domain/awards/awardList'
@@ -27,7 +27,8 @@ export default function ListAwards(props: Props): React.ReactElement {
   const { emptyState, header, meetingId, onEdit } = props
   const { t } = useTranslation()
   const showSheet = useShowSheet()
-  const groups = useDenAwards(meetingId)
+  // Deferred, because an import changes every mounted row.
+  const groups = useDeferredValue(useDenAwards(meetingId))
   const [selectedKey, setSelectedKey] = useState<string>()
   const selectedGroup = groups.find(({ key }) => key === selectedKey)
   const showDetails = useCallback(

@@ -7,6 +7,7 @@ import { selectCanApplyImport } from '../../redux/calendarImport/calendarImportS
 import { applyImport, type ImportPreview } from '../../redux/calendarImport/calendarImportThunks'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { toastShown } from '../../redux/toast/toastSlice'
+import { yieldToUi } from '../../redux/yieldToUi'
 import { useRequest } from '../hooks/useRequest'
 import BannerError from '../kit/BannerError'
 import ButtonAction from '../kit/ButtonAction'
@@ -31,6 +32,7 @@ export default function ImportReview(props: Props): React.ReactElement {
     if (changeCount > 0) {
       dispatch(toastShown(t('calendarImport.review.applied', { count: changeCount })))
     }
+    await yieldToUi()
     navigation.goBack()
   }
 

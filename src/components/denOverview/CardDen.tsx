@@ -47,7 +47,7 @@ export default function CardDen(props: Props): React.ReactElement | null {
         {rank && (
           <View style={styles.bar}>
             <DeferredContent>
-              <BarDenProgress color={getRankTone(rank)} denId={denId} />
+              <BarDenProgress color={getRankTone(rank)} denId={denId} year={year} />
             </DeferredContent>
           </View>
         )}

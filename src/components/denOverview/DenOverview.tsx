@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import GraduationCap from 'lucide-react-native/icons/graduation-cap'
 import Users from 'lucide-react-native/icons/users'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
@@ -32,7 +33,7 @@ import { useDenMenu } from './useDenMenu'
 type Props = { denYear: DenYear }
 
 /** The den page of one program year. */
-export default function DenOverview(props: Props): React.ReactElement {
+export default memo(function DenOverview(props: Props): React.ReactElement {
   const { denYear } = props
   const { den, rank, scoutCount, year } = denYear
   const { t } = useTranslation()
@@ -79,6 +80,6 @@ export default function DenOverview(props: Props): React.ReactElement {
       </ScreenScroll>
     </ScreenLayout>
   )
-}
+})
 
 const styles = StyleSheet.create({ content: { gap: 10 } })

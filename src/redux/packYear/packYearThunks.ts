@@ -19,6 +19,7 @@ import { saveChanges, saveWithUndo } from '../planning/planningThunks'
 import { responsesResource } from '../responses/responsesSlice'
 import { toastShown } from '../toast/toastSlice'
 import type { AppThunk } from '../types'
+import { yieldToUi } from '../yieldToUi'
 import { selectCopyProposals, selectProposalContext } from './packYearSelectors'
 
 type YearSetup = {
@@ -42,6 +43,7 @@ export function setUpYear({
     )
     const context = selectProposalContext(getState(), year, today)
     const changes = await buildYearSetup({ addsLionDen, copies }, context, createCheckpoint())
+    await yieldToUi()
     const isSamePack = selectPackProfile(getState()).id === context.directory.packId
     if (changes.length > 0 && isSamePack) {
       const message =

@@ -7,6 +7,7 @@ import { selectMembership } from '../packs/packSelectors'
 import { selectHasPulled, selectPackTables } from '../planning/planningSelectors'
 import { moveStarted, undoExpired } from '../planning/planningSlice'
 import type { AppThunk, RootState } from '../types'
+import { yieldToUi } from '../yieldToUi'
 import { syncPack } from './syncPack'
 
 type MoveSource = { localTables: Tables; packTables: Tables; timeZone: string }
@@ -35,7 +36,8 @@ export function moveLocalRecords(
       withheldEventIds,
       createCheckpoint(),
     )
-    // buildMove yields to the UI, so an edit, a pull or a demotion can make its result stale.
+    await yieldToUi()
+    // An edit, a pull or a demotion may have made `move` stale meanwhile.
     dispatch(undoExpired())
     if (!shallowEqual(selectMoveSource(getState(), packId), source)) {
       await dispatch(moveLocalRecords(packId, withheldEventIds))

@@ -11,6 +11,7 @@ import SectionColumns from '../../components/csv/SectionColumns'
 import { useChooseNameColumn } from '../../components/csv/useChooseColumn'
 import type { LoadedSheet } from '../../components/csv/useLoadSheet'
 import { useSheetLayout } from '../../components/csv/useSheetLayout'
+import { useSaveThenClose } from '../../components/hooks/useSaveThenClose'
 import { useToday } from '../../components/hooks/useToday'
 import AppText from '../../components/kit/AppText'
 import BannerNotice from '../../components/kit/BannerNotice'
@@ -37,6 +38,7 @@ export default function RosterImport(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
+  const saveThenClose = useSaveThenClose()
   const store = useAppStore()
   // The roster and the date are read once, so that rows do not move during the review.
   const [today] = useState(useToday())
@@ -56,12 +58,12 @@ export default function RosterImport(props: Props): React.ReactElement {
   )
   const { nonScoutCount = 0, scouts = [], unreadableRowNumbers = [] } = result ?? {}
 
-  function applyImport(): void {
-    // The screen loses focus on the first press, so a double tap imports once.
-    if (navigation.isFocused() && dispatch(importRoster(plan))) {
-      const params = { importedCount: importedCount + plan.additions.length }
-      navigation.dispatch(StackActions.popTo('Scouts', params))
-    }
+  function applyImport(): Promise<void> {
+    const params = { importedCount: importedCount + plan.additions.length }
+    return saveThenClose(
+      () => dispatch(importRoster(plan)),
+      () => navigation.dispatch(StackActions.popTo('Scouts', params)),
+    )
   }
 
   const statusCard = error ? (

@@ -38,6 +38,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { setInitialLedDens } from '../../redux/members/memberThunks'
 import { toastShown } from '../../redux/toast/toastSlice'
 import { saveYear, type YearDraft } from '../../redux/yearPlan/yearPlanThunks'
+import { yieldToUi } from '../../redux/yieldToUi'
 
 type Props = StaticScreenProps<{ denId?: string; year?: number } | undefined>
 
@@ -76,7 +77,7 @@ export default function YearPlanner(props: Props): React.ReactElement {
     setChoices((previous) => ({ ...(isOtherYear ? pickRoutine(previous) : previous), ...changes }))
   }
 
-  function addMeetings(shownDraft: YearDraft): void {
+  async function addMeetings(shownDraft: YearDraft): Promise<void> {
     const count = shownDraft.schedule.plans.length
     dispatch(saveYear(shownDraft, t('yearPlan.eventTitle', { den: denName })))
     if (count > 0) {
@@ -87,6 +88,7 @@ export default function YearPlanner(props: Props): React.ReactElement {
       dispatch(setInitialLedDens(directory.packId, [shownDraft.context.denId]))
     }
     disableGuard()
+    await yieldToUi()
     navigation.dispatch(StackActions.popTo('DenDetail', { denId, year }))
   }
 
