@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { type CalendarEntry, isOnDate } from '../../domain/calendar/calendarEntries'
@@ -23,10 +24,12 @@ export default function ListMonthAgenda(props: Props): React.ReactElement {
   const { emptyState, entries, header, onSelectDate, selectedDate } = props
   const { t } = useTranslation()
   const today = useToday()
-  const nextMonthStart = addMonths(getMonthStart(selectedDate), 1)
-  const dayEntries = entries.filter((entry) => isOnDate(entry, selectedDate))
+  // The grid responds to a tap first, and the rows follow.
+  const listedDate = useDeferredValue(selectedDate)
+  const nextMonthStart = addMonths(getMonthStart(listedDate), 1)
+  const dayEntries = entries.filter((entry) => isOnDate(entry, listedDate))
   const sameMonthEntries = entries.filter(
-    ({ startDate }) => startDate > selectedDate && startDate < nextMonthStart,
+    ({ startDate }) => startDate > listedDate && startDate < nextMonthStart,
   )
   const laterMonthEntries = entries.filter(({ startDate }) => startDate >= nextMonthStart)
 
@@ -41,19 +44,19 @@ export default function ListMonthAgenda(props: Props): React.ReactElement {
   const otherDaySections: EntrySection[] = [
     {
       key: 'day',
-      title: formatStandaloneDate(selectedDate, 'long'),
+      title: formatStandaloneDate(listedDate, 'long'),
       action: <ButtonLink label={t('common.today')} onPress={() => onSelectDate(today)} />,
       data: dayEntries,
       emptyText: t('calendar.month.emptyDay'),
     },
     {
       key: 'later',
-      title: t('calendar.month.later', { month: formatDate(selectedDate, 'month') }),
+      title: t('calendar.month.later', { month: formatDate(listedDate, 'month') }),
       data: sameMonthEntries,
     },
   ]
   const sections = [
-    ...(selectedDate === today ? todaySections : otherDaySections),
+    ...(listedDate === today ? todaySections : otherDaySections),
     ...buildMonthSections(laterMonthEntries, today).slice(0, 1),
   ]
 
