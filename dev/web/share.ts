@@ -14,7 +14,7 @@ export const share: ShareService = {
     )
   },
   async shareFile({ mimeType, name, text }) {
-    const href = `data:${mimeType};charset=utf-8,${encodeURIComponent(text)}`
+    const href = URL.createObjectURL(new Blob([text], { type: mimeType }))
     Object.assign(document.createElement('a'), { download: name, href }).click()
   },
 }
