@@ -30,6 +30,7 @@ const GRADE_PHRASE_PATTERN =
 const NO_DEN_PATTERN = /^\W*(unassigned|not assigned|no (den|patrol)|sin (den|asignar))\b/i
 const UNRANKED_DEN_PATTERN = /^den ?#? ?(\d+|[a-z])$|^(\S+ ){1,2}(den|patrol)$/i
 const PART_SEPARATOR = / ?[():] ?| [-–—/] /
+const NOTE_SEPARATOR = / ?\(| [-–—] /
 // A bullet or an emoji before a heading, and a rule, a colon, an emoji or a count after it.
 const DECORATION_PATTERN = /^[^\p{L}\d("“]+|([-*=: \p{So}]|\ufe0f|\(\d+\))+$/gu
 const MAX_HEADING_LENGTH = 200
@@ -77,6 +78,22 @@ export function findExpectedDen(text: string, knownDens: readonly string[]): str
   return searchDenName(text, knownDens, undefined)
 }
 
+/** True for a text that names several ranks, such as "Tigers and Lions", unless it is a known den. */
+export function isJointHeading(text: string, knownDens: readonly string[]): boolean {
+  if (text.length > MAX_HEADING_LENGTH) {
+    return false
+  }
+  const [title = ''] = text.replace(DECORATION_PATTERN, '').split(NOTE_SEPARATOR)
+  const parts = splitDens(title.replace(/ dens$/i, '')).filter(Boolean)
+  if (parts.length < 2 || isKnownDen(title, knownDens)) {
+    return false
+  }
+  // In "León, Tigre", León is a scout.
+  const findDen = /[,;]/.test(title) ? findDenHeading : findExpectedDen
+  const ranks = parts.map((part) => findRank(findDen(part, knownDens) ?? ''))
+  return ranks.every(Boolean) && new Set(ranks).size > 1
+}
+
 /** True if most of `values` are dens. León counts neither for nor against that. */
 export function isDenColumn(values: readonly string[], knownDens: readonly string[]): boolean {
   return isMajority(
@@ -102,8 +119,6 @@ function searchDenName(
   if (text.length > MAX_HEADING_LENGTH) {
     return undefined
   }
-  const isKnownDen = (candidate: string): boolean =>
-    knownDens.some((den) => normalizeText(den) === normalizeText(candidate))
   const plainText = text.replace(DECORATION_PATTERN, '')
   const [firstPart = ''] = plainText.split(PART_SEPARATOR)
   const name = readDenCell(plainText, false)
@@ -119,7 +134,7 @@ function searchDenName(
     return undefined
   }
   for (const candidate of new Set([name, name.split(PART_SEPARATOR)[0]!])) {
-    if (isKnownDen(candidate)) {
+    if (isKnownDen(candidate, knownDens)) {
       return candidate
     }
     const den = namePattern?.test(candidate) ? candidate : translateRank(candidate)
@@ -128,6 +143,10 @@ function searchDenName(
     }
   }
   return undefined
+}
+
+function isKnownDen(text: string, knownDens: readonly string[]): boolean {
+  return knownDens.some((den) => normalizeText(den) === normalizeText(text))
 }
 
 /** A bare number is a grade only in a grade column. Elsewhere it is a den's number. */

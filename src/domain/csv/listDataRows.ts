@@ -2,7 +2,7 @@ import { isCatalogAward } from '../awards/awardNames'
 import { removeSuffix, startsWithParticle } from '../scouts/names'
 import { canBeName, countFilledCells, getCell, getLeadingText, type SheetRow } from './cellValues'
 import { CsvError } from './CsvError'
-import { findDenHeading, findDenName, findExpectedDen } from './denCells'
+import { findDenHeading, findDenName, findExpectedDen, isJointHeading } from './denCells'
 import { isOmittedGroup } from './memberFilter'
 import type { ScoutColumns } from './scoutColumns'
 import type { Table } from './table'
@@ -107,13 +107,13 @@ function parseHeading(
   { den, lastName }: ScoutColumns,
 ): string | undefined {
   const text = getCell(row, index)
-  if (SCOUTS_HEADING.test(text)) {
+  const isAlone = countFilledCells(row) === 1
+  if (SCOUTS_HEADING.test(text) || (isAlone && isJointHeading(text, table.knownDens))) {
     return ''
   }
   if (isOmittedGroup(text)) {
     return text
   }
-  const isAlone = countFilledCells(row) === 1
   const canBeLastName =
     index === lastName ? index > 0 || !isAlone : !isAlone && getCell(row, den) !== ''
   if (canBeLastName) {

@@ -205,8 +205,13 @@ describe('dens', () => {
     ['dens under an unknown label', 'Name,Team\nAva R,Wolf\nJosé D,Bear'],
   ])
 
+  test('"First" beside "Second" labels the scouts of a grade', () => {
+    expect(listScouts('First,Second\nAva R,Ben K')).toEqual(['Ava|R|Tiger', 'Ben|K|Wolf'])
+  })
+
   test.each([
     ['"Unassigned"', 'Name,Den\nAva R,Unassigned'],
+    ['"First" as the label of first names', 'First,Last\nAva,Rookwood'],
     ['Bobcat as a rank', 'Name,Rank\nAva R,Bobcat'],
     ['a grade outside Cub Scouts', 'Name,Grade\nAva R,7'],
     ["the Rank of Scouting's own export", 'Name,BSA Number,Rank\nAva R,101,Tiger'],

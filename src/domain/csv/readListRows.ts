@@ -1,7 +1,13 @@
 import { isInitial } from '../scouts/names'
 import { collapseWhitespace } from '../text'
 import { canBeName, type SheetRow } from './cellValues'
-import { findDenHeading, findDenName, findExpectedDen, isDenColumn } from './denCells'
+import {
+  findDenHeading,
+  findDenName,
+  findExpectedDen,
+  isDenColumn,
+  isJointHeading,
+} from './denCells'
 
 const LIST_MARKER = /^\s*(\d+[.)]|[-–•*]+)/
 const PART_SEPARATOR = /[;\t]|,(?! ?(?:jr|sr|ii|iii|iv)\b)| [-–—] |\((?=[^()]*\)\s*$)|\)\s*$/i
@@ -73,12 +79,17 @@ function readLine(
 ): ListLine {
   const [, prefix = '', names = ''] = DEN_PREFIX.exec(line.trim()) ?? []
   const findPrefixDen = hasDenPrefixes ? findExpectedDen : findDenHeading
-  const prefixDen = findPrefixDen(collapseWhitespace(prefix), knownDens)
-  if (prefixDen) {
+  const prefixDen = isJointHeading(prefix, knownDens)
+    ? ''
+    : findPrefixDen(collapseWhitespace(prefix), knownDens)
+  if (prefixDen !== undefined) {
     return { den: prefixDen, nameParts: [names.replaceAll(',', ';')], rowNumber }
   }
   const text = collapseWhitespace(line)
-  if (!/[,;\t]/.test(line) && findDenHeading(text, knownDens)) {
+  if (
+    isJointHeading(text, knownDens) ||
+    (!/[,;\t]/.test(line) && findDenHeading(text, knownDens))
+  ) {
     return { den: text, nameParts: [], rowNumber }
   }
   const parts = splitParts(line)

@@ -89,12 +89,14 @@ function reduceName(name: ParsedName, rowNumber: number): SheetScout {
   }
 }
 
-/** Returns the den that labels a name column. */
+/** Returns the den that labels a name column. "First" is a grade only beside another den's label. */
 function findColumnDen(
   { headers, knownDens }: Table,
   { name = -1 }: ScoutColumns,
 ): string | undefined {
-  return findExpectedDen(headers[name]?.label ?? '', knownDens)
+  const dens = headers.map(({ label }) => findExpectedDen(label, knownDens))
+  const hasDenLabel = headers.some(({ index, role }) => !role && dens[index])
+  return headers[name]?.role === 'firstName' && !hasDenLabel ? undefined : dens[name]
 }
 
 /** The reader returns one den for each scout of a cell. */
