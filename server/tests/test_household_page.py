@@ -36,6 +36,10 @@ def create_plan(event, *block_titles, title=""):
         BlockFactory(meeting=meeting, title=block_title, minutes=10)
 
 
+def format_unbroken_date(value, language):
+    return format_date(value, "short", language).replace(" ", "\N{NO-BREAK SPACE}")
+
+
 def list_titles(page):
     return re.findall("<h3>(.*)</h3>", page.text)
 
@@ -79,9 +83,15 @@ def test_shows_why_an_event_was_canceled(client, pack, page_path):
 )
 def test_shows_the_reply_by_date(client, pack, page_path, language, reply_by_days, expected_text):
     event = create_evening_event(pack, reply_by_days=reply_by_days)
-    date_text = format_date(event.start - timedelta(days=reply_by_days), "short", language)
+    date_text = format_unbroken_date(event.start - timedelta(days=reply_by_days), language)
 
     assert expected_text.format(date_text) in client.get(page_path, {"lang": language}).text
+
+
+def test_date_of_an_overnight_event_cannot_wrap(client, pack, page_path):
+    event = create_evening_event(pack, end=timezone.now() + timedelta(days=9))
+
+    assert format_unbroken_date(event.start, "en") in client.get(page_path).text
 
 
 def test_canceled_event_has_no_reply_by_date(client, pack, page_path):

@@ -5,7 +5,6 @@ import type { Language } from '../../src/generated/api'
 import { waitForStableLayout } from '../e2e/support/actions'
 import { scaleText } from './scaleText'
 
-// The server's web pages have no displaySettings.
 declare const window: { displaySettings?: typeof displaySettings }
 
 type Variant = {
@@ -70,15 +69,37 @@ async function emulatePhone(page: Page, variant: Variant, previousVariant: Varia
   const session = await page.context().newCDPSession(page)
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets })
   if (language !== previousVariant.language) {
-    await page.evaluate((value) => window.displaySettings?.replaceEnglish(value), language)
+    await setLanguage(page, language)
   }
   if (fontScale !== previousVariant.fontScale) {
-    await page.evaluate((value) => window.displaySettings?.setFontScale(value), fontScale)
+    await setFontScale(page, fontScale)
   }
   await page.setViewportSize({ width, height })
   await page.emulateMedia({ colorScheme })
   if (fontScale !== 1 || previousVariant.fontScale !== 1) {
     await waitForStableLayout(page)
     await page.evaluate(scaleText, fontScale)
+  }
+}
+
+function isServerPage(page: Page) {
+  return page.evaluate(() => window.displaySettings === undefined)
+}
+
+async function setLanguage(page: Page, language: Language) {
+  if (await isServerPage(page)) {
+    await page.goto(new URL(`?lang=${language}`, page.url()).href)
+  } else {
+    await page.evaluate((value) => window.displaySettings!.replaceEnglish(value), language)
+  }
+}
+
+async function setFontScale(page: Page, fontScale: number) {
+  if (await isServerPage(page)) {
+    await page.evaluate((value) => {
+      document.documentElement.style.fontSize = `${value}rem`
+    }, fontScale)
+  } else {
+    await page.evaluate((value) => window.displaySettings!.setFontScale(value), fontScale)
   }
 }

@@ -1,7 +1,7 @@
 """Builds the page's entries from the family calendar, which holds no private field."""
 
 from collections import defaultdict
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -68,7 +68,7 @@ def _format_reply_by(event: Row, pack: Pack, language: str) -> str:
     reply_by_date = calculate_reply_by_date(times, event["reply_by_days"], pack)
     is_overdue = reply_by_date < get_pack_date(pack)
     key = "household_page.reply_overdue" if is_overdue else "household_page.reply_by"
-    return format_text(key, language, date=format_date(reply_by_date, "short", language))
+    return format_text(key, language, date=_format_unbroken_date(reply_by_date, language))
 
 
 def _format_bounds(start: datetime, end: datetime, is_all_day: bool, language: str) -> list[str]:
@@ -76,8 +76,12 @@ def _format_bounds(start: datetime, end: datetime, is_all_day: bool, language: s
     times = [_format_unbroken_time(bound, language) for bound in bounds]
     if start.date() == end.date():
         return [format_text("household_page.all_day", language)] if is_all_day else times
-    dates = [capfirst(format_date(bound, "short", language)) for bound in bounds]
+    dates = [capfirst(_format_unbroken_date(bound, language)) for bound in bounds]
     return dates if is_all_day else [", ".join(pair) for pair in zip(dates, times, strict=True)]
+
+
+def _format_unbroken_date(value: date, language: str) -> str:
+    return format_date(value, "short", language).replace(" ", "\N{NO-BREAK SPACE}")
 
 
 def _format_unbroken_time(value: datetime, language: str) -> str:

@@ -31,9 +31,13 @@
   }
 }
 
-body {
+html {
   background: var(--background);
+}
+
+body {
   color: var(--text);
+  container-type: inline-size;
   font: 1rem/1.45 Roboto, system-ui, sans-serif;
   margin: 0;
   overflow-wrap: anywhere;
@@ -91,6 +95,7 @@ h1 {
   font-size: 1.625rem;
   line-height: 1.25;
   margin: 0 0 8px;
+  text-wrap: balance;
 }
 
 h2 {
@@ -106,7 +111,7 @@ li {
 ol,
 ul {
   margin: 0;
-  padding-left: 22px;
+  padding-left: 1.375rem;
 }
 
 a {
@@ -167,4 +172,20 @@ header a:active {
   font-size: 1.75rem;
   -webkit-user-select: all;
   user-select: all;
+}
+
+/* Large text on a phone: the margins give their width to the text. */
+@container (max-width: 15rem) {
+  main {
+    padding-inline: 12px;
+    width: 100%;
+  }
+
+  h1 {
+    font-size: 1.25rem;
+  }
+
+  h2 {
+    font-size: 1rem;
+  }
 }

@@ -66,6 +66,7 @@ article p {
 
 article .muted {
   font-size: 0.875rem;
+  text-wrap: balance;
 }
 
 h3,
@@ -179,6 +180,27 @@ dt {
 
 dd {
   margin: 0;
+}
+
+/* Large text on a phone: a second column would be narrower than a word. */
+@container (max-width: 15rem) {
+  section {
+    width: 100%;
+  }
+
+  section > :not(article) {
+    margin-inline: 14px;
+  }
+
+  article,
+  dl {
+    grid-template-columns: minmax(0, 1fr);
+  }
+
+  .date,
+  dt {
+    justify-self: start;
+  }
 }
 
 @media print {
