@@ -168,6 +168,19 @@ test('a promoted parent moves local plans into the pack', async ({ api, page }) 
     .toContain('Pack Night')
 })
 
+test("the logo is not part of the accessible name of the pack's row", async ({ api, page }) => {
+  await signInFromWelcome(page, await api.createLeader())
+  await tapTab(page, 'Pack')
+  await tapButton(page, 'Edit pack details')
+  await uploadLogo(page, LOGO_PATH)
+  await expect(getButton(page, 'Change logo')).toBeEnabled()
+
+  await restartApp(page)
+  await tapTab(page, 'More')
+
+  await expect(getButton(page, /^My dens and family/).locator('img')).toBeAttached()
+})
+
 test('a leader edits the number, time zone and logo', async ({ api, page }) => {
   const leader = await api.createLeader()
   await signInFromWelcome(page, leader)

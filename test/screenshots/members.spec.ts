@@ -100,7 +100,7 @@ test('pack editor and invite page', async ({ api, page }) => {
   await tapButton(page, /^Central Time/)
   await captureScreen(page, 'pack-time-zone')
   await restartApp(page)
-  await page.getByRole('img', { name: 'Pack logo' }).first().waitFor()
+  await page.locator('img[src*="logo"]').first().waitFor()
   await captureScreen(page, 'home-logo')
   await page.goto(`${api.connection.apiBaseUrl}/join/${leader.inviteCode}`)
   await captureScreen(page, 'invite-page')

@@ -1,6 +1,5 @@
 import Tent from 'lucide-react-native/icons/tent'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Image } from 'react-native'
 
 import { useServices } from '../../global/services/ServicesContext'
@@ -9,10 +8,12 @@ import TileIcon from '../kit/TileIcon'
 
 type Props = { logoPath: string | null; size?: number }
 
-/** The pack's logo, or an icon if it has none or the image fails to load. */
+/**
+ * The pack's logo, or an icon if it has none or the image fails to load. Screen readers skip it, so
+ * adjacent text must name the pack.
+ */
 export default function TilePack(props: Props): React.ReactElement {
   const { logoPath, size = 40 } = props
-  const { t } = useTranslation()
   const { apiBaseUrl } = useServices()
   const { colors } = useAppTheme()
   const [failedPath, setFailedPath] = useState<string>()
@@ -30,10 +31,9 @@ export default function TilePack(props: Props): React.ReactElement {
   return (
     <Image
       accessibilityIgnoresInvertColors
-      aria-label={t('packs.logo.label')}
+      aria-hidden
       onError={() => setFailedPath(logoPath)}
       resizeMode="contain"
-      role="img"
       source={{ uri: `${apiBaseUrl}${logoPath}` }}
       style={imageStyle}
     />
