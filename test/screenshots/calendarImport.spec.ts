@@ -116,6 +116,7 @@ test("a second den's file, a cancellation and a return", async ({ page }) => {
   await tapButton(page, 'Apply 1 change')
   await previewEvents(cancelEvent(derby), skating)
   await getText(page, 'Back in this calendar').waitFor()
+  await getText(page, '1 change applied').waitFor({ state: 'hidden' })
   await captureScreen(page, 'import-review-status')
   await tapButton(page, 'Close')
   await previewEvents(derby, formatUpcomingEvent('Bear Den', 5, '1800'))
