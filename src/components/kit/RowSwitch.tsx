@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native'
 import { Switch } from 'react-native-paper'
 
 import { useAppTheme } from '../../global/theme/theme'
-import { useHasLargeText } from '../hooks/useHasLargeText'
 import PaperThemeScope from './PaperThemeScope'
 import RowItem from './RowItem'
 
@@ -16,14 +15,12 @@ type Props = {
 }
 
 export default function RowSwitch(props: Props): React.ReactElement {
-  const { isOn, leading, onChange, ...rowProps } = props
+  const { isOn, onChange, ...rowProps } = props
   const { isDisabled, title } = rowProps
   const { colors } = useAppTheme()
-  const hasLargeText = useHasLargeText()
   return (
     <RowItem
       {...rowProps}
-      leading={!hasLargeText && leading}
       trailing={
         <PaperThemeScope>
           <Switch

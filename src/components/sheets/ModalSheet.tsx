@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
@@ -38,7 +38,9 @@ export default function ModalSheet(props: ModalSheetProps): React.ReactElement {
   const acceptTap = useAcceptTap()
   const [contentHeight, setContentHeight] = useState(0)
   const [viewportHeight, setViewportHeight] = useState(Infinity)
-  const isScrollable = hasOwnScroll || Math.round(contentHeight - viewportHeight) > 0
+  const scrollRef = useRef<React.ComponentRef<typeof ScrollView>>(null)
+  const isOverflowing = Math.round(contentHeight - viewportHeight) > 0
+  const isScrollable = hasOwnScroll || isOverflowing
   const offset = useSharedValue(ENTRY_OFFSET)
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
   const dragGesture = usePanGesture({
@@ -58,6 +60,11 @@ export default function ModalSheet(props: ModalSheetProps): React.ReactElement {
   useEffect(() => {
     offset.set(withTiming(0, { duration: 200 }))
   }, [offset])
+  useEffect(() => {
+    if (isOverflowing) {
+      scrollRef.current?.flashScrollIndicators()
+    }
+  }, [isOverflowing])
 
   return (
     <View
@@ -88,10 +95,13 @@ export default function ModalSheet(props: ModalSheetProps): React.ReactElement {
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             onContentSizeChange={(_width, height) => setContentHeight(height)}
-            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}>
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            persistentScrollbar
+            ref={scrollRef}>
             {children}
           </ScrollView>
         )}
+        {footer === undefined && isOverflowing && <View style={styles.scrollEdge} />}
         {footer !== undefined && (
           <Column gap={8} style={[styles.footer, isScrollable && styles.dividedFooter]}>
             {footer}
@@ -125,6 +135,7 @@ function createStyles({ colors }: AppTheme) {
     },
     header: { minHeight: 24, paddingHorizontal: SCREEN_GUTTER },
     overlay: { backgroundColor: colors.scrim, flex: 1, overflow: 'hidden' },
+    scrollEdge: { backgroundColor: colors.divider, height: 1 },
     sheet: {
       backgroundColor: colors.surface,
       borderTopLeftRadius: RADIUS.sheet,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { useHasLargeText } from '../../components/hooks/useHasLargeText'
 import AppText from '../../components/kit/AppText'
 import CardRows from '../../components/kit/CardRows'
 import RowSwitch from '../../components/kit/RowSwitch'
@@ -34,6 +35,8 @@ export default function NotificationSettings(): React.ReactElement {
   const dispatch = useAppDispatch()
   const isParent = useAppSelector(selectIsParent)
   const disabledKinds = useAppSelector((state) => state.notifications.disabledKinds)
+  // With large text, "Announcements" is wider than the space between an icon and a switch.
+  const showsIcons = !useHasLargeText()
   return (
     <ScreenLayout title={t('notifications.settings.title')}>
       <ScreenScroll>
@@ -48,7 +51,7 @@ export default function NotificationSettings(): React.ReactElement {
                     detail={t(`notifications.kinds.${kind}.detail`)}
                     isOn={!disabledKinds.includes(kind)}
                     key={kind}
-                    leading={<TileIcon {...NOTIFICATION_STYLES[kind]} />}
+                    leading={showsIcons && <TileIcon {...NOTIFICATION_STYLES[kind]} />}
                     onChange={() => dispatch(notificationKindToggled(kind))}
                     title={t(`notifications.kinds.${kind}.title`)}
                   />
