@@ -7,7 +7,7 @@ import type { Tables } from '../../domain/records/tables'
 import { joinDetails } from '../../domain/text'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
-import { preventTimeBreaks } from '../kit/preventTimeBreaks'
+import { preventValueBreaks } from '../kit/preventValueBreaks'
 import RowCheckbox from '../kit/RowCheckbox'
 import { formatEntryKind } from './formatEntryKind'
 import { useFieldDifferences } from './useFieldDifferences'
@@ -44,13 +44,13 @@ export default function RowConflict(props: Props): React.ReactElement {
             color={isReplaced ? 'textMuted' : 'text'}
             numberOfLines={lineLimit}
             variant="detail">
-            {t('backup.conflicts.phoneValue', { value: preventTimeBreaks(phoneText) })}
+            {t('backup.conflicts.phoneValue', { value: preventValueBreaks(phoneText) })}
           </AppText>
           <AppText
             color={isReplaced ? 'text' : 'textMuted'}
             numberOfLines={lineLimit}
             variant="detail">
-            {t('backup.conflicts.fileValue', { value: preventTimeBreaks(fileText) })}
+            {t('backup.conflicts.fileValue', { value: preventValueBreaks(fileText) })}
           </AppText>
         </Column>
       ))}

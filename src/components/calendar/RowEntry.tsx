@@ -8,6 +8,7 @@ import type { CalendarEntry } from '../../domain/calendar/calendarEntries'
 import { joinDetails } from '../../domain/text'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
+import { preventValueBreaks } from '../kit/preventValueBreaks'
 import Row from '../kit/Row'
 import { rowStyles } from '../kit/RowItem'
 import Tag from '../kit/Tag'
@@ -63,7 +64,7 @@ export default memo(function RowEntry(props: Props): React.ReactElement {
           numberOfLines={lineCount}
           style={isCanceled && entryStyles.canceledTitle}
           variant="itemTitle">
-          {entry.title}
+          {preventValueBreaks(entry.title)}
         </AppText>
         <AppText color="textMuted" numberOfLines={lineCount} variant="detail">
           {detail}

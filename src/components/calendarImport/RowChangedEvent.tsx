@@ -7,7 +7,7 @@ import type { Event } from '../../generated/api'
 import { useFormatEventTimes } from '../hooks/useFormatEventTimes'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
-import { preventTimeBreaks } from '../kit/preventTimeBreaks'
+import { preventValueBreaks } from '../kit/preventValueBreaks'
 import { rowStyles } from '../kit/RowItem'
 import TileEventStart from './TileEventStart'
 
@@ -20,7 +20,7 @@ export default function RowChangedEvent(props: Props): React.ReactElement {
   const updatedEvent = { ...event, ...values }
 
   function formatField(version: Event, field: ChangedField): string {
-    return field === 'time' ? preventTimeBreaks(formatEventTimes(version)) : version[field]
+    return field === 'time' ? preventValueBreaks(formatEventTimes(version)) : version[field]
   }
 
   return (

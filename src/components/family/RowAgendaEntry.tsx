@@ -19,7 +19,7 @@ import { useMaxLineCount } from '../hooks/useMaxLineCount'
 import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
-import { preventTimeBreaks } from '../kit/preventTimeBreaks'
+import { preventValueBreaks } from '../kit/preventValueBreaks'
 import Row from '../kit/Row'
 import TileDate from '../kit/TileDate'
 import TouchArea from '../kit/TouchArea'
@@ -68,7 +68,7 @@ export default function RowAgendaEntry(props: Props): React.ReactElement {
             numberOfLines={lineCount}
             style={isCanceled && entryStyles.canceledTitle}
             variant="itemTitle">
-            {title}
+            {preventValueBreaks(title)}
           </AppText>
           <AppText
             color={isCanceled ? 'danger' : 'textMuted'}
@@ -76,7 +76,7 @@ export default function RowAgendaEntry(props: Props): React.ReactElement {
             variant="detail">
             {isCanceled
               ? joinDetails(t('calendar.canceled'), cancelReason)
-              : preventTimeBreaks(detail)}
+              : preventValueBreaks(detail)}
           </AppText>
           <TagEventNotice eventId={id} />
           {showsReplyBy && <TagReplyBy eventId={id} />}

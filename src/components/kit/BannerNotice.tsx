@@ -9,7 +9,7 @@ import { useHasLargeText } from '../hooks/useHasLargeText'
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen'
 import AppText from './AppText'
 import ButtonLink from './ButtonLink'
-import { preventTimeBreaks } from './preventTimeBreaks'
+import { preventValueBreaks } from './preventValueBreaks'
 import Row from './Row'
 
 type BannerAction = { label: string; onPress: () => void }
@@ -47,6 +47,7 @@ export default function BannerNotice(props: Props): React.ReactElement {
     <Row
       aria-live="polite"
       flexWrap={isStacked}
+      gap={isIconOmitted ? 16 : 8}
       role={tone === 'danger' ? 'alert' : undefined}
       rowGap={0}
       style={[
@@ -56,7 +57,7 @@ export default function BannerNotice(props: Props): React.ReactElement {
       {Glyph && !isIconOmitted && <Glyph color={colors[tone]} size={18} />}
       <AppText color={tone} style={[styles.text, isStacked && styles.wideText]} variant="detail">
         {title !== undefined && <AppText color={tone} variant="control">{`${title}  `}</AppText>}
-        {preventTimeBreaks(message)}
+        {preventValueBreaks(message)}
       </AppText>
       {secondaryAction ? (
         <Row flexWrap gap={24} justifyContent="flex-end" rowGap={0} style={styles.actions}>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import { MIN_TOUCH_TARGET } from '../../global/theme/metrics'
 import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from './AppText'
-import { preventTimeBreaks } from './preventTimeBreaks'
+import { preventValueBreaks } from './preventValueBreaks'
 import Row from './Row'
 
 type Props = {
@@ -25,7 +25,7 @@ export default function SectionTitle(props: Props): React.ReactElement {
         role="heading"
         style={styles.title}
         variant={variant}>
-        {preventTimeBreaks(title)}
+        {preventValueBreaks(title)}
       </AppText>
       {action}
     </Row>

@@ -9,13 +9,14 @@ import { useIsShortScreen } from '../hooks/useIsShortScreen'
 import AppText from './AppText'
 import Column from './Column'
 import { layoutStyles } from './layoutStyles'
+import { preventValueBreaks } from './preventValueBreaks'
 import TileIcon from './TileIcon'
 
 type Props = {
   /** The buttons that lead on. */
   children?: React.ReactNode
   icon: LucideIcon
-  /** Omits the icon where space is limited, for a message that shares the screen with other content. */
+  /** Omits the icon and padding where space is limited, for a message that shares its screen. */
   isCompact?: boolean
   message: string
   title: string
@@ -29,7 +30,7 @@ export default function StateMessage(props: Props): React.ReactElement {
   const hasLargeText = useHasLargeText()
   const isSpaceLimited = useIsShortScreen() || hasLargeText
   return (
-    <Column style={styles.container}>
+    <Column style={[styles.container, isSpaceLimited && isCompact && styles.compact]}>
       {isSpaceLimited && !isCompact && (
         <View style={layoutStyles.center}>
           <TileIcon icon={Glyph} size={56} tone={tone} />
@@ -45,10 +46,10 @@ export default function StateMessage(props: Props): React.ReactElement {
         </View>
       )}
       <AppText align="center" role="heading" variant="title">
-        {title}
+        {preventValueBreaks(title)}
       </AppText>
       <AppText align="center" color="textMuted">
-        {message}
+        {preventValueBreaks(message)}
       </AppText>
       <Column style={styles.actions}>{children}</Column>
     </Column>
@@ -58,6 +59,7 @@ export default function StateMessage(props: Props): React.ReactElement {
 const styles = StyleSheet.create({
   actions: { marginTop: 8 },
   circle: { alignSelf: 'center', borderRadius: 66, height: 132, marginBottom: 8, width: 132 },
+  compact: { padding: 0 },
   container: { flexGrow: 1, justifyContent: 'center', padding: 16 },
   tile: {
     borderRadius: 22,

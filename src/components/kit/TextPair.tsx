@@ -6,7 +6,7 @@ import { useMaxLineCount } from '../hooks/useMaxLineCount'
 import AppText from './AppText'
 import Column from './Column'
 import { layoutStyles } from './layoutStyles'
-import { preventTimeBreaks } from './preventTimeBreaks'
+import { preventValueBreaks } from './preventValueBreaks'
 import Row from './Row'
 
 type Props = {
@@ -29,11 +29,11 @@ export default function TextPair(props: Props): React.ReactElement {
     <>
       <Column gap={1} style={hasLargeText ? styles.largeText : layoutStyles.grow}>
         <AppText color={titleColor} numberOfLines={lineCount} variant="itemTitle">
-          {preventTimeBreaks(title)}
+          {preventValueBreaks(title)}
         </AppText>
         {detail !== '' && (
           <AppText color="textMuted" numberOfLines={lineCount} variant="detail">
-            {preventTimeBreaks(detail)}
+            {preventValueBreaks(detail)}
           </AppText>
         )}
       </Column>

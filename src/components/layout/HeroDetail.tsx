@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native'
 import { useAppTheme } from '../../global/theme/theme'
 import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
-import { preventTimeBreaks } from '../kit/preventTimeBreaks'
+import { preventValueBreaks } from '../kit/preventValueBreaks'
 import Row from '../kit/Row'
 import { preventPhraseBreaks } from './preventPhraseBreaks'
 
@@ -22,7 +22,7 @@ export default function HeroDetail(props: Props): React.ReactElement {
     <Row gap={6}>
       {LeadingIcon && <LeadingIcon color={colors.onHeaderMuted} size={15} />}
       <AppText color="onHeaderMuted" style={layoutStyles.shrink} variant="detail">
-        {preventTimeBreaks(preventPhraseBreaks(text, MAX_PHRASE_LENGTH / fontScale))}
+        {preventValueBreaks(preventPhraseBreaks(text, MAX_PHRASE_LENGTH / fontScale))}
       </AppText>
       {TrailingIcon && <TrailingIcon color={colors.onHeaderMuted} size={15} />}
     </Row>

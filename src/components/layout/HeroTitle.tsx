@@ -1,5 +1,6 @@
 import { useTitleVariant } from '../hooks/useTitleVariant'
 import AppText from '../kit/AppText'
+import { preventValueBreaks } from '../kit/preventValueBreaks'
 
 const TARGET_LINE_COUNT = 2
 
@@ -11,7 +12,7 @@ export default function HeroTitle(props: Props): React.ReactElement {
   const variant = useTitleVariant(title, TARGET_LINE_COUNT)
   return (
     <AppText color="onHeader" role="heading" variant={variant} {...textProps}>
-      {title}
+      {preventValueBreaks(title)}
     </AppText>
   )
 }

@@ -7,7 +7,7 @@ import { RADIUS } from '../../global/theme/metrics'
 import { useAppTheme } from '../../global/theme/theme'
 import { useClockFormat } from '../hooks/useClockFormat'
 import AppText from '../kit/AppText'
-import { preventTimeBreaks } from '../kit/preventTimeBreaks'
+import { preventValueBreaks } from '../kit/preventValueBreaks'
 import { formatLivePace } from './runDisplay'
 import { useProjection } from './useProjection'
 
@@ -25,7 +25,7 @@ export default function TagProjection(props: Props): React.ReactElement {
       <AppText align="center" color={tone} variant="control">
         {joinDetails(
           formatLivePace(minutesBehind),
-          t('live.projectedEnd', { time: preventTimeBreaks(formatTime(endTime)) }),
+          t('live.projectedEnd', { time: preventValueBreaks(formatTime(endTime)) }),
         )}
       </AppText>
     </View>

@@ -19,7 +19,7 @@ import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import { formatDuration } from '../kit/formatDuration'
 import { layoutStyles } from '../kit/layoutStyles'
-import { preventTimeBreaks } from '../kit/preventTimeBreaks'
+import { preventValueBreaks } from '../kit/preventValueBreaks'
 import Row from '../kit/Row'
 import TouchArea from '../kit/TouchArea'
 import HeroDetail from '../layout/HeroDetail'
@@ -61,7 +61,7 @@ export default function HeroMeeting(props: Props): React.ReactElement {
 
   function formatEnd(): string {
     const end = shiftLocalDateTime({ date: meeting.date, time: meeting.startTime }, totalMinutes)
-    const time = preventTimeBreaks(formatTime(end.time))
+    const time = preventValueBreaks(formatTime(end.time))
     return end.date === meeting.date
       ? t('meetings.editor.ends', { time })
       : t('meetings.editor.endsOnDay', { time, weekday: formatDate(end.date, 'longWeekday') })

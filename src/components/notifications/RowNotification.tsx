@@ -12,7 +12,7 @@ import { useMaxLineCount } from '../hooks/useMaxLineCount'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
-import { preventTimeBreaks } from '../kit/preventTimeBreaks'
+import { preventValueBreaks } from '../kit/preventValueBreaks'
 import Row from '../kit/Row'
 import { rowStyles } from '../kit/RowItem'
 import Tag from '../kit/Tag'
@@ -41,7 +41,7 @@ export default function RowNotification(props: Props): React.ReactElement {
           {title}
         </AppText>
         <AppText color={isRead ? 'textMuted' : 'text'} numberOfLines={lineCount} variant="detail">
-          {preventTimeBreaks(splitLines(body).join('\n'))}
+          {preventValueBreaks(splitLines(body).join('\n'))}
         </AppText>
         <Row justifyContent="space-between" style={styles.footer}>
           <AppText color="textMuted" style={layoutStyles.shrink} variant="label">

@@ -7,6 +7,7 @@ import { useToday } from '../hooks/useToday'
 import AppText from '../kit/AppText'
 import Column from '../kit/Column'
 import { layoutStyles } from '../kit/layoutStyles'
+import { preventValueBreaks } from '../kit/preventValueBreaks'
 import ScreenHero from '../layout/ScreenHero'
 import CardPackShortcuts from '../packs/CardPackShortcuts'
 import TilePack from '../packs/TilePack'
@@ -22,7 +23,7 @@ export default function HeroPack(props: Props): React.ReactElement {
       <Column gap={8} style={layoutStyles.center}>
         {pack.logoPath !== null && <TilePack logoPath={pack.logoPath} size={56} />}
         <AppText align="center" color="onHeaderMuted" variant="detail">
-          {joinDetails(pack.name, formatProgramYear(year))}
+          {preventValueBreaks(joinDetails(pack.name, formatProgramYear(year)))}
         </AppText>
       </Column>
     </ScreenHero>

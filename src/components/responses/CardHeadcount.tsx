@@ -12,6 +12,7 @@ import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
 import { layoutStyles } from '../kit/layoutStyles'
+import { preventValueBreaks } from '../kit/preventValueBreaks'
 import Row from '../kit/Row'
 import TouchArea from '../kit/TouchArea'
 import ButtonRemindFamilies from '../notifications/ButtonRemindFamilies'
@@ -43,7 +44,7 @@ export default function CardHeadcount(props: Props): React.ReactElement {
               })}
             </AppText>
             <AppText color="textMuted" style={layoutStyles.shrink} variant="detail">
-              {formatParty(headcount)}
+              {preventValueBreaks(formatParty(headcount))}
             </AppText>
           </Row>
           <ChevronRight color={colors.textMuted} size={20} />

@@ -5,7 +5,7 @@ import type { Tone } from '../../global/theme/colors'
 import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from '../kit/AppText'
 import { layoutStyles } from '../kit/layoutStyles'
-import { preventTimeBreaks } from '../kit/preventTimeBreaks'
+import { preventValueBreaks } from '../kit/preventValueBreaks'
 import TileIcon from '../kit/TileIcon'
 import ModalSheet from './ModalSheet'
 
@@ -31,10 +31,10 @@ export default function ModalPrompt(props: Props): React.ReactElement {
         </View>
       )}
       <AppText align="center" role="heading" variant="title">
-        {title}
+        {preventValueBreaks(title)}
       </AppText>
       <AppText align="center" color="textMuted">
-        {preventTimeBreaks(message)}
+        {preventValueBreaks(message)}
       </AppText>
       {children}
     </ModalSheet>

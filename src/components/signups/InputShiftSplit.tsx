@@ -10,7 +10,7 @@ import { useClockFormat } from '../hooks/useClockFormat'
 import Chip from '../kit/Chip'
 import ChipRow from '../kit/ChipRow'
 import { formatDuration } from '../kit/formatDuration'
-import { preventTimeBreaks } from '../kit/preventTimeBreaks'
+import { preventValueBreaks } from '../kit/preventValueBreaks'
 
 type Props = {
   event: EventTimes
@@ -31,7 +31,7 @@ export default function InputShiftSplit(props: Props): React.ReactElement | null
   }
   const timeRanges = listDraftShifts({ offsets, splitMinutes: value })
     .map((shiftOffsets) => calculateShift(shiftOffsets, event, timeZone))
-    .map(({ end, start }) => preventTimeBreaks(formatTimeRange(start.time, end.time)))
+    .map(({ end, start }) => preventValueBreaks(formatTimeRange(start.time, end.time)))
   const count = timeRanges.length
   const preview = t('signups.shift.preview', { count, times: timeRanges.join(', ') })
   return (

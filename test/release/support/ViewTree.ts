@@ -92,8 +92,11 @@ export class ViewTree {
   }
 }
 
+/** Returns no-break spaces as plain spaces. */
 export function getViewText({ children, name, props }: View): string {
-  return name === RAW_TEXT_NAME ? String(props.text) : children.map(getViewText).join('')
+  return name === RAW_TEXT_NAME
+    ? String(props.text).replaceAll('\u00a0', ' ')
+    : children.map(getViewText).join('')
 }
 
 function cloneView(view: View, children: View[], changedProps?: Props): View {
