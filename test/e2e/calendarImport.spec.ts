@@ -21,6 +21,7 @@ import {
   startWithoutAccount,
   tapButton,
   tapTab,
+  waitForStableLayout,
 } from './support/actions'
 import { expect, test } from './support/fixtures'
 import {
@@ -233,4 +234,24 @@ test('an event withheld from a new pack stays unchecked on re-import', async ({ 
 
   await expect(getText(page, /1 event unchanged/)).toBeVisible()
   await expect(page.getByRole('checkbox', { name: /Derby/ })).not.toBeChecked()
+})
+
+test('a slow import does not close the screen that was opened meanwhile', async ({ api, page }) => {
+  await signInFromWelcome(page, await api.createLeader())
+  await previewFile(page, CALENDAR)
+  await expect(getButton(page, 'Apply 2 changes')).toBeEnabled()
+  const editorOpened = Promise.withResolvers<void>()
+  await page.route('**/responses*', async (route) => {
+    await editorOpened.promise
+    await route.continue()
+  })
+  await tapButton(page, 'Apply 2 changes')
+  await tapButton(page, 'Close')
+  await tapButton(page, 'New event')
+
+  editorOpened.resolve()
+
+  await expect(getText(page, /^2 changes/)).toBeVisible()
+  await waitForStableLayout(page)
+  await expect(getField(page, 'Title')).toBeVisible()
 })

@@ -297,6 +297,18 @@ test('"Plan my den\'s year" makes a member who leads no den its leader', async (
   expect(selectActiveMembership(store.getState()).ledDenIds).toEqual([denId])
 })
 
+test("the year's preview keeps its meetings while the screen closes", async () => {
+  const store = await openTestStore()
+  store.dispatch(welcomeCompleted())
+  const { denId } = createDenPlanner(store)
+  await renderRoutes(store, { name: 'YearPlanner', params: { denId } })
+  await pressButton('See the year')
+
+  await fireEvent.press(screen.getByRole('button', { name: /^Add \d+ meetings/ }))
+
+  expect(screen.getByText(/^Add \d+ meetings/)).toBeOnTheScreen()
+})
+
 test("the library's picker offers an unplanned date and omits a canceled meeting", async () => {
   const { planner, store } = await openPlannedStore()
   store.dispatch(cancelEvent(planner.listMeetings()[0].event, ''))

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import type { AwardRow, Recipient } from '../../domain/awards/matchRecipients'
@@ -12,6 +11,7 @@ import { useAppDispatch } from '../../redux/hooks'
 import { useChooseAwardColumn } from '../csv/useChooseAwardColumn'
 import { useChooseNameColumn } from '../csv/useChooseColumn'
 import { useSheetLayout } from '../csv/useSheetLayout'
+import { useCloseScreen } from '../hooks/useCloseScreen'
 import { useSaveThenClose } from '../hooks/useSaveThenClose'
 import ButtonAction from '../kit/ButtonAction'
 import ListGrouped from '../kit/ListGrouped'
@@ -31,7 +31,7 @@ export default function AwardImportReview(props: Props): React.ReactElement {
   const { meeting, sheet } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const saveThenClose = useSaveThenClose()
   const layoutState = useSheetLayout(sheet, detectAwardLayout, readAwards)
   const { error, result } = layoutState
@@ -53,7 +53,7 @@ export default function AwardImportReview(props: Props): React.ReactElement {
   function applyImport(): Promise<void> {
     return saveThenClose(
       () => checkedAwards.length === 0 || dispatch(importAwards(meeting.id, checkedAwards)),
-      navigation.goBack,
+      closeScreen,
     )
   }
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -8,6 +7,7 @@ import { applyImport, type ImportPreview } from '../../redux/calendarImport/cale
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { toastShown } from '../../redux/toast/toastSlice'
 import { yieldToUi } from '../../redux/yieldToUi'
+import { useCloseScreen } from '../hooks/useCloseScreen'
 import { useRequest } from '../hooks/useRequest'
 import BannerError from '../kit/BannerError'
 import ButtonAction from '../kit/ButtonAction'
@@ -21,7 +21,7 @@ export default function ImportReview(props: Props): React.ReactElement {
   const { preview } = props
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const { errorMessage, isPending, runRequest } = useRequest()
   const canApply = useAppSelector(selectCanApplyImport)
   const [choices, setChoices] = useState(() => getDefaultChoices(preview.plan))
@@ -33,7 +33,7 @@ export default function ImportReview(props: Props): React.ReactElement {
       dispatch(toastShown(t('calendarImport.review.applied', { count: changeCount })))
     }
     await yieldToUi()
-    navigation.goBack()
+    closeScreen()
   }
 
   return (

@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import type { StaticScreenProps } from '@react-navigation/native'
 import CalendarSearch from 'lucide-react-native/icons/calendar-search'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import Pin from 'lucide-react-native/icons/pin'
@@ -10,6 +10,7 @@ import FormPoll from '../../components/announcements/FormPoll'
 import { usePostMessage } from '../../components/chat/usePostMessage'
 import InputText from '../../components/forms/InputText'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
+import { useCloseScreen } from '../../components/hooks/useCloseScreen'
 import { useRequest } from '../../components/hooks/useRequest'
 import { useToday } from '../../components/hooks/useToday'
 import BannerError from '../../components/kit/BannerError'
@@ -47,7 +48,7 @@ export default function AnnouncementEditor(props: Props): React.ReactElement {
   const { channelId } = props.route.params
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const today = useToday()
   const isOffline = useAppSelector(selectIsOffline)
   const draft = useAppSelector((state) => state.chat.drafts[channelId] ?? '')
@@ -80,9 +81,7 @@ export default function AnnouncementEditor(props: Props): React.ReactElement {
     setIsSubmitted(false)
     dispatch(draftChanged({ channelId, text: '' }))
     disableDiscardGuard()
-    if (navigation.isFocused()) {
-      navigation.goBack()
-    }
+    closeScreen()
   }
 
   const footer = (

@@ -6,6 +6,7 @@ import { useAccountGate } from '../../components/account/useAccountGate'
 import ListContacts from '../../components/chat/ListContacts'
 import RowContact from '../../components/chat/RowContact'
 import { useContacts } from '../../components/chat/useContacts'
+import { useCloseScreen } from '../../components/hooks/useCloseScreen'
 import { useRequest } from '../../components/hooks/useRequest'
 import BannerError from '../../components/kit/BannerError'
 import CardRows from '../../components/kit/CardRows'
@@ -24,6 +25,7 @@ export default function ContactPicker(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const request = useContacts(packId)
   const isLeading = useAppSelector((state) => selectLeadsPack(state, packId))
   const isOffline = useAppSelector(selectIsOffline)
@@ -33,9 +35,7 @@ export default function ContactPicker(props: Props): React.ReactElement {
   async function openConversation(userId: string): Promise<void> {
     if (await requireAdult()) {
       const { channelId } = await dispatch(openDirectChannel(packId, userId))
-      if (navigation.isFocused()) {
-        navigation.dispatch(StackActions.replace('Channel', { channelId }))
-      }
+      closeScreen(StackActions.replace('Channel', { channelId }))
     }
   }
 

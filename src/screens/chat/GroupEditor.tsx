@@ -1,4 +1,4 @@
-import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import { StackActions, type StaticScreenProps } from '@react-navigation/native'
 import { useState } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -12,6 +12,7 @@ import { useFormatContactDetail } from '../../components/chat/useFormatContactDe
 import FieldText from '../../components/forms/FieldText'
 import { toggleSelection } from '../../components/forms/toggleSelection'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
+import { useCloseScreen } from '../../components/hooks/useCloseScreen'
 import { useRequest } from '../../components/hooks/useRequest'
 import AppText from '../../components/kit/AppText'
 import BannerError from '../../components/kit/BannerError'
@@ -38,7 +39,7 @@ export default function GroupEditor(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const formatContactDetail = useFormatContactDetail()
   const dispatch = useAppDispatch()
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const [channelId] = useState(() => group?.channelId ?? createUuid())
   const { control, formState, handleSubmit } = useForm<GroupInputRequest>({
     defaultValues: group ?? { name: '', userIds: [] },
@@ -60,11 +61,7 @@ export default function GroupEditor(props: Props): React.ReactElement {
         await dispatch(saveGroup({ channelId, packId }, { name, userIds }))
       }
       disableDiscardGuard()
-      if (navigation.isFocused()) {
-        navigation.dispatch(
-          group ? StackActions.pop() : StackActions.replace('Channel', { channelId }),
-        )
-      }
+      closeScreen(group ? StackActions.pop() : StackActions.replace('Channel', { channelId }))
     }
   }
 

@@ -1,4 +1,4 @@
-import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import { StackActions, type StaticScreenProps } from '@react-navigation/native'
 import Check from 'lucide-react-native/icons/check'
 import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
@@ -15,6 +15,7 @@ import { useDraftDestination } from '../../components/drafts/useDraftDestination
 import { useDraftForm } from '../../components/drafts/useDraftForm'
 import { useEditableMessage } from '../../components/drafts/useEditableMessage'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
+import { useCloseScreen } from '../../components/hooks/useCloseScreen'
 import ButtonAction from '../../components/kit/ButtonAction'
 import ButtonIcon from '../../components/kit/ButtonIcon'
 import Segments from '../../components/kit/Segments'
@@ -38,7 +39,7 @@ export default function DraftEditor(props: Props): React.ReactElement {
   const { kind } = props.route.params
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const [step, setStep] = useState<(typeof STEPS)[number]>('message')
   const [exportedText, setExportedText] = useState<string>()
   const languageChoice = useLanguageChoice()
@@ -71,15 +72,12 @@ export default function DraftEditor(props: Props): React.ReactElement {
 
   function closeEditor(): void {
     disableGuard()
-    navigation.goBack()
+    closeScreen()
   }
 
   function openChannel(channelId: string): void {
     disableGuard()
-    // The user may have left while the request was pending.
-    if (navigation.isFocused()) {
-      navigation.dispatch(StackActions.replace('Channel', { channelId }))
-    }
+    closeScreen(StackActions.replace('Channel', { channelId }))
   }
 
   const sendActions = channel ? (

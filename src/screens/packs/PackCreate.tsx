@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useAccountGate } from '../../components/account/useAccountGate'
 import RowUploadEvents from '../../components/calendarImport/RowUploadEvents'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
+import { useCloseScreen } from '../../components/hooks/useCloseScreen'
 import { useRequest } from '../../components/hooks/useRequest'
 import AppText from '../../components/kit/AppText'
 import BannerError from '../../components/kit/BannerError'
@@ -31,7 +31,7 @@ export default function PackCreate(): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const store = useAppStore()
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const { requireAdult } = useAccountGate()
   const { errorMessage, isPending, runRequest } = useRequest()
   const isOffline = useAppSelector(selectIsOffline)
@@ -59,7 +59,7 @@ export default function PackCreate(): React.ReactElement {
     const outcome = selectMembership(previousState, pack.id) ? 'existing' : 'created'
     dispatch(toastShown(t(`packs.create.${outcome}`, { number: pack.number })))
     disableGuard()
-    navigation.goBack()
+    closeScreen()
   })
 
   // The form is validated before and after the gate, because signing in can add `displayName`.

@@ -1,10 +1,11 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import { type StaticScreenProps } from '@react-navigation/native'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { FormProvider, useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { useAccountGate } from '../../components/account/useAccountGate'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
+import { useCloseScreen } from '../../components/hooks/useCloseScreen'
 import { useOpenHomeOrWelcome } from '../../components/hooks/useOpenHomeOrWelcome'
 import { useRequest } from '../../components/hooks/useRequest'
 import AppText from '../../components/kit/AppText'
@@ -35,7 +36,7 @@ export default function PackEditor(props: Props): React.ReactElement {
   const { packId } = props.route.params
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const openHomeOrWelcome = useOpenHomeOrWelcome()
   const showSheet = useShowSheet()
   const { requireAdult } = useAccountGate()
@@ -58,7 +59,7 @@ export default function PackEditor(props: Props): React.ReactElement {
       return
     }
     disableGuard()
-    navigation.goBack()
+    closeScreen()
   }
 
   async function confirmDeletion(pack: Pack): Promise<void> {

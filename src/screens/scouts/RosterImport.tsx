@@ -1,4 +1,4 @@
-import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import { StackActions, type StaticScreenProps } from '@react-navigation/native'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import UserMinus from 'lucide-react-native/icons/user-minus'
@@ -11,6 +11,7 @@ import SectionColumns from '../../components/csv/SectionColumns'
 import { useChooseNameColumn } from '../../components/csv/useChooseColumn'
 import type { LoadedSheet } from '../../components/csv/useLoadSheet'
 import { useSheetLayout } from '../../components/csv/useSheetLayout'
+import { useCloseScreen } from '../../components/hooks/useCloseScreen'
 import { useSaveThenClose } from '../../components/hooks/useSaveThenClose'
 import { useToday } from '../../components/hooks/useToday'
 import AppText from '../../components/kit/AppText'
@@ -37,7 +38,7 @@ export default function RosterImport(props: Props): React.ReactElement {
   const { fileName, importedCount, sheet } = props.route.params
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const saveThenClose = useSaveThenClose()
   const store = useAppStore()
   // The roster and the date are read once, so that rows do not move during the review.
@@ -62,7 +63,7 @@ export default function RosterImport(props: Props): React.ReactElement {
     const params = { importedCount: importedCount + plan.additions.length }
     return saveThenClose(
       () => dispatch(importRoster(plan)),
-      () => navigation.dispatch(StackActions.popTo('Scouts', params)),
+      () => closeScreen(StackActions.popTo('Scouts', params)),
     )
   }
 

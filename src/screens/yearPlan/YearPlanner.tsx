@@ -1,9 +1,4 @@
-import {
-  StackActions,
-  type StaticScreenProps,
-  useIsFocused,
-  useNavigation,
-} from '@react-navigation/native'
+import { StackActions, type StaticScreenProps, useIsFocused } from '@react-navigation/native'
 import Signpost from 'lucide-react-native/icons/signpost'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,6 +7,7 @@ import { formatDen } from '../../components/dens/denDisplay'
 import InputDens from '../../components/dens/InputDens'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
 import { useBackPress } from '../../components/hooks/useBackPress'
+import { useCloseScreen } from '../../components/hooks/useCloseScreen'
 import { useToday } from '../../components/hooks/useToday'
 import BannerNotice from '../../components/kit/BannerNotice'
 import ButtonAction from '../../components/kit/ButtonAction'
@@ -46,7 +42,7 @@ export default function YearPlanner(props: Props): React.ReactElement {
   const { denId: initialDenId, year: initialYear } = props.route.params ?? {}
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const today = useToday()
   const directory = useAppSelector(selectDenDirectory)
   const ownDenId = useAppSelector((state) => selectOwnDenIds(state, today)[0])
@@ -58,7 +54,10 @@ export default function YearPlanner(props: Props): React.ReactElement {
   const year = choices.startDate ? getProgramYear(choices.startDate, yearStartMonth) : defaultYear
   const yearStart = getProgramYearStart(year, yearStartMonth)
   const denName = formatDen(findDen(directory, denId ?? null, yearStart))
-  const draft = useYearDraft(denId, year, choices)
+  const currentDraft = useYearDraft(denId, year, choices)
+  // Saving empties `currentDraft` while the screen is still visible.
+  const [savedDraft, setSavedDraft] = useState<YearDraft>()
+  const draft = savedDraft ?? currentDraft
   const isValid =
     draft !== undefined &&
     Object.keys(findSettingsErrors(draft.context, draft.settings, today)).length === 0
@@ -79,6 +78,7 @@ export default function YearPlanner(props: Props): React.ReactElement {
 
   async function addMeetings(shownDraft: YearDraft): Promise<void> {
     const count = shownDraft.schedule.plans.length
+    setSavedDraft(shownDraft)
     dispatch(saveYear(shownDraft, t('yearPlan.eventTitle', { den: denName })))
     if (count > 0) {
       dispatch(toastShown(t('yearPlan.added', { count })))
@@ -89,7 +89,7 @@ export default function YearPlanner(props: Props): React.ReactElement {
     }
     disableGuard()
     await yieldToUi()
-    navigation.dispatch(StackActions.popTo('DenDetail', { denId, year }))
+    closeScreen(StackActions.popTo('DenDetail', { denId, year }))
   }
 
   if (draft && isPreviewing) {
