@@ -1,10 +1,17 @@
 import type { Page } from '@playwright/test'
 
-import { buildBlocks, buildMeeting } from '../../dev/seeding/records'
+import { buildAwardItem, buildBlocks, buildMeeting, buildScout } from '../../dev/seeding/records'
 import { pushRecords, type TestApi } from '../../dev/seeding/TestApi'
 import { resolveBlock } from '../../src/domain/library/builtInItems'
 import { buildCreate } from '../../src/domain/records/changes'
-import { getButton, signInFromWelcome, tapButton, tapChip, tapTab } from '../e2e/support/actions'
+import {
+  getButton,
+  getText,
+  signInFromWelcome,
+  tapButton,
+  tapChip,
+  tapTab,
+} from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
 import { buildAwardNightChanges } from '../support/awardNight'
 import { captureScreen } from './captureScreen'
@@ -128,4 +135,26 @@ test('running and following', async ({ api, openPhone, page }) => {
   await followerPage.context().setOffline(false)
   await tapButton(followerPage, 'Review')
   await captureScreen(followerPage, 'night-two-runs')
+})
+
+test('no awards left during the meeting', async ({ api, page }) => {
+  const leader = await api.createLeader()
+  const meeting = buildMeeting({ date: '2027-01-19' })
+  const blocks = buildBlocks(meeting, [{ minutes: 15, title: 'Awards', type: 'ceremony' }])
+  const scout = buildScout()
+  await pushRecords(leader, [
+    buildCreate('meeting', meeting),
+    buildCreate('meeting', buildMeeting({ date: '2027-02-16', title: 'Blue and Gold' })),
+    ...blocks.map((block) => buildCreate('block', block)),
+    buildCreate('scout', scout),
+    buildCreate('awardItem', buildAwardItem({ meetingId: meeting.id, scoutId: scout.id })),
+  ])
+  await setTime(page, '18:30')
+  await signInFromWelcome(page, leader)
+  await tapButton(page, /January Pack Night/)
+  await tapButton(page, 'Start live')
+  await tapTab(page, /^Awards/)
+  await tapButton(page, /^Away/)
+  await getText(page, 'No awards to hand out').waitFor()
+  await captureScreen(page, 'night-awards-empty')
 })

@@ -2,7 +2,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import CalendarSearch from 'lucide-react-native/icons/calendar-search'
 import CalendarSync from 'lucide-react-native/icons/calendar-sync'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import type { CalendarSource } from '../../generated/api'
 import { useFormatDens } from '../dens/useFormatDens'
@@ -27,11 +27,13 @@ export default function SourceQuestion(props: Props): React.ReactElement {
   return (
     <ScreenLayout leading="close" title={t('calendarImport.title')}>
       <ScreenScroll contentContainerStyle={styles.content}>
-        <StateMessage
-          icon={CalendarSearch}
-          isCompact
-          message={t('calendarImport.question.message')}
-          title={t('calendarImport.question.title')}>
+        <View>
+          <StateMessage
+            icon={CalendarSearch}
+            isCompact
+            message={t('calendarImport.question.message')}
+            title={t('calendarImport.question.title')}
+          />
           <CardRows>
             {sources.map(({ denIds, id, name }) => (
               <RowItem
@@ -53,11 +55,10 @@ export default function SourceQuestion(props: Props): React.ReactElement {
               title={t('calendarImport.question.separate')}
             />
           </CardRows>
-        </StateMessage>
+        </View>
       </ScreenScroll>
     </ScreenLayout>
   )
 }
 
-// StateMessage has its own gutter.
-const styles = StyleSheet.create({ content: { paddingHorizontal: 0 } })
+const styles = StyleSheet.create({ content: { justifyContent: 'center' } })

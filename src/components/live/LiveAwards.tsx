@@ -17,6 +17,7 @@ import Card from '../kit/Card'
 import ChipRow from '../kit/ChipRow'
 import { layoutStyles } from '../kit/layoutStyles'
 import StateMessage from '../kit/StateMessage'
+import ScreenScroll from '../layout/ScreenScroll'
 
 type Props = { session: LiveSession }
 
@@ -37,13 +38,15 @@ export default function LiveAwards(props: Props): React.ReactElement {
   const selectedGroup = groups.find(({ key }) => key === selectedKey) ?? groups[0]
   if (!selectedGroup) {
     return (
-      <StateMessage
-        icon={Award}
-        isCompact
-        message={t('awards.noneLeft.message')}
-        title={t('awards.noneLeft.title')}
-        tone="purple"
-      />
+      <ScreenScroll>
+        <StateMessage
+          icon={Award}
+          isCompact
+          message={t('awards.noneLeft.message')}
+          title={t('awards.noneLeft.title')}
+          tone="purple"
+        />
+      </ScreenScroll>
     )
   }
   return (
