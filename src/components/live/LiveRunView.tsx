@@ -50,11 +50,7 @@ export default function LiveRunView(props: Props): React.ReactElement {
   }
 
   return (
-    <View
-      style={[
-        layoutStyles.grow,
-        { paddingBottom: Math.max(insets.bottom, 12), paddingTop: insets.top },
-      ]}>
+    <View style={[layoutStyles.grow, { paddingTop: insets.top }]}>
       {mode === 'timer' ? (
         <BarLive onShowBlocks={showRunOrder} session={session} />
       ) : (
@@ -69,7 +65,7 @@ export default function LiveRunView(props: Props): React.ReactElement {
       <View style={layoutStyles.grow}>
         <ModeContent session={session} />
       </View>
-      <ScreenFooter style={styles.footer}>
+      <ScreenFooter style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 12) }]}>
         <CardUpNext block={listLaterBlocks(run)[0]} />
         {role === 'follower' ? (
           <RowFollowerStatus session={session} />
