@@ -47,6 +47,7 @@ test('browsing', async ({ api, page }) => {
   await captureScreen(page, 'library-item-rating')
   await tapButton(page, 'Back')
   await tapChip(page, 'Thanks')
+  await getText(page, 'No results').waitFor()
   await captureScreen(page, 'library-no-results')
   await openLibraryItem(page, 'Meeting plans', 'Wolf Den')
   await captureScreen(page, 'library-plan')

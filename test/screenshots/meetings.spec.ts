@@ -1,4 +1,11 @@
-import { getField, startWithoutAccount, tapButton, tapChip, tapTab } from '../e2e/support/actions'
+import {
+  getButton,
+  getField,
+  startWithoutAccount,
+  tapButton,
+  tapChip,
+  tapTab,
+} from '../e2e/support/actions'
 import { test } from '../e2e/support/fixtures'
 import {
   addBlock,
@@ -66,6 +73,7 @@ test('live', async ({ page }) => {
   await captureScreen(page, 'live-paused')
   await tapButton(page, 'Resume')
   await setTime('19:04:05')
+  await getButton(page, 'Catch up').waitFor()
   await captureScreen(page, 'live-overrun')
   await tapButton(page, 'Next')
   await tapButton(page, 'All blocks')
