@@ -47,7 +47,6 @@ export default function BannerNotice(props: Props): React.ReactElement {
     <Row
       aria-live="polite"
       flexWrap={isStacked}
-      gap={isIconOmitted ? 16 : 8}
       role={tone === 'danger' ? 'alert' : undefined}
       rowGap={0}
       style={[
@@ -55,7 +54,10 @@ export default function BannerNotice(props: Props): React.ReactElement {
         { backgroundColor: colors[`${tone}Tint`] },
       ]}>
       {Glyph && !isIconOmitted && <Glyph color={colors[tone]} size={18} />}
-      <AppText color={tone} style={[styles.text, isStacked && styles.wideText]} variant="detail">
+      <AppText
+        color={tone}
+        style={[styles.text, isStacked ? styles.wideText : action && styles.textBesideAction]}
+        variant="detail">
         {title !== undefined && <AppText color={tone} variant="control">{`${title}  `}</AppText>}
         {preventValueBreaks(message)}
       </AppText>
@@ -76,6 +78,7 @@ const styles = StyleSheet.create({
   fullWidth: { paddingHorizontal: SCREEN_GUTTER },
   inset: { borderRadius: RADIUS.control, paddingHorizontal: 14 },
   text: { flexBasis: 0, flexGrow: 1, paddingVertical: 10 },
+  textBesideAction: { marginRight: 8 },
   // Moves the action to its own line.
   wideText: { flexBasis: '80%' },
 })

@@ -5,6 +5,7 @@ import { type AppTheme, useThemedStyles } from '../../global/theme/theme'
 import { useHasLargeText } from '../hooks/useHasLargeText'
 import AppText from './AppText'
 import Card from './Card'
+import { preventValueBreaks } from './preventValueBreaks'
 import Row from './Row'
 
 export type Stat = { color?: ColorName; label: string; leading?: React.ReactNode; value: string }
@@ -28,7 +29,7 @@ export default function CardStats(props: Props): React.ReactElement {
             </AppText>
           </Row>
           <AppText align="center" color="textMuted" variant="label">
-            {label}
+            {preventValueBreaks(label)}
           </AppText>
         </View>
       ))}

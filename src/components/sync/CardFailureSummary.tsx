@@ -6,6 +6,7 @@ import { useAppSelector } from '../../redux/hooks'
 import { selectMembership } from '../../redux/packs/packSelectors'
 import AppText from '../kit/AppText'
 import Card from '../kit/Card'
+import { preventValueBreaks } from '../kit/preventValueBreaks'
 import RowBulkChoices from './RowBulkChoices'
 
 type Props = { failures: FailureGroup }
@@ -16,10 +17,13 @@ export default function CardFailureSummary(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const number = useAppSelector((state) => selectMembership(state, failures[0].packId)?.pack.number)
   const count = failures.length
+  const title = number
+    ? t('sync.summary.pack', { count, number })
+    : t('sync.summary.phone', { count })
   return (
     <Card style={styles.card}>
       <AppText role="heading" variant="itemTitle">
-        {number ? t('sync.summary.pack', { count, number }) : t('sync.summary.phone', { count })}
+        {preventValueBreaks(title)}
       </AppText>
       <AppText color="textMuted" variant="detail">
         {t('sync.summary.message')}

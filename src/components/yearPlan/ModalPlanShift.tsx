@@ -62,7 +62,11 @@ export default function ModalPlanShift(props: Props): React.ReactElement {
       {moves.map((move, index) => (
         <Row gap={12} key={move.target.id}>
           <TileDate caption="shortMonth" date={move.date} tone="teal" />
-          <TextPair title={titles[index] ?? move.source.title} trailing={renderTag(move)} />
+          <TextPair
+            showsFullText
+            title={titles[index] ?? move.source.title}
+            trailing={renderTag(move)}
+          />
         </Row>
       ))}
     </ModalSheet>

@@ -6,13 +6,13 @@ import X from 'lucide-react-native/icons/x'
 import { useMemo, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { formatDen } from '../../components/dens/denDisplay'
 import InputSearch from '../../components/forms/InputSearch'
 import { useToday } from '../../components/hooks/useToday'
 import ButtonAction from '../../components/kit/ButtonAction'
 import ButtonIcon from '../../components/kit/ButtonIcon'
-import ListGap from '../../components/kit/ListGap'
 import StateLoading from '../../components/kit/StateLoading'
 import StateMessage from '../../components/kit/StateMessage'
 import StateNoResults from '../../components/kit/StateNoResults'
@@ -119,14 +119,7 @@ export default function Scouts(props: Props): React.ReactElement {
       }>
       <ListScouts
         emptyState={
-          isLoading ? (
-            <>
-              <ListGap />
-              <StateLoading />
-            </>
-          ) : (
-            emptyState
-          )
+          <View style={styles.emptyState}>{isLoading ? <StateLoading /> : emptyState}</View>
         }
         header={renderListHeader()}
         onStartSelection={() => setIsSelecting(true)}
@@ -142,3 +135,5 @@ function searchScouts(scouts: readonly RosterScout[], query: string): RosterScou
     matchesQuery(`${formatScoutName(scout)} ${formatDen(scout.den)}`, query),
   )
 }
+
+const styles = StyleSheet.create({ emptyState: { flexGrow: 1, paddingTop: 12 } })
