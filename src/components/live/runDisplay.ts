@@ -49,14 +49,12 @@ export function formatRunTimes(run: FinishedRun, clock: ClockFormat, timeZone: s
 
 /** "2 of 6 run · Flags (5 min) · Relay (22 min)" */
 export function formatRunBlocks(blocks: readonly RunBlock[]): string {
-  const times = blocks
-    .filter(didBlockRun)
-    .map((block) =>
-      i18n.t('live.blockTime', {
-        duration: formatDuration(getActualMinutes(block)),
-        title: block.title,
-      }),
-    )
+  const times = blocks.filter(didBlockRun).map((block) =>
+    i18n.t('live.blockTime', {
+      duration: formatDuration(getActualMinutes(block)),
+      title: block.title,
+    }),
+  )
   return joinDetails(
     i18n.t('live.runCount', { count: times.length, total: blocks.length }),
     ...times,

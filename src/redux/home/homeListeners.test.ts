@@ -23,7 +23,7 @@ test('a member leads the den of a planned year whose move ends after a restart',
   const changes = [buildCreate('den', den), buildCreate('denAdventure', choice)]
   store.dispatch(editMade({ packId: null, changes }))
   store.dispatch((_dispatch, _getState, { tasks }) => tasks.stopTasks())
-  await store.dispatch(moveLocalRecords(packId))
+  await Promise.all([store.dispatch(moveLocalRecords(packId)), jest.advanceTimersByTimeAsync(100)])
   await flushStore(store)
 
   const restartedStore = await openTestStore(services)
