@@ -94,6 +94,7 @@ export default function ListLibraryItems(props: Props): React.ReactElement {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReached={pages.errorMessage ? undefined : pages.loadNextPage}
+      onEndReachedThreshold={1}
       onRefresh={() => runRequest(refreshList)}
       ref={listRef}
       refreshing={isRefreshing}
