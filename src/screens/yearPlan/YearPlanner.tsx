@@ -8,6 +8,7 @@ import InputDens from '../../components/dens/InputDens'
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard'
 import { useBackPress } from '../../components/hooks/useBackPress'
 import { useCloseScreen } from '../../components/hooks/useCloseScreen'
+import { useSaveThenClose } from '../../components/hooks/useSaveThenClose'
 import { useToday } from '../../components/hooks/useToday'
 import BannerNotice from '../../components/kit/BannerNotice'
 import ButtonAction from '../../components/kit/ButtonAction'
@@ -34,7 +35,6 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { setInitialLedDens } from '../../redux/members/memberThunks'
 import { toastShown } from '../../redux/toast/toastSlice'
 import { saveYear, type YearDraft } from '../../redux/yearPlan/yearPlanThunks'
-import { yieldToUi } from '../../redux/yieldToUi'
 
 type Props = StaticScreenProps<{ denId?: string; year?: number } | undefined>
 
@@ -43,6 +43,7 @@ export default function YearPlanner(props: Props): React.ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const closeScreen = useCloseScreen()
+  const saveThenClose = useSaveThenClose()
   const today = useToday()
   const directory = useAppSelector(selectDenDirectory)
   const ownDenId = useAppSelector((state) => selectOwnDenIds(state, today)[0])
@@ -76,7 +77,7 @@ export default function YearPlanner(props: Props): React.ReactElement {
     setChoices((previous) => ({ ...(isOtherYear ? pickRoutine(previous) : previous), ...changes }))
   }
 
-  async function addMeetings(shownDraft: YearDraft): Promise<void> {
+  function saveDraft(shownDraft: YearDraft): boolean {
     const count = shownDraft.schedule.plans.length
     setSavedDraft(shownDraft)
     dispatch(saveYear(shownDraft, t('yearPlan.eventTitle', { den: denName })))
@@ -88,8 +89,14 @@ export default function YearPlanner(props: Props): React.ReactElement {
       dispatch(setInitialLedDens(directory.packId, [shownDraft.context.denId]))
     }
     disableGuard()
-    await yieldToUi()
-    closeScreen(StackActions.popTo('DenDetail', { denId, year }))
+    return true
+  }
+
+  function addMeetings(shownDraft: YearDraft): Promise<void> {
+    return saveThenClose(
+      () => saveDraft(shownDraft),
+      () => closeScreen(StackActions.popTo('DenDetail', { denId, year })),
+    )
   }
 
   if (draft && isPreviewing) {
