@@ -1,3 +1,5 @@
+import { toByteArray } from 'base64-js'
+
 // A 168 x 168 PNG of a paw print on a maple leaf. It is inline because the browser seeds the pack too.
 const LOGO_BASE64 = [
   'iVBORw0KGgoAAAANSUhEUgAAAKgAAACoAgMAAAAJJU0nAAAADFBMVEUfWjpnezmwnTf4vjYK7VdrAAADb0lEQVR42u2X',
@@ -16,4 +18,4 @@ const LOGO_BASE64 = [
   '1Qfo8z3ljqJXR87f9ODLIhsXNu6ny34W+vKW/wUN2qAN+m/QRhpp5H7kD+EYcnsyASG7AAAAAElFTkSuQmCC',
 ].join('')
 
-export const LOGO_BYTES = Uint8Array.from(atob(LOGO_BASE64), (character) => character.charCodeAt(0))
+export const LOGO_BYTES = toByteArray(LOGO_BASE64)

@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js'
 import { v4 as createUuid } from 'uuid'
 
 import { listHouseholdDenIds } from '../../../src/domain/dens/householdDens'
@@ -177,6 +178,5 @@ function areNamesMatching(firstName: string, secondName: string): boolean {
 }
 
 function buildDataUrl(imageBytes: Uint8Array): string {
-  const binaryText = Array.from(imageBytes, (byte) => String.fromCharCode(byte)).join('')
-  return `data:image/png;base64,${btoa(binaryText)}`
+  return `data:image/png;base64,${fromByteArray(imageBytes)}`
 }
